@@ -1,0 +1,95 @@
+import {
+	AD_SECONDS,
+	beatRange,
+	type Funnel,
+	type LineRole,
+	MICRO_LOOP_SECONDS,
+	PAYOFF_AFTER_SECONDS,
+	TRIGGER_SECONDS,
+} from '@adstudio/contract';
+import { clamp } from '../geometry';
+import { itemAt } from '../lists';
+import type { DraftLine } from './types';
+
+const MIN_PAUSE_SECONDS = 0.12;
+const MAX_PAUSE_SECONDS = 1;
+const FIRST_WORD_SECONDS = 0.08;
+/** The last word ends before the last frame, so that it is heard whole when the video loops. */
+const CLOSING_SECONDS = 0.2;
+/** Keeps a start inside its window after rounding to milliseconds and frames. */
+const MARGIN_SECONDS = 0.04;
+const RELAXATION_ROUNDS = 300;
+
+const MARKS: Partial<Record<LineRole, { seconds: readonly number[]; tolerance: number }>> = {
+	trigger: { seconds: TRIGGER_SECONDS, tolerance: 1.5 },
+	microLoop: { seconds: MICRO_LOOP_SECONDS, tolerance: 1 },
+};
+
+type Placeable = Pick<DraftLine, 'beat' | 'roles'>;
+
+export interface StartWindow {
+	earliest: number;
+	latest: number;
+}
+
+/** When each line may start: inside its beat, and near the marks that its roles name. */
+export function startWindows(lines: readonly Placeable[], funnel: Funnel): StartWindow[] {
+	return lines.map((line, position) => {
+		let { startSec: earliest, endSec: latest } = beatRange(funnel, line.beat);
+		for (const role of line.roles) {
+			const marks = MARKS[role];
+			const mark = marks?.seconds[lines.slice(0, position).filter(other => other.roles.includes(role)).length];
+			if (marks && mark !== undefined) {
+				earliest = Math.max(earliest, mark - marks.tolerance);
+				latest = Math.min(latest, mark + marks.tolerance);
+			}
+			if (role === 'payoff') {
+				earliest = Math.max(earliest, PAYOFF_AFTER_SECONDS);
+			}
+		}
+		return position === 0
+			? { earliest: FIRST_WORD_SECONDS, latest: FIRST_WORD_SECONDS }
+			: { earliest: earliest + MARGIN_SECONDS, latest: latest - MARGIN_SECONDS };
+	});
+}
+
+export type Schedule =
+	| { fits: true; starts: number[] }
+	/** The speech before line `position` (or before the end, when that is past the last line) misses by `seconds`. */
+	| { fits: false; problem: 'long' | 'short'; position: number; seconds: number };
+
+/** Starts every line in its window, given how long each lasts, with pauses as even as the marks allow. */
+export function scheduleLines(lines: readonly Placeable[], durations: readonly number[], funnel: Funnel): Schedule {
+	// The end of the video acts as one more line, a closing pause after the last.
+	const end = AD_SECONDS - CLOSING_SECONDS + MIN_PAUSE_SECONDS;
+	const windows = [...startWindows(lines, funnel), { earliest: end, latest: end }];
+	const tightest = durations.map(seconds => seconds + MIN_PAUSE_SECONDS);
+	const loosest = durations.map(seconds => seconds + MAX_PAUSE_SECONDS);
+
+	const reachable = [itemAt(windows, 0)];
+	for (let position = 1; position < windows.length; position++) {
+		const window = itemAt(windows, position);
+		const soonest = itemAt(reachable, -1).earliest + itemAt(tightest, position - 1);
+		const last = itemAt(reachable, -1).latest + itemAt(loosest, position - 1);
+		const reached = { earliest: Math.max(soonest, window.earliest), latest: Math.min(last, window.latest) };
+		if (reached.earliest > reached.latest) {
+			const problem = last < window.earliest ? 'short' : 'long';
+			return { fits: false, problem, position, seconds: reached.earliest - reached.latest };
+		}
+		reachable.push(reached);
+	}
+
+	const starts = reachable.map(window => window.latest);
+	for (let position = lines.length - 1; position > 0; position--) {
+		starts[position] = Math.min(itemAt(starts, position), itemAt(starts, position + 1) - itemAt(tightest, position));
+	}
+	for (let round = 0; round < RELAXATION_ROUNDS; round++) {
+		for (let position = 1; position < lines.length; position++) {
+			const afterPrevious = itemAt(starts, position - 1) + itemAt(durations, position - 1);
+			const beforeNext = itemAt(starts, position + 1) - itemAt(durations, position);
+			const { earliest, latest } = itemAt(windows, position);
+			starts[position] = clamp((afterPrevious + beforeNext) / 2, earliest, latest);
+		}
+	}
+	return { fits: true, starts: starts.slice(0, -1).map(seconds => Math.round(seconds * 1000) / 1000) };
+}

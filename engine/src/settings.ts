@@ -1,0 +1,23 @@
+import { join } from 'node:path';
+import envPaths from 'env-paths';
+import { z } from 'zod';
+
+const modelServerUrl = z
+	.url({ protocol: /^https?$/ })
+	.transform(url => url.replace(/\/+$/, ''))
+	.refine(url => url.endsWith('/v1'), 'must end in /v1')
+	.optional();
+
+/** The engine's environment variables. A model is named by its hub id or by a folder. */
+export const engineSettingsSchema = z.object({
+	MODEL_CACHE_DIR: z.string().default(join(envPaths('adstudio', { suffix: '' }).cache, 'models')),
+	HF_ENDPOINT: z.url().default('https://huggingface.co'),
+	EMBEDDING_MODEL: z.string().default('Xenova/all-MiniLM-L6-v2'),
+	VOICE_MODEL: z.string().default('onnx-community/Kokoro-82M-v1.0-ONNX'),
+	SCRIPT_MODEL_URL: modelServerUrl,
+	SCRIPT_MODEL: z.string().optional(),
+	VIDEO_MODEL_URL: modelServerUrl,
+	VIDEO_MODEL: z.string().optional(),
+	VOICE_SERVICE_URL: modelServerUrl,
+});
+export type EngineSettings = z.infer<typeof engineSettingsSchema>;
