@@ -6,3 +6,4 @@ export type { AdBrief } from './script/types';
 export { type EngineSettings, engineSettingsSchema } from './settings';
 export type { VoiceChoice } from './voice/types';
 export type { AdWork, AssetStore, Engine, Production, Version } from './work';
+export { cleanPhoto } from './product/intake';
