@@ -1,0 +1,85 @@
+import type { Random } from '../../random';
+import type { Ritual } from '../../script/rituals';
+import type { Buyer } from '../../script/types';
+import type { Bottom, Build, Gender, Hair, Outfit, Person, Shoes, Top } from './types';
+
+type Occasion = 'home' | 'sport' | 'studio' | 'outdoors' | 'casual' | 'city' | 'evening';
+type Wardrobe = Record<Gender, `${Top} ${Bottom} ${Shoes}`[]>;
+
+const WARDROBES: Record<Occasion, Wardrobe> = {
+	home: {
+		woman: ['tee joggers bare', 'jumper leggings bare', 'hoodie leggings trainer', 'shirt joggers trainer'],
+		man: ['tee joggers bare', 'hoodie joggers trainer', 'jumper trousers loafer', 'tee trousers trainer'],
+	},
+	sport: {
+		woman: ['vest leggings trainer', 'tee shorts trainer', 'vest shorts trainer', 'tee leggings trainer'],
+		man: ['tee shorts trainer', 'vest shorts trainer', 'tee joggers trainer'],
+	},
+	studio: { woman: ['vest leggings bare', 'tee leggings bare'], man: ['tee joggers bare', 'vest shorts bare'] },
+	outdoors: {
+		woman: ['jumper leggings trainer', 'tee shorts trainer', 'hoodie leggings trainer'],
+		man: ['jumper trousers trainer', 'tee shorts trainer', 'hoodie joggers trainer'],
+	},
+	casual: {
+		woman: ['tee trousers trainer', 'shirt trousers loafer', 'jumper leggings trainer', 'tee wide trainer'],
+		man: ['tee trousers trainer', 'shirt trousers loafer', 'jumper trousers trainer'],
+	},
+	city: {
+		woman: ['blazer wide boot', 'coat leggings boot', 'shirt skirt boot', 'blazer trousers loafer'],
+		man: ['blazer trousers loafer', 'coat trousers loafer', 'shirt trousers loafer'],
+	},
+	evening: {
+		woman: ['dress none boot', 'vest skirt boot', 'vest wide boot'],
+		man: ['blazer trousers loafer', 'shirt trousers loafer'],
+	},
+};
+
+const OCCASIONS: Partial<Record<Ritual, Occasion>> = {
+	earlyRiser: 'outdoors',
+	runner: 'sport',
+	lifter: 'sport',
+	boxer: 'sport',
+	yoga: 'studio',
+	windDown: 'studio',
+	hiker: 'outdoors',
+	cityWalker: 'city',
+	eveningOut: 'evening',
+	host: 'evening',
+	traveller: 'city',
+	selfAssured: 'city',
+};
+
+const HAIRS: Record<Gender, Record<'young' | 'older', Hair[]>> = {
+	woman: { young: ['ponytail', 'bun', 'curls', 'bob', 'long', 'long'], older: ['bob', 'bun', 'curls'] },
+	man: { young: ['short', 'short', 'crop', 'curls'], older: ['crop', 'short'] },
+};
+const TIED_HAIRS: Hair[] = ['ponytail', 'ponytail', 'bun', 'curls'];
+const BUILDS: Build[] = ['slim', 'medium', 'medium', 'athletic', 'full'];
+
+function pickOutfit(occasion: Occasion, gender: Gender, random: Random): Outfit {
+	const [top, bottom, shoes] = random.pick(WARDROBES[occasion][gender]).split(' ') as [Top, Bottom, Shoes];
+	return { top, bottom, shoes };
+}
+
+/** The one person of an ad. The build never changes between today and later, so no ad shows a change of body. */
+export function castPerson(buyer: Omit<Buyer, 'identity'>, random: Random): Person {
+	const gender = buyer.gender ?? random.pick<Gender>(['woman', 'man']);
+	const age = buyer.age ?? (random.next() < 0.15 ? 'older' : 'young');
+	const occasion = OCCASIONS[buyer.ritual] ?? 'casual';
+	const tiesHairBack = gender === 'woman' && (occasion === 'sport' || occasion === 'studio');
+	return {
+		gender,
+		age,
+		build: random.pick(BUILDS),
+		hair: random.pick(tiesHairBack ? TIED_HAIRS : HAIRS[gender][age]),
+		face: {
+			nose: random.between(-1, 1),
+			lips: random.between(-1, 1),
+			chin: random.between(-1, 1),
+			beard: gender === 'man' && random.next() < 0.35,
+		},
+		home: pickOutfit('home', gender, random),
+		out: pickOutfit(occasion, gender, random),
+		pet: buyer.ritual === 'dogWalker' ? 'dog' : (buyer.pet ?? 'dog'),
+	};
+}

@@ -1,0 +1,73 @@
+import type { Box } from '../../geometry';
+
+export type Gender = 'woman' | 'man';
+export type Build = 'slim' | 'medium' | 'athletic' | 'full';
+export type Hair = 'short' | 'crop' | 'curls' | 'ponytail' | 'bun' | 'bob' | 'long';
+export type Top = 'vest' | 'tee' | 'shirt' | 'hoodie' | 'jumper' | 'blazer' | 'coat' | 'dress';
+export type Bottom = 'none' | 'shorts' | 'leggings' | 'joggers' | 'trousers' | 'wide' | 'skirt';
+export type Shoes = 'bare' | 'trainer' | 'loafer' | 'boot';
+
+export interface Outfit {
+	top: Top;
+	bottom: Bottom;
+	shoes: Shoes;
+}
+
+/** Each feature runs from -1 to 1. */
+export interface Face {
+	nose: number;
+	lips: number;
+	chin: number;
+	beard: boolean;
+}
+
+/** Plain data. Body, face and hair stay the same all through an ad; only the clothes change. */
+export interface Person {
+	gender: Gender;
+	age: 'young' | 'older' | 'child';
+	build: Build;
+	hair: Hair;
+	face: Face;
+	/** Worn in the actions of today. */
+	home: Outfit;
+	/** Worn in every other action. */
+	out: Outfit;
+	pet: 'dog' | 'cat';
+}
+
+export interface Point {
+	x: number;
+	y: number;
+}
+
+export interface Framing {
+	/** How tall the person would be standing upright, in frame pixels. Props and seated poses keep that scale. */
+	height: number;
+	facing: 'left' | 'right';
+	/** Keeps the upper body and what it holds. The picture then ends in a straight edge, which is its base line. */
+	crop?: 'waistUp';
+}
+
+export interface FigureLook extends Framing {
+	/** As #rrggbb. */
+	color: string;
+	/** In frame pixels. Softer figures are painted smaller, and so faster. */
+	blur: number;
+	/** Light on the edges that face it. `from` is a side of the frame, whichever way the person faces. */
+	rim?: { color: string; from: 'left' | 'right' };
+	/** Upside down below the base line, for a reflection or a floor shadow. */
+	flipped?: boolean;
+}
+
+/** In frame pixels from the anchor: the point under the hips on the base line (the ground, or the crop's edge). */
+export interface ActionLayout {
+	/** The length of the loop. */
+	seconds: number;
+	/** Holds every frame of the loop, with props and companions. */
+	bounds: Box;
+	/** Holds the main person alone. */
+	body: Box;
+	head: Point;
+	/** Pixels a second that the anchor must move over the ground for feet not to slide: negative when facing left. */
+	groundSpeed: number;
+}
