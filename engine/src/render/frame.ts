@@ -17,7 +17,7 @@ export interface Picture extends Size {
 export interface Draw extends Box {
 	picture: Picture;
 	opacity?: number;
-	/** Only this part of the frame is touched. Its edges are hard, and snap to even pixels. */
+	/** Only this part of the frame is touched. */
 	clip?: Box;
 }
 

@@ -1,0 +1,32 @@
+/** Each face, and the package file that the build copies it from. All are under the SIL Open Font License. */
+export const FACE_SOURCES = {
+	condensed: '@expo-google-fonts/anton/400Regular/Anton_400Regular.ttf',
+	wide: '@expo-google-fonts/archivo-black/400Regular/ArchivoBlack_400Regular.ttf',
+	grotesque: '@expo-google-fonts/bricolage-grotesque/800ExtraBold/BricolageGrotesque_800ExtraBold.ttf',
+	editorial: '@expo-google-fonts/dm-serif-display/400Regular/DMSerifDisplay_400Regular.ttf',
+	editorialItalic: '@expo-google-fonts/dm-serif-display/400Regular_Italic/DMSerifDisplay_400Regular_Italic.ttf',
+	italic: '@expo-google-fonts/instrument-serif/400Regular_Italic/InstrumentSerif_400Regular_Italic.ttf',
+	hand: '@expo-google-fonts/caveat/700Bold/Caveat_700Bold.ttf',
+	caption: '@fontsource/tiktok-sans/files/tiktok-sans-latin-800-normal.woff2',
+	plain: '@fontsource/tiktok-sans/files/tiktok-sans-latin-600-normal.woff2',
+	noto: '@expo-google-fonts/noto-sans/800ExtraBold/NotoSans_800ExtraBold.ttf',
+	notoArabic: '@expo-google-fonts/noto-sans-arabic/800ExtraBold/NotoSansArabic_800ExtraBold.ttf',
+	notoHebrew: '@expo-google-fonts/noto-sans-hebrew/800ExtraBold/NotoSansHebrew_800ExtraBold.ttf',
+	notoThai: '@expo-google-fonts/noto-sans-thai/800ExtraBold/NotoSansThai_800ExtraBold.ttf',
+	notoChinese: '@expo-google-fonts/noto-sans-sc/800ExtraBold/NotoSansSC_800ExtraBold.ttf',
+	notoKorean: '@expo-google-fonts/noto-sans-kr/800ExtraBold/NotoSansKR_800ExtraBold.ttf',
+	notoEmoji: '@expo-google-fonts/noto-emoji/700Bold/NotoEmoji_700Bold.ttf',
+} as const;
+
+export type Face = keyof typeof FACE_SOURCES;
+
+/** Tried in this order for a character that the chosen face lacks. */
+export const FALLBACK_FACES: readonly Face[] = [
+	'noto',
+	'notoArabic',
+	'notoHebrew',
+	'notoThai',
+	'notoChinese',
+	'notoKorean',
+	'notoEmoji',
+];

@@ -1,0 +1,3 @@
+export { captionDraws, captionHeight } from './captions';
+export type { Face } from './faces';
+export { fitText, measureRow, rowDraw, type TextBlock, type TextPaint, type TextRow, type TextStyle } from './text';

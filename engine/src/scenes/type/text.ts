@@ -1,0 +1,149 @@
+import { createCanvas, type SKRSContext2D } from '@napi-rs/canvas';
+import type { Box, Size } from '../../geometry';
+import type { Draw, Picture } from '../../render/frame';
+import type { Face } from './faces';
+import { drawableText, faceFor } from './fonts';
+
+const MEASURING_SIZE = 100;
+const SHRINK_STEP = 0.96;
+
+const ruler = createCanvas(1, 1).getContext('2d');
+const segmenter = new Intl.Segmenter('en', { granularity: 'word' });
+
+export interface TextStyle {
+	face: Face;
+	/** Letter spacing, as a share of the size. */
+	tracking?: number;
+}
+
+export interface TextPaint {
+	color: string;
+	outline?: { color: string; width: number };
+	shadow?: { color: string; blur: number; offsetY?: number };
+}
+
+/** One line of text. Its size is that of its ink, and `ascent` is how far that rises above the baseline. */
+export interface TextRow extends Size, TextStyle {
+	text: string;
+	size: number;
+	ascent: number;
+	/** How far the ink starts left of the pen. */
+	overhang: number;
+}
+
+export interface TextBlock extends Size {
+	size: number;
+	/** `y` is the top of each row's ink, from the top of the block. */
+	rows: (TextRow & { y: number })[];
+}
+
+function setFont(context: SKRSContext2D, text: string, style: TextStyle, size: number): string {
+	const drawable = drawableText(text, style.face);
+	context.font = `${size}px ${drawable.families}`;
+	// Spacing would break the joins of Arabic and the stacks of Indic scripts.
+	const spaced = !/[\p{Script=Arabic}\p{M}]/u.test(text);
+	context.letterSpacing = `${spaced ? (style.tracking ?? 0) * size : 0}px`;
+	return drawable.text;
+}
+
+export function measureRow(text: string, style: TextStyle, size: number): TextRow {
+	const drawn = setFont(ruler, text, style, MEASURING_SIZE);
+	const row = { face: style.face, tracking: style.tracking, text: drawn, size };
+	if (!drawn) {
+		return { ...row, width: 0, height: 0, ascent: 0, overhang: 0 };
+	}
+	const ink = ruler.measureText(drawn);
+	const scale = size / MEASURING_SIZE;
+	const overhang = Math.max(0, ink.actualBoundingBoxLeft);
+	return {
+		...row,
+		width: (overhang + Math.max(ink.width, ink.actualBoundingBoxRight)) * scale,
+		height: (ink.actualBoundingBoxAscent + ink.actualBoundingBoxDescent) * scale,
+		ascent: ink.actualBoundingBoxAscent * scale,
+		overhang: overhang * scale,
+	};
+}
+
+/** The pieces between which a line may break: words, also in scripts that are written without spaces. */
+export function breakPieces(text: string): string[] {
+	const pieces: string[] = [];
+	let previous = ' ';
+	for (const { segment, isWordLike } of segmenter.segment(text)) {
+		const unspaced = isWordLike && /^[\p{sc=Han}\p{sc=Hiragana}\p{sc=Katakana}\p{sc=Thai}]/u.test(segment);
+		pieces.push(previous.endsWith(' ') || unspaced ? segment : `${pieces.pop()}${segment}`);
+		previous = segment;
+	}
+	return pieces;
+}
+
+function wrap(pieces: string[], style: TextStyle, size: number, width: number): TextRow[] {
+	const lines: string[] = [];
+	for (const piece of pieces) {
+		const joined = `${lines.at(-1) ?? ''}${piece}`;
+		const fits = lines.length > 0 && measureRow(joined, style, size).width <= width;
+		lines.splice(fits ? -1 : lines.length, 1, fits ? joined : piece);
+	}
+	return lines.map(line => measureRow(line, style, size)).filter(row => row.text);
+}
+
+export interface TextLimits extends Size {
+	maxSize: number;
+	maxRows?: number;
+	/** The gap between the ink of two rows, as a share of the size. */
+	leading?: number;
+}
+
+/** The largest setting of the text that stays within the limits: it wraps, then shrinks. */
+export function fitText(text: string, wanted: TextStyle, limits: TextLimits): TextBlock {
+	const style = { ...wanted, face: faceFor(text, wanted.face) };
+	const pieces = breakPieces(text);
+	for (let size = limits.maxSize; ; size *= SHRINK_STEP) {
+		const gap = (limits.leading ?? 0.12) * size;
+		let bottom = -gap;
+		const rows = wrap(pieces, style, size, limits.width).map(row => {
+			const y = bottom + gap;
+			bottom = y + row.height;
+			return { ...row, y };
+		});
+		const block = { size, rows, width: Math.max(0, ...rows.map(row => row.width)), height: Math.max(0, bottom) };
+		const fits = block.width <= limits.width && block.height <= limits.height;
+		if ((fits && rows.length <= (limits.maxRows ?? Infinity)) || size < 1) {
+			return block;
+		}
+	}
+}
+
+/** The draw that puts the top left of a row's ink at a point. Its box includes room for outline and shadow. */
+export function rowDraw(row: TextRow, paint: TextPaint, at: Pick<Box, 'x' | 'y'>): Draw {
+	const { outline, shadow } = paint;
+	const reach = (outline?.width ?? 0) + (shadow ? shadow.blur * 1.5 + Math.abs(shadow.offsetY ?? 0) : 0);
+	// A fallback font's ink can pass the measured box a little.
+	const margin = Math.ceil(reach + row.size * 0.15);
+	const width = Math.ceil(row.width) + 2 * margin;
+	const height = Math.ceil(row.height) + 2 * margin;
+	const picture: Picture = {
+		key: JSON.stringify(['text', row.text, row.face, row.tracking, row.size, paint]),
+		width,
+		height,
+		paint() {
+			const context = createCanvas(width, height).getContext('2d');
+			const pen = [setFont(context, row.text, row, row.size), margin + row.overhang, margin + row.ascent] as const;
+			if (shadow) {
+				context.shadowColor = shadow.color;
+				context.shadowBlur = shadow.blur;
+				context.shadowOffsetY = shadow.offsetY ?? 0;
+			}
+			if (outline) {
+				context.strokeStyle = outline.color;
+				context.lineWidth = outline.width * 2;
+				context.lineJoin = 'round';
+				context.strokeText(...pen);
+				context.shadowColor = 'transparent';
+			}
+			context.fillStyle = paint.color;
+			context.fillText(...pen);
+			return context.getImageData(0, 0, width, height).data;
+		},
+	};
+	return { picture, x: at.x - margin, y: at.y - margin, width, height };
+}
