@@ -54,19 +54,37 @@ export function startWindows(lines: readonly Placeable[], funnel: Funnel): Start
 }
 
 export type Schedule =
-	| { fits: true; starts: number[] }
-	/** The speech before line `position` (or before the end, when that is past the last line) misses by `seconds`. */
-	| { fits: false; problem: 'long' | 'short'; position: number; seconds: number };
+	| { fits: true; starts: number[]; durations: number[] }
+	/**
+	 * The speech from line `from` up to, but not including, line `position` (the end of the video, when that is past
+	 * the last line) misses by `seconds`. No change to any other line can mend it.
+	 */
+	| { fits: false; problem: 'long' | 'short'; from: number; position: number; seconds: number };
 
-/** Starts every line in its window, given how long each lasts, with pauses as even as the marks allow. */
-export function scheduleLines(lines: readonly Placeable[], durations: readonly number[], funnel: Funnel): Schedule {
+/** How far a line may be hurried or drawn out. */
+export interface Leeway {
+	shortest: number;
+	longest: number;
+}
+
+/**
+ * Starts every line in its window, given how long each lasts, with pauses as even as the marks allow.
+ * A line with leeway is given another duration only where its neighbours leave it no choice.
+ */
+export function scheduleLines(
+	lines: readonly Placeable[],
+	durations: readonly number[],
+	funnel: Funnel,
+	leeways: readonly Leeway[] = durations.map(seconds => ({ shortest: seconds, longest: seconds })),
+): Schedule {
 	// The end of the video acts as one more line, a closing pause after the last.
 	const end = AD_SECONDS - CLOSING_SECONDS + MIN_PAUSE_SECONDS;
 	const windows = [...startWindows(lines, funnel), { earliest: end, latest: end }];
-	const tightest = durations.map(seconds => seconds + MIN_PAUSE_SECONDS);
-	const loosest = durations.map(seconds => seconds + MAX_PAUSE_SECONDS);
+	const tightest = leeways.map(({ shortest }) => shortest + MIN_PAUSE_SECONDS);
+	const loosest = leeways.map(({ longest }) => longest + MAX_PAUSE_SECONDS);
 
 	const reachable = [itemAt(windows, 0)];
+	const heldBy = { long: 0, short: 0 };
 	for (let position = 1; position < windows.length; position++) {
 		const window = itemAt(windows, position);
 		const soonest = itemAt(reachable, -1).earliest + itemAt(tightest, position - 1);
@@ -74,8 +92,10 @@ export function scheduleLines(lines: readonly Placeable[], durations: readonly n
 		const reached = { earliest: Math.max(soonest, window.earliest), latest: Math.min(last, window.latest) };
 		if (reached.earliest > reached.latest) {
 			const problem = last < window.earliest ? 'short' : 'long';
-			return { fits: false, problem, position, seconds: reached.earliest - reached.latest };
+			return { fits: false, problem, from: heldBy[problem], position, seconds: reached.earliest - reached.latest };
 		}
+		heldBy.long = window.earliest >= soonest ? position : heldBy.long;
+		heldBy.short = window.latest <= last ? position : heldBy.short;
 		reachable.push(reached);
 	}
 
@@ -85,11 +105,27 @@ export function scheduleLines(lines: readonly Placeable[], durations: readonly n
 	}
 	for (let round = 0; round < RELAXATION_ROUNDS; round++) {
 		for (let position = 1; position < lines.length; position++) {
-			const afterPrevious = itemAt(starts, position - 1) + itemAt(durations, position - 1);
-			const beforeNext = itemAt(starts, position + 1) - itemAt(durations, position);
+			const [previous, next] = [itemAt(starts, position - 1), itemAt(starts, position + 1)];
+			const even = (previous + itemAt(durations, position - 1) + next - itemAt(durations, position)) / 2;
 			const { earliest, latest } = itemAt(windows, position);
-			starts[position] = clamp((afterPrevious + beforeNext) / 2, earliest, latest);
+			starts[position] = clamp(
+				even,
+				Math.max(earliest, previous + itemAt(tightest, position - 1), next - itemAt(loosest, position)),
+				Math.min(latest, previous + itemAt(loosest, position - 1), next - itemAt(tightest, position)),
+			);
 		}
 	}
-	return { fits: true, starts: starts.slice(0, -1).map(seconds => Math.round(seconds * 1000) / 1000) };
+	return {
+		fits: true,
+		starts: starts.slice(0, -1).map(roundSeconds),
+		durations: durations.map((seconds, position) => {
+			const room = itemAt(starts, position + 1) - itemAt(starts, position);
+			return clamp(seconds, room - MAX_PAUSE_SECONDS, room - MIN_PAUSE_SECONDS);
+		}),
+	};
+}
+
+/** To the millisecond. */
+export function roundSeconds(seconds: number): number {
+	return Math.round(seconds * 1000) / 1000;
 }

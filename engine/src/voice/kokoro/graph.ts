@@ -1,0 +1,53 @@
+import onnxProto, { type onnx as Onnx } from 'onnx-proto';
+
+const { onnx } = onnxProto;
+
+/** Tensors inside the published graph. */
+export const TENSORS = {
+	/** How many frames the model would like each token to last, before its speed and rounding. */
+	wantedFrames: '/encoder/predictor/ReduceSum_output_0',
+	/** How many whole frames each token is given. */
+	frames: '/encoder/Clip_output_0',
+	prosody: '/encoder/predictor/text_encoder/Concat_4_output_0',
+} as const;
+
+function extract(model: Onnx.ModelProto, inputs: string[], outputs: string[]): Uint8Array {
+	const graph = onnx.GraphProto.create(model.graph ?? {});
+	const needed = new Set(outputs);
+	// Nodes are stored in the order in which they run, so one pass backwards finds all that the outputs need.
+	const node = graph.node.toReversed().filter(({ input, output }) => {
+		const isNeeded = output?.some(name => needed.has(name) && !inputs.includes(name));
+		if (isNeeded) {
+			input?.forEach(name => needed.add(name));
+		}
+		return isNeeded;
+	});
+	const declared = [...graph.input, ...graph.output, ...graph.valueInfo];
+	const declare = (name: string) => {
+		const tensor = declared.find(candidate => candidate.name === name);
+		if (!tensor) {
+			throw new Error(`VOICE_MODEL is not the ONNX export of Kokoro-82M v1.0: it has no tensor ${name}.`);
+		}
+		return tensor;
+	};
+	const part = {
+		name: graph.name,
+		node: node.toReversed(),
+		initializer: graph.initializer.filter(({ name }) => needed.has(name ?? '')),
+		input: inputs.map(declare),
+		output: outputs.map(declare),
+	};
+	return onnx.ModelProto.encode({ ...model, graph: part }).finish();
+}
+
+/**
+ * Cuts Kokoro in two where it decides how long each sound lasts. The first part costs little, so a whole script can
+ * be timed and fitted before any of it is spoken; the second then speaks each line once, to the frame.
+ */
+export function splitKokoro(bytes: Uint8Array): { timing: Uint8Array; speech: Uint8Array } {
+	const model = onnx.ModelProto.decode(bytes);
+	return {
+		timing: extract(model, ['input_ids', 'style'], [TENSORS.wantedFrames, TENSORS.prosody]),
+		speech: extract(model, ['input_ids', 'style', TENSORS.prosody, TENSORS.frames], ['waveform']),
+	};
+}
