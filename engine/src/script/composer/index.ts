@@ -1,0 +1,2 @@
+export { composeDraft } from './draft';
+export { fetchComposerModels, type Placement, placeProduct } from './placement';

@@ -1,0 +1,51 @@
+import { namesOf } from './library';
+import type { Form } from './library/types';
+import { nounSlots, withoutMarks } from './wording';
+
+const MAX_NAME_WORDS = 5;
+const MAX_NOUN_WORDS = 2;
+/** Where a shop listing's title stops naming the product and starts describing it. */
+const TITLE_BREAK = /\s[-–—|/]\s|[,;:(|!?]|\s(?:with|for|featuring|that|which)\s/i;
+const SIZE =
+	/(?<![\w.])(?:(?:pack|set|box) of \d+|x\s?\d+|\d[\d.]*[\s-]?(?:fl\.? ?oz|oz|ml|l|mg|g|kg|lbs?|cm|mm|in|inch|ft|qt|mah|w|pcs?|pieces?|pack|pk|count|ct))(?![\w-])\.?/gi;
+
+export function isSayable(text: string): boolean {
+	return /\p{L}/u.test(text) && /^[\p{Script=Latin}\p{M}\d\p{Sc} '’&%+.,:/°-]+$/u.test(text);
+}
+
+export function withoutPictures(text: string): string {
+	return withoutMarks(text.replace(/[\p{Extended_Pictographic}\p{Emoji_Modifier}\p{RI}"“”™®©#]|\uFE0F|\u200D/gu, ' '));
+}
+
+/** The part of a title that names the product: "Trail Mug" of "Trail Mug 12 oz - Keeps Drinks Hot". */
+export function titleHead(title: string): string {
+	const parts = title.split(TITLE_BREAK).map(part => withoutPictures(part.replace(SIZE, ' ').replaceAll(')', '')));
+	return (parts.find(part => /\p{L}/u.test(part)) ?? '').replace(/[\s.-]+$/, '');
+}
+
+/** The name as a person would say it in a sentence, or nothing if it is too long or not in the Latin alphabet. */
+export function spokenName(displayName: string, noun: string): string {
+	const head = titleHead(displayName);
+	const lower = head.toLowerCase();
+	if (!isSayable(head) || head.split(' ').length > MAX_NAME_WORDS || lower === noun) {
+		return '';
+	}
+	const isCommonNoun = lower.endsWith(` ${noun.split(' ').at(-1)}`) && !/\b(?:the|an?|my|our|your)\b/.test(lower);
+	return isCommonNoun ? (nounSlots(noun).this ?? '').replace(noun, () => head) : head;
+}
+
+/** The creator's own word for the product if it is one of the form's, and the form's safe noun otherwise. */
+export function spokenNoun(form: Form, texts: string[]): string {
+	const names = namesOf(form).filter(name => name.split(' ').length <= MAX_NOUN_WORDS);
+	for (const text of texts) {
+		const padded = ` ${text.toLowerCase().replace(/[^\p{L}-]+/gu, ' ')} `;
+		const end = (name: string) => padded.lastIndexOf(` ${name.toLowerCase()} `) + name.length;
+		const [last] = names
+			.filter(name => padded.includes(` ${name.toLowerCase()} `))
+			.sort((a, b) => end(b) - end(a) || b.length - a.length);
+		if (last) {
+			return last;
+		}
+	}
+	return form.noun;
+}

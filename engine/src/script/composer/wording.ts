@@ -1,0 +1,70 @@
+import type { Headline } from '../types';
+import type { Wording } from './library/types';
+
+const MAX_PUNCH_WORDS = 3;
+const MAX_LEAD_WORDS = 5;
+
+/** The words that fill a wording's braces. A slot written with a capital, as `{This}`, is filled with one. */
+export type Slots = Record<string, string>;
+
+export interface Phrasing {
+	text: string;
+	shorter: string[];
+	headline: Headline | null;
+}
+
+export function capitalise(text: string): string {
+	return text.replace(/^\*?\p{Ll}(?!\p{Lu})/u, start => start.toUpperCase());
+}
+
+/** The slots that agree with a noun in number: `{This} live{s} by the door.` */
+export function nounSlots(noun: string): Slots {
+	const isPlural = /(?<![su])s$/.test(noun);
+	const [pointer, it, they, is, s] = isPlural ? ['these', 'them', 'they', 'are', ''] : ['this', 'it', 'it', 'is', 's'];
+	return { noun, this: `${pointer} ${noun}`, the: `the ${noun}`, your: `your ${noun}`, it, they, is, s };
+}
+
+function fill(wording: Wording, slots: Slots): string {
+	return wording.replace(/\{(\w+)\}/g, (_, slot: string) => {
+		const value = slots[slot.toLowerCase()];
+		if (value === undefined) {
+			throw new Error(`No word for {${slot}} in "${wording}"`);
+		}
+		return slot === slot.toLowerCase() ? value : capitalise(value);
+	});
+}
+
+/** The lead is the start of the punch's own clause, whole or not at all: half a clause can turn the meaning round. */
+function headlineOf(marked: string): Headline | null {
+	const [before = '', starred] = marked.split('*');
+	if (!starred) {
+		return null;
+	}
+	const words = starred.split(' ');
+	const clause = before.split(/[,.?!:] /).at(-1) ?? '';
+	const lead = [...clause.split(' '), ...words.slice(0, -MAX_PUNCH_WORDS)].filter(Boolean);
+	return { lead: lead.length > MAX_LEAD_WORDS ? '' : lead.join(' '), punch: words.slice(-MAX_PUNCH_WORDS).join(' ') };
+}
+
+/** The ways to say a wording: in full, and then without its optional words if it has any. */
+export function phrase(wording: Wording, slots: Slots): Phrasing[] {
+	const versions = new Set([wording.replace(/[[\]]/g, ''), wording.replace(/\[.*?\]/g, '')]);
+	const marked = [...versions].map(version => {
+		const tidy = version.trim().replace(/ +/g, ' ');
+		return fill(tidy.replace(/(?<=^|[.?!] )\S+/g, capitalise), slots);
+	});
+	const texts = marked.map(version => version.replaceAll('*', ''));
+	return marked.map((version, position) => ({
+		text: version.replaceAll('*', ''),
+		shorter: texts.slice(position + 1),
+		headline: headlineOf(version),
+	}));
+}
+
+/** Words of the creator's as a wording: none of their characters may be read as markup. */
+export function withoutMarks(text: string): string {
+	return text
+		.replace(/[*[\]{}]/g, ' ')
+		.replace(/\s+/g, ' ')
+		.trim();
+}
