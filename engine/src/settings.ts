@@ -13,6 +13,8 @@ export const engineSettingsSchema = z.object({
 	MODEL_CACHE_DIR: z.string().default(join(envPaths('adstudio', { suffix: '' }).cache, 'models')),
 	HF_ENDPOINT: z.url().default('https://huggingface.co'),
 	EMBEDDING_MODEL: z.string().default('Xenova/all-MiniLM-L6-v2'),
+	CUTOUT_MODEL: z.string().default('facebook/sam-vit-base'),
+	SUBJECT_MODEL: z.string().default('facebook/dinov2-small'),
 	VOICE_MODEL: z.string().default('onnx-community/Kokoro-82M-v1.0-ONNX'),
 	SCRIPT_MODEL_URL: modelServerUrl,
 	SCRIPT_MODEL: z.string().optional(),

@@ -52,9 +52,10 @@ async function acceptedExtension(bytes: Buffer): Promise<CleanPhoto['extension']
 
 function encode(bytes: Buffer, extension: CleanPhoto['extension']): Promise<Buffer> {
 	// Many cameras write files that draw a harmless warning, which sharp refuses by default.
-	const photo = sharp(bytes, { failOn: 'error', autoOrient: true })
-		.pipelineColourspace('srgb')
-		.resize(LONGEST_SIDE, LONGEST_SIDE, { fit: 'inside', withoutEnlargement: true });
+	const photo = sharp(bytes, { failOn: 'error', autoOrient: true }).resize(LONGEST_SIDE, LONGEST_SIDE, {
+		fit: 'inside',
+		withoutEnlargement: true,
+	});
 	return (extension === 'png' ? photo.png() : photo.jpeg({ quality: 95, chromaSubsampling: '4:4:4' })).toBuffer();
 }
 
