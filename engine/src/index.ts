@@ -7,3 +7,7 @@ export { type EngineSettings, engineSettingsSchema } from './settings';
 export type { VoiceChoice } from './voice/types';
 export type { AdWork, AssetStore, Engine, Production, Version } from './work';
 export { cleanPhoto } from './product/intake';
+export { prepareClip } from './footage/prepareClip';
+export { folderAssets } from './pipeline/folderAssets';
+export { createEngine, type LocalEngine } from './pipeline/localEngine';
+export { fetchModels } from './fetchModels';

@@ -20,6 +20,9 @@ export const engineSettingsSchema = z.object({
 	SCRIPT_MODEL: z.string().optional(),
 	VIDEO_MODEL_URL: modelServerUrl,
 	VIDEO_MODEL: z.string().optional(),
+	/** How long the video model may take over all six scenes. */
+	VIDEO_MODEL_DEADLINE_SECONDS: z.coerce.number().positive().default(3600),
+	STAGE_DEADLINE_SECONDS: z.coerce.number().positive().default(900),
 	VOICE_SERVICE_URL: modelServerUrl,
 });
 export type EngineSettings = z.infer<typeof engineSettingsSchema>;

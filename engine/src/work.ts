@@ -49,6 +49,8 @@ export interface Production {
 	work: AdWork;
 	/** Null asks for the silent version. An existing voiceover is reused. */
 	voice: VoiceChoice | null;
+	/** Stops after the scenes' thumbnails, with no speech or video. */
+	preview?: boolean;
 	assets: AssetStore;
 	signal: AbortSignal;
 	/** Awaited before each stage that has work to do. */

@@ -1,10 +1,9 @@
 import type { Box } from '../geometry';
 import { Bakery, pictureFor, type Planes } from './bakery';
-import { type Draw, FRAME } from './frame';
+import { type Draw, FRAME, FRAME_BYTES } from './frame';
 import { Kernel } from './kernel';
 
 const LUMA_BYTES = FRAME.width * FRAME.height;
-const FRAME_BYTES = LUMA_BYTES * 1.5;
 const WHOLE_FRAME: Box = { x: 0, y: 0, ...FRAME };
 
 /** The part of the frame that a draw touches, or null. */

@@ -2,6 +2,8 @@ import { SCENE_SECONDS } from '@adstudio/contract';
 import type { Box, Size } from '../geometry';
 
 export const FRAME: Size = { width: 1080, height: 1920 };
+/** One frame in YUV 4:2:0. */
+export const FRAME_BYTES = FRAME.width * FRAME.height * 1.5;
 export const FRAMES_PER_SECOND = 30;
 export const FRAMES_PER_SCENE = Math.round(SCENE_SECONDS * FRAMES_PER_SECOND);
 

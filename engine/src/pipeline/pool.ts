@@ -1,0 +1,59 @@
+import { createRequire } from 'node:module';
+import { pathToFileURL } from 'node:url';
+import { adErrorCodeSchema } from '@adstudio/contract';
+import { Tinypool } from 'tinypool';
+import { z } from 'zod';
+import { StageError } from '../errors';
+
+const TYPESCRIPT_LOADER = pathToFileURL(createRequire(import.meta.url).resolve('tsx')).href;
+
+/** An error loses its class on the way back from a child. */
+const sentStageError = z.object({ name: z.literal('StageError'), code: adErrorCodeSchema, message: z.string() });
+
+type Tasks<Module> = { [Name in keyof Module]: (input: never) => unknown };
+
+/**
+ * Child processes that run the functions of one module in `tasks/`, and keep their models loaded between ads.
+ * Heavy work never blocks the caller, and aborting a task kills its process, so nothing can hang.
+ */
+export class Pool<Module extends Tasks<Module>> {
+	private processes: Tinypool | undefined;
+
+	constructor(
+		private readonly module: string,
+		private readonly size: number,
+	) {}
+
+	/** Starts the processes, so that they load while earlier stages run. */
+	start(): Tinypool {
+		// A process that dies while idle is replaced, and one that dies in a task fails that task.
+		this.processes ??= new Tinypool({
+			runtime: 'child_process',
+			filename: new URL(`tasks/${this.module}.ts`, import.meta.url).href,
+			minThreads: this.size,
+			maxThreads: this.size,
+			execArgv: ['--import', TYPESCRIPT_LOADER],
+			env: { ...process.env, DISABLE_SYSTEM_FONTS_LOAD: '1' },
+		}).on('error', () => undefined);
+		return this.processes;
+	}
+
+	async run<Name extends keyof Module & string>(
+		name: Name,
+		input: Parameters<Module[Name]>[0],
+		signal: AbortSignal,
+	): Promise<Awaited<ReturnType<Module[Name]>>> {
+		signal.throwIfAborted();
+		try {
+			return await this.start().run(input, { name, signal });
+		} catch (error) {
+			signal.throwIfAborted();
+			const sent = sentStageError.safeParse(error);
+			throw sent.success ? new StageError(sent.data.code, sent.data.message, { cause: error }) : error;
+		}
+	}
+
+	async close(): Promise<void> {
+		await this.processes?.destroy();
+	}
+}

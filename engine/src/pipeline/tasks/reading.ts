@@ -1,0 +1,4 @@
+import './childProcess';
+
+export { readProduct } from '../../product/readProduct';
+export { writeScript } from '../../script/writeScript';

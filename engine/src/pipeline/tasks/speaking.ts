@@ -1,0 +1,3 @@
+import './childProcess';
+
+export { makeVoiceover } from '../../voice/makeVoiceover';
