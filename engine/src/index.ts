@@ -11,3 +11,5 @@ export { prepareClip } from './footage/prepareClip';
 export { folderAssets } from './pipeline/folderAssets';
 export { createEngine, type LocalEngine } from './pipeline/localEngine';
 export { fetchModels } from './fetchModels';
+export { fetchVoiceModels, voiceSamplePath } from './voice/samples';
+export { testVoiceKey } from './voice/service/testVoiceKey';

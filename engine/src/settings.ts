@@ -24,5 +24,11 @@ export const engineSettingsSchema = z.object({
 	VIDEO_MODEL_DEADLINE_SECONDS: z.coerce.number().positive().default(3600),
 	STAGE_DEADLINE_SECONDS: z.coerce.number().positive().default(900),
 	VOICE_SERVICE_URL: modelServerUrl,
+	VOICE_SERVICE_MODEL: z.string().default('tts-1'),
+	VOICE_SERVICE_VOICES: z
+		.string()
+		.regex(/^[^,]+((,[^,]+){3})?$/, 'must be one voice name, or four with commas between them')
+		.default('nova,shimmer,onyx,fable'),
+	VOICE_SERVICE_TIMEOUT_SECONDS: z.coerce.number().positive().max(600).default(30),
 });
 export type EngineSettings = z.infer<typeof engineSettingsSchema>;

@@ -141,7 +141,7 @@ const RULES: Rule[] = [
 	[/(?<=\d)[x×](?=\d)/gi, () => 'by'],
 	[/(?<=^\p{Sc}?[\d.,:]+)[-–](?=\p{Sc}?\d[^-–]*$)/gu, () => 'to'],
 	[/^[-−](?=\d)/g, () => 'minus'],
-	[/(?<![\d/])\d\/\d(?![\d/])/g, written => FRACTIONS.get(written) ?? written],
+	[/(?<![\d./])(?:1\/[234]|2\/3|3\/4)(?![\d/])/g, written => FRACTIONS.get(written) ?? written],
 	[/(?<=\d)\/(?=(?:5|10)$)/g, () => 'out of'],
 	[/(?<=\d)\/(?=\p{L})/gu, () => 'per'],
 	[/(?<=\d)([ap])\.?m\b/gi, (_, half) => `${half.toUpperCase()}.M`],

@@ -28,7 +28,7 @@ const ABBREVIATIONS = new Map(
 
 /** Said letter by letter, although they could be read as words. */
 const INITIALISMS = new Set(
-	'AA AAA AC AHA AI AM ANC BHA BPA CEO DHA DIY EDP EDT EPA EU EV GPU HDMI ID IP IPA IU LA LED NYC OG SE SUV UK USA USB UV UVA UVB VIP'.split(
+	'AA AAA AC AHA AI AM ANC BHA BPA CEO DHA DIY EDP EDT EPA EU EV GPU HDMI ID IP IPA IU LA LED NY NYC OG SE SUV UK USA USB UV UVA UVB VIP'.split(
 		' ',
 	),
 );
@@ -80,6 +80,7 @@ function sayCore(core: string): string {
 function sayInContext({ core, stop }: Word, before: Word | undefined, after: Word | undefined): string | null {
 	const next = after?.core ?? '';
 	const previous = before && !before.stop ? before.core : '';
+	const stopAfterAbbreviation = stop === '.' && /^\p{Ll}/u.test(next) ? '' : stop;
 	const abbreviation = ABBREVIATIONS.get(core.toLowerCase());
 	if (abbreviation && after) {
 		return abbreviation;
@@ -88,7 +89,7 @@ function sayInContext({ core, stop }: Word, before: Word | undefined, after: Wor
 		return 'number';
 	}
 	if (/^fl$/i.test(before?.core ?? '') && /^oz$/i.test(core)) {
-		return `ounces${stop}`;
+		return `ounces${stopAfterAbbreviation}`;
 	}
 	if (!/\d$/.test(previous)) {
 		return null;
@@ -97,10 +98,10 @@ function sayInContext({ core, stop }: Word, before: Word | undefined, after: Wor
 		return 'by';
 	}
 	if (/^[ap]\.?m$/i.test(core)) {
-		return `${core.charAt(0).toUpperCase()}.M${/^\p{Ll}/u.test(next) && stop === '.' ? '' : stop}`;
+		return `${core.charAt(0).toUpperCase()}.M${stopAfterAbbreviation}`;
 	}
 	const unit = /^in$/i.test(core) ? null : sayUnit(core, previous);
-	return unit && unit + (/^\p{Ll}/u.test(next) && stop === '.' ? '' : stop);
+	return unit && unit + stopAfterAbbreviation;
 }
 
 /**

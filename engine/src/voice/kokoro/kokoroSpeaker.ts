@@ -1,0 +1,75 @@
+import { readFile } from 'node:fs/promises';
+import type { VoiceId } from '@adstudio/contract';
+import { builtFile } from '../../builtFiles';
+import { StageError } from '../../errors';
+import { Tensor } from '../../models/runtime';
+import type { EngineSettings } from '../../settings';
+import type { Speaker, Take } from '../speaker';
+import { spokenForms } from '../spoken/spokenForms';
+import { framesFor, heardSeconds, LEAD_SECONDS, timeWords } from './frames';
+import { TENSORS } from './graph';
+import { openKokoro } from './model';
+import { type Accent, phonemesOf } from './phonemes';
+
+/** Each speed brings its voice to the pace that scripts are planned for. */
+const DELIVERY: Record<VoiceId, { accent: Accent; speed: number }> = {
+	af_heart: { accent: 'en-us', speed: 0.95 },
+	af_bella: { accent: 'en-us', speed: 0.965 },
+	am_michael: { accent: 'en-us', speed: 1.05 },
+	bf_emma: { accent: 'en', speed: 0.96 },
+};
+/** A voice file holds one style of this size for each length of line, from one phoneme up. */
+const STYLE_SIZE = 256;
+const EDGE_TOKEN = 0;
+
+function output<Value>(outputs: Readonly<Record<string, Value>>, name: string): Value {
+	const tensor = outputs[name];
+	if (!tensor) {
+		throw new Error(`The voice model gave no ${name}`);
+	}
+	return tensor;
+}
+
+/** The platform voice. Running it blocks the thread. */
+export async function kokoroSpeaker(settings: EngineSettings, voiceId: VoiceId, signal: AbortSignal): Promise<Speaker> {
+	const { tokenIds, timing, speech } = await openKokoro(settings).catch((cause: unknown) => {
+		throw new StageError('voice', 'The voice model is missing or damaged on the server. Tell its operator.', { cause });
+	});
+	const { accent, speed } = DELIVERY[voiceId];
+	const styles = new Float32Array(Uint8Array.from(await readFile(builtFile(`voices/${voiceId}.bin`))).buffer);
+
+	async function prepare(text: string): Promise<Take> {
+		const phonemes = (await phonemesOf(spokenForms(text), accent)).filter(({ symbol }) => tokenIds.has(symbol));
+		const ids = [EDGE_TOKEN, ...phonemes.flatMap(({ symbol }) => tokenIds.get(symbol) ?? []), EDGE_TOKEN];
+		const style = styles.slice((phonemes.length - 1) * STYLE_SIZE, phonemes.length * STYLE_SIZE);
+		const line = {
+			input_ids: new Tensor('int64', BigInt64Array.from(ids, BigInt), [1, ids.length]),
+			style: new Tensor('float32', style, [1, STYLE_SIZE]),
+		};
+		const timed = await timing.run(line);
+		const wanted = Array.from(output(timed, TENSORS.wantedFrames).data as Float32Array, count => count / speed);
+		return {
+			text,
+			naturalSeconds: heardSeconds(wanted),
+			async speak(seconds) {
+				const frames = framesFor(wanted, seconds);
+				const spoken = await speech.run({
+					...line,
+					[TENSORS.prosody]: output(timed, TENSORS.prosody),
+					[TENSORS.frames]: new Tensor('float32', frames, [1, ids.length]),
+				});
+				const samples = output(spoken, 'waveform').data as Float32Array;
+				return { samples, leadSeconds: LEAD_SECONDS, words: timeWords(text, phonemes, frames) };
+			},
+		};
+	}
+
+	return async texts => {
+		const takes: Take[] = [];
+		for (const text of texts) {
+			signal.throwIfAborted();
+			takes.push(await prepare(text));
+		}
+		return takes;
+	};
+}
