@@ -2,6 +2,7 @@ export { newAssetName } from './assetName';
 export { assetsOf, describeAd } from './describe';
 export { startWork, withCreatorClip, withNewTake } from './edits';
 export { InputError, StageError } from './errors';
+export { checkCopy } from './script/compliance/checkCopy';
 export type { AdBrief } from './script/types';
 export { type EngineSettings, engineSettingsSchema } from './settings';
 export type { VoiceChoice } from './voice/types';

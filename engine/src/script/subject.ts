@@ -1,5 +1,7 @@
-import { type Notice, tidyText } from '@adstudio/contract';
+import type { Notice } from '@adstudio/contract';
 import type { ProductReading } from '../product/types';
+import { RULE_REASONS } from './compliance/types';
+import { type Screened, screenText } from './screening';
 import type { AdBrief } from './types';
 
 /** What a writer is given. Only `displayName` and `reference` may be quoted: the brief holds the words as typed. */
@@ -13,11 +15,31 @@ export interface Subject {
 	notices: Notice[];
 }
 
-function withoutMarkup(text: string): string {
-	return tidyText(text.replace(/[{}*_<>]/g, ' '));
+const LIST = new Intl.ListFormat('en');
+
+function noticesFor({ omissions, markup }: Screened, field: string): Notice[] {
+	const leftOut = (phrases: string[], reason: string) => ({
+		code: 'words_left_out',
+		message: `Left out of the ${field}: ${LIST.format(new Set(phrases.map(phrase => `“${phrase}”`)))}. ${reason}.`,
+	});
+	const banned = [...new Set(omissions.map(({ rule }) => rule))].map(rule =>
+		leftOut(
+			omissions.filter(omission => omission.rule === rule).map(({ phrase }) => phrase),
+			`That is ${RULE_REASONS[rule]}`,
+		),
+	);
+	return markup.length > 0 ? [...banned, leftOut(markup, 'Markup cannot be spoken')] : banned;
 }
 
+/** Leaves banned words out of the name and the reference, and says which and why. */
 export function screenInput(brief: AdBrief, product: ProductReading): Subject {
-	const displayName = withoutMarkup(brief.productName);
-	return { brief, product, displayName, reference: withoutMarkup(brief.referenceText ?? ''), notices: [] };
+	const name = screenText(brief.productName, 'name');
+	const reference = screenText(brief.referenceText ?? '', 'reference');
+	const notices = [...noticesFor(name, 'product name'), ...noticesFor(reference, 'reference')];
+	return { brief, product, displayName: name.text, reference: reference.text, notices };
+}
+
+/** All that the creator and the label have said of the product. */
+export function factsOf({ displayName, reference, product }: Subject): string {
+	return [displayName, reference, product.labelText].filter(Boolean).join('. ');
 }
