@@ -1,0 +1,154 @@
+import { contours } from 'd3-contour';
+import { type Box, clamp, lerp } from '../../geometry';
+import { itemAt } from '../../lists';
+import type { Point } from '../boxes';
+import type { Field } from '../field';
+import { colourDistance, type Picture, sampleColour } from '../picture';
+
+// The model's mask is several pixels coarse. Its outline is traced, moved onto the photo's own edge and smoothed,
+// as one would with a pen tool. Where the photo shows no edge, the outline stays a calm curve.
+
+/** A closed path in the photo's pixels. */
+export type Ring = Point[];
+
+export interface Outline {
+	rings: Ring[];
+	/** The share of the outline that lies on a visible edge. */
+	support: number;
+}
+
+/** Places tried on each side of the traced outline. */
+const STEPS = 10;
+/** The colour difference at which an edge counts for half. Stronger ones saturate, so the nearest edge wins. */
+const HALF_EDGE = 20;
+const VISIBLE_EDGE = 0.2;
+const DRIFT_COST = 0.35;
+const BEND_COST = 0.03;
+
+/** The outline of a mask whose grid was stretched over `crop`. */
+export function traceOutline(logits: Field, picture: Picture, crop: Box): Outline {
+	const across = crop.width / logits.width;
+	const down = crop.height / logits.height;
+	const cell = Math.max(1, across, down);
+	const { coordinates } = contours()
+		.size([logits.width, logits.height])
+		.contour([...logits.values], 0);
+	const snapped = coordinates.flat().map(positions => {
+		const ring = positions.map(([x = 0, y = 0]) => ({ x: crop.x + x * across, y: crop.y + y * down }));
+		return snap(smooth(evenlySpaced(ring, cell / 3), 2), picture, cell);
+	});
+	const strengths = snapped.flatMap(({ strength }) => strength);
+	const support = strengths.filter(strength => strength > VISIBLE_EDGE).length / Math.max(1, strengths.length);
+	return { rings: snapped.map(({ ring }) => ring), support };
+}
+
+function snap(ring: Ring, picture: Picture, cell: number): { ring: Ring; strength: number[] } {
+	const step = Math.max(1.5, 1.1 * cell) / STEPS;
+	const probe = Math.max(0.75, cell / 6);
+	const normals = outwardNormals(ring);
+	const moved = (position: number, distance: number) => {
+		const { x, y } = itemAt(ring, position);
+		const normal = itemAt(normals, position);
+		return { x: x + normal.x * distance, y: y + normal.y * distance };
+	};
+	const colourAt = (position: number, distance: number) => {
+		const { x, y } = moved(position, distance);
+		return sampleColour(picture, x, y);
+	};
+	const edges = ring.map((_, position) =>
+		Array.from({ length: 2 * STEPS + 1 }, (_, place) => {
+			const distance = (place - STEPS) * step;
+			const change = colourDistance(colourAt(position, distance - probe), colourAt(position, distance + probe));
+			return change / (change + HALF_EDGE) + Math.min(change, 150) / 600;
+		}),
+	);
+	const places = bestPath(edges);
+	const strength = places.map((place, position) => itemAt(itemAt(edges, position), place));
+	// The edge's middle is half backdrop, so the cut runs just inside it.
+	const inset = 0.8 * probe;
+	const onEdge = places.map((place, position) => moved(position, (place - STEPS) * step - inset));
+	const crisp = smooth(onEdge, 1.5);
+	const calm = smooth(onEdge, 6);
+	const trust = blur(strength, 3).map(value => clamp((value - VISIBLE_EDGE) / 0.4, 0, 1));
+	const blended = calm.map(({ x, y }, position) => {
+		const target = itemAt(crisp, position);
+		const share = itemAt(trust, position);
+		return { x: lerp(x, target.x, share), y: lerp(y, target.y, share) };
+	});
+	return { ring: blended, strength };
+}
+
+/** The place at each point that gives the most edge for the least drift and bending (Viterbi, round a loop). */
+function bestPath(edges: number[][]): number[] {
+	const overlap = Math.min(edges.length, 30);
+	const lap = [...edges.slice(-overlap), ...edges, ...edges.slice(0, overlap)];
+	let scores = itemAt(lap, 0).map(() => 0);
+	const origins = lap.map(strengths => {
+		const before = scores;
+		const arriving = (from: number, to: number) => (before[from] ?? -Infinity) - BEND_COST * (from - to) ** 2;
+		const origin = strengths.map((_, to) =>
+			[to - 1, to + 1, to - 2, to + 2, to - 3, to + 3].reduce(
+				(a, b) => (arriving(b, to) > arriving(a, to) ? b : a),
+				to,
+			),
+		);
+		scores = strengths.map((edge, to) => arriving(itemAt(origin, to), to) + edge - DRIFT_COST * (to / STEPS - 1) ** 2);
+		return origin;
+	});
+	let place = scores.indexOf(Math.max(...scores));
+	const path = origins.reverse().map(origin => {
+		const here = place;
+		place = itemAt(origin, here);
+		return here;
+	});
+	return path.reverse().slice(overlap, overlap + edges.length);
+}
+
+function evenlySpaced(closed: Ring, spacing: number): Ring {
+	const points = [];
+	let travelled = 0;
+	for (let position = 1; position < closed.length; position++) {
+		const from = itemAt(closed, position - 1);
+		const to = itemAt(closed, position);
+		const length = Math.hypot(to.x - from.x, to.y - from.y);
+		for (; travelled < length; travelled += spacing) {
+			points.push({ x: lerp(from.x, to.x, travelled / length), y: lerp(from.y, to.y, travelled / length) });
+		}
+		travelled -= length;
+	}
+	return points.length > 0 ? points : closed;
+}
+
+/** d3-contour winds every ring, holes too, with the inside on its left. */
+function outwardNormals(ring: Ring): Point[] {
+	return ring.map((_, position) => {
+		const before = around(ring, position - 2);
+		const after = around(ring, position + 2);
+		const length = Math.hypot(after.x - before.x, after.y - before.y) || 1;
+		return { x: (before.y - after.y) / length, y: (after.x - before.x) / length };
+	});
+}
+
+function smooth(ring: Ring, sigma: number): Ring {
+	const along = (axis: keyof Point) =>
+		blur(
+			ring.map(point => point[axis]),
+			sigma,
+		);
+	const ys = along('y');
+	return along('x').map((x, position) => ({ x, y: itemAt(ys, position) }));
+}
+
+function blur(loop: number[], sigma: number): number[] {
+	const radius = Math.ceil(2.5 * sigma);
+	const weights = Array.from({ length: 2 * radius + 1 }, (_, tap) => Math.exp(-(((tap - radius) / sigma) ** 2) / 2));
+	const total = weights.reduce((sum, weight) => sum + weight);
+	return loop.map(
+		(_, position) =>
+			weights.reduce((sum, weight, tap) => sum + weight * around(loop, position + tap - radius), 0) / total,
+	);
+}
+
+function around<Item>(loop: Item[], position: number): Item {
+	return itemAt(loop, position % loop.length);
+}

@@ -1,0 +1,130 @@
+import { mkdtemp, open, rm, symlink, writeFile } from 'node:fs/promises';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
+import onnxProto, { type onnx as Onnx } from 'onnx-proto';
+import { z } from 'zod';
+import { openSession, type Session } from '../../models/runtime';
+
+const { onnx } = onnxProto;
+const { FLOAT, INT64 } = onnx.TensorProto.DataType;
+const { AttributeType } = onnx.AttributeProto;
+
+const WEIGHTS_LINK = 'weights.safetensors';
+const LENGTH_BYTES = 8;
+const weightSchema = z.object({
+	dtype: z.literal('F32'),
+	shape: z.array(z.int()),
+	data_offsets: z.tuple([z.int(), z.int()]),
+});
+
+/** The name of a tensor in the graph. */
+export type Value = string;
+type Attributes = Record<string, number | number[] | string | { float: number }>;
+
+/** An ONNX graph under construction. Its weights stay in a safetensors file, which the runtime reads in place. */
+export class Graph {
+	private readonly nodes: Onnx.INodeProto[] = [];
+	private readonly constants = new Map<Value, Onnx.ITensorProto>();
+	private readonly inputs: Onnx.IValueInfoProto[] = [];
+	private readonly outputs: Onnx.IValueInfoProto[] = [];
+
+	constructor(
+		private readonly header: Record<string, unknown>,
+		private readonly dataStart: number,
+	) {}
+
+	/** A string in the shape names a size that varies between runs. */
+	input(name: string, shape: (number | string)[]): Value {
+		const dim = shape.map(size => (typeof size === 'string' ? { dimParam: size } : { dimValue: size }));
+		this.inputs.push({ name, type: { tensorType: { elemType: FLOAT, shape: { dim } } } });
+		return name;
+	}
+
+	output(name: string, value: Value): void {
+		this.nodes.push({ opType: 'Identity', input: [value], output: [name] });
+		this.outputs.push({ name, type: { tensorType: { elemType: FLOAT } } });
+	}
+
+	weight(name: string): Value {
+		const { shape, data_offsets: offsets } = weightSchema.parse(this.header[name], {
+			error: () => `The model has no 32-bit weight named ${name}.`,
+		});
+		const place = { location: WEIGHTS_LINK, offset: this.dataStart + offsets[0], length: offsets[1] - offsets[0] };
+		return this.constant({
+			name,
+			dims: shape,
+			dataType: FLOAT,
+			dataLocation: onnx.TensorProto.DataLocation.EXTERNAL,
+			externalData: Object.entries(place).map(([key, value]) => ({ key, value: String(value) })),
+		});
+	}
+
+	floats(values: number[], dims = [values.length]): Value {
+		return this.constant({ dims, dataType: FLOAT, floatData: values });
+	}
+
+	ints(values: number[], dims = [values.length]): Value {
+		return this.constant({ dims, dataType: INT64, int64Data: values });
+	}
+
+	op(opType: string, input: Value[], attributes: Attributes = {}): Value {
+		const name = `${opType}${this.nodes.length}`;
+		const attribute = Object.entries(attributes).map(([key, value]) => ({ name: key, ...encodeAttribute(value) }));
+		this.nodes.push({ opType, input, output: [name], attribute });
+		return name;
+	}
+
+	encode(): Uint8Array {
+		const initializer = [...this.constants.values()];
+		const graph = { name: 'network', node: this.nodes, initializer, input: this.inputs, output: this.outputs };
+		return onnx.ModelProto.encode({ irVersion: 8, opsetImport: [{ version: 17 }], graph }).finish();
+	}
+
+	private constant(tensor: Onnx.ITensorProto): Value {
+		const name = tensor.name ?? `constant${this.constants.size}`;
+		this.constants.set(name, { ...tensor, name });
+		return name;
+	}
+}
+
+function encodeAttribute(value: Attributes[string]): Onnx.IAttributeProto {
+	if (typeof value === 'number') {
+		return { type: AttributeType.INT, i: value };
+	}
+	if (typeof value === 'string') {
+		return { type: AttributeType.STRING, s: Buffer.from(value) };
+	}
+	return Array.isArray(value)
+		? { type: AttributeType.INTS, ints: value }
+		: { type: AttributeType.FLOAT, f: value.float };
+}
+
+/** Opens the network that `describe` draws over the weights in a safetensors file. */
+export async function openNetwork(weightsPath: string, describe: (graph: Graph) => void): Promise<Session> {
+	const graph = await emptyGraph(weightsPath);
+	describe(graph);
+	// ONNX looks for weights beside the graph, and the model's own folder may be read-only.
+	const dir = await mkdtemp(join(tmpdir(), 'adstudio-network-'));
+	try {
+		await symlink(weightsPath, join(dir, WEIGHTS_LINK));
+		await writeFile(join(dir, 'graph.onnx'), graph.encode());
+		return await openSession(join(dir, 'graph.onnx'));
+	} finally {
+		await rm(dir, { recursive: true });
+	}
+}
+
+async function emptyGraph(weightsPath: string): Promise<Graph> {
+	const file = await open(weightsPath);
+	try {
+		const read = async (length: number, position: number) =>
+			(await file.read(Buffer.alloc(length), 0, length, position)).buffer;
+		const length = Number((await read(LENGTH_BYTES, 0)).readBigUInt64LE());
+		if (length > (await file.stat()).size) {
+			throw new Error(`${weightsPath} is not a safetensors file.`);
+		}
+		return new Graph(JSON.parse((await read(length, LENGTH_BYTES)).toString()), LENGTH_BYTES + length);
+	} finally {
+		await file.close();
+	}
+}

@@ -1,0 +1,73 @@
+import type { Shape } from './shape';
+import { anyOf, textOf, type Words } from './words';
+
+const UNPACKAGED = 'no packaging';
+const UNKNOWN = 'as pictured';
+
+const CONTAINER = anyOf(`(?:spray|pump|dropper|squeeze|glass|plastic)_bottle bottle (?:glass_)?jar (?:squeeze_)?tube
+	carton tub pouch sachet tin (?:gift_)?box blister_pack
+	(?<=(?:\\ba|\\bper|\\beach|\\d\\s?(?:ml|cl|oz)|alumini?um|slim|tall)\\s)can can(?=s|\\sof\\b) (?<=\\d\\s?(?:g|kg|oz|lb)\\s)bag`);
+
+/** Goods that are photographed lying flat, hanging or worn. */
+const SOFT_GOODS = anyOf(`hoodie (?:t_|sweat)?shirt tee tank_top sweater jumper cardigan jacket coat dress skirt jeans
+	trousers pants leggings shorts sock scarf glove bra swimsuit necklace bracelet earring towel blanket rug leash`);
+const HARD_GOODS = anyOf(`shoe sneaker trainer loafer boot sandal slipper hat backpack handbag tote wallet belt watch
+	ring (?:sun)?glasses collar harness (?:hair_)?dryer straightener headphone earbud speaker charger keyboard mouse
+	camera phone lamp clock mug cup bowl vase teapot kettle pan knife blender toy plush(?:ie)? mat dumbbell notebook pen
+	chair pillow cushion`);
+
+interface Guess {
+	contents: RegExp;
+	packaging: string;
+	fits(shape: Shape): boolean;
+}
+
+const isTall = ({ form, tallness }: Shape) => form === 'straight' && tallness > 1.4;
+const isSquat = ({ form, tallness }: Shape) => form === 'straight' && tallness <= 1.4;
+
+/** The usual pack of some contents, where the outline agrees. The first that fits is taken. */
+const GUESSES: Guess[] = [
+	{ contents: anyOf('lipstick lip_balm mascara'), packaging: 'tube', fits: () => true },
+	{ contents: anyOf('beer ipa lager ale stout cider soda cola seltzer energy_drink'), packaging: 'can', fits: isTall },
+	{
+		contents: anyOf('milk juice \\p{L}*gh?urt broth'),
+		packaging: 'carton',
+		fits: shape => isTall(shape) && shape.tallness > 1.8,
+	},
+	{
+		contents: anyOf('nut chip crisp granola coffee jerky treat snack'),
+		packaging: 'pouch',
+		fits: ({ form }) => form === 'straight',
+	},
+	{
+		contents: anyOf('powder creatine superfood supplement probiotic \\p{L}*gh?urt ice_cream'),
+		packaging: 'tub',
+		fits: ({ form }) => form === 'straight',
+	},
+	{ contents: anyOf('candle cream balm scrub jam honey butter'), packaging: 'jar', fits: isSquat },
+];
+
+/** The pack that the creator names, or nothing. */
+export function packagingNamed(words: Words): string {
+	return CONTAINER.exec(textOf(words))?.[1]?.toLowerCase() ?? '';
+}
+
+/** Never empty. `shape` is null when there is no outline to trust. */
+export function packagingSeen(words: Words, labelText: string, shape: Shape | null): string {
+	const text = `${textOf(words)} ${labelText}`;
+	const guess = shape && GUESSES.find(({ contents, fits }) => contents.test(text) && fits(shape));
+	const isBare = [SOFT_GOODS, HARD_GOODS].some(goods => goods.test(words.productName));
+	return packagingNamed(words) || (isBare ? UNPACKAGED : (guess?.packaging ?? packagingOfShape(shape, labelText)));
+}
+
+export function isSoftGoods(words: Words): boolean {
+	return SOFT_GOODS.test(words.productName);
+}
+
+/** Only a thing with a label is taken for a pack. */
+function packagingOfShape(shape: Shape | null, labelText: string): string {
+	if (!shape || !labelText || shape.form === 'irregular') {
+		return UNKNOWN;
+	}
+	return { necked: 'bottle', tapered: 'tube', straight: isTall(shape) ? 'tall pack' : 'wide pack' }[shape.form];
+}
