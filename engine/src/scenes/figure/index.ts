@@ -1,4 +1,4 @@
-export { ACTION_NAMES, type ActionName } from './actions';
+export { ACTION_NAMES, type ActionFacts, type ActionName, describeAction } from './actions';
 export { castPerson } from './cast';
 export { actionLayout, figureDraw } from './picture';
 export { RITUAL_ACTIONS, type RitualActions } from './rituals';

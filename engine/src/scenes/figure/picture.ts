@@ -1,22 +1,144 @@
-import type { Draw } from '../../render/frame';
-import type { ActionName } from './actions';
+import type { Box, Size } from '../../geometry';
+import { type Draw, FRAMES_PER_SECOND } from '../../render/frame';
+import { type Action, stage, type Tableau } from './action';
+import { type ActionName, ACTIONS } from './actions';
+import { ink, soften } from './ink';
+import { type Extent, extentOf, type Spot } from './shapes';
+import { steps } from './space';
+import { type Lens, Stencil } from './stencil';
 import type { ActionLayout, FigureLook, Framing, Person, Point } from './types';
 
-export function actionLayout(_person: Person, _action: ActionName, { height, crop }: Framing): ActionLayout {
-	const tall = crop ? height / 2 : height;
-	const body = { x: -height / 6, y: -tall, width: height / 3, height: tall };
-	return { seconds: 1, bounds: body, body, head: { x: 0, y: height * 0.07 - tall }, groundSpeed: 0 };
+const STANDING_HEIGHT = 175;
+const STANDING_WAIST = 92;
+/** Covers what moves between the moments at which a loop is measured. */
+const MEASURING_MARGIN = 4;
+const MEASURED_MOMENTS = 16;
+/** Beyond this a picture is painted smaller, and so softer, to bound its time and memory. */
+const MOST_PIXELS = 260_000;
+/** The softness, in its own pixels, of a picture that is softened once and scaled up. */
+const SOFTNESS = 0.85;
+const CLEAR_BORDER = 3;
+const BACKDROP_ALPHA = 120;
+const RIM_CENTIMETRES = 0.8;
+
+/** In centimetres. */
+interface Measure {
+	whole: Extent;
+	body: Extent;
+	head: Spot;
 }
 
-/** Draws the action's bounding box until the body is ported. */
-export function figureDraw(
-	person: Person,
-	action: ActionName,
-	_seconds: number,
-	look: FigureLook,
-	anchor: Point,
-): Draw {
-	const { bounds } = actionLayout(person, action, look);
-	const picture = { key: 'figure', width: 2, height: 2, paint: () => new Uint8Array(16).fill(90) };
-	return { ...bounds, x: anchor.x + bounds.x, y: anchor.y + bounds.y, picture };
+const MOST_MEASURES = 256;
+const measures = new Map<string, Measure>();
+
+function measure(person: Person, name: ActionName, crop: Framing['crop']): Measure {
+	const key = JSON.stringify([person, name, crop]);
+	const known = measures.get(key);
+	if (known) {
+		return known;
+	}
+	const action = ACTIONS[name];
+	const base = crop ? (action.waist ?? STANDING_WAIST) : 0;
+	const moments = steps(1 / MEASURED_MOMENTS, 1, MEASURED_MOMENTS - 1).map(phase => stage(person, action, phase));
+	const mean = (axis: 0 | 1) => moments.reduce((sum, { actor }) => sum + actor.head[axis], 0) / moments.length;
+	const measured: Measure = {
+		whole: extentOf(
+			moments.flatMap(({ actor, props, backdrop }) => [...actor.shapes, ...props, ...backdrop]),
+			base,
+		),
+		body: extentOf(
+			moments.flatMap(({ actor }) => actor.shapes),
+			base,
+		),
+		head: [mean(0), mean(1)],
+	};
+	if (measures.size >= MOST_MEASURES) {
+		measures.clear();
+	}
+	measures.set(key, measured);
+	return measured;
+}
+
+/** Where an action lies round its anchor. Every length is in proportion to `height`. */
+export function actionLayout(person: Person, name: ActionName, { height, facing, crop }: Framing): ActionLayout {
+	const { seconds, stride = 0 } = ACTIONS[name];
+	const { whole, body, head } = measure(person, name, crop);
+	const scale = height / STANDING_HEIGHT;
+	const side = facing === 'right' ? 1 : -1;
+	function toBox({ left, right, bottom, top }: Extent, margin: number): Box {
+		const tall = (top - bottom + margin) * scale;
+		const x = ((side > 0 ? left : -right) - margin) * scale;
+		return { x, y: -tall, width: (right - left + 2 * margin) * scale, height: tall };
+	}
+	return {
+		seconds,
+		bounds: toBox(whole, MEASURING_MARGIN),
+		body: toBox(body, 0),
+		head: { x: head[0] * side * scale, y: (whole.bottom - head[1]) * scale },
+		groundSpeed: (stride / seconds) * side * scale,
+	};
+}
+
+/** The phase of the frame that shows a time. */
+function shownPhase({ seconds: length, calm }: Action, seconds: number): number {
+	const count = Math.round(length * FRAMES_PER_SECOND);
+	const frame = ((Math.round(seconds * FRAMES_PER_SECOND) % count) + count) % count;
+	const held = calm && frame / count >= calm[0] && frame / count < calm[1];
+	return (held ? frame - (frame % 2) : frame) / count;
+}
+
+function paintMask({ actor, props, backdrop }: Tableau, size: Size, lens: Lens): Uint8Array {
+	const alpha = new Uint8Array(size.width * size.height);
+	const layers = [
+		{ shapes: backdrop, strength: BACKDROP_ALPHA },
+		{ shapes: [...actor.shapes, ...props], strength: 255 },
+	];
+	for (const { shapes, strength } of layers.filter(layer => layer.shapes.length > 0)) {
+		const stencil = new Stencil(size, lens);
+		shapes.forEach(shape => stencil.fill(shape));
+		stencil.print(alpha, strength);
+	}
+	soften(alpha, size);
+	return alpha;
+}
+
+/** An action at a time since its start, standing on `anchor`. All frames of a loop share one box. */
+export function figureDraw(person: Person, name: ActionName, seconds: number, look: FigureLook, anchor: Point): Draw {
+	const action = ACTIONS[name];
+	const phase = shownPhase(action, seconds);
+	const { bounds } = actionLayout(person, name, look);
+	// Frame pixels to one of the picture's: scaling up gives the blur for nothing.
+	const coarseness = Math.max(1, look.blur / SOFTNESS, Math.sqrt((bounds.width * bounds.height) / MOST_PIXELS));
+	const size = {
+		width: Math.ceil(bounds.width / coarseness) + 2 * CLEAR_BORDER,
+		height: Math.ceil(bounds.height / coarseness) + CLEAR_BORDER,
+	};
+	const left = bounds.x - CLEAR_BORDER * coarseness;
+	const down = look.flipped ? 1 : -1;
+
+	function paint(): Uint8Array {
+		const scale = look.height / STANDING_HEIGHT / coarseness;
+		const base = measure(person, name, look.crop).whole.bottom;
+		const alpha = paintMask(stage(person, action, phase), size, {
+			offsetX: -left / coarseness,
+			offsetY: (look.flipped ? 0 : size.height) - base * scale * down,
+			scaleX: look.facing === 'right' ? scale : -scale,
+			scaleY: scale * down,
+		});
+		const reach = Math.max(1, Math.round(RIM_CENTIMETRES * scale));
+		const rim = look.rim && {
+			color: look.rim.color,
+			towardsX: look.rim.from === 'left' ? -reach : reach,
+			towardsY: Math.ceil(reach / 2) * down,
+		};
+		return ink(alpha, size, look.color, rim);
+	}
+
+	return {
+		picture: { key: JSON.stringify(['figure', name, phase, look, person]), ...size, paint },
+		x: anchor.x + left,
+		y: look.flipped ? anchor.y : anchor.y - size.height * coarseness,
+		width: size.width * coarseness,
+		height: size.height * coarseness,
+	};
 }

@@ -1,0 +1,39 @@
+import { type Actor, perform, type Performance } from './body/actor';
+import type { Shape } from './shapes';
+import type { Person } from './types';
+
+export interface Moment extends Actor {
+	phase: number;
+	person: Person;
+}
+
+export interface Action extends Performance {
+	/** What the person is doing, for a scene's prompt. */
+	phrase: string;
+	/** Set where the action makes sense only there. */
+	setting?: 'indoors' | 'outdoors';
+	/** Shows the life before, in home clothes. */
+	today?: boolean;
+	/** Centimetres travelled in one loop. */
+	stride?: number;
+	/** The part of the loop that moves slowly enough for every second frame to be left out. */
+	calm?: readonly [from: number, to: number];
+	/** The height at which a waist-up crop ends, if not a standing person's hips. */
+	waist?: number;
+	/** Props, furniture and companions, as dark as the person. */
+	props?(moment: Moment): Shape[];
+	/** Things behind the person, drawn fainter so that the outline reads against them. */
+	backdrop?(moment: Moment): Shape[];
+}
+
+export interface Tableau {
+	actor: Actor;
+	props: Shape[];
+	backdrop: Shape[];
+}
+
+export function stage(person: Person, action: Action, phase: number): Tableau {
+	const actor = perform(person, action.today ? person.home : person.out, action, phase);
+	const moment = { ...actor, phase, person };
+	return { actor, props: action.props?.(moment) ?? [], backdrop: action.backdrop?.(moment) ?? [] };
+}

@@ -1,0 +1,202 @@
+import type { Action } from '../action';
+import { track, wave } from '../curves';
+import { type Arm, arm, keyed, layered, type Motion, pinned, planted, type Pose } from '../pose';
+import { sittingPet } from '../props/animals';
+import { DESK, DESK_LAMP, DESK_TOP, laptop, OFFICE_CHAIR } from '../props/furniture';
+import { MUG, PAPER_BALL, PAPER_PLANE, paperPile, PENCIL, pottedPlant } from '../props/things';
+import { line, place, polygon } from '../shapes';
+import { ALWAYS, OPEN, SEATED, typing } from './poses';
+
+const AT_DESK = { seconds: 3.2, yaw: 90, setting: 'indoors', waist: 66 } as const;
+const FURNITURE = [...DESK, ...OFFICE_CHAIR];
+
+function atKeyboard(motion: Motion, taps: number): Motion {
+	return layered(motion, phase => ({
+		leftArm: typing(pinned([10, 81, 41], { roll: 85 }), phase, taps, 0),
+		rightArm: typing(pinned([10, 81, 45], { roll: 85 }), phase, taps, 0.45),
+	}));
+}
+
+const HUNCHED = atKeyboard(
+	keyed(
+		SEATED,
+		[0, { hips: [2, 0, 0], chest: [36, 0, 0], head: [12, 0, 0] }],
+		[0.6, { hips: [4, 0, 0], chest: [42, 0, 0], head: [24, 0, 0] }],
+	),
+	9,
+);
+const IN_HAIR = arm([7, 0, 13], { from: 'head', elbow: [0.15, -1, 0.5], roll: -20, flex: 14, curl: 0.3, spread: 0.8 });
+const LEANING_BACK: Partial<Pose> = { hips: [-14, 0, 0], chest: [-16, 0, 0], head: [-16, 0, 0] };
+const PEN_HAND: Partial<Arm> = { roll: 55, curl: 0.55, elbow: [0.6, -1, -0.5] };
+
+const lid = track([0, 108], [0.07, 108], [0.25, 3], [0.85, 3], [0.97, 100]);
+const lidHand = (ahead: number, up: number) =>
+	pinned([8, up, ahead], { roll: 85, curl: 0.2, flex: 12, elbow: [0.4, -1, -0.3] });
+const stretched = (side: number) => pinned([24, 146, -26 + side * 7], { ...OPEN, elbow: [1, 0, 0.4], roll: 0 });
+
+export const AT_THE_DESK = {
+	deskHunch: {
+		...AT_DESK,
+		phrase: 'hunched over a laptop at the desk',
+		today: true,
+		calm: ALWAYS,
+		motion: HUNCHED,
+		props: () => [...FURNITURE, ...laptop(), ...DESK_LAMP],
+	},
+	deskPetWaits: {
+		...AT_DESK,
+		phrase: 'working at the laptop while the pet waits',
+		today: true,
+		calm: ALWAYS,
+		waist: 26,
+		motion: HUNCHED,
+		props: ({ person, phase }) => [
+			...FURNITURE,
+			...laptop(),
+			...place(sittingPet(person.pet, phase, { gaze: 26 + 6 * wave(phase), wags: 3 }), [-66, 0]),
+		],
+	},
+	deskOverwhelmed: {
+		...AT_DESK,
+		phrase: 'head in hands at a desk piled with papers',
+		today: true,
+		calm: ALWAYS,
+		motion: keyed(
+			{ ...SEATED, hips: [14, 0, 0], leftArm: IN_HAIR, rightArm: { ...IN_HAIR, at: [7, -3, 14] } },
+			[0, { chest: [38, 0, 0], head: [36, 0, -6] }],
+			[0.35, { chest: [33, 0, 0], head: [28, 0, 6] }],
+			[0.7, { chest: [42, 0, 0], head: [46, 0, 0] }],
+		),
+		props: () => [
+			...FURNITURE,
+			...place(paperPile(7), [72, DESK_TOP]),
+			...place(paperPile(13), [97, DESK_TOP]),
+			...place(PAPER_BALL, [84, 0]),
+		],
+	},
+	deskDaydream: {
+		...AT_DESK,
+		phrase: 'leaning back from the desk, flying a paper plane',
+		today: true,
+		calm: ALWAYS,
+		motion: layered(
+			keyed(
+				{ ...SEATED, ...LEANING_BACK, leftArm: pinned([12, 66, 20], { roll: 80 }) },
+				[0, {}],
+				[0.5, { head: [-24, 0, 0] }],
+			),
+			phase => ({
+				rightArm: arm([2, 20 + 7 * wave(phase, 1, 0.25), 33 + 6 * wave(phase)], { curl: 0.55, elbow: [0.3, -1, 0.2] }),
+			}),
+		),
+		props: ({ right, phase }) => [
+			...FURNITURE,
+			...laptop(),
+			...place(PAPER_PLANE, [right[0] + 2, right[1] + 3], { angle: 14 + 14 * wave(phase) }),
+		],
+	},
+	blankPage: {
+		...AT_DESK,
+		phrase: 'tapping a pencil over a blank page',
+		today: true,
+		calm: ALWAYS,
+		motion: layered(
+			keyed(
+				{ ...SEATED, hips: [8, 0, 0], leftArm: arm([6, -2, -9], { from: 'head', elbow: [0.3, -0.6, 1], flex: 30 }) },
+				[0, { chest: [28, 0, 0], head: [34, 0, 0] }],
+				[0.5, { chest: [24, 0, 0], head: [24, 0, 0] }],
+			),
+			phase => ({ rightArm: pinned([14, 81, 50], { ...PEN_HAND, flex: 10 * wave(phase, 6) }) }),
+		),
+		props: ({ right, phase }) => [
+			...FURNITURE,
+			line(0.6, [46, DESK_TOP + 0.6], [76, DESK_TOP + 0.6]),
+			...place(PENCIL, right, { angle: -55 + 22 * wave(phase, 6) }),
+			...(
+				[
+					[86, DESK_TOP],
+					[97, DESK_TOP],
+					[92, DESK_TOP + 7],
+					[78, 0],
+					[92, 0],
+				] as const
+			).flatMap(spot => place(PAPER_BALL, spot, { mirrored: spot[0] > 90 })),
+		],
+	},
+	closeLaptop: {
+		...AT_DESK,
+		phrase: 'closing the laptop and stretching',
+		seconds: 4.8,
+		calm: [0.56, 0.72],
+		motion: keyed(
+			{ ...SEATED, leftArm: pinned([12, 80, 34], { roll: 85 }) },
+			[0, { hips: [14, 0, 0], chest: [26, 0, 0], rightArm: lidHand(68, 105) }],
+			[0.07, { hips: [14, 0, 0], chest: [26, 0, 0], rightArm: lidHand(69, 106) }],
+			[0.16, { hips: [8, 0, 0], chest: [18, 0, 0], rightArm: lidHand(49, 102) }],
+			[0.26, { rightArm: lidHand(40, 81) }],
+			[
+				0.37,
+				{
+					hips: [-8, 0, 0],
+					chest: [-4, 0, 0],
+					head: [0, 0, 0],
+					leftArm: pinned([20, 112, 22], { elbow: [0.6, -1, 0.4] }),
+					rightArm: pinned([20, 116, 24], { elbow: [0.6, -1, 0.4] }),
+				},
+			],
+			[0.5, { ...LEANING_BACK, leftArm: stretched(-1), rightArm: stretched(1) }],
+			[
+				0.7,
+				{ ...LEANING_BACK, chest: [-21, 0, 0], head: [-26, 0, 0], leftArm: stretched(-1.8), rightArm: stretched(0.4) },
+			],
+			[
+				0.78,
+				{
+					leftArm: pinned([20, 108, 26], { elbow: [0.6, -1, 0.4] }),
+					rightArm: pinned([20, 108, 30], { elbow: [0.6, -1, 0.4] }),
+				},
+			],
+			[0.85, { rightArm: lidHand(40, 81) }],
+			[0.91, { hips: [8, 0, 0], chest: [18, 0, 0], rightArm: lidHand(49, 102) }],
+		),
+		props: ({ phase }) => [...FURNITURE, ...laptop(lid(phase)), ...place(MUG, [92, DESK_TOP])],
+	},
+	deskFlow: {
+		...AT_DESK,
+		phrase: 'sitting tall and typing at a clear desk',
+		motion: atKeyboard(
+			keyed(
+				{ ...SEATED, hips: [7, 0, 0], rightLeg: planted(11, 38, 0, { knee: [0, 1, 1] }) },
+				[0, { chest: [2, 0, 0], head: [3, 0, 0] }],
+				[0.4, { chest: [5, 0, 0], head: [9, 0, 0] }],
+				[0.6, { chest: [3, 0, 0], head: [1, 0, 0] }],
+			),
+			14,
+		),
+		props: ({ phase }) => [...FURNITURE, ...laptop(), ...place(pottedPlant(phase), [99, DESK_TOP], { scale: 0.6 })],
+	},
+	sketch: {
+		...AT_DESK,
+		phrase: 'writing and sketching in a notebook',
+		motion: layered(
+			keyed(
+				{ ...SEATED, hips: [8, 0, 0], leftArm: pinned([16, 79, 38], { roll: 85 }) },
+				[0, { chest: [16, 0, 0], head: [26, 0, 0] }],
+				[0.6, { chest: [20, 0, 0], head: [20, 0, 0] }],
+			),
+			phase => ({
+				rightArm: pinned(
+					[10, 88 + 1.4 * wave(phase) + 0.6 * wave(phase, 9), 45 + 4 * wave(phase) + 1.5 * wave(phase, 9, 0.25)],
+					PEN_HAND,
+				),
+			}),
+		),
+		props: ({ right }) => [
+			...FURNITURE,
+			line(1.1, [42, DESK_TOP + 1], [76, DESK_TOP + 13]),
+			polygon([66, DESK_TOP + 9], [68, DESK_TOP + 9], [75, DESK_TOP], [73, DESK_TOP]),
+			...place(PENCIL, [right[0] + 2, right[1]], { angle: 28 }),
+			...place([...MUG, ...[-14, 3, 16].map(lean => line(0.5, [0, 4], [lean / 3, 19]))], [93, DESK_TOP]),
+		],
+	},
+} satisfies Record<string, Action>;

@@ -1,0 +1,315 @@
+import type { Action } from '../action';
+import { track, wave } from '../curves';
+import { arm, keyed, layered, leg, pinned, planted, type Pose } from '../pose';
+import { ARMCHAIR, ARMCHAIR_ARM, curtain, floorLamp, STOVE, table } from '../props/furniture';
+import {
+	BROOM,
+	CONTROLLER,
+	OPEN_BOOK,
+	PAN,
+	PENCIL,
+	pottedPlant,
+	SHOPPING_BAG,
+	sprinkle,
+	steam,
+	WATERING_CAN,
+} from '../props/things';
+import { headphones } from '../props/worn';
+import { between, blob, line, place, polygon, slab, type Spot } from '../shapes';
+import { cos, sin, steps } from '../space';
+import { ALWAYS, FIST, HANGING, HOLDING, ON_HIP, SEATED, STANDING } from './poses';
+
+const INDOORS = { setting: 'indoors', seconds: 3.2, yaw: 90 } as const;
+
+function drawingCurtains(out: number, up: number): Partial<Pose> {
+	const hand = arm([out, up, 14], { curl: 0.75, elbow: [0.5, -1, 0] });
+	return { leftArm: hand, rightArm: hand };
+}
+
+const bagHand = (up: number, ahead: number) =>
+	pinned([12, up, ahead], { curl: 0.85, roll: 70, elbow: [0.3, -1, -0.4] });
+const bagSwing = track([0, 0], [0.12, 0], [0.24, 9], [0.38, -7], [0.52, 4], [0.66, -2], [0.8, -4], [0.94, 0]);
+
+const panLift = track([0, 0], [0.18, -2], [0.34, 9], [0.56, 3], [0.72, -1]);
+const toss = track([0, 0], [0.26, 0], [0.46, 1], [0.68, 0]);
+const pageAngle = track([0, -32], [0.5, -32], [0.74, 18], [0.97, 18]);
+
+const sweepAt = track([0, 78], [0.42, 38], [0.55, 40]);
+function broomAt(phase: number): { foot: Spot; angle: number; grip(along: number): Spot } {
+	const x = sweepAt(phase);
+	const angle = 8 + (x - 38) * 0.5;
+	const foot: Spot = [x, 3 + 2.5 * (1 - wave(phase))];
+	return { foot, angle, grip: along => [x - sin(angle) * along, foot[1] + cos(angle) * along] };
+}
+
+const GAMING: Pose = {
+	...SEATED,
+	root: [0, 49, 0],
+	hips: [8, 0, 0],
+	leftLeg: planted(15, 46, 0, { knee: [0.2, 1, 1] }),
+	rightLeg: planted(15, 40, -14, { knee: [0.2, 1, 1] }),
+};
+const SCREEN = [
+	...table(84, 122, 52),
+	line(1.6, [104, 52], [104, 66]),
+	polygon([92, 66], [114, 60], [114, 122], [92, 114]),
+];
+
+export const HOME_LIFE = {
+	openCurtains: {
+		...INDOORS,
+		phrase: 'throwing the curtains open',
+		seconds: 4.8,
+		yaw: 0,
+		calm: [0.36, 0.8],
+		motion: keyed(
+			STANDING,
+			[0, { ...drawingCurtains(9, 4), head: [6, 0, 20] }],
+			[0.04, { ...drawingCurtains(8, 5), head: [6, 0, 20] }],
+			[0.26, { ...drawingCurtains(44, 20), head: [-14, 0, 62], chest: [-7, 2, 0] }],
+			[0.8, { ...drawingCurtains(42, 14), head: [-8, 0, 74], root: [5, 95, 0] }],
+		),
+		props: () => [line(1.2, [-92, 209], [92, 209])],
+		backdrop: ({ left, right, phase }) => [
+			...curtain(88, left, 5 * wave(phase, 2, 0.4)),
+			...curtain(-88, right, -5 * wave(phase, 2, 0.45)),
+		],
+	},
+	pickUp: {
+		phrase: 'picking a bag up from the table and holding it high',
+		seconds: 4.8,
+		yaw: 84,
+		calm: [0.42, 0.74],
+		waist: 72,
+		motion: keyed(
+			{ ...STANDING, leftArm: arm([7, -50, -7]) },
+			[0, { hips: [7, -3, 0], chest: [14, 0, 8], head: [22, 0, 0], rightArm: bagHand(115, 45) }],
+			[0.07, { hips: [8, -3, 0], chest: [15, 0, 8], head: [24, 0, 0], rightArm: bagHand(115, 45) }],
+			[0.3, { chest: [-5, 2, 8], head: [2, 0, 0], rightArm: bagHand(153, 38) }],
+			[0.5, { chest: [-6, 2, 8], head: [6, 7, 8], rightArm: bagHand(151, 37) }],
+			[0.74, { chest: [-4, 2, 8], head: [-6, 0, 0], rightArm: bagHand(153, 39) }],
+		),
+		props: ({ right, phase }) => [...table(32, 82, 78), ...place(SHOPPING_BAG, right, { angle: bagSwing(phase) })],
+	},
+	read: {
+		...INDOORS,
+		phrase: 'reading in an armchair by a lamp',
+		seconds: 4,
+		calm: ALWAYS,
+		waist: 48,
+		motion: keyed(
+			{
+				...SEATED,
+				root: [0, 49, 0],
+				hips: [-22, 0, 0],
+				leftArm: arm([-4, -15, 33], HOLDING),
+				rightArm: arm([-4, -17, 34], HOLDING),
+				leftLeg: planted(9, 46, 0, { knee: [0, 1, 1] }),
+			},
+			[0, { chest: [-6, 0, 0], head: [16, 0, 0], rightLeg: leg([-4, 34, 66], -6, { knee: [0, 1, 0.4] }) }],
+			[0.5, { chest: [-5, 0, 0], head: [22, 0, 0], rightLeg: leg([-4, 37, 68], 8, { knee: [0, 1, 0.4] }) }],
+		),
+		props({ right, phase }) {
+			const page = place([line(0.4, [0, 0], [0, 18])], [1, 0], { angle: pageAngle(phase) });
+			return [
+				...ARMCHAIR,
+				...floorLamp(-64),
+				...place([...OPEN_BOOK, ...page], [right[0] + 1, right[1] + 2], { angle: 4 }),
+			];
+		},
+		backdrop: () => ARMCHAIR_ARM,
+	},
+	cook: {
+		...INDOORS,
+		phrase: 'tossing food in a pan at the stove',
+		seconds: 1.6,
+		waist: 86,
+		motion: phase => ({
+			...STANDING,
+			root: [2, 95, panLift(phase - 0.05) * 0.12],
+			chest: [5 - panLift(phase - 0.04) * 0.3, 2, 0],
+			head: [18 - 12 * toss(phase), 0, 0],
+			leftArm: ON_HIP,
+			rightArm: pinned([12, 105 + panLift(phase), 27 + 3 * wave(phase)], { curl: 0.9, roll: 0 }),
+			rightLeg: planted(15, -18, -20),
+			leftLeg: planted(9, 3),
+		}),
+		props({ right, phase }) {
+			const food = steps(0, 5, 5).map(i => {
+				const height = toss(phase - i * 0.012) * (20 + 9 * sin(i * 140));
+				return line(1.5 + (i % 2) * 0.5, [right[0] + 24 + i * 3.4 - height * 0.12, right[1] + 0.5 + height]);
+			});
+			return [...STOVE, ...place(PAN, right, { angle: panLift(phase) * 1.3 }), ...food];
+		},
+		backdrop: ({ phase }) => [slab(48, 28, 97, 70), ...place(steam(phase, 1), [84, 110])],
+	},
+	serve: {
+		phrase: 'holding up a steaming dish',
+		seconds: 3.2,
+		yaw: 50,
+		calm: ALWAYS,
+		motion: keyed(
+			{ ...STANDING, rightArm: ON_HIP },
+			[
+				0,
+				{ head: [6, 0, 36], leftArm: arm([16, -16, 27], { curl: 0.1, roll: -85, flex: -20, elbow: [0.3, -1, -0.3] }) },
+			],
+			[
+				0.5,
+				{
+					head: [-6, 0, 36],
+					chest: [-6, 1, 0],
+					leftArm: arm([19, -6, 31], { curl: 0.1, roll: -85, flex: -40, elbow: [0.3, -1, -0.3] }),
+				},
+			],
+		),
+		props: ({ left }) =>
+			place(
+				[polygon([-18, 4], [18, 4], [11, 0], [-11, 0]), blob([-14, 2], [-9, 11], [-2, 10], [2, 15], [10, 10], [14, 2])],
+				[left[0] + 3, left[1]],
+			),
+		backdrop: ({ left, phase }) => place(steam(phase, 2), [left[0] + 3, left[1] + 15]),
+	},
+	sweep: {
+		...INDOORS,
+		phrase: 'sweeping the floor',
+		seconds: 1.4,
+		waist: 70,
+		motion(phase) {
+			const { grip } = broomAt(phase);
+			const hand = (along: number) => pinned([2, grip(along)[1] + 3, grip(along)[0] - 6], { curl: 0.9, roll: 0 });
+			const reach = (sweepAt(phase + 0.03) - 38) / 40;
+			return {
+				root: [0, 91, reach * 4 - 12],
+				hips: [9 + reach * 3, 0, 0],
+				chest: [14 + reach * 9, 0, 10 * reach],
+				head: [26, 0, 0],
+				leftArm: hand(120),
+				rightArm: hand(90),
+				leftLeg: planted(11, 6),
+				rightLeg: planted(11, -34, -14 * reach),
+			};
+		},
+		props: ({ phase }) => place(BROOM, broomAt(phase).foot, { angle: broomAt(phase).angle }),
+	},
+	waterPlants: {
+		phrase: 'watering plants from a can',
+		seconds: 2.4,
+		yaw: 90,
+		waist: 50,
+		motion: keyed(
+			{ ...STANDING, leftArm: arm([7, -49, -10]) },
+			[0, { chest: [8, 2, 8], head: [22, 0, 0], rightArm: pinned([10, 131, 38], { curl: 0.9, roll: 60 }) }],
+			[
+				0.5,
+				{
+					chest: [12, 2, 10],
+					hips: [4, -4, 0],
+					head: [26, 0, 0],
+					rightArm: pinned([10, 134, 44], { curl: 0.9, roll: 60 }),
+				},
+			],
+		),
+		props({ right, phase }) {
+			const angle = -24 + 4 * wave(phase, 1, 0.75);
+			const spout: Spot = [right[0] + 29 * cos(angle) + 7 * sin(angle), right[1] + 29 * sin(angle) - 7 * cos(angle)];
+			return [
+				...place(WATERING_CAN, right, { angle, scale: 0.82 }),
+				...place(sprinkle(phase, 4, 34), spout),
+				...table(66, 106, 30),
+				...place(pottedPlant(phase), [86, 30], { scale: 0.9 }),
+				...place(pottedPlant(phase + 0.4), [50, 0], { scale: 0.65, mirrored: true }),
+			];
+		},
+	},
+	easel: {
+		phrase: 'drawing at an easel',
+		seconds: 3.2,
+		yaw: 90,
+		motion: layered(
+			keyed(
+				{ ...STANDING, leftArm: HANGING },
+				[0, { chest: [3, 2, 10], head: [4, 0, 0] }],
+				[0.55, { chest: [-2, 2, 6], head: [-2, 6, 0], root: [3, 95, -2] }],
+			),
+			phase => {
+				const up = 134 + 8 * wave(phase, 3) + 6 * wave(phase);
+				return { rightArm: pinned([10, up, 38 + (up - 134) * 0.16], { curl: 0.55, elbow: [0.3, -1, 0] }) };
+			},
+		),
+		props: ({ right }) => [
+			...place(PENCIL, right, { angle: -78 }),
+			line(1.5, [48, 0], [80, 186]),
+			line(1.5, [78, 172], [108, 0]),
+			line(1, [58, 56], [98, 56]),
+			line(1.6, [52, 98], [90, 98]),
+		],
+		backdrop: () => [polygon([54, 100], [88, 100], [98, 166], [64, 172])],
+	},
+	game: {
+		...INDOORS,
+		phrase: 'leaning into a game with a controller',
+		seconds: 2.4,
+		yaw: 62,
+		waist: 48,
+		motion: layered(
+			keyed(
+				GAMING,
+				[0, { chest: [20, -7, 0], head: [0, -5, 4] }],
+				[0.3, { chest: [30, 2, 0], head: [2, 0, 4] }],
+				[0.6, { chest: [22, 9, 0], head: [-2, 7, 4] }],
+			),
+			phase => {
+				const hand = (side: number) =>
+					pinned([8, 80 + 3 * wave(phase, 2) + side * 1.5 * wave(phase, 5), 42 + 2 * wave(phase)], {
+						curl: 0.7,
+						roll: 0,
+					});
+				return { leftArm: hand(1), rightArm: hand(-1) };
+			},
+		),
+		props: moment => [
+			...ARMCHAIR,
+			...headphones(moment),
+			...place(CONTROLLER, between(moment.left, [moment.right[0] + 8, moment.right[1] + 7], 0.5), {
+				angle: 10 * wave(moment.phase, 5),
+				scale: 1.2,
+			}),
+		],
+		backdrop: () => SCREEN,
+	},
+	gameWin: {
+		...INDOORS,
+		phrase: 'cheering a win, controller held high',
+		seconds: 1.2,
+		yaw: 48,
+		waist: 48,
+		motion: keyed(
+			{ ...GAMING, hips: [-4, 0, 0] },
+			[
+				0,
+				{
+					chest: [-9, 0, 0],
+					head: [-18, 0, 14],
+					leftArm: arm([20, 45, 12], { curl: 0.7, elbow: [1, -0.5, 0] }),
+					rightArm: arm([22, 45, 0], { ...FIST, elbow: [1, -0.5, 0] }),
+				},
+			],
+			[
+				0.5,
+				{
+					chest: [0, 0, 0],
+					head: [-6, 0, 14],
+					leftArm: arm([20, 34, 14], { curl: 0.7, elbow: [1, -0.7, 0] }),
+					rightArm: arm([22, 22, 4], { ...FIST, elbow: [1, -1, 0] }),
+				},
+			],
+		),
+		props: moment => [
+			...ARMCHAIR,
+			...headphones(moment),
+			...place(CONTROLLER, [moment.left[0] + 3, moment.left[1] + 5], { angle: -20, scale: 1.2 }),
+		],
+		backdrop: () => SCREEN,
+	},
+} satisfies Record<string, Action>;

@@ -1,0 +1,108 @@
+import type { Action } from '../action';
+import { wave } from '../curves';
+import { running, walking } from '../gaits';
+import { arm, layered, type Pose, swung } from '../pose';
+import { DOG_COLLAR, trottingDog } from '../props/animals';
+import { child, CHILD_SCALE } from '../props/companions';
+import { BRIEFCASE, HANDBAG, pottedPlant, SUITCASE } from '../props/things';
+import { backpack, headphones } from '../props/worn';
+import { bend, between, line, place } from '../shapes';
+import { add, RADIANS } from '../space';
+import { HOLDING, IN_POCKET } from './poses';
+
+const BRISK = walking();
+const EASY = walking(0.8);
+/** Two of a child's strides to one of the parent's. */
+const TODDLE = walking(0.8 / 2 / CHILD_SCALE);
+const DOG_AHEAD = 76;
+const SUITCASE_REACH = 93;
+
+function walk(changes: (phase: number, pose: Pose) => Partial<Pose> = () => ({}), gait = BRISK) {
+	return {
+		seconds: gait === BRISK ? 32 / 30 : 1.2,
+		yaw: 90,
+		wind: 0.3,
+		stride: gait.stride,
+		motion: layered(gait.motion, changes),
+	};
+}
+
+const HAND_IN_HAND = layered(TODDLE.motion, (_, { head }) => ({
+	head: add(head, [-14, 0, 0]),
+	leftArm: arm([0, 20, 43], { curl: 0.7, elbow: [0.3, -1, 0] }),
+}));
+
+export const ON_THE_MOVE = {
+	run: { phrase: 'running', setting: 'outdoors', seconds: 22 / 30, yaw: 90, wind: 1, ...running() },
+	walk: { phrase: 'walking with head high', ...walk() },
+	stride: { phrase: 'striding along with a hand in a pocket', ...walk(() => ({ rightArm: IN_POCKET })) },
+	walkWithBag: {
+		phrase: 'stepping out with a bag in hand',
+		...walk(phase => ({
+			rightArm: swung(-13 * wave(phase, 1, 0.27), 8 - 16 * wave(phase, 1, 0.32), 7, { curl: 0.9 }),
+		})),
+		props: ({ person, right, phase }) =>
+			place(person.gender === 'woman' ? HANDBAG : BRIEFCASE, right, { angle: -11 * wave(phase, 1, 0.42) }),
+	},
+	suitcase: {
+		phrase: 'walking out with a wheeled suitcase',
+		...walk(phase => ({ rightArm: swung(-27 + wave(phase, 2), -19, 7, { curl: 0.9 }) })),
+		waist: 60,
+		// It leans as far as keeps its wheel on the ground.
+		props: ({ right }) => place(SUITCASE, right, { angle: -Math.acos((right[1] - 3) / SUITCASE_REACH) / RADIANS }),
+	},
+	hike: {
+		phrase: 'hiking with a backpack and a pole',
+		setting: 'outdoors',
+		...walk(
+			(phase, { hips, chest }) => ({
+				hips: add(hips, [5, 0, 0]),
+				chest: add(chest, [9, 0, 0]),
+				rightArm: swung(12 - 16 * wave(phase, 1, 0.27), 88 - 10 * wave(phase, 1, 0.3), 5, { curl: 0.95, roll: 0 }),
+			}),
+			EASY,
+		),
+		props(moment) {
+			const { right, phase } = moment;
+			const tip = [16 - 30 * wave(phase, 1, 0.27), 1 + 5 * Math.max(0, -wave(phase, 1, 0.02))] as const;
+			return [...backpack(moment), line(0.9, between(right, tip, -0.07), tip)];
+		},
+	},
+	dogWalk: {
+		phrase: 'walking a dog on a lead',
+		setting: 'outdoors',
+		...walk(phase => ({ rightArm: swung(14 + 2 * wave(phase, 2), 62 + 3 * wave(phase, 2, 0.1), 3, { curl: 0.9 }) })),
+		waist: 36,
+		props: ({ right, phase }) => [
+			...place(trottingDog(phase * 2, BRISK.stride / 2), [DOG_AHEAD + 14, 0]),
+			line(
+				0.55,
+				...bend(right, [DOG_AHEAD - 8, 72 + 3 * wave(phase, 2)], [DOG_AHEAD + 14 + DOG_COLLAR[0], DOG_COLLAR[1]]),
+			),
+		],
+	},
+	walkWithChild: {
+		phrase: 'walking hand in hand with a small child',
+		...walk((_, { head }) => ({ head: add(head, [6, 0, 0]), rightArm: swung(-30, -20, 6, { curl: 0.6 }) }), EASY),
+		waist: 50,
+		props: ({ person, phase }) =>
+			place(child(person, { seconds: 0.6, yaw: 90, wind: 0.3, motion: HAND_IN_HAND }, phase * 2).shapes, [-55, 0], {
+				scale: CHILD_SCALE,
+			}),
+	},
+	carryPlant: {
+		phrase: 'carrying a potted plant',
+		...walk(phase => {
+			const under = arm([-6, -30 + 0.6 * wave(phase, 2), 27], { ...HOLDING, roll: -70, curl: 0.3 });
+			return { leftArm: under, rightArm: under };
+		}, EASY),
+		props: ({ left, right, phase }) =>
+			place(pottedPlant(phase * 2), [(left[0] + right[0]) / 2 + 5, right[1] - 2], { scale: 0.95, angle: -6 }),
+	},
+	headphoneWalk: {
+		phrase: 'walking to the beat with headphones on',
+		...walk((phase, { head }) => ({ head: add(head, [6 * wave(phase, 2, 0.1), 0, -52]), rightArm: IN_POCKET })),
+		yaw: 78,
+		props: moment => headphones(moment),
+	},
+} satisfies Record<string, Action>;

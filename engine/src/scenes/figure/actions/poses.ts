@@ -1,0 +1,66 @@
+import { wave } from '../curves';
+import { type Arm, arm, leg, pinned, planted, type Pose } from '../pose';
+
+export const ALWAYS = [0, 1] as const;
+
+export const HANGING = arm([8, -50.5, 4]);
+export const ON_HIP = arm([19, 15, -2], { from: 'hips', elbow: [1, 0, -0.4], flex: -12, roll: 50, curl: 0.3 });
+export const IN_POCKET = arm([14, 1, 5], { from: 'hips', elbow: [0.5, 0, -1], pocketed: true });
+export const HOLDING = { curl: 0.55, roll: 0 };
+export const FIST = { curl: 1, spread: 0 };
+export const OPEN = { curl: 0.1, spread: 0.8 };
+
+/** Weight on one leg, hips tilted against the shoulders: nobody stands symmetrically. */
+export const STANDING: Pose = {
+	root: [3, 95, 0],
+	hips: [1, -4, 0],
+	chest: [-3, 3, 0],
+	head: [-2, 0, 0],
+	leftArm: HANGING,
+	rightArm: HANGING,
+	leftLeg: planted(9, -3, 0, { toeOut: 14 }),
+	rightLeg: planted(17, 13, -6, { toeOut: 26 }),
+};
+
+/** Feet apart and weight between them. */
+export const BRACED: Pose = {
+	...STANDING,
+	root: [0, 95, 0],
+	hips: [0, 0, 0],
+	chest: [-3, 0, 0],
+	leftLeg: planted(20, 0, 0, { toeOut: 24, knee: [0.4, 0, 1] }),
+	rightLeg: planted(20, 0, 0, { toeOut: 24, knee: [0.4, 0, 1] }),
+};
+
+export const SEATED: Pose = {
+	root: [0, 54, 0],
+	hips: [-2, 0, 0],
+	chest: [8, 0, 0],
+	head: [8, 0, 0],
+	leftArm: pinned([12, 80, 38], { roll: 85 }),
+	rightArm: pinned([12, 80, 42], { roll: 85 }),
+	leftLeg: planted(11, 54, 0, { knee: [0.1, 1, 0.6] }),
+	rightLeg: planted(11, 22, -24, { knee: [0.1, 1, 1] }),
+};
+
+export const KNEELING: Pose = {
+	...STANDING,
+	root: [0, 47, 0],
+	hips: [8, 0, 0],
+	chest: [18, 0, 0],
+	head: [12, 0, 0],
+	leftLeg: planted(12, 40, 0, { knee: [0.1, 1, 1] }),
+	rightLeg: leg([10, 16, -44], -82, { knee: [0, -1, 1] }),
+};
+
+/** Fingers that rise and fall `taps` times in a loop. */
+export function typing(hand: Arm, phase: number, taps: number, delay: number): Arm {
+	const tap = wave(phase, taps, delay) * (0.7 + 0.3 * wave(phase, 2, delay));
+	const [out, up, ahead] = hand.at;
+	return {
+		...hand,
+		at: [out, up + 0.8 + tap * 0.7, ahead + wave(phase, 2, delay)],
+		flex: tap * -9 - 4,
+		curl: 0.3 - tap * 0.08,
+	};
+}

@@ -1,0 +1,243 @@
+import type { Action, Moment } from '../action';
+import { track, wave } from '../curves';
+import { arm, keyed, layered, leg, type Motion, pinned, planted, type Pose } from '../pose';
+import { sittingPet } from '../props/animals';
+import { child, CHILD_SCALE } from '../props/companions';
+import { ARMCHAIR, ARMCHAIR_ARM, bed, SOFA, SOFA_CUSHIONS, table, wallClock } from '../props/furniture';
+import { ALARM_CLOCK, BROOM, hungGarment, LAUNDRY, PHONE } from '../props/things';
+import { arc, blob, line, place, slab } from '../shapes';
+import { add } from '../space';
+import { ALWAYS, HOLDING, ON_HIP, SEATED, STANDING } from './poses';
+
+const TODAY = { today: true, seconds: 3.2, yaw: 90, calm: ALWAYS } as const;
+
+const flick = track([0, 0], [0.3, 0], [0.55, 1], [0.7, 0.9]);
+
+/** One hand holds a phone while a finger of the other keeps flicking up it. */
+function scrolling(pose: Pose, up: number, ahead: number): Motion {
+	const sinking = keyed(pose, [0, {}], [0.55, { head: add(pose.head, [6, 0, 0]), chest: add(pose.chest, [2, 0, 0]) }]);
+	return layered(sinking, phase => ({
+		rightArm: arm([-9, up + wave(phase), ahead], { ...HOLDING, elbow: [0.2, -1, -0.2] }),
+		leftArm: arm([-8, up - 2 + flick(phase * 3) * 5, ahead - 9], {
+			curl: 0.45,
+			roll: 70,
+			flex: 16 - flick(phase * 3) * 30,
+			elbow: [0.3, -1, -0.4],
+		}),
+	}));
+}
+
+function phoneIn({ right }: Moment, angle = -22) {
+	return place(PHONE, [right[0] + 1, right[1] + 1], { angle });
+}
+
+const LOUNGING: Pose = {
+	...SEATED,
+	root: [0, 50, 0],
+	hips: [-44, 0, 0],
+	chest: [-14, 0, 0],
+	head: [14, 0, 0],
+	leftLeg: leg([10, 50, 57], -8, { knee: [0, 1, 0] }),
+	rightLeg: leg([9, 49, 79], 48, { knee: [0, 1, 0] }),
+};
+
+const SLUMPED: Pose = {
+	...SEATED,
+	root: [0, 55, 0],
+	hips: [8, 0, 0],
+	chest: [46, 0, 0],
+	head: [56, 0, 0],
+	leftArm: pinned([7, 59, 52], { elbow: [0.4, -1, -0.6], roll: 80, flex: 50 }),
+	rightArm: pinned([7, 62, 55], { elbow: [0.4, -1, -0.6], roll: 80, flex: 36 }),
+	leftLeg: planted(13, 46, 0, { knee: [0.1, 1, 1] }),
+};
+
+const SIGHING = keyed(
+	SLUMPED,
+	[0, {}],
+	[0.14, {}],
+	[0.4, { chest: [32, 0, 0], head: [14, 0, 0] }],
+	[0.56, { chest: [31, 0, 0], head: [12, 0, 0] }],
+	[0.8, { chest: [48, 0, 0], head: [60, 0, 0] }],
+);
+
+const ON_THE_PHONE = scrolling({ ...STANDING, chest: [10, 2, 0], head: [30, 0, 0] }, -17, 28);
+
+const TUGGING = keyed(
+	{ ...STANDING, head: [-26, 0, 0], chest: [-6, 0, 0], leftArm: arm([4, -48, -12]) },
+	[0, { rightArm: arm([0, 22, 42], { curl: 0.2, spread: 0.7 }) }],
+	[
+		0.5,
+		{
+			rightArm: arm([0, 34, 37], { curl: 0.1, spread: 0.9 }),
+			leftLeg: planted(9, -3, -26),
+			rightLeg: planted(17, 13, -26),
+			root: [3, 99, 5],
+		},
+	],
+);
+
+const WATCH_UP = arm([-17, -6, 30], { elbow: [1, -0.5, 0], roll: 80, curl: 0.85 });
+const toeTap = track([0, 0], [0.5, 20], [0.75, 0]);
+
+export const TODAY_AT_HOME = {
+	bedSlump: {
+		...TODAY,
+		phrase: 'slumped on the edge of the bed as the alarm rings',
+		setting: 'indoors',
+		calm: undefined,
+		waist: 44,
+		motion: SIGHING,
+		props: ({ phase }) => [
+			...bed(-88, 22),
+			blob([-88, 46], [-90, 70], [-62, 62], [-50, 46]),
+			blob([-52, 42], [-42, 60], [-30, 52], [-20, 58], [-4, 42]),
+			...table(76, 110, 54),
+			...place(ALARM_CLOCK, [92, 54.5], { angle: 7 * wave(phase, 24) }),
+		],
+		backdrop: ({ phase }) =>
+			[0, 180].flatMap(side =>
+				[13, 18].map(r => line(0.6, ...arc([92, 66], r + wave(phase, 8), side ? 125 : 15, side ? 165 : 55))),
+			),
+	},
+	bedScroll: {
+		...TODAY,
+		phrase: 'scrolling on the phone in bed, late at night',
+		setting: 'indoors',
+		waist: 44,
+		motion: scrolling(
+			{
+				...LOUNGING,
+				root: [0, 55, 0],
+				hips: [-52, 0, 0],
+				chest: [-24, 0, 0],
+				head: [4, 0, 0],
+				leftLeg: leg([10, 54, 66], 0, { knee: [0, 1, 0] }),
+				rightLeg: leg([9, 52, 79], 40, { knee: [0, 1, 0] }),
+			},
+			4,
+			33,
+		),
+		props: moment => [
+			...bed(-56, 112),
+			blob([-14, 40], [-6, 72], [14, 76], [34, 98], [58, 76], [92, 70], [116, 50], [116, 24]),
+			...phoneIn(moment, -4),
+		],
+		backdrop: () => [blob([-58, 104], [-36, 98], [-10, 44], [-58, 40])],
+	},
+	sofaScroll: {
+		...TODAY,
+		phrase: 'lying on the sofa, scrolling on the phone',
+		setting: 'indoors',
+		waist: 44,
+		motion: scrolling(LOUNGING, -3, 33),
+		props: moment => [...SOFA, ...phoneIn(moment, -10)],
+		backdrop: () => SOFA_CUSHIONS,
+	},
+	sofaPetWaits: {
+		...TODAY,
+		phrase: 'sitting with the phone while the pet waits',
+		setting: 'indoors',
+		waist: 30,
+		motion: scrolling(
+			{
+				...SEATED,
+				root: [0, 49, 0],
+				hips: [-20, 0, 0],
+				chest: [6, 0, 0],
+				head: [28, 0, 0],
+				leftLeg: planted(11, 48, 0, { knee: [0, 1, 1] }),
+				rightLeg: planted(11, 42, 0, { knee: [0, 1, 1] }),
+			},
+			-12,
+			30,
+		),
+		props: moment => [
+			...ARMCHAIR,
+			...phoneIn(moment),
+			...place(sittingPet(moment.person.pet, moment.phase, { gaze: 18 + 7 * wave(moment.phase), wags: 3 }), [98, 0], {
+				mirrored: true,
+			}),
+		],
+		backdrop: () => ARMCHAIR_ARM,
+	},
+	standScroll: {
+		...TODAY,
+		phrase: 'standing with head down, scrolling on the phone',
+		yaw: 80,
+		motion: ON_THE_PHONE,
+		props: moment => phoneIn(moment, -35),
+	},
+	childWaits: {
+		...TODAY,
+		phrase: 'looking at the phone while a small child waits',
+		waist: 56,
+		motion: ON_THE_PHONE,
+		props: moment => [
+			...phoneIn(moment, -35),
+			...place(child(moment.person, { seconds: 1.6, yaw: 90, motion: TUGGING }, moment.phase * 2).shapes, [-50, 0], {
+				scale: CHILD_SCALE,
+			}),
+		],
+	},
+	checkTime: {
+		...TODAY,
+		phrase: 'checking the time and tapping a foot',
+		yaw: 62,
+		calm: undefined,
+		motion: layered(
+			keyed(
+				{ ...STANDING, rightArm: ON_HIP, leftArm: WATCH_UP, head: [24, 0, 22], chest: [4, 2, 0] },
+				[0, {}],
+				[0.36, { head: [27, 0, 24] }],
+				[0.54, { head: [-20, 0, 28], chest: [-5, 3, 0], leftArm: { ...WATCH_UP, at: [-12, -24, 28] } }],
+				[0.8, { head: [-17, 0, 30], chest: [-3, 3, 0], leftArm: { ...WATCH_UP, at: [-11, -27, 27] } }],
+			),
+			phase => ({ rightLeg: planted(9, 26, toeTap(phase * 6), { toeOut: 5 }) }),
+		),
+		props: ({ figure, camera }) => [line(3.1, camera.see(figure.arms[0].frameAt(1.93).origin))],
+		backdrop: ({ phase }) => wallClock([58, 176], phase * 360),
+	},
+	railChoosing: {
+		...TODAY,
+		phrase: 'holding up two outfits at the clothes rail, unable to choose',
+		setting: 'indoors',
+		yaw: 0,
+		calm: undefined,
+		motion: keyed(
+			STANDING,
+			...[0, 0.3, 0.5, 0.8].map((phase): [number, Partial<Pose>] => {
+				const side = phase < 0.5 ? 1 : -1;
+				const holding = (lift: number) => arm([30, lift * 8 - 3, 10], { curl: 0.8, elbow: [0.3, -1, 0] });
+				return [
+					phase,
+					{
+						head: [6, 0, side * 68],
+						chest: [-2, side * -3, side * 8],
+						root: [side * -2, 95, 0],
+						leftArm: holding(side),
+						rightArm: holding(-side),
+					},
+				];
+			}),
+		),
+		props: ({ left, right, phase }) => [
+			...place(hungGarment(86, 10), [left[0] + 3, left[1]], { angle: 3 * wave(phase, 2), scale: 0.85 }),
+			...place(hungGarment(58, 0), [right[0] - 3, right[1]], { angle: 3 * wave(phase, 2, 0.3), scale: 0.85 }),
+		],
+		backdrop: () => [line(1.3, [-84, 1], [-84, 182], [84, 182], [84, 1]), line(1.3, [-84, 12], [84, 12])],
+	},
+	choresSlump: {
+		...TODAY,
+		phrase: 'slumped beside a full laundry basket, putting the chores off',
+		setting: 'indoors',
+		waist: 30,
+		motion: SIGHING,
+		props: () => [
+			...table(-20, 20, 46),
+			slab(-16, 16, 16, 18),
+			...place(LAUNDRY, [96, 0]),
+			...place(BROOM, [-38, 1], { angle: 5 }),
+		],
+	},
+} satisfies Record<string, Action>;

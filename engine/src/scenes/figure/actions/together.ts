@@ -1,0 +1,192 @@
+import type { Action } from '../action';
+import { track, wave } from '../curves';
+import { arm, keyed, layered, leg, type Motion, pinned, planted } from '../pose';
+import { sittingPet } from '../props/animals';
+import { child, CHILD_SCALE, friend } from '../props/companions';
+import { GLASS } from '../props/things';
+import { between, line, place } from '../shapes';
+import { sin } from '../space';
+import { HANGING, HOLDING, IN_POCKET, KNEELING, ON_HIP, OPEN, STANDING } from './poses';
+
+const ON_KNEE = pinned([13, 60, 26], { roll: 80, flex: 20 });
+
+function toasting(up: number, ahead: number, restingArm = HANGING): Motion {
+	const glass = (lift: number, reach: number) =>
+		arm([-3, up + lift, ahead + reach], { ...HOLDING, curl: 0.62, elbow: [0.3, -1, 0] });
+	return keyed(
+		{ ...STANDING, leftArm: restingArm },
+		[0, { rightArm: glass(-24, -11), head: [3, 0, 0] }],
+		[0.3, { rightArm: glass(0, 0), chest: [2, 2, 8], head: [-9, 0, 0] }],
+		[0.48, { rightArm: glass(6, -4), chest: [-6, 2, 6], head: [-18, 0, 0] }],
+		[0.68, { rightArm: glass(3, -6), chest: [-5, 2, 4], head: [-12, 0, 0] }],
+	);
+}
+
+const GUESTS = [
+	{ gender: 'woman', x: 104, scale: 0.96, delay: 0.02, motion: toasting(10, 39, ON_HIP) },
+	{ gender: 'man', x: 142, scale: 1.03, delay: 0.06, motion: toasting(32, 36, IN_POCKET) },
+] as const;
+
+const pawUp = track([0, 0], [0.14, 0], [0.36, 1], [0.5, 0.86], [0.62, 1], [0.86, 0]);
+
+const BOUNCING = keyed(
+	{ ...STANDING, head: [-8, 0, 0] },
+	[0, { root: [0, 84, -2], chest: [8, 0, 0], leftArm: arm([6, -6, 46], OPEN), rightArm: arm([6, 6, 47], OPEN) }],
+	[
+		0.5,
+		{
+			root: [0, 102, 5],
+			chest: [-4, 0, 0],
+			leftArm: arm([6, 14, 47], OPEN),
+			rightArm: arm([6, 28, 42], OPEN),
+			leftLeg: planted(9, -3, -34),
+			rightLeg: planted(17, 13, -34),
+		},
+	],
+);
+
+const FLYING: Motion = phase => ({
+	root: [0, 94, 0],
+	hips: [6, 0, 0],
+	chest: [-8, 0, 0],
+	head: [-8, 0, 0],
+	leftArm: arm([14, 10 + 8 * wave(phase, 2), 44], OPEN),
+	rightArm: arm([14, 34 + 6 * wave(phase, 2, 0.3), -34], { ...OPEN, elbow: [0.5, -1, -0.5] }),
+	leftLeg: leg([9, 34 + 10 * wave(phase, 2), -32 - 10 * wave(phase, 2)], -70, { knee: [0, -0.4, 1] }),
+	rightLeg: leg([9, 26 - 8 * wave(phase, 2), -14 + 14 * wave(phase, 2)], -50, { knee: [0, -0.4, 1] }),
+});
+
+function lifting(up: number, ahead: number) {
+	const hand = arm([-4, up, ahead], { curl: 0.3, spread: 0.7, roll: 0, elbow: [0.4, -1, 0.2] });
+	return { leftArm: hand, rightArm: hand };
+}
+
+export const TOGETHER = {
+	toast: {
+		phrase: 'raising a glass with friends',
+		seconds: 3.2,
+		yaw: 78,
+		calm: [0.4, 0.75],
+		motion: toasting(8, 40),
+		props: ({ person, right, phase }) => [
+			...place(GLASS, [right[0] + 2, right[1] + 2], { angle: -6 }),
+			...GUESTS.flatMap(({ gender, x, scale, delay, motion }) => {
+				const guest = friend(person, gender, { seconds: 3.2, yaw: 78, motion }, phase - delay);
+				return place(
+					[...guest.shapes, ...place(GLASS, [guest.right[0] + 2, guest.right[1] + 2], { angle: -6 })],
+					[x, 0],
+					{ mirrored: true, scale },
+				);
+			}),
+		],
+	},
+	greetPet: {
+		phrase: 'kneeling to stroke the pet',
+		seconds: 2.4,
+		yaw: 90,
+		waist: 22,
+		motion: layered(
+			keyed(
+				{ ...KNEELING, leftArm: ON_KNEE, hips: [16, 0, 0] },
+				[0, { chest: [30, 0, 10], head: [20, 0, 0] }],
+				[0.5, { chest: [34, 0, 12], head: [26, 6, 0] }],
+			),
+			phase => ({
+				rightArm: pinned([6, 75 + 1.5 * wave(phase, 2, 0.2), 66 + 4 * wave(phase, 2)], {
+					roll: 85,
+					curl: 0.22,
+					flex: 12 + 10 * wave(phase, 2, 0.1),
+					elbow: [0.3, -1, 0],
+				}),
+			}),
+		),
+		props({ person, phase }) {
+			const pet = sittingPet(person.pet, phase, { gaze: 12 + 5 * wave(phase, 2, 0.15), wags: 6 });
+			// A cat sits on a pouffe, to be within reach.
+			return person.pet === 'dog'
+				? place(pet, [92, 0], { mirrored: true })
+				: [line(12, [80, 12], [106, 12]), ...place(pet, [91, 24], { mirrored: true })];
+		},
+	},
+	petPlay: {
+		phrase: 'down on the floor, playing with the pet',
+		seconds: 2.4,
+		yaw: 90,
+		waist: 10,
+		motion: phase => ({
+			root: [0, 11, 0],
+			hips: [-8, 0, 0],
+			chest: [16 + 7 * pawUp(phase + 0.06), 0, 10],
+			head: [6 - 10 * pawUp(phase - 0.1), 0, 0],
+			leftArm: pinned([14, 44, 34], { roll: 80, flex: 30 }),
+			rightArm: pinned([8, 52 - 4 * pawUp(phase + 0.05), 42 + 14 * pawUp(phase + 0.05)], {
+				...OPEN,
+				roll: 85,
+				flex: -40,
+				elbow: [0.3, -1, 0],
+			}),
+			leftLeg: planted(12, 52, 0, { knee: [0.1, 1, 0] }),
+			rightLeg: leg([-4, 7, 32], -20, { knee: [1, 0.2, 0.5], toeOut: -60 }),
+		}),
+		props: ({ person, phase }) =>
+			place(
+				sittingPet(person.pet, phase, { gaze: 8 + 10 * pawUp(phase), wags: 6, paw: pawUp(phase) * 1.25 }),
+				[person.pet === 'dog' ? 102 : 96, 0],
+				{ mirrored: true },
+			),
+	},
+	greetChild: {
+		phrase: 'kneeling with open arms for a small child',
+		seconds: 1.6,
+		yaw: 82,
+		waist: 40,
+		motion: keyed(
+			KNEELING,
+			[
+				0,
+				{
+					chest: [8, 0, 0],
+					head: [0, 0, 0],
+					leftArm: arm([16, -22, 38], { ...OPEN, roll: -40 }),
+					rightArm: arm([20, -8, 41], { ...OPEN, roll: -40 }),
+				},
+			],
+			[
+				0.5,
+				{
+					chest: [14, 0, 0],
+					head: [4, 0, 0],
+					leftArm: arm([14, -19, 42], { ...OPEN, roll: -40 }),
+					rightArm: arm([18, -4, 45], { ...OPEN, roll: -40 }),
+				},
+			],
+		),
+		props: ({ person, phase }) =>
+			place(child(person, { seconds: 0.8, yaw: 85, motion: BOUNCING }, phase * 2).shapes, [104, 0], {
+				scale: CHILD_SCALE,
+				mirrored: true,
+			}),
+	},
+	liftChild: {
+		phrase: 'lifting a small child high in the air',
+		seconds: 2.4,
+		yaw: 90,
+		motion: layered(
+			keyed(
+				{ ...STANDING, leftLeg: planted(10, -16), rightLeg: planted(12, 18) },
+				[0, { ...lifting(6, 42), root: [0, 88, -2], chest: [-5, 0, 0], head: [-12, 0, 0] }],
+				[0.42, { ...lifting(36, 36), chest: [-13, 0, 0], head: [-34, 0, 0] }],
+				[0.6, { ...lifting(37, 34), chest: [-14, 0, 0], head: [-36, 0, 0] }],
+			),
+			(_, { rightArm }) => ({ leftArm: rightArm }),
+		),
+		props({ person, left, right, phase }) {
+			const held = place(child(person, { seconds: 2.4, yaw: 90, motion: FLYING }, phase).shapes, [0, -124]);
+			return place(held, between(left, right, 0.5), {
+				scale: CHILD_SCALE,
+				mirrored: true,
+				angle: 30 + 16 * sin(phase * 360 - 110),
+			});
+		},
+	},
+} satisfies Record<string, Action>;

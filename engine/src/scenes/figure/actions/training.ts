@@ -1,0 +1,255 @@
+import type { Action, Moment } from '../action';
+import { track, wave } from '../curves';
+import { arm, keyed, layered, leg, pinned, planted, type Pose, swung } from '../pose';
+import { table } from '../props/furniture';
+import { BARBELL, BOTTLE, DUMBBELL, GLOVE } from '../props/things';
+import { backpack, inLineWithHand } from '../props/worn';
+import { between, line, place, polygon, slab } from '../shapes';
+import { add, at } from '../space';
+import { ALWAYS, BRACED, FIST, HANGING, ON_HIP, OPEN, STANDING } from './poses';
+
+const MAT = [slab(-80, 0, 80, 1.4)];
+
+const GUARD = arm([-5, -1, 24], { ...FIST, elbow: [0.2, -1, 0] });
+const PUNCH = arm([-9, 5, 51], { ...FIST, roll: 80, elbow: [0.6, -1, 0] });
+const STANCE: Pose = {
+	root: [0, 87, 0],
+	hips: [6, 0, -24],
+	chest: [12, 0, -26],
+	head: [10, 0, 0],
+	leftArm: { ...GUARD, at: [-5, -4, 29] },
+	rightArm: GUARD,
+	leftLeg: planted(9, 27, 0, { toeOut: -8 }),
+	rightLeg: planted(13, -32, -24, { toeOut: 18 }),
+};
+const ONE_TWO = layered(
+	keyed(
+		STANCE,
+		[0, {}],
+		[0.08, { root: [0, 86, -2] }],
+		[0.18, { root: [0, 87, 5], chest: [14, 0, -44], leftArm: PUNCH }],
+		[0.3, { root: [0, 86, 2] }],
+		[
+			0.42,
+			{
+				root: [0, 86, 10],
+				hips: [10, 0, 12],
+				chest: [19, 0, 36],
+				leftArm: GUARD,
+				rightArm: PUNCH,
+				rightLeg: planted(13, -32, -48, { toeOut: 18 }),
+			},
+		],
+		[0.6, {}],
+		[0.78, { root: [0, 80, -3], chest: [22, 0, -26], head: [16, 0, 0] }],
+	),
+	(phase, { root }) => ({ root: add(root, [0, wave(phase, 3), 0]) }),
+);
+const bagSwing = track([0, -1], [0.18, 0], [0.27, 2.4], [0.41, 0.6], [0.55, 6], [0.82, -1.6]);
+
+function gloves(moment: Moment) {
+	return [...inLineWithHand(moment, 'left', GLOVE), ...inLineWithHand(moment, 'right', GLOVE)];
+}
+
+function pressing(up: number): Partial<Pose> {
+	const grip = arm([15, up, 6], { curl: 0.9, roll: 85, elbow: [1, -1, 0.3] });
+	return { leftArm: grip, rightArm: grip };
+}
+
+const curlAngle = track([0, 8], [0.26, 138], [0.36, 140], [0.72, 8]);
+const curling = (phase: number) => swung(curlAngle(phase) * 0.1, curlAngle(phase), 5, { curl: 0.95, roll: 0 });
+
+const OVERHEAD = { ...OPEN, spread: 0.2, elbow: [1, 0, -0.2], roll: 0 } as const;
+const PALMS_TOGETHER = arm([3.4, 31, 0], { ...OVERHEAD, from: 'head', curl: 0, flex: -28 });
+const LEVEL = arm([51.5, 2, 0], { curl: 0.06, spread: 0.1, roll: 0, elbow: [0, -0.2, -1] });
+const tug = track([0, 0], [0.2, 0], [0.42, 1], [0.55, 1], [0.75, 0]);
+
+export const TRAINING = {
+	laceUp: {
+		phrase: 'lacing up, one foot on a bench',
+		seconds: 2,
+		yaw: 90,
+		waist: 42,
+		motion: phase => ({
+			root: [0, 92, 0],
+			hips: [36, 0, 0],
+			chest: [68 - 7 * tug(phase), 0, 0],
+			head: [52 - 14 * tug(phase + 0.04), 0, 0],
+			leftArm: pinned([-2, 68 + 11 * tug(phase - 0.03) + wave(phase, 4), 52 - 6 * tug(phase)], { curl: 0.65 }),
+			rightArm: pinned([14, 68 + 13 * tug(phase) - wave(phase, 4), 58 + 7 * tug(phase)], { curl: 0.65 }),
+			leftLeg: planted(9, -10),
+			rightLeg: leg([9, 54, 42], 0, { knee: [0, 1, 1] }),
+		}),
+		props: ({ left, right }) => [...table(28, 78, 45), line(0.35, left, [51, 53], right)],
+	},
+	drink: {
+		phrase: 'drinking from a bottle',
+		seconds: 3.2,
+		yaw: 90,
+		calm: ALWAYS,
+		motion: keyed(
+			{
+				...STANDING,
+				leftArm: ON_HIP,
+				rightArm: arm([4.5, -14, 21], { from: 'head', elbow: [0.5, -1, 0.1], curl: 0.6, roll: 0 }),
+			},
+			[0, { head: [-10, 0, 0] }],
+			[0.4, { head: [-28, 0, 0], chest: [-7, 2, 0] }],
+			[0.7, { head: [-31, 0, 0], chest: [-8, 2, 0] }],
+		),
+		props({ camera, figure }) {
+			const [mouth, base] = [camera.see(at(figure.head, 0, -5, 9.6)), camera.see(at(figure.head, 0, -5, 35.6))];
+			const angle = (Math.atan2(base[0] - mouth[0], mouth[1] - base[1]) * 180) / Math.PI;
+			return place(BOTTLE, between(mouth, base, 0.5), { angle });
+		},
+	},
+	press: {
+		phrase: 'pressing a barbell overhead',
+		seconds: 2.4,
+		yaw: 0,
+		motion: layered(
+			keyed(
+				BRACED,
+				[0, pressing(4)],
+				[0.14, { ...pressing(3), root: [0, 83, -4], hips: [8, 0, 0] }],
+				[0.4, { ...pressing(49), head: [-6, 0, 0] }],
+				[0.62, pressing(49.5)],
+				[0.9, { ...pressing(4), root: [0, 90, 0] }],
+			),
+			(_, { rightArm }) => ({ leftArm: rightArm }),
+		),
+		props: ({ left, right }) => place(BARBELL, between(left, right, 0.5)),
+	},
+	curl: {
+		phrase: 'curling dumbbells',
+		seconds: 2.4,
+		yaw: 72,
+		motion: phase => ({
+			...STANDING,
+			chest: [-3 + wave(phase, 2), 0, 4 * wave(phase)],
+			head: [4, 0, 14],
+			leftArm: curling(phase + 0.5),
+			rightArm: curling(phase),
+			rightLeg: planted(15, -14),
+			leftLeg: planted(12, 12),
+		}),
+		props: moment => [...inLineWithHand(moment, 'left', DUMBBELL), ...inLineWithHand(moment, 'right', DUMBBELL)],
+	},
+	punchBag: {
+		phrase: 'working a punch bag in gloves',
+		setting: 'indoors',
+		seconds: 1.6,
+		yaw: 90,
+		waist: 78,
+		motion: ONE_TWO,
+		props: moment => [
+			...gloves(moment),
+			...place(
+				[line(0.7, [0, 0], [0, -22]), line(0.6, [-14, -42], [0, -22], [14, -42]), slab(-17, -138, 17, -40, 7)],
+				[105, 212],
+				{ angle: bagSwing(moment.phase) },
+			),
+		],
+	},
+	shadowBox: { phrase: 'shadow boxing in gloves', seconds: 1.6, yaw: 80, waist: 82, motion: ONE_TWO, props: gloves },
+	sideStretch: {
+		phrase: 'stretching slowly to one side',
+		seconds: 4,
+		yaw: 0,
+		calm: ALWAYS,
+		motion: keyed(
+			{ ...BRACED, leftArm: ON_HIP },
+			[0, { chest: [-3, 3, 0], head: [-6, 2, 55], rightArm: arm([5, 51, 0], OVERHEAD) }],
+			[
+				0.42,
+				{
+					root: [-6, 95, 0],
+					hips: [0, 3, 0],
+					chest: [-4, 27, 0],
+					head: [-4, 22, 55],
+					rightArm: arm([-30, 39, 0], { ...OVERHEAD, flex: 16 }),
+				},
+			],
+			[
+				0.62,
+				{
+					root: [-7, 95, 0],
+					hips: [0, 4, 0],
+					chest: [-4, 30, 0],
+					head: [-4, 25, 55],
+					rightArm: arm([-34, 36, 0], { ...OVERHEAD, flex: 20 }),
+				},
+			],
+		),
+	},
+	treePose: {
+		phrase: 'balancing in a yoga tree pose',
+		seconds: 4,
+		yaw: 0,
+		calm: ALWAYS,
+		motion: phase => ({
+			root: [4 + 0.7 * wave(phase), 95, 0],
+			hips: [0, 3, 0],
+			chest: [-3, -1.8 * wave(phase, 1, 0.1), 0],
+			head: [-4, -wave(phase, 1, 0.2), 0],
+			leftArm: { ...PALMS_TOGETHER, at: [3.4, 27 + 4 * wave(phase), 0] },
+			rightArm: { ...PALMS_TOGETHER, at: [3.4, 27 + 4 * wave(phase), 0] },
+			leftLeg: planted(4, 0, 0, { toeOut: 16 }),
+			rightLeg: leg([4, 60, 3], -75, { knee: [1, 0, 0.15], toeOut: 80 }),
+		}),
+		props: () => MAT,
+	},
+	warrior: {
+		phrase: 'holding a yoga warrior pose',
+		seconds: 4,
+		yaw: 0,
+		calm: ALWAYS,
+		waist: 68,
+		motion: keyed(
+			{
+				...BRACED,
+				head: [-2, 0, 84],
+				leftArm: LEVEL,
+				rightArm: LEVEL,
+				leftLeg: planted(52, 0, 0, { toeOut: 88, knee: [1, 0.4, 0] }),
+				rightLeg: planted(56, 0, 0, { toeOut: 25, knee: [0.2, 0.4, 1] }),
+			},
+			[0, { root: [3, 76, 0], hips: [0, -4, 0] }],
+			[
+				0.5,
+				{
+					root: [10, 69, 0],
+					hips: [0, -5, 0],
+					chest: [-3, -7, 0],
+					head: [-12, 0, 84],
+					leftArm: { ...LEVEL, at: [49, 16, 0] },
+					rightArm: { ...LEVEL, at: [50, -11, 0] },
+				},
+			],
+		),
+		props: () => MAT,
+	},
+	summit: {
+		phrase: 'standing on a summit with a backpack, looking out',
+		setting: 'outdoors',
+		seconds: 3.2,
+		yaw: 82,
+		wind: 0.55,
+		motion: keyed(
+			{
+				...STANDING,
+				leftArm: pinned([16, 122, 38], { curl: 0.95, roll: 0 }),
+				rightArm: HANGING,
+				leftLeg: leg([9, 35, 36], 0, { knee: [0, 1, 1] }),
+				rightLeg: planted(10, -12),
+			},
+			[0, { root: [0, 95, 0], chest: [2, 0, 0], head: [-4, 0, 8] }],
+			[0.5, { root: [0, 95, 3], chest: [-4, 0, 0], head: [-14, 0, -6] }],
+		),
+		props: moment => [
+			...backpack(moment),
+			line(0.9, between(moment.left, [74, 12], -0.07), [74, 12]),
+			polygon([12, 0], [20, 15], [28, 26], [58, 26.5], [66, 18], [80, 11], [88, 0]),
+		],
+	},
+} satisfies Record<string, Action>;

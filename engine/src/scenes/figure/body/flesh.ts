@@ -1,0 +1,171 @@
+import { clamp, lerp } from '../../../geometry';
+import { sample } from '../curves';
+import { ANKLE_HEIGHT, type Arm, BALL, type Leg } from '../pose';
+import { at, bump, cos, enlarge, mix, RADIANS, saturate, shift, sin, steps, turn, type Vec, WORLD } from '../space';
+import type { Outfit, Person } from '../types';
+import { ARM, LEG, PROFILE, type Proportions, SHOES, SKULL } from './anatomy';
+import { handFrame, type Limb, type Skeleton } from './skeleton';
+import { loft, type Ring, ring, type Section, type Solid, tube } from './solids';
+
+/** One person at one moment. */
+export interface Figure extends Skeleton {
+	person: Person;
+	outfit: Outfit;
+	size: Proportions;
+	/** From 0 in still air to 1 at a run. */
+	wind: number;
+	/** The angle, in radians, of the ripple that wind sends through hair and cloth. */
+	flutter: number;
+	/** From -1 to 1. */
+	breath: number;
+	/** Centimetres a second, a moment ago: 0 is now and 1 the moment that a tip of hair is answering. */
+	headSpeed(ago: number): Vec;
+	hipSpeed: Vec;
+}
+
+export const LIMB_STOPS = [...steps(0, 0.84, 7), ...steps(0.9, 1.1, 4), ...steps(1.2, 2, 8)];
+
+export function torsoSection({ size, breath }: Figure, y: number): Section {
+	const [, width, front, back] = sample(size.torso, y);
+	const girth = lerp(size.girth, 1, saturate((y - 40) / 16));
+	const belly = size.belly * bump(y, 16, 13);
+	const air = breath * 0.35 * bump(y, 34, 14);
+	return [y, width * (girth + belly * 0.7) + air / 2, front * (girth + belly * 1.3) + air, back * girth];
+}
+
+/** Wrists and ankles hardly thicken with build. */
+export function limbSection(table: readonly Section[], along: number, thickness: number): Section {
+	const k = lerp(thickness, 1, saturate((along - 0.6) / 1.4) * 0.7);
+	const [, width, front, back] = sample(table, along);
+	return [0, width * k, front * k, back * k];
+}
+
+export function onSpine({ spine }: Figure, [y, width, front, back]: Section): Ring {
+	return ring(spine(y), [0, width, front, back]);
+}
+
+/** The slope from neck to shoulder, and the web from ribs to arm without which a raised arm looks plugged in. */
+export function shoulderSolids(figure: Figure, ease: number): Solid[] {
+	const ribs = torsoSection(figure, 35)[1] - 5.4;
+	const round = 4.7 * figure.size.arm + ease;
+	return figure.arms.flatMap(arm => [
+		tube([at(figure.neck, arm.side * 2.4, 0.4, -1), arm.root], [3.4 + ease, round]),
+		tube([at(figure.spine(35), arm.side * ribs, 0, -1), arm.frameAt(0.08).origin], [5 + ease, round]),
+	]);
+}
+
+function headSolids({ head, neck, person, size }: Figure): Solid[] {
+	const { nose, lips, chin, beard } = person.face;
+	const r = size.neck * Math.sqrt(size.girth);
+	const jut = (y: number) => (chin * 0.55 + (person.gender === 'man' ? 0.3 : 0)) * bump(y, -8.6, 1.9);
+	const feature = (y: number) =>
+		(nose * 0.55 - (person.gender === 'woman' ? 0.25 : 0)) * bump(y, -1.2, 1.7) + lips * 0.35 * bump(y, -5, 1.2);
+	const jowl = size.belly * 5 + (person.age === 'older' ? 0.4 : 0);
+	// prettier-ignore
+	const throat: Section[] = [[-3, r + 3, r + 2, -r - 1.5], [1, r + 0.9, r + 0.5, -r - 0.5], [5, r, r, -r], [8, r, r, -r]];
+	const solids = [
+		{ rings: [...throat.map(section => ring(neck, section)), ring(head, [-2, r + 0.4, 3.5, -6.2])] },
+		tube([at(neck, 0, 7, 1.6), at(head, 0, -7.2, 3.6)], [r - 1.2, 2.2 + jowl]),
+		loft(
+			head,
+			SKULL.map(([y, width, front, back]) => [y, width, front + jut(y), back]),
+		),
+		loft(
+			head,
+			PROFILE.map(([y, width, front, back]) => [y, width, front + jut(y) + feature(y), back]),
+		),
+		...[1, -1].map(side => tube([at(head, side * 7.3, 1.4, -1), at(head, side * 6.6, -2, 0)], [1.2, 0.8])),
+	];
+	// prettier-ignore
+	const whiskers: Section[] = [[-12.2, 1.6, 9, 6], [-11, 3.8, 10.4, 3], [-8.5, 5.6, 10.5, 0], [-6.2, 6.6, 9.7, -1], [-2, 7.1, 7, -1]];
+	return beard ? [...solids, loft(head, whiskers)] : solids;
+}
+
+const PALM: Section[] = [
+	[1, 2.1, 2.3, -2.3],
+	[-3.5, 1.9, 3.5, -3.1],
+	[-8.6, 1.2, 3.7, -3.6],
+];
+const FINGER_LENGTHS = [8.4, 9.2, 8.6, 7];
+const KNUCKLES = [
+	[0.46, 80],
+	[0.3, 100],
+	[0.24, 60],
+] as const;
+/** The thumb's joints, open and shut. */
+// prettier-ignore
+const THUMB: [Vec, Vec][] = [
+	[[-0.6, -2.2, 1.6], [-0.6, -2.2, 1.6]], [[-1.6, -5.2, 4.4], [-2, -5.4, 3.8]],
+	[[-2.8, -7.6, 5.9], [-3.4, -8.2, 4.2]], [[-3.6, -9.8, 7.2], [-4.4, -9.8, 2.4]],
+];
+
+function handSolids(arm: Limb<Arm>, scale: number): Solid[] {
+	const { curl, spread } = arm.pose;
+	const hand = enlarge(handFrame(arm), scale);
+	const fingers = FINGER_LENGTHS.map((length, i) => {
+		const knuckle = shift(hand, 0, -8.8 + Math.abs(i - 1) * 0.4, 2.8 - i * 1.87);
+		let joint = turn(knuckle, 'z', 'y', (1.3 - i) * (spread * 14 - 1.5));
+		const points = [joint.origin];
+		// Short of a fist, the fingers close one after another from the little one, which keeps a grip from being a mitten.
+		const closed = saturate(curl + (i - 1.7) * 0.55 * curl * (1 - curl));
+		for (const [share, bend] of KNUCKLES) {
+			joint = shift(turn(joint, 'y', 'x', bend * closed), 0, -length * share, 0);
+			points.push(joint.origin);
+		}
+		return tube(
+			points,
+			[1.15, 0.98, 0.85, 0.7].map(radius => radius * scale),
+		);
+	});
+	const thumb = THUMB.map(([open, shut]) => at(hand, ...mix(open, shut, curl ** 2)));
+	return [
+		tube([hand.origin], [2.2]),
+		loft(hand, PALM),
+		tube(
+			thumb,
+			[1.9, 1.35, 1.05, 0.82].map(radius => radius * scale),
+		),
+		...fingers,
+	];
+}
+
+export function shoeSolid(leg: Limb<Leg>, sections: readonly Section[], scale: number): { rings: Vec[][] } {
+	const { pitch, toeOut } = leg.pose;
+	const level = turn({ ...WORLD, origin: leg.end, x: [leg.side, 0, 0] }, 'z', 'x', toeOut);
+	const foot = turn(level, 'z', 'y', pitch);
+	// The toes bend as far as they must to stay out of the ground.
+	const ballHeight = leg.end[1] + BALL * sin(pitch) - ANKLE_HEIGHT * cos(pitch);
+	const bend = clamp(-pitch - Math.asin(saturate(ballHeight / 9)) / RADIANS, 0, 56) * saturate(2 - ballHeight / 9);
+	const toes = shift(turn(shift(foot, 0, -ANKLE_HEIGHT, BALL), 'z', 'y', bend), 0, ANKLE_HEIGHT, -BALL);
+	return {
+		rings: sections.map(([z, halfWidth, top, sole]) => {
+			const frame = z > 12 ? toes : foot;
+			const corner = (across: number, y: number) => at(frame, across * halfWidth * scale, y, z * scale);
+			const middle = lerp(top, sole, 0.55);
+			return [
+				corner(0.55, top),
+				corner(1, middle),
+				corner(0.95, sole),
+				corner(-0.95, sole),
+				corner(-1, middle),
+				corner(-0.55, top),
+			];
+		}),
+	};
+}
+
+/** Skin and shoes. Limbs start where sleeves and trouser legs end. */
+export function fleshSolids(figure: Figure, sleeve: number, trouserLeg: number): Solid[] {
+	const { arms, legs, size, outfit } = figure;
+	const bare = (limb: Limb<unknown>, table: Section[], thickness: number, covered: number): Solid => ({
+		rings: LIMB_STOPS.filter(t => t > covered - 0.25).map(t => ring(limb.frameAt(t), limbSection(table, t, thickness))),
+	});
+	return [
+		{ rings: steps(-9, 18, 7).map(y => onSpine(figure, torsoSection(figure, y))) },
+		...headSolids(figure),
+		...arms.map(arm => bare(arm, ARM, size.arm, sleeve)),
+		...arms.flatMap(arm => (arm.pose.pocketed ? [] : handSolids(arm, size.hand))),
+		...legs.map(leg => bare(leg, LEG, size.leg, trouserLeg)),
+		...legs.map(leg => shoeSolid(leg, SHOES[outfit.shoes], size.foot)),
+	];
+}

@@ -1,0 +1,153 @@
+// Animals face right, with the origin on the ground below their middle.
+import { looped, wave, wrap } from '../curves';
+import { type Bead, beads, bend, blob, place, polygon, type Shape, type Spot } from '../shapes';
+import { cos, sin, steps } from '../space';
+import type { Person } from '../types';
+
+function dogHead(earSwing: number, jaw: number): Shape[] {
+	return [
+		beads([0, 0, 7], [3.4, 0.4, 6.4]),
+		beads([6, -1.4, 4], [15.6, -2.2, 2.9]),
+		beads([17.4, -1.2, 1.6]),
+		...place([beads([0, 0, 2.6], [11.5, 0, 1.2])], [3.6, -4.2], { angle: -jaw }),
+		...place([blob([-5, -2], [-4, 6], [-1, 12.5], [1.6, 6], [3.4, -1])], [-1.6, 4.6], { angle: 12 + earSwing }),
+		...place([blob([-4, -2], [-2.6, 6], [0, 11.5], [2.4, 5], [3.4, -1])], [1.8, 4.6], { angle: -8 + earSwing }),
+	];
+}
+
+function catHead(): Shape[] {
+	return [
+		beads([0, 0, 5.4], [1.4, -0.4, 5]),
+		beads([5, -1.6, 2.2]),
+		polygon([-4.8, 1.6], [-3.6, 9.6], [0.6, 4.4]),
+		polygon([-0.4, 4.4], [3, 9.6], [4.8, 2]),
+	];
+}
+
+/** Each joint turns a little further, and a little later, than the one before. */
+function tail(
+	root: Spot,
+	heading: number,
+	curl: (along: number) => number,
+	length: number,
+	radius: (along: number) => number,
+): Shape {
+	let [x, y, angle] = [...root, heading];
+	return beads(
+		...steps(0, 1, 8).map((t): Bead => {
+			const bead: Bead = [x, y, radius(t)];
+			angle += curl(t);
+			x += (cos(angle) * length) / 8;
+			y += (sin(angle) * length) / 8;
+			return bead;
+		}),
+	);
+}
+
+function dogTail(root: Spot, heading: number, phase: number, wags: number): Shape {
+	return tail(
+		root,
+		heading,
+		t => 6 * wave(phase, wags, t * 0.3) - 7,
+		28,
+		t => 0.6 + 2.3 * sin(50 + 130 * t),
+	);
+}
+
+export interface Mood {
+	/** Degrees that the nose is raised. */
+	gaze: number;
+	/** Whole wags in a loop. */
+	wags: number;
+	/** From 0 on the ground to 1 held out. */
+	paw?: number;
+}
+
+function sittingDog(phase: number, { gaze, wags, paw = 0 }: Mood): Shape[] {
+	const elbow: Spot = [11 + paw * 6, 26 + paw * 6];
+	const wrist: Spot = [elbow[0] + sin(paw * 105) * 19, elbow[1] - cos(paw * 105) * 19];
+	const toe: Spot = [wrist[0] + 3 + paw * 2, wrist[1] - 4.6 + paw * 2];
+	return [
+		beads([-14, 12.5, 12.5], [-5, 26, 11], [5, 37, 12 + 0.3 * wave(phase, wags)], [8, 49, 8.2], [10, 60, 6.6]),
+		beads([-7, 13, 10], [-12, 3, 3], [2, 2.4, 2.4]),
+		beads([5, 32, 5], [6, 20, 3.2], [6.6, 4, 2.3], [10, 2.3, 2.3]),
+		beads([10, 37, 5.5], [...elbow, 3.6], [...wrist, 2.3], [...toe, 2.4]),
+		dogTail([-24, 5], 172, phase, wags),
+		...place(dogHead(3 * wave(phase, 1, 0.2), 12 + 4 * wave(phase, wags)), [12, 63], { angle: gaze }),
+	];
+}
+
+function sittingCat(phase: number, { gaze, paw = 0 }: Mood): Shape[] {
+	const wrist: Spot = [7 + sin(paw * 125) * 15, 19 - cos(paw * 125) * 15];
+	return [
+		beads([-6, 9.5, 9.5], [-2.6, 16, 8.6], [3, 23, 6.6], [5, 31, 4.2]),
+		beads([-4, 2, 2], [2, 1.6, 1.6]),
+		beads([4, 18, 3], [5, 3, 1.7], [6.4, 1.6, 1.6]),
+		beads([6, 21, 3.2], [...wrist, 1.7], [wrist[0] + 1.6, wrist[1] - 2.2 + paw * 3, 1.7]),
+		tail(
+			[-13, 3],
+			190,
+			t => -24 + t * (20 + 26 * wave(phase, 1, t * 0.4)),
+			34,
+			() => 1.5,
+		),
+		...place(catHead(), [6.4, 34.5], { angle: gaze }),
+	];
+}
+
+export function sittingPet(pet: Person['pet'], phase: number, mood: Mood): Shape[] {
+	return pet === 'dog' ? sittingDog(phase, mood) : place(sittingCat(phase, mood), [6, 0], { scale: 1.2 });
+}
+
+const TROT_STANCE = 0.46;
+const PAW_LIFT = looped([
+	[0, 0, 0],
+	[TROT_STANCE, 0, 0],
+	[0.62, 4, 85],
+	[0.8, 5, 45],
+	[0.94, 2, 0],
+]);
+
+function jointBetween(from: Spot, to: Spot, bone: number, side: number): Spot {
+	const [dx, dy] = [to[0] - from[0], to[1] - from[1]];
+	const distance = Math.hypot(dx, dy);
+	const out = (side * Math.sqrt(Math.max(0, bone ** 2 - distance ** 2 / 4))) / distance;
+	return [from[0] + dx / 2 - dy * out, from[1] + dy / 2 + dx * out];
+}
+
+function trottingLeg(root: Spot, cycle: number, stride: number, hind: boolean): Shape {
+	const phase = wrap(cycle);
+	const travel = stride * TROT_STANCE;
+	const air = (phase - TROT_STANCE) / (1 - TROT_STANCE);
+	const ahead = air < 0 ? travel / 2 - stride * phase : (-travel / 2) * cos(air * 180);
+	const [, lift = 0, fold = 0] = PAW_LIFT(phase);
+	const paw: Spot = [root[0] + ahead - (hind ? 4 : 0), 2.2 + lift];
+	const [lean, length] = hind ? [ahead * -1.3 - 6 + fold * 0.3, 13] : [ahead * -1.3 + fold, 8];
+	const wrist: Spot = [paw[0] + sin(lean) * length, paw[1] + cos(lean) * length];
+	const joint = jointBetween(root, wrist, hind ? 17.5 : 18, hind ? 1 : -1);
+	return beads(
+		[...root, hind ? 8.6 : 6],
+		[...joint, hind ? 4.8 : 3.4],
+		[...wrist, 2.1],
+		[...paw, 2],
+		[paw[0] + 2.6 * cos(fold), paw[1] - 2 * sin(fold), 2.1],
+	);
+}
+
+export const DOG_COLLAR: Spot = [24, 58];
+
+/** Diagonal legs move together. `stride` is the ground covered in one cycle. */
+export function trottingDog(cycle: number, stride: number): Shape[] {
+	const bob = 0.8 * wave(cycle, 2, 0.6);
+	const body = [
+		beads([-21, 45, 8.6], [-9, 46, 7.8], [4, 43.5, 10.6], [15, 43.5, 11.4], [23, 52, 7.8], [29, 61, 6.2]),
+		beads(...bend([-22, 50], [0, 50], [18, 52]).map(([x, y]): Bead => [x, y, 4])),
+		dogTail([-27, 49], 150, cycle, 1),
+		...place(dogHead(6 * wave(cycle, 2, 0.85), 14), [32, 63], { angle: 2 * wave(cycle, 2, 0.75) - 4 }),
+	];
+	const legs = [0, 0.5].flatMap(offset => [
+		trottingLeg([17, 43 + bob], cycle + offset, stride, false),
+		trottingLeg([-20, 44 + bob], cycle + offset + 0.5, stride, true),
+	]);
+	return [...place(body, [0, bob]), ...legs];
+}

@@ -1,0 +1,137 @@
+// Furniture is drawn for a person whose hips are at x = 0 and who faces right.
+import { arc, bend, blob, line, place, polygon, type Shape, slab, type Spot } from '../shapes';
+import { cos, sin, steps } from '../space';
+
+export const DESK_TOP = 74;
+
+function splayedLegs(left: number, right: number, top: number, radius = 1.5): Shape[] {
+	return [line(radius, [left + 3, top], [left, 0]), line(radius, [right - 3, top], [right, 0])];
+}
+
+export function table(left: number, right: number, top: number): Shape[] {
+	return [slab(left, top - 3, right, top), ...splayedLegs(left + 3, right - 3, top - 2)];
+}
+
+export const DESK = table(28, 108, DESK_TOP);
+
+export const OFFICE_CHAIR = [
+	slab(-19, 40, 27, 46, 3),
+	line(1.6, ...bend([-8, 40], [-28, 38], [-27, 70])),
+	line(2.6, ...bend([-23, 64], [-22, 80], [-29, 100])),
+	line(2, [2, 40], [2, 12]),
+	line(1.6, [-22, 6], [2, 13], [26, 6]),
+	...[-22, 2, 26].map(x => line(2.8, [x, 2.8])),
+];
+
+/** `lid` is in degrees from shut. */
+export function laptop(lid = 108): Shape[] {
+	const hinge: Spot = [74, DESK_TOP + 2];
+	return [slab(46, DESK_TOP, 75, DESK_TOP + 2.2), line(0.9, hinge, [74 - cos(lid) * 27, hinge[1] + sin(lid) * 27])];
+}
+
+export const DESK_LAMP = [
+	slab(92, DESK_TOP, 106, DESK_TOP + 2),
+	line(0.8, [99, DESK_TOP], [106, 104], [90, 125]),
+	...place(
+		[polygon([-2, 3], [2, 3], [3, -2], ...arc([0, -10], 8.5, 70, 0), ...arc([0, -10], 8.5, 180, 110), [-3, -2])],
+		[89, 125],
+		{ angle: -32 },
+	),
+];
+
+/** Seen from the front, for someone who lies along it. */
+export const SOFA = [
+	slab(-40, 13, 100, 41, 4),
+	slab(-52, 13, -32, 66, 8),
+	slab(92, 13, 112, 66, 8),
+	...splayedLegs(-44, 104, 14, 2),
+];
+export const SOFA_CUSHIONS = [
+	slab(-34, 38, 29, 90, 10),
+	slab(31, 38, 94, 90, 10),
+	blob([-46, 90], [-24, 82], [-6, 42], [-36, 42]),
+];
+
+/** Seen from the side. */
+export const ARMCHAIR = [
+	slab(-26, 17, 36, 41, 6),
+	line(8, [-24, 28], [-33, 72], [-39, 98]),
+	...splayedLegs(-28, 33, 19, 1.8),
+];
+export const ARMCHAIR_ARM = [slab(-28, 36, 34, 63, 9)];
+
+export function floorLamp(x: number): Shape[] {
+	return [
+		slab(x - 13, 0, x + 13, 2.4),
+		line(1, [x, 0], [x, 132]),
+		polygon([x - 18, 130], [x + 18, 130], [x + 10, 158], [x - 10, 158]),
+	];
+}
+
+/** Its head end is on the left. */
+export function bed(left: number, right: number): Shape[] {
+	return [
+		slab(left, 27, right, 47, 6),
+		slab(left, 15, right + 1, 25.5, 1.5),
+		slab(left - 5, 0, left + 1, 96, 2.5),
+		slab(right - 8, 0, right - 3, 16),
+	];
+}
+
+export const PARK_BENCH = {
+	frame: [
+		slab(-52, 40, 82, 45),
+		...[-46, 76].map(x => line(2, [x, 0], [x, 88])),
+		...[-52, 82].map(x => line(1.8, [x, 42], [x, 61], [x * 0.9, 63])),
+	],
+	slats: [54, 66, 78].map(y => slab(-52, y, 82, y + 9, 1.5)),
+};
+
+export const STOVE = [
+	slab(38, 86, 106, 90),
+	slab(41, 0, 104, 30),
+	slab(41, 68, 104, 87),
+	slab(41, 0, 49, 86),
+	slab(96, 0, 104, 86),
+	slab(58, 90, 82, 93),
+	line(1, [53, 63], [92, 63]),
+];
+
+export function wallClock(centre: Spot, minuteAngle: number): Shape[] {
+	const hand = (length: number, angle: number) =>
+		line(0.9, centre, [centre[0] + sin(angle) * length, centre[1] + cos(angle) * length]);
+	const ticks = steps(30, 360, 11).map(angle =>
+		line(0.7, [centre[0] + sin(angle) * 12.6, centre[1] + cos(angle) * 12.6]),
+	);
+	return [line(1.3, ...arc(centre, 16)), hand(11, minuteAngle), hand(7.5, 245), ...ticks];
+}
+
+/** A curtain gathered towards `wall`, with its free edge pulled to `hand`. */
+export function curtain(wall: number, hand: Spot, sway: number): Shape[] {
+	const pleats = 5;
+	return steps(0, pleats - 1, pleats - 1).map(pleat => {
+		const edge = (share: number): Spot[] => {
+			const x = (inner: number) => inner + (wall - inner) * share;
+			const held: Spot = [x(hand[0]), hand[1]];
+			return [
+				...bend([x(hand[0] * 0.72), 208], [x(hand[0] * 0.78), 170], held),
+				...bend(held, [x(hand[0]), 70], [x(hand[0]) + sway * (1 - share / 2), 3]),
+			];
+		};
+		return polygon(...edge(pleat / pleats), ...edge((pleat + 0.9) / pleats).reverse());
+	});
+}
+
+/** The nose of a car that points left, from its bumper at x = 0 back past the windscreen. */
+// prettier-ignore
+export const CAR = [
+	polygon(
+		[6, 20], [0, 30], [0, 50], ...bend([3, 60], [8, 76], [60, 82]), [104, 87], [275, 90], ...bend([300, 90], [336, 88], [338, 60]), [338, 32], [328, 22],
+		...arc([268, 29], 34, -10, 195), ...arc([64, 29], 34, -15, 195),
+	),
+	line(3, [102, 86], ...bend([132, 113], [146, 126], [184, 126]), ...bend([200, 126], [250, 126], [304, 88])),
+	line(3, [198, 125], [194, 86]),
+	polygon([246, 118], [304, 88], [258, 86]),
+	blob([118, 88], [118, 100], [134, 99], [134, 88]),
+	...[64, 268].flatMap(x => [line(5.5, ...arc([x, 30], 24.5)), ...steps(0, 288, 4).map(a => line(2.6, [x, 30], [x + cos(a) * 22, 30 + sin(a) * 22]))]),
+];

@@ -1,0 +1,149 @@
+// Things that are held have their grip at the origin. Things that stand have their base there.
+import { wave, wrap } from '../curves';
+import { arc, type Bead, beads, bend, blob, line, place, polygon, type Shape, slab, type Spot } from '../shapes';
+import { cos, sin, steps } from '../space';
+
+export const PHONE = [slab(-2.2, -3, 2.2, 14, 1.2)];
+export const PENCIL = [beads([0, -6, 0.2], [0, -4, 0.55], [0, 13, 0.55])];
+export const BOTTLE = [slab(-3.3, -9, 3.3, 8, 1.5), slab(-1.5, 7, 1.5, 13)];
+export const MUG = [slab(-4, 0, 4, 10, 1.2), line(0.7, ...arc([4, 5.2], 3.2, -90, 90))];
+export const GLASS = [
+	line(0.5, [0, -6], [0, 7]),
+	slab(-3.4, -7, 3.4, -6, 0.4),
+	polygon(...arc([0, 10], 4.4, 180, 360), [3.4, 17], [-3.4, 17]),
+];
+export const GLOVE = [beads([0, -11, 4.2], [0, -6, 4.4], [0, -1, 6.6], [0.6, 3, 6.8]), line(2.5, [4, -5], [6.4, 0])];
+export const PAPER_PLANE = [polygon([19, 5], [-12, 13], [-7, 5.4]), polygon([19, 5], [-7, 4.4], [-9, -1])];
+export const CONTROLLER = [
+	line(2.6, [-5, 2.5], [5, 2.5]),
+	line(2.4, [-6, 2], [-8, -3]),
+	line(2.4, [6, 2], [8, -3]),
+	line(0.9, [-3, 6]),
+	line(0.9, [3, 6]),
+];
+export const DUMBBELL = [
+	line(1.3, [-14, 0], [14, 0]),
+	...[-1, 1].flatMap(side => [
+		slab(side * 8.5 - 1.8, -7.5, side * 8.5 + 1.8, 7.5, 1),
+		slab(side * 12.2 - 1.5, -5.5, side * 12.2 + 1.5, 5.5, 1),
+	]),
+];
+export const BARBELL = [
+	line(1.4, [-76, 0], [76, 0]),
+	...[-1, 1].flatMap(side => [
+		slab(side * 57 - 2.6, -20, side * 57 + 2.6, 20, 1.5),
+		slab(side * 63 - 2.2, -15, side * 63 + 2.2, 15, 1.5),
+	]),
+];
+export const SHOPPING_BAG = [
+	line(0.55, ...bend([-6, -11], [0, 11], [6, -11])),
+	polygon([-11, -10], [11, -10], [13, -36], [-13, -36]),
+];
+export const HANDBAG = [
+	line(0.7, ...bend([-8, -15], [0, 15], [8, -15])),
+	polygon([-12, -14], [12, -14], [16, -32], [14, -35], [-14, -35], [-16, -32]),
+];
+export const BRIEFCASE = [line(0.9, [-5, -6], [-4, 0], [4, 0], [5, -6]), slab(-19, -32, 19, -6, 2.5)];
+export const PAN = [line(1.2, [-3, 0], [18, -1]), polygon([17, 1], [47, 1], [43, -5], [21, -5])];
+export const OPEN_BOOK = [
+	line(1.3, [-5, -2], [-5, 0]),
+	polygon([0, -3], [-7, 17], [-4.4, 17.6], [1, 2], [9, 15.5], [11.4, 14], [2.5, -3]),
+];
+export const SUITCASE = [
+	line(0.9, [0, 0], [0, -42]),
+	line(1.3, [-2, 0], [2, 0]),
+	slab(-24, -92, 2, -38, 4),
+	line(3.6, [-1, -93]),
+];
+export const BROOM = [
+	line(1.2, [0, 20], [0, 138]),
+	polygon([-3, 30], [3, 30], [9, 20], [-9, 20]),
+	...steps(-1, 1, 8).map(k => line(1.2, [k * 8, 20], [k * 14, 1.4])),
+];
+export const WATERING_CAN = [
+	line(1, ...arc([0, -11], 11, 0, 180)),
+	polygon([-10, -10], [10, -10], [12, -30], [-12, -30]),
+	beads([10, -26, 2.2], [32, -10, 1]),
+	polygon([30, -11], [33, -4], [38, -11]),
+];
+export const ALARM_CLOCK = [
+	line(6.5, [0, 8]),
+	line(1, [-3, 4], [-5, 0.5]),
+	line(1, [3, 4], [5, 0.5]),
+	line(2.6, [-5.4, 15.4]),
+	line(2.6, [5.4, 15.4]),
+];
+export const PAPER_BALL = [
+	polygon([-3, 0], [2, 0], [4.6, 2.6], [3, 4], [3.6, 7], [0, 6.6], [-2, 8], [-3, 5], [-5, 3.6]),
+];
+
+const HANGER = line(0.5, [0, -7], [0, -3], ...arc([0, -0.6], 2.4, -90, 170));
+
+/** A garment on its hanger, from the front. */
+export function hungGarment(length: number, flare: number): Shape[] {
+	const half: Spot[] = [
+		[4, -7],
+		[16, -11],
+		[25, -25],
+		[18, -29],
+		[14, -23],
+		[13, -38],
+		[14 + flare, -length],
+	];
+	return [HANGER, polygon(...half, ...half.map(([x, y]): Spot => [-x, y]).reverse())];
+}
+
+export function paperPile(sheets: number): Shape[] {
+	return steps(0, sheets - 1, sheets - 1).map(i =>
+		slab(-11 + sin(i * 137) * 2.4, i * 3.1, 11 + sin(i * 137) * 2.4, i * 3.1 + 2.7),
+	);
+}
+
+/** Leaves sway once in a loop. */
+export function pottedPlant(phase: number): Shape[] {
+	const leaves = [
+		[-62, 20],
+		[-36, 31],
+		[-12, 40],
+		[12, 30],
+		[32, 37],
+		[60, 23],
+	] as const;
+	return [
+		polygon([-8, 0], [8, 0], [11, 19], [-11, 19]),
+		...leaves.flatMap(([lean, length], i) => {
+			const angle = lean + 2.5 * wave(phase, 1, i * 0.17);
+			const tip: Spot = [sin(angle) * length * 0.7, 19 + cos(angle) * length * 0.8];
+			const leaf = polygon(...bend([0, 0], [8, 6], [0, 17]), ...bend([0, 17], [-8, 6], [0, 0]));
+			return [line(0.5, ...bend([0, 18], [0, tip[1] - 4], tip)), ...place([leaf], tip, { angle: -angle * 1.4 })];
+		}),
+	];
+}
+
+export function steam(phase: number, cycles: number): Shape[] {
+	return [-1, 0, 1].map(wisp =>
+		beads(
+			...steps(0, 1, 12).map((t): Bead => [
+				wisp * 6 + 2.6 * t * sin((t * 1.4 - phase * cycles + wisp * 0.3) * 360),
+				t * (30 - 6 * wisp ** 2),
+				0.2 + sin(t * 180) * 0.9,
+			]),
+		),
+	);
+}
+
+/** Drops that leave a spout and fall `height`. */
+export function sprinkle(phase: number, cycles: number, height: number): Shape[] {
+	return steps(0, 1, 19).map((k, i) => {
+		const age = wrap(phase * cycles + k * 2.85);
+		const drop = (t: number): Spot => [t * (8 + (i % 4) * 4), -height * (0.35 * t + 0.65 * t * t)];
+		return line(0.5, drop(age), drop(Math.min(1, age + 0.09)));
+	});
+}
+
+export const LAUNDRY = [
+	...steps(-1, 1, 6).map(k => line(1.6, [k * 17, 1.6], [k * 22, 36])),
+	...[2, 13, 24, 36].map(y => line(1.8, [-17 - y / 7, y], [17 + y / 7, y])),
+	blob([-26, 32], [-22, 52], [-9, 50], [-4, 68], [12, 62], [14, 50], [26, 48], [24, 30]),
+	line(3, ...bend([18, 42], [31, 44], [29, 16])),
+];

@@ -1,0 +1,48 @@
+import type { Actor } from '../body/actor';
+import { handFrame } from '../body/skeleton';
+import { loft, refine, tube } from '../body/solids';
+import { place, type Shape } from '../shapes';
+import { at, cos, type Frame, RADIANS, sin, steps, turn } from '../space';
+
+/** Puts a thing in a hand, with its top the way that the fingers point. */
+export function inLineWithHand(actor: Actor, hand: 'left' | 'right', thing: Shape[], tilt = 0): Shape[] {
+	const { y } = handFrame(actor.figure.arms[hand === 'left' ? 0 : 1]);
+	const [across, up] = actor.camera.see(y);
+	return place(thing, actor[hand], { angle: Math.atan2(across, -up) / RADIANS + tilt });
+}
+
+/** `ears` is the head's frame, or wherever the headphones are being held. */
+export function headphones({ camera, figure }: Actor, ears: Frame = figure.head): Shape[] {
+	const lift = figure.person.hair === 'curls' ? 21 : 18;
+	const band = steps(0, 180, 12).map(angle => at(ears, cos(angle) * 11.6, sin(angle) * lift, 0));
+	const cups = [1, -1].map(side =>
+		loft(turn(ears, 'y', 'x', side * 90), [
+			[7, 5, 4.4, -4.4],
+			[12, 5.4, 4.8, -4.8],
+			[14.4, 3.4, 3, -3],
+		]),
+	);
+	return [
+		tube(
+			band,
+			band.map(() => 1.3),
+		),
+		...cups,
+	].map(solid => camera.flatten(solid));
+}
+
+const PACK = refine([
+	[8, 9, -12, -22],
+	[12, 14, -8, -29],
+	[30, 15, -8, -32],
+	[44, 14, -9, -28],
+	[52, 11, -13, -26],
+]);
+
+export function backpack({ camera, figure }: Actor): Shape[] {
+	const back = figure.spine(26);
+	const pack = loft({ ...back, origin: at(back, 0, -26, 0) }, PACK);
+	const bedroll = tube([at(back, -15, 31, -21), at(back, 15, 31, -21)], [6.5, 6.5]);
+	const pocket = tube([at(back, 0, -8, -31), at(back, 0, 2, -32)], [3.6, 3.6]);
+	return [pack, bedroll, pocket].map(solid => camera.flatten(solid));
+}

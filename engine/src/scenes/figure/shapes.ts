@@ -1,0 +1,118 @@
+// Flat shapes as the camera sees them: centimetres, x to the right, y up from the floor.
+import { itemAt } from '../../lists';
+import { cos, sin, steps } from './space';
+
+export type Spot = readonly [x: number, y: number];
+export type Bead = readonly [x: number, y: number, radius: number];
+
+/** Coordinates are flat lists of x, y, as a body has thousands of them. */
+export type Shape =
+	/** The skin stretched over convex rings that have equally many points. */
+	| { kind: 'sweep'; rings: number[][] }
+	| { kind: 'outline'; points: number[] }
+	/** A rounded line of varying thickness. */
+	| { kind: 'beads'; beads: readonly Bead[] };
+
+export interface Extent {
+	left: number;
+	right: number;
+	bottom: number;
+	top: number;
+}
+
+export function beads(...list: Bead[]): Shape {
+	return { kind: 'beads', beads: list };
+}
+
+export function line(radius: number, ...spots: Spot[]): Shape {
+	return beads(...spots.map(([x, y]): Bead => [x, y, radius]));
+}
+
+export function polygon(...spots: Spot[]): Shape {
+	return { kind: 'outline', points: spots.flat() };
+}
+
+/** Cuts the corners of a closed path, twice. */
+export function blob(...spots: Spot[]): Shape {
+	const cut = (path: Spot[]) =>
+		path.flatMap((to, i) => [0.25, 0.75].map(share => between(itemAt(path, i - 1), to, share)));
+	return polygon(...cut(cut(spots)));
+}
+
+export function between(from: Spot, to: Spot, share: number): Spot {
+	return [from[0] + (to[0] - from[0]) * share, from[1] + (to[1] - from[1]) * share];
+}
+
+/** Points along a curve that is pulled towards a middle point. */
+export function bend(from: Spot, pull: Spot, to: Spot): Spot[] {
+	return steps(0, 1, 10).map(t => between(between(from, pull, t), between(pull, to, t), t));
+}
+
+/** Degrees run anticlockwise from the right. */
+export function arc([x, y]: Spot, radius: number, from = 0, to = 360): Spot[] {
+	return steps(from, to, Math.ceil(Math.abs(to - from) / 18)).map(a => [x + cos(a) * radius, y + sin(a) * radius]);
+}
+
+export function slab(left: number, bottom: number, right: number, top: number, corner = 0.6): Shape {
+	return polygon(
+		...arc([right - corner, top - corner], corner, 0, 90),
+		...arc([left + corner, top - corner], corner, 90, 180),
+		...arc([left + corner, bottom + corner], corner, 180, 270),
+		...arc([right - corner, bottom + corner], corner, 270, 360),
+	);
+}
+
+interface Placement {
+	/** Degrees anticlockwise. */
+	angle?: number;
+	scale?: number;
+	mirrored?: boolean;
+}
+
+/** Moves shapes that were drawn round their own origin. */
+export function place(shapes: Shape[], [x, y]: Spot, { angle = 0, scale = 1, mirrored }: Placement = {}): Shape[] {
+	const [c, s, side] = [cos(angle) * scale, sin(angle) * scale, mirrored ? -1 : 1];
+	const move = (px: number, py: number): Spot => [x + px * side * c - py * s, y + px * side * s + py * c];
+	function moveAll(points: number[]): number[] {
+		const moved = [];
+		for (let i = 0; i < points.length; i += 2) {
+			moved.push(...move(points[i] ?? 0, points[i + 1] ?? 0));
+		}
+		return moved;
+	}
+	return shapes.map(shape => {
+		switch (shape.kind) {
+			case 'sweep':
+				return { kind: 'sweep', rings: shape.rings.map(moveAll) };
+			case 'outline':
+				return { kind: 'outline', points: moveAll(shape.points) };
+			case 'beads':
+				return beads(...shape.beads.map(([px, py, radius]): Bead => [...move(px, py), radius * scale]));
+		}
+	});
+}
+
+/** The box round everything above a height. */
+export function extentOf(shapes: Shape[], above: number): Extent {
+	const extent = { left: Infinity, right: -Infinity, bottom: above, top: above };
+	function include(x: number, y: number, radius: number): void {
+		if (y + radius >= above) {
+			extent.left = Math.min(extent.left, x - radius);
+			extent.right = Math.max(extent.right, x + radius);
+			extent.top = Math.max(extent.top, y + radius);
+		}
+	}
+	for (const shape of shapes) {
+		if (shape.kind === 'beads') {
+			const reaches = shape.beads.some(([, y, radius]) => y + radius >= above);
+			shape.beads.forEach(([x, y, radius]) => include(x, reaches ? Math.max(y, above) : y, radius));
+			continue;
+		}
+		for (const points of shape.kind === 'sweep' ? shape.rings : [shape.points]) {
+			for (let i = 0; i < points.length; i += 2) {
+				include(points[i] ?? 0, points[i + 1] ?? 0, 0);
+			}
+		}
+	}
+	return extent;
+}

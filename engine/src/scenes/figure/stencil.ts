@@ -1,0 +1,180 @@
+import type { Size } from '../../geometry';
+import type { Bead, Shape } from './shapes';
+
+/** Samples along each side of a pixel. A sample is one bit, so a word holds a row of eight pixels. */
+const SAMPLES = 4;
+
+/** Maps centimetres to pixels: pixel = offset + centimetres * scale. */
+export interface Lens {
+	offsetX: number;
+	offsetY: number;
+	scaleX: number;
+	scaleY: number;
+}
+
+function bitsPerNibble(word: number): number {
+	const pairs = word - ((word >>> 1) & 0x55555555);
+	return (pairs & 0x33333333) + ((pairs >>> 2) & 0x33333333);
+}
+
+/**
+ * The union of many shapes. A canvas spends several times as long on a body's hundreds of overlapping pieces,
+ * and its anti-aliasing leaves hairlines where they meet.
+ */
+export class Stencil {
+	private readonly rows: number;
+	private readonly stride: number;
+	private readonly bits: Int32Array;
+	private readonly lefts: Float32Array;
+	private readonly rights: Float32Array;
+	private readonly lens: Lens;
+	private firstRow = Infinity;
+	private endRow = 0;
+
+	constructor(
+		private readonly size: Size,
+		{ offsetX, offsetY, scaleX, scaleY }: Lens,
+	) {
+		this.rows = size.height * SAMPLES;
+		this.stride = Math.ceil(size.width / 8);
+		this.bits = new Int32Array(this.rows * this.stride);
+		this.lefts = new Float32Array(this.rows).fill(Infinity);
+		this.rights = new Float32Array(this.rows).fill(-Infinity);
+		this.lens = {
+			offsetX: offsetX * SAMPLES,
+			offsetY: offsetY * SAMPLES,
+			scaleX: scaleX * SAMPLES,
+			scaleY: scaleY * SAMPLES,
+		};
+	}
+
+	fill(shape: Shape): void {
+		if (shape.kind === 'outline') {
+			this.fillOutline(shape.points);
+		} else if (shape.kind === 'sweep') {
+			shape.rings.forEach((ring, i) => this.fillSlab(ring, shape.rings[i + 1]));
+		} else {
+			shape.beads.forEach((bead, i) => this.fillBead(bead, shape.beads[i + 1]));
+		}
+	}
+
+	/** Raises each pixel of `alpha` towards `strength` by how much of it is covered. */
+	print(alpha: Uint8Array, strength: number): void {
+		const { bits, stride } = this;
+		const { width, height } = this.size;
+		for (let y = 0; y < height; y++) {
+			for (let word = 0; word < stride; word++) {
+				let even = 0;
+				let odd = 0;
+				for (let row = 0; row < SAMPLES; row++) {
+					const counts = bitsPerNibble(bits[(y * SAMPLES + row) * stride + word] ?? 0);
+					even += counts & 0x0f0f0f0f;
+					odd += (counts >>> 4) & 0x0f0f0f0f;
+				}
+				const count = even | odd ? Math.min(8, width - word * 8) : 0;
+				for (let i = 0, pixel = y * width + word * 8; i < count; i++, pixel++) {
+					const covered = ((i & 1 ? odd : even) >>> ((i >> 1) * 8)) & 0xff;
+					const under = alpha[pixel] ?? 0;
+					alpha[pixel] = under + (((strength - under) * covered) >> 4);
+				}
+			}
+		}
+	}
+
+	private fillSlab(ring: number[], next: number[] | undefined): void {
+		if (!next) {
+			return;
+		}
+		for (let i = 0, j = ring.length - 2; i < ring.length; j = i, i += 2) {
+			this.edge(ring[j] ?? 0, ring[j + 1] ?? 0, ring[i] ?? 0, ring[i + 1] ?? 0);
+			this.edge(next[j] ?? 0, next[j + 1] ?? 0, next[i] ?? 0, next[i + 1] ?? 0);
+			this.edge(ring[i] ?? 0, ring[i + 1] ?? 0, next[i] ?? 0, next[i + 1] ?? 0);
+		}
+		this.flush();
+	}
+
+	private fillBead(bead: Bead, next: Bead | undefined): void {
+		const [x, y, radius] = bead;
+		const { offsetX, offsetY, scaleX, scaleY } = this.lens;
+		const [centreX, centreY, reach] = [offsetX + x * scaleX, offsetY + y * scaleY, Math.abs(radius * scaleX)];
+		const end = Math.min(this.rows, centreY + reach);
+		for (let row = Math.max(0, Math.ceil(centreY - reach)); row < end; row++) {
+			const half = Math.sqrt(Math.max(0, reach * reach - (row - centreY) ** 2));
+			this.span(row, centreX - half, centreX + half);
+		}
+		if (next) {
+			const length = Math.sqrt((next[0] - x) ** 2 + (next[1] - y) ** 2) || 1;
+			const [acrossX, acrossY] = [(y - next[1]) / length, (next[0] - x) / length];
+			const chord = ([cx, cy, r]: Bead) => [cx + acrossX * r, cy + acrossY * r, cx - acrossX * r, cy - acrossY * r];
+			this.fillSlab(chord(bead), chord(next));
+		}
+	}
+
+	private fillOutline(points: number[]): void {
+		const { offsetX, offsetY, scaleX, scaleY } = this.lens;
+		// A crossing is stored as row * pitch + x, so that one sort puts them all in reading order.
+		const pitch = this.size.width * SAMPLES + 1;
+		const crossings: number[] = [];
+		for (let i = 0, j = points.length - 2; i < points.length; j = i, i += 2) {
+			const [x0, y0] = [offsetX + (points[j] ?? 0) * scaleX, offsetY + (points[j + 1] ?? 0) * scaleY];
+			const [x1, y1] = [offsetX + (points[i] ?? 0) * scaleX, offsetY + (points[i + 1] ?? 0) * scaleY];
+			const end = Math.min(this.rows, Math.max(y0, y1));
+			for (let row = Math.max(0, Math.ceil(Math.min(y0, y1))); row < end; row++) {
+				const x = Math.round(x0 + ((row - y0) * (x1 - x0)) / (y1 - y0));
+				crossings.push(row * pitch + Math.max(0, Math.min(pitch - 1, x)));
+			}
+		}
+		const sorted = new Int32Array(crossings).sort();
+		for (let i = 0; i < sorted.length; i += 2) {
+			const [from, to] = [sorted[i] ?? 0, sorted[i + 1] ?? 0];
+			this.span(Math.floor(from / pitch), from % pitch, to % pitch);
+		}
+	}
+
+	/** Widens the pending rows to take in an edge. */
+	private edge(fromX: number, fromY: number, toX: number, toY: number): void {
+		const { lefts, rights, lens } = this;
+		const y0 = lens.offsetY + fromY * lens.scaleY;
+		const y1 = lens.offsetY + toY * lens.scaleY;
+		const first = Math.max(0, Math.ceil(Math.min(y0, y1)));
+		const end = Math.min(this.rows, Math.ceil(Math.max(y0, y1)));
+		if (first >= end) {
+			return;
+		}
+		const slope = ((toX - fromX) * lens.scaleX) / (y1 - y0);
+		let x = lens.offsetX + fromX * lens.scaleX + (first - y0) * slope;
+		for (let row = first; row < end; row++, x += slope) {
+			if (x < (lefts[row] ?? 0)) {
+				lefts[row] = x;
+			}
+			if (x > (rights[row] ?? 0)) {
+				rights[row] = x;
+			}
+		}
+		this.firstRow = Math.min(this.firstRow, first);
+		this.endRow = Math.max(this.endRow, end);
+	}
+
+	private flush(): void {
+		for (let row = this.firstRow; row < this.endRow; row++) {
+			this.span(row, this.lefts[row] ?? 0, this.rights[row] ?? 0);
+			this.lefts[row] = Infinity;
+			this.rights[row] = -Infinity;
+		}
+		this.firstRow = this.rows;
+		this.endRow = 0;
+	}
+
+	private span(row: number, left: number, right: number): void {
+		const first = Math.max(0, Math.ceil(left));
+		const last = Math.min(this.size.width * SAMPLES, Math.ceil(right)) - 1;
+		if (first > last) {
+			return;
+		}
+		const start = row * this.stride;
+		let mask = -1 << (first & 31);
+		for (let word = start + (first >> 5), end = start + (last >> 5); word <= end; word++, mask = -1) {
+			this.bits[word] = (this.bits[word] ?? 0) | (word === end ? mask & (-1 >>> (31 - (last & 31))) : mask);
+		}
+	}
+}
