@@ -13,7 +13,7 @@ import type { DraftLine } from './types';
 
 const MIN_PAUSE_SECONDS = 0.12;
 /** A line fades in and out, so the silence that is heard can be a little longer. It must stay under 1.2 s. */
-const MAX_PAUSE_SECONDS = 0.9;
+const MAX_PAUSE_SECONDS = 1;
 const FIRST_WORD_SECONDS = 0.08;
 /** The last word ends before the last frame, so that it is heard whole when the video loops. */
 const CLOSING_SECONDS = 0.2;

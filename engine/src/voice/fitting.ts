@@ -2,11 +2,13 @@ import type { Funnel } from '@adstudio/contract';
 import { StageError } from '../errors';
 import { itemAt } from '../lists';
 import { estimateSeconds, leastSeconds } from '../script/planning';
-import { type Schedule, scheduleLines } from '../script/schedule';
+import { roundSeconds, type Schedule, scheduleLines } from '../script/schedule';
 import type { DraftLine } from '../script/types';
 import type { Speaker, Take } from './speaker';
 
 const MAX_PACE_PERCENT = 15;
+/** The hook has no line before it to share its silence with, so as a last resort it starts up to this much later. */
+const MAX_HOOK_DELAY_SECONDS = 0.5;
 
 export interface FittedLine {
 	take: Take;
@@ -26,9 +28,9 @@ function scheduleTakes(lines: readonly DraftLine[], takes: readonly Take[], funn
 	const durations = takes.map(take => lineSeconds(take, 0));
 	const paces = takes.map(take => ({ take, long: 0, short: 0 }));
 	for (;;) {
-		const leeways = paces.map(({ take, long, short }) => ({
+		const leeways = paces.map(({ take, long, short }, position) => ({
 			shortest: lineSeconds(take, long),
-			longest: lineSeconds(take, -short),
+			longest: lineSeconds(take, -short) + (position === 0 && short === MAX_PACE_PERCENT ? MAX_HOOK_DELAY_SECONDS : 0),
 		}));
 		const schedule = scheduleLines(lines, durations, funnel, leeways);
 		if (schedule.fits) {
@@ -76,6 +78,7 @@ export async function fitLines(lines: readonly DraftLine[], funnel: Funnel, spea
 	return takes.map((take, position) => {
 		const [startSec, seconds] = [itemAt(starts, position), itemAt(durations, position)];
 		const spokenSeconds = Math.min(seconds, secondsAtPace(take, -MAX_PACE_PERCENT));
-		return { take, startSec, endSec: startSec + seconds, spokenSeconds };
+		const delay = position === 0 ? seconds - Math.max(spokenSeconds, leastSeconds(take.text)) : 0;
+		return { take, startSec: roundSeconds(startSec + delay), endSec: roundSeconds(startSec + seconds), spokenSeconds };
 	});
 }

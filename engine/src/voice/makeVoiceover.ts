@@ -20,22 +20,27 @@ export interface VoiceoverOrder {
 	/** Where the audio file is written. */
 	dir: string;
 	settings: EngineSettings;
-	signal: AbortSignal;
+	/** Left out where the work is stopped by ending its process. */
+	signal?: AbortSignal;
 }
 
 /** Speaks a script on its marks. Rejects with a StageError, or with the signal's reason once it aborts. */
 export async function makeVoiceover(order: VoiceoverOrder): Promise<Voiceover> {
+	const { signal = new AbortController().signal } = order;
 	try {
-		return await speakScript(order);
+		return await speakScript(order, signal);
 	} catch (cause) {
-		order.signal.throwIfAborted();
+		signal.throwIfAborted();
 		throw cause instanceof StageError
 			? cause
 			: new StageError('voice', 'The voiceover could not be made. Try again.', { cause });
 	}
 }
 
-async function speakScript({ script, funnel, voice, dir, settings, signal }: VoiceoverOrder): Promise<Voiceover> {
+async function speakScript(
+	{ script, funnel, voice, dir, settings }: VoiceoverOrder,
+	signal: AbortSignal,
+): Promise<Voiceover> {
 	const { voiceId, key } = voice;
 	const speaker =
 		key === null ? await kokoroSpeaker(settings, voiceId, signal) : serviceSpeaker({ settings, voiceId, key, signal });
@@ -54,7 +59,7 @@ async function speakScript({ script, funnel, voice, dir, settings, signal }: Voi
 		}));
 		const { beat, roles, headline } = itemAt(script.lines, position);
 		spoken.push({ speech, startSec });
-		lines.push({ beat, roles, headline, text: take.text, startSec, endSec: roundSeconds(endSec), words });
+		lines.push({ beat, roles, headline, text: take.text, startSec, endSec, words });
 	}
 
 	const asset = newAssetName('voice', 'm4a');

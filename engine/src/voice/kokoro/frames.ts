@@ -9,19 +9,18 @@ import type { Phoneme } from './phonemes';
 const FRAMES_PER_SECOND = 40;
 const ONSET_FRAMES = 2;
 const RELEASE_FRAMES = 1;
-/** Left alone, the model wraps each line in a second of silence, which costs as much to make as speech. */
-const OPENING_FRAMES = 6;
-const CLOSING_FRAMES = [6, 2, 1];
+const CLOSING_TOKENS = 3;
+/** How much is sounded on either side of what should be heard. */
+const LEAD_FRAMES = 4;
+const TAIL_FRAMES = 5;
 const SEARCH_STEPS = 24;
-
-export const LEAD_SECONDS = (OPENING_FRAMES - ONSET_FRAMES) / FRAMES_PER_SECOND;
 
 function total(frames: readonly number[]): number {
 	return frames.reduce((sum, count) => sum + count, 0);
 }
 
 function sounding(frames: readonly number[]): number[] {
-	return frames.slice(1, -CLOSING_FRAMES.length);
+	return frames.slice(1, -CLOSING_TOKENS);
 }
 
 /** How long a line with these frames for its tokens is heard for. */
@@ -31,17 +30,26 @@ export function heardSeconds(frames: readonly number[]): number {
 
 /** Whole frames for each token, in the model's own proportions, for a line heard for at most `seconds`. */
 export function framesFor(wanted: readonly number[], seconds: number): number[] {
-	const scaled = (scale: number) => [
-		OPENING_FRAMES,
-		...sounding(wanted).map(count => Math.max(1, Math.round(count * scale))),
-		...CLOSING_FRAMES,
-	];
+	const isEdge = (token: number) => token === 0 || token >= wanted.length - CLOSING_TOKENS;
+	const scaled = (scale: number) =>
+		wanted.map((count, token) => Math.max(1, Math.round(isEdge(token) ? count : count * scale)));
 	let [low, high] = [0, 4];
 	for (let step = 0; step < SEARCH_STEPS; step++) {
 		const middle = (low + high) / 2;
 		[low, high] = heardSeconds(scaled(middle)) > seconds ? [low, middle] : [middle, high];
 	}
 	return scaled(low);
+}
+
+/**
+ * The frames worth sounding. The model needs its second of silence round a line, and swallows words without it,
+ * but the vocoder can be spared it.
+ */
+export function soundedFrames(frames: readonly number[]): { from: number; to: number; leadSeconds: number } {
+	const onset = itemAt(frames, 0) - ONSET_FRAMES;
+	const from = Math.max(0, onset - LEAD_FRAMES);
+	const to = Math.min(total(frames), itemAt(frames, 0) + total(sounding(frames)) + RELEASE_FRAMES + TAIL_FRAMES);
+	return { from, to, leadSeconds: (onset - from) / FRAMES_PER_SECOND };
 }
 
 /** When each word of `text` is heard. A word with no sound takes no time. */

@@ -9,6 +9,9 @@ export const TENSORS = {
 	/** How many whole frames each token is given. */
 	frames: '/encoder/Clip_output_0',
 	prosody: '/encoder/predictor/text_encoder/Concat_4_output_0',
+	/** What the vocoder turns into sound: a curve and 512 channels, each with two steps to a frame. */
+	pitch: '/decoder/decoder/Unsqueeze_output_0',
+	features: '/decoder/decoder/decode.3/Div_4_output_0',
 } as const;
 
 function extract(model: Onnx.ModelProto, inputs: string[], outputs: string[]): Uint8Array {
@@ -41,13 +44,16 @@ function extract(model: Onnx.ModelProto, inputs: string[], outputs: string[]): U
 }
 
 /**
- * Cuts Kokoro in two where it decides how long each sound lasts. The first part costs little, so a whole script can
- * be timed and fitted before any of it is spoken; the second then speaks each line once, to the frame.
+ * Cuts Kokoro in three. `timing` costs little, so a whole script can be timed and fitted before any of it is spoken.
+ * `acoustics` then shapes each line once, to the frame, and `vocoder`, which takes most of the time, sounds it.
+ * Each part is built only when asked for, so that one copy is in memory at a time.
  */
-export function splitKokoro(bytes: Uint8Array): { timing: Uint8Array; speech: Uint8Array } {
+export function splitKokoro(bytes: Uint8Array): Record<'timing' | 'acoustics' | 'vocoder', () => Uint8Array> {
 	const model = onnx.ModelProto.decode(bytes);
+	const { wantedFrames, frames, prosody, pitch, features } = TENSORS;
 	return {
-		timing: extract(model, ['input_ids', 'style'], [TENSORS.wantedFrames, TENSORS.prosody]),
-		speech: extract(model, ['input_ids', 'style', TENSORS.prosody, TENSORS.frames], ['waveform']),
+		timing: () => extract(model, ['input_ids', 'style'], [wantedFrames, prosody]),
+		acoustics: () => extract(model, ['input_ids', 'style', prosody, frames], [pitch, features]),
+		vocoder: () => extract(model, ['style', pitch, features], ['waveform']),
 	};
 }

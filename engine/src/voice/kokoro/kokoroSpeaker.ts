@@ -2,11 +2,12 @@ import { readFile } from 'node:fs/promises';
 import type { VoiceId } from '@adstudio/contract';
 import { builtFile } from '../../builtFiles';
 import { StageError } from '../../errors';
-import { Tensor } from '../../models/runtime';
+import { itemAt } from '../../lists';
+import { type Session, Tensor } from '../../models/runtime';
 import type { EngineSettings } from '../../settings';
 import type { Speaker, Take } from '../speaker';
 import { spokenForms } from '../spoken/spokenForms';
-import { framesFor, heardSeconds, LEAD_SECONDS, timeWords } from './frames';
+import { framesFor, heardSeconds, soundedFrames, timeWords } from './frames';
 import { TENSORS } from './graph';
 import { openKokoro } from './model';
 import { type Accent, phonemesOf } from './phonemes';
@@ -21,8 +22,9 @@ const DELIVERY: Record<VoiceId, { accent: Accent; speed: number }> = {
 /** A voice file holds one style of this size for each length of line, from one phoneme up. */
 const STYLE_SIZE = 256;
 const EDGE_TOKEN = 0;
+const STEPS_PER_FRAME = 2;
 
-function output<Value>(outputs: Readonly<Record<string, Value>>, name: string): Value {
+function output(outputs: Awaited<ReturnType<Session['run']>>, name: string) {
 	const tensor = outputs[name];
 	if (!tensor) {
 		throw new Error(`The voice model gave no ${name}`);
@@ -30,9 +32,21 @@ function output<Value>(outputs: Readonly<Record<string, Value>>, name: string): 
 	return tensor;
 }
 
+/** The part of each channel that lies between two frames. */
+function crop({ data, dims }: ReturnType<typeof output>, from: number, to: number) {
+	const [channels, length] = [itemAt(dims, 1), itemAt(dims, 2)];
+	const kept = (to - from) * STEPS_PER_FRAME;
+	const cropped = new Float32Array(channels * kept);
+	for (let channel = 0; channel < channels; channel++) {
+		const start = channel * length + from * STEPS_PER_FRAME;
+		cropped.set((data as Float32Array).subarray(start, start + kept), channel * kept);
+	}
+	return new Tensor('float32', cropped, [1, channels, kept]);
+}
+
 /** The platform voice. Running it blocks the thread. */
 export async function kokoroSpeaker(settings: EngineSettings, voiceId: VoiceId, signal: AbortSignal): Promise<Speaker> {
-	const { tokenIds, timing, speech } = await openKokoro(settings).catch((cause: unknown) => {
+	const { tokenIds, timing, acoustics, vocoder } = await openKokoro(settings).catch((cause: unknown) => {
 		throw new StageError('voice', 'The voice model is missing or damaged on the server. Tell its operator.', { cause });
 	});
 	const { accent, speed } = DELIVERY[voiceId];
@@ -53,13 +67,19 @@ export async function kokoroSpeaker(settings: EngineSettings, voiceId: VoiceId, 
 			naturalSeconds: heardSeconds(wanted),
 			async speak(seconds) {
 				const frames = framesFor(wanted, seconds);
-				const spoken = await speech.run({
+				const shaped = await acoustics.run({
 					...line,
 					[TENSORS.prosody]: output(timed, TENSORS.prosody),
 					[TENSORS.frames]: new Tensor('float32', frames, [1, ids.length]),
 				});
-				const samples = output(spoken, 'waveform').data as Float32Array;
-				return { samples, leadSeconds: LEAD_SECONDS, words: timeWords(text, phonemes, frames) };
+				const { from, to, leadSeconds } = soundedFrames(frames);
+				const sounded = await vocoder.run({
+					style: line.style,
+					[TENSORS.pitch]: crop(output(shaped, TENSORS.pitch), from, to),
+					[TENSORS.features]: crop(output(shaped, TENSORS.features), from, to),
+				});
+				const samples = output(sounded, 'waveform').data as Float32Array;
+				return { samples, leadSeconds, words: timeWords(text, phonemes, frames) };
 			},
 		};
 	}

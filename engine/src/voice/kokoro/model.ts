@@ -15,7 +15,8 @@ const tokenizerSchema = z.object({ model: z.object({ vocab: z.record(z.string(),
 export interface Kokoro {
 	tokenIds: Map<string, number>;
 	timing: Session;
-	speech: Session;
+	acoustics: Session;
+	vocoder: Session;
 }
 
 const opened = new Map<string, Kokoro>();
@@ -30,10 +31,11 @@ export async function openKokoro(settings: EngineSettings): Promise<Kokoro> {
 
 async function load(model: string, tokenizer: string): Promise<Kokoro> {
 	const { vocab } = tokenizerSchema.parse(JSON.parse(await readFile(tokenizer, 'utf8'))).model;
-	const { timing, speech } = splitKokoro(await readFile(model));
+	const { timing, acoustics, vocoder } = splitKokoro(await readFile(model));
 	return {
 		tokenIds: new Map(Object.entries(vocab)),
-		timing: await openSession(timing, THREADS),
-		speech: await openSession(speech, THREADS),
+		timing: await openSession(timing(), THREADS),
+		acoustics: await openSession(acoustics(), THREADS),
+		vocoder: await openSession(vocoder(), THREADS),
 	};
 }

@@ -1,5 +1,5 @@
 import { diffChars } from 'diff';
-import { phonemize } from 'phonemizer';
+import { phonemize } from './espeak';
 
 export type Accent = 'en-us' | 'en';
 
