@@ -1,0 +1,32 @@
+import { lensSet } from './lens';
+import { outdoorSet } from './outdoors';
+import { type Colourway, SKIES, type SkyName } from './palettes';
+import type { PanoramaName } from './panorama';
+import { type RoomName, ROOMS, roomSet } from './rooms';
+import type { LandscapeName } from './scenery';
+import type { SetOptions, StageSet } from './types';
+import { type WallDesign, wallSet } from './wall';
+
+export type PlaceName = LandscapeName | RoomName;
+
+export type SetDesign =
+	| ({ kind: 'wall' } & WallDesign)
+	| { kind: 'place'; name: PlaceName; sky: SkyName; colourway: Colourway }
+	| { kind: 'lens'; name: PanoramaName; colourway: Colourway };
+
+export function isRoom(name: PlaceName): name is RoomName {
+	return name in ROOMS;
+}
+
+export function buildSet(design: SetDesign, options: SetOptions): StageSet {
+	switch (design.kind) {
+		case 'wall':
+			return wallSet(design, options);
+		case 'lens':
+			return lensSet(design.name, design.colourway, options);
+		case 'place':
+			return isRoom(design.name)
+				? roomSet(design.name, SKIES[design.sky], design.colourway, options)
+				: outdoorSet(design.name, SKIES[design.sky], design.colourway, options);
+	}
+}

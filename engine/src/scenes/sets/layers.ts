@@ -1,0 +1,95 @@
+import type { Box } from '../../geometry';
+import { at, downwards, glow, oval, polygon } from '../paint/brush';
+import { fade } from '../paint/colour';
+import type { Inks } from '../paint/finish';
+import { type Finish, painted, type Painter } from '../paint/picture';
+import { seededRandom } from '../../random';
+import { STAGE } from '../zones';
+import type { Layer } from './types';
+
+/** The width after which a strip repeats. */
+export const PERIOD = 1800;
+/** Strips are painted a little wider than they repeat, so that their joins have no soft edge. */
+export const STRIP_BLEED = 24;
+export const STAGE_BOTTOM = STAGE.y + STAGE.height;
+export const GRAIN = 5;
+
+export function band(top: number, bottom = STAGE_BOTTOM): Box {
+	return { ...STAGE, y: top, height: bottom - top };
+}
+
+export interface LayerMaker {
+	still(name: string, depth: number, box: Box, finish: Finish, painter: Painter): Layer;
+	/** A band that repeats sideways. Its painter covers 0 to PERIOD, and what hangs over one end returns at the other. */
+	strip(name: string, depth: number, box: Box, finish: Finish, painter: Painter): Layer;
+}
+
+/** Makes the layers of one set. `identity` holds everything that their painters depend on. */
+export function layerMaker(identity: unknown, inks: Inks): LayerMaker {
+	const still: LayerMaker['still'] = (name, depth, box, finish, painter) => ({
+		...painted([name, identity], box, { ...finish, under: inks }, painter),
+		depth,
+	});
+	return {
+		still,
+		strip(name, depth, { y, height }, finish, painter) {
+			const box = { x: -STRIP_BLEED, y, width: PERIOD + STRIP_BLEED * 2, height };
+			const layer = still(name, depth, box, finish, (pen, random) => {
+				const seed = random.next();
+				for (const shift of [-PERIOD, PERIOD, 0]) {
+					at(pen, shift, 0, () => painter(pen, seededRandom(seed)));
+				}
+			});
+			return { ...layer, period: PERIOD };
+		},
+	};
+}
+
+/** Specks of dust that drift through the light, out of focus. */
+export function dust(make: LayerMaker, colour: string, size = 1): Layer {
+	const layer = make.still('dust', 1.5, band(760, 1860), { blur: 1.5 * size }, (pen, random) => {
+		for (let speck = 0; speck < 46; speck++) {
+			const nearness = random.next() ** 4;
+			pen.fillStyle = fade(colour, 0.6 - nearness * 0.46);
+			oval(pen, random.between(-60, 1140), random.between(850, 1770), (2 + nearness * 16) * size);
+		}
+	});
+	return { ...layer, drift: { x: 9, y: -15 }, shimmer: 0.4 };
+}
+
+/** The sun's veil on the lens, with rays. It lies over the person, and so wraps them in the light. */
+export function sunFlare(make: LayerMaker, x: number, y: number, colour: string): Layer {
+	const box = { x: x - 520, y: y - 520, width: 1040, height: 1040 };
+	const layer = make.still('flare', 0.1, box, { resolution: 0.2, blur: 9 }, (pen, random) => {
+		for (let ray = 0; ray < 16; ray++) {
+			at(pen, x, y, () => glow(pen, 0, 0, random.between(260, 500), colour, 0.13, 0.05), { angle: random.next() * 7 });
+		}
+		glow(pen, x, y, 380, colour, 0.3);
+		glow(pen, x, y, 510, colour, 0.3, 0.05);
+	});
+	return { ...layer, shimmer: 0.4 };
+}
+
+/** Beams that slant down through the air from `top`. */
+export function lightShafts(make: LayerMaker, x: number, top: number, colour: string): Layer {
+	const lean = x > 540 ? -1 : 1;
+	const layer = make.still('shafts', 0.8, band(top, 1800), { resolution: 0.15, blur: 16 }, (pen, random) => {
+		for (let beam = 0; beam < 6; beam++) {
+			const start = x - lean * 380 + lean * beam * 110 + random.between(-30, 30);
+			const width = random.between(24, 80);
+			pen.fillStyle = downwards(pen, [
+				[top + 30, fade(colour, 0)],
+				[top + 240, fade(colour, random.between(0.12, 0.24))],
+				[1780, fade(colour, 0)],
+			]);
+			const end = start + lean * (420 + beam * 50);
+			polygon(pen, [
+				[start, top],
+				[start + width, top],
+				[end + width * 2, 1800],
+				[end, 1800],
+			]);
+		}
+	});
+	return { ...layer, shimmer: 0.55, sway: 14 };
+}

@@ -1,0 +1,94 @@
+import { itemAt } from '../../lists';
+import type { Random } from '../../random';
+import { downwards, fillBox, glow, oval, type Pen, polygon } from '../paint/brush';
+import { fade, mix } from '../paint/colour';
+import { FLOOR_Y, STAGE } from '../zones';
+import { grass } from './flora';
+import { band, dust, GRAIN, type LayerMaker, layerMaker, PERIOD, STAGE_BOTTOM, sunFlare } from './layers';
+import type { Colourway, Sky } from './palettes';
+import { type Landscape, type LandscapeName, LANDSCAPES } from './scenery';
+import { paintSky, skyInks } from './sky';
+import { birds, LAMPLIGHT } from './town';
+import type { Layer, SetOptions, StageSet } from './types';
+
+type Ground = Landscape['ground'];
+const GROUND_TOP = FLOOR_Y - 44;
+
+function paintGround(pen: Pen, sky: Sky, ground: Ground, lightX: number): void {
+	const gloss = ground === 'shore' || ground === 'paving' ? 1 : 0.55;
+	const surface = downwards(pen, [
+		[GROUND_TOP, mix(sky.land, sky.haze, 0.2 + gloss * 0.36)],
+		[FLOOR_Y + 110, mix(sky.land, sky.haze, gloss * 0.34)],
+		[STAGE_BOTTOM, mix(sky.land, itemAt(sky.bands, 1), 0.2)],
+	]);
+	fillBox(pen, band(GROUND_TOP), surface);
+	glow(pen, lightX, GROUND_TOP, 620, itemAt(sky.bands, 3), gloss * 0.6, 0.6);
+	glow(pen, lightX, GROUND_TOP, 200, sky.sun, gloss * 0.55, 1.9);
+}
+
+/** What lies at the person's feet, and so shows that they are moving. */
+function paintVerge(pen: Pen, random: Random, sky: Sky, ground: Ground): void {
+	for (let streak = 0; streak < 110; streak++) {
+		const nearness = random.next() ** 1.5;
+		const shines = streak % 3 === 0;
+		pen.fillStyle = fade(shines ? (sky.dark ? LAMPLIGHT : sky.sun) : sky.land, shines ? 0.13 : 0.22);
+		oval(pen, random.next() * PERIOD, GROUND_TOP + 12 + nearness * 340, 30 + nearness * 170, 1.5 + nearness * 6);
+	}
+	pen.fillStyle = mix(sky.land, sky.haze, 0.14);
+	if (ground === 'grass' || ground === 'rock') {
+		grass(pen, random, GROUND_TOP + 14, PERIOD, 60, ground === 'grass' ? 210 : 50);
+		pen.fillStyle = sky.land;
+		grass(pen, random, FLOOR_Y + 26, PERIOD, 66, 70);
+	}
+	for (let stone = 0; ground === 'rock' && stone < 16; stone++) {
+		const [x, size] = [random.next() * PERIOD, 20 + 90 * random.next() ** 3];
+		const outline = [-1, -0.7, -0.15, 0.5, 1].map(
+			along => [x + along * size, FLOOR_Y - 10 - (1 - along ** 4) * size * random.between(0.45, 0.8)] as const,
+		);
+		polygon(pen, outline);
+	}
+	if (ground === 'road') {
+		pen.fillStyle = fade(sky.sun, 0.6);
+		pen.fillRect(0, GROUND_TOP + 14, PERIOD, 4);
+		[0, 900].forEach(x => pen.fillRect(x, FLOOR_Y + 120, 460, 18));
+	}
+}
+
+function nearGrass(make: LayerMaker, sky: Sky): Layer {
+	const layer = make.strip('near grass', 1.6, band(1600), { resolution: 0.25, blur: 9 }, (pen, random) => {
+		pen.fillStyle = sky.land;
+		grass(pen, random, STAGE_BOTTOM + 20, PERIOD, 360, 26);
+	});
+	return { ...layer, sway: 12 };
+}
+
+/** A landscape in planes, lit from behind by a low sun. */
+export function outdoorSet(name: LandscapeName, sky: Sky, colourway: Colourway, options: SetOptions): StageSet {
+	const { description, ground, sunY, planes }: Landscape = LANDSCAPES[name];
+	const inks = skyInks(sky, colourway);
+	const make = layerMaker([name, sky.hour, options], inks);
+	const sunX = options.lightX + (options.lightX > 540 ? -120 : 150);
+	const skyBox = band(STAGE.y, FLOOR_Y);
+	const flock = make.still('birds', 0.06, band(700, 920), { blur: 1 }, (pen, random) => {
+		pen.fillStyle = mix(sky.land, sky.haze, 0.3);
+		birds(pen, random, 900 - options.lightX, 810);
+	});
+	const wild = ground === 'grass' || ground === 'rock' || ground === 'road';
+	return {
+		description: `${description} ${sky.hour}`,
+		behind: [
+			make.still('sky', 0.02, skyBox, { grain: GRAIN }, (pen, random) => paintSky(pen, random, sky, sunX, sunY)),
+			...(sky.dark ? [] : [{ ...flock, drift: { x: 26, y: -6 } }]),
+			...planes({ sky, make, lightX: sunX, softness: 0 }),
+			make.still('ground', 0.5, band(GROUND_TOP), { grain: GRAIN }, pen => paintGround(pen, sky, ground, sunX)),
+			make.strip('verge', 1, band(1480), { blur: 2 }, (pen, random) => paintVerge(pen, random, sky, ground)),
+		],
+		before: [
+			...(sky.dark ? [] : [sunFlare(make, sunX, sunY, itemAt(sky.bands, 3))]),
+			wild ? nearGrass(make, sky) : dust(make, sky.sun),
+		],
+		inks,
+		lighting: { dark: sky.land, mid: mix(sky.haze, sky.land, 0.5), light: mix(sky.sun, itemAt(sky.bands, 3), 0.5) },
+		person: { as: 'silhouette', colour: mix(sky.land, '#000000', 0.15) },
+	};
+}

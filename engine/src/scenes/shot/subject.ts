@@ -1,0 +1,88 @@
+import { type Box, clamp, type Size } from '../../geometry';
+import type { ProductPhoto } from '../../product/types';
+
+/** Past this, a small photo turns to mush, so it is shown smaller. */
+const MAX_ENLARGEMENT = 3;
+const SURE_OF_TEXT = 0.8;
+/** The room left round the product in a print, and the print's white border, as shares of the product's long side. */
+const PRINT_MARGIN = 0.1;
+const PRINT_BORDER = 0.03;
+
+/** What stands for the product on screen: its cut-out, or a print of the untouched photo. */
+export interface Subject extends Size {
+	asset: string;
+	/** The part of the asset that shows. The subject's size is this and its border. */
+	crop: Box;
+	border: number;
+	stands: boolean;
+	/** What must be readable, from the subject's corner: the label, or the middle of a product that has none. */
+	label: Box;
+	maxScale: number;
+}
+
+export function enclosing(boxes: readonly Box[]): Box {
+	const [x, y] = [Math.min(...boxes.map(box => box.x)), Math.min(...boxes.map(box => box.y))];
+	const width = Math.max(...boxes.map(box => box.x + box.width)) - x;
+	return { x, y, width, height: Math.max(...boxes.map(box => box.y + box.height)) - y };
+}
+
+export function grown(box: Box, across: number, down = across): Box {
+	return { x: box.x - across, y: box.y - down, width: box.width + 2 * across, height: box.height + 2 * down };
+}
+
+function within(box: Box, limit: Box): Box {
+	const x = Math.round(clamp(box.x, limit.x, limit.x + limit.width - 1));
+	const y = Math.round(clamp(box.y, limit.y, limit.y + limit.height - 1));
+	const width = Math.round(clamp(box.x + box.width, x + 1, limit.x + limit.width)) - x;
+	return { x, y, width, height: Math.round(clamp(box.y + box.height, y + 1, limit.y + limit.height)) - y };
+}
+
+function labelIn(photo: ProductPhoto, product: Box): Box {
+	const holds = ({ x, y, width, height }: Box) =>
+		Math.abs(x + width / 2 - product.x - product.width / 2) < product.width / 2 &&
+		Math.abs(y + height / 2 - product.y - product.height / 2) < product.height / 2;
+	const lines = photo.label.filter(line => line.confidence >= SURE_OF_TEXT && holds(line.box));
+	const middle = grown(product, -product.width * 0.3, -product.height * 0.3);
+	return within(lines.length > 0 ? enclosing(lines.map(line => line.box)) : middle, product);
+}
+
+export function subjectOf(photo: ProductPhoto): Subject {
+	const { cutout } = photo;
+	if (cutout) {
+		const scale = cutout.width / cutout.box.width;
+		const label = labelIn(photo, cutout.box);
+		return {
+			asset: cutout.asset,
+			width: cutout.width,
+			height: cutout.height,
+			crop: { x: 0, y: 0, width: cutout.width, height: cutout.height },
+			border: 0,
+			stands: cutout.standsUpright,
+			label: {
+				x: (label.x - cutout.box.x) * scale,
+				y: (label.y - cutout.box.y) * scale,
+				width: label.width * scale,
+				height: label.height * scale,
+			},
+			maxScale: MAX_ENLARGEMENT / scale,
+		};
+	}
+	const { subject } = photo;
+	const longSide = Math.max(subject.width, subject.height);
+	// A print is never a sliver, however thin the product.
+	const room = (side: number) => longSide * PRINT_MARGIN + Math.max(0, longSide * 0.66 - side) / 2;
+	const whole = { x: 0, y: 0, width: photo.width, height: photo.height };
+	const crop = within(grown(subject, room(subject.width), room(subject.height)), whole);
+	const border = longSide * PRINT_BORDER;
+	const label = labelIn(photo, subject);
+	return {
+		asset: photo.asset,
+		width: crop.width + 2 * border,
+		height: crop.height + 2 * border,
+		crop,
+		border,
+		stands: false,
+		label: { ...label, x: label.x - crop.x + border, y: label.y - crop.y + border },
+		maxScale: MAX_ENLARGEMENT,
+	};
+}

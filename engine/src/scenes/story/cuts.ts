@@ -1,0 +1,63 @@
+import { AD_SECONDS, type BeatName, SCENE_SECONDS } from '@adstudio/contract';
+import { itemAt } from '../../lists';
+import { estimateSeconds } from '../../script/planning';
+import type { DraftLine, TimedLine } from '../../script/types';
+
+const SHORTEST_SECONDS = 1.25;
+const LONGEST_SECONDS = 3.1;
+/** A cut this near to the edge of a scene moves onto it, so that a new take leaves no sliver of the old one. */
+const SNAP_SECONDS = 0.3;
+/** The picture changes just before the first word, as editors cut. */
+const LEAD_SECONDS = 0.06;
+
+/** A stretch of the ad between two cuts. */
+export interface Span {
+	beat: BeatName;
+	/** How many spans of its beat came before it. */
+	order: number;
+	/** The positions of the lines that are heard in it. */
+	lines: number[];
+	/** It is the second half of a long line. */
+	continues: boolean;
+	startSec: number;
+	endSec: number;
+}
+
+/** The start of the word nearest to the middle of a line, favouring one that follows a pause. */
+function middleOf({ words, startSec, endSec }: TimedLine): number {
+	const cost = (position: number) =>
+		Math.abs(itemAt(words, position).startSec - (startSec + endSec) / 2) -
+		(/[,.?!:]$/.test(itemAt(words, position - 1).text) ? 0.6 : 0);
+	const best = [...words.keys()].slice(1).sort((a, b) => cost(a) - cost(b))[0];
+	return best === undefined ? (startSec + endSec) / 2 : itemAt(words, best).startSec;
+}
+
+function snapped(seconds: number): number {
+	const edge = Math.round(seconds / SCENE_SECONDS) * SCENE_SECONDS;
+	return Math.abs(seconds - edge) <= SNAP_SECONDS ? edge : seconds - LEAD_SECONDS;
+}
+
+/** Which lines share a span follows from the script alone, so the voiced and the silent ad have the same shots. */
+export function cutIntoSpans(script: readonly DraftLine[], timed: readonly TimedLine[]): Span[] {
+	const spans: Omit<Span, 'endSec'>[] = [];
+	function open(position: number, startSec: number, continues: boolean): void {
+		const { beat } = itemAt(script, position);
+		const order = spans.filter(span => span.beat === beat).length;
+		spans.push({ beat, order, lines: [position], continues, startSec: position || continues ? snapped(startSec) : 0 });
+	}
+	script.forEach((line, position) => {
+		const current = spans.at(-1);
+		const seconds = estimateSeconds(line.text);
+		const soFar = current?.lines.reduce((sum, earlier) => sum + estimateSeconds(itemAt(script, earlier).text), 0) ?? 0;
+		const joins = soFar < SHORTEST_SECONDS && soFar + seconds <= LONGEST_SECONDS && !line.roles.includes('loopBack');
+		if (current && joins && current.beat === line.beat) {
+			current.lines.push(position);
+			return;
+		}
+		open(position, itemAt(timed, position).startSec, false);
+		if (seconds > LONGEST_SECONDS && position > 0 && !line.roles.includes('loopBack')) {
+			open(position, middleOf(itemAt(timed, position)), true);
+		}
+	});
+	return spans.map((span, position) => ({ ...span, endSec: spans[position + 1]?.startSec ?? AD_SECONDS }));
+}

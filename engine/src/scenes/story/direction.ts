@@ -1,0 +1,198 @@
+import { oklch } from 'culori';
+import { itemAt } from '../../lists';
+import type { ProductReading } from '../../product/types';
+import { seededRandom } from '../../random';
+import { castPerson, type Person } from '../figure';
+import { mix } from '../paint/colour';
+import { COLD_LIGHTS, type Colourway, COLOURWAYS, CREAM, type SkyName } from '../sets/palettes';
+import type { WallDesign, WallTones } from '../sets/wall';
+import type { Face } from '../type';
+import type { SceneInput } from '../types';
+import { type Mood, type World, WORLDS } from './worlds';
+
+export type AdInput = Pick<SceneInput, 'brief' | 'product' | 'script'>;
+
+export interface Typography {
+	lead: Face;
+	punch: Face;
+	capitals: boolean;
+	tracking: number;
+	align: 'left' | 'center';
+	/** The punch is in the accent colour, and the lead plain; or the other way about. */
+	accented: 'lead' | 'punch';
+	entrance: 'rise' | 'pop' | 'wipe';
+}
+
+export type Plinth = 'column' | 'fluted' | 'block' | 'table';
+export type Cut = 'punch' | 'whip' | 'slide';
+
+/** The choices that make one ad look like itself and no other. */
+export interface Direction {
+	person: Person;
+	typography: Typography;
+	world: World;
+	plinth: Plinth;
+	cut: Cut;
+	/** From here on, each take chooses afresh. */
+	seed: string;
+	main: Colourway;
+	second: Colourway;
+	/** Pale walls with dark type, in place of deep ones with light type. */
+	highKey: boolean;
+	cold: WallTones;
+	skies: SkyName[];
+	surfaces: WallDesign['surface'][];
+	windows: WallDesign['light'][];
+	leaves: WallDesign['leaves'];
+	/** The product opens the ad on the left. */
+	productLeft: boolean;
+}
+
+type Pairing = Pick<Typography, 'lead' | 'punch' | 'capitals' | 'tracking'>;
+const PAIRINGS = {
+	poster: { lead: 'italic', punch: 'condensed', capitals: true, tracking: 0 },
+	athletic: { lead: 'plain', punch: 'wide', capitals: true, tracking: -0.035 },
+	magazine: { lead: 'italic', punch: 'editorial', capitals: false, tracking: -0.02 },
+	boutique: { lead: 'plain', punch: 'editorialItalic', capitals: false, tracking: -0.015 },
+	friendly: { lead: 'hand', punch: 'grotesque', capitals: false, tracking: -0.035 },
+	modern: { lead: 'italic', punch: 'grotesque', capitals: true, tracking: -0.03 },
+	notebook: { lead: 'hand', punch: 'condensed', capitals: true, tracking: 0.01 },
+} satisfies Record<string, Pairing>;
+
+interface MoodBoard {
+	pairings: (keyof typeof PAIRINGS)[];
+	surfaces: WallDesign['surface'][];
+	plinths: Plinth[];
+	leaves: WallDesign['leaves'][];
+	highKeyChance: number;
+}
+
+const MOODS: Record<Mood, MoodBoard> = {
+	bold: {
+		pairings: ['poster', 'athletic', 'modern'],
+		surfaces: ['plaster', 'plaster', 'fluted'],
+		plinths: ['block', 'column'],
+		leaves: [null],
+		highKeyChance: 0.1,
+	},
+	elegant: {
+		pairings: ['magazine', 'boutique', 'poster'],
+		surfaces: ['drape', 'satin', 'plaster', 'fluted'],
+		plinths: ['fluted', 'column', 'block'],
+		leaves: ['palm', null],
+		highKeyChance: 0.25,
+	},
+	gentle: {
+		pairings: ['magazine', 'boutique'],
+		surfaces: ['plaster', 'ripples', 'drape', 'satin'],
+		plinths: ['fluted', 'table', 'column'],
+		leaves: ['twigs', 'palm'],
+		highKeyChance: 0.6,
+	},
+	playful: {
+		pairings: ['friendly', 'poster', 'modern', 'notebook'],
+		surfaces: ['plaster', 'plaster', 'ripples', 'fluted'],
+		plinths: ['table', 'column', 'block'],
+		leaves: ['twigs', 'palm'],
+		highKeyChance: 0.35,
+	},
+};
+
+const STRONG_CHROMA = 0.075;
+const DARK_PRODUCT = 0.42;
+const PALE_PRODUCT = 0.74;
+
+/** The list, starting `steps` items further on. */
+export function rotated<Item>(items: readonly Item[], steps: number): Item[] {
+	return items.map((_, position) => itemAt(items, (position + steps) % items.length));
+}
+
+function hueGap(a: number, b: number): number {
+	return Math.abs(((a - b + 540) % 360) - 180);
+}
+
+function readPalette({ palette }: ProductReading): { hues: number[]; lightness: number } {
+	const colours = palette.flatMap(({ hex, share }) => {
+		const colour = oklch(hex);
+		return colour ? { ...colour, share } : [];
+	});
+	const total = colours.reduce((sum, colour) => sum + colour.share, 0);
+	return {
+		hues: colours
+			.filter(colour => colour.c >= STRONG_CHROMA && colour.share >= 0.05)
+			.sort((a, b) => b.c * b.share - a.c * a.share)
+			.map(colour => colour.h ?? 0),
+		lightness: total ? colours.reduce((sum, colour) => sum + colour.l * colour.share, 0) / total : 0.6,
+	};
+}
+
+function nearestColourway(hue: number): Colourway {
+	return Object.values(COLOURWAYS).reduce((a, b) => (hueGap(a.hue, hue) <= hueGap(b.hue, hue) ? a : b));
+}
+
+/** The colourways in the order that takes use them, each far in hue from the two before it. */
+function colourOrder(favourites: Colourway[]): Colourway[] {
+	const left = [...new Set([...favourites, ...Object.values(COLOURWAYS)])];
+	const order = left.splice(0, 1);
+	while (left.length > 0) {
+		const distinct = left.findIndex(next => order.slice(-2).every(last => hueGap(last.hue, next.hue) >= 45));
+		order.push(...left.splice(Math.max(0, distinct), 1));
+	}
+	return order;
+}
+
+export function wallTones(
+	{ shade, deep, vivid, pale, lit, accent }: Colourway,
+	highKey: boolean,
+	soft: boolean,
+): WallTones {
+	if (highKey) {
+		const inks = { text: shade, accent: mix(deep, shade, 0.45), ground: pale };
+		return {
+			dark: mix(deep, vivid, 0.35),
+			wall: mix(pale, vivid, soft ? 0.14 : 0.3),
+			lit: mix(lit, '#ffffff', 0.6),
+			inks,
+		};
+	}
+	const inks = { text: CREAM, accent, ground: mix(deep, shade, 0.25) };
+	return { dark: shade, wall: deep, lit: soft ? mix(vivid, pale, 0.12) : mix(lit, vivid, 0.1), inks };
+}
+
+export function directAd({ brief, product, script }: AdInput, take: number): Direction {
+	const random = seededRandom('direction', brief.productName, brief.seed);
+	const world = WORLDS[script.buyer.ritual];
+	const mood = MOODS[world.mood];
+	const { hues, lightness } = readPalette(product);
+	const own = hues.slice(0, 2).map(nearestColourway);
+	const opposite = hues.slice(0, 1).map(hue => nearestColourway(hue + random.pick([150, 180, 210])));
+	const ofRitual = random.shuffle(world.colours).map(name => COLOURWAYS[name]);
+	const order = colourOrder([...random.shuffle([...own, ...opposite]), ...ofRitual]);
+	const colours = rotated(order, take * 2);
+	const suits = (sky: SkyName) => Number(itemAt(order, 0).skies.includes(sky));
+	const skies = random.shuffle(world.skies).sort((a, b) => suits(b) - suits(a));
+	const chance = lightness < DARK_PRODUCT ? 1 : lightness > PALE_PRODUCT ? 0 : mood.highKeyChance;
+	const { shade, deep, lit } = itemAt(rotated(random.shuffle(COLD_LIGHTS), take), 0);
+	return {
+		person: castPerson(script.buyer, seededRandom('person', brief.productName, brief.seed)),
+		typography: {
+			...PAIRINGS[random.pick(mood.pairings)],
+			align: random.pick(['left', 'left', 'center']),
+			accented: random.pick(['lead', 'punch']),
+			entrance: random.pick(['rise', 'pop', 'wipe']),
+		},
+		world,
+		plinth: random.pick(mood.plinths),
+		cut: random.pick(['punch', 'whip', 'slide']),
+		seed: `${random.next()} ${take}`,
+		main: itemAt(colours, 0),
+		second: itemAt(colours, 1),
+		highKey: random.next() < chance,
+		cold: { dark: shade, wall: deep, lit, inks: { text: CREAM, accent: mix(lit, '#ffffff', 0.5), ground: deep } },
+		skies: rotated(skies, take),
+		surfaces: rotated(random.shuffle(mood.surfaces), take),
+		windows: rotated(random.shuffle(['arch', 'panes', 'disc', 'doorway', 'arcade', 'blinds'] as const), take),
+		leaves: random.pick(mood.leaves),
+		productLeft: random.next() < 0.5 === (take % 2 === 0),
+	};
+}

@@ -1,0 +1,68 @@
+import type { Ritual } from '../../script/rituals';
+import type { PlaceName } from '../sets';
+import type { ColourwayName, SkyName } from '../sets/palettes';
+import type { PanoramaName } from '../sets/panorama';
+
+export type Mood = 'bold' | 'elegant' | 'gentle' | 'playful';
+
+/** Where and in what light a ritual is lived. */
+export interface World {
+	/** The first is where the ritual's own action takes place. At least one is out of doors. */
+	places: readonly PlaceName[];
+	skies: readonly SkyName[];
+	/** For shots with the background out of focus. */
+	views: readonly PanoramaName[];
+	/** For a product that has no strong colour of its own. */
+	colours: readonly ColourwayName[];
+	mood: Mood;
+}
+
+const MORNING = ['dawn', 'sunrise', 'golden', 'peach'] as const;
+const DAY = ['daylight', 'golden', 'sunrise', 'peach', 'mist'] as const;
+const EVENING = ['sunset', 'dusk', 'golden', 'night'] as const;
+const NIGHT = ['dusk', 'night', 'sunset'] as const;
+const WILD = ['mist', 'dawn', 'sunrise', 'golden'] as const;
+
+const FIERY = ['crimson', 'cobalt', 'tangerine', 'teal'] as const;
+const FRESH = ['azure', 'emerald', 'marigold', 'tangerine'] as const;
+const SOFT = ['rose', 'sage', 'terracotta', 'violet', 'teal'] as const;
+const RICH = ['plum', 'emerald', 'crimson', 'violet', 'cobalt'] as const;
+const HOMELY = ['terracotta', 'marigold', 'sage', 'teal'] as const;
+
+function world(
+	mood: Mood,
+	places: PlaceName[],
+	skies: World['skies'],
+	views: PanoramaName[],
+	colours: World['colours'],
+) {
+	return { mood, places, skies, views, colours };
+}
+
+export const WORLDS: Record<Ritual, World> = {
+	earlyRiser: world('playful', ['meadow', 'coast', 'waterfront'], MORNING, ['field', 'forest'], FRESH),
+	runner: world('bold', ['road', 'waterfront', 'mountains'], MORNING, ['forest', 'field'], FIERY),
+	lifter: world('bold', ['gym', 'downtown'], MORNING, ['warehouse', 'studio'], FIERY),
+	boxer: world('bold', ['ring', 'waterfront', 'gym'], EVENING, ['warehouse', 'ballroom'], FIERY),
+	yoga: world('gentle', ['loft', 'coast', 'mountains'], MORNING, ['forest', 'home'], SOFT),
+	hiker: world('bold', ['mountains', 'forest'], WILD, ['forest', 'field'], HOMELY),
+	cityWalker: world('elegant', ['street', 'downtown', 'waterfront'], EVENING, ['square', 'towers'], RICH),
+	eveningOut: world('elegant', ['street', 'terrace', 'waterfront'], NIGHT, ['arcade', 'ballroom'], RICH),
+	slowMorning: world('gentle', ['bedroom', 'loft', 'park'], MORNING, ['home', 'forest'], SOFT),
+	windDown: world('gentle', ['lounge', 'loft', 'terrace'], NIGHT, ['ballroom', 'arcade'], SOFT),
+	host: world('playful', ['terrace', 'lounge'], EVENING, ['arcade', 'ballroom'], RICH),
+	cook: world('playful', ['kitchen', 'terrace'], ['golden', 'sunset', 'sunrise'], ['home', 'arcade'], HOMELY),
+	breakTaker: world('playful', ['park', 'waterfront', 'meadow'], DAY, ['forest', 'square'], FRESH),
+	deskFocus: world('bold', ['study', 'downtown'], MORNING, ['studio', 'towers'], FRESH),
+	maker: world('gentle', ['study', 'loft', 'meadow'], DAY, ['studio', 'forest'], HOMELY),
+	dogWalker: world('playful', ['park', 'coast', 'meadow'], EVENING, ['forest', 'field'], FRESH),
+	petCompanion: world('playful', ['lounge', 'garden', 'loft'], DAY, ['home', 'forest'], HOMELY),
+	parent: world('playful', ['meadow', 'park', 'loft'], DAY, ['forest', 'home'], FRESH),
+	homeKeeper: world('playful', ['loft', 'kitchen', 'garden'], DAY, ['home', 'forest'], FRESH),
+	gardener: world('gentle', ['garden', 'loft'], DAY, ['forest', 'field'], HOMELY),
+	driver: world('bold', ['road', 'coast', 'mountains'], ['sunset', 'golden', 'dusk'], ['towers', 'field'], FIERY),
+	traveller: world('elegant', ['terminal', 'coast', 'street'], MORNING, ['square', 'arcade'], FRESH),
+	musicLover: world('bold', ['terrace', 'downtown', 'den'], NIGHT, ['arcade', 'ballroom'], RICH),
+	gamer: world('bold', ['den', 'lounge', 'downtown'], NIGHT, ['arcade', 'warehouse'], RICH),
+	selfAssured: world('elegant', ['downtown', 'coast', 'waterfront'], MORNING, ['square', 'arcade'], RICH),
+};
