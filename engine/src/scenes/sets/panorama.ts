@@ -59,7 +59,20 @@ export type LightPlanes = readonly Float32Array[];
 async function decode(name: PanoramaName): Promise<LightPlanes> {
 	const { default: dataUrl } = await PANORAMAS[name].load();
 	const input = Buffer.from(dataUrl.slice(dataUrl.indexOf(',') + 1), 'base64');
-	const flags = ['-f', 'exr_pipe', '-i', '-', '-f', 'rawvideo', '-pix_fmt', 'gbrpf32le', '-'];
+	// ffmpeg cannot tell where a piped EXR ends, so it is told.
+	const flags = [
+		'-f',
+		'exr_pipe',
+		'-frame_size',
+		`${input.length}`,
+		'-i',
+		'-',
+		'-f',
+		'rawvideo',
+		'-pix_fmt',
+		'gbrpf32le',
+		'-',
+	];
 	const { stdout } = await execa('ffmpeg', [...QUIET, ...flags], {
 		input,
 		encoding: 'buffer',
