@@ -1,0 +1,1 @@
+export { BillingScreen as default } from '../../src/billing/billingScreen';

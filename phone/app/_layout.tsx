@@ -1,0 +1,2 @@
+export { RootLayout as default } from '../src/shell/rootLayout';
+export { CrashScreen as ErrorBoundary } from '../src/shell/deadEnds';

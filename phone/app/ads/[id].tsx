@@ -1,0 +1,1 @@
+export { AdScreen as default } from '../../src/ads/adScreen';

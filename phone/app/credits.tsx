@@ -1,0 +1,1 @@
+export { PushedBillingScreen as default } from '../src/billing/billingScreen';

@@ -1,0 +1,21 @@
+// `export.mjs web` builds dist/, which the server serves. `export.mjs phones` proves that both phone bundles build.
+import { execFileSync } from 'node:child_process';
+import { copyFileSync } from 'node:fs';
+import { createRequire } from 'node:module';
+
+const { resolve } = createRequire(import.meta.url);
+
+function expoExport(...flags) {
+	execFileSync(process.execPath, [resolve('expo/bin/cli'), 'export', '--max-workers', '2', ...flags], {
+		stdio: 'inherit',
+		env: { ...process.env, EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1', CI: '1' },
+	});
+}
+
+if (process.argv[2] === 'phones') {
+	// The bytecode compiler has no build for Linux on Arm.
+	expoExport('--platform', 'ios', '--platform', 'android', '--no-bytecode', '--output-dir', 'build');
+} else {
+	expoExport('--platform', 'web', '--output-dir', 'dist');
+	copyFileSync(resolve('canvaskit-wasm/bin/full/canvaskit.wasm'), 'dist/canvaskit.wasm');
+}

@@ -1,0 +1,93 @@
+import { SCENE_RETAKE_CREDITS, SCENE_SECONDS, type Ad } from '@adstudio/contract';
+import { useState } from 'react';
+import { SpendSheet } from '../billing/spendSheet';
+import { useIsOnline } from '../connection';
+import { formatCredits, formatSeconds } from '../format';
+import { Banner } from '../ui/banner';
+import { Group, Section } from '../ui/layout';
+import { ActionRow, InfoRow } from '../ui/rows';
+import { ChangeBanner } from './changeBanner';
+import { ClipSheet } from './clipSheet';
+import { regenerateScene, removeClip } from './queries';
+import { SceneCarousel } from './sceneCarousel';
+
+export function Scenes({ ad }: { ad: Ad }) {
+	const isOnline = useIsOnline();
+	const [picked, setPicked] = useState(1);
+	const [sheet, setSheet] = useState<'regenerate' | 'clip' | 'restore' | null>(null);
+	const scene = ad.scenes.find(({ index }) => index === picked);
+	if (!scene) {
+		return null;
+	}
+	const isReady = ad.status === 'ready';
+	const isLocked = !isOnline || ad.change !== null;
+	const hasClip = scene.backdrop === 'creator';
+	function close() {
+		setSheet(null);
+	}
+	return (
+		<Section title="Six scenes">
+			<SceneCarousel scenes={ad.scenes} picked={picked} busyIndex={ad.change?.sceneIndex ?? null} onPick={setPicked} />
+			<ChangeBanner ad={ad} kinds={['scene', 'clip']} />
+			{isReady && (
+				<Group>
+					<InfoRow
+						title={`Scene ${picked} · ${formatSeconds((picked - 1) * SCENE_SECONDS, picked * SCENE_SECONDS)}`}
+						detail={`To film it yourself: ${scene.filmingTip}`}
+					/>
+					<ActionRow
+						icon="refresh-outline"
+						title="Regenerate this scene"
+						detail={formatCredits(SCENE_RETAKE_CREDITS)}
+						disabled={isLocked}
+						onPress={() => setSheet('regenerate')}
+					/>
+					<ActionRow
+						icon="videocam-outline"
+						title={hasClip ? 'Use another clip' : 'Use my own clip'}
+						detail="Free"
+						disabled={isLocked}
+						onPress={() => setSheet('clip')}
+					/>
+					{hasClip && (
+						<ActionRow
+							icon="arrow-undo-outline"
+							title="Remove my clip"
+							detail="Free"
+							disabled={isLocked}
+							onPress={() => setSheet('restore')}
+						/>
+					)}
+				</Group>
+			)}
+			{isReady && !ad.scenes.some(({ backdrop }) => backdrop === 'creator') && (
+				<Banner
+					tone="accent"
+					title="No live footage yet"
+					message="TikTok Shop marks down ads with nothing live in them. A few seconds of you with the product, in any scene, helps."
+				/>
+			)}
+			{sheet === 'regenerate' && (
+				<SpendSheet
+					title={`Regenerate scene ${picked}`}
+					message={`You get a new take of this scene${hasClip ? ' in place of your clip' : ''}. The other five and the script stay as they are. If it fails, the credits come back.`}
+					credits={SCENE_RETAKE_CREDITS}
+					action="Regenerate"
+					onConfirm={key => regenerateScene(ad.id, picked, key)}
+					onClose={close}
+				/>
+			)}
+			{sheet === 'restore' && (
+				<SpendSheet
+					title={`Remove your clip from scene ${picked}`}
+					message="The generated scene comes back."
+					credits={0}
+					action="Remove clip"
+					onConfirm={() => removeClip(ad.id, picked)}
+					onClose={close}
+				/>
+			)}
+			{sheet === 'clip' && <ClipSheet adId={ad.id} scene={scene} onClose={close} />}
+		</Section>
+	);
+}

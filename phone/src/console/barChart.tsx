@@ -1,0 +1,1 @@
+export { Bars as BarChart } from './bars';

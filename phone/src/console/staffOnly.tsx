@@ -1,0 +1,14 @@
+import type { Me } from '@adstudio/contract';
+import type { ReactNode } from 'react';
+import { useMe } from '../accounts/queries';
+import { NotFoundScreen } from '../shell/deadEnds';
+import { Unloaded } from '../ui/states';
+
+/** Hides the console from creators who follow a link to it. The server checks every call as well. */
+export function StaffOnly({ children }: { children: (me: Me) => ReactNode }) {
+	const query = useMe();
+	if (!query.data) {
+		return <Unloaded query={query} />;
+	}
+	return query.data.role === 'creator' ? <NotFoundScreen /> : children(query.data);
+}

@@ -1,0 +1,18 @@
+import { randomUUID } from 'expo-crypto';
+import { useSession } from '../accounts/session';
+import { createKeyedSender } from '../api/requestKeys';
+import { BLANK_DRAFT, type AdDraft } from './adForm';
+
+/** The Create form outlives its screen, and so does the key of a request that got no answer. */
+let draft = BLANK_DRAFT;
+export const sendDraft = createKeyedSender(randomUUID);
+
+export function readDraft(): AdDraft {
+	return draft;
+}
+
+export function keepDraft(next: AdDraft): void {
+	draft = next;
+}
+
+useSession.subscribe(() => keepDraft(BLANK_DRAFT));
