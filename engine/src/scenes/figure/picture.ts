@@ -19,7 +19,7 @@ const MOST_PIXELS = 260_000;
 const SOFTNESS = 0.85;
 const CLEAR_BORDER = 3;
 const BACKDROP_ALPHA = 120;
-const RIM_CENTIMETRES = 0.8;
+const RIM_CENTIMETRES = 0.55;
 
 /** In centimetres. */
 interface Measure {

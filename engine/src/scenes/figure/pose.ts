@@ -22,6 +22,10 @@ export interface Arm {
 	roll: number;
 	/** Bends the wrist towards the palm. */
 	flex: number;
+	/** The way that the palm faces in the room, in place of `roll`. */
+	palm?: Vec;
+	/** With `palm`, the way that the hand points in the room, however the forearm lies. */
+	fingers?: Vec;
 	pocketed?: boolean;
 }
 

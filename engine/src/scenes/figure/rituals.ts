@@ -18,7 +18,7 @@ export const RITUAL_ACTIONS: Record<Ritual, RitualActions> = {
 	yoga: { today: 'deskHunch', turn: 'closeLaptop', becomes: ['sideStretch', 'treePose', 'warrior'] },
 	hiker: { today: 'sofaScroll', turn: 'laceUp', becomes: ['hike', 'summit', 'armsUp'] },
 	cityWalker: { today: 'railChoosing', turn: 'pickUp', becomes: ['stride', 'walkWithBag', 'standTall'] },
-	eveningOut: { today: 'sofaScroll', turn: 'pickUp', becomes: ['walkWithBag', 'dance', 'wave'] },
+	eveningOut: { today: 'sofaScroll', turn: 'pickUp', becomes: ['stepOut', 'dance', 'wave'] },
 	slowMorning: { today: 'checkTime', turn: 'pickUp', becomes: ['openCurtains', 'sideStretch', 'walkWithBag'] },
 	windDown: { today: 'bedScroll', turn: 'pickUp', becomes: ['read', 'treePose'] },
 	host: { today: 'sofaScroll', turn: 'pickUp', becomes: ['toast', 'wave', 'dance'] },

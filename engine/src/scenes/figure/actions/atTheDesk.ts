@@ -5,15 +5,17 @@ import { sittingPet } from '../props/animals';
 import { DESK, DESK_LAMP, DESK_TOP, laptop, OFFICE_CHAIR } from '../props/furniture';
 import { MUG, PAPER_BALL, PAPER_PLANE, paperPile, PENCIL, pottedPlant } from '../props/things';
 import { line, place, polygon } from '../shapes';
-import { ALWAYS, OPEN, SEATED, typing } from './poses';
+import { ALWAYS, OPEN, PALM_DOWN, SEATED, typing } from './poses';
 
 const AT_DESK = { seconds: 3.2, yaw: 90, setting: 'indoors', waist: 66 } as const;
 const FURNITURE = [...DESK, ...OFFICE_CHAIR];
 
+const KEYING: Partial<Arm> = { ...PALM_DOWN, elbow: [1, -0.5, -0.6] };
+
 function atKeyboard(motion: Motion, taps: number): Motion {
 	return layered(motion, phase => ({
-		leftArm: typing(pinned([10, 81, 41], { roll: 85 }), phase, taps, 0),
-		rightArm: typing(pinned([10, 81, 45], { roll: 85 }), phase, taps, 0.45),
+		leftArm: typing(pinned([10, 80, 44], KEYING), phase, taps, 0),
+		rightArm: typing(pinned([10, 80, 48], KEYING), phase, taps, 0.45),
 	}));
 }
 
@@ -31,7 +33,7 @@ const PEN_HAND: Partial<Arm> = { roll: 55, curl: 0.55, elbow: [0.6, -1, -0.5] };
 
 const lid = track([0, 108], [0.07, 108], [0.25, 3], [0.85, 3], [0.97, 100]);
 const lidHand = (ahead: number, up: number) =>
-	pinned([8, up, ahead], { roll: 85, curl: 0.2, flex: 12, elbow: [0.4, -1, -0.3] });
+	pinned([8, up, ahead], { ...PALM_DOWN, curl: 0.2, flex: 6, elbow: [0.4, -1, -0.3] });
 const stretched = (side: number) => pinned([24, 146, -26 + side * 7], { ...OPEN, elbow: [1, 0, 0.4], roll: 0 });
 
 export const AT_THE_DESK = {
@@ -102,7 +104,7 @@ export const AT_THE_DESK = {
 		calm: ALWAYS,
 		motion: layered(
 			keyed(
-				{ ...SEATED, hips: [8, 0, 0], leftArm: arm([6, -2, -9], { from: 'head', elbow: [0.3, -0.6, 1], flex: 30 }) },
+				{ ...SEATED, hips: [8, 0, 0], leftArm: pinned([8, 78, 42], KEYING) },
 				[0, { chest: [28, 0, 0], head: [34, 0, 0] }],
 				[0.5, { chest: [24, 0, 0], head: [24, 0, 0] }],
 			),
@@ -180,7 +182,7 @@ export const AT_THE_DESK = {
 		phrase: 'writing and sketching in a notebook',
 		motion: layered(
 			keyed(
-				{ ...SEATED, hips: [8, 0, 0], leftArm: pinned([16, 79, 38], { roll: 85 }) },
+				{ ...SEATED, hips: [8, 0, 0], leftArm: pinned([16, 78, 36], KEYING) },
 				[0, { chest: [16, 0, 0], head: [26, 0, 0] }],
 				[0.6, { chest: [20, 0, 0], head: [20, 0, 0] }],
 			),

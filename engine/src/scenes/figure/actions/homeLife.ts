@@ -1,6 +1,6 @@
 import type { Action } from '../action';
 import { track, wave } from '../curves';
-import { arm, keyed, layered, leg, pinned, planted, type Pose } from '../pose';
+import { type Arm, arm, keyed, layered, leg, pinned, planted, type Pose } from '../pose';
 import { ARMCHAIR, ARMCHAIR_ARM, curtain, floorLamp, STOVE, table } from '../props/furniture';
 import {
 	BROOM,
@@ -15,10 +15,11 @@ import {
 	WATERING_CAN,
 } from '../props/things';
 import { headphones } from '../props/worn';
-import { between, blob, line, place, polygon, slab, type Spot } from '../shapes';
+import { bend, between, line, place, polygon, slab, type Spot } from '../shapes';
 import { cos, sin, steps } from '../space';
-import { ALWAYS, FIST, HANGING, HOLDING, ON_HIP, SEATED, STANDING } from './poses';
+import { ALWAYS, FIST, HANGING, HOLDING, ON_HIP, PALM_DOWN, SEATED, STANDING } from './poses';
 
+const PALM_UP: Partial<Arm> = { curl: 0.1, palm: [0, 1, 0], fingers: [0.6, 0, 0.8] };
 const INDOORS = { setting: 'indoors', seconds: 3.2, yaw: 90 } as const;
 
 function drawingCurtains(out: number, up: number): Partial<Pose> {
@@ -27,18 +28,18 @@ function drawingCurtains(out: number, up: number): Partial<Pose> {
 }
 
 const bagHand = (up: number, ahead: number) =>
-	pinned([12, up, ahead], { curl: 0.85, roll: 70, elbow: [0.3, -1, -0.4] });
+	pinned([12, up, ahead], { curl: 0.85, ...PALM_DOWN, elbow: [0.3, -1, -0.4] });
 const bagSwing = track([0, 0], [0.12, 0], [0.24, 9], [0.38, -7], [0.52, 4], [0.66, -2], [0.8, -4], [0.94, 0]);
 
 const panLift = track([0, 0], [0.18, -2], [0.34, 9], [0.56, 3], [0.72, -1]);
 const toss = track([0, 0], [0.26, 0], [0.46, 1], [0.68, 0]);
-const pageAngle = track([0, -32], [0.5, -32], [0.74, 18], [0.97, 18]);
+const pageAngle = track([0, -20], [0.5, -20], [0.72, 48], [0.95, 48]);
 
-const sweepAt = track([0, 78], [0.42, 38], [0.55, 40]);
+const sweepAt = track([0, 96], [0.42, 56], [0.55, 58]);
 function broomAt(phase: number): { foot: Spot; angle: number; grip(along: number): Spot } {
 	const x = sweepAt(phase);
-	const angle = 8 + (x - 38) * 0.5;
-	const foot: Spot = [x, 3 + 2.5 * (1 - wave(phase))];
+	const angle = 19 + (x - 56) * 0.45;
+	const foot: Spot = [x, 3.5 + 2 * (1 - wave(phase))];
 	return { foot, angle, grip: along => [x - sin(angle) * along, foot[1] + cos(angle) * along] };
 }
 
@@ -50,9 +51,10 @@ const GAMING: Pose = {
 	rightLeg: planted(15, 40, -14, { knee: [0.2, 1, 1] }),
 };
 const SCREEN = [
-	...table(84, 122, 52),
-	line(1.6, [104, 52], [104, 66]),
-	polygon([92, 66], [114, 60], [114, 122], [92, 114]),
+	...table(76, 122, 52),
+	line(1.6, [100, 52], [100, 70]),
+	slab(90, 52, 110, 54),
+	polygon([80, 72], [120, 66], [120, 116], [80, 108]),
 ];
 
 export const HOME_LIFE = {
@@ -83,13 +85,13 @@ export const HOME_LIFE = {
 		waist: 72,
 		motion: keyed(
 			{ ...STANDING, leftArm: arm([7, -50, -7]) },
-			[0, { hips: [7, -3, 0], chest: [14, 0, 8], head: [22, 0, 0], rightArm: bagHand(115, 45) }],
-			[0.07, { hips: [8, -3, 0], chest: [15, 0, 8], head: [24, 0, 0], rightArm: bagHand(115, 45) }],
-			[0.3, { chest: [-5, 2, 8], head: [2, 0, 0], rightArm: bagHand(153, 38) }],
-			[0.5, { chest: [-6, 2, 8], head: [6, 7, 8], rightArm: bagHand(151, 37) }],
-			[0.74, { chest: [-4, 2, 8], head: [-6, 0, 0], rightArm: bagHand(153, 39) }],
+			[0, { hips: [7, -3, 0], chest: [14, 0, 8], head: [22, 0, 0], rightArm: bagHand(114, 47) }],
+			[0.07, { hips: [8, -3, 0], chest: [15, 0, 8], head: [24, 0, 0], rightArm: bagHand(114, 47) }],
+			[0.3, { chest: [-5, 2, 8], head: [2, 0, 0], rightArm: bagHand(143, 49) }],
+			[0.5, { chest: [-6, 2, 8], head: [6, 7, 8], rightArm: bagHand(145, 47) }],
+			[0.74, { chest: [-4, 2, 8], head: [-6, 0, 0], rightArm: bagHand(142, 49) }],
 		),
-		props: ({ right, phase }) => [...table(32, 82, 78), ...place(SHOPPING_BAG, right, { angle: bagSwing(phase) })],
+		props: ({ right, phase }) => [...table(32, 82, 76), ...place(SHOPPING_BAG, right, { angle: bagSwing(phase) })],
 	},
 	read: {
 		...INDOORS,
@@ -144,28 +146,28 @@ export const HOME_LIFE = {
 		backdrop: ({ phase }) => [slab(48, 28, 97, 70), ...place(steam(phase, 1), [84, 110])],
 	},
 	serve: {
-		phrase: 'holding up a steaming dish',
+		phrase: 'holding up a steaming bowl',
 		seconds: 3.2,
 		yaw: 50,
 		calm: ALWAYS,
 		motion: keyed(
 			{ ...STANDING, rightArm: ON_HIP },
-			[
-				0,
-				{ head: [6, 0, 36], leftArm: arm([16, -16, 27], { curl: 0.1, roll: -85, flex: -20, elbow: [0.3, -1, -0.3] }) },
-			],
+			[0, { head: [6, 0, 36], leftArm: arm([16, -16, 27], { ...PALM_UP, elbow: [0.3, -1, -0.3] }) }],
 			[
 				0.5,
 				{
 					head: [-6, 0, 36],
 					chest: [-6, 1, 0],
-					leftArm: arm([19, -6, 31], { curl: 0.1, roll: -85, flex: -40, elbow: [0.3, -1, -0.3] }),
+					leftArm: arm([19, -6, 31], { ...PALM_UP, elbow: [0.3, -1, -0.3] }),
 				},
 			],
 		),
 		props: ({ left }) =>
 			place(
-				[polygon([-18, 4], [18, 4], [11, 0], [-11, 0]), blob([-14, 2], [-9, 11], [-2, 10], [2, 15], [10, 10], [14, 2])],
+				[
+					polygon(...bend([-15, 12], [-14, 1], [-5, 1]), [-5, 0], [5, 0], ...bend([5, 1], [14, 1], [15, 12])),
+					line(0.7, [6, 10], [18, 21]),
+				],
 				[left[0] + 3, left[1]],
 			),
 		backdrop: ({ left, phase }) => place(steam(phase, 2), [left[0] + 3, left[1] + 15]),
@@ -178,7 +180,7 @@ export const HOME_LIFE = {
 		motion(phase) {
 			const { grip } = broomAt(phase);
 			const hand = (along: number) => pinned([2, grip(along)[1] + 3, grip(along)[0] - 6], { curl: 0.9, roll: 0 });
-			const reach = (sweepAt(phase + 0.03) - 38) / 40;
+			const reach = (sweepAt(phase + 0.03) - 56) / 40;
 			return {
 				root: [0, 91, reach * 4 - 12],
 				hips: [9 + reach * 3, 0, 0],
@@ -250,18 +252,18 @@ export const HOME_LIFE = {
 		...INDOORS,
 		phrase: 'leaning into a game with a controller',
 		seconds: 2.4,
-		yaw: 62,
+		yaw: 42,
 		waist: 48,
 		motion: layered(
 			keyed(
 				GAMING,
-				[0, { chest: [20, -7, 0], head: [0, -5, 4] }],
-				[0.3, { chest: [30, 2, 0], head: [2, 0, 4] }],
-				[0.6, { chest: [22, 9, 0], head: [-2, 7, 4] }],
+				[0, { chest: [20, -7, 0], head: [0, -7, -8] }],
+				[0.3, { chest: [30, 2, 0], head: [4, 0, -6] }],
+				[0.6, { chest: [22, 9, 0], head: [-2, 9, -8] }],
 			),
 			phase => {
 				const hand = (side: number) =>
-					pinned([8, 80 + 3 * wave(phase, 2) + side * 1.5 * wave(phase, 5), 42 + 2 * wave(phase)], {
+					pinned([8 + side * 14, 82 + 3 * wave(phase, 2) + side * 1.5 * wave(phase, 5), 42 + 2 * wave(phase)], {
 						curl: 0.7,
 						roll: 0,
 					});
@@ -271,7 +273,7 @@ export const HOME_LIFE = {
 		props: moment => [
 			...ARMCHAIR,
 			...headphones(moment),
-			...place(CONTROLLER, between(moment.left, [moment.right[0] + 8, moment.right[1] + 7], 0.5), {
+			...place(CONTROLLER, between(moment.left, [moment.right[0] + 6, moment.right[1] + 10], 0.5), {
 				angle: 10 * wave(moment.phase, 5),
 				scale: 1.2,
 			}),
@@ -282,7 +284,7 @@ export const HOME_LIFE = {
 		...INDOORS,
 		phrase: 'cheering a win, controller held high',
 		seconds: 1.2,
-		yaw: 48,
+		yaw: 40,
 		waist: 48,
 		motion: keyed(
 			{ ...GAMING, hips: [-4, 0, 0] },
@@ -290,18 +292,18 @@ export const HOME_LIFE = {
 				0,
 				{
 					chest: [-9, 0, 0],
-					head: [-18, 0, 14],
+					head: [-14, -4, -14],
 					leftArm: arm([20, 45, 12], { curl: 0.7, elbow: [1, -0.5, 0] }),
-					rightArm: arm([22, 45, 0], { ...FIST, elbow: [1, -0.5, 0] }),
+					rightArm: arm([32, 38, -4], { ...FIST, elbow: [1, -0.5, 0] }),
 				},
 			],
 			[
 				0.5,
 				{
 					chest: [0, 0, 0],
-					head: [-6, 0, 14],
+					head: [-4, 4, -14],
 					leftArm: arm([20, 34, 14], { curl: 0.7, elbow: [1, -0.7, 0] }),
-					rightArm: arm([22, 22, 4], { ...FIST, elbow: [1, -1, 0] }),
+					rightArm: arm([32, 18, -2], { ...FIST, elbow: [1, -1, 0] }),
 				},
 			],
 		),

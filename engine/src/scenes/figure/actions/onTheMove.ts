@@ -1,12 +1,12 @@
-import type { Action } from '../action';
+import type { Action, Moment } from '../action';
 import { wave } from '../curves';
 import { running, walking } from '../gaits';
-import { arm, layered, type Pose, swung } from '../pose';
+import { arm, layered, pinned, type Pose, swung } from '../pose';
 import { DOG_COLLAR, trottingDog } from '../props/animals';
 import { child, CHILD_SCALE } from '../props/companions';
 import { BRIEFCASE, HANDBAG, pottedPlant, SUITCASE } from '../props/things';
 import { backpack, headphones } from '../props/worn';
-import { bend, between, line, place } from '../shapes';
+import { bend, between, line, place, type Shape } from '../shapes';
 import { add, RADIANS } from '../space';
 import { HOLDING, IN_POCKET } from './poses';
 
@@ -14,7 +14,7 @@ const BRISK = walking();
 const EASY = walking(0.8);
 /** Two of a child's strides to one of the parent's. */
 const TODDLE = walking(0.8 / 2 / CHILD_SCALE);
-const DOG_AHEAD = 76;
+const DOG_AHEAD = 98;
 const SUITCASE_REACH = 93;
 
 function walk(changes: (phase: number, pose: Pose) => Partial<Pose> = () => ({}), gait = BRISK) {
@@ -27,9 +27,20 @@ function walk(changes: (phase: number, pose: Pose) => Partial<Pose> = () => ({})
 	};
 }
 
-const HAND_IN_HAND = layered(TODDLE.motion, (_, { head }) => ({
-	head: add(head, [-14, 0, 0]),
-	leftArm: arm([0, 20, 43], { curl: 0.7, elbow: [0.3, -1, 0] }),
+const CARRYING = walk(phase => ({
+	rightArm: swung(-10 - 21 * wave(phase, 1, 0.27), 3 - 27 * wave(phase, 1, 0.32), 7, { curl: 0.8 }),
+}));
+
+function swinging(bag: Shape[], { right, phase }: Moment): Shape[] {
+	return place(bag, right, { angle: -6 - 18 * wave(phase, 1, 0.4), scale: 0.9 });
+}
+
+/** The child leads, and both wrists are fixed in the room so that the hands stay joined. */
+const CHILD_AHEAD = 66;
+const HAND_IN_HAND = layered(TODDLE.motion, (phase, { head }) => ({
+	head: add(head, [-8, 0, 0]),
+	leftArm: pinned([16, 143, -42], { curl: 0.7, elbow: [0.3, -1, 0] }),
+	rightArm: swung(30 + 16 * wave(phase), 70 + 20 * wave(phase, 1, 0.08), 6),
 }));
 
 export const ON_THE_MOVE = {
@@ -37,12 +48,14 @@ export const ON_THE_MOVE = {
 	walk: { phrase: 'walking with head high', ...walk() },
 	stride: { phrase: 'striding along with a hand in a pocket', ...walk(() => ({ rightArm: IN_POCKET })) },
 	walkWithBag: {
-		phrase: 'stepping out with a bag in hand',
-		...walk(phase => ({
-			rightArm: swung(-13 * wave(phase, 1, 0.27), 8 - 16 * wave(phase, 1, 0.32), 7, { curl: 0.9 }),
-		})),
-		props: ({ person, right, phase }) =>
-			place(person.gender === 'woman' ? HANDBAG : BRIEFCASE, right, { angle: -11 * wave(phase, 1, 0.42) }),
+		phrase: 'walking out with a bag in hand',
+		...CARRYING,
+		props: moment => swinging(moment.person.gender === 'woman' ? HANDBAG : BRIEFCASE, moment),
+	},
+	stepOut: {
+		phrase: 'stepping out for the evening',
+		...CARRYING,
+		props: moment => (moment.person.gender === 'woman' ? swinging(HANDBAG, moment) : []),
 	},
 	suitcase: {
 		phrase: 'walking out with a wheeled suitcase',
@@ -64,7 +77,7 @@ export const ON_THE_MOVE = {
 		),
 		props(moment) {
 			const { right, phase } = moment;
-			const tip = [16 - 30 * wave(phase, 1, 0.27), 1 + 5 * Math.max(0, -wave(phase, 1, 0.02))] as const;
+			const tip = [30 - 26 * wave(phase, 1, 0.27), 1 + 5 * Math.max(0, -wave(phase, 1, 0.02))] as const;
 			return [...backpack(moment), line(0.9, between(right, tip, -0.07), tip)];
 		},
 	},
@@ -74,21 +87,22 @@ export const ON_THE_MOVE = {
 		...walk(phase => ({ rightArm: swung(14 + 2 * wave(phase, 2), 62 + 3 * wave(phase, 2, 0.1), 3, { curl: 0.9 }) })),
 		waist: 36,
 		props: ({ right, phase }) => [
-			...place(trottingDog(phase * 2, BRISK.stride / 2), [DOG_AHEAD + 14, 0]),
-			line(
-				0.55,
-				...bend(right, [DOG_AHEAD - 8, 72 + 3 * wave(phase, 2)], [DOG_AHEAD + 14 + DOG_COLLAR[0], DOG_COLLAR[1]]),
-			),
+			...place(trottingDog(phase * 2, BRISK.stride / 2), [DOG_AHEAD, 0]),
+			line(0.55, ...bend(right, [DOG_AHEAD - 26, 72 + 3 * wave(phase, 2)], [DOG_AHEAD + DOG_COLLAR[0], DOG_COLLAR[1]])),
 		],
 	},
 	walkWithChild: {
 		phrase: 'walking hand in hand with a small child',
-		...walk((_, { head }) => ({ head: add(head, [6, 0, 0]), rightArm: swung(-30, -20, 6, { curl: 0.6 }) }), EASY),
+		...walk((_, { head }) => ({ head: add(head, [18, 0, 0]), rightArm: pinned([20, 91, 29], { curl: 0.6 }) }), EASY),
 		waist: 50,
 		props: ({ person, phase }) =>
-			place(child(person, { seconds: 0.6, yaw: 90, wind: 0.3, motion: HAND_IN_HAND }, phase * 2).shapes, [-55, 0], {
-				scale: CHILD_SCALE,
-			}),
+			place(
+				child(person, { seconds: 0.6, yaw: 90, wind: 0.3, motion: HAND_IN_HAND }, phase * 2).shapes,
+				[CHILD_AHEAD, 0],
+				{
+					scale: CHILD_SCALE,
+				},
+			),
 	},
 	carryPlant: {
 		phrase: 'carrying a potted plant',
@@ -101,7 +115,7 @@ export const ON_THE_MOVE = {
 	},
 	headphoneWalk: {
 		phrase: 'walking to the beat with headphones on',
-		...walk((phase, { head }) => ({ head: add(head, [6 * wave(phase, 2, 0.1), 0, -52]), rightArm: IN_POCKET })),
+		...walk((phase, { head }) => ({ head: add(head, [6 * wave(phase, 2, 0.1), 0, -46]), rightArm: IN_POCKET })),
 		yaw: 78,
 		props: moment => headphones(moment),
 	},

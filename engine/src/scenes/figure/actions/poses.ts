@@ -4,9 +4,15 @@ import { type Arm, arm, leg, pinned, planted, type Pose } from '../pose';
 export const ALWAYS = [0, 1] as const;
 
 export const HANGING = arm([8, -50.5, 4]);
-export const ON_HIP = arm([19, 15, -2], { from: 'hips', elbow: [1, 0, -0.4], flex: -12, roll: 50, curl: 0.3 });
-export const IN_POCKET = arm([14, 1, 5], { from: 'hips', elbow: [0.5, 0, -1], pocketed: true });
-export const HOLDING = { curl: 0.55, roll: 0 };
+export const ON_HIP = arm([19.5, 14, -3], {
+	from: 'hips',
+	elbow: [1, 0, -0.6],
+	palm: [-1, -0.3, 0],
+	fingers: [-0.5, -0.5, 0.8],
+});
+export const IN_POCKET = arm([15, -3, 2], { from: 'hips', elbow: [0.8, 0, -0.8], pocketed: true });
+export const PALM_DOWN: Partial<Arm> = { palm: [0, -1, 0], fingers: [-0.1, 0, 1] };
+export const HOLDING = { curl: 0.66, spread: 0, roll: 0 };
 export const FIST = { curl: 1, spread: 0 };
 export const OPEN = { curl: 0.1, spread: 0.8 };
 
@@ -61,6 +67,6 @@ export function typing(hand: Arm, phase: number, taps: number, delay: number): A
 		...hand,
 		at: [out, up + 0.8 + tap * 0.7, ahead + wave(phase, 2, delay)],
 		flex: tap * -9 - 4,
-		curl: 0.3 - tap * 0.08,
+		curl: 0.34 - tap * 0.08,
 	};
 }

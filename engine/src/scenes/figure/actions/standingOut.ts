@@ -1,44 +1,65 @@
 import type { Action } from '../action';
 import { track, wave } from '../curves';
-import { arm, keyed, layered, leg, type Motion, pinned, planted } from '../pose';
+import { type Arm, arm, keyed, layered, leg, pinned, planted, type Pose } from '../pose';
 import { CAR, PARK_BENCH } from '../props/furniture';
 import { headphones } from '../props/worn';
 import { place } from '../shapes';
-import { shift } from '../space';
+import { cos, shift, sin, type Vec } from '../space';
 import { ALWAYS, BRACED, HANGING, IN_POCKET, ON_HIP, OPEN, SEATED, STANDING } from './poses';
 
-const raised = (out: number, up: number) => arm([out, up, 2], { ...OPEN, roll: 80, elbow: [1, -0.6, -0.3] });
+const raised = (out: number, up: number) => arm([out, up, 2], { ...OPEN, palm: [-0.3, 0, 1], elbow: [1, -0.6, -0.3] });
 
-/** Four beats: the hips swing from side to side, the knees dip on each, and the arms take turns in the air. */
-const DANCING: Motion = phase => {
-	const dancer = (side: number) => {
-		const lift = side * wave(phase, 1, 0.06);
-		return arm([24 + 4 * wave(phase, 4, 0.2), 14 + 27 * lift + 3 * wave(phase, 4, 0.45), 12], {
-			curl: 0.45 - 0.25 * lift,
-			roll: 60,
-			flex: 16 * wave(phase, 4, 0.6),
-			elbow: [0.7, -1, 0],
-		});
-	};
-	const foot = (side: number) =>
-		planted(18, 0, -26 * Math.max(0, -side * wave(phase, 2)) ** 2, {
-			toeOut: 24,
-			knee: [0.2 + 0.45 * side * wave(phase, 2), 0, 1],
-		});
+const groovingArm = (at: Vec, curl: number) =>
+	arm(at, { curl, spread: 0.6, palm: [-0.6, 0, 1], elbow: [0.8, -1, -0.2] });
+const danceFoot = (out: number, pitch: number, kneeOut: number) =>
+	planted(out, 0, pitch, { toeOut: 24, knee: [kneeOut, 0, 1] });
+
+/** The weight lands on one leg with the hip thrown out, and the other side's arm flies up. */
+function danceHit(side: number, high: boolean): Partial<Pose> {
+	const [standing, free] = [danceFoot(17, 0, 0.3), danceFoot(17, -42, -0.2)];
+	const flung = high ? groovingArm([8, 49, 4], 0.15) : groovingArm([40, 14, 10], 0.3);
+	const low = high ? groovingArm([32, -33, 4], 0.3) : groovingArm([20, -8, 20], 0.8);
 	return {
-		root: [8 * wave(phase, 2), 89.5 + 2.4 * wave(phase, 4, 0.25), 0],
-		hips: [2, -8 * wave(phase, 2), 12 * wave(phase, 2)],
-		chest: [-3, 4 * wave(phase, 2, 0.15) - 5 * wave(phase), -10 * wave(phase, 2, 0.05)],
-		head: [5 * wave(phase, 4, 0.9) - 5, 7 * wave(phase, 2, 0.25), 42 * wave(phase, 1, 0.03) - 10],
-		leftArm: dancer(1),
-		rightArm: dancer(-1),
-		leftLeg: foot(1),
-		rightLeg: foot(-1),
+		root: [side * 11, 93, 0],
+		hips: [0, side * -13, side * 14],
+		chest: [-5, side * (high ? 9 : -8), side * -14],
+		head: [high ? -16 : 8, side * 6, side * -62],
+		...(side > 0
+			? { leftArm: low, rightArm: flung, leftLeg: standing, rightLeg: free }
+			: { leftArm: flung, rightArm: low, leftLeg: free, rightLeg: standing }),
 	};
-};
+}
 
-const headphoneLift = track([0, 15], [0.05, 16], [0.24, 0], [0.86, 0]);
-const nodding = track([0, 0], [0.28, 0], [0.4, 1], [0.74, 1], [0.86, 0]);
+/** The dip between two beats, on the way to `side`. */
+function danceDip(side: number): Pose {
+	return {
+		...{ root: [side * -1, 88, -2], hips: [6, side * 3, 0], chest: [4, side * -6, 0], head: [6, side * -4, side * 14] },
+		leftArm: groovingArm([19, -12 - side * 9, 22], 0.5),
+		rightArm: groovingArm([19, -12 + side * 9, 22], 0.5),
+		...{ leftLeg: danceFoot(17, 0, 0.1), rightLeg: danceFoot(17, 0, 0.1) },
+	};
+}
+
+// prettier-ignore
+const DANCING = keyed(
+	danceDip(1),
+	[0, {}], [0.125, danceHit(1, false)], [0.25, danceDip(-1)], [0.375, danceHit(-1, true)],
+	[0.5, {}], [0.625, danceHit(1, true)], [0.75, danceDip(-1)], [0.875, danceHit(-1, false)],
+);
+
+const headphoneLift = track([0, 17], [0.05, 18], [0.24, 0], [0.88, 0]);
+const nodding = track([0, 0], [0.28, 0], [0.42, 1], [0.72, 1], [0.87, 0]);
+
+/** `away` lets the hand drop from the ear cup to the side. */
+function onEar(lift: number, away: number): Arm {
+	return arm([21 + 16 * sin(away * 150), lift - 9 - away * 56, 3], {
+		from: 'head',
+		elbow: [0.75 - away * 0.4, -0.6, 0.8 - away * 1.6],
+		palm: [-1, -0.5 + away * 0.5, 0],
+		fingers: [-0.7 * cos(away * 90), cos(away * 180), sin(away * 180)],
+		curl: 0.25,
+	});
+}
 
 export const STANDING_OUT = {
 	armsUp: {
@@ -86,17 +107,17 @@ export const STANDING_OUT = {
 			head: [-6, -2 * wave(phase), 52],
 			leftArm: arm([25 + 8 * wave(phase, 3), 37 - 3 * wave(phase, 3), 4], {
 				...OPEN,
-				roll: 70,
-				flex: -10 * wave(phase, 3, 0.15),
+				palm: [-0.35, 0, 1],
+				fingers: [0.15 + 0.5 * wave(phase, 3, 0.1), 1, 0],
 				elbow: [1, -1, 0],
 			}),
 			rightArm: ON_HIP,
 		}),
 	},
-	dance: { phrase: 'dancing', seconds: 2, yaw: 10, motion: DANCING },
+	dance: { phrase: 'dancing', seconds: 2.4, yaw: 10, motion: DANCING },
 	headphoneDance: {
 		phrase: 'dancing with headphones on',
-		seconds: 2,
+		seconds: 2.4,
 		yaw: 10,
 		motion: DANCING,
 		props: moment => headphones(moment),
@@ -106,22 +127,14 @@ export const STANDING_OUT = {
 		seconds: 4,
 		yaw: 12,
 		motion(phase) {
-			const onEar = (away: number) =>
-				arm([17 + away * 12, headphoneLift(phase) - 10 - away * 38, 3], {
-					from: 'head',
-					elbow: [1 - away * 0.6, -1, 0.2 - away],
-					curl: 0.35,
-					roll: 0,
-					flex: 12,
-				});
 			const groove = nodding(phase);
 			return {
 				...STANDING,
 				root: [3 + 2.5 * groove * wave(phase, 3), 93 + groove * wave(phase, 6), 0],
 				chest: [-3, 3 * groove * wave(phase, 3, 0.1), 0],
 				head: [6 * groove * wave(phase, 6), 6 * groove * wave(phase, 3, 0.2), 10 * groove],
-				leftArm: onEar(0),
-				rightArm: onEar(groove),
+				leftArm: onEar(headphoneLift(phase), 0),
+				rightArm: onEar(headphoneLift(phase), groove),
 			};
 		},
 		props: moment => headphones(moment, shift(moment.figure.head, 0, headphoneLift(moment.phase), 0)),

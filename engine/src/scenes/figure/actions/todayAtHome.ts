@@ -5,7 +5,7 @@ import { sittingPet } from '../props/animals';
 import { child, CHILD_SCALE } from '../props/companions';
 import { ARMCHAIR, ARMCHAIR_ARM, bed, SOFA, SOFA_CUSHIONS, table, wallClock } from '../props/furniture';
 import { ALARM_CLOCK, BROOM, hungGarment, LAUNDRY, PHONE } from '../props/things';
-import { arc, blob, line, place, slab } from '../shapes';
+import { arc, beads, blob, line, place, slab } from '../shapes';
 import { add } from '../space';
 import { ALWAYS, HOLDING, ON_HIP, SEATED, STANDING } from './poses';
 
@@ -18,11 +18,9 @@ function scrolling(pose: Pose, up: number, ahead: number): Motion {
 	const sinking = keyed(pose, [0, {}], [0.55, { head: add(pose.head, [6, 0, 0]), chest: add(pose.chest, [2, 0, 0]) }]);
 	return layered(sinking, phase => ({
 		rightArm: arm([-9, up + wave(phase), ahead], { ...HOLDING, elbow: [0.2, -1, -0.2] }),
-		leftArm: arm([-8, up - 2 + flick(phase * 3) * 5, ahead - 9], {
-			curl: 0.45,
-			roll: 70,
-			flex: 16 - flick(phase * 3) * 30,
-			elbow: [0.3, -1, -0.4],
+		leftArm: arm([-9, up + 4 + flick(phase * 3) * 4, ahead - 8], {
+			...{ curl: 0.5, spread: 0, flex: 8 - flick(phase * 3) * 20, elbow: [0.3, -1, -0.4] },
+			...{ palm: [-1, 0, 0.4], fingers: [0, 0.8, 1] },
 		}),
 	}));
 }
@@ -77,7 +75,7 @@ const TUGGING = keyed(
 	],
 );
 
-const WATCH_UP = arm([-17, -6, 30], { elbow: [1, -0.5, 0], roll: 80, curl: 0.85 });
+const WATCH_UP = arm([-9, -5, 34], { elbow: [0.6, -1, 0], palm: [0, -1, 0.4], fingers: [-0.5, 0.2, 1], curl: 0.8 });
 const toeTap = track([0, 0], [0.5, 20], [0.75, 0]);
 
 export const TODAY_AT_HOME = {
@@ -183,19 +181,19 @@ export const TODAY_AT_HOME = {
 	checkTime: {
 		...TODAY,
 		phrase: 'checking the time and tapping a foot',
-		yaw: 62,
+		yaw: 74,
 		calm: undefined,
 		motion: layered(
 			keyed(
-				{ ...STANDING, rightArm: ON_HIP, leftArm: WATCH_UP, head: [24, 0, 22], chest: [4, 2, 0] },
+				{ ...STANDING, rightArm: ON_HIP, leftArm: WATCH_UP, head: [26, 0, 10], chest: [4, 2, 0] },
 				[0, {}],
-				[0.36, { head: [27, 0, 24] }],
-				[0.54, { head: [-20, 0, 28], chest: [-5, 3, 0], leftArm: { ...WATCH_UP, at: [-12, -24, 28] } }],
-				[0.8, { head: [-17, 0, 30], chest: [-3, 3, 0], leftArm: { ...WATCH_UP, at: [-11, -27, 27] } }],
+				[0.36, { head: [29, 0, 10] }],
+				[0.54, { head: [-20, 0, 12], chest: [-5, 3, 0], leftArm: { ...WATCH_UP, at: [-6, -27, 30] } }],
+				[0.8, { head: [-17, 0, 14], chest: [-3, 3, 0], leftArm: { ...WATCH_UP, at: [-6, -30, 28] } }],
 			),
 			phase => ({ rightLeg: planted(9, 26, toeTap(phase * 6), { toeOut: 5 }) }),
 		),
-		props: ({ figure, camera }) => [line(3.1, camera.see(figure.arms[0].frameAt(1.93).origin))],
+		props: ({ figure, camera }) => [line(3.6, camera.see(figure.arms[0].frameAt(1.93).origin))],
 		backdrop: ({ phase }) => wallClock([58, 176], phase * 360),
 	},
 	railChoosing: {
@@ -208,7 +206,7 @@ export const TODAY_AT_HOME = {
 			STANDING,
 			...[0, 0.3, 0.5, 0.8].map((phase): [number, Partial<Pose>] => {
 				const side = phase < 0.5 ? 1 : -1;
-				const holding = (lift: number) => arm([30, lift * 8 - 3, 10], { curl: 0.8, elbow: [0.3, -1, 0] });
+				const holding = (lift: number) => arm([27, lift * 8, 10], { curl: 0.8, elbow: [0.3, -1, 0] });
 				return [
 					phase,
 					{
@@ -221,11 +219,23 @@ export const TODAY_AT_HOME = {
 				];
 			}),
 		),
-		props: ({ left, right, phase }) => [
-			...place(hungGarment(86, 10), [left[0] + 3, left[1]], { angle: 3 * wave(phase, 2), scale: 0.85 }),
+		props: ({ left, right, phase, person }) => [
+			...place(person.gender === 'woman' ? hungGarment(86, 10) : hungGarment(70, 1), [left[0] + 3, left[1]], {
+				angle: 3 * wave(phase, 2),
+				scale: 0.85,
+			}),
 			...place(hungGarment(58, 0), [right[0] - 3, right[1]], { angle: 3 * wave(phase, 2, 0.3), scale: 0.85 }),
 		],
-		backdrop: () => [line(1.3, [-84, 1], [-84, 182], [84, 182], [84, 1]), line(1.3, [-84, 12], [84, 12])],
+		backdrop: ({ phase }) => [
+			line(1.3, [-98, 1], [-98, 182], [98, 182], [98, 1]),
+			...[-90, -81, -72, 72, 81, 90].flatMap((x, i) =>
+				place(
+					[line(0.4, [0, 0], [0, -8]), beads([0, -9, 1.4], [0, -18, 3.4], [0, -68 - ((i * 23) % 44), 3.8])],
+					[x, 182],
+					{ angle: wave(phase, 1, i * 0.2) },
+				),
+			),
+		],
 	},
 	choresSlump: {
 		...TODAY,

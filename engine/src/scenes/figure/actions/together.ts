@@ -51,7 +51,7 @@ const FLYING: Motion = phase => ({
 	chest: [-8, 0, 0],
 	head: [-8, 0, 0],
 	leftArm: arm([14, 10 + 8 * wave(phase, 2), 44], OPEN),
-	rightArm: arm([14, 34 + 6 * wave(phase, 2, 0.3), -34], { ...OPEN, elbow: [0.5, -1, -0.5] }),
+	rightArm: arm([14, 28 + 6 * wave(phase, 2, 0.3), 38], OPEN),
 	leftLeg: leg([9, 34 + 10 * wave(phase, 2), -32 - 10 * wave(phase, 2)], -70, { knee: [0, -0.4, 1] }),
 	rightLeg: leg([9, 26 - 8 * wave(phase, 2), -14 + 14 * wave(phase, 2)], -50, { knee: [0, -0.4, 1] }),
 });
@@ -121,8 +121,8 @@ export const TOGETHER = {
 			leftArm: pinned([14, 44, 34], { roll: 80, flex: 30 }),
 			rightArm: pinned([8, 52 - 4 * pawUp(phase + 0.05), 42 + 14 * pawUp(phase + 0.05)], {
 				...OPEN,
-				roll: 85,
-				flex: -40,
+				palm: [0, 0, 1],
+				fingers: [0, 1, 0.7],
 				elbow: [0.3, -1, 0],
 			}),
 			leftLeg: planted(12, 52, 0, { knee: [0.1, 1, 0] }),

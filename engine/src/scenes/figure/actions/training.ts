@@ -1,11 +1,11 @@
 import type { Action, Moment } from '../action';
 import { track, wave } from '../curves';
-import { arm, keyed, layered, leg, pinned, planted, type Pose, swung } from '../pose';
+import { type Arm, arm, keyed, layered, leg, pinned, planted, type Pose } from '../pose';
 import { table } from '../props/furniture';
 import { BARBELL, BOTTLE, DUMBBELL, GLOVE } from '../props/things';
 import { backpack, inLineWithHand } from '../props/worn';
 import { between, line, place, polygon, slab } from '../shapes';
-import { add, at } from '../space';
+import { add, at, cos, RADIANS, sin } from '../space';
 import { ALWAYS, BRACED, FIST, HANGING, ON_HIP, OPEN, STANDING } from './poses';
 
 const MAT = [slab(-80, 0, 80, 1.4)];
@@ -56,12 +56,23 @@ function pressing(up: number): Partial<Pose> {
 	return { leftArm: grip, rightArm: grip };
 }
 
-const curlAngle = track([0, 8], [0.26, 138], [0.36, 140], [0.72, 8]);
-const curling = (phase: number) => swung(curlAngle(phase) * 0.1, curlAngle(phase), 5, { curl: 0.95, roll: 0 });
+const curlAngle = track([0, 10], [0.28, 142], [0.38, 144], [0.76, 10]);
+
+/** The elbow stays by the ribs while the forearm swings up and outwards. */
+function curling(phase: number): Arm {
+	const angle = curlAngle(phase);
+	return arm([11 + 16 * sin(angle), -26.5 - 24 * cos(angle), 16 * sin(angle)], { curl: 0.95, elbow: [0, -1, -1] });
+}
 
 const OVERHEAD = { ...OPEN, spread: 0.2, elbow: [1, 0, -0.2], roll: 0 } as const;
-const PALMS_TOGETHER = arm([3.4, 31, 0], { ...OVERHEAD, from: 'head', curl: 0, flex: -28 });
-const LEVEL = arm([51.5, 2, 0], { curl: 0.06, spread: 0.1, roll: 0, elbow: [0, -0.2, -1] });
+const PALMS_TOGETHER = arm([3, 31, 0], {
+	...OVERHEAD,
+	from: 'head',
+	curl: 0,
+	palm: [-1, 0, 0],
+	fingers: [-0.12, 1, 0],
+});
+const LEVEL = arm([51.5, 2, 0], { curl: 0.06, spread: 0.1, palm: [0, -1, 0], elbow: [0, -0.2, -1] });
 const tug = track([0, 0], [0.2, 0], [0.42, 1], [0.55, 1], [0.75, 0]);
 
 export const TRAINING = {
@@ -90,7 +101,6 @@ export const TRAINING = {
 		motion: keyed(
 			{
 				...STANDING,
-				leftArm: ON_HIP,
 				rightArm: arm([4.5, -14, 21], { from: 'head', elbow: [0.5, -1, 0.1], curl: 0.6, roll: 0 }),
 			},
 			[0, { head: [-10, 0, 0] }],
@@ -99,7 +109,7 @@ export const TRAINING = {
 		),
 		props({ camera, figure }) {
 			const [mouth, base] = [camera.see(at(figure.head, 0, -5, 9.6)), camera.see(at(figure.head, 0, -5, 35.6))];
-			const angle = (Math.atan2(base[0] - mouth[0], mouth[1] - base[1]) * 180) / Math.PI;
+			const angle = Math.atan2(base[0] - mouth[0], mouth[1] - base[1]) / RADIANS;
 			return place(BOTTLE, between(mouth, base, 0.5), { angle });
 		},
 	},
@@ -123,17 +133,17 @@ export const TRAINING = {
 	curl: {
 		phrase: 'curling dumbbells',
 		seconds: 2.4,
-		yaw: 72,
+		yaw: 12,
+		waist: 72,
 		motion: phase => ({
-			...STANDING,
-			chest: [-3 + wave(phase, 2), 0, 4 * wave(phase)],
-			head: [4, 0, 14],
+			...BRACED,
+			root: [wave(phase), 93.5, 0],
+			chest: [-3, -2 * wave(phase, 1, 0.05), 0],
+			head: [8, 0, -55 * wave(phase, 1, 0.05)],
 			leftArm: curling(phase + 0.5),
 			rightArm: curling(phase),
-			rightLeg: planted(15, -14),
-			leftLeg: planted(12, 12),
 		}),
-		props: moment => [...inLineWithHand(moment, 'left', DUMBBELL), ...inLineWithHand(moment, 'right', DUMBBELL)],
+		props: ({ left, right }) => [...place(DUMBBELL, left, { angle: 6 }), ...place(DUMBBELL, right, { angle: -6 })],
 	},
 	punchBag: {
 		phrase: 'working a punch bag in gloves',

@@ -86,16 +86,16 @@ export const SHOES: Record<Shoes, Section[]> = {
 };
 
 const FRAMES = {
-	woman: { shoulder: 14.6, arm: 0.92, leg: 0.99, neck: 4.5, hand: 0.88, foot: 0.88, head: 1, torso: TORSOS.woman },
-	man: { shoulder: 17.4, arm: 1.08, leg: 1, neck: 5.4, hand: 0.98, foot: 0.97, head: 1.02, torso: TORSOS.man },
-	child: { shoulder: 15.5, arm: 1.15, leg: 1.1, neck: 5.4, hand: 1, foot: 1.05, head: 1.5, torso: TORSOS.man },
+	woman: { shoulder: 14.6, arm: 0.92, leg: 0.99, neck: 4.6, hand: 0.88, foot: 0.85, head: 1, torso: TORSOS.woman },
+	man: { shoulder: 17.2, arm: 1.05, leg: 1, neck: 5.7, hand: 0.98, foot: 0.93, head: 1.02, torso: TORSOS.man },
+	child: { shoulder: 15.5, arm: 1.2, leg: 1.15, neck: 6, hand: 1, foot: 1.05, head: 1.55, torso: TORSOS.man },
 };
 
 const BUILDS: Record<Build, { girth: number; belly: number; arm: number; leg: number }> = {
 	slim: { girth: 0.95, belly: 0, arm: 0.95, leg: 0.96 },
 	medium: { girth: 1.02, belly: 0.04, arm: 1.04, leg: 1.05 },
-	athletic: { girth: 1.04, belly: -0.07, arm: 1.14, leg: 1.1 },
-	full: { girth: 1.16, belly: 0.17, arm: 1.22, leg: 1.22 },
+	athletic: { girth: 1.04, belly: -0.07, arm: 1.1, leg: 1.08 },
+	full: { girth: 1.16, belly: 0.17, arm: 1.17, leg: 1.19 },
 };
 
 export function proportionsOf({ gender, age, build }: Person): Proportions {

@@ -30,20 +30,21 @@ interface TopGarment extends Garment {
 
 // prettier-ignore
 const TOPS: Record<Top, TopGarment> = {
-	vest: { ease: 0.2, hem: 8, hang: 0 },
+	vest: { ease: 0.9, hem: 7, hang: 0.68 },
 	tee: { ease: 0.8, hem: 3, hang: 0.74, tube: { length: 0.54, cuff: 5.5 } },
 	shirt: { ease: 0.8, hem: 12, hang: 0.7, tube: { length: 1.3, cuff: 4.6 }, collar: 4 },
 	hoodie: { ease: 1.4, hem: 5, hang: 0.84, tube: { length: 1.97, cuff: 4 }, ribbed: true, hood: true },
 	jumper: { ease: 1.1, hem: 8, hang: 0.8, tube: { length: 1.93, cuff: 3.9 }, ribbed: true, collar: 5 },
 	blazer: { ease: 1, hem: 4, hang: 0.55, tube: { length: 1.88, cuff: 3.8 }, collar: 4, skirt: { length: 0.18, flare: 1.2, blows: 0.2 } },
 	coat: { ease: 1, hem: 16, hang: 0.3, tube: { length: 1.9, cuff: 4 }, collar: 6.5, belted: true, skirt: { length: 0.7, flare: 3, blows: 0.9 } },
+	smock: { ease: 1.8, hem: 4, hang: 1, tube: { length: 0.6, cuff: 6.6 }, skirt: { length: 0.85, flare: 14, blows: 0.5 } },
 	dress: { ease: 0.3, hem: 8, hang: 0, skirt: { length: 1.1, flare: 9, blows: 1 } },
 };
 
 const BOTTOMS: Record<Bottom, Garment> = {
 	none: { ease: 0 },
 	leggings: { ease: 0 },
-	shorts: { ease: 1.1, tube: { length: 0.55, cuff: 8.6 } },
+	shorts: { ease: 1.1, tube: { length: 0.55, cuff: 8.2 } },
 	joggers: { ease: 0.8, tube: { length: 1.96, cuff: 4.3 }, ribbed: true },
 	trousers: { ease: 0.7, tube: { length: 1.98, cuff: 4.9 } },
 	wide: { ease: 0.6, tube: { length: 2.03, cuff: 8.2 } },
@@ -149,11 +150,11 @@ function trimSolids(figure: Figure, top: TopGarment): Solid[] {
 	const { neck, spine, size, wind, flutter } = figure;
 	const solids: Solid[] = [];
 	if (top.collar) {
-		const r = size.neck + 1;
+		const r = size.neck * Math.sqrt(size.girth) + 0.9;
 		solids.push(
-			loft(turn(neck, 'y', 'z', 12), [
-				[-3, r + 3, r + 1, -r - 2],
-				[top.collar, r + 0.3, r, -r - 0.5],
+			loft(turn(neck, 'y', 'z', 6), [
+				[0, r + 1.6, r + 0.4, -r - 0.4],
+				[top.collar, r, r - 0.2, -r],
 			]),
 		);
 	}
@@ -162,8 +163,11 @@ function trimSolids(figure: Figure, top: TopGarment): Solid[] {
 		const nape = spine(SPINE);
 		const bounce = wind * Math.sin(flutter);
 		solids.push(
-			tube([at(nape, 6.5, 0, -3), at(nape, 0, 3 + bounce, -9), at(nape, -6.5, 0, -3)], [2.2, 2.4, 2.2]),
-			tube([at(nape, 0, 1.5 + bounce, -8.6), at(nape, 0, -8, -10)], [3, 1.6]),
+			tube([at(nape, 6.5, -0.5, -2), at(nape, 0, 1.6 + bounce, -7.6), at(nape, -6.5, -0.5, -2)], [2.2, 2.4, 2.2]),
+			tube(
+				[at(nape, 0, 2 + bounce, -7.4), at(nape, 0, -2.6 + bounce, -10.4), at(nape, 0, -11, -10.4)],
+				[2.2, 3.3, 1.6],
+			),
 		);
 	}
 	if (top.belted) {

@@ -83,23 +83,25 @@ function loose(figure: Figure, length: number): Solid[] {
 	return [cap(head, 1.5), ...locks];
 }
 
+/** Combed up and back, tallest at the brow. */
+function tufts(head: Frame, height: number): Solid[] {
+	return STRANDS.slice(0, 44).map(({ a, b, c }) => {
+		const [around, up] = [a * 360, 34 + b * 50];
+		const quiff = (0.5 + cos(around) * cos(up) * 0.65) * height;
+		const tip = scalp(head, around + 8, up + 16 * cos(around), 1.3 + quiff + c * 0.9);
+		return tube([scalp(head, around, up, -0.6), scalp(head, around, up + 5, quiff), tip], [1.8, 1.5, 0.3]);
+	});
+}
+
 const STYLES: Record<Hair, (figure: Figure) => Solid[]> = {
-	crop: ({ head }) => [cap(head, 0.8)],
-	short: ({ head }) => [
-		cap(head, 1),
-		...STRANDS.slice(0, 44).map(({ a, b, c }) => {
-			const [around, up] = [a * 360, 36 + b * 48];
-			const quiff = 0.45 + cos(around) * cos(up) * 0.65;
-			const tip = scalp(head, around + 8, up + 16 * cos(around), 0.9 + quiff * 1.9 + c * 0.8);
-			return tube([scalp(head, around, up, -0.6), scalp(head, around, up + 5, quiff * 1.9), tip], [1.8, 1.5, 0.3]);
-		}),
-	],
+	crop: ({ head }) => [cap(head, 1.3), ...tufts(head, 0.9)],
+	short: ({ head }) => [cap(head, 1.5), ...tufts(head, 2.6)],
 	curls({ head, person, headSpeed }) {
 		const volume = person.gender === 'woman' ? 4.6 : 2.2;
 		const coils = STRANDS.map(({ a, b, c }) => {
 			const lowest = lerp(volume * -11, 36, saturate(cos(a * 360) * 0.8 + 0.45));
-			const coil = scalp(head, a * 360, lerp(lowest, 88, b ** 1.4), volume - 1.2 + c);
-			return tube([add(coil, headSpeed(0.4), -0.002 * volume)], [volume * 0.5 - c * 0.6 + 0.4]);
+			const coil = scalp(head, a * 360, lerp(lowest, 88, b ** 1.4), volume - 0.6 + c * 1.6);
+			return tube([add(coil, headSpeed(0.4), -0.002 * volume)], [volume * 0.3 - c * 0.7 + 1.1]);
 		});
 		return [cap(head, volume * 0.9), ...coils];
 	},

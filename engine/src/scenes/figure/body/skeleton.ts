@@ -77,7 +77,7 @@ export function poseTrunk(pose: Pose, size: Proportions): Trunk {
 	}
 	const [lean, tilt] = mix(pose.chest, pose.head, 0.5);
 	const neck = oriented(at(spine(SPINE), 0, -1, -2.6), [lean + 14, tilt, pose.chest[2] * 0.7 + pose.head[2] * 0.3]);
-	const head = shift(oriented(at(neck, 0, 11, 0), pose.head), 0, 3 * size.head, 1);
+	const head = shift(oriented(at(neck, 0, 11.3, 0), pose.head), 0, 3 * size.head, 1);
 	return { spine, neck, head: enlarge(head, size.head) };
 }
 
@@ -110,7 +110,7 @@ function reach(
 
 function poseArm({ spine, head }: Trunk, pose: Arm, side: number, size: Proportions): Limb<Arm> {
 	const chest = spine(46);
-	const resting = at(chest, side * size.shoulder, -3, -1.8);
+	const resting = at(chest, side * size.shoulder, -4, -1.8);
 	const offset = sided(pose.at, side);
 	const targets = {
 		shoulder: () => add(resting, offset),
@@ -122,7 +122,7 @@ function poseArm({ spine, head }: Trunk, pose: Arm, side: number, size: Proporti
 	// The shoulder follows the hand: up in a raise, and forward in a reach.
 	const pull = add(target, resting, -1);
 	const raised = saturate(dot(pull, chest.y) / 48);
-	const root = at(chest, side * (size.shoulder - raised * 1.5), raised * 6 - 3, dot(pull, chest.z) * 0.06 - 1.8);
+	const root = at(chest, side * (size.shoulder - raised * 1.5), raised * 6.5 - 4, dot(pull, chest.z) * 0.06 - 1.8);
 	const wrist = pose.from === 'shoulder' ? add(root, offset) : target;
 	return { ...reach(root, wrist, sided(pose.elbow, side), UPPER_ARM, FOREARM, -1, side), pose };
 }
@@ -142,5 +142,13 @@ export function poseSkeleton(pose: Pose, size: Proportions): Skeleton {
 
 /** The fingers run down -y, the thumb is on +z and the palm faces -x. */
 export function handFrame(arm: Limb<Arm>): Frame {
-	return turn(turn(arm.frameAt(2), 'x', 'z', arm.pose.roll), 'y', 'x', arm.pose.flex);
+	const { roll, flex, palm, fingers } = arm.pose;
+	const wrist = arm.frameAt(2);
+	if (!palm) {
+		return turn(turn(wrist, 'x', 'z', roll), 'y', 'x', flex);
+	}
+	const y = fingers ? unit(times(sided(fingers, arm.side), -1)) : wrist.y;
+	const back = times(sided(palm, arm.side), -1);
+	const x = unit(add(back, y, -dot(back, y)));
+	return turn({ origin: wrist.origin, x, y, z: times(cross(x, y), arm.side) }, 'y', 'x', flex);
 }

@@ -86,8 +86,8 @@ function sittingCat(phase: number, { gaze, paw = 0 }: Mood): Shape[] {
 		beads([6, 21, 3.2], [...wrist, 1.7], [wrist[0] + 1.6, wrist[1] - 2.2 + paw * 3, 1.7]),
 		tail(
 			[-13, 3],
-			190,
-			t => -24 + t * (20 + 26 * wave(phase, 1, t * 0.4)),
+			205,
+			t => -24 + t * (4 + 24 * wave(phase, 1, t * 0.4)),
 			34,
 			() => 1.5,
 		),

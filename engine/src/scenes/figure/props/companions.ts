@@ -1,19 +1,17 @@
 import { type Actor, perform, type Performance } from '../body/actor';
-import type { Face, Person } from '../types';
+import type { Face, Outfit, Person } from '../types';
 
 const PLAIN_FACE: Face = { nose: 0, lips: 0, chin: 0, beard: false };
+const PINAFORE: Outfit = { top: 'smock', bottom: 'leggings', shoes: 'trainer' };
+const PLAY_CLOTHES: Outfit = { top: 'hoodie', bottom: 'shorts', shoes: 'trainer' };
 export const CHILD_SCALE = 0.56;
 
 /** Drawn at an adult's size with a child's proportions, to be placed at `CHILD_SCALE`. */
 export function child(parent: Person, performance: Performance, phase: number): Actor {
-	const person: Person = {
-		...parent,
-		age: 'child',
-		build: 'medium',
-		hair: parent.face.nose > 0 ? 'ponytail' : 'short',
-		face: { ...PLAIN_FACE, nose: -2, chin: -1.5 },
-	};
-	return perform(person, { top: 'tee', bottom: 'shorts', shoes: 'trainer' }, performance, phase);
+	const girl = parent.face.nose > 0;
+	const face = { ...PLAIN_FACE, nose: -2, chin: -1.5 };
+	const person: Person = { ...parent, age: 'child', build: 'full', hair: girl ? 'ponytail' : 'short', face };
+	return perform(person, girl ? PINAFORE : PLAY_CLOTHES, performance, phase);
 }
 
 /** Always an adult, and never the buyer's double. */

@@ -5,7 +5,7 @@ import { cos, sin, steps } from '../space';
 
 export const PHONE = [slab(-2.2, -3, 2.2, 14, 1.2)];
 export const PENCIL = [beads([0, -6, 0.2], [0, -4, 0.55], [0, 13, 0.55])];
-export const BOTTLE = [slab(-3.3, -9, 3.3, 8, 1.5), slab(-1.5, 7, 1.5, 13)];
+export const BOTTLE = [slab(-3.3, -9, 3.3, 9.5, 2), slab(-1.7, 8, 1.7, 13)];
 export const MUG = [slab(-4, 0, 4, 10, 1.2), line(0.7, ...arc([4, 5.2], 3.2, -90, 90))];
 export const GLASS = [
 	line(0.5, [0, -6], [0, 7]),
@@ -46,8 +46,11 @@ export const HANDBAG = [
 export const BRIEFCASE = [line(0.9, [-5, -6], [-4, 0], [4, 0], [5, -6]), slab(-19, -32, 19, -6, 2.5)];
 export const PAN = [line(1.2, [-3, 0], [18, -1]), polygon([17, 1], [47, 1], [43, -5], [21, -5])];
 export const OPEN_BOOK = [
-	line(1.3, [-5, -2], [-5, 0]),
-	polygon([0, -3], [-7, 17], [-4.4, 17.6], [1, 2], [9, 15.5], [11.4, 14], [2.5, -3]),
+	polygon([0, -3], [-15, 8], [-13, 11], [0, 2], [8, 19], [11.4, 17.6], [3, -3]),
+	...[
+		[-10, 14],
+		[4.5, 19.5],
+	].map(([x = 0, y = 0]) => line(0.45, ...bend([0.5, 0], [x * 0.2, y * 0.6], [x, y]))),
 ];
 export const SUITCASE = [
 	line(0.9, [0, 0], [0, -42]),

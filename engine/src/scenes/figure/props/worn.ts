@@ -13,7 +13,7 @@ export function inLineWithHand(actor: Actor, hand: 'left' | 'right', thing: Shap
 
 /** `ears` is the head's frame, or wherever the headphones are being held. */
 export function headphones({ camera, figure }: Actor, ears: Frame = figure.head): Shape[] {
-	const lift = figure.person.hair === 'curls' ? 21 : 18;
+	const lift = figure.person.hair === 'curls' ? 20.5 : 17;
 	const band = steps(0, 180, 12).map(angle => at(ears, cos(angle) * 11.6, sin(angle) * lift, 0));
 	const cups = [1, -1].map(side =>
 		loft(turn(ears, 'y', 'x', side * 90), [
@@ -25,7 +25,7 @@ export function headphones({ camera, figure }: Actor, ears: Frame = figure.head)
 	return [
 		tube(
 			band,
-			band.map(() => 1.3),
+			band.map(() => 1.5),
 		),
 		...cups,
 	].map(solid => camera.flatten(solid));
@@ -42,7 +42,16 @@ const PACK = refine([
 export function backpack({ camera, figure }: Actor): Shape[] {
 	const back = figure.spine(26);
 	const pack = loft({ ...back, origin: at(back, 0, -26, 0) }, PACK);
-	const bedroll = tube([at(back, -15, 31, -21), at(back, 15, 31, -21)], [6.5, 6.5]);
+	const bedroll = tube([at(back, -15, -23, -22), at(back, 15, -23, -22)], [7, 7]);
+	const lid = loft(
+		back,
+		refine([
+			[20, 14, -10, -31],
+			[26, 14, -10, -32],
+			[31, 12, -12, -29],
+			[33, 7, -16, -24],
+		]),
+	);
 	const pocket = tube([at(back, 0, -8, -31), at(back, 0, 2, -32)], [3.6, 3.6]);
-	return [pack, bedroll, pocket].map(solid => camera.flatten(solid));
+	return [pack, lid, bedroll, pocket].map(solid => camera.flatten(solid));
 }
