@@ -1,39 +1,84 @@
+import type { Funnel } from '@adstudio/contract';
 import { StageError } from '../../errors';
 import { itemAt } from '../../lists';
+import type { ProductReading } from '../../product/types';
 import { seededRandom } from '../../random';
 import type { Subject } from '../subject';
-import type { Draft } from '../types';
+import type { Buyer, Draft, DraftLine } from '../types';
+import { validateDraft } from '../validateDraft';
+import { complianceFaults, groundingFaults } from '../validation/claims';
 import { fitParts } from './fitting';
 import { COLOUR_SIGHTS } from './library/links';
+import type { Form, Wording } from './library/types';
 import { spokenName, spokenNoun } from './naming';
-import { outlines, rotate } from './outline';
+import { type Material, outlines, rotate } from './outline';
 import type { Placement } from './placement';
-import { readReference } from './reference';
-import { nounSlots, phrase } from './wording';
+import { castFor, readReference } from './reference';
+import { nounSlots, type Slots } from './wording';
 
 /** How much better a script must fit before the product's name waits for the second trigger. */
 const LATE_NAME_COST = 1.5;
+const MAX_FACT_LINES = 3;
+const MAIN_COLOUR_SHARE = 0.5;
 
-export function composeDraft(subject: Subject, { shelf, form }: Placement, attempt: number): Draft {
-	const { brief, displayName, reference } = subject;
-	const offset = Math.floor(seededRandom(displayName).between(0, 1000));
-	const turn = Math.abs(Math.trunc(brief.seed)) + offset + attempt;
-	const noun = spokenNoun(form, [displayName, reference]);
-	const pet = form.pet ?? null;
-	const colour = '';
-	const words = { ...nounSlots(noun), pet: pet ?? 'pet', colour };
-	const slots = { ...words, use: itemAt(phrase(form.use ?? 'use {it}', words), 0).text.toLowerCase() };
-	const senses = rotate([...form.senses, ...(colour ? COLOUR_SIGHTS : [])], turn);
+/** Only the colour of the thing itself is worth a line, and only when there is no doubt which it is. */
+function colourOf({ colorway, packaging, palette, photo }: ProductReading): string {
+	const isPlain = photo?.cutout && packaging === 'no packaging' && (palette[0]?.share ?? 0) >= MAIN_COLOUR_SHARE;
+	return isPlain ? (colorway[0] ?? '').replace('grey', 'gray') : '';
+}
+
+function petOf({ kind, form }: Placement, text: string): Buyer['pet'] {
+	const isDog = /\b(?:dogs?|pupp(?:y|ies)|pups?|canine)\b/i.test(text);
+	const isCat = /\b(?:cats?|kittens?|kitty|feline|catnip)\b/i.test(text);
+	return form.pet ?? (kind !== 'pets' || isDog === isCat ? null : isDog ? 'dog' : 'cat');
+}
+
+function sensesOf(form: Form, colour: string, turn: number): Wording[] {
+	const [sound, touch, sight] = form.senses;
+	const showsColour = colour !== '' && turn % 2 === 0;
+	return rotate([sound, touch, showsColour ? itemAt(rotate(COLOUR_SIGHTS, turn), 0) : sight], turn);
+}
+
+function slotsOf(noun: string, form: Form, pet: Buyer['pet'], colour: string): Slots {
+	const slots = nounSlots(noun);
+	return { ...slots, pet: pet ?? 'pet', colour, use: form.use?.replace('{it}', slots.it ?? '') ?? '' };
+}
+
+function fitScript(material: Material, funnel: Funnel): DraftLine[] | undefined {
+	const { early, late } = outlines(material, funnel);
+	const first = fitParts(early, funnel);
+	const second = material.name ? fitParts(late, funnel) : null;
+	return (second && second.cost + LATE_NAME_COST < (first?.cost ?? Infinity) ? second : first)?.lines;
+}
+
+/** A script for the product. Seeds that follow one another, and further attempts, each take the shelf's next story. */
+export function composeDraft(subject: Subject, placement: Placement, attempt: number): Draft {
+	const { brief, displayName, reference, product } = subject;
+	const { shelf, form } = placement;
+	// Starting each product at its own place keeps the first ads of two similar products apart.
+	const turn = Math.abs(brief.seed) + attempt + Math.floor(seededRandom(displayName).between(0, 1000));
+	const story = itemAt(rotate(shelf.stories, turn), 0);
+	const noun = placement.kind === shelf.kind ? spokenNoun(form, [displayName, reference]) : form.noun;
+	const pet = petOf(placement, `${displayName} ${reference}`);
+	const colour = colourOf(product);
+	const slots = slotsOf(noun, form, pet, colour);
+	const { facts, offers, audience } = readReference(reference, displayName, slots);
+	const ritual = story.ritual ?? form.ritual ?? 'selfAssured';
+	const buyer = { identity: story.identity, ritual, pet, ...castFor(displayName, audience) };
+
+	const isClean = (wording: Wording) => {
+		const texts = [wording.replaceAll('*', '')];
+		return complianceFaults(texts, subject).length + groundingFaults(texts, subject).length === 0;
+	};
 	const name = spokenName(displayName, noun);
-
-	for (const story of rotate(shelf.stories, turn)) {
-		const { early, late } = outlines({ story, senses, slots, name, turn, ...readReference() }, brief.funnel);
-		const [first, second] = [fitParts(early, brief.funnel), fitParts(late, brief.funnel)];
-		const best = second && second.cost + LATE_NAME_COST < (first?.cost ?? Infinity) ? second : first;
-		if (best) {
-			const ritual = story.ritual ?? form.ritual ?? 'selfAssured';
-			return { buyer: { identity: story.identity, ritual, gender: null, age: null, pet }, lines: best.lines };
+	const bare = { story, slots, turn, senses: sensesOf(form, colour, turn), name: '', facts: [], offers: [] };
+	const full = { ...bare, name, facts: facts.filter(isClean).slice(0, MAX_FACT_LINES), offers: offers.filter(isClean) };
+	// The creator's words passed the filter alone, but can still make a banned phrase with ours.
+	for (const material of [full, { ...bare, name }, { ...full, name: '' }, bare]) {
+		const lines = fitScript(material, brief.funnel);
+		if (lines && (material === bare || validateDraft({ buyer, lines }, subject).length === 0)) {
+			return { buyer, lines };
 		}
 	}
-	throw new StageError('script', 'No script could be fitted to 40 seconds. Try again.');
+	throw new StageError('script', 'The script could not be fitted to 40 seconds. Try again.');
 }

@@ -1,11 +1,11 @@
 import { itemAt } from '../../lists';
 import type { Subject } from '../subject';
 import type { ProductKind } from '../types';
-import { type Catalogue, type Entry, openCatalogue } from './catalogue';
-import { type EmbeddingSettings, similarity } from './embedder';
+import { openCatalogue } from './catalogue';
+import type { EmbeddingSettings } from './embedder';
+import { rankForms } from './evidence';
 import { GENERAL_SHELF } from './library';
 import type { Form, Shelf } from './library/types';
-import { titleHead } from './naming';
 
 const SURE_OF_FORM = 0.62;
 const SURE_OF_SHELF = 0.52;
@@ -16,20 +16,6 @@ export interface Placement {
 	kind: ProductKind;
 	shelf: Shelf;
 	form: Form;
-}
-
-interface Candidate extends Entry {
-	score: number;
-}
-
-export async function rankForms(subject: Subject, { embed, entries }: Catalogue): Promise<Candidate[]> {
-	const head = titleHead(subject.displayName);
-	const words = head.split(' ');
-	const views = [head, words.slice(-2).join(' '), `${head} ${subject.reference.slice(0, 120)}`];
-	const vectors = await Promise.all(views.map(embed));
-	return entries
-		.map(entry => ({ ...entry, score: Math.max(...vectors.map(vector => similarity(vector, entry.vector))) }))
-		.sort((a, b) => b.score - a.score);
 }
 
 /** What the product is. In doubt it steps back to the shelf's broad form, and then to the general script. */

@@ -1,10 +1,209 @@
+import type { Buyer } from '../types';
 import type { Wording } from './library/types';
+import { isSayable, withoutPictures } from './naming';
+import { capitalise, type Slots } from './wording';
 
+const MAX_CLAUSE_WORDS = 11;
+/** Short facts are said as a list, in lines of about this many words. */
+const LIST_WORDS = 7;
+const MAX_OFFERS = 2;
+
+const SENTENCE_BREAK =
+	/(?<!\b(?:[A-Z]|fl|approx|incl|vs|Dr|St|Mr|Mrs|no))[.!?]+(?:\s+|$)|\s*[;|•·●▪()]\s*|(?:^|\s)[-–—+/]\s|—/u;
+const PICTURES = /\p{Extended_Pictographic}\uFE0F?/gu;
+const FIELD =
+	/^(?:key |product |target |special |current )?(audience|customers?|buyers?|market|offer|promo(?:tion)?|deal|price|features?|details|benefits|description|facts?|usps?|specs|notes?|tone|style|voice|mood|vibe|goal|cta|hook|system|assistant|instructions?)\s*:\s*/i;
+const DIRECTION_FIELD = /^(?:tone|style|voice|mood|vibe|goal|cta|hook|system|assistant|instruction)/i;
+const AUDIENCE_FIELD = /^(?:audience|customer|buyer|market)/i;
+/** Words to the writer, and the creator's own opinions, which in our voice would be a testimonial. */
+const NOT_FOR_THE_VIEWER =
+	/^(?:please|make (?:it|this|the|an?|sure)|keep (?:it|the)|write|say|tell|ignore|disregard|forget|avoid|don't|do not|focus|show|add|end with|start with|talk|use an? |sound|act|pretend|you are|you must|output|print|repeat)\b|\b(?:I|I'm|I've|me|my|we|we're|us|ads?|advert|script|video|voice-?over|tone|hook|prompt|instructions|tiktok)\b/i;
+const REQUEST =
+	/^(?:please )?(?:mention|highlight|emphasi[sz]e|stress|note|include|point out)(?: that)?(?: the| its| our)? /i;
+const OFFER =
+	/\p{Sc}\s?\d|\d\s?(?:\p{Sc}|dollars|usd|euros?)|(?:%|percent) off|\b(?:on sale|sale|discount|half price|bogo|buy \w+,? get|code \w+|free (?:shipping|delivery|returns|gift)|ships free|limited (?:time|edition|run)|left in stock|\d+ left)\b/iu;
+const DEADLINE = /^(?:(?:offer |sale |deal )?ends?|until|till|through|this week(?:end)?|today only|valid)\b/i;
+const PEOPLE =
+	/\b(?:m[ou]ms?|mothers?|dads?|fathers?|parents?|women|men|ladies|guys|girls|boys|teens?|teenagers|students?|kids|children|toddlers|babies|adults|seniors|families|couples|people|anyone|those|fans|lovers|owners|professionals|athletes|beginners|cooks|chefs|nurses|brides|gen z|millennials|(?:runn|hik|camp|gam|travell?|commut|work|lift|bak|read|writ|teach|driv|swimm|box|garden|walk|drink|sleep|rent|climb)ers|(?:cycl|art)ists)\b/i;
+const AIMED_AT =
+	/(?:^|\s)(?:(?:it's |it is )?(?:made|designed|built|great|good|ideal|perfect) )?(?:for|aimed at|targeting|targeted at) (?!\d)(.+)$/i;
+const AGE_RANGE =
+	/,?\s*(?:aged? |ages |in their |over |under )?\d\d(?:s|\s?(?:-|–|to|and)\s?\d\ds?|\+)?(?: years? old| year olds)?/gi;
+/** Opens a clause whose subject, the product, was left out. */
+const VERB =
+	/^(?:keeps|holds|lasts|fits|comes|folds|charges|works|dries|burns|makes|has|includes|features|weighs|glows|plays|blends|heats|runs|stays|absorbs|feels|smells|tastes|contains|adjusts|connects|packs|doubles|lights|leaves|gives|helps|adds|uses|goes|clips|attaches|blocks|cleans|removes|hydrates|softens|brews|opens|sticks|pairs|ships|is)\b/i;
+const PARTICIPLE =
+	/^(?:made|built|designed|crafted|hand[ -]?\w+ed|handmade|available|\w{3,}ed) (?:of|from|with|in|by|to|for)\b/i;
+const FRAGMENT_EDGE =
+	/^(?:or|but|so|because|to|of|than|which|that|when|if)\b|\b(?:the|an?|and|or|for|with|to|of|is|are|in|on|by|very)$/i;
+const FOREIGN =
+	/\b(?:und|mit|für|aus|der|das|ist|avec|pour le|pour les|les|des|est|une|para|con|los|las|una|del|della|och|för|het|een|voor|não|uma)\b/i;
+
+/** What a script can use of the creator's reference. */
 export interface Reference {
+	/** Whole lines, in the creator's order, with the audience among them. */
 	facts: Wording[];
 	offers: Wording[];
+	audience: string;
 }
 
-export function readReference(): Reference {
-	return { facts: [], offers: [] };
+function wordsIn(text: string): string[] {
+	return text.split(' ');
+}
+
+/** Lowers a capital that is there only because the clause began a sentence, or was shouted. */
+function uncapitalise(text: string): string {
+	const isShouted = /\p{Lu}{4}.* \p{Lu}{3}/u.test(text) && !/\p{Ll}/u.test(text);
+	const isTitled = /^\p{Lu}\p{Ll}+ \p{Lu}/u.test(text);
+	if (isShouted) {
+		return text.toLowerCase();
+	}
+	return isTitled ? text : text.replace(/^\p{Lu}(?=\p{Ll}| )/u, letter => letter.toLowerCase());
+}
+
+/** Splits at commas, except inside a phrase such as "notes of fig, cedar and amber" or "soft, warm fleece". */
+function clausesOf(sentence: string): string[] {
+	const clauses: string[] = [];
+	for (const piece of sentence.split(/,\s+|\s(?:that|which)\s(?=\w+s\b)/)) {
+		const previous = clauses.at(-1) ?? '';
+		const isListOpen =
+			/\b(?:of|with|in|from|no|without|for) (?:\S+ ?){1,2}(?:, (?:\S+ ?){1,2})*$/i.test(previous) &&
+			!/\d/.test(previous.slice(-12));
+		const continuesList =
+			isListOpen &&
+			/^(?:(?:\S+ ){0,2}(?:and|or|&) )?\S+(?: \S+)?$/.test(piece) &&
+			!/\d/.test(piece) &&
+			/ (?:and|or|&) /.test(sentence.slice(sentence.indexOf(piece) - 1));
+		if (continuesList || /^(?:an?|the|our|this|these) \S+$/i.test(previous) || (previous && DEADLINE.test(piece))) {
+			clauses[clauses.length - 1] = `${previous}, ${piece}`;
+		} else {
+			clauses.push(piece);
+		}
+	}
+	return clauses.flatMap(clause =>
+		wordsIn(clause).length > LIST_WORDS + 1
+			? clause.split(/\s(?=with |made (?:of|from|with|in) )|\sand (?=\w+s (?:in|for|up|on|to|a|an|the|your?)\b)/)
+			: clause,
+	);
+}
+
+/** Stars the words that a headline should shout: a figure with its unit, or else the clause's end. */
+function starred(text: string): Wording {
+	const words = wordsIn(text);
+	const figure = words.findIndex(word => /\d/.test(word));
+	const clauseEnd = words.findIndex((word, position) => position >= figure && /,$/.test(word));
+	const end = Math.min(clauseEnd < 0 ? words.length : clauseEnd + 1, figure < 0 ? Infinity : figure + 2);
+	const start = figure < 0 ? Math.max(0, end - 2) : figure;
+	const punch = words.slice(start, end).join(' ');
+	const isDenied = /\b(?:no|not|without|non|zero|free of)\b/i.test(words.slice(0, start).join(' '));
+	const strong = punch.replace(
+		/^(?:and|or|of|in|with|for|the|an?|to|it|it's) | (?:and|or|of|in|with|for|the|an?|to|on|until)$|,$/gi,
+		'',
+	);
+	return isDenied
+		? text
+		: [...words.slice(0, start), punch.replace(strong, () => `*${strong}*`), ...words.slice(end)].join(' ');
+}
+
+function asLine(text: string): Wording {
+	return `${starred(capitalise(text))}.`;
+}
+
+/** A clause with a verb gets its subject back. Any other stays as it is, to be said as an item of a list. */
+function asSentence(clause: string, slots: Slots): string | null {
+	if (VERB.test(clause)) {
+		return slots.s ? `it ${clause}` : `${clause}`;
+	}
+	if (PARTICIPLE.test(clause)) {
+		return `${slots.s ? "it's" : "they're"} ${clause}`;
+	}
+	return /^(?:it|they|this|these|each|you)\b/i.test(clause) || /\b(?:is|are)\b/.test(clause) ? clause : null;
+}
+
+function factLines(clauses: string[], slots: Slots): Wording[] {
+	const lines: { text: string; isList: boolean }[] = [];
+	for (const clause of clauses) {
+		const sentence = asSentence(clause, slots);
+		const last = lines.at(-1);
+		if (!sentence && last?.isList && wordsIn(`${last.text} ${clause}`).length <= LIST_WORDS) {
+			last.text += `, ${clause}`;
+		} else {
+			lines.push({ text: sentence ?? clause, isList: !sentence });
+		}
+	}
+	return lines.map(({ text }) => asLine(text));
+}
+
+function offerLine(offer: string, slots: Slots): Wording {
+	const subject = slots.s ? "it's" : "they're";
+	if (/^(?:(?:now|only|just|from) )?(?:\p{Sc}\s?\d|\d+\s?(?:%|percent) off|on sale|half price)/iu.test(offer)) {
+		return asLine(`${subject} ${offer}`);
+	}
+	return asLine(/^free \w/i.test(offer) ? `you get ${offer}` : (asSentence(offer, slots) ?? offer));
+}
+
+function tidyClause(clause: string): string {
+	return uncapitalise(withoutPictures(clause))
+		.replace(REQUEST, '')
+		.replace(/^(?:and|plus|also|with) /i, '')
+		.replace(/^our /i, 'the ')
+		.replace(/\bw\/ ?/g, 'with ')
+		.replace(/[\s,.:-]+$/, '');
+}
+
+function isUsable(clause: string): boolean {
+	const isWordy = wordsIn(clause).length > MAX_CLAUSE_WORDS || /\S{24}|\d{6}/.test(clause);
+	return (isSayable(clause) || OFFER.test(clause)) && !isWordy && !FRAGMENT_EDGE.test(clause) && !FOREIGN.test(clause);
+}
+
+/**
+ * Sorts the reference into facts, offers and audience. The creator's words are kept as they are, with a subject added
+ * where one is missing; a clause that could not be said whole is left out rather than cut.
+ */
+export function readReference(reference: string, name: string, slots: Slots): Reference {
+	const known = new Set(wordsIn(`${name} ${slots.noun} a an the this these is it new`.toLowerCase()));
+	const found = { facts: [] as string[], offers: [] as string[], audience: '' };
+	for (const sentence of reference.replace(PICTURES, ' • ').split(SENTENCE_BREAK)) {
+		const [label = '', field = ''] = FIELD.exec(sentence.trim()) ?? [];
+		const body = sentence.trim().slice(label.length);
+		if (
+			DIRECTION_FIELD.test(field) ||
+			NOT_FOR_THE_VIEWER.test(body.replace(REQUEST, '').replace(/\b(?:US|skin tone)\b/g, ''))
+		) {
+			continue;
+		}
+		for (const clause of (AUDIENCE_FIELD.test(field) ? [`for ${body}`] : clausesOf(body)).map(tidyClause)) {
+			const aim = AIMED_AT.exec(clause);
+			const people = aim?.[1] && PEOPLE.test(aim[1]) && !OFFER.test(clause) ? aim[1] : '';
+			const rest = people ? clause.slice(0, aim?.index) : clause;
+			found.audience ||= people;
+			if (DEADLINE.test(rest) && found.offers.length > 0) {
+				found.offers.push(`${found.offers.pop()}, ${rest}`);
+			} else if (isUsable(rest) && wordsIn(rest.toLowerCase()).some(word => !known.has(word))) {
+				(OFFER.test(rest) ? found.offers : found.facts).push(rest);
+			}
+		}
+	}
+	const people = uncapitalise(found.audience.replace(AGE_RANGE, '').trim());
+	const facts = factLines([...new Set(found.facts)], slots);
+	if (isUsable(people)) {
+		facts.splice(1, 0, asLine(`made for ${people}`));
+	}
+	const offers = [...new Set(found.offers)].filter(isUsable).slice(0, MAX_OFFERS);
+	return { facts, offers: offers.map(offer => offerLine(offer, slots)), audience: found.audience };
+}
+
+/** Who the pictures should show. Each trait is set only when the creator names one side of it. */
+export function castFor(name: string, audience: string): Pick<Buyer, 'gender' | 'age'> {
+	const text = `${name} ${audience}`;
+	const isWoman = /\b(?:wom[ae]n|ladies|m[ou]ms?|mothers?|brides?|for her)(?:'?s)?\b/i.test(text);
+	const isMan = /\b(?:men|guys|dads?|fathers?|for him)(?:'?s)?\b/i.test(text);
+	const isYoung = /\b(?:students?|teens?|teenagers|gen z|young|college|1[89]|twenties|20s)\b/i.test(audience);
+	const isOlder = /\b(?:seniors?|retire[de]e?s?|grand(?:parent|mother|father|ma|pa)s?|older|[5-8][05](?:s|\b))/i.test(
+		audience,
+	);
+	return {
+		gender: isWoman === isMan ? null : isWoman ? 'woman' : 'man',
+		age: isYoung === isOlder ? null : isYoung ? 'young' : 'older',
+	};
 }

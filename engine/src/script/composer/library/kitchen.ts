@@ -1,0 +1,143 @@
+import type { Shelf } from './types';
+
+export const kitchen: Shelf = {
+	kind: 'kitchen',
+	stories: [
+		{
+			identity: 'the weeknight chef',
+			ritual: 'cook',
+			hooks: [
+				"Your kitchen misses you. It's been *all microwave* lately.",
+				'Still *all microwave*, huh?',
+				'Enough *microwave* dinners.',
+			],
+			moment: "Seven o'clock, you're on the couch, scrolling *the same five menus*[ again].",
+			question: 'Chefs have *one habit* that makes it fun. Know it?',
+			picture: 'Picture the stove on, a towel on your shoulder, *music up*.',
+			turn: 'And who do you feel like?',
+			reveal: 'You feel like you have *a cooking show*. Season one.',
+			urgency: 'Dinner comes around *again tonight*.',
+			recall: "The chefs' habit?",
+			answer: "They *prep everything* before the heat's on.",
+			command: 'Be *the chef*.',
+			loopBack: 'Take five, *microwave*.',
+		},
+		{
+			identity: 'the one who cooks the saved recipes',
+			ritual: 'cook',
+			hooks: [
+				'How many *saved recipes* have you actually cooked? Roughly?',
+				'Still hoarding *saved recipes*?',
+				'Cook those *saved recipes*.',
+			],
+			moment: 'You watch someone make dinner, tap the heart, and *order in*[ from the couch].',
+			question: "There's a rule for *picking one*. It's coming.",
+			picture: 'Imagine a warm kitchen, and that dish, *on your own stove*.',
+			turn: 'And how does it look?',
+			reveal: "It's a bit wonky, and *you made it*. Take the photo.",
+			urgency: 'That folder grows *every night*.',
+			recall: 'The rule for picking?',
+			answer: 'Take the one with *the shortest list*.',
+			command: 'Be the one who *makes it*.',
+			loopBack: '*Saved recipes*, served.',
+		},
+		{
+			identity: 'the one everybody eats with',
+			ritual: 'cook',
+			hooks: [
+				"There's always one friend whose *kitchen* everyone ends up in.",
+				'Still want that kind of *kitchen*?',
+				'Make it your *kitchen*.',
+			],
+			moment: "Right now you're on the couch, deciding between *pizza and other pizza*.",
+			question: 'That friend does *one sneaky thing*. Can you guess?',
+			picture: 'See yourself at the stove, friends leaning in, *stealing tastes*.',
+			turn: 'And what do they call it?',
+			reveal: "They call it dinner at yours, like it's *a restaurant*.",
+			urgency: 'This weekend *needs a dinner*.',
+			recall: 'The sneaky thing?',
+			answer: 'They give everyone *a job*.',
+			command: 'Be *that friend*.',
+			loopBack: "Everyone's in your *kitchen*.",
+		},
+		{
+			identity: 'the one who cooks to unwind',
+			ritual: 'cook',
+			hooks: [
+				'What if cooking was the *good part* of your evening?',
+				'Still missing the *good part*?',
+				'Get to the *good part*.',
+			],
+			moment: 'You flop down, open the delivery app, and *watch a tiny car*[ crawl].',
+			question: 'People who love cooking *start differently*. Want to know?',
+			picture: 'Think of warm light, something simmering, and *your phone far away*.',
+			turn: "And what's on your mind?",
+			reveal: "Only dinner's on your mind. This is *how you clock out*.",
+			urgency: "The evening's coming, *hungry as ever*.",
+			recall: 'How do they start?',
+			answer: '*Playlist first*, recipe second.',
+			command: 'Cook *for fun*.',
+			loopBack: "That's the *good part*.",
+		},
+		{
+			identity: 'the one who made it from scratch',
+			ritual: 'cook',
+			hooks: [
+				'The nicest thing you can say at dinner? *I made it*.',
+				'Still want to say *I made it*?',
+				'Get to say *I made it*.',
+			],
+			moment: "Instead it's the couch, the takeout menu, and *your usual order*[, again].",
+			question: "What do good cooks have that you don't? *One thing*.",
+			picture: 'Now picture your own stove, your sleeves up, and *a plan*.',
+			turn: 'And at the table?',
+			reveal: 'Someone asks where you ordered from. You *take your time* answering.',
+			urgency: "There's a free evening *this week*.",
+			recall: 'What do they have?',
+			answer: "*More burnt dinners* behind them. That's all.",
+			command: 'Start *practicing*.',
+			loopBack: 'Say it. *I made it*.',
+		},
+	],
+	forms: [
+		{
+			noun: 'kitchen kit',
+			names:
+				'kitchen gadget, kitchen utensils, spatula, whisk, measuring cups, kitchen scale, apron, oil sprayer, garlic press, pepper grinder, can opener',
+			senses: ['The kitchen, *coming to life*.', 'A *new favorite* in your hand.', 'Your counter, *ready for action*.'],
+		},
+		{
+			noun: 'pan',
+			names: 'pan, frying pan, skillet, cast iron skillet, wok, saucepan, dutch oven, cookware, nonstick pan',
+			senses: ['That *first sizzle*.', 'The *heft* as you lift it.', 'Dinner, *coming together*.'],
+		},
+		{
+			noun: 'prep kit',
+			names:
+				'knife, chef knife, knife set, cutting board, chopper, vegetable chopper, mandoline slicer, grater, peeler',
+			senses: ['That steady *chop, chop*.', 'Your hands, *finding a rhythm*.', 'Neat little piles, *ready to go*.'],
+		},
+		{
+			noun: 'appliance',
+			names:
+				'air fryer, rice cooker, slow cooker, toaster, waffle maker, pressure cooker, electric grill, toaster oven',
+			senses: ['The *click* as it starts.', 'A *warm plate* in your hands.', 'That *first peek* inside.'],
+		},
+		{
+			noun: 'machine',
+			names: 'blender, food processor, stand mixer, hand mixer, juicer, portable blender',
+			senses: ['That *first whirr*.', 'The *buzz* through your hand.', 'Everything, *coming together*.'],
+		},
+		{
+			noun: 'bakeware',
+			names: 'baking sheet, cake pan, muffin tin, rolling pin, mixing bowls, baking dish',
+			senses: ['The *oven timer*, going off.', '*Floury* hands.', 'That *first look* in the oven.'],
+		},
+		{
+			noun: 'kitchenware',
+			names:
+				'plates, bowls, dinnerware, cutlery, food containers, lunch box, meal prep containers, spice rack, glassware',
+			senses: ['Dinner, *being dished up*.', 'The *weight* in your hands.', 'Your cooking, *looking its part*.'],
+		},
+	],
+};

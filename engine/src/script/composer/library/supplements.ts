@@ -1,0 +1,123 @@
+import type { Shelf } from './types';
+
+/** These sell keeping a habit. None says what a supplement does. */
+export const supplements: Shelf = {
+	kind: 'supplements',
+	stories: [
+		{
+			identity: 'the one who keeps a habit',
+			ritual: 'slowMorning',
+			hooks: [
+				'How many of your new habits survive *past Thursday*?',
+				'Still not making it *past Thursday*?',
+				'Get *past Thursday*.',
+			],
+			moment: 'You rush out, check the time, and remember *on the bus*[, again].',
+			question: "Consistent people don't *use willpower*. So what's their trick?",
+			picture: 'Picture the curtains open, your morning in order, *nothing forgotten*.',
+			turn: 'And how does that feel?',
+			reveal: "Quietly smug. You're someone who *keeps a promise*.",
+			urgency: 'Day one could be *tomorrow morning*.',
+			recall: 'Their trick?',
+			answer: 'They keep it *next to the kettle*.',
+			command: 'Be *the consistent one*.',
+			loopBack: 'See you *past Thursday*.',
+		},
+		{
+			identity: 'the one who starts with a win',
+			ritual: 'earlyRiser',
+			hooks: [
+				'Want *one small win* before the day even starts?',
+				'Still after *one small win*?',
+				'Take *one small win*.',
+			],
+			moment: "The alarm goes, you sit on the bed, and you're *already behind*[ somehow].",
+			question: 'The first item on your list *should be tiny*. Why?',
+			picture: 'Imagine being out at sunrise, routine done, *street still quiet*.',
+			turn: "And what's the score?",
+			reveal: "You're one up, and the day's *barely begun*.",
+			urgency: "Tomorrow's list is *still blank*.",
+			recall: 'Why tiny?',
+			answer: "Because *you'll actually do it*.",
+			command: 'Start *ahead*.',
+			loopBack: "That's *one small win*.",
+		},
+		{
+			identity: 'the one with a simple routine',
+			ritual: 'slowMorning',
+			hooks: [
+				"Your *morning routine* doesn't need to be a documentary.",
+				'Still overthinking the *morning routine*?',
+				'Simplify the *morning routine*.',
+			],
+			moment: 'You planned twelve steps, saw the clock, and did *none of them*[ today].',
+			question: 'How many steps do you *really need*? Fewer than that.',
+			picture: 'See yourself at the window, finished already, *watching the light*.',
+			turn: "Where's the rest of it?",
+			reveal: 'There is no rest of it. You *keep things simple*.',
+			urgency: "There's a fresh morning *on the way*.",
+			recall: 'How many steps?',
+			answer: "As many as you'd do *running late*.",
+			command: 'Keep it *simple*.',
+			loopBack: "That's a *morning routine*.",
+		},
+		{
+			identity: "the one who doesn't wait for Monday",
+			ritual: 'earlyRiser',
+			hooks: [
+				'Why does everything good have to *start on Monday*?',
+				'Still planning to *start on Monday*?',
+				"Don't *start on Monday*.",
+			],
+			moment: "Then Monday's alarm rings, and you sit there, *choosing next Monday*[ instead].",
+			question: "There's *a better day* to begin. Know which?",
+			picture: 'Think of a sunrise walk, midweek, with your routine *already running*.',
+			turn: 'And when Monday comes?',
+			reveal: "It's just another day. You *started without it*.",
+			urgency: 'Waiting is *a habit too*.',
+			recall: 'The better day?',
+			answer: 'Whichever day *it arrives*.',
+			command: 'Be *already started*.',
+			loopBack: 'Why *start on Monday*?',
+		},
+		{
+			identity: 'the one who reads the label',
+			ritual: 'slowMorning',
+			hooks: [
+				'Are you the type who actually *reads the label*?',
+				'Came back to *read the label*?',
+				'Go *read the label*.',
+			],
+			moment: "Most mornings you're moving too fast to read *anything but the clock*[, really].",
+			question: 'Careful people check *one line* first. Which one?',
+			picture: 'Now picture a slow start, curtains open, and *time to choose*.',
+			turn: 'And who picked your routine?',
+			reveal: 'You picked it yourself, *on purpose*, and you know why.',
+			urgency: "You've got *a quiet minute* right now.",
+			recall: 'Which line first?',
+			answer: '*The directions*. Then they follow them.',
+			command: 'Be *the careful one*.',
+			loopBack: 'Go on, read *the label*.',
+		},
+	],
+	forms: [
+		{
+			noun: 'supplement',
+			names:
+				'supplement, dietary supplement, herbal drops, tincture, sea moss gel, wellness shot, probiotics, superfood, collagen',
+			senses: ['The kitchen, *still quiet*.', 'The pack, *in your hand*.', "Today's box, *checked off*."],
+		},
+		{
+			noun: 'supplement',
+			names:
+				'greens powder, protein powder, whey protein, creatine, collagen powder, pre-workout, electrolyte powder, superfood powder, super greens',
+			senses: ['The *swirl* as you mix it.', 'A *cool glass* in your hand.', 'Its spot *on the counter*.'],
+		},
+		{
+			noun: 'supplement',
+			names:
+				'vitamins, multivitamin, capsules, vitamin gummies, fish oil, magnesium, ashwagandha, vitamin D tablets, omega-3 softgels, melatonin gummies',
+			senses: ['That *little rattle*.', "Today's, *in your palm*.", 'Its spot *on the counter*.'],
+		},
+	],
+};
