@@ -4,5 +4,5 @@ import type { EngineSettings } from './settings';
 export async function fetchModels(settings: EngineSettings): Promise<void> {
 	await (await import('./script/composer')).fetchComposerModels(settings);
 	await (await import('./product/readProduct')).fetchProductModels(settings);
-	await (await import('./voice/makeVoiceover')).fetchVoiceModels(settings);
+	await (await import('./voice/samples')).fetchVoiceModels(settings);
 }

@@ -7,7 +7,7 @@ const LUMA_BYTES = FRAME.width * FRAME.height;
 const WHOLE_FRAME: Box = { x: 0, y: 0, ...FRAME };
 
 /** The part of the frame that a draw touches, or null. */
-function visibleEdges(draw: Draw) {
+export function visibleEdges(draw: Draw) {
 	const clip = draw.clip ?? WHOLE_FRAME;
 	const left = Math.max(0, draw.x, clip.x);
 	const top = Math.max(0, draw.y, clip.y);
