@@ -7,7 +7,7 @@ function line(beat: BeatName, text: string, roles: LineRole[] = [], shorter: str
 
 /** A TOF script that fits its plan. */
 export const LINES = [
-	line('Scroll-Stop', 'Still calling yourself a night owl?', ['hook']),
+	line('Scroll-Stop', 'Still calling yourself a hopeless night owl?', ['hook']),
 	line('Identify', 'Three alarms, one sock, and the bus is already turning the corner.'),
 	line('Open-Loop', 'This 12-oz bottle, tagged below, is half of it.', ['trigger', 'microLoop']),
 	line('Open-Loop', 'The other half? Give me twenty seconds.', ['openLoop']),

@@ -3,7 +3,7 @@ import type { VoiceId } from '@adstudio/contract';
 import { builtFile } from '../../builtFiles';
 import { StageError } from '../../errors';
 import { itemAt } from '../../lists';
-import { type Session, Tensor } from '../../models/runtime';
+import { Tensor } from '../../models/runtime';
 import type { EngineSettings } from '../../settings';
 import type { Speaker, Take } from '../speaker';
 import { spokenForms } from '../spoken/spokenForms';
@@ -13,18 +13,23 @@ import { openKokoro } from './model';
 import { type Accent, phonemesOf } from './phonemes';
 
 /** Each speed brings its voice to the pace that scripts are planned for. */
-const DELIVERY: Record<VoiceId, { accent: Accent; speed: number }> = {
-	af_heart: { accent: 'en-us', speed: 0.95 },
-	af_bella: { accent: 'en-us', speed: 0.965 },
-	am_michael: { accent: 'en-us', speed: 1.05 },
-	bf_emma: { accent: 'en', speed: 0.96 },
+const DELIVERY: Record<VoiceId, { accent: Accent; speed: number; earlyEnd: number }> = {
+	af_heart: { accent: 'en-us', speed: 0.95, earlyEnd: 0 },
+	af_bella: { accent: 'en-us', speed: 0.965, earlyEnd: 1 },
+	am_michael: { accent: 'en-us', speed: 1.05, earlyEnd: 3 },
+	bf_emma: { accent: 'en', speed: 0.96, earlyEnd: 1 },
 };
 /** A voice file holds one style of this size for each length of line, from one phoneme up. */
 const STYLE_SIZE = 256;
 const EDGE_TOKEN = 0;
 const STEPS_PER_FRAME = 2;
 
-function output(outputs: Awaited<ReturnType<Session['run']>>, name: string) {
+interface FloatTensor {
+	data: Float32Array;
+	dims: readonly number[];
+}
+
+function output(outputs: Record<string, FloatTensor>, name: string): FloatTensor {
 	const tensor = outputs[name];
 	if (!tensor) {
 		throw new Error(`The voice model gave no ${name}`);
@@ -33,13 +38,13 @@ function output(outputs: Awaited<ReturnType<Session['run']>>, name: string) {
 }
 
 /** The part of each channel that lies between two frames. */
-function crop({ data, dims }: ReturnType<typeof output>, from: number, to: number) {
+function crop({ data, dims }: FloatTensor, from: number, to: number) {
 	const [channels, length] = [itemAt(dims, 1), itemAt(dims, 2)];
 	const kept = (to - from) * STEPS_PER_FRAME;
 	const cropped = new Float32Array(channels * kept);
 	for (let channel = 0; channel < channels; channel++) {
 		const start = channel * length + from * STEPS_PER_FRAME;
-		cropped.set((data as Float32Array).subarray(start, start + kept), channel * kept);
+		cropped.set(data.subarray(start, start + kept), channel * kept);
 	}
 	return new Tensor('float32', cropped, [1, channels, kept]);
 }
@@ -49,7 +54,7 @@ export async function kokoroSpeaker(settings: EngineSettings, voiceId: VoiceId, 
 	const { tokenIds, timing, acoustics, vocoder } = await openKokoro(settings).catch((cause: unknown) => {
 		throw new StageError('voice', 'The voice model is missing or damaged on the server. Tell its operator.', { cause });
 	});
-	const { accent, speed } = DELIVERY[voiceId];
+	const { accent, speed, earlyEnd } = DELIVERY[voiceId];
 	const styles = new Float32Array(Uint8Array.from(await readFile(builtFile(`voices/${voiceId}.bin`))).buffer);
 
 	async function prepare(text: string): Promise<Take> {
@@ -61,7 +66,8 @@ export async function kokoroSpeaker(settings: EngineSettings, voiceId: VoiceId, 
 			style: new Tensor('float32', style, [1, STYLE_SIZE]),
 		};
 		const timed = await timing.run(line);
-		const wanted = Array.from(output(timed, TENSORS.wantedFrames).data as Float32Array, count => count / speed);
+		const counts = Array.from(output(timed, TENSORS.wantedFrames).data, count => count / speed);
+		const wanted = { counts, earlyEnd };
 		return {
 			text,
 			naturalSeconds: heardSeconds(wanted),
@@ -70,7 +76,7 @@ export async function kokoroSpeaker(settings: EngineSettings, voiceId: VoiceId, 
 				const shaped = await acoustics.run({
 					...line,
 					[TENSORS.prosody]: output(timed, TENSORS.prosody),
-					[TENSORS.frames]: new Tensor('float32', frames, [1, ids.length]),
+					[TENSORS.frames]: new Tensor('float32', frames.counts, [1, ids.length]),
 				});
 				const { from, to, leadSeconds } = soundedFrames(frames);
 				const sounded = await vocoder.run({
@@ -78,7 +84,7 @@ export async function kokoroSpeaker(settings: EngineSettings, voiceId: VoiceId, 
 					[TENSORS.pitch]: crop(output(shaped, TENSORS.pitch), from, to),
 					[TENSORS.features]: crop(output(shaped, TENSORS.features), from, to),
 				});
-				const samples = output(sounded, 'waveform').data as Float32Array;
+				const samples = output(sounded, 'waveform').data;
 				return { samples, leadSeconds, words: timeWords(text, phonemes, frames) };
 			},
 		};

@@ -1,4 +1,5 @@
 import anyAscii from 'any-ascii';
+import { itemAt } from '../../lists';
 import { sayQuantities, sayUnit } from './quantities';
 
 const MARKS: Record<string, string> = {
@@ -76,8 +77,16 @@ function sayCore(core: string): string {
 		.trim();
 }
 
+/** A measure between an article and a noun is singular: "a 30 ml bottle", as if it were typed "a 30-ml bottle". */
+function isAdjective(words: readonly Word[], amount: number, unit: number): boolean {
+	const isBeforeNoun = !words[unit]?.stop && /^(?!of$)\p{L}/u.test(words[unit + 1]?.core ?? '');
+	return isBeforeNoun && /^(?:an?|the|this|that|your|one|each)$/i.test(words[amount - 1]?.core ?? '');
+}
+
 /** A word whose neighbours decide how it is said, or null for any other. */
-function sayInContext({ core, stop }: Word, before: Word | undefined, after: Word | undefined): string | null {
+function sayInContext(words: readonly Word[], position: number): string | null {
+	const { core, stop } = itemAt(words, position);
+	const [before, after] = [words[position - 1], words[position + 1]];
 	const next = after?.core ?? '';
 	const previous = before && !before.stop ? before.core : '';
 	const stopAfterAbbreviation = stop === '.' && /^\p{Ll}/u.test(next) ? '' : stop;
@@ -91,6 +100,9 @@ function sayInContext({ core, stop }: Word, before: Word | undefined, after: Wor
 	if (/^fl$/i.test(before?.core ?? '') && /^oz$/i.test(core)) {
 		return `ounces${stopAfterAbbreviation}`;
 	}
+	if (/^[\d.,]+\p{L}+$/u.test(core) && isAdjective(words, position, position)) {
+		return sayCore(core.replace(/(?<=\d)(?!st|nd|rd|th|s$|[ap]m$)(?=\p{L})/iu, '-'));
+	}
 	if (!/\d$/.test(previous)) {
 		return null;
 	}
@@ -100,7 +112,7 @@ function sayInContext({ core, stop }: Word, before: Word | undefined, after: Wor
 	if (/^[ap]\.?m$/i.test(core)) {
 		return `${core.charAt(0).toUpperCase()}.M${stopAfterAbbreviation}`;
 	}
-	const unit = /^in$/i.test(core) ? null : sayUnit(core, previous);
+	const unit = /^in$/i.test(core) ? null : sayUnit(core, isAdjective(words, position - 1, position) ? '1' : previous);
 	return unit && unit + stopAfterAbbreviation;
 }
 
@@ -115,7 +127,7 @@ export function spokenForms(text: string): string[] {
 		.map(readWord);
 	const forms: string[] = [];
 	for (const [position, word] of words.entries()) {
-		const form = sayInContext(word, words[position - 1], words[position + 1]) ?? sayCore(word.core) + word.stop;
+		const form = sayInContext(words, position) ?? sayCore(word.core) + word.stop;
 		const lastHeard = /\p{L}/u.test(form) ? -1 : forms.findLastIndex(earlier => earlier !== '');
 		if (/\p{L}$/u.test(forms[lastHeard] ?? '')) {
 			forms[lastHeard] += form;
