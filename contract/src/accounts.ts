@@ -5,12 +5,13 @@ import { voiceKeySchema } from './voices';
 export const roleSchema = z.enum(['creator', 'admin', 'owner']);
 export type Role = z.infer<typeof roleSchema>;
 
-const emailSchema = z
+export const emailSchema = z
 	.string({ error: 'Enter your email.' })
 	.trim()
 	.toLowerCase()
+	.normalize()
 	.max(254, 'That email is too long.')
-	.regex(z.regexes.unicodeEmail, 'Enter an email like name@example.com.');
+	.regex(/^[^\s@"<>(),;:\\\p{C}]{1,64}@[^\s@"<>(),;:\\\p{C}]+$/u, 'Enter an email like name@example.com.');
 const passwordSchema = z.string({ error: 'Enter your password.' }).max(200, 'Use 200 characters or fewer.');
 const newPasswordSchema = passwordSchema.min(8, 'Use at least 8 characters.');
 

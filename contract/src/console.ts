@@ -41,3 +41,5 @@ export const adjustCreditsSchema = z.object({
 });
 export const adjustmentSchema = z.object({ amount: z.int() });
 export const setRoleSchema = z.object({ role: z.enum(['creator', 'admin']) });
+/** With `paid` false, the renewal is refused and the plan becomes `past_due`. */
+export const emitRenewalSchema = z.object({ paid: z.boolean().default(true) });

@@ -1,0 +1,48 @@
+import { type AdErrorCode, type AdStatus, type Stage, STAGE_CREDITS, STAGES } from '@adstudio/contract';
+import type { AdWork } from '@adstudio/engine';
+
+export const STATUS_OF_STAGE: Record<Stage, AdStatus> = {
+	script: 'scripting',
+	scenes: 'scenes',
+	voice: 'voicing',
+	render: 'rendering',
+};
+
+const STAGE_OF_ERROR: Record<AdErrorCode, Stage> = {
+	script: 'script',
+	compliance: 'script',
+	scenes: 'scenes',
+	voice: 'voice',
+	voice_key: 'voice',
+	render: 'render',
+};
+
+/** Where a run picks up. */
+export function firstUnfinishedStage(work: AdWork, voiceEnabled: boolean): Stage {
+	if (!work.script) {
+		return 'script';
+	}
+	if (work.scenes.some(scene => !scene.drawn)) {
+		return 'scenes';
+	}
+	return voiceEnabled && !work.voiceover ? 'voice' : 'render';
+}
+
+/** Only stages before the failed one, whose output is stored, stay charged. A failed render delivers nothing. */
+export function creditsKeptAfterFailure(code: AdErrorCode, work: AdWork, voiceEnabled: boolean): number {
+	const stops = [STAGE_OF_ERROR[code], firstUnfinishedStage(work, voiceEnabled)];
+	const finished = STAGES.slice(
+		0,
+		STAGES.findIndex(stage => stops.includes(stage)),
+	);
+	return code === 'render' ? 0 : priceOf(finished, voiceEnabled);
+}
+
+/** The price of the stages after the one that is running; of all of them while the ad is queued. */
+export function creditsNotStarted(status: AdStatus, voiceEnabled: boolean): number {
+	return priceOf(STAGES.slice(STAGES.findIndex(stage => STATUS_OF_STAGE[stage] === status) + 1), voiceEnabled);
+}
+
+function priceOf(stages: Stage[], voiceEnabled: boolean): number {
+	return stages.reduce((sum, stage) => sum + (stage === 'voice' && !voiceEnabled ? 0 : STAGE_CREDITS[stage]), 0);
+}

@@ -1,0 +1,84 @@
+import { type ConsoleUser, totalCredits } from '@adstudio/contract';
+import { and, desc, eq, like, ne } from 'drizzle-orm';
+import type { SignedInUser } from '../accounts/sessions';
+import { living } from '../accounts/users';
+import { type Account, billingStateOf, noSuchUser } from '../billing/account';
+import { negated, postCredits, takeTopupFirst } from '../credits/wallet';
+import type { Database } from '../db/database';
+import { olderThan, type PageQuery, toPage } from '../db/paging';
+import { balances, subscriptions, users } from '../db/schema';
+import { Refusal } from '../errors';
+
+interface Adjustment {
+	amount: number;
+	reason: string;
+}
+
+/** Newest first, by any part of the email. */
+export async function searchUsers(db: Database, query: PageQuery & { search?: string }) {
+	const literal = query.search?.toLowerCase().replace(/[\\%_]/g, '\\$&');
+	const rows = await selectUsers(db)
+		.where(living(and(literal ? like(users.email, `%${literal}%`) : undefined, olderThan(users.position, query))))
+		.orderBy(desc(users.position))
+		.limit(query.limit + 1);
+	return toPage(rows, query, presentUser);
+}
+
+export async function describeUser(db: Database, userId: string): Promise<ConsoleUser> {
+	const [row] = await selectUsers(db).where(living(eq(users.id, userId)));
+	if (!row) {
+		throw noSuchUser();
+	}
+	return presentUser(row);
+}
+
+export async function setRole(db: Database, userId: string, role: 'creator' | 'admin'): Promise<ConsoleUser> {
+	await db
+		.update(users)
+		.set({ role })
+		.where(living(and(eq(users.id, userId), ne(users.role, 'owner'))));
+	const user = await describeUser(db, userId);
+	if (user.role === 'owner') {
+		throw new Refusal('forbidden', 'An owner cannot be demoted.');
+	}
+	return user;
+}
+
+export async function grantCredits(account: Account, actor: SignedInUser, { amount, reason }: Adjustment) {
+	forbidSelfService(account, actor);
+	await postCredits(account, { topupCredits: amount }, { reason: 'admin_grant', note: reason, actorId: actor.id });
+	return { amount };
+}
+
+/** Takes top-up credits first, so that it undoes a grant, and never more than there is. */
+export async function revokeCredits(account: Account, actor: SignedInUser, { amount, reason }: Adjustment) {
+	forbidSelfService(account, actor);
+	const taken = takeTopupFirst(account.balance, amount);
+	await postCredits(account, negated(taken), { reason: 'admin_revoke', note: reason, actorId: actor.id });
+	return { amount: totalCredits(taken) };
+}
+
+function forbidSelfService(account: Account, actor: SignedInUser): void {
+	if (account.userId === actor.id && actor.role !== 'owner') {
+		throw new Refusal('forbidden', 'Admins cannot change their own balance. Ask an owner.');
+	}
+}
+
+function selectUsers(db: Database) {
+	const { id, position, email, role, createdAt } = users;
+	return db
+		.select({ id, position, email, role, createdAt, balance: balances, subscription: subscriptions })
+		.from(users)
+		.innerJoin(balances, eq(balances.userId, users.id))
+		.leftJoin(subscriptions, eq(subscriptions.userId, users.id));
+}
+
+function presentUser(row: Awaited<ReturnType<typeof selectUsers>>[number]): ConsoleUser {
+	return {
+		...billingStateOf(row),
+		id: row.id,
+		email: row.email,
+		role: row.role,
+		createdAt: row.createdAt.toISOString(),
+	};
+}
