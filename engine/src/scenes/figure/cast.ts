@@ -26,7 +26,7 @@ const WARDROBES: Record<Occasion, Wardrobe> = {
 	},
 	city: {
 		woman: ['blazer wide boot', 'coat leggings boot', 'shirt skirt boot', 'blazer trousers loafer'],
-		man: ['blazer trousers loafer', 'coat trousers loafer', 'shirt trousers loafer'],
+		man: ['blazer trousers loafer', 'jumper trousers loafer', 'shirt trousers loafer'],
 	},
 	evening: {
 		woman: ['dress none boot', 'vest skirt boot', 'vest wide boot'],

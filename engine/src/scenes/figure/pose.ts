@@ -53,7 +53,7 @@ export interface Pose {
 export type Motion = (phase: number) => Pose;
 
 export function arm(at: Vec, details: Partial<Arm> = {}): Arm {
-	return { from: 'shoulder', at, elbow: [0.35, -0.6, -1], curl: 0.32, spread: 0.25, roll: 20, flex: 0, ...details };
+	return { from: 'shoulder', at, elbow: [0.35, -0.6, -1], curl: 0.3, spread: 0.04, roll: 32, flex: 0, ...details };
 }
 
 /** A hand that stays at a place in the room while the body moves. */
@@ -111,8 +111,12 @@ export function keyed(base: Pose, ...keys: [phase: number, changes: Partial<Pose
 			({ at, elbow, curl, spread, roll, flex }) => [...at, ...elbow, curl, spread, roll, flex],
 			read => ({
 				...itemAt(column(name), 0)[1],
-				...{ at: vecFrom(read), elbow: vecFrom(read, 3) },
-				...{ curl: read(6), spread: read(7), roll: read(8), flex: read(9) },
+				at: vecFrom(read),
+				elbow: vecFrom(read, 3),
+				curl: read(6),
+				spread: read(7),
+				roll: read(8),
+				flex: read(9),
 			}),
 		);
 	const legCurve = (name: 'leftLeg' | 'rightLeg') =>

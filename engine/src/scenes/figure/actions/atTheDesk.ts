@@ -33,8 +33,8 @@ const PEN_HAND: Partial<Arm> = { roll: 55, curl: 0.55, elbow: [0.6, -1, -0.5] };
 
 const lid = track([0, 108], [0.07, 108], [0.25, 3], [0.85, 3], [0.97, 100]);
 const lidHand = (ahead: number, up: number) =>
-	pinned([8, up, ahead], { ...PALM_DOWN, curl: 0.2, flex: 6, elbow: [0.4, -1, -0.3] });
-const stretched = (side: number) => pinned([24, 146, -26 + side * 7], { ...OPEN, elbow: [1, 0, 0.4], roll: 0 });
+	pinned([8, up, ahead], { roll: 85, curl: 0.2, flex: 22, elbow: [0.4, -1, -0.3] });
+const stretched = (side: number) => pinned([22, 148, -33 + side * 7], { ...OPEN, elbow: [1, 0, 0.4], roll: 0 });
 
 export const AT_THE_DESK = {
 	deskHunch: {

@@ -14,8 +14,8 @@ import {
 	steam,
 	WATERING_CAN,
 } from '../props/things';
-import { headphones } from '../props/worn';
-import { bend, between, line, place, polygon, slab, type Spot } from '../shapes';
+
+import { bend, between, blob, line, place, polygon, slab, type Spot } from '../shapes';
 import { cos, sin, steps } from '../space';
 import { ALWAYS, FIST, HANGING, HOLDING, ON_HIP, PALM_DOWN, SEATED, STANDING } from './poses';
 
@@ -50,6 +50,7 @@ const GAMING: Pose = {
 	leftLeg: planted(15, 46, 0, { knee: [0.2, 1, 1] }),
 	rightLeg: planted(15, 40, -14, { knee: [0.2, 1, 1] }),
 };
+const BEANBAG = blob([-46, 0], [-44, 0], [-52, 28], [-34, 66], [-16, 44], [22, 44], [32, 18], [26, 0], [28, 0]);
 const SCREEN = [
 	...table(76, 122, 52),
 	line(1.6, [100, 52], [100, 70]),
@@ -131,7 +132,7 @@ export const HOME_LIFE = {
 			root: [2, 95, panLift(phase - 0.05) * 0.12],
 			chest: [5 - panLift(phase - 0.04) * 0.3, 2, 0],
 			head: [18 - 12 * toss(phase), 0, 0],
-			leftArm: ON_HIP,
+			leftArm: arm([7, -50, -8]),
 			rightArm: pinned([12, 105 + panLift(phase), 27 + 3 * wave(phase)], { curl: 0.9, roll: 0 }),
 			rightLeg: planted(15, -18, -20),
 			leftLeg: planted(9, 3),
@@ -252,18 +253,18 @@ export const HOME_LIFE = {
 		...INDOORS,
 		phrase: 'leaning into a game with a controller',
 		seconds: 2.4,
-		yaw: 42,
+		yaw: 74,
 		waist: 48,
 		motion: layered(
 			keyed(
 				GAMING,
-				[0, { chest: [20, -7, 0], head: [0, -7, -8] }],
-				[0.3, { chest: [30, 2, 0], head: [4, 0, -6] }],
-				[0.6, { chest: [22, 9, 0], head: [-2, 9, -8] }],
+				[0, { chest: [14, -7, 0], head: [0, -7, 0] }],
+				[0.3, { chest: [32, 2, 0], head: [4, 0, 0] }],
+				[0.6, { chest: [22, 9, 0], head: [-2, 9, 0] }],
 			),
 			phase => {
 				const hand = (side: number) =>
-					pinned([8 + side * 14, 82 + 3 * wave(phase, 2) + side * 1.5 * wave(phase, 5), 42 + 2 * wave(phase)], {
+					pinned([8, 82 + 3 * wave(phase, 2) + side * 1.5 * wave(phase, 5), 42 + 2 * wave(phase)], {
 						curl: 0.7,
 						roll: 0,
 					});
@@ -271,9 +272,8 @@ export const HOME_LIFE = {
 			},
 		),
 		props: moment => [
-			...ARMCHAIR,
-			...headphones(moment),
-			...place(CONTROLLER, between(moment.left, [moment.right[0] + 6, moment.right[1] + 10], 0.5), {
+			BEANBAG,
+			...place(CONTROLLER, between(moment.left, [moment.right[0] + 14, moment.right[1] + 10], 0.5), {
 				angle: 10 * wave(moment.phase, 5),
 				scale: 1.2,
 			}),
@@ -292,7 +292,7 @@ export const HOME_LIFE = {
 				0,
 				{
 					chest: [-9, 0, 0],
-					head: [-14, -4, -14],
+					head: [-20, 0, 38],
 					leftArm: arm([20, 45, 12], { curl: 0.7, elbow: [1, -0.5, 0] }),
 					rightArm: arm([32, 38, -4], { ...FIST, elbow: [1, -0.5, 0] }),
 				},
@@ -301,15 +301,14 @@ export const HOME_LIFE = {
 				0.5,
 				{
 					chest: [0, 0, 0],
-					head: [-4, 4, -14],
+					head: [-8, 0, 38],
 					leftArm: arm([20, 34, 14], { curl: 0.7, elbow: [1, -0.7, 0] }),
 					rightArm: arm([32, 18, -2], { ...FIST, elbow: [1, -1, 0] }),
 				},
 			],
 		),
 		props: moment => [
-			...ARMCHAIR,
-			...headphones(moment),
+			BEANBAG,
 			...place(CONTROLLER, [moment.left[0] + 3, moment.left[1] + 5], { angle: -20, scale: 1.2 }),
 		],
 		backdrop: () => SCREEN,

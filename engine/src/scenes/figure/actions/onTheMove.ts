@@ -4,10 +4,10 @@ import { running, walking } from '../gaits';
 import { arm, layered, pinned, type Pose, swung } from '../pose';
 import { DOG_COLLAR, trottingDog } from '../props/animals';
 import { child, CHILD_SCALE } from '../props/companions';
-import { BRIEFCASE, HANDBAG, pottedPlant, SUITCASE } from '../props/things';
+import { BRIEFCASE, HANDBAG, music, pottedPlant, SUITCASE } from '../props/things';
 import { backpack, headphones } from '../props/worn';
-import { bend, between, line, place, type Shape } from '../shapes';
-import { add, RADIANS } from '../space';
+import { bend, between, line, place, type Shape, type Spot } from '../shapes';
+import { add, cos, RADIANS, sin } from '../space';
 import { HOLDING, IN_POCKET } from './poses';
 
 const BRISK = walking();
@@ -43,6 +43,13 @@ const HAND_IN_HAND = layered(TODDLE.motion, (phase, { head }) => ({
 	rightArm: swung(30 + 16 * wave(phase), 70 + 20 * wave(phase, 1, 0.08), 6),
 }));
 
+/** Planted for half the loop, when it moves back with the ground, and swung forward for the rest. */
+function poleTip(phase: number): Spot {
+	const swing = Math.max(0, phase * 2 - 1);
+	const behind = phase < 0.5 ? phase : (1 + cos(swing * 180)) / 4;
+	return [54 - EASY.stride * behind, 0.5 + 6 * sin(swing * 180)];
+}
+
 export const ON_THE_MOVE = {
 	run: { phrase: 'running', setting: 'outdoors', seconds: 22 / 30, yaw: 90, wind: 1, ...running() },
 	walk: { phrase: 'walking with head high', ...walk() },
@@ -77,7 +84,7 @@ export const ON_THE_MOVE = {
 		),
 		props(moment) {
 			const { right, phase } = moment;
-			const tip = [30 - 26 * wave(phase, 1, 0.27), 1 + 5 * Math.max(0, -wave(phase, 1, 0.02))] as const;
+			const tip = poleTip(phase);
 			return [...backpack(moment), line(0.9, between(right, tip, -0.07), tip)];
 		},
 	},
@@ -93,7 +100,14 @@ export const ON_THE_MOVE = {
 	},
 	walkWithChild: {
 		phrase: 'walking hand in hand with a small child',
-		...walk((_, { head }) => ({ head: add(head, [18, 0, 0]), rightArm: pinned([20, 91, 29], { curl: 0.6 }) }), EASY),
+		...walk(
+			(_, { head }) => ({
+				head: add(head, [18, 0, 0]),
+				leftArm: IN_POCKET,
+				rightArm: pinned([20, 91, 29], { curl: 0.6 }),
+			}),
+			EASY,
+		),
 		waist: 50,
 		props: ({ person, phase }) =>
 			place(
@@ -115,8 +129,9 @@ export const ON_THE_MOVE = {
 	},
 	headphoneWalk: {
 		phrase: 'walking to the beat with headphones on',
-		...walk((phase, { head }) => ({ head: add(head, [6 * wave(phase, 2, 0.1), 0, -46]), rightArm: IN_POCKET })),
+		...walk((phase, { head }) => ({ head: add(head, [6 * wave(phase, 2, 0.1), 0, -62]), rightArm: IN_POCKET })),
 		yaw: 78,
 		props: moment => headphones(moment),
+		backdrop: ({ phase }) => place(music(phase), [24, 158]),
 	},
 } satisfies Record<string, Action>;

@@ -2,6 +2,7 @@ import type { Action } from '../action';
 import { track, wave } from '../curves';
 import { type Arm, arm, keyed, layered, leg, pinned, planted, type Pose } from '../pose';
 import { CAR, PARK_BENCH } from '../props/furniture';
+import { music } from '../props/things';
 import { headphones } from '../props/worn';
 import { place } from '../shapes';
 import { cos, shift, sin, type Vec } from '../space';
@@ -33,10 +34,14 @@ function danceHit(side: number, high: boolean): Partial<Pose> {
 /** The dip between two beats, on the way to `side`. */
 function danceDip(side: number): Pose {
 	return {
-		...{ root: [side * -1, 88, -2], hips: [6, side * 3, 0], chest: [4, side * -6, 0], head: [6, side * -4, side * 14] },
+		root: [side * -1, 88, -2],
+		hips: [6, side * 3, 0],
+		chest: [4, side * -6, 0],
+		head: [6, side * -4, side * 14],
 		leftArm: groovingArm([19, -12 - side * 9, 22], 0.5),
 		rightArm: groovingArm([19, -12 + side * 9, 22], 0.5),
-		...{ leftLeg: danceFoot(17, 0, 0.1), rightLeg: danceFoot(17, 0, 0.1) },
+		leftLeg: danceFoot(17, 0, 0.1),
+		rightLeg: danceFoot(17, 0, 0.1),
 	};
 }
 
@@ -119,8 +124,10 @@ export const STANDING_OUT = {
 		phrase: 'dancing with headphones on',
 		seconds: 2.4,
 		yaw: 10,
-		motion: DANCING,
+		// Headphones show only from the front, so the head turns less.
+		motion: layered(DANCING, (_, { head: [lean, tilt, twist] }) => ({ head: [lean, tilt * 1.6, twist * 0.2] })),
 		props: moment => headphones(moment),
+		backdrop: ({ phase }) => place(music(phase), [40, 160]),
 	},
 	headphonesOn: {
 		phrase: 'putting headphones on and nodding to the beat',

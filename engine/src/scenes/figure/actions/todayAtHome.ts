@@ -4,8 +4,8 @@ import { arm, keyed, layered, leg, type Motion, pinned, planted, type Pose } fro
 import { sittingPet } from '../props/animals';
 import { child, CHILD_SCALE } from '../props/companions';
 import { ARMCHAIR, ARMCHAIR_ARM, bed, SOFA, SOFA_CUSHIONS, table, wallClock } from '../props/furniture';
-import { ALARM_CLOCK, BROOM, hungGarment, LAUNDRY, PHONE } from '../props/things';
-import { arc, beads, blob, line, place, slab } from '../shapes';
+import { ALARM_CLOCK, BROOM, hungGarment, hungSideways, LAUNDRY, PHONE } from '../props/things';
+import { arc, blob, line, place, slab } from '../shapes';
 import { add } from '../space';
 import { ALWAYS, HOLDING, ON_HIP, SEATED, STANDING } from './poses';
 
@@ -19,8 +19,12 @@ function scrolling(pose: Pose, up: number, ahead: number): Motion {
 	return layered(sinking, phase => ({
 		rightArm: arm([-9, up + wave(phase), ahead], { ...HOLDING, elbow: [0.2, -1, -0.2] }),
 		leftArm: arm([-9, up + 4 + flick(phase * 3) * 4, ahead - 8], {
-			...{ curl: 0.5, spread: 0, flex: 8 - flick(phase * 3) * 20, elbow: [0.3, -1, -0.4] },
-			...{ palm: [-1, 0, 0.4], fingers: [0, 0.8, 1] },
+			curl: 0.5,
+			spread: 0,
+			flex: 8 - flick(phase * 3) * 20,
+			elbow: [0.3, -1, -0.4],
+			palm: [-1, 0, 0.4],
+			fingers: [0, 0.8, 1],
 		}),
 	}));
 }
@@ -229,11 +233,7 @@ export const TODAY_AT_HOME = {
 		backdrop: ({ phase }) => [
 			line(1.3, [-98, 1], [-98, 182], [98, 182], [98, 1]),
 			...[-90, -81, -72, 72, 81, 90].flatMap((x, i) =>
-				place(
-					[line(0.4, [0, 0], [0, -8]), beads([0, -9, 1.4], [0, -18, 3.4], [0, -68 - ((i * 23) % 44), 3.8])],
-					[x, 182],
-					{ angle: wave(phase, 1, i * 0.2) },
-				),
+				place(hungSideways(66 + ((i * 23) % 44)), [x, 182], { angle: wave(phase, 1, i * 0.2) }),
 			),
 		],
 	},

@@ -4,7 +4,7 @@ import { arm, keyed, layered, leg, type Motion, pinned, planted } from '../pose'
 import { sittingPet } from '../props/animals';
 import { child, CHILD_SCALE, friend } from '../props/companions';
 import { GLASS } from '../props/things';
-import { between, line, place } from '../shapes';
+import { between, line, place, type Spot } from '../shapes';
 import { sin } from '../space';
 import { HANGING, HOLDING, IN_POCKET, KNEELING, ON_HIP, OPEN, STANDING } from './poses';
 
@@ -126,14 +126,17 @@ export const TOGETHER = {
 				elbow: [0.3, -1, 0],
 			}),
 			leftLeg: planted(12, 52, 0, { knee: [0.1, 1, 0] }),
-			rightLeg: leg([-4, 7, 32], -20, { knee: [1, 0.2, 0.5], toeOut: -60 }),
+			rightLeg: leg([-4, 10, 32], -4, { knee: [1, 0.2, 0.5], toeOut: -60 }),
 		}),
-		props: ({ person, phase }) =>
-			place(
-				sittingPet(person.pet, phase, { gaze: 8 + 10 * pawUp(phase), wags: 6, paw: pawUp(phase) * 1.25 }),
-				[person.pet === 'dog' ? 102 : 96, 0],
-				{ mirrored: true },
-			),
+		props({ person, phase, right }) {
+			const pet = sittingPet(person.pet, phase, { gaze: 8 + 10 * pawUp(phase), wags: 6, paw: pawUp(phase) * 1.25 });
+			if (person.pet === 'dog') {
+				return place(pet, [100, 0], { mirrored: true });
+			}
+			const tip: Spot = [right[0] + 20, right[1] + 24];
+			const toy = place([line(0.3, [0, 0], [0, -34]), line(2.6, [0, -36])], tip, { angle: 12 * wave(phase, 2) });
+			return [...place(pet, [112, 0], { mirrored: true }), line(0.5, right, tip), ...toy];
+		},
 	},
 	greetChild: {
 		phrase: 'kneeling with open arms for a small child',

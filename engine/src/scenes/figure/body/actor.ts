@@ -57,7 +57,10 @@ export function perform(person: Person, outfit: Outfit, performance: Performance
 	const tipSpeed = speed(recently.head.origin, before.head.origin);
 	const figure: Figure = {
 		...skeleton,
-		...{ person, outfit, size, wind },
+		person,
+		outfit,
+		size,
+		wind,
 		flutter: phase * 2 * Math.PI * Math.max(2, Math.round(seconds * 1.2)),
 		breath: wave(phase, breaths),
 		headSpeed: ago => mix(rootSpeed, tipSpeed, ago),

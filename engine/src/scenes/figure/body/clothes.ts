@@ -120,7 +120,8 @@ function skirtSolids(figure: Figure, { skirt, ease }: Garment): Solid[] {
 	const { legs, size, wind, flutter, hipSpeed } = figure;
 	const hip = padded(torsoSection(figure, 1), ease);
 	const hips = moveTo(WORLD, figure.spine(0).origin);
-	const hangs = saturate(Math.max(...legs.map(leg => leg.frameAt(0.5).y[1])) * 3 - 1.5) > 0;
+	// On a lap a skirt only wraps the legs.
+	const hangs = legs.some(leg => leg.frameAt(0.5).y[1] > 0.5);
 	const falling = steps(0, skirt.length, 7).map(t => {
 		const k = t / skirt.length;
 		const blown = wind * skirt.blows * k ** 1.4;

@@ -107,7 +107,7 @@ function handSolids(arm: Limb<Arm>, scale: number): Solid[] {
 		let joint = turn(knuckle, 'z', 'y', (1.3 - i) * (spread * 14 - 1.5));
 		const points = [joint.origin];
 		// Short of a fist, the fingers close one after another from the little one, which keeps a grip from being a mitten.
-		const closed = saturate(curl + (i - 1.7) * 0.55 * curl * (1 - curl));
+		const closed = saturate(curl + (i - 1.7) * 0.42 * curl * (1 - curl));
 		for (const [share, bend] of KNUCKLES) {
 			joint = shift(turn(joint, 'y', 'x', bend * closed), 0, -length * share, 0);
 			points.push(joint.origin);
@@ -117,7 +117,8 @@ function handSolids(arm: Limb<Arm>, scale: number): Solid[] {
 			[1.15, 0.98, 0.85, 0.7].map(radius => radius * scale),
 		);
 	});
-	const thumb = THUMB.map(([open, shut]) => at(hand, ...mix(open, shut, curl ** 2)));
+	const tucked = Math.max(curl ** 2, 0.5 - spread);
+	const thumb = THUMB.map(([open, shut]) => at(hand, ...mix(open, shut, tucked)));
 	return [
 		tube([hand.origin], [2.2]),
 		loft(hand, PALM),

@@ -99,9 +99,10 @@ const STYLES: Record<Hair, (figure: Figure) => Solid[]> = {
 	curls({ head, person, headSpeed }) {
 		const volume = person.gender === 'woman' ? 4.6 : 2.2;
 		const coils = STRANDS.map(({ a, b, c }) => {
-			const lowest = lerp(volume * -11, 36, saturate(cos(a * 360) * 0.8 + 0.45));
-			const coil = scalp(head, a * 360, lerp(lowest, 88, b ** 1.4), volume - 0.6 + c * 1.6);
-			return tube([add(coil, headSpeed(0.4), -0.002 * volume)], [volume * 0.3 - c * 0.7 + 1.1]);
+			const lowest = lerp(24 - volume * 15, 36, saturate(cos(a * 360) * 0.8 + 0.45));
+			const [around, up] = [a * 360, lerp(lowest, 88, b ** 1.4)];
+			const coil = add(scalp(head, around, up, volume - 0.6 + c * 1.6), headSpeed(0.4), -0.002 * volume);
+			return tube([scalp(head, around, up), coil], [2, volume * 0.3 - c * 0.7 + 1.1]);
 		});
 		return [cap(head, volume * 0.9), ...coils];
 	},

@@ -87,7 +87,7 @@ function sittingCat(phase: number, { gaze, paw = 0 }: Mood): Shape[] {
 		tail(
 			[-13, 3],
 			205,
-			t => -24 + t * (4 + 24 * wave(phase, 1, t * 0.4)),
+			t => -24 + t * (14 + 16 * wave(phase, 1, t * 0.4)),
 			34,
 			() => 1.5,
 		),

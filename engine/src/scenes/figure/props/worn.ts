@@ -13,8 +13,8 @@ export function inLineWithHand(actor: Actor, hand: 'left' | 'right', thing: Shap
 
 /** `ears` is the head's frame, or wherever the headphones are being held. */
 export function headphones({ camera, figure }: Actor, ears: Frame = figure.head): Shape[] {
-	const lift = figure.person.hair === 'curls' ? 20.5 : 17;
-	const band = steps(0, 180, 12).map(angle => at(ears, cos(angle) * 11.6, sin(angle) * lift, 0));
+	const lift = figure.person.hair === 'curls' ? 23.5 : 19.5;
+	const band = steps(0, 180, 12).map(angle => at(ears, cos(angle) * 12.6, sin(angle) * lift, 0));
 	const cups = [1, -1].map(side =>
 		loft(turn(ears, 'y', 'x', side * 90), [
 			[7, 5, 4.4, -4.4],

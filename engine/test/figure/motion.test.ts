@@ -1,0 +1,68 @@
+import { describe, expect, it } from 'vitest';
+import { itemAt } from '../../src/lists';
+import { FRAMES_PER_SECOND } from '../../src/render/frame';
+import { ACTION_NAMES, actionLayout, describeAction } from '../../src/scenes/figure';
+import { ACTIONS } from '../../src/scenes/figure/actions';
+import { proportionsOf, SHOES } from '../../src/scenes/figure/body/anatomy';
+import { shoeSolid } from '../../src/scenes/figure/body/flesh';
+import { handFrame, poseSkeleton } from '../../src/scenes/figure/body/skeleton';
+import { add, at, type Vec } from '../../src/scenes/figure/space';
+import { somebody } from './people';
+
+const person = somebody(1);
+const size = proportionsOf(person);
+const distance = (a: Vec, b: Vec) => Math.hypot(...add(a, b, -1));
+
+/** Every frame of a loop and the first two of the next, so that the join is judged like any other moment. */
+function skeletons(name: (typeof ACTION_NAMES)[number], perFrame = 1) {
+	const { seconds, motion } = ACTIONS[name];
+	const count = Math.round(seconds * FRAMES_PER_SECOND) * perFrame;
+	return Array.from({ length: count + 2 }, (_, i) => poseSkeleton(motion((i % count) / count), size));
+}
+
+describe.each(ACTION_NAMES)('%s', name => {
+	it('lasts a whole number of frames', () => {
+		const frames = ACTIONS[name].seconds * FRAMES_PER_SECOND;
+		expect(frames).toBeCloseTo(Math.round(frames));
+	});
+
+	it('moves, and no joint jumps, even where the loop joins', () => {
+		const joints = skeletons(name, 8).map(({ head, arms, legs }) => [
+			head.origin,
+			...[...arms, ...legs].flatMap(limb => [limb.frameAt(1).origin, limb.end]),
+			...arms.map(arm => at(handFrame(arm), 0, -12, 5)),
+		]);
+		const moves = joints
+			.slice(1)
+			.flatMap((now, i) => now.map((joint, j) => distance(joint, itemAt(itemAt(joints, i), j))));
+		// In an eighth of a frame, 3 cm is 7 m/s: the speed of a punch.
+		expect(Math.max(...moves)).toBeLessThan(3);
+		expect(Math.max(...moves)).toBeGreaterThan(0.01);
+	});
+
+	it('keeps its shoes out of the floor', () => {
+		const soles = skeletons(name).flatMap(({ legs }) =>
+			legs.flatMap(leg => shoeSolid(leg, SHOES.trainer, size.foot).rings.flat()),
+		);
+		expect(Math.min(...soles.map(point => point[1]))).toBeGreaterThan(-2);
+	});
+});
+
+describe.each(ACTION_NAMES.filter(name => describeAction(name).travels))('%s over the ground', name => {
+	it('does not slide its feet at the speed that the layout gives', () => {
+		const { groundSpeed } = actionLayout(person, name, { height: 175, facing: 'right' });
+		const soles = skeletons(name).map(({ legs }, frame) =>
+			legs
+				.flatMap(leg => shoeSolid(leg, SHOES.trainer, size.foot).rings.flat())
+				.map(point => add(point, [0, 0, (groundSpeed * frame) / FRAMES_PER_SECOND])),
+		);
+		const slides = soles.slice(1).flatMap((now, frame) =>
+			now.flatMap((point, i) => {
+				const before = itemAt(itemAt(soles, frame), i);
+				return Math.max(point[1], before[1]) < 0.3 ? [Math.abs(point[2] - before[2])] : [];
+			}),
+		);
+		expect(slides.length).toBeGreaterThan(40);
+		expect(Math.max(...slides)).toBeLessThan(0.5);
+	});
+});

@@ -1,0 +1,125 @@
+import fc from 'fast-check';
+import { describe, expect, it } from 'vitest';
+import type { Draw } from '../../src/render/frame';
+import { ACTION_NAMES, actionLayout, figureDraw, type FigureLook } from '../../src/scenes/figure';
+import { beads, polygon, type Shape } from '../../src/scenes/figure/shapes';
+import { Stencil } from '../../src/scenes/figure/stencil';
+import { somebody } from './people';
+
+const LOOK: FigureLook = { height: 700, facing: 'right', color: '#204060', blur: 3 };
+const ANCHOR = { x: 500, y: 1500 };
+const person = somebody(3);
+
+async function alphaOf({ picture }: Draw) {
+	const pixels = await picture.paint();
+	expect(pixels.length).toBe(picture.width * picture.height * 4);
+	return (x: number, y: number) => pixels[(Math.floor(y) * picture.width + Math.floor(x)) * 4 + 3] ?? 0;
+}
+
+function along(length: number, read: (position: number) => number) {
+	return Array.from({ length }, (_, position) => read(position));
+}
+
+describe.each(ACTION_NAMES)('the picture of %s', name => {
+	it('is never cut off at the sides or the top, and is solid where the head is said to be', async () => {
+		const shot = fc.record({
+			seed: fc.nat(3),
+			frame: fc.nat(150),
+			facing: fc.constantFrom('left', 'right'),
+			crop: fc.constantFrom(undefined, 'waistUp'),
+		});
+		await fc.assert(
+			fc.asyncProperty(shot, async ({ seed, frame, facing, crop }) => {
+				const [who, look] = [somebody(name + seed), { ...LOOK, facing, crop }];
+				const draw = figureDraw(who, name, frame / 30, look, ANCHOR);
+				const { width, height } = draw.picture;
+				const alpha = await alphaOf(draw);
+				const border = [...along(width, x => alpha(x, 0)), ...along(height, y => alpha(0, y) + alpha(width - 1, y))];
+				expect(Math.max(...border)).toBe(0);
+				const { head } = actionLayout(who, name, look);
+				const [headX, headY] = [
+					((ANCHOR.x + head.x - draw.x) * width) / draw.width,
+					((ANCHOR.y + head.y - draw.y) * height) / draw.height,
+				];
+				expect(Math.max(...along(40, i => alpha(headX - 20 + i, headY + 6)))).toBe(255);
+			}),
+			{ seed: name.length, numRuns: 5 },
+		);
+	});
+});
+
+describe('a figure', () => {
+	it('repeats a small set of keys, loop after loop', () => {
+		const keys = along(300, frame => frame / 30).map(
+			seconds => figureDraw(person, 'run', seconds, LOOK, ANCHOR).picture.key,
+		);
+		expect(new Set(keys).size).toBe(22);
+	});
+
+	it('has another key for another person or look, but not for another place', () => {
+		const key = (who = person, look = LOOK, anchor = ANCHOR) => figureDraw(who, 'walk', 0, look, anchor).picture.key;
+		expect(key(person, LOOK, { x: 1, y: 2 })).toBe(key());
+		expect(new Set([key(), key(somebody(4)), key(person, { ...LOOK, color: '#000000' })]).size).toBe(3);
+	});
+
+	it('stands on its anchor at about the height asked for', () => {
+		const draw = figureDraw(person, 'standTall', 0, LOOK, ANCHOR);
+		expect(draw.y + draw.height).toBeCloseTo(ANCHOR.y);
+		expect(actionLayout(person, 'standTall', LOOK).body.height / LOOK.height).toBeCloseTo(1, 1);
+	});
+
+	it('hangs below the anchor, upside down, when flipped', async () => {
+		const upright = figureDraw(person, 'walk', 0, LOOK, ANCHOR);
+		const flipped = figureDraw(person, 'walk', 0, { ...LOOK, flipped: true }, ANCHOR);
+		const { width, height } = upright.picture;
+		const [up, down] = [await alphaOf(upright), await alphaOf(flipped)];
+		expect(flipped.y).toBe(ANCHOR.y);
+		expect(
+			Math.max(
+				...along(width * height, i =>
+					Math.abs(up(i % width, i / width) - down(i % width, height - 1 - Math.floor(i / width))),
+				),
+			),
+		).toBeLessThan(50);
+	});
+
+	it('is lit on the side that the rim light comes from', async () => {
+		const { picture } = figureDraw(
+			person,
+			'standTall',
+			0,
+			{ ...LOOK, rim: { color: '#ff4060', from: 'left' } },
+			ANCHOR,
+		);
+		const pixels = await picture.paint();
+		const row = Math.round(picture.height * 0.8) * picture.width;
+		const covered = along(picture.width, x => (row + x) * 4).filter(i => (pixels[i + 3] ?? 0) > 128);
+		expect(pixels[Math.min(...covered)]).toBeGreaterThan(0x40);
+		expect(pixels[Math.max(...covered)]).toBe(0x20);
+	});
+});
+
+describe('a stencil', () => {
+	function area(...shapes: Shape[]) {
+		const stencil = new Stencil({ width: 50, height: 50 }, { offsetX: 0, offsetY: 0, scaleX: 1, scaleY: 1 });
+		shapes.forEach(shape => stencil.fill(shape));
+		const alpha = new Uint8Array(2500);
+		stencil.print(alpha, 255);
+		return alpha.reduce((sum, value) => sum + value / 255, 0);
+	}
+
+	it('covers the area of a disc', () => {
+		fc.assert(
+			fc.property(fc.double({ min: 5, max: 20, noNaN: true }), radius => {
+				expect(area(beads([25.3, 24.6, radius])) / (Math.PI * radius ** 2)).toBeCloseTo(1, 1);
+			}),
+			{ seed: 1 },
+		);
+	});
+
+	it('leaves no hairline where shapes meet, and drops what lies outside', () => {
+		expect(
+			area(polygon([-9, -9], [20.4, -9], [31, 70], [-9, 70]), polygon([20.4, -9], [70, -9], [70, 70], [31, 70])),
+		).toBe(2500);
+	});
+});
