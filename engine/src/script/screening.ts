@@ -24,7 +24,10 @@ const LEAD_IN =
 const ADDITION = /\s(?:that|which|and|&|but|plus)\s/gi;
 const DANGLING_WORDS = /(?:^|\s)(?:(?:the|an?|and|or|for|with|that|which|to|of|at|on|by|from|is|&|\+)(?:\s+|$)){1,4}$/i;
 const LEADING_JOINERS = /^(?:\s*(?:and|or|for|with|that|which|to|of|&|\+)\s)+/i;
+const UNPUNCTUATED_DESCRIPTION =
+	/(?:[\p{L}\d-]{1,30} ){3}(?!(?:the|our|my|this|via|just|please|now|click|tap|check|see|use|say|to|and) )\p{L}{3,30} $/iu;
 const BOAST = /^(?:the )?(?:best|\w+est) (.+?) (?:ever|in the world|on earth|on tiktok|of all time)$/i;
+const MARKDOWN_LINK = /\[[^\]]{0,100}\]\(([^)]{1,200})\)/g;
 const HTML_TAG = /<\/?[a-z][a-z0-9]{0,12}(?:\s[^<>]{0,200})?\/?>/gi;
 
 function clausesOf(text: string): Span[] {
@@ -67,10 +70,20 @@ function cutFor(text: string, finding: Finding & Span, field: Field): Span & { k
 	const end = finding.end + tail.search(/[\s,;|()]|$/);
 	const isQualifier =
 		/(?:%|cent)$/i.test(finding.phrase.normalize('NFKC')) &&
-		/^\s(?!(?:of|off|sure|satisf\w+|effective|safe|results?|money|success|more|less)\b)\p{L}/iu.test(tail) &&
+		/^\s?(?!(?:of|off|sure|guarantee\w*|satisf\w+|effective|safe|results?|money|success|more|less)\b)\p{L}/iu.test(
+			tail,
+		) &&
 		!/\b(?:to|not|almost|nearly|by|than)\s$/i.test(head);
 	if (isQualifier) {
 		return finding;
+	}
+	// Typed without punctuation, a call at the end is no part of the description before it.
+	if (
+		finding.rule === 'off_platform' &&
+		/^(?:link|swipe)/i.test(finding.phrase) &&
+		UNPUNCTUATED_DESCRIPTION.test(head)
+	) {
+		return { start, end: clauseToCut(text, finding).end };
 	}
 	const title = itemAt(clausesOf(text), 0);
 	if (field === 'reference' || finding.start > title.end) {
@@ -89,7 +102,7 @@ function mend(head: string, keep: string, tail: string): string {
 		.replace(/([.!?])(?:\s*[.,;:!?|•–—-](?=\s|$))+/g, '$1')
 		.replace(/(?:[,;:|•]|\s[–—/-])\s*(?=[.,;:!?|•](?:\s|$)|\s[–—/-]\s|$)/g, '')
 		.replace(/^[\s.,;:!?|•/–—-]+/, '')
-		.replace(head.trim() === '' ? LEADING_JOINERS : /^$/, '')
+		.replace(head.trim() === '' && !/^\s*[.,;:!?]/.test(tail) ? LEADING_JOINERS : /^$/, '')
 		.trim();
 }
 
@@ -110,7 +123,7 @@ function withoutMarkup(text: string): string {
 export function screenText(typed: string, field: Field): Screened {
 	const omissions: Finding[] = [];
 	const markup = new Set<string>();
-	let text = tidyText(typed);
+	let text = tidyText(typed).replace(MARKDOWN_LINK, '$1');
 	// A cut can bring two harmless words together into a banned phrase, so the text is read again after each.
 	for (;;) {
 		const [finding] = locateInAdCopy(text, text);

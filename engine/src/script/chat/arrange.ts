@@ -4,11 +4,12 @@ import type { Random } from '../../random';
 import { planSchedule } from '../planning';
 import type { DraftLine, Headline } from '../types';
 import { wordsOf } from '../validation/fault';
+import { countWords, SCRIPT_WORDS } from '../validation/form';
 import { SMALL_WORDS } from '../validation/roles';
-import { LAYOUTS, LINKS, type Place } from './layout';
+import { FILLERS, LAYOUTS, LINKS, type Place } from './layout';
 import type { SlotName, Slots } from './slots';
 
-const RESTARTS = 40;
+const RESTARTS = 12;
 const MAX_LEAD_WORDS = 5;
 const HEADLINED = new Set<string>(['hook', 'question', 'picture', 'becoming', 'see', 'whyNow', 'answer', 'command']);
 
@@ -38,6 +39,10 @@ function isLink(source: Place['source']): source is keyof typeof LINKS {
 	return source in LINKS;
 }
 
+function isFiller(source: Place['source']): source is keyof typeof FILLERS {
+	return source in FILLERS;
+}
+
 /** The model's words whole, and then without their last sentences where no role depends on those. */
 function wordingsFor(name: SlotName, slots: Slots, hasRole: boolean): string[] {
 	const sentences = asSentence(slots[name]).split(/(?<=[a-z]{3}[.!?]) (?=[A-Z])/);
@@ -46,6 +51,9 @@ function wordingsFor(name: SlotName, slots: Slots, hasRole: boolean): string[] {
 }
 
 function optionsFor({ source, beat, roles = [], isSpare }: Place, slots: Slots, random: Random): Options {
+	if (isFiller(source)) {
+		return [null, ...FILLERS[source].map(text => ({ beat, text, roles, shorter: [], headline: null }))];
+	}
 	if (isLink(source)) {
 		return random.shuffle(LINKS[source]).map(text => {
 			const shorter = LINKS[source].slice(0, 1).filter(shortest => shortest.length + 6 < text.length);
@@ -63,9 +71,9 @@ function misfit(choice: Options, funnel: Funnel): number {
 	const lines = choice.filter(line => line !== null);
 	const schedule = planSchedule(lines, funnel);
 	if (schedule.fits) {
-		return 0;
+		return Math.max(0, lines.reduce((sum, line) => sum + countWords(line.text), 0) - SCRIPT_WORDS.most) / 1000;
 	}
-	const reached = choice.indexOf(lines[schedule.position] ?? null, 0);
+	const reached = choice.indexOf(lines[schedule.position] ?? null);
 	const placesLeft = schedule.position < lines.length ? choice.length - reached : 0;
 	return placesLeft * 100 + schedule.seconds;
 }

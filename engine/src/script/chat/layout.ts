@@ -44,8 +44,17 @@ export const LINKS = {
 	tap: ['Tap the product tag.', 'Now tap the product tag.', 'Go on, tap the product tag below.'],
 };
 
+/** These fill a silence, and are used only when the model's lines run short. */
+export const FILLERS = {
+	afterHook: ['Be honest.', 'Then stay a second.'],
+	afterMoment: ['Sound familiar?', 'You know how it goes.'],
+	afterQuestion: ['Hold that thought.', "Hold that thought. I'll come back to it."],
+	afterSenses: ['Small things, but you notice.', "It's the small things that you notice every day."],
+	afterReason: ['Your move.', "You've watched this far for a reason."],
+};
+
 export interface Place {
-	source: SlotName | keyof typeof LINKS;
+	source: SlotName | keyof typeof LINKS | keyof typeof FILLERS;
 	beat: BeatName;
 	roles?: LineRole[];
 	/** May be left out to make the timing fit. */
@@ -54,8 +63,13 @@ export interface Place {
 
 const OPENING: Place[] = [
 	{ source: 'hook', beat: 'Scroll-Stop', roles: ['hook'] },
+	{ source: 'afterHook', beat: 'Scroll-Stop' },
 	{ source: 'moment', beat: 'Identify' },
+	{ source: 'afterMoment', beat: 'Identify' },
+];
+const QUESTION: Place[] = [
 	{ source: 'question', beat: 'Open-Loop', roles: ['openLoop'] },
+	{ source: 'afterQuestion', beat: 'Open-Loop' },
 ];
 const CLOSING: Place[] = [
 	{ source: 'command', beat: 'Hard Identity CTA', roles: ['cta'] },
@@ -75,7 +89,9 @@ const PROOF_TO_PAYOFF: Place[] = [
 
 export const LAYOUTS: Record<Funnel, Place[]> = {
 	TOF: [
-		...OPENING.toSpliced(2, 0, INTRODUCTION),
+		...OPENING,
+		INTRODUCTION,
+		...QUESTION,
 		{ source: 'picture', beat: 'Vision Reframe' },
 		{ source: 'turn', beat: 'Vision Reframe', roles: ['microLoop'] },
 		{ source: 'feeling', beat: 'Vision Reframe', isSpare: true },
@@ -85,6 +101,7 @@ export const LAYOUTS: Record<Funnel, Place[]> = {
 	],
 	MOF: [
 		...OPENING,
+		...QUESTION,
 		INTRODUCTION,
 		{ source: 'picture', beat: 'Vision Reframe' },
 		{ source: 'feeling', beat: 'Vision Reframe', isSpare: true },
@@ -96,17 +113,21 @@ export const LAYOUTS: Record<Funnel, Place[]> = {
 	],
 	BOF: [
 		...OPENING,
+		...QUESTION,
 		{ ...INTRODUCTION, beat: 'Vision Reframe' },
 		{ source: 'picture', beat: 'Vision Reframe' },
+		{ source: 'feeling', beat: 'Vision Reframe', isSpare: true },
 		{ source: 'becoming', beat: 'Vision Reframe', isSpare: true },
 		{ source: 'tease', beat: 'Trust Stack', roles: ['microLoop'] },
 		{ source: 'see', beat: 'Trust Stack', isSpare: true },
 		{ source: 'hear', beat: 'Trust Stack', isSpare: true },
 		{ source: 'touch', beat: 'Trust Stack', isSpare: true },
+		{ source: 'afterSenses', beat: 'Trust Stack' },
 		{ source: 'closerLook', beat: 'Urgency', roles: ['trigger'] },
 		{ source: 'whyToday', beat: 'Urgency', roles: ['microLoop'] },
 		{ source: 'whyNow', beat: 'Urgency' },
 		{ source: 'nudge', beat: 'Urgency', isSpare: true },
+		{ source: 'afterReason', beat: 'Urgency' },
 		{ source: 'recall', beat: 'Urgency', roles: ['microLoop'] },
 		{ source: 'answer', beat: 'Hard Identity CTA', roles: ['payoff'] },
 		...CLOSING,

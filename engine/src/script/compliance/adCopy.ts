@@ -4,7 +4,7 @@ import type { Finding, RuleName } from './types';
 
 /** A plain search for these would flag an ad even where the use is innocent ("the gel cures in a minute"). */
 const NEVER_IN_AN_AD: [RuleName, RegExp][] = [
-	['url', /https?:|www\.|\w\.(?:com|net|shop)\b/gi],
+	['url', /https?:|www(?=\.)|\w\.(?:com|net|shop)\b/gi],
 	['off_platform', /link in bio|swipe[ -]up/gi],
 	['medical', /\bcures\b/gi],
 	['absolute', /guarantee|100\s?%/gi],

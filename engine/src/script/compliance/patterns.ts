@@ -3,10 +3,11 @@
  * joiners, or none ("swipe up", "swipe-up", "#swipeup"), and `~3` for up to three more words of the same sentence.
  * Every repeat is bounded, so matching takes time in proportion to the text.
  */
-const JOINER = String.raw`[\x20\-_*/"|+#~^=]{0,3}`;
+// Up to three would do, but V8 unrolls so short a repeat, which makes the rules slow to compile.
+const JOINER = String.raw`[\x20\-_*/"|+#~^=]{0,4}`;
 
 function wordsBetween(count: string): string {
-	return String.raw`(?:'[a-z]{1,2})?\b(?:[\x20,"\-]{1,3}[\w'%$&]{1,20}(?:[.,]\d{1,3})?){0,${count}}?\b,?`;
+	return String.raw`(?:'[a-z]{1,2})?\b(?:[\x20,"\-]{1,3}[\w'%$&]{1,20}(?:[.,]\d{1,3}%?)?){0,${count}}?(?![a-z0-9]),?`;
 }
 
 function expand(source: string): string {

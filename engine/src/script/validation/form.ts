@@ -6,7 +6,7 @@ import { RITUALS } from '../rituals';
 import type { Draft, DraftLine } from '../types';
 import { type Fault, wordingsOf, wordsOf } from './fault';
 
-const SCRIPT_WORDS = { fewest: 75, most: 135 };
+export const SCRIPT_WORDS = { fewest: 75, most: 135 };
 const WORDS_PER_SECOND = { slowest: 0.8, fastest: 5 };
 const MAX_PUNCH_WORDS = 3;
 const MAX_IDENTITY_CHARACTERS = 60;

@@ -16,7 +16,7 @@ export const WEB_ADDRESSES: Rule = {
 		...phrases`
 			(?:h[tx]{2}ps?|ftp)(?: :| colon| //)[^\x20]{0,120}|https?|[a-z]{2,12}://[^\x20]{0,120}
 			www\d?(?:\.${HOST}${PATH})?|(?:double (?:u|you),? ){3}|(?:triple w|dub dub dub) dot
-			${HOST}\x20?\.\x20?${PLAIN_ENDING}${PATH}|\.(?:com|net|org)
+			${HOST}\x20?\.\x20?${PLAIN_ENDING}${PATH}|\.(?:com|net|org)|${HOST},com
 			${HOST}(?:\.|\x20\.\x20?)${WORD_ENDING}(?=/)${PATH}|${HOST}\x20\.\x20?${WORD_ENDING}|${HOST}\.(?:net|co|shop)
 			(?:${HOST}\x20?)?${BRACKETED_DOT} [a-z]{2,12}
 			(?:${HOST}[\x20\-_])?d[o0]t (?:c[o0]m|org|io|xyz|biz|ly|uk|ai|edu|see oh em)|[a-z]{2,40}dotcom
@@ -58,12 +58,16 @@ export const OFF_PLATFORM: Rule = {
 	patterns: phrases`
 		${LINK}(?:'?s| is| are)?[.,:!]{0,3} (?:in|n|on|at|@)[.,!]{0,3} (?:${OWNER}[.,]? )?bios?
 		${LINK} ~4 (?:bio|description|caption|comments?|(?<!(?:low|slim|flat|thin|side)\x20)profile|stor(?:y|ies)|${OWNER} page)
-		(?:bio|profile|affiliate|shop|store|checkout|pinned|order|purchase)[:,]? ${LINK}
+		(?:bio|(?<!(?:low|slim|flat|thin).)profile|affiliate|shop|store|checkout|pinned|order|purchase)[:,]? ${LINK}
 		(?:in|on|via|from|through|to|at|check(?: out)?|see|tap|click|visit|open|hit|peep) (?:${OWNER} )?bio(?! (?:based|degrad|class|lab|oil|plastic|cotton|wash|exam|notes|active|ceramic|cellulose))
 		(?:my|our) bio|bio (?:has|for) ~2 (?:link|details|more|info)
+		bio ~4 ${LINK}|${LINK} ~3[:?.] bio|(?:${GO_TO}|check(?: out)?|see|tap|click|open|in|on|from|via) (?:my|our) (?:profile|home page)|(?:${GO_TO}|check(?: out)?) (?:my|our) page|(?:our|my|the) ${LINK} (?:to|and) (?:buy|order|shop|check out)|(?:send|sent|dm|share|post|leave|left|drop)(?: you)? (?:the|a) ${LINK}
+		(?:buy|order|shop|purchase|get|pay) ~3 (?:(?:from|with|through) us direct(?:ly)?|(?:straight|direct(?:ly)?) from (?:us|the (?:maker|brand)))|(?:my|our) own (?:store|shop|checkout)|(?:skip|bypass|outside(?: of)?|off(?: of)?|not on) tiktok|(?:skip|bypass) the (?:app|product tag)
+		(?:our|my) ~1 (?:channel|server|e mail(?: address| list)?|phone number|hotline|mailing list|stores|retail (?:store|partner)s?)|(?:e mail|dm|direct message|private message|sms) ~3 to (?:order|buy|reserve|purchase)|(?:order|buy|shop) ~2 (?:by|via|through|over|in) (?:e mail|dms?|text|phone|chat)|(?:text|message) us|direct message
+		(?:shop|buy|order|find|available|get) ~3 (?:in store|at (?:any|your|the) ~1 (?:mall|supermarket|drugstore|pharmacy|retailer))|(?:type|enter|paste) (?:the|our|this) (?:web )?(?:address|url)|url
 		(?:click|tap|hit|follow|use|open|press|check|grab|copy|via|through|send you|drop) (?:on )?(?:${OWNER}|that|a) ${LINK}(?! (?:chain|bracelet|necklace|remov|tool|pin))
 		${LINK}(?:'s| is)? (?:right |down |just )?(?:below|above|up top|here)|(?:for|want) (?:the|a) link|link tree|link (?:is )?pinned
-		swip(?:e|es|ing|ed) (?:right |straight |on )?up(?:wards?)?|swipe\.{1,3} up<END>|swipe,? up<END>|swipe ~3 (?:screen|video|this ad) up|swipe (?:left |right )?to (?:shop|buy|order)
+		swip(?:e|es|ing|ed) (?:right |straight |on )?u p(?:wards?)?|swipe\.{1,3} up<END>|swipe,? up<END>|swipe ~3 (?:screen|video|this ad) up|swipe (?:left |right )?to (?:shop|buy|order)
 		(?:slide|flick|scroll|drag|swipe (?:it|this)|swipe your (?:finger|thumb)) up (?:now )?(?:to|and|for) (?:shop|buy|order|get|grab|see|learn|the link|more|yours)
 		web site|web (?:shop|store|page)|home page|landing page|online (?:store|shop|boutique)|(?:my|our) (?:own |official )?(?:site|app|blog|storefront|newsletter|showroom)
 		(?:${GO_TO}|${SHOPPING} ~3 (?:on|from|at|through|via)) (?:the|their) (?:official |brand'?s? )?site|official site
@@ -76,7 +80,7 @@ export const OFF_PLATFORM: Rule = {
 		whats app|telegram (?:us|me|group|channel)|venmo|cash app|zelle|pay pal|google (?:us|it|me|our|the (?:name|brand))|<START>(?:just )?google|search (?:the web|online)|(?:search|look) (?:for )?(?:us|it) (?:up )?online
 		(?:dm|pm|e mail|inbox) (?:us|me)|(?:text|message|msg|call|phone|ring|contact) (?:us|me) ~2 (?:to (?:order|buy|get|reserve|place|claim)|at|on|for (?:the |a |your )?(?:price|order|link|code|details|info|yours)|now|today|directly)
 		(?:dm|dms|text|call|e mail|message) (?:now )?(?:to (?:order|buy)|for (?:the )?(?:price|link|details|orders?))|(?:send|shoot|drop|give) (?:us|me) an? (?:dm|text|e mail|message|call|ring)|(?:into|in) (?:my|our) dms|call now|(?:call|text) our|order (?:by|via|over) (?:the )?(?:phone|text|e mail|dm)
-		text ~2 to \d{4,6}|(?:call|text|dial|phone|tel):? (?:us |me )?(?:at |on )?\+?\d[\d\x20().\-]{5,14}\d|\(?\d{3}\)?[\x20.\-]\d{3}[.\-]\d{4}|\+\d{1,3}(?:[\x20.\-]\d{2,6}){2,4}|1 8[08]{2}[\x20\-][a-z0-9\-]{4,10}
+		text ~2 to \d{4,6}|(?:call|text|dial|phone|tel|ring|message|reach|contact):? (?:us |me )?(?:at |on )?\+?\d[\d\x20().\-]{5,14}\d|\(?\d{3}\)?[\x20.\-]\d{3}[.\-]\d{4}|\+\d{1,3}(?:[\x20.\-]\d{2,6}){2,4}|1 8[08]{2}[\x20\-][a-z0-9\-]{4,10}
 		[a-z0-9._]{1,40}\x20?(?:@|[(\[]at[)\]]|\x20at\x20)\x20?(?:gmail|yahoo|outlook|hotmail|icloud)
 		qr codes?|scan (?:the|this|our) (?:qr|code|barcode)|scan to (?:shop|buy|order)|app store|play store|google play|(?:download|install) (?:the|our|my) ~1 app
 		(?:join|sign up (?:for|to)|subscribe to) (?:our|my|the) ~1 (?:newsletter|(?:mailing|e mail) list|channel|server)|(?:leave|close|exit) (?:tiktok|the app) (?:and|to)|(?:open|in|into) your browser
@@ -84,6 +88,7 @@ export const OFF_PLATFORM: Rule = {
 	innocent: phrases`
 		(?:inspired by|from|in|through|on|over|to) the amazon(?! (?:store|shop|app|listing|page|site))|(?:${SHOPPING}|${GO_TO}) ~3 amazon (?:rainforest|river|jungle|basin|green)
 		swip(?:e|es|ing) up(?:wards?)? (?:along|from|toward|towards|across|over|onto|on|through) (?:the|your) (?:cheek|jaw|lash|brow|neck|temple|lid|root|chin)[a-z]{0,6}
+		bio (?:based|degradable|plastic|resin) ~4 link
 		swip(?:e|es|ing) up (?:the |any |every )?(?:crumbs|spills?|dust|mess|sauce|hummus)
 	`,
 };
