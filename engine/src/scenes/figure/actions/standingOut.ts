@@ -48,8 +48,8 @@ function danceDip(side: number): Pose {
 // prettier-ignore
 const DANCING = keyed(
 	danceDip(1),
-	[0, {}], [0.125, danceHit(1, false)], [0.25, danceDip(-1)], [0.375, danceHit(-1, true)],
-	[0.5, {}], [0.625, danceHit(1, true)], [0.75, danceDip(-1)], [0.875, danceHit(-1, false)],
+	[0, danceHit(-1, true)], [0.125, {}], [0.25, danceHit(1, true)], [0.375, danceDip(-1)],
+	[0.5, danceHit(-1, false)], [0.625, {}], [0.75, danceHit(1, false)], [0.875, danceDip(-1)],
 );
 
 const headphoneLift = track([0, 17], [0.05, 18], [0.24, 0], [0.88, 0]);
@@ -74,16 +74,27 @@ export const STANDING_OUT = {
 		wind: 0.2,
 		motion: keyed(
 			STANDING,
-			[0, { leftArm: raised(27, 28), rightArm: raised(29, 25), head: [-6, 0, 52], root: [1, 91, 0] }],
-			[0.26, { leftArm: raised(24, 45.5), rightArm: raised(22, 46.5), head: [-20, 0, 62], chest: [-8, 4, 0] }],
+			// The arms stay in a V: bent at the elbows they would read as surrender.
+			[0, { leftArm: raised(23, 46), rightArm: raised(27, 44), head: [-20, 0, 66], chest: [-8, 4, 0] }],
 			[
-				0.66,
+				0.3,
 				{
-					leftArm: raised(29, 42),
-					rightArm: raised(25, 44.5),
-					head: [-16, 0, 66],
-					chest: [-7, -1, 0],
-					root: [4, 95, 0],
+					leftArm: raised(35, 36.5),
+					rightArm: raised(33, 38),
+					head: [-26, 0, 70],
+					chest: [-11, 0, 0],
+					root: [1, 92, 0],
+				},
+			],
+			[
+				0.62,
+				{
+					leftArm: raised(27, 44),
+					rightArm: raised(17, 48.5),
+					head: [-12, 0, 64],
+					chest: [-6, -4, 0],
+					root: [-3, 95, 0],
+					hips: [1, 2, 0],
 				},
 			],
 		),
@@ -96,7 +107,7 @@ export const STANDING_OUT = {
 		calm: ALWAYS,
 		motion: keyed(
 			{ ...BRACED, leftArm: ON_HIP, rightArm: ON_HIP },
-			[0, { root: [-2, 95, 0], hips: [0, 2, 0], head: [0, 0, 44] }],
+			[0, { root: [-2, 95, 0], hips: [0, 2, 0], head: [0, 0, 58] }],
 			[0.4, { root: [4, 95, 0], hips: [0, -4, 0], chest: [-6, 2, 5], head: [-11, 0, 66] }],
 			[0.7, { root: [4.5, 95, 0], hips: [0, -4, 0], chest: [-6, 3, 5], head: [-9, 0, 68] }],
 		),

@@ -6,15 +6,15 @@ import { child, CHILD_SCALE, friend } from '../props/companions';
 import { GLASS } from '../props/things';
 import { between, line, place, type Spot } from '../shapes';
 import { sin } from '../space';
-import { HANGING, HOLDING, IN_POCKET, KNEELING, ON_HIP, OPEN, STANDING } from './poses';
+import { HOLDING, KNEELING, OPEN, STANDING } from './poses';
 
 const ON_KNEE = pinned([13, 60, 26], { roll: 80, flex: 20 });
 
-function toasting(up: number, ahead: number, restingArm = HANGING): Motion {
+function toasting(up: number, ahead: number): Motion {
 	const glass = (lift: number, reach: number) =>
 		arm([-3, up + lift, ahead + reach], { ...HOLDING, curl: 0.62, elbow: [0.3, -1, 0] });
 	return keyed(
-		{ ...STANDING, leftArm: restingArm },
+		STANDING,
 		[0, { rightArm: glass(-24, -11), head: [3, 0, 0] }],
 		[0.3, { rightArm: glass(0, 0), chest: [2, 2, 8], head: [-9, 0, 0] }],
 		[0.48, { rightArm: glass(6, -4), chest: [-6, 2, 6], head: [-18, 0, 0] }],
@@ -23,8 +23,8 @@ function toasting(up: number, ahead: number, restingArm = HANGING): Motion {
 }
 
 const GUESTS = [
-	{ gender: 'woman', x: 104, scale: 0.96, delay: 0.02, motion: toasting(10, 39, ON_HIP) },
-	{ gender: 'man', x: 142, scale: 1.03, delay: 0.06, motion: toasting(32, 36, IN_POCKET) },
+	{ gender: 'woman', x: 98, scale: 0.96, delay: 0.02, motion: toasting(12, 39) },
+	{ gender: 'man', x: -64, scale: 1.03, delay: 0.06, motion: toasting(22, 30) },
 ] as const;
 
 const pawUp = track([0, 0], [0.14, 0], [0.36, 1], [0.5, 0.86], [0.62, 1], [0.86, 0]);
@@ -75,7 +75,7 @@ export const TOGETHER = {
 				return place(
 					[...guest.shapes, ...place(GLASS, [guest.right[0] + 2, guest.right[1] + 2], { angle: -6 })],
 					[x, 0],
-					{ mirrored: true, scale },
+					{ mirrored: x > 0, scale },
 				);
 			}),
 		],

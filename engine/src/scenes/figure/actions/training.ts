@@ -156,7 +156,7 @@ export const TRAINING = {
 			...gloves(moment),
 			...place(
 				[line(0.7, [0, 0], [0, -22]), line(0.6, [-14, -42], [0, -22], [14, -42]), slab(-17, -138, 17, -40, 7)],
-				[105, 212],
+				[101, 212],
 				{ angle: bagSwing(moment.phase) },
 			),
 		],
@@ -169,7 +169,7 @@ export const TRAINING = {
 		calm: ALWAYS,
 		motion: keyed(
 			{ ...BRACED, leftArm: ON_HIP },
-			[0, { chest: [-3, 3, 0], head: [-6, 2, 55], rightArm: arm([5, 51, 0], OVERHEAD) }],
+			[0, { chest: [-3, 10, 0], head: [-6, 8, 55], rightArm: arm([-8, 49, 0], { ...OVERHEAD, flex: 10 }) }],
 			[
 				0.42,
 				{
