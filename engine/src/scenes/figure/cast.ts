@@ -8,7 +8,7 @@ type Wardrobe = Record<Gender, `${Top} ${Bottom} ${Shoes}`[]>;
 
 const WARDROBES: Record<Occasion, Wardrobe> = {
 	home: {
-		woman: ['tee joggers bare', 'jumper leggings bare', 'hoodie leggings trainer', 'shirt joggers trainer'],
+		woman: ['tee joggers bare', 'jumper joggers bare', 'hoodie leggings trainer', 'shirt joggers trainer'],
 		man: ['tee joggers bare', 'hoodie joggers trainer', 'jumper trousers loafer', 'tee trousers trainer'],
 	},
 	sport: {
@@ -21,7 +21,7 @@ const WARDROBES: Record<Occasion, Wardrobe> = {
 		man: ['jumper trousers trainer', 'tee shorts trainer', 'hoodie joggers trainer'],
 	},
 	casual: {
-		woman: ['tee trousers trainer', 'shirt trousers loafer', 'jumper leggings trainer', 'tee wide trainer'],
+		woman: ['tee trousers trainer', 'shirt trousers loafer', 'jumper wide trainer', 'tee wide trainer'],
 		man: ['tee trousers trainer', 'shirt trousers loafer', 'jumper trousers trainer'],
 	},
 	city: {

@@ -23,8 +23,8 @@ function toasting(up: number, ahead: number): Motion {
 }
 
 const GUESTS = [
-	{ gender: 'woman', x: 98, scale: 0.96, delay: 0.02, motion: toasting(12, 39) },
-	{ gender: 'man', x: -64, scale: 1.03, delay: 0.06, motion: toasting(22, 30) },
+	{ gender: 'woman', x: 101, scale: 0.96, delay: 0.02, motion: toasting(12, 39) },
+	{ gender: 'man', x: -76, scale: 1.03, delay: 0.06, motion: toasting(20, 40) },
 ] as const;
 
 const pawUp = track([0, 0], [0.14, 0], [0.36, 1], [0.5, 0.86], [0.62, 1], [0.86, 0]);
