@@ -195,7 +195,7 @@ export const TODAY_AT_HOME = {
 				[0.54, { head: [-20, 0, 12], chest: [-5, 3, 0], leftArm: { ...WATCH_UP, at: [-6, -27, 30] } }],
 				[0.8, { head: [-17, 0, 14], chest: [-3, 3, 0], leftArm: { ...WATCH_UP, at: [-6, -30, 28] } }],
 			),
-			phase => ({ leftLeg: planted(13, 26, toeTap(phase * 6), { toeOut: 5 }), rightLeg: planted(8, -1) }),
+			phase => ({ leftLeg: planted(11, 17, toeTap(phase * 6), { toeOut: 5 }), rightLeg: planted(8, -1) }),
 		),
 		props: ({ figure, camera }) => [line(3.6, camera.see(figure.arms[0].frameAt(1.93).origin))],
 		backdrop: ({ phase }) => wallClock([58, 176], phase * 360),
