@@ -1,5 +1,6 @@
 import type { BeatName, Funnel, LineRole } from '@adstudio/contract';
 import { itemAt } from '../../lists';
+import { echoes } from '../validation/roles';
 import type { Choice, Part } from './fitting';
 import * as links from './library/links';
 import type { Story, Wording } from './library/types';
@@ -7,7 +8,16 @@ import type { Reference } from './reference';
 import { phrase, type Slots } from './wording';
 
 /** What each departure from the first choice costs. The creator's own words are the last to go. */
-const COST = { trimmed: 0.15, otherLink: 0.5, lostSense: 0.7, lostLine: 1, lostFact: 1.6, lostOffer: 6, lostName: 8 };
+const COST = {
+	trimmed: 0.15,
+	lostOpener: 0.3,
+	otherLink: 0.6,
+	lostSense: 0.7,
+	lostLine: 1,
+	lostFact: 1.6,
+	lostOffer: 6,
+	lostName: 8,
+};
 /** The story's lines that open each funnel stage. */
 const HOOK_POSITION: Record<Funnel, number> = { TOF: 0, MOF: 1, BOF: 2 };
 
@@ -52,17 +62,23 @@ class Outliner {
 	) {}
 
 	say(beat: BeatName, wording: Wording, roles: LineRole[] = [], name = this.material.slots.this ?? ''): Part {
-		return phrase(wording, { ...this.material.slots, name }).map((phrasing, position) => ({
-			lines: [{ ...phrasing, beat, roles }],
-			cost: position * COST.trimmed,
-		}));
+		return phrase(wording, { ...this.material.slots, identity: this.material.story.identity, name }).map(
+			(phrasing, position) => ({
+				lines: [{ ...phrasing, beat, roles }],
+				cost: position * COST.trimmed,
+			}),
+		);
 	}
 
-	/** The link whose turn it is, or one of the others if that fits much better. */
-	link(beat: BeatName, wordings: Wording[], roles: LineRole[] = [], name?: string): Part {
-		return rotate(wordings, this.material.turn).flatMap((wording, position) =>
+	/** The first of the wordings, or one of the others if that fits much better. */
+	inTurn(beat: BeatName, wordings: Wording[], roles: LineRole[], name?: string): Part {
+		return wordings.flatMap((wording, position) =>
 			dearer(this.say(beat, wording, roles, name), position === 0 ? 0 : COST.otherLink),
 		);
+	}
+
+	link(beat: BeatName, wordings: Wording[], roles: LineRole[] = [], name?: string): Part {
+		return this.inTurn(beat, rotate(wordings, this.material.turn), roles, name);
 	}
 
 	/** A part that says the product's name if `place` is where it belongs, and its noun otherwise. */
@@ -73,7 +89,11 @@ class Outliner {
 
 	opening(funnel: Funnel): Part[] {
 		const { hooks, moment } = this.material.story;
-		return [this.say('Scroll-Stop', itemAt(hooks, HOOK_POSITION[funnel]), ['hook']), this.say('Identify', moment)];
+		const hook = itemAt(hooks, HOOK_POSITION[funnel]);
+		const openers = links.OPENERS[funnel].filter(opener => !echoes(opener, hook));
+		const greeted = openers.map(opener => `${opener} ${hook}`);
+		const plain = dearer(this.say('Scroll-Stop', hook, ['hook']), COST.lostOpener);
+		return [[...plain, ...this.link('Scroll-Stop', greeted, ['hook'])], this.say('Identify', moment)];
 	}
 
 	question(): Part {
@@ -94,34 +114,45 @@ class Outliner {
 		];
 	}
 
-	closerLook(): Part {
-		return this.naming('closerLook', name => this.link('Trust Stack', links.CLOSER_LOOKS, ['trigger'], name));
+	teases(all: typeof links.TEASES): Wording[] {
+		return this.material.facts.length > 0 ? all.facts : all.senses;
 	}
 
-	/** A micro-loop, answered by the creator's facts and then by as many senses as there is time for. */
+	/** The second trigger and the micro-loop after it. After a line that names the product, they say "it" instead. */
+	closerLook(lead: Part, bridge: (name?: string) => Part): Part {
+		const teases = this.teases(links.TEASES);
+		const looks = rotate(links.CLOSER_LOOKS, this.material.turn);
+		const both = rotate(teases, this.material.turn).map((tease, position) => `${itemAt(looks, position)} ${tease}`);
+		const afterBridge = this.inTurn('Trust Stack', both, ['trigger', 'microLoop'], this.material.slots.it);
+		const tease = this.link('Trust Stack', teases, ['microLoop']);
+		return this.naming('closerLook', name => [
+			...joined(lead, this.link('Trust Stack', links.CLOSER_LOOKS, ['trigger'], name), tease),
+			...joined(bridge(name), afterBridge),
+		]);
+	}
+
+	/** The creator's facts, and then as many senses as there is time for. */
 	trustStack(facts: Wording[]): Part {
 		const { senses } = this.material;
 		const stacks: Part = [];
 		for (let factCount = 0; factCount <= facts.length; factCount++) {
+			const told = joined(...facts.slice(0, factCount).map(fact => this.say('Trust Stack', fact)));
 			for (let senseCount = 1; senseCount <= senses.length; senseCount++) {
-				const teases = factCount > 0 ? links.FACT_TEASES : links.TEASES;
 				const lost = (facts.length - factCount) * COST.lostFact + (senses.length - senseCount) * COST.lostSense;
-				const stack = joined(
-					this.link('Trust Stack', teases, ['microLoop']),
-					...facts.slice(0, factCount).map(fact => this.say('Trust Stack', fact)),
-					this.senseLine(senseCount),
-				);
-				stacks.push(...dearer(stack, lost));
+				const isEmpty = factCount === 0 && facts.length > 0;
+				const stack = joined(told, this.senseLine(senseCount, factCount > 0));
+				stacks.push(...dearer(stack, lost + (isEmpty ? COST.lostOffer : 0)));
 			}
 		}
 		return stacks;
 	}
 
 	/** The first `count` senses as one line, which can lose its last when speech runs long. */
-	senseLine(count: number): Part {
-		const [first, ...others] = this.material.senses.slice(0, count);
-		const plain = others.map(sense => sense.replaceAll('*', ''));
-		const wording = [first, ...plain.slice(0, -1), ...plain.slice(-1).map(sense => `[${sense}]`)].join(' ');
+	senseLine(count: number, followsFacts: boolean): Part {
+		const [sense = '', ...others] = this.material.senses.slice(0, count);
+		const first = followsFacts ? `Now imagine ${sense.replace(/\p{L}/u, letter => letter.toLowerCase())}` : sense;
+		const plain = others.map(other => other.replaceAll('*', ''));
+		const wording = [first, ...plain.slice(0, -1), ...plain.slice(-1).map(last => `[${last}]`)].join(' ');
 		return this.say('Trust Stack', wording).slice(0, 1);
 	}
 
@@ -155,7 +186,7 @@ class Outliner {
 			this.introduction('Open-Loop', 'TOF'),
 			this.question(),
 			...this.vision(['Vision Reframe']),
-			this.closerLook(),
+			this.closerLook(nothing(0), name => this.link('Vision Reframe', links.BRIDGES.TOF, [], name)),
 			this.trustStack(this.material.facts),
 			this.urgency(),
 			...this.close(['Urgency'], ['Urgency', 'Hard Identity CTA']),
@@ -166,14 +197,15 @@ class Outliner {
 	MOF(): Part[] {
 		const { facts } = this.material;
 		const [first, ...others] = facts.length > 1 ? facts : [];
-		const secondLook = [...this.link('Trust Stack', links.SECOND_LOOKS), ...nothing(COST.lostLine)];
+		const lead = first ? this.say('Trust Stack', first) : nothing(COST.lostLine);
+		const bridge = (name?: string) =>
+			dearer(this.link('Trust Stack', links.BRIDGES.MOF, [], name), first ? COST.lostOffer : 0);
 		return [
 			...this.opening('MOF'),
 			this.question(),
 			this.introduction('Open-Loop', 'MOF'),
 			...this.vision(['Vision Reframe', 'Trust Stack']),
-			first ? [...this.say('Trust Stack', first), ...dearer(secondLook, COST.lostFact)] : secondLook,
-			this.closerLook(),
+			this.closerLook(lead, bridge),
 			this.trustStack(first ? others : facts),
 			this.urgency(),
 			...this.close(['Urgency'], ['Urgency', 'Hard Identity CTA']),
@@ -183,13 +215,10 @@ class Outliner {
 	/** A close spends little on the vision, and nine seconds on why now. */
 	BOF(): Part[] {
 		const { story, facts, turn } = this.material;
-		const reveal = (['Vision Reframe', 'Trust Stack'] as const).flatMap(beat => this.say(beat, story.reveal));
-		const nudges = rotate(links.NUDGES, turn);
-		const pushes = rotate(links.PUSHES, turn);
 		const nudgeAndPush = (name?: string) =>
-			nudges.flatMap((nudge, position) => {
-				const push = [...this.say('Urgency', itemAt(pushes, position)), ...nothing(COST.lostLine)];
-				const pair = joined(this.say('Urgency', nudge, ['trigger', 'microLoop'], name), push);
+			rotate(links.NUDGES, turn).flatMap(([nudge, push], position) => {
+				const answer = [...this.say('Urgency', push), ...nothing(COST.lostLine)];
+				const pair = joined(this.say('Urgency', nudge, ['trigger', 'microLoop'], name), answer);
 				return dearer(pair, position === 0 ? 0 : COST.otherLink);
 			});
 		return [
@@ -197,7 +226,7 @@ class Outliner {
 			this.question(),
 			this.introduction('Vision Reframe', 'BOF'),
 			this.say('Vision Reframe', story.picture),
-			[...reveal, ...nothing(2 * COST.lostLine)],
+			this.link('Trust Stack', this.teases(links.CLOSING_TEASES), ['microLoop']),
 			this.trustStack(facts),
 			this.naming('closerLook', nudgeAndPush),
 			this.urgency(),

@@ -24,7 +24,7 @@ export const baby: Shelf = {
 			loopBack: 'Enjoy the *little* days.',
 		},
 		{
-			identity: 'the parent who trusts themselves',
+			identity: 'the confident parent',
 			ritual: 'parent',
 			hooks: ["Everyone has *advice* about your baby, don't they?", 'Had enough *advice* yet?', 'Skip the *advice*.'],
 			moment: "You're deep in a forum, phone in hand, while *someone small waits*[ for you].",
@@ -49,7 +49,7 @@ export const baby: Shelf = {
 			moment: "You're ticking things off on your phone, with *a small hand tugging*[ at you].",
 			question: 'Seasoned parents have *a sorting trick*. Want it?',
 			picture: 'See yourself on the rug, one thing handled, *playing peekaboo*.',
-			turn: 'And the reviews?',
+			turn: "And how's the crowd?",
 			reveal: "You get a huge laugh. You're *the funniest person* alive.",
 			urgency: 'Nap time is *a short window*.',
 			recall: 'The sorting trick?',

@@ -19,7 +19,7 @@ export const car: Shelf = {
 			loopBack: 'Enjoy *the drive*. Just because.',
 		},
 		{
-			identity: 'the one who is proud of their car',
+			identity: 'the proud owner',
 			ritual: 'driver',
 			hooks: [
 				'Do you apologize when someone gets *in your car*?',
@@ -52,12 +52,12 @@ export const car: Shelf = {
 			reveal: "They picked yours. It's the one that's *ready for anything*.",
 			urgency: 'The next long weekend is *closing in*.',
 			recall: 'The sacred rule?',
-			answer: '*Driver picks* the music.',
+			answer: 'Whoever drives *controls the music*.',
 			command: 'Be *the captain*.',
 			loopBack: "*Road trip*. You're driving.",
 		},
 		{
-			identity: 'the one whose car is their favorite room',
+			identity: "the one who loves the driver's seat",
 			ritual: 'driver',
 			hooks: [
 				'Your car is basically *another room*. Ever done it up?',

@@ -57,7 +57,7 @@ export const clothes: Shelf = {
 			loopBack: "Now that's an *outfit*.",
 		},
 		{
-			identity: 'the one who dresses for themselves',
+			identity: 'the one who dresses for nobody',
 			ritual: 'cityWalker',
 			hooks: [
 				'Who exactly are you *getting dressed* for these days?',

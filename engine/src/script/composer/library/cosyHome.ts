@@ -8,7 +8,7 @@ export const cosyHome: Shelf = {
 			ritual: 'windDown',
 			hooks: ['Remember when you used to be *a reader*?', 'Still want to be *a reader*?', 'Be *a reader* tonight.'],
 			moment: "Now it's midnight, lights off, and your thumb's *doing the reading*[ for you].",
-			question: "Readers have *a starting signal*. I'll give you mine.",
+			question: 'Readers use *a starting signal*. Want one?',
 			picture: 'Picture the armchair, a low lamp, and {this} *close by*.',
 			turn: 'And when you look up?',
 			reveal: "It's three chapters later, and you *forgot your phone*.",

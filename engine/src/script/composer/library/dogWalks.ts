@@ -4,7 +4,7 @@ export const dogWalks: Shelf = {
 	kind: 'pets',
 	stories: [
 		{
-			identity: 'the person their dog thinks they are',
+			identity: 'the legend your dog sees',
 			ritual: 'dogWalker',
 			hooks: [
 				"Your dog thinks you're *a legend*. No pressure.",

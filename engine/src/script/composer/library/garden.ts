@@ -57,7 +57,7 @@ export const garden: Shelf = {
 			loopBack: 'Lucky *sunny spot*.',
 		},
 		{
-			identity: 'the one who gets their hands dirty',
+			identity: 'the one with muddy hands',
 			ritual: 'gardener',
 			hooks: [
 				'When did you last have *dirt under your nails*?',

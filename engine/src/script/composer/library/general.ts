@@ -7,7 +7,11 @@ export const general: Shelf = {
 		{
 			identity: 'the one who decides',
 			ritual: 'selfAssured',
-			hooks: ['How many *open tabs* are you on right now?', 'Still got *that tab open*?', 'Time to *close the tabs*.'],
+			hooks: [
+				'How many *open tabs* are you on right now?',
+				'Still got those *open tabs*?',
+				'Time to *close the tabs*.',
+			],
 			moment: 'You scroll, you compare, [you scroll again,] and *nothing gets picked*.',
 			question: 'Decisive people ask *one question*. Know which?',
 			picture: 'Picture tomorrow. Phone in your pocket, *out the door*.',
@@ -20,7 +24,7 @@ export const general: Shelf = {
 			loopBack: 'Now *close those tabs*.',
 		},
 		{
-			identity: 'the one with their own taste',
+			identity: 'the one with taste',
 			ritual: 'selfAssured',
 			hooks: ['Do you really need to ask *the group chat*?', 'Asked *the group chat* yet?', 'Skip *the group chat*.'],
 			moment: 'Three screenshots sent, [four opinions back,] and you *still have no idea*.',
@@ -88,7 +92,7 @@ export const general: Shelf = {
 			loopBack: 'Good call, *thumb*.',
 		},
 		{
-			identity: 'the one who trusts their gut',
+			identity: 'the one who goes on instinct',
 			ritual: 'selfAssured',
 			hooks: [
 				'Are you *overthinking* a very small decision?',

@@ -61,7 +61,7 @@ export const hairCare: Shelf = {
 			loopBack: "Now it's a *hair routine*.",
 		},
 		{
-			identity: 'the one who takes their time',
+			identity: 'the unhurried one',
 			ritual: 'slowMorning',
 			hooks: [
 				'Your hair goes *everywhere with you*. Ever thanked it?',

@@ -49,7 +49,7 @@ export const hairStyling: Shelf = {
 				"Told you, it's *not the outfit*.",
 				"It's *not the outfit*.",
 			],
-			moment: "You've changed twice, the bed's covered in clothes, and *something's still off*[ somehow].",
+			moment: "You've changed your shirt twice, and *something's still off*[ somehow].",
 			question: 'Put-together people get ready *differently*. Know how?',
 			picture: 'See yourself downtown, plain shirt, hair done, *walking like a trailer*.',
 			turn: 'And what do people ask?',

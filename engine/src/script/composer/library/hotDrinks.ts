@@ -26,9 +26,9 @@ export const hotDrinks: Shelf = {
 			identity: 'the one with the corner café at home',
 			ritual: 'slowMorning',
 			hooks: [
-				'The nicest *café in town* could be your kitchen.',
-				'Remember that *café in town*?',
-				'Open your own *café in town*.',
+				'Your new *favorite café* is ten steps from your bed.',
+				'Still need a *favorite café*?',
+				'Open your *favorite café*.',
 			],
 			moment: "Most mornings you're in line, checking the time, *spelling your name*[ twice].",
 			question: 'Cafés do *one small thing* you can copy. Which?',
@@ -39,7 +39,7 @@ export const hotDrinks: Shelf = {
 			recall: 'The thing to copy?',
 			answer: 'They *warm the cup* first.',
 			command: 'Be *your own regular*.',
-			loopBack: 'Coziest *café in town*.',
+			loopBack: 'See you at *the café*.',
 		},
 		{
 			identity: 'the one who is up before the world',

@@ -23,7 +23,7 @@ export const jewellery: Shelf = {
 			loopBack: "It's the *smallest thing*.",
 		},
 		{
-			identity: 'the one who buys their own',
+			identity: 'your own admirer',
 			ritual: 'eveningOut',
 			hooks: [
 				'Who says *someone else* has to buy it for you?',

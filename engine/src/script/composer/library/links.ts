@@ -1,34 +1,60 @@
 import type { Funnel } from '@adstudio/contract';
 import type { Wording } from './types';
 
-// The lines that join a story to the product and its tag. All but TEASES and TAPS name the product, so that ads for
-// different kinds of product have at most two lines in common.
+// The lines that join a story to the product and its tag. A script holds at most two that name neither the product nor
+// the story, so ads for different kinds of product have no more than that in common.
+
+/** Said before the hook where there is time, to greet someone who has looked before, or to call for a decision. */
+export const OPENERS: Record<Funnel, Wording[]> = {
+	TOF: [],
+	MOF: ["You're back.", 'Second look?', 'Hello again.', "Oh, it's you.", 'Welcome back.'],
+	BOF: ['Decision time.', 'Enough looking.', "Let's settle it.", "Okay, it's time.", 'Make the call.'],
+};
 
 /** The first trigger. It is a micro-loop too: it gives part of the answer and holds the rest back. */
 export const INTRODUCTIONS: Record<Funnel, Wording[]> = {
 	TOF: [
-		"Meet *{name}*, tagged below. [But] there's more.",
-		'Start with *{name}*, tagged below. Then what?',
-		'Enter *{name}*, tagged below. Stay with me.',
-		'Step one is *{name}*, tagged below. But wait.',
-		'Your way in? *{Name}*, tagged below. Hang on[, though].',
-		'Try *{name}*, tagged below. [And] keep watching.',
+		"Meet *{name}*, tagged below. [But] that's just half of it.",
+		'Start with *{name}*, tagged below. Then keep listening.',
+		'Enter *{name}*, tagged below. [Now] stay with me.',
+		"Step one is *{name}*, tagged below. [But] there's more.",
+		'The easy part is *{name}*, tagged below. The rest?',
+		'So here comes *{name}*, tagged below[, with a tip].',
 	],
 	MOF: [
-		"First clue? You've [already] seen *{name}*, tagged below.",
-		"Remember *{name}*, tagged below? That's half of it.",
-		'It starts with *{name}*, tagged below [again]. Then what?',
-		'Need a hint? Look again at *{name}*, tagged below.',
-		"You noticed *{name}*, tagged below. Here's why.",
-		"Part one? That's *{name}*, still tagged below.",
+		"First, you've [already] met *{name}*, tagged below.",
+		'Before I say, remember *{name}*, tagged below?',
+		'Hang on. First, *{name}*, [still] tagged below.',
+		'While you wait, look again at *{name}*, tagged below.',
+		'In a moment. You spotted *{name}*, tagged below.',
+		'But first, back to *{name}*, tagged below.',
 	],
 	BOF: [
 		'First, tap the tag for *{name}*. Then what?',
-		'Step one? Get *{name}*, tagged below.',
-		'Get *{name}* from the tag. Then watch this.',
-		'Your part? Tap below for *{name}*.',
+		'Your first step is *{name}*, tagged below.',
+		'First, get *{name}* from the tag. And then?',
+		'Before I say, tap below for *{name}*.',
 		'Say you tap the tag for *{name}*. What then?',
-		'It starts with *{name}*, tagged below. And next?',
+		'It starts with *{name}*, tagged below.',
+	],
+};
+
+/** Leads from the vision back to the product, where there is time before the second trigger. */
+export const BRIDGES: Record<Exclude<Funnel, 'BOF'>, Wording[]> = {
+	TOF: [
+		"That's where {name} would *come in*.",
+		'Funny what can *start with* {name}.',
+		'And it could *all start* with {name}.',
+		'Which brings us *back to* {name}.',
+		"There's *a place* for {name} in that.",
+	],
+	MOF: [
+		'No wonder {name} *stuck with you*.',
+		"That's why you *came back* to {name}.",
+		'So give {name} a *proper look*.',
+		'You were *right to pause* on {name}.',
+		'Your *first instinct* about {name}? Trust it.',
+		'And you *nearly scrolled past* {name}.',
 	],
 };
 
@@ -37,60 +63,52 @@ export const CLOSER_LOOKS: Wording[] = [
 	'See {name} [up close] in the tag.',
 	"You'll find {name} [right there] in the tag.",
 	'Tap the tag for [a closer look at] {name}.',
-	'The tag below has {name}[, up close].',
+	'The tag below has [more on] {name}.',
 	'[Go on,] tap below to see {name}.',
 	'Check out {name} in the tag[ below].',
 	'Open the tag and see {name}[ for yourself].',
 ];
 
-/** The second trigger of a closing ad, which is also its third micro-loop. */
-export const NUDGES: Wording[] = [
-	"One tap below gets you to {name}. [So] what's stopping you?",
-	'The tag goes [straight] to {name}. So why wait?',
-	"You're one tap from {name}. Still deciding?",
-	'Tap below for {name}. Need one more reason?',
-	"You'll find {name} in the tag. [So] why today?",
-	'Open the tag for {name}. Thinking maybe later?',
-];
+/** The micro-loop that the senses answer, and the one that the creator's facts do. */
+export const TEASES: Record<'senses' | 'facts', Wording[]> = {
+	senses: [
+		"But what can't a photo show?",
+		'Now, what do you notice first?',
+		'And in real life?',
+		'But how does the moment go?',
+		'Want the little things?',
+		'Now, the part to look forward to?',
+		'Ready for the nice bit?',
+	],
+	facts: ['Want the details?', 'What do you get?', 'Want specifics?', 'So, what are you getting?', 'And the details?'],
+};
 
-/** Each answers the nudge at the same position. */
-export const PUSHES: Wording[] = [
-	"Be honest. You've already *pictured life* with {this}.",
-	"You don't watch {this} for this long *by accident*.",
-	"You've stayed this long for {this}. *That's your answer*.",
-	"You'll only be back tomorrow, *looking at* {this} again.",
-	'Because *someday* is a long time to think about {this}.',
-	'Later is how {this} got *left behind* last time.',
-];
+/** The same in a closing ad, where no trigger has just named the product. */
+export const CLOSING_TEASES: typeof TEASES = {
+	senses: [
+		"And what's day one with {this} like?",
+		'Now, what comes with {this}, besides the box?',
+		'So what will you remember about {this}?',
+		'Want to know how it goes with {this}?',
+		"And what's the nice part of having {this}?",
+	],
+	facts: [
+		'So, what do you get with {this}?',
+		'Want the details on {this}?',
+		'What should you know about {this}?',
+		'And why {this}, exactly?',
+		'Need the facts on {this}?',
+	],
+};
 
-/** Opens the trust stack for someone who has looked before. */
-export const SECOND_LOOKS: Wording[] = [
-	'No wonder {this} *stuck with you*.',
-	"That's why you *came back* to {this}.",
-	'So give {this} a *proper look*.',
-	'You were *right to pause* on {this}.',
-	'Your *first instinct* about {this}? Trust it.',
-	'And you *nearly scrolled past* {this}.',
-];
-
-/** The micro-loop before the senses. */
-export const TEASES: Wording[] = [
-	"What can't a photo show?",
-	'Now, the good part?',
-	"What's it like in person?",
-	'Want the little things?',
-	'Know what you notice first?',
-	'And up close?',
-	'Ready for the fun part?',
-];
-
-/** The micro-loop before the creator's facts. */
-export const FACT_TEASES: Wording[] = [
-	'Want the details?',
-	'What do you get?',
-	'Want specifics?',
-	'So, what are you getting?',
-	'And the details?',
+/** The second trigger of a closing ad, which is also its third micro-loop, and the line that answers it. */
+export const NUDGES: [Wording, Wording][] = [
+	["One tap below gets you to {name}. [So] what's stopping you?", "You've *already pictured* being {identity}."],
+	['The tag goes [straight] to {name}. So why wait?', "You'll just be back tomorrow, *still looking*."],
+	["You're one tap from {name}. Still deciding?", "You didn't watch this long *by accident*."],
+	['Tap below for {name}. Need one more reason?', "You'd *enjoy being* {identity}."],
+	["You'll find {name} in the tag. [So] why today?", 'Because *someday* has had plenty of chances.'],
+	['Open the tag for {name}. Thinking maybe later?', "That's not how you *become* {identity}."],
 ];
 
 /** Something to see, when the photo gives the product's colour. */
@@ -102,7 +120,7 @@ export const COLOUR_SIGHTS: Wording[] = [
 
 export const TAPS: Wording[] = [
 	'Tap the product tag.',
-	'[Go on,] tap the product tag.',
+	'[Go ahead,] tap the product tag.',
 	'[Now] tap the product tag.',
 	'Tap the product tag[ below].',
 	'[Just] tap the product tag.',

@@ -62,7 +62,7 @@ export const makeup: Shelf = {
 			hooks: [
 				'What are you saving *the good makeup* for, exactly?',
 				'Still saving *the good makeup*?',
-				'Wear *the good makeup*.',
+				'Get out *the good makeup*.',
 			],
 			moment: 'An invite comes in, and you[ sink into the couch and] *start drafting excuses*.',
 			question: "So what counts as *a special occasion*? I'll tell you.",

@@ -61,7 +61,7 @@ export const making: Shelf = {
 			loopBack: 'What *blank page*?',
 		},
 		{
-			identity: 'the one who gives handmade',
+			identity: 'the one who makes the presents',
 			ritual: 'maker',
 			hooks: [
 				'The presents people keep are the *slightly wonky* ones.',
@@ -90,7 +90,7 @@ export const making: Shelf = {
 			reveal: "There's a whole pile, and it's starting to *look like you*.",
 			urgency: "Tonight's scroll could be *tonight's project*.",
 			recall: 'Their one habit?',
-			answer: 'They leave the supplies *out on the table*.',
+			answer: 'They *never pack it away*.',
 			command: 'Be *the artist*.',
 			loopBack: 'Go on, take *a turn*.',
 		},

@@ -68,7 +68,7 @@ export const outdoors: Shelf = {
 				'Still not the one who *brought it*?',
 				'Be the one who *brought it*.',
 			],
-			moment: "You've spent another weekend inside, researching trips *instead of taking them*.",
+			moment: 'Another weekend inside, researching trips *and not going*[ on any].',
 			question: 'Seasoned hikers pack *in a certain order*. Know it?',
 			picture: 'Think of a high path, good company, and *a well-packed bag*.',
 			turn: 'And when someone needs something?',

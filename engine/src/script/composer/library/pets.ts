@@ -54,7 +54,7 @@ export const pets: Shelf = {
 			picture: 'See yourself on the carpet, at their level, *being ridiculous*.',
 			turn: 'And what do you get back?',
 			reveal: "You get that look. You're *the highlight* of their day.",
-			urgency: 'Today only happens *once for them, too*.',
+			urgency: 'Their whole evening *starts when you stop*.',
 			recall: 'What do they remember?',
 			answer: 'The *little rituals*, at the same time daily.',
 			command: 'Be *the highlight*.',

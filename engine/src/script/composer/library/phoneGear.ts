@@ -56,7 +56,7 @@ export const phoneGear: Shelf = {
 			reveal: "Everyone else is rummaging. You're *watching the planes*.",
 			urgency: 'Airport shops *love the unprepared*.',
 			recall: 'The lazy habit?',
-			answer: 'They keep one kit *permanently packed*.',
+			answer: 'They keep one kit *packed and waiting*.',
 			command: 'Travel *equipped*.',
 			loopBack: '*Tech pouch*, packed.',
 		},

@@ -7,7 +7,7 @@ export const shoes: Shelf = {
 			identity: 'the one who walks there',
 			ritual: 'cityWalker',
 			hooks: [
-				'Good outfits are built *from the ground up*.',
+				'The really good outfits start *from the ground up*.',
 				'Still thinking *from the ground up*?',
 				'Start *from the ground up*.',
 			],

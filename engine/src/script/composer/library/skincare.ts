@@ -62,7 +62,7 @@ export const skincare: Shelf = {
 			loopBack: 'Skip tonight? *Not you*.',
 		},
 		{
-			identity: 'the one who looks after themselves too',
+			identity: 'the one who comes first for once',
 			ritual: 'slowMorning',
 			hooks: [
 				'You look after everything. So who *looks after you*?',
@@ -84,9 +84,9 @@ export const skincare: Shelf = {
 			identity: 'the one who books the night in',
 			ritual: 'windDown',
 			hooks: [
-				'What if the fanciest *spa in town* was your bathroom?',
-				'That home *spa in town*? Still open.',
-				'Book the closest *spa in town*.',
+				"There's *a tiny spa* down your hall. It's the bathroom.",
+				'That *tiny spa* is still open.',
+				'Book *the tiny spa*.',
 			],
 			moment: 'Most nights end with a bright screen and *zero ceremony*[ whatsoever].',
 			question: 'Spas have *one trick* you can steal. Stay for it.',
@@ -97,7 +97,7 @@ export const skincare: Shelf = {
 			recall: 'The trick to steal?',
 			answer: 'Dim the lights, and go *half speed*.',
 			command: 'Be your own *regular*.',
-			loopBack: 'Nicest little *spa in town*.',
+			loopBack: 'Enjoy the *tiny spa*.',
 		},
 	],
 	forms: [

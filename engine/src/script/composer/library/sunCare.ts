@@ -7,11 +7,7 @@ export const sunCare: Shelf = {
 		{
 			identity: 'the one who walks at sunrise',
 			ritual: 'earlyRiser',
-			hooks: [
-				"The sun got up early. What's *your excuse*?",
-				'Still working on *your excuse*?',
-				'There goes *your excuse*.',
-			],
+			hooks: ["The sun got up early. What's *your excuse*?", 'Still working on *your excuse*?', 'Drop *your excuse*.'],
 			moment: "You're on the edge of the bed, *negotiating with an alarm*[, and losing].",
 			question: "How do outdoor people *remember everything*? I'll show you.",
 			picture: 'Picture the street at sunrise. Long shadows, and *yours is moving*.',

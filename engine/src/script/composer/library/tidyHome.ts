@@ -4,7 +4,7 @@ export const tidyHome: Shelf = {
 	kind: 'home',
 	stories: [
 		{
-			identity: 'the one whose home looks like them',
+			identity: 'the one with the lovely home',
 			ritual: 'homeKeeper',
 			hooks: [
 				"You've lived there how long, and you're *still moving in*?",
@@ -26,7 +26,7 @@ export const tidyHome: Shelf = {
 			identity: 'the one who is ready for the doorbell',
 			ritual: 'homeKeeper',
 			hooks: [
-				"A friend says, I'm *five minutes away*. Do you panic?",
+				'Your friend is *five minutes away*. Do you panic?',
 				'Still dreading *five minutes away*?',
 				'Be ready for *five minutes away*.',
 			],

@@ -13,7 +13,7 @@ export const toys: Shelf = {
 				'No more *in a minute*.',
 			],
 			moment: "You're checking your phone, and someone small is *still standing there*[, hoping].",
-			question: "Playing well takes *one skill*. It's not imagination.",
+			question: 'Playing well takes *one skill*. Know which?',
 			picture: 'Picture the living room floor, {this}, and *both of you in it*.',
 			turn: "And who's having more fun?",
 			reveal: "Honestly, it might be you. You're *the fun one* now.",

@@ -81,7 +81,7 @@ export const training: Shelf = {
 			loopBack: 'Happy *day one*.',
 		},
 		{
-			identity: 'the one who never regrets going',
+			identity: 'the one who went anyway',
 			ritual: null,
 			hooks: [
 				"Name one *workout* you regretted finishing. I'll wait.",

@@ -20,7 +20,7 @@ export interface Story {
 	question: Wording;
 	/** The ritual's `becomes`. */
 	picture: Wording;
-	/** Teases `reveal`, which must also follow `picture` without it. */
+	/** Teases `reveal`. A closing ad has no time for either, so no later line may lean on them. */
 	turn: Wording;
 	reveal: Wording;
 	/** From the buyer's own day, never from stock or price. */
