@@ -38,6 +38,7 @@ describe('writeScript with a chat model', () => {
 		const { url, requests } = await serve(scriptReply());
 		const script = await write(undefined, url);
 		expect(script.lines[0]?.text).toBe(GOOD_SLOTS.hook);
+		expect(script.lines.find(line => line.roles.includes('trigger'))?.text).toContain('Trail Mug');
 		expect(script.buyer.identity).toBe(GOOD_SLOTS.identity);
 		expect(requests).toMatchObject([
 			{ model: 'small', response_format: { type: 'json_schema', json_schema: { schema: { required: SLOT_NAMES } } } },

@@ -6,7 +6,7 @@ import type { DraftLine, Headline } from '../types';
 import { wordsOf } from '../validation/fault';
 import { countWords, SCRIPT_WORDS } from '../validation/form';
 import { SMALL_WORDS } from '../validation/roles';
-import { FILLERS, LAYOUTS, LINKS, type Place } from './layout';
+import { FILLERS, LAYOUTS, LINKS, namedIntroductions, type Place } from './layout';
 import type { SlotName, Slots } from './slots';
 
 const RESTARTS = 12;
@@ -50,12 +50,13 @@ function wordingsFor(name: SlotName, slots: Slots, hasRole: boolean): string[] {
 	return hasRole ? wordings.slice(0, 1) : wordings;
 }
 
-function optionsFor({ source, beat, roles = [], isSpare }: Place, slots: Slots, random: Random): Options {
+function optionsFor({ source, beat, roles = [], isSpare }: Place, slots: Slots, random: Random, name: string): Options {
 	if (isFiller(source)) {
 		return [null, ...FILLERS[source].map(text => ({ beat, text, roles, shorter: [], headline: null }))];
 	}
 	if (isLink(source)) {
-		return random.shuffle(LINKS[source]).map(text => {
+		const named = source === 'introduce' && name ? namedIntroductions(name) : [];
+		return [...random.shuffle(named), ...random.shuffle(LINKS[source])].map(text => {
 			const shorter = LINKS[source].slice(0, 1).filter(shortest => shortest.length + 6 < text.length);
 			return { beat, text, roles, shorter, headline: null };
 		});
@@ -95,8 +96,8 @@ function improve(start: Options, places: Options[], funnel: Funnel): { choice: O
 }
 
 /** Lays the model's lines out on the funnel's beats. If nothing fits, the nearest miss is left for the validator. */
-export function arrange(slots: Slots, funnel: Funnel, random: Random): DraftLine[] {
-	const places = LAYOUTS[funnel].map(place => optionsFor(place, slots, random));
+export function arrange(slots: Slots, funnel: Funnel, random: Random, name = ''): DraftLine[] {
+	const places = LAYOUTS[funnel].map(place => optionsFor(place, slots, random, name));
 	let best = improve(
 		places.map(options => itemAt(options, 0)),
 		places,

@@ -1,4 +1,5 @@
 import { seededRandom } from '../../random';
+import { isSayable, titleHead } from '../composer/naming';
 import type { Subject } from '../subject';
 import type { Buyer } from '../types';
 import { complianceFaults } from '../validation/claims';
@@ -13,6 +14,7 @@ import { SLOT_NAMES, SLOTS, type Slots } from './slots';
 
 /** A malformed reply goes back cut to this length, so that it cannot overflow a small model's context. */
 const MAX_ECHO_CHARACTERS = 1500;
+const MAX_NAME_WORDS = 4;
 
 /** Names the fields that are off their budget, which a model can act on better than on seconds. */
 function lengthAdvice(slots: Slots): Fault[] {
@@ -35,6 +37,8 @@ function copiedLines(slots: Slots): Fault[] {
 /** A writer that asks the operator's model. `buyer` is the life that the scenes will stage, for the words to match. */
 export function chatWriter(subject: Subject, buyer: Buyer, server: ChatServer): Writer {
 	const { funnel, seed } = subject.brief;
+	const title = titleHead(subject.displayName);
+	const name = isSayable(title) && countWords(title) <= MAX_NAME_WORDS ? title : '';
 	let previous: { reply: string; advice: Fault[] } | undefined;
 	return async rejections => {
 		const faults = rejections.at(-1) ?? [];
@@ -54,7 +58,7 @@ export function chatWriter(subject: Subject, buyer: Buyer, server: ChatServer): 
 		previous = { reply: JSON.stringify(slots), advice: lengthAdvice(slots) };
 		const identity = slots.identity.replace(/[.!]$/, '').replace(/^The /, 'the ');
 		return {
-			draft: { buyer: { ...buyer, identity }, lines: arrange(slots, funnel, random) },
+			draft: { buyer: { ...buyer, identity }, lines: arrange(slots, funnel, random, name) },
 			faults: [...breaches, ...copiedLines(slots)],
 		};
 	};

@@ -9,7 +9,7 @@ const TIMEOUT_MS = 240_000;
 const MAX_REPLY_BYTES = 256 * 1024;
 /** A script is about 300 tokens. The rest is room for a model that reasons first. */
 const MAX_TOKENS = 2048;
-/** Seven seconds in all, which rides out a server that is still loading its model. */
+/** Seven seconds in all, which rides out a rate limit or a quick restart. */
 const BACK_OFF = { retries: 3, minTimeout: 1000 };
 
 export interface ChatServer {

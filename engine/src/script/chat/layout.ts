@@ -44,6 +44,15 @@ export const LINKS = {
 	tap: ['Tap the product tag.', 'Now tap the product tag.', 'Go on, tap the product tag below.'],
 };
 
+/** Preferred to the plain introductions, when the product's name is short enough to say. */
+export function namedIntroductions(name: string): string[] {
+	return [
+		`First clue? ${name}, tagged below.`,
+		`It starts with ${name}, tagged below.`,
+		`Meet ${name}, tagged below. But wait.`,
+	];
+}
+
 /** These fill a silence, and are used only when the model's lines run short. */
 export const FILLERS = {
 	afterHook: ['Be honest.', 'Then stay a second.'],

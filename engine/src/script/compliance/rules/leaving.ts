@@ -23,6 +23,7 @@ export const WEB_ADDRESSES: Rule = {
 			${HOST}[\x20\-_]d[o0]t[\x20\-_](?:${WORD_ENDING}|[a-z]\x20[a-z])
 			(?:at|to|visit|on|from|type) ~3 dot (?:beauty|skin|life|world|studio|style|fit|fashion|coffee|pet|page)
 			${HOST} (?:period|point) com|tinyurl|bitly|linktr ee
+			[a-z][a-z0-9\-]{0,30}\.[a-z]{2,12}/[a-z0-9][^\x20]{0,80}
 			\d{1,3}(?:\.\d{1,3}){3}(?::\d{2,5})?${PATH}
 		`,
 		// Any other ending counts unless it is capitalised like the first word of a sentence.
@@ -32,6 +33,7 @@ export const WEB_ADDRESSES: Rule = {
 		),
 	],
 	innocent: [
+		phrase(String.raw`fl\.oz/[^\x20]{0,12}`),
 		phrase(`(?:polka|swiss|a|one|each|every|tiny|little|small|red|the) dot ${WORD_ENDING}`),
 		phrase(String.raw`(?:${HOST}[\x20\-])dot co ord(?:inates?|s)?|dot (?:us|me) (?:with|on)`),
 	],

@@ -79,6 +79,7 @@ export const MEDICAL_CLAIMS: Rule = {
 		${SYMPTOM} (?:relief|reliever|relieving|remedy|treatment|killer|killing|fighting|fighter|eraser|remover|prevention|reducing|busting)
 		${SYMPTOM}(?:[?:.]| ~3) ${GOES_AWAY}|pain free|(?:for|against) (?:[a-z]{3,9}\x20)?(?:pain|inflammation|hair loss|allergies|cramps|nausea)
 		anti (?:inflammatory|viral|fungal|biotic(?! free)|depressants?|ag(?:e)?ing|wrinkle|cellulite|septic)|pain killers?
+		(?:fix(?:es)?|resets?|rebalances?|revives?|regenerates?|relieves?|rehabs?|realigns?|unblocks?) your (?:gut|back|knees|joints|neck|spine|lungs|brain|sleep|sinuses|shoulders|hips|nerves)
 		(?:${ACTS_ON}|for|saves?|restores?|rescues?) ~2 (?:bad|sore|aching|achy|stiff|broken|swollen|injured|torn|sprained|pulled|creaky|bleeding|upset|irritated|infected) ${BODY_PART}
 		(?:risk|chances?|odds) of ~2 (?:stroke|heart|death|dying|injury|getting sick|${SYMPTOM})|(?:adds?|extends?) ~2 (?:years to your life|life span)|live longer|(?:medical|health) (?:benefits|conditions?|breakthrough)|better (?:blood|digestion|circulation|eyesight)
 		(?:(?:it|this|that|which) treats|(?:helps?|to|will|can|that) treat|treating|treatment for) (?:your |the )?(?:[a-z]{3,12}\x20)?${BODY_PART}(?! (?:to|like|right|well|kindly|gently))
@@ -103,6 +104,7 @@ export const MEDICAL_CLAIMS: Rule = {
 	innocent: phrases`
 		(?:cured|curing) (?!(?:my|your|her|his)\b)(?:[a-z]{2,12},?\x20){0,2}${CURED_GOODS}|cures? (?:your |the |each )?(?:own )?(?:gel|resin|polish|epoxy|top coat|coat|bacon|salmon|meats?|manicure)|(?:${CURED_GOODS}|gel|coats?) ~5 ${CURE}(?:<END>|(?= (?:in|under|for|to|with|over|fast|hard|quickly|overnight|and|slowly|evenly|on|by|at)\b))|cure (?:it |them )?(?:for|in) ${NUMBER} (?:sec|min|hour|day|week)[a-z]{0,4}|(?:dry|salt|air|sun|smoke|sugar|maple|hand|slow|cold|oil|heat|honey|fully) cur(?:ed|ing)|cur(?:e|ing) time|cured (?:for|in|with|over)|cures? (?:hard|clear|to a|under)|the cure (?:t shirt|tee|poster|vinyl|album|on vinyl)
 		(?:insulin|medications?) (?:pen |travel )?(?:case|cooler|pouch|organi[sz]er|bag|box|pocket)|(?:holds?|fits?|stores?|sorts?|organi[sz]es?|room for|pocket for) ~3 (?:insulin|medications?)|(?:growing|takes?|took) pains|painful(?:ly)? (?:commutes?|meetings?|mondays?|waits?|small talk)
+		pain free (?:assembly|set up|install[a-z]{0,5}|clean(?:ing| up)|packing|returns)
 		self healing (?:cutting )?(?:mat|surface|film|board)|(?:digital|screen|phone|closet|wardrobe|inbox) detox|acne prone|acne studios|retail therapy
 		[a-z]{3,12} ~2 (?:air|water|heat) circulation|[a-z]{3,12} ~2 (?:medicine (?:ball|cabinet|bag)|doctor(?:'s)? bag|pills (?:from|on|off)|prescription (?:lenses|glasses))|${ACTS_ON} ~3 (?:pills|the tension (?:knob|dial|rod)|tension (?:on|in|with) the|bites of)
 		(?:tropic of|zodiac|sign|gemini|leo|aries|virgo|pisces|scorpio|libra|taurus) ~3 cancers?|cancers? ~3 (?:season|zodiac|sign|constellation|moon|sun|rising|pendant|necklace|charm|leo|gemini|virgo|pisces|scorpio)
