@@ -11,8 +11,8 @@ export interface Finish {
 	/** In frame pixels. */
 	blur?: number;
 	grain?: number;
-	/** Keeps the picture from spoiling the contrast of type in these inks. */
-	under?: Inks;
+	/** Keeps the picture from spoiling the contrast of type in these inks. Null for one that never lies behind type. */
+	under?: Inks | null;
 }
 
 /** Paints in the frame's own coordinates. Its random numbers follow from the picture's key. */

@@ -13,7 +13,7 @@ function leaf(pen: Pen, x: number, y: number, length: number, angle: number, ful
 
 export function foliage(pen: Pen, random: Random, x: number, y: number, radius: number, leafLength: number): void {
 	pen.beginPath();
-	for (let count = Math.min(160, 5 * (radius / leafLength) ** 2); count > 0; count--) {
+	for (let count = Math.min(170, 9 * (radius / leafLength) ** 2); count > 0; count--) {
 		const [angle, reach] = [random.next() * TURN, radius * Math.sqrt(random.next())];
 		leaf(pen, x + Math.cos(angle) * reach, y + Math.sin(angle) * reach * 0.7, leafLength, angle * 37, 0.55);
 	}
@@ -28,7 +28,7 @@ export function tree(pen: Pen, random: Random, x: number, y: number, height: num
 			[toX, toY],
 		]);
 		if (level >= 2) {
-			foliage(pen, random, toX, toY, height * 0.105, Math.max(13, height * 0.036));
+			foliage(pen, random, toX, toY, height * 0.115, Math.max(12, height * 0.028));
 		}
 		for (const turn of level < 4 ? [-0.52, 0.52] : []) {
 			grow(toX, toY, length * random.between(0.58, 0.85), angle + turn + random.between(-0.3, 0.3), level + 1);

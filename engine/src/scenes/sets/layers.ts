@@ -24,12 +24,15 @@ export interface LayerMaker {
 	strip(name: string, depth: number, box: Box, finish: Finish, painter: Painter): Layer;
 }
 
-/** Makes the layers of one set. `identity` holds everything that their painters depend on. */
-export function layerMaker(identity: unknown, inks: Inks): LayerMaker {
-	const still: LayerMaker['still'] = (name, depth, box, finish, painter) => ({
-		...painted([name, identity], box, { ...finish, under: inks }, painter),
-		depth,
-	});
+/** Makes the layers of one set. `identity` holds everything that their painters depend on, and `defocus` blurs them. */
+export function layerMaker(identity: unknown, inks: Inks | null, defocus = 0): LayerMaker {
+	const still: LayerMaker['still'] = (name, depth, box, finish, painter) => {
+		const soft =
+			defocus > 0 && finish.blur
+				? { blur: Math.hypot(finish.blur, defocus), resolution: Math.min(0.3, finish.resolution ?? 1) }
+				: {};
+		return { ...painted([name, identity], box, { under: inks, ...finish, ...soft }, painter), depth };
+	};
 	return {
 		still,
 		strip(name, depth, { y, height }, finish, painter) {

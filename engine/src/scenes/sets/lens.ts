@@ -10,8 +10,10 @@ import { defocusedView, type PanoramaName, PANORAMAS } from './panorama';
 import type { SetOptions, StageSet } from './types';
 
 const STEP = 6;
+/** White, as a low sun makes it. */
+const DAYLIGHT = [275, 245, 205] as const;
 /** How much of the photograph's own colour shows through the grade. */
-const OWN_COLOUR = 0.3;
+const OWN_COLOUR = 0.55;
 
 async function paintView(pen: Pen, random: Random, name: PanoramaName, tones: string[], lightX: number) {
 	const [width, height] = [Math.ceil(STAGE.width / STEP), Math.ceil(STAGE.height / STEP)];
@@ -21,7 +23,7 @@ async function paintView(pen: Pen, random: Random, name: PanoramaName, tones: st
 		height,
 		heading,
 		horizon: height * 0.68,
-		focalLength: 200,
+		focalLength: 170,
 		blur: 6,
 	});
 	const [reds, greens, blues] = [itemAt(planes, 0), itemAt(planes, 1), itemAt(planes, 2)];
@@ -30,15 +32,17 @@ async function paintView(pen: Pen, random: Random, name: PanoramaName, tones: st
 	field(pen, STAGE, STEP, (x, y) => {
 		const pixel = Math.round((y - STAGE.y) / STEP) * width + Math.round((x - STAGE.x) / STEP);
 		const pool = Math.exp(-(((x - lightX) / 800) ** 2) - ((y - 1080) / 760) ** 2);
-		const gain = exposure * (0.3 + pool * 1.5) * (0.2 + 0.8 * smoothStep(250, 950, y));
+		const gain = exposure * (0.25 + pool * 1.4);
+		// Darkened after the tone curve, so that even a white sky gives way smoothly to the type.
+		const filter = 0.26 + 0.74 * smoothStep(330, 1020, y);
 		const [red = 0, green = 0, blue = 0] = [reds, greens, blues].map(plane => {
 			const light = (plane[pixel] ?? 0) * gain;
-			return (light / (1 + light)) ** 0.8;
+			return (light / (1 + light)) ** 0.8 * filter;
 		});
 		const level = clamp(0.3 * red + 0.6 * green + 0.1 * blue, 0, 0.999) * (ramp.length - 1);
 		const [below, above] = [itemAt(ramp, Math.floor(level)), itemAt(ramp, Math.floor(level) + 1)];
 		const graded = (channel: 0 | 1 | 2, own: number) =>
-			lerp(lerp(below[channel], above[channel], level % 1), own * 255, OWN_COLOUR);
+			lerp(lerp(below[channel], above[channel], level % 1), own * DAYLIGHT[channel], OWN_COLOUR * filter);
 		return [graded(0, red), graded(1, green), graded(2, blue), 1];
 	});
 	glow(pen, lightX, 1020, 620, itemAt(tones, -2), 0.35);

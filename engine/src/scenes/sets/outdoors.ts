@@ -28,20 +28,26 @@ function paintGround(pen: Pen, sky: Sky, ground: Ground, lightX: number): void {
 
 /** What lies at the person's feet, and so shows that they are moving. */
 function paintVerge(pen: Pen, random: Random, sky: Sky, ground: Ground): void {
-	for (let streak = 0; streak < 110; streak++) {
+	const natural = ground === 'grass' || ground === 'rock';
+	for (let streak = 0; streak < (natural ? 0 : ground === 'shore' ? 110 : 36); streak++) {
 		const nearness = random.next() ** 1.5;
 		const shines = streak % 3 === 0;
-		pen.fillStyle = fade(shines ? (sky.dark ? LAMPLIGHT : sky.sun) : sky.land, shines ? 0.13 : 0.22);
+		pen.fillStyle = fade(shines ? (sky.dark ? LAMPLIGHT : sky.sun) : sky.land, shines ? 0.08 : 0.14);
 		oval(pen, random.next() * PERIOD, GROUND_TOP + 12 + nearness * 340, 30 + nearness * 170, 1.5 + nearness * 6);
 	}
-	pen.fillStyle = mix(sky.land, sky.haze, 0.14);
-	if (ground === 'grass' || ground === 'rock') {
-		grass(pen, random, GROUND_TOP + 14, PERIOD, 60, ground === 'grass' ? 210 : 50);
-		pen.fillStyle = sky.land;
-		grass(pen, random, FLOOR_Y + 26, PERIOD, 66, 70);
+	for (let row = 0; natural && row < 6; row++) {
+		const y = GROUND_TOP + 10 + row * (22 + row * 9);
+		pen.fillStyle = mix(sky.land, sky.haze, 0.27 * 0.6 ** row);
+		grass(pen, random, y, PERIOD, 52 + row * 16, ground === 'grass' ? 170 - row * 14 : 46);
+		pen.fillRect(0, y - 3, PERIOD + 1, STAGE_BOTTOM - y);
 	}
+	if (ground === 'paving') {
+		pen.fillStyle = fade(sky.land, 0.22);
+		[14, 62, 140, 260].forEach((drop, course) => pen.fillRect(0, GROUND_TOP + drop, PERIOD, 3 + course * 1.5));
+	}
+	pen.fillStyle = mix(sky.land, sky.haze, 0.16);
 	for (let stone = 0; ground === 'rock' && stone < 16; stone++) {
-		const [x, size] = [random.next() * PERIOD, 20 + 90 * random.next() ** 3];
+		const [x, size] = [random.next() * PERIOD, 16 + 56 * random.next() ** 3];
 		const outline = [-1, -0.7, -0.15, 0.5, 1].map(
 			along => [x + along * size, FLOOR_Y - 10 - (1 - along ** 4) * size * random.between(0.45, 0.8)] as const,
 		);
@@ -66,7 +72,7 @@ function nearGrass(make: LayerMaker, sky: Sky): Layer {
 export function outdoorSet(name: LandscapeName, sky: Sky, colourway: Colourway, options: SetOptions): StageSet {
 	const { description, ground, sunY, planes }: Landscape = LANDSCAPES[name];
 	const inks = skyInks(sky, colourway);
-	const make = layerMaker([name, sky.hour, options], inks);
+	const make = layerMaker([name, sky.hour, options], inks, options.defocus);
 	const sunX = options.lightX + (options.lightX > 540 ? -120 : 150);
 	const skyBox = band(STAGE.y, FLOOR_Y);
 	const flock = make.still('birds', 0.06, band(700, 920), { blur: 1 }, (pen, random) => {

@@ -11,6 +11,8 @@ export interface Colourway {
 	/** A second colour for type on the dark tones. */
 	accent: string;
 	skies: readonly SkyName[];
+	/** Its deep tone is a brown, so its walls are always pale. */
+	paleOnly?: true;
 }
 
 function colourway(hue: number, tones: string, skies: SkyName[]): Colourway {
@@ -21,12 +23,15 @@ function colourway(hue: number, tones: string, skies: SkyName[]): Colourway {
 export const COLOURWAYS = {
 	crimson: colourway(22, '#2e040d #a50f26 #f0343f #ffc4bc #ffd2b8 #ffe3a8', ['sunset', 'golden', 'dusk']),
 	terracotta: colourway(38, '#2f0f08 #96381f #dd7148 #f7cfb4 #ffdcb4 #ffe2b0', ['golden', 'sunset', 'peach']),
-	tangerine: colourway(50, '#3a1002 #b23c05 #ff7d1a #ffd2a0 #ffdfa6 #fff0b0', ['golden', 'dawn', 'peach']),
-	marigold: colourway(85, '#2e1703 #8a4a06 #f5a814 #ffdc6e #fff0b4 #ffe88a', ['golden', 'sunrise', 'daylight']),
+	tangerine: colourway(50, '#3d0d02 #bb3503 #ff7d1a #ffd2a0 #ffdfa6 #fff0b0', ['golden', 'dawn', 'peach']),
+	marigold: {
+		...colourway(85, '#2e1703 #8a4a06 #f7ac10 #ffd84d #fff0a8 #ffe88a', ['golden', 'sunrise', 'daylight']),
+		paleOnly: true,
+	},
 	sage: colourway(135, '#0f1f10 #38592e #86ab58 #d5e5b4 #f6f5c8 #eef7a0', ['mist', 'sunrise', 'daylight']),
 	emerald: colourway(162, '#02201a #04634a #14b07c #b8ead0 #e6f7cc #ffe0cc', ['mist', 'sunrise', 'golden']),
-	teal: colourway(200, '#02202a #045f6e #12b0b8 #b0e8e4 #e8f8dc #ffe9a0', ['sunrise', 'daylight', 'night']),
-	azure: colourway(240, '#041b36 #0a559c #2ea0f0 #b8defa #fdf3d8 #ffeb99', ['daylight', 'sunrise', 'night']),
+	teal: colourway(200, '#02202a #045f6e #12b0b8 #b0e8e4 #dcfbf0 #ffe9a0', ['sunrise', 'daylight', 'night']),
+	azure: colourway(240, '#041b36 #0a559c #2ea0f0 #b8defa #e4f6ff #ffeb99', ['daylight', 'sunrise', 'night']),
 	cobalt: colourway(264, '#050e48 #0c38d0 #2f78ff #c0d4ff #e2ecff #ffe680', ['dawn', 'night', 'dusk']),
 	violet: colourway(298, '#170838 #5424b4 #9a66ff #dccaff #ffdff0 #e6ff9a', ['dusk', 'dawn', 'night']),
 	plum: colourway(335, '#26061f #78175e #cc4a9c #f3c6e2 #ffd8cc #ffe0b8', ['sunset', 'dusk', 'dawn']),

@@ -19,11 +19,6 @@ export const PANORAMAS = {
 		headings: [0.3, 0.62, 0.95],
 		load: () => import('@pmndrs/assets/hdri/esplanade.exr.js'),
 	},
-	ballroom: {
-		description: 'a hall of chandeliers',
-		headings: [0.17, 0.67],
-		load: () => import('@pmndrs/assets/hdri/hall.exr.js'),
-	},
 	square: {
 		description: 'an old town square',
 		headings: [0.14, 0.44],
@@ -40,15 +35,11 @@ export const PANORAMAS = {
 		headings: [0.15, 0.6],
 		load: () => import('@pmndrs/assets/hdri/warehouse.exr.js'),
 	},
-	studio: {
-		description: 'a workroom with tall windows',
-		headings: [0.42, 0.6],
-		load: () => import('@pmndrs/assets/hdri/lab.exr.js'),
-	},
-	field: {
-		description: 'a field in low sun',
-		headings: [0.55],
-		load: () => import('@pmndrs/assets/hdri/sunrise.exr.js'),
+	harbour: { description: 'a harbour', headings: [0.2, 0.34], load: () => import('@pmndrs/assets/hdri/venice.exr.js') },
+	desert: {
+		description: 'open country',
+		headings: [0.45, 0.85],
+		load: () => import('@pmndrs/assets/hdri/dawn.exr.js'),
 	},
 };
 export type PanoramaName = keyof typeof PANORAMAS;

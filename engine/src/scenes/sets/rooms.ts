@@ -30,7 +30,7 @@ interface Room {
 	furnish(pen: Pen, random: Random, colourway: Colourway): void;
 }
 
-const WINDOW_TOP = 600;
+const WINDOW_TOP = 630;
 const FACTORY: Glazing = { width: 1160, sill: 1400, arch: 0, columns: 7, bars: [760, 920, 1080, 1240] };
 
 export const ROOMS = {
@@ -133,7 +133,7 @@ function paintCurtain(pen: Pen, random: Random, from: number, to: number, { wall
 	});
 	fillBox(
 		pen,
-		{ x: from, y: WINDOW_TOP - 30, width: to - from, height: SKIRTING_Y - WINDOW_TOP + 30 },
+		{ x: from, y: WINDOW_TOP - 8, width: to - from, height: SKIRTING_Y - WINDOW_TOP + 8 },
 		across(pen, folds),
 	);
 }
@@ -145,7 +145,7 @@ function paintShell(pen: Pen, random: Random, glazing: Glazing, tones: Tones): v
 	const pane = width / columns;
 	fillBox(pen, STAGE, mix(tones.dark, tones.wall, 0.45));
 	glow(pen, 540, 950, 1250, tones.wall);
-	glow(pen, 540, 1080, 900, tones.light, 0.4);
+	glow(pen, 540, 1150, 900, tones.light, 0.45, 0.62);
 	blended(pen, 'destination-out', () => {
 		pen.fillStyle = '#000000';
 		slab(pen, left, WINDOW_TOP, width, sill - WINDOW_TOP, [arch, arch, 0, 0]);
@@ -187,19 +187,20 @@ function paintShell(pen: Pen, random: Random, glazing: Glazing, tones: Tones): v
 export function roomSet(name: RoomName, sky: Sky, colourway: Colourway, options: SetOptions): StageSet {
 	const room: Room = ROOMS[name];
 	const dark = mix(colourway.shade, sky.land, 0.4);
-	const tones = { dark, wall: mix(colourway.deep, dark, 0.3), light: mix(itemAt(sky.bands, 3), sky.sun, 0.4) };
+	const tones = { dark, wall: mix(colourway.deep, dark, 0.35), light: mix(itemAt(sky.bands, 3), sky.sun, 0.4) };
 	const inks = { text: CREAM, accent: colourway.accent, ground: tones.wall };
-	const make = layerMaker([name, sky.hour, colourway.hue, options], inks);
+	const make = layerMaker([name, sky.hour, colourway.hue, options], inks, options.defocus * 0.7);
+	const view = layerMaker([name, sky.hour, options], null, options.defocus);
 	const glass = { x: 0, y: WINDOW_TOP - 90, width: 1080, height: SKIRTING_Y + 60 - WINDOW_TOP + 90 };
 	const sunX = options.lightX + (options.lightX > 540 ? -130 : 170);
 	const outside = [
-		make.still('sky', 0.02, band(450, 1620), { resolution: 0.25 }, (pen, random) => {
+		view.still('sky', 0.02, band(450, 1620), { resolution: 0.25 }, (pen, random) => {
 			// Raised, so that the window shows the bright part of the sky.
 			pen.translate(0, -190);
 			paintSky(pen, random, sky, sunX, 1240);
 		}),
-		...LANDSCAPES[room.view].planes({ sky, make, lightX: sunX, softness: 5 }).slice(0, 2),
-	].map(layer => ({ ...layer, y: layer.y + (layer.period ? 30 : 0), clip: glass }));
+		...LANDSCAPES[room.view].planes({ sky, make: view, lightX: sunX, softness: 5 }).slice(0, 2),
+	].map(layer => ({ ...layer, y: layer.y - (layer.period ? 20 : 0), clip: glass }));
 	const corner = options.lightX > 540 ? -1 : 1;
 	const nearLeaves = make.still('near', 1.7, band(1380), { resolution: 0.2, blur: 14 }, (pen, random) => {
 		pen.fillStyle = mix(dark, '#000000', 0.3);
@@ -211,11 +212,11 @@ export function roomSet(name: RoomName, sky: Sky, colourway: Colourway, options:
 		description: `${room.description} ${sky.hour}`,
 		behind: [
 			...outside,
-			make.still('shell', 0.62, STAGE, { blur: 4, grain: GRAIN }, (pen, random) =>
+			make.still('shell', 0.62, STAGE, { blur: 4, grain: GRAIN, under: null }, (pen, random) =>
 				paintShell(pen, random, room.glazing, tones),
 			),
 			make.still('furniture', 0.78, band(540, 1600), { blur: 3.5 }, (pen, random) => {
-				pen.fillStyle = mix(dark, tones.wall, 0.5);
+				pen.fillStyle = mix(tones.wall, tones.light, 0.1);
 				room.furnish(pen, random, colourway);
 			}),
 		],

@@ -24,9 +24,9 @@ type Shape = (pen: Pen, random: Random) => void;
 
 /** A silhouette between two heights, as pale, soft and slow as its distance makes it, with mist at its foot. */
 function plane({ sky, make, softness }: Planes, nearness: number, top: number, bottom: number, shape: Shape): Layer {
-	const colour = mix(sky.haze, sky.land, 0.14 + nearness * 0.82);
+	const colour = mix(mix(sky.haze, itemAt(sky.bands, 1), 0.22), sky.land, 0.1 + nearness * 0.74);
 	const misty = mix(colour, mix(sky.haze, sky.sun, 0.35), 0.62 * (1 - nearness));
-	const finish = { blur: 2 + softness + (1 - nearness) * 1.5, resolution: softness ? 0.3 : 0.5 };
+	const finish = { blur: 2.5 + softness + (1 - nearness) * 2, resolution: softness ? 0.3 : 0.5 };
 	return make.strip(`plane ${nearness}`, 0.03 + nearness ** 2.6 * 0.97, band(top, bottom), finish, (pen, random) => {
 		pen.fillStyle = downwards(pen, [
 			[top + (bottom - top) * 0.25, colour],
@@ -38,10 +38,10 @@ function plane({ sky, make, softness }: Planes, nearness: number, top: number, b
 
 /** Returns the height of the ridge along the strip. Noise is read round a circle, so that its ends meet. */
 function ridge(pen: Pen, random: Random, y: number, rise: number, jagged: number): (x: number) => number {
-	const noise = roughNoise(random, jagged > 0.5 ? 6 : 4);
+	const noise = roughNoise(random, 5);
 	const heightAt = (x: number) => {
-		const level = noise(Math.cos((x / PERIOD) * TURN) * 0.42, Math.sin((x / PERIOD) * TURN) * 0.42);
-		return y - rise * ((1 - jagged) * (level + 1) * 0.5 + jagged * (1 - Math.abs(level) * 1.5));
+		const level = noise(Math.cos((x / PERIOD) * TURN) * 0.26, Math.sin((x / PERIOD) * TURN) * 0.26);
+		return y - rise * ((1 - jagged) * (level + 1) * 0.5 + jagged * (1 - Math.abs(level) * 1.3));
 	};
 	const crest = Array.from({ length: PERIOD / 6 + 2 }, (_, step) => [step * 6, heightAt(step * 6)] as const);
 	polygon(pen, [[0, 2000], ...crest, [PERIOD + 6, 2000]]);
@@ -142,8 +142,8 @@ export const LANDSCAPES = {
 		ground: 'rock',
 		sunY: 1030,
 		planes: planes => [
-			hills(planes, 0, 1310, 330, 0.9),
-			hills(planes, 0.2, 1440, 250, 0.7),
+			hills(planes, 0, 1330, 330, 0.7),
+			hills(planes, 0.2, 1460, 260, 0.4),
 			pinewood(planes, 0.5, 1560, 130, 60),
 		],
 	},

@@ -39,4 +39,6 @@ export interface SetOptions {
 	seed: string;
 	/** Where the person stands, which is where the light must be. */
 	lightX: number;
+	/** Extra blur for the background, in pixels, when the lens is on something nearer. */
+	defocus: number;
 }

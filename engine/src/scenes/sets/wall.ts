@@ -26,7 +26,7 @@ export interface WallDesign {
 	floor: boolean;
 }
 
-const PATCH_TOP = 600;
+const PATCH_TOP = 640;
 
 /** How much lighter (above 0) or darker (below 0) the wall is at a point, given rough noise. */
 const SURFACES = {
@@ -39,7 +39,7 @@ const SURFACES = {
 
 function skewed(pen: Pen, draw: () => void): void {
 	pen.save();
-	pen.transform(1, 0.085, 0, 1, 0, 0);
+	pen.transform(1, 0.07, 0, 1, 0, 24);
 	draw();
 	pen.restore();
 }
@@ -47,22 +47,14 @@ function skewed(pen: Pen, draw: () => void): void {
 /** The shapes of light on the wall, centred on x = 0. They run on past the floor, which cuts them off. */
 const PATCHES = {
 	glow: () => undefined,
-	disc: pen => oval(pen, 0, PATCH_TOP + 500, 500),
+	disc: pen => oval(pen, 0, PATCH_TOP + 540, 540),
 	arch: pen => slab(pen, -370, PATCH_TOP, 740, 1400, [370, 370, 0, 0]),
 	arcade: pen => [-1, 0, 1].forEach(bay => slab(pen, bay * 640 - 285, PATCH_TOP, 570, 1400, [285, 285, 0, 0])),
 	doorway: pen => skewed(pen, () => pen.fillRect(-330, PATCH_TOP + 10, 660, 1400)),
-	beam: pen =>
-		polygon(pen, [
-			[-900, 420],
-			[-330, 420],
-			[1050, 1500],
-			[1050, 2100],
-			[-100, 2100],
-		]),
 	blinds: pen =>
 		skewed(pen, () => {
 			for (let y = PATCH_TOP + 20; y < 2100; y += 62) {
-				pen.fillRect(-560, y, 1120, 49);
+				pen.fillRect(-560, y, 1120, 52);
 			}
 		}),
 	panes: pen =>
@@ -98,9 +90,9 @@ function paintLight(pen: Pen, { tones, light, floor }: WallDesign, lightX: numbe
 	const flip = lightX < 540;
 	const patch = () => {
 		pen.fillStyle = across(pen, [
-			[-750, fade(tones.lit, 0.72)],
-			[0, fade(tones.lit, 0.97)],
-			[750, fade(tones.lit, 0.8)],
+			[-750, mix(tones.lit, tones.wall, 0.22)],
+			[0, tones.lit],
+			[750, mix(tones.lit, tones.wall, 0.12)],
 		]);
 		PATCHES[light](pen);
 	};
@@ -127,7 +119,7 @@ function paintLight(pen: Pen, { tones, light, floor }: WallDesign, lightX: numbe
 
 function leafShadows(make: LayerMaker, { leaves, tones, light }: WallDesign, lightX: number): Layer {
 	const flip = lightX < 540;
-	const box = { x: flip ? -130 : 400, y: 420, width: 810, height: 1100 };
+	const box = { x: flip ? -130 : 400, y: 520, width: 810, height: 1200 };
 	const layer = make.still('leaves', 0.75, box, { resolution: 0.3, blur: 8 }, (pen, random) => {
 		pen.fillStyle = light === 'glow' ? mix(tones.wall, tones.dark, 0.55) : tones.wall;
 		const bough = () => {
@@ -137,10 +129,10 @@ function leafShadows(make: LayerMaker, { leaves, tones, light }: WallDesign, lig
 				[190, 2.2],
 			] as const) {
 				const shape = leaves === 'palm' ? frond : twig;
-				stem(pen, random, 0, y, shape(random.between(430, 560), angle, -0.55));
+				stem(pen, random, 0, y, shape(random.between(480, 640), angle, -0.55));
 			}
 		};
-		at(pen, flip ? -110 : 1190, 680, bough, { flip });
+		at(pen, flip ? -110 : 1190, 800, bough, { flip });
 	});
 	return { ...layer, sway: 20, opacity: 0.6 };
 }
@@ -153,9 +145,9 @@ export function wallSet(design: WallDesign, { seed, lightX }: SetOptions): Stage
 		make.still('wall', 0.6, STAGE, { grain: GRAIN }, (pen, random) => paintWall(pen, random, design, lightX)),
 	];
 	if (light !== 'glow') {
-		const finish = { resolution: 0.4, blur: light === 'beam' ? 22 : 6, grain: GRAIN };
-		const patch = make.still('light', 0.7, band(400), finish, pen => paintLight(pen, design, lightX));
-		behind.push({ ...patch, sway: 16, shimmer: 0.1 });
+		const finish = { resolution: 0.4, blur: 6, grain: GRAIN, under: null };
+		const patch = make.still('light', 0.7, band(PATCH_TOP - 50), finish, pen => paintLight(pen, design, lightX));
+		behind.push({ ...patch, sway: 16, shimmer: 0.06 });
 	}
 	if (leaves) {
 		behind.push(leafShadows(make, design, lightX));
@@ -166,6 +158,6 @@ export function wallSet(design: WallDesign, { seed, lightX }: SetOptions): Stage
 		before: [dust(make, mix(tones.lit, '#ffffff', 0.5))],
 		inks: tones.inks,
 		lighting: { dark: tones.dark, mid: tones.wall, light: tones.lit },
-		person: { as: 'shadow', colour: mix(tones.wall, tones.dark, light === 'glow' ? 0.85 : 0.6) },
+		person: { as: 'shadow', colour: mix(tones.wall, tones.dark, 0.9) },
 	};
 }

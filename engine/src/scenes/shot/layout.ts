@@ -3,7 +3,7 @@ import { FRAME } from '../../render/frame';
 import type { Headline } from '../../script/types';
 import type { Typography } from '../story/direction';
 import type { Setup } from '../story/storyboard';
-import { fitText, type TextBlock, type TextRow } from '../type';
+import { fitText, type TextBlock, type TextLimits, type TextRow, type TextStyle } from '../type';
 import { BUTTON_RAIL, CAPTION_BOX, DISCLOSURE_BOX, HEADLINE_BOX, RAISED_CAPTION_BOX, SAFE_ZONE } from '../zones';
 import { enclosing, type Subject } from './subject';
 
@@ -11,7 +11,8 @@ import { enclosing, type Subject } from './subject';
 export const PRODUCT_PLAY = 18;
 const GAP = 26;
 const FRAME_MARGIN = 44;
-const PAIRED_WIDTH = 600;
+const PAIRED_WIDTH = 640;
+const PERSON_WIDTH = 480;
 /** A headline is set in a column beside a tall product only if that leaves both of them large. */
 const COLUMN_WIDTH = 400;
 const COLUMN_LEAST_SIZE = 88;
@@ -31,7 +32,8 @@ export interface Placement {
 export interface Layout {
 	/** The rows of each of the shot's headlines. */
 	headlines: PlacedRow[][];
-	captions: Box;
+	/** Null when the headlines spell out every word. */
+	captions: Box | null;
 	product: Placement | null;
 	productLeft: boolean;
 	/** The lowest point of any headline. */
@@ -45,17 +47,34 @@ export interface LayoutRequest {
 	role: Setup['product'];
 	productLeft: boolean;
 	tilt: number;
+	captioned: boolean;
 }
 
-export function setHeadline({ lead, punch }: Headline, typography: Typography, box: Box): PlacedRow[] {
+/** One row if that stays large, and otherwise rows of even length. */
+function fitEvenly(text: string, style: TextStyle, limits: TextLimits): TextBlock {
+	const single = fitText(text, style, { ...limits, maxRows: 1 });
+	let block = fitText(text, style, limits);
+	if (single.size >= block.size * 0.84) {
+		return single;
+	}
+	for (let width = block.width * 0.94; ; width *= 0.94) {
+		const narrower = fitText(text, style, { ...limits, width, maxSize: block.size, maxRows: block.rows.length });
+		if (narrower.size < block.size) {
+			return block;
+		}
+		block = narrower;
+	}
+}
+
+function setHeadline({ lead, punch }: Headline, typography: Typography, box: Box): PlacedRow[] {
 	const { width, height } = box;
 	const small = typography.lead === 'plain';
-	const leadLimits = { width, height: height * 0.42, maxSize: small ? 58 : 100, maxRows: width < 600 ? 2 : 1 };
-	const leadBlock = fitText(lead, { face: typography.lead, tracking: -0.015 }, leadLimits);
-	const drop = leadBlock.rows.length > 0 ? leadBlock.height + (small ? 20 : 12) : 0;
+	const leadLimits = { width, height: height * 0.48, maxSize: small ? 64 : 100, maxRows: 2, leading: 0.04 };
+	const leadBlock = fitEvenly(lead, { face: typography.lead, tracking: -0.015 }, leadLimits);
+	const drop = leadBlock.rows.length > 0 ? leadBlock.height + (small ? 22 : 16) : 0;
 	const style = { face: typography.punch, tracking: typography.tracking };
-	const limits = { width, height: height - drop, maxSize: 230, leading: 0.08 };
-	const punchBlock = fitText(typography.capitals ? punch.toUpperCase() : punch, style, limits);
+	const limits = { width, height: height - drop, maxSize: 230, leading: typography.capitals ? 0.08 : 0.13 };
+	const punchBlock = fitEvenly(typography.capitals ? punch.toUpperCase() : punch, style, limits);
 	const centred = typography.align === 'center' && width === HEADLINE_BOX.width;
 	const place = (block: TextBlock, top: number, part: keyof Headline) =>
 		block.rows.map(row => ({ ...row, part, x: box.x + (centred ? (width - row.width) / 2 : 0), y: top + row.y }));
@@ -119,7 +138,8 @@ function bottomOf(rows: PlacedRow[][]): number {
 }
 
 /** Puts type and product where neither covers the other, and where TikTok's own controls cover neither. */
-export function layOut({ headlines, typography, subject, role, productLeft, tilt }: LayoutRequest): Layout {
+export function layOut(request: LayoutRequest): Layout {
+	const { headlines, typography, subject, role, productLeft, tilt, captioned } = request;
 	const edges = { left: FRAME_MARGIN, right: FRAME.width - FRAME_MARGIN };
 	if (subject && role === 'closeUp') {
 		const top = RAISED_CAPTION_BOX.y + RAISED_CAPTION_BOX.height + GAP;
@@ -128,22 +148,33 @@ export function layOut({ headlines, typography, subject, role, productLeft, tilt
 		return { headlines: [], captions: RAISED_CAPTION_BOX, product, productLeft, typeBottom: top };
 	}
 	const rows = headlines.map(headline => setHeadline(headline, typography, HEADLINE_BOX));
-	const stacked = { headlines: rows, captions: CAPTION_BOX, product: null, productLeft, typeBottom: bottomOf(rows) };
+	const stacked = {
+		headlines: rows,
+		captions: captioned ? CAPTION_BOX : null,
+		product: null,
+		productLeft,
+		typeBottom: bottomOf(rows),
+	};
 	if (!subject || !role) {
 		return stacked;
 	}
 	const half = productLeft
-		? { right: edges.left + PAIRED_WIDTH, centreX: 310 }
+		? { right: edges.left + PAIRED_WIDTH, centreX: 290 }
 		: { left: edges.right - PAIRED_WIDTH, centreX: 730 };
 	const region = {
 		...edges,
 		centreX: 540,
 		...(role === 'paired' && half),
 		top: stacked.typeBottom + GAP,
-		bottom: CAPTION_BOX.y - GAP,
-		gravity: subject.stands ? 1 : 0.6,
+		bottom: captioned ? CAPTION_BOX.y - GAP : 1480,
+		gravity: !captioned ? 0.25 : subject.stands ? 1 : 0.8,
 	};
 	const product = placeProduct(subject, tilt, region);
+	const crowdsPerson = ({ box }: Placement) => role === 'paired' && box.x < PERSON_WIDTH;
+	if (!productLeft && crowdsPerson(product)) {
+		// The rail has pushed it to the middle.
+		return layOut({ ...request, productLeft: true });
+	}
 
 	const columnBox = { ...HEADLINE_BOX, width: COLUMN_WIDTH };
 	const columns = headlines.map(headline => setHeadline(headline, typography, columnBox));
@@ -156,7 +187,7 @@ export function layOut({ headlines, typography, subject, role, productLeft, tilt
 		centreX: 720,
 	});
 	const legible = columns.flat().every(row => row.size >= (row.part === 'punch' ? COLUMN_LEAST_SIZE : 46));
-	return headlines.length > 0 && legible && beside.scale >= product.scale * COLUMN_LEAST_GAIN
+	return headlines.length > 0 && legible && !crowdsPerson(beside) && beside.scale >= product.scale * COLUMN_LEAST_GAIN
 		? { ...stacked, headlines: columns, product: beside, productLeft: false, typeBottom: bottomOf(columns) }
 		: { ...stacked, product };
 }

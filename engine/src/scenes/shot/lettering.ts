@@ -1,16 +1,16 @@
 import { easeBackOut, easeExpOut } from 'd3-ease';
-import { itemAt } from '../../lists';
+
 import type { Draw } from '../../render/frame';
-import type { Headline, TimedLine } from '../../script/types';
+
 import { downwards, fillBox, line, strokeAsFill } from '../paint/brush';
 import { fade } from '../paint/colour';
-import { type Inks, isLightGround } from '../paint/finish';
+import type { Inks } from '../paint/finish';
 import { painted } from '../paint/picture';
 import { CREAM } from '../sets/palettes';
 import type { Typography } from '../story/direction';
-import type { Shot } from '../story/storyboard';
+import type { Title } from '../story/titles';
 import { measureRow, rowDraw } from '../type';
-import type { SceneInput } from '../types';
+
 import { ARROW_BOX, DISCLOSURE_BOX } from '../zones';
 import { eased, scaledAbout, shifted } from './camera';
 import type { PlacedRow } from './layout';
@@ -18,65 +18,8 @@ import { grown } from './subject';
 
 const ENTRANCE_SECONDS = 0.36;
 const ROW_DELAY_SECONDS = 0.07;
-/** A punch lands on its word, unless that would leave less than this to read it. */
-const READING_SECONDS = 1.1;
+
 const OUTLINE = '#0b0b0e';
-
-const TRIGGER_HEADLINES: readonly Headline[] = [
-	{ lead: 'find it', punch: 'tagged below' },
-	{ lead: 'see it in', punch: 'the tag' },
-	{ lead: 'tap the', punch: 'product tag' },
-];
-
-export interface Title extends Headline {
-	leadSec: number;
-	punchSec: number;
-}
-
-function spoken(text: string): string {
-	return text.toLowerCase().replace(/[^\p{L}\p{N}]/gu, '');
-}
-
-function landingSec(punch: string, { words, startSec }: TimedLine): number {
-	const said = words.find((_, start) =>
-		spoken(words.slice(start).reduce((text, word) => text + word.text, '')).startsWith(spoken(punch)),
-	);
-	return said?.startSec ?? startSec;
-}
-
-/** A trigger's headline always says where the product is. */
-function headlineOf({ lines }: SceneInput, position: number): Headline | null {
-	const { roles, headline } = itemAt(lines, position);
-	if (!roles.includes('trigger')) {
-		return headline;
-	}
-	const earlier = lines.slice(0, position).filter(other => other.roles.includes('trigger')).length;
-	return earlier === 0 && headline
-		? { lead: 'tagged below', punch: headline.punch }
-		: itemAt(TRIGGER_HEADLINES, Math.min(earlier, TRIGGER_HEADLINES.length - 1));
-}
-
-/** The headlines that a shot shows, each until the next. */
-export function titlesOf(shot: Shot, input: SceneInput): Title[] {
-	const titles = shot.lines.flatMap(position => {
-		const headline = headlineOf(input, position);
-		if (!headline) {
-			return [];
-		}
-		const said = itemAt(input.lines, position);
-		// The hook's question is whole in the first frame.
-		const leadSec = position === 0 ? -1 : said.startSec - 0.06;
-		const latest =
-			position === 0 ? -1 : Math.min(said.endSec, shot.continues ? Infinity : shot.endSec) - READING_SECONDS;
-		const punchSec = Math.max(leadSec, Math.min(landingSec(headline.punch, said) - 0.06, latest));
-		return { ...headline, leadSec, punchSec };
-	});
-	const { displayName } = input.script;
-	const namesProduct = shot.product === 'hero' || (!input.product.photo && ['reveal', 'closeUp'].includes(shot.moment));
-	return titles.length === 0 && namesProduct && displayName
-		? [{ lead: '', punch: displayName, leadSec: shot.startSec, punchSec: shot.startSec }]
-		: titles;
-}
 
 function entering(draw: Draw, row: PlacedRow, entrance: Typography['entrance'], seconds: number): Draw {
 	const share = eased(seconds, ENTRANCE_SECONDS, easeExpOut);
@@ -114,10 +57,12 @@ export function headlineDraws(
 	});
 }
 
-export function disclosureDraw(inks: Inks, align: Typography['align']): Draw {
-	const row = measureRow('AI-generated', { face: 'plain', tracking: 0.02 }, 26);
-	const x = DISCLOSURE_BOX.x + (align === 'center' ? (DISCLOSURE_BOX.width - row.width) / 2 : 0);
-	return rowDraw(row, { color: inks.text }, { x, y: DISCLOSURE_BOX.y });
+export function disclosureDraw(inks: Inks): Draw {
+	return rowDraw(
+		measureRow('AI-generated', { face: 'plain', tracking: 0.02 }, 26),
+		{ color: inks.text },
+		DISCLOSURE_BOX,
+	);
 }
 
 /** The inks of type over a clip. Even a white clip is dark enough under the scrim. */
@@ -136,8 +81,7 @@ export function scrimDraw(typeBottom: number): Draw {
 }
 
 /** A drawn arrow that writes itself on, then nods toward the product tag. */
-export function arrowDraw(inks: Inks, fallback: string, seconds: number): Draw {
-	const colour = isLightGround(inks) ? fallback : inks.accent;
+export function arrowDraw(colour: string, seconds: number): Draw {
 	const arrow = painted(['arrow', colour], ARROW_BOX, { resolution: 1 }, pen => {
 		pen.translate(ARROW_BOX.x, ARROW_BOX.y);
 		for (const [style, width] of [[OUTLINE, 28] as const, [colour, 16] as const]) {

@@ -1,16 +1,29 @@
-import { clamp } from '../../geometry';
+import { type Box, clamp } from '../../geometry';
 import { type Draw, FRAME } from '../../render/frame';
-import { actionLayout, figureDraw, type FigureLook, type Point } from '../figure';
+import { type ActionLayout, actionLayout, figureDraw, type FigureLook, type Point } from '../figure';
 import type { StageSet } from '../sets/types';
 import type { Shot } from '../story/storyboard';
 import { FLOOR_Y } from '../zones';
 import { type Camera, seenAt } from './camera';
 import type { Layout } from './layout';
 
+/** Actions are measured at this height, and sizes below are multiples of it. */
 const MEASURE = 1000;
-/** Against a wall with no floor, the shadow can be larger. */
-const LOW_FLOOR_Y = 1800;
-const HIGHEST_HEAD = 520;
+const SMALLEST = 0.76;
+const LARGEST = 1.45;
+const CLOSEST = 2.3;
+/** Sizes come in steps, so that shots share their sprites. */
+const SIZE_STEP = 0.04;
+/** Against a background with no floor, the person can be larger. */
+const LOW_FLOOR_Y = 1810;
+const HIGHEST_HEAD = 540;
+/** In a patch of light, or seen close, the person keeps below this. */
+const LIT_FROM_Y = 710;
+/** A face stays above the captions. */
+const LOWEST_FACE_Y = 980;
+/** How far a swinging limb or a prop may pass behind a product that stands, and one that floats. */
+const OVERLAP = { standing: 190, floating: 400 };
+const EDGE = 24;
 
 export interface StagedPerson {
 	/** Pixels a second at which the camera tracks with them. */
@@ -18,12 +31,54 @@ export interface StagedPerson {
 	draws(camera: Camera): Draw[];
 }
 
-/** Where the person stands, and so where the set must put its light. */
+/** The action spreads along the ground, with a dog or a chair, say, where a plinth would hide it. */
+export function needsFloor({ person, direction }: Shot): boolean {
+	const bounds = person && actionLayout(direction.person, person.action, { height: MEASURE, facing: 'left' }).bounds;
+	return bounds !== null && bounds.width > bounds.height * 0.95;
+}
+
+/** About where the person stands, and so where the set must put its light. */
 export function personX(shot: Shot, layout: Layout): number {
 	if (!shot.person || !layout.product) {
-		return 540;
+		return FRAME.width / 2;
 	}
-	return layout.productLeft ? 770 : 290;
+	const aside = needsFloor(shot) ? 110 : 240;
+	return FRAME.width / 2 + (layout.productLeft ? aside : -aside);
+}
+
+function hasFloor({ set }: Shot): boolean {
+	return set.kind === 'place' || (set.kind === 'wall' && set.floor);
+}
+
+/** How large the person is, and where: below the headline, beside the product and inside the frame. */
+function framePerson(
+	shot: Shot,
+	layout: Layout,
+	{ bounds, body, head }: ActionLayout,
+): { size: number; anchor: Point } {
+	const close = shot.person?.close;
+	const lit = close || (shot.set.kind === 'wall' && shot.set.light !== 'glow');
+	const top = Math.max(layout.typeBottom + 50, lit ? LIT_FROM_Y : HIGHEST_HEAD);
+	const floor = hasFloor(shot) ? FLOOR_Y : LOW_FLOOR_Y;
+	const product = layout.product?.box;
+	const free = product ? (layout.productLeft ? FRAME.width - product.x - product.width : product.x) : FRAME.width;
+	const middle = product && layout.productLeft ? FRAME.width - free / 2 : free / 2;
+	const stepped = (size: number) => Math.floor(size / SIZE_STEP) * SIZE_STEP;
+	if (close) {
+		const size = stepped(clamp((LOWEST_FACE_Y - top) / (head.y - bounds.y), SMALLEST, CLOSEST));
+		// A person alone has more room in front of their face than behind it.
+		const lookRoom = product ? 0 : clamp(-(bounds.x + bounds.width / 2 - head.x) * size, -200, 200);
+		return { size, anchor: { x: middle + lookRoom - head.x * size, y: Math.max(floor, top - bounds.y * size) } };
+	}
+	const overlap = layout.product?.tilt ? OVERLAP.floating : OVERLAP.standing;
+	const room = Math.min(FRAME.width - 2 * EDGE, needsFloor(shot) ? FRAME.width : free + overlap);
+	const size = stepped(Math.min((floor - top) / -bounds.y, clamp(room / bounds.width, SMALLEST, LARGEST)));
+	const inFrame = (x: number, part: Box) =>
+		clamp(x, EDGE - part.x * size, FRAME.width - EDGE - (part.x + part.width) * size);
+	return {
+		size,
+		anchor: { x: inFrame(inFrame(middle - (bounds.x + bounds.width / 2) * size, bounds), body), y: floor },
+	};
 }
 
 export function stagePerson(shot: Shot, layout: Layout, set: StageSet): StagedPerson {
@@ -32,48 +87,23 @@ export function stagePerson(shot: Shot, layout: Layout, set: StageSet): StagedPe
 	}
 	const { action, close } = shot.person;
 	const { person, productLeft } = shot.direction;
-	const paired = layout.product !== null;
-	const facesLeft = paired ? layout.productLeft : productLeft === Boolean(shot.swapped);
-	const framing = { facing: facesLeft ? 'left' : 'right', crop: close ? 'waistUp' : undefined } as const;
-	const { bounds, body, head } = actionLayout(person, action, { ...framing, height: MEASURE });
-
-	const hasFloor = shot.set.kind === 'place' || (shot.set.kind === 'wall' && shot.set.floor);
-	const baseY = close ? FRAME.height + 20 : hasFloor ? FLOOR_Y : LOW_FLOOR_Y;
-	const lit = shot.set.kind === 'wall' && shot.set.light !== 'glow';
-	const top = Math.max(layout.typeBottom + 50, lit ? 700 : HIGHEST_HEAD + (close ? 110 : 0));
-	const widest = close ? (paired ? 900 : 1150) : paired ? 860 : 1060;
-	const scale = Math.min((baseY - top) / -bounds.y, widest / (close ? body : bounds).width, close ? 2.9 : 1.45);
-	// In steps, so that shots share their sprites.
-	const height = Math.floor((scale * MEASURE) / 40) * 40;
-	const size = height / MEASURE;
-
-	const centre = close
-		? (head.x + body.x + body.width / 2) / 2
-		: paired
-			? body.x + body.width / 2
-			: bounds.x + bounds.width / 2;
-	const wanted = personX(shot, layout) - centre * size;
-	const x = close ? wanted : clamp(wanted, 30 - body.x * size, FRAME.width - 30 - (body.x + body.width) * size);
-	const anchor: Point = { x, y: baseY };
-
+	const facing = (layout.product ? layout.productLeft : productLeft) ? 'left' : 'right';
+	const { size, anchor } = framePerson(shot, layout, actionLayout(person, action, { facing, height: MEASURE }));
 	const shadow = set.person.as === 'shadow';
-	const look: FigureLook = {
-		...framing,
-		height,
+	const plain: FigureLook = {
+		facing,
+		height: Math.round(size * MEASURE),
 		color: set.person.colour,
-		blur: close ? 6 : shadow ? 4 : 2.5,
-		rim: shadow ? undefined : { color: set.lighting.light, from: framing.facing },
+		blur: shadow ? 3.5 : 2,
 	};
-	const { groundSpeed, seconds: loop } = actionLayout(person, action, look);
+	const look = shadow ? plain : { ...plain, rim: { color: set.lighting.light, from: facing } as const };
 	return {
-		speed: groundSpeed * (close ? 0.4 : 1),
+		speed: actionLayout(person, action, look).groundSpeed * (close ? 0.5 : 1),
 		draws(camera) {
-			const seconds = ((camera.seconds % loop) + loop) % loop;
-			const figure = figureDraw(person, action, seconds, look, anchor);
-			const draws = [{ ...figure, opacity: shadow ? 0.92 : 1 }];
-			if (hasFloor && !close) {
-				const cast = figureDraw(person, action, seconds, { ...look, rim: undefined, blur: 12, flipped: true }, anchor);
-				draws.unshift({ ...cast, y: baseY + (cast.y - baseY) * 0.55, height: cast.height * 0.55, opacity: 0.5 });
+			const draws = [figureDraw(person, action, camera.seconds, look, anchor)];
+			if (hasFloor(shot) && anchor.y < FRAME.height) {
+				const cast = figureDraw(person, action, camera.seconds, { ...plain, blur: 12, flipped: true }, anchor);
+				draws.unshift({ ...cast, height: cast.height * 0.55, opacity: 0.5 });
 			}
 			return draws.map(draw => seenAt(draw, shadow ? 0.7 : 1, camera));
 		},

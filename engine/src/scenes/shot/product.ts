@@ -9,7 +9,7 @@ import type { StageSet } from '../sets/types';
 import type { Plinth } from '../story/direction';
 import { type Camera, scaledAbout, shifted } from './camera';
 import { type Placement, PRODUCT_PLAY } from './layout';
-import { plinthDraw } from './plinth';
+import { counterDraw, plinthDraw } from './plinth';
 import { grown, type Subject } from './subject';
 
 const PAPER = '#fbf8f2';
@@ -46,12 +46,40 @@ async function paintSubject(
 	at(pen, box.x + box.width / 2, box.y + box.height / 2, draw, { angle: tilt });
 }
 
+/** What is under the product: `podium` is a group of plinths, and `hover` the same with the product afloat above. */
+export type Support = 'none' | 'plinth' | 'table' | 'podium' | 'counter' | 'hover';
+
+const HOVER_Y = 1400;
+
+function supportDraw({ support, plinth, placement, set, lightFromLeft }: ProductStaging): Draw | null {
+	if (!set || support === 'none') {
+		return null;
+	}
+	const { x, y, width, height } = placement.box;
+	const footing = { x: x + width / 2, y: y + height, width, height, lightFromLeft, touches: true };
+	const solid = plinth === 'table' ? 'column' : plinth;
+	switch (support) {
+		case 'counter':
+			return counterDraw(footing, set.lighting);
+		case 'hover':
+			return plinthDraw(
+				solid,
+				{ ...footing, y: HOVER_Y, width: Math.min(width, 560), touches: false },
+				set.lighting,
+				true,
+			);
+		default:
+			return plinthDraw(support === 'table' ? support : solid, footing, set.lighting, support === 'podium');
+	}
+}
+
 export interface ProductStaging {
 	subject: Subject;
 	placement: Placement;
 	assetDir: string;
 	/** Null over a clip, whose light and floor are unknown. */
 	set: StageSet | null;
+	support: Support;
 	plinth: Plinth;
 	lightFromLeft: boolean;
 }
@@ -62,7 +90,7 @@ export function stageProduct(staging: ProductStaging): (camera: Camera) => Draw[
 	const { box } = placement;
 	const name = [subject.asset, placement];
 	const base = { x: box.x + box.width / 2, y: box.y + box.height };
-	const standing = set && subject.stands && placement.tilt === 0;
+	const standing = set && staging.support !== 'none' && staging.support !== 'hover';
 	const canvas = {
 		x: Math.floor(box.x) - 2,
 		y: Math.floor(box.y) - 2,
@@ -90,7 +118,7 @@ export function stageProduct(staging: ProductStaging): (camera: Camera) => Draw[
 			const radius = box.width / 2 + 250;
 			glow(pen, base.x, base.y - box.height / 2, radius, set.lighting.light, 0.5, (box.height / 2 + 250) / radius);
 		});
-	const plinth = standing && plinthDraw(staging.plinth, { ...base, width: box.width, lightFromLeft }, set.lighting);
+	const support = supportDraw(staging);
 
 	return ({ seconds, progress, pan, jolt }) => {
 		const slide = Math.tanh(pan / 50) * (PRODUCT_PLAY - 2);
@@ -101,8 +129,8 @@ export function stageProduct(staging: ProductStaging): (camera: Camera) => Draw[
 		return [
 			...(halo && !onWall ? [halo] : []),
 			...(standing && !onWall ? [] : [moved(shadow)]),
-			// The plinth keeps its height, so that it always reaches the foot of the frame.
-			...(plinth ? [{ ...moved(plinth), y: plinth.y, height: plinth.height }] : []),
+			// A support only slides, so that it always reaches the edges of the frame.
+			...(support ? [shifted(support, slide, 0)] : []),
 			moved(product),
 		];
 	};

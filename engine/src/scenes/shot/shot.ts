@@ -1,15 +1,16 @@
 import { itemAt } from '../../lists';
 import type { Draw, Film } from '../../render/frame';
-import { buildSet } from '../sets';
+import { buildSet, isRoom } from '../sets';
 import type { StageSet } from '../sets/types';
 import type { Shot } from '../story/storyboard';
+import { isBookend, spelledOut, type Title, titlesOf } from '../story/titles';
 import { captionDraws } from '../type';
 import type { SceneInput } from '../types';
 import { cameraAt, layerDraws } from './camera';
 import { layOut, type Layout } from './layout';
-import { arrowDraw, disclosureDraw, headlineDraws, scrimDraw, scrimInks, type Title, titlesOf } from './lettering';
-import { personX, stagePerson } from './person';
-import { stageProduct } from './product';
+import { arrowDraw, disclosureDraw, headlineDraws, scrimDraw, scrimInks } from './lettering';
+import { needsFloor, personX, stagePerson } from './person';
+import { stageProduct, type Support } from './product';
 import { type Subject, subjectOf } from './subject';
 
 const TILT = 0.1;
@@ -19,37 +20,54 @@ export interface ShotPlan {
 	titles: Title[];
 	subject: Subject | null;
 	layout: Layout;
+	support: Support;
 	set: StageSet;
 }
 
+function supportOf(shot: Shot, subject: Subject | null): Support {
+	const { moment, person, product, direction } = shot;
+	if (!subject?.stands) {
+		return product === 'hero' ? 'hover' : 'none';
+	}
+	if (moment === 'reveal' || moment === 'detail') {
+		return 'counter';
+	}
+	if (['hook', 'loop', 'closeUp'].includes(moment) || person?.close || needsFloor(shot)) {
+		return 'none';
+	}
+	const slender = shot.set.kind === 'place' && (isRoom(shot.set.name) || direction.plinth === 'table');
+	return product === 'hero' ? 'podium' : slender ? 'table' : 'plinth';
+}
+
 export function planShot(shot: Shot, input: SceneInput): ShotPlan {
-	const { direction, moment } = shot;
+	const { direction } = shot;
 	const subject = input.product.photo && subjectOf(input.product.photo);
 	const titles = shot.product === 'closeUp' ? [] : titlesOf(shot, input);
 	const productLeft = direction.productLeft !== Boolean(shot.swapped);
-	const floats = !subject?.stands || ['hook', 'loop', 'closeUp'].includes(moment);
-	// A long product loses more size to a tilt than a compact one, and a print looks best nearly straight.
-	const lean = subject?.border || shot.product === 'closeUp' ? TILT / 2 : TILT;
-	const request = {
+	const support = supportOf(shot, subject);
+	// A tilt costs a wide product more of its size, and a print or a close-up looks best nearly straight.
+	const slim = subject && !subject.border && subject.height > subject.width * 1.3;
+	const lean = (slim && shot.product !== 'closeUp' ? TILT : TILT / 2) * (productLeft ? -1 : 1);
+	const bookend = isBookend(shot, input);
+	// Both ends are laid out with both headlines, so that the last frame has the product where the first has it.
+	const ends = bookend ? [0, -1].map(end => spelledOut(itemAt(input.script.lines, end))) : [];
+	const layout = layOut({
+		headlines: [...titles, ...ends],
 		typography: direction.typography,
 		subject,
 		role: shot.product,
 		productLeft,
-		tilt: floats ? lean * (productLeft ? -1 : 1) : 0,
-	};
-	// The last shot is laid out with the hook's headline too, so that the product is where the first frame has it.
-	const bookends =
-		moment === 'hook' || moment === 'loop'
-			? [0, -1].flatMap(end => itemAt(input.script.lines, end).headline ?? [])
-			: [];
-	const layout = layOut({ ...request, headlines: [...titles, ...bookends] });
-	const set = buildSet(shot.set, { seed: direction.seed, lightX: personX(shot, layout) });
-	return { titles, subject, layout, set };
+		tilt: support === 'none' || support === 'hover' ? lean : 0,
+		captioned: !bookend,
+	});
+	const defocus = shot.person?.close ? 11 : layout.product ? 5 : 0;
+	const set = buildSet(shot.set, { seed: direction.seed, lightX: personX(shot, layout), defocus });
+	return { titles, subject, layout, support, set };
 }
 
 /** The draws of one shot at any time in the ad. */
 export function shotFilm(shot: Shot, input: SceneInput): Film {
-	const { titles, subject, layout, set } = planShot(shot, input);
+	const { titles, subject, layout, support, set } = planShot(shot, input);
 	const { direction } = shot;
 	const drawsSet = input.layers === 'all' || input.layers === 'backdrop';
 	const inks = drawsSet ? set.inks : scrimInks(direction.main.accent);
@@ -61,6 +79,7 @@ export function shotFilm(shot: Shot, input: SceneInput): Film {
 					placement: layout.product,
 					assetDir: input.assetDir,
 					set: drawsSet ? set : null,
+					support,
 					plinth: direction.plinth,
 					lightFromLeft: !layout.productLeft,
 				})
@@ -71,12 +90,13 @@ export function shotFilm(shot: Shot, input: SceneInput): Film {
 		const title = titles[showing];
 		const said = input.lines.findLast(line => line.startSec - 0.06 <= seconds);
 		const { lines, voiced } = input;
+		const box = layout.captions;
 		const points = said?.roles.includes('trigger') && shot.product !== 'closeUp';
 		return [
-			disclosureDraw(inks, 'left'),
+			disclosureDraw(inks),
 			...(title ? headlineDraws(title, itemAt(layout.headlines, showing), direction.typography, inks, seconds) : []),
-			...captionDraws({ lines, seconds, box: layout.captions, voiced, accent: CAPTION_ACCENT }),
-			...(said && points ? [arrowDraw(inks, CAPTION_ACCENT, seconds - said.startSec + 0.08)] : []),
+			...(box ? captionDraws({ lines, seconds, box, voiced, accent: CAPTION_ACCENT }) : []),
+			...(said && points ? [arrowDraw(CAPTION_ACCENT, seconds - said.startSec + 0.08)] : []),
 		];
 	}
 

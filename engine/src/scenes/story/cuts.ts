@@ -4,11 +4,11 @@ import { estimateSeconds } from '../../script/planning';
 import type { DraftLine, TimedLine } from '../../script/types';
 
 const SHORTEST_SECONDS = 1.25;
-const LONGEST_SECONDS = 3.1;
+const LONGEST_SECONDS = 3.3;
 /** A cut this near to the edge of a scene moves onto it, so that a new take leaves no sliver of the old one. */
 const SNAP_SECONDS = 0.3;
 /** The picture changes just before the first word, as editors cut. */
-const LEAD_SECONDS = 0.06;
+export const LEAD_SECONDS = 0.06;
 
 /** A stretch of the ad between two cuts. */
 export interface Span {
@@ -17,8 +17,10 @@ export interface Span {
 	order: number;
 	/** The positions of the lines that are heard in it. */
 	lines: number[];
-	/** It is the second half of a long line. */
-	continues: boolean;
+	/** A long line is cut in two. */
+	half: 'first' | 'second' | null;
+	/** How long it should last, judged from the script alone. */
+	weight: number;
 	startSec: number;
 	endSec: number;
 }
@@ -40,23 +42,32 @@ function snapped(seconds: number): number {
 /** Which lines share a span follows from the script alone, so the voiced and the silent ad have the same shots. */
 export function cutIntoSpans(script: readonly DraftLine[], timed: readonly TimedLine[]): Span[] {
 	const spans: Omit<Span, 'endSec'>[] = [];
-	function open(position: number, startSec: number, continues: boolean): void {
+	function open(position: number, startSec: number, weight: number, half: Span['half']): void {
 		const { beat } = itemAt(script, position);
 		const order = spans.filter(span => span.beat === beat).length;
-		spans.push({ beat, order, lines: [position], continues, startSec: position || continues ? snapped(startSec) : 0 });
+		spans.push({
+			beat,
+			order,
+			lines: [position],
+			half,
+			weight,
+			startSec: position ? snapped(startSec) : 0,
+		});
 	}
 	script.forEach((line, position) => {
 		const current = spans.at(-1);
 		const seconds = estimateSeconds(line.text);
-		const soFar = current?.lines.reduce((sum, earlier) => sum + estimateSeconds(itemAt(script, earlier).text), 0) ?? 0;
+		const soFar = current?.weight ?? 0;
 		const joins = soFar < SHORTEST_SECONDS && soFar + seconds <= LONGEST_SECONDS && !line.roles.includes('loopBack');
-		if (current && joins && current.beat === line.beat) {
+		if (current && !current.half && joins && current.beat === line.beat) {
 			current.lines.push(position);
+			current.weight += seconds;
 			return;
 		}
-		open(position, itemAt(timed, position).startSec, false);
-		if (seconds > LONGEST_SECONDS && position > 0 && !line.roles.includes('loopBack')) {
-			open(position, middleOf(itemAt(timed, position)), true);
+		const splits = seconds > LONGEST_SECONDS && position > 0 && !line.roles.includes('loopBack');
+		open(position, itemAt(timed, position).startSec, splits ? seconds / 2 : seconds, splits ? 'first' : null);
+		if (splits) {
+			open(position, middleOf(itemAt(timed, position)), seconds / 2, 'second');
 		}
 	});
 	return spans.map((span, position) => ({ ...span, endSec: spans[position + 1]?.startSec ?? AD_SECONDS }));

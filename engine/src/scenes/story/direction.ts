@@ -2,6 +2,7 @@ import { oklch } from 'culori';
 import { itemAt } from '../../lists';
 import type { ProductReading } from '../../product/types';
 import { seededRandom } from '../../random';
+import type { ProductKind } from '../../script/types';
 import { castPerson, type Person } from '../figure';
 import { mix } from '../paint/colour';
 import { COLD_LIGHTS, type Colourway, COLOURWAYS, CREAM, type SkyName } from '../sets/palettes';
@@ -39,6 +40,7 @@ export interface Direction {
 	second: Colourway;
 	/** Pale walls with dark type, in place of deep ones with light type. */
 	highKey: boolean;
+	secondHighKey: boolean;
 	cold: WallTones;
 	skies: SkyName[];
 	surfaces: WallDesign['surface'][];
@@ -98,6 +100,9 @@ const MOODS: Record<Mood, MoodBoard> = {
 	},
 };
 
+/** Who is cast when the brief names no audience. Any other kind of product is for anyone. */
+const USUAL_BUYER: Partial<Record<ProductKind, 'woman'>> = { makeup: 'woman', hair: 'woman', jewellery: 'woman' };
+
 const STRONG_CHROMA = 0.075;
 const DARK_PRODUCT = 0.42;
 const PALE_PRODUCT = 0.74;
@@ -141,16 +146,13 @@ function colourOrder(favourites: Colourway[]): Colourway[] {
 	return order;
 }
 
-export function wallTones(
-	{ shade, deep, vivid, pale, lit, accent }: Colourway,
-	highKey: boolean,
-	soft: boolean,
-): WallTones {
-	if (highKey) {
+export function wallTones(colourway: Colourway, highKey: boolean, soft: boolean): WallTones {
+	const { shade, deep, vivid, pale, lit, accent, paleOnly } = colourway;
+	if (highKey || paleOnly) {
 		const inks = { text: shade, accent: mix(deep, shade, 0.45), ground: pale };
 		return {
-			dark: mix(deep, vivid, 0.35),
-			wall: mix(pale, vivid, soft ? 0.14 : 0.3),
+			dark: deep,
+			wall: mix(pale, vivid, soft ? 0.08 : 0.26),
 			lit: mix(lit, '#ffffff', 0.6),
 			inks,
 		};
@@ -164,17 +166,23 @@ export function directAd({ brief, product, script }: AdInput, take: number): Dir
 	const world = WORLDS[script.buyer.ritual];
 	const mood = MOODS[world.mood];
 	const { hues, lightness } = readPalette(product);
-	const own = hues.slice(0, 2).map(nearestColourway);
-	const opposite = hues.slice(0, 1).map(hue => nearestColourway(hue + random.pick([150, 180, 210])));
-	const ofRitual = random.shuffle(world.colours).map(name => COLOURWAYS[name]);
-	const order = colourOrder([...random.shuffle([...own, ...opposite]), ...ofRitual]);
+	const [ownHue] = hues;
+	const opposite = hues.slice(0, 1).map(hue => nearestColourway(hue + random.pick([140, 180, 220])));
+	// The ad opens on a colour that the product stands out from, and comes to the product's own colour second.
+	const contrasting = random
+		.shuffle([...opposite, ...hues.slice(1, 2).map(nearestColourway), ...world.colours.map(name => COLOURWAYS[name])])
+		.filter(({ hue }) => ownHue === undefined || hueGap(hue, ownHue) >= 50);
+	const order = colourOrder(contrasting.toSpliced(1, 0, ...hues.slice(0, 1).map(nearestColourway)));
 	const colours = rotated(order, take * 2);
-	const suits = (sky: SkyName) => Number(itemAt(order, 0).skies.includes(sky));
+	const suits = (sky: SkyName) => Number(itemAt(order, 1).skies.includes(sky));
 	const skies = random.shuffle(world.skies).sort((a, b) => suits(b) - suits(a));
 	const chance = lightness < DARK_PRODUCT ? 1 : lightness > PALE_PRODUCT ? 0 : mood.highKeyChance;
 	const { shade, deep, lit } = itemAt(rotated(random.shuffle(COLD_LIGHTS), take), 0);
 	return {
-		person: castPerson(script.buyer, seededRandom('person', brief.productName, brief.seed)),
+		person: castPerson(
+			{ ...script.buyer, gender: script.buyer.gender ?? USUAL_BUYER[script.kind] ?? null },
+			seededRandom('person', brief.productName, brief.seed),
+		),
 		typography: {
 			...PAIRINGS[random.pick(mood.pairings)],
 			align: random.pick(['left', 'left', 'center']),
@@ -188,10 +196,11 @@ export function directAd({ brief, product, script }: AdInput, take: number): Dir
 		main: itemAt(colours, 0),
 		second: itemAt(colours, 1),
 		highKey: random.next() < chance,
+		secondHighKey: lightness <= PALE_PRODUCT && (hues.length > 0 || random.next() < 0.5),
 		cold: { dark: shade, wall: deep, lit, inks: { text: CREAM, accent: mix(lit, '#ffffff', 0.5), ground: deep } },
 		skies: rotated(skies, take),
 		surfaces: rotated(random.shuffle(mood.surfaces), take),
-		windows: rotated(random.shuffle(['arch', 'panes', 'disc', 'doorway', 'arcade', 'blinds'] as const), take),
+		windows: rotated(random.shuffle(['arch', 'panes', 'disc', 'doorway', 'arcade'] as const), take),
 		leaves: random.pick(mood.leaves),
 		productLeft: random.next() < 0.5 === (take % 2 === 0),
 	};

@@ -1,7 +1,8 @@
 import { type BeatName, SCENE_SECONDS } from '@adstudio/contract';
 import { itemAt } from '../../lists';
-import { type ActionName, RITUAL_ACTIONS, type RitualActions } from '../figure';
-import { isRoom, type SetDesign } from '../sets';
+import type { Script } from '../../script/types';
+import { type ActionName, describeAction, RITUAL_ACTIONS, type RitualActions } from '../figure';
+import { isRoom, type PlaceName, type SetDesign } from '../sets';
 import type { WallDesign } from '../sets/wall';
 import type { SceneInput } from '../types';
 import { cutIntoSpans, type Span } from './cuts';
@@ -24,40 +25,15 @@ export interface Shot extends Span, Setup {
 /** A shot that shows for less than this in a regenerated scene just runs on from its neighbour. */
 const RETAKE_SECONDS = 0.9;
 
-/** What needs furniture or a room, and so stays in the ritual's own place. */
-const ROOTED: readonly ActionName[] = [
-	'punchBag',
-	'openCurtains',
-	'read',
-	'cook',
-	'bench',
-	'deskFlow',
-	'closeLaptop',
-	'sketch',
-	'sweep',
-	'game',
-	'gameWin',
-	'besideCar',
-];
-const TRAVELLING: readonly ActionName[] = [
-	'walk',
-	'run',
-	'hike',
-	'stride',
-	'walkWithBag',
-	'dogWalk',
-	'walkWithChild',
-	'suitcase',
-	'headphoneWalk',
-	'carryPlant',
-];
+/** A hook whose action is one of these takes the ritual's next, as the product would hide what matters in them. */
+const CROWDED: readonly ActionName[] = ['punchBag', 'openCurtains', 'besideCar'];
 
 function nth<Item>(items: readonly Item[], position: number): Item {
 	return itemAt(items, position % items.length);
 }
 
 function setups(direction: Direction, actions: RitualActions, take: number) {
-	const { main, second, highKey, world, surfaces, windows, leaves } = direction;
+	const { main, second, highKey, secondHighKey, world, surfaces, windows, leaves } = direction;
 	const becomes = (position: number) => nth(actions.becomes, position);
 	const whole = (action: ActionName) => ({ action, close: false });
 	const close = (action: ActionName) => ({ action, close: true });
@@ -70,17 +46,21 @@ function setups(direction: Direction, actions: RitualActions, take: number) {
 		return { kind: 'lens', name: nth(world.views, position + take), colourway };
 	}
 	function place(position: number, action: ActionName): Pick<Setup, 'set' | 'person'> {
-		const wanted = rotated(world.places, ROOTED.includes(action) ? 0 : position + (position ? take : 0));
-		const walkable = wanted.find(name => !isRoom(name) || name === 'terminal');
-		const name = (TRAVELLING.includes(action) && walkable) || itemAt(wanted, 0);
-		const sky = nth(direction.skies, position === 1 ? 1 : 0);
+		const { setting, travels } = describeAction(action);
+		const suits = (name: PlaceName) =>
+			travels || setting === 'outdoors' ? !isRoom(name) || name === 'terminal' : !setting || isRoom(name);
+		// The ritual's own action stays in the place that the script speaks of.
+		const wanted = rotated(world.places, action === becomes(0) && !travels ? 0 : position + take);
+		const name = wanted.find(suits) ?? itemAt(wanted, 0);
+		const sky = nth(direction.skies, position);
 		return { set: { kind: 'place', name, sky, colourway: main }, person: whole(action) };
 	}
+	const heading = actions.becomes.find(action => describeAction(action).travels) ?? 'stride';
 	const cold = (light: WallDesign['light'], floor: boolean) =>
 		wall(main, false, { tones: direction.cold, light, floor });
 	const hook: Setup = {
 		set: wall(main, highKey, { surface: nth(surfaces, 0) }),
-		person: whole(becomes(0)),
+		person: whole(becomes(CROWDED.includes(becomes(0)) ? 1 : 0)),
 		product: 'paired',
 	};
 	return {
@@ -102,15 +82,19 @@ function setups(direction: Direction, actions: RitualActions, take: number) {
 			product: 'paired',
 			swapped: true,
 		},
-		reveal: { set: wall(main, highKey, { light: 'beam', surface: nth(surfaces, 1) }), person: null, product: 'hero' },
-		wonder: { set: lens(0, second), person: close('standTall'), product: 'paired' },
+		reveal: {
+			set: wall(main, highKey, { light: nth(windows, 3), surface: nth(surfaces, 1) }),
+			person: null,
+			product: 'hero',
+		},
+		wonder: { set: lens(0, second), person: close('walk'), product: 'paired' },
 		world: { ...place(0, becomes(0)), product: null },
 		worldClose: { ...place(0, becomes(0)), person: close(becomes(0)), product: null, swapped: true },
 		elsewhere: { ...place(1, becomes(1)), product: 'paired', swapped: true },
-		further: { ...place(2, becomes(2)), product: 'paired' },
+		further: { ...place(2, heading), product: 'paired' },
 		closeUp: { set: lens(1, main), person: null, product: 'closeUp' },
 		stillLife: {
-			set: wall(second, highKey, { surface: nth(surfaces, 2), leaves: leaves ?? 'palm' }),
+			set: wall(second, secondHighKey, { surface: nth(surfaces, 2), leaves }),
 			person: null,
 			product: 'hero',
 			swapped: true,
@@ -121,18 +105,20 @@ function setups(direction: Direction, actions: RitualActions, take: number) {
 			product: 'closeUp',
 			swapped: true,
 		},
-		portrait: { set: lens(0, main), person: close(becomes(1)), product: 'paired', swapped: true },
+		portrait: { set: lens(0, main), person: whole(becomes(2)), product: 'paired', swapped: true },
 		threshold: {
 			set: wall(main, false, { light: nth(windows, 1), floor: true }),
-			person: whole(actions.turn),
+			person: whole(heading),
 			product: 'paired',
 		},
 		call: {
-			set: wall(second, highKey, { light: nth(windows, 2), floor: true, leaves }),
+			set: wall(second, secondHighKey, { light: nth(windows, 2), floor: true, leaves }),
 			person: whole(becomes(1)),
 			product: 'paired',
 			swapped: true,
 		},
+		farewell: { ...place(2, becomes(1)), product: 'paired', swapped: true },
+		arrived: { ...place(1, becomes(0)), product: null },
 		homecoming: { ...place(0, becomes(0)), product: 'paired' },
 		loop: hook,
 	} satisfies Record<string, Setup>;
@@ -144,18 +130,28 @@ const MOMENTS: Record<BeatName, Moment[]> = {
 	'Scroll-Stop': ['hook', 'reveal'],
 	Identify: ['today', 'todayClose'],
 	'Open-Loop': ['arrival', 'reveal', 'wonder'],
-	'Vision Reframe': ['world', 'elsewhere', 'worldClose', 'further'],
-	'Trust Stack': ['stillLife', 'closeUp', 'portrait', 'detail'],
-	Urgency: ['threshold', 'further', 'wonder', 'elsewhere'],
+	'Vision Reframe': ['world', 'worldClose', 'elsewhere', 'further'],
+	'Trust Stack': ['stillLife', 'portrait', 'detail', 'wonder'],
+	Urgency: ['threshold', 'farewell', 'arrived', 'call', 'wonder'],
 	'Hard Identity CTA': ['homecoming', 'call', 'elsewhere'],
 };
+
+function hasTrigger({ lines }: Span, script: Script): boolean {
+	return lines.some(line => itemAt(script.lines, line).roles.includes('trigger'));
+}
 
 function momentOf(span: Span, spans: Span[], { script }: SceneInput): Moment {
 	if (span === spans.at(-1) || span.lines.some(line => itemAt(script.lines, line).roles.includes('loopBack'))) {
 		return 'loop';
 	}
-	const alone = spans.filter(other => other.beat === span.beat).length === 1;
-	return span.beat === 'Trust Stack' && alone ? 'closeUp' : nth(MOMENTS[span.beat], span.order);
+	if (span.beat !== 'Trust Stack') {
+		return nth(MOMENTS[span.beat], span.order);
+	}
+	// The label needs time to be read, so the close-up takes the longest shot that has no trigger to show.
+	const trust = spans.filter(other => other.beat === span.beat);
+	const worth = (other: Span) => other.weight - (hasTrigger(other, script) ? 10 : 0);
+	const closeUp = trust.reduce((best, other) => (worth(other) > worth(best) ? other : best));
+	return span === closeUp ? 'closeUp' : nth(MOMENTS[span.beat], span.order - Number(span.order > closeUp.order));
 }
 
 /** A trigger points at the product, so it shows it; an ad with no photo shows the person in its place. */
@@ -164,7 +160,7 @@ function adapted(setup: Setup, span: Span, { product, script }: SceneInput, acti
 		const standIn = { action: nth(actions.becomes, span.order), close: setup.product === 'closeUp' };
 		return { ...setup, product: null, person: setup.person ?? standIn };
 	}
-	if (span.continues || !span.lines.some(line => itemAt(script.lines, line).roles.includes('trigger'))) {
+	if (!hasTrigger(span, script)) {
 		return setup;
 	}
 	return { ...setup, product: setup.product === 'closeUp' ? 'hero' : (setup.product ?? 'paired') };

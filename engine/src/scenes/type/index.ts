@@ -1,3 +1,12 @@
 export { captionDraws, captionHeight } from './captions';
 export type { Face } from './faces';
-export { fitText, measureRow, rowDraw, type TextBlock, type TextPaint, type TextRow, type TextStyle } from './text';
+export {
+	fitText,
+	measureRow,
+	rowDraw,
+	type TextBlock,
+	type TextLimits,
+	type TextPaint,
+	type TextRow,
+	type TextStyle,
+} from './text';
