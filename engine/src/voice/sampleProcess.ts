@@ -1,9 +1,8 @@
 // The child process that samples.ts starts.
-import { mkdir, rename } from 'node:fs/promises';
-import { dirname } from 'node:path';
 import { getOneMessage } from 'execa';
 import { itemAt } from '../lists';
 import { engineSettingsSchema } from '../settings';
+import { writeToCache } from './cache';
 import { kokoroSpeaker } from './kokoro/kokoroSpeaker';
 import { masterTrack, mixTrack } from './mastering';
 import type { SampleOrder } from './samples';
@@ -20,8 +19,5 @@ for (const { voiceId, text, path } of orders) {
 	const take = itemAt(await speaker([text]), 0);
 	const speech = await take.speak(take.naturalSeconds);
 	const track = mixTrack([{ speech, startSec: MARGIN_SECONDS }], take.naturalSeconds + 2 * MARGIN_SECONDS);
-	const partial = `${path}.${process.pid}.part`;
-	await mkdir(dirname(path), { recursive: true });
-	await masterTrack(track, partial, signal);
-	await rename(partial, path);
+	await writeToCache(path, partial => masterTrack(track, partial, signal));
 }

@@ -1,12 +1,11 @@
-import { createHash } from 'node:crypto';
 import { existsSync } from 'node:fs';
 import { createRequire } from 'node:module';
-import { resolve } from 'node:path';
 import { fileURLToPath, pathToFileURL } from 'node:url';
 import { type VoiceId, voiceIdSchema, VOICES } from '@adstudio/contract';
 import { execaNode } from 'execa';
 import pLimit from 'p-limit';
 import type { EngineSettings } from '../settings';
+import { cachePath } from './cache';
 import { kokoroFiles } from './kokoro/files';
 
 export interface SampleOrder {
@@ -19,8 +18,7 @@ const oneAtATime = pLimit(1);
 
 function sampleOf(settings: EngineSettings, voiceId: VoiceId): SampleOrder {
 	const text = `Hi, I'm ${VOICES[voiceId].name}. This is how your next ad could sound.`;
-	const version = createHash('sha256').update(`${settings.VOICE_MODEL} ${text}`).digest('hex').slice(0, 8);
-	return { voiceId, text, path: resolve(settings.MODEL_CACHE_DIR, 'voice-samples', `${voiceId}-${version}.m4a`) };
+	return { voiceId, text, path: cachePath(settings, [settings.VOICE_MODEL, voiceId, text], 'm4a') };
 }
 
 /** Speaks every sample that is missing, in a child process, since the model blocks the thread that runs it. */

@@ -1,4 +1,4 @@
-import onnxProto, { type onnx as Onnx } from 'onnx-proto';
+import onnxProto from 'onnx-proto';
 
 const { onnx } = onnxProto;
 
@@ -14,7 +14,14 @@ export const TENSORS = {
 	features: '/decoder/decoder/decode.3/Div_4_output_0',
 } as const;
 
-function extract(model: Onnx.ModelProto, inputs: string[], outputs: string[]): Uint8Array {
+export interface Part {
+	inputs: string[];
+	outputs: string[];
+}
+
+/** The part of an ONNX model that lies between some of its tensors, as a model of its own. */
+export function extractPart(bytes: Uint8Array, { inputs, outputs }: Part): Uint8Array {
+	const model = onnx.ModelProto.decode(bytes);
 	const graph = onnx.GraphProto.create(model.graph ?? {});
 	const needed = new Set(outputs);
 	// Nodes are stored in the order in which they run, so one pass backwards finds all that the outputs need.
@@ -44,16 +51,14 @@ function extract(model: Onnx.ModelProto, inputs: string[], outputs: string[]): U
 }
 
 /**
- * Cuts Kokoro in three. `timing` costs little, so a whole script can be timed and fitted before any of it is spoken.
+ * Kokoro in three parts. `timing` costs little, so a whole script can be timed and fitted before any of it is spoken.
  * `acoustics` then shapes each line once, to the frame, and `vocoder`, which takes most of the time, sounds it.
- * Each part is built only when asked for, so that one copy is in memory at a time.
  */
-export function splitKokoro(bytes: Uint8Array): Record<'timing' | 'acoustics' | 'vocoder', () => Uint8Array> {
-	const model = onnx.ModelProto.decode(bytes);
-	const { wantedFrames, frames, prosody, pitch, features } = TENSORS;
-	return {
-		timing: () => extract(model, ['input_ids', 'style'], [wantedFrames, prosody]),
-		acoustics: () => extract(model, ['input_ids', 'style', prosody, frames], [pitch, features]),
-		vocoder: () => extract(model, ['style', pitch, features], ['waveform']),
-	};
-}
+export const PARTS = {
+	timing: { inputs: ['input_ids', 'style'], outputs: [TENSORS.wantedFrames, TENSORS.prosody] },
+	acoustics: {
+		inputs: ['input_ids', 'style', TENSORS.prosody, TENSORS.frames],
+		outputs: [TENSORS.pitch, TENSORS.features],
+	},
+	vocoder: { inputs: ['style', TENSORS.pitch, TENSORS.features], outputs: ['waveform'] },
+};

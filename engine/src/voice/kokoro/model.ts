@@ -1,11 +1,13 @@
-import { readFile } from 'node:fs/promises';
+import { existsSync } from 'node:fs';
+import { readFile, stat, writeFile } from 'node:fs/promises';
 import { availableParallelism } from 'node:os';
 import { z } from 'zod';
 import { clamp } from '../../geometry';
 import { openSession, type Session } from '../../models/runtime';
 import type { EngineSettings } from '../../settings';
+import { cachePath, writeToCache } from '../cache';
 import { kokoroFiles } from './files';
-import { splitKokoro } from './graph';
+import { extractPart, type Part, PARTS } from './graph';
 
 /** Scenes are painted meanwhile, and each further thread does less for the CPU time that it takes. */
 const THREADS = clamp(Math.ceil(availableParallelism() / 2), 1, 4);
@@ -21,21 +23,25 @@ export interface Kokoro {
 
 const opened = new Map<string, Kokoro>();
 
-/** Opens the model once for the life of the process. */
-export async function openKokoro(settings: EngineSettings): Promise<Kokoro> {
-	const files = await kokoroFiles(settings);
-	const kokoro = opened.get(files.model) ?? (await load(files.model, files.tokenizer));
-	opened.set(files.model, kokoro);
-	return kokoro;
+/** Cutting a part out takes a gigabyte of memory, so it is done once and kept in the model cache. */
+async function openPart(settings: EngineSettings, model: string, part: Part): Promise<Session> {
+	const { size, mtimeMs } = await stat(model);
+	const path = cachePath(settings, [model, size, mtimeMs, part], 'onnx');
+	if (!existsSync(path)) {
+		await writeToCache(path, async partial => writeFile(partial, extractPart(await readFile(model), part)));
+	}
+	return openSession(path, THREADS);
 }
 
-async function load(model: string, tokenizer: string): Promise<Kokoro> {
-	const { vocab } = tokenizerSchema.parse(JSON.parse(await readFile(tokenizer, 'utf8'))).model;
-	const { timing, acoustics, vocoder } = splitKokoro(await readFile(model));
-	return {
-		tokenIds: new Map(Object.entries(vocab)),
-		timing: await openSession(timing(), THREADS),
-		acoustics: await openSession(acoustics(), THREADS),
-		vocoder: await openSession(vocoder(), THREADS),
+/** Opens the model once for the life of the process. */
+export async function openKokoro(settings: EngineSettings): Promise<Kokoro> {
+	const { model, tokenizer } = await kokoroFiles(settings);
+	const kokoro = opened.get(model) ?? {
+		tokenIds: new Map(Object.entries(tokenizerSchema.parse(JSON.parse(await readFile(tokenizer, 'utf8'))).model.vocab)),
+		timing: await openPart(settings, model, PARTS.timing),
+		acoustics: await openPart(settings, model, PARTS.acoustics),
+		vocoder: await openPart(settings, model, PARTS.vocoder),
 	};
+	opened.set(model, kokoro);
+	return kokoro;
 }
