@@ -21,7 +21,7 @@ export function ForgotPasswordScreen() {
 		},
 	});
 	return (
-		<AuthScreen pushed title="Forgot your password?" lead="We’ll email you a link and a code for setting a new one.">
+		<AuthScreen pushed title="Forgot your password?" lead="We’ll email you a link to set a new one.">
 			<EmailField {...form.field('email')} returnKeyType="send" onSubmitEditing={form.submit} />
 			<ProblemBanner error={form.problem} />
 			{sentTo !== null && (

@@ -2,11 +2,11 @@ import type { ServerConfig } from '@adstudio/contract';
 import { useMutation } from '@tanstack/react-query';
 import { exchangeCodeAsync, ResponseType, useAuthRequest } from 'expo-auth-session';
 import Constants from 'expo-constants';
-import { randomUUID } from 'expo-crypto';
 import { useState } from 'react';
 import { Platform } from 'react-native';
 import { serverUrl } from '../api/client';
 import { Problem } from '../api/problem';
+import { randomKey } from '../api/randomKey';
 import { ProblemBanner } from '../ui/banner';
 import { Button } from '../ui/button';
 import { authenticate, useServerConfig } from './queries';
@@ -30,7 +30,7 @@ export function GoogleSignIn() {
 }
 
 function GoogleButton({ clientId, endpoints }: { clientId: string; endpoints: Endpoints }) {
-	const [nonce] = useState(randomUUID);
+	const [nonce] = useState(randomKey);
 	const client = { clientId, redirectUri: redirectUri() };
 	// A web client cannot swap a code without its secret, so it asks for the ID token directly.
 	const flow = IS_WEB ? { responseType: ResponseType.IdToken, usePKCE: false } : { responseType: ResponseType.Code };

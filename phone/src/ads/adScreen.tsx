@@ -4,7 +4,7 @@ import { useRef, useState } from 'react';
 import type { ScrollView } from 'react-native';
 import { useIsOnline } from '../connection';
 import { formatCredits, formatMoment } from '../format';
-import { Banner } from '../ui/banner';
+
 import { IconButton } from '../ui/button';
 import { Card, Section } from '../ui/layout';
 import { Fact } from '../ui/rows';
@@ -13,6 +13,7 @@ import { Placard, StaleBanner, Unloaded } from '../ui/states';
 import { describeKind, FUNNELS, STATUSES } from './adWords';
 import { DeleteDialog } from './deleteDialog';
 import { VideoDelivery } from './delivery';
+import { Notices } from './notices';
 import { Player } from './player';
 import { Progress } from './progress';
 import { isGone, useAd } from './queries';
@@ -67,9 +68,7 @@ function LoadedAd({ ad, query }: { ad: Ad; query: ReturnType<typeof useAd> }) {
 			<StaleBanner query={query} />
 			{isReady && <Player ad={ad} playback={playback} />}
 			<Progress ad={ad} />
-			{ad.notices.map(notice => (
-				<Banner key={notice.code + notice.message} message={notice.message} />
-			))}
+			<Notices ad={ad} />
 			{isReady && <Sound ad={ad} />}
 			<Scenes ad={ad} />
 			<Script ad={ad} player={playback.player} onPlayFrom={playFrom} />

@@ -8,7 +8,8 @@ import { palette, radii, space, tones, VIDEO_ASPECT } from '../theme';
 import { Touchable } from '../ui/touchable';
 import { Words } from '../ui/words';
 
-const TILE_WIDTH = 116;
+/** At common phone widths, part of a further tile shows that there are more. */
+const TILE_WIDTH = 96;
 const TILE_HEIGHT = TILE_WIDTH / VIDEO_ASPECT;
 
 export function SceneCarousel({

@@ -3,11 +3,12 @@ import { useState } from 'react';
 import { SpendSheet } from '../billing/spendSheet';
 import { useIsOnline } from '../connection';
 import { formatCredits, formatSeconds } from '../format';
-import { Banner } from '../ui/banner';
+
 import { Group, Section } from '../ui/layout';
 import { ActionRow, InfoRow } from '../ui/rows';
 import { ChangeBanner } from './changeBanner';
 import { ClipSheet } from './clipSheet';
+import { Notices } from './notices';
 import { regenerateScene, removeClip } from './queries';
 import { SceneCarousel } from './sceneCarousel';
 
@@ -33,7 +34,7 @@ export function Scenes({ ad }: { ad: Ad }) {
 				<Group>
 					<InfoRow
 						title={`Scene ${picked} · ${formatSeconds((picked - 1) * SCENE_SECONDS, picked * SCENE_SECONDS)}`}
-						detail={`To film it yourself: ${scene.filmingTip}`}
+						detail={`Filming tip: ${scene.filmingTip}`}
 					/>
 					<ActionRow
 						icon="refresh-outline"
@@ -60,13 +61,7 @@ export function Scenes({ ad }: { ad: Ad }) {
 					)}
 				</Group>
 			)}
-			{isReady && !ad.scenes.some(({ backdrop }) => backdrop === 'creator') && (
-				<Banner
-					tone="accent"
-					title="No live footage yet"
-					message="TikTok Shop marks down ads with nothing live in them. A few seconds of you with the product, in any scene, helps."
-				/>
-			)}
+			<Notices ad={ad} place="scenes" />
 			{sheet === 'regenerate' && (
 				<SpendSheet
 					title={`Regenerate scene ${picked}`}

@@ -29,7 +29,7 @@ export function Script({
 			<Group>
 				<Column gap="xs" style={styles.beat}>
 					<BeatTimeline beats={beats} triggers={triggerTimes(ad.lines)} playedSec={playedSec} />
-					<Hint>The markers are click triggers, where the ad points to the product tag.</Hint>
+					<Hint>At each marker, the ad points to the product tag.</Hint>
 				</Column>
 				{beats.map(beat =>
 					ad.videoPath === null ? (

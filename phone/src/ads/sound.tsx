@@ -4,15 +4,16 @@ import { SpendSheet } from '../billing/spendSheet';
 import { useIsOnline } from '../connection';
 import { formatCredits } from '../format';
 import { usePreferences } from '../preferences';
-import { Banner } from '../ui/banner';
+
 import { Button } from '../ui/button';
 import { Group, Section } from '../ui/layout';
 import { SwitchRow } from '../ui/rows';
 import { VoiceKeyNote } from '../voice/voiceKeyNote';
 import { VoicePicker } from '../voice/voicePicker';
-import { SILENT_NOTE } from '../voice/voiceWords';
+
 import { ChangeBanner } from './changeBanner';
 import { SubtitlesRow } from './delivery';
+import { Notices } from './notices';
 import { switchVoice } from './queries';
 
 /** Fixed when the sheet opens, so that it holds still while the ad changes under it. */
@@ -55,9 +56,7 @@ export function Sound({ ad }: { ad: Ad }) {
 					)
 				}
 			/>
-			{!ad.voiceEnabled && (
-				<Banner tone="accent" icon="musical-notes-outline" title="This version is silent" message={SILENT_NOTE} />
-			)}
+			<Notices ad={ad} place="sound" />
 			{asked && <SwitchSheet adId={ad.id} {...asked} onClose={() => setAsked(null)} />}
 		</Section>
 	);

@@ -1,4 +1,5 @@
 import type { BillingState } from '@adstudio/contract';
+import type { ReactNode } from 'react';
 import { formatDay, formatNumber } from '../format';
 import { Badge } from '../ui/badge';
 import { Figure } from '../ui/figure';
@@ -17,7 +18,7 @@ function planCreditsNote({ plan }: BillingState): string {
 	return held.cancelAt === null ? `Reset ${formatDay(held.periodEnd)}` : `Expire ${formatDay(held.cancelAt)}`;
 }
 
-export function BalanceCard({ billing }: { billing: BillingState }) {
+export function BalanceCard({ billing, action }: { billing: BillingState; action?: ReactNode }) {
 	const { name, status, outlook } = planStanding(billing.plan);
 	return (
 		<Card>
@@ -35,7 +36,7 @@ export function BalanceCard({ billing }: { billing: BillingState }) {
 					<Words kind="strong">{name}</Words>
 					<Hint>{outlook}</Hint>
 				</Column>
-				{status && <Badge {...status} />}
+				{action || (status && <Badge {...status} />)}
 			</Row>
 		</Card>
 	);

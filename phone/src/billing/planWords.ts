@@ -7,7 +7,7 @@ import {
 	type PriceList,
 	type Subscription,
 } from '@adstudio/contract';
-import { formatCredits, formatDate, formatMoney, formatNumber } from '../format';
+import { formatDate, formatMoney, formatNumber } from '../format';
 import type { Tone } from '../theme';
 
 export const PLAN_NAMES: Record<Plan, string> = { starter: 'Starter', pro: 'Pro' };
@@ -74,11 +74,12 @@ export function planOffer(subscription: Subscription | null, plan: Plan, prices:
 		const terms = `You get ${credits} plan credits now. They reset to ${credits} each month, and you can cancel at any time.`;
 		return { verb: 'Get', action: `Get ${name}`, dueCents: cents, terms, done: `${name} is active` };
 	}
+	const isUpgrade = credits > PLAN_CREDITS[held.plan];
 	if (held.status === 'past_due') {
 		const terms = `This pays the renewal that was refused, and resets your plan credits to ${credits}.`;
-		return held.plan === plan
-			? { verb: 'Pay', action: `Pay for ${name}`, dueCents: cents, terms, done: `${name} is active` }
-			: null;
+		return isUpgrade
+			? null
+			: { verb: 'Pay', action: `Pay for ${name}`, dueCents: cents, terms, done: `${name} is active` };
 	}
 	const renewal = formatDate(held.periodEnd);
 	if (held.plan === plan) {
@@ -88,7 +89,7 @@ export function planOffer(subscription: Subscription | null, plan: Plan, prices:
 			? { verb: 'Keep', action: `Keep ${name}`, dueCents: 0, terms, done: `You’re staying on ${name}` }
 			: null;
 	}
-	if (credits > PLAN_CREDITS[held.plan]) {
+	if (isUpgrade) {
 		const terms = `You get ${credits - PLAN_CREDITS[held.plan]} more plan credits now, then ${credits} each month from ${renewal}.`;
 		return {
 			verb: 'Upgrade',
@@ -109,7 +110,7 @@ export function describeCharge(balance: Balance, credits: number): string {
 	const total = totalCredits(balance);
 	const split = splitCharge(balance, credits);
 	if (split === null) {
-		return `You have ${formatCredits(total)}, ${credits - total} too few`;
+		return `You have ${total}, and need ${credits - total} more`;
 	}
 	const parts = [
 		split.planCredits > 0 && `${split.planCredits} from your plan`,

@@ -73,7 +73,7 @@ function SpendForm({ message, credits, action, choice, onConfirm, children }: Sp
 	const isBlocked = useIsShort(credits) && label === action && !confirm.isPending && !confirm.isSuccess;
 
 	if (isToppingUp) {
-		return <TopupForm onBought={() => setToppingUp(false)} />;
+		return <TopupForm onDone={() => setToppingUp(false)} />;
 	}
 	function topUp() {
 		confirm.reset();

@@ -19,7 +19,7 @@ import { useBilling, useBuyTopup, useOpenTopup, usePrices } from './queries';
 export const NO_MONEY_NOTE = 'This server uses local billing. No money is taken.';
 
 /** The order form for a top-up. It lives in its own sheet, or in the sheet of whatever needs the credits. */
-export function TopupForm({ onBought }: { onBought: () => void }) {
+export function TopupForm({ onDone }: { onDone: () => void }) {
 	const isOnline = useIsOnline();
 	const userId = useMe().data?.id;
 	const balance = useBilling().data?.balance;
@@ -43,15 +43,14 @@ export function TopupForm({ onBought }: { onBought: () => void }) {
 		buy.mutate(packs, {
 			onSuccess: () => {
 				showToast(`${formatCredits(credits)} added`);
-				onBought();
+				onDone();
 			},
 			onError: error => setRepeat(toProblem(error).isUnsettled || open !== undefined),
 		});
 	}
 	function giveUp(id: string) {
 		void setOpenTopup(id, undefined);
-		setRepeat(false);
-		buy.reset();
+		onDone();
 	}
 
 	const isLocked = isPlaced || isUnconfirmed;
@@ -110,12 +109,12 @@ export function TopupForm({ onBought }: { onBought: () => void }) {
 	);
 }
 
-function ClosingTopupForm({ onBought }: { onBought: () => void }) {
+function ClosingTopupForm({ onDone }: { onDone: () => void }) {
 	const close = useCloseSheet();
 	return (
 		<TopupForm
-			onBought={() => {
-				onBought();
+			onDone={() => {
+				onDone();
 				close();
 			}}
 		/>
@@ -123,17 +122,17 @@ function ClosingTopupForm({ onBought }: { onBought: () => void }) {
 }
 
 export function TopupSheet({ onClose }: { onClose: () => void }) {
-	const [isBought, setBought] = useState(false);
+	const [isDone, setDone] = useState(false);
 	const open = useOpenTopup();
 	function leave() {
-		if (!isBought && open === undefined) {
+		if (!isDone && open === undefined) {
 			showToast('No purchase was made', 'muted');
 		}
 		onClose();
 	}
 	return (
 		<Sheet title="Buy a top-up" onClose={leave}>
-			<ClosingTopupForm onBought={() => setBought(true)} />
+			<ClosingTopupForm onDone={() => setDone(true)} />
 		</Sheet>
 	);
 }

@@ -1,11 +1,11 @@
-import { randomUUID } from 'expo-crypto';
 import { useSession } from '../accounts/session';
+import { randomKey } from '../api/randomKey';
 import { createKeyedSender } from '../api/requestKeys';
 import { BLANK_DRAFT, type AdDraft } from './adForm';
 
 /** The Create form outlives its screen, and so does the key of a request that got no answer. */
 let draft = BLANK_DRAFT;
-export const sendDraft = createKeyedSender(randomUUID);
+export const sendDraft = createKeyedSender(randomKey);
 
 export function readDraft(): AdDraft {
 	return draft;

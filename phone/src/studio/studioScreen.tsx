@@ -1,9 +1,11 @@
+import { adPrice } from '@adstudio/contract';
 import { router } from 'expo-router';
-import { refreshMe, useMe, useServerConfig } from '../accounts/queries';
+import { refreshMe, useMe } from '../accounts/queries';
 import { useAdList } from '../ads/queries';
 import { queryKeys, refreshCredits, reloadList } from '../api/queryClient';
 import { BalanceCard } from '../billing/balanceCard';
-import { useBilling, useFreshCredits } from '../billing/queries';
+import { useBilling, useFreshCredits, usePrices } from '../billing/queries';
+import { useIsShort } from '../billing/spendSheet';
 import { OpenTopupBanner } from '../billing/topup';
 import { useIsOnline } from '../connection';
 import { Button } from '../ui/button';
@@ -22,8 +24,8 @@ export function StudioScreen() {
 	const me = useMe().data;
 	const billing = useBilling();
 	const ads = useAdList();
-	// Loaded here so that prices are at hand, offline too, before any sheet needs them.
-	useServerConfig();
+	const prices = usePrices();
+	const isShort = useIsShort(adPrice(true));
 	useFreshCredits();
 	if (!billing.data && !ads.data) {
 		return (
@@ -49,7 +51,13 @@ export function StudioScreen() {
 					<>
 						<OpenTopupBanner />
 						{billing.data ? (
-							<BalanceCard billing={billing.data} />
+							<BalanceCard
+								billing={billing.data}
+								action={
+									isShort &&
+									prices && <Button look="link" label="Get credits" onPress={() => router.navigate('/billing')} />
+								}
+							/>
 						) : (
 							<Card>
 								<Unloaded query={billing} />

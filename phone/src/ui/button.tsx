@@ -30,7 +30,8 @@ export function Button({
 	/** For a label that says too little out of its context. */
 	spokenLabel?: string;
 }) {
-	const { fill, tone, haptic } = LOOKS[look];
+	// A faded accent is hard to read, so a main button that is off turns grey.
+	const { fill, tone, haptic } = LOOKS[disabled && look === 'primary' ? 'secondary' : look];
 	return (
 		<Touchable
 			onPress={onPress}
@@ -83,7 +84,7 @@ const styles = StyleSheet.create({
 		padding: space.sm,
 		borderRadius: radii.button,
 	},
-	filled: { minHeight: 46, paddingHorizontal: space.md },
+	filled: { minHeight: 46, minWidth: 76, paddingHorizontal: space.md },
 	busy: { opacity: 0.8 },
 	centered: { alignItems: 'center', justifyContent: 'center' },
 	disc: { width: 34, height: 34, borderRadius: radii.round, backgroundColor: palette.track },

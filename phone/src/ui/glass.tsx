@@ -14,7 +14,11 @@ export function Glass({ style, children, ...view }: ViewProps) {
 	}
 	return (
 		<View {...view} style={[styles.frosted, style]}>
-			<BlurView tint="dark" intensity={40} style={styles.blur} />
+			<BlurView
+				tint="dark"
+				intensity={40}
+				style={[styles.blur, { borderRadius: StyleSheet.flatten(style)?.borderRadius }]}
+			/>
 			{children}
 		</View>
 	);

@@ -1,0 +1,14 @@
+import { defineConfig } from '@playwright/test';
+import { launchOptions, PHONE } from './support/browser';
+
+export default defineConfig({
+	testDir: '.',
+	testMatch: '*.spec.ts',
+	outputDir: 'test-results',
+	workers: 2,
+	timeout: 90_000,
+	expect: { timeout: 20_000 },
+	forbidOnly: Boolean(process.env.CI),
+	reporter: 'list',
+	use: { ...PHONE, launchOptions, screenshot: 'only-on-failure' },
+});
