@@ -1,21 +1,27 @@
-import { converter, formatHex } from 'culori';
 import { itemAt } from '../lists';
-import type { Rgb } from './picture';
+import { oklchOf, type Rgb } from './picture';
 import type { ProductReading } from './types';
 
-const toOklch = converter('oklch');
 const MIN_PALETTE_SHARE = 0.02;
 const MIN_COLORWAY_SHARE = 0.07;
+/** Beside more of the second colour, the first is only its shaded side. */
+const SHADES: Record<string, string> = {
+	grey: 'white',
+	beige: 'cream',
+	burgundy: 'red',
+	navy: 'blue',
+	teal: 'turquoise',
+	olive: 'yellow',
+};
 
 /** The product's colours from a sample of its pixels: each swatch is the typical pixel of one colour word. */
 export function readColours(pixels: Rgb[]): Pick<ProductReading, 'colorway' | 'palette'> {
 	const groups = new Map<string, { hex: string; lightness: number; chroma: number }[]>();
-	for (const [red, green, blue] of pixels) {
-		const colour = { mode: 'rgb', r: red / 255, g: green / 255, b: blue / 255 } as const;
-		const { l: lightness, c: chroma, h: hue = 0 } = toOklch(colour);
+	for (const pixel of pixels) {
+		const { lightness, chroma, hue } = oklchOf(pixel);
 		const word = colourWord(lightness, chroma, hue);
 		const group = groups.get(word) ?? [];
-		group.push({ hex: formatHex(colour), lightness, chroma });
+		group.push({ hex: `#${Buffer.from(pixel).toString('hex')}`, lightness, chroma });
 		groups.set(word, group);
 	}
 	const swatches = [...groups]
@@ -31,7 +37,7 @@ export function readColours(pixels: Rgb[]): Pick<ProductReading, 'colorway' | 'p
 		.sort((a, b) => b.share - a.share);
 	const words = swatches.filter(({ share }) => share >= MIN_COLORWAY_SHARE).map(({ word }) => word);
 	return {
-		colorway: words.slice(0, 4),
+		colorway: words.filter((word, rank) => !words.slice(0, rank).includes(SHADES[word] ?? '')).slice(0, 4),
 		palette: swatches.filter(({ share }) => share >= MIN_PALETTE_SHARE).map(({ hex, share }) => ({ hex, share })),
 	};
 }
@@ -62,7 +68,11 @@ function colourWord(lightness: number, chroma: number, hue: number): string {
 		return lightness < 0.58 || (lightness < 0.7 && chroma < 0.115) ? 'brown' : 'orange';
 	}
 	if (hue < 115) {
-		return lightness > 0.65 ? 'yellow' : hue < 100 ? 'brown' : 'olive';
+		return lightness > 0.65 || (lightness > 0.5 && hue < 100 && chroma > 0.08)
+			? 'yellow'
+			: hue < 100
+				? 'brown'
+				: 'olive';
 	}
 	if (hue < 180) {
 		return 'green';

@@ -1,9 +1,16 @@
+import { polygonContains, polygonHull } from 'd3-polygon';
 import { type Box, clamp, lerp, type Size } from '../geometry';
 import { boundsOf, type Point } from './boxes';
 
 /** One number a cell, in rows. Used as a mask, the cells above zero are inside. */
 export interface Field extends Size {
 	values: Float32Array;
+}
+
+/** A mask stretched over a part of the photo. */
+export interface Patch {
+	mask: Field;
+	area: Box;
 }
 
 export function fieldOf({ width, height }: Size, valueAt: (cell: number, x: number, y: number) => number): Field {
@@ -114,6 +121,23 @@ export function regionsOf(mask: Field): number[][] {
 		regions.push(region);
 	}
 	return regions.sort((a, b) => b.length - a.length);
+}
+
+/** The cells that a rubber band round these would enclose. */
+export function hullOf(size: Size, cells: readonly number[]): number[] {
+	const place = (cell: number): [number, number] => [cell % size.width, Math.floor(cell / size.width)];
+	const hull = polygonHull(cells.map(place)) ?? [];
+	const mask = maskOf(size, cells);
+	return cellsOf(
+		mapField(mask, (value, cell) => value || Number(hull.length > 0 && polygonContains(hull, place(cell)))),
+	);
+}
+
+export function covers({ mask, area }: Patch, { x, y }: Point): boolean {
+	const across = (x - area.x) / area.width;
+	const down = (y - area.y) / area.height;
+	const isWithin = across >= 0 && across < 1 && down >= 0 && down < 1;
+	return isWithin && valueAt(mask, Math.floor(across * mask.width), Math.floor(down * mask.height)) > 0;
 }
 
 /** The regions outside the mask that it encloses. */

@@ -44,6 +44,11 @@ const GUESSES: Guess[] = [
 		packaging: 'tub',
 		fits: ({ form }) => form === 'straight',
 	},
+	{
+		contents: anyOf('lotion cream cleanser moisturi[sz]er gel sunscreen toothpaste'),
+		packaging: 'tube',
+		fits: ({ form }) => form === 'tapered',
+	},
 	{ contents: anyOf('candle cream balm scrub jam honey butter'), packaging: 'jar', fits: isSquat },
 ];
 

@@ -1,3 +1,4 @@
+import { converter } from 'culori';
 import sharp, { type Region, type Sharp } from 'sharp';
 import { type Box, clamp, lerp, type Size } from '../geometry';
 
@@ -38,6 +39,13 @@ export function sampleColour({ rgb, width, height }: Picture, x: number, y: numb
 	const along = (at: number) => lerp(rgb[at] ?? 0, rgb[at + 3] ?? 0, column % 1);
 	const channel = (at: number) => lerp(along(at), along(at + width * 3), row % 1);
 	return [channel(first), channel(first + 1), channel(first + 2)];
+}
+
+const toOklch = converter('oklch');
+
+export function oklchOf([red, green, blue]: Rgb): { lightness: number; chroma: number; hue: number } {
+	const { l, c, h = 0 } = toOklch({ mode: 'rgb', r: red / 255, g: green / 255, b: blue / 255 });
+	return { lightness: l, chroma: c, hue: h };
 }
 
 export function colourDistance(a: Rgb, b: Rgb): number {

@@ -3,15 +3,14 @@ import {
 	cellCentre,
 	cellsOf,
 	type Field,
-	fieldOf,
 	isOnBorder,
 	mapField,
 	maskOf,
 	meanOver,
-	regionsOf,
 	shareInside,
 	valueOf,
 } from '../field';
+import { unionOf } from './refine';
 import { salientRegions } from './saliency';
 import { MASK_GRID, type Segment, type Segmenter } from './segmenter';
 
@@ -36,11 +35,12 @@ export async function proposeSegments(segment: Segmenter, subject: Field): Promi
 /** The segments that make up the product: the one that best explains the saliency, then its parts and companions. */
 export function chooseSegments(segments: Segment[], subject: Field): Segment[] {
 	const things = segments.filter(isThing);
+	const companions = things.filter(({ cells }) => !cells.some(cell => isOnBorder(MASK_GRID, cell)));
 	const chosen: Segment[] = [];
 	let taken = maskOf(MASK_GRID, []);
 	let total = 0;
 	for (;;) {
-		const [best] = things
+		const [best] = (chosen.length === 0 ? things : companions)
 			.map(thing => {
 				const added = thing.cells.filter(cell => valueOf(taken, cell) <= 0);
 				const saliency = meanOver(subject, added);
@@ -54,8 +54,14 @@ export function chooseSegments(segments: Segment[], subject: Field): Segment[] {
 		}
 		chosen.push(wholeThing(best.thing, things, subject));
 		total += best.gain;
-		taken = unionOf(chosen);
+		taken = unionOf(chosen.map(({ logits }) => logits));
 	}
+}
+
+/** The clear things that contain the whole mask, and so might be the real product. */
+export function thingsAround(mask: Field, segments: Segment[]): Segment[] {
+	const cells = cellsOf(mask);
+	return segments.filter(thing => isThing(thing) && shareInside(thing.logits, cells) > 0.9);
 }
 
 /** A picture on a pack draws more attention than the pack, so a part gives way to a clear thing that contains it. */
@@ -73,11 +79,7 @@ function wholeThing(part: Segment, things: Segment[], subject: Field): Segment {
 	return whole ? wholeThing(whole, things, subject) : part;
 }
 
-export function unionOf(segments: Segment[]): Field {
-	return fieldOf(MASK_GRID, cell => Math.max(...segments.map(({ logits }) => valueOf(logits, cell))));
-}
-
-export function confidenceOf({ quality, stability }: Segment): number {
+function confidenceOf({ quality, stability }: Segment): number {
 	return Math.min(1, quality) * stability;
 }
 

@@ -14,8 +14,11 @@ export interface Matte {
 const OPAQUE = 255;
 
 /** The photo's own pixels inside the outline. Only the see-through rim is recoloured, from the pixels within it. */
-export function cutAlong(rings: Ring[], picture: Picture): Matte {
+export function cutAlong(rings: Ring[], picture: Picture): Matte | null {
 	const box = grow(boundsOf(rings.flat()), picture);
+	if (!(box.width > 0 && box.height > 0)) {
+		return null;
+	}
 	const alpha = fill(rings, box);
 	const rgba = new Uint8Array(box.width * box.height * 4);
 	const colourAt = (x: number, y: number) => pixelOf(picture, (box.y + y) * picture.width + box.x + x);

@@ -20,9 +20,10 @@ export interface Outline {
 /** Places tried on each side of the traced outline. */
 const STEPS = 10;
 /** The colour difference at which an edge counts for half. Stronger ones saturate, so the nearest edge wins. */
-const HALF_EDGE = 20;
-const VISIBLE_EDGE = 0.2;
-const DRIFT_COST = 0.35;
+const HALF_EDGE = 12;
+const VISIBLE_EDGE = 0.35;
+/** Print lies just inside a pack's edge and is often the stronger, so drifting inward costs more. */
+const DRIFT_COST = { inward: 0.9, outward: 0.3 };
 const BEND_COST = 0.03;
 
 /** The outline of a mask whose grid was stretched over `crop`. */
@@ -35,7 +36,7 @@ export function traceOutline(logits: Field, picture: Picture, crop: Box): Outlin
 		.contour([...logits.values], 0);
 	const snapped = coordinates.flat().map(positions => {
 		const ring = positions.map(([x = 0, y = 0]) => ({ x: crop.x + x * across, y: crop.y + y * down }));
-		return snap(smooth(evenlySpaced(ring, cell / 3), 2), picture, cell);
+		return snap(smooth(evenlySpaced(ring, Math.max(0.6, cell / 3)), 2), picture, cell);
 	});
 	const strengths = snapped.flatMap(({ strength }) => strength);
 	const support = strengths.filter(strength => strength > VISIBLE_EDGE).length / Math.max(1, strengths.length);
@@ -59,23 +60,39 @@ function snap(ring: Ring, picture: Picture, cell: number): { ring: Ring; strengt
 		Array.from({ length: 2 * STEPS + 1 }, (_, place) => {
 			const distance = (place - STEPS) * step;
 			const change = colourDistance(colourAt(position, distance - probe), colourAt(position, distance + probe));
-			return change / (change + HALF_EDGE) + Math.min(change, 150) / 600;
+			return change / (change + HALF_EDGE) + Math.min(change, 150) / 1000;
 		}),
 	);
 	const places = bestPath(edges);
 	const strength = places.map((place, position) => itemAt(itemAt(edges, position), place));
 	// The edge's middle is half backdrop, so the cut runs just inside it.
-	const inset = 0.8 * probe;
+	const inset = 0.6 * probe;
 	const onEdge = places.map((place, position) => moved(position, (place - STEPS) * step - inset));
-	const crisp = smooth(onEdge, 1.5);
-	const calm = smooth(onEdge, 6);
-	const trust = blur(strength, 3).map(value => clamp((value - VISIBLE_EDGE) / 0.4, 0, 1));
-	const blended = calm.map(({ x, y }, position) => {
-		const target = itemAt(crisp, position);
-		const share = itemAt(trust, position);
-		return { x: lerp(x, target.x, share), y: lerp(y, target.y, share) };
+	const leeway = blur(strength, 3).map(value => Math.max(0.7, 0.3 * cell) * (2 - clamp(value / 0.8, 0, 1)));
+	return { ring: calm(onEdge, leeway), strength };
+}
+
+/** Irons out ripples over ever longer stretches, wherever that moves the line by less than its leeway. Corners stay. */
+function calm(ring: Ring, leeway: number[]): Ring {
+	const crisp = smooth(ring, 1.5);
+	return [4, 9, 20, 40].reduce((current, sigma) => {
+		const once = smooth(crisp, sigma);
+		// Smoothing shrinks a curve; going on by as much again in reverse undoes that.
+		const ironed = mix(smooth(once, sigma), once, () => 2);
+		const strain = ironed.map(({ x, y }, position) => {
+			const from = itemAt(crisp, position);
+			return (Math.hypot(x - from.x, y - from.y) / itemAt(leeway, position)) ** 4;
+		});
+		const nearby = blur(strain, sigma / 2);
+		return mix(current, ironed, position => clamp(2 - 2 * itemAt(nearby, position), 0, 1));
+	}, crisp);
+}
+
+function mix(from: Ring, to: Ring, shareAt: (position: number) => number): Ring {
+	return from.map(({ x, y }, position) => {
+		const target = itemAt(to, position);
+		return { x: lerp(x, target.x, shareAt(position)), y: lerp(y, target.y, shareAt(position)) };
 	});
-	return { ring: blended, strength };
 }
 
 /** The place at each point that gives the most edge for the least drift and bending (Viterbi, round a loop). */
@@ -92,7 +109,7 @@ function bestPath(edges: number[][]): number[] {
 				to,
 			),
 		);
-		scores = strengths.map((edge, to) => arriving(itemAt(origin, to), to) + edge - DRIFT_COST * (to / STEPS - 1) ** 2);
+		scores = strengths.map((edge, to) => arriving(itemAt(origin, to), to) + edge - driftCost(to / STEPS - 1));
 		return origin;
 	});
 	let place = scores.indexOf(Math.max(...scores));
@@ -102,6 +119,10 @@ function bestPath(edges: number[][]): number[] {
 		return here;
 	});
 	return path.reverse().slice(overlap, overlap + edges.length);
+}
+
+function driftCost(drift: number): number {
+	return (drift < 0 ? DRIFT_COST.inward : DRIFT_COST.outward) * drift ** 2;
 }
 
 function evenlySpaced(closed: Ring, spacing: number): Ring {

@@ -1,46 +1,67 @@
 import sharp from 'sharp';
-import { boxOfCells, cellsOf, fieldOf, holesOf, isOnBorder, maskOf, regionsOf, shareInside, valueAt } from '../field';
+import { grow, placeIn, wholeOf } from '../boxes';
+import {
+	boxOfCells,
+	cellCentre,
+	covers,
+	fieldOf,
+	holesOf,
+	isOnBorder,
+	maskOf,
+	regionsOf,
+	shareInside,
+	valueAt,
+} from '../field';
+import { regionOf } from '../picture';
 import type { Matte } from './matte';
 
 const SOLID = 230;
 const FAINT = 12;
-/** Pixels kept round the body, so that its soft edge survives. */
-const RIM = 1;
+/** The product is told from its shadow at this size, which also keeps a pixel or two of soft edge round it. */
+const SEARCH_SIDE = 800;
 
 /** The cut-out that a transparent PNG already holds, less any shadow. Null if its transparency is only a frame. */
 export async function matteFromAlpha(path: string): Promise<Matte | null> {
-	if (!(await sharp(path).metadata()).hasAlpha) {
+	const photo = await sharp(path).metadata();
+	if (!photo.hasAlpha) {
 		return null;
 	}
-	const { data, info } = await sharp(path).raw().toBuffer({ resolveWithObject: true });
-	const alphaOf = (pixel: number) => data[pixel * 4 + 3] ?? 0;
-	const solid = fieldOf(info, pixel => Number(alphaOf(pixel) >= SOLID));
+	const { data, info: grid } = await sharp(path)
+		.resize(SEARCH_SIDE, SEARCH_SIDE, { fit: 'inside', withoutEnlargement: true, kernel: 'linear' })
+		.raw()
+		.toBuffer({ resolveWithObject: true });
+	const alphaOf = (cell: number) => data[cell * 4 + 3] ?? 0;
 	// A shadow is see-through, dark and grey. Glass is see-through too, but light or tinted.
-	const isGlass = (pixel: number) => {
-		const colour = data.subarray(pixel * 4, pixel * 4 + 3);
+	const isGlass = (cell: number) => {
+		const colour = data.subarray(cell * 4, cell * 4 + 3);
 		return Math.max(...colour) > 170 || Math.max(...colour) - Math.min(...colour) > 50;
 	};
-	const matter = fieldOf(info, pixel => Number(alphaOf(pixel) >= SOLID || (alphaOf(pixel) > FAINT && isGlass(pixel))));
+	const solid = fieldOf(grid, cell => Number(alphaOf(cell) >= SOLID));
+	const matter = fieldOf(grid, cell => Number(alphaOf(cell) >= SOLID || (alphaOf(cell) > FAINT && isGlass(cell))));
 	const regions = regionsOf(matter).filter(region => shareInside(solid, region) > 0.02);
 	const cells = regions.filter(region => region.length > 0.002 * (regions[0]?.length ?? 0)).flat();
 	if (cells.length === 0) {
 		return null;
 	}
-	const box = boxOfCells(info, cells);
-	const onBorder = cells.filter(cell => isOnBorder(info, cell)).length / (2 * (info.width + info.height));
-	const isFrame = cells.length > 0.97 * box.width * box.height || onBorder > 0.6;
-	if (isFrame) {
+	const bounds = boxOfCells(grid, cells);
+	const onBorder = cells.filter(cell => isOnBorder(grid, cell)).length / (2 * (grid.width + grid.height));
+	if (cells.length > 0.97 * bounds.width * bounds.height && onBorder > 0.3) {
 		return null;
 	}
-	const body = maskOf(info, cells.concat(holesOf(maskOf(info, cells)).flat()));
-	const rgba = new Uint8Array(box.width * box.height * 4);
-	const steps = [-RIM, 0, RIM];
-	const kept = fieldOf(box, (_, x, y) =>
-		Number(steps.some(across => steps.some(down => valueAt(body, box.x + x + across, box.y + y + down) > 0))),
-	);
-	for (const pixel of cellsOf(kept)) {
-		const source = (box.y + Math.floor(pixel / box.width)) * info.width + box.x + (pixel % box.width);
-		data.copy(rgba, pixel * 4, source * 4, source * 4 + 4);
+
+	const body = maskOf(grid, cells.concat(holesOf(maskOf(grid, cells)).flat()));
+	const steps = [0, -1, 1];
+	const isKept = (x: number, y: number) =>
+		steps.some(down => steps.some(across => valueAt(body, x + across, y + down)));
+	const box = grow(placeIn(wholeOf(photo), grid, grow(bounds, grid, 1)), photo);
+	const kept = fieldOf(grid, (_, x, y) => Number(isKept(x, y)));
+	const patch = { mask: kept, area: wholeOf(photo) };
+	const rgba = await sharp(path).extract(regionOf(box)).raw().toBuffer();
+	for (let pixel = 0; pixel < box.width * box.height; pixel++) {
+		const { x, y } = cellCentre(box, pixel);
+		if (!covers(patch, { x: box.x + x, y: box.y + y })) {
+			rgba.writeUInt32LE(0, pixel * 4);
+		}
 	}
 	return { box, rgba };
 }

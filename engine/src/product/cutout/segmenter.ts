@@ -1,4 +1,5 @@
 import type { Box } from '../../geometry';
+import { seededRandom } from '../../random';
 import type { Point } from '../boxes';
 import { cellsOf, type Field } from '../field';
 import type { CutoutModels } from '../models';
@@ -8,6 +9,7 @@ import { floatTensor, IMAGENET_PLANES, pixelTensor, run } from '../networks/tens
 import { type Picture, viewOf } from '../picture';
 
 export const MASK_GRID = { width: MASK_SIDE, height: MASK_SIDE };
+const GRAIN = 5;
 
 /** One thing that the model can outline. */
 export interface Segment {
@@ -24,7 +26,7 @@ export type Segmenter = (prompt: Box | Point) => Promise<Segment[]>;
 
 /** Encodes one part of the photo, which is the slow step. Prompts are then quick. */
 export async function openSegmenter(models: CutoutModels, picture: Picture, crop: Box): Promise<Segmenter> {
-	const view = await viewOf(picture, crop, { width: SAM_SIDE, height: SAM_SIDE });
+	const view = withGrain(await viewOf(picture, crop, { width: SAM_SIDE, height: SAM_SIDE }));
 	const encoded = (await run(models.encoder, { pixels: pixelTensor(view, IMAGENET_PLANES) }))();
 	const embedding = floatTensor(encoded.values, encoded.dims);
 	return async prompt => {
@@ -45,6 +47,15 @@ export async function openSegmenter(models: CutoutModels, picture: Picture, crop
 			return { logits, cells: cellsOf(logits), quality, stability: stabilityOf(logits) };
 		});
 	};
+}
+
+/** On a perfectly flat backdrop, the model takes faint JPEG blocks for part of the product. Grain hides them. */
+function withGrain(view: Picture): Picture {
+	const random = seededRandom('grain');
+	const rgb = view.rgb.map(value =>
+		Math.round(GRAIN + value * (1 - (2 * GRAIN) / 255) + random.between(-GRAIN, GRAIN)),
+	);
+	return { ...view, rgb };
 }
 
 export function stabilityOf({ values }: Field): number {

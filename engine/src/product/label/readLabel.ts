@@ -1,5 +1,5 @@
 import { type Box, clamp } from '../../geometry';
-import { grow } from '../boxes';
+import { grow, type Point } from '../boxes';
 import { type Output, pixelTensor, run } from '../networks/tensors';
 import { type Picture, sampleColour, viewOf } from '../picture';
 import type { LabelLine } from '../types';
@@ -8,6 +8,12 @@ import { openPaddle, type Paddle, PADDLE_PLANES } from './paddle';
 
 type Reading = Pick<LabelLine, 'text' | 'confidence'>;
 
+export interface TextLine extends LabelLine {
+	/** Points along the middle of the letters. */
+	spine: Point[];
+}
+
+const SPINE_POINTS = 9;
 const MAX_LINES = 24;
 const LINE_HEIGHT = 48;
 const MIN_CONFIDENCE = 0.85;
@@ -15,7 +21,7 @@ const MIN_CONFIDENCE = 0.85;
 const SPACE_HINT = 0.03;
 
 /** The largest lines of text in an area of the photo, upright or sideways, from top to bottom. */
-export async function readLabel(picture: Picture, area: Box): Promise<LabelLine[]> {
+export async function readLabel(picture: Picture, area: Box): Promise<TextLine[]> {
 	const paddle = await openPaddle();
 	const strips = (await findText(paddle, picture, area)).sort((a, b) => b.height - a.height).slice(0, MAX_LINES);
 	const lines = [];
@@ -26,10 +32,17 @@ export async function readLabel(picture: Picture, area: Box): Promise<LabelLine[
 			reading = reversed.confidence > reading.confidence ? reversed : reading;
 		}
 		if (reading.confidence >= MIN_CONFIDENCE && /[\p{L}\p{N}].*[\p{L}\p{N}]/u.test(reading.text)) {
-			lines.push({ ...reading, box: grow(boxOfStrip(strip), picture) });
+			lines.push({ ...reading, box: grow(boxOfStrip(strip), picture), spine: spineOf(strip) });
 		}
 	}
 	return lines.sort((a, b) => a.box.y - b.box.y);
+}
+
+function spineOf(strip: Strip): Point[] {
+	const length = Math.max(0, strip.width - strip.height);
+	return Array.from({ length: SPINE_POINTS }, (_, step) =>
+		placeOn(strip, (step / (SPINE_POINTS - 1) - 0.5) * length, 0),
+	);
 }
 
 async function readStrip(paddle: Paddle, picture: Picture, strip: Strip): Promise<Reading> {

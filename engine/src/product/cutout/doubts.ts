@@ -1,0 +1,107 @@
+import type { Box } from '../../geometry';
+import {
+	boxOfCells,
+	cellCentre,
+	cellsOf,
+	type Field,
+	fieldOf,
+	filterField,
+	hullOf,
+	mapField,
+	maskOf,
+	regionsOf,
+	shareInside,
+	valueOf,
+} from '../field';
+import { oklchOf, type Picture, pixelOf, type Rgb } from '../picture';
+import { MAX_PIECES } from './refine';
+import { stabilityOf } from './segmenter';
+
+/** Why a cut-out is not used. */
+export type Doubt = 'unclear' | 'crowded' | 'cutOff' | 'held' | 'labelLost' | 'noModel';
+
+/** A mask and what is known round it, all on one grid. */
+export interface Evidence {
+	logits: Field;
+	view: Picture;
+	attention: Field;
+	subject: Field;
+	/** How many cells the saliency maps blur over. */
+	blur: number;
+	/** The photo's frame, which may reach past the grid. */
+	frame: Box;
+	hasPlainBackdrop: boolean;
+	/** The share of the outline that lies on a visible edge. */
+	support: number;
+}
+
+const MIN_STABILITY = 0.92;
+const MIN_SUPPORT = 0.7;
+const MAX_MISSED = 0.12;
+/** The share of a piece's width or height that may rest on the frame: a cord may leave the picture. */
+const MAX_CONTACT = 0.25;
+
+/** The first reason not to trust the mask, or null. */
+export function doubtAbout(evidence: Evidence): Doubt | null {
+	const { logits, subject, support, blur } = evidence;
+	const pieces = regionsOf(logits);
+	const near = filterField(logits, blur, Math.max);
+	const salient = cellsOf(mapField(subject, value => value - 0.45));
+	if (pieces.some(piece => isCutOff(piece, evidence))) {
+		return 'cutOff';
+	}
+	if (pieces.length > MAX_PIECES) {
+		return 'crowded';
+	}
+	if (hasHandBeside(near, evidence) && pieces.some(piece => isGripped(piece, evidence))) {
+		return 'held';
+	}
+	if (salient.length > 0 && shareInside(near, salient) < 1 - MAX_MISSED) {
+		return 'crowded';
+	}
+	return stabilityOf(logits) < MIN_STABILITY || support < MIN_SUPPORT ? 'unclear' : null;
+}
+
+function isCutOff(piece: number[], { logits, frame, hasPlainBackdrop }: Evidence): boolean {
+	const box = boxOfCells(logits, piece);
+	const centres = piece.map(cell => cellCentre(logits, cell));
+	const axes = [
+		{ along: 'y', span: 'height', across: 'x', depth: 'width' },
+		{ along: 'x', span: 'width', across: 'y', depth: 'height' },
+	] as const;
+	return axes.some(({ along, span, across, depth }) => {
+		const contactAt = (edge: number) =>
+			new Set(centres.filter(centre => Math.abs(centre[across] - edge) < 1).map(centre => centre[along])).size;
+		const contact = Math.max(contactAt(frame[across]), contactAt(frame[across] + frame[depth])) / box[span];
+		// A pack shot that was trimmed to the product touches the frame on both sides, and has lost nothing.
+		const isTrimmed = hasPlainBackdrop && box[depth] > 0.97 * frame[depth];
+		return contact > (isTrimmed ? 0.8 : MAX_CONTACT);
+	});
+}
+
+/** Something skin-coloured, which draws the eye as a table does not, touches the product. */
+function hasHandBeside(near: Field, { logits, view, attention }: Evidence): boolean {
+	const skin = fieldOf(logits, cell =>
+		Number(valueOf(logits, cell) <= 0 && valueOf(attention, cell) > 0.25 && isSkin(pixelOf(view, cell))),
+	);
+	const touching = filterField(logits, 2, Math.max);
+	const least = 0.08 * cellsOf(logits).length;
+	return regionsOf(skin).some(
+		region => shareInside(touching, region) > 0 && region.length * (1 - shareInside(near, region)) > least,
+	);
+}
+
+/** A held product is whole only if it is convex: fingers bite into an outline, or stick out of it. */
+function isGripped(piece: number[], { logits, view }: Evidence): boolean {
+	const hull = hullOf(logits, piece);
+	const deep = filterField(maskOf(logits, hull), 2, Math.min);
+	const pockets = hull.filter(cell => valueOf(logits, cell) <= 0);
+	const fingers = pockets.filter(cell => valueOf(deep, cell) > 0 && isSkin(pixelOf(view, cell)));
+	return pockets.length > 0.07 * piece.length || fingers.length > 0.003 * piece.length;
+}
+
+/** Skin of every tone has much the same hue, and chroma in step with its lightness. */
+function isSkin(colour: Rgb): boolean {
+	const { lightness, chroma, hue } = oklchOf(colour);
+	return hue > 15 && hue < 75 && lightness > 0.15 && chroma > 0.04 * lightness && chroma < 0.26 * lightness;
+}
