@@ -8,16 +8,19 @@ import type { Buyer, Draft, DraftLine } from '../types';
 import { validateDraft } from '../validateDraft';
 import { complianceFaults, groundingFaults } from '../validation/claims';
 import { fitParts } from './fitting';
+import { GENERAL_SHELF } from './library';
 import { COLOUR_SIGHTS } from './library/links';
 import type { Form, Wording } from './library/types';
 import { spokenName, spokenNoun } from './naming';
-import { type Material, outlines, rotate } from './outline';
+import { type Material, outline, rotate } from './outline';
 import type { Placement } from './placement';
 import { castFor, readReference } from './reference';
 import { nounSlots, type Slots } from './wording';
 
 /** How much better a script must fit before the product's name waits for the second trigger. */
 const LATE_NAME_COST = 1.5;
+/** A script that fits this well is not worth trying the other way. */
+const SETTLED_COST = 3;
 const MAX_FACT_LINES = 3;
 const MAIN_COLOUR_SHARE = 0.5;
 
@@ -45,10 +48,10 @@ function slotsOf(noun: string, form: Form, pet: Buyer['pet'], colour: string): S
 }
 
 function fitScript(material: Material, funnel: Funnel): DraftLine[] | undefined {
-	const { early, late } = outlines(material, funnel);
-	const first = fitParts(early, funnel);
-	const second = material.name ? fitParts(late, funnel) : null;
-	return (second && second.cost + LATE_NAME_COST < (first?.cost ?? Infinity) ? second : first)?.lines;
+	const early = fitParts(outline(material, funnel, 'introduction'), funnel);
+	const isSettled = early && (material.name === '' || early.cost < SETTLED_COST);
+	const late = isSettled ? null : fitParts(outline(material, funnel, 'closerLook'), funnel);
+	return (late && late.cost + LATE_NAME_COST < (early?.cost ?? Infinity) ? late : early)?.lines;
 }
 
 /** A script for the product. Seeds that follow one another, and further attempts, each take the shelf's next story. */
@@ -57,28 +60,35 @@ export function composeDraft(subject: Subject, placement: Placement, attempt: nu
 	const { shelf, form } = placement;
 	// Starting each product at its own place keeps the first ads of two similar products apart.
 	const turn = Math.abs(brief.seed) + attempt + Math.floor(seededRandom(displayName).between(0, 1000));
-	const story = itemAt(rotate(shelf.stories, turn), 0);
-	const noun = placement.kind === shelf.kind ? spokenNoun(form, [displayName, reference]) : form.noun;
+	const noun = shelf === GENERAL_SHELF ? form.noun : spokenNoun(form, [displayName, reference]);
 	const pet = petOf(placement, `${displayName} ${reference}`);
 	const colour = colourOf(product);
 	const slots = slotsOf(noun, form, pet, colour);
 	const { facts, offers, audience } = readReference(reference, displayName, slots);
-	const ritual = story.ritual ?? form.ritual ?? 'selfAssured';
-	const buyer = { identity: story.identity, ritual, pet, ...castFor(displayName, audience) };
 
 	const isClean = (wording: Wording) => {
 		const texts = [wording.replaceAll('*', '')];
 		return complianceFaults(texts, subject).length + groundingFaults(texts, subject).length === 0;
 	};
 	const name = spokenName(displayName, noun);
-	const bare = { story, slots, turn, senses: sensesOf(form, colour, turn), name: '', facts: [], offers: [] };
-	const full = { ...bare, name, facts: facts.filter(isClean).slice(0, MAX_FACT_LINES), offers: offers.filter(isClean) };
-	// The creator's words passed the filter alone, but can still make a banned phrase with ours.
-	for (const material of [full, { ...bare, name }, { ...full, name: '' }, bare]) {
-		const lines = fitScript(material, brief.funnel);
-		if (lines && (material === bare || validateDraft({ buyer, lines }, subject).length === 0)) {
-			return { buyer, lines };
+	const given = { facts: facts.filter(isClean).slice(0, MAX_FACT_LINES), offers: offers.filter(isClean) };
+	const none = { facts: [], offers: [] };
+	// The creator's words passed the filter alone, but can still make a banned phrase with ours, or leave no time.
+	const creatorsWords = [
+		{ name, ...given },
+		{ name: '', ...given },
+		{ name, ...none },
+		{ name: '', ...none },
+	];
+	for (const story of rotate(shelf.stories, turn)) {
+		const ritual = story.ritual ?? form.ritual ?? 'selfAssured';
+		const buyer = { identity: story.identity, ritual, pet, ...castFor(displayName, audience) };
+		for (const words of creatorsWords) {
+			const lines = fitScript({ ...words, story, slots, turn, senses: sensesOf(form, colour, turn) }, brief.funnel);
+			if (lines && validateDraft({ buyer, lines }, subject).length === 0) {
+				return { buyer, lines };
+			}
 		}
 	}
-	throw new StageError('script', 'The script could not be fitted to 40 seconds. Try again.');
+	throw new StageError('script', 'No script could be written for this name and reference. Reword them and try again.');
 }

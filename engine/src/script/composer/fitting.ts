@@ -37,13 +37,14 @@ function cheapestByEnd(paths: Path[]): Path[] {
 	return [...best.values()];
 }
 
-function extend(paths: Path[], choice: Choice, funnel: Funnel): Path[] {
+function extend(paths: Path[], choice: Choice, funnel: Funnel, lengths: Map<string, number>): Path[] {
 	const earlier = itemAt(paths, 0).lines;
 	const windows = startWindows([...earlier, ...choice.lines], funnel).slice(earlier.length);
 	let reached = paths.map(path => ({ ...path, cost: path.cost + choice.cost }));
 	choice.lines.forEach((line, position) => {
 		const { earliest, latest } = itemAt(windows, position);
-		const seconds = estimateSeconds(line.text);
+		const seconds = lengths.get(line.text) ?? estimateSeconds(line.text);
+		lengths.set(line.text, seconds);
 		const isOpening = earlier.length + position === 0;
 		const next: Path[] = [];
 		for (const { lines, cost, endSec } of reached) {
@@ -61,10 +62,11 @@ function extend(paths: Path[], choice: Choice, funnel: Funnel): Path[] {
 
 /** Takes one choice from each part, so that every line meets its mark with the most natural pauses; null if none do. */
 export function fitParts(parts: Part[], funnel: Funnel): Choice | null {
+	const lengths = new Map<string, number>();
 	let paths: Path[] = [{ lines: [], cost: 0, endSec: 0 }];
 	for (const part of parts) {
 		const before = paths;
-		paths = cheapestByEnd(part.flatMap(choice => extend(before, choice, funnel)));
+		paths = cheapestByEnd(part.flatMap(choice => extend(before, choice, funnel, lengths)));
 		if (paths.length === 0) {
 			return null;
 		}

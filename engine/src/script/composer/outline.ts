@@ -32,6 +32,9 @@ export interface Material extends Pick<Reference, 'facts' | 'offers'> {
 	turn: number;
 }
 
+/** Where the product's name is said: at the first trigger or, if it is too long for that, at the second. */
+type NamePlace = 'introduction' | 'closerLook';
+
 export function rotate<Item>(items: readonly Item[], turn: number): Item[] {
 	return items.map((_, position) => itemAt(items, (position + turn) % items.length));
 }
@@ -58,7 +61,7 @@ function joined(...parts: Part[]): Part {
 class Outliner {
 	constructor(
 		private readonly material: Material,
-		private readonly namedAt: 'introduction' | 'closerLook',
+		private readonly namedAt: NamePlace,
 	) {}
 
 	say(beat: BeatName, wording: Wording, roles: LineRole[] = [], name = this.material.slots.this ?? ''): Part {
@@ -82,7 +85,7 @@ class Outliner {
 	}
 
 	/** A part that says the product's name if `place` is where it belongs, and its noun otherwise. */
-	naming(place: Outliner['namedAt'], build: (name?: string) => Part): Part {
+	naming(place: NamePlace, build: (name?: string) => Part): Part {
 		const { name } = this.material;
 		return place === this.namedAt && name ? [...build(name), ...dearer(build(), COST.lostName)] : build();
 	}
@@ -235,10 +238,7 @@ class Outliner {
 	}
 }
 
-/** The parts of a script with every way to say each: once naming the product early, and once, for long names, late. */
-export function outlines(material: Material, funnel: Funnel): { early: Part[]; late: Part[] } {
-	return {
-		early: new Outliner(material, 'introduction')[funnel](),
-		late: new Outliner(material, 'closerLook')[funnel](),
-	};
+/** The parts of a script, with every way to say each. */
+export function outline(material: Material, funnel: Funnel, namedAt: NamePlace): Part[] {
+	return new Outliner(material, namedAt)[funnel]();
 }

@@ -2,7 +2,8 @@ import type { Headline } from '../types';
 import type { Wording } from './library/types';
 
 const MAX_PUNCH_WORDS = 3;
-const MAX_LEAD_WORDS = 5;
+const MAX_LEAD_CHARACTERS = 30;
+const WEAK_OPENING = /^(?:(?:an?|the|to|of|in|on|at|for|with|from|and|or|than|like|your|who|it) )+/;
 
 /** The words that fill a wording's braces. A slot written with a capital, as `{This}`, is filled with one. */
 export type Slots = Record<string, string>;
@@ -34,16 +35,18 @@ function fill(wording: Wording, slots: Slots): string {
 	});
 }
 
-/** The lead is the start of the punch's own clause, whole or not at all: half a clause can turn the meaning round. */
+/** The starred words end on the punch. The lead is the rest of their clause if that is short, and never part of it. */
 function headlineOf(marked: string): Headline | null {
 	const [before = '', starred] = marked.split('*');
 	if (!starred) {
 		return null;
 	}
 	const words = starred.split(' ');
-	const clause = before.split(/[,.?!:] /).at(-1) ?? '';
-	const lead = [...clause.split(' '), ...words.slice(0, -MAX_PUNCH_WORDS)].filter(Boolean);
-	return { lead: lead.length > MAX_LEAD_WORDS ? '' : lead.join(' '), punch: words.slice(-MAX_PUNCH_WORDS).join(' ') };
+	const ending = words.slice(-MAX_PUNCH_WORDS).join(' ');
+	const punch = words.length > MAX_PUNCH_WORDS ? ending.replace(WEAK_OPENING, '') : ending;
+	const overflow = starred.slice(0, -punch.length);
+	const lead = `${before.split(/[,.?!:] /).at(-1)}${overflow}`.trim();
+	return { lead: lead.length > MAX_LEAD_CHARACTERS ? overflow.trim() : lead, punch };
 }
 
 /** The ways to say a wording: in full, and then without its optional words if it has any. */

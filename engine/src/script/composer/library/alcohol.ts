@@ -86,7 +86,7 @@ export const alcohol: Shelf = {
 			],
 			moment: 'You keep waiting for the right weekend, on the couch, *by yourself*[, scrolling].',
 			question: 'Easy hosts need *just three things*. Any guesses?',
-			picture: 'Now picture mismatched chairs, loud stories, and *glasses meeting*.',
+			picture: 'Now picture odd chairs, loud stories, and *glasses meeting*.',
 			turn: 'And who notices the dust?',
 			reveal: 'Nobody sees the dust. Yours is *the place* people love.',
 			urgency: 'The right weekend is *this one*.',
@@ -100,12 +100,20 @@ export const alcohol: Shelf = {
 		{
 			noun: 'drink',
 			names: 'alcoholic drink, hard seltzer, cider, canned cocktail, sake, soju, hard lemonade',
-			senses: ['The *clink* across the table.', 'A *cold glass* in your hand.', 'That first, *careful pour*.'],
+			senses: [
+				'The *clink* across the table.',
+				'A *chilled glass* between your fingers.',
+				'That first, *careful pour*.',
+			],
 		},
 		{
 			noun: 'beer',
 			names: 'beer, IPA, lager, pale ale, stout, pilsner, craft beer, India pale ale, ale',
-			senses: ['That *hiss* as it opens.', 'The *cold* against your palm.', 'The head, *settling* in the glass.'],
+			senses: [
+				'That *crack and hiss*, opening.',
+				'That *chill* against your fingers.',
+				'The head, *settling* in the glass.',
+			],
 		},
 		{
 			noun: 'wine',

@@ -108,7 +108,7 @@ export const audio: Shelf = {
 		},
 		{
 			noun: 'earbuds',
-			names: 'earbuds, wireless earbuds, earphones, in-ear monitors, bluetooth earbuds',
+			names: 'earbuds, wireless earbuds, earphones, in-ear monitors, bluetooth earbuds, AirPods',
 			senses: ['That *first note*, up close.', 'Left one in, *right one in*.', 'The street, *moving in time*.'],
 		},
 		{

@@ -12,7 +12,7 @@ export const baby: Shelf = {
 				"They're still *little*, for now.",
 				"While they're *little*.",
 			],
-			moment: "You're on your phone, researching baby things, while *the baby watches you*.",
+			moment: "You're researching baby things, while *the baby waits*[ for you].",
 			question: "What do they need most? It's *not on any list*.",
 			picture: 'Picture the floor, a patch of sun, and *that whole-face smile*.',
 			turn: "And where's your mind?",
@@ -42,7 +42,7 @@ export const baby: Shelf = {
 			identity: 'the one with one less thing to do',
 			ritual: 'parent',
 			hooks: [
-				"Your *to-do list* had a baby, too, didn't it?",
+				"Looks like your *to-do list* had a baby, too, didn't it?",
 				'*To-do list* still growing?',
 				'Shorten the *to-do list*.',
 			],
@@ -68,7 +68,7 @@ export const baby: Shelf = {
 			moment: 'You check one message, then ten, while *two big eyes wait*[ for you].',
 			question: "How do you *remember it all*? There's a small way.",
 			picture: 'Think of a nothing Tuesday, on the floor, *making each other laugh*.',
-			turn: 'And years from now?',
+			turn: "And when they're grown?",
 			reveal: "That's the one you'll tell them about. *You were there*.",
 			urgency: 'Today is *one of those days*.',
 			recall: 'The small way?',
@@ -100,12 +100,13 @@ export const baby: Shelf = {
 		{
 			noun: 'baby find',
 			names:
-				'baby essentials, baby monitor, diaper bag, diapers, baby wipes, pacifier, baby gift set, nursery decor, baby lotion, baby bath, baby car seat',
+				'baby essentials, baby monitor, diaper bag, diapers, baby wipes, pacifier, baby gift set, nursery decor, baby lotion, baby bath, baby shampoo, baby wash, crib, baby formula, baby car seat',
 			senses: ['That *little gurgle*.', 'A *tiny hand* around your finger.', 'Those eyes, *finding you*.'],
 		},
 		{
 			noun: 'baby find',
-			names: 'baby clothes, onesie, baby romper, swaddle, baby blanket, sleep sack, baby socks, toddler outfit',
+			names:
+				'baby clothes, onesie, baby romper, swaddle, baby blanket, swaddle blanket, sleep sack, baby socks, toddler outfit',
 			senses: ['That *little gurgle*.', 'One *warm, wriggly* bundle.', 'Just *how small* it all is.'],
 		},
 		{

@@ -66,7 +66,7 @@ export const breakfast: Shelf = {
 			hooks: ['Why are you only a breakfast person *in hotels*?', 'Still only *in hotels*?', 'Not just *in hotels*.'],
 			moment: "At home it's a lap of the kitchen and *a look at the clock*[, then out].",
 			question: 'Hotels use *one trick* that works at home. Which?',
-			picture: 'Think of pulling the curtains wide, and breakfast *looking like a postcard*.',
+			picture: 'Think of the curtains wide, and *a postcard breakfast*.',
 			turn: "And when's checkout?",
 			reveal: "There's no checkout. You're *the favorite guest*, and you live here.",
 			urgency: 'Your next stay begins *tomorrow morning*.',
@@ -99,7 +99,7 @@ export const breakfast: Shelf = {
 		{
 			noun: 'breakfast',
 			names: 'breakfast food, pancake mix, bagels, bread, waffles, croissants',
-			senses: ['The kitchen, *waking up*.', 'That *first unhurried bite*.', 'Your plate, *in the sun*.'],
+			senses: ['The kitchen, *waking up*.', 'That *first unhurried taste*.', 'The table, *in the sun*.'],
 		},
 		{
 			noun: 'yogurt',

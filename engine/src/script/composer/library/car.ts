@@ -13,7 +13,7 @@ export const car: Shelf = {
 			turn: 'And where are you headed?',
 			reveal: "You haven't decided. You're someone who *drives for fun*.",
 			urgency: "There's a sunset *scheduled for tonight*.",
-			recall: 'The thing in common?',
+			recall: 'What good drives share?',
 			answer: "*No arrival time*. That's all.",
 			command: 'Take *the scenic route*.',
 			loopBack: 'Enjoy *the drive*. Just because.',
@@ -72,7 +72,7 @@ export const car: Shelf = {
 			urgency: "You're back behind the wheel *tomorrow*.",
 			recall: 'The lovely minute?',
 			answer: 'Parked, letting *the song finish*.',
-			command: 'Make it *yours*.',
+			command: "Own *the driver's seat*.",
 			loopBack: 'Your favorite *room*.',
 		},
 		{
@@ -83,7 +83,7 @@ export const car: Shelf = {
 				'Ready to *return the favor*?',
 				'Today, *return the favor*.',
 			],
-			moment: "You keep saying this weekend, while *sprinting for the driver's seat*[, late].",
+			moment: 'You keep saying this weekend, then *dash off late*[ again].',
 			question: 'Good owners do *one thing* before a long drive. What?',
 			picture: 'Now picture miles of road behind you, and *the sky turning orange*.',
 			turn: 'And your old friend?',
@@ -109,7 +109,8 @@ export const car: Shelf = {
 		},
 		{
 			noun: 'car care',
-			names: 'car wax, car shampoo, car cleaning kit, ceramic coating spray, tire shine, car detailing kit, car polish',
+			names:
+				'car wax, car shampoo, car cleaning kit, ceramic coating spray, tire shine, car wash, car detailing kit, car polish',
 			senses: ['The radio, *on in the driveway*.', '*Slow circles*, by hand.', 'That *step back* to look.'],
 		},
 		{

@@ -13,7 +13,7 @@ export const cleaning: Shelf = {
 			],
 			moment: 'You sat down for one second, an hour ago, *facing the mess*[ bravely].',
 			question: 'Tidy people *trick themselves* into it. Want the trick?',
-			picture: 'Picture the windows open, the room bright, and you *nearly done*.',
+			picture: 'Picture a bright room, and you, *nearly done*.',
 			turn: 'And the rest of the day?',
 			reveal: 'The rest is all yours, with *nothing hanging over it*.',
 			urgency: 'The mess has *no plans to leave*.',
@@ -51,9 +51,9 @@ export const cleaning: Shelf = {
 			turn: 'And the satisfying part?',
 			reveal: "It's even better live, and you *get to live there*.",
 			urgency: 'Your place is *ready for its close-up*.',
-			recall: 'Their secret?',
+			recall: 'The video secret?',
 			answer: 'They do *one small patch* at a time.',
-			command: 'Be *the main character*.',
+			command: 'Be *the star*.',
 			loopBack: 'Go on. *Your turn*.',
 		},
 		{
@@ -106,7 +106,7 @@ export const cleaning: Shelf = {
 			noun: 'cleaner',
 			names:
 				'cleaner, cleaning spray, all-purpose cleaner, cleaning paste, dish soap, bathroom cleaner, disinfectant wipes, glass cleaner, degreaser',
-			senses: ['The tap, *running warm*.', 'One *long wipe*.', 'That *step back* to admire it.'],
+			senses: ['Water, *running in the sink*.', 'One *long wipe*.', 'That *step back* to admire it.'],
 		},
 		{
 			noun: 'scrubber',

@@ -136,7 +136,8 @@ export const clothes: Shelf = {
 		},
 		{
 			noun: 'accessory',
-			names: 'hat, cap, baseball cap, beanie, scarf, belt, bucket hat, socks, tie, sunglasses, glasses',
+			names:
+				'hat, cap, baseball cap, gloves, mittens, winter gloves, beanie, scarf, belt, bucket hat, socks, tie, sunglasses, glasses',
 			senses: ['The front door, *clicking shut*.', 'One *small adjustment*.', 'The mirror, *approving*.'],
 		},
 	],

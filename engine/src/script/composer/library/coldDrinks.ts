@@ -13,7 +13,7 @@ export const coldDrinks: Shelf = {
 			],
 			moment: 'Third alarm, edge of the bed, [just sitting there,] *staring at a sock*.',
 			question: 'Early risers *bribe themselves*. Want to know how?',
-			picture: "Picture tomorrow. Pink sky, cool air, and the *whole street's yours*.",
+			picture: "Picture tomorrow. Pink sky, [cool air,] and the *whole street's yours*.",
 			turn: 'And the strangest part?',
 			reveal: "You're *first outside*, and you actually like it there.",
 			urgency: "Tomorrow's alarm is *already set*.",
@@ -76,13 +76,17 @@ export const coldDrinks: Shelf = {
 			urgency: 'Saturday is *still wide open*.',
 			recall: 'Those four words?',
 			answer: "Come over, *it's chilling*.",
-			command: 'Be *the host*.',
+			command: 'Be *the meeting place*.',
 			loopBack: "Now that's *your fridge*.",
 		},
 		{
 			identity: 'the one who gets some sun',
 			ritual: 'breakTaker',
-			hooks: ['Did you even know it was *sunny out* today?', 'Was it *sunny out* again?', "It's *sunny out*. Go."],
+			hooks: [
+				'Did you even notice that it was *sunny out* today?',
+				'Was it *sunny out* again?',
+				"It's *sunny out*. Go.",
+			],
 			moment: 'You said five more minutes at the desk. That was *two hours ago*.',
 			question: "There's a trick to *leaving your chair*. It's coming.",
 			picture: 'Think warm bench, legs stretched out, and *one long sip*.',
@@ -110,7 +114,8 @@ export const coldDrinks: Shelf = {
 		},
 		{
 			noun: 'drink',
-			names: 'soda, cola, sparkling water, kombucha, tonic water, ginger ale, root beer, ginger beer, prebiotic soda',
+			names:
+				'soda, cola, sparkling water, kombucha, tonic water, non-alcoholic beer, alcohol-free wine, mocktail, ginger ale, root beer, ginger beer, prebiotic soda',
 			senses: ['That *hiss* as it opens.', 'The *fizz* on your tongue.', '*Bubbles*, racing up the glass.'],
 		},
 		{

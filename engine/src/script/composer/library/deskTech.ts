@@ -89,7 +89,7 @@ export const deskTech: Shelf = {
 			],
 			moment: 'And you greet it every morning with *your head in your hands*[. Charming].',
 			question: 'One tiny habit makes it *nicer to come back*. Which?',
-			picture: 'Now picture sunlight, a clear desk, and *everything where you like it*.',
+			picture: 'Now picture sunlight, a clear desk, and *room to think*.',
 			turn: 'And on Monday?',
 			reveal: "You're a little pleased to sit down. *Tell no one*.",
 			urgency: 'Monday has *your address*.',

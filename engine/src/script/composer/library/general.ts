@@ -8,17 +8,17 @@ export const general: Shelf = {
 			identity: 'the one who decides',
 			ritual: 'selfAssured',
 			hooks: [
-				'How many *open tabs* are you on right now?',
+				'Be honest. How many *open tabs* have you got right now?',
 				'Still got those *open tabs*?',
 				'Time to *close the tabs*.',
 			],
 			moment: 'You scroll, you compare, [you scroll again,] and *nothing gets picked*.',
 			question: 'Decisive people ask *one question*. Know which?',
 			picture: 'Picture tomorrow. Phone in your pocket, *out the door*.',
-			turn: "And what's on your mind?",
+			turn: 'And what are you thinking about?',
 			reveal: "Not shopping. You *picked already*, and the day's yours.",
 			urgency: 'Or spend *another evening* comparing.',
-			recall: 'That one question?',
+			recall: 'Their question?',
 			answer: 'Would I use it *this week*?',
 			command: 'Be the one who *decides*.',
 			loopBack: 'Now *close those tabs*.',
@@ -26,7 +26,11 @@ export const general: Shelf = {
 		{
 			identity: 'the one with taste',
 			ritual: 'selfAssured',
-			hooks: ['Do you really need to ask *the group chat*?', 'Asked *the group chat* yet?', 'Skip *the group chat*.'],
+			hooks: [
+				'Does every little decision have to go past *the group chat*?',
+				'Asked *the group chat* yet?',
+				'Skip *the group chat*.',
+			],
 			moment: 'Three screenshots sent, [four opinions back,] and you *still have no idea*.',
 			question: "There's a *quicker test*. I'll get to it.",
 			picture: 'Imagine heading out, *mind made up*, no poll taken.',
@@ -41,7 +45,11 @@ export const general: Shelf = {
 		{
 			identity: 'the one who gets around to it',
 			ritual: 'selfAssured',
-			hooks: ['Your *someday list* is getting pretty long.', 'Still on *the someday list*?', '*Someday* is today.'],
+			hooks: [
+				'That *someday list* of yours is getting pretty long, huh?',
+				'Still on *the someday list*?',
+				'*Someday* is today.',
+			],
 			moment: 'You see it, you like it, [you scroll on,] you say *maybe later*.',
 			question: 'How do some people *get around to* things?',
 			picture: 'Picture stepping outside with *one less thing* to decide.',
@@ -115,7 +123,7 @@ export const general: Shelf = {
 		{
 			noun: 'one',
 			names:
-				'online course, mobile app, software subscription, gift card, cleaning service, insurance, concert ticket, cordless drill, screwdriver set, wrench, tape measure, hardware tools, door lock, ladder, guitar, ukulele, piano keyboard, umbrella, keychain, trading cards, collectible figure, party balloons, lighter, toothbrush, toothpaste, razor, beard trimmer, deodorant, bandages, thermometer, massage gun, batteries, light bulb, security camera, printer, drone, smart plug, air fryer liners, toilet paper, sewing machine, bicycle pump, television',
+				'online course, mobile app, software subscription, gift card, cleaning service, insurance, concert ticket, cordless drill, screwdriver set, wrench, tape measure, hardware tools, door lock, ladder, guitar, ukulele, piano keyboard, umbrella, keychain, trading cards, collectible figure, party balloons, lighter, toothbrush, toothpaste, razor, beard trimmer, deodorant, bandages, thermometer, massage gun, batteries, light bulb, security camera, printer, drone, saw, trap, nail gun, glue, doorbell, shoe polish, paint roller, wall paint, engine oil, fan, projector, heater, air purifier, humidifier, holder, stand, rack, cover, dispenser, remover, sharpener, warmer, refill, replacement parts, repellent, pest control, tampons, menstrual cup, condoms, nicotine pouches, vape, cigarettes, medicine, pain relief, wheelchair, knee brace, teeth whitening, mouthwash, bra, underwear, shapewear, bikini, swimsuit, costume, greeting card, ornaments for the Christmas tree, smart plug, air fryer liners, toilet paper, sewing machine, bicycle pump, television',
 			senses: ['The *knock* at the door.', 'The box, *in your hands*.', 'That *first look* inside.'],
 		},
 	],

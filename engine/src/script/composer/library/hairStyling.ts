@@ -27,12 +27,12 @@ export const hairStyling: Shelf = {
 			ritual: 'eveningOut',
 			hooks: [
 				"Is your hair the reason you're *staying in* tonight?",
-				'*Staying in* again tonight?',
+				'Still *staying in* for hair reasons?',
 				"You're not *staying in*.",
 			],
 			moment: "The chat says eight o'clock. You're on the couch, *inventing a reason*[ not to].",
 			question: "Short on time? There's *one part* that matters.",
-			picture: 'Imagine stepping into the evening, with a *completely unnecessary* hair flip.',
+			picture: 'Imagine stepping out, with an *unnecessary hair flip*.',
 			turn: 'And then what?',
 			reveal: "You do it again. You're someone who *says yes* now.",
 			urgency: "The next invite *won't give notice*.",
@@ -51,7 +51,7 @@ export const hairStyling: Shelf = {
 			],
 			moment: "You've changed your shirt twice, and *something's still off*[ somehow].",
 			question: 'Put-together people get ready *differently*. Know how?',
-			picture: 'See yourself downtown, plain shirt, hair done, *walking like a trailer*.',
+			picture: 'See yourself downtown, plain shirt, hair done, *chin up*.',
 			turn: 'And what do people ask?',
 			reveal: "Whether you've got *somewhere important* to be. You might.",
 			urgency: "You'll be at that closet *tomorrow morning*.",
@@ -102,7 +102,8 @@ export const hairStyling: Shelf = {
 	forms: [
 		{
 			noun: 'hair tool',
-			names: 'hair styling tool, hair styler, hair rollers, heatless curls, hair wax, hairspray, hair gel, pomade',
+			names:
+				'hair styling tool, hair styler, multi-styler, hair rollers, heatless curls, hair wax, hairspray, hair gel, pomade',
 			senses: ['Your *getting-ready song*.', 'Fingers, *through your hair*.', 'One *last look* in the mirror.'],
 		},
 		{

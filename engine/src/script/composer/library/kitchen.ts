@@ -49,7 +49,7 @@ export const kitchen: Shelf = {
 				'Still want that kind of *kitchen*?',
 				'Make it your *kitchen*.',
 			],
-			moment: "Right now you're on the couch, deciding between *pizza and other pizza*.",
+			moment: "You're on the couch, choosing between pizza and *other pizza*.",
 			question: 'That friend does *one sneaky thing*. Can you guess?',
 			picture: 'See yourself at the stove, friends leaning in, *stealing tastes*.',
 			turn: 'And what do they call it?',
@@ -57,7 +57,7 @@ export const kitchen: Shelf = {
 			urgency: 'This weekend *needs a dinner*.',
 			recall: 'The sneaky thing?',
 			answer: 'They give everyone *a job*.',
-			command: 'Be *that friend*.',
+			command: 'Be *the dinner friend*.',
 			loopBack: "Everyone's in your *kitchen*.",
 		},
 		{
@@ -69,12 +69,12 @@ export const kitchen: Shelf = {
 				'Get to the *good part*.',
 			],
 			moment: 'You flop down, open the delivery app, and *watch a tiny car*[ crawl].',
-			question: 'People who love cooking *start differently*. Want to know?',
+			question: 'Happy cooks *start differently*. Know how?',
 			picture: 'Think of warm light, something simmering, and *your phone far away*.',
-			turn: "And what's on your mind?",
-			reveal: "Only dinner's on your mind. This is *how you clock out*.",
+			turn: 'And all those emails?',
+			reveal: 'Gone from your head. This is how you *clock out*.',
 			urgency: "The evening's coming, *hungry as ever*.",
-			recall: 'How do they start?',
+			recall: 'Their first move?',
 			answer: '*Playlist first*, recipe second.',
 			command: 'Cook *for fun*.',
 			loopBack: "That's the *good part*.",
@@ -103,7 +103,7 @@ export const kitchen: Shelf = {
 		{
 			noun: 'kitchen kit',
 			names:
-				'kitchen gadget, kitchen utensils, spatula, whisk, measuring cups, kitchen scale, apron, oil sprayer, garlic press, pepper grinder, can opener',
+				'kitchen gadget, kitchen utensils, spatula, whisk, measuring cups, kitchen scale, apron, oil sprayer, garlic press, pepper grinder, can opener, bottle opener, corkscrew, tongs, colander, ice cube tray, meat thermometer',
 			senses: ['The kitchen, *coming to life*.', 'A *new favorite* in your hand.', 'Your counter, *ready for action*.'],
 		},
 		{
@@ -125,7 +125,7 @@ export const kitchen: Shelf = {
 		},
 		{
 			noun: 'machine',
-			names: 'blender, food processor, stand mixer, hand mixer, juicer, portable blender',
+			names: 'blender, food processor, stand mixer, hand mixer, ice cream maker, juicer, portable blender',
 			senses: ['That *first whirr*.', 'The *buzz* through your hand.', 'Everything, *coming together*.'],
 		},
 		{
@@ -136,7 +136,7 @@ export const kitchen: Shelf = {
 		{
 			noun: 'kitchenware',
 			names:
-				'plates, bowls, dinnerware, cutlery, food containers, lunch box, meal prep containers, spice rack, glassware',
+				'plates, bowls, dinnerware, cutlery, food containers, lunch box, meal prep containers, spice rack, glassware, wine glasses, drinking glasses',
 			senses: ['Dinner, *being dished up*.', 'The *weight* in your hands.', 'Your cooking, *looking its part*.'],
 		},
 	],

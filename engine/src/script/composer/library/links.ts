@@ -14,12 +14,12 @@ export const OPENERS: Record<Funnel, Wording[]> = {
 /** The first trigger. It is a micro-loop too: it gives part of the answer and holds the rest back. */
 export const INTRODUCTIONS: Record<Funnel, Wording[]> = {
 	TOF: [
-		"Meet *{name}*, tagged below. [But] that's just half of it.",
-		'Start with *{name}*, tagged below. Then keep listening.',
+		"First, meet *{name}*, tagged below.[ There's more, though.]",
+		'Start with *{name}*, tagged below.[ Then keep listening.]',
 		'Enter *{name}*, tagged below. [Now] stay with me.',
-		"Step one is *{name}*, tagged below. [But] there's more.",
-		'The easy part is *{name}*, tagged below. The rest?',
-		'So here comes *{name}*, tagged below[, with a tip].',
+		"Step one is *{name}*, tagged below.[ But that's not all.]",
+		"Here's *{name}*, tagged below[, and a tip to go with it].",
+		'The easy part? *{Name}*, tagged below.',
 	],
 	MOF: [
 		"First, you've [already] met *{name}*, tagged below.",

@@ -14,7 +14,7 @@ export const making: Shelf = {
 			moment: 'Now you stare at a blank page, waiting to be *good enough*[ to start].',
 			question: 'Artists have a trick for *the first mark*. Want it?',
 			picture: 'Picture a sunny table, a happy mess, and *your hands busy*.',
-			turn: 'And the time?',
+			turn: 'And the clock on the wall?',
 			reveal: "Two hours just vanished. You're *a maker* again.",
 			urgency: "That idea *won't wait around*.",
 			recall: "The artists' trick?",

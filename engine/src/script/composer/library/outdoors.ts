@@ -14,7 +14,7 @@ export const outdoors: Shelf = {
 			moment: "Two whole days indoors, scrolling past *other people's mountains*[, in your socks].",
 			question: 'Outdoorsy people do *one thing on Thursday*. What?',
 			picture: 'Picture a ridge, wind in your jacket, and *the town gone tiny*.',
-			turn: 'And on Monday?',
+			turn: 'And back at work?',
 			reveal: 'Someone asks what you did, and you say, *got a minute*?',
 			urgency: 'Saturday is *a few sleeps away*.',
 			recall: 'On Thursday?',
@@ -82,8 +82,12 @@ export const outdoors: Shelf = {
 		{
 			identity: 'the beginner who went anyway',
 			ritual: 'hiker',
-			hooks: ["You don't have to be rugged to *go outside*.", 'Still meaning to *go outside*?', 'Just *go outside*.'],
-			moment: "You scroll past summit photos all weekend, thinking, *that's not me*[, though].",
+			hooks: [
+				"Nobody's checking how rugged you are before you *go outside*.",
+				'Still meaning to *go outside*?',
+				'Just *go outside*.',
+			],
+			moment: "You scroll past summit photos[ all weekend], thinking, *that's not me*.",
 			question: "There's a secret about hiking *nobody admits*. Ready?",
 			picture: 'Now picture yourself on a ridge, a bit muddy, *very pleased*.',
 			turn: "And who's that in the photo?",

@@ -104,7 +104,7 @@ export const pantry: Shelf = {
 			noun: 'ingredient',
 			names:
 				'cooking ingredient, meal kit, canned beans, tinned fish, cheese, flour, baking mix, broth, pickles, kimchi, tofu, steak',
-			senses: ['The kitchen, *coming to life*.', 'That *first taste*, standing up.', 'A plate *worth a photo*.'],
+			senses: ['Dinner, *getting underway*.', 'That *first taste*, standing up.', 'A plate *worth a photo*.'],
 		},
 		{
 			noun: 'sauce',

@@ -103,7 +103,7 @@ export const pets: Shelf = {
 		{
 			noun: 'pet find',
 			names:
-				'pet supplies, pet accessory, pet carrier, litter box, cat litter, pet camera, pet clothes, cat collar, aquarium, hamster cage',
+				'pet supplies, pet accessory, pet carrier, litter box, cat litter, pet camera, pet clothes, dog sweater, cat collar, aquarium, hamster cage',
 			senses: ['Someone, *coming to investigate*.', 'A *curious nose* at your hand.', 'That *thorough inspection*.'],
 		},
 		{
@@ -113,7 +113,8 @@ export const pets: Shelf = {
 		},
 		{
 			noun: 'food',
-			names: 'pet food, dog food, cat food, kibble, dog treats, cat treats, dog chews, wet cat food, puppy food',
+			names:
+				'pet food, dog food, cat food, kibble, dog treats, cat treats, dog chews, dog supplement, wet cat food, puppy food',
 			senses: ['Paws, *arriving at speed*.', 'A *nudge* at your ankle.', 'That face, *watching you open it*.'],
 		},
 		{

@@ -11,7 +11,7 @@ export const planning: Shelf = {
 				'Still keeping *that list* in your head?',
 				'Get *the list* on paper.',
 			],
-			moment: 'Messy desk, head in hands, and something important you *definitely forgot*[ today].',
+			moment: 'Messy desk, [head in hands,] and something you *definitely forgot*.',
 			question: 'Organized people use *a magic number*. Know it?',
 			picture: 'Picture a clear desk, morning light, and the day *laid out*.',
 			turn: 'And your head?',
@@ -25,8 +25,12 @@ export const planning: Shelf = {
 		{
 			identity: 'the one who crosses things off',
 			ritual: 'deskFocus',
-			hooks: ['No app feels as good as *crossing it off*.', 'Miss *crossing it off*?', 'Start *crossing it off*.'],
-			moment: "You've got reminders everywhere, a buried desk, and *no idea where to start*.",
+			hooks: [
+				'Has any app ever felt as good as *crossing it off*?',
+				'Miss *crossing it off*?',
+				'Start *crossing it off*.',
+			],
+			moment: "You've got [reminders everywhere,] a buried desk, and *no starting point*.",
 			question: "There's a harmless cheat *for momentum*. Want it?",
 			picture: 'Imagine a bright desk, one page, and *line after line done*.',
 			turn: 'And at five?',
@@ -79,7 +83,7 @@ export const planning: Shelf = {
 			identity: 'the one who starts fresh',
 			ritual: 'deskFocus',
 			hooks: [
-				"You don't need January for *a fresh start*.",
+				"You don't have to wait for January to get *a fresh start*.",
 				'Still waiting on *a fresh start*?',
 				'Take the *fresh start*.',
 			],

@@ -49,13 +49,13 @@ export const snacks: Shelf = {
 				'Still no *secret drawer*?',
 				'Start your *secret drawer*.',
 			],
-			moment: "Four o'clock, messy desk, head in hands, *nothing to look forward to*.",
+			moment: "Four o'clock, messy desk, [head in hands,] and *no reward* in sight.",
 			question: 'They also have *a deal* with themselves. What deal?',
 			picture: 'See a clear desk, the hard thing done, and *you, leaning back*.',
 			turn: "And what's that sound?",
 			reveal: "The drawer slides open. You're *a very fair boss*.",
 			urgency: "Four o'clock comes *every working day*.",
-			recall: 'So, the deal?',
+			recall: 'Their deal?',
 			answer: 'One task finished, *one bite earned*.',
 			command: 'Be *your own boss*.',
 			loopBack: 'Guard that *secret drawer*.',
@@ -68,7 +68,7 @@ export const snacks: Shelf = {
 				'Still thinking about *that hill*?',
 				'Pick *a hill*.',
 			],
-			moment: "But you've spent the weekend indoors, scrolling, *snacking on autopilot*[ again].",
+			moment: "You've spent the weekend indoors, [scrolling,] *snacking on autopilot*.",
 			question: 'Hikers have *one rule* about snacks. Can you guess?',
 			picture: 'Think of a ridge, your backpack off, and *miles of view*.',
 			turn: 'And what comes out first?',
@@ -83,7 +83,7 @@ export const snacks: Shelf = {
 			identity: 'the one who enjoys things properly',
 			ritual: 'windDown',
 			hooks: [
-				'Some things are simply *too good to share*.',
+				'Can we agree that some things are *too good to share*?',
 				'Still *too good to share*?',
 				'*Too good to share*. Get yours.',
 			],
@@ -103,7 +103,7 @@ export const snacks: Shelf = {
 		{
 			noun: 'snack',
 			names:
-				'snack, snack box, protein bar, granola bar, energy bar, dried fruit, beef jerky, seaweed snack, dried mango',
+				'snack, snack box, protein bar, granola bar, energy bar, dried fruit, beef jerky, seaweed snack, fruit snacks',
 			senses: ['The *rustle* as it opens.', 'That *very first bite*.', 'The last bit, *saved for you*.'],
 		},
 		{

@@ -9,7 +9,7 @@ export const sunCare: Shelf = {
 			ritual: 'earlyRiser',
 			hooks: ["The sun got up early. What's *your excuse*?", 'Still working on *your excuse*?', 'Drop *your excuse*.'],
 			moment: "You're on the edge of the bed, *negotiating with an alarm*[, and losing].",
-			question: "How do outdoor people *remember everything*? I'll show you.",
+			question: 'How do outdoor people *remember everything*?',
 			picture: 'Picture the street at sunrise. Long shadows, and *yours is moving*.',
 			turn: "Who's that, out so early?",
 			reveal: 'You, with {noun} on and *nowhere to rush*.',

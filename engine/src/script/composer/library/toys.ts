@@ -33,7 +33,7 @@ export const toys: Shelf = {
 			],
 			moment: "You look up from your phone, and you've got *no ideas left*[ at all].",
 			question: "Clever parents keep *a secret*. It's in the closet.",
-			picture: 'Imagine rain on the window, and the two of you, *completely absorbed*.',
+			picture: 'Imagine rain outside, and the two of you, *totally absorbed*.',
 			turn: 'And the next thing you hear?',
 			reveal: "You hear, can we do it again? You're *the hero*.",
 			urgency: 'A rainy day is *always coming*.',
@@ -88,8 +88,8 @@ export const toys: Shelf = {
 				'Still on a *different screen* each?',
 				'Try no *screen* at all.',
 			],
-			moment: "You're on yours, too, while a small person *hovers hopefully*[ nearby].",
-			question: "There's a way to get kids playing *without asking*. Know it?",
+			moment: "You're on yours, too, while someone small *hovers*[ hopefully].",
+			question: 'You can get kids playing *without asking*. How?',
 			picture: 'Now picture one room, one floor, and *everybody laughing*.',
 			turn: 'And who started it?',
 			reveal: 'You started it. Yours is *the house that plays*.',
@@ -109,7 +109,7 @@ export const toys: Shelf = {
 		},
 		{
 			noun: 'building set',
-			names: 'building blocks, blocks, magnetic tiles, construction set, building bricks, train set',
+			names: 'building blocks, blocks, magnetic tiles, construction set, building bricks, LEGO set, train set',
 			senses: [
 				'That *rummage* for the right piece.',
 				'Two pieces, *coming together*.',

@@ -17,7 +17,7 @@ export const travel: Shelf = {
 			turn: 'And that meeting?',
 			reveal: "It goes ahead without you. You're *in a window seat*.",
 			urgency: "Those vacation days *won't use themselves*.",
-			recall: 'That one thing?',
+			recall: 'What does it?',
 			answer: 'Tell a friend *the date*, out loud.',
 			command: 'Be the one who *books it*.',
 			loopBack: '*Out-of-office*, on.',
@@ -38,7 +38,7 @@ export const travel: Shelf = {
 			urgency: 'Departure day *sneaks up* on everyone.',
 			recall: 'The lazy secret?',
 			answer: 'One packing list, *reused every trip*.',
-			command: 'Be *the calm one*.',
+			command: 'Travel *calmly*.',
 			loopBack: "At midnight, you're *asleep*.",
 		},
 		{
@@ -52,7 +52,7 @@ export const travel: Shelf = {
 			moment: "It's Thursday, you're at your desk, and the plan is *laundry*[, again].",
 			question: 'Weekenders pick a place *in a funny way*. How?',
 			picture: 'See yourself on Friday, suitcase out the door *by six*.',
-			turn: 'And on Monday?',
+			turn: "And when you're back?",
 			reveal: 'Someone asks what you did, and you *have a story*.',
 			urgency: 'Friday is *closer than it looks*.',
 			recall: 'How do they pick?',
@@ -104,7 +104,7 @@ export const travel: Shelf = {
 			noun: 'travel gear',
 			names:
 				'travel accessories, packing cubes, travel pillow, neck pillow, toiletry bag, luggage tag, travel adapter, travel organizer',
-			senses: ['The *boarding call*.', 'Everything, *right at hand*.', 'Your gate, *up on the board*.'],
+			senses: ['The *boarding call*.', 'Your things, *easy to find*.', 'Your gate, *up on the board*.'],
 		},
 		{
 			noun: 'luggage',
