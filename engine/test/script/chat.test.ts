@@ -46,6 +46,11 @@ describe('readReply', () => {
 });
 
 describe('arrange', () => {
+	it("closes on the hook's last words when the model's close forgets them", () => {
+		const lines = arrange({ ...GOOD_SLOTS, close: 'Have a good day.' }, 'TOF', seededRandom(1));
+		expect(lines.at(-1)?.text).toBe('So, fresh start?');
+	});
+
 	it.each(funnelSchema.options)('gives %s a layout whose timing and roles hold', funnel => {
 		for (let seed = 0; seed < 8; seed++) {
 			const lines = arrange(GOOD_SLOTS, funnel, seededRandom(seed));

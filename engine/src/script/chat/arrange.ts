@@ -5,7 +5,7 @@ import { planSchedule } from '../planning';
 import type { DraftLine, Headline } from '../types';
 import { wordsOf } from '../validation/fault';
 import { countWords, SCRIPT_WORDS } from '../validation/form';
-import { SMALL_WORDS } from '../validation/roles';
+import { echoes, SMALL_WORDS } from '../validation/roles';
 import { FILLERS, LAYOUTS, LINKS, namedIntroductions, type Place } from './layout';
 import type { SlotName, Slots } from './slots';
 
@@ -33,6 +33,12 @@ function headlineOf(text: string): Headline | null {
 		lead: start <= MAX_LEAD_WORDS ? clause.slice(0, start).join(' ') : '',
 		punch: clause.slice(start).join(' '),
 	};
+}
+
+/** Small models often miss the loop-back and repeat the miss when told, so the hook's last words can stand in. */
+function closeOf({ hook, close }: Slots): string {
+	const punch = headlineOf(hook)?.punch.replace(/[.!?…]+$/, '');
+	return echoes(hook, close) || !punch ? close : `So, ${punch}?`;
 }
 
 function isLink(source: Place['source']): source is keyof typeof LINKS {
@@ -97,7 +103,8 @@ function improve(start: Options, places: Options[], funnel: Funnel): { choice: O
 
 /** Lays the model's lines out on the funnel's beats. If nothing fits, the nearest miss is left for the validator. */
 export function arrange(slots: Slots, funnel: Funnel, random: Random, name = ''): DraftLine[] {
-	const places = LAYOUTS[funnel].map(place => optionsFor(place, slots, random, name));
+	const looped = { ...slots, close: closeOf(slots) };
+	const places = LAYOUTS[funnel].map(place => optionsFor(place, looped, random, name));
 	let best = improve(
 		places.map(options => itemAt(options, 0)),
 		places,

@@ -79,6 +79,7 @@ export const MEDICAL_CLAIMS: Rule = {
 		${SYMPTOM} (?:relief|reliever|relieving|remedy|treatment|killer|killing|fighting|fighter|eraser|remover|prevention|reducing|busting)
 		${SYMPTOM}(?:[?:.]| ~3) ${GOES_AWAY}|pain free|(?:for|against) (?:[a-z]{3,9}\x20)?(?:pain|inflammation|hair loss|allergies|cramps|nausea)
 		anti (?:inflammatory|viral|fungal|biotic(?! free)|depressants?|ag(?:e)?ing|wrinkle|cellulite|septic)|pain killers?
+		(?:leave|lose|retire|bin|dump|shelve|trade|put|throw|give up|cut (?:back|down) on|wean off|done with|bye to) ~2 (?:inhalers?|epi pens?|meds|medicine|pills|prescriptions?|crutches|cpap|ibuprofen|aspirin|antacids|eye drops) (?:behind|away|down|aside|at home|for (?:good|this)|in the (?:bin|trash)|once)|(?:inhalers?|meds|pills|prescriptions?|crutches|cpap) ~2 (?:can (?:go|retire|stay)|optional|gathers? dust|unnecessary)
 		(?:fix(?:es)?|resets?|rebalances?|revives?|regenerates?|relieves?|rehabs?|realigns?|unblocks?) your (?:gut|back|knees|joints|neck|spine|lungs|brain|sleep|sinuses|shoulders|hips|nerves)
 		(?:${ACTS_ON}|for|saves?|restores?|rescues?) ~2 (?:bad|sore|aching|achy|stiff|broken|swollen|injured|torn|sprained|pulled|creaky|bleeding|upset|irritated|infected) ${BODY_PART}
 		(?:risk|chances?|odds) of ~2 (?:stroke|heart|death|dying|injury|getting sick|${SYMPTOM})|(?:adds?|extends?) ~2 (?:years to your life|life span)|live longer|(?:medical|health) (?:benefits|conditions?|breakthrough)|better (?:blood|digestion|circulation|eyesight)
