@@ -54,7 +54,7 @@ const GUESSES: Guess[] = [
 
 /** The pack that the creator names, or nothing. */
 export function packagingNamed(words: Words): string {
-	return CONTAINER.exec(textOf(words))?.[1]?.toLowerCase() ?? '';
+	return CONTAINER.exec(textOf(words))?.[1]?.toLowerCase().replace('-', ' ') ?? '';
 }
 
 /** Never empty. `shape` is null when there is no outline to trust. */

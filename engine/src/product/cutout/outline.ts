@@ -66,7 +66,7 @@ function snap(ring: Ring, picture: Picture, cell: number): { ring: Ring; strengt
 	const places = bestPath(edges);
 	const strength = places.map((place, position) => itemAt(itemAt(edges, position), place));
 	// The edge's middle is half backdrop, so the cut runs just inside it.
-	const inset = 0.6 * probe;
+	const inset = Math.max(0.45, 0.18 * cell);
 	const onEdge = places.map((place, position) => moved(position, (place - STEPS) * step - inset));
 	const leeway = blur(strength, 3).map(value => Math.max(0.7, 0.3 * cell) * (2 - clamp(value / 0.8, 0, 1)));
 	return { ring: calm(onEdge, leeway), strength };
