@@ -5,16 +5,16 @@ export const SAFE_ZONE: Box = { x: 120, y: 240, width: 840, height: 1020 };
 /** The corner of the safe zone that TikTok's like, comment and share buttons take. */
 export const BUTTON_RAIL: Box = { x: 780, y: 840, width: 300, height: 1080 };
 
-export const DISCLOSURE_BOX: Box = { x: 120, y: 240, width: 840, height: 30 };
-export const HEADLINE_BOX: Box = { x: 120, y: 284, width: 840, height: 286 };
-export const CAPTION_BOX: Box = { x: 120, y: 1172, width: 660, height: 80 };
-/** A close-up has no headline. Its captions take that place, which leaves the product the rest of the frame. */
-export const RAISED_CAPTION_BOX: Box = { ...CAPTION_BOX, y: HEADLINE_BOX.y };
-/** A trigger's arrow leads from the captions to where TikTok shows the product tag. */
-export const ARROW_BOX: Box = { x: 110, y: 1275, width: 230, height: 250 };
+export const DISCLOSURE_BOX: Box = { x: 120, y: 240, width: 840, height: 34 };
+export const HEADLINE_BOX: Box = { x: 120, y: 288, width: 840, height: 262 };
+/** Captions sit here, under the headline, or in the headline's place when there is none. */
+export const CAPTION_BOX: Box = { x: 120, y: 570, width: 840, height: 72 };
+/** The words of a click trigger, and the arrow that leads from them to where TikTok shows the product tag. */
+export const CUE_BOX: Box = { x: 120, y: 1136, width: 220, height: 124 };
+export const ARROW_BOX: Box = { x: 110, y: 1262, width: 200, height: 230 };
 
-/** Sets keep their contrast with the type down to this height, which allows for the camera's movement. */
-export const TYPE_ZONE_BOTTOM = 610;
+/** Sets keep their contrast with the headline down to this height, which allows for the camera's movement. */
+export const TYPE_ZONE_BOTTOM = 600;
 /** The frame and the margin that the camera's moves may reveal. */
 export const STAGE: Box = { x: -130, y: -40, width: 1340, height: 2000 };
 /** Where a person seen at full length has their feet. */

@@ -7,11 +7,13 @@ export interface Inks {
 	text: string;
 	accent: string;
 	ground: string;
+	/** How far down the headline runs, if further than usual. */
+	reach?: number;
 }
 
 /** Above WCAG's 4.5, to leave room for grain and for the video's compression. */
 const CONTRAST = 4.9;
-const FADE_PIXELS = 200;
+const FADE_PIXELS = 260;
 const LINEAR = Float32Array.from({ length: 256 }, (_, value) => luminanceOf(`rgb(${value},${value},${value})`));
 
 export function isLightGround(inks: Inks): boolean {
@@ -34,12 +36,13 @@ function luminance(red: number, green: number, blue: number): number {
  */
 export function gradeForType(pixels: Uint8ClampedArray, width: number, frameY: (row: number) => number, inks: Inks) {
 	const [groundRed, groundGreen, groundBlue] = channelsOf(inks.ground);
+	const { reach = TYPE_ZONE_BOTTOM } = inks;
 	const direction = isLightGround(inks) ? -1 : 1;
 	// Square roots of luminance are close to sRGB values, in which the blend is linear.
 	const limit = Math.sqrt(luminanceLimit(inks));
 	const ground = Math.sqrt(luminanceOf(inks.ground));
 	for (let row = 0; row * width * 4 < pixels.length; row++) {
-		const strength = 1 - smoothStep(TYPE_ZONE_BOTTOM, TYPE_ZONE_BOTTOM + FADE_PIXELS, frameY(row));
+		const strength = 1 - smoothStep(reach, reach + FADE_PIXELS, frameY(row));
 		if (strength === 0) {
 			return;
 		}

@@ -52,7 +52,7 @@ async function paintView(pen: Pen, random: Random, name: PanoramaName, tones: st
 export function lensSet(name: PanoramaName, colourway: Colourway, options: SetOptions): StageSet {
 	const { shade, deep, vivid, lit, accent } = colourway;
 	const inks = { text: CREAM, accent, ground: mix(deep, shade, 0.4) };
-	const make = layerMaker([name, colourway.hue, options], inks);
+	const make = layerMaker([name, colourway.hue, options.seed, options.lightX], inks);
 	const tones = [shade, mix(deep, shade, 0.25), mix(vivid, deep, 0.2), mix(lit, vivid, 0.2), '#fffaf0'];
 	return {
 		description: `${PANORAMAS[name].description}, out of focus`,

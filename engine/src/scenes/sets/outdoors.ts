@@ -2,9 +2,20 @@ import { itemAt } from '../../lists';
 import type { Random } from '../../random';
 import { downwards, fillBox, glow, oval, type Pen, polygon } from '../paint/brush';
 import { fade, mix } from '../paint/colour';
-import { FLOOR_Y, STAGE } from '../zones';
+import { FLOOR_Y, STAGE, TYPE_ZONE_BOTTOM } from '../zones';
 import { grass } from './flora';
-import { band, dust, GRAIN, type LayerMaker, layerMaker, PERIOD, STAGE_BOTTOM, sunFlare } from './layers';
+import {
+	band,
+	dust,
+	GRAIN,
+	type LayerMaker,
+	layerMaker,
+	PERIOD,
+	raised,
+	squeezed,
+	STAGE_BOTTOM,
+	sunFlare,
+} from './layers';
 import type { Colourway, Sky } from './palettes';
 import { type Landscape, type LandscapeName, LANDSCAPES } from './scenery';
 import { paintSky, skyInks } from './sky';
@@ -70,28 +81,38 @@ function nearGrass(make: LayerMaker, sky: Sky): Layer {
 
 /** A landscape in planes, lit from behind by a low sun. */
 export function outdoorSet(name: LandscapeName, sky: Sky, colourway: Colourway, options: SetOptions): StageSet {
-	const { description, ground, sunY, planes }: Landscape = LANDSCAPES[name];
+	const landscape: Landscape = LANDSCAPES[name];
+	const { description, ground, planes } = landscape;
 	const inks = skyInks(sky, colourway);
-	const make = layerMaker([name, sky.hour, options], inks, options.defocus);
+	const make = layerMaker([name, sky.hour, options.seed, options.lightX], inks, options.defocus);
 	const sunX = options.lightX + (options.lightX > 540 ? -120 : 150);
-	const skyBox = band(STAGE.y, FLOOR_Y);
+	const { ledgeY } = options;
+	const squeeze = ledgeY ? (ledgeY - TYPE_ZONE_BOTTOM) / (FLOOR_Y - TYPE_ZONE_BOTTOM) : 1;
+	const sunY = raised(landscape.sunY, squeeze);
+	const skyBox = band(STAGE.y, raised(FLOOR_Y, squeeze) + 20);
 	const flock = make.still('birds', 0.06, band(700, 920), { blur: 1 }, (pen, random) => {
 		pen.fillStyle = mix(sky.land, sky.haze, 0.3);
 		birds(pen, random, 900 - options.lightX, 810);
 	});
+	const land = [
+		...planes({ sky, make, lightX: sunX, softness: 0 }),
+		make.still('ground', 0.5, band(GROUND_TOP), { grain: GRAIN }, pen => paintGround(pen, sky, ground, sunX)),
+		make.strip('verge', 1, band(1480), { blur: 2 }, (pen, random) => paintVerge(pen, random, sky, ground)),
+	];
 	const wild = ground === 'grass' || ground === 'rock' || ground === 'road';
 	return {
 		description: `${description} ${sky.hour}`,
 		behind: [
-			make.still('sky', 0.02, skyBox, { grain: GRAIN }, (pen, random) => paintSky(pen, random, sky, sunX, sunY)),
+			make.still(`sky ${squeeze}`, 0.02, skyBox, { grain: GRAIN }, (pen, random) =>
+				paintSky(pen, random, sky, sunX, sunY, squeeze),
+			),
 			...(sky.dark ? [] : [{ ...flock, drift: { x: 26, y: -6 } }]),
-			...planes({ sky, make, lightX: sunX, softness: 0 }),
-			make.still('ground', 0.5, band(GROUND_TOP), { grain: GRAIN }, pen => paintGround(pen, sky, ground, sunX)),
-			make.strip('verge', 1, band(1480), { blur: 2 }, (pen, random) => paintVerge(pen, random, sky, ground)),
+			...land.map(layer => squeezed(layer, squeeze)),
+			...(wild ? [] : [dust(make, sky.sun)]),
 		],
 		before: [
 			...(sky.dark ? [] : [sunFlare(make, sunX, sunY, itemAt(sky.bands, 3))]),
-			wild ? nearGrass(make, sky) : dust(make, sky.sun),
+			...(wild && !ledgeY ? [nearGrass(make, sky)] : []),
 		],
 		inks,
 		lighting: { dark: sky.land, mid: mix(sky.haze, sky.land, 0.5), light: mix(sky.sun, itemAt(sky.bands, 3), 0.5) },

@@ -12,7 +12,7 @@ export interface Colourway {
 	accent: string;
 	skies: readonly SkyName[];
 	/** Its deep tone is a brown, so its walls are always pale. */
-	paleOnly?: true;
+	paleOnly?: boolean;
 }
 
 function colourway(hue: number, tones: string, skies: SkyName[]): Colourway {
@@ -65,14 +65,14 @@ function sky(hour: string, bands: string, haze: string, land: string, sun: strin
 
 export const SKIES = {
 	dawn: sky('at dawn', '#0d1846 #383d88 #b8699c #ffab78 #ffe6a8', '#dd8a8c', '#170f26', '#fff0c0'),
-	sunrise: sky('at sunrise', '#06283f #14586f #84b4aa #ffd58e #fff2c2', '#cdb98f', '#0a1c1f', '#fff6d2'),
+	sunrise: sky('at sunrise', '#06283f #12566f #8ab8a8 #ffc670 #ffedb0', '#e0a870', '#0a1c1f', '#fff6d2'),
 	golden: sky('in golden light', '#3c1006 #93370e #ee8a28 #ffc85c #fff0b4', '#ec9c44', '#220d07', '#fff6cc'),
 	sunset: sky('at sunset', '#250a38 #851c56 #ee5a4e #ffa24e #ffe29a', '#de6658', '#1c081a', '#ffeab0'),
 	dusk: sky('at dusk', '#090e3c #2a2c96 #8064d8 #f79cc2 #ffd9b8', '#a07ccc', '#0d0a28', '#ffe2cc', true),
 	night: sky('at blue hour', '#040a26 #0d2670 #2f66d0 #82b0f0 #ffd0b8', '#5580d0', '#050a1e', '#ffe6c8', true),
 	mist: sky('in morning mist', '#04241c #115646 #6cb088 #d8e9a4 #fffad4', '#98c496', '#04160f', '#fffbd8'),
-	daylight: sky('on a clear day', '#6ab4f0 #a6d6f7 #dcedf2 #ffeecd #fff8e0', '#a9cbd6', '#0e2836', '#fffdf0'),
-	peach: sky('in soft early light', '#f2a6b4 #fbc6bc #ffddc0 #ffeec8 #fffae4', '#e8a49c', '#35142a', '#fffbea'),
+	daylight: sky('on a clear day', '#04306e #0c5aac #62b0e8 #d6ecee #fff2cc', '#9cc0d0', '#071c2a', '#fffbe4'),
+	peach: sky('in soft early light', '#3c1838 #94405c #f0907c #ffd0a0 #fff0cc', '#e49a88', '#240c1c', '#fff6dc'),
 };
 export type SkyName = 'dawn' | 'sunrise' | 'golden' | 'sunset' | 'dusk' | 'night' | 'mist' | 'daylight' | 'peach';
 

@@ -3,10 +3,10 @@ import type { Random } from '../../random';
 import { across, blended, downwards, fillBox, glow, type Pen, polygon, slab } from '../paint/brush';
 import { fade, mix } from '../paint/colour';
 import { STAGE } from '../zones';
-import { frond, stem } from './flora';
+
 import { airliner, books, dumbbellRack, floorLamp, hangingPans, hangingPlant, jars, neonTube } from './furniture';
 import { pendant, potPlant, ringRopes, seats, SKIRTING_Y, squatRack } from './furniture';
-import { band, dust, GRAIN, layerMaker, lightShafts, STAGE_BOTTOM } from './layers';
+import { band, GRAIN, layerMaker, lightShafts, nearLeaves, STAGE_BOTTOM } from './layers';
 import { type Colourway, CREAM, type Sky } from './palettes';
 import { type LandscapeName, LANDSCAPES } from './scenery';
 import { paintSky } from './sky';
@@ -30,7 +30,7 @@ interface Room {
 	furnish(pen: Pen, random: Random, colourway: Colourway): void;
 }
 
-const WINDOW_TOP = 630;
+const WINDOW_TOP = 660;
 const FACTORY: Glazing = { width: 1160, sill: 1400, arch: 0, columns: 7, bars: [760, 920, 1080, 1240] };
 
 export const ROOMS = {
@@ -184,15 +184,20 @@ function paintShell(pen: Pen, random: Random, glazing: Glazing, tones: Tones): v
 }
 
 /** A room seen against its window, with the view moving behind the frame of it. */
-export function roomSet(name: RoomName, sky: Sky, colourway: Colourway, options: SetOptions): StageSet {
+export function roomSet(
+	name: RoomName,
+	sky: Sky,
+	colourway: Colourway,
+	{ seed, lightX, defocus }: SetOptions,
+): StageSet {
 	const room: Room = ROOMS[name];
 	const dark = mix(colourway.shade, sky.land, 0.4);
 	const tones = { dark, wall: mix(colourway.deep, dark, 0.35), light: mix(itemAt(sky.bands, 3), sky.sun, 0.4) };
 	const inks = { text: CREAM, accent: colourway.accent, ground: tones.wall };
-	const make = layerMaker([name, sky.hour, colourway.hue, options], inks, options.defocus * 0.7);
-	const view = layerMaker([name, sky.hour, options], null, options.defocus);
+	const make = layerMaker([name, sky.hour, colourway.hue, seed, lightX], inks, defocus * 0.7);
+	const view = layerMaker([name, sky.hour, seed, lightX], null, defocus);
 	const glass = { x: 0, y: WINDOW_TOP - 90, width: 1080, height: SKIRTING_Y + 60 - WINDOW_TOP + 90 };
-	const sunX = options.lightX + (options.lightX > 540 ? -130 : 170);
+	const sunX = lightX + (lightX > 540 ? -130 : 170);
 	const outside = [
 		view.still('sky', 0.02, band(450, 1620), { resolution: 0.25 }, (pen, random) => {
 			// Raised, so that the window shows the bright part of the sky.
@@ -201,13 +206,6 @@ export function roomSet(name: RoomName, sky: Sky, colourway: Colourway, options:
 		}),
 		...LANDSCAPES[room.view].planes({ sky, make: view, lightX: sunX, softness: 5 }).slice(0, 2),
 	].map(layer => ({ ...layer, y: layer.y - (layer.period ? 20 : 0), clip: glass }));
-	const corner = options.lightX > 540 ? -1 : 1;
-	const nearLeaves = make.still('near', 1.7, band(1380), { resolution: 0.2, blur: 14 }, (pen, random) => {
-		pen.fillStyle = mix(dark, '#000000', 0.3);
-		for (const lean of [0.15, 0.6, 1]) {
-			stem(pen, random, 540 + corner * 640, 2040, frond(560, -Math.PI / 2 - corner * lean, -corner * 0.5));
-		}
-	});
 	return {
 		description: `${room.description} ${sky.hour}`,
 		behind: [
@@ -220,10 +218,7 @@ export function roomSet(name: RoomName, sky: Sky, colourway: Colourway, options:
 				room.furnish(pen, random, colourway);
 			}),
 		],
-		before: [
-			sky.dark ? dust(make, tones.light) : lightShafts(make, sunX, 640, tones.light),
-			{ ...nearLeaves, sway: 10 },
-		],
+		before: [lightShafts(make, sunX, 640, tones.light), nearLeaves(make, dark, lightX)],
 		inks,
 		lighting: { dark, mid: tones.wall, light: tones.light },
 		person: { as: 'silhouette', colour: mix(dark, '#000000', 0.3) },

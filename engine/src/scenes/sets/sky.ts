@@ -1,33 +1,27 @@
 import type { Random } from '../../random';
 import { downwards, field, fillBox, glow, type Pen, roughNoise, smoothStep } from '../paint/brush';
-import { channelsOf, luminanceOf, mix } from '../paint/colour';
+import { channelsOf, mix } from '../paint/colour';
 import type { Inks } from '../paint/finish';
 import { lerp } from '../../geometry';
 import { itemAt } from '../../lists';
 import { STAGE } from '../zones';
-import { band } from './layers';
+import { band, raised } from './layers';
 import { type Colourway, CREAM, type Sky } from './palettes';
 
 export const HORIZON_Y = 1440;
 const BAND_HEIGHTS = [0, 570, 920, 1190, HORIZON_Y];
 
-export function isBright(sky: Sky): boolean {
-	return luminanceOf(itemAt(sky.bands, 1)) > 0.4;
-}
-
 export function skyInks(sky: Sky, colourway: Colourway): Inks {
-	return isBright(sky)
-		? { text: sky.land, accent: colourway.shade, ground: itemAt(sky.bands, 2) }
-		: { text: CREAM, accent: colourway.accent, ground: mix(itemAt(sky.bands, 0), itemAt(sky.bands, 1), 0.6) };
+	return { text: CREAM, accent: colourway.accent, ground: mix(itemAt(sky.bands, 0), itemAt(sky.bands, 1), 0.6) };
 }
 
 /** A sheet of cloud seen in perspective, lit on the side that faces the horizon. */
 function paintClouds(pen: Pen, random: Random, sky: Sky): void {
 	const noise = roughNoise(random, 5);
 	const cover = random.between(0, 0.24);
-	const bright = isBright(sky);
-	const lit = channelsOf(bright ? '#ffffff' : mix(itemAt(sky.bands, 3), sky.sun, 0.15));
-	const unlit = channelsOf(mix(itemAt(sky.bands, 1), itemAt(sky.bands, 2), bright ? 0.6 : 0.35));
+
+	const lit = channelsOf(mix(itemAt(sky.bands, 3), sky.sun, 0.15));
+	const unlit = channelsOf(mix(itemAt(sky.bands, 1), itemAt(sky.bands, 2), 0.35));
 	field(pen, band(STAGE.y, HORIZON_Y - 80), 5, (x, y) => {
 		const distance = 900 / (HORIZON_Y + 190 - y);
 		const [u, v] = [((x - 540) / 900) * distance, distance * 3.1];
@@ -35,18 +29,30 @@ function paintClouds(pen: Pen, random: Random, sky: Sky): void {
 		if (density < cover) {
 			return [lit[0], lit[1], lit[2], 0];
 		}
-		const height = bright ? 1 : smoothStep(250, 1050, y);
+		const height = smoothStep(250, 1050, y);
 		const light = smoothStep(-0.3, 0.25, density - noise(u + v * 0.12, v + 0.11)) * (0.12 + height * 0.88);
 		const alpha = smoothStep(cover, cover + 0.6, density) * (0.4 + height * 0.45) * smoothStep(HORIZON_Y - 80, 1130, y);
 		return [lerp(unlit[0], lit[0], light), lerp(unlit[1], lit[1], light), lerp(unlit[2], lit[2], light), alpha];
 	});
 }
 
-export function paintSky(pen: Pen, random: Random, sky: Sky, sunX: number, sunY: number): void {
-	const bands = sky.bands.map((colour, position) => [itemAt(BAND_HEIGHTS, position), colour] as const);
-	fillBox(pen, STAGE, downwards(pen, bands));
+/** `squeeze` gathers the lower sky toward a raised horizon. */
+export function paintSky(pen: Pen, random: Random, sky: Sky, sunX: number, sunY: number, squeeze = 1): void {
+	const heightOf = (position: number) =>
+		Math.min(itemAt(BAND_HEIGHTS, position), raised(itemAt(BAND_HEIGHTS, position), squeeze));
+	fillBox(
+		pen,
+		STAGE,
+		downwards(
+			pen,
+			sky.bands.map((colour, position) => [heightOf(position), colour]),
+		),
+	);
+	pen.save();
+	pen.scale(1, raised(HORIZON_Y, squeeze) / HORIZON_Y);
 	paintClouds(pen, random, sky);
-	glow(pen, sunX, sunY, 900, itemAt(sky.bands, 3), 0.6, 0.66);
+	pen.restore();
+	glow(pen, sunX, sunY, 900 * squeeze, itemAt(sky.bands, 3), 0.6, 0.66);
 	glow(pen, sunX, sunY, 430, sky.sun, sky.dark ? 0.55 : 0.95, 0.85);
 	if (!sky.dark) {
 		glow(pen, sunX, sunY, 150, '#ffffff');

@@ -41,4 +41,8 @@ export interface SetOptions {
 	lightX: number;
 	/** Extra blur for the background, in pixels, when the lens is on something nearer. */
 	defocus: number;
+	/** The far edge of a ledge in the foreground. A landscape shrinks to stay in view above it. */
+	ledgeY: number | null;
+	/** How far down the headline runs. Only a wall with no patch of light can have it run past the type zone. */
+	headlineBottom: number;
 }

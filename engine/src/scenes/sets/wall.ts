@@ -3,7 +3,7 @@ import { across, at, blended, downwards, field, fillBox, glow, oval, type Pen } 
 import { polygon, roughNoise, slab, smoothStep } from '../paint/brush';
 import { channelsOf, fade, mix } from '../paint/colour';
 import type { Inks } from '../paint/finish';
-import { FLOOR_Y, STAGE } from '../zones';
+import { FLOOR_Y, STAGE, TYPE_ZONE_BOTTOM } from '../zones';
 import { frond, stem, twig } from './flora';
 import { band, dust, GRAIN, type LayerMaker, layerMaker, STAGE_BOTTOM } from './layers';
 import type { Layer, SetOptions, StageSet } from './types';
@@ -26,7 +26,7 @@ export interface WallDesign {
 	floor: boolean;
 }
 
-const PATCH_TOP = 640;
+const PATCH_TOP = 665;
 
 /** How much lighter (above 0) or darker (below 0) the wall is at a point, given rough noise. */
 const SURFACES = {
@@ -34,7 +34,6 @@ const SURFACES = {
 	drape: (noise, x, y) => Math.sin(x / 21 + noise(x / 330, y / 2600) * 5) * 0.2 + noise(x / 200, y / 4000) * 0.14,
 	fluted: (_noise, x) => Math.sin((((x + 1000) % 60) / 60) * 2.7 + 0.3) * 0.3 - 0.22,
 	satin: (noise, x, y) => Math.sin((x * 0.6 + y) / 95 + noise(x / 1500, y / 1500) * 6) * 0.24,
-	ripples: (noise, x, y) => (1 - Math.abs(noise(x / 420 + noise(x / 600, y / 500) * 0.35, y / 300))) ** 9 * 0.4 - 0.08,
 } satisfies Record<string, (noise: (x: number, y: number) => number, x: number, y: number) => number>;
 
 function skewed(pen: Pen, draw: () => void): void {
@@ -138,9 +137,10 @@ function leafShadows(make: LayerMaker, { leaves, tones, light }: WallDesign, lig
 }
 
 /** A coloured wall in sunlight, on which the person is a shadow. */
-export function wallSet(design: WallDesign, { seed, lightX }: SetOptions): StageSet {
+export function wallSet(design: WallDesign, { seed, lightX, headlineBottom }: SetOptions): StageSet {
 	const { tones, light, leaves, surface } = design;
-	const make = layerMaker([design, seed, lightX], tones.inks);
+	const inks = { ...tones.inks, reach: Math.max(TYPE_ZONE_BOTTOM, headlineBottom + 40) };
+	const make = layerMaker([design, seed, lightX], inks);
 	const behind = [
 		make.still('wall', 0.6, STAGE, { grain: GRAIN }, (pen, random) => paintWall(pen, random, design, lightX)),
 	];
@@ -154,10 +154,10 @@ export function wallSet(design: WallDesign, { seed, lightX }: SetOptions): Stage
 	}
 	return {
 		description: `a ${surface === 'plaster' ? 'plain' : 'textured'} wall in ${light === 'glow' ? 'soft studio' : 'window'} light`,
-		behind,
-		before: [dust(make, mix(tones.lit, '#ffffff', 0.5))],
-		inks: tones.inks,
+		behind: [...behind, dust(make, mix(tones.lit, '#ffffff', 0.5))],
+		before: [],
+		inks,
 		lighting: { dark: tones.dark, mid: tones.wall, light: tones.lit },
-		person: { as: 'shadow', colour: mix(tones.wall, tones.dark, 0.9) },
+		person: { as: 'shadow', colour: mix(tones.wall, tones.dark, light === 'glow' ? 0.9 : 0.72) },
 	};
 }

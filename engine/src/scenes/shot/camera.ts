@@ -52,7 +52,7 @@ export function cameraAt(shot: Shot, adSeconds: number): Camera {
 	return {
 		seconds: elapsed,
 		zoom: ZOOM * progress + (cut === 'punch' ? 0.12 * jolt : 0),
-		pan: side * (PAN_PIXELS * (2 * share - 1) - (cut === 'punch' ? 0 : 55 * jolt)),
+		pan: side * (PAN_PIXELS * (2 * share - 1) - (cut === 'whip' ? 55 * jolt : 0)),
 		progress,
 		jolt,
 	};
@@ -83,14 +83,16 @@ export function layerDraws(layer: Layer, camera: Camera, travelled: number): Dra
 	if (!period) {
 		return [draw];
 	}
-	const scale = draw.width / layer.width;
+	const scale = draw.width / (period + 2 * STRIP_BLEED);
 	const step = period * scale;
 	const first = draw.x + STRIP_BLEED * scale - Math.ceil((draw.x + STRIP_BLEED * scale) / step) * step;
 	const { y: top, height } = layer.clip ?? { y: 0, height: FRAME.height };
 	// Joins fall on even pixels, where two clips meet without a line.
 	const even = (edge: number) => clamp(2 * Math.round(edge / 2), 0, FRAME.width);
-	return [first, first + step].flatMap(start => {
-		const clip = { x: even(start), y: top, width: even(start + step) - even(start), height };
-		return clip.width > 0 ? { ...draw, x: start - STRIP_BLEED * scale, clip } : [];
-	});
+	return Array.from({ length: Math.ceil((FRAME.width - first) / step) }, (_, tile) => first + tile * step).flatMap(
+		start => {
+			const clip = { x: even(start), y: top, width: even(start + step) - even(start), height };
+			return clip.width > 0 ? { ...draw, x: start - STRIP_BLEED * scale, clip } : [];
+		},
+	);
 }

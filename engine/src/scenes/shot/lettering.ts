@@ -1,45 +1,38 @@
-import { easeBackOut, easeExpOut } from 'd3-ease';
+import { easeExpOut } from 'd3-ease';
 
 import type { Draw } from '../../render/frame';
 
-import { downwards, fillBox, line, strokeAsFill } from '../paint/brush';
+import { downwards, fillBox, strokeAsFill } from '../paint/brush';
 import { fade } from '../paint/colour';
 import type { Inks } from '../paint/finish';
 import { painted } from '../paint/picture';
 import { CREAM } from '../sets/palettes';
 import type { Typography } from '../story/direction';
-import type { Title } from '../story/titles';
-import { measureRow, rowDraw } from '../type';
+import type { Cue, Title } from '../story/titles';
+import { fitText, measureRow, rowDraw } from '../type';
 
-import { ARROW_BOX, DISCLOSURE_BOX } from '../zones';
+import { ARROW_BOX, CUE_BOX, DISCLOSURE_BOX } from '../zones';
 import { eased, scaledAbout, shifted } from './camera';
 import type { PlacedRow } from './layout';
-import { grown } from './subject';
+import { enclosing, grown } from './subject';
 
 const ENTRANCE_SECONDS = 0.36;
-const ROW_DELAY_SECONDS = 0.07;
+const ROW_DELAY_SECONDS = 0.05;
+const HIT = 0.07;
 
+const CUE_OUTLINE = 5;
 const OUTLINE = '#0b0b0e';
 
 function entering(draw: Draw, row: PlacedRow, entrance: Typography['entrance'], seconds: number): Draw {
-	const share = eased(seconds, ENTRANCE_SECONDS, easeExpOut);
-	if (seconds >= ENTRANCE_SECONDS) {
-		return draw;
-	}
-	if (row.part === 'lead') {
-		return { ...draw, opacity: eased(seconds, 0.2) };
-	}
-	const window = grown(row, 10);
+	const left = 1 - eased(seconds, ENTRANCE_SECONDS, easeExpOut);
+	const faded = { ...draw, opacity: eased(seconds + 0.03, 0.12) };
 	switch (entrance) {
-		case 'rise':
-			return { ...shifted(draw, 0, row.height * (1 - share)), clip: window };
-		case 'wipe':
-			return { ...draw, clip: { ...window, width: window.width * eased(seconds, ENTRANCE_SECONDS) } };
-		case 'pop': {
-			const centre = { x: row.x + row.width / 2, y: row.y + row.height / 2 };
-			const scale = 0.7 + 0.3 * eased(seconds, ENTRANCE_SECONDS, easeBackOut);
-			return { ...scaledAbout(draw, centre, scale), opacity: eased(seconds, 0.1) };
-		}
+		case 'drop':
+			return shifted(faded, 0, -14 * left);
+		case 'stretch':
+			return { ...faded, width: draw.width * (1 - 0.22 * left) };
+		case 'pop':
+			return scaledAbout(faded, { x: row.x + row.width / 2, y: row.y + row.height / 2 }, 1 - 0.25 * left);
 	}
 }
 
@@ -50,16 +43,27 @@ export function headlineDraws(
 	inks: Inks,
 	seconds: number,
 ): Draw[] {
+	const hit = seconds >= title.hitSec;
+	// The punch is a little small until it is said, so that its hit never passes the size that it was laid out at.
+	const scale = 1 - HIT * (1 - eased(seconds - title.hitSec, ENTRANCE_SECONDS, easeExpOut));
+	const punch = enclosing(rows.filter(row => row.part === 'punch'));
+	const pivot = { x: punch.x + (typography.align === 'center' ? punch.width / 2 : 0), y: punch.y };
 	return rows.flatMap((row, position) => {
-		const since = seconds - (row.part === 'lead' ? title.leadSec : title.punchSec + position * ROW_DELAY_SECONDS);
-		const color = row.part === typography.accented ? inks.accent : inks.text;
-		return since > 0 ? entering(rowDraw(row, { color }, row), row, typography.entrance, since) : [];
+		const since = seconds - title.startSec - position * ROW_DELAY_SECONDS;
+		const loud = row.part === 'punch';
+		const draw = entering(
+			rowDraw(row, { color: loud && hit ? inks.accent : inks.text }, row),
+			row,
+			typography.entrance,
+			since,
+		);
+		return since < 0 ? [] : loud ? scaledAbout(draw, pivot, scale) : draw;
 	});
 }
 
 export function disclosureDraw(inks: Inks): Draw {
 	return rowDraw(
-		measureRow('AI-generated', { face: 'plain', tracking: 0.02 }, 26),
+		measureRow('AI-generated', { face: 'plain', tracking: 0.01 }, 31),
 		{ color: inks.text },
 		DISCLOSURE_BOX,
 	);
@@ -80,23 +84,33 @@ export function scrimDraw(typeBottom: number): Draw {
 	});
 }
 
-/** A drawn arrow that writes itself on, then nods toward the product tag. */
-export function arrowDraw(colour: string, seconds: number): Draw {
+/** A few words, and an arrow that writes itself on from it, then nods toward the product tag. */
+export function cueDraws({ text, startSec }: Cue, colour: string, seconds: number): Draw[] {
+	const since = seconds - startSec + 0.04;
+	if (since < 0) {
+		return [];
+	}
+	const inner = grown(CUE_BOX, -CUE_OUTLINE);
+	const block = fitText(text, { face: 'caption' }, { ...inner, maxSize: 56, leading: 0.1 });
+	const paint = { color: colour, outline: { color: OUTLINE, width: CUE_OUTLINE } };
+	const words = block.rows.map(row =>
+		rowDraw(row, paint, { x: inner.x, y: inner.y + inner.height - block.height + row.y }),
+	);
 	const arrow = painted(['arrow', colour], ARROW_BOX, { resolution: 1 }, pen => {
 		pen.translate(ARROW_BOX.x, ARROW_BOX.y);
-		for (const [style, width] of [[OUTLINE, 28] as const, [colour, 16] as const]) {
+		for (const [style, width] of [[OUTLINE, 12 + 2 * CUE_OUTLINE] as const, [colour, 12] as const]) {
 			pen.fillStyle = style;
 			pen.beginPath();
-			pen.moveTo(196, 22);
-			pen.bezierCurveTo(110, 30, 62, 100, 72, 222);
+			pen.moveTo(150, 18);
+			pen.bezierCurveTo(176, 90, 140, 170, 62, 204);
+			pen.moveTo(84, 152);
+			pen.quadraticCurveTo(76, 184, 58, 206);
+			pen.quadraticCurveTo(88, 204, 116, 216);
 			strokeAsFill(pen, width);
-			line(pen, width, [
-				[22, 168],
-				[72, 226],
-				[120, 164],
-			]);
 		}
 	});
-	const nodding = shifted(arrow, 0, 26 * Math.sin(seconds * 4.2) ** 2);
-	return { ...nodding, clip: { ...nodding, height: nodding.height * eased(seconds, 0.3) } };
+	const nod = Math.sin(since * 4.2) ** 2;
+	const nodding = shifted(arrow, -8 * nod, 20 * nod);
+	const written = { ...nodding, clip: { ...nodding, height: nodding.height * eased(since, 0.35) } };
+	return [...words.map(word => ({ ...word, opacity: eased(since, 0.1) })), written];
 }

@@ -1,6 +1,7 @@
 import { type Box, clamp } from '../../geometry';
 import { type Draw, FRAME } from '../../render/frame';
 import { type ActionLayout, actionLayout, figureDraw, type FigureLook, type Point } from '../figure';
+import { isRoom } from '../sets';
 import type { StageSet } from '../sets/types';
 import type { Shot } from '../story/storyboard';
 import { FLOOR_Y } from '../zones';
@@ -11,6 +12,7 @@ import type { Layout } from './layout';
 const MEASURE = 1000;
 const SMALLEST = 0.76;
 const LARGEST = 1.45;
+const MEDIUM = 1.2;
 const CLOSEST = 2.3;
 /** Sizes come in steps, so that shots share their sprites. */
 const SIZE_STEP = 0.04;
@@ -18,8 +20,8 @@ const SIZE_STEP = 0.04;
 const LOW_FLOOR_Y = 1810;
 const HIGHEST_HEAD = 540;
 /** In a patch of light, or seen close, the person keeps below this. */
-const LIT_FROM_Y = 710;
-/** A face stays above the captions. */
+const LIT_FROM_Y = 725;
+/** A face stays in the middle of the frame, and above a cue. */
 const LOWEST_FACE_Y = 980;
 /** How far a swinging limb or a prop may pass behind a product that stands, and one that floats. */
 const OVERLAP = { standing: 190, floating: 400 };
@@ -31,7 +33,7 @@ export interface StagedPerson {
 	draws(camera: Camera): Draw[];
 }
 
-/** The action spreads along the ground, with a dog or a chair, say, where a plinth would hide it. */
+/** The action spreads along the ground, with a dog or a chair, say, and must be seen whole. */
 export function needsFloor({ person, direction }: Shot): boolean {
 	const bounds = person && actionLayout(direction.person, person.action, { height: MEASURE, facing: 'left' }).bounds;
 	return bounds !== null && bounds.width > bounds.height * 0.95;
@@ -54,18 +56,22 @@ function hasFloor({ set }: Shot): boolean {
 function framePerson(
 	shot: Shot,
 	layout: Layout,
+	ledgeY: number | null,
 	{ bounds, body, head }: ActionLayout,
 ): { size: number; anchor: Point } {
-	const close = shot.person?.close;
+	// Indoors, a ledge crosses the person at the hips, unless that would hide what they are doing.
+	const outdoors = shot.set.kind === 'place' && !isRoom(shot.set.name);
+	const close = shot.person?.close || (ledgeY !== null && !outdoors && !needsFloor(shot));
 	const lit = close || (shot.set.kind === 'wall' && shot.set.light !== 'glow');
-	const top = Math.max(layout.typeBottom + 50, lit ? LIT_FROM_Y : HIGHEST_HEAD);
-	const floor = hasFloor(shot) ? FLOOR_Y : LOW_FLOOR_Y;
+	const top = Math.max(layout.typeBottom + 30, lit ? LIT_FROM_Y : HIGHEST_HEAD);
+	const floor = ledgeY ?? (hasFloor(shot) ? FLOOR_Y : LOW_FLOOR_Y);
 	const product = layout.product?.box;
 	const free = product ? (layout.productLeft ? FRAME.width - product.x - product.width : product.x) : FRAME.width;
 	const middle = product && layout.productLeft ? FRAME.width - free / 2 : free / 2;
 	const stepped = (size: number) => Math.floor(size / SIZE_STEP) * SIZE_STEP;
 	if (close) {
-		const size = stepped(clamp((LOWEST_FACE_Y - top) / (head.y - bounds.y), SMALLEST, CLOSEST));
+		const closest = shot.person?.close ? CLOSEST : clamp((free + OVERLAP.standing) / bounds.width, SMALLEST, MEDIUM);
+		const size = stepped(clamp((LOWEST_FACE_Y - top) / (head.y - bounds.y), SMALLEST, closest));
 		// A person alone has more room in front of their face than behind it.
 		const lookRoom = product ? 0 : clamp(-(bounds.x + bounds.width / 2 - head.x) * size, -200, 200);
 		return { size, anchor: { x: middle + lookRoom - head.x * size, y: Math.max(floor, top - bounds.y * size) } };
@@ -81,27 +87,27 @@ function framePerson(
 	};
 }
 
-export function stagePerson(shot: Shot, layout: Layout, set: StageSet): StagedPerson {
+export function stagePerson(shot: Shot, layout: Layout, set: StageSet, ledgeY: number | null): StagedPerson {
 	if (!shot.person) {
 		return { speed: 0, draws: () => [] };
 	}
 	const { action, close } = shot.person;
 	const { person, productLeft } = shot.direction;
 	const facing = (layout.product ? layout.productLeft : productLeft) ? 'left' : 'right';
-	const { size, anchor } = framePerson(shot, layout, actionLayout(person, action, { facing, height: MEASURE }));
+	const { size, anchor } = framePerson(shot, layout, ledgeY, actionLayout(person, action, { facing, height: MEASURE }));
 	const shadow = set.person.as === 'shadow';
 	const plain: FigureLook = {
 		facing,
 		height: Math.round(size * MEASURE),
 		color: set.person.colour,
-		blur: shadow ? 3.5 : 2,
+		blur: shadow || ledgeY ? 3.5 : 2,
 	};
 	const look = shadow ? plain : { ...plain, rim: { color: set.lighting.light, from: facing } as const };
 	return {
 		speed: actionLayout(person, action, look).groundSpeed * (close ? 0.5 : 1),
 		draws(camera) {
 			const draws = [figureDraw(person, action, camera.seconds, look, anchor)];
-			if (hasFloor(shot) && anchor.y < FRAME.height) {
+			if (hasFloor(shot) && !ledgeY && anchor.y < FRAME.height) {
 				const cast = figureDraw(person, action, camera.seconds, { ...plain, blur: 12, flipped: true }, anchor);
 				draws.unshift({ ...cast, height: cast.height * 0.55, opacity: 0.5 });
 			}

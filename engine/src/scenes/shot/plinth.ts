@@ -1,5 +1,5 @@
 import type { Draw } from '../../render/frame';
-import { across, at, blended, downwards, fillBox, glow, oval, type Pen, polygon, slab } from '../paint/brush';
+import { across, at, blended, downwards, fillBox, glow, oval, type Pen, polygon } from '../paint/brush';
 import { fade, mix } from '../paint/colour';
 import { painted } from '../paint/picture';
 import { band, STAGE_BOTTOM } from '../sets/layers';
@@ -78,14 +78,6 @@ const CARVINGS: Record<Plinth, Carving> = {
 			[corner, depth * 0.7 + 1],
 		]);
 	},
-	table(pen, radius, depth, stone) {
-		pen.fillStyle = rounded(pen, 34, stone);
-		slab(pen, -17, 0, 34, HEIGHT, 0);
-		pen.fillStyle = rounded(pen, radius, stone);
-		oval(pen, 0, 22, radius, depth);
-		pen.fillRect(-radius, 0, radius * 2, 22);
-		roundTop(pen, radius, depth, stone);
-	},
 };
 
 export interface Footing {
@@ -99,17 +91,14 @@ export interface Footing {
 	touches: boolean;
 }
 
-function stoneOf({ dark, mid, light }: Lighting): Stone {
-	return {
-		top: mix(mid, light, 0.72),
-		lit: mix(mid, light, 0.34),
-		face: mix(mid, dark, 0.12),
-		dark: mix(dark, mid, 0.3),
-	};
+/** Pale stone, so that it stands out from the wall. */
+function stoneOf({ mid, light }: Lighting): Stone {
+	const top = mix(light, '#ffffff', 0.55);
+	return { top, lit: mix(mid, top, 0.8), face: mix(mid, light, 0.62), dark: mix(mid, light, 0.14) };
 }
 
 /** Three ovals, ever tighter and darker, round the origin. Light comes from the right. */
-function contactShadow(pen: Pen, { width, touches }: Footing, depth: number, { dark }: Lighting): void {
+export function contactShadow(pen: Pen, { width, touches }: Footing, depth: number, { dark }: Lighting): void {
 	const shadow = mix(dark, '#000000', 0.5);
 	glow(pen, touches ? -width * 0.3 : 0, 0, width * (touches ? 0.85 : 0.55), shadow, 0.55, (depth * 1.2) / width);
 	if (touches) {
@@ -118,78 +107,27 @@ function contactShadow(pen: Pen, { width, touches }: Footing, depth: number, { d
 	}
 }
 
-/** A plinth that reaches the foot of the frame. `flanked` sets a lower one on each side, as in a shop window. */
-export function plinthDraw(kind: Plinth, footing: Footing, lighting: Lighting, flanked: boolean): Draw {
+/** A plinth with a lower one on each side, as in a shop window. */
+export function podiumDraw(kind: Plinth, footing: Footing, lighting: Lighting): Draw {
 	const { x, y, width, lightFromLeft } = footing;
-	const radius = Math.max(130, width * 0.5 + (flanked ? 70 : 36)) * (kind === 'block' ? 1.14 : 1);
+	const radius = Math.max(130, width * 0.5 + 70) * (kind === 'block' ? 1.14 : 1);
 	const depth = Math.min(70, 18 + radius * 0.17);
 	const top = y - depth * 0.42;
-	const reach = flanked ? STAGE.width : radius * 1.2;
-	const left = Math.max(STAGE.x, x - reach);
-	const box = { ...band(top - depth - 8), x: left, width: Math.min(STAGE.x + STAGE.width, x + reach) - left };
+	const box = band(top - depth - 8);
 	return painted(['plinth', kind, footing, lighting], box, { resolution: 0.66, grain: 4 }, pen => {
-		// On show by itself it is of paler stone, so that it stands out from the wall.
-		const stone = stoneOf(
-			flanked
-				? {
-						...lighting,
-						dark: lighting.mid,
-						mid: mix(lighting.mid, lighting.light, 0.6),
-						light: mix(lighting.light, '#ffffff', 0.6),
-					}
-				: lighting,
-		);
-		const carve = (wide: number, deep: number) => CARVINGS[kind](pen, wide, deep, stone);
+		const carve = (wide: number, deep: number) => CARVINGS[kind](pen, wide, deep, stoneOf(lighting));
 		pen.translate(x, top);
 		pen.scale(lightFromLeft ? -1 : 1, 1);
-		if (flanked) {
-			at(pen, radius + 110, 210, () => carve(200, 46));
-		}
+		at(pen, radius + 110, 150, () => carve(200, 46));
 		carve(radius, depth);
-		if (flanked) {
-			at(pen, -radius - 70, 440, () => carve(250, 70));
-		}
+		at(pen, -radius - 110, 300, () => carve(250, 70));
 		blended(pen, 'source-atop', () => {
 			const falloff = downwards(pen, [
 				[depth, fade(lighting.dark, 0)],
-				[STAGE_BOTTOM - top, fade(lighting.dark, flanked ? 0.5 : 0.85)],
+				[STAGE_BOTTOM - top, fade(lighting.dark, 0.45)],
 			]);
-			fillBox(pen, { x: -reach, y: depth, width: reach * 2, height: HEIGHT }, falloff);
+			fillBox(pen, { x: -STAGE.width, y: depth, width: STAGE.width * 2, height: HEIGHT }, falloff);
 			contactShadow(pen, footing, depth, lighting);
 		});
-	});
-}
-
-/** A polished top across the whole frame, with a shaft of light on it and the product's long shadow in that. */
-export function counterDraw(footing: Footing, lighting: Lighting): Draw {
-	const { x, y, width, height, lightFromLeft } = footing;
-	const { dark, mid, light } = lighting;
-	const box = band(y - 130);
-	return painted(['counter', footing, lighting], box, { grain: 5, blur: 2.5 }, pen => {
-		const top = downwards(pen, [
-			[box.y, mix(mid, dark, 0.3)],
-			[y + 200, mid],
-			[STAGE_BOTTOM, mix(mid, dark, 0.6)],
-		]);
-		fillBox(pen, { ...box, y: box.y + 8 }, top);
-		pen.translate(x, y - 16);
-		pen.scale(lightFromLeft ? -1 : 1, 1);
-		blended(pen, 'source-atop', () => {
-			pen.transform(1, 0, -0.62, 1, 0, 0);
-			const fading = (colour: string, strength: number) =>
-				downwards(pen, [
-					[-100, fade(colour, strength)],
-					[STAGE_BOTTOM - y, fade(colour, strength * 0.15)],
-				]);
-			pen.filter = 'blur(6px)';
-			pen.fillStyle = fading(light, 0.7);
-			pen.fillRect(-width / 2 - 220, -130, width + 440, HEIGHT);
-			pen.fillStyle = downwards(pen, [
-				[0, fade(dark, 0.65)],
-				[Math.min(640, height * 0.9), fade(dark, 0)],
-			]);
-			pen.fillRect(-width * 0.47, 0, width * 0.94, HEIGHT);
-		});
-		contactShadow(pen, footing, 40, lighting);
 	});
 }

@@ -1,20 +1,22 @@
 import { join } from 'node:path';
 import { createCanvas, ImageData } from '@napi-rs/canvas';
 import sharp from 'sharp';
-import type { Draw } from '../../render/frame';
-import { at, blended, fillBox, glow, type Pen } from '../paint/brush';
-import { mix } from '../paint/colour';
+import { type Draw, FRAME } from '../../render/frame';
+import { at, blended, downwards, fillBox, glow, type Pen } from '../paint/brush';
+import { fade, mix } from '../paint/colour';
 import { painted } from '../paint/picture';
+import { layerMaker, nearLeaves } from '../sets/layers';
 import type { StageSet } from '../sets/types';
-import type { Plinth } from '../story/direction';
-import { type Camera, scaledAbout, shifted } from './camera';
-import { type Placement, PRODUCT_PLAY } from './layout';
-import { counterDraw, plinthDraw } from './plinth';
+import type { Direction } from '../story/direction';
+import { type Camera, layerDraws, scaledAbout, shifted } from './camera';
+import { ledgeDraw } from './ledge';
+import { type Placement, PRODUCT_PLAY } from './placement';
+import { podiumDraw } from './plinth';
 import { grown, type Subject } from './subject';
 
 const PAPER = '#fbf8f2';
 /** The product starts this much smaller than its place, and grows into it. */
-const PUSH = 0.05;
+const PUSH = 0.04;
 
 /** Draws the photo's own pixels, only scaled and turned. */
 async function paintSubject(
@@ -46,32 +48,12 @@ async function paintSubject(
 	at(pen, box.x + box.width / 2, box.y + box.height / 2, draw, { angle: tilt });
 }
 
-/** What is under the product: `podium` is a group of plinths, and `hover` the same with the product afloat above. */
-export type Support = 'none' | 'plinth' | 'table' | 'podium' | 'counter' | 'hover';
+/** What is under the product. One that cannot stand hovers above its podium. */
+export type Support = 'none' | 'ledge' | 'corner' | 'podium' | 'hover';
 
-const HOVER_Y = 1400;
-
-function supportDraw({ support, plinth, placement, set, lightFromLeft }: ProductStaging): Draw | null {
-	if (!set || support === 'none') {
-		return null;
-	}
-	const { x, y, width, height } = placement.box;
-	const footing = { x: x + width / 2, y: y + height, width, height, lightFromLeft, touches: true };
-	const solid = plinth === 'table' ? 'column' : plinth;
-	switch (support) {
-		case 'counter':
-			return counterDraw(footing, set.lighting);
-		case 'hover':
-			return plinthDraw(
-				solid,
-				{ ...footing, y: HOVER_Y, width: Math.min(width, 560), touches: false },
-				set.lighting,
-				true,
-			);
-		default:
-			return plinthDraw(support === 'table' ? support : solid, footing, set.lighting, support === 'podium');
-	}
-}
+const HALO = 250;
+const HOVER_HEIGHT = 150;
+const REFLECTION_HEIGHT = 430;
 
 export interface ProductStaging {
 	subject: Subject;
@@ -80,57 +62,104 @@ export interface ProductStaging {
 	/** Null over a clip, whose light and floor are unknown. */
 	set: StageSet | null;
 	support: Support;
-	plinth: Plinth;
-	lightFromLeft: boolean;
+	direction: Direction;
+	lightX: number;
 }
 
-/** The product on a plinth or afloat, with its light and shadow. */
-export function stageProduct(staging: ProductStaging): (camera: Camera) => Draw[] {
-	const { subject, placement, assetDir, set, lightFromLeft } = staging;
+function supportDraw({ support, direction, placement, set, lightX }: ProductStaging): Draw | null {
+	if (!set || support === 'none') {
+		return null;
+	}
+	const { x, y, width, height } = placement.box;
+	const footing = {
+		x: x + width / 2,
+		y: y + height,
+		width,
+		height,
+		lightFromLeft: lightX < x + width / 2,
+		touches: true,
+	};
+	if (support === 'ledge' || support === 'corner') {
+		return ledgeDraw(direction.material, footing, set, lightX, support === 'corner');
+	}
+	const below = { ...footing, y: footing.y + HOVER_HEIGHT, width: Math.min(width, 560), touches: false };
+	return podiumDraw(direction.plinth, support === 'hover' ? below : footing, set.lighting);
+}
+
+/** The product, and pictures made from its shape. */
+function productPictures({ subject, placement, assetDir }: ProductStaging) {
 	const { box } = placement;
 	const name = [subject.asset, placement];
-	const base = { x: box.x + box.width / 2, y: box.y + box.height };
-	const standing = set && staging.support !== 'none' && staging.support !== 'hover';
-	const canvas = {
-		x: Math.floor(box.x) - 2,
-		y: Math.floor(box.y) - 2,
-		width: Math.ceil(box.width) + 5,
-		height: Math.ceil(box.height) + 5,
+	const whole = {
+		x: Math.floor(box.x),
+		y: Math.floor(box.y),
+		width: Math.ceil(box.width),
+		height: Math.ceil(box.height),
 	};
-	const product = painted(['product', ...name], canvas, { resolution: 1 }, pen =>
-		paintSubject(pen, subject, placement, assetDir, 1),
-	);
+	const canvas = grown(whole, 3);
+	const paint = (pen: Pen, resolution: number) => paintSubject(pen, subject, placement, assetDir, resolution);
+	// The base of a round product curves up, so its reflection starts a little behind it.
+	const mirrorY = box.y + box.height - Math.min(12, box.width * 0.03);
+	const below = { ...grown(whole, 20), y: mirrorY - 20, height: REFLECTION_HEIGHT + 20 };
+	return {
+		product: painted(['product', ...name], canvas, { resolution: 1 }, pen => paint(pen, 1)),
+		outline: (colour: string, blur: number) =>
+			painted(['outline', colour, ...name], grown(canvas, blur * 3), { resolution: 0.2, blur }, async pen => {
+				await paint(pen, 0.2);
+				blended(pen, 'source-in', () => fillBox(pen, grown(canvas, blur * 3), colour));
+			}),
+		reflection: painted(['reflection', ...name], below, { resolution: 0.3, blur: 6 }, async pen => {
+			pen.save();
+			pen.transform(1, 0, 0, -1, 0, 2 * mirrorY);
+			await paint(pen, 0.3);
+			pen.restore();
+			const fading = downwards(pen, [
+				[mirrorY, fade('#000000', 0.34)],
+				[mirrorY + Math.min(REFLECTION_HEIGHT - 20, box.height * 0.7), fade('#000000', 0)],
+			]);
+			blended(pen, 'destination-in', () => fillBox(pen, grown(below, 40), fading));
+		}),
+	};
+}
 
-	function outline(colour: string, blur: number): Draw {
-		return painted(['outline', colour, ...name], grown(canvas, blur * 3), { resolution: 0.2, blur }, async pen => {
-			await paintSubject(pen, subject, placement, assetDir, 0.2);
-			blended(pen, 'source-in', () => fillBox(pen, grown(canvas, blur * 3), colour));
-		});
-	}
+/** The product, standing or afloat. All light and shadow is put behind it, so its own pixels stay as photographed. */
+export function stageProduct(staging: ProductStaging): (camera: Camera) => Draw[] {
+	const { placement, set, support, lightX } = staging;
+	const { box } = placement;
+	const centre = { x: box.x + box.width / 2, y: box.y + box.height / 2 };
+	const standing = set && support !== 'none' && support !== 'hover';
+	const backlit = set?.person.as === 'silhouette';
+	const { product, outline, reflection } = productPictures(staging);
+	const under = supportDraw(staging);
 
-	const onWall = !set || set.person.as === 'shadow';
 	const shade = mix(set?.lighting.dark ?? '#000000', '#000000', 0.3);
-	const away = lightFromLeft ? 1 : -1;
-	const shadow = { ...shifted(outline(shade, 20), away * 30, 34), opacity: onWall ? 0.5 : 0.3 };
+	const shadow = { ...shifted(outline(shade, 20), lightX < centre.x ? 30 : -30, standing ? -30 : 34), opacity: 0.45 };
+	const radius = box.width / 2 + HALO;
 	const halo =
 		set &&
-		painted(['halo', set.lighting, ...name], grown(canvas, 260), { resolution: 0.15, under: set.inks }, pen => {
-			const radius = box.width / 2 + 250;
-			glow(pen, base.x, base.y - box.height / 2, radius, set.lighting.light, 0.5, (box.height / 2 + 250) / radius);
-		});
-	const support = supportDraw(staging);
+		painted(['halo', set.lighting, box], grown(box, HALO), { resolution: 0.15, under: set.inks }, pen =>
+			glow(pen, centre.x, centre.y, radius, set.lighting.light, 0.55, (box.height / 2 + HALO) / radius),
+		);
 
-	return ({ seconds, progress, pan, jolt }) => {
-		const slide = Math.tanh(pan / 50) * (PRODUCT_PLAY - 2);
+	const near =
+		set && support === 'ledge' && nearLeaves(layerMaker(set.lighting, null), set.lighting.dark, FRAME.width - lightX);
+
+	return camera => {
+		const { seconds, progress, pan, jolt } = camera;
+		const slide = Math.tanh(pan / 50) * (PRODUCT_PLAY - 1);
 		const scale = 1 - PUSH * (1 - progress) - 0.05 * jolt;
-		const bob = standing ? 0 : Math.sin(seconds * 1.9) * 12;
-		const pivot = standing ? base : { x: base.x, y: base.y - box.height / 2 };
+		const bob = standing ? 0 : Math.sin(seconds * 1.9) * (PRODUCT_PLAY - 2);
+		const pivot = standing ? { x: centre.x, y: box.y + box.height } : centre;
 		const moved = (draw: Draw) => shifted(scaledAbout(draw, pivot, scale), slide, bob);
+		const leaves = near ? layerDraws(near, camera, 0) : [];
+		const behind = backlit && halo ? [shifted(halo, Math.sin(seconds * 1.1) * 70, 0)] : [moved(shadow)];
 		return [
-			...(halo && !onWall ? [halo] : []),
-			...(standing && !onWall ? [] : [moved(shadow)]),
+			...behind,
 			// A support only slides, so that it always reaches the edges of the frame.
-			...(support ? [shifted(support, slide, 0)] : []),
+			...(under ? [shifted(under, slide, 0)] : []),
+			...(backlit && support === 'ledge' ? [moved(reflection)] : []),
+			...leaves,
+			...(backlit && set ? [{ ...moved(outline(set.lighting.light, 5)), opacity: 0.55 }] : []),
 			moved(product),
 		];
 	};

@@ -1,112 +1,128 @@
 import { itemAt } from '../../lists';
 import type { Draw, Film } from '../../render/frame';
-import { buildSet, isRoom } from '../sets';
+
+import { buildSet } from '../sets';
+import { lightLeak } from '../sets/layers';
 import type { StageSet } from '../sets/types';
 import type { Shot } from '../story/storyboard';
-import { isBookend, spelledOut, type Title, titlesOf } from '../story/titles';
+import { type Cue, cueOf, isBookend, spelledOut, type Title, titlesOf } from '../story/titles';
 import { captionDraws } from '../type';
 import type { SceneInput } from '../types';
 import { cameraAt, layerDraws } from './camera';
 import { layOut, type Layout } from './layout';
-import { arrowDraw, disclosureDraw, headlineDraws, scrimDraw, scrimInks } from './lettering';
+import { LEDGE_DEPTH } from './ledge';
+import { cueDraws, disclosureDraw, headlineDraws, scrimDraw, scrimInks } from './lettering';
 import { needsFloor, personX, stagePerson } from './person';
 import { stageProduct, type Support } from './product';
 import { type Subject, subjectOf } from './subject';
 
-const TILT = 0.1;
-const CAPTION_ACCENT = '#ffe14d';
+const TILT = 0.11;
+/** A ledge higher than this would hide too much of the person behind it. */
+const HIGHEST_LEDGE_Y = 1280;
 
 export interface ShotPlan {
 	titles: Title[];
+	cue: Cue | null;
 	subject: Subject | null;
 	layout: Layout;
 	support: Support;
+	ledgeY: number | null;
 	set: StageSet;
 }
 
 function supportOf(shot: Shot, subject: Subject | null): Support {
-	const { moment, person, product, direction } = shot;
-	if (!subject?.stands) {
+	const { moment, product } = shot;
+	if (!product || !subject?.stands) {
 		return product === 'hero' ? 'hover' : 'none';
 	}
-	if (moment === 'reveal' || moment === 'detail') {
-		return 'counter';
-	}
-	if (['hook', 'loop', 'closeUp'].includes(moment) || person?.close || needsFloor(shot)) {
+	if (['hook', 'loop', 'closeUp'].includes(moment) || shot.person?.close) {
 		return 'none';
 	}
-	const slender = shot.set.kind === 'place' && (isRoom(shot.set.name) || direction.plinth === 'table');
-	return product === 'hero' ? 'podium' : slender ? 'table' : 'plinth';
+	return moment === 'stillLife' ? 'podium' : ['arrival', 'threshold', 'call'].includes(moment) ? 'corner' : 'ledge';
 }
 
-export function planShot(shot: Shot, input: SceneInput): ShotPlan {
-	const { direction } = shot;
-	const subject = input.product.photo && subjectOf(input.product.photo);
-	const titles = shot.product === 'closeUp' ? [] : titlesOf(shot, input);
-	const productLeft = direction.productLeft !== Boolean(shot.swapped);
-	const support = supportOf(shot, subject);
+function layOutShot(
+	shot: Shot,
+	input: SceneInput,
+	plan: Pick<ShotPlan, 'titles' | 'cue' | 'subject' | 'support'>,
+): Layout {
+	const { titles, cue, subject, support } = plan;
+	const productLeft = shot.direction.productLeft !== Boolean(shot.swapped);
 	// A tilt costs a wide product more of its size, and a print or a close-up looks best nearly straight.
 	const slim = subject && !subject.border && subject.height > subject.width * 1.3;
 	const lean = (slim && shot.product !== 'closeUp' ? TILT : TILT / 2) * (productLeft ? -1 : 1);
 	const bookend = isBookend(shot, input);
 	// Both ends are laid out with both headlines, so that the last frame has the product where the first has it.
-	const ends = bookend ? [0, -1].map(end => spelledOut(itemAt(input.script.lines, end))) : [];
-	const layout = layOut({
+	const ends = bookend ? [0, -1].map(end => spelledOut(itemAt(input.lines, end))) : [];
+	return layOut({
 		headlines: [...titles, ...ends],
-		typography: direction.typography,
+		typography: shot.direction.typography,
 		subject,
 		role: shot.product,
 		productLeft,
 		tilt: support === 'none' || support === 'hover' ? lean : 0,
 		captioned: !bookend,
+		cued: cue !== null,
 	});
-	const defocus = shot.person?.close ? 11 : layout.product ? 5 : 0;
-	const set = buildSet(shot.set, { seed: direction.seed, lightX: personX(shot, layout), defocus });
-	return { titles, subject, layout, support, set };
+}
+
+export function planShot(shot: Shot, input: SceneInput, support?: Support): ShotPlan {
+	const subject = input.product.photo && subjectOf(input.product.photo);
+	const titles = shot.product === 'closeUp' ? [] : titlesOf(shot, input);
+	const plan = { titles, cue: cueOf(shot, input), subject, support: support ?? supportOf(shot, subject) };
+	const layout = layOutShot(shot, input, plan);
+	const box = layout.product?.box;
+	const ledgeY = box && plan.support === 'ledge' ? Math.round(box.y + box.height - LEDGE_DEPTH) : null;
+	const tooHigh = ledgeY !== null && shot.person && ledgeY < HIGHEST_LEDGE_Y;
+	if (tooHigh || (plan.support === 'corner' && needsFloor(shot))) {
+		return planShot(shot, input, needsFloor(shot) || shot.moment === 'further' ? 'none' : 'corner');
+	}
+	const defocus = shot.person?.close ? 11 : box ? 6 : 0;
+	const headlineBottom = Math.max(0, ...layout.headlines.flat().map(row => Math.ceil(row.y + row.height)));
+	const options = { seed: shot.direction.seed, lightX: personX(shot, layout), defocus, ledgeY, headlineBottom };
+	const set = buildSet(shot.set, options);
+	return { ...plan, layout, ledgeY, set };
 }
 
 /** The draws of one shot at any time in the ad. */
 export function shotFilm(shot: Shot, input: SceneInput): Film {
-	const { titles, subject, layout, support, set } = planShot(shot, input);
+	const { titles, cue, subject, layout, support, ledgeY, set } = planShot(shot, input);
 	const { direction } = shot;
-	const drawsSet = input.layers === 'all' || input.layers === 'backdrop';
+	const { assetDir, layers, lines, voiced } = input;
+	const drawsSet = layers === 'all' || layers === 'backdrop';
 	const inks = drawsSet ? set.inks : scrimInks(direction.main.accent);
-	const person = stagePerson(shot, layout, set);
+	const accent = direction.marker;
+	const person = stagePerson(shot, layout, set, ledgeY);
+	const staging = { assetDir, set: drawsSet ? set : null, support, direction, lightX: personX(shot, layout) };
 	const product =
-		subject && layout.product && input.layers !== 'overCreator'
-			? stageProduct({
-					subject,
-					placement: layout.product,
-					assetDir: input.assetDir,
-					set: drawsSet ? set : null,
-					support,
-					plinth: direction.plinth,
-					lightFromLeft: !layout.productLeft,
-				})
+		subject && layout.product && layers !== 'overCreator'
+			? stageProduct({ ...staging, subject, placement: layout.product })
 			: () => [];
 
 	function lettering(seconds: number): Draw[] {
-		const showing = titles.findLastIndex(title => title.leadSec <= seconds);
+		const showing = titles.findLastIndex(title => title.startSec <= seconds + 1e-6);
 		const title = titles[showing];
-		const said = input.lines.findLast(line => line.startSec - 0.06 <= seconds);
-		const { lines, voiced } = input;
-		const box = layout.captions;
-		const points = said?.roles.includes('trigger') && shot.product !== 'closeUp';
+		const { captions: box, align } = layout;
+		const typography = { ...direction.typography, align };
+		// Captions keep to this shot's lines, though a cut may come a moment before or after its line.
+		const shown = voiced && title ? `${title.lead} ${title.punch}` : undefined;
+		const spoken = shot.lines.map(position => itemAt(lines, position));
 		return [
 			disclosureDraw(inks),
-			...(title ? headlineDraws(title, itemAt(layout.headlines, showing), direction.typography, inks, seconds) : []),
-			...(box ? captionDraws({ lines, seconds, box, voiced, accent: CAPTION_ACCENT }) : []),
-			...(said && points ? [arrowDraw(CAPTION_ACCENT, seconds - said.startSec + 0.08)] : []),
+			...(title ? headlineDraws(title, itemAt(layout.headlines, showing), typography, inks, seconds) : []),
+			...(box ? captionDraws({ lines: spoken, seconds, box, voiced, accent, align, shown }) : []),
+			...(cue ? cueDraws(cue, accent, seconds) : []),
 		];
 	}
 
 	return seconds => {
 		const camera = cameraAt(shot, seconds);
-		const seen = (layers: StageSet['behind']) =>
-			layers.flatMap(layer => layerDraws(layer, camera, person.speed * camera.seconds));
+		const seen = (list: StageSet['behind']) =>
+			list.flatMap(layer => layerDraws(layer, camera, person.speed * camera.seconds));
+		const leak = direction.cut === 'flare' && camera.jolt > 0.02 ? [lightLeak(set, camera.jolt)] : [];
 		const backdrop = drawsSet
-			? [...seen(set.behind), ...person.draws(camera), ...seen(set.before)]
+			? [...seen(set.behind), ...person.draws(camera), ...seen(set.before), ...leak]
 			: [scrimDraw(layout.typeBottom)];
-		return input.layers === 'backdrop' ? backdrop : [...backdrop, ...product(camera), ...lettering(seconds)];
+		return layers === 'backdrop' ? backdrop : [...backdrop, ...product(camera), ...lettering(seconds)];
 	};
 }

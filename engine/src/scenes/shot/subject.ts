@@ -1,9 +1,11 @@
 import { type Box, clamp, type Size } from '../../geometry';
-import type { ProductPhoto } from '../../product/types';
+import type { LabelLine, ProductPhoto } from '../../product/types';
 
 /** Past this, a small photo turns to mush, so it is shown smaller. */
 const MAX_ENLARGEMENT = 3;
 const SURE_OF_TEXT = 0.8;
+/** Text below this share of the largest is small print, which may run past the safe zone. */
+const SMALL_PRINT = 0.4;
 /** The room left round the product in a print, and the print's white border, as shares of the product's long side. */
 const PRINT_MARGIN = 0.1;
 const PRINT_BORDER = 0.03;
@@ -15,8 +17,10 @@ export interface Subject extends Size {
 	crop: Box;
 	border: number;
 	stands: boolean;
-	/** What must be readable, from the subject's corner: the label, or the middle of a product that has none. */
+	/** What must be readable, from the subject's corner: the main label, or the middle of a product that has none. */
 	label: Box;
+	/** The label's most prominent line. */
+	name: Box;
 	maxScale: number;
 }
 
@@ -37,20 +41,25 @@ function within(box: Box, limit: Box): Box {
 	return { x, y, width, height: Math.round(clamp(box.y + box.height, y + 1, limit.y + limit.height)) - y };
 }
 
-function labelIn(photo: ProductPhoto, product: Box): Box {
+/** The label and its name, moved from the photo's pixels to the subject's by `convert`. */
+function labelIn(photo: ProductPhoto, product: Box, convert: (box: Box) => Box): Pick<Subject, 'label' | 'name'> {
 	const holds = ({ x, y, width, height }: Box) =>
 		Math.abs(x + width / 2 - product.x - product.width / 2) < product.width / 2 &&
 		Math.abs(y + height / 2 - product.y - product.height / 2) < product.height / 2;
-	const lines = photo.label.filter(line => line.confidence >= SURE_OF_TEXT && holds(line.box));
+	const sure = photo.label.filter(line => line.confidence >= SURE_OF_TEXT && holds(line.box));
+	const letterSize = ({ box }: LabelLine) => Math.min(box.width, box.height);
+	const lines = sure.filter(line => letterSize(line) >= Math.max(...sure.map(letterSize)) * SMALL_PRINT);
 	const middle = grown(product, -product.width * 0.3, -product.height * 0.3);
-	return within(lines.length > 0 ? enclosing(lines.map(line => line.box)) : middle, product);
+	const boxes = lines.length > 0 ? lines.map(line => line.box) : [middle];
+	const name = boxes.reduce((a, b) => (b.width * b.height > a.width * a.height ? b : a));
+	return { label: convert(within(enclosing(boxes), product)), name: convert(within(name, product)) };
 }
 
 export function subjectOf(photo: ProductPhoto): Subject {
 	const { cutout } = photo;
 	if (cutout) {
 		const scale = cutout.width / cutout.box.width;
-		const label = labelIn(photo, cutout.box);
+
 		return {
 			asset: cutout.asset,
 			width: cutout.width,
@@ -58,12 +67,12 @@ export function subjectOf(photo: ProductPhoto): Subject {
 			crop: { x: 0, y: 0, width: cutout.width, height: cutout.height },
 			border: 0,
 			stands: cutout.standsUpright,
-			label: {
-				x: (label.x - cutout.box.x) * scale,
-				y: (label.y - cutout.box.y) * scale,
-				width: label.width * scale,
-				height: label.height * scale,
-			},
+			...labelIn(photo, cutout.box, ({ x, y, width, height }) => ({
+				x: (x - cutout.box.x) * scale,
+				y: (y - cutout.box.y) * scale,
+				width: width * scale,
+				height: height * scale,
+			})),
 			maxScale: MAX_ENLARGEMENT / scale,
 		};
 	}
@@ -74,7 +83,7 @@ export function subjectOf(photo: ProductPhoto): Subject {
 	const whole = { x: 0, y: 0, width: photo.width, height: photo.height };
 	const crop = within(grown(subject, room(subject.width), room(subject.height)), whole);
 	const border = longSide * PRINT_BORDER;
-	const label = labelIn(photo, subject);
+
 	return {
 		asset: photo.asset,
 		width: crop.width + 2 * border,
@@ -82,7 +91,7 @@ export function subjectOf(photo: ProductPhoto): Subject {
 		crop,
 		border,
 		stands: false,
-		label: { ...label, x: label.x - crop.x + border, y: label.y - crop.y + border },
+		...labelIn(photo, subject, box => ({ ...box, x: box.x - crop.x + border, y: box.y - crop.y + border })),
 		maxScale: MAX_ENLARGEMENT,
 	};
 }

@@ -19,13 +19,12 @@ export interface Typography {
 	capitals: boolean;
 	tracking: number;
 	align: 'left' | 'center';
-	/** The punch is in the accent colour, and the lead plain; or the other way about. */
-	accented: 'lead' | 'punch';
-	entrance: 'rise' | 'pop' | 'wipe';
+	entrance: 'drop' | 'pop' | 'stretch';
 }
 
-export type Plinth = 'column' | 'fluted' | 'block' | 'table';
-export type Cut = 'punch' | 'whip' | 'slide';
+export type Plinth = 'column' | 'fluted' | 'block';
+export type Material = 'polished' | 'wood' | 'marble' | 'tiles';
+export type Cut = 'punch' | 'whip' | 'flare';
 
 /** The choices that make one ad look like itself and no other. */
 export interface Direction {
@@ -33,6 +32,9 @@ export interface Direction {
 	typography: Typography;
 	world: World;
 	plinth: Plinth;
+	material: Material;
+	/** The colour of the caption's word being said, and of a trigger's cue. */
+	marker: string;
 	cut: Cut;
 	/** From here on, each take chooses afresh. */
 	seed: string;
@@ -65,6 +67,8 @@ interface MoodBoard {
 	pairings: (keyof typeof PAIRINGS)[];
 	surfaces: WallDesign['surface'][];
 	plinths: Plinth[];
+	materials: Material[];
+	markers: string[];
 	leaves: WallDesign['leaves'][];
 	highKeyChance: number;
 }
@@ -74,6 +78,8 @@ const MOODS: Record<Mood, MoodBoard> = {
 		pairings: ['poster', 'athletic', 'modern'],
 		surfaces: ['plaster', 'plaster', 'fluted'],
 		plinths: ['block', 'column'],
+		materials: ['polished', 'wood'],
+		markers: ['#ffe14d', '#d8ff4a'],
 		leaves: [null],
 		highKeyChance: 0.1,
 	},
@@ -81,20 +87,26 @@ const MOODS: Record<Mood, MoodBoard> = {
 		pairings: ['magazine', 'boutique', 'poster'],
 		surfaces: ['drape', 'satin', 'plaster', 'fluted'],
 		plinths: ['fluted', 'column', 'block'],
+		materials: ['marble', 'polished'],
+		markers: ['#ffd470'],
 		leaves: ['palm', null],
 		highKeyChance: 0.25,
 	},
 	gentle: {
 		pairings: ['magazine', 'boutique'],
-		surfaces: ['plaster', 'ripples', 'drape', 'satin'],
-		plinths: ['fluted', 'table', 'column'],
+		surfaces: ['plaster', 'drape', 'satin'],
+		plinths: ['fluted', 'column'],
+		materials: ['marble', 'wood', 'tiles'],
+		markers: ['#ffd98a', '#ffc9a8'],
 		leaves: ['twigs', 'palm'],
 		highKeyChance: 0.6,
 	},
 	playful: {
 		pairings: ['friendly', 'poster', 'modern', 'notebook'],
-		surfaces: ['plaster', 'plaster', 'ripples', 'fluted'],
-		plinths: ['table', 'column', 'block'],
+		surfaces: ['plaster', 'plaster', 'fluted', 'satin'],
+		plinths: ['column', 'block'],
+		materials: ['wood', 'tiles', 'polished'],
+		markers: ['#ffe14d', '#ffd23f'],
 		leaves: ['twigs', 'palm'],
 		highKeyChance: 0.35,
 	},
@@ -186,12 +198,12 @@ export function directAd({ brief, product, script }: AdInput, take: number): Dir
 		typography: {
 			...PAIRINGS[random.pick(mood.pairings)],
 			align: random.pick(['left', 'left', 'center']),
-			accented: random.pick(['lead', 'punch']),
-			entrance: random.pick(['rise', 'pop', 'wipe']),
+			entrance: random.pick(['drop', 'pop', 'stretch']),
 		},
 		world,
 		plinth: random.pick(mood.plinths),
-		cut: random.pick(['punch', 'whip', 'slide']),
+		material: itemAt(rotated(random.shuffle(mood.materials), take), 0),
+		cut: random.pick(['punch', 'whip', 'flare']),
 		seed: `${random.next()} ${take}`,
 		main: itemAt(colours, 0),
 		second: itemAt(colours, 1),
@@ -202,6 +214,7 @@ export function directAd({ brief, product, script }: AdInput, take: number): Dir
 		surfaces: rotated(random.shuffle(mood.surfaces), take),
 		windows: rotated(random.shuffle(['arch', 'panes', 'disc', 'doorway', 'arcade'] as const), take),
 		leaves: random.pick(mood.leaves),
+		marker: random.pick(mood.markers),
 		productLeft: random.next() < 0.5 === (take % 2 === 0),
 	};
 }

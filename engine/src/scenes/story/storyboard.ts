@@ -1,7 +1,7 @@
 import { type BeatName, SCENE_SECONDS } from '@adstudio/contract';
 import { itemAt } from '../../lists';
 import type { Script } from '../../script/types';
-import { type ActionName, describeAction, RITUAL_ACTIONS, type RitualActions } from '../figure';
+import { type ActionName, actionLayout, describeAction, RITUAL_ACTIONS, type RitualActions } from '../figure';
 import { isRoom, type PlaceName, type SetDesign } from '../sets';
 import type { WallDesign } from '../sets/wall';
 import type { SceneInput } from '../types';
@@ -26,10 +26,16 @@ export interface Shot extends Span, Setup {
 const RETAKE_SECONDS = 0.9;
 
 /** A hook whose action is one of these takes the ritual's next, as the product would hide what matters in them. */
-const CROWDED: readonly ActionName[] = ['punchBag', 'openCurtains', 'besideCar'];
+const CROWDED: readonly ActionName[] = ['punchBag', 'openCurtains', 'besideCar', 'toast'];
 
 function nth<Item>(items: readonly Item[], position: number): Item {
 	return itemAt(items, position % items.length);
+}
+
+/** Nothing rises far above the head, so the face can be large and still be in the middle of the frame. */
+function suitsCloseShot({ person }: Direction, action: ActionName): boolean {
+	const { head, bounds } = actionLayout(person, action, { height: 1, facing: 'left' });
+	return head.y - bounds.y < 0.19;
 }
 
 function setups(direction: Direction, actions: RitualActions, take: number) {
@@ -56,6 +62,7 @@ function setups(direction: Direction, actions: RitualActions, take: number) {
 		return { set: { kind: 'place', name, sky, colourway: main }, person: whole(action) };
 	}
 	const heading = actions.becomes.find(action => describeAction(action).travels) ?? 'stride';
+	const compact = actions.becomes.find(action => suitsCloseShot(direction, action)) ?? 'walk';
 	const cold = (light: WallDesign['light'], floor: boolean) =>
 		wall(main, false, { tones: direction.cold, light, floor });
 	const hook: Setup = {
@@ -89,7 +96,7 @@ function setups(direction: Direction, actions: RitualActions, take: number) {
 		},
 		wonder: { set: lens(0, second), person: close('walk'), product: 'paired' },
 		world: { ...place(0, becomes(0)), product: null },
-		worldClose: { ...place(0, becomes(0)), person: close(becomes(0)), product: null, swapped: true },
+		worldClose: { ...place(0, compact), person: close(compact), product: null },
 		elsewhere: { ...place(1, becomes(1)), product: 'paired', swapped: true },
 		further: { ...place(2, heading), product: 'paired' },
 		closeUp: { set: lens(1, main), person: null, product: 'closeUp' },

@@ -1,37 +1,36 @@
 import { itemAt } from '../../lists';
 import type { Headline, TimedLine } from '../../script/types';
+import { lettersOf } from '../type';
 import type { SceneInput } from '../types';
 import { LEAD_SECONDS } from './cuts';
 import type { Shot } from './storyboard';
 
-/** A punch lands on its word, unless that would leave less than this to read it. */
-const READING_SECONDS = 1.1;
-const LEAD_IN_SECONDS = 0.45;
+/** A punch hits on its word, unless the shot would end before the hit was seen. */
+const HIT_SECONDS = 0.4;
 const LONGEST_PUNCH = 4;
 const LONGEST_CLAUSE = 5;
 /** A lead-in as short as "and" says nothing by itself. */
 const SHORTEST_LEAD = 4;
 
-const TRIGGER_HEADLINES: readonly Headline[] = [
-	{ lead: 'find it', punch: 'tagged below' },
-	{ lead: 'see it in', punch: 'the tag' },
-	{ lead: 'tap the', punch: 'product tag' },
-];
+const CUES = ['tagged below', 'see the tag', 'tap the tag'];
+const CALL: Headline = { lead: 'tap the', punch: 'product tag' };
 
-/** A headline, and the times at which its two parts appear. */
+/** A headline, which shows whole from the start of its line. Its punch then hits as it is said. */
 export interface Title extends Headline {
-	leadSec: number;
-	punchSec: number;
+	startSec: number;
+	hitSec: number;
 }
 
-function spoken(text: string): string {
-	return text.toLowerCase().replace(/[^\p{L}\p{N}]/gu, '');
+/** The words by the arrow, while a trigger is said. */
+export interface Cue {
+	text: string;
+	startSec: number;
 }
 
 /** The position of the word at which a punch begins, or -1. */
 function punchPosition(punch: string, words: readonly string[]): number {
 	return words.findIndex(
-		(word, start) => spoken(word) && spoken(words.slice(start).join('')).startsWith(spoken(punch)),
+		(word, start) => lettersOf(word) && lettersOf(words.slice(start).join('')).startsWith(lettersOf(punch)),
 	);
 }
 
@@ -49,13 +48,12 @@ export function isBookend({ moment, lines }: Shot, input: SceneInput): boolean {
 	return plain && (moment === 'hook' || moment === 'loop');
 }
 
-/** A trigger's headline always says where the product is. */
-function triggerHeadline({ lines }: SceneInput, position: number): Headline {
-	const { headline } = itemAt(lines, position);
-	const earlier = lines.slice(0, position).filter(other => other.roles.includes('trigger')).length;
-	return earlier === 0 && headline
-		? { lead: 'tagged below', punch: headline.punch }
-		: itemAt(TRIGGER_HEADLINES, Math.min(earlier, TRIGGER_HEADLINES.length - 1));
+export function cueOf(shot: Shot, { lines }: SceneInput): Cue | null {
+	const triggers = lines.filter(line => line.roles.includes('trigger'));
+	const line = shot.lines.map(position => itemAt(lines, position)).find(said => triggers.includes(said));
+	return line
+		? { text: itemAt(CUES, triggers.indexOf(line) % CUES.length), startSec: line.startSec - LEAD_SECONDS }
+		: null;
 }
 
 function identityHeadline({ script }: SceneInput): Headline {
@@ -65,7 +63,7 @@ function identityHeadline({ script }: SceneInput): Headline {
 function headlineOf(shot: Shot, input: SceneInput, position: number): Headline | null {
 	const { text, roles, headline } = itemAt(input.lines, position);
 	if (roles.includes('trigger')) {
-		return triggerHeadline(input, position);
+		return headline ?? (roles.includes('cta') && /product tag/i.test(text) ? CALL : null);
 	}
 	const words = text.split(' ');
 	if (shot.half === 'first' && (!headline || punchPosition(headline.punch, words) >= words.length / 2)) {
@@ -82,7 +80,6 @@ function headlineOf(shot: Shot, input: SceneInput, position: number): Headline |
 }
 
 function timed(headline: Headline, line: TimedLine, shot: Shot): Title {
-	const opens = Math.max(shot.startSec, line.startSec - LEAD_SECONDS);
 	const word =
 		line.words[
 			punchPosition(
@@ -90,18 +87,19 @@ function timed(headline: Headline, line: TimedLine, shot: Shot): Title {
 				line.words.map(({ text }) => text),
 			)
 		];
-	const due = line.roles.includes('trigger') || !word ? opens : word.startSec - LEAD_SECONDS;
-	if (shot.half === 'second' && due <= opens + LEAD_IN_SECONDS) {
-		return { ...headline, leadSec: opens - 1, punchSec: due < opens ? opens - 1 : due };
-	}
-	const punchSec = Math.max(opens, Math.min(due, Math.min(line.endSec, shot.endSec) - READING_SECONDS));
-	return { ...headline, leadSec: Math.max(opens, punchSec - LEAD_IN_SECONDS), punchSec };
+	const startSec = line.startSec - LEAD_SECONDS;
+	const due = (word?.startSec ?? line.startSec) - LEAD_SECONDS;
+	const hitSec = shot.half === 'first' ? due : Math.min(due, shot.endSec - HIT_SECONDS);
+	return { ...headline, startSec, hitSec };
 }
 
 /** What a shot says when its lines have no headline: the product's name over the product, or else the identity. */
 function standInHeadline(shot: Shot, input: SceneInput): Headline | null {
 	const { displayName } = input.script;
-	const namesProduct = shot.product === 'hero' || (!input.product.photo && ['reveal', 'closeUp'].includes(shot.moment));
+	const namesProduct =
+		shot.product === 'hero' ||
+		cueOf(shot, input) ||
+		(!input.product.photo && ['reveal', 'closeUp'].includes(shot.moment));
 	if (namesProduct && displayName) {
 		return { lead: '', punch: displayName };
 	}
@@ -117,12 +115,11 @@ export function titlesOf(shot: Shot, input: SceneInput): Title[] {
 		if (!headline) {
 			return [];
 		}
-		// The hook's question is whole in the first frame, and a line without captions shows from its start.
-		if (position === 0) {
-			return { ...headline, leadSec: -1, punchSec: -1 };
-		}
-		return { ...timed(headline, line, shot), ...(bookend && { leadSec: line.startSec - LEAD_SECONDS }) };
+		const title = timed(headline, line, shot);
+		// The hook's question is whole in the first frame, and a cut that came early brings its headline with it.
+		const opens = position === 0 ? -1 : position === shot.lines[0] ? shot.startSec : Infinity;
+		return { ...title, startSec: Math.min(title.startSec, opens) };
 	});
 	const standIn = titles.length === 0 && standInHeadline(shot, input);
-	return standIn ? [{ ...standIn, leadSec: shot.startSec, punchSec: shot.startSec }] : titles;
+	return standIn ? [{ ...standIn, startSec: shot.startSec, hitSec: shot.startSec }] : titles;
 }

@@ -2,6 +2,7 @@ export { captionDraws, captionHeight } from './captions';
 export type { Face } from './faces';
 export {
 	fitText,
+	lettersOf,
 	measureRow,
 	rowDraw,
 	type TextBlock,

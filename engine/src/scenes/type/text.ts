@@ -147,3 +147,8 @@ export function rowDraw(row: TextRow, paint: TextPaint, at: Pick<Box, 'x' | 'y'>
 	};
 	return { picture, x: at.x - margin, y: at.y - margin, width, height };
 }
+
+/** Only the letters and digits, in lower case, for telling whether two texts say the same. */
+export function lettersOf(text: string): string {
+	return text.toLowerCase().replace(/[^\p{L}\p{N}]/gu, '');
+}

@@ -1,0 +1,67 @@
+import { type Box, clamp } from '../../geometry';
+import { BUTTON_RAIL, SAFE_ZONE } from '../zones';
+import { enclosing, type Subject } from './subject';
+
+/** The product never strays further than this from its place, however the camera moves. */
+export const PRODUCT_PLAY = 14;
+
+export interface Placement {
+	/** Holds the product, tilt included. */
+	box: Box;
+	label: Box;
+	scale: number;
+	/** In radians. */
+	tilt: number;
+}
+
+/** The box that holds a part of the subject once it is tilted, from the subject's centre. */
+function tilted(part: Box, subject: Subject, tilt: number, scale: number): Box {
+	const corners = [0, 1, 2, 3].map(corner => {
+		const x = (part.x + (corner % 2) * part.width - subject.width / 2) * scale;
+		const y = (part.y + (corner >> 1) * part.height - subject.height / 2) * scale;
+		return {
+			x: x * Math.cos(tilt) - y * Math.sin(tilt),
+			y: x * Math.sin(tilt) + y * Math.cos(tilt),
+			width: 0,
+			height: 0,
+		};
+	});
+	return enclosing(corners);
+}
+
+export interface Region {
+	left: number;
+	right: number;
+	top: number;
+	bottom: number;
+	/** Where the product's centre would best be. */
+	centreX: number;
+	/** 0 sits it at the top of the region, 1 at the bottom. */
+	gravity: number;
+}
+
+/** The largest product that fits the region with its label in the safe zone, as near the wanted spot as it can be. */
+export function placeProduct(subject: Subject, tilt: number, region: Region): Placement {
+	const whole = { x: 0, y: 0, width: subject.width, height: subject.height };
+	const unit = tilted(whole, subject, tilt, 1);
+	const fitting = Math.min((region.right - region.left) / unit.width, (region.bottom - region.top) / unit.height);
+	for (let scale = Math.min(subject.maxScale, fitting * 0.999); ; scale *= 0.985) {
+		const box = tilted(whole, subject, tilt, scale);
+		const label = tilted(subject.label, subject, tilt, scale);
+		const highest = Math.max(region.top - box.y, SAFE_ZONE.y + PRODUCT_PLAY - label.y);
+		const lowest = Math.min(
+			region.bottom + box.y,
+			SAFE_ZONE.y + SAFE_ZONE.height - PRODUCT_PLAY - label.y - label.height,
+		);
+		const y = highest + (lowest - highest) * region.gravity;
+		const besideRail = y + label.y + label.height + PRODUCT_PLAY > BUTTON_RAIL.y;
+		const labelLimit = (besideRail ? BUTTON_RAIL.x : SAFE_ZONE.x + SAFE_ZONE.width) - PRODUCT_PLAY;
+		const leftmost = Math.max(region.left - box.x, SAFE_ZONE.x + PRODUCT_PLAY - label.x);
+		const rightmost = Math.min(region.right + box.x, labelLimit - label.x - label.width);
+		if (highest <= lowest && leftmost <= rightmost) {
+			const x = clamp(region.centreX, leftmost, rightmost);
+			const moved = (part: Box) => ({ ...part, x: part.x + x, y: part.y + y });
+			return { box: moved(box), label: moved(label), scale, tilt };
+		}
+	}
+}
