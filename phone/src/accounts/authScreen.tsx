@@ -22,7 +22,7 @@ export function AuthScreen({
 	return (
 		<ScrollScreen pushed={pushed}>
 			<Column gap="page" style={[styles.form, !pushed && styles.centered]}>
-				{!pushed && <Image source={appIcon} style={styles.icon} alt="Ad Studio" />}
+				{!pushed && <Image source={appIcon} style={styles.icon} accessibilityLabel="Ad Studio" />}
 				<Column gap="xs">
 					<Words kind="title" role="heading">
 						{title}

@@ -25,7 +25,7 @@ export function Progress({ ad }: { ad: Ad }) {
 					<Words kind="strong" centered>
 						{STATUSES[ad.status].activity}…
 					</Words>
-					<Hint centered>You can leave the app. It carries on without you.</Hint>
+					<Hint centered>It carries on if you leave the app.</Hint>
 				</Column>
 			)}
 			{failure && (

@@ -19,6 +19,8 @@ const POLL_MS = 1000;
 const CLIP_CHECK_MS = 180_000;
 const adPageSchema = pageOf(adSummarySchema);
 
+type AdList = InfiniteData<Page<AdSummary>>;
+
 export function useAdList() {
 	return useInfiniteQuery({
 		...paging,
@@ -29,10 +31,18 @@ export function useAdList() {
 
 /** Edits the loaded pages in place, so that one ad's news does not refetch a long list. */
 function editList(edit: (ads: AdSummary[]) => AdSummary[]): void {
-	queryClient.setQueryData<InfiniteData<Page<AdSummary>>>(
+	queryClient.setQueryData<AdList>(
 		queryKeys.adList,
 		list => list && { ...list, pages: list.pages.map(page => ({ ...page, items: edit(page.items) })) },
 	);
+}
+
+export function showInList(ad: Ad): void {
+	const isBehind = (listed: AdSummary) => listed.id === ad.id && listed.updatedAt < ad.updatedAt;
+	// Any write marks the list as fresh, so it is left alone unless there is news.
+	if (queryClient.getQueryData<AdList>(queryKeys.adList)?.pages.some(page => page.items.some(isBehind))) {
+		editList(ads => ads.map(listed => (isBehind(listed) ? adSummarySchema.parse(ad) : listed)));
+	}
 }
 
 /** Passes an ad's news on to the list, and to the balance when its charge has moved. */
@@ -40,7 +50,7 @@ function spreadNews(ad: Ad): Ad {
 	if (queryClient.getQueryData<Ad>(queryKeys.ad(ad.id))?.creditsCharged !== ad.creditsCharged) {
 		void refreshCredits();
 	}
-	editList(ads => ads.map(listed => (listed.id === ad.id ? adSummarySchema.parse(ad) : listed)));
+	showInList(ad);
 	return ad;
 }
 

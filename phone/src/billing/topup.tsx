@@ -67,7 +67,7 @@ export function TopupForm({ onDone }: { onDone: () => void }) {
 					<Words kind="figure" centered>
 						{formatCredits(credits)}
 					</Words>
-					<Hint centered>{Math.floor(credits / adPrice(true))} ads with voiceover · never expire</Hint>
+					<Hint centered>{Math.floor(credits / adPrice(true))} ads with voiceover</Hint>
 				</Column>
 				<IconButton
 					icon="add"

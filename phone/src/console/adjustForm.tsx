@@ -9,6 +9,7 @@ import { Field } from '../ui/field';
 import { useCloseSheet } from '../ui/sheet';
 import { showToast } from '../ui/toast';
 import { useForm } from '../ui/useForm';
+import { Words } from '../ui/words';
 import { adjustFormSchema } from './adjustRules';
 import { adjustCredits, type Adjustment } from './queries';
 
@@ -32,6 +33,9 @@ export function AdjustForm({ user, adjustment }: { user: ConsoleUser; adjustment
 		: `Taken from top-up credits first, up to the ${formatCredits(totalCredits(user.balance))} they have.`;
 	return (
 		<>
+			<Words tone="muted">
+				{isGrant ? 'To' : 'From'} {user.email}
+			</Words>
 			<Field {...form.field('amount')} label="Amount" inputMode="numeric" hint={hint} />
 			<Field
 				{...form.field('reason')}

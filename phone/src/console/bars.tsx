@@ -2,6 +2,8 @@ import { View } from 'react-native';
 import { Bar, CartesianChart } from 'victory-native';
 import { palette, tones } from '../theme';
 
+const MAX_BAR_WIDTH = 44;
+
 export interface BarsProps {
 	values: number[];
 	height: number;
@@ -24,7 +26,7 @@ export function Bars({ values, height }: BarsProps) {
 						points={points.value}
 						chartBounds={chartBounds}
 						color={tones.accent}
-						barWidth={((chartBounds.right - chartBounds.left) / values.length) * 0.6}
+						barWidth={Math.min(MAX_BAR_WIDTH, ((chartBounds.right - chartBounds.left) / values.length) * 0.6)}
 						roundedCorners={{ topLeft: 3, topRight: 3 }}
 					/>
 				)}

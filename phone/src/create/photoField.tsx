@@ -24,7 +24,12 @@ export function PhotoField({
 			<Card style={error !== undefined && styles.invalid}>
 				{value ? (
 					<View>
-						<Image source={{ uri: value.uri }} alt="Your product photo" contentFit="contain" style={styles.photo} />
+						<Image
+							source={{ uri: value.uri }}
+							accessibilityLabel="Your product photo"
+							contentFit="contain"
+							style={styles.photo}
+						/>
 						<View style={styles.remove}>
 							<IconButton icon="close" label="Remove photo" onPress={() => onChange(null)} />
 						</View>

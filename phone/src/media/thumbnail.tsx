@@ -13,7 +13,7 @@ export function Thumbnail({ path, style }: { path: string | null; style: StylePr
 			{path !== null && (
 				<Image
 					source={{ uri: serverUrl(path), cacheKey: mediaIdentity(path) }}
-					alt=""
+					accessibilityLabel=""
 					contentFit="cover"
 					transition={150}
 					draggable={false}

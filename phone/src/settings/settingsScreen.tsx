@@ -28,7 +28,7 @@ export function SettingsScreen() {
 			<StaleBanner query={query} />
 			{!me && <Unloaded query={query} />}
 			<Group>
-				{me && <InfoRow icon="person-outline" title={me.email} detail={ROLE_NAMES[me.role]} />}
+				{me && <InfoRow icon="person-outline" title={`${ROLE_NAMES[me.role]} account`} detail={me.email} />}
 				{canChooseServer && (
 					<InfoRow icon="server-outline" title={serverAddress()} detail="Sign out to use another server" />
 				)}

@@ -3,7 +3,7 @@ import { router } from 'expo-router';
 import { memo, useEffect } from 'react';
 import { StyleSheet } from 'react-native';
 import { describeKind, isBeingMade, STATUSES } from '../ads/adWords';
-import { isGone, useAd } from '../ads/queries';
+import { isGone, showInList, useAd } from '../ads/queries';
 import { queryKeys, reloadList } from '../api/queryClient';
 import { formatMoment } from '../format';
 import { Thumbnail } from '../media/thumbnail';
@@ -17,7 +17,10 @@ const LIST_POLL_MS = 3000;
 
 /** Polls one unfinished ad, whose answers update its row. */
 function Watcher({ id }: { id: string }) {
-	const wasDeleted = isGone(useAd(id, LIST_POLL_MS).error);
+	const { data, error } = useAd(id, LIST_POLL_MS);
+	const wasDeleted = isGone(error);
+	// A page that was loading when the ad finished brings its old state back.
+	useEffect(() => data && showInList(data), [data]);
 	useEffect(() => {
 		if (wasDeleted) {
 			void reloadList(queryKeys.adList);
