@@ -65,7 +65,7 @@ export async function buildApi(context: Context): Promise<Api> {
 	await api.register(staticFiles, { root: settings.WEB_DIR, serve: false, suppressWarning: true });
 	await describeApi(api);
 	for (const routes of FEATURES) {
-		void api.register(async scope => routes(scope.withTypeProvider(), context));
+		await api.register(async scope => routes(scope.withTypeProvider(), context));
 	}
 	return api;
 }
