@@ -3,6 +3,7 @@ import { StageError } from '../../errors';
 import { itemAt } from '../../lists';
 import type { ProductReading } from '../../product/types';
 import { seededRandom } from '../../random';
+import type { Ritual } from '../rituals';
 import type { Subject } from '../subject';
 import type { Buyer, Draft, DraftLine } from '../types';
 import { validateDraft } from '../validateDraft';
@@ -10,12 +11,12 @@ import { complianceFaults, groundingFaults } from '../validation/claims';
 import { fitParts } from './fitting';
 import { GENERAL_SHELF } from './library';
 import { COLOUR_SIGHTS } from './library/links';
-import type { Form, Wording } from './library/types';
+import type { Form, Shelf, Story, Wording } from './library/types';
 import { spokenName, spokenNoun } from './naming';
 import { type Material, outline, rotate } from './outline';
 import type { Placement } from './placement';
 import { castFor, readReference } from './reference';
-import { nounSlots, type Slots } from './wording';
+import { nounSlots } from './wording';
 
 /** How much better a script must fit before the product's name waits for the second trigger. */
 const LATE_NAME_COST = 1.5;
@@ -23,11 +24,13 @@ const LATE_NAME_COST = 1.5;
 const SETTLED_COST = 3;
 const MAX_FACT_LINES = 3;
 const MAIN_COLOUR_SHARE = 0.5;
+const MORNING_RITUALS = new Set<Ritual>(['earlyRiser', 'slowMorning']);
 
 /** Only the colour of the thing itself is worth a line, and only when there is no doubt which it is. */
 function colourOf({ colorway, packaging, palette, photo }: ProductReading): string {
 	const isPlain = photo?.cutout && packaging === 'no packaging' && (palette[0]?.share ?? 0) >= MAIN_COLOUR_SHARE;
-	return isPlain ? (colorway[0] ?? '').replace('grey', 'gray') : '';
+	const [colour = ''] = colorway;
+	return isPlain && !/^(?:black|white)$/.test(colour) ? colour.replace('grey', 'gray') : '';
 }
 
 function petOf({ kind, form }: Placement, text: string): Buyer['pet'] {
@@ -42,9 +45,14 @@ function sensesOf(form: Form, colour: string, turn: number): Wording[] {
 	return rotate([sound, touch, showsColour ? itemAt(rotate(COLOUR_SIGHTS, turn), 0) : sight], turn);
 }
 
-function slotsOf(noun: string, form: Form, pet: Buyer['pet'], colour: string): Slots {
-	const slots = nounSlots(noun);
-	return { ...slots, pet: pet ?? 'pet', colour, use: form.use?.replace('{it}', slots.it ?? '') ?? '' };
+/** A night cream has no place in a story about mornings. General stories take the place of those. */
+function storiesFor({ stories }: Shelf, name: string): Story[] {
+	const isForNight = /\b(?:night|nighttime|overnight|sleep|sleepy|bedtime|melatonin|retinol)\b/i.test(name);
+	return stories.map((story, position) =>
+		isForNight && story.ritual && MORNING_RITUALS.has(story.ritual) && !/overnight oats/i.test(name)
+			? itemAt(rotate(GENERAL_SHELF.stories, position), 0)
+			: story,
+	);
 }
 
 function fitScript(material: Material, funnel: Funnel): DraftLine[] | undefined {
@@ -63,7 +71,7 @@ export function composeDraft(subject: Subject, placement: Placement, attempt: nu
 	const noun = shelf === GENERAL_SHELF ? form.noun : spokenNoun(form, [displayName, reference]);
 	const pet = petOf(placement, `${displayName} ${reference}`);
 	const colour = colourOf(product);
-	const slots = slotsOf(noun, form, pet, colour);
+	const slots = { ...nounSlots(noun), pet: pet ?? 'pet', colour, use: form.use ?? '' };
 	const { facts, offers, audience } = readReference(reference, displayName, slots);
 
 	const isClean = (wording: Wording) => {
@@ -80,7 +88,7 @@ export function composeDraft(subject: Subject, placement: Placement, attempt: nu
 		{ name, ...none },
 		{ name: '', ...none },
 	];
-	for (const story of rotate(shelf.stories, turn)) {
+	for (const story of rotate(storiesFor(shelf, displayName), turn)) {
 		const ritual = story.ritual ?? form.ritual ?? 'selfAssured';
 		const buyer = { identity: story.identity, ritual, pet, ...castFor(displayName, audience) };
 		for (const words of creatorsWords) {

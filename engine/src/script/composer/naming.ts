@@ -1,13 +1,13 @@
 import { namesOf } from './library';
 import type { Form } from './library/types';
-import { nounSlots, withoutMarks } from './wording';
+import { withoutMarks } from './wording';
 
 const MAX_NAME_WORDS = 5;
 const MAX_NOUN_WORDS = 2;
 /** Where a shop listing's title stops naming the product and starts describing it. */
 const TITLE_BREAK = /\s[-–—|/]\s|[,;:(|!?]|\s(?:with|for|featuring|that|which)\s/i;
 const SIZE =
-	/(?<![\w.])(?:(?:pack|set|box) of \d+|x\s?\d+|\d[\d.]*[\s-]?(?:fl\.? ?oz|oz|ml|l|mg|g|kg|lbs?|cm|mm|in|inch|ft|qt|mah|w|pcs?|pieces?|pack|pk|count|ct))(?![\w-])\.?/gi;
+	/(?<![\w.])(?:(?:pack|set|box) of \d+|\d[\d.]*[\s-]?(?:fl\.? ?oz|oz|ml|l|mg|g|kg|lbs?|cm|mm|in|inch|ft|qt|mah|w|pcs?|pieces?|pack|pk|count|ct))(?![\w-])\.?/gi;
 
 export function isSayable(text: string): boolean {
 	return /\p{L}/u.test(text) && /^[\p{Script=Latin}\p{M}\d\p{Sc} '’&%+.,:/°-]+$/u.test(text);
@@ -27,22 +27,30 @@ export function titleHead(title: string): string {
 export function spokenName(displayName: string, noun: string): string {
 	const head = titleHead(displayName);
 	const lower = head.toLowerCase();
-	if (!isSayable(head) || head.split(' ').length > MAX_NAME_WORDS || lower === noun) {
+	if (!isSayable(head) || head.split(' ').length > MAX_NAME_WORDS || lower === noun.toLowerCase()) {
 		return '';
 	}
-	const isCommonNoun = lower.endsWith(` ${noun.split(' ').at(-1)}`) && !/\b(?:the|an?|my|our|your)\b/.test(lower);
-	return isCommonNoun ? (nounSlots(noun).this ?? '').replace(noun, () => head) : head;
+	const lastWord = lower.split(' ').at(-1) ?? '';
+	const takesArticle =
+		noun.split(' ').at(-1)?.toLowerCase() === lastWord && !/\b(?:the|an?|my|our|your)\b|['’]s\b/.test(lower);
+	return takesArticle ? `the ${head}` : head;
+}
+
+/** A name short enough to repeat: "phone mount" of "car phone mount". Some, like "eau de parfum", have none. */
+function shortName(name: string): string[] {
+	const words = name.split(' ');
+	return words.some(word => /^(?:de|by|with|in|for|and)$/.test(word)) ? [] : [words.slice(-MAX_NOUN_WORDS).join(' ')];
 }
 
 /** The creator's own word for the product if it is one of the form's, and the form's safe noun otherwise. */
 export function spokenNoun(form: Form, texts: string[]): string {
-	const names = namesOf(form).filter(name => name.split(' ').length <= MAX_NOUN_WORDS);
+	const names = namesOf(form).flatMap(shortName);
 	for (const text of texts) {
 		const padded = ` ${text.toLowerCase().replace(/[^\p{L}-]+/gu, ' ')} `;
 		const end = (name: string) => padded.lastIndexOf(` ${name.toLowerCase()} `) + name.length;
 		const [last] = names
 			.filter(name => padded.includes(` ${name.toLowerCase()} `))
-			.sort((a, b) => end(b) - end(a) || b.length - a.length);
+			.sort((a, b) => end(b) - end(a) || a.length - b.length);
 		if (last) {
 			return last;
 		}

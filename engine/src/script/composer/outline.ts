@@ -1,5 +1,6 @@
 import type { BeatName, Funnel, LineRole } from '@adstudio/contract';
 import { itemAt } from '../../lists';
+import { estimateSeconds } from '../planning';
 import { echoes } from '../validation/roles';
 import type { Choice, Part } from './fitting';
 import * as links from './library/links';
@@ -12,12 +13,14 @@ const COST = {
 	trimmed: 0.15,
 	lostOpener: 0.3,
 	otherLink: 0.6,
-	lostSense: 0.7,
+	lostSense: 1,
 	lostLine: 1,
-	lostFact: 1.6,
-	lostOffer: 6,
+	lostFact: 2.5,
+	lostEssential: 6,
 	lostName: 8,
 };
+/** The longest fact that can be told before the second trigger. */
+const LEAD_FACT_SECONDS = 2.4;
 /** The story's lines that open each funnel stage. */
 const HOOK_POSITION: Record<Funnel, number> = { TOF: 0, MOF: 1, BOF: 2 };
 
@@ -65,12 +68,10 @@ class Outliner {
 	) {}
 
 	say(beat: BeatName, wording: Wording, roles: LineRole[] = [], name = this.material.slots.this ?? ''): Part {
-		return phrase(wording, { ...this.material.slots, identity: this.material.story.identity, name }).map(
-			(phrasing, position) => ({
-				lines: [{ ...phrasing, beat, roles }],
-				cost: position * COST.trimmed,
-			}),
-		);
+		return phrase(wording, { ...this.material.slots, name }).map((phrasing, position) => ({
+			lines: [{ ...phrasing, beat, roles }],
+			cost: position * COST.trimmed,
+		}));
 	}
 
 	/** The first of the wordings, or one of the others if that fits much better. */
@@ -117,37 +118,41 @@ class Outliner {
 		];
 	}
 
-	teases(all: typeof links.TEASES): Wording[] {
+	teases(all: typeof links.CLOSING_TEASES): Wording[] {
 		return this.material.facts.length > 0 ? all.facts : all.senses;
 	}
 
-	/** The second trigger and the micro-loop after it. After a line that names the product, they say "it" instead. */
-	closerLook(lead: Part, bridge: (name?: string) => Part): Part {
-		const teases = this.teases(links.TEASES);
-		const looks = rotate(links.CLOSER_LOOKS, this.material.turn);
-		const both = rotate(teases, this.material.turn).map((tease, position) => `${itemAt(looks, position)} ${tease}`);
-		const afterBridge = this.inTurn('Trust Stack', both, ['trigger', 'microLoop'], this.material.slots.it);
-		const tease = this.link('Trust Stack', teases, ['microLoop']);
-		return this.naming('closerLook', name => [
-			...joined(lead, this.link('Trust Stack', links.CLOSER_LOOKS, ['trigger'], name), tease),
-			...joined(bridge(name), afterBridge),
-		]);
+	/** The second trigger, and the micro-loop that opens the trust stack. */
+	closerLook(teases: Wording[]): Part {
+		const look = this.naming('closerLook', name => this.link('Trust Stack', links.CLOSER_LOOKS, ['trigger'], name));
+		return joined(look, this.link('Trust Stack', teases, ['microLoop']));
+	}
+
+	/** The same as one line, which can say "it" because a bridge has just named the product. */
+	bridgedLook(beat: BeatName, bridges: Wording[], teases: Wording[]): Part {
+		const { turn, slots } = this.material;
+		const looks = rotate(links.CLOSER_LOOKS, turn);
+		const both = rotate(teases, turn).map((tease, position) => `${itemAt(looks, position)} ${tease}`);
+		return joined(
+			this.naming('closerLook', name => this.link(beat, bridges, [], name)),
+			this.inTurn('Trust Stack', both, ['trigger', 'microLoop'], slots.it),
+		);
 	}
 
 	/** The creator's facts, and then as many senses as there is time for. */
 	trustStack(facts: Wording[]): Part {
 		const { senses } = this.material;
-		const stacks: Part = [];
-		for (let factCount = 0; factCount <= facts.length; factCount++) {
-			const told = joined(...facts.slice(0, factCount).map(fact => this.say('Trust Stack', fact)));
-			for (let senseCount = 1; senseCount <= senses.length; senseCount++) {
-				const lost = (facts.length - factCount) * COST.lostFact + (senses.length - senseCount) * COST.lostSense;
-				const isEmpty = factCount === 0 && facts.length > 0;
-				const stack = joined(told, this.senseLine(senseCount, factCount > 0));
-				stacks.push(...dearer(stack, lost + (isEmpty ? COST.lostOffer : 0)));
-			}
-		}
-		return stacks;
+		const told = joined(
+			...facts.map((fact, position) => [
+				...this.say('Trust Stack', fact),
+				...nothing(position === 0 ? COST.lostEssential : COST.lostFact),
+			]),
+		);
+		return told.flatMap(choice =>
+			senses.flatMap((_, lost) =>
+				dearer(joined([choice], this.senseLine(senses.length - lost, choice.lines.length > 0)), lost * COST.lostSense),
+			),
+		);
 	}
 
 	/** The first `count` senses as one line, which can lose its last when speech runs long. */
@@ -167,7 +172,7 @@ class Outliner {
 		return [
 			...joined(reason, offer),
 			...dearer(offer, COST.lostLine),
-			...dearer(reason, offers.length > 0 ? COST.lostOffer : 0),
+			...dearer(reason, offers.length > 0 ? COST.lostEssential : 0),
 		];
 	}
 
@@ -184,12 +189,13 @@ class Outliner {
 
 	/** A stranger meets the product first, and then the question. */
 	TOF(): Part[] {
+		const teases = this.teases(links.TEASES);
 		return [
 			...this.opening('TOF'),
 			this.introduction('Open-Loop', 'TOF'),
 			this.question(),
 			...this.vision(['Vision Reframe']),
-			this.closerLook(nothing(0), name => this.link('Vision Reframe', links.BRIDGES.TOF, [], name)),
+			[...this.closerLook(teases), ...this.bridgedLook('Vision Reframe', links.BRIDGES.TOF, teases)],
 			this.trustStack(this.material.facts),
 			this.urgency(),
 			...this.close(['Urgency'], ['Urgency', 'Hard Identity CTA']),
@@ -199,16 +205,17 @@ class Outliner {
 	/** Someone who has looked before gets the question early, and a longer trust stack. */
 	MOF(): Part[] {
 		const { facts } = this.material;
-		const [first, ...others] = facts.length > 1 ? facts : [];
-		const lead = first ? this.say('Trust Stack', first) : nothing(COST.lostLine);
-		const bridge = (name?: string) =>
-			dearer(this.link('Trust Stack', links.BRIDGES.MOF, [], name), first ? COST.lostOffer : 0);
+		const [first, ...others] = facts.length > 1 && estimateSeconds(itemAt(facts, 0)) < LEAD_FACT_SECONDS ? facts : [];
+		const teases = this.teases(links.TEASES);
+		const bridged = first
+			? this.bridgedLook('Trust Stack', [`And {name}? ${first}`], links.TEASES.moreFacts)
+			: this.bridgedLook('Trust Stack', links.BRIDGES.MOF, teases);
 		return [
 			...this.opening('MOF'),
 			this.question(),
 			this.introduction('Open-Loop', 'MOF'),
 			...this.vision(['Vision Reframe', 'Trust Stack']),
-			this.closerLook(lead, bridge),
+			[...bridged, ...dearer(this.closerLook(teases), first ? COST.lostEssential : COST.lostLine)],
 			this.trustStack(first ? others : facts),
 			this.urgency(),
 			...this.close(['Urgency'], ['Urgency', 'Hard Identity CTA']),

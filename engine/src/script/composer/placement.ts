@@ -42,25 +42,38 @@ function commonGround(ranked: Candidate[]): Placement {
 	return { kind: shelf.kind, shelf, form: score >= SURE_OF_FORM && rivals.length === 1 ? form : shelf.forms[0] };
 }
 
+/** The words are not followed by one that makes them about something else, as in "dog mom" or "baby hair". */
+function mentions(text: string, words: string): boolean {
+	return new RegExp(`\\b(?:${words})(?![\\w'-]| (?:owners?|lovers?|m[ou]ms?|dads?|hair|eye|blue|pink))`, 'i').test(
+		text,
+	);
+}
+
+/** The likeliest form of one kind, or else the broad form of its last and widest shelf. */
+function withinKind(ranked: Candidate[], kind: ProductKind): Placement {
+	const narrowed = commonGround(ranked.filter(candidate => candidate.shelf.kind === kind));
+	const shelf = itemAt(
+		SHELVES.filter(other => other.kind === kind),
+		-1,
+	);
+	return narrowed.shelf === GENERAL_SHELF ? { kind, shelf, form: shelf.forms[0] } : narrowed;
+}
+
 /** What the product is. In doubt it steps back to the shelf's broad form, and then to the general script. */
 export async function placeProduct(subject: Subject, settings: EmbeddingSettings): Promise<Placement> {
 	const ranked = await rankForms(subject, await openCatalogue(settings));
-	const says = (pattern: string, text: string) =>
-		new RegExp(`\\b${pattern}(?![\\w'-]| (?:owners?|lovers?|m[ou]ms?|dads?|hair))`, 'i').test(text);
 	const placement = commonGround(ranked);
-	const named = USERS.filter(({ words }) => says(`(?:${words})`, subject.displayName));
-	const meant = named.find(({ words }) => says(`for (?:\\w+ )?(?:${words})`, subject.displayName));
-	if (meant && placement.kind !== meant.kind) {
-		const shelf = itemAt(
-			SHELVES.filter(({ kind }) => kind === meant.kind),
-			-1,
-		);
-		const narrowed = commonGround(ranked.filter(candidate => candidate.shelf.kind === meant.kind));
-		return narrowed.shelf === GENERAL_SHELF ? { kind: meant.kind, shelf, form: shelf.forms[0] } : narrowed;
+	const named = USERS.filter(({ words }) => mentions(subject.displayName, words));
+	const meant = named.find(({ words }) => mentions(subject.displayName, `for (?:\\w+ )?(?:${words})`));
+	if (
+		named.length === 0 ||
+		(placement.kind === 'toys' && !meant) ||
+		named.some(({ kind }) => kind === placement.kind)
+	) {
+		return placement;
 	}
-	// A "cat sweater" may be for a cat or have one on it.
-	const isInDoubt = named.length > 0 && placement.kind !== 'toys' && named.every(({ kind }) => kind !== placement.kind);
-	return isInDoubt ? generalScript('general') : placement;
+	// A sweater "for cats" is a cat's, but a "cat sweater" may only have one on it.
+	return meant ? withinKind(ranked, meant.kind) : generalScript('general');
 }
 
 /** Downloads the embedding model and works out the library's vectors, so that the first ad waits for neither. */

@@ -6,7 +6,7 @@ import { capitalise, type Slots } from './wording';
 const MAX_CLAUSE_WORDS = 11;
 /** Short facts are said as a list, in lines of about this many words. */
 const LIST_WORDS = 7;
-const MAX_OFFERS = 2;
+const AUDIENCE_POSITION = 2;
 
 const SENTENCE_BREAK =
 	/(?<!\b(?:[A-Z]|fl|approx|incl|vs|Dr|St|Mr|Mrs|no))[.!?]+(?:\s+|$)|\s*[;|•·●▪()]\s*|(?:^|\s)[-–—+/]\s|—/u;
@@ -22,6 +22,7 @@ const REQUEST =
 	/^(?:please )?(?:mention|highlight|emphasi[sz]e|stress|note|include|point out)(?: that)?(?: the| its| our)? /i;
 const OFFER =
 	/\p{Sc}\s?\d|\d\s?(?:\p{Sc}|dollars|usd|euros?)|(?:%|percent) off|\b(?:on sale|sale|discount|half price|bogo|buy \w+,? get|code \w+|free (?:shipping|delivery|returns|gift)|ships free|limited (?:time|edition|run)|left in stock|\d+ left)\b/iu;
+const OLD_PRICE = /^(?:was|usually|normally|regularly|down from|instead of) /i;
 const DEADLINE = /^(?:(?:offer |sale |deal )?ends?|until|till|through|this week(?:end)?|today only|valid)\b/i;
 const PEOPLE =
 	/\b(?:m[ou]ms?|mothers?|dads?|fathers?|parents?|women|men|ladies|guys|girls|boys|teens?|teenagers|students?|kids|children|toddlers|babies|adults|seniors|families|couples|people|anyone|those|fans|lovers|owners|professionals|athletes|beginners|cooks|chefs|nurses|brides|gen z|millennials|(?:runn|hik|camp|gam|travell?|commut|work|lift|bak|read|writ|teach|driv|swimm|box|garden|walk|drink|sleep|rent|climb)ers|(?:cycl|art)ists)\b/i;
@@ -31,7 +32,7 @@ const AGE_RANGE =
 	/,?\s*(?:aged? |ages |in their |over |under )?\d\d(?:s|\s?(?:-|–|to|and)\s?\d\ds?|\+)?(?: years? old| year olds)?/gi;
 /** Opens a clause whose subject, the product, was left out. */
 const VERB =
-	/^(?:keeps|holds|lasts|fits|comes|folds|charges|works|dries|burns|makes|has|includes|features|weighs|glows|plays|blends|heats|runs|stays|absorbs|feels|smells|tastes|contains|adjusts|connects|packs|doubles|lights|leaves|gives|helps|adds|uses|goes|clips|attaches|blocks|cleans|removes|hydrates|softens|brews|opens|sticks|pairs|ships|is)\b/i;
+	/^(?:keeps|holds|lasts|fits|comes|folds|charges|works|dries|burns|makes|has|includes|features|weighs|glows|plays|blends|heats|runs|stays|absorbs|feels|smells|tastes|contains|adjusts|connects|packs|doubles|lights|leaves|gives|helps|adds|uses|goes|clips|attaches|blocks|cleans|removes|hydrates|softens|brews|opens|sticks|pairs|ships|is|[a-z]+[^s]s(?= (?:up|down|flat|like|an?|the|your)\b))\b/i;
 const PARTICIPLE =
 	/^(?:made|built|designed|crafted|hand[ -]?\w+ed|handmade|available|\w{3,}ed) (?:of|from|with|in|by|to|for)\b/i;
 const FRAGMENT_EDGE =
@@ -67,7 +68,7 @@ function clausesOf(sentence: string): string[] {
 	for (const piece of sentence.split(/,\s+|\s(?:that|which)\s(?=\w+s\b)/)) {
 		const previous = clauses.at(-1) ?? '';
 		const isListOpen =
-			/\b(?:of|with|in|from|no|without|for) (?:\S+ ?){1,2}(?:, (?:\S+ ?){1,2})*$/i.test(previous) &&
+			/\b(?:of|with|in|on|from|like|no|without|for) (?:\S+ ?){1,2}(?:, (?:\S+ ?){1,2})*$/i.test(previous) &&
 			!/\d/.test(previous.slice(-12));
 		const continuesList =
 			isListOpen &&
@@ -120,13 +121,16 @@ function asSentence(clause: string, slots: Slots): string | null {
 	return /^(?:it|they|this|these|each|you)\b/i.test(clause) || /\b(?:is|are)\b/.test(clause) ? clause : null;
 }
 
+/** Facts without a verb of their own run on as a list, and one with a verb can end it. */
 function factLines(clauses: string[], slots: Slots): Wording[] {
 	const lines: { text: string; isList: boolean }[] = [];
 	for (const clause of clauses) {
 		const sentence = asSentence(clause, slots);
 		const last = lines.at(-1);
-		if (!sentence && last?.isList && wordsIn(`${last.text} ${clause}`).length <= LIST_WORDS) {
-			last.text += `, ${clause}`;
+		const canRunOn = sentence !== clause || VERB.test(clause);
+		if (canRunOn && last?.isList && wordsIn(`${last.text} ${clause}`).length <= LIST_WORDS + (sentence ? 1 : 0)) {
+			last.text += VERB.test(clause) ? `, and ${sentence}` : `, ${clause}`;
+			last.isList = !sentence;
 		} else {
 			lines.push({ text: sentence ?? clause, isList: !sentence });
 		}
@@ -134,12 +138,27 @@ function factLines(clauses: string[], slots: Slots): Wording[] {
 	return lines.map(({ text }) => asLine(text));
 }
 
-function offerLine(offer: string, slots: Slots): Wording {
-	const subject = slots.s ? "it's" : "they're";
+function offerClause(offer: string, slots: Slots): string {
 	if (/^(?:(?:now|only|just|from) )?(?:\p{Sc}\s?\d|\d+\s?(?:%|percent) off|on sale|half price)/iu.test(offer)) {
-		return asLine(`${subject} ${offer}`);
+		return `${slots.s ? "it's" : "they're"} ${offer}`;
 	}
-	return asLine(/^free \w/i.test(offer) ? `you get ${offer}` : (asSentence(offer, slots) ?? offer));
+	return /^free \w/i.test(offer) ? `you get ${offer}` : (asSentence(offer, slots) ?? offer);
+}
+
+/** The first two offers together, and then each alone. An old price is never said without the new one. */
+function offerLines(offers: string[], slots: Slots): Wording[] {
+	const oldPrice = offers.find(offer => OLD_PRICE.test(offer));
+	const [first, second] = offers.filter(offer => !OLD_PRICE.test(offer));
+	if (!first) {
+		return [];
+	}
+	const lead = offerClause(first, slots);
+	const alone = [lead, ...(second ? [offerClause(second, slots)] : [])];
+	const more = oldPrice ?? (second && /^(?:free|code) /i.test(second) ? `with ${second}` : second);
+	const together = /^was /i.test(more ?? '')
+		? `${more}, ${/^now /i.test(first) ? '' : 'now '}${first}`
+		: `${lead}, ${more}`;
+	return [...(more ? [together] : []), ...alone].map(asLine);
 }
 
 function tidyClause(clause: string): string {
@@ -149,6 +168,20 @@ function tidyClause(clause: string): string {
 		.replace(/^our /i, 'the ')
 		.replace(/\bw\/ ?/g, 'with ')
 		.replace(/[\s,.:-]+$/, '');
+}
+
+/** "A stainless steel bottle" says no more of a bottle than "stainless steel" does. */
+function withoutRestating(clause: string, noun: string): string {
+	const words = wordsIn(clause);
+	const nounWords = wordsIn(noun);
+	const isRestated =
+		/^(?:an?|the) (?!.*\b(?:of|with|for|in|is|are)\b)/i.test(clause) && words.at(-1) === nounWords.at(-1);
+	return isRestated
+		? words
+				.slice(1)
+				.filter(word => !nounWords.includes(word))
+				.join(' ')
+		: clause;
 }
 
 function isUsable(clause: string): boolean {
@@ -175,7 +208,7 @@ export function readReference(reference: string, name: string, slots: Slots): Re
 		for (const clause of (AUDIENCE_FIELD.test(field) ? [`for ${body}`] : clausesOf(body)).map(tidyClause)) {
 			const aim = AIMED_AT.exec(clause);
 			const people = aim?.[1] && PEOPLE.test(aim[1]) && !OFFER.test(clause) ? aim[1] : '';
-			const rest = people ? clause.slice(0, aim?.index) : clause;
+			const rest = withoutRestating(people ? clause.slice(0, aim?.index) : clause, slots.noun ?? '');
 			found.audience ||= people;
 			if (DEADLINE.test(rest) && found.offers.length > 0) {
 				found.offers.push(`${found.offers.pop()}, ${rest}`);
@@ -187,10 +220,9 @@ export function readReference(reference: string, name: string, slots: Slots): Re
 	const people = uncapitalise(found.audience.replace(AGE_RANGE, '').trim());
 	const facts = factLines([...new Set(found.facts)], slots);
 	if (isUsable(people)) {
-		facts.splice(1, 0, asLine(`made for ${people}`));
+		facts.splice(AUDIENCE_POSITION, 0, asLine(`made for ${people}`));
 	}
-	const offers = [...new Set(found.offers)].filter(isUsable).slice(0, MAX_OFFERS);
-	return { facts, offers: offers.map(offer => offerLine(offer, slots)), audience: found.audience };
+	return { facts, offers: offerLines([...new Set(found.offers)].filter(isUsable), slots), audience: found.audience };
 }
 
 /** Who the pictures should show. Each trait is set only when the creator names one side of it. */

@@ -10,7 +10,7 @@ export const alcohol: Shelf = {
 			hooks: [
 				'How long has your group chat been saying *next month*?',
 				'Chat still saying *next month*?',
-				'Forget *next month*.',
+				'Stop telling your friends, *next month*.',
 			],
 			moment: "You're on the couch, watching six adults *fail to pick a date*[ again].",
 			question: 'Good hosts *never ask* one question. Which one?',
@@ -45,7 +45,11 @@ export const alcohol: Shelf = {
 		{
 			identity: 'the one who celebrates small things',
 			ritual: 'host',
-			hooks: ['Somebody you know deserves *a toast* this week.', 'Still owe someone *a toast*?', 'Make *the toast*.'],
+			hooks: [
+				'Somebody you know deserves *a toast* this week.',
+				'Still owe a friend *a toast*?',
+				'Your friend deserves *a toast*.',
+			],
 			moment: "They shared good news, and from the couch you sent *a thumbs-up*[. That's all].",
 			question: 'A good toast has *three parts*. Want them?',
 			picture: 'See yourself standing up, glass raised, the room *going quiet*.',

@@ -9,7 +9,7 @@ export const audio: Shelf = {
 			hooks: [
 				"Your life has a decent plot. It's missing *a soundtrack*.",
 				'Still living without *a soundtrack*?',
-				'Get *the soundtrack*.',
+				'Give your day *a soundtrack*.',
 			],
 			moment: "You're standing around, waiting, checking the time *again*[. It hasn't moved].",
 			question: "Which song goes first? There's *a right answer*.",
@@ -25,7 +25,11 @@ export const audio: Shelf = {
 		{
 			identity: 'the one who dances anyway',
 			ritual: 'musicLover',
-			hooks: ['When did you last *dance* for no reason at all?', 'Still saving that *dance*?', 'Time to *dance*.'],
+			hooks: [
+				'When did you last *dance* for no reason at all?',
+				'Still saving that *dance*?',
+				"You're overdue for a *dance*.",
+			],
 			moment: 'Most of the day is waiting for things and *watching the clock*[ crawl].',
 			question: "Good dancers know *one secret*. You'll like it.",
 			picture: 'Imagine pressing play, and your shoulders *starting without you*.',
@@ -62,7 +66,7 @@ export const audio: Shelf = {
 			hooks: [
 				'Good news. Your ride is *running late* again.',
 				'Ride *running late* again?',
-				'Let them be *running late*.',
+				'Ride *running late*? Make it good news.',
 			],
 			moment: "Normally you'd pace, sigh, and check the time *every few seconds*[, twice].",
 			question: 'Music people *measure time differently*. Know how?',

@@ -9,7 +9,7 @@ export const bags: Shelf = {
 			hooks: [
 				"*Keys, phone, wallet*. Which one's missing this morning?",
 				'*Keys, phone, wallet*. Still hunting?',
-				'*Keys, phone, wallet*. Sorted.',
+				'*Keys, phone, wallet*. Get it handled.',
 			],
 			moment: "You're [lapping the apartment,] patting pockets and *watching the clock*.",
 			question: 'Organized people have *one boring habit*. Guess it?',
@@ -27,8 +27,8 @@ export const bags: Shelf = {
 			ritual: 'cityWalker',
 			hooks: [
 				"Your outfit's fine. It's just missing *the last word*.",
-				'Still missing *the last word*?',
-				'Get *the last word*.',
+				'Outfit still missing *the last word*?',
+				'Give your outfit *the last word*.',
 			],
 			moment: "You're at the closet, changing again, sure that *something's off*[ somewhere].",
 			question: "Stylists count to *three*. I'll tell you why.",
@@ -47,7 +47,7 @@ export const bags: Shelf = {
 			hooks: [
 				"What if your evening plans didn't mean you *go home first*?",
 				'Still need to *go home first*?',
-				"Don't *go home first*.",
+				'Stop having to *go home first*.',
 			],
 			moment: "You're at the closet, trying to dress for *three different plans*[ at once].",
 			question: 'All-day people carry *one small extra*. What is it?',
@@ -66,7 +66,7 @@ export const bags: Shelf = {
 			hooks: [
 				'How many trips are stuck in your *camera roll*, as screenshots?',
 				'Trips still in your *camera roll*?',
-				'Get out of the *camera roll*.',
+				'Get trips out of your *camera roll*.',
 			],
 			moment: "You're at your desk with a map open *behind the spreadsheet*[ again].",
 			question: 'People who really go *do one thing first*. Know what?',
@@ -85,7 +85,7 @@ export const bags: Shelf = {
 			hooks: [
 				'Could you be *out the door* before they change plans?',
 				'Still not *out the door*?',
-				'Get *out the door*.',
+				'Be the first one *out the door*.',
 			],
 			moment: 'They say, come out. You look around the couch and *give up*[ quietly].',
 			question: 'A night out needs *just three things*. Which three?',
@@ -107,7 +107,7 @@ export const bags: Shelf = {
 		},
 		{
 			noun: 'bag',
-			names: 'backpack, rucksack, laptop bag, messenger bag, duffel bag, weekender, school bag',
+			names: 'backpack, rucksack, laptop bag, messenger bag, school bag',
 			senses: ['The *thump* as you set it down.', 'The strap, *on your shoulder*.', 'All your things, *in one place*.'],
 		},
 		{

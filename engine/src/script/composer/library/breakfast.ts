@@ -46,8 +46,8 @@ export const breakfast: Shelf = {
 			ritual: 'slowMorning',
 			hooks: [
 				'Why does *Sunday morning* only happen once a week?',
-				'Missing *Sunday morning* already?',
-				'Have *Sunday morning* daily.',
+				'Still one *Sunday morning* a week?',
+				'Why one *Sunday morning* a week?',
 			],
 			moment: 'The other six are a blur of keys, clocks and *skipped breakfasts*[, mostly].',
 			question: '*One small swap* makes a weekday feel slow. Guess?',
@@ -63,17 +63,21 @@ export const breakfast: Shelf = {
 		{
 			identity: 'the one with hotel mornings',
 			ritual: 'slowMorning',
-			hooks: ['Why are you only a breakfast person *in hotels*?', 'Still only *in hotels*?', 'Not just *in hotels*.'],
+			hooks: [
+				'Why are you only a breakfast person *in hotels*?',
+				'Still only eat breakfast *in hotels*?',
+				"Breakfast isn't just *in hotels*.",
+			],
 			moment: "At home it's a lap of the kitchen and *a look at the clock*[, then out].",
 			question: 'Hotels use *one trick* that works at home. Which?',
-			picture: 'Think of the curtains wide, and *a postcard breakfast*.',
+			picture: 'Think of the curtains wide open, and breakfast *in the sun*.',
 			turn: "And when's checkout?",
 			reveal: "There's no checkout. You're *the favorite guest*, and you live here.",
 			urgency: 'Your next stay begins *tomorrow morning*.',
 			recall: 'The hotel trick?',
 			answer: "Everything's *laid out* where you can see it.",
 			command: 'Be *your own guest*.',
-			loopBack: 'Who needs to be *in hotels*?',
+			loopBack: 'Not just *in hotels* anymore.',
 		},
 		{
 			identity: 'the one who has second breakfast',
@@ -97,7 +101,7 @@ export const breakfast: Shelf = {
 	],
 	forms: [
 		{
-			noun: 'breakfast',
+			noun: 'breakfast staple',
 			names: 'breakfast food, pancake mix, bagels, bread, waffles, croissants',
 			senses: ['The kitchen, *waking up*.', 'That *first unhurried taste*.', 'The table, *in the sun*.'],
 		},
@@ -107,7 +111,7 @@ export const breakfast: Shelf = {
 			senses: ['The spoon, *tapping the bowl*.', 'That first *cold spoonful*.', 'A *slow swirl* on top.'],
 		},
 		{
-			noun: 'breakfast',
+			noun: 'breakfast staple',
 			names: 'granola, cereal, muesli, oatmeal, overnight oats, porridge, oats',
 			senses: ['That *tumble* into the bowl.', 'The *first spoonful*.', 'Your toppings, *arranged just so*.'],
 		},
@@ -115,6 +119,11 @@ export const breakfast: Shelf = {
 			noun: 'spread',
 			names: 'honey, jam, peanut butter, almond butter, maple syrup, marmalade, hazelnut spread',
 			senses: ['The *toaster*, popping.', 'That *first bite*, still warm.', 'Toast, covered *to the corners*.'],
+		},
+		{
+			noun: 'breakfast staple',
+			names: 'milk, oat milk, almond milk, soy milk, kefir, coffee creamer',
+			senses: ['The *slosh* when you shake it.', 'Fridge-cold, *in your hand*.', 'One long, *slow pour*.'],
 		},
 	],
 };

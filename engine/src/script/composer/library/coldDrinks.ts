@@ -34,7 +34,7 @@ export const coldDrinks: Shelf = {
 			question: 'How long should a break last? *Hold that thought*.',
 			picture: 'Imagine a park bench, sun on your face, *drink in hand*.',
 			turn: "And what's your inbox doing?",
-			reveal: "Your inbox is waiting. Turns out it's *good at that*.",
+			reveal: "Waiting. Turns out it's *good at that*.",
 			urgency: "Three o'clock comes *again tomorrow*.",
 			recall: 'So, how long?',
 			answer: 'Until *the last sip*. No sooner.',
@@ -66,7 +66,7 @@ export const coldDrinks: Shelf = {
 			hooks: [
 				'*Your fridge* says a lot about your social life.',
 				'*Your fridge* still looking lonely?',
-				'Fill *your fridge*.',
+				'Make *your fridge* worth a visit.',
 			],
 			moment: "You're on the couch, and the chat's been saying *soon* for months[ now].",
 			question: '*Four words* get people to come over. Know them?',
@@ -117,16 +117,6 @@ export const coldDrinks: Shelf = {
 			names:
 				'soda, cola, sparkling water, kombucha, tonic water, non-alcoholic beer, alcohol-free wine, mocktail, ginger ale, root beer, ginger beer, prebiotic soda',
 			senses: ['That *hiss* as it opens.', 'The *fizz* on your tongue.', '*Bubbles*, racing up the glass.'],
-		},
-		{
-			noun: 'drink',
-			names: 'milk, oat milk, almond milk, chocolate milk, milkshake, kefir',
-			senses: ['The *slosh* when you shake it.', 'Fridge-cold, *in your hand*.', 'One long, *slow pour*.'],
-		},
-		{
-			noun: 'drinkware',
-			names: 'water bottle, tumbler, insulated bottle, flask, travel cup, tumbler with straw',
-			senses: ['The *rising note* as it fills.', 'The *weight of it*, full.', 'Its spot, *right beside you*.'],
 		},
 	],
 };

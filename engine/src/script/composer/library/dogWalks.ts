@@ -8,8 +8,8 @@ export const dogWalks: Shelf = {
 			ritual: 'dogWalker',
 			hooks: [
 				"Your dog thinks you're *a legend*. No pressure.",
-				"Your dog's *legend*, back again?",
-				'Be *the legend*.',
+				"Your dog still thinks you're *a legend*.",
+				'Be *the legend* your dog sees.',
 			],
 			moment: "You're on the couch with your phone, and there's *a chin on your knee*[, waiting].",
 			question: "What does your dog want most? It's *not distance*.",
@@ -42,8 +42,8 @@ export const dogWalks: Shelf = {
 			ritual: 'dogWalker',
 			hooks: [
 				"Your dog is the *local celebrity*. You're the driver.",
-				"How's the *local celebrity*?",
-				'Dress the *local celebrity*.',
+				"How's your *local celebrity* dog?",
+				"Your dog's the *local celebrity*.",
 			],
 			moment: 'And the star is waiting by the couch while you *finish one more video*.',
 			question: "There's a way to meet *the whole street*. Know it?",
@@ -61,8 +61,8 @@ export const dogWalks: Shelf = {
 			ritual: 'dogWalker',
 			hooks: [
 				'To your dog, once *around the block* is a world tour.',
-				'Just *around the block* again?',
-				'Go beyond *the block*.',
+				'Dog just going *around the block* again?',
+				'Take that dog beyond *the block*.',
 			],
 			moment: "You're sunk in the couch, and two eyes are *tracking your every move*.",
 			question: 'One small change makes it *an adventure*. Guess?',
@@ -80,8 +80,8 @@ export const dogWalks: Shelf = {
 			ritual: 'dogWalker',
 			hooks: [
 				"Somebody's been looking forward to you *all day long*.",
-				"They've waited *all day*, again.",
-				"They've waited *all day*.",
+				"Your dog's waited *all day*, again.",
+				'Your dog has waited *all day*.',
 			],
 			moment: 'You flop down with your phone, and hear *one very dramatic sigh*[ from the floor].',
 			question: 'Want to make their evening? Leave *one thing* at home.',

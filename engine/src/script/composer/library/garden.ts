@@ -25,7 +25,11 @@ export const garden: Shelf = {
 		{
 			identity: 'the one who does the morning rounds',
 			ritual: 'gardener',
-			hooks: ['What if the first thing you checked was *a leaf*?', 'Checked on *a leaf* yet?', 'Start with *a leaf*.'],
+			hooks: [
+				'What if the first thing you checked was *a leaf*?',
+				'Checked on *a leaf* this morning?',
+				'Start mornings by checking *a leaf*.',
+			],
 			moment: "Right now it's the feed, full of *gardens you don't have*[ yet].",
 			question: "Good gardeners do *one thing* daily. It isn't watering.",
 			picture: 'Imagine early light, bare feet, and *your own little rounds*.',
@@ -43,7 +47,7 @@ export const garden: Shelf = {
 			hooks: [
 				"You don't need a yard. You need *one sunny spot*.",
 				'Still got that *sunny spot*?',
-				'Use that *sunny spot*.',
+				'Put that *sunny spot* to work.',
 			],
 			moment: "You scroll past somebody's jungle and think, *if I had the space*[, maybe].",
 			question: 'Every jungle starts *the same way*. Can you guess?',
@@ -62,7 +66,7 @@ export const garden: Shelf = {
 			hooks: [
 				'When did you last have *dirt under your nails*?',
 				'Still no *dirt* under those nails?',
-				'Go get some *dirt*.',
+				'Get some *dirt* under your nails.',
 			],
 			moment: "You've watched an hour of repotting videos with *spotless hands*[, indoors].",
 			question: 'Beginners all make *one kind mistake*. Which?',
@@ -81,7 +85,7 @@ export const garden: Shelf = {
 			hooks: [
 				"Here's a hobby with no *notifications*. Just leaves.",
 				'Still buried in *notifications*?',
-				'Mute the *notifications*.',
+				'Swap *notifications* for leaves.',
 			],
 			moment: "You're inside, thumbing past gardens, and *another season slips by*[ unplanted].",
 			question: "So when's *the right time* to begin?",
@@ -97,7 +101,7 @@ export const garden: Shelf = {
 	],
 	forms: [
 		{
-			noun: 'garden find',
+			noun: 'garden gear',
 			names:
 				'gardening tools, garden gloves, pruning shears, grow light, plant food, garden hose, watering can, garden kit',
 			senses: ['Water, *pattering on leaves*.', '*Cool soil* on your fingers.', 'Green, *against the sun*.'],

@@ -8,11 +8,11 @@ export const hotDrinks: Shelf = {
 			ritual: 'slowMorning',
 			hooks: [
 				"When did you last finish a cup *while it's hot*?",
-				"Still never *while it's hot*?",
-				"Drink it *while it's hot*.",
+				"Still not drinking it *while it's hot*?",
+				"Finish one cup *while it's hot*.",
 			],
 			moment: 'You make it, chase the clock, and find it later *in the microwave*[, again].',
-			question: "There's *one rule* that fixes this. It's coming.",
+			question: "*One rule* saves every cup. It's coming.",
 			picture: 'Picture open curtains, hands around the cup, *steam rising*.',
 			turn: 'And what else are you doing?',
 			reveal: "Nothing else. You're someone who *has a minute* now.",
@@ -28,7 +28,7 @@ export const hotDrinks: Shelf = {
 			hooks: [
 				'Your new *favorite café* is ten steps from your bed.',
 				'Still need a *favorite café*?',
-				'Open your *favorite café*.',
+				'Make home your *favorite café*.',
 			],
 			moment: "Most mornings you're in line, checking the time, *spelling your name*[ twice].",
 			question: 'Cafés do *one small thing* you can copy. Which?',
@@ -47,7 +47,7 @@ export const hotDrinks: Shelf = {
 			hooks: [
 				'You need a better *reason to get up* than an alarm.',
 				'Found a *reason to get up*?',
-				"Here's your *reason to get up*.",
+				'Get a better *reason to get up*.',
 			],
 			moment: 'It rings, and you sit on [the edge of] the bed, *reconsidering everything*.',
 			question: 'Early people start *the night before*. Doing what?',
@@ -84,8 +84,8 @@ export const hotDrinks: Shelf = {
 			ritual: 'breakTaker',
 			hooks: [
 				"Sipping while you type *doesn't count* as a break.",
-				"It still *doesn't count*.",
-				"Desk sipping *doesn't count*.",
+				"Desk sipping still *doesn't count*.",
+				"Sipping at your desk *doesn't count*.",
 			],
 			moment: 'Cup in one hand, mouse in the other, and you *tasted none of it*.',
 			question: 'What makes it *a proper break*? One detail.',

@@ -2,6 +2,7 @@ import { alcohol } from './alcohol';
 import { audio } from './audio';
 import { baby } from './baby';
 import { bags } from './bags';
+import { boxing } from './boxing';
 import { breakfast } from './breakfast';
 import { car } from './car';
 import { cleaning } from './cleaning';
@@ -10,6 +11,7 @@ import { coldDrinks } from './coldDrinks';
 import { cosyHome } from './cosyHome';
 import { deskTech } from './deskTech';
 import { dogWalks } from './dogWalks';
+import { drinkware } from './drinkware';
 import { fragrance } from './fragrance';
 import { gaming } from './gaming';
 import { garden } from './garden';
@@ -21,11 +23,13 @@ import { jewellery } from './jewellery';
 import { kitchen } from './kitchen';
 import { makeup } from './makeup';
 import { making } from './making';
+import { nails } from './nails';
 import { outdoors } from './outdoors';
 import { pantry } from './pantry';
 import { pets } from './pets';
 import { phoneGear } from './phoneGear';
 import { planning } from './planning';
+import { running } from './running';
 import { shoes } from './shoes';
 import { skincare } from './skincare';
 import { snacks } from './snacks';
@@ -35,6 +39,7 @@ import { tidyHome } from './tidyHome';
 import { toys } from './toys';
 import { training } from './training';
 import { travel } from './travel';
+import { yoga } from './yoga';
 import type { Form, Shelf } from './types';
 
 export const GENERAL_SHELF = general;
@@ -44,6 +49,7 @@ export const SHELVES: Shelf[] = [
 	audio,
 	baby,
 	bags,
+	boxing,
 	breakfast,
 	car,
 	cleaning,
@@ -52,6 +58,7 @@ export const SHELVES: Shelf[] = [
 	cosyHome,
 	deskTech,
 	dogWalks,
+	drinkware,
 	fragrance,
 	gaming,
 	garden,
@@ -63,11 +70,13 @@ export const SHELVES: Shelf[] = [
 	kitchen,
 	makeup,
 	making,
+	nails,
 	outdoors,
 	pantry,
 	pets,
 	phoneGear,
 	planning,
+	running,
 	shoes,
 	skincare,
 	snacks,
@@ -77,6 +86,7 @@ export const SHELVES: Shelf[] = [
 	toys,
 	training,
 	travel,
+	yoga,
 ];
 
 export function namesOf(form: Form): string[] {

@@ -8,8 +8,8 @@ export const jewellery: Shelf = {
 			ritual: 'cityWalker',
 			hooks: [
 				'The *smallest thing* you wear gets the most questions.',
-				'Still thinking about the *smallest thing*?',
-				'Start with the *smallest thing*.',
+				'Outfit still missing the *smallest thing*?',
+				'Finish it with the *smallest thing*.',
 			],
 			moment: "You've been through every hanger, and it all looks *a bit plain*[ today].",
 			question: 'How do you make basics look *chosen*? Stay with me.',
@@ -27,8 +27,8 @@ export const jewellery: Shelf = {
 			ritual: 'eveningOut',
 			hooks: [
 				'Who says *someone else* has to buy it for you?',
-				'Still waiting on *someone else*?',
-				"Don't wait for *someone else*.",
+				'Still hoping *someone else* buys it?',
+				"Don't wait for *someone else* to buy it.",
 			],
 			moment: "You're on the couch, dropping hints, and *skipping your own plans*[ tonight].",
 			question: "What's a good enough *reason*? I'll give you one.",
@@ -47,7 +47,7 @@ export const jewellery: Shelf = {
 			hooks: [
 				"No time to change? You don't need *a new outfit*.",
 				'Still hunting *a new outfit*?',
-				'Skip the *new outfit*.',
+				"You don't need *a new outfit*.",
 			],
 			moment: "You're home, on the couch, and dinner feels like *too much effort*[ now].",
 			question: "There's a *one-minute* way to look dressed up. Know it?",
@@ -65,8 +65,8 @@ export const jewellery: Shelf = {
 			ritual: 'cityWalker',
 			hooks: [
 				'You did something big lately. Did you *mark it*?',
-				'Still meaning to *mark it*?',
-				'Go on and *mark it*.',
+				'That big win. Did you *mark it*?',
+				'You had a win. Did you *mark it*?',
 			],
 			moment: 'No. You got up, stared at the closet, and *carried on*[ as usual].',
 			question: 'What turns an accessory into *a keepsake*? Not age.',
@@ -129,6 +129,16 @@ export const jewellery: Shelf = {
 			noun: 'watch',
 			names: 'watch, wristwatch, chronograph, quartz watch',
 			senses: ['A *soft tap* on the table.', 'Its weight, *on your wrist*.', 'The face, *under your sleeve*.'],
+		},
+		{
+			noun: 'hair accessory',
+			names: 'claw clip, hair clip, hair clips, scrunchie, scrunchies, headband, hair ties, hair bow',
+			senses: ['Your *going-out song*.', 'Your hair, *gathered in one hand*.', 'The view *from the side*.'],
+		},
+		{
+			noun: 'accessory',
+			names: 'sunglasses, glasses, belt, necktie, cufflinks',
+			senses: ['A *soft tap* on the table.', 'One *tiny adjustment*.', 'Your reflection, *looking back*.'],
 		},
 	],
 };

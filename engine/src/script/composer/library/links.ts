@@ -22,18 +22,18 @@ export const INTRODUCTIONS: Record<Funnel, Wording[]> = {
 		'The easy part? *{Name}*, tagged below.',
 	],
 	MOF: [
-		"First, you've [already] met *{name}*, tagged below.",
-		'Before I say, remember *{name}*, tagged below?',
+		"You've seen *{name}*, tagged below. Start there.",
+		'First, remember *{name}*, tagged below?',
 		'Hang on. First, *{name}*, [still] tagged below.',
 		'While you wait, look again at *{name}*, tagged below.',
-		'In a moment. You spotted *{name}*, tagged below.',
+		'More on that soon. You know *{name}*, tagged below.',
 		'But first, back to *{name}*, tagged below.',
 	],
 	BOF: [
 		'First, tap the tag for *{name}*. Then what?',
 		'Your first step is *{name}*, tagged below.',
 		'First, get *{name}* from the tag. And then?',
-		'Before I say, tap below for *{name}*.',
+		'While you wait, tap below for *{name}*.',
 		'Say you tap the tag for *{name}*. What then?',
 		'It starts with *{name}*, tagged below.',
 	],
@@ -42,16 +42,16 @@ export const INTRODUCTIONS: Record<Funnel, Wording[]> = {
 /** Leads from the vision back to the product, where there is time before the second trigger. */
 export const BRIDGES: Record<Exclude<Funnel, 'BOF'>, Wording[]> = {
 	TOF: [
-		"That's where {name} would *come in*.",
+		"That's *the real appeal* of {name}.",
 		'Funny what can *start with* {name}.',
 		'And it could *all start* with {name}.',
 		'Which brings us *back to* {name}.',
-		"There's *a place* for {name} in that.",
+		'*That feeling* is the point of {name}.',
 	],
 	MOF: [
 		'No wonder {name} *stuck with you*.',
 		"That's why you *came back* to {name}.",
-		'So give {name} a *proper look*.',
+		'So take a *longer look* at {name}.',
 		'You were *right to pause* on {name}.',
 		'Your *first instinct* about {name}? Trust it.',
 		'And you *nearly scrolled past* {name}.',
@@ -62,35 +62,36 @@ export const BRIDGES: Record<Exclude<Funnel, 'BOF'>, Wording[]> = {
 export const CLOSER_LOOKS: Wording[] = [
 	'See {name} [up close] in the tag.',
 	"You'll find {name} [right there] in the tag.",
-	'Tap the tag for [a closer look at] {name}.',
-	'The tag below has [more on] {name}.',
+	'Tap the tag for a [closer] look at {name}.',
+	"There's more on {name} in the tag[ below].",
 	'[Go on,] tap below to see {name}.',
-	'Check out {name} in the tag[ below].',
+	'Get a [good] look at {name} in the tag.',
 	'Open the tag and see {name}[ for yourself].',
 ];
 
-/** The micro-loop that the senses answer, and the one that the creator's facts do. */
-export const TEASES: Record<'senses' | 'facts', Wording[]> = {
+/** The micro-loop that the senses answer, the one that the creator's facts do, and the one for further facts. */
+export const TEASES: Record<'senses' | 'facts' | 'moreFacts', Wording[]> = {
 	senses: [
-		"But what can't a photo show?",
-		'Now, what do you notice first?',
-		'And in real life?',
-		'But how does the moment go?',
-		'Want the little things?',
-		'Now, the part to look forward to?',
-		'Ready for the nice bit?',
+		'But what does a photo leave out?',
+		"Know what you'd notice first?",
+		"And what's the fun part?",
+		'Now, can you imagine it?',
+		'Want the little pleasures?',
+		"And what's to look forward to?",
+		'But what wins you over?',
 	],
 	facts: ['Want the details?', 'What do you get?', 'Want specifics?', 'So, what are you getting?', 'And the details?'],
+	moreFacts: ['What else?', 'Want more?', 'Anything else?', 'Is that all?', "And there's more."],
 };
 
 /** The same in a closing ad, where no trigger has just named the product. */
-export const CLOSING_TEASES: typeof TEASES = {
+export const CLOSING_TEASES: Record<'senses' | 'facts', Wording[]> = {
 	senses: [
 		"And what's day one with {this} like?",
-		'Now, what comes with {this}, besides the box?',
+		'Now, what will you enjoy about {this}?',
 		'So what will you remember about {this}?',
-		'Want to know how it goes with {this}?',
-		"And what's the nice part of having {this}?",
+		'What do you look forward to with {this}?',
+		"And what's the fun part of {this}?",
 	],
 	facts: [
 		'So, what do you get with {this}?',
@@ -103,24 +104,27 @@ export const CLOSING_TEASES: typeof TEASES = {
 
 /** The second trigger of a closing ad, which is also its third micro-loop, and the line that answers it. */
 export const NUDGES: [Wording, Wording][] = [
-	["One tap below gets you to {name}. [So] what's stopping you?", "You've *already pictured* being {identity}."],
+	[
+		"One tap below gets you to {name}. [So] what's stopping you?",
+		"You've *already pictured it*. That was the hard part.",
+	],
 	['The tag goes [straight] to {name}. So why wait?', "You'll just be back tomorrow, *still looking*."],
 	["You're one tap from {name}. Still deciding?", "You didn't watch this long *by accident*."],
-	['Tap below for {name}. Need one more reason?', "You'd *enjoy being* {identity}."],
+	['Tap below for {name}. Need one more reason?', "You're still watching. That's *a pretty good one*."],
 	["You'll find {name} in the tag. [So] why today?", 'Because *someday* has had plenty of chances.'],
-	['Open the tag for {name}. Thinking maybe later?', "That's not how you *become* {identity}."],
+	['Open the tag for {name}. Thinking maybe later?', 'Later is where good ideas *get forgotten*.'],
 ];
 
 /** Something to see, when the photo gives the product's colour. */
 export const COLOUR_SIGHTS: Wording[] = [
-	'That *{colour}*, in real daylight.',
+	'That *shade of {colour}*, in daylight.',
 	'The *{colour}*, catching the light.',
-	'That *{colour}*, right in front of you.',
+	'That *shade of {colour}*, up close.',
 ];
 
 export const TAPS: Wording[] = [
 	'Tap the product tag.',
-	'[Go ahead,] tap the product tag.',
+	'[So] tap the product tag.',
 	'[Now] tap the product tag.',
 	'Tap the product tag[ below].',
 	'[Just] tap the product tag.',

@@ -44,7 +44,11 @@ export const makeup: Shelf = {
 		{
 			identity: 'the one who is ready first',
 			ritual: 'slowMorning',
-			hooks: ["Do you do your makeup like it's *a pit stop*?", 'Another *pit stop* morning?', 'Retire the *pit stop*.'],
+			hooks: [
+				"Do you do your makeup like it's *a pit stop*?",
+				'Makeup still feel like *a pit stop*?',
+				'No more *pit stop* makeup.',
+			],
 			moment: 'One eye on the mirror, one on the clock, *bag upside down*[ in the sink].',
 			question: 'People who are ready early *skip something*. Guess what?',
 			picture: 'See yourself by the window, good light, *minutes to spare*.',
@@ -81,7 +85,7 @@ export const makeup: Shelf = {
 			hooks: [
 				'How many *saved tutorials* have you actually tried? Honestly?',
 				'Still collecting *saved tutorials*?',
-				'Enough *saved tutorials*.',
+				'Try one of your *saved tutorials*.',
 			],
 			moment: "You stand there, can't choose, and go with *the usual*[, one more time].",
 			question: 'Bold people know *one thing* about makeup. Wait for it.',
@@ -120,11 +124,6 @@ export const makeup: Shelf = {
 			noun: 'makeup tool',
 			names: 'makeup brushes, makeup brush set, makeup sponge, eyelash curler, makeup mirror, beauty blender',
 			senses: ['Your *getting-ready playlist*.', 'Something *new in your hand*.', 'The *finishing touch*, up close.'],
-		},
-		{
-			noun: 'manicure',
-			names: 'nail polish, press-on nails, gel polish, nail kit, nail art stickers',
-			senses: ['Fingertips, *drumming the table*.', 'Hands, held *very still*.', '*Ten nails*, fanned out.'],
 		},
 	],
 };

@@ -9,7 +9,7 @@ export const outdoors: Shelf = {
 			hooks: [
 				"What did you do *this weekend*? Don't say laundry.",
 				'Any plans *this weekend* yet?',
-				'Go *this weekend*.',
+				'Get out there *this weekend*.',
 			],
 			moment: "Two whole days indoors, scrolling past *other people's mountains*[, in your socks].",
 			question: 'Outdoorsy people do *one thing on Thursday*. What?',
@@ -28,7 +28,7 @@ export const outdoors: Shelf = {
 			hooks: [
 				'The nicest two words on your phone? *No signal*.',
 				'Still craving *no signal*?',
-				'Head for *no signal*.',
+				'Go somewhere with *no signal*.',
 			],
 			moment: "You've had full bars all weekend, and *nothing to show* for it[ but a warm thumb].",
 			question: 'How far do you have to go? *Less than you think*.',
@@ -65,8 +65,8 @@ export const outdoors: Shelf = {
 			ritual: 'hiker',
 			hooks: [
 				'Every trail group has one person who *brought the thing*.',
-				'Still not the one who *brought it*?',
-				'Be the one who *brought it*.',
+				'Good gear, and you never *brought it*?',
+				'On the trail, be glad you *brought it*.',
 			],
 			moment: 'Another weekend inside, researching trips *and not going*[ on any].',
 			question: 'Seasoned hikers pack *in a certain order*. Know it?',

@@ -8,8 +8,8 @@ export const pets: Shelf = {
 			ritual: 'petCompanion',
 			hooks: [
 				'Your {pet} has filed a complaint about *your laptop*.',
-				'Another complaint about *your laptop*?',
-				'Close *your laptop*.',
+				'Your {pet} still hates *your laptop*.',
+				'Your {pet} says, close *your laptop*.',
 			],
 			moment: "You said one more email, and you're being *stared at*[, without blinking].",
 			question: "There's a way to *make it up* to them. It's coming.",
@@ -27,11 +27,11 @@ export const pets: Shelf = {
 			ritual: 'petCompanion',
 			hooks: [
 				"Let's be honest, your {pet} is *the boss* around here.",
-				"How's *the boss* today?",
-				'Impress *the boss*.',
+				"How's your {pet}, *the boss*?",
+				"Your {pet}'s *the boss*. Impress them.",
 			],
 			moment: "You're typing away, and management is *sitting there, unimpressed*[, as usual].",
-			question: "How do you get *a good review*? I'll tell you.",
+			question: "How do you *please management*? I'll tell you.",
 			picture: 'Imagine clocking out, and joining your {pet} *on the floor*.',
 			turn: 'And how does it go?',
 			reveal: "It goes very well. You're *employee of the month*.",
@@ -47,16 +47,16 @@ export const pets: Shelf = {
 			hooks: [
 				'You have work and friends. Your {pet} *just has you*.',
 				'Your {pet} still *just has you*.',
-				'Your {pet} *has you*.',
+				'Remember, your {pet} *just has you*.',
 			],
 			moment: "And you've been behind that laptop *since breakfast*[, saying, in a bit].",
-			question: "What do they remember most? It's *not the big stuff*.",
+			question: 'What matters most to them? *Not the big stuff*.',
 			picture: 'See yourself on the carpet, at their level, *being ridiculous*.',
 			turn: 'And what do you get back?',
-			reveal: "You get that look. You're *the highlight* of their day.",
+			reveal: "That look. You're *the highlight* of their day.",
 			urgency: 'Their whole evening *starts when you stop*.',
-			recall: 'What do they remember?',
-			answer: 'The *little rituals*, at the same time daily.',
+			recall: 'What matters most?',
+			answer: '*Little rituals*, same time every day.',
 			command: 'Be *the highlight*.',
 			loopBack: 'Good thing your {pet} *has you*.',
 		},
@@ -66,7 +66,7 @@ export const pets: Shelf = {
 			hooks: [
 				'Is your *camera roll* mostly one {pet}? Thought so.',
 				'*Camera roll* still all {pet}?',
-				'Feed the *camera roll*.',
+				'That {pet} rules your *camera roll*.',
 			],
 			moment: "Yet the star's waiting by your desk while you *stare at a laptop*[ instead].",
 			question: "There's a trick to *a great pet photo*. Know it?",
@@ -85,10 +85,10 @@ export const pets: Shelf = {
 			hooks: [
 				'Your *roommate* pays no rent and still deserves nice things.',
 				"How's your freeloading *roommate*?",
-				'Spoil your *roommate*.',
+				'Spoil your rent-free *roommate*.',
 			],
 			moment: 'They wait all day while you tap at a laptop, *ignoring the hints*[ they drop].',
-			question: "They're trying to tell you *one thing*. Can you guess?",
+			question: 'Your {pet} is saying *one thing*. Can you guess?',
 			picture: 'Now picture the two of you on the floor, *no agenda*.',
 			turn: "And what's the mood?",
 			reveal: "It's pure contentment. You're *very good to live with*.",
@@ -101,7 +101,7 @@ export const pets: Shelf = {
 	],
 	forms: [
 		{
-			noun: 'pet find',
+			noun: 'gift',
 			names:
 				'pet supplies, pet accessory, pet carrier, litter box, cat litter, pet camera, pet clothes, dog sweater, cat collar, aquarium, hamster cage',
 			senses: ['Someone, *coming to investigate*.', 'A *curious nose* at your hand.', 'That *thorough inspection*.'],
@@ -114,11 +114,11 @@ export const pets: Shelf = {
 		{
 			noun: 'food',
 			names:
-				'pet food, dog food, cat food, kibble, dog treats, cat treats, dog chews, dog supplement, wet cat food, puppy food',
+				'pet food, dog food, cat food, kibble, dog treats, cat treats, dog chews, dog supplement, wet cat food, puppy food, freeze-dried salmon treats, chicken bites for pets',
 			senses: ['Paws, *arriving at speed*.', 'A *nudge* at your ankle.', 'That face, *watching you open it*.'],
 		},
 		{
-			noun: 'pet spot',
+			noun: 'hangout',
 			names: 'pet bed, dog bed, cat bed, cat tree, scratching post, cat scratcher, dog crate, dog blanket',
 			senses: ['One *enormous sigh*.', '*Warm fur* under your hand.', 'That *slow, careful inspection*.'],
 		},
@@ -128,7 +128,7 @@ export const pets: Shelf = {
 			senses: ['One *theatrical sigh*.', '*Warm fur* under your hand.', 'That *strut* afterward.'],
 		},
 		{
-			noun: 'pet find',
+			noun: 'gift',
 			names: 'pet bowl, dog bowl, cat bowl, cat water fountain, automatic pet feeder, slow feeder',
 			senses: ['Paws, *trotting in*.', 'A *nudge* at your ankle.', 'One *very focused* face.'],
 		},

@@ -9,7 +9,7 @@ export const planning: Shelf = {
 			hooks: [
 				'Your brain is a terrible place to keep *a list*.',
 				'Still keeping *that list* in your head?',
-				'Get *the list* on paper.',
+				'Get *the list* out of your head.',
 			],
 			moment: 'Messy desk, [head in hands,] and something you *definitely forgot*.',
 			question: 'Organized people use *a magic number*. Know it?',
@@ -46,10 +46,10 @@ export const planning: Shelf = {
 			ritual: 'deskFocus',
 			hooks: [
 				"Remember the kid with the *beautiful notes*? It's not too late.",
-				'Still want *beautiful notes*?',
-				'Take *beautiful notes*.',
+				"Still envy that kid's *beautiful notes*?",
+				'Be the kid with *beautiful notes*.',
 			],
-			moment: 'Yours are on scraps, under other scraps, *under your elbows*[, somewhere].',
+			moment: 'Your notes are on scraps, under other scraps, *under your elbows*[, somewhere].',
 			question: 'That kid had *one simple habit*. Can you guess?',
 			picture: 'See yourself at a clear desk, deep in it, *page looking sharp*.',
 			turn: 'And who leans over?',

@@ -7,7 +7,11 @@ export const sunCare: Shelf = {
 		{
 			identity: 'the one who walks at sunrise',
 			ritual: 'earlyRiser',
-			hooks: ["The sun got up early. What's *your excuse*?", 'Still working on *your excuse*?', 'Drop *your excuse*.'],
+			hooks: [
+				"The sun got up early. What's *your excuse*?",
+				"The sun's up. Still got *your excuse*?",
+				"The sun's up. Drop *your excuse*.",
+			],
 			moment: "You're on the edge of the bed, *negotiating with an alarm*[, and losing].",
 			question: 'How do outdoor people *remember everything*?',
 			picture: 'Picture the street at sunrise. Long shadows, and *yours is moving*.',
@@ -24,8 +28,8 @@ export const sunCare: Shelf = {
 			ritual: 'breakTaker',
 			hooks: [
 				'When was your last lunch with *actual sky* over it?',
-				'Still missing *actual sky*?',
-				'Get some *actual sky*.',
+				'Still lunching without *actual sky*?',
+				'Have lunch under *actual sky*.',
 			],
 			moment: "Noon comes, noon goes, and you're still *under the ceiling light*[, typing].",
 			question: '*One small cue* gets you outside. Can you guess?',
@@ -43,7 +47,7 @@ export const sunCare: Shelf = {
 			ritual: 'traveller',
 			hooks: [
 				"There's always *one thing* you forget to pack, right?",
-				'Forgot *one thing* again?',
+				'Still forget to pack *one thing*?',
 				'Pack this *one thing*.',
 			],
 			moment: "You're at your desk, but your head's *already at the beach*[, barefoot].",
@@ -85,7 +89,7 @@ export const sunCare: Shelf = {
 				'Lock in the *last step*.',
 			],
 			moment: 'One eye on the clock, one arm in a jacket, *gone*[, just like that].',
-			question: "There's a way to make it *automatic*. It's coming.",
+			question: 'How do you make sunscreen *automatic*? Hang on.',
 			picture: "Now picture curtains open, sun pouring in, and *you're ready*.",
 			turn: 'Ready for what?',
 			reveal: "Whatever's outside. You're someone who *finishes the routine*.",

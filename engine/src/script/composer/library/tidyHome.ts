@@ -9,7 +9,7 @@ export const tidyHome: Shelf = {
 			hooks: [
 				"You've lived there how long, and you're *still moving in*?",
 				'Are you *still moving in*?',
-				'Finish *moving in*.',
+				"It's time to finish *moving in*.",
 			],
 			moment: 'You slump down, look at that one corner, and say *next weekend*[, again].',
 			question: 'Decorators start *in one spot*. Know where?',
@@ -27,8 +27,8 @@ export const tidyHome: Shelf = {
 			ritual: 'homeKeeper',
 			hooks: [
 				'Your friend is *five minutes away*. Do you panic?',
-				'Still dreading *five minutes away*?',
-				'Be ready for *five minutes away*.',
+				"Friend's *five minutes away*. Still panicking?",
+				'Be ready for, *five minutes away*.',
 			],
 			moment: "You've been meaning to sort that room, from *a seated position*[, for weeks].",
 			question: "Nice homes share *one small secret*. It's coming.",
@@ -50,12 +50,12 @@ export const tidyHome: Shelf = {
 				'Move out of the *mood board*.',
 			],
 			moment: "You save another dream room, slumped in the *very real one*[ you've got].",
-			question: "How do you close the gap? It's *smaller than you think*.",
+			question: 'How do you get *the dream room*? Start small.',
 			picture: 'See yourself breezing through your own place, *windows open*.',
 			turn: 'And what do you do next?',
 			reveal: "You take a photo. Now you're *somebody's inspiration*.",
 			urgency: 'Saving pictures *moves no furniture*.',
-			recall: 'Closing the gap?',
+			recall: 'The dream room?',
 			answer: 'Copy *one detail*, not the room.',
 			command: 'Live *in the picture*.',
 			loopBack: 'Who needs a *mood board*?',
@@ -66,7 +66,7 @@ export const tidyHome: Shelf = {
 			hooks: [
 				'Every home has *that one spot*. You just pictured yours.',
 				'Still avoiding *that one spot*?',
-				'Fix *that one spot*.',
+				'Deal with *that one spot* at home.',
 			],
 			moment: 'You sit with your back to it, which is *technically a solution*[, I suppose].',
 			question: "There's a way to start *without the dread*. Want it?",
@@ -85,7 +85,7 @@ export const tidyHome: Shelf = {
 			hooks: [
 				"What's the first thing you think when you *get home*?",
 				'Still sighing when you *get home*?',
-				'Smile when you *get home*.',
+				'Start smiling when you *get home*.',
 			],
 			moment: 'Bag down, slump, and a [long] look at *everything undone*.',
 			question: 'One habit changes *how you arrive*. Know it?',
@@ -101,7 +101,7 @@ export const tidyHome: Shelf = {
 	],
 	forms: [
 		{
-			noun: 'home find',
+			noun: 'addition',
 			names: 'home decor, vase, ornament, picture frame, wall clock, artificial flowers, decorative tray, coasters',
 			senses: ['Your keys, *landing at home*.', 'One *small nudge* into place.', 'The view *from the doorway*.'],
 		},
@@ -117,7 +117,7 @@ export const tidyHome: Shelf = {
 			senses: ['Things, *dropping into place*.', 'Your hand, *finding it first time*.', 'A surface, *finally clear*.'],
 		},
 		{
-			noun: 'home find',
+			noun: 'addition',
 			names: 'rug, curtains, doormat, towels, bath mat, tablecloth, shower curtain',
 			senses: ['The *flap* as you shake {it} out.', 'The *texture* under your hand.', 'The room, *pulled together*.'],
 		},

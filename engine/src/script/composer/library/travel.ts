@@ -47,7 +47,7 @@ export const travel: Shelf = {
 			hooks: [
 				'A weekend is *two whole days*. You could be anywhere.',
 				'Got *two whole days* coming?',
-				'Use those *two whole days*.',
+				'Get away for *two whole days*.',
 			],
 			moment: "It's Thursday, you're at your desk, and the plan is *laundry*[, again].",
 			question: 'Weekenders pick a place *in a funny way*. How?',
@@ -69,7 +69,7 @@ export const travel: Shelf = {
 				'Be the *seasoned traveler*.',
 			],
 			moment: 'You mostly spot them online, from your desk, *between emails*[, sighing].',
-			question: 'They all do *one thing* after a trip. Guess?',
+			question: 'Pros do *one thing* after a trip. Guess what?',
 			picture: 'Think of walking out with your suitcase, *no second trip* inside.',
 			turn: "And who's watching?",
 			reveal: 'Someone who thinks you *do this constantly*. Soon you will.',
@@ -108,7 +108,7 @@ export const travel: Shelf = {
 		},
 		{
 			noun: 'luggage',
-			names: 'suitcase, luggage, carry-on, hard shell suitcase, travel bag',
+			names: 'suitcase, luggage, carry-on, hard shell suitcase, travel bag, duffel bag, weekender bag',
 			senses: ['The *boarding call*.', 'The handle, *in your grip*.', 'All packed, *by the door*.'],
 		},
 	],

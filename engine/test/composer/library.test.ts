@@ -1,0 +1,85 @@
+import { describe, expect, it } from 'vitest';
+import { composeDraft } from '../../src/script/composer';
+import { SHELVES } from '../../src/script/composer/library';
+import { PRODUCT_KINDS } from '../../src/script/types';
+import { groundingFaults } from '../../src/script/validation/claims';
+import { FUNNELS, subjectOf, textsOf } from './subjects';
+
+/** Every story of every shelf at every stage, as consecutive seeds give them, going round the shelf's forms. */
+const runs = SHELVES.flatMap(shelf =>
+	FUNNELS.map((funnel, stage) => {
+		const form = shelf.forms[stage % shelf.forms.length] ?? shelf.forms[0];
+		const drafts = shelf.stories.map((_, seed) =>
+			composeDraft(subjectOf({ name: 'Lumo', funnel, seed }), { kind: shelf.kind, shelf, form }, 0),
+		);
+		return { shelf, drafts, title: `${form.names.split(',')[0]}, ${funnel}` };
+	}),
+);
+
+function sharedShare(a: string[], b: string[]) {
+	return a.filter(text => b.includes(text)).length / Math.min(a.length, b.length);
+}
+
+describe('the library', () => {
+	it('has a shelf for every kind of product', () => {
+		expect(new Set(SHELVES.map(shelf => shelf.kind))).toEqual(new Set(PRODUCT_KINDS));
+	});
+
+	it('can tell every story at every funnel stage', () => {
+		for (const { shelf, drafts, title } of runs) {
+			const told = drafts.map(draft => draft.buyer.identity).sort();
+			expect(told, title).toEqual(shelf.stories.map(story => story.identity).sort());
+		}
+	});
+
+	it('names no material, scent or ingredient among the senses of any form', () => {
+		const senses = SHELVES.flatMap(shelf => shelf.forms.flatMap(form => form.senses));
+		const plain = senses.map(sense => sense.replaceAll('*', ''));
+		expect(groundingFaults(plain, subjectOf({ name: 'Lumo' }))).toEqual([]);
+	});
+
+	it('gives each form the words that its stories leave to it', () => {
+		for (const { stories, forms } of SHELVES) {
+			const needsUse = /\{use\}/i.test(JSON.stringify(stories));
+			const needsRitual = stories.some(story => story.ritual === null);
+			expect(forms.filter(form => (needsUse && !form.use) || (needsRitual && !form.ritual))).toEqual([]);
+		}
+	});
+
+	it('names the product, and gives headlines to the hook, the command, the last line and most others', () => {
+		for (const draft of runs.flatMap(run => run.drafts)) {
+			const command = draft.lines.find(line => line.roles.includes('cta'));
+			expect(textsOf(draft).join(' ')).toContain('Lumo');
+			expect([draft.lines[0], command, draft.lines.at(-1)].filter(line => !line?.headline)).toEqual([]);
+			expect(draft.lines.filter(line => line.headline).length / draft.lines.length).toBeGreaterThan(0.5);
+		}
+	});
+});
+
+describe('variety', () => {
+	it('gives five ads of one product five hooks, and no two of them 40% of their lines', () => {
+		for (const { drafts, title } of runs) {
+			const scripts = drafts.slice(0, 5).map(textsOf);
+			const shares = scripts.flatMap((a, position) => scripts.slice(0, position).map(b => sharedShare(a, b)));
+			expect(new Set(scripts.map(([hook]) => hook)).size, title).toBe(5);
+			expect(Math.max(...shares), title).toBeLessThan(0.4);
+		}
+	});
+
+	it('gives products of different kinds under 15% of their lines in common', () => {
+		const scripts = runs.flatMap(({ shelf, drafts }) =>
+			drafts.map(draft => ({
+				kind: shelf.kind,
+				// Different products have different names.
+				texts: textsOf(draft).map(text => text.replace('Lumo', shelf.kind)),
+			})),
+		);
+		const tooAlike = scripts.flatMap((a, position) =>
+			scripts
+				.slice(0, position)
+				.filter(b => a.kind !== b.kind && sharedShare(a.texts, b.texts) >= 0.15)
+				.map(b => a.texts.filter(text => b.texts.includes(text))),
+		);
+		expect(tooAlike).toEqual([]);
+	});
+});
