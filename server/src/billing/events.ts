@@ -161,15 +161,13 @@ async function recordPayment(
 	description: string,
 ): Promise<void> {
 	const { tx, userId, now, context } = account;
-	await tx
-		.insert(payments)
-		.values({
-			userId,
-			kind,
-			description,
-			amountCents,
-			externalId,
-			currency: context.settings.CURRENCY,
-			createdAt: now,
-		});
+	await tx.insert(payments).values({
+		userId,
+		kind,
+		description,
+		amountCents,
+		externalId,
+		currency: context.settings.CURRENCY,
+		createdAt: now,
+	});
 }

@@ -1,3 +1,5 @@
+import { existsSync } from 'node:fs';
+import { join } from 'node:path';
 import { emailSchema } from '@adstudio/contract';
 import { makeOwner } from '../accounts/users';
 import { auditCredits } from '../credits/audit';
@@ -30,6 +32,12 @@ export async function audit(): Promise<void> {
 
 async function withDatabase<Result>(use: (db: Database) => Promise<Result>): Promise<Result> {
 	const settings = readSettings();
+	// An audit of a database made on the spot would pass, and mean nothing.
+	if (!settings.DATABASE_URL && !existsSync(join(settings.DATA_DIR, 'postgres'))) {
+		throw new OperatorError(
+			`There is no database in ${settings.DATA_DIR}. Start the server first, or give its DATA_DIR.`,
+		);
+	}
 	const database = await openDatabase(settings, createLog(settings));
 	return use(database.db).finally(database.close);
 }

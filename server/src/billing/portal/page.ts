@@ -121,23 +121,24 @@ function describeOffer(settings: Settings, live: Subscription | null, plan: Plan
 	const name = PLAN_NAMES[plan];
 	const price = money(planCents(settings, plan), settings.CURRENCY);
 	if (!live) {
-		return { label: `Start ${name} for ${price}`, effect: `Adds ${PLAN_CREDITS[plan]} plan credits now.` };
+		return { label: `Get ${name} for ${price}`, effect: `Adds ${PLAN_CREDITS[plan]} plan credits now.` };
 	}
 	if (live.status === 'past_due') {
 		return isUpgrade(live, plan)
 			? null
 			: { label: `Pay ${price} for ${name}`, effect: `Sets your plan credits to ${PLAN_CREDITS[plan]}.` };
 	}
+	const renewal = `Renews on ${day(live.periodEnd)} for ${price}.`;
 	if (isUpgrade(live, plan)) {
 		const label = `Upgrade for ${money(upgradeCents(settings), settings.CURRENCY)}`;
-		return { label, effect: `Adds ${PLAN_CREDITS.pro - PLAN_CREDITS.starter} plan credits now.` };
+		return { label, effect: `Adds ${PLAN_CREDITS.pro - PLAN_CREDITS.starter} plan credits now. ${renewal}` };
 	}
 	if (plan === (live.pendingPlan ?? live.plan)) {
 		return null;
 	}
 	return {
 		label: plan === live.plan ? `Stay on ${name}` : `Switch to ${name}`,
-		effect: `Nothing to pay now. Renews on ${day(live.periodEnd)} for ${price}.`,
+		effect: `Nothing to pay now. ${renewal}`,
 	};
 }
 
