@@ -88,7 +88,7 @@ test('6. Successful ad', async ({ page }) => {
 	expect(triggers).toHaveLength(3);
 	[8, 23, 38].forEach((mark, i) => expect(Math.abs(triggers[i].startSec - mark)).toBeLessThanOrEqual(1.5));
 	await expect(control(page, 'img', /^7 beats over 40 seconds, with click triggers/)).toBeVisible();
-	await expect(page.getByRole('radio', { name: /^Scene \d$/ })).toHaveCount(6);
+	await expect(page.getByLabel(/^Scene \d$/).locator('img')).toHaveCount(6);
 	expect(await downloadedStreams(page)).toEqual(['audio', 'video']);
 
 	await button(page, 'Play the ad').click();
@@ -120,7 +120,8 @@ test('8. Voice off', async ({ page }) => {
 test('regenerating a scene costs 2 and leaves the other five alone', async ({ page }) => {
 	const before = await creator.call(`GET /ads/${voicedId}`);
 	await creator.open(page, `/ads/${voicedId}`);
-	await control(page, 'radio', 'Scene 2').click();
+	await button(page, 'Next scene').click();
+	await expect(words(page, 'Scene 2 · 7–13 s')).toBeVisible();
 	await button(page, /^Regenerate this scene/).click();
 	await confirm(page, 'Regenerate');
 

@@ -1,54 +1,80 @@
 import type { Scene } from '@adstudio/contract';
-import { useEffect, useRef } from 'react';
+import { useRef, useState } from 'react';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated';
 import { Carousel, type CarouselRef } from 'react-native-reanimated-carousel';
 import { Thumbnail } from '../media/thumbnail';
 import { palette, radii, space, tones, VIDEO_ASPECT } from '../theme';
+import { IconButton } from '../ui/button';
+import { Row } from '../ui/layout';
 import { Touchable } from '../ui/touchable';
 import { Words } from '../ui/words';
 
-/** At common phone widths, part of a further tile shows that there are more. */
-const TILE_WIDTH = 96;
+const TILE_WIDTH = 144;
 const TILE_HEIGHT = TILE_WIDTH / VIDEO_ASPECT;
+const NEIGHBOUR_SCALE = 0.86;
 
+/** The scene in the middle is the picked one. It goes round, as the ad does. */
 export function SceneCarousel({
 	scenes,
 	picked,
+	caption,
 	busyIndex,
 	onPick,
 }: {
 	scenes: Scene[];
 	picked: number;
+	caption: string;
 	busyIndex: number | null;
 	onPick: (index: number) => void;
 }) {
 	const carousel = useRef<CarouselRef>(null);
-	// The picked scene sits second from the left, so that both its neighbours can be tapped.
-	useEffect(() => carousel.current?.scrollTo({ index: Math.max(0, picked - 2), animated: true }), [picked]);
+	const [width, setWidth] = useState(0);
+	function bringToMiddle(position: number) {
+		// A mouse drag ends in a click on the tile that it began on, which must not pull that tile back.
+		if (position + 1 !== picked) {
+			carousel.current?.scrollTo({ index: position, animated: true });
+		}
+	}
+	function place(distance: number) {
+		'worklet';
+		const scale = 1 - Math.min(1, Math.abs(distance)) * (1 - NEIGHBOUR_SCALE);
+		return { transform: [{ translateX: (width - TILE_WIDTH) / 2 + distance * TILE_WIDTH }, { scale }] };
+	}
 	return (
-		<Carousel
-			ref={carousel}
-			data={scenes}
-			keyExtractor={scene => String(scene.index)}
-			loop={false}
-			overscrollEnabled={false}
-			snapMode="nearest"
-			itemSize={TILE_WIDTH + space.sm}
-			style={styles.carousel}
-			onConfigurePanGesture={pan => {
-				pan.activeOffsetX([-10, 10]).failOffsetY([-12, 12]);
-				pan.config.touchAction = 'pan-y';
-			}}
-			renderItem={({ item }) => (
-				<SceneTile
-					scene={item}
-					isPicked={item.index === picked}
-					isBusy={item.index === busyIndex}
-					onPress={() => onPick(item.index)}
-				/>
-			)}
-		/>
+		<View onLayout={event => setWidth(event.nativeEvent.layout.width)}>
+			<Carousel
+				ref={carousel}
+				data={scenes}
+				keyExtractor={scene => String(scene.index)}
+				loop
+				snapMode="nearest"
+				animation={{ type: 'timing', duration: 240 }}
+				itemSize={TILE_WIDTH}
+				itemAnimation={place}
+				style={styles.carousel}
+				onSnapToItem={position => onPick(position + 1)}
+				onConfigurePanGesture={pan => {
+					pan.activeOffsetX([-10, 10]).failOffsetY([-12, 12]);
+					pan.config.touchAction = 'pan-y';
+				}}
+				renderItem={({ item, index }) => (
+					<SceneTile
+						scene={item}
+						isPicked={item.index === picked}
+						isBusy={item.index === busyIndex}
+						onPress={() => bringToMiddle(index)}
+					/>
+				)}
+			/>
+			<Row spread style={styles.controls}>
+				<IconButton icon="chevron-back" label="Previous scene" onPress={() => carousel.current?.prev()} />
+				<Words kind="strong" aria-live="polite">
+					{caption}
+				</Words>
+				<IconButton icon="chevron-forward" label="Next scene" onPress={() => carousel.current?.next()} />
+			</Row>
+		</View>
 	);
 }
 
@@ -66,9 +92,10 @@ function SceneTile({
 	const outline = useAnimatedStyle(() => ({ opacity: withTiming(isPicked ? 1 : 0, { duration: 160 }) }));
 	return (
 		<Touchable
-			role="radio"
-			aria-checked={isPicked}
+			role="img"
 			aria-label={`Scene ${scene.index}`}
+			accessibilityHint={scene.prompt}
+			tabIndex={-1}
 			haptic="tick"
 			onPress={onPress}
 			style={styles.tile}
@@ -89,6 +116,7 @@ function SceneTile({
 
 const styles = StyleSheet.create({
 	carousel: { width: '100%', height: TILE_HEIGHT },
+	controls: { marginTop: space.xs },
 	tile: { width: TILE_WIDTH, height: TILE_HEIGHT, borderRadius: radii.button, overflow: 'hidden' },
 	busy: { ...StyleSheet.absoluteFill, justifyContent: 'center', backgroundColor: palette.scrim },
 	tag: {

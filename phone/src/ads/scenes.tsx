@@ -5,7 +5,7 @@ import { useIsOnline } from '../connection';
 import { formatCredits, formatSeconds } from '../format';
 
 import { Group, Section } from '../ui/layout';
-import { ActionRow, InfoRow } from '../ui/rows';
+import { ActionRow } from '../ui/rows';
 import { ChangeBanner } from './changeBanner';
 import { ClipSheet } from './clipSheet';
 import { Notices } from './notices';
@@ -28,14 +28,16 @@ export function Scenes({ ad }: { ad: Ad }) {
 	}
 	return (
 		<Section title="Six scenes">
-			<SceneCarousel scenes={ad.scenes} picked={picked} busyIndex={ad.change?.sceneIndex ?? null} onPick={setPicked} />
+			<SceneCarousel
+				scenes={ad.scenes}
+				picked={picked}
+				caption={`Scene ${picked} · ${formatSeconds((picked - 1) * SCENE_SECONDS, picked * SCENE_SECONDS)}`}
+				busyIndex={ad.change?.sceneIndex ?? null}
+				onPick={setPicked}
+			/>
 			<ChangeBanner ad={ad} kinds={['scene', 'clip']} />
 			{isReady && (
 				<Group>
-					<InfoRow
-						title={`Scene ${picked} · ${formatSeconds((picked - 1) * SCENE_SECONDS, picked * SCENE_SECONDS)}`}
-						detail={`Filming tip: ${scene.filmingTip}`}
-					/>
 					<ActionRow
 						icon="refresh-outline"
 						title="Regenerate this scene"
@@ -46,7 +48,7 @@ export function Scenes({ ad }: { ad: Ad }) {
 					<ActionRow
 						icon="videocam-outline"
 						title={hasClip ? 'Use another clip' : 'Use my own clip'}
-						detail="Free"
+						detail={`Free. ${scene.filmingTip}`}
 						disabled={isLocked}
 						onPress={() => setSheet('clip')}
 					/>
