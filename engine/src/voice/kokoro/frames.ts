@@ -12,6 +12,8 @@ const CLOSING_TOKENS = 3;
 /** How much is sounded on either side of what should be heard. */
 const LEAD_FRAMES = 4;
 const TAIL_FRAMES = 5;
+/** The vocoder normalises over all that it is given, so with too little silence a short line's soft consonants fade. */
+const MIN_SOUNDED_SHARE = 0.85;
 const SEARCH_STEPS = 24;
 
 export interface LineFrames {
@@ -50,12 +52,17 @@ export function framesFor(wanted: LineFrames, seconds: number): LineFrames {
 
 /**
  * The frames worth sounding. The model needs its second of silence round a line, and swallows words without it,
- * but the vocoder can be spared it.
+ * but the vocoder can be spared some of it.
  */
 export function soundedFrames(frames: LineFrames): { from: number; to: number; leadSeconds: number } {
 	const onset = itemAt(frames.counts, 0) - ONSET_FRAMES;
 	const from = Math.max(0, onset - LEAD_FRAMES);
-	const to = Math.min(total(frames.counts), onset + heardFrames(frames) + frames.earlyEnd + TAIL_FRAMES);
+	const all = total(frames.counts);
+	const to = clamp(
+		onset + heardFrames(frames) + frames.earlyEnd + TAIL_FRAMES,
+		from + Math.round(all * MIN_SOUNDED_SHARE),
+		all,
+	);
 	return { from, to, leadSeconds: (onset - from) / FRAMES_PER_SECOND };
 }
 

@@ -15,9 +15,9 @@ import { type Accent, phonemesOf } from './phonemes';
 /** Each speed brings its voice to the pace that scripts are planned for. */
 const DELIVERY: Record<VoiceId, { accent: Accent; speed: number; earlyEnd: number }> = {
 	af_heart: { accent: 'en-us', speed: 0.95, earlyEnd: 0 },
-	af_bella: { accent: 'en-us', speed: 0.965, earlyEnd: 1 },
-	am_michael: { accent: 'en-us', speed: 1.05, earlyEnd: 3 },
-	bf_emma: { accent: 'en', speed: 0.96, earlyEnd: 1 },
+	af_bella: { accent: 'en-us', speed: 0.96, earlyEnd: 1 },
+	am_michael: { accent: 'en-us', speed: 1.02, earlyEnd: 3 },
+	bf_emma: { accent: 'en', speed: 0.93, earlyEnd: 1 },
 };
 /** A voice file holds one style of this size for each length of line, from one phoneme up. */
 const STYLE_SIZE = 256;
