@@ -13,6 +13,7 @@ export interface Inks {
 
 /** Above WCAG's 4.5, to leave room for grain and for the video's compression. */
 const CONTRAST = 4.9;
+const CAMERA_PLAY = 30;
 const FADE_PIXELS = 260;
 const LINEAR = Float32Array.from({ length: 256 }, (_, value) => luminanceOf(`rgb(${value},${value},${value})`));
 
@@ -74,4 +75,9 @@ export function addGrain(pixels: Uint8ClampedArray, amount: number): void {
 		pixels[offset + 1] = (pixels[offset + 1] ?? 0) + grain;
 		pixels[offset + 2] = (pixels[offset + 2] ?? 0) + grain;
 	}
+}
+
+/** The same inks, for a headline that runs down to `bottom`. */
+export function reaching(inks: Inks, bottom: number): Inks {
+	return bottom + CAMERA_PLAY > TYPE_ZONE_BOTTOM ? { ...inks, reach: bottom + CAMERA_PLAY } : inks;
 }

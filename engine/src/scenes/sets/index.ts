@@ -18,6 +18,11 @@ export function isRoom(name: PlaceName): name is RoomName {
 	return name in ROOMS;
 }
 
+/** The set is bright in a window, or a patch of light, that begins just below the type. */
+export function isWindowed(design: SetDesign): boolean {
+	return design.kind === 'wall' ? design.light !== 'glow' : design.kind === 'place' && isRoom(design.name);
+}
+
 export function buildSet(design: SetDesign, options: SetOptions): StageSet {
 	switch (design.kind) {
 		case 'wall':

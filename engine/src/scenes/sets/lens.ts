@@ -3,17 +3,18 @@ import { itemAt } from '../../lists';
 import type { Random } from '../../random';
 import { field, glow, type Pen, smoothStep } from '../paint/brush';
 import { channelsOf, mix } from '../paint/colour';
+import { reaching } from '../paint/finish';
 import { STAGE } from '../zones';
 import { dust, GRAIN, layerMaker } from './layers';
 import { type Colourway, CREAM } from './palettes';
 import { defocusedView, type PanoramaName, PANORAMAS } from './panorama';
 import type { SetOptions, StageSet } from './types';
 
-const STEP = 6;
+const STEP = 8;
 /** White, as a low sun makes it. */
 const DAYLIGHT = [275, 245, 205] as const;
 /** How much of the photograph's own colour shows through the grade. */
-const OWN_COLOUR = 0.55;
+const OWN_COLOUR = 0.6;
 
 async function paintView(pen: Pen, random: Random, name: PanoramaName, tones: string[], lightX: number) {
 	const [width, height] = [Math.ceil(STAGE.width / STEP), Math.ceil(STAGE.height / STEP)];
@@ -23,11 +24,11 @@ async function paintView(pen: Pen, random: Random, name: PanoramaName, tones: st
 		height,
 		heading,
 		horizon: height * 0.68,
-		focalLength: 170,
-		blur: 6,
+		focalLength: 125,
+		blur: 5,
 	});
 	const [reds, greens, blues] = [itemAt(planes, 0), itemAt(planes, 1), itemAt(planes, 2)];
-	const exposure = 0.75 / Math.exp(greens.reduce((sum, value) => sum + Math.log(value + 0.01), 0) / greens.length);
+	const exposure = 1 / Math.exp(greens.reduce((sum, value) => sum + Math.log(value + 0.01), 0) / greens.length);
 	const ramp = tones.map(channelsOf);
 	field(pen, STAGE, STEP, (x, y) => {
 		const pixel = Math.round((y - STAGE.y) / STEP) * width + Math.round((x - STAGE.x) / STEP);
@@ -51,13 +52,13 @@ async function paintView(pen: Pen, random: Random, name: PanoramaName, tones: st
 /** A real place through a wide-open lens, graded in the ad's colours. */
 export function lensSet(name: PanoramaName, colourway: Colourway, options: SetOptions): StageSet {
 	const { shade, deep, vivid, lit, accent } = colourway;
-	const inks = { text: CREAM, accent, ground: mix(deep, shade, 0.4) };
+	const inks = reaching({ text: CREAM, accent, ground: mix(deep, shade, 0.4) }, options.headlineBottom);
 	const make = layerMaker([name, colourway.hue, options.seed, options.lightX], inks);
 	const tones = [shade, mix(deep, shade, 0.25), mix(vivid, deep, 0.2), mix(lit, vivid, 0.2), '#fffaf0'];
 	return {
 		description: `${PANORAMAS[name].description}, out of focus`,
 		behind: [
-			make.still('view', 0.55, STAGE, { blur: 3, grain: GRAIN }, (pen, random) =>
+			make.still('view', 0.55, STAGE, { blur: 4, grain: GRAIN }, (pen, random) =>
 				paintView(pen, random, name, tones, options.lightX),
 			),
 			{ ...dust(make, lit, 3), depth: 0.8 },

@@ -2,6 +2,7 @@ import { itemAt } from '../../lists';
 import type { Random } from '../../random';
 import { downwards, fillBox, glow, oval, type Pen, polygon } from '../paint/brush';
 import { fade, mix } from '../paint/colour';
+import { reaching } from '../paint/finish';
 import { FLOOR_Y, STAGE, TYPE_ZONE_BOTTOM } from '../zones';
 import { grass } from './flora';
 import {
@@ -83,7 +84,7 @@ function nearGrass(make: LayerMaker, sky: Sky): Layer {
 export function outdoorSet(name: LandscapeName, sky: Sky, colourway: Colourway, options: SetOptions): StageSet {
 	const landscape: Landscape = LANDSCAPES[name];
 	const { description, ground, planes } = landscape;
-	const inks = skyInks(sky, colourway);
+	const inks = reaching(skyInks(sky, colourway), options.headlineBottom);
 	const make = layerMaker([name, sky.hour, options.seed, options.lightX], inks, options.defocus);
 	const sunX = options.lightX + (options.lightX > 540 ? -120 : 150);
 	const { ledgeY } = options;

@@ -22,13 +22,13 @@ function colourway(hue: number, tones: string, skies: SkyName[]): Colourway {
 
 export const COLOURWAYS = {
 	crimson: colourway(22, '#2e040d #a50f26 #f0343f #ffc4bc #ffd2b8 #ffe3a8', ['sunset', 'golden', 'dusk']),
-	terracotta: colourway(38, '#2f0f08 #96381f #dd7148 #f7cfb4 #ffdcb4 #ffe2b0', ['golden', 'sunset', 'peach']),
+	terracotta: colourway(38, '#2f0f08 #a63614 #f07a48 #f7cfb4 #ffdcb4 #ffe2b0', ['golden', 'sunset', 'peach']),
 	tangerine: colourway(50, '#3d0d02 #bb3503 #ff7d1a #ffd2a0 #ffdfa6 #fff0b0', ['golden', 'dawn', 'peach']),
 	marigold: {
 		...colourway(85, '#2e1703 #8a4a06 #f7ac10 #ffd84d #fff0a8 #ffe88a', ['golden', 'sunrise', 'daylight']),
 		paleOnly: true,
 	},
-	sage: colourway(135, '#0f1f10 #38592e #86ab58 #d5e5b4 #f6f5c8 #eef7a0', ['mist', 'sunrise', 'daylight']),
+	sage: colourway(135, '#0f1f10 #2c6420 #8cc04c #d5e5b4 #f6f5c8 #eef7a0', ['mist', 'sunrise', 'daylight']),
 	emerald: colourway(162, '#02201a #04634a #14b07c #b8ead0 #e6f7cc #ffe0cc', ['mist', 'sunrise', 'golden']),
 	teal: colourway(200, '#02202a #045f6e #12b0b8 #b0e8e4 #dcfbf0 #ffe9a0', ['sunrise', 'daylight', 'night']),
 	azure: colourway(240, '#041b36 #0a559c #2ea0f0 #b8defa #e4f6ff #ffeb99', ['daylight', 'sunrise', 'night']),

@@ -1,6 +1,6 @@
 import { itemAt } from '../../lists';
 import type { Random } from '../../random';
-import { across, blended, downwards, fillBox, glow, type Pen, polygon, slab } from '../paint/brush';
+import { across, at, blended, downwards, fillBox, glow, type Pen, polygon, slab } from '../paint/brush';
 import { fade, mix } from '../paint/colour';
 import { STAGE } from '../zones';
 
@@ -64,8 +64,8 @@ export const ROOMS = {
 		},
 	},
 	bedroom: {
-		description: 'a bedroom with the curtains open',
-		glazing: { width: 960, sill: 1440, arch: 0, columns: 2, bars: [790], curtains: true },
+		description: 'a bedroom with a tall window',
+		glazing: { width: 960, sill: 1480, arch: 0, columns: 2, bars: [800] },
 		view: 'park',
 		furnish: (pen, random) => potPlant(pen, random, 950, 420),
 	},
@@ -74,8 +74,8 @@ export const ROOMS = {
 		glazing: { width: 900, sill: 1400, arch: 0, columns: 3, bars: [800], curtains: true },
 		view: 'downtown',
 		furnish(pen, random) {
-			floorLamp(pen, 130);
-			potPlant(pen, random, 980, 600);
+			floorLamp(pen, 950);
+			potPlant(pen, random, 60, 480);
 		},
 	},
 	kitchen: {
@@ -143,9 +143,14 @@ function paintShell(pen: Pen, random: Random, glazing: Glazing, tones: Tones): v
 	const { width, sill, arch, columns, bars, curtains } = glazing;
 	const left = 540 - width / 2;
 	const pane = width / columns;
-	fillBox(pen, STAGE, mix(tones.dark, tones.wall, 0.45));
+	fillBox(pen, STAGE, mix(tones.dark, tones.wall, 0.3));
 	glow(pen, 540, 950, 1250, tones.wall);
 	glow(pen, 540, 1150, 900, tones.light, 0.45, 0.62);
+	// Light thrown up from the floor fans out over the wall.
+	for (let ray = -3; ray <= 3; ray++) {
+		const angle = ray * 0.24 + random.between(-0.08, 0.08);
+		at(pen, 540, 1300, () => glow(pen, 0, -500, 110, tones.light, 0.13, 9), { angle });
+	}
 	blended(pen, 'destination-out', () => {
 		pen.fillStyle = '#000000';
 		slab(pen, left, WINDOW_TOP, width, sill - WINDOW_TOP, [arch, arch, 0, 0]);
@@ -183,6 +188,20 @@ function paintShell(pen: Pen, random: Random, glazing: Glazing, tones: Tones): v
 	}
 }
 
+/** No two homes have the same window. */
+function varied(glazing: Glazing, random: Random): Glazing {
+	if (glazing.curtains || glazing.width > 1100) {
+		return glazing;
+	}
+	const arch = random.pick([glazing.arch, glazing.arch, 0, glazing.width / 2, 200]);
+	return {
+		...glazing,
+		arch,
+		columns: glazing.columns + random.pick([0, 1, 2]),
+		bars: random.pick([glazing.bars, [], [900, 1140]]),
+	};
+}
+
 /** A room seen against its window, with the view moving behind the frame of it. */
 export function roomSet(
 	name: RoomName,
@@ -192,8 +211,8 @@ export function roomSet(
 ): StageSet {
 	const room: Room = ROOMS[name];
 	const dark = mix(colourway.shade, sky.land, 0.4);
-	const tones = { dark, wall: mix(colourway.deep, dark, 0.35), light: mix(itemAt(sky.bands, 3), sky.sun, 0.4) };
-	const inks = { text: CREAM, accent: colourway.accent, ground: tones.wall };
+	const tones = { dark, wall: mix(colourway.deep, dark, 0.12), light: mix(itemAt(sky.bands, 3), sky.sun, 0.4) };
+	const inks = { text: CREAM, accent: colourway.accent, ground: mix(tones.wall, dark, 0.3) };
 	const make = layerMaker([name, sky.hour, colourway.hue, seed, lightX], inks, defocus * 0.7);
 	const view = layerMaker([name, sky.hour, seed, lightX], null, defocus);
 	const glass = { x: 0, y: WINDOW_TOP - 90, width: 1080, height: SKIRTING_Y + 60 - WINDOW_TOP + 90 };
@@ -210,8 +229,8 @@ export function roomSet(
 		description: `${room.description} ${sky.hour}`,
 		behind: [
 			...outside,
-			make.still('shell', 0.62, STAGE, { blur: 4, grain: GRAIN, under: null }, (pen, random) =>
-				paintShell(pen, random, room.glazing, tones),
+			make.still('shell', 0.62, STAGE, { blur: 4, grain: GRAIN }, (pen, random) =>
+				paintShell(pen, random, varied(room.glazing, random), tones),
 			),
 			make.still('furniture', 0.78, band(540, 1600), { blur: 3.5 }, (pen, random) => {
 				pen.fillStyle = mix(tones.wall, tones.light, 0.1);

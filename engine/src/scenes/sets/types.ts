@@ -43,6 +43,6 @@ export interface SetOptions {
 	defocus: number;
 	/** The far edge of a ledge in the foreground. A landscape shrinks to stay in view above it. */
 	ledgeY: number | null;
-	/** How far down the headline runs. Only a wall with no patch of light can have it run past the type zone. */
+	/** How far down the headline runs. It must stay above a window, or a patch of light on a wall. */
 	headlineBottom: number;
 }

@@ -2,8 +2,8 @@ import type { Random } from '../../random';
 import { across, at, blended, downwards, field, fillBox, glow, oval, type Pen } from '../paint/brush';
 import { polygon, roughNoise, slab, smoothStep } from '../paint/brush';
 import { channelsOf, fade, mix } from '../paint/colour';
-import type { Inks } from '../paint/finish';
-import { FLOOR_Y, STAGE, TYPE_ZONE_BOTTOM } from '../zones';
+import { type Inks, reaching } from '../paint/finish';
+import { FLOOR_Y, STAGE } from '../zones';
 import { frond, stem, twig } from './flora';
 import { band, dust, GRAIN, type LayerMaker, layerMaker, STAGE_BOTTOM } from './layers';
 import type { Layer, SetOptions, StageSet } from './types';
@@ -66,9 +66,9 @@ const PATCHES = {
 } satisfies Record<string, (pen: Pen) => void>;
 
 function paintWall(pen: Pen, random: Random, { tones, surface, light, floor }: WallDesign, lightX: number): void {
-	fillBox(pen, STAGE, mix(tones.wall, tones.dark, 0.62));
+	fillBox(pen, STAGE, mix(tones.wall, tones.dark, 0.45));
 	glow(pen, 540, 950, 1750, tones.wall, 1, 1.25);
-	glow(pen, lightX, 1180, 1000, tones.lit, light === 'glow' ? 0.95 : 0.16, 1.1);
+	glow(pen, lightX, 1240, 1150, tones.lit, light === 'glow' ? 0.95 : 0.16, 1.1);
 	const noise = roughNoise(random, surface === 'plaster' ? 4 : 2);
 	const [lighter, darker] = [channelsOf(tones.lit), channelsOf(tones.dark)];
 	field(pen, STAGE, 5, (x, y) => {
@@ -139,7 +139,7 @@ function leafShadows(make: LayerMaker, { leaves, tones, light }: WallDesign, lig
 /** A coloured wall in sunlight, on which the person is a shadow. */
 export function wallSet(design: WallDesign, { seed, lightX, headlineBottom }: SetOptions): StageSet {
 	const { tones, light, leaves, surface } = design;
-	const inks = { ...tones.inks, reach: Math.max(TYPE_ZONE_BOTTOM, headlineBottom + 40) };
+	const inks = reaching(tones.inks, headlineBottom);
 	const make = layerMaker([design, seed, lightX], inks);
 	const behind = [
 		make.still('wall', 0.6, STAGE, { grain: GRAIN }, (pen, random) => paintWall(pen, random, design, lightX)),

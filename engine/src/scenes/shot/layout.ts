@@ -2,7 +2,7 @@ import type { Box } from '../../geometry';
 import { FRAME } from '../../render/frame';
 import type { Headline } from '../../script/types';
 import type { Typography } from '../story/direction';
-import type { Setup } from '../story/storyboard';
+import type { Setup } from '../story/setups';
 import { fitText, type TextBlock, type TextLimits, type TextRow, type TextStyle } from '../type';
 import { CAPTION_BOX, CUE_BOX, HEADLINE_BOX } from '../zones';
 import { type Placement, placeProduct, type Region } from './placement';
@@ -10,11 +10,11 @@ import type { Subject } from './subject';
 
 const GAP = 22;
 /** A headline with no captions under it may run this much lower. */
-const UNCAPTIONED_EXTRA = { wide: 70, narrow: 210 };
+const UNCAPTIONED_EXTRA = { wide: 60, narrow: 210 };
 const FRAME_MARGIN = 40;
-const PAIRED_WIDTH = 660;
+const PAIRED_WIDTH = 600;
 const PERSON_WIDTH = 470;
-const LOWEST_BASE = { paired: 1500, hero: 1560, closeUp: 1760 };
+const LOWEST_BASE = { paired: 1500, hero: 1540, closeUp: 1760, macro: 1900 };
 /** Type goes in a column beside a tall product only if that leaves both of them large. */
 const COLUMN: Box = { ...HEADLINE_BOX, x: 510, width: 450 };
 const COLUMN_LEAST_SIZE = { lead: 44, punch: 88 };
@@ -44,6 +44,8 @@ export interface LayoutRequest {
 	captioned: boolean;
 	/** A trigger's cue takes the lower left. */
 	cued: boolean;
+	/** A window or a patch of light begins just below the usual place for type. */
+	windowed: boolean;
 }
 
 /** One row if that stays large, and otherwise rows of even length. */
@@ -71,12 +73,13 @@ function setHeadline({ lead, punch }: Headline, typography: Typography, box: Box
 		height: height * 0.46,
 		maxSize: small ? 62 : 100,
 		maxRows: height > width ? 3 : 2,
-		leading: 0.06,
+		leading: 0.02,
+		pitch: 0.95,
 	};
 	const leadBlock = fitEvenly(lead, { face: typography.lead, tracking: -0.015 }, leadLimits);
 	const drop = leadBlock.rows.length > 0 ? leadBlock.height + (small ? 20 : 14) : 0;
 	const style = { face: typography.punch, tracking: typography.tracking };
-	const limits = { width, height: height - drop, maxSize: 240, leading: typography.capitals ? 0.08 : 0.12 };
+	const limits = { width, height: height - drop, maxSize: 240, leading: 0.07, pitch: typography.capitals ? 0 : 0.9 };
 	const punchBlock = fitEvenly(typography.capitals ? punch.toUpperCase() : punch, style, limits);
 	const top = box.y + height - drop - punchBlock.height;
 	const indent = (row: TextRow) => (typography.align === 'center' ? (width - row.width) / 2 : 0);
@@ -85,7 +88,7 @@ function setHeadline({ lead, punch }: Headline, typography: Typography, box: Box
 	return [...place(leadBlock, top, 'lead'), ...place(punchBlock, top + drop, 'punch')];
 }
 
-function setType({ headlines, typography, captioned, productLeft }: LayoutRequest, column: Box): Layout {
+function setType({ headlines, typography, captioned, productLeft, windowed }: LayoutRequest, column: Box): Layout {
 	const narrow = column.width < HEADLINE_BOX.width;
 	const align = narrow ? 'left' : typography.align;
 	const captions = {
@@ -94,7 +97,9 @@ function setType({ headlines, typography, captioned, productLeft }: LayoutReques
 		width: column.width,
 		height: CAPTION_BOX.height * (narrow ? 1.9 : 1),
 	};
-	const box = captioned ? column : { ...column, height: column.height + UNCAPTIONED_EXTRA[narrow ? 'narrow' : 'wide'] };
+	const box = captioned
+		? column
+		: { ...column, height: column.height + UNCAPTIONED_EXTRA[narrow && !windowed ? 'narrow' : 'wide'] };
 	const last = captioned ? captions : box;
 	return {
 		headlines: headlines.map(headline => setHeadline(headline, { ...typography, align }, box)),
@@ -114,16 +119,21 @@ export function layOut(request: LayoutRequest): Layout {
 		return stacked;
 	}
 	const paired = role === 'paired';
-	// Beside the person it is enough that the product's name reads; alone, its whole label must.
-	const subject = paired ? { ...request.subject, label: request.subject.name } : request.subject;
+	// A close-up keeps the whole label clear of TikTok's controls. Elsewhere the name is enough, and the product larger.
+	const subject = role === 'closeUp' ? request.subject : { ...request.subject, label: request.subject.name };
 	const stage: Region = {
 		left: FRAME_MARGIN,
 		right: FRAME.width - FRAME_MARGIN,
 		top: stacked.typeBottom + GAP,
 		bottom: LOWEST_BASE[role],
 		centreX: FRAME.width / 2,
-		gravity: tilt === 0 ? 1 : paired ? 0.15 : 0.5,
+		gravity: tilt === 0 ? 1 : paired ? 0.3 : 0.5,
 	};
+	// A hook's hero has a person on each side.
+	if (role === 'hero' && !request.captioned) {
+		const middle = { left: (FRAME.width - PAIRED_WIDTH) / 2, right: (FRAME.width + PAIRED_WIDTH) / 2 };
+		return { ...stacked, product: placeProduct(subject, tilt, { ...stage, ...middle }) };
+	}
 	const leftHalf = paired ? { right: stage.left + PAIRED_WIDTH, centreX: 290 } : {};
 	const rightHalf = paired ? { left: stage.right - PAIRED_WIDTH, centreX: 740 } : {};
 	const option = (layout: Layout, productLeft: boolean, region: Partial<Region>) => ({
@@ -133,7 +143,10 @@ export function layOut(request: LayoutRequest): Layout {
 	});
 	if (cued) {
 		const above = option(stacked, true, { ...leftHalf, bottom: CUE_BOX.y - GAP });
-		const beside = option(stacked, false, { ...rightHalf, left: CUE_BOX.x + CUE_BOX.width + GAP });
+		const beside = option(stacked, false, {
+			...rightHalf,
+			left: paired ? PERSON_WIDTH - 30 : CUE_BOX.x + CUE_BOX.width + GAP,
+		});
 		return above.product.scale > beside.product.scale ? above : beside;
 	}
 	const right = option(stacked, false, rightHalf);
@@ -146,6 +159,7 @@ export function layOut(request: LayoutRequest): Layout {
 		centreX: 290,
 	});
 	const legible = column.headlines.flat().every(row => row.size >= COLUMN_LEAST_SIZE[row.part]);
+
 	return request.headlines.length > 0 && legible && column.product.scale >= plain.product.scale * COLUMN_LEAST_GAIN
 		? column
 		: plain;

@@ -1,8 +1,9 @@
 import { type Box, clamp } from '../../geometry';
 import { type Draw, FRAME } from '../../render/frame';
 import { type ActionLayout, actionLayout, figureDraw, type FigureLook, type Point } from '../figure';
-import { isRoom } from '../sets';
+import { isRoom, isWindowed } from '../sets';
 import type { StageSet } from '../sets/types';
+import { needsFloor } from '../story/setups';
 import type { Shot } from '../story/storyboard';
 import { FLOOR_Y } from '../zones';
 import { type Camera, seenAt } from './camera';
@@ -26,6 +27,12 @@ const LOWEST_FACE_Y = 980;
 /** How far a swinging limb or a prop may pass behind a product that stands, and one that floats. */
 const OVERLAP = { standing: 190, floating: 400 };
 const EDGE = 24;
+const FACE_ROOM = 105;
+/** The shadows of a procession: how far each is from the middle, in pixels, and how far behind in time. */
+const PROCESSION = [
+	{ x: -370, late: 0 },
+	{ x: 370, late: 0.25 },
+];
 
 export interface StagedPerson {
 	/** Pixels a second at which the camera tracks with them. */
@@ -33,18 +40,16 @@ export interface StagedPerson {
 	draws(camera: Camera): Draw[];
 }
 
-/** The action spreads along the ground, with a dog or a chair, say, and must be seen whole. */
-export function needsFloor({ person, direction }: Shot): boolean {
-	const bounds = person && actionLayout(direction.person, person.action, { height: MEASURE, facing: 'left' }).bounds;
-	return bounds !== null && bounds.width > bounds.height * 0.95;
+export function showsFloor({ person, direction }: Shot): boolean {
+	return person !== null && needsFloor(direction, person.action);
 }
 
 /** About where the person stands, and so where the set must put its light. */
 export function personX(shot: Shot, layout: Layout): number {
-	if (!shot.person || !layout.product) {
+	if (!shot.person || shot.product !== 'paired') {
 		return FRAME.width / 2;
 	}
-	const aside = needsFloor(shot) ? 110 : 240;
+	const aside = showsFloor(shot) ? 110 : 240;
 	return FRAME.width / 2 + (layout.productLeft ? aside : -aside);
 }
 
@@ -61,37 +66,39 @@ function framePerson(
 ): { size: number; anchor: Point } {
 	// Indoors, a ledge crosses the person at the hips, unless that would hide what they are doing.
 	const outdoors = shot.set.kind === 'place' && !isRoom(shot.set.name);
-	const close = shot.person?.close || (ledgeY !== null && !outdoors && !needsFloor(shot));
-	const lit = close || (shot.set.kind === 'wall' && shot.set.light !== 'glow');
+	const close = shot.person?.framing === 'close' || (ledgeY !== null && !outdoors && !showsFloor(shot));
+	const lit = close || isWindowed(shot.set);
 	const top = Math.max(layout.typeBottom + 30, lit ? LIT_FROM_Y : HIGHEST_HEAD);
 	const floor = ledgeY ?? (hasFloor(shot) ? FLOOR_Y : LOW_FLOOR_Y);
-	const product = layout.product?.box;
+	const product = shot.product === 'paired' ? layout.product?.box : undefined;
 	const free = product ? (layout.productLeft ? FRAME.width - product.x - product.width : product.x) : FRAME.width;
 	const middle = product && layout.productLeft ? FRAME.width - free / 2 : free / 2;
 	const stepped = (size: number) => Math.floor(size / SIZE_STEP) * SIZE_STEP;
 	if (close) {
-		const closest = shot.person?.close ? CLOSEST : clamp((free + OVERLAP.standing) / bounds.width, SMALLEST, MEDIUM);
+		const closest =
+			shot.person?.framing === 'close' ? CLOSEST : clamp((free + OVERLAP.standing) / bounds.width, SMALLEST, MEDIUM);
 		const size = stepped(clamp((LOWEST_FACE_Y - top) / (head.y - bounds.y), SMALLEST, closest));
 		// A person alone has more room in front of their face than behind it.
 		const lookRoom = product ? 0 : clamp(-(bounds.x + bounds.width / 2 - head.x) * size, -200, 200);
 		return { size, anchor: { x: middle + lookRoom - head.x * size, y: Math.max(floor, top - bounds.y * size) } };
 	}
 	const overlap = layout.product?.tilt ? OVERLAP.floating : OVERLAP.standing;
-	const room = Math.min(FRAME.width - 2 * EDGE, needsFloor(shot) ? FRAME.width : free + overlap);
+	const room = Math.min(FRAME.width - 2 * EDGE, showsFloor(shot) ? FRAME.width : free + overlap);
 	const size = stepped(Math.min((floor - top) / -bounds.y, clamp(room / bounds.width, SMALLEST, LARGEST)));
 	const inFrame = (x: number, part: Box) =>
 		clamp(x, EDGE - part.x * size, FRAME.width - EDGE - (part.x + part.width) * size);
-	return {
-		size,
-		anchor: { x: inFrame(inFrame(middle - (bounds.x + bounds.width / 2) * size, bounds), body), y: floor },
-	};
+	const x = inFrame(inFrame(middle - (bounds.x + bounds.width / 2) * size, bounds), body);
+	// Whatever else the product hides, the face stays clear of it.
+	const edge = (layout.productLeft ? FRAME.width - free + FACE_ROOM * size : free - FACE_ROOM * size) - head.x * size;
+	const hidden = product && floor + bounds.y * size < product.y + product.height;
+	return { size, anchor: { x: hidden ? (layout.productLeft ? Math.max(x, edge) : Math.min(x, edge)) : x, y: floor } };
 }
 
 export function stagePerson(shot: Shot, layout: Layout, set: StageSet, ledgeY: number | null): StagedPerson {
 	if (!shot.person) {
 		return { speed: 0, draws: () => [] };
 	}
-	const { action, close } = shot.person;
+	const { action, framing } = shot.person;
 	const { person, productLeft } = shot.direction;
 	const facing = (layout.product ? layout.productLeft : productLeft) ? 'left' : 'right';
 	const { size, anchor } = framePerson(shot, layout, ledgeY, actionLayout(person, action, { facing, height: MEASURE }));
@@ -104,8 +111,13 @@ export function stagePerson(shot: Shot, layout: Layout, set: StageSet, ledgeY: n
 	};
 	const look = shadow ? plain : { ...plain, rim: { color: set.lighting.light, from: facing } as const };
 	return {
-		speed: actionLayout(person, action, look).groundSpeed * (close ? 0.5 : 1),
+		speed: actionLayout(person, action, look).groundSpeed * (framing === 'close' ? 0.5 : 1),
 		draws(camera) {
+			if (framing === 'procession') {
+				return PROCESSION.map(({ x, late }) =>
+					seenAt(figureDraw(person, action, camera.seconds - late, look, { ...anchor, x: anchor.x + x }), 0.7, camera),
+				);
+			}
 			const draws = [figureDraw(person, action, camera.seconds, look, anchor)];
 			if (hasFloor(shot) && !ledgeY && anchor.y < FRAME.height) {
 				const cast = figureDraw(person, action, camera.seconds, { ...plain, blur: 12, flipped: true }, anchor);

@@ -1,9 +1,10 @@
 import { itemAt } from '../../lists';
 import type { Draw, Film } from '../../render/frame';
 
-import { buildSet } from '../sets';
+import { buildSet, isWindowed } from '../sets';
 import { lightLeak } from '../sets/layers';
 import type { StageSet } from '../sets/types';
+import { isCloseUp } from '../story/setups';
 import type { Shot } from '../story/storyboard';
 import { type Cue, cueOf, isBookend, spelledOut, type Title, titlesOf } from '../story/titles';
 import { captionDraws } from '../type';
@@ -12,7 +13,7 @@ import { cameraAt, layerDraws } from './camera';
 import { layOut, type Layout } from './layout';
 import { LEDGE_DEPTH } from './ledge';
 import { cueDraws, disclosureDraw, headlineDraws, scrimDraw, scrimInks } from './lettering';
-import { needsFloor, personX, stagePerson } from './person';
+import { personX, showsFloor, stagePerson } from './person';
 import { stageProduct, type Support } from './product';
 import { type Subject, subjectOf } from './subject';
 
@@ -30,15 +31,11 @@ export interface ShotPlan {
 	set: StageSet;
 }
 
-function supportOf(shot: Shot, subject: Subject | null): Support {
-	const { moment, product } = shot;
-	if (!product || !subject?.stands) {
-		return product === 'hero' ? 'hover' : 'none';
+function supportOf({ product, person, on }: Shot, subject: Subject | null): Support {
+	if (subject?.stands) {
+		return (product && person?.framing !== 'close' && on) || 'none';
 	}
-	if (['hook', 'loop', 'closeUp'].includes(moment) || shot.person?.close) {
-		return 'none';
-	}
-	return moment === 'stillLife' ? 'podium' : ['arrival', 'threshold', 'call'].includes(moment) ? 'corner' : 'ledge';
+	return subject && product === 'hero' && !person ? 'hover' : 'none';
 }
 
 function layOutShot(
@@ -50,7 +47,7 @@ function layOutShot(
 	const productLeft = shot.direction.productLeft !== Boolean(shot.swapped);
 	// A tilt costs a wide product more of its size, and a print or a close-up looks best nearly straight.
 	const slim = subject && !subject.border && subject.height > subject.width * 1.3;
-	const lean = (slim && shot.product !== 'closeUp' ? TILT : TILT / 2) * (productLeft ? -1 : 1);
+	const lean = (slim && !isCloseUp(shot) ? TILT : TILT / 2) * (productLeft ? -1 : 1);
 	const bookend = isBookend(shot, input);
 	// Both ends are laid out with both headlines, so that the last frame has the product where the first has it.
 	const ends = bookend ? [0, -1].map(end => spelledOut(itemAt(input.lines, end))) : [];
@@ -63,21 +60,22 @@ function layOutShot(
 		tilt: support === 'none' || support === 'hover' ? lean : 0,
 		captioned: !bookend,
 		cued: cue !== null,
+		windowed: isWindowed(shot.set),
 	});
 }
 
 export function planShot(shot: Shot, input: SceneInput, support?: Support): ShotPlan {
 	const subject = input.product.photo && subjectOf(input.product.photo);
-	const titles = shot.product === 'closeUp' ? [] : titlesOf(shot, input);
+	const titles = isCloseUp(shot) ? [] : titlesOf(shot, input);
 	const plan = { titles, cue: cueOf(shot, input), subject, support: support ?? supportOf(shot, subject) };
 	const layout = layOutShot(shot, input, plan);
 	const box = layout.product?.box;
 	const ledgeY = box && plan.support === 'ledge' ? Math.round(box.y + box.height - LEDGE_DEPTH) : null;
 	const tooHigh = ledgeY !== null && shot.person && ledgeY < HIGHEST_LEDGE_Y;
-	if (tooHigh || (plan.support === 'corner' && needsFloor(shot))) {
-		return planShot(shot, input, needsFloor(shot) || shot.moment === 'further' ? 'none' : 'corner');
+	if (tooHigh || (plan.support === 'corner' && showsFloor(shot))) {
+		return planShot(shot, input, showsFloor(shot) ? 'none' : 'corner');
 	}
-	const defocus = shot.person?.close ? 11 : box ? 6 : 0;
+	const defocus = shot.person?.framing === 'close' || isCloseUp(shot) ? 12 : box ? 6 : 0;
 	const headlineBottom = Math.max(0, ...layout.headlines.flat().map(row => Math.ceil(row.y + row.height)));
 	const options = { seed: shot.direction.seed, lightX: personX(shot, layout), defocus, ledgeY, headlineBottom };
 	const set = buildSet(shot.set, options);

@@ -2,7 +2,7 @@ import { type Box, clamp, type Size } from '../../geometry';
 import type { LabelLine, ProductPhoto } from '../../product/types';
 
 /** Past this, a small photo turns to mush, so it is shown smaller. */
-const MAX_ENLARGEMENT = 3;
+const MAX_ENLARGEMENT = 3.5;
 const SURE_OF_TEXT = 0.8;
 /** Text below this share of the largest is small print, which may run past the safe zone. */
 const SMALL_PRINT = 0.4;

@@ -24,6 +24,8 @@ export interface Typography {
 
 export type Plinth = 'column' | 'fluted' | 'block';
 export type Material = 'polished' | 'wood' | 'marble' | 'tiles';
+/** How the ad opens and closes. */
+export type Opening = 'shadow' | 'procession' | 'profile' | 'window' | 'world';
 export type Cut = 'punch' | 'whip' | 'flare';
 
 /** The choices that make one ad look like itself and no other. */
@@ -48,6 +50,9 @@ export interface Direction {
 	surfaces: WallDesign['surface'][];
 	windows: WallDesign['light'][];
 	leaves: WallDesign['leaves'];
+	opening: Opening;
+	/** Shuffles the places and actions that the script leaves open. */
+	turn: number;
 	/** The product opens the ad on the left. */
 	productLeft: boolean;
 }
@@ -115,9 +120,10 @@ const MOODS: Record<Mood, MoodBoard> = {
 /** Who is cast when the brief names no audience. Any other kind of product is for anyone. */
 const USUAL_BUYER: Partial<Record<ProductKind, 'woman'>> = { makeup: 'woman', hair: 'woman', jewellery: 'woman' };
 
+const OPENINGS: readonly Opening[] = ['shadow', 'procession', 'profile', 'window', 'world'];
 const STRONG_CHROMA = 0.075;
 const DARK_PRODUCT = 0.42;
-const PALE_PRODUCT = 0.74;
+const PALE_PRODUCT = 0.68;
 
 /** The list, starting `steps` items further on. */
 export function rotated<Item>(items: readonly Item[], steps: number): Item[] {
@@ -215,6 +221,9 @@ export function directAd({ brief, product, script }: AdInput, take: number): Dir
 		windows: rotated(random.shuffle(['arch', 'panes', 'disc', 'doorway', 'arcade'] as const), take),
 		leaves: random.pick(mood.leaves),
 		marker: random.pick(mood.markers),
+		// Seeds that follow one another, like takes, never share an opening.
+		opening: itemAt(rotated(seededRandom(brief.productName).shuffle(OPENINGS), Math.abs(brief.seed) + take), 0),
+		turn: Math.floor(random.between(0, 12)) + take,
 		productLeft: random.next() < 0.5 === (take % 2 === 0),
 	};
 }

@@ -48,7 +48,7 @@ export const WORLDS: Record<Ritual, World> = {
 	hiker: world('bold', ['mountains', 'forest'], WILD, ['forest', 'desert'], HOMELY),
 	cityWalker: world('elegant', ['street', 'downtown', 'waterfront'], EVENING, ['square', 'arcade'], RICH),
 	eveningOut: world('elegant', ['street', 'terrace', 'waterfront'], NIGHT, ['arcade', 'square'], RICH),
-	slowMorning: world('gentle', ['bedroom', 'loft', 'park'], MORNING, ['home', 'forest'], SOFT),
+	slowMorning: world('gentle', ['bedroom', 'loft', 'park', 'street', 'coast'], MORNING, ['home', 'forest'], SOFT),
 	windDown: world('gentle', ['lounge', 'loft', 'terrace'], NIGHT, ['home', 'arcade'], SOFT),
 	host: world('playful', ['terrace', 'lounge'], EVENING, ['arcade', 'square'], RICH),
 	cook: world('playful', ['kitchen', 'terrace'], ['golden', 'sunset', 'sunrise'], ['home', 'arcade'], HOMELY),

@@ -91,6 +91,8 @@ export interface TextLimits extends Size {
 	maxRows?: number;
 	/** The gap between the ink of two rows, as a share of the size. */
 	leading?: number;
+	/** The least distance between two baselines, as a share of the size, for rows whose letters are all short. */
+	pitch?: number;
 }
 
 /** The largest setting of the text that stays within the limits: it wraps, then shrinks. */
@@ -100,8 +102,10 @@ export function fitText(text: string, wanted: TextStyle, limits: TextLimits): Te
 	for (let size = limits.maxSize; ; size *= SHRINK_STEP) {
 		const gap = (limits.leading ?? 0.12) * size;
 		let bottom = -gap;
+		let baseline = -Infinity;
 		const rows = wrap(pieces, style, size, limits.width).map(row => {
-			const y = bottom + gap;
+			const y = Math.max(bottom + gap, baseline + (limits.pitch ?? 0) * size - row.ascent);
+			baseline = y + row.ascent;
 			bottom = y + row.height;
 			return { ...row, y };
 		});

@@ -1,0 +1,152 @@
+import { itemAt } from '../../lists';
+import { type ActionName, actionLayout, describeAction, type RitualActions } from '../figure';
+import { isRoom, type PlaceName, type SetDesign } from '../sets';
+import type { Colourway } from '../sets/palettes';
+import type { WallDesign } from '../sets/wall';
+import { type Direction, type Opening, rotated, wallTones } from './direction';
+
+export interface Setup {
+	set: SetDesign;
+	/** `procession` puts their shadow on both sides of the product. */
+	person: { action: ActionName; framing: 'whole' | 'close' | 'procession' } | null;
+	/** `paired` shares the frame with the person, `hero` has the middle, `closeUp` shows its whole label, `macro` goes closer. */
+	product: 'paired' | 'hero' | 'closeUp' | 'macro' | null;
+	/** What a product that can stand should stand on. Without it, the product floats. */
+	on?: 'ledge' | 'corner' | 'podium';
+	/** The product and the person change sides from how the ad opened. */
+	swapped?: boolean;
+}
+
+/** A product beside one of these would hide what matters in it. */
+const CROWDED: readonly ActionName[] = ['punchBag', 'openCurtains', 'besideCar', 'toast'];
+
+export function nth<Item>(items: readonly Item[], position: number): Item {
+	return itemAt(items, position % items.length);
+}
+
+export function isCloseUp({ product }: Setup): boolean {
+	return product === 'closeUp' || product === 'macro';
+}
+
+/** The action spreads along the ground, with a dog or a chair, say, and must be seen whole. */
+export function needsFloor({ person }: Direction, action: ActionName): boolean {
+	const { bounds } = actionLayout(person, action, { height: 1, facing: 'left' });
+	return bounds.width > bounds.height * 0.92;
+}
+
+/** Nothing rises far above the head, so the face can be large and still be in the middle of the frame. */
+function suitsCloseShot({ person }: Direction, action: ActionName): boolean {
+	const { head, bounds } = actionLayout(person, action, { height: 1, facing: 'left' });
+	return head.y - bounds.y < 0.19;
+}
+
+function wall(colourway: Colourway, pale: boolean, design: Partial<WallDesign>): SetDesign {
+	const tones = wallTones(colourway, pale, (design.light ?? 'glow') === 'glow');
+	return { kind: 'wall', tones, surface: 'plaster', light: 'glow', leaves: null, floor: false, ...design };
+}
+
+function suitsAction(name: PlaceName, action: ActionName): boolean {
+	const { setting, travels } = describeAction(action);
+	return travels || setting === 'outdoors' ? !isRoom(name) || name === 'terminal' : !setting || isRoom(name);
+}
+
+const whole = (action: ActionName) => ({ action, framing: 'whole' }) as const;
+const close = (action: ActionName) => ({ action, framing: 'close' }) as const;
+
+/** Every moment that an ad can show, as this direction stages it. */
+export function setupsOf(direction: Direction, actions: RitualActions) {
+	const { main, second, highKey, secondHighKey, world, surfaces, windows, leaves, turn } = direction;
+	const [ritual] = actions.becomes;
+	const other = (position: number) => nth(actions.becomes.slice(1), position + turn);
+	const signature = CROWDED.includes(ritual) ? actions.becomes[1] : ritual;
+	const heading = actions.becomes.find(action => describeAction(action).travels) ?? 'stride';
+	const compact = actions.becomes.find(action => suitsCloseShot(direction, action)) ?? 'walk';
+
+	function lens(position: number, colourway: Colourway): SetDesign {
+		return { kind: 'lens', name: nth(world.views, position + turn), colourway };
+	}
+	/** Position 0 is the place that the script speaks of. */
+	function place(position: number, action: ActionName): SetDesign {
+		const suitable = rotated(world.places, position && position + turn).filter(name => suitsAction(name, action));
+		const name = suitable[0] ?? itemAt(world.places, 0);
+		return { kind: 'place', name, sky: nth(direction.skies, position), colourway: position % 2 ? second : main };
+	}
+	function living(position: number, action: ActionName): Pick<Setup, 'set' | 'person'> {
+		return { set: place(position, action), person: whole(action) };
+	}
+	function cold(position: number, floor: boolean): SetDesign {
+		const light = nth(['blinds', 'panes', 'doorway'] as const, position + turn);
+		return wall(main, false, { tones: direction.cold, light: floor || light !== 'doorway' ? light : 'blinds', floor });
+	}
+	function sunlit(position: number, colourway: Colourway, pale: boolean, design: Partial<WallDesign> = {}): SetDesign {
+		return wall(colourway, pale, { light: nth(windows, position), floor: true, ...design });
+	}
+
+	const studio = wall(main, highKey, { surface: nth(surfaces, 0) });
+	const profile: Setup = { set: wall(main, highKey, { light: 'disc' }), person: close(compact), product: 'paired' };
+	const marches = ritual === heading && !needsFloor(direction, ritual);
+	const openings: Record<Opening, Setup> = {
+		shadow: { set: studio, person: whole(signature), product: 'paired' },
+		procession: marches ? { set: studio, person: { action: ritual, framing: 'procession' }, product: 'hero' } : profile,
+		profile,
+		window: { set: sunlit(4, main, highKey, { leaves }), person: whole(signature), product: 'paired', on: 'corner' },
+		world: { ...living(0, signature), product: 'paired', on: 'ledge' },
+	};
+	const hook = openings[direction.opening];
+	return {
+		hook,
+		today: { set: cold(0, true), person: whole(actions.today), product: null },
+		todayClose: { set: cold(0, false), person: close(actions.today), product: null },
+		arrival: {
+			set: sunlit(0, second, false, { leaves }),
+			person: whole(actions.turn),
+			product: 'paired',
+			on: 'corner',
+			swapped: true,
+		},
+		reveal: {
+			set: sunlit(3, main, highKey, { surface: nth(surfaces, 1) }),
+			person: null,
+			product: 'hero',
+			on: 'ledge',
+		},
+		wonder: { set: lens(0, second), person: close('walk'), product: 'paired' },
+		world: { ...living(0, ritual), product: null },
+		worldClose: { set: place(0, compact), person: close(compact), product: null },
+		elsewhere: { ...living(1, other(0)), product: 'paired', on: 'ledge', swapped: true },
+		further: { ...living(2, heading), product: 'paired', on: 'ledge' },
+		stillLife: {
+			set: wall(second, secondHighKey, { surface: nth(surfaces, 2), leaves }),
+			person: null,
+			product: 'hero',
+			on: 'podium',
+			swapped: true,
+		},
+		closeUp: {
+			set: turn % 3 === 0 ? place(3, heading) : lens(1, main),
+			person: null,
+			product: 'closeUp',
+			on: turn % 2 ? 'ledge' : undefined,
+		},
+		detail: {
+			set: wall(main, highKey, { surface: nth(surfaces, 1), leaves }),
+			person: null,
+			product: 'macro',
+			swapped: true,
+		},
+		portrait: { set: lens(0, main), person: whole(other(1)), product: 'paired', on: 'ledge', swapped: true },
+		threshold: { set: sunlit(1, main, false), person: whole(heading), product: 'paired', on: 'corner' },
+		farewell: { ...living(3, other(1)), product: 'paired', on: 'ledge', swapped: true },
+		arrived: { ...living(1, ritual), product: null },
+		homecoming: { ...living(direction.opening === 'world' ? 2 : 0, signature), product: 'paired', on: 'ledge' },
+		call: {
+			set: sunlit(2, second, secondHighKey, { leaves }),
+			person: whole(other(0)),
+			product: 'paired',
+			on: 'corner',
+			swapped: true,
+		},
+		loop: hook,
+	} satisfies Record<string, Setup>;
+}
+export type Moment = keyof ReturnType<typeof setupsOf>;
