@@ -1,3 +1,4 @@
+import { availableParallelism } from 'node:os';
 import { modelFile } from '../models/hub';
 import type { Session } from '../models/runtime';
 import type { EngineSettings } from '../settings';
@@ -12,6 +13,9 @@ export interface CutoutModels {
 	decoder: Session;
 }
 
+/** Threads spin while they wait for each other, which doubles the cost when they outnumber the free cores. */
+const THREADS = Math.ceil(availableParallelism() / 2);
+
 const opened = new Map<string, CutoutModels>();
 
 /** Downloads the cut-out's weights, unless they are here already. The label reader's come in a package. */
@@ -25,9 +29,9 @@ export async function openCutoutModels(settings: EngineSettings): Promise<Cutout
 	const paths = await fetchProductModels(settings);
 	const key = JSON.stringify(paths);
 	const models = opened.get(key) ?? {
-		subject: await openNetwork(paths.subject, describeDino),
-		encoder: await openNetwork(paths.cutout, describeSamEncoder),
-		decoder: await openNetwork(paths.cutout, describeSamDecoder),
+		subject: await openNetwork(paths.subject, describeDino, THREADS),
+		encoder: await openNetwork(paths.cutout, describeSamEncoder, THREADS),
+		decoder: await openNetwork(paths.cutout, describeSamDecoder, 1),
 	};
 	opened.set(key, models);
 	return models;

@@ -49,7 +49,14 @@ describe('doubtAbout', () => {
 		};
 		const palm = box(0, 70, 50, 130);
 		expect(held(palm)).toBeNull();
-		expect(held((x, y) => palm(x, y) || box(50, 75, 68, 87)(x, y))).toBe('held');
+		expect(held((x, y) => palm(x, y) || box(50, 75, 68, 87)(x, y))).toBe('covered');
+	});
+
+	it('doubts a jar with a brush lying across it', () => {
+		const brush = box(75, 90, 95, 168);
+		const hairs = box(55, 155, 115, 168);
+		const attention = share((x, y) => pack(x, y) || brush(x, y) || hairs(x, y));
+		expect(doubtAbout(evidenceOf((x, y) => pack(x, y) && !brush(x, y), { attention }))).toBe('covered');
 	});
 
 	it('doubts a mask that leaves much of the subject out', () => {

@@ -12,7 +12,7 @@ import {
 } from '../field';
 import { unionOf } from './refine';
 import { salientRegions } from './saliency';
-import { MASK_GRID, type Segment, type Segmenter } from './segmenter';
+import { MASK_GRID, type Segment, type Segmenter, stabilityOf } from './segmenter';
 
 const POINT_PROMPTS = 10;
 /** Saliency above this counts for a segment, and below it against. */
@@ -40,7 +40,7 @@ export function chooseSegments(segments: Segment[], subject: Field): Segment[] {
 	let taken = maskOf(MASK_GRID, []);
 	let total = 0;
 	for (;;) {
-		const [best] = (chosen.length === 0 ? things : companions)
+		const [best] = (chosen.length === 0 ? things : companions.filter(thing => addsClearly(thing, taken)))
 			.map(thing => {
 				const added = thing.cells.filter(cell => valueOf(taken, cell) <= 0);
 				const saliency = meanOver(subject, added);
@@ -87,6 +87,11 @@ function confidenceOf({ quality, stability }: Segment): number {
 function isThing(segment: Segment): boolean {
 	const border = segment.cells.filter(cell => isOnBorder(MASK_GRID, cell)).length / (4 * MASK_GRID.width);
 	return border < 0.25 && segment.quality > 0.85 && segment.stability > 0.85;
+}
+
+/** The product with a vague patch of backdrop attached would pass as a clear thing, so the patch is judged alone. */
+function addsClearly({ logits }: Segment, taken: Field): boolean {
+	return stabilityOf(mapField(logits, (value, cell) => (valueOf(taken, cell) > 0 ? -Infinity : value))) > 0.7;
 }
 
 /** Salient points, each as far as can be from those before it. */

@@ -18,7 +18,7 @@ import { MAX_PIECES } from './refine';
 import { stabilityOf } from './segmenter';
 
 /** Why a cut-out is not used. */
-export type Doubt = 'unclear' | 'crowded' | 'cutOff' | 'held' | 'labelLost' | 'noModel';
+export type Doubt = 'unclear' | 'crowded' | 'cutOff' | 'covered' | 'labelLost' | 'noModel';
 
 /** A mask and what is known round it, all on one grid. */
 export interface Evidence {
@@ -53,8 +53,8 @@ export function doubtAbout(evidence: Evidence): Doubt | null {
 	if (pieces.length > MAX_PIECES) {
 		return 'crowded';
 	}
-	if (hasHandBeside(near, evidence) && pieces.some(piece => isGripped(piece, evidence))) {
-		return 'held';
+	if (isCovered(pieces, near, evidence)) {
+		return 'covered';
 	}
 	if (salient.length > 0 && shareInside(near, salient) < 1 - MAX_MISSED) {
 		return 'crowded';
@@ -79,25 +79,29 @@ function isCutOff(piece: number[], { logits, frame, hasPlainBackdrop }: Evidence
 	});
 }
 
-/** Something skin-coloured, which draws the eye as a table does not, touches the product. */
-function hasHandBeside(near: Field, { logits, view, attention }: Evidence): boolean {
-	const skin = fieldOf(logits, cell =>
-		Number(valueOf(logits, cell) <= 0 && valueOf(attention, cell) > 0.25 && isSkin(pixelOf(view, cell))),
-	);
+/** Whether a hand, or anything else that draws the eye, lies over the product and so bites into its outline. */
+function isCovered(pieces: number[][], near: Field, { logits, view, attention }: Evidence): boolean {
 	const touching = filterField(logits, 2, Math.max);
-	const least = 0.08 * cellsOf(logits).length;
-	return regionsOf(skin).some(
-		region => shareInside(touching, region) > 0 && region.length * (1 - shareInside(near, region)) > least,
-	);
-}
-
-/** A held product is whole only if it is convex: fingers bite into an outline, or stick out of it. */
-function isGripped(piece: number[], { logits, view }: Evidence): boolean {
-	const hull = hullOf(logits, piece);
-	const deep = filterField(maskOf(logits, hull), 2, Math.min);
-	const pockets = hull.filter(cell => valueOf(logits, cell) <= 0);
-	const fingers = pockets.filter(cell => valueOf(deep, cell) > 0 && isSkin(pixelOf(view, cell)));
-	return pockets.length > 0.07 * piece.length || fingers.length > 0.003 * piece.length;
+	const least = 0.06 * pieces.flat().length;
+	const isBeside = (matches: (cell: number) => boolean) =>
+		regionsOf(fieldOf(logits, cell => Number(valueOf(logits, cell) <= 0 && matches(cell)))).some(
+			region => shareInside(touching, region) > 0 && region.length * (1 - shareInside(near, region)) > least,
+		);
+	const isFlesh = (cell: number) => isSkin(pixelOf(view, cell));
+	const isStriking = (cell: number) => valueOf(attention, cell) > 0.55;
+	// A table can have the colour of skin, but draws no attention.
+	const hasHand = isBeside(cell => valueOf(attention, cell) > 0.25 && isFlesh(cell));
+	const hasIntruder = isBeside(isStriking);
+	return pieces.some(piece => {
+		const hull = hullOf(logits, piece);
+		const core = filterField(maskOf(logits, hull), 2, Math.min);
+		const pockets = hull.filter(cell => valueOf(logits, cell) <= 0);
+		const bittenBy = (matches: (cell: number) => boolean) =>
+			pockets.filter(cell => valueOf(core, cell) > 0 && matches(cell)).length / piece.length;
+		// A held product is whole only if it is convex: fingers may also have been taken for part of it.
+		const isGripped = pockets.length > 0.07 * piece.length || bittenBy(isFlesh) > 0.003;
+		return (hasHand && isGripped) || (hasIntruder && bittenBy(isStriking) > 0.02);
+	});
 }
 
 /** Skin of every tone has much the same hue, and chroma in step with its lightness. */

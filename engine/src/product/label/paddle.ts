@@ -18,7 +18,7 @@ let opened: Paddle | undefined;
 export async function openPaddle(): Promise<Paddle> {
 	opened ??= {
 		// These networks are too small to keep several threads busy.
-		finder: await openSession(paths.detectionPath, 2),
+		finder: await openSession(paths.detectionPath, 1),
 		reader: await openSession(paths.recognitionPath, 1),
 		alphabet: ['', ...(await readFile(paths.dictionaryPath, 'utf8')).trimEnd().split('\n'), ' '],
 	};

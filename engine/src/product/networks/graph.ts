@@ -100,7 +100,11 @@ function encodeAttribute(value: Attributes[string]): Onnx.IAttributeProto {
 }
 
 /** Opens the network that `describe` draws over the weights in a safetensors file. */
-export async function openNetwork(weightsPath: string, describe: (graph: Graph) => void): Promise<Session> {
+export async function openNetwork(
+	weightsPath: string,
+	describe: (graph: Graph) => void,
+	threads: number,
+): Promise<Session> {
 	const graph = await emptyGraph(weightsPath);
 	describe(graph);
 	// ONNX looks for weights beside the graph, and the model's own folder may be read-only.
@@ -108,7 +112,7 @@ export async function openNetwork(weightsPath: string, describe: (graph: Graph) 
 	try {
 		await symlink(weightsPath, join(dir, WEIGHTS_LINK));
 		await writeFile(join(dir, 'graph.onnx'), graph.encode());
-		return await openSession(join(dir, 'graph.onnx'));
+		return await openSession(join(dir, 'graph.onnx'), threads);
 	} finally {
 		await rm(dir, { recursive: true });
 	}
