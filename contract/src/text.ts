@@ -12,9 +12,9 @@ export function countCharacters(text: string): number {
 /** Folds line breaks and runs of spaces, and drops control and invisible characters. */
 export function tidyText(text: string): string {
 	return text
-		.normalize('NFC')
 		.replace(/[\u200B\u2060\uFEFF\u00AD\u202A-\u202E\u2066-\u2069\p{Cs}]/gu, '')
 		.replace(/[\s\p{Cc}]+/gu, ' ')
+		.normalize('NFC')
 		.trim();
 }
 

@@ -1,5 +1,5 @@
 import type { AdErrorCode } from '@adstudio/contract';
-import { type AdWork, type Engine, StageError } from '@adstudio/engine';
+import { type Engine, StageError } from '@adstudio/engine';
 import { and, eq, isNull, lt, or, type SQL } from 'drizzle-orm';
 import type { Account } from '../billing/account';
 import { withAccount } from '../billing/renewals';
@@ -85,7 +85,7 @@ export async function runJob(
 			return signal.throwIfAborted();
 		}
 		if (!(error instanceof StageError)) {
-			// eslint-disable-next-line preserve-caught-error -- the cause may quote the voice key
+			// Without its cause, which may quote the voice key.
 			throw new Error(detail);
 		}
 		context.log.warn({ adId, errorCode: error.code, detail }, 'An ad failed');

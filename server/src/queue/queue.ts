@@ -77,7 +77,7 @@ export async function openQueue(connectionString: string, log: Logger) {
 					if (!jobs[0]?.signal.aborted && !(err instanceof Error && err.name === 'AbortError')) {
 						log.error({ err, queue: name, job: jobs[0]?.id }, 'A job failed');
 					}
-					// eslint-disable-next-line preserve-caught-error -- pg-boss stores what is thrown, and it may hold users' text
+					// pg-boss stores what is thrown, and the real error may hold users' text.
 					throw new Error('See the log');
 				} finally {
 					// Takes the next job at once, where pg-boss would wait out its polling interval.
