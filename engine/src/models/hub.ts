@@ -1,12 +1,11 @@
-import { randomUUID } from 'node:crypto';
 import { createWriteStream, existsSync } from 'node:fs';
-import { mkdir, rename, rm } from 'node:fs/promises';
-import { dirname, isAbsolute, join, resolve } from 'node:path';
+import { isAbsolute, join, resolve } from 'node:path';
 import { Readable } from 'node:stream';
 import { pipeline } from 'node:stream/promises';
 import { SingleBar } from 'cli-progress';
 import pRetry, { AbortError } from 'p-retry';
 import type { EngineSettings } from '../settings';
+import { writeToCache } from './cache';
 
 type HubSettings = Pick<EngineSettings, 'MODEL_CACHE_DIR' | 'HF_ENDPOINT'>;
 
@@ -29,16 +28,11 @@ async function download(url: string, path: string, label: string): Promise<void>
 		const message = `The model hub answered ${response.status} for ${label}.`;
 		throw response.status >= 500 || response.status === 429 ? new Error(message) : new AbortError(message);
 	}
-	await mkdir(dirname(path), { recursive: true });
-	const partial = `${path}.${randomUUID()}.part`;
 	const bar = new SingleBar({ format: `Downloading ${label} {bar} {percentage}%`, noTTYOutput: true });
 	bar.start(Number(response.headers.get('content-length')), 0);
-	try {
-		const body = Readable.fromWeb(response.body).on('data', (chunk: Buffer) => bar.increment(chunk.length));
-		await pipeline(body, createWriteStream(partial));
-		await rename(partial, path);
-	} finally {
-		bar.stop();
-		await rm(partial, { force: true });
-	}
+	const body = Readable.fromWeb(response.body);
+	await writeToCache(path, partial => {
+		body.on('data', (chunk: Buffer) => bar.increment(chunk.length));
+		return pipeline(body, createWriteStream(partial));
+	}).finally(() => bar.stop());
 }

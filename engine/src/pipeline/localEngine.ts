@@ -1,13 +1,13 @@
 import { availableParallelism } from 'node:os';
 import { clamp } from '../geometry';
 import type { EngineSettings } from '../settings';
-import type { Voiceover } from '../voice/types';
-import type { AdWork, Engine, Production, Version } from '../work';
+import type { AdWork, Engine, Version } from '../work';
 import { Pool } from './pool';
-import { renderVersion } from './renderStage';
+import { encodeAhead, renderVersion } from './renderStage';
 import { type Pools, Run, stageScene } from './run';
 import { runScenesStage } from './scenesStage';
 import { runScriptStage } from './scriptStage';
+import { startRecording } from './voiceStage';
 
 export interface LocalEngine extends Engine {
 	/** Writes a contact sheet of work whose assets are in `dir`. */
@@ -16,10 +16,11 @@ export interface LocalEngine extends Engine {
 
 export function createEngine(settings: EngineSettings): LocalEngine {
 	const pools: Pools = {
-		reader: new Pool('reading', 1),
-		speaker: new Pool('speaking', 1),
-		// Each painter keeps an encoder of several threads busy. Two or three share six scenes evenly.
-		painters: new Pool('painting', clamp(availableParallelism() - 1, 2, 3)),
+		reader: new Pool('reading', 1, 4),
+		speaker: new Pool('speaking', 1, 4),
+		// Each painter keeps an encoder of several threads busy, and two or three share six scenes evenly.
+		// They give way to the voice, which is the longer job and cannot be split.
+		painters: new Pool('painting', clamp(availableParallelism() - 1, 2, 3), 14),
 	};
 	return {
 		async produce(production) {
@@ -45,7 +46,6 @@ async function runStages(run: Run): Promise<void> {
 	const { settings, pools } = run;
 	const { preview } = run.production;
 	const voice = preview || run.work.voiceover ? null : run.production.voice;
-	const isPlatformVoice = voice?.key === null;
 	pools.painters.start();
 	if (voice) {
 		pools.speaker.start();
@@ -56,8 +56,7 @@ async function runStages(run: Run): Promise<void> {
 	}
 
 	// Our own voice is free, so it speaks while the scenes are drawn. A creator's quota is spent only after them.
-	const earlySpeech = isPlatformVoice ? speak(run, voice) : undefined;
-	earlySpeech?.catch(() => undefined);
+	const earlyRecording = voice?.key === null ? startRecording(run, voice) : undefined;
 
 	const undrawn = run.work.scenes.flatMap((scene, position) => (scene.drawn ? [] : position));
 	if (undrawn.length > 0) {
@@ -65,9 +64,12 @@ async function runStages(run: Run): Promise<void> {
 		await run.stage('scenes', () => runScenesStage(run, undrawn), modelSeconds);
 	}
 
+	const ahead: Partial<Record<Version, Promise<string>[]>> = {};
 	if (voice) {
 		await run.stage('voice', async () => {
-			const voiceover = await (earlySpeech ?? speak(run, voice));
+			const recording = earlyRecording ?? startRecording(run, voice);
+			ahead.voiced = await encodeAhead(run, await recording.lines);
+			const voiceover = await recording.voiceover;
 			await run.save([voiceover.asset], work => ({ ...work, voiceover }));
 		});
 	}
@@ -76,17 +78,8 @@ async function runStages(run: Run): Promise<void> {
 	const outdated = [...versions].filter(version => !run.work.cuts[version]?.video);
 	if (outdated.length > 0 && !preview) {
 		await run.stage('render', async () => {
-			await run.fetchScenes(run.work.scenes.map((_, position) => position));
-			await Promise.all(outdated.map(version => renderVersion(run, version)));
+			await run.fetchScenes();
+			await Promise.all(outdated.map(version => renderVersion(run, version, ahead[version])));
 		});
 	}
-}
-
-async function speak(run: Run, voice: NonNullable<Production['voice']>): Promise<Voiceover> {
-	const { script, brief } = run.work;
-	if (!script) {
-		throw new Error('Speech needs a script');
-	}
-	const task = { script, funnel: brief.funnel, voice, dir: run.assets.dir, settings: run.settings };
-	return run.pools.speaker.run('makeVoiceover', task, run.signal);
 }

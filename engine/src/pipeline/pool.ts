@@ -22,6 +22,8 @@ export class Pool<Module extends Tasks<Module>> {
 	constructor(
 		private readonly module: string,
 		private readonly size: number,
+		/** How far its processes give way to others, the API above all. */
+		private readonly niceness: number,
 	) {}
 
 	/** Starts the processes, so that they load while earlier stages run. */
@@ -32,6 +34,7 @@ export class Pool<Module extends Tasks<Module>> {
 			filename: new URL(`tasks/${this.module}.ts`, import.meta.url).href,
 			minThreads: this.size,
 			maxThreads: this.size,
+			argv: [String(this.niceness)],
 			execArgv: ['--import', TYPESCRIPT_LOADER],
 			env: { ...process.env, DISABLE_SYSTEM_FONTS_LOAD: '1' },
 		}).on('error', () => undefined);
@@ -42,10 +45,15 @@ export class Pool<Module extends Tasks<Module>> {
 		name: Name,
 		input: Parameters<Module[Name]>[0],
 		signal: AbortSignal,
+		onMessage: (message: never) => void = () => undefined,
 	): Promise<Awaited<ReturnType<Module[Name]>>> {
 		signal.throwIfAborted();
 		try {
-			return await this.start().run(input, { name, signal });
+			return await this.start().run(input, {
+				name,
+				signal,
+				channel: { postMessage: message => onMessage(message as never) },
+			});
 		} catch (error) {
 			signal.throwIfAborted();
 			const sent = sentStageError.safeParse(error);

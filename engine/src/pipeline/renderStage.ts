@@ -3,9 +3,11 @@ import { join } from 'node:path';
 import { newAssetName } from '../assetName';
 import { linesOf } from '../describe';
 import { joinSegments } from '../render/join';
+import type { StagedScene } from '../render/sceneFrames';
+import type { TimedLine } from '../script/types';
 import { subtitlesOf } from '../voice/subtitles';
 import type { AdWork, Cut, Version } from '../work';
-import type { Run } from './run';
+import { forLater, type Run } from './run';
 
 function cutOf(work: AdWork, version: Version): Cut {
 	return work.cuts[version] ?? { segments: work.scenes.map(() => null), video: null, subtitles: null };
@@ -16,10 +18,17 @@ function withCut(work: AdWork, version: Version, change: Partial<Cut>): AdWork {
 }
 
 /** Encodes the segments that a version lacks, and joins them with those that it has. */
-export async function renderVersion(run: Run, version: Version): Promise<void> {
+export async function renderVersion(run: Run, version: Version, ahead: Promise<string>[] = []): Promise<void> {
 	const { dir } = run.assets;
+	async function makeSegment(position: number): Promise<string> {
+		const segment = await (ahead[position] ?? encode(run, run.staged(position, version)));
+		await run.save([segment], work =>
+			withCut(work, version, { segments: cutOf(work, version).segments.with(position, segment) }),
+		);
+		return segment;
+	}
 	const segments = await Promise.all(
-		cutOf(run.work, version).segments.map((segment, position) => segment ?? renderSegment(run, version, position)),
+		cutOf(run.work, version).segments.map((segment, position) => segment ?? makeSegment(position)),
 	);
 	const audio = (version === 'voiced' && run.work.voiceover?.asset) || null;
 	const video = newAssetName(version, 'mp4');
@@ -30,11 +39,17 @@ export async function renderVersion(run: Run, version: Version): Promise<void> {
 	await run.save([video, subtitles], work => withCut(work, version, { video, subtitles }));
 }
 
-async function renderSegment(run: Run, version: Version, position: number): Promise<string> {
-	const segment = newAssetName(`${version}-${position + 1}`, 'mp4');
-	await run.pools.painters.run('renderSegment', { scene: run.staged(position, version), segment }, run.signal);
-	await run.save([segment], work =>
-		withCut(work, version, { segments: cutOf(work, version).segments.with(position, segment) }),
-	);
+/** Starts the voiced segments while the sound is still being made. Nothing is saved until the render stage. */
+export async function encodeAhead(run: Run, lines: TimedLine[]): Promise<Promise<string>[]> {
+	await run.fetchScenes();
+	return run.work.scenes.map((_, position) => {
+		const { input, clip } = run.staged(position, 'voiced');
+		return forLater(encode(run, { input: { ...input, lines }, clip }));
+	});
+}
+
+async function encode(run: Run, scene: StagedScene): Promise<string> {
+	const segment = newAssetName(`scene-${scene.input.index}`, 'mp4');
+	await run.pools.painters.run('renderSegment', { scene, segment }, run.signal);
 	return segment;
 }

@@ -98,7 +98,7 @@ export class Run {
 	}
 
 	/** Brings in the files that drawing these scenes needs. */
-	fetchScenes(positions: number[]): Promise<void> {
+	fetchScenes(positions = this.work.scenes.map((_, position) => position)): Promise<void> {
 		const photo = this.work.product?.photo;
 		return this.fetch([photo?.asset, photo?.cutout?.asset, ...positions.map(position => this.staged(position).clip)]);
 	}
@@ -106,6 +106,12 @@ export class Run {
 	staged(position: number, version = this.version): StagedScene {
 		return stageScene(this.work, position, version, this.assets.dir);
 	}
+}
+
+/** For work started ahead of its stage: a failure is heard when that stage awaits it, or not at all. */
+export function forLater<Result>(work: Promise<Result>): Promise<Result> {
+	work.catch(() => undefined);
+	return work;
 }
 
 export function stageScene(work: AdWork, position: number, version: Version, assetDir: string): StagedScene {

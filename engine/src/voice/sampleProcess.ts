@@ -2,7 +2,7 @@
 import { getOneMessage } from 'execa';
 import { itemAt } from '../lists';
 import { engineSettingsSchema } from '../settings';
-import { writeToCache } from './cache';
+import { writeToCache } from '../models/cache';
 import { kokoroSpeaker } from './kokoro/kokoroSpeaker';
 import { masterTrack, mixTrack } from './mastering';
 import type { SampleOrder } from './samples';

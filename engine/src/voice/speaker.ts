@@ -15,6 +15,8 @@ export interface Take {
 	text: string;
 	naturalSeconds: number;
 	speak(seconds: number): Promise<Speech>;
+	/** The words' times that `speak` will give, where they are known before the sound is made. */
+	foretell?(seconds: number): TimedWord[];
 }
 
 /** Gives a take for each text, in order. */

@@ -47,6 +47,7 @@ describe('the platform voice', () => {
 		const [take] = await (await kokoroSpeaker(settings, 'af_heart', signal))(['Picture tomorrow. Just $5 ✨ today.']);
 		const seconds = take.naturalSeconds / 0.9;
 		const speech = await take.speak(seconds);
+		expect(take.foretell(seconds)).toEqual(speech.words);
 		const path = join(dir, 'line.m4a');
 		await masterTrack(mixTrack([{ speech, startSec: 1 }], 6), path, signal);
 		const sound = await measureSound(path);

@@ -71,6 +71,7 @@ export async function kokoroSpeaker(settings: EngineSettings, voiceId: VoiceId, 
 		return {
 			text,
 			naturalSeconds: heardSeconds(wanted),
+			foretell: seconds => timeWords(text, phonemes, framesFor(wanted, seconds)),
 			async speak(seconds) {
 				const frames = framesFor(wanted, seconds);
 				const shaped = await acoustics.run({

@@ -3,9 +3,10 @@ import { readFile, stat, writeFile } from 'node:fs/promises';
 import { availableParallelism } from 'node:os';
 import { z } from 'zod';
 import { clamp } from '../../geometry';
+import { writeToCache } from '../../models/cache';
 import { openSession, type Session } from '../../models/runtime';
 import type { EngineSettings } from '../../settings';
-import { cachePath, writeToCache } from '../cache';
+import { cachePath } from '../cache';
 import { kokoroFiles } from './files';
 import { extractPart, type Part, PARTS } from './graph';
 
