@@ -3,7 +3,7 @@ import type { VoiceId } from '@adstudio/contract';
 import { builtFile } from '../../builtFiles';
 import { StageError } from '../../errors';
 import { itemAt } from '../../lists';
-import { Tensor } from '../../models/runtime';
+import { floatOutput, type FloatTensor, Tensor } from '../../models/runtime';
 import type { EngineSettings } from '../../settings';
 import type { Speaker, Take } from '../speaker';
 import { spokenForms } from '../spoken/spokenForms';
@@ -23,19 +23,6 @@ const DELIVERY: Record<VoiceId, { accent: Accent; speed: number; earlyEnd: numbe
 const STYLE_SIZE = 256;
 const EDGE_TOKEN = 0;
 const STEPS_PER_FRAME = 2;
-
-interface FloatTensor {
-	data: Float32Array;
-	dims: readonly number[];
-}
-
-function output(outputs: Record<string, FloatTensor>, name: string): FloatTensor {
-	const tensor = outputs[name];
-	if (!tensor) {
-		throw new Error(`The voice model gave no ${name}`);
-	}
-	return tensor;
-}
 
 /** The part of each channel that lies between two frames. */
 function crop({ data, dims }: FloatTensor, from: number, to: number) {
@@ -66,7 +53,7 @@ export async function kokoroSpeaker(settings: EngineSettings, voiceId: VoiceId, 
 			style: new Tensor('float32', style, [1, STYLE_SIZE]),
 		};
 		const timed = await timing.run(line);
-		const counts = Array.from(output(timed, TENSORS.wantedFrames).data, count => count / speed);
+		const counts = Array.from(floatOutput(timed, TENSORS.wantedFrames).data, count => count / speed);
 		const wanted = { counts, earlyEnd };
 		return {
 			text,
@@ -76,16 +63,16 @@ export async function kokoroSpeaker(settings: EngineSettings, voiceId: VoiceId, 
 				const frames = framesFor(wanted, seconds);
 				const shaped = await acoustics.run({
 					...line,
-					[TENSORS.prosody]: output(timed, TENSORS.prosody),
+					[TENSORS.prosody]: floatOutput(timed, TENSORS.prosody),
 					[TENSORS.frames]: new Tensor('float32', frames.counts, [1, ids.length]),
 				});
 				const { from, to, leadSeconds } = soundedFrames(frames);
 				const sounded = await vocoder.run({
 					style: line.style,
-					[TENSORS.pitch]: crop(output(shaped, TENSORS.pitch), from, to),
-					[TENSORS.features]: crop(output(shaped, TENSORS.features), from, to),
+					[TENSORS.pitch]: crop(floatOutput(shaped, TENSORS.pitch), from, to),
+					[TENSORS.features]: crop(floatOutput(shaped, TENSORS.features), from, to),
 				});
-				const samples = output(sounded, 'waveform').data;
+				const samples = floatOutput(sounded, 'waveform').data;
 				return { samples, leadSeconds, words: timeWords(text, phonemes, frames) };
 			},
 		};
