@@ -19,18 +19,42 @@ const RULES: Rule[] = [
 	PERSONAL_ATTRIBUTES,
 ];
 
+/** V8 compiles a pattern once if its first text is this long, and otherwise twice. */
+const LONG_TEXT = '.'.repeat(1000);
+const compiled = new WeakSet<RegExp>();
+
+function occursIn(text: string, pattern: RegExp): boolean {
+	if (!compiled.has(pattern)) {
+		LONG_TEXT.search(pattern);
+		compiled.add(pattern);
+	}
+	return text.search(pattern) >= 0;
+}
+
+function earliestThenLongest(a: Span, b: Span): number {
+	return a.start - b.start || b.end - a.end;
+}
+
+/** Only A to Z, so that every character keeps its place. */
+function lowerCased(text: string): string {
+	return text.replace(/[A-Z]+/g, capitals => capitals.toLowerCase());
+}
+
 function matchesOf(patterns: readonly RegExp[], text: string): Span[] {
 	// `matchAll` copies its pattern, which costs more than the search that nearly always finds nothing.
 	return patterns
-		.filter(pattern => text.search(pattern) >= 0)
+		.filter(pattern => occursIn(text, pattern))
 		.flatMap(pattern => [...text.matchAll(pattern)])
 		.map(match => ({ start: match.index, end: match.index + match[0].length }))
-		.sort((a, b) => a.start - b.start || b.end - a.end);
+		.sort(earliestThenLongest);
 }
 
 function breachesOf(rule: Rule, text: string): Span[] {
-	const matches = matchesOf(rule.patterns, text);
-	const excuses = matches.length > 0 ? matchesOf(rule.innocent ?? [], text) : [];
+	const lower = lowerCased(text);
+	const matches = [...matchesOf(rule.patterns, lower), ...matchesOf(rule.casedPatterns ?? [], text)].sort(
+		earliestThenLongest,
+	);
+	const excuses = matches.length > 0 ? matchesOf(rule.innocent ?? [], lower) : [];
 	let next = 0;
 	let coveredUntil = 0;
 	return matches.filter(match => {
@@ -45,7 +69,7 @@ function breachesOf(rule: Rule, text: string): Span[] {
 
 /** The facts must make a claim of the same kind with the same figures, and hold the claim's other words. */
 function supportIn(facts: string, rule: Rule): (claim: string) => boolean {
-	const { text } = fold(facts);
+	const text = lowerCased(fold(facts).text);
 	const claims = matchesOf(rule.patterns, text).map(({ start, end }) => text.slice(start, end));
 	const figures = new Set(claims.flatMap(numbersIn));
 	const given = new Set(termsOf(text));

@@ -50,7 +50,7 @@ const DISGUISED_WORD = new RegExp(
 const SPACED_LETTERS = /(?<![a-z0-9'])[a-z]([ .\-_*/])(?:[a-z]\1){1,40}[a-z](?![a-z0-9'])/gi;
 const SPELLINGS: [RegExp, string][] = [
 	[/(?<=link[ .\-_]{1,3})[i1!][ .\-_]?n(?=[ .\-_]{1,3}(?:bio|my|our))/gi, 'in'],
-	[/\bg(?:ua|au|a|u)r{1,2}[ae]n?t(?:ee?|ie)(?=[ds]\b)|\bg(?:au|a|u)r{1,2}[ae]ntee\b/gi, 'guarantee'],
+	[/\bg(?:ua|au|a|u)r{1,2}[ae]n?t(?:ee?|ie)(?=[ds]\b)|\bg(?:au|a|u)r{1,2}[ae]ntee\b|\bguar{1,2}entee\b/gi, 'guarantee'],
 	[/(?<![\d.,])1[ \-_]?[0o][ \-_]?[0o](?= ?(?:%|per ?cent))/gi, '100'],
 ];
 

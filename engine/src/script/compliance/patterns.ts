@@ -18,17 +18,21 @@ function expand(source: string): string {
 		.replaceAll('<END>', String.raw`(?=\x20?(?:[.!?,:;")]|$))`);
 }
 
-/** Matches whole words only, in any case. */
-export function phrase(source: string): RegExp {
-	return new RegExp(`(?<![a-z0-9])(?:${expand(source)})(?![a-z0-9])`, 'gi');
+function wholeWords(source: string): string {
+	return `(?<![a-z0-9])(?:${expand(source)})(?![a-z0-9])`;
 }
 
-/** A tag for writing one pattern a line. */
+/** Matches whole words only, in any case. */
+export function phrase(source: string): RegExp {
+	return new RegExp(wholeWords(source), 'gi');
+}
+
+/** A tag for writing one pattern a line, for lower-case text: patterns that ignore case compile far more slowly. */
 export function phrases(strings: TemplateStringsArray, ...parts: string[]): RegExp[] {
 	return String.raw(strings, ...parts)
 		.trim()
 		.split(/\s*\n\s*/)
-		.map(phrase);
+		.map(line => new RegExp(wholeWords(line), 'g'));
 }
 
 /** A tag for a group of alternatives, separated by bars or line breaks. */

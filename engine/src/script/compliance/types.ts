@@ -9,7 +9,10 @@ export interface Finding {
 /** One kind of fault. */
 export interface Rule {
 	name: RuleName;
+	/** Matched against the text in lower case. */
 	patterns: RegExp[];
+	/** Matched against the text with its capitals. */
+	casedPatterns?: RegExp[];
 	/** Look-alikes: a match that lies wholly inside one of these is let go. */
 	innocent?: RegExp[];
 	/** The claim is allowed when the creator's own facts make it. */
