@@ -1,4 +1,6 @@
+import type { Box } from '../geometry';
 import { itemAt } from '../lists';
+import type { Point } from './boxes';
 import { type Field, regionsOf, cellCentre, cellsOf, boxOfCells } from './field';
 
 /** What a silhouette says of the product. */
@@ -11,6 +13,8 @@ export interface Shape {
 }
 
 const BANDS = 20;
+/** About seven degrees. A pack that leans more would rest on a corner. */
+const MAX_TILT = 0.12;
 
 export function shapeOf(silhouette: Field): Shape {
 	const [piece = []] = regionsOf(silhouette);
@@ -24,7 +28,12 @@ export function shapeOf(silhouette: Field): Shape {
 	return {
 		tallness: box.height / box.width,
 		form: formOf(widths, piece.length / (box.width * box.height)),
-		balances: balances(silhouette),
+		balances:
+			balances(silhouette) &&
+			tiltOf(
+				piece.map(cell => cellCentre(silhouette, cell)),
+				box,
+			) < MAX_TILT,
 	};
 }
 
@@ -42,6 +51,15 @@ function formOf(widths: number[], fullness: number): Shape['form'] {
 		return 'irregular';
 	}
 	return Math.min(width(2), width(3)) < 0.75 ? 'necked' : 'straight';
+}
+
+/** How far the body's middle line runs sideways for each step down. */
+function tiltOf(points: Point[], box: Box): number {
+	const middleAt = (share: number) => {
+		const band = points.filter(({ y }) => Math.abs((y - box.y) / box.height - share) < 0.1);
+		return band.reduce((sum, { x }) => sum + x, 0) / band.length;
+	};
+	return Math.abs(middleAt(0.3) - middleAt(0.7)) / (0.4 * box.height);
 }
 
 function balances(silhouette: Field): boolean {

@@ -59,6 +59,14 @@ describe('doubtAbout', () => {
 		expect(doubtAbout(evidenceOf((x, y) => pack(x, y) && !brush(x, y), { attention }))).toBe('covered');
 	});
 
+	it('doubts a fragment that has come loose', () => {
+		expect(doubtAbout(evidenceOf((x, y) => pack(x, y) || box(130, 20, 150, 40)(x, y)))).toBe('unclear');
+	});
+
+	it('doubts a base that grass has notched', () => {
+		expect(doubtAbout(evidenceOf((x, y) => pack(x, y) && !(y > 138 && x % 8 < 2)))).toBe('unclear');
+	});
+
 	it('doubts a mask that leaves much of the subject out', () => {
 		expect(doubtAbout(evidenceOf(box(50, 80, 120, 150), { subject: share(pack) }))).toBe('crowded');
 	});

@@ -94,6 +94,7 @@ describe('shapeOf', () => {
 	it('lets a box stand, but not a thing on a thin stem or one that leans', () => {
 		expect(shape(80, 120, () => true).balances).toBe(true);
 		expect(shape(100, 120, (x, y) => y < 40 || box(45, 0, 55, 120)(x, y)).balances).toBe(false);
+		expect(shape(90, 200, (x, y) => Math.abs(x + 0.2 * y - 65) < 25).balances).toBe(false);
 		expect(shape(120, 100, (x, y) => Math.abs(x + y - 110) < 20).balances).toBe(false);
 	});
 });

@@ -7,6 +7,7 @@ import {
 	fieldOf,
 	filterField,
 	hullOf,
+	isOnBorder,
 	mapField,
 	maskOf,
 	regionsOf,
@@ -14,7 +15,7 @@ import {
 	valueOf,
 } from '../field';
 import { oklchOf, type Picture, pixelOf, type Rgb } from '../picture';
-import { MAX_PIECES } from './refine';
+import { MAX_PIECES, piecesOf } from './refine';
 import { stabilityOf } from './segmenter';
 
 /** Why a cut-out is not used. */
@@ -37,6 +38,7 @@ export interface Evidence {
 
 const MIN_STABILITY = 0.92;
 const MIN_SUPPORT = 0.7;
+const MAX_NOTCHES = 3;
 const MAX_MISSED = 0.12;
 /** The share of a piece's width or height that may rest on the frame: a cord may leave the picture. */
 const MAX_CONTACT = 0.25;
@@ -44,7 +46,7 @@ const MAX_CONTACT = 0.25;
 /** The first reason not to trust the mask, or null. */
 export function doubtAbout(evidence: Evidence): Doubt | null {
 	const { logits, subject, support, blur } = evidence;
-	const pieces = regionsOf(logits);
+	const pieces = piecesOf(logits);
 	const near = filterField(logits, blur, Math.max);
 	const salient = cellsOf(mapField(subject, value => value - 0.45));
 	if (pieces.some(piece => isCutOff(piece, evidence))) {
@@ -59,7 +61,20 @@ export function doubtAbout(evidence: Evidence): Doubt | null {
 	if (salient.length > 0 && shareInside(near, salient) < 1 - MAX_MISSED) {
 		return 'crowded';
 	}
-	return stabilityOf(logits) < MIN_STABILITY || support < MIN_SUPPORT ? 'unclear' : null;
+	// A small piece on its own is seldom a second product, and often the end of a severed strap or arm.
+	const hasFragment = pieces.some(piece => piece.length < 0.08 * pieces.flat().length);
+	const isVague = stabilityOf(logits) < MIN_STABILITY || support < MIN_SUPPORT;
+	return hasFragment || isVague || isRagged(pieces, logits) ? 'unclear' : null;
+}
+
+/** Grass or a rug in front of a solid product leaves a row of narrow notches in its outline. */
+function isRagged(pieces: number[][], logits: Field): boolean {
+	return pieces.some(piece => {
+		const closed = filterField(filterField(maskOf(logits, piece), 2, Math.max), 2, Math.min);
+		const gaps = regionsOf(mapField(closed, (value, cell) => Number(value > 0 && valueOf(logits, cell) <= 0)));
+		const notches = gaps.filter(gap => gap.length >= 5 && !gap.some(cell => isOnBorder(logits, cell)));
+		return notches.length > MAX_NOTCHES && piece.length > 0.93 * hullOf(logits, piece).length;
+	});
 }
 
 function isCutOff(piece: number[], { logits, frame, hasPlainBackdrop }: Evidence): boolean {

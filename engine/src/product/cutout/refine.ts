@@ -3,6 +3,7 @@ import {
 	cellsOf,
 	type Field,
 	fieldOf,
+	filterField,
 	holesOf,
 	mapField,
 	meanOver,
@@ -23,8 +24,8 @@ export function unionOf(masks: Field[]): Field {
 
 /** Asks again for each piece, now by its exact box, and averages the answers that agree with it. */
 export async function refineMask(segment: Segmenter, rough: Field): Promise<Field> {
-	const logits = tidy(rough);
-	const pieces = regionsOf(logits);
+	const logits = tidy(rough, -1);
+	const pieces = piecesOf(logits);
 	if (pieces.length === 0 || pieces.length > MAX_PIECES) {
 		return logits;
 	}
@@ -36,20 +37,30 @@ export async function refineMask(segment: Segmenter, rough: Field): Promise<Fiel
 		const votes = [logits, ...answers.map(answer => answer.logits)];
 		refined.push(fieldOf(MASK_GRID, cell => votes.reduce((sum, vote) => sum + valueOf(vote, cell), 0) / votes.length));
 	}
-	return tidy(mapField(unionOf(refined), value => value + LEAN));
+	return tidy(
+		mapField(unionOf(refined), value => value + LEAN),
+		0,
+	);
 }
 
-/** Drops specks, and closes every hole but those that the model is sure of, such as a handle's. */
-function tidy(logits: Field): Field {
+/** Drops stray specks, and closes every hole that is tiny or not below `holeLevel`, as a handle's is. */
+function tidy(logits: Field, holeLevel: number): Field {
 	const area = cellsOf(logits).length;
 	const tidied = mapField(logits, value => value);
-	const specks = regionsOf(logits).filter(region => region.length < 0.02 * area);
-	for (const cell of specks.flat()) {
+	// A wire is thinner than a cell and comes as a row of specks, so specks are judged with their neighbours.
+	const clusters = regionsOf(filterField(logits, 1, Math.max));
+	for (const cell of clusters.filter(cluster => cluster.length < 0.03 * area).flat()) {
 		tidied.values[cell] = -SURE;
 	}
-	const flaws = holesOf(tidied).filter(hole => hole.length < 0.001 * area || meanOver(logits, hole) > -1);
+	const flaws = holesOf(tidied).filter(hole => hole.length < 0.001 * area || meanOver(logits, hole) > holeLevel);
 	for (const cell of flaws.flat()) {
 		tidied.values[cell] = SURE;
 	}
 	return tidied;
+}
+
+/** The separate things in a mask, largest first, without the specks that lie beside them. */
+export function piecesOf(logits: Field): number[][] {
+	const least = 0.02 * cellsOf(logits).length;
+	return regionsOf(logits).filter(region => region.length >= least);
 }
