@@ -9,7 +9,8 @@ export const RAW_FRAMES = [
 	...['-r', String(FRAMES_PER_SECOND), '-i', 'pipe:0'],
 ];
 
-export const BT709_TAGS = '-colorspace bt709 -color_primaries bt709 -color_trc bt709 -color_range tv'.split(' ');
+/** Set on the frames. As output options, newer ffmpeg would take the frames for BT.601 and shift their colours. */
+const BT709_TAGS = ['-vf', 'setparams=colorspace=bt709:color_primaries=bt709:color_trc=bt709:range=tv'];
 
 /** `stitchable` gives every segment the same headers, so that they can be joined without encoding again. */
 export const SEGMENT_ENCODING = [

@@ -14,9 +14,10 @@ const H264 = '-c:v libx264 -preset ultrafast';
 const HEVC = '-c:v libx265 -preset ultrafast -x265-params log-level=none -tag:v hvc1';
 const BT709 = ['scale=out_color_matrix=bt709,format=yuv420p', '-colorspace bt709'];
 
-function hdr(transfer) {
-	const convert = `format=gbrp,zscale=tin=bt709:pin=bt709:t=${transfer}:p=bt2020:m=bt2020nc:r=tv:npl=203`;
-	return [`${convert},format=yuv420p10le`, `-colorspace bt2020nc -color_primaries bt2020 -color_trc ${transfer}`];
+function tagged(transfer, primaries) {
+	const matrix = primaries === 'bt2020' ? 'bt2020nc' : 'bt709';
+	const tags = `setparams=colorspace=${matrix}:color_primaries=${primaries}:color_trc=${transfer}`;
+	return [`scale=out_color_matrix=${matrix},format=yuv420p10le,${tags}`, `-colorspace ${matrix}`];
 }
 
 async function ffmpeg(args, name) {
@@ -27,11 +28,20 @@ async function ffmpeg(args, name) {
 /** Orange over blue, with a tone and a location, stored turned by `turn` as a phone stores it. */
 async function film(
 	name,
-	{ size = '180x320', rate = 30, seconds = 8, codec = H264, colour = BT709, turn = '', rotate = 0 },
+	{
+		size = '180x320',
+		rate = 30,
+		seconds = 8,
+		codec = H264,
+		colour = BT709,
+		turn = '',
+		rotate = 0,
+		halves = [TOP, BOTTOM],
+	},
 ) {
 	const half = rgb =>
 		`color=0x${Buffer.from(rgb).toString('hex')}:s=${size}:r=${rate}:d=${seconds},format=rgb24,crop=iw:ih/2`;
-	const graph = `${half(TOP)}[a];${half(BOTTOM)}[b];[a][b]vstack,${turn}${colour[0]};sine=d=${seconds}`;
+	const graph = `${half(halves[0])}[a];${half(halves[1])}[b];[a][b]vstack,${turn}${colour[0]};sine=d=${seconds}`;
 	const plain = await ffmpeg(`-filter_complex ${graph} ${codec} ${colour[1]}`, `plain-${name}`);
 	const file = await ffmpeg(`-i ${plain} -c copy -metadata location=+48.8577+002.2950/ -movflags +faststart`, name);
 	// Written into the track header directly, because ffmpeg's option for it differs between versions.
@@ -62,9 +72,15 @@ describe('a clip fills a scene, upright and in its own colours', () => {
 		expect(stdout).not.toMatch(/codec_type=audio|48\.8577/);
 	});
 
-	test.each(['arib-std-b67', 'smpte2084'])('HDR with the %s curve', async transfer => {
+	// The two colours as zimg encodes them in each form, with white at 203 nits.
+	test.each([
+		['arib-std-b67', 'bt2020', [147, 85, 49], [79, 105, 151]],
+		['smpte2084', 'bt2020', [122, 90, 64], [87, 101, 124]],
+		['bt709', 'smpte432', [186, 88, 55], [66, 118, 175]],
+	])('the %s curve with %s primaries', async (transfer, primaries, ...halves) => {
 		const stored = join(dir, `stored-${transfer}.mp4`);
-		await prepareClip(await film(`${transfer}.mov`, { seconds: 2, codec: HEVC, colour: hdr(transfer) }), stored);
+		const colour = tagged(transfer, primaries);
+		await prepareClip(await film(`${transfer}.mov`, { seconds: 2, codec: HEVC, colour, halves }), stored);
 		const frames = clipFrames(stored, 100, 1);
 		const { value: frame } = await frames.next();
 		await frames.return();

@@ -97,7 +97,7 @@ test('joined segments keep their order, their colours and an even frame rate', a
 	const frameNumbers = stdout.split('\n').map(time => Math.round(parseFloat(time) * 3000) / 100);
 	expect(frameNumbers.sort((a, b) => a - b)).toEqual([...Array(400).keys()]);
 	const filter = 'trim=start_frame=199:end_frame=201,format=rgb24,crop=1:1';
-	const decode = ['-i', video, '-vf', filter, '-vsync', 'passthrough', '-f', 'rawvideo', '-'];
+	const decode = ['-i', video, '-vf', filter, '-fps_mode', 'passthrough', '-f', 'rawvideo', '-'];
 	const pixels = (await execa('ffmpeg', decode, { encoding: 'buffer', stripFinalNewline: false })).stdout;
 	expect(colourError([...pixels], colours.flat())).toBeLessThan(5);
 });
