@@ -11,6 +11,8 @@ import type { Size } from '../geometry';
 export const MODEL_STILL: Size = { width: 720, height: 1280 };
 const POLL_MS = 2000;
 const REQUEST_MS = 60_000;
+/** About half a minute in all, so that a short outage does not throw away many minutes of the model's work. */
+const BACK_OFF = { limit: 7, backoffLimit: 15_000 };
 const NEGATIVE_PROMPT = 'text, letters, logo, label, packaging, product, watermark';
 
 const jobSchema = z.object({ id: z.string(), status: z.string(), error: z.unknown().optional() });
@@ -25,7 +27,8 @@ export class VideoModel {
 		private readonly signal: AbortSignal,
 	) {
 		// Only reads are retried: a repeated POST could start a second job.
-		this.http = ky.create({ signal, timeout: REQUEST_MS, retry: { limit: 4, methods: ['get'], retryOnTimeout: true } });
+		const retry = { ...BACK_OFF, methods: ['get'], retryOnTimeout: true };
+		this.http = ky.create({ signal, timeout: REQUEST_MS, retry });
 	}
 
 	async start(still: string, prompt: string, seed: number): Promise<string> {

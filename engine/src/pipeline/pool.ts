@@ -7,8 +7,18 @@ import { StageError } from '../errors';
 
 const TYPESCRIPT_LOADER = pathToFileURL(createRequire(import.meta.url).resolve('tsx')).href;
 
-/** An error loses its class on the way back from a child. */
-const sentStageError = z.object({ name: z.literal('StageError'), code: adErrorCodeSchema, message: z.string() });
+const sentError = z.object({ name: z.string(), message: z.string(), stack: z.string(), code: z.unknown().optional() });
+
+/** An error comes back from a child as a plain object, which a log would print as nothing. */
+function revive(error: unknown): unknown {
+	const sent = sentError.safeParse(error).data;
+	if (!sent) {
+		return error;
+	}
+	const cause = Object.assign(new Error(sent.message), { stack: sent.stack });
+	const code = adErrorCodeSchema.safeParse(sent.code).data;
+	return sent.name === 'StageError' && code ? new StageError(code, sent.message, { cause }) : cause;
+}
 
 type Tasks<Module> = { [Name in keyof Module]: (input: never) => unknown };
 
@@ -56,8 +66,7 @@ export class Pool<Module extends Tasks<Module>> {
 			});
 		} catch (error) {
 			signal.throwIfAborted();
-			const sent = sentStageError.safeParse(error);
-			throw sent.success ? new StageError(sent.data.code, sent.data.message, { cause: error }) : error;
+			throw revive(error);
 		}
 	}
 

@@ -1,4 +1,7 @@
 import './childProcess';
+import { readProduct as read } from '../../product/readProduct';
+import { writeScript as write } from '../../script/writeScript';
+import { keepingCauses } from './causes';
 
-export { readProduct } from '../../product/readProduct';
-export { writeScript } from '../../script/writeScript';
+export const readProduct = keepingCauses(read);
+export const writeScript = keepingCauses(write);
