@@ -33,6 +33,21 @@ describe('screenInput', () => {
 		expect(subjectFor('Gel', reference).reference).toBe(left);
 	});
 
+	it.each([
+		'Heel Balm',
+		'Treatment Room Towel',
+		'Anti-Slip Mat',
+		'Best Friend Bracelet',
+		'No. 5',
+		'Dr. Martens',
+		'Blackhead Remover',
+		'UV Cure Nail Lamp',
+		"World's Best Dad Mug",
+		'Everlasting Flowers',
+	])('keeps the ordinary name "%s"', name => {
+		expect(subjectFor(name)).toMatchObject({ displayName: name, notices: [] });
+	});
+
 	it("keeps clean text, and the creator's own offers and ratings, with no notice", () => {
 		const reference = 'Rated 4.8 stars. 20% off until Friday (was $30). Crème brûlée scent ☕';
 		expect(subjectFor("Dr. Fern's Candle", reference)).toMatchObject({

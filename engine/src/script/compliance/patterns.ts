@@ -5,6 +5,8 @@
  */
 // Up to three would do, but V8 unrolls so short a repeat, which makes the rules slow to compile.
 const JOINER = String.raw`[\x20\-_*/"|+#~^=]{0,4}`;
+/** An open slot starts a word of its own, or "the best" and any word would match "the bestiary". */
+const BEFORE_ANY_WORD = /(?<=[a-z)]) (?=\[a-z\]\{|\(\?!)/g;
 
 function wordsBetween(count: string): string {
 	return String.raw`(?:'[a-z]{1,2})?\b(?:[\x20,"\-]{1,3}[\w'%$&]{1,20}(?:[.,]\d{1,3}%?)?){0,${count}}?(?![a-z0-9]),?`;
@@ -13,6 +15,7 @@ function wordsBetween(count: string): string {
 function expand(source: string): string {
 	return source
 		.replace(/ ~(\d)/g, (_, count: string) => wordsBetween(count))
+		.replace(BEFORE_ANY_WORD, '(?!(?<=[a-z])[a-z]) ')
 		.replaceAll(' ', () => JOINER)
 		.replaceAll('<START>', String.raw`(?<=^|[.!?,:;"]\x20?)`)
 		.replaceAll('<END>', String.raw`(?=\x20?(?:[.!?,:;")]|$))`);

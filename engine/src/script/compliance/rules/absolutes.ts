@@ -61,7 +61,7 @@ export const ABSOLUTES: Rule = {
 		(?:perfect|flawless|works?|effective|right) ~2 (?:for|on) (?:every single|literally (?:every|any)|absolutely (?:every|any))[a-z]{0,5}
 		(?:removes?|eliminates?|kills?|erases?|gets?|lifts?) every (?:last|single) [a-z]{3,12}
 		(?:success|results?|satisfaction) (?:is |are )?(?:certain|assured|promised|inevitable|a (?:sure thing|certainty|given))
-		we promise|(?:sure|certain|bound|promised) to (?:work|transform|fix|succeed|(?:get|see) ~1 results)
+		we promise|(?:sure|certain|bound|promised) to (?:keep you|last|work|transform|fix|succeed|(?:get|see) ~1 results)
 		(?:will|it'll) (?:definitely|always|certainly) (?:work|fix|stay|look|keep)
 		(?:never|won't) ~3 (?:leak|break|fade|rust|crack|fail)s? ~1 (?:again|ever|no matter)
 		(?:zero|no) chance (?:of|it|that)|(?:total|complete|absolute) (?:protection|effectiveness|perfection)
@@ -69,7 +69,7 @@ export const ABSOLUTES: Rule = {
 		top (?:brand|choice|pick) (?:in|on|for)|(?:world|planet)'?s [a-z]{3,12}est
 		(?:nothing|none|no (?:other ~2|one else|brand|rival|competitor)) (?:else )?(?:even )?(?:comes close|compares|beats (?:it|this|ours)|can (?:beat|match|compete|compare|touch)|works (?:better|like|as)|is better|does it better)
 		(?:better|faster|stronger|softer|longer|cheaper) than (?:any|every|all|anything)(?: other| else)?
-		(?:beats|outperforms|outlasts) (?:any|every|all|them all|everything)
+		(?:beats|outperforms?|outlasts?) (?:any|every|all|them all|everything)
 		the only ~3 (?:you(?:'ll| will)? ever need|that (?:actually |really |truly )?works|in the world)
 		the last ~3 you(?:'ll| will) ever
 		miracles?|miraculous(?:ly)?|works? (?:like )?(?:magic|wonders|a charm)|magically|life changing
@@ -79,13 +79,13 @@ export const ABSOLUTES: Rule = {
 		never (?:have|need|worry|buy|lose|deal|suffer|struggle) ~5 again
 		impossible to (?:break|spill|scratch|tear|damage|destroy|pick|cut|crack|lose|beat|stain|burn|rip|ruin|mess up|get wrong)
 		fool proof|fail proof|sure fire|indestructible|un(?:break|pick|scratch|spill|kill|tear|sink|stain)able|infallible
-		without fail|(?:no|without|zero) exceptions?|everlasting
+		without fail|(?:no|without|zero) exceptions?|everlasting (?:results?|shine|colou?r|freshness|protection|battery|youth)
 		always (?:works|delivers|wins)
 		(?:works?|effective|results?|delivers?|perfect(?:ly)?|flawless) ~3 (?:every (?:single )?time|all the time|no matter what)
 		(?:works?|effective|safe|results?|perfect) (?:for|on) (?:absolutely |literally )?(?:(?:every|any) (?:one|body)(?! (?:who|with|on your))|all<END>|(?:every|all|any) (?:single )?(?:skin|hair|body|age|stain|person)s?)
 		(?:fits|suits|flatters) (?:absolutely |literally )?every (?:one|body)<END>
 		every (?:one|body) (?:will )?(?:sees?|gets?) results
-		(?:lasts?|lasting|stays?|holds?|sticks?|protects?|seals?|gone|rid of|keeps?|works?|removes?|ends?|stops?|eliminates?|banish(?:es)?|erases?|goodbye|sharp|fresh|shiny) ~3 (?:for ever|for good<END>|for life<END>|once and for all|for eternity|for the rest of your life|(?:till|until) the end of time)
+		(?:lasts?|lasting|stays?|holds?|sticks?|protects?|seals?|gone|rid of|keeps?|works?|removes?|ends?|stops?|eliminates?|banish(?:es)?|erases?|goodbye|sharp|fresh|shiny) ~3 (?:for ever|for good<END>|for life<END>|once and for all|for eternity|eternally|indefinitely|for the rest of your life|(?:till|until) the end of time)
 		lasts? (?:you )?a life time
 		permanently|permanent (?:${BODY_RESULT}|solution|hair removal|change|effects?|end)
 		(?:results?|effects?) (?:are|is) (?:permanent|instant|immediate|certain|assured)
@@ -112,7 +112,7 @@ export const ABSOLUTES: Rule = {
 		in a (?:class|league) of its own
 		the top [a-z]{3,14} (?=in |on |of )${EVERYWHERE}|${SUPERLATIVE}\. (?:[a-z]{2,14}\. ){1,2}ever
 		(?:no|zero|without) (?:flaws|defects|failures|downsides)
-		(?:never|not ever) (?:going to |gonna |will |once |ever )?${FAILS}
+		(?:never|not ever|cannot) (?:going to |gonna |will |once |ever )?${FAILS}
 		(?:not (?:one|a single)|no|nothing) ~2 (?:will|can) ever
 		nothing (?:gets|can get|slips) (?:past|through|by) (?:it|this|these|our)
 		will never ~5 again|never (?:scrub|iron|shave|sharpen|replace|clean|wash|charge|wax|pay) ~4 again
@@ -130,6 +130,8 @@ export const ABSOLUTES: Rule = {
 		every (?:stain|spot|mark|odou?r|mess) ~3 every (?:single )?time<END>
 		(?:perfect|right|ideal) [a-z]{3,14} for every (?:sleeper|body|skin|person|face|single [a-z]{3,12})
 		you(?:'ll| will) always (?:wake|sleep|look|feel|get)
+		(?:works?|results?) for every (?:one|body) who (?:tries|uses|buys)|nothing (?:else )?(?:quite )?like (?:it|this|ours) ${EVERYWHERE}
+		(?:zero|0) (?:${PERCENT} )?(?:germs|bacteria|failure)|never lets? (?:a|one|any) (?:single )?[a-z]{3,10} (?:through|in|out|escape)
 	`,
 	innocent: phrases`
 		(?:(?:is|are|it's|they're|just|meet|get) )?(?:the )?best (?:friends?|mates?|man|buds?|parts?|bits?|seat|of (?:both|you|friends)|days?|nights?|mornings?|moments?|time|ideas?|plans?|things? about|kind of|version|self|life|way to (?:start|end|spend)|stories|conversations?|walks?|trips?|weekends?|evenings?|views?|hours?|sips?|bites?|news|excuses?|reasons?|company|feeling|surprises?|habits?|routines?|memories|seats|place|way|gifts? are|sundays?|kept)(?: ~5 ${EVERYWHERE})?

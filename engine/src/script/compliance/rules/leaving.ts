@@ -122,7 +122,7 @@ export const OFF_PLATFORM: Rule = {
 		(?:${SHOPPING}|pick up|pay|try|look for|ask for|spot) ~6 (?:at|from|in|to) ${OTHER_SHOP}
 		(?:instead of|rather than|don't|do not|skip) (?:order|buy|shopp?|check|pay)(?:ing)? (?:it |out )?(?:here|on tiktok|in the app)
 		[a-z0-9._]{1,40}\x20?(?:@|[(\[]at[)\]]|\x20at\x20)\x20?(?:gmail|yahoo|outlook|hotmail|icloud)
-		qr codes?|scan (?:the|this|our) (?:qr|code|barcode)|scan to (?:shop|buy|order)|app store|play store|google play
+		qr(?: codes?)?|scan (?:the|this|our) (?:qr|code|barcode)|scan to (?:shop|buy|order)|app store|play store|google play
 		(?:download|install) (?:the|our|my) ~1 app
 		(?:join|sign up (?:for|to)|subscribe to) (?:our|my|the) ~1 (?:newsletter|(?:mailing|e mail) list|channel|server)
 		(?:leave|close|exit) (?:tiktok|the app) (?:and|to)|(?:open|in|into) your browser
@@ -142,6 +142,7 @@ export const OFF_PLATFORM: Rule = {
 		(?:phone|call|text|e mail|dm|fax) (?:in )?(?:your |us your )?orders?
 		(?:external|third party) (?:store|shop|site|link|checkout)|stockists?
 		(?:visit|find|see|shop with) us online|${GO_TO} (?:any|your local|the nearest) (?:boots|target|branch|${OTHER_SHOP})
+		(?:call|text|dial|ring) (?:the|this) number|order ~4 by (?:mail|post)|(?:tap|click) (?:my|our) (?:name|avatar|picture|handle) ~3 ${LINK}
 	`,
 	innocent: phrases`
 		(?:inspired by|from|in|through|on|over|to) the amazon(?! (?:store|shop|app|listing|page|site))

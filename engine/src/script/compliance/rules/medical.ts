@@ -41,6 +41,7 @@ const SYMPTOM = oneOf`
 	allergic reactions?
 	coughing|(?:winter|stomach|seasonal|tummy) bugs?|fractures|cystic [a-z]{3,8}
 	(?:cuts|nicks),? (?:and )?(?:scrapes|grazes)|sprains|pinkeye
+	bleeding|getting ill|receding hairline|curved spine|bad posture
 `;
 const ACTS_ON = oneOf`
 	treat(?:s|ed|ing|ments?)?|prevent(?:s|ed|ing|ion)?|reliev(?:e|es|ed|ing)|relief|eas(?:e|es|ed|ing)|alleviat(?:e|es|ing)
@@ -64,6 +65,7 @@ const ACTS_ON = oneOf`
 	closes(?! over)|quiets|fills in|never ~2 (?:get|have|catch)
 	(?:shuts?|dials?|tones?) down|(?:levels?|evens?) out|disinfects?|sterili[sz]es?|hold(?:s|ing)? back|wash(?:es)? away
 	rids?|improv(?:e|es|ing)
+	straightens?
 `;
 const GOES_AWAY = oneOf`
 	gone|vanish(?:es|ed)?|disappear(?:s|ed)?|(?:go|goes|went|melts?|melted|fades?) away|clear(?:s|ed)(?: up)?|stopped
@@ -93,7 +95,7 @@ const MEDICINE = oneOf`
 	inhalers?
 	insulin|ibuprofen|advil|tylenol|aspirin|statins?|steroids?|ozempic|wegovy|botox|fillers|adderall|xanax|viagra|accutane
 	chemo(?:therapy)?|surgery|therapy|therapist|doctor|dentist|dermatologist|chiropractor|vet|cpap|vaccines?|face lift
-	physio|ambien|prozac|metformin|rogaine|minoxidil|antacids|laxatives|injections|hearing aids?
+	physio|ambien|prozac|metformin|rogaine|minoxidil|antacids|laxatives|injections|(?:allergy|flu|insulin) shots?|hearing aids?
 	(?:heart|sleeping|allergy|water) tablets
 `;
 const BODY_WEIGHT = oneOf`weight|fat|pounds|lbs?|kilos?|kgs?|kilograms|inches|(?:dress|pant|jean)s? sizes?|love handles|flab|calories|(?:a|one|two) stone(?! (?:in|into|on|from))`;
@@ -150,7 +152,7 @@ export const MEDICAL_CLAIMS: Rule = {
 		(?:adds?|extends?) ~2 (?:years to your life|life span)|live longer
 		(?:medical|health) (?:benefits|conditions?|breakthrough)|better (?:blood|digestion|circulation|eyesight)
 		(?:(?:it|this|that|which) treats|(?:helps?|to|will|can|that) treat|treating|treatment for) (?:your |the )?(?:[a-z]{3,12}\x20)?${BODY_PART}(?! (?:to|like|right|well|kindly|gently))
-		(?:protects?|strengthens?|repairs?|rebuilds?|restores?|cleanses?|good for|supports?) (?:your |a healthy )(?:heart|lungs|brain|bones|joints|gut|blood|cells)
+		(?:clears?|protects?|strengthens?|repairs?|rebuilds?|restores?|cleanses?|good for|supports?) (?:your |a healthy )(?:heart|lungs|brain|bones|joints|gut|blood|cells)
 		(?:heart|gut|brain|joint) healthy|(?:keeps?|makes?) you (?:healthy|well<END>|thin|slim|skinny)
 		(?:stops?|stopped|won't|never|no longer|no more|doesn't) (?:hurt(?:s|ing)?|ach(?:e|es|ing)|throb(?:s|bing)?|itching|coughing|snor(?:e|ing))(?! (?:to|the|your (?:wallet|floor)))
 		(?:less|zero|no|without|out of) pain
@@ -210,6 +212,8 @@ export const MEDICAL_CLAIMS: Rule = {
 		(?:you|you'll be|wake up|be|feel|i'm|i am) ${NUMBER} (?:pounds|lbs?|kilos?|kgs?|sizes?) (?:lighter|smaller|thinner|down)
 		from (?:a )?size ${NUMBER} (?:down )?to ~3 in (?:a|${NUMBER}|just)
 		(?:you|kids|child|children) (?:to )?grow ~2 taller|(?:eat|snack) less(?= without|<END>)
+		${SYMPTOM} (?:out of|from) your (?:${BODY_PART}|calves)|(?:lose|ditch|shed|banish) (?:the|your|that) ${FIGURE}(?! (?:band|belt|strap|pack|bag))
+		(?:brings? on|induces?) labou?r|(?:new|more) hair (?:on|in|growth)|(?:gives?|gets?) you (?:abs|a six pack)|${NUMBER} years younger
 	`,
 	innocent: phrases`
 		(?:cured|curing) (?!(?:my|your|her|his)\b)(?:[a-z]{2,12},?\x20){0,2}${CURED_GOODS}

@@ -47,7 +47,7 @@ const SCARCITY = phrases`
 	(?:last|final) (?:${NUMBER}|few) (?:units|pairs|pieces|in stock|left|in the warehouse|available|remaining)
 	down to (?:the|our) last (?:${NUMBER} units|few)|<START>(?:\d{1,4}|few) left
 	(?:low|limited) (?:in |on )?(?:stock|supply|supplies|quantit(?:y|ies)|inventory|availability|edition|run|batch|drop|release)
-	(?:stocks?|supplies|inventory|quantities)(?:'s| is| are)? (?:very )?(?:running |getting )?(?:[a-z]{3,12}ly |very |so )?(?:low|limited|out(?! on)|dwindling|exhausted|scarce|tight)
+	(?:stocks?|supplies|inventory|quantities)(?:'s| is| are)? (?:very )?(?:running |getting )?(?:[a-z]{3,12}ly |very |so |almost )?(?:low|limited|out(?! on)|dwindling|gone|exhausted|scarce|tight)
 	(?:almost|nearly) (?:sold out|out of stock)|<START>(?:hurry,? )?(?:it's |they're |we're )?(?:almost|nearly) gone
 	(?:back in|out of) stock|(?:just |finally )restocked|(?:no|won't|never|not) (?:be )?restock(?:s|ed|ing)?
 	(?:we|they) (?:only (?:made|have)|(?:made|have) (?:only|just)) ${NUMBER}|(?:almost|nearly) none left

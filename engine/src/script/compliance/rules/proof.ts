@@ -20,7 +20,7 @@ const ENDORSE = oneOf`
 	recommend(?:s|ed)?|approv(?:e|es|ed)|endors(?:e|es|ed)|swears? by|trust(?:s|ed)?|agrees?|prefer(?:s|red)?|backed|tested
 	developed|formulated|prescribed?|loved?|raves?|raving|favou?rite|choice|picks?|confirm(?:s|ed)?|verified|obsessed
 	can't (?:stop|get enough|live without)|adore|rely on|stand by|vouch|insist|praised?|rate|choose
-	ranks?|ranked|backs? (?:it|this|these)|helped (?:design|develop|create|make)|signed off
+	suggests? (?:it|this|these)|depend on|ranks?|ranked|backs? (?:it|this|these)|helped (?:design|develop|create|make)|signed off
 	hands? (?:it|this|these|them) out
 	gives? (?:it|this|these) ~1 (?:thumbs up|nod|full marks|top marks)|(?:use|wear|buy|own)s? (?:it|this|these|ours)
 `;
@@ -72,6 +72,7 @@ const RATINGS = proof(
 		(?:${BUYERS}|judges) ~1 (?:gave|give|rated?|scored?) ~2 (?:(?:full|top) marks|highly|${NUMBER} stars)
 		${NUMBER} (?:five|5) stars? [a-z]{3,12}s
 		trust pilot|on yelp|rated (?:excellent|outstanding|highly|a\+)|(?:ranked|rated|listed) (?:in|among) the top
+		(?:earned|scored|got) a perfect (?:ten|10|five|5)
 	`,
 	phrases`(?:with|has|of|and|count) (?:five|5) stars<END>|rated (?:at |to |for )?${NUMBER} (?:watts?|w|volts?|lumens|degrees|kg|lbs?|pounds|amps?|hours|liters?)|(?:sizes?|ages?) \d{1,2}/\d{1,2}`,
 );
@@ -100,7 +101,7 @@ const POPULARITY = proof(
 		(?:cult|fan|customer|crowd) (?:favou?rite|classic|following)|viral|trending|tiktok made me buy
 		(?:tiktok|internet) famous|broke the internet
 		(?:all over|blowing up|taking over) (?:on )?(?:tiktok|the internet|your fyp)
-		${CROWD} (?:of )?(?:[a-z]{3,12}\x20)?[a-z]{3,14}s (?:have |has |now |already |just ){0,2}(?:owns?|use|wear|trust|love|choose|chose|bought|ordered|switched|swear|rely|tried|agree|recommend|sleep on|cook with|drink|start their|can't be wrong|made the switch)
+		${CROWD} (?:of )?(?:[a-z]{3,12}\x20)?[a-z]{3,14}s (?:have |has |now |already |just ){0,2}(?:owns?|use|wear|trust|depend|love|choose|chose|bought|ordered|switched|swear|rely|tried|agree|recommend|sleep on|cook with|drink|start their|can't be wrong|made the switch)
 		${NUMBER} (?:[a-z]{3,8} )?(?:sold|orders) (?:every|each|a|per|this|last|in|so far|today|already)
 		${NUMBER} (?:people|others|shoppers) (?:are (?:viewing|looking|watching)|(?:just )?(?:bought|ordered)|have (?:this|it) in)
 		most ~1 (?:customers|buyers) (?:come back|reorder|buy)
@@ -175,6 +176,8 @@ const ENDORSEMENTS = proof(
 		(?:won|wins|took|awarded|earned) (?:gold|silver|bronze|first (?:place|prize)|top honou?rs)
 		${NUMBER} time ~1 (?:champion|winner)|(?:finalist|shortlisted|nominated|nominee) (?:for|in|at)
 		official [a-z]{3,14} ~1 of (?:the )?(?:${INSTITUTION}|(?:[a-z]{2,12} ){0,2}(?:league|team|marathon|cup|open|games|fc))
+		[a-z]{3,14}(?:ers|ors|ists|ects|ians) (?:all )?(?:recommend|endorse|swear by) (?:it|this|these|our)|${EXPERT}s are (?:all )?(?:wearing|using|buying|switching)
+		(?:featured|seen|appeared) on the cover|made the cover of
 	`,
 	phrases`
 		(?:film|movie|food|book) reviewers?|(?:for|budding|young|little|junior) scientists
@@ -215,6 +218,7 @@ const TESTIMONIALS = proof(
 	i(?:'ve| have) (?:had|owned) (?:mine|it|this|these|them)|i(?:'m| am) (?:obsessed|hooked|never going back)
 	i (?:can't|cannot) (?:live|sleep|imagine ~1) without
 	(?:notes|messages|letters|e mails|feedback|praise|love) from ~1 (?:buyers|customers|users|shoppers)
+	i (?:use|wear|take|drink) (?:it|this|these|mine) (?:every|daily|all|nightly)
 `,
 	phrases`your (?:own )?(?:customers|clients|buyers|fans) ~4 (?:${ENDORSE}|notice|see|say|coming back)`,
 );
