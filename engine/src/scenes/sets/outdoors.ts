@@ -1,7 +1,8 @@
 import { itemAt } from '../../lists';
 import type { Random } from '../../random';
-import { downwards, fillBox, glow, oval, type Pen, polygon } from '../paint/brush';
+import { blended, downwards, fillBox, glow, oval, type Pen, polygon } from '../paint/brush';
 import { fade, mix } from '../paint/colour';
+
 import { reaching } from '../paint/finish';
 import { FLOOR_Y, STAGE, TYPE_ZONE_BOTTOM } from '../zones';
 import { grass } from './flora';
@@ -34,8 +35,10 @@ function paintGround(pen: Pen, sky: Sky, ground: Ground, lightX: number): void {
 		[STAGE_BOTTOM, mix(sky.land, itemAt(sky.bands, 1), 0.2)],
 	]);
 	fillBox(pen, band(GROUND_TOP), surface);
-	glow(pen, lightX, GROUND_TOP, 620, itemAt(sky.bands, 3), gloss * 0.6, 0.6);
-	glow(pen, lightX, GROUND_TOP, 200, sky.sun, gloss * 0.55, 1.9);
+	blended(pen, 'source-atop', () => {
+		glow(pen, lightX, GROUND_TOP, 620, itemAt(sky.bands, 3), gloss * 0.6, 0.6);
+		glow(pen, lightX, GROUND_TOP, 200, sky.sun, gloss * 0.55, 1.9);
+	});
 }
 
 /** What lies at the person's feet, and so shows that they are moving. */
@@ -97,7 +100,9 @@ export function outdoorSet(name: LandscapeName, sky: Sky, colourway: Colourway, 
 	});
 	const land = [
 		...planes({ sky, make, lightX: sunX, softness: 0 }),
-		make.still('ground', 0.5, band(GROUND_TOP), { grain: GRAIN }, pen => paintGround(pen, sky, ground, sunX)),
+		make.still('ground', 0.5, band(GROUND_TOP - 30), { grain: GRAIN, blur: 3 }, pen =>
+			paintGround(pen, sky, ground, sunX),
+		),
 		make.strip('verge', 1, band(1480), { blur: 2 }, (pen, random) => paintVerge(pen, random, sky, ground)),
 	];
 	const wild = ground === 'grass' || ground === 'rock' || ground === 'road';

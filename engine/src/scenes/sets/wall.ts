@@ -2,7 +2,7 @@ import type { Random } from '../../random';
 import { across, at, blended, downwards, field, fillBox, glow, oval, type Pen } from '../paint/brush';
 import { polygon, roughNoise, slab, smoothStep } from '../paint/brush';
 import { channelsOf, fade, mix } from '../paint/colour';
-import { type Inks, reaching } from '../paint/finish';
+import { type Inks, isLightGround, reaching } from '../paint/finish';
 import { FLOOR_Y, STAGE } from '../zones';
 import { frond, stem, twig } from './flora';
 import { band, dust, GRAIN, type LayerMaker, layerMaker, STAGE_BOTTOM } from './layers';
@@ -30,7 +30,7 @@ const PATCH_TOP = 665;
 
 /** How much lighter (above 0) or darker (below 0) the wall is at a point, given rough noise. */
 const SURFACES = {
-	plaster: (noise, x, y) => noise(x / 260, y / 260) * 0.06,
+	plaster: (noise, x, y) => noise(x / 420, y / 420) * 0.03,
 	drape: (noise, x, y) => Math.sin(x / 21 + noise(x / 330, y / 2600) * 5) * 0.2 + noise(x / 200, y / 4000) * 0.14,
 	fluted: (_noise, x) => Math.sin((((x + 1000) % 60) / 60) * 2.7 + 0.3) * 0.3 - 0.22,
 	satin: (noise, x, y) => Math.sin((x * 0.6 + y) / 95 + noise(x / 1500, y / 1500) * 6) * 0.24,
@@ -140,6 +140,7 @@ function leafShadows(make: LayerMaker, { leaves, tones, light }: WallDesign, lig
 export function wallSet(design: WallDesign, { seed, lightX, headlineBottom }: SetOptions): StageSet {
 	const { tones, light, leaves, surface } = design;
 	const inks = reaching(tones.inks, headlineBottom);
+	const pale = isLightGround(inks);
 	const make = layerMaker([design, seed, lightX], inks);
 	const behind = [
 		make.still('wall', 0.6, STAGE, { grain: GRAIN }, (pen, random) => paintWall(pen, random, design, lightX)),
@@ -158,6 +159,6 @@ export function wallSet(design: WallDesign, { seed, lightX, headlineBottom }: Se
 		before: [],
 		inks,
 		lighting: { dark: tones.dark, mid: tones.wall, light: tones.lit },
-		person: { as: 'shadow', colour: mix(tones.wall, tones.dark, light === 'glow' ? 0.9 : 0.72) },
+		person: { as: 'shadow', colour: pale ? mix(tones.dark, inks.text, 0.6) : mix(tones.wall, tones.dark, 0.95) },
 	};
 }

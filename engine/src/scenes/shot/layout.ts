@@ -13,7 +13,7 @@ const GAP = 22;
 const UNCAPTIONED_EXTRA = { wide: 60, narrow: 210 };
 const FRAME_MARGIN = 40;
 const PAIRED_WIDTH = 600;
-const PERSON_WIDTH = 470;
+const RIGHT_LEAST_SIZE = 0.82;
 const LOWEST_BASE = { paired: 1500, hero: 1540, closeUp: 1760, macro: 1900 };
 /** Type goes in a column beside a tall product only if that leaves both of them large. */
 const COLUMN: Box = { ...HEADLINE_BOX, x: 510, width: 450 };
@@ -145,14 +145,14 @@ export function layOut(request: LayoutRequest): Layout {
 		const above = option(stacked, true, { ...leftHalf, bottom: CUE_BOX.y - GAP });
 		const beside = option(stacked, false, {
 			...rightHalf,
-			left: paired ? PERSON_WIDTH - 30 : CUE_BOX.x + CUE_BOX.width + GAP,
+			...(!paired && { left: CUE_BOX.x + CUE_BOX.width + GAP }),
 		});
 		return above.product.scale > beside.product.scale ? above : beside;
 	}
-	const right = option(stacked, false, rightHalf);
-	// The rail can push a wide label to the middle, where the person would have no room.
-	const staysRight = !request.productLeft && (!paired || right.product.box.x >= PERSON_WIDTH);
-	const plain = staysRight ? right : option(stacked, true, leftHalf);
+	const left = option(stacked, true, leftHalf);
+	const right = option(stacked, false, { ...rightHalf, ...(paired && { gravity: 1 }) });
+	// On the right, the rail can cost a wide label too much of its size.
+	const plain = request.productLeft || right.product.scale < left.product.scale * RIGHT_LEAST_SIZE ? left : right;
 	const column = option(setType(request, COLUMN), true, {
 		top: HEADLINE_BOX.y + GAP,
 		right: COLUMN.x - GAP,

@@ -20,6 +20,8 @@ const ENTRANCE_SECONDS = 0.36;
 const ROW_DELAY_SECONDS = 0.05;
 const HIT = 0.07;
 
+const DISCLOSURE_WIDTH = 240;
+const SMALLEST_WORDMARK = 24;
 const CUE_OUTLINE = 5;
 const OUTLINE = '#0b0b0e';
 
@@ -67,6 +69,18 @@ export function disclosureDraw(inks: Inks): Draw {
 		{ color: inks.text },
 		DISCLOSURE_BOX,
 	);
+}
+
+/** With no photo to show, the product's name signs every frame, across from the disclosure. */
+export function wordmarkDraws(name: string, inks: Inks): Draw[] {
+	const { x, y, width, height } = DISCLOSURE_BOX;
+	const { rows } = fitText(
+		name,
+		{ face: 'caption' },
+		{ width: width - DISCLOSURE_WIDTH, height, maxSize: 36, maxRows: 1 },
+	);
+	const legible = rows.filter(row => row.size >= SMALLEST_WORDMARK);
+	return legible.map(row => rowDraw(row, { color: inks.text }, { x: x + width - row.width, y }));
 }
 
 /** The inks of type over a clip. Even a white clip is dark enough under the scrim. */

@@ -1,6 +1,7 @@
 import { type Box, clamp } from '../../geometry';
 import { type Draw, FRAME } from '../../render/frame';
 import { type ActionLayout, actionLayout, figureDraw, type FigureLook, type Point } from '../figure';
+import { isLightGround } from '../paint/finish';
 import { isRoom, isWindowed } from '../sets';
 import type { StageSet } from '../sets/types';
 import { needsFloor } from '../story/setups';
@@ -107,18 +108,21 @@ export function stagePerson(shot: Shot, layout: Layout, set: StageSet, ledgeY: n
 		facing,
 		height: Math.round(size * MEASURE),
 		color: set.person.colour,
-		blur: shadow || ledgeY ? 3.5 : 2,
+		blur: shadow ? 4 : ledgeY ? 3.5 : 2.5,
 	};
+	// The wall's texture and light show through a shadow.
+	const opacity = shadow ? (isLightGround(set.inks) ? 0.66 : 0.82) : 1;
 	const look = shadow ? plain : { ...plain, rim: { color: set.lighting.light, from: facing } as const };
 	return {
 		speed: actionLayout(person, action, look).groundSpeed * (framing === 'close' ? 0.5 : 1),
 		draws(camera) {
 			if (framing === 'procession') {
-				return PROCESSION.map(({ x, late }) =>
-					seenAt(figureDraw(person, action, camera.seconds - late, look, { ...anchor, x: anchor.x + x }), 0.7, camera),
+				const draws = PROCESSION.map(({ x, late }) =>
+					figureDraw(person, action, camera.seconds - late, look, { ...anchor, x: anchor.x + x }),
 				);
+				return draws.map(draw => seenAt({ ...draw, opacity }, 0.7, camera));
 			}
-			const draws = [figureDraw(person, action, camera.seconds, look, anchor)];
+			const draws = [{ ...figureDraw(person, action, camera.seconds, look, anchor), opacity }];
 			if (hasFloor(shot) && !ledgeY && anchor.y < FRAME.height) {
 				const cast = figureDraw(person, action, camera.seconds, { ...plain, blur: 12, flipped: true }, anchor);
 				draws.unshift({ ...cast, height: cast.height * 0.55, opacity: 0.5 });

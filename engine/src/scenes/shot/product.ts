@@ -147,7 +147,7 @@ export function stageProduct(staging: ProductStaging): (camera: Camera) => Draw[
 	return camera => {
 		const { seconds, progress, pan, jolt } = camera;
 		const slide = Math.tanh(pan / 50) * (PRODUCT_PLAY - 1);
-		const scale = 1 - PUSH * (1 - progress) - 0.05 * jolt;
+		const scale = 1 - PUSH * (1 - progress) - (standing ? 0.05 : 0.16) * jolt;
 		const bob = standing ? 0 : Math.sin(seconds * 1.9) * (PRODUCT_PLAY - 2);
 		const pivot = standing ? { x: centre.x, y: box.y + box.height } : centre;
 		const moved = (draw: Draw) => shifted(scaledAbout(draw, pivot, scale), slide, bob);

@@ -12,7 +12,7 @@ import type { SceneInput } from '../types';
 import { cameraAt, layerDraws } from './camera';
 import { layOut, type Layout } from './layout';
 import { LEDGE_DEPTH } from './ledge';
-import { cueDraws, disclosureDraw, headlineDraws, scrimDraw, scrimInks } from './lettering';
+import { cueDraws, disclosureDraw, headlineDraws, scrimDraw, scrimInks, wordmarkDraws } from './lettering';
 import { personX, showsFloor, stagePerson } from './person';
 import { stageProduct, type Support } from './product';
 import { type Subject, subjectOf } from './subject';
@@ -97,16 +97,18 @@ export function shotFilm(shot: Shot, input: SceneInput): Film {
 			? stageProduct({ ...staging, subject, placement: layout.product })
 			: () => [];
 
+	const signature = [disclosureDraw(inks), ...(subject ? [] : wordmarkDraws(input.script.displayName, inks))];
+
 	function lettering(seconds: number): Draw[] {
 		const showing = titles.findLastIndex(title => title.startSec <= seconds + 1e-6);
 		const title = titles[showing];
 		const { captions: box, align } = layout;
 		const typography = { ...direction.typography, align };
 		// Captions keep to this shot's lines, though a cut may come a moment before or after its line.
-		const shown = voiced && title ? `${title.lead} ${title.punch}` : undefined;
+		const shown = title ? `${title.lead} ${title.punch}` : undefined;
 		const spoken = shot.lines.map(position => itemAt(lines, position));
 		return [
-			disclosureDraw(inks),
+			...signature,
 			...(title ? headlineDraws(title, itemAt(layout.headlines, showing), typography, inks, seconds) : []),
 			...(box ? captionDraws({ lines: spoken, seconds, box, voiced, accent, align, shown }) : []),
 			...(cue ? cueDraws(cue, accent, seconds) : []),

@@ -90,7 +90,7 @@ export function subjectOf(photo: ProductPhoto): Subject {
 		height: crop.height + 2 * border,
 		crop,
 		border,
-		stands: false,
+		stands: true,
 		...labelIn(photo, subject, box => ({ ...box, x: box.x - crop.x + border, y: box.y - crop.y + border })),
 		maxScale: MAX_ENLARGEMENT,
 	};

@@ -4,7 +4,8 @@ import { estimateSeconds } from '../../script/planning';
 import type { DraftLine, TimedLine } from '../../script/types';
 
 const SHORTEST_SECONDS = 1.25;
-const LONGEST_SECONDS = 3.3;
+const LONGEST_SECONDS = 3.1;
+const PAUSE_SECONDS = 0.5;
 /** A cut this near to the edge of a scene moves onto it, so that a new take leaves no sliver of the old one. */
 const SNAP_SECONDS = 0.3;
 /** The picture changes just before the first word, as editors cut. */
@@ -58,7 +59,10 @@ export function cutIntoSpans(script: readonly DraftLine[], timed: readonly Timed
 		const current = spans.at(-1);
 		const seconds = estimateSeconds(line.text);
 		const soFar = current?.weight ?? 0;
-		const joins = soFar < SHORTEST_SECONDS && soFar + seconds <= LONGEST_SECONDS && !line.roles.includes('loopBack');
+		const joins =
+			soFar < SHORTEST_SECONDS &&
+			soFar + seconds <= LONGEST_SECONDS - PAUSE_SECONDS &&
+			!line.roles.includes('loopBack');
 		if (current && !current.half && joins && current.beat === line.beat) {
 			current.lines.push(position);
 			current.weight += seconds;

@@ -122,7 +122,7 @@ const USUAL_BUYER: Partial<Record<ProductKind, 'woman'>> = { makeup: 'woman', ha
 
 const OPENINGS: readonly Opening[] = ['shadow', 'procession', 'profile', 'window', 'world'];
 const STRONG_CHROMA = 0.075;
-const DARK_PRODUCT = 0.42;
+const DARK_PRODUCT = 0.36;
 const PALE_PRODUCT = 0.68;
 
 /** The list, starting `steps` items further on. */
@@ -170,8 +170,8 @@ export function wallTones(colourway: Colourway, highKey: boolean, soft: boolean)
 		const inks = { text: shade, accent: mix(deep, shade, 0.45), ground: pale };
 		return {
 			dark: deep,
-			wall: mix(pale, vivid, soft ? 0.08 : 0.26),
-			lit: mix(lit, '#ffffff', 0.6),
+			wall: mix(pale, vivid, soft ? 0.2 : 0.3),
+			lit: mix(lit, '#ffffff', soft ? 0.3 : 0.55),
 			inks,
 		};
 	}

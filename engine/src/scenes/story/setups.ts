@@ -57,7 +57,8 @@ const close = (action: ActionName) => ({ action, framing: 'close' }) as const;
 export function setupsOf(direction: Direction, actions: RitualActions) {
 	const { main, second, highKey, secondHighKey, world, surfaces, windows, leaves, turn } = direction;
 	const [ritual] = actions.becomes;
-	const other = (position: number) => nth(actions.becomes.slice(1), position + turn);
+	const stays = actions.becomes.slice(1).filter(action => !describeAction(action).travels);
+	const other = (position: number) => nth(stays.length > 0 ? stays : actions.becomes, position + turn);
 	const signature = CROWDED.includes(ritual) ? actions.becomes[1] : ritual;
 	const heading = actions.becomes.find(action => describeAction(action).travels) ?? 'stride';
 	const compact = actions.becomes.find(action => suitsCloseShot(direction, action)) ?? 'walk';
@@ -74,9 +75,8 @@ export function setupsOf(direction: Direction, actions: RitualActions) {
 	function living(position: number, action: ActionName): Pick<Setup, 'set' | 'person'> {
 		return { set: place(position, action), person: whole(action) };
 	}
-	function cold(position: number, floor: boolean): SetDesign {
-		const light = nth(['blinds', 'panes', 'doorway'] as const, position + turn);
-		return wall(main, false, { tones: direction.cold, light: floor || light !== 'doorway' ? light : 'blinds', floor });
+	function cold(floor: boolean): SetDesign {
+		return wall(main, false, { tones: direction.cold, light: nth(['blinds', 'panes'] as const, turn), floor });
 	}
 	function sunlit(position: number, colourway: Colourway, pale: boolean, design: Partial<WallDesign> = {}): SetDesign {
 		return wall(colourway, pale, { light: nth(windows, position), floor: true, ...design });
@@ -95,8 +95,8 @@ export function setupsOf(direction: Direction, actions: RitualActions) {
 	const hook = openings[direction.opening];
 	return {
 		hook,
-		today: { set: cold(0, true), person: whole(actions.today), product: null },
-		todayClose: { set: cold(0, false), person: close(actions.today), product: null },
+		today: { set: cold(true), person: whole(actions.today), product: null },
+		todayClose: { set: cold(false), person: close(actions.today), product: null },
 		arrival: {
 			set: sunlit(0, second, false, { leaves }),
 			person: whole(actions.turn),
@@ -138,6 +138,7 @@ export function setupsOf(direction: Direction, actions: RitualActions) {
 		threshold: { set: sunlit(1, main, false), person: whole(heading), product: 'paired', on: 'corner' },
 		farewell: { ...living(3, other(1)), product: 'paired', on: 'ledge', swapped: true },
 		arrived: { ...living(1, ritual), product: null },
+		resolve: { set: lens(1, main), person: close(compact), product: 'paired', swapped: true },
 		homecoming: { ...living(direction.opening === 'world' ? 2 : 0, signature), product: 'paired', on: 'ledge' },
 		call: {
 			set: sunlit(2, second, secondHighKey, { leaves }),

@@ -26,7 +26,7 @@ const MOMENTS: Record<BeatName, Moment[]> = {
 	'Open-Loop': ['arrival', 'reveal', 'wonder'],
 	'Vision Reframe': ['world', 'worldClose', 'elsewhere', 'further'],
 	'Trust Stack': ['stillLife', 'detail', 'portrait', 'wonder'],
-	Urgency: ['threshold', 'farewell', 'arrived', 'call', 'wonder'],
+	Urgency: ['threshold', 'farewell', 'arrived', 'resolve', 'portrait'],
 	'Hard Identity CTA': ['homecoming', 'call', 'elsewhere'],
 };
 
@@ -53,7 +53,12 @@ function adapted(setup: Setup, span: Span, { product, script }: SceneInput, dire
 	const actions = RITUAL_ACTIONS[script.buyer.ritual];
 	if (!product.photo) {
 		const framing = isCloseUp(setup) ? 'close' : 'whole';
-		return { ...setup, product: null, person: setup.person ?? { action: nth(actions.becomes, span.order), framing } };
+		const person = setup.person ?? { action: nth(actions.becomes, span.order), framing };
+		return {
+			...setup,
+			product: null,
+			person: setup.person?.framing === 'procession' ? { ...setup.person, framing } : person,
+		};
 	}
 	const { width, height, maxScale } = subjectOf(product.photo);
 	const triggers = hasTrigger(span, script);

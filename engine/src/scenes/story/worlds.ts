@@ -43,7 +43,7 @@ export const WORLDS: Record<Ritual, World> = {
 	earlyRiser: world('playful', ['meadow', 'coast', 'waterfront'], MORNING, ['desert', 'forest'], FRESH),
 	runner: world('bold', ['road', 'waterfront', 'mountains'], MORNING, ['forest', 'desert'], FIERY),
 	lifter: world('bold', ['gym', 'downtown'], MORNING, ['warehouse', 'towers'], FIERY),
-	boxer: world('bold', ['ring', 'waterfront', 'gym'], EVENING, ['warehouse', 'towers'], FIERY),
+	boxer: world('bold', ['ring', 'waterfront', 'gym', 'downtown'], EVENING, ['warehouse', 'towers'], FIERY),
 	yoga: world('gentle', ['loft', 'coast', 'mountains'], MORNING, ['forest', 'home'], SOFT),
 	hiker: world('bold', ['mountains', 'forest'], WILD, ['forest', 'desert'], HOMELY),
 	cityWalker: world('elegant', ['street', 'downtown', 'waterfront'], EVENING, ['square', 'arcade'], RICH),

@@ -1,4 +1,5 @@
 import { createCanvas, type SKRSContext2D } from '@napi-rs/canvas';
+import { LRUCache } from 'lru-cache';
 import type { Box, Size } from '../../geometry';
 import type { Draw, Picture } from '../../render/frame';
 import type { Face } from './faces';
@@ -46,20 +47,38 @@ function setFont(context: SKRSContext2D, text: string, style: TextStyle, size: n
 	return drawable.text;
 }
 
-export function measureRow(text: string, style: TextStyle, size: number): TextRow {
+function measure(text: string, style: TextStyle): Omit<TextRow, 'size'> {
 	const drawn = setFont(ruler, text, style, MEASURING_SIZE);
-	const row = { face: style.face, tracking: style.tracking, text: drawn, size };
+	const row = { face: style.face, tracking: style.tracking, text: drawn };
 	if (!drawn) {
 		return { ...row, width: 0, height: 0, ascent: 0, overhang: 0 };
 	}
 	const ink = ruler.measureText(drawn);
-	const scale = size / MEASURING_SIZE;
 	const overhang = Math.max(0, ink.actualBoundingBoxLeft);
 	return {
 		...row,
-		width: (overhang + Math.max(ink.width, ink.actualBoundingBoxRight)) * scale,
-		height: (ink.actualBoundingBoxAscent + ink.actualBoundingBoxDescent) * scale,
-		ascent: ink.actualBoundingBoxAscent * scale,
+		width: overhang + Math.max(ink.width, ink.actualBoundingBoxRight),
+		height: ink.actualBoundingBoxAscent + ink.actualBoundingBoxDescent,
+		ascent: ink.actualBoundingBoxAscent,
+		overhang,
+	};
+}
+
+// Fitting tries the same words at many sizes, and one measurement serves them all.
+const measured = new LRUCache<string, Omit<TextRow, 'size'>>({ max: 5000 });
+
+export function measureRow(text: string, style: TextStyle, size: number): TextRow {
+	const key = [style.face, style.tracking, text].join();
+	const row = measured.get(key) ?? measure(text, style);
+	measured.set(key, row);
+	const scale = size / MEASURING_SIZE;
+	const { width, height, ascent, overhang } = row;
+	return {
+		...row,
+		size,
+		width: width * scale,
+		height: height * scale,
+		ascent: ascent * scale,
 		overhang: overhang * scale,
 	};
 }

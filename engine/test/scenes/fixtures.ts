@@ -1,0 +1,100 @@
+import { join } from 'node:path';
+import { beatRanges, SCENE_SECONDS } from '@adstudio/contract';
+import sharp from 'sharp';
+import { sceneFilm } from '../../src/scenes';
+import { sceneShots } from '../../src/scenes/story/storyboard';
+import { spreadWords } from '../../src/script/planning';
+import { briefFor, NO_PHOTO } from '../script/fixtures';
+
+const LINES = [
+	[0.08, 'Not a morning person?', 'hook', 'morning person'],
+	[3.0, 'Two alarms, one sock, and you are already late for everything.', '', 'already late'],
+	[7.1, 'This bottle, tagged below, is half the secret.', 'trigger microLoop', 'half the secret'],
+	[10.1, 'The other half? Give me twenty seconds.', 'openLoop', 'twenty seconds'],
+	[13.1, 'Curtains open, the street still quiet.', '', 'still quiet'],
+	[16.0, 'And here is the part you will like.', 'microLoop', ''],
+	[18.9, 'You are first outside, and you like it.', '', 'first outside'],
+	[22.2, 'See it closer in the tag.', 'trigger', ''],
+	[24.4, 'But first, listen.', 'microLoop', ''],
+	[25.8, 'The cap twists. Orange catches the light.', '', 'the light'],
+	[29.1, 'The alarm is already set.', '', 'already set'],
+	[31.2, 'That other half?', 'microLoop', ''],
+	[32.7, 'Shoes on before the first sip.', 'payoff', 'Shoes on'],
+	[35.2, 'Be first outside.', 'cta', 'first outside'],
+	[36.8, 'Tap the product tag.', 'cta trigger', ''],
+	[38.4, 'Good morning, morning person.', 'loopBack', 'morning person'],
+] as const;
+
+export const SCENES = [1, 2, 3, 4, 5, 6];
+export const PRODUCT_COLOURS = { left: [214, 92, 30], right: [30, 90, 200] };
+
+/** A bottle-shaped product whose left and right halves differ, so that mirroring would show. */
+export async function writeProduct(dir) {
+	const [left, right] = Object.values(PRODUCT_COLOURS).map(colour => `rgb(${colour})`);
+	const halves = `<rect width="150" height="900" fill="${left}"/><rect x="150" width="150" height="900" fill="${right}"/>`;
+	const svg = (width, height, body) =>
+		sharp(Buffer.from(`<svg xmlns="http://www.w3.org/2000/svg" width="${width}" height="${height}">${body}</svg>`));
+	await svg(300, 900, halves).toFile(join(dir, 'cutout.png'));
+	const photo = `<rect width="1000" height="1200" fill="#ccc"/><g transform="translate(350 150)">${halves}</g>`;
+	await svg(1000, 1200, photo).toFile(join(dir, 'photo.png'));
+}
+
+const BOX = { x: 350, y: 150, width: 300, height: 900 };
+export const PRODUCT = {
+	...NO_PHOTO,
+	colorway: ['orange', 'blue'],
+	packaging: 'bottle',
+	labelText: 'SUNUP',
+	palette: [{ hex: '#d65c1e', share: 1 }],
+	photo: {
+		asset: 'photo.png',
+		width: 1000,
+		height: 1200,
+		subject: BOX,
+		cutout: { asset: 'cutout.png', width: 300, height: 900, box: BOX, standsUpright: true },
+		label: [{ text: 'SUNUP', confidence: 0.99, box: { x: 380, y: 520, width: 240, height: 90 } }],
+	},
+};
+export const UNCUT_PRODUCT = { ...PRODUCT, photo: { ...PRODUCT.photo, cutout: null } };
+
+/** The six scenes' inputs. `delay` stands for speech that comes later than planned. */
+export function adInputs({ ritual = 'earlyRiser', funnel = 'TOF', seed = 1, delay = 0, gender = null, ...rest } = {}) {
+	const lines = LINES.map(([start, text, roles, punch], position) => {
+		const startSec = start + (position ? delay : 0);
+		const endSec = (LINES[position + 1]?.[0] ?? 39.9) - 0.15;
+		return {
+			beat: beatRanges(funnel).findLast(beat => beat.startSec <= start).name,
+			text,
+			roles: roles.split(' ').filter(Boolean),
+			headline: punch ? { lead: '', punch } : null,
+			shorter: [],
+			startSec,
+			endSec,
+			words: spreadWords(text, startSec, endSec),
+		};
+	});
+	const buyer = { identity: 'the morning person', ritual, gender, age: null, pet: null };
+	const script = { buyer, lines, kind: 'drinks', displayName: 'Sunup', notices: [] };
+	const brief = { ...briefFor('Sunup'), funnel, seed };
+	const common = { brief, product: PRODUCT, script, take: 0, lines, voiced: true, assetDir: '', layers: 'all' };
+	return SCENES.map(index => ({ ...common, index, ...rest }));
+}
+
+export function adFilm(inputs) {
+	const films = inputs.map(sceneFilm);
+	return seconds => films[Math.floor(seconds / SCENE_SECONDS)](seconds);
+}
+
+/** Each shot once, though it may show in two scenes. */
+export function adShots(inputs) {
+	return [...new Map(inputs.flatMap(sceneShots).map(shot => [shot.startSec, shot])).values()];
+}
+
+/** The draws whose picture is of a kind, such as `product`, `figure` or `text`. */
+export function drawsOf(kind, draws) {
+	return draws.filter(draw => draw.picture.key.replace(/^\[+"/, '').startsWith(`${kind}"`));
+}
+
+export function textsOf(draws) {
+	return drawsOf('text', draws).map(draw => JSON.parse(draw.picture.key)[1]);
+}

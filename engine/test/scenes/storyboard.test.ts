@@ -1,0 +1,135 @@
+import { AD_SECONDS, SCENE_SECONDS } from '@adstudio/contract';
+import { describe, expect, it } from 'vitest';
+import { describeScene, sceneFilm } from '../../src/scenes';
+import { RITUAL_ACTIONS } from '../../src/scenes/figure';
+import { directAd } from '../../src/scenes/story/direction';
+import { sceneShots } from '../../src/scenes/story/storyboard';
+import { lettersOf } from '../../src/scenes/type';
+import { RITUALS } from '../../src/script/rituals';
+import { NO_PHOTO } from '../script/fixtures';
+import { adFilm, adInputs, adShots, drawsOf, textsOf } from './fixtures';
+
+const FUNNELS = ['TOF', 'MOF', 'BOF'];
+const TIMES = Array.from({ length: 80 }, (_, step) => step / 2 + 0.2);
+const LAST_FRAME = AD_SECONDS - 1 / 30;
+
+describe('the storyboard', () => {
+	it.each(Object.keys(RITUALS).map((ritual, position) => [ritual, FUNNELS[position % 3], position]))(
+		'takes one %s (%s) from today to who they become, in at least four scenes',
+		(ritual, funnel, seed) => {
+			const inputs = adInputs({ ritual, funnel, seed });
+			const shots = adShots(inputs);
+			const actionsOf = beat => shots.filter(shot => shot.beat === beat).map(shot => shot.person?.action);
+			expect(actionsOf('Identify')).toContain(RITUAL_ACTIONS[ritual].today);
+			expect(actionsOf('Vision Reframe')).toContain(RITUAL_ACTIONS[ritual].becomes[0]);
+			expect(inputs.filter(input => sceneShots(input).some(shot => shot.person)).length).toBeGreaterThanOrEqual(4);
+			expect(new Set(shots.map(shot => JSON.stringify(shot.direction.person))).size).toBe(1);
+		},
+	);
+
+	it.each(FUNNELS)('fills a %s ad with short shots that cut where a line or a phrase starts', funnel => {
+		const inputs = adInputs({ funnel });
+		const shots = adShots(inputs);
+		expect(shots.map(shot => shot.startSec)).toEqual([0, ...shots.slice(0, -1).map(shot => shot.endSec)]);
+		for (const shot of shots) {
+			const line = inputs[0].lines[shot.lines[0]];
+			const starts = shot.half === 'second' ? line.words.map(word => word.startSec) : [line.startSec];
+			expect(Math.min(...starts.map(start => Math.abs(start - shot.startSec)))).toBeLessThanOrEqual(0.3);
+			expect(shot.endSec - shot.startSec).toBeGreaterThan(0.8);
+			expect(shot.endSec - shot.startSec).toBeLessThan(3.8);
+		}
+	});
+
+	it('casts the audience that the brief names, and varies the person otherwise', () => {
+		const cast = gender => [1, 2, 3, 4, 5, 6, 7, 8].map(seed => directAd(adInputs({ seed, gender })[0], 0).person);
+		expect(new Set(cast('man').map(person => person.gender))).toEqual(new Set(['man']));
+		expect(new Set(cast(null).map(person => person.gender)).size).toBe(2);
+	});
+
+	it('opens five ads of one product in five ways', () => {
+		expect(new Set([1, 2, 3, 4, 5].map(seed => directAd(adInputs({ seed })[0], 0).opening)).size).toBe(5);
+	});
+});
+
+describe('the film', () => {
+	it.each([1, 2, 3, 4, 5])('opens on the product and the question, and ends where it began (seed %i)', seed => {
+		const film = adFilm(adInputs({ seed }));
+		const [[first], [last]] = [0, LAST_FRAME].map(seconds => drawsOf('product', film(seconds)));
+		expect(textsOf(film(0)).join(' ').toLowerCase()).toContain('not a morning person?');
+		expect(last.picture.key).toBe(first.picture.key);
+		expect(Math.hypot(last.x - first.x, last.y - first.y)).toBeLessThan(3);
+	});
+
+	it('says AI-generated on every frame, and never stretches the product', () => {
+		for (const draws of TIMES.map(adFilm(adInputs()))) {
+			expect(textsOf(draws)).toContain('AI-generated');
+			for (const { width, height, picture } of drawsOf('product', draws)) {
+				expect(width / height).toBeCloseTo(picture.width / picture.height, 6);
+			}
+		}
+	});
+
+	it.each(FUNNELS)(
+		'shows type, an arrow and the product while a %s trigger is said, and no arrow otherwise',
+		funnel => {
+			const inputs = adInputs({ funnel });
+			const film = adFilm(inputs);
+			for (const line of inputs[0].lines) {
+				const draws = film(line.startSec + 0.5);
+				const triggers = line.roles.includes('trigger');
+				expect(drawsOf('arrow', draws)).toHaveLength(Number(triggers));
+				if (triggers) {
+					expect(drawsOf('product', draws)).toHaveLength(1);
+					expect(textsOf(draws).join(' ')).toMatch(/tagged below|the tag/);
+				}
+			}
+		},
+	);
+
+	it('shows every word of a silent ad as it is due', () => {
+		const inputs = adInputs({ voiced: false });
+		const film = adFilm(inputs);
+		for (const word of inputs[0].lines.flatMap(line => line.words)) {
+			const shown = textsOf(film((word.startSec + word.endSec) / 2 - 0.03)).join(' ');
+			expect(lettersOf(shown)).toContain(lettersOf(word.text));
+		}
+	});
+
+	it('paints the same sets and products when the speech comes later than planned', () => {
+		const keysAt = delay => {
+			const inputs = adInputs({ delay });
+			const film = adFilm(inputs);
+			const draws = adShots(inputs).flatMap(shot => film(shot.endSec - 0.05));
+			return new Set(draws.map(draw => draw.picture.key).filter(key => !/^\["(text|figure)"/.test(key)));
+		};
+		expect(keysAt(0.2)).toEqual(keysAt(0));
+	});
+
+	it('invents no pack for an ad with no photo, and shows the person and the name throughout', () => {
+		for (const draws of TIMES.map(adFilm(adInputs({ product: NO_PHOTO })))) {
+			expect(drawsOf('product', draws)).toEqual([]);
+			expect(drawsOf('figure', draws)).not.toEqual([]);
+			expect(textsOf(draws)).toContain('Sunup');
+		}
+	});
+
+	it.each([
+		['backdrop', ['figure']],
+		['overModel', ['product', 'text', 'scrim']],
+		['overCreator', ['text', 'scrim']],
+	])('draws only its share of the scene for the %s layers', (layers, kinds) => {
+		const draws = sceneFilm(adInputs({ layers })[0])(1);
+		expect(['figure', 'product', 'text', 'scrim'].filter(kind => drawsOf(kind, draws).length > 0)).toEqual(kinds);
+	});
+});
+
+describe('describeScene', () => {
+	it('puts the identity, colorway, packaging and label in every prompt, and the poster inside its scene', () => {
+		for (const input of adInputs()) {
+			const { prompt, filmingTip, posterSec } = describeScene(input);
+			expect(prompt).toMatch(/the morning person.*orange, blue.*bottle.*SUNUP/);
+			expect(filmingTip).toMatch(/^Film .*\.$/);
+			expect(Math.ceil(posterSec / SCENE_SECONDS)).toBe(input.index);
+		}
+	});
+});
