@@ -1,7 +1,6 @@
-import { type Session, Tensor } from '../../models/runtime';
+import { itemAt } from '../../lists';
+import { floatOutput, type FloatTensor, type Session, Tensor } from '../../models/runtime';
 import type { Picture } from '../picture';
-
-type Input = InstanceType<typeof Tensor>;
 
 export interface Output {
 	values: Float32Array;
@@ -17,11 +16,11 @@ export const IMAGENET_PLANES: Planes = [
 	{ channel: 2, mean: 0.406, spread: 0.225 },
 ];
 
-export function floatTensor(values: Float32Array | number[], dims: readonly number[]): Input {
+export function floatTensor(values: Float32Array | number[], dims: readonly number[]): FloatTensor {
 	return new Tensor('float32', values, dims);
 }
 
-export function pixelTensor({ rgb, width, height }: Picture, planes: Planes): Input {
+export function pixelTensor({ rgb, width, height }: Picture, planes: Planes): FloatTensor {
 	const area = width * height;
 	const values = new Float32Array(3 * area);
 	planes.forEach(({ channel, mean, spread }, plane) => {
@@ -33,13 +32,10 @@ export function pixelTensor({ rgb, width, height }: Picture, planes: Planes): In
 }
 
 /** Runs a network, and gives a reader of its outputs by name; with no name, the first. */
-export async function run(session: Session, inputs: Record<string, Input>): Promise<(name?: string) => Output> {
+export async function run(session: Session, inputs: Record<string, FloatTensor>): Promise<(name?: string) => Output> {
 	const outputs = await session.run(inputs);
-	return (name = session.outputNames[0]) => {
-		const output = outputs[name ?? ''];
-		if (!(output?.data instanceof Float32Array)) {
-			throw new Error(`The network gave no output named ${name}.`);
-		}
-		return { values: output.data, dims: output.dims };
+	return (name = itemAt(session.outputNames, 0)) => {
+		const { data, dims } = floatOutput(outputs, name);
+		return { values: data, dims };
 	};
 }
