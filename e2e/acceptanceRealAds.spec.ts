@@ -21,6 +21,9 @@ const RENDER = { timeout: 600_000 };
 const test = testOn(() => startServer('real'));
 test.describe.configure({ mode: 'serial', timeout: 900_000 });
 
+// With no GPU, drawing the stepper's pulse would take CPU from the render.
+test.use({ contextOptions: { reducedMotion: 'reduce' } });
+
 let creator;
 let voicedId;
 let silentId;

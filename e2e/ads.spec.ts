@@ -132,6 +132,34 @@ test('the player takes a fresh path when its own has expired', async ({ page, us
 	await expect.poll(() => playedSeconds(page)).toBeGreaterThan(0.5);
 });
 
+test('a video that breaks off offers Retry, and carries on from where it was', async ({ page, user }) => {
+	const ad = await user.makeAd({ productName: 'Carrot juice' });
+	await user.open(page, `/ads/${ad.id}`);
+	await button(page, /Trust Stack/).click();
+	await expect.poll(() => playedSeconds(page)).toBeGreaterThan(22.5);
+
+	// The browser holds all of so small a file, so no real request could fail any more.
+	await page.locator('video').dispatchEvent('error');
+	await button(page, 'Retry the video').click();
+	await expect(page.locator('video')).toHaveAttribute('src', /#1$/);
+	await expect.poll(() => playedSeconds(page), { timeout: 10_000 }).toBeGreaterThan(22);
+});
+
+test('dragging the carousel picks the scene that its actions apply to', async ({ page, user }) => {
+	const ad = await user.makeAd({ productName: 'Carrot juice' });
+	await user.open(page, `/ads/${ad.id}`);
+	await control(page, 'img', 'Scene 1').hover();
+	const { y, height } = await control(page, 'img', 'Scene 1').boundingBox();
+	await page.mouse.down();
+	await page.mouse.move(40, y + height / 2, { steps: 12 });
+	await page.mouse.up();
+	await expect(words(page, 'Scene 2 · 7–13 s')).toBeVisible();
+
+	await button(page, /^Regenerate this scene/).click();
+	await confirm(page, 'Regenerate');
+	expect((await user.call('GET /me/ledger')).items[0].note).toContain('scene 2');
+});
+
 test('deleting an ad in progress refunds the stages that have not started', async ({ page, user }) => {
 	await user.makeAd({ productName: 'Juice wait:scenes' }, false);
 	await user.open(page);

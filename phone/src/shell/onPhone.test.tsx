@@ -116,6 +116,18 @@ describe('a ready ad', () => {
 		expect(File.downloadFileAsync.mock.calls[0][1].copy).toHaveBeenCalledWith(folder, { overwrite: true });
 	});
 
+	test('refuses a clip over the limit before any of it is sent', async () => {
+		ImagePicker.requestCameraPermissionsAsync.mockResolvedValue({ granted: true });
+		ImagePicker.launchCameraAsync.mockResolvedValue({
+			assets: [{ uri: 'file:///clip.mov', fileSize: 300 * 1024 * 1024 }],
+		});
+		const { lastRequest } = await launch({ url });
+		await press(/^Use my own clip/);
+		await press('Film it');
+		expect(await screen.findByText(/That clip is over 200 MB/)).toBeTruthy();
+		expect(lastRequest(`PUT ${url}/scenes/1/clip`)).toBeUndefined();
+	});
+
 	test('says so when its download fails', async () => {
 		File.downloadFileAsync.mockRejectedValueOnce(new Error('Connection lost'));
 		await launch({ url });
