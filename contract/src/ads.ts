@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { timestampSchema } from './common';
+import type { Stage } from './prices';
 import { requiredText, typedText } from './text';
 import { BEAT_NAMES, funnelSchema, LINE_ROLES } from './timing';
 import { DEFAULT_VOICE, voiceIdSchema } from './voices';
@@ -32,6 +33,15 @@ export type AdStatus = z.infer<typeof adStatusSchema>;
 
 export const adErrorCodeSchema = z.enum(['script', 'compliance', 'scenes', 'voice', 'voice_key', 'render']);
 export type AdErrorCode = z.infer<typeof adErrorCodeSchema>;
+
+export const STAGE_OF_ERROR: Record<AdErrorCode, Stage> = {
+	script: 'script',
+	compliance: 'script',
+	scenes: 'scenes',
+	voice: 'voice',
+	voice_key: 'voice',
+	render: 'render',
+};
 
 export const noticeSchema = z.object({ code: z.string(), message: z.string() });
 export type Notice = z.infer<typeof noticeSchema>;

@@ -1,5 +1,6 @@
 import { serverConfigSchema } from '@adstudio/contract';
 import { useState } from 'react';
+import { Platform } from 'react-native';
 import { serverAddressSchema } from '../api/addressRules';
 import { ask } from '../api/client';
 import { Problem } from '../api/problem';
@@ -12,6 +13,8 @@ import { Group } from '../ui/layout';
 import { ActionRow } from '../ui/rows';
 import { Sheet, useCloseSheet } from '../ui/sheet';
 import { useForm } from '../ui/useForm';
+
+const NEEDS_HTTPS = Platform.OS === 'android' && !__DEV__;
 
 /** Offered only while signed out, so that a session token never goes to another server. */
 export function ServerChoice() {
@@ -37,6 +40,9 @@ function ServerForm() {
 		schema: serverAddressSchema,
 		initialValues: { address: serverAddress() },
 		onSubmit: async ({ address }) => {
+			if (NEEDS_HTTPS && address.startsWith('http:')) {
+				throw new Problem('no_server', 'On Android, the installed app needs an https address.', { field: 'address' });
+			}
 			const config = await ask('GET /config', serverConfigSchema, { baseURL: address }).catch(() => {
 				throw new Problem('no_server', `No Ad Studio server answered at ${address}.`, { field: 'address' });
 			});

@@ -1,5 +1,5 @@
-import type { Ad, AdChange, AdErrorCode, AdStatus, AdSummary, Beat, Funnel, Line, Stage } from '@adstudio/contract';
-import { STAGES, TRIGGER_SECONDS } from '@adstudio/contract';
+import type { Ad, AdChange, AdStatus, AdSummary, Beat, Funnel, Line, Stage } from '@adstudio/contract';
+import { STAGE_OF_ERROR, STAGES, TRIGGER_SECONDS } from '@adstudio/contract';
 import type { Tone } from '../theme';
 
 export const FUNNELS: Record<Funnel, { name: string; purpose: string }> = {
@@ -42,18 +42,10 @@ const RUNNING_STAGE: Partial<Record<AdStatus, Stage>> = {
 	voicing: 'voice',
 	rendering: 'render',
 };
-const FAILED_STAGE: Record<AdErrorCode, Stage> = {
-	script: 'script',
-	compliance: 'script',
-	scenes: 'scenes',
-	voice: 'voice',
-	voice_key: 'voice',
-	render: 'render',
-};
 
 export function stepsOf(ad: Pick<Ad, 'status' | 'errorCode' | 'voiceEnabled'>): { stage: Stage; state: StepState }[] {
 	const hasFailed = ad.status === 'failed';
-	const current = hasFailed ? FAILED_STAGE[ad.errorCode ?? 'script'] : RUNNING_STAGE[ad.status];
+	const current = hasFailed ? STAGE_OF_ERROR[ad.errorCode ?? 'script'] : RUNNING_STAGE[ad.status];
 	const reached = ad.status === 'ready' ? STAGES.length : STAGES.findIndex(stage => stage === current);
 	function stateOf(stage: Stage, position: number): StepState {
 		if (position === reached) {

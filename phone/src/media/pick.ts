@@ -70,7 +70,12 @@ export async function pickPhoto(source: Source): Promise<PickedFile | null> {
 
 export async function pickClip(source: Source): Promise<PickedFile | null> {
 	const unreadable = new Problem('bad_clip', `That could not be opened as a video. Use ${CLIP_LIMITS}`);
-	const asset = await pickAsset(source, { mediaTypes: 'videos', videoMaxDuration: MAX_CLIP_SECONDS }, unreadable);
+	// Without the download, iOS refuses a clip that it has moved to iCloud.
+	const asset = await pickAsset(
+		source,
+		{ mediaTypes: 'videos', videoMaxDuration: MAX_CLIP_SECONDS, shouldDownloadFromNetwork: true },
+		unreadable,
+	);
 	if (asset === null) {
 		return null;
 	}

@@ -50,6 +50,12 @@ describe('the session', () => {
 	});
 });
 
+test('a creator who follows a link to the console is turned away', async () => {
+	const { lastRequest } = await launch({ url: '/console' });
+	expect(await screen.findByText('There’s nothing here')).toBeTruthy();
+	expect(lastRequest('GET /console/users')).toBeUndefined();
+});
+
 describe('the product photo', () => {
 	test.each([
 		['Camera', ImagePicker.requestCameraPermissionsAsync],
