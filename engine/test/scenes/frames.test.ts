@@ -59,6 +59,11 @@ describe('composed frames', () => {
 		}
 	});
 
+	it('give a video model a whole backdrop, with no gap where the ledge would be', async () => {
+		const draws = sceneFilm(adInputs({ ritual: 'runner', layers: 'backdrop', assetDir })[2])(19.5);
+		expect(meanDifference(await compose(draws), await compose(draws, WHITE))).toBeLessThan(0.1);
+	});
+
 	it('keep type readable over a white clip', async () => {
 		const [input] = adInputs({ layers: 'overCreator', assetDir });
 		const draws = sceneFilm(input)(1);

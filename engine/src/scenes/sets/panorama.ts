@@ -47,29 +47,28 @@ export type PanoramaName = keyof typeof PANORAMAS;
 /** Linear light, as three planes: red, green and blue. */
 export type LightPlanes = readonly Float32Array[];
 
+function fromHalf(bits: number): number {
+	const [exponent, fraction] = [(bits >> 10) & 31, (bits & 1023) / 1024];
+	return (bits >> 15 ? -1 : 1) * (exponent ? 2 ** (exponent - 15) * (1 + fraction) : 2 ** -14 * fraction);
+}
+
+/** Newer ffmpeg decodes these to half floats, and clips the light at 1 if it is asked to convert them. */
+function floatsOf(bytes: ArrayBuffer): Float32Array {
+	const isHalf = bytes.byteLength === 3 * WIDTH * HEIGHT * Uint16Array.BYTES_PER_ELEMENT;
+	return isHalf ? Float32Array.from(new Uint16Array(bytes), fromHalf) : new Float32Array(bytes);
+}
+
 async function decode(name: PanoramaName): Promise<LightPlanes> {
 	const { default: dataUrl } = await PANORAMAS[name].load();
 	const input = Buffer.from(dataUrl.slice(dataUrl.indexOf(',') + 1), 'base64');
 	// ffmpeg cannot tell where a piped EXR ends, so it is told.
-	const flags = [
-		'-f',
-		'exr_pipe',
-		'-frame_size',
-		`${input.length}`,
-		'-i',
-		'-',
-		'-f',
-		'rawvideo',
-		'-pix_fmt',
-		'gbrpf32le',
-		'-',
-	];
+	const flags = ['-f', 'exr_pipe', '-frame_size', `${input.length}`, '-i', '-', '-f', 'rawvideo', '-'];
 	const { stdout } = await execa('ffmpeg', [...QUIET, ...flags], {
 		input,
 		encoding: 'buffer',
 		stripFinalNewline: false,
 	});
-	const values = new Float32Array(Uint8Array.from(stdout).buffer).map(value => clamp(value || 0, 0, BRIGHTEST));
+	const values = floatsOf(Uint8Array.from(stdout).buffer).map(value => clamp(value || 0, 0, BRIGHTEST));
 	return [2, 0, 1].map(plane => values.subarray(plane * WIDTH * HEIGHT, (plane + 1) * WIDTH * HEIGHT));
 }
 

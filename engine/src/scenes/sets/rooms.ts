@@ -124,6 +124,7 @@ interface Tones {
 	dark: string;
 	wall: string;
 	light: string;
+	floor: string;
 }
 
 function paintCurtain(pen: Pen, random: Random, from: number, to: number, { wall, light }: Tones): void {
@@ -165,8 +166,8 @@ function paintShell(pen: Pen, random: Random, glazing: Glazing, tones: Tones): v
 		fillBox(pen, STAGE, fade(tones.light, 0.26));
 	});
 	const floor = downwards(pen, [
-		[SKIRTING_Y, mix(tones.dark, tones.wall, 0.7)],
-		[STAGE_BOTTOM, tones.dark],
+		[SKIRTING_Y, tones.floor],
+		[STAGE_BOTTOM, mix(tones.floor, tones.dark, 0.75)],
 	]);
 	fillBox(pen, band(SKIRTING_Y), floor);
 	pen.fillStyle = downwards(pen, [
@@ -211,7 +212,12 @@ export function roomSet(
 ): StageSet {
 	const room: Room = ROOMS[name];
 	const dark = mix(colourway.shade, sky.land, 0.4);
-	const tones = { dark, wall: mix(colourway.deep, dark, 0.12), light: mix(itemAt(sky.bands, 3), sky.sun, 0.4) };
+	const tones = {
+		dark,
+		wall: mix(colourway.deep, dark, 0.12),
+		light: mix(itemAt(sky.bands, 3), sky.sun, 0.4),
+		floor: mix(sky.haze, sky.land, 0.62),
+	};
 	const inks = { text: CREAM, accent: colourway.accent, ground: mix(tones.wall, dark, 0.3) };
 	const make = layerMaker([name, sky.hour, colourway.hue, seed, lightX], inks, defocus * 0.7);
 	const view = layerMaker([name, sky.hour, seed, lightX], null, defocus);
@@ -233,7 +239,7 @@ export function roomSet(
 				paintShell(pen, random, varied(room.glazing, random), tones),
 			),
 			make.still('furniture', 0.78, band(540, 1600), { blur: 3.5 }, (pen, random) => {
-				pen.fillStyle = mix(tones.wall, tones.light, 0.1);
+				pen.fillStyle = mix(mix(tones.wall, dark, 0.35), sky.haze, 0.16);
 				room.furnish(pen, random, colourway);
 			}),
 		],

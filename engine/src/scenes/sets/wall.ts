@@ -1,6 +1,6 @@
 import type { Random } from '../../random';
 import { across, at, blended, downwards, field, fillBox, glow, oval, type Pen } from '../paint/brush';
-import { polygon, roughNoise, slab, smoothStep } from '../paint/brush';
+import { roughNoise, slab, smoothStep } from '../paint/brush';
 import { channelsOf, fade, mix } from '../paint/colour';
 import { type Inks, isLightGround, reaching } from '../paint/finish';
 import { FLOOR_Y, STAGE } from '../zones';

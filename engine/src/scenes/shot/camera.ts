@@ -9,7 +9,7 @@ import type { Shot } from '../story/storyboard';
 /** Near the headline, so that zooming brings nothing bright up behind it. */
 const PIVOT: Point = { x: FRAME.width / 2, y: 900 };
 const ZOOM = 0.075;
-const PAN_PIXELS = 44;
+const PAN_PIXELS = 36;
 const CUT_SECONDS = 0.5;
 
 /** Where the camera is, as it moves what lies at the person's depth. */

@@ -27,7 +27,7 @@ const LIT_FROM_Y = 725;
 const LOWEST_FACE_Y = 980;
 /** How far a swinging limb or a prop may pass behind a product that stands, and one that floats. */
 const OVERLAP = { standing: 190, floating: 400 };
-const EDGE = 24;
+const EDGE = 56;
 const FACE_ROOM = 105;
 /** The shadows of a procession: how far each is from the middle, in pixels, and how far behind in time. */
 const PROCESSION = [

@@ -84,7 +84,13 @@ export function planShot(shot: Shot, input: SceneInput, support?: Support): Shot
 
 /** The draws of one shot at any time in the ad. */
 export function shotFilm(shot: Shot, input: SceneInput): Film {
-	const { titles, cue, subject, layout, support, ledgeY, set } = planShot(shot, input);
+	// A clip has no ledge for the product to stand on, and the creator's own clip shows the product itself.
+	const staged = input.layers === 'overCreator' ? { ...shot, product: null } : shot;
+	const { titles, cue, subject, layout, support, ledgeY, set } = planShot(
+		staged,
+		input,
+		input.layers === 'all' ? undefined : 'none',
+	);
 	const { direction } = shot;
 	const { assetDir, layers, lines, voiced } = input;
 	const drawsSet = layers === 'all' || layers === 'backdrop';
@@ -93,9 +99,7 @@ export function shotFilm(shot: Shot, input: SceneInput): Film {
 	const person = stagePerson(shot, layout, set, ledgeY);
 	const staging = { assetDir, set: drawsSet ? set : null, support, direction, lightX: personX(shot, layout) };
 	const product =
-		subject && layout.product && layers !== 'overCreator'
-			? stageProduct({ ...staging, subject, placement: layout.product })
-			: () => [];
+		subject && layout.product ? stageProduct({ ...staging, subject, placement: layout.product }) : () => [];
 
 	const signature = [disclosureDraw(inks), ...(subject ? [] : wordmarkDraws(input.script.displayName, inks))];
 

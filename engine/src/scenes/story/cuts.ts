@@ -59,10 +59,8 @@ export function cutIntoSpans(script: readonly DraftLine[], timed: readonly Timed
 		const current = spans.at(-1);
 		const seconds = estimateSeconds(line.text);
 		const soFar = current?.weight ?? 0;
-		const joins =
-			soFar < SHORTEST_SECONDS &&
-			soFar + seconds <= LONGEST_SECONDS - PAUSE_SECONDS &&
-			!line.roles.includes('loopBack');
+		const ownShot = line.roles.some(role => role === 'payoff' || role === 'loopBack');
+		const joins = soFar < SHORTEST_SECONDS && soFar + seconds <= LONGEST_SECONDS - PAUSE_SECONDS && !ownShot;
 		if (current && !current.half && joins && current.beat === line.beat) {
 			current.lines.push(position);
 			current.weight += seconds;

@@ -69,8 +69,10 @@ export function setupsOf(direction: Direction, actions: RitualActions) {
 	/** Position 0 is the place that the script speaks of. */
 	function place(position: number, action: ActionName): SetDesign {
 		const suitable = rotated(world.places, position && position + turn).filter(name => suitsAction(name, action));
+		// A room is dark, which a pale-only colour cannot be.
+		const colourway = rotated([main, second], position).find(tones => !tones.paleOnly) ?? main;
 		const name = suitable[0] ?? itemAt(world.places, 0);
-		return { kind: 'place', name, sky: nth(direction.skies, position), colourway: position % 2 ? second : main };
+		return { kind: 'place', name, sky: nth(direction.skies, position), colourway };
 	}
 	function living(position: number, action: ActionName): Pick<Setup, 'set' | 'person'> {
 		return { set: place(position, action), person: whole(action) };
