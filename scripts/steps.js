@@ -50,7 +50,16 @@ export function runIfChanged({ title, inputs, stamp, command, folder }) {
 export function buildWebApp() {
 	runIfChanged({
 		title: 'Building the web app',
-		inputs: ['pnpm-lock.yaml', 'contract/src', 'phone/app', 'phone/src', 'phone/assets', 'phone/app.json'],
+		inputs: [
+			'pnpm-lock.yaml',
+			'contract/src',
+			'phone/app',
+			'phone/src',
+			'phone/assets',
+			'phone/public',
+			'phone/scripts',
+			'phone/app.json',
+		],
 		stamp: 'phone/dist/.stamp',
 		command: ['npm', 'run', '-s', 'build'],
 		folder: 'phone',
