@@ -14,7 +14,7 @@ import { UserList } from './userList';
 type Tab = 'Metrics' | 'Users' | 'Ledger';
 
 export function ConsoleScreen() {
-	return <StaffOnly>{me => <Console key={me.role} me={me} />}</StaffOnly>;
+	return <StaffOnly title="Console">{me => <Console key={me.role} me={me} />}</StaffOnly>;
 }
 
 function Console({ me }: { me: Me }) {

@@ -30,7 +30,11 @@ type RoleChange = NonNullable<(typeof ROLE_CHANGES)[keyof typeof ROLE_CHANGES]>;
 
 export function UserScreen() {
 	const { id } = useLocalSearchParams<{ id: string }>();
-	return <StaffOnly>{me => <UserDetail id={id} me={me} />}</StaffOnly>;
+	return (
+		<StaffOnly title="User" pushed>
+			{me => <UserDetail id={id} me={me} />}
+		</StaffOnly>
+	);
 }
 
 function UserDetail({ id, me }: { id: string; me: Me }) {
