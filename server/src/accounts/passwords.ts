@@ -1,5 +1,5 @@
 import { hash, verify } from '@node-rs/argon2';
-import { and, eq, gt } from 'drizzle-orm';
+import { and, eq, gt, sql } from 'drizzle-orm';
 import type { Context } from '../context';
 import { passwordResets, users } from '../db/schema';
 import { Refusal } from '../errors';
@@ -104,6 +104,8 @@ export async function confirmReset(
 	await context.limits.count('resetByAddress', address);
 	const passwordHash = await hashPassword(password);
 	const now = context.now();
+	// A Google account that never proved the address may belong to its last holder, so it loses access.
+	const authSubject = sql`case when ${users.emailProvedAt} is not null then ${users.authSubject} end`;
 	return context.db.transaction(async tx => {
 		const [reset] = await tx
 			.delete(passwordResets)
@@ -114,7 +116,7 @@ export async function confirmReset(
 		}
 		await tx
 			.update(users)
-			.set({ passwordHash, emailProvedAt: now })
+			.set({ passwordHash, emailProvedAt: now, authSubject })
 			.where(living(eq(users.id, reset.userId)));
 		await revokeAccess(tx, reset.userId);
 		return startSession(context, tx, reset.userId);

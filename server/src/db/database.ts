@@ -26,8 +26,8 @@ export async function openDatabase(settings: Settings, log: Logger) {
 		idle_in_transaction_session_timeout: 30_000,
 	});
 	// With no listener on the pool and on each client, a database restart would end the process.
-	pool.on('error', () => undefined);
-	pool.on('connect', client => client.on('error', error => log.warn(`Lost a database connection: ${error.message}`)));
+	pool.on('connect', client => client.on('error', () => undefined));
+	pool.on('error', error => !pool.ending && log.warn(`Lost a database connection: ${error.message}`));
 	return {
 		url,
 		pool,

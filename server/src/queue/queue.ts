@@ -28,7 +28,13 @@ const BACKING_OFF = { ...COMMON, retryBackoff: true, retryDelayMax: 600 };
 const QUEUES = {
 	abandoned: { ...BACKING_OFF, retryLimit: 1000 },
 	// The engine gives each stage its own deadline, so this one is only a backstop.
-	produce: { ...COMMON, retryLimit: 4, expireInSeconds: DAY_SECONDS / 2, deadLetter: 'abandoned' },
+	produce: {
+		...BACKING_OFF,
+		retryLimit: 6,
+		retryDelayMax: 15,
+		expireInSeconds: DAY_SECONDS / 2,
+		deadLetter: 'abandoned',
+	},
 	tidy: { ...BACKING_OFF, retryLimit: 1000 },
 	resetMail: { ...BACKING_OFF, retryLimit: 8 },
 	upkeep: { ...COMMON, retryLimit: 0, policy: 'stately' },

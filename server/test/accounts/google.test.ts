@@ -27,6 +27,16 @@ async function signIn(claims, { key = privateKey, server = app } = {}) {
 	return { ...answer, user, me: (await user.get('/me')).body };
 }
 
+async function resetPassword(userId) {
+	await mailResetLink(app.context, userId);
+	const mail = await readFile(
+		(await app.filesIn('mail')).find(path => path.includes(userId)),
+		'utf8',
+	);
+	return (await app.anonymous.post('/auth/reset/confirm', { token: /token=(\w+)/.exec(mail)[1], password: PASSWORD }))
+		.body;
+}
+
 test('the app is told the client ids', async () => {
 	expect((await app.anonymous.get('/config')).body.google.clientIds).toEqual({ web: 'web-id', ios: 'ios-id' });
 });
@@ -65,11 +75,18 @@ test.each([
 
 test('an account whose address a reset has proved keeps its password and sessions', async () => {
 	const { id, email } = await app.signUp({ email: 'proved@gmail.com' });
-	await mailResetLink(app.context, id);
-	const token = /token=(\w+)/.exec(await readFile((await app.filesIn('mail'))[0], 'utf8'))[1];
-	const session = (await app.anonymous.post('/auth/reset/confirm', { token, password: PASSWORD })).body;
+	const session = await resetPassword(id);
 	expect((await signIn({ email })).me).toMatchObject({ id, hasPassword: true });
 	expect((await app.client(session.token).get('/me')).status).toBe(200);
+});
+
+test.each([
+	['keeps', 'gmail.com', 200],
+	['unlinks', 'example.com', 409],
+])('a password reset %s a Google account at %s', async (_, domain, status) => {
+	const claims = { sub: domain, email: `reset@${domain}` };
+	await resetPassword((await signIn(claims)).me.id);
+	expect((await signIn(claims)).status).toBe(status);
 });
 
 test('an address that Google does not vouch for must use its password', async () => {

@@ -56,12 +56,16 @@ describe('a real worker', () => {
 	test('fails and refunds an ad whose every attempt crashes, without repeating finished stages', async () => {
 		const stages = [];
 		const obey = obeyProductName();
-		const server = await startWorking({}, (stage, production) => stages.push(stage) && obey(stage, production));
-		const user = await server.signUp({ plan: 'starter' });
-		const ad = await user.settled((await user.order({ productName: 'crash:scenes' })).body.id);
+		const front = await startApp();
+		onTestFinished(front.close);
+		const user = await front.signUp({ plan: 'starter' });
+		const { id } = (await user.order({ productName: 'crash:scenes' })).body;
+		await front.query(sql`update pgboss.job set retry_backoff = false, retry_delay = 0`);
+		await startWorking(front.environment, (stage, production) => stages.push(stage) && obey(stage, production));
+		const ad = await user.settled(id);
 		expect(ad).toMatchObject({ status: 'failed', errorCode: 'scenes', failure: { creditsRefunded: 8 } });
 		expect(ad.scenes[0].status).toBe('failed');
-		expect(stages).toEqual(['script', ...Array(5).fill('scenes')]);
+		expect(stages).toEqual(['script', ...Array(7).fill('scenes')]);
 	});
 
 	test('stops the job of a deleted ad, removes its files and takes the next', async () => {
