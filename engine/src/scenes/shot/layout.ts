@@ -55,12 +55,14 @@ function fitEvenly(text: string, style: TextStyle, limits: TextLimits): TextBloc
 	if (single.size >= block.size * 0.84) {
 		return single;
 	}
+	const { size } = block;
 	for (let width = block.width * 0.94; ; width *= 0.94) {
 		const narrower = fitText(text, style, { ...limits, width, maxSize: block.size, maxRows: block.rows.length });
-		if (narrower.size < block.size) {
+		if (narrower.size < size * 0.92) {
 			return block;
 		}
-		block = narrower;
+		// Smaller type is worth it only if the words have moved.
+		block = narrower.rows[0]?.text === block.rows[0]?.text ? block : narrower;
 	}
 }
 

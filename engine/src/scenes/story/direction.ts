@@ -102,7 +102,7 @@ const MOODS: Record<Mood, MoodBoard> = {
 		surfaces: ['plaster', 'drape', 'satin'],
 		plinths: ['fluted', 'column'],
 		materials: ['marble', 'wood', 'tiles'],
-		markers: ['#ffd98a', '#ffc9a8'],
+		markers: ['#ffd470', '#ffdf80'],
 		leaves: ['twigs', 'palm'],
 		highKeyChance: 0.6,
 	},

@@ -1,7 +1,7 @@
 import { itemAt } from '../../lists';
 import { type ActionName, actionLayout, describeAction, type RitualActions } from '../figure';
 import { isRoom, type PlaceName, type SetDesign } from '../sets';
-import type { Colourway } from '../sets/palettes';
+import { type Colourway, COLOURWAYS } from '../sets/palettes';
 import type { WallDesign } from '../sets/wall';
 import { type Direction, type Opening, rotated, wallTones } from './direction';
 
@@ -69,8 +69,9 @@ export function setupsOf(direction: Direction, actions: RitualActions) {
 	/** Position 0 is the place that the script speaks of. */
 	function place(position: number, action: ActionName): SetDesign {
 		const suitable = rotated(world.places, position && position + turn).filter(name => suitsAction(name, action));
-		// A room is dark, which a pale-only colour cannot be.
-		const colourway = rotated([main, second], position).find(tones => !tones.paleOnly) ?? main;
+		// A room is dark, so it takes neither a pale-only colour nor the product's own, in which that would be lost.
+		const wanted = position % 2 && !secondHighKey ? second : main;
+		const colourway = wanted.paleOnly ? COLOURWAYS.terracotta : wanted;
 		const name = suitable[0] ?? itemAt(world.places, 0);
 		return { kind: 'place', name, sky: nth(direction.skies, position), colourway };
 	}
@@ -89,7 +90,9 @@ export function setupsOf(direction: Direction, actions: RitualActions) {
 	const marches = ritual === heading && !needsFloor(direction, ritual);
 	const openings: Record<Opening, Setup> = {
 		shadow: { set: studio, person: whole(signature), product: 'paired' },
-		procession: marches ? { set: studio, person: { action: ritual, framing: 'procession' }, product: 'hero' } : profile,
+		procession: marches
+			? { set: studio, person: { action: ritual, framing: 'procession' }, product: 'hero' }
+			: { ...profile, person: whole(signature) },
 		profile,
 		window: { set: sunlit(4, main, highKey, { leaves }), person: whole(signature), product: 'paired', on: 'corner' },
 		world: { ...living(0, signature), product: 'paired', on: 'ledge' },
@@ -100,7 +103,7 @@ export function setupsOf(direction: Direction, actions: RitualActions) {
 		today: { set: cold(true), person: whole(actions.today), product: null },
 		todayClose: { set: cold(false), person: close(actions.today), product: null },
 		arrival: {
-			set: sunlit(0, second, false, { leaves }),
+			set: sunlit(0, second, secondHighKey, { leaves }),
 			person: whole(actions.turn),
 			product: 'paired',
 			on: 'corner',

@@ -68,10 +68,10 @@ function adapted(setup: Setup, span: Span, { product, script }: SceneInput, dire
 	if (!triggers) {
 		return setup;
 	}
-	// The cue leaves the person a narrow strip of the frame.
+	// The cue leaves the person a narrow strip of the frame, and would lie across a face seen close.
 	const narrow = actions.becomes.find(action => !needsFloor(direction, action));
 	const crowded = narrow && setup.person && needsFloor(direction, setup.person.action);
-	const person = crowded ? ({ action: narrow, framing: 'whole' } as const) : setup.person;
+	const person = setup.person && ({ action: crowded ? narrow : setup.person.action, framing: 'whole' } as const);
 	return {
 		...setup,
 		person,
