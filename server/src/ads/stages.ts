@@ -1,4 +1,4 @@
-import { type AdErrorCode, type AdStatus, type Stage, STAGE_CREDITS, STAGES } from '@adstudio/contract';
+import { type AdErrorCode, type AdStatus, type Stage, STAGE_CREDITS, STAGE_OF_ERROR, STAGES } from '@adstudio/contract';
 import type { AdWork } from '@adstudio/engine';
 
 export const STATUS_OF_STAGE: Record<Stage, AdStatus> = {
@@ -6,15 +6,6 @@ export const STATUS_OF_STAGE: Record<Stage, AdStatus> = {
 	scenes: 'scenes',
 	voice: 'voicing',
 	render: 'rendering',
-};
-
-const STAGE_OF_ERROR: Record<AdErrorCode, Stage> = {
-	script: 'script',
-	compliance: 'script',
-	scenes: 'scenes',
-	voice: 'voice',
-	voice_key: 'voice',
-	render: 'render',
 };
 
 /** Where a run picks up. */

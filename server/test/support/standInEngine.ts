@@ -2,13 +2,13 @@ import { mkdtemp, readFile, rm, writeFile } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { setTimeout as sleep } from 'node:timers/promises';
+import { STAGE_OF_ERROR } from '@adstudio/contract';
 import { newAssetName, StageError } from '@adstudio/engine';
 import { execa } from 'execa';
 import sharp from 'sharp';
 import { planLines } from '../../../engine/src/script/planning';
 import { standInScript } from './standInScript';
 
-const STAGE_OF_ERROR = { compliance: 'script', voice_key: 'voice' };
 const COLOURS = ['#27408b', '#8b3a62', '#cd661d', '#2e8b57', '#6959cd', '#b8860b', '#008b8b'];
 const PICTURE = ['-f', 'lavfi', '-i', 'testsrc=size=90x160:rate=2:duration=40'];
 const SOUND = ['-f', 'lavfi', '-i', 'sine=frequency=220:sample_rate=8000:duration=40'];
@@ -136,7 +136,7 @@ export function obeyProductName({ stageMs = 0 } = {}) {
 			/(change-)?(fail-once|fail|crash|wait):(\w+)(?::([\d.]+))?/g,
 		)) {
 			const memo = `${productName} ${seed} ${order}`;
-			if (Boolean(forChanges) !== isChange || (STAGE_OF_ERROR[target] ?? target) !== stage || failedOnce.has(memo)) {
+			if (Boolean(forChanges) !== isChange || STAGE_OF_ERROR[target] !== stage || failedOnce.has(memo)) {
 				continue;
 			}
 			if (verb === 'wait') {
