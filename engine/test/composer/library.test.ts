@@ -1,6 +1,7 @@
 import { describe, expect, it } from 'vitest';
 import { composeDraft } from '../../src/script/composer';
 import { SHELVES } from '../../src/script/composer/library';
+import { nounSlots } from '../../src/script/composer/wording';
 import { PRODUCT_KINDS } from '../../src/script/types';
 import { groundingFaults } from '../../src/script/validation/claims';
 import { FUNNELS, subjectOf, textsOf } from './subjects';
@@ -9,8 +10,13 @@ import { FUNNELS, subjectOf, textsOf } from './subjects';
 const runs = SHELVES.flatMap(shelf =>
 	FUNNELS.map((funnel, stage) => {
 		const form = shelf.forms[stage % shelf.forms.length] ?? shelf.forms[0];
+		const reference = form.noun === 'matcha' ? 'Matcha' : undefined;
 		const drafts = shelf.stories.map((_, seed) =>
-			composeDraft(subjectOf({ name: 'Lumo', funnel, seed }), { kind: shelf.kind, shelf, form }, 0),
+			composeDraft(
+				subjectOf({ name: 'Lumo', reference, funnel, seed }),
+				{ kind: shelf.kind, shelf, form, notices: [] },
+				0,
+			),
 		);
 		return { shelf, drafts, title: `${form.names.split(',')[0]}, ${funnel}` };
 	}),
@@ -33,16 +39,25 @@ describe('the library', () => {
 	});
 
 	it('names no material, scent or ingredient among the senses of any form', () => {
-		const senses = SHELVES.flatMap(shelf => shelf.forms.flatMap(form => form.senses));
+		const senses = SHELVES.flatMap(shelf => shelf.forms.map(form => form.senses));
 		const plain = senses.map(sense => sense.replaceAll('*', ''));
 		expect(groundingFaults(plain, subjectOf({ name: 'Lumo' }))).toEqual([]);
 	});
 
 	it('gives each form the words that its stories leave to it', () => {
-		for (const { stories, forms } of SHELVES) {
-			const needsUse = /\{use\}/i.test(JSON.stringify(stories));
-			const needsRitual = stories.some(story => story.ritual === null);
-			expect(forms.filter(form => (needsUse && !form.use) || (needsRitual && !form.ritual))).toEqual([]);
+		for (const { stories, nudge, push, forms } of SHELVES) {
+			const asked = (JSON.stringify([stories, nudge, push]).match(/(?<=\{)\w+(?=\})/g) ?? []).map(slot =>
+				slot.toLowerCase(),
+			);
+			for (const form of forms) {
+				const given = Object.keys({ ...nounSlots(form.noun), name: '', pet: '', ...form.words }).map(slot =>
+					slot.toLowerCase(),
+				);
+				expect(
+					asked.filter(slot => !given.includes(slot)),
+					form.names,
+				).toEqual([]);
+			}
 		}
 	});
 

@@ -35,9 +35,9 @@ describe('placing a product', () => {
 	});
 
 	it.each(['Zyx 3000', 'Tax Filing Software', 'Chain Saw', 'Mouse Trap', 'Cat Cologne'])(
-		'gives %s the general script',
+		'gives %s the general script, and says so',
 		async name => {
-			expect((await place({ name })).shelf).toBe(GENERAL_SHELF);
+			expect(await place({ name })).toMatchObject({ shelf: GENERAL_SHELF, notices: [{ code: 'general_script' }] });
 		},
 	);
 

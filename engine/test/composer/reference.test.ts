@@ -12,18 +12,23 @@ describe('reading a reference', () => {
 	it.each([
 		['keeps drinks cold for 24 hours', ['It keeps drinks cold for 24 hours.']],
 		['Hand-poured in Vermont', ["It's hand-poured in Vermont."]],
-		['Notes of fig, cedar and amber', ['Notes of fig, cedar and amber.']],
-		['✨ Cordless ✨ 4 brush heads', ['Cordless, 4 brush heads.']],
-		['A glass bottle for busy moms', ['Glass.', 'Made for busy moms.']],
-		['Target audience: students aged 18-24', ['Made for students.']],
+		['Notes of fig, cedar and amber', ["We're talking notes of fig, cedar and amber."]],
+		['✨ Cordless ✨ 4 brush heads', ["We're talking 4 brush heads.", "It's cordless."]],
+		['A glass bottle for busy moms', ["We're talking glass.", "It's made for busy moms."]],
+		['Target audience: students aged 18-24', ["It's made for students."]],
 		['20% off, this week only', ["It's 20% off, this week only."]],
-		['Now $18, was $24', ['Was $24, now $18.', "It's now $18."]],
+		['Boxy fit, 45-hour burn time', ["We're talking a 45-hour burn time and a boxy fit."]],
+		['Now $18, was $24', ["It was $24, and now it's $18.", "It's now $18."]],
 	])('says "%s" in good grammar', (reference, lines) => {
 		expect(read(reference)).toEqual(lines);
 	});
 
 	it('agrees with a plural product', () => {
 		expect(read('Made in Portugal. $80', 'loafers')).toEqual(["They're made in Portugal.", "They're $80."]);
+	});
+
+	it('puts what a product does before what it is made of', () => {
+		expect(read('Suede. Folds flat', 'loafers')).toEqual(['They fold flat.', "We're talking suede."]);
 	});
 
 	it.each([
@@ -45,6 +50,6 @@ describe('reading a reference', () => {
 
 	it.each(FUNNELS)('puts a fact, the audience and the offer in a %s script', async funnel => {
 		const speech = await speechFor({ name: 'Ember Candle', reference: 'Soy wax. For readers. 20% off.', funnel });
-		expect(speech).toMatch(/Soy wax.*readers.*20% off/);
+		expect(speech).toMatch(/soy wax.*readers.*20% off/);
 	});
 });

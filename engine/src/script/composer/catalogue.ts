@@ -1,7 +1,8 @@
-import { createHash, randomUUID } from 'node:crypto';
+import { createHash } from 'node:crypto';
 import { existsSync } from 'node:fs';
-import { mkdir, readFile, rename, writeFile } from 'node:fs/promises';
-import { dirname, join } from 'node:path';
+import { readFile, writeFile } from 'node:fs/promises';
+import { join } from 'node:path';
+import { writeToCache } from '../../models/cache';
 import { type Embed, type EmbeddingSettings, openEmbedder } from './embedder';
 import { namesOf, SHELVES } from './library';
 import type { Form, Shelf } from './library/types';
@@ -30,10 +31,7 @@ async function vectorsOf(names: string[], embed: Embed, settings: EmbeddingSetti
 		for (const name of names) {
 			vectors.push(new Uint8Array((await embed(name)).buffer));
 		}
-		const partial = `${path}.${randomUUID()}.part`;
-		await mkdir(dirname(path), { recursive: true });
-		await writeFile(partial, Buffer.concat(vectors));
-		await rename(partial, path);
+		await writeToCache(path, partial => writeFile(partial, Buffer.concat(vectors)));
 	}
 	return new Float32Array(new Uint8Array(await readFile(path)).buffer);
 }

@@ -1,8 +1,7 @@
 import { readFile } from 'node:fs/promises';
 import { Tokenizer } from '@huggingface/tokenizers';
-import { itemAt } from '../../lists';
 import { modelFile } from '../../models/hub';
-import { openSession, Tensor } from '../../models/runtime';
+import { floatOutput, openSession, Tensor } from '../../models/runtime';
 import type { EngineSettings } from '../../settings';
 
 const MAX_TOKENS = 128;
@@ -24,7 +23,7 @@ export async function openEmbedder(settings: EmbeddingSettings): Promise<Embed> 
 			const values = BigInt64Array.from(inputs[name] ?? ids.map(() => 0), BigInt);
 			return [name, new Tensor('int64', values, [1, ids.length])];
 		});
-		const states = itemAt(Object.values(await session.run(Object.fromEntries(feeds))), 0).data as Float32Array;
+		const states = floatOutput(await session.run(Object.fromEntries(feeds)), 'last_hidden_state').data;
 		const sum = new Float32Array(states.length / ids.length);
 		states.forEach((value, position) => {
 			sum[position % sum.length] = (sum[position % sum.length] ?? 0) + value;

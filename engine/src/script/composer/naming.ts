@@ -1,6 +1,7 @@
+import { itemAt } from '../../lists';
 import { namesOf } from './library';
 import type { Form } from './library/types';
-import { withoutMarks } from './wording';
+import { type Slots, withoutMarks } from './wording';
 
 const MAX_NAME_WORDS = 5;
 const MAX_NOUN_WORDS = 2;
@@ -23,17 +24,24 @@ export function titleHead(title: string): string {
 	return (parts.find(part => /\p{L}/u.test(part)) ?? '').replace(/[\s.-]+$/, '');
 }
 
-/** The name as a person would say it in a sentence, or nothing if it is too long or not in the Latin alphabet. */
-export function spokenName(displayName: string, noun: string): string {
+/**
+ * Ways to say the name in a sentence, the fullest first: as given, as its brand and noun, and as "this" and the noun.
+ * Only the last is left of a name that is very long or not in the Latin alphabet.
+ */
+export function spokenNames(displayName: string, form: Form, slots: Slots): string[] {
+	const { noun = '', this: pointed = '' } = slots;
 	const head = titleHead(displayName);
+	const words = head.split(' ');
 	const lower = head.toLowerCase();
-	if (!isSayable(head) || head.split(' ').length > MAX_NAME_WORDS || lower === noun.toLowerCase()) {
-		return '';
+	if (!isSayable(head) || lower === noun.toLowerCase()) {
+		return [pointed];
 	}
-	const lastWord = lower.split(' ').at(-1) ?? '';
-	const takesArticle =
-		noun.split(' ').at(-1)?.toLowerCase() === lastWord && !/\b(?:the|an?|my|our|your)\b|['’]s\b/.test(lower);
-	return takesArticle ? `the ${head}` : head;
+	const things = [...namesOf(form), 'set', 'kit'].map(name => name.toLowerCase().split(' ').at(-1));
+	const takesArticle = things.includes(lower.split(' ').at(-1)) && !/\b(?:the|an?|my|our|your)\b|['’]s\b/.test(lower);
+	const full = words.length > MAX_NAME_WORDS ? [] : [takesArticle ? `the ${head}` : head];
+	const isShortened =
+		takesArticle && lower.endsWith(` ${noun.toLowerCase()}`) && words.length > noun.split(' ').length + 1;
+	return [...full, ...(isShortened ? [`the ${itemAt(words, 0)} ${noun}`] : []), pointed];
 }
 
 /** A name short enough to repeat: "phone mount" of "car phone mount". Some, like "eau de parfum", have none. */

@@ -1,12 +1,13 @@
 import type { Buyer } from '../types';
 import type { Wording } from './library/types';
 import { isSayable, withoutPictures } from './naming';
-import { capitalise, type Slots } from './wording';
+import { audienceLine, factLines, offerLines, wordsIn } from './statements';
+import type { Slots } from './wording';
 
-const MAX_CLAUSE_WORDS = 11;
-/** Short facts are said as a list, in lines of about this many words. */
-const LIST_WORDS = 7;
 const AUDIENCE_POSITION = 2;
+const MAX_CLAUSE_WORDS = 11;
+/** A longer clause is split where it can be. */
+const EASY_CLAUSE_WORDS = 8;
 
 const SENTENCE_BREAK =
 	/(?<!\b(?:[A-Z]|fl|approx|incl|vs|Dr|St|Mr|Mrs|no))[.!?]+(?:\s+|$)|\s*[;|•·●▪()]\s*|(?:^|\s)[-–—+/]\s|—/u;
@@ -22,7 +23,6 @@ const REQUEST =
 	/^(?:please )?(?:mention|highlight|emphasi[sz]e|stress|note|include|point out)(?: that)?(?: the| its| our)? /i;
 const OFFER =
 	/\p{Sc}\s?\d|\d\s?(?:\p{Sc}|dollars|usd|euros?)|(?:%|percent) off|\b(?:on sale|sale|discount|half price|bogo|buy \w+,? get|code \w+|free (?:shipping|delivery|returns|gift)|ships free|limited (?:time|edition|run)|left in stock|\d+ left)\b/iu;
-const OLD_PRICE = /^(?:was|usually|normally|regularly|down from|instead of) /i;
 const DEADLINE = /^(?:(?:offer |sale |deal )?ends?|until|till|through|this week(?:end)?|today only|valid)\b/i;
 const PEOPLE =
 	/\b(?:m[ou]ms?|mothers?|dads?|fathers?|parents?|women|men|ladies|guys|girls|boys|teens?|teenagers|students?|kids|children|toddlers|babies|adults|seniors|families|couples|people|anyone|those|fans|lovers|owners|professionals|athletes|beginners|cooks|chefs|nurses|brides|gen z|millennials|(?:runn|hik|camp|gam|travell?|commut|work|lift|bak|read|writ|teach|driv|swimm|box|garden|walk|drink|sleep|rent|climb)ers|(?:cycl|art)ists)\b/i;
@@ -30,11 +30,6 @@ const AIMED_AT =
 	/(?:^|\s)(?:(?:it's |it is )?(?:made|designed|built|great|good|ideal|perfect) )?(?:for|aimed at|targeting|targeted at) (?!\d)(.+)$/i;
 const AGE_RANGE =
 	/,?\s*(?:aged? |ages |in their |over |under )?\d\d(?:s|\s?(?:-|–|to|and)\s?\d\ds?|\+)?(?: years? old| year olds)?/gi;
-/** Opens a clause whose subject, the product, was left out. */
-const VERB =
-	/^(?:keeps|holds|lasts|fits|comes|folds|charges|works|dries|burns|makes|has|includes|features|weighs|glows|plays|blends|heats|runs|stays|absorbs|feels|smells|tastes|contains|adjusts|connects|packs|doubles|lights|leaves|gives|helps|adds|uses|goes|clips|attaches|blocks|cleans|removes|hydrates|softens|brews|opens|sticks|pairs|ships|is|[a-z]+[^s]s(?= (?:up|down|flat|like|an?|the|your)\b))\b/i;
-const PARTICIPLE =
-	/^(?:made|built|designed|crafted|hand[ -]?\w+ed|handmade|available|\w{3,}ed) (?:of|from|with|in|by|to|for)\b/i;
 const FRAGMENT_EDGE =
 	/^(?:or|but|so|because|to|of|than|which|that|when|if)\b|\b(?:the|an?|and|or|for|with|to|of|is|are|in|on|by|very)$/i;
 const FOREIGN =
@@ -42,14 +37,10 @@ const FOREIGN =
 
 /** What a script can use of the creator's reference. */
 export interface Reference {
-	/** Whole lines, in the creator's order, with the audience among them. */
+	/** Whole lines, the strongest first, with the audience among them. */
 	facts: Wording[];
 	offers: Wording[];
 	audience: string;
-}
-
-function wordsIn(text: string): string[] {
-	return text.split(' ');
 }
 
 /** Lowers a capital that is there only because the clause began a sentence, or was shouted. */
@@ -82,83 +73,10 @@ function clausesOf(sentence: string): string[] {
 		}
 	}
 	return clauses.flatMap(clause =>
-		wordsIn(clause).length > LIST_WORDS + 1
+		wordsIn(clause).length > EASY_CLAUSE_WORDS
 			? clause.split(/\s(?=with |made (?:of|from|with|in) )|\sand (?=\w+s (?:in|for|up|on|to|a|an|the|your?)\b)/)
 			: clause,
 	);
-}
-
-/** Stars the words that a headline should shout: a figure with its unit, or else the clause's end. */
-function starred(text: string): Wording {
-	const words = wordsIn(text);
-	const figure = words.findIndex(word => /\d/.test(word));
-	const clauseEnd = words.findIndex((word, position) => position >= figure && /,$/.test(word));
-	const end = Math.min(clauseEnd < 0 ? words.length : clauseEnd + 1, figure < 0 ? Infinity : figure + 2);
-	const start = figure < 0 ? Math.max(0, end - 2) : figure;
-	const punch = words.slice(start, end).join(' ');
-	const isDenied = /\b(?:no|not|without|non|zero|free of)\b/i.test(words.slice(0, start).join(' '));
-	const strong = punch.replace(
-		/^(?:and|or|of|in|with|for|the|an?|to|it|it's) | (?:and|or|of|in|with|for|the|an?|to|on|until)$|,$/gi,
-		'',
-	);
-	return isDenied
-		? text
-		: [...words.slice(0, start), punch.replace(strong, () => `*${strong}*`), ...words.slice(end)].join(' ');
-}
-
-function asLine(text: string): Wording {
-	return `${starred(capitalise(text))}.`;
-}
-
-/** A clause with a verb gets its subject back. Any other stays as it is, to be said as an item of a list. */
-function asSentence(clause: string, slots: Slots): string | null {
-	if (VERB.test(clause)) {
-		return slots.s ? `it ${clause}` : `${clause}`;
-	}
-	if (PARTICIPLE.test(clause)) {
-		return `${slots.s ? "it's" : "they're"} ${clause}`;
-	}
-	return /^(?:it|they|this|these|each|you)\b/i.test(clause) || /\b(?:is|are)\b/.test(clause) ? clause : null;
-}
-
-/** Facts without a verb of their own run on as a list, and one with a verb can end it. */
-function factLines(clauses: string[], slots: Slots): Wording[] {
-	const lines: { text: string; isList: boolean }[] = [];
-	for (const clause of clauses) {
-		const sentence = asSentence(clause, slots);
-		const last = lines.at(-1);
-		const canRunOn = sentence !== clause || VERB.test(clause);
-		if (canRunOn && last?.isList && wordsIn(`${last.text} ${clause}`).length <= LIST_WORDS + (sentence ? 1 : 0)) {
-			last.text += VERB.test(clause) ? `, and ${sentence}` : `, ${clause}`;
-			last.isList = !sentence;
-		} else {
-			lines.push({ text: sentence ?? clause, isList: !sentence });
-		}
-	}
-	return lines.map(({ text }) => asLine(text));
-}
-
-function offerClause(offer: string, slots: Slots): string {
-	if (/^(?:(?:now|only|just|from) )?(?:\p{Sc}\s?\d|\d+\s?(?:%|percent) off|on sale|half price)/iu.test(offer)) {
-		return `${slots.s ? "it's" : "they're"} ${offer}`;
-	}
-	return /^free \w/i.test(offer) ? `you get ${offer}` : (asSentence(offer, slots) ?? offer);
-}
-
-/** The first two offers together, and then each alone. An old price is never said without the new one. */
-function offerLines(offers: string[], slots: Slots): Wording[] {
-	const oldPrice = offers.find(offer => OLD_PRICE.test(offer));
-	const [first, second] = offers.filter(offer => !OLD_PRICE.test(offer));
-	if (!first) {
-		return [];
-	}
-	const lead = offerClause(first, slots);
-	const alone = [lead, ...(second ? [offerClause(second, slots)] : [])];
-	const more = oldPrice ?? (second && /^(?:free|code) /i.test(second) ? `with ${second}` : second);
-	const together = /^was /i.test(more ?? '')
-		? `${more}, ${/^now /i.test(first) ? '' : 'now '}${first}`
-		: `${lead}, ${more}`;
-	return [...(more ? [together] : []), ...alone].map(asLine);
 }
 
 function tidyClause(clause: string): string {
@@ -219,8 +137,9 @@ export function readReference(reference: string, name: string, slots: Slots): Re
 	}
 	const people = uncapitalise(found.audience.replace(AGE_RANGE, '').trim());
 	const facts = factLines([...new Set(found.facts)], slots);
-	if (isUsable(people)) {
-		facts.splice(AUDIENCE_POSITION, 0, asLine(`made for ${people}`));
+	// The pictures show a plain "women" or "men", and saying it would only narrow the ad.
+	if (isUsable(people) && !/^(?:wo)?men$/i.test(people)) {
+		facts.splice(AUDIENCE_POSITION, 0, audienceLine(people, slots));
 	}
 	return { facts, offers: offerLines([...new Set(found.offers)].filter(isUsable), slots), audience: found.audience };
 }

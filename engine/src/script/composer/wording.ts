@@ -25,13 +25,13 @@ export function nounSlots(noun: string): Slots {
 	return { noun, this: `${pointer} ${noun}`, the: `the ${noun}`, your: `your ${noun}`, it, they, is, s };
 }
 
-function fill(wording: Wording, slots: Slots): string {
+export function fill(wording: Wording, slots: Slots): string {
 	return wording.replace(/\{(\w+)\}/g, (_, slot: string) => {
-		const value = slots[slot.toLowerCase()];
+		const value = slots[slot.replace(/^./, letter => letter.toLowerCase())];
 		if (value === undefined) {
 			throw new Error(`No word for {${slot}} in "${wording}"`);
 		}
-		return slot === slot.toLowerCase() ? value : capitalise(value);
+		return /^[A-Z]/.test(slot) ? capitalise(value) : value;
 	});
 }
 

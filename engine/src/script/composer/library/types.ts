@@ -7,25 +7,26 @@ import type { Buyer, ProductKind } from '../../types';
  */
 export type Wording = string;
 
-/** One ad's argument from its first line to its last. A story belongs to one kind of product. */
+/** One ad's argument, in the order in which it is said. */
 export interface Story {
 	identity: string;
-	/** Null when the story suits any training or pastime, and the product's form decides. */
-	ritual: Ritual | null;
-	/** For a stranger, for someone who has looked before, and to close. Each holds the key phrase of `loopBack`. */
+	ritual: Ritual;
+	/** For a stranger, for someone who has looked before, and to close. Each stands alone, and `loopBack` echoes it. */
 	hooks: [Wording, Wording, Wording];
 	/** The ritual's `today`. */
 	moment: Wording;
-	/** Left open until `answer`. It must make sense both before and after the product is named. */
+	/** Left open until `answer`. It has little over two seconds before the first trigger is due. */
 	question: Wording;
-	/** The ritual's `becomes`. */
+	/** The first trigger: it names the product as part of the answer, and holds the rest back. */
+	introduction: Wording;
+	/** The ritual's `becomes`, with the product in use. */
 	picture: Wording;
-	/** Teases `reveal`. A closing ad has no time for either, so no later line may lean on them. */
+	/** Teases `reveal`. An ad with many facts to tell leaves out both, so no later line may lean on them. */
 	turn: Wording;
 	reveal: Wording;
 	/** From the buyer's own day, never from stock or price. */
 	urgency: Wording;
-	/** Brings `question` back. */
+	/** Brings back what `question` and `introduction` left open. */
 	recall: Wording;
 	answer: Wording;
 	command: Wording;
@@ -34,23 +35,31 @@ export interface Story {
 
 /** Products of which the same words are true. */
 export interface Form {
-	/** True of every product of the form. */
+	/** An everyday word for any product of the form. */
 	noun: string;
 	/** What such products are called, separated by commas. One is spoken only if the creator used it too. */
 	names: string;
-	/** Something to hear, to touch and to see: phrases that can be stacked in any order. */
-	senses: [Wording, Wording, Wording];
-	/** What one does first with it, as a short command, where the shelf's stories ask for `{use}`. */
-	use?: Wording;
-	ritual?: Ritual;
+	/** The second trigger, where there is more to see in the tag than the thing itself. */
+	closerLook?: Wording;
+	/** Leads into `senses`, which must also stand without it. */
+	tease: Wording;
+	/** The product in use, in the order it happens: things to hear, touch and see. */
+	senses: Wording;
+	/** Its words are true of every product of the shelf, so it is the one to step back to. */
+	isBroad?: boolean;
+	/** Fills the slots that are particular to the shelf's stories. */
+	words?: Record<string, Wording>;
 	pet?: Buyer['pet'];
 }
 
-/** Forms that share their stories. */
+/** Products that do the same job, and so share their stories. */
 export interface Shelf {
 	kind: ProductKind;
+	/** A closing ad's second trigger, which raises an objection. */
+	nudge: Wording;
+	/** Answers `nudge`. */
+	push: Wording;
 	/** At least five, so that five ads of one product tell five stories. */
 	stories: Story[];
-	/** The first is the broad one, whose words are true of all the others. */
 	forms: [Form, ...Form[]];
 }
