@@ -12,6 +12,8 @@ export interface Action extends Performance {
 	phrase: string;
 	/** Set where the action makes sense only there. */
 	setting?: 'indoors' | 'outdoors';
+	/** The room that it belongs in, if it has one. */
+	room?: 'kitchen' | 'bathroom' | 'bedroom' | 'study';
 	/** Shows the life before, in home clothes. */
 	today?: boolean;
 	/** Centimetres travelled in one loop. */

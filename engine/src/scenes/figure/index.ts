@@ -3,3 +3,4 @@ export { castPerson } from './cast';
 export { actionLayout, figureDraw } from './picture';
 export { RITUAL_ACTIONS, type RitualActions } from './rituals';
 export type { ActionLayout, FigureLook, Framing, Person, Point } from './types';
+export { actionsFor, type StoryActions } from './story';

@@ -78,22 +78,6 @@ export const HOME_LIFE = {
 			...curtain(-88, right, -5 * wave(phase, 2, 0.45)),
 		],
 	},
-	pickUp: {
-		phrase: 'picking a bag up from the table and holding it high',
-		seconds: 4.8,
-		yaw: 84,
-		calm: [0.42, 0.74],
-		waist: 72,
-		motion: keyed(
-			{ ...STANDING, leftArm: arm([7, -50, -7]) },
-			[0, { hips: [7, -3, 0], chest: [14, 0, 8], head: [22, 0, 0], rightArm: bagHand(114, 47) }],
-			[0.07, { hips: [8, -3, 0], chest: [15, 0, 8], head: [24, 0, 0], rightArm: bagHand(114, 47) }],
-			[0.3, { chest: [-5, 2, 8], head: [2, 0, 0], rightArm: bagHand(143, 49) }],
-			[0.5, { chest: [-6, 2, 8], head: [6, 7, 8], rightArm: bagHand(145, 47) }],
-			[0.74, { chest: [-4, 2, 8], head: [-6, 0, 0], rightArm: bagHand(142, 49) }],
-		),
-		props: ({ right, phase }) => [...table(32, 82, 76), ...place(SHOPPING_BAG, right, { angle: bagSwing(phase) })],
-	},
 	read: {
 		...INDOORS,
 		phrase: 'reading in an armchair by a lamp',

@@ -1,6 +1,7 @@
 import type { Action } from '../action';
 import { AT_THE_DESK } from './atTheDesk';
 import { HOME_LIFE } from './homeLife';
+import { IN_HAND } from './inHand';
 import { ON_THE_MOVE } from './onTheMove';
 import { STANDING_OUT } from './standingOut';
 import { TODAY_AT_HOME } from './todayAtHome';
@@ -13,6 +14,7 @@ const ALL = {
 	...ON_THE_MOVE,
 	...TRAINING,
 	...HOME_LIFE,
+	...IN_HAND,
 	...TOGETHER,
 	...STANDING_OUT,
 };
@@ -21,12 +23,12 @@ export type ActionName = keyof typeof ALL;
 export const ACTIONS: Record<ActionName, Action> = ALL;
 export const ACTION_NAMES = Object.keys(ALL) as ActionName[];
 
-export interface ActionFacts extends Pick<Action, 'phrase' | 'setting'> {
+export interface ActionFacts extends Pick<Action, 'phrase' | 'setting' | 'room'> {
 	/** Whether the person covers ground. */
 	travels: boolean;
 }
 
 export function describeAction(name: ActionName): ActionFacts {
-	const { phrase, setting, stride } = ACTIONS[name];
-	return { phrase, setting, travels: stride !== undefined };
+	const { phrase, setting, room, stride } = ACTIONS[name];
+	return { phrase, setting, room, travels: stride !== undefined };
 }
