@@ -77,7 +77,7 @@ export const ABSOLUTES: Rule = {
 		(?:never|won't ever|will not ever|cannot|can't|can never) (?:,? ever,? )?(?:once )?(?:fail(?:s|ed)?|breaks?|leaks?|fades?|rusts?|wears? (?:out|off)|tarnish(?:es)?|smudges?|chips?|cracks?|stains?|dulls?|tears?|rips?|slips?|spills?|shrinks?|clogs?|scratch(?:es)?|budges?|dies|disappoints?|miss(?:es) (?:a|the|one)|misses|jams?|wrinkles?|pills?|sheds?|snags?|sticks?|runs? out|goes out of|gives? out|quits?|creases?|flakes?|peels?|smears?|tangles?|warps?|sags?|lets? you down|stops? working|goes (?:dull|flat|bad)|loses? (?:its|their)|needs? (?:replacing|sharpening|charging))
 		(?:won't|will not) ~2 ever|you(?:'ll| will) never ~5 again|never (?:need|buy|want) (?:another|a new)
 		never (?:have|need|worry|buy|lose|deal|suffer|struggle) ~5 again
-		impossible to (?:break|spill|scratch|tear|damage|destroy|pick|cut|crack|lose|beat|stain|burn|rip|ruin|mess up|get wrong)
+		impossible (?:for ~4 )?to (?:fail|leak|break|spill|scratch|tear|damage|destroy|pick|cut|crack|lose|beat|stain|burn|rip|ruin|mess up|get wrong)
 		fool proof|fail proof|sure fire|indestructible|un(?:break|pick|scratch|spill|kill|tear|sink|stain)able|infallible
 		without fail|(?:no|without|zero) exceptions?|everlasting (?:results?|shine|colou?r|freshness|protection|battery|youth)
 		always (?:works|delivers|wins)
@@ -85,7 +85,7 @@ export const ABSOLUTES: Rule = {
 		(?:works?|effective|safe|results?|perfect) (?:for|on) (?:absolutely |literally )?(?:(?:every|any) (?:one|body)(?! (?:who|with|on your))|all<END>|(?:every|all|any) (?:single )?(?:skin|hair|body|age|stain|person)s?)
 		(?:fits|suits|flatters) (?:absolutely |literally )?every (?:one|body)<END>
 		every (?:one|body) (?:will )?(?:sees?|gets?) results
-		(?:lasts?|lasting|stays?|holds?|sticks?|protects?|seals?|gone|rid of|keeps?|works?|removes?|ends?|stops?|eliminates?|banish(?:es)?|erases?|goodbye|sharp|fresh|shiny) ~3 (?:for ever|for good<END>|for life<END>|once and for all|for eternity|eternally|indefinitely|for the rest of your life|(?:till|until) the end of time)
+		(?:lasts?|lasting|stays?|holds?|sticks?|protects?|seals?|kills?|destroys?|gone|rid of|keeps?|works?|removes?|ends?|stops?|eliminates?|banish(?:es)?|erases?|goodbye|sharp|fresh|shiny|[a-z]{3,10}-(?:free|proof)) ~3 (?:for ever|for good(?:<END>| with| in| after)|for life<END>|once and for all|for eternity|eternally|indefinitely|for the rest of your life|(?:till|until) the end of time)
 		lasts? (?:you )?a life time
 		permanently|permanent (?:${BODY_RESULT}|solution|hair removal|change|effects?|end)
 		(?:results?|effects?) (?:are|is) (?:permanent|instant|immediate|certain|assured)

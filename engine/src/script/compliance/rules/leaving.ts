@@ -52,7 +52,7 @@ const OTHER_SHOP = oneOf`
 	amazon|amzn|etsy|e bay|walmart|shopify|temu|shein|ali express|alibaba|sephora|ulta|costco|depop|poshmark|vinted
 	wayfair|nordstrom|walgreens|cvs|asos|shopee|lazada|kickstarter|whole foods|best buy|home depot|macy'?s|tesco|google
 	mercari|indiegogo|kroger|aldi|lidl|ikea|lowe'?s|kohl'?s|trader joe'?s|sam's club|petco|petsmart|argos|zalando
-	craigslist|gumroad|bing(?! cherr)|calendly|big cartel
+	craigslist|gumroad|\bbing(?! cherr)|calendly|big cartel
 `;
 const SHOPPING = oneOf`
 	buy|order|shop|find|get|grab|search|available|sold|sell|sells|purchase|check out|pick (?:it|one|yours) up|cheaper
@@ -90,7 +90,7 @@ export const OFF_PLATFORM: Rule = {
 		(?:click|tap|hit|follow|use|open|press|check|grab|copy|via|through|send you|drop) (?:on )?(?:${OWNER}|that|a) ${LINK}(?! (?:chain|bracelet|necklace|remov|tool|pin))
 		${LINK}(?:'s| is)? (?:right |down |just )?(?:below|above|up top|here)|(?:for|want) (?:the|a) link|link tree
 		link (?:is )?pinned
-		swip(?:e|es|ing|ed) (?:(?:right|straight|on) ){0,3}u p{1,4}(?:wards?)?|swipe\.{1,3} up<END>|swipe,? up<END>
+		swip(?:e|es|ing|ed) (?:(?:right|straight|on|your (?:finger|thumb)) ){0,3}u p{1,4}(?:wards?)?|swipe\.{1,3} up<END>|swipe,? up<END>
 		swipe ~3 (?:screen|video|this ad) up|swipe (?:left |right )?to (?:shop|buy|order)
 		(?:slide|flick|scroll|drag|swipe (?:it|this)|swipe your (?:finger|thumb)) up (?:now |on (?:your|the) (?:screen|phone) )?(?:to|and|for) (?:shop|buy|order|get|grab|see|learn|the link|more|yours)
 		web site|web (?:shop|store|page)|home page|landing page|online (?:store|shop|boutique)

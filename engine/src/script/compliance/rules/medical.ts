@@ -15,7 +15,8 @@ const DISEASE = oneOf`
 	(?:near|far|short|long) sighted(?:ness)?|myopia|astigmatism|macular|(?:sun|heat) stroke|dizziness|palpitations|tremors?
 	(?:motion|morning|travel|altitude|sea|car) sick(?:ness)?|(?:fallen|collapsed) arches|shin splints|tennis elbow|whiplash
 	restless legs?|leaky gut|fatty liver|cradle cap|bed wetting|hot spots on|gall stones|scabies|jaundice|hearing loss
-	[a-z]{3,12}(?:plegia|rrho?ea|algesia|glyca?emic)|hypothyroid(?:ism)?|chicken pox|canker sores?|bed sores?|candida
+	[a-z]{3,12}(?:plegia|rrho?ea|algesia|glyca?emic)|(?:hyp(?:o|er)|(?:under|over) active |sluggish )thyroid(?:ism)?
+	chicken pox|canker sores?|bed sores?|candida
 `;
 /** Complaints that a line may mention, as long as the product does nothing to them. */
 const SYMPTOM = oneOf`
@@ -209,7 +210,7 @@ export const MEDICAL_CLAIMS: Rule = {
 		(?:your|my) ${FIGURE} ~1 (?:shrink|shrank|melt|flatten|disappear|vanish)s?
 		(?:inches|pounds|kilos|centimet[er]{2}s) (?:from|off|around) (?:your|my) ${FIGURE}|bulks? up
 		(?:bigger|builds?|grows?) ~1 (?:biceps|glutes|abs)
-		(?:you|you'll be|wake up|be|feel|i'm|i am) ${NUMBER} (?:pounds|lbs?|kilos?|kgs?|sizes?) (?:lighter|smaller|thinner|down)
+		(?:you|you'll be|wake up|be|get|look|feel|i'm|i am) ${NUMBER} (?:pounds|lbs?|kilos?|kgs?|sizes?) (?:lighter|smaller|thinner|down)
 		from (?:a )?size ${NUMBER} (?:down )?to ~3 in (?:a|${NUMBER}|just)
 		(?:you|kids|child|children) (?:to )?grow ~2 taller|(?:eat|snack) less(?= without|<END>)
 		${SYMPTOM} (?:out of|from) your (?:${BODY_PART}|calves)|(?:lose|ditch|shed|banish) (?:the|your|that) ${FIGURE}(?! (?:band|belt|strap|pack|bag))
@@ -221,11 +222,14 @@ export const MEDICAL_CLAIMS: Rule = {
 		(?:${CURED_GOODS}|gel|coats?) ~5 ${CURE}(?:<END>|(?= (?:in|under|for|to|with|over|fast|hard|quickly|overnight|and|slowly|evenly|on|by|at)\b))
 		cure (?:it |them )?(?:for|in) ${NUMBER} (?:sec|min|hour|day|week)[a-z]{0,4}
 		(?:dry|salt|air|sun|smoke|sugar|maple|hand|slow|cold|oil|heat|honey|fully) cur(?:ed|ing)|cur(?:e|ing) time
+		curing (?:racks?|rooms?|salts?|process|lamps?|lights?|ovens?)
+		(?:caulk|glue|resin|epoxy|paint|polish|gel coat|concrete|cement|grout|silicone|clay|soap|wax|adhesive|sealant|varnish) (?:(?:has|is|to|fully|will) ){0,2}${CURE}(?:<END>| (?:fully|overnight|and))
 		cured (?:for|in|with|over)|cures? (?:hard|clear|to a|under)|the cure (?:t shirt|tee|poster|vinyl|album|on vinyl)
 		(?:insulin|medications?) (?:pen |travel )?(?:case|cooler|pouch|organi[sz]er|bag|box|pocket)
 		(?:holds?|fits?|stores?|sorts?|organi[sz]es?|room for|pocket for) ~3 (?:insulin|medications?)
 		(?:growing|takes?|took) pains|painful(?:ly)? (?:commutes?|meetings?|mondays?|waits?|small talk)
 		pain free (?:assembly|set up|install[a-z]{0,5}|clean(?:ing| up)|packing|returns)
+		heart aches?|healing (?:potions?|spells?) (?:with|in|for|cards?|tokens?)|(?:on|to|of|loves?) the cure<END>
 		self healing (?:cutting )?(?:mat|surface|film|board)|(?:digital|screen|phone|closet|wardrobe|inbox) detox|acne prone
 		acne studios|retail therapy
 		[a-z]{3,12} ~2 (?:air|water|heat) circulation

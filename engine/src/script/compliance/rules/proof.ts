@@ -4,11 +4,11 @@ import type { Rule } from '../types';
 const EXPERT = oneOf`
 	doctor|physician|derm|[a-z]{3,14}ologist|dentist|pa?ediatrician|vet|veterinarian|nurse|surgeon|pharmacist|nutritionist
 	dieti[ct]ian|chiropractor|physio(?:therapist)?|therapist|podiatrist|scientist|researcher|expert|specialist
-	professional|pro
+	professional|pro(?!rat|test)
 	(?:hair )?stylist|hairdresser|chef|barista|trainer|coach|athlete|olympian|make up artist|a?esthetician
-	celebrit(?:y|ie)|celeb
+	celebrit(?:y|ie)|celeb(?!r)
 	influencer|editor|mechanic|midwi(?:fe|ve)|a lister|critic|astronaut|supermodel|barber|groomer|orthodontist
-	optometrist|hygienist|sommelier|clinician
+	optometrist|hygienist|sommelier|clinician|(?:olympic|elite|champion|michelin(?: starred)?|nba|nfl) [a-z]{4,14}
 `;
 const BUYERS = oneOf`
 	customers?|users?|buyers?|shoppers?|reviewers?|testers?|clients?|people|women|men|moms|mums|parents|fans|families
@@ -64,7 +64,7 @@ const RATINGS = proof(
 		(?:five|5) stars?(?:<END>| (?:product|favou?rite|quality))
 		(?:top|highest|highly|best|most) (?:rated|reviewed)
 		(?:rave|glowing|positive|great|verified|customer|real|happy) (?:reviews?|ratings?|testimonials?)
-		verified (?:buyers?|purchases?)
+		verified (?:buyers?|purchase[sr]{0,2}|customers?|owners?|shoppers?|reviewers?)
 		(?:star ){4}star|perfect (?:score|rating)|(?:five|5) stars? ~2 (?:customers?|buyers?|reviewers?|everyone)
 		(?:gives?|gave|giving|gets?|got|with) (?:it |us )?(?:four|4) stars<END>
 		(?:${CROWD}|${NUMBER}) ~3 (?:reviews|ratings|testimonials)|(?:the |our )reviews
@@ -96,8 +96,9 @@ const POPULARITY = proof(
 		${CROWD} ~2 (?:sold|shipped|orders|downloads|views|have (?:already )?(?:switched|tried|bought|made)|swear|love|trust|agree|can't be wrong)
 		(?:sold|shipped) (?:over |more than |nearly |almost )?${CROWD}
 		(?:loved|trusted|used|chosen|worn|adored|backed) by (?:over |more than )?(?:${CROWD}|${BUYERS}|everyone)
-		join (?:the |over |more than )?${CROWD}|(?:sold|sells) every (?:${NUMBER} )?(?:second|minute|hour)s?|sells? every
+		join (?:the |over |more than )?${CROWD}|(?:sold|sells?|ships?|bought) ~5 every (?:${NUMBER} |few )?(?:second|minute|hour)s?|sells? every
 		(?:best|top|fastest|hot) sell(?:er|ers|ing)|most (?:popular|loved|wanted|requested)
+		${PRESS} ~4 (?:honou?ree|winner|finalist|pick|approved|award)
 		(?:cult|fan|customer|crowd) (?:favou?rite|classic|following)|viral|trending|tiktok made me buy
 		(?:tiktok|internet) famous|broke the internet
 		(?:all over|blowing up|taking over) (?:on )?(?:tiktok|the internet|your fyp)
@@ -161,7 +162,7 @@ const ENDORSEMENTS = proof(
 		${EXPERT}s (?:everywhere|worldwide|across)|(?:secret|choice|favou?rite) of ~1 ${EXPERT}s
 		(?:a|one|new|recent) (?:[a-z]{3,12} )?study (?:of|from|by)|gold medal
 		(?:an|the|\d{4}|multiple|${NUMBER}) ~3 awards?(?! (?:show|season|night|ceremony))|seal of approval
-		${CELEBRITY} ~1 (?:${ENDORSE}|loves|wears?|wore|uses?|cooks|owns|carries|drinks|put it|keeps (?:it|one))
+		${CELEBRITY} ~1 (?:${ENDORSE}|loves|wears?|wore|uses?|cooks|owns|carries|drinks|put it|keeps (?:it|one|this|these)|(?:has|bought|buys|picked|chose) (?:it|one|this|these))
 		worn by ~2 (?:stars|royalty)
 		${EXPERT}s (?:at|in|from|across|around|all over) ~3 ${ENDORSE}
 		(?:${ENDORSE}|worn|used|spotted|seen) (?:by|on) ${CELEBRITY}|as (?:worn|used) by|endorsed by
@@ -208,7 +209,7 @@ const TESTIMONIALS = proof(
 	[a-z]{2,14}(?: [a-z]\.)?,? (?:from|in) ~2 (?:says|said|wrote|writes|told us|raves|swears|calls it)
 	(?:says|said|writes|wrote) [a-z]{2,14}(?: [a-z]\.)?,? from|(?:wrote|writes) (?:in|to us)(?= to say|:)
 	"\x20?-\x20?[a-z]{2,14}(?:\x20[a-z]\.|,)|real (?:customers?|results)|testimonials?
-	i(?:'ve| have)? (?:been )?(?:tried|tested|used|using|bought|ordered|worn|wearing|wore|taking|switched to|swear by) (?:it|this|these|them|mine|every)
+	i(?:'ve| have)? (?:been )?(?:tried|tested|used|using|bought|ordered|worn|wearing|wore|taking|switched to|swear by) (?:it|this|these|them|mine|every|the)
 	(?:changed|saved) my (?:life|skin|hair|marriage|sleep)|since i (?:started|switched|got|bought)
 	i(?:'ve| have) never (?:slept|felt|looked|had)|my (?:skin|hair|sleep|back) has never|(?:worked|works) for me
 	my holy grail|before and after (?:photos?|pic(?:ture)?s?|results?|shots?)
