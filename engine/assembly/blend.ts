@@ -7,6 +7,8 @@ const TAP_BYTES = 80;
 const MAX_COLUMNS = 1088;
 const ROW_BYTES = MAX_COLUMNS * 2;
 const FULL: i16 = 255 * 128;
+/** As a 15-bit fraction. */
+const ONE: i16 = 32767;
 
 const taps = memory.data((MAX_COLUMNS / LANES) * TAP_BYTES, 16);
 /** Two resampled source rows, each as colour then alpha. A source row lives in the slot of its parity. */
@@ -118,26 +120,43 @@ function resampleRow(source: usize, target: usize, first: i32, end: i32): void {
 	}
 }
 
-function blendRow(target: usize, above: usize, below: usize, up: i16, down: i16, first: i32, end: i32): void {
-	const upWeight = i16x8.splat(up);
-	const downWeight = i16x8.splat(down);
+function mix(from: v128, to: v128, share: v128): v128 {
+	return i16x8.add(from, i16x8.q15mulr_sat_s(i16x8.sub(to, from), share));
+}
+
+function storeSamples(target: usize, samples: v128, half: v128): void {
+	const rounded = i16x8.shr_u(i16x8.add(samples, half), 7);
+	v128.store64_lane(target, i8x16.narrow_i16x8_u(rounded, rounded), 0);
+}
+
+function blendRow(target: usize, above: usize, below: usize, down: i16, weight: i16, first: i32, end: i32): void {
+	const share = i16x8.splat(down);
+	const fade = i16x8.splat(weight);
 	const full = i16x8.splat(FULL);
 	const half = i16x8.splat(64);
 	for (let at = first << 4, stop = end << 4; at < stop; at += 16) {
-		const colour = i16x8.add(
-			i16x8.q15mulr_sat_s(v128.load(above + at), upWeight),
-			i16x8.q15mulr_sat_s(v128.load(below + at), downWeight),
-		);
-		const alpha = i16x8.add(
-			i16x8.q15mulr_sat_s(v128.load(above + at, ROW_BYTES), upWeight),
-			i16x8.q15mulr_sat_s(v128.load(below + at, ROW_BYTES), downWeight),
-		);
+		let alpha = mix(v128.load(above + at, ROW_BYTES), v128.load(below + at, ROW_BYTES), share);
+		if (!v128.any_true(alpha)) {
+			continue;
+		}
+		let colour = mix(v128.load(above + at), v128.load(below + at), share);
+		if (weight !== ONE) {
+			alpha = i16x8.q15mulr_sat_s(alpha, fade);
+			colour = i16x8.q15mulr_sat_s(colour, fade);
+		}
 		const under = v128.load8x8_u(target + (at >> 1));
 		// 128.5 times the sample, so that the 15-bit product divides by 255.
 		const scaled = i16x8.add(i16x8.shl(under, 7), i16x8.shr_u(under, 1));
-		const sum = i16x8.add(i16x8.add(colour, half), i16x8.q15mulr_sat_s(scaled, i16x8.sub(full, alpha)));
-		const result = i16x8.shr_u(sum, 7);
-		v128.store64_lane(target + (at >> 1), i8x16.narrow_i16x8_u(result, result), 0);
+		storeSamples(target + (at >> 1), i16x8.add(colour, i16x8.q15mulr_sat_s(scaled, i16x8.sub(full, alpha))), half);
+	}
+}
+
+/** `blendRow` for where nothing shows through. */
+function replaceRow(target: usize, above: usize, below: usize, down: i16, first: i32, end: i32): void {
+	const share = i16x8.splat(down);
+	const half = i16x8.splat(64);
+	for (let at = first << 4, stop = end << 4; at < stop; at += 16) {
+		storeSamples(target + (at >> 1), mix(v128.load(above + at), v128.load(below + at), share), half);
 	}
 }
 
@@ -195,10 +214,14 @@ export function blendPlane(
 			end = min(end, to);
 		}
 		resampledThrough = lower;
-		const weight = nearest(coverage(y, top, bottom) * opacity * 32767);
-		const down = nearest((position - <f64>upper) * weight);
+		const weight = <i16>nearest(coverage(y, top, bottom) * opacity * ONE);
+		const down = <i16>((position - <f64>upper) * ONE);
 		const above = rows + (upper & 1) * 2 * ROW_BYTES;
 		const below = rows + (lower & 1) * 2 * ROW_BYTES;
-		blendRow(target + y * targetWidth, above, below, <i16>(weight - down), <i16>down, first, end);
+		if (!alpha && weight === ONE && left === 0 && right === targetWidth) {
+			replaceRow(target + y * targetWidth, above, below, down, first, end);
+		} else {
+			blendRow(target + y * targetWidth, above, below, down, weight, first, end);
+		}
 	}
 }
