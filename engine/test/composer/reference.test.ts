@@ -13,7 +13,7 @@ describe('reading a reference', () => {
 		['keeps drinks cold for 24 hours', ['It keeps drinks cold for 24 hours.']],
 		['Hand-poured in Vermont', ["It's hand-poured in Vermont."]],
 		['Notes of fig, cedar and amber', ["We're talking notes of fig, cedar and amber."]],
-		['✨ Cordless ✨ 4 brush heads', ["We're talking 4 brush heads.", "It's cordless."]],
+		['✨ Cordless ✨ 4 brush heads', ["It's cordless, with 4 brush heads."]],
 		['A glass bottle for busy moms', ["We're talking glass.", "It's made for busy moms."]],
 		['Target audience: students aged 18-24', ["It's made for students."]],
 		['20% off, this week only', ["It's 20% off, this week only."]],

@@ -9,6 +9,8 @@ const MAX_LABEL_LINES = 24;
 const LONGEST_SPAN = 3;
 /** An English name ends on the thing itself: a "coffee table" is no coffee. */
 const INNER_SPAN_WEIGHT = 0.7;
+/** Says how many there are, not what they are. */
+const COLLECTIVE = /(?: (?:set|kit|pack|pair|bundle|duo|trio|pro|mini|max|plus))+$/i;
 /** Similarity that unrelated texts reach by chance. */
 const CHANCE = 0.3;
 const AGREEMENT_WEIGHT = 0.35;
@@ -31,7 +33,11 @@ async function likeness(text: string, { embed, entries }: Catalogue): Promise<Sc
 
 /** Half by the whole description, and half by the run of words in it that is most like a name of the form. */
 async function readDescription(text: string, catalogue: Catalogue): Promise<Scorer> {
-	const words = (titleHead(text).match(/\p{L}[\p{L}'-]*/gu) ?? []).slice(-MAX_WORDS);
+	const words = (
+		titleHead(text)
+			.replace(COLLECTIVE, '')
+			.match(/\p{L}[\p{L}'-]*/gu) ?? []
+	).slice(-MAX_WORDS);
 	const spans: Scorer[] = [];
 	for (let end = 1; end <= words.length; end++) {
 		for (let start = Math.max(0, end - LONGEST_SPAN); start < end; start++) {

@@ -5,6 +5,8 @@ import { type Slots, withoutMarks } from './wording';
 
 const MAX_NAME_WORDS = 5;
 const MAX_NOUN_WORDS = 2;
+/** Nouns that would add nothing to a name. */
+const VAGUE_NOUN = /^(?:one|piece|gift|upgrade|tool|outfit|drinks|colors|treat)$|gear$|care$/;
 /** Where a shop listing's title stops naming the product and starts describing it. */
 const TITLE_BREAK = /\s[-–—|/]\s|[,;:(|!?]|\s(?:with|for|featuring|that|which)\s/i;
 const SIZE =
@@ -25,7 +27,7 @@ export function titleHead(title: string): string {
 }
 
 /**
- * Ways to say the name in a sentence, the fullest first: as given, as its brand and noun, and as "this" and the noun.
+ * Ways to say the name in a sentence, the fullest first: "the Ember Soy Candle", "the Ember candle", "this candle".
  * Only the last is left of a name that is very long or not in the Latin alphabet.
  */
 export function spokenNames(displayName: string, form: Form, slots: Slots): string[] {
@@ -37,11 +39,15 @@ export function spokenNames(displayName: string, form: Form, slots: Slots): stri
 		return [pointed];
 	}
 	const things = [...namesOf(form), 'set', 'kit'].map(name => name.toLowerCase().split(' ').at(-1));
-	const takesArticle = things.includes(lower.split(' ').at(-1)) && !/\b(?:the|an?|my|our|your)\b|['’]s\b/.test(lower);
-	const full = words.length > MAX_NAME_WORDS ? [] : [takesArticle ? `the ${head}` : head];
-	const isShortened =
+	const hasDeterminer =
+		/\b(?:the|an?|my|our|your)\b/.test(lower) || (/^\S+['’]s /.test(lower) && !/^(?:wo)?men/.test(lower));
+	const takesArticle = things.includes(lower.split(' ').at(-1)) && !hasDeterminer;
+	const saysWhatItIs = lower.split(' ').some(word => things.includes(word));
+	const described = saysWhatItIs || hasDeterminer || VAGUE_NOUN.test(noun) ? [] : [`the ${head} ${noun}`];
+	const full = words.length > MAX_NAME_WORDS ? [] : [...described, takesArticle ? `the ${head}` : head];
+	const canShorten =
 		takesArticle && lower.endsWith(` ${noun.toLowerCase()}`) && words.length > noun.split(' ').length + 1;
-	return [...full, ...(isShortened ? [`the ${itemAt(words, 0)} ${noun}`] : []), pointed];
+	return [...full, ...(canShorten ? [`the ${itemAt(words, 0)} ${noun}`] : []), pointed];
 }
 
 /** A name short enough to repeat: "phone mount" of "car phone mount". Some, like "eau de parfum", have none. */

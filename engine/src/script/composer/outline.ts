@@ -2,13 +2,21 @@ import type { BeatName, Funnel, LineRole } from '@adstudio/contract';
 import { itemAt } from '../../lists';
 import { estimateSeconds } from '../planning';
 import type { Choice, Part } from './fitting';
-import { CLOSER_LOOKS, FACT_TEASES, TAPS } from './library/links';
+import { CLOSER_LOOKS, FACT_TEASES, TAG_POINTERS, TAPS } from './library/links';
 import type { Form, Shelf, Story, Wording } from './library/types';
 import type { Reference } from './reference';
 import { phrase, type Slots } from './wording';
 
 /** What each departure from the first choice costs. The creator's own words are the last to go. */
-const COST = { trimmed: 0.15, otherLink: 0.6, shortName: 1.5, secondReason: 2, lostFact: 2.5, lostEssential: 7 };
+const COST = {
+	trimmed: 0.15,
+	otherLink: 0.6,
+	otherName: 1,
+	secondReason: 2,
+	lostFact: 2.5,
+	lesserOffer: 3.5,
+	lostEssential: 7,
+};
 const VISION_SECONDS = 4;
 const HOOK_POSITION: Record<Funnel, number> = { TOF: 0, MOF: 1, BOF: 2 };
 
@@ -34,6 +42,15 @@ function dearer(part: Part, extra: number): Part {
 
 function nothing(cost: number): Part {
 	return [{ lines: [], cost }];
+}
+
+function starredSentence(wording: Wording): Wording {
+	return (
+		wording
+			.replace(/\[.*?\]/g, '')
+			.split(/(?<=[.?!]) /)
+			.find(sentence => sentence.includes('*')) ?? wording
+	);
 }
 
 /** Every way to say the parts one after another. */
@@ -63,9 +80,13 @@ export function outline({ shelf, form, story, slots, names, facts, offers, turn 
 	}
 
 	function introduction(beat: BeatName, roles: LineRole[]): Part {
-		return names.flatMap((name, position) =>
-			dearer(say(beat, story.introduction, roles, name), position * position * COST.shortName + position),
-		);
+		return names.flatMap((name, position) => {
+			const isNameLost = position > 0 && position === names.length - 1;
+			const ways = TAG_POINTERS.flatMap((pointer, rank) =>
+				dearer(say(beat, story.introduction.replace('tagged below', pointer), roles, name), rank * COST.otherLink),
+			);
+			return dearer(ways, isNameLost ? COST.lostEssential : position * COST.otherName);
+		});
 	}
 
 	function inEither(beats: BeatName[], wording: Wording, roles: LineRole[] = []): Part {
@@ -81,12 +102,13 @@ export function outline({ shelf, form, story, slots, names, facts, offers, turn 
 	}
 
 	const senses = say('Trust Stack', form.senses);
+	const oneSense = dearer(say('Trust Stack', starredSentence(form.senses)), COST.lostFact);
 	const teasedSenses = [say('Trust Stack', form.tease, ['microLoop']), senses];
-	const factsAndSenses = [...factsFrom('Trust Stack'), [...senses, ...nothing(COST.lostEssential)]];
+	const factsAndSenses = [...factsFrom('Trust Stack'), [...senses, ...oneSense, ...nothing(COST.lostEssential)]];
 	const closerLook = link('Trust Stack', form.closerLook ? [form.closerLook] : CLOSER_LOOKS, ['trigger']);
 
 	const reason = say('Urgency', story.urgency);
-	const offer = offers.flatMap((wording, position) => dearer(say('Urgency', wording), position * COST.lostFact));
+	const offer = offers.flatMap((wording, position) => dearer(say('Urgency', wording), position * COST.lesserOffer));
 	// A closing ad has given its own reason by now, and a second would only repeat it.
 	const noOffer = funnel === 'BOF' ? [...nothing(0), ...dearer(reason, COST.secondReason)] : reason;
 	const urgency = [
@@ -112,7 +134,11 @@ export function outline({ shelf, form, story, slots, names, facts, offers, turn 
 	];
 
 	if (funnel === 'BOF') {
-		const vision = [say('Trust Stack', story.turn, ['microLoop']), say('Trust Stack', story.reveal), senses];
+		const vision = [
+			say('Trust Stack', story.turn, ['microLoop']),
+			say('Trust Stack', story.reveal),
+			[...senses, ...oneSense],
+		];
 		return [
 			...opening,
 			introduction('Vision Reframe', ['trigger', 'microLoop']),

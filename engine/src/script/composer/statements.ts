@@ -3,6 +3,7 @@ import { capitalise, type Slots } from './wording';
 
 /** Short facts are said as a list, in lines of up to this many words. */
 const LIST_WORDS = 8;
+const LIST_FRAME = "we're talking ";
 const MAX_ADJECTIVE_WORDS = 4;
 const LIST = new Intl.ListFormat('en');
 const OLD_PRICE = /^(?:was|usually|normally|regularly|down from|instead of) /i;
@@ -80,7 +81,7 @@ export function factLines(clauses: string[], slots: Slots): Wording[] {
 		const sentence = asSentence(clause, slots);
 		const isAdjective =
 			ADJECTIVE.test(clause) && wordsIn(clause).length <= MAX_ADJECTIVE_WORDS && !/^no /i.test(clause);
-		const frame = sentence ? '' : isAdjective ? `${itIs(slots)} ` : "we're talking ";
+		const frame = sentence ? '' : isAdjective ? `${itIs(slots)} ` : LIST_FRAME;
 		const item = sentence ?? withArticle(clause);
 		const list = lines.find(line => {
 			const together = [...line.items, item].join(' ');
@@ -91,6 +92,14 @@ export function factLines(clauses: string[], slots: Slots): Wording[] {
 		} else {
 			lines.push({ frame, items: [item] });
 		}
+	}
+	const qualities = lines.find(line => line.frame === `${itIs(slots)} `);
+	const things = lines.find(line => line.frame === LIST_FRAME);
+	if (qualities && things && wordsIn([...qualities.items, ...things.items].join(' ')).length <= LIST_WORDS) {
+		const items = [`${LIST.format(qualities.items)}, with ${LIST.format(things.items)}`];
+		const positions = [lines.indexOf(qualities), lines.indexOf(things)];
+		lines.splice(Math.max(...positions), 1);
+		lines.splice(Math.min(...positions), 1, { frame: qualities.frame, items });
 	}
 	return lines.map(({ frame, items }, position) => {
 		const isRepeat = frame !== '' && lines.findIndex(line => line.frame === frame) < position;

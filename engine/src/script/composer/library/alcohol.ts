@@ -2,6 +2,7 @@ import type { Shelf } from './types';
 
 /** The company is the point: no story credits the drink with a mood, a success or a remedy. */
 export const alcohol: Shelf = {
+	name: 'alcohol',
 	kind: 'alcohol',
 	nudge: 'Tap the tag before the weekend. Why plan ahead?',
 	push: "Because the doorbell rings, and all you've got is *tap water*.",
@@ -91,12 +92,12 @@ export const alcohol: Shelf = {
 			ritual: 'host',
 			hooks: [
 				"Your place doesn't have to be tidy to *have people over*.",
-				'Still waiting to *have people over* for drinks?',
+				'Still meaning to *have people over* for drinks?',
 				'Get the drinks, and *have people over*.',
 			],
 			moment: 'You sit on the couch, waiting for *the right weekend*[ to come along].',
 			question: 'What does a host *really need*?',
-			introduction: 'One thing is *{name}*, tagged below. There are two more.',
+			introduction: 'Start with *{name}*, tagged below. Then add two more things.',
 			picture: 'Picture odd chairs, loud stories, and *glasses clinking*.',
 			turn: 'And who notices the dust?',
 			reveal: "Nobody at all. They're too busy asking if they can *come back Friday*.",

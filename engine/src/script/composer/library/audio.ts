@@ -1,6 +1,7 @@
 import type { Shelf } from './types';
 
 export const audio: Shelf = {
+	name: 'audio',
 	kind: 'electronics',
 	nudge: 'Tap the tag and press play. Why wait another week?',
 	push: "That's another week of *listening to traffic* instead of your songs.",
@@ -16,7 +17,7 @@ export const audio: Shelf = {
 			moment: "You're standing around, waiting, *checking the time*[ for the tenth time].",
 			question: 'Which song should *go first*?',
 			introduction: "First you need *{name}*, tagged below. Then I'll tell you.",
-			picture: 'Picture the same wait, {this} on, and *the chorus hitting*.',
+			picture: 'Picture that wait with {this}, as *the chorus hits*.',
 			turn: 'And how does the street look?',
 			reveal: "Like the opening scene of a movie, and *you're the lead* in it.",
 			urgency: "You'll be waiting somewhere *tomorrow*.",

@@ -2,6 +2,7 @@ import type { Shelf } from './types';
 
 /** No story says what a product does for a child's sleep, health or growth. */
 export const baby: Shelf = {
+	name: 'baby',
 	kind: 'baby',
 	nudge: 'Tap the tag and check the details. Why not later?',
 	push: "Because babies *don't do later*. They're a new size by then.",
@@ -16,13 +17,13 @@ export const baby: Shelf = {
 			],
 			moment: "You're researching baby things on your phone, while *the baby waits*.",
 			question: 'What do they *need most*?',
-			introduction: "You can check off *{name}*, tagged below. But there's more to it.",
+			introduction: "Start with the basics, like *{name}*, tagged below. But there's more.",
 			picture: 'Picture a patch of sun, your baby, and *{inUse}*.',
 			turn: "And where's your mind right now?",
 			reveal: 'Right here, for once. That whole-face smile just happened, and *you saw it*.',
 			urgency: "They'll be bigger *by next week*.",
 			recall: 'So what do they need?',
-			answer: '{This}, and *your face*, close up.',
+			answer: 'Just you, *holding them close*.',
 			command: 'Be *right there*.',
 			loopBack: 'Enjoy the *little* days.',
 		},
@@ -147,7 +148,7 @@ export const baby: Shelf = {
 		},
 		{
 			noun: 'toy',
-			names: 'teether, rattle, baby toy, play mat, baby gym',
+			names: 'teether, rattle, teething ring, stacking toy, baby toy, play mat, baby gym',
 			tease: 'But first, listen for the squeal.',
 			senses: 'Hold it out. *Feel that tiny grip*.[ Watch those eyes go wide.]',
 			words: { inUse: 'a brand new toy' },

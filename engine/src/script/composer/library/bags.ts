@@ -1,6 +1,7 @@
 import type { Shelf } from './types';
 
 export const bags: Shelf = {
+	name: 'bags',
 	kind: 'bags',
 	nudge: "Tap the tag for the bag. Think you'll manage without?",
 	push: "You've been managing for months. Ask *your pockets* how it's going.",

@@ -1,6 +1,7 @@
 import type { Shelf } from './types';
 
 export const bath: Shelf = {
+	name: 'bath',
 	kind: 'skincare',
 	nudge: "It's one tap away, in the tag. Why get it now?",
 	push: "Because you're washing every day, and you *might as well enjoy it*.",
@@ -77,7 +78,7 @@ export const bath: Shelf = {
 			question: 'What do hotels *do differently*?',
 			introduction: 'Half of it is having *{name}*, tagged below.',
 			picture: 'Picture a big towel, open curtains, and *nowhere to be*.',
-			turn: 'And what time is checkout?',
+			turn: 'And when do you check out?',
 			reveal: "There's no checkout. You live here, and you're *the favorite guest*.",
 			urgency: 'Your next stay starts *tomorrow morning*.',
 			recall: 'And the other half?',
@@ -116,7 +117,7 @@ export const bath: Shelf = {
 		},
 		{
 			noun: 'soak',
-			names: 'bath bomb, bath salts, bubble bath, bath soak',
+			names: 'bath bomb, bath salts, bubble bath, bath soak, bath fizzers',
 			closerLook: 'Tap the tag to read up on {the}.',
 			tease: 'But first, hear the tub fill.',
 			senses: 'Test the water with one foot. *Sink in*.[ Watch the steam curl up.]',

@@ -1,6 +1,7 @@
 import type { Shelf } from './types';
 
 export const bodyCare: Shelf = {
+	name: 'bodyCare',
 	kind: 'skincare',
 	nudge: 'Tap the tag and get some. Think it can wait?',
 	push: 'Your elbows have *been waiting* since last winter.',
@@ -53,7 +54,7 @@ export const bodyCare: Shelf = {
 				'Still thinking about *a better night* in?',
 				'Shower, {noun}, and *a better night*.',
 			],
-			moment: "Instead you scroll in the dark until you're *too tired to move*.",
+			moment: "Most nights you scroll in the dark until you're *too tired to move*.",
 			question: 'What makes it feel *so fancy*?',
 			introduction: 'Start with *{name}*, tagged below, and get the order right.',
 			picture: 'Picture yourself, still warm, {noun} on, *book in hand*.',
@@ -63,7 +64,7 @@ export const bodyCare: Shelf = {
 			recall: 'The right order?',
 			answer: 'Sheets, shower, *{noun} last*.',
 			command: 'Be *happily home*.',
-			loopBack: "There's *a better night*.",
+			loopBack: "Now that's *a better night*.",
 		},
 		{
 			identity: 'the one who finishes the bottle',
@@ -111,7 +112,7 @@ export const bodyCare: Shelf = {
 			noun: 'lotion',
 			names: 'lotion, body lotion, body butter, body cream, body oil, body moisturizer',
 			tease: 'But first, the good part.',
-			senses: 'Warm some {noun} in your palms. *Smooth it on*.[ Hear yourself exhale.]',
+			senses: 'Warm some {noun} in your palms. *Smooth it on*.[ Hear yourself sigh.]',
 			isBroad: true,
 		},
 	],

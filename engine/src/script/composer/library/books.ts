@@ -1,6 +1,7 @@
 import type { Shelf } from './types';
 
 export const books: Shelf = {
+	name: 'books',
 	kind: 'home',
 	nudge: 'Tap the tag and start reading. Why not add it to the list?',
 	push: "Because you have a list already, and it's *never once* been read.",
@@ -75,7 +76,7 @@ export const books: Shelf = {
 			],
 			moment: 'Your free nights keep vanishing *into your phone*[, in the dark].',
 			question: 'How do you *keep one free*?',
-			introduction: 'Get *{name}*, tagged below, first. Then learn one line.',
+			introduction: 'First, get *{name}*, tagged below. Then learn one line.',
 			picture: 'Picture a big armchair, a small lamp, and *chapter one*.',
 			turn: "And who's with you tonight?",
 			reveal: 'A few interesting strangers, and *none of them* need a ride home.',

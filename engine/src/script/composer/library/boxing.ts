@@ -1,6 +1,7 @@
 import type { Shelf } from './types';
 
 export const boxing: Shelf = {
+	name: 'boxing',
 	kind: 'fitness',
 	nudge: 'Tap the tag before your next class. Why not borrow?',
 	push: "Have you ever smelled the gym's *spare gear*? Exactly.",
@@ -75,7 +76,7 @@ export const boxing: Shelf = {
 			],
 			moment: 'You keep staying late at your desk, and *missing boxing class*[ again].',
 			question: 'Which punch do you *learn first*?',
-			introduction: "Get *{name}*, tagged below, first. Then I'll show you.",
+			introduction: "First, get *{name}*, tagged below. Then I'll show you.",
 			picture: 'Picture the gym at night, and you on the bag, *in rhythm*.',
 			turn: "And in tomorrow's big meeting?",
 			reveal: "You're perfectly pleasant, sipping your water, with *a very good secret*.",
@@ -93,7 +94,7 @@ export const boxing: Shelf = {
 				'Still losing on points to *your office chair*?',
 				'Go box. Beat *your office chair*.',
 			],
-			moment: 'It had you pinned until eight last night, and *you missed training*.',
+			moment: 'Your desk had you pinned until eight, and *you missed training*.',
 			question: 'How do you *win the rematch*?',
 			introduction: 'First, bring *{name}*, tagged below. The plan is simple.',
 			picture: 'Picture yourself in {this}, *grinning at the bag*.',

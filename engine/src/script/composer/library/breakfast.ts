@@ -1,6 +1,7 @@
 import type { Shelf } from './types';
 
 export const breakfast: Shelf = {
+	name: 'breakfast',
 	kind: 'food',
 	nudge: "Tap the tag for next week's breakfasts. Why now?",
 	push: "Because at seven in the morning, it's *too late to shop*.",
@@ -34,14 +35,14 @@ export const breakfast: Shelf = {
 				'Let breakfast beat the *snooze button*.',
 			],
 			moment: 'You sit on the edge of the bed with *nothing to get up for*[ but work].',
-			question: 'What do early risers *think about*?',
-			introduction: "Often it's something like *{name}*, tagged below. Here's when.",
-			picture: 'Picture yourself outside at sunrise, *{dish} already eaten*.',
+			question: 'What gets early risers *out of bed*?',
+			introduction: "Partly it's *{name}*, tagged below. But there's a bedtime trick.",
+			picture: 'Picture {dish} at dawn, then *a sunrise walk*.',
 			turn: 'And what about the neighbors?',
 			reveal: "Every curtain is still shut. You're fed, dressed and *an hour ahead*.",
 			urgency: 'The alarm goes off *either way*.',
-			recall: 'When do they think it?',
-			answer: "At bedtime. *Tomorrow, there's {dish}*.",
+			recall: 'That bedtime trick?',
+			answer: 'Fall asleep *thinking of breakfast*.',
 			command: 'Be *up and out*.',
 			loopBack: 'Sorry, *snooze button*.',
 		},

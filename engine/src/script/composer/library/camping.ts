@@ -1,6 +1,7 @@
 import type { Shelf } from './types';
 
 export const camping: Shelf = {
+	name: 'camping',
 	kind: 'outdoors',
 	nudge: 'Tap the tag and pick a weekend. Why not next summer?',
 	push: 'You said next summer *last summer*. The stars are still waiting.',

@@ -1,6 +1,7 @@
 import type { Shelf } from './types';
 
 export const candles: Shelf = {
+	name: 'candles',
 	kind: 'home',
 	nudge: 'Tap the tag for the candle. Why not some other night?',
 	push: 'Because it gets dark every evening, and *the big light* is no help.',
@@ -53,7 +54,7 @@ export const candles: Shelf = {
 				'Still sitting under *the big light*?',
 				'Trade *the big light* for a candle.',
 			],
-			moment: 'Or else you sit in the dark, *lit by your phone*[ until one].',
+			moment: 'Most nights you sit in the dark, *lit by your phone*[ until one].',
 			question: 'Why do some rooms *feel so cozy*?',
 			introduction: 'Part of it is *{name}*, tagged below. Part is height.',
 			picture: 'Picture one lamp, one candle, and you, *deep in a book*.',
@@ -95,7 +96,7 @@ export const candles: Shelf = {
 			],
 			moment: 'You spend your evenings in the dark, scrolling, *saving things for later*.',
 			question: "What's a worthy *occasion*?",
-			introduction: "Get *{name}*, tagged below, first. Then I'll name one.",
+			introduction: "First, get *{name}*, tagged below. Then I'll name one.",
 			picture: 'Picture it lit, next to your armchair, *just for you*.',
 			turn: "And who's the special guest?",
 			reveal: 'You are, in your oldest socks, *halfway through a novel*.',

@@ -1,6 +1,7 @@
 import type { Shelf } from './types';
 
 export const car: Shelf = {
+	name: 'car',
 	kind: 'car',
 	nudge: 'Tap the tag and check the fit. Why not some weekend?',
 	push: "You've been saying some weekend since *you got the car*.",
@@ -75,7 +76,7 @@ export const car: Shelf = {
 			],
 			moment: 'You keep saying this weekend, and then you *dash off late*[ again].',
 			question: 'When will you *find the time*?',
-			introduction: "Get *{name}*, tagged below, first. I've found you a slot.",
+			introduction: "First, get *{name}*, tagged below. I've found you a slot.",
 			picture: 'Picture the sky turning orange, and *{inUse}*.',
 			turn: "And how's your old friend look?",
 			reveal: 'Well loved. You give the roof *a little pat*, and hope nobody saw.',
@@ -119,7 +120,7 @@ export const car: Shelf = {
 		{
 			noun: 'car kit',
 			names:
-				'car wax, car shampoo, car wash, car cleaning kit, ceramic coating spray, tire shine, car detailing kit, car polish, car vacuum',
+				'car wax, car shampoo, car wash, car cleaning kit, ceramic coating spray, tire shine, tire cleaner, wheel cleaner, car detailing kit, car polish, car vacuum',
 			closerLook: 'Tap the tag to read up on {the}.',
 			tease: 'Now, hear the driveway radio.',
 			senses: 'Roll up your sleeves. *Work panel by panel*.[ Step back and look.]',

@@ -1,6 +1,7 @@
 import type { Shelf } from './types';
 
 export const chargers: Shelf = {
+	name: 'chargers',
 	kind: 'electronics',
 	nudge: 'Tap the tag before you need it. Why so early?',
 	push: 'Because nobody can order a charger *on a dead phone*.',
@@ -109,7 +110,8 @@ export const chargers: Shelf = {
 	forms: [
 		{
 			noun: 'charger',
-			names: 'charger, power bank, portable charger, charging cable, wireless charger, USB-C cable, charging station',
+			names:
+				'charger, power bank, portable charger, charging cable, wireless charger, USB-C cable, battery pack, charging station',
 			tease: 'But first, listen for the chime.',
 			senses: 'Connect it. Feel the little buzz. *Watch the bar* start to climb.',
 			isBroad: true,

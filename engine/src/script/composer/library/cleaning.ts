@@ -1,6 +1,7 @@
 import type { Shelf } from './types';
 
 export const cleaning: Shelf = {
+	name: 'cleaning',
 	kind: 'cleaning',
 	nudge: 'Tap the tag before cleaning day. Can it wait?',
 	push: "Sure, but {mess} won't look any better *by Saturday*.",
@@ -96,7 +97,7 @@ export const cleaning: Shelf = {
 			moment: 'You put it off all week, slumped, while the mess *quietly multiplies*.',
 			question: 'Could you *skip cleaning day*?',
 			introduction: 'Start with *{name}*, tagged below, and a new schedule.',
-			picture: 'Picture a quick weekday whirl, *{inUse}*.',
+			picture: 'Picture yourself on a weekday, *{inUse}*.',
 			turn: 'And when the weekend arrives?',
 			reveal: "You wake up, look around, and there's *nothing to do*. So you go out.",
 			urgency: "It's piling up *as we speak*.",
@@ -110,7 +111,7 @@ export const cleaning: Shelf = {
 		{
 			noun: 'cleaner',
 			names:
-				'cleaning supplies, cleaning kit, cleaner, cleaning spray, all-purpose cleaner, cleaning paste, bathroom cleaner, disinfectant wipes, glass cleaner, degreaser, microfiber cloths, duster',
+				'cleaning supplies, cleaning kit, cleaner, cleaning spray, all-purpose cleaner, cleaning paste, bathroom cleaner, disinfectant wipes, glass cleaner, degreaser, grout cleaner, oven cleaner, microfiber cloths, duster',
 			closerLook: 'Tap the tag to read up on {the}.',
 			tease: 'Now, watch one long wipe.',
 			senses: 'Go corner to corner. *Hear that squeak*.[ Step back and admire it.]',
@@ -129,7 +130,7 @@ export const cleaning: Shelf = {
 			names: 'spin scrubber, electric scrubber, power scrubber',
 			tease: 'But first, hear it whirr.',
 			senses: 'Hold it to the tile. *Let it spin*.[ Your elbow gets the day off.]',
-			words: { mess: 'that shower', inUse: 'letting it spin' },
+			words: { mess: 'that shower', inUse: 'letting it scrub' },
 		},
 		{
 			noun: 'vacuum',

@@ -1,6 +1,7 @@
 import type { Shelf } from './types';
 
 export const clothes: Shelf = {
+	name: 'clothes',
 	kind: 'clothes',
 	nudge: 'Tap the tag and pick your size. Why put it off?',
 	push: "You'll be at that closet tomorrow, with *the same problem*.",
@@ -16,7 +17,7 @@ export const clothes: Shelf = {
 			moment: 'You slide hangers left, then right, and *the chair pile* grows[ again].',
 			question: 'How do people get dressed *once*?',
 			introduction: 'They start with one piece, like *{name}*, tagged below.',
-			picture: "Picture tomorrow. {This} on, and you're *already downtown*.",
+			picture: "Picture tomorrow. You're in {this}, *already downtown*.",
 			turn: 'And that pile on the chair?',
 			reveal: 'Gone. It turns out there was *a chair* under there the whole time.',
 			urgency: "You'll face that closet *in the morning*.",
@@ -51,10 +52,10 @@ export const clothes: Shelf = {
 			hooks: [
 				'Ever canceled plans because you had *no outfit*? Be honest.',
 				"Still canceling because there's *no outfit*?",
-				'Never cancel over *no outfit* again.',
+				'Stop canceling because you have *no outfit*.',
 			],
 			moment: "You're on the couch in a towel, typing, *might not make it*[, sorry].",
-			question: 'What do *punctual friends* know?',
+			question: 'How is anyone *ready on time*?',
 			introduction: 'Half of it is having *{name}*, tagged below.',
 			picture: 'Picture stepping out at dusk in {this}, *right on time*.',
 			turn: 'And what are you thinking about?',
@@ -122,7 +123,8 @@ export const clothes: Shelf = {
 		},
 		{
 			noun: 'top',
-			names: 'tee, t-shirt, shirt, blouse, tank top, crop top, polo, graphic tee, bodysuit',
+			names:
+				'tee, t-shirt, shirt, blouse, tank top, crop top, polo, graphic tee, cami, flannel shirt, overshirt, long sleeve top, bodysuit',
 			tease: 'Now, try it on with me.',
 			senses: 'Shake it out. Feel it *settle on your shoulders*.[ Check the mirror.]',
 		},
@@ -134,7 +136,7 @@ export const clothes: Shelf = {
 		},
 		{
 			noun: 'pants',
-			names: 'jeans, pants, trousers, shorts, cargo pants, joggers, sweatpants, chinos, overalls',
+			names: 'jeans, pants, trousers, shorts, cargo pants, joggers, sweatpants, chinos, overalls, wide leg denim',
 			tease: 'Now, try them on with me.',
 			senses: 'Shake them out. Step in. *Do the mirror turn*.[ You know the one.]',
 		},

@@ -1,6 +1,7 @@
 import type { Shelf } from './types';
 
 export const coldDrinks: Shelf = {
+	name: 'coldDrinks',
 	kind: 'drinks',
 	nudge: 'Tap the tag and fill the fridge. Why do it today?',
 	push: "Because you'll open that fridge tomorrow, *hoping for something*.",
@@ -30,12 +31,12 @@ export const coldDrinks: Shelf = {
 			ritual: 'breakTaker',
 			hooks: [
 				'When did you last take *a real break*, with a cold drink?',
-				'Still owed a cold drink and *a real break*?',
-				'Grab a cold drink and *a real break*.',
+				"Still haven't taken *a real break* today?",
+				'Get a cold drink, and take *a real break*.',
 			],
 			moment: "It's three o'clock, and you've only moved *from tab to tab*[ since lunch].",
 			question: 'How long should *a break* last?',
-			introduction: "The answer involves *{name}*, tagged below. I'll explain.",
+			introduction: "Open *{name}*, tagged below, and I'll show you.",
 			picture: 'Picture a park bench, sun on your face, *cold {noun}*.',
 			turn: "And what's your inbox doing?",
 			reveal: "Waiting for you. It turns out it's *very good at that*, if you let it.",
@@ -111,7 +112,7 @@ export const coldDrinks: Shelf = {
 			noun: 'drink',
 			names:
 				'drink, beverage, iced tea, coconut water, sports drink, energy drink, electrolyte drink, bottled water, cold brew, iced coffee, milkshake',
-			tease: 'But first, listen to the pour.',
+			tease: 'But first, pour one with me.',
 			senses: 'Hear it hit the glass. *Feel the cold* in your hand.[ Take the first sip.]',
 			isBroad: true,
 		},
@@ -119,8 +120,8 @@ export const coldDrinks: Shelf = {
 			noun: 'drink',
 			names:
 				'juice, orange juice, apple juice, carrot juice, fruit drink, smoothie, lemonade, cold-pressed juice, vegetable drink',
-			tease: 'But first, listen to the pour.',
-			senses: 'Pour a glass. Feel it go cold. *Hold that color* up to the sun.',
+			tease: 'But first, listen to this.',
+			senses: 'Hear it pour. Feel the glass go cold. *Hold that color* up to the sun.',
 		},
 		{
 			noun: 'drink',

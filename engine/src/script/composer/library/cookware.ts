@@ -1,6 +1,7 @@
 import type { Shelf } from './types';
 
 export const cookware: Shelf = {
+	name: 'cookware',
 	kind: 'kitchen',
 	nudge: 'Tap the tag for the pan. Think the old one will do?',
 	push: "You've been scraping that old one *for years*. It's done its time.",
@@ -73,8 +74,8 @@ export const cookware: Shelf = {
 				'Still dirtying *five pans* for one dinner?',
 				'Trade *five pans* for one.',
 			],
-			moment: 'So you lie on the couch and order in, to *dodge the sink*[ again].',
-			question: 'Can dinner fit *in just one*?',
+			moment: 'You lie on the couch and order in, just to *dodge the sink*[ again].',
+			question: 'Can dinner fit *in one pan*?',
 			introduction: 'First, try it in *{name}*, tagged below. The order matters.',
 			picture: 'Picture all of dinner in {this}, *bubbling away*.',
 			turn: "And how's the sink looking after?",

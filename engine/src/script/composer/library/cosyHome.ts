@@ -1,6 +1,7 @@
 import type { Shelf } from './types';
 
 export const cosyHome: Shelf = {
+	name: 'cosyHome',
 	kind: 'home',
 	nudge: 'Tap the tag for your evenings. Why start this week?',
 	push: 'You spend every single night at home. It *might as well be lovely*.',
@@ -109,7 +110,7 @@ export const cosyHome: Shelf = {
 	forms: [
 		{
 			noun: 'blanket',
-			names: 'blanket, throw blanket, weighted blanket, quilt, knit throw, fleece blanket',
+			names: 'blanket, throw blanket, weighted blanket, quilt, knit throw, fleece blanket, couch throw',
 			tease: 'Now, get under it with me.',
 			senses: 'Shake it open. *Feel it settle* on your knees.[ Watch your feet disappear.]',
 			words: { use: 'grab the blanket', inUse: 'the blanket over you' },

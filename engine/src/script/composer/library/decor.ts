@@ -1,6 +1,7 @@
 import type { Shelf } from './types';
 
 export const decor: Shelf = {
+	name: 'decor',
 	kind: 'home',
 	nudge: 'Tap the tag and check the size. Why not next month?',
 	push: "You've looked at that bare spot *every day* since you moved in.",
@@ -117,7 +118,7 @@ export const decor: Shelf = {
 		},
 		{
 			noun: 'piece',
-			names: 'wall art, art print, poster, mirror, tapestry, neon sign, canvas painting',
+			names: 'wall art, art print, poster, mirror, tapestry, neon sign, canvas painting, wall hanging',
 			tease: 'Now, find a wall for it.',
 			senses: 'Hold it up. Left a little. *Step back and look*.[ Hear yourself say, oh.]',
 		},

@@ -1,6 +1,7 @@
 import type { Shelf } from './types';
 
 export const deskTech: Shelf = {
+	name: 'deskTech',
 	kind: 'electronics',
 	nudge: 'Tap the tag and check the specs. Why fix it now?',
 	push: "Because you'll spend *all next week* at that desk, either way.",

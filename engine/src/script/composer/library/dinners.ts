@@ -1,6 +1,7 @@
 import type { Shelf } from './types';
 
 export const dinners: Shelf = {
+	name: 'dinners',
 	kind: 'food',
 	nudge: 'Tap the tag and fill the cupboard. Why do it today?',
 	push: "Because one night this week, it'll be this *or cereal again*.",

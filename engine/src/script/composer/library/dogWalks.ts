@@ -1,6 +1,7 @@
 import type { Shelf } from './types';
 
 export const dogWalks: Shelf = {
+	name: 'dogWalks',
 	kind: 'pets',
 	nudge: 'Tap the tag and check the size. Why do it today?',
 	push: 'Because walk time comes *every evening*, and your dog keeps count.',
@@ -61,7 +62,7 @@ export const dogWalks: Shelf = {
 			reveal: "They only know the dog's name. You're *perfectly fine* with that.",
 			urgency: 'The public expects you *this evening*.',
 			recall: 'So, the schedule?',
-			answer: 'Same time, same route, *new {noun}*.',
+			answer: 'Same time, same route, *every night*.',
 			command: 'Be *the entourage*.',
 			loopBack: 'Make way, *local celebrity*.',
 		},

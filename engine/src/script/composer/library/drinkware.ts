@@ -1,6 +1,7 @@
 import type { Shelf } from './types';
 
 export const drinkware: Shelf = {
+	name: 'drinkware',
 	kind: 'drinks',
 	nudge: "Tap the tag and pick yours. Think you'll cope without?",
 	push: "You'll be thirsty by ten tomorrow, holding *a tiny paper cup*.",

@@ -2,6 +2,7 @@ import type { Shelf } from './types';
 
 /** TikTok bars promises about skin, so these sell the ritual and claim no result. */
 export const faceCare: Shelf = {
+	name: 'faceCare',
 	kind: 'skincare',
 	nudge: 'Tap the tag today. Why not wait for a calmer week?',
 	push: "You'll be at that sink *every day* anyway. Make it nice.",
@@ -11,17 +12,17 @@ export const faceCare: Shelf = {
 			ritual: 'windDown',
 			hooks: [
 				'Your phone has a better *bedtime routine* than your face.',
-				'Your face still has no *bedtime routine*?',
+				'Does your face still have no *bedtime routine*?',
 				'Give your face a *bedtime routine*.',
 			],
-			moment: 'The phone gets charged. You *scroll until one*[, in the dark].',
+			moment: 'Every night you lie in the dark and *scroll until one*[ in the morning].',
 			question: 'So how do you *stop scrolling*?',
 			introduction: "Start with *{name}*, tagged below. The reason's coming.",
 			picture: 'Picture tonight. Face done, lamp on, *a book open*.',
 			turn: 'And where did your phone go?',
 			reveal: "It's still by the sink. You *forgot about it* two chapters ago.",
 			urgency: 'Bedtime comes *every single night*.',
-			recall: 'Why does it work?',
+			recall: 'So, the reason?',
 			answer: "You can't scroll while *you put it on*.",
 			command: 'Be the one who *clocks out*.',
 			loopBack: "Now that's a *bedtime routine*.",
@@ -112,7 +113,7 @@ export const faceCare: Shelf = {
 			noun: 'skincare',
 			names:
 				'skincare, skincare set, skincare kit, skin care routine, face care, K-beauty, exfoliator, toner, essence, face mist',
-			closerLook: 'See the whole thing up close in the tag.',
+			closerLook: 'Tap the tag to read up on {the}.',
 			tease: 'But first, slow down with me.',
 			senses: 'Run the water. *Warm your hands*.[ Take your time in the mirror.]',
 			isBroad: true,

@@ -2,6 +2,7 @@ import type { Shelf } from './types';
 
 /** No story names a note: only the creator knows how it smells. */
 export const fragrance: Shelf = {
+	name: 'fragrance',
 	kind: 'fragrance',
 	nudge: 'Tap the tag for the bottle. Why get it today?',
 	push: "Because somebody's about to meet you *for the first time*.",
@@ -111,9 +112,9 @@ export const fragrance: Shelf = {
 		{
 			noun: 'scent',
 			names:
-				'fragrance, perfume, cologne, eau de parfum, eau de toilette, body mist, body spray, oud perfume, EDP, EDT, perfume oil',
+				'fragrance, perfume, cologne, eau de parfum, eau de toilette, body mist, body spray, oud perfume, EDP, EDT, pour homme, perfume oil',
 			closerLook: 'See the bottle up close in the tag.',
-			tease: 'Now, hold out your wrist.',
+			tease: 'Now, try it on with me.',
 			senses: 'The scent lands cool on your wrist. *Breathe in*.[ Then breathe in again.]',
 			isBroad: true,
 		},

@@ -1,6 +1,7 @@
 import type { Shelf } from './types';
 
 export const gaming: Shelf = {
+	name: 'gaming',
 	kind: 'electronics',
 	nudge: 'Tap the tag before game night. Why not next time?',
 	push: 'You said next time *three game nights* ago. They noticed.',

@@ -1,6 +1,7 @@
 import type { Shelf } from './types';
 
 export const garden: Shelf = {
+	name: 'garden',
 	kind: 'home',
 	nudge: 'Tap the tag and get growing. Why not next season?',
 	push: "Because plants take their time, and they *can't start without you*.",
@@ -33,9 +34,9 @@ export const garden: Shelf = {
 				'Still checking your phone before *your plants*?',
 				'Start mornings by checking *your plants*.',
 			],
-			moment: "Right now it's the feed, full of *gardens you don't have*[ yet].",
+			moment: "Right now you wake to a feed full of *gardens you don't have*[ yet].",
 			question: 'What do gardeners *do every day*?',
-			introduction: "Get *{name}*, tagged below, first. You'll like the answer.",
+			introduction: "First, get *{name}*, tagged below. You'll like the answer.",
 			picture: 'Picture early light, bare feet, and *{this} in the sun*.',
 			turn: "And what's this morning's news?",
 			reveal: "Everything's a little taller. That's *your kind* of headline.",

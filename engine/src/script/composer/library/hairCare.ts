@@ -1,6 +1,7 @@
 import type { Shelf } from './types';
 
 export const hairCare: Shelf = {
+	name: 'hairCare',
 	kind: 'hair',
 	nudge: 'Tap the tag before wash day. Why so soon?',
 	push: "Because you'll remember it next in the shower, *with wet hands*.",

@@ -1,6 +1,7 @@
 import type { Shelf } from './types';
 
 export const hairStyling: Shelf = {
+	name: 'hairStyling',
 	kind: 'hair',
 	nudge: 'Tap the tag to get it. Still thinking it over?',
 	push: "You're doing your hair this week either way. *Enjoy it* for once.",

@@ -1,6 +1,7 @@
 import type { Shelf } from './types';
 
 export const hiking: Shelf = {
+	name: 'hiking',
 	kind: 'outdoors',
 	nudge: 'Tap the tag before the weekend. Why not wait a bit?',
 	push: 'Because good weather *never waits* for your gear to arrive.',
@@ -55,7 +56,7 @@ export const hiking: Shelf = {
 			],
 			moment: "You've looked at it all weekend, from the couch, *between apps*.",
 			question: "When's the view *at its prettiest*?",
-			introduction: "Pack *{name}*, tagged below, first. Then I'll tell you.",
+			introduction: "First, pack *{name}*, tagged below. Then I'll tell you.",
 			picture: 'Picture yourself on top, with {this}, *the valley below*.',
 			turn: "And what's on your phone now?",
 			reveal: "A new picture. You took this one, and *your shadow's in it*.",

@@ -1,6 +1,7 @@
 import type { Shelf } from './types';
 
 export const hotDrinks: Shelf = {
+	name: 'hotDrinks',
 	kind: 'drinks',
 	nudge: 'Tap the tag for your next cup. Why not later?',
 	push: 'Because later is when you open the cupboard and *find it empty*.',
@@ -33,7 +34,7 @@ export const hotDrinks: Shelf = {
 				'Still lining up at your *favorite café*?',
 				'Make your kitchen your *favorite café*.',
 			],
-			moment: "Most mornings you're checking the time and *spelling your name*[ twice].",
+			moment: "Most mornings you're late, in line, *spelling your name*[ twice].",
 			question: "What do cafés do that *you don't*?",
 			introduction: 'Start with *{name}*, tagged below. Then copy one move.',
 			picture: 'Picture your own window seat, fresh {cup}, *no line*.',
@@ -53,7 +54,7 @@ export const hotDrinks: Shelf = {
 				'Still need {cup} as a *reason to get up*?',
 				'Make {cup} your *reason to get up*.',
 			],
-			moment: 'It rings, and you sit on the bed, *reconsidering everything*[ slowly].',
+			moment: 'The alarm rings, and you sit on the bed, *reconsidering everything*[ slowly].',
 			question: 'What do early risers *do at night*?',
 			introduction: 'It involves *{name}*, tagged below. More in a moment.',
 			picture: 'Picture sunrise, an empty street, and *{cup} in your hand*.',

@@ -1,6 +1,7 @@
 import type { Shelf } from './types';
 
 export const jewellery: Shelf = {
+	name: 'jewellery',
 	kind: 'jewellery',
 	nudge: 'Tap the tag and make {it} yours. Need a reason?',
 	push: "You've been looking this whole time. *That's the reason*.",

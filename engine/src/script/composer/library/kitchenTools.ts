@@ -1,6 +1,7 @@
 import type { Shelf } from './types';
 
 export const kitchenTools: Shelf = {
+	name: 'kitchenTools',
 	kind: 'kitchen',
 	nudge: 'Tap the tag before your next dinner. Why so soon?',
 	push: "Because you eat every night, and the takeout menu *isn't changing*.",
@@ -53,7 +54,7 @@ export const kitchenTools: Shelf = {
 				'Still want to say, *I made it*, at dinner?',
 				'Next dinner, get to say, *I made it*.',
 			],
-			moment: "Instead it's the couch, the delivery app, and *your usual order*[ again].",
+			moment: "Lately it's the couch, the delivery app, and *your usual order*[ again].",
 			question: 'What do good cooks *have on you*?',
 			introduction: "Partly it's gear, like *{name}*, tagged below. But only partly.",
 			picture: 'Picture your sleeves rolled up, and *{inUse}*.',
@@ -75,7 +76,7 @@ export const kitchenTools: Shelf = {
 			],
 			moment: 'You lie on the couch, saving recipes, *waiting for the doorbell*[ to ring].',
 			question: 'How do you pick *one to try*?',
-			introduction: "Get *{name}*, tagged below, first. Then it's easy.",
+			introduction: "First, get *{name}*, tagged below. Then it's easy.",
 			picture: 'Picture your own kitchen, and *{inUse}*.',
 			turn: "And who's getting hungry watching?",
 			reveal: "Whoever's in your doorway. This time *you're the show*, and it's live.",
@@ -126,7 +127,8 @@ export const kitchenTools: Shelf = {
 		},
 		{
 			noun: 'cooker',
-			names: 'air fryer, rice cooker, slow cooker, waffle maker, pressure cooker, electric grill, toaster oven',
+			names:
+				'air fryer, airfryer, rice cooker, slow cooker, waffle maker, pressure cooker, electric grill, toaster oven',
 			tease: 'But first, hear it switch on.',
 			senses: 'The kitchen starts to smell good. *Open it up*.[ Feel that warm rush.]',
 			words: { use: 'switch it on', inUse: 'dinner cooking itself' },

@@ -2,6 +2,9 @@ import type { Wording } from './types';
 
 // The only lines that all shelves share. A script holds one of each at most.
 
+/** Longer ways to say the first trigger's "tagged below", for when a short name leaves a gap. */
+export const TAG_POINTERS = ['tagged below', 'in the product tag below', "which you'll find tagged below"];
+
 /** The second trigger. */
 export const CLOSER_LOOKS: Wording[] = [
 	'See {pictured} up close in the tag.',
@@ -16,13 +19,13 @@ export const FACT_TEASES: Wording[] = [
 	'So why {this}?',
 	'Want the details?',
 	'And what do you get?',
-	'Now, what about the details?',
+	'Need the facts?',
 	'So what sets {it} apart?',
 ];
 
 export const TAPS: Wording[] = [
 	'Tap the product tag.',
-	'[Now] tap the product tag.',
+	'[So] tap the product tag.',
 	'Tap the product tag[ below].',
 	'[Just] tap the product tag.',
 	'Tap the product tag[ now].',

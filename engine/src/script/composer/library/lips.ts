@@ -1,9 +1,10 @@
 import type { Shelf } from './types';
 
 export const lips: Shelf = {
+	name: 'lips',
 	kind: 'makeup',
-	nudge: 'Tap the tag for that shade. Saving it for later?',
-	push: "Your next night out will come first, and you'll *wish you had it*.",
+	nudge: 'Tap the tag for that shade. Why get it today?',
+	push: 'Because ten minutes before a night out is *too late to order*.',
 	stories: [
 		{
 			identity: 'the one who shows up',

@@ -1,6 +1,7 @@
 import type { Shelf } from './types';
 
 export const makeup: Shelf = {
+	name: 'makeup',
 	kind: 'makeup',
 	nudge: 'Tap the tag and get it. Waiting for an occasion?',
 	push: "You get ready *most mornings*. That's plenty of occasions.",

@@ -1,6 +1,7 @@
 import type { Shelf } from './types';
 
 export const making: Shelf = {
+	name: 'making',
 	kind: 'stationery',
 	nudge: 'Tap the tag for your next free hour. Why plan for it?',
 	push: 'Because otherwise that hour *goes to your phone*, like the last one.',
@@ -73,7 +74,7 @@ export const making: Shelf = {
 				'Still want to give something *you made*?',
 				'This time, give something *you made*.',
 			],
-			moment: "You want to, but you're stuck staring at *an empty page*[ again].",
+			moment: "You want to make a gift, but you're staring at *an empty page*[ again].",
 			question: 'What if it comes out *crooked*?',
 			introduction: "Start with *{name}*, tagged below, and I'll reassure you.",
 			picture: 'Picture yourself with {this}, adding *one last touch*.',

@@ -1,6 +1,7 @@
 import type { Shelf } from './types';
 
 export const nails: Shelf = {
+	name: 'nails',
 	kind: 'makeup',
 	nudge: 'Tap the tag for your next set. Why not today?',
 	push: "Look down at your hands. They've been *waiting for weeks*.",
@@ -95,7 +96,7 @@ export const nails: Shelf = {
 			],
 			moment: 'You notice them mid-rush, check the clock, and think, *not today*.',
 			question: 'When does anyone *find the time*?',
-			introduction: "Get *{name}*, tagged below, first. I've found you an hour.",
+			introduction: "First, get *{name}*, tagged below. I've found you an hour.",
 			picture: 'Picture Monday, curtains open, *ten neat nails* on a mug.',
 			turn: 'And all day at the keyboard?',
 			reveal: 'You keep glancing down, feeling *a little pleased* with yourself.',
@@ -109,7 +110,7 @@ export const nails: Shelf = {
 	forms: [
 		{
 			noun: 'nail kit',
-			names: 'manicure kit, nail polish, press-on nails, gel polish, nail kit, nail art stickers',
+			names: 'manicure kit, nail polish, press-on nails, press ons, gel polish, nail kit, nail art stickers',
 			closerLook: 'See the look up close in the tag.',
 			tease: 'Now, hold out your hand.',
 			senses: 'Fan your fingers. Tilt them. *Drum the table*.[ Go on, again.]',

@@ -1,6 +1,7 @@
 import type { Shelf } from './types';
 
 export const petFood: Shelf = {
+	name: 'petFood',
 	kind: 'pets',
 	nudge: 'Tap the tag and get some in. Rather wait a while?',
 	push: "Do you want to be the one to *tell your {pet}*? I didn't think so.",

@@ -1,6 +1,7 @@
 import type { Shelf } from './types';
 
 export const pets: Shelf = {
+	name: 'pets',
 	kind: 'pets',
 	nudge: 'Tap the tag for your {pet}. Need a special reason?',
 	push: "Go look at that face, and then *try to say no*. I'll wait.",
@@ -118,7 +119,7 @@ export const pets: Shelf = {
 		},
 		{
 			noun: 'toy',
-			names: 'toy, pet toy, dog toy, cat toy, chew toy, catnip toy, cat wand, squeaky toy, puzzle feeder',
+			names: 'toy, pet toy, dog toy, cat toy, chew toy, catnip toy, snuffle mat, cat wand, squeaky toy, puzzle feeder',
 			tease: 'But first, listen for the paws.',
 			senses: 'Hold it up. *Watch those eyes lock on*.[ Hear the skid across the floor.]',
 			words: { inUse: 'your {pet} mid-pounce' },

@@ -1,6 +1,7 @@
 import type { Shelf } from './types';
 
 export const phoneCases: Shelf = {
+	name: 'phoneCases',
 	kind: 'electronics',
 	nudge: 'Tap the tag and find your model. Why bother today?',
 	push: "You'll look at that phone *all day* anyway. Give it a nice outfit.",

@@ -2,6 +2,7 @@ import type { Shelf } from './types';
 
 /** Every story sets the phone up before the car moves. */
 export const phoneMounts: Shelf = {
+	name: 'phoneMounts',
 	kind: 'car',
 	nudge: 'Tap the tag before your next drive. Why that soon?',
 	push: "Because your phone's about to *slide under the seat* again.",

@@ -1,6 +1,7 @@
 import type { Shelf } from './types';
 
 export const planning: Shelf = {
+	name: 'planning',
 	kind: 'stationery',
 	nudge: 'Tap the tag before Monday. Why not keep it in your head?',
 	push: "How's that been going? You just *remembered something*, didn't you?",

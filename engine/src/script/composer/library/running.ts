@@ -1,6 +1,7 @@
 import type { Shelf } from './types';
 
 export const running: Shelf = {
+	name: 'running',
 	kind: 'fitness',
 	nudge: 'Tap the tag before your next run. Why get it now?',
 	push: "Because you've already used *no gear* as your excuse. Twice.",

@@ -1,6 +1,7 @@
 import type { Shelf } from './types';
 
 export const sauces: Shelf = {
+	name: 'sauces',
 	kind: 'food',
 	nudge: 'Tap the tag before dinnertime. Why the hurry?',
 	push: "Because there's a plain plate of rice *in your near future*.",

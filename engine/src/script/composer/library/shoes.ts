@@ -1,6 +1,7 @@
 import type { Shelf } from './types';
 
 export const shoes: Shelf = {
+	name: 'shoes',
 	kind: 'shoes',
 	nudge: 'Tap the tag and find your size. Why do it now?',
 	push: 'Because that *same old pair* has done enough miles for you.',
@@ -117,7 +118,7 @@ export const shoes: Shelf = {
 		},
 		{
 			noun: 'sneakers',
-			names: 'sneakers, trainers, high tops, canvas sneakers, skate shoes, platform sneakers',
+			names: 'sneakers, sneaker, trainers, high tops, canvas sneakers, skate shoes, platform sneakers',
 			tease: 'Now, take the first step.',
 			senses: 'Pull them on. *Bounce once* on your toes.[ Hear them hit the sidewalk.]',
 		},

@@ -1,6 +1,7 @@
 import type { Shelf } from './types';
 
 export const snacks: Shelf = {
+	name: 'snacks',
 	kind: 'food',
 	nudge: 'Tap the tag and stash some. Why do it right now?',
 	push: "Because tomorrow at three, you'll be *searching every drawer*.",
@@ -31,7 +32,7 @@ export const snacks: Shelf = {
 			hooks: [
 				'Every group needs a *snack friend*. Is the job still open?',
 				'Does your group still need a *snack friend*?',
-				'Take the job of *snack friend*.',
+				'Your group needs a *snack friend*. Apply now.',
 			],
 			moment: "You're on the couch, and the chat can't even *plan a movie night*.",
 			question: 'How do you make a snack *look fancy*?',

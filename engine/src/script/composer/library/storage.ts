@@ -1,6 +1,7 @@
 import type { Shelf } from './types';
 
 export const storage: Shelf = {
+	name: 'storage',
 	kind: 'home',
 	nudge: 'Tap the tag and check the size. Think it can wait?',
 	push: "The pile doesn't wait. It's had *two new things* added since lunch.",

@@ -1,6 +1,7 @@
 import type { Shelf } from './types';
 
 export const sunCare: Shelf = {
+	name: 'sunCare',
 	kind: 'skincare',
 	nudge: 'Tap the tag before your next day out. Why now?',
 	push: 'Because the sunny days *never call ahead* to warn you.',

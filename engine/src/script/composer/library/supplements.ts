@@ -2,6 +2,7 @@ import type { Shelf } from './types';
 
 /** These sell keeping a habit. None says what a supplement does. */
 export const supplements: Shelf = {
+	name: 'supplements',
 	kind: 'supplements',
 	nudge: 'Tap the tag and read the label. Waiting for Monday?',
 	push: "You've started a lot of things on Monday. *Try a Wednesday*.",

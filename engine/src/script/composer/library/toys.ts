@@ -2,6 +2,7 @@ import type { Shelf } from './types';
 
 /** These speak to the grown-up who buys, never to a child. */
 export const toys: Shelf = {
+	name: 'toys',
 	kind: 'toys',
 	nudge: 'Tap the tag and hide the box. Why buy it early?',
 	push: "Because the next rainy afternoon *won't warn you* it's coming.",
@@ -94,7 +95,7 @@ export const toys: Shelf = {
 				'Kids and parents, still on a *different screen*?',
 				'Get the whole family off the *screen*.',
 			],
-			moment: "You're on yours, too, while someone small *hovers nearby*[, hopefully].",
+			moment: "You're glued to your phone, while someone small *hovers nearby*[, hopefully].",
 			question: 'How do you *get them playing*?',
 			introduction: "Start with *{name}*, tagged below, and don't say a word.",
 			picture: 'Picture one room, one floor, and everybody *{inUse}*.',
@@ -102,7 +103,7 @@ export const toys: Shelf = {
 			reveal: "In a pile on the couch, *buzzing away*, and nobody's getting up.",
 			urgency: "There's a gap *right after dinner*.",
 			recall: 'Why not say a word?',
-			answer: "Play with {it} *by yourself*. They'll come.",
+			answer: "Start playing *by yourself*. They'll come.",
 			command: 'Go *first*.',
 			loopBack: 'Not a *screen* in sight.',
 		},
@@ -111,7 +112,7 @@ export const toys: Shelf = {
 		{
 			noun: 'toy',
 			names:
-				'toy, kids toy, toy car, action figure, doll, dollhouse, remote control car, play kitchen, fidget toy, montessori toy, bubble machine, slime',
+				'toy, kids toy, toy car, action figure, doll, dollhouse, remote control car, RC truck, play kitchen, fidget toy, montessori toy, bubble machine, slime',
 			tease: 'But first, listen for the shriek.',
 			senses: 'The box opens. Small hands grab yours. *Watch that face light up*.',
 			isBroad: true,

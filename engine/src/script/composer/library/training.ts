@@ -2,6 +2,7 @@ import type { Shelf } from './types';
 
 /** These sell turning up, and promise no change to the body. */
 export const training: Shelf = {
+	name: 'training',
 	kind: 'fitness',
 	nudge: 'Tap the tag before your next session. Why not after?',
 	push: 'Because next session has been *next week* for a while now.',
@@ -125,7 +126,7 @@ export const training: Shelf = {
 		},
 		{
 			noun: 'gear',
-			names: 'resistance bands, lifting straps, lifting belt, wrist wraps, gym gloves',
+			names: 'resistance bands, booty bands, lifting straps, lifting belt, wrist wraps, gym gloves',
 			tease: 'Now, get set with me.',
 			senses: 'Feel the tension. *Breathe out and pull*.[ Hear yourself count.]',
 		},

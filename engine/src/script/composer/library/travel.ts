@@ -1,6 +1,7 @@
 import type { Shelf } from './types';
 
 export const travel: Shelf = {
+	name: 'travel',
 	kind: 'bags',
 	nudge: 'Tap the tag before you book. Why in that order?',
 	push: "Because it's hard to stay home with *an empty bag* staring at you.",
@@ -95,7 +96,7 @@ export const travel: Shelf = {
 			],
 			moment: "You've been at that desk so long, your screensaver *travels more*.",
 			question: "Can't decide *where to go*?",
-			introduction: "Get *{name}*, tagged below, first. I've got a tiebreaker.",
+			introduction: "First, get *{name}*, tagged below. I've got a tiebreaker.",
 			picture: 'Picture leaving at dawn with {this}, *boarding pass ready*.',
 			turn: 'And where are you by dinner?',
 			reveal: "Pointing at a menu you can't read, *happier than* you've been all year.",

@@ -52,8 +52,65 @@ export interface Form {
 	pet?: Buyer['pet'];
 }
 
+export type ShelfName =
+	| 'alcohol'
+	| 'audio'
+	| 'baby'
+	| 'bags'
+	| 'bath'
+	| 'bodyCare'
+	| 'books'
+	| 'boxing'
+	| 'breakfast'
+	| 'camping'
+	| 'candles'
+	| 'car'
+	| 'chargers'
+	| 'cleaning'
+	| 'clothes'
+	| 'coldDrinks'
+	| 'cookware'
+	| 'cosyHome'
+	| 'decor'
+	| 'deskTech'
+	| 'dinners'
+	| 'dogWalks'
+	| 'drinkware'
+	| 'faceCare'
+	| 'fragrance'
+	| 'gaming'
+	| 'garden'
+	| 'general'
+	| 'hairCare'
+	| 'hairStyling'
+	| 'hiking'
+	| 'hotDrinks'
+	| 'jewellery'
+	| 'kitchenTools'
+	| 'lips'
+	| 'makeup'
+	| 'making'
+	| 'nails'
+	| 'petFood'
+	| 'pets'
+	| 'phoneCases'
+	| 'phoneMounts'
+	| 'planning'
+	| 'running'
+	| 'sauces'
+	| 'shoes'
+	| 'snacks'
+	| 'storage'
+	| 'sunCare'
+	| 'supplements'
+	| 'toys'
+	| 'training'
+	| 'travel'
+	| 'yoga';
+
 /** Products that do the same job, and so share their stories. */
 export interface Shelf {
+	name: ShelfName;
 	kind: ProductKind;
 	/** A closing ad's second trigger, which raises an objection. */
 	nudge: Wording;

@@ -1,6 +1,7 @@
 import type { Shelf } from './types';
 
 export const yoga: Shelf = {
+	name: 'yoga',
 	kind: 'fitness',
 	nudge: 'Tap the tag and clear some floor. Why start now?',
 	push: "Because you've been in that chair *this whole video*, haven't you?",
@@ -30,7 +31,7 @@ export const yoga: Shelf = {
 			ritual: 'yoga',
 			hooks: [
 				'The closest *yoga studio* is the floor right behind you.',
-				'That *yoga studio* is still your own floor.',
+				'Still looking for a *yoga studio* nearby?',
 				'Make your own floor the *yoga studio*.',
 			],
 			moment: 'You browse class times, [hunched] at the laptop, and *book nothing*.',
