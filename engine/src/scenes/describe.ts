@@ -1,7 +1,8 @@
 import { SCENE_SECONDS } from '@adstudio/contract';
 import { itemAt } from '../lists';
 import { RITUALS } from '../script/rituals';
-import { planShot } from './shot/shot';
+import { describeAction } from './figure';
+import { planShot } from './shot/plan';
 import { sceneShots, type Shot } from './story/storyboard';
 import type { SceneDescription, SceneInput } from './types';
 
@@ -10,12 +11,12 @@ function activity({ beat }: Shot, { script }: SceneInput): string {
 	return beat === 'Identify' ? today : beat === 'Open-Loop' ? 'pausing as the product enters the day' : becomes;
 }
 
-function describeShot(shot: Shot, input: SceneInput): string {
-	const { description } = planShot(shot, input).set;
+function describeShot(asked: Shot, input: SceneInput): string {
+	const { shot, set } = planShot(asked, input);
 	const { gender, age } = shot.direction.person;
-	const who = `${age === 'older' ? 'an older' : 'a'} ${gender} in silhouette, ${activity(shot, input)}`;
+	const who = `${age === 'older' ? 'an older' : 'a'} ${gender} in silhouette, ${shot.person && describeAction(shot.person.action).phrase}`;
 	const product = shot.product === 'closeUp' ? 'a slow close-up of the product' : 'the product in the foreground';
-	return [description, shot.person && who, shot.product && product].filter(Boolean).join(', ');
+	return [set.description, shot.person && who, shot.product && product].filter(Boolean).join(', ');
 }
 
 /** No tip asks for the product in use: TikTok bars that for beauty and health, and any product may be one. */
@@ -36,7 +37,7 @@ function filmingTip(shot: Shot, input: SceneInput): string {
 
 export function describeScene(input: SceneInput): SceneDescription {
 	const [from, to] = [(input.index - 1) * SCENE_SECONDS, input.index * SCENE_SECONDS];
-	const shots = sceneShots(input);
+	const shots = sceneShots(input).map(shot => planShot(shot, input).shot);
 	const ends = (shot: Shot) => Math.min(to, shot.endSec);
 	const length = (shot: Shot) => ends(shot) - Math.max(from, shot.startSec);
 	const worth = (shot: Shot) => length(shot) * (shot.moment === 'hook' ? 10 : shot.product ? 1.6 : 1);

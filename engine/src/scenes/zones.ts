@@ -6,11 +6,11 @@ export const SAFE_ZONE: Box = { x: 120, y: 240, width: 840, height: 1020 };
 export const BUTTON_RAIL: Box = { x: 780, y: 840, width: 300, height: 1080 };
 
 export const DISCLOSURE_BOX: Box = { x: 120, y: 240, width: 840, height: 34 };
-export const HEADLINE_BOX: Box = { x: 120, y: 288, width: 840, height: 262 };
-/** Captions sit here, under the headline, or in the headline's place when there is none. */
-export const CAPTION_BOX: Box = { x: 120, y: 570, width: 840, height: 72 };
+export const HEADLINE_BOX: Box = { x: 120, y: 300, width: 840, height: 250 };
+/** Captions take the headline's place until it lands. Any words that follow it go here. */
+export const CAPTION_BOX: Box = { x: 120, y: 576, width: 840, height: 66 };
 /** The words of a click trigger, and the arrow that leads from them to where TikTok shows the product tag. */
-export const CUE_BOX: Box = { x: 120, y: 1136, width: 220, height: 124 };
+export const CUE_BOX: Box = { x: 120, y: 1126, width: 220, height: 134 };
 export const ARROW_BOX: Box = { x: 110, y: 1262, width: 200, height: 230 };
 
 /** Sets keep their contrast with the headline down to this height, which allows for the camera's movement. */

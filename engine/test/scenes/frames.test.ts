@@ -4,7 +4,7 @@ import { beforeAll, describe, expect, it } from 'vitest';
 import { Compositor } from '../../src/render/compositor';
 import { FRAME } from '../../src/render/frame';
 import { sceneFilm } from '../../src/scenes';
-import { planShot } from '../../src/scenes/shot/shot';
+import { planShot } from '../../src/scenes/shot/plan';
 import { DISCLOSURE_BOX } from '../../src/scenes/zones';
 import { colourAt, colourError } from '../frameColours';
 import { scratchDir } from '../scratch';
@@ -52,7 +52,11 @@ describe('composed frames', () => {
 			for (const seconds of [shot.startSec + 0.01, shot.endSec - 0.01]) {
 				const draws = film(seconds).filter(draw => drawsOf('text', [draw]).length === 0);
 				const frame = await compose(draws);
-				const boxes = [{ ...DISCLOSURE_BOX, width: 200 }, ...layout.headlines.flat()];
+				const boxes = [
+					{ ...DISCLOSURE_BOX, width: 200 },
+					...layout.headlines.flat(),
+					...(layout.captions ? [layout.captions] : []),
+				];
 				expect(worstContrast(frame, boxes, [set.inks.text, set.inks.accent]), shot.moment).toBeGreaterThanOrEqual(4.5);
 				expect(meanDifference(frame, await compose(draws, WHITE)), shot.moment).toBeLessThan(0.1);
 			}
@@ -78,7 +82,8 @@ describe('composed frames', () => {
 	])('show a %s in the photo’s own colours, the right way round', async (_, options) => {
 		const inputs = adInputs({ ritual: 'runner', assetDir, ...options });
 		const film = adFilm(inputs);
-		for (const shot of adShots(inputs).filter(({ product }, position) => product && position % 2 === 0)) {
+		const staged = adShots(inputs).map(shot => planShot(shot, inputs[0]).shot);
+		for (const shot of staged.filter(({ product }, position) => product && position % 2 === 0)) {
 			const draws = film(shot.endSec - 0.2);
 			const [{ x, y, width, height }] = drawsOf('product', draws);
 			const frame = await compose(draws);

@@ -1,7 +1,7 @@
 import { AD_SECONDS, SCENE_SECONDS } from '@adstudio/contract';
 import { describe, expect, it } from 'vitest';
 import { describeScene, sceneFilm } from '../../src/scenes';
-import { RITUAL_ACTIONS } from '../../src/scenes/figure';
+import { describeAction, RITUAL_ACTIONS } from '../../src/scenes/figure';
 import { directAd } from '../../src/scenes/story/direction';
 import { sceneShots } from '../../src/scenes/story/storyboard';
 import { lettersOf } from '../../src/scenes/type';
@@ -44,6 +44,13 @@ describe('the storyboard', () => {
 		const cast = gender => [1, 2, 3, 4, 5, 6, 7, 8].map(seed => directAd(adInputs({ seed, gender })[0], 0).person);
 		expect(new Set(cast('man').map(person => person.gender))).toEqual(new Set(['man']));
 		expect(new Set(cast(null).map(person => person.gender)).size).toBe(2);
+	});
+
+	it.each(['skincare', 'makeup', 'hair', 'fragrance', 'supplements'])('shows no %s in use', kind => {
+		const inputs = adInputs({ ritual: 'slowMorning' }).map(input => ({ ...input, script: { ...input.script, kind } }));
+		const phrases = adShots(inputs).flatMap(({ person }) => (person ? describeAction(person.action).phrase : []));
+		expect(phrases.join()).toMatch(/mirror|lac/);
+		expect(phrases.join()).not.toMatch(/drink|snack|appl/);
 	});
 
 	it('opens five ads of one product in five ways', () => {
@@ -93,6 +100,15 @@ describe('the film', () => {
 			const shown = textsOf(film((word.startSec + word.endSec) / 2 - 0.03)).join(' ');
 			expect(lettersOf(shown)).toContain(lettersOf(word.text));
 		}
+	});
+
+	it('holds a headline back until its words are said', () => {
+		const inputs = adInputs();
+		const { startSec } = inputs[0].lines[4].words.find(word => word.text === 'still');
+		const shown = seconds => drawsOf('text', adFilm(inputs)(seconds)).map(draw => JSON.parse(draw.picture.key)[2]);
+		const { punch } = directAd(inputs[0], 0).typography;
+		expect(shown(startSec - 0.3)).not.toContain(punch);
+		expect(shown(startSec + 0.1)).toContain(punch);
 	});
 
 	it('paints the same sets and products when the speech comes later than planned', () => {

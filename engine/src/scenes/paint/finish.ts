@@ -13,6 +13,8 @@ export interface Inks {
 
 /** Above WCAG's 4.5, to leave room for grain and for the video's compression. */
 const CONTRAST = 4.9;
+/** The level of the dimmest colour in which a caption's word is lit. */
+const MARKER_LEVEL = 0.73;
 const CAMERA_PLAY = 30;
 const FADE_PIXELS = 260;
 const LINEAR = Float32Array.from({ length: 256 }, (_, value) => luminanceOf(`rgb(${value},${value},${value})`));
@@ -24,7 +26,7 @@ export function isLightGround(inks: Inks): boolean {
 /** The brightest that a dark ground may be under these inks, or the darkest that a light one may be. */
 function luminanceLimit(inks: Inks): number {
 	const levels = [inks.text, inks.accent].map(ink => luminanceOf(ink) + 0.05);
-	return (isLightGround(inks) ? Math.max(...levels) * CONTRAST : Math.min(...levels) / CONTRAST) - 0.05;
+	return (isLightGround(inks) ? Math.max(...levels) * CONTRAST : Math.min(...levels, MARKER_LEVEL) / CONTRAST) - 0.05;
 }
 
 function luminance(red: number, green: number, blue: number): number {

@@ -138,3 +138,16 @@ export function neonTube(pen: Pen, x: number, colour: string): void {
 		slab(pen, x - 5, 760, 10, 720, 5);
 	});
 }
+
+export function bathtub(pen: Pen, x: number): void {
+	slab(pen, x - 250, 1330, 500, 185, [0, 0, 120, 120]);
+	slab(pen, x - 275, 1312, 550, 24, 12);
+	[-150, 150].forEach(foot => slab(pen, x + foot - 14, 1500, 28, 54, 12));
+	line(pen, 11, [
+		[x + 200, 1320],
+		[x + 200, 1200],
+		[x + 175, 1178],
+		[x + 140, 1184],
+		[x + 128, 1214],
+	]);
+}

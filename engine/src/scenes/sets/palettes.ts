@@ -72,8 +72,10 @@ export const SKIES = {
 	night: sky('at blue hour', '#040a26 #0d2670 #2f66d0 #82b0f0 #ffd0b8', '#5580d0', '#050a1e', '#ffe6c8', true),
 	mist: sky('in morning mist', '#04241c #115646 #6cb088 #d8e9a4 #fffad4', '#98c496', '#04160f', '#fffbd8'),
 	daylight: sky('on a clear day', '#04306e #0c5aac #62b0e8 #d6ecee #fff2cc', '#9cc0d0', '#071c2a', '#fffbe4'),
+	overcast: sky('under a grey sky', '#10182a #2c3a56 #8496b8 #b4c4de #ccd8ea', '#7c8cac', '#0a0f1c', '#dce6f4', true),
 	peach: sky('in soft early light', '#3c1838 #94405c #f0907c #ffd0a0 #fff0cc', '#e49a88', '#240c1c', '#fff6dc'),
 };
-export type SkyName = 'dawn' | 'sunrise' | 'golden' | 'sunset' | 'dusk' | 'night' | 'mist' | 'daylight' | 'peach';
+export type SkyName =
+	'dawn' | 'sunrise' | 'golden' | 'sunset' | 'dusk' | 'night' | 'mist' | 'daylight' | 'peach' | 'overcast';
 
 export const CREAM = '#fff8ec';

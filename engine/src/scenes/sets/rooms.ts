@@ -4,7 +4,17 @@ import { across, at, blended, downwards, fillBox, glow, type Pen, polygon, slab 
 import { fade, mix } from '../paint/colour';
 import { STAGE } from '../zones';
 
-import { airliner, books, dumbbellRack, floorLamp, hangingPans, hangingPlant, jars, neonTube } from './furniture';
+import {
+	airliner,
+	bathtub,
+	books,
+	dumbbellRack,
+	floorLamp,
+	hangingPans,
+	hangingPlant,
+	jars,
+	neonTube,
+} from './furniture';
 import { pendant, potPlant, ringRopes, seats, SKIRTING_Y, squatRack } from './furniture';
 import { band, GRAIN, layerMaker, lightShafts, nearLeaves, STAGE_BOTTOM } from './layers';
 import { type Colourway, CREAM, type Sky } from './palettes';
@@ -68,6 +78,16 @@ export const ROOMS = {
 		glazing: { width: 960, sill: 1480, arch: 0, columns: 2, bars: [800] },
 		view: 'park',
 		furnish: (pen, random) => potPlant(pen, random, 950, 420),
+	},
+	bathroom: {
+		description: 'a bright bathroom',
+		glazing: { width: 820, sill: 1400, arch: 410, columns: 2, bars: [] },
+		view: 'forest',
+		furnish(pen, random) {
+			bathtub(pen, 40);
+			[960, 1140].forEach(y => jars(pen, random, 850, y, 290));
+			hangingPlant(pen, random, 170, 760);
+		},
 	},
 	lounge: {
 		description: 'a living room by lamplight',
@@ -243,7 +263,7 @@ export function roomSet(
 				room.furnish(pen, random, colourway);
 			}),
 		],
-		before: [lightShafts(make, sunX, 640, tones.light), nearLeaves(make, dark, lightX)],
+		before: [lightShafts(make, sunX, 640, tones.light), ...(name === 'loft' ? [nearLeaves(make, dark, lightX)] : [])],
 		inks,
 		lighting: { dark, mid: tones.wall, light: tones.light },
 		person: { as: 'silhouette', colour: mix(dark, '#000000', 0.3) },

@@ -10,10 +10,13 @@ import type { Subject } from './subject';
 
 const GAP = 22;
 /** A headline with no captions under it may run this much lower. */
-const UNCAPTIONED_EXTRA = { wide: 60, narrow: 210 };
-const FRAME_MARGIN = 40;
-const PAIRED_WIDTH = 600;
-const RIGHT_LEAST_SIZE = 0.82;
+const UNCAPTIONED_EXTRA = { wide: 80, narrow: 210 };
+const CAPTION_ROW = 100;
+const FRAME_MARGIN = 76;
+const PAIRED_WIDTH = 580;
+const RIGHT_LEAST_SIZE = 0.92;
+/** Above the cue a product can be larger, but leaves the lower half of the frame empty. */
+const BESIDE_CUE_LEAST_SIZE = 0.66;
 const LOWEST_BASE = { paired: 1500, hero: 1540, closeUp: 1760, macro: 1900 };
 /** Type goes in a column beside a tall product only if that leaves both of them large. */
 const COLUMN: Box = { ...HEADLINE_BOX, x: 510, width: 450 };
@@ -28,6 +31,8 @@ export interface Layout {
 	align: Typography['align'];
 	/** Null when the headlines spell out every word. */
 	captions: Box | null;
+	/** For words that follow a headline, if any do. */
+	trailing: Box | null;
 	product: Placement | null;
 	productLeft: boolean;
 	/** The lowest point of the headlines and the captions. */
@@ -42,6 +47,8 @@ export interface LayoutRequest {
 	productLeft: boolean;
 	tilt: number;
 	captioned: boolean;
+	/** Some words follow a headline in its line. */
+	trails: boolean;
 	/** A trigger's cue takes the lower left. */
 	cued: boolean;
 	/** A window or a patch of light begins just below the usual place for type. */
@@ -66,8 +73,8 @@ function fitEvenly(text: string, style: TextStyle, limits: TextLimits): TextBloc
 	}
 }
 
-/** Sets a headline on the foot of its box, so that it and the captions read as one block. */
-function setHeadline({ lead, punch }: Headline, typography: Typography, box: Box): PlacedRow[] {
+/** Sets a headline in its box: `gravity` 0 is at the top, and 1 at the foot. */
+function setHeadline({ lead, punch }: Headline, typography: Typography, box: Box, gravity: number): PlacedRow[] {
 	const { width, height } = box;
 	const small = typography.lead === 'plain';
 	const leadLimits = {
@@ -79,34 +86,33 @@ function setHeadline({ lead, punch }: Headline, typography: Typography, box: Box
 		pitch: 0.95,
 	};
 	const leadBlock = fitEvenly(lead, { face: typography.lead, tracking: -0.015 }, leadLimits);
-	const drop = leadBlock.rows.length > 0 ? leadBlock.height + (small ? 20 : 14) : 0;
+	const drop = leadBlock.rows.length > 0 ? leadBlock.height + (small ? 22 : 18) : 0;
 	const style = { face: typography.punch, tracking: typography.tracking };
 	const limits = { width, height: height - drop, maxSize: 240, leading: 0.07, pitch: typography.capitals ? 0 : 0.9 };
 	const punchBlock = fitEvenly(typography.capitals ? punch.toUpperCase() : punch, style, limits);
-	const top = box.y + height - drop - punchBlock.height;
+	const top = box.y + (height - drop - punchBlock.height) * gravity;
 	const indent = (row: TextRow) => (typography.align === 'center' ? (width - row.width) / 2 : 0);
 	const place = (block: TextBlock, y: number, part: keyof Headline) =>
 		block.rows.map(row => ({ ...row, part, x: box.x + indent(row), y: y + row.y }));
 	return [...place(leadBlock, top, 'lead'), ...place(punchBlock, top + drop, 'punch')];
 }
 
-function setType({ headlines, typography, captioned, productLeft, windowed }: LayoutRequest, column: Box): Layout {
+function setType(request: LayoutRequest, column: Box): Layout {
+	const { headlines, typography, captioned, trails, productLeft, windowed } = request;
 	const narrow = column.width < HEADLINE_BOX.width;
 	const align = narrow ? 'left' : typography.align;
-	const captions = {
-		x: column.x,
-		y: headlines.length > 0 ? CAPTION_BOX.y : HEADLINE_BOX.y,
-		width: column.width,
-		height: CAPTION_BOX.height * (narrow ? 1.9 : 1),
-	};
-	const box = captioned
-		? column
-		: { ...column, height: column.height + UNCAPTIONED_EXTRA[narrow && !windowed ? 'narrow' : 'wide'] };
-	const last = captioned ? captions : box;
+	const extra = captioned ? 0 : UNCAPTIONED_EXTRA[narrow && !windowed ? 'narrow' : 'wide'];
+	const box = { ...column, height: column.height + extra };
+	// Two rows where a headline holds the room anyway, and one where the product can have it.
+	const roomy = headlines.length > 0 || !request.role;
+	const captions = { ...column, height: roomy ? CAPTION_ROW * (narrow ? 1.7 : 2) : CAPTION_ROW };
+	const trailing = trails ? { ...CAPTION_BOX, x: column.x, width: column.width } : null;
+	const last = trailing ?? (headlines.length > 0 ? box : captions);
 	return {
-		headlines: headlines.map(headline => setHeadline(headline, { ...typography, align }, box)),
+		headlines: headlines.map(headline => setHeadline(headline, { ...typography, align }, box, trails ? 1 : 0.4)),
 		align,
 		captions: captioned ? captions : null,
+		trailing,
 		product: null,
 		productLeft,
 		typeBottom: last.y + last.height,
@@ -136,8 +142,10 @@ export function layOut(request: LayoutRequest): Layout {
 		const middle = { left: (FRAME.width - PAIRED_WIDTH) / 2, right: (FRAME.width + PAIRED_WIDTH) / 2 };
 		return { ...stacked, product: placeProduct(subject, tilt, { ...stage, ...middle }) };
 	}
-	const leftHalf = paired ? { right: stage.left + PAIRED_WIDTH, centreX: 290 } : {};
-	const rightHalf = paired ? { left: stage.right - PAIRED_WIDTH, centreX: 740 } : {};
+	// One that lies on the ledge is below the person, and can be wider.
+	const span = subject.posture === 'lies' && tilt === 0 ? PAIRED_WIDTH + 110 : PAIRED_WIDTH;
+	const leftHalf = paired ? { right: stage.left + span, centreX: 290 } : {};
+	const rightHalf = paired ? { left: stage.right - span, centreX: 740 } : {};
 	const option = (layout: Layout, productLeft: boolean, region: Partial<Region>) => ({
 		...layout,
 		productLeft,
@@ -149,7 +157,7 @@ export function layOut(request: LayoutRequest): Layout {
 			...rightHalf,
 			...(!paired && { left: CUE_BOX.x + CUE_BOX.width + GAP }),
 		});
-		return above.product.scale > beside.product.scale ? above : beside;
+		return beside.product.scale < above.product.scale * BESIDE_CUE_LEAST_SIZE ? above : beside;
 	}
 	const left = option(stacked, true, leftHalf);
 	const right = option(stacked, false, { ...rightHalf, ...(paired && { gravity: 1 }) });
@@ -158,6 +166,7 @@ export function layOut(request: LayoutRequest): Layout {
 	const column = option(setType(request, COLUMN), true, {
 		top: HEADLINE_BOX.y + GAP,
 		right: COLUMN.x - GAP,
+		left: FRAME_MARGIN,
 		centreX: 290,
 	});
 	const legible = column.headlines.flat().every(row => row.size >= COLUMN_LEAST_SIZE[row.part]);

@@ -33,7 +33,7 @@ const MATERIALS: Record<Material, (noise: (x: number, y: number) => number, u: n
 	polished: (noise, u, v) => noise(u * 1.2, v * 5) * 0.07,
 	wood: (noise, u, v) =>
 		noise(u * 26 + noise(u * 3, v * 2) * 0.9, v * 1.3 + Math.floor(u * 3.2) * 7) * 0.2 - joint(u * 3.2, 0.016) * 0.6,
-	marble: (noise, u, v) => (1 - Math.abs(noise(u * 1.1 + v, v * 2.2))) ** 16 * 0.24 + noise(u * 3, v * 5) * 0.07,
+	marble: (noise, u, v) => (1 - Math.abs(noise(u * 1.1 + v, v * 2.2))) ** 16 * 0.1 + noise(u * 3, v * 5) * 0.07,
 	tiles: (noise, u, v) =>
 		noise(Math.floor(u * 4), Math.floor(v * 7)) * 0.1 + Math.max(joint(u * 4, 0.022), joint(v * 7, 0.03)) * 0.22,
 };
@@ -111,12 +111,19 @@ function cutToCorner(pen: Pen, footing: Footing, { lighting }: StageSet, lightX:
 	at(pen, footing.x, 0, draw, { flip: lightX < footing.x });
 }
 
-/** A counter in the foreground, whole or just its corner. It catches the light from `lightX`, and the product's shadow. */
-export function ledgeDraw(material: Material, footing: Footing, set: StageSet, lightX: number, corner: boolean): Draw {
+/** A counter in the foreground, whole from the height of its far `edge`, or just its corner. It catches the light from `lightX`, and the product's shadow. */
+export function ledgeDraw(
+	material: Material,
+	footing: Footing,
+	set: StageSet,
+	lightX: number,
+	edge: number | 'corner',
+): Draw {
+	const corner = edge === 'corner';
 	const { dark, mid, light } = set.lighting;
-	const top = footing.y - LEDGE_DEPTH;
+	const top = corner ? footing.y - LEDGE_DEPTH : edge;
 	const backlit = set.person.as === 'silhouette';
-	const name = ['ledge', material, footing, set.lighting, backlit, lightX, corner];
+	const name = ['ledge', material, footing, set.lighting, backlit, lightX, edge];
 	return painted(name, band(top - 6), { grain: GRAIN, blur: 1 }, (pen, random) => {
 		const surface = downwards(pen, [
 			[top, backlit ? mix(mid, light, 0.3) : mix(mid, dark, 0.3)],
@@ -138,6 +145,9 @@ export function ledgeDraw(material: Material, footing: Footing, set: StageSet, l
 			fillBox(pen, band(top, top + 4), edge);
 			pen.translate(footing.x, footing.y - 16);
 			pen.scale(footing.lightFromLeft ? -1 : 1, 1);
+			if (!footing.touches) {
+				return;
+			}
 			if (!backlit) {
 				blended(pen, 'source-atop', () => paintSunlight(pen, footing, set));
 			}

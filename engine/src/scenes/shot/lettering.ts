@@ -105,7 +105,7 @@ export function cueDraws({ text, startSec }: Cue, colour: string, seconds: numbe
 		return [];
 	}
 	const inner = grown(CUE_BOX, -CUE_OUTLINE);
-	const block = fitText(text, { face: 'caption' }, { ...inner, maxSize: 56, leading: 0.1 });
+	const block = fitText(text, { face: 'caption' }, { ...inner, maxSize: 56, leading: 0.3 });
 	const paint = { color: colour, outline: { color: OUTLINE, width: CUE_OUTLINE } };
 	const words = block.rows.map(row =>
 		rowDraw(row, paint, { x: inner.x, y: inner.y + inner.height - block.height + row.y }),

@@ -2,7 +2,7 @@ import { type Box, clamp } from '../../geometry';
 import { type Draw, FRAME } from '../../render/frame';
 import { type ActionLayout, actionLayout, figureDraw, type FigureLook, type Point } from '../figure';
 import { isLightGround } from '../paint/finish';
-import { isRoom, isWindowed } from '../sets';
+import { isWindowed } from '../sets';
 import type { StageSet } from '../sets/types';
 import { needsFloor } from '../story/setups';
 import type { Shot } from '../story/storyboard';
@@ -14,8 +14,8 @@ import type { Layout } from './layout';
 const MEASURE = 1000;
 const SMALLEST = 0.76;
 const LARGEST = 1.45;
-const MEDIUM = 1.2;
-const CLOSEST = 2.3;
+
+const CLOSEST = 2;
 /** Sizes come in steps, so that shots share their sprites. */
 const SIZE_STEP = 0.04;
 /** Against a background with no floor, the person can be larger. */
@@ -65,9 +65,7 @@ function framePerson(
 	ledgeY: number | null,
 	{ bounds, body, head }: ActionLayout,
 ): { size: number; anchor: Point } {
-	// Indoors, a ledge crosses the person at the hips, unless that would hide what they are doing.
-	const outdoors = shot.set.kind === 'place' && !isRoom(shot.set.name);
-	const close = shot.person?.framing === 'close' || (ledgeY !== null && !outdoors && !showsFloor(shot));
+	const close = shot.person?.framing === 'close';
 	const lit = close || isWindowed(shot.set);
 	const top = Math.max(layout.typeBottom + 30, lit ? LIT_FROM_Y : HIGHEST_HEAD);
 	const floor = ledgeY ?? (hasFloor(shot) ? FLOOR_Y : LOW_FLOOR_Y);
@@ -76,9 +74,7 @@ function framePerson(
 	const middle = product && layout.productLeft ? FRAME.width - free / 2 : free / 2;
 	const stepped = (size: number) => Math.floor(size / SIZE_STEP) * SIZE_STEP;
 	if (close) {
-		const closest =
-			shot.person?.framing === 'close' ? CLOSEST : clamp((free + OVERLAP.standing) / bounds.width, SMALLEST, MEDIUM);
-		const size = stepped(clamp((LOWEST_FACE_Y - top) / (head.y - bounds.y), SMALLEST, closest));
+		const size = stepped(clamp((LOWEST_FACE_Y - top) / (head.y - bounds.y), SMALLEST, CLOSEST));
 		// A person alone has more room in front of their face than behind it.
 		const lookRoom = product ? 0 : clamp(-(bounds.x + bounds.width / 2 - head.x) * size, -200, 200);
 		return { size, anchor: { x: middle + lookRoom - head.x * size, y: Math.max(floor, top - bounds.y * size) } };
@@ -112,7 +108,8 @@ export function stagePerson(shot: Shot, layout: Layout, set: StageSet, ledgeY: n
 	};
 	// The wall's texture and light show through a shadow.
 	const opacity = shadow ? (isLightGround(set.inks) ? 0.66 : 0.82) : 1;
-	const look = shadow ? plain : { ...plain, rim: { color: set.lighting.light, from: facing } as const };
+	const look =
+		shadow || framing === 'close' ? plain : { ...plain, rim: { color: set.lighting.light, from: facing } as const };
 	return {
 		speed: actionLayout(person, action, look).groundSpeed * (framing === 'close' ? 0.5 : 1),
 		draws(camera) {

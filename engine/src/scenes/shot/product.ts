@@ -52,7 +52,7 @@ async function paintSubject(
 export type Support = 'none' | 'ledge' | 'corner' | 'podium' | 'hover';
 
 const HALO = 250;
-const HOVER_HEIGHT = 150;
+const HOVER_HEIGHT = 70;
 const REFLECTION_HEIGHT = 430;
 
 export interface ProductStaging {
@@ -64,9 +64,10 @@ export interface ProductStaging {
 	support: Support;
 	direction: Direction;
 	lightX: number;
+	ledgeY: number | null;
 }
 
-function supportDraw({ support, direction, placement, set, lightX }: ProductStaging): Draw | null {
+function supportDraw({ support, direction, placement, set, lightX, ledgeY, subject }: ProductStaging): Draw | null {
 	if (!set || support === 'none') {
 		return null;
 	}
@@ -77,10 +78,10 @@ function supportDraw({ support, direction, placement, set, lightX }: ProductStag
 		width,
 		height,
 		lightFromLeft: lightX < x + width / 2,
-		touches: true,
+		touches: subject.posture === 'stands',
 	};
 	if (support === 'ledge' || support === 'corner') {
-		return ledgeDraw(direction.material, footing, set, lightX, support === 'corner');
+		return ledgeDraw(direction.material, footing, set, lightX, ledgeY ?? 'corner');
 	}
 	const below = { ...footing, y: footing.y + HOVER_HEIGHT, width: Math.min(width, 560), touches: false };
 	return podiumDraw(direction.plinth, support === 'hover' ? below : footing, set.lighting);
@@ -124,7 +125,8 @@ function productPictures({ subject, placement, assetDir }: ProductStaging) {
 
 /** The product, standing or afloat. All light and shadow is put behind it, so its own pixels stay as photographed. */
 export function stageProduct(staging: ProductStaging): (camera: Camera) => Draw[] {
-	const { placement, set, support, lightX } = staging;
+	const { placement, set, support, lightX, subject } = staging;
+	const lying = support === 'ledge' && subject.posture === 'lies';
 	const { box } = placement;
 	const centre = { x: box.x + box.width / 2, y: box.y + box.height / 2 };
 	const standing = set && support !== 'none' && support !== 'hover';
@@ -133,7 +135,15 @@ export function stageProduct(staging: ProductStaging): (camera: Camera) => Draw[
 	const under = supportDraw(staging);
 
 	const shade = mix(set?.lighting.dark ?? '#000000', '#000000', 0.3);
-	const shadow = { ...shifted(outline(shade, 20), lightX < centre.x ? 30 : -30, standing ? -30 : 34), opacity: 0.45 };
+	const away = lightX < centre.x ? 1 : -1;
+	const shadows = lying
+		? [
+				{ ...shifted(outline(shade, 22), away * 26, 36), opacity: 0.6 },
+				{ ...shifted(outline(shade, 6), away * 4, 12), opacity: 0.8 },
+			]
+		: standing
+			? []
+			: [{ ...shifted(outline(shade, 20), away * 30, 34), opacity: backlit ? 0 : 0.45 }];
 	const radius = box.width / 2 + HALO;
 	const halo =
 		set &&
@@ -141,8 +151,8 @@ export function stageProduct(staging: ProductStaging): (camera: Camera) => Draw[
 			glow(pen, centre.x, centre.y, radius, set.lighting.light, 0.55, (box.height / 2 + HALO) / radius),
 		);
 
-	const near =
-		set && support === 'ledge' && nearLeaves(layerMaker(set.lighting, null), set.lighting.dark, FRAME.width - lightX);
+	const leafy = support === 'ledge' && !backlit && staging.direction.leaves;
+	const near = set && leafy && nearLeaves(layerMaker(set.lighting, null), set.lighting.dark, FRAME.width - lightX);
 
 	return camera => {
 		const { seconds, progress, pan, jolt } = camera;
@@ -152,14 +162,15 @@ export function stageProduct(staging: ProductStaging): (camera: Camera) => Draw[
 		const pivot = standing ? { x: centre.x, y: box.y + box.height } : centre;
 		const moved = (draw: Draw) => shifted(scaledAbout(draw, pivot, scale), slide, bob);
 		const leaves = near ? layerDraws(near, camera, 0) : [];
-		const behind = backlit && halo ? [shifted(halo, Math.sin(seconds * 1.1) * 70, 0)] : [moved(shadow)];
+		const behind = backlit && halo ? [shifted(halo, Math.sin(seconds * 1.1) * 70, 0)] : [];
 		return [
 			...behind,
 			// A support only slides, so that it always reaches the edges of the frame.
 			...(under ? [shifted(under, slide, 0)] : []),
-			...(backlit && support === 'ledge' ? [moved(reflection)] : []),
+			...shadows.map(moved),
+			...(backlit && support === 'ledge' && !lying ? [moved(reflection)] : []),
 			...leaves,
-			...(backlit && set ? [{ ...moved(outline(set.lighting.light, 5)), opacity: 0.55 }] : []),
+			...(backlit && set && !lying ? [{ ...moved(outline(set.lighting.light, 5)), opacity: 0.55 }] : []),
 			moved(product),
 		];
 	};

@@ -2,7 +2,7 @@ import { type Box, clamp, type Size } from '../../geometry';
 import type { LabelLine, ProductPhoto } from '../../product/types';
 
 /** Past this, a small photo turns to mush, so it is shown smaller. */
-const MAX_ENLARGEMENT = 3.5;
+const MAX_ENLARGEMENT = 4.5;
 const SURE_OF_TEXT = 0.8;
 /** Text below this share of the largest is small print, which may run past the safe zone. */
 const SMALL_PRINT = 0.4;
@@ -16,7 +16,8 @@ export interface Subject extends Size {
 	/** The part of the asset that shows. The subject's size is this and its border. */
 	crop: Box;
 	border: number;
-	stands: boolean;
+	/** One that `lies` was shot from above, and is low enough to rest on a table. */
+	posture: 'stands' | 'lies' | 'floats';
 	/** What must be readable, from the subject's corner: the main label, or the middle of a product that has none. */
 	label: Box;
 	/** The label's most prominent line. */
@@ -51,7 +52,9 @@ function labelIn(photo: ProductPhoto, product: Box, convert: (box: Box) => Box):
 	const lines = sure.filter(line => letterSize(line) >= Math.max(...sure.map(letterSize)) * SMALL_PRINT);
 	const middle = grown(product, -product.width * 0.3, -product.height * 0.3);
 	const boxes = lines.length > 0 ? lines.map(line => line.box) : [middle];
-	const name = boxes.reduce((a, b) => (b.width * b.height > a.width * a.height ? b : a));
+	// With no text to keep in view, all but the top of the product may run below the safe zone.
+	const crown = { ...grown(product, -product.width * 0.44), y: product.y, height: product.height * 0.35 };
+	const name = lines.length > 0 ? boxes.reduce((a, b) => (b.width * b.height > a.width * a.height ? b : a)) : crown;
 	return { label: convert(within(enclosing(boxes), product)), name: convert(within(name, product)) };
 }
 
@@ -66,7 +69,7 @@ export function subjectOf(photo: ProductPhoto): Subject {
 			height: cutout.height,
 			crop: { x: 0, y: 0, width: cutout.width, height: cutout.height },
 			border: 0,
-			stands: cutout.standsUpright,
+			posture: cutout.standsUpright ? 'stands' : cutout.width > cutout.height * 1.2 ? 'lies' : 'floats',
 			...labelIn(photo, cutout.box, ({ x, y, width, height }) => ({
 				x: (x - cutout.box.x) * scale,
 				y: (y - cutout.box.y) * scale,
@@ -90,7 +93,7 @@ export function subjectOf(photo: ProductPhoto): Subject {
 		height: crop.height + 2 * border,
 		crop,
 		border,
-		stands: true,
+		posture: 'stands',
 		...labelIn(photo, subject, box => ({ ...box, x: box.x - crop.x + border, y: box.y - crop.y + border })),
 		maxScale: MAX_ENLARGEMENT,
 	};

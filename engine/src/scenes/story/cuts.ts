@@ -4,7 +4,9 @@ import { estimateSeconds } from '../../script/planning';
 import type { DraftLine, TimedLine } from '../../script/types';
 
 const SHORTEST_SECONDS = 1.25;
-const LONGEST_SECONDS = 3.1;
+const LONGEST_SECONDS = 3.25;
+/** A label takes time to read. */
+const LONGEST_LOOK_SECONDS = 3.8;
 const PAUSE_SECONDS = 0.5;
 /** A cut this near to the edge of a scene moves onto it, so that a new take leaves no sliver of the old one. */
 const SNAP_SECONDS = 0.3;
@@ -30,7 +32,7 @@ export interface Span {
 function middleOf({ words, startSec, endSec }: TimedLine): number {
 	const cost = (position: number) =>
 		Math.abs(itemAt(words, position).startSec - (startSec + endSec) / 2) -
-		(/[,.?!:]$/.test(itemAt(words, position - 1).text) ? 0.6 : 0);
+		(/[,.?!:]$/.test(itemAt(words, position - 1).text) ? 0.35 : 0);
 	const best = [...words.keys()].slice(1).sort((a, b) => cost(a) - cost(b))[0];
 	return best === undefined ? (startSec + endSec) / 2 : itemAt(words, best).startSec;
 }
@@ -59,14 +61,17 @@ export function cutIntoSpans(script: readonly DraftLine[], timed: readonly Timed
 		const current = spans.at(-1);
 		const seconds = estimateSeconds(line.text);
 		const soFar = current?.weight ?? 0;
-		const ownShot = line.roles.some(role => role === 'payoff' || role === 'loopBack');
+		const ownShot = line.roles.some(role => ['trigger', 'payoff', 'loopBack'].includes(role));
 		const joins = soFar < SHORTEST_SECONDS && soFar + seconds <= LONGEST_SECONDS - PAUSE_SECONDS && !ownShot;
 		if (current && !current.half && joins && current.beat === line.beat) {
 			current.lines.push(position);
 			current.weight += seconds;
 			return;
 		}
-		const splits = seconds > LONGEST_SECONDS && position > 0 && !line.roles.includes('loopBack');
+		const splits =
+			seconds > (line.beat === 'Trust Stack' ? LONGEST_LOOK_SECONDS : LONGEST_SECONDS) &&
+			position > 0 &&
+			!line.roles.includes('loopBack');
 		open(position, itemAt(timed, position).startSec, splits ? seconds / 2 : seconds, splits ? 'first' : null);
 		if (splits) {
 			open(position, middleOf(itemAt(timed, position)), seconds / 2, 'second');

@@ -1,9 +1,11 @@
 import { itemAt } from '../../lists';
-import { type ActionName, actionLayout, describeAction, type RitualActions } from '../figure';
+import { type ActionName, actionLayout, describeAction } from '../figure';
 import { isRoom, type PlaceName, type SetDesign } from '../sets';
 import { type Colourway, COLOURWAYS } from '../sets/palettes';
 import type { WallDesign } from '../sets/wall';
 import { type Direction, type Opening, rotated, wallTones } from './direction';
+
+import type { Story } from './habits';
 
 export interface Setup {
 	set: SetDesign;
@@ -45,6 +47,10 @@ function wall(colourway: Colourway, pale: boolean, design: Partial<WallDesign>):
 	return { kind: 'wall', tones, surface: 'plaster', light: 'glow', leaves: null, floor: false, ...design };
 }
 
+export function studioOf({ main, highKey, surfaces }: Direction): SetDesign {
+	return wall(main, highKey, { surface: nth(surfaces, 0) });
+}
+
 function suitsAction(name: PlaceName, action: ActionName): boolean {
 	const { setting, travels } = describeAction(action);
 	return travels || setting === 'outdoors' ? !isRoom(name) || name === 'terminal' : !setting || isRoom(name);
@@ -54,14 +60,19 @@ const whole = (action: ActionName) => ({ action, framing: 'whole' }) as const;
 const close = (action: ActionName) => ({ action, framing: 'close' }) as const;
 
 /** Every moment that an ad can show, as this direction stages it. */
-export function setupsOf(direction: Direction, actions: RitualActions) {
+export function setupsOf(direction: Direction, actions: Story) {
 	const { main, second, highKey, secondHighKey, world, surfaces, windows, leaves, turn } = direction;
 	const [ritual] = actions.becomes;
 	const stays = actions.becomes.slice(1).filter(action => !describeAction(action).travels);
 	const other = (position: number) => nth(stays.length > 0 ? stays : actions.becomes, position + turn);
-	const signature = CROWDED.includes(ritual) ? actions.becomes[1] : ritual;
+	// Walking says little about who someone is, so the product's own habit speaks for them then.
+	const vague = ['walk', 'stride'].includes(ritual) && actions.becomes[1] === actions.habit.action;
+	const signature = vague || CROWDED.includes(ritual) ? actions.becomes[1] : ritual;
 	const heading = actions.becomes.find(action => describeAction(action).travels) ?? 'stride';
-	const compact = actions.becomes.find(action => suitsCloseShot(direction, action)) ?? 'walk';
+	const { habit } = actions;
+	// A close shot needs a hand and a prop, or real effort: a bust that only walks looks like a mannequin.
+	const busy = [...actions.becomes, habit.action].filter(action => action === 'run' || !describeAction(action).travels);
+	const compact = busy.find(action => suitsCloseShot(direction, action)) ?? ritual;
 
 	function lens(position: number, colourway: Colourway): SetDesign {
 		return { kind: 'lens', name: nth(world.views, position + turn), colourway };
@@ -72,22 +83,29 @@ export function setupsOf(direction: Direction, actions: RitualActions) {
 		// A room is dark, so it takes neither a pale-only colour nor the product's own, in which that would be lost.
 		const wanted = position % 2 && !secondHighKey ? second : main;
 		const colourway = wanted.paleOnly ? COLOURWAYS.terracotta : wanted;
-		const name = suitable[0] ?? itemAt(world.places, 0);
+		const home = action === habit.action ? habit.room : undefined;
+		const name =
+			home ?? suitable[0] ?? (describeAction(action).setting === 'indoors' ? 'bedroom' : itemAt(world.places, 0));
 		return { kind: 'place', name, sky: nth(direction.skies, position), colourway };
 	}
 	function living(position: number, action: ActionName): Pick<Setup, 'set' | 'person'> {
 		return { set: place(position, action), person: whole(action) };
 	}
 	function cold(floor: boolean): SetDesign {
+		if (floor && turn % 3 === 0) {
+			const colourway = { ...COLOURWAYS.azure, shade: direction.cold.dark, deep: direction.cold.wall };
+			return { kind: 'place', name: nth(['study', 'bedroom'] as const, turn), sky: 'overcast', colourway };
+		}
 		return wall(main, false, { tones: direction.cold, light: nth(['blinds', 'panes'] as const, turn), floor });
 	}
 	function sunlit(position: number, colourway: Colourway, pale: boolean, design: Partial<WallDesign> = {}): SetDesign {
 		return wall(colourway, pale, { light: nth(windows, position), floor: true, ...design });
 	}
 
-	const studio = wall(main, highKey, { surface: nth(surfaces, 0) });
-	const profile: Setup = { set: wall(main, highKey, { light: 'disc' }), person: close(compact), product: 'paired' };
-	const marches = ritual === heading && !needsFloor(direction, ritual);
+	const closeOrWhole = needsFloor(direction, compact) ? whole(compact) : close(compact);
+	const studio = studioOf(direction);
+	const profile: Setup = { set: wall(main, highKey, { light: 'disc' }), person: closeOrWhole, product: 'paired' };
+	const marches = ritual === 'run';
 	const openings: Record<Opening, Setup> = {
 		shadow: { set: studio, person: whole(signature), product: 'paired' },
 		procession: marches
@@ -115,7 +133,7 @@ export function setupsOf(direction: Direction, actions: RitualActions) {
 			product: 'hero',
 			on: 'ledge',
 		},
-		wonder: { set: lens(0, second), person: close('walk'), product: 'paired' },
+		wonder: { set: lens(0, second), person: closeOrWhole, product: 'paired' },
 		world: { ...living(0, ritual), product: null },
 		worldClose: { set: place(0, compact), person: close(compact), product: null },
 		elsewhere: { ...living(1, other(0)), product: 'paired', on: 'ledge', swapped: true },
@@ -139,11 +157,12 @@ export function setupsOf(direction: Direction, actions: RitualActions) {
 			product: 'macro',
 			swapped: true,
 		},
-		portrait: { set: lens(0, main), person: whole(other(1)), product: 'paired', on: 'ledge', swapped: true },
+		portrait: { set: lens(0, main), person: whole(habit.action), product: 'paired', on: 'corner', swapped: true },
 		threshold: { set: sunlit(1, main, false), person: whole(heading), product: 'paired', on: 'corner' },
 		farewell: { ...living(3, other(1)), product: 'paired', on: 'ledge', swapped: true },
-		arrived: { ...living(1, ritual), product: null },
-		resolve: { set: lens(1, main), person: close(compact), product: 'paired', swapped: true },
+		arrived: { ...living(1, ritual), product: CROWDED.includes(ritual) ? null : 'paired', on: 'ledge' },
+		resolve: { set: lens(1, main), person: closeOrWhole, product: 'paired', swapped: true },
+		offer: { set: place(2, heading), person: null, product: 'hero', on: 'ledge' },
 		homecoming: { ...living(direction.opening === 'world' ? 2 : 0, signature), product: 'paired', on: 'ledge' },
 		call: {
 			set: sunlit(2, second, secondHighKey, { leaves }),

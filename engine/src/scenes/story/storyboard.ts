@@ -1,12 +1,13 @@
 import { type BeatName, SCENE_SECONDS } from '@adstudio/contract';
 import { itemAt } from '../../lists';
 import type { Script } from '../../script/types';
-import { RITUAL_ACTIONS } from '../figure';
+
 import { subjectOf } from '../shot/subject';
 import type { SceneInput } from '../types';
 import { cutIntoSpans, type Span } from './cuts';
 import { directAd, type Direction } from './direction';
-import { isCloseUp, type Moment, needsFloor, nth, type Setup, setupsOf } from './setups';
+import { type Story, storyOf } from './habits';
+import { isCloseUp, type Moment, nth, type Setup, setupsOf } from './setups';
 
 export interface Shot extends Span, Setup {
 	moment: Moment;
@@ -23,67 +24,51 @@ const SMALLEST_CLOSE_UP = 760;
 const MOMENTS: Record<BeatName, Moment[]> = {
 	'Scroll-Stop': ['hook', 'reveal'],
 	Identify: ['today', 'todayClose'],
-	'Open-Loop': ['arrival', 'reveal', 'wonder'],
-	'Vision Reframe': ['world', 'worldClose', 'elsewhere', 'further'],
-	'Trust Stack': ['stillLife', 'detail', 'portrait', 'wonder'],
+	'Open-Loop': ['arrival', 'wonder', 'detail'],
+	'Vision Reframe': ['world', 'worldClose', 'elsewhere', 'further', 'resolve'],
+	'Trust Stack': ['portrait', 'detail', 'further', 'wonder'],
 	Urgency: ['threshold', 'farewell', 'arrived', 'resolve', 'portrait'],
 	'Hard Identity CTA': ['homecoming', 'call', 'elsewhere'],
 };
 
-function hasTrigger({ lines }: Span, script: Script): boolean {
-	return lines.some(line => itemAt(script.lines, line).roles.includes('trigger'));
+/** The shots of the three click triggers. The product has them to itself, so the cue lands on no one. */
+const TRIGGER_MOMENTS: Moment[] = ['reveal', 'stillLife', 'offer'];
+
+function opensTrigger({ lines, half }: Span, script: Script): boolean {
+	return half !== 'second' && lines.some(line => itemAt(script.lines, line).roles.includes('trigger'));
 }
 
 function momentOf(span: Span, spans: Span[], { script }: SceneInput): Moment {
 	if (span === spans.at(-1) || span.lines.some(line => itemAt(script.lines, line).roles.includes('loopBack'))) {
 		return 'loop';
 	}
-	if (span.beat !== 'Trust Stack') {
-		return nth(MOMENTS[span.beat], span.order);
+	const triggers = spans.filter(other => opensTrigger(other, script));
+	if (triggers.includes(span)) {
+		return nth(TRIGGER_MOMENTS, triggers.indexOf(span));
 	}
-	// The label needs time to be read, so the close-up takes the longest shot that has no trigger to show.
-	const trust = spans.filter(other => other.beat === span.beat);
-	const worth = (other: Span) => other.weight - (hasTrigger(other, script) ? 10 : 0);
-	const closeUp = trust.reduce((best, other) => (worth(other) > worth(best) ? other : best));
-	return span === closeUp ? 'closeUp' : nth(MOMENTS[span.beat], span.order - Number(span.order > closeUp.order));
+	const rest = spans.filter(other => other.beat === span.beat && !triggers.includes(other));
+	// The label needs time to be read, so the close-up takes the longest shot of its beat.
+	const closeUp =
+		span.beat === 'Trust Stack' && rest.reduce((best, other) => (other.weight > best.weight ? other : best));
+	return span === closeUp ? 'closeUp' : nth(MOMENTS[span.beat], rest.filter(other => other !== closeUp).indexOf(span));
 }
 
-/** Fits a setup to the ad: a trigger shows the product that it points at, and with no photo the person stands in. */
-function adapted(setup: Setup, span: Span, { product, script }: SceneInput, direction: Direction): Setup {
-	const actions = RITUAL_ACTIONS[script.buyer.ritual];
+/** Fits a setup to the photo: with none the person stands in, and a small one gets no close-up. */
+function adapted(setup: Setup, span: Span, { product }: SceneInput, story: Story): Setup {
 	if (!product.photo) {
-		const framing = isCloseUp(setup) ? 'close' : 'whole';
-		const person = setup.person ?? { action: nth(actions.becomes, span.order), framing };
-		return {
-			...setup,
-			product: null,
-			person: setup.person?.framing === 'procession' ? { ...setup.person, framing } : person,
-		};
+		const action = setup.person?.action ?? nth(story.becomes, span.order);
+		const framing = setup.person?.framing === 'close' ? 'close' : 'whole';
+		return { ...setup, product: null, person: { action, framing } };
 	}
 	const { width, height, maxScale } = subjectOf(product.photo);
-	const triggers = hasTrigger(span, script);
-	if (isCloseUp(setup) && (triggers || Math.max(width, height) * maxScale < SMALLEST_CLOSE_UP)) {
-		return { ...setup, product: 'hero', on: 'ledge' };
-	}
-	if (!triggers) {
-		return setup;
-	}
-	// The cue leaves the person a narrow strip of the frame, and would lie across a face seen close.
-	const narrow = actions.becomes.find(action => !needsFloor(direction, action));
-	const crowded = narrow && setup.person && needsFloor(direction, setup.person.action);
-	const person = setup.person && ({ action: crowded ? narrow : setup.person.action, framing: 'whole' } as const);
-	return {
-		...setup,
-		person,
-		product: setup.product ?? 'paired',
-		on: setup.on ?? (setup.product ? undefined : 'ledge'),
-	};
+	const lost = isCloseUp(setup) && Math.max(width, height) * maxScale < SMALLEST_CLOSE_UP;
+	return lost ? { ...setup, product: 'hero', on: 'ledge' } : setup;
 }
 
 /** The shots that show in one scene, in order. Their times are the ad's, and may pass the scene's edges. */
 export function sceneShots(input: SceneInput): Shot[] {
 	const [from, to] = [(input.index - 1) * SCENE_SECONDS, input.index * SCENE_SECONDS];
-	const actions = RITUAL_ACTIONS[input.script.buyer.ritual];
+	const story = storyOf(input);
 	const spans = cutIntoSpans(input.script.lines, input.lines);
 	return spans.flatMap(span => {
 		const shown = Math.min(to, span.endSec) - Math.max(from, span.startSec);
@@ -94,6 +79,6 @@ export function sceneShots(input: SceneInput): Shot[] {
 		const take = runsOn ? 0 : input.take;
 		const direction = directAd(input, take);
 		const moment = momentOf(span, spans, input);
-		return { ...span, ...adapted(setupsOf(direction, actions)[moment], span, input, direction), moment, direction };
+		return { ...span, ...adapted(setupsOf(direction, story)[moment], span, input, story), moment, direction };
 	});
 }

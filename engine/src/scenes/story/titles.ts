@@ -3,22 +3,24 @@ import type { Headline, TimedLine } from '../../script/types';
 import { lettersOf } from '../type';
 import type { SceneInput } from '../types';
 import { LEAD_SECONDS } from './cuts';
+import { isCloseUp } from './setups';
 import type { Shot } from './storyboard';
 
-/** A punch hits on its word, unless the shot would end before the hit was seen. */
-const HIT_SECONDS = 0.4;
 const LONGEST_PUNCH = 4;
-const LONGEST_CLAUSE = 5;
-/** A lead-in as short as "and" says nothing by itself. */
-const SHORTEST_LEAD = 4;
-
 const CUES = ['tagged below', 'see the tag', 'tap the tag'];
-const CALL: Headline = { lead: 'tap the', punch: 'product tag' };
 
-/** A headline, which shows whole from the start of its line. Its punch then hits as it is said. */
+/** A headline. It takes over from the captions as its first word is said, and its punch hits on its own word. */
 export interface Title extends Headline {
 	startSec: number;
 	hitSec: number;
+}
+
+/** How one line is lettered: the words before its headline, the headline, and the words after. */
+export interface Lettered {
+	startSec: number;
+	before: TimedLine;
+	title: Title | null;
+	after: TimedLine;
 }
 
 /** The words by the arrow, while a trigger is said. */
@@ -51,75 +53,41 @@ export function isBookend({ moment, lines }: Shot, input: SceneInput): boolean {
 export function cueOf(shot: Shot, { lines }: SceneInput): Cue | null {
 	const triggers = lines.filter(line => line.roles.includes('trigger'));
 	const line = shot.lines.map(position => itemAt(lines, position)).find(said => triggers.includes(said));
-	return line
-		? { text: itemAt(CUES, triggers.indexOf(line) % CUES.length), startSec: line.startSec - LEAD_SECONDS }
-		: null;
-}
-
-function identityHeadline({ script }: SceneInput): Headline {
-	return spelledOut({ text: script.buyer.identity, headline: null });
-}
-
-function headlineOf(shot: Shot, input: SceneInput, position: number): Headline | null {
-	const { text, roles, headline } = itemAt(input.lines, position);
-	if (roles.includes('trigger')) {
-		return headline ?? (roles.includes('cta') && /product tag/i.test(text) ? CALL : null);
+	if (!line || shot.half === 'second') {
+		return null;
 	}
-	const words = text.split(' ');
-	if (shot.half === 'first' && (!headline || punchPosition(headline.punch, words) >= words.length / 2)) {
-		// The punch belongs to the next shot, so this one takes the line's opening words, or who the buyer becomes.
-		const clause = words.slice(0, words.findIndex(word => /[,.?!:]$/.test(word)) + 1);
-		if (shot.moment === 'world') {
-			return identityHeadline(input);
-		}
-		if (clause.length > 0 && clause.length <= LONGEST_CLAUSE) {
-			return spelledOut({ text: clause.join(' ').replace(/[,.:]$/, ''), headline: null });
-		}
-	}
-	return headline && headline.lead.length < SHORTEST_LEAD ? { ...headline, lead: '' } : headline;
+	return { text: itemAt(CUES, triggers.indexOf(line) % CUES.length), startSec: line.startSec - LEAD_SECONDS };
 }
 
-function timed(headline: Headline, line: TimedLine, shot: Shot): Title {
-	const word =
-		line.words[
-			punchPosition(
-				headline.punch,
-				line.words.map(({ text }) => text),
-			)
-		];
+function letter(line: TimedLine, headline: Headline | null): Lettered {
 	const startSec = line.startSec - LEAD_SECONDS;
-	const due = (word?.startSec ?? line.startSec) - LEAD_SECONDS;
-	const hitSec = shot.half === 'first' ? due : Math.min(due, shot.endSec - HIT_SECONDS);
-	return { ...headline, startSec, hitSec };
-}
-
-/** What a shot says when its lines have no headline: the product's name over the product, or else the identity. */
-function standInHeadline(shot: Shot, input: SceneInput): Headline | null {
-	const { displayName } = input.script;
-	const namesProduct =
-		shot.product === 'hero' ||
-		cueOf(shot, input) ||
-		(!input.product.photo && ['reveal', 'closeUp'].includes(shot.moment));
-	if (namesProduct && displayName) {
-		return { lead: '', punch: displayName };
+	const words = line.words.map(word => word.text);
+	const part = (from: number, to?: number) => ({ ...line, words: line.words.slice(from, to) });
+	if (!headline) {
+		return { startSec, before: line, title: null, after: part(0, 0) };
 	}
-	return shot.product || shot.beat === 'Identify' ? null : identityHeadline(input);
+	const punch = punchPosition(headline.punch, words);
+	if (punch < 0) {
+		return { startSec, before: part(0, 0), title: { ...headline, startSec, hitSec: startSec }, after: line };
+	}
+	const lead = punchPosition(`${headline.lead} ${headline.punch}`, words);
+	const first = lead < 0 ? punch : lead;
+	const said = (position: number) => itemAt(line.words, position).startSec - LEAD_SECONDS;
+	const title = { ...headline, startSec: said(first), hitSec: said(punch) };
+	return { startSec, before: part(0, first), title, after: part(punch + headline.punch.split(' ').length) };
 }
 
-/** The headlines that a shot shows, each until the next. */
-export function titlesOf(shot: Shot, input: SceneInput): Title[] {
+/** The lettering of each line of a shot. A close-up or a trigger has no headline, which leaves the product more room. */
+export function letteringOf(shot: Shot, input: SceneInput): Lettered[] {
 	const bookend = isBookend(shot, input);
-	const titles = shot.lines.flatMap(position => {
+	const bare = isCloseUp(shot) || (shot.product !== null && cueOf(shot, input) !== null);
+	return shot.lines.map((position, order) => {
 		const line = itemAt(input.lines, position);
-		const headline = bookend ? spelledOut(line) : headlineOf(shot, input, position);
-		if (!headline) {
-			return [];
-		}
-		const title = timed(headline, line, shot);
+		const lettered = letter(line, bookend ? spelledOut(line) : bare ? null : line.headline);
+		const { title, before } = lettered;
 		// The hook's question is whole in the first frame, and a cut that came early brings its headline with it.
-		const opens = position === 0 ? -1 : position === shot.lines[0] ? shot.startSec : Infinity;
-		return { ...title, startSec: Math.min(title.startSec, opens) };
+		const opens = position === 0 ? -1 : shot.startSec;
+		const early = title && order === 0 && before.words.length === 0;
+		return early ? { ...lettered, title: { ...title, startSec: Math.min(title.startSec, opens) } } : lettered;
 	});
-	const standIn = titles.length === 0 && standInHeadline(shot, input);
-	return standIn ? [{ ...standIn, startSec: shot.startSec, hitSec: shot.startSec }] : titles;
 }

@@ -2,11 +2,11 @@ import { type Box, clamp } from '../../geometry';
 import { itemAt } from '../../lists';
 import type { Draw } from '../../render/frame';
 import type { TimedLine, TimedWord } from '../../script/types';
-import { fitText, lettersOf, measureRow, rowDraw, type TextPaint, type TextRow } from './text';
+import { fitText, measureRow, rowDraw, type TextPaint, type TextRow } from './text';
 
 const STYLE = { face: 'caption' } as const;
-const VOICED = { size: 72, maxWords: 4 };
-const SILENT = { size: 82, maxWords: 8 };
+const VOICED = { size: 84, maxWords: 5 };
+const SILENT = { size: 88, maxWords: 8 };
 const LINE_HEIGHT = 1.14;
 const SPACE = 0.27;
 const OUTLINE = 0.085;
@@ -27,15 +27,14 @@ export interface CaptionOptions {
 	/** Holds every caption of the line being shown. Keep it the same for as long as that line lasts. */
 	box: Box;
 	voiced: boolean;
-	/** The colour of the word being said. It is outlined in near-black, so it must be light. */
+	/** The colour of the word being said. Without `ink` it is outlined in near-black, so it must be light. */
 	accent: string;
 	align?: 'left' | 'center';
-	/** Text that is on screen already. A page that would only repeat it is left out. */
-	shown?: string;
+	/** The colour of the other words, on a ground known to contrast with both. Without it they are white and outlined. */
+	ink?: string;
 }
 
 interface PlacedWord {
-	text: string;
 	startSec: number;
 	/** Several only for a word too long for one row. `x` and `y` are from the box's corner to the ink's. */
 	rows: { row: TextRow; x: number; y: number }[];
@@ -54,20 +53,24 @@ export function captionDraws(options: CaptionOptions): Draw[] {
 	pagesByLine.set(line, layouts.set(layoutKey, pages));
 
 	const page = pages.findLast(candidate => itemAt(candidate, 0).startSec <= seconds) ?? itemAt(pages, 0);
-	if (options.shown && lettersOf(options.shown).includes(lettersOf(page.map(word => word.text).join('')))) {
-		return [];
-	}
+
 	const lit = page.findLast(word => word.startSec <= options.seconds + LEAD_SECONDS / 2);
 	const settled = page === pages[0] && line === lines[0] ? 1 : (seconds - itemAt(page, 0).startSec) / POP_SECONDS;
 	const drop = (1 - clamp(settled, 0, 1)) ** 2 * 8;
 	return page.flatMap(word =>
 		word.rows.map(({ row, x, y }) =>
-			rowDraw(row, paintOf(row.size, word === lit ? accent : '#ffffff'), { x: box.x + x, y: box.y + y + drop }),
+			rowDraw(row, paintOf(row.size, word === lit ? accent : (options.ink ?? '#ffffff'), !options.ink), {
+				x: box.x + x,
+				y: box.y + y + drop,
+			}),
 		),
 	);
 }
 
-function paintOf(size: number, color: string): TextPaint {
+function paintOf(size: number, color: string, outlined: boolean): TextPaint {
+	if (!outlined) {
+		return { color };
+	}
 	return {
 		color,
 		outline: { color: '#0b0b0e', width: size * OUTLINE },
@@ -115,11 +118,7 @@ function layOutLine(line: TimedLine, { box, voiced, align = 'left' }: CaptionOpt
 				const baseline = (position * LINE_HEIGHT + 0.86) * size;
 				return row.map((word, column) => {
 					const x = indent(widthOf(row)) + widthOf(row.slice(0, column)) + SPACE * size;
-					return {
-						text: word.text,
-						startSec: word.startSec,
-						rows: [{ row: word.row, x, y: baseline - word.row.ascent }],
-					};
+					return { startSec: word.startSec, rows: [{ row: word.row, x, y: baseline - word.row.ascent }] };
 				});
 			});
 		}
@@ -128,7 +127,7 @@ function layOutLine(line: TimedLine, { box, voiced, align = 'left' }: CaptionOpt
 		}
 		const { text, startSec } = itemAt(page, 0);
 		const block = fitText(text, STYLE, { width, height: box.height - 2 * inset, maxSize: size, leading: 0.25 });
-		return [{ text, startSec, rows: block.rows.map(row => ({ row, x: indent(row.width), y: inset + row.y })) }];
+		return [{ startSec, rows: block.rows.map(row => ({ row, x: indent(row.width), y: inset + row.y })) }];
 	}
 
 	// Few pages of even length that end where the sentence pauses, found from the last word back.

@@ -2,22 +2,11 @@ import type { Action } from '../action';
 import { track, wave } from '../curves';
 import { type Arm, arm, keyed, layered, leg, pinned, planted, type Pose } from '../pose';
 import { ARMCHAIR, ARMCHAIR_ARM, curtain, floorLamp, STOVE, table } from '../props/furniture';
-import {
-	BROOM,
-	CONTROLLER,
-	OPEN_BOOK,
-	PAN,
-	PENCIL,
-	pottedPlant,
-	SHOPPING_BAG,
-	sprinkle,
-	steam,
-	WATERING_CAN,
-} from '../props/things';
+import { BROOM, CONTROLLER, OPEN_BOOK, PAN, PENCIL, pottedPlant, sprinkle, steam, WATERING_CAN } from '../props/things';
 
 import { bend, between, blob, line, place, polygon, slab, type Spot } from '../shapes';
 import { cos, sin, steps } from '../space';
-import { ALWAYS, FIST, HANGING, HOLDING, ON_HIP, PALM_DOWN, SEATED, STANDING } from './poses';
+import { ALWAYS, FIST, HANGING, HOLDING, ON_HIP, SEATED, STANDING } from './poses';
 
 const PALM_UP: Partial<Arm> = { curl: 0.1, palm: [0, 1, 0], fingers: [0.6, 0, 0.8] };
 const INDOORS = { setting: 'indoors', seconds: 3.2, yaw: 90 } as const;
@@ -26,10 +15,6 @@ function drawingCurtains(out: number, up: number): Partial<Pose> {
 	const hand = arm([out, up, 14], { curl: 0.75, elbow: [0.5, -1, 0] });
 	return { leftArm: hand, rightArm: hand };
 }
-
-const bagHand = (up: number, ahead: number) =>
-	pinned([12, up, ahead], { curl: 0.85, ...PALM_DOWN, elbow: [0.3, -1, -0.4] });
-const bagSwing = track([0, 0], [0.12, 0], [0.24, 9], [0.38, -7], [0.52, 4], [0.66, -2], [0.8, -4], [0.94, 0]);
 
 const panLift = track([0, 0], [0.18, -2], [0.34, 9], [0.56, 3], [0.72, -1]);
 const toss = track([0, 0], [0.26, 0], [0.46, 1], [0.68, 0]);

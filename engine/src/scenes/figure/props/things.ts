@@ -32,10 +32,6 @@ export const BARBELL = [
 		slab(side * 63 - 2.2, -15, side * 63 + 2.2, 15, 1.5),
 	]),
 ];
-export const SHOPPING_BAG = [
-	line(0.55, ...bend([-6, -11], [0, 11], [6, -11])),
-	polygon([-11, -10], [11, -10], [13, -36], [-13, -36]),
-];
 export const HANDBAG = [
 	line(0.7, ...bend([-8, -15], [0, 15], [8, -15])),
 	polygon([-12, -14], [12, -14], [16, -32], [14, -35], [-14, -35], [-16, -32]),

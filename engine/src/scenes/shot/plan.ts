@@ -1,0 +1,106 @@
+import { itemAt } from '../../lists';
+import { buildSet, isRoom, isWindowed } from '../sets';
+import type { StageSet } from '../sets/types';
+import { isCloseUp, studioOf } from '../story/setups';
+import type { Shot } from '../story/storyboard';
+import { type Cue, cueOf, isBookend, type Lettered, letteringOf, spelledOut } from '../story/titles';
+import type { SceneInput } from '../types';
+import { layOut, type Layout } from './layout';
+import { LEDGE_DEPTH } from './ledge';
+import { personX, showsFloor } from './person';
+import type { Support } from './product';
+import { type Subject, subjectOf } from './subject';
+
+const TILT = 0.11;
+/** A ledge higher than this would leave too little room for the person or the place behind it. */
+const HIGHEST_LEDGE_Y = { withPerson: 1220, alone: 1020 };
+
+export interface ShotPlan {
+	/** The shot as it is staged, which may have lost its product or its place. */
+	shot: Shot;
+	lettering: Lettered[];
+	cue: Cue | null;
+	subject: Subject | null;
+	layout: Layout;
+	support: Support;
+	ledgeY: number | null;
+	set: StageSet;
+}
+
+/** What the product might be put on, best first. */
+function supportsFor(shot: Shot, subject: Subject | null): Support[] {
+	const { product, person, on, set } = shot;
+	if (!subject || !product || !on || person?.framing === 'close') {
+		return ['none'];
+	}
+	const outdoors = set.kind === 'place' && !isRoom(set.name);
+	// Only against flat colour or a blur does a floating product look meant.
+	const afloat: Support[] = set.kind === 'place' && !isCloseUp(shot) ? [] : [product === 'hero' ? 'hover' : 'none'];
+	if (subject.posture !== 'stands') {
+		return subject.posture === 'lies' && on !== 'podium' ? ['ledge', ...afloat] : afloat;
+	}
+	if (!person) {
+		return [on, 'podium'];
+	}
+	return outdoors || showsFloor(shot) ? ['ledge', ...afloat] : ['corner'];
+}
+
+function layOutShot(
+	shot: Shot,
+	input: SceneInput,
+	plan: Pick<ShotPlan, 'lettering' | 'cue' | 'subject' | 'support'>,
+): Layout {
+	const { lettering, cue, subject, support } = plan;
+	const productLeft = shot.direction.productLeft !== Boolean(shot.swapped);
+	// A tilt costs a wide product more of its size, and a print or a close-up looks best nearly straight.
+	const slim = subject && !subject.border && subject.height > subject.width * 1.3;
+	const lean = (slim && !isCloseUp(shot) ? TILT : TILT / 2) * (productLeft ? -1 : 1);
+	const bookend = isBookend(shot, input);
+	// Both ends are laid out with both headlines, so that the last frame has the product where the first has it.
+	const ends = bookend ? [0, -1].map(end => spelledOut(itemAt(input.lines, end))) : [];
+	return layOut({
+		headlines: [...lettering.flatMap(({ title }) => title ?? []), ...ends],
+		typography: shot.direction.typography,
+		subject,
+		role: shot.product,
+		productLeft,
+		tilt: support === 'none' || support === 'hover' ? lean : 0,
+		captioned: !bookend,
+		trails: lettering.some(({ after }) => after.words.length > 0),
+		cued: cue !== null,
+		windowed: isWindowed(shot.set),
+	});
+}
+
+function ledgeYOf({ product }: Layout, subject: Subject | null): number | null {
+	if (!product) {
+		return null;
+	}
+	const { y, height } = product.box;
+	return Math.round(y + (subject?.posture === 'lies' ? height * 0.52 : height - LEDGE_DEPTH));
+}
+
+export function planShot(shot: Shot, input: SceneInput): ShotPlan {
+	const subject = input.product.photo && subjectOf(input.product.photo);
+	const words = { lettering: letteringOf(shot, input), cue: cueOf(shot, input), subject };
+	// A clip has no ledge for the product to stand on.
+	const supports: Support[] = input.layers === 'all' ? supportsFor(shot, subject) : ['none'];
+	for (const support of supports) {
+		const layout = layOutShot(shot, input, { ...words, support });
+		const ledgeY = support === 'ledge' ? ledgeYOf(layout, subject) : null;
+		if (ledgeY === null || ledgeY >= HIGHEST_LEDGE_Y[shot.person ? 'withPerson' : 'alone']) {
+			const defocus = shot.person?.framing === 'close' || !shot.person ? 12 : layout.product ? 6 : 0;
+			const headlineBottom = Math.max(0, ...layout.headlines.flat().map(row => Math.ceil(row.y + row.height)));
+			const options = { seed: shot.direction.seed, lightX: personX(shot, layout), defocus, ledgeY, headlineBottom };
+			return { ...words, shot, support, layout, ledgeY, set: buildSet(shot.set, options) };
+		}
+	}
+	// The product cannot be put down in this place, so one of the two gives way.
+	if (!shot.person || isBookend(shot, input)) {
+		return planShot({ ...shot, set: studioOf(shot.direction) }, input);
+	}
+	// The Vision beat keeps one shot with the product in it.
+	const { world, main } = shot.direction;
+	const blur = { kind: 'lens', name: itemAt(world.views, 0), colourway: main } as const;
+	return planShot(shot.moment === 'elsewhere' ? { ...shot, set: blur } : { ...shot, product: null }, input);
+}
