@@ -44,6 +44,11 @@ export function oneOf(strings: TemplateStringsArray, ...parts: string[]): string
 	return `(?:${alternatives.replace(/\s*\n\s*/g, '|')})`;
 }
 
+/** Two ideas close together in one sentence, in either order, which catches a claim however it is phrased. */
+export function together(one: string, other: string): string {
+	return `(?:${one}) ~8 (?:${other})|(?:${other}) ~8 (?:${one})`;
+}
+
 const NUMBER_WORD = oneOf`
 	one|two|three|four|five|six|seven|eight|nine|ten|eleven|twelve|(?:thir|four|fif|six|seven|eigh|nine)teen
 	(?:twen|thir|for|fif|six|seven|eigh|nine)ty|hundred|thousand|million|billion|dozen

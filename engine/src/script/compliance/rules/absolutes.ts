@@ -1,4 +1,4 @@
-import { NUMBER, oneOf, PERCENT, phrases, TIME_UNIT } from '../patterns';
+import { NUMBER, oneOf, PERCENT, phrases, TIME_UNIT, together } from '../patterns';
 import type { Rule } from '../types';
 
 const SUPERLATIVE = oneOf`
@@ -58,6 +58,8 @@ export const ABSOLUTES: Rule = {
 		nothing (?:is )?better(?! left)
 		the only (?!(?:thing|one|question|rule|part|way|person|time|sound|plan|step|catch|decision|choice|hard|problem|light)\b)[a-z]{3,14} ~1 (?:that|to|with|on|you need)
 		first and only
+		${together(`(?:no|not a|nothing) ${COMPARATIVE}|nobody|no one else`, 'on (?:earth|the (?:market|planet))|in the world|exists|money can buy')}
+		(?:nobody|no one|nothing|no (?:store|shop|brand|seller)) (?:else )?(?:can )?(?:beats?|undercuts?|tops?|match(?:es)?) (?:our|these prices)
 		(?:perfect|flawless|works?|effective|right) ~2 (?:for|on) (?:every single|literally (?:every|any)|absolutely (?:every|any))[a-z]{0,5}
 		(?:removes?|eliminates?|kills?|erases?|gets?|lifts?) every (?:last|single) [a-z]{3,12}
 		(?:success|results?|satisfaction) (?:is |are )?(?:certain|assured|promised|inevitable|a (?:sure thing|certainty|given))
@@ -143,6 +145,7 @@ export const ABSOLUTES: Rule = {
 		(?:(?:is|it's|get|meet) )?the ultimate frisbee|miracle (?:whip|gro)|no risk of (?:rain|showers)
 		(?:your|my|their|her|his) ${SUPERLATIVE} (?:trip|winter|summer|spring|autumn|fall|year|day|night|party|weekend|season|holiday|adventure|idea) ever
 		the (?:finest|best) (?:setting|grind|mesh|tip|nib|china|is yet to come)|may the best [a-z]{3,12}
+		(?:the )?best (?:by|before|if used)|(?:#|no\.?|number) (?:1|one) (?:candle|balloon|topper|jersey|shirt|sticker|iron|wood|phillips)
 		${SUPERLATIVE} ~2 (?:fits|goes|tucks|sits|hangs) anywhere
 		(?:world'?s best|#1|no\.? 1) (?:dad|mom|mum|grandma|grandpa|teacher|boss|aunt|uncle)
 		never (?:burns?|sticks?|breaks?|slips?) (?:the|a|your|to the) (?:plan|streak|promise|routine|rules?)

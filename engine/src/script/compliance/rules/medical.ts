@@ -1,4 +1,4 @@
-import { NUMBER, oneOf, phrases } from '../patterns';
+import { NUMBER, oneOf, phrases, together } from '../patterns';
 import type { Rule } from '../types';
 
 /** Named conditions have no place in an ad, whatever is said of them. */
@@ -132,6 +132,11 @@ const AFFLICTED = oneOf`
 const HURTING = oneOf`hurt(?:s|ing)?|ach(?:e|es|ing)|throb(?:s|bing)?|ringing|swelling|stiffness|soreness|numbness|twinges?|cramping`;
 const FIGURE = oneOf`waist(?:line)?|belly|tummy|stomach|thighs|hips|love handles|muffin top|double chin|midsection|arm flab`;
 const RESHAPES = oneOf`(?:shrink|slim|flatten|trim|whittl|sculpt|melt|tighten|blast|reduc)(?:e?s|e|ed|ing)?`;
+/** Complaints with no everyday sense, so that any talk of acting on them is a claim. */
+const AILMENT = oneOf`
+	wounds|fung(?:us|al)|warts?|rash(?:es)?|dandruff|cellulite|stretch marks|pimples?|blackheads|cavities|tooth decay
+	menopause|colic|snoring|lice|sore throat|cough(?:s|ing)?|cramps|scars|breakouts|(?:back|tooth|ear)aches?|allergies
+`;
 const CURE = oneOf`cur(?:e|es|ed|ing)`;
 
 export const MEDICAL_CLAIMS: Rule = {
@@ -211,6 +216,7 @@ export const MEDICAL_CLAIMS: Rule = {
 		(?:inches|pounds|kilos|centimet[er]{2}s) (?:from|off|around) (?:your|my) ${FIGURE}|bulks? up
 		(?:bigger|builds?|grows?) ~1 (?:biceps|glutes|abs)
 		(?:you|you'll be|wake up|be|get|look|feel|i'm|i am) ${NUMBER} (?:pounds|lbs?|kilos?|kgs?|sizes?) (?:lighter|smaller|thinner|down)
+		${together(AILMENT, `${ACTS_ON}|${GOES_AWAY}|faster|clos(?:e|es)`)}
 		from (?:a )?size ${NUMBER} (?:down )?to ~3 in (?:a|${NUMBER}|just)
 		(?:you|kids|child|children) (?:to )?grow ~2 taller|(?:eat|snack) less(?= without|<END>)
 		${SYMPTOM} (?:out of|from) your (?:${BODY_PART}|calves)|(?:lose|ditch|shed|banish) (?:the|your|that) ${FIGURE}(?! (?:band|belt|strap|pack|bag))
@@ -223,6 +229,8 @@ export const MEDICAL_CLAIMS: Rule = {
 		cure (?:it |them )?(?:for|in) ${NUMBER} (?:sec|min|hour|day|week)[a-z]{0,4}
 		(?:dry|salt|air|sun|smoke|sugar|maple|hand|slow|cold|oil|heat|honey|fully) cur(?:ed|ing)|cur(?:e|ing) time
 		curing (?:racks?|rooms?|salts?|process|lamps?|lights?|ovens?)
+		${together('caulk|glue|resin|epoxy|concrete|grout|silicone|adhesive|sealant|varnish|polymer clay', '(?:has|have|is|once|until|fully|it) cure[sd]')}
+		${together('dice|miniatures?|party|campaign|quest|wizard|cleric|dungeon', 'healer')}
 		(?:caulk|glue|resin|epoxy|paint|polish|gel coat|concrete|cement|grout|silicone|clay|soap|wax|adhesive|sealant|varnish) (?:(?:has|is|to|fully|will) ){0,2}${CURE}(?:<END>| (?:fully|overnight|and))
 		cured (?:for|in|with|over)|cures? (?:hard|clear|to a|under)|the cure (?:t shirt|tee|poster|vinyl|album|on vinyl)
 		(?:insulin|medications?) (?:pen |travel )?(?:case|cooler|pouch|organi[sz]er|bag|box|pocket)

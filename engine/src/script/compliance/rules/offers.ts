@@ -45,7 +45,7 @@ const SCARCITY = phrases`
 	(?:only|just|fewer than|less than|under) (?:${NUMBER}|a (?:few|handful|couple|dozen|hundred)) (?:${STOCK_UNIT} )?(?:are |is )?(?:still )?(?:on (?:the|our) shel(?:f|ves)|up for grabs|in (?:this|each|your) (?:size|colou?r|shade)|left(?! (?:turn|hand|foot|shoe|sock|to do))|remain(?:s|ing)?|available|in stock|(?:ever |were )?made<END>)
 	(?:${NUMBER}|few) ~2 (?:left|remain(?:s|ing)?) in (?:stock|(?:the|our) warehouse|this batch)
 	(?:last|final) (?:${NUMBER}|few) (?:units|pairs|pieces|in stock|left|in the warehouse|available|remaining)
-	down to (?:the last (?:${NUMBER} units|few)|our (?:last|final))|(?:fewer than|hurry,? (?:only|just)) ${NUMBER} ~3 (?:left|remain(?:ing)?)
+	(?:we're|we are) down to|down to (?:the last (?:${NUMBER} units|few)|our (?:last|final))|(?:fewer than|hurry,? (?:only|just)) ${NUMBER} ~3 (?:left|remain(?:ing)?)
 	<START>(?:\d{1,4}|few) left
 	(?:low|limited) (?:in |on )?(?:stock|supply|supplies|quantit(?:y|ies)|inventory|availability|edition|run|batch|drop|release)
 	(?:stocks?|supplies|inventory|quantities)(?:'s| is| are)? (?:very )?(?:running |getting )?(?:[a-z]{3,12}ly |very |so |almost )?(?:low|limited|out(?! on)|dwindling|gone|exhausted|scarce|tight)

@@ -1,4 +1,4 @@
-import { NUMBER, oneOf, PERCENT, phrases } from '../patterns';
+import { NUMBER, oneOf, PERCENT, phrases, TIME_UNIT, together } from '../patterns';
 import type { Rule } from '../types';
 
 const EXPERT = oneOf`
@@ -51,6 +51,9 @@ const CELEBRITY = oneOf`
 `;
 const SHARE = oneOf`${NUMBER} ${PERCENT}|(?:two|three|four|nine) (?:thirds|quarters|fifths|tenths)|(?:over|more than|nearly) half|the majority`;
 
+const CUSTOMERS = oneOf`(?<!your\x20)(?:customers?|buyers?|shoppers?|purchasers?|reviewers?)`;
+const FINDS = oneOf`prov(?:e[sdn]?)|show(?:s|ed|n)|found|confirm(?:s|ed)?|back(?:s|ed)|agreed?|ran|reported|measured|concluded|verified`;
+
 function proof(patterns: RegExp[], innocent: RegExp[] = []): Rule {
 	return { name: 'invented_proof', patterns, innocent, canBeSupplied: true };
 }
@@ -65,6 +68,7 @@ const RATINGS = proof(
 		(?:top|highest|highly|best|most) (?:rated|reviewed)
 		(?:rave|glowing|positive|great|verified|customer|real|happy) (?:reviews?|ratings?|testimonials?)
 		verified (?:buyers?|purchase[sr]{0,2}|customers?|owners?|shoppers?|reviewers?)
+		${together(CUSTOMERS, `(?:five|four|[45](?:[.,][0-9])?) stars?|reviews?|ratings?|top marks|feedback|reorder(?:s|ed|ing)?`)}
 		(?:star ){4}star|perfect (?:score|rating)|(?:five|5) stars? ~2 (?:customers?|buyers?|reviewers?|everyone)
 		(?:gives?|gave|giving|gets?|got|with) (?:it |us )?(?:four|4) stars<END>
 		(?:${CROWD}|${NUMBER}) ~3 (?:reviews|ratings|testimonials)|(?:the |our )reviews
@@ -95,10 +99,12 @@ const POPULARITY = proof(
 		${NUMBER} (?:happy|satisfied|loyal) [a-z]{3,12}
 		${CROWD} ~2 (?:sold|shipped|orders|downloads|views|have (?:already )?(?:switched|tried|bought|made)|swear|love|trust|agree|can't be wrong)
 		(?:sold|shipped) (?:over |more than |nearly |almost )?${CROWD}
+		${together(CROWD, 'sold|sales|orders|bought|shipped|reorder(?:s|ed)?|wait(?:ing)? list')}
+		${together('batch|drop|launch|restock|first run|release', `(?:gone|went|sold|vanished|disappeared) ~1 (?:in|within) ~2 ${TIME_UNIT}`)}
 		(?:loved|trusted|used|chosen|worn|adored|backed) by (?:over |more than )?(?:${CROWD}|${BUYERS}|everyone)
 		join (?:the |over |more than )?${CROWD}|(?:sold|sells?|ships?|bought) ~5 every (?:${NUMBER} |few )?(?:second|minute|hour)s?|sells? every
 		(?:best|top|fastest|hot) sell(?:er|ers|ing)|most (?:popular|loved|wanted|requested)
-		${PRESS} ~4 (?:honou?ree|winner|finalist|pick|approved|award)
+		${PRESS} ~4 (?:honou?ree|winner|finalist|top pick|approved|award)
 		(?:cult|fan|customer|crowd) (?:favou?rite|classic|following)|viral|trending|tiktok made me buy
 		(?:tiktok|internet) famous|broke the internet
 		(?:all over|blowing up|taking over) (?:on )?(?:tiktok|the internet|your fyp)
@@ -136,6 +142,8 @@ const ENDORSEMENTS = proof(
 		(?:approved|cleared|certified|endorsed|developed|used|tested) (?:by|at) (?:the )?${AUTHORITY}
 		certified (?:organic|safe|vegan|by)|patented|patent pending
 		(?:clinically|scientifically|medically|dermatologically|independently|laboratory|lab|third party) (?:proven|tested|shown|validated|verified|backed|studied|approved|certified|demonstrated|confirmed)
+		${together('researchers?|scientists?|trials|studies|laboratory|participants|clinical', FINDS)}
+		${together(`(?:${EXPERT})s|${CELEBRITY}`, `(?:train|cook|work|play|compete|tour|travel)s? (?:with|in|on) (?:it|this|these|ours?)|reach for|go to<END>|never without`)}
 		proven|(?:science|research|evidence) (?:backed|based)
 		(?:backed|supported|confirmed|validated) by ~2 (?:science|research|studies|data|trials)
 		(?:stud(?:y|ies)|research|science|trials|tests|surveys?) (?:have |has )?(?:show(?:s|n|ed)?(?! up)|prov(?:e|es|ed)|confirm(?:s|ed)?|found|finds|says?|suggests?)
