@@ -17,14 +17,15 @@ for (const [face, source] of Object.entries(FACE_SOURCES)) {
 	const font = openSync(resolve(source)) as Font;
 	const characters = font.characterSet.filter(codePoint => font.hasGlyphForCodePoint(codePoint));
 	await copyFile(resolve(source), builtFile(`fonts/${face}.font`));
+	const licence = source.startsWith('@fontsource') ? '../LICENSE' : '../LICENSE_FONT';
+	await copyFile(join(dirname(resolve(source)), licence), builtFile(`fonts/${face}.licence.txt`));
 	await writeFile(builtFile(`fonts/${face}.json`), JSON.stringify(characters));
 }
 
+const kokoro = join(dirname(resolve('kokoro-js')), '..');
+await copyFile(join(kokoro, 'LICENSE'), builtFile('voices/licence.txt'));
 for (const voiceId of voiceIdSchema.options) {
-	await copyFile(
-		join(dirname(resolve('kokoro-js')), '../voices', `${voiceId}.bin`),
-		builtFile(`voices/${voiceId}.bin`),
-	);
+	await copyFile(join(kokoro, 'voices', `${voiceId}.bin`), builtFile(`voices/${voiceId}.bin`));
 }
 
 const kernel = fileURLToPath(new URL('../assembly/blend.ts', import.meta.url));
