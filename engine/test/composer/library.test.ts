@@ -1,6 +1,6 @@
 import { describe, expect, it } from 'vitest';
 import { composeDraft } from '../../src/script/composer';
-import { SHELVES } from '../../src/script/composer/library';
+import { namesOf, SHELVES } from '../../src/script/composer/library';
 import { nounSlots } from '../../src/script/composer/wording';
 import { PRODUCT_KINDS } from '../../src/script/types';
 import { groundingFaults } from '../../src/script/validation/claims';
@@ -29,6 +29,11 @@ function sharedShare(a: string[], b: string[]) {
 describe('the library', () => {
 	it('has a shelf for every kind of product', () => {
 		expect(new Set(SHELVES.map(shelf => shelf.kind))).toEqual(new Set(PRODUCT_KINDS));
+	});
+
+	it('gives no name to two forms, which would leave every such product in doubt', () => {
+		const names = SHELVES.flatMap(shelf => shelf.forms.flatMap(namesOf));
+		expect(names.filter((name, position) => names.indexOf(name) < position)).toEqual([]);
 	});
 
 	it('can tell every story at every funnel stage', () => {

@@ -3,6 +3,7 @@ import { itemAt } from '../../lists';
 import { estimateSeconds } from '../planning';
 import { startWindows } from '../schedule';
 import type { DraftLine } from '../types';
+import { countWords } from '../validation/form';
 
 const NATURAL_PAUSE_SECONDS = 0.35;
 const PAUSES = [0.15, 0.25, NATURAL_PAUSE_SECONDS, 0.5, 0.7, 0.95];
@@ -11,6 +12,9 @@ const PAUSE_WEIGHT = 6;
 /** Where the last word may end, for the loop to sound neither clipped nor empty. */
 const LAST_WORD = { earliest: AD_SECONDS - 1, best: AD_SECONDS - 0.4, latest: AD_SECONDS - 0.25 };
 const STEPS_PER_SECOND = 10;
+const MOST_WORDS = 135;
+/** Enough to make every optional word worth cutting. */
+const WORD_COST = 0.4;
 
 /** One way to fill a part of the script. `cost` is how much worse it reads than the first choice. */
 export interface Choice {
@@ -60,8 +64,7 @@ function extend(paths: Path[], choice: Choice, funnel: Funnel, lengths: Map<stri
 	return reached.map(path => ({ ...path, lines: [...path.lines, ...choice.lines] }));
 }
 
-/** Takes one choice from each part, so that every line meets its mark with the most natural pauses; null if none do. */
-export function fitParts(parts: Part[], funnel: Funnel): Choice | null {
+function cheapestFit(parts: Part[], funnel: Funnel): Choice | null {
 	const lengths = new Map<string, number>();
 	let paths: Path[] = [{ lines: [], cost: 0, endSec: 0 }];
 	for (const part of parts) {
@@ -75,4 +78,20 @@ export function fitParts(parts: Part[], funnel: Funnel): Choice | null {
 		.filter(({ endSec }) => endSec >= LAST_WORD.earliest && endSec <= LAST_WORD.latest)
 		.map(({ lines, cost, endSec }) => ({ lines, cost: cost + PAUSE_WEIGHT * (endSec - LAST_WORD.best) ** 2 }));
 	return finished.sort((a, b) => a.cost - b.cost)[0] ?? null;
+}
+
+function wordsOf({ lines }: Choice): number {
+	return lines.reduce((sum, line) => sum + countWords(line.text), 0);
+}
+
+/** Takes one choice from each part, so that every line meets its mark with the most natural pauses; null if none do. */
+export function fitParts(parts: Part[], funnel: Funnel): Choice | null {
+	const fit = cheapestFit(parts, funnel);
+	if (!fit || wordsOf(fit) <= MOST_WORDS) {
+		return fit;
+	}
+	const terser = parts.map(part =>
+		part.map(choice => ({ ...choice, cost: choice.cost + WORD_COST * wordsOf(choice) })),
+	);
+	return cheapestFit(terser, funnel);
 }

@@ -110,7 +110,7 @@ export const audio: Shelf = {
 	forms: [
 		{
 			noun: 'headphones',
-			names: 'headphones, wireless headphones, over-ear headphones, noise cancelling headphones',
+			names: 'headphones, wireless headphones, over-ear headphones, noise cancelling headphones, bluetooth headset',
 			tease: 'But first, listen with me.',
 			senses: "Feel them settle on. Press play. *There's that first note*.",
 		},

@@ -117,7 +117,7 @@ export const boxing: Shelf = {
 		},
 		{
 			noun: 'gloves',
-			names: 'gloves, boxing gloves, sparring gloves, MMA gloves, muay thai gloves',
+			names: 'boxing gloves, sparring gloves, MMA gloves, muay thai gloves',
 			tease: 'But first, listen to the bag.',
 			senses: 'Close your fists inside them. Guard up. *Hear that thud*.',
 		},

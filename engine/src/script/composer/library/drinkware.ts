@@ -110,7 +110,7 @@ export const drinkware: Shelf = {
 	forms: [
 		{
 			noun: 'bottle',
-			names: 'bottle, water bottle, insulated bottle, flask, thermos, water jug',
+			names: 'water bottle, insulated bottle, flask, thermos, water jug',
 			tease: 'But first, listen to it fill.',
 			senses: 'Fill it up. *Feel the weight* in your hand.[ Take one long drink.]',
 			isBroad: true,

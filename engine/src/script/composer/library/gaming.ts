@@ -116,7 +116,7 @@ export const gaming: Shelf = {
 		},
 		{
 			noun: 'headset',
-			names: 'gaming headset, headset',
+			names: 'gaming headset',
 			tease: 'But first, listen to the menu.',
 			senses: 'Feel it settle on. *The music starts*.[ The screen lights up the room.]',
 		},

@@ -118,7 +118,7 @@ export const hiking: Shelf = {
 		},
 		{
 			noun: 'boots',
-			names: 'boots, hiking boots, hiking shoes, walking boots',
+			names: 'hiking boots, hiking shoes, walking boots',
 			tease: 'But first, listen to the trail.',
 			senses: 'Pull them snug. Hear the gravel crunch. *Find the first puddle*.',
 		},

@@ -118,8 +118,7 @@ export const petFood: Shelf = {
 		},
 		{
 			noun: 'treats',
-			names:
-				'treats, dog treats, cat treats, dog chews, freeze-dried salmon treats, chicken bites for pets, training treats',
+			names: 'dog treats, cat treats, dog chews, freeze-dried salmon treats, chicken bites for pets, training treats',
 			closerLook: "Read what's in them, right there in the tag.",
 			tease: 'But first, open it with me.',
 			senses: 'Paws come running. *Feel the whiskers* on your palm.[ Watch that face.]',

@@ -119,7 +119,7 @@ export const pets: Shelf = {
 		},
 		{
 			noun: 'toy',
-			names: 'toy, pet toy, dog toy, cat toy, chew toy, catnip toy, snuffle mat, cat wand, squeaky toy, puzzle feeder',
+			names: 'pet toy, dog toy, cat toy, chew toy, catnip toy, snuffle mat, cat wand, squeaky toy, puzzle feeder',
 			tease: 'But first, listen for the paws.',
 			senses: 'Hold it up. *Watch those eyes lock on*.[ Hear the skid across the floor.]',
 			words: { inUse: 'your {pet} mid-pounce' },

@@ -110,7 +110,7 @@ export const phoneCases: Shelf = {
 	forms: [
 		{
 			noun: 'case',
-			names: 'case, phone case, iPhone case, phone cover',
+			names: 'phone case, iPhone case, phone cover',
 			tease: 'But first, listen to it go on.',
 			senses: 'Press in each corner. Run your thumb along it. *Flip it over*.',
 			isBroad: true,

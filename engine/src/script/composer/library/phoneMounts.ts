@@ -110,8 +110,8 @@ export const phoneMounts: Shelf = {
 	],
 	forms: [
 		{
-			noun: 'mount',
-			names: 'mount, car phone mount, car phone holder, dashboard phone holder, air vent phone mount',
+			noun: 'phone mount',
+			names: 'car phone mount, car phone holder, dashboard phone holder, air vent phone mount',
 			tease: 'Now, hear the door thunk shut.',
 			senses: 'Set your phone in place. *Tilt it toward you*.[ Hands back on the wheel.]',
 			isBroad: true,

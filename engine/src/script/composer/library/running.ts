@@ -117,7 +117,7 @@ export const running: Shelf = {
 		},
 		{
 			noun: 'shoes',
-			names: 'shoes, running shoes, trail runners, running sneakers, road running trainers',
+			names: 'running shoes, trail runners, running sneakers, road running trainers',
 			tease: 'But first, listen to your stride.',
 			senses: 'Pull them snug. *Push off the curb*.[ Hear them keep time.]',
 		},

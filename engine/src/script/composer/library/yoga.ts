@@ -118,8 +118,8 @@ export const yoga: Shelf = {
 			words: { use: 'stand up' },
 		},
 		{
-			noun: 'mat',
-			names: 'mat, yoga mat, exercise mat, pilates mat',
+			noun: 'yoga mat',
+			names: 'yoga mat, exercise mat, pilates mat',
 			tease: 'But first, unroll it with me.',
 			senses: 'Hear it slap the floor. Step on. *Press your palms down*.[ Breathe out.]',
 			words: { use: 'unroll it' },
