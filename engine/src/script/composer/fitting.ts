@@ -3,7 +3,7 @@ import { itemAt } from '../../lists';
 import { estimateSeconds } from '../planning';
 import { startWindows } from '../schedule';
 import type { DraftLine } from '../types';
-import { countWords } from '../validation/form';
+import { countWords, SCRIPT_WORDS } from '../validation/form';
 
 const NATURAL_PAUSE_SECONDS = 0.35;
 const PAUSES = [0.15, 0.25, NATURAL_PAUSE_SECONDS, 0.5, 0.7, 0.95];
@@ -12,7 +12,6 @@ const PAUSE_WEIGHT = 6;
 /** Where the last word may end, for the loop to sound neither clipped nor empty. */
 const LAST_WORD = { earliest: AD_SECONDS - 1, best: AD_SECONDS - 0.4, latest: AD_SECONDS - 0.25 };
 const STEPS_PER_SECOND = 10;
-const MOST_WORDS = 135;
 /** Enough to make every optional word worth cutting. */
 const WORD_COST = 0.4;
 
@@ -87,7 +86,7 @@ function wordsOf({ lines }: Choice): number {
 /** Takes one choice from each part, so that every line meets its mark with the most natural pauses; null if none do. */
 export function fitParts(parts: Part[], funnel: Funnel): Choice | null {
 	const fit = cheapestFit(parts, funnel);
-	if (!fit || wordsOf(fit) <= MOST_WORDS) {
+	if (!fit || wordsOf(fit) <= SCRIPT_WORDS.most) {
 		return fit;
 	}
 	const terser = parts.map(part =>

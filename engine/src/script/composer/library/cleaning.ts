@@ -11,7 +11,7 @@ export const cleaning: Shelf = {
 			ritual: 'homeKeeper',
 			hooks: [
 				'Dreading {mess} takes longer than *cleaning it*.',
-				'Still dreading {mess}, not *cleaning it*?',
+				'Still dreading {mess} instead of *cleaning it*?',
 				'Stop dreading {mess}. Start *cleaning it*.',
 			],
 			moment: 'You sat down for one second, an hour ago, *facing the mess*[ bravely].',

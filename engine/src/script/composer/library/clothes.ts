@@ -76,7 +76,7 @@ export const clothes: Shelf = {
 			],
 			moment: 'You hold something up, imagine the comments, and *put it back*.',
 			question: 'What question *settles an outfit*?',
-			introduction: "Look at *{name}*, tagged below. I'll ask it in a moment.",
+			introduction: "First, look at *{name}*, tagged below. The question's coming.",
 			picture: 'Picture a busy street, and you in {this}, *taking your time*.',
 			turn: 'And all those imaginary comments?',
 			reveal: "You can't hear them. You dressed for one person, and *they love it*.",

@@ -112,7 +112,7 @@ export const cookware: Shelf = {
 			noun: 'pan',
 			names: 'pan, frying pan, skillet, cast iron skillet, wok, cookware, nonstick pan, griddle pan, saute pan',
 			tease: 'But first, listen to this.',
-			senses: 'Feel the heft. Drop in the onions. *Hear them sizzle*.[ Watch them turn gold.]',
+			senses: 'Feel the heft. *Hear the onions* hit the pan.[ Watch them turn gold.]',
 			isBroad: true,
 		},
 	],

@@ -11,7 +11,7 @@ export const drinkware: Shelf = {
 			ritual: 'breakTaker',
 			hooks: [
 				'Every main character needs *a sidekick*. Yours holds water.',
-				'Still no water-carrying *sidekick*?',
+				'Still need *a sidekick* that holds water?',
 				'Get *a sidekick* that holds water.',
 			],
 			moment: "You've been at that desk since nine, beside *one empty glass*[, ignoring it].",
@@ -111,15 +111,15 @@ export const drinkware: Shelf = {
 		{
 			noun: 'bottle',
 			names: 'water bottle, insulated bottle, flask, thermos, water jug',
-			tease: 'But first, listen to it fill.',
-			senses: 'Fill it up. *Feel the weight* in your hand.[ Take one long drink.]',
+			tease: 'But first, take it to the tap.',
+			senses: 'Hear it fill. *Feel the weight* in your hand.[ Take one long drink.]',
 			isBroad: true,
 		},
 		{
 			noun: 'cup',
 			names: 'tumbler, travel cup, tumbler with straw, travel mug',
-			tease: 'But first, listen to it fill.',
-			senses: 'Fill it up. *Wrap your hand* around it.[ Take a sip.]',
+			tease: 'But first, take it to the tap.',
+			senses: 'Hear it fill. *Wrap your hand* around it.[ Take a sip.]',
 		},
 	],
 };

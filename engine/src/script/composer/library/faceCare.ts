@@ -81,7 +81,7 @@ export const faceCare: Shelf = {
 			picture: 'Picture it. Face done, big towel, *feet up* with a novel.',
 			turn: 'And the dress code at this spa?',
 			reveal: "Pajamas. You're the only guest, and the staff *absolutely adore you*.",
-			urgency: 'You could use one *after today*.',
+			urgency: 'You could use a spa *after today*.',
 			recall: "The spa's trick?",
 			answer: 'Dim the light. Apply it *at half speed*.',
 			command: 'Be *the favorite guest*.',

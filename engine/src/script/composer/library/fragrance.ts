@@ -72,8 +72,8 @@ export const fragrance: Shelf = {
 			ritual: 'traveller',
 			hooks: [
 				"A new perfume is basically a *time machine*. Here's why.",
-				'Still want a *time machine* you can wear?',
-				'Get a *time machine* you can wear.',
+				"Still want a perfume that's a *time machine*?",
+				'Make a perfume your *time machine*.',
 			],
 			moment: "You're at your desk, missing a trip you *barely remember*[ anymore].",
 			question: 'How do you *bottle a vacation*?',
@@ -84,7 +84,7 @@ export const fragrance: Shelf = {
 			urgency: 'Your next trip needs *its own scent*.',
 			recall: 'So, the one rule?',
 			answer: 'Wear it *every day* of the trip.',
-			command: 'Keep *the whole week*.',
+			command: 'Collect *memories*.',
 			loopBack: 'Enjoy your *time machine*.',
 		},
 		{

@@ -4,7 +4,7 @@ export const hairStyling: Shelf = {
 	name: 'hairStyling',
 	kind: 'hair',
 	nudge: 'Tap the tag to get it. Still thinking it over?',
-	push: "You're doing your hair this week either way. *Enjoy it* for once.",
+	push: "You're doing your hair this week either way. Might as well *enjoy it*.",
 	stories: [
 		{
 			identity: 'the one with good hair days',
@@ -14,10 +14,10 @@ export const hairStyling: Shelf = {
 				'Still waiting around for *good hair days*?',
 				'Put *good hair days* on the calendar.',
 			],
-			moment: "You're late, it's doing its own thing, so *up it goes*[ again].",
+			moment: "You're late, your hair's misbehaving, so *up it goes*[ again].",
 			question: 'What do stylists *do differently*?',
-			introduction: 'Half of it is a tool like *{name}*, tagged below.',
-			picture: 'Picture tomorrow. Curtains open, {noun} down, *hair done*.',
+			introduction: 'Half of it is having a tool like *{name}*, tagged below.',
+			picture: 'Picture tomorrow. Curtains open, sun in, *hair done*.',
 			turn: 'And with your spare minute?',
 			reveal: 'You walk past the hall mirror two more times. *Purely for research*.',
 			urgency: 'Your hair has *its own plans* for tomorrow.',

@@ -59,7 +59,7 @@ export const hotDrinks: Shelf = {
 			introduction: 'It involves *{name}*, tagged below. More in a moment.',
 			picture: 'Picture sunrise, an empty street, and *{cup} in your hand*.',
 			turn: 'And who else is up at this hour?',
-			reveal: "Just you and the birds, and the birds *don't have {cup}*.",
+			reveal: "Just you and the birds, and the birds *didn't bring* a cup.",
 			urgency: "The sun's coming up *either way*.",
 			recall: 'Their nighttime move?',
 			answer: 'They set it out, *ready for morning*.',

@@ -71,10 +71,10 @@ export const jewellery: Shelf = {
 			ritual: 'cityWalker',
 			hooks: [
 				'You did something big this year. Wear something to *mark it*.',
-				'That big win. Still nothing to *mark it*?',
+				'You had a big win. Still nothing to *mark it*?',
 				'You had a win. Get {this} to *mark it*.',
 			],
-			moment: 'The next day you stood at the closet and *just carried on*[ as usual].',
+			moment: 'You just stood at the closet and *carried on* as usual.',
 			question: 'What makes something *a keepsake*?',
 			introduction: 'Start with *{name}*, tagged below. Then add one thing.',
 			picture: 'Picture walking through town, wearing *a tiny private trophy*.',

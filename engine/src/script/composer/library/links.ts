@@ -25,7 +25,7 @@ export const FACT_TEASES: Wording[] = [
 
 export const TAPS: Wording[] = [
 	'Tap the product tag.',
-	'[So] tap the product tag.',
+	'Tap the product tag[ today].',
 	'Tap the product tag[ below].',
 	'[Just] tap the product tag.',
 	'Tap the product tag[ now].',

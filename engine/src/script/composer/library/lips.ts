@@ -104,7 +104,7 @@ export const lips: Shelf = {
 			recall: 'That rehearsal?',
 			answer: 'Wear it *at home* until you forget it.',
 			command: 'Be *the bold one*.',
-			loopBack: "Told you you'd *pull off* that lip.",
+			loopBack: 'See? You can *pull off* anything.',
 		},
 	],
 	forms: [

@@ -91,7 +91,7 @@ export const petFood: Shelf = {
 			ritual: 'petCompanion',
 			hooks: [
 				'Your {pet} has *trained you* beautifully. Your turn.',
-				'Your {pet} has still got *you trained*.',
+				'Does your {pet} still have *you trained*?',
 				'Your {pet} *trained you*. Now train back.',
 			],
 			moment: 'One look, and you leave the laptop to *open the cupboard*[, obediently].',
@@ -101,7 +101,7 @@ export const petFood: Shelf = {
 			turn: 'And who do you show it to?',
 			reveal: "Everyone who visits, plus the mail carrier. You're *unbearably proud*.",
 			urgency: 'Class could start *after dinner*.',
-			recall: 'So, the good timing?',
+			recall: 'So, the right timing?',
 			answer: 'Reward *the very second* it happens.',
 			command: 'Be *the teacher*.',
 			loopBack: "Now who's *trained*?",

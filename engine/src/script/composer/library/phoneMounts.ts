@@ -85,7 +85,7 @@ export const phoneMounts: Shelf = {
 			recall: "The pilot's routine?",
 			answer: 'Phone in, route set, *then drive*.',
 			command: 'Run *a tidy cockpit*.',
-			loopBack: 'At ease, *your knee*.',
+			loopBack: 'Give *your knee* a rest.',
 		},
 		{
 			identity: 'the one who takes the scenic route',

@@ -112,7 +112,7 @@ export const planning: Shelf = {
 			noun: 'notebook',
 			names: 'planner, notebook, journal, diary, notepad, weekly planner, dotted journal, daily planner, agenda',
 			tease: 'But first, listen to a page turn.',
-			senses: 'Smooth it flat with your palm. *Write the first line*.[ Look at that.]',
+			senses: 'Smooth the page with your palm. *Hear your pen* get going.[ Look at that.]',
 			isBroad: true,
 		},
 	],

@@ -62,7 +62,7 @@ export const sauces: Shelf = {
 			reveal: 'You cook extra on purpose, because *day two* is your favorite now.',
 			urgency: "There's a container *waiting right now*.",
 			recall: 'That one more step?',
-			answer: 'Get them *really hot*, then add it.',
+			answer: '*Reheat them well*, then add {the}.',
 			command: 'Be *the rescuer*.',
 			loopBack: 'What *sad leftovers*?',
 		},
@@ -114,7 +114,7 @@ export const sauces: Shelf = {
 				'sauce, hot sauce, chili crisp, chili oil, barbecue sauce, salsa, pesto, soy sauce, ketchup, dressing, marinade, condiment',
 			closerLook: 'Tap the tag to read up on {the}.',
 			tease: 'But first, hear that pan sizzle.',
-			senses: 'Add a little. Watch it spread. *Taste it off the spoon*.',
+			senses: 'Add a little. Watch it spread. *Sneak a taste* off the spoon.',
 		},
 		{
 			noun: 'seasoning',

@@ -24,7 +24,7 @@ export const shoes: Shelf = {
 			recall: "So, the stylist's order?",
 			answer: '*Shoes on first*. Then pick the clothes.',
 			command: 'Walk like you *mean it*.',
-			loopBack: 'Enjoy *looking down*.',
+			loopBack: 'Go on, keep *looking down*.',
 		},
 		{
 			identity: 'the one who makes an entrance',
