@@ -1,4 +1,5 @@
 import type { BeatName, Funnel, LineRole, Notice } from '@adstudio/contract';
+import type { ShelfName } from './composer/library/types';
 import type { Ritual } from './rituals';
 
 export const PRODUCT_KINDS = [
@@ -75,6 +76,8 @@ export interface Draft {
 /** A draft that passed the validator. */
 export interface Script extends Draft {
 	kind: ProductKind;
+	/** The group of products that do the same job, which is finer than the kind. */
+	shelf: ShelfName;
 	/** The product's name as it may be said and drawn, without banned words. May be empty. */
 	displayName: string;
 	notices: Notice[];

@@ -1,8 +1,7 @@
 import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
 import { seededRandom } from '../../src/random';
-import { castPerson, describeAction, RITUAL_ACTIONS } from '../../src/scenes/figure';
-import { ACTIONS } from '../../src/scenes/figure/actions';
+import { castPerson } from '../../src/scenes/figure';
 import { type Ritual, RITUALS } from '../../src/script/rituals';
 import { somebody } from './people';
 
@@ -38,19 +37,5 @@ describe('casting', () => {
 	it('gives a cat owner a cat, and a dog walker a dog', () => {
 		const petOf = (ritual: Ritual) => castPerson({ ritual, gender: null, age: null, pet: 'cat' }, seededRandom(1)).pet;
 		expect([petOf('petCompanion'), petOf('dogWalker')]).toEqual(['cat', 'dog']);
-	});
-});
-
-describe.each(rituals)('the ritual %s', ritual => {
-	const { today, turn, becomes } = RITUAL_ACTIONS[ritual];
-
-	it('wears home clothes today, and only today', () => {
-		expect([today, turn, ...becomes].filter(name => ACTIONS[name].today)).toEqual([today]);
-	});
-
-	it('swallows nothing, and never has both a child and a glass', () => {
-		const story = [today, turn, ...becomes].map(name => describeAction(name).phrase).join();
-		expect(story).not.toMatch(/drink|sip/);
-		expect(story.includes('child') && story.includes('glass')).toBe(false);
 	});
 });

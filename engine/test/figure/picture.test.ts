@@ -63,9 +63,9 @@ describe('a figure', () => {
 	});
 
 	it('stands on its anchor at about the height asked for', () => {
-		const draw = figureDraw(person, 'standTall', 0, LOOK, ANCHOR);
+		const draw = figureDraw(person, 'mirror', 0, LOOK, ANCHOR);
 		expect(draw.y + draw.height).toBeCloseTo(ANCHOR.y);
-		expect(actionLayout(person, 'standTall', LOOK).body.height / LOOK.height).toBeCloseTo(1, 1);
+		expect(actionLayout(person, 'mirror', LOOK).body.height / LOOK.height).toBeCloseTo(1, 1);
 	});
 
 	it('hangs below the anchor, upside down, when flipped', async () => {
@@ -83,16 +83,10 @@ describe('a figure', () => {
 		).toBeLessThan(50);
 	});
 
-	it('is lit on the side that the rim light comes from', async () => {
-		const { picture } = figureDraw(
-			person,
-			'standTall',
-			0,
-			{ ...LOOK, rim: { color: '#ff4060', from: 'left' } },
-			ANCHOR,
-		);
+	it('is lit only on the side that the rim light comes from', async () => {
+		const { picture } = figureDraw(person, 'walk', 0, { ...LOOK, rim: { color: '#ff4060', from: 'left' } }, ANCHOR);
 		const pixels = await picture.paint();
-		const row = Math.round(picture.height * 0.8) * picture.width;
+		const row = Math.round(picture.height * 0.35) * picture.width;
 		const covered = along(picture.width, x => (row + x) * 4).filter(i => (pixels[i + 3] ?? 0) > 128);
 		expect(pixels[Math.min(...covered)]).toBeGreaterThan(0x40);
 		expect(pixels[Math.max(...covered)]).toBe(0x20);

@@ -74,7 +74,7 @@ export function adInputs({ ritual = 'earlyRiser', funnel = 'TOF', seed = 1, dela
 		};
 	});
 	const buyer = { identity: 'the morning person', ritual, gender, age: null, pet: null };
-	const script = { buyer, lines, kind: 'drinks', displayName: 'Sunup', notices: [] };
+	const script = { buyer, lines, kind: 'drinks', shelf: 'coldDrinks', displayName: 'Sunup', notices: [] };
 	const brief = { ...briefFor('Sunup'), funnel, seed };
 	const common = { brief, product: PRODUCT, script, take: 0, lines, voiced: true, assetDir: '', layers: 'all' };
 	return SCENES.map(index => ({ ...common, index, ...rest }));

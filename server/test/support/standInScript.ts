@@ -24,6 +24,7 @@ const LINES = [
 export function standInScript({ funnel, productName }) {
 	return {
 		kind: 'general',
+		shelf: 'general',
 		displayName: productName,
 		notices: [],
 		buyer: { identity: 'the morning person', ritual: 'earlyRiser', gender: null, age: null, pet: null },

@@ -16,12 +16,16 @@ export interface Action extends Performance {
 	room?: 'kitchen' | 'bathroom' | 'bedroom' | 'study';
 	/** Shows the life before, in home clothes. */
 	today?: boolean;
+	/** Shows food or drink being taken. */
+	swallows?: boolean;
 	/** Centimetres travelled in one loop. */
 	stride?: number;
 	/** The part of the loop that moves slowly enough for every second frame to be left out. */
 	calm?: readonly [from: number, to: number];
 	/** The height at which a waist-up crop ends, if not a standing person's hips. */
 	waist?: number;
+	/** Changes clothes or headwear for this action alone. */
+	dressed?(person: Person): Person;
 	/** Props, furniture and companions, as dark as the person. */
 	props?(moment: Moment): Shape[];
 	/** Things behind the person, drawn fainter so that the outline reads against them. */
@@ -34,7 +38,8 @@ export interface Tableau {
 	backdrop: Shape[];
 }
 
-export function stage(person: Person, action: Action, phase: number): Tableau {
+export function stage(cast: Person, action: Action, phase: number): Tableau {
+	const person = action.dressed?.(cast) ?? cast;
 	const actor = perform(person, action.today ? person.home : person.out, action, phase);
 	const moment = { ...actor, phase, person };
 	return { actor, props: action.props?.(moment) ?? [], backdrop: action.backdrop?.(moment) ?? [] };

@@ -19,7 +19,7 @@ const MOST_PIXELS = 260_000;
 const SOFTNESS = 0.85;
 const CLEAR_BORDER = 3;
 const BACKDROP_ALPHA = 120;
-const RIM_CENTIMETRES = 0.55;
+const RIM_CENTIMETRES = 1.5;
 
 /** In centimetres. */
 interface Measure {
@@ -125,13 +125,7 @@ export function figureDraw(person: Person, name: ActionName, seconds: number, lo
 			scaleX: look.facing === 'right' ? scale : -scale,
 			scaleY: scale * down,
 		});
-		const reach = Math.max(1, Math.round(RIM_CENTIMETRES * scale));
-		const rim = look.rim && {
-			color: look.rim.color,
-			towardsX: look.rim.from === 'left' ? -reach : reach,
-			towardsY: Math.ceil(reach / 2) * down,
-		};
-		return ink(alpha, size, look.color, rim);
+		return ink(alpha, size, look.color, look.rim && { ...look.rim, depth: RIM_CENTIMETRES * scale });
 	}
 
 	return {

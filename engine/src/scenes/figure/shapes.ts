@@ -1,4 +1,5 @@
 // Flat shapes as the camera sees them: centimetres, x to the right, y up from the floor.
+import { clamp } from '../../geometry';
 import { itemAt } from '../../lists';
 import { cos, sin, steps } from './space';
 
@@ -88,6 +89,24 @@ export function place(shapes: Shape[], [x, y]: Spot, { angle = 0, scale = 1, mir
 				return { kind: 'outline', points: moveAll(shape.points) };
 			case 'beads':
 				return beads(...shape.beads.map(([px, py, radius]): Bead => [...move(px, py), radius * scale]));
+		}
+	});
+}
+
+/** Keeps shapes inside a box, roughly: corners are pushed in, and beads that stick out are dropped. */
+export function confined(shapes: Shape[], { left, right, bottom, top }: Extent): Shape[] {
+	const pushIn = (points: number[]) =>
+		points.map((value, i) => (i % 2 ? clamp(value, bottom, top) : clamp(value, left, right)));
+	return shapes.map(shape => {
+		switch (shape.kind) {
+			case 'sweep':
+				return { kind: 'sweep', rings: shape.rings.map(pushIn) };
+			case 'outline':
+				return { kind: 'outline', points: pushIn(shape.points) };
+			case 'beads':
+				return beads(
+					...shape.beads.filter(([x, y, r]) => x - r > left && x + r < right && y - r > bottom && y + r < top),
+				);
 		}
 	});
 }

@@ -1,10 +1,9 @@
+import { itemAt } from '../../lists';
 import type { Random } from '../../random';
 import type { Script } from '../../script/types';
-import type { ActionName } from './actions';
-import { RITUAL_ACTIONS } from './rituals';
-import { usesOf } from './uses';
-
-type Choices = readonly [ActionName, ...ActionName[]];
+import { type ActionName, ACTIONS } from './actions';
+import { type Choices, RITUAL_ACTIONS } from './rituals';
+import { useOf } from './uses';
 
 export interface StoryActions {
 	/** The first is the one that the script speaks of. */
@@ -19,14 +18,30 @@ export interface StoryActions {
 	closeUps: Choices;
 }
 
-export function actionsFor(script: Pick<Script, 'kind' | 'buyer'>, productName: string, random: Random): StoryActions {
-	const { today, turn, becomes } = RITUAL_ACTIONS[script.buyer.ritual];
-	const use = usesOf(script, productName)[0] ?? turn;
+/** What the buyer does in an ad: the life that it sells, with the use of its product worked in. */
+export function actionsFor(
+	script: Pick<Script, 'kind' | 'shelf' | 'buyer' | 'notices'>,
+	productName: string,
+	random: Random,
+): StoryActions {
+	// An operator's model may choose any ritual, but no child is seen near alcohol.
+	const life =
+		RITUAL_ACTIONS[script.kind === 'alcohol' && script.buyer.ritual === 'parent' ? 'host' : script.buyer.ritual];
+	const use = useOf(script, productName);
+	// Alcohol, supplements and medicines are never seen to be taken, even when the name passes for a drink or a snack.
+	const restricted = script.notices.some(({ code }) => code === 'restricted_product');
+	const allowed = (actions: readonly ActionName[] = []) =>
+		actions.filter(name => !(restricted && ACTIONS[name].swallows));
+	const uses = allowed(use?.actions);
+	const [ritual, ...further] = life.becomes;
+	const [telling = ritual, ...otherUses] = uses;
+	const others = [...new Set([ritual, ...otherUses, ...random.shuffle(further)])].filter(name => name !== telling);
+	const [closest = life.closeUp, ...closeUps] = new Set([...allowed(use?.closeUps), life.closeUp]);
 	return {
-		today: [today, random.pick(['standScroll'])],
-		turn: use,
-		ritual: becomes[0],
-		becomes: [use, ...becomes],
-		closeUps: [use],
+		today: [life.today, ...random.shuffle(life.alsoToday)],
+		turn: uses.length > 0 ? random.pick(uses.slice(0, 2)) : life.turn,
+		ritual,
+		becomes: [telling, itemAt(others, 0), ...others.slice(1)],
+		closeUps: [closest, ...closeUps],
 	};
 }

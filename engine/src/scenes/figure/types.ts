@@ -2,8 +2,8 @@ import type { Box } from '../../geometry';
 
 export type Gender = 'woman' | 'man';
 export type Build = 'slim' | 'medium' | 'athletic' | 'full';
-export type Hair = 'short' | 'crop' | 'curls' | 'ponytail' | 'bun' | 'bob' | 'long';
-export type Top = 'vest' | 'tee' | 'shirt' | 'hoodie' | 'jumper' | 'blazer' | 'coat' | 'dress' | 'smock';
+export type Hair = 'short' | 'crop' | 'curls' | 'ponytail' | 'bun' | 'bob' | 'long' | 'towel' | 'hood';
+export type Top = 'vest' | 'tee' | 'shirt' | 'hoodie' | 'jumper' | 'blazer' | 'coat' | 'dress' | 'smock' | 'robe';
 export type Bottom = 'none' | 'shorts' | 'leggings' | 'joggers' | 'trousers' | 'wide' | 'skirt';
 export type Shoes = 'bare' | 'trainer' | 'loafer' | 'boot';
 

@@ -1,15 +1,114 @@
+import type { ShelfName } from '../../script/composer';
 import type { ProductKind, Script } from '../../script/types';
-import type { ActionName } from './actions';
+import type { Choices } from './rituals';
 
-const BY_KIND: Partial<Record<ProductKind, ActionName[]>> = {
-	drinks: ['drink'],
-	alcohol: ['raiseGlass'],
-	food: ['snack'],
-	kitchen: ['cook'],
-	clothes: ['holdUp'],
-	shoes: ['laceUp'],
+/** What a buyer does with a product, the most telling first. */
+export interface Use {
+	actions: Choices;
+	/** Without these, the ritual's own close-up serves. */
+	closeUps?: Choices;
+}
+
+interface ShelfUse extends Use {
+	/** Products of the shelf that are used in another way, by words of their names. The first match wins. */
+	except?: [words: RegExp, use: Use][];
+}
+
+function use(actions: Choices, closeUps?: Choices): Use {
+	return { actions, closeUps };
+}
+
+const BATHROOM = use(['robeAtBasin', 'robeWithTowels'], ['robeWithTowels', 'robeWithMug']);
+const GETTING_READY = use(['vanity', 'handMirror', 'mirror'], ['handMirror']);
+const HOT_DRINK = use(['sipMug', 'mug'], ['sipMug', 'mug']);
+const COOKING = use(['cook', 'chop', 'season'], ['season']);
+const TIDYING = use(['placeVase'], ['holdPlant']);
+
+/** Shelves that are missing here have a ritual which already shows their use. */
+const SHELF_USES: Partial<Record<ShelfName, ShelfUse>> = {
+	alcohol: use(['toast', 'raiseGlass'], ['raiseGlass']),
+	baby: use(['rockBaby'], ['rockBaby', 'holdToy']),
+	bags: use(['shoulderBag', 'mirror', 'walkWithBag']),
+	bath: use(['robeWithTowels', 'robeAtBasin'], ['robeWithTowels', 'candleGlow']),
+	bodyCare: BATHROOM,
+	books: use(['read', 'readStanding'], ['readStanding']),
+	breakfast: {
+		...use(['breakfast', 'spoonful'], ['spoonful']),
+		except: [[/\b(?:butter|jam|jelly|spread|honey|syrup|bread|bagels?)\b/i, use(['serve', 'sipMug'], ['sipMug'])]],
+	},
+	candles: use(['lightCandle', 'candleGlow'], ['candleGlow', 'lightCandle']),
+	chargers: use(['unplugPhone', 'takePhoto'], ['unplugPhone', 'takePhoto']),
+	cleaning: { ...use(['wipe', 'sweep']), except: [[/\b(?:mop|broom|vacuum|floors?)\b/i, use(['sweep', 'wipe'])]] },
+	clothes: {
+		...use(['holdUp', 'mirror'], ['holdUp']),
+		except: [
+			[/\b(?:hood(?:ie|y|ed)|parka|anorak)s?\b/i, use(['hoodUp', 'hoodWalk', 'holdUp'], ['hoodUp', 'holdUp'])],
+			[/\b(?:jacket|coat|blazer|cardigan)s?\b/i, use(['jacketOn', 'mirror'], ['holdUp'])],
+			[/\b(?:hat|fedora)s?\b/i, use(['sunHat', 'mirror'], ['sunHat'])],
+		],
+	},
+	coldDrinks: {
+		...use(['drink', 'pour'], ['drink', 'pour']),
+		except: [[/\b(?:cans?|soda|cola|seltzer|energy)\b/i, use(['sipCan', 'pour'], ['sipCan', 'pour'])]],
+	},
+	cookware: COOKING,
+	cosyHome: use(['read', 'robeWithMug'], ['robeWithMug', 'readStanding']),
+	decor: TIDYING,
+	dinners: use(['cook', 'serve', 'spoonful'], ['spoonful', 'season']),
+	drinkware: { ...use(['drink', 'pour'], ['drink', 'pour']), except: [[/\b(?:mug|cup|coffee|tea)s?\b/i, HOT_DRINK]] },
+	faceCare: BATHROOM,
+	fragrance: use(['vanity', 'jacketOn', 'mirror'], ['handMirror']),
+	hairCare: BATHROOM,
+	hairStyling: {
+		...GETTING_READY,
+		except: [[/dr[yi]er/i, use(['holdDryer', 'vanity', 'mirror'], ['holdDryer', 'handMirror'])]],
+	},
+	hotDrinks: HOT_DRINK,
+	jewellery: {
+		...use(['jewelBox', 'mirror'], ['jewelBox', 'handMirror']),
+		except: [
+			[/\b(?:earring|stud|hoop|huggie)s?\b/i, use(['earring', 'handMirror'], ['jewelBox', 'handMirror'])],
+			[/watch/i, use(['holdWatch', 'jacketOn'], ['holdWatch'])],
+			[
+				/\b(?:necklace|pendant|chain|locket|choker)s?\b/i,
+				use(['holdNecklace', 'mirror'], ['holdNecklace', 'handMirror']),
+			],
+			[/glasses|\b(?:shades|clips?|scrunchies?)\b/i, GETTING_READY],
+		],
+	},
+	kitchenTools: use(['chop', 'season', 'cook'], ['season']),
+	lips: use(['handMirror', 'vanity', 'mirror'], ['handMirror']),
+	makeup: GETTING_READY,
+	nails: use(['vanity', 'mug'], ['mug']),
+	petFood: use(['petBowl', 'petTreat'], ['holdPetBowl']),
+	phoneCases: use(['takePhoto'], ['takePhoto']),
+	planning: use(['planner', 'sketch'], ['planner']),
+	sauces: use(['season', 'cook', 'serve'], ['season']),
+	shoes: {
+		...use(['shoeOnStool', 'holdShoe'], ['holdShoe']),
+		except: [[/\b(?:sneaker|trainer|boot|high top)s?\b/i, use(['laceUp', 'shoeOnStool', 'holdShoe'], ['holdShoe'])]],
+	},
+	snacks: use(['snack', 'shareBowl'], ['snack']),
+	storage: TIDYING,
+	sunCare: use(['sunHat'], ['sunHat']),
+	supplements: use(['pour', 'planner'], ['pour']),
 };
 
-export function usesOf({ kind }: Pick<Script, 'kind'>, productName: string): ActionName[] {
-	return kind === 'drinks' && /\b(coffee|tea)\b/i.test(productName) ? ['mug'] : (BY_KIND[kind] ?? []);
+/** For a product whose shelf is not known. No use is shown that might be wrong for its kind. */
+const KIND_USES: Partial<Record<ProductKind, Use>> = {
+	skincare: BATHROOM,
+	makeup: GETTING_READY,
+	hair: GETTING_READY,
+	food: use(['serve']),
+	drinks: use(['pour'], ['pour']),
+	kitchen: COOKING,
+	home: TIDYING,
+};
+
+export function useOf({ kind, shelf }: Pick<Script, 'kind' | 'shelf'>, productName: string): Use | undefined {
+	if (shelf === 'general') {
+		return KIND_USES[kind];
+	}
+	const usual = SHELF_USES[shelf];
+	return usual?.except?.find(([words]) => words.test(productName))?.[1] ?? usual;
 }

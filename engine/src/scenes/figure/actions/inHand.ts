@@ -1,101 +1,151 @@
 import type { Action } from '../action';
 import { wave } from '../curves';
-import { type Arm, arm, keyed, pinned } from '../pose';
-import { DESK_TOP, table } from '../props/furniture';
-import { GLASS, hungGarment, MUG, steam } from '../props/things';
+import { type Arm, arm, keyed, layered } from '../pose';
+import { BINOCULARS, BONE, CAR_KEYS, JEWEL_BOX, LEAD, PET_BOWL, rays, TEDDY, WATCH } from '../props/belongings';
+import { CONTROLLER, DUMBBELL, OPEN_BOOK, PENCIL, PHONE, pottedPlant } from '../props/things';
+import { backpack, onHead } from '../props/worn';
 import { arc, line, place, polygon, slab } from '../shapes';
-import { ALWAYS, HOLDING, IN_POCKET, SEATED, STANDING } from './poses';
+import { ahead, AT_EASE, CUPPED, GRIP, IN_PROFILE, PINCH, wristAt } from './poses';
 
-const PROFILE = { seconds: 3.2, yaw: 86, calm: ALWAYS } as const;
-const GRIP: Partial<Arm> = { ...HOLDING, elbow: [0.3, -1, -0.2] };
-const CUPPED: Partial<Arm> = { curl: 0.2, palm: [0, 1, 0], fingers: [-0.3, 0, 1], elbow: [0.3, -1, -0.3] };
-const BOWL = [polygon(...arc([0, 9], 10.5, 180, 360)), slab(-4, -2, 4, 0)];
-const KITCHEN_CHAIR = [
-	slab(-20, 41, 24, 45, 1.5),
-	line(1.5, [-24, 0], [-19, 43], [-26, 92]),
-	line(1.5, [21, 43], [24, 0]),
-];
-const STANDING_MIRROR = [
-	line(1.5, ...arc([78, 158], 22, 0, 180), ...arc([78, 44], 22, 180, 360), [100, 158]),
-	line(1.4, [64, 0], [70, 23]),
-	line(1.4, [92, 0], [86, 23]),
-];
+/** Lifts something from chest height to look at it. `raise` is in degrees of the upper arm. */
+function regarding(hand: Partial<Arm>, raise = 0) {
+	return keyed(
+		AT_EASE,
+		[0, { head: [12 - raise * 0.4, 0, 0], rightArm: ahead(36 + raise, 126 + raise * 0.6, hand) }],
+		[0.5, { head: [2 - raise * 0.4, 0, 0], chest: [-3, 2, 0], rightArm: ahead(46 + raise, 138 + raise * 0.6, hand) }],
+	);
+}
 
-/** Seen in profile with something in hand, which is how a silhouette reads best. */
+const AT_EYES = arm([5, -7, 20], { ...GRIP, from: 'head', elbow: [0.2, -1, 0.4] });
+
+/** Seen in profile with one thing in hand, which is how a silhouette reads best from close to. */
 export const IN_HAND = {
-	mug: {
-		...PROFILE,
-		phrase: 'pausing with a steaming mug',
-		motion: keyed(
-			{ ...STANDING, leftArm: IN_POCKET },
-			[0, { head: [10, 0, 0], rightArm: arm([-6, -22, 29], GRIP) }],
-			[0.5, { head: [-8, 0, 0], chest: [-6, 2, 0], rightArm: arm([-6, -11, 29], GRIP) }],
+	planner: {
+		...IN_PROFILE,
+		phrase: 'writing in a planner',
+		seconds: 2.4,
+		calm: undefined,
+		motion: layered(
+			keyed({ ...AT_EASE, leftArm: wristAt(29, 112, CUPPED) }, [0, { head: [22, 0, 0] }], [0.5, { head: [16, 0, 0] }]),
+			phase => ({
+				rightArm: wristAt(23 + 2 * wave(phase) + 0.7 * wave(phase, 7), 129 + wave(phase) + 0.5 * wave(phase, 7, 0.25), {
+					...PINCH,
+					flex: 40,
+				}),
+			}),
 		),
-		props: ({ right }) => place(MUG, [right[0] + 6, right[1] - 4], { mirrored: true, scale: 1.15 }),
-		backdrop: ({ right, phase }) => place(steam(phase, 2), [right[0] + 6, right[1] + 9], { scale: 0.7 }),
-	},
-	raiseGlass: {
-		...PROFILE,
-		phrase: 'holding a glass up to the light',
-		motion: keyed(
-			{ ...STANDING, leftArm: IN_POCKET },
-			[0, { head: [4, 0, 0], rightArm: arm([-3, -14, 30], GRIP) }],
-			[0.35, { head: [-10, 0, 0], chest: [-6, 2, 4], rightArm: arm([-3, 13, 38], GRIP) }],
-			[0.7, { head: [-14, 0, 0], chest: [-7, 2, 4], rightArm: arm([-3, 16, 35], GRIP) }],
-		),
-		props: ({ right }) => place(GLASS, [right[0] + 2, right[1] + 2], { angle: -4 }),
-	},
-	snack: {
-		...PROFILE,
-		phrase: 'snacking from a bowl',
-		motion: keyed(
-			{ ...STANDING, leftArm: arm([-6, -32, 27], CUPPED) },
-			[0, { head: [18, 0, 0], rightArm: arm([-6, -17, 26], GRIP) }],
-			[0.4, { head: [-2, 0, 0], rightArm: arm([-12, 2, 20], GRIP) }],
-			[0.65, { head: [-8, 0, 0], rightArm: arm([-8, -4, 27], GRIP) }],
-		),
-		props: ({ left }) => place(BOWL, [left[0] + 2, left[1] + 3]),
-	},
-	breakfast: {
-		...PROFILE,
-		phrase: 'sitting down to a bowl at the table',
-		setting: 'indoors',
-		waist: 58,
-		motion: keyed(
-			{ ...SEATED, leftArm: pinned([14, 79, 34], { roll: 85 }) },
-			[0, { chest: [12, 0, 0], head: [20, 0, 0], rightArm: pinned([8, 93, 38], GRIP) }],
-			[0.4, { chest: [6, 0, 0], head: [2, 0, 0], rightArm: pinned([6, 107, 29], GRIP) }],
-			[0.7, { chest: [-2, 0, 0], head: [-9, 0, 0], rightArm: pinned([8, 101, 33], GRIP) }],
-		),
-		props: ({ right }) => [
-			...KITCHEN_CHAIR,
-			...table(28, 96, DESK_TOP),
-			...place(BOWL, [56, DESK_TOP + 2]),
-			...place(MUG, [80, DESK_TOP]),
-			...place([line(0.5, [-3, 1], [12, -3]), line(1.4, [12, -3], [15, -3.6])], right),
+		props: ({ left, right }) => [
+			...place(
+				[slab(-13, 0, 15, 2.4), ...[-9, -4, 1, 6, 11].map(x => line(0.3, ...arc([x, 2.6], 1.3)))],
+				[left[0] + 1, left[1] + 3],
+				{ angle: 24 },
+			),
+			...place(PENCIL, [right[0] + 4, right[1] - 1], { angle: 22 }),
 		],
-		backdrop: ({ phase }) => place(steam(phase, 2), [80, DESK_TOP + 12], { scale: 0.7 }),
 	},
-	mirror: {
-		...PROFILE,
-		phrase: 'taking a last look in the mirror',
-		setting: 'indoors',
-		motion: keyed(
-			{ ...STANDING, leftArm: IN_POCKET },
-			[0, { head: [6, 0, 0], chest: [2, 3, 0], rightArm: arm([-8, -8, 19], GRIP) }],
-			[0.5, { head: [-11, 5, 8], chest: [-6, 2, 8], rightArm: arm([-10, -3, 16], GRIP) }],
-		),
-		props: () => place(STANDING_MIRROR, [-18, 0]),
-		backdrop: () => [line(1.2, [50, 120], [68, 146]), line(0.7, [53, 110], [71, 136])],
+	readStanding: {
+		...IN_PROFILE,
+		phrase: 'lost in a book',
+		motion: regarding(GRIP),
+		props: ({ right }) => place(OPEN_BOOK, [right[0] + 2, right[1] + 4], { angle: 6 }),
 	},
-	holdUp: {
-		...PROFILE,
-		phrase: 'holding up the day’s outfit on its hanger',
+	takePhoto: {
+		...IN_PROFILE,
+		phrase: 'holding up a phone for a photo',
+		motion: regarding(GRIP, 34),
+		props: ({ right }) => place(PHONE, [right[0] + 1, right[1] + 1], { angle: 6 }),
+	},
+	carKeys: {
+		...IN_PROFILE,
+		phrase: 'swinging the car keys',
+		motion: regarding({ ...PINCH, flex: 66 }, 24),
+		props: ({ right, phase }) => place(CAR_KEYS, [right[0] + 5, right[1] - 1], { angle: 16 * wave(phase, 3) }),
+	},
+	holdWatch: {
+		...IN_PROFILE,
+		phrase: 'holding up a watch by its strap',
+		motion: regarding({ ...PINCH, flex: 66 }, 30),
+		props: ({ right, phase }) => place(WATCH, [right[0] + 5, right[1] - 1], { angle: 6 * wave(phase, 2) }),
+	},
+	jewelBox: {
+		...IN_PROFILE,
+		phrase: 'looking into a small, open jewellery box',
+		motion: regarding(CUPPED),
+		props: ({ right }) => place(JEWEL_BOX, [right[0], right[1] - 1], { scale: 1.2 }),
+		backdrop: ({ right, phase }) => place(rays(phase, 8), [right[0] - 1, right[1] + 10]),
+	},
+	holdPlant: {
+		...IN_PROFILE,
+		phrase: 'holding a young plant up to the light',
+		motion: regarding(CUPPED),
+		props: ({ right, phase }) => place(pottedPlant(phase), [right[0], right[1] - 1], { scale: 0.52 }),
+	},
+	holdLead: {
+		...IN_PROFILE,
+		phrase: 'holding up the lead and collar for the walk',
+		motion: regarding({ ...PINCH, flex: 50 }, 30),
+		props: ({ right, phase }) => place(LEAD, [right[0] + 3, right[1] - 1], { angle: 5 * wave(phase, 2), scale: 0.85 }),
+	},
+	holdPetBowl: {
+		...IN_PROFILE,
+		phrase: 'bringing the pet’s bowl',
+		motion: regarding(CUPPED, -10),
+		props: ({ right }) => place([...PET_BOWL, ...place(BONE, [0, 13], { angle: 24 })], [right[0], right[1] - 1]),
+	},
+	holdToy: {
+		...IN_PROFILE,
+		phrase: 'making a teddy bear wave',
+		motion: regarding(CUPPED),
+		props: ({ right, phase }) => place(TEDDY, right, { angle: 9 * wave(phase, 3), scale: 0.9 }),
+	},
+	openBox: {
+		...IN_PROFILE,
+		phrase: 'lifting the lid of a parcel',
 		motion: keyed(
-			{ ...STANDING, leftArm: IN_POCKET },
-			[0, { head: [8, 0, 0], rightArm: arm([-2, 4, 44], GRIP) }],
-			[0.5, { head: [-4, 6, 0], chest: [-7, 2, 4], rightArm: arm([-2, 14, 45], GRIP) }],
+			{ ...AT_EASE, leftArm: wristAt(27, 108, CUPPED) },
+			[0, { head: [20, 0, 0], chest: [3, 2, 0], rightArm: wristAt(22, 134, PINCH) }],
+			[0.35, { head: [12, 0, 0], rightArm: wristAt(24, 145, PINCH) }],
+			[0.7, { head: [4, 0, 0], chest: [-3, 2, 0], rightArm: wristAt(24, 147, PINCH) }],
 		),
-		props: ({ right, phase }) => place(hungGarment(66, 0), [right[0] + 3, right[1]], { angle: 4 * wave(phase) }),
+		props: ({ left, right, phase }) => [
+			...place([slab(-10, 0, 12, 14)], [left[0], left[1] - 1]),
+			...place(
+				[slab(0, -2, 24, 2), ...[-1, 1].map(side => polygon([12, 2], [12 + side * 6, 3], [12 + side * 4, 7]))],
+				[right[0] + 1, right[1] - 2],
+				{ angle: -10 + 8 * wave(phase, 1, 0.3) },
+			),
+		],
+	},
+	binoculars: {
+		...IN_PROFILE,
+		phrase: 'scanning the view through binoculars',
+		setting: 'outdoors',
+		wind: 0.3,
+		motion: keyed(
+			{ ...AT_EASE, leftArm: arm([6, -50, 3]), rightArm: AT_EYES },
+			[0, { head: [2, 0, 0] }],
+			[0.5, { head: [-12, 0, 0], chest: [-3, 2, 0] }],
+		),
+		props: moment => [...backpack(moment), ...onHead(moment, place(BINOCULARS, [9.4, 2]))],
+	},
+	curlInProfile: {
+		...IN_PROFILE,
+		phrase: 'curling a dumbbell',
+		seconds: 2.4,
+		calm: undefined,
+		motion: keyed(
+			AT_EASE,
+			[0, { head: [8, 0, 0], rightArm: ahead(46, 156) }],
+			[0.55, { head: [14, 0, 0], rightArm: ahead(32, 104) }],
+		),
+		props: ({ right, phase }) => place(DUMBBELL, right, { angle: -48 + 22 * wave(phase, 1, 0.78), scale: 0.85 }),
+	},
+	controller: {
+		...IN_PROFILE,
+		phrase: 'playing, controller in hand',
+		seconds: 2.4,
+		motion: layered(regarding(GRIP), (_, { rightArm }) => ({ leftArm: rightArm, head: [2, 0, 0] })),
+		props: ({ right, phase }) =>
+			place(CONTROLLER, [right[0] + 6, right[1] + 5], { angle: 8 * wave(phase, 3), scale: 1.1 }),
 	},
 } satisfies Record<string, Action>;

@@ -1,6 +1,11 @@
 import type { Action } from '../action';
 import { AT_THE_DESK } from './atTheDesk';
 import { HOME_LIFE } from './homeLife';
+import { AT_THE_TABLE } from './atTheTable';
+import { DRESSING } from './dressing';
+import { DRINKS } from './drinks';
+import { AT_THE_MIRROR } from './atTheMirror';
+import { HOUSEHOLD } from './household';
 import { IN_HAND } from './inHand';
 import { ON_THE_MOVE } from './onTheMove';
 import { STANDING_OUT } from './standingOut';
@@ -15,6 +20,11 @@ const ALL = {
 	...TRAINING,
 	...HOME_LIFE,
 	...IN_HAND,
+	...DRINKS,
+	...AT_THE_TABLE,
+	...AT_THE_MIRROR,
+	...DRESSING,
+	...HOUSEHOLD,
 	...TOGETHER,
 	...STANDING_OUT,
 };

@@ -1,5 +1,5 @@
 import { wave } from '../curves';
-import { type Arm, arm, leg, pinned, planted, type Pose } from '../pose';
+import { type Arm, arm, leg, pinned, planted, type Pose, swung } from '../pose';
 
 export const ALWAYS = [0, 1] as const;
 
@@ -27,6 +27,34 @@ export const STANDING: Pose = {
 	leftLeg: planted(9, -3, 0, { toeOut: 14 }),
 	rightLeg: planted(17, 13, -6, { toeOut: 26 }),
 };
+
+export const IN_PROFILE = { seconds: 3.2, yaw: 90, calm: ALWAYS } as const;
+export const GRIP: Partial<Arm> = { curl: 0.62, spread: 0.1, roll: 0 };
+/** Seen edge on, so that finger and thumb show. */
+export const PINCH: Partial<Arm> = { curl: 0.36, spread: 0.3, roll: 80, flex: 22 };
+export const CUPPED: Partial<Arm> = { curl: 0.16, palm: [0, 1, 0], fingers: [0, 0, 1] };
+
+/** For a profile: the free elbow stands out behind, which lets daylight in at the small of the back. */
+export const AT_EASE: Pose = {
+	...STANDING,
+	root: [0, 95, 0],
+	hips: [1, 0, 0],
+	chest: [0, 2, 0],
+	leftArm: arm([14, 5, -8], { from: 'hips', elbow: [0.45, 0, -1], pocketed: true }),
+	// Feet equally far before and behind keep both knees straight.
+	leftLeg: planted(9, -11),
+	rightLeg: planted(9, 10),
+};
+
+/** An arm held ahead by the swing of its bones. From 45 degrees the elbow is clear of the chest. */
+export function ahead(upper: number, lower: number, hand: Partial<Arm> = GRIP): Arm {
+	return swung(upper, lower, -4, hand);
+}
+
+/** A wrist at a spot of the profile view. */
+export function wristAt(x: number, y: number, hand: Partial<Arm> = GRIP): Arm {
+	return pinned([11, y, x], { elbow: [0.2, -1, -0.2], ...hand });
+}
 
 /** Feet apart and weight between them. */
 export const BRACED: Pose = {

@@ -52,7 +52,7 @@ const DANCING = keyed(
 	[0.5, danceHit(-1, false)], [0.625, {}], [0.75, danceHit(1, false)], [0.875, danceDip(-1)],
 );
 
-const headphoneLift = track([0, 17], [0.05, 18], [0.24, 0], [0.88, 0]);
+const headphoneLift = track([0, 11], [0.05, 12], [0.24, 0], [0.88, 0]);
 const nodding = track([0, 0], [0.28, 0], [0.42, 1], [0.72, 1], [0.87, 0]);
 
 /** `away` lets the hand drop from the ear cup to the side. */
@@ -98,37 +98,6 @@ export const STANDING_OUT = {
 				},
 			],
 		),
-	},
-	standTall: {
-		phrase: 'standing tall with hands on hips, looking ahead',
-		seconds: 3.2,
-		yaw: 18,
-		wind: 0.25,
-		calm: ALWAYS,
-		motion: keyed(
-			{ ...BRACED, leftArm: ON_HIP, rightArm: ON_HIP },
-			[0, { root: [-2, 95, 0], hips: [0, 2, 0], head: [0, 0, 58] }],
-			[0.4, { root: [4, 95, 0], hips: [0, -4, 0], chest: [-6, 2, 5], head: [-11, 0, 66] }],
-			[0.7, { root: [4.5, 95, 0], hips: [0, -4, 0], chest: [-6, 3, 5], head: [-9, 0, 68] }],
-		),
-	},
-	wave: {
-		phrase: 'waving to friends',
-		seconds: 1.6,
-		yaw: 22,
-		motion: phase => ({
-			...STANDING,
-			root: [3 + wave(phase), 95, 0],
-			chest: [-3, -3 + 0.8 * wave(phase, 3, 0.1), 0],
-			head: [-6, -2 * wave(phase), 52],
-			leftArm: arm([25 + 8 * wave(phase, 3), 37 - 3 * wave(phase, 3), 4], {
-				...OPEN,
-				palm: [-0.35, 0, 1],
-				fingers: [0.15 + 0.5 * wave(phase, 3, 0.1), 1, 0],
-				elbow: [1, -1, 0],
-			}),
-			rightArm: ON_HIP,
-		}),
 	},
 	dance: { phrase: 'dancing', seconds: 2.4, yaw: 10, motion: DANCING },
 	headphoneDance: {

@@ -3,22 +3,23 @@ import { track, wave } from '../curves';
 import { arm, keyed, layered, leg, type Motion, pinned, planted, type Pose } from '../pose';
 import { sittingPet } from '../props/animals';
 import { child, CHILD_SCALE } from '../props/companions';
-import { ARMCHAIR, ARMCHAIR_ARM, bed, SOFA, SOFA_CUSHIONS, table, wallClock } from '../props/furniture';
-import { ALARM_CLOCK, BROOM, hungGarment, hungSideways, LAUNDRY, PHONE } from '../props/things';
+import { ARMCHAIR, ARMCHAIR_ARM, bed, FRIDGE, SOFA, SOFA_CUSHIONS, table, wallClock } from '../props/furniture';
+import { ALARM_CLOCK, BROOM, HANDBAG, hungGarment, hungSideways, LAUNDRY, PHONE } from '../props/things';
+import { wristwatch } from '../props/worn';
 import { arc, blob, line, place, slab } from '../shapes';
 import { add } from '../space';
-import { ALWAYS, HOLDING, ON_HIP, SEATED, STANDING } from './poses';
+import { ahead, ALWAYS, AT_EASE, CUPPED, HOLDING, PINCH, SEATED, STANDING, wristAt } from './poses';
 
 const TODAY = { today: true, seconds: 3.2, yaw: 90, calm: ALWAYS } as const;
 
 const flick = track([0, 0], [0.3, 0], [0.55, 1], [0.7, 0.9]);
 
 /** One hand holds a phone while a finger of the other keeps flicking up it. */
-function scrolling(pose: Pose, up: number, ahead: number): Motion {
+function scrolling(pose: Pose, up: number, reach: number): Motion {
 	const sinking = keyed(pose, [0, {}], [0.55, { head: add(pose.head, [6, 0, 0]), chest: add(pose.chest, [2, 0, 0]) }]);
 	return layered(sinking, phase => ({
-		rightArm: arm([-9, up + wave(phase), ahead], { ...HOLDING, elbow: [0.2, -1, -0.2] }),
-		leftArm: arm([-9, up + 4 + flick(phase * 3) * 4, ahead - 8], {
+		rightArm: arm([-9, up + wave(phase), reach], { ...HOLDING, elbow: [0.2, -1, -0.2] }),
+		leftArm: arm([-9, up + 4 + flick(phase * 3) * 4, reach - 8], {
 			curl: 0.5,
 			spread: 0,
 			flex: 8 - flick(phase * 3) * 20,
@@ -63,7 +64,7 @@ const SIGHING = keyed(
 	[0.8, { chest: [48, 0, 0], head: [60, 0, 0] }],
 );
 
-const ON_THE_PHONE = scrolling({ ...STANDING, chest: [10, 2, 0], head: [30, 0, 0] }, -17, 28);
+const ON_THE_PHONE = scrolling({ ...AT_EASE, chest: [10, 2, 0], head: [30, 0, 0] }, -17, 28);
 
 const TUGGING = keyed(
 	{ ...STANDING, head: [-26, 0, 0], chest: [-6, 0, 0], leftArm: arm([4, -48, -12]) },
@@ -79,8 +80,7 @@ const TUGGING = keyed(
 	],
 );
 
-const WATCH_UP = arm([-9, -5, 34], { elbow: [0.6, -1, 0], palm: [0, -1, 0.4], fingers: [-0.5, 0.2, 1], curl: 0.8 });
-const toeTap = track([0, 0], [0.5, 20], [0.75, 0]);
+const WATCH_UP = { roll: 80, flex: 30, curl: 0.5 };
 
 export const TODAY_AT_HOME = {
 	bedSlump: {
@@ -184,21 +184,42 @@ export const TODAY_AT_HOME = {
 	},
 	checkTime: {
 		...TODAY,
-		phrase: 'checking the time and tapping a foot',
-		yaw: 74,
-		calm: undefined,
-		motion: layered(
-			keyed(
-				{ ...STANDING, rightArm: ON_HIP, leftArm: WATCH_UP, head: [26, 0, 10], chest: [4, 2, 0] },
-				[0, {}],
-				[0.36, { head: [29, 0, 10] }],
-				[0.54, { head: [-20, 0, 12], chest: [-5, 3, 0], leftArm: { ...WATCH_UP, at: [-6, -27, 30] } }],
-				[0.8, { head: [-17, 0, 14], chest: [-3, 3, 0], leftArm: { ...WATCH_UP, at: [-6, -30, 28] } }],
-			),
-			phase => ({ leftLeg: planted(11, 17, toeTap(phase * 6), { toeOut: 5 }), rightLeg: planted(8, -1) }),
+		phrase: 'checking the time, and then the clock',
+		motion: keyed(
+			{ ...AT_EASE, rightArm: AT_EASE.leftArm, leftArm: ahead(52, 118, WATCH_UP), head: [24, 0, 0], chest: [4, 2, 0] },
+			[0, {}],
+			[0.36, { head: [27, 0, 0] }],
+			[0.54, { head: [-20, 0, 0], chest: [-3, 2, 0], leftArm: ahead(38, 104, WATCH_UP) }],
+			[0.8, { head: [-17, 0, 0], chest: [-2, 2, 0], leftArm: ahead(34, 100, WATCH_UP) }],
 		),
-		props: ({ figure, camera }) => [line(3.6, camera.see(figure.arms[0].frameAt(1.93).origin))],
+		props: wristwatch,
 		backdrop: ({ phase }) => wallClock([58, 176], phase * 360),
+	},
+	rummage: {
+		...TODAY,
+		phrase: 'rummaging through a bag',
+		calm: undefined,
+		motion: phase => ({
+			...AT_EASE,
+			chest: [9 + 2 * wave(phase, 2), 2, 0],
+			head: [28 + 4 * wave(phase, 2, 0.1), 0, 0],
+			leftArm: wristAt(34, 106, CUPPED),
+			rightArm: wristAt(35 + 3 * wave(phase, 4), 131 + 3 * wave(phase, 2), { ...PINCH, flex: 70, elbow: [0.6, 0, -1] }),
+		}),
+		props: ({ left, phase }) => place(HANDBAG, [left[0] + 1, left[1] + 29], { angle: 2 * wave(phase, 4), scale: 0.85 }),
+	},
+	fridgeStare: {
+		...TODAY,
+		phrase: 'staring into a bare fridge',
+		setting: 'indoors',
+		room: 'kitchen',
+		motion: keyed(
+			{ ...AT_EASE, hips: [10, 0, 0], rightArm: wristAt(44, 142, { ...PINCH, flex: 10 }) },
+			[0, { chest: [22, 2, 0], head: [2, 0, 0] }],
+			[0.55, { chest: [27, 2, 0], head: [34, 0, 0] }],
+		),
+		props: () => FRIDGE.body,
+		backdrop: () => FRIDGE.shelves,
 	},
 	railChoosing: {
 		...TODAY,

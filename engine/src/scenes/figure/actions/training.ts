@@ -2,10 +2,10 @@ import type { Action, Moment } from '../action';
 import { track, wave } from '../curves';
 import { type Arm, arm, keyed, layered, leg, pinned, planted, type Pose } from '../pose';
 import { table } from '../props/furniture';
-import { BARBELL, BOTTLE, DUMBBELL, GLOVE } from '../props/things';
+import { BARBELL, DUMBBELL, GLOVE } from '../props/things';
 import { backpack, inLineWithHand } from '../props/worn';
 import { between, line, place, polygon, slab } from '../shapes';
-import { add, at, cos, RADIANS, sin } from '../space';
+import { add, cos, sin } from '../space';
 import { ALWAYS, BRACED, FIST, HANGING, ON_HIP, OPEN, STANDING } from './poses';
 
 const MAT = [slab(-80, 0, 80, 1.4)];
@@ -93,26 +93,6 @@ export const TRAINING = {
 		}),
 		props: ({ left, right }) => [...table(28, 78, 45), line(0.35, left, [51, 53], right)],
 	},
-	drink: {
-		phrase: 'drinking from a bottle',
-		seconds: 3.2,
-		yaw: 90,
-		calm: ALWAYS,
-		motion: keyed(
-			{
-				...STANDING,
-				rightArm: arm([4.5, -14, 21], { from: 'head', elbow: [0.5, -1, 0.1], curl: 0.6, roll: 0 }),
-			},
-			[0, { head: [-10, 0, 0] }],
-			[0.4, { head: [-28, 0, 0], chest: [-7, 2, 0] }],
-			[0.7, { head: [-31, 0, 0], chest: [-8, 2, 0] }],
-		),
-		props({ camera, figure }) {
-			const [mouth, base] = [camera.see(at(figure.head, 0, -5, 9.6)), camera.see(at(figure.head, 0, -5, 35.6))];
-			const angle = Math.atan2(base[0] - mouth[0], mouth[1] - base[1]) / RADIANS;
-			return place(BOTTLE, between(mouth, base, 0.5), { angle });
-		},
-	},
 	press: {
 		phrase: 'pressing a barbell overhead',
 		seconds: 2.4,
@@ -162,36 +142,6 @@ export const TRAINING = {
 		],
 	},
 	shadowBox: { phrase: 'shadow boxing in gloves', seconds: 1.6, yaw: 80, waist: 82, motion: ONE_TWO, props: gloves },
-	sideStretch: {
-		phrase: 'stretching slowly to one side',
-		seconds: 4,
-		yaw: 0,
-		calm: ALWAYS,
-		motion: keyed(
-			{ ...BRACED, leftArm: ON_HIP },
-			[0, { chest: [-3, 10, 0], head: [-6, 8, 55], rightArm: arm([-8, 49, 0], { ...OVERHEAD, flex: 10 }) }],
-			[
-				0.42,
-				{
-					root: [-6, 95, 0],
-					hips: [0, 3, 0],
-					chest: [-4, 27, 0],
-					head: [-4, 22, 55],
-					rightArm: arm([-30, 39, 0], { ...OVERHEAD, flex: 16 }),
-				},
-			],
-			[
-				0.62,
-				{
-					root: [-7, 95, 0],
-					hips: [0, 4, 0],
-					chest: [-4, 30, 0],
-					head: [-4, 25, 55],
-					rightArm: arm([-34, 36, 0], { ...OVERHEAD, flex: 20 }),
-				},
-			],
-		),
-	},
 	treePose: {
 		phrase: 'balancing in a yoga tree pose',
 		seconds: 4,

@@ -19,13 +19,13 @@ export interface Proportions {
 const TORSOS: Record<Gender, Section[]> = {
 	woman: [
 		[-9, 11, 4, -7], [-4, 16.6, 7, -11.6], [2, 17, 8.4, -12.4], [9, 15.4, 9.2, -10],
-		[16, 12.8, 9.2, -7.2], [21, 12, 9.2, -7], [28, 13, 10, -8.4], [34, 13.9, 12.6, -9.6],
-		[39, 14.3, 11.4, -10.3], [44, 14, 8, -10], [48.5, 10, 4.4, -8.6], [53, 4.4, 1.6, -6.4],
+		[16, 12.8, 9.2, -7.2], [21, 12, 9.2, -7], [28, 13, 9.2, -8.4], [33, 13.9, 11.9, -9.4],
+		[38, 14.3, 10, -10.1], [44, 14, 6.4, -9.8], [48.5, 10, 3.4, -8.4], [53, 4.4, 1.6, -6.4],
 	],
 	man: [
 		[-9, 11, 5, -7], [-4, 16, 8, -11], [2, 16.4, 9, -12], [9, 15.4, 9.8, -10.2],
-		[16, 14.4, 10.2, -8.6], [21, 14.4, 10.6, -8.6], [28, 15.4, 11.2, -10], [34, 16.2, 11.6, -10.8],
-		[39, 16.6, 11, -11.5], [44, 16.6, 8.8, -11.4], [49, 12, 5.6, -10], [54, 5, 2, -7.4],
+		[16, 14.4, 9.8, -8], [21, 14.4, 9.8, -7.8], [28, 15.4, 10, -9.4], [34, 16.2, 10.4, -10.8],
+		[39, 16.6, 9.6, -11.5], [44, 16.6, 7.4, -11.2], [49, 12, 4.4, -9.6], [54, 5, 2, -7.4],
 	],
 };
 
@@ -86,8 +86,8 @@ export const SHOES: Record<Shoes, Section[]> = {
 };
 
 const FRAMES = {
-	woman: { shoulder: 14.6, arm: 0.92, leg: 0.99, neck: 4.6, hand: 0.88, foot: 0.85, head: 1, torso: TORSOS.woman },
-	man: { shoulder: 17.2, arm: 1.05, leg: 1, neck: 5.7, hand: 0.98, foot: 0.93, head: 1.02, torso: TORSOS.man },
+	woman: { shoulder: 14.6, arm: 0.92, leg: 0.99, neck: 4.4, hand: 0.88, foot: 0.85, head: 1, torso: TORSOS.woman },
+	man: { shoulder: 17.2, arm: 1.05, leg: 1, neck: 5.3, hand: 0.98, foot: 0.93, head: 1.02, torso: TORSOS.man },
 	child: { shoulder: 15.5, arm: 1.2, leg: 1.15, neck: 6, hand: 1, foot: 1.05, head: 1.55, torso: TORSOS.man },
 };
 
@@ -95,7 +95,7 @@ const BUILDS: Record<Build, { girth: number; belly: number; arm: number; leg: nu
 	slim: { girth: 0.95, belly: 0, arm: 0.95, leg: 0.96 },
 	medium: { girth: 1.02, belly: 0.04, arm: 1.04, leg: 1.05 },
 	athletic: { girth: 1.04, belly: -0.07, arm: 1.1, leg: 1.08 },
-	full: { girth: 1.16, belly: 0.17, arm: 1.17, leg: 1.19 },
+	full: { girth: 1.13, belly: 0.17, arm: 1.17, leg: 1.19 },
 };
 
 export function proportionsOf({ gender, age, build }: Person): Proportions {

@@ -30,13 +30,14 @@ interface TopGarment extends Garment {
 
 // prettier-ignore
 const TOPS: Record<Top, TopGarment> = {
-	vest: { ease: 1.1, hem: 5, hang: 0.82 },
-	tee: { ease: 1.1, hem: 2, hang: 0.89, tube: { length: 0.54, cuff: 5.5 } },
-	shirt: { ease: 1.1, hem: 3, hang: 0.85, tube: { length: 1.3, cuff: 4.6 }, collar: 4 },
+	vest: { ease: 0.6, hem: 5, hang: 0.6 },
+	tee: { ease: 0.9, hem: 2, hang: 0.8, tube: { length: 0.54, cuff: 5.5 } },
+	shirt: { ease: 0.9, hem: 3, hang: 0.76, tube: { length: 1.3, cuff: 4.6 }, collar: 4 },
 	hoodie: { ease: 1.4, hem: 5, hang: 0.92, tube: { length: 1.97, cuff: 4 }, ribbed: true, hood: true },
-	jumper: { ease: 1.5, hem: 5, hang: 0.9, tube: { length: 1.93, cuff: 3.9 }, ribbed: true, collar: 5 },
+	jumper: { ease: 1.2, hem: 5, hang: 0.84, tube: { length: 1.93, cuff: 3.9 }, ribbed: true, collar: 2.5 },
 	blazer: { ease: 1, hem: 4, hang: 0.55, tube: { length: 1.88, cuff: 3.8 }, collar: 4, skirt: { length: 0.18, flare: 1.2, blows: 0.2 } },
 	coat: { ease: 1, hem: 16, hang: 0.3, tube: { length: 1.9, cuff: 4 }, collar: 6.5, belted: true, skirt: { length: 0.7, flare: 3, blows: 0.9 } },
+	robe: { ease: 0.9, hem: 16, hang: 0.35, tube: { length: 1.6, cuff: 5.4 }, collar: 2.5, belted: true, skirt: { length: 1.1, flare: 5, blows: 0.3 } },
 	smock: { ease: 1.8, hem: 4, hang: 1, tube: { length: 0.6, cuff: 6.6 }, skirt: { length: 0.85, flare: 14, blows: 0.5 } },
 	dress: { ease: 0.3, hem: 8, hang: 0, skirt: { length: 1.1, flare: 9, blows: 1 } },
 };
@@ -159,7 +160,7 @@ function trimSolids(figure: Figure, top: TopGarment): Solid[] {
 			]),
 		);
 	}
-	if (top.hood) {
+	if (top.hood && figure.person.hair !== 'hood') {
 		// Kept small and high, as a cowl at the nape: lower down it reads as a backpack.
 		const nape = spine(SPINE);
 		const bounce = wind * Math.sin(flutter);

@@ -27,7 +27,7 @@ export const LIMB_STOPS = [...steps(0, 0.84, 7), ...steps(0.9, 1.1, 4), ...steps
 
 export function torsoSection({ size, breath }: Figure, y: number): Section {
 	const [, width, front, back] = sample(size.torso, y);
-	const girth = lerp(size.girth, 1, saturate((y - 40) / 16));
+	const girth = lerp(size.girth, 1, saturate((y - 28) / 24));
 	const belly = size.belly * bump(y, 16, 13);
 	const air = breath * 0.35 * bump(y, 34, 14);
 	return [y, width * (girth + belly * 0.7) + air / 2, front * (girth + belly * 1.3) + air, back * girth];
@@ -62,7 +62,7 @@ function headSolids({ head, neck, person, size }: Figure): Solid[] {
 		(nose * 0.55 - (person.gender === 'woman' ? 0.25 : 0)) * bump(y, -1.2, 1.7) + lips * 0.35 * bump(y, -5, 1.2);
 	const jowl = size.belly * 5 + (person.age === 'older' ? 0.4 : 0);
 	// prettier-ignore
-	const throat: Section[] = [[-3, r + 3, r + 2, -r - 1.5], [1, r + 0.9, r + 0.5, -r - 0.5], [5, r, r, -r], [8, r, r, -r]];
+	const throat: Section[] = [[-3, r + 3, r + 1, -r - 1.5], [1, r + 0.9, r + 0.1, -r - 0.5], [5, r, r, -r], [8, r, r, -r]];
 	const solids = [
 		{ rings: [...throat.map(section => ring(neck, section)), ring(head, [-2, r + 0.4, 3.5, -6.2])] },
 		tube([at(neck, 0, 7, 1.6), at(head, 0, -7.2, 3.6)], [r - 1.2, 2.2 + jowl]),
@@ -77,7 +77,7 @@ function headSolids({ head, neck, person, size }: Figure): Solid[] {
 		...[1, -1].map(side => tube([at(head, side * 7.3, 1.4, -1), at(head, side * 6.6, -2, 0)], [1.2, 0.8])),
 	];
 	// prettier-ignore
-	const whiskers: Section[] = [[-12.2, 1.6, 9, 6], [-11, 3.8, 10.4, 3], [-8.5, 5.6, 10.5, 0], [-6.2, 6.6, 9.7, -1], [-2, 7.1, 7, -1]];
+	const whiskers: Section[] = [[-11.3, 1.6, 8.8, 6], [-10.4, 3.8, 10, 3], [-8.5, 5.6, 10.2, 0], [-6.2, 6.6, 9.7, -1], [-2, 7.1, 7, -1]];
 	return beard ? [...solids, loft(head, whiskers)] : solids;
 }
 

@@ -5,12 +5,19 @@ import { add, at, cos, type Frame, saturate, sin, steps, times, unit, type Vec }
 import type { Hair } from '../types';
 import { SKULL } from './anatomy';
 import type { Figure } from './flesh';
-import { loft, type Solid, tube } from './solids';
+import { loft, refine, type Solid, tube } from './solids';
 
 /** Drawn once, so that every strand keeps its place from frame to frame. */
 const random = seededRandom('hair');
 const STRANDS = steps(0, 1, 139).map(() => ({ a: random.next(), b: random.next(), c: random.next() }));
 const LOCK_JOINTS = steps(1 / 7, 1, 6);
+
+/** Cut back at the front, so that the profile shows. */
+// prettier-ignore
+const HOOD = refine([[-12, 7, 6, -8], [-7, 9, 7, -9.6], [-1, 10, 8, -13], [5, 10, 9.4, -15.4], [9, 9.4, 12, -14], [12, 8.2, 12.4, -10.6], [15, 5.6, 7.6, -5.6], [16.6, 1, 2, 0]]);
+/** The height of each turn, how far back it sits, and half its length. */
+// prettier-ignore
+const TURBAN = [[6.6, 1, 7.4], [9.4, 2.2, 8.2], [13.6, 4.6, 7.6], [16, 6.4, 6.4], [19.6, 9.6, 3]] as const;
 
 interface Lock {
 	start: Vec;
@@ -132,6 +139,14 @@ const STYLES: Record<Hair, (figure: Figure) => Solid[]> = {
 	},
 	bob: figure => loose(figure, 20),
 	long: figure => loose(figure, 42),
+	towel: ({ head }) => [
+		cap(head, 1.8),
+		// Each turn of the towel shows as a swell in the outline.
+		...TURBAN.map(([up, back, half]) =>
+			tube([at(head, 0, up + half * 0.42, half - back), at(head, 0, up - half * 0.42, -half - back)], [4, 4]),
+		),
+	],
+	hood: ({ head, spine }) => [loft(head, HOOD), tube([at(head, 0, -3, -5), at(spine(50), 0, 0, -4.4)], [7.4, 6.4])],
 };
 
 export function hairSolids(figure: Figure): Solid[] {

@@ -77,7 +77,7 @@ export function poseTrunk(pose: Pose, size: Proportions): Trunk {
 	}
 	const [lean, tilt] = mix(pose.chest, pose.head, 0.5);
 	const neck = oriented(at(spine(SPINE), 0, -1, -2.6), [lean + 14, tilt, pose.chest[2] * 0.7 + pose.head[2] * 0.3]);
-	const head = shift(oriented(at(neck, 0, 11.3, 0), pose.head), 0, 3 * size.head, 1);
+	const head = shift(oriented(at(neck, 0, 11.9, 0), pose.head), 0, 3 * size.head, 1);
 	return { spine, neck, head: enlarge(head, size.head) };
 }
 

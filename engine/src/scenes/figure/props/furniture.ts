@@ -135,3 +135,13 @@ export const CAR = [
 	blob([118, 88], [118, 100], [134, 99], [134, 88]),
 	...[64, 268].flatMap(x => [line(5.5, ...arc([x, 30], 24.5)), ...steps(0, 288, 4).map(a => line(2.6, [x, 30], [x + cos(a) * 22, 30 + sin(a) * 22]))]),
 ];
+
+/** Open, and seen from the front. */
+export const FRIDGE = {
+	body: [line(2.2, [54, 3], [54, 170], [106, 170], [106, 3]), slab(54, 3, 106, 58)],
+	shelves: [
+		...[88, 116, 142].map(y => line(0.8, [56, y], [104, y])),
+		slab(88, 117, 95, 128, 1.5),
+		line(3.6, [70, 92.4]),
+	],
+};

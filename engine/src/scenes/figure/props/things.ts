@@ -5,7 +5,6 @@ import { cos, sin, steps } from '../space';
 
 export const PHONE = [slab(-2.2, -3, 2.2, 14, 1.2)];
 export const PENCIL = [beads([0, -6, 0.2], [0, -4, 0.55], [0, 13, 0.55])];
-export const BOTTLE = [slab(-3.3, -9, 3.3, 9.5, 2), slab(-1.7, 8, 1.7, 13)];
 export const MUG = [slab(-4, 0, 4, 10, 1.2), line(0.7, ...arc([4, 5.2], 3.2, -90, 90))];
 /** A tumbler, not a wine glass: any product may be the one that is toasted. */
 export const GLASS = [polygon([-3, -5], [3, -5], [4.2, 12], [-4.2, 12]), line(0.4, [1, 10], [3, 18])];

@@ -1,7 +1,7 @@
 import type { Actor } from '../body/actor';
 import { handFrame } from '../body/skeleton';
 import { loft, refine, tube } from '../body/solids';
-import { place, type Shape } from '../shapes';
+import { line, place, type Shape } from '../shapes';
 import { at, cos, type Frame, RADIANS, sin, steps, turn } from '../space';
 
 /** Puts a thing in a hand, with its top the way that the fingers point. */
@@ -54,4 +54,16 @@ export function backpack({ camera, figure }: Actor): Shape[] {
 	);
 	const pocket = tube([at(back, 0, -8, -31), at(back, 0, 2, -32)], [3.6, 3.6]);
 	return [pack, lid, bedroll, pocket].map(solid => camera.flatten(solid));
+}
+
+/** Fixes shapes to a head in profile. Their origin is the ear. */
+export function onHead({ camera, figure: { head, size } }: Actor, shapes: Shape[]): Shape[] {
+	const [ahead, up] = camera.see(head.z);
+	return place(shapes, camera.see(head.origin), { angle: Math.atan2(up, ahead) / RADIANS, scale: size.head });
+}
+
+export function wristwatch({ camera, figure }: Actor): Shape[] {
+	const wrist = figure.arms[0].frameAt(1.93);
+	const [x, y] = camera.see(wrist.origin);
+	return [line(2.9, [x, y]), line(1.1, [x - 1.4, y + 3.2], [x + 1.2, y + 3.8])];
 }

@@ -1,0 +1,143 @@
+import type { Action } from '../action';
+import { track, wave, wrap } from '../curves';
+import { type Arm, keyed, layered } from '../pose';
+import { counter } from '../props/belongings';
+import { friend } from '../props/companions';
+import { DESK_TOP, table } from '../props/furniture';
+import { BOWL, CARROT, HEAPED_BOWL, KITCHEN_CHAIR, KNIFE, PLATE, SPOON } from '../props/tableware';
+import { MUG, steam } from '../props/things';
+import { beads, line, place, slab } from '../shapes';
+import { steps } from '../space';
+import { ahead, AT_EASE, CUPPED, GRIP, IN_PROFILE, PALM_DOWN, PINCH, SEATED, wristAt } from './poses';
+
+const KITCHEN = { ...IN_PROFILE, setting: 'indoors', room: 'kitchen' } as const;
+const WORKTOP = 92;
+const TO_MOUTH: Partial<Arm> = { ...PINCH, roll: -75, flex: 26 };
+const spoonDip = track([0.05, 0], [0.45, 0], [0.75, 50]);
+const chopping = track([0, 1], [0.4, 0], [0.55, 0]);
+
+/** The bowl is held in one hand, and the other goes between it and the lips, stopping `gap` short of them. */
+function fromBowl(gap: number) {
+	return keyed(
+		{ ...AT_EASE, leftArm: ahead(20, 88, CUPPED) },
+		[0.05, { head: [0, 0, 0], rightArm: wristAt(17 + gap, 145, TO_MOUTH) }],
+		[0.42, { head: [-7, 0, 0], chest: [-2, 2, 0], rightArm: wristAt(21 + gap, 143, TO_MOUTH) }],
+		[0.75, { head: [17, 0, 0], chest: [3, 2, 0], rightArm: wristAt(27 + gap, 126, { ...TO_MOUTH, roll: 30 }) }],
+	);
+}
+
+const HELPING = keyed(
+	AT_EASE,
+	[0, { chest: [6, 2, 0], head: [14, 0, 0], rightArm: wristAt(43, 134, { ...PINCH, flex: 55 }) }],
+	[0.25, { chest: [5, 2, 0], head: [8, 0, 0], rightArm: wristAt(41, 138, { ...PINCH, flex: 50 }) }],
+	[0.6, { head: [-10, 0, 0], chest: [-3, 2, 0], rightArm: wristAt(24, 142, TO_MOUTH) }],
+);
+
+export const AT_THE_TABLE = {
+	snack: {
+		...IN_PROFILE,
+		phrase: 'eating from a bowl of snacks',
+		swallows: true,
+		motion: fromBowl(2),
+		props: moment => [
+			...place(HEAPED_BOWL, [moment.left[0] + 2, moment.left[1] - 1]),
+			line(1.4, [moment.right[0] - 3, moment.right[1] + 3]),
+		],
+	},
+	spoonful: {
+		...IN_PROFILE,
+		phrase: 'eating a spoonful from a bowl',
+		swallows: true,
+		motion: fromBowl(11),
+		props: ({ left, right, phase }) => [
+			...place(BOWL, [left[0] + 1, left[1] - 1]),
+			...place(SPOON, [right[0] - 1, right[1] + 1.5], { angle: spoonDip(phase) }),
+		],
+	},
+	shareBowl: {
+		...IN_PROFILE,
+		phrase: 'sharing a bowl of snacks with a friend',
+		swallows: true,
+		motion: keyed(
+			AT_EASE,
+			[0, { chest: [3, 2, 0], head: [4, 0, 0], rightArm: wristAt(38, 113, CUPPED) }],
+			[0.55, { chest: [-2, 2, 0], head: [-11, 0, 0], rightArm: wristAt(33, 114, CUPPED) }],
+		),
+		props: ({ person, right, phase }) => [
+			...place(HEAPED_BOWL, [right[0] + 2, right[1] - 1], { scale: 1.25 }),
+			...place(
+				friend(person, person.gender === 'man' ? 'woman' : 'man', { ...IN_PROFILE, motion: HELPING }, phase).shapes,
+				[96, 0],
+				{ mirrored: true },
+			),
+		],
+	},
+	breakfast: {
+		...KITCHEN,
+		phrase: 'eating at the table with a bowl and spoon',
+		swallows: true,
+		waist: 58,
+		motion: keyed(
+			{ ...SEATED, hips: [4, 0, 0], leftArm: wristAt(22, 68, PALM_DOWN) },
+			[0.05, { chest: [9, 0, 0], head: [2, 0, 0], rightArm: wristAt(38, 105, TO_MOUTH) }],
+			[0.42, { chest: [4, 0, 0], head: [-8, 0, 0], rightArm: wristAt(40, 103, TO_MOUTH) }],
+			[0.75, { chest: [14, 0, 0], head: [22, 0, 0], rightArm: wristAt(50, 92, { ...TO_MOUTH, roll: 30 }) }],
+		),
+		props: ({ right, phase }) => [
+			...KITCHEN_CHAIR,
+			...table(28, 84, DESK_TOP),
+			...place(BOWL, [54, DESK_TOP]),
+			...place(MUG, [73, DESK_TOP]),
+			...place(SPOON, [right[0] - 1, right[1] + 1.5], { angle: spoonDip(phase) * 1.5 }),
+		],
+		backdrop: ({ phase }) => place(steam(phase, 2), [73, DESK_TOP + 12], { scale: 0.6 }),
+	},
+	chop: {
+		...KITCHEN,
+		phrase: 'chopping vegetables on a board',
+		seconds: 1.6,
+		calm: undefined,
+		waist: 84,
+		motion: phase => ({
+			...AT_EASE,
+			chest: [9 + 0.5 * wave(phase, 3), 2, 0],
+			head: [26, 0, 0],
+			rightArm: wristAt(22, 103 + 4 * chopping(phase * 3), { ...GRIP, curl: 0.9 }),
+		}),
+		props: ({ right, phase }) => [
+			...counter(22, 86, WORKTOP),
+			slab(32, WORKTOP, 82, WORKTOP + 2.4, 1),
+			// The knife rocks on its tip, which stays on the board.
+			...place(KNIFE, right, { angle: -9 - 10 * chopping(phase * 3), scale: 0.9 }),
+			...place(CARROT, [66, WORKTOP + 2.4]),
+			...[57, 61.4].map(x => line(1.7, [x, WORKTOP + 4])),
+		],
+	},
+	season: {
+		...IN_PROFILE,
+		phrase: 'finishing a plate with a last pinch of seasoning',
+		seconds: 2.4,
+		calm: undefined,
+		motion: layered(
+			keyed(
+				{ ...AT_EASE, leftArm: ahead(18, 86, CUPPED) },
+				[0, { head: [14, 0, 0] }],
+				[0.5, { head: [6, 0, 0], chest: [-3, 2, 0] }],
+			),
+			phase => ({
+				rightArm: wristAt(29 + 1.5 * wave(phase), 151 + 2 * wave(phase, 1, 0.25), {
+					...PINCH,
+					flex: 78,
+					curl: 0.3 + 0.06 * wave(phase, 6),
+				}),
+			}),
+		),
+		props: ({ left, right, phase }) => [
+			...place(PLATE, [left[0] + 3, left[1]]),
+			...steps(0, 1, 11).map((k, i) => {
+				const age = wrap(phase * 3 + k * 0.92);
+				return beads([right[0] + 4 + ((i % 4) - 1.5) * age * 3, right[1] - 6 - (right[1] - left[1] - 12) * age, 0.55]);
+			}),
+		],
+	},
+} satisfies Record<string, Action>;

@@ -1,0 +1,123 @@
+import type { Action } from '../action';
+import { track, wave } from '../curves';
+import { arm, keyed } from '../pose';
+import { BOTTLE, CAN, JUG, TUMBLER } from '../props/tableware';
+import { GLASS, MUG, steam } from '../props/things';
+import { onHead } from '../props/worn';
+import { beads, place, type Shape, type Spot } from '../shapes';
+import { cos, sin } from '../space';
+import { ahead, AT_EASE, GRIP, IN_PROFILE, wristAt } from './poses';
+
+interface Sip {
+	/** With the place that meets the lips at the origin. */
+	vessel: Shape[];
+	/** Where the hand closes on it. */
+	grip: Spot;
+	/** Degrees that the vessel tips against the head, and that the head tips back. */
+	tip: number;
+	lean: number;
+}
+
+const MOUTH: Spot = [9.8, -5];
+/** Most of the loop is spent at the lips, so that any moment of it reads as a sip. */
+const nearness = track([0.04, 1], [0.56, 1], [0.8, 0]);
+const draining = track([0, 0.86], [0.5, 1]);
+const HELD_MUG = place(MUG, [4.4, -11], { scale: 1.1 });
+
+function lipAt(phase: number): Spot {
+	const away = 1 - nearness(phase);
+	return [MOUTH[0] + away * 15, MOUTH[1] - away * 5];
+}
+
+function sipping({
+	vessel,
+	grip: [x, y],
+	tip,
+	lean,
+}: Sip): Pick<Action, 'seconds' | 'yaw' | 'calm' | 'swallows' | 'motion' | 'props'> {
+	const tipped = (phase: number) => tip * draining(phase) * (0.15 + 0.85 * nearness(phase));
+	return {
+		...IN_PROFILE,
+		calm: [0.06, 0.54],
+		swallows: true,
+		motion(phase) {
+			const [[lipX, lipY], angle] = [lipAt(phase), tipped(phase)];
+			const back = lean * draining(phase) * nearness(phase + 0.02);
+			const [handX, handY] = [lipX + x * cos(angle) - y * sin(angle), lipY + x * sin(angle) + y * cos(angle)];
+			return {
+				...AT_EASE,
+				chest: [-back * 0.2, 2, 0],
+				head: [-back, 0, 0],
+				rightArm: arm([5, handY - 8, handX + 0.5], { from: 'head', elbow: [0.3, -1, 0.3], ...GRIP }),
+			};
+		},
+		props: moment => onHead(moment, place(vessel, lipAt(moment.phase), { angle: tipped(moment.phase) })),
+	};
+}
+
+const jugTip = track([0, -44], [0.6, -58]);
+
+export const DRINKS = {
+	drink: {
+		phrase: 'sipping from a bottle',
+		...sipping({ vessel: place(BOTTLE, [0, -13]), grip: [-1, -14], tip: 88, lean: 24 }),
+	},
+	sipCan: {
+		phrase: 'sipping from a can',
+		...sipping({ vessel: place(CAN, [2, -8.6], { scale: 1.1 }), grip: [0, -10], tip: 74, lean: 22 }),
+	},
+	sipMug: {
+		phrase: 'sipping from a steaming mug',
+		...sipping({ vessel: HELD_MUG, grip: [10.5, -8], tip: 30, lean: 8 }),
+		backdrop({ phase, head }) {
+			return place(steam(phase, 2), [head[0] + lipAt(phase)[0] + 9, head[1] + lipAt(phase)[1] + 5], { scale: 0.55 });
+		},
+	},
+	mug: {
+		...IN_PROFILE,
+		phrase: 'pausing with a steaming mug',
+		motion: keyed(
+			AT_EASE,
+			[0, { head: [8, 0, 0], rightArm: ahead(34, 118) }],
+			[0.5, { head: [-8, 0, 0], chest: [-3, 2, 0], rightArm: ahead(42, 134) }],
+		),
+		props: ({ right }) => place(MUG, [right[0] + 8, right[1] - 4], { mirrored: true, scale: 1.15 }),
+		backdrop: ({ right, phase }) => place(steam(phase, 2), [right[0] + 8, right[1] + 9], { scale: 0.65 }),
+	},
+	raiseGlass: {
+		...IN_PROFILE,
+		phrase: 'raising a glass in a toast',
+		motion: keyed(
+			AT_EASE,
+			[0, { head: [-2, 0, 0], rightArm: ahead(44, 132) }],
+			[0.35, { head: [-10, 0, 0], chest: [-3, 2, 0], rightArm: ahead(72, 148) }],
+			[0.7, { head: [-14, 0, 0], chest: [-4, 2, 0], rightArm: ahead(74, 156) }],
+		),
+		props: ({ right }) => place(GLASS, [right[0] + 2, right[1] + 2], { angle: -4 }),
+	},
+	pour: {
+		...IN_PROFILE,
+		phrase: 'filling a glass from a jug',
+		motion: keyed(
+			{ ...AT_EASE, leftArm: wristAt(40, 115) },
+			[0, { chest: [2, 2, 0], head: [16, 0, 0], rightArm: wristAt(25, 146) }],
+			[0.6, { chest: [1, 2, 0], head: [11, 0, 0], rightArm: wristAt(26, 150) }],
+		),
+		props({ left, right, phase }) {
+			const angle = jugTip(phase);
+			const spout: Spot = [
+				right[0] + 15.6 * cos(angle) - 9.6 * sin(angle),
+				right[1] + 15.6 * sin(angle) + 9.6 * cos(angle),
+			];
+			return [
+				...place(JUG, right, { angle, scale: 0.9 }),
+				beads(
+					[...spout, 0.8],
+					[spout[0] + 0.8, spout[1] - 5, 0.6],
+					[spout[0] + 1 + 0.3 * wave(phase, 6), left[1] + 8, 0.4],
+				),
+				...place(TUMBLER, [left[0] + 3, left[1] - 6]),
+			];
+		},
+	},
+} satisfies Record<string, Action>;

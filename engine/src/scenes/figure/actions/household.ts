@@ -1,0 +1,176 @@
+import type { Action } from '../action';
+import { track, wave } from '../curves';
+import { keyed, layered, pinned } from '../pose';
+import { sittingPet } from '../props/animals';
+import { BONE, CANDLE, counter, flame, PET_BOWL, rays, VASE } from '../props/belongings';
+import { table } from '../props/furniture';
+import { PHONE } from '../props/things';
+import { beads, bend, blob, line, place, polygon, slab, type Spot } from '../shapes';
+import { ahead, AT_EASE, CUPPED, GRIP, IN_PROFILE, KNEELING, PALM_DOWN, PINCH, wristAt } from './poses';
+
+const INDOORS = { ...IN_PROFILE, setting: 'indoors' } as const;
+const WORKTOP = 92;
+const SHELF = 128;
+const plugDrop = track([0.1, 1], [0.55, 1], [0.76, 0], [0.88, 0]);
+const FULL_BATTERY = [
+	line(0.5, [-8, -4], [8, -4], [8, 4], [-8, 4], [-8, -4]),
+	slab(8, -1.6, 10, 1.6),
+	...[-6.6, -2, 2.6].map(x => slab(x, -2.6, x + 4, 2.6)),
+];
+const SWADDLED = [
+	beads([-13, -1, 5], [-2, -1, 7.4], [7, 1, 7]),
+	line(6.2, [16.4, 6.4]),
+	beads([12, 11, 1]),
+	line(1.5, ...bend([4, 6], [2, 11], [4, 14])),
+];
+
+export const HOUSEHOLD = {
+	lightCandle: {
+		...INDOORS,
+		phrase: 'lighting a candle with a long match',
+		motion: keyed(
+			{ ...AT_EASE, leftArm: wristAt(37, 118, CUPPED) },
+			[0.1, { head: [16, 0, 0], chest: [4, 2, 0], rightArm: wristAt(24, 139, { ...PINCH, flex: 40 }) }],
+			[0.35, { head: [17, 0, 0], chest: [4, 2, 0], rightArm: wristAt(24, 138, { ...PINCH, flex: 44 }) }],
+			[0.7, { head: [5, 0, 0], rightArm: wristAt(20, 144, { ...PINCH, flex: 20 }) }],
+		),
+		props: ({ left, right, phase }) => [
+			...place([...CANDLE, ...place(flame(phase), [0, 11])], [left[0], left[1] - 1]),
+			...place([line(0.35, [0, 0], [15, 0])], right, { angle: -30 + 22 * wave(phase, 1, 0.47) }),
+		],
+		backdrop: ({ left, phase }) => place(rays(phase, 7), [left[0], left[1] + 14]),
+	},
+	candleGlow: {
+		...INDOORS,
+		phrase: 'holding a lit candle and breathing it in',
+		motion: keyed(
+			AT_EASE,
+			[0, { head: [10, 0, 0], rightArm: ahead(32, 126, CUPPED) }],
+			[0.5, { head: [-8, 0, 0], chest: [-3, 2, 0], rightArm: ahead(42, 142, CUPPED) }],
+		),
+		props: ({ right, phase }) =>
+			place([...CANDLE, ...place(flame(phase), [0, 11])], [right[0], right[1] - 1], { scale: 1.1 }),
+		backdrop: ({ right, phase }) => place(rays(phase, 8), [right[0], right[1] + 15]),
+	},
+	wipe: {
+		...INDOORS,
+		phrase: 'wiping a worktop with a cloth',
+		room: 'kitchen',
+		seconds: 1.6,
+		calm: undefined,
+		waist: 84,
+		motion: phase => ({
+			...AT_EASE,
+			hips: [8, 0, 0],
+			chest: [21 + 4 * wave(phase, 1, 0.04), 2, 0],
+			head: [26, 0, 0],
+			rightArm: pinned([10, WORKTOP + 6, 37 + 8 * wave(phase)], { ...PALM_DOWN, curl: 0.1 }),
+		}),
+		props: ({ right }) => [
+			...counter(24, 88, WORKTOP),
+			...place([blob([-12, -1], [-8, 6], [0, 3], [9, 7], [14, -1])], [right[0], WORKTOP]),
+			...place(
+				[
+					polygon([-4.5, 0], [4.5, 0], [4.5, 11], [1.6, 17], [-1.6, 17], [-4.5, 11]),
+					slab(-7, 20, 3.6, 24, 1),
+					line(1.3, [0, 17], [0, 21]),
+					line(0.6, [-3, 20], [-5.4, 15]),
+				],
+				[79, WORKTOP],
+			),
+		],
+	},
+	placeVase: {
+		...INDOORS,
+		phrase: 'setting a vase on a tidy shelf',
+		motion: keyed(
+			AT_EASE,
+			[0, { head: [-6, 0, 0], rightArm: wristAt(29, SHELF + 8) }],
+			[0.45, { head: [2, 0, 0], chest: [4, 2, 0], rightArm: wristAt(37, SHELF + 2) }],
+			[0.7, { head: [-4, 0, 0], chest: [2, 2, 0], rightArm: wristAt(37, SHELF + 2) }],
+		),
+		props: ({ right }) => [
+			...place(VASE, [right[0] + 4, Math.max(SHELF, right[1] - 7)]),
+			...[SHELF, 86, 44].map(y => slab(40, y - 2.6, 84, y)),
+			...[43, 81].map(x => line(1.2, [x, 0], [x, SHELF - 2])),
+			...[66, 70.5, 75].map((x, i) => slab(x, SHELF, x + 3.8, SHELF + 19 + ((i * 3) % 5))),
+		],
+		backdrop: () => [slab(47, 86, 77, 108, 2), slab(47, 44, 61, 66, 2), slab(63, 44, 77, 66, 2)],
+	},
+	unplugPhone: {
+		...IN_PROFILE,
+		phrase: 'unplugging a charged phone',
+		motion: phase => ({
+			...AT_EASE,
+			head: [12 - 9 * plugDrop(phase - 0.04), 0, 0],
+			rightArm: ahead(38 + 7 * plugDrop(phase), 126 + 12 * plugDrop(phase)),
+			leftArm: wristAt(37, 116 - 9 * plugDrop(phase), { ...PINCH, flex: 0 }),
+		}),
+		backdrop: ({ right }) => place(FULL_BATTERY, [right[0] + 6, right[1] + 26]),
+		props({ left, right, phase }) {
+			const plug: Spot = [left[0] + 3, left[1] + 3];
+			return [
+				...place(PHONE, [right[0] + 4, right[1] + 1], { angle: -4, scale: 1.15 }),
+				line(0.9, plug, [plug[0], plug[1] + 4]),
+				line(0.4, ...bend(plug, [plug[0] - 16 + 2 * wave(phase), 66], [54, 63])),
+				...table(36, 70, 60),
+				slab(52, 60, 60, 66, 1),
+			];
+		},
+	},
+	petBowl: {
+		...IN_PROFILE,
+		phrase: 'kneeling to set the pet’s bowl down',
+		waist: 0,
+		motion: keyed(
+			{ ...KNEELING, hips: [22, 0, 0], leftArm: wristAt(30, 60, { roll: 80, flex: 20 }) },
+			[0, { chest: [32, 0, 0], head: [16, 0, 0], rightArm: wristAt(62, 58) }],
+			[0.5, { chest: [56, 0, 0], head: [34, 0, 0], rightArm: wristAt(64, 30) }],
+		),
+		props: ({ person, right, phase }) => [
+			...place(PET_BOWL, [right[0] + 9, right[1] - 4]),
+			...place(sittingPet(person.pet, phase, { gaze: -4 + 14 * wave(phase, 1, 0.8), wags: 8 }), [122, 0], {
+				mirrored: true,
+			}),
+		],
+	},
+	petTreat: {
+		...IN_PROFILE,
+		phrase: 'holding out a treat for the pet',
+		waist: 30,
+		motion: keyed(
+			KNEELING,
+			[0, { chest: [12, 0, 0], head: [16, 0, 0], rightArm: wristAt(36, 94, { ...PINCH, flex: 40 }) }],
+			[0.5, { chest: [18, 0, 0], head: [22, 0, 0], rightArm: wristAt(45, 88, { ...PINCH, flex: 46 }) }],
+		),
+		props({ person, right, phase }) {
+			const pet = sittingPet(person.pet, phase, {
+				gaze: 34 + 6 * wave(phase),
+				wags: 8,
+				paw: 0.5 - 0.4 * wave(phase, 1, 0.75),
+			});
+			const perch = person.pet === 'dog' ? 0 : 24;
+			return [
+				...place(BONE, [right[0] + 6, right[1] - 4], { angle: -40 }),
+				...place(pet, [86, perch], { mirrored: true }),
+				...(perch ? [line(12, [74, 12], [100, 12])] : []),
+			];
+		},
+	},
+	rockBaby: {
+		...IN_PROFILE,
+		phrase: 'rocking a baby',
+		motion: layered(
+			keyed(
+				AT_EASE,
+				[0, { head: [30, 0, 0], chest: [3, 2, 0] }],
+				[0.5, { head: [24, 0, 0], chest: [-4, 2, 0], root: [3, 95, 2] }],
+			),
+			phase => ({
+				rightArm: ahead(22, 104 + 6 * wave(phase), { ...CUPPED, curl: 0.3, fingers: [0, 0.7, 1] }),
+				leftArm: ahead(14, 108 + 6 * wave(phase), { ...GRIP, curl: 0.5 }),
+			}),
+		),
+		props: ({ right, phase }) => place(SWADDLED, [right[0] - 14, right[1] + 1], { angle: 12 + 6 * wave(phase) }),
+	},
+} satisfies Record<string, Action>;

@@ -1,0 +1,33 @@
+// Things that are held have their grip at the origin. Things that stand have their base there.
+import { arc, beads, bend, blob, line, polygon, slab } from '../shapes';
+
+export const BOTTLE = [
+	slab(-3.4, -11, 3.4, 5, 1.2),
+	polygon([-3.4, 4], [3.4, 4], [1.5, 9.5], [1.5, 13], [-1.5, 13], [-1.5, 9.5]),
+];
+export const CAN = [
+	polygon([-2.6, -8], [2.6, -8], [3.5, -7], [3.5, 6], [2.7, 7.4], [3, 8], [-3, 8], [-2.7, 7.4], [-3.5, 6], [-3.5, -7]),
+];
+export const JUG = [
+	polygon([3, -10], [15, -10], [15.5, 1], [14, 7], [18, 11], [4, 10], [4.5, 6], [2.6, 0]),
+	line(0.8, ...bend([4, 7.5], [-6, 4], [3, -6])),
+];
+export const TUMBLER = [polygon([-3, 0], [3, 0], [4.2, 14], [-4.2, 14])];
+export const BOWL = [
+	polygon(...arc([0, 9.5], 10, 180, 360).map(([x, y]) => [x, 2 + y * 0.75] as const)),
+	slab(-4, 0, 4, 3),
+];
+export const HEAPED_BOWL = [...BOWL, ...[-6.5, -3.2, 0.4, 3.8, 7].map(x => line(1.9, [x, 11.6 - Math.abs(x) * 0.36]))];
+/** Its bowl is on the left. */
+export const SPOON = [line(0.45, [3, 0.6], [-9, 0]), blob([-8, 0.9], [-15, 1.2], [-13.5, -1.8], [-9.5, -1.6])];
+export const KNIFE = [
+	line(1.2, [-4, 0], [6, 0]),
+	polygon([6, 1.2], [28, 1.2], ...bend([28, 1.2], [20, -4], [6, -3.8])),
+];
+export const CARROT = [beads([0, 2.2, 1.6], [11, 2.6, 2.6]), ...[-1, 4, 9].map(up => line(0.6, [12, 3], [20, 3 + up]))];
+export const PLATE = [polygon([-14, 2.6], [14, 2.6], [8, 0], [-8, 0]), blob([-10, 2], [-4, 10], [3, 9], [10, 2])];
+export const KITCHEN_CHAIR = [
+	slab(-20, 41, 24, 45, 1.5),
+	line(1.5, [-24, 0], [-19, 43], [-26, 92]),
+	line(1.5, [21, 43], [24, 0]),
+];

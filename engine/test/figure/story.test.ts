@@ -1,0 +1,116 @@
+import fc from 'fast-check';
+import { describe, expect, it } from 'vitest';
+import { seededRandom } from '../../src/random';
+import { actionLayout, actionsFor, describeAction } from '../../src/scenes/figure';
+import { ACTIONS } from '../../src/scenes/figure/actions';
+import { SHELVES } from '../../src/script/composer/library';
+import { RITUALS } from '../../src/script/rituals';
+import { somebody } from './people';
+
+const RESTRICTED = [{ code: 'restricted_product', message: '' }];
+const NAMES = [
+	'Sunup',
+	'Cola can',
+	'Travel mug',
+	'Zip hoodie',
+	'Rain jacket',
+	'Straw hat',
+	'Hair dryer',
+	'Hoops',
+	'Field watch',
+	'Mop',
+];
+
+function storyOf(shelfName, name = 'Sunup', { ritual = 'slowMorning', notices = [], seed = 1 } = {}) {
+	const { kind } = SHELVES.find(shelf => shelf.name === shelfName);
+	return actionsFor({ kind, shelf: shelfName, buyer: { ritual }, notices }, name, seededRandom(seed));
+}
+
+function later({ turn, becomes, closeUps }) {
+	return [turn, ...becomes, ...closeUps];
+}
+
+function forEveryAd(shelves, check, notices = []) {
+	const ads = fc.tuple(
+		fc.constantFrom(...shelves),
+		fc.constantFrom(...NAMES),
+		fc.constantFrom(...Object.keys(RITUALS)),
+		fc.nat(),
+	);
+	fc.assert(
+		fc.property(ads, ([shelf, name, ritual, seed]) => {
+			check(storyOf(shelf.name, name, { ritual, seed, notices }));
+		}),
+		{ seed: 1, numRuns: 600 },
+	);
+}
+
+describe('the actions of an ad', () => {
+	it.each([
+		['coldDrinks', 'Carrot juice', 'drink'],
+		['coldDrinks', 'Cherry Cola', 'sipCan'],
+		['hotDrinks', 'Earl Grey', 'sipMug'],
+		['breakfast', 'Oat yogurt', 'breakfast'],
+		['candles', 'Fig', 'lightCandle'],
+		['clothes', 'Grey Hoodie', 'hoodUp'],
+		['shoes', 'Penny loafers', 'shoeOnStool'],
+		['bodyCare', 'Shea lotion', 'robeAtBasin'],
+	])('lead with the use of the product: %s, %s', (shelf, name, action) => {
+		expect(storyOf(shelf, name).becomes[0]).toBe(action);
+	});
+
+	it('keep the life that the script speaks of, and list nothing twice', () => {
+		forEveryAd(SHELVES, ({ today, ritual, becomes, closeUps }) => {
+			expect(becomes).toContain(ritual);
+			expect(Math.min(today.length, becomes.length)).toBeGreaterThan(1);
+			for (const list of [today, becomes, closeUps]) {
+				expect(new Set(list).size).toBe(list.length);
+			}
+		});
+	});
+
+	it('are in home clothes today, and only today', () => {
+		forEveryAd(SHELVES, story => {
+			expect(story.today.every(name => ACTIONS[name].today)).toBe(true);
+			expect(later(story).filter(name => ACTIONS[name].today)).toEqual([]);
+		});
+	});
+
+	it('swallow nothing unless the product is a food or a soft drink', () => {
+		const inedible = SHELVES.filter(({ kind }) => kind !== 'food' && kind !== 'drinks');
+		forEveryAd(inedible, story => expect(later(story).filter(name => ACTIONS[name].swallows)).toEqual([]));
+	});
+
+	it('swallow nothing when a restricted product passes for a food or a soft drink', () => {
+		const edible = SHELVES.filter(({ kind }) => kind === 'food' || kind === 'drinks');
+		forEveryAd(edible, story => expect(later(story).filter(name => ACTIONS[name].swallows)).toEqual([]), RESTRICTED);
+	});
+
+	it('mark every action that eats or sips', () => {
+		const eating = Object.values(ACTIONS).filter(({ phrase }) => /\b(?:eating|sipping|drinking|snacks)/.test(phrase));
+		expect(eating.length).toBeGreaterThan(5);
+		expect(eating.filter(({ swallows }) => !swallows)).toEqual([]);
+	});
+
+	it('never put a child in an ad for alcohol', () => {
+		forEveryAd(
+			SHELVES.filter(({ kind }) => kind === 'alcohol'),
+			story => {
+				expect([...story.today, ...later(story)].map(name => describeAction(name).phrase).join()).not.toMatch(
+					/child|baby/,
+				);
+			},
+		);
+	});
+
+	it('have close-ups that are narrow and low enough to share a frame with the product', () => {
+		const person = somebody(1);
+		forEveryAd(SHELVES, ({ closeUps }) => {
+			for (const name of closeUps) {
+				const { bounds, head } = actionLayout(person, name, { height: 1, facing: 'right', crop: 'waistUp' });
+				expect(bounds.width, name).toBeLessThan(0.8);
+				expect(head.y - bounds.y, name).toBeLessThan(0.22);
+			}
+		});
+	});
+});
