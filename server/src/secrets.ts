@@ -1,4 +1,5 @@
 import { createHash, createHmac, hkdfSync, randomBytes, timingSafeEqual } from 'node:crypto';
+import { existsSync } from 'node:fs';
 import { link, readFile, rm, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import { hasErrorCode } from './errors';
@@ -18,20 +19,27 @@ export async function loadSecrets(settings: Settings): Promise<Secrets> {
 	};
 }
 
-/** A link never replaces a file and never shows half of one, so processes that start together agree. */
+/** Writes nothing once there is one, so that a server can start, and clear its scratch folders, on a full disk. */
 async function storedSecret(path: string): Promise<string> {
+	if (!existsSync(path)) {
+		await storeNewSecret(path);
+	}
+	return (await readFile(path, 'utf8')).trim();
+}
+
+/** A link never replaces a file and never shows half of one, so processes that start together agree. */
+async function storeNewSecret(path: string): Promise<void> {
 	const candidate = `${path}.${newToken()}`;
-	await writeFile(candidate, newToken(), { mode: 0o600, flush: true });
 	try {
+		await writeFile(candidate, newToken(), { mode: 0o600, flush: true });
 		await link(candidate, path);
 	} catch (error) {
 		if (!hasErrorCode(error, 'EEXIST')) {
 			throw error;
 		}
 	} finally {
-		await rm(candidate);
+		await rm(candidate, { force: true });
 	}
-	return (await readFile(path, 'utf8')).trim();
 }
 
 export function newToken(): string {

@@ -1,6 +1,6 @@
 import { and, eq, isNotNull } from 'drizzle-orm';
 import type { Account } from '../billing/account';
-import { type AdRow, ads } from '../db/schema';
+import { type AdRow, ads, idempotencyKeys } from '../db/schema';
 import { creditsReserved, refundCredits } from './charges';
 import { tidyLater, tidyNow } from './files';
 import { lockAd } from './queries';
@@ -10,6 +10,7 @@ export async function deleteAd(account: Account, adId: string): Promise<void> {
 	const ad = await lockAd(account, adId);
 	await stopJob(account, ad);
 	await account.tx.delete(ads).where(eq(ads.id, ad.id));
+	await account.tx.update(idempotencyKeys).set({ answer: null }).where(eq(idempotencyKeys.adId, ad.id));
 	await tidyNow(account.context, [ad.id], account.tx);
 }
 

@@ -1,5 +1,5 @@
 import { type ConsoleUser, totalCredits } from '@adstudio/contract';
-import { and, desc, eq, like, ne } from 'drizzle-orm';
+import { and, desc, eq, inArray, like, ne, type SQL, sql } from 'drizzle-orm';
 import type { SignedInUser } from '../accounts/sessions';
 import { living } from '../accounts/users';
 import { type Account, billingStateOf, noSuchUser } from '../billing/account';
@@ -16,12 +16,26 @@ interface Adjustment {
 
 /** Newest first, by any part of the email. */
 export async function searchUsers(db: Database, query: PageQuery & { search?: string }) {
-	const literal = query.search?.toLowerCase().replace(/[\\%_]/g, '\\$&');
-	const rows = await selectUsers(db)
-		.where(living(and(literal ? like(users.email, `%${literal}%`) : undefined, olderThan(users.position, query))))
+	// The page is chosen first, so that balances and plans are read for it alone and not for every match.
+	const page = db
+		.select({ id: users.id })
+		.from(users)
+		.where(living(and(emailContains(query.search?.toLowerCase()), olderThan(users.position, query))))
 		.orderBy(desc(users.position))
 		.limit(query.limit + 1);
+	const rows = await selectUsers(db).where(inArray(users.id, page)).orderBy(desc(users.position));
 	return toPage(rows, query, presentUser);
+}
+
+/** The trigram index needs three letters or digits in a row. Any other text is found by its first two characters. */
+function emailContains(text?: string): SQL | undefined {
+	if (!text) {
+		return undefined;
+	}
+	return and(
+		like(users.email, `%${text.replace(/[\\%_]/g, '\\$&')}%`),
+		/[a-z\d]{3}/.test(text) ? undefined : sql`short_parts(${users.email}) @> array[left(${text}, 2)]`,
+	);
 }
 
 export async function describeUser(db: Database, userId: string): Promise<ConsoleUser> {

@@ -22,6 +22,7 @@ export async function openDatabase(settings: Settings, log: Logger) {
 		connectionString: url,
 		max: settings.DATABASE_POOL_SIZE,
 		connectionTimeoutMillis: 20_000,
+		keepAlive: true,
 		// A frozen process must not hold a user's balance locked.
 		idle_in_transaction_session_timeout: 30_000,
 	});
@@ -31,12 +32,25 @@ export async function openDatabase(settings: Settings, log: Logger) {
 	return {
 		url,
 		pool,
-		db: drizzle(pool, { casing: 'snake_case' }),
+		db: drizzleOn(pool),
 		async close() {
 			await pool.end();
 			await stop?.();
 		},
 	};
+}
+
+/** Drizzle's own `transaction` never returns a connection whose `begin` fails, so restarts would drain the pool. */
+function drizzleOn(pool: pg.Pool): Database {
+	const options = { casing: 'snake_case' } as const;
+	const db = drizzle(pool, options);
+	db.transaction = async (use, config) => {
+		const client = await pool.connect();
+		return drizzle(client, options)
+			.transaction(use, config)
+			.finally(() => client.release());
+	};
+	return db;
 }
 
 async function applyMigrations(url: string): Promise<void> {

@@ -5,6 +5,7 @@ import { closeSync, existsSync, openSync } from 'node:fs';
 import { chmod, chown, lstat, mkdir, readFile, realpath, rename, rm, rmdir } from 'node:fs/promises';
 import { join } from 'node:path';
 import { setTimeout as sleep } from 'node:timers/promises';
+import { execa } from 'execa';
 import pRetry from 'p-retry';
 import pg from 'pg';
 import type { Logger } from 'pino';
@@ -91,6 +92,10 @@ export async function startPrivatePostgres(settings: Settings, log: Logger) {
 		const versionFile = join(home, 'data', 'PG_VERSION');
 		if (!existsSync(versionFile)) {
 			await initialise();
+		}
+		if (account && (await lstat(versionFile)).uid !== account.uid) {
+			// Restored or copied by root, whose files the lent account cannot read.
+			await execa('chown', ['-R', `${account.uid}:${account.gid}`, join(home, 'data')]);
 		}
 		const programs = await findPostgres(settings, Number(await readFile(versionFile, 'utf8')));
 		await makePrivateFolder(socketDir);

@@ -63,6 +63,9 @@ export const users = pgTable(
 			.where(sql`auth_subject is not null`),
 		index('users_position').on(table.position),
 		index('users_search').using('gin', table.email.op('gin_trgm_ops')).with({ fastupdate: 'off' }),
+		index('users_short_search')
+			.using('gin', sql`short_parts(email)`)
+			.with({ fastupdate: 'off' }),
 		index('users_owners')
 			.on(table.id)
 			.where(sql`role = 'owner'`),
@@ -254,11 +257,14 @@ export const idempotencyKeys = pgTable(
 		key: text().notNull(),
 		fingerprint: text().notNull(),
 		answer: json(),
+		/** The ad that the answer shows. The answer is erased with that ad, and the key stays. */
+		adId: uuid(),
 		/** Null for a key that is kept as long as its account. */
 		expiresAt: instant(),
 	},
 	table => [
 		primaryKey({ columns: [table.userId, table.route, table.key] }),
+		index('idempotency_keys_ad').on(table.adId),
 		index('idempotency_keys_expiry').on(table.expiresAt),
 	],
 );

@@ -1,7 +1,7 @@
 import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify';
 import { hasZodFastifySchemaValidationErrors } from 'fastify-type-provider-zod';
 import { ZodError } from 'zod';
-import { Refusal } from '../errors';
+import { hasErrorCode, Refusal } from '../errors';
 import { RateRefusal } from '../rateLimits';
 
 export function nothingHere(): Refusal {
@@ -35,6 +35,12 @@ export function toRefusal(error: unknown, request: FastifyRequest): Refusal {
 		return new Refusal(statusCode === 413 ? 'too_large' : statusCode === 415 ? 'unsupported' : 'invalid', message);
 	}
 	request.log.error({ err: error, route: request.routeOptions.url }, 'A request failed');
+	if (hasErrorCode(error, 'ENOSPC')) {
+		return new Refusal(
+			'unavailable',
+			'The server is out of storage space, so nothing was saved or charged. Try again later.',
+		);
+	}
 	return new Refusal('internal', 'Something went wrong on our side. Try again in a moment.');
 }
 

@@ -1,3 +1,4 @@
+import type { Ad } from '@adstudio/contract';
 import { and, eq } from 'drizzle-orm';
 import type { FastifyRequest } from 'fastify';
 import { DateTime } from 'luxon';
@@ -45,9 +46,8 @@ export async function onceOnAccount<Answer>(
 	const path = request.routeOptions.url ?? '';
 	const route = `${request.method} ${path}`;
 	const fingerprint = digest(JSON.stringify([request.params, input]));
-	const expiresAt = path.startsWith('/ads')
-		? DateTime.fromJSDate(context.now()).plus({ days: AD_KEY_DAYS }).toJSDate()
-		: null;
+	const isAboutAd = path.startsWith('/ads');
+	const expiresAt = isAboutAd ? DateTime.fromJSDate(context.now()).plus({ days: AD_KEY_DAYS }).toJSDate() : null;
 	const thisKey = and(
 		eq(idempotencyKeys.userId, request.user.id),
 		eq(idempotencyKeys.route, route),
@@ -64,7 +64,7 @@ export async function onceOnAccount<Answer>(
 			const answer = await act(await openAccount(context, tx, userId));
 			await tx
 				.update(idempotencyKeys)
-				.set({ answer: answer ?? null })
+				.set({ answer: answer ?? null, adId: isAboutAd ? (answer as Ad | undefined)?.id : null })
 				.where(thisKey);
 			return answer;
 		}
@@ -74,6 +74,9 @@ export async function onceOnAccount<Answer>(
 				'idempotency_conflict',
 				'This Idempotency-Key was used for a different request. Use a new key.',
 			);
+		}
+		if (first.adId && !first.answer) {
+			throw new Refusal('not_found', 'This request made or changed an ad that has since been deleted.');
 		}
 		return first.answer as Answer;
 	});

@@ -51,6 +51,8 @@ export async function readForm(request: FastifyRequest, { field, noun, maxBytes 
 			}
 		}
 	} catch (error) {
+		// Left unread, the rest of the form would block the sender's next request on this connection.
+		request.raw.unpipe().resume();
 		// Only the disk's errors have a system call; the rest come from the form.
 		if (error instanceof Refusal || (error instanceof Error && 'syscall' in error)) {
 			throw error;

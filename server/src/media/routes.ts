@@ -81,5 +81,6 @@ export function mediaRoutes(api: Api, context: Context): void {
 /** Letters and digits of any script, which every file system takes. */
 function fileNameOf(productName: string): string {
 	const words = productName.match(/[\p{L}\p{N}][\p{L}\p{M}\p{N}]*/gu) ?? ['ad'];
-	return [...words.join('-')].slice(0, 60).join('');
+	// At four bytes each, more could pass the 255 bytes that a file's name may have.
+	return [...words.join('-')].slice(0, 50).join('').replace(/-$/, '');
 }

@@ -93,11 +93,11 @@ describe('a real worker', () => {
 		expect(stages).toEqual(['voice', 'render']);
 	});
 
-	test("takes one user's first ad before another's second", async () => {
+	test("takes one user's first ad before the second of another's 50", async () => {
 		const front = await startApp();
 		onTestFinished(front.close);
-		const [busy, newcomer] = [await front.signUp({ plan: 'pro' }), await front.signUp({ plan: 'starter' })];
-		for (let i = 1; i <= 6; i++) {
+		const [busy, newcomer] = [await front.signUp({ credits: [0, 500] }), await front.signUp({ plan: 'starter' })];
+		for (let i = 1; i <= 50; i++) {
 			await busy.order({ productName: `busy ${i}` });
 		}
 		await newcomer.order({ productName: 'newcomer' });

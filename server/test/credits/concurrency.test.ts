@@ -55,6 +55,17 @@ describe('idempotency keys', () => {
 		]);
 	});
 
+	test("a deleted ad's words go with it, and its key still makes no second ad", async () => {
+		const user = await app.signUp({ plan: 'starter' });
+		const fields = { productName: 'Unannounced serum', referenceText: 'Embargoed launch' };
+		const { id } = (await user.order(fields, { key: 'tap' })).body;
+		await user.finish(id);
+		await user.post(`/ads/${id}/scenes/2/regenerate`, undefined, { key: 'tap' });
+		await user.delete(`/ads/${id}`);
+		expect(await app.dumpDatabase()).not.toMatch(/Unannounced|Embargoed/);
+		expect([(await user.order(fields, { key: 'tap' })).status, await user.balance()]).toEqual([404, [90, 0]]);
+	});
+
 	test('a repeated deletion answers as the first did', async () => {
 		const user = await app.signUp({ plan: 'starter' });
 		const { id } = (await user.order()).body;

@@ -1,11 +1,10 @@
 import { existsSync } from 'node:fs';
 import { readdir, readFile, stat } from 'node:fs/promises';
 import { join } from 'node:path';
-import { fileURLToPath } from 'node:url';
-import { execaNode } from 'execa';
 import pg from 'pg';
 import { afterAll, expect, test } from 'vitest';
 import { PASSWORD, tempDir } from '../support/app';
+import { CLI, runScript, STAND_IN_SERVER, startScript } from '../support/processes';
 
 // One story in order, with real processes and their own private PostgreSQL.
 const DATA_DIR = join(await tempDir(), 'a long name, with spaces'.repeat(5));
@@ -13,32 +12,12 @@ const pidFile = join(DATA_DIR, 'postgres/data/postmaster.pid');
 let server, url, token;
 afterAll(() => server.kill());
 
-function run(script, args = []) {
-	const env = {
-		PATH: process.env.PATH,
-		POSTGRES_BIN_DIR: process.env.POSTGRES_BIN_DIR,
-		DATA_DIR,
-		PORT: '0',
-		STAND_IN_STAGE_MS: '0',
-	};
-	return execaNode(fileURLToPath(new URL(script, import.meta.url)), args, {
-		nodeOptions: ['--import', 'tsx'],
-		env,
-		extendEnv: false,
-		ipc: false,
-		all: true,
-		reject: false,
-	});
-}
-
-const adstudio = (...args) => run('../../src/cli/main.ts', args);
+const adstudio = (...args) => runScript(CLI, args, { DATA_DIR });
 
 async function serve() {
-	server = run('../serveWithStandIn.ts');
-	let output = '';
-	server.all.on('data', chunk => (output += chunk));
-	await expect.poll(() => output).toContain('Ready ');
-	url = /Ready (\S+)/.exec(output)[1];
+	const started = startScript(STAND_IN_SERVER, [], { DATA_DIR, STAND_IN_STAGE_MS: '0' });
+	server = started.child;
+	url = await started.url;
 }
 
 async function call(path, body) {

@@ -12,10 +12,11 @@ import { postCredits } from '../../src/credits/wallet';
 import { createLog } from '../../src/log';
 import { startServer } from '../../src/server';
 import { readSettings } from '../../src/settings';
+import { formOf, PASSWORD } from './httpClient';
 import { createStandInEngine } from './standInEngine';
 import { createStandInGateway } from './standInGateway';
 
-export const PASSWORD = 'correct horse';
+export { formOf, PASSWORD };
 export const DAY_MS = 24 * 60 * 60 * 1000;
 
 export function tempDir() {
@@ -34,14 +35,6 @@ export async function newDatabase() {
 
 export function photo(background = 'orange') {
 	return sharp({ create: { width: 64, height: 96, channels: 3, background } });
-}
-
-export function formOf(fields) {
-	const form = new FormData();
-	for (const [name, value] of Object.entries(fields).filter(([, given]) => given !== undefined)) {
-		form.append(name, Buffer.isBuffer(value) ? new File([value], 'upload') : String(value));
-	}
-	return form;
 }
 
 export async function filesUnder(dir) {

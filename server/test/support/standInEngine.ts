@@ -1,5 +1,4 @@
-import { mkdtemp, readFile, rm, writeFile } from 'node:fs/promises';
-import { tmpdir } from 'node:os';
+import { readFile, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import { setTimeout as sleep } from 'node:timers/promises';
 import { STAGE_OF_ERROR } from '@adstudio/contract';
@@ -20,11 +19,15 @@ const ENCODINGS = {
 };
 
 const encoded = {};
-function tinyMedia(name) {
-	return (encoded[name] ??= mkdtemp(join(tmpdir(), 'adstudio-stand-in-')).then(async dir => {
-		await execa('ffmpeg', ['-v', 'error', ...ENCODINGS[name], join(dir, name)]);
-		return readFile(join(dir, name)).finally(() => rm(dir, { recursive: true }));
-	}));
+/** Encoded once for each process, in the folder of the first job that asks. */
+function tinyMedia(name, dir) {
+	const path = join(dir, name);
+	return (encoded[name] ??= execa('ffmpeg', ['-v', 'error', ...ENCODINGS[name], path])
+		.then(() => readFile(path))
+		.catch(error => {
+			delete encoded[name];
+			throw error;
+		}));
 }
 
 function thumbnail(shade) {
@@ -71,11 +74,11 @@ export function createStandInEngine({ beforeStage = obeyProductName(), files = t
 		}
 		async function render(version) {
 			const segments = work.scenes.map(
-				(_, i) => work.cuts[version]?.segments[i] ?? store('segment', 'mp4', () => tinyMedia('silent.mp4')),
+				(_, i) => work.cuts[version]?.segments[i] ?? store('segment', 'mp4', () => tinyMedia('silent.mp4', assets.dir)),
 			);
 			const cut = {
 				segments: await Promise.all(segments),
-				video: await store('video', 'mp4', () => tinyMedia(`${version}.mp4`)),
+				video: await store('video', 'mp4', () => tinyMedia(`${version}.mp4`, assets.dir)),
 				subtitles: await store(
 					'subtitles',
 					'srt',
@@ -100,7 +103,7 @@ export function createStandInEngine({ beforeStage = obeyProductName(), files = t
 		if (voice && !work.voiceover) {
 			await stage('voice', async () => ({
 				voiceover: {
-					asset: await store('voice', 'm4a', () => tinyMedia('voice.m4a')),
+					asset: await store('voice', 'm4a', () => tinyMedia('voice.m4a', assets.dir)),
 					lines: planLines(work.script.lines, work.brief.funnel),
 				},
 			}));
