@@ -151,3 +151,10 @@ export function bathtub(pen: Pen, x: number): void {
 		[x + 128, 1214],
 	]);
 }
+
+/** The foot of a bed that comes in from the left as far as `x`, with a throw over it. */
+export function bedEnd(pen: Pen, x: number): void {
+	slab(pen, x - 400, 1350, 400, 140, 44);
+	slab(pen, x - 330, 1296, 190, 80, 40);
+	slab(pen, x - 6, 1290, 18, SKIRTING_Y - 1266, 9);
+}

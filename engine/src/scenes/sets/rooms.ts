@@ -7,6 +7,7 @@ import { STAGE } from '../zones';
 import {
 	airliner,
 	bathtub,
+	bedEnd,
 	books,
 	dumbbellRack,
 	floorLamp,
@@ -77,11 +78,15 @@ export const ROOMS = {
 		description: 'a bedroom with a tall window',
 		glazing: { width: 960, sill: 1480, arch: 0, columns: 2, bars: [800] },
 		view: 'park',
-		furnish: (pen, random) => potPlant(pen, random, 950, 420),
+		furnish(pen, random) {
+			bedEnd(pen, 190);
+			pendant(pen, 150, 900);
+			potPlant(pen, random, 980, 460);
+		},
 	},
 	bathroom: {
 		description: 'a bright bathroom',
-		glazing: { width: 820, sill: 1400, arch: 410, columns: 2, bars: [] },
+		glazing: { width: 1120, sill: 1515, arch: 300, columns: 6, bars: [830, 1000, 1170, 1340] },
 		view: 'forest',
 		furnish(pen, random) {
 			bathtub(pen, 40);

@@ -6,18 +6,19 @@ import type { Setup } from '../story/setups';
 import { fitText, type TextBlock, type TextLimits, type TextRow, type TextStyle } from '../type';
 import { CAPTION_BOX, CUE_BOX, HEADLINE_BOX } from '../zones';
 import { type Placement, placeProduct, type Region } from './placement';
-import type { Subject } from './subject';
+import { MACRO_ENLARGEMENT, type Subject } from './subject';
 
 const GAP = 22;
 /** A headline with no captions under it may run this much lower. */
 const UNCAPTIONED_EXTRA = { wide: 80, narrow: 210 };
+const MACRO_BLEED = 240;
 const CAPTION_ROW = 100;
-const FRAME_MARGIN = 76;
+const FRAME_MARGIN = 84;
 const PAIRED_WIDTH = 580;
 const RIGHT_LEAST_SIZE = 0.92;
 /** Above the cue a product can be larger, but leaves the lower half of the frame empty. */
 const BESIDE_CUE_LEAST_SIZE = 0.66;
-const LOWEST_BASE = { paired: 1500, hero: 1540, closeUp: 1760, macro: 1900 };
+const LOWEST_BASE = { paired: 1500, hero: 1540, closeUp: 1760, macro: 2350 };
 /** Type goes in a column beside a tall product only if that leaves both of them large. */
 const COLUMN: Box = { ...HEADLINE_BOX, x: 510, width: 450 };
 const COLUMN_LEAST_SIZE = { lead: 44, punch: 88 };
@@ -137,6 +138,12 @@ export function layOut(request: LayoutRequest): Layout {
 		centreX: FRAME.width / 2,
 		gravity: tilt === 0 ? 1 : paired ? 0.3 : 0.5,
 	};
+	if (role === 'macro') {
+		// It runs off the frame, so that it is a different picture from the close-up.
+		const near = { ...subject, maxScale: Math.min(subject.maxScale, MACRO_ENLARGEMENT) };
+		const bleed = { left: -MACRO_BLEED, right: FRAME.width + MACRO_BLEED, gravity: 0.2 };
+		return { ...stacked, product: placeProduct(near, tilt, { ...stage, ...bleed }) };
+	}
 	// A hook's hero has a person on each side.
 	if (role === 'hero' && !request.captioned) {
 		const middle = { left: (FRAME.width - PAIRED_WIDTH) / 2, right: (FRAME.width + PAIRED_WIDTH) / 2 };

@@ -75,8 +75,8 @@ function framePerson(
 	const stepped = (size: number) => Math.floor(size / SIZE_STEP) * SIZE_STEP;
 	if (close) {
 		const size = stepped(clamp((LOWEST_FACE_Y - top) / (head.y - bounds.y), SMALLEST, CLOSEST));
-		// A person alone has more room in front of their face than behind it.
-		const lookRoom = product ? 0 : clamp(-(bounds.x + bounds.width / 2 - head.x) * size, -200, 200);
+		// A person has more room in front of their face than behind it.
+		const lookRoom = clamp(-(bounds.x + bounds.width / 2 - head.x) * size, -200, 200);
 		return { size, anchor: { x: middle + lookRoom - head.x * size, y: Math.max(floor, top - bounds.y * size) } };
 	}
 	const overlap = layout.product?.tilt ? OVERLAP.floating : OVERLAP.standing;

@@ -30,7 +30,7 @@ export interface ShotPlan {
 /** What the product might be put on, best first. */
 function supportsFor(shot: Shot, subject: Subject | null): Support[] {
 	const { product, person, on, set } = shot;
-	if (!subject || !product || !on || person?.framing === 'close') {
+	if (!subject || !product || !on) {
 		return ['none'];
 	}
 	const outdoors = set.kind === 'place' && !isRoom(set.name);

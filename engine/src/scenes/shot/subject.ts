@@ -3,6 +3,8 @@ import type { LabelLine, ProductPhoto } from '../../product/types';
 
 /** Past this, a small photo turns to mush, so it is shown smaller. */
 const MAX_ENLARGEMENT = 4.5;
+/** A shot of texture needs real detail. */
+export const MACRO_ENLARGEMENT = 2.8;
 const SURE_OF_TEXT = 0.8;
 /** Text below this share of the largest is small print, which may run past the safe zone. */
 const SMALL_PRINT = 0.4;

@@ -25,7 +25,7 @@ export interface Typography {
 export type Plinth = 'column' | 'fluted' | 'block';
 export type Material = 'polished' | 'wood' | 'marble' | 'tiles';
 /** How the ad opens and closes. */
-export type Opening = 'shadow' | 'procession' | 'profile' | 'window' | 'world';
+export type Opening = 'shadow' | 'procession' | 'spotlight' | 'window' | 'world';
 export type Cut = 'punch' | 'whip' | 'flare';
 
 /** The choices that make one ad look like itself and no other. */
@@ -120,7 +120,7 @@ const MOODS: Record<Mood, MoodBoard> = {
 /** Who is cast when the brief names no audience. Any other kind of product is for anyone. */
 const USUAL_BUYER: Partial<Record<ProductKind, 'woman'>> = { makeup: 'woman', hair: 'woman', jewellery: 'woman' };
 
-const OPENINGS: readonly Opening[] = ['shadow', 'procession', 'profile', 'window', 'world'];
+const OPENINGS: readonly Opening[] = ['shadow', 'procession', 'spotlight', 'window', 'world'];
 const STRONG_CHROMA = 0.075;
 const DARK_PRODUCT = 0.36;
 const PALE_PRODUCT = 0.68;

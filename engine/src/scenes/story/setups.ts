@@ -1,11 +1,9 @@
 import { itemAt } from '../../lists';
-import { type ActionName, actionLayout, describeAction } from '../figure';
+import { type ActionName, actionLayout, describeAction, type StoryActions } from '../figure';
 import { isRoom, type PlaceName, type SetDesign } from '../sets';
 import { type Colourway, COLOURWAYS } from '../sets/palettes';
 import type { WallDesign } from '../sets/wall';
 import { type Direction, type Opening, rotated, wallTones } from './direction';
-
-import type { Story } from './habits';
 
 export interface Setup {
 	set: SetDesign;
@@ -60,19 +58,17 @@ const whole = (action: ActionName) => ({ action, framing: 'whole' }) as const;
 const close = (action: ActionName) => ({ action, framing: 'close' }) as const;
 
 /** Every moment that an ad can show, as this direction stages it. */
-export function setupsOf(direction: Direction, actions: Story) {
+export function setupsOf(direction: Direction, actions: StoryActions) {
 	const { main, second, highKey, secondHighKey, world, surfaces, windows, leaves, turn } = direction;
-	const [ritual] = actions.becomes;
-	const stays = actions.becomes.slice(1).filter(action => !describeAction(action).travels);
-	const other = (position: number) => nth(stays.length > 0 ? stays : actions.becomes, position + turn);
-	// Walking says little about who someone is, so the product's own habit speaks for them then.
-	const vague = ['walk', 'stride'].includes(ritual) && actions.becomes[1] === actions.habit.action;
-	const signature = vague || CROWDED.includes(ritual) ? actions.becomes[1] : ritual;
-	const heading = actions.becomes.find(action => describeAction(action).travels) ?? 'stride';
-	const { habit } = actions;
-	// A close shot needs a hand and a prop, or real effort: a bust that only walks looks like a mannequin.
-	const busy = [...actions.becomes, habit.action].filter(action => action === 'run' || !describeAction(action).travels);
-	const compact = busy.find(action => suitsCloseShot(direction, action)) ?? ritual;
+	const { ritual, becomes } = actions;
+	const roomy = becomes.filter(action => !CROWDED.includes(action));
+	const signature =
+		roomy.find(action => action === becomes[0] || !describeAction(action).travels) ?? roomy[0] ?? ritual;
+	const heading = becomes.find(action => describeAction(action).travels) ?? 'stride';
+	const others = becomes.filter(action => action !== ritual && action !== heading);
+	const other = (position: number) => nth(others.length > 0 ? others : becomes, position);
+	const closeUps = actions.closeUps.filter(action => suitsCloseShot(direction, action));
+	const nearby = (position: number) => nth(closeUps.length > 0 ? closeUps : actions.closeUps, position);
 
 	function lens(position: number, colourway: Colourway): SetDesign {
 		return { kind: 'lens', name: nth(world.views, position + turn), colourway };
@@ -83,9 +79,8 @@ export function setupsOf(direction: Direction, actions: Story) {
 		// A room is dark, so it takes neither a pale-only colour nor the product's own, in which that would be lost.
 		const wanted = position % 2 && !secondHighKey ? second : main;
 		const colourway = wanted.paleOnly ? COLOURWAYS.terracotta : wanted;
-		const home = action === habit.action ? habit.room : undefined;
-		const name =
-			home ?? suitable[0] ?? (describeAction(action).setting === 'indoors' ? 'bedroom' : itemAt(world.places, 0));
+		const { room, setting } = describeAction(action);
+		const name = room ?? suitable[0] ?? (setting === 'indoors' ? 'bedroom' : itemAt(world.places, 0));
 		return { kind: 'place', name, sky: nth(direction.skies, position), colourway };
 	}
 	function living(position: number, action: ActionName): Pick<Setup, 'set' | 'person'> {
@@ -102,24 +97,27 @@ export function setupsOf(direction: Direction, actions: Story) {
 		return wall(colourway, pale, { light: nth(windows, position), floor: true, ...design });
 	}
 
-	const closeOrWhole = needsFloor(direction, compact) ? whole(compact) : close(compact);
 	const studio = studioOf(direction);
-	const profile: Setup = { set: wall(main, highKey, { light: 'disc' }), person: closeOrWhole, product: 'paired' };
+	const spotlight: Setup = {
+		set: wall(main, highKey, { light: 'disc' }),
+		person: whole(signature),
+		product: 'paired',
+	};
 	const marches = ritual === 'run';
 	const openings: Record<Opening, Setup> = {
 		shadow: { set: studio, person: whole(signature), product: 'paired' },
 		procession: marches
 			? { set: studio, person: { action: ritual, framing: 'procession' }, product: 'hero' }
-			: { ...profile, person: whole(signature) },
-		profile,
+			: { set: sunlit(3, main, highKey, { leaves }), person: whole(signature), product: 'paired', on: 'ledge' },
+		spotlight,
 		window: { set: sunlit(4, main, highKey, { leaves }), person: whole(signature), product: 'paired', on: 'corner' },
 		world: { ...living(0, signature), product: 'paired', on: 'ledge' },
 	};
 	const hook = openings[direction.opening];
 	return {
 		hook,
-		today: { set: cold(true), person: whole(actions.today), product: null },
-		todayClose: { set: cold(false), person: close(actions.today), product: null },
+		today: { set: cold(true), person: whole(actions.today[0]), product: null },
+		todayClose: { set: cold(false), person: close(nth(actions.today, 1)), product: null },
 		arrival: {
 			set: sunlit(0, second, secondHighKey, { leaves }),
 			person: whole(actions.turn),
@@ -133,9 +131,9 @@ export function setupsOf(direction: Direction, actions: Story) {
 			product: 'hero',
 			on: 'ledge',
 		},
-		wonder: { set: lens(0, second), person: closeOrWhole, product: 'paired' },
+		wonder: { set: lens(0, second), person: close(nearby(0)), product: null },
 		world: { ...living(0, ritual), product: null },
-		worldClose: { set: place(0, compact), person: close(compact), product: null },
+		worldClose: { set: place(0, nearby(1)), person: close(nearby(1)), product: null },
 		elsewhere: { ...living(1, other(0)), product: 'paired', on: 'ledge', swapped: true },
 		further: { ...living(2, heading), product: 'paired', on: 'ledge' },
 		stillLife: {
@@ -157,16 +155,16 @@ export function setupsOf(direction: Direction, actions: Story) {
 			product: 'macro',
 			swapped: true,
 		},
-		portrait: { set: lens(0, main), person: whole(habit.action), product: 'paired', on: 'corner', swapped: true },
+		portrait: { set: lens(0, main), person: whole(other(2)), product: 'paired', on: 'corner', swapped: true },
 		threshold: { set: sunlit(1, main, false), person: whole(heading), product: 'paired', on: 'corner' },
 		farewell: { ...living(3, other(1)), product: 'paired', on: 'ledge', swapped: true },
 		arrived: { ...living(1, ritual), product: CROWDED.includes(ritual) ? null : 'paired', on: 'ledge' },
-		resolve: { set: lens(1, main), person: closeOrWhole, product: 'paired', swapped: true },
+		resolve: { set: lens(1, main), person: close(nearby(2)), product: null },
 		offer: { set: place(2, heading), person: null, product: 'hero', on: 'ledge' },
 		homecoming: { ...living(direction.opening === 'world' ? 2 : 0, signature), product: 'paired', on: 'ledge' },
 		call: {
 			set: sunlit(2, second, secondHighKey, { leaves }),
-			person: whole(other(0)),
+			person: whole(other(3)),
 			product: 'paired',
 			on: 'corner',
 			swapped: true,

@@ -1,12 +1,14 @@
 import { type BeatName, SCENE_SECONDS } from '@adstudio/contract';
 import { itemAt } from '../../lists';
+import { seededRandom } from '../../random';
 import type { Script } from '../../script/types';
 
-import { subjectOf } from '../shot/subject';
+import { actionsFor, type StoryActions } from '../figure';
+import { MACRO_ENLARGEMENT, subjectOf } from '../shot/subject';
 import type { SceneInput } from '../types';
 import { cutIntoSpans, type Span } from './cuts';
 import { directAd, type Direction } from './direction';
-import { type Story, storyOf } from './habits';
+
 import { isCloseUp, type Moment, nth, type Setup, setupsOf } from './setups';
 
 export interface Shot extends Span, Setup {
@@ -19,14 +21,15 @@ const RETAKE_SECONDS = 0.9;
 
 /** A product that cannot be shown this large, in pixels, would be lost in a close-up. */
 const SMALLEST_CLOSE_UP = 760;
+const SMALLEST_MACRO = 1200;
 
 /** The moments of each beat, in order. A beat with more shots than moments starts again. */
 const MOMENTS: Record<BeatName, Moment[]> = {
 	'Scroll-Stop': ['hook', 'reveal'],
 	Identify: ['today', 'todayClose'],
-	'Open-Loop': ['arrival', 'wonder', 'detail'],
+	'Open-Loop': ['arrival', 'wonder', 'call'],
 	'Vision Reframe': ['world', 'worldClose', 'elsewhere', 'further', 'resolve'],
-	'Trust Stack': ['portrait', 'detail', 'further', 'wonder'],
+	'Trust Stack': ['detail', 'portrait', 'further', 'wonder'],
 	Urgency: ['threshold', 'farewell', 'arrived', 'resolve', 'portrait'],
 	'Hard Identity CTA': ['homecoming', 'call', 'elsewhere'],
 };
@@ -54,21 +57,26 @@ function momentOf(span: Span, spans: Span[], { script }: SceneInput): Moment {
 }
 
 /** Fits a setup to the photo: with none the person stands in, and a small one gets no close-up. */
-function adapted(setup: Setup, span: Span, { product }: SceneInput, story: Story): Setup {
+function adapted(setup: Setup, span: Span, { product }: SceneInput, story: StoryActions): Setup {
 	if (!product.photo) {
 		const action = setup.person?.action ?? nth(story.becomes, span.order);
 		const framing = setup.person?.framing === 'close' ? 'close' : 'whole';
 		return { ...setup, product: null, person: { action, framing } };
 	}
 	const { width, height, maxScale } = subjectOf(product.photo);
-	const lost = isCloseUp(setup) && Math.max(width, height) * maxScale < SMALLEST_CLOSE_UP;
+	const longSide = Math.max(width, height);
+	if (setup.product === 'macro' && longSide * MACRO_ENLARGEMENT < SMALLEST_MACRO) {
+		return { ...setup, product: 'hero', on: 'podium' };
+	}
+	const lost = isCloseUp(setup) && longSide * maxScale < SMALLEST_CLOSE_UP;
 	return lost ? { ...setup, product: 'hero', on: 'ledge' } : setup;
 }
 
 /** The shots that show in one scene, in order. Their times are the ad's, and may pass the scene's edges. */
 export function sceneShots(input: SceneInput): Shot[] {
 	const [from, to] = [(input.index - 1) * SCENE_SECONDS, input.index * SCENE_SECONDS];
-	const story = storyOf(input);
+	const { productName, seed } = input.brief;
+	const story = actionsFor(input.script, productName, seededRandom('actions', productName, seed));
 	const spans = cutIntoSpans(input.script.lines, input.lines);
 	return spans.flatMap(span => {
 		const shown = Math.min(to, span.endSec) - Math.max(from, span.startSec);
