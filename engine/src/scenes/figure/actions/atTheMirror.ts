@@ -48,17 +48,6 @@ function inRobe(person: Person): Person {
 	};
 }
 
-function belt({ camera, figure, phase }: Moment): Shape[] {
-	const [x, y] = camera.see(figure.spine(19).origin);
-	const knot: Spot = [x + 11.5 * (figure.size.girth + figure.size.belly), y];
-	return [
-		line(2.2, knot),
-		...[5, 9].map(out =>
-			line(1.1, ...bend(knot, [knot[0] + out, y - 3], [knot[0] + out + wave(phase), y - 34 + out * 2])),
-		),
-	];
-}
-
 const LIFTING = { ...PINCH, flex: 44 };
 const holdingBox = (up: number) => arm([20, up, 18], { ...CUPPED, fingers: [1, 0, 0.3], elbow: [0.5, -1, 0] });
 const atEar = (up: number) =>
@@ -128,7 +117,6 @@ export const AT_THE_MIRROR = {
 			[0.62, { chest: [5, 2, 0], head: [0, 0, 0], rightArm: wristAt(34, 110, LIFTING) }],
 		),
 		props: moment => [
-			...belt(moment),
 			...counter(30, 84, BASIN_TOP),
 			frameOf(OVER_BASIN),
 			slab(50, BASIN_TOP, 74, BASIN_TOP + 8, 3.5),
@@ -142,7 +130,6 @@ export const AT_THE_MIRROR = {
 		phrase: 'wrapped in a robe, with a steaming mug',
 		setting: 'indoors',
 		dressed: inRobe,
-		props: moment => [...belt(moment), ...DRINKS.mug.props(moment)],
 	},
 	robeWithTowels: {
 		...IN_PROFILE,
@@ -155,16 +142,14 @@ export const AT_THE_MIRROR = {
 			[0, { head: [12, 0, 0], rightArm: ahead(24, 100, CUPPED) }],
 			[0.5, { head: [-9, 0, 0], chest: [-3, 2, 0], rightArm: ahead(30, 110, CUPPED) }],
 		),
-		props: moment => [
-			...belt(moment),
-			...place(
+		props: moment =>
+			place(
 				[
 					...[0, 1, 2].map(i => slab(-12 + i, i * 4.6, 12 - i, i * 4.6 + 4.2, 2)),
 					...place(TOILETRIES, [-3, 13.4], { scale: 0.85 }),
 				],
 				[moment.right[0] + 1, moment.right[1] - 1],
 			),
-		],
 	},
 	holdDryer: {
 		...IN_PROFILE,
@@ -178,7 +163,6 @@ export const AT_THE_MIRROR = {
 			[0.5, { head: [-6, 0, 0], chest: [-3, 2, 0], rightArm: ahead(46, 146) }],
 		),
 		props: moment => [
-			...belt(moment),
 			...place(DRYER, moment.right, { angle: 22 + 5 * wave(moment.phase, 1, 0.25), scale: 0.9 }),
 			line(0.4, ...bend([moment.right[0] + 3, moment.right[1] - 7], [44 + 2 * wave(moment.phase), 96], [36, 0])),
 		],

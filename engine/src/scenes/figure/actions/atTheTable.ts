@@ -13,7 +13,7 @@ import { ahead, AT_EASE, CUPPED, GRIP, IN_PROFILE, PALM_DOWN, PINCH, SEATED, wri
 const KITCHEN = { ...IN_PROFILE, setting: 'indoors', room: 'kitchen' } as const;
 const WORKTOP = 92;
 const TO_MOUTH: Partial<Arm> = { ...PINCH, roll: -75, flex: 26 };
-const spoonDip = track([0.05, 0], [0.45, 0], [0.75, 50]);
+const spoonDip = track([0.05, 0], [0.45, 0], [0.75, 100]);
 const chopping = track([0, 1], [0.4, 0], [0.55, 0]);
 
 /** The bowl is held in one hand, and the other goes between it and the lips, stopping `gap` short of them. */
@@ -22,7 +22,14 @@ function fromBowl(gap: number) {
 		{ ...AT_EASE, leftArm: ahead(20, 88, CUPPED) },
 		[0.05, { head: [0, 0, 0], rightArm: wristAt(17 + gap, 145, TO_MOUTH) }],
 		[0.42, { head: [-7, 0, 0], chest: [-2, 2, 0], rightArm: wristAt(21 + gap, 143, TO_MOUTH) }],
-		[0.75, { head: [17, 0, 0], chest: [3, 2, 0], rightArm: wristAt(27 + gap, 126, { ...TO_MOUTH, roll: 30 }) }],
+		[
+			0.75,
+			{
+				head: [17, 0, 0],
+				chest: [3, 2, 0],
+				rightArm: wristAt(28 + gap * 0.3, 124 + gap * 0.4, { ...TO_MOUTH, roll: 30 }),
+			},
+		],
 	);
 }
 
@@ -81,14 +88,14 @@ export const AT_THE_TABLE = {
 			{ ...SEATED, hips: [4, 0, 0], leftArm: wristAt(22, 68, PALM_DOWN) },
 			[0.05, { chest: [9, 0, 0], head: [2, 0, 0], rightArm: wristAt(38, 105, TO_MOUTH) }],
 			[0.42, { chest: [4, 0, 0], head: [-8, 0, 0], rightArm: wristAt(40, 103, TO_MOUTH) }],
-			[0.75, { chest: [14, 0, 0], head: [22, 0, 0], rightArm: wristAt(50, 92, { ...TO_MOUTH, roll: 30 }) }],
+			[0.75, { chest: [14, 0, 0], head: [22, 0, 0], rightArm: wristAt(46, 95, { ...TO_MOUTH, roll: 30 }) }],
 		),
 		props: ({ right, phase }) => [
 			...KITCHEN_CHAIR,
 			...table(28, 84, DESK_TOP),
 			...place(BOWL, [54, DESK_TOP]),
 			...place(MUG, [73, DESK_TOP]),
-			...place(SPOON, [right[0] - 1, right[1] + 1.5], { angle: spoonDip(phase) * 1.5 }),
+			...place(SPOON, [right[0] - 1, right[1] + 1.5], { angle: spoonDip(phase) }),
 		],
 		backdrop: ({ phase }) => place(steam(phase, 2), [73, DESK_TOP + 12], { scale: 0.6 }),
 	},

@@ -91,9 +91,7 @@ export const DRESSING = {
 	shoulderBag: {
 		...STROLLING,
 		phrase: 'setting off with a bag on the shoulder',
-		motion: layered(STROLL.motion, phase => ({
-			rightArm: ahead(30 + 2 * wave(phase, 2), 186, { ...GRIP, roll: -70, flex: 50 }),
-		})),
+		motion: STROLL.motion,
 		props: ({ camera, figure, phase }) =>
 			place(TOTE, camera.see(figure.spine(50).origin), { angle: -15 + 3 * wave(phase, 2, 0.3) }),
 	},

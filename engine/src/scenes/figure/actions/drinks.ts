@@ -60,7 +60,7 @@ const jugTip = track([0, -44], [0.6, -58]);
 export const DRINKS = {
 	drink: {
 		phrase: 'sipping from a bottle',
-		...sipping({ vessel: place(BOTTLE, [0, -13]), grip: [-1, -14], tip: 88, lean: 24 }),
+		...sipping({ vessel: place(BOTTLE, [0, -13]), grip: [-1, -12.5], tip: 88, lean: 24 }),
 	},
 	sipCan: {
 		phrase: 'sipping from a can',

@@ -36,7 +36,7 @@ export const HOUSEHOLD = {
 		),
 		props: ({ left, right, phase }) => [
 			...place([...CANDLE, ...place(flame(phase), [0, 11])], [left[0], left[1] - 1]),
-			...place([line(0.35, [0, 0], [15, 0])], right, { angle: -30 + 22 * wave(phase, 1, 0.47) }),
+			...place([line(0.35, [0, 0], [15, 0])], right, { angle: -16 + 16 * wave(phase, 1, 0.47) }),
 		],
 		backdrop: ({ left, phase }) => place(rays(phase, 7), [left[0], left[1] + 14]),
 	},

@@ -6,7 +6,7 @@ import { music } from '../props/things';
 import { headphones } from '../props/worn';
 import { place } from '../shapes';
 import { cos, shift, sin, type Vec } from '../space';
-import { ALWAYS, BRACED, HANGING, IN_POCKET, ON_HIP, OPEN, SEATED, STANDING } from './poses';
+import { ALWAYS, HANGING, IN_POCKET, OPEN, SEATED, STANDING } from './poses';
 
 const raised = (out: number, up: number) => arm([out, up, 2], { ...OPEN, palm: [-0.3, 0, 1], elbow: [1, -0.6, -0.3] });
 

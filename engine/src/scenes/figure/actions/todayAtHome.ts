@@ -4,7 +4,7 @@ import { arm, keyed, layered, leg, type Motion, pinned, planted, type Pose } fro
 import { sittingPet } from '../props/animals';
 import { child, CHILD_SCALE } from '../props/companions';
 import { ARMCHAIR, ARMCHAIR_ARM, bed, FRIDGE, SOFA, SOFA_CUSHIONS, table, wallClock } from '../props/furniture';
-import { ALARM_CLOCK, BROOM, HANDBAG, hungGarment, hungSideways, LAUNDRY, PHONE } from '../props/things';
+import { ALARM_CLOCK, BRIEFCASE, BROOM, HANDBAG, hungGarment, hungSideways, LAUNDRY, PHONE } from '../props/things';
 import { wristwatch } from '../props/worn';
 import { arc, blob, line, place, slab } from '../shapes';
 import { add } from '../space';
@@ -80,7 +80,7 @@ const TUGGING = keyed(
 	],
 );
 
-const WATCH_UP = { roll: 80, flex: 30, curl: 0.5 };
+const WATCH_UP = { roll: 80, flex: 40, curl: 0.7 };
 
 export const TODAY_AT_HOME = {
 	bedSlump: {
@@ -186,11 +186,11 @@ export const TODAY_AT_HOME = {
 		...TODAY,
 		phrase: 'checking the time, and then the clock',
 		motion: keyed(
-			{ ...AT_EASE, rightArm: AT_EASE.leftArm, leftArm: ahead(52, 118, WATCH_UP), head: [24, 0, 0], chest: [4, 2, 0] },
+			{ ...AT_EASE, rightArm: AT_EASE.leftArm, leftArm: ahead(50, 134, WATCH_UP), head: [24, 0, 0], chest: [4, 2, 0] },
 			[0, {}],
 			[0.36, { head: [27, 0, 0] }],
-			[0.54, { head: [-20, 0, 0], chest: [-3, 2, 0], leftArm: ahead(38, 104, WATCH_UP) }],
-			[0.8, { head: [-17, 0, 0], chest: [-2, 2, 0], leftArm: ahead(34, 100, WATCH_UP) }],
+			[0.54, { head: [-20, 0, 0], chest: [-3, 2, 0], leftArm: ahead(42, 120, WATCH_UP) }],
+			[0.8, { head: [-17, 0, 0], chest: [-2, 2, 0], leftArm: ahead(38, 116, WATCH_UP) }],
 		),
 		props: wristwatch,
 		backdrop: ({ phase }) => wallClock([58, 176], phase * 360),
@@ -206,7 +206,11 @@ export const TODAY_AT_HOME = {
 			leftArm: wristAt(34, 106, CUPPED),
 			rightArm: wristAt(35 + 3 * wave(phase, 4), 131 + 3 * wave(phase, 2), { ...PINCH, flex: 70, elbow: [0.6, 0, -1] }),
 		}),
-		props: ({ left, phase }) => place(HANDBAG, [left[0] + 1, left[1] + 29], { angle: 2 * wave(phase, 4), scale: 0.85 }),
+		props: ({ left, phase, person }) =>
+			place(person.gender === 'woman' ? HANDBAG : BRIEFCASE, [left[0] + 1, left[1] + 29], {
+				angle: 2 * wave(phase, 4),
+				scale: 0.85,
+			}),
 	},
 	fridgeStare: {
 		...TODAY,

@@ -6,7 +6,7 @@ import { BARBELL, DUMBBELL, GLOVE } from '../props/things';
 import { backpack, inLineWithHand } from '../props/worn';
 import { between, line, place, polygon, slab } from '../shapes';
 import { add, cos, sin } from '../space';
-import { ALWAYS, BRACED, FIST, HANGING, ON_HIP, OPEN, STANDING } from './poses';
+import { ALWAYS, BRACED, FIST, HANGING, OPEN, STANDING } from './poses';
 
 const MAT = [slab(-80, 0, 80, 1.4)];
 

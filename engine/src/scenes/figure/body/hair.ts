@@ -14,7 +14,7 @@ const LOCK_JOINTS = steps(1 / 7, 1, 6);
 
 /** Cut back at the front, so that the profile shows. */
 // prettier-ignore
-const HOOD = refine([[-12, 7, 6, -8], [-7, 9, 7, -9.6], [-1, 10, 8, -13], [5, 10, 9.4, -15.4], [9, 9.4, 12, -14], [12, 8.2, 12.4, -10.6], [15, 5.6, 7.6, -5.6], [16.6, 1, 2, 0]]);
+const HOOD = refine([[-15, 8, 6, -10], [-10, 9.6, 8, -11.4], [-4, 10, 8.4, -13.4], [3, 10, 9.2, -15], [8, 9.6, 11.4, -15.8], [12, 8.4, 11.6, -14.6], [15, 6, 8, -9], [17, 1, 2.4, -2]]);
 /** The height of each turn, how far back it sits, and half its length. */
 // prettier-ignore
 const TURBAN = [[6.6, 1, 7.4], [9.4, 2.2, 8.2], [13.6, 4.6, 7.6], [16, 6.4, 6.4], [19.6, 9.6, 3]] as const;
@@ -146,7 +146,7 @@ const STYLES: Record<Hair, (figure: Figure) => Solid[]> = {
 			tube([at(head, 0, up + half * 0.42, half - back), at(head, 0, up - half * 0.42, -half - back)], [4, 4]),
 		),
 	],
-	hood: ({ head, spine }) => [loft(head, HOOD), tube([at(head, 0, -3, -5), at(spine(50), 0, 0, -4.4)], [7.4, 6.4])],
+	hood: ({ head, spine }) => [loft(head, HOOD), tube([at(head, 0, -3, -5), at(spine(50), 0, 1, -5)], [9.6, 8.2])],
 };
 
 export function hairSolids(figure: Figure): Solid[] {
