@@ -42,3 +42,8 @@ export function grow(box: Box, frame: Size, across = 0, down = across): Box {
 	const width = Math.min(frame.width, Math.ceil(box.x + box.width + across)) - x;
 	return { x, y, width, height: Math.min(frame.height, Math.ceil(box.y + box.height + down)) - y };
 }
+
+/** About the origin, clockwise on screen. */
+export function turn({ x, y }: Point, angle: number): Point {
+	return { x: x * Math.cos(angle) - y * Math.sin(angle), y: x * Math.sin(angle) + y * Math.cos(angle) };
+}

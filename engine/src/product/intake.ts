@@ -11,6 +11,7 @@ export interface CleanPhoto {
 
 /** A product that spans half of the photo still fills a 1080x1920 close-up with its own pixels. */
 const LONGEST_SIDE = 2560;
+export const PHOTO_JPEG = { quality: 95, chromaSubsampling: '4:4:4' };
 const EXTENSIONS: Record<string, CleanPhoto['extension']> = { jpg: 'jpg', png: 'png', apng: 'png' };
 
 // Progressive JPEGs and interlaced PNGs are decoded whole, so memory is capped by decoding one at a time.
@@ -56,7 +57,7 @@ function encode(bytes: Buffer, extension: CleanPhoto['extension']): Promise<Buff
 		fit: 'inside',
 		withoutEnlargement: true,
 	});
-	return (extension === 'png' ? photo.png() : photo.jpeg({ quality: 95, chromaSubsampling: '4:4:4' })).toBuffer();
+	return (extension === 'png' ? photo.png() : photo.jpeg(PHOTO_JPEG)).toBuffer();
 }
 
 async function isInvisible(png: Buffer): Promise<boolean> {

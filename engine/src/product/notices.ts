@@ -12,6 +12,7 @@ const CAUSES: Record<Doubt, [cause: string, fix: string]> = {
 	crowded: ['Other things share the photo with the product', 'A photo of the product alone works best.'],
 	cutOff: ['The product runs off the edge of the photo', 'A photo with space all round it works best.'],
 	covered: ['Something seems to cover part of the product', 'A photo of it standing free, with no hand, works best.'],
+	filledLoop: ['The background shows through the product and is too like it to be removed', PLAIN_BACKDROP],
 	noModel: ['The cut-out model could not be loaded', 'A PNG with a transparent background needs no model.'],
 };
 

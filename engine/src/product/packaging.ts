@@ -16,40 +16,48 @@ const HARD_GOODS = anyOf(`shoe sneaker trainer loafer boot sandal slipper hat ba
 	camera phone lamp clock mug cup bowl vase teapot kettle pan knife blender toy plush(?:ie)? mat dumbbell notebook pen
 	chair pillow cushion`);
 
+/** Goods that the backdrop shows through. */
+const LOOP_GOODS = anyOf('collar bracelet bangle anklet necklace ring hoop belt headband');
+
 interface Guess {
 	contents: RegExp;
 	packaging: string;
 	fits(shape: Shape): boolean;
 }
 
-const isTall = ({ form, tallness }: Shape) => form === 'straight' && tallness > 1.4;
-const isSquat = ({ form, tallness }: Shape) => form === 'straight' && tallness <= 1.4;
+const isCylinder = ({ form, isRound }: Shape) => form === 'straight' && isRound;
+const isTall = ({ tallness }: Shape) => tallness > 1.4;
+const isSlim = ({ tallness }: Shape) => tallness > 1.8;
 
-/** The usual pack of some contents, where the outline agrees. The first that fits is taken. */
+/** The usual pack of some contents, where the outline rules out the others. The first that fits is taken. */
 const GUESSES: Guess[] = [
-	{ contents: anyOf('lipstick lip_balm mascara'), packaging: 'tube', fits: () => true },
-	{ contents: anyOf('beer ipa lager ale stout cider soda cola seltzer energy_drink'), packaging: 'can', fits: isTall },
+	{ contents: anyOf('lipstick lip_balm mascara'), packaging: 'tube', fits: isSlim },
+	{
+		contents: anyOf('beer ipa lager ale stout cider soda cola seltzer energy_drink cold_brew'),
+		packaging: 'can',
+		fits: shape => isCylinder(shape) && isTall(shape),
+	},
 	{
 		contents: anyOf('milk juice \\p{L}*gh?urt broth'),
 		packaging: 'carton',
-		fits: shape => isTall(shape) && shape.tallness > 1.8,
+		fits: shape => shape.form === 'straight' && !shape.isRound && isSlim(shape),
 	},
 	{
 		contents: anyOf('nut chip crisp granola coffee jerky treat snack'),
 		packaging: 'pouch',
-		fits: ({ form }) => form === 'straight',
+		fits: ({ form }) => form === 'crumpled',
 	},
-	{
-		contents: anyOf('powder creatine superfood supplement probiotic \\p{L}*gh?urt ice_cream'),
-		packaging: 'tub',
-		fits: ({ form }) => form === 'straight',
-	},
+	{ contents: anyOf('powder creatine superfood ice_cream'), packaging: 'tub', fits: isCylinder },
 	{
 		contents: anyOf('lotion cream cleanser moisturi[sz]er gel sunscreen toothpaste'),
 		packaging: 'tube',
 		fits: ({ form }) => form === 'tapered',
 	},
-	{ contents: anyOf('candle cream balm scrub jam honey butter'), packaging: 'jar', fits: isSquat },
+	{
+		contents: anyOf('candle cream scrub jam honey'),
+		packaging: 'jar',
+		fits: shape => isCylinder(shape) && !isTall(shape),
+	},
 ];
 
 /** The pack that the creator names, or nothing. */
@@ -65,14 +73,18 @@ export function packagingSeen(words: Words, labelText: string, shape: Shape | nu
 	return packagingNamed(words) || (isBare ? UNPACKAGED : (guess?.packaging ?? packagingOfShape(shape, labelText)));
 }
 
+export function isLoopGoods(words: Words): boolean {
+	return LOOP_GOODS.test(words.productName);
+}
+
 export function isSoftGoods(words: Words): boolean {
 	return SOFT_GOODS.test(words.productName);
 }
 
-/** Only a thing with a label is taken for a pack. */
+/** Only a slim thing with a label is taken for a pack. */
 function packagingOfShape(shape: Shape | null, labelText: string): string {
-	if (!shape || !labelText || shape.form === 'irregular') {
+	if (!shape || !labelText || !isSlim(shape)) {
 		return UNKNOWN;
 	}
-	return { necked: 'bottle', tapered: 'tube', straight: isTall(shape) ? 'tall pack' : 'wide pack' }[shape.form];
+	return shape.form === 'necked' ? 'bottle' : shape.form === 'tapered' ? 'tube' : UNKNOWN;
 }

@@ -1,6 +1,7 @@
 import { converter } from 'culori';
 import sharp, { type Region, type Sharp } from 'sharp';
 import { type Box, clamp, lerp, type Size } from '../geometry';
+import { itemAt } from '../lists';
 
 /** Pixels in rows, three bytes each. */
 export interface Picture extends Size {
@@ -50,4 +51,16 @@ export function oklchOf([red, green, blue]: Rgb): { lightness: number; chroma: n
 
 export function colourDistance(a: Rgb, b: Rgb): number {
 	return Math.sqrt((a[0] - b[0]) ** 2 + (a[1] - b[1]) ** 2 + (a[2] - b[2]) ** 2);
+}
+
+export function medianOf(values: number[]): number {
+	return itemAt(
+		values.toSorted((a, b) => a - b),
+		Math.floor(values.length / 2),
+	);
+}
+
+export function medianColour(colours: Rgb[]): Rgb {
+	const middle = (channel: 0 | 1 | 2) => Math.round(medianOf(colours.map(colour => colour[channel])));
+	return [middle(0), middle(1), middle(2)];
 }

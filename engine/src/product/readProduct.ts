@@ -4,18 +4,22 @@ import { newAssetName } from '../assetName';
 import type { Box } from '../geometry';
 import type { AdBrief } from '../script/types';
 import type { EngineSettings } from '../settings';
-import { enclose, grow, placeIn, wholeOf } from './boxes';
+import { boundsOf, enclose, grow, placeIn, wholeOf } from './boxes';
 import { readColours } from './colours';
 import { cutOut, type Finding } from './cutout/cutOut';
+import type { Doubt } from './cutout/doubts';
 import { type Matte, silhouetteOf } from './cutout/matte';
+import { hasFilledOpening } from './cutout/openings';
 import { matteFromAlpha } from './cutout/ownAlpha';
+import { straighten } from './cutout/straighten';
 import { boxOfCells, cellsOf, covers, type Patch } from './field';
+import { PHOTO_JPEG } from './intake';
 import { isOn, losesText } from './label/onProduct';
-import { readLabel } from './label/readLabel';
+import { readLabel, type TextLine } from './label/readLabel';
 import { openCutoutModels } from './models';
 import { photoNotices } from './notices';
-import { isSoftGoods, packagingNamed, packagingSeen } from './packaging';
-import { type Picture, type Rgb, sampleColour, toPicture } from './picture';
+import { isLoopGoods, isSoftGoods, packagingNamed, packagingSeen } from './packaging';
+import { type Picture, type Rgb, sampleColour, toPicture, toSharp } from './picture';
 import { shapeOf } from './shape';
 import type { Cutout, ProductReading } from './types';
 import { coloursNamed } from './words';
@@ -40,26 +44,57 @@ export async function readProduct({ brief, dir, settings }: ReadingRequest): Pro
 	const path = join(dir, brief.photo);
 	const picture = await toPicture(sharp(path).flatten({ background: 'white' }));
 	const finding = await findProduct(path, picture, settings);
-	const { subject, matte, margin } = finding;
+	const { subject, matte, margin, paths } = finding;
 	const silhouette = matte && { mask: silhouetteOf(matte), area: matte.box };
 
 	const lines = await readLabel(picture, labelArea(finding, picture));
-	const doubt = finding.doubt ?? (silhouette && margin && losesText(lines, silhouette, margin) ? 'labelLost' : null);
+	const doubt = finding.doubt ?? (silhouette && laterDoubt(silhouette, finding, lines, picture, brief));
 	const product = doubt ? margin : silhouette;
-	const label = lines
-		.filter(line => !product || isOn(line, product))
-		.map(({ text, confidence, box }) => ({ text, confidence, box }));
+	const label = lines.filter(line => !product || isOn(line, product));
 	const labelText = [...new Set(label.map(line => line.text))].join(' / ');
 
-	const shape = silhouette && !doubt ? shapeOf(silhouette.mask) : null;
-	const cutout = matte && shape && (await saveCutout(matte, dir, shape.balances && !isSoftGoods(brief)));
+	const trusted = doubt ? null : matte;
+	const soft = isSoftGoods(brief);
+	const upright = trusted && paths && !soft ? await straighten(picture, trusted, paths) : null;
+	const shown = upright?.matte ?? trusted;
+	const shape = shown && shapeOf(silhouetteOf(shown));
+	const { width, height } = upright?.picture ?? picture;
 	return {
 		...readColours(productPixels(picture, subject, silhouette)),
 		packaging: packagingSeen(brief, labelText, shape),
 		labelText,
-		photo: { asset: brief.photo, width: picture.width, height: picture.height, subject, cutout, label },
+		photo: {
+			asset: upright ? await savePhoto(upright.picture, dir) : brief.photo,
+			width,
+			height,
+			subject: upright?.matte.box ?? subject,
+			cutout: shown && shape && (await saveCutout(shown, dir, shape.balances && !soft)),
+			label: label.map(({ text, confidence, box, corners }) => ({
+				text,
+				confidence,
+				box: upright ? grow(boundsOf(corners.map(upright.move)), upright.picture) : box,
+			})),
+		},
 		notices: photoNotices(subject, doubt),
 	};
+}
+
+/** The checks of a model's cut-out that need the label or the product's name. */
+function laterDoubt(
+	silhouette: Patch,
+	{ margin }: Finding,
+	lines: TextLine[],
+	picture: Picture,
+	brief: AdBrief,
+): Doubt | null {
+	if (!margin) {
+		return null;
+	}
+	if (losesText(lines, silhouette, margin)) {
+		return 'labelLost';
+	}
+	// Clearing it by colour would also take a black buckle on a black backdrop.
+	return isLoopGoods(brief) && hasFilledOpening(silhouette, picture) ? 'filledLoop' : null;
 }
 
 async function findProduct(path: string, picture: Picture, settings: EngineSettings): Promise<Finding> {
@@ -91,6 +126,12 @@ function productPixels(picture: Picture, subject: Box, silhouette: Patch | null)
 		)
 		.filter(point => !silhouette || covers(silhouette, point))
 		.map(({ x, y }) => sampleColour(picture, x, y));
+}
+
+async function savePhoto(picture: Picture, dir: string): Promise<string> {
+	const asset = newAssetName('upright', 'jpg');
+	await toSharp(picture).jpeg(PHOTO_JPEG).toFile(join(dir, asset));
+	return asset;
 }
 
 async function saveCutout({ box, rgba }: Matte, dir: string, standsUpright: boolean): Promise<Cutout> {

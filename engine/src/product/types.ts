@@ -20,6 +20,7 @@ export interface Cutout extends ImageAsset {
 	standsUpright: boolean;
 }
 
+/** The brief's photo or, where the product leaned, a copy that is turned so that it stands. */
 export interface ProductPhoto extends ImageAsset {
 	/** The best guess of where the product is, with or without a cut-out. */
 	subject: Box;

@@ -118,7 +118,7 @@ describe('the outline', () => {
 	const cut = (isProduct, isMasked) => {
 		const picture = pictureOf(size, (x, y) => (isProduct(x + 0.5, y + 0.5) ? [200, 20, 20] : [20, 200, 20]));
 		const logits = logitsOf({ width: 60, height: 60 }, (x, y) => isMasked(x * 4 + 2, y * 4 + 2));
-		return cutAlong(traceOutline(logits, picture, wholeOf(size)).rings, picture);
+		return cutAlong({ ...traceOutline(logits, picture, wholeOf(size)), openings: [] }, picture);
 	};
 	const disc = (centre, radius) => (x, y) => Math.hypot(x - centre, y - 120) < radius;
 

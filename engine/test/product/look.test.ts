@@ -36,6 +36,19 @@ describe('colours', () => {
 		expect(readColours(pixels).colorway).toEqual(['white']);
 	});
 
+	it.each([
+		['cool light on white', '#f2f2f2', '#9db2c6', ['white']],
+		['gloss on black', '#222222', '#606060', ['black']],
+		['shade on red', '#d22030', '#7d1018', ['red']],
+		['shade on beige', '#c2ad8a', '#75684f', ['beige']],
+		['blue print on white', '#f2f2f2', '#1f66d6', ['white', 'blue']],
+		['orange print on cream', '#f7ecd0', '#f58220', ['cream', 'orange']],
+		['white print on grey', '#999999', '#fafafa', ['grey', 'white']],
+	])('names only the paint for %s', (_, most, some, colorway) => {
+		const pixels = [most, most, some].map(hex => [...Buffer.from(hex.slice(1), 'hex')]);
+		expect(readColours(pixels).colorway).toEqual(colorway);
+	});
+
 	it('takes colours from words, but not flavours or parts of words', () => {
 		expect(coloursNamed(named('Blood Orange Juice', 'Tired? Gray and rose-gold, by Mr Blacks'))).toEqual([
 			'grey',
@@ -58,16 +71,30 @@ describe('packaging', () => {
 		expect(packagingNamed(named('Thing', reference))).toBe(packaging);
 	});
 
-	it('tells a can from a bottle of the same drink by its outline', () => {
-		const bottle = shape(60, 200, (x, y) => y > 70 || box(20, 0, 40, 71)(x, y));
-		expect(
-			packagingSeen(
-				named('Hazy IPA'),
-				'HAZY',
-				shape(60, 110, () => true),
-			),
-		).toBe('can');
-		expect(packagingSeen(named('Hazy IPA'), 'HAZY', bottle)).toBe('bottle');
+	const can = shape(120, 240, (x, y) => Math.abs(x - 59.5) < 60 - Math.max(0, 12 - y, y - 225));
+	const bottle = shape(60, 200, (x, y) => y > 70 || box(20, 0, 40, 71)(x, y));
+	const carton = shape(80, 220, (x, y) => y > 30 || box(8, 0, 72, 31)(x, y));
+	const pouch = shape(120, 180, (x, y) => x < 110 + 10 * Math.sin(y / 12));
+	const block = shape(120, 180, () => true);
+
+	it.each([
+		['Hazy IPA', 'can', can],
+		['Hazy IPA', 'bottle', bottle],
+		['Cold Brew Coffee', 'can', can],
+		['Apple Juice', 'carton', carton],
+		['Ground Coffee', 'pouch', pouch],
+	])('sees %s in a %s by its outline', (name, packaging, outline) => {
+		expect(packagingSeen(named(name), 'LABEL', outline)).toBe(packaging);
+	});
+
+	it.each([
+		['Black Coffee', can],
+		['Apple Juice', can],
+		['Granola', block],
+		['Protein Powder', pouch],
+		['Pale Ale', block],
+	])('does not guess the usual pack of %s when the outline is another', (name, outline) => {
+		expect(packagingSeen(named(name), 'LABEL', outline)).toBe('as pictured');
 	});
 
 	it('gives shoes no pack', () => {

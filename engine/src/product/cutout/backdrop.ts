@@ -1,7 +1,6 @@
 import type { Box } from '../../geometry';
-import { itemAt } from '../../lists';
 import { wholeOf } from '../boxes';
-import { colourDistance, type Picture, type Rgb, sampleColour, toPicture, toSharp } from '../picture';
+import { colourDistance, medianColour, type Picture, type Rgb, sampleColour, toPicture, toSharp } from '../picture';
 
 /** The photo as the models see it. */
 export interface Stage {
@@ -35,11 +34,6 @@ function plainBorder(photo: Picture): Rgb | null {
 		sampleColour(photo, 0, share * height),
 		sampleColour(photo, width, share * height),
 	]);
-	const middle = (channel: 0 | 1 | 2) =>
-		itemAt(
-			colours.map(colour => Math.round(colour[channel])).sort((a, b) => a - b),
-			colours.length / 2,
-		);
-	const median: Rgb = [middle(0), middle(1), middle(2)];
+	const median = medianColour(colours);
 	return colours.filter(colour => colourDistance(colour, median) < 5).length > 0.65 * colours.length ? median : null;
 }

@@ -6,7 +6,8 @@ import { type Picture, viewOf } from '../picture';
 import { type Stage, stagePhoto } from './backdrop';
 import { chooseSegments, proposeSegments, thingsAround } from './choose';
 import { type Doubt, doubtAbout } from './doubts';
-import { cutAlong, type Matte } from './matte';
+import { cutAlong, type Matte, type Paths, silhouetteOf } from './matte';
+import { findOpenings } from './openings';
 import { traceOutline } from './outline';
 import { MAX_PIECES, refineMask, unionOf } from './refine';
 import { findSaliency, salientBox } from './saliency';
@@ -19,6 +20,8 @@ export interface Finding {
 	doubt: Doubt | null;
 	/** What might be part of the product though the matte leaves it out. */
 	margin?: Patch;
+	/** What the matte was cut along. */
+	paths?: Paths;
 }
 
 /** DINOv2 says where to look, and Segment Anything outlines what is there. */
@@ -39,12 +42,15 @@ export async function cutOut(models: CutoutModels, photo: Picture): Promise<Find
 	}
 	const area = inPhoto(crop);
 	const outline = found && traceOutline(found.logits, photo, area);
-	const matte = outline && cutAlong(outline.rings, photo);
-	if (!found || !outline || !matte) {
+	const solid = outline && cutAlong({ rings: outline.rings, openings: [] }, photo);
+	if (!found || !outline || !solid) {
 		return { subject: guess, matte: null, doubt: 'unclear' };
 	}
 
 	const { logits, segments } = found;
+	const openings = findOpenings({ mask: logits, area }, { mask: silhouetteOf(solid), area: solid.box }, photo);
+	const paths = { rings: outline.rings, openings };
+	const matte = (openings.length > 0 && cutAlong(paths, photo)) || solid;
 	const patch = placeIn(
 		wholeOf(MASK_GRID),
 		crop,
@@ -64,7 +70,7 @@ export async function cutOut(models: CutoutModels, photo: Picture): Promise<Find
 		.slice(0, MAX_PIECES)
 		.flatMap(piece => hullOf(MASK_GRID, piece));
 	const mask = unionOf([maskOf(MASK_GRID, hulls), ...thingsAround(logits, segments).map(thing => thing.logits)]);
-	return { subject: doubt ? enclose(matte.box, guess) : matte.box, matte, doubt, margin: { mask, area } };
+	return { subject: doubt ? enclose(matte.box, guess) : matte.box, matte, doubt, margin: { mask, area }, paths };
 }
 
 /** The subject with some backdrop round it, and not so narrow that stretching it to a square would mislead. */

@@ -19,7 +19,7 @@ import { MAX_PIECES, piecesOf } from './refine';
 import { stabilityOf } from './segmenter';
 
 /** Why a cut-out is not used. */
-export type Doubt = 'unclear' | 'crowded' | 'cutOff' | 'covered' | 'labelLost' | 'noModel';
+export type Doubt = 'unclear' | 'crowded' | 'cutOff' | 'covered' | 'labelLost' | 'filledLoop' | 'noModel';
 
 /** A mask and what is known round it, all on one grid. */
 export interface Evidence {

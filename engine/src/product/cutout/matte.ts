@@ -11,15 +11,21 @@ export interface Matte {
 	rgba: Uint8Array;
 }
 
+/** The product lies inside `rings` and outside `openings`. */
+export interface Paths {
+	rings: Ring[];
+	openings: Ring[];
+}
+
 const OPAQUE = 255;
 
 /** The photo's own pixels inside the outline. Only the see-through rim is recoloured, from the pixels within it. */
-export function cutAlong(rings: Ring[], picture: Picture): Matte | null {
-	const box = grow(boundsOf(rings.flat()), picture);
+export function cutAlong(paths: Paths, picture: Picture): Matte | null {
+	const box = grow(boundsOf(paths.rings.flat()), picture);
 	if (!(box.width > 0 && box.height > 0)) {
 		return null;
 	}
-	const alpha = fill(rings, box);
+	const alpha = fill(paths, box);
 	const rgba = new Uint8Array(box.width * box.height * 4);
 	const colourAt = (x: number, y: number) => pixelOf(picture, (box.y + y) * picture.width + box.x + x);
 	const steps = [-1, 0, 1].flatMap(across => [-1, 0, 1].map(down => ({ across, down })));
@@ -46,14 +52,20 @@ function isOpaque(alpha: Field, x: number, y: number): boolean {
 	return x >= 0 && y >= 0 && x < alpha.width && y < alpha.height && valueAt(alpha, x, y) === OPAQUE;
 }
 
-function fill(rings: Ring[], box: Box): Field {
+function fill({ rings, openings }: Paths, box: Box): Field {
 	const context = createCanvas(box.width, box.height).getContext('2d');
 	context.translate(-box.x, -box.y);
-	for (const ring of rings) {
-		ring.forEach(({ x, y }, position) => (position === 0 ? context.moveTo(x, y) : context.lineTo(x, y)));
-		context.closePath();
-	}
-	context.fill('nonzero');
+	const paint = (shape: Ring[]) => {
+		context.beginPath();
+		for (const ring of shape) {
+			ring.forEach(({ x, y }, position) => (position === 0 ? context.moveTo(x, y) : context.lineTo(x, y)));
+			context.closePath();
+		}
+		context.fill('nonzero');
+	};
+	paint(rings);
+	context.globalCompositeOperation = 'destination-out';
+	paint(openings);
 	const { data } = context.getImageData(0, 0, box.width, box.height);
 	return fieldOf(box, pixel => data[pixel * 4 + 3] ?? 0);
 }

@@ -28,19 +28,25 @@ const BEND_COST = 0.03;
 
 /** The outline of a mask whose grid was stretched over `crop`. */
 export function traceOutline(logits: Field, picture: Picture, crop: Box): Outline {
-	const across = crop.width / logits.width;
-	const down = crop.height / logits.height;
-	const cell = Math.max(1, across, down);
-	const { coordinates } = contours()
-		.size([logits.width, logits.height])
-		.contour([...logits.values], 0);
-	const snapped = coordinates.flat().map(positions => {
-		const ring = positions.map(([x = 0, y = 0]) => ({ x: crop.x + x * across, y: crop.y + y * down }));
-		return snap(smooth(evenlySpaced(ring, Math.max(0.6, cell / 3)), 2), picture, cell);
-	});
+	const cell = Math.max(1, crop.width / logits.width, crop.height / logits.height);
+	const snapped = ringsOf(logits, crop).map(ring =>
+		snap(smooth(evenlySpaced(ring, Math.max(0.6, cell / 3)), 2), picture, cell),
+	);
 	const strengths = snapped.flatMap(({ strength }) => strength);
 	const support = strengths.filter(strength => strength > VISIBLE_EDGE).length / Math.max(1, strengths.length);
 	return { rings: snapped.map(({ ring }) => ring), support };
+}
+
+/** The paths along which a field that was stretched over `area` crosses zero. */
+export function ringsOf({ width, height, values }: Field, area: Box): Ring[] {
+	const { coordinates } = contours()
+		.size([width, height])
+		.contour([...values], 0);
+	const inArea = ([x = 0, y = 0]: number[]) => ({
+		x: area.x + x * (area.width / width),
+		y: area.y + y * (area.height / height),
+	});
+	return coordinates.flat().map(positions => positions.map(inArea));
 }
 
 function snap(ring: Ring, picture: Picture, cell: number): { ring: Ring; strength: number[] } {

@@ -1,5 +1,5 @@
 import { type Box, clamp, type Size } from '../../geometry';
-import { boundsOf, centreOf, type Point } from '../boxes';
+import { boundsOf, centreOf, type Point, turn } from '../boxes';
 import { cellCentre, mapField, meanOver, regionsOf } from '../field';
 import { pixelTensor, run } from '../networks/tensors';
 import { type Picture, viewOf } from '../picture';
@@ -35,11 +35,13 @@ export function placeOn({ centre, angle }: Strip, along: number, across: number)
 	return { x: centre.x + x, y: centre.y + y };
 }
 
-export function boxOfStrip(strip: Strip): Box {
+export function cornersOf(strip: Strip): Point[] {
 	const ends = [-0.5, 0.5];
-	return boundsOf(
-		ends.flatMap(along => ends.map(across => placeOn(strip, along * strip.width, across * strip.height))),
-	);
+	return ends.flatMap(along => ends.map(across => placeOn(strip, along * strip.width, across * strip.height)));
+}
+
+export function boxOfStrip(strip: Strip): Box {
+	return boundsOf(cornersOf(strip));
 }
 
 /** The finder marks only the core of a line, so the strip is grown again by PaddleOCR's rule. */
@@ -62,8 +64,4 @@ function mainAxis(points: Point[]): number {
 	const shared = mean(({ x, y }) => (x - centre.x) * (y - centre.y));
 	const excess = mean(({ x, y }) => (x - centre.x) ** 2 - (y - centre.y) ** 2);
 	return Math.atan2(2 * shared, excess) / 2;
-}
-
-function turn({ x, y }: Point, angle: number): Point {
-	return { x: x * Math.cos(angle) - y * Math.sin(angle), y: x * Math.sin(angle) + y * Math.cos(angle) };
 }

@@ -3,7 +3,7 @@ import { grow, type Point } from '../boxes';
 import { type Output, pixelTensor, run } from '../networks/tensors';
 import { type Picture, sampleColour, viewOf } from '../picture';
 import type { LabelLine } from '../types';
-import { boxOfStrip, findText, placeOn, type Strip } from './findText';
+import { boxOfStrip, cornersOf, findText, placeOn, type Strip } from './findText';
 import { openPaddle, type Paddle, PADDLE_PLANES } from './paddle';
 
 type Reading = Pick<LabelLine, 'text' | 'confidence'>;
@@ -11,6 +11,7 @@ type Reading = Pick<LabelLine, 'text' | 'confidence'>;
 export interface TextLine extends LabelLine {
 	/** Points along the middle of the letters. */
 	spine: Point[];
+	corners: Point[];
 }
 
 const SPINE_POINTS = 9;
@@ -32,7 +33,12 @@ export async function readLabel(picture: Picture, area: Box): Promise<TextLine[]
 			reading = reversed.confidence > reading.confidence ? reversed : reading;
 		}
 		if (reading.confidence >= MIN_CONFIDENCE && /[\p{L}\p{N}].*[\p{L}\p{N}]/u.test(reading.text)) {
-			lines.push({ ...reading, box: grow(boxOfStrip(strip), picture), spine: spineOf(strip) });
+			lines.push({
+				...reading,
+				box: grow(boxOfStrip(strip), picture),
+				spine: spineOf(strip),
+				corners: cornersOf(strip),
+			});
 		}
 	}
 	return lines.sort((a, b) => a.box.y - b.box.y);
