@@ -25,7 +25,7 @@ function tinyMedia(name, dir) {
 	return (encoded[name] ??= execa('ffmpeg', ['-v', 'error', ...ENCODINGS[name], path])
 		.then(() => readFile(path))
 		.catch(error => {
-			delete encoded[name];
+			encoded[name] = undefined;
 			throw error;
 		}));
 }
