@@ -1,6 +1,5 @@
 export { ACTION_NAMES, type ActionFacts, type ActionName, describeAction } from './actions';
 export { castPerson } from './cast';
 export { actionLayout, figureDraw } from './picture';
-export { RITUAL_ACTIONS, type RitualActions } from './rituals';
 export type { ActionLayout, FigureLook, Framing, Person, Point } from './types';
 export { actionsFor, type StoryActions } from './story';

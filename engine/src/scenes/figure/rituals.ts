@@ -3,7 +3,7 @@ import type { ActionName } from './actions';
 
 export type Choices = readonly [ActionName, ...ActionName[]];
 
-export interface RitualActions {
+interface Life {
 	today: ActionName;
 	/** Other sides of the same moment. */
 	alsoToday: Choices;
@@ -16,7 +16,7 @@ export interface RitualActions {
 
 /** Any product may get any ritual, so none of these actions swallows or applies anything. */
 // prettier-ignore
-export const RITUAL_ACTIONS: Record<Ritual, RitualActions> = {
+export const LIVES: Record<Ritual, Life> = {
 	earlyRiser: { today: 'bedSlump', alsoToday: ['bedScroll', 'checkTime'], turn: 'laceUp', becomes: ['walk', 'laceUp', 'run'], closeUp: 'takePhoto' },
 	runner: { today: 'sofaScroll', alsoToday: ['standScroll', 'bedSlump'], turn: 'laceUp', becomes: ['run', 'laceUp', 'armsUp'], closeUp: 'run' },
 	lifter: { today: 'sofaScroll', alsoToday: ['standScroll', 'checkTime'], turn: 'laceUp', becomes: ['press', 'curl', 'curlInProfile'], closeUp: 'curlInProfile' },

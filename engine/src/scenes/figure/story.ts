@@ -2,7 +2,7 @@ import { itemAt } from '../../lists';
 import type { Random } from '../../random';
 import type { Script } from '../../script/types';
 import { type ActionName, ACTIONS } from './actions';
-import { type Choices, RITUAL_ACTIONS } from './rituals';
+import { type Choices, LIVES } from './rituals';
 import { useOf } from './uses';
 
 export interface StoryActions {
@@ -25,8 +25,7 @@ export function actionsFor(
 	random: Random,
 ): StoryActions {
 	// An operator's model may choose any ritual, but no child is seen near alcohol.
-	const life =
-		RITUAL_ACTIONS[script.kind === 'alcohol' && script.buyer.ritual === 'parent' ? 'host' : script.buyer.ritual];
+	const life = LIVES[script.kind === 'alcohol' && script.buyer.ritual === 'parent' ? 'host' : script.buyer.ritual];
 	const use = useOf(script, productName);
 	// Alcohol, supplements and medicines are never seen to be taken, even when the name passes for a drink or a snack.
 	const restricted = script.notices.some(({ code }) => code === 'restricted_product');

@@ -6,7 +6,7 @@ import { SHOE, SUN_HAT } from '../props/belongings';
 import { table } from '../props/furniture';
 import { hungGarment } from '../props/things';
 import { onHead } from '../props/worn';
-import { arc, bend, line, place, polygon, slab, type Spot } from '../shapes';
+import { arc, bend, blob, line, place, polygon, slab, type Spot } from '../shapes';
 import { add, sin, steps } from '../space';
 import type { Person } from '../types';
 import { ahead, AT_EASE, CUPPED, GRIP, IN_PROFILE, PINCH, STANDING, wristAt } from './poses';
@@ -20,10 +20,14 @@ function onStool(foot: Leg): Leg {
 	return { ...foot, at: add(foot.at, [0, STOOL, 0]) };
 }
 
+/** Cut back at the front, so that the profile shows. */
+// prettier-ignore
+const HOOD = [blob([13, 7], [12.5, 10], [6, 16.5], [-5, 16.5], [-12, 11], [-18, 2], [-13, -5], [-11, -13], [-2, -20], [5, -13], [7, -4], [8, 5])];
+
 function hooded(person: Person): Person {
 	return {
 		...person,
-		hair: 'hood',
+		hair: 'crop',
 		out: { top: 'hoodie', bottom: person.gender === 'man' ? 'joggers' : 'leggings', shoes: 'trainer' },
 	};
 }
@@ -58,16 +62,18 @@ export const DRESSING = {
 		...IN_PROFILE,
 		phrase: 'pulling a hood up',
 		dressed: hooded,
+		props: moment => onHead(moment, HOOD),
 		motion: keyed(
 			AT_EASE,
-			[0, { head: [12, 0, 0], chest: [3, 2, 0], rightArm: atBrow(23, 6) }],
-			[0.5, { head: [-6, 0, 0], chest: [-2, 2, 0], rightArm: atBrow(24, 4) }],
+			[0, { head: [12, 0, 0], chest: [3, 2, 0], rightArm: atBrow(23, 2) }],
+			[0.5, { head: [-6, 0, 0], chest: [-2, 2, 0], rightArm: atBrow(24, 1) }],
 		),
 	},
 	hoodWalk: {
 		phrase: 'walking out with the hood up',
 		...STROLLING,
 		dressed: hooded,
+		props: moment => onHead(moment, HOOD),
 		motion: layered(STROLL.motion, () => ({ leftArm: AT_EASE.leftArm })),
 	},
 	jacketOn: {

@@ -64,7 +64,7 @@ export const DRINKS = {
 	},
 	sipCan: {
 		phrase: 'sipping from a can',
-		...sipping({ vessel: place(CAN, [2, -8.6], { scale: 1.1 }), grip: [0, -10], tip: 74, lean: 22 }),
+		...sipping({ vessel: place(CAN, [-0.6, -8.6], { scale: 1.1 }), grip: [-2, -9], tip: 74, lean: 22 }),
 	},
 	sipMug: {
 		phrase: 'sipping from a steaming mug',
@@ -99,7 +99,7 @@ export const DRINKS = {
 		...IN_PROFILE,
 		phrase: 'filling a glass from a jug',
 		motion: keyed(
-			{ ...AT_EASE, leftArm: wristAt(40, 115) },
+			{ ...AT_EASE, leftArm: wristAt(36, 115) },
 			[0, { chest: [2, 2, 0], head: [16, 0, 0], rightArm: wristAt(25, 146) }],
 			[0.6, { chest: [1, 2, 0], head: [11, 0, 0], rightArm: wristAt(26, 150) }],
 		),

@@ -160,7 +160,7 @@ function trimSolids(figure: Figure, top: TopGarment): Solid[] {
 			]),
 		);
 	}
-	if (top.hood && figure.person.hair !== 'hood') {
+	if (top.hood) {
 		// Kept small and high, as a cowl at the nape: lower down it reads as a backpack.
 		const nape = spine(SPINE);
 		const bounce = wind * Math.sin(flutter);

@@ -5,16 +5,13 @@ import { add, at, cos, type Frame, saturate, sin, steps, times, unit, type Vec }
 import type { Hair } from '../types';
 import { SKULL } from './anatomy';
 import type { Figure } from './flesh';
-import { loft, refine, type Solid, tube } from './solids';
+import { loft, type Solid, tube } from './solids';
 
 /** Drawn once, so that every strand keeps its place from frame to frame. */
 const random = seededRandom('hair');
 const STRANDS = steps(0, 1, 139).map(() => ({ a: random.next(), b: random.next(), c: random.next() }));
 const LOCK_JOINTS = steps(1 / 7, 1, 6);
 
-/** Cut back at the front, so that the profile shows. */
-// prettier-ignore
-const HOOD = refine([[-15, 8, 6, -10], [-10, 9.6, 8, -11.4], [-4, 10, 8.4, -13.4], [3, 10, 9.2, -15], [8, 9.6, 11.4, -15.8], [12, 8.4, 11.6, -14.6], [15, 6, 8, -9], [17, 1, 2.4, -2]]);
 /** The height of each turn, how far back it sits, and half its length. */
 // prettier-ignore
 const TURBAN = [[6.6, 1, 7.4], [9.4, 2.2, 8.2], [13.6, 4.6, 7.6], [16, 6.4, 6.4], [19.6, 9.6, 3]] as const;
@@ -146,7 +143,6 @@ const STYLES: Record<Hair, (figure: Figure) => Solid[]> = {
 			tube([at(head, 0, up + half * 0.42, half - back), at(head, 0, up - half * 0.42, -half - back)], [4, 4]),
 		),
 	],
-	hood: ({ head, spine }) => [loft(head, HOOD), tube([at(head, 0, -3, -5), at(spine(50), 0, 1, -5)], [9.6, 8.2])],
 };
 
 export function hairSolids(figure: Figure): Solid[] {
