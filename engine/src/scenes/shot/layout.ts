@@ -128,7 +128,7 @@ export function layOut(request: LayoutRequest): Layout {
 		return stacked;
 	}
 	const paired = role === 'paired';
-	// A close-up keeps the whole label clear of TikTok's controls. Elsewhere the name is enough, and the product larger.
+	// A close-up keeps the main label clear of TikTok's controls. Elsewhere the name is enough, and the product larger.
 	const subject = role === 'closeUp' ? request.subject : { ...request.subject, label: request.subject.name };
 	const stage: Region = {
 		left: FRAME_MARGIN,
@@ -142,7 +142,10 @@ export function layOut(request: LayoutRequest): Layout {
 		// It runs off the frame, so that it is a different picture from the close-up.
 		const near = { ...subject, maxScale: Math.min(subject.maxScale, MACRO_ENLARGEMENT) };
 		const bleed = { left: -MACRO_BLEED, right: FRAME.width + MACRO_BLEED, gravity: 0.2 };
-		return { ...stacked, product: placeProduct(near, tilt, { ...stage, ...bleed }) };
+		const cropped = placeProduct(near, tilt, { ...stage, ...bleed });
+		// Pushed to one side by the rail, it would only look cut off.
+		const centred = Math.abs(cropped.box.x + cropped.box.width / 2 - stage.centreX) < MACRO_BLEED / 2;
+		return { ...stacked, product: centred ? cropped : placeProduct(near, tilt, stage) };
 	}
 	// A hook's hero has a person on each side.
 	if (role === 'hero' && !request.captioned) {

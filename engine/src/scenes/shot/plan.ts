@@ -52,7 +52,7 @@ function layOutShot(
 ): Layout {
 	const { lettering, cue, subject, support } = plan;
 	const productLeft = shot.direction.productLeft !== Boolean(shot.swapped);
-	// A tilt costs a wide product more of its size, and a print or a close-up looks best nearly straight.
+	// A tilt costs a wide product more of its size, and a print or a crop looks best nearly straight.
 	const slim = subject && !subject.border && subject.height > subject.width * 1.3;
 	const lean = (slim && !isCloseUp(shot) ? TILT : TILT / 2) * (productLeft ? -1 : 1);
 	const bookend = isBookend(shot, input);
@@ -64,7 +64,7 @@ function layOutShot(
 		subject,
 		role: shot.product,
 		productLeft,
-		tilt: support === 'none' || support === 'hover' ? lean : 0,
+		tilt: (support === 'none' || support === 'hover') && shot.product !== 'closeUp' ? lean : 0,
 		captioned: !bookend,
 		trails: lettering.some(({ after }) => after.words.length > 0),
 		cued: cue !== null,

@@ -6,8 +6,8 @@ const MAX_ENLARGEMENT = 4.5;
 /** A shot of texture needs real detail. */
 export const MACRO_ENLARGEMENT = 2.8;
 const SURE_OF_TEXT = 0.8;
-/** Text below this share of the largest is small print, which may run past the safe zone. */
-const SMALL_PRINT = 0.4;
+/** The label's other lines may run past the safe zone, or a tall label could never be shown large. */
+const MAIN_LINES = 2;
 /** The room left round the product in a print, and the print's white border, as shares of the product's long side. */
 const PRINT_MARGIN = 0.1;
 const PRINT_BORDER = 0.03;
@@ -50,13 +50,13 @@ function labelIn(photo: ProductPhoto, product: Box, convert: (box: Box) => Box):
 		Math.abs(x + width / 2 - product.x - product.width / 2) < product.width / 2 &&
 		Math.abs(y + height / 2 - product.y - product.height / 2) < product.height / 2;
 	const sure = photo.label.filter(line => line.confidence >= SURE_OF_TEXT && holds(line.box));
-	const letterSize = ({ box }: LabelLine) => Math.min(box.width, box.height);
-	const lines = sure.filter(line => letterSize(line) >= Math.max(...sure.map(letterSize)) * SMALL_PRINT);
+	const area = ({ box }: LabelLine) => box.width * box.height;
+	const lines = sure.toSorted((a, b) => area(b) - area(a)).slice(0, MAIN_LINES);
 	const middle = grown(product, -product.width * 0.3, -product.height * 0.3);
 	const boxes = lines.length > 0 ? lines.map(line => line.box) : [middle];
 	// With no text to keep in view, all but the top of the product may run below the safe zone.
 	const crown = { ...grown(product, -product.width * 0.44), y: product.y, height: product.height * 0.35 };
-	const name = lines.length > 0 ? boxes.reduce((a, b) => (b.width * b.height > a.width * a.height ? b : a)) : crown;
+	const name = lines[0]?.box ?? crown;
 	return { label: convert(within(enclosing(boxes), product)), name: convert(within(name, product)) };
 }
 

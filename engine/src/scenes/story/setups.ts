@@ -9,7 +9,7 @@ export interface Setup {
 	set: SetDesign;
 	/** `procession` puts their shadow on both sides of the product. */
 	person: { action: ActionName; framing: 'whole' | 'close' | 'procession' } | null;
-	/** `paired` shares the frame with the person, `hero` has the middle, `closeUp` shows its whole label, `macro` goes closer. */
+	/** `paired` shares the frame with the person, `hero` has the middle, `closeUp` shows its label, `macro` goes closer. */
 	product: 'paired' | 'hero' | 'closeUp' | 'macro' | null;
 	/** What a product that can stand should stand on. Without it, the product floats. */
 	on?: 'ledge' | 'corner' | 'podium';

@@ -27,9 +27,9 @@ const SMALLEST_MACRO = 1200;
 const MOMENTS: Record<BeatName, Moment[]> = {
 	'Scroll-Stop': ['hook', 'reveal'],
 	Identify: ['today', 'todayClose'],
-	'Open-Loop': ['arrival', 'wonder', 'call'],
+	'Open-Loop': ['arrival', 'wonder', 'threshold'],
 	'Vision Reframe': ['world', 'worldClose', 'elsewhere', 'further', 'resolve'],
-	'Trust Stack': ['detail', 'portrait', 'further', 'wonder'],
+	'Trust Stack': ['detail', 'further', 'wonder'],
 	Urgency: ['threshold', 'farewell', 'arrived', 'resolve', 'portrait'],
 	'Hard Identity CTA': ['homecoming', 'call', 'elsewhere'],
 };
@@ -37,17 +37,21 @@ const MOMENTS: Record<BeatName, Moment[]> = {
 /** The shots of the three click triggers. The product has them to itself, so the cue lands on no one. */
 const TRIGGER_MOMENTS: Moment[] = ['reveal', 'stillLife', 'offer'];
 
-function opensTrigger({ lines, half }: Span, script: Script): boolean {
-	return half !== 'second' && lines.some(line => itemAt(script.lines, line).roles.includes('trigger'));
+/** The rest of a long trigger line names the product, so it shows it too. */
+const AFTER_TRIGGER_MOMENTS: Moment[] = ['call', 'portrait', 'call'];
+
+function hasTrigger({ lines }: Span, script: Script): boolean {
+	return lines.some(line => itemAt(script.lines, line).roles.includes('trigger'));
 }
 
 function momentOf(span: Span, spans: Span[], { script }: SceneInput): Moment {
 	if (span === spans.at(-1) || span.lines.some(line => itemAt(script.lines, line).roles.includes('loopBack'))) {
 		return 'loop';
 	}
-	const triggers = spans.filter(other => opensTrigger(other, script));
+	const triggers = spans.filter(other => hasTrigger(other, script));
 	if (triggers.includes(span)) {
-		return nth(TRIGGER_MOMENTS, triggers.indexOf(span));
+		const earlier = triggers.filter(other => other.half !== 'second' && other.startSec <= span.startSec).length - 1;
+		return nth(span.half === 'second' ? AFTER_TRIGGER_MOMENTS : TRIGGER_MOMENTS, earlier);
 	}
 	const rest = spans.filter(other => other.beat === span.beat && !triggers.includes(other));
 	// The label needs time to be read, so the close-up takes the longest shot of its beat.
