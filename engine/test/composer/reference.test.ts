@@ -18,6 +18,8 @@ describe('reading a reference', () => {
 		['Target audience: students aged 18-24', ["It's made for students."]],
 		['20% off, this week only', ["It's 20% off, this week only."]],
 		['Boxy fit, 45-hour burn time', ["We're talking a 45-hour burn time and a boxy fit."]],
+		['Fits a 15" laptop', ['It fits a 15-inch laptop.']],
+		['Not waterproof, for indoor use', ["It's for indoor use."]],
 		['Now $18, was $24', ["It was $24, and now it's $18.", "It's now $18."]],
 	])('says "%s" in good grammar', (reference, lines) => {
 		expect(read(reference)).toEqual(lines);

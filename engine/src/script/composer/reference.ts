@@ -31,7 +31,7 @@ const AIMED_AT =
 const AGE_RANGE =
 	/,?\s*(?:aged? |ages |in their |over |under )?\d\d(?:s|\s?(?:-|–|to|and)\s?\d\ds?|\+)?(?: years? old| year olds)?/gi;
 const FRAGMENT_EDGE =
-	/^(?:or|but|so|because|to|of|than|which|that|when|if)\b|\b(?:the|an?|and|or|for|with|to|of|is|are|in|on|by|very)$/i;
+	/^(?:not|or|but|so|because|to|of|than|which|that|when|if)\b|\b(?:the|an?|and|or|for|with|to|of|is|are|in|on|by|very)$/i;
 const FOREIGN =
 	/\b(?:und|mit|für|aus|der|das|ist|avec|pour le|pour les|les|des|est|une|para|con|los|las|una|del|della|och|för|het|een|voor|não|uma)\b/i;
 
@@ -45,10 +45,10 @@ export interface Reference {
 
 /** Lowers a capital that is there only because the clause began a sentence, or was shouted. */
 function uncapitalise(text: string): string {
-	const isShouted = /\p{Lu}{4}.* \p{Lu}{3}/u.test(text) && !/\p{Ll}/u.test(text);
+	const isShouted = /\p{Lu}{4}.* \p{Lu}{2}/u.test(text) && !/\p{Ll}/u.test(text);
 	const isTitled = /^\p{Lu}\p{Ll}+ \p{Lu}/u.test(text);
 	if (isShouted) {
-		return text.toLowerCase();
+		return text.replace(/\S+/g, word => (/\d|^X*[SML]$/.test(word) ? word : word.toLowerCase()));
 	}
 	return isTitled ? text : text.replace(/^\p{Lu}(?=\p{Ll}| )/u, letter => letter.toLowerCase());
 }
@@ -80,10 +80,10 @@ function clausesOf(sentence: string): string[] {
 }
 
 function tidyClause(clause: string): string {
-	return uncapitalise(withoutPictures(clause))
+	return uncapitalise(withoutPictures(clause.replace(/(?<=\d)["”]/g, '-inch')))
 		.replace(REQUEST, '')
 		.replace(/^(?:and|plus|also|with) /i, '')
-		.replace(/^our /i, 'the ')
+		.replace(/^our /i, 'this ')
 		.replace(/\bw\/ ?/g, 'with ')
 		.replace(/[\s,.:-]+$/, '');
 }
@@ -93,12 +93,10 @@ function withoutRestating(clause: string, noun: string): string {
 	const words = wordsIn(clause);
 	const nounWords = wordsIn(noun);
 	const isRestated =
-		/^(?:an?|the) (?!.*\b(?:of|with|for|in|is|are)\b)/i.test(clause) && words.at(-1) === nounWords.at(-1);
+		!/\b(?:of|with|for|in|is|are|your|any|no|free|get|off|per|\w+s an?)\b|^\w+s /i.test(clause) &&
+		words.at(-1) === nounWords.at(-1);
 	return isRestated
-		? words
-				.slice(1)
-				.filter(word => !nounWords.includes(word))
-				.join(' ')
+		? words.filter(word => !nounWords.includes(word) && !/^(?:an?|the|this)$/.test(word)).join(' ')
 		: clause;
 }
 

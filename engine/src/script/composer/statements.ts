@@ -15,7 +15,7 @@ const PARTICIPLE =
 const ADJECTIVE =
 	/(?:less|proof|resistant|[ai]ble|free|safe|friendly|weight|[^e]ed|genic|ganic|vegan|soft|warm|crunchy|spicy|creamy|chewy|cozy|stretchy)$/i;
 const NEEDS_ARTICLE =
-	/^(?!an? |the |no )(?:\d+-[a-z]+ .*[^s]|\D+ (?:fit|finish|design|lid|handle|strap|base|case|pouch|wick|frame|blade|cover|lining))$/i;
+	/^(?!an? |the |no )(?:\d+-[a-z]+ .*[^s]|\D+ (?:gift|button|fit|finish|design|lid|handle|strap|base|case|pouch|wick|frame|blade|cover|lining))$/i;
 
 export function wordsIn(text: string): string[] {
 	return text.split(' ');
@@ -35,7 +35,7 @@ function starred(text: string): Wording {
 	const punch = words.slice(start, end).join(' ');
 	const isDenied = /\b(?:no|not|without|non|zero|free of)\b/i.test(words.slice(0, start).join(' '));
 	const strong = punch.replace(
-		/^(?:and|or|of|in|with|for|the|an?|to|it|it's) | (?:and|or|of|in|with|for|the|an?|to|on|until)$|,$/gi,
+		/^(?:and|or|of|in|is|are|with|for|the|an?|to|it|it's) | (?:and|or|of|in|with|for|the|an?|to|on|until)$|,$/gi,
 		'',
 	);
 	return isDenied
@@ -59,7 +59,7 @@ function asSentence(clause: string, slots: Slots): string | null {
 	if (VERB.test(clause)) {
 		return slots.s ? `it ${clause}` : `they ${pluralVerb(clause)}`;
 	}
-	if (PARTICIPLE.test(clause)) {
+	if (PARTICIPLE.test(clause) || /^for /i.test(clause)) {
 		return `${itIs(slots)} ${clause}`;
 	}
 	return /^(?:it|they|this|these|each|you)\b/i.test(clause) || /\b(?:is|are)\b/.test(clause) ? clause : null;
