@@ -25,7 +25,7 @@ export const LIVES: Record<Ritual, Life> = {
 	hiker: { today: 'sofaScroll', alsoToday: ['standScroll', 'bedScroll'], turn: 'laceUp', becomes: ['hike', 'summit', 'binoculars'], closeUp: 'binoculars' },
 	cityWalker: { today: 'railChoosing', alsoToday: ['checkTime', 'rummage'], turn: 'mirror', becomes: ['stride', 'shoulderBag', 'mirror'], closeUp: 'takePhoto' },
 	eveningOut: { today: 'sofaScroll', alsoToday: ['standScroll', 'railChoosing'], turn: 'mirror', becomes: ['stepOut', 'mirror', 'dance'], closeUp: 'takePhoto' },
-	slowMorning: { today: 'checkTime', alsoToday: ['rummage', 'bedSlump'], turn: 'mug', becomes: ['openCurtains', 'mug', 'shoulderBag'], closeUp: 'mug' },
+	slowMorning: { today: 'checkTime', alsoToday: ['rummage', 'bedSlump'], turn: 'mug', becomes: ['openCurtains', 'mug', 'shoulderBag', 'walkWithBag', 'walk'], closeUp: 'mug' },
 	windDown: { today: 'bedScroll', alsoToday: ['sofaScroll', 'standScroll'], turn: 'lightCandle', becomes: ['read', 'robeWithMug'], closeUp: 'readStanding' },
 	host: { today: 'sofaScroll', alsoToday: ['standScroll', 'fridgeStare'], turn: 'serve', becomes: ['toast', 'raiseGlass', 'serve'], closeUp: 'raiseGlass' },
 	cook: { today: 'sofaScroll', alsoToday: ['fridgeStare', 'standScroll'], turn: 'chop', becomes: ['cook', 'season', 'serve'], closeUp: 'season' },

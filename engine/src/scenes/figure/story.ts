@@ -35,10 +35,11 @@ export function actionsFor(
 	const [ritual, ...further] = life.becomes;
 	const [telling = ritual, ...otherUses] = uses;
 	const others = [...new Set([ritual, ...otherUses, ...random.shuffle(further)])].filter(name => name !== telling);
-	const [closest = life.closeUp, ...closeUps] = new Set([...allowed(use?.closeUps), life.closeUp]);
+	const [closest = life.closeUp, ...closeUps] = allowed(use?.closeUps);
 	return {
 		today: [life.today, ...random.shuffle(life.alsoToday)],
-		turn: uses.length > 0 ? random.pick(uses.slice(0, 2)) : life.turn,
+		// The most telling use opens and closes the ad, so the turn takes the next.
+		turn: otherUses[0] ?? uses[0] ?? life.turn,
 		ritual,
 		becomes: [telling, itemAt(others, 0), ...others.slice(1)],
 		closeUps: [closest, ...closeUps],

@@ -20,7 +20,7 @@ function use(actions: Choices, closeUps?: Choices): Use {
 
 const BATHROOM = use(['robeAtBasin', 'robeWithTowels'], ['robeWithTowels', 'robeWithMug']);
 const GETTING_READY = use(['vanity', 'handMirror', 'mirror'], ['handMirror']);
-const HOT_DRINK = use(['sipMug', 'mug'], ['sipMug', 'mug']);
+const HOT_DRINK = use(['sipMug', 'mug'], ['sipMug']);
 const COOKING = use(['cook', 'chop', 'season'], ['season']);
 const TIDYING = use(['placeVase'], ['holdPlant']);
 
@@ -48,14 +48,14 @@ const SHELF_USES: Partial<Record<ShelfName, ShelfUse>> = {
 		],
 	},
 	coldDrinks: {
-		...use(['drink', 'pour'], ['drink', 'pour']),
-		except: [[/\b(?:cans?|soda|cola|seltzer|energy)\b/i, use(['sipCan', 'pour'], ['sipCan', 'pour'])]],
+		...use(['drink', 'pour'], ['drink']),
+		except: [[/\b(?:cans?|soda|cola|seltzer|energy)\b/i, use(['sipCan', 'pour'], ['sipCan'])]],
 	},
 	cookware: COOKING,
 	cosyHome: use(['read', 'robeWithMug'], ['robeWithMug', 'readStanding']),
 	decor: TIDYING,
 	dinners: use(['cook', 'serve', 'spoonful'], ['spoonful', 'season']),
-	drinkware: { ...use(['drink', 'pour'], ['drink', 'pour']), except: [[/\b(?:mug|cup|coffee|tea)s?\b/i, HOT_DRINK]] },
+	drinkware: { ...use(['drink', 'pour'], ['drink']), except: [[/\b(?:mug|cup|coffee|tea)s?\b/i, HOT_DRINK]] },
 	faceCare: BATHROOM,
 	fragrance: use(['vanity', 'jacketOn', 'mirror'], ['handMirror']),
 	hairCare: BATHROOM,
@@ -91,7 +91,7 @@ const SHELF_USES: Partial<Record<ShelfName, ShelfUse>> = {
 	snacks: use(['snack', 'shareBowl'], ['snack']),
 	storage: TIDYING,
 	sunCare: use(['sunHat'], ['sunHat']),
-	supplements: use(['pour', 'planner'], ['pour']),
+	supplements: use(['pour'], ['pour']),
 };
 
 /** For a product whose shelf is not known. No use is shown that might be wrong for its kind. */
