@@ -1,7 +1,8 @@
 // `export.mjs web` builds dist/, which the server serves. `export.mjs phones` proves that both phone bundles build.
 import { execFileSync } from 'node:child_process';
-import { copyFileSync } from 'node:fs';
+import { copyFileSync, readdirSync, readFileSync, writeFileSync } from 'node:fs';
 import { createRequire } from 'node:module';
+import { gzipSync } from 'node:zlib';
 
 const { resolve } = createRequire(import.meta.url);
 
@@ -18,4 +19,8 @@ if (process.argv[2] === 'phones') {
 } else {
 	expoExport('--platform', 'web', '--output-dir', 'dist');
 	copyFileSync(resolve('canvaskit-wasm/bin/full/canvaskit.wasm'), 'dist/canvaskit.wasm');
+	// The server sends these to a browser that accepts them: a quarter of the bytes before the first screen.
+	for (const file of readdirSync('dist', { recursive: true }).filter(name => /\.(js|wasm|ttf)$/.test(name))) {
+		writeFileSync(`dist/${file}.gz`, gzipSync(readFileSync(`dist/${file}`)));
+	}
 }

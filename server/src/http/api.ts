@@ -62,7 +62,7 @@ export async function buildApi(context: Context): Promise<Api> {
 	acceptEmptyBodies(api);
 
 	await api.register(multipart, { throwFileSizeLimit: false });
-	await api.register(staticFiles, { root: settings.WEB_DIR, serve: false, suppressWarning: true });
+	await api.register(staticFiles, { root: settings.WEB_DIR, serve: false, preCompressed: true, suppressWarning: true });
 	await describeApi(api);
 	for (const routes of FEATURES) {
 		await api.register(async scope => routes(scope.withTypeProvider(), context));
