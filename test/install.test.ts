@@ -42,7 +42,11 @@ async function gitUrl() {
 }
 
 async function expectServedApp(adstudio, cwd) {
-	const server = run(adstudio, ['serve'], { cwd, env: { ...env, PORT: '0', DATA_DIR: join(cwd, 'data') } });
+	const server = run(adstudio, ['serve'], {
+		cwd,
+		forceKillAfterDelay: 60_000,
+		env: { ...env, PORT: '0', DATA_DIR: join(cwd, 'data') },
+	});
 	try {
 		let app;
 		for await (const line of server.iterable({ preserveNewlines: false })) {

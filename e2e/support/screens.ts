@@ -48,7 +48,7 @@ export function adIdOf(page: Page): string {
 }
 
 export function playedSeconds(page: Page): Promise<number> {
-	return page.locator('video').evaluate((video: HTMLVideoElement) => video.currentTime);
+	return page.locator('video').evaluate((video: { currentTime: number }) => video.currentTime);
 }
 
 /** Lets the next matching request reach the server, and loses its answer. */
