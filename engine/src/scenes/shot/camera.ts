@@ -10,6 +10,9 @@ import type { Shot } from '../story/storyboard';
 const PIVOT: Point = { x: FRAME.width / 2, y: 900 };
 const ZOOM = 0.075;
 const PAN_PIXELS = 36;
+/** Half way through a shot longer than this, the camera snaps closer. */
+const REFRAME_AFTER_SECONDS = 2.6;
+const REFRAME_ZOOM = 0.13;
 const CUT_SECONDS = 0.5;
 
 /** Where the camera is, as it moves what lies at the person's depth. */
@@ -47,11 +50,12 @@ export function cameraAt(shot: Shot, adSeconds: number): Camera {
 		return { seconds: elapsed, zoom: ZOOM * share, pan: PAN_PIXELS * share, progress: share, jolt: 0 };
 	}
 	const jolt = 1 - eased(elapsed, CUT_SECONDS, easeExpOut);
-	const progress = shot.order % 2 ? 1 - share : share;
+	const reframed = length > REFRAME_AFTER_SECONDS ? eased(elapsed - length / 2, 0.3, easeExpOut) : 0;
+	const progress = shot.order % 2 && length <= REFRAME_AFTER_SECONDS ? 1 - share : share;
 	const { cut } = shot.direction;
 	return {
 		seconds: elapsed,
-		zoom: ZOOM * progress + (cut === 'punch' ? 0.12 * jolt : 0),
+		zoom: ZOOM * progress + REFRAME_ZOOM * reframed + (cut === 'punch' ? 0.12 * jolt : 0),
 		pan: side * (PAN_PIXELS * (2 * share - 1) - (cut === 'whip' ? 55 * jolt : 0)),
 		progress,
 		jolt,

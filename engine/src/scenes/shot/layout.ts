@@ -18,7 +18,7 @@ const PAIRED_WIDTH = 580;
 const RIGHT_LEAST_SIZE = 0.92;
 /** Above the cue a product can be larger, but leaves the lower half of the frame empty. */
 const BESIDE_CUE_LEAST_SIZE = 0.66;
-const LOWEST_BASE = { paired: 1500, hero: 1540, closeUp: 1760, macro: 2350 };
+const LOWEST_BASE = { paired: 1540, hero: 1540, closeUp: 1760, macro: 2350 };
 /** Type goes in a column beside a tall product only if that leaves both of them large. */
 const COLUMN: Box = { ...HEADLINE_BOX, x: 510, width: 450 };
 const COLUMN_LEAST_SIZE = { lead: 44, punch: 88 };
@@ -80,7 +80,7 @@ function setHeadline({ lead, punch }: Headline, typography: Typography, box: Box
 	const small = typography.lead === 'plain';
 	const leadLimits = {
 		width,
-		height: height * 0.46,
+		height: height * (height > HEADLINE_BOX.height ? 0.4 : 0.46),
 		maxSize: small ? 62 : 100,
 		maxRows: height > width ? 3 : 2,
 		leading: 0.02,
@@ -136,7 +136,7 @@ export function layOut(request: LayoutRequest): Layout {
 		top: stacked.typeBottom + GAP,
 		bottom: LOWEST_BASE[role],
 		centreX: FRAME.width / 2,
-		gravity: tilt === 0 ? 1 : paired ? 0.3 : 0.5,
+		gravity: tilt === 0 ? 1 : paired ? 0.05 : 0.5,
 	};
 	if (role === 'macro') {
 		// It runs off the frame, so that it is a different picture from the close-up.
@@ -170,7 +170,7 @@ export function layOut(request: LayoutRequest): Layout {
 		return beside.product.scale < above.product.scale * BESIDE_CUE_LEAST_SIZE ? above : beside;
 	}
 	const left = option(stacked, true, leftHalf);
-	const right = option(stacked, false, { ...rightHalf, ...(paired && { gravity: 1 }) });
+	const right = option(stacked, false, rightHalf);
 	// On the right, the rail can cost a wide label too much of its size.
 	const plain = request.productLeft || right.product.scale < left.product.scale * RIGHT_LEAST_SIZE ? left : right;
 	const column = option(setType(request, COLUMN), true, {

@@ -4,7 +4,7 @@ import type { Draw } from '../../render/frame';
 
 import { downwards, fillBox, strokeAsFill } from '../paint/brush';
 import { fade } from '../paint/colour';
-import type { Inks } from '../paint/finish';
+import { type Inks, isLightGround } from '../paint/finish';
 import { painted } from '../paint/picture';
 import { CREAM } from '../sets/palettes';
 import type { Typography } from '../story/direction';
@@ -99,20 +99,21 @@ export function scrimDraw(typeBottom: number): Draw {
 }
 
 /** A few words, and an arrow that writes itself on from it, then nods toward the product tag. */
-export function cueDraws({ text, startSec }: Cue, colour: string, seconds: number): Draw[] {
+export function cueDraws({ text, startSec }: Cue, marker: string, inks: Inks, seconds: number): Draw[] {
+	const [colour, edge] = isLightGround(inks) ? [inks.text, CREAM] : [marker, OUTLINE];
 	const since = seconds - startSec + 0.04;
 	if (since < 0) {
 		return [];
 	}
 	const inner = grown(CUE_BOX, -CUE_OUTLINE);
 	const block = fitText(text, { face: 'caption' }, { ...inner, maxSize: 56, leading: 0.3 });
-	const paint = { color: colour, outline: { color: OUTLINE, width: CUE_OUTLINE } };
+	const paint = { color: colour, outline: { color: edge, width: CUE_OUTLINE } };
 	const words = block.rows.map(row =>
 		rowDraw(row, paint, { x: inner.x, y: inner.y + inner.height - block.height + row.y }),
 	);
 	const arrow = painted(['arrow', colour], ARROW_BOX, { resolution: 1 }, pen => {
 		pen.translate(ARROW_BOX.x, ARROW_BOX.y);
-		for (const [style, width] of [[OUTLINE, 12 + 2 * CUE_OUTLINE] as const, [colour, 12] as const]) {
+		for (const [style, width] of [[edge, 12 + 2 * CUE_OUTLINE] as const, [colour, 12] as const]) {
 			pen.fillStyle = style;
 			pen.beginPath();
 			pen.moveTo(150, 18);

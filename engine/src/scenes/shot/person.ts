@@ -13,6 +13,7 @@ import type { Layout } from './layout';
 /** Actions are measured at this height, and sizes below are multiples of it. */
 const MEASURE = 1000;
 const SMALLEST = 0.76;
+const SMALLEST_BEHIND_LEDGE = 0.56;
 const LARGEST = 1.45;
 
 const CLOSEST = 2;
@@ -26,9 +27,12 @@ const LIT_FROM_Y = 725;
 /** A face stays in the middle of the frame, and above a cue. */
 const LOWEST_FACE_Y = 980;
 /** How far a swinging limb or a prop may pass behind a product that stands, and one that floats. */
-const OVERLAP = { standing: 190, floating: 400 };
+const OVERLAP = { standing: 40, floating: 400 };
+const MOST_HIDDEN = 130;
 const EDGE = 56;
-const FACE_ROOM = 105;
+/** The room kept in front of the head: for a face alone, and for a face and what the hands hold up. */
+const FACE_ROOM = { moving: 105, busy: 250 };
+const BACK_ROOM = 170;
 /** The shadows of a procession: how far each is from the middle, in pixels, and how far behind in time. */
 const PROCESSION = [
 	{ x: -370, late: 0 },
@@ -63,7 +67,7 @@ function framePerson(
 	shot: Shot,
 	layout: Layout,
 	ledgeY: number | null,
-	{ bounds, body, head }: ActionLayout,
+	{ bounds, body, head, groundSpeed }: ActionLayout,
 ): { size: number; anchor: Point } {
 	const close = shot.person?.framing === 'close';
 	const lit = close || isWindowed(shot.set);
@@ -80,15 +84,34 @@ function framePerson(
 		return { size, anchor: { x: middle + lookRoom - head.x * size, y: Math.max(floor, top - bounds.y * size) } };
 	}
 	const overlap = layout.product?.tilt ? OVERLAP.floating : OVERLAP.standing;
-	const room = Math.min(FRAME.width - 2 * EDGE, showsFloor(shot) ? FRAME.width : free + overlap);
-	const size = stepped(Math.min((floor - top) / -bounds.y, clamp(room / bounds.width, SMALLEST, LARGEST)));
+	const room = Math.min(FRAME.width - 2 * EDGE, showsFloor(shot) && !ledgeY ? FRAME.width : free + overlap);
+	const reach = layout.productLeft ? head.x - bounds.x : bounds.x + bounds.width - head.x;
+	const ahead = Math.min(reach, FACE_ROOM[groundSpeed || showsFloor(shot) ? 'moving' : 'busy']);
+	const widest = Math.min(room / bounds.width, product ? free / (ahead + BACK_ROOM) : Infinity);
+	const size = stepped(
+		Math.min((floor - top) / -bounds.y, clamp(widest, ledgeY ? SMALLEST_BEHIND_LEDGE : SMALLEST, LARGEST)),
+	);
 	const inFrame = (x: number, part: Box) =>
 		clamp(x, EDGE - part.x * size, FRAME.width - EDGE - (part.x + part.width) * size);
 	const x = inFrame(inFrame(middle - (bounds.x + bounds.width / 2) * size, bounds), body);
-	// Whatever else the product hides, the face stays clear of it.
-	const edge = (layout.productLeft ? FRAME.width - free + FACE_ROOM * size : free - FACE_ROOM * size) - head.x * size;
+	// Whatever else the product hides, the face and hands stay clear of it.
+	const edge = (layout.productLeft ? FRAME.width - free + ahead * size : free - ahead * size) - head.x * size;
 	const hidden = product && floor + bounds.y * size < product.y + product.height;
 	return { size, anchor: { x: hidden ? (layout.productLeft ? Math.max(x, edge) : Math.min(x, edge)) : x, y: floor } };
+}
+
+/** A product on this ledge would stand in front of what the person is doing. */
+export function isHiddenBy(shot: Shot, layout: Layout, ledgeY: number): boolean {
+	if (!shot.person || !layout.product) {
+		return false;
+	}
+	const facing = layout.productLeft ? 'left' : 'right';
+	const measured = actionLayout(shot.direction.person, shot.person.action, { facing, height: MEASURE });
+	const { size, anchor } = framePerson(shot, layout, ledgeY, measured);
+	const { x, y, width } = layout.product.box;
+	const left = anchor.x + measured.bounds.x * size;
+	const across = Math.min(left + measured.bounds.width * size, x + width) - Math.max(left, x);
+	return across > MOST_HIDDEN && ledgeY - y > 2 * MOST_HIDDEN;
 }
 
 export function stagePerson(shot: Shot, layout: Layout, set: StageSet, ledgeY: number | null): StagedPerson {
@@ -107,7 +130,7 @@ export function stagePerson(shot: Shot, layout: Layout, set: StageSet, ledgeY: n
 		blur: shadow ? 4 : ledgeY ? 3.5 : 2.5,
 	};
 	// The wall's texture and light show through a shadow.
-	const opacity = shadow ? (isLightGround(set.inks) ? 0.66 : 0.82) : 1;
+	const opacity = shadow ? (isLightGround(set.inks) ? 0.84 : 0.9) : 1;
 	const look =
 		shadow || framing === 'close' ? plain : { ...plain, rim: { color: set.lighting.light, from: facing } as const };
 	return {

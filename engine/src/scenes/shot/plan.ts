@@ -1,5 +1,5 @@
 import { itemAt } from '../../lists';
-import { buildSet, isRoom, isWindowed } from '../sets';
+import { buildSet, isWindowed } from '../sets';
 import type { StageSet } from '../sets/types';
 import { isCloseUp, studioOf } from '../story/setups';
 import type { Shot } from '../story/storyboard';
@@ -7,7 +7,7 @@ import { type Cue, cueOf, isBookend, type Lettered, letteringOf, spelledOut } fr
 import type { SceneInput } from '../types';
 import { layOut, type Layout } from './layout';
 import { LEDGE_DEPTH } from './ledge';
-import { personX, showsFloor } from './person';
+import { isHiddenBy, personX, showsFloor } from './person';
 import type { Support } from './product';
 import { type Subject, subjectOf } from './subject';
 
@@ -33,16 +33,16 @@ function supportsFor(shot: Shot, subject: Subject | null): Support[] {
 	if (!subject || !product || !on) {
 		return ['none'];
 	}
-	const outdoors = set.kind === 'place' && !isRoom(set.name);
+
 	// Only against flat colour or a blur does a floating product look meant.
-	const afloat: Support[] = set.kind === 'place' && !isCloseUp(shot) ? [] : [product === 'hero' ? 'hover' : 'none'];
+	const afloat: Support[] = set.kind === 'place' && !isCloseUp(shot) ? [] : ['none'];
 	if (subject.posture !== 'stands') {
-		return subject.posture === 'lies' && on !== 'podium' ? ['ledge', ...afloat] : afloat;
+		return subject.posture === 'lies' ? ['ledge', ...afloat] : afloat;
 	}
 	if (!person) {
 		return [on, 'podium'];
 	}
-	return outdoors || showsFloor(shot) ? ['ledge', ...afloat] : ['corner'];
+	return on === 'corner' && !showsFloor(shot) ? ['corner'] : ['ledge', ...afloat];
 }
 
 function layOutShot(
@@ -64,7 +64,7 @@ function layOutShot(
 		subject,
 		role: shot.product,
 		productLeft,
-		tilt: (support === 'none' || support === 'hover') && shot.product !== 'closeUp' ? lean : 0,
+		tilt: support === 'none' && shot.product !== 'closeUp' ? lean : 0,
 		captioned: !bookend,
 		trails: lettering.some(({ after }) => after.words.length > 0),
 		cued: cue !== null,
@@ -88,7 +88,8 @@ export function planShot(shot: Shot, input: SceneInput): ShotPlan {
 	for (const support of supports) {
 		const layout = layOutShot(shot, input, { ...words, support });
 		const ledgeY = support === 'ledge' ? ledgeYOf(layout, subject) : null;
-		if (ledgeY === null || ledgeY >= HIGHEST_LEDGE_Y[shot.person ? 'withPerson' : 'alone']) {
+		const highest = HIGHEST_LEDGE_Y[shot.person ? 'withPerson' : 'alone'];
+		if (ledgeY === null || (ledgeY >= highest && !isHiddenBy(shot, layout, ledgeY))) {
 			const defocus = shot.person?.framing === 'close' || !shot.person ? 12 : layout.product ? 6 : 0;
 			const headlineBottom = Math.max(0, ...layout.headlines.flat().map(row => Math.ceil(row.y + row.height)));
 			const options = { seed: shot.direction.seed, lightX: personX(shot, layout), defocus, ledgeY, headlineBottom };
@@ -99,8 +100,11 @@ export function planShot(shot: Shot, input: SceneInput): ShotPlan {
 	if (!shot.person || isBookend(shot, input)) {
 		return planShot({ ...shot, set: studioOf(shot.direction) }, input);
 	}
-	// The Vision beat keeps one shot with the product in it.
+	// The vision and the payoff each keep a shot with the product in it.
 	const { world, main } = shot.direction;
 	const blur = { kind: 'lens', name: itemAt(world.views, 0), colourway: main } as const;
-	return planShot(shot.moment === 'elsewhere' ? { ...shot, set: blur } : { ...shot, product: null }, input);
+	return planShot(
+		['elsewhere', 'arrived'].includes(shot.moment) ? { ...shot, set: blur } : { ...shot, product: null },
+		input,
+	);
 }

@@ -1,5 +1,5 @@
 import type { Draw } from '../../render/frame';
-import { across, at, blended, downwards, fillBox, glow, oval, type Pen, polygon } from '../paint/brush';
+import { across, at, blended, downwards, fillBox, glow, oval, type Pen } from '../paint/brush';
 import { fade, mix } from '../paint/colour';
 import { painted } from '../paint/picture';
 import { band, STAGE_BOTTOM } from '../sets/layers';
@@ -56,28 +56,6 @@ const CARVINGS: Record<Plinth, Carving> = {
 		}
 		roundTop(pen, radius, depth, stone);
 	},
-	block(pen, radius, depth, { top, lit, face, dark }) {
-		const corner = radius * 0.62;
-		const front = across(pen, [
-			[-radius, dark],
-			[corner, face],
-		]);
-		fillBox(pen, { x: -radius, y: depth * 0.7, width: radius + corner + 1, height: HEIGHT }, front);
-		pen.fillStyle = lit;
-		polygon(pen, [
-			[corner, depth * 0.7],
-			[radius * 1.12, -depth],
-			[radius * 1.12, HEIGHT],
-			[corner, HEIGHT],
-		]);
-		pen.fillStyle = top;
-		polygon(pen, [
-			[-radius, depth * 0.7 + 1],
-			[-radius * 0.55, -depth],
-			[radius * 1.12, -depth],
-			[corner, depth * 0.7 + 1],
-		]);
-	},
 };
 
 export interface Footing {
@@ -87,7 +65,7 @@ export interface Footing {
 	width: number;
 	height: number;
 	lightFromLeft: boolean;
-	/** False for a product that hovers above it, and so leaves only a soft shadow. */
+	/** False for a product that lies flat, and so casts the shadow of its own outline. */
 	touches: boolean;
 }
 
@@ -98,19 +76,17 @@ function stoneOf({ mid, light }: Lighting): Stone {
 }
 
 /** Three ovals, ever tighter and darker, round the origin. Light comes from the right. */
-export function contactShadow(pen: Pen, { width, touches }: Footing, depth: number, { dark }: Lighting): void {
+export function contactShadow(pen: Pen, { width }: Footing, depth: number, { dark }: Lighting): void {
 	const shadow = mix(dark, '#000000', 0.5);
-	glow(pen, touches ? -width * 0.3 : 0, 0, width * (touches ? 0.85 : 0.55), shadow, 0.55, (depth * 1.2) / width);
-	if (touches) {
-		glow(pen, -width * 0.04, depth * 0.14, width * 0.72, shadow, 0.9, (depth * 0.95) / width);
-		glow(pen, 0, depth * 0.24, width * 0.62, shadow, 1, (depth * 0.62) / width);
-	}
+	glow(pen, -width * 0.3, 0, width * 0.85, shadow, 0.55, (depth * 1.2) / width);
+	glow(pen, -width * 0.04, depth * 0.14, width * 0.72, shadow, 0.9, (depth * 0.95) / width);
+	glow(pen, 0, depth * 0.24, width * 0.62, shadow, 1, (depth * 0.62) / width);
 }
 
 /** A plinth with a lower one on each side, as in a shop window. */
 export function podiumDraw(kind: Plinth, footing: Footing, lighting: Lighting): Draw {
 	const { x, y, width, lightFromLeft } = footing;
-	const radius = Math.max(130, width * 0.5 + 70) * (kind === 'block' ? 1.14 : 1);
+	const radius = Math.max(130, width * 0.5 + 70);
 	const depth = Math.min(70, 18 + radius * 0.17);
 	const top = y - depth * 0.42;
 	const box = band(top - depth - 8);

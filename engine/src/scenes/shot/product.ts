@@ -48,11 +48,11 @@ async function paintSubject(
 	at(pen, box.x + box.width / 2, box.y + box.height / 2, draw, { angle: tilt });
 }
 
-/** What is under the product. One that cannot stand hovers above its podium. */
-export type Support = 'none' | 'ledge' | 'corner' | 'podium' | 'hover';
+/** What is under the product. */
+export type Support = 'none' | 'ledge' | 'corner' | 'podium';
 
 const HALO = 250;
-const HOVER_HEIGHT = 70;
+
 const REFLECTION_HEIGHT = 430;
 
 export interface ProductStaging {
@@ -83,8 +83,7 @@ function supportDraw({ support, direction, placement, set, lightX, ledgeY, subje
 	if (support === 'ledge' || support === 'corner') {
 		return ledgeDraw(direction.material, footing, set, lightX, ledgeY ?? 'corner');
 	}
-	const below = { ...footing, y: footing.y + HOVER_HEIGHT, width: Math.min(width, 560), touches: false };
-	return podiumDraw(direction.plinth, support === 'hover' ? below : footing, set.lighting);
+	return podiumDraw(direction.plinth, footing, set.lighting);
 }
 
 /** The product, and pictures made from its shape. */
@@ -129,7 +128,7 @@ export function stageProduct(staging: ProductStaging): (camera: Camera) => Draw[
 	const lying = support === 'ledge' && subject.posture === 'lies';
 	const { box } = placement;
 	const centre = { x: box.x + box.width / 2, y: box.y + box.height / 2 };
-	const standing = set && support !== 'none' && support !== 'hover';
+	const standing = set && support !== 'none';
 	const backlit = set?.person.as === 'silhouette';
 	const { product, outline, reflection } = productPictures(staging);
 	const under = supportDraw(staging);

@@ -59,7 +59,7 @@ export function shotFilm(asked: Shot, input: SceneInput): Film {
 		if (layers === 'backdrop') {
 			return backdrop;
 		}
-		const pointer = cue ? cueDraws(cue, direction.marker, seconds) : [];
+		const pointer = cue ? cueDraws(cue, direction.marker, inks, seconds) : [];
 		return [...backdrop, ...product(camera), ...signature, ...spokenDraws(plan, inks, voiced, seconds), ...pointer];
 	};
 }

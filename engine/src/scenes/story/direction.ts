@@ -22,7 +22,7 @@ export interface Typography {
 	entrance: 'drop' | 'pop' | 'stretch';
 }
 
-export type Plinth = 'column' | 'fluted' | 'block';
+export type Plinth = 'column' | 'fluted';
 export type Material = 'polished' | 'wood' | 'marble' | 'tiles';
 /** How the ad opens and closes. */
 export type Opening = 'shadow' | 'procession' | 'spotlight' | 'window' | 'world';
@@ -82,7 +82,7 @@ const MOODS: Record<Mood, MoodBoard> = {
 	bold: {
 		pairings: ['poster', 'athletic', 'modern'],
 		surfaces: ['plaster', 'plaster', 'fluted'],
-		plinths: ['block', 'column'],
+		plinths: ['column'],
 		materials: ['polished', 'wood'],
 		markers: ['#ffe14d', '#d8ff4a'],
 		leaves: [null],
@@ -91,7 +91,7 @@ const MOODS: Record<Mood, MoodBoard> = {
 	elegant: {
 		pairings: ['magazine', 'boutique', 'poster'],
 		surfaces: ['drape', 'satin', 'plaster', 'fluted'],
-		plinths: ['fluted', 'column', 'block'],
+		plinths: ['fluted', 'column'],
 		materials: ['marble', 'polished'],
 		markers: ['#ffd470'],
 		leaves: ['palm', null],
@@ -109,7 +109,7 @@ const MOODS: Record<Mood, MoodBoard> = {
 	playful: {
 		pairings: ['friendly', 'poster', 'modern', 'notebook'],
 		surfaces: ['plaster', 'plaster', 'fluted', 'satin'],
-		plinths: ['column', 'block'],
+		plinths: ['column'],
 		materials: ['wood', 'tiles', 'polished'],
 		markers: ['#ffe14d', '#ffd23f'],
 		leaves: ['twigs', 'palm'],

@@ -64,7 +64,7 @@ export function setupsOf(direction: Direction, actions: StoryActions) {
 	const roomy = becomes.filter(action => !CROWDED.includes(action));
 	const signature =
 		roomy.find(action => action === becomes[0] || !describeAction(action).travels) ?? roomy[0] ?? ritual;
-	const heading = becomes.find(action => describeAction(action).travels) ?? 'stride';
+	const heading = becomes.find(action => describeAction(action).travels) ?? becomes[1];
 	const others = becomes.filter(action => action !== ritual && action !== heading);
 	const other = (position: number) => nth(others.length > 0 ? others : becomes, position);
 	const closeUps = actions.closeUps.filter(action => suitsCloseShot(direction, action));
@@ -108,9 +108,9 @@ export function setupsOf(direction: Direction, actions: StoryActions) {
 		shadow: { set: studio, person: whole(signature), product: 'paired' },
 		procession: marches
 			? { set: studio, person: { action: ritual, framing: 'procession' }, product: 'hero' }
-			: { set: sunlit(3, main, highKey, { leaves }), person: whole(signature), product: 'paired', on: 'ledge' },
+			: { set: lens(0, main), person: whole(signature), product: 'paired' },
 		spotlight,
-		window: { set: sunlit(4, main, highKey, { leaves }), person: whole(signature), product: 'paired', on: 'corner' },
+		window: { set: sunlit(4, main, highKey, { floor: false }), person: whole(signature), product: 'paired' },
 		world: { ...living(0, signature), product: 'paired', on: 'ledge' },
 	};
 	const hook = openings[direction.opening];
@@ -119,7 +119,7 @@ export function setupsOf(direction: Direction, actions: StoryActions) {
 		today: { set: cold(true), person: whole(actions.today[0]), product: null },
 		todayClose: { set: cold(false), person: close(nth(actions.today, 1)), product: null },
 		arrival: {
-			set: sunlit(0, second, secondHighKey, { leaves }),
+			set: sunlit(0, second, secondHighKey),
 			person: whole(actions.turn),
 			product: 'paired',
 			on: 'corner',
@@ -131,9 +131,9 @@ export function setupsOf(direction: Direction, actions: StoryActions) {
 			product: 'hero',
 			on: 'ledge',
 		},
-		wonder: { set: lens(0, second), person: close(nearby(0)), product: null },
+		wonder: { set: lens(0, second), person: close(nearby(1)), product: null },
 		world: { ...living(0, ritual), product: null },
-		worldClose: { set: place(0, nearby(1)), person: close(nearby(1)), product: null },
+		worldClose: { set: place(0, nearby(0)), person: close(nearby(0)), product: null },
 		elsewhere: { ...living(1, other(0)), product: 'paired', on: 'ledge', swapped: true },
 		further: { ...living(2, heading), product: 'paired', on: 'ledge' },
 		stillLife: {
@@ -155,18 +155,18 @@ export function setupsOf(direction: Direction, actions: StoryActions) {
 			product: 'macro',
 			swapped: true,
 		},
-		portrait: { set: lens(0, main), person: whole(other(2)), product: 'paired', on: 'corner', swapped: true },
-		threshold: { set: sunlit(1, main, false), person: whole(heading), product: 'paired', on: 'corner' },
+		portrait: { set: lens(0, main), person: whole(other(2)), product: 'paired', on: 'ledge', swapped: true },
+		threshold: { set: sunlit(1, main, false), person: whole(heading), product: 'paired', on: 'ledge' },
 		farewell: { ...living(3, other(1)), product: 'paired', on: 'ledge', swapped: true },
 		arrived: { ...living(1, ritual), product: CROWDED.includes(ritual) ? null : 'paired', on: 'ledge' },
 		resolve: { set: lens(1, main), person: close(nearby(2)), product: null },
-		offer: { set: place(2, heading), person: null, product: 'hero', on: 'ledge' },
+		offer: { set: place(0, ritual), person: null, product: 'hero', on: 'ledge' },
 		homecoming: { ...living(direction.opening === 'world' ? 2 : 0, signature), product: 'paired', on: 'ledge' },
 		call: {
-			set: sunlit(2, second, secondHighKey, { leaves }),
+			set: sunlit(2, second, secondHighKey),
 			person: whole(other(3)),
 			product: 'paired',
-			on: 'corner',
+			on: 'ledge',
 			swapped: true,
 		},
 		loop: hook,

@@ -7,7 +7,7 @@ import { actionsFor, type StoryActions } from '../figure';
 import { MACRO_ENLARGEMENT, subjectOf } from '../shot/subject';
 import type { SceneInput } from '../types';
 import { cutIntoSpans, type Span } from './cuts';
-import { directAd, type Direction } from './direction';
+import { directAd, type Direction, rotated } from './direction';
 
 import { isCloseUp, type Moment, nth, type Setup, setupsOf } from './setups';
 
@@ -44,7 +44,16 @@ function hasTrigger({ lines }: Span, script: Script): boolean {
 	return lines.some(line => itemAt(script.lines, line).roles.includes('trigger'));
 }
 
-function momentOf(span: Span, spans: Span[], { script }: SceneInput): Moment {
+/** Where the story does not depend on the order, ads differ in it. */
+function momentsOf(beat: BeatName, turn: number): Moment[] {
+	const moments = MOMENTS[beat];
+	if (beat === 'Vision Reframe') {
+		return ['world', ...rotated(moments.slice(1, 4), turn), ...moments.slice(4)];
+	}
+	return beat === 'Urgency' ? [...rotated(moments.slice(0, 2), turn), ...moments.slice(2)] : moments;
+}
+
+function momentOf(span: Span, spans: Span[], { script }: SceneInput, turn: number): Moment {
 	if (span === spans.at(-1) || span.lines.some(line => itemAt(script.lines, line).roles.includes('loopBack'))) {
 		return 'loop';
 	}
@@ -57,7 +66,9 @@ function momentOf(span: Span, spans: Span[], { script }: SceneInput): Moment {
 	// The label needs time to be read, so the close-up takes the longest shot of its beat.
 	const closeUp =
 		span.beat === 'Trust Stack' && rest.reduce((best, other) => (other.weight > best.weight ? other : best));
-	return span === closeUp ? 'closeUp' : nth(MOMENTS[span.beat], rest.filter(other => other !== closeUp).indexOf(span));
+	return span === closeUp
+		? 'closeUp'
+		: nth(momentsOf(span.beat, turn), rest.filter(other => other !== closeUp).indexOf(span));
 }
 
 /** Fits a setup to the photo: with none the person stands in, and a small one gets no close-up. */
@@ -90,7 +101,7 @@ export function sceneShots(input: SceneInput): Shot[] {
 		const runsOn = shown < RETAKE_SECONDS && (span.startSec < from || span.endSec > to);
 		const take = runsOn ? 0 : input.take;
 		const direction = directAd(input, take);
-		const moment = momentOf(span, spans, input);
+		const moment = momentOf(span, spans, input, directAd(input, 0).turn);
 		return { ...span, ...adapted(setupsOf(direction, story)[moment], span, input, story), moment, direction };
 	});
 }

@@ -40,7 +40,9 @@ function punchPosition(punch: string, words: readonly string[]): number {
 export function spelledOut({ text, headline }: Pick<TimedLine, 'text' | 'headline'>): Headline {
 	const words = text.split(' ');
 	const start = headline ? punchPosition(headline.punch, words) : -1;
-	const split = start >= 0 && words.length - start <= LONGEST_PUNCH ? start : Math.max(0, words.length - 2);
+	const fromPunch = start >= 0 && words.length - start <= LONGEST_PUNCH ? start : Math.max(0, words.length - 2);
+	// The loud part never runs across the end of a sentence.
+	const split = Math.max(fromPunch, words.slice(0, -1).findLastIndex(word => /[.?!]$/.test(word)) + 1);
 	return { lead: words.slice(0, split).join(' '), punch: words.slice(split).join(' ') };
 }
 
@@ -57,6 +59,32 @@ export function cueOf(shot: Shot, { lines }: SceneInput): Cue | null {
 		return null;
 	}
 	return { text: itemAt(CUES, triggers.indexOf(line) % CUES.length), startSec: line.startSec - LEAD_SECONDS };
+}
+
+/** A headline that would break inside the product's name has all of the name as its punch. */
+function keepingName(headline: Headline, name: string): Headline {
+	const words = `${headline.lead} ${headline.punch}`.trim().split(' ');
+	const start = name ? punchPosition(name, words) : -1;
+	const leadWords = words.length - headline.punch.split(' ').length;
+	const broken = start >= 0 && start < leadWords && start + name.split(' ').length > leadWords;
+	return broken ? { lead: words.slice(0, start).join(' '), punch: words.slice(start).join(' ') } : headline;
+}
+
+function headlineOf(shot: Shot, line: TimedLine, input: SceneInput): Headline | null {
+	const { buyer, displayName } = input.script;
+	if (isBookend(shot, input)) {
+		return keepingName(spelledOut(line), displayName);
+	}
+	if (shot.moment === 'offer' && line.roles.includes('trigger')) {
+		// The last call says once more who the buyer becomes.
+		return spelledOut({
+			text: /^the /i.test(buyer.identity) ? `Be ${buyer.identity}` : buyer.identity,
+			headline: null,
+		});
+	}
+	// A close-up or a trigger has no headline, which leaves the product more room.
+	const bare = isCloseUp(shot) || (shot.product !== null && cueOf(shot, input) !== null);
+	return bare || !line.headline ? null : keepingName(line.headline, displayName);
 }
 
 function letter(line: TimedLine, headline: Headline | null): Lettered {
@@ -77,13 +105,11 @@ function letter(line: TimedLine, headline: Headline | null): Lettered {
 	return { startSec, before: part(0, first), title, after: part(punch + headline.punch.split(' ').length) };
 }
 
-/** The lettering of each line of a shot. A close-up or a trigger has no headline, which leaves the product more room. */
+/** The lettering of each line of a shot. */
 export function letteringOf(shot: Shot, input: SceneInput): Lettered[] {
-	const bookend = isBookend(shot, input);
-	const bare = isCloseUp(shot) || (shot.product !== null && cueOf(shot, input) !== null);
 	return shot.lines.map((position, order) => {
 		const line = itemAt(input.lines, position);
-		const lettered = letter(line, bookend ? spelledOut(line) : bare ? null : line.headline);
+		const lettered = letter(line, headlineOf(shot, line, input));
 		const { title, before } = lettered;
 		// The hook's question is whole in the first frame, and a cut that came early brings its headline with it.
 		const opens = position === 0 ? -1 : shot.startSec;

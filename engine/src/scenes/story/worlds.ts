@@ -7,7 +7,7 @@ export type Mood = 'bold' | 'elegant' | 'gentle' | 'playful';
 
 /** Where and in what light a ritual is lived. */
 export interface World {
-	/** The first is where the ritual's own action takes place. At least one is out of doors. */
+	/** The first is where the ritual's own action takes place. */
 	places: readonly PlaceName[];
 	skies: readonly SkyName[];
 	/** For shots with the background out of focus. */
@@ -49,7 +49,7 @@ export const WORLDS: Record<Ritual, World> = {
 	cityWalker: world('elegant', ['street', 'downtown', 'waterfront'], EVENING, ['square', 'arcade'], RICH),
 	eveningOut: world('elegant', ['street', 'terrace', 'waterfront'], NIGHT, ['arcade', 'square'], RICH),
 	slowMorning: world('gentle', ['bedroom', 'loft', 'park', 'street', 'coast'], MORNING, ['home', 'forest'], SOFT),
-	windDown: world('gentle', ['lounge', 'loft', 'terrace'], NIGHT, ['home', 'arcade'], SOFT),
+	windDown: world('gentle', ['lounge', 'loft', 'bedroom'], NIGHT, ['home', 'arcade'], SOFT),
 	host: world('playful', ['terrace', 'lounge'], EVENING, ['arcade', 'square'], RICH),
 	cook: world('playful', ['kitchen', 'terrace'], ['golden', 'sunset', 'sunrise'], ['home', 'arcade'], HOMELY),
 	breakTaker: world('playful', ['park', 'waterfront', 'meadow'], DAY, ['forest', 'square'], FRESH),
