@@ -41,6 +41,15 @@ describe('straighten', () => {
 		await fc.assert(stands, { seed: 1, numRuns: 5 });
 	});
 
+	it('leaves a box that stands, seen from a corner', async () => {
+		const corners = [20, 100, 110, 50, 210, 80, 210, 140, 120, 190, 20, 160];
+		const ring = [0, 2, 4, 6, 8, 10].map(at => ({ x: corners[at], y: corners[at + 1] }));
+		const paths = { rings: [ring], openings: [] };
+		const photo = pictureOf({ width: 270, height: 270 }, () => [255, 0, 0]);
+
+		expect(await straighten(photo, cutAlong(paths, photo), paths)).toBeNull();
+	});
+
 	it.each([0, 1, 40])('leaves a pack at %i degrees as it was shot', async degrees => {
 		expect(await straightened(degrees)).toBeNull();
 	});

@@ -30,5 +30,12 @@ export async function straighten(photo: Picture, matte: Matte, paths: Paths): Pr
 	};
 	const moved = (rings: Paths['rings']) => rings.map(ring => ring.map(move));
 	const upright = cutAlong({ rings: moved(paths.rings), openings: moved(paths.openings) }, picture);
-	return upright && shapeOf(silhouetteOf(upright)).balances ? { picture, matte: upright, move } : null;
+	if (!upright) {
+		return null;
+	}
+	// A box seen from a corner can have a slanting axis too, but its sides are upright already, so turning widens it.
+	const { balances, isRound } = shapeOf(silhouetteOf(upright));
+	return balances && (isRound || upright.box.width < 1.015 * matte.box.width)
+		? { picture, matte: upright, move }
+		: null;
 }
