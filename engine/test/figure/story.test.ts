@@ -52,7 +52,7 @@ describe('the actions of an ad', () => {
 		['hotDrinks', 'Earl Grey', 'sipMug'],
 		['breakfast', 'Oat yogurt', 'breakfast'],
 		['candles', 'Fig', 'lightCandle'],
-		['clothes', 'Grey Hoodie', 'hoodUp'],
+		['clothes', 'Grey Hoodie', 'inHoodie'],
 		['shoes', 'Penny loafers', 'shoeOnStool'],
 		['bodyCare', 'Shea lotion', 'robeAtBasin'],
 	])('lead with the use of the product: %s, %s', (shelf, name, action) => {

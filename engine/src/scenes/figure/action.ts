@@ -1,5 +1,7 @@
+import { seededRandom } from '../../random';
 import { type Actor, perform, type Performance } from './body/actor';
 import type { Shape } from './shapes';
+import { inStance } from './stances';
 import type { Person } from './types';
 
 export interface Moment extends Actor {
@@ -30,17 +32,31 @@ export interface Action extends Performance {
 	props?(moment: Moment): Shape[];
 	/** Things behind the person, drawn fainter so that the outline reads against them. */
 	backdrop?(moment: Moment): Shape[];
+	/** Cut out of the silhouette, as in a paper cut: a pocket, a lapel, the dial of a watch. */
+	cutOut?(moment: Moment): Shape[];
 }
 
 export interface Tableau {
 	actor: Actor;
 	props: Shape[];
 	backdrop: Shape[];
+	cutOut: Shape[];
+}
+
+/** The same hair, put up. */
+export function tiedUp(person: Person): Person {
+	return person.hair === 'flowing' ? { ...person, hair: 'bun' } : person;
 }
 
 export function stage(cast: Person, action: Action, phase: number): Tableau {
-	const person = action.dressed?.(cast) ?? cast;
-	const actor = perform(person, action.today ? person.home : person.out, action, phase);
+	const person = action.dressed?.(cast) ?? (action.today ? tiedUp(cast) : cast);
+	const motion = inStance(action.motion, seededRandom(action.phrase, cast.manner));
+	const actor = perform(person, action.today ? person.home : person.out, { ...action, motion }, phase);
 	const moment = { ...actor, phase, person };
-	return { actor, props: action.props?.(moment) ?? [], backdrop: action.backdrop?.(moment) ?? [] };
+	return {
+		actor,
+		props: action.props?.(moment) ?? [],
+		backdrop: action.backdrop?.(moment) ?? [],
+		cutOut: action.cutOut?.(moment) ?? [],
+	};
 }

@@ -1,23 +1,26 @@
 import type { Random } from '../../random';
 import type { Ritual } from '../../script/rituals';
-import type { Buyer } from '../../script/types';
+import type { Buyer, Script } from '../../script/types';
 import type { Bottom, Build, Gender, Hair, Outfit, Person, Shoes, Top } from './types';
+import { useOf } from './uses';
 
-type Occasion = 'home' | 'sport' | 'studio' | 'outdoors' | 'casual' | 'city' | 'evening';
+type Occasion = 'home' | 'nightIn' | 'sport' | 'studio' | 'outdoors' | 'casual' | 'city' | 'evening';
 type Wardrobe = Record<Gender, `${Top} ${Bottom} ${Shoes}`[]>;
 
 const WARDROBES: Record<Occasion, Wardrobe> = {
 	home: {
-		woman: ['tee joggers bare', 'jumper joggers bare', 'hoodie leggings trainer', 'shirt joggers trainer'],
-		man: ['tee joggers bare', 'hoodie joggers trainer', 'jumper trousers loafer', 'tee trousers trainer'],
+		woman: ['tee wide bare', 'jumper wide bare', 'hoodie joggers trainer', 'shirt joggers trainer'],
+		man: ['tee joggers trainer', 'hoodie joggers trainer', 'jumper trousers loafer', 'tee trousers trainer'],
 	},
+	nightIn: { woman: ['robe wide bare', 'jumper wide loafer'], man: ['robe trousers loafer', 'hoodie joggers loafer'] },
+	// Anything skin-tight looks like nothing at all in silhouette, so every outfit has loose edges.
 	sport: {
-		woman: ['vest leggings trainer', 'tee shorts trainer', 'vest shorts trainer', 'tee leggings trainer'],
-		man: ['tee shorts trainer', 'vest shorts trainer', 'tee joggers trainer'],
+		woman: ['tee shorts trainer', 'tee joggers trainer', 'hoodie shorts trainer'],
+		man: ['tee shorts trainer', 'tee joggers trainer'],
 	},
-	studio: { woman: ['vest leggings bare', 'tee leggings bare'], man: ['tee joggers bare', 'vest shorts bare'] },
+	studio: { woman: ['vest wide bare', 'tee joggers bare'], man: ['tee joggers bare', 'tee shorts bare'] },
 	outdoors: {
-		woman: ['jumper leggings trainer', 'tee shorts trainer', 'hoodie leggings trainer'],
+		woman: ['jumper joggers trainer', 'tee shorts trainer', 'hoodie joggers trainer'],
 		man: ['jumper trousers trainer', 'tee shorts trainer', 'hoodie joggers trainer'],
 	},
 	casual: {
@@ -40,7 +43,7 @@ const OCCASIONS: Partial<Record<Ritual, Occasion>> = {
 	lifter: 'sport',
 	boxer: 'sport',
 	yoga: 'studio',
-	windDown: 'studio',
+	windDown: 'nightIn',
 	hiker: 'outdoors',
 	cityWalker: 'city',
 	eveningOut: 'evening',
@@ -81,5 +84,19 @@ export function castPerson(buyer: Omit<Buyer, 'identity'>, random: Random): Pers
 		home: pickOutfit('home', gender, random),
 		out: pickOutfit(occasion, gender, random),
 		pet: buyer.ritual === 'dogWalker' ? 'dog' : (buyer.pet ?? 'dog'),
+		manner: random.next(),
+	};
+}
+
+/** The buyer of a product. Once it has entered their day they wear it, if it is a garment. */
+export function castFor(script: Pick<Script, 'kind' | 'shelf' | 'buyer'>, productName: string, random: Random): Person {
+	const { wears, hairDown } = useOf(script, productName) ?? {};
+	const skirted = wears?.top === 'dress' || wears?.bottom === 'skirt';
+	const person = castPerson({ ...script.buyer, gender: script.buyer.gender ?? (skirted ? 'woman' : null) }, random);
+	return {
+		...person,
+		hair: hairDown && person.gender === 'woman' && person.hair !== 'curls' ? 'flowing' : person.hair,
+		home: wears?.top === person.home.top ? { ...person.home, top: 'tee' } : person.home,
+		out: wears ?? person.out,
 	};
 }

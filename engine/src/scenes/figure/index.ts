@@ -1,5 +1,5 @@
 export { ACTION_NAMES, type ActionFacts, type ActionName, describeAction } from './actions';
-export { castPerson } from './cast';
+export { castFor, castPerson } from './cast';
 export { actionLayout, figureDraw } from './picture';
 export type { ActionLayout, FigureLook, Framing, Person, Point } from './types';
 export { actionsFor, type StoryActions } from './story';

@@ -19,6 +19,7 @@ const MOST_PIXELS = 260_000;
 const SOFTNESS = 0.85;
 const CLEAR_BORDER = 3;
 const BACKDROP_ALPHA = 120;
+const CUT_DEPTH = 200;
 const RIM_CENTIMETRES = 1.5;
 
 /** In centimetres. */
@@ -87,7 +88,7 @@ function shownPhase({ seconds: length, calm }: Action, seconds: number): number 
 	return (held ? frame - (frame % 2) : frame) / count;
 }
 
-function paintMask({ actor, props, backdrop }: Tableau, size: Size, lens: Lens): Uint8Array {
+function paintMask({ actor, props, backdrop, cutOut }: Tableau, size: Size, lens: Lens): Uint8Array {
 	const alpha = new Uint8Array(size.width * size.height);
 	const layers = [
 		{ shapes: backdrop, strength: BACKDROP_ALPHA },
@@ -97,6 +98,14 @@ function paintMask({ actor, props, backdrop }: Tableau, size: Size, lens: Lens):
 		const stencil = new Stencil(size, lens);
 		shapes.forEach(shape => stencil.fill(shape));
 		stencil.print(alpha, strength);
+	}
+	if (cutOut.length > 0) {
+		const [stencil, cuts] = [new Stencil(size, lens), new Uint8Array(alpha.length)];
+		cutOut.forEach(shape => stencil.fill(shape));
+		stencil.print(cuts, CUT_DEPTH);
+		for (let i = 0; i < alpha.length; i++) {
+			alpha[i] = Math.min(alpha[i] ?? 0, 255 - (cuts[i] ?? 0));
+		}
 	}
 	soften(alpha, size);
 	return alpha;

@@ -27,6 +27,8 @@ export interface Arm {
 	/** With `palm`, the way that the hand points in the room, however the forearm lies. */
 	fingers?: Vec;
 	pocketed?: boolean;
+	/** Has nothing to do in this action, so the person's stance may place it. */
+	idle?: boolean;
 }
 
 export interface Leg {

@@ -2,8 +2,11 @@ import { itemAt } from '../../lists';
 import type { Random } from '../../random';
 import type { Script } from '../../script/types';
 import { type ActionName, ACTIONS } from './actions';
+import { GATHERINGS } from './actions/gatherings';
 import { type Choices, LIVES } from './rituals';
 import { useOf } from './uses';
+
+const GATHERING_NAMES = Object.keys(GATHERINGS) as (keyof typeof GATHERINGS)[];
 
 export interface StoryActions {
 	/** The first is the one that the script speaks of. */
@@ -29,10 +32,13 @@ export function actionsFor(
 	const use = useOf(script, productName);
 	// Alcohol, supplements and medicines are never seen to be taken, even when the name passes for a drink or a snack.
 	const restricted = script.notices.some(({ code }) => code === 'restricted_product');
+	// The tables ask for a toast, and each ad gathers its friends in its own way.
+	const gathering = random.pick(GATHERING_NAMES);
+	const varied = (name: ActionName) => (name === 'toast' ? gathering : name);
 	const allowed = (actions: readonly ActionName[] = []) =>
-		actions.filter(name => !(restricted && ACTIONS[name].swallows));
+		actions.map(varied).filter(name => !(restricted && ACTIONS[name].swallows));
 	const uses = allowed(use?.actions);
-	const [ritual, ...further] = life.becomes;
+	const [ritual, further] = [varied(life.becomes[0]), life.becomes.slice(1)];
 	const [telling = ritual, ...otherUses] = uses;
 	const others = [...new Set([ritual, ...otherUses, ...random.shuffle(further)])].filter(name => name !== telling);
 	const [closest = life.closeUp, ...closeUps] = allowed(use?.closeUps);

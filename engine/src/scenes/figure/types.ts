@@ -2,7 +2,7 @@ import type { Box } from '../../geometry';
 
 export type Gender = 'woman' | 'man';
 export type Build = 'slim' | 'medium' | 'athletic' | 'full';
-export type Hair = 'short' | 'crop' | 'curls' | 'ponytail' | 'bun' | 'bob' | 'long' | 'towel';
+export type Hair = 'short' | 'crop' | 'curls' | 'ponytail' | 'bun' | 'bob' | 'long' | 'flowing' | 'towel';
 export type Top = 'vest' | 'tee' | 'shirt' | 'hoodie' | 'jumper' | 'blazer' | 'coat' | 'dress' | 'smock' | 'robe';
 export type Bottom = 'none' | 'shorts' | 'leggings' | 'joggers' | 'trousers' | 'wide' | 'skirt';
 export type Shoes = 'bare' | 'trainer' | 'loafer' | 'boot';
@@ -21,13 +21,15 @@ export interface Face {
 	beard: boolean;
 }
 
-/** Plain data. Body, face and hair stay the same all through an ad; only the clothes change. */
+/** Plain data. Body and face stay the same all through an ad; only the clothes change, and how the hair is worn. */
 export interface Person {
 	gender: Gender;
 	age: 'young' | 'older' | 'child';
 	build: Build;
 	hair: Hair;
 	face: Face;
+	/** Seeds their way of standing in each action. */
+	manner: number;
 	/** Worn in the actions of today. */
 	home: Outfit;
 	/** Worn in every other action. */

@@ -1,12 +1,17 @@
 import type { ShelfName } from '../../script/composer';
 import type { ProductKind, Script } from '../../script/types';
 import type { Choices } from './rituals';
+import type { Outfit } from './types';
 
 /** What a buyer does with a product, the most telling first. */
 export interface Use {
 	actions: Choices;
 	/** Without these, the ritual's own close-up serves. */
 	closeUps?: Choices;
+	/** The outfit that the product is part of. */
+	wears?: Outfit;
+	/** Hair is worn loose on leaving the house. */
+	hairDown?: boolean;
 }
 
 interface ShelfUse extends Use {
@@ -16,6 +21,14 @@ interface ShelfUse extends Use {
 
 function use(actions: Choices, closeUps?: Choices): Use {
 	return { actions, closeUps };
+}
+
+function worn(wears: Outfit, actions: Choices): Use {
+	return { actions, closeUps: [actions[0], 'takePhoto'], wears };
+}
+
+function forHair(...gettingReady: Choices): Use {
+	return { ...use(['inTheBreeze', ...gettingReady], ['inTheBreeze', 'handMirror']), hairDown: true };
 }
 
 const BATHROOM = use(['robeAtBasin', 'robeWithTowels'], ['robeWithTowels', 'robeWithMug']);
@@ -42,8 +55,20 @@ const SHELF_USES: Partial<Record<ShelfName, ShelfUse>> = {
 	clothes: {
 		...use(['holdUp', 'mirror'], ['holdUp']),
 		except: [
-			[/\b(?:hood(?:ie|y|ed)|parka|anorak)s?\b/i, use(['hoodUp', 'hoodWalk', 'holdUp'], ['hoodUp', 'holdUp'])],
-			[/\b(?:jacket|coat|blazer|cardigan)s?\b/i, use(['jacketOn', 'mirror'], ['holdUp'])],
+			[/\bhood(?:ie|y|ed)s?\b/i, worn({ top: 'hoodie', bottom: 'joggers', shoes: 'trainer' }, ['inHoodie', 'stride'])],
+			[
+				/\b(?:(?:rain|over)?coat|trench|parka)s?\b/i,
+				worn({ top: 'coat', bottom: 'trousers', shoes: 'loafer' }, ['inJacket', 'stride']),
+			],
+			[
+				/\b(?:jacket|blazer|cardigan|anorak)s?\b/i,
+				worn({ top: 'blazer', bottom: 'trousers', shoes: 'loafer' }, ['inJacket', 'stride']),
+			],
+			[
+				/\b(?:(?:sun)?dress(?:es)?|gowns?)\b(?! (?:shirt|pant|trouser|sock))/i,
+				worn({ top: 'dress', bottom: 'none', shoes: 'boot' }, ['inTheBreeze', 'mirror']),
+			],
+			[/\bskirts?\b/i, worn({ top: 'shirt', bottom: 'skirt', shoes: 'boot' }, ['inTheBreeze', 'mirror'])],
 			[/\b(?:hat|fedora)s?\b/i, use(['sunHat', 'mirror'], ['sunHat'])],
 		],
 	},
@@ -58,10 +83,10 @@ const SHELF_USES: Partial<Record<ShelfName, ShelfUse>> = {
 	drinkware: { ...use(['drink', 'pour'], ['drink']), except: [[/\b(?:mug|cup|coffee|tea)s?\b/i, HOT_DRINK]] },
 	faceCare: BATHROOM,
 	fragrance: use(['vanity', 'jacketOn', 'mirror'], ['handMirror']),
-	hairCare: BATHROOM,
+	hairCare: forHair('robeWithTowels', 'robeAtBasin'),
 	hairStyling: {
-		...GETTING_READY,
-		except: [[/dr[yi]er/i, use(['holdDryer', 'vanity', 'mirror'], ['holdDryer', 'handMirror'])]],
+		...forHair('vanity', 'mirror'),
+		except: [[/dr[yi]er/i, forHair('holdDryer', 'mirror')]],
 	},
 	hotDrinks: HOT_DRINK,
 	jewellery: {
@@ -98,7 +123,7 @@ const SHELF_USES: Partial<Record<ShelfName, ShelfUse>> = {
 const KIND_USES: Partial<Record<ProductKind, Use>> = {
 	skincare: BATHROOM,
 	makeup: GETTING_READY,
-	hair: GETTING_READY,
+	hair: forHair('vanity', 'mirror'),
 	food: use(['serve']),
 	drinks: use(['pour'], ['pour']),
 	kitchen: COOKING,

@@ -1,5 +1,5 @@
 // TikTok bars made-up pictures of beauty and health products in use, so these show only the moment around it.
-import type { Action, Moment } from '../action';
+import { type Action, type Moment, tiedUp } from '../action';
 import { wave } from '../curves';
 import { arm, keyed, pinned } from '../pose';
 import { counter, DRYER, JAR, JEWEL_BOX, TOILETRIES } from '../props/belongings';
@@ -73,6 +73,7 @@ export const AT_THE_MIRROR = {
 		setting: 'indoors',
 		room: 'bedroom',
 		waist: 58,
+		dressed: tiedUp,
 		motion: keyed(
 			{ ...SEATED, hips: [6, 0, 0], leftArm: wristAt(18, 66, PALM_DOWN) },
 			[0, { chest: [2, 0, 0], head: [-6, 0, 0], rightArm: wristAt(31, 104, LIFTING) }],

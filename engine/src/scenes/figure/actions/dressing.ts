@@ -1,15 +1,15 @@
 import type { Action } from '../action';
 import { wave } from '../curves';
 import { walking } from '../gaits';
-import { arm, keyed, layered, type Leg, planted } from '../pose';
+import { type Arm, arm, keyed, layered, type Leg, planted, swung } from '../pose';
 import { SHOE, SUN_HAT } from '../props/belongings';
 import { table } from '../props/furniture';
 import { hungGarment } from '../props/things';
-import { onHead } from '../props/worn';
-import { arc, bend, blob, line, place, polygon, slab, type Spot } from '../shapes';
+import { HOODIE_SEAMS, JACKET_SEAMS, onHead, seams } from '../props/worn';
+import { arc, bend, line, place, polygon, slab, type Spot } from '../shapes';
 import { add, sin, steps } from '../space';
 import type { Person } from '../types';
-import { ahead, AT_EASE, CUPPED, GRIP, IN_PROFILE, PINCH, STANDING, wristAt } from './poses';
+import { ahead, AT_EASE, CUPPED, GRIP, IN_POCKET, IN_PROFILE, PINCH, STANDING, wristAt } from './poses';
 
 const STROLL = walking(0.8);
 const STROLLING = { seconds: 1.2, yaw: 90, wind: 0.3, stride: STROLL.stride };
@@ -20,16 +20,16 @@ function onStool(foot: Leg): Leg {
 	return { ...foot, at: add(foot.at, [0, STOOL, 0]) };
 }
 
-/** Cut back at the front, so that the profile shows. */
-// prettier-ignore
-const HOOD = [blob([13, 7], [12.5, 10], [6, 16.5], [-5, 16.5], [-12, 11], [-18, 2], [-13, -5], [-11, -13], [-2, -20], [5, -13], [7, -4], [8, 5])];
+const IN_POUCH = arm([10, 7, 10], { from: 'hips', elbow: [0.62, 0, -1], pocketed: true });
 
-function hooded(person: Person): Person {
-	return {
-		...person,
-		hair: 'crop',
-		out: { top: 'hoodie', bottom: person.gender === 'man' ? 'joggers' : 'leggings', shoes: 'trainer' },
-	};
+/** The garment faces the camera while the head stays in profile, and the weight rocks from leg to leg. */
+function modelling(leftArm: Arm, rightArm: Arm) {
+	const motion = keyed(
+		{ ...STANDING, leftArm, rightArm },
+		[0, { root: [5, 95, 0], hips: [0, -6, 0], chest: [0, 5, -6], head: [10, 0, 66] }],
+		[0.5, { root: [-2, 95, 0], hips: [0, 1, 6], chest: [-3, -3, 8], head: [-10, 0, 74] }],
+	);
+	return { ...IN_PROFILE, yaw: 12, motion };
 }
 
 const atBrow = (forward: number, up: number) =>
@@ -38,7 +38,7 @@ const atCollar = (up: number) => arm([3, up - 3, 13], { ...GRIP, elbow: [0.7, -1
 const inSleeve = (out: number, up: number) => arm([out, up, 0], { curl: 0.2, spread: 0.3, elbow: [0.3, -1, -0.6] });
 const TOTE = [line(0.8, [-17, -32], [-3, 0], [3, -32]), slab(-24, -58, 8, -30, 5)];
 
-function inJacket(person: Person): Person {
+function jacketed(person: Person): Person {
 	const { bottom, shoes } = person.out;
 	return { ...person, out: { top: 'blazer', bottom: bottom === 'none' ? 'skirt' : bottom, shoes } };
 }
@@ -58,23 +58,28 @@ export const DRESSING = {
 				scale: 0.8,
 			}),
 	},
-	hoodUp: {
-		...IN_PROFILE,
-		phrase: 'pulling a hood up',
-		dressed: hooded,
-		props: moment => onHead(moment, HOOD),
-		motion: keyed(
-			AT_EASE,
-			[0, { head: [12, 0, 0], chest: [3, 2, 0], rightArm: atBrow(23, 2) }],
-			[0.5, { head: [-6, 0, 0], chest: [-2, 2, 0], rightArm: atBrow(24, 1) }],
-		),
+	inHoodie: {
+		phrase: 'at ease in a hoodie, hands in its front pocket',
+		...modelling(IN_POUCH, IN_POUCH),
+		cutOut: moment => seams(moment, HOODIE_SEAMS),
 	},
-	hoodWalk: {
-		phrase: 'walking out with the hood up',
-		...STROLLING,
-		dressed: hooded,
-		props: moment => onHead(moment, HOOD),
-		motion: layered(STROLL.motion, () => ({ leftArm: AT_EASE.leftArm })),
+	inJacket: {
+		phrase: 'showing off a jacket, hands in its pockets',
+		...modelling(IN_POCKET, IN_POCKET),
+		cutOut: moment => seams(moment, JACKET_SEAMS),
+	},
+	inTheBreeze: {
+		...IN_PROFILE,
+		phrase: 'on the way out, face lifted to the breeze',
+		seconds: 2.4,
+		calm: undefined,
+		wind: 0.55,
+		motion: keyed(
+			{ ...AT_EASE, leftLeg: planted(9, -30, -38) },
+			[0, { chest: [3, 2, 0], head: [6, 0, 0], leftArm: swung(-18, -4, 6), rightArm: swung(4, 24, 5) }],
+			[0.35, { chest: [-4, 2, 0], head: [-20, 0, 0], leftArm: swung(-30, -16, 8), rightArm: swung(9, 36, 5) }],
+			[0.7, { chest: [-2, 2, 0], head: [-12, 0, 0], leftArm: swung(-26, -12, 8), rightArm: swung(7, 32, 5) }],
+		),
 	},
 	jacketOn: {
 		...IN_PROFILE,
@@ -82,7 +87,7 @@ export const DRESSING = {
 		seconds: 2.4,
 		// The body faces the camera, so that both elbows and the open jacket show.
 		yaw: 16,
-		dressed: inJacket,
+		dressed: jacketed,
 		motion: keyed(
 			STANDING,
 			[0, { chest: [3, 3, 0], head: [12, 0, 68], leftArm: atCollar(0), rightArm: inSleeve(36, 2) }],

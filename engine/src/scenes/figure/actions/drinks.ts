@@ -1,6 +1,7 @@
 import type { Action } from '../action';
 import { track, wave } from '../curves';
 import { arm, keyed } from '../pose';
+import { cafeTable } from '../props/furniture';
 import { BOTTLE, CAN, JUG, TUMBLER } from '../props/tableware';
 import { GLASS, MUG, steam } from '../props/things';
 import { onHead } from '../props/worn';
@@ -55,6 +56,7 @@ function sipping({
 	};
 }
 
+const TABLE_TOP = 82;
 const jugTip = track([0, -44], [0.6, -58]);
 
 export const DRINKS = {
@@ -98,12 +100,13 @@ export const DRINKS = {
 	pour: {
 		...IN_PROFILE,
 		phrase: 'filling a glass from a jug',
+		waist: 78,
 		motion: keyed(
-			{ ...AT_EASE, leftArm: wristAt(36, 115) },
-			[0, { chest: [2, 2, 0], head: [16, 0, 0], rightArm: wristAt(25, 146) }],
-			[0.6, { chest: [1, 2, 0], head: [11, 0, 0], rightArm: wristAt(26, 150) }],
+			AT_EASE,
+			[0, { chest: [4, 2, 0], head: [24, 0, 0], rightArm: wristAt(31, 113) }],
+			[0.6, { chest: [2, 2, 0], head: [18, 0, 0], rightArm: wristAt(32, 117) }],
 		),
-		props({ left, right, phase }) {
+		props({ right, phase }) {
 			const angle = jugTip(phase);
 			const spout: Spot = [
 				right[0] + 15.6 * cos(angle) - 9.6 * sin(angle),
@@ -114,9 +117,10 @@ export const DRINKS = {
 				beads(
 					[...spout, 0.8],
 					[spout[0] + 0.8, spout[1] - 5, 0.6],
-					[spout[0] + 1 + 0.3 * wave(phase, 6), left[1] + 8, 0.4],
+					[spout[0] + 1 + 0.3 * wave(phase, 6), TABLE_TOP + 10, 0.4],
 				),
-				...place(TUMBLER, [left[0] + 3, left[1] - 6]),
+				...place(TUMBLER, [57.5, TABLE_TOP]),
+				...cafeTable(54, TABLE_TOP, 15),
 			];
 		},
 	},

@@ -1,7 +1,7 @@
 import type { Action } from '../action';
 import { track, wave } from '../curves';
 import { type Arm, arm, keyed, layered, leg, pinned, planted, type Pose } from '../pose';
-import { ARMCHAIR, ARMCHAIR_ARM, curtain, floorLamp, STOVE, table } from '../props/furniture';
+import { ARMCHAIR, ARMCHAIR_ARM, curtain, floorLamp, FRENCH_WINDOW, STOVE, table } from '../props/furniture';
 import { BROOM, CONTROLLER, OPEN_BOOK, PAN, PENCIL, pottedPlant, sprinkle, steam, WATERING_CAN } from '../props/things';
 
 import { bend, between, blob, line, place, polygon, slab, type Spot } from '../shapes';
@@ -57,7 +57,7 @@ export const HOME_LIFE = {
 			[0.26, { ...drawingCurtains(44, 20), head: [-14, 0, 62], chest: [-7, 2, 0] }],
 			[0.8, { ...drawingCurtains(42, 14), head: [-8, 0, 74], root: [5, 95, 0] }],
 		),
-		props: () => [line(1.2, [-92, 209], [92, 209])],
+		props: () => FRENCH_WINDOW,
 		backdrop: ({ left, right, phase }) => [
 			...curtain(88, left, 5 * wave(phase, 2, 0.4)),
 			...curtain(-88, right, -5 * wave(phase, 2, 0.45)),

@@ -5,6 +5,7 @@ import { AT_THE_TABLE } from './atTheTable';
 import { DRESSING } from './dressing';
 import { DRINKS } from './drinks';
 import { AT_THE_MIRROR } from './atTheMirror';
+import { GATHERINGS } from './gatherings';
 import { HOUSEHOLD } from './household';
 import { IN_HAND } from './inHand';
 import { ON_THE_MOVE } from './onTheMove';
@@ -26,6 +27,7 @@ const ALL = {
 	...DRESSING,
 	...HOUSEHOLD,
 	...TOGETHER,
+	...GATHERINGS,
 	...STANDING_OUT,
 };
 

@@ -34,16 +34,15 @@ export const GRIP: Partial<Arm> = { curl: 0.62, spread: 0.1, roll: 0 };
 export const PINCH: Partial<Arm> = { curl: 0.36, spread: 0.3, roll: 80, flex: 22 };
 export const CUPPED: Partial<Arm> = { curl: 0.16, palm: [0, 1, 0], fingers: [0, 0, 1] };
 
-/** For a profile: the free elbow stands out behind, which lets daylight in at the small of the back. */
+/** For a profile, with the weight on the front foot. */
 export const AT_EASE: Pose = {
 	...STANDING,
 	root: [0, 95, 0],
 	hips: [1, 0, 0],
 	chest: [0, 2, 0],
-	leftArm: arm([14, 5, -8], { from: 'hips', elbow: [0.45, 0, -1], pocketed: true }),
-	// Feet equally far before and behind keep both knees straight.
-	leftLeg: planted(9, -11),
-	rightLeg: planted(9, 10),
+	leftArm: { ...HANGING, idle: true },
+	leftLeg: planted(9, -22, -24),
+	rightLeg: planted(9, 3),
 };
 
 /** An arm held ahead by the swing of its bones. From 45 degrees the elbow is clear of the chest. */

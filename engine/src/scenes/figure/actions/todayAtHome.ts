@@ -3,12 +3,12 @@ import { track, wave } from '../curves';
 import { arm, keyed, layered, leg, type Motion, pinned, planted, type Pose } from '../pose';
 import { sittingPet } from '../props/animals';
 import { child, CHILD_SCALE } from '../props/companions';
-import { ARMCHAIR, ARMCHAIR_ARM, bed, FRIDGE, SOFA, SOFA_CUSHIONS, table, wallClock } from '../props/furniture';
+import { ARMCHAIR, ARMCHAIR_ARM, bed, FRIDGE, PILLOW, SOFA, SOFA_CUSHIONS, table, wallClock } from '../props/furniture';
 import { ALARM_CLOCK, BRIEFCASE, BROOM, HANDBAG, hungGarment, hungSideways, LAUNDRY, PHONE } from '../props/things';
 import { wristwatch } from '../props/worn';
 import { arc, blob, line, place, slab } from '../shapes';
 import { add } from '../space';
-import { ahead, ALWAYS, AT_EASE, CUPPED, HOLDING, PINCH, SEATED, STANDING, wristAt } from './poses';
+import { ahead, ALWAYS, AT_EASE, CUPPED, FIST, HANGING, HOLDING, PINCH, SEATED, STANDING, wristAt } from './poses';
 
 const TODAY = { today: true, seconds: 3.2, yaw: 90, calm: ALWAYS } as const;
 
@@ -43,6 +43,15 @@ const LOUNGING: Pose = {
 	leftLeg: leg([10, 50, 57], -8, { knee: [0, 1, 0] }),
 	rightLeg: leg([9, 49, 79], 48, { knee: [0, 1, 0] }),
 };
+
+const IN_BED: Pose = {
+	...LOUNGING,
+	root: [0, 55, 0],
+	hips: [-52, 0, 0],
+	leftLeg: leg([10, 54, 76], 0, { knee: [0, 1, 0] }),
+	rightLeg: leg([9, 52, 79], 40, { knee: [0, 1, 0] }),
+};
+const atEyes = (up: number) => arm([4, up - 8, 16], { ...FIST, from: 'head', elbow: [0.3, -1, 0.6] });
 
 const SLUMPED: Pose = {
 	...SEATED,
@@ -80,46 +89,36 @@ const TUGGING = keyed(
 	],
 );
 
-const WATCH_UP = { roll: 80, flex: 40, curl: 0.7 };
+const WATCH_UP = { ...FIST, roll: 70, flex: 8 };
 
 export const TODAY_AT_HOME = {
 	bedSlump: {
 		...TODAY,
-		phrase: 'slumped on the edge of the bed as the alarm rings',
+		phrase: 'sitting up under the duvet, rubbing an eye as the alarm rings',
 		setting: 'indoors',
 		calm: undefined,
-		waist: 44,
-		motion: SIGHING,
+		waist: 30,
+		motion: keyed(
+			{ ...IN_BED, hips: [-14, 0, 0], leftArm: pinned([16, 62, 22]) },
+			[0, { chest: [20, 0, 0], head: [34, 0, 0], rightArm: atEyes(0) }],
+			[0.3, { chest: [22, 0, 0], head: [40, 0, 0], rightArm: atEyes(2) }],
+			[0.6, { chest: [6, 0, 0], head: [4, 0, 0], rightArm: atEyes(-5) }],
+		),
 		props: ({ phase }) => [
-			...bed(-88, 22),
-			blob([-88, 46], [-90, 70], [-62, 62], [-50, 46]),
-			blob([-52, 42], [-42, 60], [-30, 52], [-20, 58], [-4, 42]),
-			...table(76, 110, 54),
-			...place(ALARM_CLOCK, [92, 54.5], { angle: 7 * wave(phase, 24) }),
+			...bed(-48, 108),
+			blob([-4, 40], [2, 68], [18, 68], [38, 84], [60, 66], [92, 68], [112, 50], [112, 24]),
+			...place(PILLOW, [-31, 69], { angle: 20 }),
+			...table(-88, -56, 58),
+			...place(ALARM_CLOCK, [-72, 58.5], { angle: 7 * wave(phase, 24), scale: 1.2 }),
 		],
-		backdrop: ({ phase }) =>
-			[0, 180].flatMap(side =>
-				[13, 18].map(r => line(0.6, ...arc([92, 66], r + wave(phase, 8), side ? 125 : 15, side ? 165 : 55))),
-			),
+		backdrop: ({ phase }) => [15, 20].map(r => line(0.6, ...arc([-72, 72], r + wave(phase, 8), 55, 125))),
 	},
 	bedScroll: {
 		...TODAY,
 		phrase: 'scrolling on the phone in bed, late at night',
 		setting: 'indoors',
 		waist: 44,
-		motion: scrolling(
-			{
-				...LOUNGING,
-				root: [0, 55, 0],
-				hips: [-52, 0, 0],
-				chest: [-24, 0, 0],
-				head: [4, 0, 0],
-				leftLeg: leg([10, 54, 66], 0, { knee: [0, 1, 0] }),
-				rightLeg: leg([9, 52, 79], 40, { knee: [0, 1, 0] }),
-			},
-			4,
-			33,
-		),
+		motion: scrolling({ ...IN_BED, chest: [-24, 0, 0], head: [4, 0, 0] }, 4, 33),
 		props: moment => [
 			...bed(-56, 112),
 			blob([-14, 40], [-6, 72], [14, 76], [34, 98], [58, 76], [92, 70], [116, 50], [116, 24]),
@@ -184,16 +183,20 @@ export const TODAY_AT_HOME = {
 	},
 	checkTime: {
 		...TODAY,
-		phrase: 'checking the time, and then the clock',
-		motion: keyed(
-			{ ...AT_EASE, rightArm: AT_EASE.leftArm, leftArm: ahead(50, 134, WATCH_UP), head: [24, 0, 0], chest: [4, 2, 0] },
-			[0, {}],
-			[0.36, { head: [27, 0, 0] }],
-			[0.54, { head: [-20, 0, 0], chest: [-3, 2, 0], leftArm: ahead(42, 120, WATCH_UP) }],
-			[0.8, { head: [-17, 0, 0], chest: [-2, 2, 0], leftArm: ahead(38, 116, WATCH_UP) }],
+		phrase: 'bent over a wristwatch, one foot tapping, as the clock runs on',
+		calm: undefined,
+		motion: layered(
+			keyed(
+				{ ...AT_EASE, rightArm: HANGING, leftLeg: planted(9, -6) },
+				[0, { head: [30, 0, 0], chest: [11, 2, 0], leftArm: ahead(44, 142, WATCH_UP) }],
+				[0.5, { head: [34, 0, 0], chest: [14, 2, 0], leftArm: ahead(48, 150, WATCH_UP) }],
+				[0.75, { head: [10, 0, 0], chest: [6, 2, 0], leftArm: ahead(42, 136, WATCH_UP) }],
+			),
+			phase => ({ rightLeg: planted(9, 18, 9 + 9 * wave(phase, 6)) }),
 		),
-		props: wristwatch,
-		backdrop: ({ phase }) => wallClock([58, 176], phase * 360),
+		props: moment => wristwatch(moment).rim,
+		cutOut: moment => wristwatch(moment).dial,
+		backdrop: ({ phase }) => wallClock([62, 178], phase * 360),
 	},
 	rummage: {
 		...TODAY,

@@ -2,30 +2,12 @@ import type { Action } from '../action';
 import { track, wave } from '../curves';
 import { arm, keyed, layered, leg, type Motion, pinned, planted } from '../pose';
 import { sittingPet } from '../props/animals';
-import { child, CHILD_SCALE, friend } from '../props/companions';
-import { GLASS } from '../props/things';
+import { child, CHILD_SCALE } from '../props/companions';
 import { between, line, place, type Spot } from '../shapes';
 import { sin } from '../space';
-import { HOLDING, KNEELING, OPEN, STANDING } from './poses';
+import { KNEELING, OPEN, STANDING } from './poses';
 
 const ON_KNEE = pinned([13, 60, 26], { roll: 80, flex: 20 });
-
-function toasting(up: number, ahead: number): Motion {
-	const glass = (lift: number, reach: number) =>
-		arm([-3, up + lift, ahead + reach], { ...HOLDING, curl: 0.62, elbow: [0.3, -1, 0] });
-	return keyed(
-		STANDING,
-		[0, { rightArm: glass(-24, -11), head: [3, 0, 0] }],
-		[0.3, { rightArm: glass(0, 0), chest: [2, 2, 8], head: [-9, 0, 0] }],
-		[0.48, { rightArm: glass(6, -4), chest: [-6, 2, 6], head: [-18, 0, 0] }],
-		[0.68, { rightArm: glass(3, -6), chest: [-5, 2, 4], head: [-12, 0, 0] }],
-	);
-}
-
-const GUESTS = [
-	{ gender: 'woman', x: 101, scale: 0.96, delay: 0.02, motion: toasting(12, 39) },
-	{ gender: 'man', x: -76, scale: 1.03, delay: 0.06, motion: toasting(20, 40) },
-] as const;
 
 const pawUp = track([0, 0], [0.14, 0], [0.36, 1], [0.5, 0.86], [0.62, 1], [0.86, 0]);
 
@@ -62,24 +44,6 @@ function lifting(up: number, ahead: number) {
 }
 
 export const TOGETHER = {
-	toast: {
-		phrase: 'raising a glass with friends',
-		seconds: 3.2,
-		yaw: 78,
-		calm: [0.4, 0.75],
-		motion: toasting(8, 40),
-		props: ({ person, right, phase }) => [
-			...place(GLASS, [right[0] + 2, right[1] + 2], { angle: -6 }),
-			...GUESTS.flatMap(({ gender, x, scale, delay, motion }) => {
-				const guest = friend(person, gender, { seconds: 3.2, yaw: 78, motion }, phase - delay);
-				return place(
-					[...guest.shapes, ...place(GLASS, [guest.right[0] + 2, guest.right[1] + 2], { angle: -6 })],
-					[x, 0],
-					{ mirrored: x > 0, scale },
-				);
-			}),
-		],
-	},
 	greetPet: {
 		phrase: 'kneeling to stroke the pet',
 		seconds: 2.4,

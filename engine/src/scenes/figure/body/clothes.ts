@@ -31,13 +31,13 @@ interface TopGarment extends Garment {
 // prettier-ignore
 const TOPS: Record<Top, TopGarment> = {
 	vest: { ease: 0.6, hem: 5, hang: 0.6 },
-	tee: { ease: 0.9, hem: 2, hang: 0.8, tube: { length: 0.54, cuff: 5.5 } },
-	shirt: { ease: 0.9, hem: 3, hang: 0.76, tube: { length: 1.3, cuff: 4.6 }, collar: 4 },
-	hoodie: { ease: 1.4, hem: 5, hang: 0.92, tube: { length: 1.97, cuff: 4 }, ribbed: true, hood: true },
-	jumper: { ease: 1.2, hem: 5, hang: 0.84, tube: { length: 1.93, cuff: 3.9 }, ribbed: true, collar: 2.5 },
-	blazer: { ease: 1, hem: 4, hang: 0.55, tube: { length: 1.88, cuff: 3.8 }, collar: 4, skirt: { length: 0.18, flare: 1.2, blows: 0.2 } },
-	coat: { ease: 1, hem: 16, hang: 0.3, tube: { length: 1.9, cuff: 4 }, collar: 6.5, belted: true, skirt: { length: 0.7, flare: 3, blows: 0.9 } },
-	robe: { ease: 0.9, hem: 16, hang: 0.35, tube: { length: 1.6, cuff: 5.4 }, collar: 2.5, belted: true, skirt: { length: 1.1, flare: 5, blows: 0.3 } },
+	tee: { ease: 1.2, hem: 0, hang: 0.95, tube: { length: 0.6, cuff: 6.4 }, collar: 1 },
+	shirt: { ease: 1.1, hem: 1, hang: 0.92, tube: { length: 1.35, cuff: 5.2 }, collar: 4 },
+	hoodie: { ease: 2.3, hem: 1, hang: 1, tube: { length: 1.97, cuff: 5 }, ribbed: true, hood: true },
+	jumper: { ease: 1.7, hem: 3, hang: 0.97, tube: { length: 1.93, cuff: 4.6 }, ribbed: true, collar: 2.5 },
+	blazer: { ease: 1, hem: 4, hang: 0.85, tube: { length: 1.88, cuff: 3.8 }, collar: 4, skirt: { length: 0.24, flare: 3, blows: 0.3 } },
+	coat: { ease: 1, hem: 16, hang: 0.7, tube: { length: 1.9, cuff: 4 }, collar: 6.5, belted: true, skirt: { length: 1.05, flare: 7, blows: 0.9 } },
+	robe: { ease: 0.9, hem: 16, hang: 0.7, tube: { length: 1.6, cuff: 5.4 }, collar: 2.5, belted: true, skirt: { length: 1.1, flare: 5, blows: 0.3 } },
 	smock: { ease: 1.8, hem: 4, hang: 1, tube: { length: 0.6, cuff: 6.6 }, skirt: { length: 0.85, flare: 14, blows: 0.5 } },
 	dress: { ease: 0.3, hem: 8, hang: 0, skirt: { length: 1.1, flare: 9, blows: 1 } },
 };
@@ -45,9 +45,9 @@ const TOPS: Record<Top, TopGarment> = {
 const BOTTOMS: Record<Bottom, Garment> = {
 	none: { ease: 0 },
 	leggings: { ease: 0 },
-	shorts: { ease: 1.1, tube: { length: 0.55, cuff: 8.2 } },
-	joggers: { ease: 0.8, tube: { length: 1.96, cuff: 4.3 }, ribbed: true },
-	trousers: { ease: 0.7, tube: { length: 1.98, cuff: 4.9 } },
+	shorts: { ease: 1.1, tube: { length: 0.72, cuff: 9.6 } },
+	joggers: { ease: 0.9, tube: { length: 1.96, cuff: 6.2 }, ribbed: true },
+	trousers: { ease: 0.7, tube: { length: 1.98, cuff: 6.1 } },
 	wide: { ease: 0.6, tube: { length: 2.03, cuff: 8.2 } },
 	skirt: { ease: 0.5, skirt: { length: 0.85, flare: 5, blows: 0.8 } },
 };
@@ -105,8 +105,8 @@ function bodiceSolid(figure: Figure, top: TopGarment): Solid {
 		const billow = top.ribbed ? bump(y, top.hem + 12, 9) * (0.4 + gust) : low ** 2 * (0.4 + gust * 4);
 		return onSpine(figure, [
 			y,
-			above[1] + low * 0.45 * fold(y * 0.6),
-			above[2] + low * 0.45 * fold(y * 0.55 + 2),
+			above[1] + low ** 2 * 1.4 + low * 0.45 * fold(y * 0.6),
+			above[2] + low ** 2 * 1.2 + low * 0.45 * fold(y * 0.55 + 2),
 			above[3] - low * 0.45 * fold(y * 0.5) - billow,
 		]);
 	});
@@ -148,8 +148,36 @@ function skirtSolids(figure: Figure, { skirt, ease }: Garment): Solid[] {
 	];
 }
 
+/** Drawstrings, and the hood worn down: a thick roll round the neck that sags to a point behind. */
+function hoodSolids({ spine, wind, flutter }: Figure): Solid[] {
+	const nape = spine(SPINE);
+	const bounce = wind * Math.sin(flutter);
+	const strings = [1, -1].map(side => {
+		const swing = 15.5 + side * (1 + bounce * 3);
+		return tube(
+			[
+				at(nape, side * 3, -2, 6),
+				at(nape, side * 4, -8, 12),
+				at(nape, side * 4, -17, swing),
+				at(nape, side * 4, -20, swing),
+			],
+			[0.45, 0.45, 0.45, 0.8],
+		);
+	});
+	return [
+		...strings,
+		...[1, -1].map(side =>
+			tube([at(nape, 0, -3, 5), at(nape, side * 8.5, 1.5, -2), at(nape, side * 6, 4 + bounce, -11)], [2, 3.6, 3.4]),
+		),
+		tube(
+			[at(nape, 0, 3 + bounce, -12), at(nape, 0, -2 + bounce, -15.5), at(nape, 0, -12 + bounce * 2, -19.5)],
+			[4, 5.4, 1.4],
+		),
+	];
+}
+
 function trimSolids(figure: Figure, top: TopGarment): Solid[] {
-	const { neck, spine, size, wind, flutter } = figure;
+	const { neck, spine, size } = figure;
 	const solids: Solid[] = [];
 	if (top.collar) {
 		const r = size.neck * Math.sqrt(size.girth) + 0.9;
@@ -161,16 +189,7 @@ function trimSolids(figure: Figure, top: TopGarment): Solid[] {
 		);
 	}
 	if (top.hood) {
-		// Kept small and high, as a cowl at the nape: lower down it reads as a backpack.
-		const nape = spine(SPINE);
-		const bounce = wind * Math.sin(flutter);
-		solids.push(
-			tube([at(nape, 6.5, -0.5, -2), at(nape, 0, 1.6 + bounce, -7.6), at(nape, -6.5, -0.5, -2)], [2.2, 2.4, 2.2]),
-			tube(
-				[at(nape, 0, 2 + bounce, -7.4), at(nape, 0, -2.6 + bounce, -10.4), at(nape, 0, -11, -10.4)],
-				[2.2, 3.3, 1.6],
-			),
-		);
+		solids.push(...hoodSolids(figure));
 	}
 	if (top.belted) {
 		const waist = torsoSection(figure, 19);

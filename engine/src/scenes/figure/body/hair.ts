@@ -136,6 +136,7 @@ const STYLES: Record<Hair, (figure: Figure) => Solid[]> = {
 	},
 	bob: figure => loose(figure, 20),
 	long: figure => loose(figure, 42),
+	flowing: figure => loose({ ...figure, wind: Math.min(1, figure.wind * 1.3 + 0.16) }, 48),
 	towel: ({ head }) => [
 		cap(head, 1.8),
 		// Each turn of the towel shows as a swell in the outline.

@@ -78,6 +78,27 @@ export function bed(left: number, right: number): Shape[] {
 	];
 }
 
+/** On end, with its corners sticking out. */
+export const PILLOW = [
+	polygon(
+		...bend([-7, -22], [-14, 0], [-8, 24]),
+		...bend([-8, 24], [0, 20], [8, 24]),
+		...bend([8, 24], [14, 0], [7, -22]),
+	),
+];
+
+/** Stands on the floor, so that the curtains have something to hang from in any room. */
+export const FRENCH_WINDOW = [
+	slab(-94, 204, 94, 214),
+	slab(-90, 0, 90, 3),
+	slab(-92, 0, -85, 206),
+	slab(85, 0, 92, 206),
+];
+
+export function cafeTable(x: number, top: number, half: number): Shape[] {
+	return [slab(x - half, top - 3, x + half, top), line(1.5, [x, 2], [x, top - 2]), slab(x - 14, 0, x + 14, 2.6)];
+}
+
 export const PARK_BENCH = {
 	frame: [
 		slab(-52, 40, 82, 45),

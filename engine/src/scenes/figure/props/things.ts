@@ -7,7 +7,7 @@ export const PHONE = [slab(-2.2, -3, 2.2, 14, 1.2)];
 export const PENCIL = [beads([0, -6, 0.2], [0, -4, 0.55], [0, 13, 0.55])];
 export const MUG = [slab(-4, 0, 4, 10, 1.2), line(0.7, ...arc([4, 5.2], 3.2, -90, 90))];
 /** A tumbler, not a wine glass: any product may be the one that is toasted. */
-export const GLASS = [polygon([-3, -5], [3, -5], [4.2, 12], [-4.2, 12]), line(0.4, [1, 10], [3, 18])];
+export const GLASS = [polygon([-3, -5], [3, -5], [4.2, 12], [-4.2, 12])];
 export const GLOVE = [beads([0, -11, 4.2], [0, -6, 4.4], [0, -1, 6.6], [0.6, 3, 6.8]), line(2.5, [4, -5], [6.4, 0])];
 export const PAPER_PLANE = [polygon([19, 5], [-12, 13], [-7, 5.4]), polygon([19, 5], [-7, 4.4], [-9, -1])];
 export const CONTROLLER = [

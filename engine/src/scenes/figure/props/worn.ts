@@ -1,7 +1,8 @@
 import type { Actor } from '../body/actor';
+import { torsoSection } from '../body/flesh';
 import { handFrame } from '../body/skeleton';
 import { loft, refine, tube } from '../body/solids';
-import { line, place, type Shape } from '../shapes';
+import { arc, bend, line, place, polygon, type Shape, type Spot } from '../shapes';
 import { at, cos, type Frame, RADIANS, sin, steps, turn } from '../space';
 
 /** Puts a thing in a hand, with its top the way that the fingers point. */
@@ -62,8 +63,37 @@ export function onHead({ camera, figure: { head, size } }: Actor, shapes: Shape[
 	return place(shapes, camera.see(head.origin), { angle: Math.atan2(up, ahead) / RADIANS, scale: size.head });
 }
 
-export function wristwatch({ camera, figure }: Actor): Shape[] {
-	const wrist = figure.arms[0].frameAt(1.93);
-	const [x, y] = camera.see(wrist.origin);
-	return [line(2.9, [x, y]), line(1.1, [x - 1.4, y + 3.2], [x + 1.2, y + 3.8])];
+/** Larger than life, and turned to the camera. */
+export function wristwatch({ camera, figure }: Actor): { rim: Shape[]; dial: Shape[] } {
+	const centre = camera.see(figure.arms[0].frameAt(1.9).origin);
+	const dial = polygon(...arc([0, 0], 3.3, 104, 346), [0.6, -0.8], [-0.8, -0.6]);
+	const quarter = polygon(...arc([0, 0], 3.3, 14, 76), [0.8, 0.8]);
+	return { rim: [line(4.7, centre)], dial: place([dial, quarter], centre) };
+}
+
+/** The left half of a garment's front: lines through [distance from the middle, height above the hips]. */
+type Seams = Spot[][];
+
+// prettier-ignore
+export const HOODIE_SEAMS: Seams = [
+	bend([11.5, 53], [9, 46], [0, 44.5]), bend([0, 48], [4, 50], [5, 54]), [[3.4, 45], [4, 38], [3.6, 31]],
+	[[0, 21], [7, 21], [9, 15], [12, 12], [12, 8.5], [0, 8.5]], [[0, 5], [16, 5]],
+];
+// prettier-ignore
+export const JACKET_SEAMS: Seams = [
+	[[5, 53], [3.6, 42], [0, 27], [0, -7]], [[6, 52], [10, 46], [7.5, 44], [10.5, 42], [0, 25]],
+	[[7, 9], [13, 10]], [[2.6, 20], [2.7, 20]], [[2.6, 13], [2.7, 13]],
+];
+
+/** For a body that faces the camera. */
+export function seams({ camera, figure }: Actor, half: Seams): Shape[] {
+	const scale = torsoSection(figure, 30)[1] / 15;
+	return [1, -1].flatMap(side =>
+		half.map(seam =>
+			line(
+				0.5,
+				...seam.map(([x, y]) => camera.see(at(figure.spine(y), side * x * scale, 0, torsoSection(figure, y)[2]))),
+			),
+		),
+	);
 }
