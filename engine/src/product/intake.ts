@@ -16,6 +16,8 @@ const EXTENSIONS: Record<string, CleanPhoto['extension']> = { jpg: 'jpg', png: '
 
 // Progressive JPEGs and interlaced PNGs are decoded whole, so memory is capped by decoding one at a time.
 const oneAtATime = pLimit(1);
+// libvips would keep each such decoder in its cache, without counting its memory.
+sharp.cache(false);
 
 /** The photo as it is stored: upright, in sRGB, with no metadata. Rejects with an InputError. */
 export async function cleanPhoto(bytes: Buffer): Promise<CleanPhoto> {
