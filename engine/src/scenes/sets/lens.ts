@@ -46,7 +46,8 @@ async function paintView(pen: Pen, random: Random, name: PanoramaName, tones: st
 			lerp(lerp(below[channel], above[channel], level % 1), own * DAYLIGHT[channel], OWN_COLOUR * filter);
 		return [graded(0, red), graded(1, green), graded(2, blue), 1];
 	});
-	glow(pen, lightX, 1020, 620, itemAt(tones, -2), 0.35);
+	glow(pen, 540, 1200, 1150, itemAt(tones, 2), 0.3);
+	glow(pen, lightX, 1120, 680, itemAt(tones, -2), 0.45);
 }
 
 /** A real place through a wide-open lens, graded in the ad's colours. */

@@ -25,6 +25,8 @@ export interface Camera {
 	progress: number;
 	/** 1 at the cut, and soon 0. */
 	jolt: number;
+	/** 1 until a long shot snaps closer, and 0 after, or in a short one. */
+	heldBack: number;
 }
 
 export function eased(seconds: number, duration: number, ease = easeCubicOut): number {
@@ -44,10 +46,11 @@ export function cameraAt(shot: Shot, adSeconds: number): Camera {
 			pan: PAN_PIXELS * (share - 1),
 			progress: 1 - share,
 			jolt: 0,
+			heldBack: 0,
 		};
 	}
 	if (shot.moment === 'hook') {
-		return { seconds: elapsed, zoom: ZOOM * share, pan: PAN_PIXELS * share, progress: share, jolt: 0 };
+		return { seconds: elapsed, zoom: ZOOM * share, pan: PAN_PIXELS * share, progress: share, jolt: 0, heldBack: 0 };
 	}
 	const jolt = 1 - eased(elapsed, CUT_SECONDS, easeExpOut);
 	const reframed = length > REFRAME_AFTER_SECONDS ? eased(elapsed - length / 2, 0.3, easeExpOut) : 0;
@@ -59,6 +62,7 @@ export function cameraAt(shot: Shot, adSeconds: number): Camera {
 		pan: side * (PAN_PIXELS * (2 * share - 1) - (cut === 'whip' ? 55 * jolt : 0)),
 		progress,
 		jolt,
+		heldBack: length > REFRAME_AFTER_SECONDS ? 1 - reframed : 0,
 	};
 }
 

@@ -163,11 +163,8 @@ export function layOut(request: LayoutRequest): Layout {
 	});
 	if (cued) {
 		const above = option(stacked, true, { ...leftHalf, bottom: CUE_BOX.y - GAP });
-		const beside = option(stacked, false, {
-			...rightHalf,
-			...(!paired && { left: CUE_BOX.x + CUE_BOX.width + GAP }),
-		});
-		return beside.product.scale < above.product.scale * BESIDE_CUE_LEAST_SIZE ? above : beside;
+		const beside = option(stacked, false, { left: CUE_BOX.x + CUE_BOX.width + GAP });
+		return paired || beside.product.scale < above.product.scale * BESIDE_CUE_LEAST_SIZE ? above : beside;
 	}
 	const left = option(stacked, true, leftHalf);
 	const right = option(stacked, false, rightHalf);

@@ -62,7 +62,7 @@ function paintSunlight(pen: Pen, { y, width, height }: Footing, { lighting }: St
 		[-LEDGE_DEPTH, fade(lighting.light, 0.72)],
 		[STAGE_BOTTOM - y, fade(lighting.light, 0.25)],
 	]);
-	pen.fillRect(-width / 2 - 170, -LEDGE_DEPTH, width + 760, 1000);
+	pen.fillRect(-width / 2 - 170, -400, width + 760, 1400);
 	pen.fillStyle = downwards(pen, [
 		[0, fade(lighting.dark, 0.6)],
 		[Math.min(640, height), fade(lighting.dark, 0)],
@@ -151,7 +151,9 @@ export function ledgeDraw(
 			if (!backlit) {
 				blended(pen, 'source-atop', () => paintSunlight(pen, footing, set));
 			}
-			contactShadow(pen, footing, 36, set.lighting);
+			const extra = footing.y - top - LEDGE_DEPTH;
+			pen.translate(0, -extra * 0.4);
+			contactShadow(pen, footing, 36 + extra * 0.75, set.lighting);
 		});
 		if (corner) {
 			cutToCorner(pen, footing, set, lightX);

@@ -9,6 +9,7 @@ import type { Shot } from '../story/storyboard';
 import { FLOOR_Y } from '../zones';
 import { type Camera, seenAt } from './camera';
 import type { Layout } from './layout';
+import { grown } from './subject';
 
 /** Actions are measured at this height, and sizes below are multiples of it. */
 const MEASURE = 1000;
@@ -94,10 +95,11 @@ function framePerson(
 	const inFrame = (x: number, part: Box) =>
 		clamp(x, EDGE - part.x * size, FRAME.width - EDGE - (part.x + part.width) * size);
 	const x = inFrame(inFrame(middle - (bounds.x + bounds.width / 2) * size, bounds), body);
-	// Whatever else the product hides, the face and hands stay clear of it.
+	// The face and hands stay clear of the product, as far as the edge of the frame allows.
 	const edge = (layout.productLeft ? FRAME.width - free + ahead * size : free - ahead * size) - head.x * size;
 	const hidden = product && floor + bounds.y * size < product.y + product.height;
-	return { size, anchor: { x: hidden ? (layout.productLeft ? Math.max(x, edge) : Math.min(x, edge)) : x, y: floor } };
+	const clear = hidden ? (layout.productLeft ? Math.max(x, edge) : Math.min(x, edge)) : x;
+	return { size, anchor: { x: inFrame(clear, grown(body, -EDGE / size, 0)), y: floor } };
 }
 
 /** A product on this ledge would stand in front of what the person is doing. */

@@ -5,6 +5,7 @@ import { isCloseUp, studioOf } from '../story/setups';
 import type { Shot } from '../story/storyboard';
 import { type Cue, cueOf, isBookend, type Lettered, letteringOf, spelledOut } from '../story/titles';
 import type { SceneInput } from '../types';
+import { CUE_BOX } from '../zones';
 import { layOut, type Layout } from './layout';
 import { LEDGE_DEPTH } from './ledge';
 import { isHiddenBy, personX, showsFloor } from './person';
@@ -12,6 +13,7 @@ import type { Support } from './product';
 import { type Subject, subjectOf } from './subject';
 
 const TILT = 0.11;
+const SMALLEST_HERO = 520;
 /** A ledge higher than this would leave too little room for the person or the place behind it. */
 const HIGHEST_LEDGE_Y = { withPerson: 1220, alone: 1020 };
 
@@ -72,12 +74,26 @@ function layOutShot(
 	});
 }
 
+/** The base of a wide, round product curves far up, and all of it must be on the ledge. A print has no depth. */
+function ledgeDepth(width: number, subject: Subject | null): number {
+	const round = subject && !subject.border && subject.width > subject.height * 0.85;
+	return Math.max(LEDGE_DEPTH, round ? width * 0.35 : 0);
+}
+
 function ledgeYOf({ product }: Layout, subject: Subject | null): number | null {
 	if (!product) {
 		return null;
 	}
-	const { y, height } = product.box;
-	return Math.round(y + (subject?.posture === 'lies' ? height * 0.52 : height - LEDGE_DEPTH));
+	const { y, width, height } = product.box;
+	return Math.round(y + (subject?.posture === 'lies' ? height * 0.52 : height - ledgeDepth(width, subject)));
+}
+
+/** Pushed above the cue, or squeezed beside it, a product leaves too much of the frame empty. */
+function looksLost({ product }: Layout): boolean {
+	return (
+		product !== null &&
+		(product.box.y + product.box.height < CUE_BOX.y || Math.max(product.box.width, product.box.height) < SMALLEST_HERO)
+	);
 }
 
 export function planShot(shot: Shot, input: SceneInput): ShotPlan {
@@ -85,9 +101,22 @@ export function planShot(shot: Shot, input: SceneInput): ShotPlan {
 	const words = { lettering: letteringOf(shot, input), cue: cueOf(shot, input), subject };
 	// A clip has no ledge for the product to stand on.
 	const supports: Support[] = input.layers === 'all' ? supportsFor(shot, subject) : ['none'];
+	const isPlace = shot.set.kind === 'place';
 	for (const support of supports) {
 		const layout = layOutShot(shot, input, { ...words, support });
 		const ledgeY = support === 'ledge' ? ledgeYOf(layout, subject) : null;
+		if (shot.company && !shot.person && subject?.posture !== 'stands' && looksLost(layout)) {
+			return planShot(
+				{
+					...shot,
+					product: 'paired',
+					on: undefined,
+					set: isPlace ? studioOf(shot.direction) : shot.set,
+					person: { action: shot.company, framing: 'whole' },
+				},
+				input,
+			);
+		}
 		const highest = HIGHEST_LEDGE_Y[shot.person ? 'withPerson' : 'alone'];
 		if (ledgeY === null || (ledgeY >= highest && !isHiddenBy(shot, layout, ledgeY))) {
 			const defocus = shot.person?.framing === 'close' || !shot.person ? 12 : layout.product ? 6 : 0;

@@ -154,9 +154,9 @@ export function stageProduct(staging: ProductStaging): (camera: Camera) => Draw[
 	const near = set && leafy && nearLeaves(layerMaker(set.lighting, null), set.lighting.dark, FRAME.width - lightX);
 
 	return camera => {
-		const { seconds, progress, pan, jolt } = camera;
+		const { seconds, progress, pan, jolt, heldBack } = camera;
 		const slide = Math.tanh(pan / 50) * (PRODUCT_PLAY - 1);
-		const scale = 1 - PUSH * (1 - progress) - (standing ? 0.05 : 0.16) * jolt;
+		const scale = 1 - PUSH * (1 - progress) - (standing ? 0.05 : 0.16) * jolt - 0.08 * heldBack;
 		const bob = standing ? 0 : Math.sin(seconds * 1.9) * (PRODUCT_PLAY - 2);
 		const pivot = standing ? { x: centre.x, y: box.y + box.height } : centre;
 		const moved = (draw: Draw) => shifted(scaledAbout(draw, pivot, scale), slide, bob);

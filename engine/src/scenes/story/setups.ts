@@ -13,6 +13,8 @@ export interface Setup {
 	product: 'paired' | 'hero' | 'closeUp' | 'macro' | null;
 	/** What a product that can stand should stand on. Without it, the product floats. */
 	on?: 'ledge' | 'corner' | 'podium';
+	/** Joins a product that turns out too high or too small to fill the frame alone. */
+	company?: ActionName;
 	/** The product and the person change sides from how the ad opened. */
 	swapped?: boolean;
 }
@@ -130,6 +132,7 @@ export function setupsOf(direction: Direction, actions: StoryActions) {
 			person: null,
 			product: 'hero',
 			on: 'ledge',
+			company: actions.turn,
 		},
 		wonder: { set: lens(0, second), person: close(nearby(1)), product: null },
 		world: { ...living(0, ritual), product: null },
@@ -141,6 +144,7 @@ export function setupsOf(direction: Direction, actions: StoryActions) {
 			person: null,
 			product: 'hero',
 			on: 'podium',
+			company: other(1),
 			swapped: true,
 		},
 		closeUp: {
@@ -160,7 +164,7 @@ export function setupsOf(direction: Direction, actions: StoryActions) {
 		farewell: { ...living(3, other(1)), product: 'paired', on: 'ledge', swapped: true },
 		arrived: { ...living(1, ritual), product: CROWDED.includes(ritual) ? null : 'paired', on: 'ledge' },
 		resolve: { set: lens(1, main), person: close(nearby(2)), product: null },
-		offer: { set: place(0, ritual), person: null, product: 'hero', on: 'ledge' },
+		offer: { set: place(0, ritual), person: null, product: 'hero', on: 'ledge', company: signature },
 		homecoming: { ...living(direction.opening === 'world' ? 2 : 0, signature), product: 'paired', on: 'ledge' },
 		call: {
 			set: sunlit(2, second, secondHighKey),
