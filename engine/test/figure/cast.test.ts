@@ -1,7 +1,9 @@
 import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
 import { seededRandom } from '../../src/random';
-import { castPerson } from '../../src/scenes/figure';
+import { castFor, castPerson } from '../../src/scenes/figure';
+import { stage } from '../../src/scenes/figure/action';
+import { ACTIONS } from '../../src/scenes/figure/actions';
 import { type Ritual, RITUALS } from '../../src/script/rituals';
 import { somebody } from './people';
 
@@ -37,5 +39,46 @@ describe('casting', () => {
 	it('gives a cat owner a cat, and a dog walker a dog', () => {
 		const petOf = (ritual: Ritual) => castPerson({ ritual, gender: null, age: null, pet: 'cat' }, seededRandom(1)).pet;
 		expect([petOf('petCompanion'), petOf('dogWalker')]).toEqual(['cat', 'dog']);
+	});
+});
+
+describe('the buyer of a product', () => {
+	function buyerOf(shelf, name, seed, gender = null) {
+		const buyer = { ritual: 'cityWalker', gender, age: null, pet: null };
+		return castFor({ kind: 'fashion', shelf, buyer }, name, seededRandom(seed));
+	}
+	const seen = (person, action) => stage(person, ACTIONS[action], 0).actor.figure;
+
+	it.each([
+		['Grey Hoodie', 'hoodie'],
+		['Denim jacket', 'blazer'],
+		['Wool Overcoat', 'coat'],
+		['Linen midi dress', 'dress'],
+	])('wears the %s once it has entered their day, and not before', (name, top) => {
+		for (let seed = 0; seed < 20; seed++) {
+			const person = buyerOf('clothes', name, seed);
+			expect(seen(person, 'stride').outfit.top).toBe(top);
+			expect(seen(person, 'checkTime').outfit.top).not.toBe(top);
+		}
+	});
+
+	it.each(['Oxford dress shirt', 'Fleece dressing gown'])('does not take the %s for a dress', name => {
+		expect(buyerOf('clothes', name, 1, 'man').out.top).not.toBe('dress');
+	});
+
+	it('has her hair up while getting ready and down on leaving, on the same body', () => {
+		const people = [1, 2, 3, 4, 5].map(seed => buyerOf('hairStyling', 'Hair dryer', seed, 'woman'));
+		const straight = people.filter(({ hair }) => hair !== 'curls');
+		expect(straight.length).toBeGreaterThan(0);
+		for (const person of straight) {
+			const [today, ready, out] = ['sofaScroll', 'vanity', 'stepOut'].map(action => seen(person, action));
+			expect([today, ready, out].map(figure => figure.person.hair)).toEqual(['bun', 'bun', 'flowing']);
+			expect(out.size).toEqual(today.size);
+		}
+	});
+
+	it('rests the free arm in a way of their own', () => {
+		const wrists = Array.from({ length: 30 }, (_, seed) => String(seen(somebody(seed), 'mug').arms[0].pose.at));
+		expect(new Set(wrists).size).toBeGreaterThan(3);
 	});
 });

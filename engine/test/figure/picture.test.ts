@@ -83,6 +83,12 @@ describe('a figure', () => {
 		).toBeLessThan(50);
 	});
 
+	it('holds an amber flame, whatever its own colour', async () => {
+		const pixels = await figureDraw(person, 'candleGlow', 0, LOOK, ANCHOR).picture.paint();
+		const amber = along(pixels.length / 4, i => i * 4).filter(i => pixels[i] > 240 && pixels[i + 3] > 200);
+		expect(amber.length).toBeGreaterThan(5);
+	});
+
 	it('is lit only on the side that the rim light comes from', async () => {
 		const { picture } = figureDraw(person, 'walk', 0, { ...LOOK, rim: { color: '#ff4060', from: 'left' } }, ANCHOR);
 		const pixels = await picture.paint();

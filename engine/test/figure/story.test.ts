@@ -86,6 +86,16 @@ describe('the actions of an ad', () => {
 		forEveryAd(edible, story => expect(later(story).filter(name => ACTIONS[name].swallows)).toEqual([]), RESTRICTED);
 	});
 
+	it('gather a host’s friends in several ways', () => {
+		const rituals = Array.from({ length: 30 }, (_, seed) => storyOf('snacks', 'Nuts', { ritual: 'host', seed }).ritual);
+		expect(new Set(rituals).size).toBe(4);
+	});
+
+	it('never change out of a garment that is the product', () => {
+		const story = storyOf('clothes', 'Zip hoodie', { ritual: 'selfAssured' });
+		expect(later(story).filter(name => ACTIONS[name].dressed)).toEqual([]);
+	});
+
 	it('mark every action that eats or sips', () => {
 		const eating = Object.values(ACTIONS).filter(({ phrase }) => /\b(?:eating|sipping|drinking|snacks)/.test(phrase));
 		expect(eating.length).toBeGreaterThan(5);

@@ -34,6 +34,8 @@ export interface Action extends Performance {
 	backdrop?(moment: Moment): Shape[];
 	/** Cut out of the silhouette, as in a paper cut: a pocket, a lapel, the dial of a watch. */
 	cutOut?(moment: Moment): Shape[];
+	/** Flames and bulbs, which are amber whatever the person's colour. */
+	alight?(moment: Moment): Shape[];
 }
 
 export interface Tableau {
@@ -41,6 +43,7 @@ export interface Tableau {
 	props: Shape[];
 	backdrop: Shape[];
 	cutOut: Shape[];
+	alight: Shape[];
 }
 
 /** The same hair, put up. */
@@ -58,5 +61,6 @@ export function stage(cast: Person, action: Action, phase: number): Tableau {
 		props: action.props?.(moment) ?? [],
 		backdrop: action.backdrop?.(moment) ?? [],
 		cutOut: action.cutOut?.(moment) ?? [],
+		alight: action.alight?.(moment) ?? [],
 	};
 }

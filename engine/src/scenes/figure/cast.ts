@@ -18,7 +18,7 @@ const WARDROBES: Record<Occasion, Wardrobe> = {
 		woman: ['tee shorts trainer', 'tee joggers trainer', 'hoodie shorts trainer'],
 		man: ['tee shorts trainer', 'tee joggers trainer'],
 	},
-	studio: { woman: ['vest wide bare', 'tee joggers bare'], man: ['tee joggers bare', 'tee shorts bare'] },
+	studio: { woman: ['tee wide bare', 'tee joggers bare'], man: ['tee joggers bare', 'tee shorts bare'] },
 	outdoors: {
 		woman: ['jumper joggers trainer', 'tee shorts trainer', 'hoodie joggers trainer'],
 		man: ['jumper trousers trainer', 'tee shorts trainer', 'hoodie joggers trainer'],
@@ -32,7 +32,7 @@ const WARDROBES: Record<Occasion, Wardrobe> = {
 		man: ['blazer trousers loafer', 'jumper trousers loafer', 'shirt trousers loafer'],
 	},
 	evening: {
-		woman: ['dress none boot', 'vest skirt boot', 'vest wide boot'],
+		woman: ['dress none boot', 'shirt skirt boot', 'blazer wide boot'],
 		man: ['blazer trousers loafer', 'shirt trousers loafer'],
 	},
 };

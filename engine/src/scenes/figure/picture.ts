@@ -2,8 +2,8 @@ import type { Box, Size } from '../../geometry';
 import { type Draw, FRAMES_PER_SECOND } from '../../render/frame';
 import { type Action, stage, type Tableau } from './action';
 import { type ActionName, ACTIONS } from './actions';
-import { ink, soften } from './ink';
-import { type Extent, extentOf, type Spot } from './shapes';
+import { ink, kindle, soften } from './ink';
+import { type Extent, extentOf, type Shape, type Spot } from './shapes';
 import { steps } from './space';
 import { type Lens, Stencil } from './stencil';
 import type { ActionLayout, FigureLook, Framing, Person, Point } from './types';
@@ -44,7 +44,7 @@ function measure(person: Person, name: ActionName, crop: Framing['crop']): Measu
 	const mean = (axis: 0 | 1) => moments.reduce((sum, { actor }) => sum + actor.head[axis], 0) / moments.length;
 	const measured: Measure = {
 		whole: extentOf(
-			moments.flatMap(({ actor, props, backdrop }) => [...actor.shapes, ...props, ...backdrop]),
+			moments.flatMap(({ actor, props, backdrop, alight }) => [...actor.shapes, ...props, ...backdrop, ...alight]),
 			base,
 		),
 		body: extentOf(
@@ -88,21 +88,22 @@ function shownPhase({ seconds: length, calm }: Action, seconds: number): number 
 	return (held ? frame - (frame % 2) : frame) / count;
 }
 
-function paintMask({ actor, props, backdrop, cutOut }: Tableau, size: Size, lens: Lens): Uint8Array {
+function printed(layers: [shapes: Shape[], strength: number][], size: Size, lens: Lens): Uint8Array {
 	const alpha = new Uint8Array(size.width * size.height);
-	const layers = [
-		{ shapes: backdrop, strength: BACKDROP_ALPHA },
-		{ shapes: [...actor.shapes, ...props], strength: 255 },
-	];
-	for (const { shapes, strength } of layers.filter(layer => layer.shapes.length > 0)) {
+	for (const [shapes, strength] of layers.filter(([shapes]) => shapes.length > 0)) {
 		const stencil = new Stencil(size, lens);
 		shapes.forEach(shape => stencil.fill(shape));
 		stencil.print(alpha, strength);
 	}
+	return alpha;
+}
+
+function paintMask({ actor, props, backdrop, cutOut }: Tableau, size: Size, lens: Lens): Uint8Array {
+	const solid = [...actor.shapes, ...props];
+	// prettier-ignore
+	const alpha = printed([[backdrop, BACKDROP_ALPHA], [solid, 255]], size, lens);
 	if (cutOut.length > 0) {
-		const [stencil, cuts] = [new Stencil(size, lens), new Uint8Array(alpha.length)];
-		cutOut.forEach(shape => stencil.fill(shape));
-		stencil.print(cuts, CUT_DEPTH);
+		const cuts = printed([[cutOut, CUT_DEPTH]], size, lens);
 		for (let i = 0; i < alpha.length; i++) {
 			alpha[i] = Math.min(alpha[i] ?? 0, 255 - (cuts[i] ?? 0));
 		}
@@ -128,13 +129,20 @@ export function figureDraw(person: Person, name: ActionName, seconds: number, lo
 	function paint(): Uint8Array {
 		const scale = look.height / STANDING_HEIGHT / coarseness;
 		const base = measure(person, name, look.crop).whole.bottom;
-		const alpha = paintMask(stage(person, action, phase), size, {
+		const tableau = stage(person, action, phase);
+		const lens = {
 			offsetX: -left / coarseness,
 			offsetY: (look.flipped ? 0 : size.height) - base * scale * down,
 			scaleX: look.facing === 'right' ? scale : -scale,
 			scaleY: scale * down,
-		});
-		return ink(alpha, size, look.color, look.rim && { ...look.rim, depth: RIM_CENTIMETRES * scale });
+		};
+		const rim = look.rim && { ...look.rim, depth: RIM_CENTIMETRES * scale };
+		const pixels = ink(paintMask(tableau, size, lens), size, look.color, rim);
+		// A floor shadow has no flame.
+		if (tableau.alight.length > 0 && !look.flipped) {
+			kindle(pixels, printed([[tableau.alight, 255]], size, lens), size);
+		}
+		return pixels;
 	}
 
 	return {

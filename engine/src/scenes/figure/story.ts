@@ -37,8 +37,9 @@ export function actionsFor(
 	const varied = (name: ActionName) => (name === 'toast' ? gathering : name);
 	const allowed = (actions: readonly ActionName[] = []) =>
 		actions.map(varied).filter(name => !(restricted && ACTIONS[name].swallows));
+	const keepsOutfit = (name: ActionName) => !(use?.wears && ACTIONS[name].dressed);
 	const uses = allowed(use?.actions);
-	const [ritual, further] = [varied(life.becomes[0]), life.becomes.slice(1)];
+	const [ritual, further] = [varied(life.becomes[0]), life.becomes.slice(1).filter(keepsOutfit)];
 	const [telling = ritual, ...otherUses] = uses;
 	const others = [...new Set([ritual, ...otherUses, ...random.shuffle(further)])].filter(name => name !== telling);
 	const [closest = life.closeUp, ...closeUps] = allowed(use?.closeUps);

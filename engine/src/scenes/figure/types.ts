@@ -3,7 +3,7 @@ import type { Box } from '../../geometry';
 export type Gender = 'woman' | 'man';
 export type Build = 'slim' | 'medium' | 'athletic' | 'full';
 export type Hair = 'short' | 'crop' | 'curls' | 'ponytail' | 'bun' | 'bob' | 'long' | 'flowing' | 'towel';
-export type Top = 'vest' | 'tee' | 'shirt' | 'hoodie' | 'jumper' | 'blazer' | 'coat' | 'dress' | 'smock' | 'robe';
+export type Top = 'tee' | 'shirt' | 'hoodie' | 'jumper' | 'blazer' | 'coat' | 'dress' | 'smock' | 'robe';
 export type Bottom = 'none' | 'shorts' | 'leggings' | 'joggers' | 'trousers' | 'wide' | 'skirt';
 export type Shoes = 'bare' | 'trainer' | 'loafer' | 'boot';
 

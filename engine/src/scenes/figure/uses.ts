@@ -65,7 +65,7 @@ const SHELF_USES: Partial<Record<ShelfName, ShelfUse>> = {
 				worn({ top: 'blazer', bottom: 'trousers', shoes: 'loafer' }, ['inJacket', 'stride']),
 			],
 			[
-				/\b(?:(?:sun)?dress(?:es)?|gowns?)\b(?! (?:shirt|pant|trouser|sock))/i,
+				/\b(?:(?:sun)?dress(?:es)?|(?<!dressing )gowns?)\b(?! (?:shirt|pant|trouser|sock))/i,
 				worn({ top: 'dress', bottom: 'none', shoes: 'boot' }, ['inTheBreeze', 'mirror']),
 			],
 			[/\bskirts?\b/i, worn({ top: 'shirt', bottom: 'skirt', shoes: 'boot' }, ['inTheBreeze', 'mirror'])],

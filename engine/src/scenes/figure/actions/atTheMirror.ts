@@ -145,10 +145,7 @@ export const AT_THE_MIRROR = {
 		),
 		props: moment =>
 			place(
-				[
-					...[0, 1, 2].map(i => slab(-12 + i, i * 4.6, 12 - i, i * 4.6 + 4.2, 2)),
-					...place(TOILETRIES, [-3, 13.4], { scale: 0.85 }),
-				],
+				[0, 1, 2].map(i => slab(-15 + (i % 2) * 2, i * 7.4, 12 + (i % 2) * 1.5, i * 7.4 + 6.6, 3.3)),
 				[moment.right[0] + 1, moment.right[1] - 1],
 			),
 	},

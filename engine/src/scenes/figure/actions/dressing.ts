@@ -52,8 +52,8 @@ export const DRESSING = {
 			[0, { head: [8, 0, 0], rightArm: ahead(76, 140) }],
 			[0.5, { head: [-4, 0, 0], chest: [-4, 2, 0], rightArm: ahead(86, 144) }],
 		),
-		props: ({ right, phase, person }) =>
-			place(person.gender === 'woman' ? hungGarment(92, 9) : hungGarment(70, 0), [right[0] + 4, right[1]], {
+		props: ({ right, phase }) =>
+			place(hungGarment(66, 0), [right[0] + 4, right[1]], {
 				angle: 3 * wave(phase),
 				scale: 0.8,
 			}),

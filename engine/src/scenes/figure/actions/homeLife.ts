@@ -1,7 +1,7 @@
 import type { Action } from '../action';
 import { track, wave } from '../curves';
 import { type Arm, arm, keyed, layered, leg, pinned, planted, type Pose } from '../pose';
-import { ARMCHAIR, ARMCHAIR_ARM, curtain, floorLamp, FRENCH_WINDOW, STOVE, table } from '../props/furniture';
+import { ARMCHAIR, ARMCHAIR_ARM, curtain, floorLamp, FRENCH_WINDOW, lampshade, STOVE, table } from '../props/furniture';
 import { BROOM, CONTROLLER, OPEN_BOOK, PAN, PENCIL, pottedPlant, sprinkle, steam, WATERING_CAN } from '../props/things';
 
 import { bend, between, blob, line, place, polygon, slab, type Spot } from '../shapes';
@@ -90,6 +90,7 @@ export const HOME_LIFE = {
 			];
 		},
 		backdrop: () => ARMCHAIR_ARM,
+		alight: () => [lampshade(-64)],
 	},
 	cook: {
 		...INDOORS,

@@ -5,7 +5,7 @@ import { sittingPet } from '../props/animals';
 import { BONE, CANDLE, counter, flame, PET_BOWL, rays, VASE } from '../props/belongings';
 import { table } from '../props/furniture';
 import { PHONE } from '../props/things';
-import { beads, bend, blob, line, place, polygon, slab, type Spot } from '../shapes';
+import { beads, bend, blob, line, place, polygon, type Shape, slab, type Spot } from '../shapes';
 import { ahead, AT_EASE, CUPPED, GRIP, IN_PROFILE, KNEELING, PALM_DOWN, PINCH, wristAt } from './poses';
 
 const INDOORS = { ...IN_PROFILE, setting: 'indoors' } as const;
@@ -24,6 +24,10 @@ const SWADDLED = [
 	line(1.5, ...bend([4, 6], [2, 11], [4, 14])),
 ];
 
+function burning(phase: number): Shape[] {
+	return [...flame(phase), ...place(rays(phase, 7), [0, 4])];
+}
+
 export const HOUSEHOLD = {
 	lightCandle: {
 		...INDOORS,
@@ -35,10 +39,10 @@ export const HOUSEHOLD = {
 			[0.7, { head: [5, 0, 0], rightArm: wristAt(20, 144, { ...PINCH, flex: 20 }) }],
 		),
 		props: ({ left, right, phase }) => [
-			...place([...CANDLE, ...place(flame(phase), [0, 11])], [left[0], left[1] - 1]),
+			...place(CANDLE, [left[0], left[1] - 1]),
 			...place([line(0.35, [0, 0], [15, 0])], right, { angle: -16 + 16 * wave(phase, 1, 0.47) }),
 		],
-		backdrop: ({ left, phase }) => place(rays(phase, 7), [left[0], left[1] + 14]),
+		alight: ({ left, phase }) => place(burning(phase), [left[0], left[1] + 10]),
 	},
 	candleGlow: {
 		...INDOORS,
@@ -48,9 +52,8 @@ export const HOUSEHOLD = {
 			[0, { head: [10, 0, 0], rightArm: ahead(32, 126, CUPPED) }],
 			[0.5, { head: [-8, 0, 0], chest: [-3, 2, 0], rightArm: ahead(42, 142, CUPPED) }],
 		),
-		props: ({ right, phase }) =>
-			place([...CANDLE, ...place(flame(phase), [0, 11])], [right[0], right[1] - 1], { scale: 1.1 }),
-		backdrop: ({ right, phase }) => place(rays(phase, 8), [right[0], right[1] + 15]),
+		props: ({ right }) => place(CANDLE, [right[0], right[1] - 1], { scale: 1.1 }),
+		alight: ({ right, phase }) => place(burning(phase), [right[0], right[1] + 11], { scale: 1.2 }),
 	},
 	wipe: {
 		...INDOORS,

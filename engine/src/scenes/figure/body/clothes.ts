@@ -30,7 +30,6 @@ interface TopGarment extends Garment {
 
 // prettier-ignore
 const TOPS: Record<Top, TopGarment> = {
-	vest: { ease: 0.6, hem: 5, hang: 0.6 },
 	tee: { ease: 1.2, hem: 0, hang: 0.95, tube: { length: 0.6, cuff: 6.4 }, collar: 1 },
 	shirt: { ease: 1.1, hem: 1, hang: 0.92, tube: { length: 1.35, cuff: 5.2 }, collar: 4 },
 	hoodie: { ease: 2.3, hem: 1, hang: 1, tube: { length: 1.97, cuff: 5 }, ribbed: true, hood: true },
@@ -39,7 +38,7 @@ const TOPS: Record<Top, TopGarment> = {
 	coat: { ease: 1, hem: 16, hang: 0.7, tube: { length: 1.9, cuff: 4 }, collar: 6.5, belted: true, skirt: { length: 1.05, flare: 7, blows: 0.9 } },
 	robe: { ease: 0.9, hem: 16, hang: 0.7, tube: { length: 1.6, cuff: 5.4 }, collar: 2.5, belted: true, skirt: { length: 1.1, flare: 5, blows: 0.3 } },
 	smock: { ease: 1.8, hem: 4, hang: 1, tube: { length: 0.6, cuff: 6.6 }, skirt: { length: 0.85, flare: 14, blows: 0.5 } },
-	dress: { ease: 0.3, hem: 8, hang: 0, skirt: { length: 1.1, flare: 9, blows: 1 } },
+	dress: { ease: 0.6, hem: 16, hang: 0.45, tube: { length: 0.5, cuff: 6.4 }, belted: true, skirt: { length: 1.1, flare: 9, blows: 1 } },
 };
 
 const BOTTOMS: Record<Bottom, Garment> = {

@@ -26,7 +26,7 @@ export function friend(buyer: Person, gender: Person['gender'], performance: Per
 	};
 	const outfit =
 		gender === 'woman'
-			? ({ top: 'vest', bottom: 'skirt', shoes: 'boot' } as const)
+			? ({ top: 'shirt', bottom: 'skirt', shoes: 'boot' } as const)
 			: ({ top: 'shirt', bottom: 'trousers', shoes: 'loafer' } as const);
 	return perform(person, outfit, performance, phase);
 }

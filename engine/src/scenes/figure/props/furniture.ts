@@ -60,12 +60,12 @@ export const ARMCHAIR = [
 ];
 export const ARMCHAIR_ARM = [slab(-28, 36, 34, 63, 9)];
 
+export function lampshade(x: number): Shape {
+	return polygon([x - 18, 130], [x + 18, 130], [x + 10, 158], [x - 10, 158]);
+}
+
 export function floorLamp(x: number): Shape[] {
-	return [
-		slab(x - 13, 0, x + 13, 2.4),
-		line(1, [x, 0], [x, 132]),
-		polygon([x - 18, 130], [x + 18, 130], [x + 10, 158], [x - 10, 158]),
-	];
+	return [slab(x - 13, 0, x + 13, 2.4), line(1, [x, 0], [x, 132]), lampshade(x)];
 }
 
 /** Its head end is on the left. */
