@@ -27,15 +27,16 @@ export async function searchUsers(db: Database, query: PageQuery & { search?: st
 	return toPage(rows, query, presentUser);
 }
 
-/** The trigram index needs three letters or digits in a row. Any other text is found by its first two characters. */
+/** The trigram index needs three characters, some of them ASCII letters or digits. Other text has an index of its own. */
 function emailContains(text?: string): SQL | undefined {
 	if (!text) {
 		return undefined;
 	}
-	return and(
-		like(users.email, `%${text.replace(/[\\%_]/g, '\\$&')}%`),
-		/[a-z\d]{3}/.test(text) ? undefined : sql`short_parts(${users.email}) @> array[left(${text}, 2)]`,
-	);
+	if ([...text].length >= 3 && /[a-z\d]/.test(text)) {
+		return like(users.email, `%${text.replace(/[\\%_]/g, '\\$&')}%`);
+	}
+	// With `like` here, the planner would count the text's rarity twice, and read every match of a common one.
+	return sql`strpos(${users.email}, ${text}) > 0 and short_parts(${users.email}) @> array[left(${text}, 2)]`;
 }
 
 export async function describeUser(db: Database, userId: string): Promise<ConsoleUser> {

@@ -23,6 +23,8 @@ export async function openDatabase(settings: Settings, log: Logger) {
 		max: settings.DATABASE_POOL_SIZE,
 		connectionTimeoutMillis: 20_000,
 		keepAlive: true,
+		// Every query is short, so starting helpers or a compiler for one costs more than it saves.
+		options: '-c max_parallel_workers_per_gather=0 -c jit=off',
 		// A frozen process must not hold a user's balance locked.
 		idle_in_transaction_session_timeout: 30_000,
 	});
