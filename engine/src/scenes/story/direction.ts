@@ -3,7 +3,7 @@ import { itemAt } from '../../lists';
 import type { ProductReading } from '../../product/types';
 import { seededRandom } from '../../random';
 import type { ProductKind } from '../../script/types';
-import { castPerson, type Person } from '../figure';
+import { castFor, type Person } from '../figure';
 import { mix } from '../paint/colour';
 import { COLD_LIGHTS, type Colourway, COLOURWAYS, CREAM, type SkyName } from '../sets/palettes';
 import type { WallDesign, WallTones } from '../sets/wall';
@@ -181,6 +181,7 @@ export function wallTones(colourway: Colourway, highKey: boolean, soft: boolean)
 
 export function directAd({ brief, product, script }: AdInput, take: number): Direction {
 	const random = seededRandom('direction', brief.productName, brief.seed);
+	const buyer = { ...script.buyer, gender: script.buyer.gender ?? USUAL_BUYER[script.kind] ?? null };
 	const world = WORLDS[script.buyer.ritual];
 	const mood = MOODS[world.mood];
 	const { hues, lightness } = readPalette(product);
@@ -197,10 +198,7 @@ export function directAd({ brief, product, script }: AdInput, take: number): Dir
 	const chance = lightness < DARK_PRODUCT ? 1 : lightness > PALE_PRODUCT ? 0 : mood.highKeyChance;
 	const { shade, deep, lit } = itemAt(rotated(random.shuffle(COLD_LIGHTS), take), 0);
 	return {
-		person: castPerson(
-			{ ...script.buyer, gender: script.buyer.gender ?? USUAL_BUYER[script.kind] ?? null },
-			seededRandom('person', brief.productName, brief.seed),
-		),
+		person: castFor({ ...script, buyer }, brief.productName, seededRandom('person', brief.productName, brief.seed)),
 		typography: {
 			...PAIRINGS[random.pick(mood.pairings)],
 			align: random.pick(['left', 'left', 'center']),

@@ -99,6 +99,7 @@ export function setupsOf(direction: Direction, actions: StoryActions) {
 		return wall(colourway, pale, { light: nth(windows, position), floor: true, ...design });
 	}
 
+	const later = nth(actions.today, 1);
 	const studio = studioOf(direction);
 	const spotlight: Setup = {
 		set: wall(main, highKey, { light: 'disc' }),
@@ -119,7 +120,11 @@ export function setupsOf(direction: Direction, actions: StoryActions) {
 	return {
 		hook,
 		today: { set: cold(true), person: whole(actions.today[0]), product: null },
-		todayClose: { set: cold(false), person: close(nth(actions.today, 1)), product: null },
+		todayClose: {
+			set: cold(false),
+			person: later !== actions.today[0] && needsFloor(direction, later) ? whole(later) : close(later),
+			product: null,
+		},
 		arrival: {
 			set: sunlit(0, second, secondHighKey),
 			person: whole(actions.turn),
