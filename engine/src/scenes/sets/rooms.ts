@@ -75,8 +75,8 @@ export const ROOMS = {
 		},
 	},
 	bedroom: {
-		description: 'a bedroom with a tall window',
-		glazing: { width: 960, sill: 1480, arch: 0, columns: 2, bars: [800] },
+		description: 'a bedroom with the curtains open',
+		glazing: { width: 960, sill: 1480, arch: 0, columns: 2, bars: [800], curtains: true },
 		view: 'park',
 		furnish(pen, random) {
 			bedEnd(pen, 190);

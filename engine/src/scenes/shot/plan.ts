@@ -130,8 +130,9 @@ export function planShot(shot: Shot, input: SceneInput): ShotPlan {
 		return planShot({ ...shot, set: studioOf(shot.direction) }, input);
 	}
 	// The vision and the payoff each keep a shot with the product in it.
-	const { world, main } = shot.direction;
-	const blur = { kind: 'lens', name: itemAt(world.views, 0), colourway: main } as const;
+	const { world, main, second } = shot.direction;
+	const late = shot.moment === 'arrived';
+	const blur = { kind: 'lens', name: itemAt(world.views, late ? -1 : 0), colourway: late ? second : main } as const;
 	return planShot(
 		['elsewhere', 'arrived'].includes(shot.moment) ? { ...shot, set: blur } : { ...shot, product: null },
 		input,

@@ -20,7 +20,15 @@ export interface Setup {
 }
 
 /** A product beside one of these would hide what matters in it. */
-const CROWDED: readonly ActionName[] = ['punchBag', 'openCurtains', 'besideCar', 'toast'];
+const CROWDED: readonly ActionName[] = [
+	'punchBag',
+	'besideCar',
+	'toast',
+	'tableForTwo',
+	'goodStory',
+	'trayRound',
+	'shareBowl',
+];
 
 export function nth<Item>(items: readonly Item[], position: number): Item {
 	return itemAt(items, position % items.length);
@@ -122,7 +130,7 @@ export function setupsOf(direction: Direction, actions: StoryActions) {
 		today: { set: cold(true), person: whole(actions.today[0]), product: null },
 		todayClose: {
 			set: cold(false),
-			person: later !== actions.today[0] && needsFloor(direction, later) ? whole(later) : close(later),
+			person: needsFloor(direction, later) ? whole(later) : close(later),
 			product: null,
 		},
 		arrival: {
