@@ -15,7 +15,7 @@ export interface Action extends Performance {
 	/** Set where the action makes sense only there. */
 	setting?: 'indoors' | 'outdoors';
 	/** The room that it belongs in, if it has one. */
-	room?: 'kitchen' | 'bathroom' | 'bedroom' | 'study';
+	room?: 'kitchen' | 'bathroom' | 'bedroom' | 'study' | 'lounge';
 	/** Shows the life before, in home clothes. */
 	today?: boolean;
 	/** Shows food or drink being taken. */

@@ -39,7 +39,7 @@ const TIDYING = use(['placeVase'], ['holdPlant']);
 
 /** Shelves that are missing here have a ritual which already shows their use. */
 const SHELF_USES: Partial<Record<ShelfName, ShelfUse>> = {
-	alcohol: use(['toast', 'raiseGlass'], ['raiseGlass']),
+	alcohol: use(['raiseGlass', 'serve', 'toast'], ['raiseGlass']),
 	baby: use(['rockBaby'], ['rockBaby', 'holdToy']),
 	bags: use(['shoulderBag', 'mirror', 'walkWithBag']),
 	bath: use(['robeWithTowels', 'robeAtBasin'], ['robeWithTowels', 'candleGlow']),
@@ -113,7 +113,7 @@ const SHELF_USES: Partial<Record<ShelfName, ShelfUse>> = {
 		...use(['shoeOnStool', 'holdShoe'], ['holdShoe']),
 		except: [[/\b(?:sneaker|trainer|boot|high top)s?\b/i, use(['laceUp', 'shoeOnStool', 'holdShoe'], ['holdShoe'])]],
 	},
-	snacks: use(['snack', 'shareBowl'], ['snack']),
+	snacks: use(['snack', 'bringBowl', 'shareBowl'], ['snack']),
 	storage: TIDYING,
 	sunCare: use(['sunHat'], ['sunHat']),
 	supplements: use(['pour'], ['pour']),

@@ -61,6 +61,16 @@ export const AT_THE_TABLE = {
 			...place(SPOON, [right[0] - 1, right[1] + 1.5], { angle: spoonDip(phase) }),
 		],
 	},
+	bringBowl: {
+		...IN_PROFILE,
+		phrase: 'bringing out a heaped bowl',
+		motion: keyed(
+			AT_EASE,
+			[0, { head: [14, 0, 0], rightArm: ahead(22, 98, CUPPED) }],
+			[0.5, { head: [-6, 0, 0], rightArm: ahead(30, 114, CUPPED) }],
+		),
+		props: ({ right }) => place(HEAPED_BOWL, [right[0] + 1, right[1] - 1], { scale: 1.25 }),
+	},
 	shareBowl: {
 		...IN_PROFILE,
 		phrase: 'sharing a bowl of snacks with a friend',

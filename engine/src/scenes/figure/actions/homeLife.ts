@@ -1,7 +1,7 @@
 import type { Action } from '../action';
 import { track, wave } from '../curves';
 import { type Arm, arm, keyed, layered, leg, pinned, planted, type Pose } from '../pose';
-import { ARMCHAIR, ARMCHAIR_ARM, curtain, floorLamp, FRENCH_WINDOW, lampshade, STOVE, table } from '../props/furniture';
+import { ARMCHAIR, ARMCHAIR_ARM, floorLamp, lampshade, STOVE, table } from '../props/furniture';
 import { BROOM, CONTROLLER, OPEN_BOOK, PAN, PENCIL, pottedPlant, sprinkle, steam, WATERING_CAN } from '../props/things';
 
 import { bend, between, blob, line, place, polygon, slab, type Spot } from '../shapes';
@@ -11,9 +11,12 @@ import { ALWAYS, FIST, HANGING, HOLDING, ON_HIP, SEATED, STANDING } from './pose
 const PALM_UP: Partial<Arm> = { curl: 0.1, palm: [0, 1, 0], fingers: [0.6, 0, 0.8] };
 const INDOORS = { setting: 'indoors', seconds: 3.2, yaw: 90 } as const;
 
-function drawingCurtains(out: number, up: number): Partial<Pose> {
-	const hand = arm([out, up, 14], { curl: 0.75, elbow: [0.5, -1, 0] });
-	return { leftArm: hand, rightArm: hand };
+/** One hand goes up while the other stays behind the head. */
+function stretching(out: number, up: number): Partial<Pose> {
+	return {
+		leftArm: arm([out, up, 0], { curl: 0.35, spread: 0.6, elbow: [1, -0.5, 0] }),
+		rightArm: arm([-3, 12 + up * 0.1, -8], { ...FIST, elbow: [1, 0.5, 0] }),
+	};
 }
 
 const panLift = track([0, 0], [0.18, -2], [0.34, 9], [0.56, 3], [0.72, -1]);
@@ -44,24 +47,20 @@ const SCREEN = [
 ];
 
 export const HOME_LIFE = {
+	// The window and its curtains belong to the room.
 	openCurtains: {
 		...INDOORS,
-		phrase: 'throwing the curtains open',
-		seconds: 4.8,
-		yaw: 0,
-		calm: [0.36, 0.8],
+		phrase: 'having a long morning stretch at the open curtains',
+		room: 'lounge',
+		seconds: 4,
+		yaw: 10,
+		calm: ALWAYS,
 		motion: keyed(
 			STANDING,
-			[0, { ...drawingCurtains(9, 4), head: [6, 0, 20] }],
-			[0.04, { ...drawingCurtains(8, 5), head: [6, 0, 20] }],
-			[0.26, { ...drawingCurtains(44, 20), head: [-14, 0, 62], chest: [-7, 2, 0] }],
-			[0.8, { ...drawingCurtains(42, 14), head: [-8, 0, 74], root: [5, 95, 0] }],
+			[0, { ...stretching(33, 36), head: [-4, 0, 62], chest: [-3, 0, 0] }],
+			[0.3, { ...stretching(17, 49), head: [-22, 0, 68], chest: [-8, -9, 0], hips: [0, 3, 0], root: [5, 95, 0] }],
+			[0.7, { ...stretching(27, 44), head: [-14, 0, 74], chest: [-6, -4, 0] }],
 		),
-		props: () => FRENCH_WINDOW,
-		backdrop: ({ left, right, phase }) => [
-			...curtain(88, left, 5 * wave(phase, 2, 0.4)),
-			...curtain(-88, right, -5 * wave(phase, 2, 0.45)),
-		],
 	},
 	read: {
 		...INDOORS,

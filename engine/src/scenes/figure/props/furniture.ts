@@ -87,14 +87,6 @@ export const PILLOW = [
 	),
 ];
 
-/** Stands on the floor, so that the curtains have something to hang from in any room. */
-export const FRENCH_WINDOW = [
-	slab(-94, 204, 94, 214),
-	slab(-90, 0, 90, 3),
-	slab(-92, 0, -85, 206),
-	slab(85, 0, 92, 206),
-];
-
 export function cafeTable(x: number, top: number, half: number): Shape[] {
 	return [slab(x - half, top - 3, x + half, top), line(1.5, [x, 2], [x, top - 2]), slab(x - 14, 0, x + 14, 2.6)];
 }
@@ -125,22 +117,6 @@ export function wallClock(centre: Spot, minuteAngle: number): Shape[] {
 		line(0.7, [centre[0] + sin(angle) * 12.6, centre[1] + cos(angle) * 12.6]),
 	);
 	return [line(1.3, ...arc(centre, 16)), hand(11, minuteAngle), hand(7.5, 245), ...ticks];
-}
-
-/** A curtain gathered towards `wall`, with its free edge pulled to `hand`. */
-export function curtain(wall: number, hand: Spot, sway: number): Shape[] {
-	const pleats = 5;
-	return steps(0, pleats - 1, pleats - 1).map(pleat => {
-		const edge = (share: number): Spot[] => {
-			const x = (inner: number) => inner + (wall - inner) * share;
-			const held: Spot = [x(hand[0]), hand[1]];
-			return [
-				...bend([x(hand[0] * 0.72), 208], [x(hand[0] * 0.78), 170], held),
-				...bend(held, [x(hand[0]), 70], [x(hand[0]) + sway * (1 - share / 2), 3]),
-			];
-		};
-		return polygon(...edge(pleat / pleats), ...edge((pleat + 0.9) / pleats).reverse());
-	});
 }
 
 /** The nose of a car that points left, from its bumper at x = 0 back past the windscreen. */
