@@ -5,7 +5,7 @@ import { sql } from 'drizzle-orm';
 import { execa } from 'execa';
 import sharp from 'sharp';
 import { expect, onTestFinished, test } from 'vitest';
-import { startChatServer } from '../../../engine/test/standIns/chatServer';
+import { scriptReply, startChatServer } from '../../../engine/test/standIns/chatServer';
 import { readSettings } from '../../src/settings';
 import { appForFile, filesUnder, newDatabase, startApp, tempDir } from '../support/app';
 import { newUser } from '../support/httpClient';
@@ -46,7 +46,7 @@ test.runIf(canMount)('a full disk refuses an upload unpaid, and an ad under way 
 });
 
 test('a script model that never answers fails the ad at the deadline, with a refund', async () => {
-	const writer = await startChatServer({ hang: true });
+	const writer = await startChatServer(...Array(3).fill(scriptReply({ nudge: 'Link in bio.' })), { hang: true });
 	onTestFinished(writer.close);
 	const settings = readSettings({ ...process.env, SCRIPT_MODEL_URL: writer.url });
 	const server = await startApp({ engine: createEngine(settings) });
@@ -54,17 +54,15 @@ test('a script model that never answers fails the ad at the deadline, with a ref
 	const user = await server.signUp({ plan: 'starter' });
 
 	// The first ad loads the engine, however long that takes, so that the second's deadline falls in the hang.
-	const first = (await user.order()).body;
-	await expect.poll(() => writer.requests).toHaveLength(1);
-	settings.STAGE_DEADLINE_SECONDS = 3;
-	await user.delete(`/ads/${first.id}`);
+	expect((await user.settled((await user.order()).body.id)).errorCode).toBe('compliance');
+	settings.STAGE_DEADLINE_SECONDS = 8;
 	expect(await user.settled((await user.order()).body.id)).toMatchObject({
 		status: 'failed',
 		errorCode: 'script',
 		creditsCharged: 0,
 		failure: { message: 'Writing the script took too long and was stopped.', creditsRefunded: 10 },
 	});
-	await expect.poll(() => server.filesIn('scratch')).toEqual([]);
+	expect([writer.requests.length, await server.filesIn('scratch')]).toEqual([4, []]);
 });
 
 test('SIGTERM in mid-job and mid-upload answers the request, hands the ad back and exits 0', async () => {
