@@ -49,7 +49,7 @@ export async function writeScript({ brief, product, settings, signal }: ScriptRe
 		const { draft, faults: ownFaults } = await write(rejections);
 		const faults = [...ownFaults, ...(draft ? validateDraft(draft, subject) : [])];
 		if (draft && faults.length === 0) {
-			const notices = [...subject.notices, ...restrictionNotices(subject, placement.kind)];
+			const notices = [...subject.notices, ...placement.notices, ...restrictionNotices(subject, placement.kind)];
 			return { ...draft, kind: placement.kind, shelf: placement.shelf.name, displayName: subject.displayName, notices };
 		}
 		rejections.push(faults);

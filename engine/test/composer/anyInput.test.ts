@@ -46,13 +46,28 @@ describe('the composer', () => {
 
 	it('leaves out banned words and says the rest of the name', async () => {
 		const speech = await speechFor({ name: '100% Cotton Tee', reference: 'cures acne, link in bio' });
-		expect(speech).toContain('the Cotton Tee');
+		expect(speech).toContain('this Cotton Tee');
 		expect(speech).not.toMatch(/100|acne|\bbio\b/);
+	});
+
+	it.each([
+		['Tropicana Smooth Orange Juice', 'this Tropicana Orange Juice'],
+		['Lumo The Body Lotion', 'this Lumo Body Lotion'],
+		['Suede Tassel Loafers', 'these Suede Tassel Loafers'],
+		['New Balance Running Shoes', 'these New Balance Running Shoes'],
+	])('says %s as a person would', async (name, spoken) => {
+		expect(await speechFor({ name })).toContain(spoken);
+	});
+
+	it('shortens a long noun before it gives up the name', async () => {
+		for (const seed of [0, 1, 2, 3, 4]) {
+			expect(await speechFor({ name: 'Lumora Electric Screwdriver', seed })).toContain('Lumora');
+		}
 	});
 
 	it('says only the head of a long listing title', async () => {
 		const speech = await speechFor({ name: 'Ridge Tent 4 lbs - Ultralight Backpacking Shelter, Easy Setup' });
-		expect(speech).toContain('the Ridge Tent');
+		expect(speech).toContain('this Ridge Tent');
 		expect(speech).not.toContain('Shelter');
 	});
 });

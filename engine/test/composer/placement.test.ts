@@ -1,6 +1,7 @@
 import { describe, expect, it } from 'vitest';
 import { placeProduct } from '../../src/script/composer';
 import { GENERAL_SHELF } from '../../src/script/composer/library';
+import { writeScript } from '../../src/script/writeScript';
 import { draftFor, settings, speechFor, subjectOf } from './subjects';
 
 function place(request: Parameters<typeof subjectOf>[0]) {
@@ -19,6 +20,11 @@ describe('placing a product', () => {
 		['Grain Free Cat Food', 'pets', 'pet food'],
 		['Carrot Face Cream', 'skincare', 'moisturizer'],
 		['Hazy IPA', 'alcohol', 'beer'],
+		['Pop Up Wallet', 'bags', 'wallet'],
+		['Lumo Smart Watch', 'electronics', 'smartwatch'],
+		['Automatic Watch', 'jewellery', 'watch'],
+		['Laundry Detergent Sheets', 'cleaning', 'laundry detergent'],
+		['20V Cordless Drill', 'home', 'drill'],
 	])('knows what %s is', async (name, kind, form) => {
 		const placement = await place({ name });
 		expect(placement.kind).toBe(kind);
@@ -40,6 +46,12 @@ describe('placing a product', () => {
 			expect(await place({ name })).toMatchObject({ shelf: GENERAL_SHELF, notices: [{ code: 'general_script' }] });
 		},
 	);
+
+	it('passes the notice of a general script on to the creator', async () => {
+		const { brief, product } = subjectOf({ name: 'Zyx 3000' });
+		const { notices } = await writeScript({ brief, product, settings });
+		expect(notices.map(notice => notice.code)).toContain('general_script');
+	});
 
 	it('takes a product for the animal that it is for', async () => {
 		expect((await draftFor({ name: 'Oatmeal Shampoo for Dogs' })).buyer).toMatchObject({

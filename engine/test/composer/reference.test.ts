@@ -14,10 +14,10 @@ describe('reading a reference', () => {
 		['Hand-poured in Vermont', ["It's hand-poured in Vermont."]],
 		['Notes of fig, cedar and amber', ["We're talking notes of fig, cedar and amber."]],
 		['✨ Cordless ✨ 4 brush heads', ["It's cordless, with 4 brush heads."]],
-		['A glass bottle for busy moms', ["We're talking glass.", "It's made for busy moms."]],
+		['A glass bottle for busy moms', ["It's glass.", "It's made for busy moms."]],
 		['Target audience: students aged 18-24', ["It's made for students."]],
 		['20% off, this week only', ["It's 20% off, this week only."]],
-		['Boxy fit, 45-hour burn time', ["We're talking a 45-hour burn time and a boxy fit."]],
+		['Boxy fit, 45-hour burn time', ['You get a 45-hour burn time and a boxy fit.']],
 		['Fits a 15" laptop', ['It fits a 15-inch laptop.']],
 		['Not waterproof, for indoor use', ["It's for indoor use."]],
 		['Now $18, was $24', ["It was $24, and now it's $18.", "It's now $18."]],
@@ -30,7 +30,7 @@ describe('reading a reference', () => {
 	});
 
 	it('puts what a product does before what it is made of', () => {
-		expect(read('Suede. Folds flat', 'loafers')).toEqual(['They fold flat.', "We're talking suede."]);
+		expect(read('Suede. Folds flat', 'loafers')).toEqual(['They fold flat.', "They're suede."]);
 	});
 
 	it.each([

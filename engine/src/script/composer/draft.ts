@@ -64,11 +64,16 @@ export function composeDraft(subject: Subject, placement: Placement, attempt: nu
 		return complianceFaults(texts, subject).length + groundingFaults(texts, subject).length === 0;
 	};
 	const names = spokenNames(displayName, form, slots);
+	const ownNames = names.length > 1 ? names.slice(0, -1) : names;
+	// Saying "this screwdriver" for "this electric screwdriver" is a smaller loss than leaving the name out.
+	const briefSlots = slotsOf(form, itemAt(noun.split(' '), -1), pet, '');
 	const given = { facts: facts.filter(isClean).slice(0, MAX_FACT_LINES), offers: offers.filter(isClean) };
 	const none = { facts: [], offers: [] };
 	// The creator's words passed the filter alone, but can still make a banned phrase with ours, or leave no time.
 	const creatorsWords = [
-		{ names, ...given },
+		{ names: ownNames, ...given },
+		{ names: ownNames, ...given, slots: briefSlots },
+		{ names, ...given, slots: briefSlots },
 		{ names: names.slice(-1), ...given },
 		{ names, ...given, facts: given.facts.slice(0, 1) },
 		{ names, ...none },
@@ -77,7 +82,7 @@ export function composeDraft(subject: Subject, placement: Placement, attempt: nu
 	for (const story of rotate(storiesFor(shelf, displayName), turn)) {
 		const buyer = { identity: story.identity, ritual: story.ritual, pet, ...castFor(displayName, audience) };
 		for (const words of creatorsWords) {
-			const lines = fitParts(outline({ ...words, shelf, form, story, slots, turn }, brief.funnel), brief.funnel)?.lines;
+			const lines = fitParts(outline({ shelf, form, story, slots, turn, ...words }, brief.funnel), brief.funnel)?.lines;
 			if (lines && validateDraft({ buyer, lines }, subject).length === 0) {
 				return { buyer, lines };
 			}

@@ -1,10 +1,14 @@
 import { itemAt } from '../../lists';
 import { namesOf } from './library';
 import type { Form } from './library/types';
-import { type Slots, withoutMarks } from './wording';
+import { nounSlots, type Slots, withoutMarks } from './wording';
 
 const MAX_NAME_WORDS = 5;
+const EASY_NAME_WORDS = 3;
 const MAX_NOUN_WORDS = 2;
+/** Words that a listing needs and a speaker leaves out. */
+const LISTING_WORDS =
+	/(?<![\w-])(?:smooth|premium|original|classic|deluxe|luxury|professional|advanced|upgraded|ultra|new|unisex|portable|rechargeable|adjustable|reusable|insulated|wireless|bluetooth|electric|lightweight|heavy duty|stainless steel|(?:dark|medium|light) roast)(?![\w-])/gi;
 /** Nouns that would add nothing to a name. */
 const VAGUE_NOUN = /^(?:one|piece|gift|upgrade|tool|outfit|drinks|colors|treat)$|gear$|care$/;
 /** Where a shop listing's title stops naming the product and starts describing it. */
@@ -26,14 +30,30 @@ export function titleHead(title: string): string {
 	return (parts.find(part => /\p{L}/u.test(part)) ?? '').replace(/[\s.-]+$/, '');
 }
 
+/** A title as people say it: "Tropicana Orange Juice" of "Tropicana Smooth Orange Juice". */
+function asSpoken(head: string, form: Form): string[] {
+	const [, brand, thing = ''] = /^(.+) the (.+)$/i.exec(head) ?? [];
+	const words = (namesOf(form).includes(thing.toLowerCase()) ? `${brand} ${thing}` : head).split(' ');
+	// The first word may be the brand, and the last two are what the thing is.
+	const inner = words.slice(1, -MAX_NOUN_WORDS).join(' ').replace(LISTING_WORDS, '');
+	return words.length > EASY_NAME_WORDS
+		? [itemAt(words, 0), ...inner.split(' ').filter(Boolean), ...words.slice(-MAX_NOUN_WORDS)]
+		: words;
+}
+
+/** "This" or "these", by the last word. A voice that says "the" before a title is reading a listing. */
+function pointedAt(name: string): string {
+	return nounSlots(name).this ?? name;
+}
+
 /**
- * Ways to say the name in a sentence, the fullest first: "the Ember Soy Candle", "the Ember candle", "this candle".
+ * Ways to say the name in a sentence, the fullest first: "this Ember Soy Candle", "this Ember candle", "this candle".
  * Only the last is left of a name that is very long or not in the Latin alphabet.
  */
 export function spokenNames(displayName: string, form: Form, slots: Slots): string[] {
 	const { noun = '', this: pointed = '' } = slots;
-	const head = titleHead(displayName);
-	const words = head.split(' ');
+	const words = asSpoken(titleHead(displayName), form);
+	const head = words.join(' ');
 	const lower = head.toLowerCase();
 	if (!isSayable(head) || lower === noun.toLowerCase()) {
 		return [pointed];
@@ -41,13 +61,16 @@ export function spokenNames(displayName: string, form: Form, slots: Slots): stri
 	const things = [...namesOf(form), 'set', 'kit'].map(name => name.toLowerCase().split(' ').at(-1));
 	const hasDeterminer =
 		/\b(?:the|an?|my|our|your)\b/.test(lower) || (/^\S+['’]s /.test(lower) && !/^(?:wo)?men/.test(lower));
-	const takesArticle = things.includes(lower.split(' ').at(-1)) && !hasDeterminer;
+	const takesPointer = things.includes(lower.split(' ').at(-1)) && !hasDeterminer;
 	const saysWhatItIs = lower.split(' ').some(word => things.includes(word));
-	const described = saysWhatItIs || hasDeterminer || VAGUE_NOUN.test(noun) ? [] : [`the ${head} ${noun}`];
-	const full = words.length > MAX_NAME_WORDS ? [] : [...described, takesArticle ? `the ${head}` : head];
+	// "These Salmon Bites treats" says the same thing twice.
+	const stacksPlurals = !slots.s && !nounSlots(lower).s;
+	const isComplete = saysWhatItIs || hasDeterminer || stacksPlurals || VAGUE_NOUN.test(noun);
+	const described = isComplete ? [] : [pointedAt(`${head} ${noun}`)];
+	const full = words.length > MAX_NAME_WORDS ? [] : [...described, takesPointer ? pointedAt(head) : head];
 	const canShorten =
-		takesArticle && lower.endsWith(` ${noun.toLowerCase()}`) && words.length > noun.split(' ').length + 1;
-	return [...full, ...(canShorten ? [`the ${itemAt(words, 0)} ${noun}`] : []), pointed];
+		takesPointer && lower.endsWith(` ${noun.toLowerCase()}`) && words.length > noun.split(' ').length + 1;
+	return [...full, ...(canShorten ? [pointedAt(`${itemAt(words, 0)} ${noun}`)] : []), pointed];
 }
 
 /** A name short enough to repeat: "phone mount" of "car phone mount". Some, like "eau de parfum", have none. */

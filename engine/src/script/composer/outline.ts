@@ -103,7 +103,9 @@ export function outline({ shelf, form, story, slots, names, facts, offers, turn 
 
 	const senses = say('Trust Stack', form.senses);
 	const oneSense = dearer(say('Trust Stack', starredSentence(form.senses)), COST.lostFact);
-	const teasedSenses = [say('Trust Stack', form.tease, ['microLoop']), senses];
+	// An ad can say "but first" only once.
+	const tease = story.introduction.includes('But first') ? form.tease.replace('But first', 'Now') : form.tease;
+	const teasedSenses = [say('Trust Stack', tease, ['microLoop']), senses];
 	const factsAndSenses = [...factsFrom('Trust Stack'), [...senses, ...oneSense, ...nothing(COST.lostEssential)]];
 	const closerLook = link('Trust Stack', form.closerLook ? [form.closerLook] : CLOSER_LOOKS, ['trigger']);
 

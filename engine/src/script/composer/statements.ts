@@ -14,6 +14,10 @@ const PARTICIPLE =
 	/^(?:made|built|designed|crafted|hand[ -]?\w+ed|handmade|available|\w{3,}ed) (?:of|from|with|in|by|to|for)\b/i;
 const ADJECTIVE =
 	/(?:less|proof|resistant|[ai]ble|free|safe|friendly|weight|[^e]ed|genic|ganic|vegan|soft|warm|crunchy|spicy|creamy|chewy|cozy|stretchy)$/i;
+/** What a thing is made of is said like an adjective: "It's organic cotton." */
+const MATERIAL = /^(?:[a-z-]+ )?(?:cotton|linen|wool|silk|leather|suede|steel|glass|ceramic|bamboo|silicone|wax)$/i;
+/** "You get" needs something counted to follow it. */
+const COUNTED = /^(?:\d|an? )/i;
 const NEEDS_ARTICLE =
 	/^(?!an? |the |no )(?:\d+-[a-z]+ .*[^s]|\D+ (?:gift|button|fit|finish|design|lid|handle|strap|base|case|pouch|wick|frame|blade|cover|lining))$/i;
 
@@ -80,7 +84,9 @@ export function factLines(clauses: string[], slots: Slots): Wording[] {
 	for (const clause of [...clauses.filter(isBenefit), ...clauses.filter(other => !isBenefit(other))]) {
 		const sentence = asSentence(clause, slots);
 		const isAdjective =
-			ADJECTIVE.test(clause) && wordsIn(clause).length <= MAX_ADJECTIVE_WORDS && !/^no /i.test(clause);
+			(ADJECTIVE.test(clause) || MATERIAL.test(clause)) &&
+			wordsIn(clause).length <= MAX_ADJECTIVE_WORDS &&
+			!/^no /i.test(clause);
 		const frame = sentence ? '' : isAdjective ? `${itIs(slots)} ` : LIST_FRAME;
 		const item = sentence ?? withArticle(clause);
 		const list = lines.find(line => {
@@ -103,7 +109,9 @@ export function factLines(clauses: string[], slots: Slots): Wording[] {
 	}
 	return lines.map(({ frame, items }, position) => {
 		const isRepeat = frame !== '' && lines.findIndex(line => line.frame === frame) < position;
-		return asLine(LIST.format(items), isRepeat ? 'plus ' : frame);
+		const list = LIST.format(items);
+		const opening = frame === LIST_FRAME && COUNTED.test(list) ? 'you get ' : frame;
+		return asLine(list, isRepeat ? 'plus ' : opening);
 	});
 }
 

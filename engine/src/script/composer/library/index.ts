@@ -32,6 +32,7 @@ import { hiking } from './hiking';
 import { hotDrinks } from './hotDrinks';
 import { jewellery } from './jewellery';
 import { kitchenTools } from './kitchenTools';
+import { laundry } from './laundry';
 import { lips } from './lips';
 import { makeup } from './makeup';
 import { making } from './making';
@@ -44,13 +45,16 @@ import { planning } from './planning';
 import { running } from './running';
 import { sauces } from './sauces';
 import { shoes } from './shoes';
+import { smartwatches } from './smartwatches';
 import { snacks } from './snacks';
 import { storage } from './storage';
 import { sunCare } from './sunCare';
 import { supplements } from './supplements';
+import { tools } from './tools';
 import { toys } from './toys';
 import { training } from './training';
 import { travel } from './travel';
+import { wallets } from './wallets';
 import { yoga } from './yoga';
 import type { Form, Shelf } from './types';
 
@@ -91,6 +95,7 @@ export const SHELVES: Shelf[] = [
 	hotDrinks,
 	jewellery,
 	kitchenTools,
+	laundry,
 	lips,
 	makeup,
 	making,
@@ -103,13 +108,16 @@ export const SHELVES: Shelf[] = [
 	running,
 	sauces,
 	shoes,
+	smartwatches,
 	snacks,
 	storage,
 	sunCare,
 	supplements,
+	tools,
 	toys,
 	training,
 	travel,
+	wallets,
 	yoga,
 ];
 

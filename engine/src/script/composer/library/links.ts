@@ -18,9 +18,9 @@ export const CLOSER_LOOKS: Wording[] = [
 export const FACT_TEASES: Wording[] = [
 	'So why {this}?',
 	'Want the details?',
-	'And what do you get?',
-	'Need the facts?',
-	'So what sets {it} apart?',
+	"And what's to like?",
+	'Now, about {the}.',
+	'What should you know?',
 ];
 
 export const TAPS: Wording[] = [

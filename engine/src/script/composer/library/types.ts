@@ -87,6 +87,7 @@ export type ShelfName =
 	| 'hotDrinks'
 	| 'jewellery'
 	| 'kitchenTools'
+	| 'laundry'
 	| 'lips'
 	| 'makeup'
 	| 'making'
@@ -99,13 +100,16 @@ export type ShelfName =
 	| 'running'
 	| 'sauces'
 	| 'shoes'
+	| 'smartwatches'
 	| 'snacks'
 	| 'storage'
 	| 'sunCare'
 	| 'supplements'
+	| 'tools'
 	| 'toys'
 	| 'training'
 	| 'travel'
+	| 'wallets'
 	| 'yoga';
 
 /** Products that do the same job, and so share their stories. */
