@@ -89,7 +89,7 @@ describe('the film', () => {
 				expect(drawsOf('arrow', draws)).toHaveLength(Number(triggers));
 				if (triggers) {
 					expect(drawsOf('product', draws)).toHaveLength(1);
-					expect(textsOf(draws).join(' ')).toMatch(/tagged below|the tag/);
+					expect(textsOf(draws).join(' ')).toMatch(/tagged below|the tag|down here/);
 				}
 			}
 		},

@@ -99,7 +99,7 @@ export const ROOMS = {
 		glazing: { width: 900, sill: 1400, arch: 0, columns: 3, bars: [800], curtains: true },
 		view: 'downtown',
 		furnish(pen, random) {
-			floorLamp(pen, 950);
+			floorLamp(pen, 880);
 			potPlant(pen, random, 60, 480);
 		},
 	},
@@ -267,8 +267,9 @@ export function roomSet(
 				pen.fillStyle = mix(mix(tones.wall, dark, 0.35), sky.haze, 0.16);
 				room.furnish(pen, random, colourway);
 			}),
+			lightShafts(make, sunX, 640, tones.light),
 		],
-		before: [lightShafts(make, sunX, 640, tones.light), ...(name === 'loft' ? [nearLeaves(make, dark, lightX)] : [])],
+		before: name === 'loft' ? [nearLeaves(make, dark, lightX)] : [],
 		inks,
 		lighting: { dark, mid: tones.wall, light: tones.light },
 		person: { as: 'silhouette', colour: mix(dark, '#000000', 0.3) },

@@ -10,7 +10,7 @@ import type { Shot } from '../story/storyboard';
 const PIVOT: Point = { x: FRAME.width / 2, y: 900 };
 const ZOOM = 0.075;
 const PAN_PIXELS = 36;
-/** Half way through a shot longer than this, the camera snaps closer. */
+/** Half way through a shot longer than this, the camera snaps closer: less so if the person is near the edge. */
 const REFRAME_AFTER_SECONDS = 2.6;
 const REFRAME_ZOOM = 0.13;
 const CUT_SECONDS = 0.5;
@@ -58,7 +58,10 @@ export function cameraAt(shot: Shot, adSeconds: number): Camera {
 	const { cut } = shot.direction;
 	return {
 		seconds: elapsed,
-		zoom: ZOOM * progress + REFRAME_ZOOM * reframed + (cut === 'punch' ? 0.12 * jolt : 0),
+		zoom:
+			ZOOM * progress +
+			(shot.product === 'paired' ? REFRAME_ZOOM / 4 : REFRAME_ZOOM) * reframed +
+			(cut === 'punch' ? 0.12 * jolt : 0),
 		pan: side * (PAN_PIXELS * (2 * share - 1) - (cut === 'whip' ? 55 * jolt : 0)),
 		progress,
 		jolt,

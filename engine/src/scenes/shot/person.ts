@@ -13,7 +13,7 @@ import { grown } from './subject';
 
 /** Actions are measured at this height, and sizes below are multiples of it. */
 const MEASURE = 1000;
-const SMALLEST = 0.76;
+const SMALLEST = 0.72;
 const SMALLEST_BEHIND_LEDGE = 0.56;
 const LARGEST = 1.45;
 
@@ -27,9 +27,12 @@ const HIGHEST_HEAD = 540;
 const LIT_FROM_Y = 725;
 /** A face stays in the middle of the frame, and above a cue. */
 const LOWEST_FACE_Y = 980;
-/** How far a swinging limb or a prop may pass behind a product that stands, and one that floats. */
+/** How far a prop may pass behind a product, and a walker's stride under one that floats. */
 const OVERLAP = { standing: 40, floating: 400 };
-const MOST_HIDDEN = 130;
+const MOST_HIDDEN = { across: 110, down: 300 };
+const LOW_PRODUCT = 300;
+const HIGH_PRODUCT_Y = 1130;
+const SHARED_WIDTH = 170;
 const EDGE = 56;
 /** The room kept in front of the head: for a face alone, and for a face and what the hands hold up. */
 const FACE_ROOM = { moving: 105, busy: 250 };
@@ -75,7 +78,10 @@ function framePerson(
 	const top = Math.max(layout.typeBottom + 30, lit ? LIT_FROM_Y : HIGHEST_HEAD);
 	const floor = ledgeY ?? (hasFloor(shot) ? FLOOR_Y : LOW_FLOOR_Y);
 	const product = shot.product === 'paired' ? layout.product?.box : undefined;
-	const free = product ? (layout.productLeft ? FRAME.width - product.x - product.width : product.x) : FRAME.width;
+	const beside = product ? (layout.productLeft ? FRAME.width - product.x - product.width : product.x) : FRAME.width;
+	// A product that lies low on the ledge, or floats high, leaves the person more than the strip beside it.
+	const clearOf = product && (ledgeY ? ledgeY - product.y < LOW_PRODUCT : product.y + product.height < HIGH_PRODUCT_Y);
+	const free = beside + (clearOf ? SHARED_WIDTH : 0);
 	const middle = product && layout.productLeft ? FRAME.width - free / 2 : free / 2;
 	const stepped = (size: number) => Math.floor(size / SIZE_STEP) * SIZE_STEP;
 	if (close) {
@@ -84,36 +90,48 @@ function framePerson(
 		const lookRoom = clamp(-(bounds.x + bounds.width / 2 - head.x) * size, -200, 200);
 		return { size, anchor: { x: middle + lookRoom - head.x * size, y: Math.max(floor, top - bounds.y * size) } };
 	}
-	const overlap = layout.product?.tilt ? OVERLAP.floating : OVERLAP.standing;
-	const room = Math.min(FRAME.width - 2 * EDGE, showsFloor(shot) && !ledgeY ? FRAME.width : free + overlap);
+	const overlap = layout.product?.tilt && groundSpeed ? OVERLAP.floating : OVERLAP.standing;
+	const room = Math.min(
+		FRAME.width - 2 * EDGE,
+		showsFloor(shot) && groundSpeed && !ledgeY ? FRAME.width : free + overlap,
+	);
 	const reach = layout.productLeft ? head.x - bounds.x : bounds.x + bounds.width - head.x;
 	const ahead = Math.min(reach, FACE_ROOM[groundSpeed || showsFloor(shot) ? 'moving' : 'busy']);
 	const widest = Math.min(room / bounds.width, product ? free / (ahead + BACK_ROOM) : Infinity);
-	const size = stepped(
-		Math.min((floor - top) / -bounds.y, clamp(widest, ledgeY ? SMALLEST_BEHIND_LEDGE : SMALLEST, LARGEST)),
-	);
+	// Someone who only stands is seen large, with the ledge across their legs, rather than as a doll on top of it.
+	const cropped = ledgeY !== null && !clearOf && !showsFloor(shot) && !groundSpeed;
+	const tallest = ((cropped ? LOW_FLOOR_Y + 200 : floor) - top) / -bounds.y;
+	const size = stepped(Math.min(tallest, clamp(widest, ledgeY ? SMALLEST_BEHIND_LEDGE : SMALLEST, LARGEST)));
+	const y = cropped ? Math.max(floor, top - bounds.y * size) : floor;
 	const inFrame = (x: number, part: Box) =>
 		clamp(x, EDGE - part.x * size, FRAME.width - EDGE - (part.x + part.width) * size);
 	const x = inFrame(inFrame(middle - (bounds.x + bounds.width / 2) * size, bounds), body);
 	// The face and hands stay clear of the product, as far as the edge of the frame allows.
-	const edge = (layout.productLeft ? FRAME.width - free + ahead * size : free - ahead * size) - head.x * size;
-	const hidden = product && floor + bounds.y * size < product.y + product.height;
+	const faceStrip = ledgeY ? free : beside;
+	const edge = (layout.productLeft ? FRAME.width - faceStrip + ahead * size : faceStrip - ahead * size) - head.x * size;
+	const hidden = product && y + bounds.y * size < product.y + product.height;
 	const clear = hidden ? (layout.productLeft ? Math.max(x, edge) : Math.min(x, edge)) : x;
-	return { size, anchor: { x: inFrame(clear, grown(body, -EDGE / size, 0)), y: floor } };
+	return { size, anchor: { x: inFrame(clear, grown(body, -EDGE / size, 0)), y } };
 }
 
-/** A product on this ledge would stand in front of what the person is doing. */
-export function isHiddenBy(shot: Shot, layout: Layout, ledgeY: number): boolean {
-	if (!shot.person || !layout.product) {
+/** The product would be in front of the person, their props or their company. */
+export function isHidden(shot: Shot, layout: Layout, ledgeY: number | null): boolean {
+	if (!shot.person || !layout.product || shot.product !== 'paired') {
 		return false;
 	}
 	const facing = layout.productLeft ? 'left' : 'right';
 	const measured = actionLayout(shot.direction.person, shot.person.action, { facing, height: MEASURE });
 	const { size, anchor } = framePerson(shot, layout, ledgeY, measured);
-	const { x, y, width } = layout.product.box;
-	const left = anchor.x + measured.bounds.x * size;
-	const across = Math.min(left + measured.bounds.width * size, x + width) - Math.max(left, x);
-	return across > MOST_HIDDEN && ledgeY - y > 2 * MOST_HIDDEN;
+	// A walker's dog or suitcase passes under a product that floats.
+	const part =
+		measured.groundSpeed && layout.product.tilt
+			? grown(measured.body, -0.25 * measured.body.width, 0)
+			: measured.bounds;
+	const { x, y, width, height } = layout.product.box;
+	const [left, top] = [anchor.x + part.x * size, anchor.y + part.y * size];
+	const across = Math.min(left + part.width * size, x + width) - Math.max(left, x);
+	const down = Math.min(ledgeY ?? anchor.y, y + height) - Math.max(top, y);
+	return across > MOST_HIDDEN.across && down > MOST_HIDDEN.down;
 }
 
 export function stagePerson(shot: Shot, layout: Layout, set: StageSet, ledgeY: number | null): StagedPerson {

@@ -1,17 +1,19 @@
 import { itemAt } from '../../lists';
 import { buildSet, isWindowed } from '../sets';
 import type { StageSet } from '../sets/types';
-import { isCloseUp, studioOf } from '../story/setups';
+import { isCloseUp, type Moment, studioOf } from '../story/setups';
 import type { Shot } from '../story/storyboard';
 import { type Cue, cueOf, isBookend, type Lettered, letteringOf, spelledOut } from '../story/titles';
 import type { SceneInput } from '../types';
 import { CUE_BOX } from '../zones';
 import { layOut, type Layout } from './layout';
 import { LEDGE_DEPTH } from './ledge';
-import { isHiddenBy, personX, showsFloor } from './person';
+import { isHidden, personX, showsFloor } from './person';
 import type { Support } from './product';
 import { type Subject, subjectOf } from './subject';
 
+/** These shots name the product, or are the one in their beat that shows it. */
+const PRODUCT_MOMENTS: readonly Moment[] = ['arrival', 'call', 'portrait', 'elsewhere', 'arrived'];
 const TILT = 0.11;
 const SMALLEST_HERO = 520;
 /** A ledge higher than this would leave too little room for the person or the place behind it. */
@@ -44,7 +46,7 @@ function supportsFor(shot: Shot, subject: Subject | null): Support[] {
 	if (!person) {
 		return [on, 'podium'];
 	}
-	return on === 'corner' && !showsFloor(shot) ? ['corner'] : ['ledge', ...afloat];
+	return on === 'corner' && !showsFloor(shot) ? ['corner', ...afloat] : ['ledge', ...afloat];
 }
 
 function layOutShot(
@@ -118,23 +120,31 @@ export function planShot(shot: Shot, input: SceneInput): ShotPlan {
 			);
 		}
 		const highest = HIGHEST_LEDGE_Y[shot.person ? 'withPerson' : 'alone'];
-		if (ledgeY === null || (ledgeY >= highest && !isHiddenBy(shot, layout, ledgeY))) {
+		const isLastResort = support === 'none' && shot.person?.action === shot.understudy;
+		if ((ledgeY ?? highest) >= highest && (isLastResort || !isHidden(shot, layout, ledgeY))) {
 			const defocus = shot.person?.framing === 'close' || !shot.person ? 12 : layout.product ? 6 : 0;
-			const headlineBottom = Math.max(0, ...layout.headlines.flat().map(row => Math.ceil(row.y + row.height)));
+			const inked = [
+				...layout.headlines.flat(),
+				...(layout.trailing && shot.set.kind === 'wall' ? [layout.trailing] : []),
+			];
+			const headlineBottom = Math.max(0, ...inked.map(row => Math.ceil(row.y + row.height)));
 			const options = { seed: shot.direction.seed, lightX: personX(shot, layout), defocus, ledgeY, headlineBottom };
 			return { ...words, shot, support, layout, ledgeY, set: buildSet(shot.set, options) };
 		}
 	}
-	// The product cannot be put down in this place, so one of the two gives way.
-	if (!shot.person || isBookend(shot, input)) {
-		return planShot({ ...shot, set: studioOf(shot.direction) }, input);
+	// The product and the scene do not fit together, so the person, the place or the product gives way.
+	const essential = isBookend(shot, input) || words.cue !== null || PRODUCT_MOMENTS.includes(shot.moment);
+	if (shot.person && !essential) {
+		return planShot({ ...shot, product: null }, input);
 	}
-	// The vision and the payoff each keep a shot with the product in it.
+	if (shot.person && shot.person.action !== shot.understudy && !isPlace) {
+		return planShot({ ...shot, person: { action: shot.understudy, framing: 'whole' } }, input);
+	}
+	if (!shot.person || isBookend(shot, input)) {
+		return planShot({ ...shot, set: studioOf(shot.direction), on: undefined }, input);
+	}
 	const { world, main, second } = shot.direction;
 	const late = shot.moment === 'arrived';
 	const blur = { kind: 'lens', name: itemAt(world.views, late ? -1 : 0), colourway: late ? second : main } as const;
-	return planShot(
-		['elsewhere', 'arrived'].includes(shot.moment) ? { ...shot, set: blur } : { ...shot, product: null },
-		input,
-	);
+	return planShot({ ...shot, set: isPlace ? blur : shot.set, on: undefined }, input);
 }

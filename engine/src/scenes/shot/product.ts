@@ -150,7 +150,7 @@ export function stageProduct(staging: ProductStaging): (camera: Camera) => Draw[
 			glow(pen, centre.x, centre.y, radius, set.lighting.light, 0.55, (box.height / 2 + HALO) / radius),
 		);
 
-	const leafy = support === 'ledge' && !backlit && staging.direction.leaves;
+	const leafy = support === 'ledge' && !backlit && staging.direction.dressing === 'fern';
 	const near = set && leafy && nearLeaves(layerMaker(set.lighting, null), set.lighting.dark, FRAME.width - lightX);
 
 	return camera => {

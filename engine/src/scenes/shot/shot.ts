@@ -22,15 +22,18 @@ function spokenDraws({ shot, lettering, layout }: ShotPlan, inks: Inks, voiced: 
 	const { before, title, after } = itemAt(lettering, position);
 	const { marker, typography } = shot.direction;
 	const captions = { seconds, voiced, align: layout.align, accent: marker };
+	const pale = isLightGround(inks);
+	const colours = { ink: inks.text, accent: pale ? inks.accent : marker };
 	if (!title || (seconds < title.startSec && before.words.length > 0)) {
-		const colours = { ink: inks.text, accent: isLightGround(inks) ? inks.accent : marker };
 		return layout.captions ? captionDraws({ ...captions, ...colours, lines: [before], box: layout.captions }) : [];
 	}
 	const rows = itemAt(layout.headlines, lettering.slice(0, position).filter(line => line.title).length);
 	const trails = seconds >= (after.words[0]?.startSec ?? Infinity) - LEAD_SECONDS;
 	return [
 		...headlineDraws(title, rows, { ...typography, align: layout.align }, inks, seconds),
-		...(trails && layout.trailing ? captionDraws({ ...captions, lines: [after], box: layout.trailing }) : []),
+		...(trails && layout.trailing
+			? captionDraws({ ...captions, ...(pale && colours), lines: [after], box: layout.trailing })
+			: []),
 	];
 }
 

@@ -51,6 +51,8 @@ export interface Direction {
 	windows: WallDesign['light'][];
 	leaves: WallDesign['leaves'];
 	opening: Opening;
+	/** Each ad has one of these, so that ads do not all share the same furniture. */
+	dressing: 'counter' | 'podium' | 'fern';
 	/** Shuffles the places and actions that the script leaves open. */
 	turn: number;
 	/** The product opens the ad on the left. */
@@ -222,6 +224,7 @@ export function directAd({ brief, product, script }: AdInput, take: number): Dir
 		// Seeds that follow one another, like takes, never share an opening.
 		opening: itemAt(rotated(seededRandom(brief.productName).shuffle(OPENINGS), Math.abs(brief.seed) + take), 0),
 		turn: Math.floor(random.between(0, 12)) + take,
+		dressing: itemAt(rotated(random.shuffle(['counter', 'podium', 'fern'] as const), take), 0),
 		productLeft: random.next() < 0.5 === (take % 2 === 0),
 	};
 }

@@ -69,12 +69,12 @@ const close = (action: ActionName) => ({ action, framing: 'close' }) as const;
 
 /** Every moment that an ad can show, as this direction stages it. */
 export function setupsOf(direction: Direction, actions: StoryActions) {
-	const { main, second, highKey, secondHighKey, world, surfaces, windows, leaves, turn } = direction;
+	const { main, second, highKey, secondHighKey, world, surfaces, windows, leaves, turn, dressing } = direction;
 	const { ritual, becomes } = actions;
 	const roomy = becomes.filter(action => !CROWDED.includes(action));
 	const signature =
 		roomy.find(action => action === becomes[0] || !describeAction(action).travels) ?? roomy[0] ?? ritual;
-	const heading = becomes.find(action => describeAction(action).travels) ?? becomes[1];
+	const heading = becomes.find(action => describeAction(action).travels) ?? roomy[1] ?? signature;
 	const others = becomes.filter(action => action !== ritual && action !== heading);
 	const other = (position: number) => nth(others.length > 0 ? others : becomes, position);
 	const closeUps = actions.closeUps.filter(action => suitsCloseShot(direction, action));
@@ -137,7 +137,7 @@ export function setupsOf(direction: Direction, actions: StoryActions) {
 			set: sunlit(0, second, secondHighKey),
 			person: whole(actions.turn),
 			product: 'paired',
-			on: 'corner',
+			on: dressing === 'counter' ? 'corner' : 'ledge',
 			swapped: true,
 		},
 		reveal: {
@@ -156,7 +156,7 @@ export function setupsOf(direction: Direction, actions: StoryActions) {
 			set: wall(second, secondHighKey, { surface: nth(surfaces, 2), leaves }),
 			person: null,
 			product: 'hero',
-			on: 'podium',
+			on: dressing === 'podium' ? 'podium' : 'ledge',
 			company: other(1),
 			swapped: true,
 		},

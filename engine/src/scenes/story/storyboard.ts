@@ -3,7 +3,7 @@ import { itemAt } from '../../lists';
 import { seededRandom } from '../../random';
 import type { Script } from '../../script/types';
 
-import { actionsFor, type StoryActions } from '../figure';
+import { type ActionName, actionLayout, actionsFor, type StoryActions } from '../figure';
 import { MACRO_ENLARGEMENT, subjectOf } from '../shot/subject';
 import type { SceneInput } from '../types';
 import { cutIntoSpans, type Span } from './cuts';
@@ -14,6 +14,8 @@ import { isCloseUp, type Moment, nth, type Setup, setupsOf } from './setups';
 export interface Shot extends Span, Setup {
 	moment: Moment;
 	direction: Direction;
+	/** The story's narrowest action, for when the product would hide the one that was meant. */
+	understudy: ActionName;
 }
 
 /** A shot that shows for less than this in a regenerated scene just runs on from its neighbour. */
@@ -87,6 +89,11 @@ function adapted(setup: Setup, span: Span, { product }: SceneInput, story: Story
 	return lost ? { ...setup, product: 'hero', on: 'ledge' } : setup;
 }
 
+function narrowest({ becomes, closeUps, turn }: StoryActions, { person }: Direction): ActionName {
+	const widthOf = (action: ActionName) => actionLayout(person, action, { height: 1, facing: 'left' }).bounds.width;
+	return [turn, ...becomes, ...closeUps].reduce((a, b) => (widthOf(b) < widthOf(a) ? b : a));
+}
+
 /** The shots that show in one scene, in order. Their times are the ad's, and may pass the scene's edges. */
 export function sceneShots(input: SceneInput): Shot[] {
 	const [from, to] = [(input.index - 1) * SCENE_SECONDS, input.index * SCENE_SECONDS];
@@ -102,6 +109,12 @@ export function sceneShots(input: SceneInput): Shot[] {
 		const take = runsOn ? 0 : input.take;
 		const direction = directAd(input, take);
 		const moment = momentOf(span, spans, input, directAd(input, 0).turn);
-		return { ...span, ...adapted(setupsOf(direction, story)[moment], span, input, story), moment, direction };
+		return {
+			...span,
+			...adapted(setupsOf(direction, story)[moment], span, input, story),
+			moment,
+			direction,
+			understudy: narrowest(story, direction),
+		};
 	});
 }

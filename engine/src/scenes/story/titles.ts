@@ -7,7 +7,7 @@ import { isCloseUp } from './setups';
 import type { Shot } from './storyboard';
 
 const LONGEST_PUNCH = 4;
-const CUES = ['tagged below', 'see the tag', 'tap the tag'];
+const CUES = ['tagged below', 'see the tag', 'down here'];
 
 /** A headline. It takes over from the captions as its first word is said, and its punch hits on its own word. */
 export interface Title extends Headline {
