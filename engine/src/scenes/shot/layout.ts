@@ -11,14 +11,14 @@ import { MACRO_ENLARGEMENT, type Subject } from './subject';
 const GAP = 22;
 /** A headline with no captions under it may run this much lower. */
 const UNCAPTIONED_EXTRA = { wide: 80, narrow: 210 };
-const MACRO_BLEED = 240;
+const MACRO_BLEED = 50;
 const CAPTION_ROW = 100;
 const FRAME_MARGIN = 84;
 const PAIRED_WIDTH = 580;
 const RIGHT_LEAST_SIZE = 0.92;
 /** Above the cue a product can be larger, but leaves the lower half of the frame empty. */
 const BESIDE_CUE_LEAST_SIZE = 0.66;
-const LOWEST_BASE = { paired: 1540, hero: 1540, closeUp: 1760, macro: 2350 };
+const LOWEST_BASE = { paired: 1540, hero: 1540, closeUp: 1760, macro: 2050 };
 /** Type goes in a column beside a tall product only if that leaves both of them large. */
 const COLUMN: Box = { ...HEADLINE_BOX, x: 510, width: 450 };
 const COLUMN_LEAST_SIZE = { lead: 44, punch: 88 };
@@ -139,13 +139,11 @@ export function layOut(request: LayoutRequest): Layout {
 		gravity: tilt === 0 ? 1 : paired ? 0.05 : 0.5,
 	};
 	if (role === 'macro') {
-		// It runs off the frame, so that it is a different picture from the close-up.
-		const near = { ...subject, maxScale: Math.min(subject.maxScale, MACRO_ENLARGEMENT) };
+		// It shows texture, not the label, and runs off the frame so that it is a different picture from the close-up.
+		const crown = { x: subject.width * 0.45, y: 0, width: subject.width * 0.1, height: subject.height * 0.3 };
+		const near = { ...subject, label: crown, maxScale: Math.min(subject.maxScale, MACRO_ENLARGEMENT) };
 		const bleed = { left: -MACRO_BLEED, right: FRAME.width + MACRO_BLEED, gravity: 0.2 };
-		const cropped = placeProduct(near, tilt, { ...stage, ...bleed });
-		// Pushed to one side by the rail, it would only look cut off.
-		const centred = Math.abs(cropped.box.x + cropped.box.width / 2 - stage.centreX) < MACRO_BLEED / 2;
-		return { ...stacked, product: centred ? cropped : placeProduct(near, tilt, stage) };
+		return { ...stacked, product: placeProduct(near, tilt, { ...stage, ...bleed }) };
 	}
 	// A hook's hero has a person on each side.
 	if (role === 'hero' && !request.captioned) {

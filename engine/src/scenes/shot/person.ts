@@ -33,6 +33,7 @@ const MOST_HIDDEN = { across: 110, down: 300 };
 const LOW_PRODUCT = 300;
 const HIGH_PRODUCT_Y = 1130;
 const SHARED_WIDTH = 170;
+const UPRIGHT_HEAD = 0.86 * MEASURE;
 const EDGE = 56;
 /** The room kept in front of the head: for a face alone, and for a face and what the hands hold up. */
 const FACE_ROOM = { moving: 105, busy: 250 };
@@ -99,7 +100,7 @@ function framePerson(
 	const ahead = Math.min(reach, FACE_ROOM[groundSpeed || showsFloor(shot) ? 'moving' : 'busy']);
 	const widest = Math.min(room / bounds.width, product ? free / (ahead + BACK_ROOM) : Infinity);
 	// Someone who only stands is seen large, with the ledge across their legs, rather than as a doll on top of it.
-	const cropped = ledgeY !== null && !clearOf && !showsFloor(shot) && !groundSpeed;
+	const cropped = ledgeY !== null && !clearOf && !showsFloor(shot) && !groundSpeed && -head.y > UPRIGHT_HEAD;
 	const tallest = ((cropped ? LOW_FLOOR_Y + 200 : floor) - top) / -bounds.y;
 	const size = stepped(Math.min(tallest, clamp(widest, ledgeY ? SMALLEST_BEHIND_LEDGE : SMALLEST, LARGEST)));
 	const y = cropped ? Math.max(floor, top - bounds.y * size) : floor;
