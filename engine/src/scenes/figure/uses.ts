@@ -82,6 +82,10 @@ const SHELF_USES: Partial<Record<ShelfName, ShelfUse>> = {
 	dinners: use(['cook', 'serve', 'spoonful'], ['spoonful', 'season']),
 	drinkware: { ...use(['drink', 'pour'], ['drink']), except: [[/\b(?:mug|cup|coffee|tea)s?\b/i, HOT_DRINK]] },
 	faceCare: BATHROOM,
+	laundry: use(['holdUp', 'robeWithTowels'], ['robeWithTowels']),
+	smartwatches: use(['holdWatch'], ['holdWatch']),
+	tools: TIDYING,
+	wallets: use(['jacketOn']),
 	fragrance: use(['vanity', 'jacketOn', 'mirror'], ['handMirror']),
 	hairCare: forHair('robeWithTowels', 'robeAtBasin'),
 	hairStyling: {
