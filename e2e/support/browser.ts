@@ -1,11 +1,9 @@
-import { existsSync } from 'node:fs';
-import { delimiter, join } from 'node:path';
+import which from 'which';
 
 const NAMES = ['chromium', 'chromium-browser', 'google-chrome'];
 
 function findChromium(): string {
-	const onPath = (process.env.PATH ?? '').split(delimiter).flatMap(folder => NAMES.map(name => join(folder, name)));
-	const found = process.env.CHROMIUM_PATH || onPath.find(path => existsSync(path));
+	const found = process.env.CHROMIUM_PATH || NAMES.map(name => which.sync(name, { nothrow: true })).find(Boolean);
 	if (!found) {
 		throw new Error('Chromium was not found. Put it on PATH, or set CHROMIUM_PATH.');
 	}

@@ -5,7 +5,7 @@ import { startGoogleServer } from './googleServer';
 import { startServer, type Server } from './server';
 
 /** Long enough for a first download of the models. */
-export const SERVER_START = { scope: 'worker', timeout: 900_000 } as const;
+const SERVER_START = { scope: 'worker', timeout: 900_000 } as const;
 
 /** By default, the real server and database with the quick stand-in engine. */
 export const test = base.extend<{ user: Account; crashes: string[] }, { server: Server; owner: Owner }>({

@@ -1,40 +1,26 @@
-import { createSign, generateKeyPairSync } from 'node:crypto';
-import { once } from 'node:events';
-import { createServer } from 'node:http';
-import type { AddressInfo } from 'node:net';
+import { exportJWK, generateKeyPair, SignJWT } from 'jose';
+import { serveOnLoopback } from '../../engine/test/standIns/loopback';
 
 export const GOOGLE_EMAIL = 'creator@workspace.example.com';
 const CLIENT_ID = 'web-client';
 
 /** A stand-in for Google, which signs one account in at once, by the implicit OpenID Connect flow. */
 export async function startGoogleServer() {
-	const { publicKey, privateKey } = generateKeyPairSync('rsa', { modulusLength: 2048 });
+	const { publicKey, privateKey } = await generateKeyPair('RS256');
+	const keySet = JSON.stringify({ keys: [await exportJWK(publicKey)] });
 	function idToken(nonce: string | null) {
-		const claims = {
-			iss: url,
-			aud: CLIENT_ID,
-			sub: '1001',
-			email: GOOGLE_EMAIL,
-			email_verified: true,
-			nonce,
-			exp: Math.floor(Date.now() / 1000) + 600,
-		};
-		const signed = [{ alg: 'RS256', kid: 'only' }, claims]
-			.map(part => Buffer.from(JSON.stringify(part)).toString('base64url'))
-			.join('.');
-		return `${signed}.${createSign('RSA-SHA256').update(signed).sign(privateKey, 'base64url')}`;
+		const claims = { iss: url, aud: CLIENT_ID, sub: '1001', email: GOOGLE_EMAIL, email_verified: true, nonce };
+		return new SignJWT(claims).setProtectedHeader({ alg: 'RS256' }).setExpirationTime('10m').sign(privateKey);
 	}
-	const server = createServer((request, response) => {
+	const { url, close } = await serveOnLoopback(async (request, response) => {
 		const { pathname, searchParams } = new URL(request.url ?? '', url);
 		if (pathname === '/authorize') {
-			const answer = `id_token=${idToken(searchParams.get('nonce'))}&state=${searchParams.get('state')}`;
+			const answer = `id_token=${await idToken(searchParams.get('nonce'))}&state=${searchParams.get('state')}`;
 			response.writeHead(302, { location: `${searchParams.get('redirect_uri')}#${answer}` }).end();
 		} else {
-			response.end(JSON.stringify({ keys: [{ ...publicKey.export({ format: 'jwk' }), kid: 'only', alg: 'RS256' }] }));
+			response.end(keySet);
 		}
 	});
-	await once(server.listen(0, '127.0.0.1'), 'listening');
-	const url = `http://127.0.0.1:${(server.address() as AddressInfo).port}`;
 	return {
 		settings: {
 			GOOGLE_CLIENT_IDS: `web=${CLIENT_ID}`,
@@ -43,6 +29,6 @@ export async function startGoogleServer() {
 			GOOGLE_AUTHORIZATION_URL: `${url}/authorize`,
 			GOOGLE_TOKEN_URL: `${url}/token`,
 		},
-		close: () => server.close(),
+		close,
 	};
 }

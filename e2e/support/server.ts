@@ -1,50 +1,19 @@
-import { execFile, spawn } from 'node:child_process';
-import { once } from 'node:events';
 import { mkdtemp, readdir, readFile, rm } from 'node:fs/promises';
-import { createServer, type AddressInfo } from 'node:net';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { setTimeout as sleep } from 'node:timers/promises';
 import { fileURLToPath } from 'node:url';
-import { promisify } from 'node:util';
+import { freePorts } from '../../engine/test/standIns/loopback';
+import { CLI, runScript, STAND_IN_SERVER } from '../../server/test/support/processes';
 
-const ROOT = fileURLToPath(new URL('../..', import.meta.url));
-const CLI = ['--import', 'tsx', 'server/src/cli/main.ts'];
-const COMMANDS = { real: [...CLI, 'serve'], standIn: ['--import', 'tsx', 'server/test/serveWithStandIn.ts'] };
-
-/** A developer's own database, bucket or mail server must never get a test's data. An empty setting is an unset one. */
-const OWN_SERVICES_OFF = Object.fromEntries(
-	[
-		'DATABASE_URL',
-		'S3_URL',
-		'S3_BUCKET',
-		'S3_ACCESS_KEY_ID',
-		'S3_SECRET_ACCESS_KEY',
-		'SMTP_URL',
-		'SCRIPT_MODEL_URL',
-		'VIDEO_MODEL_URL',
-		'VOICE_SERVICE_URL',
-	].map(name => [name, '']),
-);
-
-export const SAMPLE_PHOTO = join(ROOT, 'docs/images/sample-product.png');
-
-async function freePort(): Promise<number> {
-	const probe = createServer();
-	await once(probe.listen(0, '127.0.0.1'), 'listening');
-	const { port } = probe.address() as AddressInfo;
-	await once(probe.close(), 'close');
-	return port;
-}
+export const SAMPLE_PHOTO = fileURLToPath(new URL('../../docs/images/sample-product.png', import.meta.url));
 
 /** The real server on a database of its own, with the real engine or the quick stand-in. */
-export async function startServer(engine: keyof typeof COMMANDS, settings: Record<string, string> = {}) {
+export async function startServer(engine: 'real' | 'standIn', settings: Record<string, string> = {}) {
 	const dataDir = await mkdtemp(join(tmpdir(), 'adstudio-e2e-'));
-	const port = await freePort();
+	const [port] = await freePorts(1);
 	const url = `http://127.0.0.1:${port}`;
 	const env = {
-		...process.env,
-		...OWN_SERVICES_OFF,
 		DATA_DIR: dataDir,
 		HOST: '127.0.0.1',
 		PORT: String(port),
@@ -53,8 +22,8 @@ export async function startServer(engine: keyof typeof COMMANDS, settings: Recor
 		LOG_LEVEL: 'warn',
 		...settings,
 	};
-	const child = spawn(process.execPath, COMMANDS[engine], { cwd: ROOT, env, stdio: ['ignore', 'ignore', 'inherit'] });
-	const exited = once(child, 'exit');
+	const child = engine === 'real' ? runScript(CLI, ['serve'], env) : runScript(STAND_IN_SERVER, [], env);
+	child.stderr.pipe(process.stderr);
 	while (!(await fetch(`${url}/health`).catch(() => null))?.ok) {
 		if (child.exitCode !== null) {
 			throw new Error(`The server exited with ${child.exitCode} before it was ready.`);
@@ -64,7 +33,10 @@ export async function startServer(engine: keyof typeof COMMANDS, settings: Recor
 	return {
 		url,
 		async makeOwner(email: string) {
-			await promisify(execFile)(process.execPath, [...CLI, 'owner', email], { cwd: ROOT, env });
+			const { failed, all } = await runScript(CLI, ['owner', email], env);
+			if (failed) {
+				throw new Error(all);
+			}
 		},
 		async mailTo(email: string) {
 			const folder = join(dataDir, 'mail');
@@ -74,7 +46,7 @@ export async function startServer(engine: keyof typeof COMMANDS, settings: Recor
 		},
 		async close() {
 			child.kill('SIGTERM');
-			await exited;
+			await child;
 			await rm(dataDir, { recursive: true, force: true });
 		},
 	};

@@ -1,8 +1,6 @@
-import { once } from 'node:events';
-import { createServer } from 'node:http';
-import type { AddressInfo } from 'node:net';
 import { json } from 'node:stream/consumers';
 import type { Slots } from '../../src/script/chat/slots';
+import { serveOnLoopback } from './loopback';
 
 /** A reply that makes a valid script for any product and funnel stage. */
 export const GOOD_SLOTS: Slots = {
@@ -26,7 +24,7 @@ export const GOOD_SLOTS: Slots = {
 /** The model's words, a bare HTTP answer, or no answer at all. */
 export type ChatReply = string | { status: number; body: string } | { hang: true };
 
-export interface ChatRequest {
+interface ChatRequest {
 	model?: string;
 	messages: { role: string; content: string }[];
 	response_format: { type: string; json_schema: { schema: { required: string[] } } };
@@ -39,7 +37,7 @@ export function scriptReply(changes: Partial<Slots> = {}): string {
 /** A chat-completions server on a free local port. It gives the replies in turn, and repeats the last. */
 export async function startChatServer(...replies: ChatReply[]) {
 	const requests: ChatRequest[] = [];
-	const server = createServer(async (request, response) => {
+	const server = await serveOnLoopback(async (request, response) => {
 		if (request.method !== 'POST' || request.url !== '/v1/chat/completions') {
 			response.writeHead(404).end();
 			return;
@@ -54,14 +52,10 @@ export async function startChatServer(...replies: ChatReply[]) {
 			response.writeHead(reply.status).end(reply.body);
 		}
 	});
-	await once(server.listen(0, '127.0.0.1'), 'listening');
 	return {
 		/** The value for `SCRIPT_MODEL_URL`. */
-		url: `http://127.0.0.1:${(server.address() as AddressInfo).port}/v1`,
+		url: `${server.url}/v1`,
 		requests,
-		async close() {
-			server.closeAllConnections();
-			await once(server.close(), 'close');
-		},
+		close: server.close,
 	};
 }

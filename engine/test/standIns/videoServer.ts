@@ -1,7 +1,6 @@
-import { once } from 'node:events';
-import { createServer } from 'node:http';
 import { buffer } from 'node:stream/consumers';
 import { execa } from 'execa';
+import { serveOnLoopback } from './loopback';
 
 /** The colour of the clip for the nth job. */
 export const CLIP_COLOURS = [
@@ -23,8 +22,8 @@ async function clipOf(rgb) {
 
 /** A `/v1/videos` server on loopback. Set `outcome` to `completed`, `failed` or `in_progress` (which never ends). */
 export async function startVideoServer() {
-	const standIn = { outcome: 'completed', jobs: [], deleted: [], url: '', close: () => server.close() };
-	const server = createServer(async (request, response) => {
+	const standIn = { outcome: 'completed', jobs: [], deleted: [] };
+	const server = await serveOnLoopback(async (request, response) => {
 		const [, id, content] = request.url.match(/^\/v1\/videos(?:\/(\d+)(\/content)?)?$/) ?? [];
 		const answer = body => response.setHeader('content-type', 'application/json').end(JSON.stringify(body));
 		if (request.method === 'POST') {
@@ -42,7 +41,5 @@ export async function startVideoServer() {
 			answer({ id, status: standIn.outcome, progress: 50, error });
 		}
 	});
-	await once(server.listen(0, '127.0.0.1'), 'listening');
-	standIn.url = `http://127.0.0.1:${server.address().port}/v1`;
-	return standIn;
+	return Object.assign(standIn, { url: `${server.url}/v1`, close: server.close });
 }

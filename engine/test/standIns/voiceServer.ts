@@ -1,9 +1,8 @@
-import { once } from 'node:events';
-import { createServer, type ServerResponse } from 'node:http';
-import type { AddressInfo } from 'node:net';
+import type { ServerResponse } from 'node:http';
 import { json } from 'node:stream/consumers';
 import { execa } from 'execa';
 import { estimateWords } from '../../src/script/planning';
+import { serveOnLoopback } from './loopback';
 
 const RATE = 24_000;
 const GAP_SECONDS = 0.03;
@@ -99,7 +98,7 @@ export async function startVoiceServer(options: VoiceServerOptions = {}) {
 		}
 	}
 
-	const server = createServer(async (incoming, response) => {
+	const server = await serveOnLoopback(async (incoming, response) => {
 		const body = await json(incoming).catch(() => null);
 		if (!body || incoming.method !== 'POST' || incoming.url !== '/v1/audio/speech') {
 			refuse(response, 404, 'not_found', 'No such route.');
@@ -109,14 +108,10 @@ export async function startVoiceServer(options: VoiceServerOptions = {}) {
 		requests.push(request);
 		await (options.respond ?? answer)(response, request);
 	});
-	await once(server.listen(0, '127.0.0.1'), 'listening');
 	return {
 		/** The value for VOICE_SERVICE_URL. */
-		url: `http://127.0.0.1:${(server.address() as AddressInfo).port}/v1`,
+		url: `${server.url}/v1`,
 		requests,
-		async close() {
-			server.closeAllConnections();
-			await once(server.close(), 'close');
-		},
+		close: server.close,
 	};
 }

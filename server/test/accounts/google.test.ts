@@ -1,21 +1,20 @@
 import { randomUUID } from 'node:crypto';
-import { once } from 'node:events';
 import { readFile } from 'node:fs/promises';
-import { createServer } from 'node:http';
 import { exportJWK, generateKeyPair, SignJWT } from 'jose';
 import { afterAll, expect, onTestFinished, test } from 'vitest';
+import { serveOnLoopback } from '../../../engine/test/standIns/loopback';
 import { mailResetLink } from '../../src/accounts/passwords';
 import { appForFile, PASSWORD, startApp } from '../support/app';
 
 const { privateKey, publicKey } = await generateKeyPair('RS256');
 const keySet = JSON.stringify({ keys: [await exportJWK(publicKey)] });
-const issuer = createServer((request, response) => response.writeHead(request.url === '/keys' ? 200 : 503).end(keySet));
-await once(issuer.listen(0, '127.0.0.1'), 'listening');
+const issuer = await serveOnLoopback((request, response) =>
+	response.writeHead(request.url === '/keys' ? 200 : 503).end(keySet),
+);
 afterAll(() => issuer.close());
 
-const issuerUrl = `http://127.0.0.1:${issuer.address().port}`;
 const app = await appForFile({
-	env: { GOOGLE_CLIENT_IDS: 'web-id, ios=ios-id', GOOGLE_KEYS_URL: `${issuerUrl}/keys` },
+	env: { GOOGLE_CLIENT_IDS: 'web-id, ios=ios-id', GOOGLE_KEYS_URL: `${issuer.url}/keys` },
 });
 
 async function signIn(claims, { key = privateKey, server = app } = {}) {
@@ -97,7 +96,7 @@ test('an address that Google does not vouch for must use its password', async ()
 
 test.each([
 	['is not set up', { GOOGLE_CLIENT_IDS: '' }, 403],
-	['cannot be reached', { GOOGLE_KEYS_URL: `${issuerUrl}/down` }, 503],
+	['cannot be reached', { GOOGLE_KEYS_URL: `${issuer.url}/down` }, 503],
 ])('the user is told when Google %s', async (_, env, status) => {
 	const server = await startApp({ env: { ...app.environment, ...env } });
 	onTestFinished(server.close);

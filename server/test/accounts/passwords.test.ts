@@ -1,10 +1,7 @@
-import { once } from 'node:events';
 import { readFile } from 'node:fs/promises';
-import { buffer } from 'node:stream/consumers';
-import PostalMime from 'postal-mime';
-import { SMTPServer } from 'smtp-server';
 import { describe, expect, onTestFinished, test } from 'vitest';
 import { appForFile, DAY_MS, PASSWORD, startApp } from '../support/app';
+import { startMailServer } from '../support/mailServer';
 import { createStandInEngine } from '../support/standInEngine';
 
 const app = await appForFile({ engine: createStandInEngine(), env: { PUBLIC_URL: 'https://ads.example.com/' } });
@@ -125,29 +122,17 @@ describe('a new password', () => {
 	});
 
 	test('is mailed through SMTP_URL, which is tried again when it fails', async () => {
-		const received = [];
-		let tries = 0;
-		const smtp = new SMTPServer({
-			authOptional: true,
-			disabledCommands: ['STARTTLS'],
-			disableReverseLookup: true,
-			onMailFrom: (_address, _session, done) => done(tries++ === 0 ? new Error('Busy') : undefined),
-			onData: (stream, _session, done) =>
-				buffer(stream)
-					.then(PostalMime.parse)
-					.then(mail => received.push(mail) && done()),
-		});
-		await once(smtp.listen(0, '127.0.0.1'), 'listening');
+		const smtp = await startMailServer({ busyTries: 1 });
 		const mailing = await startApp({
 			engine: createStandInEngine(),
-			env: { SMTP_URL: `smtp://127.0.0.1:${smtp.server.address().port}` },
+			env: { SMTP_URL: smtp.url },
 		});
 		onTestFinished(() => mailing.close().then(() => smtp.close()));
 
 		const { email } = await mailing.signUp();
 		await mailing.anonymous.post('/auth/reset', { email });
-		await expect.poll(() => received[0]?.to[0].address).toBe(email);
-		const token = /token=(\w+)/.exec(received[0].text)[1];
+		await expect.poll(() => smtp.mails[0]?.to[0].address).toBe(email);
+		const token = /token=(\w+)/.exec(smtp.mails[0].text)[1];
 		expect((await mailing.anonymous.post('/auth/reset/confirm', { token, password: PASSWORD })).status).toBe(200);
 	});
 });

@@ -1,32 +1,17 @@
-import { once } from 'node:events';
-import { buffer } from 'node:stream/consumers';
 import { tidyText } from '@adstudio/contract';
 import { parse } from 'content-disposition';
 import fc from 'fast-check';
-import PostalMime from 'postal-mime';
-import { SMTPServer } from 'smtp-server';
 import { afterAll, expect, test } from 'vitest';
 import { mailResetLink } from '../../src/accounts/passwords';
 import { appForFile } from '../support/app';
 import { httpClient } from '../support/httpClient';
+import { startMailServer } from '../support/mailServer';
 
-const mails = [];
-const smtp = new SMTPServer({
-	authOptional: true,
-	disabledCommands: ['STARTTLS'],
-	disableReverseLookup: true,
-	onData: async (stream, { envelope }, done) => {
-		mails.push({
-			recipients: envelope.rcptTo.map(to => to.address),
-			...(await PostalMime.parse(await buffer(stream))),
-		});
-		done();
-	},
-});
-await once(smtp.listen(0, '127.0.0.1'), 'listening');
+const smtp = await startMailServer();
+const { mails } = smtp;
 afterAll(() => smtp.close());
 
-const app = await appForFile({ env: { SMTP_URL: `smtp://127.0.0.1:${smtp.server.address().port}` } });
+const app = await appForFile({ env: { SMTP_URL: smtp.url } });
 const admin = await app.signUp({ role: 'admin' });
 const user = await app.signUp({ credits: [0, 5000] });
 const overHttp = httpClient(() => app.url, user.token);

@@ -1,25 +1,16 @@
-import { once } from 'node:events';
 import { mkdir, rm, writeFile } from 'node:fs/promises';
-import { type AddressInfo, createServer } from 'node:net';
 import { join } from 'node:path';
 import { S3 } from '@aws-sdk/client-s3';
 import { execa } from 'execa';
 import pRetry from 'p-retry';
 import { glob } from 'tinyglobby';
 import which from 'which';
+import { freePorts } from '../../../engine/test/standIns/loopback';
 
 const KEYS = { accessKeyId: 'test', secretAccessKey: 'a key for tests' };
 const PORT_FLAGS = ['master', 'volume', 'filer', 's3'].flatMap(part => [`${part}.port`, `${part}.port.grpc`]);
 
 export const hasSeaweed = Boolean(which.sync('weed', { nothrow: true }));
-
-async function freePorts(count: number): Promise<number[]> {
-	const servers = Array.from({ length: count }, () => createServer().listen(0, '127.0.0.1'));
-	await Promise.all(servers.map(server => once(server, 'listening')));
-	const ports = servers.map(server => (server.address() as AddressInfo).port);
-	await Promise.all(servers.map(server => once(server.close(), 'close')));
-	return ports;
-}
 
 /** SeaweedFS on loopback, keeping its files in `dir`. */
 export async function startSeaweed(dir: string) {
