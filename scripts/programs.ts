@@ -1,7 +1,7 @@
 import { execa } from 'execa';
 import which from 'which';
 
-export interface Program {
+interface Program {
 	name: string;
 	isNeeded: boolean;
 	apt: string;

@@ -12,7 +12,7 @@ export const ROOT = fileURLToPath(new URL('..', import.meta.url));
  * @param {string[]} command
  * @param {string} [folder]
  */
-export function run([program = '', ...args], folder = '.') {
+function run([program = '', ...args], folder = '.') {
 	const { status } = spawnSync(program, args, { cwd: join(ROOT, folder), stdio: ['ignore', 2, 2] });
 	if (status !== 0) {
 		console.error(`This failed: ${[program, ...args].join(' ')}`);

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { timestampSchema } from './common';
-import { balanceSchema, MAX_TOPUP_PACKS, planSchema } from './prices';
+import { balanceSchema, MAX_TOPUP_PACKS, type Plan, planSchema } from './prices';
 
 export const subscriptionSchema = z.object({
 	plan: planSchema,
@@ -24,6 +24,10 @@ export const priceListSchema = z.object({
 	topupCents: z.int(),
 });
 export type PriceList = z.infer<typeof priceListSchema>;
+
+export function planCents(plan: Plan, prices: PriceList): number {
+	return prices[`${plan}Cents`];
+}
 
 export const choosePlanSchema = z.object({ plan: planSchema });
 export const buyTopupSchema = z.object({ packs: z.int().min(1).max(MAX_TOPUP_PACKS).default(1) });

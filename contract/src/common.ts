@@ -4,7 +4,6 @@ export const timestampSchema = z.iso.datetime();
 
 /** `field` names the input at fault, so that a form can show the message beside it. */
 export const apiErrorSchema = z.object({ code: z.string(), message: z.string(), field: z.string().optional() });
-export type ApiError = z.infer<typeof apiErrorSchema>;
 
 export const pageQuerySchema = z.object({
 	cursor: z.string().max(200).optional(),

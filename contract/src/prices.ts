@@ -10,6 +10,7 @@ export const MAX_TOPUP_PACKS = 20;
 
 export const planSchema = z.enum(['starter', 'pro']);
 export type Plan = z.infer<typeof planSchema>;
+export const PLAN_NAMES: Record<Plan, string> = { starter: 'Starter', pro: 'Pro' };
 export const PLAN_CREDITS: Record<Plan, number> = { starter: 100, pro: 200 };
 
 export const balanceSchema = z.object({ planCredits: z.int(), topupCredits: z.int() });

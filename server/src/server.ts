@@ -10,7 +10,7 @@ const SWEEP_INTERVAL_MS = 15_000;
 const REQUEST_GRACE_MS = 5000;
 const SHUTDOWN_DEADLINE_MS = 25_000;
 
-export interface ServerOptions extends ContextParts {
+interface ServerOptions extends ContextParts {
 	/** Answer HTTP requests. */
 	http: boolean;
 	/** Take jobs, with this engine. It is closed with the server. */

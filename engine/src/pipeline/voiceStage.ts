@@ -2,7 +2,7 @@ import type { TimedLine } from '../script/types';
 import type { VoiceChoice, Voiceover } from '../voice/types';
 import { forLater, type Run } from './run';
 
-export interface Recording {
+interface Recording {
 	/** Settles early with a voice that knows its times ahead, and otherwise with the voiceover. */
 	lines: Promise<TimedLine[]>;
 	voiceover: Promise<Voiceover>;

@@ -37,7 +37,7 @@ export function valueAt(field: Field, x: number, y: number): number {
 }
 
 /** Interpolated. The centre of the first cell is at 0.5, 0.5. */
-export function sample(field: Field, x: number, y: number): number {
+function sample(field: Field, x: number, y: number): number {
 	const left = Math.floor(x - 0.5);
 	const top = Math.floor(y - 0.5);
 	const across = x - 0.5 - left;

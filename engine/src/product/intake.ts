@@ -4,7 +4,7 @@ import pLimit from 'p-limit';
 import sharp from 'sharp';
 import { InputError } from '../errors';
 
-export interface CleanPhoto {
+interface CleanPhoto {
 	data: Buffer;
 	extension: 'jpg' | 'png';
 }

@@ -26,7 +26,7 @@ import { coloursNamed } from './words';
 
 export { fetchProductModels } from './models';
 
-export interface ReadingRequest {
+interface ReadingRequest {
 	brief: AdBrief;
 	/** Holds the brief's photo, and receives the cut-out. */
 	dir: string;

@@ -2,7 +2,7 @@ import type { Notice, Product } from '@adstudio/contract';
 import type { Box, Size } from '../geometry';
 
 /** A file among the ad's assets. */
-export interface ImageAsset extends Size {
+interface ImageAsset extends Size {
 	asset: string;
 }
 

@@ -3,7 +3,7 @@ import { clearCachedData, restoreOfflineCache } from '../api/offlineCache';
 import { queryClient } from '../api/queryClient';
 import { readToken, writeToken } from './tokenStore';
 
-export type SessionEnd = 'signedOut' | 'expired' | 'deleted';
+type SessionEnd = 'signedOut' | 'expired' | 'deleted';
 
 export const useSession = create<{ token: string | null; ended: SessionEnd | null }>(() => ({
 	token: null,

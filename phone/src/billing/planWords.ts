@@ -1,27 +1,23 @@
 import {
-	PLAN_CREDITS,
-	splitCharge,
-	totalCredits,
 	type Balance,
 	type Plan,
+	PLAN_CREDITS,
+	PLAN_NAMES,
+	planCents,
 	type PriceList,
+	splitCharge,
 	type Subscription,
+	totalCredits,
 } from '@adstudio/contract';
 import { formatDate, formatMoney, formatNumber } from '../format';
 import type { Tone } from '../theme';
-
-export const PLAN_NAMES: Record<Plan, string> = { starter: 'Starter', pro: 'Pro' };
-
-export function planCents(plan: Plan, prices: PriceList): number {
-	return plan === 'pro' ? prices.proCents : prices.starterCents;
-}
 
 /** The subscription, unless it has ended or never began. */
 export function heldPlan(subscription: Subscription | null): Subscription | null {
 	return subscription?.status === 'active' || subscription?.status === 'past_due' ? subscription : null;
 }
 
-export interface PlanStanding {
+interface PlanStanding {
 	name: string;
 	status: { label: string; tone: Tone } | null;
 	/** What happens next, and when. */

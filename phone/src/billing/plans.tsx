@@ -1,4 +1,13 @@
-import { adPrice, PLAN_CREDITS, planSchema, type Plan, type PriceList, type Subscription } from '@adstudio/contract';
+import {
+	adPrice,
+	type Plan,
+	PLAN_CREDITS,
+	PLAN_NAMES,
+	planCents,
+	planSchema,
+	type PriceList,
+	type Subscription,
+} from '@adstudio/contract';
 import { useState } from 'react';
 import { retryOr } from '../api/problem';
 import { useIsOnline } from '../connection';
@@ -11,7 +20,7 @@ import { Fact, InfoRow } from '../ui/rows';
 import { Sheet, useCloseSheet } from '../ui/sheet';
 import { showToast } from '../ui/toast';
 import { Hint, Words } from '../ui/words';
-import { heldPlan, PLAN_NAMES, planCents, planOffer, type PlanOffer } from './planWords';
+import { heldPlan, planOffer, type PlanOffer } from './planWords';
 import { useChoosePlan } from './queries';
 import { NO_MONEY_NOTE } from './topup';
 

@@ -1,6 +1,5 @@
-import { planSchema, type Metrics } from '@adstudio/contract';
+import { type Metrics, PLAN_NAMES, planSchema } from '@adstudio/contract';
 import { ScrollView } from 'react-native';
-import { PLAN_NAMES } from '../billing/planWords';
 import { formatDay, formatMoney, formatNumber } from '../format';
 import { Figure } from '../ui/figure';
 import { Card, Column, Row } from '../ui/layout';

@@ -1,13 +1,13 @@
 import { MAX_IMAGE_BYTES, MAX_IMAGE_MEGAPIXELS } from '@adstudio/contract';
 
-export interface PhotoFacts {
+interface PhotoFacts {
 	mimeType?: string;
 	fileSize?: number;
 	width: number;
 	height: number;
 }
 
-export interface Conversion {
+interface Conversion {
 	format: 'jpeg' | 'png';
 	/** Null when the photo is small enough already. */
 	size: { width: number } | { height: number } | null;

@@ -5,7 +5,7 @@ import { Problem } from '../api/problem';
 import { formatMegabytes } from '../format';
 import { conversionFor } from './photoRules';
 
-export type Source = 'camera' | 'gallery';
+type Source = 'camera' | 'gallery';
 
 export interface PickedFile {
 	uri: string;

@@ -21,7 +21,7 @@ export function goBack(): void {
 	}
 }
 
-export interface ScreenProps {
+interface ScreenProps {
 	title?: string;
 	subtitle?: string;
 	/** A pushed screen gets a back button and a smaller title. */

@@ -2,7 +2,7 @@ import { Pressable, StyleSheet, type PressableProps, type StyleProp, type ViewSt
 import { feel, type Feel } from '../haptics';
 import { TOUCH_TARGET } from '../theme';
 
-export type TouchableProps = Omit<PressableProps, 'style' | 'onPress'> & {
+type TouchableProps = Omit<PressableProps, 'style' | 'onPress'> & {
 	onPress: () => void;
 	haptic?: Feel;
 	style?: StyleProp<ViewStyle>;

@@ -1,4 +1,4 @@
-import { type Plan, PLAN_CREDITS, TOPUP_CREDITS } from '@adstudio/contract';
+import { type Plan, PLAN_CREDITS, PLAN_NAMES, TOPUP_CREDITS } from '@adstudio/contract';
 import { sql } from 'drizzle-orm';
 import type { Context } from '../context';
 import { postCredits } from '../credits/wallet';
@@ -6,7 +6,6 @@ import { billingEvents, payments, type SubscriptionRow, topupTotals } from '../d
 import { Refusal } from '../errors';
 import { type Account, livePlan, lockAccount, startSubscription, updateSubscription } from './account';
 import { periodHolding } from './periods';
-import { PLAN_NAMES } from './prices';
 
 interface Paid {
 	externalId: string;

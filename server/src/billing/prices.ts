@@ -1,7 +1,5 @@
-import type { Plan, PriceList } from '@adstudio/contract';
+import type { PriceList } from '@adstudio/contract';
 import type { Settings } from '../settings';
-
-export const PLAN_NAMES: Record<Plan, string> = { starter: 'Starter', pro: 'Pro' };
 
 export function priceList(settings: Settings): PriceList {
 	return {
@@ -10,10 +8,6 @@ export function priceList(settings: Settings): PriceList {
 		proCents: settings.PRO_PRICE_CENTS,
 		topupCents: settings.TOPUP_PRICE_CENTS,
 	};
-}
-
-export function planCents(settings: Settings, plan: Plan): number {
-	return priceList(settings)[`${plan}Cents`];
 }
 
 export function upgradeCents(settings: Settings): number {

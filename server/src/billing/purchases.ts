@@ -1,11 +1,11 @@
 import { randomUUID } from 'node:crypto';
-import type { BillingState, Plan } from '@adstudio/contract';
+import { type BillingState, type Plan, planCents } from '@adstudio/contract';
 import type { SubscriptionRow } from '../db/schema';
 import { Refusal } from '../errors';
 import { type Account, billingStateOf, livePlan, requestPayment, updateSubscription } from './account';
 import { applyEvent, requirePlan } from './events';
 import type { Charge } from './gateway';
-import { planCents, upgradeCents } from './prices';
+import { priceList, upgradeCents } from './prices';
 import { renewalCents, settleIfDue } from './renewals';
 
 export async function buyTopup(account: Account, packs: number): Promise<BillingState> {
@@ -20,7 +20,11 @@ export async function choosePlan(account: Account, plan: Plan): Promise<BillingS
 	const current = livePlan(account);
 	requireBilling(account);
 	if (!current) {
-		await applyEvent(account, { ...(await pay(account, 'plan', planCents(settings, plan))), kind: 'subscribed', plan });
+		await applyEvent(account, {
+			...(await pay(account, 'plan', planCents(plan, priceList(settings)))),
+			kind: 'subscribed',
+			plan,
+		});
 	} else if (isUpgrade(current, plan)) {
 		if (current.status === 'past_due') {
 			throw new Refusal('past_due', 'Your last renewal is unpaid. Pay for your current plan first, then upgrade.');
@@ -29,7 +33,10 @@ export async function choosePlan(account: Account, plan: Plan): Promise<BillingS
 	} else {
 		await updateSubscription(account, { cancelAt: null, pendingPlan: plan === current.plan ? null : plan });
 		if (current.status === 'past_due') {
-			await applyEvent(account, { ...(await pay(account, 'renewal', planCents(settings, plan))), kind: 'renewed' });
+			await applyEvent(account, {
+				...(await pay(account, 'renewal', planCents(plan, priceList(settings)))),
+				kind: 'renewed',
+			});
 		}
 	}
 	return billingStateOf(account);

@@ -1,11 +1,11 @@
-import type { BillingState } from '@adstudio/contract';
+import { type BillingState, planCents } from '@adstudio/contract';
 import { eq, lte } from 'drizzle-orm';
 import type { Context } from '../context';
 import { onlyRow, type Transaction } from '../db/database';
 import { balances, type SubscriptionRow, subscriptions } from '../db/schema';
 import { type Account, billingStateOf, lockAccount, requestPayment } from './account';
 import { applyEvent, endPlan } from './events';
-import { planCents } from './prices';
+import { priceList } from './prices';
 
 /** Locks the account and brings its plan up to date, so that nothing is spent from a period that is over. */
 export async function openAccount(context: Context, tx: Transaction, userId: string): Promise<Account> {
@@ -38,7 +38,7 @@ export function renewalCents(
 	{ context }: Pick<Account, 'context'>,
 	{ plan, pendingPlan }: Pick<SubscriptionRow, 'plan' | 'pendingPlan'>,
 ): number {
-	return planCents(context.settings, pendingPlan ?? plan);
+	return planCents(pendingPlan ?? plan, priceList(context.settings));
 }
 
 /** Renews or ends the plans of users who have not been seen since they fell due. */

@@ -22,7 +22,7 @@ export interface AdOrder extends AdFields {
 	out: string;
 }
 
-export interface MadeAd {
+interface MadeAd {
 	identity: string | null;
 	notices: { message: string }[];
 	stageSeconds: Partial<Record<Stage, number>>;

@@ -1,4 +1,4 @@
-import { adFieldsSchema } from '@adstudio/contract';
+import { adFieldsSchema, funnelSchema } from '@adstudio/contract';
 import { createEngine, engineSettingsSchema, InputError, type LocalEngine, StageError } from '@adstudio/engine';
 import { z } from 'zod';
 import { OperatorError } from '../errors';
@@ -7,10 +7,7 @@ import { readVariables } from '../settings';
 import type { AdOrder } from './makeAd';
 
 const orderSchema = adFieldsSchema.extend({
-	funnel: z
-		.string()
-		.toUpperCase()
-		.pipe(z.enum(['TOF', 'MOF', 'BOF'], 'Use TOF, MOF or BOF for --funnel.')),
+	funnel: z.string().toUpperCase().pipe(z.enum(funnelSchema.options, 'Use TOF, MOF or BOF for --funnel.')),
 	seed: z.coerce.number('Use a whole number for --seed.').int('Use a whole number for --seed.').min(0),
 	image: z.string().optional(),
 	sheetOnly: z.boolean().optional(),

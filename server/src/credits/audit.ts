@@ -1,7 +1,7 @@
 import { sql } from 'drizzle-orm';
 import type { Database } from '../db/database';
 
-export interface Difference extends Record<string, unknown> {
+interface Difference extends Record<string, unknown> {
 	subject: 'balance of user' | 'charge of ad';
 	id: string;
 	bucket: 'plan' | 'topup';

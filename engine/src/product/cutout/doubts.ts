@@ -22,7 +22,7 @@ import { stabilityOf } from './segmenter';
 export type Doubt = 'unclear' | 'crowded' | 'cutOff' | 'covered' | 'labelLost' | 'filledLoop' | 'noModel';
 
 /** A mask and what is known round it, all on one grid. */
-export interface Evidence {
+interface Evidence {
 	logits: Field;
 	view: Picture;
 	attention: Field;

@@ -11,7 +11,7 @@ import { colourDistance, type Picture, sampleColour } from '../picture';
 /** A closed path in the photo's pixels. */
 export type Ring = Point[];
 
-export interface Outline {
+interface Outline {
 	rings: Ring[];
 	/** The share of the outline that lies on a visible edge. */
 	support: number;

@@ -12,7 +12,7 @@ const CELLS = DINO_GRID ** 2;
 const AFFINITY = 10;
 
 /** Coarse maps over the whole photo, from 0 to 1. */
-export interface Saliency {
+interface Saliency {
 	/** How much the model looks at things of this kind. Hands and props draw some attention too. */
 	attention: Field;
 	/** Attention, less whatever resembles the photo's border. */

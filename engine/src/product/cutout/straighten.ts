@@ -4,7 +4,7 @@ import { type Picture, toPicture, toSharp } from '../picture';
 import { leanOf, shapeOf } from '../shape';
 import { cutAlong, type Matte, type Paths, silhouetteOf } from './matte';
 
-export interface Straightened {
+interface Straightened {
 	picture: Picture;
 	matte: Matte;
 	/** Where a place in the old photo lies in the new. */

@@ -3,7 +3,7 @@ import { add, attend, gelu, layerNorm, linear, reshape, scale, slice, toMap, toT
 import { EMBEDDING_WIDTH, SAM_GRID } from './samEncoder';
 
 export const MASK_SIDE = SAM_GRID * 4;
-export const MASKS_PER_PROMPT = 4;
+const MASKS_PER_PROMPT = 4;
 /** In the order of SAM's embeddings. A prompt without a box ends in one `padding`. */
 export const POINT_KINDS = ['outside', 'inside', 'topLeft', 'bottomRight', 'padding'] as const;
 const HEADS = 8;

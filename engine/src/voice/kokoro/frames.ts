@@ -16,7 +16,7 @@ const TAIL_FRAMES = 5;
 const MIN_SOUNDED_SHARE = 0.85;
 const SEARCH_STEPS = 24;
 
-export interface LineFrames {
+interface LineFrames {
 	/** How long each token lasts. */
 	counts: number[];
 	/** How many frames before its last phoneme's turn this voice falls silent. */

@@ -15,7 +15,7 @@ const THREADS = clamp(Math.ceil(availableParallelism() / 2), 1, 4);
 
 const tokenizerSchema = z.object({ model: z.object({ vocab: z.record(z.string(), z.number()) }) });
 
-export interface Kokoro {
+interface Kokoro {
 	tokenIds: Map<string, number>;
 	timing: Session;
 	acoustics: Session;

@@ -5,6 +5,8 @@ import {
 	MAX_TOPUP_PACKS,
 	type Plan,
 	PLAN_CREDITS,
+	PLAN_NAMES,
+	planCents,
 	planSchema,
 	type Subscription,
 	TOPUP_CREDITS,
@@ -17,7 +19,7 @@ import type { SignedInUser } from '../../accounts/sessions';
 import type { Context } from '../../context';
 import { payments } from '../../db/schema';
 import type { Settings } from '../../settings';
-import { PLAN_NAMES, planCents, upgradeCents } from '../prices';
+import { priceList, upgradeCents } from '../prices';
 import { isUpgrade } from '../purchases';
 import { readBillingState } from '../renewals';
 
@@ -76,7 +78,7 @@ export async function renderPortal(
 			id: option,
 			name: PLAN_NAMES[option],
 			detail: `${PLAN_CREDITS[option]} credits a month, about ${PLAN_CREDITS[option] / adPrice(true)} ads`,
-			price: money(planCents(settings, option), settings.CURRENCY),
+			price: money(planCents(option, priceList(settings)), settings.CURRENCY),
 			isCurrent: live?.plan === option,
 			offer: describeOffer(settings, live, option),
 		})),
@@ -111,7 +113,7 @@ function describeStanding(settings: Settings, subscription: Subscription | null)
 			detail: 'The renewal was refused. Pay it to get new plan credits.',
 		};
 	}
-	const price = money(planCents(settings, pendingPlan ?? plan), settings.CURRENCY);
+	const price = money(planCents(pendingPlan ?? plan, priceList(settings)), settings.CURRENCY);
 	const renews = pendingPlan ? `Changes to ${PLAN_NAMES[pendingPlan]}` : 'Renews';
 	return { title, badge: 'Active', tone: 'good', detail: `${renews} on ${day(periodEnd)} for ${price}.` };
 }
@@ -119,7 +121,7 @@ function describeStanding(settings: Settings, subscription: Subscription | null)
 /** The button for choosing `plan`, and what it will do; null when it would do nothing. */
 function describeOffer(settings: Settings, live: Subscription | null, plan: Plan) {
 	const name = PLAN_NAMES[plan];
-	const price = money(planCents(settings, plan), settings.CURRENCY);
+	const price = money(planCents(plan, priceList(settings)), settings.CURRENCY);
 	if (!live) {
 		return { label: `Get ${name} for ${price}`, effect: `Adds ${PLAN_CREDITS[plan]} plan credits now.` };
 	}

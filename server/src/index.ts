@@ -1,3 +1,0 @@
-export type { PaymentGateway } from './billing/gateway';
-export { startServer } from './server';
-export { readSettings, type Settings } from './settings';
