@@ -1,5 +1,6 @@
 import { describe, expect, it } from 'vitest';
 import { castFor, readReference } from '../../src/script/composer/reference';
+import { asOneSentence } from '../../src/script/composer/statements';
 import { nounSlots } from '../../src/script/composer/wording';
 import { FUNNELS, speechFor } from './subjects';
 
@@ -23,6 +24,15 @@ describe('reading a reference', () => {
 		['Now $18, was $24', ["It was $24, and now it's $18.", "It's now $18."]],
 	])('says "%s" in good grammar', (reference, lines) => {
 		expect(read(reference)).toEqual(lines);
+	});
+
+	it.each([
+		["It's *glass*.", "It's made for *busy moms*.", "It's *glass*, made for *busy moms*."],
+		['It folds flat.', "It's suede.", "It folds flat, and it's suede."],
+		['It folds flat.', "It's soft and warm.", null],
+		['It keeps every drink cold for a whole day.', 'It fits a cup holder.', null],
+	])('joins "%s" and "%s" only if they make an easy sentence', (first, second, sentence) => {
+		expect(asOneSentence(first, second)).toBe(sentence);
 	});
 
 	it('agrees with a plural product', () => {

@@ -30,6 +30,11 @@ describe('validateDraft', () => {
 		expect(validateDraft(GOOD, SUBJECT)).toEqual([]);
 	});
 
+	it.each(['on one condition', 'after one quick test'])('takes "%s" as holding something back', tease => {
+		const faults = faultsWith({ [TRIGGER]: { text: `Get this mug, tagged below, ${tease}.` } });
+		expect(faults.filter(fault => fault.kind === 'role')).toEqual([]);
+	});
+
 	it.each<[string, Record<number, Partial<DraftLine>>, string, RegExp]>([
 		['a banned line', { 1: { text: 'Another Monday, so see the link in bio.' } }, 'compliance', /link in bio/],
 		['a banned shorter wording', { 1: { shorter: ['It cures Mondays.'] } }, 'compliance', /cures/],

@@ -5,6 +5,7 @@ import type { Choice, Part } from './fitting';
 import { CLOSER_LOOKS, FACT_TEASES, TAG_POINTERS, TAPS } from './library/links';
 import type { Form, Shelf, Story, Wording } from './library/types';
 import type { Reference } from './reference';
+import { asOneSentence } from './statements';
 import { phrase, type Slots } from './wording';
 
 /** What each departure from the first choice costs. The creator's own words are the last to go. */
@@ -12,6 +13,7 @@ const COST = {
 	trimmed: 0.15,
 	otherLink: 0.6,
 	otherName: 1,
+	listed: 1,
 	secondReason: 2,
 	lostFact: 2.5,
 	lesserOffer: 3.5,
@@ -93,12 +95,21 @@ export function outline({ shelf, form, story, slots, names, facts, offers, turn 
 		return beats.flatMap(beat => say(beat, wording, roles));
 	}
 
-	/** A micro-loop, and as many of the creator's facts as there is time for. The first of them begins in `beat`. */
+	/** Every way to tell the facts, singly or in pairs. Only the first has a `beat` to begin in, and it is never lost. */
+	function tell([fact, ...later]: Wording[], beat?: BeatName): Part {
+		if (!fact) {
+			return nothing(0);
+		}
+		const beats: BeatName[] = beat ? [beat, 'Trust Stack'] : ['Trust Stack'];
+		const alone = [...inEither(beats, fact), ...(beat ? [] : nothing(COST.lostFact))];
+		const singly = joined(alone, tell(later));
+		const pair = later[0] && asOneSentence(fact, later[0]);
+		return pair ? [...joined(inEither(beats, pair), tell(later.slice(1))), ...dearer(singly, COST.listed)] : singly;
+	}
+
+	/** A micro-loop, and as many of the creator's facts as there is time for. */
 	function factsFrom(beat: BeatName): Part[] {
-		const told = facts.map((fact, position) =>
-			position === 0 ? inEither([beat, 'Trust Stack'], fact) : [...say('Trust Stack', fact), ...nothing(COST.lostFact)],
-		);
-		return [link(beat, FACT_TEASES, ['microLoop']), joined(...told)];
+		return [link(beat, FACT_TEASES, ['microLoop']), tell(facts, beat)];
 	}
 
 	const senses = say('Trust Stack', form.senses);

@@ -3,6 +3,7 @@ import { capitalise, type Slots } from './wording';
 
 /** Short facts are said as a list, in lines of up to this many words. */
 const LIST_WORDS = 8;
+const JOINED_WORDS = 12;
 const LIST_FRAME = "we're talking ";
 const MAX_ADJECTIVE_WORDS = 4;
 const LIST = new Intl.ListFormat('en');
@@ -113,6 +114,20 @@ export function factLines(clauses: string[], slots: Slots): Wording[] {
 		const opening = frame === LIST_FRAME && COUNTED.test(list) ? 'you get ' : frame;
 		return asLine(list, isRepeat ? 'plus ' : opening);
 	});
+}
+
+/** Two lines of facts as one sentence, so that they are not heard as a list. Null if it would not read well. */
+export function asOneSentence(first: Wording, second: Wording): Wording | null {
+	const [, subject, rest = ''] = /^(It's|They're) (.*)/.exec(second) ?? [];
+	const opening = first.slice(0, -1);
+	const isOrigin = subject && first.startsWith(subject) && PARTICIPLE.test(rest.replaceAll('*', ''));
+	const canTakeAnd = /^(?:It|They)\b/.test(second) && !/,| and /.test(first + second);
+	if (!isOrigin && !canTakeAnd) {
+		return null;
+	}
+	const ending = isOrigin ? rest : `and ${second.replace(/^./, letter => letter.toLowerCase())}`;
+	const sentence = `${opening}, ${ending}`;
+	return wordsIn(sentence).length <= JOINED_WORDS ? sentence : null;
 }
 
 function offerClause(offer: string, slots: Slots): string {

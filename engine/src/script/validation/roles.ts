@@ -13,7 +13,8 @@ export const SMALL_WORDS = new Set(
 const HOLDS_BACK = oneOf`
 	wait|but|stay|stick|hang on|hold on|keep watching|watch|listen|look|guess|here's|here comes|there's|secret|trick|catch|clue
 	hint|half|part|more|next|first|step|starts?|later|soon|coming|seconds?|minute|moment|end|yet|until|before|why|what|how|which
-	one (?:thing|habit|rule|move|change|detail|reason|question)|tell you|show you|answer|promised|remember|almost|nearly|now
+	one (?:[a-z]+ )?(?:thing|habit|rule|move|change|detail|reason|question|condition|test|mistake|cheat)
+	make (?:me|yourself) a deal|tell you|show you|answer|promised|remember|almost|nearly|now
 `;
 const ON_PLATFORM_ACTION = oneOf`
 	tap the product tag|(?<=^|[.,!?]\x20|and\x20|then\x20|now\x20|so\x20|just\x20)(?:follow(?: (?:for|us|me|along|to)|<END>)|comment)

@@ -15,7 +15,7 @@ export const alcohol: Shelf = {
 				'Are drinks with friends still *next month*?',
 				'Stop planning drinks for *next month*.',
 			],
-			moment: "You're on the couch, watching six adults *fail to pick* a date[ again].",
+			moment: "You're on the couch, watching six adults *fail to pick* a date.",
 			question: 'How do you get everyone *to come*?',
 			introduction: 'First, get *{name}*, tagged below. Then send one text.',
 			picture: 'Picture your table, {the} poured, and *every glass up*.',

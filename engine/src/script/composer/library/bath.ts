@@ -94,7 +94,7 @@ export const bath: Shelf = {
 				'Still need *hot water* and a quiet Sunday?',
 				'This Sunday, just add *hot water*.',
 			],
-			moment: 'You end every weekend in the dark, *scrolling toward Monday*[ again].',
+			moment: 'You end every weekend in the dark, *scrolling toward Monday*.',
 			question: 'How do you *stretch a Sunday*?',
 			introduction: 'Unwind with *{name}*, tagged below. The trick is when.',
 			picture: 'Picture yourself clean, warm, and *three chapters in*.',

@@ -14,7 +14,7 @@ export const books: Shelf = {
 				'Still miss staying up for *one more chapter*?',
 				'Go back to saying, *one more chapter*.',
 			],
-			moment: 'Now you stay up just as late, *scrolling in the dark*[ instead].',
+			moment: 'Now you stay up just as late, *scrolling in the dark*.',
 			question: 'How do you *get hooked* again?',
 			introduction: 'Open *{name}*, tagged below. But first, make me a promise.',
 			picture: 'Picture the armchair, a warm lamp, and *{this} open*.',

@@ -71,7 +71,7 @@ export const boxing: Shelf = {
 			ritual: 'boxer',
 			hooks: [
 				'Nobody at work would ever guess you have *a left hook*.',
-				'Still want that secret *left hook*?',
+				'Ever wanted a secret *left hook*?',
 				'Go get yourself a secret *left hook*.',
 			],
 			moment: 'You keep working late, and *boxing class starts without you*.',
@@ -119,7 +119,7 @@ export const boxing: Shelf = {
 			noun: 'gloves',
 			names: 'boxing gloves, sparring gloves, MMA gloves, muay thai gloves',
 			tease: 'But first, listen to the bag.',
-			senses: 'Close your fists inside them. Guard up. *Hear that thud*.',
+			senses: 'Close your fists tight. Guard up. *Hear that thud*.',
 		},
 	],
 };

@@ -80,7 +80,7 @@ export const candles: Shelf = {
 			picture: 'Picture a quiet room, a steady flame, and *a page turning*.',
 			turn: "And where's your phone tonight?",
 			reveal: "Across the room. It can't really *compete with fire*. Nothing can.",
-			urgency: 'Bedtime is *a few hours off*.',
+			urgency: 'Tonight could *end differently*.',
 			recall: 'That second job?',
 			answer: '*Blow it out*, and the day is over.',
 			command: 'Call it *a night*.',

@@ -14,7 +14,7 @@ export const cosyHome: Shelf = {
 				"Still don't have *one cozy corner*?",
 				'Give yourself *one cozy corner*.',
 			],
-			moment: "You lie in the dark, scrolling through *other people's homes*[ again].",
+			moment: "You lie in the dark, scrolling through *other people's homes*.",
 			question: 'What does a corner *really need*?',
 			introduction: 'First, you need *{name}*, tagged below. Then two more things.',
 			picture: 'Picture your armchair, a book, and *{inUse}*.',

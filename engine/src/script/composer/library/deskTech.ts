@@ -94,7 +94,7 @@ export const deskTech: Shelf = {
 				'Still hiding *your whole desk* on calls?',
 				'Be proud of *your whole desk*.',
 			],
-			moment: "Just off camera there's a heap, and you, *rubbing your temples*[ again].",
+			moment: "Just off camera there's a heap, and you, *rubbing your temples*.",
 			question: 'Where do you *start fixing it*?',
 			introduction: 'First, set up *{name}*, tagged below. Then work outward.',
 			picture: 'Picture a tidy, sunny desk, built *around {this}*.',

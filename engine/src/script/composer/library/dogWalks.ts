@@ -34,7 +34,7 @@ export const dogWalks: Shelf = {
 				'Still spelling out *walk* around your dog?',
 				"Make your dog's night. Say the word *walk*.",
 			],
-			moment: 'You say, in a minute, and keep scrolling. *The dog heard that*.',
+			moment: 'You promise *five more minutes*, and keep scrolling. The dog heard that.',
 			question: "Who's the walk *really for*?",
 			introduction: "Grab *{name}*, tagged below. Hint: it's not just the dog.",
 			picture: 'Picture a purple sky, your block, and *{inUse}*.',

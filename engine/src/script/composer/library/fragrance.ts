@@ -4,7 +4,7 @@ import type { Shelf } from './types';
 export const fragrance: Shelf = {
 	name: 'fragrance',
 	kind: 'fragrance',
-	nudge: 'Tap the tag for the bottle. Why get it today?',
+	nudge: 'Tap the tag and make it yours. Why today?',
 	push: "Because somebody's about to meet you *for the first time*.",
 	stories: [
 		{
@@ -41,7 +41,7 @@ export const fragrance: Shelf = {
 			picture: 'Picture the night air, and *that scent* coming with you.',
 			turn: 'And that first hello at the door?',
 			reveal: 'A hug, a pause, and then they ask, *what are you wearing*?',
-			urgency: "Tonight's plans are *still on*.",
+			urgency: "The next invite *won't wait*.",
 			recall: "So why can't you stay in?",
 			answer: 'Nobody wastes perfume *on the couch*.',
 			command: 'Be the one who *goes out*.',
@@ -55,7 +55,7 @@ export const fragrance: Shelf = {
 				'Outfit still missing the part *nobody can see*?',
 				"Wear a scent. It's the part *nobody can see*.",
 			],
-			moment: "You've tried three jackets, and you still feel *unfinished*[, somehow].",
+			moment: "You've tried three jackets, and you still feel *unfinished*.",
 			question: 'Know the classic *perfume mistake*?',
 			introduction: 'Put on *{name}*, tagged below, and watch what you do next.',
 			picture: 'Picture the same old jacket, a new scent, *a taller walk*.',
@@ -75,7 +75,7 @@ export const fragrance: Shelf = {
 				'Want a *time machine*? Try a perfume.',
 				'Make a perfume your *time machine*.',
 			],
-			moment: "You're at your desk, missing a trip you *barely remember*[ anymore].",
+			moment: "You're at your desk, missing a trip you *barely remember*.",
 			question: 'How do you *bottle a vacation*?',
 			introduction: "Pack *{name}*, tagged below. There's one rule to it.",
 			picture: 'Picture your suitcase rolling, *that scent* on your wrist.',

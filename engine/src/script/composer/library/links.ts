@@ -3,7 +3,7 @@ import type { Wording } from './types';
 // The only lines that all shelves share. A script holds one of each at most.
 
 /** Longer ways to say the first trigger's "tagged below", for when a short name leaves a gap. */
-export const TAG_POINTERS = ['tagged below', 'in the product tag below', "which you'll find tagged below"];
+export const TAG_POINTERS = ['tagged below', 'tagged for you just below', "which you'll find tagged below"];
 
 /** The second trigger. */
 export const CLOSER_LOOKS: Wording[] = [
@@ -17,10 +17,10 @@ export const CLOSER_LOOKS: Wording[] = [
 /** The micro-loop that the creator's facts answer. */
 export const FACT_TEASES: Wording[] = [
 	'So why {this}?',
-	'Want the details?',
-	"And what's to like?",
-	'Now, about {the}.',
-	'What should you know?',
+	'Now for the good part.',
+	'Why pick {this}?',
+	"Here's why you'd want {it}.",
+	'Need a reason?',
 ];
 
 export const TAPS: Wording[] = [

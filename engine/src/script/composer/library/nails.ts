@@ -54,7 +54,7 @@ export const nails: Shelf = {
 				'Does your outfit reach *your fingertips* yet?',
 				'Get dressed to *your fingertips*.',
 			],
-			moment: "You're at the closet again, and everything looks *half finished*[ today].",
+			moment: "You're at the closet again, and everything looks *half finished*.",
 			question: 'Should nails *match the outfit*?',
 			introduction: 'Try *{name}*, tagged below, before you answer that.',
 			picture: 'Picture plain basics, fresh nails, and you, *hailing a cab*.',
