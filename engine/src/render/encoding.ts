@@ -14,7 +14,7 @@ const BT709_TAGS = ['-vf', 'setparams=colorspace=bt709:color_primaries=bt709:col
 
 /** `stitchable` gives every segment the same headers, so that they can be joined without encoding again. */
 export const SEGMENT_ENCODING = [
-	...'-c:v libx264 -preset veryfast -crf 20 -maxrate 16M -bufsize 32M -threads 3 -x264-params stitchable=1'.split(' '),
+	...'-c:v libx264 -preset veryfast -crf 18 -maxrate 16M -bufsize 32M -threads 3 -x264-params stitchable=1'.split(' '),
 	...BT709_TAGS,
 	...['-movflags', '+faststart'],
 ];
