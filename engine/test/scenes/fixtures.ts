@@ -35,8 +35,10 @@ export async function writeProduct(dir) {
 	const svg = (width, height, body) =>
 		sharp(Buffer.from(`<svg xmlns="http://www.w3.org/2000/svg" width="${width}" height="${height}">${body}</svg>`));
 	await svg(300, 900, halves).toFile(join(dir, 'cutout.png'));
-	const photo = `<rect width="1000" height="1200" fill="#ccc"/><g transform="translate(350 150)">${halves}</g>`;
-	await svg(1000, 1200, photo).toFile(join(dir, 'photo.png'));
+	for (const [file, backdrop] of Object.entries({ 'photo.png': '#ccc', 'dim.png': '#999' })) {
+		const photo = `<rect width="1000" height="1200" fill="${backdrop}"/><g transform="translate(350 150)">${halves}</g>`;
+		await svg(1000, 1200, photo).toFile(join(dir, file));
+	}
 }
 
 const BOX = { x: 350, y: 150, width: 300, height: 900 };
@@ -56,6 +58,7 @@ export const PRODUCT = {
 	},
 };
 export const UNCUT_PRODUCT = { ...PRODUCT, photo: { ...PRODUCT.photo, cutout: null } };
+export const DIM_UNCUT_PRODUCT = { ...PRODUCT, photo: { ...UNCUT_PRODUCT.photo, asset: 'dim.png' } };
 
 /** The six scenes' inputs. `delay` stands for speech that comes later than planned. */
 export function adInputs({ ritual = 'earlyRiser', funnel = 'TOF', seed = 1, delay = 0, gender = null, ...rest } = {}) {

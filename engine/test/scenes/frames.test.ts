@@ -8,7 +8,16 @@ import { planShot } from '../../src/scenes/shot/plan';
 import { DISCLOSURE_BOX } from '../../src/scenes/zones';
 import { colourAt, colourError } from '../frameColours';
 import { scratchDir } from '../scratch';
-import { adFilm, adInputs, adShots, drawsOf, PRODUCT_COLOURS, UNCUT_PRODUCT, writeProduct } from './fixtures';
+import {
+	adFilm,
+	adInputs,
+	adShots,
+	DIM_UNCUT_PRODUCT,
+	drawsOf,
+	PRODUCT_COLOURS,
+	UNCUT_PRODUCT,
+	writeProduct,
+} from './fixtures';
 
 const assetDir = scratchDir();
 const compositor = new Compositor(scratchDir());
@@ -42,10 +51,12 @@ beforeAll(() => writeProduct(assetDir));
 
 describe('composed frames', () => {
 	it.each([
-		['runner', 1],
-		['yoga', 2],
-	])('of a %s ad leave no gap, and give every headline a contrast of 4.5', async (ritual, seed) => {
-		const inputs = adInputs({ ritual, seed, assetDir });
+		['runner', { ritual: 'runner', seed: 1 }],
+		['yoga', { ritual: 'yoga', seed: 2 }],
+		['pale photo’s', { product: UNCUT_PRODUCT }],
+		['dim photo’s', { product: DIM_UNCUT_PRODUCT }],
+	])('of a %s ad leave no gap, and give every headline a contrast of 4.5', async (_, options) => {
+		const inputs = adInputs({ assetDir, ...options });
 		const film = adFilm(inputs);
 		for (const shot of adShots(inputs)) {
 			const { layout, set } = planShot(shot, inputs[0]);
@@ -78,7 +89,8 @@ describe('composed frames', () => {
 
 	it.each([
 		['cut-out', {}],
-		['print', { product: UNCUT_PRODUCT }],
+		['product with no cut-out', { product: DIM_UNCUT_PRODUCT }],
+		['print over a clip', { product: UNCUT_PRODUCT, layers: 'overModel' }],
 	])('show a %s in the photo’s own colours, the right way round', async (_, options) => {
 		const inputs = adInputs({ ritual: 'runner', assetDir, ...options });
 		const film = adFilm(inputs);

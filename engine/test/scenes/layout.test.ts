@@ -2,8 +2,9 @@ import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
 import { FRAME } from '../../src/render/frame';
 import { layOut } from '../../src/scenes/shot/layout';
+import { placePhoto } from '../../src/scenes/shot/photoShot';
 import { PRODUCT_PLAY } from '../../src/scenes/shot/placement';
-import { grown, subjectOf } from '../../src/scenes/shot/subject';
+import { grown, subjectInPlace, subjectOf } from '../../src/scenes/shot/subject';
 import { ARROW_BOX, BUTTON_RAIL, CUE_BOX, DISCLOSURE_BOX, SAFE_ZONE } from '../../src/scenes/zones';
 
 const SLACK = 0.01;
@@ -115,6 +116,19 @@ describe('the layout, for any product shape and any text', () => {
 			expect(isSafe(grown(product.label, PRODUCT_PLAY))).toBe(true);
 			expect(product.scale).toBeLessThanOrEqual(subject.maxScale);
 		});
+	});
+
+	it('keeps the product of a full-frame photo below the type and off the cue, with its label in the safe zone', () => {
+		const role = fc.constantFrom('hero', 'closeUp');
+		fc.assert(
+			fc.property(photo, role, fc.integer({ min: 400, max: 650 }), fc.boolean(), (uncut, product, typeBottom, cued) => {
+				const { box, label } = placePhoto(subjectInPlace(uncut), { product, moment: 'reveal' }, typeBottom, cued);
+				expect(inside(box, { x: 0, y: typeBottom, width: FRAME.width, height: FRAME.height - typeBottom })).toBe(true);
+				expect(cued && [CUE_BOX, ARROW_BOX].some(part => overlap(part, box))).toBe(false);
+				expect(isSafe(label)).toBe(true);
+			}),
+			{ seed: 4, numRuns: 150 },
+		);
 	});
 
 	it('shows a large product of ordinary shape at least 320 pixels long', () => {

@@ -8,7 +8,7 @@ import { sceneShots } from '../../src/scenes/story/storyboard';
 import { lettersOf } from '../../src/scenes/type';
 import { RITUALS } from '../../src/script/rituals';
 import { NO_PHOTO } from '../script/fixtures';
-import { adFilm, adInputs, adShots, drawsOf, textsOf } from './fixtures';
+import { adFilm, adInputs, adShots, drawsOf, textsOf, UNCUT_PRODUCT } from './fixtures';
 
 const FUNNELS = ['TOF', 'MOF', 'BOF'];
 const TIMES = Array.from({ length: 80 }, (_, step) => step / 2 + 0.2);
@@ -121,6 +121,20 @@ describe('the film', () => {
 			return new Set(draws.map(draw => draw.picture.key).filter(key => !/^\["(text|figure)"/.test(key)));
 		};
 		expect(keysAt(0.2)).toEqual(keysAt(0));
+	});
+
+	it.each(FUNNELS)('gives an uncut photo whole frames of a %s ad, and the person at least four scenes', funnel => {
+		const inputs = adInputs({ funnel, product: UNCUT_PRODUCT });
+		const film = adFilm(inputs);
+		const shows = (kind, seconds) => drawsOf(kind, film(seconds)).length > 0;
+		const triggers = inputs[0].lines.filter(line => line.roles.includes('trigger')).map(line => line.startSec + 0.5);
+		expect([0, ...triggers, LAST_FRAME].filter(seconds => !shows('product', seconds))).toEqual([]);
+		for (const seconds of TIMES) {
+			expect(shows('photoGround', seconds)).toBe(shows('product', seconds));
+			expect(shows('figure', seconds)).toBe(!shows('product', seconds));
+		}
+		const peopled = TIMES.filter(seconds => shows('figure', seconds));
+		expect(new Set(peopled.map(seconds => Math.floor(seconds / SCENE_SECONDS))).size).toBeGreaterThanOrEqual(4);
 	});
 
 	it('invents no pack for an ad with no photo, and shows the person and the name throughout', () => {

@@ -6,7 +6,7 @@ import type { Setup } from '../story/setups';
 import { fitText, type TextBlock, type TextLimits, type TextRow, type TextStyle } from '../type';
 import { CAPTION_BOX, CUE_BOX, HEADLINE_BOX } from '../zones';
 import { type Placement, placeProduct, type Region } from './placement';
-import { MACRO_ENLARGEMENT, type Subject } from './subject';
+import { type Subject, textureOf } from './subject';
 
 const GAP = 22;
 /** A headline with no captions under it may run this much lower. */
@@ -140,10 +140,8 @@ export function layOut(request: LayoutRequest): Layout {
 	};
 	if (role === 'macro') {
 		// It shows texture, not the label, and runs off the frame so that it is a different picture from the close-up.
-		const crown = { x: subject.width * 0.45, y: 0, width: subject.width * 0.1, height: subject.height * 0.3 };
-		const near = { ...subject, label: crown, maxScale: Math.min(subject.maxScale, MACRO_ENLARGEMENT) };
 		const bleed = { left: -MACRO_BLEED, right: FRAME.width + MACRO_BLEED, gravity: 0.2 };
-		return { ...stacked, product: placeProduct(near, tilt, { ...stage, ...bleed }) };
+		return { ...stacked, product: placeProduct(textureOf(subject), tilt, { ...stage, ...bleed }) };
 	}
 	// A hook's hero has a person on each side.
 	if (role === 'hero' && !request.captioned) {

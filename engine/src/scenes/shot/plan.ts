@@ -1,4 +1,5 @@
 import { itemAt } from '../../lists';
+import type { ProductPhoto } from '../../product/types';
 import { buildSet, isWindowed } from '../sets';
 import type { StageSet } from '../sets/types';
 import { isCloseUp, type Moment, studioOf } from '../story/setups';
@@ -9,8 +10,9 @@ import { CUE_BOX } from '../zones';
 import { layOut, type Layout } from './layout';
 import { LEDGE_DEPTH } from './ledge';
 import { isHidden, personX, showsFloor } from './person';
+import { photoSet, placePhoto, showsPhoto } from './photoShot';
 import type { Support } from './product';
-import { type Subject, subjectOf } from './subject';
+import { type Subject, subjectInPlace, subjectOf } from './subject';
 
 /** These shots name the product, or are the one in their beat that shows it. */
 const PRODUCT_MOMENTS: readonly Moment[] = ['arrival', 'call', 'portrait', 'elsewhere', 'arrived'];
@@ -29,6 +31,8 @@ export interface ShotPlan {
 	support: Support;
 	ledgeY: number | null;
 	set: StageSet;
+	/** The photo, when it fills the frame in place of a set. */
+	photo?: ProductPhoto;
 }
 
 /** What the product might be put on, best first. */
@@ -98,8 +102,22 @@ function looksLost({ product }: Layout): boolean {
 	);
 }
 
+function planPhotoShot(asked: Shot, input: SceneInput, photo: ProductPhoto): ShotPlan {
+	const shot: Shot = { ...asked, person: null, product: asked.product === 'paired' ? 'hero' : asked.product };
+	const words = { lettering: letteringOf(shot, input), cue: cueOf(shot, input), support: 'none' } as const;
+	const type = layOutShot(shot, input, { ...words, subject: null });
+	const subject = subjectInPlace(photo);
+	const product = placePhoto(subject, shot, type.typeBottom, words.cue !== null);
+	return { ...words, shot, subject, photo, layout: { ...type, product }, ledgeY: null, set: photoSet(shot) };
+}
+
 export function planShot(shot: Shot, input: SceneInput): ShotPlan {
-	const subject = input.product.photo && subjectOf(input.product.photo);
+	const { photo } = input.product;
+	// Over a clip, a photo with no cut-out is a print, so that the clip still shows.
+	if (photo && !photo.cutout && shot.product && input.layers === 'all') {
+		return showsPhoto(shot) ? planPhotoShot(shot, input, photo) : planShot({ ...shot, product: null }, input);
+	}
+	const subject = photo && subjectOf(photo);
 	const words = { lettering: letteringOf(shot, input), cue: cueOf(shot, input), subject };
 	// A clip has no ledge for the product to stand on.
 	const supports: Support[] = input.layers === 'all' ? supportsFor(shot, subject) : ['none'];

@@ -1,6 +1,7 @@
 import { join } from 'node:path';
-import { createCanvas, ImageData } from '@napi-rs/canvas';
+import { type Canvas, createCanvas, ImageData } from '@napi-rs/canvas';
 import sharp from 'sharp';
+import type { Box } from '../../geometry';
 import { type Draw, FRAME } from '../../render/frame';
 import { at, blended, downwards, fillBox, glow, type Pen } from '../paint/brush';
 import { fade, mix } from '../paint/colour';
@@ -18,6 +19,20 @@ const PAPER = '#fbf8f2';
 /** The product starts this much smaller than its place, and grows into it. */
 const PUSH = 0.04;
 
+/** A part of an image file, at a size in whole pixels. */
+export async function photoCanvas(path: string, crop: Box, width: number, height: number): Promise<Canvas> {
+	const { data, info } = await sharp(path)
+		.extract({ left: crop.x, top: crop.y, width: crop.width, height: crop.height })
+		.resize(width, height, { fit: 'fill' })
+		.toColourspace('srgb')
+		.ensureAlpha()
+		.raw()
+		.toBuffer({ resolveWithObject: true });
+	const source = createCanvas(info.width, info.height);
+	source.getContext('2d').putImageData(new ImageData(new Uint8ClampedArray(data), info.width, info.height), 0, 0);
+	return source;
+}
+
 /** Draws the photo's own pixels, only scaled and turned. */
 async function paintSubject(
 	pen: Pen,
@@ -29,15 +44,7 @@ async function paintSubject(
 	const { crop, border } = subject;
 	const [width, height] = [crop.width * scale, crop.height * scale];
 	const pixels = (side: number) => Math.max(1, Math.round(side * resolution));
-	const { data, info } = await sharp(join(dir, subject.asset))
-		.extract({ left: crop.x, top: crop.y, width: crop.width, height: crop.height })
-		.resize(pixels(width), pixels(height), { fit: 'fill' })
-		.toColourspace('srgb')
-		.ensureAlpha()
-		.raw()
-		.toBuffer({ resolveWithObject: true });
-	const source = createCanvas(info.width, info.height);
-	source.getContext('2d').putImageData(new ImageData(new Uint8ClampedArray(data), info.width, info.height), 0, 0);
+	const source = await photoCanvas(join(dir, subject.asset), crop, pixels(width), pixels(height));
 	const photo = { x: -width / 2, y: -height / 2, width, height };
 	const draw = () => {
 		if (border) {
@@ -87,7 +94,11 @@ function supportDraw({ support, direction, placement, set, lightX, ledgeY, subje
 }
 
 /** The product, and pictures made from its shape. */
-function productPictures({ subject, placement, assetDir }: ProductStaging) {
+export function productPictures({
+	subject,
+	placement,
+	assetDir,
+}: Pick<ProductStaging, 'subject' | 'placement' | 'assetDir'>) {
 	const { box } = placement;
 	const name = [subject.asset, placement];
 	const whole = {

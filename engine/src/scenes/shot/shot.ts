@@ -7,9 +7,10 @@ import { LEAD_SECONDS } from '../story/cuts';
 import type { Shot } from '../story/storyboard';
 import { captionDraws } from '../type';
 import type { SceneInput } from '../types';
-import { cameraAt, layerDraws } from './camera';
+import { type Camera, cameraAt, layerDraws } from './camera';
 import { cueDraws, disclosureDraw, headlineDraws, scrimDraw, scrimInks, wordmarkDraws } from './lettering';
 import { personX, stagePerson } from './person';
+import { stagePhoto } from './photoShot';
 import { planShot, type ShotPlan } from './plan';
 import { stageProduct } from './product';
 
@@ -37,19 +38,30 @@ function spokenDraws({ shot, lettering, layout }: ShotPlan, inks: Inks, voiced: 
 	];
 }
 
+function productFilm(plan: ShotPlan, assetDir: string, drawsSet: boolean): (camera: Camera) => Draw[] {
+	const { shot, subject, layout, support, ledgeY, set, photo } = plan;
+	if (!subject || !layout.product) {
+		return () => [];
+	}
+	const shown = { assetDir, subject, placement: layout.product };
+	if (photo) {
+		return stagePhoto({ ...shown, photo, set, typeBottom: layout.typeBottom });
+	}
+	const lightX = personX(shot, layout);
+	return stageProduct({ ...shown, set: drawsSet ? set : null, support, direction: shot.direction, ledgeY, lightX });
+}
+
 /** The draws of one shot at any time in the ad. */
 export function shotFilm(asked: Shot, input: SceneInput): Film {
 	const { assetDir, layers, voiced } = input;
 	// The creator's own clip shows the product itself.
 	const plan = planShot(layers === 'overCreator' ? { ...asked, product: null } : asked, input);
-	const { shot, cue, subject, layout, support, ledgeY, set } = plan;
+	const { shot, cue, subject, layout, set, ledgeY } = plan;
 	const { direction } = shot;
 	const drawsSet = layers === 'all' || layers === 'backdrop';
 	const inks = drawsSet ? set.inks : scrimInks(direction.main.accent);
 	const person = stagePerson(shot, layout, set, ledgeY);
-	const staging = { assetDir, set: drawsSet ? set : null, support, direction, ledgeY, lightX: personX(shot, layout) };
-	const product =
-		subject && layout.product ? stageProduct({ ...staging, subject, placement: layout.product }) : () => [];
+	const product = productFilm(plan, assetDir, drawsSet);
 	const signature = [disclosureDraw(inks), ...(subject ? [] : wordmarkDraws(input.script.displayName, inks))];
 
 	return seconds => {

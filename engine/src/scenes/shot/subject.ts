@@ -1,4 +1,5 @@
 import { type Box, clamp, type Size } from '../../geometry';
+import { grow } from '../../product/boxes';
 import type { LabelLine, ProductPhoto } from '../../product/types';
 
 /** Past this, a small photo turns to mush, so it is shown smaller. */
@@ -11,8 +12,10 @@ const MAIN_LINES = 2;
 /** The room left round the product in a print, and the print's white border, as shares of the product's long side. */
 const PRINT_MARGIN = 0.1;
 const PRINT_BORDER = 0.03;
+/** The product's box is a guess, so a little more than it is kept untouched. */
+const IN_PLACE_MARGIN = 0.02;
 
-/** What stands for the product on screen: its cut-out, or a print of the untouched photo. */
+/** What stands for the product on screen: its cut-out, or a part of the untouched photo. */
 export interface Subject extends Size {
 	asset: string;
 	/** The part of the asset that shows. The subject's size is this and its border. */
@@ -60,6 +63,32 @@ function labelIn(photo: ProductPhoto, product: Box, convert: (box: Box) => Box):
 	return { label: convert(within(enclosing(boxes), product)), name: convert(within(name, product)) };
 }
 
+/** The subject for a shot of its texture, in which only its top must stay in view. */
+export function textureOf(subject: Subject): Subject {
+	const crown = { x: subject.width * 0.45, y: 0, width: subject.width * 0.1, height: subject.height * 0.3 };
+	return { ...subject, label: crown, maxScale: Math.min(subject.maxScale, MACRO_ENLARGEMENT) };
+}
+
+/** The product where it is in its photo, for a shot that the photo fills. */
+export function subjectInPlace(photo: ProductPhoto): Subject {
+	const { subject } = photo;
+	const crop = grow(subject, photo, Math.max(subject.width, subject.height) * IN_PLACE_MARGIN);
+	return photoPart(photo, crop, 0);
+}
+
+function photoPart(photo: ProductPhoto, crop: Box, border: number): Subject {
+	return {
+		asset: photo.asset,
+		width: crop.width + 2 * border,
+		height: crop.height + 2 * border,
+		crop,
+		border,
+		posture: 'stands',
+		...labelIn(photo, photo.subject, box => ({ ...box, x: box.x - crop.x + border, y: box.y - crop.y + border })),
+		maxScale: MAX_ENLARGEMENT,
+	};
+}
+
 export function subjectOf(photo: ProductPhoto): Subject {
 	const { cutout } = photo;
 	if (cutout) {
@@ -87,16 +116,5 @@ export function subjectOf(photo: ProductPhoto): Subject {
 	const room = (side: number) => longSide * PRINT_MARGIN + Math.max(0, longSide * 0.66 - side) / 2;
 	const whole = { x: 0, y: 0, width: photo.width, height: photo.height };
 	const crop = within(grown(subject, room(subject.width), room(subject.height)), whole);
-	const border = longSide * PRINT_BORDER;
-
-	return {
-		asset: photo.asset,
-		width: crop.width + 2 * border,
-		height: crop.height + 2 * border,
-		crop,
-		border,
-		posture: 'stands',
-		...labelIn(photo, subject, box => ({ ...box, x: box.x - crop.x + border, y: box.y - crop.y + border })),
-		maxScale: MAX_ENLARGEMENT,
-	};
+	return photoPart(photo, crop, longSide * PRINT_BORDER);
 }

@@ -1,0 +1,87 @@
+import type { ProductPhoto } from '../../product/types';
+import { FRAME } from '../../render/frame';
+import { mix } from '../paint/colour';
+import { CREAM } from '../sets/palettes';
+import type { StageSet } from '../sets/types';
+import type { Moment } from '../story/setups';
+import type { Shot } from '../story/storyboard';
+import { CUE_BOX } from '../zones';
+import { type Camera, scaledAbout } from './camera';
+import { photoGround } from './photoGround';
+import { type Placement, placeProduct, type Region } from './placement';
+import { productPictures } from './product';
+import { type Subject, textureOf } from './subject';
+
+/** Room under the type, in which the shade behind it fades out before it reaches the product. */
+const SHADE_ROOM = 120;
+const MARGIN = 60;
+const MACRO_BLEED = 220;
+const CUE_GAP = 16;
+const BESIDE_CUE_LEAST_SIZE = 0.75;
+const PUSH = 0.07;
+const SNAP = 0.05;
+/** The photo takes these shots from the person. Their other shots go without it. */
+const SHARED_MOMENTS: readonly Moment[] = ['hook', 'loop', 'elsewhere', 'call'];
+/** A shot that follows another of the photo stands further back, so that the cut shows. */
+const WIDE_SIZE = 0.76;
+
+export function showsPhoto({ product, moment }: Shot): boolean {
+	return product === 'paired' ? SHARED_MOMENTS.includes(moment) : product !== null;
+}
+
+/** Places the product of a photo that fills the frame, below the type and clear of any cue. */
+export function placePhoto(whole: Subject, shot: Pick<Shot, 'product' | 'moment'>, typeBottom: number, cued: boolean) {
+	const subject = shot.product === 'closeUp' ? whole : { ...whole, label: whole.name };
+	const stage: Region = {
+		left: MARGIN,
+		right: FRAME.width - MARGIN,
+		top: typeBottom + SHADE_ROOM,
+		bottom: shot.product === 'closeUp' ? 1840 : 1700,
+		centreX: FRAME.width / 2,
+		gravity: 0.35,
+	};
+	if (shot.product === 'macro') {
+		const bleed = { left: -MACRO_BLEED, right: FRAME.width + MACRO_BLEED, bottom: FRAME.height + MACRO_BLEED };
+		return placeProduct(textureOf(whole), 0, { ...stage, ...bleed, gravity: 0 });
+	}
+	if (cued) {
+		const above = placeProduct(subject, 0, { ...stage, bottom: CUE_BOX.y - CUE_GAP, gravity: 1 });
+		const beside = placeProduct(subject, 0, { ...stage, left: CUE_BOX.x + CUE_BOX.width + CUE_GAP });
+		return beside.scale < above.scale * BESIDE_CUE_LEAST_SIZE ? above : beside;
+	}
+	const largest = placeProduct(subject, 0, stage);
+	const wide = shot.moment === 'call' || shot.moment === 'detail';
+	return wide ? placeProduct({ ...subject, maxScale: largest.scale * WIDE_SIZE }, 0, stage) : largest;
+}
+
+/** A set with no layers of its own, since the photo is the place. */
+export function photoSet({ direction, swapped }: Shot): StageSet {
+	const { shade, deep, lit, accent } = swapped ? direction.second : direction.main;
+	return {
+		description: 'the setting of the product photo',
+		behind: [],
+		before: [],
+		inks: { text: CREAM, accent, ground: mix(deep, shade, 0.3) },
+		lighting: { dark: shade, mid: deep, light: lit },
+		person: { as: 'silhouette', colour: shade },
+	};
+}
+
+interface PhotoShot {
+	photo: ProductPhoto;
+	subject: Subject;
+	placement: Placement;
+	assetDir: string;
+	typeBottom: number;
+	set: StageSet;
+}
+
+/** The photo and its ground move as one, and grow from the product's top so that nothing rises behind the type. */
+export function stagePhoto({ set, ...staging }: PhotoShot) {
+	const { box } = staging.placement;
+	const pivot = { x: box.x + box.width / 2, y: box.y };
+	const tones = { panel: set.inks.ground, shade: mix(set.lighting.mid, '#363636', 0.72) };
+	const draws = [photoGround({ ...staging, ...tones }), productPictures(staging).product];
+	return ({ progress, heldBack }: Camera) =>
+		draws.map(draw => scaledAbout(draw, pivot, 1 - PUSH * (1 - progress) - SNAP * heldBack));
+}
