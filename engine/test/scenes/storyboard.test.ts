@@ -3,6 +3,7 @@ import { describe, expect, it } from 'vitest';
 import { seededRandom } from '../../src/random';
 import { describeScene, sceneFilm } from '../../src/scenes';
 import { actionsFor, describeAction } from '../../src/scenes/figure';
+import { luminanceOf } from '../../src/scenes/paint/colour';
 import { directAd } from '../../src/scenes/story/direction';
 import { sceneShots } from '../../src/scenes/story/storyboard';
 import { lettersOf } from '../../src/scenes/type';
@@ -53,6 +54,20 @@ describe('the storyboard', () => {
 		const phrases = adShots(inputs).flatMap(({ person }) => (person ? describeAction(person.action).phrase : []));
 		expect(phrases).not.toEqual([]);
 		expect(phrases.join()).not.toMatch(/drink|snack|appl/);
+	});
+
+	it.each([
+		['Cedar Jar', 'candles', true],
+		['LED Dog Collar', 'dogWalks', true],
+		['Light Roast Coffee', 'hotDrinks', false],
+	])('lights %s by lamplight only if it gives light', (productName, shelf, glows) => {
+		for (const seed of [1, 2, 3]) {
+			const [input] = adInputs({ seed });
+			const ad = { ...input, brief: { ...input.brief, productName }, script: { ...input.script, shelf } };
+			const { main, second, highKey, secondHighKey } = directAd(ad, 0);
+			const dark = [main, second].every(({ deep }) => luminanceOf(deep) < 0.04);
+			expect(dark && !highKey && !secondHighKey).toBe(glows);
+		}
 	});
 
 	it('opens five ads of one product in five ways', () => {

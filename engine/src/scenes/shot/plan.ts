@@ -15,7 +15,7 @@ import type { Support } from './product';
 import { type Subject, subjectInPlace, subjectOf } from './subject';
 
 /** These shots name the product, or are the one in their beat that shows it. */
-const PRODUCT_MOMENTS: readonly Moment[] = ['arrival', 'call', 'portrait', 'elsewhere', 'arrived'];
+const PRODUCT_MOMENTS: readonly Moment[] = ['arrival', 'call', 'portrait', 'elsewhere', 'arrived', 'homecoming'];
 const TILT = 0.11;
 const SMALLEST_HERO = 520;
 /** A ledge higher than this would leave too little room for the person or the place behind it. */

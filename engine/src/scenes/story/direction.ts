@@ -123,6 +123,11 @@ const MOODS: Record<Mood, MoodBoard> = {
 const USUAL_BUYER: Partial<Record<ProductKind, 'woman'>> = { makeup: 'woman', hair: 'woman', jewellery: 'woman' };
 
 const OPENINGS: readonly Opening[] = ['shadow', 'procession', 'spotlight', 'window', 'world'];
+/** Names of goods that give light. "Light" alone is more often a weight or a shade. */
+const GIVES_LIGHT =
+	/\b(?:led|lamps?|lanterns?|light[- ]up|glow[- ]in[- ]the[- ]dark|(?:night|fairy|string|neon|strip|tea)[- ]?lights?)\b/i;
+const AFTER_DARK: readonly SkyName[] = ['sunset', 'dusk'];
+const FLAME_HUE = 40;
 const STRONG_CHROMA = 0.075;
 const DARK_PRODUCT = 0.36;
 const PALE_PRODUCT = 0.68;
@@ -166,6 +171,24 @@ function colourOrder(favourites: Colourway[]): Colourway[] {
 	return order;
 }
 
+function isWarm({ hue }: Colourway): boolean {
+	return hueGap(hue, FLAME_HUE) < 80;
+}
+
+/** The colourway after dark, by a warm flame or bulb. */
+function lamplit(colourway: Colourway): Colourway {
+	const { shade, deep, vivid, lit } = colourway;
+	return {
+		...colourway,
+		shade: mix(shade, '#0c0402', 0.6),
+		deep: mix(deep, '#220c05', 0.68),
+		vivid: mix(vivid, '#c85a10', 0.8),
+		pale: '#ffc47c',
+		lit: mix(lit, '#ffa53c', 0.8),
+		paleOnly: false,
+	};
+}
+
 export function wallTones(colourway: Colourway, highKey: boolean, soft: boolean): WallTones {
 	const { shade, deep, vivid, pale, lit, accent, paleOnly } = colourway;
 	if (highKey || paleOnly) {
@@ -194,9 +217,10 @@ export function directAd({ brief, product, script }: AdInput, take: number): Dir
 		.shuffle([...opposite, ...hues.slice(1, 2).map(nearestColourway), ...world.colours.map(name => COLOURWAYS[name])])
 		.filter(({ hue }) => ownHue === undefined || hueGap(hue, ownHue) >= 50);
 	const order = colourOrder(contrasting.toSpliced(1, 0, ...hues.slice(0, 1).map(nearestColourway)));
-	const colours = rotated(order, take * 2);
+	const glows = script.shelf === 'candles' || GIVES_LIGHT.test(brief.productName);
+	const colours = rotated(glows ? order.filter(isWarm).map(lamplit) : order, take * 2);
 	const suits = (sky: SkyName) => Number(itemAt(order, 1).skies.includes(sky));
-	const skies = random.shuffle(world.skies).sort((a, b) => suits(b) - suits(a));
+	const skies = random.shuffle(glows ? AFTER_DARK : world.skies).sort((a, b) => suits(b) - suits(a));
 	const chance = lightness < DARK_PRODUCT ? 1 : lightness > PALE_PRODUCT ? 0 : mood.highKeyChance;
 	const { shade, deep, lit } = itemAt(rotated(random.shuffle(COLD_LIGHTS), take), 0);
 	return {
@@ -213,8 +237,8 @@ export function directAd({ brief, product, script }: AdInput, take: number): Dir
 		seed: `${random.next()} ${take}`,
 		main: itemAt(colours, 0),
 		second: itemAt(colours, 1),
-		highKey: random.next() < chance,
-		secondHighKey: lightness <= PALE_PRODUCT && (hues.length > 0 || random.next() < 0.5),
+		highKey: random.next() < chance && !glows,
+		secondHighKey: lightness <= PALE_PRODUCT && (hues.length > 0 || random.next() < 0.5) && !glows,
 		cold: { dark: shade, wall: deep, lit, inks: { text: CREAM, accent: mix(lit, '#ffffff', 0.5), ground: deep } },
 		skies: rotated(skies, take),
 		surfaces: rotated(random.shuffle(mood.surfaces), take),

@@ -50,7 +50,8 @@ function hasTrigger({ lines }: Span, script: Script): boolean {
 function momentsOf(beat: BeatName, turn: number): Moment[] {
 	const moments = MOMENTS[beat];
 	if (beat === 'Vision Reframe') {
-		return ['world', ...rotated(moments.slice(1, 4), turn), ...moments.slice(4)];
+		// The product is back by the third shot.
+		return ['world', ...rotated(moments.slice(1, 3), turn), ...moments.slice(3)];
 	}
 	return beat === 'Urgency' ? [...rotated(moments.slice(0, 2), turn), ...moments.slice(2)] : moments;
 }
