@@ -3,7 +3,7 @@ import { createCanvas } from '@napi-rs/canvas';
 import { type Box, clamp } from '../../geometry';
 import { grow, wholeOf } from '../../product/boxes';
 import type { ProductPhoto } from '../../product/types';
-import type { Draw } from '../../render/frame';
+import { type Draw, FRAME } from '../../render/frame';
 import { across, blended, downwards, field, fillBox, type Pen, smoothStep, TURN } from '../paint/brush';
 import { channelsOf, fade, mix } from '../paint/colour';
 import { painted } from '../paint/picture';
@@ -16,6 +16,7 @@ const GROUND: Box = { x: -130, y: -200, width: 1340, height: 2360 };
 const RESOLUTION = 0.6;
 const FEATHER = 260;
 const VIGNETTE = { from: 40, to: 760, strength: 0.85 };
+const LOW_LIGHT_REACH = 1150;
 /** The photo's rim is read at this many places along each side. */
 const RIM_STEPS = 20;
 
@@ -44,6 +45,8 @@ export interface PhotoStaging {
 	shade: string;
 	/** Behind the type, over a pale backdrop. */
 	panel: string;
+	/** The side from which light of the panel's colour rises into a shaded ground. */
+	lightX: number;
 }
 
 /** Where a part of the photo falls in the frame. */
@@ -120,7 +123,7 @@ async function paintFeathered(pen: Pen, staging: PhotoStaging, path: string) {
 }
 
 /** Dims the ground fully behind the type, gently toward the frame's edges, and not at all at the product. */
-function paintShade(pen: Pen, { placement: { box }, typeBottom, shade }: PhotoStaging) {
+function paintShade(pen: Pen, { placement: { box }, typeBottom, shade, panel, lightX }: PhotoStaging) {
 	const tone = channelsOf(shade);
 	blended(pen, 'multiply', () =>
 		field(pen, GROUND, 8, (x, y) => {
@@ -130,6 +133,14 @@ function paintShade(pen: Pen, { placement: { box }, typeBottom, shade }: PhotoSt
 			const lit = Math.max(0, y - typeBottom);
 			const underType = smoothStep(0, 1, distance / (distance + lit + 1e-6));
 			return [...tone, 1 - (1 - vignette) * (1 - underType)];
+		}),
+	);
+	// Shade alone would leave a black photo the same in every take.
+	const light = channelsOf(panel);
+	blended(pen, 'screen', () =>
+		field(pen, GROUND, 16, (x, y) => {
+			const reach = 1 - smoothStep(0, LOW_LIGHT_REACH, Math.hypot(x - lightX, y - FRAME.height));
+			return [...light, reach * smoothStep(VIGNETTE.from, VIGNETTE.to / 2, distanceTo(box, x, y))];
 		}),
 	);
 }
@@ -151,9 +162,9 @@ function paintPanel(pen: Pen, { placement: { box }, typeBottom, panel }: PhotoSt
 
 /** The whole frame, made from the photo round its product. */
 export function photoGround(staging: PhotoStaging): Draw {
-	const { photo, placement, typeBottom, shade, panel, assetDir } = staging;
+	const { photo, placement, typeBottom, shade, panel, lightX, assetDir } = staging;
 	const path = join(assetDir, photo.asset);
-	const name = ['photoGround', photo.asset, placement, typeBottom, shade, panel];
+	const name = ['photoGround', photo.asset, placement, typeBottom, shade, panel, lightX];
 	return painted(name, GROUND, { resolution: RESOLUTION, grain: 2 }, async pen => {
 		const rim = await readRim(staging, path);
 		paintBeyond(pen, rim);

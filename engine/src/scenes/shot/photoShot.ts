@@ -21,7 +21,7 @@ const BESIDE_CUE_LEAST_SIZE = 0.75;
 const PUSH = 0.07;
 const SNAP = 0.05;
 /** The photo takes these shots from the person. Their other shots go without it. */
-const SHARED_MOMENTS: readonly Moment[] = ['hook', 'loop', 'elsewhere', 'call'];
+const SHARED_MOMENTS: readonly Moment[] = ['hook', 'loop', 'elsewhere', 'arrived', 'call'];
 /** A shot that follows another of the photo stands further back, so that the cut shows. */
 const WIDE_SIZE = 0.76;
 
@@ -74,6 +74,7 @@ interface PhotoShot {
 	assetDir: string;
 	typeBottom: number;
 	set: StageSet;
+	lightX: number;
 }
 
 /** The photo and its ground move as one, and grow from the product's top so that nothing rises behind the type. */

@@ -1,5 +1,5 @@
 import { itemAt } from '../../lists';
-import type { Draw, Film } from '../../render/frame';
+import { type Draw, type Film, FRAME } from '../../render/frame';
 import { type Inks, isLightGround } from '../paint/finish';
 import { lightLeak } from '../sets/layers';
 import type { Layer } from '../sets/types';
@@ -45,7 +45,8 @@ function productFilm(plan: ShotPlan, assetDir: string, drawsSet: boolean): (came
 	}
 	const shown = { assetDir, subject, placement: layout.product };
 	if (photo) {
-		return stagePhoto({ ...shown, photo, set, typeBottom: layout.typeBottom });
+		const lightX = layout.productLeft ? FRAME.width : 0;
+		return stagePhoto({ ...shown, photo, set, lightX, typeBottom: layout.typeBottom });
 	}
 	const lightX = personX(shot, layout);
 	return stageProduct({ ...shown, set: drawsSet ? set : null, support, direction: shot.direction, ledgeY, lightX });
