@@ -11,8 +11,10 @@ export interface StagedScene {
 	clip: string | null;
 }
 
-async function open({ input }: StagedScene) {
-	const film = await sceneFilm(input);
+function open({ input }: StagedScene) {
+	// V8 barely counts the last scene's canvases and planes, so it would let hundreds of megabytes pile up.
+	globalThis.gc?.();
+	const film = sceneFilm(input);
 	return {
 		compositor: new Compositor(join(input.assetDir, 'baked')),
 		drawsAt: (frame: number) => film(((input.index - 1) * FRAMES_PER_SCENE + frame) / FRAMES_PER_SECOND),
@@ -21,7 +23,7 @@ async function open({ input }: StagedScene) {
 
 /** Paints every picture of the scene ahead of rendering. */
 export async function bakeScene(scene: StagedScene): Promise<void> {
-	const { compositor, drawsAt } = await open(scene);
+	const { compositor, drawsAt } = open(scene);
 	for (let frame = 0; frame < FRAMES_PER_SCENE; frame++) {
 		await compositor.prepare(drawsAt(frame));
 	}
@@ -33,7 +35,7 @@ export async function* sceneFrames(
 	first = 0,
 	count = FRAMES_PER_SCENE,
 ): AsyncGenerator<Uint8Array> {
-	const { compositor, drawsAt } = await open(scene);
+	const { compositor, drawsAt } = open(scene);
 	const backdrops = scene.clip ? clipFrames(join(scene.input.assetDir, scene.clip), first, count) : undefined;
 	try {
 		for (let frame = first; frame < first + count; frame++) {

@@ -23,7 +23,7 @@ async function frameOf(scene: StagedScene, frame: number): Promise<Uint8Array[]>
 /** Describes a scene and writes the frame that stands for it, as the asset `still`. */
 export async function drawStill(task: { scene: StagedScene; still: string; size: Size }): Promise<SceneDescription> {
 	const { input } = task.scene;
-	const description = await describeScene(input);
+	const description = describeScene(input);
 	const frame = Math.round(description.posterSec * FRAMES_PER_SECOND) - (input.index - 1) * FRAMES_PER_SCENE;
 	const frames = await frameOf(task.scene, clamp(frame, 0, FRAMES_PER_SCENE - 1));
 	await writeStills(frames, task.size, 1, join(input.assetDir, task.still));
