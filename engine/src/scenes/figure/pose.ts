@@ -4,7 +4,7 @@ import { type Angles, cos, sin, type Vec } from './space';
 
 export const ANKLE_HEIGHT = 9;
 /** How far the foot's two pivots lie ahead of the ankle. */
-export const HEEL = -5.5;
+const HEEL = -5.5;
 export const BALL = 11;
 
 /** In a limb, x points away from the body's middle, so that one description serves either side. */

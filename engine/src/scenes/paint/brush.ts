@@ -1,6 +1,6 @@
 import { createCanvas, type SKRSContext2D } from '@napi-rs/canvas';
 import { createNoise2D } from 'simplex-noise';
-import type { Box } from '../../geometry';
+import { type Box, clamp } from '../../geometry';
 import type { Random } from '../../random';
 import { fade } from './colour';
 
@@ -142,6 +142,6 @@ export function field(
 
 /** 0 at `from`, 1 at `to`, and an S-curve between. */
 export function smoothStep(from: number, to: number, value: number): number {
-	const share = Math.min(1, Math.max(0, (value - from) / (to - from)));
+	const share = clamp((value - from) / (to - from), 0, 1);
 	return share * share * (3 - 2 * share);
 }

@@ -16,11 +16,6 @@ const POP_SECONDS = 0.12;
 const RIGHT_TO_LEFT = /[\p{Script=Arabic}\p{Script=Hebrew}]/u;
 const WEAK_ENDING = /^(a|an|the|your|my|of|to|in|on|at|for|and|but|or|with|that|this|is)$/i;
 
-/** The least height of a box for `rows` rows of captions at their full size. */
-export function captionHeight(rows: number, voiced: boolean): number {
-	return Math.ceil(rows * (voiced ? VOICED : SILENT).size * LINE_HEIGHT);
-}
-
 export interface CaptionOptions {
 	lines: readonly TimedLine[];
 	seconds: number;

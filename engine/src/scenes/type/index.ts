@@ -1,4 +1,4 @@
-export { captionDraws, captionHeight } from './captions';
+export { captionDraws } from './captions';
 export type { Face } from './faces';
 export {
 	fitText,

@@ -84,7 +84,7 @@ export function measureRow(text: string, style: TextStyle, size: number): TextRo
 }
 
 /** The pieces between which a line may break: words, also in scripts that are written without spaces. */
-export function breakPieces(text: string): string[] {
+function breakPieces(text: string): string[] {
 	const pieces: string[] = [];
 	let previous = ' ';
 	for (const { segment, isWordLike } of segmenter.segment(text)) {
