@@ -57,6 +57,13 @@ program
 	.description('compare every balance with its ledger; exits 1 on a difference')
 	.action(async () => (await import('./operate')).audit());
 
+// A reader such as `head` may close the pipe early, which is no failure.
+process.stdout.on('error', (error: NodeJS.ErrnoException) => {
+	if (error.code !== 'EPIPE') {
+		throw error;
+	}
+});
+
 try {
 	await program.parseAsync();
 } catch (error) {
