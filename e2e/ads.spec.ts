@@ -152,6 +152,10 @@ test('dragging the carousel picks the scene that its actions apply to', async ({
 	const { y, height } = await control(page, 'img', 'Scene 1').boundingBox();
 	await page.mouse.down();
 	await page.mouse.move(40, y + height / 2, { steps: 12 });
+	// Let go at rest: a flick would carry on by however fast this machine moved the mouse.
+	await page.waitForTimeout(300);
+	await page.mouse.move(41, y + height / 2);
+	await page.waitForTimeout(300);
 	await page.mouse.up();
 	await expect(words(page, 'Scene 2 · 7–13 s')).toBeVisible();
 
