@@ -50,8 +50,9 @@ async function expectServedApp(adstudio, cwd) {
 	try {
 		let app;
 		for await (const line of server.iterable({ preserveNewlines: false })) {
-			app = /running at (http[^\s"]+)/.exec(line)?.[1];
-			if (app) {
+			const announced = /running at (http[^\s"]+)/.exec(line);
+			if (announced) {
+				app = announced[1];
 				const page = await (await fetch(app)).text();
 				const script = await fetch(new URL(/<script src="([^"]+)"/.exec(page)[1], app));
 				expect(script.headers.get('content-type')).toMatch(/javascript/);
