@@ -1,6 +1,6 @@
 import { SCENE_COUNT } from '@adstudio/contract';
+import type { AdBrief } from './brief';
 import { itemAt } from './lists';
-import type { AdBrief } from './script/types';
 import type { AdWork, Cut, SceneWork } from './work';
 
 // An edit only clears what it outdates. Engine.produce then makes what is missing.

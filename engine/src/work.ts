@@ -1,7 +1,8 @@
 import type { Stage } from '@adstudio/contract';
+import type { AdBrief } from './brief';
 import type { ProductReading } from './product/types';
 import type { SceneDescription } from './scenes/types';
-import type { AdBrief, Script } from './script/types';
+import type { Script } from './script/types';
 import type { VoiceChoice, Voiceover } from './voice/types';
 
 export type Version = 'voiced' | 'silent';

@@ -3,6 +3,7 @@ import { itemAt } from '../lists';
 import { spokenForms } from '../voice/spoken/spokenForms';
 import { roundSeconds, type Schedule, scheduleLines } from './schedule';
 import type { DraftLine, TimedLine, TimedWord } from './types';
+import { countWords } from './words';
 
 // A least-squares fit to the platform voices at their base speeds. One line differs from it by about 8%.
 const SECONDS_PER_LETTER = 0.061;
@@ -29,7 +30,7 @@ export function estimateWords(text: string): { seconds: number; pause: number }[
 
 /** The least time in which a line is said. */
 export function leastSeconds(text: string): number {
-	return text.split(' ').length / MAX_WORDS_PER_SECOND;
+	return countWords(text) / MAX_WORDS_PER_SECOND;
 }
 
 /** How long a line should take to say at a natural pace, before any speech exists. */

@@ -28,7 +28,7 @@ const MARKS: Partial<Record<LineRole, { seconds: readonly number[]; tolerance: n
 
 type Placeable = Pick<DraftLine, 'beat' | 'roles'>;
 
-export interface StartWindow {
+interface StartWindow {
 	earliest: number;
 	latest: number;
 }
@@ -63,7 +63,7 @@ export type Schedule =
 	| { fits: false; problem: 'long' | 'short'; from: number; position: number; seconds: number };
 
 /** How far a line may be hurried or drawn out. */
-export interface Leeway {
+interface Leeway {
 	shortest: number;
 	longest: number;
 }

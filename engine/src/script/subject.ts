@@ -1,8 +1,8 @@
 import type { Notice } from '@adstudio/contract';
+import type { AdBrief } from '../brief';
 import type { ProductReading } from '../product/types';
 import { RULE_REASONS } from './compliance/types';
 import { type Screened, screenText } from './screening';
-import type { AdBrief } from './types';
 
 /** What a writer is given. Only `displayName` and `reference` may be quoted: the brief holds the words as typed. */
 export interface Subject {

@@ -1,6 +1,7 @@
-import type { BeatName, Funnel, LineRole, Notice } from '@adstudio/contract';
-import type { ShelfName } from './composer/library/types';
+import type { BeatName, LineRole, Notice } from '@adstudio/contract';
 import type { Ritual } from './rituals';
+
+export type { AdBrief } from '../brief';
 
 export const PRODUCT_KINDS = [
 	'skincare',
@@ -30,16 +31,66 @@ export const PRODUCT_KINDS = [
 ] as const;
 export type ProductKind = (typeof PRODUCT_KINDS)[number];
 
-/** What the creator asked for. */
-export interface AdBrief {
-	productName: string;
-	referenceText: string | null;
-	funnel: Funnel;
-	/** Seeds that follow one another give ads of one product that share little. */
-	seed: number;
-	/** The cleaned photo, among the ad's assets. */
-	photo: string | null;
-}
+/** A group of products that do the same job, which is finer than a kind. */
+export type ShelfName =
+	| 'alcohol'
+	| 'audio'
+	| 'baby'
+	| 'bags'
+	| 'bath'
+	| 'bodyCare'
+	| 'books'
+	| 'boxing'
+	| 'breakfast'
+	| 'camping'
+	| 'candles'
+	| 'car'
+	| 'chargers'
+	| 'cleaning'
+	| 'clothes'
+	| 'coldDrinks'
+	| 'cookware'
+	| 'cosyHome'
+	| 'decor'
+	| 'deskTech'
+	| 'dinners'
+	| 'dogWalks'
+	| 'drinkware'
+	| 'faceCare'
+	| 'fragrance'
+	| 'gaming'
+	| 'garden'
+	| 'general'
+	| 'hairCare'
+	| 'hairStyling'
+	| 'hiking'
+	| 'hotDrinks'
+	| 'jewellery'
+	| 'kitchenTools'
+	| 'laundry'
+	| 'lips'
+	| 'makeup'
+	| 'making'
+	| 'nails'
+	| 'petFood'
+	| 'pets'
+	| 'phoneCases'
+	| 'phoneMounts'
+	| 'planning'
+	| 'running'
+	| 'sauces'
+	| 'shoes'
+	| 'smartwatches'
+	| 'snacks'
+	| 'storage'
+	| 'sunCare'
+	| 'supplements'
+	| 'tools'
+	| 'toys'
+	| 'training'
+	| 'travel'
+	| 'wallets'
+	| 'yoga';
 
 /** Big type on screen: a quiet italic lead-in (may be empty) over one to three loud words. */
 export interface Headline {
@@ -76,7 +127,6 @@ export interface Draft {
 /** A draft that passed the validator. */
 export interface Script extends Draft {
 	kind: ProductKind;
-	/** The group of products that do the same job, which is finer than the kind. */
 	shelf: ShelfName;
 	/** The product's name as it may be said and drawn, without banned words. May be empty. */
 	displayName: string;

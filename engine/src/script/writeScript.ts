@@ -1,3 +1,4 @@
+import type { AdBrief } from '../brief';
 import { StageError } from '../errors';
 import { itemAt } from '../lists';
 import type { ProductReading } from '../product/types';
@@ -6,14 +7,14 @@ import { chatWriter } from './chat/chatWriter';
 import { composeDraft, placeProduct } from './composer';
 import { restrictionNotices } from './restrictions';
 import { screenInput } from './subject';
-import type { AdBrief, Script } from './types';
+import type { Script } from './types';
 import { validateDraft } from './validateDraft';
 import type { Fault } from './validation/fault';
 import type { Writer } from './writer';
 
 const MAX_DRAFTS = 3;
 
-export interface ScriptRequest {
+interface ScriptRequest {
 	brief: AdBrief;
 	product: ProductReading;
 	settings: EngineSettings;

@@ -1,5 +1,6 @@
 import { describe, expect, it } from 'vitest';
-import { castFor, readReference } from '../../src/script/composer/reference';
+import { audienceTraits } from '../../src/script/composer/audience';
+import { readReference } from '../../src/script/composer/reference';
 import { asOneSentence } from '../../src/script/composer/statements';
 import { nounSlots } from '../../src/script/composer/wording';
 import { FUNNELS, speechFor } from './subjects';
@@ -55,9 +56,9 @@ describe('reading a reference', () => {
 	});
 
 	it('casts a gender or an age only when the creator names one', () => {
-		expect(castFor("Men's Loafers", '')).toEqual({ gender: 'man', age: null });
-		expect(castFor('Loafers', 'women over 60')).toEqual({ gender: 'woman', age: 'older' });
-		expect(castFor('Loafers', 'men and women')).toEqual({ gender: null, age: null });
+		expect(audienceTraits("Men's Loafers", '')).toEqual({ gender: 'man', age: null });
+		expect(audienceTraits('Loafers', 'women over 60')).toEqual({ gender: 'woman', age: 'older' });
+		expect(audienceTraits('Loafers', 'men and women')).toEqual({ gender: null, age: null });
 	});
 
 	it.each(FUNNELS)('puts a fact, the audience and the offer in a %s script', async funnel => {

@@ -1,7 +1,7 @@
 import type { Funnel } from '@adstudio/contract';
 import type { ProductReading } from '../../src/product/types';
 import { screenInput } from '../../src/script/subject';
-import type { AdBrief } from '../../src/script/types';
+import type { AdBrief } from '../../src/brief';
 
 export const NO_PHOTO: ProductReading = {
 	colorway: [],

@@ -3,9 +3,9 @@ import { itemAt } from '../../lists';
 import type { Random } from '../../random';
 import { planSchedule } from '../planning';
 import type { DraftLine, Headline } from '../types';
-import { wordsOf } from '../validation/fault';
-import { countWords, SCRIPT_WORDS } from '../validation/form';
+import { SCRIPT_WORDS } from '../validation/form';
 import { echoes, SMALL_WORDS } from '../validation/roles';
+import { bareWords, totalWords } from '../words';
 import { FILLERS, LAYOUTS, LINKS, namedIntroductions, type Place } from './layout';
 import type { SlotName, Slots } from './slots';
 
@@ -24,7 +24,7 @@ function asSentence(text: string): string {
 /** The end of the line's last clause, under the words that lead up to it if they are few. */
 function headlineOf(text: string): Headline | null {
 	const clause = itemAt(text.split(/(?<=[.,;:!?]) /), -1).split(' ');
-	const isSmall = (word: string) => wordsOf(word).every(part => SMALL_WORDS.has(part));
+	const isSmall = (word: string) => bareWords(word).every(part => SMALL_WORDS.has(part));
 	const start = clause.findIndex((word, position) => position >= clause.length - 2 && !isSmall(word));
 	if (start < 0) {
 		return null;
@@ -78,7 +78,7 @@ function misfit(choice: Options, funnel: Funnel): number {
 	const lines = choice.filter(line => line !== null);
 	const schedule = planSchedule(lines, funnel);
 	if (schedule.fits) {
-		return Math.max(0, lines.reduce((sum, line) => sum + countWords(line.text), 0) - SCRIPT_WORDS.most) / 1000;
+		return Math.max(0, totalWords(lines) - SCRIPT_WORDS.most) / 1000;
 	}
 	const reached = choice.indexOf(lines[schedule.position] ?? null);
 	const placesLeft = schedule.position < lines.length ? choice.length - reached : 0;

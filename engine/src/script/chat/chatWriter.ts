@@ -4,7 +4,7 @@ import type { Subject } from '../subject';
 import type { Buyer } from '../types';
 import { complianceFaults } from '../validation/claims';
 import type { Fault } from '../validation/fault';
-import { countWords } from '../validation/form';
+import { countWords } from '../words';
 import type { Writer } from '../writer';
 import { arrange } from './arrange';
 import { type ChatServer, complete } from './client';

@@ -3,7 +3,7 @@ import { jsonrepair } from 'jsonrepair';
 import { z } from 'zod';
 import { SLOT_NAMES, type Slots, slotsSchema } from './slots';
 
-export interface Reading {
+interface Reading {
 	slots: Slots | null;
 	/** What the model offered as copy, usable or not. */
 	copy: string[];

@@ -7,7 +7,7 @@ export interface Span {
 }
 
 /** Text with its disguises removed, and where in the original each of its characters came from. */
-export interface Folded {
+interface Folded {
 	text: string;
 	origins: Span[];
 }

@@ -7,13 +7,14 @@ import type { Subject } from '../subject';
 import type { Buyer, Draft } from '../types';
 import { validateDraft } from '../validateDraft';
 import { complianceFaults, groundingFaults } from '../validation/claims';
+import { audienceTraits } from './audience';
 import { fitParts } from './fitting';
 import { GENERAL_SHELF } from './library';
 import type { Form, Shelf, Story, Wording } from './library/types';
 import { spokenNames, spokenNoun } from './naming';
 import { outline, rotate } from './outline';
 import type { Placement } from './placement';
-import { castFor, readReference } from './reference';
+import { readReference } from './reference';
 import { fill, nounSlots, type Slots } from './wording';
 
 const MAX_FACT_LINES = 4;
@@ -80,7 +81,7 @@ export function composeDraft(subject: Subject, placement: Placement, attempt: nu
 		{ names: names.slice(-1), ...none },
 	];
 	for (const story of rotate(storiesFor(shelf, displayName), turn)) {
-		const buyer = { identity: story.identity, ritual: story.ritual, pet, ...castFor(displayName, audience) };
+		const buyer = { identity: story.identity, ritual: story.ritual, pet, ...audienceTraits(displayName, audience) };
 		for (const words of creatorsWords) {
 			const lines = fitParts(outline({ shelf, form, story, slots, turn, ...words }, brief.funnel), brief.funnel)?.lines;
 			if (lines && validateDraft({ buyer, lines }, subject).length === 0) {

@@ -3,7 +3,8 @@ import { itemAt } from '../../lists';
 import { estimateSeconds } from '../planning';
 import { startWindows } from '../schedule';
 import type { DraftLine } from '../types';
-import { countWords, SCRIPT_WORDS } from '../validation/form';
+import { SCRIPT_WORDS } from '../validation/form';
+import { totalWords } from '../words';
 
 const NATURAL_PAUSE_SECONDS = 0.35;
 const PAUSES = [0.15, 0.25, NATURAL_PAUSE_SECONDS, 0.5, 0.7, 0.95];
@@ -79,18 +80,14 @@ function cheapestFit(parts: Part[], funnel: Funnel): Choice | null {
 	return finished.sort((a, b) => a.cost - b.cost)[0] ?? null;
 }
 
-function wordsOf({ lines }: Choice): number {
-	return lines.reduce((sum, line) => sum + countWords(line.text), 0);
-}
-
 /** Takes one choice from each part, so that every line meets its mark with the most natural pauses; null if none do. */
 export function fitParts(parts: Part[], funnel: Funnel): Choice | null {
 	const fit = cheapestFit(parts, funnel);
-	if (!fit || wordsOf(fit) <= SCRIPT_WORDS.most) {
+	if (!fit || totalWords(fit.lines) <= SCRIPT_WORDS.most) {
 		return fit;
 	}
 	const terser = parts.map(part =>
-		part.map(choice => ({ ...choice, cost: choice.cost + WORD_COST * wordsOf(choice) })),
+		part.map(choice => ({ ...choice, cost: choice.cost + WORD_COST * totalWords(choice.lines) })),
 	);
 	return cheapestFit(terser, funnel);
 }

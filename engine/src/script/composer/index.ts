@@ -1,3 +1,3 @@
 export { composeDraft } from './draft';
-export type { ShelfName } from './library/types';
-export { fetchComposerModels, type Placement, placeProduct } from './placement';
+export type { ShelfName } from '../types';
+export { fetchComposerModels, placeProduct } from './placement';

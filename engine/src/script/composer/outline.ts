@@ -23,7 +23,7 @@ const VISION_SECONDS = 4;
 const HOOK_POSITION: Record<Funnel, number> = { TOF: 0, MOF: 1, BOF: 2 };
 
 /** All that one script is written from. */
-export interface Material extends Pick<Reference, 'facts' | 'offers'> {
+interface Material extends Pick<Reference, 'facts' | 'offers'> {
 	shelf: Shelf;
 	form: Form;
 	story: Story;

@@ -1,7 +1,7 @@
-import type { Buyer } from '../types';
+import { countWords, wordsIn } from '../words';
 import type { Wording } from './library/types';
 import { isSayable, withoutPictures } from './naming';
-import { audienceLine, factLines, offerLines, wordsIn } from './statements';
+import { audienceLine, factLines, offerLines } from './statements';
 import type { Slots } from './wording';
 
 const AUDIENCE_POSITION = 2;
@@ -73,7 +73,7 @@ function clausesOf(sentence: string): string[] {
 		}
 	}
 	return clauses.flatMap(clause =>
-		wordsIn(clause).length > EASY_CLAUSE_WORDS
+		countWords(clause) > EASY_CLAUSE_WORDS
 			? clause.split(/\s(?=with |made (?:of|from|with|in) )|\sand (?=\w+s (?:in|for|up|on|to|a|an|the|your?)\b)/)
 			: clause,
 	);
@@ -101,7 +101,7 @@ function withoutRestating(clause: string, noun: string): string {
 }
 
 function isUsable(clause: string): boolean {
-	const isWordy = wordsIn(clause).length > MAX_CLAUSE_WORDS || /\S{24}|\d{6}/.test(clause);
+	const isWordy = countWords(clause) > MAX_CLAUSE_WORDS || /\S{24}|\d{6}/.test(clause);
 	return (isSayable(clause) || OFFER.test(clause)) && !isWordy && !FRAGMENT_EDGE.test(clause) && !FOREIGN.test(clause);
 }
 
@@ -140,19 +140,4 @@ export function readReference(reference: string, name: string, slots: Slots): Re
 		facts.splice(AUDIENCE_POSITION, 0, audienceLine(people, slots));
 	}
 	return { facts, offers: offerLines([...new Set(found.offers)].filter(isUsable), slots), audience: found.audience };
-}
-
-/** Who the pictures should show. Each trait is set only when the creator names one side of it. */
-export function castFor(name: string, audience: string): Pick<Buyer, 'gender' | 'age'> {
-	const text = `${name} ${audience}`;
-	const isWoman = /\b(?:wom[ae]n|ladies|m[ou]ms?|mothers?|brides?|for her)(?:'?s)?\b/i.test(text);
-	const isMan = /\b(?:men|guys|dads?|fathers?|for him)(?:'?s)?\b/i.test(text);
-	const isYoung = /\b(?:students?|teens?|teenagers|gen z|young|college|1[89]|twenties|20s)\b/i.test(audience);
-	const isOlder = /\b(?:seniors?|retire[de]e?s?|grand(?:parent|mother|father|ma|pa)s?|older|[5-8][05](?:s|\b))/i.test(
-		audience,
-	);
-	return {
-		gender: isWoman === isMan ? null : isWoman ? 'woman' : 'man',
-		age: isYoung === isOlder ? null : isYoung ? 'young' : 'older',
-	};
 }

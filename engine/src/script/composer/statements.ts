@@ -1,3 +1,4 @@
+import { countWords, wordsIn } from '../words';
 import type { Wording } from './library/types';
 import { capitalise, type Slots } from './wording';
 
@@ -21,10 +22,6 @@ const MATERIAL = /^(?:[a-z-]+ )?(?:cotton|linen|wool|silk|leather|suede|steel|gl
 const COUNTED = /^(?:\d|an? )/i;
 const NEEDS_ARTICLE =
 	/^(?!an? |the |no )(?:\d+-[a-z]+ .*[^s]|\D+ (?:gift|button|fit|finish|design|lid|handle|strap|base|case|pouch|wick|frame|blade|cover|lining))$/i;
-
-export function wordsIn(text: string): string[] {
-	return text.split(' ');
-}
 
 function itIs(slots: Slots): string {
 	return slots.s ? "it's" : "they're";
@@ -86,13 +83,13 @@ export function factLines(clauses: string[], slots: Slots): Wording[] {
 		const sentence = asSentence(clause, slots);
 		const isAdjective =
 			(ADJECTIVE.test(clause) || MATERIAL.test(clause)) &&
-			wordsIn(clause).length <= MAX_ADJECTIVE_WORDS &&
+			countWords(clause) <= MAX_ADJECTIVE_WORDS &&
 			!/^no /i.test(clause);
 		const frame = sentence ? '' : isAdjective ? `${itIs(slots)} ` : LIST_FRAME;
 		const item = sentence ?? withArticle(clause);
 		const list = lines.find(line => {
 			const together = [...line.items, item].join(' ');
-			return frame && line.frame === frame && wordsIn(together).length <= LIST_WORDS && !/, | and /.test(together);
+			return frame && line.frame === frame && countWords(together) <= LIST_WORDS && !/, | and /.test(together);
 		});
 		if (list) {
 			list.items.push(item);
@@ -102,7 +99,7 @@ export function factLines(clauses: string[], slots: Slots): Wording[] {
 	}
 	const qualities = lines.find(line => line.frame === `${itIs(slots)} `);
 	const things = lines.find(line => line.frame === LIST_FRAME);
-	if (qualities && things && wordsIn([...qualities.items, ...things.items].join(' ')).length <= LIST_WORDS) {
+	if (qualities && things && countWords([...qualities.items, ...things.items].join(' ')) <= LIST_WORDS) {
 		const items = [`${LIST.format(qualities.items)}, with ${LIST.format(things.items)}`];
 		const positions = [lines.indexOf(qualities), lines.indexOf(things)];
 		lines.splice(Math.max(...positions), 1);
@@ -127,7 +124,7 @@ export function asOneSentence(first: Wording, second: Wording): Wording | null {
 	}
 	const ending = isOrigin ? rest : `and ${second.replace(/^./, letter => letter.toLowerCase())}`;
 	const sentence = `${opening}, ${ending}`;
-	return wordsIn(sentence).length <= JOINED_WORDS ? sentence : null;
+	return countWords(sentence) <= JOINED_WORDS ? sentence : null;
 }
 
 function offerClause(offer: string, slots: Slots): string {

@@ -8,7 +8,7 @@ const WEAK_OPENING = /^(?:(?:an?|the|to|of|in|on|at|for|with|from|and|or|than|li
 /** The words that fill a wording's braces. A slot written with a capital, as `{This}`, is filled with one. */
 export type Slots = Record<string, string>;
 
-export interface Phrasing {
+interface Phrasing {
 	text: string;
 	shorter: string[];
 	headline: Headline | null;

@@ -2,7 +2,8 @@ import { locateInAdCopy } from '../compliance/adCopy';
 import { RULE_REASONS } from '../compliance/types';
 import { factsOf, type Subject } from '../subject';
 import type { Draft } from '../types';
-import { type Fault, wordingsOf } from './fault';
+import { wordingsOf } from '../words';
+import type { Fault } from './fault';
 import { groundingIn } from './grounding';
 
 export function complianceFaults(texts: readonly string[], subject: Subject): Fault[] {

@@ -4,19 +4,16 @@ import { MARKUP } from '../compliance/adCopy';
 import { estimateSeconds, planSchedule } from '../planning';
 import { RITUALS } from '../rituals';
 import type { Draft, DraftLine } from '../types';
-import { type Fault, wordingsOf, wordsOf } from './fault';
+import { bareWords, countWords, wordingsOf } from '../words';
+import type { Fault } from './fault';
 
 export const SCRIPT_WORDS = { fewest: 75, most: 135 };
 const WORDS_PER_SECOND = { slowest: 0.8, fastest: 5 };
 const MAX_PUNCH_WORDS = 3;
 const MAX_IDENTITY_CHARACTERS = 60;
 
-export function countWords(text: string): number {
-	return text.split(' ').length;
-}
-
 function textProblems(text: string): string[] {
-	if (wordsOf(text).length === 0) {
+	if (bareWords(text).length === 0) {
 		return ['A line has no words.'];
 	}
 	return [
@@ -39,7 +36,7 @@ function lineProblems(line: DraftLine): string[] {
 	});
 	if (line.headline) {
 		const { lead, punch } = line.headline;
-		const spaced = (text: string) => ` ${wordsOf(text).join(' ')} `;
+		const spaced = (text: string) => ` ${bareWords(text).join(' ')} `;
 		problems.push(...textProblems(`${lead} ${punch}`.trim()));
 		if (countWords(punch) > MAX_PUNCH_WORDS || !spaced(line.text).includes(spaced(punch))) {
 			problems.push(`The headline "${punch}" must be one to three words of "${line.text}".`);
@@ -57,7 +54,7 @@ export function formFaults({ buyer, lines }: Draft): Fault[] {
 	if (beats.join() !== BEAT_NAMES.join()) {
 		problems.push('Each of the seven beats needs a line, in order.');
 	}
-	const spoken = lines.map(line => wordsOf(line.text).join(' '));
+	const spoken = lines.map(line => bareWords(line.text).join(' '));
 	const repeat = lines.find((_, position) => spoken.indexOf(itemAt(spoken, position)) < position);
 	if (repeat) {
 		problems.push(`"${repeat.text}" is said twice. Make every line different.`);

@@ -2,7 +2,8 @@ import { beatRanges, type Funnel, type LineRole, MICRO_LOOP_SECONDS, TRIGGER_SEC
 import { itemAt } from '../../lists';
 import { oneOf, phrase } from '../compliance/patterns';
 import type { DraftLine } from '../types';
-import { type Fault, wordingsOf, wordsOf } from './fault';
+import { bareWords, wordingsOf } from '../words';
+import type { Fault } from './fault';
 
 /** Words too common to tie one line to another. */
 export const SMALL_WORDS = new Set(
@@ -39,7 +40,7 @@ const ROLE_TESTS: Partial<Record<LineRole, { holds: (text: string) => boolean; d
 
 /** The longer words of a line, and its pairs of words unless both are small. */
 function keyPhrases(text: string): string[] {
-	const words = wordsOf(text);
+	const words = bareWords(text);
 	const pairs = words.slice(1).map((word, position) => [itemAt(words, position), word]);
 	return [
 		...words.filter(word => word.length > 3 && !SMALL_WORDS.has(word)),

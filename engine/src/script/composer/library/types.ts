@@ -1,5 +1,5 @@
 import type { Ritual } from '../../rituals';
-import type { Buyer, ProductKind } from '../../types';
+import type { Buyer, ProductKind, ShelfName } from '../../types';
 
 /**
  * A line of the library. `*Stars*` mark the headline's punch, `[brackets]` the words that may go when time is short,
@@ -51,66 +51,6 @@ export interface Form {
 	words?: Record<string, Wording>;
 	pet?: Buyer['pet'];
 }
-
-export type ShelfName =
-	| 'alcohol'
-	| 'audio'
-	| 'baby'
-	| 'bags'
-	| 'bath'
-	| 'bodyCare'
-	| 'books'
-	| 'boxing'
-	| 'breakfast'
-	| 'camping'
-	| 'candles'
-	| 'car'
-	| 'chargers'
-	| 'cleaning'
-	| 'clothes'
-	| 'coldDrinks'
-	| 'cookware'
-	| 'cosyHome'
-	| 'decor'
-	| 'deskTech'
-	| 'dinners'
-	| 'dogWalks'
-	| 'drinkware'
-	| 'faceCare'
-	| 'fragrance'
-	| 'gaming'
-	| 'garden'
-	| 'general'
-	| 'hairCare'
-	| 'hairStyling'
-	| 'hiking'
-	| 'hotDrinks'
-	| 'jewellery'
-	| 'kitchenTools'
-	| 'laundry'
-	| 'lips'
-	| 'makeup'
-	| 'making'
-	| 'nails'
-	| 'petFood'
-	| 'pets'
-	| 'phoneCases'
-	| 'phoneMounts'
-	| 'planning'
-	| 'running'
-	| 'sauces'
-	| 'shoes'
-	| 'smartwatches'
-	| 'snacks'
-	| 'storage'
-	| 'sunCare'
-	| 'supplements'
-	| 'tools'
-	| 'toys'
-	| 'training'
-	| 'travel'
-	| 'wallets'
-	| 'yoga';
 
 /** Products that do the same job, and so share their stories. */
 export interface Shelf {

@@ -1,0 +1,12 @@
+import type { Funnel } from '@adstudio/contract';
+
+/** What the creator asked for. */
+export interface AdBrief {
+	productName: string;
+	referenceText: string | null;
+	funnel: Funnel;
+	/** Seeds that follow one another give ads of one product that share little. */
+	seed: number;
+	/** The cleaned photo, among the ad's assets. */
+	photo: string | null;
+}
