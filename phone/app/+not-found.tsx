@@ -1,1 +1,1 @@
-export { NotFoundScreen as default } from '../src/shell/deadEnds';
+export { NotFoundScreen as default } from '../src/ui/deadEnds';

@@ -1,2 +1,2 @@
 export { RootLayout as default } from '../src/shell/rootLayout';
-export { CrashScreen as ErrorBoundary } from '../src/shell/deadEnds';
+export { CrashScreen as ErrorBoundary } from '../src/ui/deadEnds';

@@ -1,8 +1,8 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { AxiosError } from 'axios';
 import { renderRouter } from 'expo-router/testing-library';
-import { endSession } from '../src/accounts/session';
-import { writeToken } from '../src/accounts/tokenStore';
+import { endSession } from '../src/api/session';
+import { writeToken } from '../src/api/tokenStore';
 import { http } from '../src/api/client';
 import { usePreferences } from '../src/preferences';
 

@@ -1,16 +1,16 @@
 import { mkdir } from 'node:fs/promises';
 import { join } from 'node:path';
 import type { Logger } from 'pino';
-import { createLocalGateway, type PaymentGateway } from './billing/gateway';
 import { type Database, openDatabase } from './db/database';
 import { createLog } from './log';
-import { createFileStore } from './media/fileStore';
-import { createS3Store } from './media/s3Store';
-import type { MediaStore } from './media/store';
-import { openQueue, type Queue } from './queue/queue';
+import { createLocalGateway, type PaymentGateway } from './paymentGateway';
+import { openQueue, type Queue } from './queue';
 import { createRateLimits, type RateLimits } from './rateLimits';
 import { loadSecrets, type Secrets } from './secrets';
 import type { Settings } from './settings';
+import { createFileStore } from './storage/fileStore';
+import { createS3Store } from './storage/s3Store';
+import type { MediaStore } from './storage/store';
 
 /** What a feature may reach. All state is behind these, so any process can take any request or job. */
 export interface Context {

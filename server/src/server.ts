@@ -1,10 +1,10 @@
 import type { Engine } from '@adstudio/engine';
+import { buildApi } from './api';
 import { type ContextParts, openContext } from './context';
 import { hasErrorCode, OperatorError } from './errors';
-import { buildApi } from './http/api';
-import { startWorker } from './queue/worker';
 import { sweepScratch } from './scratch';
 import type { Settings } from './settings';
+import { startWorker } from './worker';
 
 const SWEEP_INTERVAL_MS = 15_000;
 const REQUEST_GRACE_MS = 5000;

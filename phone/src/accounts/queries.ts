@@ -2,7 +2,7 @@ import { meSchema, serverConfigSchema, sessionSchema } from '@adstudio/contract'
 import { useQuery } from '@tanstack/react-query';
 import { ask, send } from '../api/client';
 import { queryClient, queryKeys } from '../api/queryClient';
-import { endSession, startSession } from './session';
+import { endSession, startSession } from '../api/session';
 
 export function useServerConfig() {
 	return useQuery({

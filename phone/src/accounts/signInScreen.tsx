@@ -4,6 +4,7 @@ import { useRef } from 'react';
 import type { TextInput } from 'react-native';
 import { retryOr } from '../api/problem';
 import { canChooseServer } from '../api/serverAddress';
+import { useSession } from '../api/session';
 import { Banner, ProblemBanner } from '../ui/banner';
 import { Button } from '../ui/button';
 import { Field } from '../ui/field';
@@ -13,7 +14,6 @@ import { AuthScreen, EmailField } from './authScreen';
 import { GoogleSignIn } from './googleSignIn';
 import { authenticate } from './queries';
 import { ServerChoice } from './serverChoice';
-import { useSession } from './session';
 
 export function SignInScreen() {
 	const ended = useSession(state => state.ended);

@@ -1,8 +1,8 @@
 import axios, { isAxiosError, type AxiosRequestConfig } from 'axios';
 import type { z } from 'zod';
-import { endSession, useSession } from '../accounts/session';
 import { Problem, toProblem } from './problem';
 import { serverAddress } from './serverAddress';
+import { endSession, useSession } from './session';
 
 const TIMEOUT_MS = 20_000;
 

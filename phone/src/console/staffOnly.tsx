@@ -1,7 +1,7 @@
 import type { Me } from '@adstudio/contract';
 import type { ReactNode } from 'react';
 import { useMe } from '../accounts/queries';
-import { NotFoundScreen } from '../shell/deadEnds';
+import { NotFoundScreen } from '../ui/deadEnds';
 import { Screen } from '../ui/screen';
 import { Unloaded } from '../ui/states';
 

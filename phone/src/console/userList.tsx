@@ -2,6 +2,7 @@ import { totalCredits, type ConsoleUser } from '@adstudio/contract';
 import { router } from 'expo-router';
 import { useEffect, useState } from 'react';
 import { StyleSheet } from 'react-native';
+import { ROLE_NAMES } from '../accounts/roles';
 import { planStanding } from '../billing/planWords';
 import { formatCredits } from '../format';
 import { cardSurface, space } from '../theme';
@@ -14,7 +15,6 @@ import { Placard } from '../ui/states';
 import { Touchable } from '../ui/touchable';
 import { Hint, Words } from '../ui/words';
 import { refreshConsole, useUsers } from './queries';
-import { ROLE_NAMES } from './roles';
 
 const TYPING_PAUSE_MS = 250;
 

@@ -2,6 +2,7 @@ import { totalCredits, type ConsoleUser, type Me } from '@adstudio/contract';
 import { useMutation } from '@tanstack/react-query';
 import { useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
+import { ROLE_NAMES } from '../accounts/roles';
 import { retryOr } from '../api/problem';
 import { BalanceCard } from '../billing/balanceCard';
 import { useIsOnline } from '../connection';
@@ -18,7 +19,6 @@ import { Hint, Words } from '../ui/words';
 import { AdjustForm } from './adjustForm';
 import { LedgerList } from './ledgerList';
 import { setRole, useUser, type Adjustment } from './queries';
-import { ROLE_NAMES } from './roles';
 import { StaffOnly } from './staffOnly';
 
 const ROLE_CHANGES = {

@@ -1,6 +1,6 @@
-import { useSession } from '../accounts/session';
 import { randomKey } from '../api/randomKey';
 import { createKeyedSender } from '../api/requestKeys';
+import { useSession } from '../api/session';
 import { BLANK_DRAFT, type AdDraft } from './adForm';
 
 /** The Create form outlives its screen, and so does the key of a request that got no answer. */

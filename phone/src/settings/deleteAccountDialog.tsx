@@ -1,6 +1,6 @@
 import { deleteAccountSchema } from '@adstudio/contract';
-import { endSession } from '../accounts/session';
 import { send } from '../api/client';
+import { endSession } from '../api/session';
 import { Dialog } from '../ui/dialog';
 import { Field, VERBATIM } from '../ui/field';
 import { useForm } from '../ui/useForm';

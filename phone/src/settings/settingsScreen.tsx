@@ -1,9 +1,9 @@
 import { useMutation } from '@tanstack/react-query';
 import { useState } from 'react';
 import { refreshMe, signOut, useMe } from '../accounts/queries';
+import { ROLE_NAMES } from '../accounts/roles';
 import { canChooseServer, serverAddress } from '../api/serverAddress';
 import { useIsOnline } from '../connection';
-import { ROLE_NAMES } from '../console/roles';
 import { Group, Section } from '../ui/layout';
 import { ActionRow, InfoRow } from '../ui/rows';
 import { ScrollScreen } from '../ui/screen';

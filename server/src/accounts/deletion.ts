@@ -5,8 +5,8 @@ import { endPlan } from '../billing/events';
 import type { Context } from '../context';
 import { idempotencyKeys, ledger, productCounts, users, voiceKeys } from '../db/schema';
 import { Refusal } from '../errors';
+import { revokeAccess } from '../sessions';
 import { removeWrittenMail } from './mail';
-import { revokeAccess } from './sessions';
 
 /** Leaves only ledger, payment and plan rows, under an id that names nobody. A worker then removes the media. */
 export async function deleteAccount(context: Context, userId: string): Promise<void> {

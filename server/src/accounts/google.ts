@@ -6,8 +6,8 @@ import type { Context } from '../context';
 import type { Transaction } from '../db/database';
 import { users } from '../db/schema';
 import { Refusal } from '../errors';
+import { revokeAccess, startSession } from '../sessions';
 import type { Settings } from '../settings';
-import { revokeAccess, startSession } from './sessions';
 import { createUser, findUser, living } from './users';
 
 const claimsSchema = z.object({

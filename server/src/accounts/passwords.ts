@@ -4,8 +4,8 @@ import type { Context } from '../context';
 import { passwordResets, users } from '../db/schema';
 import { Refusal } from '../errors';
 import { digest, newToken } from '../secrets';
+import { revokeAccess, type SignedInUser, startSession } from '../sessions';
 import { sendMail } from './mail';
-import { revokeAccess, type SignedInUser, startSession } from './sessions';
 import { createUser, findUser, living } from './users';
 
 const RESET_LIFETIME_MS = 60 * 60 * 1000;

@@ -14,10 +14,10 @@ import ipaddr from 'ipaddr.js';
 import type { Context } from '../context';
 import { type Api, PUBLIC, SIGNED_IN } from '../http/access';
 import { NO_CONTENT, sendNoContent } from '../http/noContent';
+import { endSession } from '../sessions';
 import { deleteAccount } from './deletion';
 import { googleKeys, signInWithGoogle } from './google';
 import { changePassword, confirmReset, logIn, requestReset, signUp } from './passwords';
-import { endSession } from './sessions';
 import { describeMe } from './users';
 
 export function accountRoutes(api: Api, context: Context): void {

@@ -4,8 +4,8 @@ import { readBillingState } from '../billing/renewals';
 import type { Context } from '../context';
 import { type Database, onlyRow, type Transaction } from '../db/database';
 import { balances, users, voiceKeys } from '../db/schema';
+import type { SignedInUser } from '../sessions';
 import { presentVoiceKey } from '../voiceKeys/voiceKeys';
-import type { SignedInUser } from './sessions';
 
 /** Narrows a condition to users who have not been deleted. */
 export function living(which?: SQL): SQL | undefined {

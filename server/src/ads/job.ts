@@ -6,7 +6,7 @@ import { withAccount } from '../billing/renewals';
 import type { Context } from '../context';
 import { type AdRow, ads } from '../db/schema';
 import { describeError } from '../log';
-import type { Payloads } from '../queue/queue';
+import type { Payloads } from '../queue';
 import { withScratchDir } from '../scratch';
 import { keyForSpeech, withoutKey } from '../voiceKeys/voiceKeys';
 import { creditsCharged, creditsReserved, refundCredits } from './charges';

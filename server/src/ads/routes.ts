@@ -9,10 +9,10 @@ import {
 	switchVoiceSchema,
 } from '@adstudio/contract';
 import { z } from 'zod';
+import { idempotencyHeaders as headers, onceOnAccount } from '../billing/idempotency';
 import { withAccount } from '../billing/renewals';
 import type { Context } from '../context';
 import { type Api, SIGNED_IN } from '../http/access';
-import { idempotencyHeaders as headers, onceOnAccount } from '../http/idempotency';
 import { NO_CONTENT, sendNoContent } from '../http/noContent';
 import { deleteAd } from './deletion';
 import { regenerateScene, retryAd, setSceneClip, switchVoice } from './orders';

@@ -5,7 +5,7 @@ import { lockBalance, type Wallet } from '../credits/wallet';
 import { onlyRow, type Transaction } from '../db/database';
 import { activePlanTotals, type SubscriptionRow, subscriptions, users } from '../db/schema';
 import { Refusal } from '../errors';
-import type { Charge } from './gateway';
+import type { Charge } from '../paymentGateway';
 
 /** A user's balance and plan inside one transaction. Whoever holds it is alone in changing them, or their ads. */
 export interface Account extends Wallet {

@@ -2,9 +2,9 @@ import { randomUUID } from 'node:crypto';
 import { type BillingState, type Plan, planCents } from '@adstudio/contract';
 import type { SubscriptionRow } from '../db/schema';
 import { Refusal } from '../errors';
+import type { Charge } from '../paymentGateway';
 import { type Account, billingStateOf, livePlan, requestPayment, updateSubscription } from './account';
 import { applyEvent, requirePlan } from './events';
-import type { Charge } from './gateway';
 import { priceList, upgradeCents } from './prices';
 import { renewalCents, settleIfDue } from './renewals';
 

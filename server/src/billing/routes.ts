@@ -10,7 +10,7 @@ import {
 import type { Context } from '../context';
 import { listLedger } from '../credits/history';
 import { type Api, SIGNED_IN } from '../http/access';
-import { idempotencyHeaders as headers, onceOnAccount } from '../http/idempotency';
+import { idempotencyHeaders as headers, onceOnAccount } from './idempotency';
 import { portalPath } from './portal/link';
 import { buyTopup, cancelPlan, choosePlan, resumePlan } from './purchases';
 import { readBillingState, withAccount } from './renewals';

@@ -1,6 +1,5 @@
 import { type ConsoleUser, totalCredits } from '@adstudio/contract';
 import { and, desc, eq, inArray, like, ne, type SQL, sql } from 'drizzle-orm';
-import type { SignedInUser } from '../accounts/sessions';
 import { living } from '../accounts/users';
 import { type Account, billingStateOf, noSuchUser } from '../billing/account';
 import { negated, postCredits, takeTopupFirst } from '../credits/wallet';
@@ -8,6 +7,7 @@ import type { Database } from '../db/database';
 import { olderThan, type PageQuery, toPage } from '../db/paging';
 import { balances, subscriptions, users } from '../db/schema';
 import { Refusal } from '../errors';
+import type { SignedInUser } from '../sessions';
 
 interface Adjustment {
 	amount: number;

@@ -12,11 +12,11 @@ import {
 	userSearchSchema,
 } from '@adstudio/contract';
 import { z } from 'zod';
+import { idempotencyHeaders as headers, onceOnAccount } from '../billing/idempotency';
 import { emitRenewal } from '../billing/purchases';
 import type { Context } from '../context';
 import { listLedger } from '../credits/history';
 import { ADMINS, type Api, OWNERS } from '../http/access';
-import { idempotencyHeaders as headers, onceOnAccount } from '../http/idempotency';
 import { readMetrics } from './metrics';
 import { describeUser, grantCredits, revokeCredits, searchUsers, setRole } from './people';
 

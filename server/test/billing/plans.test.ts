@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 import { beforeEach, describe, expect, onTestFinished, test } from 'vitest';
 import { periodHolding } from '../../src/billing/periods';
-import { doUpkeep } from '../../src/queue/worker';
+import { doUpkeep } from '../../src/worker';
 import { appForFile, startApp } from '../support/app';
 import { createStandInGateway } from '../support/standInGateway';
 

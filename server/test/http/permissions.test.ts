@@ -1,6 +1,6 @@
 import { subscribe, unsubscribe } from 'node:diagnostics_channel';
 import { expect, test } from 'vitest';
-import { buildApi } from '../../src/http/api';
+import { buildApi } from '../../src/api';
 import { appForFile, PASSWORD } from '../support/app';
 
 const app = await appForFile();

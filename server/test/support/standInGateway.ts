@@ -1,4 +1,4 @@
-import { createLocalGateway } from '../../src/billing/gateway';
+import { createLocalGateway } from '../../src/paymentGateway';
 
 /** The local gateway, except that it refuses the charges that `refuses` picks. */
 export function createStandInGateway(refuses = charge => charge.customer.email.includes('refused')) {

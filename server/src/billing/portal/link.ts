@@ -1,9 +1,9 @@
 import { eq } from 'drizzle-orm';
-import { findSession, type SignedInUser } from '../../accounts/sessions';
 import type { Context } from '../../context';
 import { sessions } from '../../db/schema';
 import { Refusal } from '../../errors';
 import { isSigned, sign } from '../../secrets';
+import { findSession, type SignedInUser } from '../../sessions';
 
 const LIFETIME_MS = 15 * 60 * 1000;
 

@@ -1,8 +1,8 @@
 import { router, type ErrorBoundaryProps } from 'expo-router';
 import { StyleSheet, View } from 'react-native';
 import { palette } from '../theme';
-import { Button } from '../ui/button';
-import { Placard } from '../ui/states';
+import { Button } from './button';
+import { Placard } from './states';
 
 export function NotFoundScreen() {
 	return (

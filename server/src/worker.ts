@@ -1,11 +1,11 @@
 import type { Engine } from '@adstudio/engine';
 import { lt } from 'drizzle-orm';
-import { mailResetLink } from '../accounts/passwords';
-import { tidyFiles } from '../ads/files';
-import { abandonJob, runJob } from '../ads/job';
-import { settleDuePlans } from '../billing/renewals';
-import type { Context } from '../context';
-import { idempotencyKeys, passwordResets, rateLimits, sessions } from '../db/schema';
+import { mailResetLink } from './accounts/passwords';
+import { tidyFiles } from './ads/files';
+import { abandonJob, runJob } from './ads/job';
+import { settleDuePlans } from './billing/renewals';
+import type { Context } from './context';
+import { idempotencyKeys, passwordResets, rateLimits, sessions } from './db/schema';
 
 export async function startWorker(context: Context, engine: Engine) {
 	const { queue, settings } = context;

@@ -1,6 +1,6 @@
 import { create } from 'zustand';
-import { clearCachedData, restoreOfflineCache } from '../api/offlineCache';
-import { queryClient } from '../api/queryClient';
+import { clearCachedData, restoreOfflineCache } from './offlineCache';
+import { queryClient } from './queryClient';
 import { readToken, writeToken } from './tokenStore';
 
 type SessionEnd = 'signedOut' | 'expired' | 'deleted';

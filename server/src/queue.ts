@@ -1,7 +1,7 @@
 import { sql } from 'drizzle-orm';
 import { fromDrizzle, type Job, type JobInsert, PgBoss } from 'pg-boss';
 import type { Logger } from 'pino';
-import type { Transaction } from '../db/database';
+import type { Transaction } from './db/database';
 
 /** Payloads hold ids and nothing else. */
 export interface Payloads {

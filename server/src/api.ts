@@ -4,18 +4,18 @@ import staticFiles from '@fastify/static';
 import swagger from '@fastify/swagger';
 import fastify, { type FastifyBaseLogger } from 'fastify';
 import { jsonSchemaTransform, serializerCompiler, validatorCompiler } from 'fastify-type-provider-zod';
-import { accountRoutes } from '../accounts/routes';
-import { adRoutes } from '../ads/routes';
-import { portalRoutes } from '../billing/portal/routes';
-import { billingRoutes } from '../billing/routes';
-import { consoleRoutes } from '../console/routes';
-import type { Context } from '../context';
-import { Refusal } from '../errors';
-import { mediaRoutes } from '../media/routes';
-import { voiceKeyRoutes } from '../voiceKeys/routes';
-import { type Api, guardRoutes } from './access';
-import { nothingHere, sendError } from './errorHandler';
+import { accountRoutes } from './accounts/routes';
+import { adRoutes } from './ads/routes';
+import { portalRoutes } from './billing/portal/routes';
+import { billingRoutes } from './billing/routes';
+import { consoleRoutes } from './console/routes';
+import type { Context } from './context';
+import { Refusal } from './errors';
+import { type Api, guardRoutes } from './http/access';
+import { nothingHere, sendError } from './http/errorHandler';
+import { mediaRoutes } from './media/routes';
 import { siteRoutes } from './site';
+import { voiceKeyRoutes } from './voiceKeys/routes';
 
 const FEATURES = [
 	siteRoutes,

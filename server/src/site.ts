@@ -3,12 +3,12 @@ import { join } from 'node:path';
 import { serverConfigSchema } from '@adstudio/contract';
 import { sql } from 'drizzle-orm';
 import { z } from 'zod';
-import { describeGoogle } from '../accounts/google';
-import { priceList } from '../billing/prices';
-import type { Context } from '../context';
-import { Refusal } from '../errors';
-import { type Api, PUBLIC } from './access';
-import { nothingHere } from './errorHandler';
+import { describeGoogle } from './accounts/google';
+import { priceList } from './billing/prices';
+import type { Context } from './context';
+import { Refusal } from './errors';
+import { type Api, PUBLIC } from './http/access';
+import { nothingHere } from './http/errorHandler';
 
 /** The routes that belong to no feature: health, configuration, the API's description and the web app. */
 export function siteRoutes(api: Api, { settings, db }: Context): void {

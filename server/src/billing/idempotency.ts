@@ -3,13 +3,13 @@ import { and, eq } from 'drizzle-orm';
 import type { FastifyRequest } from 'fastify';
 import { DateTime } from 'luxon';
 import { z } from 'zod';
-import type { Account } from '../billing/account';
-import { openAccount, withAccount } from '../billing/renewals';
 import type { Context } from '../context';
 import { onlyRow } from '../db/database';
 import { idempotencyKeys } from '../db/schema';
 import { Refusal } from '../errors';
 import { digest } from '../secrets';
+import type { Account } from './account';
+import { openAccount, withAccount } from './renewals';
 
 // An answer about an ad is large, and there are many. A purchase's key is never forgotten.
 const AD_KEY_DAYS = 30;

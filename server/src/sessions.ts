@@ -1,9 +1,9 @@
 import type { Role } from '@adstudio/contract';
 import { and, eq, gt, isNull, ne, type SQL } from 'drizzle-orm';
-import type { Context } from '../context';
-import type { Transaction } from '../db/database';
-import { passwordResets, sessions, users } from '../db/schema';
-import { digest, newToken } from '../secrets';
+import type { Context } from './context';
+import type { Transaction } from './db/database';
+import { passwordResets, sessions, users } from './db/schema';
+import { digest, newToken } from './secrets';
 
 const DAY_MS = 24 * 60 * 60 * 1000;
 const IDLE_LIFETIME_MS = 90 * DAY_MS;
