@@ -31,6 +31,13 @@ export const switchVoiceSchema = retryAdSchema.extend({ enabled: z.boolean(), vo
 export const adStatusSchema = z.enum(['queued', 'scripting', 'scenes', 'voicing', 'rendering', 'ready', 'failed']);
 export type AdStatus = z.infer<typeof adStatusSchema>;
 
+export const STATUS_OF_STAGE: Record<Stage, AdStatus> = {
+	script: 'scripting',
+	scenes: 'scenes',
+	voice: 'voicing',
+	render: 'rendering',
+};
+
 export const adErrorCodeSchema = z.enum(['script', 'compliance', 'scenes', 'voice', 'voice_key', 'render']);
 export type AdErrorCode = z.infer<typeof adErrorCodeSchema>;
 

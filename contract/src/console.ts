@@ -4,7 +4,7 @@ import { billingStateSchema, ledgerEntrySchema } from './billing';
 import { pageQuerySchema, timestampSchema } from './common';
 import { requiredText, typedText } from './text';
 
-export const MAX_ADJUSTMENT_CREDITS = 100_000;
+const MAX_ADJUSTMENT_CREDITS = 100_000;
 
 export const metricsSchema = z.object({
 	currency: z.string(),

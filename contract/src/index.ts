@@ -3,6 +3,7 @@ export * from './ads';
 export * from './billing';
 export * from './common';
 export * from './console';
+export * from './plans';
 export * from './prices';
 export * from './text';
 export * from './timing';

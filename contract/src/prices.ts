@@ -20,6 +20,10 @@ export function adPrice(voiceEnabled: boolean): number {
 	return STAGE_CREDITS.script + STAGE_CREDITS.scenes + (voiceEnabled ? STAGE_CREDITS.voice : 0);
 }
 
+export function voicedAdsFor(credits: number): number {
+	return Math.floor(credits / adPrice(true));
+}
+
 export function totalCredits(balance: Balance): number {
 	return balance.planCredits + balance.topupCredits;
 }

@@ -3,6 +3,8 @@ import { z } from 'zod';
 
 // One character can hold any number of combining marks, so code units are capped too.
 const MAX_UNITS_PER_CHARACTER = 16;
+// At four bytes each, many more could pass the 255 bytes that a file's name may have.
+const MAX_STEM_CHARACTERS = 50;
 
 /** Counts as people do: an emoji, or a letter with its accents, is one. */
 export function countCharacters(text: string): number {
@@ -30,4 +32,10 @@ export function typedText(label: string, max: number) {
 
 export function requiredText(label: string, max: number) {
 	return typedText(label, max).min(1, `Enter the ${label}.`);
+}
+
+/** A product's name as part of a file's name: letters and digits of any script, which every file system takes. */
+export function fileStem(productName: string): string {
+	const words = productName.match(/[\p{L}\p{N}][\p{L}\p{M}\p{N}]*/gu) ?? ['ad'];
+	return [...words.join('-')].slice(0, MAX_STEM_CHARACTERS).join('').replace(/-$/, '');
 }

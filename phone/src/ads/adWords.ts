@@ -1,5 +1,5 @@
 import type { Ad, AdChange, AdStatus, AdSummary, Beat, Funnel, Line, Stage } from '@adstudio/contract';
-import { STAGE_OF_ERROR, STAGES, TRIGGER_SECONDS } from '@adstudio/contract';
+import { STAGE_OF_ERROR, STAGES, STATUS_OF_STAGE, TRIGGER_SECONDS } from '@adstudio/contract';
 import type { Tone } from '../theme';
 
 export const FUNNELS: Record<Funnel, { name: string; purpose: string }> = {
@@ -36,17 +36,10 @@ export function describeChange({ kind, sceneIndex }: AdChange): string {
 
 export type StepState = 'waiting' | 'running' | 'done' | 'failed' | 'skipped';
 
-const RUNNING_STAGE: Partial<Record<AdStatus, Stage>> = {
-	scripting: 'script',
-	scenes: 'scenes',
-	voicing: 'voice',
-	rendering: 'render',
-};
-
 export function stepsOf(ad: Pick<Ad, 'status' | 'errorCode' | 'voiceEnabled'>): { stage: Stage; state: StepState }[] {
 	const hasFailed = ad.status === 'failed';
-	const current = hasFailed ? STAGE_OF_ERROR[ad.errorCode ?? 'script'] : RUNNING_STAGE[ad.status];
-	const reached = ad.status === 'ready' ? STAGES.length : STAGES.findIndex(stage => stage === current);
+	const status = hasFailed ? STATUS_OF_STAGE[STAGE_OF_ERROR[ad.errorCode ?? 'script']] : ad.status;
+	const reached = ad.status === 'ready' ? STAGES.length : STAGES.findIndex(stage => STATUS_OF_STAGE[stage] === status);
 	function stateOf(stage: Stage, position: number): StepState {
 		if (position === reached) {
 			return hasFailed ? 'failed' : 'running';

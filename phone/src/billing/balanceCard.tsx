@@ -1,14 +1,14 @@
-import type { BillingState } from '@adstudio/contract';
+import { type BillingState, livePlan } from '@adstudio/contract';
 import type { ReactNode } from 'react';
 import { formatDay, formatNumber } from '../format';
 import { Badge } from '../ui/badge';
 import { Figure } from '../ui/figure';
 import { Card, Column, Divider, Pair, Row } from '../ui/layout';
 import { Hint, Words } from '../ui/words';
-import { heldPlan, planStanding } from './planWords';
+import { planStanding } from './planWords';
 
 function planCreditsNote({ plan }: BillingState): string {
-	const held = heldPlan(plan);
+	const held = livePlan(plan);
 	if (held === null) {
 		return 'Monthly, with a plan';
 	}

@@ -14,6 +14,12 @@ test.each([
 	['a higher plan', pro, 'starter', ['Switch to Starter', 0]],
 	['a pending downgrade', { ...pro, pendingPlan: 'starter' }, 'starter', null],
 	['a pending cancellation', { ...pro, cancelAt: periodEnd }, 'pro', ['Keep Pro', 0]],
+	[
+		'a cancelled downgrade',
+		{ ...pro, cancelAt: periodEnd, pendingPlan: 'starter' },
+		'starter',
+		['Switch to Starter', 0],
+	],
 	['an unpaid plan', { ...starter, status: 'past_due' }, 'starter', ['Pay for Starter', 2900]],
 	['an unpaid lower plan', { ...starter, status: 'past_due' }, 'pro', null],
 	['an unpaid higher plan', { ...pro, status: 'past_due' }, 'starter', ['Pay for Starter', 2900]],

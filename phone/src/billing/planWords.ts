@@ -4,6 +4,7 @@ import {
 	PLAN_CREDITS,
 	PLAN_NAMES,
 	planCents,
+	planMove,
 	type PriceList,
 	splitCharge,
 	type Subscription,
@@ -11,11 +12,6 @@ import {
 } from '@adstudio/contract';
 import { formatDate, formatMoney, formatNumber } from '../format';
 import type { Tone } from '../theme';
-
-/** The subscription, unless it has ended or never began. */
-export function heldPlan(subscription: Subscription | null): Subscription | null {
-	return subscription?.status === 'active' || subscription?.status === 'past_due' ? subscription : null;
-}
 
 interface PlanStanding {
 	name: string;
@@ -62,43 +58,47 @@ export interface PlanOffer {
 
 /** What choosing `plan` would do now, or null when it would do nothing. */
 export function planOffer(subscription: Subscription | null, plan: Plan, prices: PriceList): PlanOffer | null {
-	const held = heldPlan(subscription);
+	const { kind, dueCents, credits } = planMove(subscription, plan, prices);
 	const name = PLAN_NAMES[plan];
-	const credits = PLAN_CREDITS[plan];
-	const cents = planCents(plan, prices);
-	if (held === null) {
-		const terms = `You get ${credits} plan credits now. They reset to ${credits} each month, and you can cancel at any time.`;
-		return { verb: 'Get', action: `Get ${name}`, dueCents: cents, terms, done: `${name} is active` };
-	}
-	const isUpgrade = credits > PLAN_CREDITS[held.plan];
-	if (held.status === 'past_due') {
-		const terms = `This pays the renewal that was refused, and resets your plan credits to ${credits}.`;
-		return isUpgrade
-			? null
-			: { verb: 'Pay', action: `Pay for ${name}`, dueCents: cents, terms, done: `${name} is active` };
-	}
-	const renewal = formatDate(held.periodEnd);
-	if (held.plan === plan) {
-		const terms = `${name} carries on, and renews on ${renewal} for ${formatMoney(cents, prices.currency)}.`;
-		const isLeaving = held.cancelAt !== null || held.pendingPlan !== null;
-		return isLeaving
-			? { verb: 'Keep', action: `Keep ${name}`, dueCents: 0, terms, done: `You’re staying on ${name}` }
-			: null;
-	}
-	if (isUpgrade) {
-		const terms = `You get ${credits - PLAN_CREDITS[held.plan]} more plan credits now, then ${credits} each month from ${renewal}.`;
-		return {
+	const allowance = PLAN_CREDITS[plan];
+	const price = formatMoney(planCents(plan, prices), prices.currency);
+	const renewal = subscription && formatDate(subscription.periodEnd);
+	const done = `${name} is active`;
+	const words = {
+		start: {
+			verb: 'Get',
+			action: `Get ${name}`,
+			terms: `You get ${credits} plan credits now. They reset to ${allowance} each month, and you can cancel at any time.`,
+			done,
+		},
+		pay: {
+			verb: 'Pay',
+			action: `Pay for ${name}`,
+			terms: `This pays the renewal that was refused, and resets your plan credits to ${credits}.`,
+			done,
+		},
+		upgrade: {
 			verb: 'Upgrade',
 			action: `Upgrade to ${name}`,
-			dueCents: Math.max(0, cents - planCents(held.plan, prices)),
-			terms,
-			done: `${name} is active`,
-		};
-	}
-	const terms = `You keep ${PLAN_NAMES[held.plan]} and its credits until ${renewal}. From then you get ${credits} a month.`;
-	return held.pendingPlan === plan
-		? null
-		: { verb: 'Switch', action: `Switch to ${name}`, dueCents: 0, terms, done: `${name} starts ${renewal}` };
+			terms: `You get ${credits} more plan credits now, then ${allowance} each month from ${renewal}.`,
+			done,
+		},
+		downgrade: {
+			verb: 'Switch',
+			action: `Switch to ${name}`,
+			terms: `You keep your plan and its credits until ${renewal}. From then you get ${allowance} a month.`,
+			done: `${name} starts ${renewal}`,
+		},
+		keep: {
+			verb: 'Keep',
+			action: `Keep ${name}`,
+			terms: `${name} carries on, and renews on ${renewal} for ${price}.`,
+			done: `You’re staying on ${name}`,
+		},
+		blocked: null,
+		none: null,
+	}[kind];
+	return words && { ...words, dueCents };
 }
 
 /** Which buckets will pay, or how far the balance falls short. */

@@ -1,5 +1,5 @@
 import {
-	adPrice,
+	livePlan,
 	type Plan,
 	PLAN_CREDITS,
 	PLAN_NAMES,
@@ -7,6 +7,7 @@ import {
 	planSchema,
 	type PriceList,
 	type Subscription,
+	voicedAdsFor,
 } from '@adstudio/contract';
 import { useState } from 'react';
 import { retryOr } from '../api/problem';
@@ -20,7 +21,7 @@ import { Fact, InfoRow } from '../ui/rows';
 import { Sheet, useCloseSheet } from '../ui/sheet';
 import { showToast } from '../ui/toast';
 import { Hint, Words } from '../ui/words';
-import { heldPlan, planOffer, type PlanOffer } from './planWords';
+import { planOffer, type PlanOffer } from './planWords';
 import { useChoosePlan } from './queries';
 import { NO_MONEY_NOTE } from './topup';
 
@@ -33,7 +34,7 @@ export function Plans({ subscription, prices }: { subscription: Subscription | n
 	const isOnline = useIsOnline();
 	const [pick, setPick] = useState<PlanPick | null>(null);
 	const [isOrdered, setOrdered] = useState(false);
-	const held = heldPlan(subscription);
+	const held = livePlan(subscription);
 	function leave() {
 		if (!isOrdered) {
 			showToast('No purchase was made', 'muted');
@@ -51,7 +52,7 @@ export function Plans({ subscription, prices }: { subscription: Subscription | n
 						<InfoRow
 							key={plan}
 							title={`${PLAN_NAMES[plan]} · ${formatMoney(planCents(plan, prices), prices.currency)} a month`}
-							detail={`${credits} credits, or ${Math.floor(credits / adPrice(true))} ads with voiceover`}
+							detail={`${credits} credits, or ${voicedAdsFor(credits)} ads with voiceover`}
 						>
 							{offer && (
 								<Button

@@ -1,4 +1,4 @@
-import { adPrice, MAX_TOPUP_PACKS, TOPUP_CREDITS, totalCredits } from '@adstudio/contract';
+import { MAX_TOPUP_PACKS, TOPUP_CREDITS, totalCredits, voicedAdsFor } from '@adstudio/contract';
 import { useIsMutating } from '@tanstack/react-query';
 import { useState } from 'react';
 import { useMe } from '../accounts/queries';
@@ -67,7 +67,7 @@ export function TopupForm({ onDone }: { onDone: () => void }) {
 					<Words kind="figure" centered>
 						{formatCredits(credits)}
 					</Words>
-					<Hint centered>{Math.floor(credits / adPrice(true))} ads with voiceover</Hint>
+					<Hint centered>{voicedAdsFor(credits)} ads with voiceover</Hint>
 				</Column>
 				<IconButton
 					icon="add"

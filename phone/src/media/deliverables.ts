@@ -1,4 +1,4 @@
-import type { Ad } from '@adstudio/contract';
+import { type Ad, fileStem } from '@adstudio/contract';
 
 export interface Deliverable {
 	path: string;
@@ -12,14 +12,11 @@ const KINDS = {
 } as const;
 export type DeliverableKind = keyof typeof KINDS;
 
-const MAX_STEM_CHARACTERS = 40;
-
 /** Named after the product, the version and the ad, so that saving one file never replaces another ad's. */
 export function deliverableOf(ad: Ad, kind: DeliverableKind): Deliverable | null {
 	const { field, extension, mimeType } = KINDS[kind];
 	const path = ad[field];
-	const words = ad.productName.toLowerCase().match(/[\p{L}\p{M}\p{N}]+/gu) ?? ['ad'];
-	const stem = [...words.join('-')].slice(0, MAX_STEM_CHARACTERS).join('');
+	const stem = fileStem(ad.productName.toLowerCase());
 	const version = ad.voiceEnabled ? 'voiced' : 'silent';
 	return path === null ? null : { path, mimeType, fileName: `${stem}-${version}-${ad.id.slice(-6)}.${extension}` };
 }

@@ -1,6 +1,7 @@
+import { livePlan } from '@adstudio/contract';
 import { and, eq, isNotNull } from 'drizzle-orm';
 import { deleteAds } from '../ads/deletion';
-import { livePlan, lockAccount, updateSubscription } from '../billing/account';
+import { lockAccount, updateSubscription } from '../billing/account';
 import { endPlan } from '../billing/events';
 import type { Context } from '../context';
 import { idempotencyKeys, ledger, productCounts, users, voiceKeys } from '../db/schema';
@@ -26,7 +27,7 @@ export async function deleteAccount(context: Context, userId: string): Promise<v
 		}
 		// Not `openAccount`: a plan that is due must end, and not renew.
 		const account = await lockAccount(context, tx, userId);
-		if (livePlan(account)) {
+		if (livePlan(account.subscription)) {
 			await endPlan(account, account.now);
 		}
 		if (account.subscription) {

@@ -1,5 +1,5 @@
-import { splitCharge, totalCredits } from '@adstudio/contract';
-import { type Account, livePlan } from '../billing/account';
+import { livePlan, splitCharge, totalCredits } from '@adstudio/contract';
+import type { Account } from '../billing/account';
 import { negated, postCredits, takeTopupFirst } from '../credits/wallet';
 import type { AdRow } from '../db/schema';
 import { Refusal } from '../errors';
@@ -48,7 +48,7 @@ export async function refundCredits(
 	await postCredits(account, { planCredits, topupCredits }, { reason: 'refund', note, adId: ad.id });
 
 	// Otherwise queueing ads and deleting them later would carry plan credits past their cycle.
-	const plan = livePlan(account);
+	const plan = livePlan(account.subscription);
 	if (!plan || (isDeletion && plan.cycle !== ad.reservation?.cycle)) {
 		await postCredits(
 			account,

@@ -1,4 +1,4 @@
-import type { AdErrorCode } from '@adstudio/contract';
+import { type AdErrorCode, STATUS_OF_STAGE } from '@adstudio/contract';
 import { type Engine, StageError } from '@adstudio/engine';
 import { and, eq, isNull, lt, or, type SQL } from 'drizzle-orm';
 import type { Account } from '../billing/account';
@@ -14,7 +14,7 @@ import { assetStore, tidyFiles, tidyLater } from './files';
 import { nameChange } from './orders';
 import { showing } from './present';
 import { updateAd } from './queries';
-import { creditsKeptAfterFailure, firstUnfinishedStage, STATUS_OF_STAGE } from './stages';
+import { creditsKeptAfterFailure, firstUnfinishedStage } from './stages';
 
 type AdValues = Partial<typeof ads.$inferInsert>;
 

@@ -1,12 +1,13 @@
-import { type AdErrorCode, type AdStatus, type Stage, STAGE_CREDITS, STAGE_OF_ERROR, STAGES } from '@adstudio/contract';
+import {
+	type AdErrorCode,
+	type AdStatus,
+	type Stage,
+	STAGE_CREDITS,
+	STAGE_OF_ERROR,
+	STAGES,
+	STATUS_OF_STAGE,
+} from '@adstudio/contract';
 import type { AdWork } from '@adstudio/engine';
-
-export const STATUS_OF_STAGE: Record<Stage, AdStatus> = {
-	script: 'scripting',
-	scenes: 'scenes',
-	voice: 'voicing',
-	render: 'rendering',
-};
 
 /** Where a run picks up. */
 export function firstUnfinishedStage(work: AdWork, voiceEnabled: boolean): Stage {

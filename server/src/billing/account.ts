@@ -35,11 +35,6 @@ export async function lockAccount(context: Context, tx: Transaction, userId: str
 	return { context, tx, now: context.now(), balance, ...user };
 }
 
-/** The plan, unless there is none or it has ended. */
-export function livePlan({ subscription }: Pick<Account, 'subscription'>): SubscriptionRow | null {
-	return subscription?.status === 'canceled' ? null : subscription;
-}
-
 export async function startSubscription(account: Account, values: SubscriptionValues): Promise<void> {
 	const rows = await account.tx
 		.insert(subscriptions)

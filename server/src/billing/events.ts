@@ -1,10 +1,10 @@
-import { type Plan, PLAN_CREDITS, PLAN_NAMES, TOPUP_CREDITS } from '@adstudio/contract';
+import { livePlan, type Plan, PLAN_CREDITS, PLAN_NAMES, TOPUP_CREDITS } from '@adstudio/contract';
 import { sql } from 'drizzle-orm';
 import type { Context } from '../context';
 import { postCredits } from '../credits/wallet';
 import { billingEvents, payments, type SubscriptionRow, topupTotals } from '../db/schema';
 import { Refusal } from '../errors';
-import { type Account, livePlan, lockAccount, startSubscription, updateSubscription } from './account';
+import { type Account, lockAccount, startSubscription, updateSubscription } from './account';
 import { periodHolding } from './periods';
 
 interface Paid {
@@ -50,7 +50,7 @@ export async function applyEvent(account: Account, event: BillingEvent): Promise
 }
 
 export function requirePlan(account: Account): SubscriptionRow {
-	const subscription = livePlan(account);
+	const subscription = livePlan(account.subscription);
 	if (!subscription) {
 		throw new Refusal('conflict', 'This account has no plan. Choose one first.');
 	}

@@ -9,7 +9,3 @@ export function priceList(settings: Settings): PriceList {
 		topupCents: settings.TOPUP_PRICE_CENTS,
 	};
 }
-
-export function upgradeCents(settings: Settings): number {
-	return settings.PRO_PRICE_CENTS - settings.STARTER_PRICE_CENTS;
-}

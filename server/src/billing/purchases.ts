@@ -1,11 +1,10 @@
 import { randomUUID } from 'node:crypto';
-import { type BillingState, type Plan, planCents } from '@adstudio/contract';
-import type { SubscriptionRow } from '../db/schema';
+import { type BillingState, type Plan, planMove } from '@adstudio/contract';
 import { Refusal } from '../errors';
 import type { Charge } from '../paymentGateway';
-import { type Account, billingStateOf, livePlan, requestPayment, updateSubscription } from './account';
+import { type Account, billingStateOf, requestPayment, updateSubscription } from './account';
 import { applyEvent, requirePlan } from './events';
-import { priceList, upgradeCents } from './prices';
+import { priceList } from './prices';
 import { renewalCents, settleIfDue } from './renewals';
 
 export async function buyTopup(account: Account, packs: number): Promise<BillingState> {
@@ -16,27 +15,22 @@ export async function buyTopup(account: Account, packs: number): Promise<Billing
 
 /** Starts, upgrades, downgrades or pays for a plan. Any choice also undoes a pending cancellation or downgrade. */
 export async function choosePlan(account: Account, plan: Plan): Promise<BillingState> {
-	const { settings } = account.context;
-	const current = livePlan(account);
 	requireBilling(account);
-	if (!current) {
-		await applyEvent(account, {
-			...(await pay(account, 'plan', planCents(plan, priceList(settings)))),
-			kind: 'subscribed',
-			plan,
-		});
-	} else if (isUpgrade(current, plan)) {
-		if (current.status === 'past_due') {
-			throw new Refusal('past_due', 'Your last renewal is unpaid. Pay for your current plan first, then upgrade.');
-		}
-		await applyEvent(account, { ...(await pay(account, 'upgrade', upgradeCents(settings))), kind: 'upgraded' });
+	const { kind, dueCents } = planMove(account.subscription, plan, priceList(account.context.settings));
+	if (kind === 'blocked') {
+		throw new Refusal('past_due', 'Your last renewal is unpaid. Pay for your current plan first, then upgrade.');
+	}
+	if (kind === 'start') {
+		await applyEvent(account, { ...(await pay(account, 'plan', dueCents)), kind: 'subscribed', plan });
+	} else if (kind === 'upgrade') {
+		await applyEvent(account, { ...(await pay(account, 'upgrade', dueCents)), kind: 'upgraded' });
 	} else {
-		await updateSubscription(account, { cancelAt: null, pendingPlan: plan === current.plan ? null : plan });
-		if (current.status === 'past_due') {
-			await applyEvent(account, {
-				...(await pay(account, 'renewal', planCents(plan, priceList(settings)))),
-				kind: 'renewed',
-			});
+		await updateSubscription(account, {
+			cancelAt: null,
+			pendingPlan: plan === requirePlan(account).plan ? null : plan,
+		});
+		if (kind === 'pay') {
+			await applyEvent(account, { ...(await pay(account, 'renewal', dueCents)), kind: 'renewed' });
 		}
 	}
 	return billingStateOf(account);
@@ -61,15 +55,11 @@ export async function emitRenewal(account: Account, paid: boolean): Promise<Bill
 	requireBilling(account);
 	const subscription = requirePlan(account);
 	if (subscription.cancelAt) {
-		throw new Refusal('conflict', 'This plan has been cancelled, so it does not renew.');
+		throw new Refusal('conflict', 'This plan has been canceled, so it does not renew.');
 	}
 	const payment = { externalId: `manual-${randomUUID()}`, amountCents: renewalCents(account, subscription) };
 	await applyEvent(account, { ...payment, kind: paid ? 'renewed' : 'renewal_refused' });
 	return billingStateOf(account);
-}
-
-export function isUpgrade(current: Pick<SubscriptionRow, 'plan'>, plan: Plan): boolean {
-	return current.plan === 'starter' && plan === 'pro';
 }
 
 async function pay(account: Account, purpose: Charge['purpose'], amountCents: number) {

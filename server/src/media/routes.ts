@@ -1,5 +1,5 @@
 import { basename, dirname, extname } from 'node:path';
-import { voiceIdSchema } from '@adstudio/contract';
+import { fileStem, voiceIdSchema } from '@adstudio/contract';
 import { voiceSamplePath } from '@adstudio/engine';
 import { create as attachmentHeader } from 'content-disposition';
 import { eq } from 'drizzle-orm';
@@ -53,7 +53,7 @@ export function mediaRoutes(api: Api, context: Context): void {
 			if (request.query.download) {
 				reply.header(
 					'content-disposition',
-					attachmentHeader(`${fileNameOf(ad.productName)}-${ad.funnel}${extname(name)}`),
+					attachmentHeader(`${fileStem(ad.productName)}-${ad.funnel}${extname(name)}`),
 				);
 			}
 			return reply
@@ -76,11 +76,4 @@ export function mediaRoutes(api: Api, context: Context): void {
 			return reply.sendFile(basename(path), dirname(path), { maxAge: '1d' });
 		},
 	);
-}
-
-/** Letters and digits of any script, which every file system takes. */
-function fileNameOf(productName: string): string {
-	const words = productName.match(/[\p{L}\p{N}][\p{L}\p{M}\p{N}]*/gu) ?? ['ad'];
-	// At four bytes each, more could pass the 255 bytes that a file's name may have.
-	return [...words.join('-')].slice(0, 50).join('').replace(/-$/, '');
 }

@@ -35,6 +35,13 @@ test('the portal switches plan, cancels, resumes, tops up, and shows dates and p
 	]);
 });
 
+test('a cancelled plan offers both plans, whatever was pending', async () => {
+	const { press } = await openPortal(await app.signUp());
+	await press({ action: 'pro' });
+	expect(await press({ action: 'starter' })).not.toContain('Switch to Starter');
+	expect(await press({ action: 'cancel' })).toMatch(/Switch to Starter.*Keep Pro/s);
+});
+
 test('a form sent twice buys once', async () => {
 	const user = await app.signUp();
 	const { freshKey, press } = await openPortal(user);

@@ -1,15 +1,17 @@
 import { randomUUID } from 'node:crypto';
 import { readFileSync } from 'node:fs';
 import {
-	adPrice,
+	livePlan,
 	MAX_TOPUP_PACKS,
 	type Plan,
 	PLAN_CREDITS,
 	PLAN_NAMES,
 	planCents,
+	planMove,
 	planSchema,
 	type Subscription,
 	TOPUP_CREDITS,
+	voicedAdsFor,
 } from '@adstudio/contract';
 import { desc, eq } from 'drizzle-orm';
 import { DateTime } from 'luxon';
@@ -19,8 +21,7 @@ import type { Context } from '../../context';
 import { payments } from '../../db/schema';
 import type { SignedInUser } from '../../sessions';
 import type { Settings } from '../../settings';
-import { priceList, upgradeCents } from '../prices';
-import { isUpgrade } from '../purchases';
+import { priceList } from '../prices';
 import { readBillingState } from '../renewals';
 
 const TEMPLATE = readFileSync(new URL('page.mustache', import.meta.url), 'utf8');
@@ -30,7 +31,7 @@ const PAYMENTS_SHOWN = 50;
 const NOTICES = {
 	plan: { tone: 'good', text: 'Your plan is updated.' },
 	topup: { tone: 'good', text: 'Your top-up credits are ready to use.' },
-	cancel: { tone: 'good', text: 'Your plan is cancelled. You will not be charged for it again.' },
+	cancel: { tone: 'good', text: 'Your plan is canceled. You will not be charged for it again.' },
 	resume: { tone: 'good', text: 'Your plan will renew as before.' },
 	purchase_refused: {
 		tone: 'bad',
@@ -53,7 +54,7 @@ export async function renderPortal(
 ): Promise<string> {
 	const { settings } = context;
 	const { balance, plan } = await readBillingState(context, user.id);
-	const live = plan?.status === 'canceled' ? null : plan;
+	const live = livePlan(plan);
 	const paid = await context.db
 		.select()
 		.from(payments)
@@ -77,8 +78,8 @@ export async function renderPortal(
 		plans: planSchema.options.map(option => ({
 			id: option,
 			name: PLAN_NAMES[option],
-			detail: `${PLAN_CREDITS[option]} credits a month, about ${PLAN_CREDITS[option] / adPrice(true)} ads`,
-			price: money(planCents(option, priceList(settings)), settings.CURRENCY),
+			detail: `${PLAN_CREDITS[option]} credits a month, or ${voicedAdsFor(PLAN_CREDITS[option])} ads with voiceover`,
+			price: monthlyPrice(settings, option),
 			isCurrent: live?.plan === option,
 			offer: describeOffer(settings, live, option),
 		})),
@@ -103,7 +104,7 @@ function describeStanding(settings: Settings, subscription: Subscription | null)
 	if (cancelAt) {
 		return status === 'canceled'
 			? { title, badge: 'Ended', tone: 'idle', detail: `Ended on ${day(cancelAt)}.` }
-			: { title, badge: 'Cancelled', tone: 'warning', detail: `Ends on ${day(cancelAt)}. Top-up credits stay.` };
+			: { title, badge: 'Canceling', tone: 'warning', detail: `Ends on ${day(cancelAt)}. Top-up credits stay.` };
 	}
 	if (status === 'past_due') {
 		return {
@@ -113,35 +114,30 @@ function describeStanding(settings: Settings, subscription: Subscription | null)
 			detail: 'The renewal was refused. Pay it to get new plan credits.',
 		};
 	}
-	const price = money(planCents(pendingPlan ?? plan, priceList(settings)), settings.CURRENCY);
+	const price = monthlyPrice(settings, pendingPlan ?? plan);
 	const renews = pendingPlan ? `Changes to ${PLAN_NAMES[pendingPlan]}` : 'Renews';
 	return { title, badge: 'Active', tone: 'good', detail: `${renews} on ${day(periodEnd)} for ${price}.` };
 }
 
 /** The button for choosing `plan`, and what it will do; null when it would do nothing. */
 function describeOffer(settings: Settings, live: Subscription | null, plan: Plan) {
+	const { kind, dueCents, credits } = planMove(live, plan, priceList(settings));
 	const name = PLAN_NAMES[plan];
-	const price = money(planCents(plan, priceList(settings)), settings.CURRENCY);
-	if (!live) {
-		return { label: `Get ${name} for ${price}`, effect: `Adds ${PLAN_CREDITS[plan]} plan credits now.` };
-	}
-	if (live.status === 'past_due') {
-		return isUpgrade(live, plan)
-			? null
-			: { label: `Pay ${price} for ${name}`, effect: `Sets your plan credits to ${PLAN_CREDITS[plan]}.` };
-	}
-	const renewal = `Renews on ${day(live.periodEnd)} for ${price}.`;
-	if (isUpgrade(live, plan)) {
-		const label = `Upgrade for ${money(upgradeCents(settings), settings.CURRENCY)}`;
-		return { label, effect: `Adds ${PLAN_CREDITS.pro - PLAN_CREDITS.starter} plan credits now. ${renewal}` };
-	}
-	if (plan === (live.pendingPlan ?? live.plan)) {
-		return null;
-	}
+	const due = money(dueCents, settings.CURRENCY);
+	const renewal = live && `Renews on ${day(live.periodEnd)} for ${monthlyPrice(settings, plan)}.`;
 	return {
-		label: plan === live.plan ? `Stay on ${name}` : `Switch to ${name}`,
-		effect: `Nothing to pay now. ${renewal}`,
-	};
+		start: { label: `Get ${name} for ${due}`, effect: `Adds ${credits} plan credits now.` },
+		pay: { label: `Pay ${due} for ${name}`, effect: `Sets your plan credits to ${credits}.` },
+		upgrade: { label: `Upgrade for ${due}`, effect: `Adds ${credits} plan credits now. ${renewal}` },
+		downgrade: { label: `Switch to ${name}`, effect: `Nothing to pay now. ${renewal}` },
+		keep: { label: `Keep ${name}`, effect: `Nothing to pay now. ${renewal}` },
+		blocked: null,
+		none: null,
+	}[kind];
+}
+
+function monthlyPrice(settings: Settings, plan: Plan): string {
+	return money(planCents(plan, priceList(settings)), settings.CURRENCY);
 }
 
 function money(cents: number, currency: string): string {
