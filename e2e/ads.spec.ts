@@ -35,6 +35,27 @@ test('bad input gets its error beside the field, and nothing is lost or charged'
 	expect(await user.balance()).toEqual({ planCredits: 100, topupCredits: 0 });
 });
 
+test('what was typed outlives a closed app, and not its ad or its session', async ({ page, user }) => {
+	await user.open(page, '/create');
+	await describeProduct(page, 'Carrot juice', 'For early runners');
+	await control(page, 'radio', /Warm MOF/).click();
+	await page.reload();
+	await expect(field(page, 'Product name')).toHaveValue('Carrot juice');
+	await expect(field(page, 'Reference')).toHaveValue('For early runners');
+	await expect(control(page, 'radio', /Warm MOF/)).toBeChecked();
+
+	await button(page, 'Create ad').click();
+	await expect(button(page, 'Play the ad')).toBeVisible();
+	await user.open(page, '/create');
+	await expect(field(page, 'Product name')).toHaveValue('');
+
+	await describeProduct(page, 'Secret launch');
+	await user.open(page, '/settings');
+	await button(page, 'Sign out').click();
+	await expect(button(page, 'Sign in')).toBeVisible();
+	expect(await page.evaluate(() => JSON.stringify(localStorage))).not.toContain('Secret launch');
+});
+
 test('a photo over 10 MB is made small enough in the app', async ({ page, user }) => {
 	const noise = sharp(randomBytes(3000 * 2400 * 3), { raw: { width: 3000, height: 2400, channels: 3 } });
 	const buffer = await noise.jpeg({ quality: 100, chromaSubsampling: '4:4:4' }).toBuffer();

@@ -1,7 +1,5 @@
 import { DEFAULT_VOICE, type VoiceId } from '@adstudio/contract';
-import AsyncStorage from '@react-native-async-storage/async-storage';
-import { create } from 'zustand';
-import { createJSONStorage, persist } from 'zustand/middleware';
+import { createSavedStore } from './savedStore';
 
 interface Preferences {
 	voiceEnabled: boolean;
@@ -11,10 +9,8 @@ interface Preferences {
 }
 
 /** Choices that belong to this device, and outlive a session. */
-export const usePreferences = create<Preferences>()(
-	persist((): Preferences => ({ voiceEnabled: true, voiceId: DEFAULT_VOICE, serverAddress: null }), {
-		name: 'preferences',
-		storage: createJSONStorage(() => AsyncStorage),
-		skipHydration: true,
-	}),
-);
+export const usePreferences = createSavedStore<Preferences>('preferences', {
+	voiceEnabled: true,
+	voiceId: DEFAULT_VOICE,
+	serverAddress: null,
+});

@@ -1,6 +1,4 @@
-import AsyncStorage from '@react-native-async-storage/async-storage';
-import { create } from 'zustand';
-import { createJSONStorage, persist } from 'zustand/middleware';
+import { createSavedStore } from '../savedStore';
 
 export interface OpenTopup {
 	key: string;
@@ -9,13 +7,7 @@ export interface OpenTopup {
 type ByUser = Record<string, OpenTopup | undefined>;
 
 /** Top-ups that were sent and never answered, by user id. They outlive a closed app and an ended session. */
-export const useOpenTopups = create<ByUser>()(
-	persist((): ByUser => ({}), {
-		name: 'openTopups',
-		storage: createJSONStorage(() => AsyncStorage),
-		skipHydration: true,
-	}),
-);
+export const useOpenTopups = createSavedStore<ByUser>('openTopups', {});
 
 /** Resolves once the change is on disk. */
 export async function setOpenTopup(userId: string, topup: OpenTopup | undefined): Promise<void> {

@@ -29,7 +29,7 @@ import { VoicePicker } from '../voice/voicePicker';
 import { SILENT_NOTE } from '../voice/voiceWords';
 import { adFormSchema, BLANK_DRAFT, isBlank, type AdFormValues } from './adForm';
 import { Checkout } from './checkout';
-import { keepDraft, readDraft, sendDraft } from './draft';
+import { keepDraft, sendDraft, useDraft } from './draft';
 import { PhotoField } from './photoField';
 
 const FUNNEL_OPTIONS = funnelSchema.options.map(funnel => ({
@@ -40,7 +40,7 @@ const FUNNEL_OPTIONS = funnelSchema.options.map(funnel => ({
 
 function savedValues(): AdFormValues {
 	const { voiceEnabled, voiceId } = usePreferences.getState();
-	return { ...readDraft(), voiceEnabled, voiceId };
+	return { ...useDraft.getState(), voiceEnabled, voiceId };
 }
 
 export function CreateScreen() {

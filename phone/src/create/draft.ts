@@ -1,18 +1,23 @@
 import { randomKey } from '../api/randomKey';
 import { createKeyedSender } from '../api/requestKeys';
 import { useSession } from '../api/session';
-import { BLANK_DRAFT, type AdDraft } from './adForm';
+import { createSavedStore } from '../savedStore';
+import { type AdDraft, BLANK_DRAFT } from './adForm';
 
-/** The Create form outlives its screen, and so does the key of a request that got no answer. */
-let draft = BLANK_DRAFT;
+/** The Create form outlives its screen. All but the photo, a temporary file, outlives the app too. */
+export const useDraft = createSavedStore<AdDraft>('draft', BLANK_DRAFT, draft => ({ ...draft, image: null }));
+
+/** The key of a request that got no answer outlives the screen as well. */
 export const sendDraft = createKeyedSender(randomKey);
 
-export function readDraft(): AdDraft {
-	return draft;
+export function keepDraft({ image, productName, referenceText, funnel }: AdDraft): void {
+	// A full disk costs only the saved copy.
+	Promise.resolve(useDraft.setState({ image, productName, referenceText, funnel })).catch(() => undefined);
 }
 
-export function keepDraft(next: AdDraft): void {
-	draft = next;
-}
-
-useSession.subscribe(() => keepDraft(BLANK_DRAFT));
+// A draft belongs to one session. It is read back after the session is, so a restored session keeps it.
+useSession.subscribe(() => {
+	if (useDraft.persist.hasHydrated()) {
+		keepDraft(BLANK_DRAFT);
+	}
+});

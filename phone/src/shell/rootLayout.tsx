@@ -15,6 +15,7 @@ import { queryClient } from '../api/queryClient';
 import { restoreSession, useSession } from '../api/session';
 import { useOpenTopups } from '../billing/openTopups';
 import { watchConnection } from '../connection';
+import { useDraft } from '../create/draft';
 import { usePreferences } from '../preferences';
 import { fonts, MAX_PAGE_WIDTH, palette, tones } from '../theme';
 import { ToastHost } from '../ui/toast';
@@ -46,7 +47,7 @@ function loadSavedState(): Promise<unknown> {
 		}),
 		usePreferences.persist.rehydrate(),
 		useOpenTopups.persist.rehydrate(),
-		restoreSession(),
+		restoreSession().finally(useDraft.persist.rehydrate),
 	]);
 }
 
