@@ -82,6 +82,16 @@ test('deleting the account needs the word DELETE', async ({ page, user }) => {
 	expect((await user.request('GET /me')).status).toBe(401);
 });
 
+test('the ledger keeps a deleted account’s grant, without its name or reason', async ({ page, user, owner }) => {
+	await owner.grant(user, 777);
+	await user.call('DELETE /me', { confirmation: 'DELETE' });
+	await owner.open(page, '/console');
+	await openTab(page, 'Ledger');
+	await expect(page.getByRole('listitem').filter({ hasText: '+777' })).toContainText(
+		'Granted by an adminFor a deleted account',
+	);
+});
+
 test('an owner sees the metrics, grants credits and promotes an admin', async ({ page, user, owner }) => {
 	await user.call('POST /billing/plan', { plan: 'pro' });
 	await user.call('POST /billing/topup');

@@ -4,6 +4,7 @@ import { toProblem } from './problem';
 export const queryKeys = {
 	config: ['config'],
 	me: ['me'],
+	credits: ['credits'],
 	billing: ['credits', 'billing'],
 	history: ['credits', 'history'],
 	purchase: ['purchase'],
@@ -25,7 +26,7 @@ export const queryClient = new QueryClient({
 });
 
 export function refreshCredits(): Promise<void> {
-	return queryClient.invalidateQueries({ queryKey: ['credits'] });
+	return queryClient.invalidateQueries({ queryKey: queryKeys.credits });
 }
 
 export interface Page<Item> {

@@ -12,10 +12,10 @@ import { Screen } from '../ui/screen';
 import { Unloaded } from '../ui/states';
 import { Hint } from '../ui/words';
 import { BalanceCard } from './balanceCard';
+import { ASK_AN_ADMIN } from './cost';
 import { LedgerRow } from './ledgerRow';
 import { Plans } from './plans';
 import { useBilling, useCreditHistory, useFreshCredits, useOpenPortal } from './queries';
-import { ASK_AN_ADMIN } from './spendSheet';
 import { NO_MONEY_NOTE, OpenTopupBanner, TopupSheet } from './topup';
 
 export function BillingScreen({ pushed = false }: { pushed?: boolean }) {

@@ -17,7 +17,9 @@ const BUCKETS: Record<LedgerEntry['bucket'], string> = { plan: 'Plan', topup: 'T
 export function LedgerRow({ entry, people = [] }: { entry: LedgerEntry; people?: string[] }) {
 	const isByAdmin = entry.reason === 'admin_grant' || entry.reason === 'admin_revoke';
 	const title = isByAdmin || entry.note === '' ? REASONS[entry.reason] : entry.note;
-	const subject = isByAdmin ? `“${entry.note}”` : entry.adId && (entry.adName ?? 'A deleted ad');
+	// An admin's reason is erased with the account.
+	const reason = entry.note === '' ? null : `“${entry.note}”`;
+	const subject = isByAdmin ? reason : entry.adId && (entry.adName ?? 'A deleted ad');
 	return (
 		<Card accessible role="listitem">
 			<Row gap="md">

@@ -19,7 +19,10 @@ export function useBilling() {
 /** For screens that show a balance, which the portal, a renewal or an admin may have changed meanwhile. */
 export function useFreshCredits(): void {
 	useFocusEffect(
-		useCallback(() => void queryClient.invalidateQueries({ queryKey: ['credits'] }, { cancelRefetch: false }), []),
+		useCallback(
+			() => void queryClient.invalidateQueries({ queryKey: queryKeys.credits }, { cancelRefetch: false }),
+			[],
+		),
 	);
 }
 

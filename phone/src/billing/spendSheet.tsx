@@ -1,42 +1,16 @@
-import { totalCredits } from '@adstudio/contract';
 import { useMutation } from '@tanstack/react-query';
 import { useState, type ReactNode } from 'react';
 import { retryOr } from '../api/problem';
 import { refreshCredits } from '../api/queryClient';
 import { useKeyedSender } from '../api/useKeyedSender';
 import { useIsOnline } from '../connection';
-import { formatCredits } from '../format';
 import { ProblemBanner } from '../ui/banner';
 import { Button } from '../ui/button';
-import { Column } from '../ui/layout';
 import { Sheet, useCloseSheet } from '../ui/sheet';
 import { Hint, Words } from '../ui/words';
-import { describeCharge } from './planWords';
-import { useBilling, usePrices } from './queries';
+import { ASK_AN_ADMIN, CostLine, useIsShort } from './cost';
+import { usePrices } from './queries';
 import { TopupForm } from './topup';
-
-export const ASK_AN_ADMIN = 'Credits aren’t sold on this server. Ask an admin for more.';
-
-/** Whether the balance is known to fall short of `credits`. The server has the last word. */
-export function useIsShort(credits: number): boolean {
-	const balance = useBilling().data?.balance;
-	return balance !== undefined && totalCredits(balance) < credits;
-}
-
-export function CostLine({ credits }: { credits: number }) {
-	const balance = useBilling().data?.balance;
-	const isShort = useIsShort(credits);
-	return (
-		<Column gap="none" aria-live="polite">
-			<Words kind="strong">{credits === 0 ? 'Free' : `Cost: ${formatCredits(credits)}`}</Words>
-			{balance && credits > 0 && (
-				<Words kind="detail" tone={isShort ? 'waiting' : 'muted'}>
-					{describeCharge(balance, credits)}
-				</Words>
-			)}
-		</Column>
-	);
-}
 
 interface Spend {
 	message: string;

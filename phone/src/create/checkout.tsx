@@ -1,8 +1,8 @@
 import { router } from 'expo-router';
 import { useState } from 'react';
 import { retryOr, type Problem } from '../api/problem';
+import { ASK_AN_ADMIN, CostLine, useIsShort } from '../billing/cost';
 import { usePrices } from '../billing/queries';
-import { ASK_AN_ADMIN, CostLine, useIsShort } from '../billing/spendSheet';
 import { TopupSheet } from '../billing/topup';
 import { useIsOnline } from '../connection';
 import { ProblemBanner } from '../ui/banner';

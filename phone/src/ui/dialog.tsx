@@ -16,7 +16,6 @@ export function Dialog({
 	onClose,
 	busy,
 	error,
-	disabled,
 	children,
 }: {
 	title: string;
@@ -26,7 +25,6 @@ export function Dialog({
 	onClose: () => void;
 	busy: boolean;
 	error: unknown;
-	disabled?: boolean;
 	children?: ReactNode;
 }) {
 	return (
@@ -49,13 +47,7 @@ export function Dialog({
 						<ProblemBanner error={error} />
 						<Pair>
 							<Button look="secondary" label="Cancel" onPress={onClose} />
-							<Button
-								look="danger"
-								label={retryOr(action, error)}
-								onPress={onConfirm}
-								busy={busy}
-								disabled={disabled}
-							/>
+							<Button look="danger" label={retryOr(action, error)} onPress={onConfirm} busy={busy} />
 						</Pair>
 					</Column>
 				</ScrollView>

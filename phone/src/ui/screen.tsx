@@ -4,9 +4,9 @@ import { KeyboardAvoidingView, Platform, RefreshControl, ScrollView, StyleSheet,
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useIsOnline } from '../connection';
 import { palette, space, tones } from '../theme';
+import { Banner } from './banner';
 import { IconButton } from './button';
 import { Column, Row } from './layout';
-import { OfflineBanner } from './states';
 import { Hint, Words } from './words';
 
 /** Only on iOS does the tab bar float over the content. */
@@ -53,7 +53,10 @@ export function Screen({ title, subtitle, pushed = false, accessory, footer, chi
 			)}
 			{!isOnline && (
 				<View style={styles.offline}>
-					<OfflineBanner />
+					<Banner
+						icon="cloud-offline-outline"
+						message="You’re offline. You can read what’s here, but changes need a connection."
+					/>
 				</View>
 			)}
 			{children}

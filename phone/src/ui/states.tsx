@@ -83,15 +83,6 @@ export function StaleBanner({ query }: { query: QueryState & { data: unknown } }
 	);
 }
 
-export function OfflineBanner() {
-	return useIsOnline() ? null : (
-		<Banner
-			icon="cloud-offline-outline"
-			message="You’re offline. You can read what’s here, but changes need a connection."
-		/>
-	);
-}
-
 const styles = StyleSheet.create({
 	centered: {
 		flexGrow: 1,

@@ -1,18 +1,11 @@
-import { type ConsoleUser, totalCredits } from '@adstudio/contract';
+import type { ConsoleUser } from '@adstudio/contract';
 import { and, desc, eq, inArray, like, ne, type SQL, sql } from 'drizzle-orm';
 import { living } from '../accounts/users';
-import { type Account, billingStateOf, noSuchUser } from '../billing/account';
-import { negated, postCredits, takeTopupFirst } from '../credits/wallet';
+import { billingStateOf, noSuchUser } from '../billing/account';
 import type { Database } from '../db/database';
 import { olderThan, type PageQuery, toPage } from '../db/paging';
 import { balances, subscriptions, users } from '../db/schema';
 import { Refusal } from '../errors';
-import type { SignedInUser } from '../sessions';
-
-interface Adjustment {
-	amount: number;
-	reason: string;
-}
 
 /** Newest first, by any part of the email. */
 export async function searchUsers(db: Database, query: PageQuery & { search?: string }) {
@@ -57,26 +50,6 @@ export async function setRole(db: Database, userId: string, role: 'creator' | 'a
 		throw new Refusal('forbidden', 'An owner cannot be demoted.');
 	}
 	return user;
-}
-
-export async function grantCredits(account: Account, actor: SignedInUser, { amount, reason }: Adjustment) {
-	forbidSelfService(account, actor);
-	await postCredits(account, { topupCredits: amount }, { reason: 'admin_grant', note: reason, actorId: actor.id });
-	return { amount };
-}
-
-/** Takes top-up credits first, so that it undoes a grant, and never more than there is. */
-export async function revokeCredits(account: Account, actor: SignedInUser, { amount, reason }: Adjustment) {
-	forbidSelfService(account, actor);
-	const taken = takeTopupFirst(account.balance, amount);
-	await postCredits(account, negated(taken), { reason: 'admin_revoke', note: reason, actorId: actor.id });
-	return { amount: totalCredits(taken) };
-}
-
-function forbidSelfService(account: Account, actor: SignedInUser): void {
-	if (account.userId === actor.id && actor.role !== 'owner') {
-		throw new Refusal('forbidden', 'Admins cannot change their own balance. Ask an owner.');
-	}
 }
 
 function selectUsers(db: Database) {

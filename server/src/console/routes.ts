@@ -17,8 +17,9 @@ import { emitRenewal } from '../billing/purchases';
 import type { Context } from '../context';
 import { listLedger } from '../credits/history';
 import { ADMINS, type Api, OWNERS } from '../http/access';
+import { grantCredits, revokeCredits } from './adjustments';
 import { readMetrics } from './metrics';
-import { describeUser, grantCredits, revokeCredits, searchUsers, setRole } from './people';
+import { describeUser, searchUsers, setRole } from './people';
 
 export function consoleRoutes(api: Api, context: Context): void {
 	const { db } = context;
