@@ -12,6 +12,11 @@ export function isOnPath(...commands: string[]): boolean {
 	return commands.every(command => which.sync(command, { nothrow: true }));
 }
 
+export function findChromium(): string | undefined {
+	const names = ['chromium', 'chromium-browser', 'google-chrome'];
+	return process.env.CHROMIUM_PATH || names.flatMap(name => which.sync(name, { nothrow: true }) ?? []).at(0);
+}
+
 async function mayUseSudo(): Promise<boolean> {
 	return !(await execa('sudo', ['-n', 'true'], { reject: false })).failed;
 }

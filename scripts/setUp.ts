@@ -2,7 +2,7 @@
 import { fetchModels } from '../engine/src';
 import { findPostgres } from '../server/src/db/postgresInstall';
 import { readSettings } from '../server/src/settings';
-import { installPrograms, isOnPath } from './programs';
+import { findChromium, installPrograms, isOnPath } from './programs';
 import { buildWebApp } from './steps.js';
 
 const forTests = process.argv.includes('--tests');
@@ -20,7 +20,7 @@ try {
 		},
 		{
 			name: 'Chromium',
-			isNeeded: forTests && !process.env.CHROMIUM_PATH && !isOnPath('chromium'),
+			isNeeded: forTests && !findChromium(),
 			apt: 'chromium',
 			brew: '--cask chromium',
 		},

@@ -1,17 +1,12 @@
-import which from 'which';
+import { findChromium } from '../../scripts/programs';
 
-const NAMES = ['chromium', 'chromium-browser', 'google-chrome'];
-
-function findChromium(): string {
-	const found = process.env.CHROMIUM_PATH || NAMES.map(name => which.sync(name, { nothrow: true })).find(Boolean);
-	if (!found) {
-		throw new Error('Chromium was not found. Put it on PATH, or set CHROMIUM_PATH.');
-	}
-	return found;
+const executablePath = findChromium();
+if (!executablePath) {
+	throw new Error('Chromium was not found. Put it on PATH, or set CHROMIUM_PATH.');
 }
 
 export const launchOptions = {
-	executablePath: findChromium(),
+	executablePath,
 	args: [
 		'--disable-background-networking',
 		'--disable-component-update',

@@ -4,6 +4,7 @@ import { z } from 'zod';
 import { OperatorError } from '../errors';
 import { describeError } from '../log';
 import { readVariables } from '../settings';
+import { requireFfmpeg } from './ffmpeg';
 import type { AdOrder } from './makeAd';
 
 const orderSchema = adFieldsSchema.extend({
@@ -36,6 +37,7 @@ export function explain(error: unknown): string {
 
 /** Runs an engine for the length of a command. Ctrl-C stops it, and leaves no process or temporary file. */
 export async function withEngine(use: (engine: LocalEngine, signal: AbortSignal) => Promise<void>): Promise<void> {
+	await requireFfmpeg();
 	const engine = createEngine(readVariables(engineSettingsSchema));
 	const stopper = new AbortController();
 	for (const name of ['SIGINT', 'SIGTERM']) {
