@@ -19,6 +19,7 @@ if (process.argv[2] === 'phones') {
 } else {
 	expoExport('--platform', 'web', '--output-dir', 'dist');
 	copyFileSync(resolve('canvaskit-wasm/bin/full/canvaskit.wasm'), 'dist/canvaskit.wasm');
+	copyFileSync(resolve('@expo-google-fonts/inter/LICENSE_FONT'), 'dist/inter.licence.txt');
 	// The server sends these to a browser that accepts them: a quarter of the bytes before the first screen.
 	for (const file of readdirSync('dist', { recursive: true }).filter(name => /\.(js|wasm|ttf)$/.test(name))) {
 		writeFileSync(`dist/${file}.gz`, gzipSync(readFileSync(`dist/${file}`)));
