@@ -1,21 +1,27 @@
 import { describe, expect, it } from 'vitest';
 import { itemAt } from '../../src/lists';
+import { seededRandom } from '../../src/random';
 import { FRAMES_PER_SECOND } from '../../src/render/frame';
 import { ACTION_NAMES, actionLayout, describeAction } from '../../src/scenes/figure';
 import { ACTIONS } from '../../src/scenes/figure/actions';
 import { proportionsOf, SHOES } from '../../src/scenes/figure/body/anatomy';
 import { shoeSolid } from '../../src/scenes/figure/body/flesh';
 import { handFrame, poseSkeleton } from '../../src/scenes/figure/body/skeleton';
+import { drawnHeight } from '../../src/scenes/figure/shapes';
 import { add, at, type Vec } from '../../src/scenes/figure/space';
+import { inStance } from '../../src/scenes/figure/stances';
+import type { Gender } from '../../src/scenes/figure/types';
 import { somebody } from './people';
 
+const GENDERS: Gender[] = ['woman', 'man'];
 const person = somebody(1);
 const size = proportionsOf(person);
 const distance = (a: Vec, b: Vec) => Math.hypot(...add(a, b, -1));
 
 /** Every frame of a loop and the first two of the next, so that the join is judged like any other moment. */
-function skeletons(name: (typeof ACTION_NAMES)[number], perFrame = 1) {
-	const { seconds, motion } = ACTIONS[name];
+function skeletons(name: (typeof ACTION_NAMES)[number], perFrame = 1, gender: Gender = 'woman') {
+	const { seconds } = ACTIONS[name];
+	const motion = inStance(ACTIONS[name], { ...person, gender }, seededRandom(name));
 	const count = Math.round(seconds * FRAMES_PER_SECOND) * perFrame;
 	return Array.from({ length: count + 2 }, (_, i) => poseSkeleton(motion((i % count) / count), size));
 }
@@ -26,8 +32,8 @@ describe.each(ACTION_NAMES)('%s', name => {
 		expect(frames).toBeCloseTo(Math.round(frames));
 	});
 
-	it('moves, and no joint jumps, even where the loop joins', () => {
-		const joints = skeletons(name, 8).map(({ head, arms, legs }) => [
+	it.each(GENDERS)('moves a %s, and no joint jumps, even where the loop joins', gender => {
+		const joints = skeletons(name, 8, gender).map(({ head, arms, legs }) => [
 			head.origin,
 			...[...arms, ...legs].flatMap(limb => [limb.frameAt(1).origin, limb.end]),
 			...arms.map(arm => at(handFrame(arm), 0, -12, 5)),
@@ -40,8 +46,8 @@ describe.each(ACTION_NAMES)('%s', name => {
 		expect(Math.max(...moves)).toBeGreaterThan(0.01);
 	});
 
-	it('keeps its shoes out of the floor', () => {
-		const soles = skeletons(name).flatMap(({ legs }) =>
+	it.each(GENDERS)('keeps the shoes of a %s out of the floor', gender => {
+		const soles = skeletons(name, 1, gender).flatMap(({ legs }) =>
 			legs.flatMap(leg => shoeSolid(leg, SHOES.trainer, size.foot).rings.flat()),
 		);
 		expect(Math.min(...soles.map(point => point[1]))).toBeGreaterThan(-2);
@@ -50,7 +56,7 @@ describe.each(ACTION_NAMES)('%s', name => {
 
 describe.each(ACTION_NAMES.filter(name => describeAction(name).travels))('%s over the ground', name => {
 	it('does not slide its feet at the speed that the layout gives', () => {
-		const { groundSpeed } = actionLayout(person, name, { height: 175, facing: 'right' });
+		const { groundSpeed } = actionLayout(person, name, { height: drawnHeight(175), facing: 'right' });
 		const soles = skeletons(name).map(({ legs }, frame) =>
 			legs
 				.flatMap(leg => shoeSolid(leg, SHOES.trainer, size.foot).rings.flat())

@@ -1,7 +1,8 @@
 import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
 import type { Draw } from '../../src/render/frame';
-import { ACTION_NAMES, actionLayout, figureDraw, type FigureLook } from '../../src/scenes/figure';
+import { seededRandom } from '../../src/random';
+import { ACTION_NAMES, actionLayout, castFor, figureDraw, type FigureLook } from '../../src/scenes/figure';
 import { beads, polygon, type Shape } from '../../src/scenes/figure/shapes';
 import { Stencil } from '../../src/scenes/figure/stencil';
 import { somebody } from './people';
@@ -41,7 +42,9 @@ describe.each(ACTION_NAMES)('the picture of %s', name => {
 					((ANCHOR.x + head.x - draw.x) * width) / draw.width,
 					((ANCHOR.y + head.y - draw.y) * height) / draw.height,
 				];
-				expect(Math.max(...along(40, i => alpha(headX - 20 + i, headY + 6)))).toBe(255);
+				// The layout gives the middle of the head's path, which a leap rises above and lands below.
+				const below = name === 'jump' ? 30 : 6;
+				expect(Math.max(...along(40, i => alpha(headX - 20 + i, headY + below)))).toBe(255);
 			}),
 			{ seed: name.length, numRuns: 5 },
 		);
@@ -88,6 +91,33 @@ describe('a figure', () => {
 		const amber = along(pixels.length / 4, i => i * 4).filter(i => pixels[i] > 240 && pixels[i + 3] > 200);
 		expect(amber.length).toBeGreaterThan(5);
 	});
+
+	it('is lit on the face by a candle, and stays dark behind', async () => {
+		const look = { ...LOOK, height: 1400, crop: 'waistUp' } as const;
+		const draw = figureDraw(person, 'candleGlow', 0, look, ANCHOR);
+		const { head } = actionLayout(person, 'candleGlow', look);
+		const { width, height } = draw.picture;
+		const pixels = await draw.picture.paint();
+		const row = Math.round(((ANCHOR.y + head.y + 30 - draw.y) * height) / draw.height) * width;
+		const solid = along(width, x => (row + x) * 4).filter(i => pixels[i + 3] === 255);
+		const face = solid.find((i, n) => solid[n + 1] !== i + 4 && n > 10);
+		expect(pixels[solid[0]]).toBe(0x20);
+		expect(pixels[face]).toBeGreaterThan(0x60);
+	});
+
+	it.each(['dogWalk', 'petHug', 'petPlay', 'petTreat', 'greetPet', 'petBowl'] as const)(
+		'has a collar in the product’s colour in %s, only if the product gives light',
+		async action => {
+			async function greenPixels(glow?: string) {
+				const buyer = { ritual: 'dogWalker', gender: null, age: null, pet: 'dog' } as const;
+				const walker = castFor({ kind: 'pets', shelf: 'dogWalks', buyer }, 'Collar', seededRandom(1), glow);
+				const pixels = await figureDraw(walker, action, 0, LOOK, ANCHOR).picture.paint();
+				return along(pixels.length / 4, i => i * 4).filter(i => pixels[i + 1] > pixels[i + 2] + 60).length;
+			}
+			expect(await greenPixels('#20ff40')).toBeGreaterThan(100);
+			expect(await greenPixels()).toBe(0);
+		},
+	);
 
 	it('is lit only on the side that the rim light comes from', async () => {
 		const { picture } = figureDraw(person, 'walk', 0, { ...LOOK, rim: { color: '#ff4060', from: 'left' } }, ANCHOR);

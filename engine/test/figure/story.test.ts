@@ -47,16 +47,29 @@ function forEveryAd(shelves, check, notices = []) {
 
 describe('the actions of an ad', () => {
 	it.each([
-		['coldDrinks', 'Carrot juice', 'drink'],
-		['coldDrinks', 'Cherry Cola', 'sipCan'],
-		['hotDrinks', 'Earl Grey', 'sipMug'],
-		['breakfast', 'Oat yogurt', 'breakfast'],
-		['candles', 'Fig', 'lightCandle'],
-		['clothes', 'Grey Hoodie', 'inHoodie'],
-		['shoes', 'Penny loafers', 'shoeOnStool'],
-		['bodyCare', 'Shea lotion', 'robeAtBasin'],
-	])('lead with the use of the product: %s, %s', (shelf, name, action) => {
-		expect(storyOf(shelf, name).becomes[0]).toBe(action);
+		['coldDrinks', 'Carrot juice', ['drink', 'pour']],
+		['coldDrinks', 'Cherry Cola', ['pour', 'sipCan']],
+		['hotDrinks', 'Earl Grey', ['mug', 'sipMug']],
+		['breakfast', 'Oat yogurt', ['breakfast', 'spoonful']],
+		['candles', 'Fig', ['candleGlow', 'lightCandle']],
+		['clothes', 'Grey Hoodie', ['inHoodie']],
+		['shoes', 'Penny loafers', ['bestFootForward', 'heelKick']],
+		['bodyCare', 'Shea lotion', ['robeAndTowel', 'robeStretch']],
+	])('lead with a use of the product, chosen by the seed: %s, %s', (shelf, name, actions) => {
+		const leads = Array.from({ length: 20 }, (_, seed) => storyOf(shelf, name, { seed }).becomes[0]);
+		expect([...new Set(leads)].sort()).toEqual(actions);
+	});
+
+	it('are enough for every shot to have its own', () => {
+		forEveryAd(SHELVES, ({ becomes, closeUps }) => {
+			expect(becomes.length).toBeGreaterThanOrEqual(4);
+			expect(closeUps.length).toBeGreaterThanOrEqual(2);
+		});
+	});
+
+	it('never toss the hair about for a hair product', () => {
+		const hair = SHELVES.filter(({ kind }) => kind === 'hair');
+		forEveryAd(hair, story => expect(later(story)).not.toContain('hairFlick'));
 	});
 
 	it('keep the life that the script speaks of, and list nothing twice', () => {
@@ -93,7 +106,7 @@ describe('the actions of an ad', () => {
 
 	it('never change out of a garment that is the product', () => {
 		const story = storyOf('clothes', 'Zip hoodie', { ritual: 'selfAssured' });
-		expect(later(story).filter(name => ACTIONS[name].dressed)).toEqual([]);
+		expect(later(story).filter(name => ACTIONS[name].dressed && name !== 'inHoodie')).toEqual([]);
 	});
 
 	it('mark every action that eats or sips', () => {

@@ -1,8 +1,10 @@
 import { seededRandom } from '../../random';
 import { type Actor, perform, type Performance } from './body/actor';
+import type { Light } from './light';
+import type { Motion } from './pose';
 import type { Shape } from './shapes';
 import { inStance } from './stances';
-import type { Person } from './types';
+import type { Outfit, Person } from './types';
 
 export interface Moment extends Actor {
 	phase: number;
@@ -16,6 +18,8 @@ export interface Action extends Performance {
 	setting?: 'indoors' | 'outdoors';
 	/** The room that it belongs in, if it has one. */
 	room?: 'kitchen' | 'bathroom' | 'bedroom' | 'study' | 'lounge';
+	/** Other adults share it. */
+	company?: boolean;
 	/** Shows the life before, in home clothes. */
 	today?: boolean;
 	/** Shows food or drink being taken. */
@@ -26,16 +30,18 @@ export interface Action extends Performance {
 	calm?: readonly [from: number, to: number];
 	/** The height at which a waist-up crop ends, if not a standing person's hips. */
 	waist?: number;
+	/** Takes the place of `motion` for a man, where he would move in another way. */
+	manly?: Motion;
 	/** Changes clothes or headwear for this action alone. */
 	dressed?(person: Person): Person;
 	/** Props, furniture and companions, as dark as the person. */
 	props?(moment: Moment): Shape[];
 	/** Things behind the person, drawn fainter so that the outline reads against them. */
 	backdrop?(moment: Moment): Shape[];
-	/** Cut out of the silhouette, as in a paper cut: a pocket, a lapel, the dial of a watch. */
+	/** Cut out of the silhouette, as in a paper cut, such as the dial of a watch. */
 	cutOut?(moment: Moment): Shape[];
-	/** Flames and bulbs, which are amber whatever the person's colour. */
-	alight?(moment: Moment): Shape[];
+	/** Keeps its own colour, whatever the person's. */
+	light?(moment: Moment): Light | undefined;
 }
 
 export interface Tableau {
@@ -43,24 +49,37 @@ export interface Tableau {
 	props: Shape[];
 	backdrop: Shape[];
 	cutOut: Shape[];
-	alight: Shape[];
+	light?: Light;
+}
+
+/** Once the product has entered the day, hair and hems are never quite still. */
+const BREEZE = 0.24;
+const DRAUGHT = 0.1;
+
+/** Nobody wears heels about the house. */
+function outfitFor({ home, out }: Person, { today, setting }: Action): Outfit {
+	if (today) {
+		return home;
+	}
+	return setting === 'indoors' && out.shoes === 'boot' ? { ...out, shoes: 'loafer' } : out;
 }
 
 /** The same hair, put up. */
-export function tiedUp(person: Person): Person {
+function tiedUp(person: Person): Person {
 	return person.hair === 'flowing' ? { ...person, hair: 'bun' } : person;
 }
 
 export function stage(cast: Person, action: Action, phase: number): Tableau {
 	const person = action.dressed?.(cast) ?? (action.today ? tiedUp(cast) : cast);
-	const motion = inStance(action.motion, seededRandom(action.phrase, cast.manner));
-	const actor = perform(person, action.today ? person.home : person.out, { ...action, motion }, phase);
+	const motion = inStance(action, person, seededRandom(action.phrase, cast.manner));
+	const wind = action.wind ?? (action.today ? 0 : action.setting === 'indoors' ? DRAUGHT : BREEZE);
+	const actor = perform(person, outfitFor(person, action), { ...action, motion, wind }, phase);
 	const moment = { ...actor, phase, person };
 	return {
 		actor,
 		props: action.props?.(moment) ?? [],
 		backdrop: action.backdrop?.(moment) ?? [],
 		cutOut: action.cutOut?.(moment) ?? [],
-		alight: action.alight?.(moment) ?? [],
+		light: action.light?.(moment),
 	};
 }

@@ -1,10 +1,11 @@
 import type { Random } from '../../random';
 import type { Ritual } from '../../script/rituals';
 import type { Buyer, Script } from '../../script/types';
+import { FLAME_COLOUR } from './light';
 import type { Bottom, Build, Gender, Hair, Outfit, Person, Shoes, Top } from './types';
 import { useOf } from './uses';
 
-type Occasion = 'home' | 'nightIn' | 'sport' | 'studio' | 'outdoors' | 'casual' | 'city' | 'evening';
+type Occasion = 'home' | 'nightIn' | 'sport' | 'studio' | 'outdoors' | 'casual' | 'city' | 'party' | 'evening';
 type Wardrobe = Record<Gender, `${Top} ${Bottom} ${Shoes}`[]>;
 
 const WARDROBES: Record<Occasion, Wardrobe> = {
@@ -24,12 +25,22 @@ const WARDROBES: Record<Occasion, Wardrobe> = {
 		man: ['jumper trousers trainer', 'tee shorts trainer', 'hoodie joggers trainer'],
 	},
 	casual: {
-		woman: ['tee trousers trainer', 'shirt trousers loafer', 'jumper wide trainer', 'tee wide trainer'],
+		woman: [
+			'tee trousers trainer',
+			'shirt trousers loafer',
+			'jumper skirt trainer',
+			'dress none trainer',
+			'shirt wide trainer',
+		],
 		man: ['tee trousers trainer', 'shirt trousers loafer', 'jumper trousers trainer'],
 	},
 	city: {
-		woman: ['blazer wide boot', 'coat leggings boot', 'shirt skirt boot', 'blazer trousers loafer'],
-		man: ['blazer trousers loafer', 'jumper trousers loafer', 'shirt trousers loafer'],
+		woman: ['blazer wide boot', 'coat leggings boot', 'shirt skirt loafer', 'coat trousers loafer'],
+		man: ['blazer trousers loafer', 'coat trousers loafer', 'shirt trousers loafer'],
+	},
+	party: {
+		woman: ['dress none loafer', 'shirt skirt loafer', 'shirt wide loafer'],
+		man: ['shirt trousers loafer', 'jumper trousers trainer'],
 	},
 	evening: {
 		woman: ['dress none boot', 'shirt skirt boot', 'blazer wide boot'],
@@ -47,7 +58,7 @@ const OCCASIONS: Partial<Record<Ritual, Occasion>> = {
 	hiker: 'outdoors',
 	cityWalker: 'city',
 	eveningOut: 'evening',
-	host: 'evening',
+	host: 'party',
 	traveller: 'city',
 	selfAssured: 'city',
 };
@@ -88,15 +99,36 @@ export function castPerson(buyer: Omit<Buyer, 'identity'>, random: Random): Pers
 	};
 }
 
-/** The buyer of a product. Once it has entered their day they wear it, if it is a garment. */
-export function castFor(script: Pick<Script, 'kind' | 'shelf' | 'buyer'>, productName: string, random: Random): Person {
-	const { wears, hairDown } = useOf(script, productName) ?? {};
+/** Wide trousers would hide the shoes. */
+function shod({ top, bottom }: Outfit, shoes: Shoes): Outfit {
+	return { top, bottom: bottom === 'wide' ? 'trousers' : bottom, shoes };
+}
+
+function lightOf({ kind, shelf }: Pick<Script, 'kind' | 'shelf'>, glow?: string): Person['light'] {
+	if (shelf === 'candles') {
+		return { source: 'candle', color: FLAME_COLOUR };
+	}
+	return glow ? { source: kind === 'pets' ? 'collar' : 'lamp', color: glow } : undefined;
+}
+
+/**
+ * The buyer of a product. Once it has entered their day they wear it, if it is a garment.
+ * `glow` is the colour, as #rrggbb, of a product that gives light.
+ */
+export function castFor(
+	script: Pick<Script, 'kind' | 'shelf' | 'buyer'>,
+	productName: string,
+	random: Random,
+	glow?: string,
+): Person {
+	const { wears, shoes, hairDown } = useOf(script, productName) ?? {};
 	const skirted = wears?.top === 'dress' || wears?.bottom === 'skirt';
 	const person = castPerson({ ...script.buyer, gender: script.buyer.gender ?? (skirted ? 'woman' : null) }, random);
 	return {
 		...person,
 		hair: hairDown && person.gender === 'woman' && person.hair !== 'curls' ? 'flowing' : person.hair,
 		home: wears?.top === person.home.top ? { ...person.home, top: 'tee' } : person.home,
-		out: wears ?? person.out,
+		out: wears ?? (shoes ? shod(person.out, shoes) : person.out),
+		light: lightOf(script, glow),
 	};
 }

@@ -1,7 +1,7 @@
 import { sample, wave, wrap } from './curves';
 import { leg, type Leg, type Motion, planted, swung } from './pose';
 
-export interface Gait {
+interface Gait {
 	/** Centimetres covered in one loop, which is two steps. */
 	stride: number;
 	motion: Motion;
@@ -46,16 +46,16 @@ export function walking(reach = 1): Gait {
 		stance: [[0, 20 * reach], [0.1, 0], [0.3, 0], [0.42, -9 * reach], [0.52, -28 * reach], [0.6, -54 * reach]],
 		swing: [[0.69, -35 * reach, 9 + 14 * reach, -60 * reach], [0.79, -9 * reach, 15.5, -24], [0.88, 19 * reach, 11.5, 3], [0.95, 31 * reach, 12, 17 * reach]],
 	});
-	const swingArm = (drive: number, late: number) => swung(-5 + 22 * drive * reach, 14 + 29 * late * reach, 5);
+	const swingArm = (drive: number, late: number) => swung(-7 + 26 * drive * reach, 16 + 32 * late * reach, 5);
 	return {
 		stride,
 		motion(phase) {
 			const [drive, late] = [wave(phase, 1, 0.27), wave(phase, 1, 0.32)];
 			return {
 				root: [wave(phase) * 1.2, 93.7 - 1.5 * reach * (1 + wave(phase, 2, -0.18)), 0],
-				hips: [3, wave(phase) * -2.5, drive * 6],
-				chest: [wave(phase, 2, -0.05) * 0.8 - 1, wave(phase), drive * -7],
-				head: [wave(phase, 2, 0.1) - 4, 0, 0],
+				hips: [5, wave(phase) * -2.5, drive * 6],
+				chest: [wave(phase, 2, -0.05) * 0.8 - 4, wave(phase), drive * -7],
+				head: [wave(phase, 2, 0.1) - 8, 0, 0],
 				leftArm: swingArm(drive, late),
 				rightArm: swingArm(-drive, -late),
 				leftLeg: foot(phase),

@@ -1,13 +1,12 @@
 import type { Size } from '../../geometry';
 
-export interface Rim {
+interface Rim {
 	color: string;
 	from: 'left' | 'right';
 	/** How far it reaches into the figure, in pixels. */
 	depth: number;
 }
 
-const AMBER = [255, 176, 46];
 const RIM_STRENGTH = 0.5;
 /** Light gathers over this many depths of open air, so the narrow gaps between limbs stay dark. */
 const RIM_GATHERING = 5;
@@ -26,7 +25,7 @@ export function soften(alpha: Uint8Array, { width, height }: Size): void {
 	}
 }
 
-function channels(color: string): [number, number, number] {
+export function channels(color: string): [number, number, number] {
 	const value = Number.parseInt(color.slice(1), 16);
 	return [value >> 16, (value >> 8) & 0xff, value & 0xff];
 }
@@ -64,17 +63,4 @@ export function ink(alpha: Uint8Array, { width, height }: Size, color: string, r
 		}
 	}
 	return new Uint8Array(pixels.buffer);
-}
-
-/** Lays amber over a picture wherever a mask is set. */
-export function kindle(pixels: Uint8Array, mask: Uint8Array, size: Size): void {
-	soften(mask, size);
-	for (let i = 0; i < mask.length; i++) {
-		const light = mask[i] ?? 0;
-		if (light > 0) {
-			const under = ((pixels[i * 4 + 3] ?? 0) * (255 - light)) / 255;
-			const mixed = AMBER.map((value, c) => (value * light + (pixels[i * 4 + c] ?? 0) * under) / (light + under));
-			pixels.set([...mixed, light + under], i * 4);
-		}
-	}
 }

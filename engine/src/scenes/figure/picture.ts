@@ -2,13 +2,14 @@ import type { Box, Size } from '../../geometry';
 import { type Draw, FRAMES_PER_SECOND } from '../../render/frame';
 import { type Action, stage, type Tableau } from './action';
 import { type ActionName, ACTIONS } from './actions';
-import { ink, kindle, soften } from './ink';
-import { type Extent, extentOf, type Shape, type Spot } from './shapes';
+import { ink, soften } from './ink';
+import { shine } from './light';
+import { drawnHeight, elongated, type Extent, extentOf, line, type Shape, type Spot } from './shapes';
 import { steps } from './space';
 import { type Lens, Stencil } from './stencil';
 import type { ActionLayout, FigureLook, Framing, Person, Point } from './types';
 
-const STANDING_HEIGHT = 175;
+const STANDING_HEIGHT = drawnHeight(175);
 const STANDING_WAIST = 92;
 /** Covers what moves between the moments at which a loop is measured. */
 const MEASURING_MARGIN = 4;
@@ -40,18 +41,28 @@ function measure(person: Person, name: ActionName, crop: Framing['crop']): Measu
 	}
 	const action = ACTIONS[name];
 	const base = crop ? (action.waist ?? STANDING_WAIST) : 0;
+	const drawn = (extent: Extent) => ({ ...extent, bottom: drawnHeight(extent.bottom), top: drawnHeight(extent.top) });
 	const moments = steps(1 / MEASURED_MOMENTS, 1, MEASURED_MOMENTS - 1).map(phase => stage(person, action, phase));
 	const mean = (axis: 0 | 1) => moments.reduce((sum, { actor }) => sum + actor.head[axis], 0) / moments.length;
 	const measured: Measure = {
-		whole: extentOf(
-			moments.flatMap(({ actor, props, backdrop, alight }) => [...actor.shapes, ...props, ...backdrop, ...alight]),
-			base,
+		whole: drawn(
+			extentOf(
+				moments.flatMap(({ actor, props, backdrop, light }) => [
+					...actor.shapes,
+					...props,
+					...backdrop,
+					...(light ? [...light.shapes, line(light.halo - MEASURING_MARGIN / 2, light.centre)] : []),
+				]),
+				base,
+			),
 		),
-		body: extentOf(
-			moments.flatMap(({ actor }) => actor.shapes),
-			base,
+		body: drawn(
+			extentOf(
+				moments.flatMap(({ actor }) => actor.shapes),
+				base,
+			),
 		),
-		head: [mean(0), mean(1)],
+		head: [mean(0), drawnHeight(mean(1))],
 	};
 	if (measures.size >= MOST_MEASURES) {
 		measures.clear();
@@ -92,7 +103,7 @@ function printed(layers: [shapes: Shape[], strength: number][], size: Size, lens
 	const alpha = new Uint8Array(size.width * size.height);
 	for (const [shapes, strength] of layers.filter(([shapes]) => shapes.length > 0)) {
 		const stencil = new Stencil(size, lens);
-		shapes.forEach(shape => stencil.fill(shape));
+		elongated(shapes).forEach(shape => stencil.fill(shape));
 		stencil.print(alpha, strength);
 	}
 	return alpha;
@@ -137,10 +148,13 @@ export function figureDraw(person: Person, name: ActionName, seconds: number, lo
 			scaleY: scale * down,
 		};
 		const rim = look.rim && { ...look.rim, depth: RIM_CENTIMETRES * scale };
-		const pixels = ink(paintMask(tableau, size, lens), size, look.color, rim);
+		const mask = paintMask(tableau, size, lens);
+		const pixels = ink(mask, size, look.color, rim);
 		// A floor shadow has no flame.
-		if (tableau.alight.length > 0 && !look.flipped) {
-			kindle(pixels, printed([[tableau.alight, 255]], size, lens), size);
+		if (tableau.light && !look.flipped) {
+			const source = printed([[tableau.light.shapes, 255]], size, lens);
+			soften(source, size);
+			shine(pixels, { figure: mask, source }, size, lens, tableau.light);
 		}
 		return pixels;
 	}

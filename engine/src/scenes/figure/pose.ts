@@ -1,5 +1,6 @@
+import { lerp } from '../../geometry';
 import { itemAt } from '../../lists';
-import { looped } from './curves';
+import { looped, wave } from './curves';
 import { type Angles, cos, sin, type Vec } from './space';
 
 export const ANKLE_HEIGHT = 9;
@@ -38,6 +39,8 @@ export interface Leg {
 	/** Toes up. */
 	pitch: number;
 	toeOut: number;
+	/** Only stands, so the person's stance may place both legs and the hips. */
+	idle?: boolean;
 }
 
 export interface Pose {
@@ -68,6 +71,26 @@ export function swung(upper: number, lower: number, out: number, details: Partia
 	const wrist: Vec = [out, -28 * cos(upper) - 24 * cos(lower), 28 * sin(upper) + 24 * sin(lower)];
 	const middle = (upper + lower) / 2;
 	return arm(wrist, { elbow: [0.3, -sin(middle), -cos(middle)], ...details });
+}
+
+/**
+ * An arm in the plane of the picture, for someone who faces right: 0 is down, 90 right, -90 left and 180 up.
+ * The hand points along `hand` and is seen nearly edge on. Its fingers curl towards smaller angles, or larger if `palm` is 1.
+ */
+export function flung(upper: number, lower: number, hand: number, palm: 1 | -1, details: Partial<Arm> = {}): Arm {
+	return arm([2, -27.8 * cos(upper) - 23.8 * cos(lower), 27.8 * sin(upper) + 23.8 * sin(lower)], {
+		elbow: [0.1, -cos(upper), sin(upper)],
+		fingers: [0, -cos(hand), sin(hand)],
+		palm: [-0.6, palm * sin(hand), palm * cos(hand)],
+		curl: 0.24,
+		spread: 0.45,
+		...details,
+	});
+}
+
+/** Leans to the picture's right, with the body opened towards the camera by `twist`. */
+export function opened(lean: number, twist: number): Angles {
+	return [lean * cos(twist), -lean * sin(twist), twist];
 }
 
 export function leg(at: Vec, pitch = 0, details: Partial<Leg> = {}): Leg {
@@ -125,7 +148,13 @@ export function keyed(base: Pose, ...keys: [phase: number, changes: Partial<Pose
 		partCurve<Leg>(
 			column(name),
 			({ at, knee, pitch, toeOut }) => [...at, ...knee, pitch, toeOut],
-			read => ({ at: vecFrom(read), knee: vecFrom(read, 3), pitch: read(6), toeOut: read(7) }),
+			read => ({
+				...itemAt(column(name), 0)[1],
+				at: vecFrom(read),
+				knee: vecFrom(read, 3),
+				pitch: read(6),
+				toeOut: read(7),
+			}),
 		);
 	const [root, hips, chest, head] = [vecCurve('root'), vecCurve('hips'), vecCurve('chest'), vecCurve('head')];
 	const [leftArm, rightArm] = [armCurve('leftArm'), armCurve('rightArm')];
@@ -147,5 +176,15 @@ export function layered(motion: Motion, changes: (phase: number, pose: Pose) => 
 	return phase => {
 		const pose = motion(phase);
 		return { ...pose, ...changes(phase, pose) };
+	};
+}
+
+/** Goes between two poses, written as one: `by` takes each value's two ends. The head leads and the arms trail. */
+export function toAndFro(posed: (by: (from: number, to: number) => number, phase: number) => Pose): Motion {
+	const late = (phase: number, delay: number) =>
+		posed((from, to) => lerp(from, to, 0.5 + 0.5 * wave(phase, 1, 0.25 + delay)), phase);
+	return phase => {
+		const { leftArm, rightArm } = late(phase, 0.05);
+		return { ...late(phase, 0), head: late(phase, -0.04).head, leftArm, rightArm };
 	};
 }

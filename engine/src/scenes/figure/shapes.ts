@@ -29,6 +29,11 @@ export function line(radius: number, ...spots: Spot[]): Shape {
 	return beads(...spots.map(([x, y]): Bead => [x, y, radius]));
 }
 
+/** A brush mark, which swells from a point and returns to one. */
+export function stroke(radius: number, spots: Spot[]): Shape {
+	return beads(...spots.map(([x, y], i): Bead => [x, y, radius * sin(10 + (160 * i) / (spots.length - 1))]));
+}
+
 export function polygon(...spots: Spot[]): Shape {
 	return { kind: 'outline', points: spots.flat() };
 }
@@ -51,7 +56,10 @@ export function bend(from: Spot, pull: Spot, to: Spot): Spot[] {
 
 /** Degrees run anticlockwise from the right. */
 export function arc([x, y]: Spot, radius: number, from = 0, to = 360): Spot[] {
-	return steps(from, to, Math.ceil(Math.abs(to - from) / 18)).map(a => [x + cos(a) * radius, y + sin(a) * radius]);
+	return steps(from, to, Math.ceil(Math.abs(to - from) / (radius > 12 ? 8 : 18))).map(a => [
+		x + cos(a) * radius,
+		y + sin(a) * radius,
+	]);
 }
 
 export function slab(left: number, bottom: number, right: number, top: number, corner = 0.6): Shape {
@@ -70,16 +78,16 @@ interface Placement {
 	mirrored?: boolean;
 }
 
-/** Moves shapes that were drawn round their own origin. */
-export function place(shapes: Shape[], [x, y]: Spot, { angle = 0, scale = 1, mirrored }: Placement = {}): Shape[] {
-	const [c, s, side] = [cos(angle) * scale, sin(angle) * scale, mirrored ? -1 : 1];
-	const move = (px: number, py: number): Spot => [x + px * side * c - py * s, y + px * side * s + py * c];
+type Coordinate = (x: number, y: number) => number;
+
+function moved(shapes: Shape[], toX: Coordinate, toY: Coordinate, scale = 1): Shape[] {
 	function moveAll(points: number[]): number[] {
-		const moved = [];
+		const result = [];
 		for (let i = 0; i < points.length; i += 2) {
-			moved.push(...move(points[i] ?? 0, points[i + 1] ?? 0));
+			const [x, y] = [points[i] ?? 0, points[i + 1] ?? 0];
+			result.push(toX(x, y), toY(x, y));
 		}
-		return moved;
+		return result;
 	}
 	return shapes.map(shape => {
 		switch (shape.kind) {
@@ -88,9 +96,20 @@ export function place(shapes: Shape[], [x, y]: Spot, { angle = 0, scale = 1, mir
 			case 'outline':
 				return { kind: 'outline', points: moveAll(shape.points) };
 			case 'beads':
-				return beads(...shape.beads.map(([px, py, radius]): Bead => [...move(px, py), radius * scale]));
+				return beads(...shape.beads.map(([x, y, radius]): Bead => [toX(x, y), toY(x, y), radius * scale]));
 		}
 	});
+}
+
+/** Moves shapes that were drawn round their own origin. */
+export function place(shapes: Shape[], [x, y]: Spot, { angle = 0, scale = 1, mirrored }: Placement = {}): Shape[] {
+	const [c, s, side] = [cos(angle) * scale, sin(angle) * scale, mirrored ? -1 : 1];
+	return moved(
+		shapes,
+		(px, py) => x + px * side * c - py * s,
+		(px, py) => y + px * side * s + py * c,
+		scale,
+	);
 }
 
 /** Keeps shapes inside a box, roughly: corners are pushed in, and beads that stick out are dropped. */
@@ -134,4 +153,20 @@ export function extentOf(shapes: Shape[], above: number): Extent {
 		}
 	}
 	return extent;
+}
+
+const LEG_TOP = 90;
+const LEG_STRETCH = 0.12;
+
+/** Fashion drawing's long legs. Props stretch with them, so that hands and seats still meet what they touch. */
+export function drawnHeight(y: number): number {
+	return y + LEG_STRETCH * Math.min(y, LEG_TOP);
+}
+
+export function elongated(shapes: Shape[]): Shape[] {
+	return moved(
+		shapes,
+		x => x,
+		(_, y) => drawnHeight(y),
+	);
 }

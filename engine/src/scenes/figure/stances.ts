@@ -1,48 +1,72 @@
 import type { Random } from '../../random';
+import type { Action } from './action';
+import { APART, BACK_HAND_IN_POCKET, BACK_HAND_ON_HIP, CROSSED, ON_THE_BACK_TOE, POINTED_TOE } from './actions/poses';
 import { wave } from './curves';
-import { type Arm, arm, layered, type Motion, swung } from './pose';
-import { add } from './space';
+import { type Arm, layered, type Leg, type Motion, opened, planted, swung } from './pose';
+import { add, sin } from './space';
+import type { Gender, Person } from './types';
 
-/** A way of standing in profile. Leans are in degrees forward, and the hips move by `shift` to keep the balance. */
+/** A way of standing for someone who faces right. Leans are in degrees forward, as the picture shows them. */
 interface Stance {
 	freeArm: (sway: number) => Arm;
 	hips: number;
 	chest: number;
-	shift: number;
+	/** How far the body opens to the camera, which shows the waist and the gap inside the elbow. */
+	open: number;
+	leftLeg: Leg;
+	rightLeg: Leg;
 }
 
-const STANCES: Stance[] = [
-	// Leaning in, with the arm trailing.
-	{ freeArm: sway => swung(-31 + 3 * sway, -10 + 5 * sway, 5), hips: 5, chest: 7, shift: -3 },
-	// Slouched, with a hand deep in a pocket.
-	{
-		freeArm: () => arm([15, -6, 3], { from: 'hips', elbow: [1, 0, -0.45], pocketed: true }),
-		hips: -7,
-		chest: 5,
-		shift: 4,
-	},
-	// An arm across the waist.
-	{
-		freeArm: sway => arm([-6, 17 + sway, 12], { from: 'hips', elbow: [1, -0.6, 0], curl: 0.6, roll: 0 }),
-		hips: -4,
-		chest: 2,
-		shift: 3,
-	},
-	// Loose, with the hand ahead of the thigh.
-	{ freeArm: sway => swung(8 + 2 * sway, 40 + 5 * sway, 4), hips: 2, chest: 5, shift: -1 },
-];
+const onHip = () => BACK_HAND_ON_HIP;
+const inPocket = () => BACK_HAND_IN_POCKET;
+const trailing = (sway: number) => swung(-24 + 3 * sway, -14 + 5 * sway, 4, { roll: 60, flex: -14, curl: 0.25 });
 
-/** Gives an idle arm somewhere to be, and the body a lean and a slow shift of weight to go with it. */
-export function inStance(motion: Motion, random: Random): Motion {
-	const { freeArm, hips, chest, shift } = random.pick(STANCES);
-	return layered(motion, (phase, pose) =>
-		pose.leftArm.idle
-			? {
-					root: add(pose.root, [0, 0, shift + 1.2 * wave(phase)]),
-					hips: add(pose.hips, [hips - wave(phase), 0, 0]),
-					chest: add(pose.chest, [chest, 0, 0]),
-					leftArm: freeArm(wave(phase, 1, 0.2)),
-				}
-			: {},
-	);
+const STANCES: Record<Gender, Stance[]> = {
+	woman: [
+		{ freeArm: onHip, hips: 11, chest: -8, open: 42, ...POINTED_TOE },
+		{ freeArm: onHip, hips: 9, chest: -8, open: 36, ...CROSSED },
+		{ freeArm: trailing, hips: 10, chest: -7, open: 26, ...ON_THE_BACK_TOE },
+		{ freeArm: inPocket, hips: 6, chest: -7, open: 44, ...ON_THE_BACK_TOE },
+	],
+	man: [
+		{ freeArm: inPocket, hips: 0, chest: -3, open: 44, ...APART },
+		{ freeArm: inPocket, hips: -4, chest: 0, open: 36, ...CROSSED },
+		{ freeArm: onHip, hips: 3, chest: -5, open: 40, ...APART },
+		{ freeArm: inPocket, hips: 4, chest: -5, open: 30, ...ON_THE_BACK_TOE },
+	],
+};
+const SLOUCH: Stance = {
+	freeArm: inPocket,
+	hips: -7,
+	chest: 5,
+	open: 0,
+	leftLeg: planted(9, -12, -14),
+	rightLeg: planted(9, 7),
+};
+
+/** Gives idle limbs somewhere to be, and the body a curve and a slow shift of weight to go with them. */
+export function inStance(
+	{ motion, manly = motion, today }: Pick<Action, 'motion' | 'manly' | 'today'>,
+	{ gender }: Person,
+	random: Random,
+): Motion {
+	const { freeArm, hips, chest, open, leftLeg, rightLeg } = today ? SLOUCH : random.pick(STANCES[gender]);
+	return layered(gender === 'man' ? manly : motion, (phase, pose) => {
+		const { leftArm, rightArm } = pose;
+		if (!pose.leftLeg.idle) {
+			return leftArm.idle ? { leftArm: gender === 'woman' ? onHip() : inPocket() } : {};
+		}
+		const twist = leftArm.idle ? open : 0;
+		// The turn brings the busy shoulder forward, and its hand stays where it was.
+		const drawnIn = rightArm.from === 'shoulder' ? -13 * sin(twist) : 0;
+		return {
+			root: add(pose.root, [0, 0, 1.4 * wave(phase)]),
+			hips: opened(pose.hips[0] + hips - 1.5 * wave(phase), twist),
+			chest: opened(pose.chest[0] + chest, twist),
+			leftArm: leftArm.idle ? freeArm(wave(phase, 1, 0.2)) : leftArm,
+			rightArm: { ...rightArm, at: add(rightArm.at, [0, 0, drawnIn]) },
+			leftLeg,
+			rightLeg,
+		};
+	});
 }

@@ -8,6 +8,9 @@ import { useOf } from './uses';
 
 const GATHERING_NAMES = Object.keys(GATHERINGS) as (keyof typeof GATHERINGS)[];
 
+/** The seed picks an ad's first action from this many of the most telling. */
+const OPENERS = 2;
+
 export interface StoryActions {
 	/** The first is the one that the script speaks of. */
 	today: Choices;
@@ -17,7 +20,7 @@ export interface StoryActions {
 	ritual: ActionName;
 	/** The most telling first. */
 	becomes: readonly [ActionName, ActionName, ...ActionName[]];
-	/** These show an arm, a hand and a prop when cut off at the waist. */
+	/** These still say who the person is when cut off at the waist. The product's own use comes first. */
 	closeUps: Choices;
 }
 
@@ -37,18 +40,24 @@ export function actionsFor(
 	const varied = (name: ActionName) => (name === 'toast' ? gathering : name);
 	const allowed = (actions: readonly ActionName[] = []) =>
 		actions.map(varied).filter(name => !(restricted && ACTIONS[name].swallows));
-	const keepsOutfit = (name: ActionName) => !(use?.wears && ACTIONS[name].dressed);
+	// A garment that is the product stays on, and loose hair is not tossed about as if to show a result.
+	const suits = (name: ActionName) =>
+		!(use?.wears && ACTIONS[name].dressed) && !(script.kind === 'hair' && name === 'hairFlick');
 	const uses = allowed(use?.actions);
-	const [ritual, further] = [varied(life.becomes[0]), life.becomes.slice(1).filter(keepsOutfit)];
-	const [telling = ritual, ...otherUses] = uses;
-	const others = [...new Set([ritual, ...otherUses, ...random.shuffle(further)])].filter(name => name !== telling);
-	const [closest = life.closeUp, ...closeUps] = allowed(use?.closeUps);
+	const ritual = varied(life.becomes[0]);
+	const lived = allowed(life.becomes).filter(suits);
+	const telling = random.pick((uses.length > 0 ? uses : lived).slice(0, OPENERS));
+	const turn = uses.find(name => name !== telling) ?? uses[0] ?? life.turn;
+	// The turn has a shot of its own, so other uses and the ritual's own actions come before it.
+	const rest = random.shuffle([...new Set([...uses, ...lived])].filter(name => name !== turn));
+	const others = [...new Set([ritual, ...rest, ...uses, ...lived])].filter(name => name !== telling);
+	const near = [...random.shuffle(allowed(use?.closeUps)), ...random.shuffle(life.closeUps.filter(suits))];
+	const closeUps = [...new Set(near)];
 	return {
 		today: [life.today, ...random.shuffle(life.alsoToday)],
-		// The most telling use opens and closes the ad, so the turn takes the next.
-		turn: otherUses[0] ?? uses[0] ?? life.turn,
+		turn,
 		ritual,
 		becomes: [telling, itemAt(others, 0), ...others.slice(1)],
-		closeUps: [closest, ...closeUps],
+		closeUps: [itemAt(closeUps, 0), ...closeUps.slice(1)],
 	};
 }

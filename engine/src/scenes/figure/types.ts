@@ -2,7 +2,7 @@ import type { Box } from '../../geometry';
 
 export type Gender = 'woman' | 'man';
 export type Build = 'slim' | 'medium' | 'athletic' | 'full';
-export type Hair = 'short' | 'crop' | 'curls' | 'ponytail' | 'bun' | 'bob' | 'long' | 'flowing' | 'towel';
+export type Hair = 'short' | 'crop' | 'curls' | 'ponytail' | 'bun' | 'bob' | 'long' | 'flowing' | 'towel' | 'hood';
 export type Top = 'tee' | 'shirt' | 'hoodie' | 'jumper' | 'blazer' | 'coat' | 'dress' | 'smock' | 'robe';
 export type Bottom = 'none' | 'shorts' | 'leggings' | 'joggers' | 'trousers' | 'wide' | 'skirt';
 export type Shoes = 'bare' | 'trainer' | 'loafer' | 'boot';
@@ -35,6 +35,8 @@ export interface Person {
 	/** Worn in every other action. */
 	out: Outfit;
 	pet: 'dog' | 'cat';
+	/** Set when the product gives light. The colour is #rrggbb. */
+	light?: { source: 'candle' | 'collar' | 'lamp'; color: string };
 }
 
 export interface Point {

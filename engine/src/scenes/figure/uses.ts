@@ -1,15 +1,16 @@
-import type { ShelfName } from '../../script/composer';
-import type { ProductKind, Script } from '../../script/types';
+import type { ProductKind, Script, ShelfName } from '../../script/types';
 import type { Choices } from './rituals';
-import type { Outfit } from './types';
+import type { Outfit, Shoes } from './types';
 
-/** What a buyer does with a product, the most telling first. */
-export interface Use {
+/** What a buyer does with a product, the most telling first. Either of the first two can open an ad. */
+interface Use {
 	actions: Choices;
-	/** Without these, the ritual's own close-up serves. */
+	/** The ritual's own close-ups follow these. */
 	closeUps?: Choices;
 	/** The outfit that the product is part of. */
 	wears?: Outfit;
+	/** The nearest drawn shoe to the product. */
+	shoes?: Shoes;
 	/** Hair is worn loose on leaving the house. */
 	hairDown?: boolean;
 }
@@ -24,25 +25,29 @@ function use(actions: Choices, closeUps?: Choices): Use {
 }
 
 function worn(wears: Outfit, actions: Choices): Use {
-	return { actions, closeUps: [actions[0], 'takePhoto'], wears };
+	return { actions, closeUps: [actions[0]], wears };
+}
+
+function onFoot(shoes: Shoes, ...actions: Choices): Use {
+	return { actions, shoes };
 }
 
 function forHair(...gettingReady: Choices): Use {
 	return { ...use(['inTheBreeze', ...gettingReady], ['inTheBreeze', 'handMirror']), hairDown: true };
 }
 
-const BATHROOM = use(['robeAtBasin', 'robeWithTowels'], ['robeWithTowels', 'robeWithMug']);
-const GETTING_READY = use(['vanity', 'handMirror', 'mirror'], ['handMirror']);
+const BATHROOM = use(['robeAndTowel', 'robeStretch', 'robeAtMirror'], ['robeAtMirror', 'robeWithMug']);
+const GETTING_READY = use(['handMirror', 'overShoulder', 'mirror'], ['handMirror']);
 const HOT_DRINK = use(['sipMug', 'mug'], ['sipMug']);
-const COOKING = use(['cook', 'chop', 'season'], ['season']);
-const TIDYING = use(['placeVase'], ['holdPlant']);
+const COOKING = use(['cook', 'season', 'chop'], ['season']);
+const TIDYING = use(['placeVase', 'flowers'], ['flowers']);
 
 /** Shelves that are missing here have a ritual which already shows their use. */
 const SHELF_USES: Partial<Record<ShelfName, ShelfUse>> = {
-	alcohol: use(['raiseGlass', 'serve', 'toast'], ['raiseGlass']),
-	baby: use(['rockBaby'], ['rockBaby', 'holdToy']),
-	bags: use(['shoulderBag', 'mirror', 'walkWithBag']),
-	bath: use(['robeWithTowels', 'robeAtBasin'], ['robeWithTowels', 'candleGlow']),
+	alcohol: use(['raiseGlass', 'pour', 'toast'], ['raiseGlass']),
+	baby: use(['rockBaby'], ['rockBaby']),
+	bags: use(['shoulderBag', 'walkWithBag', 'mirror']),
+	bath: use(['robeAndTowel', 'robeStretch'], ['robeWithMug', 'candleGlow']),
 	bodyCare: BATHROOM,
 	books: use(['read', 'readStanding'], ['readStanding']),
 	breakfast: {
@@ -55,21 +60,21 @@ const SHELF_USES: Partial<Record<ShelfName, ShelfUse>> = {
 	clothes: {
 		...use(['holdUp', 'mirror'], ['holdUp']),
 		except: [
-			[/\bhood(?:ie|y|ed)s?\b/i, worn({ top: 'hoodie', bottom: 'joggers', shoes: 'trainer' }, ['inHoodie', 'stride'])],
+			[/\bhood(?:ie|y|ed)s?\b/i, worn({ top: 'hoodie', bottom: 'joggers', shoes: 'trainer' }, ['inHoodie'])],
 			[
 				/\b(?:(?:rain|over)?coat|trench|parka)s?\b/i,
-				worn({ top: 'coat', bottom: 'trousers', shoes: 'loafer' }, ['inJacket', 'stride']),
+				worn({ top: 'coat', bottom: 'trousers', shoes: 'loafer' }, ['inJacket']),
 			],
 			[
 				/\b(?:jacket|blazer|cardigan|anorak)s?\b/i,
-				worn({ top: 'blazer', bottom: 'trousers', shoes: 'loafer' }, ['inJacket', 'stride']),
+				worn({ top: 'blazer', bottom: 'trousers', shoes: 'loafer' }, ['inJacket']),
 			],
 			[
 				/\b(?:(?:sun)?dress(?:es)?|(?<!dressing )gowns?)\b(?! (?:shirt|pant|trouser|sock))/i,
-				worn({ top: 'dress', bottom: 'none', shoes: 'boot' }, ['inTheBreeze', 'mirror']),
+				worn({ top: 'dress', bottom: 'none', shoes: 'boot' }, ['inTheBreeze', 'twirl', 'mirror']),
 			],
-			[/\bskirts?\b/i, worn({ top: 'shirt', bottom: 'skirt', shoes: 'boot' }, ['inTheBreeze', 'mirror'])],
-			[/\b(?:hat|fedora)s?\b/i, use(['sunHat', 'mirror'], ['sunHat'])],
+			[/\bskirts?\b/i, worn({ top: 'shirt', bottom: 'skirt', shoes: 'boot' }, ['inTheBreeze', 'twirl', 'mirror'])],
+			[/\b(?:hat|fedora)s?\b/i, use(['sunHat'], ['sunHat'])],
 		],
 	},
 	coldDrinks: {
@@ -82,40 +87,39 @@ const SHELF_USES: Partial<Record<ShelfName, ShelfUse>> = {
 	dinners: use(['cook', 'serve', 'spoonful'], ['spoonful', 'season']),
 	drinkware: { ...use(['drink', 'pour'], ['drink']), except: [[/\b(?:mug|cup|coffee|tea)s?\b/i, HOT_DRINK]] },
 	faceCare: BATHROOM,
-	laundry: use(['holdUp', 'robeWithTowels'], ['robeWithTowels']),
-	smartwatches: use(['holdWatch'], ['holdWatch']),
+	laundry: use(['holdUp', 'twirl'], ['holdUp']),
+	smartwatches: use(['wearWatch'], ['wearWatch']),
 	tools: TIDYING,
-	wallets: use(['jacketOn']),
-	fragrance: use(['vanity', 'jacketOn', 'mirror'], ['handMirror']),
-	hairCare: forHair('robeWithTowels', 'robeAtBasin'),
-	hairStyling: {
-		...forHair('vanity', 'mirror'),
-		except: [[/dr[yi]er/i, forHair('holdDryer', 'mirror')]],
-	},
+	fragrance: use(['overShoulder', 'inTheBreeze', 'mirror'], ['inTheBreeze']),
+	hairCare: forHair('robeAndTowel', 'robeAtMirror'),
+	hairStyling: forHair('robeAndTowel', 'mirror'),
 	hotDrinks: HOT_DRINK,
 	jewellery: {
-		...use(['jewelBox', 'mirror'], ['jewelBox', 'handMirror']),
+		...use(['jewelBox', 'handMirror'], ['jewelBox']),
 		except: [
-			[/\b(?:earring|stud|hoop|huggie)s?\b/i, use(['earring', 'handMirror'], ['jewelBox', 'handMirror'])],
-			[/watch/i, use(['holdWatch', 'jacketOn'], ['holdWatch'])],
-			[
-				/\b(?:necklace|pendant|chain|locket|choker)s?\b/i,
-				use(['holdNecklace', 'mirror'], ['holdNecklace', 'handMirror']),
-			],
+			[/\b(?:earring|stud|hoop|huggie)s?\b/i, use(['earring', 'jewelBox'], ['earring'])],
+			[/watch/i, use(['wearWatch'], ['wearWatch'])],
+			[/\b(?:necklace|pendant|chain|locket|choker)s?\b/i, use(['wearNecklace', 'jewelBox'], ['wearNecklace'])],
 			[/glasses|\b(?:shades|clips?|scrunchies?)\b/i, GETTING_READY],
 		],
 	},
 	kitchenTools: use(['chop', 'season', 'cook'], ['season']),
-	lips: use(['handMirror', 'vanity', 'mirror'], ['handMirror']),
+	lips: GETTING_READY,
 	makeup: GETTING_READY,
-	nails: use(['vanity', 'mug'], ['mug']),
-	petFood: use(['petBowl', 'petTreat'], ['holdPetBowl']),
+	nails: use(['handMirror', 'flowers'], ['mug']),
+	petFood: use(['petBowl', 'petTreat'], ['petHug']),
 	phoneCases: use(['takePhoto'], ['takePhoto']),
 	planning: use(['planner', 'sketch'], ['planner']),
 	sauces: use(['season', 'cook', 'serve'], ['season']),
 	shoes: {
-		...use(['shoeOnStool', 'holdShoe'], ['holdShoe']),
-		except: [[/\b(?:sneaker|trainer|boot|high top)s?\b/i, use(['laceUp', 'shoeOnStool', 'holdShoe'], ['holdShoe'])]],
+		...onFoot('loafer', 'bestFootForward', 'heelKick'),
+		except: [
+			[/\b(?:(?<!(?:no|low|flat)[- ])heel(?:ed)?|stiletto)s?\b/i, onFoot('boot', 'heelKick', 'bestFootForward')],
+			[
+				/\b(?:sneaker|trainer|boot|high[- ]top|runn(?:er|ing))s?\b/i,
+				onFoot('trainer', 'bestFootForward', 'jump', 'laceUp'),
+			],
+		],
 	},
 	snacks: use(['snack', 'bringBowl', 'shareBowl'], ['snack']),
 	storage: TIDYING,
@@ -127,7 +131,7 @@ const SHELF_USES: Partial<Record<ShelfName, ShelfUse>> = {
 const KIND_USES: Partial<Record<ProductKind, Use>> = {
 	skincare: BATHROOM,
 	makeup: GETTING_READY,
-	hair: forHair('vanity', 'mirror'),
+	hair: forHair('handMirror', 'mirror'),
 	food: use(['serve']),
 	drinks: use(['pour'], ['pour']),
 	kitchen: COOKING,

@@ -1,36 +1,38 @@
-import type { Action } from '../action';
+import type { Action, Moment } from '../action';
 import { track, wave, wrap } from '../curves';
-import { type Arm, keyed, layered } from '../pose';
+import { type Arm, arm, keyed, layered } from '../pose';
 import { counter } from '../props/belongings';
 import { friend } from '../props/companions';
-import { DESK_TOP, table } from '../props/furniture';
-import { BOWL, CARROT, HEAPED_BOWL, KITCHEN_CHAIR, KNIFE, PLATE, SPOON } from '../props/tableware';
-import { MUG, steam } from '../props/things';
-import { beads, line, place, slab } from '../shapes';
+import { BAR_STOOL } from '../props/furniture';
+import { BOWL, CARROT, HEAPED_BOWL, KNIFE, PLATE, SPOON } from '../props/tableware';
+import { beads, line, place, type Shape, slab } from '../shapes';
 import { steps } from '../space';
-import { ahead, AT_EASE, CUPPED, GRIP, IN_PROFILE, PALM_DOWN, PINCH, SEATED, wristAt } from './poses';
+import { HOME_LIFE } from './homeLife';
+import { ahead, AT_EASE, CUPPED, GRIP, IN_PROFILE, PERCHED, PINCH, wristAt } from './poses';
 
 const KITCHEN = { ...IN_PROFILE, setting: 'indoors', room: 'kitchen' } as const;
 const WORKTOP = 92;
-const TO_MOUTH: Partial<Arm> = { ...PINCH, roll: -75, flex: 26 };
+const TO_MOUTH: Partial<Arm> = { ...PINCH, curl: 0.66, roll: -75, flex: 20 };
 const spoonDip = track([0.05, 0], [0.45, 0], [0.75, 100]);
 const chopping = track([0, 1], [0.4, 0], [0.55, 0]);
 
-/** The bowl is held in one hand, and the other goes between it and the lips, stopping `gap` short of them. */
-function fromBowl(gap: number) {
+/** The bowl is held close in one hand, and the other goes between it and the lips, stopping `gap` short of them. */
+function fromBowl(gap: number, body = AT_EASE) {
+	const fromLips = (forward: number, up: number, roll = -75) =>
+		arm([6, up, forward], { ...TO_MOUTH, roll, from: 'head', elbow: [0.9, -1, -0.1] });
 	return keyed(
-		{ ...AT_EASE, leftArm: ahead(20, 88, CUPPED) },
-		[0.05, { head: [0, 0, 0], rightArm: wristAt(17 + gap, 145, TO_MOUTH) }],
-		[0.42, { head: [-7, 0, 0], chest: [-2, 2, 0], rightArm: wristAt(21 + gap, 143, TO_MOUTH) }],
-		[
-			0.75,
-			{
-				head: [17, 0, 0],
-				chest: [3, 2, 0],
-				rightArm: wristAt(28 + gap * 0.3, 124 + gap * 0.4, { ...TO_MOUTH, roll: 30 }),
-			},
-		],
+		{ ...body, leftArm: ahead(20, 92, { ...CUPPED, curl: 0.4 }) },
+		[0.05, { head: [-4, 0, 0], rightArm: fromLips(17 + gap, -15) }],
+		[0.42, { head: [-12, 0, 0], chest: [-3, 2, 0], rightArm: fromLips(19 + gap, -19) }],
+		[0.75, { head: [12, 0, 0], chest: [3, 2, 0], rightArm: fromLips(28 + gap * 0.3, -24 + gap * 0.4, 30) }],
 	);
+}
+
+function bowlAndSpoon({ left, right, phase }: Moment): Shape[] {
+	return [
+		...place(BOWL, [left[0] + 1, left[1] - 2]),
+		...place(SPOON, [right[0] - 1, right[1] + 1.5], { angle: spoonDip(phase) }),
+	];
 }
 
 const HELPING = keyed(
@@ -56,24 +58,19 @@ export const AT_THE_TABLE = {
 		phrase: 'eating a spoonful from a bowl',
 		swallows: true,
 		motion: fromBowl(11),
-		props: ({ left, right, phase }) => [
-			...place(BOWL, [left[0] + 1, left[1] - 1]),
-			...place(SPOON, [right[0] - 1, right[1] + 1.5], { angle: spoonDip(phase) }),
-		],
+		props: bowlAndSpoon,
 	},
 	bringBowl: {
-		...IN_PROFILE,
-		phrase: 'bringing out a heaped bowl',
-		motion: keyed(
-			AT_EASE,
-			[0, { head: [14, 0, 0], rightArm: ahead(22, 98, CUPPED) }],
-			[0.5, { head: [-6, 0, 0], rightArm: ahead(30, 114, CUPPED) }],
-		),
-		props: ({ right }) => place(HEAPED_BOWL, [right[0] + 1, right[1] - 1], { scale: 1.25 }),
+		...HOME_LIFE.serve,
+		phrase: 'bringing out a heaped bowl to share',
+		jaw: 5,
+		props: ({ right }) => place(HEAPED_BOWL, [right[0] + 1, right[1] - 4], { scale: 1.35 }),
+		backdrop: undefined,
 	},
 	shareBowl: {
 		...IN_PROFILE,
 		phrase: 'sharing a bowl of snacks with a friend',
+		company: true,
 		swallows: true,
 		motion: keyed(
 			AT_EASE,
@@ -91,23 +88,11 @@ export const AT_THE_TABLE = {
 	},
 	breakfast: {
 		...KITCHEN,
-		phrase: 'eating at the table with a bowl and spoon',
+		phrase: 'perched on a stool, eating from a bowl',
 		swallows: true,
-		waist: 58,
-		motion: keyed(
-			{ ...SEATED, hips: [4, 0, 0], leftArm: wristAt(22, 68, PALM_DOWN) },
-			[0.05, { chest: [9, 0, 0], head: [2, 0, 0], rightArm: wristAt(38, 105, TO_MOUTH) }],
-			[0.42, { chest: [4, 0, 0], head: [-8, 0, 0], rightArm: wristAt(40, 103, TO_MOUTH) }],
-			[0.75, { chest: [14, 0, 0], head: [22, 0, 0], rightArm: wristAt(46, 95, { ...TO_MOUTH, roll: 30 }) }],
-		),
-		props: ({ right, phase }) => [
-			...KITCHEN_CHAIR,
-			...table(28, 84, DESK_TOP),
-			...place(BOWL, [54, DESK_TOP]),
-			...place(MUG, [73, DESK_TOP]),
-			...place(SPOON, [right[0] - 1, right[1] + 1.5], { angle: spoonDip(phase) }),
-		],
-		backdrop: ({ phase }) => place(steam(phase, 2), [73, DESK_TOP + 12], { scale: 0.6 }),
+		waist: 74,
+		motion: fromBowl(11, PERCHED),
+		props: moment => [...BAR_STOOL, ...bowlAndSpoon(moment)],
 	},
 	chop: {
 		...KITCHEN,

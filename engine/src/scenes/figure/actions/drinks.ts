@@ -1,11 +1,10 @@
 import type { Action } from '../action';
 import { track, wave } from '../curves';
 import { arm, keyed } from '../pose';
-import { cafeTable } from '../props/furniture';
-import { BOTTLE, CAN, JUG, TUMBLER } from '../props/tableware';
+import { BOTTLE, CAN } from '../props/tableware';
 import { GLASS, MUG, steam } from '../props/things';
 import { onHead } from '../props/worn';
-import { beads, place, type Shape, type Spot } from '../shapes';
+import { type Bead, beads, bend, place, type Shape, type Spot } from '../shapes';
 import { cos, sin } from '../space';
 import { ahead, AT_EASE, GRIP, IN_PROFILE, wristAt } from './poses';
 
@@ -56,9 +55,6 @@ function sipping({
 	};
 }
 
-const TABLE_TOP = 82;
-const jugTip = track([0, -44], [0.6, -58]);
-
 export const DRINKS = {
 	drink: {
 		phrase: 'sipping from a bottle',
@@ -80,47 +76,41 @@ export const DRINKS = {
 		phrase: 'pausing with a steaming mug',
 		motion: keyed(
 			AT_EASE,
-			[0, { head: [8, 0, 0], rightArm: ahead(34, 118) }],
-			[0.5, { head: [-8, 0, 0], chest: [-3, 2, 0], rightArm: ahead(42, 134) }],
+			[0, { head: [8, 0, 0], rightArm: ahead(26, 140) }],
+			[0.5, { head: [-8, 0, 0], chest: [-3, 2, 0], rightArm: ahead(32, 150) }],
 		),
-		props: ({ right }) => place(MUG, [right[0] + 8, right[1] - 4], { mirrored: true, scale: 1.15 }),
-		backdrop: ({ right, phase }) => place(steam(phase, 2), [right[0] + 8, right[1] + 9], { scale: 0.65 }),
+		props: ({ right }) => place(MUG, [right[0] + 5, right[1] - 3], { mirrored: true, scale: 1.15 }),
+		backdrop: ({ right, phase }) => place(steam(phase, 2), [right[0] + 5, right[1] + 10], { scale: 0.65 }),
 	},
 	raiseGlass: {
 		...IN_PROFILE,
 		phrase: 'raising a glass in a toast',
+		jaw: 5,
 		motion: keyed(
 			AT_EASE,
-			[0, { head: [-2, 0, 0], rightArm: ahead(44, 132) }],
-			[0.35, { head: [-10, 0, 0], chest: [-3, 2, 0], rightArm: ahead(72, 148) }],
-			[0.7, { head: [-14, 0, 0], chest: [-4, 2, 0], rightArm: ahead(74, 156) }],
+			[0, { head: [-9, 0, 0], rightArm: ahead(66, 134) }],
+			[0.35, { head: [-16, 0, 0], chest: [-3, 2, 0], rightArm: ahead(84, 140) }],
+			[0.7, { head: [-22, 0, 0], chest: [-5, 2, 0], rightArm: ahead(86, 146) }],
 		),
 		props: ({ right }) => place(GLASS, [right[0] + 2, right[1] + 2], { angle: -4 }),
 	},
 	pour: {
 		...IN_PROFILE,
-		phrase: 'filling a glass from a jug',
-		waist: 78,
-		motion: keyed(
-			AT_EASE,
-			[0, { chest: [4, 2, 0], head: [24, 0, 0], rightArm: wristAt(31, 113) }],
-			[0.6, { chest: [2, 2, 0], head: [18, 0, 0], rightArm: wristAt(32, 117) }],
-		),
-		props({ right, phase }) {
-			const angle = jugTip(phase);
-			const spout: Spot = [
-				right[0] + 15.6 * cos(angle) - 9.6 * sin(angle),
-				right[1] + 15.6 * sin(angle) + 9.6 * cos(angle),
-			];
+		phrase: 'pouring a tall glass',
+		motion: phase => ({
+			...AT_EASE,
+			head: [13 + 3 * wave(phase), 0, 0],
+			leftArm: wristAt(41, 113),
+			rightArm: wristAt(28, 144 + 2 * wave(phase), { ...GRIP, curl: 0.8, elbow: [1, -0.7, 0] }),
+		}),
+		props({ left, right, phase }) {
+			const angle = -108 - 3 * wave(phase);
+			const spout: Spot = [right[0] - 15 * sin(angle), right[1] + 15 * cos(angle)];
+			const stream = bend(spout, [left[0] + 2, spout[1] - 3], [left[0] + 2 + 0.3 * wave(phase, 6), left[1] + 10]);
 			return [
-				...place(JUG, right, { angle, scale: 0.9 }),
-				beads(
-					[...spout, 0.8],
-					[spout[0] + 0.8, spout[1] - 5, 0.6],
-					[spout[0] + 1 + 0.3 * wave(phase, 6), TABLE_TOP + 10, 0.4],
-				),
-				...place(TUMBLER, [57.5, TABLE_TOP]),
-				...cafeTable(54, TABLE_TOP, 15),
+				...place(BOTTLE, right, { angle, scale: 1.15 }),
+				beads(...stream.map(([x, y], i): Bead => [x, y, 0.9 - i * 0.04])),
+				...place(GLASS, [left[0] + 2, left[1] + 1]),
 			];
 		},
 	},

@@ -1,13 +1,13 @@
 import type { Action, Moment } from '../action';
 import type { Actor } from '../body/actor';
 import { wave } from '../curves';
-import { arm, keyed, leg, type Motion, planted, type Pose } from '../pose';
+import { arm, flung, keyed, type Motion, opened, planted, type Pose, toAndFro } from '../pose';
 import { friend } from '../props/companions';
-import { cafeTable, DESK_TOP } from '../props/furniture';
-import { HEAPED_BOWL, KITCHEN_CHAIR, TUMBLER } from '../props/tableware';
+import { BAR_STOOL, cafeTable, DESK_TOP } from '../props/furniture';
+import { HEAPED_BOWL, KITCHEN_CHAIR } from '../props/tableware';
 import { GLASS } from '../props/things';
-import { line, place, type Shape, slab } from '../shapes';
-import { ahead, AT_EASE, CUPPED, HOLDING, IN_PROFILE, OPEN, PALM_DOWN, SEATED, STANDING, wristAt } from './poses';
+import { place, type Shape } from '../shapes';
+import { ahead, APART, AT_EASE, HOLDING, IN_PROFILE, OPEN, PALM_DOWN, PERCHED, SEATED, TALL, wristAt } from './poses';
 
 function glassIn({ right }: Actor): Shape[] {
 	return place(GLASS, [right[0] + 2, right[1] + 2], { angle: -6 });
@@ -28,7 +28,7 @@ function toasting(up: number, ahead: number): Motion {
 	const glass = (lift: number, reach: number) =>
 		arm([-3, up + lift, ahead + reach], { ...HOLDING, curl: 0.62, elbow: [0.3, -1, 0] });
 	return keyed(
-		STANDING,
+		AT_EASE,
 		[0, { rightArm: glass(-24, -11), head: [3, 0, 0] }],
 		[0.3, { rightArm: glass(0, 0), chest: [2, 2, 8], head: [-9, 0, 0] }],
 		[0.48, { rightArm: glass(6, -4), chest: [-6, 2, 6], head: [-18, 0, 0] }],
@@ -53,26 +53,12 @@ const CLINKING = keyed(
 	[0.65, { chest: [-3, 0, 0], head: [-20, 0, 0], rightArm: wristAt(36, 104) }],
 );
 
-const PERCHED: Pose = {
-	...SEATED,
-	root: [0, 80, 0],
-	hips: [-4, 0, 0],
-	leftArm: wristAt(20, 90, PALM_DOWN),
-	leftLeg: leg([10, 36, 18], -14, { knee: [0, 1, 1] }),
-	rightLeg: leg([10, 22, 34], -30, { knee: [0, 1, 1] }),
-};
 const LAUGHING = keyed(
 	PERCHED,
 	[0, { chest: [12, 0, 0], head: [8, 0, 0], rightArm: ahead(26, 116) }],
 	[0.35, { chest: [-10, 0, 0], head: [-28, 0, 0], rightArm: ahead(40, 130) }],
 	[0.65, { chest: [-5, 0, 0], head: [-16, 0, 0], rightArm: ahead(36, 122) }],
 );
-const BAR_STOOL = [
-	slab(-17, 64, 17, 71, 3),
-	line(1.4, [-16, 0], [-10, 66]),
-	line(1.4, [16, 0], [10, 66]),
-	line(1, [-14, 26], [22, 26]),
-];
 const TELLING: Motion = phase => ({
 	...AT_EASE,
 	chest: [3 + 4 * wave(phase), 2, 0],
@@ -81,16 +67,23 @@ const TELLING: Motion = phase => ({
 	rightArm: ahead(8, 84),
 });
 
-const ACCEPTING = keyed(
-	AT_EASE,
-	[0, { chest: [5, 2, 0], head: [12, 0, 0], rightArm: wristAt(36, 126) }],
-	[0.5, { chest: [-3, 2, 0], head: [-14, 0, 0], rightArm: wristAt(30, 140) }],
-);
+/** One arm goes round a friend's shoulders, and the other holds a glass high. */
+const ARM_IN_ARM = toAndFro(by => ({
+	root: TALL,
+	hips: opened(4, 50),
+	chest: opened(by(-5, -11), 60),
+	head: [by(-12, -28), 0, 0],
+	leftArm: flung(-44, -70, -70, 1, { pocketed: true }),
+	rightArm: flung(by(84, 104), by(146, 156), 160, 1, { curl: 0.62 }),
+	...APART,
+}));
 
 /** Evenings with friends. Nobody drinks in them, as the product may be alcohol. */
 export const GATHERINGS = {
 	toast: {
 		phrase: 'raising a glass with friends',
+		company: true,
+		jaw: 6,
 		seconds: 3.2,
 		yaw: 78,
 		calm: [0.4, 0.75],
@@ -106,6 +99,7 @@ export const GATHERINGS = {
 	tableForTwo: {
 		...IN_PROFILE,
 		phrase: 'touching glasses with a friend across a small table',
+		company: true,
 		waist: 58,
 		motion: CLINKING,
 		props: moment => [
@@ -119,20 +113,17 @@ export const GATHERINGS = {
 	goodStory: {
 		...IN_PROFILE,
 		phrase: 'perched on a stool with a glass, laughing at a friend’s story',
+		company: true,
+		jaw: 9,
 		motion: LAUGHING,
 		props: moment => [...glassIn(moment), ...BAR_STOOL, ...guest(moment, TELLING, 104)],
 	},
-	trayRound: {
+	welcome: {
 		...IN_PROFILE,
-		phrase: 'bringing a tray of glasses to a guest',
-		motion: keyed(
-			AT_EASE,
-			[0, { chest: [5, 2, 0], head: [6, 0, 0], rightArm: wristAt(36, 111, CUPPED) }],
-			[0.55, { chest: [-2, 2, 0], head: [-12, 0, 0], rightArm: wristAt(32, 112, CUPPED) }],
-		),
-		props: moment => [
-			...place([slab(-19, 0, 19, 2), ...[-12, 0, 12].flatMap(x => place(TUMBLER, [x, 2]))], moment.right),
-			...guest(moment, ACCEPTING, 108),
-		],
+		phrase: 'an arm round a friend, glasses held high',
+		company: true,
+		jaw: 8,
+		motion: ARM_IN_ARM,
+		props: moment => [...glassIn(moment), ...guest(moment, ARM_IN_ARM, -48)],
 	},
 } satisfies Record<string, Action>;

@@ -1,23 +1,18 @@
-import type { Action } from '../action';
+import type { Action, Moment } from '../action';
 import { track, wave } from '../curves';
+import type { Light } from '../light';
 import { type Arm, arm, keyed, layered, leg, pinned, planted, type Pose } from '../pose';
-import { ARMCHAIR, ARMCHAIR_ARM, floorLamp, lampshade, STOVE, table } from '../props/furniture';
+import { CANDLE, candleLight } from '../props/belongings';
+import { ARMCHAIR, ARMCHAIR_ARM, cafeTable, floorLamp, lampshade, table } from '../props/furniture';
+import { BOWL } from '../props/tableware';
 import { BROOM, CONTROLLER, OPEN_BOOK, PAN, PENCIL, pottedPlant, sprinkle, steam, WATERING_CAN } from '../props/things';
-
-import { bend, between, blob, line, place, polygon, slab, type Spot } from '../shapes';
+import { between, blob, line, place, polygon, slab, type Spot } from '../shapes';
 import { cos, sin, steps } from '../space';
-import { ALWAYS, FIST, HANGING, HOLDING, ON_HIP, SEATED, STANDING } from './poses';
+import { ATTITUDES } from './attitudes';
+import { ahead, ALWAYS, AT_EASE, FIST, HOLDING, IN_PROFILE, SEATED } from './poses';
 
-const PALM_UP: Partial<Arm> = { curl: 0.1, palm: [0, 1, 0], fingers: [0.6, 0, 0.8] };
+const CRADLING: Partial<Arm> = { curl: 0.4, palm: [-1, 0.5, 0], fingers: [0, 0.5, 1] };
 const INDOORS = { setting: 'indoors', seconds: 3.2, yaw: 90 } as const;
-
-/** One hand goes up while the other stays behind the head. */
-function stretching(out: number, up: number): Partial<Pose> {
-	return {
-		leftArm: arm([out, up, 0], { curl: 0.35, spread: 0.6, elbow: [1, -0.5, 0] }),
-		rightArm: arm([-3, 12 + up * 0.1, -8], { ...FIST, elbow: [1, 0.5, 0] }),
-	};
-}
 
 const panLift = track([0, 0], [0.18, -2], [0.34, 9], [0.56, 3], [0.72, -1]);
 const toss = track([0, 0], [0.26, 0], [0.46, 1], [0.68, 0]);
@@ -46,26 +41,27 @@ const SCREEN = [
 	polygon([80, 72], [120, 66], [120, 116], [80, 108]),
 ];
 
+const CANDLE_STAND = [...cafeTable(58, 84, 11), ...place(CANDLE, [58, 84], { scale: 1.3 })];
+
+/** The product, if it gives light. Otherwise the room has its own lamp. */
+function readingLight({ person: { light }, phase }: Moment): Light | undefined {
+	if (light?.source === 'lamp') {
+		return { shapes: [lampshade(-64)], color: light.color, centre: [-64, 144], halo: 38, reach: 95 };
+	}
+	return light?.source === 'candle' ? { ...candleLight([58, 98], phase), halo: 30, reach: 90 } : undefined;
+}
+
 export const HOME_LIFE = {
 	// The window and its curtains belong to the room.
 	openCurtains: {
-		...INDOORS,
+		...ATTITUDES.stretch,
 		phrase: 'having a long morning stretch at the open curtains',
+		setting: 'indoors',
 		room: 'lounge',
-		seconds: 4,
-		yaw: 10,
-		calm: ALWAYS,
-		motion: keyed(
-			STANDING,
-			[0, { ...stretching(33, 36), head: [-4, 0, 62], chest: [-3, 0, 0] }],
-			[0.3, { ...stretching(17, 49), head: [-22, 0, 68], chest: [-8, -9, 0], hips: [0, 3, 0], root: [5, 95, 0] }],
-			[0.7, { ...stretching(27, 44), head: [-14, 0, 74], chest: [-6, -4, 0] }],
-		),
 	},
 	read: {
 		...INDOORS,
-		phrase: 'reading in an armchair by a lamp',
-		seconds: 4,
+		phrase: 'reading in an armchair',
 		calm: ALWAYS,
 		waist: 48,
 		motion: keyed(
@@ -80,67 +76,51 @@ export const HOME_LIFE = {
 			[0, { chest: [-6, 0, 0], head: [16, 0, 0], rightLeg: leg([-4, 34, 66], -6, { knee: [0, 1, 0.4] }) }],
 			[0.5, { chest: [-5, 0, 0], head: [22, 0, 0], rightLeg: leg([-4, 37, 68], 8, { knee: [0, 1, 0.4] }) }],
 		),
-		props({ right, phase }) {
+		props({ right, phase, person }) {
 			const page = place([line(0.4, [0, 0], [0, 18])], [1, 0], { angle: pageAngle(phase) });
 			return [
 				...ARMCHAIR,
-				...floorLamp(-64),
+				...(person.light?.source === 'candle' ? CANDLE_STAND : []),
+				...(person.light?.source === 'lamp' ? floorLamp(-64) : []),
 				...place([...OPEN_BOOK, ...page], [right[0] + 1, right[1] + 2], { angle: 4 }),
 			];
 		},
 		backdrop: () => ARMCHAIR_ARM,
-		alight: () => [lampshade(-64)],
+		light: readingLight,
 	},
 	cook: {
 		...INDOORS,
-		phrase: 'tossing food in a pan at the stove',
+		phrase: 'tossing food in a pan',
 		seconds: 1.6,
-		waist: 86,
+		room: 'kitchen',
 		motion: phase => ({
-			...STANDING,
-			root: [2, 95, panLift(phase - 0.05) * 0.12],
-			chest: [5 - panLift(phase - 0.04) * 0.3, 2, 0],
-			head: [18 - 12 * toss(phase), 0, 0],
-			leftArm: arm([7, -50, -8]),
-			rightArm: pinned([12, 105 + panLift(phase), 27 + 3 * wave(phase)], { curl: 0.9, roll: 0 }),
-			rightLeg: planted(15, -18, -20),
-			leftLeg: planted(9, 3),
+			...AT_EASE,
+			chest: [-panLift(phase - 0.04) * 0.3, 2, 0],
+			head: [10 - 16 * toss(phase), 0, 0],
+			rightArm: pinned([12, 115 + panLift(phase), 27 + 3 * wave(phase)], { curl: 0.9, roll: 0 }),
 		}),
 		props({ right, phase }) {
 			const food = steps(0, 5, 5).map(i => {
 				const height = toss(phase - i * 0.012) * (20 + 9 * sin(i * 140));
 				return line(1.5 + (i % 2) * 0.5, [right[0] + 24 + i * 3.4 - height * 0.12, right[1] + 0.5 + height]);
 			});
-			return [...STOVE, ...place(PAN, right, { angle: panLift(phase) * 1.3 }), ...food];
+			return [...place(PAN, right, { angle: panLift(phase) * 1.3 }), ...food];
 		},
-		backdrop: ({ phase }) => [slab(48, 28, 97, 70), ...place(steam(phase, 1), [84, 110])],
+		backdrop: ({ right, phase }) => place(steam(phase, 1), [right[0] + 32, 126]),
 	},
 	serve: {
-		phrase: 'holding up a steaming bowl',
-		seconds: 3.2,
-		yaw: 50,
-		calm: ALWAYS,
-		motion: keyed(
-			{ ...STANDING, rightArm: ON_HIP },
-			[0, { head: [6, 0, 36], leftArm: arm([16, -16, 27], { ...PALM_UP, elbow: [0.3, -1, -0.3] }) }],
-			[
-				0.5,
-				{
-					head: [-6, 0, 36],
-					chest: [-6, 1, 0],
-					leftArm: arm([19, -6, 31], { ...PALM_UP, elbow: [0.3, -1, -0.3] }),
-				},
-			],
-		),
-		props: ({ left }) =>
-			place(
-				[
-					polygon(...bend([-15, 12], [-14, 1], [-5, 1]), [-5, 0], [5, 0], ...bend([5, 1], [14, 1], [15, 12])),
-					line(0.7, [6, 10], [18, 21]),
-				],
-				[left[0] + 3, left[1]],
+		...IN_PROFILE,
+		phrase: 'breathing in the steam of a home-made dish',
+		motion: layered(
+			keyed(
+				AT_EASE,
+				[0, { head: [14, 0, 0], chest: [3, 2, 0], rightArm: ahead(18, 122, CRADLING) }],
+				[0.5, { head: [-14, 0, 0], chest: [-3, 2, 0], rightArm: ahead(22, 130, CRADLING) }],
 			),
-		backdrop: ({ left, phase }) => place(steam(phase, 2), [left[0] + 3, left[1] + 15]),
+			(_, { rightArm }) => ({ leftArm: rightArm }),
+		),
+		props: ({ right }) => place(BOWL, [right[0] + 1, right[1] - 4], { scale: 1.25 }),
+		backdrop: ({ right, phase }) => place(steam(phase, 1), [right[0] + 2, right[1] + 9], { scale: 0.85 }),
 	},
 	sweep: {
 		...INDOORS,
@@ -170,7 +150,7 @@ export const HOME_LIFE = {
 		yaw: 90,
 		waist: 50,
 		motion: keyed(
-			{ ...STANDING, leftArm: arm([7, -49, -10]) },
+			AT_EASE,
 			[0, { chest: [8, 2, 8], head: [22, 0, 0], rightArm: pinned([10, 131, 38], { curl: 0.9, roll: 60 }) }],
 			[
 				0.5,
@@ -200,7 +180,7 @@ export const HOME_LIFE = {
 		yaw: 90,
 		motion: layered(
 			keyed(
-				{ ...STANDING, leftArm: HANGING },
+				AT_EASE,
 				[0, { chest: [3, 2, 10], head: [4, 0, 0] }],
 				[0.55, { chest: [-2, 2, 6], head: [-2, 6, 0], root: [3, 95, -2] }],
 			),

@@ -1,22 +1,18 @@
 import type { Action } from '../action';
 import { track, wave } from '../curves';
-import { keyed, layered, pinned } from '../pose';
-import { sittingPet } from '../props/animals';
-import { BONE, CANDLE, counter, flame, PET_BOWL, rays, VASE } from '../props/belongings';
-import { table } from '../props/furniture';
+import { type Arm, keyed, layered, pinned } from '../pose';
+import { sittingCollarLight, sittingPet } from '../props/animals';
+import { BONE, CANDLE, candleLight, counter, PET_BOWL, VASE } from '../props/belongings';
 import { PHONE } from '../props/things';
-import { beads, bend, blob, line, place, polygon, type Shape, slab, type Spot } from '../shapes';
+import { beads, bend, between, blob, line, place, polygon, slab, type Spot } from '../shapes';
 import { ahead, AT_EASE, CUPPED, GRIP, IN_PROFILE, KNEELING, PALM_DOWN, PINCH, wristAt } from './poses';
 
 const INDOORS = { ...IN_PROFILE, setting: 'indoors' } as const;
+const CRADLED: Partial<Arm> = { ...CUPPED, curl: 0.5, fingers: [0, 0.3, 1] };
+const STRIKING: Partial<Arm> = { curl: 0.75, elbow: [1, -0.8, 0], palm: [-0.3, -1, 0], fingers: [0, 0.3, 1] };
 const WORKTOP = 92;
 const SHELF = 128;
 const plugDrop = track([0.1, 1], [0.55, 1], [0.76, 0], [0.88, 0]);
-const FULL_BATTERY = [
-	line(0.5, [-8, -4], [8, -4], [8, 4], [-8, 4], [-8, -4]),
-	slab(8, -1.6, 10, 1.6),
-	...[-6.6, -2, 2.6].map(x => slab(x, -2.6, x + 4, 2.6)),
-];
 const SWADDLED = [
 	beads([-13, -1, 5], [-2, -1, 7.4], [7, 1, 7]),
 	line(6.2, [16.4, 6.4]),
@@ -24,36 +20,31 @@ const SWADDLED = [
 	line(1.5, ...bend([4, 6], [2, 11], [4, 14])),
 ];
 
-function burning(phase: number): Shape[] {
-	return [...flame(phase), ...place(rays(phase, 7), [0, 4])];
-}
-
 export const HOUSEHOLD = {
 	lightCandle: {
 		...INDOORS,
 		phrase: 'lighting a candle with a long match',
 		motion: keyed(
-			{ ...AT_EASE, leftArm: wristAt(37, 118, CUPPED) },
-			[0.1, { head: [16, 0, 0], chest: [4, 2, 0], rightArm: wristAt(24, 139, { ...PINCH, flex: 40 }) }],
-			[0.35, { head: [17, 0, 0], chest: [4, 2, 0], rightArm: wristAt(24, 138, { ...PINCH, flex: 44 }) }],
-			[0.7, { head: [5, 0, 0], rightArm: wristAt(20, 144, { ...PINCH, flex: 20 }) }],
+			{ ...AT_EASE, leftArm: wristAt(38, 119, CRADLED) },
+			[0.1, { head: [14, 0, 0], chest: [4, 2, 0], rightArm: wristAt(22, 137, STRIKING) }],
+			[0.6, { head: [2, 0, 0], rightArm: wristAt(20, 141, STRIKING) }],
 		),
-		props: ({ left, right, phase }) => [
-			...place(CANDLE, [left[0], left[1] - 1]),
-			...place([line(0.35, [0, 0], [15, 0])], right, { angle: -16 + 16 * wave(phase, 1, 0.47) }),
+		props: ({ left, right }) => [
+			...place(CANDLE, [left[0], left[1] - 2], { scale: 1.25 }),
+			line(0.35, right, between(right, [left[0], left[1] + 13], 0.86)),
 		],
-		alight: ({ left, phase }) => place(burning(phase), [left[0], left[1] + 10]),
+		light: ({ left, phase }) => candleLight([left[0], left[1] + 12], phase),
 	},
 	candleGlow: {
 		...INDOORS,
 		phrase: 'holding a lit candle and breathing it in',
 		motion: keyed(
 			AT_EASE,
-			[0, { head: [10, 0, 0], rightArm: ahead(32, 126, CUPPED) }],
-			[0.5, { head: [-8, 0, 0], chest: [-3, 2, 0], rightArm: ahead(42, 142, CUPPED) }],
+			[0, { head: [10, 0, 0], rightArm: ahead(26, 130, CRADLED) }],
+			[0.5, { head: [-3, 0, 0], chest: [-3, 2, 0], rightArm: ahead(32, 140, CRADLED) }],
 		),
-		props: ({ right }) => place(CANDLE, [right[0], right[1] - 1], { scale: 1.1 }),
-		alight: ({ right, phase }) => place(burning(phase), [right[0], right[1] + 11], { scale: 1.2 }),
+		props: ({ right }) => place(CANDLE, [right[0], right[1] - 2], { scale: 1.25 }),
+		light: ({ right, phase }) => candleLight([right[0], right[1] + 12], phase),
 	},
 	wipe: {
 		...INDOORS,
@@ -109,15 +100,12 @@ export const HOUSEHOLD = {
 			rightArm: ahead(38 + 7 * plugDrop(phase), 126 + 12 * plugDrop(phase)),
 			leftArm: wristAt(37, 116 - 9 * plugDrop(phase), { ...PINCH, flex: 0 }),
 		}),
-		backdrop: ({ right }) => place(FULL_BATTERY, [right[0] + 6, right[1] + 26]),
 		props({ left, right, phase }) {
 			const plug: Spot = [left[0] + 3, left[1] + 3];
 			return [
 				...place(PHONE, [right[0] + 4, right[1] + 1], { angle: -4, scale: 1.15 }),
 				line(0.9, plug, [plug[0], plug[1] + 4]),
-				line(0.4, ...bend(plug, [plug[0] - 16 + 2 * wave(phase), 66], [54, 63])),
-				...table(36, 70, 60),
-				slab(52, 60, 60, 66, 1),
+				line(0.4, ...bend(plug, [plug[0] - 16 + 2 * wave(phase), 50], [48, 0])),
 			];
 		},
 	},
@@ -136,6 +124,7 @@ export const HOUSEHOLD = {
 				mirrored: true,
 			}),
 		],
+		light: ({ person }) => sittingCollarLight(person, [122, 0]),
 	},
 	petTreat: {
 		...IN_PROFILE,
@@ -159,6 +148,7 @@ export const HOUSEHOLD = {
 				...(perch ? [line(12, [74, 12], [100, 12])] : []),
 			];
 		},
+		light: ({ person }) => sittingCollarLight(person, [86, person.pet === 'dog' ? 0 : 24]),
 	},
 	rockBaby: {
 		...IN_PROFILE,

@@ -1,10 +1,11 @@
 import type { Action } from '../action';
 import { wave } from '../curves';
 import { type Arm, arm, keyed, layered } from '../pose';
-import { BINOCULARS, BONE, CAR_KEYS, JEWEL_BOX, LEAD, PET_BOWL, rays, TEDDY, WATCH } from '../props/belongings';
+import { BINOCULARS, bouquet, CAR_KEYS, JEWEL_BOX } from '../props/belongings';
 import { CONTROLLER, DUMBBELL, OPEN_BOOK, PENCIL, PHONE, pottedPlant } from '../props/things';
-import { backpack, onHead } from '../props/worn';
+import { backpack, glint, onHead } from '../props/worn';
 import { arc, line, place, polygon, slab } from '../shapes';
+import { sin } from '../space';
 import { ahead, AT_EASE, CUPPED, GRIP, IN_PROFILE, PINCH, wristAt } from './poses';
 
 /** Lifts something from chest height to look at it. `raise` is in degrees of the upper arm. */
@@ -57,46 +58,41 @@ export const IN_HAND = {
 	},
 	carKeys: {
 		...IN_PROFILE,
-		phrase: 'swinging the car keys',
-		motion: regarding({ ...PINCH, flex: 66 }, 24),
-		props: ({ right, phase }) => place(CAR_KEYS, [right[0] + 5, right[1] - 1], { angle: 16 * wave(phase, 3) }),
+		phrase: 'tossing the car keys and catching them',
+		seconds: 1.6,
+		calm: undefined,
+		motion: phase => ({
+			...AT_EASE,
+			head: [-8 - 8 * sin(phase * 180) ** 2, 0, 0],
+			rightArm: ahead(44, 132 + 9 * wave(phase), { ...CUPPED, curl: 0.35, fingers: [0, 0.6, 1] }),
+		}),
+		props: ({ right, phase }) =>
+			place(place(CAR_KEYS, [0, 8]), [right[0] + 2, right[1] + 6 + 104 * phase * (1 - phase)], {
+				angle: 90 + phase * 360,
+			}),
 	},
-	holdWatch: {
+	flowers: {
 		...IN_PROFILE,
-		phrase: 'holding up a watch by its strap',
-		motion: regarding({ ...PINCH, flex: 66 }, 30),
-		props: ({ right, phase }) => place(WATCH, [right[0] + 5, right[1] - 1], { angle: 6 * wave(phase, 2) }),
+		phrase: 'breathing in an armful of flowers',
+		motion: keyed(
+			AT_EASE,
+			[0, { head: [12, 0, 0], rightArm: ahead(14, 112) }],
+			[0.5, { head: [-12, 0, 0], chest: [-3, 2, 0], rightArm: ahead(18, 118) }],
+		),
+		props: ({ right, phase }) => place(bouquet(phase), right, { angle: 8 }),
 	},
 	jewelBox: {
 		...IN_PROFILE,
 		phrase: 'looking into a small, open jewellery box',
 		motion: regarding(CUPPED),
 		props: ({ right }) => place(JEWEL_BOX, [right[0], right[1] - 1], { scale: 1.2 }),
-		backdrop: ({ right, phase }) => place(rays(phase, 8), [right[0] - 1, right[1] + 10]),
+		light: ({ right: [x, y], phase }) => glint([x - 0.7, y + 9.6], phase, []),
 	},
 	holdPlant: {
 		...IN_PROFILE,
 		phrase: 'holding a young plant up to the light',
 		motion: regarding(CUPPED),
 		props: ({ right, phase }) => place(pottedPlant(phase), [right[0], right[1] - 1], { scale: 0.52 }),
-	},
-	holdLead: {
-		...IN_PROFILE,
-		phrase: 'holding up the lead and collar for the walk',
-		motion: regarding({ ...PINCH, flex: 50 }, 30),
-		props: ({ right, phase }) => place(LEAD, [right[0] + 3, right[1] - 1], { angle: 5 * wave(phase, 2), scale: 0.85 }),
-	},
-	holdPetBowl: {
-		...IN_PROFILE,
-		phrase: 'bringing the pet’s bowl',
-		motion: regarding(CUPPED, -10),
-		props: ({ right }) => place([...PET_BOWL, ...place(BONE, [0, 13], { angle: 24 })], [right[0], right[1] - 1]),
-	},
-	holdToy: {
-		...IN_PROFILE,
-		phrase: 'making a teddy bear wave',
-		motion: regarding(CUPPED),
-		props: ({ right, phase }) => place(TEDDY, right, { angle: 9 * wave(phase, 3), scale: 0.9 }),
 	},
 	openBox: {
 		...IN_PROFILE,

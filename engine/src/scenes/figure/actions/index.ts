@@ -1,5 +1,7 @@
 import type { Action } from '../action';
 import { AT_THE_DESK } from './atTheDesk';
+import { ATTITUDES } from './attitudes';
+import { HIGH_SPIRITS } from './highSpirits';
 import { HOME_LIFE } from './homeLife';
 import { AT_THE_TABLE } from './atTheTable';
 import { DRESSING } from './dressing';
@@ -29,18 +31,20 @@ const ALL = {
 	...TOGETHER,
 	...GATHERINGS,
 	...STANDING_OUT,
+	...ATTITUDES,
+	...HIGH_SPIRITS,
 };
 
 export type ActionName = keyof typeof ALL;
 export const ACTIONS: Record<ActionName, Action> = ALL;
 export const ACTION_NAMES = Object.keys(ALL) as ActionName[];
 
-export interface ActionFacts extends Pick<Action, 'phrase' | 'setting' | 'room'> {
+export interface ActionFacts extends Pick<Action, 'phrase' | 'setting' | 'room' | 'company'> {
 	/** Whether the person covers ground. */
 	travels: boolean;
 }
 
 export function describeAction(name: ActionName): ActionFacts {
-	const { phrase, setting, room, stride } = ACTIONS[name];
-	return { phrase, setting, room, travels: stride !== undefined };
+	const { phrase, setting, room, company, stride } = ACTIONS[name];
+	return { phrase, setting, room, company, travels: stride !== undefined };
 }

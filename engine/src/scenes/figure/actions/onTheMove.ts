@@ -1,14 +1,14 @@
 import type { Action, Moment } from '../action';
 import { wave } from '../curves';
 import { running, walking } from '../gaits';
-import { arm, layered, pinned, type Pose, swung } from '../pose';
-import { DOG_COLLAR, trottingDog } from '../props/animals';
+import { arm, layered, opened, pinned, type Pose, swung } from '../pose';
+import { collarLight, DOG_COLLAR, trottingDog } from '../props/animals';
 import { child, CHILD_SCALE } from '../props/companions';
-import { BRIEFCASE, HANDBAG, music, pottedPlant, SUITCASE } from '../props/things';
+import { BRIEFCASE, HANDBAG, pottedPlant, SUITCASE } from '../props/things';
 import { backpack, headphones } from '../props/worn';
 import { bend, between, line, place, type Shape, type Spot } from '../shapes';
 import { add, cos, RADIANS, sin } from '../space';
-import { HOLDING, IN_POCKET } from './poses';
+import { FREE_HAND, HOLDING, IN_POCKET } from './poses';
 
 const BRISK = walking();
 const EASY = walking(0.8);
@@ -21,9 +21,21 @@ function walk(changes: (phase: number, pose: Pose) => Partial<Pose> = () => ({})
 	return {
 		seconds: gait === BRISK ? 32 / 30 : 1.2,
 		yaw: 90,
-		wind: 0.3,
+		wind: 0.45,
 		stride: gait.stride,
 		motion: layered(gait.motion, changes),
+	};
+}
+
+/** Shoulders back and opened to the camera, so that the resting arm stands clear of the body. */
+function swagger(phase: number, { hips, head }: Pose): Partial<Pose> {
+	const drive = wave(phase, 1, 0.27);
+	return {
+		hips: opened(hips[0] + 2, 14 + hips[2]),
+		chest: opened(-7, 36 - 5 * drive),
+		head: add(head, [-4, 0, 0]),
+		leftArm: FREE_HAND,
+		rightArm: swung(8 - 15 * drive, 26 - 22 * wave(phase, 1, 0.33), 4, { roll: 60 }),
 	};
 }
 
@@ -53,7 +65,7 @@ function poleTip(phase: number): Spot {
 export const ON_THE_MOVE = {
 	run: { phrase: 'running', setting: 'outdoors', seconds: 22 / 30, yaw: 90, wind: 1, ...running() },
 	walk: { phrase: 'walking with head high', ...walk() },
-	stride: { phrase: 'striding along with a hand in a pocket', ...walk(() => ({ rightArm: IN_POCKET })) },
+	stride: { phrase: 'striding along as if on a catwalk', ...walk(swagger), wind: 0.6 },
 	walkWithBag: {
 		phrase: 'walking out with a bag in hand',
 		...CARRYING,
@@ -61,8 +73,13 @@ export const ON_THE_MOVE = {
 	},
 	stepOut: {
 		phrase: 'stepping out for the evening',
-		...CARRYING,
-		props: moment => (moment.person.gender === 'woman' ? swinging(HANDBAG, moment) : []),
+		...walk((phase, pose) => ({
+			...swagger(phase, pose),
+			rightArm: swung(14 - 5 * wave(phase, 1, 0.27), 104, 4, HOLDING),
+		})),
+		manly: layered(BRISK.motion, swagger),
+		wind: 0.55,
+		props: moment => (moment.person.gender === 'woman' ? swinging(place(HANDBAG, [0, 0], { scale: 0.8 }), moment) : []),
 	},
 	suitcase: {
 		phrase: 'walking out with a wheeled suitcase',
@@ -97,6 +114,8 @@ export const ON_THE_MOVE = {
 			...place(trottingDog(phase * 2, BRISK.stride / 2), [DOG_AHEAD, 0]),
 			line(0.55, ...bend(right, [DOG_AHEAD - 26, 72 + 3 * wave(phase, 2)], [DOG_AHEAD + DOG_COLLAR[0], DOG_COLLAR[1]])),
 		],
+		light: ({ person, phase }) =>
+			collarLight(person, [DOG_AHEAD + DOG_COLLAR[0] + 1, DOG_COLLAR[1] - 3 + 0.8 * wave(phase, 4, 0.6)], -34),
 	},
 	walkWithChild: {
 		phrase: 'walking hand in hand with a small child',
@@ -129,9 +148,7 @@ export const ON_THE_MOVE = {
 	},
 	headphoneWalk: {
 		phrase: 'walking to the beat with headphones on',
-		...walk((phase, { head }) => ({ head: add(head, [6 * wave(phase, 2, 0.1), 0, -62]), rightArm: IN_POCKET })),
-		yaw: 78,
-		props: moment => headphones(moment),
-		backdrop: ({ phase }) => place(music(phase), [24, 158]),
+		...walk((phase, pose) => ({ ...swagger(phase, pose), head: add(pose.head, [5 * wave(phase, 2, 0.1), 0, 0]) })),
+		...headphones,
 	},
 } satisfies Record<string, Action>;

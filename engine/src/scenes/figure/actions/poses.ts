@@ -1,15 +1,12 @@
 import { wave } from '../curves';
 import { type Arm, arm, leg, pinned, planted, type Pose, swung } from '../pose';
+import type { Vec } from '../space';
 
 export const ALWAYS = [0, 1] as const;
 
 export const HANGING = arm([8, -50.5, 4]);
-export const ON_HIP = arm([19.5, 14, -3], {
-	from: 'hips',
-	elbow: [1, 0, -0.6],
-	palm: [-1, -0.3, 0],
-	fingers: [-0.5, -0.5, 0.8],
-});
+/** On the hip or in a pocket, as suits the person. */
+export const FREE_HAND: Arm = { ...HANGING, idle: true };
 export const IN_POCKET = arm([15, -3, 2], { from: 'hips', elbow: [0.8, 0, -0.8], pocketed: true });
 export const PALM_DOWN: Partial<Arm> = { palm: [0, -1, 0], fingers: [-0.1, 0, 1] };
 export const HOLDING = { curl: 0.66, spread: 0, roll: 0 };
@@ -21,17 +18,17 @@ export const STANDING: Pose = {
 	root: [3, 95, 0],
 	hips: [1, -4, 0],
 	chest: [-3, 3, 0],
-	head: [-2, 0, 0],
+	head: [-4, 0, 0],
 	leftArm: HANGING,
 	rightArm: HANGING,
 	leftLeg: planted(9, -3, 0, { toeOut: 14 }),
 	rightLeg: planted(17, 13, -6, { toeOut: 26 }),
 };
 
-export const IN_PROFILE = { seconds: 3.2, yaw: 90, calm: ALWAYS } as const;
+export const IN_PROFILE = { seconds: 2.4, yaw: 90, calm: ALWAYS } as const;
 export const GRIP: Partial<Arm> = { curl: 0.62, spread: 0.1, roll: 0 };
 /** Seen edge on, so that finger and thumb show. */
-export const PINCH: Partial<Arm> = { curl: 0.36, spread: 0.3, roll: 80, flex: 22 };
+export const PINCH: Partial<Arm> = { curl: 0.5, spread: 0.1, roll: 80, flex: 12 };
 export const CUPPED: Partial<Arm> = { curl: 0.16, palm: [0, 1, 0], fingers: [0, 0, 1] };
 
 /** For a profile, with the weight on the front foot. */
@@ -40,10 +37,33 @@ export const AT_EASE: Pose = {
 	root: [0, 95, 0],
 	hips: [1, 0, 0],
 	chest: [0, 2, 0],
-	leftArm: { ...HANGING, idle: true },
-	leftLeg: planted(9, -22, -24),
+	leftArm: FREE_HAND,
+	leftLeg: planted(9, -22, -24, { idle: true }),
 	rightLeg: planted(9, 3),
 };
+
+// For someone who faces right with the body opened to the camera: the left side is behind, and the right in front.
+export const BACK_HAND_ON_HIP = arm([17, 14, -4], {
+	from: 'hips',
+	elbow: [0.4, 0.1, -1],
+	palm: [-0.5, -0.3, 0.6],
+	fingers: [0.2, -0.6, 0.8],
+});
+export const FRONT_HAND_ON_HIP = arm([18, 14, 2], {
+	from: 'hips',
+	elbow: [0.3, 0.1, 1],
+	palm: [-0.5, -0.3, -0.6],
+	fingers: [0.2, -0.6, -0.8],
+});
+export const BACK_HAND_IN_POCKET = arm([15, 2, 0], { from: 'hips', elbow: [0.3, 0, -1], pocketed: true });
+export const FRONT_HAND_IN_POCKET = arm([15, 2, 2], { from: 'hips', elbow: [0.3, 0, 1], pocketed: true });
+export const POINTED_TOE = { leftLeg: planted(5, -7), rightLeg: planted(5, 31, -26) };
+export const ON_THE_BACK_TOE = { leftLeg: planted(5, -46, -56), rightLeg: planted(5, 0) };
+export const CROSSED = { leftLeg: planted(5, 0), rightLeg: planted(5, -24, -62) };
+export const APART = { leftLeg: planted(6, -21, 0, { toeOut: 70, knee: [1, 0, 0.2] }), rightLeg: planted(6, 21) };
+/** As high as the legs allow. */
+export const TALL: Vec = [0, 100, 0];
+export const POSED = { seconds: 2.4, yaw: 90, calm: ALWAYS } as const;
 
 /** An arm held ahead by the swing of its bones. From 45 degrees the elbow is clear of the chest. */
 export function ahead(upper: number, lower: number, hand: Partial<Arm> = GRIP): Arm {
@@ -97,3 +117,13 @@ export function typing(hand: Arm, phase: number, taps: number, delay: number): A
 		curl: 0.34 - tap * 0.08,
 	};
 }
+
+/** On a high stool. */
+export const PERCHED: Pose = {
+	...SEATED,
+	root: [0, 80, 0],
+	hips: [-4, 0, 0],
+	leftArm: wristAt(20, 90, PALM_DOWN),
+	leftLeg: leg([10, 36, 18], -14, { knee: [0, 1, 1] }),
+	rightLeg: leg([10, 22, 34], -30, { knee: [0, 1, 1] }),
+};

@@ -1,14 +1,28 @@
 import type { Action, Moment } from '../action';
 import { track, wave } from '../curves';
-import { arm, keyed, layered, leg, type Motion, pinned, planted, type Pose } from '../pose';
+import { arm, keyed, layered, leg, type Motion, opened, pinned, planted, type Pose, toAndFro } from '../pose';
 import { sittingPet } from '../props/animals';
 import { child, CHILD_SCALE } from '../props/companions';
 import { ARMCHAIR, ARMCHAIR_ARM, bed, FRIDGE, PILLOW, SOFA, SOFA_CUSHIONS, table, wallClock } from '../props/furniture';
-import { ALARM_CLOCK, BRIEFCASE, BROOM, HANDBAG, hungGarment, hungSideways, LAUNDRY, PHONE } from '../props/things';
+import { ALARM_CLOCK, BRIEFCASE, BROOM, HANDBAG, hungGarment, LAUNDRY, PHONE } from '../props/things';
 import { wristwatch } from '../props/worn';
 import { arc, blob, line, place, slab } from '../shapes';
 import { add } from '../space';
-import { ahead, ALWAYS, AT_EASE, CUPPED, FIST, HANGING, HOLDING, PINCH, SEATED, STANDING, wristAt } from './poses';
+import {
+	ahead,
+	ALWAYS,
+	AT_EASE,
+	CROSSED,
+	CUPPED,
+	FIST,
+	HANGING,
+	HOLDING,
+	PINCH,
+	SEATED,
+	STANDING,
+	TALL,
+	wristAt,
+} from './poses';
 
 const TODAY = { today: true, seconds: 3.2, yaw: 90, calm: ALWAYS } as const;
 
@@ -89,6 +103,7 @@ const TUGGING = keyed(
 	],
 );
 
+const RAIL = 166;
 const WATCH_UP = { ...FIST, roll: 70, flex: 8 };
 
 export const TODAY_AT_HOME = {
@@ -230,40 +245,29 @@ export const TODAY_AT_HOME = {
 	},
 	railChoosing: {
 		...TODAY,
-		phrase: 'holding up two outfits at the clothes rail, unable to choose',
+		phrase: 'sliding hangers along the clothes rail, unable to choose',
 		setting: 'indoors',
-		yaw: 0,
-		calm: undefined,
-		motion: keyed(
-			STANDING,
-			...[0, 0.3, 0.5, 0.8].map((phase): [number, Partial<Pose>] => {
-				const side = phase < 0.5 ? 1 : -1;
-				const holding = (lift: number) => arm([27, lift * 8, 10], { curl: 0.8, elbow: [0.3, -1, 0] });
-				return [
-					phase,
-					{
-						head: [6, 0, side * 68],
-						chest: [-2, side * -3, side * 8],
-						root: [side * -2, 95, 0],
-						leftArm: holding(side),
-						rightArm: holding(-side),
-					},
-				];
-			}),
-		),
-		props: ({ left, right, phase, person }) => [
-			...place(person.gender === 'woman' ? hungGarment(86, 10) : hungGarment(70, 1), [left[0] + 3, left[1]], {
-				angle: 3 * wave(phase, 2),
-				scale: 0.85,
-			}),
-			...place(hungGarment(58, 0), [right[0] - 3, right[1]], { angle: 3 * wave(phase, 2, 0.3), scale: 0.85 }),
+		motion: toAndFro(by => ({
+			root: TALL,
+			hips: opened(-5, 24),
+			chest: opened(by(7, 11), 34),
+			head: [by(4, 22), 0, 0],
+			leftArm: arm([4, -3, -14], { from: 'head', elbow: [0.1, 0, -1], palm: [0, -0.3, 1], fingers: [0, 0.5, 1] }),
+			rightArm: wristAt(by(38, 46), 148),
+			...CROSSED,
+		})),
+		props: ({ right, phase }) => [
+			line(0.9, [30, RAIL], [118, RAIL]),
+			...[34, 114].map(x => line(0.3, [x, RAIL], [x, RAIL + 22])),
+			...place(hungGarment(70, 1), [right[0] + 9, RAIL], { angle: 3 * wave(phase, 1, 0.4), scale: 0.9 }),
 		],
-		backdrop: ({ phase }) => [
-			line(1.3, [-98, 1], [-98, 182], [98, 182], [98, 1]),
-			...[-90, -81, -72, 72, 81, 90].flatMap((x, i) =>
-				place(hungSideways(66 + ((i * 23) % 44)), [x, 182], { angle: wave(phase, 1, i * 0.2) }),
+		backdrop: ({ phase, person }) =>
+			[74, 86, 98].flatMap((x, i) =>
+				place(hungGarment(84 + ((i * 31) % 45), person.gender === 'woman' ? 8 : 2), [x, RAIL], {
+					angle: wave(phase, 1, i * 0.2),
+					scale: 0.9,
+				}),
 			),
-		],
 	},
 	choresSlump: {
 		...TODAY,

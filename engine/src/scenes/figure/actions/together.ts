@@ -1,11 +1,11 @@
 import type { Action } from '../action';
 import { track, wave } from '../curves';
-import { arm, keyed, layered, leg, type Motion, pinned, planted } from '../pose';
-import { sittingPet } from '../props/animals';
+import { arm, flung, keyed, layered, leg, type Motion, pinned, planted } from '../pose';
+import { collarLight, rearingDog, sittingCollarLight, sittingPet } from '../props/animals';
 import { child, CHILD_SCALE } from '../props/companions';
 import { between, line, place, type Spot } from '../shapes';
 import { sin } from '../space';
-import { KNEELING, OPEN, STANDING } from './poses';
+import { AT_EASE, IN_PROFILE, KNEELING, OPEN, STANDING, wristAt } from './poses';
 
 const ON_KNEE = pinned([13, 60, 26], { roll: 80, flex: 20 });
 
@@ -37,6 +37,20 @@ const FLYING: Motion = phase => ({
 	leftLeg: leg([9, 34 + 10 * wave(phase, 2), -32 - 10 * wave(phase, 2)], -70, { knee: [0, -0.4, 1] }),
 	rightLeg: leg([9, 26 - 8 * wave(phase, 2), -14 + 14 * wave(phase, 2)], -50, { knee: [0, -0.4, 1] }),
 });
+
+const CARRIED: Motion = phase => ({
+	root: [0, 94, 0],
+	hips: [-10, 0, 0],
+	chest: [-12 + 3 * wave(phase), 0, 0],
+	head: [-12 + 5 * wave(phase), 0, 0],
+	leftArm: flung(-52 - 8 * wave(phase, 2), -96 - 14 * wave(phase, 2), -110, 1),
+	rightArm: arm([6, 0, 46]),
+	leftLeg: leg([12, 26, -8 + 10 * wave(phase, 2)], -40),
+	rightLeg: leg([12, 36, 16], -30),
+});
+
+const HUGGING = { curl: 0.4, palm: [-1, 0, 0], fingers: [0, 0.2, 1] } as const;
+const HELD_CAT: Spot = [47, 94];
 
 function lifting(up: number, ahead: number) {
 	const hand = arm([-4, up, ahead], { curl: 0.3, spread: 0.7, roll: 0, elbow: [0.4, -1, 0.2] });
@@ -71,6 +85,7 @@ export const TOGETHER = {
 				? place(pet, [92, 0], { mirrored: true })
 				: [line(12, [80, 12], [106, 12]), ...place(pet, [91, 24], { mirrored: true })];
 		},
+		light: ({ person }) => sittingCollarLight(person, person.pet === 'dog' ? [92, 0] : [91, 24]),
 	},
 	petPlay: {
 		phrase: 'down on the floor, playing with the pet',
@@ -101,6 +116,41 @@ export const TOGETHER = {
 			const toy = place([line(0.3, [0, 0], [0, -34]), line(2.6, [0, -36])], tip, { angle: 12 * wave(phase, 2) });
 			return [...place(pet, [112, 0], { mirrored: true }), line(0.5, right, tip), ...toy];
 		},
+		light: ({ person }) => sittingCollarLight(person, [person.pet === 'dog' ? 100 : 112, 0]),
+	},
+	petHug: {
+		...IN_PROFILE,
+		phrase: 'nose to nose with the pet, which is up in both arms',
+		jaw: 5,
+		waist: 74,
+		motion: keyed(
+			{ ...AT_EASE, leftArm: wristAt(31, 100, HUGGING), rightArm: wristAt(33, 103, HUGGING) },
+			[0, { hips: [4, 0, 0], head: [32, 0, 0], chest: [36, 0, 0] }],
+			[0.5, { head: [22, 0, 0], chest: [26, 0, 0] }],
+		),
+		props: ({ person, phase }) =>
+			person.pet === 'dog'
+				? place(rearingDog(phase), [68, 0], { mirrored: true })
+				: place(sittingPet('cat', phase, { gaze: 30 + 6 * wave(phase), wags: 1, paw: 0.9 }), HELD_CAT, {
+						mirrored: true,
+					}),
+		light: ({ person }) =>
+			person.pet === 'dog' ? collarLight(person, [49, 106], -14) : sittingCollarLight(person, HELD_CAT),
+	},
+	childOnHip: {
+		...IN_PROFILE,
+		phrase: 'laughing with a small child held close',
+		jaw: 7,
+		motion: keyed(
+			{ ...AT_EASE, leftArm: wristAt(20, 106, HUGGING), rightArm: wristAt(19, 122, HUGGING) },
+			[0, { head: [8, 0, 0], chest: [-4, 0, 0] }],
+			[0.5, { head: [-10, 0, 0], chest: [-8, 0, 0] }],
+		),
+		props: ({ person, phase }) =>
+			place(child(person, { ...IN_PROFILE, motion: CARRIED }, phase).shapes, [26, 55], {
+				scale: CHILD_SCALE,
+				mirrored: true,
+			}),
 	},
 	greetChild: {
 		phrase: 'kneeling with open arms for a small child',

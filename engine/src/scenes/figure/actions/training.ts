@@ -1,14 +1,25 @@
 import type { Action, Moment } from '../action';
 import { track, wave } from '../curves';
-import { type Arm, arm, keyed, layered, leg, pinned, planted, type Pose } from '../pose';
+import { type Arm, arm, flung, keyed, layered, leg, opened, pinned, planted, type Pose, toAndFro } from '../pose';
 import { table } from '../props/furniture';
 import { BARBELL, DUMBBELL, GLOVE } from '../props/things';
 import { backpack, inLineWithHand } from '../props/worn';
 import { between, line, place, polygon, slab } from '../shapes';
 import { add, cos, sin } from '../space';
-import { ALWAYS, BRACED, FIST, HANGING, OPEN, STANDING } from './poses';
-
-const MAT = [slab(-80, 0, 80, 1.4)];
+import { ATTITUDES } from './attitudes';
+import {
+	ALWAYS,
+	AT_EASE,
+	BRACED,
+	FIST,
+	FRONT_HAND_ON_HIP,
+	HANGING,
+	IN_PROFILE,
+	OPEN,
+	POSED,
+	STANDING,
+	TALL,
+} from './poses';
 
 const GUARD = arm([-5, -1, 24], { ...FIST, elbow: [0.2, -1, 0] });
 const PUNCH = arm([-9, 5, 51], { ...FIST, roll: 80, elbow: [0.6, -1, 0] });
@@ -71,6 +82,13 @@ const PALMS_TOGETHER = arm([3, 31, 0], {
 	curl: 0,
 	palm: [-1, 0, 0],
 	fingers: [-0.12, 1, 0],
+});
+const AT_HEART = arm([-11, -10, 21], {
+	curl: 0,
+	spread: 0,
+	elbow: [0.4, -1, 0],
+	palm: [-1, 0, 0],
+	fingers: [0, 1, 0.3],
 });
 const LEVEL = arm([51.5, 2, 0], { curl: 0.06, spread: 0.1, palm: [0, -1, 0], elbow: [0, -0.2, -1] });
 const tug = track([0, 0], [0.2, 0], [0.42, 1], [0.55, 1], [0.75, 0]);
@@ -142,6 +160,58 @@ export const TRAINING = {
 		],
 	},
 	shadowBox: { phrase: 'shadow boxing in gloves', seconds: 1.6, yaw: 80, waist: 82, motion: ONE_TWO, props: gloves },
+	guardUp: {
+		phrase: 'on guard behind the gloves, light on the feet',
+		seconds: 1.6,
+		yaw: 90,
+		waist: 82,
+		motion: phase => ({
+			...STANCE,
+			root: [0, 88 + 1.4 * wave(phase, 3), 3 * wave(phase)],
+			chest: [10 + 4 * wave(phase, 1, 0.1), 0, -26],
+			leftArm: { ...GUARD, at: [-5, 2 * wave(phase, 2), 36] },
+			rightArm: { ...GUARD, at: [-5, -5, 27] },
+		}),
+		props: gloves,
+	},
+	champion: { ...ATTITUDES.armsUp, phrase: 'gloves raised like a champion', props: gloves },
+	quadStretch: {
+		...POSED,
+		phrase: 'stretching a leg before setting off',
+		motion: toAndFro(by => ({
+			root: TALL,
+			hips: opened(by(10, 15), 10),
+			chest: opened(by(-4, -1), 34),
+			head: [-8, 0, 0],
+			leftArm: pinned([6, by(95, 98), -32], { curl: 0.6, elbow: [0.2, 0, -1] }),
+			rightArm: FRONT_HAND_ON_HIP,
+			leftLeg: leg([5, by(86, 90), -33], -170, { knee: [0, -1, 0.3] }),
+			rightLeg: planted(5, 2),
+		})),
+	},
+	dancerPose: {
+		...POSED,
+		phrase: 'balancing in a yoga dancer’s pose',
+		motion: toAndFro(by => ({
+			root: TALL,
+			hips: opened(by(48, 54), 0),
+			chest: opened(by(14, 20), 20),
+			head: [-8, 0, 0],
+			leftArm: pinned([6, by(131, 135), -32], { curl: 0.6, elbow: [0.2, 1, 0] }),
+			rightArm: flung(by(118, 124), by(124, 130), by(118, 128), -1),
+			leftLeg: leg([5, by(122, 126), -42], -230, { knee: [0, -0.6, -1] }),
+			rightLeg: planted(5, 4),
+		})),
+	},
+	palmsTogether: {
+		...IN_PROFILE,
+		phrase: 'taking a slow breath, palms together',
+		motion: keyed(
+			{ ...AT_EASE, leftArm: AT_HEART, rightArm: AT_HEART },
+			[0, { head: [10, 0, 0], chest: [2, 0, 0] }],
+			[0.5, { head: [-14, 0, 0], chest: [-3, 0, 0] }],
+		),
+	},
 	treePose: {
 		phrase: 'balancing in a yoga tree pose',
 		seconds: 4,
@@ -157,7 +227,6 @@ export const TRAINING = {
 			leftLeg: planted(4, 0, 0, { toeOut: 16 }),
 			rightLeg: leg([4, 60, 3], -75, { knee: [1, 0, 0.15], toeOut: 80 }),
 		}),
-		props: () => MAT,
 	},
 	warrior: {
 		phrase: 'holding a yoga warrior pose',
@@ -187,7 +256,6 @@ export const TRAINING = {
 				},
 			],
 		),
-		props: () => MAT,
 	},
 	summit: {
 		phrase: 'standing on a summit with a backpack, looking out',

@@ -18,6 +18,10 @@ export interface Performance {
 	motion: Motion;
 	/** From 0 in still air to 1 at a run. */
 	wind?: number;
+	/** From 0 to 1: how far a turn throws hems outwards. */
+	swirl?: number;
+	/** Degrees that the jaw drops, in a laugh or a shout. */
+	jaw?: number;
 }
 
 /** A person as the camera sees them, with the places at which props attach. */
@@ -45,7 +49,7 @@ function alive(pose: Pose, phase: number, breaths: number): Pose {
 }
 
 export function perform(person: Person, outfit: Outfit, performance: Performance, phase: number): Actor {
-	const { seconds, yaw, motion, wind = 0 } = performance;
+	const { seconds, yaw, motion, wind = 0, swirl = 0, jaw = 0 } = performance;
 	const size = proportionsOf(person);
 	const breaths = Math.round(seconds / BREATH_SECONDS);
 	const skeleton = poseSkeleton(alive(motion(phase), phase, breaths), size);
@@ -55,18 +59,21 @@ export function perform(person: Person, outfit: Outfit, performance: Performance
 	const speed = (to: Vec, from: Vec) => times(add(to, from, -1), 1 / gap);
 	const rootSpeed = speed(now.head.origin, recently.head.origin);
 	const tipSpeed = speed(recently.head.origin, before.head.origin);
+	const camera = new Camera(yaw);
 	const figure: Figure = {
 		...skeleton,
 		person,
 		outfit,
 		size,
+		camera,
 		wind,
-		flutter: phase * 2 * Math.PI * Math.max(2, Math.round(seconds * 1.2)),
+		swirl,
+		jaw: jaw * (0.85 + 0.15 * wave(phase, 3)),
+		flutter: phase * 2 * Math.PI * Math.max(1, Math.round(seconds * (0.5 + wind * 1.6))),
 		breath: wave(phase, breaths),
 		headSpeed: ago => mix(rootSpeed, tipSpeed, ago),
 		hipSpeed: speed(recently.spine(0).origin, before.spine(0).origin),
 	};
-	const camera = new Camera(yaw);
 	const grip = (arm: Limb<Pose['leftArm']>) => camera.see(at(handFrame(arm), -2.4, -8 * size.hand, 0));
 	return {
 		shapes: [...dressedSolids(figure), ...hairSolids(figure)].map(solid => camera.flatten(solid)),

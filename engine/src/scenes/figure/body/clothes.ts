@@ -1,11 +1,20 @@
 // Cloth reads through its edges: a step at each hem, slack that hangs, a few uneven folds.
 import { lerp } from '../../../geometry';
-import { add, at, bump, dot, moveTo, saturate, steps, turn, type Vec, WORLD } from '../space';
+import { itemAt } from '../../../lists';
+import { between, polygon, type Spot } from '../shapes';
+import { add, at, bump, dot, saturate, sin, steps, turn } from '../space';
 import type { Bottom, Top } from '../types';
 import { ARM, LEG } from './anatomy';
 import { type Figure, fleshSolids, LIMB_STOPS, limbSection, onSpine, shoulderSolids, torsoSection } from './flesh';
 import { type Limb, SPINE, THIGH } from './skeleton';
-import { CIRCLE, loft, ring, ringPoints, type Section, type Solid, tube } from './solids';
+import { loft, ring, ringPoints, type Section, type Solid, tube } from './solids';
+
+interface Skirt {
+	length: number;
+	flare: number;
+	/** The share of the wind that it feels. */
+	blows: number;
+}
 
 /** Lengths run along a limb from 0 to 2, and everything else is in centimetres. */
 interface Garment {
@@ -13,8 +22,7 @@ interface Garment {
 	ease: number;
 	/** A sleeve or a trouser leg; `cuff` is the radius at its end. */
 	tube?: { length: number; cuff: number };
-	/** `blows` is the share of the wind that it feels. */
-	skirt?: { length: number; flare: number; blows: number };
+	skirt?: Skirt;
 	ribbed?: boolean;
 }
 
@@ -30,25 +38,25 @@ interface TopGarment extends Garment {
 
 // prettier-ignore
 const TOPS: Record<Top, TopGarment> = {
-	tee: { ease: 1.2, hem: 0, hang: 0.95, tube: { length: 0.6, cuff: 6.4 }, collar: 1 },
-	shirt: { ease: 1.1, hem: 1, hang: 0.92, tube: { length: 1.35, cuff: 5.2 }, collar: 4 },
+	tee: { ease: 0.9, hem: 4, hang: 0.86, tube: { length: 0.56, cuff: 5.9 } },
+	shirt: { ease: 1, hem: 14, hang: 0.8, tube: { length: 1.35, cuff: 4.5 }, collar: 4 },
 	hoodie: { ease: 2.3, hem: 1, hang: 1, tube: { length: 1.97, cuff: 5 }, ribbed: true, hood: true },
-	jumper: { ease: 1.7, hem: 3, hang: 0.97, tube: { length: 1.93, cuff: 4.6 }, ribbed: true, collar: 2.5 },
-	blazer: { ease: 1, hem: 4, hang: 0.85, tube: { length: 1.88, cuff: 3.8 }, collar: 4, skirt: { length: 0.24, flare: 3, blows: 0.3 } },
-	coat: { ease: 1, hem: 16, hang: 0.7, tube: { length: 1.9, cuff: 4 }, collar: 6.5, belted: true, skirt: { length: 1.05, flare: 7, blows: 0.9 } },
-	robe: { ease: 0.9, hem: 16, hang: 0.7, tube: { length: 1.6, cuff: 5.4 }, collar: 2.5, belted: true, skirt: { length: 1.1, flare: 5, blows: 0.3 } },
+	jumper: { ease: 1.1, hem: 7, hang: 0.88, tube: { length: 1.93, cuff: 3.9 }, ribbed: true, collar: 2.5 },
+	blazer: { ease: 1, hem: 4, hang: 0.72, tube: { length: 1.88, cuff: 3.8 }, collar: 4, skirt: { length: 0.32, flare: 1, blows: 0.16 } },
+	coat: { ease: 1.3, hem: 10, hang: 0.86, tube: { length: 1.9, cuff: 4.2 }, collar: 7.5, skirt: { length: 1.05, flare: 7, blows: 0.9 } },
+	robe: { ease: 1.4, hem: 16, hang: 0.7, tube: { length: 1.6, cuff: 5.6 }, collar: 3.5, belted: true, skirt: { length: 1.15, flare: 4, blows: 0.4 } },
 	smock: { ease: 1.8, hem: 4, hang: 1, tube: { length: 0.6, cuff: 6.6 }, skirt: { length: 0.85, flare: 14, blows: 0.5 } },
-	dress: { ease: 0.6, hem: 16, hang: 0.45, tube: { length: 0.5, cuff: 6.4 }, belted: true, skirt: { length: 1.1, flare: 9, blows: 1 } },
+	dress: { ease: 0.6, hem: 16, hang: 0.45, tube: { length: 0.36, cuff: 6.2 }, skirt: { length: 1.25, flare: 10, blows: 1 } },
 };
 
 const BOTTOMS: Record<Bottom, Garment> = {
 	none: { ease: 0 },
 	leggings: { ease: 0 },
-	shorts: { ease: 1.1, tube: { length: 0.72, cuff: 9.6 } },
-	joggers: { ease: 0.9, tube: { length: 1.96, cuff: 6.2 }, ribbed: true },
-	trousers: { ease: 0.7, tube: { length: 1.98, cuff: 6.1 } },
+	shorts: { ease: 1.1, tube: { length: 0.56, cuff: 9.4 } },
+	joggers: { ease: 0.9, tube: { length: 1.93, cuff: 5.2 }, ribbed: true },
+	trousers: { ease: 0.7, tube: { length: 1.93, cuff: 5.2 } },
 	wide: { ease: 0.6, tube: { length: 2.03, cuff: 8.2 } },
-	skirt: { ease: 0.5, skirt: { length: 0.85, flare: 5, blows: 0.8 } },
+	skirt: { ease: 0.5, skirt: { length: 1.15, flare: 7, blows: 0.9 } },
 };
 
 function fold(value: number): number {
@@ -62,8 +70,8 @@ function tubeSolids(figure: Figure, limb: Limb<unknown>, table: Section[], size:
 	}
 	const { ease, ribbed } = garment;
 	const { length, cuff } = garment.tube;
-	const pull: Vec = [0, -0.75, -figure.wind * 0.6];
-	const top = limbSection(table, 0.15, size)[2] + ease;
+	const pull = add([0, -0.75, 0], figure.camera.downwind, figure.wind * 0.6);
+	const top = limbSection(table, 0.15, size)[2] + ease * 0.6;
 	const end = ribbed ? length - 0.14 : length;
 	const seed = limb.side * 2;
 	const rings = [...LIMB_STOPS.filter(t => t < end - 0.02), end].map(t => {
@@ -81,7 +89,12 @@ function tubeSolids(figure: Figure, limb: Limb<unknown>, table: Section[], size:
 		]);
 	});
 	const band = (t: number) => ring(limb.frameAt(t), padded(limbSection(table, t, size), 0.55));
-	return [{ rings: ribbed ? [...rings, band(end + 0.04), band(length)] : rings }];
+	// A tightly bent joint would otherwise come to a point.
+	const joint = tube(
+		[limb.frameAt(1).origin],
+		[Math.max(limbSection(table, 1, size)[1], lerp(top, cuff, 1 / end)) * 0.96],
+	);
+	return [{ rings: ribbed ? [...rings, band(end + 0.04), band(length)] : rings }, ...(length > 1 ? [joint] : [])];
 }
 
 function padded([y, width, front, back]: Section, ease: number): Section {
@@ -112,38 +125,53 @@ function bodiceSolid(figure: Figure, top: TopGarment): Solid {
 	return { rings };
 }
 
-/** A skirt or coat tail: each ring wraps both legs and a free-hanging hoop that trails behind the hips. */
+/** The free cloth of a skirt or coat tail, drawn flat: it trails downwind, and ripples run along its hem. */
+function drape(figure: Figure, { length, flare, blows }: Skirt, ease: number): Solid {
+	const { legs, size, wind, swirl, flutter, hipSpeed, camera } = figure;
+	const pelvis = figure.spine(0);
+	const [, width, front, back] = padded(torsoSection(figure, 1), ease);
+	const [x, y] = camera.see(at(pelvis, 0, 2, (front + back) / 2));
+	const half = Math.hypot(width * camera.see(pelvis.x)[0], ((front - back) / 2) * camera.see(pelvis.z)[0]);
+	// A man's coat or robe is cut straighter.
+	const fullness = figure.person.gender === 'man' ? 0.45 : 1;
+	const [drop, blown, thrown] = [length * THIGH, wind * blows * fullness, swirl * blows * fullness];
+	const legEdges = (side: number) =>
+		legs.map(leg => side * (camera.see(leg.frameAt(length).origin)[0] - x) + limbSection(LEG, length, size.leg)[1] + 2);
+	function edge(side: number): Spot[] {
+		const gust = blown * (side < 0 ? 40 + 7 * Math.sin(flutter) : -7);
+		const free = flare * 0.8 * fullness + gust * (0.4 + 0.6 * length) + thrown * (27 + 5 * side * Math.sin(flutter));
+		const out = Math.max(free - side * 0.16 * length * camera.see(hipSpeed)[0], Math.max(...legEdges(side)) - half);
+		const rise = Math.min(drop * 0.5, Math.max(0, free) ** 2 / (1.9 * drop));
+		return steps(0, 1, 10).map(k => {
+			const ripple = k * (blown + thrown) * 2.2 * Math.sin(k * 6 - flutter + side);
+			return [x + side * (half + out * k ** 1.25 + ripple), y - drop * k + rise * k * k];
+		});
+	}
+	const [left, right] = [edge(-1), edge(1)];
+	const [from, to] = [itemAt(left, -1), itemAt(right, -1)];
+	const hem = steps(0, 1, 28).map((k): Spot => {
+		const [hemX, hemY] = between(from, to, k);
+		const sag = (hemY - (y - drop) + 1.5) * sin(k * 180) ** 2;
+		const folds = blows * (0.9 + 2.6 * (wind + swirl)) * fold(k * 15) * Math.cos(k * 5 + flutter);
+		return [hemX, hemY - sag + folds * saturate(sin(k * 180) * 3)];
+	});
+	return { flat: polygon(...left, ...hem, ...right.reverse()) };
+}
+
 function skirtSolids(figure: Figure, { skirt, ease }: Garment): Solid[] {
 	if (!skirt) {
 		return [];
 	}
-	const { legs, size, wind, flutter, hipSpeed } = figure;
-	const hip = padded(torsoSection(figure, 1), ease);
-	const hips = moveTo(WORLD, figure.spine(0).origin);
+	const { legs, size } = figure;
+	const wrapped = steps(0, skirt.length * 0.86, 5).map(t =>
+		legs.flatMap(leg => ringPoints(ring(leg.frameAt(t), padded(limbSection(LEG, t, size.leg), ease + t)))),
+	);
 	// On a lap a skirt only wraps the legs.
-	const hangs = legs.some(leg => leg.frameAt(0.5).y[1] > 0.5);
-	const falling = steps(0, skirt.length, 7).map(t => {
-		const k = t / skirt.length;
-		const blown = wind * skirt.blows * k ** 1.4;
-		const round = legs.flatMap(leg =>
-			ringPoints(ring(leg.frameAt(t), padded(limbSection(LEG, t, size.leg), ease + 0.9 * k))),
-		);
-		const [, width, front, back] = padded(hip, skirt.flare * k * 0.75);
-		const hoop = ringPoints(ring(hips, [-t * THIGH, width, front, back])).map((point, i) => {
-			const trailing = saturate(-(CIRCLE[i]?.[1] ?? 0));
-			const ripple = k * skirt.blows * Math.sin(i * 2.1 + flutter) * (0.5 + wind * 1.6);
-			const lagging = add(point, hipSpeed, -0.16 * k * t);
-			return add(lagging, [
-				0,
-				blown * trailing * 11 + ripple,
-				-blown * (5 + trailing * (24 + 5 * Math.sin(flutter - k * 2))),
-			]);
-		});
-		return hangs ? [...hoop, ...round] : round;
-	});
+	const hangs = legs.some(leg => leg.frameAt(0.5).y[1] > 0.5) && figure.spine(0).origin[1] > 70;
 	return [
 		{ rings: steps(20, -4, 6).map(y => onSpine(figure, padded(torsoSection(figure, y), ease))) },
-		{ rings: falling },
+		{ rings: wrapped },
+		...(hangs ? [drape(figure, skirt, ease)] : []),
 	];
 }
 
@@ -152,7 +180,7 @@ function hoodSolids({ spine, wind, flutter }: Figure): Solid[] {
 	const nape = spine(SPINE);
 	const bounce = wind * Math.sin(flutter);
 	const strings = [1, -1].map(side => {
-		const swing = 15.5 + side * (1 + bounce * 3);
+		const swing = 13.6 + side * (0.6 + bounce * 3);
 		return tube(
 			[
 				at(nape, side * 3, -2, 6),
@@ -166,13 +194,23 @@ function hoodSolids({ spine, wind, flutter }: Figure): Solid[] {
 	return [
 		...strings,
 		...[1, -1].map(side =>
-			tube([at(nape, 0, -3, 5), at(nape, side * 8.5, 1.5, -2), at(nape, side * 6, 4 + bounce, -11)], [2, 3.6, 3.4]),
+			tube([at(nape, 0, -3, 5), at(nape, side * 7.5, 0, -2), at(nape, side * 5, 3 + bounce, -10)], [2, 3, 3.2]),
 		),
 		tube(
-			[at(nape, 0, 3 + bounce, -12), at(nape, 0, -2 + bounce, -15.5), at(nape, 0, -12 + bounce * 2, -19.5)],
-			[4, 5.4, 1.4],
+			[at(nape, 0, 2 + bounce, -10), at(nape, 0, -3 + bounce, -13), at(nape, 0, -15 + bounce * 2, -14.5)],
+			[4, 5.4, 2],
 		),
 	];
+}
+
+/** A loose end of the belt, which arcs out from its knot. */
+function sashEnd({ spine, camera, flutter }: Figure, length: number): Solid {
+	const path = steps(0, 1, 7);
+	const out = (t: number) => 10 + (38 - length) * 0.5 * sin(t * 90) + 5 * t + t * Math.sin(t * 4 - flutter + length);
+	return tube(
+		path.map(t => add(add(spine(19).origin, camera.downwind, -out(t)), [0, -length * t ** 1.7, 0])),
+		path.map(t => 1.1 - 0.3 * sin(t * 180)),
+	);
 }
 
 function trimSolids(figure: Figure, top: TopGarment): Solid[] {
@@ -187,12 +225,13 @@ function trimSolids(figure: Figure, top: TopGarment): Solid[] {
 			]),
 		);
 	}
-	if (top.hood) {
+	if (top.hood && figure.person.hair !== 'hood') {
 		solids.push(...hoodSolids(figure));
 	}
 	if (top.belted) {
 		const waist = torsoSection(figure, 19);
 		solids.push({ rings: [17, 21].map(y => ring(spine(y), padded([0, waist[1], waist[2], waist[3]], 1.7))) });
+		solids.push(...[24, 33].map(length => sashEnd(figure, length)));
 	}
 	return solids;
 }

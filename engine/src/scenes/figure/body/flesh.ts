@@ -3,9 +3,10 @@ import { sample } from '../curves';
 import { ANKLE_HEIGHT, type Arm, BALL, type Leg } from '../pose';
 import { at, bump, cos, enlarge, mix, RADIANS, saturate, shift, sin, steps, turn, type Vec, WORLD } from '../space';
 import type { Outfit, Person } from '../types';
-import { ARM, LEG, PROFILE, type Proportions, SHOES, SKULL } from './anatomy';
+import { ARM, LEG, type Proportions, SHOES } from './anatomy';
+import { headSolids } from './head';
 import { handFrame, type Limb, type Skeleton } from './skeleton';
-import { loft, type Ring, ring, type Section, type Solid, tube } from './solids';
+import { type Camera, loft, type Ring, ring, type Section, type Solid, tube } from './solids';
 
 /** One person at one moment. */
 export interface Figure extends Skeleton {
@@ -14,6 +15,9 @@ export interface Figure extends Skeleton {
 	size: Proportions;
 	/** From 0 in still air to 1 at a run. */
 	wind: number;
+	swirl: number;
+	jaw: number;
+	camera: Camera;
 	/** The angle, in radians, of the ripple that wind sends through hair and cloth. */
 	flutter: number;
 	/** From -1 to 1. */
@@ -23,7 +27,7 @@ export interface Figure extends Skeleton {
 	hipSpeed: Vec;
 }
 
-export const LIMB_STOPS = [...steps(0, 0.84, 7), ...steps(0.9, 1.1, 4), ...steps(1.2, 2, 8)];
+export const LIMB_STOPS = [...steps(0, 0.84, 7), ...steps(0.9, 1.1, 6), ...steps(1.2, 2, 8)];
 
 export function torsoSection({ size, breath }: Figure, y: number): Section {
 	const [, width, front, back] = sample(size.torso, y);
@@ -49,44 +53,18 @@ export function shoulderSolids(figure: Figure, ease: number): Solid[] {
 	const ribs = torsoSection(figure, 35)[1] - 5.4;
 	const round = 4.7 * figure.size.arm + ease;
 	return figure.arms.flatMap(arm => [
-		tube([at(figure.neck, arm.side * 2.4, 0.4, -1), arm.root], [3.4 + ease, round]),
+		tube([at(figure.neck, arm.side * 2.2, -2.6, -0.6), arm.root], [3 + ease, round]),
 		tube([at(figure.spine(35), arm.side * ribs, 0, -1), arm.frameAt(0.08).origin], [5 + ease, round]),
 	]);
 }
 
-function headSolids({ head, neck, person, size }: Figure): Solid[] {
-	const { nose, lips, chin, beard } = person.face;
-	const r = size.neck * Math.sqrt(size.girth);
-	const jut = (y: number) => (chin * 0.55 + (person.gender === 'man' ? 0.3 : 0)) * bump(y, -8.6, 1.9);
-	const feature = (y: number) =>
-		(nose * 0.55 - (person.gender === 'woman' ? 0.25 : 0)) * bump(y, -1.2, 1.7) + lips * 0.35 * bump(y, -5, 1.2);
-	const jowl = size.belly * 5 + (person.age === 'older' ? 0.4 : 0);
-	// prettier-ignore
-	const throat: Section[] = [[-3, r + 3, r + 1, -r - 1.5], [1, r + 0.9, r + 0.1, -r - 0.5], [5, r, r, -r], [8, r, r, -r]];
-	const solids = [
-		{ rings: [...throat.map(section => ring(neck, section)), ring(head, [-2, r + 0.4, 3.5, -6.2])] },
-		tube([at(neck, 0, 7, 1.6), at(head, 0, -7.2, 3.6)], [r - 1.2, 2.2 + jowl]),
-		loft(
-			head,
-			SKULL.map(([y, width, front, back]) => [y, width, front + jut(y), back]),
-		),
-		loft(
-			head,
-			PROFILE.map(([y, width, front, back]) => [y, width, front + jut(y) + feature(y), back]),
-		),
-		...[1, -1].map(side => tube([at(head, side * 7.3, 1.4, -1), at(head, side * 6.6, -2, 0)], [1.2, 0.8])),
-	];
-	// prettier-ignore
-	const whiskers: Section[] = [[-11.3, 1.6, 8.8, 6], [-10.4, 3.8, 10, 3], [-8.5, 5.6, 10.2, 0], [-6.2, 6.6, 9.7, -1], [-2, 7.1, 7, -1]];
-	return beard ? [...solids, loft(head, whiskers)] : solids;
-}
-
 const PALM: Section[] = [
 	[1, 2.1, 2.3, -2.3],
-	[-3.5, 1.9, 3.5, -3.1],
-	[-8.6, 1.2, 3.7, -3.6],
+	[-1.2, 1.9, 2.6, -2.5],
+	[-4, 1.8, 3.4, -3.1],
+	[-8.8, 1.15, 3.5, -3.4],
 ];
-const FINGER_LENGTHS = [8.4, 9.2, 8.6, 7];
+const FINGER_LENGTHS = [8.8, 9.6, 9, 7.4];
 const KNUCKLES = [
 	[0.46, 80],
 	[0.3, 100],
@@ -107,24 +85,24 @@ function handSolids(arm: Limb<Arm>, scale: number): Solid[] {
 		let joint = turn(knuckle, 'z', 'y', (1.3 - i) * (spread * 14 - 1.5));
 		const points = [joint.origin];
 		// Short of a fist, the fingers close one after another from the little one, which keeps a grip from being a mitten.
-		const closed = saturate(curl + (i - 1.7) * 0.42 * curl * (1 - curl));
+		const closed = saturate(curl ** 1.3 + (i - 1.5) * 0.34 * curl * (1 - curl));
 		for (const [share, bend] of KNUCKLES) {
 			joint = shift(turn(joint, 'y', 'x', bend * closed), 0, -length * share, 0);
 			points.push(joint.origin);
 		}
 		return tube(
 			points,
-			[1.15, 0.98, 0.85, 0.7].map(radius => radius * scale),
+			[1.12, 0.95, 0.78, 0.58].map(radius => radius * scale),
 		);
 	});
-	const tucked = Math.max(curl ** 2, 0.5 - spread);
+	const tucked = Math.max(curl ** 2, 0.75 - spread);
 	const thumb = THUMB.map(([open, shut]) => at(hand, ...mix(open, shut, tucked)));
 	return [
 		tube([hand.origin], [2.2]),
 		loft(hand, PALM),
 		tube(
 			thumb,
-			[1.9, 1.35, 1.05, 0.82].map(radius => radius * scale),
+			[1.9, 1.3, 0.98, 0.7].map(radius => radius * scale),
 		),
 		...fingers,
 	];

@@ -1,20 +1,15 @@
 import { lerp } from '../../../geometry';
-import { itemAt } from '../../../lists';
 import { seededRandom } from '../../../random';
-import { add, at, cos, type Frame, saturate, sin, steps, times, unit, type Vec } from '../space';
+import { add, at, cos, cross, type Frame, saturate, sin, steps, times, unit, type Vec, WORLD } from '../space';
 import type { Hair } from '../types';
 import { SKULL } from './anatomy';
 import type { Figure } from './flesh';
-import { loft, type Solid, tube } from './solids';
+import { loft, refine, type Solid, tube } from './solids';
 
 /** Drawn once, so that every strand keeps its place from frame to frame. */
 const random = seededRandom('hair');
 const STRANDS = steps(0, 1, 139).map(() => ({ a: random.next(), b: random.next(), c: random.next() }));
-const LOCK_JOINTS = steps(1 / 7, 1, 6);
-
-/** The height of each turn, how far back it sits, and half its length. */
-// prettier-ignore
-const TURBAN = [[6.6, 1, 7.4], [9.4, 2.2, 8.2], [13.6, 4.6, 7.6], [16, 6.4, 6.4], [19.6, 9.6, 3]] as const;
+const LOCK_JOINTS = steps(1 / 13, 1, 12);
 
 interface Lock {
 	start: Vec;
@@ -27,28 +22,39 @@ interface Lock {
 
 /** Leaves the scalp, then gives way to gravity, wind and the head's own movement, the tip last. */
 function lockSolid(
-	{ wind, flutter, headSpeed }: Figure,
+	{ wind, flutter, headSpeed, camera }: Figure,
 	{ start, heading, length, radius, offset, limpness }: Lock,
 ): Solid {
-	const [points, radii] = [[start], [radius * 0.6]];
-	let direction = heading;
+	const [points, radii] = [[start], [radius * 0.7]];
+	const view = cross(camera.downwind, WORLD.y);
+	let [direction, core] = [heading, start];
 	for (const t of LOCK_JOINTS) {
-		const ripple = Math.sin(t * 4.5 - flutter + offset) * wind;
-		const curl = Math.sin(t * 6 + offset) * 0.2;
-		const force: Vec = [curl + ripple * 0.3, wind * 0.6 + ripple * 0.4 - 1, curl + ripple * 0.3 - wind];
-		direction = unit(add(direction, add(force, headSpeed(t), -0.011), limpness));
-		points.push(add(itemAt(points, -1), direction, length / LOCK_JOINTS.length));
-		radii.push(0.12 + radius * saturate(sin(36 + 144 * t)) ** 0.8);
+		const gust = wind * (0.5 + 1.5 * t) * (1 + 0.25 * Math.sin(t * 3 - flutter + offset));
+		const force = add([0, wind * 0.55 - 1, 0], camera.downwind, gust);
+		direction = unit(add(direction, add(force, headSpeed(t), -0.009), limpness));
+		core = add(core, direction, length / LOCK_JOINTS.length);
+		const waviness = length * t * (0.04 + wind * 0.04) * Math.sin(t * length * 0.2 - flutter + offset);
+		points.push(add(core, cross(direction, view), waviness));
+		radii.push(0.08 + radius * saturate(sin(44 + 136 * t)) ** 1.1);
 	}
 	return tube(points, radii);
+}
+
+/** A stray strand at the brow, without which tied hair is a helmet. */
+function wisp({ head, flutter }: Figure): Solid {
+	const path = steps(0, 1, 6);
+	return tube(
+		path.map(t => at(head, 0, 10.5 - 6 * t ** 1.3, 6.6 + 4.2 * sin(t * 105) + 0.25 * t * Math.sin(flutter))),
+		path.map(t => 0.05 + (1 - t) ** 1.6),
+	);
 }
 
 /** The skull above the nape, grown by `depth`, with a step at the hairline. */
 function cap(head: Frame, depth: number): Solid {
 	return loft(
 		head,
-		SKULL.filter(([y]) => y > -3.5).map(([y, width, front, back]) => {
-			const d = depth * saturate((y + 4) / 9);
+		SKULL.filter(([y]) => y > -4.5).map(([y, width, front, back]) => {
+			const d = depth * saturate((y + 6) / 9);
 			return [
 				y + d * saturate((y - 5) / 7),
 				width + d * 0.8,
@@ -71,78 +77,102 @@ function outwards(head: Frame, point: Vec): Vec {
 
 function loose(figure: Figure, length: number): Solid[] {
 	const { head } = figure;
-	const locks = STRANDS.slice(0, 20).map(({ a, b, c }, i) => {
-		const start = scalp(head, lerp(82, 278, i / 19), 12 + a * 14, -0.6);
-		const heading = unit(add(times(outwards(head, start), 0.42), head.y, -1));
-		const radius = i % 4 === 1 ? 0.7 : 2.7;
+	const locks = STRANDS.slice(0, 17).map(({ a, b, c }, i) => {
+		const stray = i % 4 === 1;
+		const start = scalp(head, lerp(104, 256, i / 16), 2 + a * 26, stray ? 1 : -0.6);
 		return lockSolid(figure, {
 			start,
-			heading,
-			length: length * (0.84 + b * 0.2),
-			radius,
-			offset: c * 2,
-			limpness: 0.36,
+			heading: unit(add(times(outwards(head, start), stray ? 0.75 : 0.5), head.y, -1)),
+			length: length * (0.74 + b * 0.3),
+			radius: stray ? 0.45 : 2.7,
+			offset: c * (stray ? 3 : 1.3),
+			limpness: (stray ? 0.13 : 0.17) + c * 0.06,
 		});
 	});
-	return [cap(head, 1.5), ...locks];
+	return [cap(head, 1.7), sweptFringe(head, 1.9), ...locks];
+}
+
+/** Rises from the brow and runs back over the crown. */
+function sweptFringe(head: Frame, height: number): Solid {
+	const path = steps(0, 1, 9);
+	return tube(
+		path.map(t => scalp(head, 0, 27 + t * 110, height * sin(20 + t * 140) * (1 - t * 0.6) - 0.8)),
+		path.map(t => 1 + 1.6 * sin(25 + t * 140)),
+	);
 }
 
 /** Combed up and back, tallest at the brow. */
 function tufts(head: Frame, height: number): Solid[] {
-	return STRANDS.slice(0, 44).map(({ a, b, c }) => {
-		const [around, up] = [a * 360, 34 + b * 50];
-		const quiff = (0.5 + cos(around) * cos(up) * 0.65) * height;
-		const tip = scalp(head, around + 8, up + 16 * cos(around), 1.3 + quiff + c * 0.9);
-		return tube([scalp(head, around, up, -0.6), scalp(head, around, up + 5, quiff), tip], [1.8, 1.5, 0.3]);
+	const combed = STRANDS.slice(0, 14).map(({ a, b, c }, i) => {
+		const [around, up] = [(a - 0.5) * 70, 32 + i * 6.5];
+		const lift = height * (1.15 - i / 17) * (0.75 + b * 0.35) + 0.7;
+		const path = steps(0, 1, 4);
+		return tube(
+			path.map(t => scalp(head, around, up + t * t * (20 + c * 10), lift * sin(t * 90) * 1.25 - 0.2 + t * 0.7)),
+			path.map(t => 1.7 - 1.55 * t * t),
+		);
 	});
+	return [sweptFringe(head, height * 0.8), ...combed];
 }
+
+// prettier-ignore
+const HOOD = refine([
+	[-21, 13, 4, -13], [-15, 10.4, 7.4, -12.4], [-9, 10, 6.4, -12.6], [-3, 10.4, 6, -14.6], [2.5, 10.4, 7.6, -16.6], [6, 9.8, 11.6, -17.6],
+	[8.4, 9, 13, -17], [11.6, 7.6, 10.6, -13], [14.6, 5.2, 6, -8.4], [16, 1, 0.4, -2.6],
+], 3);
+
+// prettier-ignore
+const TURBAN = refine([[-4, 5, -2, -8], [1, 8.4, 2, -11.4], [6.4, 9, 9.6, -13.4], [11, 8.6, 9, -14.4], [16, 7.4, 5, -15.6], [20.4, 5, -1, -14.6], [22.6, 1, -7, -10.4]], 3);
 
 const STYLES: Record<Hair, (figure: Figure) => Solid[]> = {
 	crop: ({ head }) => [cap(head, 1.3), ...tufts(head, 0.9)],
 	short: ({ head }) => [cap(head, 1.5), ...tufts(head, 2.6)],
 	curls({ head, person, headSpeed }) {
-		const volume = person.gender === 'woman' ? 4.6 : 2.2;
-		const coils = STRANDS.map(({ a, b, c }) => {
-			const lowest = lerp(24 - volume * 15, 36, saturate(cos(a * 360) * 0.8 + 0.45));
-			const [around, up] = [a * 360, lerp(lowest, 88, b ** 1.4)];
-			const coil = add(scalp(head, around, up, volume - 0.6 + c * 1.6), headSpeed(0.4), -0.002 * volume);
-			return tube([scalp(head, around, up), coil], [2, volume * 0.3 - c * 0.7 + 1.1]);
+		const volume = person.gender === 'woman' ? 5.2 : 2.2;
+		// Coils are set along the two outlines that a camera can see, so that none is wasted inside the mass.
+		const coils = STRANDS.map(({ a, b, c }, i) => {
+			const along = i / STRANDS.length;
+			const around = (i % 4) * 45 + (a - 0.5) * 30;
+			const [front, back] = [around < 60 ? 36 : 14 - volume * 7, 172 + volume * (around < 110 ? 8 : -7)];
+			const up = lerp(front, back, along);
+			const puff = volume * (0.5 + 0.5 * sin(along * 170 + 10));
+			const coil = add(scalp(head, around, up, puff + b * 1.1), headSpeed(0.4), -0.002 * volume);
+			return tube([scalp(head, around, up, -1), coil], [2.8, 0.7 + c * 0.4 + volume * 0.12]);
 		});
-		return [cap(head, volume * 0.9), ...coils];
+		return [cap(head, volume * 0.6), ...coils];
 	},
 	ponytail(figure) {
 		const { head } = figure;
 		const start = scalp(head, 180, 32, 2.2);
 		const locks = STRANDS.slice(0, 9).map(({ a, b, c }, i) => {
 			const heading = unit(add(outwards(head, start), [a - 0.5, b - 0.5, c - 0.5], 0.6));
-			const radius = i < 6 ? 2.2 : 0.5;
+			const radius = i < 6 ? 2.3 : 0.4;
 			return lockSolid(figure, {
 				start,
 				heading,
-				length: 23 + a * 11,
+				length: 25 + a * 13,
 				radius,
-				offset: i * 0.14,
-				limpness: 0.7 + b * 0.35,
+				offset: i * 0.2,
+				limpness: 0.36 + b * 0.22,
 			});
 		});
-		return [cap(head, 0.9), tube([scalp(head, 180, 32), start], [2.2, 1.6]), ...locks];
+		return [cap(head, 1), wisp(figure), tube([scalp(head, 180, 32), start], [2.2, 1.6]), ...locks];
 	},
-	bun({ head, headSpeed, person }) {
+	bun(figure) {
+		const { head, headSpeed, person } = figure;
 		const centre = add(scalp(head, 180, person.age === 'older' ? 5 : 50, 3.6), headSpeed(0.3), -0.008);
 		const coils = STRANDS.slice(0, 12).map(({ a, b, c }) =>
 			tube([add(centre, unit([a - 0.5, b - 0.5, c - 0.5]), 1.9)], [3]),
 		);
-		return [cap(head, 1.1), ...coils];
+		return [cap(head, 1.2), wisp(figure), ...coils];
 	},
-	bob: figure => loose(figure, 20),
+	bob: figure => loose(figure, 23),
 	long: figure => loose(figure, 42),
-	flowing: figure => loose({ ...figure, wind: Math.min(1, figure.wind * 1.3 + 0.16) }, 48),
+	flowing: figure => loose({ ...figure, wind: Math.min(1, figure.wind * 1.15 + 0.1) }, 48),
+	hood: ({ head }) => [loft(head, HOOD)],
 	towel: ({ head }) => [
-		cap(head, 1.8),
-		// Each turn of the towel shows as a swell in the outline.
-		...TURBAN.map(([up, back, half]) =>
-			tube([at(head, 0, up + half * 0.42, half - back), at(head, 0, up - half * 0.42, -half - back)], [4, 4]),
-		),
+		loft(head, TURBAN),
+		tube([at(head, 0, 3, -11), at(head, 0, -3, -13), at(head, 0, -10, -12)], [2, 2.2, 0.4]),
 	],
 };
 

@@ -38,7 +38,7 @@ export interface Limb<Posed> {
 	pose: Posed;
 }
 
-export interface Trunk {
+interface Trunk {
 	/** The frame at a height above the hip joints. */
 	spine(y: number): Frame;
 	neck: Frame;
@@ -77,7 +77,7 @@ export function poseTrunk(pose: Pose, size: Proportions): Trunk {
 	}
 	const [lean, tilt] = mix(pose.chest, pose.head, 0.5);
 	const neck = oriented(at(spine(SPINE), 0, -1, -2.6), [lean + 14, tilt, pose.chest[2] * 0.7 + pose.head[2] * 0.3]);
-	const head = shift(oriented(at(neck, 0, 11.9, 0), pose.head), 0, 3 * size.head, 1);
+	const head = shift(oriented(at(neck, 0, 16.6 - size.neck, 0), pose.head), 0, 3 * size.head, 1);
 	return { spine, neck, head: enlarge(head, size.head) };
 }
 
@@ -110,7 +110,7 @@ function reach(
 
 function poseArm({ spine, head }: Trunk, pose: Arm, side: number, size: Proportions): Limb<Arm> {
 	const chest = spine(46);
-	const resting = at(chest, side * size.shoulder, -4, -1.8);
+	const resting = at(chest, side * size.shoulder, -3, -1.8);
 	const offset = sided(pose.at, side);
 	const targets = {
 		shoulder: () => add(resting, offset),
@@ -122,7 +122,7 @@ function poseArm({ spine, head }: Trunk, pose: Arm, side: number, size: Proporti
 	// The shoulder follows the hand: up in a raise, and forward in a reach.
 	const pull = add(target, resting, -1);
 	const raised = saturate(dot(pull, chest.y) / 48);
-	const root = at(chest, side * (size.shoulder - raised * 1.5), raised * 6.5 - 4, dot(pull, chest.z) * 0.06 - 1.8);
+	const root = at(chest, side * (size.shoulder - raised * 1.5), raised * 5.5 - 3, dot(pull, chest.z) * 0.06 - 1.8);
 	const wrist = pose.from === 'shoulder' ? add(root, offset) : target;
 	return { ...reach(root, wrist, sided(pose.elbow, side), UPPER_ARM, FOREARM, -1, side), pose };
 }

@@ -12,7 +12,7 @@ interface Oval {
 	section: Section;
 }
 export type Ring = Oval | Vec[];
-export type Solid = { rings: Ring[] } | { points: Vec[]; radii: number[] };
+export type Solid = { rings: Ring[] } | { points: Vec[]; radii: number[] } | { flat: Shape };
 
 export const CIRCLE = steps(0, 330, 11).map((angle): Spot => [cos(angle), sin(angle)]);
 
@@ -42,10 +42,13 @@ export function refine(sections: readonly Section[], parts = 2): Section[] {
 export class Camera {
 	private readonly across: number;
 	private readonly ahead: number;
+	/** The wind always comes from the right of the picture, where it shows. */
+	readonly downwind: Vec;
 
 	constructor(yaw: number) {
 		this.across = cos(yaw);
 		this.ahead = sin(yaw);
+		this.downwind = [-this.across, 0, -this.ahead];
 	}
 
 	see(point: Vec): Spot {
@@ -53,6 +56,9 @@ export class Camera {
 	}
 
 	flatten(solid: Solid): Shape {
+		if ('flat' in solid) {
+			return solid.flat;
+		}
 		if ('rings' in solid) {
 			return { kind: 'sweep', rings: solid.rings.map(each => this.flattenRing(each)) };
 		}

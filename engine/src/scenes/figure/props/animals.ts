@@ -1,6 +1,7 @@
 // Animals face right, with the origin on the ground below their middle.
 import { looped, wave, wrap } from '../curves';
-import { type Bead, beads, bend, blob, place, polygon, type Shape, type Spot } from '../shapes';
+import type { Light } from '../light';
+import { type Bead, beads, bend, blob, line, place, polygon, type Shape, type Spot } from '../shapes';
 import { cos, sin, steps } from '../space';
 import type { Person } from '../types';
 
@@ -54,7 +55,7 @@ function dogTail(root: Spot, heading: number, phase: number, wags: number): Shap
 	);
 }
 
-export interface Mood {
+interface Mood {
 	/** Degrees that the nose is raised. */
 	gaze: number;
 	/** Whole wags in a loop. */
@@ -97,6 +98,19 @@ function sittingCat(phase: number, { gaze, paw = 0 }: Mood): Shape[] {
 
 export function sittingPet(pet: Person['pet'], phase: number, mood: Mood): Shape[] {
 	return pet === 'dog' ? sittingDog(phase, mood) : place(sittingCat(phase, mood), [6, 0], { scale: 1.2 });
+}
+
+/** Up on its hind legs, with its paws on someone's arms. */
+export function rearingDog(phase: number): Shape[] {
+	return [
+		beads([0, 54, 9.6], [5, 68, 8.6], [12, 83, 11], [16, 94, 10.4], [19, 106, 7], [21, 114, 6.2]),
+		...[0, -7].map(back =>
+			beads([0, 52, 9], [8 + back, 35, 5], [back - 3, 17, 2.4], [back + 1, 2.4, 2.2], [back + 6, 2.3, 2.3]),
+		),
+		...[0, 7].map(up => beads([17, 90, 6], [29, 85 + up, 3.4], [43, 94 + up, 2.3], [47, 93 + up, 2.4])),
+		dogTail([-7, 52], 200, phase, 6),
+		...place(dogHead(14 + 4 * wave(phase, 2), 14 + 4 * wave(phase, 6)), [21, 117], { angle: 34 + 5 * wave(phase) }),
+	];
 }
 
 const TROT_STANCE = 0.46;
@@ -150,4 +164,20 @@ export function trottingDog(cycle: number, stride: number): Shape[] {
 		trottingLeg([-20, 44 + bob], cycle + offset + 0.5, stride, true),
 	]);
 	return [...place(body, [0, bob]), ...legs];
+}
+
+/** The glow of a light-up collar, if that is the product. `angle` is the tilt of the strap. */
+export function collarLight({ light, pet }: Person, centre: Spot, angle: number): Light | undefined {
+	if (light?.source !== 'collar') {
+		return undefined;
+	}
+	const half = pet === 'dog' ? 7.6 : 5;
+	const strap = line(1.5, ...bend([-half, 0], [0, -2.6], [half, 0]));
+	return { shapes: place([strap], centre, { angle }), color: light.color, centre, halo: 26, reach: 70 };
+}
+
+/** For a pet that sits at a spot and faces left. */
+export function sittingCollarLight(person: Person, [x, y]: Spot): Light | undefined {
+	const [ahead, up] = person.pet === 'dog' ? [8.6, 52] : [11.4, 34];
+	return collarLight(person, [x - ahead, y + up], 14);
 }

@@ -1,15 +1,9 @@
 // Things that are held have their grip at the origin. Things that stand have their base there.
 import { wave } from '../curves';
-import { arc, beads, bend, blob, line, place, polygon, type Shape, slab } from '../shapes';
+import { FLAME_COLOUR, type Light } from '../light';
+import { arc, beads, bend, blob, line, place, polygon, type Shape, slab, type Spot } from '../shapes';
 import { steps } from '../space';
 
-export const JAR = [slab(-3.8, 0, 3.8, 5, 1.2), slab(-4.1, 5.5, 4.1, 8), slab(-3, 4, 3, 6)];
-export const TOILETRIES = [
-	slab(-3, 0, 3, 14, 1.5),
-	line(0.7, [0, 14], [0, 19], [-3.6, 18.6]),
-	slab(6, 0, 11, 8, 1.2),
-	slab(7.4, 8, 9.6, 13, 1),
-];
 export const CANDLE = [slab(-4.6, 0, 4.6, 9.5, 1.2), line(0.3, [0, 9], [0, 11.5])];
 export const VASE = [
 	polygon(...bend([-3, 0], [-9, 7], [-2, 15]), [-2.6, 18], [2.6, 18], ...bend([2, 15], [9, 7], [3, 0])),
@@ -17,19 +11,6 @@ export const VASE = [
 		line(0.35, ...bend([0, 17], [0, 26], [x, 34 - Math.abs(x) * 0.6])),
 		...steps(0, 288, 4).flatMap(angle => place([line(1.3, [0, 1.9])], [x, 35 - Math.abs(x) * 0.6], { angle })),
 	]),
-];
-export const SHOE = [
-	polygon(
-		[-13, 0],
-		[-6.5, 0],
-		[-6.5, 1.6],
-		[2, 0],
-		[14, 0],
-		...bend([15, 1], [15, 4.6], [7, 5.6]),
-		[0, 10],
-		...bend([-1.5, 9], [-6, 6], [-12, 9.5]),
-		[-13.6, 5],
-	),
 ];
 export const CAR_KEYS = [
 	line(0.35, ...arc([0, -3], 2.6)),
@@ -63,16 +44,13 @@ export const PET_BOWL = [
 	...[-5, -1.5, 2, 5.4].map(x => line(1.8, [x, 8.6 - Math.abs(x) * 0.3])),
 ];
 
-export function flame(phase: number): Shape[] {
-	const lean = 0.7 * wave(phase, 5) + 0.4 * wave(phase, 8, 0.3);
-	return [polygon(...bend([0, 0], [4.2, 1.6], [lean, 7.5]), ...bend([lean, 7.5], [-4.2, 1.6], [0, 0]))];
-}
-
-/** Short strokes round a light, which swell and shrink. */
-export function rays(phase: number, radius: number): Shape[] {
-	return steps(-72, 72, 4).flatMap((angle, i) =>
-		place([line(0.4, [0, radius], [0, radius + 3.4 + wave(phase, 3, i * 0.4)])], [0, 0], { angle }),
-	);
+/** A flame on a wick, larger than life so that it reads on a phone. */
+export function candleLight([x, y]: Spot, phase: number): Light {
+	const lean = 0.9 * wave(phase, 3) + 0.5 * wave(phase, 7, 0.3);
+	const tip: Spot = [lean, 11 + 0.8 * wave(phase, 5)];
+	const flame = polygon(...bend([0, 0], [5, 1.8], tip), ...bend(tip, [-5, 1.8], [0, 0]));
+	const halo = 21 + 0.8 * wave(phase, 5);
+	return { shapes: place([flame], [x, y]), color: FLAME_COLOUR, centre: [x, y + 4], halo, reach: 62 };
 }
 
 export function counter(left: number, right: number, top: number): Shape[] {
@@ -85,35 +63,23 @@ export function counter(left: number, right: number, top: number): Shape[] {
 	];
 }
 
-export const DRYER = [
-	line(2, [-1, -6], [0.6, 9]),
-	beads([-1, 13, 5.8], [13, 13, 3.8]),
-	polygon([13, 10], [21, 8.6], [21, 17.4], [13, 16]),
-];
-export const TEDDY = [
-	beads([0, 6, 6.4], [0, 10, 5.4]),
-	line(5.4, [0, 20]),
-	...[-1, 1].flatMap(side => [
-		line(2.1, [side * 4.6, 24.6]),
-		line(2, [side * 4, 12], [side * 9.6, 14]),
-		line(2.5, [side * 3, 3], [side * 9, 2.4]),
-	]),
-];
-export const LEAD = [
-	line(0.7, ...bend([0, 0], [-11, -24], [0, -26]), ...bend([0, -26], [11, -24], [0, 0])),
-	line(0.7, ...bend([0, 0], [13, -6], [12, -25])),
-	line(1.1, ...arc([12, -31], 5.4)),
-	line(1.7, [12, -39.6]),
-];
-export const WATCH = [
-	slab(-1.3, -8, 1.3, 1),
-	slab(-1.3, -24, 1.3, -15.6, 1),
-	line(0.7, ...arc([0, -11.8], 3.8)),
-	line(0.35, [0, -9.4], [0, -11.8], [1.8, -12.6]),
-];
 export const JEWEL_BOX = [
 	slab(-4, 0, 4, 4),
 	line(1.1, [4, 4], [7, 11]),
 	line(0.45, ...arc([-0.6, 6], 2)),
 	line(0.9, [-0.6, 8.8]),
 ];
+
+/** Tulips and long leaves, which nod once in a loop. */
+export function bouquet(phase: number): Shape[] {
+	const tulip = [blob([0, -1.5], [4.4, 0.6], [3, 8], [1, 5], [0, 8.6], [-1, 5], [-3, 8], [-4.4, 0.6])];
+	const leaf = [polygon(...bend([0, 0], [-1, 18], [7, 30]), ...bend([7, 30], [7, 12], [0, 0]))];
+	return [
+		...steps(-12, 36, 6).flatMap((lean, i) => {
+			const length = 27 + 7 * (i % 2) + 2 * wave(i / 5);
+			const stem = [line(0.4, [0, -13], [0, length]), ...place(tulip, [0, length])];
+			return place(stem, [0, 0], { angle: 1.5 * wave(phase, 1, i * 0.2) - lean });
+		}),
+		...[-46, -20, 4].flatMap(angle => place(leaf, [0, 0], { angle, scale: 0.9 })),
+	];
+}

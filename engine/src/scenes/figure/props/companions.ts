@@ -1,4 +1,6 @@
+import { seededRandom } from '../../../random';
 import { type Actor, perform, type Performance } from '../body/actor';
+import { inStance } from '../stances';
 import type { Face, Outfit, Person } from '../types';
 
 const PLAIN_FACE: Face = { nose: 0, lips: 0, chin: 0, beard: false };
@@ -26,7 +28,8 @@ export function friend(buyer: Person, gender: Person['gender'], performance: Per
 	};
 	const outfit =
 		gender === 'woman'
-			? ({ top: 'shirt', bottom: 'skirt', shoes: 'boot' } as const)
+			? ({ top: 'shirt', bottom: 'skirt', shoes: 'loafer' } as const)
 			: ({ top: 'shirt', bottom: 'trousers', shoes: 'loafer' } as const);
-	return perform(person, outfit, performance, phase);
+	const motion = inStance(performance, person, seededRandom(gender, buyer.manner));
+	return perform(person, outfit, { wind: 0.2, ...performance, motion }, phase);
 }

@@ -1,5 +1,5 @@
 // Furniture is drawn for a person whose hips are at x = 0 and who faces right.
-import { arc, bend, blob, line, place, polygon, type Shape, slab, type Spot } from '../shapes';
+import { arc, bend, blob, drawnHeight, line, place, polygon, type Shape, slab, type Spot } from '../shapes';
 import { cos, sin, steps } from '../space';
 
 export const DESK_TOP = 74;
@@ -100,16 +100,6 @@ export const PARK_BENCH = {
 	slats: [54, 66, 78].map(y => slab(-52, y, 82, y + 9, 1.5)),
 };
 
-export const STOVE = [
-	slab(38, 86, 106, 90),
-	slab(41, 0, 104, 30),
-	slab(41, 68, 104, 87),
-	slab(41, 0, 49, 86),
-	slab(96, 0, 104, 86),
-	slab(58, 90, 82, 93),
-	line(1, [53, 63], [92, 63]),
-];
-
 export function wallClock(centre: Spot, minuteAngle: number): Shape[] {
 	const hand = (length: number, angle: number) =>
 		line(0.9, centre, [centre[0] + sin(angle) * length, centre[1] + cos(angle) * length]);
@@ -119,18 +109,23 @@ export function wallClock(centre: Spot, minuteAngle: number): Shape[] {
 	return [line(1.3, ...arc(centre, 16)), hand(11, minuteAngle), hand(7.5, 245), ...ticks];
 }
 
+/** Undoes the stretch that legs are drawn with. */
+function roundOnPaper(spots: Spot[]): Spot[] {
+	return spots.map(([x, y]) => [x, y / drawnHeight(1)]);
+}
+
 /** The nose of a car that points left, from its bumper at x = 0 back past the windscreen. */
 // prettier-ignore
 export const CAR = [
 	polygon(
 		[6, 20], [0, 30], [0, 50], ...bend([3, 60], [8, 76], [60, 82]), [104, 87], [275, 90], ...bend([300, 90], [336, 88], [338, 60]), [338, 32], [328, 22],
-		...arc([268, 29], 34, -10, 195), ...arc([64, 29], 34, -15, 195),
+		...roundOnPaper(arc([268, 32], 35, -10, 195)), ...roundOnPaper(arc([64, 32], 35, -15, 195)),
 	),
 	line(3, [102, 86], ...bend([132, 113], [146, 126], [184, 126]), ...bend([200, 126], [250, 126], [304, 88])),
 	line(3, [198, 125], [194, 86]),
 	polygon([246, 118], [304, 88], [258, 86]),
 	blob([118, 88], [118, 100], [134, 99], [134, 88]),
-	...[64, 268].flatMap(x => [line(5.5, ...arc([x, 30], 24.5)), ...steps(0, 288, 4).map(a => line(2.6, [x, 30], [x + cos(a) * 22, 30 + sin(a) * 22]))]),
+	...[64, 268].flatMap(x => [line(5.5, ...roundOnPaper(arc([x, 31], 25.5))), ...steps(0, 288, 4).map(a => line(2.6, [x, 28], [x + cos(a) * 22, 28 + sin(a) * 20]))]),
 ];
 
 /** Open, and seen from the front. */
@@ -142,3 +137,10 @@ export const FRIDGE = {
 		line(3.6, [70, 92.4]),
 	],
 };
+
+export const BAR_STOOL = [
+	slab(-17, 64, 17, 71, 3),
+	line(1.4, [-16, 0], [-10, 66]),
+	line(1.4, [16, 0], [10, 66]),
+	line(1, [-14, 26], [22, 26]),
+];

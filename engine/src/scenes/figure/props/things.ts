@@ -7,7 +7,11 @@ export const PHONE = [slab(-2.2, -3, 2.2, 14, 1.2)];
 export const PENCIL = [beads([0, -6, 0.2], [0, -4, 0.55], [0, 13, 0.55])];
 export const MUG = [slab(-4, 0, 4, 10, 1.2), line(0.7, ...arc([4, 5.2], 3.2, -90, 90))];
 /** A tumbler, not a wine glass: any product may be the one that is toasted. */
-export const GLASS = [polygon([-3, -5], [3, -5], [4.2, 12], [-4.2, 12])];
+export const GLASS = [
+	polygon([-3, -5], [3, -5], [4.2, 12], [-4.2, 12]),
+	polygon(...arc([4.6, 12.4], 3.2, -80, 170)),
+	line(0.35, [-1, 10], [-3.4, 18]),
+];
 export const GLOVE = [beads([0, -11, 4.2], [0, -6, 4.4], [0, -1, 6.6], [0.6, 3, 6.8]), line(2.5, [4, -5], [6.4, 0])];
 export const PAPER_PLANE = [polygon([19, 5], [-12, 13], [-7, 5.4]), polygon([19, 5], [-7, 4.4], [-9, -1])];
 export const CONTROLLER = [
@@ -88,11 +92,6 @@ export function hungGarment(length: number, flare: number): Shape[] {
 	return [HANGER, polygon(...half, ...half.map(([x, y]): Spot => [-x, y]).reverse())];
 }
 
-/** A garment on a rail, from the side. */
-export function hungSideways(length: number): Shape[] {
-	return [HANGER, polygon([0, -6], [3, -11], [3.4, -40], [5.4, -length], [-5, -length - 2], [-3.6, -40], [-3, -11])];
-}
-
 export function paperPile(sheets: number): Shape[] {
 	return steps(0, sheets - 1, sheets - 1).map(i =>
 		slab(-11 + sin(i * 137) * 2.4, i * 3.1, 11 + sin(i * 137) * 2.4, i * 3.1 + 2.7),
@@ -138,19 +137,6 @@ export function sprinkle(phase: number, cycles: number, height: number): Shape[]
 		const age = wrap(phase * cycles + k * 2.85);
 		const drop = (t: number): Spot => [t * (8 + (i % 4) * 4), -height * (0.35 * t + 0.65 * t * t)];
 		return line(0.5, drop(age), drop(Math.min(1, age + 0.09)));
-	});
-}
-
-const NOTE = [line(2, [0, 0]), line(0.5, [1.6, 0], [1.6, 9]), beads([1.6, 9, 0.6], [4.4, 6.6, 1], [4.8, 4, 0.4])];
-
-/** Notes that rise from the origin, swell and vanish. */
-export function music(phase: number): Shape[] {
-	return [0, 1, 2].flatMap(i => {
-		const age = wrap(phase + i / 3);
-		return place(NOTE, [age * (10 + i * 8), age * 30], {
-			scale: 1.2 * sin(age * 180) ** 0.6,
-			angle: 14 * wave(age + i / 3),
-		});
 	});
 }
 

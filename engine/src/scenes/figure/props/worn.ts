@@ -1,9 +1,10 @@
 import type { Actor } from '../body/actor';
-import { torsoSection } from '../body/flesh';
 import { handFrame } from '../body/skeleton';
 import { loft, refine, tube } from '../body/solids';
-import { arc, bend, line, place, polygon, type Shape, type Spot } from '../shapes';
-import { at, cos, type Frame, RADIANS, sin, steps, turn } from '../space';
+import { wave } from '../curves';
+import type { Light } from '../light';
+import { arc, line, place, polygon, type Shape, slab, type Spot } from '../shapes';
+import { at, RADIANS } from '../space';
 
 /** Puts a thing in a hand, with its top the way that the fingers point. */
 export function inLineWithHand(actor: Actor, hand: 'left' | 'right', thing: Shape[], tilt = 0): Shape[] {
@@ -12,25 +13,19 @@ export function inLineWithHand(actor: Actor, hand: 'left' | 'right', thing: Shap
 	return place(thing, actor[hand], { angle: Math.atan2(across, -up) / RADIANS + tilt });
 }
 
-/** `ears` is the head's frame, or wherever the headphones are being held. */
-export function headphones({ camera, figure }: Actor, ears: Frame = figure.head): Shape[] {
-	const lift = figure.person.hair === 'curls' ? 23.5 : 19.5;
-	const band = steps(0, 180, 12).map(angle => at(ears, cos(angle) * 12.6, sin(angle) * lift, 0));
-	const cups = [1, -1].map(side =>
-		loft(turn(ears, 'y', 'x', side * 90), [
-			[7, 5, 4.4, -4.4],
-			[12, 5.4, 4.8, -4.8],
-			[14.4, 3.4, 3, -3],
-		]),
-	);
-	return [
-		tube(
-			band,
-			band.map(() => 1.5),
-		),
-		...cups,
-	].map(solid => camera.flatten(solid));
-}
+const EAR_CUP = arc([-0.6, -0.4], 4.6).map(([x, y]): Spot => [x * 0.86, y]);
+
+/** In profile they hardly change the outline, so their edge is cut out of the head. */
+export const headphones = {
+	props(actor: Actor): Shape[] {
+		const top = actor.figure.person.hair === 'curls' ? 19 : 16;
+		return onHead(actor, [slab(-2.8, 0, 1.8, top + 1, 1.4)]);
+	},
+	cutOut(actor: Actor): Shape[] {
+		const top = actor.figure.person.hair === 'curls' ? 19 : 16;
+		return onHead(actor, [polygon(...EAR_CUP), polygon([-1.5, 4.8], [0.5, 4.8], [0.8, top], [-1.8, top])]);
+	},
+};
 
 const PACK = refine([
 	[8, 9, -12, -22],
@@ -64,36 +59,18 @@ export function onHead({ camera, figure: { head, size } }: Actor, shapes: Shape[
 }
 
 /** Larger than life, and turned to the camera. */
-export function wristwatch({ camera, figure }: Actor): { rim: Shape[]; dial: Shape[] } {
-	const centre = camera.see(figure.arms[0].frameAt(1.9).origin);
+export function wristwatch({ camera, figure }: Actor, hand: 0 | 1 = 0): { rim: Shape[]; dial: Shape[] } {
+	const centre = camera.see(figure.arms[hand].frameAt(1.84).origin);
 	const dial = polygon(...arc([0, 0], 3.3, 104, 346), [0.6, -0.8], [-0.8, -0.6]);
 	const quarter = polygon(...arc([0, 0], 3.3, 14, 76), [0.8, 0.8]);
 	return { rim: [line(4.7, centre)], dial: place([dial, quarter], centre) };
 }
 
-/** The left half of a garment's front: lines through [distance from the middle, height above the hips]. */
-type Seams = Spot[][];
+const GOLD = '#ffd27a';
 
-// prettier-ignore
-export const HOODIE_SEAMS: Seams = [
-	bend([11.5, 53], [9, 46], [0, 44.5]), bend([0, 48], [4, 50], [5, 54]), [[3.4, 45], [4, 38], [3.6, 31]],
-	[[0, 21], [7, 21], [9, 15], [12, 12], [12, 8.5], [0, 8.5]], [[0, 5], [16, 5]],
-];
-// prettier-ignore
-export const JACKET_SEAMS: Seams = [
-	[[5, 53], [3.6, 42], [0, 27], [0, -7]], [[6, 52], [10, 46], [7.5, 44], [10.5, 42], [0, 25]],
-	[[7, 9], [13, 10]], [[2.6, 20], [2.7, 20]], [[2.6, 13], [2.7, 13]],
-];
-
-/** For a body that faces the camera. */
-export function seams({ camera, figure }: Actor, half: Seams): Shape[] {
-	const scale = torsoSection(figure, 30)[1] / 15;
-	return [1, -1].flatMap(side =>
-		half.map(seam =>
-			line(
-				0.5,
-				...seam.map(([x, y]) => camera.see(at(figure.spine(y), side * x * scale, 0, torsoSection(figure, y)[2]))),
-			),
-		),
-	);
+/** A jewel that catches the light. */
+export function glint(centre: Spot, phase: number, chain: Spot[]): Light {
+	const ray = polygon([0, 6], [0.8, 0], [0, -6], [-0.8, 0]);
+	const star = [0, 90].flatMap(angle => place([ray], centre, { angle, scale: 0.8 + 0.3 * wave(phase, 2) }));
+	return { shapes: [line(0.22, ...chain), line(1.1, centre), ...star], color: GOLD, centre, halo: 9, reach: 22 };
 }

@@ -1,0 +1,183 @@
+// One person and nothing else, so these suit any product and can stand large beside it.
+import type { Action } from '../action';
+import { wave } from '../curves';
+import { arm, flung, layered, leg, type Motion, opened, planted, type Pose, toAndFro } from '../pose';
+import {
+	APART,
+	BACK_HAND_ON_HIP,
+	CROSSED,
+	FREE_HAND,
+	FRONT_HAND_IN_POCKET,
+	FRONT_HAND_ON_HIP,
+	ON_THE_BACK_TOE,
+	POINTED_TOE,
+	POSED,
+	TALL,
+} from './poses';
+
+const TOWARDS_LEFT = { toeOut: 170, knee: [0, 0.2, -1] } as const;
+
+const HAND_IN_HAIR = toAndFro(by => ({
+	root: [0, 100, by(-2, -5)],
+	hips: opened(by(9, 12), 54),
+	chest: opened(by(-6, -10), 62),
+	head: [by(-6, -22), 0, 0],
+	leftArm: arm([3, by(13, 7), by(-11, -15)], {
+		from: 'head',
+		elbow: [0.1, 0.2, -1],
+		palm: [0, -1, 0.3],
+		fingers: [0, -0.2, 1],
+	}),
+	rightArm: FRONT_HAND_ON_HIP,
+	...POINTED_TOE,
+}));
+
+const WAVING = toAndFro((by, phase) => ({
+	root: [0, 100, by(1, 3)],
+	hips: opened(11, 34),
+	chest: opened(by(-2, -5), 44),
+	head: [by(-9, -14), 0, 0],
+	leftArm: flung(-24, by(-12, -20), -36, 1),
+	rightArm: flung(108 + 3 * wave(phase, 2), 176 + 13 * wave(phase, 2), 178 + 26 * wave(phase, 2, 0.1), -1, {
+		palm: [-1, 0, 0],
+		spread: 0.7,
+		curl: 0.08,
+	}),
+	leftLeg: leg([5, by(30, 36), -50], -96, { knee: [0, -1, 1] }),
+	rightLeg: planted(5, 2, -14),
+}));
+
+/** The same gesture with the hips square and both feet down. */
+function squared(motion: Motion, changes: Partial<Pose> = {}): Motion {
+	return layered(motion, () => ({ hips: opened(0, 48), ...APART, ...changes }));
+}
+
+export const ATTITUDES = {
+	stretch: {
+		...POSED,
+		phrase: 'having a long, slow stretch',
+		motion: toAndFro(by => ({
+			root: [0, 100, by(1, 5)],
+			hips: opened(by(5, 2), 50),
+			chest: opened(by(-9, -19), 56),
+			head: [by(-16, -30), 0, 0],
+			leftArm: flung(by(218, 222), by(110, 122), by(80, 96), -1, { curl: 0.5 }),
+			rightArm: flung(by(136, 150), by(160, 164), by(176, 190), 1),
+			...ON_THE_BACK_TOE,
+		})),
+	},
+	armsWide: {
+		...POSED,
+		phrase: 'arms thrown wide to the view, face to the sky',
+		wind: 0.6,
+		calm: undefined,
+		motion: toAndFro(by => ({
+			root: [0, 100, by(2, 5)],
+			hips: opened(6, 40),
+			chest: opened(by(-11, -17), 58),
+			head: [by(-24, -36), 0, 0],
+			leftArm: flung(by(-66, -84), by(-80, -102), by(-98, -122), 1),
+			rightArm: flung(by(104, 118), by(122, 132), by(116, 140), 1),
+			...ON_THE_BACK_TOE,
+		})),
+	},
+	hairFlick: {
+		...POSED,
+		phrase: 'running a hand through the hair, chin up',
+		wind: 0.5,
+		motion: HAND_IN_HAIR,
+		manly: squared(HAND_IN_HAIR, { rightArm: FRONT_HAND_IN_POCKET }),
+	},
+	overShoulder: {
+		...POSED,
+		phrase: 'glancing back over one shoulder on the way out',
+		wind: 0.4,
+		motion: toAndFro(by => ({
+			root: [0, 100, by(1, 4)],
+			hips: opened(-9, 140),
+			chest: opened(by(4, 7), by(122, 110)),
+			head: [by(6, -10), 0, by(16, 2)],
+			leftArm: FREE_HAND,
+			rightArm: flung(by(14, 20), by(8, 18), by(20, 40), -1),
+			leftLeg: planted(5, -6, 0, TOWARDS_LEFT),
+			rightLeg: leg([5, 17, 36], -48, TOWARDS_LEFT),
+		})),
+	},
+	laugh: {
+		...POSED,
+		phrase: 'laughing with the head thrown back',
+		jaw: 9,
+		wind: 0.4,
+		calm: undefined,
+		motion: toAndFro((by, phase) => ({
+			root: [0, 100, by(0, 3)],
+			hips: opened(by(8, 4), 24),
+			chest: opened(by(-5, -14) + 0.8 * wave(phase, 6), 24),
+			head: [by(-22, -38) + wave(phase, 6, 0.2), 0, 0],
+			leftArm: FREE_HAND,
+			rightArm: flung(by(16, 22), by(58, 84), by(70, 104), 1),
+			...CROSSED,
+		})),
+	},
+	waveHello: {
+		...POSED,
+		phrase: 'waving to a friend',
+		seconds: 1.6,
+		calm: undefined,
+		wind: 0.35,
+		jaw: 4,
+		motion: WAVING,
+		manly: squared(WAVING, { leftArm: FREE_HAND }),
+	},
+	standTall: {
+		...POSED,
+		phrase: 'standing tall, hands on hips, chin up',
+		wind: 0.45,
+		motion: toAndFro(by => ({
+			root: [0, 100, by(-1, 2)],
+			hips: opened(by(4, 2), 58),
+			chest: opened(by(-3, -7), 64),
+			head: [by(-6, -17), 0, 0],
+			leftArm: BACK_HAND_ON_HIP,
+			rightArm: FRONT_HAND_ON_HIP,
+			...APART,
+		})),
+	},
+	lookAhead: {
+		...POSED,
+		phrase: 'shading the eyes to look far ahead',
+		setting: 'outdoors',
+		wind: 0.5,
+		motion: toAndFro(by => ({
+			root: TALL,
+			hips: opened(10, 34),
+			chest: opened(by(0, -5), 40),
+			head: [by(-8, -17), 0, 0],
+			leftArm: FREE_HAND,
+			rightArm: arm([3, 3, 27], {
+				from: 'head',
+				elbow: [0.1, -0.6, 1],
+				palm: [0, -1, -0.2],
+				fingers: [0, 0.2, -1],
+				curl: 0.2,
+			}),
+			...ON_THE_BACK_TOE,
+		})),
+	},
+	armsUp: {
+		...POSED,
+		phrase: 'throwing both arms up to the sky',
+		wind: 0.45,
+		jaw: 7,
+		calm: undefined,
+		motion: toAndFro(by => ({
+			root: [0, 100, by(0, 4)],
+			hips: opened(5, 52),
+			chest: opened(by(-7, -14), 64),
+			head: [by(-20, -34), 0, 0],
+			leftArm: flung(by(228, 214), by(204, 204), by(206, 214), -1, { curl: 0.9 }),
+			rightArm: flung(by(124, 142), by(156, 156), by(160, 156), 1, { curl: 0.9 }),
+			...APART,
+		})),
+	},
+} satisfies Record<string, Action>;
