@@ -3,11 +3,11 @@ import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import onnxProto, { type onnx as Onnx } from 'onnx-proto';
 import { z } from 'zod';
+import { Nodes, type Value } from '../../models/nodes';
 import { openSession, type Session } from '../../models/runtime';
 
 const { onnx } = onnxProto;
-const { FLOAT, INT64 } = onnx.TensorProto.DataType;
-const { AttributeType } = onnx.AttributeProto;
+const { FLOAT } = onnx.TensorProto.DataType;
 
 const WEIGHTS_LINK = 'weights.safetensors';
 const LENGTH_BYTES = 8;
@@ -17,21 +17,17 @@ const weightSchema = z.object({
 	data_offsets: z.tuple([z.int(), z.int()]),
 });
 
-/** The name of a tensor in the graph. */
-export type Value = string;
-type Attributes = Record<string, number | number[] | string | { float: number }>;
-
 /** An ONNX graph under construction. Its weights stay in a safetensors file, which the runtime reads in place. */
-export class Graph {
-	private readonly nodes: Onnx.INodeProto[] = [];
-	private readonly constants = new Map<Value, Onnx.ITensorProto>();
+export class Graph extends Nodes {
 	private readonly inputs: Onnx.IValueInfoProto[] = [];
 	private readonly outputs: Onnx.IValueInfoProto[] = [];
 
 	constructor(
 		private readonly header: Record<string, unknown>,
 		private readonly dataStart: number,
-	) {}
+	) {
+		super();
+	}
 
 	/** A string in the shape names a size that varies between runs. */
 	input(name: string, shape: (number | string)[]): Value {
@@ -59,44 +55,11 @@ export class Graph {
 		});
 	}
 
-	floats(values: number[], dims = [values.length]): Value {
-		return this.constant({ dims, dataType: FLOAT, floatData: values });
-	}
-
-	ints(values: number[], dims = [values.length]): Value {
-		return this.constant({ dims, dataType: INT64, int64Data: values });
-	}
-
-	op(opType: string, input: Value[], attributes: Attributes = {}): Value {
-		const name = `${opType}${this.nodes.length}`;
-		const attribute = Object.entries(attributes).map(([key, value]) => ({ name: key, ...encodeAttribute(value) }));
-		this.nodes.push({ opType, input, output: [name], attribute });
-		return name;
-	}
-
 	encode(): Uint8Array {
 		const initializer = [...this.constants.values()];
 		const graph = { name: 'network', node: this.nodes, initializer, input: this.inputs, output: this.outputs };
 		return onnx.ModelProto.encode({ irVersion: 8, opsetImport: [{ version: 17 }], graph }).finish();
 	}
-
-	private constant(tensor: Onnx.ITensorProto): Value {
-		const name = tensor.name ?? `constant${this.constants.size}`;
-		this.constants.set(name, { ...tensor, name });
-		return name;
-	}
-}
-
-function encodeAttribute(value: Attributes[string]): Onnx.IAttributeProto {
-	if (typeof value === 'number') {
-		return { type: AttributeType.INT, i: value };
-	}
-	if (typeof value === 'string') {
-		return { type: AttributeType.STRING, s: Buffer.from(value) };
-	}
-	return Array.isArray(value)
-		? { type: AttributeType.INTS, ints: value }
-		: { type: AttributeType.FLOAT, f: value.float };
 }
 
 /** Opens the network that `describe` draws over the weights in a safetensors file. */

@@ -1,4 +1,5 @@
-import type { Graph, Value } from './graph';
+import type { Value } from '../../models/nodes';
+import type { Graph } from './graph';
 
 // Tokens are the rows of a matrix throughout. A `name` is the prefix of a layer's weights.
 

@@ -1,4 +1,5 @@
-import type { Graph, Value } from './graph';
+import type { Value } from '../../models/nodes';
+import type { Graph } from './graph';
 import { add, attend, gelu, layerNorm, linear, reshape, scale, slice, toMap, toTokens, weightAndBias } from './layers';
 import { EMBEDDING_WIDTH, SAM_GRID } from './samEncoder';
 

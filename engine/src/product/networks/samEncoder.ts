@@ -1,4 +1,5 @@
-import type { Graph, Value } from './graph';
+import type { Value } from '../../models/nodes';
+import type { Graph } from './graph';
 import {
 	add,
 	gelu,

@@ -1,6 +1,10 @@
-import onnxProto from 'onnx-proto';
+import onnxProto, { type onnx as Onnx } from 'onnx-proto';
+import { withFastVocoder } from './fastVocoder';
 
 const { onnx } = onnxProto;
+
+/** In the names of the cached parts. Raise it when the same part would come out differently. */
+export const PARTS_EDITION = 2;
 
 /** Tensors inside the published graph. */
 export const TENSORS = {
@@ -19,10 +23,24 @@ export interface Part {
 	outputs: string[];
 }
 
+/**
+ * The runtime repacks a constant matrix for each product that uses it, and Kokoro's twelve ALBERT layers share theirs.
+ * Declared as inputs with a default value, they stay one copy, which saves 230 MB.
+ */
+function sharedWeights({ node, initializer }: Pick<Onnx.GraphProto, 'node' | 'initializer'>): Onnx.IValueInfoProto[] {
+	const factors = node.flatMap(({ opType, input }) => (opType === 'MatMul' ? (input ?? []) : []));
+	return initializer
+		.filter(({ name }) => factors.filter(factor => factor === name).length > 1)
+		.map(({ name, dataType, dims }) => ({
+			name,
+			type: { tensorType: { elemType: dataType, shape: { dim: dims?.map(dimValue => ({ dimValue })) } } },
+		}));
+}
+
 /** The part of an ONNX model that lies between some of its tensors, as a model of its own. */
-export function extractPart(bytes: Uint8Array, { inputs, outputs }: Part): Uint8Array {
+export function extractPart(bytes: Uint8Array, { inputs, outputs }: Part, rewrite = withFastVocoder): Uint8Array {
 	const model = onnx.ModelProto.decode(bytes);
-	const graph = onnx.GraphProto.create(model.graph ?? {});
+	const graph = rewrite(onnx.GraphProto.create(model.graph ?? {}));
 	const needed = new Set(outputs);
 	// Nodes are stored in the order in which they run, so one pass backwards finds all that the outputs need.
 	const node = graph.node.toReversed().filter(({ input, output }) => {
@@ -40,11 +58,12 @@ export function extractPart(bytes: Uint8Array, { inputs, outputs }: Part): Uint8
 		}
 		return tensor;
 	};
+	const initializer = graph.initializer.filter(({ name }) => needed.has(name ?? ''));
 	const part = {
 		name: graph.name,
 		node: node.toReversed(),
-		initializer: graph.initializer.filter(({ name }) => needed.has(name ?? '')),
-		input: inputs.map(declare),
+		initializer,
+		input: [...inputs.map(declare), ...sharedWeights({ node, initializer })],
 		output: outputs.map(declare),
 	};
 	return onnx.ModelProto.encode({ ...model, graph: part }).finish();

@@ -8,7 +8,7 @@ import { openSession, type Session } from '../../models/runtime';
 import type { EngineSettings } from '../../settings';
 import { cachePath } from '../cache';
 import { kokoroFiles } from './files';
-import { extractPart, type Part, PARTS } from './graph';
+import { extractPart, type Part, PARTS, PARTS_EDITION } from './graph';
 
 /** Scenes are painted meanwhile, and each further thread does less for the CPU time that it takes. */
 const THREADS = clamp(Math.ceil(availableParallelism() / 2), 1, 4);
@@ -27,7 +27,7 @@ const opened = new Map<string, Kokoro>();
 /** Cutting a part out takes a gigabyte of memory, so it is done once and kept in the model cache. */
 async function openPart(settings: EngineSettings, model: string, part: Part): Promise<Session> {
 	const { size, mtimeMs } = await stat(model);
-	const path = cachePath(settings, [model, size, mtimeMs, part], 'onnx');
+	const path = cachePath(settings, [model, size, mtimeMs, part, PARTS_EDITION], 'onnx');
 	if (!existsSync(path)) {
 		await writeToCache(path, async partial => writeFile(partial, extractPart(await readFile(model), part)));
 	}
