@@ -3,7 +3,9 @@ import { describe, expect, it } from 'vitest';
 import type { Draw } from '../../src/render/frame';
 import { seededRandom } from '../../src/random';
 import { ACTION_NAMES, actionLayout, castFor, figureDraw, type FigureLook } from '../../src/scenes/figure';
-import { beads, polygon, type Shape } from '../../src/scenes/figure/shapes';
+import { softened } from '../../src/scenes/figure/ink';
+import { type Bead, beads, polygon, type Shape } from '../../src/scenes/figure/shapes';
+import { cos, sin, steps } from '../../src/scenes/figure/space';
 import { Stencil } from '../../src/scenes/figure/stencil';
 import { somebody } from './people';
 
@@ -147,9 +149,47 @@ describe('a stencil', () => {
 		);
 	});
 
+	it('leaves no gap along a smooth curve of beads', () => {
+		const ring = steps(0, 360, 36).map((angle): Bead => [25 + 15 * cos(angle), 25 + 15 * sin(angle), 4]);
+		expect(area(beads(...ring)) / (2 * Math.PI * 15 * 8)).toBeCloseTo(1, 1);
+	});
+
 	it('leaves no hairline where shapes meet, and drops what lies outside', () => {
 		expect(
 			area(polygon([-9, -9], [20.4, -9], [31, 70], [-9, 70]), polygon([20.4, -9], [70, -9], [70, 70], [31, 70])),
 		).toBe(2500);
+	});
+});
+
+describe('softening', () => {
+	it('passes over flat stretches without changing the result', () => {
+		const [width, height] = [40, 12];
+		const patch = fc.tuple(
+			fc.integer({ min: 5, max: 34 }),
+			fc.integer({ min: 5, max: 35 }),
+			fc.nat(11),
+			fc.nat(12),
+			fc.nat(255),
+		);
+		fc.assert(
+			fc.property(fc.array(patch, { maxLength: 3 }), patches => {
+				const mask = new Uint8Array(width * height);
+				for (const [left, right, top, bottom, value] of patches) {
+					for (let y = top; y < bottom; y++) {
+						mask.fill(value, y * width + left, y * width + right);
+					}
+				}
+				const row = (x, y) => {
+					const i = Math.min(height - 1, Math.max(0, y)) * width + x;
+					return (mask[i - 1] ?? 0) + 2 * mask[i] + (mask[i + 1] ?? 0);
+				};
+				const plain = mask.map((_, i) => {
+					const [x, y] = [i % width, Math.floor(i / width)];
+					return (row(x, y - 1) + 2 * row(x, y) + row(x, y + 1) + 8) >> 4;
+				});
+				expect(softened(mask, { width, height })).toEqual(plain);
+			}),
+			{ seed: 1, numRuns: 300 },
+		);
 	});
 });

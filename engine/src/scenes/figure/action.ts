@@ -56,12 +56,12 @@ export interface Tableau {
 const BREEZE = 0.24;
 const DRAUGHT = 0.1;
 
-/** Nobody wears heels about the house. */
-function outfitFor({ home, out }: Person, { today, setting }: Action): Outfit {
+/** Nobody wears heels about the house, except to try them in the bedroom mirror. */
+function outfitFor({ home, out }: Person, { today, setting, room }: Action): Outfit {
 	if (today) {
 		return home;
 	}
-	return setting === 'indoors' && out.shoes === 'boot' ? { ...out, shoes: 'loafer' } : out;
+	return setting === 'indoors' && room !== 'bedroom' && out.shoes === 'boot' ? { ...out, shoes: 'loafer' } : out;
 }
 
 /** The same hair, put up. */

@@ -1,7 +1,6 @@
 import { lerp, type Size } from '../../geometry';
 import { channels } from './ink';
 import { drawnHeight, type Shape, type Spot } from './shapes';
-import { saturate } from './space';
 import type { Lens } from './stencil';
 
 /** A flame, a bulb or a glowing strap. Lengths are in centimetres. */
@@ -19,7 +18,7 @@ export const FLAME_COLOUR = '#ffa53c';
 const HALO_STRENGTH = 0.8;
 /** How far light wraps round an edge. */
 const WRAP = 4;
-const PROBES = 6;
+const PROBES = 10;
 /** The source itself burns this much of the way to white. */
 const WHITE_HEAT = 0.62;
 
@@ -46,34 +45,47 @@ export function shine(
 	/** How much open air lies just beyond a pixel on its way to the light. */
 	function exposure(x: number, y: number, distance: number): number {
 		const stride = (WRAP * scale) / PROBES / Math.max(distance, WRAP * scale);
-		const [stepX, stepY] = [(centreX - x) * stride, (centreY - y) * stride];
+		const stepX = (centreX - x) * stride;
+		const stepY = (centreY - y) * stride;
 		let open = 0;
-		// Neighbours probe at different depths, which hides the steps.
-		for (let probe = PROBES - ((x + y) & 1) / 2; probe > 0; probe--) {
-			const clear = 255 - (figure[Math.round(y + stepY * probe) * width + Math.round(x + stepX * probe)] ?? 255);
+		for (let probe = PROBES; probe > 0; probe--) {
+			const clear = 255 - (figure[((y + stepY * probe + 0.5) | 0) * width + ((x + stepX * probe + 0.5) | 0)] ?? 255);
 			if (clear === 0 && open === 0) {
 				return 0;
 			}
 			open += clear;
 		}
-		return (open / PROBES / 255) ** 2;
+		return (open * open) / (PROBES * 255) ** 2;
+	}
+
+	function brighten(i: number, lit: number, heat: number): void {
+		const under = ((figure[i] ?? 0) / 255) * (1 - lit);
+		const share = lit / (lit + under);
+		for (let c = 0; c < 3; c++) {
+			pixels[i * 4 + c] = lerp(pixels[i * 4 + c] ?? 0, lerp(colour[c] ?? 0, 255, heat * WHITE_HEAT), share);
+		}
+		pixels[i * 4 + 3] = 255 * (lit + under);
 	}
 
 	for (let y = Math.max(0, Math.ceil(centreY - reach)); y < Math.min(height, centreY + reach); y++) {
-		for (let x = Math.max(0, Math.ceil(centreX - reach)); x < Math.min(width, centreX + reach); x++) {
+		const rise = (y - centreY) * (y - centreY);
+		const half = Math.sqrt(reach * reach - rise);
+		for (let x = Math.max(0, Math.ceil(centreX - half)), end = Math.min(width, centreX + half); x < end; x++) {
 			const i = y * width + x;
-			const distance = Math.sqrt((x - centreX) * (x - centreX) + (y - centreY) * (y - centreY));
-			const [cover, heat] = [(figure[i] ?? 0) / 255, (source[i] ?? 0) / 255];
-			const air = distance < halo ? HALO_STRENGTH * (1 - distance / halo) ** 2 : 0;
-			const edge = cover > 0 ? cover * exposure(x, y, distance) * saturate(1.5 * (1 - distance / reach)) : 0;
+			const squared = (x - centreX) * (x - centreX) + rise;
+			const cover = figure[i] ?? 0;
+			if (cover === 0 && squared > halo * halo && source[i] === 0) {
+				continue;
+			}
+			const distance = Math.sqrt(squared);
+			const nearness = Math.max(0, 1 - distance / halo);
+			const air = HALO_STRENGTH * nearness * nearness;
+			const edge =
+				cover > 0 ? (cover / 255) * exposure(x, y, distance) * Math.min(1, 1.5 - (1.5 * distance) / reach) : 0;
+			const heat = (source[i] ?? 0) / 255;
 			const lit = Math.max(heat, air + edge * (1 - air));
 			if (lit > 0) {
-				const under = cover * (1 - lit);
-				for (let c = 0; c < 3; c++) {
-					const glow = lerp(colour[c] ?? 0, 255, heat * WHITE_HEAT);
-					pixels[i * 4 + c] = (glow * lit + (pixels[i * 4 + c] ?? 0) * under) / (lit + under);
-				}
-				pixels[i * 4 + 3] = 255 * (lit + under);
+				brighten(i, lit, heat);
 			}
 		}
 	}

@@ -2,7 +2,7 @@ import type { Box, Size } from '../../geometry';
 import { type Draw, FRAMES_PER_SECOND } from '../../render/frame';
 import { type Action, stage, type Tableau } from './action';
 import { type ActionName, ACTIONS } from './actions';
-import { ink, soften } from './ink';
+import { ink, softened, WORD_PIXELS } from './ink';
 import { shine } from './light';
 import { drawnHeight, elongated, type Extent, extentOf, line, type Shape, type Spot } from './shapes';
 import { steps } from './space';
@@ -18,9 +18,10 @@ const MEASURED_MOMENTS = 16;
 const MOST_PIXELS = 260_000;
 /** The softness, in its own pixels, of a picture that is softened once and scaled up. */
 const SOFTNESS = 0.85;
-const CLEAR_BORDER = 3;
+/** The outermost word of each row is never softened, so it must stay clear. */
+const CLEAR_BORDER = WORD_PIXELS + 1;
 const BACKDROP_ALPHA = 120;
-const CUT_DEPTH = 200;
+const CUT_ALPHA = 55;
 const RIM_CENTIMETRES = 1.5;
 
 /** In centimetres. */
@@ -106,21 +107,12 @@ function printed(layers: [shapes: Shape[], strength: number][], size: Size, lens
 		elongated(shapes).forEach(shape => stencil.fill(shape));
 		stencil.print(alpha, strength);
 	}
-	return alpha;
+	return softened(alpha, size);
 }
 
 function paintMask({ actor, props, backdrop, cutOut }: Tableau, size: Size, lens: Lens): Uint8Array {
-	const solid = [...actor.shapes, ...props];
 	// prettier-ignore
-	const alpha = printed([[backdrop, BACKDROP_ALPHA], [solid, 255]], size, lens);
-	if (cutOut.length > 0) {
-		const cuts = printed([[cutOut, CUT_DEPTH]], size, lens);
-		for (let i = 0; i < alpha.length; i++) {
-			alpha[i] = Math.min(alpha[i] ?? 0, 255 - (cuts[i] ?? 0));
-		}
-	}
-	soften(alpha, size);
-	return alpha;
+	return printed([[backdrop, BACKDROP_ALPHA], [[...actor.shapes, ...props], 255], [cutOut, CUT_ALPHA]], size, lens);
 }
 
 /** An action at a time since its start, standing on `anchor`. All frames of a loop share one box. */
@@ -131,7 +123,7 @@ export function figureDraw(person: Person, name: ActionName, seconds: number, lo
 	// Frame pixels to one of the picture's: scaling up gives the blur for nothing.
 	const coarseness = Math.max(1, look.blur / SOFTNESS, Math.sqrt((bounds.width * bounds.height) / MOST_PIXELS));
 	const size = {
-		width: Math.ceil(bounds.width / coarseness) + 2 * CLEAR_BORDER,
+		width: Math.ceil((bounds.width / coarseness + 2 * CLEAR_BORDER) / WORD_PIXELS) * WORD_PIXELS,
 		height: Math.ceil(bounds.height / coarseness) + CLEAR_BORDER,
 	};
 	const left = bounds.x - CLEAR_BORDER * coarseness;
@@ -153,7 +145,6 @@ export function figureDraw(person: Person, name: ActionName, seconds: number, lo
 		// A floor shadow has no flame.
 		if (tableau.light && !look.flipped) {
 			const source = printed([[tableau.light.shapes, 255]], size, lens);
-			soften(source, size);
 			shine(pixels, { figure: mask, source }, size, lens, tableau.light);
 		}
 		return pixels;

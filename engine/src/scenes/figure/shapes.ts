@@ -82,10 +82,12 @@ type Coordinate = (x: number, y: number) => number;
 
 function moved(shapes: Shape[], toX: Coordinate, toY: Coordinate, scale = 1): Shape[] {
 	function moveAll(points: number[]): number[] {
-		const result = [];
+		const result = points.slice();
 		for (let i = 0; i < points.length; i += 2) {
-			const [x, y] = [points[i] ?? 0, points[i + 1] ?? 0];
-			result.push(toX(x, y), toY(x, y));
+			const x = points[i] ?? 0;
+			const y = points[i + 1] ?? 0;
+			result[i] = toX(x, y);
+			result[i + 1] = toY(x, y);
 		}
 		return result;
 	}

@@ -65,8 +65,8 @@ export function inStance(
 			chest: opened(pose.chest[0] + chest, twist),
 			leftArm: leftArm.idle ? freeArm(wave(phase, 1, 0.2)) : leftArm,
 			rightArm: { ...rightArm, at: add(rightArm.at, [0, 0, drawnIn]) },
-			leftLeg,
-			rightLeg,
+			// Seen square on from the side, a pointed toe is only a bent knee.
+			...(twist === 0 && rightLeg === POINTED_TOE.rightLeg ? ON_THE_BACK_TOE : { leftLeg, rightLeg }),
 		};
 	});
 }

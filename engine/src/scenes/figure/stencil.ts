@@ -12,6 +12,25 @@ export interface Lens {
 	scaleY: number;
 }
 
+/** A short string of beads is a row of balls, each of which shapes the outline. A long one is a curve. */
+const FEW_BEADS = 6;
+/** The cosine of the turn. */
+const GENTLE_TURN = 0.93;
+
+/** The place in a flat list of the point that lies farthest in a direction. */
+function farthest(points: number[], x: number, y: number): number {
+	let best = 0;
+	let most = -Infinity;
+	for (let i = 0; i < points.length; i += 2) {
+		const distance = (points[i] ?? 0) * x + (points[i + 1] ?? 0) * y;
+		if (distance > most) {
+			most = distance;
+			best = i;
+		}
+	}
+	return best;
+}
+
 function bitsPerNibble(word: number): number {
 	const pairs = word - ((word >>> 1) & 0x55555555);
 	return (pairs & 0x33333333) + ((pairs >>> 2) & 0x33333333);
@@ -54,24 +73,38 @@ export class Stencil {
 		} else if (shape.kind === 'sweep') {
 			shape.rings.forEach((ring, i) => this.fillSlab(ring, shape.rings[i + 1]));
 		} else {
-			shape.beads.forEach((bead, i) => this.fillBead(bead, shape.beads[i + 1]));
+			this.fillBeads(shape.beads);
 		}
 	}
 
-	/** Raises each pixel of `alpha` towards `strength` by how much of it is covered. */
+	/** Moves each pixel of `alpha` towards `strength` by how much of it is covered. */
 	print(alpha: Uint8Array, strength: number): void {
 		const { bits, stride } = this;
 		const { width, height } = this.size;
 		for (let y = 0; y < height; y++) {
 			for (let word = 0; word < stride; word++) {
+				const top = y * SAMPLES * stride + word;
+				const a = bits[top] ?? 0;
+				const b = bits[top + stride] ?? 0;
+				const c = bits[top + 2 * stride] ?? 0;
+				const d = bits[top + 3 * stride] ?? 0;
+				if ((a | b | c | d) === 0) {
+					continue;
+				}
+				if ((a & b & c & d) === -1) {
+					for (let pixel = y * width + word * 8, end = pixel + 8; pixel < end; pixel++) {
+						alpha[pixel] = strength;
+					}
+					continue;
+				}
 				let even = 0;
 				let odd = 0;
 				for (let row = 0; row < SAMPLES; row++) {
-					const counts = bitsPerNibble(bits[(y * SAMPLES + row) * stride + word] ?? 0);
+					const counts = bitsPerNibble(bits[top + row * stride] ?? 0);
 					even += counts & 0x0f0f0f0f;
 					odd += (counts >>> 4) & 0x0f0f0f0f;
 				}
-				const count = even | odd ? Math.min(8, width - word * 8) : 0;
+				const count = Math.min(8, width - word * 8);
 				for (let i = 0, pixel = y * width + word * 8; i < count; i++, pixel++) {
 					const covered = ((i & 1 ? odd : even) >>> ((i >> 1) * 8)) & 0xff;
 					const under = alpha[pixel] ?? 0;
@@ -85,28 +118,63 @@ export class Stencil {
 		if (!next) {
 			return;
 		}
+		let alongX = 0;
+		let alongY = 0;
 		for (let i = 0, j = ring.length - 2; i < ring.length; j = i, i += 2) {
 			this.edge(ring[j] ?? 0, ring[j + 1] ?? 0, ring[i] ?? 0, ring[i + 1] ?? 0);
 			this.edge(next[j] ?? 0, next[j + 1] ?? 0, next[i] ?? 0, next[i + 1] ?? 0);
-			this.edge(ring[i] ?? 0, ring[i + 1] ?? 0, next[i] ?? 0, next[i + 1] ?? 0);
+			alongX += (next[i] ?? 0) - (ring[i] ?? 0);
+			alongY += (next[i + 1] ?? 0) - (ring[i + 1] ?? 0);
+		}
+		// Of all the edges between the two rings, only the outermost on each side can show.
+		for (let side = -1; side <= 1; side += 2) {
+			const from = farthest(ring, side * alongY, -side * alongX);
+			const to = farthest(next, side * alongY, -side * alongX);
+			this.edge(ring[from] ?? 0, ring[from + 1] ?? 0, next[to] ?? 0, next[to + 1] ?? 0);
 		}
 		this.flush();
 	}
 
-	private fillBead(bead: Bead, next: Bead | undefined): void {
-		const [x, y, radius] = bead;
+	/** Where the line hardly turns, each piece starts on the last one's end, and no disc is needed to join them. */
+	private fillBeads(beads: readonly Bead[]): void {
+		let lastX = 0;
+		let lastY = 0;
+		beads.forEach((bead, i) => {
+			const next = beads[i + 1];
+			if (!next) {
+				this.fillDisc(bead);
+				return;
+			}
+			const length = Math.sqrt((next[0] - bead[0]) ** 2 + (next[1] - bead[1]) ** 2) || 1;
+			const acrossX = (bead[1] - next[1]) / length;
+			const acrossY = (next[0] - bead[0]) / length;
+			const smooth = beads.length > FEW_BEADS && acrossX * lastX + acrossY * lastY > GENTLE_TURN;
+			if (!smooth) {
+				this.fillDisc(bead);
+			}
+			const startX = (smooth ? lastX : acrossX) * bead[2];
+			const startY = (smooth ? lastY : acrossY) * bead[2];
+			const endX = acrossX * next[2];
+			const endY = acrossY * next[2];
+			this.edge(bead[0] - startX, bead[1] - startY, bead[0] + startX, bead[1] + startY);
+			this.edge(bead[0] + startX, bead[1] + startY, next[0] + endX, next[1] + endY);
+			this.edge(next[0] - endX, next[1] - endY, next[0] + endX, next[1] + endY);
+			this.edge(bead[0] - startX, bead[1] - startY, next[0] - endX, next[1] - endY);
+			this.flush();
+			lastX = acrossX;
+			lastY = acrossY;
+		});
+	}
+
+	private fillDisc([x, y, radius]: Bead): void {
 		const { offsetX, offsetY, scaleX, scaleY } = this.lens;
-		const [centreX, centreY, reach] = [offsetX + x * scaleX, offsetY + y * scaleY, Math.abs(radius * scaleX)];
+		const centreX = offsetX + x * scaleX;
+		const centreY = offsetY + y * scaleY;
+		const reach = Math.abs(radius * scaleX);
 		const end = Math.min(this.rows, centreY + reach);
 		for (let row = Math.max(0, Math.ceil(centreY - reach)); row < end; row++) {
-			const half = Math.sqrt(Math.max(0, reach * reach - (row - centreY) ** 2));
+			const half = Math.sqrt(Math.max(0, reach * reach - (row - centreY) * (row - centreY)));
 			this.span(row, centreX - half, centreX + half);
-		}
-		if (next) {
-			const length = Math.sqrt((next[0] - x) ** 2 + (next[1] - y) ** 2) || 1;
-			const [acrossX, acrossY] = [(y - next[1]) / length, (next[0] - x) / length];
-			const chord = ([cx, cy, r]: Bead) => [cx + acrossX * r, cy + acrossY * r, cx - acrossX * r, cy - acrossY * r];
-			this.fillSlab(chord(bead), chord(next));
 		}
 	}
 

@@ -6,7 +6,7 @@ import { friend } from '../props/companions';
 import { BAR_STOOL } from '../props/furniture';
 import { BOWL, CARROT, HEAPED_BOWL, KNIFE, PLATE, SPOON } from '../props/tableware';
 import { beads, line, place, type Shape, slab } from '../shapes';
-import { steps } from '../space';
+import { cos, sin, steps } from '../space';
 import { HOME_LIFE } from './homeLife';
 import { ahead, AT_EASE, CUPPED, GRIP, IN_PROFILE, PERCHED, PINCH, wristAt } from './poses';
 
@@ -18,14 +18,18 @@ const chopping = track([0, 1], [0.4, 0], [0.55, 0]);
 
 /** The bowl is held close in one hand, and the other goes between it and the lips, stopping `gap` short of them. */
 function fromBowl(gap: number, body = AT_EASE) {
-	const fromLips = (forward: number, up: number, roll = -75) =>
-		arm([6, up, forward], { ...TO_MOUTH, roll, from: 'head', elbow: [0.9, -1, -0.1] });
-	return keyed(
+	const fromLips = (forward: number, up: number) =>
+		arm([6, up, forward], { from: 'head', elbow: [0.9, -1, -0.1], curl: 0.72, palm: [-1, 0, -0.2] });
+	const reaching = keyed(
 		{ ...body, leftArm: ahead(20, 92, { ...CUPPED, curl: 0.4 }) },
-		[0.05, { head: [-4, 0, 0], rightArm: fromLips(17 + gap, -15) }],
-		[0.42, { head: [-12, 0, 0], chest: [-3, 2, 0], rightArm: fromLips(19 + gap, -19) }],
-		[0.75, { head: [12, 0, 0], chest: [3, 2, 0], rightArm: fromLips(28 + gap * 0.3, -24 + gap * 0.4, 30) }],
+		[0.05, { head: [-4, 0, 0], rightArm: fromLips(19 + gap, -14) }],
+		[0.42, { head: [-12, 0, 0], chest: [-3, 2, 0], rightArm: fromLips(21 + gap, -16) }],
+		[0.75, { head: [12, 0, 0], chest: [3, 2, 0], rightArm: fromLips(35, -23 + gap * 0.4) }],
 	);
+	return layered(reaching, (phase, { rightArm }) => {
+		const pointing = spoonDip(phase) * 1.2 - 30;
+		return { rightArm: { ...rightArm, fingers: [0, cos(pointing), sin(pointing)] } };
+	});
 }
 
 function bowlAndSpoon({ left, right, phase }: Moment): Shape[] {

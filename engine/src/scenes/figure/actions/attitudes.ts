@@ -1,7 +1,7 @@
 // One person and nothing else, so these suit any product and can stand large beside it.
 import type { Action } from '../action';
 import { wave } from '../curves';
-import { arm, flung, layered, leg, type Motion, opened, planted, type Pose, toAndFro } from '../pose';
+import { type Arm, arm, flung, layered, leg, type Motion, opened, planted, type Pose, toAndFro } from '../pose';
 import {
 	APART,
 	BACK_HAND_ON_HIP,
@@ -17,17 +17,16 @@ import {
 
 const TOWARDS_LEFT = { toeOut: 170, knee: [0, 0.2, -1] } as const;
 
+function handInHair(up: number, ahead: number): Arm {
+	return arm([3, up, ahead], { from: 'head', elbow: [0.1, 0.2, -1], palm: [0, -1, 0.3], fingers: [0, -0.2, 1] });
+}
+
 const HAND_IN_HAIR = toAndFro(by => ({
 	root: [0, 100, by(-2, -5)],
 	hips: opened(by(9, 12), 54),
 	chest: opened(by(-6, -10), 62),
 	head: [by(-6, -22), 0, 0],
-	leftArm: arm([3, by(13, 7), by(-11, -15)], {
-		from: 'head',
-		elbow: [0.1, 0.2, -1],
-		palm: [0, -1, 0.3],
-		fingers: [0, -0.2, 1],
-	}),
+	leftArm: handInHair(by(12, 7), by(-11, -14)),
 	rightArm: FRONT_HAND_ON_HIP,
 	...POINTED_TOE,
 }));
@@ -61,7 +60,7 @@ export const ATTITUDES = {
 			hips: opened(by(5, 2), 50),
 			chest: opened(by(-9, -19), 56),
 			head: [by(-16, -30), 0, 0],
-			leftArm: flung(by(218, 222), by(110, 122), by(80, 96), -1, { curl: 0.5 }),
+			leftArm: handInHair(by(6, 10), -13),
 			rightArm: flung(by(136, 150), by(160, 164), by(176, 190), 1),
 			...ON_THE_BACK_TOE,
 		})),
@@ -115,7 +114,7 @@ export const ATTITUDES = {
 			chest: opened(by(-5, -14) + 0.8 * wave(phase, 6), 24),
 			head: [by(-22, -38) + wave(phase, 6, 0.2), 0, 0],
 			leftArm: FREE_HAND,
-			rightArm: flung(by(16, 22), by(58, 84), by(70, 104), 1),
+			rightArm: flung(by(14, 22), by(26, 42), by(40, 62), -1),
 			...CROSSED,
 		})),
 	},

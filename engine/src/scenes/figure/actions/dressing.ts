@@ -41,11 +41,11 @@ export const DRESSING = {
 		phrase: 'holding up the day’s outfit on its hanger',
 		motion: keyed(
 			AT_EASE,
-			[0, { head: [8, 0, 0], rightArm: ahead(92, 132) }],
-			[0.5, { head: [-4, 0, 0], chest: [-4, 2, 0], rightArm: ahead(100, 138) }],
+			[0, { head: [8, 0, 0], rightArm: ahead(98, 122) }],
+			[0.5, { head: [-4, 0, 0], chest: [-4, 2, 0], rightArm: ahead(106, 128) }],
 		),
 		props: ({ right, phase }) =>
-			place(hungGarment(66, 0), [right[0] + 4, right[1]], {
+			place(hungGarment(84, 2), [right[0] + 4, right[1] - 1], {
 				angle: 3 * wave(phase),
 				scale: 0.8,
 			}),
@@ -128,13 +128,13 @@ export const DRESSING = {
 		phrase: 'one foot forward, admiring the shoe',
 		motion: toAndFro(by => ({
 			root: [0, 100, -4],
-			hips: opened(by(-4, -7), 30),
+			hips: opened(by(2, -2), 44),
 			chest: opened(by(4, -2), 44),
 			head: [by(30, 16), 0, 0],
 			leftArm: FREE_HAND,
 			rightArm: FRONT_HAND_IN_POCKET,
-			leftLeg: planted(5, -10),
-			rightLeg: planted(5, 38, by(14, 36), { toeOut: 0 }),
+			leftLeg: planted(5, -14),
+			rightLeg: planted(5, 27, by(18, 38), { toeOut: 0 }),
 		})),
 	},
 	wearWatch: {

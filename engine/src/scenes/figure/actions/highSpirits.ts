@@ -6,7 +6,7 @@ import { bend, line } from '../shapes';
 import { add, cos } from '../space';
 import { CROSSED, FREE_HAND, POSED } from './poses';
 
-/** In slow motion, so that nearly every frame catches the top of the leap. */
+/** In slow motion, so that a shot starts in the air and nearly every frame catches the top of the leap. */
 const airborne = track([0, 0], [0.17, 0.86], [0.5, 1], [0.83, 0.86]);
 
 /** Every moment of it is a pose: the hips swing from side to side under one raised arm. */
@@ -18,10 +18,10 @@ const DANCING = layered(
 		head: [by(-2, -24), 0, 0],
 		leftArm: flung(by(232, 212), by(160, 186), by(124, 204), -1),
 		rightArm: flung(by(36, 58), by(140, 96), by(160, 104), -1),
-		leftLeg: planted(5, -20, by(0, -40), { toeOut: 30 }),
-		rightLeg: planted(5, 17, by(-40, 0)),
+		leftLeg: planted(5, -16, by(0, -40), { toeOut: 30 }),
+		rightLeg: planted(5, 14, by(-40, 0)),
 	})),
-	(phase, { root }) => ({ root: [0, 91.5 + 1.5 * wave(phase, 2, 0.75), root[2]] }),
+	(phase, { root }) => ({ root: [0, 93.5 + 1.5 * wave(phase, 2, 0.75), root[2]] }),
 );
 /** A two-step, with loose fists. */
 const STEPPING = toAndFro((by, phase) => ({
@@ -45,7 +45,7 @@ export const HIGH_SPIRITS = {
 		swirl: 0.3,
 		jaw: 6,
 		motion(phase) {
-			const up = airborne(phase);
+			const up = airborne(phase + 0.2);
 			return {
 				root: [0, 84 + 30 * up, 0],
 				hips: opened(14 - 6 * up, 24),

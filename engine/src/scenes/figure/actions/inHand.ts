@@ -6,7 +6,7 @@ import { CONTROLLER, DUMBBELL, OPEN_BOOK, PENCIL, PHONE, pottedPlant } from '../
 import { backpack, glint, onHead } from '../props/worn';
 import { arc, line, place, polygon, slab } from '../shapes';
 import { sin } from '../space';
-import { ahead, AT_EASE, CUPPED, GRIP, IN_PROFILE, PINCH, wristAt } from './poses';
+import { ahead, APART, AT_EASE, CUPPED, GRIP, IN_PROFILE, PINCH, wristAt } from './poses';
 
 /** Lifts something from chest height to look at it. `raise` is in degrees of the upper arm. */
 function regarding(hand: Partial<Arm>, raise = 0) {
@@ -118,7 +118,7 @@ export const IN_HAND = {
 		setting: 'outdoors',
 		wind: 0.3,
 		motion: keyed(
-			{ ...AT_EASE, leftArm: arm([6, -50, 3]), rightArm: AT_EYES },
+			{ ...AT_EASE, ...APART, leftArm: arm([6, -50, 3]), rightArm: AT_EYES },
 			[0, { head: [2, 0, 0] }],
 			[0.5, { head: [-12, 0, 0], chest: [-3, 2, 0] }],
 		),

@@ -28,7 +28,7 @@ function walk(changes: (phase: number, pose: Pose) => Partial<Pose> = () => ({})
 }
 
 /** Shoulders back and opened to the camera, so that the resting arm stands clear of the body. */
-function swagger(phase: number, { hips, head }: Pose): Partial<Pose> {
+function swagger(phase: number, { hips, head }: Pose) {
 	const drive = wave(phase, 1, 0.27);
 	return {
 		hips: opened(hips[0] + 2, 14 + hips[2]),
@@ -64,7 +64,7 @@ function poleTip(phase: number): Spot {
 
 export const ON_THE_MOVE = {
 	run: { phrase: 'running', setting: 'outdoors', seconds: 22 / 30, yaw: 90, wind: 1, ...running() },
-	walk: { phrase: 'walking with head high', ...walk() },
+	walk: { phrase: 'walking with head high', ...walk((phase, pose) => ({ chest: swagger(phase, pose).chest })) },
 	stride: { phrase: 'striding along as if on a catwalk', ...walk(swagger), wind: 0.6 },
 	walkWithBag: {
 		phrase: 'walking out with a bag in hand',

@@ -58,7 +58,7 @@ export const FRONT_HAND_ON_HIP = arm([18, 14, 2], {
 export const BACK_HAND_IN_POCKET = arm([15, 2, 0], { from: 'hips', elbow: [0.3, 0, -1], pocketed: true });
 export const FRONT_HAND_IN_POCKET = arm([15, 2, 2], { from: 'hips', elbow: [0.3, 0, 1], pocketed: true });
 export const POINTED_TOE = { leftLeg: planted(5, -7), rightLeg: planted(5, 31, -26) };
-export const ON_THE_BACK_TOE = { leftLeg: planted(5, -46, -56), rightLeg: planted(5, 0) };
+export const ON_THE_BACK_TOE = { leftLeg: planted(5, -41, -52), rightLeg: planted(5, 0) };
 export const CROSSED = { leftLeg: planted(5, 0), rightLeg: planted(5, -24, -62) };
 export const APART = { leftLeg: planted(6, -21, 0, { toeOut: 70, knee: [1, 0, 0.2] }), rightLeg: planted(6, 21) };
 /** As high as the legs allow. */

@@ -5,7 +5,7 @@ import { collarLight, rearingDog, sittingCollarLight, sittingPet } from '../prop
 import { child, CHILD_SCALE } from '../props/companions';
 import { between, line, place, type Spot } from '../shapes';
 import { sin } from '../space';
-import { AT_EASE, IN_PROFILE, KNEELING, OPEN, STANDING, wristAt } from './poses';
+import { ALWAYS, AT_EASE, IN_PROFILE, KNEELING, OPEN, STANDING, wristAt } from './poses';
 
 const ON_KNEE = pinned([13, 60, 26], { roll: 80, flex: 20 });
 
@@ -62,6 +62,7 @@ export const TOGETHER = {
 		phrase: 'kneeling to stroke the pet',
 		seconds: 2.4,
 		yaw: 90,
+		calm: ALWAYS,
 		waist: 22,
 		motion: layered(
 			keyed(
@@ -91,6 +92,7 @@ export const TOGETHER = {
 		phrase: 'down on the floor, playing with the pet',
 		seconds: 2.4,
 		yaw: 90,
+		calm: ALWAYS,
 		waist: 10,
 		motion: phase => ({
 			root: [0, 11, 0],

@@ -2,7 +2,7 @@
 import { lerp } from '../../../geometry';
 import { itemAt } from '../../../lists';
 import { between, polygon, type Spot } from '../shapes';
-import { add, at, bump, dot, saturate, sin, steps, turn } from '../space';
+import { add, at, bump, dot, saturate, shift, sin, steps, turn } from '../space';
 import type { Bottom, Top } from '../types';
 import { ARM, LEG } from './anatomy';
 import { type Figure, fleshSolids, LIMB_STOPS, limbSection, onSpine, shoulderSolids, torsoSection } from './flesh';
@@ -92,7 +92,7 @@ function tubeSolids(figure: Figure, limb: Limb<unknown>, table: Section[], size:
 	// A tightly bent joint would otherwise come to a point.
 	const joint = tube(
 		[limb.frameAt(1).origin],
-		[Math.max(limbSection(table, 1, size)[1], lerp(top, cuff, 1 / end)) * 0.96],
+		[Math.max(limbSection(table, 1, size)[1], lerp(top, cuff, 1 / end)) * 0.86],
 	);
 	return [{ rings: ribbed ? [...rings, band(end + 0.04), band(length)] : rings }, ...(length > 1 ? [joint] : [])];
 }
@@ -219,7 +219,7 @@ function trimSolids(figure: Figure, top: TopGarment): Solid[] {
 	if (top.collar) {
 		const r = size.neck * Math.sqrt(size.girth) + 0.9;
 		solids.push(
-			loft(turn(neck, 'y', 'z', 6), [
+			loft(turn(shift(neck, 0, -1.2, 0), 'y', 'z', 16), [
 				[0, r + 1.6, r + 0.4, -r - 0.4],
 				[top.collar, r, r - 0.2, -r],
 			]),

@@ -51,7 +51,7 @@ export function onSpine({ spine }: Figure, [y, width, front, back]: Section): Ri
 /** The slope from neck to shoulder, and the web from ribs to arm without which a raised arm looks plugged in. */
 export function shoulderSolids(figure: Figure, ease: number): Solid[] {
 	const ribs = torsoSection(figure, 35)[1] - 5.4;
-	const round = 4.7 * figure.size.arm + ease;
+	const round = 4.4 * figure.size.arm + ease;
 	return figure.arms.flatMap(arm => [
 		tube([at(figure.neck, arm.side * 2.2, -2.6, -0.6), arm.root], [3 + ease, round]),
 		tube([at(figure.spine(35), arm.side * ribs, 0, -1), arm.frameAt(0.08).origin], [5 + ease, round]),
@@ -98,7 +98,7 @@ function handSolids(arm: Limb<Arm>, scale: number): Solid[] {
 	const tucked = Math.max(curl ** 2, 0.75 - spread);
 	const thumb = THUMB.map(([open, shut]) => at(hand, ...mix(open, shut, tucked)));
 	return [
-		tube([hand.origin], [2.2]),
+		tube([hand.origin], [2.05]),
 		loft(hand, PALM),
 		tube(
 			thumb,
@@ -143,6 +143,7 @@ export function fleshSolids(figure: Figure, sleeve: number, trouserLeg: number):
 		{ rings: steps(-9, 18, 7).map(y => onSpine(figure, torsoSection(figure, y))) },
 		...headSolids(figure),
 		...arms.map(arm => bare(arm, ARM, size.arm, sleeve)),
+		...arms.map(arm => tube([arm.frameAt(1).origin], [limbSection(ARM, 1, size.arm)[2] * 0.98])),
 		...arms.flatMap(arm => (arm.pose.pocketed ? [] : handSolids(arm, size.hand))),
 		...legs.map(leg => bare(leg, LEG, size.leg, trouserLeg)),
 		...legs.map(leg => shoeSolid(leg, SHOES[outfit.shoes], size.foot)),

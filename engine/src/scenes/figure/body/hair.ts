@@ -8,7 +8,7 @@ import { loft, refine, type Solid, tube } from './solids';
 
 /** Drawn once, so that every strand keeps its place from frame to frame. */
 const random = seededRandom('hair');
-const STRANDS = steps(0, 1, 139).map(() => ({ a: random.next(), b: random.next(), c: random.next() }));
+const STRANDS = steps(0, 1, 99).map(() => ({ a: random.next(), b: random.next(), c: random.next() }));
 const LOCK_JOINTS = steps(1 / 13, 1, 12);
 
 interface Lock {
@@ -128,7 +128,7 @@ const STYLES: Record<Hair, (figure: Figure) => Solid[]> = {
 	crop: ({ head }) => [cap(head, 1.3), ...tufts(head, 0.9)],
 	short: ({ head }) => [cap(head, 1.5), ...tufts(head, 2.6)],
 	curls({ head, person, headSpeed }) {
-		const volume = person.gender === 'woman' ? 5.2 : 2.2;
+		const volume = person.gender === 'woman' ? 6 : 2.2;
 		// Coils are set along the two outlines that a camera can see, so that none is wasted inside the mass.
 		const coils = STRANDS.map(({ a, b, c }, i) => {
 			const along = i / STRANDS.length;
@@ -136,8 +136,8 @@ const STYLES: Record<Hair, (figure: Figure) => Solid[]> = {
 			const [front, back] = [around < 60 ? 36 : 14 - volume * 7, 172 + volume * (around < 110 ? 8 : -7)];
 			const up = lerp(front, back, along);
 			const puff = volume * (0.5 + 0.5 * sin(along * 170 + 10));
-			const coil = add(scalp(head, around, up, puff + b * 1.1), headSpeed(0.4), -0.002 * volume);
-			return tube([scalp(head, around, up, -1), coil], [2.8, 0.7 + c * 0.4 + volume * 0.12]);
+			const coil = add(scalp(head, around, up, puff + b * (0.8 + volume * 0.3)), headSpeed(0.4), -0.002 * volume);
+			return tube([scalp(head, around, up, -1), coil], [2.6, 0.7 + c * 0.5 + volume * 0.14]);
 		});
 		return [cap(head, volume * 0.6), ...coils];
 	},
@@ -170,10 +170,7 @@ const STYLES: Record<Hair, (figure: Figure) => Solid[]> = {
 	long: figure => loose(figure, 42),
 	flowing: figure => loose({ ...figure, wind: Math.min(1, figure.wind * 1.15 + 0.1) }, 48),
 	hood: ({ head }) => [loft(head, HOOD)],
-	towel: ({ head }) => [
-		loft(head, TURBAN),
-		tube([at(head, 0, 3, -11), at(head, 0, -3, -13), at(head, 0, -10, -12)], [2, 2.2, 0.4]),
-	],
+	towel: ({ head }) => [loft(head, TURBAN)],
 };
 
 export function hairSolids(figure: Figure): Solid[] {

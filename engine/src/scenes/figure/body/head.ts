@@ -13,7 +13,7 @@ function neckSolids({ head, neck, person, size }: Figure): Solid[] {
 	const jowl = size.belly * 4 + (person.age === 'older' ? 0.3 : 0);
 	// prettier-ignore
 	const throat: Section[] = [
-		[-4, r + 4, r + 1.8, -r - 2.2], [-1.5, r + 2, r + 0.7, -r - 1.2], [1, r + 0.8, r + 0.1, -r - 0.5],
+		[-4, r + 4, r + 1.8, -r + 0.6], [-1.5, r + 2, r + 0.7, -r - 0.4], [1, r + 0.8, r + 0.1, -r - 0.4],
 		[3.5, r + 0.1, r - 0.2, -r - 0.1], [6, r, r - 0.2, -r], [8, r, r, -r - 0.2],
 	];
 	return [
@@ -37,7 +37,7 @@ export function headSolids(figure: Figure): Solid[] {
 		const [upper, lower] = [sections.filter(([y]) => y > MOUTH - 0.01), sections.filter(([y]) => y < MOUTH + 0.01)];
 		return [loft(head, upper), loft(jaw, lower)];
 	}
-	const cheeks = tube([at(head, 0, -5.4, 0), at(head, 0, -5.4, 4.6)], [4, 3.2]);
+	const cheeks = tube([at(head, 0, -5.4, 0), at(head, 0, -5.4, 5.3)], [4, 3.2]);
 	const ears = [1, -1].map(side => tube([at(head, side * 7.2, 1.4, -1), at(head, side * 6.5, -2, 0)], [1.1, 0.7]));
 	const lashes = [1, -1].map(side =>
 		tube([at(head, side * 2, 2, 8.4), at(head, side * 2, 1.8, 9.5), at(head, side * 2, 2.05, 10.1)], [0.35, 0.2, 0.05]),

@@ -173,7 +173,7 @@ export function collarLight({ light, pet }: Person, centre: Spot, angle: number)
 	}
 	const half = pet === 'dog' ? 7.6 : 5;
 	const strap = line(1.5, ...bend([-half, 0], [0, -2.6], [half, 0]));
-	return { shapes: place([strap], centre, { angle }), color: light.color, centre, halo: 26, reach: 70 };
+	return { shapes: place([strap], centre, { angle }), color: light.color, centre, halo: 24, reach: 54 };
 }
 
 /** For a pet that sits at a spot and faces left. */

@@ -12,7 +12,11 @@ export const BOWL = [
 	polygon(...arc([0, 9.5], 10, 180, 360).map(([x, y]) => [x, 2 + y * 0.75] as const)),
 	slab(-4, 0, 4, 3),
 ];
-export const HEAPED_BOWL = [...BOWL, ...[-6.5, -3.2, 0.4, 3.8, 7].map(x => line(1.9, [x, 11.6 - Math.abs(x) * 0.36]))];
+export const HEAPED_BOWL = [
+	...BOWL,
+	slab(-6, 8, 6, 11),
+	...[-6.5, -3.2, 0.4, 3.8, 7].map(x => line(1.9, [x, 11.6 - Math.abs(x) * 0.36])),
+];
 /** Its bowl is on the left. */
 export const SPOON = [line(0.45, [3, 0.6], [-9, 0]), blob([-8, 0.9], [-15, 1.2], [-13.5, -1.8], [-9.5, -1.6])];
 export const KNIFE = [

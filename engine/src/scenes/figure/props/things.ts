@@ -81,13 +81,15 @@ const HANGER = line(0.5, [0, -7], [0, -3], ...arc([0, -0.6], 2.4, -90, 170));
 /** A garment on its hanger, from the front. */
 export function hungGarment(length: number, flare: number): Shape[] {
 	const half: Spot[] = [
-		[4, -7],
-		[16, -11],
-		[25, -25],
-		[18, -29],
-		[14, -23],
-		[13, -38],
-		[14 + flare, -length],
+		[2.6, -5],
+		[5, -8],
+		...bend([6, -8.6], [15, -10], [17, -15]),
+		...bend([17, -15], [23, -36], [21.6, -56]),
+		[17, -57],
+		[15.6, -40],
+		[13.6, -28],
+		...bend([13, -30], [10.6, -46], [14 + flare, 3 - length]),
+		...bend([14 + flare, 3 - length], [8, -1 - length], [0, -length]),
 	];
 	return [HANGER, polygon(...half, ...half.map(([x, y]): Spot => [-x, y]).reverse())];
 }
