@@ -25,3 +25,12 @@ export class InputError extends Error {
 		super(message, options);
 	}
 }
+
+/** The stacks of an error and its causes. `describe` may give other text for any of them. */
+export function stacksOf(error: unknown, describe?: (error: Error) => string | undefined): string {
+	if (!(error instanceof Error)) {
+		return String(error);
+	}
+	const own = describe?.(error) ?? error.stack ?? error.message;
+	return error.cause ? `${own}\nCaused by ${stacksOf(error.cause, describe)}` : own;
+}

@@ -1,7 +1,7 @@
 export { newAssetName } from './assetName';
 export { assetsOf, describeAd } from './describe';
 export { startWork, withCreatorClip, withNewTake } from './edits';
-export { InputError, StageError } from './errors';
+export { InputError, stacksOf, StageError } from './errors';
 export { checkCopy } from './script/compliance/checkCopy';
 export { engineSettingsSchema } from './settings';
 export type { AdWork, AssetStore, Engine, Version } from './work';

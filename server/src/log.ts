@@ -1,3 +1,4 @@
+import { stacksOf } from '@adstudio/engine';
 import { DrizzleQueryError } from 'drizzle-orm';
 import { type DestinationStream, type Logger, pino } from 'pino';
 import pretty from 'pino-pretty';
@@ -5,11 +6,7 @@ import type { Settings } from './settings';
 
 /** The stacks of an error and its causes. A failed query's message lists its parameters, so only its SQL is kept. */
 export function describeError(error: unknown): string {
-	if (!(error instanceof Error)) {
-		return String(error);
-	}
-	const own = error instanceof DrizzleQueryError ? `Failed query: ${error.query}` : (error.stack ?? error.message);
-	return error.cause ? `${own}\nCaused by ${describeError(error.cause)}` : own;
+	return stacksOf(error, each => (each instanceof DrizzleQueryError ? `Failed query: ${each.query}` : undefined));
 }
 
 /** Plain lines on a terminal, and JSON anywhere else. */

@@ -3,7 +3,7 @@ import { join } from 'node:path';
 import { newAssetName } from '../assetName';
 import { linesOf } from '../describe';
 import { joinSegments } from '../render/join';
-import type { StagedScene } from '../render/sceneFrames';
+import type { StagedScene } from './openScene';
 import type { TimedLine } from '../script/types';
 import { subtitlesOf } from '../voice/subtitles';
 import type { AdWork, Cut, Version } from '../work';

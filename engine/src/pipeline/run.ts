@@ -4,7 +4,7 @@ import pLimit from 'p-limit';
 import { linesOf } from '../describe';
 import { StageError } from '../errors';
 import { itemAt } from '../lists';
-import type { StagedScene } from '../render/sceneFrames';
+import type { StagedScene } from './openScene';
 import type { EngineSettings } from '../settings';
 import type { AdWork, AssetStore, Production, SceneWork, Version } from '../work';
 import type { Pool } from './pool';

@@ -2,7 +2,7 @@ import { join } from 'node:path';
 import sharp from 'sharp';
 import { newAssetName } from '../assetName';
 import type { Box } from '../geometry';
-import type { AdBrief } from '../script/types';
+import type { AdBrief } from '../brief';
 import type { EngineSettings } from '../settings';
 import { boundsOf, enclose, grow, placeIn, wholeOf } from './boxes';
 import { readColours } from './colours';

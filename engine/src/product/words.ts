@@ -1,4 +1,4 @@
-import type { AdBrief } from '../script/types';
+import type { AdBrief } from '../brief';
 
 export type Words = Pick<AdBrief, 'productName' | 'referenceText'>;
 

@@ -1,8 +1,10 @@
-import { createHash, randomUUID } from 'node:crypto';
-import { existsSync, mkdirSync, readFileSync, renameSync, writeFileSync } from 'node:fs';
+import { createHash } from 'node:crypto';
+import { existsSync, readFileSync } from 'node:fs';
+import { writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import sharp from 'sharp';
 import type { Size } from '../geometry';
+import { writeToCache } from '../models/cache';
 import type { Draw, Picture } from './frame';
 import type { Kernel } from './kernel';
 
@@ -47,9 +49,7 @@ export class Bakery {
 	constructor(
 		private readonly kernel: Kernel,
 		private readonly dir: string,
-	) {
-		mkdirSync(dir, { recursive: true });
-	}
+	) {}
 
 	async planesOf(picture: Picture): Promise<Planes> {
 		const key = `${picture.width}x${picture.height} ${picture.key}`;
@@ -79,9 +79,7 @@ export class Bakery {
 				kernel.view(address, rgba.length).set(rgba);
 				kernel.routines.splitPlanes(address, picture.width, picture.height, luma, alpha, chroma);
 			});
-			const partial = `${file}.${randomUUID()}`;
-			writeFileSync(partial, kernel.view(luma, bytes));
-			renameSync(partial, file);
+			await writeToCache(file, partial => writeFile(partial, kernel.view(luma, bytes)));
 		}
 
 		const [lumaSpans, chromaSpans] = [kernel.allocate(height * 4), kernel.allocate(height * 2)];

@@ -1,6 +1,6 @@
 import type { Funnel } from '@adstudio/contract';
 import { itemAt } from '../lists';
-import { spokenForms } from '../voice/spoken/spokenForms';
+import { spokenForms } from './spoken/spokenForms';
 import { roundSeconds, type Schedule, scheduleLines } from './schedule';
 import type { DraftLine, TimedLine, TimedWord } from './types';
 import { countWords } from './words';

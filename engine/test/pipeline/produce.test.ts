@@ -12,7 +12,7 @@ import {
 	withNewTake,
 } from '../../src';
 import { stageScene } from '../../src/pipeline/run';
-import { sceneFrames } from '../../src/render/sceneFrames';
+import { OpenScene } from '../../src/pipeline/openScene';
 import { colourAt, colourError } from '../frameColours';
 import { scratchDir } from '../scratch';
 import { CLIP_COLOURS, startVideoServer } from '../standIns/videoServer';
@@ -118,7 +118,7 @@ describe('with a video model', async () => {
 				input_reference: { type: 'image/jpeg' },
 			});
 			const errors = [];
-			for await (const frame of sceneFrames(stageScene(work, position, 'silent', dir))) {
+			for await (const frame of new OpenScene(stageScene(work, position, 'silent', dir)).frames()) {
 				errors.push(colourError(colourAt(frame, 1070, 1910), CLIP_COLOURS[modelJobId]));
 			}
 			expect(errors).toHaveLength(200);

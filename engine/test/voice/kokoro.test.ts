@@ -8,7 +8,7 @@ import { kokoroSpeaker } from '../../src/voice/kokoro/kokoroSpeaker';
 import { phonemesOf } from '../../src/voice/kokoro/phonemes';
 import { makeVoiceover } from '../../src/voice/makeVoiceover';
 import { masterTrack, mixTrack } from '../../src/voice/mastering';
-import { spokenForms } from '../../src/voice/spoken/spokenForms';
+import { spokenForms } from '../../src/script/spoken/spokenForms';
 import { scratchDir } from '../scratch';
 import { LINES } from './sampleScript';
 import { distanceToNearest, measureSound } from './sound';

@@ -1,9 +1,4 @@
-function stacksOf(error: unknown): string {
-	if (!(error instanceof Error)) {
-		return String(error);
-	}
-	return error.cause ? `${error.stack}\nCaused by ${stacksOf(error.cause)}` : `${error.stack}`;
-}
+import { stacksOf } from '../../errors';
 
 /** The pool sends an error to the parent without its cause, so the causes are written into its stack. */
 export function keepingCauses<Input, Result>(task: (input: Input) => Promise<Result>) {

@@ -6,7 +6,7 @@ import { itemAt } from '../../lists';
 import { floatOutput, type FloatTensor, Tensor } from '../../models/runtime';
 import type { EngineSettings } from '../../settings';
 import type { Speaker, Take } from '../speaker';
-import { spokenForms } from '../spoken/spokenForms';
+import { spokenForms } from '../../script/spoken/spokenForms';
 import { framesFor, heardSeconds, soundedFrames, timeWords } from './frames';
 import { TENSORS } from './graph';
 import { openKokoro } from './model';

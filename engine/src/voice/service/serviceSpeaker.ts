@@ -3,7 +3,7 @@ import { clamp } from '../../geometry';
 import { estimateSeconds } from '../../script/planning';
 import { FROM_SAMPLES, RAW_SAMPLES, runFfmpeg } from '../audio';
 import { SAMPLE_RATE, type Speaker, type Take } from '../speaker';
-import { spokenForms } from '../spoken/spokenForms';
+import { spokenForms } from '../../script/spoken/spokenForms';
 import { alignWords } from './alignment';
 import { EDGE_SECONDS, readRecording } from './recording';
 import { requestSpeech, type ServiceCall } from './request';

@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
-import { spokenForms } from '../../src/voice/spoken/spokenForms';
+import { spokenForms } from '../../src/script/spoken/spokenForms';
 
 const said = (text: string) => spokenForms(text).filter(Boolean).join(' ');
 
