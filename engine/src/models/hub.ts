@@ -23,7 +23,11 @@ export async function modelFile(settings: HubSettings, model: string, file: stri
 }
 
 async function download(url: string, path: string, label: string): Promise<void> {
-	const response = await fetch(url);
+	const response = await fetch(url).catch((cause: unknown) => {
+		throw new Error(`Cannot download ${label} from ${new URL(url).host}. Check the network, or set HF_ENDPOINT.`, {
+			cause,
+		});
+	});
 	if (!response.ok || !response.body) {
 		const message = `The model hub answered ${response.status} for ${label}.`;
 		throw response.status >= 500 || response.status === 429 ? new Error(message) : new AbortError(message);
