@@ -12,11 +12,11 @@ function activity({ beat }: Shot, { script }: SceneInput): string {
 }
 
 function describeShot(asked: Shot, input: SceneInput): string {
-	const { shot, set } = planShot(asked, input);
+	const { shot, set, inset } = planShot(asked, input);
 	const { gender, age } = shot.direction.person;
 	const who = `${age === 'older' ? 'an older' : 'a'} ${gender} in silhouette, ${shot.person && describeAction(shot.person.action).phrase}`;
 	const product = shot.product === 'closeUp' ? 'a slow close-up of the product' : 'the product in the foreground';
-	return [set.description, shot.person && who, shot.product && product].filter(Boolean).join(', ');
+	return [(inset?.place ?? set).description, shot.person && who, shot.product && product].filter(Boolean).join(', ');
 }
 
 /** No tip asks for the product in use: TikTok bars that for beauty and health, and any product may be one. */

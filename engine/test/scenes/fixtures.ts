@@ -25,7 +25,7 @@ const LINES = [
 	[38.4, 'Good morning, morning person.', 'loopBack', 'morning person'],
 ] as const;
 
-export const SCENES = [1, 2, 3, 4, 5, 6];
+const SCENES = [1, 2, 3, 4, 5, 6];
 export const PRODUCT_COLOURS = { left: [214, 92, 30], right: [30, 90, 200] };
 
 /** A bottle-shaped product whose left and right halves differ, so that mirroring would show. */
@@ -42,7 +42,7 @@ export async function writeProduct(dir) {
 }
 
 const BOX = { x: 350, y: 150, width: 300, height: 900 };
-export const PRODUCT = {
+const PRODUCT = {
 	...NO_PHOTO,
 	colorway: ['orange', 'blue'],
 	packaging: 'bottle',
@@ -60,8 +60,28 @@ export const PRODUCT = {
 export const UNCUT_PRODUCT = { ...PRODUCT, photo: { ...PRODUCT.photo, cutout: null } };
 export const DIM_UNCUT_PRODUCT = { ...PRODUCT, photo: { ...UNCUT_PRODUCT.photo, asset: 'dim.png' } };
 
+/** A kind of product and a seed that give each treatment. */
+export const TREATED = {
+	sunlit: { kind: 'home', seed: 0 },
+	magazine: { kind: 'home', seed: 1 },
+	cinema: { kind: 'home', seed: 2 },
+	scrapbook: { kind: 'home', seed: 3 },
+	water: { kind: 'cleaning', seed: 4 },
+	sport: { kind: 'fitness', seed: 5, ritual: 'runner' },
+	neon: { kind: 'electronics', seed: 6, ritual: 'musicLover' },
+	pop: { kind: 'toys', seed: 7 },
+};
+
 /** The six scenes' inputs. `delay` stands for speech that comes later than planned. */
-export function adInputs({ ritual = 'earlyRiser', funnel = 'TOF', seed = 1, delay = 0, gender = null, ...rest } = {}) {
+export function adInputs({
+	ritual = 'earlyRiser',
+	funnel = 'TOF',
+	seed = 1,
+	delay = 0,
+	gender = null,
+	kind = 'drinks',
+	...rest
+} = {}) {
 	const lines = LINES.map(([start, text, roles, punch], position) => {
 		const startSec = start + (position ? delay : 0);
 		const endSec = (LINES[position + 1]?.[0] ?? 39.9) - 0.15;
@@ -77,7 +97,7 @@ export function adInputs({ ritual = 'earlyRiser', funnel = 'TOF', seed = 1, dela
 		};
 	});
 	const buyer = { identity: 'the morning person', ritual, gender, age: null, pet: null };
-	const script = { buyer, lines, kind: 'drinks', shelf: 'coldDrinks', displayName: 'Sunup', notices: [] };
+	const script = { buyer, lines, kind, shelf: 'coldDrinks', displayName: 'Sunup', notices: [] };
 	const brief = { ...briefFor('Sunup'), funnel, seed };
 	const common = { brief, product: PRODUCT, script, take: 0, lines, voiced: true, assetDir: '', layers: 'all' };
 	return SCENES.map(index => ({ ...common, index, ...rest }));

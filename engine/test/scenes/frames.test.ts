@@ -15,6 +15,7 @@ import {
 	DIM_UNCUT_PRODUCT,
 	drawsOf,
 	PRODUCT_COLOURS,
+	TREATED,
 	UNCUT_PRODUCT,
 	writeProduct,
 } from './fixtures';
@@ -51,8 +52,7 @@ beforeAll(() => writeProduct(assetDir));
 
 describe('composed frames', () => {
 	it.each([
-		['runner', { ritual: 'runner', seed: 1 }],
-		['yoga', { ritual: 'yoga', seed: 2 }],
+		...Object.entries(TREATED),
 		['pale photo’s', { product: UNCUT_PRODUCT }],
 		['dim photo’s', { product: DIM_UNCUT_PRODUCT }],
 	])('of a %s ad leave no gap, and give every headline a contrast of 4.5', async (_, options) => {
@@ -66,7 +66,7 @@ describe('composed frames', () => {
 				const boxes = [
 					{ ...DISCLOSURE_BOX, width: 200 },
 					...layout.headlines.flat(),
-					...(layout.captions ? [layout.captions] : []),
+					...[layout.captions, layout.trailing].filter(Boolean),
 				];
 				expect(worstContrast(frame, boxes, [set.inks.text, set.inks.accent]), shot.moment).toBeGreaterThanOrEqual(4.5);
 				expect(meanDifference(frame, await compose(draws, WHITE)), shot.moment).toBeLessThan(0.1);
@@ -110,13 +110,16 @@ describe('composed frames', () => {
 		}
 	});
 
-	it.each([1, 2, 3, 4, 5, 6])('of scene %i look clearly different in each new take', async index => {
-		const takes = [0, 1, 2].map(take => sceneFilm(adInputs({ ritual: 'runner', assetDir, take })[index - 1]));
-		const frames = [];
-		for (const film of takes) {
-			frames.push(await compose(film((index - 0.7) * SCENE_SECONDS)));
-		}
-		expect(meanDifference(frames[0], frames[1])).toBeGreaterThan(20);
-		expect(meanDifference(frames[1], frames[2])).toBeGreaterThan(20);
-	});
+	it.each(Object.keys(TREATED).map((name, position) => [name, 1 + (position % 6)]))(
+		'of a %s ad’s scene %i look clearly different in each new take',
+		async (name, index) => {
+			const takes = [0, 1, 2].map(take => sceneFilm(adInputs({ ...TREATED[name], assetDir, take })[index - 1]));
+			const frames = [];
+			for (const film of takes) {
+				frames.push(await compose(film((index - 0.7) * SCENE_SECONDS)));
+			}
+			expect(meanDifference(frames[0], frames[1])).toBeGreaterThan(20);
+			expect(meanDifference(frames[1], frames[2])).toBeGreaterThan(20);
+		},
+	);
 });

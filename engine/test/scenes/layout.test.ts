@@ -4,7 +4,8 @@ import { FRAME } from '../../src/render/frame';
 import { layOut } from '../../src/scenes/shot/layout';
 import { placePhoto } from '../../src/scenes/shot/photoShot';
 import { PRODUCT_PLAY } from '../../src/scenes/shot/placement';
-import { grown, subjectInPlace, subjectOf } from '../../src/scenes/shot/subject';
+import { grown, subjectInPlace, subjectOf } from '../../src/scenes/story/subject';
+import { TREATMENTS } from '../../src/scenes/story/treatments';
 import { ARROW_BOX, BUTTON_RAIL, CUE_BOX, DISCLOSURE_BOX, SAFE_ZONE } from '../../src/scenes/zones';
 
 const SLACK = 0.01;
@@ -56,7 +57,9 @@ const request = fc
 		headlines: fc.array(fc.record({ lead: text(0, 9), punch: text(1, 6) }), { maxLength: 2 }),
 		typography: fc.record({
 			lead: fc.constantFrom('italic', 'plain', 'hand'),
-			punch: fc.constantFrom('condensed', 'wide', 'grotesque', 'editorial', 'editorialItalic'),
+			punch: fc.constantFrom(
+				...Object.values(TREATMENTS).flatMap(({ pairings }) => pairings.map(({ punch }) => punch)),
+			),
 			capitals: fc.boolean(),
 			tracking: fc.constantFrom(0, -0.035),
 			align: fc.constantFrom('left', 'center'),
@@ -67,9 +70,11 @@ const request = fc
 		tilt: fc.constantFrom(0, 0.055, -0.11),
 		extra: fc.constantFrom('captions', 'trailing', 'cue', 'none'),
 		windowed: fc.boolean(),
+		inset: fc.constantFrom(null, null, 'upright', 'wide'),
 	})
 	.map(({ extra, ...rest }) => ({
 		...rest,
+		inset: rest.role === 'paired' ? rest.inset : null,
 		captioned: extra !== 'none',
 		trails: extra === 'trailing',
 		cued: extra === 'cue' && rest.role !== 'macro',
@@ -86,8 +91,8 @@ describe('the layout, for any product shape and any text', () => {
 	it('keeps all type in the safe zone, and no two pieces of it overlap', () => {
 		forAnyLayout((layout, { cued }) => {
 			// Captions and headlines take turns in one place.
-			for (const rows of [[layout.captions], ...layout.headlines]) {
-				const boxes = [DISCLOSURE_BOX, ...rows, layout.trailing, cued && CUE_BOX].filter(Boolean);
+			for (const rows of [[layout.captions], ...layout.headlines.map(headline => [...headline, layout.trailing])]) {
+				const boxes = [DISCLOSURE_BOX, ...rows, cued && CUE_BOX].filter(Boolean);
 				expect(boxes.filter(box => !isSafe(box))).toEqual([]);
 				expect(boxes.filter((box, position) => boxes.slice(0, position).some(other => overlap(box, other)))).toEqual(
 					[],
@@ -111,6 +116,17 @@ describe('the layout, for any product shape and any text', () => {
 		});
 	});
 
+	it('keeps an inset in the frame, below the type, and mostly clear of the product', () => {
+		forAnyLayout(({ inset, typeBottom }, asked) => {
+			fc.pre(asked.inset !== null);
+			expect(
+				inside(inset.box, { x: 0, y: typeBottom + 40, width: FRAME.width, height: FRAME.height - typeBottom - 40 }),
+			).toBe(true);
+			expect(inside(inset.clear, inset.box)).toBe(true);
+			expect(Math.min(inset.clear.width, inset.clear.height)).toBeGreaterThan(400);
+		});
+	});
+
 	it('keeps the label in the safe zone, and enlarges a small photo only so far', () => {
 		forAnyLayout(({ product }, { subject }) => {
 			expect(isSafe(grown(product.label, PRODUCT_PLAY))).toBe(true);
@@ -122,7 +138,7 @@ describe('the layout, for any product shape and any text', () => {
 		const role = fc.constantFrom('hero', 'closeUp');
 		fc.assert(
 			fc.property(photo, role, fc.integer({ min: 400, max: 650 }), fc.boolean(), (uncut, product, typeBottom, cued) => {
-				const { box, label } = placePhoto(subjectInPlace(uncut), { product, moment: 'reveal' }, typeBottom, cued);
+				const { box, label } = placePhoto(subjectInPlace(uncut), product, typeBottom, cued);
 				expect(inside(box, { x: 0, y: typeBottom, width: FRAME.width, height: FRAME.height - typeBottom })).toBe(true);
 				expect(cued && [CUE_BOX, ARROW_BOX].some(part => overlap(part, box))).toBe(false);
 				expect(isSafe(label)).toBe(true);

@@ -1,15 +1,19 @@
 import { AD_SECONDS, SCENE_SECONDS } from '@adstudio/contract';
+import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
 import { seededRandom } from '../../src/random';
 import { describeScene, sceneFilm } from '../../src/scenes';
 import { actionsFor, describeAction } from '../../src/scenes/figure';
 import { luminanceOf } from '../../src/scenes/paint/colour';
+import { planShot } from '../../src/scenes/shot/plan';
 import { directAd } from '../../src/scenes/story/direction';
 import { sceneShots } from '../../src/scenes/story/storyboard';
+import { treatmentFor, TREATMENTS } from '../../src/scenes/story/treatments';
 import { lettersOf } from '../../src/scenes/type';
 import { RITUALS } from '../../src/script/rituals';
+import { PRODUCT_KINDS } from '../../src/script/types';
 import { NO_PHOTO } from '../script/fixtures';
-import { adFilm, adInputs, adShots, drawsOf, textsOf, UNCUT_PRODUCT } from './fixtures';
+import { adFilm, adInputs, adShots, drawsOf, textsOf, TREATED, UNCUT_PRODUCT } from './fixtures';
 
 const FUNNELS = ['TOF', 'MOF', 'BOF'];
 const TIMES = Array.from({ length: 80 }, (_, step) => step / 2 + 0.2);
@@ -58,7 +62,7 @@ describe('the storyboard', () => {
 
 	it.each([
 		['Cedar Jar', 'candles', true],
-		['LED Dog Collar', 'dogWalks', true],
+		['Rattan Table Lamp', 'decor', true],
 		['Light Roast Coffee', 'hotDrinks', false],
 	])('lights %s by lamplight only if it gives light', (productName, shelf, glows) => {
 		for (const seed of [1, 2, 3]) {
@@ -70,14 +74,43 @@ describe('the storyboard', () => {
 		}
 	});
 
-	it('opens five ads of one product in five ways', () => {
-		expect(new Set([1, 2, 3, 4, 5].map(seed => directAd(adInputs({ seed })[0], 0).opening)).size).toBe(5);
+	it('shows a light-up collar after dark, glowing in its own colour', () => {
+		const [input] = adInputs({ kind: 'pets', ritual: 'dogWalker' });
+		const { treatment, person, main } = directAd({ ...input, brief: { ...input.brief, productName: 'LED Collar' } }, 0);
+		expect(treatment).toBe(TREATMENTS.neon);
+		expect(person.light).toEqual({ source: 'collar', color: main.vivid });
 	});
+
+	it('gives any four ads in a row four treatments, whatever their products', () => {
+		const kinds = fc.array(fc.constantFrom(...PRODUCT_KINDS), { minLength: 4, maxLength: 4 });
+		fc.assert(
+			fc.property(kinds, fc.nat(), (products, seed) => {
+				expect(new Set(products.map((kind, position) => treatmentFor(kind, seed + position))).size).toBe(4);
+			}),
+			{ seed: 4 },
+		);
+	});
+
+	it('never shows alcohol in the treatment that would draw children', () => {
+		expect([0, 1, 2, 3, 4, 5, 6, 7].map(seed => treatmentFor('alcohol', seed))).not.toContain('pop');
+	});
+
+	it.each(Object.entries(TREATED))(
+		'never repeats a shot in a %s ad, nor leaves the product out of four',
+		(name, options) => {
+			const inputs = adInputs(options);
+			const shots = adShots(inputs).map(shot => planShot(shot, inputs[0]).shot);
+			expect(shots[0].direction.treatment).toBe(TREATMENTS[name]);
+			const looks = shots.map(({ set, inset, person, product }) => JSON.stringify([set, inset, person, product]));
+			expect(looks.filter((look, position) => look === looks[position - 1])).toEqual([]);
+			expect(shots.map(shot => (shot.product ? 'x' : '-')).join('')).not.toContain('----');
+		},
+	);
 });
 
 describe('the film', () => {
-	it.each([1, 2, 3, 4, 5])('opens on the product and the question, and ends where it began (seed %i)', seed => {
-		const film = adFilm(adInputs({ seed }));
+	it.each(Object.keys(TREATED))('of a %s ad opens on the product and the question, and ends where it began', name => {
+		const film = adFilm(adInputs(TREATED[name]));
 		const [[first], [last]] = [0, LAST_FRAME].map(seconds => drawsOf('product', film(seconds)));
 		expect(textsOf(film(0)).join(' ').toLowerCase()).toContain('not a morning person?');
 		expect(last.picture.key).toBe(first.picture.key);
@@ -110,8 +143,8 @@ describe('the film', () => {
 		},
 	);
 
-	it('shows every word of a silent ad as it is due', () => {
-		const inputs = adInputs({ voiced: false });
+	it.each(Object.keys(TREATED))('shows every word of a silent %s ad as it is due', name => {
+		const inputs = adInputs({ ...TREATED[name], voiced: false });
 		const film = adFilm(inputs);
 		for (const word of inputs[0].lines.flatMap(line => line.words)) {
 			const shown = textsOf(film((word.startSec + word.endSec) / 2 - 0.03)).join(' ');
@@ -122,10 +155,9 @@ describe('the film', () => {
 	it('holds a headline back until its words are said', () => {
 		const inputs = adInputs();
 		const { startSec } = inputs[0].lines[4].words.find(word => word.text === 'still');
-		const shown = seconds => drawsOf('text', adFilm(inputs)(seconds)).map(draw => JSON.parse(draw.picture.key)[2]);
-		const { punch } = directAd(inputs[0], 0).typography;
-		expect(shown(startSec - 0.3)).not.toContain(punch);
-		expect(shown(startSec + 0.1)).toContain(punch);
+		const shown = seconds => textsOf(adFilm(inputs)(seconds)).join(' ').toLowerCase();
+		expect(shown(startSec - 0.3)).toContain('curtains');
+		expect(shown(startSec + 0.1)).toBe('ai-generated still quiet');
 	});
 
 	it('paints the same sets and products when the speech comes later than planned', () => {
@@ -145,8 +177,9 @@ describe('the film', () => {
 		const triggers = inputs[0].lines.filter(line => line.roles.includes('trigger')).map(line => line.startSec + 0.5);
 		expect([0, ...triggers, LAST_FRAME].filter(seconds => !shows('product', seconds))).toEqual([]);
 		for (const seconds of TIMES) {
-			expect(shows('photoGround', seconds)).toBe(shows('product', seconds));
-			expect(shows('figure', seconds)).toBe(!shows('product', seconds));
+			// The photo and the person share a frame only as two pictures.
+			expect(shows('photoGround', seconds) || shows('mount', seconds) || !shows('product', seconds)).toBe(true);
+			expect(shows('figure', seconds) || shows('product', seconds)).toBe(true);
 		}
 		const peopled = TIMES.filter(seconds => shows('figure', seconds));
 		expect(new Set(peopled.map(seconds => Math.floor(seconds / SCENE_SECONDS))).size).toBeGreaterThanOrEqual(4);

@@ -14,7 +14,7 @@ const STEP = 8;
 /** White, as a low sun makes it. */
 const DAYLIGHT = [275, 245, 205] as const;
 /** How much of the photograph's own colour shows through the grade. */
-const OWN_COLOUR = 0.6;
+const OWN_COLOUR = 0.75;
 
 async function paintView(pen: Pen, random: Random, name: PanoramaName, tones: string[], lightX: number) {
 	const [width, height] = [Math.ceil(STAGE.width / STEP), Math.ceil(STAGE.height / STEP)];
@@ -46,7 +46,7 @@ async function paintView(pen: Pen, random: Random, name: PanoramaName, tones: st
 			lerp(lerp(below[channel], above[channel], level % 1), own * DAYLIGHT[channel], OWN_COLOUR * filter);
 		return [graded(0, red), graded(1, green), graded(2, blue), 1];
 	});
-	glow(pen, 540, 1200, 1150, itemAt(tones, 2), 0.3);
+	glow(pen, 540, 1200, 1150, itemAt(tones, 2), 0.2);
 	glow(pen, lightX, 1120, 680, itemAt(tones, -2), 0.45);
 }
 

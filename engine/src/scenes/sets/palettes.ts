@@ -41,10 +41,10 @@ export type ColourwayName = keyof typeof COLOURWAYS;
 
 /** The cold light of the buyer's moment today. */
 export const COLD_LIGHTS = [
-	{ shade: '#0d1226', deep: '#283252', lit: '#b4c2ee' },
-	{ shade: '#0a171c', deep: '#22393f', lit: '#b6d6d4' },
-	{ shade: '#0a1424', deep: '#1c3552', lit: '#9cc6ea' },
-	{ shade: '#14121f', deep: '#35324c', lit: '#c2c0e0' },
+	{ hue: 272, shade: '#0d1226', deep: '#283252', lit: '#b4c2ee' },
+	{ hue: 212, shade: '#0a171c', deep: '#22393f', lit: '#b6d6d4' },
+	{ hue: 254, shade: '#0a1424', deep: '#1c3552', lit: '#9cc6ea' },
+	{ hue: 289, shade: '#14121f', deep: '#35324c', lit: '#c2c0e0' },
 ] as const;
 
 export interface Sky {

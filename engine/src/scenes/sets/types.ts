@@ -12,6 +12,10 @@ export interface Layer extends Draw {
 	sway?: number;
 	/** The share of its opacity that comes and goes, as light does. */
 	shimmer?: number;
+	/** The share by which it swells and shrinks. */
+	pulse?: number;
+	/** It belongs with the type, so the camera does not move it. */
+	pinned?: boolean;
 }
 
 /** The three tones in which a set lights whatever stands in it. */
@@ -30,8 +34,8 @@ export interface StageSet {
 	before: Layer[];
 	inks: Inks;
 	lighting: Lighting;
-	/** A shadow lies on the wall; a silhouette stands in the place, lit from behind. */
-	person: { as: 'shadow' | 'silhouette'; colour: string };
+	/** A shadow lies on the wall; a silhouette stands in the place, lit from behind; a print is flat ink. */
+	person: { as: 'shadow' | 'silhouette' | 'print'; colour: string };
 }
 
 export interface SetOptions {
@@ -39,6 +43,8 @@ export interface SetOptions {
 	seed: string;
 	/** Where the person stands, which is where the light must be. */
 	lightX: number;
+	/** 1 if the person's side of the frame is the right, and -1 if the left. */
+	side: 1 | -1;
 	/** Extra blur for the background, in pixels, when the lens is on something nearer. */
 	defocus: number;
 	/** The far edge of a ledge in the foreground. A landscape shrinks to stay in view above it. */

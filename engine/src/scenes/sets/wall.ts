@@ -6,9 +6,10 @@ import { type Inks, isLightGround, reaching } from '../paint/finish';
 import { FLOOR_Y, STAGE } from '../zones';
 import { frond, stem, twig } from './flora';
 import { band, dust, GRAIN, type LayerMaker, layerMaker, STAGE_BOTTOM } from './layers';
+import { type Colourway, CREAM } from './palettes';
 import type { Layer, SetOptions, StageSet } from './types';
 
-export interface WallTones {
+interface WallTones {
 	/** In the corners. */
 	dark: string;
 	wall: string;
@@ -27,6 +28,16 @@ export interface WallDesign {
 }
 
 const PATCH_TOP = 665;
+
+export function wallTones(colourway: Colourway, highKey: boolean, soft: boolean): WallTones {
+	const { shade, deep, vivid, pale, lit, accent, paleOnly } = colourway;
+	if (highKey || paleOnly) {
+		const inks = { text: shade, accent: mix(deep, shade, 0.45), ground: pale };
+		return { dark: deep, wall: mix(pale, vivid, soft ? 0.2 : 0.3), lit: mix(lit, '#ffffff', soft ? 0.3 : 0.55), inks };
+	}
+	const inks = { text: CREAM, accent, ground: mix(deep, shade, 0.25) };
+	return { dark: shade, wall: deep, lit: soft ? mix(vivid, pale, 0.12) : mix(lit, vivid, 0.1), inks };
+}
 
 /** How much lighter (above 0) or darker (below 0) the wall is at a point, given rough noise. */
 const SURFACES = {

@@ -84,13 +84,18 @@ export function seenAt(draw: Draw, depth: number, camera: Camera): Draw {
 
 /** A layer as the camera sees it. `travelled` is how far the camera has tracked with a person who is moving. */
 export function layerDraws(layer: Layer, camera: Camera, travelled: number): Draw[] {
-	const { depth, period, drift, sway = 0, shimmer = 0, opacity = 1, ...picture } = layer;
+	const { depth, period, drift, sway = 0, shimmer = 0, pulse = 0, opacity = 1, pinned, ...picture } = layer;
+	if (pinned) {
+		return [picture];
+	}
 	const { seconds } = camera;
 	const phase = depth * 9;
 	const x = (drift?.x ?? 0) * seconds + sway * Math.sin(seconds * 1.3 + phase);
 	const y = (drift?.y ?? 0) * seconds;
 	const lit = { ...picture, opacity: opacity * (1 - shimmer * (0.5 + 0.5 * Math.sin(seconds * 2.1 + phase))) };
-	const draw = seenAt(shifted(lit, x - (period ? travelled * depth : 0), y), depth, camera);
+	const middle = { x: lit.x + lit.width / 2, y: lit.y + lit.height / 2 };
+	const swollen = scaledAbout(lit, middle, 1 + pulse * Math.sin(seconds * 3.4 + phase * 4));
+	const draw = seenAt(shifted(swollen, x - (period ? travelled * depth : 0), y), depth, camera);
 	if (!period) {
 		return [draw];
 	}

@@ -1,24 +1,26 @@
 import type { Box } from '../../geometry';
 import { FRAME } from '../../render/frame';
 import type { Headline } from '../../script/types';
-import type { Typography } from '../story/direction';
 import type { Setup } from '../story/setups';
+import type { Typography } from '../story/treatments';
 import { fitText, type TextBlock, type TextLimits, type TextRow, type TextStyle } from '../type';
 import { CAPTION_BOX, CUE_BOX, HEADLINE_BOX } from '../zones';
+import { besideInset, type InsetPlacement, isWide, loneInset, stackedOnInset } from './insetLayout';
 import { type Placement, placeProduct, type Region } from './placement';
-import { type Subject, textureOf } from './subject';
+import { type Subject, textureOf } from '../story/subject';
 
-const GAP = 22;
+const GAP = 28;
 /** A headline with no captions under it may run this much lower. */
 const UNCAPTIONED_EXTRA = { wide: 80, narrow: 210 };
 const MACRO_BLEED = 50;
-const CAPTION_ROW = 100;
-const FRAME_MARGIN = 84;
-const PAIRED_WIDTH = 580;
+const CAPTION_ROW = 125;
+const FRAME_MARGIN = 60;
+/** How wide a product may be beside the person. One that lies on a ledge is below them, and can be wider. */
+const PAIRED_WIDTH = { slim: 430, squarish: 530, wide: 620, lying: 700 };
 const RIGHT_LEAST_SIZE = 0.92;
 /** Above the cue a product can be larger, but leaves the lower half of the frame empty. */
-const BESIDE_CUE_LEAST_SIZE = 0.66;
-const LOWEST_BASE = { paired: 1540, hero: 1540, closeUp: 1760, macro: 2050 };
+const BESIDE_CUE_LEAST_SIZE = 0.78;
+const LOWEST_BASE = { paired: 1540, hero: 1640, closeUp: 1780, macro: 2050 };
 /** Type goes in a column beside a tall product only if that leaves both of them large. */
 const COLUMN: Box = { ...HEADLINE_BOX, x: 510, width: 450 };
 const COLUMN_LEAST_SIZE = { lead: 44, punch: 88 };
@@ -36,11 +38,12 @@ export interface Layout {
 	trailing: Box | null;
 	product: Placement | null;
 	productLeft: boolean;
+	inset: InsetPlacement | null;
 	/** The lowest point of the headlines and the captions. */
 	typeBottom: number;
 }
 
-export interface LayoutRequest {
+interface LayoutRequest {
 	headlines: Headline[];
 	typography: Typography;
 	subject: Subject | null;
@@ -54,6 +57,8 @@ export interface LayoutRequest {
 	cued: boolean;
 	/** A window or a patch of light begins just below the usual place for type. */
 	windowed: boolean;
+	/** The shape of the person's inset, if they have one. An upright one gives way to a product that would hide it. */
+	inset: 'upright' | 'wide' | null;
 }
 
 /** One row if that stays large, and otherwise rows of even length. */
@@ -77,7 +82,7 @@ function fitEvenly(text: string, style: TextStyle, limits: TextLimits): TextBloc
 /** Sets a headline in its box: `gravity` 0 is at the top, and 1 at the foot. */
 function setHeadline({ lead, punch }: Headline, typography: Typography, box: Box, gravity: number): PlacedRow[] {
 	const { width, height } = box;
-	const small = typography.lead === 'plain';
+	const small = typography.lead === 'plain' || typography.lead === 'grotesque';
 	const leadLimits = {
 		width,
 		height: height * (height > HEADLINE_BOX.height ? 0.4 : 0.46),
@@ -89,7 +94,13 @@ function setHeadline({ lead, punch }: Headline, typography: Typography, box: Box
 	const leadBlock = fitEvenly(lead, { face: typography.lead, tracking: -0.015 }, leadLimits);
 	const drop = leadBlock.rows.length > 0 ? leadBlock.height + (small ? 22 : 18) : 0;
 	const style = { face: typography.punch, tracking: typography.tracking };
-	const limits = { width, height: height - drop, maxSize: 240, leading: 0.07, pitch: typography.capitals ? 0 : 0.9 };
+	const limits = {
+		width,
+		height: height - drop,
+		maxSize: 240,
+		leading: typography.dress === 'outline' ? 0.16 : 0.07,
+		pitch: typography.capitals ? 0 : 0.9,
+	};
 	const punchBlock = fitEvenly(typography.capitals ? punch.toUpperCase() : punch, style, limits);
 	const top = box.y + (height - drop - punchBlock.height) * gravity;
 	const indent = (row: TextRow) => (typography.align === 'center' ? (width - row.width) / 2 : 0);
@@ -103,10 +114,10 @@ function setType(request: LayoutRequest, column: Box): Layout {
 	const narrow = column.width < HEADLINE_BOX.width;
 	const align = narrow ? 'left' : typography.align;
 	const extra = captioned ? 0 : UNCAPTIONED_EXTRA[narrow && !windowed ? 'narrow' : 'wide'];
-	const box = { ...column, height: column.height + extra };
+	const box = { ...column, height: trails ? CAPTION_BOX.y - column.y - 18 : column.height + extra };
 	// Two rows where a headline holds the room anyway, and one where the product can have it.
 	const roomy = headlines.length > 0 || !request.role;
-	const captions = { ...column, height: roomy ? CAPTION_ROW * (narrow ? 1.7 : 2) : CAPTION_ROW };
+	const captions = { ...column, height: CAPTION_ROW * (roomy ? 2 : 1) };
 	const trailing = trails ? { ...CAPTION_BOX, x: column.x, width: column.width } : null;
 	const last = trailing ?? (headlines.length > 0 ? box : captions);
 	return {
@@ -116,8 +127,19 @@ function setType(request: LayoutRequest, column: Box): Layout {
 		trailing,
 		product: null,
 		productLeft,
+		inset: null,
 		typeBottom: last.y + last.height,
 	};
+}
+
+function pairedWidth(subject: Subject, rests: boolean): number {
+	if (rests && subject.posture === 'lies') {
+		return PAIRED_WIDTH.lying;
+	}
+	const slim = subject.width < subject.height * 0.85;
+	const width = PAIRED_WIDTH[isWide(subject) ? 'wide' : slim ? 'slim' : 'squarish'];
+	// The box of a floating product holds its tilt too.
+	return rests || isWide(subject) ? width : width + 70;
 }
 
 /** Puts type and product where neither covers the other, and where TikTok's own controls cover neither. */
@@ -125,7 +147,7 @@ export function layOut(request: LayoutRequest): Layout {
 	const { role, tilt, cued } = request;
 	const stacked = setType(request, HEADLINE_BOX);
 	if (!request.subject || !role) {
-		return stacked;
+		return { ...stacked, inset: request.inset && loneInset(stacked.typeBottom) };
 	}
 	const paired = role === 'paired';
 	// A close-up keeps the main label clear of TikTok's controls. Elsewhere the name is enough, and the product larger.
@@ -136,22 +158,25 @@ export function layOut(request: LayoutRequest): Layout {
 		top: stacked.typeBottom + GAP,
 		bottom: LOWEST_BASE[role],
 		centreX: FRAME.width / 2,
-		gravity: tilt === 0 ? 1 : paired ? 0.05 : 0.5,
+		gravity: tilt === 0 ? 1 : 0.5,
 	};
 	if (role === 'macro') {
 		// It shows texture, not the label, and runs off the frame so that it is a different picture from the close-up.
 		const bleed = { left: -MACRO_BLEED, right: FRAME.width + MACRO_BLEED, gravity: 0.2 };
 		return { ...stacked, product: placeProduct(textureOf(subject), tilt, { ...stage, ...bleed }) };
 	}
-	// A hook's hero has a person on each side.
-	if (role === 'hero' && !request.captioned) {
-		const middle = { left: (FRAME.width - PAIRED_WIDTH) / 2, right: (FRAME.width + PAIRED_WIDTH) / 2 };
-		return { ...stacked, product: placeProduct(subject, tilt, { ...stage, ...middle }) };
+	if (request.inset) {
+		const sides = request.inset === 'wide' || cued ? [] : [true, false];
+		const [left, right] = sides.map(productLeft =>
+			besideInset(subject, productLeft ? -Math.abs(tilt) : Math.abs(tilt), stage, productLeft),
+		);
+		const suitsRight =
+			!request.productLeft && right && right.product.scale >= (left?.product.scale ?? 0) * RIGHT_LEAST_SIZE;
+		return { ...stacked, ...((suitsRight ? right : left) ?? stackedOnInset(subject, tilt, stage, cued)) };
 	}
-	// One that lies on the ledge is below the person, and can be wider.
-	const span = subject.posture === 'lies' && tilt === 0 ? PAIRED_WIDTH + 110 : PAIRED_WIDTH;
-	const leftHalf = paired ? { right: stage.left + span, centreX: 290 } : {};
-	const rightHalf = paired ? { left: stage.right - span, centreX: 740 } : {};
+	const span = pairedWidth(subject, tilt === 0);
+	const leftHalf = paired ? { right: stage.left + span, centreX: 270 } : {};
+	const rightHalf = paired ? { left: stage.right - span, centreX: 800 } : {};
 	const option = (layout: Layout, productLeft: boolean, region: Partial<Region>) => ({
 		...layout,
 		productLeft,

@@ -1,32 +1,15 @@
 import type { Random } from '../../random';
 import type { Draw } from '../../render/frame';
-import {
-	across,
-	at,
-	blended,
-	downwards,
-	field,
-	fillBox,
-	glow,
-	line,
-	type Pen,
-	polygon,
-	roughNoise,
-	smoothStep,
-} from '../paint/brush';
+import { across, blended, downwards, field, fillBox, glow, type Pen, roughNoise, smoothStep } from '../paint/brush';
 import { channelsOf, fade, mix } from '../paint/colour';
 import { painted } from '../paint/picture';
 import { band, GRAIN, STAGE_BOTTOM } from '../sets/layers';
 import type { StageSet } from '../sets/types';
 import type { Material } from '../story/direction';
-import { STAGE } from '../zones';
 import { contactShadow, type Footing } from './plinth';
 
 /** How far behind the product's base the ledge ends. */
 export const LEDGE_DEPTH = 105;
-/** How far in front of it a corner ends, and how thick that is. */
-const CORNER_DEPTH = 110;
-const SLAB = 34;
 
 /** How much lighter (above 0) or darker (below 0) each material is, across (u) and into (v) the ledge. */
 const MATERIALS: Record<Material, (noise: (x: number, y: number) => number, u: number, v: number) => number> = {
@@ -70,60 +53,11 @@ function paintSunlight(pen: Pen, { y, width, height }: Footing, { lighting }: St
 	pen.fillRect(-width * 0.47, 0, width * 0.94, 1000);
 }
 
-/** Cuts the ledge down to the end of a counter that comes in from the product's side, and gives it a front. */
-function cutToCorner(pen: Pen, footing: Footing, { lighting }: StageSet, lightX: number): void {
-	const { dark, mid, light } = lighting;
-	const [back, front] = [footing.y - LEDGE_DEPTH + 30, footing.y + CORNER_DEPTH];
-	const end = footing.width / 2 + 60;
-
-	const draw = () => {
-		const far = -STAGE.width;
-		blended(pen, 'destination-in', () => {
-			pen.fillStyle = '#000000';
-			polygon(pen, [
-				[far, back],
-				[end - 10, back],
-				[end + 34, front],
-				[far, front],
-			]);
-		});
-		const face = downwards(pen, [
-			[front + SLAB, mix(dark, '#000000', 0.25)],
-			[front + 200, mix(dark, mid, 0.55)],
-			[STAGE_BOTTOM, mix(dark, mid, 0.15)],
-		]);
-		fillBox(pen, { x: far, y: front, width: end - far, height: STAGE_BOTTOM - front }, face);
-		for (let x = end; x > far; x -= 46) {
-			const rib = across(pen, [
-				[x - 46, fade(dark, 0.45)],
-				[x, fade(light, 0.2 * Math.exp((x - end) / 190))],
-			]);
-			fillBox(pen, { x: x - 46, y: front, width: 46, height: STAGE_BOTTOM - front }, rib);
-		}
-		fillBox(pen, { x: far, y: front - 1, width: end + 34 - far, height: SLAB }, mix(mid, dark, 0.3));
-		pen.fillStyle = fade(light, 0.6);
-		line(pen, 2.5, [
-			[far, front],
-			[end + 33, front],
-			[end - 11, back + 1],
-		]);
-	};
-	at(pen, footing.x, 0, draw, { flip: lightX < footing.x });
-}
-
-/** A counter in the foreground, whole from the height of its far `edge`, or just its corner. It catches the light from `lightX`, and the product's shadow. */
-export function ledgeDraw(
-	material: Material,
-	footing: Footing,
-	set: StageSet,
-	lightX: number,
-	edge: number | 'corner',
-): Draw {
-	const corner = edge === 'corner';
+/** A counter in the foreground, from the height of its far edge, `top`. It catches the light from `lightX`, and the product's shadow. */
+export function ledgeDraw(material: Material, footing: Footing, set: StageSet, lightX: number, top: number): Draw {
 	const { dark, mid, light } = set.lighting;
-	const top = corner ? footing.y - LEDGE_DEPTH : edge;
 	const backlit = set.person.as === 'silhouette';
-	const name = ['ledge', material, footing, set.lighting, backlit, lightX, edge];
+	const name = ['ledge', material, footing, set.lighting, backlit, lightX, top];
 	return painted(name, band(top - 6), { grain: GRAIN, blur: 1 }, (pen, random) => {
 		const surface = downwards(pen, [
 			[top, backlit ? mix(mid, light, 0.3) : mix(mid, dark, 0.3)],
@@ -155,8 +89,5 @@ export function ledgeDraw(
 			pen.translate(0, -extra * 0.4);
 			contactShadow(pen, footing, 36 + extra * 0.75, set.lighting);
 		});
-		if (corner) {
-			cutToCorner(pen, footing, set, lightX);
-		}
 	});
 }

@@ -7,14 +7,14 @@ import { fade } from '../paint/colour';
 import { type Inks, isLightGround } from '../paint/finish';
 import { painted } from '../paint/picture';
 import { CREAM } from '../sets/palettes';
-import type { Typography } from '../story/direction';
 import type { Cue, Title } from '../story/titles';
-import { fitText, measureRow, rowDraw } from '../type';
+import type { Typography } from '../story/treatments';
+import { fitText, measureRow, rowDraw, type TextPaint } from '../type';
 
 import { ARROW_BOX, CUE_BOX, DISCLOSURE_BOX } from '../zones';
 import { eased, scaledAbout, shifted } from './camera';
 import type { PlacedRow } from './layout';
-import { enclosing, grown } from './subject';
+import { enclosing, grown } from '../story/subject';
 
 const ENTRANCE_SECONDS = 0.36;
 const ROW_DELAY_SECONDS = 0.05;
@@ -24,6 +24,29 @@ const DISCLOSURE_WIDTH = 240;
 const SMALLEST_WORDMARK = 24;
 const CUE_OUTLINE = 5;
 const OUTLINE = '#0b0b0e';
+
+/** On a dark ground, the word being said and a trigger's cue are in this colour. */
+const MARKER = '#ffe14d';
+
+/** How a loud word is painted. A `lit` one is being said, or is a headline's punch once it has been. */
+export function loudPaint({ dress }: Typography, inks: Inks, size: number, lit: boolean): TextPaint {
+	const pale = isLightGround(inks);
+	switch (dress) {
+		case 'outline': {
+			const edge = pale ? inks.text : OUTLINE;
+			const shadow = { color: edge, blur: 0.01, offsetY: size * 0.06 };
+			return { color: lit ? MARKER : CREAM, outline: { color: edge, width: size * 0.06 }, shadow };
+		}
+		case 'highlighter':
+			return lit ? { color: OUTLINE, band: MARKER } : { color: inks.text };
+		case 'glow':
+			return lit
+				? { color: inks.accent, shadow: { color: fade(inks.accent, 0.55), blur: size * 0.4 } }
+				: { color: inks.text };
+		case 'plain':
+			return { color: lit ? inks.accent : inks.text };
+	}
+}
 
 function entering(draw: Draw, row: PlacedRow, entrance: Typography['entrance'], seconds: number): Draw {
 	const left = 1 - eased(seconds, ENTRANCE_SECONDS, easeExpOut);
@@ -54,7 +77,7 @@ export function headlineDraws(
 		const since = seconds - title.startSec - position * ROW_DELAY_SECONDS;
 		const loud = row.part === 'punch';
 		const draw = entering(
-			rowDraw(row, { color: loud && hit ? inks.accent : inks.text }, row),
+			rowDraw(row, loud ? loudPaint(typography, inks, row.size, hit) : { color: inks.text }, row),
 			row,
 			typography.entrance,
 			since,
@@ -99,8 +122,8 @@ export function scrimDraw(typeBottom: number): Draw {
 }
 
 /** A few words, and an arrow that writes itself on from it, then nods toward the product tag. */
-export function cueDraws({ text, startSec }: Cue, marker: string, inks: Inks, seconds: number): Draw[] {
-	const [colour, edge] = isLightGround(inks) ? [inks.text, CREAM] : [marker, OUTLINE];
+export function cueDraws({ text, startSec }: Cue, inks: Inks, seconds: number): Draw[] {
+	const [colour, edge] = isLightGround(inks) ? [inks.text, CREAM] : [MARKER, OUTLINE];
 	const since = seconds - startSec + 0.04;
 	if (since < 0) {
 		return [];

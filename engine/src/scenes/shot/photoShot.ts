@@ -3,14 +3,13 @@ import { FRAME } from '../../render/frame';
 import { mix } from '../paint/colour';
 import { CREAM } from '../sets/palettes';
 import type { StageSet } from '../sets/types';
-import type { Moment } from '../story/setups';
 import type { Shot } from '../story/storyboard';
 import { CUE_BOX } from '../zones';
 import { type Camera, scaledAbout } from './camera';
 import { photoGround } from './photoGround';
 import { type Placement, placeProduct, type Region } from './placement';
 import { productPictures } from './product';
-import { type Subject, textureOf } from './subject';
+import { type Subject, textureOf } from '../story/subject';
 
 /** Room under the type, in which the shade behind it fades out before it reaches the product. */
 const SHADE_ROOM = 120;
@@ -20,38 +19,30 @@ const CUE_GAP = 16;
 const BESIDE_CUE_LEAST_SIZE = 0.75;
 const PUSH = 0.07;
 const SNAP = 0.05;
-/** The photo takes these shots from the person. Their other shots go without it. */
-const SHARED_MOMENTS: readonly Moment[] = ['hook', 'loop', 'elsewhere', 'arrived', 'call'];
-/** A shot that follows another of the photo stands further back, so that the cut shows. */
-const WIDE_SIZE = 0.76;
-
-export function showsPhoto({ product, moment }: Shot): boolean {
-	return product === 'paired' ? SHARED_MOMENTS.includes(moment) : product !== null;
-}
+/** Above an inset, the product ends here. */
+const SHARED_BASE = 1160;
 
 /** Places the product of a photo that fills the frame, below the type and clear of any cue. */
-export function placePhoto(whole: Subject, shot: Pick<Shot, 'product' | 'moment'>, typeBottom: number, cued: boolean) {
-	const subject = shot.product === 'closeUp' ? whole : { ...whole, label: whole.name };
+export function placePhoto(whole: Subject, role: Shot['product'], typeBottom: number, cued: boolean) {
+	const subject = role === 'closeUp' ? whole : { ...whole, label: whole.name };
 	const stage: Region = {
 		left: MARGIN,
 		right: FRAME.width - MARGIN,
 		top: typeBottom + SHADE_ROOM,
-		bottom: shot.product === 'closeUp' ? 1840 : 1700,
+		bottom: role === 'paired' ? SHARED_BASE : role === 'closeUp' ? 1840 : 1700,
 		centreX: FRAME.width / 2,
 		gravity: 0.35,
 	};
-	if (shot.product === 'macro') {
+	if (role === 'macro') {
 		const bleed = { left: -MACRO_BLEED, right: FRAME.width + MACRO_BLEED, bottom: FRAME.height + MACRO_BLEED };
 		return placeProduct(textureOf(whole), 0, { ...stage, ...bleed, gravity: 0 });
 	}
 	if (cued) {
 		const above = placeProduct(subject, 0, { ...stage, bottom: CUE_BOX.y - CUE_GAP, gravity: 1 });
 		const beside = placeProduct(subject, 0, { ...stage, left: CUE_BOX.x + CUE_BOX.width + CUE_GAP });
-		return beside.scale < above.scale * BESIDE_CUE_LEAST_SIZE ? above : beside;
+		return role === 'paired' || beside.scale < above.scale * BESIDE_CUE_LEAST_SIZE ? above : beside;
 	}
-	const largest = placeProduct(subject, 0, stage);
-	const wide = shot.moment === 'call' || shot.moment === 'detail';
-	return wide ? placeProduct({ ...subject, maxScale: largest.scale * WIDE_SIZE }, 0, stage) : largest;
+	return placeProduct(subject, 0, stage);
 }
 
 /** A set with no layers of its own, since the photo is the place. */

@@ -1,6 +1,6 @@
 import { type Box, clamp } from '../../geometry';
 import { BUTTON_RAIL, SAFE_ZONE } from '../zones';
-import { enclosing, type Subject } from './subject';
+import { enclosing, type Subject } from '../story/subject';
 
 /** The product never strays further than this from its place, however the camera moves. */
 export const PRODUCT_PLAY = 14;

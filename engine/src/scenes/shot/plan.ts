@@ -1,28 +1,29 @@
 import { itemAt } from '../../lists';
 import type { ProductPhoto } from '../../product/types';
+import { FRAME } from '../../render/frame';
 import { buildSet, isWindowed } from '../sets';
 import type { StageSet } from '../sets/types';
-import { isCloseUp, type Moment, studioOf } from '../story/setups';
+import { needsFloor } from '../story/setups';
 import type { Shot } from '../story/storyboard';
+import { type Subject, subjectInPlace, subjectOf } from '../story/subject';
 import { type Cue, cueOf, isBookend, type Lettered, letteringOf, spelledOut } from '../story/titles';
 import type { SceneInput } from '../types';
-import { CUE_BOX } from '../zones';
+import type { InsetPlan } from './inset';
+import { insetBelow, isWide } from './insetLayout';
 import { layOut, type Layout } from './layout';
 import { LEDGE_DEPTH } from './ledge';
-import { isHidden, personX, showsFloor } from './person';
-import { photoSet, placePhoto, showsPhoto } from './photoShot';
+import { frameInSet, measuresOf, personRoom } from './framing';
+import { facingOf } from './person';
+import { photoSet, placePhoto } from './photoShot';
 import type { Support } from './product';
-import { type Subject, subjectInPlace, subjectOf } from './subject';
 
-/** These shots name the product, or are the one in their beat that shows it. */
-const PRODUCT_MOMENTS: readonly Moment[] = ['arrival', 'call', 'portrait', 'elsewhere', 'arrived', 'homecoming'];
 const TILT = 0.11;
-const SMALLEST_HERO = 520;
 /** A ledge higher than this would leave too little room for the person or the place behind it. */
-const HIGHEST_LEDGE_Y = { withPerson: 1220, alone: 1020 };
+const HIGHEST_LEDGE_Y = { withPerson: 1180, alone: 1020 };
+const BELOW_PHOTO = 70;
 
 export interface ShotPlan {
-	/** The shot as it is staged, which may have lost its product or its place. */
+	/** The shot as it is staged, which may not be as it was asked. */
 	shot: Shot;
 	lettering: Lettered[];
 	cue: Cue | null;
@@ -31,59 +32,57 @@ export interface ShotPlan {
 	support: Support;
 	ledgeY: number | null;
 	set: StageSet;
+	/** Where the set's light falls, which is behind the person. */
+	lightX: number;
+	inset: InsetPlan | null;
 	/** The photo, when it fills the frame in place of a set. */
 	photo?: ProductPhoto;
 }
 
+type Contents = Pick<ShotPlan, 'lettering' | 'cue' | 'subject' | 'support'>;
+
 /** What the product might be put on, best first. */
 function supportsFor(shot: Shot, subject: Subject | null): Support[] {
-	const { product, person, on, set } = shot;
-	if (!subject || !product || !on) {
+	const { product, person, on, set, inset } = shot;
+	if (!subject || !product || !on || inset) {
 		return ['none'];
 	}
-
 	// Only against flat colour or a blur does a floating product look meant.
-	const afloat: Support[] = set.kind === 'place' && !isCloseUp(shot) ? [] : ['none'];
+	const afloat: Support[] = set.kind === 'place' && shot.fallback ? [] : ['none'];
 	if (subject.posture !== 'stands') {
 		return subject.posture === 'lies' ? ['ledge', ...afloat] : afloat;
 	}
-	if (!person) {
-		return [on, 'podium'];
-	}
-	return on === 'corner' && !showsFloor(shot) ? ['corner', ...afloat] : ['ledge', ...afloat];
+	return person ? ['ledge', ...afloat] : [on, 'podium'];
 }
 
-function layOutShot(
-	shot: Shot,
-	input: SceneInput,
-	plan: Pick<ShotPlan, 'lettering' | 'cue' | 'subject' | 'support'>,
-): Layout {
-	const { lettering, cue, subject, support } = plan;
-	const productLeft = shot.direction.productLeft !== Boolean(shot.swapped);
-	// A tilt costs a wide product more of its size, and a print or a crop looks best nearly straight.
+function layOutShot(shot: Shot, input: SceneInput, { lettering, cue, subject, support }: Contents): Layout {
+	const { direction, person } = shot;
+	const productLeft = direction.productLeft !== Boolean(shot.swapped);
+	// A tilt costs a wide product more of its size, and a print looks best nearly straight.
 	const slim = subject && !subject.border && subject.height > subject.width * 1.3;
-	const lean = (slim && !isCloseUp(shot) ? TILT : TILT / 2) * (productLeft ? -1 : 1);
+	const lean = (slim && shot.product !== 'closeUp' ? TILT : TILT / 2) * (productLeft ? -1 : 1);
 	const bookend = isBookend(shot, input);
 	// Both ends are laid out with both headlines, so that the last frame has the product where the first has it.
 	const ends = bookend ? [0, -1].map(end => spelledOut(itemAt(input.lines, end))) : [];
+	const spreads = person && needsFloor(direction, person.action);
 	return layOut({
 		headlines: [...lettering.flatMap(({ title }) => title ?? []), ...ends],
-		typography: shot.direction.typography,
+		typography: direction.typography,
 		subject,
 		role: shot.product,
 		productLeft,
-		tilt: support === 'none' && shot.product !== 'closeUp' ? lean : 0,
+		tilt: support === 'none' ? lean : 0,
 		captioned: !bookend,
 		trails: lettering.some(({ after }) => after.words.length > 0),
 		cued: cue !== null,
 		windowed: isWindowed(shot.set),
+		inset: shot.inset ? (spreads || (subject && isWide(subject) && shot.swapped) ? 'wide' : 'upright') : null,
 	});
 }
 
-/** The base of a wide, round product curves far up, and all of it must be on the ledge. A print has no depth. */
+/** The base of a wide, round product curves far up, and all of it must be on the ledge. */
 function ledgeDepth(width: number, subject: Subject | null): number {
-	const round = subject && !subject.border && subject.width > subject.height * 0.85;
-	return Math.max(LEDGE_DEPTH, round ? width * 0.35 : 0);
+	return Math.max(LEDGE_DEPTH, subject && subject.width > subject.height * 0.85 ? width * 0.35 : 0);
 }
 
 function ledgeYOf({ product }: Layout, subject: Subject | null): number | null {
@@ -94,75 +93,96 @@ function ledgeYOf({ product }: Layout, subject: Subject | null): number | null {
 	return Math.round(y + (subject?.posture === 'lies' ? height * 0.52 : height - ledgeDepth(width, subject)));
 }
 
-/** Pushed above the cue, or squeezed beside it, a product leaves too much of the frame empty. */
-function looksLost({ product }: Layout): boolean {
-	return (
-		product !== null &&
-		(product.box.y + product.box.height < CUE_BOX.y || Math.max(product.box.width, product.box.height) < SMALLEST_HERO)
-	);
+function planInset({ inset, direction, person }: Shot, layout: Layout): InsetPlan | null {
+	if (!inset || !layout.inset) {
+		return null;
+	}
+	const defocus = person?.framing === 'close' ? 10 : 4;
+	const options = {
+		seed: direction.seed,
+		lightX: FRAME.width / 2,
+		side: 1,
+		defocus,
+		ledgeY: null,
+		headlineBottom: 0,
+	} as const;
+	return { ...layout.inset, place: buildSet(inset, options) };
 }
 
-function planPhotoShot(asked: Shot, input: SceneInput, photo: ProductPhoto): ShotPlan {
-	const shot: Shot = { ...asked, person: null, product: asked.product === 'paired' ? 'hero' : asked.product };
+function planPhotoShot(shot: Shot, input: SceneInput, photo: ProductPhoto): ShotPlan {
 	const words = { lettering: letteringOf(shot, input), cue: cueOf(shot, input), support: 'none' } as const;
 	const type = layOutShot(shot, input, { ...words, subject: null });
 	const subject = subjectInPlace(photo);
-	const product = placePhoto(subject, shot, type.typeBottom, words.cue !== null);
-	return { ...words, shot, subject, photo, layout: { ...type, product }, ledgeY: null, set: photoSet(shot) };
+	const product = placePhoto(subject, shot.product, type.typeBottom, words.cue !== null);
+	const below = shot.inset ? insetBelow(product.box.y + product.box.height + BELOW_PHOTO) : null;
+	const layout = { ...type, product, inset: below };
+	return {
+		...words,
+		shot,
+		subject,
+		photo,
+		layout,
+		ledgeY: null,
+		lightX: layout.productLeft ? FRAME.width : 0,
+		set: photoSet(shot),
+		inset: planInset(shot, layout),
+	};
+}
+
+function finished(shot: Shot, contents: Contents, layout: Layout, ledgeY: number | null): ShotPlan {
+	const defocus = shot.person?.framing === 'close' || !shot.person ? 12 : layout.product ? 6 : 0;
+	const headlineBottom = Math.max(0, ...layout.headlines.flat().map(row => Math.ceil(row.y + row.height)));
+	const side = layout.productLeft ? 1 : -1;
+	const room = personRoom(shot, layout, ledgeY);
+	const lightX = Math.round(room.x + room.width / 2);
+	const options = { seed: shot.direction.seed, lightX, side, defocus, ledgeY, headlineBottom } as const;
+	return {
+		...contents,
+		shot,
+		layout,
+		ledgeY,
+		lightX,
+		set: buildSet(shot.set, options),
+		inset: planInset(shot, layout),
+	};
+}
+
+/** The product and the person do not fit in one space. The person gets an inset, or else the shot to themselves. */
+function separated(shot: Shot): Shot {
+	return { ...shot, ...shot.fallback, fallback: undefined };
 }
 
 export function planShot(shot: Shot, input: SceneInput): ShotPlan {
 	const { photo } = input.product;
-	// Over a clip, a photo with no cut-out is a print, so that the clip still shows.
-	if (photo && !photo.cutout && shot.product && input.layers === 'all') {
-		return showsPhoto(shot) ? planPhotoShot(shot, input, photo) : planShot({ ...shot, product: null }, input);
-	}
 	const subject = photo && subjectOf(photo);
 	const words = { lettering: letteringOf(shot, input), cue: cueOf(shot, input), subject };
-	// A clip has no ledge for the product to stand on.
-	const supports: Support[] = input.layers === 'all' ? supportsFor(shot, subject) : ['none'];
-	const isPlace = shot.set.kind === 'place';
+	if (input.layers !== 'all') {
+		// A clip is the whole place, and has no ledge for the product to stand on.
+		const filmed = { ...shot, set: shot.inset ?? shot.set, inset: undefined };
+		const contents = { ...words, support: 'none' } as const;
+		return finished(filmed, contents, layOutShot(filmed, input, contents), null);
+	}
+	if (photo && !photo.cutout && shot.product) {
+		// A photo and a drawn person cannot share one space, so each has its own picture.
+		if (shot.product === 'paired' && shot.fallback) {
+			return planShot(separated(shot), input);
+		}
+		if (shot.product !== 'paired' || isWide(subjectInPlace(photo))) {
+			return planPhotoShot(shot, input, photo);
+		}
+	}
+	const supports = supportsFor(shot, subject);
 	for (const support of supports) {
-		const layout = layOutShot(shot, input, { ...words, support });
+		const contents = { ...words, support };
+		const layout = layOutShot(shot, input, contents);
 		const ledgeY = support === 'ledge' ? ledgeYOf(layout, subject) : null;
-		if (shot.company && !shot.person && subject?.posture !== 'stands' && looksLost(layout)) {
-			return planShot(
-				{
-					...shot,
-					product: 'paired',
-					on: undefined,
-					set: isPlace ? studioOf(shot.direction) : shot.set,
-					person: { action: shot.company, framing: 'whole' },
-				},
-				input,
-			);
-		}
-		const highest = HIGHEST_LEDGE_Y[shot.person ? 'withPerson' : 'alone'];
-		const isLastResort = support === 'none' && shot.person?.action === shot.understudy;
-		if ((ledgeY ?? highest) >= highest && (isLastResort || !isHidden(shot, layout, ledgeY))) {
-			const defocus = shot.person?.framing === 'close' || !shot.person ? 12 : layout.product ? 6 : 0;
-			const inked = [
-				...layout.headlines.flat(),
-				...(layout.trailing && shot.set.kind === 'wall' ? [layout.trailing] : []),
-			];
-			const headlineBottom = Math.max(0, ...inked.map(row => Math.ceil(row.y + row.height)));
-			const options = { seed: shot.direction.seed, lightX: personX(shot, layout), defocus, ledgeY, headlineBottom };
-			return { ...words, shot, support, layout, ledgeY, set: buildSet(shot.set, options) };
+		const highest = HIGHEST_LEDGE_Y[shot.person && subject?.posture === 'stands' ? 'withPerson' : 'alone'];
+		const cramped =
+			shot.person && !shot.inset && frameInSet(shot, layout, ledgeY, measuresOf(shot, facingOf(layout))).cramped;
+		const lastResort = support === supports.at(-1) && !shot.fallback;
+		if (lastResort || ((ledgeY ?? highest) >= highest && !cramped)) {
+			return finished(shot, contents, layout, ledgeY);
 		}
 	}
-	// The product and the scene do not fit together, so the person, the place or the product gives way.
-	const essential = isBookend(shot, input) || words.cue !== null || PRODUCT_MOMENTS.includes(shot.moment);
-	if (shot.person && !essential) {
-		return planShot({ ...shot, product: null }, input);
-	}
-	if (shot.person && shot.person.action !== shot.understudy && !isPlace) {
-		return planShot({ ...shot, person: { action: shot.understudy, framing: 'whole' } }, input);
-	}
-	if (!shot.person || isBookend(shot, input)) {
-		return planShot({ ...shot, set: studioOf(shot.direction), on: undefined }, input);
-	}
-	const { world, main, second } = shot.direction;
-	const late = shot.moment === 'arrived';
-	const blur = { kind: 'lens', name: itemAt(world.views, late ? -1 : 0), colourway: late ? second : main } as const;
-	return planShot({ ...shot, set: isPlace ? blur : shot.set, on: undefined }, input);
+	return planShot(separated(shot), input);
 }

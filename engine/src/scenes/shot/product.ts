@@ -2,18 +2,17 @@ import { join } from 'node:path';
 import { type Canvas, createCanvas, ImageData } from '@napi-rs/canvas';
 import sharp from 'sharp';
 import type { Box } from '../../geometry';
-import { type Draw, FRAME } from '../../render/frame';
-import { at, blended, downwards, fillBox, glow, type Pen } from '../paint/brush';
+import { type Draw } from '../../render/frame';
+import { at, blended, downwards, fillBox, glow, type Pen, TURN } from '../paint/brush';
 import { fade, mix } from '../paint/colour';
 import { painted } from '../paint/picture';
-import { layerMaker, nearLeaves } from '../sets/layers';
 import type { StageSet } from '../sets/types';
 import type { Direction } from '../story/direction';
-import { type Camera, layerDraws, scaledAbout, shifted } from './camera';
+import { type Camera, scaledAbout, shifted } from './camera';
 import { ledgeDraw } from './ledge';
 import { type Placement, PRODUCT_PLAY } from './placement';
 import { podiumDraw } from './plinth';
-import { grown, type Subject } from './subject';
+import { grown, type Subject } from '../story/subject';
 
 const PAPER = '#fbf8f2';
 /** The product starts this much smaller than its place, and grows into it. */
@@ -56,13 +55,13 @@ async function paintSubject(
 }
 
 /** What is under the product. */
-export type Support = 'none' | 'ledge' | 'corner' | 'podium';
+export type Support = 'none' | 'ledge' | 'podium';
 
 const HALO = 250;
-
+const DIE_CUT = 13;
 const REFLECTION_HEIGHT = 430;
 
-export interface ProductStaging {
+interface ProductStaging {
 	subject: Subject;
 	placement: Placement;
 	assetDir: string;
@@ -87,8 +86,8 @@ function supportDraw({ support, direction, placement, set, lightX, ledgeY, subje
 		lightFromLeft: lightX < x + width / 2,
 		touches: subject.posture === 'stands',
 	};
-	if (support === 'ledge' || support === 'corner') {
-		return ledgeDraw(direction.material, footing, set, lightX, ledgeY ?? 'corner');
+	if (ledgeY !== null) {
+		return ledgeDraw(direction.material, footing, set, lightX, ledgeY);
 	}
 	return podiumDraw(direction.plinth, footing, set.lighting);
 }
@@ -119,6 +118,19 @@ export function productPictures({
 				await paint(pen, 0.2);
 				blended(pen, 'source-in', () => fillBox(pen, grown(canvas, blur * 3), colour));
 			}),
+		/** The shape with a border round it, as on a sticker. */
+		dieCut: (colour: string) =>
+			painted(['dieCut', colour, ...name], grown(canvas, DIE_CUT), { resolution: 0.6 }, async pen => {
+				await paint(pen, 0.6);
+				const shape = createCanvas(pen.canvas.width, pen.canvas.height);
+				shape.getContext('2d').drawImage(pen.canvas, 0, 0);
+				pen.resetTransform();
+				for (let step = 0; step < 16; step++) {
+					const angle = (step / 16) * TURN;
+					pen.drawImage(shape, Math.cos(angle) * DIE_CUT * 0.6, Math.sin(angle) * DIE_CUT * 0.6);
+				}
+				blended(pen, 'source-in', () => fillBox(pen, { x: 0, y: 0, width: shape.width, height: shape.height }, colour));
+			}),
 		reflection: painted(['reflection', ...name], below, { resolution: 0.3, blur: 6 }, async pen => {
 			pen.save();
 			pen.transform(1, 0, 0, -1, 0, 2 * mirrorY);
@@ -141,28 +153,30 @@ export function stageProduct(staging: ProductStaging): (camera: Camera) => Draw[
 	const centre = { x: box.x + box.width / 2, y: box.y + box.height / 2 };
 	const standing = set && support !== 'none';
 	const backlit = set?.person.as === 'silhouette';
-	const { product, outline, reflection } = productPictures(staging);
+	const { product, outline, dieCut, reflection } = productPictures(staging);
 	const under = supportDraw(staging);
 
 	const shade = mix(set?.lighting.dark ?? '#000000', '#000000', 0.3);
 	const away = lightX < centre.x ? 1 : -1;
-	const shadows = lying
-		? [
-				{ ...shifted(outline(shade, 22), away * 26, 36), opacity: 0.6 },
-				{ ...shifted(outline(shade, 6), away * 4, 12), opacity: 0.8 },
-			]
-		: standing
-			? []
-			: [{ ...shifted(outline(shade, 20), away * 30, 34), opacity: backlit ? 0 : 0.45 }];
+	const drop = { ...shifted(outline(shade, 20), away * 30, 34), opacity: 0.45 };
+	const edge = subject.border ? [] : [dieCut('#ffffff')];
+	const trims = {
+		shadow: backlit ? [] : [drop],
+		sticker: [shifted(dieCut(shade), 16, 18), ...edge],
+		cutting: [{ ...shifted(outline(shade, 9), 12, 20), opacity: 0.55 }, ...edge],
+		echo: [{ ...shifted(dieCut(shade), away * 44, 26), opacity: 0.3 }, shifted(dieCut(shade), away * 18, 12), ...edge],
+	};
+	const resting = [
+		{ ...shifted(outline(shade, 22), away * 26, 36), opacity: 0.6 },
+		{ ...shifted(outline(shade, 6), away * 4, 12), opacity: 0.8 },
+	];
+	const shadows = lying ? resting : standing ? [] : trims[staging.direction.treatment.trim];
 	const radius = box.width / 2 + HALO;
 	const halo =
 		set &&
 		painted(['halo', set.lighting, box], grown(box, HALO), { resolution: 0.15, under: set.inks }, pen =>
-			glow(pen, centre.x, centre.y, radius, set.lighting.light, 0.55, (box.height / 2 + HALO) / radius),
+			glow(pen, centre.x, centre.y, radius, set.lighting.light, 0.7, (box.height / 2 + HALO) / radius),
 		);
-
-	const leafy = support === 'ledge' && !backlit && staging.direction.dressing === 'fern';
-	const near = set && leafy && nearLeaves(layerMaker(set.lighting, null), set.lighting.dark, FRAME.width - lightX);
 
 	return camera => {
 		const { seconds, progress, pan, jolt, heldBack } = camera;
@@ -171,7 +185,6 @@ export function stageProduct(staging: ProductStaging): (camera: Camera) => Draw[
 		const bob = standing ? 0 : Math.sin(seconds * 1.9) * (PRODUCT_PLAY - 2);
 		const pivot = standing ? { x: centre.x, y: box.y + box.height } : centre;
 		const moved = (draw: Draw) => shifted(scaledAbout(draw, pivot, scale), slide, bob);
-		const leaves = near ? layerDraws(near, camera, 0) : [];
 		const behind = backlit && halo ? [shifted(halo, Math.sin(seconds * 1.1) * 70, 0)] : [];
 		return [
 			...behind,
@@ -179,7 +192,6 @@ export function stageProduct(staging: ProductStaging): (camera: Camera) => Draw[
 			...(under ? [shifted(under, slide, 0)] : []),
 			...shadows.map(moved),
 			...(backlit && support === 'ledge' && !lying ? [moved(reflection)] : []),
-			...leaves,
 			...(backlit && set && !lying ? [{ ...moved(outline(set.lighting.light, 5)), opacity: 0.55 }] : []),
 			moved(product),
 		];

@@ -1,6 +1,6 @@
 import { itemAt } from '../../lists';
-import { type Draw, type Film, FRAME } from '../../render/frame';
-import { type Inks, isLightGround } from '../paint/finish';
+import { type Draw, type Film } from '../../render/frame';
+import type { Inks } from '../paint/finish';
 import { lightLeak } from '../sets/layers';
 import type { Layer } from '../sets/types';
 import { LEAD_SECONDS } from '../story/cuts';
@@ -8,8 +8,9 @@ import type { Shot } from '../story/storyboard';
 import { captionDraws } from '../type';
 import type { SceneInput } from '../types';
 import { type Camera, cameraAt, layerDraws } from './camera';
-import { cueDraws, disclosureDraw, headlineDraws, scrimDraw, scrimInks, wordmarkDraws } from './lettering';
-import { personX, stagePerson } from './person';
+import { stageInset } from './inset';
+import { cueDraws, disclosureDraw, headlineDraws, loudPaint, scrimDraw, scrimInks, wordmarkDraws } from './lettering';
+import { facingOf, stagePerson } from './person';
 import { stagePhoto } from './photoShot';
 import { planShot, type ShotPlan } from './plan';
 import { stageProduct } from './product';
@@ -21,34 +22,37 @@ function spokenDraws({ shot, lettering, layout }: ShotPlan, inks: Inks, voiced: 
 		lettering.findLastIndex(line => line.startSec <= seconds),
 	);
 	const { before, title, after } = itemAt(lettering, position);
-	const { marker, typography } = shot.direction;
-	const captions = { seconds, voiced, align: layout.align, accent: marker };
-	const pale = isLightGround(inks);
-	const colours = { ink: inks.text, accent: pale ? inks.accent : marker };
+	const { typography } = shot.direction;
+	const captions = { seconds, voiced, align: layout.align };
+	const { punch: face, tracking, capitals } = typography;
+	const loud = {
+		style: { face, tracking, capitals },
+		paint: (size: number, lit: boolean) => loudPaint(typography, inks, size, lit),
+	};
+	const quiet = {
+		style: { face: 'plain' },
+		paint: (_: number, lit: boolean) => ({ color: lit ? inks.accent : inks.text }),
+	} as const;
 	if (!title || (seconds < title.startSec && before.words.length > 0)) {
-		return layout.captions ? captionDraws({ ...captions, ...colours, lines: [before], box: layout.captions }) : [];
+		return layout.captions ? captionDraws({ ...captions, ...loud, lines: [before], box: layout.captions }) : [];
 	}
 	const rows = itemAt(layout.headlines, lettering.slice(0, position).filter(line => line.title).length);
 	const trails = seconds >= (after.words[0]?.startSec ?? Infinity) - LEAD_SECONDS;
 	return [
 		...headlineDraws(title, rows, { ...typography, align: layout.align }, inks, seconds),
-		...(trails && layout.trailing
-			? captionDraws({ ...captions, ...(pale && colours), lines: [after], box: layout.trailing })
-			: []),
+		...(trails && layout.trailing ? captionDraws({ ...captions, ...quiet, lines: [after], box: layout.trailing }) : []),
 	];
 }
 
 function productFilm(plan: ShotPlan, assetDir: string, drawsSet: boolean): (camera: Camera) => Draw[] {
-	const { shot, subject, layout, support, ledgeY, set, photo } = plan;
+	const { shot, subject, layout, support, ledgeY, lightX, set, photo } = plan;
 	if (!subject || !layout.product) {
 		return () => [];
 	}
 	const shown = { assetDir, subject, placement: layout.product };
 	if (photo) {
-		const lightX = layout.productLeft ? FRAME.width : 0;
 		return stagePhoto({ ...shown, photo, set, lightX, typeBottom: layout.typeBottom });
 	}
-	const lightX = personX(shot, layout);
 	return stageProduct({ ...shown, set: drawsSet ? set : null, support, direction: shot.direction, ledgeY, lightX });
 }
 
@@ -62,6 +66,7 @@ export function shotFilm(asked: Shot, input: SceneInput): Film {
 	const drawsSet = layers === 'all' || layers === 'backdrop';
 	const inks = drawsSet ? set.inks : scrimInks(direction.main.accent);
 	const person = stagePerson(shot, layout, set, ledgeY);
+	const inset = plan.inset && stageInset(shot, plan.inset, set, facingOf(layout));
 	const product = productFilm(plan, assetDir, drawsSet);
 	const signature = [disclosureDraw(inks), ...(subject ? [] : wordmarkDraws(input.script.displayName, inks))];
 
@@ -75,7 +80,15 @@ export function shotFilm(asked: Shot, input: SceneInput): Film {
 		if (layers === 'backdrop') {
 			return backdrop;
 		}
-		const pointer = cue ? cueDraws(cue, direction.marker, inks, seconds) : [];
-		return [...backdrop, ...product(camera), ...signature, ...spokenDraws(plan, inks, voiced, seconds), ...pointer];
+		const pointer = cue ? cueDraws(cue, inks, seconds) : [];
+		// An inset lies on a full-frame photo, but under a cut-out.
+		const pictures = [inset?.(camera) ?? [], product(camera)];
+		return [
+			...backdrop,
+			...(plan.photo ? pictures.reverse() : pictures).flat(),
+			...signature,
+			...spokenDraws(plan, inks, voiced, seconds),
+			...pointer,
+		];
 	};
 }

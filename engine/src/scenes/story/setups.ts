@@ -1,47 +1,38 @@
-import { itemAt } from '../../lists';
 import { type ActionName, actionLayout, describeAction, type StoryActions } from '../figure';
-import { isRoom, type PlaceName, type SetDesign } from '../sets';
-import { type Colourway, COLOURWAYS } from '../sets/palettes';
-import type { WallDesign } from '../sets/wall';
-import { type Direction, type Opening, rotated, wallTones } from './direction';
+import type { SetDesign } from '../sets';
+import { type Direction, nth } from './direction';
+import { backdropAt, coldBackdrop, coldPlace, placeFor } from './locations';
+import { ALONE, type Moment } from './moments';
+import type { Staging } from './treatments';
+
+/** From the waist up, as a share of the person's height. */
+const WIDEST_BESIDE_PRODUCT = 0.6;
 
 export interface Setup {
 	set: SetDesign;
-	/** `procession` puts their shadow on both sides of the product. */
-	person: { action: ActionName; framing: 'whole' | 'close' | 'procession' } | null;
+	/** With this, the person is in a picture of their place, which is laid on the set. */
+	inset?: SetDesign;
+	person: { action: ActionName; framing: 'whole' | 'close' } | null;
 	/** `paired` shares the frame with the person, `hero` has the middle, `closeUp` shows its label, `macro` goes closer. */
 	product: 'paired' | 'hero' | 'closeUp' | 'macro' | null;
 	/** What a product that can stand should stand on. Without it, the product floats. */
-	on?: 'ledge' | 'corner' | 'podium';
-	/** Joins a product that turns out too high or too small to fill the frame alone. */
-	company?: ActionName;
+	on?: 'ledge' | 'podium';
 	/** The product and the person change sides from how the ad opened. */
 	swapped?: boolean;
-}
-
-/** A product beside one of these would hide what matters in it. */
-const CROWDED: readonly ActionName[] = [
-	'punchBag',
-	'besideCar',
-	'toast',
-	'tableForTwo',
-	'goodStory',
-	'trayRound',
-	'shareBowl',
-];
-
-export function nth<Item>(items: readonly Item[], position: number): Item {
-	return itemAt(items, position % items.length);
+	/** What the shot becomes if the product and the person do not fit in one space. */
+	fallback?: Pick<Setup, 'set' | 'inset' | 'product'>;
+	/** Takes the product's place in an ad with no photo. */
+	standIn?: Setup['person'];
 }
 
 export function isCloseUp({ product }: Setup): boolean {
 	return product === 'closeUp' || product === 'macro';
 }
 
-/** The action spreads along the ground, with a dog or a chair, say, and must be seen whole. */
+/** The action spreads along the ground, with a dog, a chair or a friend, and must be seen whole. */
 export function needsFloor({ person }: Direction, action: ActionName): boolean {
 	const { bounds } = actionLayout(person, action, { height: 1, facing: 'left' });
-	return bounds.width > bounds.height * 0.92;
+	return bounds.width > bounds.height * 0.92 || Boolean(describeAction(action).company);
 }
 
 /** Nothing rises far above the head, so the face can be large and still be in the middle of the frame. */
@@ -50,143 +41,129 @@ function suitsCloseShot({ person }: Direction, action: ActionName): boolean {
 	return head.y - bounds.y < 0.19;
 }
 
-function wall(colourway: Colourway, pale: boolean, design: Partial<WallDesign>): SetDesign {
-	const tones = wallTones(colourway, pale, (design.light ?? 'glow') === 'glow');
-	return { kind: 'wall', tones, surface: 'plaster', light: 'glow', leaves: null, floor: false, ...design };
+/** The items that pass, or all of them if too few do. */
+function preferring<Item>(items: readonly Item[], passes: (item: Item) => boolean, least = 1): readonly Item[] {
+	return items.filter(passes).length >= least ? items.filter(passes) : items;
 }
 
-export function studioOf({ main, highKey, surfaces }: Direction): SetDesign {
-	return wall(main, highKey, { surface: nth(surfaces, 0) });
+/** It leaves room for the product, even when the person is large. */
+function isNarrow(direction: Direction, action: ActionName): boolean {
+	const { bounds } = actionLayout(direction.person, action, { height: 1, facing: 'left', crop: 'waistUp' });
+	return bounds.width < WIDEST_BESIDE_PRODUCT && !needsFloor(direction, action);
 }
 
-function suitsAction(name: PlaceName, action: ActionName): boolean {
-	const { setting, travels } = describeAction(action);
-	return travels || setting === 'outdoors' ? !isRoom(name) || name === 'terminal' : !setting || isRoom(name);
-}
+/** Stages an ad's shots in order. Each takes the next backdrop, place and action, so that neighbours never match. */
+export function setupsOf(moments: Moment[], direction: Direction, actions: StoryActions): Setup[] {
+	const { treatment, turn } = direction;
+	const counts = new Map<string, number>();
+	function next(list: string): number {
+		const count = counts.get(list) ?? 0;
+		counts.set(list, count + 1);
+		return count;
+	}
+	const shown: ActionName[] = [];
+	/** The action that has waited longest. */
+	function freshest(choices: readonly ActionName[]): ActionName {
+		return choices.reduce((a, b) => (shown.lastIndexOf(b) < shown.lastIndexOf(a) ? b : a));
+	}
+	const narrow = preferring(actions.becomes, action => isNarrow(direction, action), 2);
+	const backdrop = () => backdropAt(direction, next('backdrop'));
 
-const whole = (action: ActionName) => ({ action, framing: 'whole' }) as const;
-const close = (action: ActionName) => ({ action, framing: 'close' }) as const;
-
-/** Every moment that an ad can show, as this direction stages it. */
-export function setupsOf(direction: Direction, actions: StoryActions) {
-	const { main, second, highKey, secondHighKey, world, surfaces, windows, leaves, turn, dressing } = direction;
-	const { ritual, becomes } = actions;
-	const roomy = becomes.filter(action => !CROWDED.includes(action));
-	const signature =
-		roomy.find(action => action === becomes[0] || !describeAction(action).travels) ?? roomy[0] ?? ritual;
-	const heading = becomes.find(action => describeAction(action).travels) ?? roomy[1] ?? signature;
-	const others = becomes.filter(action => action !== ritual && action !== heading);
-	const other = (position: number) => nth(others.length > 0 ? others : becomes, position);
-	const closeUps = actions.closeUps.filter(action => suitsCloseShot(direction, action));
-	const nearby = (position: number) => nth(closeUps.length > 0 ? closeUps : actions.closeUps, position);
-
-	function lens(position: number, colourway: Colourway): SetDesign {
-		return { kind: 'lens', name: nth(world.views, position + turn), colourway };
+	function staged(staging: Staging, place: SetDesign, behind: SetDesign): Pick<Setup, 'set' | 'inset'> {
+		return staging === 'inset' ? { set: behind, inset: place } : { set: staging === 'place' ? place : behind };
 	}
-	/** Position 0 is the place that the script speaks of. */
-	function place(position: number, action: ActionName): SetDesign {
-		const suitable = rotated(world.places, position && position + turn).filter(name => suitsAction(name, action));
-		// A room is dark, so it takes neither a pale-only colour nor the product's own, in which that would be lost.
-		const wanted = position % 2 && !secondHighKey ? second : main;
-		const colourway = wanted.paleOnly ? COLOURWAYS.terracotta : wanted;
-		const { room, setting } = describeAction(action);
-		const name = room ?? suitable[0] ?? (setting === 'indoors' ? 'bedroom' : itemAt(world.places, 0));
-		return { kind: 'place', name, sky: nth(direction.skies, position), colourway };
+	function alone(
+		staging: Staging,
+		action: ActionName,
+		framing: 'whole' | 'close',
+		position = 1 + next('place'),
+	): Setup {
+		shown.push(action);
+		const behind = staging === 'place' ? backdropAt(direction, 0) : backdrop();
+		const person = { action, framing: needsFloor(direction, action) ? 'whole' : framing } as const;
+		return { ...staged(staging, placeFor(direction, position, action), behind), person, product: null };
 	}
-	function living(position: number, action: ActionName): Pick<Setup, 'set' | 'person'> {
-		return { set: place(position, action), person: whole(action) };
-	}
-	function cold(floor: boolean): SetDesign {
-		if (floor && turn % 3 === 0) {
-			const colourway = { ...COLOURWAYS.azure, shade: direction.cold.dark, deep: direction.cold.wall };
-			return { kind: 'place', name: nth(['study', 'bedroom'] as const, turn), sky: 'overcast', colourway };
-		}
-		return wall(main, false, { tones: direction.cold, light: nth(['blinds', 'panes'] as const, turn), floor });
-	}
-	function sunlit(position: number, colourway: Colourway, pale: boolean, design: Partial<WallDesign> = {}): SetDesign {
-		return wall(colourway, pale, { light: nth(windows, position), floor: true, ...design });
-	}
-
-	const later = nth(actions.today, 1);
-	const studio = studioOf(direction);
-	const spotlight: Setup = {
-		set: wall(main, highKey, { light: 'disc' }),
-		person: whole(signature),
-		product: 'paired',
-	};
-	const marches = ritual === 'run';
-	const openings: Record<Opening, Setup> = {
-		shadow: { set: studio, person: whole(signature), product: 'paired' },
-		procession: marches
-			? { set: studio, person: { action: ritual, framing: 'procession' }, product: 'hero' }
-			: { set: lens(0, main), person: whole(signature), product: 'paired' },
-		spotlight,
-		window: { set: sunlit(4, main, highKey, { floor: false }), person: whole(signature), product: 'paired' },
-		world: { ...living(0, signature), product: 'paired', on: 'ledge' },
-	};
-	const hook = openings[direction.opening];
-	return {
-		hook,
-		today: { set: cold(true), person: whole(actions.today[0]), product: null },
-		todayClose: {
-			set: cold(false),
-			person: needsFloor(direction, later) ? whole(later) : close(later),
-			product: null,
-		},
-		arrival: {
-			set: sunlit(0, second, secondHighKey),
-			person: whole(actions.turn),
+	/** An `essential` shot keeps its product, whatever else it must give up. */
+	function together(action: ActionName, essential: boolean, floats = false): Setup {
+		shown.push(action);
+		const count = next('together');
+		const staging = nth(treatment.together, count + turn);
+		const [place, behind] = [placeFor(direction, count && 1 + next('place'), action), backdrop()];
+		const close = (count + direction.edit) % 3 !== 2 && suitsCloseShot(direction, action);
+		return {
+			...staged(staging, place, behind),
+			person: { action, framing: close && !describeAction(action).travels ? 'close' : 'whole' },
 			product: 'paired',
-			on: dressing === 'counter' ? 'corner' : 'ledge',
-			swapped: true,
-		},
-		reveal: {
-			set: sunlit(3, main, highKey, { surface: nth(surfaces, 1) }),
+			on: staging === 'place' || (treatment.grounded && !floats) ? 'ledge' : undefined,
+			swapped: count % 2 === 1,
+			fallback: essential
+				? { set: behind, inset: place, product: 'paired' }
+				: { set: place, inset: undefined, product: null },
+		};
+	}
+	function hero(product: 'hero' | 'closeUp' | 'macro', on?: Setup['on']): Setup {
+		const standIn = { action: nth(actions.becomes, next('standIn')), framing: 'whole' } as const;
+		const stands = treatment.grounded || (on === 'podium' && treatment.trim !== 'cutting');
+		return {
+			set: backdrop(),
 			person: null,
-			product: 'hero',
-			on: 'ledge',
-			company: actions.turn,
+			product,
+			on: stands ? on : undefined,
+			swapped: next('hero') % 2 === 1,
+			standIn,
+		};
+	}
+
+	const hook = together(nth(narrow, 0), true, direction.edit % 3 === 0);
+	const stage: Record<Moment, (essential: boolean) => Setup> = {
+		hook: () => hook,
+		loop: () => hook,
+		today() {
+			const count = next('today');
+			const action = nth(actions.today, count);
+			const framing = count % 2 && !needsFloor(direction, action) ? 'close' : 'whole';
+			const sets = staged(
+				nth(treatment.today, count),
+				coldPlace(direction, count, action),
+				coldBackdrop(direction, count),
+			);
+			return { ...sets, person: { action, framing }, product: null };
 		},
-		wonder: { set: lens(0, second), person: close(nearby(1)), product: null },
-		world: { ...living(0, ritual), product: null },
-		worldClose: { set: place(0, nearby(0)), person: close(nearby(0)), product: null },
-		elsewhere: { ...living(1, other(0)), product: 'paired', on: 'ledge', swapped: true },
-		further: { ...living(2, heading), product: 'paired', on: 'ledge' },
-		stillLife: {
-			set: wall(second, secondHighKey, { surface: nth(surfaces, 2), leaves }),
-			person: null,
-			product: 'hero',
-			on: dressing === 'podium' ? 'podium' : 'ledge',
-			company: other(1),
-			swapped: true,
+		arrival: () => together(isNarrow(direction, actions.turn) ? actions.turn : freshest(narrow), true),
+		journey: () =>
+			alone(
+				'place',
+				freshest(
+					preferring(
+						actions.becomes,
+						action => action !== actions.ritual && (!isNarrow(direction, action) || describeAction(action).travels),
+					),
+				),
+				'whole',
+			),
+		ritual() {
+			const count = next('ritual');
+			const action = count ? freshest(actions.becomes) : actions.ritual;
+			const staging = nth(
+				treatment.alone.filter(choice => choice !== 'backdrop'),
+				count + direction.edit,
+			);
+			return alone(staging, action, 'whole', count * 2);
 		},
-		closeUp: {
-			set: turn % 3 === 0 ? place(3, heading) : lens(1, main),
-			person: null,
-			product: 'closeUp',
-			on: turn % 2 ? 'ledge' : undefined,
+		portrait() {
+			const action = freshest(preferring(actions.closeUps, choice => suitsCloseShot(direction, choice)));
+			return alone(nth(treatment.alone, 1 + next('portrait')), action, 'close');
 		},
-		detail: {
-			set: wall(main, highKey, { surface: nth(surfaces, 1), leaves }),
-			person: null,
-			product: 'macro',
-			swapped: true,
-		},
-		portrait: { set: lens(0, main), person: whole(other(2)), product: 'paired', on: 'ledge', swapped: true },
-		threshold: { set: sunlit(1, main, false), person: whole(heading), product: 'paired', on: 'ledge' },
-		farewell: { ...living(3, other(1)), product: 'paired', on: 'ledge', swapped: true },
-		arrived: { ...living(1, ritual), product: CROWDED.includes(ritual) ? null : 'paired', on: 'ledge' },
-		resolve: { set: lens(1, main), person: close(nearby(2)), product: null },
-		offer: { set: place(0, ritual), person: null, product: 'hero', on: 'ledge', company: signature },
-		homecoming: { ...living(direction.opening === 'world' ? 2 : 0, signature), product: 'paired', on: 'ledge' },
-		call: {
-			set: sunlit(2, second, secondHighKey),
-			person: whole(other(3)),
-			product: 'paired',
-			on: 'ledge',
-			swapped: true,
-		},
-		loop: hook,
-	} satisfies Record<string, Setup>;
+		living: essential => together(freshest(narrow), essential),
+		heading: essential =>
+			together(
+				freshest(preferring(narrow, action => describeAction(action).travels && action !== shown.at(-1))),
+				essential,
+			),
+		hero: () => hero('hero', nth(['ledge', 'podium'] as const, turn + next('stand'))),
+		offer: () => hero('hero', 'ledge'),
+		closeUp: () => hero('closeUp', turn % 2 ? 'ledge' : undefined),
+		detail: () => hero('macro'),
+	};
+	return moments.map((moment, position) => stage[moment](ALONE.includes(moments[position - 1] ?? moment)));
 }
-export type Moment = keyof ReturnType<typeof setupsOf>;

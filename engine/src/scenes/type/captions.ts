@@ -2,31 +2,34 @@ import { type Box, clamp } from '../../geometry';
 import { itemAt } from '../../lists';
 import type { Draw } from '../../render/frame';
 import type { TimedLine, TimedWord } from '../../script/types';
-import { fitText, measureRow, rowDraw, type TextPaint, type TextRow } from './text';
+import { faceFor } from './fonts';
+import { fitText, measureRow, rowDraw, type TextPaint, type TextRow, type TextStyle } from './text';
 
-const STYLE = { face: 'caption' } as const;
-const VOICED = { size: 84, maxWords: 5 };
-const SILENT = { size: 88, maxWords: 8 };
-const LINE_HEIGHT = 1.14;
-const SPACE = 0.27;
-const OUTLINE = 0.085;
+const MOST_WORDS = { voiced: 6, silent: 8 };
+const LARGEST = 120;
+/** Captions are sized for a row to hold about this much, however wide the face. */
+const SAMPLE = 'good morning';
+const NARROWEST_ROW = 620;
+const LINE_HEIGHT = 1.04;
+const SPACE = 0.25;
+/** Room at the sides for an outline, as a share of the size. */
+const INSET = 0.04;
 /** A page shows a moment before its first word, as readers expect. */
 const LEAD_SECONDS = 0.06;
 const POP_SECONDS = 0.12;
 const RIGHT_TO_LEFT = /[\p{Script=Arabic}\p{Script=Hebrew}]/u;
 const WEAK_ENDING = /^(a|an|the|your|my|of|to|in|on|at|for|and|but|or|with|that|this|is)$/i;
 
-export interface CaptionOptions {
+interface CaptionOptions {
 	lines: readonly TimedLine[];
 	seconds: number;
 	/** Holds every caption of the line being shown. Keep it the same for as long as that line lasts. */
 	box: Box;
 	voiced: boolean;
-	/** The colour of the word being said. Without `ink` it is outlined in near-black, so it must be light. */
-	accent: string;
-	align?: 'left' | 'center';
-	/** The colour of the other words, on a ground known to contrast with both. Without it they are white and outlined. */
-	ink?: string;
+	align: 'left' | 'center';
+	style: TextStyle & { capitals?: boolean };
+	/** `lit` is true of the word being said. */
+	paint(size: number, lit: boolean): TextPaint;
 }
 
 interface PlacedWord {
@@ -39,11 +42,11 @@ const pagesByLine = new WeakMap<TimedLine, Map<string, PlacedWord[][]>>();
 
 /** The caption at a time: a few large words, the one being said lit. A page stays until the next one starts. */
 export function captionDraws(options: CaptionOptions): Draw[] {
-	const { lines, box, voiced, accent } = options;
+	const { lines, box, voiced, paint } = options;
 	const seconds = options.seconds + LEAD_SECONDS;
 	const line = lines.findLast(candidate => candidate.startSec <= seconds) ?? itemAt(lines, 0);
 	const layouts = pagesByLine.get(line) ?? new Map<string, PlacedWord[][]>();
-	const layoutKey = [box.width, box.height, voiced, options.align].join();
+	const layoutKey = [box.width, box.height, voiced, options.align, options.style.face].join();
 	const pages = layouts.get(layoutKey) ?? layOutLine(line, options);
 	pagesByLine.set(line, layouts.set(layoutKey, pages));
 
@@ -54,23 +57,12 @@ export function captionDraws(options: CaptionOptions): Draw[] {
 	const drop = (1 - clamp(settled, 0, 1)) ** 2 * 8;
 	return page.flatMap(word =>
 		word.rows.map(({ row, x, y }) =>
-			rowDraw(row, paintOf(row.size, word === lit ? accent : (options.ink ?? '#ffffff'), !options.ink), {
+			rowDraw(row, paint(row.size, word === lit), {
 				x: box.x + x,
 				y: box.y + y + drop,
 			}),
 		),
 	);
-}
-
-function paintOf(size: number, color: string, outlined: boolean): TextPaint {
-	if (!outlined) {
-		return { color };
-	}
-	return {
-		color,
-		outline: { color: '#0b0b0e', width: size * OUTLINE },
-		shadow: { color: 'rgba(0,0,0,0.45)', blur: size * 0.14, offsetY: size * 0.05 },
-	};
 }
 
 /** Words that read right to left are drawn as one, which keeps their order. */
@@ -87,14 +79,17 @@ function joinRightToLeft(words: readonly TimedWord[]): TimedWord[] {
 	return joined;
 }
 
-function layOutLine(line: TimedLine, { box, voiced, align = 'left' }: CaptionOptions): PlacedWord[][] {
-	const { size: fullSize, maxWords } = voiced ? VOICED : SILENT;
-	const size = Math.min(fullSize, box.height / LINE_HEIGHT);
-	const inset = size * OUTLINE;
+function layOutLine(line: TimedLine, { box, voiced, align, style: wanted }: CaptionOptions): PlacedWord[][] {
+	const maxWords = MOST_WORDS[voiced ? 'voiced' : 'silent'];
+	const cased = (text: string) => (wanted.capitals ? text.toUpperCase() : text);
+	const style = { face: faceFor(cased(line.text), wanted.face), tracking: wanted.tracking };
+	const fitting = Math.max(box.width, NARROWEST_ROW) / measureRow(cased(SAMPLE), style, 1).width;
+	const size = Math.floor(Math.min(LARGEST, fitting, box.height / LINE_HEIGHT));
+	const inset = size * INSET;
 	const width = box.width - 2 * inset;
 	const maxRows = Math.floor(box.height / (size * LINE_HEIGHT) + 1e-6);
 	const indent = (rowWidth: number) => inset + (align === 'center' ? (width - rowWidth) / 2 : 0);
-	const words = joinRightToLeft(line.words).map(word => ({ ...word, row: measureRow(word.text, STYLE, size) }));
+	const words = joinRightToLeft(line.words).map(word => ({ ...word, row: measureRow(cased(word.text), style, size) }));
 
 	function placePage(page: typeof words): PlacedWord[] | null {
 		const rows: (typeof words)[] = [];
@@ -121,7 +116,7 @@ function layOutLine(line: TimedLine, { box, voiced, align = 'left' }: CaptionOpt
 			return null;
 		}
 		const { text, startSec } = itemAt(page, 0);
-		const block = fitText(text, STYLE, { width, height: box.height - 2 * inset, maxSize: size, leading: 0.25 });
+		const block = fitText(cased(text), style, { width, height: box.height - 2 * inset, maxSize: size, leading: 0.25 });
 		return [{ startSec, rows: block.rows.map(row => ({ row, x: indent(row.width), y: inset + row.y })) }];
 	}
 
@@ -145,6 +140,6 @@ function layOutLine(line: TimedLine, { box, voiced, align = 'left' }: CaptionOpt
 function pageCost(words: string[]): number {
 	const last = itemAt(words, -1);
 	const ending = /[,.?!:;]["”’]?$/.test(last) ? 0 : WEAK_ENDING.test(last) ? 2 : 0.8;
-	const runsOn = words.slice(0, -1).some(word => /[.?!]$/.test(word)) ? 0.9 : 0;
+	const runsOn = words.slice(0, -1).some(word => /[.?!]$/.test(word)) ? 3 : 0;
 	return 1 + ending + runsOn + 8 / words.join(' ').length;
 }

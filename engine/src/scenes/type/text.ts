@@ -21,6 +21,8 @@ export interface TextPaint {
 	color: string;
 	outline?: { color: string; width: number };
 	shadow?: { color: string; blur: number; offsetY?: number };
+	/** The colour of a highlighter's stroke behind the text. */
+	band?: string;
 }
 
 /** One line of text. Its size is that of its ink, and `ascent` is how far that rises above the baseline. */
@@ -138,7 +140,7 @@ export function fitText(text: string, wanted: TextStyle, limits: TextLimits): Te
 
 /** The draw that puts the top left of a row's ink at a point. Its box includes room for outline and shadow. */
 export function rowDraw(row: TextRow, paint: TextPaint, at: Pick<Box, 'x' | 'y'>): Draw {
-	const { outline, shadow } = paint;
+	const { outline, shadow, band } = paint;
 	const reach = (outline?.width ?? 0) + (shadow ? shadow.blur * 1.5 + Math.abs(shadow.offsetY ?? 0) : 0);
 	// A fallback font's ink can pass the measured box a little.
 	const margin = Math.ceil(reach + row.size * 0.15);
@@ -151,6 +153,18 @@ export function rowDraw(row: TextRow, paint: TextPaint, at: Pick<Box, 'x' | 'y'>
 		paint() {
 			const context = createCanvas(width, height).getContext('2d');
 			const pen = [setFont(context, row.text, row, row.size), margin + row.overhang, margin + row.ascent] as const;
+			if (band) {
+				const rise = Math.min(row.ascent, row.size * 0.72) + row.size * 0.04;
+				context.fillStyle = band;
+				context.roundRect(
+					margin - row.size * 0.09,
+					pen[2] - rise,
+					row.width + row.size * 0.18,
+					rise + row.size * 0.13,
+					row.size * 0.07,
+				);
+				context.fill();
+			}
 			if (shadow) {
 				context.shadowColor = shadow.color;
 				context.shadowBlur = shadow.blur;

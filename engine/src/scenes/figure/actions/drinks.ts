@@ -100,8 +100,8 @@ export const DRINKS = {
 		motion: phase => ({
 			...AT_EASE,
 			head: [13 + 3 * wave(phase), 0, 0],
-			leftArm: wristAt(41, 113),
-			rightArm: wristAt(28, 144 + 2 * wave(phase), { ...GRIP, curl: 0.8, elbow: [1, -0.7, 0] }),
+			leftArm: wristAt(42, 104),
+			rightArm: wristAt(27, 129 + 2 * wave(phase), { ...GRIP, curl: 0.8, elbow: [1, -0.7, 0] }),
 		}),
 		props({ left, right, phase }) {
 			const angle = -108 - 3 * wave(phase);

@@ -9,6 +9,7 @@ export const MACRO_ENLARGEMENT = 2.8;
 const SURE_OF_TEXT = 0.8;
 /** The label's other lines may run past the safe zone, or a tall label could never be shown large. */
 const MAIN_LINES = 2;
+const RIVAL_AREA = 0.5;
 /** The room left round the product in a print, and the print's white border, as shares of the product's long side. */
 const PRINT_MARGIN = 0.1;
 const PRINT_BORDER = 0.03;
@@ -59,7 +60,9 @@ function labelIn(photo: ProductPhoto, product: Box, convert: (box: Box) => Box):
 	const boxes = lines.length > 0 ? lines.map(line => line.box) : [middle];
 	// With no text to keep in view, all but the top of the product may run below the safe zone.
 	const crown = { ...grown(product, -product.width * 0.44), y: product.y, height: product.height * 0.35 };
-	const name = lines[0]?.box ?? crown;
+	// Of lines that are about as prominent, the highest lets the product be largest.
+	const rivals = sure.filter(line => lines[0] && area(line) >= area(lines[0]) * RIVAL_AREA);
+	const name = rivals.toSorted((a, b) => a.box.y + a.box.height - b.box.y - b.box.height)[0]?.box ?? crown;
 	return { label: convert(within(enclosing(boxes), product)), name: convert(within(name, product)) };
 }
 

@@ -1,0 +1,135 @@
+import { type Box, clamp } from '../../geometry';
+import { FRAME } from '../../render/frame';
+import { type ActionLayout, actionLayout, type FigureLook, type Point } from '../figure';
+import { hasFloor, isWindowed } from '../sets';
+import { needsFloor } from '../story/setups';
+import type { Shot } from '../story/storyboard';
+import { FLOOR_Y } from '../zones';
+import type { Layout } from './layout';
+
+/** Actions are measured at this height, and sizes below are multiples of it. */
+const MEASURE = 1000;
+const LARGEST = { whole: 1.35, close: 2 };
+/** Sizes come in steps, so that shots share their sprites. */
+const SIZE_STEP = 0.04;
+/** Against a background with no floor, the person can be larger. */
+const LOW_FLOOR_Y = 1830;
+/** In a patch of light, the person keeps below this. */
+const LIT_FROM_Y = 700;
+const HIGHEST_HEAD = 580;
+const EDGE = 30;
+/** How far an elbow or a prop may pass behind the product. */
+const OVERLAP = 90;
+/** A product whose top is this near to its ledge is below the person, and leaves them more of the frame. */
+const LOW_PRODUCT = { height: 300, room: 190 };
+/** Any smaller, and a person beside the product is a doll. One who walks in the distance may be. */
+const SMALLEST = { near: 0.84, far: 0.56 };
+/** A ledge crosses a standing person at about their hips. */
+const ABOVE_LEDGE = 1.12;
+const HEADROOM = 70;
+
+export interface Framed {
+	/** Of the person standing upright, in pixels. */
+	height: number;
+	anchor: Point;
+	/** Their legs are out of the picture. */
+	cropped: boolean;
+	/** They are too small for the shot to work. */
+	cramped: boolean;
+}
+
+interface Measures {
+	full: ActionLayout;
+	/** Holds what shows from the waist up. */
+	upper: Box;
+	/** The action must be seen whole. */
+	spreads: boolean;
+}
+
+export function personOf({ person }: Shot): NonNullable<Shot['person']> {
+	if (!person) {
+		throw new Error('The shot has no person');
+	}
+	return person;
+}
+
+export function measuresOf(shot: Shot, facing: FigureLook['facing']): Measures {
+	const [{ direction }, person] = [shot, personOf(shot)];
+	const measure = (crop?: 'waistUp') =>
+		actionLayout(direction.person, person.action, { height: MEASURE, facing, crop });
+	return { full: measure(), upper: measure('waistUp').bounds, spreads: needsFloor(direction, person.action) };
+}
+
+function stepped(size: number): number {
+	return Math.floor(size / SIZE_STEP) * SIZE_STEP;
+}
+
+/** The anchor's x that puts `part` in the middle of `room`. */
+function centred(part: Box, size: number, room: Pick<Box, 'x' | 'width'>): number {
+	return room.x + room.width / 2 - (part.x + part.width / 2) * size;
+}
+
+function standingOn(floor: number, size: number, x: number, smallest: number): Framed {
+	return { height: Math.round(size * MEASURE), anchor: { x, y: floor }, cropped: false, cramped: size < smallest };
+}
+
+function hangingFrom(top: number, size: number, { full, upper }: Measures, room: Pick<Box, 'x' | 'width'>): Framed {
+	const anchor = { x: centred(upper, size, room), y: top + full.bounds.height * size };
+	return { height: Math.round(size * MEASURE), anchor, cropped: true, cramped: size < SMALLEST.near };
+}
+
+/** The part of the frame's width that the person has. */
+export function personRoom({ product, inset }: Shot, layout: Layout, ledgeY: number | null): Pick<Box, 'x' | 'width'> {
+	const box = product === 'paired' && !inset ? layout.product?.box : undefined;
+	if (!box) {
+		return { x: EDGE, width: FRAME.width - 2 * EDGE };
+	}
+	const low = ledgeY !== null && ledgeY - box.y < LOW_PRODUCT.height;
+	const free = layout.productLeft ? FRAME.width - box.x - box.width : box.x;
+	const width = free - EDGE + (low ? LOW_PRODUCT.room : OVERLAP);
+	return { x: layout.productLeft ? FRAME.width - EDGE - width : EDGE, width };
+}
+
+/** How large the person is, and where: below the type, beside the product and inside the frame. */
+export function frameInSet(shot: Shot, layout: Layout, ledgeY: number | null, measures: Measures): Framed {
+	const { full, upper, spreads } = measures;
+	const room = personRoom(shot, layout, ledgeY);
+	const top = Math.max(layout.typeBottom + 40, isWindowed(shot.set) ? LIT_FROM_Y : HIGHEST_HEAD);
+	const floor = ledgeY ?? (hasFloor(shot.set) ? FLOOR_Y : LOW_FLOOR_Y);
+	const across = room.width / upper.width;
+	if (ledgeY !== null && !spreads && !full.groundSpeed) {
+		const size = stepped(Math.min(across, (ledgeY - top) / upper.height, LARGEST.close));
+		return hangingFrom(Math.max(top, ledgeY - upper.height * size * ABOVE_LEDGE), size, measures, room);
+	}
+	const closeSize = stepped(Math.min(across, LARGEST.close));
+	const runsOffFrame = top + HEADROOM + full.bounds.height * closeSize > FRAME.height + 200;
+	if (ledgeY === null && !spreads && shot.person?.framing === 'close' && runsOffFrame) {
+		return hangingFrom(top + HEADROOM, closeSize, measures, room);
+	}
+	// A stride may pass under or behind the product, but a chair or a dog may not.
+	const part = spreads ? full.bounds : upper;
+	const widest = Math.min(room.width / part.width, (FRAME.width - 4 * EDGE) / full.bounds.width);
+	const size = stepped(Math.min(widest, (floor - top) / full.bounds.height, LARGEST.whole));
+	const [leftmost, rightmost] = [
+		EDGE - full.bounds.x * size,
+		FRAME.width - EDGE - (full.bounds.x + full.bounds.width) * size,
+	];
+	const x = clamp(centred(part, size, room), leftmost + EDGE, rightmost - EDGE);
+	return standingOn(floor, size, x, ledgeY === null ? SMALLEST.near : SMALLEST.far);
+}
+
+/** The person in an inset's `clear` part: from the waist up where they can be, or else standing on its `floor`. */
+export function frameInInset(shot: Shot, clear: Box, floor: number, measures: Measures): Framed {
+	const { full, upper, spreads } = measures;
+	const closeSize = stepped(
+		Math.min((clear.height - HEADROOM) / upper.height, (clear.width - 20) / upper.width, LARGEST.close),
+	);
+	const wanted = shot.person?.framing === 'close' || clear.width > clear.height || !full.groundSpeed;
+	if (wanted && !spreads && closeSize * full.bounds.height > clear.height * 1.1) {
+		return hangingFrom(clear.y + HEADROOM, closeSize, measures, clear);
+	}
+	const size = stepped(
+		Math.min((floor - clear.y - HEADROOM) / full.bounds.height, (clear.width - 30) / full.bounds.width),
+	);
+	return standingOn(floor, size, centred(full.bounds, size, clear), 0);
+}

@@ -1,0 +1,73 @@
+import { oklch } from 'culori';
+import { itemAt } from '../../lists';
+import type { ProductReading } from '../../product/types';
+import type { Random } from '../../random';
+import { mix } from '../paint/colour';
+import { COLD_LIGHTS, type Colourway, type ColourwayName, COLOURWAYS } from '../sets/palettes';
+
+const FLAME_HUE = 40;
+const STRONG_CHROMA = 0.06;
+const DISTINCT_HUE = 50;
+
+interface Palette {
+	/** The product's strong colours, the strongest first. */
+	colourways: Colourway[];
+	lightness: number;
+}
+
+function hueGap(a: number, b: number): number {
+	return Math.abs(((a - b + 540) % 360) - 180);
+}
+
+function nearestColourway(hue: number): Colourway {
+	return Object.values(COLOURWAYS).reduce((a, b) => (hueGap(a.hue, hue) <= hueGap(b.hue, hue) ? a : b));
+}
+
+export function readPalette({ palette }: ProductReading): Palette {
+	const colours = palette.flatMap(({ hex, share }) => {
+		const colour = oklch(hex);
+		return colour ? { ...colour, share } : [];
+	});
+	const total = colours.reduce((sum, colour) => sum + colour.share, 0);
+	return {
+		colourways: colours
+			.filter(colour => colour.c >= STRONG_CHROMA && colour.share >= 0.05)
+			.sort((a, b) => b.c * b.share - a.c * a.share)
+			.map(colour => nearestColourway(colour.h ?? 0)),
+		lightness: total ? colours.reduce((sum, colour) => sum + colour.l * colour.share, 0) / total : 0.6,
+	};
+}
+
+/** The colourways in the order that takes use them: the product's own, then those named, each far in hue from the last two. */
+export function colourOrder({ colourways }: Palette, names: readonly ColourwayName[], random: Random): Colourway[] {
+	const usual = random.shuffle(names).map(name => COLOURWAYS[name]);
+	const left = [...new Set([...colourways, ...usual, ...Object.values(COLOURWAYS)])];
+	const order = left.splice(0, 1);
+	while (left.length > 0) {
+		const distinct = left.findIndex(next => order.slice(-2).every(last => hueGap(last.hue, next.hue) >= DISTINCT_HUE));
+		order.push(...left.splice(Math.max(0, distinct), 1));
+	}
+	return order;
+}
+
+/** The warm colourways, after dark, by a flame or a bulb. */
+export function lamplit(order: Colourway[]): Colourway[] {
+	return order
+		.filter(({ hue }) => hueGap(hue, FLAME_HUE) < 80)
+		.map(colourway => ({
+			...colourway,
+			shade: mix(colourway.shade, '#0c0402', 0.6),
+			deep: mix(colourway.deep, '#220c05', 0.68),
+			vivid: mix(colourway.vivid, '#c85a10', 0.8),
+			pale: '#ffc47c',
+			lit: mix(colourway.lit, '#ffa53c', 0.8),
+			paleOnly: false,
+		}));
+}
+
+/** The drained colours of the buyer's moment today. */
+export function coldColourway(position: number): Colourway {
+	const { hue, shade, deep, lit } = itemAt(COLD_LIGHTS, position % COLD_LIGHTS.length);
+	const [pale, accent] = [mix(lit, '#ffffff', 0.2), mix(lit, '#ffffff', 0.5)];
+	return { hue, shade, deep, vivid: mix(deep, lit, 0.55), pale, lit, accent, skies: ['overcast'] };
+}

@@ -1,0 +1,92 @@
+import type { BeatName, LineRole } from '@adstudio/contract';
+import { itemAt } from '../../lists';
+import type { Script } from '../../script/types';
+import type { Span } from './cuts';
+import { nth } from './direction';
+
+/**
+ * What a shot is for. The person is alone in `today`, `ritual`, `journey` and `portrait`, and the product in `hero`, `offer`,
+ * `closeUp` and `detail`. The rest show both.
+ */
+export type Moment =
+	| 'hook'
+	| 'today'
+	| 'arrival'
+	| 'ritual'
+	| 'journey'
+	| 'portrait'
+	| 'living'
+	| 'heading'
+	| 'hero'
+	| 'offer'
+	| 'closeUp'
+	| 'detail'
+	| 'loop';
+
+/** The edits of each beat, of which an ad takes one. A beat with more shots than moments starts again. */
+const EDITS: Record<BeatName, Moment[][]> = {
+	'Scroll-Stop': [['hook', 'hero']],
+	Identify: [['today']],
+	'Open-Loop': [
+		['arrival', 'portrait', 'heading'],
+		['arrival', 'living', 'portrait'],
+	],
+	'Vision Reframe': [
+		['ritual', 'living', 'portrait', 'heading'],
+		['ritual', 'portrait', 'living', 'heading'],
+		['living', 'ritual', 'heading', 'portrait'],
+	],
+	'Trust Stack': [
+		['detail', 'living', 'portrait'],
+		['living', 'detail', 'portrait'],
+	],
+	Urgency: [
+		['heading', 'portrait', 'living', 'ritual'],
+		['living', 'heading', 'ritual', 'living'],
+		['portrait', 'heading', 'living', 'ritual'],
+	],
+	'Hard Identity CTA': [['living', 'portrait', 'living']],
+};
+
+const LAST_TRIGGER = 2;
+
+const SHARED: readonly Moment[] = ['living', 'heading', 'arrival'];
+export const ALONE: readonly Moment[] = ['ritual', 'journey', 'portrait'];
+
+/** The moment of each span. Without `macro`, the photo has too few pixels for a shot of its texture. */
+export function momentsOf(spans: Span[], script: Script, edit: number, macro: boolean): Moment[] {
+	const says = ({ lines }: Span, role: LineRole) => lines.some(line => itemAt(script.lines, line).roles.includes(role));
+	const triggers = spans.filter(span => says(span, 'trigger'));
+	function planned(span: Span): Moment {
+		if (span === spans.at(-1) || says(span, 'loopBack')) {
+			return 'loop';
+		}
+		if (triggers.includes(span)) {
+			// The rest of a long trigger line names the product, so it shows it too.
+			const earlier = triggers.filter(other => other.half !== 'second').indexOf(span);
+			return earlier < 0 ? 'living' : earlier === LAST_TRIGGER ? 'offer' : 'hero';
+		}
+		const rest = spans.filter(other => other.beat === span.beat && !triggers.includes(other));
+		// The label needs time to be read, so the close-up takes the longest shot of its beat.
+		const closeUp =
+			span.beat === 'Trust Stack' && rest.reduce((best, other) => (other.weight > best.weight ? other : best));
+		const others = rest.filter(other => other !== closeUp);
+		const moments = nth(EDITS[span.beat], edit);
+		// A beat too short to come to its ritual starts with it.
+		const from = span.beat === 'Vision Reframe' && others.length < 2 ? moments.indexOf('ritual') : 0;
+		return span === closeUp ? 'closeUp' : nth(moments, from + others.indexOf(span));
+	}
+	const moments: Moment[] = [];
+	for (const span of spans) {
+		const moment = planned(span) === 'detail' && !macro ? 'living' : planned(span);
+		const [before = 'hook', last = 'hook'] = moments.slice(-2);
+		if (SHARED.includes(moment) && SHARED.includes(last) && !triggers.includes(span)) {
+			// Two shots of person and product in a row would look like one.
+			moments.push('journey');
+		} else {
+			// The product is never gone for three shots.
+			moments.push(moment === 'portrait' && ALONE.includes(before) && ALONE.includes(last) ? 'living' : moment);
+		}
+	}
+	return moments;
+}
