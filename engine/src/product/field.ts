@@ -101,7 +101,7 @@ export function isOnBorder({ width, height }: Size, cell: number): boolean {
 /** The connected regions of a mask, as lists of cells, largest first. */
 export function regionsOf(mask: Field): number[][] {
 	const { width } = mask;
-	const waiting = Uint8Array.from(mask.values, value => Number(value > 0));
+	const waiting = new Uint8Array(mask.values.length).map((_, cell) => Number(valueOf(mask, cell) > 0));
 	const regions = [];
 	for (let start = waiting.indexOf(1); start >= 0; start = waiting.indexOf(1, start)) {
 		const region: number[] = [];

@@ -1,4 +1,5 @@
 import { availableParallelism } from 'node:os';
+import { clamp } from '../geometry';
 import { modelFile } from '../models/hub';
 import type { Session } from '../models/runtime';
 import type { EngineSettings } from '../settings';
@@ -13,8 +14,8 @@ export interface CutoutModels {
 	decoder: Session;
 }
 
-/** Threads spin while they wait for each other, which doubles the cost when they outnumber the free cores. */
-const THREADS = Math.ceil(availableParallelism() / 2);
+/** The rest of an ad waits for the reading. Threads spin while they wait for each other, so one core is left free. */
+const THREADS = clamp(availableParallelism() - 1, 1, 6);
 
 const opened = new Map<string, CutoutModels>();
 
