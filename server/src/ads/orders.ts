@@ -152,15 +152,16 @@ async function queueJob({ context, tx, userId }: Account, adId: string, kind: 'a
 	return { jobId, attempt: null };
 }
 
-/** Seeds that follow one another give different scripts, so a user's ads of one product count up from their own base. */
+/** Seeds that follow one another give different ads, so they count up from a base of the user's and the product's own. */
 async function nextSeed({ tx, userId }: Account, productName: string): Promise<number> {
+	const nameHash = digest(productName.toLowerCase());
 	const rows = await tx
 		.insert(productCounts)
-		.values({ userId, nameHash: digest(productName.toLowerCase()), ads: 1 })
+		.values({ userId, nameHash, ads: 1 })
 		.onConflictDoUpdate({
 			target: [productCounts.userId, productCounts.nameHash],
 			set: { ads: sql`${productCounts.ads} + 1` },
 		})
 		.returning();
-	return Number.parseInt(userId.slice(0, 6), 16) + onlyRow(rows).ads - 1;
+	return Number.parseInt(digest(userId + nameHash).slice(0, 6), 16) + onlyRow(rows).ads - 1;
 }
