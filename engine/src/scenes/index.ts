@@ -1,3 +1,2 @@
 export { describeScene } from './describe';
 export { sceneFilm } from './film';
-export type { SceneDescription, SceneInput } from './types';

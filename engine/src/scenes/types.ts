@@ -1,5 +1,6 @@
+import type { AdBrief } from '../brief';
 import type { ProductReading } from '../product/types';
-import type { AdBrief, Script, TimedLine } from '../script/types';
+import type { Script, TimedLine } from '../script/types';
 
 /** All that a scene's pictures depend on. It is plain data, so the same input always draws the same frames. */
 export interface SceneInput {

@@ -5,7 +5,7 @@ import type { Random } from '../../random';
 import { fade } from './colour';
 
 export type Pen = SKRSContext2D;
-export type Stops = readonly (readonly [position: number, colour: string])[];
+type Stops = readonly (readonly [position: number, colour: string])[];
 export const TURN = Math.PI * 2;
 
 /** A top-to-bottom gradient whose stops are at heights in the frame. */

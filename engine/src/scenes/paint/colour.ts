@@ -10,7 +10,7 @@ export function fade(colour: string, alpha: number): string {
 	return formatRgb({ mode: 'rgb', r: r / 255, g: g / 255, b: b / 255, alpha });
 }
 
-export type Channels = readonly [number, number, number];
+type Channels = readonly [number, number, number];
 
 /** Red, green and blue from 0 to 255. */
 export function channelsOf(colour: string): Channels {

@@ -45,7 +45,7 @@ export const PANORAMAS = {
 export type PanoramaName = keyof typeof PANORAMAS;
 
 /** Linear light, as three planes: red, green and blue. */
-export type LightPlanes = readonly Float32Array[];
+type LightPlanes = readonly Float32Array[];
 
 function fromHalf(bits: number): number {
 	const [exponent, fraction] = [(bits >> 10) & 31, (bits & 1023) / 1024];
@@ -72,7 +72,7 @@ async function decode(name: PanoramaName): Promise<LightPlanes> {
 	return [2, 0, 1].map(plane => values.subarray(plane * WIDTH * HEIGHT, (plane + 1) * WIDTH * HEIGHT));
 }
 
-export interface View {
+interface View {
 	width: number;
 	height: number;
 	heading: number;

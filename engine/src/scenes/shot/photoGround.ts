@@ -35,7 +35,7 @@ interface RimSpot {
 	trust: number;
 }
 
-export interface PhotoStaging {
+interface PhotoStaging {
 	photo: ProductPhoto;
 	subject: Subject;
 	placement: Placement;

@@ -24,7 +24,7 @@ function familyOf(face: Face): string {
 	return `"${family}"`;
 }
 
-export interface DrawableText {
+interface DrawableText {
 	/** The text less any character that no font has, which would draw as an empty box. */
 	text: string;
 	/** A font family list for the canvas. */
