@@ -17,8 +17,6 @@ export class OpenScene {
 	private readonly compositor: Compositor;
 
 	constructor(private readonly scene: StagedScene) {
-		// V8 barely counts the last scene's canvases and planes, so it would let hundreds of megabytes pile up.
-		globalThis.gc?.();
 		this.film = sceneFilm(scene.input);
 		this.compositor = new Compositor(join(scene.input.assetDir, 'baked'));
 	}

@@ -2,6 +2,11 @@ import { readFileSync } from 'node:fs';
 import { builtFile } from '../builtFiles';
 
 const PAGE_BYTES = 65_536;
+/**
+ * Pages cost nothing until they are used. V8 counts them all, though, and so collects garbage once or twice for each
+ * scene, which frees the last one's canvases and planes.
+ */
+const GROWTH_BYTES = 64 * 2 ** 20;
 /** The routine reads 16 bytes at a time, and so a little past the end of a plane. */
 const SLACK_BYTES = 32;
 
@@ -39,7 +44,7 @@ export class Kernel {
 		this.next = address + bytes + SLACK_BYTES;
 		const missing = this.next - this.routines.memory.buffer.byteLength;
 		if (missing > 0) {
-			this.routines.memory.grow(Math.ceil(missing / PAGE_BYTES) + 64);
+			this.routines.memory.grow(Math.ceil((missing + GROWTH_BYTES) / PAGE_BYTES));
 		}
 		return address;
 	}
