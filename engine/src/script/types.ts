@@ -1,8 +1,6 @@
 import type { BeatName, LineRole, Notice } from '@adstudio/contract';
 import type { Ritual } from './rituals';
 
-export type { AdBrief } from '../brief';
-
 export const PRODUCT_KINDS = [
 	'skincare',
 	'makeup',
