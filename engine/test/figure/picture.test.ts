@@ -112,7 +112,10 @@ describe('a figure', () => {
 		async action => {
 			async function greenPixels(glow?: string) {
 				const buyer = { ritual: 'dogWalker', gender: null, age: null, pet: 'dog' } as const;
-				const walker = castFor({ kind: 'pets', shelf: 'dogWalks', buyer }, 'Collar', seededRandom(1), glow);
+				const walker = castFor({ kind: 'pets', shelf: 'dogWalks', buyer }, 'Collar', seededRandom(1), {
+					colour: glow,
+					glows: true,
+				});
 				const pixels = await figureDraw(walker, action, 0, LOOK, ANCHOR).picture.paint();
 				return along(pixels.length / 4, i => i * 4).filter(i => pixels[i + 1] > pixels[i + 2] + 60).length;
 			}

@@ -111,15 +111,19 @@ function lightOf({ kind, shelf }: Pick<Script, 'kind' | 'shelf'>, glow?: string)
 	return glow ? { source: kind === 'pets' ? 'collar' : 'lamp', color: glow } : undefined;
 }
 
-/**
- * The buyer of a product. Once it has entered their day they wear it, if it is a garment.
- * `glow` is the colour, as #rrggbb, of a product that gives light.
- */
+interface ProductLook {
+	/** As #rrggbb. Whatever stands for the product in the silhouette takes it. */
+	colour?: string;
+	/** The product gives light of that colour. */
+	glows?: boolean;
+}
+
+/** The buyer of a product. Once it has entered their day they wear it, if it is a garment. */
 export function castFor(
 	script: Pick<Script, 'kind' | 'shelf' | 'buyer'>,
 	productName: string,
 	random: Random,
-	glow?: string,
+	{ colour, glows }: ProductLook = {},
 ): Person {
 	const { wears, shoes, hairDown } = useOf(script, productName) ?? {};
 	const skirted = wears?.top === 'dress' || wears?.bottom === 'skirt';
@@ -129,6 +133,7 @@ export function castFor(
 		hair: hairDown && person.gender === 'woman' && person.hair !== 'curls' ? 'flowing' : person.hair,
 		home: wears?.top === person.home.top ? { ...person.home, top: 'tee' } : person.home,
 		out: wears ?? (shoes ? shod(person.out, shoes) : person.out),
-		light: lightOf(script, glow),
+		accent: colour,
+		light: lightOf(script, glows ? colour : undefined),
 	};
 }

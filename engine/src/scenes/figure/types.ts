@@ -35,6 +35,8 @@ export interface Person {
 	/** Worn in every other action. */
 	out: Outfit;
 	pet: 'dog' | 'cat';
+	/** The product's colour, as #rrggbb. */
+	accent?: string;
 	/** Set when the product gives light. The colour is #rrggbb. */
 	light?: { source: 'candle' | 'collar' | 'lamp'; color: string };
 }

@@ -136,12 +136,10 @@ export function directAd(input: AdInput, take: number): Direction {
 	const loud = treatment.pairings.filter(({ capitals }) => capitals && world.mood === 'bold');
 	const edit = Math.floor(random.between(0, 12));
 	return {
-		person: castFor(
-			{ ...script, buyer },
-			brief.productName,
-			seededRandom('person', brief.productName, brief.seed),
-			glow,
-		),
+		person: castFor({ ...script, buyer }, brief.productName, seededRandom('person', brief.productName, brief.seed), {
+			colour: glow,
+			glows: light !== null,
+		}),
 		treatment,
 		typography: {
 			...random.pick(loud.length > 0 ? loud : treatment.pairings),
