@@ -12,9 +12,19 @@ export const RAW_FRAMES = [
 /** Set on the frames. As output options, newer ffmpeg would take the frames for BT.601 and shift their colours. */
 const BT709_TAGS = ['-vf', 'setparams=colorspace=bt709:color_primaries=bt709:color_trc=bt709:range=tv'];
 
-/** `stitchable` gives every segment the same headers, so that they can be joined without encoding again. */
+const X264_PARAMS = [
+	// Gives every segment the same headers, so that they can be joined without encoding again.
+	'stitchable=1',
+	// The preset leaves out the look-ahead, without which slowly moving layers take several times the bytes.
+	'mbtree=1:rc-lookahead=10',
+	// Choosing frame types costs time and saves nothing on such pictures.
+	'b-adapt=0',
+];
+
+/** Stored segments are joined with new ones, so a change here must leave the H.264 headers as they are. */
 export const SEGMENT_ENCODING = [
-	...'-c:v libx264 -preset veryfast -crf 18 -maxrate 16M -bufsize 32M -threads 3 -x264-params stitchable=1'.split(' '),
+	...'-c:v libx264 -preset superfast -crf 17 -maxrate 16M -bufsize 32M -threads 2'.split(' '),
+	...['-x264-params', X264_PARAMS.join(':')],
 	...BT709_TAGS,
 	...['-movflags', '+faststart'],
 ];
