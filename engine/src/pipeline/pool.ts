@@ -46,7 +46,7 @@ export class Pool<Module extends Tasks<Module>> {
 			maxThreads: this.size,
 			argv: [String(this.niceness)],
 			// The cores are all taken, and collecting garbage on several costs more in all.
-			execArgv: ['--single-threaded-gc', '--import', TYPESCRIPT_LOADER],
+			execArgv: ['--expose-gc', '--single-threaded-gc', '--import', TYPESCRIPT_LOADER],
 			// glibc keeps freed memory in a pool for each thread unless they are capped.
 			env: { MALLOC_ARENA_MAX: '2', ...process.env, DISABLE_SYSTEM_FONTS_LOAD: '1' },
 		}).on('error', () => undefined);
