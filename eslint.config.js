@@ -28,6 +28,7 @@ const LAYERS = {
 		'pipeline',
 		'index.ts',
 	],
+	'engine/src/scenes': ['*', 'paint', 'figure type', 'sets', 'story', 'shot', 'describe.ts film.ts', 'index.ts'],
 	'server/src': [
 		'*',
 		'db',
