@@ -1,3 +1,4 @@
+import { existsSync } from 'node:fs';
 import { mkdir, readdir, readFile, writeFile } from 'node:fs/promises';
 import { join, parse } from 'node:path';
 import { funnelSchema } from '@adstudio/contract';
@@ -29,6 +30,9 @@ type GalleryFlags = Pick<MakeFlags, 'voice' | 'sheetOnly' | 'out'> & { funnel?: 
 /** Makes an ad for each photo in a folder, and one page of their contact sheets. */
 export function gallery(folder: string, { voice, funnel, seed, ...flags }: GalleryFlags): Promise<void> {
 	return withEngine(async (engine, signal) => {
+		if (!existsSync(folder)) {
+			throw new OperatorError(`There is no folder at ${folder}.`);
+		}
 		const files = (await readdir(folder)).sort();
 		const photos = files.filter(file => /^[^.].*\.(jpe?g|png)$/i.test(file));
 		const details = await readDetails(folder, files);

@@ -23,3 +23,8 @@ test('when a model cannot be fetched, `serve` says which, with no stack', async 
 		all: expect.stringMatching(/^The models could not be set up\..*MiniLM.*$/),
 	});
 });
+
+test('`gallery` names a folder that is not there', async () => {
+	const { exitCode, all } = await runScript(CLI, ['gallery', 'my-photos', '--out', empty], {});
+	expect([exitCode, all]).toEqual([1, 'There is no folder at my-photos.']);
+});
