@@ -3,7 +3,9 @@ import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { fileURLToPath } from 'node:url';
 import { execa } from 'execa';
-import { afterAll, beforeAll, expect, test } from 'vitest';
+import { afterAll, beforeAll, expect, onTestFinished, test } from 'vitest';
+import { serveOnLoopback } from '../engine/test/standIns/loopback';
+import { ordinaryUser, withoutNetwork } from './ordinaryUser';
 
 const ROOT = fileURLToPath(new URL('..', import.meta.url));
 const SAMPLE = join(ROOT, 'docs/images/sample-product.png');
@@ -41,11 +43,12 @@ async function gitUrl() {
 	return `git+file://${cwd}`;
 }
 
-async function expectServedApp(adstudio, cwd) {
+async function expectServedApp(adstudio, cwd, user) {
 	const server = run(adstudio, ['serve'], {
+		...user,
 		cwd,
 		forceKillAfterDelay: 60_000,
-		env: { ...env, PORT: '0', DATA_DIR: join(cwd, 'data') },
+		env: { ...user.env, PORT: '0', DATA_DIR: join(cwd, 'data') },
 	});
 	try {
 		let app;
@@ -66,31 +69,50 @@ async function expectServedApp(adstudio, cwd) {
 	}
 }
 
-test.each([
-	{ source: 'a tarball', locate: packTarball, flags: ['--image', SAMPLE], streams: ['h264', 'aac'] },
-	{
-		source: 'a git URL',
-		locate: gitUrl,
-		flags: ['--reference', 'Cold brew coffee in a can', '--no-voice'],
-		streams: ['h264'],
-	},
-])(
-	'installed from $source in an empty folder, it makes an ad and serves the app',
-	async ({ source, locate, flags, streams }) => {
-		const cwd = join(scratch, source);
-		await mkdir(cwd);
-		await run('npm', ['install', '--prefix', cwd, await locate()], { cwd });
-		const adstudio = join(cwd, 'node_modules/.bin/adstudio');
+async function install(source, name) {
+	const folder = join(scratch, name);
+	await mkdir(folder);
+	await run('npm', ['install', '--prefix', folder, source], { cwd: folder });
+	return join(folder, 'node_modules/.bin/adstudio');
+}
 
-		await run(adstudio, ['make', '--name', 'Daybreak Cold Brew', ...flags, '--out', 'ad'], { cwd });
-		const probe = await run({ cwd })`ffprobe -show_streams -show_format -of json ad/ad.mp4`;
-		const video = JSON.parse(probe.stdout);
-		expect(video.streams.map(stream => stream.codec_name)).toEqual(streams);
-		expect(video.streams[0]).toMatchObject({ width: 1080, height: 1920, nb_frames: '1200' });
-		expect(Number(video.format.duration)).toBeCloseTo(40, 0);
-		const ad = JSON.parse(await readFile(join(cwd, 'ad/ad.json')));
-		expect([ad.beats.length, ad.scenes.length]).toEqual([7, 6]);
+async function expectMadeAd([program, ...args], cwd, user, streams) {
+	await run(program, [...args, '--name', 'Daybreak Cold Brew', '--out', 'ad'], { ...user, cwd });
+	const probe = await run({ cwd })`ffprobe -show_streams -show_format -of json ad/ad.mp4`;
+	const video = JSON.parse(probe.stdout);
+	expect(video.streams.map(stream => stream.codec_name)).toEqual(streams);
+	expect(video.streams[0]).toMatchObject({ width: 1080, height: 1920, nb_frames: '1200' });
+	expect(Number(video.format.duration)).toBeCloseTo(40, 0);
+	const ad = JSON.parse(await readFile(join(cwd, 'ad/ad.json')));
+	expect([ad.beats.length, ad.scenes.length]).toEqual([7, 6]);
+	// A cut-out model that cannot be loaded gives this notice, and no failure.
+	expect(ad.notices.map(notice => notice.code)).not.toContain('no_cutout');
+}
 
-		await expectServedApp(adstudio, cwd);
-	},
-);
+test('installed from a tarball, it makes an ad and serves the app for an ordinary user, with no network', async () => {
+	const adstudio = await install(await packTarball(), 'from a tarball');
+	const home = join(scratch, 'home');
+	await cp(SAMPLE, join(home, 'can.png'));
+	const user = await ordinaryUser(home, env);
+
+	const asked = [];
+	const hub = await serveOnLoopback((request, response) => {
+		asked.push(request.url);
+		response.writeHead(404).end();
+	});
+	onTestFinished(hub.close);
+	user.env = { ...user.env, HF_ENDPOINT: hub.url };
+
+	const make = [...(await withoutNetwork(user)), adstudio, 'make', '--image', 'can.png'];
+	await expectMadeAd(make, home, user, ['h264', 'aac']);
+	await expectServedApp(adstudio, home, user);
+	expect(asked).toEqual([]);
+});
+
+test('installed from a git URL, it makes an ad and serves the app', async () => {
+	const adstudio = await install(await gitUrl(), 'from git');
+	const cwd = join(scratch, 'from git');
+	const make = [adstudio, 'make', '--reference', 'Cold brew coffee in a can', '--no-voice'];
+	await expectMadeAd(make, cwd, { env }, ['h264']);
+	await expectServedApp(adstudio, cwd, { env });
+});
