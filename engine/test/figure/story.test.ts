@@ -53,8 +53,8 @@ describe('the actions of an ad', () => {
 		['breakfast', 'Oat yogurt', ['breakfast', 'spoonful']],
 		['candles', 'Fig', ['candleGlow', 'lightCandle']],
 		['clothes', 'Grey Hoodie', ['inHoodie']],
-		['shoes', 'Penny loafers', ['bestFootForward', 'heelKick']],
-		['bodyCare', 'Shea lotion', ['robeAndTowel', 'robeStretch']],
+		['shoes', 'Penny loafers', ['bestFootForward', 'stride']],
+		['bodyCare', 'Shea lotion', ['atBasin', 'freshTowel']],
 	])('lead with a use of the product, chosen by the seed: %s, %s', (shelf, name, actions) => {
 		const leads = Array.from({ length: 20 }, (_, seed) => storyOf(shelf, name, { seed }).becomes[0]);
 		expect([...new Set(leads)].sort()).toEqual(actions);

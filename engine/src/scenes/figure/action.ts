@@ -1,7 +1,9 @@
 import { seededRandom } from '../../random';
 import { type Actor, perform, type Performance } from './body/actor';
+import { type Coat, coatsOf } from './coats';
 import type { Light } from './light';
 import type { Motion } from './pose';
+import { type Collar, collarLight } from './props/animals';
 import type { Shape } from './shapes';
 import { inStance } from './stances';
 import type { Outfit, Person } from './types';
@@ -20,6 +22,8 @@ export interface Action extends Performance {
 	room?: 'kitchen' | 'bathroom' | 'bedroom' | 'study' | 'lounge';
 	/** Other adults share it. */
 	company?: boolean;
+	/** It is about the shoes, so it says nothing when cut off at the waist. */
+	onFeet?: boolean;
 	/** Shows the life before, in home clothes. */
 	today?: boolean;
 	/** Shows food or drink being taken. */
@@ -40,6 +44,8 @@ export interface Action extends Performance {
 	backdrop?(moment: Moment): Shape[];
 	/** Cut out of the silhouette, as in a paper cut, such as the dial of a watch. */
 	cutOut?(moment: Moment): Shape[];
+	/** Where the pet's collar lies. It is seen only if it is the product. */
+	collar?(moment: Moment): Collar;
 	/** Keeps its own colour, whatever the person's. */
 	light?(moment: Moment): Light | undefined;
 }
@@ -50,6 +56,8 @@ export interface Tableau {
 	backdrop: Shape[];
 	cutOut: Shape[];
 	light?: Light;
+	/** Empty unless the product is in the picture and has a colour. */
+	coats: Coat[];
 }
 
 /** Once the product has entered the day, hair and hems are never quite still. */
@@ -75,11 +83,19 @@ export function stage(cast: Person, action: Action, phase: number): Tableau {
 	const wind = action.wind ?? (action.today ? 0 : action.setting === 'indoors' ? DRAUGHT : BREEZE);
 	const actor = perform(person, outfitFor(person, action), { ...action, motion, wind }, phase);
 	const moment = { ...actor, phase, person };
+	const [props, cutOut, collar] = [
+		action.props?.(moment) ?? [],
+		action.cutOut?.(moment) ?? [],
+		action.collar?.(moment),
+	];
+	const article = person.accent && !action.today ? person.article : undefined;
 	return {
 		actor,
-		props: action.props?.(moment) ?? [],
+		props,
 		backdrop: action.backdrop?.(moment) ?? [],
-		cutOut: action.cutOut?.(moment) ?? [],
-		light: action.light?.(moment),
+		// What is painted need not be cut out to be seen.
+		cutOut: cutOut.filter(shape => !article || shape.article !== article),
+		light: action.light?.(moment) ?? (collar && collarLight(person, collar)),
+		coats: article ? coatsOf(article, actor, [...props, ...cutOut, ...(collar?.shapes ?? [])]) : [],
 	};
 }

@@ -125,7 +125,7 @@ export function castFor(
 	random: Random,
 	{ colour, glows }: ProductLook = {},
 ): Person {
-	const { wears, shoes, hairDown } = useOf(script, productName) ?? {};
+	const { wears, shoes, hairDown, article } = useOf(script, productName) ?? {};
 	const skirted = wears?.top === 'dress' || wears?.bottom === 'skirt';
 	const person = castPerson({ ...script.buyer, gender: script.buyer.gender ?? (skirted ? 'woman' : null) }, random);
 	return {
@@ -133,6 +133,8 @@ export function castFor(
 		hair: hairDown && person.gender === 'woman' && person.hair !== 'curls' ? 'flowing' : person.hair,
 		home: wears?.top === person.home.top ? { ...person.home, top: 'tee' } : person.home,
 		out: wears ?? (shoes ? shod(person.out, shoes) : person.out),
+		// A glowing collar is drawn as light.
+		article: glows && article === 'collar' ? undefined : article,
 		accent: colour,
 		light: lightOf(script, glows ? colour : undefined),
 	};

@@ -1,12 +1,13 @@
 import type { Box, Size } from '../../geometry';
 import { type Draw, FRAMES_PER_SECOND } from '../../render/frame';
+import { legible, paintAccent } from './accent';
 import { type Action, stage, type Tableau } from './action';
 import { type ActionName, ACTIONS } from './actions';
-import { ink, softened, WORD_PIXELS } from './ink';
+import { ink, WORD_PIXELS } from './ink';
 import { shine } from './light';
-import { drawnHeight, elongated, type Extent, extentOf, line, type Shape, type Spot } from './shapes';
+import { drawnHeight, type Extent, extentOf, line, type Spot } from './shapes';
 import { steps } from './space';
-import { type Lens, Stencil } from './stencil';
+import { type Lens, printed } from './stencil';
 import type { ActionLayout, FigureLook, Framing, Person, Point } from './types';
 
 const STANDING_HEIGHT = drawnHeight(175);
@@ -100,16 +101,6 @@ function shownPhase({ seconds: length, calm }: Action, seconds: number): number 
 	return (held ? frame - (frame % 2) : frame) / count;
 }
 
-function printed(layers: [shapes: Shape[], strength: number][], size: Size, lens: Lens): Uint8Array {
-	const alpha = new Uint8Array(size.width * size.height);
-	for (const [shapes, strength] of layers.filter(([shapes]) => shapes.length > 0)) {
-		const stencil = new Stencil(size, lens);
-		elongated(shapes).forEach(shape => stencil.fill(shape));
-		stencil.print(alpha, strength);
-	}
-	return softened(alpha, size);
-}
-
 function paintMask({ actor, props, backdrop, cutOut }: Tableau, size: Size, lens: Lens): Uint8Array {
 	// prettier-ignore
 	return printed([[backdrop, BACKDROP_ALPHA], [[...actor.shapes, ...props], 255], [cutOut, CUT_ALPHA]], size, lens);
@@ -142,7 +133,10 @@ export function figureDraw(person: Person, name: ActionName, seconds: number, lo
 		const rim = look.rim && { ...look.rim, depth: RIM_CENTIMETRES * scale };
 		const mask = paintMask(tableau, size, lens);
 		const pixels = ink(mask, size, look.color, rim);
-		// A floor shadow has no flame.
+		// A floor shadow has no colour and no flame.
+		if (person.accent && tableau.coats.length > 0 && !look.flipped) {
+			paintAccent(pixels, size, lens, tableau.coats, legible(person.accent, look.color));
+		}
 		if (tableau.light && !look.flipped) {
 			const source = printed([[tableau.light.shapes, 255]], size, lens);
 			shine(pixels, { figure: mask, source }, size, lens, tableau.light);

@@ -2,23 +2,31 @@
 import { clamp } from '../../geometry';
 import { itemAt } from '../../lists';
 import { cos, sin, steps } from './space';
+import type { Article } from './types';
 
 export type Spot = readonly [x: number, y: number];
 export type Bead = readonly [x: number, y: number, radius: number];
 
 /** Coordinates are flat lists of x, y, as a body has thousands of them. */
-export type Shape =
+type Geometry =
 	/** The skin stretched over convex rings that have equally many points. */
 	| { kind: 'sweep'; rings: number[][] }
 	| { kind: 'outline'; points: number[] }
 	/** A rounded line of varying thickness. */
 	| { kind: 'beads'; beads: readonly Bead[] };
 
+export type Shape = Geometry & { article?: Article };
+
 export interface Extent {
 	left: number;
 	right: number;
 	bottom: number;
 	top: number;
+}
+
+/** Marks shapes as a thing that may be the product. */
+export function asArticle(article: Article, shapes: Shape[]): Shape[] {
+	return shapes.map(shape => ({ ...shape, article }));
 }
 
 export function beads(...list: Bead[]): Shape {
@@ -91,14 +99,16 @@ function moved(shapes: Shape[], toX: Coordinate, toY: Coordinate, scale = 1): Sh
 		}
 		return result;
 	}
+	const moveBead = ([x, y, radius]: Bead): Bead => [toX(x, y), toY(x, y), radius * scale];
 	return shapes.map(shape => {
+		const { article } = shape;
 		switch (shape.kind) {
 			case 'sweep':
-				return { kind: 'sweep', rings: shape.rings.map(moveAll) };
+				return { kind: 'sweep', rings: shape.rings.map(moveAll), article };
 			case 'outline':
-				return { kind: 'outline', points: moveAll(shape.points) };
+				return { kind: 'outline', points: moveAll(shape.points), article };
 			case 'beads':
-				return beads(...shape.beads.map(([x, y, radius]): Bead => [toX(x, y), toY(x, y), radius * scale]));
+				return { kind: 'beads', beads: shape.beads.map(moveBead), article };
 		}
 	});
 }
@@ -132,13 +142,14 @@ export function confined(shapes: Shape[], { left, right, bottom, top }: Extent):
 	});
 }
 
-/** The box round everything above a height. */
-export function extentOf(shapes: Shape[], above: number): Extent {
-	const extent = { left: Infinity, right: -Infinity, bottom: above, top: above };
+/** The box round the shapes or, given a height, the box that stands there and holds everything above it. */
+export function extentOf(shapes: Shape[], above = -Infinity): Extent {
+	const extent = { left: Infinity, right: -Infinity, bottom: above === -Infinity ? Infinity : above, top: above };
 	function include(x: number, y: number, radius: number): void {
 		if (y + radius >= above) {
 			extent.left = Math.min(extent.left, x - radius);
 			extent.right = Math.max(extent.right, x + radius);
+			extent.bottom = Math.min(extent.bottom, Math.max(above, y - radius));
 			extent.top = Math.max(extent.top, y + radius);
 		}
 	}

@@ -1,5 +1,6 @@
 import type { Size } from '../../geometry';
-import type { Bead, Shape } from './shapes';
+import { softened } from './ink';
+import { type Bead, elongated, type Shape } from './shapes';
 
 /** Samples along each side of a pixel. A sample is one bit, so a word holds a row of eight pixels. */
 const SAMPLES = 4;
@@ -245,4 +246,15 @@ export class Stencil {
 			this.bits[word] = (this.bits[word] ?? 0) | (word === end ? mask & (-1 >>> (31 - (last & 31))) : mask);
 		}
 	}
+}
+
+/** Lays shapes over one another, each group at its own strength, and softens the result. */
+export function printed(layers: [shapes: Shape[], strength: number][], size: Size, lens: Lens): Uint8Array {
+	const alpha = new Uint8Array(size.width * size.height);
+	for (const [shapes, strength] of layers.filter(([shapes]) => shapes.length > 0)) {
+		const stencil = new Stencil(size, lens);
+		elongated(shapes).forEach(shape => stencil.fill(shape));
+		stencil.print(alpha, strength);
+	}
+	return softened(alpha, size);
 }

@@ -1,15 +1,47 @@
 import { itemAt } from '../../lists';
-import type { Random } from '../../random';
+import { type Random, seededRandom } from '../../random';
 import type { Script } from '../../script/types';
+import { stage } from './action';
 import { type ActionName, ACTIONS } from './actions';
 import { GATHERINGS } from './actions/gatherings';
+import { castPerson } from './cast';
 import { type Choices, LIVES } from './rituals';
+import type { Article } from './types';
 import { useOf } from './uses';
 
 const GATHERING_NAMES = Object.keys(GATHERINGS) as (keyof typeof GATHERINGS)[];
 
 /** The seed picks an ad's first action from this many of the most telling. */
 const OPENERS = 2;
+
+/** Poses that say nothing of who the buyer becomes. An ad has one at most. */
+// prettier-ignore
+const FILLERS: ActionName[] = ['armsUp', 'armsWide', 'dance', 'inTheBreeze', 'overShoulder', 'standTall', 'stretch', 'twirl'];
+/** Anyone may be seen at these, if a line speaks of one. */
+// prettier-ignore
+const EVERYDAY: ActionName[] = [
+	'bedSlump', 'bedScroll', 'sofaScroll', 'standScroll', 'checkTime', 'rummage', 'fridgeStare', 'railChoosing', 'deskHunch', 'deskOverwhelmed',
+	'openCurtains', 'read', 'mirror', 'mug', 'takePhoto', 'walk', 'bench', 'suitcase', 'closeLaptop', 'carKeys', 'readMap', 'dance', 'toast', 'flowers',
+];
+const COLD_DRINKS: (Article | undefined)[] = ['bottle', 'can', 'shaker'];
+
+const MODEL = castPerson({ ritual: 'cityWalker', gender: 'woman', age: null, pet: null }, seededRandom('model'));
+const sightings = new Map<string, boolean>();
+
+function shows(name: ActionName, article: Article): boolean {
+	const key = `${name} ${article}`;
+	const seen = sightings.get(key) ?? stage({ ...MODEL, article, accent: '#ffffff' }, ACTIONS[name], 0).coats.length > 0;
+	sightings.set(key, seen);
+	return seen;
+}
+
+/** Nobody holds a mug in an ad for a cold drink, or a bottle in an ad for a hot one. */
+function withVessel(name: ActionName, article?: Article): ActionName {
+	if (COLD_DRINKS.includes(article)) {
+		return name === 'mug' || name === 'robeWithMug' ? 'holdDrink' : name;
+	}
+	return article === 'mug' && name === 'holdDrink' ? 'mug' : name;
+}
 
 export interface StoryActions {
 	/** The first is the one that the script speaks of. */
@@ -22,6 +54,12 @@ export interface StoryActions {
 	becomes: readonly [ActionName, ActionName, ...ActionName[]];
 	/** These still say who the person is when cut off at the waist. The product's own use comes first. */
 	closeUps: Choices;
+	/** Those of the actions above in which the product is seen in its own colour. Some products have none. */
+	carrying: ActionName[];
+	/** Every action that would suit this ad, for a line that speaks of one. */
+	mayShow: ActionName[];
+	/** The life is lived at home, so an action that could be anywhere belongs in a room. */
+	indoors: boolean;
 }
 
 /** What the buyer does in an ad: the life that it sells, with the use of its product worked in. */
@@ -32,32 +70,45 @@ export function actionsFor(
 ): StoryActions {
 	// An operator's model may choose any ritual, but no child is seen near alcohol.
 	const life = LIVES[script.kind === 'alcohol' && script.buyer.ritual === 'parent' ? 'host' : script.buyer.ritual];
-	const use = useOf(script, productName);
+	const use = useOf(script, productName) ?? {};
+	const { article } = use;
 	// Alcohol, supplements and medicines are never seen to be taken, even when the name passes for a drink or a snack.
 	const restricted = script.notices.some(({ code }) => code === 'restricted_product');
 	// The tables ask for a toast, and each ad gathers its friends in its own way.
 	const gathering = random.pick(GATHERING_NAMES);
-	const varied = (name: ActionName) => (name === 'toast' ? gathering : name);
+	const varied = (name: ActionName) => (name === 'toast' ? gathering : withVessel(name, article));
 	const allowed = (actions: readonly ActionName[] = []) =>
 		actions.map(varied).filter(name => !(restricted && ACTIONS[name].swallows));
-	// A garment that is the product stays on, and loose hair is not tossed about as if to show a result.
-	const suits = (name: ActionName) =>
-		!(use?.wears && ACTIONS[name].dressed) && !(script.kind === 'hair' && name === 'hairFlick');
-	const uses = allowed(use?.actions);
+	// A garment that is the product stays on.
+	const suitable = (actions: readonly ActionName[]) =>
+		allowed(actions).filter(name => !(use.wears && ACTIONS[name].dressed));
+	const carries = (name: ActionName) => article !== undefined && shows(name, article);
+	const carriersFirst = (actions: ActionName[]) =>
+		random.shuffle([...new Set(actions)]).sort((a, b) => Number(carries(b)) - Number(carries(a)));
+
+	const uses = allowed(use.actions);
 	const ritual = varied(life.becomes[0]);
-	const lived = allowed(life.becomes).filter(suits);
-	const telling = random.pick((uses.length > 0 ? uses : lived).slice(0, OPENERS));
-	const turn = uses.find(name => name !== telling) ?? uses[0] ?? life.turn;
+	const lived = suitable(life.becomes);
+	const openers = uses.length > 0 ? uses : lived.some(carries) ? lived.filter(carries) : lived;
+	const telling = random.pick(openers.slice(0, OPENERS));
+	const turn = uses.find(name => name !== telling) ?? uses[0] ?? varied(life.turn);
 	// The turn has a shot of its own, so other uses and the ritual's own actions come before it.
-	const rest = random.shuffle([...new Set([...uses, ...lived])].filter(name => name !== turn));
-	const others = [...new Set([ritual, ...rest, ...uses, ...lived])].filter(name => name !== telling);
-	const near = [...random.shuffle(allowed(use?.closeUps)), ...random.shuffle(life.closeUps.filter(suits))];
-	const closeUps = [...new Set(near)];
+	const rest = carriersFirst([...uses, ...lived].filter(name => name !== turn));
+	const filler = [...uses, ...lived].find(name => FILLERS.includes(name));
+	const others = [...new Set([ritual, ...rest, ...uses, ...lived])].filter(
+		name => name !== telling && (name === filler || !FILLERS.includes(name)),
+	);
+	const closeUps = [...new Set([...carriersFirst(allowed(use.closeUps)), ...carriersFirst(suitable(life.closeUps))])];
+	const today: Choices = [life.today, ...random.shuffle(life.alsoToday)];
+	const later = [...new Set([telling, turn, ...others, ...closeUps])];
 	return {
-		today: [life.today, ...random.shuffle(life.alsoToday)],
+		today,
 		turn,
 		ritual,
 		becomes: [telling, itemAt(others, 0), ...others.slice(1)],
 		closeUps: [itemAt(closeUps, 0), ...closeUps.slice(1)],
+		carrying: later.filter(carries),
+		mayShow: [...new Set([...today, ...later, ...suitable(EVERYDAY)])],
+		indoors: life.indoors ?? false,
 	};
 }

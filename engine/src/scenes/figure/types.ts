@@ -7,6 +7,13 @@ export type Top = 'tee' | 'shirt' | 'hoodie' | 'jumper' | 'blazer' | 'coat' | 'd
 export type Bottom = 'none' | 'shorts' | 'leggings' | 'joggers' | 'trousers' | 'wide' | 'skirt';
 export type Shoes = 'bare' | 'trainer' | 'loafer' | 'boot';
 
+/** What a product can be drawn as: a part of the outfit, or a prop. */
+// prettier-ignore
+export type Article =
+	| 'top' | 'bottom' | 'shoes' | 'gloves' | 'hat' | 'headphones' | 'earbuds' | 'watch' | 'bag' | 'backpack' | 'suitcase'
+	| 'bottle' | 'can' | 'shaker' | 'mug' | 'bowl' | 'pan' | 'book' | 'notebook' | 'phone' | 'controller' | 'candle' | 'vase'
+	| 'weights' | 'mat' | 'lead' | 'collar' | 'petBowl';
+
 export interface Outfit {
 	top: Top;
 	bottom: Bottom;
@@ -35,7 +42,9 @@ export interface Person {
 	/** Worn in every other action. */
 	out: Outfit;
 	pet: 'dog' | 'cat';
-	/** The product's colour, as #rrggbb. */
+	/** What stands for the product once it has entered their day. */
+	article?: Article;
+	/** The product's colour, as #rrggbb, in which the article is painted. */
 	accent?: string;
 	/** Set when the product gives light. The colour is #rrggbb. */
 	light?: { source: 'candle' | 'collar' | 'lamp'; color: string };

@@ -1,12 +1,14 @@
 import type { ProductKind, Script, ShelfName } from '../../script/types';
 import type { Choices } from './rituals';
-import type { Outfit, Shoes } from './types';
+import type { Article, Outfit, Shoes } from './types';
 
 /** What a buyer does with a product, the most telling first. Either of the first two can open an ad. */
 interface Use {
-	actions: Choices;
+	actions?: Choices;
 	/** The ritual's own close-ups follow these. */
 	closeUps?: Choices;
+	/** What the product is drawn as, if it can be. Beauty goods never are. */
+	article?: Article;
 	/** The outfit that the product is part of. */
 	wears?: Outfit;
 	/** The nearest drawn shoe to the product. */
@@ -24,43 +26,74 @@ function use(actions: Choices, closeUps?: Choices): Use {
 	return { actions, closeUps };
 }
 
-function worn(wears: Outfit, actions: Choices): Use {
-	return { actions, closeUps: [actions[0]], wears };
+function drawnAs(article: Article, actions?: Choices, closeUps?: Choices): Use {
+	return { actions, closeUps, article };
+}
+
+function worn(wears: Outfit, actions: Choices, article: Article = 'top'): Use {
+	return { actions, wears, article };
 }
 
 function onFoot(shoes: Shoes, ...actions: Choices): Use {
-	return { actions, shoes };
+	return { actions, shoes, article: 'shoes' };
 }
 
 function forHair(...gettingReady: Choices): Use {
-	return { ...use(['inTheBreeze', ...gettingReady], ['inTheBreeze', 'handMirror']), hairDown: true };
+	return { ...use(['handMirror', ...gettingReady], ['handMirror']), hairDown: true };
 }
 
-const BATHROOM = use(['robeAndTowel', 'robeStretch', 'robeAtMirror'], ['robeAtMirror', 'robeWithMug']);
-const GETTING_READY = use(['handMirror', 'overShoulder', 'mirror'], ['handMirror']);
-const HOT_DRINK = use(['sipMug', 'mug'], ['sipMug']);
+const BATHROOM = use(
+	['atBasin', 'freshTowel', 'robeAtMirror', 'robeWithMug'],
+	['atBasin', 'robeAtMirror', 'freshTowel'],
+);
+const GETTING_READY = use(['handMirror', 'mirror'], ['handMirror']);
+const HOT_DRINK = drawnAs('mug', ['sipMug', 'mug'], ['sipMug', 'mug']);
+const BOTTLED = drawnAs('bottle', ['drink', 'pour', 'holdDrink'], ['drink', 'holdDrink']);
 const COOKING = use(['cook', 'season', 'chop'], ['season']);
 const TIDYING = use(['placeVase', 'flowers'], ['flowers']);
+const WATCH = drawnAs('watch', ['wearWatch'], ['wearWatch']);
+const TRAINERS: Use = { shoes: 'trainer', article: 'shoes' };
+const FOOTWEAR = /\b(?:shoe|sneaker|trainer|runner|boot)s?\b/i;
+const COLLAR = /\bcollars?\b/i;
 
 /** Shelves that are missing here have a ritual which already shows their use. */
 const SHELF_USES: Partial<Record<ShelfName, ShelfUse>> = {
-	alcohol: use(['raiseGlass', 'pour', 'toast'], ['raiseGlass']),
+	alcohol: {
+		...drawnAs('bottle', ['pour', 'raiseGlass', 'toast'], ['pour', 'raiseGlass']),
+		except: [
+			[
+				/^(?!.*\bbottle).*\b(?:can(?:ned)?|beer|(?:ne|d)?ipa|lager|ale|pilsner|stout|cider|seltzer)s?\b/i,
+				drawnAs('can', ['raiseGlass', 'pour', 'toast', 'holdDrink'], ['raiseGlass', 'holdDrink']),
+			],
+		],
+	},
+	audio: {
+		...drawnAs('headphones'),
+		except: [
+			[/speaker|soundbar/i, {}],
+			[/buds?\b|pods\b|earphone|in-ear/i, drawnAs('earbuds')],
+		],
+	},
 	baby: use(['rockBaby'], ['rockBaby']),
-	bags: use(['shoulderBag', 'walkWithBag', 'mirror']),
-	bath: use(['robeAndTowel', 'robeStretch'], ['robeWithMug', 'candleGlow']),
+	bags: drawnAs('bag', ['shoulderBag', 'walkWithBag', 'stepOut'], ['shoulderBag']),
+	bath: use(['freshTowel', 'atBasin', 'robeWithMug'], ['freshTowel', 'robeWithMug']),
 	bodyCare: BATHROOM,
-	books: use(['read', 'readStanding'], ['readStanding']),
+	books: drawnAs('book', ['read', 'readStanding'], ['readStanding']),
+	boxing: { except: [[/\b(?:glove|mitt)s?\b/i, drawnAs('gloves')]] },
 	breakfast: {
-		...use(['breakfast', 'spoonful'], ['spoonful']),
+		...drawnAs('bowl', ['breakfast', 'spoonful', 'bringBowl'], ['spoonful', 'bringBowl']),
 		except: [[/\b(?:butter|jam|jelly|spread|honey|syrup|bread|bagels?)\b/i, use(['serve', 'sipMug'], ['sipMug'])]],
 	},
-	candles: use(['lightCandle', 'candleGlow'], ['candleGlow', 'lightCandle']),
+	candles: drawnAs('candle', ['lightCandle', 'candleGlow'], ['candleGlow', 'lightCandle']),
 	chargers: use(['unplugPhone', 'takePhoto'], ['unplugPhone', 'takePhoto']),
 	cleaning: { ...use(['wipe', 'sweep']), except: [[/\b(?:mop|broom|vacuum|floors?)\b/i, use(['sweep', 'wipe'])]] },
 	clothes: {
 		...use(['holdUp', 'mirror'], ['holdUp']),
 		except: [
-			[/\bhood(?:ie|y|ed)s?\b/i, worn({ top: 'hoodie', bottom: 'joggers', shoes: 'trainer' }, ['inHoodie'])],
+			[
+				/\bhood(?:ie|y|ed)s?\b/i,
+				{ ...worn({ top: 'hoodie', bottom: 'joggers', shoes: 'trainer' }, ['inHoodie']), closeUps: ['inHoodie'] },
+			],
 			[
 				/\b(?:(?:rain|over)?coat|trench|parka)s?\b/i,
 				worn({ top: 'coat', bottom: 'trousers', shoes: 'loafer' }, ['inJacket']),
@@ -71,77 +104,136 @@ const SHELF_USES: Partial<Record<ShelfName, ShelfUse>> = {
 			],
 			[
 				/\b(?:(?:sun)?dress(?:es)?|(?<!dressing )gowns?)\b(?! (?:shirt|pant|trouser|sock))/i,
-				worn({ top: 'dress', bottom: 'none', shoes: 'boot' }, ['inTheBreeze', 'twirl', 'mirror']),
+				worn({ top: 'dress', bottom: 'none', shoes: 'boot' }, ['stride', 'mirror', 'twirl']),
 			],
-			[/\bskirts?\b/i, worn({ top: 'shirt', bottom: 'skirt', shoes: 'boot' }, ['inTheBreeze', 'twirl', 'mirror'])],
-			[/\b(?:hat|fedora)s?\b/i, use(['sunHat'], ['sunHat'])],
+			[/\bskirts?\b/i, worn({ top: 'shirt', bottom: 'skirt', shoes: 'boot' }, ['stride', 'mirror', 'twirl'], 'bottom')],
+			[
+				/\b(?:sweat(?:er|shirt)|jumper|pullover)s?\b/i,
+				worn({ top: 'jumper', bottom: 'trousers', shoes: 'trainer' }, ['stride', 'mirror']),
+			],
+			[
+				/\b(?:tee|t-?shirt|polo)s?\b/i,
+				worn({ top: 'tee', bottom: 'trousers', shoes: 'trainer' }, ['stride', 'mirror']),
+			],
+			[/\b(?:shirt|blouse)s?\b/i, worn({ top: 'shirt', bottom: 'trousers', shoes: 'loafer' }, ['stride', 'mirror'])],
+			[
+				/\b(?:jeans|pants|trousers|chinos|joggers)\b/i,
+				worn({ top: 'jumper', bottom: 'trousers', shoes: 'trainer' }, ['stride', 'mirror'], 'bottom'),
+			],
+			[/\b(?:hat|fedora)s?\b/i, drawnAs('hat', ['sunHat'], ['sunHat'])],
 		],
 	},
 	coldDrinks: {
-		...use(['drink', 'pour'], ['drink']),
-		except: [[/\b(?:cans?|soda|cola|seltzer|energy)\b/i, use(['sipCan', 'pour'], ['sipCan'])]],
+		...BOTTLED,
+		except: [
+			[
+				/^(?!.*\bbottle).*\b(?:cans?|soda|cola|seltzer|energy)\b/i,
+				drawnAs('can', ['sipCan', 'pour', 'holdDrink'], ['sipCan', 'holdDrink']),
+			],
+		],
 	},
-	cookware: COOKING,
+	cookware: { ...COOKING, article: 'pan' },
 	cosyHome: use(['read', 'robeWithMug'], ['robeWithMug', 'readStanding']),
-	decor: TIDYING,
-	dinners: use(['cook', 'serve', 'spoonful'], ['spoonful', 'season']),
-	drinkware: { ...use(['drink', 'pour'], ['drink']), except: [[/\b(?:mug|cup|coffee|tea)s?\b/i, HOT_DRINK]] },
+	decor: { ...TIDYING, except: [[/\bvases?\b/i, { ...TIDYING, article: 'vase' }]] },
+	dinners: drawnAs('bowl', ['serve', 'cook', 'spoonful'], ['spoonful', 'serve']),
+	dogWalks: {
+		except: [
+			[COLLAR, drawnAs('collar')],
+			[/\b(?:leash(?:es)?|leads?|harness(?:es)?)\b/i, drawnAs('lead')],
+		],
+	},
+	drinkware: { ...BOTTLED, except: [[/\b(?:mug|cup|coffee|tea)s?\b/i, HOT_DRINK]] },
 	faceCare: BATHROOM,
-	laundry: use(['holdUp', 'twirl'], ['holdUp']),
-	smartwatches: use(['wearWatch'], ['wearWatch']),
-	tools: TIDYING,
-	fragrance: use(['overShoulder', 'inTheBreeze', 'mirror'], ['inTheBreeze']),
-	hairCare: forHair('robeAndTowel', 'robeAtMirror'),
-	hairStyling: forHair('robeAndTowel', 'mirror'),
+	fragrance: use(['mirror', 'handMirror'], ['handMirror']),
+	gaming: {
+		except: [
+			[/head(?:set|phone)/i, drawnAs('headphones', ['headphonesOn', 'headphoneDance'])],
+			[/controller|gamepad/i, drawnAs('controller')],
+		],
+	},
+	hairCare: forHair('robeAndTowel', 'atBasin', 'inTheBreeze'),
+	hairStyling: forHair('robeAndTowel', 'mirror', 'inTheBreeze'),
+	hiking: {
+		except: [
+			[FOOTWEAR, TRAINERS],
+			[/\b(?:(?:back|day)pack|rucksack)s?\b/i, drawnAs('backpack')],
+		],
+	},
 	hotDrinks: HOT_DRINK,
 	jewellery: {
 		...use(['jewelBox', 'handMirror'], ['jewelBox']),
 		except: [
 			[/\b(?:earring|stud|hoop|huggie)s?\b/i, use(['earring', 'jewelBox'], ['earring'])],
-			[/watch/i, use(['wearWatch'], ['wearWatch'])],
+			[/watch/i, WATCH],
 			[/\b(?:necklace|pendant|chain|locket|choker)s?\b/i, use(['wearNecklace', 'jewelBox'], ['wearNecklace'])],
 			[/glasses|\b(?:shades|clips?|scrunchies?)\b/i, GETTING_READY],
 		],
 	},
 	kitchenTools: use(['chop', 'season', 'cook'], ['season']),
+	laundry: use(['holdUp'], ['holdUp']),
 	lips: GETTING_READY,
 	makeup: GETTING_READY,
+	making: { except: [[/book|\b(?:pad|journal)s?\b/i, drawnAs('notebook')]] },
 	nails: use(['handMirror', 'flowers'], ['mug']),
-	petFood: use(['petBowl', 'petTreat'], ['petHug']),
-	phoneCases: use(['takePhoto'], ['takePhoto']),
-	planning: use(['planner', 'sketch'], ['planner']),
+	petFood: drawnAs('petBowl', ['petBowl', 'petTreat'], ['petHug']),
+	pets: {
+		except: [
+			[COLLAR, drawnAs('collar')],
+			[/\b(?:bowl|feeder)s?\b/i, drawnAs('petBowl', ['petBowl'])],
+		],
+	},
+	phoneCases: drawnAs('phone', ['takePhoto'], ['takePhoto']),
+	planning: drawnAs('notebook', ['planner', 'sketch'], ['planner']),
+	running: { except: [[FOOTWEAR, TRAINERS]] },
 	sauces: use(['season', 'cook', 'serve'], ['season']),
 	shoes: {
-		...onFoot('loafer', 'bestFootForward', 'heelKick'),
+		...onFoot('loafer', 'bestFootForward', 'stride'),
 		except: [
 			[/\b(?:(?<!(?:no|low|flat)[- ])heel(?:ed)?|stiletto)s?\b/i, onFoot('boot', 'heelKick', 'bestFootForward')],
 			[
 				/\b(?:sneaker|trainer|boot|high[- ]top|runn(?:er|ing))s?\b/i,
-				onFoot('trainer', 'bestFootForward', 'jump', 'laceUp'),
+				onFoot('trainer', 'bestFootForward', 'stride', 'laceUp'),
 			],
 		],
 	},
-	snacks: use(['snack', 'bringBowl', 'shareBowl'], ['snack']),
+	smartwatches: WATCH,
+	snacks: drawnAs('bowl', ['snack', 'bringBowl', 'shareBowl'], ['snack', 'bringBowl']),
 	storage: TIDYING,
 	sunCare: use(['sunHat'], ['sunHat']),
-	supplements: use(['pour'], ['pour']),
+	// The shaker stays shut: nothing is mixed or taken.
+	supplements: {
+		except: [
+			[/\b(?:capsule|tablet|pill|softgel|drop|tincture|gumm(?:y|ie))s?\b/i, {}],
+			[
+				/\b(?:powder|protein|whey|creatine|collagen|greens?|superfood|electrolyte|workout|shake|mix)s?\b/i,
+				drawnAs('shaker', ['holdDrink'], ['holdDrink']),
+			],
+		],
+	},
+	tools: TIDYING,
+	training: { except: [[/\b(?:dumbbell|barbell|weight)s?\b/i, drawnAs('weights')]] },
+	travel: drawnAs('suitcase'),
+	yoga: { except: [[/\bmats?\b/i, drawnAs('mat', ['carryMat', 'treePose'], ['carryMat'])]] },
 };
 
 /** For a product whose shelf is not known. No use is shown that might be wrong for its kind. */
 const KIND_USES: Partial<Record<ProductKind, Use>> = {
 	skincare: BATHROOM,
 	makeup: GETTING_READY,
-	hair: forHair('handMirror', 'mirror'),
+	hair: forHair('mirror', 'inTheBreeze'),
 	food: use(['serve']),
 	drinks: use(['pour'], ['pour']),
 	kitchen: COOKING,
 	home: TIDYING,
 };
 
+const BEAUTY: ProductKind[] = ['skincare', 'makeup', 'hair', 'fragrance'];
+
 export function useOf({ kind, shelf }: Pick<Script, 'kind' | 'shelf'>, productName: string): Use | undefined {
 	if (shelf === 'general') {
 		return KIND_USES[kind];
 	}
 	const usual = SHELF_USES[shelf];
-	return usual?.except?.find(([words]) => words.test(productName))?.[1] ?? usual;
+	const found = usual?.except?.find(([words]) => words.test(productName))?.[1] ?? usual;
+	return BEAUTY.includes(kind) ? { ...found, article: undefined } : found;
 }

@@ -4,7 +4,7 @@ import { type Arm, arm, keyed, layered, type Motion, pinned, planted, type Pose 
 import { sittingPet } from '../props/animals';
 import { DESK, DESK_LAMP, DESK_TOP, laptop, OFFICE_CHAIR } from '../props/furniture';
 import { MUG, PAPER_BALL, PAPER_PLANE, paperPile, PENCIL, pottedPlant } from '../props/things';
-import { line, place, polygon } from '../shapes';
+import { asArticle, line, place, polygon } from '../shapes';
 import { ALWAYS, OPEN, PALM_DOWN, SEATED, typing } from './poses';
 
 const AT_DESK = { seconds: 3.2, yaw: 90, setting: 'indoors', waist: 66 } as const;
@@ -195,7 +195,7 @@ export const AT_THE_DESK = {
 		),
 		props: ({ right }) => [
 			...FURNITURE,
-			line(1.1, [42, DESK_TOP + 1], [76, DESK_TOP + 13]),
+			...asArticle('notebook', [line(1.6, [42, DESK_TOP + 1.4], [76, DESK_TOP + 13])]),
 			polygon([66, DESK_TOP + 9], [68, DESK_TOP + 9], [75, DESK_TOP], [73, DESK_TOP]),
 			...place(PENCIL, [right[0] + 2, right[1]], { angle: 28 }),
 			...place([...MUG, ...[-14, 3, 16].map(lean => line(0.5, [0, 4], [lean / 3, 19]))], [93, DESK_TOP]),

@@ -3,11 +3,12 @@ import type { Action, Moment } from '../action';
 import { wave } from '../curves';
 import { keyed } from '../pose';
 import { onHead } from '../props/worn';
-import { arc, bend, confined, line, place, polygon, type Shape, type Spot, stroke } from '../shapes';
+import { arc, bend, confined, line, place, polygon, type Shape, slab, type Spot, stroke } from '../shapes';
+import { steps } from '../space';
 import type { Person } from '../types';
 import { ATTITUDES } from './attitudes';
 import { DRINKS } from './drinks';
-import { ahead, AT_EASE, FRONT_HAND_ON_HIP, IN_PROFILE } from './poses';
+import { ahead, AT_EASE, FRONT_HAND_ON_HIP, IN_PROFILE, PALM_DOWN, wristAt } from './poses';
 
 /** An arch, by its middle, its foot and the height at which it starts to curve. */
 interface Glass {
@@ -70,7 +71,61 @@ const LAST_LOOK = {
 	backdrop: (moment: Moment) => mirrorIn(moment, [polygon(...MIRROR_OVAL)]),
 };
 
+const ROUND = { x: 43, y: 160, radius: 21 };
+const BASIN = [
+	slab(20, 84, 66, 88),
+	polygon(...arc([40, 99], 15, 180, 360).map(([x, y]): Spot => [x, 99 - (99 - y) * 0.76])),
+	line(1, [61, 88], [61, 105], ...arc([55.5, 105], 5.5, 0, 180)),
+	...[24, 62].map(x => line(1, [x, 85], [x, 0])),
+	line(0.7, [24, 66], [62, 66]),
+];
+/** Folded over a forearm, with a fringe and a woven border. */
+const TOWEL = {
+	cloth: [slab(-8, -30, 8, 4.6, 1.6), ...steps(-7, 7, 7).map(x => line(0.45, [x, -29], [x, -33.5]))],
+	border: [-21, -24.4].map(y => slab(-8, y - 0.6, 8, y + 0.6, 0.1)),
+};
+
+function overForearm({ camera, figure, phase }: Moment, part: Shape[]): Shape[] {
+	return place(part, camera.see(figure.arms[1].frameAt(1.62).origin), { angle: 2 * wave(phase) });
+}
+
+/** Head and neck alone, small enough to stay inside the glass. */
+function faceInGlass({ parts, head }: Moment): Shape[] {
+	const scale = 0.82;
+	const { x, y, radius } = ROUND;
+	const origin: Spot = [x - 2 + head[0] * scale, y - 4.5 - head[1] * scale];
+	const glass = { left: x - radius, right: x + radius, bottom: y - radius + 1, top: y + radius };
+	return confined(place([...parts.neck, ...parts.head, ...parts.hair], origin, { scale, mirrored: true }), glass);
+}
+
 export const AT_THE_MIRROR = {
+	atBasin: {
+		...IN_PROFILE,
+		...AT_HOME,
+		phrase: 'in a robe at the basin, before a round mirror',
+		room: 'bathroom',
+		waist: 82,
+		motion: keyed(
+			{ ...AT_EASE, leftArm: wristAt(20, 101, PALM_DOWN), rightArm: wristAt(18, 102, PALM_DOWN) },
+			[0, { head: [6, 0, 0], chest: [9, 2, 0] }],
+			[0.5, { head: [-10, 0, 0], chest: [4, 2, 0] }],
+		),
+		props: () => [...BASIN, line(0.7, ...arc([ROUND.x, ROUND.y], ROUND.radius))],
+		backdrop: moment => [...faceInGlass(moment), slab(33, 34, 53, 67, 1)],
+	},
+	freshTowel: {
+		...IN_PROFILE,
+		...AT_HOME,
+		phrase: 'in a robe, with a fresh towel over one arm',
+		room: 'bathroom',
+		motion: keyed(
+			AT_EASE,
+			[0, { head: [14, 0, 0], rightArm: ahead(46, 98) }],
+			[0.5, { head: [-4, 0, 0], chest: [-3, 2, 0], rightArm: ahead(50, 104) }],
+		),
+		props: moment => overForearm(moment, TOWEL.cloth),
+		cutOut: moment => [...AT_HOME.cutOut(moment), ...overForearm(moment, TOWEL.border)],
+	},
 	mirror: {
 		...IN_PROFILE,
 		phrase: 'taking a last look in the long mirror',
@@ -90,11 +145,7 @@ export const AT_THE_MIRROR = {
 		phrase: 'wrapped in a robe, with a steaming mug',
 		...AT_HOME,
 	},
-	robeAndTowel: {
-		...ATTITUDES.hairFlick,
-		...AT_HOME,
-		phrase: 'wrapped in a robe, chin up, in no hurry',
-	},
+	robeAndTowel: { ...ATTITUDES.hairFlick, ...AT_HOME, phrase: 'wrapped in a robe, in no hurry', room: 'bathroom' },
 	robeStretch: { ...ATTITUDES.stretch, ...AT_HOME, phrase: 'having a slow stretch in a robe' },
-	robeAtMirror: { ...LAST_LOOK, ...AT_HOME, phrase: 'in a robe, with a hand mirror' },
+	robeAtMirror: { ...LAST_LOOK, ...AT_HOME, phrase: 'in a robe, with a hand mirror', room: 'bathroom' },
 } satisfies Record<string, Action>;

@@ -4,8 +4,8 @@ import { walking } from '../gaits';
 import { arm, flung, keyed, layered, leg, opened, planted, swung, toAndFro } from '../pose';
 import { SUN_HAT } from '../props/belongings';
 import { hungGarment } from '../props/things';
-import { glint, onHead, wristwatch } from '../props/worn';
-import { bend, line, place, slab, stroke, type Spot } from '../shapes';
+import { glint, HOOD_OPENING, onHead, wristwatch } from '../props/worn';
+import { asArticle, bend, line, place, slab, stroke, type Spot } from '../shapes';
 import { at } from '../space';
 import { ATTITUDES } from './attitudes';
 import {
@@ -26,7 +26,7 @@ import {
 
 const STROLL = walking(0.8);
 const STROLLING = { seconds: 1.2, yaw: 90, wind: 0.4, stride: STROLL.stride };
-const TOTE = [line(0.8, [-17, -32], [-3, 0], [3, -32]), slab(-24, -58, 8, -30, 5)];
+const TOTE = asArticle('bag', [line(0.8, [-24, -32], [-6, -1], [-6, -32]), slab(-31, -58, 0, -30, 4)]);
 
 const atBrim = (forward: number, up: number) =>
 	arm([5, up, forward], { ...PINCH, from: 'head', roll: -75, flex: 40, elbow: [0.2, -1, 0.8] });
@@ -63,16 +63,17 @@ export const DRESSING = {
 			rightArm: arm([12, 8, 8], { from: 'hips', elbow: [0.2, 0, 1], pocketed: true }),
 			...APART,
 		})),
-		cutOut: moment => [
-			...onHead(moment, [stroke(0.55, bend([11.6, 7.4], [-5, 3], [5, -14]))]),
-			...[-3.5, 3].map(across => {
-				const [x, y] = onChest(moment, across, 48, 7);
-				return stroke(
-					0.35,
-					bend([x, y], [x + 1.6, y - 7], [x + 1 + 0.6 * wave(moment.phase, 1, across), y - 17 + across / 2]),
-				);
-			}),
-		],
+		cutOut: moment =>
+			asArticle('top', [
+				...onHead(moment, [stroke(0.55, HOOD_OPENING)]),
+				...[-3.5, 3].map(across => {
+					const [x, y] = onChest(moment, across, 48, 7);
+					return stroke(
+						0.35,
+						bend([x, y], [x + 1.6, y - 7], [x + 1 + 0.6 * wave(moment.phase, 1, across), y - 17 + across / 2]),
+					);
+				}),
+			]),
 	},
 	inJacket: {
 		...POSED,
@@ -106,6 +107,7 @@ export const DRESSING = {
 	heelKick: {
 		...POSED,
 		phrase: 'striking a pose in the new shoes',
+		onFeet: true,
 		manly: layered(ATTITUDES.standTall.motion, () => ({
 			leftArm: FREE_HAND,
 			rightArm: FRONT_HAND_IN_POCKET,
@@ -126,6 +128,7 @@ export const DRESSING = {
 	bestFootForward: {
 		...POSED,
 		phrase: 'one foot forward, admiring the shoe',
+		onFeet: true,
 		motion: toAndFro(by => ({
 			root: [0, 100, -4],
 			hips: opened(by(2, -2), 44),

@@ -1,7 +1,7 @@
 import type { Action } from '../action';
 import { track, wave } from '../curves';
 import { arm, keyed } from '../pose';
-import { BOTTLE, CAN } from '../props/tableware';
+import { BOTTLE, CAN, drinkOf } from '../props/tableware';
 import { GLASS, MUG, steam } from '../props/things';
 import { onHead } from '../props/worn';
 import { type Bead, beads, bend, place, type Shape, type Spot } from '../shapes';
@@ -84,7 +84,7 @@ export const DRINKS = {
 	},
 	raiseGlass: {
 		...IN_PROFILE,
-		phrase: 'raising a glass in a toast',
+		phrase: 'raising a toast',
 		jaw: 5,
 		motion: keyed(
 			AT_EASE,
@@ -92,7 +92,7 @@ export const DRINKS = {
 			[0.35, { head: [-16, 0, 0], chest: [-3, 2, 0], rightArm: ahead(84, 140) }],
 			[0.7, { head: [-22, 0, 0], chest: [-5, 2, 0], rightArm: ahead(86, 146) }],
 		),
-		props: ({ right }) => place(GLASS, [right[0] + 2, right[1] + 2], { angle: -4 }),
+		props: ({ person, right }) => place(drinkOf(person, GLASS), [right[0] + 2, right[1] + 2], { angle: -4 }),
 	},
 	pour: {
 		...IN_PROFILE,
@@ -103,12 +103,14 @@ export const DRINKS = {
 			leftArm: wristAt(42, 104),
 			rightArm: wristAt(27, 129 + 2 * wave(phase), { ...GRIP, curl: 0.8, elbow: [1, -0.7, 0] }),
 		}),
-		props({ left, right, phase }) {
+		props({ person, left, right, phase }) {
+			const [vessel, neck] = person.article === 'can' ? [CAN, 9] : [BOTTLE, 15];
+			const centre: Spot = [right[0] + (15 - neck) / 2, right[1]];
 			const angle = -108 - 3 * wave(phase);
-			const spout: Spot = [right[0] - 15 * sin(angle), right[1] + 15 * cos(angle)];
+			const spout: Spot = [centre[0] - neck * sin(angle), centre[1] + neck * cos(angle)];
 			const stream = bend(spout, [left[0] + 2, spout[1] - 3], [left[0] + 2 + 0.3 * wave(phase, 6), left[1] + 10]);
 			return [
-				...place(BOTTLE, right, { angle, scale: 1.15 }),
+				...place(vessel, centre, { angle, scale: 1.15 }),
 				beads(...stream.map(([x, y], i): Bead => [x, y, 0.9 - i * 0.04])),
 				...place(GLASS, [left[0] + 2, left[1] + 1]),
 			];

@@ -4,13 +4,14 @@ import { wave } from '../curves';
 import { arm, flung, keyed, type Motion, opened, planted, type Pose, toAndFro } from '../pose';
 import { friend } from '../props/companions';
 import { BAR_STOOL, cafeTable, DESK_TOP } from '../props/furniture';
-import { HEAPED_BOWL, KITCHEN_CHAIR } from '../props/tableware';
+import { drinkOf, HEAPED_BOWL, KITCHEN_CHAIR } from '../props/tableware';
 import { GLASS } from '../props/things';
 import { place, type Shape } from '../shapes';
 import { ahead, APART, AT_EASE, HOLDING, IN_PROFILE, OPEN, PALM_DOWN, PERCHED, SEATED, TALL, wristAt } from './poses';
 
-function glassIn({ right }: Actor): Shape[] {
-	return place(GLASS, [right[0] + 2, right[1] + 2], { angle: -6 });
+/** Everyone has the product, if it is a drink. */
+function glassIn({ right, figure }: Actor): Shape[] {
+	return place(drinkOf(figure.person, GLASS), [right[0] + 2, right[1] + 2], { angle: -6 });
 }
 
 /** A friend who faces the buyer from `x`. */

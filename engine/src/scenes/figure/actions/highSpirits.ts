@@ -1,10 +1,11 @@
 import type { Action } from '../action';
 import { track, wave } from '../curves';
 import { flung, layered, leg, opened, planted, toAndFro } from '../pose';
+import { PHONE } from '../props/things';
 import { headphones } from '../props/worn';
-import { bend, line } from '../shapes';
+import { bend, line, place } from '../shapes';
 import { add, cos } from '../space';
-import { CROSSED, FREE_HAND, POSED } from './poses';
+import { ahead, CROSSED, FREE_HAND, POSED } from './poses';
 
 /** In slow motion, so that a shot starts in the air and nearly every frame catches the top of the leap. */
 const airborne = track([0, 0], [0.17, 0.86], [0.5, 1], [0.83, 0.86]);
@@ -89,12 +90,13 @@ export const HIGH_SPIRITS = {
 				chest: opened(-7, 46),
 				head: [by(-4, -18), 0, 0],
 				leftArm: FREE_HAND,
-				rightArm: flung(by(16, 24), by(74, 108), by(64, 116), -1, { curl: 0.8 }),
+				rightArm: ahead(by(24, 32), by(112, 128)),
 				...CROSSED,
 			})),
 			(phase, { head }) => ({ head: add(head, [4 * wave(phase, 4), 0, 0]) }),
 		),
 		...headphones,
+		props: moment => [...headphones.props(moment), ...place(PHONE, moment.right, { angle: -8 })],
 	},
 	skipRope: {
 		phrase: 'skipping rope',

@@ -1,7 +1,7 @@
 import type { Action } from '../action';
 import { track, wave } from '../curves';
 import { type Arm, keyed, layered, pinned } from '../pose';
-import { sittingCollarLight, sittingPet } from '../props/animals';
+import { sittingCollar, sittingPet } from '../props/animals';
 import { BONE, CANDLE, candleLight, counter, PET_BOWL, VASE } from '../props/belongings';
 import { PHONE } from '../props/things';
 import { beads, bend, between, blob, line, place, polygon, slab, type Spot } from '../shapes';
@@ -124,7 +124,7 @@ export const HOUSEHOLD = {
 				mirrored: true,
 			}),
 		],
-		light: ({ person }) => sittingCollarLight(person, [122, 0]),
+		collar: ({ person }) => sittingCollar(person, [122, 0]),
 	},
 	petTreat: {
 		...IN_PROFILE,
@@ -148,7 +148,7 @@ export const HOUSEHOLD = {
 				...(perch ? [line(12, [74, 12], [100, 12])] : []),
 			];
 		},
-		light: ({ person }) => sittingCollarLight(person, [86, person.pet === 'dog' ? 0 : 24]),
+		collar: ({ person }) => sittingCollar(person, [86, person.pet === 'dog' ? 0 : 24]),
 	},
 	rockBaby: {
 		...IN_PROFILE,

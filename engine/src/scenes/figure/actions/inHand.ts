@@ -2,9 +2,10 @@ import type { Action } from '../action';
 import { wave } from '../curves';
 import { type Arm, arm, keyed, layered } from '../pose';
 import { BINOCULARS, bouquet, CAR_KEYS, JEWEL_BOX } from '../props/belongings';
+import { BOTTLE, drinkOf } from '../props/tableware';
 import { CONTROLLER, DUMBBELL, OPEN_BOOK, PENCIL, PHONE, pottedPlant } from '../props/things';
-import { backpack, glint, onHead } from '../props/worn';
-import { arc, line, place, polygon, slab } from '../shapes';
+import { backpack, glint, headphones, onHead } from '../props/worn';
+import { arc, asArticle, bend, line, place, polygon, slab } from '../shapes';
 import { sin } from '../space';
 import { ahead, APART, AT_EASE, CUPPED, GRIP, IN_PROFILE, PINCH, wristAt } from './poses';
 
@@ -17,6 +18,21 @@ function regarding(hand: Partial<Arm>, raise = 0) {
 	);
 }
 
+const MAP = [-8, 0, 8].map((x, i) => {
+	const [from, to] = i % 2 ? [3, 0] : [0, 3];
+	return polygon([x, from], [x + 7.4, to], [x + 7.4, to + 20], [x, from + 20]);
+});
+const COILED_LEAD = [
+	...asArticle('lead', [
+		line(0.9, ...bend([0, 0], [-11, -26], [0, -27]), ...bend([0, -27], [11, -26], [0, 0])),
+		line(0.9, ...bend([0, 0], [10, -8], [11, -30])),
+	]),
+	line(0.5, ...arc([11, -33], 2)),
+];
+const RECORD = {
+	disc: [line(12.5, [3, 12])],
+	grooves: [line(3.4, [3, 12]), ...[7, 9.6].map(radius => line(0.25, ...arc([3, 12], radius, 10, 110)))],
+};
 const AT_EYES = arm([5, -7, 20], { ...GRIP, from: 'head', elbow: [0.2, -1, 0.4] });
 
 /** Seen in profile with one thing in hand, which is how a silhouette reads best from close to. */
@@ -37,7 +53,10 @@ export const IN_HAND = {
 		),
 		props: ({ left, right }) => [
 			...place(
-				[slab(-13, 0, 15, 2.4), ...[-9, -4, 1, 6, 11].map(x => line(0.3, ...arc([x, 2.6], 1.3)))],
+				[
+					...asArticle('notebook', [slab(-13, -1, 15, 2.4)]),
+					...[-9, -4, 1, 6, 11].map(x => line(0.3, ...arc([x, 2.6], 1.3))),
+				],
 				[left[0] + 1, left[1] + 3],
 				{ angle: 24 },
 			),
@@ -55,6 +74,31 @@ export const IN_HAND = {
 		phrase: 'holding up a phone for a photo',
 		motion: regarding(GRIP, 34),
 		props: ({ right }) => place(PHONE, [right[0] + 1, right[1] + 1], { angle: 6 }),
+	},
+	holdDrink: {
+		...IN_PROFILE,
+		phrase: 'pausing with a refreshment in hand',
+		motion: regarding(GRIP),
+		props: ({ person, right }) => place(drinkOf(person, BOTTLE), [right[0] + 2, right[1] + 2]),
+	},
+	holdLead: {
+		...IN_PROFILE,
+		phrase: 'holding up the lead, ready for the walk',
+		motion: regarding(GRIP),
+		props: ({ right, phase }) => place(COILED_LEAD, [right[0] + 2, right[1]], { angle: 5 * wave(phase, 2) }),
+	},
+	chooseRecord: {
+		...IN_PROFILE,
+		phrase: 'choosing a record, headphones on',
+		motion: regarding(GRIP),
+		props: moment => [...headphones.props(moment), ...place(RECORD.disc, moment.right, { angle: 8 })],
+		cutOut: moment => [...headphones.cutOut(moment), ...place(RECORD.grooves, moment.right, { angle: 8 })],
+	},
+	readMap: {
+		...IN_PROFILE,
+		phrase: 'finding the way on a folded map',
+		motion: regarding(PINCH),
+		props: ({ right, phase }) => place(MAP, [right[0] + 2, right[1] - 2], { angle: 14 + 3 * wave(phase, 2) }),
 	},
 	carKeys: {
 		...IN_PROFILE,

@@ -39,12 +39,12 @@ export type ActionName = keyof typeof ALL;
 export const ACTIONS: Record<ActionName, Action> = ALL;
 export const ACTION_NAMES = Object.keys(ALL) as ActionName[];
 
-export interface ActionFacts extends Pick<Action, 'phrase' | 'setting' | 'room' | 'company'> {
+export interface ActionFacts extends Pick<Action, 'phrase' | 'setting' | 'room' | 'company' | 'onFeet'> {
 	/** Whether the person covers ground. */
 	travels: boolean;
 }
 
 export function describeAction(name: ActionName): ActionFacts {
-	const { phrase, setting, room, company, stride } = ACTIONS[name];
-	return { phrase, setting, room, company, travels: stride !== undefined };
+	const { phrase, setting, room, company, onFeet, stride } = ACTIONS[name];
+	return { phrase, setting, room, company, onFeet, travels: stride !== undefined };
 }

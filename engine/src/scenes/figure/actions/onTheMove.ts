@@ -2,13 +2,14 @@ import type { Action, Moment } from '../action';
 import { wave } from '../curves';
 import { running, walking } from '../gaits';
 import { arm, layered, opened, pinned, type Pose, swung } from '../pose';
-import { collarLight, DOG_COLLAR, trottingDog } from '../props/animals';
+import { collarAt, DOG_COLLAR, trottingDog } from '../props/animals';
 import { child, CHILD_SCALE } from '../props/companions';
+import { BOTTLE, drinkOf } from '../props/tableware';
 import { BRIEFCASE, HANDBAG, pottedPlant, SUITCASE } from '../props/things';
 import { backpack, headphones } from '../props/worn';
-import { bend, between, line, place, type Shape, type Spot } from '../shapes';
+import { asArticle, bend, between, line, place, type Shape, slab, type Spot } from '../shapes';
 import { add, cos, RADIANS, sin } from '../space';
-import { FREE_HAND, HOLDING, IN_POCKET } from './poses';
+import { FREE_HAND, GRIP, HOLDING, IN_POCKET } from './poses';
 
 const BRISK = walking();
 const EASY = walking(0.8);
@@ -66,6 +67,23 @@ export const ON_THE_MOVE = {
 	run: { phrase: 'running', setting: 'outdoors', seconds: 22 / 30, yaw: 90, wind: 1, ...running() },
 	walk: { phrase: 'walking with head high', ...walk((phase, pose) => ({ chest: swagger(phase, pose).chest })) },
 	stride: { phrase: 'striding along as if on a catwalk', ...walk(swagger), wind: 0.6 },
+	carry: {
+		phrase: 'setting off with a refreshment in hand',
+		...walk(
+			(phase, pose) => ({
+				chest: swagger(phase, pose).chest,
+				rightArm: swung(8 - 4 * wave(phase, 1, 0.27), 100, 2, GRIP),
+			}),
+			EASY,
+		),
+		props: ({ person, right }) => place(drinkOf(person, BOTTLE), [right[0] + 2, right[1] + 2]),
+	},
+	carryMat: {
+		phrase: 'walking to class with a rolled mat under one arm',
+		...walk(phase => ({ rightArm: swung(-8 + wave(phase, 2), 74, 6, HOLDING) }), EASY),
+		props: ({ right }) =>
+			place(asArticle('mat', [slab(-50, -6.5, 16, 6.5, 2.5)]), [right[0], right[1] + 5], { angle: 16 }),
+	},
 	walkWithBag: {
 		phrase: 'walking out with a bag in hand',
 		...CARRYING,
@@ -110,12 +128,17 @@ export const ON_THE_MOVE = {
 		setting: 'outdoors',
 		...walk(phase => ({ rightArm: swung(14 + 2 * wave(phase, 2), 62 + 3 * wave(phase, 2, 0.1), 3, { curl: 0.9 }) })),
 		waist: 36,
-		props: ({ right, phase }) => [
+		props: ({ person, right, phase }) => [
 			...place(trottingDog(phase * 2, BRISK.stride / 2), [DOG_AHEAD, 0]),
-			line(0.55, ...bend(right, [DOG_AHEAD - 26, 72 + 3 * wave(phase, 2)], [DOG_AHEAD + DOG_COLLAR[0], DOG_COLLAR[1]])),
+			...asArticle('lead', [
+				line(
+					person.article === 'lead' ? 1.1 : 0.55,
+					...bend(right, [DOG_AHEAD - 26, 72 + 3 * wave(phase, 2)], [DOG_AHEAD + DOG_COLLAR[0], DOG_COLLAR[1]]),
+				),
+			]),
 		],
-		light: ({ person, phase }) =>
-			collarLight(person, [DOG_AHEAD + DOG_COLLAR[0] + 1, DOG_COLLAR[1] - 3 + 0.8 * wave(phase, 4, 0.6)], -34),
+		collar: ({ person, phase }) =>
+			collarAt(person, [DOG_AHEAD + DOG_COLLAR[0] + 1, DOG_COLLAR[1] - 3 + 0.8 * wave(phase, 4, 0.6)], -34),
 	},
 	walkWithChild: {
 		phrase: 'walking hand in hand with a small child',

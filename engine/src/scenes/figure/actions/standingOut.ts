@@ -2,6 +2,7 @@ import type { Action } from '../action';
 import { wave } from '../curves';
 import { keyed, layered, leg, pinned, planted } from '../pose';
 import { CAR, PARK_BENCH } from '../props/furniture';
+import { drinkOf } from '../props/tableware';
 import { place } from '../shapes';
 import { ALWAYS, HANGING, IN_POCKET, SEATED, STANDING } from './poses';
 
@@ -31,7 +32,7 @@ export const STANDING_OUT = {
 				rightLeg: leg([-14, 34 + 2 * wave(phase, 2), 62], 8 * wave(phase, 2, 0.1) - 10, { knee: [0, 1, 0.4] }),
 			}),
 		),
-		props: () => PARK_BENCH.frame,
+		props: ({ person, left }) => [...PARK_BENCH.frame, ...place(drinkOf(person, []), [left[0] + 1, left[1] - 7])],
 		backdrop: () => PARK_BENCH.slats,
 	},
 	besideCar: {

@@ -4,7 +4,7 @@ import { arm, keyed, layered, leg, type Motion, opened, pinned, planted, type Po
 import { sittingPet } from '../props/animals';
 import { child, CHILD_SCALE } from '../props/companions';
 import { ARMCHAIR, ARMCHAIR_ARM, bed, FRIDGE, PILLOW, SOFA, SOFA_CUSHIONS, table, wallClock } from '../props/furniture';
-import { ALARM_CLOCK, BRIEFCASE, BROOM, HANDBAG, hungGarment, LAUNDRY, PHONE } from '../props/things';
+import { ALARM_CLOCK, BROOM, hungGarment, LAUNDRY, OPEN_BAG, PHONE } from '../props/things';
 import { wristwatch } from '../props/worn';
 import { arc, blob, line, place, slab } from '../shapes';
 import { add } from '../space';
@@ -221,14 +221,10 @@ export const TODAY_AT_HOME = {
 			...AT_EASE,
 			chest: [9 + 2 * wave(phase, 2), 2, 0],
 			head: [28 + 4 * wave(phase, 2, 0.1), 0, 0],
-			leftArm: wristAt(34, 106, CUPPED),
-			rightArm: wristAt(35 + 3 * wave(phase, 4), 131 + 3 * wave(phase, 2), { ...PINCH, flex: 70, elbow: [0.6, 0, -1] }),
+			leftArm: wristAt(30, 100, CUPPED),
+			rightArm: wristAt(33 + 3 * wave(phase, 4), 126 + 3 * wave(phase, 2), { ...PINCH, flex: 70, elbow: [0.6, 0, -1] }),
 		}),
-		props: ({ left, phase, person }) =>
-			place(person.gender === 'woman' ? HANDBAG : BRIEFCASE, [left[0] + 1, left[1] + 29], {
-				angle: 2 * wave(phase, 4),
-				scale: 0.85,
-			}),
+		props: ({ left, phase }) => place(OPEN_BAG, [left[0], left[1] - 3], { angle: 2 * wave(phase, 4) }),
 	},
 	fridgeStare: {
 		...TODAY,

@@ -1,7 +1,7 @@
 import type { Action } from '../action';
 import { track, wave } from '../curves';
 import { arm, flung, keyed, layered, leg, type Motion, pinned, planted } from '../pose';
-import { collarLight, rearingDog, sittingCollarLight, sittingPet } from '../props/animals';
+import { collarAt, rearingDog, sittingCollar, sittingPet } from '../props/animals';
 import { child, CHILD_SCALE } from '../props/companions';
 import { between, line, place, type Spot } from '../shapes';
 import { sin } from '../space';
@@ -86,7 +86,7 @@ export const TOGETHER = {
 				? place(pet, [92, 0], { mirrored: true })
 				: [line(12, [80, 12], [106, 12]), ...place(pet, [91, 24], { mirrored: true })];
 		},
-		light: ({ person }) => sittingCollarLight(person, person.pet === 'dog' ? [92, 0] : [91, 24]),
+		collar: ({ person }) => sittingCollar(person, person.pet === 'dog' ? [92, 0] : [91, 24]),
 	},
 	petPlay: {
 		phrase: 'down on the floor, playing with the pet',
@@ -118,7 +118,7 @@ export const TOGETHER = {
 			const toy = place([line(0.3, [0, 0], [0, -34]), line(2.6, [0, -36])], tip, { angle: 12 * wave(phase, 2) });
 			return [...place(pet, [112, 0], { mirrored: true }), line(0.5, right, tip), ...toy];
 		},
-		light: ({ person }) => sittingCollarLight(person, [person.pet === 'dog' ? 100 : 112, 0]),
+		collar: ({ person }) => sittingCollar(person, [person.pet === 'dog' ? 100 : 112, 0]),
 	},
 	petHug: {
 		...IN_PROFILE,
@@ -136,8 +136,7 @@ export const TOGETHER = {
 				: place(sittingPet('cat', phase, { gaze: 30 + 6 * wave(phase), wags: 1, paw: 0.9 }), HELD_CAT, {
 						mirrored: true,
 					}),
-		light: ({ person }) =>
-			person.pet === 'dog' ? collarLight(person, [49, 106], -14) : sittingCollarLight(person, HELD_CAT),
+		collar: ({ person }) => (person.pet === 'dog' ? collarAt(person, [49, 106], -14) : sittingCollar(person, HELD_CAT)),
 	},
 	childOnHip: {
 		...IN_PROFILE,

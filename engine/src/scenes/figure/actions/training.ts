@@ -4,7 +4,7 @@ import { type Arm, arm, flung, keyed, layered, leg, opened, pinned, planted, typ
 import { table } from '../props/furniture';
 import { BARBELL, DUMBBELL, GLOVE } from '../props/things';
 import { backpack, inLineWithHand } from '../props/worn';
-import { between, line, place, polygon, slab } from '../shapes';
+import { asArticle, between, line, place, polygon, slab } from '../shapes';
 import { add, cos, sin } from '../space';
 import { ATTITUDES } from './attitudes';
 import {
@@ -62,6 +62,10 @@ function gloves(moment: Moment) {
 	return [...inLineWithHand(moment, 'left', GLOVE), ...inLineWithHand(moment, 'right', GLOVE)];
 }
 
+function mat({ person }: Moment) {
+	return person.article === 'mat' ? asArticle('mat', [slab(-76, 0, 76, 2.6), line(4.6, [76, 4.6])]) : [];
+}
+
 function pressing(up: number): Partial<Pose> {
 	const grip = arm([15, up, 6], { curl: 0.9, roll: 85, elbow: [1, -1, 0.3] });
 	return { leftArm: grip, rightArm: grip };
@@ -96,6 +100,7 @@ const tug = track([0, 0], [0.2, 0], [0.42, 1], [0.55, 1], [0.75, 0]);
 export const TRAINING = {
 	laceUp: {
 		phrase: 'lacing up, one foot on a bench',
+		onFeet: true,
 		seconds: 2,
 		yaw: 90,
 		waist: 42,
@@ -192,6 +197,7 @@ export const TRAINING = {
 	dancerPose: {
 		...POSED,
 		phrase: 'balancing in a yoga dancer’s pose',
+		props: mat,
 		motion: toAndFro(by => ({
 			root: TALL,
 			hips: opened(by(48, 54), 0),
@@ -214,6 +220,7 @@ export const TRAINING = {
 	},
 	treePose: {
 		phrase: 'balancing in a yoga tree pose',
+		props: mat,
 		seconds: 4,
 		yaw: 0,
 		calm: ALWAYS,
@@ -230,6 +237,7 @@ export const TRAINING = {
 	},
 	warrior: {
 		phrase: 'holding a yoga warrior pose',
+		props: mat,
 		seconds: 4,
 		yaw: 0,
 		calm: ALWAYS,

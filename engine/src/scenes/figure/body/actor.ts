@@ -7,6 +7,7 @@ import { proportionsOf } from './anatomy';
 import { dressedSolids } from './clothes';
 import type { Figure } from './flesh';
 import { hairSolids } from './hair';
+import { headSolids, neckSolids } from './head';
 import { handFrame, type Limb, poseSkeleton, poseTrunk } from './skeleton';
 import { Camera } from './solids';
 
@@ -24,9 +25,13 @@ export interface Performance {
 	jaw?: number;
 }
 
+type Part = keyof ReturnType<typeof dressedSolids> | 'neck' | 'head' | 'hair';
+
 /** A person as the camera sees them, with the places at which props attach. */
 export interface Actor {
 	shapes: Shape[];
+	/** The same shapes, by what they are. */
+	parts: Record<Part, Shape[]>;
 	figure: Figure;
 	camera: Camera;
 	/** The middle of each hand's grip. */
@@ -75,8 +80,17 @@ export function perform(person: Person, outfit: Outfit, performance: Performance
 		hipSpeed: speed(recently.spine(0).origin, before.spine(0).origin),
 	};
 	const grip = (arm: Limb<Pose['leftArm']>) => camera.see(at(handFrame(arm), -2.4, -8 * size.hand, 0));
+	const solids = {
+		...dressedSolids(figure),
+		neck: neckSolids(figure),
+		head: headSolids(figure),
+		hair: hairSolids(figure),
+	};
+	const flat = Object.entries(solids).map(([part, each]) => [part, each.map(solid => camera.flatten(solid))]);
+	const parts = Object.fromEntries(flat) as Actor['parts'];
 	return {
-		shapes: [...dressedSolids(figure), ...hairSolids(figure)].map(solid => camera.flatten(solid)),
+		shapes: Object.values(parts).flat(),
+		parts,
 		figure,
 		camera,
 		left: grip(figure.arms[0]),

@@ -4,8 +4,20 @@ import { itemAt } from '../../../lists';
 import { between, polygon, type Spot } from '../shapes';
 import { add, at, bump, dot, saturate, shift, sin, steps, turn } from '../space';
 import type { Bottom, Top } from '../types';
-import { ARM, LEG } from './anatomy';
-import { type Figure, fleshSolids, LIMB_STOPS, limbSection, onSpine, shoulderSolids, torsoSection } from './flesh';
+import { ARM, LEG, SHOES } from './anatomy';
+import {
+	type Figure,
+	armSolids,
+	handSolids,
+	hipSolid,
+	legSolids,
+	LIMB_STOPS,
+	limbSection,
+	onSpine,
+	shoeSolid,
+	shoulderSolids,
+	torsoSection,
+} from './flesh';
 import { type Limb, SPINE, THIGH } from './skeleton';
 import { loft, ring, ringPoints, type Section, type Solid, tube } from './solids';
 
@@ -206,7 +218,7 @@ function hoodSolids({ spine, wind, flutter }: Figure): Solid[] {
 /** A loose end of the belt, which arcs out from its knot. */
 function sashEnd({ spine, camera, flutter }: Figure, length: number): Solid {
 	const path = steps(0, 1, 7);
-	const out = (t: number) => 10 + (38 - length) * 0.5 * sin(t * 90) + 5 * t + t * Math.sin(t * 4 - flutter + length);
+	const out = (t: number) => 10 + (38 - length) * 0.36 * sin(t * 90) + 2 * t + t * Math.sin(t * 4 - flutter + length);
 	return tube(
 		path.map(t => add(add(spine(19).origin, camera.downwind, -out(t)), [0, -length * t ** 1.7, 0])),
 		path.map(t => 1.1 - 0.3 * sin(t * 180)),
@@ -236,16 +248,31 @@ function trimSolids(figure: Figure, top: TopGarment): Solid[] {
 	return solids;
 }
 
-export function dressedSolids(figure: Figure): Solid[] {
-	const [top, bottom] = [TOPS[figure.outfit.top], BOTTOMS[figure.outfit.bottom]];
-	return [
-		...fleshSolids(figure, top.tube?.length ?? 0, bottom.tube?.length ?? 0),
-		bodiceSolid(figure, top),
-		...shoulderSolids(figure, top.tube ? top.ease * 0.4 : 0),
-		...trimSolids(figure, top),
-		...figure.arms.flatMap(arm => tubeSolids(figure, arm, ARM, figure.size.arm, top)),
-		...figure.legs.flatMap(leg => tubeSolids(figure, leg, LEG, figure.size.leg, bottom)),
-		...skirtSolids(figure, top),
-		...skirtSolids(figure, bottom),
-	];
+/** The camera is on the person's right, so that arm is the near one. */
+export function dressedSolids(figure: Figure) {
+	const { arms, legs, size, outfit } = figure;
+	const [top, bottom] = [TOPS[outfit.top], BOTTOMS[outfit.bottom]];
+	const [far, near] = arms;
+	const sleeve = top.tube?.length ?? 0;
+	return {
+		farArm: armSolids(figure, far, sleeve),
+		farHand: handSolids(far, size.hand),
+		farSleeve: tubeSolids(figure, far, ARM, size.arm, top),
+		legs: legSolids(figure, bottom.tube?.length ?? 0),
+		shoes: legs.map((leg): Solid => shoeSolid(leg, SHOES[outfit.shoes], size.foot)),
+		bottom: [
+			hipSolid(figure),
+			...legs.flatMap(leg => tubeSolids(figure, leg, LEG, size.leg, bottom)),
+			...skirtSolids(figure, bottom),
+		],
+		top: [
+			bodiceSolid(figure, top),
+			...shoulderSolids(figure, top.tube ? top.ease * 0.4 : 0),
+			...skirtSolids(figure, top),
+		],
+		trim: trimSolids(figure, top),
+		nearArm: armSolids(figure, near, sleeve),
+		nearSleeve: tubeSolids(figure, near, ARM, size.arm, top),
+		nearHand: handSolids(near, size.hand),
+	};
 }

@@ -3,8 +3,7 @@ import { sample } from '../curves';
 import { ANKLE_HEIGHT, type Arm, BALL, type Leg } from '../pose';
 import { at, bump, cos, enlarge, mix, RADIANS, saturate, shift, sin, steps, turn, type Vec, WORLD } from '../space';
 import type { Outfit, Person } from '../types';
-import { ARM, LEG, type Proportions, SHOES } from './anatomy';
-import { headSolids } from './head';
+import { ARM, LEG, type Proportions } from './anatomy';
 import { handFrame, type Limb, type Skeleton } from './skeleton';
 import { type Camera, loft, type Ring, ring, type Section, type Solid, tube } from './solids';
 
@@ -51,9 +50,10 @@ export function onSpine({ spine }: Figure, [y, width, front, back]: Section): Ri
 /** The slope from neck to shoulder, and the web from ribs to arm without which a raised arm looks plugged in. */
 export function shoulderSolids(figure: Figure, ease: number): Solid[] {
 	const ribs = torsoSection(figure, 35)[1] - 5.4;
+	const nape = figure.person.gender === 'man' ? -0.2 : -2.6;
 	const round = 4.4 * figure.size.arm + ease;
 	return figure.arms.flatMap(arm => [
-		tube([at(figure.neck, arm.side * 2.2, -2.6, -0.6), arm.root], [3 + ease, round]),
+		tube([at(figure.neck, arm.side * 2.2, nape, -0.6), arm.root], [3 + ease, round]),
 		tube([at(figure.spine(35), arm.side * ribs, 0, -1), arm.frameAt(0.08).origin], [5 + ease, round]),
 	]);
 }
@@ -77,8 +77,11 @@ const THUMB: [Vec, Vec][] = [
 	[[-2.8, -7.6, 5.9], [-3.4, -8.2, 4.2]], [[-3.6, -9.8, 7.2], [-4.4, -9.8, 2.4]],
 ];
 
-function handSolids(arm: Limb<Arm>, scale: number): Solid[] {
-	const { curl, spread } = arm.pose;
+export function handSolids(arm: Limb<Arm>, scale: number): Solid[] {
+	const { curl, spread, pocketed } = arm.pose;
+	if (pocketed) {
+		return [];
+	}
 	const hand = enlarge(handFrame(arm), scale);
 	const fingers = FINGER_LENGTHS.map((length, i) => {
 		const knuckle = shift(hand, 0, -8.8 + Math.abs(i - 1) * 0.4, 2.8 - i * 1.87);
@@ -133,19 +136,23 @@ export function shoeSolid(leg: Limb<Leg>, sections: readonly Section[], scale: n
 	};
 }
 
-/** Skin and shoes. Limbs start where sleeves and trouser legs end. */
-export function fleshSolids(figure: Figure, sleeve: number, trouserLeg: number): Solid[] {
-	const { arms, legs, size, outfit } = figure;
-	const bare = (limb: Limb<unknown>, table: Section[], thickness: number, covered: number): Solid => ({
-		rings: LIMB_STOPS.filter(t => t > covered - 0.25).map(t => ring(limb.frameAt(t), limbSection(table, t, thickness))),
-	});
+/** The skin of a limb, from where its sleeve or trouser leg ends. */
+function bareSolid(limb: Limb<unknown>, table: Section[], thickness: number, covered: number): Solid {
+	const stops = LIMB_STOPS.filter(t => t > covered - 0.25);
+	return { rings: stops.map(t => ring(limb.frameAt(t), limbSection(table, t, thickness))) };
+}
+
+export function armSolids({ size }: Figure, arm: Limb<Arm>, sleeve: number): Solid[] {
 	return [
-		{ rings: steps(-9, 18, 7).map(y => onSpine(figure, torsoSection(figure, y))) },
-		...headSolids(figure),
-		...arms.map(arm => bare(arm, ARM, size.arm, sleeve)),
-		...arms.map(arm => tube([arm.frameAt(1).origin], [limbSection(ARM, 1, size.arm)[2] * 0.98])),
-		...arms.flatMap(arm => (arm.pose.pocketed ? [] : handSolids(arm, size.hand))),
-		...legs.map(leg => bare(leg, LEG, size.leg, trouserLeg)),
-		...legs.map(leg => shoeSolid(leg, SHOES[outfit.shoes], size.foot)),
+		bareSolid(arm, ARM, size.arm, sleeve),
+		tube([arm.frameAt(1).origin], [limbSection(ARM, 1, size.arm)[2] * 0.98]),
 	];
+}
+
+export function legSolids({ legs, size }: Figure, trouserLeg: number): Solid[] {
+	return legs.map(leg => bareSolid(leg, LEG, size.leg, trouserLeg));
+}
+
+export function hipSolid(figure: Figure): Solid {
+	return { rings: steps(-9, 18, 7).map(y => onSpine(figure, torsoSection(figure, y))) };
 }

@@ -8,7 +8,7 @@ const MOUTH = -5;
 // prettier-ignore
 const BEARD = refine([[-11.2, 1.4, 8.4, 6], [-10.5, 3.6, 9.6, 3], [-8.5, 5.4, 10.1, 0], [-6.4, 6.4, 9.5, -1], [-5, 6.8, 7, -1]]);
 
-function neckSolids({ head, neck, person, size }: Figure): Solid[] {
+export function neckSolids({ head, neck, person, size }: Figure): Solid[] {
 	const r = size.neck * Math.sqrt(size.girth);
 	const jowl = size.belly * 4 + (person.age === 'older' ? 0.3 : 0);
 	// prettier-ignore
@@ -43,7 +43,6 @@ export function headSolids(figure: Figure): Solid[] {
 		tube([at(head, side * 2, 2, 8.4), at(head, side * 2, 1.8, 9.5), at(head, side * 2, 2.05, 10.1)], [0.35, 0.2, 0.05]),
 	);
 	return [
-		...neckSolids(figure),
 		...hinged(SKULL.map(([y, width, front, back]) => [y, width, front + jut(y), back])),
 		...hinged(PROFILE.map(([y, width, front, back]) => [y, width, front + jut(y) + feature(y), back])),
 		cheeks,

@@ -1,7 +1,7 @@
 // Animals face right, with the origin on the ground below their middle.
 import { looped, wave, wrap } from '../curves';
 import type { Light } from '../light';
-import { type Bead, beads, bend, blob, line, place, polygon, type Shape, type Spot } from '../shapes';
+import { asArticle, type Bead, beads, bend, blob, line, place, polygon, type Shape, type Spot } from '../shapes';
 import { cos, sin, steps } from '../space';
 import type { Person } from '../types';
 
@@ -166,18 +166,22 @@ export function trottingDog(cycle: number, stride: number): Shape[] {
 	return [...place(body, [0, bob]), ...legs];
 }
 
-/** The glow of a light-up collar, if that is the product. `angle` is the tilt of the strap. */
-export function collarLight({ light, pet }: Person, centre: Spot, angle: number): Light | undefined {
-	if (light?.source !== 'collar') {
-		return undefined;
-	}
+export type Collar = Pick<Light, 'shapes' | 'centre'>;
+
+/** `angle` is the tilt of the strap. */
+export function collarAt({ pet }: Person, centre: Spot, angle: number): Collar {
 	const half = pet === 'dog' ? 7.6 : 5;
 	const strap = line(1.5, ...bend([-half, 0], [0, -2.6], [half, 0]));
-	return { shapes: place([strap], centre, { angle }), color: light.color, centre, halo: 24, reach: 54 };
+	return { shapes: asArticle('collar', place([strap], centre, { angle })), centre };
 }
 
 /** For a pet that sits at a spot and faces left. */
-export function sittingCollarLight(person: Person, [x, y]: Spot): Light | undefined {
+export function sittingCollar(person: Person, [x, y]: Spot): Collar {
 	const [ahead, up] = person.pet === 'dog' ? [8.6, 52] : [11.4, 34];
-	return collarLight(person, [x - ahead, y + up], 14);
+	return collarAt(person, [x - ahead, y + up], 14);
+}
+
+/** The glow of a light-up collar, if that is the product. */
+export function collarLight({ light }: Person, collar: Collar): Light | undefined {
+	return light?.source === 'collar' ? { ...collar, color: light.color, halo: 24, reach: 54 } : undefined;
 }

@@ -1,12 +1,14 @@
 // Things that are held have their grip at the origin. Things that stand have their base there.
 import { wave } from '../curves';
 import { FLAME_COLOUR, type Light } from '../light';
-import { arc, beads, bend, blob, line, place, polygon, type Shape, slab, type Spot } from '../shapes';
+import { arc, asArticle, beads, bend, blob, line, place, polygon, type Shape, slab, type Spot } from '../shapes';
 import { steps } from '../space';
 
-export const CANDLE = [slab(-4.6, 0, 4.6, 9.5, 1.2), line(0.3, [0, 9], [0, 11.5])];
+export const CANDLE = [...asArticle('candle', [slab(-4.6, 0, 4.6, 9.5, 1.2)]), line(0.3, [0, 9], [0, 11.5])];
 export const VASE = [
-	polygon(...bend([-3, 0], [-9, 7], [-2, 15]), [-2.6, 18], [2.6, 18], ...bend([2, 15], [9, 7], [3, 0])),
+	...asArticle('vase', [
+		polygon(...bend([-3, 0], [-9, 7], [-2, 15]), [-2.6, 18], [2.6, 18], ...bend([2, 15], [9, 7], [3, 0])),
+	]),
 	...[-8, 1, 8].flatMap(x => [
 		line(0.35, ...bend([0, 17], [0, 26], [x, 34 - Math.abs(x) * 0.6])),
 		...steps(0, 288, 4).flatMap(angle => place([line(1.3, [0, 1.9])], [x, 35 - Math.abs(x) * 0.6], { angle })),
@@ -34,13 +36,13 @@ export const BINOCULARS = [
 		[0, 1.5],
 	),
 ];
-export const SUN_HAT = [
+export const SUN_HAT = asArticle('hat', [
 	blob([-12, -1], [-10, 12], [10, 12], [12, -1]),
 	beads([-23, -2.6, 0.5], [-11, 1, 1.5], [11, 1, 1.5], [23, -2, 0.5]),
-];
+]);
 export const BONE = [line(1, [-4, 0], [4, 0]), ...[-4.4, 4.4].map(x => line(1.3, [x, -1], [x, 1]))];
 export const PET_BOWL = [
-	polygon([-12, 0], [12, 0], [9, 7], [-9, 7]),
+	...asArticle('petBowl', [polygon([-12, 0], [12, 0], [9, 7], [-9, 7])]),
 	...[-5, -1.5, 2, 5.4].map(x => line(1.8, [x, 8.6 - Math.abs(x) * 0.3])),
 ];
 

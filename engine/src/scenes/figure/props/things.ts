@@ -1,57 +1,78 @@
 // Things that are held have their grip at the origin. Things that stand have their base there.
 import { wave, wrap } from '../curves';
-import { arc, type Bead, beads, bend, blob, line, place, polygon, type Shape, slab, type Spot } from '../shapes';
+import {
+	arc,
+	asArticle,
+	type Bead,
+	beads,
+	bend,
+	blob,
+	line,
+	place,
+	polygon,
+	type Shape,
+	slab,
+	type Spot,
+} from '../shapes';
 import { cos, sin, steps } from '../space';
 
-export const PHONE = [slab(-2.2, -3, 2.2, 14, 1.2)];
+export const PHONE = asArticle('phone', [slab(-2.2, -3, 2.2, 14, 1.2)]);
 export const PENCIL = [beads([0, -6, 0.2], [0, -4, 0.55], [0, 13, 0.55])];
-export const MUG = [slab(-4, 0, 4, 10, 1.2), line(0.7, ...arc([4, 5.2], 3.2, -90, 90))];
+export const MUG = asArticle('mug', [slab(-4, 0, 4, 10, 1.2), line(0.7, ...arc([4, 5.2], 3.2, -90, 90))]);
 /** A tumbler, not a wine glass: any product may be the one that is toasted. */
 export const GLASS = [
 	polygon([-3, -5], [3, -5], [4.2, 12], [-4.2, 12]),
 	polygon(...arc([4.6, 12.4], 3.2, -80, 170)),
 	line(0.35, [-1, 10], [-3.4, 18]),
 ];
-export const GLOVE = [beads([0, -11, 4.2], [0, -6, 4.4], [0, -1, 6.6], [0.6, 3, 6.8]), line(2.5, [4, -5], [6.4, 0])];
+export const GLOVE = asArticle('gloves', [
+	beads([0, -11, 4.2], [0, -6, 4.4], [0, -1, 6.6], [0.6, 3, 6.8]),
+	line(2.5, [4, -5], [6.4, 0]),
+]);
 export const PAPER_PLANE = [polygon([19, 5], [-12, 13], [-7, 5.4]), polygon([19, 5], [-7, 4.4], [-9, -1])];
-export const CONTROLLER = [
+export const CONTROLLER = asArticle('controller', [
 	line(2.6, [-5, 2.5], [5, 2.5]),
 	line(2.4, [-6, 2], [-8, -3]),
 	line(2.4, [6, 2], [8, -3]),
 	line(0.9, [-3, 6]),
 	line(0.9, [3, 6]),
-];
-export const DUMBBELL = [
+]);
+export const DUMBBELL = asArticle('weights', [
 	line(1.3, [-14, 0], [14, 0]),
 	...[-1, 1].flatMap(side => [
 		slab(side * 8.5 - 1.8, -7.5, side * 8.5 + 1.8, 7.5, 1),
 		slab(side * 12.2 - 1.5, -5.5, side * 12.2 + 1.5, 5.5, 1),
 	]),
-];
-export const BARBELL = [
+]);
+export const BARBELL = asArticle('weights', [
 	line(1.4, [-76, 0], [76, 0]),
 	...[-1, 1].flatMap(side => [
 		slab(side * 57 - 2.6, -20, side * 57 + 2.6, 20, 1.5),
 		slab(side * 63 - 2.2, -15, side * 63 + 2.2, 15, 1.5),
 	]),
-];
-export const HANDBAG = [
+]);
+export const HANDBAG = asArticle('bag', [
 	line(0.7, ...bend([-8, -15], [0, 15], [8, -15])),
 	polygon([-12, -14], [12, -14], [16, -32], [14, -35], [-14, -35], [-16, -32]),
+]);
+export const BRIEFCASE = asArticle('bag', [line(0.9, [-5, -6], [-4, 0], [4, 0], [5, -6]), slab(-19, -32, 19, -6, 2.5)]);
+/** It sags on a palm, with its handles hanging. */
+export const OPEN_BAG = [
+	blob([-15, -2], [15, -2], [15, 10], [13, 21], [9, 17], [-9, 17], [-13, 21], [-15, 10]),
+	line(0.7, ...bend([11, 18], [27, 16], [21, -3]), ...bend([21, -3], [17, -6], [13, 8])),
 ];
-export const BRIEFCASE = [line(0.9, [-5, -6], [-4, 0], [4, 0], [5, -6]), slab(-19, -32, 19, -6, 2.5)];
-export const PAN = [line(1.2, [-3, 0], [18, -1]), polygon([17, 1], [47, 1], [43, -5], [21, -5])];
-export const OPEN_BOOK = [
+export const PAN = asArticle('pan', [line(1.2, [-3, 0], [18, -1]), polygon([17, 1], [47, 1], [43, -5], [21, -5])]);
+export const OPEN_BOOK = asArticle('book', [
 	polygon([0, -3], [-15, 8], [-13, 11], [0, 2], [8, 19], [11.4, 17.6], [3, -3]),
 	...[
 		[-10, 14],
 		[4.5, 19.5],
 	].map(([x = 0, y = 0]) => line(0.45, ...bend([0.5, 0], [x * 0.2, y * 0.6], [x, y]))),
-];
+]);
 export const SUITCASE = [
 	line(0.9, [0, 0], [0, -42]),
 	line(1.3, [-2, 0], [2, 0]),
-	slab(-24, -92, 2, -38, 4),
+	...asArticle('suitcase', [slab(-24, -92, 2, -38, 4)]),
 	line(3.6, [-1, -93]),
 ];
 export const BROOM = [

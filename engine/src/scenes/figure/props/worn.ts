@@ -3,7 +3,7 @@ import { handFrame } from '../body/skeleton';
 import { loft, refine, tube } from '../body/solids';
 import { wave } from '../curves';
 import type { Light } from '../light';
-import { arc, line, place, polygon, type Shape, slab, type Spot } from '../shapes';
+import { arc, asArticle, bend, line, place, polygon, type Shape, slab, type Spot } from '../shapes';
 import { at, RADIANS } from '../space';
 
 /** Puts a thing in a hand, with its top the way that the fingers point. */
@@ -13,19 +13,30 @@ export function inLineWithHand(actor: Actor, hand: 'left' | 'right', thing: Shap
 	return place(thing, actor[hand], { angle: Math.atan2(across, -up) / RADIANS + tilt });
 }
 
-const EAR_CUP = arc([-0.6, -0.4], 4.6).map(([x, y]): Spot => [x * 0.86, y]);
+const EAR_CUP = arc([-0.6, -0.4], 5.4).map(([x, y]): Spot => [x * 0.86, y]);
 
-/** In profile they hardly change the outline, so their edge is cut out of the head. */
+const EARBUD = asArticle('earbuds', [line(1.7, [0, -0.4]), line(0.8, [0.4, -1], [2, -5.6])]);
+
+function headband({ figure: { person } }: Actor): Shape {
+	return slab(-1.9, 0, 0.7, person.hair === 'curls' ? 19 : 16.4, 1.2);
+}
+
+/** In profile they hardly change the outline, so they are cut out of the head. */
 export const headphones = {
 	props(actor: Actor): Shape[] {
-		const top = actor.figure.person.hair === 'curls' ? 19 : 16;
-		return onHead(actor, [slab(-2.8, 0, 1.8, top + 1, 1.4)]);
+		return actor.figure.person.article === 'earbuds' ? [] : onHead(actor, [headband(actor)]);
 	},
 	cutOut(actor: Actor): Shape[] {
-		const top = actor.figure.person.hair === 'curls' ? 19 : 16;
-		return onHead(actor, [polygon(...EAR_CUP), polygon([-1.5, 4.8], [0.5, 4.8], [0.8, top], [-1.8, top])]);
+		const cans = asArticle('headphones', [polygon(...EAR_CUP), headband(actor)]);
+		return onHead(actor, actor.figure.person.article === 'earbuds' ? EARBUD : cans);
 	},
 };
+
+export const HOOD_OPENING = bend([11.6, 7.4], [-5, 3], [5, -14]);
+
+export function faceInHood(actor: Actor): Shape[] {
+	return onHead(actor, [polygon(...HOOD_OPENING, [14, -12], [15, 5])]);
+}
 
 const PACK = refine([
 	[8, 9, -12, -22],
@@ -49,7 +60,13 @@ export function backpack({ camera, figure }: Actor): Shape[] {
 		]),
 	);
 	const pocket = tube([at(back, 0, -8, -31), at(back, 0, 2, -32)], [3.6, 3.6]);
-	return [pack, lid, bedroll, pocket].map(solid => camera.flatten(solid));
+	return [
+		...asArticle(
+			'backpack',
+			[pack, lid, pocket].map(solid => camera.flatten(solid)),
+		),
+		camera.flatten(bedroll),
+	];
 }
 
 /** Fixes shapes to a head in profile. Their origin is the ear. */
@@ -63,7 +80,7 @@ export function wristwatch({ camera, figure }: Actor, hand: 0 | 1 = 0): { rim: S
 	const centre = camera.see(figure.arms[hand].frameAt(1.84).origin);
 	const dial = polygon(...arc([0, 0], 3.3, 104, 346), [0.6, -0.8], [-0.8, -0.6]);
 	const quarter = polygon(...arc([0, 0], 3.3, 14, 76), [0.8, 0.8]);
-	return { rim: [line(4.7, centre)], dial: place([dial, quarter], centre) };
+	return { rim: [line(4.7, centre)], dial: asArticle('watch', place([dial, quarter], centre)) };
 }
 
 const GOLD = '#ffd27a';

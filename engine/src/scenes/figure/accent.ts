@@ -1,0 +1,66 @@
+import { differenceEuclidean, formatHex, oklab } from 'culori';
+import { clamp, lerp, type Size } from '../../geometry';
+import type { Coat } from './coats';
+import { channels, softened, WORD_PIXELS } from './ink';
+import { elongated, extentOf } from './shapes';
+import { type Lens, printed } from './stencil';
+
+/** In Oklab. Any nearer to the silhouette's colour, and the product would be lost in it. */
+const LEAST_DIFFERENCE = 0.27;
+/** How far the foot of the product sinks into the silhouette's colour. */
+const FOOT_SHADE = 0.2;
+/** Pixels round the product for its keyline, and for the border that softening leaves alone. */
+const PATCH_MARGIN = 2 * WORD_PIXELS;
+const KEYLINE_WEIGHT = 3;
+
+const difference = differenceEuclidean('oklab');
+
+/** The product's colour, made only as much lighter or darker as parts it from the silhouette. Black turns charcoal. */
+export function legible(accent: string, silhouette: string): string {
+	const [own, ground] = [oklab(accent), oklab(silhouette)];
+	if (!own || !ground || difference(own, ground) >= LEAST_DIFFERENCE) {
+		return accent;
+	}
+	const gap = Math.sqrt(LEAST_DIFFERENCE ** 2 - (own.a - ground.a) ** 2 - (own.b - ground.b) ** 2);
+	return formatHex({ ...own, l: ground.l + (ground.l < 0.6 ? gap : -gap) });
+}
+
+/** The part of the picture that the product lies in, so that a cup costs a cup's worth of pixels. */
+function patchOf(coats: Coat[], { width, height }: Size, lens: Lens) {
+	const shapes = elongated(coats.flatMap(([each, strength]) => (strength > 0 ? each : [])));
+	const extent = extentOf(shapes);
+	const xs = [extent.left, extent.right].map(x => lens.offsetX + x * lens.scaleX);
+	const onWord = (x: number) => clamp(Math.round(x / WORD_PIXELS) * WORD_PIXELS, 0, width);
+	const rowOf = (y: number, margin: number) => clamp(Math.round(lens.offsetY + y * lens.scaleY) + margin, 0, height);
+	const [x, y] = [onWord(Math.min(...xs) - PATCH_MARGIN), rowOf(extent.top, -WORD_PIXELS)];
+	return { x, y, width: onWord(Math.max(...xs) + PATCH_MARGIN) - x, height: rowOf(extent.bottom, WORD_PIXELS) - y };
+}
+
+/**
+ * Paints the product into an upright figure. A keyline of the silhouette's colour goes round it,
+ * so that it still reads against a ground of its own colour, and white reads against white.
+ */
+export function paintAccent(pixels: Uint8Array, size: Size, lens: Lens, coats: Coat[], colour: string): void {
+	const patch = patchOf(coats, size, lens);
+	if (patch.width <= 0 || patch.height <= 0) {
+		return;
+	}
+	const moved = { ...lens, offsetX: lens.offsetX - patch.x, offsetY: lens.offsetY - patch.y };
+	const paint = printed(coats, patch, moved);
+	const spread = softened(paint, patch);
+	const [red, green, blue] = channels(colour);
+	for (let y = 0; y < patch.height; y++) {
+		const light = lerp(1, 1 - FOOT_SHADE, y / patch.height) / 255;
+		let at = ((patch.y + y) * size.width + patch.x) * 4;
+		for (let i = y * patch.width, end = i + patch.width; i < end; i++, at += 4) {
+			const near = spread[i] ?? 0;
+			if (near > 0) {
+				const share = (paint[i] ?? 0) * light;
+				pixels[at] = lerp(pixels[at] ?? 0, red, share);
+				pixels[at + 1] = lerp(pixels[at + 1] ?? 0, green, share);
+				pixels[at + 2] = lerp(pixels[at + 2] ?? 0, blue, share);
+				pixels[at + 3] = Math.max(pixels[at + 3] ?? 0, Math.min(255, near * KEYLINE_WEIGHT));
+			}
+		}
+	}
+}
