@@ -12,8 +12,6 @@ import { extractPart, type Part, PARTS, PARTS_EDITION } from './graph';
 
 /** Scenes are painted meanwhile, and each further thread does less for the CPU time that it takes. */
 const THREADS = clamp(Math.ceil(availableParallelism() / 2), 1, 4);
-/** Much of the vocoder runs on one thread while the others spin, so it gets only the cores that the painters leave. */
-const VOCODER_THREADS = clamp(availableParallelism() - 3, 1, 4);
 
 const tokenizerSchema = z.object({ model: z.object({ vocab: z.record(z.string(), z.number()) }) });
 
@@ -27,13 +25,13 @@ interface Kokoro {
 const opened = new Map<string, Kokoro>();
 
 /** Cutting a part out takes a gigabyte of memory, so it is done once and kept in the model cache. */
-async function openPart(settings: EngineSettings, model: string, part: Part, threads: number): Promise<Session> {
+async function openPart(settings: EngineSettings, model: string, part: Part): Promise<Session> {
 	const { size, mtimeMs } = await stat(model);
 	const path = cachePath(settings, [model, size, mtimeMs, part, PARTS_EDITION], 'onnx');
 	if (!existsSync(path)) {
 		await writeToCache(path, async partial => writeFile(partial, extractPart(await readFile(model), part)));
 	}
-	return openSession(path, threads);
+	return openSession(path, THREADS);
 }
 
 /** Opens the model once for the life of the process. */
@@ -41,9 +39,9 @@ export async function openKokoro(settings: EngineSettings): Promise<Kokoro> {
 	const { model, tokenizer } = await kokoroFiles(settings);
 	const kokoro = opened.get(model) ?? {
 		tokenIds: new Map(Object.entries(tokenizerSchema.parse(JSON.parse(await readFile(tokenizer, 'utf8'))).model.vocab)),
-		timing: await openPart(settings, model, PARTS.timing, THREADS),
-		acoustics: await openPart(settings, model, PARTS.acoustics, THREADS),
-		vocoder: await openPart(settings, model, PARTS.vocoder, VOCODER_THREADS),
+		timing: await openPart(settings, model, PARTS.timing),
+		acoustics: await openPart(settings, model, PARTS.acoustics),
+		vocoder: await openPart(settings, model, PARTS.vocoder),
 	};
 	opened.set(model, kokoro);
 	return kokoro;
