@@ -14,9 +14,17 @@ export interface LocalEngine extends Engine {
 	drawSheet(work: AdWork, version: Version, dir: string, file: string, signal: AbortSignal): Promise<void>;
 }
 
+/**
+ * The reader idles while memory peaks, so glibc gives its blocks of 4 MB and more back to the system instead of leaving
+ * holes in the heap. Huge pages make them quick to get again.
+ */
+const RETURN_LARGE_BLOCKS = {
+	GLIBC_TUNABLES: 'glibc.malloc.mmap_threshold=4000000:glibc.malloc.trim_threshold=32000000:glibc.malloc.hugetlb=1',
+};
+
 export function createEngine(settings: EngineSettings): LocalEngine {
 	const pools: Pools = {
-		reader: new Pool('reading', 1, 4),
+		reader: new Pool('reading', 1, 4, RETURN_LARGE_BLOCKS),
 		speaker: new Pool('speaking', 1, 4),
 		// Each painter keeps an encoder of several threads busy, and two or three share six scenes evenly.
 		// They give way to the voice, which is the longer job and cannot be split.

@@ -34,6 +34,7 @@ export class Pool<Module extends Tasks<Module>> {
 		private readonly size: number,
 		/** How far its processes give way to others, the API above all. */
 		private readonly niceness: number,
+		private readonly environment: Record<string, string> = {},
 	) {}
 
 	/** Starts the processes, so that they load while earlier stages run. */
@@ -48,7 +49,7 @@ export class Pool<Module extends Tasks<Module>> {
 			// The cores are all taken, and collecting garbage on several costs more in all.
 			execArgv: ['--expose-gc', '--single-threaded-gc', '--import', TYPESCRIPT_LOADER],
 			// glibc keeps freed memory in a pool for each thread unless they are capped.
-			env: { MALLOC_ARENA_MAX: '2', ...process.env, DISABLE_SYSTEM_FONTS_LOAD: '1' },
+			env: { MALLOC_ARENA_MAX: '2', ...this.environment, ...process.env, DISABLE_SYSTEM_FONTS_LOAD: '1' },
 		}).on('error', () => undefined);
 		return this.processes;
 	}
