@@ -44,9 +44,7 @@ describe.each(ACTION_NAMES)('the picture of %s', name => {
 					((ANCHOR.x + head.x - draw.x) * width) / draw.width,
 					((ANCHOR.y + head.y - draw.y) * height) / draw.height,
 				];
-				// The layout gives the middle of the head's path, which a leap rises above and lands below.
-				const below = name === 'jump' ? 30 : 6;
-				expect(Math.max(...along(40, i => alpha(headX - 20 + i, headY + below)))).toBe(255);
+				expect(Math.max(...along(40, i => alpha(headX - 20 + i, headY + 6)))).toBe(255);
 			}),
 			{ seed: name.length, numRuns: 5 },
 		);

@@ -26,8 +26,8 @@ function storyOf(shelfName, name = 'Sunup', { ritual = 'slowMorning', notices = 
 	return actionsFor({ kind, shelf: shelfName, buyer: { ritual }, notices }, name, seededRandom(seed));
 }
 
-function later({ turn, becomes, closeUps }) {
-	return [turn, ...becomes, ...closeUps];
+function later({ turn, becomes, closeUps, mayShow }) {
+	return [turn, ...becomes, ...closeUps, ...mayShow.filter(name => !ACTIONS[name].today)];
 }
 
 function forEveryAd(shelves, check, notices = []) {
@@ -65,6 +65,35 @@ describe('the actions of an ad', () => {
 			expect(becomes.length).toBeGreaterThanOrEqual(4);
 			expect(closeUps.length).toBeGreaterThanOrEqual(2);
 		});
+	});
+
+	it('hold one bare celebration at most', () => {
+		const bare = ['armsUp', 'armsWide', 'dance', 'hairFlick', 'overShoulder', 'standTall', 'stretch', 'twirl'];
+		forEveryAd(SHELVES, ({ becomes }) => expect(becomes.filter(name => bare.includes(name)).length).toBeLessThan(2));
+	});
+
+	it('have a prop or the product in every close-up', () => {
+		forEveryAd(SHELVES, ({ closeUps, carrying }) => {
+			const empty = closeUps.filter(name => !carrying.includes(name) && !ACTIONS[name].props && !ACTIONS[name].light);
+			expect(empty).toEqual([]);
+		});
+	});
+
+	it.each([1, 2, 3])('have three that leave room for the product, for buyer %i', seed => {
+		const person = somebody(seed);
+		const width = name => actionLayout(person, name, { height: 1, facing: 'left', crop: 'waistUp' }).bounds.width;
+		forEveryAd(SHELVES, ({ becomes }) => expect(becomes.filter(name => width(name) < 0.6).length).toBeGreaterThan(2));
+	});
+
+	it.each([
+		['faceCare', 'slowMorning'],
+		['breakfast', 'slowMorning'],
+		['books', 'windDown'],
+	])('keep an indoor life indoors: %s', (shelf, ritual) => {
+		const { becomes, closeUps, indoors } = storyOf(shelf, 'Sunup', { ritual });
+		const facts = [...becomes, ...closeUps].map(describeAction);
+		expect(indoors).toBe(true);
+		expect(facts.filter(({ travels, setting }) => travels || setting === 'outdoors')).toEqual([]);
 	});
 
 	it('never toss the hair about for a hair product', () => {
@@ -115,12 +144,12 @@ describe('the actions of an ad', () => {
 		expect(eating.filter(({ swallows }) => !swallows)).toEqual([]);
 	});
 
-	it('never put a child in an ad for alcohol', () => {
+	it('never put a child or a car in an ad for alcohol', () => {
 		forEveryAd(
 			SHELVES.filter(({ kind }) => kind === 'alcohol'),
 			story => {
 				expect([...story.today, ...later(story)].map(name => describeAction(name).phrase).join()).not.toMatch(
-					/child|baby/,
+					/child|baby|\bcar\b/,
 				);
 			},
 		);

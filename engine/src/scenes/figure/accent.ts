@@ -2,7 +2,7 @@ import { differenceEuclidean, formatHex, oklab } from 'culori';
 import { clamp, lerp, type Size } from '../../geometry';
 import type { Coat } from './coats';
 import { channels, softened, WORD_PIXELS } from './ink';
-import { elongated, extentOf } from './shapes';
+import { drawnHeight, extentOf } from './shapes';
 import { type Lens, printed } from './stencil';
 
 /** In Oklab. Any nearer to the silhouette's colour, and the product would be lost in it. */
@@ -27,11 +27,11 @@ export function legible(accent: string, silhouette: string): string {
 
 /** The part of the picture that the product lies in, so that a cup costs a cup's worth of pixels. */
 function patchOf(coats: Coat[], { width, height }: Size, lens: Lens) {
-	const shapes = elongated(coats.flatMap(([each, strength]) => (strength > 0 ? each : [])));
-	const extent = extentOf(shapes);
+	const extent = extentOf(coats.flatMap(([shapes, strength]) => (strength > 0 ? shapes : [])));
 	const xs = [extent.left, extent.right].map(x => lens.offsetX + x * lens.scaleX);
 	const onWord = (x: number) => clamp(Math.round(x / WORD_PIXELS) * WORD_PIXELS, 0, width);
-	const rowOf = (y: number, margin: number) => clamp(Math.round(lens.offsetY + y * lens.scaleY) + margin, 0, height);
+	const rowOf = (y: number, margin: number) =>
+		clamp(Math.round(lens.offsetY + drawnHeight(y) * lens.scaleY) + margin, 0, height);
 	const [x, y] = [onWord(Math.min(...xs) - PATCH_MARGIN), rowOf(extent.top, -WORD_PIXELS)];
 	return { x, y, width: onWord(Math.max(...xs) + PATCH_MARGIN) - x, height: rowOf(extent.bottom, WORD_PIXELS) - y };
 }
@@ -49,17 +49,21 @@ export function paintAccent(pixels: Uint8Array, size: Size, lens: Lens, coats: C
 	const paint = printed(coats, patch, moved);
 	const spread = softened(paint, patch);
 	const [red, green, blue] = channels(colour);
+	const [redAndBlue, greenAlone] = [red | (blue << 16), green << 8];
+	const [words, picture] = [new Int32Array(spread.buffer), new Int32Array(pixels.buffer)];
+	const stride = patch.width / WORD_PIXELS;
 	for (let y = 0; y < patch.height; y++) {
-		const light = lerp(1, 1 - FOOT_SHADE, y / patch.height) / 255;
-		let at = ((patch.y + y) * size.width + patch.x) * 4;
-		for (let i = y * patch.width, end = i + patch.width; i < end; i++, at += 4) {
-			const near = spread[i] ?? 0;
-			if (near > 0) {
-				const share = (paint[i] ?? 0) * light;
-				pixels[at] = lerp(pixels[at] ?? 0, red, share);
-				pixels[at + 1] = lerp(pixels[at + 1] ?? 0, green, share);
-				pixels[at + 2] = lerp(pixels[at + 2] ?? 0, blue, share);
-				pixels[at + 3] = Math.max(pixels[at + 3] ?? 0, Math.min(255, near * KEYLINE_WEIGHT));
+		const light = Math.round(lerp(257, 257 * (1 - FOOT_SHADE), y / patch.height));
+		const shift = (patch.y + y) * size.width + patch.x - y * patch.width;
+		for (let word = y * stride; word < (y + 1) * stride; word++) {
+			for (let i = word * WORD_PIXELS, end = words[word] === 0 ? i : i + WORD_PIXELS; i < end; i++) {
+				const under = picture[i + shift] ?? 0;
+				const share = ((paint[i] ?? 0) * light) >> 8;
+				const alpha = Math.max(under >>> 24, Math.min(255, (spread[i] ?? 0) * KEYLINE_WEIGHT));
+				// Red and blue lie far enough apart in a word to be blended together.
+				const outer = Math.imul(under & 0xff00ff, 256 - share) + Math.imul(redAndBlue, share);
+				const middle = (under & 0xff00) * (256 - share) + greenAlone * share;
+				picture[i + shift] = ((outer >>> 8) & 0xff00ff) | ((middle >>> 8) & 0xff00) | (alpha << 24);
 			}
 		}
 	}

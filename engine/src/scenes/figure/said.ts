@@ -4,7 +4,7 @@ import type { StoryActions } from './story';
 /** Words, and the actions that show them, the closest first. The first cue that an ad can show wins. */
 type Cue = [words: string, ...actions: ActionName[]];
 
-const COUCH = '(?:on|from|in|into) (?:the|your|that) (?:couch|sofa)';
+const COUCH = 'lying down|(?:on|from|in|into|hit) (?:the|your|that) (?:couch|sofa)';
 
 const TODAY: Cue[] = [
 	['fridge', 'fridgeStare'],

@@ -16,12 +16,12 @@ const OPENERS = 2;
 
 /** Poses that say nothing of who the buyer becomes. An ad has one at most. */
 // prettier-ignore
-const FILLERS: ActionName[] = ['armsUp', 'armsWide', 'dance', 'inTheBreeze', 'overShoulder', 'standTall', 'stretch', 'twirl'];
+const FILLERS: ActionName[] = ['armsUp', 'armsWide', 'dance', 'overShoulder', 'standTall', 'stretch', 'twirl'];
 /** Anyone may be seen at these, if a line speaks of one. */
 // prettier-ignore
 const EVERYDAY: ActionName[] = [
 	'bedSlump', 'bedScroll', 'sofaScroll', 'standScroll', 'checkTime', 'rummage', 'fridgeStare', 'railChoosing', 'deskHunch', 'deskOverwhelmed',
-	'openCurtains', 'read', 'mirror', 'mug', 'takePhoto', 'walk', 'bench', 'suitcase', 'closeLaptop', 'carKeys', 'readMap', 'dance', 'toast', 'flowers',
+	'openCurtains', 'read', 'mirror', 'mug', 'takePhoto', 'walk', 'bench', 'suitcase', 'closeLaptop', 'readMap', 'dance', 'toast', 'flowers',
 ];
 const COLD_DRINKS: (Article | undefined)[] = ['bottle', 'can', 'shaker'];
 
@@ -68,8 +68,9 @@ export function actionsFor(
 	productName: string,
 	random: Random,
 ): StoryActions {
-	// An operator's model may choose any ritual, but no child is seen near alcohol.
-	const life = LIVES[script.kind === 'alcohol' && script.buyer.ritual === 'parent' ? 'host' : script.buyer.ritual];
+	// An operator's model may choose any ritual, but no child or car is seen near alcohol.
+	const asked = script.buyer.ritual;
+	const life = LIVES[script.kind === 'alcohol' && (asked === 'parent' || asked === 'driver') ? 'host' : asked];
 	const use = useOf(script, productName) ?? {};
 	const { article } = use;
 	// Alcohol, supplements and medicines are never seen to be taken, even when the name passes for a drink or a snack.
@@ -98,7 +99,8 @@ export function actionsFor(
 	const others = [...new Set([ritual, ...rest, ...uses, ...lived])].filter(
 		name => name !== telling && (name === filler || !FILLERS.includes(name)),
 	);
-	const closeUps = [...new Set([...carriersFirst(allowed(use.closeUps)), ...carriersFirst(suitable(life.closeUps))])];
+	const own = carriersFirst(allowed(use.closeUps));
+	const closeUps = own.length > 1 ? own : [...new Set([...own, ...carriersFirst(suitable(life.closeUps))])];
 	const today: Choices = [life.today, ...random.shuffle(life.alsoToday)];
 	const later = [...new Set([telling, turn, ...others, ...closeUps])];
 	return {

@@ -11,7 +11,7 @@ export type Shoes = 'bare' | 'trainer' | 'loafer' | 'boot';
 // prettier-ignore
 export type Article =
 	| 'top' | 'bottom' | 'shoes' | 'gloves' | 'hat' | 'headphones' | 'earbuds' | 'watch' | 'bag' | 'backpack' | 'suitcase'
-	| 'bottle' | 'can' | 'shaker' | 'mug' | 'bowl' | 'pan' | 'book' | 'notebook' | 'phone' | 'controller' | 'candle' | 'vase'
+	| 'bottle' | 'tallBottle' | 'can' | 'shaker' | 'mug' | 'bowl' | 'pan' | 'book' | 'notebook' | 'phone' | 'controller' | 'candle' | 'vase'
 	| 'weights' | 'mat' | 'lead' | 'collar' | 'petBowl';
 
 export interface Outfit {

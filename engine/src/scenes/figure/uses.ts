@@ -59,7 +59,7 @@ const COLLAR = /\bcollars?\b/i;
 /** Shelves that are missing here have a ritual which already shows their use. */
 const SHELF_USES: Partial<Record<ShelfName, ShelfUse>> = {
 	alcohol: {
-		...drawnAs('bottle', ['pour', 'raiseGlass', 'toast'], ['pour', 'raiseGlass']),
+		...drawnAs('tallBottle', ['pour', 'raiseGlass', 'toast'], ['pour', 'raiseGlass']),
 		except: [
 			[
 				/^(?!.*\bbottle).*\b(?:can(?:ned)?|beer|(?:ne|d)?ipa|lager|ale|pilsner|stout|cider|seltzer)s?\b/i,
@@ -151,8 +151,8 @@ const SHELF_USES: Partial<Record<ShelfName, ShelfUse>> = {
 			[/controller|gamepad/i, drawnAs('controller')],
 		],
 	},
-	hairCare: forHair('robeAndTowel', 'atBasin', 'inTheBreeze'),
-	hairStyling: forHair('robeAndTowel', 'mirror', 'inTheBreeze'),
+	hairCare: forHair('robeAndTowel', 'atBasin'),
+	hairStyling: forHair('robeAndTowel', 'mirror'),
 	hiking: {
 		except: [
 			[FOOTWEAR, TRAINERS],
@@ -220,7 +220,7 @@ const SHELF_USES: Partial<Record<ShelfName, ShelfUse>> = {
 const KIND_USES: Partial<Record<ProductKind, Use>> = {
 	skincare: BATHROOM,
 	makeup: GETTING_READY,
-	hair: forHair('mirror', 'inTheBreeze'),
+	hair: forHair('mirror'),
 	food: use(['serve']),
 	drinks: use(['pour'], ['pour']),
 	kitchen: COOKING,

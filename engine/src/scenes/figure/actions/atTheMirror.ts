@@ -146,6 +146,5 @@ export const AT_THE_MIRROR = {
 		...AT_HOME,
 	},
 	robeAndTowel: { ...ATTITUDES.hairFlick, ...AT_HOME, phrase: 'wrapped in a robe, in no hurry', room: 'bathroom' },
-	robeStretch: { ...ATTITUDES.stretch, ...AT_HOME, phrase: 'having a slow stretch in a robe' },
 	robeAtMirror: { ...LAST_LOOK, ...AT_HOME, phrase: 'in a robe, with a hand mirror', room: 'bathroom' },
 } satisfies Record<string, Action>;

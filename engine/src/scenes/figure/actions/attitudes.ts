@@ -1,18 +1,15 @@
 // One person and nothing else, so these suit any product and can stand large beside it.
 import type { Action } from '../action';
-import { wave } from '../curves';
 import { type Arm, arm, flung, layered, leg, type Motion, opened, planted, type Pose, toAndFro } from '../pose';
 import {
 	APART,
 	BACK_HAND_ON_HIP,
-	CROSSED,
 	FREE_HAND,
 	FRONT_HAND_IN_POCKET,
 	FRONT_HAND_ON_HIP,
 	ON_THE_BACK_TOE,
 	POINTED_TOE,
 	POSED,
-	TALL,
 } from './poses';
 
 const TOWARDS_LEFT = { toeOut: 170, knee: [0, 0.2, -1] } as const;
@@ -31,23 +28,8 @@ const HAND_IN_HAIR = toAndFro(by => ({
 	...POINTED_TOE,
 }));
 
-const WAVING = toAndFro((by, phase) => ({
-	root: [0, 100, by(1, 3)],
-	hips: opened(11, 34),
-	chest: opened(by(-2, -5), 44),
-	head: [by(-9, -14), 0, 0],
-	leftArm: flung(-24, by(-12, -20), -36, 1),
-	rightArm: flung(108 + 3 * wave(phase, 2), 176 + 13 * wave(phase, 2), 178 + 26 * wave(phase, 2, 0.1), -1, {
-		palm: [-1, 0, 0],
-		spread: 0.7,
-		curl: 0.08,
-	}),
-	leftLeg: leg([5, by(30, 36), -50], -96, { knee: [0, -1, 1] }),
-	rightLeg: planted(5, 2, -14),
-}));
-
 /** The same gesture with the hips square and both feet down. */
-function squared(motion: Motion, changes: Partial<Pose> = {}): Motion {
+function squared(motion: Motion, changes: Partial<Pose>): Motion {
 	return layered(motion, () => ({ hips: opened(0, 48), ...APART, ...changes }));
 }
 
@@ -102,32 +84,6 @@ export const ATTITUDES = {
 			rightLeg: leg([5, 17, 36], -48, TOWARDS_LEFT),
 		})),
 	},
-	laugh: {
-		...POSED,
-		phrase: 'laughing with the head thrown back',
-		jaw: 9,
-		wind: 0.4,
-		calm: undefined,
-		motion: toAndFro((by, phase) => ({
-			root: [0, 100, by(0, 3)],
-			hips: opened(by(8, 4), 24),
-			chest: opened(by(-5, -14) + 0.8 * wave(phase, 6), 24),
-			head: [by(-22, -38) + wave(phase, 6, 0.2), 0, 0],
-			leftArm: FREE_HAND,
-			rightArm: flung(by(14, 22), by(26, 42), by(40, 62), -1),
-			...CROSSED,
-		})),
-	},
-	waveHello: {
-		...POSED,
-		phrase: 'waving to a friend',
-		seconds: 1.6,
-		calm: undefined,
-		wind: 0.35,
-		jaw: 4,
-		motion: WAVING,
-		manly: squared(WAVING, { leftArm: FREE_HAND }),
-	},
 	standTall: {
 		...POSED,
 		phrase: 'standing tall, hands on hips, chin up',
@@ -140,27 +96,6 @@ export const ATTITUDES = {
 			leftArm: BACK_HAND_ON_HIP,
 			rightArm: FRONT_HAND_ON_HIP,
 			...APART,
-		})),
-	},
-	lookAhead: {
-		...POSED,
-		phrase: 'shading the eyes to look far ahead',
-		setting: 'outdoors',
-		wind: 0.5,
-		motion: toAndFro(by => ({
-			root: TALL,
-			hips: opened(10, 34),
-			chest: opened(by(0, -5), 40),
-			head: [by(-8, -17), 0, 0],
-			leftArm: FREE_HAND,
-			rightArm: arm([3, 3, 27], {
-				from: 'head',
-				elbow: [0.1, -0.6, 1],
-				palm: [0, -1, -0.2],
-				fingers: [0, 0.2, -1],
-				curl: 0.2,
-			}),
-			...ON_THE_BACK_TOE,
 		})),
 	},
 	armsUp: {

@@ -1,7 +1,7 @@
 import type { Action, Moment } from '../action';
 import { wave } from '../curves';
 import { walking } from '../gaits';
-import { arm, flung, keyed, layered, leg, opened, planted, swung, toAndFro } from '../pose';
+import { arm, flung, keyed, layered, leg, opened, planted, toAndFro } from '../pose';
 import { SUN_HAT } from '../props/belongings';
 import { hungGarment } from '../props/things';
 import { glint, HOOD_OPENING, onHead, wristwatch } from '../props/worn';
@@ -87,21 +87,6 @@ export const DRESSING = {
 			leftArm: BACK_HAND_IN_POCKET,
 			rightArm: FRONT_HAND_IN_POCKET,
 			...APART,
-		})),
-	},
-	inTheBreeze: {
-		...POSED,
-		phrase: 'on the way out, face lifted to the breeze',
-		calm: undefined,
-		wind: 0.7,
-		motion: toAndFro(by => ({
-			root: [0, 100, by(0, 3)],
-			hips: opened(10, 20),
-			chest: opened(by(-5, -12), 30),
-			head: [by(-10, -28), 0, 0],
-			leftArm: swung(by(-28, -38), by(-20, -32), 4, { roll: 70, flex: -20 }),
-			rightArm: flung(by(12, 18), by(22, 34), by(40, 62), -1),
-			...ON_THE_BACK_TOE,
 		})),
 	},
 	heelKick: {

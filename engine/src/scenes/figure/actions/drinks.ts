@@ -1,7 +1,7 @@
 import type { Action } from '../action';
 import { track, wave } from '../curves';
 import { arm, keyed } from '../pose';
-import { BOTTLE, CAN, drinkOf } from '../props/tableware';
+import { BOTTLE, CAN, drinkOf, TALL_BOTTLE } from '../props/tableware';
 import { GLASS, MUG, steam } from '../props/things';
 import { onHead } from '../props/worn';
 import { type Bead, beads, bend, place, type Shape, type Spot } from '../shapes';
@@ -104,7 +104,8 @@ export const DRINKS = {
 			rightArm: wristAt(27, 129 + 2 * wave(phase), { ...GRIP, curl: 0.8, elbow: [1, -0.7, 0] }),
 		}),
 		props({ person, left, right, phase }) {
-			const [vessel, neck] = person.article === 'can' ? [CAN, 9] : [BOTTLE, 15];
+			const bottle = person.article === 'tallBottle' ? TALL_BOTTLE : BOTTLE;
+			const [vessel, neck] = person.article === 'can' ? [CAN, 9] : [bottle, 15];
 			const centre: Spot = [right[0] + (15 - neck) / 2, right[1]];
 			const angle = -108 - 3 * wave(phase);
 			const spout: Spot = [centre[0] - neck * sin(angle), centre[1] + neck * cos(angle)];

@@ -1,14 +1,11 @@
 import type { Action } from '../action';
-import { track, wave } from '../curves';
+import { wave } from '../curves';
 import { flung, layered, leg, opened, planted, toAndFro } from '../pose';
 import { PHONE } from '../props/things';
 import { headphones } from '../props/worn';
 import { bend, line, place } from '../shapes';
 import { add, cos } from '../space';
 import { ahead, CROSSED, FREE_HAND, POSED } from './poses';
-
-/** In slow motion, so that a shot starts in the air and nearly every frame catches the top of the leap. */
-const airborne = track([0, 0], [0.17, 0.86], [0.5, 1], [0.83, 0.86]);
 
 /** Every moment of it is a pose: the hips swing from side to side under one raised arm. */
 const DANCING = layered(
@@ -38,27 +35,6 @@ const STEPPING = toAndFro((by, phase) => ({
 const DANCE = { seconds: 1.2, yaw: 90, wind: 0.3, swirl: 0.25, motion: DANCING, manly: STEPPING };
 
 export const HIGH_SPIRITS = {
-	jump: {
-		phrase: 'leaping for joy',
-		seconds: 1.6,
-		yaw: 90,
-		wind: 0.6,
-		swirl: 0.3,
-		jaw: 6,
-		motion(phase) {
-			const up = airborne(phase + 0.2);
-			return {
-				root: [0, 84 + 30 * up, 0],
-				hips: opened(14 - 6 * up, 24),
-				chest: opened(8 - 20 * up, 44),
-				head: [-24 * up, 0, 0],
-				leftArm: flung(-24 - 46 * up, -4 - 84 * up, -10 - 104 * up, 1),
-				rightArm: flung(70 + 76 * up, 110 + 52 * up, 120 + 46 * up, 1, { curl: 0.9 }),
-				leftLeg: leg([5, 9 + 56 * up, -10 - 46 * up], -125 * up ** 2, { knee: [0, -0.5, 1] }),
-				rightLeg: leg([5, 9 + 46 * up, 8 + 2 * up], -66 * up ** 2, { knee: [0, 0.3, 1] }),
-			};
-		},
-	},
 	twirl: {
 		phrase: 'dancing a few light steps',
 		manly: STEPPING,

@@ -7,6 +7,10 @@ export const BOTTLE = asArticle('bottle', [
 	slab(-3.8, -10, 3.8, 7.6, 1.2),
 	polygon([-3.8, 6.6], [3.8, 6.6], [1.7, 10.4], [1.7, 13], [-1.7, 13], [-1.7, 10.4]),
 ]);
+/** Of wine or spirits: it is poured from, and never raised in a toast. */
+export const TALL_BOTTLE = asArticle('tallBottle', [
+	polygon([-3.6, -15], [3.6, -15], [3.6, 2], [1.3, 6], [1.3, 13], [-1.3, 13], [-1.3, 6], [-3.6, 2]),
+]);
 export const CAN = asArticle('can', [
 	polygon([-2.6, -8], [2.6, -8], [3.5, -7], [3.5, 6], [2.7, 7.4], [3, 8], [-3, 8], [-2.7, 7.4], [-3.5, 6], [-3.5, -7]),
 ]);
