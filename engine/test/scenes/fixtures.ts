@@ -66,10 +66,10 @@ export const TREATED = {
 	magazine: { kind: 'home', seed: 1 },
 	cinema: { kind: 'home', seed: 2 },
 	scrapbook: { kind: 'home', seed: 3 },
-	water: { kind: 'cleaning', seed: 4 },
-	sport: { kind: 'fitness', seed: 5, ritual: 'runner' },
-	neon: { kind: 'electronics', seed: 6, ritual: 'musicLover' },
-	pop: { kind: 'toys', seed: 7 },
+	water: { kind: 'cleaning', seed: 5 },
+	sport: { kind: 'fitness', seed: 6, ritual: 'runner' },
+	neon: { kind: 'electronics', seed: 4, ritual: 'musicLover' },
+	pop: { kind: 'toys', seed: 8 },
 };
 
 /** The six scenes' inputs. `delay` stands for speech that comes later than planned. */

@@ -1,15 +1,15 @@
 import { AD_SECONDS, SCENE_SECONDS } from '@adstudio/contract';
-import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
-import { seededRandom } from '../../src/random';
 import { describeScene, sceneFilm } from '../../src/scenes';
-import { actionsFor, describeAction } from '../../src/scenes/figure';
+import { describeAction } from '../../src/scenes/figure';
 import { luminanceOf } from '../../src/scenes/paint/colour';
 import { planShot } from '../../src/scenes/shot/plan';
 import { directAd } from '../../src/scenes/story/direction';
+import { placeFor } from '../../src/scenes/story/locations';
 import { sceneShots } from '../../src/scenes/story/storyboard';
-import { treatmentFor, TREATMENTS } from '../../src/scenes/story/treatments';
+import { SUITED, TREATMENTS } from '../../src/scenes/story/treatments';
 import { lettersOf } from '../../src/scenes/type';
+import { spreadWords } from '../../src/script/planning';
 import { RITUALS } from '../../src/script/rituals';
 import { PRODUCT_KINDS } from '../../src/script/types';
 import { NO_PHOTO } from '../script/fixtures';
@@ -26,7 +26,7 @@ describe('the storyboard', () => {
 			const inputs = adInputs({ ritual, funnel, seed });
 			const shots = adShots(inputs);
 			const actionsOf = beat => shots.filter(shot => shot.beat === beat).map(shot => shot.person?.action);
-			const story = actionsFor(inputs[0].script, 'Sunup', seededRandom('actions', 'Sunup', seed));
+			const story = shots[0].direction.story;
 			expect(actionsOf('Identify')).toContain(story.today[0]);
 			expect(actionsOf('Vision Reframe')).toContain(story.ritual);
 			expect(inputs.filter(input => sceneShots(input).some(shot => shot.person)).length).toBeGreaterThanOrEqual(4);
@@ -81,18 +81,22 @@ describe('the storyboard', () => {
 		expect(person.light).toEqual({ source: 'collar', color: main.vivid });
 	});
 
-	it('gives any four ads in a row four treatments, whatever their products', () => {
-		const kinds = fc.array(fc.constantFrom(...PRODUCT_KINDS), { minLength: 4, maxLength: 4 });
-		fc.assert(
-			fc.property(kinds, fc.nat(), (products, seed) => {
-				expect(new Set(products.map((kind, position) => treatmentFor(kind, seed + position))).size).toBe(4);
-			}),
-			{ seed: 4 },
-		);
+	it.each(PRODUCT_KINDS)('gives four ads of one %s product four treatments', kind => {
+		expect(new Set([7, 8, 9, 10].map(seed => directAd(adInputs({ kind, seed })[0], 0).treatment)).size).toBe(4);
 	});
 
 	it('never shows alcohol in the treatment that would draw children', () => {
-		expect([0, 1, 2, 3, 4, 5, 6, 7].map(seed => treatmentFor('alcohol', seed))).not.toContain('pop');
+		expect(SUITED.alcohol).not.toContain('pop');
+	});
+
+	it('sets a shot in the place that its line names', () => {
+		const direction = directAd(adInputs({ ritual: 'cityWalker' })[0], 0);
+		const where = text => placeFor(direction, 0, 'stride', text).name;
+		expect([where('Picture the beach at six.'), where('Picture it.'), where('Out of the kitchen.')]).toEqual([
+			'coast',
+			'street',
+			'street',
+		]);
 	});
 
 	it.each(Object.entries(TREATED))(
@@ -137,7 +141,7 @@ describe('the film', () => {
 				expect(drawsOf('arrow', draws)).toHaveLength(Number(triggers));
 				if (triggers) {
 					expect(drawsOf('product', draws)).toHaveLength(1);
-					expect(textsOf(draws).join(' ')).toMatch(/tagged below|the tag|down here/);
+					expect(textsOf(draws).join(' ')).toMatch(/find it here|see the tag|down here/i);
 				}
 			}
 		},
@@ -150,6 +154,20 @@ describe('the film', () => {
 			const shown = textsOf(film((word.startSec + word.endSec) / 2 - 0.03)).join(' ');
 			expect(lettersOf(shown)).toContain(lettersOf(word.text));
 		}
+	});
+
+	it('never puts the end of a later sentence under a headline', () => {
+		const inputs = adInputs();
+		const line = inputs[0].lines[4];
+		const text = 'Watch the flame settle. Feel the warmth of the glass on your fingers.';
+		Object.assign(line, {
+			text,
+			headline: { lead: '', punch: 'flame settle' },
+			words: spreadWords(text, line.startSec, line.endSec),
+		});
+		const shown = textsOf(adFilm(inputs)(line.endSec - 0.1)).join(' ');
+		expect(shown).toMatch(/fingers/i);
+		expect(shown).not.toMatch(/flame/i);
 	});
 
 	it('holds a headline back until its words are said', () => {

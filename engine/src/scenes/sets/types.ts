@@ -45,6 +45,8 @@ export interface SetOptions {
 	lightX: number;
 	/** 1 if the person's side of the frame is the right, and -1 if the left. */
 	side: 1 | -1;
+	/** An inset will hide most of it. */
+	covered?: boolean;
 	/** Extra blur for the background, in pixels, when the lens is on something nearer. */
 	defocus: number;
 	/** The far edge of a ledge in the foreground. A landscape shrinks to stay in view above it. */

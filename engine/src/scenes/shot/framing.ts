@@ -1,8 +1,8 @@
 import { type Box, clamp } from '../../geometry';
 import { FRAME } from '../../render/frame';
-import { type ActionLayout, actionLayout, type FigureLook, type Point } from '../figure';
+import { type ActionLayout, actionLayout, describeAction, type FigureLook, type Point } from '../figure';
 import { hasFloor, isWindowed } from '../sets';
-import { needsFloor } from '../story/setups';
+import { needsFloor } from '../story/blocking';
 import type { Shot } from '../story/storyboard';
 import { FLOOR_Y } from '../zones';
 import type { Layout } from './layout';
@@ -19,7 +19,7 @@ const LIT_FROM_Y = 700;
 const HIGHEST_HEAD = 580;
 const EDGE = 30;
 /** How far an elbow or a prop may pass behind the product. */
-const OVERLAP = 90;
+const OVERLAP = 50;
 /** A product whose top is this near to its ledge is below the person, and leaves them more of the frame. */
 const LOW_PRODUCT = { height: 300, room: 190 };
 /** Any smaller, and a person beside the product is a doll. One who walks in the distance may be. */
@@ -44,6 +44,8 @@ interface Measures {
 	upper: Box;
 	/** The action must be seen whole. */
 	spreads: boolean;
+	/** Its legs may be out of the picture. */
+	croppable: boolean;
 }
 
 export function personOf({ person }: Shot): NonNullable<Shot['person']> {
@@ -57,7 +59,13 @@ export function measuresOf(shot: Shot, facing: FigureLook['facing']): Measures {
 	const [{ direction }, person] = [shot, personOf(shot)];
 	const measure = (crop?: 'waistUp') =>
 		actionLayout(direction.person, person.action, { height: MEASURE, facing, crop });
-	return { full: measure(), upper: measure('waistUp').bounds, spreads: needsFloor(direction, person.action) };
+	const spreads = needsFloor(direction, person.action);
+	return {
+		full: measure(),
+		upper: measure('waistUp').bounds,
+		spreads,
+		croppable: !spreads && !describeAction(person.action).onFeet,
+	};
 }
 
 function stepped(size: number): number {
@@ -92,18 +100,18 @@ export function personRoom({ product, inset }: Shot, layout: Layout, ledgeY: num
 
 /** How large the person is, and where: below the type, beside the product and inside the frame. */
 export function frameInSet(shot: Shot, layout: Layout, ledgeY: number | null, measures: Measures): Framed {
-	const { full, upper, spreads } = measures;
+	const { full, upper, spreads, croppable } = measures;
 	const room = personRoom(shot, layout, ledgeY);
 	const top = Math.max(layout.typeBottom + 40, isWindowed(shot.set) ? LIT_FROM_Y : HIGHEST_HEAD);
 	const floor = ledgeY ?? (hasFloor(shot.set) ? FLOOR_Y : LOW_FLOOR_Y);
 	const across = room.width / upper.width;
-	if (ledgeY !== null && !spreads && !full.groundSpeed) {
+	if (ledgeY !== null && croppable && !full.groundSpeed) {
 		const size = stepped(Math.min(across, (ledgeY - top) / upper.height, LARGEST.close));
 		return hangingFrom(Math.max(top, ledgeY - upper.height * size * ABOVE_LEDGE), size, measures, room);
 	}
 	const closeSize = stepped(Math.min(across, LARGEST.close));
 	const runsOffFrame = top + HEADROOM + full.bounds.height * closeSize > FRAME.height + 200;
-	if (ledgeY === null && !spreads && shot.person?.framing === 'close' && runsOffFrame) {
+	if (ledgeY === null && croppable && shot.person?.framing === 'close' && runsOffFrame) {
 		return hangingFrom(top + HEADROOM, closeSize, measures, room);
 	}
 	// A stride may pass under or behind the product, but a chair or a dog may not.
@@ -114,18 +122,20 @@ export function frameInSet(shot: Shot, layout: Layout, ledgeY: number | null, me
 		EDGE - full.bounds.x * size,
 		FRAME.width - EDGE - (full.bounds.x + full.bounds.width) * size,
 	];
-	const x = clamp(centred(part, size, room), leftmost + EDGE, rightmost - EDGE);
+	const wanted = centred(part, size, room);
+	// A foot may swing out of the frame, so that the head need not go behind the product.
+	const x = full.groundSpeed && !spreads ? wanted : clamp(wanted, leftmost + EDGE, rightmost - EDGE);
 	return standingOn(floor, size, x, ledgeY === null ? SMALLEST.near : SMALLEST.far);
 }
 
 /** The person in an inset's `clear` part: from the waist up where they can be, or else standing on its `floor`. */
 export function frameInInset(shot: Shot, clear: Box, floor: number, measures: Measures): Framed {
-	const { full, upper, spreads } = measures;
+	const { full, upper, croppable } = measures;
 	const closeSize = stepped(
 		Math.min((clear.height - HEADROOM) / upper.height, (clear.width - 20) / upper.width, LARGEST.close),
 	);
 	const wanted = shot.person?.framing === 'close' || clear.width > clear.height || !full.groundSpeed;
-	if (wanted && !spreads && closeSize * full.bounds.height > clear.height * 1.1) {
+	if (wanted && croppable && closeSize * full.bounds.height > clear.height * 1.1) {
 		return hangingFrom(clear.y + HEADROOM, closeSize, measures, clear);
 	}
 	const size = stepped(

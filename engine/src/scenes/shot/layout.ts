@@ -13,13 +13,15 @@ const GAP = 28;
 /** A headline with no captions under it may run this much lower. */
 const UNCAPTIONED_EXTRA = { wide: 80, narrow: 210 };
 const MACRO_BLEED = 50;
-const CAPTION_ROW = 125;
+/** Captions have the headline's room if there is one, and less if the product can use the rest. */
+const CAPTIONS_OVER_PRODUCT = 176;
 const FRAME_MARGIN = 60;
 /** How wide a product may be beside the person. One that lies on a ledge is below them, and can be wider. */
-const PAIRED_WIDTH = { slim: 430, squarish: 530, wide: 620, lying: 700 };
+const PAIRED_WIDTH = { slim: 430, squarish: 530, wide: 590, lying: 700 };
+const YIELDED_WIDTH = 0.82;
 const RIGHT_LEAST_SIZE = 0.92;
 /** Above the cue a product can be larger, but leaves the lower half of the frame empty. */
-const BESIDE_CUE_LEAST_SIZE = 0.78;
+const BESIDE_CUE_LEAST_SIZE = { tall: 0.72, wide: 0.95 };
 const LOWEST_BASE = { paired: 1540, hero: 1640, closeUp: 1780, macro: 2050 };
 /** Type goes in a column beside a tall product only if that leaves both of them large. */
 const COLUMN: Box = { ...HEADLINE_BOX, x: 510, width: 450 };
@@ -50,6 +52,8 @@ interface LayoutRequest {
 	role: Setup['product'];
 	productLeft: boolean;
 	tilt: number;
+	/** The product gives up some of its width to the person beside it. */
+	yields?: boolean;
 	captioned: boolean;
 	/** Some words follow a headline in its line. */
 	trails: boolean;
@@ -115,9 +119,7 @@ function setType(request: LayoutRequest, column: Box): Layout {
 	const align = narrow ? 'left' : typography.align;
 	const extra = captioned ? 0 : UNCAPTIONED_EXTRA[narrow && !windowed ? 'narrow' : 'wide'];
 	const box = { ...column, height: trails ? CAPTION_BOX.y - column.y - 18 : column.height + extra };
-	// Two rows where a headline holds the room anyway, and one where the product can have it.
-	const roomy = headlines.length > 0 || !request.role;
-	const captions = { ...column, height: CAPTION_ROW * (roomy ? 2 : 1) };
+	const captions = headlines.length > 0 || !request.role ? column : { ...column, height: CAPTIONS_OVER_PRODUCT };
 	const trailing = trails ? { ...CAPTION_BOX, x: column.x, width: column.width } : null;
 	const last = trailing ?? (headlines.length > 0 ? box : captions);
 	return {
@@ -174,7 +176,7 @@ export function layOut(request: LayoutRequest): Layout {
 			!request.productLeft && right && right.product.scale >= (left?.product.scale ?? 0) * RIGHT_LEAST_SIZE;
 		return { ...stacked, ...((suitsRight ? right : left) ?? stackedOnInset(subject, tilt, stage, cued)) };
 	}
-	const span = pairedWidth(subject, tilt === 0);
+	const span = pairedWidth(subject, tilt === 0) * (request.yields ? YIELDED_WIDTH : 1);
 	const leftHalf = paired ? { right: stage.left + span, centreX: 270 } : {};
 	const rightHalf = paired ? { left: stage.right - span, centreX: 800 } : {};
 	const option = (layout: Layout, productLeft: boolean, region: Partial<Region>) => ({
@@ -185,7 +187,8 @@ export function layOut(request: LayoutRequest): Layout {
 	if (cued) {
 		const above = option(stacked, true, { ...leftHalf, bottom: CUE_BOX.y - GAP });
 		const beside = option(stacked, false, { left: CUE_BOX.x + CUE_BOX.width + GAP });
-		return paired || beside.product.scale < above.product.scale * BESIDE_CUE_LEAST_SIZE ? above : beside;
+		const least = isWide(subject) ? BESIDE_CUE_LEAST_SIZE.wide : BESIDE_CUE_LEAST_SIZE.tall;
+		return paired || beside.product.scale < above.product.scale * least ? above : beside;
 	}
 	const left = option(stacked, true, leftHalf);
 	const right = option(stacked, false, rightHalf);

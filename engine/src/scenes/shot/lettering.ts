@@ -20,12 +20,11 @@ const ENTRANCE_SECONDS = 0.36;
 const ROW_DELAY_SECONDS = 0.05;
 const HIT = 0.07;
 
-const DISCLOSURE_WIDTH = 240;
+const DISCLOSURE_WIDTH = 260;
 const SMALLEST_WORDMARK = 24;
 const CUE_OUTLINE = 5;
 const OUTLINE = '#0b0b0e';
 
-/** On a dark ground, the word being said and a trigger's cue are in this colour. */
 const MARKER = '#ffe14d';
 
 /** How a loud word is painted. A `lit` one is being said, or is a headline's punch once it has been. */
@@ -88,7 +87,7 @@ export function headlineDraws(
 
 export function disclosureDraw(inks: Inks): Draw {
 	return rowDraw(
-		measureRow('AI-generated', { face: 'plain', tracking: 0.01 }, 31),
+		measureRow('AI-generated', { face: 'plain', tracking: 0.01 }, 35),
 		{ color: inks.text },
 		DISCLOSURE_BOX,
 	);
@@ -122,21 +121,30 @@ export function scrimDraw(typeBottom: number): Draw {
 }
 
 /** A few words, and an arrow that writes itself on from it, then nods toward the product tag. */
-export function cueDraws({ text, startSec }: Cue, inks: Inks, seconds: number): Draw[] {
-	const [colour, edge] = isLightGround(inks) ? [inks.text, CREAM] : [MARKER, OUTLINE];
+export function cueDraws(
+	{ text, startSec }: Cue,
+	{ punch, capitals, tracking }: Typography,
+	inks: Inks,
+	seconds: number,
+): Draw[] {
+	const [colour, edge] = isLightGround(inks) ? [inks.text, CREAM] : [CREAM, inks.ground];
 	const since = seconds - startSec + 0.04;
 	if (since < 0) {
 		return [];
 	}
 	const inner = grown(CUE_BOX, -CUE_OUTLINE);
-	const block = fitText(text, { face: 'caption' }, { ...inner, maxSize: 56, leading: 0.3 });
+	const block = fitText(
+		capitals ? text.toUpperCase() : text,
+		{ face: punch, tracking },
+		{ ...inner, maxSize: 68, leading: 0.22 },
+	);
 	const paint = { color: colour, outline: { color: edge, width: CUE_OUTLINE } };
 	const words = block.rows.map(row =>
 		rowDraw(row, paint, { x: inner.x, y: inner.y + inner.height - block.height + row.y }),
 	);
-	const arrow = painted(['arrow', colour], ARROW_BOX, { resolution: 1 }, pen => {
+	const arrow = painted(['arrow', colour, edge], ARROW_BOX, { resolution: 1 }, pen => {
 		pen.translate(ARROW_BOX.x, ARROW_BOX.y);
-		for (const [style, width] of [[edge, 12 + 2 * CUE_OUTLINE] as const, [colour, 12] as const]) {
+		for (const [style, width] of [[edge, 9 + 2 * CUE_OUTLINE] as const, [colour, 9] as const]) {
 			pen.fillStyle = style;
 			pen.beginPath();
 			pen.moveTo(150, 18);

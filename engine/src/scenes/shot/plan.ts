@@ -3,7 +3,7 @@ import type { ProductPhoto } from '../../product/types';
 import { FRAME } from '../../render/frame';
 import { buildSet, isWindowed } from '../sets';
 import type { StageSet } from '../sets/types';
-import { needsFloor } from '../story/setups';
+import { needsFloor } from '../story/blocking';
 import type { Shot } from '../story/storyboard';
 import { type Subject, subjectInPlace, subjectOf } from '../story/subject';
 import { type Cue, cueOf, isBookend, type Lettered, letteringOf, spelledOut } from '../story/titles';
@@ -50,12 +50,19 @@ function supportsFor(shot: Shot, subject: Subject | null): Support[] {
 	// Only against flat colour or a blur does a floating product look meant.
 	const afloat: Support[] = set.kind === 'place' && shot.fallback ? [] : ['none'];
 	if (subject.posture !== 'stands') {
-		return subject.posture === 'lies' ? ['ledge', ...afloat] : afloat;
+		return subject.posture === 'lies' && shot.direction.treatment.supports.includes('ledge')
+			? ['ledge', ...afloat]
+			: afloat;
 	}
 	return person ? ['ledge', ...afloat] : [on, 'podium'];
 }
 
-function layOutShot(shot: Shot, input: SceneInput, { lettering, cue, subject, support }: Contents): Layout {
+function layOutShot(
+	shot: Shot,
+	input: SceneInput,
+	{ lettering, cue, subject, support }: Contents,
+	yields = false,
+): Layout {
 	const { direction, person } = shot;
 	const productLeft = direction.productLeft !== Boolean(shot.swapped);
 	// A tilt costs a wide product more of its size, and a print looks best nearly straight.
@@ -72,6 +79,7 @@ function layOutShot(shot: Shot, input: SceneInput, { lettering, cue, subject, su
 		role: shot.product,
 		productLeft,
 		tilt: support === 'none' ? lean : 0,
+		yields,
 		captioned: !bookend,
 		trails: lettering.some(({ after }) => after.words.length > 0),
 		cued: cue !== null,
@@ -135,7 +143,15 @@ function finished(shot: Shot, contents: Contents, layout: Layout, ledgeY: number
 	const side = layout.productLeft ? 1 : -1;
 	const room = personRoom(shot, layout, ledgeY);
 	const lightX = Math.round(room.x + room.width / 2);
-	const options = { seed: shot.direction.seed, lightX, side, defocus, ledgeY, headlineBottom } as const;
+	const options = {
+		seed: shot.direction.seed,
+		lightX,
+		side,
+		defocus,
+		ledgeY,
+		headlineBottom,
+		covered: Boolean(shot.inset),
+	} as const;
 	return {
 		...contents,
 		shot,
@@ -150,6 +166,13 @@ function finished(shot: Shot, contents: Contents, layout: Layout, ledgeY: number
 /** The product and the person do not fit in one space. The person gets an inset, or else the shot to themselves. */
 function separated(shot: Shot): Shot {
 	return { ...shot, ...shot.fallback, fallback: undefined };
+}
+
+function fits(shot: Shot, subject: Subject | null, layout: Layout, ledgeY: number | null): boolean {
+	const highest = HIGHEST_LEDGE_Y[shot.person && subject?.posture === 'stands' ? 'withPerson' : 'alone'];
+	const cramped =
+		shot.person && !shot.inset && frameInSet(shot, layout, ledgeY, measuresOf(shot, facingOf(layout))).cramped;
+	return (ledgeY ?? highest) >= highest && !cramped;
 }
 
 export function planShot(shot: Shot, input: SceneInput): ShotPlan {
@@ -171,18 +194,15 @@ export function planShot(shot: Shot, input: SceneInput): ShotPlan {
 			return planPhotoShot(shot, input, photo);
 		}
 	}
-	const supports = supportsFor(shot, subject);
-	for (const support of supports) {
-		const contents = { ...words, support };
-		const layout = layOutShot(shot, input, contents);
-		const ledgeY = support === 'ledge' ? ledgeYOf(layout, subject) : null;
-		const highest = HIGHEST_LEDGE_Y[shot.person && subject?.posture === 'stands' ? 'withPerson' : 'alone'];
-		const cramped =
-			shot.person && !shot.inset && frameInSet(shot, layout, ledgeY, measuresOf(shot, facingOf(layout))).cramped;
-		const lastResort = support === supports.at(-1) && !shot.fallback;
-		if (lastResort || ((ledgeY ?? highest) >= highest && !cramped)) {
-			return finished(shot, contents, layout, ledgeY);
-		}
+	const tries = supportsFor(shot, subject).flatMap(support => [false, true].map(yields => ({ support, yields })));
+	const plans = tries.map(({ support, yields }) => {
+		const layout = layOutShot(shot, input, { ...words, support }, yields);
+		return { support, layout, ledgeY: support === 'ledge' ? ledgeYOf(layout, subject) : null };
+	});
+	const fitting = plans.find(({ layout, ledgeY }) => fits(shot, subject, layout, ledgeY));
+	if (!fitting && shot.fallback) {
+		return planShot(separated(shot), input);
 	}
-	return planShot(separated(shot), input);
+	const { support, layout, ledgeY } = fitting ?? itemAt(plans, -1);
+	return finished(shot, { ...words, support }, layout, ledgeY);
 }

@@ -1,5 +1,6 @@
 import { itemAt } from '../../lists';
 import { type Draw, type Film } from '../../render/frame';
+import type { TimedLine } from '../../script/types';
 import type { Inks } from '../paint/finish';
 import { lightLeak } from '../sets/layers';
 import type { Layer } from '../sets/types';
@@ -15,13 +16,13 @@ import { stagePhoto } from './photoShot';
 import { planShot, type ShotPlan } from './plan';
 import { stageProduct } from './product';
 
-/** Captions until the headline's words are said, then the headline, then any words that are left below it. */
+/** Captions until the headline's words are said, then the headline, with a few more words below it. */
 function spokenDraws({ shot, lettering, layout }: ShotPlan, inks: Inks, voiced: boolean, seconds: number): Draw[] {
 	const position = Math.max(
 		0,
 		lettering.findLastIndex(line => line.startSec <= seconds),
 	);
-	const { before, title, after } = itemAt(lettering, position);
+	const { before, title, after, later } = itemAt(lettering, position);
 	const { typography } = shot.direction;
 	const captions = { seconds, voiced, align: layout.align };
 	const { punch: face, tracking, capitals } = typography;
@@ -33,14 +34,17 @@ function spokenDraws({ shot, lettering, layout }: ShotPlan, inks: Inks, voiced: 
 		style: { face: 'plain' },
 		paint: (_: number, lit: boolean) => ({ color: lit ? inks.accent : inks.text }),
 	} as const;
-	if (!title || (seconds < title.startSec && before.words.length > 0)) {
-		return layout.captions ? captionDraws({ ...captions, ...loud, lines: [before], box: layout.captions }) : [];
+	const reached = ({ words }: TimedLine) => seconds >= (words[0]?.startSec ?? Infinity) - LEAD_SECONDS;
+	if (!title || (seconds < title.startSec && before.words.length > 0) || (layout.captions && reached(later))) {
+		const lines = [reached(later) ? later : before];
+		return layout.captions ? captionDraws({ ...captions, ...loud, lines, box: layout.captions }) : [];
 	}
 	const rows = itemAt(layout.headlines, lettering.slice(0, position).filter(line => line.title).length);
-	const trails = seconds >= (after.words[0]?.startSec ?? Infinity) - LEAD_SECONDS;
 	return [
 		...headlineDraws(title, rows, { ...typography, align: layout.align }, inks, seconds),
-		...(trails && layout.trailing ? captionDraws({ ...captions, ...quiet, lines: [after], box: layout.trailing }) : []),
+		...(reached(after) && layout.trailing
+			? captionDraws({ ...captions, ...quiet, lines: [after], box: layout.trailing })
+			: []),
 	];
 }
 
@@ -80,7 +84,7 @@ export function shotFilm(asked: Shot, input: SceneInput): Film {
 		if (layers === 'backdrop') {
 			return backdrop;
 		}
-		const pointer = cue ? cueDraws(cue, inks, seconds) : [];
+		const pointer = cue ? cueDraws(cue, direction.typography, inks, seconds) : [];
 		// An inset lies on a full-frame photo, but under a cut-out.
 		const pictures = [inset?.(camera) ?? [], product(camera)];
 		return [

@@ -13,6 +13,10 @@ interface Palette {
 	/** The product's strong colours, the strongest first. */
 	colourways: Colourway[];
 	lightness: number;
+	/** Much of the product is in the first of them. */
+	monochrome: boolean;
+	/** The colour that it is known by, as #rrggbb. */
+	main?: string;
 }
 
 function hueGap(a: number, b: number): number {
@@ -26,14 +30,19 @@ function nearestColourway(hue: number): Colourway {
 export function readPalette({ palette }: ProductReading): Palette {
 	const colours = palette.flatMap(({ hex, share }) => {
 		const colour = oklch(hex);
-		return colour ? { ...colour, share } : [];
+		return colour ? { ...colour, hex, share } : [];
 	});
 	const total = colours.reduce((sum, colour) => sum + colour.share, 0);
+	const strong = colours
+		.filter(colour => colour.c >= STRONG_CHROMA && colour.share >= 0.05)
+		.sort((a, b) => b.c * b.share - a.c * a.share);
+	const shareOfFirst = strong
+		.filter(({ h = 0 }) => hueGap(h, strong[0]?.h ?? 0) < DISTINCT_HUE)
+		.reduce((sum, { share }) => sum + share, 0);
 	return {
-		colourways: colours
-			.filter(colour => colour.c >= STRONG_CHROMA && colour.share >= 0.05)
-			.sort((a, b) => b.c * b.share - a.c * a.share)
-			.map(colour => nearestColourway(colour.h ?? 0)),
+		colourways: strong.map(colour => nearestColourway(colour.h ?? 0)),
+		monochrome: shareOfFirst >= 0.4,
+		main: (shareOfFirst >= 0.15 ? strong[0] : colours[0])?.hex,
 		lightness: total ? colours.reduce((sum, colour) => sum + colour.l * colour.share, 0) / total : 0.6,
 	};
 }

@@ -1,12 +1,12 @@
 import { itemAt } from '../../lists';
 import { seededRandom } from '../../random';
 import type { ProductKind } from '../../script/types';
-import { castFor, type Person } from '../figure';
+import { actionsFor, castFor, type Person, type StoryActions } from '../figure';
 import type { Colourway, SkyName } from '../sets/palettes';
 import type { WallDesign } from '../sets/wall';
 import type { SceneInput } from '../types';
 import { coldColourway, colourOrder, lamplit, readPalette } from './colours';
-import { type Treatment, type TreatmentName, TREATMENTS, treatmentFor, type Typography } from './treatments';
+import { SUITED, type Treatment, type TreatmentName, TREATMENTS, type Typography } from './treatments';
 import { type Mood, type World, WORLDS } from './worlds';
 
 type AdInput = Pick<SceneInput, 'brief' | 'product' | 'script'>;
@@ -17,6 +17,7 @@ export type Material = 'polished' | 'wood' | 'marble' | 'tiles';
 /** The choices that make one ad look like itself and no other. */
 export interface Direction {
 	person: Person;
+	story: StoryActions;
 	treatment: Treatment;
 	typography: Typography;
 	world: World;
@@ -119,14 +120,13 @@ export function directAd(input: AdInput, take: number): Direction {
 	const world = WORLDS[script.buyer.ritual];
 	const mood = MOODS[world.mood];
 	const light = lightGiven(input);
-	const seed = Math.abs(brief.seed);
-	const name = light ? nth(AFTER_DARK[light].treatments, seed) : treatmentFor(script.kind, seed);
+	const name = nth(light ? AFTER_DARK[light].treatments : SUITED[script.kind], Math.abs(brief.seed));
 	const treatment: Treatment = TREATMENTS[name];
 	const palette = readPalette(product);
 	const order = colourOrder(palette, treatment.colours ?? world.colours, random);
 	const colours = rotated(light === 'warm' ? lamplit(order) : order, take * 2);
-	// A page parts the product from its own colour with an edge or a shadow. A wall or a blur would swallow it.
-	const ownFirst = light !== null || !treatment.grounded;
+	// Only a white edge, or its own light, parts a product from a ground of its own colour.
+	const ownFirst = light !== null || treatment.trim !== 'shadow' || !palette.monochrome;
 	const hours = light ? AFTER_DARK[light].skies : name === 'neon' ? AFTER_DARK.coloured.skies : world.skies;
 	const suits = (sky: SkyName) => Number(itemAt(order, 0).skies.includes(sky));
 	const skies = random.shuffle(hours).sort((a, b) => suits(b) - suits(a));
@@ -135,9 +135,12 @@ export function directAd(input: AdInput, take: number): Direction {
 	const glow = light ? (light === 'warm' ? itemAt(lamplit(order), 0).lit : itemAt(order, 0).vivid) : undefined;
 	const loud = treatment.pairings.filter(({ capitals }) => capitals && world.mood === 'bold');
 	const edit = Math.floor(random.between(0, 12));
+	// The pack tells a can from a bottle where the name does not.
+	const known = `${brief.productName} ${product.packaging}`;
 	return {
-		person: castFor({ ...script, buyer }, brief.productName, seededRandom('person', brief.productName, brief.seed), {
-			colour: glow,
+		story: actionsFor(script, known, seededRandom('actions', brief.productName, brief.seed)),
+		person: castFor({ ...script, buyer }, known, seededRandom('person', brief.productName, brief.seed), {
+			colour: glow ?? palette.main,
 			glows: light !== null,
 		}),
 		treatment,

@@ -10,13 +10,45 @@ function suitsAction(name: PlaceName, action: ActionName): boolean {
 	return travels || setting === 'outdoors' ? !isRoom(name) || name === 'terminal' : !setting || isRoom(name);
 }
 
-/** A place in the buyer's world. Position 0 is the one that the script speaks of. */
-export function placeFor({ world, turn, main, skies }: Direction, position: number, action: ActionName): SetDesign {
-	const suitable = rotated(world.places, position && position + turn).filter(name => suitsAction(name, action));
+/** The places that a line can name. The first match wins. */
+const PLACE_WORDS: [words: RegExp, place: PlaceName][] = [
+	[/\b(?:bathroom|shower|sink|bath|towel|toothbrush)\b/i, 'bathroom'],
+	[/\b(?:kitchen|stove|oven|fridge|counter|breakfast)\b/i, 'kitchen'],
+	[/\b(?:bed|bedroom|curtains?|window|closet|pillow)\b/i, 'bedroom'],
+	[/\b(?:sofa|couch|armchair|living room)\b/i, 'lounge'],
+	[/\b(?:desk|office|inbox)\b/i, 'study'],
+	[/\bgym\b/i, 'gym'],
+	[/\b(?:airport|gate|flight)\b/i, 'terminal'],
+	[/\b(?:park|bench)\b/i, 'park'],
+	[/\b(?:garden|yard)\b/i, 'garden'],
+	[/\b(?:beach|sand|sea|ocean)\b/i, 'coast'],
+	[/\b(?:trail|ridge|summit|mountains?)\b/i, 'mountains'],
+	[/\b(?:rooftop|balcony|porch|patio)\b/i, 'terrace'],
+	[/\b(?:downtown|city)\b/i, 'downtown'],
+	[/\b(?:streets?|block|sidewalk)\b/i, 'street'],
+];
+
+/**
+ * A place in the buyer's world: the one that the line names, or else the ritual's own at even positions and one other
+ * at odd ones. With more than that, an ad would seem to be cut from several.
+ */
+export function placeFor(
+	{ world, story, turn, main, skies }: Direction,
+	position: number,
+	action: ActionName,
+	said: string,
+): SetDesign {
+	const [own, others] = [itemAt(world.places, 0), rotated(world.places.slice(1), turn)];
+	const named = PLACE_WORDS.filter(([words]) => words.test(said)).map(([, place]) => place);
 	const { room, setting } = describeAction(action);
-	const name = room ?? suitable[0] ?? (setting === 'indoors' ? 'bedroom' : itemAt(world.places, 0));
+	// An indoor life stays indoors unless the action goes out.
+	const second = story.indoors ? others.toSorted((a, b) => Number(isRoom(b)) - Number(isRoom(a))) : others;
+	const wanted = [...named, ...(position % 2 ? [...second, own] : [own, ...second])];
+	const name =
+		room ?? wanted.find(place => suitsAction(place, action)) ?? (setting === 'indoors' ? 'bedroom' : 'street');
 	// A room is dark, so it cannot take a pale-only colour.
-	return { kind: 'place', name, sky: nth(skies, position), colourway: main.paleOnly ? COLOURWAYS.terracotta : main };
+	const colourway = main.paleOnly ? COLOURWAYS.terracotta : main;
+	return { kind: 'place', name, sky: nth(skies, Math.floor(position / 2) % 2), colourway };
 }
 
 export function coldPlace({ cold, turn }: Direction, position: number, action: ActionName): SetDesign {

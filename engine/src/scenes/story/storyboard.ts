@@ -1,7 +1,5 @@
 import { SCENE_SECONDS } from '@adstudio/contract';
 import { itemAt } from '../../lists';
-import { seededRandom } from '../../random';
-import { actionsFor } from '../figure';
 import type { SceneInput } from '../types';
 import { cutIntoSpans, type Span } from './cuts';
 import { directAd, type Direction } from './direction';
@@ -33,9 +31,8 @@ function adapted(setup: Setup, subject: Subject | null): Setup {
 /** The shots that show in one scene, in order. Their times are the ad's, and may pass the scene's edges. */
 export function sceneShots(input: SceneInput): Shot[] {
 	const [from, to] = [(input.index - 1) * SCENE_SECONDS, input.index * SCENE_SECONDS];
-	const { productName, seed } = input.brief;
-	const story = actionsFor(input.script, productName, seededRandom('actions', productName, seed));
 	const spans = cutIntoSpans(input.script.lines, input.lines);
+	const texts = spans.map(({ lines }) => lines.map(line => itemAt(input.script.lines, line).text).join(' '));
 	const subject = input.product.photo && subjectOf(input.product.photo);
 	const macro = subject !== null && Math.max(subject.width, subject.height) * MACRO_ENLARGEMENT >= SMALLEST_MACRO;
 	return spans.flatMap((span, position) => {
@@ -46,7 +43,7 @@ export function sceneShots(input: SceneInput): Shot[] {
 		const runsOn = shown < RETAKE_SECONDS && (span.startSec < from || span.endSec > to);
 		const direction = directAd(input, runsOn ? 0 : input.take);
 		const moments = momentsOf(spans, input.script, direction.edit, macro);
-		const setup = itemAt(setupsOf(moments, direction, story), position);
+		const setup = itemAt(setupsOf(moments, texts, direction), position);
 		return { ...span, ...adapted(setup, subject), moment: itemAt(moments, position), direction };
 	});
 }

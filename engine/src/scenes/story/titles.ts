@@ -7,7 +7,9 @@ import { isCloseUp } from './setups';
 import type { Shot } from './storyboard';
 
 const LONGEST_PUNCH = 4;
-const CUES = ['tagged below', 'see the tag', 'down here'];
+const CUES = ['find it here', 'see the tag', 'down here'];
+/** More words than this after a headline would not fit the one row below it. */
+const MOST_TRAILING = 5;
 
 /** A headline. It takes over from the captions as its first word is said, and its punch hits on its own word. */
 export interface Title extends Headline {
@@ -15,12 +17,13 @@ export interface Title extends Headline {
 	hitSec: number;
 }
 
-/** How one line is lettered: the words before its headline, the headline, and the words after. */
+/** How one line is lettered: captions `before` its headline, a few words `after` it, and captions again `later`. */
 export interface Lettered {
 	startSec: number;
 	before: TimedLine;
 	title: Title | null;
 	after: TimedLine;
+	later: TimedLine;
 }
 
 /** The words by the arrow, while a trigger is said. */
@@ -92,17 +95,28 @@ function letter(line: TimedLine, headline: Headline | null): Lettered {
 	const words = line.words.map(word => word.text);
 	const part = (from: number, to?: number) => ({ ...line, words: line.words.slice(from, to) });
 	if (!headline) {
-		return { startSec, before: line, title: null, after: part(0, 0) };
+		return { startSec, before: line, title: null, after: part(0, 0), later: part(0, 0) };
 	}
 	const punch = punchPosition(headline.punch, words);
 	if (punch < 0) {
-		return { startSec, before: part(0, 0), title: { ...headline, startSec, hitSec: startSec }, after: line };
+		return {
+			startSec,
+			before: part(0, 0),
+			title: { ...headline, startSec, hitSec: startSec },
+			after: line,
+			later: part(0, 0),
+		};
 	}
 	const lead = punchPosition(`${headline.lead} ${headline.punch}`, words);
 	const first = lead < 0 ? punch : lead;
 	const said = (position: number) => itemAt(line.words, position).startSec - LEAD_SECONDS;
 	const title = { ...headline, startSec: said(first), hitSec: said(punch) };
-	return { startSec, before: part(0, first), title, after: part(punch + headline.punch.split(' ').length) };
+	const end = punch + headline.punch.split(' ').length;
+	// Only words that carry the headline on go under it. The end of another sentence would misread there.
+	const pause = words.findIndex((word, position) => position >= end - 1 && /[.?!]$/.test(word)) + 1;
+	const resumes =
+		words.length - end <= MOST_TRAILING ? words.length : Math.min(pause || words.length, end + MOST_TRAILING - 2);
+	return { startSec, before: part(0, first), title, after: part(end, resumes), later: part(resumes) };
 }
 
 /** The lettering of each line of a shot. */

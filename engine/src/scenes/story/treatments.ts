@@ -1,4 +1,3 @@
-import { itemAt } from '../../lists';
 import type { ProductKind } from '../../script/types';
 import type { PageName } from '../sets/pages';
 import type { ColourwayName } from '../sets/palettes';
@@ -36,8 +35,8 @@ export interface Treatment {
 	mount: 'keyline' | 'arch' | 'bold' | 'tube' | 'instant' | 'skewed' | 'rounded';
 	/** What lies just behind the product and the person. */
 	trim: 'shadow' | 'sticker' | 'cutting' | 'echo';
-	/** A product that can stand gets a ledge. Otherwise it is laid on the page like any other shape. */
-	grounded: boolean;
+	/** What a product that can stand may be put on. Otherwise it is laid on the page like any other shape. */
+	supports: ('ledge' | 'podium')[];
 }
 
 export const TREATMENTS = {
@@ -54,7 +53,7 @@ export const TREATMENTS = {
 		together: ['backdrop', 'backdrop', 'place'],
 		mount: 'keyline',
 		trim: 'shadow',
-		grounded: true,
+		supports: ['ledge', 'podium'],
 	},
 	cinema: {
 		pairings: [
@@ -70,7 +69,7 @@ export const TREATMENTS = {
 		together: ['place', 'backdrop'],
 		mount: 'keyline',
 		trim: 'shadow',
-		grounded: true,
+		supports: ['ledge'],
 	},
 	magazine: {
 		pairings: [
@@ -86,7 +85,7 @@ export const TREATMENTS = {
 		together: ['inset', 'backdrop'],
 		mount: 'arch',
 		trim: 'shadow',
-		grounded: false,
+		supports: [],
 	},
 	pop: {
 		pairings: [
@@ -101,7 +100,7 @@ export const TREATMENTS = {
 		together: ['backdrop'],
 		mount: 'bold',
 		trim: 'sticker',
-		grounded: false,
+		supports: [],
 	},
 	sport: {
 		pairings: [
@@ -116,7 +115,7 @@ export const TREATMENTS = {
 		together: ['backdrop', 'inset', 'backdrop'],
 		mount: 'skewed',
 		trim: 'echo',
-		grounded: false,
+		supports: [],
 	},
 	neon: {
 		pairings: [
@@ -132,7 +131,7 @@ export const TREATMENTS = {
 		together: ['backdrop'],
 		mount: 'tube',
 		trim: 'shadow',
-		grounded: false,
+		supports: ['podium'],
 	},
 	scrapbook: {
 		pairings: [
@@ -148,7 +147,7 @@ export const TREATMENTS = {
 		together: ['inset', 'backdrop'],
 		mount: 'instant',
 		trim: 'cutting',
-		grounded: false,
+		supports: [],
 	},
 	water: {
 		pairings: [
@@ -164,50 +163,37 @@ export const TREATMENTS = {
 		together: ['backdrop'],
 		mount: 'rounded',
 		trim: 'shadow',
-		grounded: false,
+		supports: [],
 	},
 } satisfies Record<string, Treatment>;
 export type TreatmentName = keyof typeof TREATMENTS;
 
-interface Pair {
-	usual: TreatmentName;
-	special: TreatmentName;
-	/** The kinds of product that always take the special treatment, and those that take it every other time. */
-	always: ProductKind[];
-	sometimes: ProductKind[];
-}
-
-/** Ads take these pairs in turn, so any four in a row have four looks, whatever their products. */
-const PAIRS: Pair[] = [
-	{
-		usual: 'sunlit',
-		special: 'water',
-		always: ['skincare', 'hair', 'cleaning'],
-		sometimes: ['drinks', 'makeup', 'fragrance', 'supplements'],
-	},
-	{
-		usual: 'magazine',
-		special: 'sport',
-		always: ['fitness', 'car'],
-		sometimes: ['outdoors', 'shoes', 'clothes', 'electronics', 'supplements', 'drinks'],
-	},
-	{
-		usual: 'cinema',
-		special: 'neon',
-		always: ['electronics'],
-		sometimes: ['fitness', 'alcohol', 'makeup', 'hair', 'fragrance', 'clothes', 'shoes'],
-	},
-	// Alcohol never takes pop, which would draw children.
-	{
-		usual: 'scrapbook',
-		special: 'pop',
-		always: ['fitness', 'electronics', 'hair', 'makeup', 'skincare', 'toys'],
-		sometimes: ['food', 'drinks', 'supplements', 'pets', 'cleaning', 'kitchen', 'stationery', 'bags', 'general'],
-	},
-];
-
-export function treatmentFor(kind: ProductKind, seed: number): TreatmentName {
-	const { usual, special, always, sometimes } = itemAt(PAIRS, seed % PAIRS.length);
-	const evenRound = Math.floor(seed / PAIRS.length) % 2 === 0;
-	return always.includes(kind) || (evenRound && sometimes.includes(kind)) ? special : usual;
-}
+/** The treatments that suit each kind of product. Its ads take them in turn. */
+// prettier-ignore
+export const SUITED: Record<ProductKind, TreatmentName[]> = {
+	skincare:    ['water', 'sunlit', 'magazine', 'cinema'],
+	makeup:      ['magazine', 'neon', 'sunlit', 'pop'],
+	hair:        ['neon', 'water', 'pop', 'magazine'],
+	fragrance:   ['cinema', 'magazine', 'water', 'neon'],
+	clothes:     ['sport', 'scrapbook', 'cinema', 'magazine'],
+	shoes:       ['sunlit', 'sport', 'scrapbook', 'cinema'],
+	bags:        ['scrapbook', 'cinema', 'magazine', 'sunlit'],
+	jewellery:   ['magazine', 'sunlit', 'cinema', 'water'],
+	food:        ['pop', 'cinema', 'scrapbook', 'sunlit'],
+	drinks:      ['sunlit', 'pop', 'water', 'scrapbook'],
+	// Never pop, which would draw children.
+	alcohol:     ['cinema', 'magazine', 'neon', 'sunlit'],
+	supplements: ['water', 'sunlit', 'sport', 'magazine'],
+	kitchen:     ['scrapbook', 'sunlit', 'pop', 'cinema'],
+	home:        ['sunlit', 'magazine', 'cinema', 'scrapbook'],
+	cleaning:    ['pop', 'water', 'sunlit', 'scrapbook'],
+	electronics: ['neon', 'pop', 'magazine', 'sport'],
+	fitness:     ['neon', 'cinema', 'sport', 'pop'],
+	outdoors:    ['cinema', 'sport', 'scrapbook', 'sunlit'],
+	pets:        ['scrapbook', 'pop', 'sunlit', 'cinema'],
+	baby:        ['sunlit', 'scrapbook', 'water', 'magazine'],
+	toys:        ['pop', 'scrapbook', 'sunlit', 'neon'],
+	stationery:  ['magazine', 'sunlit', 'pop', 'scrapbook'],
+	car:         ['sport', 'neon', 'cinema', 'magazine'],
+	general:     ['cinema', 'pop', 'magazine', 'sunlit'],
+};

@@ -5,7 +5,15 @@ import type { TimedLine, TimedWord } from '../../script/types';
 import { faceFor } from './fonts';
 import { fitText, measureRow, rowDraw, type TextPaint, type TextRow, type TextStyle } from './text';
 
-const MOST_WORDS = { voiced: 6, silent: 8 };
+const MOST_WORDS = { voiced: 10, silent: 12 };
+/** A page may be set smaller, at some cost, so that it holds a whole phrase. */
+const SHRINKS = [
+	{ share: 1, cost: 0 },
+	{ share: 0.86, cost: 0.1 },
+	{ share: 0.72, cost: 0.25 },
+	{ share: 0.62, cost: 0.6 },
+];
+const SMALLEST = 62;
 const LARGEST = 120;
 /** Captions are sized for a row to hold about this much, however wide the face. */
 const SAMPLE = 'good morning';
@@ -84,40 +92,54 @@ function layOutLine(line: TimedLine, { box, voiced, align, style: wanted }: Capt
 	const cased = (text: string) => (wanted.capitals ? text.toUpperCase() : text);
 	const style = { face: faceFor(cased(line.text), wanted.face), tracking: wanted.tracking };
 	const fitting = Math.max(box.width, NARROWEST_ROW) / measureRow(cased(SAMPLE), style, 1).width;
-	const size = Math.floor(Math.min(LARGEST, fitting, box.height / LINE_HEIGHT));
-	const inset = size * INSET;
+	const fullSize = Math.min(LARGEST, fitting, box.height / LINE_HEIGHT);
+	const sizes = SHRINKS.map(({ share, cost }) => ({ size: Math.floor(fullSize * share), cost })).filter(
+		({ size, cost }) => cost === 0 || size >= SMALLEST,
+	);
+	const inset = fullSize * INSET;
 	const width = box.width - 2 * inset;
-	const maxRows = Math.floor(box.height / (size * LINE_HEIGHT) + 1e-6);
 	const indent = (rowWidth: number) => inset + (align === 'center' ? (width - rowWidth) / 2 : 0);
-	const words = joinRightToLeft(line.words).map(word => ({ ...word, row: measureRow(cased(word.text), style, size) }));
+	const words = joinRightToLeft(line.words);
 
-	function placePage(page: typeof words): PlacedWord[] | null {
-		const rows: (typeof words)[] = [];
-		const widthOf = (row: typeof words) =>
+	function setAt(page: TimedWord[], size: number): PlacedWord[] | null {
+		const rows: { startSec: number; row: TextRow }[][] = [];
+		const widthOf = (row: (typeof rows)[number]) =>
 			row.reduce((sum, word) => sum + word.row.width + SPACE * size, -SPACE * size);
-		for (const word of page) {
-			const last = rows.at(-1);
+		for (const { text, startSec } of page) {
+			const [last, word] = [rows.at(-1), { startSec, row: measureRow(cased(text), style, size) }];
 			if (last && widthOf([...last, word]) <= width) {
 				last.push(word);
 			} else {
 				rows.push([word]);
 			}
 		}
-		if (rows.length <= maxRows && page.every(word => word.row.width <= width)) {
-			return rows.flatMap((row, position) => {
-				const baseline = (position * LINE_HEIGHT + 0.86) * size;
-				return row.map((word, column) => {
-					const x = indent(widthOf(row)) + widthOf(row.slice(0, column)) + SPACE * size;
-					return { startSec: word.startSec, rows: [{ row: word.row, x, y: baseline - word.row.ascent }] };
-				});
+		const spare = box.height - rows.length * size * LINE_HEIGHT;
+		if (spare < -1e-6 || rows.some(row => widthOf(row) > width)) {
+			return null;
+		}
+		return rows.flatMap((row, position) => {
+			const baseline = spare / 2 + (position * LINE_HEIGHT + 0.86) * size;
+			return row.map((word, column) => {
+				const x = indent(widthOf(row)) + widthOf(row.slice(0, column)) + SPACE * size;
+				return { startSec: word.startSec, rows: [{ row: word.row, x, y: baseline - word.row.ascent }] };
 			});
+		});
+	}
+
+	function placePage(page: TimedWord[]): { words: PlacedWord[]; cost: number } | null {
+		for (const { size, cost } of sizes) {
+			const placed = setAt(page, size);
+			if (placed) {
+				return { words: placed, cost };
+			}
 		}
 		if (page.length > 1) {
 			return null;
 		}
 		const { text, startSec } = itemAt(page, 0);
-		const block = fitText(cased(text), style, { width, height: box.height - 2 * inset, maxSize: size, leading: 0.25 });
-		return [{ startSec, rows: block.rows.map(row => ({ row, x: indent(row.width), y: inset + row.y })) }];
+		const limits = { width, height: box.height - 2 * inset, maxSize: fullSize, leading: 0.25 };
+		const rows = fitText(cased(text), style, limits).rows.map(row => ({ row, x: indent(row.width), y: inset + row.y }));
+		return { words: [{ startSec, rows }], cost: 0 };
 	}
 
 	// Few pages of even length that end where the sentence pauses, found from the last word back.
@@ -127,9 +149,9 @@ function layOutLine(line: TimedLine, { box, voiced, align, style: wanted }: Capt
 			const page = placePage(words.slice(start, end));
 			const rest = best.get(end);
 			if (page && rest) {
-				const cost = rest.cost + pageCost(words.slice(start, end).map(word => word.text));
+				const cost = rest.cost + page.cost + pageCost(words.slice(start, end).map(word => word.text));
 				if (cost < (best.get(start)?.cost ?? Infinity)) {
-					best.set(start, { cost, pages: [page, ...rest.pages] });
+					best.set(start, { cost, pages: [page.words, ...rest.pages] });
 				}
 			}
 		}
@@ -139,7 +161,8 @@ function layOutLine(line: TimedLine, { box, voiced, align, style: wanted }: Capt
 
 function pageCost(words: string[]): number {
 	const last = itemAt(words, -1);
-	const ending = /[,.?!:;]["”’]?$/.test(last) ? 0 : WEAK_ENDING.test(last) ? 2 : 0.8;
-	const runsOn = words.slice(0, -1).some(word => /[.?!]$/.test(word)) ? 3 : 0;
+	const ending = /[,.?!:;]["”’]?$/.test(last) ? 0 : WEAK_ENDING.test(last) ? 2.5 : 1.2;
+	// A page may hold two whole sentences, but not the end of one and the start of another.
+	const runsOn = words.slice(0, -1).some(word => /[.?!]$/.test(word)) ? (ending ? 3 : 1.5) : 0;
 	return 1 + ending + runsOn + 8 / words.join(' ').length;
 }

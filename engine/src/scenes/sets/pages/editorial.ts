@@ -56,6 +56,12 @@ function spread(sheet: Sheet, stock: Page['stock'], cut: (pen: Pen) => void, rul
 		band(sheet.top - 20),
 		{ ...CRISP, grain: GRAIN, under: null },
 		(pen, random) => {
+			if (sheet.covered) {
+				// One plain band is enough behind an inset.
+				fillBox(pen, band(sheet.top + 330), '#000000');
+				lightPlate(pen, random, sheet);
+				return;
+			}
 			cut(pen);
 			lightPlate(pen, random, sheet);
 			pen.fillStyle = inks.text;

@@ -25,13 +25,16 @@ export interface PageDesign {
 	partner: Colourway;
 }
 
-export function pageSet(design: PageDesign, { seed, lightX, headlineBottom, side }: SetOptions): StageSet {
+export function pageSet(
+	design: PageDesign,
+	{ seed, lightX, headlineBottom, side, covered = false }: SetOptions,
+): StageSet {
 	const { name, colourway: own, partner } = design;
 	const page = PAGES[name];
 	const stock = page.stock(own);
 	const inks = reaching(stock.inks, headlineBottom);
 	const top = Math.max(TYPE_ZONE_BOTTOM, headlineBottom) + CLEARANCE;
-	const make = layerMaker([design, seed, lightX, top, side], inks);
-	const behind = page.layers({ make, own, partner, top, side, focus: { x: lightX, y: FOCUS_Y } });
+	const make = layerMaker([design, seed, lightX, top, side, covered], inks);
+	const behind = page.layers({ make, own, partner, top, side, covered, focus: { x: lightX, y: FOCUS_Y } });
 	return { ...stock, inks, description: page.description, behind, before: [] };
 }

@@ -18,6 +18,8 @@ export interface Sheet {
 	top: number;
 	/** 1 if the page's weight is on the right, and -1 if on the left. */
 	side: 1 | -1;
+	/** An inset will hide most of the page. */
+	covered: boolean;
 }
 
 /** A designed background, as on a poster or in a magazine, where other sets are places. */
