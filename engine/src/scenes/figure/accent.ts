@@ -11,7 +11,7 @@ const LEAST_DIFFERENCE = 0.27;
 const FOOT_SHADE = 0.2;
 /** Pixels round the product for its keyline, and for the border that softening leaves alone. */
 const PATCH_MARGIN = 2 * WORD_PIXELS;
-const KEYLINE_WEIGHT = 3;
+const KEYLINE_WEIGHT = 4;
 
 const difference = differenceEuclidean('oklab');
 

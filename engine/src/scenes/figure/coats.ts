@@ -9,7 +9,7 @@ export type Coat = [shapes: Shape[], strength: number];
 
 const LIT = 255;
 /** Parts a sleeve from the body behind it. */
-const SHADED = 220;
+const SHADED = 234;
 const HIDDEN = 0;
 /** Nothing passes in front of these. */
 const OUTERMOST: Article[] = ['gloves', 'headphones', 'earbuds', 'watch', 'collar'];

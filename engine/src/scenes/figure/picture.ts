@@ -3,7 +3,7 @@ import { type Draw, FRAMES_PER_SECOND } from '../../render/frame';
 import { legible, paintAccent } from './accent';
 import { type Action, stage, type Tableau } from './action';
 import { type ActionName, ACTIONS } from './actions';
-import { ink, WORD_PIXELS } from './ink';
+import { ink, softened, WORD_PIXELS } from './ink';
 import { shine } from './light';
 import { drawnHeight, type Extent, extentOf, line, type Spot } from './shapes';
 import { steps } from './space';
@@ -103,7 +103,7 @@ function shownPhase({ seconds: length, calm }: Action, seconds: number): number 
 
 function paintMask({ actor, props, backdrop, cutOut }: Tableau, size: Size, lens: Lens): Uint8Array {
 	// prettier-ignore
-	return printed([[backdrop, BACKDROP_ALPHA], [[...actor.shapes, ...props], 255], [cutOut, CUT_ALPHA]], size, lens);
+	return softened(printed([[backdrop, BACKDROP_ALPHA], [[...actor.shapes, ...props], 255], [cutOut, CUT_ALPHA]], size, lens), size);
 }
 
 /** An action at a time since its start, standing on `anchor`. All frames of a loop share one box. */
@@ -138,7 +138,7 @@ export function figureDraw(person: Person, name: ActionName, seconds: number, lo
 			paintAccent(pixels, size, lens, tableau.coats, legible(person.accent, look.color));
 		}
 		if (tableau.light && !look.flipped) {
-			const source = printed([[tableau.light.shapes, 255]], size, lens);
+			const source = softened(printed([[tableau.light.shapes, 255]], size, lens), size);
 			shine(pixels, { figure: mask, source }, size, lens, tableau.light);
 		}
 		return pixels;

@@ -1,5 +1,4 @@
 import type { Size } from '../../geometry';
-import { softened } from './ink';
 import { type Bead, elongated, type Shape } from './shapes';
 
 /** Samples along each side of a pixel. A sample is one bit, so a word holds a row of eight pixels. */
@@ -248,7 +247,7 @@ export class Stencil {
 	}
 }
 
-/** Lays shapes over one another, each group at its own strength, and softens the result. */
+/** Lays shapes over one another, each group at its own strength. */
 export function printed(layers: [shapes: Shape[], strength: number][], size: Size, lens: Lens): Uint8Array {
 	const alpha = new Uint8Array(size.width * size.height);
 	for (const [shapes, strength] of layers.filter(([shapes]) => shapes.length > 0)) {
@@ -256,5 +255,5 @@ export function printed(layers: [shapes: Shape[], strength: number][], size: Siz
 		elongated(shapes).forEach(shape => stencil.fill(shape));
 		stencil.print(alpha, strength);
 	}
-	return softened(alpha, size);
+	return alpha;
 }
