@@ -1,5 +1,6 @@
 import type { Box, Size } from '../../geometry';
 import { type Draw, FRAMES_PER_SECOND } from '../../render/frame';
+import { mix } from '../paint/colour';
 import { legible, paintAccent } from './accent';
 import { type Action, stage, type Tableau } from './action';
 import { type ActionName, ACTIONS } from './actions';
@@ -23,6 +24,7 @@ const SOFTNESS = 0.85;
 const CLEAR_BORDER = WORD_PIXELS + 1;
 const BACKDROP_ALPHA = 120;
 const CUT_ALPHA = 55;
+const GARMENT_SHADE = 0.45;
 const RIM_CENTIMETRES = 1.5;
 
 /** In centimetres. */
@@ -135,7 +137,9 @@ export function figureDraw(person: Person, name: ActionName, seconds: number, lo
 		const pixels = ink(mask, size, look.color, rim);
 		// A floor shadow has no colour and no flame.
 		if (person.accent && tableau.coats.length > 0 && !look.flipped) {
-			paintAccent(pixels, size, lens, tableau.coats, legible(person.accent, look.color));
+			// A whole garment at full strength would turn the silhouette into a cartoon.
+			const shade = person.article === 'top' || person.article === 'bottom' ? GARMENT_SHADE : 0;
+			paintAccent(pixels, size, lens, tableau.coats, mix(legible(person.accent, look.color), look.color, shade));
 		}
 		if (tableau.light && !look.flipped) {
 			const source = softened(printed([[tableau.light.shapes, 255]], size, lens), size);

@@ -94,7 +94,7 @@ export function actionsFor(
 	const telling = random.pick(openers.slice(0, OPENERS));
 	const turn = uses.find(name => name !== telling) ?? uses[0] ?? varied(life.turn);
 	// The turn has a shot of its own, so other uses and the ritual's own actions come before it.
-	const rest = carriersFirst([...uses, ...lived].filter(name => name !== turn));
+	const rest = [...carriersFirst(uses), ...carriersFirst(lived)].filter(name => name !== turn);
 	const filler = [...uses, ...lived].find(name => FILLERS.includes(name));
 	const others = [...new Set([ritual, ...rest, ...uses, ...lived])].filter(
 		name => name !== telling && (name === filler || !FILLERS.includes(name)),

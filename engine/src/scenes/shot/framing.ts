@@ -19,13 +19,14 @@ const LIT_FROM_Y = 700;
 const HIGHEST_HEAD = 580;
 const EDGE = 30;
 /** How far an elbow or a prop may pass behind the product. */
-const OVERLAP = 50;
+const OVERLAP = 10;
 /** A product whose top is this near to its ledge is below the person, and leaves them more of the frame. */
 const LOW_PRODUCT = { height: 300, room: 190 };
 /** Any smaller, and a person beside the product is a doll. One who walks in the distance may be. */
 const SMALLEST = { near: 0.84, far: 0.56 };
 /** A ledge crosses a standing person at about their hips. */
 const ABOVE_LEDGE = 1.12;
+const SEATED_HEAD = 0.86 * MEASURE;
 const HEADROOM = 70;
 
 export interface Framed {
@@ -46,6 +47,7 @@ interface Measures {
 	spreads: boolean;
 	/** Its legs may be out of the picture. */
 	croppable: boolean;
+	seated: boolean;
 }
 
 export function personOf({ person }: Shot): NonNullable<Shot['person']> {
@@ -60,10 +62,12 @@ export function measuresOf(shot: Shot, facing: FigureLook['facing']): Measures {
 	const measure = (crop?: 'waistUp') =>
 		actionLayout(direction.person, person.action, { height: MEASURE, facing, crop });
 	const spreads = needsFloor(direction, person.action);
+	const seated = -measure().head.y < SEATED_HEAD;
 	return {
 		full: measure(),
 		upper: measure('waistUp').bounds,
 		spreads,
+		seated,
 		croppable: !spreads && !describeAction(person.action).onFeet,
 	};
 }
@@ -105,6 +109,10 @@ export function frameInSet(shot: Shot, layout: Layout, ledgeY: number | null, me
 	const top = Math.max(layout.typeBottom + 40, isWindowed(shot.set) ? LIT_FROM_Y : HIGHEST_HEAD);
 	const floor = ledgeY ?? (hasFloor(shot.set) ? FLOOR_Y : LOW_FLOOR_Y);
 	const across = room.width / upper.width;
+	if (ledgeY !== null && measures.seated) {
+		// They would seem to sit on the ledge.
+		return { ...standingOn(floor, 1, 0, 0), cramped: true };
+	}
 	if (ledgeY !== null && croppable && !full.groundSpeed) {
 		const size = stepped(Math.min(across, (ledgeY - top) / upper.height, LARGEST.close));
 		return hangingFrom(Math.max(top, ledgeY - upper.height * size * ABOVE_LEDGE), size, measures, room);

@@ -9,6 +9,7 @@ import { besideInset, type InsetPlacement, isWide, loneInset, stackedOnInset } f
 import { type Placement, placeProduct, type Region } from './placement';
 import { type Subject, textureOf } from '../story/subject';
 
+const LONGEST_FINE_LEAD = 32;
 const GAP = 28;
 /** A headline with no captions under it may run this much lower. */
 const UNCAPTIONED_EXTRA = { wide: 80, narrow: 210 };
@@ -86,7 +87,9 @@ function fitEvenly(text: string, style: TextStyle, limits: TextLimits): TextBloc
 /** Sets a headline in its box: `gravity` 0 is at the top, and 1 at the foot. */
 function setHeadline({ lead, punch }: Headline, typography: Typography, box: Box, gravity: number): PlacedRow[] {
 	const { width, height } = box;
-	const small = typography.lead === 'plain' || typography.lead === 'grotesque';
+	// A fine face is too thin at the size that a long lead must take.
+	const face = lead.length > LONGEST_FINE_LEAD && typography.lead === 'italic' ? 'plain' : typography.lead;
+	const small = face === 'plain' || face === 'grotesque';
 	const leadLimits = {
 		width,
 		height: height * (height > HEADLINE_BOX.height ? 0.4 : 0.46),
@@ -95,7 +98,7 @@ function setHeadline({ lead, punch }: Headline, typography: Typography, box: Box
 		leading: 0.02,
 		pitch: 0.95,
 	};
-	const leadBlock = fitEvenly(lead, { face: typography.lead, tracking: -0.015 }, leadLimits);
+	const leadBlock = fitEvenly(lead, { face, tracking: -0.015 }, leadLimits);
 	const drop = leadBlock.rows.length > 0 ? leadBlock.height + (small ? 22 : 18) : 0;
 	const style = { face: typography.punch, tracking: typography.tracking };
 	const limits = {

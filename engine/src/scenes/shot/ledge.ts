@@ -17,8 +17,6 @@ const MATERIALS: Record<Material, (noise: (x: number, y: number) => number, u: n
 	wood: (noise, u, v) =>
 		noise(u * 26 + noise(u * 3, v * 2) * 0.9, v * 1.3 + Math.floor(u * 3.2) * 7) * 0.2 - joint(u * 3.2, 0.016) * 0.6,
 	marble: (noise, u, v) => (1 - Math.abs(noise(u * 1.1 + v, v * 2.2))) ** 16 * 0.1 + noise(u * 3, v * 5) * 0.07,
-	tiles: (noise, u, v) =>
-		noise(Math.floor(u * 4), Math.floor(v * 7)) * 0.1 + Math.max(joint(u * 4, 0.022), joint(v * 7, 0.03)) * 0.22,
 };
 
 /** 1 on the line at each whole number, and 0 a little to either side. */

@@ -121,23 +121,14 @@ export function scrimDraw(typeBottom: number): Draw {
 }
 
 /** A few words, and an arrow that writes itself on from it, then nods toward the product tag. */
-export function cueDraws(
-	{ text, startSec }: Cue,
-	{ punch, capitals, tracking }: Typography,
-	inks: Inks,
-	seconds: number,
-): Draw[] {
-	const [colour, edge] = isLightGround(inks) ? [inks.text, CREAM] : [CREAM, inks.ground];
+export function cueDraws({ text, startSec }: Cue, inks: Inks, seconds: number): Draw[] {
+	const [colour, edge] = isLightGround(inks) ? [inks.text, CREAM] : [CREAM, OUTLINE];
 	const since = seconds - startSec + 0.04;
 	if (since < 0) {
 		return [];
 	}
 	const inner = grown(CUE_BOX, -CUE_OUTLINE);
-	const block = fitText(
-		capitals ? text.toUpperCase() : text,
-		{ face: punch, tracking },
-		{ ...inner, maxSize: 68, leading: 0.22 },
-	);
+	const block = fitText(text, { face: 'caption' }, { ...inner, maxSize: 58, leading: 0.28 });
 	const paint = { color: colour, outline: { color: edge, width: CUE_OUTLINE } };
 	const words = block.rows.map(row =>
 		rowDraw(row, paint, { x: inner.x, y: inner.y + inner.height - block.height + row.y }),

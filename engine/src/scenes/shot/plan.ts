@@ -47,14 +47,13 @@ function supportsFor(shot: Shot, subject: Subject | null): Support[] {
 	if (!subject || !product || !on || inset) {
 		return ['none'];
 	}
-	// Only against flat colour or a blur does a floating product look meant.
-	const afloat: Support[] = set.kind === 'place' && shot.fallback ? [] : ['none'];
+	// In a place, a floating product looks meant only as a sticker.
+	const { trim, supports } = shot.direction.treatment;
+	const afloat: Support[] = set.kind === 'place' && trim === 'shadow' && shot.fallbacks?.length ? [] : ['none'];
 	if (subject.posture !== 'stands') {
-		return subject.posture === 'lies' && shot.direction.treatment.supports.includes('ledge')
-			? ['ledge', ...afloat]
-			: afloat;
+		return subject.posture === 'lies' && supports.includes('ledge') ? ['ledge', ...afloat] : afloat;
 	}
-	return person ? ['ledge', ...afloat] : [on, 'podium'];
+	return person || set.kind === 'place' ? ['ledge', ...afloat] : [on, 'podium'];
 }
 
 function layOutShot(
@@ -163,9 +162,8 @@ function finished(shot: Shot, contents: Contents, layout: Layout, ledgeY: number
 	};
 }
 
-/** The product and the person do not fit in one space. The person gets an inset, or else the shot to themselves. */
-function separated(shot: Shot): Shot {
-	return { ...shot, ...shot.fallback, fallback: undefined };
+function fallenBack({ fallbacks = [], ...shot }: Shot, steps: number): Shot {
+	return { ...shot, ...fallbacks[steps - 1], fallbacks: fallbacks.slice(steps) };
 }
 
 function fits(shot: Shot, subject: Subject | null, layout: Layout, ledgeY: number | null): boolean {
@@ -187,8 +185,8 @@ export function planShot(shot: Shot, input: SceneInput): ShotPlan {
 	}
 	if (photo && !photo.cutout && shot.product) {
 		// A photo and a drawn person cannot share one space, so each has its own picture.
-		if (shot.product === 'paired' && shot.fallback) {
-			return planShot(separated(shot), input);
+		if (shot.product === 'paired' && shot.fallbacks?.length) {
+			return planShot(fallenBack(shot, shot.fallbacks.length), input);
 		}
 		if (shot.product !== 'paired' || isWide(subjectInPlace(photo))) {
 			return planPhotoShot(shot, input, photo);
@@ -200,8 +198,8 @@ export function planShot(shot: Shot, input: SceneInput): ShotPlan {
 		return { support, layout, ledgeY: support === 'ledge' ? ledgeYOf(layout, subject) : null };
 	});
 	const fitting = plans.find(({ layout, ledgeY }) => fits(shot, subject, layout, ledgeY));
-	if (!fitting && shot.fallback) {
-		return planShot(separated(shot), input);
+	if (!fitting && shot.fallbacks?.length) {
+		return planShot(fallenBack(shot, 1), input);
 	}
 	const { support, layout, ledgeY } = fitting ?? itemAt(plans, -1);
 	return finished(shot, { ...words, support }, layout, ledgeY);

@@ -150,6 +150,7 @@ export function stageProduct(staging: ProductStaging): (camera: Camera) => Draw[
 	const { placement, set, support, lightX, subject } = staging;
 	const lying = support === 'ledge' && subject.posture === 'lies';
 	const { box } = placement;
+	const { trim } = staging.direction.treatment;
 	const centre = { x: box.x + box.width / 2, y: box.y + box.height / 2 };
 	const standing = set && support !== 'none';
 	const backlit = set?.person.as === 'silhouette';
@@ -170,7 +171,7 @@ export function stageProduct(staging: ProductStaging): (camera: Camera) => Draw[
 		{ ...shifted(outline(shade, 22), away * 26, 36), opacity: 0.6 },
 		{ ...shifted(outline(shade, 6), away * 4, 12), opacity: 0.8 },
 	];
-	const shadows = lying ? resting : standing ? [] : trims[staging.direction.treatment.trim];
+	const shadows = lying ? resting : standing ? [] : trims[trim];
 	const radius = box.width / 2 + HALO;
 	const halo =
 		set &&
@@ -192,7 +193,9 @@ export function stageProduct(staging: ProductStaging): (camera: Camera) => Draw[
 			...(under ? [shifted(under, slide, 0)] : []),
 			...shadows.map(moved),
 			...(backlit && support === 'ledge' && !lying ? [moved(reflection)] : []),
-			...(backlit && set && !lying ? [{ ...moved(outline(set.lighting.light, 5)), opacity: 0.55 }] : []),
+			...(backlit && set && !lying && (standing || trim === 'shadow')
+				? [{ ...moved(outline(set.lighting.light, 5)), opacity: 0.55 }]
+				: []),
 			moved(product),
 		];
 	};

@@ -84,7 +84,7 @@ export function shotFilm(asked: Shot, input: SceneInput): Film {
 		if (layers === 'backdrop') {
 			return backdrop;
 		}
-		const pointer = cue ? cueDraws(cue, direction.typography, inks, seconds) : [];
+		const pointer = cue ? cueDraws(cue, inks, seconds) : [];
 		// An inset lies on a full-frame photo, but under a cut-out.
 		const pictures = [inset?.(camera) ?? [], product(camera)];
 		return [

@@ -5,6 +5,8 @@ import type { Moment } from './moments';
 
 /** From the waist up, as a share of the person's height. */
 const WIDEST_BESIDE_PRODUCT = 0.6;
+/** Later actions have less to do with the product. Seeing one again is better than a prop that means nothing. */
+const MOST_BESIDE = 4;
 const HIGHEST_OVER_HEAD = 0.19;
 
 /** The action spreads along the ground, with a dog, a chair or a friend, and must be seen whole. */
@@ -38,7 +40,7 @@ export function blockingOf(moments: Moment[], texts: string[], direction: Direct
 	const { story } = direction;
 	const shown: ActionName[] = [];
 	const narrow = (action: ActionName) => isNarrow(direction, action);
-	const beside = preferring([...story.becomes, ...story.closeUps], narrow, 2);
+	const beside = preferring([...new Set([...story.becomes, ...story.closeUps])], narrow, 2).slice(0, MOST_BESIDE);
 
 	function freshest(choices: readonly ActionName[]): ActionName {
 		// One that shows the product's colour comes round sooner.
@@ -60,15 +62,13 @@ export function blockingOf(moments: Moment[], texts: string[], direction: Direct
 			case 'arrival':
 				return narrow(story.turn) && story.turn !== shown.at(-1) ? story.turn : freshest(beside);
 			case 'ritual':
-				return earlier === 0 ? story.ritual : (said ?? freshest(story.becomes));
+				return earlier === 0 && shown.at(-1) !== story.ritual ? story.ritual : (said ?? freshest(story.becomes));
 			case 'journey': {
 				const others = story.becomes.filter(action => action !== story.ritual);
-				return said && said !== story.ritual
-					? said
-					: freshest(preferring(others, action => !narrow(action) || describeAction(action).travels));
+				return said ?? freshest(preferring(others, action => !narrow(action) || describeAction(action).travels));
 			}
 			case 'portrait':
-				return said ?? freshest(preferring(story.closeUps, action => suitsCloseShot(direction, action)));
+				return said ?? freshest(preferring(story.closeUps, action => suitsCloseShot(direction, action)).slice(0, 2));
 			case 'living':
 				return saidBeside ?? freshest(beside);
 			case 'heading':

@@ -12,7 +12,7 @@ import { type Mood, type World, WORLDS } from './worlds';
 type AdInput = Pick<SceneInput, 'brief' | 'product' | 'script'>;
 
 export type Plinth = 'column' | 'fluted';
-export type Material = 'polished' | 'wood' | 'marble' | 'tiles';
+export type Material = 'polished' | 'wood' | 'marble';
 
 /** The choices that make one ad look like itself and no other. */
 export interface Direction {
@@ -71,14 +71,14 @@ const MOODS: Record<Mood, MoodBoard> = {
 	gentle: {
 		surfaces: ['plaster', 'drape', 'satin'],
 		plinths: ['fluted', 'column'],
-		materials: ['marble', 'wood', 'tiles'],
+		materials: ['marble', 'wood'],
 		leaves: ['twigs', 'palm'],
 		highKeyChance: 0.6,
 	},
 	playful: {
 		surfaces: ['plaster', 'plaster', 'fluted', 'satin'],
 		plinths: ['column'],
-		materials: ['wood', 'tiles', 'polished'],
+		materials: ['wood', 'polished'],
 		leaves: ['twigs', 'palm'],
 		highKeyChance: 0.35,
 	},

@@ -18,8 +18,8 @@ export interface Setup {
 	on?: 'ledge' | 'podium';
 	/** The product and the person change sides from how the ad opened. */
 	swapped?: boolean;
-	/** What the shot becomes if the product and the person do not fit in one space. */
-	fallback?: Pick<Setup, 'set' | 'inset' | 'product'>;
+	/** What the shot becomes, in turn, while the product and the person do not fit in one space. */
+	fallbacks?: Partial<Setup>[];
 	/** Takes the product's place in an ad with no photo. */
 	standIn?: Setup['person'];
 }
@@ -42,7 +42,7 @@ function staged(staging: Staging, place: SetDesign, behind: SetDesign): Pick<Set
 
 /** Stages an ad's shots in order. Each takes the next backdrop and staging, so that neighbours never match. */
 export function setupsOf(moments: Moment[], texts: string[], direction: Direction): Setup[] {
-	const { treatment, turn, edit } = direction;
+	const { treatment, story, turn, edit } = direction;
 	const counts = new Map<string, number>();
 	function next(list: string): number {
 		const count = counts.get(list) ?? 0;
@@ -53,25 +53,30 @@ export function setupsOf(moments: Moment[], texts: string[], direction: Directio
 	const seen = (action: ActionName, close: boolean) =>
 		({ action, framing: close && suitsCloseShot(direction, action) ? 'close' : 'whole' }) as const;
 
+	/** A basin or a pair of curtains would make no sense in a blurred wood. */
+	function stagingFor(action: ActionName, wanted: Staging): Staging {
+		return describeAction(action).room && treatment.backdrops.includes('lens') ? 'place' : wanted;
+	}
+
 	function alone({ action, text }: Call, staging: Staging, close: boolean, position = 1 + next('place')): Setup {
 		const place = placeFor(direction, position, action, text);
-		const sets = staging === 'place' ? { set: place } : staged(staging, place, backdrop());
+		const sets = stagingFor(action, staging) === 'place' ? { set: place } : staged(staging, place, backdrop());
 		return { ...sets, person: seen(action, close), product: null };
 	}
 
-	function together({ action, text, essential }: Call, floats = false): Setup {
+	function together({ action, text, essential }: Call): Setup {
 		const count = next('together');
-		const staging = nth(treatment.together, count + turn);
+		const staging = stagingFor(action, nth(treatment.together, count));
 		const [place, behind] = [placeFor(direction, count && 1 + next('place'), action, text), backdrop()];
+		const on = treatment.supports.includes('ledge') ? 'ledge' : undefined;
+		const apart = essential ? { set: behind, inset: place } : { set: place, product: null };
 		return {
 			...staged(staging, place, behind),
 			person: seen(action, (count + edit) % 3 !== 2 && !describeAction(action).travels),
 			product: 'paired',
-			on: staging === 'place' || (treatment.supports.includes('ledge') && !floats) ? 'ledge' : undefined,
+			on: staging === 'place' ? 'ledge' : on,
 			swapped: count % 2 === 1,
-			fallback: essential
-				? { set: behind, inset: place, product: 'paired' }
-				: { set: place, inset: undefined, product: null },
+			fallbacks: staging === 'inset' ? [] : staging === 'place' ? [{ set: behind, on }, apart] : [apart],
 		};
 	}
 
@@ -92,7 +97,7 @@ export function setupsOf(moments: Moment[], texts: string[], direction: Directio
 		text: itemAt(texts, position),
 		essential: position === 0 || moments[position] === 'arrival' || ALONE.includes(itemAt(moments, position - 1)),
 	}));
-	const hook = together(itemAt(calls, 0), edit % 3 === 0);
+	const hook = together(itemAt(calls, 0));
 	const inPlace = treatment.alone.filter(staging => staging !== 'backdrop');
 	const stage: Record<Moment, (call: Call) => Setup> = {
 		hook: () => hook,
@@ -117,7 +122,11 @@ export function setupsOf(moments: Moment[], texts: string[], direction: Directio
 		heading: together,
 		hero: call => ((turn + next('stand')) % 2 ? hero(call, 'hero', 'podium', 'ledge') : hero(call, 'hero', 'ledge')),
 		offer: call => hero(call, 'hero', 'ledge'),
-		closeUp: call => (turn % 2 ? hero(call, 'closeUp', 'ledge') : hero(call, 'closeUp')),
+		closeUp(call) {
+			const plain = hero(call, 'closeUp');
+			const inWorld = { ...plain, set: placeFor(direction, 0, story.ritual, call.text), on: 'ledge' } as const;
+			return turn % 3 ? { ...inWorld, fallbacks: [{ set: plain.set, on: undefined }] } : plain;
+		},
 		detail: call => hero(call, 'macro'),
 	};
 	return moments.map((moment, position) => stage[moment](itemAt(calls, position)));

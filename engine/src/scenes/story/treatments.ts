@@ -27,7 +27,10 @@ export interface Treatment {
 	backdrops: (PageName | 'wall' | 'lens')[];
 	/** The colours that go with the product's own, if not those of the buyer's world. */
 	colours?: ColourwayName[];
-	/** Each list is taken in turn: for the buyer's moment today, for them alone later, and for them with the product. */
+	/**
+	 * Each list is taken in turn: for the buyer's moment today, for them alone later, and for them with the
+	 * product, which starts with the hook.
+	 */
 	today: Staging[];
 	alone: Staging[];
 	together: Staging[];
@@ -50,7 +53,7 @@ export const TREATMENTS = {
 		backdrops: ['wall'],
 		today: ['backdrop'],
 		alone: ['place', 'backdrop'],
-		together: ['backdrop', 'backdrop', 'place'],
+		together: ['backdrop', 'place'],
 		mount: 'keyline',
 		trim: 'shadow',
 		supports: ['ledge', 'podium'],
@@ -66,7 +69,7 @@ export const TREATMENTS = {
 		colours: ['marigold', 'terracotta', 'teal'],
 		today: ['place', 'backdrop'],
 		alone: ['place', 'backdrop', 'place'],
-		together: ['place', 'backdrop'],
+		together: ['backdrop', 'place', 'place'],
 		mount: 'keyline',
 		trim: 'shadow',
 		supports: ['ledge'],
@@ -80,9 +83,9 @@ export const TREATMENTS = {
 		cuts: ['whip'],
 		backdrops: ['plate', 'alcove', 'orbit', 'cover'],
 		colours: ['terracotta', 'emerald', 'crimson', 'cobalt'],
-		today: ['inset', 'backdrop'],
-		alone: ['inset', 'backdrop', 'place'],
-		together: ['inset', 'backdrop'],
+		today: ['place', 'backdrop'],
+		alone: ['place', 'inset', 'backdrop'],
+		together: ['backdrop', 'place', 'inset'],
 		mount: 'arch',
 		trim: 'shadow',
 		supports: [],
@@ -96,8 +99,8 @@ export const TREATMENTS = {
 		cuts: ['punch'],
 		backdrops: ['sunburst', 'chequers', 'waves', 'rosette'],
 		today: ['backdrop', 'inset'],
-		alone: ['inset', 'backdrop'],
-		together: ['backdrop'],
+		alone: ['place', 'backdrop', 'inset'],
+		together: ['backdrop', 'place'],
 		mount: 'bold',
 		trim: 'sticker',
 		supports: [],
@@ -109,10 +112,10 @@ export const TREATMENTS = {
 		],
 		type: { entrance: 'stretch', dress: 'plain' },
 		cuts: ['whip', 'punch'],
-		backdrops: ['slash', 'chevrons', 'screen', 'lanes'],
+		backdrops: ['slash', 'chevrons', 'screen'],
 		today: ['place', 'backdrop'],
 		alone: ['place', 'backdrop'],
-		together: ['backdrop', 'inset', 'backdrop'],
+		together: ['backdrop', 'place'],
 		mount: 'skewed',
 		trim: 'echo',
 		supports: [],
@@ -128,7 +131,7 @@ export const TREATMENTS = {
 		colours: ['plum', 'cobalt', 'teal', 'rose'],
 		today: ['place'],
 		alone: ['place', 'backdrop'],
-		together: ['backdrop'],
+		together: ['backdrop', 'place'],
 		mount: 'tube',
 		trim: 'shadow',
 		supports: ['podium'],
@@ -144,7 +147,7 @@ export const TREATMENTS = {
 		colours: ['sage', 'azure', 'crimson', 'marigold'],
 		today: ['inset'],
 		alone: ['inset', 'place'],
-		together: ['inset', 'backdrop'],
+		together: ['inset', 'backdrop', 'place'],
 		mount: 'instant',
 		trim: 'cutting',
 		supports: [],
@@ -158,9 +161,9 @@ export const TREATMENTS = {
 		cuts: ['flare'],
 		backdrops: ['pool', 'bubbles', 'reeds', 'ripples'],
 		colours: ['teal', 'azure', 'terracotta'],
-		today: ['backdrop', 'place'],
+		today: ['place'],
 		alone: ['place', 'backdrop'],
-		together: ['backdrop'],
+		together: ['backdrop', 'place'],
 		mount: 'rounded',
 		trim: 'shadow',
 		supports: [],
@@ -173,7 +176,7 @@ export type TreatmentName = keyof typeof TREATMENTS;
 export const SUITED: Record<ProductKind, TreatmentName[]> = {
 	skincare:    ['water', 'sunlit', 'magazine', 'cinema'],
 	makeup:      ['magazine', 'neon', 'sunlit', 'pop'],
-	hair:        ['neon', 'water', 'pop', 'magazine'],
+	hair:        ['neon', 'sunlit', 'pop', 'magazine'],
 	fragrance:   ['cinema', 'magazine', 'water', 'neon'],
 	clothes:     ['sport', 'scrapbook', 'cinema', 'magazine'],
 	shoes:       ['sunlit', 'sport', 'scrapbook', 'cinema'],

@@ -89,14 +89,8 @@ function overForearm({ camera, figure, phase }: Moment, part: Shape[]): Shape[] 
 	return place(part, camera.see(figure.arms[1].frameAt(1.62).origin), { angle: 2 * wave(phase) });
 }
 
-/** Head and neck alone, small enough to stay inside the glass. */
-function faceInGlass({ parts, head }: Moment): Shape[] {
-	const scale = 0.82;
-	const { x, y, radius } = ROUND;
-	const origin: Spot = [x - 2 + head[0] * scale, y - 4.5 - head[1] * scale];
-	const glass = { left: x - radius, right: x + radius, bottom: y - radius + 1, top: y + radius };
-	return confined(place([...parts.neck, ...parts.head, ...parts.hair], origin, { scale, mirrored: true }), glass);
-}
+/** Two streaks of light, which tell a mirror from a hoop. */
+const GLINTS = [-5, 3].map(shift => line(1.1, [ROUND.x - 7 + shift, ROUND.y - 6], [ROUND.x + 5 + shift, ROUND.y + 8]));
 
 export const AT_THE_MIRROR = {
 	atBasin: {
@@ -111,7 +105,7 @@ export const AT_THE_MIRROR = {
 			[0.5, { head: [-10, 0, 0], chest: [4, 2, 0] }],
 		),
 		props: () => [...BASIN, line(0.7, ...arc([ROUND.x, ROUND.y], ROUND.radius))],
-		backdrop: moment => [...faceInGlass(moment), slab(33, 34, 53, 67, 1)],
+		backdrop: () => [...GLINTS, slab(33, 34, 53, 67, 1)],
 	},
 	freshTowel: {
 		...IN_PROFILE,

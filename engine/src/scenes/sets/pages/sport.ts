@@ -1,7 +1,7 @@
-import { downwards, fillBox, glow, polygon, slab, smoothStep, strokeAsFill, TURN } from '../../paint/brush';
+import { fillBox, glow, polygon, slab, smoothStep } from '../../paint/brush';
 import { fade, mix } from '../../paint/colour';
 import { STAGE } from '../../zones';
-import { band, GRAIN, PERIOD, STAGE_BOTTOM } from '../layers';
+import { band, PERIOD } from '../layers';
 import { type Colourway, CREAM } from '../palettes';
 import type { Layer } from '../types';
 import { CRISP, ground, halftone, type Page, type Sheet } from './page';
@@ -102,29 +102,6 @@ export const SPORT_PAGES = {
 				ground(sheet, { resolution: 0.05 }, pen => fillBox(pen, STAGE, CHALK)),
 				{ ...arrows, drift: { x: -240 * side, y: 0 } },
 			];
-		},
-	},
-	lanes: {
-		description: 'the bend of a running track',
-		stock: own => ({ ...onCharcoal(own), inks: { text: CREAM, accent: own.accent, ground: own.deep } }),
-		layers(sheet) {
-			const { own, top, side } = sheet;
-			const track = ground(sheet, { ...CRISP, grain: GRAIN }, pen => {
-				const surface = downwards(pen, [
-					[0, mix(own.deep, own.shade, 0.5)],
-					[top - 80, own.deep],
-					[top + 320, kit(own)],
-					[STAGE_BOTTOM, own.vivid],
-				]);
-				fillBox(pen, STAGE, surface);
-				pen.fillStyle = fade(CHALK, 0.85);
-				for (let lane = 0; lane < 7; lane++) {
-					pen.beginPath();
-					pen.arc(540 + side * 800, top + 1640, 1620 - lane * 200, 0, TURN);
-					strokeAsFill(pen, 13);
-				}
-			});
-			return [track];
 		},
 	},
 	screen: {
