@@ -6,3 +6,13 @@ export function itemAt<Item>(items: readonly Item[], position: number): Item {
 	}
 	return item;
 }
+
+/** The list, starting `steps` items further on. */
+export function rotated<Item>(items: readonly Item[], steps: number): Item[] {
+	return items.map((_, position) => itemAt(items, (position + steps) % items.length));
+}
+
+/** The item at a position in the list, repeated without end. */
+export function nth<Item>(items: readonly Item[], position: number): Item {
+	return itemAt(items, position % items.length);
+}

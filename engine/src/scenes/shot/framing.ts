@@ -29,7 +29,7 @@ const ABOVE_LEDGE = 1.12;
 const SEATED_HEAD = 0.86 * MEASURE;
 const HEADROOM = 70;
 
-export interface Framed {
+interface Framed {
 	/** Of the person standing upright, in pixels. */
 	height: number;
 	anchor: Point;

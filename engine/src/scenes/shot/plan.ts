@@ -189,7 +189,9 @@ export function planShot(shot: Shot, input: SceneInput): ShotPlan {
 			return planShot(fallenBack(shot, shot.fallbacks.length), input);
 		}
 		if (shot.product !== 'paired' || isWide(subjectInPlace(photo))) {
-			return planPhotoShot(shot, input, photo);
+			// Under the whole question, an inset would leave the first frame's product too small.
+			const alone = { ...shot, product: 'hero', person: null, inset: undefined } as const;
+			return planPhotoShot(isBookend(shot, input) ? alone : shot, input, photo);
 		}
 	}
 	const tries = supportsFor(shot, subject).flatMap(support => [false, true].map(yields => ({ support, yields })));

@@ -1,6 +1,6 @@
-import { itemAt } from '../../lists';
+import { itemAt, nth } from '../../lists';
 import { type ActionName, actionLayout, actionSaid, describeAction } from '../figure';
-import { type Direction, nth } from './direction';
+import type { Direction } from './direction';
 import type { Moment } from './moments';
 
 /** From the waist up, as a share of the person's height. */
@@ -77,7 +77,7 @@ export function blockingOf(moments: Moment[], texts: string[], direction: Direct
 					freshest(preferring(beside, action => describeAction(action).travels && action !== shown.at(-1)))
 				);
 			default:
-				return nth(story.becomes, position);
+				return nth(beside, position);
 		}
 	}
 

@@ -1,4 +1,4 @@
-import { itemAt } from '../../lists';
+import { itemAt, nth, rotated } from '../../lists';
 import { seededRandom } from '../../random';
 import type { ProductKind } from '../../script/types';
 import { actionsFor, castFor, type Person, type StoryActions } from '../figure';
@@ -39,7 +39,7 @@ export interface Direction {
 	backdrops: Treatment['backdrops'];
 	surfaces: WallDesign['surface'][];
 	windows: WallDesign['light'][];
-	/** Shuffles the places and stagings that the script leaves open. */
+	/** Shuffles the places and supports that the script leaves open. */
 	turn: number;
 	/** The product opens the ad on the left. */
 	productLeft: boolean;
@@ -96,15 +96,6 @@ const AFTER_DARK = {
 } satisfies Record<string, { treatments: TreatmentName[]; skies: SkyName[] }>;
 const DARK_PRODUCT = 0.36;
 const PALE_PRODUCT = 0.68;
-
-/** The list, starting `steps` items further on. */
-export function rotated<Item>(items: readonly Item[], steps: number): Item[] {
-	return items.map((_, position) => itemAt(items, (position + steps) % items.length));
-}
-
-export function nth<Item>(items: readonly Item[], position: number): Item {
-	return itemAt(items, position % items.length);
-}
 
 function lightGiven({ brief, script }: AdInput): keyof typeof AFTER_DARK | null {
 	if (script.shelf === 'candles' || WARM_LIGHT.test(brief.productName)) {

@@ -1,9 +1,9 @@
-import { itemAt } from '../../lists';
+import { itemAt, nth, rotated } from '../../lists';
 import { type ActionName, describeAction } from '../figure';
 import { isRoom, type PlaceName, type SetDesign } from '../sets';
 import { type Colourway, COLOURWAYS } from '../sets/palettes';
 import { type WallDesign, wallTones } from '../sets/wall';
-import { type Direction, nth, rotated } from './direction';
+import type { Direction } from './direction';
 
 function suitsAction(name: PlaceName, action: ActionName): boolean {
 	const { setting, travels } = describeAction(action);

@@ -1,8 +1,7 @@
 import type { BeatName, LineRole } from '@adstudio/contract';
-import { itemAt } from '../../lists';
+import { itemAt, nth } from '../../lists';
 import type { Script } from '../../script/types';
 import type { Span } from './cuts';
-import { nth } from './direction';
 
 /**
  * What a shot is for. The person is alone in `today`, `ritual`, `journey` and `portrait`, and the product in `hero`, `offer`,

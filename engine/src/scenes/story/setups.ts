@@ -1,8 +1,8 @@
-import { itemAt } from '../../lists';
+import { itemAt, nth } from '../../lists';
 import { type ActionName, describeAction } from '../figure';
 import type { SetDesign } from '../sets';
 import { blockingOf, suitsCloseShot } from './blocking';
-import { type Direction, nth } from './direction';
+import type { Direction } from './direction';
 import { backdropAt, coldBackdrop, coldPlace, placeFor } from './locations';
 import { ALONE, type Moment } from './moments';
 import type { Staging } from './treatments';
@@ -92,11 +92,15 @@ export function setupsOf(moments: Moment[], texts: string[], direction: Directio
 		};
 	}
 
-	const calls = blockingOf(moments, texts, direction).map((action, position) => ({
-		action,
-		text: itemAt(texts, position),
-		essential: position === 0 || moments[position] === 'arrival' || ALONE.includes(itemAt(moments, position - 1)),
-	}));
+	const calls = blockingOf(moments, texts, direction).map((action, position) => {
+		const [text, previous] = [itemAt(texts, position), itemAt(moments, position - 1)];
+		const namesProduct = previous === 'hero' && text === texts[position - 1];
+		return {
+			action,
+			text,
+			essential: position === 0 || moments[position] === 'arrival' || namesProduct || ALONE.includes(previous),
+		};
+	});
 	const hook = together(itemAt(calls, 0));
 	const inPlace = treatment.alone.filter(staging => staging !== 'backdrop');
 	const stage: Record<Moment, (call: Call) => Setup> = {

@@ -1,0 +1,49 @@
+import fc from 'fast-check';
+import { expect, it } from 'vitest';
+import { actionLayout } from '../../src/scenes/figure';
+import { frameInSet, measuresOf } from '../../src/scenes/shot/framing';
+import { facingOf } from '../../src/scenes/shot/person';
+import { planShot } from '../../src/scenes/shot/plan';
+import { RITUALS } from '../../src/script/rituals';
+import { PRODUCT_KINDS } from '../../src/script/types';
+import { adInputs, adShots } from './fixtures';
+
+const [{ product: BOTTLE }] = adInputs();
+const side = fc.integer({ min: 150, max: 1600 });
+
+const product = fc
+	.record({ width: side, height: side, cut: fc.boolean(), standsUpright: fc.boolean(), labelAt: fc.nat(8) })
+	.map(({ width, height, cut, standsUpright, labelAt }) => {
+		const box = { x: 0, y: 0, width, height };
+		const line = { x: width * 0.2, y: (height * labelAt) / 10, width: width * 0.6, height: height * 0.1 };
+		const cutout = cut ? { asset: 'c.png', width, height, box, standsUpright } : null;
+		const label = [{ text: 'LABEL', confidence: 1, box: line }];
+		return { ...BOTTLE, photo: { asset: 'p.png', width, height, subject: box, cutout, label } };
+	});
+
+const ad = fc.record({
+	product,
+	kind: fc.constantFrom(...PRODUCT_KINDS),
+	ritual: fc.constantFrom(...Object.keys(RITUALS)),
+	funnel: fc.constantFrom('TOF', 'MOF', 'BOF'),
+	seed: fc.nat(1000),
+});
+
+it('opens any ad on its product, and never puts the product over a face', () => {
+	fc.assert(
+		fc.property(ad, options => {
+			const inputs = adInputs(options);
+			const plans = adShots(inputs).map(shot => planShot(shot, inputs[0]));
+			expect(plans[0].layout.product).not.toBeNull();
+			for (const { shot, layout, ledgeY } of plans.filter(plan => plan.shot.product === 'paired' && !plan.inset)) {
+				const facing = facingOf(layout);
+				const { height, anchor } = frameInSet(shot, layout, ledgeY, measuresOf(shot, facing));
+				const { head } = actionLayout(shot.direction.person, shot.person.action, { height, facing });
+				const [x, y, { box }] = [anchor.x + head.x, anchor.y + head.y, layout.product];
+				const covered = x > box.x && x < box.x + box.width && y > box.y && y < box.y + box.height;
+				expect(covered, `${shot.person.action} in ${shot.moment}`).toBe(false);
+			}
+		}),
+		{ seed: 4, numRuns: 20 },
+	);
+});
