@@ -16,7 +16,7 @@ import { grown, type Subject } from '../story/subject';
 
 const PAPER = '#fbf8f2';
 /** The product starts this much smaller than its place, and grows into it. */
-const PUSH = 0.04;
+const PUSH = { standing: 0.04, floating: 0.08 };
 
 /** A part of an image file, at a size in whole pixels. */
 export async function photoCanvas(path: string, crop: Box, width: number, height: number): Promise<Canvas> {
@@ -182,7 +182,8 @@ export function stageProduct(staging: ProductStaging): (camera: Camera) => Draw[
 	return camera => {
 		const { seconds, progress, pan, jolt, heldBack } = camera;
 		const slide = Math.tanh(pan / 50) * (PRODUCT_PLAY - 1);
-		const scale = 1 - PUSH * (1 - progress) - (standing ? 0.05 : 0.16) * jolt - 0.08 * heldBack;
+		const scale =
+			1 - PUSH[standing ? 'standing' : 'floating'] * (1 - progress) - (standing ? 0.05 : 0.16) * jolt - 0.08 * heldBack;
 		const bob = standing ? 0 : Math.sin(seconds * 1.9) * (PRODUCT_PLAY - 2);
 		const pivot = standing ? { x: centre.x, y: box.y + box.height } : centre;
 		const moved = (draw: Draw) => shifted(scaledAbout(draw, pivot, scale), slide, bob);

@@ -36,8 +36,8 @@ const EDITS: Record<BeatName, Moment[][]> = {
 		['living', 'ritual', 'heading', 'portrait'],
 	],
 	'Trust Stack': [
-		['detail', 'living', 'portrait'],
-		['living', 'detail', 'portrait'],
+		['living', 'portrait'],
+		['portrait', 'living'],
 	],
 	Urgency: [
 		['heading', 'portrait', 'living', 'ritual'],
@@ -51,6 +51,14 @@ const LAST_TRIGGER = 2;
 
 const SHARED: readonly Moment[] = ['living', 'heading', 'arrival'];
 export const ALONE: readonly Moment[] = ['ritual', 'journey', 'portrait'];
+
+/** The Trust Stack ends on the product's look and feel: its last shot, and the one before if that speaks of it too. */
+function closeLooks(trust: Span[], spans: Span[], triggers: Span[]): Span[] {
+	const [first, last] = trust.slice(-2);
+	const afterTrigger =
+		first && triggers.some(trigger => trigger.beat === first.beat && spans.indexOf(trigger) < spans.indexOf(first));
+	return trust.slice(afterTrigger || last?.half === 'second' ? -2 : -1);
+}
 
 /** The moment of each span. Without `macro`, the photo has too few pixels for a shot of its texture. */
 export function momentsOf(spans: Span[], script: Script, edit: number, macro: boolean): Moment[] {
@@ -66,14 +74,18 @@ export function momentsOf(spans: Span[], script: Script, edit: number, macro: bo
 			return earlier < 0 ? 'living' : earlier === LAST_TRIGGER ? 'offer' : 'hero';
 		}
 		const rest = spans.filter(other => other.beat === span.beat && !triggers.includes(other));
-		// The label needs time to be read, so the close-up takes the longest shot of its beat.
-		const closeUp =
-			span.beat === 'Trust Stack' && rest.reduce((best, other) => (other.weight > best.weight ? other : best));
-		const others = rest.filter(other => other !== closeUp);
+		const looks = span.beat === 'Trust Stack' ? closeLooks(rest, spans, triggers) : [];
+		const others = rest.filter(other => !looks.includes(other));
+		if (looks.includes(span)) {
+			// The label needs time to be read, so the close-up takes the longer.
+			return span === looks.reduce((best, other) => (other.weight >= best.weight ? other : best))
+				? 'closeUp'
+				: 'detail';
+		}
 		const moments = nth(EDITS[span.beat], edit);
 		// A beat too short to come to its ritual starts with it.
 		const from = span.beat === 'Vision Reframe' && others.length < 2 ? moments.indexOf('ritual') : 0;
-		return span === closeUp ? 'closeUp' : nth(moments, from + others.indexOf(span));
+		return nth(moments, from + others.indexOf(span));
 	}
 	const moments: Moment[] = [];
 	for (const span of spans) {
