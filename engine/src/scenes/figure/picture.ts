@@ -139,7 +139,7 @@ export function figureDraw(person: Person, name: ActionName, seconds: number, lo
 		if (person.accent && tableau.coats.length > 0 && !look.flipped) {
 			// A whole garment at full strength would turn the silhouette into a cartoon.
 			const shade = person.article === 'top' || person.article === 'bottom' ? GARMENT_SHADE : 0;
-			paintAccent(pixels, size, lens, tableau.coats, mix(legible(person.accent, look.color), look.color, shade));
+			paintAccent(pixels, size, lens, tableau.coats, legible(mix(person.accent, look.color, shade), look.color));
 		}
 		if (tableau.light && !look.flipped) {
 			const source = softened(printed([[tableau.light.shapes, 255]], size, lens), size);
