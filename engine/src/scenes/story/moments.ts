@@ -89,7 +89,8 @@ export function momentsOf(spans: Span[], script: Script, edit: number, macro: bo
 	}
 	const moments: Moment[] = [];
 	for (const span of spans) {
-		const moment = planned(span) === 'detail' && !macro ? 'living' : planned(span);
+		const wanted = planned(span);
+		const moment = wanted === 'detail' && !macro ? 'living' : wanted;
 		const [before = 'hook', last = 'hook'] = moments.slice(-2);
 		if (SHARED.includes(moment) && SHARED.includes(last) && !triggers.includes(span)) {
 			// Two shots of person and product in a row would look like one.

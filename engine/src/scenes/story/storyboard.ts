@@ -35,15 +35,21 @@ export function sceneShots(input: SceneInput): Shot[] {
 	const texts = spans.map(({ lines }) => lines.map(line => itemAt(input.script.lines, line).text).join(' '));
 	const subject = input.product.photo && subjectOf(input.product.photo);
 	const macro = subject !== null && Math.max(subject.width, subject.height) * MACRO_ENLARGEMENT >= SMALLEST_MACRO;
+	function stage(take: number) {
+		const direction = directAd(input, take);
+		const moments = momentsOf(spans, input.script, direction.edit, macro);
+		return { direction, moments, setups: setupsOf(moments, texts, direction) };
+	}
+	const thisTake = stage(input.take);
+	const firstTake = input.take === 0 ? thisTake : stage(0);
 	return spans.flatMap((span, position) => {
 		const shown = Math.min(to, span.endSec) - Math.max(from, span.startSec);
 		if (shown < 1e-6) {
 			return [];
 		}
 		const runsOn = shown < RETAKE_SECONDS && (span.startSec < from || span.endSec > to);
-		const direction = directAd(input, runsOn ? 0 : input.take);
-		const moments = momentsOf(spans, input.script, direction.edit, macro);
-		const setup = itemAt(setupsOf(moments, texts, direction), position);
+		const { direction, moments, setups } = runsOn ? firstTake : thisTake;
+		const setup = itemAt(setups, position);
 		return { ...span, ...adapted(setup, subject), moment: itemAt(moments, position), direction };
 	});
 }
