@@ -1,6 +1,6 @@
 import { contours } from 'd3-contour';
 import { type Box, clamp, lerp } from '../../geometry';
-import { itemAt } from '../../lists';
+import { itemAt, nth } from '../../lists';
 import type { Point } from '../boxes';
 import type { Field } from '../field';
 import { colourDistance, type Picture, sampleColour } from '../picture';
@@ -149,8 +149,8 @@ function evenlySpaced(closed: Ring, spacing: number): Ring {
 /** d3-contour winds every ring, holes too, with the inside on its left. */
 function outwardNormals(ring: Ring): Point[] {
 	return ring.map((_, position) => {
-		const before = around(ring, position - 2);
-		const after = around(ring, position + 2);
+		const before = nth(ring, position - 2);
+		const after = nth(ring, position + 2);
 		const length = Math.hypot(after.x - before.x, after.y - before.y) || 1;
 		return { x: (before.y - after.y) / length, y: (after.x - before.x) / length };
 	});
@@ -171,11 +171,6 @@ function blur(loop: number[], sigma: number): number[] {
 	const weights = Array.from({ length: 2 * radius + 1 }, (_, tap) => Math.exp(-(((tap - radius) / sigma) ** 2) / 2));
 	const total = weights.reduce((sum, weight) => sum + weight);
 	return loop.map(
-		(_, position) =>
-			weights.reduce((sum, weight, tap) => sum + weight * around(loop, position + tap - radius), 0) / total,
+		(_, position) => weights.reduce((sum, weight, tap) => sum + weight * nth(loop, position + tap - radius), 0) / total,
 	);
-}
-
-function around<Item>(loop: Item[], position: number): Item {
-	return itemAt(loop, position % loop.length);
 }

@@ -1,5 +1,5 @@
 import { oklch } from 'culori';
-import { itemAt } from '../../lists';
+import { nth } from '../../lists';
 import type { ProductReading } from '../../product/types';
 import type { Random } from '../../random';
 import { mix } from '../paint/colour';
@@ -76,7 +76,7 @@ export function lamplit(order: Colourway[]): Colourway[] {
 
 /** The drained colours of the buyer's moment today. */
 export function coldColourway(position: number): Colourway {
-	const { hue, shade, deep, lit } = itemAt(COLD_LIGHTS, position % COLD_LIGHTS.length);
+	const { hue, shade, deep, lit } = nth(COLD_LIGHTS, position);
 	const [pale, accent] = [mix(lit, '#ffffff', 0.2), mix(lit, '#ffffff', 0.5)];
 	return { hue, shade, deep, vivid: mix(deep, lit, 0.55), pale, lit, accent, skies: ['overcast'] };
 }

@@ -1,4 +1,4 @@
-import { itemAt } from '../../lists';
+import { itemAt, nth } from '../../lists';
 import type { Headline, TimedLine } from '../../script/types';
 import { lettersOf } from '../type';
 import type { SceneInput } from '../types';
@@ -61,7 +61,7 @@ export function cueOf(shot: Shot, { lines }: SceneInput): Cue | null {
 	if (!line || shot.half === 'second') {
 		return null;
 	}
-	return { text: itemAt(CUES, triggers.indexOf(line) % CUES.length), startSec: line.startSec - LEAD_SECONDS };
+	return { text: nth(CUES, triggers.indexOf(line)), startSec: line.startSec - LEAD_SECONDS };
 }
 
 /** A headline that would break inside the product's name has all of the name as its punch. */

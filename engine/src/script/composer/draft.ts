@@ -1,5 +1,5 @@
 import { StageError } from '../../errors';
-import { itemAt } from '../../lists';
+import { itemAt, rotated } from '../../lists';
 import type { ProductReading } from '../../product/types';
 import { seededRandom } from '../../random';
 import type { Ritual } from '../rituals';
@@ -12,7 +12,7 @@ import { fitParts } from './fitting';
 import { GENERAL_SHELF } from './library';
 import type { Form, Shelf, Story, Wording } from './library/types';
 import { spokenNames, spokenNoun } from './naming';
-import { outline, rotate } from './outline';
+import { outline } from './outline';
 import type { Placement } from './placement';
 import { readReference } from './reference';
 import { fill, nounSlots, type Slots } from './wording';
@@ -44,7 +44,7 @@ function storiesFor({ stories }: Shelf, name: string): Story[] {
 	const isForNight = /\b(?:night|nighttime|overnight|sleep|sleepy|bedtime|melatonin|retinol)\b/i.test(name);
 	return stories.map((story, position) =>
 		isForNight && MORNING_RITUALS.has(story.ritual) && !/overnight oats/i.test(name)
-			? itemAt(rotate(GENERAL_SHELF.stories, position), 0)
+			? itemAt(rotated(GENERAL_SHELF.stories, position), 0)
 			: story,
 	);
 }
@@ -80,7 +80,7 @@ export function composeDraft(subject: Subject, placement: Placement, attempt: nu
 		{ names, ...none },
 		{ names: names.slice(-1), ...none },
 	];
-	for (const story of rotate(storiesFor(shelf, displayName), turn)) {
+	for (const story of rotated(storiesFor(shelf, displayName), turn)) {
 		const buyer = { identity: story.identity, ritual: story.ritual, pet, ...audienceTraits(displayName, audience) };
 		for (const words of creatorsWords) {
 			const lines = fitParts(outline({ shelf, form, story, slots, turn, ...words }, brief.funnel), brief.funnel)?.lines;

@@ -1,5 +1,5 @@
 import type { BeatName, Funnel, LineRole } from '@adstudio/contract';
-import { itemAt } from '../../lists';
+import { itemAt, rotated } from '../../lists';
 import { estimateSeconds } from '../planning';
 import type { Choice, Part } from './fitting';
 import { CLOSER_LOOKS, FACT_TEASES, TAG_POINTERS, TAPS } from './library/links';
@@ -32,10 +32,6 @@ interface Material extends Pick<Reference, 'facts' | 'offers'> {
 	names: string[];
 	/** Counts up with the seed, so that consecutive ads take different links. */
 	turn: number;
-}
-
-export function rotate<Item>(items: readonly Item[], turn: number): Item[] {
-	return items.map((_, position) => itemAt(items, (position + turn) % items.length));
 }
 
 function dearer(part: Part, extra: number): Part {
@@ -76,7 +72,7 @@ export function outline({ shelf, form, story, slots, names, facts, offers, turn 
 	}
 
 	function link(beat: BeatName, wordings: Wording[], roles: LineRole[]): Part {
-		return rotate(wordings, turn).flatMap((wording, position) =>
+		return rotated(wordings, turn).flatMap((wording, position) =>
 			dearer(say(beat, wording, roles), position === 0 ? 0 : COST.otherLink),
 		);
 	}

@@ -3,7 +3,7 @@ import { type VoiceId, voiceIdSchema } from '@adstudio/contract';
 import { getStreamAsBuffer, MaxBufferError } from 'get-stream';
 import pRetry from 'p-retry';
 import { StageError } from '../../errors';
-import { itemAt } from '../../lists';
+import { nth } from '../../lists';
 import type { EngineSettings } from '../../settings';
 
 const MAX_ANSWER_BYTES = 16 * 2 ** 20;
@@ -57,7 +57,7 @@ function refusal({ status, headers }: Response, body: string): StageError {
 
 function serviceVoice({ VOICE_SERVICE_VOICES }: EngineSettings, voiceId: VoiceId): string {
 	const names = VOICE_SERVICE_VOICES.split(',');
-	return itemAt(names, voiceIdSchema.options.indexOf(voiceId) % names.length).trim();
+	return nth(names, voiceIdSchema.options.indexOf(voiceId)).trim();
 }
 
 /** Asks the operator's voice service, once, to say `input` under the user's key. */
