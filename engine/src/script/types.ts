@@ -1,4 +1,5 @@
 import type { BeatName, LineRole, Notice } from '@adstudio/contract';
+import type { Depiction, Sensation } from './depiction';
 import type { Ritual } from './rituals';
 
 export const PRODUCT_KINDS = [
@@ -105,6 +106,9 @@ export interface DraftLine {
 	shorter: string[];
 	/** Its punch is words of the line, so that it can land as they are said. */
 	headline: Headline | null;
+	/** What is seen as it is said: one shot, and a second if the line is long enough to cut in two. */
+	shows?: readonly Depiction[];
+	sensation?: Sensation;
 }
 
 export interface Buyer {
@@ -139,7 +143,7 @@ export interface TimedWord {
 }
 
 /** A line as it is heard or read in one version of the video. */
-export interface TimedLine extends Omit<DraftLine, 'shorter'> {
+export interface TimedLine extends Omit<DraftLine, 'shorter' | 'shows' | 'sensation'> {
 	startSec: number;
 	endSec: number;
 	words: TimedWord[];

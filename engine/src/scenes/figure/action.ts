@@ -4,7 +4,7 @@ import { type Coat, coatsOf } from './coats';
 import type { Light } from './light';
 import type { Motion } from './pose';
 import { type Collar, collarLight } from './props/animals';
-import type { Shape } from './shapes';
+import type { Shape, Spot } from './shapes';
 import { inStance } from './stances';
 import type { Outfit, Person } from './types';
 
@@ -46,6 +46,8 @@ export interface Action extends Performance {
 	cutOut?(moment: Moment): Shape[];
 	/** Where the pet's collar lies. It is seen only if it is the product. */
 	collar?(moment: Moment): Collar;
+	/** Where the real product may stand, as on a table or a shelf: the middle of its base, clear of other props. */
+	rest?: Spot;
 	/** Keeps its own colour, whatever the person's. */
 	light?(moment: Moment): Light | undefined;
 }

@@ -1,3 +1,4 @@
+import type { Depiction, Sensation } from '../../depiction';
 import type { Ritual } from '../../rituals';
 import type { Buyer, ProductKind, ShelfName } from '../../types';
 
@@ -6,6 +7,24 @@ import type { Buyer, ProductKind, ShelfName } from '../../types';
  * and `{braces}` a word of the product's own (see `Slots`).
  */
 export type Wording = string;
+
+type TwoShots = readonly [Depiction, Depiction];
+
+/** What is seen during each of a story's lines. The long ones are cut in two, and the last returns to the hook. */
+export interface ShotList {
+	hook: Depiction;
+	moment: TwoShots;
+	question: Depiction;
+	/** Follows the shot of the product alone. */
+	introduction: Depiction;
+	picture: TwoShots;
+	turn: Depiction;
+	reveal: TwoShots;
+	urgency: Depiction;
+	recall: Depiction;
+	answer: Depiction;
+	command: Depiction;
+}
 
 /** One ad's argument, in the order in which it is said. */
 export interface Story {
@@ -31,6 +50,7 @@ export interface Story {
 	answer: Wording;
 	command: Wording;
 	loopBack: Wording;
+	shots?: ShotList;
 }
 
 /** Products of which the same words are true. */
@@ -45,6 +65,8 @@ export interface Form {
 	tease: Wording;
 	/** The product in use, in the order it happens: things to hear, touch and see. */
 	senses: Wording;
+	/** What `senses` is mostly about. */
+	sensation?: Sensation;
 	/** Its words are true of every product of the shelf, so it is the one to step back to. */
 	isBroad?: boolean;
 	/** Fills the slots that are particular to the shelf's stories. */
@@ -60,6 +82,7 @@ export interface Shelf {
 	nudge: Wording;
 	/** Answers `nudge`. */
 	push: Wording;
+	pushShot?: Depiction;
 	/** At least five, so that five ads of one product tell five stories. */
 	stories: Story[];
 	forms: [Form, ...Form[]];
