@@ -2,11 +2,11 @@ import type { Draw } from '../../render/frame';
 import { actionLayout, figureDraw, type FigureLook } from '../figure';
 import { isLightGround } from '../paint/finish';
 import { hasFloor } from '../sets';
-import type { StageSet } from '../sets/types';
-import type { Shot } from '../story/storyboard';
+import type { SceneInput } from '../types';
 import { type Camera, seenAt } from './camera';
 import { frameInSet, measuresOf } from './framing';
 import type { Layout } from './layout';
+import type { ShotPlan } from './plan';
 
 /** The fainter copies behind a printed person: how far back each is, in pixels and in time. */
 const ECHOES = {
@@ -31,7 +31,7 @@ export function facingOf({ productLeft }: Layout): FigureLook['facing'] {
 	return productLeft ? 'left' : 'right';
 }
 
-export function stagePerson(shot: Shot, layout: Layout, set: StageSet, ledgeY: number | null): StagedPerson {
+export function stagePerson({ shot, layout, set, ledgeY }: ShotPlan, _input: SceneInput): StagedPerson {
 	if (!shot.person || shot.inset) {
 		return { speed: 0, draws: () => [] };
 	}

@@ -48,12 +48,12 @@ function spokenDraws({ shot, lettering, layout }: ShotPlan, inks: Inks, voiced: 
 	];
 }
 
-function productFilm(plan: ShotPlan, assetDir: string, drawsSet: boolean): (camera: Camera) => Draw[] {
+function productFilm(plan: ShotPlan, input: SceneInput, drawsSet: boolean): (camera: Camera) => Draw[] {
 	const { shot, subject, layout, support, ledgeY, lightX, set, photo } = plan;
 	if (!subject || !layout.product) {
 		return () => [];
 	}
-	const shown = { assetDir, subject, placement: layout.product };
+	const shown = { assetDir: input.assetDir, subject, placement: layout.product, shot, input };
 	if (photo) {
 		return stagePhoto({ ...shown, photo, set, lightX, typeBottom: layout.typeBottom });
 	}
@@ -62,16 +62,16 @@ function productFilm(plan: ShotPlan, assetDir: string, drawsSet: boolean): (came
 
 /** The draws of one shot at any time in the ad. */
 export function shotFilm(asked: Shot, input: SceneInput): Film {
-	const { assetDir, layers, voiced } = input;
+	const { layers, voiced } = input;
 	// The creator's own clip shows the product itself.
 	const plan = planShot(layers === 'overCreator' ? { ...asked, product: null } : asked, input);
-	const { shot, cue, subject, layout, set, ledgeY } = plan;
+	const { shot, cue, subject, layout, set } = plan;
 	const { direction } = shot;
 	const drawsSet = layers === 'all' || layers === 'backdrop';
 	const inks = drawsSet ? set.inks : scrimInks(direction.main.accent);
-	const person = stagePerson(shot, layout, set, ledgeY);
+	const person = stagePerson(plan, input);
 	const inset = plan.inset && stageInset(shot, plan.inset, set, facingOf(layout));
-	const product = productFilm(plan, assetDir, drawsSet);
+	const product = productFilm(plan, input, drawsSet);
 	const signature = [disclosureDraw(inks), ...(subject ? [] : wordmarkDraws(input.script.displayName, inks))];
 
 	return seconds => {
@@ -84,7 +84,7 @@ export function shotFilm(asked: Shot, input: SceneInput): Film {
 		if (layers === 'backdrop') {
 			return backdrop;
 		}
-		const pointer = cue ? cueDraws(cue, inks, seconds) : [];
+		const pointer = cue ? cueDraws(cue, inks, seconds, direction) : [];
 		// An inset lies on a full-frame photo, but under a cut-out.
 		const pictures = [inset?.(camera) ?? [], product(camera)];
 		return [

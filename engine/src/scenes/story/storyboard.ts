@@ -1,5 +1,6 @@
 import { SCENE_SECONDS } from '@adstudio/contract';
 import { itemAt } from '../../lists';
+import type { Sensation } from '../../script/depiction';
 import type { SceneInput } from '../types';
 import { cutIntoSpans, type Span } from './cuts';
 import { directAd, type Direction } from './direction';
@@ -10,6 +11,8 @@ import { MACRO_ENLARGEMENT, type Subject, subjectOf } from './subject';
 export interface Shot extends Span, Setup {
 	moment: Moment;
 	direction: Direction;
+	/** Set while its lines tell how the product sounds or feels. */
+	sensation?: Sensation;
 }
 
 /** A shot that shows for less than this in a regenerated scene just runs on from its neighbour. */
@@ -50,6 +53,7 @@ export function sceneShots(input: SceneInput): Shot[] {
 		const runsOn = shown < RETAKE_SECONDS && (span.startSec < from || span.endSec > to);
 		const { direction, moments, setups } = runsOn ? firstTake : thisTake;
 		const setup = itemAt(setups, position);
-		return { ...span, ...adapted(setup, subject), moment: itemAt(moments, position), direction };
+		const sensation = span.lines.map(line => itemAt(input.script.lines, line).sensation).find(Boolean);
+		return { ...span, ...adapted(setup, subject), moment: itemAt(moments, position), direction, sensation };
 	});
 }

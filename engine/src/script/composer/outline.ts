@@ -1,6 +1,7 @@
 import type { BeatName, Funnel, LineRole } from '@adstudio/contract';
 import { itemAt, rotated } from '../../lists';
 import { estimateSeconds } from '../planning';
+import type { DraftLine } from '../types';
 import type { Choice, Part } from './fitting';
 import { CLOSER_LOOKS, FACT_TEASES, TAG_POINTERS, TAPS } from './library/links';
 import type { Form, Shelf, Story, Wording } from './library/types';
@@ -36,6 +37,11 @@ interface Material extends Pick<Reference, 'facts' | 'offers'> {
 
 function dearer(part: Part, extra: number): Part {
 	return part.map(({ lines, cost }) => ({ lines, cost: cost + extra }));
+}
+
+/** The part, with what is seen during each of its lines. */
+function seen(part: Part, sight: Pick<DraftLine, 'shows' | 'sensation'>): Part {
+	return part.map(({ lines, cost }) => ({ lines: lines.map(line => ({ ...line, ...sight })), cost }));
 }
 
 function nothing(cost: number): Part {
@@ -108,8 +114,9 @@ export function outline({ shelf, form, story, slots, names, facts, offers, turn 
 		return [link(beat, FACT_TEASES, ['microLoop']), tell(facts, beat)];
 	}
 
-	const senses = say('Trust Stack', form.senses);
-	const oneSense = dearer(say('Trust Stack', starredSentence(form.senses)), COST.lostFact);
+	const { sensation } = form;
+	const senses = seen(say('Trust Stack', form.senses), { sensation });
+	const oneSense = dearer(seen(say('Trust Stack', starredSentence(form.senses)), { sensation }), COST.lostFact);
 	// An ad can say "but first" only once.
 	const tease = story.introduction.includes('But first') ? form.tease.replace('But first', 'Now') : form.tease;
 	const teasedSenses = [say('Trust Stack', tease, ['microLoop']), senses];
