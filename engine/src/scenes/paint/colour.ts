@@ -1,4 +1,6 @@
 import { formatHex, formatRgb, interpolate, rgb, wcagLuminance } from 'culori';
+import { clamp, lerp } from '../../geometry';
+import { itemAt } from '../../lists';
 
 /** Blends two colours as light does to the eye, without the grey dip of an RGB blend. */
 export function mix(from: string, to: string, share: number): string {
@@ -10,7 +12,7 @@ export function fade(colour: string, alpha: number): string {
 	return formatRgb({ mode: 'rgb', r: r / 255, g: g / 255, b: b / 255, alpha });
 }
 
-type Channels = readonly [number, number, number];
+export type Channels = readonly [number, number, number];
 
 /** Red, green and blue from 0 to 255. */
 export function channelsOf(colour: string): Channels {
@@ -19,6 +21,19 @@ export function channelsOf(colour: string): Channels {
 		throw new RangeError(`${colour} is not a colour`);
 	}
 	return [parsed.r * 255, parsed.g * 255, parsed.b * 255];
+}
+
+export function blend(from: Channels, to: Channels, share: number): Channels {
+	return [lerp(from[0], to[0], share), lerp(from[1], to[1], share), lerp(from[2], to[2], share)];
+}
+
+/** Reads evenly spaced colours at any level from 0 to 1, quickly enough for every pixel of a field. */
+export function ramp(colours: readonly string[]): (level: number) => Channels {
+	const stops = colours.map(channelsOf);
+	return level => {
+		const position = clamp(level, 0, 0.9999) * (stops.length - 1);
+		return blend(itemAt(stops, Math.floor(position)), itemAt(stops, Math.floor(position) + 1), position % 1);
+	};
 }
 
 export const luminanceOf: (colour: string) => number = wcagLuminance;

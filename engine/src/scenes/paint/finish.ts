@@ -37,7 +37,13 @@ function luminance(red: number, green: number, blue: number): number {
  * Pulls every pixel behind the headline toward the ground colour, just far enough for the type to read, like a
  * graduated filter on a lens. Every layer of a set passes through it, so no mix of them can break the contrast.
  */
-export function gradeForType(pixels: Uint8ClampedArray, width: number, frameY: (row: number) => number, inks: Inks) {
+export function gradeForType(
+	pixels: Uint8ClampedArray,
+	width: number,
+	frameY: (row: number) => number,
+	inks: Inks,
+	fadePixels = FADE_PIXELS,
+) {
 	const [groundRed, groundGreen, groundBlue] = channelsOf(inks.ground);
 	const { reach = TYPE_ZONE_BOTTOM } = inks;
 	const direction = isLightGround(inks) ? -1 : 1;
@@ -45,7 +51,7 @@ export function gradeForType(pixels: Uint8ClampedArray, width: number, frameY: (
 	const limit = Math.sqrt(luminanceLimit(inks));
 	const ground = Math.sqrt(luminanceOf(inks.ground));
 	for (let row = 0; row * width * 4 < pixels.length; row++) {
-		const strength = 1 - smoothStep(reach, reach + FADE_PIXELS, frameY(row));
+		const strength = 1 - smoothStep(reach, reach + fadePixels, frameY(row));
 		if (strength === 0) {
 			return;
 		}

@@ -1,19 +1,29 @@
+import type { PlaceName, RoomName } from '../../script/depiction';
+import { type DrabName, drained, sunless } from './drab';
 import { lensSet } from './lens';
 import { outdoorSet } from './outdoors';
 import { type PageDesign, PAGES, pageSet } from './pages';
 import { type Colourway, SKIES, type SkyName } from './palettes';
 import type { PanoramaName } from './panorama';
-import { type RoomName, ROOMS, roomSet } from './rooms';
-import type { LandscapeName } from './scenery';
+import { ROOMS, roomSet } from './rooms';
 import type { SetOptions, StageSet } from './types';
 import { type WallDesign, wallSet } from './wall';
 
-export type PlaceName = LandscapeName | RoomName;
+export type { PlaceName };
+export { DRAB_NAMES, drabColourway, type DrabName } from './drab';
+
+interface PlaceDesign {
+	name: PlaceName;
+	sky: SkyName;
+	colourway: Colourway;
+	/** The look of the buyer's life before the product. */
+	drab?: DrabName;
+}
 
 export type SetDesign =
 	| ({ kind: 'wall' } & WallDesign)
 	| ({ kind: 'page' } & PageDesign)
-	| { kind: 'place'; name: PlaceName; sky: SkyName; colourway: Colourway }
+	| ({ kind: 'place' } & PlaceDesign)
 	| { kind: 'lens'; name: PanoramaName; colourway: Colourway };
 
 export function isRoom(name: PlaceName): name is RoomName {
@@ -33,6 +43,12 @@ export function hasFloor(design: SetDesign): boolean {
 			: design.kind === 'place';
 }
 
+function placeSet({ name, sky: skyName, colourway, drab }: PlaceDesign, options: SetOptions): StageSet {
+	const sky = drab ? sunless(SKIES[skyName]) : SKIES[skyName];
+	const set = isRoom(name) ? roomSet(name, sky, colourway, options) : outdoorSet(name, sky, colourway, options);
+	return drab ? drained(set, drab, sky) : set;
+}
+
 export function buildSet(design: SetDesign, options: SetOptions): StageSet {
 	switch (design.kind) {
 		case 'wall':
@@ -42,8 +58,6 @@ export function buildSet(design: SetDesign, options: SetOptions): StageSet {
 		case 'lens':
 			return lensSet(design.name, design.colourway, options);
 		case 'place':
-			return isRoom(design.name)
-				? roomSet(design.name, SKIES[design.sky], design.colourway, options)
-				: outdoorSet(design.name, SKIES[design.sky], design.colourway, options);
+			return placeSet(design, options);
 	}
 }

@@ -1,3 +1,5 @@
+import type { Hour } from '../../script/depiction';
+
 /** A family of tones of one colour. They are chosen by eye, since computed ramps turn muddy in the yellows. */
 export interface Colourway {
 	/** In OKLCH degrees. */
@@ -10,6 +12,7 @@ export interface Colourway {
 	lit: string;
 	/** A second colour for type on the dark tones. */
 	accent: string;
+	/** The sky that suits it best at each hour. */
 	skies: readonly SkyName[];
 	/** Its deep tone is a brown, so its walls are always pale. */
 	paleOnly?: boolean;
@@ -20,22 +23,23 @@ function colourway(hue: number, tones: string, skies: SkyName[]): Colourway {
 	return { hue, shade, deep, vivid, pale, lit, accent, skies };
 }
 
+// prettier-ignore
 export const COLOURWAYS = {
-	crimson: colourway(22, '#2e040d #a50f26 #f0343f #ffc4bc #ffd2b8 #ffe3a8', ['sunset', 'golden', 'dusk']),
-	terracotta: colourway(38, '#2f0f08 #a63614 #f07a48 #f7cfb4 #ffdcb4 #ffe2b0', ['golden', 'sunset', 'peach']),
-	tangerine: colourway(50, '#3d0d02 #bb3503 #ff7d1a #ffd2a0 #ffdfa6 #fff0b0', ['golden', 'dawn', 'peach']),
+	crimson: colourway(22, '#2e040d #a50f26 #f0343f #ffc4bc #ffd2b8 #ffe3a8', ['peach', 'honey', 'daylight', 'sunset', 'afterglow', 'midnight']),
+	terracotta: colourway(38, '#2f0f08 #a63614 #f07a48 #f7cfb4 #ffdcb4 #ffe2b0', ['peach', 'honey', 'lagoon', 'golden', 'afterglow', 'starlit']),
+	tangerine: colourway(50, '#3d0d02 #bb3503 #ff7d1a #ffd2a0 #ffdfa6 #fff0b0', ['dawn', 'honey', 'summer', 'ember', 'blueHour', 'night']),
 	marigold: {
-		...colourway(85, '#2e1703 #8a4a06 #f7ac10 #ffd84d #fff0a8 #ffe88a', ['golden', 'sunrise', 'daylight']),
+		...colourway(85, '#2e1703 #8a4a06 #f7ac10 #ffd84d #fff0a8 #ffe88a', ['firstLight', 'sunrise', 'summer', 'golden', 'blueHour', 'starlit']),
 		paleOnly: true,
 	},
-	sage: colourway(135, '#0f1f10 #2c6420 #8cc04c #d5e5b4 #f6f5c8 #eef7a0', ['mist', 'sunrise', 'daylight']),
-	emerald: colourway(162, '#02201a #04634a #14b07c #b8ead0 #e6f7cc #ffe0cc', ['mist', 'sunrise', 'golden']),
-	teal: colourway(200, '#02202a #045f6e #12b0b8 #b0e8e4 #dcfbf0 #ffe9a0', ['sunrise', 'daylight', 'night']),
-	azure: colourway(240, '#041b36 #0a559c #2ea0f0 #b8defa #e4f6ff #ffeb99', ['daylight', 'sunrise', 'night']),
-	cobalt: colourway(264, '#050e48 #0c38d0 #2f78ff #c0d4ff #e2ecff #ffe680', ['dawn', 'night', 'dusk']),
-	violet: colourway(298, '#170838 #5424b4 #9a66ff #dccaff #ffdff0 #e6ff9a', ['dusk', 'dawn', 'night']),
-	plum: colourway(335, '#26061f #78175e #cc4a9c #f3c6e2 #ffd8cc #ffe0b8', ['sunset', 'dusk', 'dawn']),
-	rose: colourway(5, '#33091a #a52450 #f76a8c #ffcbd2 #ffe2d2 #ffe6d8', ['peach', 'sunset', 'dawn']),
+	sage: colourway(135, '#0f1f10 #2c6420 #8cc04c #d5e5b4 #f6f5c8 #eef7a0', ['firstLight', 'mist', 'summer', 'golden', 'dusk', 'starlit']),
+	emerald: colourway(162, '#02201a #04634a #14b07c #b8ead0 #e6f7cc #ffe0cc', ['peach', 'mist', 'lagoon', 'ember', 'blueHour', 'starlit']),
+	teal: colourway(200, '#02202a #045f6e #12b0b8 #b0e8e4 #dcfbf0 #ffe9a0', ['firstLight', 'sunrise', 'lagoon', 'ember', 'blueHour', 'starlit']),
+	azure: colourway(240, '#041b36 #0a559c #2ea0f0 #b8defa #e4f6ff #ffeb99', ['firstLight', 'sunrise', 'daylight', 'ember', 'blueHour', 'night']),
+	cobalt: colourway(264, '#050e48 #0c38d0 #2f78ff #c0d4ff #e2ecff #ffe680', ['dawn', 'sunrise', 'daylight', 'sunset', 'dusk', 'night']),
+	violet: colourway(298, '#170838 #5424b4 #9a66ff #dccaff #ffdff0 #e6ff9a', ['dawn', 'mist', 'daylight', 'sunset', 'dusk', 'midnight']),
+	plum: colourway(335, '#26061f #78175e #cc4a9c #f3c6e2 #ffd8cc #ffe0b8', ['dawn', 'honey', 'lagoon', 'sunset', 'afterglow', 'midnight']),
+	rose: colourway(5, '#33091a #a52450 #f76a8c #ffcbd2 #ffe2d2 #ffe6d8', ['peach', 'honey', 'summer', 'sunset', 'dusk', 'midnight']),
 };
 export type ColourwayName = keyof typeof COLOURWAYS;
 
@@ -47,35 +51,64 @@ export const COLD_LIGHTS = [
 	{ hue: 289, shade: '#14121f', deep: '#35324c', lit: '#c2c0e0' },
 ] as const;
 
+export type Clouds = 'heaps' | 'streaks' | 'dapples' | 'wisps' | 'blanket';
+
 export interface Sky {
-	/** For a prompt. */
+	time: Hour;
+	/** For a prompt. No two skies share it. */
 	hour: string;
 	/** From the top of the frame to the horizon. */
 	bands: readonly string[];
 	haze: string;
 	land: string;
+	/** At night, the moon. */
 	sun: string;
+	clouds: Clouds;
 	/** Lamps and windows are lit. */
 	dark: boolean;
 }
 
-function sky(hour: string, bands: string, haze: string, land: string, sun: string, dark = false): Sky {
-	return { hour, bands: bands.split(' '), haze, land, sun, dark };
+/** `tones` are the five bands, and then the haze, the land and the sun. */
+function sky(time: Hour, hour: string, clouds: Clouds, tones: string): Sky {
+	const colours = tones.split(' ');
+	const [haze = '', land = '', sun = ''] = colours.slice(5);
+	return { time, hour, bands: colours.slice(0, 5), haze, land, sun, clouds, dark: time === 'dusk' || time === 'night' };
 }
 
+// prettier-ignore
 export const SKIES = {
-	dawn: sky('at dawn', '#0d1846 #383d88 #b8699c #ffab78 #ffe6a8', '#dd8a8c', '#170f26', '#fff0c0'),
-	sunrise: sky('at sunrise', '#06283f #12566f #8ab8a8 #ffc670 #ffedb0', '#e0a870', '#0a1c1f', '#fff6d2'),
-	golden: sky('in golden light', '#3c1006 #93370e #ee8a28 #ffc85c #fff0b4', '#ec9c44', '#220d07', '#fff6cc'),
-	sunset: sky('at sunset', '#250a38 #851c56 #ee5a4e #ffa24e #ffe29a', '#de6658', '#1c081a', '#ffeab0'),
-	dusk: sky('at dusk', '#090e3c #2a2c96 #8064d8 #f79cc2 #ffd9b8', '#a07ccc', '#0d0a28', '#ffe2cc', true),
-	night: sky('at blue hour', '#040a26 #0d2670 #2f66d0 #82b0f0 #ffd0b8', '#5580d0', '#050a1e', '#ffe6c8', true),
-	mist: sky('in morning mist', '#04241c #115646 #6cb088 #d8e9a4 #fffad4', '#98c496', '#04160f', '#fffbd8'),
-	daylight: sky('on a clear day', '#04306e #0c5aac #62b0e8 #d6ecee #fff2cc', '#9cc0d0', '#071c2a', '#fffbe4'),
-	overcast: sky('under a grey sky', '#10182a #2c3a56 #8496b8 #b4c4de #ccd8ea', '#7c8cac', '#0a0f1c', '#dce6f4', true),
-	peach: sky('in soft early light', '#3c1838 #94405c #f0907c #ffd0a0 #fff0cc', '#e49a88', '#240c1c', '#fff6dc'),
+	dawn: sky('dawn', 'at dawn', 'streaks', '#141f58 #43479a #c078a8 #ffb088 #ffe6b0 #d890a0 #170f26 #fff0c8'),
+	peach: sky('dawn', 'in soft early light', 'dapples', '#46204a #98466a #f4988c #ffd0a8 #fff0d0 #e8a498 #240c1c #fff6dc'),
+	firstLight: sky('dawn', 'at first light', 'wisps', '#0c3050 #2c6284 #a4b4d0 #ffc4c4 #ffecd8 #c8b0c4 #0e1626 #fff0e0'),
+	sunrise: sky('morning', 'in the morning sun', 'dapples', '#064470 #14648c #8ccad0 #ffe09a #fff4c4 #ecd4a0 #0a1c1f #fff8d8'),
+	mist: sky('morning', 'in morning mist', 'wisps', '#0a4448 #1c6c68 #a0d0ac #f4f0b0 #fffad8 #cce0ac #04160f #fffbd8'),
+	honey: sky('morning', 'on a bright, hazy morning', 'streaks', '#b4d8ec #e4e8dc #ffe8b8 #ffd890 #fff0c0 #f8d8a4 #20140a #fffae0'),
+	daylight: sky('day', 'on a clear day', 'heaps', '#0442a0 #0c60c0 #58b0f4 #bce4fa #f0f8f4 #b4d8ec #071c2a #fffcec'),
+	summer: sky('day', 'on a summer day', 'heaps', '#6cc0f4 #90d4f8 #b8e8f8 #e0f6f4 #fffae4 #cce8e8 #08202a #fffdf0'),
+	lagoon: sky('day', 'under a turquoise sky', 'wisps', '#02507c #046c90 #3cc4dc #b4f0ec #fcfce4 #b0e4e0 #061e22 #fffde8'),
+	golden: sky('sunset', 'in golden light', 'dapples', '#48180c #9a3c10 #f0902c #ffc85c #fff0b4 #f0a450 #220d07 #fff6cc'),
+	sunset: sky('sunset', 'at sunset', 'streaks', '#2c0c44 #8a1e5a #f05c50 #ffa24e #ffe29a #e4705c #1c081a #ffeab0'),
+	ember: sky('sunset', 'as the sun goes down', 'heaps', '#08283c #28566c #d89070 #ff9440 #ffd878 #e08c5c #16100f #ffe8a8'),
+	dusk: sky('dusk', 'at dusk', 'streaks', '#090e3c #2a2c96 #8064d8 #f79cc2 #ffd9b8 #a07ccc #0d0a28 #ffe2cc'),
+	blueHour: sky('dusk', 'at blue hour', 'wisps', '#040c30 #10308c #4478e0 #a4b4f0 #ffc8a8 #6c88d8 #050a1e #ffe6c8'),
+	afterglow: sky('dusk', 'in the afterglow', 'dapples', '#1a0834 #54187c #b848a4 #fc8490 #ffc490 #b464a4 #16061e #ffdcc0'),
+	night: sky('night', 'on a moonlit night', 'heaps', '#02051a #081850 #1c409c #4070cc #7ca4e8 #3c62b8 #030616 #e4eeff'),
+	starlit: sky('night', 'under the stars', 'wisps', '#010a14 #04243c #0c5870 #2890a0 #78ccc0 #247888 #020c12 #e0fff8'),
+	midnight: sky('night', 'late at night', 'streaks', '#07041a #1c1050 #48309c #8058c0 #d88cb4 #6848a8 #080418 #f4e8ff'),
+	overcast: sky('dusk', 'under a grey sky', 'blanket', '#10182a #2c3a56 #8496b8 #b4c4de #ccd8ea #7c8cac #0a0f1c #dce6f4'),
 };
+// prettier-ignore
 export type SkyName =
-	'dawn' | 'sunrise' | 'golden' | 'sunset' | 'dusk' | 'night' | 'mist' | 'daylight' | 'peach' | 'overcast';
+	| 'dawn' | 'peach' | 'firstLight' | 'sunrise' | 'mist' | 'honey' | 'daylight' | 'summer' | 'lagoon'
+	| 'golden' | 'sunset' | 'ember' | 'dusk' | 'blueHour' | 'afterglow' | 'night' | 'starlit' | 'midnight' | 'overcast';
+
+export const SKIES_AT: Record<Hour, readonly SkyName[]> = {
+	dawn: ['dawn', 'peach', 'firstLight'],
+	morning: ['sunrise', 'mist', 'honey'],
+	day: ['daylight', 'summer', 'lagoon'],
+	sunset: ['golden', 'sunset', 'ember'],
+	dusk: ['dusk', 'blueHour', 'afterglow'],
+	night: ['night', 'starlit', 'midnight'],
+};
 
 export const CREAM = '#fff8ec';

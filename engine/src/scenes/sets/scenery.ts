@@ -123,7 +123,7 @@ export interface Landscape {
 	planes(planes: Planes): Layer[];
 }
 
-export const LANDSCAPES = {
+const DRAWN = {
 	road: {
 		description: 'an open road',
 		ground: 'road',
@@ -240,4 +240,11 @@ export const LANDSCAPES = {
 		],
 	},
 } satisfies Record<string, Landscape>;
+export const LANDSCAPES = {
+	...DRAWN,
+	suburb: DRAWN.garden,
+	oldTown: DRAWN.street,
+	station: DRAWN.downtown,
+	campsite: DRAWN.forest,
+};
 export type LandscapeName = keyof typeof LANDSCAPES;

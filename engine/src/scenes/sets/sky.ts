@@ -1,6 +1,6 @@
 import type { Random } from '../../random';
 import { downwards, field, fillBox, glow, type Pen, roughNoise, smoothStep } from '../paint/brush';
-import { channelsOf, mix } from '../paint/colour';
+import { channelsOf, luminanceOf, mix } from '../paint/colour';
 import type { Inks } from '../paint/finish';
 import { lerp } from '../../geometry';
 import { itemAt } from '../../lists';
@@ -12,7 +12,10 @@ export const HORIZON_Y = 1440;
 const BAND_HEIGHTS = [0, 570, 920, 1190, HORIZON_Y];
 
 export function skyInks(sky: Sky, colourway: Colourway): Inks {
-	return { text: CREAM, accent: colourway.accent, ground: mix(itemAt(sky.bands, 0), itemAt(sky.bands, 1), 0.6) };
+	const ground = mix(itemAt(sky.bands, 0), itemAt(sky.bands, 1), 0.6);
+	return luminanceOf(ground) > 0.4
+		? { text: colourway.shade, accent: mix(colourway.deep, colourway.shade, 0.45), ground }
+		: { text: CREAM, accent: colourway.accent, ground };
 }
 
 /** A sheet of cloud seen in perspective, lit on the side that faces the horizon. */

@@ -1,0 +1,108 @@
+import { formatHex } from 'culori';
+import { itemAt } from '../../lists';
+import type { Hour } from '../../script/depiction';
+import { channelsOf, mix, ramp } from '../paint/colour';
+import { gradeForType, type Inks, isLightGround } from '../paint/finish';
+import { type Colourway, type Sky, SKIES_AT } from './palettes';
+import type { Layer, StageSet } from './types';
+
+// The looks of the buyer's life before the product. Each repaints a finished set in one run of tones.
+
+interface Drab {
+	/** For a prompt. */
+	description: string;
+	hue: number;
+	/** What black, white and the five greys between them become. */
+	tones: readonly string[];
+}
+
+function drab(description: string, hue: number, tones: string): Drab {
+	return { description, hue, tones: tones.split(' ') };
+}
+
+const DRABS = {
+	noir: drab('in hard black and white', 270, '#000000 #0c0c0c #383838 #8a8a8a #cecece #f2f2f2 #ffffff'),
+	fluorescent: drab('in sickly green light', 140, '#020a0a #0c2422 #2a4c40 #587c5c #88a874 #b4cc94 #dcecc4'),
+	screen: drab('in cold screen light', 258, '#01020c #040c2c #0e225c #20468e #3c70b8 #6c9cd4 #b8dcf4'),
+	fog: drab('in washed-out grey light', 230, '#30363e #464e58 #6c7680 #a0aab0 #c4cccf #d8dee0 #e6eaea'),
+	sepia: drab('in dull, faded brown', 75, '#1a140e #362c20 #5a4c3a #86765c #ac9c7e #c8ba9c #dcd2b8'),
+};
+export type DrabName = keyof typeof DRABS;
+export const DRAB_NAMES: readonly DrabName[] = ['noir', 'fluorescent', 'screen', 'fog', 'sepia'];
+
+/** Above 1, the middle tones sink. With no colour left, this is what tells night from day. */
+const GAMMA: Record<Hour, number> = { dawn: 1, morning: 0.9, day: 0.85, sunset: 1, dusk: 1.08, night: 1.15 };
+/** The set has had its graduated filter, so this one need only catch what the new tones push past the limit. */
+const TYPE_FADE_PIXELS = 90;
+
+const CLOUDED = ['#20242c', '#40464e', '#989ea6', '#c8ccd0', '#dcdee0'];
+
+/** The same hour under cloud. */
+export function sunless(sky: Sky): Sky {
+	const bands = sky.bands.map((band, position) => (sky.dark ? band : mix(band, itemAt(CLOUDED, position), 0.85)));
+	return { ...sky, hour: `${sky.hour}, under cloud`, bands, clouds: 'blanket' };
+}
+
+/** For walls and pages. */
+export function drabColourway(name: DrabName): Colourway {
+	const { hue, tones } = DRABS[name];
+	const tone = (position: number) => itemAt(tones, position);
+	return {
+		hue,
+		shade: mix(tone(0), '#000000', 0.25),
+		deep: mix(tone(1), tone(2), 0.6),
+		vivid: tone(3),
+		pale: tone(5),
+		lit: mix(tone(4), tone(5), 0.5),
+		accent: mix(tone(5), '#ffffff', 0.5),
+		skies: Object.values(SKIES_AT).flat(),
+	};
+}
+
+function greyOf(red: number, green: number, blue: number): number {
+	return (red * 70 + green * 160 + blue * 26) >> 8;
+}
+
+/** `table` holds the red, green and blue that each of 256 greys becomes. */
+function regraded(layer: Layer, look: string, table: Uint8Array, inks: Inks): Layer {
+	const { picture } = layer;
+	async function paint() {
+		const pixels = new Uint8ClampedArray(await picture.paint());
+		for (let offset = 0; offset < pixels.length; offset += 4) {
+			const entry = greyOf(pixels[offset] ?? 0, pixels[offset + 1] ?? 0, pixels[offset + 2] ?? 0) * 3;
+			pixels[offset] = table[entry] ?? 0;
+			pixels[offset + 1] = table[entry + 1] ?? 0;
+			pixels[offset + 2] = table[entry + 2] ?? 0;
+		}
+		gradeForType(pixels, picture.width, row => layer.y + (row * layer.height) / picture.height, inks, TYPE_FADE_PIXELS);
+		return pixels;
+	}
+	const key = JSON.stringify([picture.key, look, inks, layer.y, layer.height]);
+	return { ...layer, picture: { ...picture, key, paint } };
+}
+
+/** Any set, wholly in a drab look. */
+export function drained(set: StageSet, name: DrabName, { time }: Sky): StageSet {
+	const { description, tones } = DRABS[name];
+	const toneAt = ramp(tones);
+	const table = Uint8Array.from(Array.from({ length: 256 }, (_, grey) => toneAt((grey / 255) ** GAMMA[time])).flat());
+	const graded = (colour: string) => {
+		const [red, green, blue] = toneAt((greyOf(...channelsOf(colour)) / 255) ** GAMMA[time]);
+		return formatHex({ mode: 'rgb', r: red / 255, g: green / 255, b: blue / 255 });
+	};
+	const { shade, deep, pale, accent } = drabColourway(name);
+	const inks = isLightGround(set.inks)
+		? { ...set.inks, text: shade, accent: shade, ground: pale }
+		: { ...set.inks, text: mix(accent, '#ffffff', 0.7), accent, ground: mix(deep, shade, 0.2) };
+	const regrade = (layer: Layer) => regraded(layer, `${name} ${time}`, table, inks);
+	const { dark, mid, light } = set.lighting;
+	return {
+		...set,
+		description: `${set.description}, ${description}`,
+		behind: set.behind.map(regrade),
+		before: set.before.map(regrade),
+		inks,
+		lighting: { dark: graded(dark), mid: graded(mid), light: graded(light) },
+		person: { ...set.person, colour: mix(shade, '#000000', 0.2) },
+	};
+}
