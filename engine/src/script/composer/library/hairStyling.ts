@@ -5,6 +5,7 @@ export const hairStyling: Shelf = {
 	kind: 'hair',
 	nudge: 'Tap the tag to get it. Still thinking it over?',
 	push: "You're doing your hair this week either way. Might as well *enjoy it*.",
+	pushShot: ['showProduct', 'bathroom', 'morning'],
 	stories: [
 		{
 			identity: 'the one with good hair days',
@@ -25,6 +26,28 @@ export const hairStyling: Shelf = {
 			answer: "Work in *small sections*. That's it.",
 			command: 'Be *your own stylist*.',
 			loopBack: '*Good hair days*, on purpose.',
+			shots: {
+				hook: ['robeAndTowel', 'bathroom', 'morning'],
+				moment: [
+					['basinRush', 'bathroom', 'dawn'],
+					['rushOut', 'hall', 'dawn'],
+				],
+				question: ['robeWithMug', 'bedroom', 'morning'],
+				introduction: ['pickUp', 'bathroom', 'morning'],
+				picture: [
+					['openCurtains', 'bedroom', 'morning'],
+					['windowSeat', 'bedroom', 'morning'],
+				],
+				turn: ['putOnJacket', 'hall', 'morning'],
+				reveal: [
+					['mirror', 'hall', 'morning'],
+					['overShoulder', 'hall', 'morning'],
+				],
+				urgency: ['sleep', 'bedroom', 'night'],
+				recall: ['robeAndTowel', 'bathroom', 'morning'],
+				answer: ['pickUp', 'bathroom', 'morning'],
+				command: ['stride', 'street', 'morning'],
+			},
 		},
 		{
 			identity: 'the one who says yes to plans',
@@ -45,6 +68,28 @@ export const hairStyling: Shelf = {
 			answer: "Just style *the front*. It's in the photos.",
 			command: 'Be *the yes friend*.',
 			loopBack: 'So much for *staying in*.',
+			shots: {
+				hook: ['stepOut', 'street', 'dusk'],
+				moment: [
+					['sofaText', 'lounge', 'sunset'],
+					['sofaSlump', 'lounge', 'sunset'],
+				],
+				question: ['checkTime', 'lounge', 'sunset'],
+				introduction: ['pickUp', 'bedroom', 'sunset'],
+				picture: [
+					['stepOut', 'street', 'dusk'],
+					['hairFlick', 'street', 'dusk'],
+				],
+				turn: ['overShoulder', 'street', 'dusk'],
+				reveal: [
+					['hairFlick', 'street', 'dusk'],
+					['meetFriend', 'street', 'dusk'],
+				],
+				urgency: ['sendText', 'bedroom', 'night'],
+				recall: ['vanity', 'bedroom', 'night'],
+				answer: ['groupPhoto', 'terrace', 'night'],
+				command: ['danceWithFriends', 'terrace', 'night'],
+			},
 		},
 		{
 			identity: 'the one who looks put together',
@@ -65,6 +110,28 @@ export const hairStyling: Shelf = {
 			answer: '*Hair first*. Then any shirt works.',
 			command: 'Look *put together*.',
 			loopBack: 'See? *Not the outfit*.',
+			shots: {
+				hook: ['inJacket', 'downtown', 'day'],
+				moment: [
+					['twoOutfits', 'closet', 'morning'],
+					['chairPile', 'closet', 'morning'],
+				],
+				question: ['ponder', 'closet', 'morning'],
+				introduction: ['showProduct', 'bedroom', 'morning'],
+				picture: [
+					['stride', 'downtown', 'day'],
+					['hailCab', 'downtown', 'day'],
+				],
+				turn: ['meetFriend', 'street', 'day'],
+				reveal: [
+					['walkWithBag', 'street', 'day'],
+					['waitInLine', 'street', 'day'],
+				],
+				urgency: ['layOutClothes', 'closet', 'night'],
+				recall: ['vanity', 'bedroom', 'morning'],
+				answer: ['holdUp', 'closet', 'morning'],
+				command: ['stride', 'downtown', 'day'],
+			},
 		},
 		{
 			identity: 'the one with the home salon',
@@ -85,6 +152,28 @@ export const hairStyling: Shelf = {
 			answer: 'Let your hair *cool* before you touch it.',
 			command: 'Be *your own regular*.',
 			loopBack: 'Now do the *salon walk*.',
+			shots: {
+				hook: ['stride', 'street', 'day'],
+				moment: [
+					['basinRush', 'bathroom', 'dawn'],
+					['checkTime', 'bathroom', 'dawn'],
+				],
+				question: ['robeAndTowel', 'bathroom', 'morning'],
+				introduction: ['pickUp', 'bathroom', 'morning'],
+				picture: [
+					['vanity', 'loft', 'morning'],
+					['openCurtains', 'loft', 'morning'],
+				],
+				turn: ['robeWithMug', 'loft', 'morning'],
+				reveal: [
+					['read', 'loft', 'morning'],
+					['sofaFeetUp', 'loft', 'morning'],
+				],
+				urgency: ['setAlarm', 'bedroom', 'night'],
+				recall: ['setDown', 'loft', 'morning'],
+				answer: ['windowSeat', 'loft', 'morning'],
+				command: ['overShoulder', 'street', 'day'],
+			},
 		},
 		{
 			identity: 'the one who tries new styles',
@@ -105,6 +194,28 @@ export const hairStyling: Shelf = {
 			answer: 'Try {the} on *a night in* first.',
 			command: 'Be *the surprise*.',
 			loopBack: 'Same hairstyle? *Not tonight*.',
+			shots: {
+				hook: ['overShoulder', 'downtown', 'night'],
+				moment: [
+					['sofaSlump', 'lounge', 'sunset'],
+					['windowGaze', 'lounge', 'sunset'],
+				],
+				question: ['ponder', 'bedroom', 'sunset'],
+				introduction: ['showProduct', 'bedroom', 'sunset'],
+				picture: [
+					['stepOut', 'downtown', 'dusk'],
+					['hailCab', 'downtown', 'dusk'],
+				],
+				turn: ['meetFriend', 'cafe', 'night'],
+				reveal: [
+					['tableForTwo', 'cafe', 'night'],
+					['cafeSit', 'cafe', 'night'],
+				],
+				urgency: ['markCalendar', 'bedroom', 'day'],
+				recall: ['sofaFeetUp', 'lounge', 'night'],
+				answer: ['vanity', 'bedroom', 'night'],
+				command: ['stride', 'downtown', 'night'],
+			},
 		},
 	],
 	forms: [
@@ -114,6 +225,7 @@ export const hairStyling: Shelf = {
 				'hair styler, multi-styler, straightener, hair straightener, flat iron, curling iron, curling wand, hair curler, hair waver, hot brush',
 			tease: 'Now, watch one section.',
 			senses: "Switch it on. Go slowly. *Let it fall*.[ It's still warm in your fingers.]",
+			sensation: 'silk',
 			isBroad: true,
 		},
 		{
@@ -121,6 +233,7 @@ export const hairStyling: Shelf = {
 			names: 'hairdryer, hair dryer, blow dryer, ionic dryer, blow dry brush',
 			tease: 'But first, hear it start.',
 			senses: 'Flick it on. *Feel the warm air* on your neck.[ Flip your hair back.]',
+			sensation: 'silk',
 		},
 	],
 };

@@ -5,6 +5,7 @@ export const hiking: Shelf = {
 	kind: 'outdoors',
 	nudge: 'Tap the tag before the weekend. Why not wait a bit?',
 	push: 'Because good weather *never waits* for your gear to arrive.',
+	pushShot: ['hike', 'meadow', 'day'],
 	stories: [
 		{
 			identity: 'the one with weekend stories',
@@ -25,6 +26,28 @@ export const hiking: Shelf = {
 			answer: "*Pack early*, and it's a real plan.",
 			command: 'Be *the outdoorsy one*.',
 			loopBack: 'See you *this weekend*.',
+			shots: {
+				hook: ['summit', 'mountains', 'morning'],
+				moment: [
+					['sofaScroll', 'lounge', 'day'],
+					['choresSlump', 'lounge', 'day'],
+				],
+				question: ['windowGaze', 'lounge', 'day'],
+				introduction: ['openBox', 'lounge', 'sunset'],
+				picture: [
+					['summit', 'mountains', 'morning'],
+					['restOnRock', 'mountains', 'morning'],
+				],
+				turn: ['deskFlow', 'office', 'day'],
+				reveal: [
+					['meetFriend', 'office', 'day'],
+					['takePhoto', 'mountains', 'sunset'],
+				],
+				urgency: ['markCalendar', 'lounge', 'dusk'],
+				recall: ['pickUp', 'hall', 'night'],
+				answer: ['packBag', 'hall', 'night'],
+				command: ['hike', 'mountains', 'dawn'],
+			},
 		},
 		{
 			identity: 'the one who goes where the signal stops',
@@ -45,6 +68,28 @@ export const hiking: Shelf = {
 			answer: "Walk until you *can't hear cars*.",
 			command: 'Be *unreachable*.',
 			loopBack: 'No signal. *Lovely*.',
+			shots: {
+				hook: ['binoculars', 'meadow', 'sunset'],
+				moment: [
+					['standScroll', 'lounge', 'day'],
+					['sofaSlump', 'lounge', 'day'],
+				],
+				question: ['readMap', 'meadow', 'morning'],
+				introduction: ['use', 'forest', 'morning'],
+				picture: [
+					['hike', 'mountains', 'day'],
+					['armsWide', 'mountains', 'day'],
+				],
+				turn: ['restOnRock', 'mountains', 'day'],
+				reveal: [
+					['takePhoto', 'mountains', 'sunset'],
+					['binoculars', 'mountains', 'sunset'],
+				],
+				urgency: ['windowSeat', 'lounge', 'dusk'],
+				recall: ['readMap', 'meadow', 'morning'],
+				answer: ['hike', 'forest', 'day'],
+				command: ['summit', 'mountains', 'sunset'],
+			},
 		},
 		{
 			identity: 'the one who is in the wallpaper',
@@ -65,6 +110,28 @@ export const hiking: Shelf = {
 			answer: "*Early*, while everyone's asleep.",
 			command: 'Go *see it yourself*.',
 			loopBack: 'Nice new *wallpaper*.',
+			shots: {
+				hook: ['takePhoto', 'mountains', 'dawn'],
+				moment: [
+					['sofaScroll', 'den', 'day'],
+					['standScroll', 'den', 'day'],
+				],
+				question: ['windowSeat', 'den', 'sunset'],
+				introduction: ['packBag', 'hall', 'night'],
+				picture: [
+					['summit', 'mountains', 'morning'],
+					['armsWide', 'mountains', 'morning'],
+				],
+				turn: ['restOnRock', 'mountains', 'morning'],
+				reveal: [
+					['takePhoto', 'mountains', 'morning'],
+					['sendText', 'mountains', 'morning'],
+				],
+				urgency: ['binoculars', 'mountains', 'day'],
+				recall: ['setAlarm', 'bedroom', 'night'],
+				answer: ['hike', 'mountains', 'dawn'],
+				command: ['summit', 'mountains', 'morning'],
+			},
 		},
 		{
 			identity: 'the capable friend',
@@ -85,6 +152,28 @@ export const hiking: Shelf = {
 			answer: 'Try {it} out *close to home*.',
 			command: 'Be *trail ready*.',
 			loopBack: "Look who's *actually prepared*.",
+			shots: {
+				hook: ['readMap', 'forest', 'morning'],
+				moment: [
+					['deskHunch', 'study', 'day'],
+					['windowGaze', 'study', 'day'],
+				],
+				question: ['ponder', 'study', 'day'],
+				introduction: ['readLabel', 'study', 'day'],
+				picture: [
+					['hike', 'forest', 'morning'],
+					['summit', 'mountains', 'day'],
+				],
+				turn: ['walkWithFriends', 'forest', 'day'],
+				reveal: [
+					['readMap', 'forest', 'day'],
+					['hike', 'mountains', 'sunset'],
+				],
+				urgency: ['sendText', 'study', 'dusk'],
+				recall: ['laceUp', 'suburb', 'morning'],
+				answer: ['use', 'suburb', 'morning'],
+				command: ['summit', 'mountains', 'sunset'],
+			},
 		},
 		{
 			identity: 'the beginner who went anyway',
@@ -105,6 +194,28 @@ export const hiking: Shelf = {
 			answer: "It's *just walking*, with nicer gear.",
 			command: 'Be *a hiker*.',
 			loopBack: 'Now *go hiking*.',
+			shots: {
+				hook: ['hike', 'meadow', 'morning'],
+				moment: [
+					['bedScroll', 'bedroom', 'morning'],
+					['sofaSlump', 'lounge', 'day'],
+				],
+				question: ['windowSeat', 'lounge', 'day'],
+				introduction: ['laceUp', 'meadow', 'morning'],
+				picture: [
+					['summit', 'coast', 'day'],
+					['restOnRock', 'coast', 'day'],
+				],
+				turn: ['takePhoto', 'coast', 'day'],
+				reveal: [
+					['hike', 'coast', 'sunset'],
+					['binoculars', 'coast', 'sunset'],
+				],
+				urgency: ['readMap', 'meadow', 'morning'],
+				recall: ['restOnRock', 'meadow', 'day'],
+				answer: ['hike', 'meadow', 'day'],
+				command: ['armsUp', 'coast', 'sunset'],
+			},
 		},
 	],
 	forms: [
@@ -114,6 +225,7 @@ export const hiking: Shelf = {
 				'outdoor gear, hiking gear, hiking backpack, trekking poles, binoculars, compass, dry bag, water filter, rain poncho, headlamp',
 			tease: 'But first, listen to the trail.',
 			senses: 'Gravel crunches. *Cold air* hits your face.[ The path bends out of sight.]',
+			sensation: 'breeze',
 			isBroad: true,
 		},
 		{
@@ -121,6 +233,7 @@ export const hiking: Shelf = {
 			names: 'hiking boots, hiking shoes, walking boots',
 			tease: 'But first, listen to the trail.',
 			senses: 'Pull them snug. Hear the gravel crunch. *Find the first puddle*.',
+			sensation: 'impact',
 		},
 	],
 };

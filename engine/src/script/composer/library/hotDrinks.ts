@@ -5,6 +5,7 @@ export const hotDrinks: Shelf = {
 	kind: 'drinks',
 	nudge: 'Tap the tag for your next cup. Why not later?',
 	push: "Because later is when you want a cup, and *you're out of luck*.",
+	pushShot: ['pickUp', 'kitchen', 'morning'],
 	stories: [
 		{
 			identity: 'the one who drinks it hot',
@@ -25,6 +26,28 @@ export const hotDrinks: Shelf = {
 			answer: '*Sit down* before the first sip.',
 			command: 'Take *your minute*.',
 			loopBack: "Go on, *while it's hot*.",
+			shots: {
+				hook: ['windowSeat', 'lounge', 'morning'],
+				moment: [
+					['rushOut', 'hall', 'dawn'],
+					['deskNibble', 'study', 'day'],
+				],
+				question: ['ponder', 'kitchen', 'morning'],
+				introduction: ['pickUp', 'kitchen', 'morning'],
+				picture: [
+					['openCurtains', 'lounge', 'morning'],
+					['sipMug', 'lounge', 'morning'],
+				],
+				turn: ['sofaFeetUp', 'lounge', 'morning'],
+				reveal: [
+					['sipMug', 'kitchen', 'morning'],
+					['mug', 'kitchen', 'morning'],
+				],
+				urgency: ['lampOn', 'lounge', 'night'],
+				recall: ['robeWithMug', 'kitchen', 'morning'],
+				answer: ['tableSit', 'kitchen', 'morning'],
+				command: ['mug', 'lounge', 'morning'],
+			},
 		},
 		{
 			identity: 'the one with a café at home',
@@ -45,6 +68,28 @@ export const hotDrinks: Shelf = {
 			answer: '*Warm the cup* before you pour.',
 			command: 'Be *the barista*.',
 			loopBack: 'See you at your *favorite café*.',
+			shots: {
+				hook: ['mug', 'kitchen', 'morning'],
+				moment: [
+					['waitInLine', 'cafe', 'morning'],
+					['checkTime', 'cafe', 'morning'],
+				],
+				question: ['cafeSit', 'cafe', 'morning'],
+				introduction: ['showProduct', 'kitchen', 'morning'],
+				picture: [
+					['windowSeat', 'loft', 'morning'],
+					['sipMug', 'loft', 'morning'],
+				],
+				turn: ['robeWithMug', 'kitchen', 'morning'],
+				reveal: [
+					['sipMug', 'kitchen', 'morning'],
+					['kitchenFriends', 'kitchen', 'morning'],
+				],
+				urgency: ['setAlarm', 'bedroom', 'night'],
+				recall: ['setDown', 'kitchen', 'morning'],
+				answer: ['mug', 'kitchen', 'morning'],
+				command: ['robeWithMug', 'loft', 'morning'],
+			},
 		},
 		{
 			identity: 'the one who is up before the world',
@@ -65,6 +110,28 @@ export const hotDrinks: Shelf = {
 			answer: 'Set your mug out *the night before*.',
 			command: 'Be *up first*.',
 			loopBack: "There's your *reason to get up*.",
+			shots: {
+				hook: ['robeWithMug', 'terrace', 'dawn'],
+				moment: [
+					['bedEdge', 'bedroom', 'dawn'],
+					['bedSlump', 'bedroom', 'dawn'],
+				],
+				question: ['openCurtains', 'bedroom', 'dawn'],
+				introduction: ['pickUp', 'kitchen', 'dawn'],
+				picture: [
+					['mug', 'suburb', 'dawn'],
+					['sitOnSteps', 'suburb', 'dawn'],
+				],
+				turn: ['leanOnRail', 'terrace', 'dawn'],
+				reveal: [
+					['sipMug', 'terrace', 'dawn'],
+					['stretch', 'terrace', 'dawn'],
+				],
+				urgency: ['openCurtains', 'bedroom', 'morning'],
+				recall: ['lampOn', 'kitchen', 'night'],
+				answer: ['setDown', 'kitchen', 'night'],
+				command: ['mug', 'terrace', 'dawn'],
+			},
 		},
 		{
 			identity: 'the one who gets started',
@@ -85,6 +152,28 @@ export const hotDrinks: Shelf = {
 			answer: "Your cup. *Work until it's empty*.",
 			command: 'Be *the one who starts*.',
 			loopBack: 'It takes *one cup*.',
+			shots: {
+				hook: ['showProduct', 'study', 'morning'],
+				moment: [
+					['deskOverwhelmed', 'study', 'morning'],
+					['blankPage', 'study', 'morning'],
+				],
+				question: ['ponder', 'study', 'morning'],
+				introduction: ['pickUp', 'kitchen', 'morning'],
+				picture: [
+					['deskFlow', 'study', 'day'],
+					['sipMug', 'study', 'day'],
+				],
+				turn: ['closeLaptop', 'study', 'sunset'],
+				reveal: [
+					['stretch', 'study', 'sunset'],
+					['mug', 'kitchen', 'sunset'],
+				],
+				urgency: ['blankPage', 'office', 'morning'],
+				recall: ['planner', 'office', 'morning'],
+				answer: ['sipMug', 'office', 'day'],
+				command: ['deskFlow', 'office', 'sunset'],
+			},
 		},
 		{
 			identity: 'the one who takes a proper break',
@@ -105,6 +194,28 @@ export const hotDrinks: Shelf = {
 			answer: "Sip where you *can't see your desk*.",
 			command: 'Step *away*.',
 			loopBack: "Typing *doesn't count*. This does.",
+			shots: {
+				hook: ['mug', 'park', 'day'],
+				moment: [
+					['deskNibble', 'office', 'day'],
+					['deskHunch', 'office', 'day'],
+				],
+				question: ['closeLaptop', 'office', 'day'],
+				introduction: ['pickUp', 'kitchen', 'day'],
+				picture: [
+					['bench', 'park', 'day'],
+					['mug', 'park', 'day'],
+				],
+				turn: ['leanOnRail', 'waterfront', 'day'],
+				reveal: [
+					['sipMug', 'waterfront', 'sunset'],
+					['bench', 'waterfront', 'sunset'],
+				],
+				urgency: ['deskFlow', 'office', 'morning'],
+				recall: ['walk', 'park', 'day'],
+				answer: ['sipMug', 'waterfront', 'day'],
+				command: ['stride', 'waterfront', 'sunset'],
+			},
 		},
 	],
 	forms: [
@@ -114,6 +225,7 @@ export const hotDrinks: Shelf = {
 			closerLook: 'Tap the tag to check out the matcha.',
 			tease: 'But first, stir it with me.',
 			senses: 'Hear the spoon circle. *Wrap both hands* around the cup.[ Watch the steam.]',
+			sensation: 'steam',
 			words: { cup: 'matcha' },
 		},
 		{
@@ -123,6 +235,7 @@ export const hotDrinks: Shelf = {
 			closerLook: 'Tap the tag to check out the coffee.',
 			tease: 'But first, breathe in.',
 			senses: 'Hear it pour. *The smell* reaches the hallway.[ The cup warms your hands.]',
+			sensation: 'steam',
 			words: { cup: 'coffee' },
 		},
 		{
@@ -131,6 +244,7 @@ export const hotDrinks: Shelf = {
 			closerLook: 'Tap the tag to check out the tea.',
 			tease: 'But first, hear the water pour.',
 			senses: 'Watch the color deepen. *Wrap both hands* around the cup.',
+			sensation: 'steam',
 			words: { cup: 'tea' },
 		},
 		{
@@ -138,6 +252,7 @@ export const hotDrinks: Shelf = {
 			names: 'mug, coffee mug, ceramic mug, espresso cup',
 			tease: 'But first, hear the spoon clink.',
 			senses: 'Wrap both hands around it. *Watch the steam* roll over the rim.',
+			sensation: 'steam',
 			words: { cup: 'coffee' },
 		},
 		{
@@ -145,6 +260,7 @@ export const hotDrinks: Shelf = {
 			names: 'kettle, teapot, tea infuser, gooseneck kettle',
 			tease: 'But first, hear the water heat.',
 			senses: 'Pour slowly. Watch the steam. *Wrap both hands* around the cup.',
+			sensation: 'steam',
 			words: { cup: 'tea' },
 		},
 		{
@@ -152,6 +268,7 @@ export const hotDrinks: Shelf = {
 			names: 'coffee maker, french press, espresso machine, moka pot, pour over dripper, coffee grinder, milk frother',
 			tease: 'But first, listen to the kitchen.',
 			senses: 'The coffee pours. *The smell* reaches the hallway.[ The cup warms your hands.]',
+			sensation: 'steam',
 			words: { cup: 'coffee' },
 		},
 	],

@@ -5,6 +5,7 @@ export const jewellery: Shelf = {
 	kind: 'jewellery',
 	nudge: 'Tap the tag and make {it} yours. Still deciding?',
 	push: "You've been looking this whole time. *You already know*.",
+	pushShot: ['use', 'loft', 'day'],
 	stories: [
 		{
 			identity: 'the one with a signature piece',
@@ -25,6 +26,28 @@ export const jewellery: Shelf = {
 			answer: 'Right there. *Just {the}*.',
 			command: 'Be known for *the details*.',
 			loopBack: "It's the *smallest thing*.",
+			shots: {
+				hook: ['use', 'downtown', 'day'],
+				moment: [
+					['railChoosing', 'closet', 'morning'],
+					['chairPile', 'closet', 'morning'],
+				],
+				question: ['holdUp', 'closet', 'morning'],
+				introduction: ['showProduct', 'closet', 'morning'],
+				picture: [
+					['stride', 'downtown', 'day'],
+					['use', 'downtown', 'day'],
+				],
+				turn: ['waitInLine', 'cafe', 'day'],
+				reveal: [
+					['meetFriend', 'cafe', 'day'],
+					['cafeSit', 'cafe', 'day'],
+				],
+				urgency: ['layOutClothes', 'closet', 'night'],
+				recall: ['putOnJacket', 'closet', 'morning'],
+				answer: ['use', 'closet', 'morning'],
+				command: ['overShoulder', 'downtown', 'sunset'],
+			},
 		},
 		{
 			identity: 'your own admirer',
@@ -45,6 +68,28 @@ export const jewellery: Shelf = {
 			answer: 'You saw {it}, and *you smiled*.',
 			command: 'Be *your own admirer*.',
 			loopBack: 'Who needs *someone else*?',
+			shots: {
+				hook: ['jewelBox', 'bedroom', 'sunset'],
+				moment: [
+					['sofaText', 'lounge', 'day'],
+					['sofaSlump', 'lounge', 'day'],
+				],
+				question: ['ponder', 'lounge', 'day'],
+				introduction: ['openBox', 'lounge', 'sunset'],
+				picture: [
+					['leanOnRail', 'waterfront', 'dusk'],
+					['use', 'waterfront', 'dusk'],
+				],
+				turn: ['tableForTwo', 'cafe', 'night'],
+				reveal: [
+					['goodStory', 'cafe', 'night'],
+					['use', 'cafe', 'night'],
+				],
+				urgency: ['windowGaze', 'lounge', 'day'],
+				recall: ['readLabel', 'lounge', 'day'],
+				answer: ['jewelBox', 'bedroom', 'sunset'],
+				command: ['stepOut', 'waterfront', 'night'],
+			},
 		},
 		{
 			identity: 'the one who goes from day to night',
@@ -65,6 +110,28 @@ export const jewellery: Shelf = {
 			answer: 'Sleeves up, shoulders back, *{noun} on*.',
 			command: 'Be *ready for anything*.',
 			loopBack: 'Who needs a *new outfit*?',
+			shots: {
+				hook: ['stepOut', 'street', 'dusk'],
+				moment: [
+					['sofaSlump', 'lounge', 'sunset'],
+					['checkTime', 'lounge', 'sunset'],
+				],
+				question: ['putOnShoes', 'hall', 'sunset'],
+				introduction: ['pickUp', 'hall', 'sunset'],
+				picture: [
+					['hailCab', 'street', 'dusk'],
+					['use', 'street', 'dusk'],
+				],
+				turn: ['dinnerParty', 'cafe', 'night'],
+				reveal: [
+					['tableForTwo', 'cafe', 'night'],
+					['shrug', 'cafe', 'night'],
+				],
+				urgency: ['leaveHome', 'hall', 'dusk'],
+				recall: ['putOnJacket', 'hall', 'dusk'],
+				answer: ['use', 'hall', 'dusk'],
+				command: ['standTall', 'street', 'night'],
+			},
 		},
 		{
 			identity: 'the one who marks the moment',
@@ -85,6 +152,28 @@ export const jewellery: Shelf = {
 			answer: 'Name the win, *then put {it} on*.',
 			command: 'Be *proud of yourself*.',
 			loopBack: 'Go on, *mark it*.',
+			shots: {
+				hook: ['showProduct', 'loft', 'morning'],
+				moment: [
+					['rushOut', 'hall', 'morning'],
+					['waitInLine', 'station', 'morning'],
+				],
+				question: ['windowSeat', 'loft', 'day'],
+				introduction: ['jewelBox', 'loft', 'day'],
+				picture: [
+					['walk', 'street', 'sunset'],
+					['use', 'street', 'sunset'],
+				],
+				turn: ['sitOnSteps', 'street', 'sunset'],
+				reveal: [
+					['stride', 'street', 'dusk'],
+					['overShoulder', 'street', 'dusk'],
+				],
+				urgency: ['markCalendar', 'loft', 'morning'],
+				recall: ['planner', 'loft', 'morning'],
+				answer: ['use', 'loft', 'morning'],
+				command: ['standTall', 'street', 'sunset'],
+			},
 		},
 		{
 			identity: 'the one who wears the nice things',
@@ -105,6 +194,28 @@ export const jewellery: Shelf = {
 			answer: 'Out in a dish, *by your mirror*.',
 			command: 'Be *everyday fancy*.',
 			loopBack: '*Nice things* go outside.',
+			shots: {
+				hook: ['use', 'suburb', 'morning'],
+				moment: [
+					['twoOutfits', 'bedroom', 'morning'],
+					['railChoosing', 'bedroom', 'morning'],
+				],
+				question: ['jewelBox', 'bedroom', 'morning'],
+				introduction: ['showProduct', 'bedroom', 'morning'],
+				picture: [
+					['shoulderBag', 'suburb', 'day'],
+					['use', 'suburb', 'day'],
+				],
+				turn: ['cycle', 'street', 'day'],
+				reveal: [
+					['stride', 'street', 'day'],
+					['twirl', 'street', 'day'],
+				],
+				urgency: ['markCalendar', 'bedroom', 'sunset'],
+				recall: ['vanity', 'bedroom', 'sunset'],
+				answer: ['setDown', 'bedroom', 'sunset'],
+				command: ['cafeSit', 'street', 'day'],
+			},
 		},
 	],
 	forms: [
@@ -114,6 +225,7 @@ export const jewellery: Shelf = {
 			closerLook: 'See the detail up close in the tag.',
 			tease: 'Now, hold it to the light.',
 			senses: 'Turn it over in your palm. *Put it on*.[ Look again.]',
+			sensation: 'glint',
 			isBroad: true,
 		},
 		{
@@ -121,42 +233,49 @@ export const jewellery: Shelf = {
 			names: 'necklace, pendant, chain, choker, locket, pendant necklace',
 			tease: 'Now, lift your chin a little.',
 			senses: 'Put it on. Feel it *land cool* at your collarbone.[ Watch it settle.]',
+			sensation: 'glint',
 		},
 		{
 			noun: 'earrings',
 			names: 'earrings, hoops, studs, hoop earrings, huggies earrings, drop earrings',
 			tease: 'Now, lean in to the mirror.',
 			senses: 'Left ear, right ear. *Turn your head*.[ Watch them catch the light.]',
+			sensation: 'glint',
 		},
 		{
 			noun: 'ring',
 			names: 'ring, signet ring, stacking ring, gold ring',
 			tease: 'Now, hold out your hand.',
 			senses: 'Slide it on. *Tilt your hand*.[ Hear it tap against your cup.]',
+			sensation: 'glint',
 		},
 		{
 			noun: 'bracelet',
 			names: 'bracelet, bangle, cuff bracelet, charm bracelet, beaded bracelet',
 			tease: 'Now, push up your sleeve.',
 			senses: 'Put it on. Feel it *settle on your wrist*.[ Hear it tap the table.]',
+			sensation: 'glint',
 		},
 		{
 			noun: 'watch',
 			names: 'watch, wristwatch, chronograph, quartz watch',
 			tease: 'Now, push up your sleeve.',
 			senses: 'Feel its weight. *Turn your wrist*.[ Check the time, just because.]',
+			sensation: 'glint',
 		},
 		{
 			noun: 'clip',
 			names: 'claw clip, hair clip, hair clips, scrunchie, scrunchies, headband, hair bow',
 			tease: 'Now, gather up your hair.',
 			senses: 'Put {it} in. *Turn your head*.[ Check the view from the side.]',
+			sensation: 'snap',
 		},
 		{
 			noun: 'sunglasses',
 			names: 'sunglasses, shades, aviator sunglasses',
 			tease: 'Now, find a shop window.',
 			senses: 'Unfold them. Slide them on. *Check your reflection*.[ Tip them down a little.]',
+			sensation: 'glint',
 		},
 	],
 };

@@ -5,6 +5,7 @@ export const kitchenTools: Shelf = {
 	kind: 'kitchen',
 	nudge: 'Tap the tag before your next dinner. Why so soon?',
 	push: "Because you eat every night, and the takeout menu *isn't changing*.",
+	pushShot: ['use', 'kitchen', 'dusk'],
 	stories: [
 		{
 			identity: 'the one who cooks on weeknights',
@@ -25,6 +26,28 @@ export const kitchenTools: Shelf = {
 			answer: 'Keep {it} *on the counter*, in sight.',
 			command: 'Be *the weeknight cook*.',
 			loopBack: 'So long, *takeout*.',
+			shots: {
+				hook: ['cook', 'kitchen', 'dusk'],
+				moment: [
+					['sofaSlump', 'lounge', 'dusk'],
+					['sofaScroll', 'lounge', 'dusk'],
+				],
+				question: ['openFridge', 'kitchen', 'dusk'],
+				introduction: ['showProduct', 'kitchen', 'dusk'],
+				picture: [
+					['cook', 'kitchen', 'dusk'],
+					['dance', 'kitchen', 'dusk'],
+				],
+				turn: ['serve', 'dining', 'night'],
+				reveal: [
+					['tableMeal', 'dining', 'night'],
+					['tableSit', 'dining', 'night'],
+				],
+				urgency: ['fridgeStare', 'kitchen', 'sunset'],
+				recall: ['pickUp', 'kitchen', 'sunset'],
+				answer: ['setDown', 'kitchen', 'sunset'],
+				command: ['season', 'kitchen', 'dusk'],
+			},
 		},
 		{
 			identity: 'the one who cooks to unwind',
@@ -45,6 +68,28 @@ export const kitchenTools: Shelf = {
 			answer: 'Press play, *then {use}*.',
 			command: 'Cook *for fun*.',
 			loopBack: "That's the *good part*.",
+			shots: {
+				hook: ['season', 'kitchen', 'sunset'],
+				moment: [
+					['sofaScroll', 'lounge', 'sunset'],
+					['standScroll', 'kitchen', 'sunset'],
+				],
+				question: ['phoneAway', 'kitchen', 'sunset'],
+				introduction: ['pickUp', 'kitchen', 'sunset'],
+				picture: [
+					['chop', 'kitchen', 'sunset'],
+					['cook', 'kitchen', 'sunset'],
+				],
+				turn: ['closeLaptop', 'study', 'dusk'],
+				reveal: [
+					['dance', 'kitchen', 'dusk'],
+					['serve', 'kitchen', 'dusk'],
+				],
+				urgency: ['layTable', 'dining', 'dusk'],
+				recall: ['chooseRecord', 'lounge', 'dusk'],
+				answer: ['use', 'kitchen', 'dusk'],
+				command: ['twirl', 'kitchen', 'night'],
+			},
 		},
 		{
 			identity: 'the one who made it',
@@ -65,6 +110,28 @@ export const kitchenTools: Shelf = {
 			answer: 'Practice. Use {it} *twice a week*.',
 			command: 'Be *a home cook*.',
 			loopBack: 'Say it. *I made it*.',
+			shots: {
+				hook: ['serve', 'dining', 'dusk'],
+				moment: [
+					['sofaText', 'lounge', 'dusk'],
+					['windowGaze', 'lounge', 'dusk'],
+				],
+				question: ['chop', 'kitchen', 'sunset'],
+				introduction: ['readLabel', 'kitchen', 'sunset'],
+				picture: [
+					['use', 'kitchen', 'sunset'],
+					['season', 'kitchen', 'sunset'],
+				],
+				turn: ['layTable', 'dining', 'dusk'],
+				reveal: [
+					['dinnerParty', 'dining', 'night'],
+					['tableSit', 'dining', 'night'],
+				],
+				urgency: ['markCalendar', 'kitchen', 'morning'],
+				recall: ['pickUp', 'kitchen', 'sunset'],
+				answer: ['use', 'kitchen', 'sunset'],
+				command: ['cook', 'kitchen', 'dusk'],
+			},
 		},
 		{
 			identity: 'the one who cooks the saved videos',
@@ -85,6 +152,28 @@ export const kitchenTools: Shelf = {
 			answer: 'Make the first one that *uses {it}*.',
 			command: 'Get *in the kitchen*.',
 			loopBack: 'Better than *cooking videos*.',
+			shots: {
+				hook: ['showProduct', 'kitchen', 'day'],
+				moment: [
+					['sofaScroll', 'den', 'day'],
+					['checkTime', 'hall', 'day'],
+				],
+				question: ['readStanding', 'kitchen', 'day'],
+				introduction: ['pickUp', 'kitchen', 'day'],
+				picture: [
+					['use', 'kitchen', 'sunset'],
+					['serve', 'kitchen', 'sunset'],
+				],
+				turn: ['answerDoor', 'hall', 'dusk'],
+				reveal: [
+					['kitchenFriends', 'kitchen', 'dusk'],
+					['cook', 'kitchen', 'dusk'],
+				],
+				urgency: ['bedScroll', 'bedroom', 'night'],
+				recall: ['openFridge', 'kitchen', 'day'],
+				answer: ['use', 'kitchen', 'day'],
+				command: ['season', 'kitchen', 'sunset'],
+			},
 		},
 		{
 			identity: 'the one who is ahead of the week',
@@ -105,6 +194,28 @@ export const kitchenTools: Shelf = {
 			answer: 'When {the} {is} out, *make double*.',
 			command: 'Be *ahead of the week*.',
 			loopBack: '*Wednesday dinner*, done.',
+			shots: {
+				hook: ['chop', 'kitchen', 'morning'],
+				moment: [
+					['sofaSlump', 'lounge', 'night'],
+					['fridgeStare', 'kitchen', 'night'],
+				],
+				question: ['planner', 'kitchen', 'morning'],
+				introduction: ['setDown', 'kitchen', 'morning'],
+				picture: [
+					['chop', 'kitchen', 'day'],
+					['cook', 'kitchen', 'day'],
+				],
+				turn: ['walkWithBag', 'suburb', 'dusk'],
+				reveal: [
+					['openFridge', 'kitchen', 'dusk'],
+					['tableMeal', 'dining', 'dusk'],
+				],
+				urgency: ['markCalendar', 'kitchen', 'morning'],
+				recall: ['pickUp', 'kitchen', 'morning'],
+				answer: ['use', 'kitchen', 'day'],
+				command: ['sofaFeetUp', 'lounge', 'sunset'],
+			},
 		},
 	],
 	forms: [
@@ -114,6 +225,7 @@ export const kitchenTools: Shelf = {
 				'kitchen gadget, kitchen utensils, spatula, whisk, measuring cups, kitchen scale, oil sprayer, garlic press, pepper grinder, tongs, colander, meat thermometer, mixing bowls, saucepan, dutch oven',
 			tease: 'Now, step up to the counter.',
 			senses: 'Feel {it} in your hand. *Hear dinner get going*.[ Sneak a taste.]',
+			sensation: 'sizzle',
 			isBroad: true,
 			words: { use: 'get cooking', inUse: 'dinner underway' },
 		},
@@ -123,6 +235,7 @@ export const kitchenTools: Shelf = {
 				'knife, chef knife, knife set, cutting board, chopper, vegetable chopper, mandoline slicer, grater, peeler',
 			tease: 'But first, listen to the rhythm.',
 			senses: 'Chop, chop, chop. *Watch the pile grow*.[ Sweep it into the pan.]',
+			sensation: 'snap',
 			words: { use: 'start chopping', inUse: 'the vegetables chopped' },
 		},
 		{
@@ -131,6 +244,7 @@ export const kitchenTools: Shelf = {
 				'air fryer, airfryer, rice cooker, slow cooker, waffle maker, pressure cooker, electric grill, toaster oven',
 			tease: 'But first, hear it switch on.',
 			senses: 'The kitchen starts to smell good. *Open it up*.[ Feel that warm rush.]',
+			sensation: 'steam',
 			words: { use: 'switch it on', inUse: 'dinner cooking itself' },
 		},
 		{
@@ -138,6 +252,7 @@ export const kitchenTools: Shelf = {
 			names: 'blender, food processor, stand mixer, hand mixer, immersion blender, portable blender',
 			tease: 'But first, hear it whirr.',
 			senses: 'Feel the buzz. *Watch it all come together*.[ Sneak a taste.]',
+			sensation: 'sound',
 			words: { use: 'switch it on', inUse: 'everything whirring' },
 		},
 		{
@@ -145,6 +260,7 @@ export const kitchenTools: Shelf = {
 			names: 'baking sheet, cake pan, muffin tin, rolling pin, baking dish',
 			tease: 'But first, hear the oven timer.',
 			senses: 'Open the door. Feel the heat. *Look what you made*.',
+			sensation: 'steam',
 			words: { use: 'heat the oven', inUse: 'something in the oven' },
 		},
 	],

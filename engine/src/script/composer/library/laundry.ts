@@ -6,6 +6,7 @@ export const laundry: Shelf = {
 	kind: 'cleaning',
 	nudge: 'Tap the tag before laundry day. Why not after?',
 	push: "Because you're down to *the emergency socks*, and you know it.",
+	pushShot: ['pickUp', 'utility', 'day'],
 	stories: [
 		{
 			identity: 'the one who sees the chair again',
@@ -26,6 +27,28 @@ export const laundry: Shelf = {
 			answer: 'One load, *start to drawer*, same day.',
 			command: 'Be *all caught up*.',
 			loopBack: 'So long, *laundry chair*.',
+			shots: {
+				hook: ['read', 'bedroom', 'day'],
+				moment: [
+					['chairPile', 'bedroom', 'dusk'],
+					['choresSlump', 'bedroom', 'dusk'],
+				],
+				question: ['ponder', 'utility', 'morning'],
+				introduction: ['showProduct', 'utility', 'morning'],
+				picture: [
+					['foldLaundry', 'bedroom', 'day'],
+					['makeBed', 'bedroom', 'day'],
+				],
+				turn: ['lampOn', 'bedroom', 'sunset'],
+				reveal: [
+					['read', 'bedroom', 'sunset'],
+					['layOutClothes', 'bedroom', 'sunset'],
+				],
+				urgency: ['chairPile', 'bedroom', 'night'],
+				recall: ['setDown', 'utility', 'morning'],
+				answer: ['foldLaundry', 'utility', 'day'],
+				command: ['sofaFeetUp', 'lounge', 'sunset'],
+			},
 		},
 		{
 			identity: 'the one who keeps Sunday',
@@ -46,6 +69,28 @@ export const laundry: Shelf = {
 			answer: 'One small load, *every other night*.',
 			command: 'Get *ahead of the basket*.',
 			loopBack: 'Enjoy *your Sunday*.',
+			shots: {
+				hook: ['sitOnSteps', 'suburb', 'morning'],
+				moment: [
+					['sofaScroll', 'lounge', 'dusk'],
+					['choresSlump', 'utility', 'day'],
+				],
+				question: ['markCalendar', 'utility', 'day'],
+				introduction: ['setDown', 'utility', 'day'],
+				picture: [
+					['headphoneDance', 'lounge', 'sunset'],
+					['foldLaundry', 'lounge', 'sunset'],
+				],
+				turn: ['openCurtains', 'lounge', 'morning'],
+				reveal: [
+					['bench', 'park', 'day'],
+					['cycle', 'park', 'day'],
+				],
+				urgency: ['choresSlump', 'utility', 'dusk'],
+				recall: ['showProduct', 'utility', 'dusk'],
+				answer: ['foldLaundry', 'utility', 'night'],
+				command: ['armsWide', 'park', 'morning'],
+			},
 		},
 		{
 			identity: 'the one whose favorite is always ready',
@@ -66,6 +111,28 @@ export const laundry: Shelf = {
 			answer: 'Favorites get done *first*, not last.',
 			command: 'Wear *your first choice*.',
 			loopBack: 'Hello, *favorite shirt*.',
+			shots: {
+				hook: ['holdUp', 'closet', 'morning'],
+				moment: [
+					['railChoosing', 'closet', 'morning'],
+					['twoOutfits', 'closet', 'morning'],
+				],
+				question: ['ponder', 'utility', 'morning'],
+				introduction: ['readLabel', 'utility', 'morning'],
+				picture: [
+					['stride', 'downtown', 'day'],
+					['hailCab', 'downtown', 'day'],
+				],
+				turn: ['cafeSit', 'cafe', 'day'],
+				reveal: [
+					['meetFriend', 'cafe', 'day'],
+					['inJacket', 'downtown', 'sunset'],
+				],
+				urgency: ['layOutClothes', 'closet', 'night'],
+				recall: ['foldLaundry', 'utility', 'morning'],
+				answer: ['holdUp', 'utility', 'morning'],
+				command: ['stride', 'downtown', 'sunset'],
+			},
 		},
 		{
 			identity: 'the one who likes folding',
@@ -86,6 +153,28 @@ export const laundry: Shelf = {
 			answer: 'Save your show *for laundry time*.',
 			command: 'Be *the one who folds*.',
 			loopBack: 'Told you. *The good chore*.',
+			shots: {
+				hook: ['showProduct', 'utility', 'morning'],
+				moment: [
+					['choresSlump', 'lounge', 'dusk'],
+					['sofaSlump', 'lounge', 'night'],
+				],
+				question: ['ponder', 'utility', 'morning'],
+				introduction: ['setDown', 'utility', 'morning'],
+				picture: [
+					['foldLaundry', 'bedroom', 'morning'],
+					['makeBed', 'bedroom', 'morning'],
+				],
+				turn: ['reachShelf', 'utility', 'day'],
+				reveal: [
+					['foldLaundry', 'utility', 'day'],
+					['shrug', 'utility', 'day'],
+				],
+				urgency: ['showProduct', 'utility', 'sunset'],
+				recall: ['sofaFeetUp', 'lounge', 'dusk'],
+				answer: ['use', 'lounge', 'dusk'],
+				command: ['makeBed', 'bedroom', 'morning'],
+			},
 		},
 		{
 			identity: 'the one who is ready for the week',
@@ -106,6 +195,28 @@ export const laundry: Shelf = {
 			answer: '*Put it away* before you sit down.',
 			command: 'Start the day *ready*.',
 			loopBack: "You're *out of the dryer*.",
+			shots: {
+				hook: ['putOnJacket', 'hall', 'morning'],
+				moment: [
+					['rummage', 'utility', 'dawn'],
+					['bedEdge', 'bedroom', 'dawn'],
+				],
+				question: ['rushOut', 'hall', 'dawn'],
+				introduction: ['showProduct', 'utility', 'morning'],
+				picture: [
+					['openCurtains', 'bedroom', 'morning'],
+					['foldLaundry', 'bedroom', 'morning'],
+				],
+				turn: ['holdUp', 'bedroom', 'morning'],
+				reveal: [
+					['putOnShoes', 'hall', 'morning'],
+					['putOnJacket', 'hall', 'morning'],
+				],
+				urgency: ['layOutClothes', 'bedroom', 'night'],
+				recall: ['foldLaundry', 'utility', 'night'],
+				answer: ['reachShelf', 'utility', 'night'],
+				command: ['leaveHome', 'hall', 'morning'],
+			},
 		},
 	],
 	forms: [
@@ -115,6 +226,7 @@ export const laundry: Shelf = {
 			closerLook: 'Tap the tag to check out {the}.',
 			tease: 'But first, hear the washer fill.',
 			senses: 'Shut the door. Press start. *Watch it all tumble*.[ Walk away.]',
+			sensation: 'lather',
 		},
 		{
 			noun: 'laundry gear',
@@ -122,6 +234,7 @@ export const laundry: Shelf = {
 				'laundry supplies, fabric softener, dryer sheets, dryer balls, laundry scent booster, laundry stain remover',
 			tease: 'But first, hear the dryer stop.',
 			senses: 'Open the door. *Hug that warm pile*.[ Stay there a second.]',
+			sensation: 'silk',
 			isBroad: true,
 		},
 		{
@@ -129,6 +242,7 @@ export const laundry: Shelf = {
 			names: 'laundry basket, laundry hamper, laundry bag',
 			tease: 'But first, hear the dryer stop.',
 			senses: 'Pile it all in. *Feel the warm towels*.[ Carry it off.]',
+			sensation: 'silk',
 		},
 	],
 };

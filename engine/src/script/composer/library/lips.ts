@@ -5,6 +5,7 @@ export const lips: Shelf = {
 	kind: 'makeup',
 	nudge: 'Tap the tag for that shade. Why get it today?',
 	push: 'Because ten minutes before a night out is *too late to order*.',
+	pushShot: ['showProduct', 'bedroom', 'dusk'],
 	stories: [
 		{
 			identity: 'the one who shows up',
@@ -25,6 +26,28 @@ export const lips: Shelf = {
 			answer: 'Put it on first. *Then try canceling*.',
 			command: 'Be the one who *shows up*.',
 			loopBack: 'Cancel tonight? *Like this*?',
+			shots: {
+				hook: ['stepOut', 'street', 'dusk'],
+				moment: [
+					['sofaText', 'lounge', 'sunset'],
+					['sofaSlump', 'lounge', 'sunset'],
+				],
+				question: ['windowSeat', 'lounge', 'sunset'],
+				introduction: ['pickUp', 'hall', 'sunset'],
+				picture: [
+					['stepOut', 'street', 'dusk'],
+					['hailCab', 'street', 'dusk'],
+				],
+				turn: ['meetFriend', 'cafe', 'night'],
+				reveal: [
+					['welcome', 'cafe', 'night'],
+					['goodStory', 'cafe', 'night'],
+				],
+				urgency: ['pullUpChair', 'cafe', 'night'],
+				recall: ['sendText', 'lounge', 'dusk'],
+				answer: ['handMirror', 'hall', 'dusk'],
+				command: ['walkWithFriends', 'street', 'night'],
+			},
 		},
 		{
 			identity: 'the one with a signature shade',
@@ -45,6 +68,28 @@ export const lips: Shelf = {
 			answer: 'Wear it *every day*, with everything.',
 			command: 'Be *easy to remember*.',
 			loopBack: "There's your *signature lip*.",
+			shots: {
+				hook: ['cafeSit', 'cafe', 'morning'],
+				moment: [
+					['twoOutfits', 'closet', 'morning'],
+					['chairPile', 'closet', 'morning'],
+				],
+				question: ['readLabel', 'closet', 'morning'],
+				introduction: ['showProduct', 'closet', 'morning'],
+				picture: [
+					['stride', 'downtown', 'day'],
+					['overShoulder', 'downtown', 'day'],
+				],
+				turn: ['cafeSit', 'cafe', 'day'],
+				reveal: [
+					['sipMug', 'cafe', 'day'],
+					['mug', 'cafe', 'day'],
+				],
+				urgency: ['layOutClothes', 'closet', 'night'],
+				recall: ['vanity', 'closet', 'morning'],
+				answer: ['shoulderBag', 'downtown', 'day'],
+				command: ['hailCab', 'downtown', 'sunset'],
+			},
 		},
 		{
 			identity: 'the one who is ready in one step',
@@ -65,6 +110,28 @@ export const lips: Shelf = {
 			answer: 'Nobody looks *past the lips*.',
 			command: 'Be *ready first*.',
 			loopBack: '*One swipe*, and go.',
+			shots: {
+				hook: ['showProduct', 'bathroom', 'morning'],
+				moment: [
+					['basinRush', 'bathroom', 'dawn'],
+					['rummage', 'bathroom', 'dawn'],
+				],
+				question: ['checkTime', 'hall', 'dawn'],
+				introduction: ['pickUp', 'hall', 'morning'],
+				picture: [
+					['openCurtains', 'bedroom', 'morning'],
+					['robeWithMug', 'bedroom', 'morning'],
+				],
+				turn: ['closeLaptop', 'office', 'day'],
+				reveal: [
+					['meetFriend', 'office', 'day'],
+					['sendText', 'office', 'day'],
+				],
+				urgency: ['setAlarm', 'bedroom', 'night'],
+				recall: ['putOnJacket', 'hall', 'morning'],
+				answer: ['handMirror', 'hall', 'morning'],
+				command: ['leaveHome', 'hall', 'morning'],
+			},
 		},
 		{
 			identity: 'the one who makes an entrance',
@@ -85,6 +152,28 @@ export const lips: Shelf = {
 			answer: 'Any night you *put it on*.',
 			command: 'Be *the occasion*.',
 			loopBack: 'Wear *the good {noun}*.',
+			shots: {
+				hook: ['overShoulder', 'waterfront', 'dusk'],
+				moment: [
+					['standScroll', 'lounge', 'sunset'],
+					['sofaText', 'lounge', 'sunset'],
+				],
+				question: ['holdUp', 'bedroom', 'sunset'],
+				introduction: ['pickUp', 'bedroom', 'sunset'],
+				picture: [
+					['stepOut', 'waterfront', 'dusk'],
+					['leanOnRail', 'waterfront', 'dusk'],
+				],
+				turn: ['hailCab', 'waterfront', 'dusk'],
+				reveal: [
+					['meetFriend', 'cafe', 'night'],
+					['tableMeal', 'cafe', 'night'],
+				],
+				urgency: ['markCalendar', 'bedroom', 'day'],
+				recall: ['vanity', 'bedroom', 'dusk'],
+				answer: ['stride', 'waterfront', 'night'],
+				command: ['twirl', 'waterfront', 'night'],
+			},
 		},
 		{
 			identity: 'the one who can pull it off',
@@ -105,6 +194,28 @@ export const lips: Shelf = {
 			answer: "*At home*, until you forget it's on.",
 			command: 'Be *the bold one*.',
 			loopBack: 'See? You can *pull off* anything.',
+			shots: {
+				hook: ['handMirror', 'loft', 'day'],
+				moment: [
+					['railChoosing', 'closet', 'morning'],
+					['windowGaze', 'loft', 'morning'],
+				],
+				question: ['ponder', 'loft', 'morning'],
+				introduction: ['readLabel', 'loft', 'morning'],
+				picture: [
+					['stride', 'street', 'day'],
+					['inJacket', 'street', 'day'],
+				],
+				turn: ['shoulderBag', 'street', 'day'],
+				reveal: [
+					['overShoulder', 'street', 'sunset'],
+					['sitOnSteps', 'street', 'sunset'],
+				],
+				urgency: ['holdUp', 'closet', 'morning'],
+				recall: ['pickUp', 'loft', 'morning'],
+				answer: ['read', 'loft', 'day'],
+				command: ['stride', 'street', 'sunset'],
+			},
 		},
 	],
 	forms: [
@@ -114,6 +225,7 @@ export const lips: Shelf = {
 			closerLook: 'See the shade up close in the tag.',
 			tease: 'Now, listen for the click.',
 			senses: 'Cap off. One swipe. *Press your lips together*.[ There you are.]',
+			sensation: 'snap',
 		},
 		{
 			noun: 'lip color',
@@ -121,6 +233,7 @@ export const lips: Shelf = {
 			closerLook: 'See the shade up close in the tag.',
 			tease: 'Now, lean in to the mirror.',
 			senses: 'Sweep it on. *Press your lips together*.[ Hear that little pop.]',
+			sensation: 'glint',
 			isBroad: true,
 		},
 	],

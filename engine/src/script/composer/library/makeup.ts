@@ -5,6 +5,7 @@ export const makeup: Shelf = {
 	kind: 'makeup',
 	nudge: 'Tap the tag and get it. Waiting for an occasion?',
 	push: "You get ready *most mornings*. That's plenty of occasions.",
+	pushShot: ['pickUp', 'bathroom', 'morning'],
 	stories: [
 		{
 			identity: 'the one who shows up anyway',
@@ -25,6 +26,28 @@ export const makeup: Shelf = {
 			answer: '*One loud song*, while you put it on.',
 			command: 'Be *up for it*.',
 			loopBack: "That's *half the fun*.",
+			shots: {
+				hook: ['dance', 'bedroom', 'dusk'],
+				moment: [
+					['sofaSlump', 'lounge', 'sunset'],
+					['sofaText', 'lounge', 'sunset'],
+				],
+				question: ['chooseRecord', 'lounge', 'sunset'],
+				introduction: ['showProduct', 'bedroom', 'sunset'],
+				picture: [
+					['leaveHome', 'hall', 'dusk'],
+					['stepOut', 'terrace', 'dusk'],
+				],
+				turn: ['leanOnRail', 'terrace', 'dusk'],
+				reveal: [
+					['meetFriend', 'terrace', 'night'],
+					['danceWithFriends', 'terrace', 'night'],
+				],
+				urgency: ['sendText', 'lounge', 'sunset'],
+				recall: ['vanity', 'bedroom', 'dusk'],
+				answer: ['headphoneDance', 'bedroom', 'dusk'],
+				command: ['groupPhoto', 'terrace', 'night'],
+			},
 		},
 		{
 			identity: 'the one with a five-minute face',
@@ -45,6 +68,28 @@ export const makeup: Shelf = {
 			answer: 'Out of the bag, *on the counter*.',
 			command: 'Get ready *slowly*.',
 			loopBack: 'So long, *pit stop*.',
+			shots: {
+				hook: ['robeAndTowel', 'bathroom', 'morning'],
+				moment: [
+					['rummage', 'bathroom', 'dawn'],
+					['checkTime', 'bathroom', 'dawn'],
+				],
+				question: ['robeWithMug', 'bedroom', 'dawn'],
+				introduction: ['readLabel', 'bedroom', 'morning'],
+				picture: [
+					['showProduct', 'loft', 'morning'],
+					['openCurtains', 'loft', 'morning'],
+				],
+				turn: ['windowSeat', 'loft', 'morning'],
+				reveal: [
+					['vanity', 'bedroom', 'morning'],
+					['twirl', 'bedroom', 'morning'],
+				],
+				urgency: ['setAlarm', 'bedroom', 'night'],
+				recall: ['freshTowel', 'bathroom', 'morning'],
+				answer: ['setDown', 'bathroom', 'morning'],
+				command: ['robeWithMug', 'loft', 'morning'],
+			},
 		},
 		{
 			identity: 'the one who tries the look',
@@ -65,6 +110,28 @@ export const makeup: Shelf = {
 			answer: 'Makeup *comes off*. So try anything.',
 			command: 'Be *the inspiration*.',
 			loopBack: 'Who needs *makeup tutorials*?',
+			shots: {
+				hook: ['takePhoto', 'downtown', 'sunset'],
+				moment: [
+					['railChoosing', 'closet', 'morning'],
+					['standScroll', 'closet', 'morning'],
+				],
+				question: ['ponder', 'closet', 'morning'],
+				introduction: ['pickUp', 'bathroom', 'morning'],
+				picture: [
+					['stride', 'downtown', 'day'],
+					['takePhoto', 'downtown', 'day'],
+				],
+				turn: ['hailCab', 'downtown', 'day'],
+				reveal: [
+					['meetFriend', 'street', 'day'],
+					['walkWithFriends', 'street', 'sunset'],
+				],
+				urgency: ['markCalendar', 'closet', 'dusk'],
+				recall: ['freshTowel', 'bathroom', 'morning'],
+				answer: ['showProduct', 'bathroom', 'morning'],
+				command: ['overShoulder', 'downtown', 'sunset'],
+			},
 		},
 		{
 			identity: 'the one who does it for themselves',
@@ -85,6 +152,28 @@ export const makeup: Shelf = {
 			answer: 'The person *holding the mirror*.',
 			command: 'Do it *for you*.',
 			loopBack: 'Who needs *somewhere to go*?',
+			shots: {
+				hook: ['robeWithMug', 'loft', 'morning'],
+				moment: [
+					['rushOut', 'hall', 'dawn'],
+					['waitInLine', 'station', 'dawn'],
+				],
+				question: ['windowSeat', 'loft', 'morning'],
+				introduction: ['showProduct', 'loft', 'morning'],
+				picture: [
+					['openCurtains', 'loft', 'morning'],
+					['setDown', 'loft', 'morning'],
+				],
+				turn: ['mug', 'study', 'day'],
+				reveal: [
+					['deskFlow', 'study', 'day'],
+					['closeLaptop', 'study', 'sunset'],
+				],
+				urgency: ['markCalendar', 'study', 'sunset'],
+				recall: ['robeAndTowel', 'loft', 'morning'],
+				answer: ['handMirror', 'loft', 'morning'],
+				command: ['twirl', 'loft', 'sunset'],
+			},
 		},
 		{
 			identity: 'the one who goes from desk to dinner',
@@ -105,6 +194,28 @@ export const makeup: Shelf = {
 			answer: 'No. Touch up *one feature*, and go.',
 			command: 'Say *yes to dinner*.',
 			loopBack: 'What *workday*?',
+			shots: {
+				hook: ['stepOut', 'oldTown', 'dusk'],
+				moment: [
+					['sofaSlump', 'lounge', 'sunset'],
+					['checkTime', 'lounge', 'sunset'],
+				],
+				question: ['freshTowel', 'bathroom', 'sunset'],
+				introduction: ['showProduct', 'bathroom', 'sunset'],
+				picture: [
+					['stepOut', 'oldTown', 'dusk'],
+					['overShoulder', 'oldTown', 'dusk'],
+				],
+				turn: ['pullUpChair', 'cafe', 'dusk'],
+				reveal: [
+					['dinnerParty', 'cafe', 'night'],
+					['tableForTwo', 'cafe', 'night'],
+				],
+				urgency: ['sendText', 'lounge', 'sunset'],
+				recall: ['handMirror', 'bathroom', 'sunset'],
+				answer: ['hailCab', 'oldTown', 'dusk'],
+				command: ['toast', 'cafe', 'night'],
+			},
 		},
 	],
 	forms: [
@@ -114,6 +225,7 @@ export const makeup: Shelf = {
 				'makeup, makeup set, cosmetics, makeup kit, primer, highlighter makeup, setting spray, foundation, concealer, blush, bronzer, setting powder, skin tint, contour stick, BB cream',
 			tease: 'Now, turn toward the light.',
 			senses: 'Start with a little. *Take your time*.[ Check both sides, and smile.]',
+			sensation: 'silk',
 			isBroad: true,
 		},
 		{
@@ -121,12 +233,14 @@ export const makeup: Shelf = {
 			names: 'mascara, eyeliner, eyeshadow, eyeshadow palette, brow pencil, brow gel, lashes, false eyelashes',
 			tease: 'Now, hold very still.',
 			senses: 'Lean in. Steady your hand. *Blink once*.[ Now do the other side.]',
+			sensation: 'glint',
 		},
 		{
 			noun: 'brush',
 			names: 'makeup brushes, makeup brush set, makeup sponge, beauty blender',
 			tease: 'Now, feel this part.',
 			senses: 'Tap, tap, *blend*.[ Feel it sweep along your cheek.]',
+			sensation: 'silk',
 		},
 	],
 };

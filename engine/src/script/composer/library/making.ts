@@ -5,6 +5,7 @@ export const making: Shelf = {
 	kind: 'stationery',
 	nudge: 'Tap the tag for your next free hour. Why plan for it?',
 	push: 'Because otherwise that hour *goes to your phone*, like the last one.',
+	pushShot: ['use', 'loft', 'day'],
 	stories: [
 		{
 			identity: 'the one who makes things',
@@ -25,6 +26,28 @@ export const making: Shelf = {
 			answer: 'They make the first one *bad on purpose*.',
 			command: 'Be *a beginner*.',
 			loopBack: 'Now go *make things*.',
+			shots: {
+				hook: ['sketch', 'loft', 'morning'],
+				moment: [
+					['blankPage', 'study', 'morning'],
+					['windowGaze', 'study', 'morning'],
+				],
+				question: ['ponder', 'loft', 'morning'],
+				introduction: ['pickUp', 'loft', 'morning'],
+				picture: [
+					['easel', 'loft', 'day'],
+					['showProduct', 'loft', 'day'],
+				],
+				turn: ['lampOn', 'loft', 'dusk'],
+				reveal: [
+					['hangPicture', 'loft', 'dusk'],
+					['standTall', 'loft', 'dusk'],
+				],
+				urgency: ['windowSeat', 'study', 'morning'],
+				recall: ['pickUp', 'study', 'morning'],
+				answer: ['sketch', 'study', 'day'],
+				command: ['easel', 'loft', 'sunset'],
+			},
 		},
 		{
 			identity: 'the one with a real hobby',
@@ -45,6 +68,28 @@ export const making: Shelf = {
 			answer: 'The *second time* you pick {it} up.',
 			command: 'Be *the creative one*.',
 			loopBack: 'Look at you, with *hobbies*.',
+			shots: {
+				hook: ['showProduct', 'den', 'day'],
+				moment: [
+					['blankPage', 'den', 'morning'],
+					['sofaScroll', 'den', 'morning'],
+				],
+				question: ['windowSeat', 'den', 'morning'],
+				introduction: ['openBox', 'den', 'day'],
+				picture: [
+					['sketch', 'garden', 'day'],
+					['easel', 'garden', 'sunset'],
+				],
+				turn: ['tableForTwo', 'cafe', 'dusk'],
+				reveal: [
+					['takePhoto', 'den', 'dusk'],
+					['sofaFriends', 'lounge', 'dusk'],
+				],
+				urgency: ['markCalendar', 'den', 'morning'],
+				recall: ['setDown', 'den', 'morning'],
+				answer: ['pickUp', 'den', 'day'],
+				command: ['easel', 'garden', 'sunset'],
+			},
 		},
 		{
 			identity: 'the one who fills the page',
@@ -65,6 +110,28 @@ export const making: Shelf = {
 			answer: "Copy whatever's *on your left*.",
 			command: 'Make *your mark*.',
 			loopBack: 'What *blank page*?',
+			shots: {
+				hook: ['sketch', 'study', 'morning'],
+				moment: [
+					['blankPage', 'study', 'dawn'],
+					['deskDaydream', 'study', 'dawn'],
+				],
+				question: ['mug', 'study', 'morning'],
+				introduction: ['pickUp', 'study', 'morning'],
+				picture: [
+					['easel', 'loft', 'morning'],
+					['windowSeat', 'loft', 'morning'],
+				],
+				turn: ['ponder', 'loft', 'day'],
+				reveal: [
+					['headphoneDance', 'loft', 'sunset'],
+					['easel', 'loft', 'sunset'],
+				],
+				urgency: ['blankPage', 'study', 'dusk'],
+				recall: ['holdPlant', 'loft', 'morning'],
+				answer: ['sketch', 'loft', 'morning'],
+				command: ['hangPicture', 'loft', 'sunset'],
+			},
 		},
 		{
 			identity: 'the one who makes the presents',
@@ -85,6 +152,28 @@ export const making: Shelf = {
 			answer: "*That's how they know* it's yours.",
 			command: 'Be *the maker*.',
 			loopBack: 'Look what *you made*.',
+			shots: {
+				hook: ['openBox', 'workshop', 'day'],
+				moment: [
+					['blankPage', 'workshop', 'morning'],
+					['deskOverwhelmed', 'workshop', 'morning'],
+				],
+				question: ['hangPicture', 'workshop', 'morning'],
+				introduction: ['showProduct', 'workshop', 'morning'],
+				picture: [
+					['sketch', 'workshop', 'day'],
+					['easel', 'workshop', 'sunset'],
+				],
+				turn: ['giveGift', 'hall', 'dusk'],
+				reveal: [
+					['placeVase', 'lounge', 'dusk'],
+					['sofaFriends', 'lounge', 'night'],
+				],
+				urgency: ['markCalendar', 'workshop', 'morning'],
+				recall: ['hangPicture', 'workshop', 'day'],
+				answer: ['giveGift', 'lounge', 'dusk'],
+				command: ['workbench', 'workshop', 'sunset'],
+			},
 		},
 		{
 			identity: 'the one who makes a little every day',
@@ -105,6 +194,28 @@ export const making: Shelf = {
 			answer: 'They *never put {it} away*.',
 			command: 'Be *an artist*.',
 			loopBack: "Go on. It's *your turn*.",
+			shots: {
+				hook: ['takePhoto', 'waterfront', 'sunset'],
+				moment: [
+					['blankPage', 'study', 'day'],
+					['fridgeStare', 'kitchen', 'day'],
+				],
+				question: ['readStanding', 'study', 'day'],
+				introduction: ['readLabel', 'study', 'day'],
+				picture: [
+					['sketch', 'loft', 'sunset'],
+					['easel', 'loft', 'sunset'],
+				],
+				turn: ['markCalendar', 'loft', 'morning'],
+				reveal: [
+					['hangPicture', 'loft', 'morning'],
+					['reachShelf', 'loft', 'day'],
+				],
+				urgency: ['phoneAway', 'study', 'dusk'],
+				recall: ['sketch', 'study', 'night'],
+				answer: ['setDown', 'study', 'night'],
+				command: ['easel', 'waterfront', 'dawn'],
+			},
 		},
 	],
 	forms: [
@@ -114,6 +225,7 @@ export const making: Shelf = {
 				'art supplies, craft kit, scrapbook kit, calligraphy set, diamond painting kit, modeling clay, embroidery kit, crochet kit, stickers, washi tape',
 			tease: 'Now, listen to the room go quiet.',
 			senses: 'Lay it all out. *Let your hands figure it out*.[ Watch it take shape.]',
+			sensation: 'confetti',
 			isBroad: true,
 		},
 		{
@@ -122,18 +234,21 @@ export const making: Shelf = {
 			closerLook: 'See the colors up close in the tag.',
 			tease: 'But first, listen to the paper.',
 			senses: 'Pick a color. *Make one long stroke*.[ Watch the white disappear.]',
+			sensation: 'glow',
 		},
 		{
 			noun: 'sketchbook',
 			names: 'sketchbook, sketch pad, coloring book, drawing pad, watercolor paper',
 			tease: 'But first, listen to it open.',
 			senses: 'Run your hand over the page. *Make the first mark*.[ There. Started.]',
+			sensation: 'pages',
 		},
 		{
 			noun: 'pen',
 			names: 'pen, pens, gel pens, fountain pen, ballpoint pen, mechanical pencil, fineliners',
 			tease: 'But first, listen to the paper.',
 			senses: 'Find the balance in your fingers. *Draw one clean line*.[ Now another.]',
+			sensation: 'pages',
 		},
 	],
 };

@@ -5,6 +5,7 @@ export const nails: Shelf = {
 	kind: 'makeup',
 	nudge: 'Tap the tag for your next set. Think it can wait?',
 	push: "Look down at your hands. They've been *waiting for weeks*.",
+	pushShot: ['readLabel', 'loft', 'day'],
 	stories: [
 		{
 			identity: 'the one who talks with their hands',
@@ -25,6 +26,28 @@ export const nails: Shelf = {
 			answer: '*The night before*. No rushing.',
 			command: 'Be *the storyteller*.',
 			loopBack: 'Let *your hands* talk.',
+			shots: {
+				hook: ['raiseGlass', 'cafe', 'night'],
+				moment: [
+					['sofaText', 'lounge', 'sunset'],
+					['sofaSlump', 'lounge', 'sunset'],
+				],
+				question: ['ponder', 'bedroom', 'sunset'],
+				introduction: ['pickUp', 'bedroom', 'sunset'],
+				picture: [
+					['meetFriend', 'downtown', 'dusk'],
+					['hailCab', 'downtown', 'dusk'],
+				],
+				turn: ['goodStory', 'cafe', 'night'],
+				reveal: [
+					['tableForTwo', 'cafe', 'night'],
+					['welcome', 'cafe', 'night'],
+				],
+				urgency: ['markCalendar', 'bedroom', 'day'],
+				recall: ['lampOn', 'bedroom', 'dusk'],
+				answer: ['vanity', 'bedroom', 'night'],
+				command: ['goodStory', 'cafe', 'night'],
+			},
 		},
 		{
 			identity: 'the one with a home nail bar',
@@ -45,6 +68,28 @@ export const nails: Shelf = {
 			answer: "The tricky one, *while you're patient*.",
 			command: 'Be *your own nail tech*.',
 			loopBack: 'Welcome to the *nail bar*.',
+			shots: {
+				hook: ['read', 'lounge', 'dusk'],
+				moment: [
+					['bedScroll', 'bedroom', 'night'],
+					['sofaScroll', 'lounge', 'night'],
+				],
+				question: ['ponder', 'lounge', 'sunset'],
+				introduction: ['setDown', 'lounge', 'sunset'],
+				picture: [
+					['read', 'lounge', 'dusk'],
+					['lampOn', 'lounge', 'dusk'],
+				],
+				turn: ['tableSit', 'kitchen', 'dusk'],
+				reveal: [
+					['shrug', 'kitchen', 'dusk'],
+					['sofaFeetUp', 'lounge', 'night'],
+				],
+				urgency: ['pullUpChair', 'kitchen', 'dusk'],
+				recall: ['showProduct', 'kitchen', 'dusk'],
+				answer: ['vanity', 'bedroom', 'night'],
+				command: ['robeWithMug', 'lounge', 'night'],
+			},
 		},
 		{
 			identity: 'the one who looks done in anything',
@@ -65,6 +110,28 @@ export const nails: Shelf = {
 			answer: 'No. Match your nails to *your mood*.',
 			command: 'Look *finished*.',
 			loopBack: 'Right to *your fingertips*.',
+			shots: {
+				hook: ['hailCab', 'downtown', 'day'],
+				moment: [
+					['railChoosing', 'closet', 'morning'],
+					['chairPile', 'closet', 'morning'],
+				],
+				question: ['holdUp', 'closet', 'morning'],
+				introduction: ['showProduct', 'closet', 'morning'],
+				picture: [
+					['hailCab', 'downtown', 'day'],
+					['shoulderBag', 'downtown', 'day'],
+				],
+				turn: ['cafeSit', 'cafe', 'day'],
+				reveal: [
+					['stride', 'street', 'sunset'],
+					['inJacket', 'street', 'sunset'],
+				],
+				urgency: ['sendText', 'cafe', 'day'],
+				recall: ['holdUp', 'closet', 'morning'],
+				answer: ['flowers', 'street', 'day'],
+				command: ['overShoulder', 'downtown', 'sunset'],
+			},
 		},
 		{
 			identity: 'the one with a tiny gallery',
@@ -85,6 +152,28 @@ export const nails: Shelf = {
 			answer: "Do *one nail*. You won't stop there.",
 			command: 'Be *the artist*.',
 			loopBack: '*Ten tiny canvases*, done.',
+			shots: {
+				hook: ['showProduct', 'loft', 'morning'],
+				moment: [
+					['blankPage', 'study', 'morning'],
+					['deskDaydream', 'study', 'morning'],
+				],
+				question: ['windowSeat', 'loft', 'morning'],
+				introduction: ['pickUp', 'loft', 'morning'],
+				picture: [
+					['tableSit', 'loft', 'day'],
+					['showProduct', 'loft', 'day'],
+				],
+				turn: ['shoulderBag', 'street', 'day'],
+				reveal: [
+					['cafeSit', 'street', 'day'],
+					['meetFriend', 'street', 'sunset'],
+				],
+				urgency: ['markCalendar', 'study', 'dusk'],
+				recall: ['setDown', 'loft', 'morning'],
+				answer: ['vanity', 'loft', 'day'],
+				command: ['takePhoto', 'street', 'sunset'],
+			},
 		},
 		{
 			identity: 'the one who starts the week polished',
@@ -105,6 +194,28 @@ export const nails: Shelf = {
 			answer: 'Sunday night, *during the movie*.',
 			command: 'Start the week *polished*.',
 			loopBack: 'Go admire *your nails*.',
+			shots: {
+				hook: ['mug', 'kitchen', 'morning'],
+				moment: [
+					['rushOut', 'kitchen', 'dawn'],
+					['checkTime', 'kitchen', 'dawn'],
+				],
+				question: ['markCalendar', 'kitchen', 'morning'],
+				introduction: ['pickUp', 'kitchen', 'morning'],
+				picture: [
+					['openCurtains', 'lounge', 'morning'],
+					['mug', 'lounge', 'morning'],
+				],
+				turn: ['deskFlow', 'office', 'day'],
+				reveal: [
+					['planner', 'office', 'day'],
+					['closeLaptop', 'office', 'sunset'],
+				],
+				urgency: ['deskFlow', 'office', 'morning'],
+				recall: ['lampOn', 'lounge', 'dusk'],
+				answer: ['sofaFeetUp', 'lounge', 'night'],
+				command: ['walkWithBag', 'street', 'morning'],
+			},
 		},
 	],
 	forms: [
@@ -114,6 +225,7 @@ export const nails: Shelf = {
 			closerLook: 'See the look up close in the tag.',
 			tease: 'Now, hold out your hand.',
 			senses: 'Fan your fingers. Tilt them. *Drum the table*.[ Go on, again.]',
+			sensation: 'glint',
 			isBroad: true,
 		},
 	],

@@ -5,6 +5,7 @@ export const petFood: Shelf = {
 	kind: 'pets',
 	nudge: 'Tap the tag and stock up. Thinking of waiting?',
 	push: "Do you want to be the one to *tell your {pet}*? I didn't think so.",
+	pushShot: ['greetPet', 'kitchen', 'sunset'],
 	stories: [
 		{
 			identity: 'the keeper of the snacks',
@@ -25,6 +26,28 @@ export const petFood: Shelf = {
 			answer: '*Their name*, every time you open it.',
 			command: 'Be *the favorite*.',
 			loopBack: 'Go open *a bag*.',
+			shots: {
+				hook: ['greetPet', 'lounge', 'sunset'],
+				moment: [
+					['deskPetWaits', 'study', 'day'],
+					['sofaPetWaits', 'lounge', 'day'],
+				],
+				question: ['closeLaptop', 'study', 'day'],
+				introduction: ['showProduct', 'kitchen', 'day'],
+				picture: [
+					['petTreat', 'lounge', 'sunset'],
+					['petPlay', 'lounge', 'sunset'],
+				],
+				turn: ['sofaPet', 'lounge', 'sunset'],
+				reveal: [
+					['petHug', 'lounge', 'dusk'],
+					['use', 'kitchen', 'dusk'],
+				],
+				urgency: ['deskPetWaits', 'study', 'sunset'],
+				recall: ['pickUp', 'kitchen', 'sunset'],
+				answer: ['petTreat', 'kitchen', 'sunset'],
+				command: ['petHug', 'lounge', 'dusk'],
+			},
 		},
 		{
 			identity: 'the devoted member of staff',
@@ -45,6 +68,28 @@ export const petFood: Shelf = {
 			answer: 'Serve {it} *on time*. They can tell.',
 			command: 'Earn *the promotion*.',
 			loopBack: 'Go feed *the boss*.',
+			shots: {
+				hook: ['showProduct', 'kitchen', 'morning'],
+				moment: [
+					['deskPetWaits', 'office', 'day'],
+					['deskHunch', 'office', 'day'],
+				],
+				question: ['closeLaptop', 'office', 'sunset'],
+				introduction: ['pickUp', 'kitchen', 'sunset'],
+				picture: [
+					['petBowl', 'kitchen', 'sunset'],
+					['petPlay', 'kitchen', 'sunset'],
+				],
+				turn: ['greetPet', 'lounge', 'dusk'],
+				reveal: [
+					['petHug', 'lounge', 'dusk'],
+					['sofaPet', 'lounge', 'dusk'],
+				],
+				urgency: ['layTable', 'kitchen', 'dusk'],
+				recall: ['setDown', 'kitchen', 'dusk'],
+				answer: ['use', 'kitchen', 'dusk'],
+				command: ['standTall', 'lounge', 'night'],
+			},
 		},
 		{
 			identity: 'the one with a daily ritual',
@@ -65,6 +110,28 @@ export const petFood: Shelf = {
 			answer: 'Getting it *from your hand*.',
 			command: 'Be *the highlight*.',
 			loopBack: 'Happy *snack time*.',
+			shots: {
+				hook: ['petTreat', 'den', 'day'],
+				moment: [
+					['deskPetWaits', 'den', 'morning'],
+					['checkTime', 'den', 'day'],
+				],
+				question: ['petPlay', 'den', 'day'],
+				introduction: ['openBox', 'den', 'day'],
+				picture: [
+					['petPlay', 'lounge', 'sunset'],
+					['use', 'lounge', 'sunset'],
+				],
+				turn: ['sofaPet', 'lounge', 'sunset'],
+				reveal: [
+					['petHug', 'lounge', 'dusk'],
+					['petBowl', 'kitchen', 'dusk'],
+				],
+				urgency: ['sofaPetWaits', 'lounge', 'day'],
+				recall: ['pickUp', 'kitchen', 'sunset'],
+				answer: ['petTreat', 'kitchen', 'sunset'],
+				command: ['petHug', 'lounge', 'dusk'],
+			},
 		},
 		{
 			identity: 'the personal chef',
@@ -85,6 +152,28 @@ export const petFood: Shelf = {
 			answer: 'Offer *a little*, and look away.',
 			command: 'Be *the chef*.',
 			loopBack: 'Bon appétit, *food critic*.',
+			shots: {
+				hook: ['readLabel', 'kitchen', 'morning'],
+				moment: [
+					['deskPetWaits', 'dining', 'day'],
+					['fridgeStare', 'kitchen', 'day'],
+				],
+				question: ['ponder', 'kitchen', 'day'],
+				introduction: ['setDown', 'kitchen', 'day'],
+				picture: [
+					['petBowl', 'kitchen', 'sunset'],
+					['petTreat', 'kitchen', 'sunset'],
+				],
+				turn: ['readStanding', 'kitchen', 'sunset'],
+				reveal: [
+					['checkTime', 'kitchen', 'sunset'],
+					['greetPet', 'kitchen', 'sunset'],
+				],
+				urgency: ['layTable', 'dining', 'dusk'],
+				recall: ['petBowl', 'kitchen', 'dusk'],
+				answer: ['wipe', 'kitchen', 'dusk'],
+				command: ['showProduct', 'kitchen', 'night'],
+			},
 		},
 		{
 			identity: 'the one who teaches a trick',
@@ -105,6 +194,28 @@ export const petFood: Shelf = {
 			answer: 'Reward *the very second* it happens.',
 			command: 'Be *the teacher*.',
 			loopBack: "Now who's *trained*?",
+			shots: {
+				hook: ['petHug', 'garden', 'morning'],
+				moment: [
+					['deskPetWaits', 'study', 'morning'],
+					['rummage', 'kitchen', 'morning'],
+				],
+				question: ['greetPet', 'garden', 'morning'],
+				introduction: ['showProduct', 'garden', 'day'],
+				picture: [
+					['petTreat', 'garden', 'day'],
+					['petPlay', 'garden', 'day'],
+				],
+				turn: ['answerDoor', 'hall', 'sunset'],
+				reveal: [
+					['takePhoto', 'garden', 'sunset'],
+					['petHug', 'garden', 'sunset'],
+				],
+				urgency: ['wipe', 'kitchen', 'dusk'],
+				recall: ['pickUp', 'kitchen', 'dusk'],
+				answer: ['use', 'kitchen', 'dusk'],
+				command: ['standTall', 'garden', 'sunset'],
+			},
 		},
 	],
 	forms: [
@@ -114,6 +225,7 @@ export const petFood: Shelf = {
 			closerLook: "Read what's in it, right there in the tag.",
 			tease: 'But first, open it with me.',
 			senses: 'Paws come running. *Feel the nudge* at your ankle.[ Watch that face.]',
+			sensation: 'confetti',
 			isBroad: true,
 		},
 		{
@@ -122,6 +234,7 @@ export const petFood: Shelf = {
 			closerLook: "Read what's in them, right there in the tag.",
 			tease: 'But first, open it with me.',
 			senses: 'Paws come running. *Feel the whiskers* on your palm.[ Watch that face.]',
+			sensation: 'crunch',
 		},
 	],
 };

@@ -5,6 +5,7 @@ export const pets: Shelf = {
 	kind: 'pets',
 	nudge: 'Tap the tag for your {pet}. Need a special reason?',
 	push: "Go look at that face, and then *try to say no*. I'll wait.",
+	pushShot: ['petTreat', 'lounge', 'sunset'],
 	stories: [
 		{
 			identity: 'the one who gets down on the floor',
@@ -25,6 +26,28 @@ export const pets: Shelf = {
 			answer: 'Bring {it} *down to the floor* yourself.',
 			command: 'Be *their person*.',
 			loopBack: 'Sorry, *laptop*.',
+			shots: {
+				hook: ['petHug', 'lounge', 'sunset'],
+				moment: [
+					['deskPetWaits', 'study', 'day'],
+					['deskHunch', 'study', 'day'],
+				],
+				question: ['closeLaptop', 'study', 'sunset'],
+				introduction: ['showProduct', 'lounge', 'sunset'],
+				picture: [
+					['petPlay', 'lounge', 'sunset'],
+					['greetPet', 'lounge', 'sunset'],
+				],
+				turn: ['sofaPet', 'lounge', 'dusk'],
+				reveal: [
+					['petHug', 'lounge', 'dusk'],
+					['petBowl', 'kitchen', 'dusk'],
+				],
+				urgency: ['sofaPetWaits', 'lounge', 'day'],
+				recall: ['pickUp', 'lounge', 'sunset'],
+				answer: ['petPlay', 'lounge', 'sunset'],
+				command: ['sofaPet', 'lounge', 'night'],
+			},
 		},
 		{
 			identity: 'the proud pet parent',
@@ -45,6 +68,28 @@ export const pets: Shelf = {
 			answer: 'Get down to *their eye level*.',
 			command: 'Be *that pet parent*.',
 			loopBack: 'Poor *camera roll*.',
+			shots: {
+				hook: ['takePhoto', 'loft', 'morning'],
+				moment: [
+					['deskPetWaits', 'loft', 'day'],
+					['deskOverwhelmed', 'loft', 'day'],
+				],
+				question: ['ponder', 'loft', 'day'],
+				introduction: ['setDown', 'loft', 'day'],
+				picture: [
+					['petPlay', 'garden', 'sunset'],
+					['greetPet', 'garden', 'sunset'],
+				],
+				turn: ['takePhoto', 'garden', 'sunset'],
+				reveal: [
+					['sendText', 'lounge', 'dusk'],
+					['hangPicture', 'lounge', 'dusk'],
+				],
+				urgency: ['sofaPet', 'lounge', 'night'],
+				recall: ['showProduct', 'loft', 'morning'],
+				answer: ['petPlay', 'loft', 'morning'],
+				command: ['petHug', 'garden', 'sunset'],
+			},
 		},
 		{
 			identity: 'the good roommate',
@@ -65,6 +110,28 @@ export const pets: Shelf = {
 			answer: 'Bring that, and *come down here*.',
 			command: 'Be *good company*.',
 			loopBack: 'Lucky *roommate*.',
+			shots: {
+				hook: ['showProduct', 'den', 'sunset'],
+				moment: [
+					['deskPetWaits', 'den', 'day'],
+					['sofaPetWaits', 'den', 'day'],
+				],
+				question: ['greetPet', 'den', 'sunset'],
+				introduction: ['pickUp', 'den', 'sunset'],
+				picture: [
+					['petPlay', 'lounge', 'dusk'],
+					['petHug', 'lounge', 'dusk'],
+				],
+				turn: ['lampOn', 'lounge', 'dusk'],
+				reveal: [
+					['sofaPet', 'lounge', 'night'],
+					['read', 'lounge', 'night'],
+				],
+				urgency: ['petBowl', 'kitchen', 'sunset'],
+				recall: ['ponder', 'kitchen', 'sunset'],
+				answer: ['greetPet', 'lounge', 'dusk'],
+				command: ['sofaPet', 'lounge', 'night'],
+			},
 		},
 		{
 			identity: 'the highlight of their day',
@@ -85,6 +152,28 @@ export const pets: Shelf = {
 			answer: 'That you *stay* while they enjoy it.',
 			command: 'Be *their whole day*.',
 			loopBack: 'One lucky {pet} *has you*.',
+			shots: {
+				hook: ['petTreat', 'garden', 'morning'],
+				moment: [
+					['deskPetWaits', 'study', 'morning'],
+					['checkTime', 'study', 'day'],
+				],
+				question: ['closeLaptop', 'study', 'day'],
+				introduction: ['readLabel', 'hall', 'day'],
+				picture: [
+					['greetPet', 'garden', 'sunset'],
+					['petPlay', 'garden', 'sunset'],
+				],
+				turn: ['petHug', 'garden', 'sunset'],
+				reveal: [
+					['sofaPet', 'lounge', 'dusk'],
+					['phoneAway', 'lounge', 'dusk'],
+				],
+				urgency: ['greetPet', 'hall', 'dusk'],
+				recall: ['setDown', 'lounge', 'dusk'],
+				answer: ['petPlay', 'lounge', 'night'],
+				command: ['petHug', 'garden', 'morning'],
+			},
 		},
 		{
 			identity: 'the one who throws the birthday',
@@ -105,6 +194,28 @@ export const pets: Shelf = {
 			answer: '*The box*. Then {the}.',
 			command: 'Be *the generous one*.',
 			loopBack: 'Enjoy *the present*.',
+			shots: {
+				hook: ['openBox', 'hall', 'day'],
+				moment: [
+					['deskPetWaits', 'study', 'morning'],
+					['sofaPetWaits', 'lounge', 'morning'],
+				],
+				question: ['greetPet', 'hall', 'day'],
+				introduction: ['openBox', 'hall', 'day'],
+				picture: [
+					['petPlay', 'lounge', 'day'],
+					['use', 'lounge', 'day'],
+				],
+				turn: ['takePhoto', 'lounge', 'sunset'],
+				reveal: [
+					['armsUp', 'lounge', 'sunset'],
+					['showProduct', 'lounge', 'sunset'],
+				],
+				urgency: ['greetPet', 'hall', 'dusk'],
+				recall: ['shrug', 'lounge', 'dusk'],
+				answer: ['petPlay', 'lounge', 'dusk'],
+				command: ['petHug', 'lounge', 'night'],
+			},
 		},
 	],
 	forms: [
@@ -114,6 +225,7 @@ export const pets: Shelf = {
 				'pet supplies, pet accessory, pet clothes, dog sweater, cat collar, pet bowl, dog bowl, cat bowl, cat water fountain',
 			tease: 'Now, watch the inspection.',
 			senses: 'Here come the paws. *One long sniff*.[ A nose bumps your hand.]',
+			sensation: 'glint',
 			isBroad: true,
 			words: { inUse: 'your {pet} investigating' },
 		},
@@ -122,6 +234,7 @@ export const pets: Shelf = {
 			names: 'pet toy, dog toy, cat toy, chew toy, catnip toy, snuffle mat, cat wand, squeaky toy, puzzle feeder',
 			tease: 'But first, listen for the paws.',
 			senses: 'Hold it up. *Watch those eyes lock on*.[ Hear the skid across the floor.]',
+			sensation: 'confetti',
 			words: { inUse: 'your {pet} mid-pounce' },
 		},
 		{
@@ -129,6 +242,7 @@ export const pets: Shelf = {
 			names: 'pet bed, dog bed, cat bed, cat tree, scratching post, cat scratcher, dog blanket',
 			tease: 'Now, watch the inspection.',
 			senses: 'One sniff. Two circles. *One enormous sigh*.[ Stroke that warm fur.]',
+			sensation: 'silk',
 			words: { inUse: 'your {pet} moving in' },
 		},
 		{
@@ -136,6 +250,7 @@ export const pets: Shelf = {
 			names: 'pet brush, dog brush, cat brush, dog shampoo, deshedding tool, pet grooming kit',
 			tease: 'Now, listen for the sigh.',
 			senses: 'Work through that warm fur. *Go slowly*.[ Watch the strut afterward.]',
+			sensation: 'silk',
 			words: { inUse: 'your {pet} being pampered' },
 		},
 	],

@@ -5,6 +5,7 @@ export const phoneCases: Shelf = {
 	kind: 'electronics',
 	nudge: 'Tap the tag and find your model. Why bother today?',
 	push: "You'll look at that phone *all day* anyway. Give it a nice outfit.",
+	pushShot: ['showProduct', 'loft', 'day'],
 	stories: [
 		{
 			identity: 'the one whose phone matches',
@@ -25,6 +26,28 @@ export const phoneCases: Shelf = {
 			answer: "*Your case*. It's in every outfit.",
 			command: 'Match *your phone*.',
 			loopBack: 'Own *every mirror selfie*.',
+			shots: {
+				hook: ['takePhoto', 'closet', 'morning'],
+				moment: [
+					['twoOutfits', 'closet', 'morning'],
+					['standScroll', 'closet', 'morning'],
+				],
+				question: ['holdUp', 'closet', 'morning'],
+				introduction: ['showProduct', 'closet', 'morning'],
+				picture: [
+					['stride', 'downtown', 'day'],
+					['takePhoto', 'downtown', 'day'],
+				],
+				turn: ['cafeSit', 'cafe', 'day'],
+				reveal: [
+					['handOver', 'cafe', 'day'],
+					['tableForTwo', 'cafe', 'day'],
+				],
+				urgency: ['groupPhoto', 'downtown', 'sunset'],
+				recall: ['mirror', 'closet', 'morning'],
+				answer: ['sendText', 'closet', 'morning'],
+				command: ['overShoulder', 'downtown', 'sunset'],
+			},
 		},
 		{
 			identity: 'the one with the new-phone feeling',
@@ -45,6 +68,28 @@ export const phoneCases: Shelf = {
 			answer: 'Pick a wallpaper *to match it*.',
 			command: 'Love *what you have*.',
 			loopBack: 'Who needs *a new phone*?',
+			shots: {
+				hook: ['sendText', 'suburb', 'morning'],
+				moment: [
+					['bedScroll', 'bedroom', 'night'],
+					['standScroll', 'hall', 'morning'],
+				],
+				question: ['unplugPhone', 'bedroom', 'morning'],
+				introduction: ['pickUp', 'hall', 'morning'],
+				picture: [
+					['leaveHome', 'hall', 'morning'],
+					['takePhoto', 'suburb', 'day'],
+				],
+				turn: ['meetFriend', 'park', 'day'],
+				reveal: [
+					['handOver', 'park', 'day'],
+					['shrug', 'park', 'day'],
+				],
+				urgency: ['sendText', 'park', 'sunset'],
+				recall: ['takePhoto', 'park', 'sunset'],
+				answer: ['readLabel', 'park', 'sunset'],
+				command: ['sitOnSteps', 'suburb', 'dusk'],
+			},
 		},
 		{
 			identity: 'the one who knows which phone is theirs',
@@ -65,6 +110,28 @@ export const phoneCases: Shelf = {
 			answer: 'Would you lay it down *case side up*?',
 			command: 'Stand *out*.',
 			loopBack: "Now you know *which one's yours*.",
+			shots: {
+				hook: ['showProduct', 'dining', 'dusk'],
+				moment: [
+					['sofaScroll', 'lounge', 'day'],
+					['sofaText', 'lounge', 'day'],
+				],
+				question: ['ponder', 'lounge', 'day'],
+				introduction: ['readLabel', 'lounge', 'sunset'],
+				picture: [
+					['dinnerParty', 'dining', 'dusk'],
+					['tableSit', 'dining', 'dusk'],
+				],
+				turn: ['kitchenFriends', 'kitchen', 'night'],
+				reveal: [
+					['sofaFriends', 'lounge', 'night'],
+					['pickUp', 'lounge', 'night'],
+				],
+				urgency: ['layTable', 'dining', 'sunset'],
+				recall: ['readLabel', 'dining', 'sunset'],
+				answer: ['setDown', 'dining', 'dusk'],
+				command: ['groupPhoto', 'terrace', 'night'],
+			},
 		},
 		{
 			identity: 'the one who finally replaces it',
@@ -85,6 +152,28 @@ export const phoneCases: Shelf = {
 			answer: 'The corners. *Worn out* means done.',
 			command: 'Make *the swap*.',
 			loopBack: 'Nice *phone case*.',
+			shots: {
+				hook: ['readLabel', 'waterfront', 'sunset'],
+				moment: [
+					['standScroll', 'station', 'morning'],
+					['sofaScroll', 'den', 'dusk'],
+				],
+				question: ['unplugPhone', 'den', 'morning'],
+				introduction: ['showProduct', 'den', 'morning'],
+				picture: [
+					['stride', 'street', 'day'],
+					['takePhoto', 'waterfront', 'day'],
+				],
+				turn: ['bench', 'waterfront', 'day'],
+				reveal: [
+					['readLabel', 'waterfront', 'sunset'],
+					['sendText', 'waterfront', 'sunset'],
+				],
+				urgency: ['standScroll', 'station', 'dusk'],
+				recall: ['pickUp', 'den', 'dusk'],
+				answer: ['showProduct', 'den', 'dusk'],
+				command: ['leanOnRail', 'waterfront', 'sunset'],
+			},
 		},
 		{
 			identity: 'the one with a going-out case',
@@ -105,6 +194,28 @@ export const phoneCases: Shelf = {
 			answer: 'Old case off. *New case on*.',
 			command: 'Dress *to the details*.',
 			loopBack: '*Your phone* looks great.',
+			shots: {
+				hook: ['takePhoto', 'terrace', 'night'],
+				moment: [
+					['sofaText', 'lounge', 'sunset'],
+					['railChoosing', 'closet', 'sunset'],
+				],
+				question: ['putOnJacket', 'closet', 'sunset'],
+				introduction: ['pickUp', 'closet', 'sunset'],
+				picture: [
+					['stepOut', 'street', 'dusk'],
+					['sendText', 'street', 'dusk'],
+				],
+				turn: ['meetFriend', 'terrace', 'night'],
+				reveal: [
+					['groupPhoto', 'terrace', 'night'],
+					['danceWithFriends', 'terrace', 'night'],
+				],
+				urgency: ['markCalendar', 'lounge', 'day'],
+				recall: ['mirror', 'closet', 'dusk'],
+				answer: ['showProduct', 'closet', 'dusk'],
+				command: ['stepOut', 'street', 'night'],
+			},
 		},
 	],
 	forms: [
@@ -113,6 +224,7 @@ export const phoneCases: Shelf = {
 			names: 'phone case, iPhone case, phone cover',
 			tease: 'But first, listen to it go on.',
 			senses: 'Press in each corner. Run your thumb along it. *Flip it over*.',
+			sensation: 'snap',
 			isBroad: true,
 		},
 	],

@@ -6,6 +6,7 @@ export const phoneMounts: Shelf = {
 	kind: 'car',
 	nudge: 'Tap the tag before your next drive. Why that soon?',
 	push: "Because your phone's about to *slide under the seat* again.",
+	pushShot: ['carKeys', 'suburb', 'morning'],
 	stories: [
 		{
 			identity: 'the one who knows the way',
@@ -26,6 +27,28 @@ export const phoneMounts: Shelf = {
 			answer: 'Near eye level, *never blocking your view*.',
 			command: 'Drive like *a pro*.',
 			loopBack: 'Go ahead, *turn left*.',
+			shots: {
+				hook: ['besideCar', 'road', 'sunset'],
+				moment: [
+					['checkTime', 'suburb', 'morning'],
+					['rummage', 'suburb', 'morning'],
+				],
+				question: ['readMap', 'suburb', 'morning'],
+				introduction: ['showProduct', 'suburb', 'day'],
+				picture: [
+					['drive', 'road', 'sunset'],
+					['besideCar', 'road', 'sunset'],
+				],
+				turn: ['drive', 'mountains', 'sunset'],
+				reveal: [
+					['leanOnRail', 'mountains', 'dusk'],
+					['takePhoto', 'mountains', 'dusk'],
+				],
+				urgency: ['packBag', 'hall', 'night'],
+				recall: ['readLabel', 'suburb', 'morning'],
+				answer: ['setDown', 'hall', 'morning'],
+				command: ['carKeys', 'road', 'sunset'],
+			},
 		},
 		{
 			identity: 'the one who gets the cup holder back',
@@ -46,6 +69,28 @@ export const phoneMounts: Shelf = {
 			answer: '*Mount the phone*, then start the car.',
 			command: 'Be *the organized driver*.',
 			loopBack: 'Enjoy your *cup holder*.',
+			shots: {
+				hook: ['carKeys', 'street', 'morning'],
+				moment: [
+					['rushOut', 'suburb', 'dawn'],
+					['rummage', 'suburb', 'dawn'],
+				],
+				question: ['mug', 'suburb', 'morning'],
+				introduction: ['showProduct', 'suburb', 'morning'],
+				picture: [
+					['besideCar', 'coast', 'sunset'],
+					['leanOnRail', 'coast', 'sunset'],
+				],
+				turn: ['mug', 'coast', 'sunset'],
+				reveal: [
+					['sipMug', 'coast', 'dusk'],
+					['shrug', 'coast', 'dusk'],
+				],
+				urgency: ['walkWithBag', 'suburb', 'morning'],
+				recall: ['sendText', 'suburb', 'morning'],
+				answer: ['carKeys', 'suburb', 'morning'],
+				command: ['drive', 'downtown', 'day'],
+			},
 		},
 		{
 			identity: 'the road trip captain',
@@ -66,6 +111,28 @@ export const phoneMounts: Shelf = {
 			answer: '*Snacks*. The mount has the map.',
 			command: 'Be *the captain*.',
 			loopBack: 'Have a great *road trip*.',
+			shots: {
+				hook: ['readMap', 'coast', 'day'],
+				moment: [
+					['checkTime', 'street', 'morning'],
+					['standScroll', 'road', 'morning'],
+				],
+				question: ['readMap', 'road', 'morning'],
+				introduction: ['handOver', 'road', 'day'],
+				picture: [
+					['drive', 'road', 'sunset'],
+					['besideCar', 'coast', 'sunset'],
+				],
+				turn: ['walkWithFriends', 'coast', 'sunset'],
+				reveal: [
+					['groupPhoto', 'coast', 'sunset'],
+					['danceWithFriends', 'coast', 'dusk'],
+				],
+				urgency: ['packSuitcase', 'bedroom', 'night'],
+				recall: ['meetFriend', 'street', 'morning'],
+				answer: ['shareBowl', 'road', 'day'],
+				command: ['drive', 'coast', 'sunset'],
+			},
 		},
 		{
 			identity: 'the one with the tidy cockpit',
@@ -86,6 +153,28 @@ export const phoneMounts: Shelf = {
 			answer: 'Phone in, route set, *then drive*.',
 			command: 'Run *a tidy cockpit*.',
 			loopBack: 'Give *your knee* a rest.',
+			shots: {
+				hook: ['showProduct', 'workshop', 'morning'],
+				moment: [
+					['rushOut', 'hall', 'morning'],
+					['rummage', 'street', 'morning'],
+				],
+				question: ['ponder', 'workshop', 'morning'],
+				introduction: ['readLabel', 'workshop', 'morning'],
+				picture: [
+					['drive', 'waterfront', 'sunset'],
+					['besideCar', 'waterfront', 'sunset'],
+				],
+				turn: ['carKeys', 'waterfront', 'sunset'],
+				reveal: [
+					['drive', 'street', 'dusk'],
+					['standTall', 'street', 'dusk'],
+				],
+				urgency: ['setDown', 'hall', 'night'],
+				recall: ['showProduct', 'workshop', 'morning'],
+				answer: ['sendText', 'street', 'morning'],
+				command: ['besideCar', 'waterfront', 'sunset'],
+			},
 		},
 		{
 			identity: 'the one who takes the scenic route',
@@ -106,6 +195,28 @@ export const phoneMounts: Shelf = {
 			answer: 'Before you go, pick *avoid highways*.',
 			command: 'Drive *for fun*.',
 			loopBack: 'Enjoy *the scenic route*.',
+			shots: {
+				hook: ['besideCar', 'mountains', 'sunset'],
+				moment: [
+					['checkTime', 'downtown', 'morning'],
+					['waitInLine', 'downtown', 'morning'],
+				],
+				question: ['ponder', 'downtown', 'morning'],
+				introduction: ['showProduct', 'downtown', 'day'],
+				picture: [
+					['drive', 'mountains', 'sunset'],
+					['armsWide', 'mountains', 'sunset'],
+				],
+				turn: ['readMap', 'meadow', 'sunset'],
+				reveal: [
+					['besideCar', 'meadow', 'sunset'],
+					['takePhoto', 'meadow', 'sunset'],
+				],
+				urgency: ['leanOnRail', 'mountains', 'sunset'],
+				recall: ['readMap', 'downtown', 'day'],
+				answer: ['sendText', 'downtown', 'day'],
+				command: ['drive', 'road', 'sunset'],
+			},
 		},
 	],
 	forms: [
@@ -114,6 +225,7 @@ export const phoneMounts: Shelf = {
 			names: 'car phone mount, car phone holder, dashboard phone holder, air vent phone mount',
 			tease: 'Now, get in with me.',
 			senses: 'Set your phone in place. *Tilt it toward you*.[ Hands back on the wheel.]',
+			sensation: 'snap',
 			isBroad: true,
 		},
 	],

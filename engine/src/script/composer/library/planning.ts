@@ -5,6 +5,7 @@ export const planning: Shelf = {
 	kind: 'stationery',
 	nudge: 'Tap the tag before Monday. Why not keep it in your head?',
 	push: "How's that been going? You just *remembered something*, didn't you?",
+	pushShot: ['showProduct', 'study', 'day'],
 	stories: [
 		{
 			identity: 'the one who writes it down',
@@ -25,6 +26,28 @@ export const planning: Shelf = {
 			answer: 'Write down *three*. Do those.',
 			command: 'Be *on top of it*.',
 			loopBack: "Now that's a *to-do list*.",
+			shots: {
+				hook: ['planner', 'study', 'morning'],
+				moment: [
+					['deskOverwhelmed', 'study', 'night'],
+					['rummage', 'hall', 'morning'],
+				],
+				question: ['ponder', 'study', 'morning'],
+				introduction: ['pickUp', 'study', 'morning'],
+				picture: [
+					['planner', 'study', 'day'],
+					['deskFlow', 'study', 'day'],
+				],
+				turn: ['windowSeat', 'lounge', 'sunset'],
+				reveal: [
+					['sofaFeetUp', 'lounge', 'sunset'],
+					['setDown', 'lounge', 'sunset'],
+				],
+				urgency: ['setAlarm', 'bedroom', 'night'],
+				recall: ['mug', 'study', 'morning'],
+				answer: ['sketch', 'study', 'morning'],
+				command: ['standTall', 'study', 'day'],
+			},
 		},
 		{
 			identity: 'the one who crosses things off',
@@ -45,6 +68,28 @@ export const planning: Shelf = {
 			answer: "Write down one you've *already done*.",
 			command: 'Be *a finisher*.',
 			loopBack: 'Enjoy *crossing it off*.',
+			shots: {
+				hook: ['showProduct', 'office', 'sunset'],
+				moment: [
+					['deskOverwhelmed', 'office', 'morning'],
+					['standScroll', 'office', 'morning'],
+				],
+				question: ['blankPage', 'office', 'morning'],
+				introduction: ['readLabel', 'office', 'morning'],
+				picture: [
+					['sketch', 'office', 'day'],
+					['planner', 'office', 'day'],
+				],
+				turn: ['closeLaptop', 'office', 'sunset'],
+				reveal: [
+					['readStanding', 'office', 'sunset'],
+					['walkWithBag', 'downtown', 'sunset'],
+				],
+				urgency: ['lampOn', 'study', 'night'],
+				recall: ['mug', 'study', 'morning'],
+				answer: ['planner', 'study', 'morning'],
+				command: ['armsUp', 'downtown', 'sunset'],
+			},
 		},
 		{
 			identity: 'the one who is ready for Monday',
@@ -65,6 +110,28 @@ export const planning: Shelf = {
 			answer: 'On *Friday*, before you log off.',
 			command: 'Run *your week*.',
 			loopBack: 'Your move, *Monday*.',
+			shots: {
+				hook: ['walkWithBag', 'downtown', 'morning'],
+				moment: [
+					['deskHunch', 'office', 'morning'],
+					['deskOverwhelmed', 'office', 'morning'],
+				],
+				question: ['markCalendar', 'office', 'day'],
+				introduction: ['showProduct', 'office', 'day'],
+				picture: [
+					['deskFlow', 'office', 'morning'],
+					['planner', 'office', 'morning'],
+				],
+				turn: ['sendText', 'cafe', 'day'],
+				reveal: [
+					['sketch', 'cafe', 'day'],
+					['sipMug', 'cafe', 'day'],
+				],
+				urgency: ['packBag', 'hall', 'night'],
+				recall: ['planner', 'office', 'sunset'],
+				answer: ['closeLaptop', 'office', 'sunset'],
+				command: ['stride', 'downtown', 'morning'],
+			},
 		},
 		{
 			identity: 'the one who starts fresh',
@@ -85,6 +152,28 @@ export const planning: Shelf = {
 			answer: "Just *today's date*. You've begun.",
 			command: 'Begin *again*.',
 			loopBack: 'Happy *fresh start*.',
+			shots: {
+				hook: ['sketch', 'loft', 'morning'],
+				moment: [
+					['deskOverwhelmed', 'loft', 'morning'],
+					['checkTime', 'loft', 'morning'],
+				],
+				question: ['windowSeat', 'loft', 'morning'],
+				introduction: ['openBox', 'loft', 'morning'],
+				picture: [
+					['sketch', 'loft', 'day'],
+					['openCurtains', 'loft', 'day'],
+				],
+				turn: ['cafeSit', 'cafe', 'day'],
+				reveal: [
+					['meetFriend', 'cafe', 'day'],
+					['handOver', 'cafe', 'day'],
+				],
+				urgency: ['setAlarm', 'bedroom', 'night'],
+				recall: ['pickUp', 'loft', 'dawn'],
+				answer: ['planner', 'loft', 'morning'],
+				command: ['armsWide', 'park', 'morning'],
+			},
 		},
 		{
 			identity: 'the one who remembers',
@@ -105,6 +194,28 @@ export const planning: Shelf = {
 			answer: '*Everything* goes in here. No scraps.',
 			command: 'Be the one who *remembers*.',
 			loopBack: 'So long, *sticky notes*.',
+			shots: {
+				hook: ['readStanding', 'office', 'day'],
+				moment: [
+					['deskNibble', 'office', 'morning'],
+					['rummage', 'office', 'morning'],
+				],
+				question: ['ponder', 'office', 'morning'],
+				introduction: ['packBag', 'hall', 'morning'],
+				picture: [
+					['sketch', 'study', 'day'],
+					['setDown', 'study', 'day'],
+				],
+				turn: ['meetFriend', 'office', 'day'],
+				reveal: [
+					['readStanding', 'office', 'day'],
+					['shrug', 'office', 'day'],
+				],
+				urgency: ['planner', 'cafe', 'day'],
+				recall: ['pickUp', 'office', 'day'],
+				answer: ['sketch', 'cafe', 'sunset'],
+				command: ['standTall', 'office', 'sunset'],
+			},
 		},
 	],
 	forms: [
@@ -114,6 +225,7 @@ export const planning: Shelf = {
 				'planner, notebook, journal, diary, notepad, weekly planner, dotted journal, daily planner, agenda, habit tracker',
 			tease: 'But first, listen to a page turn.',
 			senses: 'Smooth the page with your palm. *Hear your pen* get going.[ Look at that.]',
+			sensation: 'pages',
 			isBroad: true,
 		},
 	],

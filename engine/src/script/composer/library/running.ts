@@ -5,6 +5,7 @@ export const running: Shelf = {
 	kind: 'fitness',
 	nudge: 'Tap the tag before your next run. Why get it now?',
 	push: "Because you've already used *no gear* as your excuse. Twice.",
+	pushShot: ['laceUp', 'suburb', 'morning'],
 	stories: [
 		{
 			identity: 'the runner',
@@ -25,6 +26,28 @@ export const running: Shelf = {
 			answer: 'To the corner and back. *That counts*.',
 			command: 'Get *out there*.',
 			loopBack: 'Good morning, *runner*.',
+			shots: {
+				hook: ['standTall', 'road', 'dawn'],
+				moment: [
+					['sofaScroll', 'lounge', 'day'],
+					['windowGaze', 'lounge', 'day'],
+				],
+				question: ['readMap', 'suburb', 'sunset'],
+				introduction: ['laceUp', 'suburb', 'sunset'],
+				picture: [
+					['run', 'road', 'dawn'],
+					['quadStretch', 'road', 'dawn'],
+				],
+				turn: ['run', 'park', 'morning'],
+				reveal: [
+					['meetFriend', 'park', 'morning'],
+					['armsUp', 'park', 'morning'],
+				],
+				urgency: ['layOutClothes', 'lounge', 'night'],
+				recall: ['quadStretch', 'suburb', 'dawn'],
+				answer: ['walk', 'suburb', 'dawn'],
+				command: ['restAfter', 'park', 'morning'],
+			},
 		},
 		{
 			identity: 'the one who gets past the first mile',
@@ -45,6 +68,28 @@ export const running: Shelf = {
 			answer: 'Starting fast. Go at *talking pace*.',
 			command: 'Be the one who *keeps going*.',
 			loopBack: 'Nice try, *first mile*.',
+			shots: {
+				hook: ['quadStretch', 'waterfront', 'dawn'],
+				moment: [
+					['sofaText', 'den', 'dusk'],
+					['sofaSlump', 'den', 'dusk'],
+				],
+				question: ['putOnShoes', 'hall', 'dawn'],
+				introduction: ['showProduct', 'hall', 'dawn'],
+				picture: [
+					['run', 'waterfront', 'dawn'],
+					['leanOnRail', 'waterfront', 'dawn'],
+				],
+				turn: ['readMap', 'waterfront', 'morning'],
+				reveal: [
+					['run', 'coast', 'morning'],
+					['armsUp', 'coast', 'morning'],
+				],
+				urgency: ['leaveHome', 'hall', 'sunset'],
+				recall: ['quadStretch', 'waterfront', 'sunset'],
+				answer: ['walkWithFriends', 'waterfront', 'sunset'],
+				command: ['restAfter', 'coast', 'dusk'],
+			},
 		},
 		{
 			identity: 'the one who owns the dawn',
@@ -65,6 +110,28 @@ export const running: Shelf = {
 			answer: "You wake up, and *it's already decided*.",
 			command: 'Own *the dawn*.',
 			loopBack: 'Hello, *early runners*.',
+			shots: {
+				hook: ['run', 'downtown', 'dawn'],
+				moment: [
+					['sofaScroll', 'lounge', 'morning'],
+					['bedSlump', 'bedroom', 'morning'],
+				],
+				question: ['windowSeat', 'bedroom', 'dusk'],
+				introduction: ['layOutClothes', 'bedroom', 'night'],
+				picture: [
+					['run', 'downtown', 'dawn'],
+					['armsWide', 'downtown', 'dawn'],
+				],
+				turn: ['freshTowel', 'bathroom', 'morning'],
+				reveal: [
+					['robeAndTowel', 'bathroom', 'morning'],
+					['sendText', 'lounge', 'morning'],
+				],
+				urgency: ['sleep', 'bedroom', 'dawn'],
+				recall: ['setDown', 'bedroom', 'night'],
+				answer: ['laceUp', 'downtown', 'dawn'],
+				command: ['standTall', 'downtown', 'morning'],
+			},
 		},
 		{
 			identity: 'the one who signed up',
@@ -85,6 +152,28 @@ export const running: Shelf = {
 			answer: 'The one you *almost skipped*.',
 			command: 'Be *in training*.',
 			loopBack: 'See you at the *start line*.',
+			shots: {
+				hook: ['laceUp', 'park', 'morning'],
+				moment: [
+					['bedScroll', 'bedroom', 'night'],
+					['standScroll', 'bedroom', 'night'],
+				],
+				question: ['markCalendar', 'bedroom', 'morning'],
+				introduction: ['readLabel', 'bedroom', 'morning'],
+				picture: [
+					['run', 'road', 'morning'],
+					['restAfter', 'park', 'day'],
+				],
+				turn: ['sendText', 'bedroom', 'dusk'],
+				reveal: [
+					['setAlarm', 'bedroom', 'night'],
+					['sleep', 'bedroom', 'night'],
+				],
+				urgency: ['markCalendar', 'bedroom', 'morning'],
+				recall: ['bedEdge', 'bedroom', 'dawn'],
+				answer: ['run', 'forest', 'dawn'],
+				command: ['armsUp', 'road', 'morning'],
+			},
 		},
 		{
 			identity: 'the one who runs to think',
@@ -105,6 +194,28 @@ export const running: Shelf = {
 			answer: '*The stopwatch*. Just go.',
 			command: 'Run *for yourself*.',
 			loopBack: "Now that's a *good idea*.",
+			shots: {
+				hook: ['walk', 'meadow', 'morning'],
+				moment: [
+					['sofaScroll', 'study', 'day'],
+					['blankPage', 'study', 'day'],
+				],
+				question: ['packBag', 'hall', 'sunset'],
+				introduction: ['pickUp', 'hall', 'sunset'],
+				picture: [
+					['run', 'road', 'dawn'],
+					['stretch', 'meadow', 'dawn'],
+				],
+				turn: ['ponder', 'meadow', 'morning'],
+				reveal: [
+					['run', 'meadow', 'morning'],
+					['sketch', 'study', 'morning'],
+				],
+				urgency: ['putOnShoes', 'hall', 'sunset'],
+				recall: ['phoneAway', 'hall', 'sunset'],
+				answer: ['leaveHome', 'hall', 'sunset'],
+				command: ['restAfter', 'meadow', 'dusk'],
+			},
 		},
 	],
 	forms: [
@@ -113,6 +224,7 @@ export const running: Shelf = {
 			names: 'running gear, running shorts, running vest, running belt, running socks, marathon gear',
 			tease: 'But first, head out with me.',
 			senses: 'Hear your feet find the beat. *Feel the cool air*.[ Watch the road open up.]',
+			sensation: 'breeze',
 			isBroad: true,
 		},
 		{
@@ -120,6 +232,7 @@ export const running: Shelf = {
 			names: 'running shoes, trail runners, running sneakers, road running trainers',
 			tease: 'But first, listen to your stride.',
 			senses: 'Pull them snug. *Push off the curb*.[ Hear them keep time.]',
+			sensation: 'impact',
 		},
 	],
 };

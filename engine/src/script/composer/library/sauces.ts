@@ -5,6 +5,7 @@ export const sauces: Shelf = {
 	kind: 'food',
 	nudge: 'Tap the tag before dinnertime. Why the hurry?',
 	push: "Because there's a plain plate of rice *in your near future*.",
+	pushShot: ['showProduct', 'kitchen', 'sunset'],
 	stories: [
 		{
 			identity: 'the one who cooks tonight',
@@ -25,6 +26,28 @@ export const sauces: Shelf = {
 			answer: 'An egg. Fry it, and *add {noun}*.',
 			command: 'Be *the cook*.',
 			loopBack: 'Sorry, *delivery driver*.',
+			shots: {
+				hook: ['use', 'kitchen', 'dusk'],
+				moment: [
+					['sofaScroll', 'lounge', 'dusk'],
+					['checkTime', 'lounge', 'dusk'],
+				],
+				question: ['openFridge', 'kitchen', 'dusk'],
+				introduction: ['pickUp', 'kitchen', 'dusk'],
+				picture: [
+					['cook', 'kitchen', 'dusk'],
+					['season', 'kitchen', 'dusk'],
+				],
+				turn: ['serve', 'kitchen', 'night'],
+				reveal: [
+					['spoonful', 'kitchen', 'night'],
+					['wipe', 'kitchen', 'night'],
+				],
+				urgency: ['layTable', 'dining', 'sunset'],
+				recall: ['openFridge', 'kitchen', 'dusk'],
+				answer: ['cook', 'kitchen', 'dusk'],
+				command: ['tableMeal', 'dining', 'night'],
+			},
 		},
 		{
 			identity: 'the one with a secret ingredient',
@@ -45,6 +68,28 @@ export const sauces: Shelf = {
 			answer: 'Oh, just something *I threw together*.',
 			command: 'Keep them *guessing*.',
 			loopBack: 'Hide your *secret ingredient*.',
+			shots: {
+				hook: ['season', 'kitchen', 'sunset'],
+				moment: [
+					['sofaSlump', 'den', 'sunset'],
+					['standScroll', 'den', 'sunset'],
+				],
+				question: ['answerDoor', 'hall', 'dusk'],
+				introduction: ['setDown', 'kitchen', 'dusk'],
+				picture: [
+					['cook', 'kitchen', 'dusk'],
+					['season', 'kitchen', 'dusk'],
+				],
+				turn: ['tableMeal', 'dining', 'night'],
+				reveal: [
+					['dinnerParty', 'dining', 'night'],
+					['tableForTwo', 'dining', 'night'],
+				],
+				urgency: ['fridgeStare', 'kitchen', 'sunset'],
+				recall: ['kitchenFriends', 'kitchen', 'dusk'],
+				answer: ['shrug', 'kitchen', 'dusk'],
+				command: ['serve', 'dining', 'night'],
+			},
 		},
 		{
 			identity: 'the one who rescues leftovers',
@@ -65,6 +110,28 @@ export const sauces: Shelf = {
 			answer: '*Reheat them well*, then add {the}.',
 			command: 'Be *the rescuer*.',
 			loopBack: 'What *sad leftovers*?',
+			shots: {
+				hook: ['showProduct', 'kitchen', 'day'],
+				moment: [
+					['fridgeStare', 'kitchen', 'day'],
+					['standScroll', 'kitchen', 'day'],
+				],
+				question: ['ponder', 'kitchen', 'day'],
+				introduction: ['pickUp', 'kitchen', 'day'],
+				picture: [
+					['cook', 'kitchen', 'sunset'],
+					['serve', 'kitchen', 'sunset'],
+				],
+				turn: ['chop', 'kitchen', 'dusk'],
+				reveal: [
+					['cook', 'kitchen', 'dusk'],
+					['tableMeal', 'dining', 'dusk'],
+				],
+				urgency: ['openFridge', 'kitchen', 'day'],
+				recall: ['pickUp', 'kitchen', 'day'],
+				answer: ['season', 'kitchen', 'day'],
+				command: ['spoonful', 'terrace', 'sunset'],
+			},
 		},
 		{
 			identity: 'the one who makes something from nothing',
@@ -85,6 +152,28 @@ export const sauces: Shelf = {
 			answer: 'Noodles, any vegetable, *plus {noun}*.',
 			command: 'Be *the improviser*.',
 			loopBack: 'Nothing to eat? *Please*.',
+			shots: {
+				hook: ['chop', 'kitchen', 'day'],
+				moment: [
+					['fridgeStare', 'kitchen', 'night'],
+					['sofaScroll', 'lounge', 'night'],
+				],
+				question: ['chop', 'kitchen', 'dusk'],
+				introduction: ['readLabel', 'kitchen', 'dusk'],
+				picture: [
+					['cook', 'kitchen', 'dusk'],
+					['season', 'kitchen', 'dusk'],
+				],
+				turn: ['serve', 'loft', 'dusk'],
+				reveal: [
+					['tableMeal', 'loft', 'night'],
+					['spoonful', 'loft', 'night'],
+				],
+				urgency: ['openFridge', 'kitchen', 'sunset'],
+				recall: ['pickUp', 'kitchen', 'sunset'],
+				answer: ['cook', 'kitchen', 'sunset'],
+				command: ['raiseGlass', 'loft', 'dusk'],
+			},
 		},
 		{
 			identity: 'the one with a signature dish',
@@ -105,6 +194,28 @@ export const sauces: Shelf = {
 			answer: 'Add it to *what you already cook*.',
 			command: 'Be *known for something*.',
 			loopBack: "There's your *signature dish*.",
+			shots: {
+				hook: ['serve', 'terrace', 'sunset'],
+				moment: [
+					['sofaScroll', 'lounge', 'day'],
+					['sofaText', 'lounge', 'day'],
+				],
+				question: ['readStanding', 'kitchen', 'day'],
+				introduction: ['pickUp', 'kitchen', 'day'],
+				picture: [
+					['season', 'kitchen', 'sunset'],
+					['cook', 'kitchen', 'sunset'],
+				],
+				turn: ['kitchenFriends', 'kitchen', 'sunset'],
+				reveal: [
+					['bringBowl', 'terrace', 'dusk'],
+					['dinnerParty', 'terrace', 'dusk'],
+				],
+				urgency: ['markCalendar', 'kitchen', 'morning'],
+				recall: ['setDown', 'kitchen', 'day'],
+				answer: ['use', 'kitchen', 'day'],
+				command: ['toast', 'terrace', 'night'],
+			},
 		},
 	],
 	forms: [
@@ -115,6 +226,7 @@ export const sauces: Shelf = {
 			closerLook: 'Tap the tag to check out {the}.',
 			tease: 'But first, hear that pan sizzle.',
 			senses: 'Add a little. Watch it spread. *Sneak a taste* off the spoon.',
+			sensation: 'spoon',
 		},
 		{
 			noun: 'seasoning',
@@ -122,6 +234,7 @@ export const sauces: Shelf = {
 			closerLook: 'Tap the tag to check out {the}.',
 			tease: 'But first, hear that pan sizzle.',
 			senses: 'Take a pinch. *Sprinkle from a height*.[ Lean in and breathe.]',
+			sensation: 'sizzle',
 		},
 		{
 			noun: 'oil',
@@ -129,6 +242,7 @@ export const sauces: Shelf = {
 			closerLook: 'Tap the tag to check out {the}.',
 			tease: 'But first, hear that glug.',
 			senses: 'Watch it drizzle. Tear some bread. *Have a taste*.',
+			sensation: 'spoon',
 		},
 	],
 };

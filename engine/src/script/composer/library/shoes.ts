@@ -5,6 +5,7 @@ export const shoes: Shelf = {
 	kind: 'shoes',
 	nudge: 'Tap the tag and find your size. Why do it now?',
 	push: 'Because that *same old pair* has done enough miles for you.',
+	pushShot: ['use', 'hall', 'morning'],
 	stories: [
 		{
 			identity: 'the one who starts with the shoes',
@@ -25,6 +26,28 @@ export const shoes: Shelf = {
 			answer: '*The shoes*. Then pick the clothes.',
 			command: 'Walk like you *mean it*.',
 			loopBack: 'Go on, keep *looking down*.',
+			shots: {
+				hook: ['bestFootForward', 'street', 'morning'],
+				moment: [
+					['chairPile', 'closet', 'morning'],
+					['twoOutfits', 'closet', 'morning'],
+				],
+				question: ['ponder', 'closet', 'morning'],
+				introduction: ['showProduct', 'closet', 'morning'],
+				picture: [
+					['stride', 'downtown', 'day'],
+					['use', 'downtown', 'day'],
+				],
+				turn: ['bench', 'station', 'day'],
+				reveal: [
+					['walk', 'street', 'sunset'],
+					['overShoulder', 'street', 'sunset'],
+				],
+				urgency: ['layOutClothes', 'closet', 'night'],
+				recall: ['putOnShoes', 'closet', 'morning'],
+				answer: ['holdUp', 'closet', 'morning'],
+				command: ['stride', 'downtown', 'sunset'],
+			},
 		},
 		{
 			identity: 'the one who makes an entrance',
@@ -45,6 +68,28 @@ export const shoes: Shelf = {
 			answer: 'Put them on *before you decide*.',
 			command: 'Make *an entrance*.',
 			loopBack: 'Great *opening line*.',
+			shots: {
+				hook: ['stepOut', 'downtown', 'dusk'],
+				moment: [
+					['sofaText', 'lounge', 'sunset'],
+					['sofaSlump', 'lounge', 'sunset'],
+				],
+				question: ['putOnJacket', 'hall', 'sunset'],
+				introduction: ['openBox', 'hall', 'sunset'],
+				picture: [
+					['stepOut', 'downtown', 'dusk'],
+					['hailCab', 'downtown', 'dusk'],
+				],
+				turn: ['pullUpChair', 'cafe', 'night'],
+				reveal: [
+					['meetFriend', 'cafe', 'night'],
+					['bestFootForward', 'cafe', 'night'],
+				],
+				urgency: ['windowGaze', 'lounge', 'dusk'],
+				recall: ['pickUp', 'hall', 'dusk'],
+				answer: ['putOnShoes', 'hall', 'dusk'],
+				command: ['danceWithFriends', 'cafe', 'night'],
+			},
 		},
 		{
 			identity: 'the one with a go-to pair',
@@ -65,6 +110,28 @@ export const shoes: Shelf = {
 			answer: "Name *three outfits* they'd go with.",
 			command: 'Be *out the door*.',
 			loopBack: "There's your *go-to pair*.",
+			shots: {
+				hook: ['sitOnSteps', 'suburb', 'morning'],
+				moment: [
+					['twoOutfits', 'bedroom', 'morning'],
+					['checkTime', 'bedroom', 'morning'],
+				],
+				question: ['mirror', 'bedroom', 'morning'],
+				introduction: ['readLabel', 'bedroom', 'morning'],
+				picture: [
+					['leaveHome', 'hall', 'morning'],
+					['stride', 'suburb', 'morning'],
+				],
+				turn: ['putOnShoes', 'hall', 'dusk'],
+				reveal: [
+					['setDown', 'hall', 'dusk'],
+					['showProduct', 'hall', 'dusk'],
+				],
+				urgency: ['sleep', 'bedroom', 'night'],
+				recall: ['readLabel', 'bedroom', 'morning'],
+				answer: ['holdUp', 'bedroom', 'morning'],
+				command: ['shoulderBag', 'suburb', 'day'],
+			},
 		},
 		{
 			identity: 'the one who takes the long way',
@@ -85,6 +152,28 @@ export const shoes: Shelf = {
 			answer: 'At your usual right, *turn left*.',
 			command: 'Go *exploring*.',
 			loopBack: 'Take *the long way*.',
+			shots: {
+				hook: ['use', 'waterfront', 'sunset'],
+				moment: [
+					['rushOut', 'hall', 'morning'],
+					['standScroll', 'station', 'morning'],
+				],
+				question: ['leanOnRail', 'waterfront', 'day'],
+				introduction: ['putOnShoes', 'hall', 'day'],
+				picture: [
+					['walk', 'oldTown', 'sunset'],
+					['use', 'oldTown', 'sunset'],
+				],
+				turn: ['overShoulder', 'oldTown', 'sunset'],
+				reveal: [
+					['cafeSit', 'oldTown', 'sunset'],
+					['takePhoto', 'oldTown', 'dusk'],
+				],
+				urgency: ['sitOnSteps', 'oldTown', 'dusk'],
+				recall: ['walkWithBag', 'waterfront', 'day'],
+				answer: ['stride', 'oldTown', 'sunset'],
+				command: ['armsWide', 'waterfront', 'dusk'],
+			},
 		},
 		{
 			identity: 'the one who goes places',
@@ -105,6 +194,28 @@ export const shoes: Shelf = {
 			answer: '*Break them in* before you fly.',
 			command: 'Be *well traveled*.',
 			loopBack: "You're *going places*.",
+			shots: {
+				hook: ['suitcase', 'terminal', 'morning'],
+				moment: [
+					['deskDaydream', 'office', 'day'],
+					['windowGaze', 'office', 'day'],
+				],
+				question: ['packSuitcase', 'bedroom', 'sunset'],
+				introduction: ['showProduct', 'bedroom', 'sunset'],
+				picture: [
+					['suitcase', 'oldTown', 'morning'],
+					['readMap', 'oldTown', 'morning'],
+				],
+				turn: ['takePhoto', 'oldTown', 'day'],
+				reveal: [
+					['bestFootForward', 'oldTown', 'day'],
+					['sitOnSteps', 'oldTown', 'sunset'],
+				],
+				urgency: ['markCalendar', 'bedroom', 'dusk'],
+				recall: ['putOnShoes', 'bedroom', 'morning'],
+				answer: ['walk', 'terminal', 'morning'],
+				command: ['stride', 'oldTown', 'sunset'],
+			},
 		},
 	],
 	forms: [
@@ -114,6 +225,7 @@ export const shoes: Shelf = {
 				'shoes, footwear, flats, ballet flats, mules, clogs, sandals, slides, flip flops, espadrilles, loafers, oxfords, brogues, dress shoes, moccasins, boat shoes',
 			tease: 'But first, listen to them.',
 			senses: 'Slide your heel in. *Hear your steps* down the hall.[ Look down. Nice.]',
+			sensation: 'impact',
 			isBroad: true,
 		},
 		{
@@ -121,12 +233,14 @@ export const shoes: Shelf = {
 			names: 'sneakers, sneaker, trainers, high tops, canvas sneakers, skate shoes, platform sneakers',
 			tease: 'Now, take the first step.',
 			senses: 'Pull them on. *Bounce once* on your toes.[ Hear them hit the sidewalk.]',
+			sensation: 'impact',
 		},
 		{
 			noun: 'shoes',
 			names: 'heels, high heels, pumps, stilettos, boots, ankle boots, chelsea boots, cowboy boots, wedges',
 			tease: 'But first, listen to them.',
 			senses: 'Step in. Stand tall. *Hear the hallway* announce you.[ Keep walking.]',
+			sensation: 'sound',
 		},
 	],
 };

@@ -6,6 +6,7 @@ export const smartwatches: Shelf = {
 	kind: 'electronics',
 	nudge: 'Tap the tag and check the specs. Why not next month?',
 	push: "Because you're walking all month anyway. It *might as well count*.",
+	pushShot: ['walk', 'park', 'day'],
 	stories: [
 		{
 			identity: 'the one who goes around the block',
@@ -26,6 +27,28 @@ export const smartwatches: Shelf = {
 			answer: 'Just *a few more* than yesterday.',
 			command: 'Take *the walk*.',
 			loopBack: 'Enjoy your *steps*.',
+			shots: {
+				hook: ['wearWatch', 'park', 'day'],
+				moment: [
+					['deskHunch', 'office', 'day'],
+					['deskNibble', 'office', 'day'],
+				],
+				question: ['closeLaptop', 'office', 'day'],
+				introduction: ['showProduct', 'office', 'day'],
+				picture: [
+					['stride', 'park', 'day'],
+					['bench', 'park', 'day'],
+				],
+				turn: ['walk', 'park', 'sunset'],
+				reveal: [
+					['leanOnRail', 'waterfront', 'sunset'],
+					['stride', 'waterfront', 'sunset'],
+				],
+				urgency: ['deskHunch', 'office', 'morning'],
+				recall: ['putOnShoes', 'hall', 'day'],
+				answer: ['wearWatch', 'park', 'day'],
+				command: ['walk', 'park', 'sunset'],
+			},
 		},
 		{
 			identity: 'the one who leaves the phone alone',
@@ -46,6 +69,28 @@ export const smartwatches: Shelf = {
 			answer: 'Leave your phone *in the drawer*.',
 			command: 'Look *up*.',
 			loopBack: 'Go on, *check the time*.',
+			shots: {
+				hook: ['bench', 'park', 'day'],
+				moment: [
+					['standScroll', 'study', 'day'],
+					['deskHunch', 'study', 'day'],
+				],
+				question: ['windowSeat', 'study', 'day'],
+				introduction: ['pickUp', 'study', 'day'],
+				picture: [
+					['bench', 'park', 'day'],
+					['wearWatch', 'park', 'day'],
+				],
+				turn: ['leanOnRail', 'waterfront', 'day'],
+				reveal: [
+					['wearWatch', 'waterfront', 'day'],
+					['walk', 'waterfront', 'day'],
+				],
+				urgency: ['deskFlow', 'study', 'sunset'],
+				recall: ['unplugPhone', 'study', 'sunset'],
+				answer: ['phoneAway', 'study', 'sunset'],
+				command: ['armsWide', 'waterfront', 'sunset'],
+			},
 		},
 		{
 			identity: 'the one who keeps a streak',
@@ -66,6 +111,28 @@ export const smartwatches: Shelf = {
 			answer: 'On bad days, *five minutes counts*.',
 			command: 'Be the one who *keeps going*.',
 			loopBack: 'Nice *streak*.',
+			shots: {
+				hook: ['quadStretch', 'road', 'dawn'],
+				moment: [
+					['sofaScroll', 'lounge', 'dusk'],
+					['sofaSlump', 'lounge', 'dusk'],
+				],
+				question: ['markCalendar', 'lounge', 'dusk'],
+				introduction: ['readLabel', 'lounge', 'dusk'],
+				picture: [
+					['run', 'road', 'dawn'],
+					['wearWatch', 'road', 'dawn'],
+				],
+				turn: ['restAfter', 'suburb', 'morning'],
+				reveal: [
+					['meetFriend', 'suburb', 'morning'],
+					['wearWatch', 'suburb', 'morning'],
+				],
+				urgency: ['putOnShoes', 'hall', 'sunset'],
+				recall: ['windowGaze', 'lounge', 'sunset'],
+				answer: ['run', 'suburb', 'dusk'],
+				command: ['armsUp', 'road', 'morning'],
+			},
 		},
 		{
 			identity: 'the one who is ahead by breakfast',
@@ -86,6 +153,28 @@ export const smartwatches: Shelf = {
 			answer: 'Right next to *your shoes*.',
 			command: 'Be *out by sunrise*.',
 			loopBack: "Look who's *already ahead*.",
+			shots: {
+				hook: ['wearWatch', 'kitchen', 'morning'],
+				moment: [
+					['bedEdge', 'bedroom', 'dawn'],
+					['bedSlump', 'bedroom', 'dawn'],
+				],
+				question: ['openCurtains', 'bedroom', 'dawn'],
+				introduction: ['showProduct', 'bedroom', 'dawn'],
+				picture: [
+					['walk', 'suburb', 'dawn'],
+					['wearWatch', 'suburb', 'dawn'],
+				],
+				turn: ['sitOnSteps', 'suburb', 'morning'],
+				reveal: [
+					['stride', 'suburb', 'morning'],
+					['breakfast', 'kitchen', 'morning'],
+				],
+				urgency: ['sleep', 'bedroom', 'night'],
+				recall: ['setDown', 'hall', 'night'],
+				answer: ['putOnShoes', 'hall', 'dawn'],
+				command: ['leaveHome', 'hall', 'dawn'],
+			},
 		},
 		{
 			identity: 'the one with the numbers to prove it',
@@ -106,6 +195,28 @@ export const smartwatches: Shelf = {
 			answer: 'The number. *No peeking* until the top.',
 			command: 'Earn *the number*.',
 			loopBack: 'Enjoy the *bragging rights*.',
+			shots: {
+				hook: ['hike', 'mountains', 'morning'],
+				moment: [
+					['sofaScroll', 'den', 'day'],
+					['windowGaze', 'den', 'day'],
+				],
+				question: ['readMap', 'forest', 'morning'],
+				introduction: ['showProduct', 'forest', 'morning'],
+				picture: [
+					['summit', 'mountains', 'day'],
+					['wearWatch', 'mountains', 'day'],
+				],
+				turn: ['meetFriend', 'office', 'morning'],
+				reveal: [
+					['wearWatch', 'office', 'morning'],
+					['shrug', 'office', 'morning'],
+				],
+				urgency: ['laceUp', 'forest', 'morning'],
+				recall: ['hike', 'forest', 'day'],
+				answer: ['restOnRock', 'mountains', 'sunset'],
+				command: ['summit', 'mountains', 'sunset'],
+			},
 		},
 	],
 	forms: [
@@ -114,6 +225,7 @@ export const smartwatches: Shelf = {
 			names: 'smartwatch, smart watch, fitness watch, GPS running watch',
 			tease: 'Now, push up your sleeve.',
 			senses: 'Fasten it on. Turn your wrist. *Watch the screen wake up*.',
+			sensation: 'glow',
 			isBroad: true,
 		},
 		{
@@ -121,6 +233,7 @@ export const smartwatches: Shelf = {
 			names: 'fitness tracker, activity tracker, smart band',
 			tease: 'Now, push up your sleeve.',
 			senses: 'Feel it settle on your wrist. *Take the first step*.[ Then a few more.]',
+			sensation: 'impact',
 		},
 	],
 };

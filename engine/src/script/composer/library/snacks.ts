@@ -5,6 +5,7 @@ export const snacks: Shelf = {
 	kind: 'food',
 	nudge: 'Tap the tag and stash some. Why do it right now?',
 	push: "Because tomorrow at three, you'll be *searching every drawer*.",
+	pushShot: ['reachShelf', 'kitchen', 'day'],
 	stories: [
 		{
 			identity: 'the one who takes a snack break',
@@ -25,6 +26,28 @@ export const snacks: Shelf = {
 			answer: "Don't open {it} *near a screen*.",
 			command: 'Take *the whole break*.',
 			loopBack: '*Your snacks* deserve daylight.',
+			shots: {
+				hook: ['showProduct', 'park', 'day'],
+				moment: [
+					['deskNibble', 'office', 'day'],
+					['rummage', 'office', 'day'],
+				],
+				question: ['closeLaptop', 'office', 'day'],
+				introduction: ['pickUp', 'office', 'day'],
+				picture: [
+					['bench', 'park', 'day'],
+					['snack', 'park', 'day'],
+				],
+				turn: ['leanOnRail', 'waterfront', 'day'],
+				reveal: [
+					['snack', 'waterfront', 'sunset'],
+					['bench', 'waterfront', 'sunset'],
+				],
+				urgency: ['deskHunch', 'office', 'day'],
+				recall: ['walk', 'street', 'day'],
+				answer: ['showProduct', 'park', 'day'],
+				command: ['sitOnSteps', 'street', 'sunset'],
+			},
 		},
 		{
 			identity: 'the friend with the good snacks',
@@ -45,6 +68,28 @@ export const snacks: Shelf = {
 			answer: 'Serve {it} in *the nice bowl*.',
 			command: "Be *everyone's favorite*.",
 			loopBack: "You're hired, *snack friend*.",
+			shots: {
+				hook: ['bringBowl', 'lounge', 'dusk'],
+				moment: [
+					['sofaText', 'lounge', 'sunset'],
+					['sofaSlump', 'lounge', 'sunset'],
+				],
+				question: ['ponder', 'kitchen', 'sunset'],
+				introduction: ['showProduct', 'kitchen', 'sunset'],
+				picture: [
+					['sofaFriends', 'lounge', 'night'],
+					['shareBowl', 'lounge', 'night'],
+				],
+				turn: ['handOver', 'lounge', 'night'],
+				reveal: [
+					['shrug', 'lounge', 'night'],
+					['sofaFriends', 'lounge', 'night'],
+				],
+				urgency: ['sendText', 'kitchen', 'sunset'],
+				recall: ['pickUp', 'kitchen', 'sunset'],
+				answer: ['bringBowl', 'kitchen', 'dusk'],
+				command: ['answerDoor', 'hall', 'night'],
+			},
 		},
 		{
 			identity: 'the one with a secret drawer',
@@ -65,6 +110,28 @@ export const snacks: Shelf = {
 			answer: 'One task finished, *one bite earned*.',
 			command: 'Reward *your best worker*.',
 			loopBack: 'Guard that *secret drawer*.',
+			shots: {
+				hook: ['showProduct', 'study', 'sunset'],
+				moment: [
+					['deskOverwhelmed', 'study', 'day'],
+					['checkTime', 'study', 'day'],
+				],
+				question: ['planner', 'study', 'day'],
+				introduction: ['setDown', 'study', 'day'],
+				picture: [
+					['closeLaptop', 'study', 'sunset'],
+					['snack', 'study', 'sunset'],
+				],
+				turn: ['standTall', 'study', 'sunset'],
+				reveal: [
+					['pickUp', 'study', 'sunset'],
+					['sofaFeetUp', 'lounge', 'dusk'],
+				],
+				urgency: ['markCalendar', 'study', 'morning'],
+				recall: ['deskFlow', 'study', 'day'],
+				answer: ['pickUp', 'study', 'day'],
+				command: ['snack', 'terrace', 'sunset'],
+			},
 		},
 		{
 			identity: 'the one who packs something good',
@@ -85,6 +152,28 @@ export const snacks: Shelf = {
 			answer: 'Not one bite *until the top*.',
 			command: 'Earn *the view*.',
 			loopBack: 'See you on *the hill*.',
+			shots: {
+				hook: ['restOnRock', 'mountains', 'morning'],
+				moment: [
+					['sofaScroll', 'den', 'day'],
+					['deskNibble', 'den', 'day'],
+				],
+				question: ['hike', 'meadow', 'morning'],
+				introduction: ['packBag', 'hall', 'dawn'],
+				picture: [
+					['restOnRock', 'mountains', 'day'],
+					['snack', 'mountains', 'day'],
+				],
+				turn: ['meetFriend', 'mountains', 'day'],
+				reveal: [
+					['handOver', 'mountains', 'day'],
+					['picnic', 'meadow', 'sunset'],
+				],
+				urgency: ['leaveHome', 'hall', 'morning'],
+				recall: ['readLabel', 'mountains', 'day'],
+				answer: ['hike', 'mountains', 'day'],
+				command: ['summit', 'mountains', 'sunset'],
+			},
 		},
 		{
 			identity: 'the one who enjoys things properly',
@@ -105,6 +194,28 @@ export const snacks: Shelf = {
 			answer: 'One bite *per page*. Read slowly.',
 			command: 'Keep *something for you*.',
 			loopBack: "It's *too good to share*.",
+			shots: {
+				hook: ['read', 'lounge', 'dusk'],
+				moment: [
+					['bedScroll', 'bedroom', 'night'],
+					['rushBite', 'kitchen', 'night'],
+				],
+				question: ['lampOn', 'lounge', 'dusk'],
+				introduction: ['pickUp', 'lounge', 'dusk'],
+				picture: [
+					['read', 'lounge', 'dusk'],
+					['snack', 'lounge', 'dusk'],
+				],
+				turn: ['phoneAway', 'lounge', 'night'],
+				reveal: [
+					['sofaFeetUp', 'lounge', 'night'],
+					['snack', 'lounge', 'night'],
+				],
+				urgency: ['windowSeat', 'bedroom', 'sunset'],
+				recall: ['setDown', 'bedroom', 'dusk'],
+				answer: ['bedRead', 'bedroom', 'night'],
+				command: ['showProduct', 'lounge', 'night'],
+			},
 		},
 	],
 	forms: [
@@ -115,6 +226,7 @@ export const snacks: Shelf = {
 			closerLook: 'See the pack up close in the tag.',
 			tease: 'But first, hear it open.',
 			senses: 'The wrapper rustles. *Take the first bite*.[ Chew slowly, for once.]',
+			sensation: 'crunch',
 			isBroad: true,
 		},
 		{
@@ -123,6 +235,7 @@ export const snacks: Shelf = {
 			closerLook: 'See the pack up close in the tag.',
 			tease: 'But first, hear that rustle.',
 			senses: 'Rattle a few into your palm. Pick the biggest. *Hear that crunch*.',
+			sensation: 'crunch',
 		},
 		{
 			noun: 'snack',
@@ -130,6 +243,7 @@ export const snacks: Shelf = {
 			closerLook: 'See the pack up close in the tag.',
 			tease: 'But first, hear that rustle.',
 			senses: 'The bag opens. Reach in. *Hear that first crunch*.[ So did the neighbors.]',
+			sensation: 'crunch',
 		},
 		{
 			noun: 'treat',
@@ -137,6 +251,7 @@ export const snacks: Shelf = {
 			closerLook: 'See the pack up close in the tag.',
 			tease: 'But first, hear the wrapper.',
 			senses: "Take one piece. Don't chew. *Let it melt*.[ Now pick the next one.]",
+			sensation: 'silk',
 		},
 		{
 			noun: 'treat',
@@ -145,6 +260,7 @@ export const snacks: Shelf = {
 			closerLook: 'See the pack up close in the tag.',
 			tease: 'But first, hear that crinkle.',
 			senses: 'Open it up. Choose carefully. *Take the first bite*.[ Close your eyes.]',
+			sensation: 'glint',
 		},
 	],
 };

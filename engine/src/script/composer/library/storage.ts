@@ -5,6 +5,7 @@ export const storage: Shelf = {
 	kind: 'home',
 	nudge: 'Tap the tag and check the size. Think it can wait?',
 	push: "The pile doesn't wait. It's had *two new things* added since lunch.",
+	pushShot: ['showProduct', 'lounge', 'day'],
 	stories: [
 		{
 			identity: 'the one who knows where things are',
@@ -25,6 +26,28 @@ export const storage: Shelf = {
 			answer: 'Right *where the pile is*.',
 			command: 'Know *where things are*.',
 			loopBack: 'No more *looking for stuff*.',
+			shots: {
+				hook: ['showProduct', 'study', 'morning'],
+				moment: [
+					['choresSlump', 'lounge', 'morning'],
+					['rummage', 'hall', 'morning'],
+				],
+				question: ['ponder', 'hall', 'morning'],
+				introduction: ['readLabel', 'hall', 'morning'],
+				picture: [
+					['reachShelf', 'loft', 'day'],
+					['openCurtains', 'loft', 'day'],
+				],
+				turn: ['answerDoor', 'hall', 'day'],
+				reveal: [
+					['readStanding', 'lounge', 'day'],
+					['sofaFeetUp', 'lounge', 'sunset'],
+				],
+				urgency: ['rummage', 'hall', 'morning'],
+				recall: ['pickUp', 'hall', 'morning'],
+				answer: ['setDown', 'lounge', 'day'],
+				command: ['reachShelf', 'loft', 'sunset'],
+			},
 		},
 		{
 			identity: 'the one who opens any door',
@@ -45,6 +68,28 @@ export const storage: Shelf = {
 			answer: 'Empty it all. *Only favorites* go back.',
 			command: 'Open *any door*.',
 			loopBack: 'Never open it? *Show it off*.',
+			shots: {
+				hook: ['reachShelf', 'closet', 'day'],
+				moment: [
+					['stuffCupboard', 'hall', 'dusk'],
+					['sofaSlump', 'lounge', 'dusk'],
+				],
+				question: ['ponder', 'closet', 'morning'],
+				introduction: ['openBox', 'closet', 'morning'],
+				picture: [
+					['reachShelf', 'closet', 'day'],
+					['setDown', 'closet', 'day'],
+				],
+				turn: ['answerDoor', 'hall', 'dusk'],
+				reveal: [
+					['welcome', 'closet', 'dusk'],
+					['showProduct', 'closet', 'dusk'],
+				],
+				urgency: ['stuffCupboard', 'hall', 'night'],
+				recall: ['holdUp', 'closet', 'morning'],
+				answer: ['foldLaundry', 'closet', 'day'],
+				command: ['standTall', 'closet', 'sunset'],
+			},
 		},
 		{
 			identity: 'the one with a clear surface',
@@ -65,6 +110,28 @@ export const storage: Shelf = {
 			answer: 'It has *no home*. Now it does.',
 			command: 'Keep it *clear*.',
 			loopBack: 'Nice to see *that table*.',
+			shots: {
+				hook: ['placeVase', 'dining', 'morning'],
+				moment: [
+					['chairPile', 'dining', 'dusk'],
+					['choresSlump', 'dining', 'dusk'],
+				],
+				question: ['sweep', 'dining', 'morning'],
+				introduction: ['showProduct', 'dining', 'morning'],
+				picture: [
+					['wipe', 'dining', 'day'],
+					['placeVase', 'dining', 'day'],
+				],
+				turn: ['layTable', 'dining', 'sunset'],
+				reveal: [
+					['tableMeal', 'dining', 'dusk'],
+					['dinnerParty', 'dining', 'dusk'],
+				],
+				urgency: ['openBox', 'hall', 'morning'],
+				recall: ['pickUp', 'hall', 'morning'],
+				answer: ['setDown', 'dining', 'day'],
+				command: ['tableSit', 'dining', 'sunset'],
+			},
 		},
 		{
 			identity: 'the one with the five-minute tidy',
@@ -85,6 +152,28 @@ export const storage: Shelf = {
 			answer: 'Put things away *until it ends*.',
 			command: 'Tidy *in a flash*.',
 			loopBack: 'Enjoy your *whole Sunday*.',
+			shots: {
+				hook: ['headphoneDance', 'lounge', 'morning'],
+				moment: [
+					['sofaSlump', 'lounge', 'dusk'],
+					['choresSlump', 'bedroom', 'dusk'],
+				],
+				question: ['chooseRecord', 'lounge', 'morning'],
+				introduction: ['pickUp', 'lounge', 'morning'],
+				picture: [
+					['sweep', 'lounge', 'day'],
+					['reachShelf', 'lounge', 'day'],
+				],
+				turn: ['leaveHome', 'hall', 'day'],
+				reveal: [
+					['cycle', 'park', 'day'],
+					['sofaFeetUp', 'lounge', 'sunset'],
+				],
+				urgency: ['markCalendar', 'hall', 'dusk'],
+				recall: ['headphoneDance', 'lounge', 'morning'],
+				answer: ['foldLaundry', 'bedroom', 'morning'],
+				command: ['setDown', 'lounge', 'day'],
+			},
 		},
 		{
 			identity: 'the one with the satisfying shelf',
@@ -105,6 +194,28 @@ export const storage: Shelf = {
 			answer: '*Like with like*, one group each.',
 			command: 'Be *the organized one*.',
 			loopBack: 'Better than *organizing videos*.',
+			shots: {
+				hook: ['readLabel', 'kitchen', 'morning'],
+				moment: [
+					['sofaScroll', 'den', 'night'],
+					['stuffCupboard', 'kitchen', 'night'],
+				],
+				question: ['readStanding', 'kitchen', 'morning'],
+				introduction: ['openBox', 'kitchen', 'morning'],
+				picture: [
+					['reachShelf', 'kitchen', 'day'],
+					['placeVase', 'kitchen', 'day'],
+				],
+				turn: ['mug', 'kitchen', 'sunset'],
+				reveal: [
+					['overShoulder', 'kitchen', 'sunset'],
+					['showProduct', 'kitchen', 'sunset'],
+				],
+				urgency: ['lampOn', 'den', 'dusk'],
+				recall: ['foldLaundry', 'utility', 'dusk'],
+				answer: ['reachShelf', 'utility', 'dusk'],
+				command: ['standTall', 'kitchen', 'morning'],
+			},
 		},
 	],
 	forms: [
@@ -114,6 +225,7 @@ export const storage: Shelf = {
 				'organizer, storage bins, storage basket, drawer organizer, shoe rack, storage box, closet organizer, storage containers, spice rack',
 			tease: 'Now, listen to things land.',
 			senses: 'Drop things in, one by one. *Run your hand* over the empty space.',
+			sensation: 'snap',
 			isBroad: true,
 		},
 	],

@@ -5,6 +5,7 @@ export const sunCare: Shelf = {
 	kind: 'skincare',
 	nudge: 'Tap the tag before your next day out. Why now?',
 	push: 'Because the sunny days *never call ahead* to warn you.',
+	pushShot: ['leaveHome', 'hall', 'morning'],
 	stories: [
 		{
 			identity: 'the one who walks at sunrise',
@@ -25,6 +26,28 @@ export const sunCare: Shelf = {
 			answer: "Once it's on, *you're going out*.",
 			command: 'Be *up with the sun*.',
 			loopBack: 'There goes *your excuse*.',
+			shots: {
+				hook: ['walk', 'suburb', 'morning'],
+				moment: [
+					['bedEdge', 'bedroom', 'dawn'],
+					['bedSlump', 'bedroom', 'dawn'],
+				],
+				question: ['openCurtains', 'bedroom', 'dawn'],
+				introduction: ['pickUp', 'hall', 'dawn'],
+				picture: [
+					['walk', 'suburb', 'morning'],
+					['armsWide', 'suburb', 'morning'],
+				],
+				turn: ['leanOnRail', 'waterfront', 'morning'],
+				reveal: [
+					['sendText', 'waterfront', 'morning'],
+					['cycle', 'waterfront', 'morning'],
+				],
+				urgency: ['setAlarm', 'bedroom', 'night'],
+				recall: ['putOnShoes', 'hall', 'dawn'],
+				answer: ['leaveHome', 'hall', 'dawn'],
+				command: ['sunHat', 'waterfront', 'morning'],
+			},
 		},
 		{
 			identity: 'the one who lunches outside',
@@ -45,6 +68,28 @@ export const sunCare: Shelf = {
 			answer: '*On your keyboard*, so you see it.',
 			command: 'Take lunch *outside*.',
 			loopBack: 'Look up. *Actual sky*.',
+			shots: {
+				hook: ['bench', 'park', 'day'],
+				moment: [
+					['deskHunch', 'office', 'day'],
+					['deskNibble', 'office', 'day'],
+				],
+				question: ['windowGaze', 'office', 'day'],
+				introduction: ['showProduct', 'office', 'day'],
+				picture: [
+					['bench', 'park', 'day'],
+					['picnic', 'park', 'day'],
+				],
+				turn: ['leanOnRail', 'street', 'day'],
+				reveal: [
+					['meetFriend', 'office', 'day'],
+					['deskFlow', 'office', 'day'],
+				],
+				urgency: ['closeLaptop', 'office', 'day'],
+				recall: ['pickUp', 'office', 'morning'],
+				answer: ['setDown', 'office', 'morning'],
+				command: ['cafeSit', 'street', 'day'],
+			},
 		},
 		{
 			identity: 'the prepared traveler',
@@ -65,6 +110,28 @@ export const sunCare: Shelf = {
 			answer: 'Sunscreen goes in *before the clothes*.',
 			command: 'Be *the prepared one*.',
 			loopBack: "That's the *one thing*, packed.",
+			shots: {
+				hook: ['sunHat', 'coast', 'day'],
+				moment: [
+					['deskDaydream', 'office', 'day'],
+					['windowGaze', 'office', 'day'],
+				],
+				question: ['holdUp', 'bedroom', 'sunset'],
+				introduction: ['readLabel', 'bedroom', 'sunset'],
+				picture: [
+					['suitcase', 'terminal', 'morning'],
+					['sunHat', 'coast', 'day'],
+				],
+				turn: ['openCurtains', 'bedroom', 'morning'],
+				reveal: [
+					['sunLounger', 'coast', 'day'],
+					['armsWide', 'coast', 'day'],
+				],
+				urgency: ['markCalendar', 'bedroom', 'dusk'],
+				recall: ['showProduct', 'bedroom', 'dusk'],
+				answer: ['packSuitcase', 'bedroom', 'night'],
+				command: ['leanOnRail', 'coast', 'sunset'],
+			},
 		},
 		{
 			identity: 'the one who is out all day',
@@ -85,6 +152,28 @@ export const sunCare: Shelf = {
 			answer: 'Top pocket, *for reapplying*.',
 			command: 'Be *the one outside*.',
 			loopBack: 'Have a *beautiful day*.',
+			shots: {
+				hook: ['hike', 'meadow', 'day'],
+				moment: [
+					['sofaScroll', 'lounge', 'day'],
+					['windowGaze', 'lounge', 'day'],
+				],
+				question: ['readMap', 'meadow', 'morning'],
+				introduction: ['showProduct', 'meadow', 'morning'],
+				picture: [
+					['summit', 'mountains', 'day'],
+					['armsWide', 'mountains', 'day'],
+				],
+				turn: ['restOnRock', 'mountains', 'day'],
+				reveal: [
+					['takePhoto', 'mountains', 'day'],
+					['binoculars', 'mountains', 'day'],
+				],
+				urgency: ['markCalendar', 'lounge', 'dusk'],
+				recall: ['pickUp', 'hall', 'morning'],
+				answer: ['packBag', 'hall', 'morning'],
+				command: ['sunHat', 'meadow', 'sunset'],
+			},
 		},
 		{
 			identity: 'the one who finishes the routine',
@@ -105,6 +194,28 @@ export const sunCare: Shelf = {
 			answer: 'By the door, *next to your keys*.',
 			command: 'Leave *ready*.',
 			loopBack: '*Last step*, done.',
+			shots: {
+				hook: ['showProduct', 'bathroom', 'morning'],
+				moment: [
+					['rushOut', 'hall', 'morning'],
+					['checkTime', 'hall', 'morning'],
+				],
+				question: ['robeAndTowel', 'bathroom', 'morning'],
+				introduction: ['readLabel', 'bathroom', 'morning'],
+				picture: [
+					['openCurtains', 'bedroom', 'morning'],
+					['pickUp', 'bedroom', 'morning'],
+				],
+				turn: ['sendText', 'hall', 'day'],
+				reveal: [
+					['meetFriend', 'park', 'day'],
+					['picnic', 'park', 'day'],
+				],
+				urgency: ['sleep', 'bedroom', 'dawn'],
+				recall: ['putOnJacket', 'hall', 'morning'],
+				answer: ['setDown', 'hall', 'morning'],
+				command: ['sunHat', 'park', 'day'],
+			},
 		},
 	],
 	forms: [
@@ -114,6 +225,7 @@ export const sunCare: Shelf = {
 			closerLook: "Tap the tag to read the sunscreen's label.",
 			tease: 'But first, step outside with me.',
 			senses: 'Smooth it on. *Hear the door click*.[ Feel the morning air.]',
+			sensation: 'silk',
 			isBroad: true,
 		},
 	],

@@ -6,6 +6,7 @@ export const supplements: Shelf = {
 	kind: 'supplements',
 	nudge: 'Tap the tag and read the label. Waiting for Monday?',
 	push: "You've started a lot of things on Monday. *Try a Wednesday*.",
+	pushShot: ['readLabel', 'kitchen', 'day'],
 	stories: [
 		{
 			identity: 'the one who keeps a habit',
@@ -26,6 +27,28 @@ export const supplements: Shelf = {
 			answer: 'On the counter, *next to your mug*.',
 			command: 'Be the one who *keeps it up*.',
 			loopBack: 'See you *past Thursday*.',
+			shots: {
+				hook: ['showProduct', 'kitchen', 'morning'],
+				moment: [
+					['rushOut', 'hall', 'dawn'],
+					['rummage', 'station', 'dawn'],
+				],
+				question: ['ponder', 'kitchen', 'morning'],
+				introduction: ['pickUp', 'kitchen', 'morning'],
+				picture: [
+					['openCurtains', 'lounge', 'morning'],
+					['readStanding', 'lounge', 'morning'],
+				],
+				turn: ['shoulderBag', 'station', 'morning'],
+				reveal: [
+					['bench', 'station', 'morning'],
+					['headphonesOn', 'station', 'morning'],
+				],
+				urgency: ['markCalendar', 'kitchen', 'dusk'],
+				recall: ['wipe', 'kitchen', 'morning'],
+				answer: ['setDown', 'kitchen', 'morning'],
+				command: ['leaveHome', 'hall', 'morning'],
+			},
 		},
 		{
 			identity: 'the one who starts with a win',
@@ -46,6 +69,28 @@ export const supplements: Shelf = {
 			answer: "Because *you'll actually do it*.",
 			command: 'Start the day *ahead*.',
 			loopBack: "That's *one small win*.",
+			shots: {
+				hook: ['sitOnSteps', 'suburb', 'dawn'],
+				moment: [
+					['bedEdge', 'bedroom', 'dawn'],
+					['checkTime', 'bedroom', 'dawn'],
+				],
+				question: ['makeBed', 'bedroom', 'dawn'],
+				introduction: ['pickUp', 'kitchen', 'dawn'],
+				picture: [
+					['walk', 'suburb', 'dawn'],
+					['sitOnSteps', 'suburb', 'morning'],
+				],
+				turn: ['planner', 'kitchen', 'morning'],
+				reveal: [
+					['leaveHome', 'hall', 'morning'],
+					['walk', 'suburb', 'morning'],
+				],
+				urgency: ['setAlarm', 'bedroom', 'night'],
+				recall: ['showProduct', 'kitchen', 'dawn'],
+				answer: ['markCalendar', 'kitchen', 'morning'],
+				command: ['shoulderBag', 'suburb', 'morning'],
+			},
 		},
 		{
 			identity: 'the one with a simple routine',
@@ -66,6 +111,28 @@ export const supplements: Shelf = {
 			answer: "None. *That's the whole routine*.",
 			command: 'Keep it *simple*.',
 			loopBack: "That's a *morning routine*.",
+			shots: {
+				hook: ['windowSeat', 'loft', 'morning'],
+				moment: [
+					['deskOverwhelmed', 'study', 'dawn'],
+					['checkTime', 'study', 'dawn'],
+				],
+				question: ['planner', 'study', 'morning'],
+				introduction: ['showProduct', 'kitchen', 'morning'],
+				picture: [
+					['openCurtains', 'loft', 'morning'],
+					['waterPlants', 'garden', 'morning'],
+				],
+				turn: ['phoneAway', 'loft', 'morning'],
+				reveal: [
+					['binoculars', 'garden', 'morning'],
+					['bench', 'garden', 'morning'],
+				],
+				urgency: ['lampOn', 'study', 'dusk'],
+				recall: ['pickUp', 'kitchen', 'morning'],
+				answer: ['setDown', 'kitchen', 'morning'],
+				command: ['sitOnSteps', 'garden', 'day'],
+			},
 		},
 		{
 			identity: "the one who doesn't wait for Monday",
@@ -86,6 +153,28 @@ export const supplements: Shelf = {
 			answer: 'The day *the box arrives*.',
 			command: 'Be the one who *started*.',
 			loopBack: 'Why *start on Monday*?',
+			shots: {
+				hook: ['openBox', 'hall', 'morning'],
+				moment: [
+					['bedSlump', 'bedroom', 'dawn'],
+					['bedEdge', 'bedroom', 'dawn'],
+				],
+				question: ['markCalendar', 'bedroom', 'morning'],
+				introduction: ['sendText', 'bedroom', 'morning'],
+				picture: [
+					['walk', 'waterfront', 'dawn'],
+					['leanOnRail', 'waterfront', 'dawn'],
+				],
+				turn: ['putOnJacket', 'hall', 'morning'],
+				reveal: [
+					['markCalendar', 'hall', 'morning'],
+					['walkWithBag', 'street', 'morning'],
+				],
+				urgency: ['windowGaze', 'bedroom', 'dusk'],
+				recall: ['leaveHome', 'hall', 'morning'],
+				answer: ['openBox', 'hall', 'day'],
+				command: ['showProduct', 'waterfront', 'sunset'],
+			},
 		},
 		{
 			identity: 'the one who reads the label',
@@ -106,6 +195,28 @@ export const supplements: Shelf = {
 			answer: '*The directions*. Then follow them.',
 			command: 'Be *the careful one*.',
 			loopBack: 'Go on, read *the label*.',
+			shots: {
+				hook: ['readLabel', 'kitchen', 'morning'],
+				moment: [
+					['checkTime', 'hall', 'dawn'],
+					['rushOut', 'hall', 'dawn'],
+				],
+				question: ['readStanding', 'lounge', 'morning'],
+				introduction: ['pickUp', 'kitchen', 'morning'],
+				picture: [
+					['openCurtains', 'lounge', 'morning'],
+					['showProduct', 'lounge', 'morning'],
+				],
+				turn: ['kitchenFriends', 'kitchen', 'day'],
+				reveal: [
+					['handOver', 'kitchen', 'day'],
+					['meetFriend', 'kitchen', 'day'],
+				],
+				urgency: ['windowSeat', 'lounge', 'sunset'],
+				recall: ['pickUp', 'kitchen', 'sunset'],
+				answer: ['readLabel', 'kitchen', 'sunset'],
+				command: ['setDown', 'kitchen', 'dusk'],
+			},
 		},
 	],
 	forms: [
@@ -116,6 +227,7 @@ export const supplements: Shelf = {
 			closerLook: 'The full label is right there in the tag.',
 			tease: "Now, here's the whole ritual.",
 			senses: "Open it up. *Take today's serving*. Check it off.[ That's it for today.]",
+			sensation: 'snap',
 			isBroad: true,
 			words: { taken: 'had your serving' },
 		},
@@ -126,6 +238,7 @@ export const supplements: Shelf = {
 			closerLook: 'The full label is right there in the tag.',
 			tease: 'Now, listen to it mix.',
 			senses: 'Watch it swirl. Feel the cool glass. *Drink up*.[ Rinse it. Done.]',
+			sensation: 'glint',
 			words: { taken: 'mixed your glass' },
 		},
 		{
@@ -135,6 +248,7 @@ export const supplements: Shelf = {
 			closerLook: 'The full label is right there in the tag.',
 			tease: 'Now, listen for the rattle.',
 			senses: 'Tip a serving *into your palm*.[ Put the rest back. Done.]',
+			sensation: 'snap',
 			words: { taken: 'had your serving' },
 		},
 	],

@@ -5,6 +5,7 @@ export const tools: Shelf = {
 	kind: 'home',
 	nudge: 'Tap the tag before the weekend. Why not borrow one?',
 	push: "Because you still have *the last thing* you borrowed, don't you?",
+	pushShot: ['readLabel', 'workshop', 'day'],
 	stories: [
 		{
 			identity: 'the one who fixes it',
@@ -25,6 +26,28 @@ export const tools: Shelf = {
 			answer: "Less time than you've spent *avoiding it*.",
 			command: 'Be the one who *fixes it*.',
 			loopBack: '*That one job*? Done.',
+			shots: {
+				hook: ['showProduct', 'hall', 'day'],
+				moment: [
+					['sofaSlump', 'lounge', 'dusk'],
+					['sofaScroll', 'lounge', 'dusk'],
+				],
+				question: ['readLabel', 'hall', 'morning'],
+				introduction: ['pickUp', 'workshop', 'morning'],
+				picture: [
+					['showProduct', 'hall', 'day'],
+					['hangPicture', 'hall', 'day'],
+				],
+				turn: ['mug', 'lounge', 'day'],
+				reveal: [
+					['overShoulder', 'hall', 'sunset'],
+					['standTall', 'hall', 'sunset'],
+				],
+				urgency: ['markCalendar', 'lounge', 'dusk'],
+				recall: ['workbench', 'workshop', 'morning'],
+				answer: ['setDown', 'workshop', 'morning'],
+				command: ['hangPicture', 'hall', 'sunset'],
+			},
 		},
 		{
 			identity: 'the handy friend',
@@ -45,6 +68,28 @@ export const tools: Shelf = {
 			answer: 'They *look it up*, then they try.',
 			command: 'Be *the one they call*.',
 			loopBack: 'Hello, *handy friend*.',
+			shots: {
+				hook: ['standTall', 'workshop', 'morning'],
+				moment: [
+					['sofaText', 'lounge', 'day'],
+					['windowGaze', 'lounge', 'day'],
+				],
+				question: ['readStanding', 'workshop', 'day'],
+				introduction: ['showProduct', 'workshop', 'day'],
+				picture: [
+					['workbench', 'workshop', 'day'],
+					['hangPicture', 'lounge', 'sunset'],
+				],
+				turn: ['sendText', 'lounge', 'sunset'],
+				reveal: [
+					['answerDoor', 'hall', 'dusk'],
+					['walkWithBag', 'suburb', 'dusk'],
+				],
+				urgency: ['ponder', 'lounge', 'morning'],
+				recall: ['pickUp', 'workshop', 'morning'],
+				answer: ['workbench', 'workshop', 'day'],
+				command: ['meetFriend', 'suburb', 'sunset'],
+			},
 		},
 		{
 			identity: 'the one who finishes the room',
@@ -65,6 +110,28 @@ export const tools: Shelf = {
 			answer: '*Measure twice*. Then go for it.',
 			command: 'Finish *the room*.',
 			loopBack: 'Look at *that shelf*.',
+			shots: {
+				hook: ['hangPicture', 'loft', 'day'],
+				moment: [
+					['sofaSlump', 'loft', 'night'],
+					['standScroll', 'loft', 'night'],
+				],
+				question: ['ponder', 'loft', 'morning'],
+				introduction: ['pickUp', 'loft', 'morning'],
+				picture: [
+					['reachShelf', 'loft', 'day'],
+					['placeVase', 'loft', 'day'],
+				],
+				turn: ['answerDoor', 'hall', 'dusk'],
+				reveal: [
+					['welcome', 'loft', 'dusk'],
+					['sofaFriends', 'loft', 'night'],
+				],
+				urgency: ['markCalendar', 'hall', 'morning'],
+				recall: ['sketch', 'workshop', 'morning'],
+				answer: ['workbench', 'workshop', 'day'],
+				command: ['sofaFeetUp', 'loft', 'sunset'],
+			},
 		},
 		{
 			identity: 'the one who builds it',
@@ -85,6 +152,28 @@ export const tools: Shelf = {
 			answer: '*A simple box*. The table comes next.',
 			command: 'Be *the builder*.',
 			loopBack: 'You *could build that*.',
+			shots: {
+				hook: ['sketch', 'workshop', 'morning'],
+				moment: [
+					['blankPage', 'study', 'dusk'],
+					['deskDaydream', 'study', 'dusk'],
+				],
+				question: ['sketch', 'workshop', 'morning'],
+				introduction: ['readLabel', 'workshop', 'morning'],
+				picture: [
+					['planner', 'workshop', 'day'],
+					['workbench', 'workshop', 'day'],
+				],
+				turn: ['dinnerParty', 'dining', 'dusk'],
+				reveal: [
+					['tableSit', 'dining', 'dusk'],
+					['showProduct', 'workshop', 'dusk'],
+				],
+				urgency: ['markCalendar', 'study', 'morning'],
+				recall: ['pickUp', 'workshop', 'day'],
+				answer: ['openBox', 'workshop', 'day'],
+				command: ['workbench', 'workshop', 'sunset'],
+			},
 		},
 		{
 			identity: 'the one who is ready for it',
@@ -105,6 +194,28 @@ export const tools: Shelf = {
 			answer: 'The *hall closet*, right in front.',
 			command: 'Own *real tools*.',
 			loopBack: 'Back to toast, *butter knife*.',
+			shots: {
+				hook: ['readLabel', 'utility', 'day'],
+				moment: [
+					['rummage', 'kitchen', 'morning'],
+					['sofaSlump', 'lounge', 'morning'],
+				],
+				question: ['reachShelf', 'utility', 'morning'],
+				introduction: ['openBox', 'utility', 'day'],
+				picture: [
+					['pickUp', 'utility', 'day'],
+					['workbench', 'utility', 'day'],
+				],
+				turn: ['hangPicture', 'lounge', 'sunset'],
+				reveal: [
+					['layTable', 'kitchen', 'dusk'],
+					['dinnerParty', 'kitchen', 'dusk'],
+				],
+				urgency: ['stuffCupboard', 'utility', 'morning'],
+				recall: ['reachShelf', 'hall', 'morning'],
+				answer: ['setDown', 'hall', 'morning'],
+				command: ['showProduct', 'hall', 'day'],
+			},
 		},
 	],
 	forms: [
@@ -114,6 +225,7 @@ export const tools: Shelf = {
 				'hardware tools, tool kit, tool set, screwdriver, screwdriver set, wrench, socket set, pliers, hammer, multitool, tape measure, laser level, stud finder',
 			tease: 'Now, get a grip on {it}.',
 			senses: 'Feel the weight in your hand. *Line it up*.[ Hear yourself say, there.]',
+			sensation: 'snap',
 			isBroad: true,
 		},
 		{
@@ -121,6 +233,7 @@ export const tools: Shelf = {
 			names: 'drill, cordless drill, electric screwdriver, impact driver',
 			tease: 'But first, hear it spin up.',
 			senses: 'Line it up. Give it a squeeze. *Feel the screw sink in*.',
+			sensation: 'impact',
 		},
 	],
 };

@@ -6,6 +6,7 @@ export const toys: Shelf = {
 	kind: 'toys',
 	nudge: 'Tap the tag and hide the box. Why buy it early?',
 	push: "Because the next rainy afternoon *won't warn you* it's coming.",
+	pushShot: ['showProduct', 'nursery', 'day'],
 	stories: [
 		{
 			identity: 'the one who says yes to playing',
@@ -26,6 +27,28 @@ export const toys: Shelf = {
 			answer: 'Hand {it} over, and *take orders*.',
 			command: 'Say *yes*.',
 			loopBack: 'Not in a minute. *Now*.',
+			shots: {
+				hook: ['childOnHip', 'lounge', 'day'],
+				moment: [
+					['childWaits', 'lounge', 'day'],
+					['sofaScroll', 'lounge', 'day'],
+				],
+				question: ['greetChild', 'lounge', 'day'],
+				introduction: ['pickUp', 'nursery', 'day'],
+				picture: [
+					['floorPlay', 'nursery', 'sunset'],
+					['liftChild', 'nursery', 'sunset'],
+				],
+				turn: ['childOnHip', 'nursery', 'sunset'],
+				reveal: [
+					['armsUp', 'nursery', 'sunset'],
+					['floorPlay', 'nursery', 'dusk'],
+				],
+				urgency: ['walkWithChild', 'suburb', 'day'],
+				recall: ['readLabel', 'nursery', 'sunset'],
+				answer: ['greetChild', 'nursery', 'sunset'],
+				command: ['liftChild', 'garden', 'sunset'],
+			},
 		},
 		{
 			identity: 'the rainy day hero',
@@ -46,6 +69,28 @@ export const toys: Shelf = {
 			answer: "The next *I'm bored*. Then out {they} come{s}.",
 			command: 'Save *the afternoon*.',
 			loopBack: "Who's *bored* now?",
+			shots: {
+				hook: ['showProduct', 'den', 'day'],
+				moment: [
+					['childWaits', 'den', 'day'],
+					['windowGaze', 'den', 'day'],
+				],
+				question: ['ponder', 'den', 'day'],
+				introduction: ['setDown', 'hall', 'day'],
+				picture: [
+					['floorPlay', 'den', 'dusk'],
+					['liftChild', 'den', 'dusk'],
+				],
+				turn: ['childOnHip', 'hall', 'dusk'],
+				reveal: [
+					['readToChild', 'nursery', 'night'],
+					['lampOn', 'nursery', 'night'],
+				],
+				urgency: ['windowSeat', 'den', 'day'],
+				recall: ['reachShelf', 'hall', 'day'],
+				answer: ['greetChild', 'den', 'day'],
+				command: ['liftChild', 'den', 'sunset'],
+			},
 		},
 		{
 			identity: 'the favorite gift giver',
@@ -66,6 +111,28 @@ export const toys: Shelf = {
 			answer: 'You stayed, and *played with {it}*.',
 			command: 'Be *the favorite grown-up*.',
 			loopBack: "That's *the good present*.",
+			shots: {
+				hook: ['openBox', 'lounge', 'day'],
+				moment: [
+					['childWaits', 'lounge', 'morning'],
+					['standScroll', 'lounge', 'morning'],
+				],
+				question: ['walkWithChild', 'park', 'day'],
+				introduction: ['showProduct', 'hall', 'day'],
+				picture: [
+					['openBox', 'lounge', 'sunset'],
+					['floorPlay', 'lounge', 'sunset'],
+				],
+				turn: ['pullUpChair', 'dining', 'dusk'],
+				reveal: [
+					['childOnHip', 'dining', 'dusk'],
+					['tableMeal', 'dining', 'dusk'],
+				],
+				urgency: ['markCalendar', 'hall', 'morning'],
+				recall: ['greetChild', 'hall', 'day'],
+				answer: ['floorPlay', 'lounge', 'sunset'],
+				command: ['liftChild', 'park', 'sunset'],
+			},
 		},
 		{
 			identity: 'the one who makes the memories',
@@ -86,6 +153,28 @@ export const toys: Shelf = {
 			answer: '*Ten minutes*, with your phone away.',
 			command: 'Get *on the floor*.',
 			loopBack: 'Enjoy being *a kid*.',
+			shots: {
+				hook: ['childOnHip', 'garden', 'morning'],
+				moment: [
+					['childWaits', 'kitchen', 'morning'],
+					['sofaText', 'lounge', 'morning'],
+				],
+				question: ['greetChild', 'lounge', 'day'],
+				introduction: ['openBox', 'lounge', 'day'],
+				picture: [
+					['floorPlay', 'lounge', 'sunset'],
+					['childOnHip', 'lounge', 'sunset'],
+				],
+				turn: ['hangPicture', 'lounge', 'dusk'],
+				reveal: [
+					['sofaFriends', 'lounge', 'dusk'],
+					['takePhoto', 'garden', 'sunset'],
+				],
+				urgency: ['walkWithChild', 'garden', 'sunset'],
+				recall: ['readToChild', 'nursery', 'dusk'],
+				answer: ['phoneAway', 'nursery', 'dusk'],
+				command: ['floorPlay', 'nursery', 'night'],
+			},
 		},
 		{
 			identity: 'the one who starts family playtime',
@@ -106,6 +195,28 @@ export const toys: Shelf = {
 			answer: "Start playing *by yourself*. They'll come.",
 			command: 'Go *first*.',
 			loopBack: 'Not a *screen* in sight.',
+			shots: {
+				hook: ['liftChild', 'loft', 'sunset'],
+				moment: [
+					['childWaits', 'loft', 'sunset'],
+					['sofaScroll', 'loft', 'sunset'],
+				],
+				question: ['phoneAway', 'loft', 'sunset'],
+				introduction: ['pickUp', 'loft', 'sunset'],
+				picture: [
+					['floorPlay', 'loft', 'dusk'],
+					['liftChild', 'loft', 'dusk'],
+				],
+				turn: ['phoneAway', 'loft', 'dusk'],
+				reveal: [
+					['childOnHip', 'loft', 'night'],
+					['floorPlay', 'loft', 'night'],
+				],
+				urgency: ['wipe', 'kitchen', 'dusk'],
+				recall: ['setDown', 'loft', 'dusk'],
+				answer: ['readLabel', 'loft', 'dusk'],
+				command: ['greetChild', 'loft', 'night'],
+			},
 		},
 	],
 	forms: [
@@ -115,6 +226,7 @@ export const toys: Shelf = {
 				'toy, kids toy, toy car, action figure, doll, dollhouse, remote control car, RC truck, play kitchen, fidget toy, montessori toy, bubble machine, slime',
 			tease: 'But first, listen for the shriek.',
 			senses: 'The box opens. Small hands grab yours. *Watch that face light up*.',
+			sensation: 'confetti',
 			isBroad: true,
 			words: { inUse: 'deep in a made-up game' },
 		},
@@ -123,6 +235,7 @@ export const toys: Shelf = {
 			names: 'building blocks, blocks, construction set, building bricks, LEGO set, train set',
 			tease: 'But first, listen to the rummage.',
 			senses: 'Find the piece. Set it in place. *Watch the tower rise*.[ Hold your breath.]',
+			sensation: 'snap',
 			words: { inUse: 'building something huge' },
 		},
 		{
@@ -130,6 +243,7 @@ export const toys: Shelf = {
 			names: 'magnetic tiles, magnetic blocks, magnet building tiles',
 			tease: 'But first, listen for the click.',
 			senses: 'Feel two edges pull together. *Watch the castle rise*.[ Hold your breath.]',
+			sensation: 'snap',
 			words: { inUse: 'building a castle' },
 		},
 		{
@@ -137,6 +251,7 @@ export const toys: Shelf = {
 			names: 'plush, plushie, teddy bear, stuffed animal, plush toy',
 			tease: 'But first, listen for its name.',
 			senses: "It gets a name and a big squeeze. *It's family now*.",
+			sensation: 'silk',
 			words: { inUse: 'hosting a tea party' },
 		},
 		{
@@ -144,6 +259,7 @@ export const toys: Shelf = {
 			names: 'board game, card game, puzzle, jigsaw puzzle, family game',
 			tease: 'But first, listen to the table.',
 			senses: 'Someone yells, my turn. Elbows bump. *Heads lean in*.',
+			sensation: 'confetti',
 			words: { inUse: 'taking turns' },
 		},
 	],

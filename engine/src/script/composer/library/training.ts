@@ -6,6 +6,7 @@ export const training: Shelf = {
 	kind: 'fitness',
 	nudge: 'Tap the tag before your next session. Why not later?',
 	push: 'Because later has been *next week* for a while now.',
+	pushShot: ['pickUp', 'gym', 'day'],
 	stories: [
 		{
 			identity: 'the one who shows up',
@@ -26,6 +27,28 @@ export const training: Shelf = {
 			answer: 'Do *one set*. You can quit after.',
 			command: 'Be *a regular*.',
 			loopBack: 'Sorry, *couch*.',
+			shots: {
+				hook: ['curlInProfile', 'gym', 'dusk'],
+				moment: [
+					['sofaScroll', 'lounge', 'dusk'],
+					['checkTime', 'lounge', 'dusk'],
+				],
+				question: ['putOnShoes', 'hall', 'dusk'],
+				introduction: ['pickUp', 'hall', 'dusk'],
+				picture: [
+					['use', 'gym', 'night'],
+					['squat', 'gym', 'night'],
+				],
+				turn: ['restAfter', 'gym', 'night'],
+				reveal: [
+					['armsUp', 'gym', 'night'],
+					['walkWithBag', 'street', 'night'],
+				],
+				urgency: ['packBag', 'hall', 'sunset'],
+				recall: ['laceUp', 'gym', 'dusk'],
+				answer: ['use', 'gym', 'dusk'],
+				command: ['press', 'gym', 'night'],
+			},
 		},
 		{
 			identity: "the one who doesn't wait for motivation",
@@ -46,6 +69,28 @@ export const training: Shelf = {
 			answer: '*On the couch*, right where you sit.',
 			command: 'Be *consistent*.',
 			loopBack: 'Who needs *motivation*?',
+			shots: {
+				hook: ['use', 'loft', 'morning'],
+				moment: [
+					['sofaScroll', 'den', 'day'],
+					['sofaSlump', 'den', 'day'],
+				],
+				question: ['ponder', 'den', 'day'],
+				introduction: ['showProduct', 'den', 'day'],
+				picture: [
+					['skipRope', 'loft', 'sunset'],
+					['use', 'loft', 'sunset'],
+				],
+				turn: ['quadStretch', 'loft', 'sunset'],
+				reveal: [
+					['restAfter', 'loft', 'dusk'],
+					['standTall', 'loft', 'dusk'],
+				],
+				urgency: ['leaveHome', 'hall', 'sunset'],
+				recall: ['readLabel', 'den', 'sunset'],
+				answer: ['setDown', 'den', 'sunset'],
+				command: ['squat', 'loft', 'morning'],
+			},
 		},
 		{
 			identity: 'the one who keeps an hour',
@@ -66,6 +111,28 @@ export const training: Shelf = {
 			answer: "Sorry, *I'm training then*.",
 			command: 'Keep *the appointment*.',
 			loopBack: "That's your *workout hour*.",
+			shots: {
+				hook: ['press', 'gym', 'morning'],
+				moment: [
+					['sofaSlump', 'lounge', 'dusk'],
+					['standScroll', 'lounge', 'dusk'],
+				],
+				question: ['planner', 'office', 'morning'],
+				introduction: ['packBag', 'office', 'morning'],
+				picture: [
+					['use', 'gym', 'day'],
+					['curl', 'gym', 'day'],
+				],
+				turn: ['phoneAway', 'gym', 'day'],
+				reveal: [
+					['squat', 'gym', 'sunset'],
+					['restAfter', 'gym', 'sunset'],
+				],
+				urgency: ['markCalendar', 'office', 'dusk'],
+				recall: ['closeLaptop', 'office', 'dusk'],
+				answer: ['sendText', 'office', 'dusk'],
+				command: ['walkWithBag', 'downtown', 'dusk'],
+			},
 		},
 		{
 			identity: 'the one who makes a comeback',
@@ -86,6 +153,28 @@ export const training: Shelf = {
 			answer: 'Too much, too soon. *Start light*.',
 			command: 'Make *your comeback*.',
 			loopBack: 'Happy *day one*.',
+			shots: {
+				hook: ['laceUp', 'park', 'morning'],
+				moment: [
+					['sofaText', 'lounge', 'night'],
+					['deskDaydream', 'study', 'day'],
+				],
+				question: ['ponder', 'study', 'day'],
+				introduction: ['openBox', 'study', 'sunset'],
+				picture: [
+					['quadStretch', 'gym', 'morning'],
+					['use', 'gym', 'morning'],
+				],
+				turn: ['markCalendar', 'study', 'morning'],
+				reveal: [
+					['walkWithBag', 'park', 'day'],
+					['press', 'gym', 'day'],
+				],
+				urgency: ['planner', 'study', 'dusk'],
+				recall: ['laceUp', 'gym', 'morning'],
+				answer: ['curlInProfile', 'gym', 'morning'],
+				command: ['skipRope', 'park', 'sunset'],
+			},
 		},
 		{
 			identity: 'the one who went anyway',
@@ -106,6 +195,28 @@ export const training: Shelf = {
 			answer: 'How will I feel *in an hour*?',
 			command: 'Be the one who *went*.',
 			loopBack: 'Good *workout*.',
+			shots: {
+				hook: ['restAfter', 'gym', 'night'],
+				moment: [
+					['sofaSlump', 'lounge', 'sunset'],
+					['windowGaze', 'lounge', 'sunset'],
+				],
+				question: ['laceUp', 'hall', 'sunset'],
+				introduction: ['showProduct', 'hall', 'sunset'],
+				picture: [
+					['squat', 'gym', 'dusk'],
+					['armsUp', 'gym', 'dusk'],
+				],
+				turn: ['walkWithBag', 'street', 'night'],
+				reveal: [
+					['headphoneWalk', 'street', 'night'],
+					['sitOnSteps', 'street', 'night'],
+				],
+				urgency: ['checkTime', 'lounge', 'sunset'],
+				recall: ['putOnJacket', 'hall', 'sunset'],
+				answer: ['restAfter', 'gym', 'dusk'],
+				command: ['use', 'gym', 'night'],
+			},
 		},
 	],
 	forms: [
@@ -115,6 +226,7 @@ export const training: Shelf = {
 				'fitness gear, workout equipment, gym bag, gym towel, shaker bottle, activewear, gym shorts, sports bra, workout top, jump rope, ab roller, knee sleeves',
 			tease: 'But first, hear your warm-up song.',
 			senses: 'Roll your shoulders. *Take one deep breath*.[ Nod at the mirror.]',
+			sensation: 'impact',
 			isBroad: true,
 		},
 		{
@@ -123,12 +235,14 @@ export const training: Shelf = {
 				'dumbbells, kettlebell, barbell, weight plates, adjustable dumbbells, weight bench, pull-up bar, medicine ball',
 			tease: 'Now, get your grip.',
 			senses: 'Close your hands. *Breathe out and lift*.[ Hear yourself count.]',
+			sensation: 'impact',
 		},
 		{
 			noun: 'gear',
 			names: 'resistance bands, booty bands, lifting straps, lifting belt, wrist wraps, gym gloves',
 			tease: 'Now, get set with me.',
 			senses: 'Feel the tension. *Breathe out and pull*.[ Hear yourself count.]',
+			sensation: 'impact',
 		},
 	],
 };

@@ -5,6 +5,7 @@ export const travel: Shelf = {
 	kind: 'bags',
 	nudge: 'Tap the tag before you book. Why in that order?',
 	push: "Because it's hard to stay home with *an empty bag* staring at you.",
+	pushShot: ['packSuitcase', 'bedroom', 'sunset'],
 	stories: [
 		{
 			identity: 'the one who books it',
@@ -25,6 +26,28 @@ export const travel: Shelf = {
 			answer: '*By the front door*, until you book.',
 			command: 'Be the one who *books it*.',
 			loopBack: '*Out-of-office*, on.',
+			shots: {
+				hook: ['suitcase', 'terminal', 'morning'],
+				moment: [
+					['deskHunch', 'office', 'day'],
+					['deskDaydream', 'office', 'day'],
+				],
+				question: ['markCalendar', 'office', 'sunset'],
+				introduction: ['openBox', 'hall', 'dusk'],
+				picture: [
+					['hailCab', 'street', 'dawn'],
+					['suitcase', 'street', 'dawn'],
+				],
+				turn: ['walk', 'terminal', 'morning'],
+				reveal: [
+					['windowSeat', 'terminal', 'morning'],
+					['armsWide', 'terminal', 'morning'],
+				],
+				urgency: ['closeLaptop', 'office', 'sunset'],
+				recall: ['putOnShoes', 'hall', 'dusk'],
+				answer: ['sendText', 'hall', 'dusk'],
+				command: ['leaveHome', 'hall', 'dawn'],
+			},
 		},
 		{
 			identity: 'the calm packer',
@@ -45,6 +68,28 @@ export const travel: Shelf = {
 			answer: 'Leave it open. *Toss things in* all week.',
 			command: 'Travel *calmly*.',
 			loopBack: "At midnight, *you're asleep*.",
+			shots: {
+				hook: ['readStanding', 'terminal', 'day'],
+				moment: [
+					['deskDaydream', 'study', 'day'],
+					['chairPile', 'bedroom', 'night'],
+				],
+				question: ['ponder', 'bedroom', 'sunset'],
+				introduction: ['packSuitcase', 'bedroom', 'sunset'],
+				picture: [
+					['suitcase', 'suburb', 'morning'],
+					['hailCab', 'suburb', 'morning'],
+				],
+				turn: ['suitcase', 'terminal', 'day'],
+				reveal: [
+					['read', 'terminal', 'day'],
+					['cafeSit', 'terminal', 'day'],
+				],
+				urgency: ['markCalendar', 'study', 'dusk'],
+				recall: ['holdUp', 'bedroom', 'dusk'],
+				answer: ['packSuitcase', 'bedroom', 'dusk'],
+				command: ['stride', 'terminal', 'sunset'],
+			},
 		},
 		{
 			identity: 'the weekend escaper',
@@ -65,6 +110,28 @@ export const travel: Shelf = {
 			answer: 'Pack Thursday, and *bring it to work*.',
 			command: 'Be *gone by Friday*.',
 			loopBack: '*Two whole days*, yours.',
+			shots: {
+				hook: ['shoulderBag', 'station', 'sunset'],
+				moment: [
+					['deskHunch', 'office', 'day'],
+					['choresSlump', 'bedroom', 'dusk'],
+				],
+				question: ['readMap', 'bedroom', 'dusk'],
+				introduction: ['openBox', 'bedroom', 'dusk'],
+				picture: [
+					['suitcase', 'station', 'sunset'],
+					['sunLounger', 'coast', 'day'],
+				],
+				turn: ['deskFlow', 'office', 'morning'],
+				reveal: [
+					['meetFriend', 'office', 'morning'],
+					['takePhoto', 'coast', 'sunset'],
+				],
+				urgency: ['markCalendar', 'office', 'day'],
+				recall: ['holdUp', 'bedroom', 'night'],
+				answer: ['packSuitcase', 'bedroom', 'night'],
+				command: ['armsWide', 'coast', 'sunset'],
+			},
 		},
 		{
 			identity: 'the light packer',
@@ -85,6 +152,28 @@ export const travel: Shelf = {
 			answer: 'Lay it all out. *Pack half*.',
 			command: 'Travel *light*.',
 			loopBack: 'See? No *disaster*.',
+			shots: {
+				hook: ['sunHat', 'oldTown', 'day'],
+				moment: [
+					['deskOverwhelmed', 'bedroom', 'day'],
+					['twoOutfits', 'bedroom', 'day'],
+				],
+				question: ['holdUp', 'bedroom', 'day'],
+				introduction: ['packSuitcase', 'bedroom', 'sunset'],
+				picture: [
+					['leaveHome', 'hall', 'morning'],
+					['suitcase', 'station', 'morning'],
+				],
+				turn: ['walk', 'oldTown', 'day'],
+				reveal: [
+					['cafeSit', 'station', 'day'],
+					['suitcase', 'station', 'day'],
+				],
+				urgency: ['planner', 'bedroom', 'dusk'],
+				recall: ['foldLaundry', 'bedroom', 'dusk'],
+				answer: ['layOutClothes', 'bedroom', 'night'],
+				command: ['stride', 'oldTown', 'morning'],
+			},
 		},
 		{
 			identity: 'the one who gets a stamp',
@@ -105,6 +194,28 @@ export const travel: Shelf = {
 			answer: "Pack for where you'd *most like to eat*.",
 			command: 'Be *somewhere else*.',
 			loopBack: 'Go grab *your passport*.',
+			shots: {
+				hook: ['readMap', 'oldTown', 'sunset'],
+				moment: [
+					['deskNibble', 'study', 'night'],
+					['windowGaze', 'study', 'night'],
+				],
+				question: ['readMap', 'study', 'dusk'],
+				introduction: ['packSuitcase', 'study', 'dusk'],
+				picture: [
+					['suitcase', 'terminal', 'dawn'],
+					['sendText', 'terminal', 'dawn'],
+				],
+				turn: ['walk', 'oldTown', 'dusk'],
+				reveal: [
+					['cafeSit', 'oldTown', 'dusk'],
+					['tableMeal', 'cafe', 'night'],
+				],
+				urgency: ['markCalendar', 'study', 'morning'],
+				recall: ['readStanding', 'study', 'morning'],
+				answer: ['packSuitcase', 'study', 'day'],
+				command: ['takePhoto', 'oldTown', 'sunset'],
+			},
 		},
 	],
 	forms: [
@@ -114,6 +225,7 @@ export const travel: Shelf = {
 				'suitcase, luggage, carry-on, hard shell suitcase, travel bag, duffel bag, weekender bag, weekender, overnight bag',
 			tease: 'Now, pack it with me.',
 			senses: 'Close it up. *Grab the handle*.[ Hear the front door lock behind you.]',
+			sensation: 'snap',
 			isBroad: true,
 		},
 	],

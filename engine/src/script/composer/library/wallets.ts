@@ -5,6 +5,7 @@ export const wallets: Shelf = {
 	kind: 'bags',
 	nudge: 'Tap the tag for the wallet. Think the old one will do?',
 	push: "Take it out and look at it. It's *done its time*.",
+	pushShot: ['readLabel', 'hall', 'day'],
 	stories: [
 		{
 			identity: 'the one who carries less',
@@ -25,6 +26,28 @@ export const wallets: Shelf = {
 			answer: 'Pack only what you *used this month*.',
 			command: 'Carry *less*.',
 			loopBack: '*Filing cabinet*, closed.',
+			shots: {
+				hook: ['inJacket', 'downtown', 'day'],
+				moment: [
+					['twoOutfits', 'closet', 'morning'],
+					['rummage', 'closet', 'morning'],
+				],
+				question: ['mirror', 'closet', 'morning'],
+				introduction: ['pickUp', 'closet', 'morning'],
+				picture: [
+					['stride', 'downtown', 'day'],
+					['showProduct', 'downtown', 'day'],
+				],
+				turn: ['cafeSit', 'cafe', 'day'],
+				reveal: [
+					['shrug', 'cafe', 'day'],
+					['walk', 'street', 'day'],
+				],
+				urgency: ['waitInLine', 'cafe', 'day'],
+				recall: ['setDown', 'closet', 'dusk'],
+				answer: ['packBag', 'closet', 'dusk'],
+				command: ['stride', 'street', 'sunset'],
+			},
 		},
 		{
 			identity: 'the one who gets this round',
@@ -45,6 +68,28 @@ export const wallets: Shelf = {
 			answer: 'Pay quietly, *before dessert*.',
 			command: 'Be *the generous one*.',
 			loopBack: 'Leave it *on the table*.',
+			shots: {
+				hook: ['showProduct', 'cafe', 'dusk'],
+				moment: [
+					['sofaText', 'lounge', 'day'],
+					['sofaSlump', 'lounge', 'day'],
+				],
+				question: ['putOnJacket', 'hall', 'sunset'],
+				introduction: ['pickUp', 'hall', 'sunset'],
+				picture: [
+					['dinnerParty', 'cafe', 'dusk'],
+					['showProduct', 'cafe', 'dusk'],
+				],
+				turn: ['toast', 'cafe', 'night'],
+				reveal: [
+					['tableForTwo', 'cafe', 'night'],
+					['handOver', 'cafe', 'night'],
+				],
+				urgency: ['sendText', 'lounge', 'day'],
+				recall: ['pullUpChair', 'cafe', 'dusk'],
+				answer: ['pickUp', 'cafe', 'night'],
+				command: ['walkWithFriends', 'street', 'night'],
+			},
 		},
 		{
 			identity: 'the one who leaves on time',
@@ -65,6 +110,28 @@ export const wallets: Shelf = {
 			answer: 'One dish by the door. *It lives there*.',
 			command: 'Leave *on time*.',
 			loopBack: "*There's your wallet*.",
+			shots: {
+				hook: ['putOnJacket', 'hall', 'morning'],
+				moment: [
+					['checkTime', 'bedroom', 'dawn'],
+					['rummage', 'bedroom', 'dawn'],
+				],
+				question: ['ponder', 'hall', 'dawn'],
+				introduction: ['showProduct', 'hall', 'morning'],
+				picture: [
+					['openCurtains', 'bedroom', 'morning'],
+					['pickUp', 'bedroom', 'morning'],
+				],
+				turn: ['mug', 'kitchen', 'morning'],
+				reveal: [
+					['breakfast', 'kitchen', 'morning'],
+					['tableSit', 'kitchen', 'morning'],
+				],
+				urgency: ['rushOut', 'hall', 'dawn'],
+				recall: ['putOnShoes', 'hall', 'dusk'],
+				answer: ['setDown', 'hall', 'dusk'],
+				command: ['stride', 'suburb', 'morning'],
+			},
 		},
 		{
 			identity: 'the one who finally upgrades',
@@ -85,6 +152,28 @@ export const wallets: Shelf = {
 			answer: "If you *hide it to pay*, it's done.",
 			command: 'Make *the switch*.',
 			loopBack: 'Now *your phone* looks old.',
+			shots: {
+				hook: ['readLabel', 'loft', 'morning'],
+				moment: [
+					['standScroll', 'station', 'morning'],
+					['sofaScroll', 'loft', 'night'],
+				],
+				question: ['ponder', 'loft', 'morning'],
+				introduction: ['readLabel', 'loft', 'morning'],
+				picture: [
+					['stride', 'street', 'day'],
+					['inJacket', 'street', 'day'],
+				],
+				turn: ['pickUp', 'cafe', 'day'],
+				reveal: [
+					['showProduct', 'cafe', 'day'],
+					['cafeSit', 'cafe', 'sunset'],
+				],
+				urgency: ['rummage', 'station', 'dusk'],
+				recall: ['openBox', 'loft', 'morning'],
+				answer: ['setDown', 'loft', 'morning'],
+				command: ['overShoulder', 'street', 'sunset'],
+			},
 		},
 		{
 			identity: 'the one who travels light',
@@ -105,6 +194,28 @@ export const wallets: Shelf = {
 			answer: 'What you use most *goes in front*.',
 			command: 'Travel like *a regular*.',
 			loopBack: '*The whole line* thanks you.',
+			shots: {
+				hook: ['suitcase', 'terminal', 'day'],
+				moment: [
+					['deskHunch', 'office', 'day'],
+					['waitInLine', 'terminal', 'day'],
+				],
+				question: ['packSuitcase', 'bedroom', 'dusk'],
+				introduction: ['readLabel', 'bedroom', 'dusk'],
+				picture: [
+					['suitcase', 'terminal', 'morning'],
+					['showProduct', 'terminal', 'morning'],
+				],
+				turn: ['pickUp', 'terminal', 'morning'],
+				reveal: [
+					['stride', 'terminal', 'day'],
+					['overShoulder', 'terminal', 'day'],
+				],
+				urgency: ['markCalendar', 'office', 'sunset'],
+				recall: ['packBag', 'bedroom', 'night'],
+				answer: ['showProduct', 'bedroom', 'night'],
+				command: ['hailCab', 'oldTown', 'sunset'],
+			},
 		},
 	],
 	forms: [
@@ -114,6 +225,7 @@ export const wallets: Shelf = {
 				'wallet, bifold wallet, slim wallet, leather wallet, card holder, cardholder, money clip, card wallet, coin purse',
 			tease: 'Now, load it up with me.',
 			senses: 'Slide the first card in. *Feel it in your hand*.[ Hear it land on the table.]',
+			sensation: 'snap',
 			isBroad: true,
 		},
 	],

@@ -5,6 +5,7 @@ export const yoga: Shelf = {
 	kind: 'fitness',
 	nudge: 'Tap the tag and clear some floor. Why start now?',
 	push: "Because you've been in that chair *this whole video*, haven't you?",
+	pushShot: ['stretch', 'loft', 'day'],
 	stories: [
 		{
 			identity: 'the one who unfolds',
@@ -25,6 +26,28 @@ export const yoga: Shelf = {
 			answer: '{Use}, and take *five breaths*.',
 			command: 'Stand *tall*.',
 			loopBack: 'So long, *shrimp*.',
+			shots: {
+				hook: ['treePose', 'loft', 'morning'],
+				moment: [
+					['deskHunch', 'study', 'day'],
+					['deskOverwhelmed', 'study', 'dusk'],
+				],
+				question: ['ponder', 'loft', 'morning'],
+				introduction: ['pickUp', 'loft', 'morning'],
+				picture: [
+					['warrior', 'loft', 'morning'],
+					['openCurtains', 'loft', 'morning'],
+				],
+				turn: ['closeLaptop', 'study', 'day'],
+				reveal: [
+					['treePose', 'loft', 'day'],
+					['stretch', 'loft', 'day'],
+				],
+				urgency: ['deskHunch', 'study', 'morning'],
+				recall: ['use', 'loft', 'sunset'],
+				answer: ['palmsTogether', 'loft', 'sunset'],
+				command: ['dancerPose', 'terrace', 'sunset'],
+			},
 		},
 		{
 			identity: 'the one with a home practice',
@@ -45,6 +68,28 @@ export const yoga: Shelf = {
 			answer: 'Never put {it} away. *Leave {it} out*.',
 			command: 'Have *a practice*.',
 			loopBack: 'Your *yoga studio* is open.',
+			shots: {
+				hook: ['palmsTogether', 'lounge', 'morning'],
+				moment: [
+					['deskHunch', 'lounge', 'day'],
+					['standScroll', 'lounge', 'day'],
+				],
+				question: ['sweep', 'lounge', 'day'],
+				introduction: ['openBox', 'lounge', 'day'],
+				picture: [
+					['warrior', 'lounge', 'sunset'],
+					['dancerPose', 'lounge', 'sunset'],
+				],
+				turn: ['treePose', 'lounge', 'sunset'],
+				reveal: [
+					['holdPlant', 'lounge', 'sunset'],
+					['waterPlants', 'lounge', 'sunset'],
+				],
+				urgency: ['closeLaptop', 'study', 'dusk'],
+				recall: ['pickUp', 'lounge', 'dusk'],
+				answer: ['meditate', 'lounge', 'night'],
+				command: ['warrior', 'garden', 'dawn'],
+			},
 		},
 		{
 			identity: 'the happy beginner',
@@ -65,6 +110,28 @@ export const yoga: Shelf = {
 			answer: 'Just *coming back* tomorrow.',
 			command: 'Be *a happy beginner*.',
 			loopBack: 'Say hi to *your toes*.',
+			shots: {
+				hook: ['carryMat', 'park', 'morning'],
+				moment: [
+					['deskHunch', 'den', 'day'],
+					['sofaScroll', 'den', 'day'],
+				],
+				question: ['windowSeat', 'den', 'day'],
+				introduction: ['showProduct', 'den', 'day'],
+				picture: [
+					['treePose', 'loft', 'sunset'],
+					['dancerPose', 'loft', 'sunset'],
+				],
+				turn: ['shrug', 'loft', 'sunset'],
+				reveal: [
+					['meetFriend', 'park', 'morning'],
+					['carryMat', 'park', 'morning'],
+				],
+				urgency: ['closeLaptop', 'den', 'sunset'],
+				recall: ['markCalendar', 'den', 'dusk'],
+				answer: ['warrior', 'loft', 'morning'],
+				command: ['armsUp', 'park', 'day'],
+			},
 		},
 		{
 			identity: 'the one who closes the day',
@@ -85,6 +152,28 @@ export const yoga: Shelf = {
 			answer: 'Flat on your back, *doing nothing*.',
 			command: 'Clock out *slowly*.',
 			loopBack: 'What a lovely *commute*.',
+			shots: {
+				hook: ['dancerPose', 'terrace', 'sunset'],
+				moment: [
+					['deskHunch', 'study', 'day'],
+					['deskNibble', 'study', 'day'],
+				],
+				question: ['closeLaptop', 'study', 'sunset'],
+				introduction: ['pickUp', 'study', 'sunset'],
+				picture: [
+					['warrior', 'terrace', 'sunset'],
+					['stretch', 'terrace', 'sunset'],
+				],
+				turn: ['palmsTogether', 'terrace', 'dusk'],
+				reveal: [
+					['lampOn', 'lounge', 'dusk'],
+					['robeWithMug', 'lounge', 'dusk'],
+				],
+				urgency: ['deskFlow', 'study', 'day'],
+				recall: ['meditate', 'lounge', 'dusk'],
+				answer: ['sofaFeetUp', 'lounge', 'night'],
+				command: ['treePose', 'terrace', 'dusk'],
+			},
 		},
 		{
 			identity: 'the still one',
@@ -105,6 +194,28 @@ export const yoga: Shelf = {
 			answer: 'Leaving your phone *out of reach*.',
 			command: 'Be *the still one*.',
 			loopBack: 'Now hear *yourself breathe*.',
+			shots: {
+				hook: ['meditate', 'garden', 'dawn'],
+				moment: [
+					['deskOverwhelmed', 'office', 'day'],
+					['standScroll', 'office', 'day'],
+				],
+				question: ['dancerPose', 'loft', 'day'],
+				introduction: ['setDown', 'loft', 'day'],
+				picture: [
+					['meditate', 'loft', 'sunset'],
+					['stretch', 'loft', 'sunset'],
+				],
+				turn: ['palmsTogether', 'loft', 'sunset'],
+				reveal: [
+					['warrior', 'loft', 'dusk'],
+					['treePose', 'loft', 'dusk'],
+				],
+				urgency: ['closeLaptop', 'office', 'day'],
+				recall: ['sendText', 'loft', 'sunset'],
+				answer: ['phoneAway', 'loft', 'sunset'],
+				command: ['palmsTogether', 'garden', 'dusk'],
+			},
 		},
 	],
 	forms: [
@@ -114,6 +225,7 @@ export const yoga: Shelf = {
 				'yoga gear, yoga block, foam roller, pilates ring, yoga strap, leggings, yoga pants, grip socks, pilates kit',
 			tease: 'Now, breathe out with me.',
 			senses: 'Plant your feet. *Reach up slowly*.[ Watch the light cross the floor.]',
+			sensation: 'breeze',
 			isBroad: true,
 			words: { use: 'stand up' },
 		},
@@ -122,6 +234,7 @@ export const yoga: Shelf = {
 			names: 'yoga mat, exercise mat, pilates mat',
 			tease: 'But first, unroll it with me.',
 			senses: 'Hear it slap the floor. Step on. *Press your palms down*.[ Breathe out.]',
+			sensation: 'impact',
 			words: { use: 'unroll it' },
 		},
 	],
