@@ -6,6 +6,7 @@ export const alcohol: Shelf = {
 	kind: 'alcohol',
 	nudge: 'Tap the tag before the weekend. Why plan ahead?',
 	push: "Because the doorbell rings, and all you've got is *tap water*.",
+	pushShot: ['answerDoor', 'hall', 'dusk'],
 	stories: [
 		{
 			identity: 'the one who gets everyone together',
@@ -26,6 +27,28 @@ export const alcohol: Shelf = {
 			answer: "Friday, my place, *I've got {the}*.",
 			command: 'Be *the host*.',
 			loopBack: 'Why wait for *next month*?',
+			shots: {
+				hook: ['raiseGlass', 'terrace', 'dusk'],
+				moment: [
+					['sofaText', 'lounge', 'day'],
+					['sofaSlump', 'lounge', 'day'],
+				],
+				question: ['windowGaze', 'lounge', 'day'],
+				introduction: ['setDown', 'dining', 'sunset'],
+				picture: [
+					['dinnerParty', 'dining', 'dusk'],
+					['toast', 'terrace', 'dusk'],
+				],
+				turn: ['pourForFriend', 'terrace', 'dusk'],
+				reveal: [
+					['welcome', 'terrace', 'night'],
+					['groupPhoto', 'terrace', 'night'],
+				],
+				urgency: ['markCalendar', 'kitchen', 'day'],
+				recall: ['pickUp', 'kitchen', 'day'],
+				answer: ['sendText', 'kitchen', 'sunset'],
+				command: ['toast', 'terrace', 'night'],
+			},
 		},
 		{
 			identity: 'the guest who brings something good',
@@ -46,6 +69,28 @@ export const alcohol: Shelf = {
 			answer: 'You *pour for everyone* else first.',
 			command: 'Get *invited back*.',
 			loopBack: '*Empty-handed*? Not you.',
+			shots: {
+				hook: ['showProduct', 'suburb', 'dusk'],
+				moment: [
+					['sofaScroll', 'lounge', 'day'],
+					['sofaText', 'lounge', 'day'],
+				],
+				question: ['putOnJacket', 'hall', 'sunset'],
+				introduction: ['pickUp', 'hall', 'sunset'],
+				picture: [
+					['handOver', 'hall', 'dusk'],
+					['readLabel', 'hall', 'dusk'],
+				],
+				turn: ['pullUpChair', 'dining', 'dusk'],
+				reveal: [
+					['toast', 'dining', 'night'],
+					['dinnerParty', 'dining', 'night'],
+				],
+				urgency: ['sendText', 'lounge', 'sunset'],
+				recall: ['showProduct', 'dining', 'dusk'],
+				answer: ['pourForFriend', 'dining', 'dusk'],
+				command: ['welcome', 'suburb', 'night'],
+			},
 		},
 		{
 			identity: 'the one who makes the toast',
@@ -66,6 +111,28 @@ export const alcohol: Shelf = {
 			answer: 'Their name, one story, *glasses up*.',
 			command: 'Be the one who *stands up*.',
 			loopBack: "Now that's *a toast*.",
+			shots: {
+				hook: ['showProduct', 'cafe', 'night'],
+				moment: [
+					['sofaText', 'lounge', 'day'],
+					['standScroll', 'lounge', 'day'],
+				],
+				question: ['planner', 'lounge', 'sunset'],
+				introduction: ['pour', 'cafe', 'dusk'],
+				picture: [
+					['raiseGlass', 'cafe', 'night'],
+					['toast', 'cafe', 'night'],
+				],
+				turn: ['tableForTwo', 'cafe', 'night'],
+				reveal: [
+					['welcome', 'street', 'night'],
+					['goodStory', 'cafe', 'night'],
+				],
+				urgency: ['meetFriend', 'street', 'sunset'],
+				recall: ['pourForFriend', 'cafe', 'dusk'],
+				answer: ['toast', 'cafe', 'night'],
+				command: ['raiseGlass', 'terrace', 'night'],
+			},
 		},
 		{
 			identity: 'the one who hosts the tasting',
@@ -86,6 +153,28 @@ export const alcohol: Shelf = {
 			answer: 'Take a sip. What does it *remind you of*?',
 			command: 'Be *the host with taste*.',
 			loopBack: 'Enjoy your *tasting*.',
+			shots: {
+				hook: ['readLabel', 'dining', 'dusk'],
+				moment: [
+					['sofaSlump', 'lounge', 'day'],
+					['sofaText', 'lounge', 'day'],
+				],
+				question: ['readLabel', 'kitchen', 'day'],
+				introduction: ['pour', 'kitchen', 'sunset'],
+				picture: [
+					['dinnerParty', 'dining', 'dusk'],
+					['pourForFriend', 'dining', 'dusk'],
+				],
+				turn: ['holdDrink', 'dining', 'dusk'],
+				reveal: [
+					['goodStory', 'kitchen', 'night'],
+					['kitchenFriends', 'kitchen', 'night'],
+				],
+				urgency: ['layTable', 'dining', 'sunset'],
+				recall: ['pour', 'dining', 'dusk'],
+				answer: ['tableForTwo', 'dining', 'night'],
+				command: ['toast', 'loft', 'night'],
+			},
 		},
 		{
 			identity: 'the one with the open door',
@@ -106,6 +195,28 @@ export const alcohol: Shelf = {
 			answer: '*Low lights*, and enough glasses.',
 			command: 'Keep *an open door*.',
 			loopBack: 'Go *have people over*.',
+			shots: {
+				hook: ['holdDrink', 'garden', 'dusk'],
+				moment: [
+					['sofaSlump', 'den', 'day'],
+					['choresSlump', 'den', 'day'],
+				],
+				question: ['openFridge', 'kitchen', 'sunset'],
+				introduction: ['pickUp', 'kitchen', 'sunset'],
+				picture: [
+					['toast', 'den', 'dusk'],
+					['goodStory', 'den', 'dusk'],
+				],
+				turn: ['sofaFriends', 'den', 'dusk'],
+				reveal: [
+					['kitchenFriends', 'kitchen', 'night'],
+					['welcome', 'garden', 'night'],
+				],
+				urgency: ['sendText', 'garden', 'sunset'],
+				recall: ['setDown', 'den', 'dusk'],
+				answer: ['lampOn', 'den', 'dusk'],
+				command: ['answerDoor', 'hall', 'night'],
+			},
 		},
 	],
 	forms: [
@@ -115,6 +226,7 @@ export const alcohol: Shelf = {
 			closerLook: 'Read the label up close in the tag.',
 			tease: 'But first, listen to it pour.',
 			senses: 'Feel the glass go cool. *Hear it clink* across the table.',
+			sensation: 'pour',
 			isBroad: true,
 		},
 		{
@@ -123,6 +235,7 @@ export const alcohol: Shelf = {
 			closerLook: 'Read the label up close in the tag.',
 			tease: 'But first, listen to it crack open.',
 			senses: 'Tilt the cold glass. Pour slowly. *Watch the head settle*.',
+			sensation: 'fizz',
 		},
 		{
 			noun: 'wine',
@@ -131,6 +244,7 @@ export const alcohol: Shelf = {
 			closerLook: 'Read the label up close in the tag.',
 			tease: 'But first, hear that first glug.',
 			senses: 'Take the glass. *Swirl it once*.[ Hold it up to the light.]',
+			sensation: 'pour',
 		},
 		{
 			noun: 'bottle',
@@ -138,6 +252,7 @@ export const alcohol: Shelf = {
 			closerLook: 'Read the label up close in the tag.',
 			tease: 'But first, listen to the ice.',
 			senses: "Feel the bottle's weight. *Pour a little*.[ Hear the ice crack.]",
+			sensation: 'pour',
 		},
 	],
 };

@@ -5,6 +5,7 @@ export const audio: Shelf = {
 	kind: 'electronics',
 	nudge: 'Tap the tag and press play. Why wait another week?',
 	push: "That's another week of *listening to traffic* instead of your songs.",
+	pushShot: ['use', 'station', 'sunset'],
 	stories: [
 		{
 			identity: 'the one with a soundtrack',
@@ -25,6 +26,28 @@ export const audio: Shelf = {
 			answer: 'The one you *just thought of*.',
 			command: 'Be *the main character*.',
 			loopBack: 'Cue the *soundtrack*.',
+			shots: {
+				hook: ['use', 'downtown', 'sunset'],
+				moment: [
+					['checkTime', 'station', 'day'],
+					['waitInLine', 'station', 'day'],
+				],
+				question: ['standScroll', 'station', 'day'],
+				introduction: ['showProduct', 'station', 'day'],
+				picture: [
+					['use', 'station', 'sunset'],
+					['dance', 'station', 'sunset'],
+				],
+				turn: ['leanOnRail', 'downtown', 'sunset'],
+				reveal: [
+					['stride', 'downtown', 'dusk'],
+					['hailCab', 'downtown', 'dusk'],
+				],
+				urgency: ['leaveHome', 'hall', 'morning'],
+				recall: ['pickUp', 'hall', 'morning'],
+				answer: ['use', 'downtown', 'morning'],
+				command: ['stride', 'downtown', 'night'],
+			},
 		},
 		{
 			identity: 'the one who dances anyway',
@@ -45,6 +68,28 @@ export const audio: Shelf = {
 			answer: 'Press play, and *shut your eyes*.',
 			command: 'Be *first to move*.',
 			loopBack: 'Go on, *dance*.',
+			shots: {
+				hook: ['use', 'loft', 'sunset'],
+				moment: [
+					['waitInLine', 'office', 'day'],
+					['checkTime', 'office', 'day'],
+				],
+				question: ['windowGaze', 'loft', 'day'],
+				introduction: ['pickUp', 'loft', 'sunset'],
+				picture: [
+					['use', 'loft', 'sunset'],
+					['sofaFeetUp', 'loft', 'sunset'],
+				],
+				turn: ['dance', 'loft', 'dusk'],
+				reveal: [
+					['twirl', 'loft', 'dusk'],
+					['danceWithFriends', 'terrace', 'night'],
+				],
+				urgency: ['closeLaptop', 'office', 'sunset'],
+				recall: ['showProduct', 'loft', 'dusk'],
+				answer: ['use', 'loft', 'dusk'],
+				command: ['danceWithFriends', 'terrace', 'night'],
+			},
 		},
 		{
 			identity: 'the one who hears the whole album',
@@ -65,6 +110,28 @@ export const audio: Shelf = {
 			answer: 'Follow *just the bass*, all the way.',
 			command: 'Really *listen*.',
 			loopBack: 'Play the *whole album*.',
+			shots: {
+				hook: ['use', 'den', 'dusk'],
+				moment: [
+					['standScroll', 'street', 'day'],
+					['checkTime', 'street', 'day'],
+				],
+				question: ['readLabel', 'den', 'sunset'],
+				introduction: ['pickUp', 'den', 'sunset'],
+				picture: [
+					['use', 'den', 'dusk'],
+					['sofaFeetUp', 'den', 'dusk'],
+				],
+				turn: ['windowSeat', 'den', 'night'],
+				reveal: [
+					['dance', 'den', 'night'],
+					['leanOnRail', 'terrace', 'night'],
+				],
+				urgency: ['markCalendar', 'den', 'day'],
+				recall: ['lampOn', 'den', 'dusk'],
+				answer: ['use', 'den', 'night'],
+				command: ['sofaFeetUp', 'den', 'night'],
+			},
 		},
 		{
 			identity: 'the one who likes the wait',
@@ -85,6 +152,28 @@ export const audio: Shelf = {
 			answer: '*Songs*. That was only three.',
 			command: 'Love *the wait*.',
 			loopBack: 'Running late? *Good*.',
+			shots: {
+				hook: ['use', 'park', 'sunset'],
+				moment: [
+					['checkTime', 'street', 'day'],
+					['standScroll', 'street', 'day'],
+				],
+				question: ['sitOnSteps', 'street', 'day'],
+				introduction: ['showProduct', 'street', 'day'],
+				picture: [
+					['use', 'street', 'sunset'],
+					['bench', 'park', 'sunset'],
+				],
+				turn: ['meetFriend', 'park', 'sunset'],
+				reveal: [
+					['dance', 'park', 'sunset'],
+					['walkWithFriends', 'park', 'dusk'],
+				],
+				urgency: ['cafeSit', 'cafe', 'day'],
+				recall: ['leanOnRail', 'waterfront', 'sunset'],
+				answer: ['use', 'waterfront', 'sunset'],
+				command: ['bench', 'waterfront', 'dusk'],
+			},
 		},
 		{
 			identity: 'the friend with the playlist',
@@ -105,6 +194,28 @@ export const audio: Shelf = {
 			answer: 'You *played it twice* in a row.',
 			command: 'Be *the DJ*.',
 			loopBack: 'Go share *the playlist*.',
+			shots: {
+				hook: ['showProduct', 'terrace', 'dusk'],
+				moment: [
+					['waitInLine', 'station', 'morning'],
+					['standScroll', 'station', 'morning'],
+				],
+				question: ['sitOnSteps', 'street', 'morning'],
+				introduction: ['readLabel', 'street', 'morning'],
+				picture: [
+					['use', 'station', 'day'],
+					['dance', 'station', 'day'],
+				],
+				turn: ['answerDoor', 'lounge', 'dusk'],
+				reveal: [
+					['danceWithFriends', 'lounge', 'night'],
+					['sofaFriends', 'lounge', 'night'],
+				],
+				urgency: ['sendText', 'street', 'day'],
+				recall: ['pickUp', 'lounge', 'sunset'],
+				answer: ['use', 'lounge', 'sunset'],
+				command: ['danceWithFriends', 'terrace', 'night'],
+			},
 		},
 	],
 	forms: [
@@ -113,18 +224,21 @@ export const audio: Shelf = {
 			names: 'headphones, wireless headphones, over-ear headphones, noise cancelling headphones, bluetooth headset',
 			tease: 'But first, listen with me.',
 			senses: 'Feel them settle on. Press play. *Hear the first note land*.',
+			sensation: 'sound',
 		},
 		{
 			noun: 'earbuds',
 			names: 'earbuds, wireless earbuds, earphones, in-ear monitors, bluetooth earbuds, AirPods',
 			tease: 'But first, listen with me.',
 			senses: 'Left one in. Right one in. *Hear the first note land*.[ Watch the street keep time.]',
+			sensation: 'sound',
 		},
 		{
 			noun: 'speaker',
 			names: 'speaker, bluetooth speaker, portable speaker, party speaker',
 			tease: 'But first, listen with me.',
 			senses: 'Press play. *Feel the beat* under your hand.[ Watch heads start to nod.]',
+			sensation: 'sound',
 		},
 	],
 };

@@ -6,6 +6,7 @@ export const baby: Shelf = {
 	kind: 'baby',
 	nudge: 'Tap the tag and check the details. Why not later?',
 	push: "Because babies *don't do later*. They're a new size by then.",
+	pushShot: ['childOnHip', 'nursery', 'morning'],
 	stories: [
 		{
 			identity: 'the one who is there for it',
@@ -26,6 +27,28 @@ export const baby: Shelf = {
 			answer: 'Just you, *holding them close*.',
 			command: 'Be *right there*.',
 			loopBack: 'Enjoy the *little* days.',
+			shots: {
+				hook: ['childOnHip', 'nursery', 'morning'],
+				moment: [
+					['childWaits', 'lounge', 'day'],
+					['sofaScroll', 'lounge', 'day'],
+				],
+				question: ['greetChild', 'lounge', 'day'],
+				introduction: ['setDown', 'nursery', 'morning'],
+				picture: [
+					['rockBaby', 'nursery', 'morning'],
+					['floorPlay', 'nursery', 'morning'],
+				],
+				turn: ['readToChild', 'lounge', 'sunset'],
+				reveal: [
+					['liftChild', 'lounge', 'sunset'],
+					['greetChild', 'lounge', 'sunset'],
+				],
+				urgency: ['walkWithChild', 'park', 'sunset'],
+				recall: ['pickUp', 'nursery', 'dusk'],
+				answer: ['rockBaby', 'nursery', 'dusk'],
+				command: ['readToChild', 'nursery', 'night'],
+			},
 		},
 		{
 			identity: 'the confident parent',
@@ -46,6 +69,28 @@ export const baby: Shelf = {
 			answer: 'You. *You know* this baby.',
 			command: 'Trust *yourself*.',
 			loopBack: "That's my only *advice*.",
+			shots: {
+				hook: ['childOnHip', 'park', 'morning'],
+				moment: [
+					['childWaits', 'kitchen', 'day'],
+					['deskHunch', 'kitchen', 'day'],
+				],
+				question: ['standScroll', 'kitchen', 'day'],
+				introduction: ['readLabel', 'nursery', 'day'],
+				picture: [
+					['rockBaby', 'nursery', 'sunset'],
+					['closeLaptop', 'kitchen', 'sunset'],
+				],
+				turn: ['pushPram', 'park', 'sunset'],
+				reveal: [
+					['childOnHip', 'park', 'sunset'],
+					['liftChild', 'park', 'sunset'],
+				],
+				urgency: ['phoneAway', 'kitchen', 'dusk'],
+				recall: ['showProduct', 'nursery', 'dusk'],
+				answer: ['rockBaby', 'nursery', 'night'],
+				command: ['pushPram', 'suburb', 'morning'],
+			},
 		},
 		{
 			identity: 'the one with one less thing to do',
@@ -66,6 +111,28 @@ export const baby: Shelf = {
 			answer: 'Pick once, and *stop researching*.',
 			command: 'Be *the fun part*.',
 			loopBack: 'The *to-do list* can wait.',
+			shots: {
+				hook: ['childOnHip', 'lounge', 'sunset'],
+				moment: [
+					['childWaits', 'kitchen', 'morning'],
+					['choresSlump', 'utility', 'morning'],
+				],
+				question: ['foldLaundry', 'utility', 'morning'],
+				introduction: ['planner', 'kitchen', 'day'],
+				picture: [
+					['floorPlay', 'lounge', 'day'],
+					['rockBaby', 'lounge', 'day'],
+				],
+				turn: ['greetChild', 'lounge', 'day'],
+				reveal: [
+					['liftChild', 'lounge', 'sunset'],
+					['floorPlay', 'lounge', 'sunset'],
+				],
+				urgency: ['rockBaby', 'nursery', 'dusk'],
+				recall: ['pickUp', 'nursery', 'dusk'],
+				answer: ['phoneAway', 'lounge', 'dusk'],
+				command: ['liftChild', 'lounge', 'sunset'],
+			},
 		},
 		{
 			identity: 'the keeper of small moments',
@@ -86,6 +153,28 @@ export const baby: Shelf = {
 			answer: 'Take *one photo* with {it} today.',
 			command: 'Be *the memory keeper*.',
 			loopBack: "Here's to *ordinary days*.",
+			shots: {
+				hook: ['rockBaby', 'garden', 'sunset'],
+				moment: [
+					['childWaits', 'lounge', 'morning'],
+					['sofaText', 'lounge', 'morning'],
+				],
+				question: ['hangPicture', 'lounge', 'day'],
+				introduction: ['showProduct', 'nursery', 'day'],
+				picture: [
+					['rockBaby', 'nursery', 'day'],
+					['pushPram', 'garden', 'sunset'],
+				],
+				turn: ['walkWithChild', 'garden', 'sunset'],
+				reveal: [
+					['openBox', 'loft', 'dusk'],
+					['readLabel', 'loft', 'dusk'],
+				],
+				urgency: ['childOnHip', 'garden', 'morning'],
+				recall: ['setDown', 'nursery', 'day'],
+				answer: ['takePhoto', 'nursery', 'day'],
+				command: ['liftChild', 'garden', 'sunset'],
+			},
 		},
 		{
 			identity: 'the one who is doing great',
@@ -106,6 +195,28 @@ export const baby: Shelf = {
 			answer: 'Even your scrolling is *for them*.',
 			command: 'Go get *your cuddle*.',
 			loopBack: "See? You're *doing great*.",
+			shots: {
+				hook: ['childOnHip', 'bedroom', 'morning'],
+				moment: [
+					['childWaits', 'bedroom', 'night'],
+					['bedScroll', 'bedroom', 'night'],
+				],
+				question: ['windowGaze', 'bedroom', 'night'],
+				introduction: ['readLabel', 'nursery', 'dawn'],
+				picture: [
+					['rockBaby', 'nursery', 'dawn'],
+					['phoneAway', 'nursery', 'dawn'],
+				],
+				turn: ['greetChild', 'nursery', 'morning'],
+				reveal: [
+					['childOnHip', 'kitchen', 'morning'],
+					['liftChild', 'kitchen', 'morning'],
+				],
+				urgency: ['foldLaundry', 'nursery', 'day'],
+				recall: ['showProduct', 'nursery', 'day'],
+				answer: ['readToChild', 'lounge', 'sunset'],
+				command: ['rockBaby', 'lounge', 'dusk'],
+			},
 		},
 	],
 	forms: [
@@ -115,6 +226,7 @@ export const baby: Shelf = {
 				'baby essentials, diaper bag, pacifier, baby gift set, nursery decor, baby lotion, baby bath, baby shampoo, baby wash, baby wipes',
 			tease: 'But first, listen to that gurgle.',
 			senses: 'A tiny hand *grabs your finger*.[ Two eyes find yours.]',
+			sensation: 'silk',
 			isBroad: true,
 			words: { inUse: 'nothing left to fetch' },
 		},
@@ -123,6 +235,7 @@ export const baby: Shelf = {
 			names: 'swaddle, swaddle blanket, baby blanket, sleep sack, muslin wrap',
 			tease: 'But first, listen to that yawn.',
 			senses: 'Fold it, tuck it, and lift. *Feel that warm weight*[ on your arm].',
+			sensation: 'silk',
 			words: { inUse: 'one neat little bundle' },
 		},
 		{
@@ -130,6 +243,7 @@ export const baby: Shelf = {
 			names: 'baby clothes, onesie, baby romper, baby socks, toddler outfit',
 			tease: 'But first, listen to that gurgle.',
 			senses: 'Guide one wriggly limb in. Then the other. *Look how small*.',
+			sensation: 'silk',
 			words: { inUse: 'that tiny outfit on' },
 		},
 		{
@@ -137,6 +251,7 @@ export const baby: Shelf = {
 			names: 'baby bottle, bib, bibs, sippy cup, high chair, baby spoon, toddler plate',
 			tease: 'But first, listen to lunch.',
 			senses: 'Lunch is loud. A tiny hand grabs yours. *Look at that serious face*.',
+			sensation: 'spoon',
 			words: { inUse: 'lunch going everywhere' },
 		},
 		{
@@ -144,6 +259,7 @@ export const baby: Shelf = {
 			names: 'stroller, baby carrier, pram, baby wrap, baby bouncer',
 			tease: 'But first, listen to that babble.',
 			senses: 'Settle them in. *Feel those feet kick*.[ Watch them take it all in.]',
+			sensation: 'silk',
 			words: { inUse: 'everyone settled in' },
 		},
 		{
@@ -151,6 +267,7 @@ export const baby: Shelf = {
 			names: 'teether, rattle, teething ring, stacking toy, baby toy, play mat, baby gym',
 			tease: 'But first, listen for the squeal.',
 			senses: 'Hold it out. *Feel that tiny grip*.[ Watch those eyes go wide.]',
+			sensation: 'confetti',
 			words: { inUse: 'a brand new toy' },
 		},
 	],

@@ -5,6 +5,7 @@ export const bags: Shelf = {
 	kind: 'bags',
 	nudge: "Tap the tag for the bag. Think you'll manage without?",
 	push: "You've been managing for months. Ask *your pockets* how it's going.",
+	pushShot: ['packBag', 'hall', 'morning'],
 	stories: [
 		{
 			identity: 'the one who has it together',
@@ -25,6 +26,28 @@ export const bags: Shelf = {
 			answer: 'Your keys *live in the bag*. Always.',
 			command: 'Be *the organized one*.',
 			loopBack: 'Keys, phone, wallet. *Go*.',
+			shots: {
+				hook: ['shoulderBag', 'suburb', 'morning'],
+				moment: [
+					['rushOut', 'hall', 'morning'],
+					['checkTime', 'hall', 'morning'],
+				],
+				question: ['rummage', 'hall', 'morning'],
+				introduction: ['setDown', 'hall', 'dawn'],
+				picture: [
+					['openCurtains', 'lounge', 'morning'],
+					['packBag', 'hall', 'morning'],
+				],
+				turn: ['mug', 'lounge', 'morning'],
+				reveal: [
+					['windowSeat', 'lounge', 'morning'],
+					['putOnJacket', 'hall', 'morning'],
+				],
+				urgency: ['leaveHome', 'hall', 'morning'],
+				recall: ['pickUp', 'hall', 'dusk'],
+				answer: ['packBag', 'hall', 'dusk'],
+				command: ['walkWithBag', 'suburb', 'morning'],
+			},
 		},
 		{
 			identity: 'the one who looks finished',
@@ -45,6 +68,28 @@ export const bags: Shelf = {
 			answer: 'Top, bottom, and *one bag you love*.',
 			command: 'Look *finished*.',
 			loopBack: "That's *the right bag*.",
+			shots: {
+				hook: ['walkWithBag', 'downtown', 'sunset'],
+				moment: [
+					['twoOutfits', 'closet', 'morning'],
+					['railChoosing', 'closet', 'morning'],
+				],
+				question: ['holdUp', 'closet', 'morning'],
+				introduction: ['showProduct', 'closet', 'morning'],
+				picture: [
+					['shoulderBag', 'downtown', 'day'],
+					['hailCab', 'downtown', 'day'],
+				],
+				turn: ['mirror', 'bedroom', 'day'],
+				reveal: [
+					['stride', 'downtown', 'sunset'],
+					['cafeSit', 'cafe', 'sunset'],
+				],
+				urgency: ['layOutClothes', 'bedroom', 'night'],
+				recall: ['holdUp', 'closet', 'morning'],
+				answer: ['pickUp', 'closet', 'morning'],
+				command: ['shoulderBag', 'downtown', 'dusk'],
+			},
 		},
 		{
 			identity: 'the one who is out all day',
@@ -65,6 +110,28 @@ export const bags: Shelf = {
 			answer: 'A fresh shirt, *just in case*.',
 			command: 'Be *spontaneous*.',
 			loopBack: 'Go home first? *Why*?',
+			shots: {
+				hook: ['shoulderBag', 'downtown', 'dusk'],
+				moment: [
+					['railChoosing', 'bedroom', 'morning'],
+					['twoOutfits', 'bedroom', 'morning'],
+				],
+				question: ['putOnJacket', 'bedroom', 'morning'],
+				introduction: ['packBag', 'bedroom', 'morning'],
+				picture: [
+					['walkWithBag', 'downtown', 'sunset'],
+					['meetFriend', 'downtown', 'sunset'],
+				],
+				turn: ['sendText', 'downtown', 'sunset'],
+				reveal: [
+					['walkWithFriends', 'waterfront', 'dusk'],
+					['tableForTwo', 'cafe', 'night'],
+				],
+				urgency: ['closeLaptop', 'cafe', 'sunset'],
+				recall: ['holdUp', 'bedroom', 'morning'],
+				answer: ['packBag', 'bedroom', 'morning'],
+				command: ['walkWithBag', 'waterfront', 'night'],
+			},
 		},
 		{
 			identity: 'the one who is up for it',
@@ -85,6 +152,28 @@ export const bags: Shelf = {
 			answer: 'Keys, card, phone. *Keep them in there*.',
 			command: 'Be *ready to go*.',
 			loopBack: "And you're *out the door*.",
+			shots: {
+				hook: ['shoulderBag', 'street', 'night'],
+				moment: [
+					['sofaText', 'lounge', 'dusk'],
+					['sofaSlump', 'lounge', 'dusk'],
+				],
+				question: ['putOnShoes', 'hall', 'dusk'],
+				introduction: ['pickUp', 'hall', 'dusk'],
+				picture: [
+					['walkWithBag', 'street', 'night'],
+					['hailCab', 'street', 'night'],
+				],
+				turn: ['sendText', 'street', 'night'],
+				reveal: [
+					['meetFriend', 'terrace', 'night'],
+					['danceWithFriends', 'terrace', 'night'],
+				],
+				urgency: ['sendText', 'lounge', 'sunset'],
+				recall: ['showProduct', 'hall', 'dusk'],
+				answer: ['packBag', 'hall', 'dusk'],
+				command: ['leaveHome', 'hall', 'night'],
+			},
 		},
 		{
 			identity: 'the one who carries it well',
@@ -105,6 +194,28 @@ export const bags: Shelf = {
 			answer: '*Your bag*. It goes out every day.',
 			command: 'Carry it *well*.',
 			loopBack: 'Thanks anyway, *grocery bag*.',
+			shots: {
+				hook: ['walkWithBag', 'oldTown', 'morning'],
+				moment: [
+					['twoOutfits', 'closet', 'morning'],
+					['rushOut', 'hall', 'morning'],
+				],
+				question: ['railChoosing', 'closet', 'morning'],
+				introduction: ['showProduct', 'closet', 'morning'],
+				picture: [
+					['shoulderBag', 'oldTown', 'day'],
+					['stride', 'oldTown', 'day'],
+				],
+				turn: ['setDown', 'cafe', 'day'],
+				reveal: [
+					['cafeSit', 'cafe', 'day'],
+					['readLabel', 'cafe', 'day'],
+				],
+				urgency: ['packBag', 'hall', 'dusk'],
+				recall: ['pickUp', 'hall', 'morning'],
+				answer: ['leaveHome', 'hall', 'morning'],
+				command: ['shoulderBag', 'oldTown', 'sunset'],
+			},
 		},
 	],
 	forms: [
@@ -114,6 +225,7 @@ export const bags: Shelf = {
 				'bag, handbag, purse, tote, tote bag, crossbody bag, shoulder bag, clutch, sling bag, belt bag, satchel, backpack, rucksack, laptop bag, messenger bag',
 			tease: 'Now, pack it with me.',
 			senses: 'Hear your keys drop in. *Pick it up*.[ Check the mirror on the way out.]',
+			sensation: 'snap',
 			isBroad: true,
 		},
 	],

@@ -5,6 +5,7 @@ export const bath: Shelf = {
 	kind: 'skincare',
 	nudge: "It's one tap away, in the tag. Why get it now?",
 	push: "Because you're washing every day, and you *might as well enjoy it*.",
+	pushShot: ['showProduct', 'bathroom', 'morning'],
 	stories: [
 		{
 			identity: 'the one who washes the day off',
@@ -25,6 +26,28 @@ export const bath: Shelf = {
 			answer: 'The big light. *Turn it off* after.',
 			command: 'Leave it *in the water*.',
 			loopBack: 'There. *Washed off*.',
+			shots: {
+				hook: ['robeWithMug', 'lounge', 'night'],
+				moment: [
+					['bedScroll', 'bedroom', 'night'],
+					['bedEdge', 'bedroom', 'night'],
+				],
+				question: ['sofaSlump', 'lounge', 'dusk'],
+				introduction: ['pickUp', 'bathroom', 'dusk'],
+				picture: [
+					['read', 'lounge', 'night'],
+					['robeWithMug', 'lounge', 'night'],
+				],
+				turn: ['robeAndTowel', 'bathroom', 'night'],
+				reveal: [
+					['freshTowel', 'bathroom', 'night'],
+					['sofaFeetUp', 'lounge', 'night'],
+				],
+				urgency: ['setAlarm', 'bedroom', 'night'],
+				recall: ['setDown', 'bathroom', 'night'],
+				answer: ['lampOn', 'lounge', 'night'],
+				command: ['sleep', 'bedroom', 'night'],
+			},
 		},
 		{
 			identity: 'the shower headliner',
@@ -45,6 +68,28 @@ export const bath: Shelf = {
 			answer: 'Save {the} *for the chorus*.',
 			command: 'Be *the headliner*.',
 			loopBack: 'Enjoy the *shower concert*.',
+			shots: {
+				hook: ['robeAndTowel', 'bathroom', 'morning'],
+				moment: [
+					['basinRush', 'bathroom', 'dawn'],
+					['rushOut', 'hall', 'dawn'],
+				],
+				question: ['checkTime', 'hall', 'dawn'],
+				introduction: ['showProduct', 'bathroom', 'morning'],
+				picture: [
+					['openCurtains', 'bedroom', 'morning'],
+					['robeAndTowel', 'bedroom', 'morning'],
+				],
+				turn: ['windowSeat', 'bedroom', 'morning'],
+				reveal: [
+					['meetFriend', 'suburb', 'day'],
+					['leaveHome', 'hall', 'day'],
+				],
+				urgency: ['setAlarm', 'bedroom', 'night'],
+				recall: ['freshTowel', 'bathroom', 'morning'],
+				answer: ['pickUp', 'bathroom', 'morning'],
+				command: ['dance', 'bathroom', 'morning'],
+			},
 		},
 		{
 			identity: 'the one behind the locked door',
@@ -65,6 +110,28 @@ export const bath: Shelf = {
 			answer: "Until the mirror's *completely fogged*.",
 			command: 'Be *unavailable*.',
 			loopBack: "That's why there's *a lock*.",
+			shots: {
+				hook: ['freshTowel', 'bathroom', 'dusk'],
+				moment: [
+					['sofaScroll', 'lounge', 'night'],
+					['bedScroll', 'bedroom', 'night'],
+				],
+				question: ['phoneAway', 'bedroom', 'dusk'],
+				introduction: ['pickUp', 'bathroom', 'dusk'],
+				picture: [
+					['robeAndTowel', 'lounge', 'dusk'],
+					['read', 'lounge', 'dusk'],
+				],
+				turn: ['windowSeat', 'lounge', 'night'],
+				reveal: [
+					['robeWithMug', 'lounge', 'night'],
+					['sofaFeetUp', 'lounge', 'night'],
+				],
+				urgency: ['lightCandle', 'bathroom', 'dusk'],
+				recall: ['setDown', 'bathroom', 'dusk'],
+				answer: ['atBasin', 'bathroom', 'dusk'],
+				command: ['bedRead', 'bedroom', 'night'],
+			},
 		},
 		{
 			identity: 'the one with the hotel bathroom',
@@ -85,6 +152,28 @@ export const bath: Shelf = {
 			answer: 'Clear the ledge. Leave *just this* out.',
 			command: 'Live like *a guest*.',
 			loopBack: 'Enjoy your *hotel shower*.',
+			shots: {
+				hook: ['robeWithMug', 'loft', 'morning'],
+				moment: [
+					['checkTime', 'bathroom', 'dawn'],
+					['basinRush', 'bathroom', 'dawn'],
+				],
+				question: ['suitcase', 'oldTown', 'sunset'],
+				introduction: ['setDown', 'bathroom', 'morning'],
+				picture: [
+					['freshTowel', 'bathroom', 'morning'],
+					['openCurtains', 'loft', 'morning'],
+				],
+				turn: ['robeWithMug', 'loft', 'morning'],
+				reveal: [
+					['windowSeat', 'loft', 'day'],
+					['sofaFeetUp', 'loft', 'day'],
+				],
+				urgency: ['makeBed', 'bedroom', 'dusk'],
+				recall: ['wipe', 'bathroom', 'morning'],
+				answer: ['setDown', 'bathroom', 'morning'],
+				command: ['robeAndTowel', 'loft', 'sunset'],
+			},
 		},
 		{
 			identity: 'the one with a Sunday ritual',
@@ -105,6 +194,28 @@ export const bath: Shelf = {
 			answer: '*Before dinner*, not after.',
 			command: 'Keep *your Sunday*.',
 			loopBack: 'Just add *hot water*.',
+			shots: {
+				hook: ['robeAndTowel', 'bedroom', 'sunset'],
+				moment: [
+					['sofaScroll', 'lounge', 'night'],
+					['bedScroll', 'bedroom', 'night'],
+				],
+				question: ['windowGaze', 'lounge', 'day'],
+				introduction: ['setDown', 'bathroom', 'sunset'],
+				picture: [
+					['bedRead', 'bedroom', 'dusk'],
+					['robeWithMug', 'bedroom', 'dusk'],
+				],
+				turn: ['windowSeat', 'lounge', 'dusk'],
+				reveal: [
+					['sofaFeetUp', 'lounge', 'dusk'],
+					['lightCandle', 'lounge', 'dusk'],
+				],
+				urgency: ['markCalendar', 'kitchen', 'day'],
+				recall: ['freshTowel', 'bathroom', 'sunset'],
+				answer: ['robeAndTowel', 'bathroom', 'sunset'],
+				command: ['read', 'lounge', 'night'],
+			},
 		},
 	],
 	forms: [
@@ -114,6 +225,7 @@ export const bath: Shelf = {
 			closerLook: 'Tap the tag to check out {the}.',
 			tease: 'But first, hear the shower start.',
 			senses: 'Feel the water *hit your shoulders*.[ Watch the glass steam up.]',
+			sensation: 'lather',
 		},
 		{
 			noun: 'soak',
@@ -121,6 +233,7 @@ export const bath: Shelf = {
 			closerLook: 'Tap the tag to check out {the}.',
 			tease: 'But first, hear the tub fill.',
 			senses: 'Test the water with one foot. *Sink in*.[ Watch the steam curl up.]',
+			sensation: 'steam',
 		},
 	],
 };

@@ -5,6 +5,7 @@ export const bodyCare: Shelf = {
 	kind: 'skincare',
 	nudge: 'Tap the tag and get some. Think it can wait?',
 	push: 'Your elbows have *been waiting* since last winter.',
+	pushShot: ['pickUp', 'bathroom', 'morning'],
 	stories: [
 		{
 			identity: 'the one who remembers their elbows',
@@ -25,6 +26,28 @@ export const bodyCare: Shelf = {
 			answer: '*Straight after the towel*. Before the phone.',
 			command: 'Look after *all of you*.',
 			loopBack: 'No stopping *at your neck*.',
+			shots: {
+				hook: ['robeAndTowel', 'bathroom', 'dusk'],
+				moment: [
+					['bedScroll', 'bedroom', 'night'],
+					['bedEdge', 'bedroom', 'night'],
+				],
+				question: ['readLabel', 'bathroom', 'dusk'],
+				introduction: ['setDown', 'bathroom', 'dusk'],
+				picture: [
+					['lampOn', 'lounge', 'night'],
+					['robeWithMug', 'lounge', 'night'],
+				],
+				turn: ['sofaFeetUp', 'lounge', 'night'],
+				reveal: [
+					['read', 'lounge', 'night'],
+					['bedRead', 'bedroom', 'night'],
+				],
+				urgency: ['freshTowel', 'bathroom', 'dusk'],
+				recall: ['robeAndTowel', 'bathroom', 'dusk'],
+				answer: ['pickUp', 'bathroom', 'dusk'],
+				command: ['robeWithMug', 'bedroom', 'night'],
+			},
 		},
 		{
 			identity: 'the one who lingers after the shower',
@@ -45,6 +68,28 @@ export const bodyCare: Shelf = {
 			answer: 'While you wait for *the mirror to clear*.',
 			command: 'Be *the unhurried one*.',
 			loopBack: 'Enjoy your *two minutes*.',
+			shots: {
+				hook: ['freshTowel', 'bathroom', 'morning'],
+				moment: [
+					['basinRush', 'bathroom', 'dawn'],
+					['rushOut', 'hall', 'dawn'],
+				],
+				question: ['checkTime', 'hall', 'dawn'],
+				introduction: ['pickUp', 'bathroom', 'morning'],
+				picture: [
+					['openCurtains', 'bedroom', 'morning'],
+					['showProduct', 'bedroom', 'morning'],
+				],
+				turn: ['leaveHome', 'hall', 'morning'],
+				reveal: [
+					['walk', 'street', 'morning'],
+					['cafeSit', 'street', 'morning'],
+				],
+				urgency: ['freshTowel', 'bathroom', 'dawn'],
+				recall: ['readLabel', 'bathroom', 'dawn'],
+				answer: ['atBasin', 'bathroom', 'morning'],
+				command: ['stride', 'street', 'sunset'],
+			},
 		},
 		{
 			identity: 'the one who loves clean-sheet night',
@@ -65,6 +110,28 @@ export const bodyCare: Shelf = {
 			answer: 'Sheets, shower, *{noun} last*.',
 			command: 'Be *happily home*.',
 			loopBack: "Now that's *a better night*.",
+			shots: {
+				hook: ['robeWithMug', 'bedroom', 'dusk'],
+				moment: [
+					['sofaScroll', 'lounge', 'night'],
+					['sofaSlump', 'lounge', 'night'],
+				],
+				question: ['makeBed', 'bedroom', 'sunset'],
+				introduction: ['showProduct', 'bathroom', 'dusk'],
+				picture: [
+					['bedRead', 'bedroom', 'night'],
+					['robeAndTowel', 'bedroom', 'night'],
+				],
+				turn: ['phoneAway', 'bedroom', 'night'],
+				reveal: [
+					['robeWithMug', 'lounge', 'night'],
+					['sleep', 'bedroom', 'night'],
+				],
+				urgency: ['foldLaundry', 'utility', 'day'],
+				recall: ['makeBed', 'bedroom', 'dusk'],
+				answer: ['pickUp', 'bathroom', 'dusk'],
+				command: ['windowSeat', 'lounge', 'night'],
+			},
 		},
 		{
 			identity: 'the one who finishes the bottle',
@@ -85,6 +152,28 @@ export const bodyCare: Shelf = {
 			answer: 'Right *on top of your towel*.',
 			command: 'Be *a finisher*.',
 			loopBack: 'Look at that. *Finished*.',
+			shots: {
+				hook: ['showProduct', 'bathroom', 'morning'],
+				moment: [
+					['rushOut', 'hall', 'morning'],
+					['checkTime', 'hall', 'morning'],
+				],
+				question: ['stuffCupboard', 'bathroom', 'morning'],
+				introduction: ['readLabel', 'bathroom', 'morning'],
+				picture: [
+					['robeAndTowel', 'loft', 'morning'],
+					['pickUp', 'loft', 'morning'],
+				],
+				turn: ['markCalendar', 'kitchen', 'day'],
+				reveal: [
+					['showProduct', 'kitchen', 'day'],
+					['kitchenFriends', 'kitchen', 'day'],
+				],
+				urgency: ['atBasin', 'bathroom', 'dawn'],
+				recall: ['freshTowel', 'bathroom', 'morning'],
+				answer: ['setDown', 'bathroom', 'morning'],
+				command: ['robeWithMug', 'loft', 'sunset'],
+			},
 		},
 		{
 			identity: 'the one who thanks their legs',
@@ -105,6 +194,28 @@ export const bodyCare: Shelf = {
 			answer: 'Rub it in *slowly*, ankles first.',
 			command: 'Be *good to yourself*.',
 			loopBack: 'Goodnight, *legs*.',
+			shots: {
+				hook: ['windowSeat', 'lounge', 'dusk'],
+				moment: [
+					['bedEdge', 'bedroom', 'night'],
+					['bedScroll', 'bedroom', 'night'],
+				],
+				question: ['walk', 'street', 'sunset'],
+				introduction: ['pickUp', 'bedroom', 'dusk'],
+				picture: [
+					['sofaFeetUp', 'lounge', 'night'],
+					['showProduct', 'lounge', 'night'],
+				],
+				turn: ['read', 'lounge', 'night'],
+				reveal: [
+					['robeWithMug', 'lounge', 'night'],
+					['bedRead', 'bedroom', 'night'],
+				],
+				urgency: ['putOnShoes', 'hall', 'morning'],
+				recall: ['readLabel', 'bedroom', 'dusk'],
+				answer: ['robeAndTowel', 'bedroom', 'dusk'],
+				command: ['sofaFeetUp', 'lounge', 'night'],
+			},
 		},
 	],
 	forms: [
@@ -113,6 +224,7 @@ export const bodyCare: Shelf = {
 			names: 'lotion, body lotion, body butter, body cream, body oil, body moisturizer',
 			tease: 'But first, the good part.',
 			senses: 'Warm some {noun} in your palms. *Smooth it on*.[ Hear yourself sigh.]',
+			sensation: 'silk',
 			isBroad: true,
 		},
 	],

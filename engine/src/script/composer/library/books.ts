@@ -5,6 +5,7 @@ export const books: Shelf = {
 	kind: 'home',
 	nudge: 'Tap the tag and start reading. Why not add it to the list?',
 	push: "Because you have a list already, and it's *never once* been read.",
+	pushShot: ['read', 'lounge', 'dusk'],
 	stories: [
 		{
 			identity: 'the reader',
@@ -25,6 +26,28 @@ export const books: Shelf = {
 			answer: 'Read *one page*. Then try to stop.',
 			command: 'Be *a reader* again.',
 			loopBack: 'Okay, *one more chapter*.',
+			shots: {
+				hook: ['readStanding', 'study', 'dusk'],
+				moment: [
+					['bedScroll', 'bedroom', 'night'],
+					['sofaScroll', 'lounge', 'night'],
+				],
+				question: ['reachShelf', 'study', 'sunset'],
+				introduction: ['pickUp', 'study', 'sunset'],
+				picture: [
+					['read', 'lounge', 'dusk'],
+					['lampOn', 'lounge', 'dusk'],
+				],
+				turn: ['bedRead', 'bedroom', 'night'],
+				reveal: [
+					['windowSeat', 'lounge', 'night'],
+					['read', 'lounge', 'night'],
+				],
+				urgency: ['setAlarm', 'bedroom', 'night'],
+				recall: ['showProduct', 'study', 'dusk'],
+				answer: ['readStanding', 'study', 'dusk'],
+				command: ['bedRead', 'bedroom', 'night'],
+			},
 		},
 		{
 			identity: 'the friend with recommendations',
@@ -45,6 +68,28 @@ export const books: Shelf = {
 			answer: 'Put the book *where your phone was*.',
 			command: 'Have *an answer*.',
 			loopBack: 'Go read something *good*.',
+			shots: {
+				hook: ['readStanding', 'park', 'sunset'],
+				moment: [
+					['sofaScroll', 'lounge', 'night'],
+					['bedScroll', 'bedroom', 'night'],
+				],
+				question: ['standScroll', 'lounge', 'dusk'],
+				introduction: ['pickUp', 'lounge', 'dusk'],
+				picture: [
+					['read', 'lounge', 'night'],
+					['bedRead', 'bedroom', 'night'],
+				],
+				turn: ['meetFriend', 'park', 'day'],
+				reveal: [
+					['handOver', 'cafe', 'day'],
+					['goodStory', 'cafe', 'day'],
+				],
+				urgency: ['cafeSit', 'cafe', 'sunset'],
+				recall: ['phoneAway', 'bedroom', 'night'],
+				answer: ['setDown', 'bedroom', 'night'],
+				command: ['handOver', 'park', 'sunset'],
+			},
 		},
 		{
 			identity: 'the one who finishes books',
@@ -65,6 +110,28 @@ export const books: Shelf = {
 			answer: '*One chapter* before they touch the phone.',
 			command: 'Be *a finisher*.',
 			loopBack: 'See you on the *last page*.',
+			shots: {
+				hook: ['read', 'loft', 'morning'],
+				moment: [
+					['bedScroll', 'bedroom', 'night'],
+					['bedEdge', 'bedroom', 'night'],
+				],
+				question: ['reachShelf', 'study', 'day'],
+				introduction: ['readLabel', 'study', 'day'],
+				picture: [
+					['read', 'loft', 'sunset'],
+					['readStanding', 'loft', 'sunset'],
+				],
+				turn: ['setDown', 'loft', 'dusk'],
+				reveal: [
+					['windowSeat', 'loft', 'dusk'],
+					['showProduct', 'loft', 'dusk'],
+				],
+				urgency: ['markCalendar', 'study', 'morning'],
+				recall: ['phoneAway', 'bedroom', 'dusk'],
+				answer: ['bedRead', 'bedroom', 'night'],
+				command: ['reachShelf', 'study', 'sunset'],
+			},
 		},
 		{
 			identity: 'the one with a reading night',
@@ -85,6 +152,28 @@ export const books: Shelf = {
 			answer: "Sorry, I'm *booked*.",
 			command: 'Take *the night off*.',
 			loopBack: 'Enjoy *a book*.',
+			shots: {
+				hook: ['read', 'den', 'night'],
+				moment: [
+					['sofaScroll', 'den', 'night'],
+					['sofaText', 'den', 'night'],
+				],
+				question: ['planner', 'kitchen', 'day'],
+				introduction: ['openBox', 'kitchen', 'day'],
+				picture: [
+					['read', 'den', 'dusk'],
+					['lampOn', 'den', 'dusk'],
+				],
+				turn: ['mug', 'den', 'dusk'],
+				reveal: [
+					['readStanding', 'den', 'night'],
+					['sofaFeetUp', 'den', 'night'],
+				],
+				urgency: ['markCalendar', 'kitchen', 'day'],
+				recall: ['pickUp', 'den', 'dusk'],
+				answer: ['sendText', 'den', 'dusk'],
+				command: ['bedRead', 'bedroom', 'night'],
+			},
 		},
 		{
 			identity: 'the one who gets away',
@@ -105,6 +194,28 @@ export const books: Shelf = {
 			answer: '*Your phone*. In the kitchen.',
 			command: 'Get *away*.',
 			loopBack: 'Enjoy your *vacation*.',
+			shots: {
+				hook: ['readStanding', 'coast', 'sunset'],
+				moment: [
+					['bedScroll', 'bedroom', 'night'],
+					['windowGaze', 'bedroom', 'night'],
+				],
+				question: ['packSuitcase', 'bedroom', 'dusk'],
+				introduction: ['pickUp', 'bedroom', 'dusk'],
+				picture: [
+					['read', 'bedroom', 'night'],
+					['readStanding', 'oldTown', 'sunset'],
+				],
+				turn: ['read', 'bedroom', 'night'],
+				reveal: [
+					['leanOnRail', 'coast', 'sunset'],
+					['sunLounger', 'coast', 'sunset'],
+				],
+				urgency: ['lampOn', 'bedroom', 'dusk'],
+				recall: ['showProduct', 'kitchen', 'dusk'],
+				answer: ['phoneAway', 'kitchen', 'dusk'],
+				command: ['bedRead', 'bedroom', 'night'],
+			},
 		},
 	],
 	forms: [
@@ -114,6 +225,7 @@ export const books: Shelf = {
 			closerLook: 'See the cover up close in the tag.',
 			tease: 'But first, listen to it open.',
 			senses: 'Feel the weight of it. Find page one. *Read the first line*.',
+			sensation: 'pages',
 			isBroad: true,
 		},
 	],

@@ -5,6 +5,7 @@ export const boxing: Shelf = {
 	kind: 'fitness',
 	nudge: 'Tap the tag before your next class. Why not borrow?',
 	push: "Have you ever smelled the gym's *spare gear*? Exactly.",
+	pushShot: ['pickUp', 'gym', 'dusk'],
 	stories: [
 		{
 			identity: 'the after-hours fighter',
@@ -25,6 +26,28 @@ export const boxing: Shelf = {
 			answer: 'Right *on top of your desk*.',
 			command: 'Be *the fighter*.',
 			loopBack: '*Your inbox* can wait.',
+			shots: {
+				hook: ['guardUp', 'ring', 'night'],
+				moment: [
+					['deskHunch', 'office', 'dusk'],
+					['checkTime', 'office', 'dusk'],
+				],
+				question: ['deskOverwhelmed', 'office', 'dusk'],
+				introduction: ['packBag', 'office', 'sunset'],
+				picture: [
+					['punchBag', 'gym', 'night'],
+					['hitPads', 'ring', 'night'],
+				],
+				turn: ['restAfter', 'gym', 'night'],
+				reveal: [
+					['skipRope', 'gym', 'night'],
+					['shadowBox', 'ring', 'night'],
+				],
+				urgency: ['closeLaptop', 'office', 'sunset'],
+				recall: ['showProduct', 'office', 'sunset'],
+				answer: ['setDown', 'office', 'sunset'],
+				command: ['champion', 'ring', 'night'],
+			},
 		},
 		{
 			identity: 'the one who goes the distance',
@@ -45,6 +68,28 @@ export const boxing: Shelf = {
 			answer: '*Breathe out* with every punch.',
 			command: 'Go *the distance*.',
 			loopBack: "That's *one full round*.",
+			shots: {
+				hook: ['shadowBox', 'ring', 'dusk'],
+				moment: [
+					['deskHunch', 'study', 'day'],
+					['sofaSlump', 'lounge', 'dusk'],
+				],
+				question: ['skipRope', 'gym', 'sunset'],
+				introduction: ['pickUp', 'gym', 'sunset'],
+				picture: [
+					['hitPads', 'ring', 'dusk'],
+					['punchBag', 'gym', 'dusk'],
+				],
+				turn: ['restAfter', 'ring', 'night'],
+				reveal: [
+					['guardUp', 'ring', 'night'],
+					['shadowBox', 'ring', 'night'],
+				],
+				urgency: ['packBag', 'lounge', 'sunset'],
+				recall: ['guardUp', 'gym', 'dusk'],
+				answer: ['punchBag', 'gym', 'dusk'],
+				command: ['champion', 'ring', 'night'],
+			},
 		},
 		{
 			identity: 'the one in their own montage',
@@ -65,6 +110,28 @@ export const boxing: Shelf = {
 			answer: 'Gearing up on *the boring days*.',
 			command: 'Be *the contender*.',
 			loopBack: 'Roll the *training montage*.',
+			shots: {
+				hook: ['shadowBox', 'waterfront', 'dawn'],
+				moment: [
+					['deskHunch', 'office', 'night'],
+					['deskNibble', 'office', 'night'],
+				],
+				question: ['run', 'waterfront', 'dawn'],
+				introduction: ['showProduct', 'gym', 'morning'],
+				picture: [
+					['punchBag', 'gym', 'morning'],
+					['skipRope', 'terrace', 'sunset'],
+				],
+				turn: ['guardUp', 'gym', 'dusk'],
+				reveal: [
+					['hitPads', 'gym', 'night'],
+					['champion', 'gym', 'night'],
+				],
+				urgency: ['packBag', 'office', 'dusk'],
+				recall: ['laceUp', 'waterfront', 'dawn'],
+				answer: ['skipRope', 'gym', 'morning'],
+				command: ['champion', 'terrace', 'sunset'],
+			},
 		},
 		{
 			identity: 'the one with a secret left hook',
@@ -85,6 +152,28 @@ export const boxing: Shelf = {
 			answer: '*The jab*. It sets up your hook.',
 			command: 'Be *quietly tough*.',
 			loopBack: 'Nice *left hook*.',
+			shots: {
+				hook: ['guardUp', 'downtown', 'night'],
+				moment: [
+					['deskOverwhelmed', 'office', 'dusk'],
+					['deskHunch', 'office', 'dusk'],
+				],
+				question: ['guardUp', 'gym', 'dusk'],
+				introduction: ['readLabel', 'gym', 'dusk'],
+				picture: [
+					['punchBag', 'gym', 'night'],
+					['skipRope', 'gym', 'night'],
+				],
+				turn: ['walk', 'downtown', 'morning'],
+				reveal: [
+					['deskFlow', 'office', 'day'],
+					['holdDrink', 'office', 'day'],
+				],
+				urgency: ['walkWithBag', 'downtown', 'dusk'],
+				recall: ['shadowBox', 'ring', 'night'],
+				answer: ['hitPads', 'ring', 'night'],
+				command: ['shadowBox', 'downtown', 'night'],
+			},
 		},
 		{
 			identity: 'the one who answers the bell',
@@ -105,6 +194,28 @@ export const boxing: Shelf = {
 			answer: 'At six, *stand up*. Grab {the}.',
 			command: 'Get *in the ring*.',
 			loopBack: 'Sorry, *office chair*.',
+			shots: {
+				hook: ['champion', 'gym', 'sunset'],
+				moment: [
+					['deskHunch', 'study', 'night'],
+					['checkTime', 'study', 'night'],
+				],
+				question: ['shadowBox', 'study', 'day'],
+				introduction: ['packBag', 'study', 'day'],
+				picture: [
+					['punchBag', 'gym', 'dusk'],
+					['hitPads', 'ring', 'dusk'],
+				],
+				turn: ['champion', 'ring', 'night'],
+				reveal: [
+					['walkWithBag', 'street', 'dusk'],
+					['restAfter', 'gym', 'night'],
+				],
+				urgency: ['markCalendar', 'study', 'day'],
+				recall: ['closeLaptop', 'study', 'sunset'],
+				answer: ['pickUp', 'study', 'sunset'],
+				command: ['guardUp', 'ring', 'night'],
+			},
 		},
 	],
 	forms: [
@@ -113,6 +224,7 @@ export const boxing: Shelf = {
 			names: 'boxing gear, hand wraps, boxing pads, boxing shorts, mouthguard',
 			tease: 'But first, listen for the bell.',
 			senses: 'Bounce on your toes. *Bring your guard up*.[ Throw the first one.]',
+			sensation: 'impact',
 			isBroad: true,
 		},
 		{
@@ -120,6 +232,7 @@ export const boxing: Shelf = {
 			names: 'boxing gloves, sparring gloves, MMA gloves, muay thai gloves',
 			tease: 'But first, listen to the bag.',
 			senses: 'Close your fists tight. Guard up. *Hear that thud*.',
+			sensation: 'impact',
 		},
 	],
 };

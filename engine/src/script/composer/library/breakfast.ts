@@ -5,6 +5,7 @@ export const breakfast: Shelf = {
 	kind: 'food',
 	nudge: "Tap the tag for next week's breakfasts. Why now?",
 	push: "Because once you're up and hungry, it's *too late to shop*.",
+	pushShot: ['use', 'kitchen', 'morning'],
 	stories: [
 		{
 			identity: 'the one who sits down to breakfast',
@@ -25,6 +26,28 @@ export const breakfast: Shelf = {
 			answer: 'Set your place *the night before*.',
 			command: 'Pull up *a chair*.',
 			loopBack: 'No more *standing up*.',
+			shots: {
+				hook: ['use', 'kitchen', 'morning'],
+				moment: [
+					['rushBite', 'kitchen', 'dawn'],
+					['checkTime', 'kitchen', 'dawn'],
+				],
+				question: ['rushOut', 'hall', 'dawn'],
+				introduction: ['pickUp', 'kitchen', 'morning'],
+				picture: [
+					['tableMeal', 'dining', 'morning'],
+					['openCurtains', 'dining', 'morning'],
+				],
+				turn: ['use', 'kitchen', 'morning'],
+				reveal: [
+					['tableSit', 'dining', 'morning'],
+					['putOnShoes', 'hall', 'morning'],
+				],
+				urgency: ['setAlarm', 'bedroom', 'night'],
+				recall: ['setDown', 'dining', 'night'],
+				answer: ['layTable', 'dining', 'night'],
+				command: ['pullUpChair', 'dining', 'morning'],
+			},
 		},
 		{
 			identity: 'the one who beats the snooze',
@@ -45,6 +68,28 @@ export const breakfast: Shelf = {
 			answer: 'Set out breakfast *before bed*.',
 			command: 'Be *up and out*.',
 			loopBack: 'Sorry, *snooze button*.',
+			shots: {
+				hook: ['showProduct', 'kitchen', 'dawn'],
+				moment: [
+					['bedEdge', 'bedroom', 'dawn'],
+					['bedSlump', 'bedroom', 'dawn'],
+				],
+				question: ['sleep', 'bedroom', 'dawn'],
+				introduction: ['pickUp', 'kitchen', 'dawn'],
+				picture: [
+					['use', 'kitchen', 'dawn'],
+					['walk', 'waterfront', 'dawn'],
+				],
+				turn: ['stride', 'suburb', 'dawn'],
+				reveal: [
+					['sitOnSteps', 'suburb', 'morning'],
+					['leanOnRail', 'waterfront', 'morning'],
+				],
+				urgency: ['setAlarm', 'bedroom', 'night'],
+				recall: ['showProduct', 'kitchen', 'night'],
+				answer: ['layTable', 'kitchen', 'night'],
+				command: ['armsWide', 'waterfront', 'dawn'],
+			},
 		},
 		{
 			identity: 'the one with weekday Sundays',
@@ -65,6 +110,28 @@ export const breakfast: Shelf = {
 			answer: 'Eat it with *music on*, not email.',
 			command: 'Be *unhurried*.',
 			loopBack: 'Enjoy your *Sunday breakfast*.',
+			shots: {
+				hook: ['windowSeat', 'loft', 'morning'],
+				moment: [
+					['rushOut', 'hall', 'morning'],
+					['rushBite', 'kitchen', 'morning'],
+				],
+				question: ['checkTime', 'kitchen', 'morning'],
+				introduction: ['setDown', 'loft', 'morning'],
+				picture: [
+					['tableMeal', 'loft', 'morning'],
+					['openCurtains', 'loft', 'morning'],
+				],
+				turn: ['markCalendar', 'kitchen', 'morning'],
+				reveal: [
+					['use', 'kitchen', 'morning'],
+					['sofaFeetUp', 'loft', 'morning'],
+				],
+				urgency: ['leaveHome', 'hall', 'day'],
+				recall: ['phoneAway', 'kitchen', 'dawn'],
+				answer: ['use', 'kitchen', 'morning'],
+				command: ['tableSit', 'loft', 'morning'],
+			},
 		},
 		{
 			identity: 'the one with hotel mornings',
@@ -85,6 +152,28 @@ export const breakfast: Shelf = {
 			answer: 'Serve it on *your nicest dish*.',
 			command: 'Be *the guest of honor*.',
 			loopBack: 'Who needs *a hotel*?',
+			shots: {
+				hook: ['tableSit', 'terrace', 'morning'],
+				moment: [
+					['rushBite', 'kitchen', 'dawn'],
+					['rushOut', 'kitchen', 'dawn'],
+				],
+				question: ['cafeSit', 'oldTown', 'morning'],
+				introduction: ['showProduct', 'kitchen', 'morning'],
+				picture: [
+					['openCurtains', 'dining', 'morning'],
+					['tableMeal', 'dining', 'morning'],
+				],
+				turn: ['robeWithMug', 'dining', 'morning'],
+				reveal: [
+					['pullUpChair', 'dining', 'morning'],
+					['windowSeat', 'dining', 'morning'],
+				],
+				urgency: ['layTable', 'dining', 'dusk'],
+				recall: ['pickUp', 'kitchen', 'morning'],
+				answer: ['use', 'kitchen', 'morning'],
+				command: ['tableMeal', 'terrace', 'morning'],
+			},
 		},
 		{
 			identity: 'the one who has second breakfast',
@@ -105,6 +194,28 @@ export const breakfast: Shelf = {
 			answer: 'Put it in your calendar *as a meeting*.',
 			command: 'Take *the meeting*.',
 			loopBack: 'Enjoy *second breakfast*.',
+			shots: {
+				hook: ['bench', 'park', 'morning'],
+				moment: [
+					['deskHunch', 'office', 'morning'],
+					['deskNibble', 'office', 'morning'],
+				],
+				question: ['checkTime', 'office', 'morning'],
+				introduction: ['packBag', 'kitchen', 'dawn'],
+				picture: [
+					['bench', 'park', 'morning'],
+					['showProduct', 'park', 'morning'],
+				],
+				turn: ['sitOnSteps', 'downtown', 'morning'],
+				reveal: [
+					['tableMeal', 'park', 'day'],
+					['picnic', 'park', 'day'],
+				],
+				urgency: ['closeLaptop', 'office', 'morning'],
+				recall: ['pickUp', 'office', 'morning'],
+				answer: ['markCalendar', 'office', 'morning'],
+				command: ['tableMeal', 'park', 'morning'],
+			},
 		},
 	],
 	forms: [
@@ -114,6 +225,7 @@ export const breakfast: Shelf = {
 			closerLook: 'See the pack for yourself in the tag.',
 			tease: 'But first, have a taste.',
 			senses: 'Hear your chair slide in. *Take one slow bite*.[ Then another.]',
+			sensation: 'spoon',
 			isBroad: true,
 			words: { dish: 'a real breakfast' },
 		},
@@ -122,6 +234,7 @@ export const breakfast: Shelf = {
 			names: 'yogurt, yoghurt, greek yogurt, oat yogurt, skyr, vanilla yoghurt, oatgurt',
 			tease: 'But first, pour a bowl.',
 			senses: 'Swirl your spoon. Hear it tap the bowl. *Take a cold spoonful*.',
+			sensation: 'spoon',
 			words: { dish: '{noun}' },
 		},
 		{
@@ -129,6 +242,7 @@ export const breakfast: Shelf = {
 			names: 'granola, cereal, muesli, oatmeal, overnight oats, porridge, oats',
 			tease: 'But first, grab a bowl.',
 			senses: 'Hear it tumble in. Add your toppings. *Take the first spoonful*.',
+			sensation: 'spoon',
 			words: { dish: '{noun}' },
 		},
 		{
@@ -136,6 +250,7 @@ export const breakfast: Shelf = {
 			names: 'honey, jam, peanut butter, almond butter, marmalade, hazelnut spread',
 			tease: 'But first, hear the toaster pop.',
 			senses: "Spread it *right to the corners*.[ Bite while it's still warm.]",
+			sensation: 'crunch',
 			words: { dish: '{noun} on toast' },
 		},
 	],

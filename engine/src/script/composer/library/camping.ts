@@ -5,6 +5,7 @@ export const camping: Shelf = {
 	kind: 'outdoors',
 	nudge: 'Tap the tag and pick a weekend. Why not next summer?',
 	push: 'You said next summer *last summer*. The stars are still waiting.',
+	pushShot: ['campfire', 'campsite', 'night'],
 	stories: [
 		{
 			identity: 'the one who sleeps outside',
@@ -25,6 +26,28 @@ export const camping: Shelf = {
 			answer: 'Try {it} out *in the backyard* first.',
 			command: 'Be *a camper*.',
 			loopBack: "Now that's *camping*.",
+			shots: {
+				hook: ['summit', 'mountains', 'sunset'],
+				moment: [
+					['sofaScroll', 'lounge', 'day'],
+					['windowGaze', 'lounge', 'day'],
+				],
+				question: ['readMap', 'lounge', 'day'],
+				introduction: ['openBox', 'lounge', 'day'],
+				picture: [
+					['hike', 'mountains', 'sunset'],
+					['restOnRock', 'mountains', 'sunset'],
+				],
+				turn: ['campfire', 'campsite', 'dusk'],
+				reveal: [
+					['binoculars', 'campsite', 'night'],
+					['campfire', 'campsite', 'night'],
+				],
+				urgency: ['markCalendar', 'lounge', 'morning'],
+				recall: ['showProduct', 'garden', 'sunset'],
+				answer: ['setDown', 'garden', 'sunset'],
+				command: ['armsWide', 'campsite', 'dawn'],
+			},
 		},
 		{
 			identity: 'the one with the room with a view',
@@ -45,6 +68,28 @@ export const camping: Shelf = {
 			answer: 'Which way is east. *Face the sunrise*.',
 			command: 'Wake up *outside*.',
 			loopBack: 'Enjoy the *morning view*.',
+			shots: {
+				hook: ['mug', 'campsite', 'dawn'],
+				moment: [
+					['bedScroll', 'bedroom', 'day'],
+					['windowGaze', 'bedroom', 'day'],
+				],
+				question: ['readMap', 'forest', 'day'],
+				introduction: ['packBag', 'bedroom', 'morning'],
+				picture: [
+					['hike', 'mountains', 'sunset'],
+					['summit', 'mountains', 'sunset'],
+				],
+				turn: ['stretch', 'campsite', 'dawn'],
+				reveal: [
+					['summit', 'mountains', 'dawn'],
+					['mug', 'campsite', 'morning'],
+				],
+				urgency: ['packBag', 'bedroom', 'dusk'],
+				recall: ['readMap', 'campsite', 'sunset'],
+				answer: ['restOnRock', 'mountains', 'dawn'],
+				command: ['campfire', 'campsite', 'dawn'],
+			},
 		},
 		{
 			identity: 'the one who gets the friends out',
@@ -65,6 +110,28 @@ export const camping: Shelf = {
 			answer: 'You, {the}, and *a date*.',
 			command: 'Be *the ringleader*.',
 			loopBack: 'Enjoy *that camping trip*.',
+			shots: {
+				hook: ['showProduct', 'campsite', 'sunset'],
+				moment: [
+					['sofaText', 'den', 'day'],
+					['standScroll', 'den', 'day'],
+				],
+				question: ['planner', 'den', 'day'],
+				introduction: ['pickUp', 'den', 'day'],
+				picture: [
+					['walkWithFriends', 'forest', 'sunset'],
+					['hike', 'forest', 'sunset'],
+				],
+				turn: ['campfire', 'campsite', 'night'],
+				reveal: [
+					['goodStory', 'campsite', 'night'],
+					['welcome', 'campsite', 'night'],
+				],
+				urgency: ['picnic', 'meadow', 'day'],
+				recall: ['takePhoto', 'den', 'morning'],
+				answer: ['sendText', 'den', 'morning'],
+				command: ['groupPhoto', 'campsite', 'dusk'],
+			},
 		},
 		{
 			identity: 'the one who hears the quiet',
@@ -85,6 +152,28 @@ export const camping: Shelf = {
 			answer: 'Check the map. Maybe *one playlist* away.',
 			command: 'Sleep *outside*.',
 			loopBack: 'Hear that? *Wind in the trees*.',
+			shots: {
+				hook: ['restOnRock', 'forest', 'morning'],
+				moment: [
+					['sofaScroll', 'lounge', 'day'],
+					['bedScroll', 'bedroom', 'night'],
+				],
+				question: ['windowGaze', 'lounge', 'day'],
+				introduction: ['packBag', 'lounge', 'morning'],
+				picture: [
+					['hike', 'forest', 'sunset'],
+					['binoculars', 'forest', 'sunset'],
+				],
+				turn: ['mug', 'campsite', 'dusk'],
+				reveal: [
+					['campfire', 'campsite', 'night'],
+					['restOnRock', 'forest', 'night'],
+				],
+				urgency: ['markCalendar', 'lounge', 'day'],
+				recall: ['hike', 'forest', 'morning'],
+				answer: ['readMap', 'forest', 'morning'],
+				command: ['campfire', 'campsite', 'night'],
+			},
 		},
 		{
 			identity: 'the one-night adventurer',
@@ -105,6 +194,28 @@ export const camping: Shelf = {
 			answer: 'Set up by sunset. *Home by lunch*.',
 			command: 'Have *an adventure*.',
 			loopBack: 'It takes *one night*.',
+			shots: {
+				hook: ['readMap', 'coast', 'sunset'],
+				moment: [
+					['sofaScroll', 'lounge', 'morning'],
+					['standScroll', 'lounge', 'morning'],
+				],
+				question: ['planner', 'lounge', 'morning'],
+				introduction: ['packBag', 'lounge', 'day'],
+				picture: [
+					['hike', 'coast', 'sunset'],
+					['campfire', 'campsite', 'dusk'],
+				],
+				turn: ['mug', 'campsite', 'dawn'],
+				reveal: [
+					['summit', 'coast', 'morning'],
+					['restOnRock', 'coast', 'morning'],
+				],
+				urgency: ['markCalendar', 'lounge', 'dusk'],
+				recall: ['drive', 'road', 'sunset'],
+				answer: ['campfire', 'campsite', 'sunset'],
+				command: ['armsWide', 'coast', 'dawn'],
+			},
 		},
 	],
 	forms: [
@@ -113,6 +224,7 @@ export const camping: Shelf = {
 			names: 'camping gear, sleeping bag, hammock, camping chair, sleeping pad, camping stove, camping lantern',
 			tease: 'But first, listen to the woods.',
 			senses: 'Set {it} up. Sit back. *Feel the night cool down*.[ Look up.]',
+			sensation: 'breeze',
 			isBroad: true,
 		},
 		{
@@ -120,6 +232,7 @@ export const camping: Shelf = {
 			names: 'tent, camping tent, backpacking tent',
 			tease: 'But first, listen from inside.',
 			senses: 'Crawl in. Lie back. *Hear the wind* brush the walls.[ Watch them glow at dawn.]',
+			sensation: 'breeze',
 		},
 	],
 };

@@ -5,6 +5,7 @@ export const candles: Shelf = {
 	kind: 'home',
 	nudge: 'Tap the tag for the candle. Why not some other night?',
 	push: 'Because it gets dark every evening, and *the big light* is no help.',
+	pushShot: ['candleGlow', 'lounge', 'dusk'],
 	stories: [
 		{
 			identity: 'the one who reads in the evening',
@@ -25,6 +26,28 @@ export const candles: Shelf = {
 			answer: 'Light it, then read *just one page*.',
 			command: 'Get your *evenings back*.',
 			loopBack: 'Welcome home, *reader*.',
+			shots: {
+				hook: ['read', 'lounge', 'night'],
+				moment: [
+					['bedScroll', 'bedroom', 'night'],
+					['sofaScroll', 'lounge', 'night'],
+				],
+				question: ['reachShelf', 'study', 'sunset'],
+				introduction: ['lightCandle', 'lounge', 'dusk'],
+				picture: [
+					['read', 'lounge', 'night'],
+					['candleGlow', 'lounge', 'night'],
+				],
+				turn: ['windowSeat', 'lounge', 'night'],
+				reveal: [
+					['bedRead', 'bedroom', 'night'],
+					['candleGlow', 'bedroom', 'night'],
+				],
+				urgency: ['pickUp', 'study', 'sunset'],
+				recall: ['lightCandle', 'study', 'dusk'],
+				answer: ['readStanding', 'study', 'dusk'],
+				command: ['sofaFeetUp', 'lounge', 'night'],
+			},
 		},
 		{
 			identity: 'the one who loves staying in',
@@ -45,6 +68,28 @@ export const candles: Shelf = {
 			answer: 'At eight sharp, *light the candle*.',
 			command: 'Be *happily home*.',
 			loopBack: "Now that's *staying in*.",
+			shots: {
+				hook: ['candleGlow', 'loft', 'dusk'],
+				moment: [
+					['sofaScroll', 'loft', 'night'],
+					['sofaSlump', 'loft', 'night'],
+				],
+				question: ['planner', 'kitchen', 'sunset'],
+				introduction: ['setDown', 'loft', 'dusk'],
+				picture: [
+					['candleGlow', 'loft', 'night'],
+					['read', 'loft', 'night'],
+				],
+				turn: ['sendText', 'loft', 'night'],
+				reveal: [
+					['bathSoak', 'bathroom', 'night'],
+					['robeWithMug', 'loft', 'night'],
+				],
+				urgency: ['windowSeat', 'loft', 'sunset'],
+				recall: ['pickUp', 'kitchen', 'dusk'],
+				answer: ['lightCandle', 'loft', 'dusk'],
+				command: ['sofaFeetUp', 'loft', 'night'],
+			},
 		},
 		{
 			identity: 'the one who turns off the big light',
@@ -65,6 +110,28 @@ export const candles: Shelf = {
 			answer: 'On a low table, *below eye level*.',
 			command: 'Be *the cozy one*.',
 			loopBack: 'Goodnight, *big light*.',
+			shots: {
+				hook: ['lightCandle', 'dining', 'dusk'],
+				moment: [
+					['sofaScroll', 'den', 'night'],
+					['standScroll', 'den', 'night'],
+				],
+				question: ['lampOn', 'den', 'dusk'],
+				introduction: ['showProduct', 'den', 'dusk'],
+				picture: [
+					['read', 'den', 'night'],
+					['lightCandle', 'den', 'night'],
+				],
+				turn: ['answerDoor', 'hall', 'dusk'],
+				reveal: [
+					['sofaFriends', 'den', 'night'],
+					['dinnerParty', 'dining', 'night'],
+				],
+				urgency: ['windowSeat', 'den', 'sunset'],
+				recall: ['pickUp', 'dining', 'dusk'],
+				answer: ['setDown', 'den', 'dusk'],
+				command: ['candleGlow', 'den', 'night'],
+			},
 		},
 		{
 			identity: 'the one who ends the day on purpose',
@@ -85,6 +152,28 @@ export const candles: Shelf = {
 			answer: '*Blow it out*, and the day is over.',
 			command: 'Call it *a night*.',
 			loopBack: "Now that's *an ending*.",
+			shots: {
+				hook: ['readStanding', 'lounge', 'night'],
+				moment: [
+					['bedScroll', 'bedroom', 'night'],
+					['bedSlump', 'bedroom', 'dawn'],
+				],
+				question: ['closeLaptop', 'study', 'sunset'],
+				introduction: ['lightCandle', 'study', 'dusk'],
+				picture: [
+					['bedRead', 'bedroom', 'night'],
+					['lightCandle', 'bedroom', 'night'],
+				],
+				turn: ['phoneAway', 'lounge', 'night'],
+				reveal: [
+					['candleGlow', 'bedroom', 'night'],
+					['windowSeat', 'bedroom', 'night'],
+				],
+				urgency: ['makeBed', 'bedroom', 'dusk'],
+				recall: ['setDown', 'bedroom', 'dusk'],
+				answer: ['candleGlow', 'bedroom', 'night'],
+				command: ['sleep', 'bedroom', 'night'],
+			},
 		},
 		{
 			identity: 'the one who burns the good candle',
@@ -105,6 +194,28 @@ export const candles: Shelf = {
 			answer: "It's Tuesday, and *you have a match*.",
 			command: 'Be *the special guest*.',
 			loopBack: 'Light *the good candle*.',
+			shots: {
+				hook: ['showProduct', 'lounge', 'sunset'],
+				moment: [
+					['sofaScroll', 'lounge', 'night'],
+					['stuffCupboard', 'closet', 'dusk'],
+				],
+				question: ['readLabel', 'closet', 'dusk'],
+				introduction: ['pickUp', 'closet', 'dusk'],
+				picture: [
+					['lightCandle', 'lounge', 'night'],
+					['read', 'lounge', 'night'],
+				],
+				turn: ['pullUpChair', 'dining', 'night'],
+				reveal: [
+					['sofaFeetUp', 'lounge', 'night'],
+					['readStanding', 'lounge', 'night'],
+				],
+				urgency: ['markCalendar', 'kitchen', 'day'],
+				recall: ['setDown', 'dining', 'dusk'],
+				answer: ['lightCandle', 'dining', 'dusk'],
+				command: ['tableSit', 'dining', 'night'],
+			},
 		},
 	],
 	forms: [
@@ -113,6 +224,7 @@ export const candles: Shelf = {
 			names: 'candle, scented candle, jar candle, soy candle, pillar candle, tea lights, taper candles',
 			tease: 'But first, light it with me.',
 			senses: 'Strike a match. *Watch the flame settle*.[ Feel the warmth on your fingers.]',
+			sensation: 'flame',
 			isBroad: true,
 		},
 	],

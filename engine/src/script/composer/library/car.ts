@@ -5,6 +5,7 @@ export const car: Shelf = {
 	kind: 'car',
 	nudge: 'Tap the tag and check the fit. Why not some weekend?',
 	push: "You've been saying some weekend since *you got the car*.",
+	pushShot: ['besideCar', 'suburb', 'morning'],
 	stories: [
 		{
 			identity: 'the proud owner',
@@ -25,6 +26,28 @@ export const car: Shelf = {
 			answer: 'One job at a time. *This one first*.',
 			command: 'Be *proud of your ride*.',
 			loopBack: 'Nice, is that *your car*?',
+			shots: {
+				hook: ['carKeys', 'suburb', 'dusk'],
+				moment: [
+					['rushOut', 'suburb', 'morning'],
+					['checkTime', 'suburb', 'morning'],
+				],
+				question: ['reachShelf', 'workshop', 'day'],
+				introduction: ['pickUp', 'workshop', 'day'],
+				picture: [
+					['besideCar', 'coast', 'sunset'],
+					['drive', 'road', 'sunset'],
+				],
+				turn: ['walk', 'coast', 'dusk'],
+				reveal: [
+					['overShoulder', 'coast', 'dusk'],
+					['takePhoto', 'coast', 'dusk'],
+				],
+				urgency: ['meetFriend', 'suburb', 'morning'],
+				recall: ['readLabel', 'workshop', 'day'],
+				answer: ['showProduct', 'workshop', 'day'],
+				command: ['besideCar', 'suburb', 'dusk'],
+			},
 		},
 		{
 			identity: 'the one with a favorite room',
@@ -45,6 +68,28 @@ export const car: Shelf = {
 			answer: 'Parked, letting *the song finish*.',
 			command: 'Love *your car*.',
 			loopBack: 'Welcome to your *second home*.',
+			shots: {
+				hook: ['carKeys', 'waterfront', 'sunset'],
+				moment: [
+					['rushOut', 'hall', 'morning'],
+					['checkTime', 'downtown', 'morning'],
+				],
+				question: ['cafeSit', 'downtown', 'day'],
+				introduction: ['showProduct', 'suburb', 'day'],
+				picture: [
+					['besideCar', 'waterfront', 'sunset'],
+					['takePhoto', 'waterfront', 'sunset'],
+				],
+				turn: ['leanOnRail', 'waterfront', 'dusk'],
+				reveal: [
+					['drive', 'waterfront', 'dusk'],
+					['besideCar', 'waterfront', 'dusk'],
+				],
+				urgency: ['leaveHome', 'hall', 'morning'],
+				recall: ['carKeys', 'suburb', 'morning'],
+				answer: ['drive', 'waterfront', 'sunset'],
+				command: ['takePhoto', 'waterfront', 'dusk'],
+			},
 		},
 		{
 			identity: 'the road trip friend',
@@ -65,6 +110,28 @@ export const car: Shelf = {
 			answer: 'Everyone gets *a turn* at the music.',
 			command: 'Be *the driver*.',
 			loopBack: 'Enjoy *the big trip*.',
+			shots: {
+				hook: ['readMap', 'mountains', 'morning'],
+				moment: [
+					['checkTime', 'street', 'day'],
+					['rushOut', 'street', 'day'],
+				],
+				question: ['carKeys', 'street', 'day'],
+				introduction: ['packBag', 'workshop', 'morning'],
+				picture: [
+					['drive', 'road', 'sunset'],
+					['besideCar', 'road', 'sunset'],
+				],
+				turn: ['stretch', 'mountains', 'sunset'],
+				reveal: [
+					['groupPhoto', 'mountains', 'sunset'],
+					['besideCar', 'mountains', 'dusk'],
+				],
+				urgency: ['packSuitcase', 'workshop', 'morning'],
+				recall: ['handOver', 'street', 'morning'],
+				answer: ['drive', 'road', 'day'],
+				command: ['carKeys', 'road', 'sunset'],
+			},
 		},
 		{
 			identity: 'the good owner',
@@ -85,6 +152,28 @@ export const car: Shelf = {
 			answer: 'Right *when the box arrives*.',
 			command: 'Be *a good owner*.',
 			loopBack: '*Favor* returned.',
+			shots: {
+				hook: ['showProduct', 'workshop', 'day'],
+				moment: [
+					['rushOut', 'suburb', 'morning'],
+					['rummage', 'suburb', 'morning'],
+				],
+				question: ['markCalendar', 'workshop', 'day'],
+				introduction: ['readLabel', 'workshop', 'day'],
+				picture: [
+					['besideCar', 'suburb', 'sunset'],
+					['takePhoto', 'suburb', 'sunset'],
+				],
+				turn: ['carKeys', 'suburb', 'sunset'],
+				reveal: [
+					['besideCar', 'suburb', 'dusk'],
+					['overShoulder', 'suburb', 'dusk'],
+				],
+				urgency: ['drive', 'road', 'day'],
+				recall: ['pickUp', 'workshop', 'morning'],
+				answer: ['openBox', 'workshop', 'morning'],
+				command: ['drive', 'suburb', 'sunset'],
+			},
 		},
 		{
 			identity: 'the one who drives for fun',
@@ -105,6 +194,28 @@ export const car: Shelf = {
 			answer: '*The arrival time*. Just go.',
 			command: 'Take *the long road*.',
 			loopBack: 'Go for *a drive*.',
+			shots: {
+				hook: ['carKeys', 'coast', 'dusk'],
+				moment: [
+					['rummage', 'hall', 'morning'],
+					['checkTime', 'downtown', 'morning'],
+				],
+				question: ['pickUp', 'hall', 'day'],
+				introduction: ['showProduct', 'hall', 'day'],
+				picture: [
+					['drive', 'road', 'sunset'],
+					['armsWide', 'road', 'sunset'],
+				],
+				turn: ['readMap', 'road', 'sunset'],
+				reveal: [
+					['besideCar', 'coast', 'dusk'],
+					['leanOnRail', 'coast', 'dusk'],
+				],
+				urgency: ['leaveHome', 'hall', 'sunset'],
+				recall: ['readMap', 'road', 'sunset'],
+				answer: ['drive', 'road', 'sunset'],
+				command: ['besideCar', 'road', 'dusk'],
+			},
 		},
 	],
 	forms: [
@@ -114,6 +225,7 @@ export const car: Shelf = {
 				'car accessory, car organizer, trunk organizer, seat covers, car floor mats, steering wheel cover, car seat cushion, car trash can',
 			tease: 'Now, climb in with me.',
 			senses: 'Hear the door thunk. *Look around*.[ Put your hands on the wheel.]',
+			sensation: 'snap',
 			isBroad: true,
 			words: { inUse: 'the inside just right' },
 		},
@@ -124,6 +236,7 @@ export const car: Shelf = {
 			closerLook: 'Tap the tag to check out {the}.',
 			tease: 'Now, hear the driveway radio.',
 			senses: 'Roll up your sleeves. *Work panel by panel*.[ Step back and look.]',
+			sensation: 'lather',
 			words: { inUse: 'your car freshly cleaned' },
 		},
 		{
@@ -131,6 +244,7 @@ export const car: Shelf = {
 			names: 'car air freshener, car diffuser, car perfume',
 			tease: 'Now, climb in with me.',
 			senses: "Hear the door thunk. Sit back. *Breathe in*.[ That's your car now.]",
+			sensation: 'mist',
 			words: { inUse: 'that scent in the air' },
 		},
 	],

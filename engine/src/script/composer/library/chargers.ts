@@ -5,6 +5,7 @@ export const chargers: Shelf = {
 	kind: 'electronics',
 	nudge: 'Tap the tag before you need it. Why so early?',
 	push: 'Because nobody can order a charger *on a dead phone*.',
+	pushShot: ['unplugPhone', 'hall', 'morning'],
 	stories: [
 		{
 			identity: 'the one who leaves fully charged',
@@ -25,6 +26,28 @@ export const chargers: Shelf = {
 			answer: 'Right *where you drop your keys*.',
 			command: 'Leave *fully charged*.',
 			loopBack: 'Low battery? *Not you*.',
+			shots: {
+				hook: ['unplugPhone', 'bedroom', 'morning'],
+				moment: [
+					['checkTime', 'hall', 'morning'],
+					['standScroll', 'hall', 'morning'],
+				],
+				question: ['rushOut', 'hall', 'morning'],
+				introduction: ['showProduct', 'bedroom', 'dusk'],
+				picture: [
+					['openCurtains', 'bedroom', 'morning'],
+					['unplugPhone', 'bedroom', 'morning'],
+				],
+				turn: ['leaveHome', 'hall', 'morning'],
+				reveal: [
+					['headphoneWalk', 'street', 'morning'],
+					['sendText', 'street', 'morning'],
+				],
+				urgency: ['setAlarm', 'bedroom', 'night'],
+				recall: ['pickUp', 'hall', 'dusk'],
+				answer: ['setDown', 'hall', 'dusk'],
+				command: ['stride', 'street', 'morning'],
+			},
 		},
 		{
 			identity: 'the friend with the charger',
@@ -45,6 +68,28 @@ export const chargers: Shelf = {
 			answer: '*Use mine*. Then get it back.',
 			command: 'Be *the prepared one*.',
 			loopBack: "You've got *a charger*.",
+			shots: {
+				hook: ['showProduct', 'terminal', 'morning'],
+				moment: [
+					['deskDaydream', 'office', 'day'],
+					['standScroll', 'office', 'day'],
+				],
+				question: ['readLabel', 'bedroom', 'dusk'],
+				introduction: ['packSuitcase', 'bedroom', 'dusk'],
+				picture: [
+					['suitcase', 'terminal', 'dawn'],
+					['sendText', 'terminal', 'dawn'],
+				],
+				turn: ['meetFriend', 'terminal', 'morning'],
+				reveal: [
+					['handOver', 'terminal', 'morning'],
+					['groupPhoto', 'oldTown', 'sunset'],
+				],
+				urgency: ['markCalendar', 'office', 'day'],
+				recall: ['pickUp', 'terminal', 'day'],
+				answer: ['handOver', 'terminal', 'day'],
+				command: ['takePhoto', 'oldTown', 'dusk'],
+			},
 		},
 		{
 			identity: 'the one who stops fighting for it',
@@ -65,6 +110,28 @@ export const chargers: Shelf = {
 			answer: 'Put *your name* on it. In big letters.',
 			command: 'Keep *the peace*.',
 			loopBack: "That's *your charger*.",
+			shots: {
+				hook: ['unplugPhone', 'kitchen', 'morning'],
+				moment: [
+					['rummage', 'lounge', 'morning'],
+					['checkTime', 'hall', 'morning'],
+				],
+				question: ['stuffCupboard', 'hall', 'morning'],
+				introduction: ['pickUp', 'lounge', 'morning'],
+				picture: [
+					['unplugPhone', 'kitchen', 'morning'],
+					['mug', 'kitchen', 'morning'],
+				],
+				turn: ['sofaFeetUp', 'lounge', 'day'],
+				reveal: [
+					['kitchenFriends', 'kitchen', 'sunset'],
+					['sofaFriends', 'lounge', 'dusk'],
+				],
+				urgency: ['sleep', 'bedroom', 'night'],
+				recall: ['readLabel', 'kitchen', 'morning'],
+				answer: ['planner', 'kitchen', 'morning'],
+				command: ['windowSeat', 'lounge', 'sunset'],
+			},
 		},
 		{
 			identity: 'the one who is ready at the gate',
@@ -85,6 +152,28 @@ export const chargers: Shelf = {
 			answer: 'It *lives in the suitcase*.',
 			command: 'Fly *prepared*.',
 			loopBack: 'Goodbye, *airport floor*.',
+			shots: {
+				hook: ['unplugPhone', 'terminal', 'dawn'],
+				moment: [
+					['deskDaydream', 'study', 'dusk'],
+					['rummage', 'terminal', 'morning'],
+				],
+				question: ['waitInLine', 'terminal', 'morning'],
+				introduction: ['showProduct', 'bedroom', 'dusk'],
+				picture: [
+					['suitcase', 'suburb', 'dawn'],
+					['sendText', 'suburb', 'dawn'],
+				],
+				turn: ['readMap', 'terminal', 'morning'],
+				reveal: [
+					['cafeSit', 'terminal', 'morning'],
+					['takePhoto', 'terminal', 'morning'],
+				],
+				urgency: ['readLabel', 'terminal', 'day'],
+				recall: ['pickUp', 'bedroom', 'dusk'],
+				answer: ['packSuitcase', 'bedroom', 'dusk'],
+				command: ['suitcase', 'terminal', 'sunset'],
+			},
 		},
 		{
 			identity: 'the one who stays out',
@@ -105,6 +194,28 @@ export const chargers: Shelf = {
 			answer: 'Plug in *while you get ready*.',
 			command: 'Stay *out late*.',
 			loopBack: '*Your battery* can keep up.',
+			shots: {
+				hook: ['takePhoto', 'downtown', 'night'],
+				moment: [
+					['sofaText', 'lounge', 'sunset'],
+					['sofaSlump', 'lounge', 'sunset'],
+				],
+				question: ['readLabel', 'bedroom', 'sunset'],
+				introduction: ['setDown', 'bedroom', 'sunset'],
+				picture: [
+					['stepOut', 'downtown', 'dusk'],
+					['sendText', 'downtown', 'dusk'],
+				],
+				turn: ['walkWithFriends', 'downtown', 'night'],
+				reveal: [
+					['groupPhoto', 'terrace', 'night'],
+					['hailCab', 'downtown', 'night'],
+				],
+				urgency: ['sendText', 'lounge', 'sunset'],
+				recall: ['putOnJacket', 'bedroom', 'dusk'],
+				answer: ['unplugPhone', 'bedroom', 'dusk'],
+				command: ['danceWithFriends', 'terrace', 'night'],
+			},
 		},
 	],
 	forms: [
@@ -114,6 +225,7 @@ export const chargers: Shelf = {
 				'charger, power bank, portable charger, charging cable, wireless charger, USB-C cable, battery pack, charging station',
 			tease: 'But first, listen for the chime.',
 			senses: 'Connect it. Feel the little buzz. *Watch the bar* start to climb.',
+			sensation: 'glow',
 			isBroad: true,
 		},
 	],

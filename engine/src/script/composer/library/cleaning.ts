@@ -5,6 +5,7 @@ export const cleaning: Shelf = {
 	kind: 'cleaning',
 	nudge: 'Tap the tag before cleaning day. Can it wait?',
 	push: "Sure, but {mess} won't look any better *by Saturday*.",
+	pushShot: ['use', 'kitchen', 'morning'],
 	stories: [
 		{
 			identity: 'the one who gets it done first',
@@ -25,6 +26,28 @@ export const cleaning: Shelf = {
 			answer: 'Use {it} for *just one song*.',
 			command: 'Be *done by ten*.',
 			loopBack: 'Look at you, *cleaning it*.',
+			shots: {
+				hook: ['use', 'kitchen', 'morning'],
+				moment: [
+					['sofaSlump', 'lounge', 'morning'],
+					['choresSlump', 'utility', 'morning'],
+				],
+				question: ['checkTime', 'utility', 'morning'],
+				introduction: ['pickUp', 'utility', 'morning'],
+				picture: [
+					['use', 'kitchen', 'morning'],
+					['openCurtains', 'lounge', 'morning'],
+				],
+				turn: ['bench', 'park', 'day'],
+				reveal: [
+					['sofaFeetUp', 'lounge', 'day'],
+					['read', 'lounge', 'day'],
+				],
+				urgency: ['showProduct', 'utility', 'morning'],
+				recall: ['headphonesOn', 'kitchen', 'morning'],
+				answer: ['use', 'kitchen', 'morning'],
+				command: ['mug', 'lounge', 'morning'],
+			},
 		},
 		{
 			identity: 'the one who closes the house',
@@ -45,6 +68,28 @@ export const cleaning: Shelf = {
 			answer: 'Right *where the mess happens*.',
 			command: 'Be *the closer*.',
 			loopBack: '*Closing shift*, done.',
+			shots: {
+				hook: ['showProduct', 'kitchen', 'night'],
+				moment: [
+					['sofaSlump', 'lounge', 'night'],
+					['choresSlump', 'kitchen', 'night'],
+				],
+				question: ['tableSit', 'dining', 'dusk'],
+				introduction: ['pickUp', 'kitchen', 'dusk'],
+				picture: [
+					['use', 'kitchen', 'night'],
+					['reachShelf', 'dining', 'night'],
+				],
+				turn: ['openCurtains', 'lounge', 'morning'],
+				reveal: [
+					['mug', 'kitchen', 'morning'],
+					['tableSit', 'dining', 'morning'],
+				],
+				urgency: ['use', 'kitchen', 'night'],
+				recall: ['readLabel', 'kitchen', 'night'],
+				answer: ['setDown', 'kitchen', 'night'],
+				command: ['lampOn', 'lounge', 'night'],
+			},
 		},
 		{
 			identity: 'the star of the cleaning video',
@@ -65,6 +110,28 @@ export const cleaning: Shelf = {
 			answer: 'Do *half first*. Then admire the line.',
 			command: 'Be *the star*.',
 			loopBack: 'Go on. *Your turn*.',
+			shots: {
+				hook: ['showProduct', 'loft', 'day'],
+				moment: [
+					['sofaScroll', 'lounge', 'day'],
+					['choresSlump', 'lounge', 'day'],
+				],
+				question: ['standScroll', 'kitchen', 'day'],
+				introduction: ['pickUp', 'kitchen', 'day'],
+				picture: [
+					['use', 'kitchen', 'day'],
+					['headphoneDance', 'loft', 'day'],
+				],
+				turn: ['placeVase', 'loft', 'sunset'],
+				reveal: [
+					['sofaFeetUp', 'loft', 'sunset'],
+					['windowSeat', 'loft', 'sunset'],
+				],
+				urgency: ['takePhoto', 'kitchen', 'morning'],
+				recall: ['showProduct', 'kitchen', 'morning'],
+				answer: ['use', 'kitchen', 'morning'],
+				command: ['flowers', 'loft', 'sunset'],
+			},
 		},
 		{
 			identity: 'the one who is ready for guests',
@@ -85,6 +152,28 @@ export const cleaning: Shelf = {
 			answer: 'Use {it} for *two minutes a day*.',
 			command: 'Be *ready anytime*.',
 			loopBack: 'Bring on *surprise guests*.',
+			shots: {
+				hook: ['flowers', 'hall', 'sunset'],
+				moment: [
+					['sofaSlump', 'lounge', 'day'],
+					['sofaScroll', 'lounge', 'day'],
+				],
+				question: ['stuffCupboard', 'hall', 'day'],
+				introduction: ['showProduct', 'kitchen', 'day'],
+				picture: [
+					['use', 'kitchen', 'sunset'],
+					['placeVase', 'lounge', 'sunset'],
+				],
+				turn: ['mug', 'lounge', 'dusk'],
+				reveal: [
+					['answerDoor', 'hall', 'dusk'],
+					['sofaFriends', 'lounge', 'dusk'],
+				],
+				urgency: ['layTable', 'kitchen', 'sunset'],
+				recall: ['pickUp', 'kitchen', 'morning'],
+				answer: ['use', 'kitchen', 'morning'],
+				command: ['kitchenFriends', 'kitchen', 'night'],
+			},
 		},
 		{
 			identity: 'the one who keeps the weekend',
@@ -105,6 +194,28 @@ export const cleaning: Shelf = {
 			answer: 'Use {it} *a little* every day.',
 			command: 'Keep *your weekend*.',
 			loopBack: 'Enjoy your *Saturday*.',
+			shots: {
+				hook: ['bench', 'park', 'morning'],
+				moment: [
+					['choresSlump', 'utility', 'dusk'],
+					['standScroll', 'utility', 'dusk'],
+				],
+				question: ['markCalendar', 'kitchen', 'morning'],
+				introduction: ['setDown', 'utility', 'morning'],
+				picture: [
+					['use', 'kitchen', 'sunset'],
+					['foldLaundry', 'utility', 'sunset'],
+				],
+				turn: ['openCurtains', 'bedroom', 'morning'],
+				reveal: [
+					['stretch', 'bedroom', 'morning'],
+					['cycle', 'park', 'day'],
+				],
+				urgency: ['pickUp', 'utility', 'dusk'],
+				recall: ['planner', 'kitchen', 'dusk'],
+				answer: ['use', 'kitchen', 'dusk'],
+				command: ['picnic', 'park', 'sunset'],
+			},
 		},
 	],
 	forms: [
@@ -115,6 +226,7 @@ export const cleaning: Shelf = {
 			closerLook: 'Tap the tag to check out {the}.',
 			tease: 'Now, watch one long wipe.',
 			senses: 'Go corner to corner. *Hear that squeak*.[ Step back and admire it.]',
+			sensation: 'mist',
 			isBroad: true,
 			words: { mess: 'that counter', inUse: 'wiping it all down' },
 		},
@@ -123,6 +235,7 @@ export const cleaning: Shelf = {
 			names: 'sponge, sponges, scrub brush, dish brush, dish soap, scrubber sponge',
 			tease: 'Now, hear the water run.',
 			senses: 'Scrub in circles. Rinse. *Hear that squeak*.[ Hold it up to the light.]',
+			sensation: 'lather',
 			words: { mess: 'that sink', inUse: 'clearing the sink' },
 		},
 		{
@@ -130,6 +243,7 @@ export const cleaning: Shelf = {
 			names: 'spin scrubber, electric scrubber, power scrubber',
 			tease: 'But first, hear it whirr.',
 			senses: 'Hold it to the tile. *Let it spin*.[ Your elbow gets the day off.]',
+			sensation: 'lather',
 			words: { mess: 'that shower', inUse: 'scrubbing the tiles' },
 		},
 		{
@@ -137,6 +251,7 @@ export const cleaning: Shelf = {
 			names: 'vacuum, vacuum cleaner, cordless vacuum, handheld vacuum, carpet cleaner machine',
 			tease: 'But first, switch it on with me.',
 			senses: 'Hear the crumbs rattle up. *Walk the floor barefoot*.[ Feel the difference.]',
+			sensation: 'snap',
 			words: { mess: 'that floor', inUse: 'chasing down crumbs' },
 		},
 		{
@@ -144,6 +259,7 @@ export const cleaning: Shelf = {
 			names: 'mop, spin mop, steam mop, broom',
 			tease: 'But first, hear that swish.',
 			senses: 'Glide it wall to wall. *Sing into the handle*.[ Admire your floor.]',
+			sensation: 'splash',
 			words: { mess: 'that floor', inUse: 'gliding over the floor' },
 		},
 	],

@@ -5,6 +5,7 @@ export const clothes: Shelf = {
 	kind: 'clothes',
 	nudge: 'Tap the tag and pick your size. Why put it off?',
 	push: "You'll be at that closet tomorrow, with *the same problem*.",
+	pushShot: ['readLabel', 'closet', 'morning'],
 	stories: [
 		{
 			identity: 'the one who gets dressed once',
@@ -25,6 +26,28 @@ export const clothes: Shelf = {
 			answer: '*{Noun} first*. Build the rest around {it}.',
 			command: 'Get dressed *once*.',
 			loopBack: 'Nothing to wear? *Not you*.',
+			shots: {
+				hook: ['stride', 'downtown', 'morning'],
+				moment: [
+					['railChoosing', 'closet', 'morning'],
+					['chairPile', 'bedroom', 'morning'],
+				],
+				question: ['twoOutfits', 'closet', 'morning'],
+				introduction: ['showProduct', 'closet', 'morning'],
+				picture: [
+					['stride', 'downtown', 'day'],
+					['hailCab', 'downtown', 'day'],
+				],
+				turn: ['foldLaundry', 'bedroom', 'dusk'],
+				reveal: [
+					['layOutClothes', 'bedroom', 'dusk'],
+					['read', 'bedroom', 'dusk'],
+				],
+				urgency: ['setAlarm', 'bedroom', 'night'],
+				recall: ['pickUp', 'closet', 'morning'],
+				answer: ['use', 'closet', 'morning'],
+				command: ['leanOnRail', 'downtown', 'sunset'],
+			},
 		},
 		{
 			identity: 'the proud outfit repeater',
@@ -45,6 +68,28 @@ export const clothes: Shelf = {
 			answer: 'Would you wear {it} *again tomorrow*?',
 			command: 'Have *a signature look*.',
 			loopBack: '*Same outfit* tomorrow?',
+			shots: {
+				hook: ['sitOnSteps', 'street', 'sunset'],
+				moment: [
+					['railChoosing', 'bedroom', 'morning'],
+					['twoOutfits', 'bedroom', 'morning'],
+				],
+				question: ['foldLaundry', 'utility', 'morning'],
+				introduction: ['readLabel', 'bedroom', 'morning'],
+				picture: [
+					['walk', 'downtown', 'day'],
+					['cafeSit', 'street', 'day'],
+				],
+				turn: ['meetFriend', 'street', 'day'],
+				reveal: [
+					['groupPhoto', 'street', 'sunset'],
+					['overShoulder', 'street', 'sunset'],
+				],
+				urgency: ['layOutClothes', 'bedroom', 'night'],
+				recall: ['pickUp', 'bedroom', 'morning'],
+				answer: ['use', 'bedroom', 'morning'],
+				command: ['walk', 'downtown', 'dusk'],
+			},
 		},
 		{
 			identity: 'the one who turns up',
@@ -65,6 +110,28 @@ export const clothes: Shelf = {
 			answer: 'Lay {the} out *before you sit down*.',
 			command: 'Be the one who *shows up*.',
 			loopBack: 'No outfit? *Not anymore*.',
+			shots: {
+				hook: ['stepOut', 'street', 'dusk'],
+				moment: [
+					['sofaText', 'lounge', 'sunset'],
+					['sofaSlump', 'lounge', 'sunset'],
+				],
+				question: ['checkTime', 'closet', 'sunset'],
+				introduction: ['pickUp', 'closet', 'sunset'],
+				picture: [
+					['stepOut', 'street', 'dusk'],
+					['hailCab', 'street', 'dusk'],
+				],
+				turn: ['cafeSit', 'cafe', 'night'],
+				reveal: [
+					['tableForTwo', 'cafe', 'night'],
+					['goodStory', 'cafe', 'night'],
+				],
+				urgency: ['sendText', 'lounge', 'day'],
+				recall: ['holdUp', 'closet', 'sunset'],
+				answer: ['layOutClothes', 'closet', 'sunset'],
+				command: ['meetFriend', 'street', 'night'],
+			},
 		},
 		{
 			identity: 'the one who dresses for nobody',
@@ -85,6 +152,28 @@ export const clothes: Shelf = {
 			answer: 'Would you wear {it} *if nobody saw*?',
 			command: 'Dress *for you*.',
 			loopBack: '*Getting dressed* is fun again.',
+			shots: {
+				hook: ['sitOnSteps', 'oldTown', 'sunset'],
+				moment: [
+					['twoOutfits', 'closet', 'morning'],
+					['railChoosing', 'closet', 'morning'],
+				],
+				question: ['readLabel', 'closet', 'morning'],
+				introduction: ['use', 'loft', 'morning'],
+				picture: [
+					['walk', 'oldTown', 'day'],
+					['takePhoto', 'oldTown', 'day'],
+				],
+				turn: ['cafeSit', 'oldTown', 'day'],
+				reveal: [
+					['leanOnRail', 'waterfront', 'sunset'],
+					['overShoulder', 'waterfront', 'sunset'],
+				],
+				urgency: ['layOutClothes', 'closet', 'dusk'],
+				recall: ['showProduct', 'loft', 'dusk'],
+				answer: ['holdUp', 'loft', 'night'],
+				command: ['stride', 'waterfront', 'dusk'],
+			},
 		},
 		{
 			identity: 'the one with a weekend uniform',
@@ -105,6 +194,28 @@ export const clothes: Shelf = {
 			answer: 'You lay {the} out, *ready to go*.',
 			command: 'Own *your weekend*.',
 			loopBack: 'Have a *perfect Saturday*.',
+			shots: {
+				hook: ['carry', 'park', 'morning'],
+				moment: [
+					['chairPile', 'bedroom', 'morning'],
+					['railChoosing', 'bedroom', 'morning'],
+				],
+				question: ['putOnShoes', 'hall', 'morning'],
+				introduction: ['use', 'bedroom', 'morning'],
+				picture: [
+					['walk', 'street', 'morning'],
+					['flowers', 'street', 'morning'],
+				],
+				turn: ['meetFriend', 'park', 'day'],
+				reveal: [
+					['walkWithFriends', 'park', 'day'],
+					['picnic', 'park', 'sunset'],
+				],
+				urgency: ['markCalendar', 'hall', 'dusk'],
+				recall: ['pickUp', 'bedroom', 'night'],
+				answer: ['layOutClothes', 'bedroom', 'night'],
+				command: ['sitOnSteps', 'street', 'sunset'],
+			},
 		},
 	],
 	forms: [
@@ -113,6 +224,7 @@ export const clothes: Shelf = {
 			names: 'clothing, outfit, two-piece set, co-ord set, jumpsuit, vest, suit, kimono, streetwear',
 			tease: 'Now, try it on with me.',
 			senses: 'Slide the hanger out. *Feel the fabric*.[ Do a half turn in the mirror.]',
+			sensation: 'silk',
 			isBroad: true,
 		},
 		{
@@ -120,6 +232,7 @@ export const clothes: Shelf = {
 			names: 'hoodie, sweatshirt, sweater, jumper, pullover, cardigan, crewneck, fleece',
 			tease: 'Now, try it on with me.',
 			senses: 'Pull it on. Hear it rustle. *Tug the sleeves down*.[ Nod at the mirror.]',
+			sensation: 'silk',
 		},
 		{
 			noun: 'top',
@@ -127,30 +240,35 @@ export const clothes: Shelf = {
 				'tee, t-shirt, shirt, blouse, tank top, crop top, polo, graphic tee, cami, flannel shirt, overshirt, long sleeve top, bodysuit',
 			tease: 'Now, try it on with me.',
 			senses: 'Shake it out. Feel it *settle on your shoulders*.[ Check the mirror.]',
+			sensation: 'silk',
 		},
 		{
 			noun: 'outfit',
 			names: 'dress, skirt, maxi dress, midi dress, sundress, mini skirt, gown',
 			tease: 'Now, give it one spin.',
 			senses: 'Spin once. Hear it swish. *Watch the hem move*.[ Go on, again.]',
+			sensation: 'silk',
 		},
 		{
 			noun: 'pants',
 			names: 'jeans, pants, trousers, shorts, cargo pants, joggers, sweatpants, chinos, overalls, wide leg denim',
 			tease: 'Now, try them on with me.',
 			senses: 'Shake them out. Step in. *Do the mirror turn*.[ You know the one.]',
+			sensation: 'silk',
 		},
 		{
 			noun: 'jacket',
 			names: 'jacket, coat, blazer, puffer jacket, trench coat, denim jacket, parka, windbreaker',
 			tease: 'Now, try it on with me.',
 			senses: 'Shrug it on. Feel it *land on your shoulders*.[ Catch yourself in a shop window.]',
+			sensation: 'silk',
 		},
 		{
 			noun: 'hat',
 			names: 'hat, cap, baseball cap, beanie, bucket hat',
 			tease: 'Now, try it on with me.',
 			senses: 'Pull it on. *Tilt it a little*.[ Nod at the mirror.]',
+			sensation: 'silk',
 		},
 	],
 };

@@ -5,6 +5,7 @@ export const coldDrinks: Shelf = {
 	kind: 'drinks',
 	nudge: 'Tap the tag and fill the fridge. Why do it today?',
 	push: "Because you'll open that fridge tomorrow, *hoping for something*.",
+	pushShot: ['openFridge', 'kitchen', 'day'],
 	stories: [
 		{
 			identity: 'the morning person',
@@ -25,6 +26,28 @@ export const coldDrinks: Shelf = {
 			answer: 'Shoes on *before the first sip*.',
 			command: 'Be *first outside*.',
 			loopBack: 'Good morning, *morning person*.',
+			shots: {
+				hook: ['carry', 'suburb', 'dawn'],
+				moment: [
+					['bedEdge', 'bedroom', 'dawn'],
+					['bedSlump', 'bedroom', 'dawn'],
+				],
+				question: ['sleep', 'bedroom', 'dawn'],
+				introduction: ['openFridge', 'kitchen', 'dawn'],
+				picture: [
+					['carry', 'suburb', 'dawn'],
+					['use', 'waterfront', 'dawn'],
+				],
+				turn: ['leanOnRail', 'waterfront', 'dawn'],
+				reveal: [
+					['walk', 'waterfront', 'morning'],
+					['sitOnSteps', 'suburb', 'morning'],
+				],
+				urgency: ['setAlarm', 'bedroom', 'night'],
+				recall: ['pickUp', 'kitchen', 'dawn'],
+				answer: ['laceUp', 'suburb', 'dawn'],
+				command: ['use', 'waterfront', 'dawn'],
+			},
 		},
 		{
 			identity: 'the one who takes the break',
@@ -45,6 +68,28 @@ export const coldDrinks: Shelf = {
 			answer: 'Until *the last sip*. No sooner.',
 			command: 'Own *your afternoon*.',
 			loopBack: "Now that's *a real break*.",
+			shots: {
+				hook: ['holdDrink', 'park', 'day'],
+				moment: [
+					['deskHunch', 'office', 'day'],
+					['deskNibble', 'office', 'day'],
+				],
+				question: ['checkTime', 'office', 'day'],
+				introduction: ['pickUp', 'office', 'day'],
+				picture: [
+					['bench', 'park', 'day'],
+					['use', 'park', 'day'],
+				],
+				turn: ['carry', 'downtown', 'day'],
+				reveal: [
+					['sitOnSteps', 'downtown', 'sunset'],
+					['use', 'downtown', 'sunset'],
+				],
+				urgency: ['closeLaptop', 'office', 'day'],
+				recall: ['readLabel', 'park', 'day'],
+				answer: ['use', 'park', 'sunset'],
+				command: ['leanOnRail', 'waterfront', 'sunset'],
+			},
 		},
 		{
 			identity: 'the one with calm mornings',
@@ -65,6 +110,28 @@ export const coldDrinks: Shelf = {
 			answer: 'The phone, *until the glass is empty*.',
 			command: 'Be *the calm one*.',
 			loopBack: '*Fire drill*, canceled.',
+			shots: {
+				hook: ['use', 'loft', 'morning'],
+				moment: [
+					['rushOut', 'hall', 'morning'],
+					['rushBite', 'kitchen', 'morning'],
+				],
+				question: ['checkTime', 'kitchen', 'morning'],
+				introduction: ['pour', 'kitchen', 'morning'],
+				picture: [
+					['openCurtains', 'loft', 'morning'],
+					['use', 'loft', 'morning'],
+				],
+				turn: ['windowSeat', 'loft', 'morning'],
+				reveal: [
+					['holdDrink', 'loft', 'morning'],
+					['sofaFeetUp', 'loft', 'morning'],
+				],
+				urgency: ['setAlarm', 'bedroom', 'night'],
+				recall: ['setDown', 'kitchen', 'morning'],
+				answer: ['phoneAway', 'kitchen', 'morning'],
+				command: ['tableSit', 'loft', 'morning'],
+			},
 		},
 		{
 			identity: 'the friend with the good fridge',
@@ -85,6 +152,28 @@ export const coldDrinks: Shelf = {
 			answer: "Come over. *It's chilling*.",
 			command: 'Be *the meeting place*.',
 			loopBack: 'Now open *your fridge*.',
+			shots: {
+				hook: ['showProduct', 'kitchen', 'sunset'],
+				moment: [
+					['sofaText', 'lounge', 'day'],
+					['sofaScroll', 'lounge', 'day'],
+				],
+				question: ['fridgeStare', 'kitchen', 'day'],
+				introduction: ['openFridge', 'kitchen', 'day'],
+				picture: [
+					['toast', 'garden', 'sunset'],
+					['pourForFriend', 'garden', 'sunset'],
+				],
+				turn: ['answerDoor', 'lounge', 'dusk'],
+				reveal: [
+					['kitchenFriends', 'kitchen', 'dusk'],
+					['handOver', 'kitchen', 'dusk'],
+				],
+				urgency: ['markCalendar', 'kitchen', 'morning'],
+				recall: ['pickUp', 'kitchen', 'day'],
+				answer: ['sendText', 'kitchen', 'day'],
+				command: ['welcome', 'garden', 'dusk'],
+			},
 		},
 		{
 			identity: 'the one who gets some sun',
@@ -105,6 +194,28 @@ export const coldDrinks: Shelf = {
 			answer: 'You can only *open it outdoors*.',
 			command: 'Get *some daylight*.',
 			loopBack: "Told you. It's *sunny out*.",
+			shots: {
+				hook: ['use', 'garden', 'day'],
+				moment: [
+					['deskHunch', 'study', 'morning'],
+					['checkTime', 'study', 'day'],
+				],
+				question: ['windowGaze', 'study', 'day'],
+				introduction: ['showProduct', 'study', 'day'],
+				picture: [
+					['bench', 'garden', 'day'],
+					['use', 'garden', 'day'],
+				],
+				turn: ['sunLounger', 'garden', 'day'],
+				reveal: [
+					['carry', 'suburb', 'sunset'],
+					['deskFlow', 'study', 'sunset'],
+				],
+				urgency: ['closeLaptop', 'study', 'day'],
+				recall: ['leaveHome', 'hall', 'day'],
+				answer: ['use', 'suburb', 'day'],
+				command: ['sitOnSteps', 'suburb', 'sunset'],
+			},
 		},
 	],
 	forms: [
@@ -114,6 +225,7 @@ export const coldDrinks: Shelf = {
 				'drink, beverage, iced tea, coconut water, sports drink, energy drink, electrolyte drink, bottled water, cold brew, iced coffee, milkshake',
 			tease: 'But first, pour one with me.',
 			senses: 'Hear it hit the glass. *Feel the cold* in your hand.[ Take the first sip.]',
+			sensation: 'pour',
 			isBroad: true,
 		},
 		{
@@ -122,6 +234,7 @@ export const coldDrinks: Shelf = {
 				'juice, orange juice, apple juice, carrot juice, fruit drink, smoothie, lemonade, cold-pressed juice, vegetable drink',
 			tease: 'But first, pour a glass.',
 			senses: 'Hear it splash. Feel the glass go cold. *Hold it up* to the sun.',
+			sensation: 'pour',
 		},
 		{
 			noun: 'drink',
@@ -129,6 +242,7 @@ export const coldDrinks: Shelf = {
 				'soda, cola, sparkling water, kombucha, tonic water, ginger ale, root beer, ginger beer, prebiotic soda, non-alcoholic beer, alcohol-free wine, mocktail',
 			tease: 'But first, open it with me.',
 			senses: 'Hear it hiss. Watch the bubbles race. *Feel the fizz*[ on your tongue].',
+			sensation: 'fizz',
 		},
 	],
 };

@@ -5,6 +5,7 @@ export const cookware: Shelf = {
 	kind: 'kitchen',
 	nudge: 'Tap the tag for the pan. Think the old one will do?',
 	push: "You've been scraping that old one *for years*. It's done its time.",
+	pushShot: ['cook', 'kitchen', 'dusk'],
 	stories: [
 		{
 			identity: 'the weeknight chef',
@@ -25,6 +26,28 @@ export const cookware: Shelf = {
 			answer: 'The pan has to *get hot first*.',
 			command: 'Be *the chef*.',
 			loopBack: "Now that's *a real sizzle*.",
+			shots: {
+				hook: ['season', 'kitchen', 'dusk'],
+				moment: [
+					['sofaScroll', 'lounge', 'dusk'],
+					['fridgeStare', 'kitchen', 'dusk'],
+				],
+				question: ['readLabel', 'kitchen', 'dusk'],
+				introduction: ['pickUp', 'kitchen', 'dusk'],
+				picture: [
+					['cook', 'kitchen', 'night'],
+					['season', 'kitchen', 'night'],
+				],
+				turn: ['chop', 'kitchen', 'night'],
+				reveal: [
+					['serve', 'kitchen', 'night'],
+					['tableMeal', 'dining', 'night'],
+				],
+				urgency: ['openFridge', 'kitchen', 'sunset'],
+				recall: ['setDown', 'kitchen', 'sunset'],
+				answer: ['cook', 'kitchen', 'dusk'],
+				command: ['bringBowl', 'dining', 'night'],
+			},
 		},
 		{
 			identity: 'the friend who cooks',
@@ -45,6 +68,28 @@ export const cookware: Shelf = {
 			answer: 'Bring the pan *right to the table*.',
 			command: 'Feed *your people*.',
 			loopBack: 'Look who *cooks dinner* now.',
+			shots: {
+				hook: ['serve', 'dining', 'dusk'],
+				moment: [
+					['sofaScroll', 'den', 'sunset'],
+					['sofaText', 'den', 'sunset'],
+				],
+				question: ['layTable', 'dining', 'sunset'],
+				introduction: ['cook', 'kitchen', 'sunset'],
+				picture: [
+					['kitchenFriends', 'kitchen', 'dusk'],
+					['season', 'kitchen', 'dusk'],
+				],
+				turn: ['answerDoor', 'den', 'dusk'],
+				reveal: [
+					['dinnerParty', 'dining', 'night'],
+					['pullUpChair', 'dining', 'night'],
+				],
+				urgency: ['markCalendar', 'kitchen', 'day'],
+				recall: ['pickUp', 'kitchen', 'dusk'],
+				answer: ['setDown', 'dining', 'dusk'],
+				command: ['dinnerParty', 'terrace', 'night'],
+			},
 		},
 		{
 			identity: 'the one with the Sunday fry-up',
@@ -65,6 +110,28 @@ export const cookware: Shelf = {
 			answer: 'Poking. *Leave the eggs alone*.',
 			command: 'Be the *brunch spot*.',
 			loopBack: '*Sunday brunch* is served.',
+			shots: {
+				hook: ['cook', 'kitchen', 'morning'],
+				moment: [
+					['sofaScroll', 'lounge', 'morning'],
+					['windowGaze', 'lounge', 'morning'],
+				],
+				question: ['waitInLine', 'street', 'morning'],
+				introduction: ['pickUp', 'kitchen', 'morning'],
+				picture: [
+					['cook', 'kitchen', 'morning'],
+					['season', 'kitchen', 'morning'],
+				],
+				turn: ['robeWithMug', 'kitchen', 'morning'],
+				reveal: [
+					['kitchenFriends', 'kitchen', 'morning'],
+					['serve', 'garden', 'morning'],
+				],
+				urgency: ['openFridge', 'kitchen', 'sunset'],
+				recall: ['readLabel', 'kitchen', 'morning'],
+				answer: ['mug', 'kitchen', 'morning'],
+				command: ['dinnerParty', 'garden', 'day'],
+			},
 		},
 		{
 			identity: 'the one-pan cook',
@@ -85,6 +152,28 @@ export const cookware: Shelf = {
 			answer: 'Slow things in first, *greens last*.',
 			command: 'Be *the one-pan cook*.',
 			loopBack: 'Who needs *five pans*?',
+			shots: {
+				hook: ['showProduct', 'kitchen', 'sunset'],
+				moment: [
+					['sofaScroll', 'lounge', 'dusk'],
+					['choresSlump', 'kitchen', 'dusk'],
+				],
+				question: ['stuffCupboard', 'kitchen', 'dusk'],
+				introduction: ['showProduct', 'kitchen', 'dusk'],
+				picture: [
+					['cook', 'kitchen', 'night'],
+					['serve', 'kitchen', 'night'],
+				],
+				turn: ['wipe', 'kitchen', 'night'],
+				reveal: [
+					['sofaFeetUp', 'lounge', 'night'],
+					['tableMeal', 'dining', 'night'],
+				],
+				urgency: ['leaveHome', 'hall', 'morning'],
+				recall: ['chop', 'kitchen', 'sunset'],
+				answer: ['season', 'kitchen', 'sunset'],
+				command: ['cook', 'kitchen', 'dusk'],
+			},
 		},
 		{
 			identity: 'the one who cooks the saved recipes',
@@ -105,6 +194,28 @@ export const cookware: Shelf = {
 			answer: 'Whichever needs *just this pan*.',
 			command: 'Be the one who *makes it*.',
 			loopBack: '*Saved recipes*, served.',
+			shots: {
+				hook: ['season', 'loft', 'sunset'],
+				moment: [
+					['bedScroll', 'bedroom', 'night'],
+					['sofaText', 'loft', 'day'],
+				],
+				question: ['readStanding', 'kitchen', 'day'],
+				introduction: ['pickUp', 'kitchen', 'day'],
+				picture: [
+					['cook', 'kitchen', 'sunset'],
+					['chop', 'kitchen', 'sunset'],
+				],
+				turn: ['serve', 'loft', 'sunset'],
+				reveal: [
+					['takePhoto', 'loft', 'sunset'],
+					['tableMeal', 'loft', 'dusk'],
+				],
+				urgency: ['standScroll', 'bedroom', 'night'],
+				recall: ['openFridge', 'kitchen', 'sunset'],
+				answer: ['cook', 'kitchen', 'sunset'],
+				command: ['serve', 'loft', 'dusk'],
+			},
 		},
 	],
 	forms: [
@@ -113,6 +224,7 @@ export const cookware: Shelf = {
 			names: 'pan, frying pan, skillet, cast iron skillet, wok, cookware, nonstick pan, griddle pan, saute pan',
 			tease: 'But first, turn on the heat.',
 			senses: 'Feel the heft. *Hear that first sizzle*.[ Watch the edges turn gold.]',
+			sensation: 'sizzle',
 			isBroad: true,
 		},
 	],

@@ -5,6 +5,7 @@ export const cosyHome: Shelf = {
 	kind: 'home',
 	nudge: 'Tap the tag before tonight. Why not some other week?',
 	push: 'You end every single day at home. It *might as well be cozy*.',
+	pushShot: ['sofaFeetUp', 'lounge', 'dusk'],
 	stories: [
 		{
 			identity: 'the one with a favorite corner',
@@ -25,6 +26,28 @@ export const cosyHome: Shelf = {
 			answer: 'A good book, and *no phone*.',
 			command: 'Make yourself *at home*.',
 			loopBack: 'Enjoy your *cozy corner*.',
+			shots: {
+				hook: ['read', 'loft', 'dusk'],
+				moment: [
+					['bedScroll', 'bedroom', 'night'],
+					['sofaScroll', 'lounge', 'night'],
+				],
+				question: ['hangPicture', 'loft', 'day'],
+				introduction: ['setDown', 'loft', 'sunset'],
+				picture: [
+					['read', 'loft', 'dusk'],
+					['lampOn', 'loft', 'dusk'],
+				],
+				turn: ['choresSlump', 'lounge', 'dusk'],
+				reveal: [
+					['windowSeat', 'loft', 'night'],
+					['sofaFeetUp', 'loft', 'night'],
+				],
+				urgency: ['makeBed', 'bedroom', 'dusk'],
+				recall: ['readStanding', 'loft', 'dusk'],
+				answer: ['phoneAway', 'loft', 'dusk'],
+				command: ['robeWithMug', 'loft', 'night'],
+			},
 		},
 		{
 			identity: 'the one who cancels happily',
@@ -45,6 +68,28 @@ export const cosyHome: Shelf = {
 			answer: 'Walk in the door, and *{use}*.',
 			command: 'Be *the homebody*.',
 			loopBack: 'Go on, *stay home*.',
+			shots: {
+				hook: ['robeWithMug', 'lounge', 'night'],
+				moment: [
+					['sofaScroll', 'lounge', 'night'],
+					['sofaSlump', 'lounge', 'night'],
+				],
+				question: ['sendText', 'street', 'sunset'],
+				introduction: ['showProduct', 'lounge', 'dusk'],
+				picture: [
+					['read', 'lounge', 'night'],
+					['robeWithMug', 'lounge', 'night'],
+				],
+				turn: ['windowSeat', 'lounge', 'night'],
+				reveal: [
+					['hailCab', 'street', 'night'],
+					['mug', 'lounge', 'night'],
+				],
+				urgency: ['markCalendar', 'kitchen', 'day'],
+				recall: ['walk', 'street', 'sunset'],
+				answer: ['pickUp', 'hall', 'sunset'],
+				command: ['sofaFeetUp', 'lounge', 'dusk'],
+			},
 		},
 		{
 			identity: 'the one who reads before bed',
@@ -65,6 +110,28 @@ export const cosyHome: Shelf = {
 			answer: 'Phone away first. *Then {use}*.',
 			command: 'Be *a reader* again.',
 			loopBack: 'New book *by your bed*?',
+			shots: {
+				hook: ['readStanding', 'bedroom', 'dusk'],
+				moment: [
+					['bedScroll', 'bedroom', 'night'],
+					['bedEdge', 'bedroom', 'night'],
+				],
+				question: ['reachShelf', 'study', 'sunset'],
+				introduction: ['pickUp', 'bedroom', 'dusk'],
+				picture: [
+					['bedRead', 'bedroom', 'night'],
+					['lampOn', 'bedroom', 'night'],
+				],
+				turn: ['read', 'lounge', 'morning'],
+				reveal: [
+					['reachShelf', 'study', 'morning'],
+					['readStanding', 'study', 'morning'],
+				],
+				urgency: ['makeBed', 'bedroom', 'sunset'],
+				recall: ['setDown', 'bedroom', 'dusk'],
+				answer: ['phoneAway', 'bedroom', 'dusk'],
+				command: ['bedRead', 'bedroom', 'night'],
+			},
 		},
 		{
 			identity: 'the one who loves bad weather',
@@ -85,6 +152,28 @@ export const cosyHome: Shelf = {
 			answer: '*Crack the window*, so you hear it.',
 			command: 'Be *the snug one*.',
 			loopBack: 'Have a cozy *rainy night*.',
+			shots: {
+				hook: ['mug', 'den', 'dusk'],
+				moment: [
+					['windowGaze', 'den', 'dusk'],
+					['sofaScroll', 'den', 'night'],
+				],
+				question: ['openCurtains', 'den', 'dusk'],
+				introduction: ['pickUp', 'den', 'dusk'],
+				picture: [
+					['read', 'den', 'night'],
+					['lightCandle', 'den', 'night'],
+				],
+				turn: ['sendText', 'den', 'night'],
+				reveal: [
+					['sofaFeetUp', 'den', 'night'],
+					['robeWithMug', 'kitchen', 'night'],
+				],
+				urgency: ['putOnJacket', 'hall', 'day'],
+				recall: ['setDown', 'den', 'dusk'],
+				answer: ['openCurtains', 'den', 'dusk'],
+				command: ['windowSeat', 'den', 'night'],
+			},
 		},
 		{
 			identity: 'the one who is off duty',
@@ -105,6 +194,28 @@ export const cosyHome: Shelf = {
 			answer: 'At nine, *{use}*. That means closed.',
 			command: 'Close *for the night*.',
 			loopBack: "You're *off duty*.",
+			shots: {
+				hook: ['mug', 'bedroom', 'dusk'],
+				moment: [
+					['bedScroll', 'bedroom', 'night'],
+					['deskHunch', 'study', 'night'],
+				],
+				question: ['closeLaptop', 'study', 'sunset'],
+				introduction: ['showProduct', 'lounge', 'dusk'],
+				picture: [
+					['read', 'lounge', 'night'],
+					['mug', 'lounge', 'night'],
+				],
+				turn: ['phoneAway', 'study', 'night'],
+				reveal: [
+					['sofaFeetUp', 'lounge', 'night'],
+					['robeWithMug', 'lounge', 'night'],
+				],
+				urgency: ['deskFlow', 'office', 'sunset'],
+				recall: ['lampOn', 'lounge', 'dusk'],
+				answer: ['pickUp', 'bedroom', 'night'],
+				command: ['sleep', 'bedroom', 'night'],
+			},
 		},
 	],
 	forms: [
@@ -113,6 +224,7 @@ export const cosyHome: Shelf = {
 			names: 'blanket, throw blanket, weighted blanket, quilt, knit throw, fleece blanket, couch throw',
 			tease: 'Now, get under it with me.',
 			senses: 'Shake it open. *Feel it settle* on your knees.[ Watch your feet disappear.]',
+			sensation: 'silk',
 			words: { use: 'grab the blanket', inUse: 'the blanket over you' },
 		},
 		{
@@ -121,6 +233,7 @@ export const cosyHome: Shelf = {
 				'lamp, table lamp, night light, string lights, fairy lights, sunset lamp, LED strip lights, reading light, floor lamp',
 			tease: 'Now, kill the big light.',
 			senses: 'Switch {it} on. *Watch the wall glow*.[ Feel your shoulders drop.]',
+			sensation: 'glow',
 			words: { use: 'switch on the glow', inUse: 'that low glow' },
 		},
 		{
@@ -128,6 +241,7 @@ export const cosyHome: Shelf = {
 			names: 'pajamas, pyjamas, robe, bathrobe, slippers, loungewear, nightgown',
 			tease: 'Now, hear the front door shut.',
 			senses: 'Drop your bag. *Slip {it} on*.[ Let out that long sigh.]',
+			sensation: 'silk',
 			words: { use: 'get changed', inUse: 'you, dressed for it' },
 		},
 		{
@@ -135,6 +249,7 @@ export const cosyHome: Shelf = {
 			names: 'diffuser, reed diffuser, incense, wax melts, room spray, aroma diffuser',
 			tease: 'Now, close your eyes a second.',
 			senses: "Hear the house go quiet. *Breathe in slowly*.[ That's home.]",
+			sensation: 'mist',
 			words: { use: 'breathe it in', inUse: 'that scent in the air' },
 		},
 		{
@@ -142,6 +257,7 @@ export const cosyHome: Shelf = {
 			names: 'bedding, sheets, bed sheets, pillow, pillowcase, duvet cover, comforter',
 			tease: 'Now, listen to that rustle.',
 			senses: 'Climb in. *Find the cool side*.[ Stretch all the way out.]',
+			sensation: 'silk',
 			words: { use: 'turn down the bed', inUse: 'a fresh bed waiting' },
 		},
 	],

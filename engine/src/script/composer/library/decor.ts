@@ -5,6 +5,7 @@ export const decor: Shelf = {
 	kind: 'home',
 	nudge: 'Tap the tag and check the size. Why not next month?',
 	push: "You've looked at that bare spot *every day* since you moved in.",
+	pushShot: ['setDown', 'lounge', 'day'],
 	stories: [
 		{
 			identity: 'the one who finishes moving in',
@@ -25,6 +26,28 @@ export const decor: Shelf = {
 			answer: 'The first place you see *from the door*.',
 			command: 'Make it *yours*.',
 			loopBack: "You're done *moving in*.",
+			shots: {
+				hook: ['flowers', 'loft', 'morning'],
+				moment: [
+					['sofaSlump', 'loft', 'day'],
+					['choresSlump', 'loft', 'day'],
+				],
+				question: ['openBox', 'loft', 'day'],
+				introduction: ['showProduct', 'loft', 'day'],
+				picture: [
+					['setDown', 'loft', 'morning'],
+					['sweep', 'loft', 'morning'],
+				],
+				turn: ['walk', 'street', 'sunset'],
+				reveal: [
+					['lampOn', 'loft', 'dusk'],
+					['sofaFeetUp', 'loft', 'dusk'],
+				],
+				urgency: ['markCalendar', 'kitchen', 'morning'],
+				recall: ['readLabel', 'hall', 'day'],
+				answer: ['setDown', 'hall', 'day'],
+				command: ['windowSeat', 'loft', 'sunset'],
+			},
 		},
 		{
 			identity: 'the one who is ready for the doorbell',
@@ -45,6 +68,28 @@ export const decor: Shelf = {
 			answer: 'No. Eyes go to *one nice thing*.',
 			command: 'Be *proud of your place*.',
 			loopBack: 'Let them *see your place*.',
+			shots: {
+				hook: ['showProduct', 'lounge', 'sunset'],
+				moment: [
+					['sofaSlump', 'lounge', 'day'],
+					['sofaScroll', 'lounge', 'day'],
+				],
+				question: ['stuffCupboard', 'hall', 'day'],
+				introduction: ['openBox', 'hall', 'day'],
+				picture: [
+					['setDown', 'lounge', 'morning'],
+					['openCurtains', 'lounge', 'morning'],
+				],
+				turn: ['flowers', 'hall', 'sunset'],
+				reveal: [
+					['answerDoor', 'hall', 'dusk'],
+					['sofaFriends', 'lounge', 'dusk'],
+				],
+				urgency: ['layTable', 'dining', 'sunset'],
+				recall: ['reachShelf', 'lounge', 'sunset'],
+				answer: ['use', 'lounge', 'sunset'],
+				command: ['dinnerParty', 'dining', 'night'],
+			},
 		},
 		{
 			identity: 'the one who lives in the mood board',
@@ -65,6 +110,28 @@ export const decor: Shelf = {
 			answer: '*One detail* sets the mood. Copy that.',
 			command: 'Live *in the picture*.',
 			loopBack: 'Who needs a *mood board*?',
+			shots: {
+				hook: ['holdPlant', 'bedroom', 'morning'],
+				moment: [
+					['sofaScroll', 'lounge', 'night'],
+					['bedScroll', 'bedroom', 'night'],
+				],
+				question: ['sketch', 'study', 'day'],
+				introduction: ['pickUp', 'study', 'day'],
+				picture: [
+					['openCurtains', 'bedroom', 'morning'],
+					['setDown', 'bedroom', 'morning'],
+				],
+				turn: ['takePhoto', 'bedroom', 'morning'],
+				reveal: [
+					['sendText', 'bedroom', 'morning'],
+					['windowSeat', 'bedroom', 'sunset'],
+				],
+				urgency: ['standScroll', 'study', 'night'],
+				recall: ['showProduct', 'lounge', 'day'],
+				answer: ['use', 'lounge', 'day'],
+				command: ['read', 'lounge', 'sunset'],
+			},
 		},
 		{
 			identity: 'the one who fixes that one spot',
@@ -85,6 +152,28 @@ export const decor: Shelf = {
 			answer: '*Clear it completely*. Then add {this}.',
 			command: 'Love *every corner*.',
 			loopBack: 'Even *that one spot*.',
+			shots: {
+				hook: ['flowers', 'loft', 'sunset'],
+				moment: [
+					['sofaSlump', 'den', 'day'],
+					['stuffCupboard', 'den', 'day'],
+				],
+				question: ['ponder', 'den', 'day'],
+				introduction: ['readLabel', 'den', 'day'],
+				picture: [
+					['sweep', 'den', 'morning'],
+					['setDown', 'den', 'morning'],
+				],
+				turn: ['answerDoor', 'hall', 'sunset'],
+				reveal: [
+					['showProduct', 'den', 'sunset'],
+					['sofaFriends', 'den', 'dusk'],
+				],
+				urgency: ['lampOn', 'den', 'night'],
+				recall: ['reachShelf', 'den', 'morning'],
+				answer: ['setDown', 'den', 'morning'],
+				command: ['sofaFeetUp', 'den', 'sunset'],
+			},
 		},
 		{
 			identity: 'the one who loves coming home',
@@ -105,6 +194,28 @@ export const decor: Shelf = {
 			answer: 'Set {it} up, go out, and *walk back in*.',
 			command: 'Love *where you live*.',
 			loopBack: "Can't wait to *get home*.",
+			shots: {
+				hook: ['mug', 'dining', 'sunset'],
+				moment: [
+					['choresSlump', 'hall', 'dusk'],
+					['sofaSlump', 'lounge', 'dusk'],
+				],
+				question: ['windowGaze', 'lounge', 'dusk'],
+				introduction: ['openBox', 'hall', 'day'],
+				picture: [
+					['setDown', 'dining', 'sunset'],
+					['openCurtains', 'dining', 'sunset'],
+				],
+				turn: ['flowers', 'dining', 'sunset'],
+				reveal: [
+					['tableSit', 'dining', 'dusk'],
+					['lampOn', 'lounge', 'dusk'],
+				],
+				urgency: ['walkWithBag', 'suburb', 'sunset'],
+				recall: ['use', 'lounge', 'day'],
+				answer: ['leaveHome', 'hall', 'day'],
+				command: ['windowSeat', 'lounge', 'dusk'],
+			},
 		},
 	],
 	forms: [
@@ -114,6 +225,7 @@ export const decor: Shelf = {
 				'home decor, vase, ornament, picture frame, wall clock, artificial flowers, decorative tray, cushion, throw pillow',
 			tease: 'Now, find the spot with me.',
 			senses: 'Set {it} down. Nudge {it} an inch. *Step back and look*.',
+			sensation: 'glint',
 			isBroad: true,
 		},
 		{
@@ -121,18 +233,21 @@ export const decor: Shelf = {
 			names: 'wall art, art print, poster, mirror, tapestry, neon sign, canvas painting, wall hanging',
 			tease: 'Now, find a wall for it.',
 			senses: 'Hold it up. Left a little. *Step back and look*.[ Hear yourself say, oh.]',
+			sensation: 'glint',
 		},
 		{
 			noun: 'piece',
 			names: 'rug, curtains, doormat, bath mat, tablecloth, shower curtain',
 			tease: 'Now, shake {it} out with me.',
 			senses: 'Smooth {it} with your hand. *Step back and look*.',
+			sensation: 'silk',
 		},
 		{
 			noun: 'piece',
 			names: 'furniture, side table, coffee table, armchair, sofa, bookshelf, stool, nightstand',
 			tease: 'Now, slide it into place.',
 			senses: 'Run your hand along it. *Step back and look*.[ Yes, right there.]',
+			sensation: 'glint',
 		},
 	],
 };

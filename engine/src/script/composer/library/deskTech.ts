@@ -5,6 +5,7 @@ export const deskTech: Shelf = {
 	kind: 'electronics',
 	nudge: 'Tap the tag and check the specs. Why fix it now?',
 	push: "Because you'll spend *all next week* at that desk, either way.",
+	pushShot: ['deskFlow', 'office', 'morning'],
 	stories: [
 		{
 			identity: 'the one with the setup',
@@ -25,6 +26,28 @@ export const deskTech: Shelf = {
 			answer: 'Clear off everything, *except {it}*.',
 			command: 'Own *your desk*.',
 			loopBack: "Now that's a *desk setup*.",
+			shots: {
+				hook: ['showProduct', 'study', 'morning'],
+				moment: [
+					['deskOverwhelmed', 'study', 'day'],
+					['deskHunch', 'study', 'day'],
+				],
+				question: ['reachShelf', 'study', 'day'],
+				introduction: ['openBox', 'study', 'day'],
+				picture: [
+					['deskFlow', 'study', 'morning'],
+					['setDown', 'study', 'morning'],
+				],
+				turn: ['mug', 'kitchen', 'morning'],
+				reveal: [
+					['deskFlow', 'study', 'day'],
+					['planner', 'study', 'day'],
+				],
+				urgency: ['setAlarm', 'bedroom', 'night'],
+				recall: ['closeLaptop', 'study', 'dusk'],
+				answer: ['setDown', 'study', 'dusk'],
+				command: ['mug', 'study', 'sunset'],
+			},
 		},
 		{
 			identity: 'the one who stops making do',
@@ -45,6 +68,28 @@ export const deskTech: Shelf = {
 			answer: 'Upgrade what you *use every hour*.',
 			command: 'Stop *making do*.',
 			loopBack: 'Bye, *temporary fix*.',
+			shots: {
+				hook: ['showProduct', 'office', 'morning'],
+				moment: [
+					['deskOverwhelmed', 'office', 'day'],
+					['deskHunch', 'office', 'dusk'],
+				],
+				question: ['workbench', 'workshop', 'day'],
+				introduction: ['readLabel', 'office', 'day'],
+				picture: [
+					['deskFlow', 'office', 'morning'],
+					['planner', 'office', 'morning'],
+				],
+				turn: ['mug', 'office', 'morning'],
+				reveal: [
+					['closeLaptop', 'office', 'sunset'],
+					['leanOnRail', 'terrace', 'sunset'],
+				],
+				urgency: ['walkWithBag', 'downtown', 'morning'],
+				recall: ['pickUp', 'office', 'morning'],
+				answer: ['deskFlow', 'office', 'day'],
+				command: ['stride', 'downtown', 'sunset'],
+			},
 		},
 		{
 			identity: 'the one with a side project',
@@ -65,6 +110,28 @@ export const deskTech: Shelf = {
 			answer: "You'll be *itching to sit down* again.",
 			command: 'Be *the builder*.',
 			loopBack: 'Hello, *big idea*.',
+			shots: {
+				hook: ['sketch', 'loft', 'night'],
+				moment: [
+					['blankPage', 'loft', 'dusk'],
+					['deskOverwhelmed', 'loft', 'dusk'],
+				],
+				question: ['deskDaydream', 'loft', 'dusk'],
+				introduction: ['setDown', 'loft', 'dusk'],
+				picture: [
+					['deskFlow', 'loft', 'night'],
+					['planner', 'loft', 'night'],
+				],
+				turn: ['meetFriend', 'street', 'day'],
+				reveal: [
+					['goodStory', 'cafe', 'day'],
+					['sendText', 'cafe', 'day'],
+				],
+				urgency: ['lampOn', 'loft', 'dusk'],
+				recall: ['closeLaptop', 'loft', 'night'],
+				answer: ['walk', 'street', 'dawn'],
+				command: ['deskFlow', 'loft', 'dawn'],
+			},
 		},
 		{
 			identity: 'the one who likes Mondays',
@@ -85,6 +152,28 @@ export const deskTech: Shelf = {
 			answer: 'Leave *just {the}* out.',
 			command: 'Work *in style*.',
 			loopBack: 'Go show your *friends*.',
+			shots: {
+				hook: ['mug', 'office', 'morning'],
+				moment: [
+					['deskOverwhelmed', 'office', 'dawn'],
+					['deskNibble', 'office', 'day'],
+				],
+				question: ['waitInLine', 'station', 'morning'],
+				introduction: ['showProduct', 'office', 'day'],
+				picture: [
+					['deskFlow', 'office', 'morning'],
+					['openCurtains', 'office', 'morning'],
+				],
+				turn: ['cycle', 'street', 'morning'],
+				reveal: [
+					['mug', 'office', 'morning'],
+					['deskFlow', 'office', 'morning'],
+				],
+				urgency: ['markCalendar', 'office', 'day'],
+				recall: ['reachShelf', 'office', 'sunset'],
+				answer: ['setDown', 'office', 'sunset'],
+				command: ['stride', 'street', 'dusk'],
+			},
 		},
 		{
 			identity: 'the one who looks good on calls',
@@ -105,6 +194,28 @@ export const deskTech: Shelf = {
 			answer: 'Only as far as *you can reach*.',
 			command: 'Be *camera ready*.',
 			loopBack: 'Show *your whole desk*.',
+			shots: {
+				hook: ['planner', 'study', 'sunset'],
+				moment: [
+					['deskOverwhelmed', 'study', 'morning'],
+					['choresSlump', 'study', 'morning'],
+				],
+				question: ['stuffCupboard', 'study', 'morning'],
+				introduction: ['pickUp', 'study', 'day'],
+				picture: [
+					['deskFlow', 'study', 'day'],
+					['holdPlant', 'study', 'day'],
+				],
+				turn: ['putOnJacket', 'hall', 'morning'],
+				reveal: [
+					['showProduct', 'study', 'morning'],
+					['takePhoto', 'study', 'morning'],
+				],
+				urgency: ['markCalendar', 'kitchen', 'dusk'],
+				recall: ['setDown', 'study', 'day'],
+				answer: ['reachShelf', 'study', 'day'],
+				command: ['deskFlow', 'study', 'sunset'],
+			},
 		},
 	],
 	forms: [
@@ -114,6 +225,7 @@ export const deskTech: Shelf = {
 				'desk accessory, laptop stand, monitor, USB hub, desk mat, desk lamp, monitor light bar, monitor arm, desk organizer',
 			tease: 'Now, pull up your chair.',
 			senses: 'Hear it roll in. *Nudge {it} into place*.[ Take a good look.]',
+			sensation: 'snap',
 			isBroad: true,
 		},
 		{
@@ -121,12 +233,14 @@ export const deskTech: Shelf = {
 			names: 'keyboard, mechanical keyboard, wireless keyboard, keycaps',
 			tease: 'But first, listen to it.',
 			senses: 'Rest your fingers. *Type your own name*.[ Now type it again, just for the sound.]',
+			sensation: 'snap',
 		},
 		{
 			noun: 'mouse',
 			names: 'mouse, wireless mouse, computer mouse, trackpad, ergonomic mouse',
 			tease: 'But first, listen for the click.',
 			senses: 'Let your hand settle. *Watch the cursor go*.[ Click something, just because.]',
+			sensation: 'snap',
 		},
 	],
 };

@@ -5,6 +5,7 @@ export const dinners: Shelf = {
 	kind: 'food',
 	nudge: 'Tap the tag and fill the pantry. Why do it today?',
 	push: "Because one night this week, it'll be this *or cereal again*.",
+	pushShot: ['use', 'kitchen', 'dusk'],
 	stories: [
 		{
 			identity: 'the one who cooks after work',
@@ -25,6 +26,28 @@ export const dinners: Shelf = {
 			answer: 'Always keep *a spare* in the pantry.',
 			command: 'Be *the one with a plan*.',
 			loopBack: "That's *what's for dinner*.",
+			shots: {
+				hook: ['cook', 'kitchen', 'sunset'],
+				moment: [
+					['sofaScroll', 'lounge', 'dusk'],
+					['fridgeStare', 'kitchen', 'dusk'],
+				],
+				question: ['planner', 'kitchen', 'day'],
+				introduction: ['pickUp', 'kitchen', 'day'],
+				picture: [
+					['cook', 'kitchen', 'dusk'],
+					['headphoneDance', 'kitchen', 'dusk'],
+				],
+				turn: ['answerDoor', 'hall', 'dusk'],
+				reveal: [
+					['kitchenFriends', 'kitchen', 'night'],
+					['serve', 'dining', 'night'],
+				],
+				urgency: ['layTable', 'dining', 'sunset'],
+				recall: ['reachShelf', 'kitchen', 'day'],
+				answer: ['setDown', 'kitchen', 'day'],
+				command: ['tableMeal', 'dining', 'night'],
+			},
 		},
 		{
 			identity: 'the one with a comfort dinner',
@@ -45,6 +68,28 @@ export const dinners: Shelf = {
 			answer: '*A bowl* you can hold in both hands.',
 			command: 'Feed *yourself well*.',
 			loopBack: 'Enjoy your *bad-day dinner*.',
+			shots: {
+				hook: ['spoonful', 'lounge', 'night'],
+				moment: [
+					['sofaSlump', 'lounge', 'dusk'],
+					['sofaText', 'lounge', 'dusk'],
+				],
+				question: ['windowGaze', 'lounge', 'dusk'],
+				introduction: ['showProduct', 'kitchen', 'dusk'],
+				picture: [
+					['cook', 'kitchen', 'night'],
+					['serve', 'kitchen', 'night'],
+				],
+				turn: ['windowSeat', 'lounge', 'night'],
+				reveal: [
+					['tableMeal', 'dining', 'night'],
+					['sofaFeetUp', 'lounge', 'night'],
+				],
+				urgency: ['deskFlow', 'office', 'sunset'],
+				recall: ['pickUp', 'kitchen', 'dusk'],
+				answer: ['spoonful', 'lounge', 'night'],
+				command: ['tableSit', 'dining', 'night'],
+			},
 		},
 		{
 			identity: 'the one who says stay for dinner',
@@ -65,6 +110,28 @@ export const dinners: Shelf = {
 			answer: "Always *buy two*. One's for company.",
 			command: 'Set *another place*.',
 			loopBack: 'Go on. *Stay for dinner*.',
+			shots: {
+				hook: ['bringBowl', 'dining', 'dusk'],
+				moment: [
+					['sofaText', 'lounge', 'dusk'],
+					['sofaScroll', 'lounge', 'dusk'],
+				],
+				question: ['fridgeStare', 'kitchen', 'dusk'],
+				introduction: ['setDown', 'kitchen', 'sunset'],
+				picture: [
+					['kitchenFriends', 'kitchen', 'dusk'],
+					['cook', 'kitchen', 'dusk'],
+				],
+				turn: ['dinnerParty', 'dining', 'night'],
+				reveal: [
+					['goodStory', 'dining', 'night'],
+					['sofaFriends', 'lounge', 'night'],
+				],
+				urgency: ['answerDoor', 'hall', 'sunset'],
+				recall: ['pickUp', 'kitchen', 'day'],
+				answer: ['handOver', 'kitchen', 'day'],
+				command: ['layTable', 'dining', 'dusk'],
+			},
 		},
 		{
 			identity: 'the one who dresses it up',
@@ -85,6 +152,28 @@ export const dinners: Shelf = {
 			answer: 'Put *something green* on top.',
 			command: 'Be *the chef tonight*.',
 			loopBack: "That's *restaurant food*.",
+			shots: {
+				hook: ['season', 'kitchen', 'dusk'],
+				moment: [
+					['sofaScroll', 'loft', 'sunset'],
+					['standScroll', 'loft', 'sunset'],
+				],
+				question: ['readLabel', 'kitchen', 'sunset'],
+				introduction: ['cook', 'kitchen', 'sunset'],
+				picture: [
+					['serve', 'kitchen', 'dusk'],
+					['layTable', 'terrace', 'dusk'],
+				],
+				turn: ['takePhoto', 'terrace', 'dusk'],
+				reveal: [
+					['sendText', 'terrace', 'dusk'],
+					['tableMeal', 'terrace', 'night'],
+				],
+				urgency: ['openFridge', 'kitchen', 'sunset'],
+				recall: ['chop', 'kitchen', 'sunset'],
+				answer: ['season', 'kitchen', 'dusk'],
+				command: ['serve', 'terrace', 'night'],
+			},
 		},
 		{
 			identity: "the one with tomorrow's lunch",
@@ -105,6 +194,28 @@ export const dinners: Shelf = {
 			answer: 'Cook for two, and *be both people*.',
 			command: 'Get *a meal ahead*.',
 			loopBack: "There's *tomorrow's lunch*.",
+			shots: {
+				hook: ['serve', 'kitchen', 'morning'],
+				moment: [
+					['sofaText', 'lounge', 'night'],
+					['deskNibble', 'office', 'day'],
+				],
+				question: ['planner', 'kitchen', 'sunset'],
+				introduction: ['showProduct', 'kitchen', 'sunset'],
+				picture: [
+					['cook', 'kitchen', 'dusk'],
+					['bringBowl', 'kitchen', 'dusk'],
+				],
+				turn: ['closeLaptop', 'office', 'day'],
+				reveal: [
+					['shareBowl', 'office', 'day'],
+					['tableMeal', 'office', 'day'],
+				],
+				urgency: ['packBag', 'kitchen', 'morning'],
+				recall: ['chop', 'kitchen', 'dusk'],
+				answer: ['openFridge', 'kitchen', 'night'],
+				command: ['spoonful', 'park', 'day'],
+			},
 		},
 	],
 	forms: [
@@ -114,6 +225,7 @@ export const dinners: Shelf = {
 			closerLook: 'See the pack for yourself, right in the tag.',
 			tease: 'But first, come to the stove.',
 			senses: 'The pot bubbles. Steam hits your face. *Fish one out* and taste it.',
+			sensation: 'steam',
 		},
 		{
 			noun: 'noodles',
@@ -121,6 +233,7 @@ export const dinners: Shelf = {
 			closerLook: 'See the pack for yourself, right in the tag.',
 			tease: 'But first, come to the stove.',
 			senses: 'The pot bubbles. Cup the warm bowl. *Take one loud slurp*.',
+			sensation: 'steam',
 		},
 		{
 			noun: 'rice',
@@ -128,6 +241,7 @@ export const dinners: Shelf = {
 			closerLook: 'See the pack for yourself, right in the tag.',
 			tease: 'But first, listen to the lid rattle.',
 			senses: 'Lift the lid. Feel the steam. *Take a forkful* from the pot.',
+			sensation: 'steam',
 		},
 		{
 			noun: 'soup',
@@ -135,6 +249,7 @@ export const dinners: Shelf = {
 			closerLook: 'See the pack for yourself, right in the tag.',
 			tease: 'But first, listen to it simmer.',
 			senses: 'Watch the steam. Cup the warm bowl. *Take the first spoonful*.',
+			sensation: 'steam',
 		},
 	],
 };

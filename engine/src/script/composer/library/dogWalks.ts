@@ -5,6 +5,7 @@ export const dogWalks: Shelf = {
 	kind: 'pets',
 	nudge: 'Tap the tag and check the size. Why do it today?',
 	push: 'Because walk time comes *every evening*, and your dog keeps count.',
+	pushShot: ['petHug', 'hall', 'sunset'],
 	stories: [
 		{
 			identity: 'the legend your dog sees',
@@ -25,6 +26,28 @@ export const dogWalks: Shelf = {
 			answer: 'All the *time to sniff* they want.',
 			command: 'Be *their favorite person*.',
 			loopBack: 'Off you go, *legend*.',
+			shots: {
+				hook: ['petHug', 'suburb', 'sunset'],
+				moment: [
+					['sofaPetWaits', 'lounge', 'sunset'],
+					['deskPetWaits', 'study', 'sunset'],
+				],
+				question: ['greetPet', 'lounge', 'sunset'],
+				introduction: ['showProduct', 'hall', 'sunset'],
+				picture: [
+					['dogWalk', 'suburb', 'dusk'],
+					['dogRun', 'suburb', 'dusk'],
+				],
+				turn: ['petTreat', 'suburb', 'dusk'],
+				reveal: [
+					['petHug', 'suburb', 'dusk'],
+					['sofaPet', 'lounge', 'night'],
+				],
+				urgency: ['holdLead', 'hall', 'sunset'],
+				recall: ['dogWalk', 'suburb', 'sunset'],
+				answer: ['dogSniff', 'suburb', 'dusk'],
+				command: ['petPlay', 'lounge', 'night'],
+			},
 		},
 		{
 			identity: 'the evening walker',
@@ -45,6 +68,28 @@ export const dogWalks: Shelf = {
 			answer: 'You. *The dog knew* all along.',
 			command: 'Be *out at dusk*.',
 			loopBack: 'Go on, say *walk*.',
+			shots: {
+				hook: ['holdLead', 'waterfront', 'dusk'],
+				moment: [
+					['sofaPetWaits', 'den', 'sunset'],
+					['sofaScroll', 'den', 'sunset'],
+				],
+				question: ['greetPet', 'den', 'sunset'],
+				introduction: ['pickUp', 'hall', 'sunset'],
+				picture: [
+					['dogWalk', 'street', 'dusk'],
+					['dogSniff', 'street', 'dusk'],
+				],
+				turn: ['dogRun', 'waterfront', 'dusk'],
+				reveal: [
+					['throwBall', 'waterfront', 'dusk'],
+					['petTreat', 'waterfront', 'dusk'],
+				],
+				urgency: ['putOnShoes', 'hall', 'sunset'],
+				recall: ['greetPet', 'hall', 'sunset'],
+				answer: ['petHug', 'waterfront', 'dusk'],
+				command: ['dogWalk', 'waterfront', 'night'],
+			},
 		},
 		{
 			identity: "the celebrity's escort",
@@ -65,6 +110,28 @@ export const dogWalks: Shelf = {
 			answer: 'Same time, same route, *every night*.',
 			command: 'Be *the entourage*.',
 			loopBack: 'Make way, *local celebrity*.',
+			shots: {
+				hook: ['petHug', 'downtown', 'sunset'],
+				moment: [
+					['sofaPetWaits', 'loft', 'day'],
+					['standScroll', 'loft', 'day'],
+				],
+				question: ['petTreat', 'loft', 'day'],
+				introduction: ['showProduct', 'loft', 'day'],
+				picture: [
+					['dogWalk', 'downtown', 'sunset'],
+					['takePhoto', 'downtown', 'sunset'],
+				],
+				turn: ['meetFriend', 'park', 'sunset'],
+				reveal: [
+					['greetPet', 'park', 'sunset'],
+					['dogSniff', 'park', 'sunset'],
+				],
+				urgency: ['holdLead', 'loft', 'sunset'],
+				recall: ['markCalendar', 'loft', 'sunset'],
+				answer: ['dogRun', 'park', 'dusk'],
+				command: ['dogWalk', 'downtown', 'night'],
+			},
 		},
 		{
 			identity: 'the one who takes the extra lap',
@@ -85,6 +152,28 @@ export const dogWalks: Shelf = {
 			answer: 'Navigating. *You just follow*.',
 			command: 'Be *the travel buddy*.',
 			loopBack: 'See you *around the block*.',
+			shots: {
+				hook: ['holdLead', 'meadow', 'sunset'],
+				moment: [
+					['sofaPetWaits', 'lounge', 'day'],
+					['sofaSlump', 'lounge', 'day'],
+				],
+				question: ['readMap', 'lounge', 'day'],
+				introduction: ['readLabel', 'lounge', 'day'],
+				picture: [
+					['dogWalk', 'oldTown', 'sunset'],
+					['dogSniff', 'oldTown', 'sunset'],
+				],
+				turn: ['greetPet', 'suburb', 'dusk'],
+				reveal: [
+					['dogRun', 'suburb', 'dusk'],
+					['throwBall', 'meadow', 'dusk'],
+				],
+				urgency: ['petBowl', 'lounge', 'morning'],
+				recall: ['holdLead', 'suburb', 'sunset'],
+				answer: ['dogSniff', 'meadow', 'sunset'],
+				command: ['dogRun', 'meadow', 'dusk'],
+			},
 		},
 		{
 			identity: 'the one who keeps the date',
@@ -105,6 +194,28 @@ export const dogWalks: Shelf = {
 			answer: '*Four paws*, running for the door.',
 			command: 'Keep *the date*.',
 			loopBack: 'Worth waiting *all day*.',
+			shots: {
+				hook: ['greetPet', 'park', 'sunset'],
+				moment: [
+					['sofaPetWaits', 'lounge', 'sunset'],
+					['sofaScroll', 'lounge', 'sunset'],
+				],
+				question: ['deskPetWaits', 'study', 'sunset'],
+				introduction: ['pickUp', 'hall', 'sunset'],
+				picture: [
+					['dogWalk', 'park', 'dusk'],
+					['throwBall', 'park', 'dusk'],
+				],
+				turn: ['petHug', 'park', 'dusk'],
+				reveal: [
+					['dogRun', 'park', 'dusk'],
+					['petPlay', 'lounge', 'night'],
+				],
+				urgency: ['closeLaptop', 'study', 'sunset'],
+				recall: ['holdLead', 'hall', 'sunset'],
+				answer: ['greetPet', 'hall', 'sunset'],
+				command: ['dogWalk', 'park', 'dusk'],
+			},
 		},
 	],
 	forms: [
@@ -113,6 +224,7 @@ export const dogWalks: Shelf = {
 			names: 'dog walking gear, dog coat, dog raincoat, dog boots, dog bandana, dog tag',
 			tease: 'But first, listen for the paws.',
 			senses: 'Paws skid to the door. A wet nose finds your hand. *Off you go*.',
+			sensation: 'snap',
 			isBroad: true,
 			words: { inUse: 'your dog, dressed for it' },
 			pet: 'dog',
@@ -122,6 +234,7 @@ export const dogWalks: Shelf = {
 			names: 'collar, dog collar',
 			tease: 'But first, listen for the paws.',
 			senses: 'Reach into that warm fur. *Fasten it*.[ Watch the tail take off.]',
+			sensation: 'snap',
 			words: { inUse: "your dog's new collar" },
 			pet: 'dog',
 		},
@@ -130,6 +243,7 @@ export const dogWalks: Shelf = {
 			names: 'LED dog collar, light up dog collar, glowing dog collar',
 			tease: 'But first, listen for the paws.',
 			senses: 'Fasten it over that warm fur. Switch it on. *Watch your dog glow*.',
+			sensation: 'glow',
 			words: { inUse: 'one glowing dog' },
 			pet: 'dog',
 		},
@@ -138,6 +252,7 @@ export const dogWalks: Shelf = {
 			names: 'leash, dog leash, harness, dog harness, retractable leash, dog lead',
 			tease: 'But first, listen for the paws.',
 			senses: 'Clip on. Open the door. *Feel that first happy tug*.',
+			sensation: 'snap',
 			words: { inUse: 'your dog out in front' },
 			pet: 'dog',
 		},

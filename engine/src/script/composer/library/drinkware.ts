@@ -5,6 +5,7 @@ export const drinkware: Shelf = {
 	kind: 'drinks',
 	nudge: 'Tap the tag and pick yours. Why not next week?',
 	push: "Because you'll be thirsty *by ten tomorrow*, same as today.",
+	pushShot: ['use', 'office', 'morning'],
 	stories: [
 		{
 			identity: 'the one who is never without it',
@@ -25,6 +26,28 @@ export const drinkware: Shelf = {
 			answer: "I'm just going *for a refill*.",
 			command: 'Take it *everywhere*.',
 			loopBack: 'Say hi to your *sidekick*.',
+			shots: {
+				hook: ['holdDrink', 'park', 'day'],
+				moment: [
+					['deskHunch', 'office', 'morning'],
+					['deskNibble', 'office', 'day'],
+				],
+				question: ['deskDaydream', 'office', 'day'],
+				introduction: ['showProduct', 'office', 'day'],
+				picture: [
+					['bench', 'park', 'day'],
+					['use', 'park', 'day'],
+				],
+				turn: ['carry', 'downtown', 'day'],
+				reveal: [
+					['sitOnSteps', 'downtown', 'sunset'],
+					['use', 'downtown', 'sunset'],
+				],
+				urgency: ['packBag', 'office', 'dusk'],
+				recall: ['closeLaptop', 'office', 'day'],
+				answer: ['pickUp', 'office', 'day'],
+				command: ['carry', 'waterfront', 'sunset'],
+			},
 		},
 		{
 			identity: 'the one who packs for the top',
@@ -45,6 +68,28 @@ export const drinkware: Shelf = {
 			answer: 'Fill it, and stand it *in your boot*.',
 			command: 'Hit *the trail*.',
 			loopBack: 'See you at *the summit*.',
+			shots: {
+				hook: ['holdDrink', 'mountains', 'morning'],
+				moment: [
+					['sofaSlump', 'lounge', 'day'],
+					['sofaScroll', 'lounge', 'day'],
+				],
+				question: ['readMap', 'lounge', 'day'],
+				introduction: ['pickUp', 'hall', 'night'],
+				picture: [
+					['restOnRock', 'mountains', 'morning'],
+					['use', 'mountains', 'morning'],
+				],
+				turn: ['hike', 'mountains', 'morning'],
+				reveal: [
+					['summit', 'mountains', 'day'],
+					['binoculars', 'mountains', 'day'],
+				],
+				urgency: ['markCalendar', 'hall', 'dusk'],
+				recall: ['showProduct', 'hall', 'night'],
+				answer: ['setDown', 'hall', 'night'],
+				command: ['hike', 'forest', 'dawn'],
+			},
 		},
 		{
 			identity: 'the one who leaves ready',
@@ -65,6 +110,28 @@ export const drinkware: Shelf = {
 			answer: 'Right *on top of your keys*.',
 			command: 'Leave *prepared*.',
 			loopBack: '*Forgotten drinks*? Not yours.',
+			shots: {
+				hook: ['carry', 'street', 'morning'],
+				moment: [
+					['checkTime', 'kitchen', 'morning'],
+					['rushOut', 'hall', 'morning'],
+				],
+				question: ['rummage', 'station', 'morning'],
+				introduction: ['pickUp', 'kitchen', 'dawn'],
+				picture: [
+					['openCurtains', 'kitchen', 'morning'],
+					['holdDrink', 'kitchen', 'morning'],
+				],
+				turn: ['carry', 'street', 'morning'],
+				reveal: [
+					['use', 'station', 'morning'],
+					['sitOnSteps', 'street', 'morning'],
+				],
+				urgency: ['packBag', 'hall', 'night'],
+				recall: ['showProduct', 'hall', 'night'],
+				answer: ['setDown', 'hall', 'night'],
+				command: ['leaveHome', 'hall', 'morning'],
+			},
 		},
 		{
 			identity: 'the one with the clear desk',
@@ -85,6 +152,28 @@ export const drinkware: Shelf = {
 			answer: 'No new cups. *Just refills*.',
 			command: 'Keep *a clear desk*.',
 			loopBack: '*Cup museum*, closed.',
+			shots: {
+				hook: ['use', 'study', 'sunset'],
+				moment: [
+					['deskOverwhelmed', 'study', 'day'],
+					['deskNibble', 'study', 'day'],
+				],
+				question: ['choresSlump', 'kitchen', 'day'],
+				introduction: ['setDown', 'study', 'morning'],
+				picture: [
+					['deskFlow', 'study', 'morning'],
+					['use', 'study', 'morning'],
+				],
+				turn: ['wipe', 'kitchen', 'dusk'],
+				reveal: [
+					['showProduct', 'kitchen', 'dusk'],
+					['sofaFeetUp', 'lounge', 'night'],
+				],
+				urgency: ['planner', 'study', 'day'],
+				recall: ['pickUp', 'kitchen', 'day'],
+				answer: ['holdDrink', 'kitchen', 'day'],
+				command: ['closeLaptop', 'study', 'sunset'],
+			},
 		},
 		{
 			identity: 'the one who walks at dawn',
@@ -105,6 +194,28 @@ export const drinkware: Shelf = {
 			answer: "*At bedtime*. Now you're committed.",
 			command: 'Be *out at dawn*.',
 			loopBack: 'Enjoy your *sunrise walk*.',
+			shots: {
+				hook: ['use', 'coast', 'dawn'],
+				moment: [
+					['bedEdge', 'bedroom', 'dawn'],
+					['bedSlump', 'bedroom', 'dawn'],
+				],
+				question: ['putOnShoes', 'hall', 'dawn'],
+				introduction: ['pickUp', 'hall', 'dawn'],
+				picture: [
+					['carry', 'suburb', 'dawn'],
+					['use', 'coast', 'morning'],
+				],
+				turn: ['meetFriend', 'coast', 'morning'],
+				reveal: [
+					['walkWithFriends', 'coast', 'morning'],
+					['leanOnRail', 'coast', 'morning'],
+				],
+				urgency: ['setAlarm', 'bedroom', 'night'],
+				recall: ['showProduct', 'bedroom', 'night'],
+				answer: ['setDown', 'bedroom', 'night'],
+				command: ['carry', 'coast', 'dawn'],
+			},
 		},
 	],
 	forms: [
@@ -113,6 +224,7 @@ export const drinkware: Shelf = {
 			names: 'water bottle, insulated bottle, flask, thermos, water jug',
 			tease: 'But first, take it to the tap.',
 			senses: 'Hear it fill. *Feel the weight* in your hand.[ Take one long drink.]',
+			sensation: 'splash',
 			isBroad: true,
 		},
 		{
@@ -120,6 +232,7 @@ export const drinkware: Shelf = {
 			names: 'tumbler, travel cup, tumbler with straw, travel mug',
 			tease: 'But first, take it to the tap.',
 			senses: 'Hear it fill. *Wrap your hand* around it.[ Take a sip.]',
+			sensation: 'pour',
 		},
 	],
 };

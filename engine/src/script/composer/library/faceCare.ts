@@ -6,6 +6,7 @@ export const faceCare: Shelf = {
 	kind: 'skincare',
 	nudge: 'Tap the tag today. Why not wait for a calmer week?',
 	push: "You'll be at that sink *every day* anyway. Make it nice.",
+	pushShot: ['atBasin', 'bathroom', 'morning'],
 	stories: [
 		{
 			identity: 'the one who clocks out',
@@ -26,6 +27,28 @@ export const faceCare: Shelf = {
 			answer: "You can't scroll while *you put it on*.",
 			command: 'Be the one who *clocks out*.',
 			loopBack: "Now that's a *bedtime routine*.",
+			shots: {
+				hook: ['robeAndTowel', 'bathroom', 'night'],
+				moment: [
+					['bedScroll', 'bedroom', 'night'],
+					['bedEdge', 'bedroom', 'night'],
+				],
+				question: ['phoneAway', 'bathroom', 'dusk'],
+				introduction: ['pickUp', 'bathroom', 'dusk'],
+				picture: [
+					['bedRead', 'bedroom', 'night'],
+					['lampOn', 'bedroom', 'night'],
+				],
+				turn: ['setDown', 'bathroom', 'night'],
+				reveal: [
+					['read', 'lounge', 'night'],
+					['robeWithMug', 'lounge', 'night'],
+				],
+				urgency: ['setAlarm', 'bedroom', 'night'],
+				recall: ['showProduct', 'bathroom', 'night'],
+				answer: ['atBasin', 'bathroom', 'night'],
+				command: ['sleep', 'bedroom', 'night'],
+			},
 		},
 		{
 			identity: 'the one who is ready early',
@@ -46,6 +69,28 @@ export const faceCare: Shelf = {
 			answer: 'Your face first. *Inbox second*.',
 			command: 'Be *the calm one*.',
 			loopBack: 'Take more than *ten seconds*.',
+			shots: {
+				hook: ['robeWithMug', 'loft', 'morning'],
+				moment: [
+					['basinRush', 'bathroom', 'dawn'],
+					['rushOut', 'hall', 'dawn'],
+				],
+				question: ['checkTime', 'hall', 'dawn'],
+				introduction: ['setDown', 'bathroom', 'morning'],
+				picture: [
+					['vanity', 'loft', 'morning'],
+					['openCurtains', 'loft', 'morning'],
+				],
+				turn: ['windowSeat', 'loft', 'morning'],
+				reveal: [
+					['robeWithMug', 'loft', 'morning'],
+					['leaveHome', 'hall', 'morning'],
+				],
+				urgency: ['markCalendar', 'hall', 'night'],
+				recall: ['phoneAway', 'bathroom', 'morning'],
+				answer: ['pickUp', 'bathroom', 'morning'],
+				command: ['walk', 'street', 'morning'],
+			},
 		},
 		{
 			identity: 'the one who keeps a routine',
@@ -66,6 +111,28 @@ export const faceCare: Shelf = {
 			answer: 'Before you *sit down* for the night.',
 			command: 'Be *the consistent one*.',
 			loopBack: 'Skip your skincare? *Not you*.',
+			shots: {
+				hook: ['showProduct', 'bathroom', 'dusk'],
+				moment: [
+					['bedScroll', 'bedroom', 'night'],
+					['sofaSlump', 'lounge', 'night'],
+				],
+				question: ['markCalendar', 'kitchen', 'sunset'],
+				introduction: ['readLabel', 'bathroom', 'dusk'],
+				picture: [
+					['read', 'lounge', 'dusk'],
+					['robeWithMug', 'lounge', 'dusk'],
+				],
+				turn: ['makeBed', 'bedroom', 'night'],
+				reveal: [
+					['bedRead', 'bedroom', 'night'],
+					['sleep', 'bedroom', 'night'],
+				],
+				urgency: ['freshTowel', 'bathroom', 'dusk'],
+				recall: ['pickUp', 'bathroom', 'dusk'],
+				answer: ['atBasin', 'bathroom', 'dusk'],
+				command: ['sofaFeetUp', 'lounge', 'night'],
+			},
 		},
 		{
 			identity: 'the one with a home spa',
@@ -86,6 +153,28 @@ export const faceCare: Shelf = {
 			answer: 'Dim the light. Apply it *at half speed*.',
 			command: 'Be *the favorite guest*.',
 			loopBack: 'Enjoy your *tiny spa*.',
+			shots: {
+				hook: ['freshTowel', 'bathroom', 'dusk'],
+				moment: [
+					['basinRush', 'bathroom', 'night'],
+					['sofaScroll', 'lounge', 'night'],
+				],
+				question: ['lightCandle', 'bathroom', 'dusk'],
+				introduction: ['setDown', 'bathroom', 'dusk'],
+				picture: [
+					['robeAndTowel', 'bathroom', 'dusk'],
+					['read', 'loft', 'night'],
+				],
+				turn: ['robeWithMug', 'loft', 'night'],
+				reveal: [
+					['sofaFeetUp', 'loft', 'night'],
+					['bathSoak', 'bathroom', 'night'],
+				],
+				urgency: ['closeLaptop', 'study', 'sunset'],
+				recall: ['lampOn', 'bathroom', 'dusk'],
+				answer: ['showProduct', 'bathroom', 'dusk'],
+				command: ['robeAndTowel', 'loft', 'night'],
+			},
 		},
 		{
 			identity: 'the one who comes first for once',
@@ -106,6 +195,28 @@ export const faceCare: Shelf = {
 			answer: 'Your *toothbrush*. Teeth, then face.',
 			command: 'Come *first* for once.',
 			loopBack: "Go on. It's *your turn*.",
+			shots: {
+				hook: ['robeAtMirror', 'bedroom', 'morning'],
+				moment: [
+					['childWaits', 'hall', 'morning'],
+					['choresSlump', 'kitchen', 'morning'],
+				],
+				question: ['readLabel', 'bathroom', 'morning'],
+				introduction: ['setDown', 'bathroom', 'morning'],
+				picture: [
+					['openCurtains', 'bedroom', 'morning'],
+					['showProduct', 'bedroom', 'morning'],
+				],
+				turn: ['greetChild', 'hall', 'morning'],
+				reveal: [
+					['robeWithMug', 'bedroom', 'morning'],
+					['leaveHome', 'hall', 'morning'],
+				],
+				urgency: ['packBag', 'kitchen', 'night'],
+				recall: ['freshTowel', 'bathroom', 'dawn'],
+				answer: ['pickUp', 'bathroom', 'dawn'],
+				command: ['windowSeat', 'bedroom', 'morning'],
+			},
 		},
 	],
 	forms: [
@@ -116,6 +227,7 @@ export const faceCare: Shelf = {
 			closerLook: 'Tap the tag to check out {the}.',
 			tease: 'But first, slow down with me.',
 			senses: 'Run the water. *Warm your hands*.[ Take your time in the mirror.]',
+			sensation: 'splash',
 			isBroad: true,
 		},
 		{
@@ -124,6 +236,7 @@ export const faceCare: Shelf = {
 			closerLook: 'Tap the tag to check out the serum.',
 			tease: 'But first, the nice part.',
 			senses: 'Feel that first cool drop. *Pat it in*.[ Hear the house go quiet.]',
+			sensation: 'silk',
 		},
 		{
 			noun: 'cream',
@@ -131,6 +244,7 @@ export const faceCare: Shelf = {
 			closerLook: 'Tap the tag to check out {the}.',
 			tease: 'But first, feel this.',
 			senses: 'One cool dab. *Slow circles*.[ Watch your shoulders drop.]',
+			sensation: 'silk',
 		},
 		{
 			noun: 'cleanser',
@@ -138,12 +252,14 @@ export const faceCare: Shelf = {
 			closerLook: 'Tap the tag to check out {the}.',
 			tease: 'But first, hear the water run.',
 			senses: 'Run the water. Work it in with *your fingertips*.[ Watch the day go down the drain.]',
+			sensation: 'lather',
 		},
 		{
 			noun: 'mask',
 			names: 'face mask, sheet mask, clay mask, overnight mask',
 			tease: 'Now, the silly part.',
 			senses: 'The mask goes on cool. You look *wonderfully ridiculous*.[ Nobody can ask you anything.]',
+			sensation: 'silk',
 		},
 	],
 };

@@ -6,6 +6,7 @@ export const fragrance: Shelf = {
 	kind: 'fragrance',
 	nudge: 'Tap the tag and make it yours. Why today?',
 	push: "Because somebody's about to meet you *for the first time*.",
+	pushShot: ['meetFriend', 'street', 'sunset'],
 	stories: [
 		{
 			identity: 'the one with a signature scent',
@@ -26,6 +27,28 @@ export const fragrance: Shelf = {
 			answer: 'Saving it. *Wear it every day*.',
 			command: 'Be *remembered*.',
 			loopBack: "That's *your scent*.",
+			shots: {
+				hook: ['showProduct', 'downtown', 'sunset'],
+				moment: [
+					['railChoosing', 'closet', 'morning'],
+					['twoOutfits', 'closet', 'morning'],
+				],
+				question: ['readLabel', 'closet', 'morning'],
+				introduction: ['pickUp', 'closet', 'morning'],
+				picture: [
+					['stride', 'downtown', 'day'],
+					['inJacket', 'downtown', 'day'],
+				],
+				turn: ['walk', 'station', 'sunset'],
+				reveal: [
+					['overShoulder', 'station', 'dusk'],
+					['meetFriend', 'station', 'dusk'],
+				],
+				urgency: ['cafeSit', 'downtown', 'day'],
+				recall: ['setDown', 'closet', 'morning'],
+				answer: ['leaveHome', 'hall', 'morning'],
+				command: ['stride', 'downtown', 'dusk'],
+			},
 		},
 		{
 			identity: 'the one who goes out',
@@ -46,6 +69,28 @@ export const fragrance: Shelf = {
 			answer: 'Nobody wastes perfume *on the couch*.',
 			command: 'Be the one who *goes out*.',
 			loopBack: '*One spritz*, and go.',
+			shots: {
+				hook: ['stepOut', 'street', 'night'],
+				moment: [
+					['sofaText', 'lounge', 'dusk'],
+					['sofaSlump', 'lounge', 'dusk'],
+				],
+				question: ['putOnShoes', 'hall', 'dusk'],
+				introduction: ['showProduct', 'hall', 'dusk'],
+				picture: [
+					['stepOut', 'street', 'night'],
+					['hailCab', 'street', 'night'],
+				],
+				turn: ['answerDoor', 'hall', 'night'],
+				reveal: [
+					['welcome', 'terrace', 'night'],
+					['goodStory', 'terrace', 'night'],
+				],
+				urgency: ['sendText', 'lounge', 'sunset'],
+				recall: ['pickUp', 'lounge', 'dusk'],
+				answer: ['leaveHome', 'hall', 'dusk'],
+				command: ['danceWithFriends', 'terrace', 'night'],
+			},
 		},
 		{
 			identity: 'the one who is fully dressed',
@@ -66,6 +111,28 @@ export const fragrance: Shelf = {
 			answer: 'Rubbing your wrists. *Let it settle*.',
 			command: 'Be *fully dressed*.',
 			loopBack: 'Nobody can see it. *You know*.',
+			shots: {
+				hook: ['inJacket', 'waterfront', 'sunset'],
+				moment: [
+					['twoOutfits', 'bedroom', 'morning'],
+					['chairPile', 'bedroom', 'morning'],
+				],
+				question: ['vanity', 'bedroom', 'morning'],
+				introduction: ['pickUp', 'bedroom', 'morning'],
+				picture: [
+					['inJacket', 'street', 'day'],
+					['stride', 'street', 'day'],
+				],
+				turn: ['cafeSit', 'street', 'day'],
+				reveal: [
+					['leanOnRail', 'waterfront', 'sunset'],
+					['walk', 'waterfront', 'sunset'],
+				],
+				urgency: ['layOutClothes', 'bedroom', 'night'],
+				recall: ['readLabel', 'bedroom', 'morning'],
+				answer: ['setDown', 'bedroom', 'morning'],
+				command: ['putOnJacket', 'hall', 'morning'],
+			},
 		},
 		{
 			identity: 'the one who bottles memories',
@@ -86,6 +153,28 @@ export const fragrance: Shelf = {
 			answer: 'Wear it *every day* of the trip.',
 			command: 'Collect *memories*.',
 			loopBack: 'Enjoy your *time machine*.',
+			shots: {
+				hook: ['cafeSit', 'oldTown', 'sunset'],
+				moment: [
+					['deskDaydream', 'office', 'day'],
+					['windowGaze', 'office', 'day'],
+				],
+				question: ['readLabel', 'bedroom', 'dusk'],
+				introduction: ['packSuitcase', 'bedroom', 'dusk'],
+				picture: [
+					['suitcase', 'oldTown', 'morning'],
+					['takePhoto', 'oldTown', 'morning'],
+				],
+				turn: ['windowSeat', 'bedroom', 'day'],
+				reveal: [
+					['showProduct', 'bedroom', 'day'],
+					['sitOnSteps', 'oldTown', 'sunset'],
+				],
+				urgency: ['suitcase', 'terminal', 'dawn'],
+				recall: ['pickUp', 'bedroom', 'morning'],
+				answer: ['walk', 'oldTown', 'day'],
+				command: ['leanOnRail', 'oldTown', 'dusk'],
+			},
 		},
 		{
 			identity: 'the quietly memorable one',
@@ -106,6 +195,28 @@ export const fragrance: Shelf = {
 			answer: 'Enough for *a hug*, not a hallway.',
 			command: 'Be *the intriguing one*.',
 			loopBack: "You'll *get noticed*.",
+			shots: {
+				hook: ['leanOnRail', 'terrace', 'night'],
+				moment: [
+					['sofaSlump', 'loft', 'dusk'],
+					['sofaText', 'loft', 'dusk'],
+				],
+				question: ['readLabel', 'closet', 'dusk'],
+				introduction: ['showProduct', 'closet', 'dusk'],
+				picture: [
+					['stepOut', 'downtown', 'night'],
+					['holdDrink', 'terrace', 'night'],
+				],
+				turn: ['sofaFriends', 'loft', 'night'],
+				reveal: [
+					['goodStory', 'terrace', 'night'],
+					['tableForTwo', 'terrace', 'night'],
+				],
+				urgency: ['sendText', 'loft', 'sunset'],
+				recall: ['mirror', 'closet', 'dusk'],
+				answer: ['welcome', 'terrace', 'night'],
+				command: ['overShoulder', 'downtown', 'night'],
+			},
 		},
 	],
 	forms: [
@@ -116,6 +227,7 @@ export const fragrance: Shelf = {
 			closerLook: 'See the bottle up close in the tag.',
 			tease: 'Now, try it on with me.',
 			senses: 'The scent lands cool on your wrist. *Breathe in*.[ Then breathe in again.]',
+			sensation: 'mist',
 			isBroad: true,
 		},
 	],

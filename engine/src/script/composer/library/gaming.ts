@@ -5,6 +5,7 @@ export const gaming: Shelf = {
 	kind: 'electronics',
 	nudge: 'Tap the tag before game night. Why not next time?',
 	push: 'You said next time *three game nights* ago. They noticed.',
+	pushShot: ['gameWin', 'den', 'night'],
 	stories: [
 		{
 			identity: 'the one who logs off to log on',
@@ -25,6 +26,28 @@ export const gaming: Shelf = {
 			answer: 'At six, set {it} *on your laptop*.',
 			command: 'Be *player one*.',
 			loopBack: 'See you *online*.',
+			shots: {
+				hook: ['controller', 'den', 'night'],
+				moment: [
+					['deskHunch', 'office', 'night'],
+					['checkTime', 'office', 'night'],
+				],
+				question: ['closeLaptop', 'office', 'sunset'],
+				introduction: ['showProduct', 'study', 'sunset'],
+				picture: [
+					['game', 'den', 'dusk'],
+					['gameWin', 'den', 'dusk'],
+				],
+				turn: ['sendText', 'den', 'dusk'],
+				reveal: [
+					['sofaFriends', 'den', 'night'],
+					['use', 'den', 'night'],
+				],
+				urgency: ['checkTime', 'office', 'dusk'],
+				recall: ['pickUp', 'study', 'sunset'],
+				answer: ['setDown', 'study', 'sunset'],
+				command: ['game', 'den', 'night'],
+			},
 		},
 		{
 			identity: 'the one who finishes the game',
@@ -45,6 +68,28 @@ export const gaming: Shelf = {
 			answer: 'Just *one level*, every night.',
 			command: 'Roll *the credits*.',
 			loopBack: 'So long, *chapter two*.',
+			shots: {
+				hook: ['use', 'lounge', 'dusk'],
+				moment: [
+					['deskHunch', 'study', 'dusk'],
+					['deskOverwhelmed', 'study', 'dusk'],
+				],
+				question: ['markCalendar', 'study', 'day'],
+				introduction: ['openBox', 'lounge', 'sunset'],
+				picture: [
+					['game', 'lounge', 'night'],
+					['controller', 'lounge', 'night'],
+				],
+				turn: ['gameWin', 'lounge', 'night'],
+				reveal: [
+					['armsUp', 'lounge', 'night'],
+					['sofaFeetUp', 'lounge', 'night'],
+				],
+				urgency: ['standScroll', 'station', 'morning'],
+				recall: ['pickUp', 'lounge', 'dusk'],
+				answer: ['game', 'lounge', 'dusk'],
+				command: ['gameWin', 'lounge', 'night'],
+			},
 		},
 		{
 			identity: 'the one with the battle station',
@@ -65,6 +110,28 @@ export const gaming: Shelf = {
 			answer: 'Work laptop in, *{noun} out*.',
 			command: 'Take *the controls*.',
 			loopBack: 'Enjoy the *night job*.',
+			shots: {
+				hook: ['use', 'study', 'night'],
+				moment: [
+					['deskHunch', 'study', 'night'],
+					['deskNibble', 'study', 'night'],
+				],
+				question: ['deskDaydream', 'study', 'night'],
+				introduction: ['readLabel', 'study', 'sunset'],
+				picture: [
+					['use', 'study', 'night'],
+					['gameWin', 'study', 'night'],
+				],
+				turn: ['closeLaptop', 'study', 'dusk'],
+				reveal: [
+					['game', 'den', 'night'],
+					['controller', 'den', 'dawn'],
+				],
+				urgency: ['walk', 'downtown', 'sunset'],
+				recall: ['phoneAway', 'study', 'dusk'],
+				answer: ['pickUp', 'study', 'dusk'],
+				command: ['gameWin', 'den', 'night'],
+			},
 		},
 		{
 			identity: 'the one who still plays',
@@ -85,6 +152,28 @@ export const gaming: Shelf = {
 			answer: "You don't have to *earn playing*.",
 			command: 'Just *play*.',
 			loopBack: 'Okay, *one more round*.',
+			shots: {
+				hook: ['controller', 'loft', 'sunset'],
+				moment: [
+					['deskHunch', 'office', 'night'],
+					['deskOverwhelmed', 'office', 'night'],
+				],
+				question: ['windowGaze', 'office', 'night'],
+				introduction: ['pickUp', 'loft', 'dusk'],
+				picture: [
+					['game', 'loft', 'dusk'],
+					['showProduct', 'loft', 'dusk'],
+				],
+				turn: ['controller', 'loft', 'dusk'],
+				reveal: [
+					['gameWin', 'loft', 'night'],
+					['sofaFriends', 'loft', 'night'],
+				],
+				urgency: ['closeLaptop', 'office', 'sunset'],
+				recall: ['setDown', 'loft', 'sunset'],
+				answer: ['sofaFeetUp', 'loft', 'sunset'],
+				command: ['game', 'den', 'night'],
+			},
 		},
 		{
 			identity: 'the clutch teammate',
@@ -105,6 +194,28 @@ export const gaming: Shelf = {
 			answer: 'Your hands. *Loosen your grip*.',
 			command: 'Be *the clutch one*.',
 			loopBack: '*Final round*. Go.',
+			shots: {
+				hook: ['use', 'study', 'dusk'],
+				moment: [
+					['deskOverwhelmed', 'study', 'night'],
+					['deskHunch', 'study', 'night'],
+				],
+				question: ['meditate', 'den', 'sunset'],
+				introduction: ['showProduct', 'den', 'sunset'],
+				picture: [
+					['game', 'den', 'night'],
+					['controller', 'den', 'night'],
+				],
+				turn: ['sendText', 'den', 'night'],
+				reveal: [
+					['gameWin', 'den', 'night'],
+					['sofaFriends', 'den', 'night'],
+				],
+				urgency: ['tableMeal', 'kitchen', 'dusk'],
+				recall: ['pickUp', 'den', 'dusk'],
+				answer: ['controller', 'den', 'night'],
+				command: ['gameWin', 'den', 'night'],
+			},
 		},
 	],
 	forms: [
@@ -113,18 +224,21 @@ export const gaming: Shelf = {
 			names: 'controller, gamepad, wireless controller, joystick, arcade stick',
 			tease: 'But first, listen to the buttons.',
 			senses: 'Your thumbs find home. *Click, click, click*.[ The screen lights up the room.]',
+			sensation: 'snap',
 		},
 		{
 			noun: 'headset',
 			names: 'gaming headset',
 			tease: 'But first, listen to the menu.',
 			senses: 'Feel it settle on. *The music starts*.[ The screen lights up the room.]',
+			sensation: 'sound',
 		},
 		{
 			noun: 'gaming gear',
 			names: 'gaming accessory, gaming mouse, gaming keyboard, game console, handheld console, VR headset',
 			tease: 'But first, hear it start up.',
 			senses: 'Your hands find their place. *The screen lights up*[ the whole room].',
+			sensation: 'glow',
 			isBroad: true,
 		},
 	],

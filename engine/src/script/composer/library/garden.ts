@@ -5,6 +5,7 @@ export const garden: Shelf = {
 	kind: 'home',
 	nudge: 'Tap the tag and get growing. Why not next season?',
 	push: "Because plants take their time, and they *can't start without you*.",
+	pushShot: ['plantSeedling', 'garden', 'morning'],
 	stories: [
 		{
 			identity: 'the plant person',
@@ -25,6 +26,28 @@ export const garden: Shelf = {
 			answer: '*Touch the soil* before you water.',
 			command: 'Be *the plant person*.',
 			loopBack: 'Nice *green thumb*.',
+			shots: {
+				hook: ['holdPlant', 'garden', 'morning'],
+				moment: [
+					['sofaScroll', 'lounge', 'day'],
+					['windowGaze', 'lounge', 'day'],
+				],
+				question: ['readLabel', 'workshop', 'day'],
+				introduction: ['pickUp', 'workshop', 'day'],
+				picture: [
+					['waterPlants', 'garden', 'morning'],
+					['plantSeedling', 'garden', 'morning'],
+				],
+				turn: ['holdPlant', 'garden', 'morning'],
+				reveal: [
+					['takePhoto', 'garden', 'day'],
+					['sendText', 'garden', 'day'],
+				],
+				urgency: ['carryPlant', 'suburb', 'sunset'],
+				recall: ['readLabel', 'garden', 'sunset'],
+				answer: ['plantSeedling', 'garden', 'sunset'],
+				command: ['flowers', 'garden', 'sunset'],
+			},
 		},
 		{
 			identity: 'the one who does the morning rounds',
@@ -45,6 +68,28 @@ export const garden: Shelf = {
 			answer: "*Go and look*. That's most of it.",
 			command: 'Do *the rounds*.',
 			loopBack: 'Say hi to *your plants*.',
+			shots: {
+				hook: ['waterPlants', 'garden', 'dawn'],
+				moment: [
+					['bedScroll', 'bedroom', 'dawn'],
+					['standScroll', 'kitchen', 'dawn'],
+				],
+				question: ['openCurtains', 'bedroom', 'dawn'],
+				introduction: ['showProduct', 'garden', 'dawn'],
+				picture: [
+					['waterPlants', 'garden', 'morning'],
+					['mug', 'garden', 'morning'],
+				],
+				turn: ['holdPlant', 'garden', 'morning'],
+				reveal: [
+					['flowers', 'garden', 'morning'],
+					['bench', 'garden', 'morning'],
+				],
+				urgency: ['markCalendar', 'kitchen', 'day'],
+				recall: ['leaveHome', 'hall', 'dawn'],
+				answer: ['holdPlant', 'garden', 'dawn'],
+				command: ['carryPlant', 'garden', 'morning'],
+			},
 		},
 		{
 			identity: 'the one with a tiny jungle',
@@ -65,6 +110,28 @@ export const garden: Shelf = {
 			answer: 'With *one plant*. Then it wants a friend.',
 			command: 'Grow *your jungle*.',
 			loopBack: 'Lucky *sunny spot*.',
+			shots: {
+				hook: ['holdPlant', 'loft', 'sunset'],
+				moment: [
+					['sofaScroll', 'loft', 'dusk'],
+					['standScroll', 'loft', 'dusk'],
+				],
+				question: ['openBox', 'loft', 'day'],
+				introduction: ['setDown', 'loft', 'day'],
+				picture: [
+					['waterPlants', 'loft', 'morning'],
+					['plantSeedling', 'terrace', 'morning'],
+				],
+				turn: ['answerDoor', 'hall', 'day'],
+				reveal: [
+					['giveGift', 'hall', 'day'],
+					['meetFriend', 'street', 'day'],
+				],
+				urgency: ['windowSeat', 'loft', 'sunset'],
+				recall: ['holdPlant', 'loft', 'sunset'],
+				answer: ['carryPlant', 'street', 'sunset'],
+				command: ['waterPlants', 'terrace', 'dusk'],
+			},
 		},
 		{
 			identity: 'the one with muddy hands',
@@ -85,6 +152,28 @@ export const garden: Shelf = {
 			answer: '*Too much water*. Love them less.',
 			command: 'Be *a grower*.',
 			loopBack: 'Enjoy the *dirt*.',
+			shots: {
+				hook: ['sunHat', 'garden', 'day'],
+				moment: [
+					['sofaScroll', 'lounge', 'morning'],
+					['sofaSlump', 'lounge', 'morning'],
+				],
+				question: ['readLabel', 'workshop', 'morning'],
+				introduction: ['showProduct', 'workshop', 'morning'],
+				picture: [
+					['plantSeedling', 'garden', 'morning'],
+					['carryPlant', 'garden', 'morning'],
+				],
+				turn: ['phoneAway', 'kitchen', 'morning'],
+				reveal: [
+					['plantSeedling', 'garden', 'day'],
+					['holdPlant', 'garden', 'day'],
+				],
+				urgency: ['workbench', 'workshop', 'morning'],
+				recall: ['waterPlants', 'garden', 'sunset'],
+				answer: ['sitOnSteps', 'garden', 'sunset'],
+				command: ['flowers', 'garden', 'dusk'],
+			},
 		},
 		{
 			identity: 'the patient one',
@@ -105,6 +194,28 @@ export const garden: Shelf = {
 			answer: 'Last spring. *Or else, today*.',
 			command: 'Grow *something*.',
 			loopBack: 'Leaves, not *notifications*.',
+			shots: {
+				hook: ['flowers', 'meadow', 'sunset'],
+				moment: [
+					['standScroll', 'kitchen', 'day'],
+					['windowGaze', 'kitchen', 'day'],
+				],
+				question: ['markCalendar', 'kitchen', 'day'],
+				introduction: ['openBox', 'kitchen', 'day'],
+				picture: [
+					['plantSeedling', 'garden', 'sunset'],
+					['sunHat', 'garden', 'sunset'],
+				],
+				turn: ['bench', 'garden', 'sunset'],
+				reveal: [
+					['waterPlants', 'garden', 'dusk'],
+					['mug', 'garden', 'dusk'],
+				],
+				urgency: ['carryPlant', 'suburb', 'morning'],
+				recall: ['readLabel', 'kitchen', 'morning'],
+				answer: ['plantSeedling', 'garden', 'morning'],
+				command: ['holdPlant', 'garden', 'sunset'],
+			},
 		},
 	],
 	forms: [
@@ -113,6 +224,7 @@ export const garden: Shelf = {
 			names: 'gardening tools, garden gloves, pruning shears, plant food, garden hose, watering can, garden kit',
 			tease: 'But first, step outside.',
 			senses: 'Hear water patter on the leaves. *Feel the cool soil*.[ Watch them shine.]',
+			sensation: 'splash',
 			isBroad: true,
 		},
 		{
@@ -120,12 +232,14 @@ export const garden: Shelf = {
 			names: 'planter, plant pot, flower pot, raised garden bed, hanging planter',
 			tease: 'Now, get your hands in.',
 			senses: 'Press the soil down. *Hear the water trickle*.[ Turn it toward the light.]',
+			sensation: 'breeze',
 		},
 		{
 			noun: 'plant',
 			names: 'plant, houseplant, succulent, monstera, seeds, flower seeds, herb garden, bonsai, flower bulbs',
 			tease: 'Now, get your hands in.',
 			senses: 'Press the soil down. *Hear the water soak in*.[ Find a bright spot.]',
+			sensation: 'breeze',
 		},
 	],
 };

@@ -6,6 +6,7 @@ export const general: Shelf = {
 	kind: 'general',
 	nudge: 'Tap the tag and take a real look. Why not later?',
 	push: 'Because later, this video will be *a hundred scrolls* back.',
+	pushShot: ['showProduct', 'lounge', 'day'],
 	stories: [
 		{
 			identity: 'the one who decides',
@@ -26,6 +27,28 @@ export const general: Shelf = {
 			answer: 'Would I use this *in the first week*?',
 			command: 'Be the one who *decides*.',
 			loopBack: 'Now close those *tabs*.',
+			shots: {
+				hook: ['showProduct', 'street', 'morning'],
+				moment: [
+					['deskHunch', 'study', 'night'],
+					['standScroll', 'study', 'night'],
+				],
+				question: ['planner', 'study', 'night'],
+				introduction: ['readLabel', 'study', 'night'],
+				picture: [
+					['leaveHome', 'hall', 'morning'],
+					['stride', 'street', 'morning'],
+				],
+				turn: ['cafeSit', 'street', 'day'],
+				reveal: [
+					['sofaFeetUp', 'lounge', 'dusk'],
+					['read', 'lounge', 'dusk'],
+				],
+				urgency: ['standScroll', 'lounge', 'night'],
+				recall: ['pickUp', 'hall', 'day'],
+				answer: ['readLabel', 'hall', 'day'],
+				command: ['walk', 'street', 'sunset'],
+			},
 		},
 		{
 			identity: "the one who doesn't need a vote",
@@ -46,6 +69,28 @@ export const general: Shelf = {
 			answer: 'Did you want it *before you asked*?',
 			command: 'Trust *your own taste*.',
 			loopBack: 'Then tell *the group chat*.',
+			shots: {
+				hook: ['sendText', 'terrace', 'sunset'],
+				moment: [
+					['sofaText', 'lounge', 'day'],
+					['sofaScroll', 'lounge', 'day'],
+				],
+				question: ['phoneAway', 'lounge', 'day'],
+				introduction: ['readLabel', 'lounge', 'day'],
+				picture: [
+					['stride', 'downtown', 'day'],
+					['putOnJacket', 'downtown', 'day'],
+				],
+				turn: ['cafeSit', 'cafe', 'day'],
+				reveal: [
+					['sendText', 'cafe', 'day'],
+					['meetFriend', 'downtown', 'sunset'],
+				],
+				urgency: ['checkTime', 'downtown', 'day'],
+				recall: ['ponder', 'terrace', 'sunset'],
+				answer: ['showProduct', 'terrace', 'sunset'],
+				command: ['leanOnRail', 'terrace', 'dusk'],
+			},
 		},
 		{
 			identity: 'the one who gets around to it',
@@ -66,6 +111,28 @@ export const general: Shelf = {
 			answer: "It's the one you *keep coming back to*.",
 			command: 'Get *around to it*.',
 			loopBack: 'Look at that. *Someday came*.',
+			shots: {
+				hook: ['openBox', 'hall', 'morning'],
+				moment: [
+					['standScroll', 'station', 'day'],
+					['sofaScroll', 'lounge', 'dusk'],
+				],
+				question: ['planner', 'lounge', 'dusk'],
+				introduction: ['showProduct', 'lounge', 'dusk'],
+				picture: [
+					['leaveHome', 'hall', 'morning'],
+					['walk', 'park', 'morning'],
+				],
+				turn: ['bench', 'park', 'morning'],
+				reveal: [
+					['armsWide', 'park', 'sunset'],
+					['walk', 'park', 'sunset'],
+				],
+				urgency: ['markCalendar', 'hall', 'dusk'],
+				recall: ['readLabel', 'lounge', 'dusk'],
+				answer: ['pickUp', 'lounge', 'dusk'],
+				command: ['sitOnSteps', 'park', 'sunset'],
+			},
 		},
 		{
 			identity: 'the friend who finds things',
@@ -86,6 +153,28 @@ export const general: Shelf = {
 			answer: "When they're curious, *they look*.",
 			command: 'Be *that friend*.',
 			loopBack: 'You found it *first*.',
+			shots: {
+				hook: ['showProduct', 'oldTown', 'sunset'],
+				moment: [
+					['bedScroll', 'bedroom', 'night'],
+					['standScroll', 'bedroom', 'night'],
+				],
+				question: ['cafeSit', 'cafe', 'morning'],
+				introduction: ['pickUp', 'cafe', 'morning'],
+				picture: [
+					['walkWithBag', 'oldTown', 'day'],
+					['takePhoto', 'oldTown', 'day'],
+				],
+				turn: ['meetFriend', 'oldTown', 'day'],
+				reveal: [
+					['handOver', 'cafe', 'sunset'],
+					['shrug', 'cafe', 'sunset'],
+				],
+				urgency: ['standScroll', 'bedroom', 'dusk'],
+				recall: ['openBox', 'bedroom', 'morning'],
+				answer: ['readLabel', 'bedroom', 'morning'],
+				command: ['walkWithFriends', 'oldTown', 'dusk'],
+			},
 		},
 		{
 			identity: 'the one who goes on instinct',
@@ -106,6 +195,28 @@ export const general: Shelf = {
 			answer: "You're already *hoping for one side*.",
 			command: 'Go with *your gut*.',
 			loopBack: 'Enough *overthinking*.',
+			shots: {
+				hook: ['showProduct', 'suburb', 'morning'],
+				moment: [
+					['standScroll', 'kitchen', 'dusk'],
+					['blankPage', 'study', 'night'],
+				],
+				question: ['ponder', 'study', 'night'],
+				introduction: ['pickUp', 'study', 'night'],
+				picture: [
+					['leaveHome', 'hall', 'morning'],
+					['walk', 'suburb', 'morning'],
+				],
+				turn: ['sitOnSteps', 'suburb', 'day'],
+				reveal: [
+					['openFridge', 'kitchen', 'day'],
+					['tableSit', 'kitchen', 'day'],
+				],
+				urgency: ['phoneAway', 'study', 'dusk'],
+				recall: ['readLabel', 'study', 'dusk'],
+				answer: ['openBox', 'hall', 'morning'],
+				command: ['stride', 'suburb', 'sunset'],
+			},
 		},
 	],
 	forms: [
@@ -116,6 +227,7 @@ export const general: Shelf = {
 			closerLook: 'All the details are right there in the tag.',
 			tease: 'Now, skip ahead to delivery day.',
 			senses: "There's the knock. Feel the box in your hands. *Open it up*.",
+			sensation: 'confetti',
 			isBroad: true,
 		},
 	],

@@ -5,6 +5,7 @@ export const hairCare: Shelf = {
 	kind: 'hair',
 	nudge: 'Tap the tag before wash day. Why so soon?',
 	push: "Because next time you think of it, you'll be *in the shower*.",
+	pushShot: ['robeAndTowel', 'bathroom', 'morning'],
 	stories: [
 		{
 			identity: 'the one who loves wash day',
@@ -25,6 +26,28 @@ export const hairCare: Shelf = {
 			answer: 'Your hands. Take *a whole song*.',
 			command: 'Be *booked tonight*.',
 			loopBack: 'Happy *wash day*.',
+			shots: {
+				hook: ['freshTowel', 'bathroom', 'dusk'],
+				moment: [
+					['sofaScroll', 'lounge', 'night'],
+					['bedScroll', 'bedroom', 'night'],
+				],
+				question: ['lightCandle', 'bathroom', 'dusk'],
+				introduction: ['pickUp', 'bathroom', 'dusk'],
+				picture: [
+					['robeAndTowel', 'lounge', 'night'],
+					['read', 'lounge', 'night'],
+				],
+				turn: ['sendText', 'lounge', 'night'],
+				reveal: [
+					['robeWithMug', 'lounge', 'night'],
+					['sofaFeetUp', 'lounge', 'night'],
+				],
+				urgency: ['markCalendar', 'bedroom', 'sunset'],
+				recall: ['showProduct', 'bathroom', 'dusk'],
+				answer: ['robeAndTowel', 'bathroom', 'dusk'],
+				command: ['bedRead', 'bedroom', 'night'],
+			},
 		},
 		{
 			identity: 'the one with a hair routine',
@@ -45,6 +68,28 @@ export const hairCare: Shelf = {
 			answer: "They *stick with it*. That's all.",
 			command: 'Know *your own hair*.',
 			loopBack: "Now it's a *hair routine*.",
+			shots: {
+				hook: ['showProduct', 'bathroom', 'morning'],
+				moment: [
+					['bedScroll', 'bedroom', 'night'],
+					['bedEdge', 'bedroom', 'night'],
+				],
+				question: ['reachShelf', 'bathroom', 'dusk'],
+				introduction: ['readLabel', 'bathroom', 'dusk'],
+				picture: [
+					['read', 'loft', 'dusk'],
+					['phoneAway', 'loft', 'dusk'],
+				],
+				turn: ['meetFriend', 'street', 'day'],
+				reveal: [
+					['handOver', 'street', 'day'],
+					['walkWithFriends', 'street', 'sunset'],
+				],
+				urgency: ['atBasin', 'bathroom', 'night'],
+				recall: ['setDown', 'bathroom', 'night'],
+				answer: ['markCalendar', 'bedroom', 'morning'],
+				command: ['robeAndTowel', 'loft', 'sunset'],
+			},
 		},
 		{
 			identity: 'the one who is kind to their hair',
@@ -65,6 +110,28 @@ export const hairCare: Shelf = {
 			answer: "Squeeze it dry. *Don't rub*.",
 			command: 'Be *gentle with it*.',
 			loopBack: 'Now take it *everywhere*.',
+			shots: {
+				hook: ['robeAndTowel', 'bedroom', 'morning'],
+				moment: [
+					['basinRush', 'bathroom', 'dawn'],
+					['rushOut', 'hall', 'dawn'],
+				],
+				question: ['readLabel', 'bathroom', 'morning'],
+				introduction: ['pickUp', 'bathroom', 'morning'],
+				picture: [
+					['openCurtains', 'bedroom', 'morning'],
+					['vanity', 'bedroom', 'morning'],
+				],
+				turn: ['leaveHome', 'hall', 'morning'],
+				reveal: [
+					['hairFlick', 'park', 'morning'],
+					['cycle', 'park', 'morning'],
+				],
+				urgency: ['packBag', 'hall', 'dusk'],
+				recall: ['freshTowel', 'bathroom', 'morning'],
+				answer: ['robeAndTowel', 'bathroom', 'morning'],
+				command: ['bench', 'park', 'sunset'],
+			},
 		},
 		{
 			identity: 'the one with a Sunday reset',
@@ -85,6 +152,28 @@ export const hairCare: Shelf = {
 			answer: 'Laundry first, *hair second*, then feet up.',
 			command: 'Be *ready for Monday*.',
 			loopBack: '*Sunday reset*, complete.',
+			shots: {
+				hook: ['robeWithMug', 'bedroom', 'dusk'],
+				moment: [
+					['bedScroll', 'bedroom', 'night'],
+					['windowGaze', 'bedroom', 'night'],
+				],
+				question: ['planner', 'lounge', 'day'],
+				introduction: ['setDown', 'bathroom', 'sunset'],
+				picture: [
+					['robeAndTowel', 'bedroom', 'dusk'],
+					['makeBed', 'bedroom', 'dusk'],
+				],
+				turn: ['sleep', 'bedroom', 'dawn'],
+				reveal: [
+					['openCurtains', 'bedroom', 'morning'],
+					['robeWithMug', 'bedroom', 'morning'],
+				],
+				urgency: ['markCalendar', 'lounge', 'day'],
+				recall: ['foldLaundry', 'utility', 'day'],
+				answer: ['sofaFeetUp', 'lounge', 'dusk'],
+				command: ['layOutClothes', 'bedroom', 'night'],
+			},
 		},
 		{
 			identity: 'the one who wears it down',
@@ -105,6 +194,28 @@ export const hairCare: Shelf = {
 			answer: '*The night before*, with no clock.',
 			command: 'Let your hair *down*.',
 			loopBack: 'Bye, *same bun*.',
+			shots: {
+				hook: ['cafeSit', 'downtown', 'sunset'],
+				moment: [
+					['checkTime', 'hall', 'morning'],
+					['basinRush', 'bathroom', 'morning'],
+				],
+				question: ['rushOut', 'hall', 'morning'],
+				introduction: ['showProduct', 'bathroom', 'dusk'],
+				picture: [
+					['windowSeat', 'loft', 'morning'],
+					['handMirror', 'loft', 'morning'],
+				],
+				turn: ['walkWithBag', 'downtown', 'morning'],
+				reveal: [
+					['meetFriend', 'downtown', 'morning'],
+					['walkWithFriends', 'downtown', 'day'],
+				],
+				urgency: ['lampOn', 'loft', 'night'],
+				recall: ['pickUp', 'bathroom', 'dusk'],
+				answer: ['robeAndTowel', 'bathroom', 'night'],
+				command: ['stride', 'downtown', 'sunset'],
+			},
 		},
 	],
 	forms: [
@@ -114,6 +225,7 @@ export const hairCare: Shelf = {
 			closerLook: 'Tap the tag to check out {the}.',
 			tease: 'But first, use your hands.',
 			senses: 'Take a little. *Work it through*.[ Watch it in the mirror.]',
+			sensation: 'silk',
 			isBroad: true,
 		},
 		{
@@ -122,6 +234,7 @@ export const hairCare: Shelf = {
 			closerLook: 'Tap the tag to check out {the}.',
 			tease: 'But first, hear the water drum.',
 			senses: 'Close your eyes. *Work it through*.[ Feel the long, warm rinse.]',
+			sensation: 'lather',
 		},
 		{
 			noun: 'hair oil',
@@ -129,6 +242,7 @@ export const hairCare: Shelf = {
 			closerLook: 'Tap the tag to check out {the}.',
 			tease: 'Now, warm up your hands.',
 			senses: 'Rub a little between your palms. *Work it in*.[ Take your time.]',
+			sensation: 'silk',
 		},
 	],
 };
