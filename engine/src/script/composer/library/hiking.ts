@@ -74,7 +74,7 @@ export const hiking: Shelf = {
 					['standScroll', 'lounge', 'day'],
 					['sofaSlump', 'lounge', 'day'],
 				],
-				question: ['readMap', 'meadow', 'morning'],
+				question: ['windowGaze', 'lounge', 'day'],
 				introduction: ['use', 'forest', 'morning'],
 				picture: [
 					['hike', 'mountains', 'day'],
@@ -195,7 +195,7 @@ export const hiking: Shelf = {
 			command: 'Be *a hiker*.',
 			loopBack: 'Now *go hiking*.',
 			shots: {
-				hook: ['hike', 'meadow', 'morning'],
+				hook: ['restOnRock', 'meadow', 'morning'],
 				moment: [
 					['bedScroll', 'bedroom', 'morning'],
 					['sofaSlump', 'lounge', 'day'],
@@ -212,7 +212,7 @@ export const hiking: Shelf = {
 					['binoculars', 'coast', 'sunset'],
 				],
 				urgency: ['readMap', 'meadow', 'morning'],
-				recall: ['restOnRock', 'meadow', 'day'],
+				recall: ['ponder', 'meadow', 'day'],
 				answer: ['hike', 'meadow', 'day'],
 				command: ['armsUp', 'coast', 'sunset'],
 			},

@@ -27,26 +27,26 @@ export const hotDrinks: Shelf = {
 			command: 'Take *your minute*.',
 			loopBack: "Go on, *while it's hot*.",
 			shots: {
-				hook: ['windowSeat', 'lounge', 'morning'],
+				hook: ['mug', 'lounge', 'morning'],
 				moment: [
-					['rushOut', 'hall', 'dawn'],
+					['checkTime', 'kitchen', 'dawn'],
 					['deskNibble', 'study', 'day'],
 				],
 				question: ['ponder', 'kitchen', 'morning'],
 				introduction: ['pickUp', 'kitchen', 'morning'],
 				picture: [
 					['openCurtains', 'lounge', 'morning'],
-					['sipMug', 'lounge', 'morning'],
+					['mug', 'lounge', 'morning'],
 				],
-				turn: ['sofaFeetUp', 'lounge', 'morning'],
+				turn: ['windowSeat', 'lounge', 'morning'],
 				reveal: [
-					['sipMug', 'kitchen', 'morning'],
-					['mug', 'kitchen', 'morning'],
+					['sipMug', 'lounge', 'morning'],
+					['sofaFeetUp', 'lounge', 'morning'],
 				],
 				urgency: ['lampOn', 'lounge', 'night'],
 				recall: ['robeWithMug', 'kitchen', 'morning'],
 				answer: ['tableSit', 'kitchen', 'morning'],
-				command: ['mug', 'lounge', 'morning'],
+				command: ['sipMug', 'terrace', 'morning'],
 			},
 		},
 		{
@@ -69,12 +69,12 @@ export const hotDrinks: Shelf = {
 			command: 'Be *the barista*.',
 			loopBack: 'See you at your *favorite café*.',
 			shots: {
-				hook: ['mug', 'kitchen', 'morning'],
+				hook: ['cafeSit', 'kitchen', 'morning'],
 				moment: [
 					['waitInLine', 'cafe', 'morning'],
 					['checkTime', 'cafe', 'morning'],
 				],
-				question: ['cafeSit', 'cafe', 'morning'],
+				question: ['ponder', 'cafe', 'morning'],
 				introduction: ['showProduct', 'kitchen', 'morning'],
 				picture: [
 					['windowSeat', 'loft', 'morning'],
@@ -83,7 +83,7 @@ export const hotDrinks: Shelf = {
 				turn: ['robeWithMug', 'kitchen', 'morning'],
 				reveal: [
 					['sipMug', 'kitchen', 'morning'],
-					['kitchenFriends', 'kitchen', 'morning'],
+					['tableSit', 'kitchen', 'morning'],
 				],
 				urgency: ['setAlarm', 'bedroom', 'night'],
 				recall: ['setDown', 'kitchen', 'morning'],
@@ -169,9 +169,9 @@ export const hotDrinks: Shelf = {
 					['stretch', 'study', 'sunset'],
 					['mug', 'kitchen', 'sunset'],
 				],
-				urgency: ['blankPage', 'office', 'morning'],
-				recall: ['planner', 'office', 'morning'],
-				answer: ['sipMug', 'office', 'day'],
+				urgency: ['blankPage', 'study', 'morning'],
+				recall: ['planner', 'study', 'morning'],
+				answer: ['sipMug', 'study', 'day'],
 				command: ['deskFlow', 'office', 'sunset'],
 			},
 		},
@@ -195,7 +195,7 @@ export const hotDrinks: Shelf = {
 			command: 'Step *away*.',
 			loopBack: "Typing *doesn't count*. This does.",
 			shots: {
-				hook: ['mug', 'park', 'day'],
+				hook: ['bench', 'park', 'day'],
 				moment: [
 					['deskNibble', 'office', 'day'],
 					['deskHunch', 'office', 'day'],
@@ -209,7 +209,7 @@ export const hotDrinks: Shelf = {
 				turn: ['leanOnRail', 'waterfront', 'day'],
 				reveal: [
 					['sipMug', 'waterfront', 'sunset'],
-					['bench', 'waterfront', 'sunset'],
+					['sitOnSteps', 'waterfront', 'sunset'],
 				],
 				urgency: ['deskFlow', 'office', 'morning'],
 				recall: ['walk', 'park', 'day'],

@@ -38,10 +38,10 @@ export const jewellery: Shelf = {
 					['stride', 'downtown', 'day'],
 					['use', 'downtown', 'day'],
 				],
-				turn: ['waitInLine', 'cafe', 'day'],
+				turn: ['cafeSit', 'cafe', 'day'],
 				reveal: [
 					['meetFriend', 'cafe', 'day'],
-					['cafeSit', 'cafe', 'day'],
+					['tableForTwo', 'cafe', 'day'],
 				],
 				urgency: ['layOutClothes', 'closet', 'night'],
 				recall: ['putOnJacket', 'closet', 'morning'],
@@ -195,7 +195,7 @@ export const jewellery: Shelf = {
 			command: 'Be *everyday fancy*.',
 			loopBack: '*Nice things* go outside.',
 			shots: {
-				hook: ['use', 'suburb', 'morning'],
+				hook: ['shoulderBag', 'suburb', 'morning'],
 				moment: [
 					['twoOutfits', 'bedroom', 'morning'],
 					['railChoosing', 'bedroom', 'morning'],
@@ -203,8 +203,8 @@ export const jewellery: Shelf = {
 				question: ['jewelBox', 'bedroom', 'morning'],
 				introduction: ['showProduct', 'bedroom', 'morning'],
 				picture: [
-					['shoulderBag', 'suburb', 'day'],
 					['use', 'suburb', 'day'],
+					['sitOnSteps', 'suburb', 'day'],
 				],
 				turn: ['cycle', 'street', 'day'],
 				reveal: [

@@ -80,7 +80,7 @@ export const kitchenTools: Shelf = {
 					['chop', 'kitchen', 'sunset'],
 					['cook', 'kitchen', 'sunset'],
 				],
-				turn: ['closeLaptop', 'study', 'dusk'],
+				turn: ['closeLaptop', 'dining', 'dusk'],
 				reveal: [
 					['dance', 'kitchen', 'dusk'],
 					['serve', 'kitchen', 'dusk'],
@@ -197,7 +197,7 @@ export const kitchenTools: Shelf = {
 			shots: {
 				hook: ['chop', 'kitchen', 'morning'],
 				moment: [
-					['sofaSlump', 'lounge', 'night'],
+					['sofaScroll', 'lounge', 'night'],
 					['fridgeStare', 'kitchen', 'night'],
 				],
 				question: ['planner', 'kitchen', 'morning'],

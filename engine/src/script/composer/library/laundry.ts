@@ -30,8 +30,8 @@ export const laundry: Shelf = {
 			shots: {
 				hook: ['read', 'bedroom', 'day'],
 				moment: [
-					['chairPile', 'bedroom', 'dusk'],
 					['choresSlump', 'bedroom', 'dusk'],
+					['chairPile', 'bedroom', 'dusk'],
 				],
 				question: ['ponder', 'utility', 'morning'],
 				introduction: ['showProduct', 'utility', 'morning'],
@@ -39,10 +39,10 @@ export const laundry: Shelf = {
 					['foldLaundry', 'bedroom', 'day'],
 					['makeBed', 'bedroom', 'day'],
 				],
-				turn: ['lampOn', 'bedroom', 'sunset'],
+				turn: ['layOutClothes', 'bedroom', 'sunset'],
 				reveal: [
 					['read', 'bedroom', 'sunset'],
-					['layOutClothes', 'bedroom', 'sunset'],
+					['lampOn', 'bedroom', 'dusk'],
 				],
 				urgency: ['chairPile', 'bedroom', 'night'],
 				recall: ['setDown', 'utility', 'morning'],
@@ -167,13 +167,13 @@ export const laundry: Shelf = {
 				],
 				turn: ['reachShelf', 'utility', 'day'],
 				reveal: [
-					['foldLaundry', 'utility', 'day'],
+					['holdUp', 'utility', 'day'],
 					['shrug', 'utility', 'day'],
 				],
 				urgency: ['showProduct', 'utility', 'sunset'],
 				recall: ['sofaFeetUp', 'lounge', 'dusk'],
 				answer: ['use', 'lounge', 'dusk'],
-				command: ['makeBed', 'bedroom', 'morning'],
+				command: ['foldLaundry', 'bedroom', 'morning'],
 			},
 		},
 		{

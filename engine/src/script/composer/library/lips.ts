@@ -122,10 +122,10 @@ export const lips: Shelf = {
 					['openCurtains', 'bedroom', 'morning'],
 					['robeWithMug', 'bedroom', 'morning'],
 				],
-				turn: ['closeLaptop', 'office', 'day'],
+				turn: ['deskFlow', 'office', 'day'],
 				reveal: [
 					['meetFriend', 'office', 'day'],
-					['sendText', 'office', 'day'],
+					['shrug', 'office', 'day'],
 				],
 				urgency: ['setAlarm', 'bedroom', 'night'],
 				recall: ['putOnJacket', 'hall', 'morning'],
@@ -155,8 +155,8 @@ export const lips: Shelf = {
 			shots: {
 				hook: ['overShoulder', 'waterfront', 'dusk'],
 				moment: [
-					['standScroll', 'lounge', 'sunset'],
 					['sofaText', 'lounge', 'sunset'],
+					['sofaSlump', 'lounge', 'sunset'],
 				],
 				question: ['holdUp', 'bedroom', 'sunset'],
 				introduction: ['pickUp', 'bedroom', 'sunset'],

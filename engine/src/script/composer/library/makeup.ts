@@ -27,13 +27,13 @@ export const makeup: Shelf = {
 			command: 'Be *up for it*.',
 			loopBack: "That's *half the fun*.",
 			shots: {
-				hook: ['dance', 'bedroom', 'dusk'],
+				hook: ['showProduct', 'bedroom', 'dusk'],
 				moment: [
 					['sofaSlump', 'lounge', 'sunset'],
 					['sofaText', 'lounge', 'sunset'],
 				],
 				question: ['chooseRecord', 'lounge', 'sunset'],
-				introduction: ['showProduct', 'bedroom', 'sunset'],
+				introduction: ['pickUp', 'bedroom', 'sunset'],
 				picture: [
 					['leaveHome', 'hall', 'dusk'],
 					['stepOut', 'terrace', 'dusk'],
@@ -128,8 +128,8 @@ export const makeup: Shelf = {
 					['walkWithFriends', 'street', 'sunset'],
 				],
 				urgency: ['markCalendar', 'closet', 'dusk'],
-				recall: ['freshTowel', 'bathroom', 'morning'],
-				answer: ['showProduct', 'bathroom', 'morning'],
+				recall: ['showProduct', 'bathroom', 'morning'],
+				answer: ['freshTowel', 'bathroom', 'morning'],
 				command: ['overShoulder', 'downtown', 'sunset'],
 			},
 		},

@@ -27,7 +27,7 @@ export const making: Shelf = {
 			command: 'Be *a beginner*.',
 			loopBack: 'Now go *make things*.',
 			shots: {
-				hook: ['sketch', 'loft', 'morning'],
+				hook: ['easel', 'loft', 'morning'],
 				moment: [
 					['blankPage', 'study', 'morning'],
 					['windowGaze', 'study', 'morning'],
@@ -35,7 +35,7 @@ export const making: Shelf = {
 				question: ['ponder', 'loft', 'morning'],
 				introduction: ['pickUp', 'loft', 'morning'],
 				picture: [
-					['easel', 'loft', 'day'],
+					['sketch', 'loft', 'day'],
 					['showProduct', 'loft', 'day'],
 				],
 				turn: ['lampOn', 'loft', 'dusk'],
@@ -46,7 +46,7 @@ export const making: Shelf = {
 				urgency: ['windowSeat', 'study', 'morning'],
 				recall: ['pickUp', 'study', 'morning'],
 				answer: ['sketch', 'study', 'day'],
-				command: ['easel', 'loft', 'sunset'],
+				command: ['takePhoto', 'loft', 'sunset'],
 			},
 		},
 		{
@@ -80,10 +80,10 @@ export const making: Shelf = {
 					['sketch', 'garden', 'day'],
 					['easel', 'garden', 'sunset'],
 				],
-				turn: ['tableForTwo', 'cafe', 'dusk'],
+				turn: ['meetFriend', 'garden', 'sunset'],
 				reveal: [
-					['takePhoto', 'den', 'dusk'],
-					['sofaFriends', 'lounge', 'dusk'],
+					['sofaFriends', 'den', 'dusk'],
+					['hangPicture', 'den', 'dusk'],
 				],
 				urgency: ['markCalendar', 'den', 'morning'],
 				recall: ['setDown', 'den', 'morning'],
@@ -119,7 +119,7 @@ export const making: Shelf = {
 				question: ['mug', 'study', 'morning'],
 				introduction: ['pickUp', 'study', 'morning'],
 				picture: [
-					['easel', 'loft', 'morning'],
+					['sketch', 'loft', 'morning'],
 					['windowSeat', 'loft', 'morning'],
 				],
 				turn: ['ponder', 'loft', 'day'],
@@ -129,7 +129,7 @@ export const making: Shelf = {
 				],
 				urgency: ['blankPage', 'study', 'dusk'],
 				recall: ['holdPlant', 'loft', 'morning'],
-				answer: ['sketch', 'loft', 'morning'],
+				answer: ['easel', 'loft', 'morning'],
 				command: ['hangPicture', 'loft', 'sunset'],
 			},
 		},
@@ -195,7 +195,7 @@ export const making: Shelf = {
 			command: 'Be *an artist*.',
 			loopBack: "Go on. It's *your turn*.",
 			shots: {
-				hook: ['takePhoto', 'waterfront', 'sunset'],
+				hook: ['readLabel', 'loft', 'sunset'],
 				moment: [
 					['blankPage', 'study', 'day'],
 					['fridgeStare', 'kitchen', 'day'],

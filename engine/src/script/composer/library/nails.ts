@@ -82,8 +82,8 @@ export const nails: Shelf = {
 				],
 				turn: ['tableSit', 'kitchen', 'dusk'],
 				reveal: [
-					['shrug', 'kitchen', 'dusk'],
 					['sofaFeetUp', 'lounge', 'night'],
+					['shrug', 'lounge', 'night'],
 				],
 				urgency: ['pullUpChair', 'kitchen', 'dusk'],
 				recall: ['showProduct', 'kitchen', 'dusk'],

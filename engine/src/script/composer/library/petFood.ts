@@ -27,7 +27,7 @@ export const petFood: Shelf = {
 			command: 'Be *the favorite*.',
 			loopBack: 'Go open *a bag*.',
 			shots: {
-				hook: ['greetPet', 'lounge', 'sunset'],
+				hook: ['petHug', 'lounge', 'sunset'],
 				moment: [
 					['deskPetWaits', 'study', 'day'],
 					['sofaPetWaits', 'lounge', 'day'],
@@ -36,9 +36,9 @@ export const petFood: Shelf = {
 				introduction: ['showProduct', 'kitchen', 'day'],
 				picture: [
 					['petTreat', 'lounge', 'sunset'],
-					['petPlay', 'lounge', 'sunset'],
+					['greetPet', 'lounge', 'sunset'],
 				],
-				turn: ['sofaPet', 'lounge', 'sunset'],
+				turn: ['petPlay', 'lounge', 'sunset'],
 				reveal: [
 					['petHug', 'lounge', 'dusk'],
 					['use', 'kitchen', 'dusk'],
@@ -46,7 +46,7 @@ export const petFood: Shelf = {
 				urgency: ['deskPetWaits', 'study', 'sunset'],
 				recall: ['pickUp', 'kitchen', 'sunset'],
 				answer: ['petTreat', 'kitchen', 'sunset'],
-				command: ['petHug', 'lounge', 'dusk'],
+				command: ['sofaPet', 'lounge', 'dusk'],
 			},
 		},
 		{
@@ -71,10 +71,10 @@ export const petFood: Shelf = {
 			shots: {
 				hook: ['showProduct', 'kitchen', 'morning'],
 				moment: [
-					['deskPetWaits', 'office', 'day'],
-					['deskHunch', 'office', 'day'],
+					['deskPetWaits', 'study', 'day'],
+					['deskHunch', 'study', 'day'],
 				],
-				question: ['closeLaptop', 'office', 'sunset'],
+				question: ['closeLaptop', 'study', 'sunset'],
 				introduction: ['pickUp', 'kitchen', 'sunset'],
 				picture: [
 					['petBowl', 'kitchen', 'sunset'],
@@ -88,7 +88,7 @@ export const petFood: Shelf = {
 				urgency: ['layTable', 'kitchen', 'dusk'],
 				recall: ['setDown', 'kitchen', 'dusk'],
 				answer: ['use', 'kitchen', 'dusk'],
-				command: ['standTall', 'lounge', 'night'],
+				command: ['petHug', 'lounge', 'night'],
 			},
 		},
 		{
@@ -159,19 +159,19 @@ export const petFood: Shelf = {
 					['fridgeStare', 'kitchen', 'day'],
 				],
 				question: ['ponder', 'kitchen', 'day'],
-				introduction: ['setDown', 'kitchen', 'day'],
+				introduction: ['pickUp', 'kitchen', 'day'],
 				picture: [
 					['petBowl', 'kitchen', 'sunset'],
 					['petTreat', 'kitchen', 'sunset'],
 				],
-				turn: ['readStanding', 'kitchen', 'sunset'],
+				turn: ['tableSit', 'kitchen', 'sunset'],
 				reveal: [
-					['checkTime', 'kitchen', 'sunset'],
 					['greetPet', 'kitchen', 'sunset'],
+					['petHug', 'kitchen', 'sunset'],
 				],
 				urgency: ['layTable', 'dining', 'dusk'],
 				recall: ['petBowl', 'kitchen', 'dusk'],
-				answer: ['wipe', 'kitchen', 'dusk'],
+				answer: ['readStanding', 'kitchen', 'dusk'],
 				command: ['showProduct', 'kitchen', 'night'],
 			},
 		},
@@ -195,7 +195,7 @@ export const petFood: Shelf = {
 			command: 'Be *the teacher*.',
 			loopBack: "Now who's *trained*?",
 			shots: {
-				hook: ['petHug', 'garden', 'morning'],
+				hook: ['takePhoto', 'garden', 'morning'],
 				moment: [
 					['deskPetWaits', 'study', 'morning'],
 					['rummage', 'kitchen', 'morning'],
@@ -203,18 +203,18 @@ export const petFood: Shelf = {
 				question: ['greetPet', 'garden', 'morning'],
 				introduction: ['showProduct', 'garden', 'day'],
 				picture: [
-					['petTreat', 'garden', 'day'],
-					['petPlay', 'garden', 'day'],
+					['petTreat', 'lounge', 'day'],
+					['petPlay', 'lounge', 'day'],
 				],
-				turn: ['answerDoor', 'hall', 'sunset'],
+				turn: ['takePhoto', 'garden', 'sunset'],
 				reveal: [
-					['takePhoto', 'garden', 'sunset'],
+					['meetFriend', 'garden', 'sunset'],
 					['petHug', 'garden', 'sunset'],
 				],
 				urgency: ['wipe', 'kitchen', 'dusk'],
 				recall: ['pickUp', 'kitchen', 'dusk'],
 				answer: ['use', 'kitchen', 'dusk'],
-				command: ['standTall', 'garden', 'sunset'],
+				command: ['petTreat', 'garden', 'sunset'],
 			},
 		},
 	],

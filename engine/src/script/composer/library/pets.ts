@@ -77,15 +77,15 @@ export const pets: Shelf = {
 				question: ['ponder', 'loft', 'day'],
 				introduction: ['setDown', 'loft', 'day'],
 				picture: [
-					['petPlay', 'garden', 'sunset'],
-					['greetPet', 'garden', 'sunset'],
+					['petPlay', 'loft', 'sunset'],
+					['greetPet', 'loft', 'sunset'],
 				],
 				turn: ['takePhoto', 'garden', 'sunset'],
 				reveal: [
+					['sofaPet', 'lounge', 'dusk'],
 					['sendText', 'lounge', 'dusk'],
-					['hangPicture', 'lounge', 'dusk'],
 				],
-				urgency: ['sofaPet', 'lounge', 'night'],
+				urgency: ['petHug', 'lounge', 'night'],
 				recall: ['showProduct', 'loft', 'morning'],
 				answer: ['petPlay', 'loft', 'morning'],
 				command: ['petHug', 'garden', 'sunset'],
@@ -167,7 +167,7 @@ export const pets: Shelf = {
 				turn: ['petHug', 'garden', 'sunset'],
 				reveal: [
 					['sofaPet', 'lounge', 'dusk'],
-					['phoneAway', 'lounge', 'dusk'],
+					['petTreat', 'lounge', 'dusk'],
 				],
 				urgency: ['greetPet', 'hall', 'dusk'],
 				recall: ['setDown', 'lounge', 'dusk'],
@@ -204,12 +204,12 @@ export const pets: Shelf = {
 				introduction: ['openBox', 'hall', 'day'],
 				picture: [
 					['petPlay', 'lounge', 'day'],
-					['use', 'lounge', 'day'],
+					['petTreat', 'lounge', 'day'],
 				],
 				turn: ['takePhoto', 'lounge', 'sunset'],
 				reveal: [
-					['armsUp', 'lounge', 'sunset'],
 					['showProduct', 'lounge', 'sunset'],
+					['armsUp', 'lounge', 'sunset'],
 				],
 				urgency: ['greetPet', 'hall', 'dusk'],
 				recall: ['shrug', 'lounge', 'dusk'],

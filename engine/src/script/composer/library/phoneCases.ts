@@ -35,8 +35,8 @@ export const phoneCases: Shelf = {
 				question: ['holdUp', 'closet', 'morning'],
 				introduction: ['showProduct', 'closet', 'morning'],
 				picture: [
-					['stride', 'downtown', 'day'],
 					['takePhoto', 'downtown', 'day'],
+					['stride', 'downtown', 'day'],
 				],
 				turn: ['cafeSit', 'cafe', 'day'],
 				reveal: [
@@ -46,7 +46,7 @@ export const phoneCases: Shelf = {
 				urgency: ['groupPhoto', 'downtown', 'sunset'],
 				recall: ['mirror', 'closet', 'morning'],
 				answer: ['sendText', 'closet', 'morning'],
-				command: ['overShoulder', 'downtown', 'sunset'],
+				command: ['showProduct', 'downtown', 'sunset'],
 			},
 		},
 		{
@@ -77,8 +77,8 @@ export const phoneCases: Shelf = {
 				question: ['unplugPhone', 'bedroom', 'morning'],
 				introduction: ['pickUp', 'hall', 'morning'],
 				picture: [
-					['leaveHome', 'hall', 'morning'],
 					['takePhoto', 'suburb', 'day'],
+					['walk', 'suburb', 'day'],
 				],
 				turn: ['meetFriend', 'park', 'day'],
 				reveal: [
@@ -161,18 +161,18 @@ export const phoneCases: Shelf = {
 				question: ['unplugPhone', 'den', 'morning'],
 				introduction: ['showProduct', 'den', 'morning'],
 				picture: [
-					['stride', 'street', 'day'],
-					['takePhoto', 'waterfront', 'day'],
+					['takePhoto', 'street', 'day'],
+					['stride', 'waterfront', 'day'],
 				],
 				turn: ['bench', 'waterfront', 'day'],
 				reveal: [
-					['readLabel', 'waterfront', 'sunset'],
+					['showProduct', 'waterfront', 'sunset'],
 					['sendText', 'waterfront', 'sunset'],
 				],
 				urgency: ['standScroll', 'station', 'dusk'],
 				recall: ['pickUp', 'den', 'dusk'],
-				answer: ['showProduct', 'den', 'dusk'],
-				command: ['leanOnRail', 'waterfront', 'sunset'],
+				answer: ['readLabel', 'den', 'dusk'],
+				command: ['takePhoto', 'waterfront', 'sunset'],
 			},
 		},
 		{
@@ -195,7 +195,7 @@ export const phoneCases: Shelf = {
 			command: 'Dress *to the details*.',
 			loopBack: '*Your phone* looks great.',
 			shots: {
-				hook: ['takePhoto', 'terrace', 'night'],
+				hook: ['overShoulder', 'terrace', 'night'],
 				moment: [
 					['sofaText', 'lounge', 'sunset'],
 					['railChoosing', 'closet', 'sunset'],

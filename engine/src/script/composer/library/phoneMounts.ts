@@ -28,7 +28,7 @@ export const phoneMounts: Shelf = {
 			command: 'Drive like *a pro*.',
 			loopBack: 'Go ahead, *turn left*.',
 			shots: {
-				hook: ['besideCar', 'road', 'sunset'],
+				hook: ['carKeys', 'road', 'sunset'],
 				moment: [
 					['checkTime', 'suburb', 'morning'],
 					['rummage', 'suburb', 'morning'],
@@ -39,15 +39,15 @@ export const phoneMounts: Shelf = {
 					['drive', 'road', 'sunset'],
 					['besideCar', 'road', 'sunset'],
 				],
-				turn: ['drive', 'mountains', 'sunset'],
+				turn: ['readMap', 'mountains', 'sunset'],
 				reveal: [
+					['drive', 'mountains', 'sunset'],
 					['leanOnRail', 'mountains', 'dusk'],
-					['takePhoto', 'mountains', 'dusk'],
 				],
 				urgency: ['packBag', 'hall', 'night'],
 				recall: ['readLabel', 'suburb', 'morning'],
-				answer: ['setDown', 'hall', 'morning'],
-				command: ['carKeys', 'road', 'sunset'],
+				answer: ['besideCar', 'suburb', 'morning'],
+				command: ['standTall', 'road', 'sunset'],
 			},
 		},
 		{
@@ -70,12 +70,12 @@ export const phoneMounts: Shelf = {
 			command: 'Be *the organized driver*.',
 			loopBack: 'Enjoy your *cup holder*.',
 			shots: {
-				hook: ['carKeys', 'street', 'morning'],
+				hook: ['mug', 'street', 'morning'],
 				moment: [
 					['rushOut', 'suburb', 'dawn'],
 					['rummage', 'suburb', 'dawn'],
 				],
-				question: ['mug', 'suburb', 'morning'],
+				question: ['ponder', 'suburb', 'morning'],
 				introduction: ['showProduct', 'suburb', 'morning'],
 				picture: [
 					['besideCar', 'coast', 'sunset'],
@@ -87,7 +87,7 @@ export const phoneMounts: Shelf = {
 					['shrug', 'coast', 'dusk'],
 				],
 				urgency: ['walkWithBag', 'suburb', 'morning'],
-				recall: ['sendText', 'suburb', 'morning'],
+				recall: ['readLabel', 'suburb', 'morning'],
 				answer: ['carKeys', 'suburb', 'morning'],
 				command: ['drive', 'downtown', 'day'],
 			},
@@ -154,7 +154,7 @@ export const phoneMounts: Shelf = {
 			command: 'Run *a tidy cockpit*.',
 			loopBack: 'Give *your knee* a rest.',
 			shots: {
-				hook: ['showProduct', 'workshop', 'morning'],
+				hook: ['standTall', 'waterfront', 'sunset'],
 				moment: [
 					['rushOut', 'hall', 'morning'],
 					['rummage', 'street', 'morning'],
@@ -168,11 +168,11 @@ export const phoneMounts: Shelf = {
 				turn: ['carKeys', 'waterfront', 'sunset'],
 				reveal: [
 					['drive', 'street', 'dusk'],
-					['standTall', 'street', 'dusk'],
+					['leanOnRail', 'waterfront', 'dusk'],
 				],
-				urgency: ['setDown', 'hall', 'night'],
-				recall: ['showProduct', 'workshop', 'morning'],
-				answer: ['sendText', 'street', 'morning'],
+				urgency: ['packBag', 'hall', 'night'],
+				recall: ['sendText', 'street', 'morning'],
+				answer: ['carKeys', 'street', 'morning'],
 				command: ['besideCar', 'waterfront', 'sunset'],
 			},
 		},
@@ -196,24 +196,24 @@ export const phoneMounts: Shelf = {
 			command: 'Drive *for fun*.',
 			loopBack: 'Enjoy *the scenic route*.',
 			shots: {
-				hook: ['besideCar', 'mountains', 'sunset'],
+				hook: ['takePhoto', 'mountains', 'sunset'],
 				moment: [
 					['checkTime', 'downtown', 'morning'],
 					['waitInLine', 'downtown', 'morning'],
 				],
-				question: ['ponder', 'downtown', 'morning'],
+				question: ['readMap', 'downtown', 'morning'],
 				introduction: ['showProduct', 'downtown', 'day'],
 				picture: [
 					['drive', 'mountains', 'sunset'],
 					['armsWide', 'mountains', 'sunset'],
 				],
-				turn: ['readMap', 'meadow', 'sunset'],
+				turn: ['shrug', 'meadow', 'sunset'],
 				reveal: [
 					['besideCar', 'meadow', 'sunset'],
-					['takePhoto', 'meadow', 'sunset'],
+					['binoculars', 'meadow', 'sunset'],
 				],
 				urgency: ['leanOnRail', 'mountains', 'sunset'],
-				recall: ['readMap', 'downtown', 'day'],
+				recall: ['readLabel', 'downtown', 'day'],
 				answer: ['sendText', 'downtown', 'day'],
 				command: ['drive', 'road', 'sunset'],
 			},

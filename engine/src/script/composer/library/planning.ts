@@ -41,7 +41,7 @@ export const planning: Shelf = {
 				turn: ['windowSeat', 'lounge', 'sunset'],
 				reveal: [
 					['sofaFeetUp', 'lounge', 'sunset'],
-					['setDown', 'lounge', 'sunset'],
+					['readStanding', 'lounge', 'sunset'],
 				],
 				urgency: ['setAlarm', 'bedroom', 'night'],
 				recall: ['mug', 'study', 'morning'],
@@ -197,10 +197,10 @@ export const planning: Shelf = {
 			shots: {
 				hook: ['readStanding', 'office', 'day'],
 				moment: [
-					['deskNibble', 'office', 'morning'],
+					['deskOverwhelmed', 'office', 'morning'],
 					['rummage', 'office', 'morning'],
 				],
-				question: ['ponder', 'office', 'morning'],
+				question: ['blankPage', 'office', 'morning'],
 				introduction: ['packBag', 'hall', 'morning'],
 				picture: [
 					['sketch', 'study', 'day'],
@@ -209,12 +209,12 @@ export const planning: Shelf = {
 				turn: ['meetFriend', 'office', 'day'],
 				reveal: [
 					['readStanding', 'office', 'day'],
-					['shrug', 'office', 'day'],
+					['handOver', 'office', 'day'],
 				],
 				urgency: ['planner', 'cafe', 'day'],
 				recall: ['pickUp', 'office', 'day'],
 				answer: ['sketch', 'cafe', 'sunset'],
-				command: ['standTall', 'office', 'sunset'],
+				command: ['showProduct', 'office', 'sunset'],
 			},
 		},
 	],

@@ -27,26 +27,26 @@ export const running: Shelf = {
 			command: 'Get *out there*.',
 			loopBack: 'Good morning, *runner*.',
 			shots: {
-				hook: ['standTall', 'road', 'dawn'],
+				hook: ['laceUp', 'road', 'dawn'],
 				moment: [
 					['sofaScroll', 'lounge', 'day'],
 					['windowGaze', 'lounge', 'day'],
 				],
-				question: ['readMap', 'suburb', 'sunset'],
-				introduction: ['laceUp', 'suburb', 'sunset'],
+				question: ['ponder', 'lounge', 'sunset'],
+				introduction: ['showProduct', 'lounge', 'sunset'],
 				picture: [
 					['run', 'road', 'dawn'],
 					['quadStretch', 'road', 'dawn'],
 				],
-				turn: ['run', 'park', 'morning'],
+				turn: ['meetFriend', 'park', 'morning'],
 				reveal: [
-					['meetFriend', 'park', 'morning'],
+					['run', 'park', 'morning'],
 					['armsUp', 'park', 'morning'],
 				],
-				urgency: ['layOutClothes', 'lounge', 'night'],
-				recall: ['quadStretch', 'suburb', 'dawn'],
-				answer: ['walk', 'suburb', 'dawn'],
-				command: ['restAfter', 'park', 'morning'],
+				urgency: ['putOnShoes', 'hall', 'dawn'],
+				recall: ['quadStretch', 'road', 'dawn'],
+				answer: ['restAfter', 'park', 'morning'],
+				command: ['stride', 'park', 'morning'],
 			},
 		},
 		{
@@ -78,9 +78,9 @@ export const running: Shelf = {
 				introduction: ['showProduct', 'hall', 'dawn'],
 				picture: [
 					['run', 'waterfront', 'dawn'],
-					['leanOnRail', 'waterfront', 'dawn'],
+					['armsWide', 'waterfront', 'dawn'],
 				],
-				turn: ['readMap', 'waterfront', 'morning'],
+				turn: ['leanOnRail', 'waterfront', 'morning'],
 				reveal: [
 					['run', 'coast', 'morning'],
 					['armsUp', 'coast', 'morning'],
@@ -153,7 +153,7 @@ export const running: Shelf = {
 			command: 'Be *in training*.',
 			loopBack: 'See you at the *start line*.',
 			shots: {
-				hook: ['laceUp', 'park', 'morning'],
+				hook: ['restAfter', 'park', 'morning'],
 				moment: [
 					['bedScroll', 'bedroom', 'night'],
 					['standScroll', 'bedroom', 'night'],
@@ -162,7 +162,7 @@ export const running: Shelf = {
 				introduction: ['readLabel', 'bedroom', 'morning'],
 				picture: [
 					['run', 'road', 'morning'],
-					['restAfter', 'park', 'day'],
+					['laceUp', 'park', 'day'],
 				],
 				turn: ['sendText', 'bedroom', 'dusk'],
 				reveal: [
@@ -195,7 +195,7 @@ export const running: Shelf = {
 			command: 'Run *for yourself*.',
 			loopBack: "Now that's a *good idea*.",
 			shots: {
-				hook: ['walk', 'meadow', 'morning'],
+				hook: ['standTall', 'meadow', 'morning'],
 				moment: [
 					['sofaScroll', 'study', 'day'],
 					['blankPage', 'study', 'day'],
@@ -206,7 +206,7 @@ export const running: Shelf = {
 					['run', 'road', 'dawn'],
 					['stretch', 'meadow', 'dawn'],
 				],
-				turn: ['ponder', 'meadow', 'morning'],
+				turn: ['walk', 'meadow', 'morning'],
 				reveal: [
 					['run', 'meadow', 'morning'],
 					['sketch', 'study', 'morning'],

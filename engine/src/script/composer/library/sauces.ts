@@ -27,7 +27,7 @@ export const sauces: Shelf = {
 			command: 'Be *the cook*.',
 			loopBack: 'Sorry, *delivery driver*.',
 			shots: {
-				hook: ['use', 'kitchen', 'dusk'],
+				hook: ['showProduct', 'kitchen', 'dusk'],
 				moment: [
 					['sofaScroll', 'lounge', 'dusk'],
 					['checkTime', 'lounge', 'dusk'],
@@ -36,17 +36,17 @@ export const sauces: Shelf = {
 				introduction: ['pickUp', 'kitchen', 'dusk'],
 				picture: [
 					['cook', 'kitchen', 'dusk'],
-					['season', 'kitchen', 'dusk'],
+					['chop', 'kitchen', 'dusk'],
 				],
-				turn: ['serve', 'kitchen', 'night'],
+				turn: ['season', 'kitchen', 'night'],
 				reveal: [
 					['spoonful', 'kitchen', 'night'],
-					['wipe', 'kitchen', 'night'],
+					['tableMeal', 'kitchen', 'night'],
 				],
 				urgency: ['layTable', 'dining', 'sunset'],
 				recall: ['openFridge', 'kitchen', 'dusk'],
 				answer: ['cook', 'kitchen', 'dusk'],
-				command: ['tableMeal', 'dining', 'night'],
+				command: ['serve', 'dining', 'night'],
 			},
 		},
 		{
@@ -71,8 +71,8 @@ export const sauces: Shelf = {
 			shots: {
 				hook: ['season', 'kitchen', 'sunset'],
 				moment: [
+					['sofaScroll', 'den', 'sunset'],
 					['sofaSlump', 'den', 'sunset'],
-					['standScroll', 'den', 'sunset'],
 				],
 				question: ['answerDoor', 'hall', 'dusk'],
 				introduction: ['setDown', 'kitchen', 'dusk'],
@@ -111,16 +111,16 @@ export const sauces: Shelf = {
 			command: 'Be *the rescuer*.',
 			loopBack: 'What *sad leftovers*?',
 			shots: {
-				hook: ['showProduct', 'kitchen', 'day'],
+				hook: ['spoonful', 'kitchen', 'day'],
 				moment: [
 					['fridgeStare', 'kitchen', 'day'],
 					['standScroll', 'kitchen', 'day'],
 				],
 				question: ['ponder', 'kitchen', 'day'],
-				introduction: ['pickUp', 'kitchen', 'day'],
+				introduction: ['showProduct', 'kitchen', 'day'],
 				picture: [
 					['cook', 'kitchen', 'sunset'],
-					['serve', 'kitchen', 'sunset'],
+					['season', 'kitchen', 'sunset'],
 				],
 				turn: ['chop', 'kitchen', 'dusk'],
 				reveal: [
@@ -128,9 +128,9 @@ export const sauces: Shelf = {
 					['tableMeal', 'dining', 'dusk'],
 				],
 				urgency: ['openFridge', 'kitchen', 'day'],
-				recall: ['pickUp', 'kitchen', 'day'],
+				recall: ['chop', 'kitchen', 'day'],
 				answer: ['season', 'kitchen', 'day'],
-				command: ['spoonful', 'terrace', 'sunset'],
+				command: ['serve', 'terrace', 'sunset'],
 			},
 		},
 		{
@@ -169,7 +169,7 @@ export const sauces: Shelf = {
 					['tableMeal', 'loft', 'night'],
 					['spoonful', 'loft', 'night'],
 				],
-				urgency: ['openFridge', 'kitchen', 'sunset'],
+				urgency: ['fridgeStare', 'kitchen', 'sunset'],
 				recall: ['pickUp', 'kitchen', 'sunset'],
 				answer: ['cook', 'kitchen', 'sunset'],
 				command: ['raiseGlass', 'loft', 'dusk'],

@@ -111,7 +111,7 @@ export const shoes: Shelf = {
 			command: 'Be *out the door*.',
 			loopBack: "There's your *go-to pair*.",
 			shots: {
-				hook: ['sitOnSteps', 'suburb', 'morning'],
+				hook: ['use', 'suburb', 'morning'],
 				moment: [
 					['twoOutfits', 'bedroom', 'morning'],
 					['checkTime', 'bedroom', 'morning'],
@@ -153,23 +153,23 @@ export const shoes: Shelf = {
 			command: 'Go *exploring*.',
 			loopBack: 'Take *the long way*.',
 			shots: {
-				hook: ['use', 'waterfront', 'sunset'],
+				hook: ['sitOnSteps', 'oldTown', 'sunset'],
 				moment: [
 					['rushOut', 'hall', 'morning'],
 					['standScroll', 'station', 'morning'],
 				],
-				question: ['leanOnRail', 'waterfront', 'day'],
+				question: ['readMap', 'station', 'day'],
 				introduction: ['putOnShoes', 'hall', 'day'],
 				picture: [
 					['walk', 'oldTown', 'sunset'],
-					['use', 'oldTown', 'sunset'],
+					['bestFootForward', 'oldTown', 'sunset'],
 				],
 				turn: ['overShoulder', 'oldTown', 'sunset'],
 				reveal: [
 					['cafeSit', 'oldTown', 'sunset'],
 					['takePhoto', 'oldTown', 'dusk'],
 				],
-				urgency: ['sitOnSteps', 'oldTown', 'dusk'],
+				urgency: ['leanOnRail', 'waterfront', 'dusk'],
 				recall: ['walkWithBag', 'waterfront', 'day'],
 				answer: ['stride', 'oldTown', 'sunset'],
 				command: ['armsWide', 'waterfront', 'dusk'],
@@ -213,7 +213,7 @@ export const shoes: Shelf = {
 				],
 				urgency: ['markCalendar', 'bedroom', 'dusk'],
 				recall: ['putOnShoes', 'bedroom', 'morning'],
-				answer: ['walk', 'terminal', 'morning'],
+				answer: ['bestFootForward', 'bedroom', 'morning'],
 				command: ['stride', 'oldTown', 'sunset'],
 			},
 		},

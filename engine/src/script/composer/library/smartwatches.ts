@@ -79,14 +79,14 @@ export const smartwatches: Shelf = {
 				introduction: ['pickUp', 'study', 'day'],
 				picture: [
 					['bench', 'park', 'day'],
-					['wearWatch', 'park', 'day'],
+					['stretch', 'park', 'day'],
 				],
-				turn: ['leanOnRail', 'waterfront', 'day'],
+				turn: ['wearWatch', 'park', 'day'],
 				reveal: [
-					['wearWatch', 'waterfront', 'day'],
+					['leanOnRail', 'waterfront', 'day'],
 					['walk', 'waterfront', 'day'],
 				],
-				urgency: ['deskFlow', 'study', 'sunset'],
+				urgency: ['wearWatch', 'study', 'sunset'],
 				recall: ['unplugPhone', 'study', 'sunset'],
 				answer: ['phoneAway', 'study', 'sunset'],
 				command: ['armsWide', 'waterfront', 'sunset'],
@@ -154,7 +154,7 @@ export const smartwatches: Shelf = {
 			command: 'Be *out by sunrise*.',
 			loopBack: "Look who's *already ahead*.",
 			shots: {
-				hook: ['wearWatch', 'kitchen', 'morning'],
+				hook: ['stretch', 'suburb', 'dawn'],
 				moment: [
 					['bedEdge', 'bedroom', 'dawn'],
 					['bedSlump', 'bedroom', 'dawn'],

@@ -27,7 +27,7 @@ export const snacks: Shelf = {
 			command: 'Take *the whole break*.',
 			loopBack: '*Your snacks* deserve daylight.',
 			shots: {
-				hook: ['showProduct', 'park', 'day'],
+				hook: ['snack', 'park', 'day'],
 				moment: [
 					['deskNibble', 'office', 'day'],
 					['rummage', 'office', 'day'],
@@ -36,17 +36,17 @@ export const snacks: Shelf = {
 				introduction: ['pickUp', 'office', 'day'],
 				picture: [
 					['bench', 'park', 'day'],
-					['snack', 'park', 'day'],
+					['showProduct', 'park', 'day'],
 				],
-				turn: ['leanOnRail', 'waterfront', 'day'],
+				turn: ['sitOnSteps', 'street', 'day'],
 				reveal: [
-					['snack', 'waterfront', 'sunset'],
-					['bench', 'waterfront', 'sunset'],
+					['snack', 'street', 'sunset'],
+					['shrug', 'street', 'sunset'],
 				],
 				urgency: ['deskHunch', 'office', 'day'],
 				recall: ['walk', 'street', 'day'],
-				answer: ['showProduct', 'park', 'day'],
-				command: ['sitOnSteps', 'street', 'sunset'],
+				answer: ['bench', 'park', 'day'],
+				command: ['leanOnRail', 'waterfront', 'sunset'],
 			},
 		},
 		{
@@ -111,7 +111,7 @@ export const snacks: Shelf = {
 			command: 'Reward *your best worker*.',
 			loopBack: 'Guard that *secret drawer*.',
 			shots: {
-				hook: ['showProduct', 'study', 'sunset'],
+				hook: ['readLabel', 'study', 'sunset'],
 				moment: [
 					['deskOverwhelmed', 'study', 'day'],
 					['checkTime', 'study', 'day'],
@@ -129,8 +129,8 @@ export const snacks: Shelf = {
 				],
 				urgency: ['markCalendar', 'study', 'morning'],
 				recall: ['deskFlow', 'study', 'day'],
-				answer: ['pickUp', 'study', 'day'],
-				command: ['snack', 'terrace', 'sunset'],
+				answer: ['snack', 'study', 'day'],
+				command: ['showProduct', 'terrace', 'sunset'],
 			},
 		},
 		{

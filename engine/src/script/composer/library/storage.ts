@@ -38,10 +38,10 @@ export const storage: Shelf = {
 					['reachShelf', 'loft', 'day'],
 					['openCurtains', 'loft', 'day'],
 				],
-				turn: ['answerDoor', 'hall', 'day'],
+				turn: ['sendText', 'lounge', 'day'],
 				reveal: [
-					['readStanding', 'lounge', 'day'],
-					['sofaFeetUp', 'lounge', 'sunset'],
+					['read', 'lounge', 'day'],
+					['handOver', 'lounge', 'sunset'],
 				],
 				urgency: ['rummage', 'hall', 'morning'],
 				recall: ['pickUp', 'hall', 'morning'],
@@ -82,7 +82,7 @@ export const storage: Shelf = {
 				],
 				turn: ['answerDoor', 'hall', 'dusk'],
 				reveal: [
-					['welcome', 'closet', 'dusk'],
+					['meetFriend', 'closet', 'dusk'],
 					['showProduct', 'closet', 'dusk'],
 				],
 				urgency: ['stuffCupboard', 'hall', 'night'],
@@ -119,7 +119,7 @@ export const storage: Shelf = {
 				question: ['sweep', 'dining', 'morning'],
 				introduction: ['showProduct', 'dining', 'morning'],
 				picture: [
-					['wipe', 'dining', 'day'],
+					['tableSit', 'dining', 'day'],
 					['placeVase', 'dining', 'day'],
 				],
 				turn: ['layTable', 'dining', 'sunset'],
@@ -130,7 +130,7 @@ export const storage: Shelf = {
 				urgency: ['openBox', 'hall', 'morning'],
 				recall: ['pickUp', 'hall', 'morning'],
 				answer: ['setDown', 'dining', 'day'],
-				command: ['tableSit', 'dining', 'sunset'],
+				command: ['wipe', 'dining', 'sunset'],
 			},
 		},
 		{
@@ -161,8 +161,8 @@ export const storage: Shelf = {
 				question: ['chooseRecord', 'lounge', 'morning'],
 				introduction: ['pickUp', 'lounge', 'morning'],
 				picture: [
-					['sweep', 'lounge', 'day'],
 					['reachShelf', 'lounge', 'day'],
+					['sweep', 'lounge', 'day'],
 				],
 				turn: ['leaveHome', 'hall', 'day'],
 				reveal: [
@@ -172,7 +172,7 @@ export const storage: Shelf = {
 				urgency: ['markCalendar', 'hall', 'dusk'],
 				recall: ['headphoneDance', 'lounge', 'morning'],
 				answer: ['foldLaundry', 'bedroom', 'morning'],
-				command: ['setDown', 'lounge', 'day'],
+				command: ['standTall', 'lounge', 'day'],
 			},
 		},
 		{

@@ -80,10 +80,10 @@ export const sunCare: Shelf = {
 					['bench', 'park', 'day'],
 					['picnic', 'park', 'day'],
 				],
-				turn: ['leanOnRail', 'street', 'day'],
+				turn: ['deskFlow', 'office', 'day'],
 				reveal: [
 					['meetFriend', 'office', 'day'],
-					['deskFlow', 'office', 'day'],
+					['sunHat', 'street', 'day'],
 				],
 				urgency: ['closeLaptop', 'office', 'day'],
 				recall: ['pickUp', 'office', 'morning'],

@@ -27,26 +27,26 @@ export const tools: Shelf = {
 			command: 'Be the one who *fixes it*.',
 			loopBack: '*That one job*? Done.',
 			shots: {
-				hook: ['showProduct', 'hall', 'day'],
+				hook: ['hangPicture', 'hall', 'day'],
 				moment: [
 					['sofaSlump', 'lounge', 'dusk'],
 					['sofaScroll', 'lounge', 'dusk'],
 				],
-				question: ['readLabel', 'hall', 'morning'],
+				question: ['ponder', 'hall', 'morning'],
 				introduction: ['pickUp', 'workshop', 'morning'],
 				picture: [
 					['showProduct', 'hall', 'day'],
-					['hangPicture', 'hall', 'day'],
+					['reachShelf', 'hall', 'day'],
 				],
 				turn: ['mug', 'lounge', 'day'],
 				reveal: [
-					['overShoulder', 'hall', 'sunset'],
-					['standTall', 'hall', 'sunset'],
+					['hangPicture', 'hall', 'sunset'],
+					['placeVase', 'hall', 'sunset'],
 				],
 				urgency: ['markCalendar', 'lounge', 'dusk'],
 				recall: ['workbench', 'workshop', 'morning'],
 				answer: ['setDown', 'workshop', 'morning'],
-				command: ['hangPicture', 'hall', 'sunset'],
+				command: ['standTall', 'hall', 'sunset'],
 			},
 		},
 		{
@@ -69,13 +69,13 @@ export const tools: Shelf = {
 			command: 'Be *the one they call*.',
 			loopBack: 'Hello, *handy friend*.',
 			shots: {
-				hook: ['standTall', 'workshop', 'morning'],
+				hook: ['showProduct', 'workshop', 'morning'],
 				moment: [
 					['sofaText', 'lounge', 'day'],
 					['windowGaze', 'lounge', 'day'],
 				],
-				question: ['readStanding', 'workshop', 'day'],
-				introduction: ['showProduct', 'workshop', 'day'],
+				question: ['ponder', 'workshop', 'day'],
+				introduction: ['openBox', 'workshop', 'day'],
 				picture: [
 					['workbench', 'workshop', 'day'],
 					['hangPicture', 'lounge', 'sunset'],
@@ -85,8 +85,8 @@ export const tools: Shelf = {
 					['answerDoor', 'hall', 'dusk'],
 					['walkWithBag', 'suburb', 'dusk'],
 				],
-				urgency: ['ponder', 'lounge', 'morning'],
-				recall: ['pickUp', 'workshop', 'morning'],
+				urgency: ['hangPicture', 'lounge', 'morning'],
+				recall: ['readStanding', 'workshop', 'morning'],
 				answer: ['workbench', 'workshop', 'day'],
 				command: ['meetFriend', 'suburb', 'sunset'],
 			},
@@ -111,7 +111,7 @@ export const tools: Shelf = {
 			command: 'Finish *the room*.',
 			loopBack: 'Look at *that shelf*.',
 			shots: {
-				hook: ['hangPicture', 'loft', 'day'],
+				hook: ['placeVase', 'loft', 'day'],
 				moment: [
 					['sofaSlump', 'loft', 'night'],
 					['standScroll', 'loft', 'night'],
@@ -124,10 +124,10 @@ export const tools: Shelf = {
 				],
 				turn: ['answerDoor', 'hall', 'dusk'],
 				reveal: [
-					['welcome', 'loft', 'dusk'],
+					['meetFriend', 'loft', 'dusk'],
 					['sofaFriends', 'loft', 'night'],
 				],
-				urgency: ['markCalendar', 'hall', 'morning'],
+				urgency: ['windowGaze', 'loft', 'morning'],
 				recall: ['sketch', 'workshop', 'morning'],
 				answer: ['workbench', 'workshop', 'day'],
 				command: ['sofaFeetUp', 'loft', 'sunset'],

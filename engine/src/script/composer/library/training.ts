@@ -131,7 +131,7 @@ export const training: Shelf = {
 				urgency: ['markCalendar', 'office', 'dusk'],
 				recall: ['closeLaptop', 'office', 'dusk'],
 				answer: ['sendText', 'office', 'dusk'],
-				command: ['walkWithBag', 'downtown', 'dusk'],
+				command: ['curlInProfile', 'gym', 'dusk'],
 			},
 		},
 		{

@@ -27,7 +27,7 @@ export const yoga: Shelf = {
 			command: 'Stand *tall*.',
 			loopBack: 'So long, *shrimp*.',
 			shots: {
-				hook: ['treePose', 'loft', 'morning'],
+				hook: ['dancerPose', 'loft', 'morning'],
 				moment: [
 					['deskHunch', 'study', 'day'],
 					['deskOverwhelmed', 'study', 'dusk'],
@@ -35,18 +35,18 @@ export const yoga: Shelf = {
 				question: ['ponder', 'loft', 'morning'],
 				introduction: ['pickUp', 'loft', 'morning'],
 				picture: [
+					['stretch', 'loft', 'morning'],
 					['warrior', 'loft', 'morning'],
-					['openCurtains', 'loft', 'morning'],
 				],
 				turn: ['closeLaptop', 'study', 'day'],
 				reveal: [
 					['treePose', 'loft', 'day'],
-					['stretch', 'loft', 'day'],
+					['openCurtains', 'loft', 'day'],
 				],
 				urgency: ['deskHunch', 'study', 'morning'],
 				recall: ['use', 'loft', 'sunset'],
 				answer: ['palmsTogether', 'loft', 'sunset'],
-				command: ['dancerPose', 'terrace', 'sunset'],
+				command: ['treePose', 'terrace', 'sunset'],
 			},
 		},
 		{
@@ -153,7 +153,7 @@ export const yoga: Shelf = {
 			command: 'Clock out *slowly*.',
 			loopBack: 'What a lovely *commute*.',
 			shots: {
-				hook: ['dancerPose', 'terrace', 'sunset'],
+				hook: ['warrior', 'terrace', 'sunset'],
 				moment: [
 					['deskHunch', 'study', 'day'],
 					['deskNibble', 'study', 'day'],
@@ -161,7 +161,7 @@ export const yoga: Shelf = {
 				question: ['closeLaptop', 'study', 'sunset'],
 				introduction: ['pickUp', 'study', 'sunset'],
 				picture: [
-					['warrior', 'terrace', 'sunset'],
+					['dancerPose', 'terrace', 'sunset'],
 					['stretch', 'terrace', 'sunset'],
 				],
 				turn: ['palmsTogether', 'terrace', 'dusk'],
