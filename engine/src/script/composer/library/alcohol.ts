@@ -37,17 +37,17 @@ export const alcohol: Shelf = {
 				introduction: ['setDown', 'dining', 'sunset'],
 				picture: [
 					['dinnerParty', 'dining', 'dusk'],
-					['toast', 'terrace', 'dusk'],
+					['raiseGlass', 'dining', 'dusk'],
 				],
-				turn: ['pourForFriend', 'terrace', 'dusk'],
+				turn: ['pourForFriend', 'dining', 'dusk'],
 				reveal: [
-					['welcome', 'terrace', 'night'],
+					['toast', 'dining', 'night'],
 					['groupPhoto', 'terrace', 'night'],
 				],
 				urgency: ['markCalendar', 'kitchen', 'day'],
 				recall: ['pickUp', 'kitchen', 'day'],
 				answer: ['sendText', 'kitchen', 'sunset'],
-				command: ['toast', 'terrace', 'night'],
+				command: ['welcome', 'terrace', 'night'],
 			},
 		},
 		{
@@ -125,7 +125,7 @@ export const alcohol: Shelf = {
 				],
 				turn: ['tableForTwo', 'cafe', 'night'],
 				reveal: [
-					['welcome', 'street', 'night'],
+					['welcome', 'cafe', 'night'],
 					['goodStory', 'cafe', 'night'],
 				],
 				urgency: ['meetFriend', 'street', 'sunset'],

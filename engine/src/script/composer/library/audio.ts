@@ -32,7 +32,7 @@ export const audio: Shelf = {
 					['checkTime', 'station', 'day'],
 					['waitInLine', 'station', 'day'],
 				],
-				question: ['standScroll', 'station', 'day'],
+				question: ['sitOnSteps', 'station', 'day'],
 				introduction: ['showProduct', 'station', 'day'],
 				picture: [
 					['use', 'station', 'sunset'],
@@ -43,7 +43,7 @@ export const audio: Shelf = {
 					['stride', 'downtown', 'dusk'],
 					['hailCab', 'downtown', 'dusk'],
 				],
-				urgency: ['leaveHome', 'hall', 'morning'],
+				urgency: ['waitInLine', 'station', 'morning'],
 				recall: ['pickUp', 'hall', 'morning'],
 				answer: ['use', 'downtown', 'morning'],
 				command: ['stride', 'downtown', 'night'],
@@ -78,7 +78,7 @@ export const audio: Shelf = {
 				introduction: ['pickUp', 'loft', 'sunset'],
 				picture: [
 					['use', 'loft', 'sunset'],
-					['sofaFeetUp', 'loft', 'sunset'],
+					['windowSeat', 'loft', 'sunset'],
 				],
 				turn: ['dance', 'loft', 'dusk'],
 				reveal: [
@@ -111,7 +111,7 @@ export const audio: Shelf = {
 			command: 'Really *listen*.',
 			loopBack: 'Play the *whole album*.',
 			shots: {
-				hook: ['use', 'den', 'dusk'],
+				hook: ['sitOnSteps', 'suburb', 'dusk'],
 				moment: [
 					['standScroll', 'street', 'day'],
 					['checkTime', 'street', 'day'],
@@ -120,17 +120,17 @@ export const audio: Shelf = {
 				introduction: ['pickUp', 'den', 'sunset'],
 				picture: [
 					['use', 'den', 'dusk'],
-					['sofaFeetUp', 'den', 'dusk'],
+					['lampOn', 'den', 'dusk'],
 				],
 				turn: ['windowSeat', 'den', 'night'],
 				reveal: [
-					['dance', 'den', 'night'],
+					['use', 'den', 'night'],
 					['leanOnRail', 'terrace', 'night'],
 				],
 				urgency: ['markCalendar', 'den', 'day'],
-				recall: ['lampOn', 'den', 'dusk'],
-				answer: ['use', 'den', 'night'],
-				command: ['sofaFeetUp', 'den', 'night'],
+				recall: ['setDown', 'den', 'dusk'],
+				answer: ['sofaFeetUp', 'den', 'night'],
+				command: ['use', 'terrace', 'night'],
 			},
 		},
 		{

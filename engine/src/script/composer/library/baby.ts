@@ -212,7 +212,7 @@ export const baby: Shelf = {
 					['childOnHip', 'kitchen', 'morning'],
 					['liftChild', 'kitchen', 'morning'],
 				],
-				urgency: ['foldLaundry', 'nursery', 'day'],
+				urgency: ['greetChild', 'nursery', 'day'],
 				recall: ['showProduct', 'nursery', 'day'],
 				answer: ['readToChild', 'lounge', 'sunset'],
 				command: ['rockBaby', 'lounge', 'dusk'],

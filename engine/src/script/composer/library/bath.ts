@@ -82,8 +82,8 @@ export const bath: Shelf = {
 				],
 				turn: ['windowSeat', 'bedroom', 'morning'],
 				reveal: [
-					['meetFriend', 'suburb', 'day'],
-					['leaveHome', 'hall', 'day'],
+					['meetFriend', 'suburb', 'morning'],
+					['walk', 'suburb', 'morning'],
 				],
 				urgency: ['setAlarm', 'bedroom', 'night'],
 				recall: ['freshTowel', 'bathroom', 'morning'],

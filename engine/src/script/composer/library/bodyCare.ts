@@ -124,7 +124,7 @@ export const bodyCare: Shelf = {
 				],
 				turn: ['phoneAway', 'bedroom', 'night'],
 				reveal: [
-					['robeWithMug', 'lounge', 'night'],
+					['bedRead', 'bedroom', 'night'],
 					['sleep', 'bedroom', 'night'],
 				],
 				urgency: ['foldLaundry', 'utility', 'day'],

@@ -83,7 +83,7 @@ export const books: Shelf = {
 				turn: ['meetFriend', 'park', 'day'],
 				reveal: [
 					['handOver', 'cafe', 'day'],
-					['goodStory', 'cafe', 'day'],
+					['walkWithFriends', 'park', 'day'],
 				],
 				urgency: ['cafeSit', 'cafe', 'sunset'],
 				recall: ['phoneAway', 'bedroom', 'night'],
@@ -111,7 +111,7 @@ export const books: Shelf = {
 			command: 'Be *a finisher*.',
 			loopBack: 'See you on the *last page*.',
 			shots: {
-				hook: ['read', 'loft', 'morning'],
+				hook: ['readStanding', 'study', 'morning'],
 				moment: [
 					['bedScroll', 'bedroom', 'night'],
 					['bedEdge', 'bedroom', 'night'],
@@ -119,13 +119,13 @@ export const books: Shelf = {
 				question: ['reachShelf', 'study', 'day'],
 				introduction: ['readLabel', 'study', 'day'],
 				picture: [
-					['read', 'loft', 'sunset'],
 					['readStanding', 'loft', 'sunset'],
+					['windowSeat', 'loft', 'sunset'],
 				],
 				turn: ['setDown', 'loft', 'dusk'],
 				reveal: [
+					['read', 'loft', 'dusk'],
 					['windowSeat', 'loft', 'dusk'],
-					['showProduct', 'loft', 'dusk'],
 				],
 				urgency: ['markCalendar', 'study', 'morning'],
 				recall: ['phoneAway', 'bedroom', 'dusk'],
@@ -153,7 +153,7 @@ export const books: Shelf = {
 			command: 'Take *the night off*.',
 			loopBack: 'Enjoy *a book*.',
 			shots: {
-				hook: ['read', 'den', 'night'],
+				hook: ['windowSeat', 'den', 'night'],
 				moment: [
 					['sofaScroll', 'den', 'night'],
 					['sofaText', 'den', 'night'],
@@ -164,9 +164,9 @@ export const books: Shelf = {
 					['read', 'den', 'dusk'],
 					['lampOn', 'den', 'dusk'],
 				],
-				turn: ['mug', 'den', 'dusk'],
+				turn: ['readStanding', 'den', 'dusk'],
 				reveal: [
-					['readStanding', 'den', 'night'],
+					['read', 'den', 'night'],
 					['sofaFeetUp', 'den', 'night'],
 				],
 				urgency: ['markCalendar', 'kitchen', 'day'],

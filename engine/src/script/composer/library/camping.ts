@@ -153,7 +153,7 @@ export const camping: Shelf = {
 			command: 'Sleep *outside*.',
 			loopBack: 'Hear that? *Wind in the trees*.',
 			shots: {
-				hook: ['restOnRock', 'forest', 'morning'],
+				hook: ['binoculars', 'forest', 'morning'],
 				moment: [
 					['sofaScroll', 'lounge', 'day'],
 					['bedScroll', 'bedroom', 'night'],
@@ -162,15 +162,15 @@ export const camping: Shelf = {
 				introduction: ['packBag', 'lounge', 'morning'],
 				picture: [
 					['hike', 'forest', 'sunset'],
-					['binoculars', 'forest', 'sunset'],
+					['readMap', 'forest', 'sunset'],
 				],
 				turn: ['mug', 'campsite', 'dusk'],
 				reveal: [
 					['campfire', 'campsite', 'night'],
 					['restOnRock', 'forest', 'night'],
 				],
-				urgency: ['markCalendar', 'lounge', 'day'],
-				recall: ['hike', 'forest', 'morning'],
+				urgency: ['hike', 'forest', 'day'],
+				recall: ['restOnRock', 'forest', 'morning'],
 				answer: ['readMap', 'forest', 'morning'],
 				command: ['campfire', 'campsite', 'night'],
 			},
@@ -203,8 +203,8 @@ export const camping: Shelf = {
 				question: ['planner', 'lounge', 'morning'],
 				introduction: ['packBag', 'lounge', 'day'],
 				picture: [
-					['hike', 'coast', 'sunset'],
-					['campfire', 'campsite', 'dusk'],
+					['hike', 'coast', 'day'],
+					['leanOnRail', 'coast', 'sunset'],
 				],
 				turn: ['mug', 'campsite', 'dawn'],
 				reveal: [

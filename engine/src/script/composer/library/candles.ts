@@ -162,12 +162,12 @@ export const candles: Shelf = {
 				introduction: ['lightCandle', 'study', 'dusk'],
 				picture: [
 					['bedRead', 'bedroom', 'night'],
-					['lightCandle', 'bedroom', 'night'],
+					['windowSeat', 'bedroom', 'night'],
 				],
 				turn: ['phoneAway', 'lounge', 'night'],
 				reveal: [
 					['candleGlow', 'bedroom', 'night'],
-					['windowSeat', 'bedroom', 'night'],
+					['sofaFeetUp', 'lounge', 'night'],
 				],
 				urgency: ['makeBed', 'bedroom', 'dusk'],
 				recall: ['setDown', 'bedroom', 'dusk'],
@@ -208,8 +208,8 @@ export const candles: Shelf = {
 				],
 				turn: ['pullUpChair', 'dining', 'night'],
 				reveal: [
+					['read', 'lounge', 'night'],
 					['sofaFeetUp', 'lounge', 'night'],
-					['readStanding', 'lounge', 'night'],
 				],
 				urgency: ['markCalendar', 'kitchen', 'day'],
 				recall: ['setDown', 'dining', 'dusk'],

@@ -74,7 +74,7 @@ export const car: Shelf = {
 					['rushOut', 'hall', 'morning'],
 					['checkTime', 'downtown', 'morning'],
 				],
-				question: ['cafeSit', 'downtown', 'day'],
+				question: ['carKeys', 'downtown', 'day'],
 				introduction: ['showProduct', 'suburb', 'day'],
 				picture: [
 					['besideCar', 'waterfront', 'sunset'],
@@ -83,12 +83,12 @@ export const car: Shelf = {
 				turn: ['leanOnRail', 'waterfront', 'dusk'],
 				reveal: [
 					['drive', 'waterfront', 'dusk'],
-					['besideCar', 'waterfront', 'dusk'],
+					['sitOnSteps', 'waterfront', 'dusk'],
 				],
 				urgency: ['leaveHome', 'hall', 'morning'],
-				recall: ['carKeys', 'suburb', 'morning'],
-				answer: ['drive', 'waterfront', 'sunset'],
-				command: ['takePhoto', 'waterfront', 'dusk'],
+				recall: ['readLabel', 'suburb', 'morning'],
+				answer: ['besideCar', 'waterfront', 'sunset'],
+				command: ['drive', 'waterfront', 'dusk'],
 			},
 		},
 		{
@@ -203,12 +203,12 @@ export const car: Shelf = {
 				question: ['pickUp', 'hall', 'day'],
 				introduction: ['showProduct', 'hall', 'day'],
 				picture: [
-					['drive', 'road', 'sunset'],
+					['besideCar', 'road', 'sunset'],
 					['armsWide', 'road', 'sunset'],
 				],
 				turn: ['readMap', 'road', 'sunset'],
 				reveal: [
-					['besideCar', 'coast', 'dusk'],
+					['drive', 'coast', 'dusk'],
 					['leanOnRail', 'coast', 'dusk'],
 				],
 				urgency: ['leaveHome', 'hall', 'sunset'],

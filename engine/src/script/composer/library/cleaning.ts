@@ -153,7 +153,7 @@ export const cleaning: Shelf = {
 			command: 'Be *ready anytime*.',
 			loopBack: 'Bring on *surprise guests*.',
 			shots: {
-				hook: ['flowers', 'hall', 'sunset'],
+				hook: ['showProduct', 'lounge', 'sunset'],
 				moment: [
 					['sofaSlump', 'lounge', 'day'],
 					['sofaScroll', 'lounge', 'day'],
@@ -164,12 +164,12 @@ export const cleaning: Shelf = {
 					['use', 'kitchen', 'sunset'],
 					['placeVase', 'lounge', 'sunset'],
 				],
-				turn: ['mug', 'lounge', 'dusk'],
+				turn: ['layTable', 'kitchen', 'dusk'],
 				reveal: [
 					['answerDoor', 'hall', 'dusk'],
 					['sofaFriends', 'lounge', 'dusk'],
 				],
-				urgency: ['layTable', 'kitchen', 'sunset'],
+				urgency: ['flowers', 'hall', 'sunset'],
 				recall: ['pickUp', 'kitchen', 'morning'],
 				answer: ['use', 'kitchen', 'morning'],
 				command: ['kitchenFriends', 'kitchen', 'night'],

@@ -153,7 +153,7 @@ export const clothes: Shelf = {
 			command: 'Dress *for you*.',
 			loopBack: '*Getting dressed* is fun again.',
 			shots: {
-				hook: ['sitOnSteps', 'oldTown', 'sunset'],
+				hook: ['sitOnSteps', 'downtown', 'sunset'],
 				moment: [
 					['twoOutfits', 'closet', 'morning'],
 					['railChoosing', 'closet', 'morning'],
@@ -161,17 +161,17 @@ export const clothes: Shelf = {
 				question: ['readLabel', 'closet', 'morning'],
 				introduction: ['use', 'loft', 'morning'],
 				picture: [
-					['walk', 'oldTown', 'day'],
-					['takePhoto', 'oldTown', 'day'],
+					['walk', 'downtown', 'day'],
+					['takePhoto', 'downtown', 'day'],
 				],
-				turn: ['cafeSit', 'oldTown', 'day'],
+				turn: ['cafeSit', 'downtown', 'day'],
 				reveal: [
 					['leanOnRail', 'waterfront', 'sunset'],
 					['overShoulder', 'waterfront', 'sunset'],
 				],
 				urgency: ['layOutClothes', 'closet', 'dusk'],
 				recall: ['showProduct', 'loft', 'dusk'],
-				answer: ['holdUp', 'loft', 'night'],
+				answer: ['holdUp', 'loft', 'dusk'],
 				command: ['stride', 'waterfront', 'dusk'],
 			},
 		},

@@ -161,8 +161,8 @@ export const coldDrinks: Shelf = {
 				question: ['fridgeStare', 'kitchen', 'day'],
 				introduction: ['openFridge', 'kitchen', 'day'],
 				picture: [
-					['toast', 'garden', 'sunset'],
-					['pourForFriend', 'garden', 'sunset'],
+					['sofaFriends', 'lounge', 'sunset'],
+					['pourForFriend', 'lounge', 'sunset'],
 				],
 				turn: ['answerDoor', 'lounge', 'dusk'],
 				reveal: [

@@ -74,7 +74,7 @@ export const cosyHome: Shelf = {
 					['sofaScroll', 'lounge', 'night'],
 					['sofaSlump', 'lounge', 'night'],
 				],
-				question: ['sendText', 'street', 'sunset'],
+				question: ['openBox', 'lounge', 'sunset'],
 				introduction: ['showProduct', 'lounge', 'dusk'],
 				picture: [
 					['read', 'lounge', 'night'],
@@ -153,12 +153,12 @@ export const cosyHome: Shelf = {
 			command: 'Be *the snug one*.',
 			loopBack: 'Have a cozy *rainy night*.',
 			shots: {
-				hook: ['mug', 'den', 'dusk'],
+				hook: ['robeWithMug', 'den', 'dusk'],
 				moment: [
 					['windowGaze', 'den', 'dusk'],
 					['sofaScroll', 'den', 'night'],
 				],
-				question: ['openCurtains', 'den', 'dusk'],
+				question: ['mug', 'den', 'dusk'],
 				introduction: ['pickUp', 'den', 'dusk'],
 				picture: [
 					['read', 'den', 'night'],

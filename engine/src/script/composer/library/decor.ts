@@ -122,10 +122,10 @@ export const decor: Shelf = {
 					['openCurtains', 'bedroom', 'morning'],
 					['setDown', 'bedroom', 'morning'],
 				],
-				turn: ['takePhoto', 'bedroom', 'morning'],
+				turn: ['flowers', 'bedroom', 'morning'],
 				reveal: [
-					['sendText', 'bedroom', 'morning'],
-					['windowSeat', 'bedroom', 'sunset'],
+					['takePhoto', 'bedroom', 'morning'],
+					['sendText', 'bedroom', 'sunset'],
 				],
 				urgency: ['standScroll', 'study', 'night'],
 				recall: ['showProduct', 'lounge', 'day'],
@@ -203,8 +203,8 @@ export const decor: Shelf = {
 				question: ['windowGaze', 'lounge', 'dusk'],
 				introduction: ['openBox', 'hall', 'day'],
 				picture: [
-					['setDown', 'dining', 'sunset'],
 					['openCurtains', 'dining', 'sunset'],
+					['setDown', 'dining', 'sunset'],
 				],
 				turn: ['flowers', 'dining', 'sunset'],
 				reveal: [

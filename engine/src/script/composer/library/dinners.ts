@@ -164,10 +164,10 @@ export const dinners: Shelf = {
 					['serve', 'kitchen', 'dusk'],
 					['layTable', 'terrace', 'dusk'],
 				],
-				turn: ['takePhoto', 'terrace', 'dusk'],
+				turn: ['tableSit', 'terrace', 'dusk'],
 				reveal: [
+					['takePhoto', 'terrace', 'dusk'],
 					['sendText', 'terrace', 'dusk'],
-					['tableMeal', 'terrace', 'night'],
 				],
 				urgency: ['openFridge', 'kitchen', 'sunset'],
 				recall: ['chop', 'kitchen', 'sunset'],

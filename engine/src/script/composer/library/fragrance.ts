@@ -81,9 +81,9 @@ export const fragrance: Shelf = {
 					['stepOut', 'street', 'night'],
 					['hailCab', 'street', 'night'],
 				],
-				turn: ['answerDoor', 'hall', 'night'],
+				turn: ['meetFriend', 'street', 'night'],
 				reveal: [
-					['welcome', 'terrace', 'night'],
+					['answerDoor', 'hall', 'night'],
 					['goodStory', 'terrace', 'night'],
 				],
 				urgency: ['sendText', 'lounge', 'sunset'],
@@ -112,7 +112,7 @@ export const fragrance: Shelf = {
 			command: 'Be *fully dressed*.',
 			loopBack: 'Nobody can see it. *You know*.',
 			shots: {
-				hook: ['inJacket', 'waterfront', 'sunset'],
+				hook: ['putOnJacket', 'hall', 'morning'],
 				moment: [
 					['twoOutfits', 'bedroom', 'morning'],
 					['chairPile', 'bedroom', 'morning'],
@@ -131,7 +131,7 @@ export const fragrance: Shelf = {
 				urgency: ['layOutClothes', 'bedroom', 'night'],
 				recall: ['readLabel', 'bedroom', 'morning'],
 				answer: ['setDown', 'bedroom', 'morning'],
-				command: ['putOnJacket', 'hall', 'morning'],
+				command: ['inJacket', 'waterfront', 'dusk'],
 			},
 		},
 		{

@@ -78,8 +78,8 @@ export const general: Shelf = {
 				question: ['phoneAway', 'lounge', 'day'],
 				introduction: ['readLabel', 'lounge', 'day'],
 				picture: [
+					['putOnJacket', 'lounge', 'day'],
 					['stride', 'downtown', 'day'],
-					['putOnJacket', 'downtown', 'day'],
 				],
 				turn: ['cafeSit', 'cafe', 'day'],
 				reveal: [

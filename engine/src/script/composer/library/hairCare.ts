@@ -164,9 +164,9 @@ export const hairCare: Shelf = {
 					['robeAndTowel', 'bedroom', 'dusk'],
 					['makeBed', 'bedroom', 'dusk'],
 				],
-				turn: ['sleep', 'bedroom', 'dawn'],
+				turn: ['openCurtains', 'bedroom', 'dawn'],
 				reveal: [
-					['openCurtains', 'bedroom', 'morning'],
+					['sleep', 'bedroom', 'morning'],
 					['robeWithMug', 'bedroom', 'morning'],
 				],
 				urgency: ['markCalendar', 'lounge', 'day'],
