@@ -43,20 +43,6 @@ const SCREEN = [
 
 const CANDLE_STAND = [...cafeTable(58, 84, 11), ...place(CANDLE, [58, 84], { scale: 1.3 })];
 
-const CURTAIN_POLE = 192;
-
-/** Long folds, gathered where the hand holds them back. */
-function curtain({ right, phase }: Moment): Shape[] {
-	function crease(across: number): Spot[] {
-		const [top, held, hem] = [lerp(12, 62, across), lerp(right[0], 62, across), lerp(right[0] - 8, 62, across)];
-		return [
-			...bend([top, CURTAIN_POLE], [top + 2, right[1] + 18], [held, right[1]]),
-			...bend([held, right[1]], [hem, 90], [hem + 1.5 * wave(phase, 1, across), 3]),
-		];
-	}
-	return steps(0, 0.8, 4).map(from => polygon(...crease(from), ...crease(from + 0.17).reverse()));
-}
-
 /** The product, if it gives light. Otherwise the room has its own lamp. */
 function readingLight({ person: { light }, phase }: Moment): Light | undefined {
 	if (light?.source === 'lamp') {
@@ -66,19 +52,6 @@ function readingLight({ person: { light }, phase }: Moment): Light | undefined {
 }
 
 export const HOME_LIFE = {
-	openCurtains: {
-		...IN_PROFILE,
-		phrase: 'drawing back the curtain to the morning',
-		setting: 'indoors',
-		room: 'lounge',
-		motion: keyed(
-			AT_EASE,
-			[0, { head: [2, 0, 0], rightArm: wristAt(24, 132) }],
-			[0.5, { head: [-12, 0, 0], chest: [-3, 2, 0], rightArm: wristAt(36, 136) }],
-		),
-		props: () => [line(0.9, [6, CURTAIN_POLE], [64, CURTAIN_POLE]), line(1.8, [6, CURTAIN_POLE])],
-		backdrop: curtain,
-	},
 	read: {
 		...INDOORS,
 		phrase: 'reading in an armchair',

@@ -7,7 +7,14 @@ import { AT_THE_TABLE } from './atTheTable';
 import { DRESSING } from './dressing';
 import { DRINKS } from './drinks';
 import { AT_THE_MIRROR } from './atTheMirror';
+import { BEDTIME } from './bedtime';
+import { FRIENDS_ROUND } from './friendsRound';
+import { LOUNGING } from './lounging';
+import { MEALTIMES } from './mealtimes';
+import { TIDYING } from './tidying';
 import { GATHERINGS } from './gatherings';
+import { GESTURES } from './gestures';
+import { HANDLING } from './handling';
 import { HOUSEHOLD } from './household';
 import { IN_HAND } from './inHand';
 import { ON_THE_MOVE } from './onTheMove';
@@ -22,6 +29,11 @@ const ALL = {
 	...ON_THE_MOVE,
 	...TRAINING,
 	...HOME_LIFE,
+	...BEDTIME,
+	...LOUNGING,
+	...TIDYING,
+	...MEALTIMES,
+	...FRIENDS_ROUND,
 	...IN_HAND,
 	...DRINKS,
 	...AT_THE_TABLE,
@@ -33,6 +45,8 @@ const ALL = {
 	...STANDING_OUT,
 	...ATTITUDES,
 	...HIGH_SPIRITS,
+	...HANDLING,
+	...GESTURES,
 };
 
 export type ActionName = keyof typeof ALL;

@@ -1,0 +1,72 @@
+// Poses and clothes that the actions about the house share.
+import type { Action, Moment } from '../action';
+import { type Arm, arm, leg, type Leg, planted, type Pose } from '../pose';
+import { HANDSET, screenLight } from '../props/lamps';
+import { place, type Shape } from '../shapes';
+import type { Person } from '../types';
+import { ALWAYS, SEATED } from './poses';
+
+/** Nobody keeps a coat on about the house, unless it is the product. */
+function coatOff(person: Person): Person {
+	const { out, article } = person;
+	return out.top === 'coat' && article !== 'top' ? { ...person, out: { ...out, top: 'jumper' } } : person;
+}
+
+/** For feet on the furniture. */
+export function shoesOff(dressed: Person): Person {
+	const person = coatOff(dressed);
+	return {
+		...person,
+		home: { ...person.home, shoes: 'bare' },
+		out: person.article === 'shoes' ? person.out : { ...person.out, shoes: 'bare' },
+	};
+}
+
+/** The day's clothes are off, so a product that is worn is not shown. */
+export function inPyjamas(person: Person): Person {
+	const night = { top: 'tee', bottom: 'joggers', shoes: 'bare' } as const;
+	return { ...person, home: night, out: night, article: person.article === 'book' ? 'book' : undefined };
+}
+
+export const AT_HOME = { setting: 'indoors', seconds: 3.2, yaw: 90, calm: ALWAYS, dressed: coatOff } as const;
+export const STUCK_AT_HOME = { ...AT_HOME, today: true, dressed: undefined } as const;
+
+/** A seated person's foot on the floor. */
+export function footDown(ahead: number, pitch = 0): Leg {
+	return planted(11, ahead, pitch, { knee: [0.1, 1, 0.8] });
+}
+
+/** A foot off the floor, with the knee up. */
+export function footUp(ahead: number, up: number, pitch = 0): Leg {
+	return leg([9, up, ahead], pitch, { knee: [0, 1, 0.1] });
+}
+
+/** Stretched out along a sofa or a bed, propped up at the left. */
+export const RECLINING: Pose = {
+	...SEATED,
+	root: [0, 50, 0],
+	hips: [-44, 0, 0],
+	chest: [-14, 0, 0],
+	head: [14, 0, 0],
+	leftLeg: footUp(57, 50, -8),
+	rightLeg: footUp(79, 49, 48),
+};
+
+export const BEHIND_THE_HEAD: Arm = arm([7, 0, -11], {
+	from: 'head',
+	elbow: [0.3, 0.7, 1],
+	palm: [0, 0, 1],
+	fingers: [-1, 0, -0.2],
+});
+
+/** A lit phone in the right hand, beside whatever else is in the picture. */
+export function withPhone(
+	angle: number,
+	others: (moment: Moment) => Shape[] = () => [],
+): Pick<Action, 'props' | 'light'> {
+	const grip = ({ right }: Moment) => [right[0] + 1, right[1] + 1] as const;
+	return {
+		props: moment => [...others(moment), ...place(HANDSET, grip(moment), { angle })],
+		light: moment => screenLight(grip(moment), angle, moment.phase),
+	};
+}

@@ -1,0 +1,88 @@
+import { wave } from '../curves';
+import { arc, bend, blob, line, place, polygon, type Shape, slab, type Spot } from '../shapes';
+import { steps } from '../space';
+import { drawers, legsUnder, oval, pierced, spindles } from './joinery';
+
+export const MATTRESS_TOP = 47;
+export const NIGHTSTAND_TOP = 56;
+
+/** Plump, with its corners sticking out. Its middle is at the origin. */
+export function cushion(wide: number, tall: number): Shape[] {
+	const [x, y] = [wide / 2, tall / 2];
+	const [endBulge, sideBulge] = wide > tall ? [-2.5, tall * 0.5] : [wide * 0.4, -2.5];
+	return [
+		polygon(
+			...bend([-x, -y], [-x - endBulge, 0], [-x, y]),
+			...bend([-x, y], [0, y + sideBulge], [x, y]),
+			...bend([x, y], [x + endBulge, 0], [x, -y]),
+			...bend([x, -y], [0, -y - sideBulge], [-x, -y]),
+		),
+	];
+}
+
+function bedstead(left: number, right: number): Shape[] {
+	return [
+		slab(left, 27, right, MATTRESS_TOP, 5),
+		slab(left - 1, 18, right + 1, 26, 1.5),
+		...legsUnder(left, right, 19, 2.6),
+	];
+}
+
+/** From the side, with its head on the left. */
+export function bed(left: number, right: number): Shape[] {
+	return [
+		...bedstead(left, right),
+		line(2.8, [left - 1, 22], ...bend([left - 1, 50], [left - 1, 82], [left - 7, 100])),
+	];
+}
+
+/** A duvet along `ridge`, which falls over the foot of the bed and hangs down its side in soft folds. */
+export function duvet(ridge: Spot[], foot: number): Shape[] {
+	const head = ridge[0]?.[0] ?? 0;
+	const hem = steps(foot + 4, head + 8, 7).map((x, i): Spot => [x, 13 + (i % 2) * 5 + i * 0.8]);
+	return [blob([head, 40], ...ridge, [foot + 4, 54], ...hem)];
+}
+
+/** From its foot, for someone who sits on its right edge. */
+export function bedEndOn(left: number, right: number): { near: Shape[]; far: Shape[] } {
+	const middle = (left + right) / 2;
+	return {
+		near: bedstead(left, right),
+		far: [
+			...[left + 2, right - 2].flatMap(x => [line(1.8, [x, 40], [x, 104]), line(2.8, [x, 107])]),
+			line(1.8, ...bend([left + 2, 96], [middle, 108], [right - 2, 96])),
+			...spindles(left + 12, 40, right - 12, 98, 7),
+			...place(cushion(44, 18), [left + 29, 61], { angle: -5 }),
+		],
+	};
+}
+
+export function nightstand(left: number, right: number): Shape[] {
+	return [...drawers(left + 1.5, 30, right - 1.5, NIGHTSTAND_TOP, 2), ...legsUnder(left + 1, right - 1, 31, 1.7)];
+}
+
+/** Twin bells, and a dial that the light shows through. Its base is at the origin. */
+export function alarmClock(minutes: number): Shape[] {
+	const hand = (length: number, angle: number) => place([line(0.55, [0, 0], [0, length])], [0, 10], { angle });
+	return [
+		pierced(arc([0, 10], 8.4), arc([0, 10], 6.2)),
+		...hand(4.8, -6 * minutes),
+		...hand(3.4, 150),
+		...[-1, 1].flatMap(side => [
+			line(0.9, [side * 4, 3.4], [side * 6.4, 0.8]),
+			...place([polygon(...oval([0, 9], 4.2, 3.6, 0, 180)), line(0.6, [0, 8], [0, 13.4])], [0, 10], {
+				angle: side * 34,
+			}),
+		]),
+	];
+}
+
+/** The rings of sound above a clock that stands at `base`. */
+export function ringing([x, y]: Spot, phase: number): Shape[] {
+	return [17, 22].flatMap(radius =>
+		[25, 115].map(from => line(0.6, ...arc([x, y + 11], radius + wave(phase, 8), from, from + 40))),
+	);
+}
+
+/** It hangs by its cuff. */
+export const SOCK = [line(3, [0, 0], [0, -15]), line(3.3, [0, -16], [1, -19], [9, -23])];

@@ -1,0 +1,59 @@
+import type { Light } from '../light';
+import { arc, bend, line, polygon, type Shape, slab, type Spot } from '../shapes';
+import { corners, oval, pierced, turned } from './joinery';
+
+const [LEFT, RIGHT, TOP] = [50, 112, 178];
+const SHELVES = [58, 88, 124, 150];
+/** A place on a shelf that is kept clear. */
+export const FRIDGE_SPACE: Spot = [91, 88];
+
+const bottle = (x: number, y: number, tall: number) =>
+	turned(x, y, [3.2, 0], [3.2, tall * 0.58], [1.2, tall * 0.76], [1.2, tall]);
+const jar = (x: number, y: number) => turned(x, y, [4.2, 0], [4.2, 8.4], [3, 9.4], [3.8, 10], [3.8, 12.4]);
+const carton = (x: number, y: number) => turned(x, y, [4, 0], [4, 14], [0.6, 18], [0.6, 20]);
+const fruit = (x: number, y: number, radius: number) => arc([x, y + radius], radius);
+const covered = (x: number, y: number) =>
+	turned(x, y, [11, 0], [11, 1.6], ...bend([9, 1.6], [9, 11], [1.4, 11]), [1.6, 14]);
+const greens = (x: number, y: number) =>
+	turned(x, y, [2, 0], [2.4, 7], ...arc([5, 11], 4, -80, 80), ...arc([0.1, 16], 4.6, 0, 90));
+
+/** What stands on each shelf, from the lowest. */
+const STOCKS = {
+	full: [
+		[greens(65, 58), fruit(80, 58, 4), fruit(88.6, 58, 4), oval([100, 63], 6.4, 5)],
+		[bottle(59, 88, 28), bottle(67.4, 88, 24)],
+		[carton(60, 124), covered(78, 124), jar(95, 124), fruit(103.6, 124, 3.4)],
+		[jar(72, 150), jar(82, 150), ...[91, 97, 103].map(x => oval([x, 153.6], 2.6, 3.6))],
+	],
+	bare: [[], [fruit(72, 88, 3.4)], [jar(99, 124)], []],
+};
+
+/** From the front, with its door swung wide to the right. */
+export function openFridge(stock: keyof typeof STOCKS): { body: Shape[]; door: Shape[]; light: Light } {
+	const racks = [62, 100, 138];
+	const compartments = SHELVES.map((y, i) =>
+		pierced(corners(LEFT + 4, y, RIGHT - 4, (SHELVES[i + 1] ?? TOP - 3) - 1.6), ...(STOCKS[stock][i] ?? [])),
+	);
+	return {
+		body: [
+			slab(LEFT, 53, RIGHT, TOP, 5),
+			pierced(corners(LEFT, 4, RIGHT, 52), oval([(LEFT + RIGHT) / 2, 45], 14, 0.9)),
+			...[LEFT + 5, RIGHT - 11].map(x => slab(x, 0, x + 6, 5)),
+			line(1.6, [RIGHT, TOP - 3], [RIGHT + 27, TOP + 4], [RIGHT + 27, 47], [RIGHT, 54]),
+			...racks.flatMap((y, i) => [
+				polygon([RIGHT + 2, y], [RIGHT + 26, y - 3 + i * 3], [RIGHT + 26, y + 4 + i * 3], [RIGHT + 2, y + 6]),
+				...(stock === 'full'
+					? [polygon(...bottle(RIGHT + 9, y + 2, 25)), polygon(...(i % 2 ? carton : jar)(RIGHT + 19, y + 5))]
+					: []),
+			]),
+		],
+		door: [polygon([RIGHT, TOP - 3], [RIGHT + 27, TOP + 4], [RIGHT + 27, 47], [RIGHT, 54])],
+		light: {
+			shapes: compartments,
+			color: stock === 'full' ? '#ffd98c' : '#8fc4ff',
+			centre: [LEFT + 3, 148],
+			halo: 30,
+			reach: 78,
+		},
+	};
+}

@@ -1,0 +1,44 @@
+import { wave } from '../curves';
+import type { Light } from '../light';
+import { bend, line, place, polygon, type Shape, slab, type Spot } from '../shapes';
+import type { Person } from '../types';
+import { oval, turned } from './joinery';
+
+const BULB = '#ffbe5c';
+export const SCREEN_BLUE = '#8fc4ff';
+
+/** A lamp that is the product shines in its own colour. */
+export function lamplight({ light }: Person, shapes: Shape[], centre: Spot, halo: number): Light {
+	return { shapes, color: light?.source === 'lamp' ? light.color : BULB, centre, halo, reach: halo * 2.2 };
+}
+
+/** Its rim is at the origin. */
+export const DRUM_SHADE = [polygon(...turned(0, 0, [19, 0], [13, 27]))];
+export const DOME_SHADE = [polygon(...oval([0, 0], 17, 14, 0, 180)), slab(-2.4, 12, 2.4, 18)];
+export const DOME_BULB = [polygon(...oval([0, 0], 15, 1.6)), line(3.6, [0, -2])];
+
+export function tripod(x: number, top: number): Shape[] {
+	return [
+		line(1.1, [x, top], [x, 74]),
+		slab(x - 2.6, 70, x + 2.6, 78, 1),
+		...[-19, 2, 19].map(out => line(1, [x, 74], [x + out, 0.6])),
+	];
+}
+
+/** A pole that rises from the floor at `foot` and bows over, for a shade to hang from. */
+export function arcLamp(foot: number, [x, y]: Spot): Shape[] {
+	const crest: Spot = [foot + (x - foot) * 0.66, y + 20];
+	return [
+		slab(foot - 8, 0, foot + 8, 7, 1.5),
+		line(0.9, [foot, 0], ...bend([foot, y - 70], [foot, y + 20], crest), ...bend(crest, [x, y + 20], [x, y]).slice(1)),
+	];
+}
+
+/** A phone with its screen half turned to the camera: edge on, it could be anything. Its grip is at the origin. */
+export const HANDSET = [slab(-3.9, -1, 3.9, 15, 1.4)];
+
+export function screenLight(grip: Spot, angle: number, phase: number): Light {
+	const shapes = place([slab(-2.9, 3, 2.9, 14, 0.8)], grip, { angle });
+	const centre: Spot = [grip[0] - 3 - angle * 0.14, grip[1] + 9];
+	return { shapes, color: SCREEN_BLUE, centre, halo: 15 + wave(phase, 3), reach: 52 };
+}

@@ -1,0 +1,104 @@
+// Whatever belongs on a wall brings a piece of that wall, down to the floor, so that nothing hangs in the air.
+import { lerp } from '../../../geometry';
+import { wave, wrap } from '../curves';
+import { arc, beads, bend, line, polygon, type Shape, slab, type Spot } from '../shapes';
+import { sin, steps } from '../space';
+import { corners, frame, pierced } from './joinery';
+
+export function glazingBars(
+	left: number,
+	bottom: number,
+	right: number,
+	top: number,
+	across: number,
+	up: number,
+): Shape[] {
+	return [
+		...steps(left, right, across)
+			.slice(1, -1)
+			.map(x => line(0.8, [x, bottom], [x, top])),
+		...steps(bottom, top, up)
+			.slice(1, -1)
+			.map(y => line(0.8, [left, y], [right, y])),
+	];
+}
+
+export function radiator(left: number, right: number, top: number): Shape[] {
+	return [
+		...steps(left, right, Math.round((right - left) / 7)).map(x => line(2.5, [x, 14], [x, top])),
+		...[17, top - 3].map(y => line(1.2, [left, y], [right, y])),
+		...[left, right].map(x => line(1.3, [x, 0.6], [x, 14])),
+	];
+}
+
+/** Drops that run down a pane, each at its own pace. */
+export function raindrops(left: number, bottom: number, right: number, top: number, phase: number): Shape[] {
+	return steps(left, right, 10).map((x, i) => {
+		const age = wrap(phase * (1 + (i % 2)) + i * 0.382);
+		const [y, size] = [lerp(top - 8, bottom, age), sin(age * 180) ** 0.4];
+		return beads([x, y + 8 * size, 0.15 * size], [x, y, 0.95 * size]);
+	});
+}
+
+export function archedWindow(
+	left: number,
+	bottom: number,
+	right: number,
+	spring: number,
+): { frame: Shape[]; bars: Shape[] } {
+	const [middle, radius] = [(left + right) / 2, (right - left) / 2];
+	const opening = (inset: number): Spot[] => [
+		[right - inset, bottom],
+		...arc([middle, spring], radius - inset, 0, 180),
+		[left + inset, bottom],
+	];
+	return {
+		frame: [pierced(opening(0), opening(4))],
+		bars: [
+			...glazingBars(left, bottom, right, spring, 3, 1),
+			line(1, [left, spring], [right, spring]),
+			line(0.8, ...arc([middle, spring], radius / 3, 0, 180)),
+			...[45, 90, 135].map(angle =>
+				line(0.8, ...[radius / 3, radius - 2].flatMap(out => arc([middle, spring], out, angle, angle + 1).slice(0, 1))),
+			),
+		],
+	};
+}
+
+const RAIL = 203;
+
+/** Tall glazed doors, with a curtain pole on brackets above them. */
+export function frenchWindow(half: number): { frame: Shape[]; bars: Shape[] } {
+	return {
+		frame: [
+			line(1.2, [-half - 12, RAIL], [half + 12, RAIL]),
+			...[-1, 1].flatMap(side => [
+				line(2.6, [side * (half + 13), RAIL]),
+				line(1.2, [side * (half - 2), RAIL], [side * (half - 2), RAIL - 12]),
+			]),
+		],
+		bars: [
+			frame(-half, 0, half, RAIL - 8, 4),
+			line(1.2, [-half, 172], [half, 172]),
+			...glazingBars(-half, 172, half, RAIL - 9, 5, 1),
+			pierced(corners(-half, 0, half, 10)),
+		],
+	};
+}
+
+/** Long folds on rings, from the pole's end at `outer`, gathered where a hand holds them. */
+export function curtain(outer: number, [handX, handY]: Spot, phase: number): Shape[] {
+	const inward = Math.sign(handX - outer);
+	const topAt = (across: number) => lerp(handX + inward * 20, outer, across);
+	function crease(across: number): Spot[] {
+		const [held, hem] = [lerp(handX, outer, across), lerp(handX + inward * 7, outer, across)];
+		return [
+			...bend([topAt(across), RAIL - 3], [topAt(across), handY + 20], [held, handY]),
+			...bend([held, handY], [hem, handY - 30], [hem + 2.4 * wave(phase, 1, 0.3 + across * 0.4), 3 + wave(across, 2)]),
+		];
+	}
+	return steps(0, 0.8, 4).flatMap(from => [
+		polygon(...crease(from), ...crease(from + 0.175).reverse()),
+		slab(topAt(from + 0.09) - 0.7, RAIL - 4, topAt(from + 0.09) + 0.7, RAIL + 2.4),
+	]);
+}
