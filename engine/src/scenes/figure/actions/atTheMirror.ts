@@ -1,7 +1,8 @@
 // TikTok bars made-up pictures of beauty and health products in use, so these show only the moment around it.
 import type { Action, Moment } from '../action';
 import { wave } from '../curves';
-import { keyed } from '../pose';
+import { keyed, planted, toAndFro } from '../pose';
+import { DRESSING_TABLE, foam, TUB, TUB_RIM, VANITY_GLASS } from '../props/washroom';
 import { onHead } from '../props/worn';
 import { arc, bend, confined, line, place, polygon, type Shape, slab, type Spot, stroke } from '../shapes';
 import { steps } from '../space';
@@ -9,6 +10,7 @@ import type { Person } from '../types';
 import { ATTITUDES } from './attitudes';
 import { DRINKS } from './drinks';
 import { ahead, AT_EASE, FRONT_HAND_ON_HIP, IN_PROFILE, PALM_DOWN, wristAt } from './poses';
+import { aimed, atNape, DOWN, footAt, handAt, trunk } from './sideOn';
 
 /** An arch, by its middle, its foot and the height at which it starts to curve. */
 interface Glass {
@@ -92,7 +94,54 @@ function overForearm({ camera, figure, phase }: Moment, part: Shape[]): Shape[] 
 /** Two streaks of light, which tell a mirror from a hoop. */
 const GLINTS = [-5, 3].map(shift => line(1.1, [ROUND.x - 7 + shift, ROUND.y - 6], [ROUND.x + 5 + shift, ROUND.y + 8]));
 
+const BULB_COLOUR = '#ffd08a';
+
 export const AT_THE_MIRROR = {
+	bathSoak: {
+		...IN_PROFILE,
+		...AT_HOME,
+		phrase: 'lying back in a deep bath',
+		room: 'bathroom',
+		seconds: 4,
+		wind: 0,
+		waist: 30,
+		rest: [78, TUB_RIM + 2.4],
+		dressed: person => ({ ...inRobe(person), article: undefined, out: { top: 'tee', bottom: 'none', shoes: 'bare' } }),
+		motion: toAndFro(by => ({
+			...trunk([2, 27], -50, by(-36, -39), by(-22, -36)),
+			leftArm: handAt([10, 40]),
+			rightArm: handAt([by(6, 2), by(78, 82)], DOWN, aimed(by(110, 136), 0.25, 1)),
+			leftLeg: footAt([66, 36], 10, [0, 1]),
+			rightLeg: footAt([by(44, 48), 38], 0, [0, 1]),
+		})),
+		props: () => TUB,
+		backdrop: ({ phase }) => foam(phase),
+	},
+	vanity: {
+		...IN_PROFILE,
+		phrase: 'seated at a dressing table, before a lit mirror',
+		setting: 'indoors',
+		room: 'bedroom',
+		seconds: 3.2,
+		waist: 62,
+		rest: DRESSING_TABLE.rest,
+		motion: toAndFro(by => ({
+			...trunk([0, 54], 6, by(2, -4), by(4, -12), 30),
+			leftArm: atNape(by(-2, 4), [-1, -0.1]),
+			rightArm: handAt([36, 78], DOWN, aimed(88)),
+			leftLeg: planted(8, 48, 0, { knee: [0, 1, 1] }),
+			rightLeg: planted(8, 20, -34, { knee: [0, 1, 1] }),
+		})),
+		props: () => DRESSING_TABLE.frame,
+		backdrop: moment => reflection(moment, VANITY_GLASS),
+		light: () => ({
+			shapes: DRESSING_TABLE.bulbs,
+			color: BULB_COLOUR,
+			centre: [VANITY_GLASS.x, 114],
+			halo: 46,
+			reach: 90,
+		}),
+	},
 	atBasin: {
 		...IN_PROFILE,
 		...AT_HOME,

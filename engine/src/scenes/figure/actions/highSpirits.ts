@@ -32,7 +32,7 @@ const STEPPING = toAndFro((by, phase) => ({
 	leftLeg: planted(5, -26, by(0, -44)),
 	rightLeg: planted(5, 24, by(26, 0)),
 }));
-const DANCE = { seconds: 1.2, yaw: 90, wind: 0.3, swirl: 0.25, motion: DANCING, manly: STEPPING };
+export const DANCE = { seconds: 1.2, yaw: 90, wind: 0.3, swirl: 0.25, motion: DANCING, manly: STEPPING };
 
 export const HIGH_SPIRITS = {
 	twirl: {

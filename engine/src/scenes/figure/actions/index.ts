@@ -22,6 +22,14 @@ import { STANDING_OUT } from './standingOut';
 import { TODAY_AT_HOME } from './todayAtHome';
 import { TOGETHER } from './together';
 import { TRAINING } from './training';
+import { RUNNING_LATE } from './runningLate';
+import { GETTING_READY } from './gettingReady';
+import { IN_TOWN } from './inTown';
+import { IN_THE_OPEN } from './inTheOpen';
+import { WITH_FRIENDS } from './withFriends';
+import { WORKING_OUT } from './workingOut';
+import { WITH_PETS } from './withPets';
+import { WITH_CHILDREN } from './withChildren';
 
 const ALL = {
 	...TODAY_AT_HOME,
@@ -45,6 +53,14 @@ const ALL = {
 	...STANDING_OUT,
 	...ATTITUDES,
 	...HIGH_SPIRITS,
+	...RUNNING_LATE,
+	...GETTING_READY,
+	...IN_TOWN,
+	...IN_THE_OPEN,
+	...WITH_FRIENDS,
+	...WORKING_OUT,
+	...WITH_PETS,
+	...WITH_CHILDREN,
 	...HANDLING,
 	...GESTURES,
 };

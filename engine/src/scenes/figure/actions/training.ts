@@ -33,7 +33,7 @@ const STANCE: Pose = {
 	leftLeg: planted(9, 27, 0, { toeOut: -8 }),
 	rightLeg: planted(13, -32, -24, { toeOut: 18 }),
 };
-const ONE_TWO = layered(
+export const ONE_TWO = layered(
 	keyed(
 		STANCE,
 		[0, {}],
@@ -58,7 +58,7 @@ const ONE_TWO = layered(
 );
 const bagSwing = track([0, -1], [0.18, 0], [0.27, 2.4], [0.41, 0.6], [0.55, 6], [0.82, -1.6]);
 
-function gloves(moment: Moment) {
+export function gloves(moment: Moment) {
 	return [...inLineWithHand(moment, 'left', GLOVE), ...inLineWithHand(moment, 'right', GLOVE)];
 }
 

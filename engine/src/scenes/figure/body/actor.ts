@@ -23,6 +23,8 @@ export interface Performance {
 	swirl?: number;
 	/** Degrees that the jaw drops, in a laugh or a shout. */
 	jaw?: number;
+	/** Carried along on wheels, with the feet off the ground. */
+	rolls?: boolean;
 }
 
 type Part = keyof ReturnType<typeof dressedSolids> | 'neck' | 'head' | 'hair';

@@ -1,4 +1,5 @@
 // Animals face right, with the origin on the ground below their middle.
+import { lerp } from '../../../geometry';
 import { looped, wave, wrap } from '../curves';
 import type { Light } from '../light';
 import { asArticle, type Bead, beads, bend, blob, line, place, polygon, type Shape, type Spot } from '../shapes';
@@ -129,12 +130,18 @@ function jointBetween(from: Spot, to: Spot, bone: number, side: number): Spot {
 	return [from[0] + dx / 2 - dy * out, from[1] + dy / 2 + dx * out];
 }
 
-function trottingLeg(root: Spot, cycle: number, stride: number, hind: boolean): Shape {
+/** `stance` is the share of a cycle for which the paw is down. The shorter it is, the farther and higher the paw swings. */
+function movingLeg(root: Spot, cycle: number, stride: number, hind: boolean, stance = TROT_STANCE): Shape {
 	const phase = wrap(cycle);
-	const travel = stride * TROT_STANCE;
-	const air = (phase - TROT_STANCE) / (1 - TROT_STANCE);
-	const ahead = air < 0 ? travel / 2 - stride * phase : (-travel / 2) * cos(air * 180);
-	const [, lift = 0, fold = 0] = PAW_LIFT(phase);
+	const travel = stride * stance;
+	const air = (phase - stance) / (1 - stance);
+	const flight = TROT_STANCE - stance;
+	const ahead = air < 0 ? travel / 2 - stride * phase : (-travel / 2) * cos(air * 180) - flight * 70 * sin(air * 360);
+	const [, lift = 0, fold = 0] = PAW_LIFT(air < 0 ? 0 : lerp(TROT_STANCE, 1, air));
+	return dogLeg(root, ahead, lift + flight * 46 * sin(Math.max(0, air) * 180) ** 0.5, fold, hind);
+}
+
+function dogLeg(root: Spot, ahead: number, lift: number, fold: number, hind: boolean): Shape {
 	const paw: Spot = [root[0] + ahead - (hind ? 4 : 0), 2.2 + lift];
 	const [lean, length] = hind ? [ahead * -1.3 - 6 + fold * 0.3, 13] : [ahead * -1.3 + fold, 8];
 	const wrist: Spot = [paw[0] + sin(lean) * length, paw[1] + cos(lean) * length];
@@ -150,20 +157,94 @@ function trottingLeg(root: Spot, cycle: number, stride: number, hind: boolean): 
 
 export const DOG_COLLAR: Spot = [24, 58];
 
+const DOG_TRUNK = [
+	beads([-21, 45, 8.6], [-9, 46, 7.8], [4, 43.5, 10.6], [15, 43.5, 11.4]),
+	beads(...bend([-22, 50], [0, 50], [18, 52]).map(([x, y]): Bead => [x, y, 4])),
+];
+
+function movingBody(cycle: number, tailHeading: number, ears: number): Shape[] {
+	return [
+		...DOG_TRUNK,
+		beads([15, 43.5, 11.4], [23, 52, 7.8], [29, 61, 6.2]),
+		dogTail([-27, 49], tailHeading, cycle, 1),
+		...place(dogHead(ears + 6 * wave(cycle, 2, 0.85), 14), [32, 63], { angle: 2 * wave(cycle, 2, 0.75) - 4 }),
+	];
+}
+
 /** Diagonal legs move together. `stride` is the ground covered in one cycle. */
 export function trottingDog(cycle: number, stride: number): Shape[] {
 	const bob = 0.8 * wave(cycle, 2, 0.6);
-	const body = [
-		beads([-21, 45, 8.6], [-9, 46, 7.8], [4, 43.5, 10.6], [15, 43.5, 11.4], [23, 52, 7.8], [29, 61, 6.2]),
-		beads(...bend([-22, 50], [0, 50], [18, 52]).map(([x, y]): Bead => [x, y, 4])),
-		dogTail([-27, 49], 150, cycle, 1),
-		...place(dogHead(6 * wave(cycle, 2, 0.85), 14), [32, 63], { angle: 2 * wave(cycle, 2, 0.75) - 4 }),
-	];
 	const legs = [0, 0.5].flatMap(offset => [
-		trottingLeg([17, 43 + bob], cycle + offset, stride, false),
-		trottingLeg([-20, 44 + bob], cycle + offset + 0.5, stride, true),
+		movingLeg([17, 43 + bob], cycle + offset, stride, false),
+		movingLeg([-20, 44 + bob], cycle + offset + 0.5, stride, true),
 	]);
-	return [...place(body, [0, bob]), ...legs];
+	return [...place(movingBody(cycle, 150, 0), [0, bob]), ...legs];
+}
+
+const GALLOP_STANCE = 0.24;
+
+/** The front legs land one after the other, and then the hind. */
+export function gallopingDog(cycle: number, stride: number): Shape[] {
+	const bob = 2 * wave(cycle, 1, 0.6);
+	const legs = [0, 0.13].flatMap(offset => [
+		movingLeg([17, 42 + bob], cycle + offset, stride, false, GALLOP_STANCE),
+		movingLeg([-20, 43 + bob], cycle + offset + 0.56, stride, true, GALLOP_STANCE),
+	]);
+	return [...place(movingBody(cycle, 182, 30), [0, bob]), ...legs];
+}
+
+interface Standing {
+	/** Degrees above level. */
+	neck: number;
+	nose: number;
+	wags: number;
+	/** From 0 upright to 1 down on the elbows, asking to play. */
+	bow: number;
+}
+
+const BOW_DEGREES = 30;
+
+function withers({ bow }: Standing): Spot {
+	return [-21 + 37 * cos(bow * BOW_DEGREES), 44 - 37 * sin(bow * BOW_DEGREES)];
+}
+
+/** A spot along a standing dog's neck. The collar lies at 14. */
+export function standingNeck(pose: Standing, along = 14): Spot {
+	const [x, y] = withers(pose);
+	return [x + along * cos(pose.neck), y + 1 + along * sin(pose.neck)];
+}
+
+export function standingDog(phase: number, pose: Standing): Shape[] {
+	const { nose, wags, bow } = pose;
+	const shoulder = withers(pose);
+	const body = place([...DOG_TRUNK, dogTail([-27, 49], 140, phase, wags)], [21, -45]);
+	return [
+		...place(body, [-21, 45], { angle: -bow * BOW_DEGREES }),
+		beads([...shoulder, 11], [...standingNeck(pose), 7.4], [...standingNeck(pose, 24), 6.2]),
+		...place(dogHead(4 * wave(phase, 2), nose > 0 ? 16 : 2), standingNeck(pose, 26), { angle: nose }),
+		...[-5, 6].map(ahead => dogLeg([-20, 44], ahead, 0, 0, true)),
+		...[16, 26].map(x => dogLeg(shoulder, x - shoulder[0], 0, 0, false)),
+	];
+}
+
+/** Lying down with its head up, and the tip of its tail stirring. */
+export function curledPet(pet: Person['pet'], phase: number): Shape[] {
+	const breath = 0.4 * wave(phase, 2);
+	if (pet === 'dog') {
+		return [
+			beads([-18, 10, 10.4], [-4, 10, 10 + breath], [10, 10, 10], [15, 20, 7], [17, 27, 6.2]),
+			beads([12, 4, 4], [32, 2.6, 2.6]),
+			dogTail([-26, 8], 130, phase, 3),
+			...place(dogHead(4 * wave(phase, 2), 4), [18, 30], { angle: 16 + 5 * wave(phase) }),
+		];
+	}
+	const swish = (t: number) => -4 - t * (14 + 16 * wave(phase, 2, t * 0.4));
+	return [
+		beads([-9, 9, 9.6 + breath], [2, 8, 8.4], [12, 8, 7.6], [15, 17, 5]),
+		beads([14, 2.4, 2.4], [25, 2, 2]),
+		tail([-17, 5], 150, swish, 34, () => 1.8),
+		...place(catHead(), [17, 23], { angle: 12 + 6 * wave(phase), scale: 1.25 }),
+	];
 }
 
 export type Collar = Pick<Light, 'shapes' | 'centre'>;

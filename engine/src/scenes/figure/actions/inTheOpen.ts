@@ -1,0 +1,97 @@
+import type { Action } from '../action';
+import { wave } from '../curves';
+import { planted, toAndFro } from '../pose';
+import { table } from '../props/furniture';
+import { STANDING_PACK } from '../props/luggage';
+import { BOULDER, campfireLight, FIRE_PIT, LOUNGER, parasol, seedling, TENT, TROWEL, tuft } from '../props/outdoors';
+import { WATERING_CAN } from '../props/things';
+import { inLineWithHand } from '../props/worn';
+import { arc, blob, line, place, polygon, slab } from '../shapes';
+import { POSED } from './poses';
+import { aimed, atNape, BACK, DOWN, footAt, handAt, trunk } from './sideOn';
+
+const OUTDOORS = { ...POSED, seconds: 3.2, setting: 'outdoors' } as const;
+const FIRE_AT = 96;
+
+export const IN_THE_OPEN = {
+	sunLounger: {
+		...OUTDOORS,
+		phrase: 'stretched out on a lounger under a parasol',
+		waist: 20,
+		rest: [-84, 40],
+		motion: toAndFro((by, phase) => ({
+			...trunk([0, 43], -52, by(-38, -41), by(-18, -30), 20),
+			leftArm: atNape(0, [-0.3, 1]),
+			rightArm: handAt([22, 66], DOWN, aimed(110)),
+			leftLeg: footAt([82, 42], 34 + 10 * wave(phase, 2), [0, 1]),
+			rightLeg: footAt([52, 43], -6, [0, 1]),
+		})),
+		props: ({ phase }) => [
+			...LOUNGER,
+			...table(-101, -67, 40),
+			...place(parasol(phase), [66, 0], { angle: 16, scale: 0.92 }),
+			slab(54, 0, 78, 5, 2),
+		],
+	},
+	restOnRock: {
+		...OUTDOORS,
+		phrase: 'resting on a rock with the backpack off, looking out',
+		wind: 0.5,
+		waist: 24,
+		rest: [-44, 44],
+		motion: toAndFro(by => ({
+			...trunk([0, 54], 0, by(14, 8), by(-4, -16), 24),
+			leftArm: handAt([2, 66], BACK, aimed(70, 0.4)),
+			rightArm: handAt([50, 78], DOWN, aimed(by(56, 70))),
+			leftLeg: planted(8, 66, 16, { knee: [0, 1, 0.5] }),
+			rightLeg: footAt([42, 27.5]),
+		})),
+		props: ({ phase }) => [
+			...BOULDER.stone,
+			...place(STANDING_PACK, [110, 0], { mirrored: true, angle: -4, scale: 1.1 }),
+			...tuft(-80, 20, phase),
+		],
+		cutOut: () => BOULDER.cracks,
+	},
+	campfire: {
+		...OUTDOORS,
+		phrase: 'warming both hands at a campfire, with the tent behind',
+		calm: undefined,
+		waist: 0,
+		rest: [-34, 28],
+		motion: toAndFro(by => ({
+			...trunk([0, 37], 2, by(16, 22), by(4, 12)),
+			leftArm: handAt([by(50, 55), 80], DOWN, aimed(150, 0.12)),
+			rightArm: handAt([by(56, 52), 68], DOWN, aimed(130, 0.12)),
+			leftLeg: planted(9, 46, 0, { knee: [0, 1, 0.5] }),
+			rightLeg: planted(9, 32, 0, { knee: [0, 1, 0.5] }),
+		})),
+		props: () => [slab(-52, 0, 16, 28, 7), line(2.6, [-48, 20], [-58, 28]), ...place(FIRE_PIT, [FIRE_AT, 0])],
+		backdrop: () => place(TENT, [-46, 0]),
+		cutOut: () => [line(0.5, ...arc([-40, 14], 8)), line(0.5, ...arc([-40, 14], 3.6))],
+		light: ({ phase }) => campfireLight(FIRE_AT, phase),
+	},
+	plantSeedling: {
+		...OUTDOORS,
+		phrase: 'kneeling with a trowel to plant a seedling',
+		seconds: 2.4,
+		waist: 0,
+		motion: toAndFro(by => ({
+			...trunk([-8, 42], 26, by(38, 46), by(30, 40)),
+			leftArm: handAt([by(62, 66), by(54, 42)], DOWN, aimed(92, 0.3, 1)),
+			rightArm: handAt([by(36, 34), by(30, 36)], BACK, aimed(36, 0.9)),
+			leftLeg: footAt([-32, 16], -82, [1, -0.6]),
+			rightLeg: footAt([-28, 16], -82, [1, -0.6]),
+		})),
+		props: moment => [
+			...inLineWithHand(moment, 'right', TROWEL),
+			...place(
+				[polygon([-3.4, 0], [3.4, 0], [4.6, 8], [-4.6, 8]), ...place(seedling(3 * wave(moment.phase)), [0, 7])],
+				moment.left,
+			),
+			blob([30, -2], [46, 9], [66, 3], [84, 9], [104, 8], [120, 8], [130, -2]),
+			...[90, 114].flatMap(x => place(seedling(3 * wave(moment.phase, 1, x / 60)), [x, 6], { scale: 1.1 })),
+		],
+		backdrop: () => place(WATERING_CAN, [-58, 30], { mirrored: true }),
+	},
+} satisfies Record<string, Action>;

@@ -1,0 +1,138 @@
+import type { Action } from '../action';
+import { wave } from '../curves';
+import { flung, type Leg, planted, toAndFro } from '../pose';
+import { BISTRO_CHAIR, bistroTable, CUP_AND_SAUCER, RAIL_TOP, railing, STOOP } from '../props/street';
+import { steam } from '../props/things';
+import { bicycle, BIKE_GRIP, BIKE_STRIDE, CAR_STRIDE, hubcaps, pedalAt, TAXI, TOWN_CAR } from '../props/vehicles';
+import { place, slab, type Spot } from '../shapes';
+import type { Person } from '../types';
+import { FREE_HAND, POSED } from './poses';
+import { aimed, BACK, DOWN, footAt, handAt, trunk } from './sideOn';
+
+const OUTDOORS = { ...POSED, seconds: 3.2, setting: 'outdoors' } as const;
+const TAXI_AT: Spot = [98, 0];
+const KERB = 9;
+
+/** The ball of the foot stays on the pedal, and the heel drops as it pushes. */
+function pedalling(phase: number): Leg {
+	const [x, y] = pedalAt(phase);
+	const pitch = -16 + 12 * wave(phase);
+	const { at } = planted(8, x - 11, pitch);
+	return footAt([at[2], at[1] + y + 1], pitch, [1, 0.5]);
+}
+
+/** Shoes in the product's colour would show through whatever hides them. */
+export function feetHidden(person: Person): Person {
+	return person.article === 'shoes' ? { ...person, article: undefined } : person;
+}
+
+export const IN_TOWN = {
+	hailCab: {
+		...OUTDOORS,
+		phrase: 'at the kerb with an arm up for a cab',
+		seconds: 2,
+		wind: 0.5,
+		waist: 40,
+		motion: toAndFro((by, phase) => ({
+			...trunk([by(0, 4), 110], 8, by(2, 5), by(-4, -10), 44),
+			leftArm: FREE_HAND,
+			rightArm: flung(by(128, 140), by(146, 158), 156 + 14 * wave(phase, 2), -1, { curl: 0.1 }),
+			leftLeg: footAt([-28, KERB + 17], -50, [1, 0]),
+			rightLeg: footAt([6, KERB + 9], 0, [1, 0]),
+		})),
+		props: () => [slab(-48, 0, 32, KERB, 2.4)],
+		backdrop: () => place(TAXI.body, TAXI_AT),
+		cutOut: () => place(TAXI.grille, TAXI_AT),
+		light: () => ({
+			shapes: place(TAXI.lamps, TAXI_AT),
+			color: '#ffc83c',
+			centre: [TAXI_AT[0], 92],
+			halo: 24,
+			reach: 76,
+		}),
+	},
+	cycle: {
+		phrase: 'riding a bicycle',
+		setting: 'outdoors',
+		seconds: 1.2,
+		yaw: 90,
+		wind: 0.7,
+		waist: 50,
+		stride: BIKE_STRIDE,
+		rolls: true,
+		motion: phase => ({
+			...trunk([-3, 99], 14, 18 + wave(phase, 2), -6 + wave(phase, 2, 0.1)),
+			leftArm: handAt([BIKE_GRIP[0] - 1, BIKE_GRIP[1] + 3], DOWN, aimed(70, 0.8)),
+			rightArm: handAt([BIKE_GRIP[0] - 4, BIKE_GRIP[1] + 2], DOWN, aimed(70, 0.8)),
+			leftLeg: pedalling(phase + 0.5),
+			rightLeg: pedalling(phase),
+		}),
+		props: ({ phase }) => bicycle(phase),
+	},
+	drive: {
+		phrase: 'at the wheel of a small car, both hands on it',
+		setting: 'outdoors',
+		seconds: 2,
+		yaw: 90,
+		wind: 0.35,
+		waist: 50,
+		stride: CAR_STRIDE,
+		rolls: true,
+		dressed: feetHidden,
+		motion: toAndFro((by, phase) => ({
+			...trunk([0, 45 + 0.4 * wave(phase, 3)], -14, by(-6, -3), by(-9, 0)),
+			leftArm: handAt([36, by(96, 93)], DOWN, aimed(104, 0.85)),
+			rightArm: handAt([39, by(85, 88)], DOWN, aimed(100, 0.85)),
+			leftLeg: footAt([72, 32], 30, [0, 1]),
+			rightLeg: footAt([74, 32], 30, [0, 1]),
+		})),
+		props: () => TOWN_CAR.body,
+		cutOut: ({ phase }) => [...TOWN_CAR.trim, ...hubcaps(phase)],
+	},
+	cafeSit: {
+		...POSED,
+		phrase: 'alone at a small cafe table, legs crossed',
+		seconds: 3.2,
+		waist: 56,
+		rest: [94, 74],
+		motion: toAndFro((by, phase) => ({
+			...trunk([0, 54], -10, by(-4, -9), by(2, -16), 36),
+			leftArm: handAt([-40, 70], [-0.5, 1], aimed(-4, 0.25, 1)),
+			rightArm: handAt([45, 79], DOWN, aimed(92, 0.4)),
+			leftLeg: planted(6, 32, 0, { knee: [0, 1, 1] }),
+			rightLeg: footAt([58 + 2 * wave(phase, 2), 28], -24 + 9 * wave(phase, 2, 0.1), [0.3, 1]),
+		})),
+		props: () => [...BISTRO_CHAIR, ...bistroTable(82, 32), ...place(CUP_AND_SAUCER, [65, 74])],
+		backdrop: ({ phase }) => place(steam(phase, 2), [65, 85], { scale: 0.6 }),
+	},
+	leanOnRail: {
+		...OUTDOORS,
+		phrase: 'forearms on a railing, taking in the view',
+		wind: 0.5,
+		waist: 76,
+		motion: toAndFro(by => ({
+			...trunk([by(-8, -5), 100], 24, by(40, 36), by(0, -16)),
+			leftArm: handAt([50, RAIL_TOP + 12], DOWN, aimed(104, 0.35)),
+			rightArm: handAt([52, RAIL_TOP + 4], DOWN, aimed(70, 0.3)),
+			leftLeg: planted(5, -44, by(-52, -62)),
+			rightLeg: planted(5, -8),
+		})),
+		props: () => railing(28, 106),
+		backdrop: () => railing(-63, 28),
+	},
+	sitOnSteps: {
+		...OUTDOORS,
+		phrase: 'sitting easily on the front steps',
+		waist: 30,
+		rest: [-58, 51],
+		motion: toAndFro(by => ({
+			...trunk([0, 60], -16, by(-8, -13), by(0, -18), 34),
+			leftArm: handAt([-30, 55], BACK, aimed(-84, 0.1, 1)),
+			rightArm: handAt([38, 90], DOWN, aimed(by(50, 66))),
+			leftLeg: footAt([66, 26], 6),
+			rightLeg: footAt([30, 43], 0, [0.5, 1]),
+		})),
+		props: () => STOOP.steps,
+		backdrop: () => STOOP.behind,
+	},
+} satisfies Record<string, Action>;

@@ -1,0 +1,162 @@
+// The life before: short of time, and of anything to wear.
+import type { Action, Moment } from '../action';
+import { track, wave } from '../curves';
+import { running } from '../gaits';
+import { arm, flung, keyed, layered, type Motion, planted, toAndFro } from '../pose';
+import { CAR_KEYS } from '../props/belongings';
+import { nthFriend } from '../props/friends';
+import {
+	FROCK,
+	type Garment,
+	halfOnJacket,
+	HANGER,
+	HEAPED_CHAIR,
+	JACKET,
+	placeGarment,
+	SHIRT,
+	TEE,
+} from '../props/garments';
+import { queueRope } from '../props/street';
+import { PHONE } from '../props/things';
+import { WASHSTAND } from '../props/washroom';
+import { wristwatch } from '../props/worn';
+import { line, place, type Spot } from '../shapes';
+import { add } from '../space';
+import { ahead, ALWAYS, AT_EASE, FIST, GRIP, HANGING, IN_POCKET, PINCH, STANDING } from './poses';
+import { atNape, trunk } from './sideOn';
+
+const TODAY = { today: true, seconds: 3.2, yaw: 90, calm: ALWAYS } as const;
+const DASH = running();
+
+/** The half of a jacket that hangs from the far arm. */
+export function trailingJacket({ camera, figure, phase }: Moment, flaps: number, lift: number): Garment {
+	const [far] = figure.arms;
+	const { cloth, seams } = halfOnJacket(phase, flaps, lift);
+	const [elbow, cuff] = [camera.see(far.frameAt(1).origin), camera.see(far.frameAt(1.8).origin)];
+	const hung = placeGarment({ cloth, seams }, camera.see(far.frameAt(0.5).origin), 0);
+	return { ...hung, cloth: [...hung.cloth, line(4.6, camera.see(far.root), elbow, cuff)] };
+}
+
+const favour = track([0, 1], [0.3, 1], [0.5, -1], [0.8, -1]);
+
+function heldOut(raised: number) {
+	return arm([36, 9 + 7 * raised, 6], { ...GRIP, curl: 0.8, elbow: [0.4, -1, 0] });
+}
+
+function bothOutfits({ person, left, right, phase }: Moment): Garment[] {
+	const hung = (garment: Garment, [x, y]: Spot, delay: number) =>
+		placeGarment(
+			placeGarment({ ...garment, cloth: [...garment.cloth, ...HANGER] }, [0, -13], 0),
+			[x, y],
+			3 * wave(phase, 2, delay),
+			0.86,
+		);
+	return [hung(person.gender === 'woman' ? FROCK : JACKET, left, 0), hung(SHIRT, right, 0.3)];
+}
+
+const SLUMPED = keyed(
+	{ ...AT_EASE, leftArm: IN_POCKET, leftLeg: planted(9, -9), rightLeg: planted(9, 9) },
+	[0, { ...trunk([2, 94], -7, 15, 26), rightArm: { ...HANGING, at: [6, -51, 9] } }],
+	[0.45, { ...trunk([0, 94], -5, 7, -12), rightArm: { ...HANGING, at: [6, -51, 3] } }],
+	[0.65, { ...trunk([1, 94], -7, 13, 12), rightArm: { ...HANGING, at: [6, -51, 7] } }],
+);
+const ON_THE_PHONE: Motion = phase => ({
+	...AT_EASE,
+	head: [26 + 3 * wave(phase), 0, 0],
+	chest: [6, 0, 0],
+	rightArm: ahead(16, 118),
+});
+const STARING: Motion = phase => ({ ...AT_EASE, head: [2 * wave(phase), 0, 0] });
+const QUEUE = [
+	{ x: -58, scale: 0.94, motion: ON_THE_PHONE },
+	{ x: 56, scale: 0.97, motion: ON_THE_PHONE },
+	{ x: 104, scale: 0.9, motion: STARING },
+];
+
+const PILE_AT: Spot = [74, 0];
+
+export const RUNNING_LATE = {
+	rushOut: {
+		today: true,
+		phrase: 'dashing out with one arm in a jacket and keys in hand',
+		seconds: 0.8,
+		yaw: 90,
+		wind: 0.8,
+		stride: DASH.stride,
+		motion: layered(DASH.motion, (phase, { chest }) => ({
+			chest: [chest[0] + 8, -6, 22],
+			leftArm: flung(-72 + 5 * wave(phase, 2), -100 + 6 * wave(phase, 2, 0.1), -110, 1),
+			rightArm: flung(58 + 8 * wave(phase), 104 + 10 * wave(phase, 1, 0.08), 100, -1, { curl: 0.7 }),
+		})),
+		props: moment => [
+			...trailingJacket(moment, 2, 34 + 5 * wave(moment.phase, 2, 0.2)).cloth,
+			...place(CAR_KEYS, moment.right, { angle: -10 + 22 * wave(moment.phase, 2, 0.3), scale: 1.15 }),
+		],
+		cutOut: moment => trailingJacket(moment, 2, 34 + 5 * wave(moment.phase, 2, 0.2)).seams,
+	},
+	basinRush: {
+		...TODAY,
+		phrase: 'hurrying at the basin, one hand in the hair and one eye on the watch',
+		setting: 'indoors',
+		room: 'bathroom',
+		seconds: 2.4,
+		calm: undefined,
+		waist: 80,
+		motion: toAndFro((by, phase) => ({
+			...trunk([-22, 94], 8, by(10, 16), by(2, 26), 30),
+			leftArm: atNape(6 + 3 * wave(phase, 5)),
+			rightArm: ahead(by(44, 56), by(116, 132), { ...FIST, roll: 0 }),
+			leftLeg: planted(8, -52, -40),
+			rightLeg: planted(8, -12),
+		})),
+		props: moment => [...WASHSTAND.frame, ...wristwatch(moment, 1).rim],
+		backdrop: ({ phase }) => [...WASHSTAND.glass, line(1 + 0.2 * wave(phase, 9), [51, 104], [51, 96])],
+		cutOut: moment => [...WASHSTAND.glints, ...wristwatch(moment, 1).dial],
+	},
+	waitInLine: {
+		...TODAY,
+		phrase: 'waiting in a queue, shoulders down',
+		motion: SLUMPED,
+		props: () => queueRope(-34, 78),
+		backdrop: ({ person, phase }) =>
+			QUEUE.flatMap(({ x, scale, motion }, which) => {
+				const other = nthFriend(person, which, { ...TODAY, wind: 0, motion }, phase + which * 0.3);
+				const phone = motion === ON_THE_PHONE ? place(PHONE, other.right, { angle: -30, scale: 0.8 }) : [];
+				return place([...other.shapes, ...phone], [x, 0], { scale });
+			}),
+	},
+	twoOutfits: {
+		...TODAY,
+		phrase: 'holding up two outfits on their hangers, torn between them',
+		setting: 'indoors',
+		room: 'bedroom',
+		yaw: 0,
+		waist: 66,
+		motion: phase => ({
+			...STANDING,
+			chest: [0, 1 - 3 * favour(phase - 0.04), 0],
+			head: [10, 0, 76 * favour(phase)],
+			leftArm: heldOut(favour(phase - 0.05)),
+			rightArm: heldOut(-favour(phase - 0.05)),
+		}),
+		props: moment => bothOutfits(moment).flatMap(({ cloth }) => cloth),
+		cutOut: moment => bothOutfits(moment).flatMap(({ seams }) => seams),
+	},
+	chairPile: {
+		...TODAY,
+		phrase: 'dropping one more top on a chair heaped with clothes',
+		setting: 'indoors',
+		room: 'bedroom',
+		waist: 44,
+		motion: toAndFro(by => ({
+			...AT_EASE,
+			head: add(AT_EASE.head, [by(8, 26), 0, 0]),
+			rightArm: flung(by(100, 82), by(112, 92), by(80, 60), -1, { ...PINCH, curl: by(0.55, 0.4) }),
+		})),
+		props: ({ right, phase }) => [
+			...place(HEAPED_CHAIR.cloth, PILE_AT, { scale: 0.9 }),
+			...place(place([TEE], [13, 2]), right, { angle: -24 + 4 * wave(phase, 1, 0.4), scale: 0.74 }),
+		],
+		cutOut: () => place(HEAPED_CHAIR.seams, PILE_AT, { scale: 0.9 }),
+	},
+} satisfies Record<string, Action>;

@@ -1,0 +1,136 @@
+import type { Action, Moment } from '../action';
+import { track, wave } from '../curves';
+import { leg, type Motion, pinned, planted, toAndFro } from '../pose';
+import { nthFriend } from '../props/friends';
+import { kitBag } from '../props/luggage';
+import { oval } from '../props/outlines';
+import { plankBench } from '../props/street';
+import { BOTTLE, drinkOf } from '../props/tableware';
+import { arc, asArticle, bend, line, place, polygon, type Shape, slab } from '../shapes';
+import { at } from '../space';
+import { ALWAYS, POSED } from './poses';
+import { aimed, BACK, DOWN, handAt, trunk } from './sideOn';
+import { gloves, ONE_TWO } from './training';
+
+/** It hangs from its handle. */
+const KETTLEBELL = asArticle('weights', [
+	line(1.5, [-6, -14], ...arc([0, -5], 6.6, 190, -10), [6, -14]),
+	line(10.5, [0, -20]),
+]);
+
+const recoil = track([0, 0], [0.15, 0], [0.22, 1], [0.34, 0], [0.4, 0], [0.47, 1], [0.66, 0]);
+const HOLDING_PADS: Motion = phase => ({
+	...trunk([0, 90], 8, 8 - 2 * recoil(phase), 6),
+	leftArm: handAt([40 - 4 * recoil(phase), 124], DOWN, aimed(170, 0.1)),
+	rightArm: handAt([26, 104], DOWN, aimed(140, 0.1)),
+	leftLeg: planted(9, 18),
+	rightLeg: planted(11, -28, -16),
+});
+const PAD = polygon(...oval([2, 0], 4.6, 13));
+
+function coach({ person, phase }: Moment): Shape[] {
+	const { shapes, left, right } = nthFriend(
+		person,
+		0,
+		{
+			seconds: 1.6,
+			yaw: 90,
+			wind: 0.1,
+			motion: HOLDING_PADS,
+			wears: { top: 'tee', bottom: 'joggers', shoes: 'trainer' },
+		},
+		phase,
+	);
+	return place(
+		[...shapes, ...place([PAD], left, { angle: 8 * recoil(phase) }), ...place([PAD], right, { angle: -24 })],
+		[128, 0],
+		{ mirrored: true },
+	);
+}
+
+/** Round the neck, with one end down the chest. */
+function neckTowel({ camera, figure, phase }: Moment): Shape[] {
+	const [nape, [x, y]] = [camera.see(at(figure.neck, 0, 2, -6)), camera.see(at(figure.spine(46), 0, 0, 9))];
+	const sway = wave(phase, 1, 0.4);
+	return [
+		line(3.4, ...bend(nape, [x - 2, y + 8], [x + 1, y - 2])),
+		polygon([x - 3, y], [x + 4.4, y], [x + 6 + sway, y - 25], [x - 4 + sway, y - 26]),
+	];
+}
+
+const CROSS_LEGGED = { knee: [1, 0.22, 0.5], toeOut: -70 } as const;
+
+export const WORKING_OUT = {
+	squat: {
+		phrase: 'squatting with a kettlebell',
+		seconds: 2.4,
+		yaw: 90,
+		waist: 30,
+		motion: toAndFro(by => ({
+			...trunk([by(-17, -25), by(74, 48)], by(24, 36), by(14, 24), by(-2, -6)),
+			leftArm: handAt([by(36, 38), by(112, 88)], DOWN, aimed(96, 0.9)),
+			rightArm: handAt([by(35, 37), by(111, 87)], DOWN, aimed(96, 0.9)),
+			leftLeg: planted(16, -5, 0, { knee: [0.3, 0.4, 1] }),
+			rightLeg: planted(16, 3, 0, { knee: [0.3, 0.4, 1] }),
+		})),
+		props: ({ right, phase }) => place(KETTLEBELL, right, { angle: 3 * wave(phase, 1, 0.4) }),
+	},
+	restAfter: {
+		...POSED,
+		phrase: 'on a bench after training, a towel round the neck',
+		seconds: 3.2,
+		waist: 40,
+		rest: [-48, 44.5],
+		motion: toAndFro(by => ({
+			...trunk([0, 54], 6, by(24, 16), by(6, -16), 22),
+			leftArm: handAt([8, 68], BACK, aimed(60, 0.4)),
+			rightArm: handAt([48, by(74, 78)], DOWN, aimed(96, 0.7)),
+			leftLeg: planted(11, 62, 12, { knee: [0.1, 1, 0.6] }),
+			rightLeg: planted(11, 32, 0, { knee: [0.1, 1, 1] }),
+		})),
+		props: moment => [
+			...plankBench(-66, 22),
+			...place(kitBag(), [-24, 0]),
+			...neckTowel(moment),
+			...place(drinkOf(moment.person, BOTTLE), [moment.right[0] + 1, moment.right[1] + 2], { angle: -8 }),
+		],
+		cutOut: neckTowel,
+	},
+	hitPads: {
+		phrase: 'hitting a coach’s pads in gloves',
+		company: true,
+		seconds: 1.6,
+		yaw: 90,
+		waist: 78,
+		motion: ONE_TWO,
+		props: moment => [...gloves(moment), ...coach(moment)],
+	},
+	meditate: {
+		phrase: 'sitting cross-legged on a mat, breathing slowly',
+		seconds: 4,
+		yaw: 0,
+		calm: ALWAYS,
+		waist: 0,
+		rest: [72, 2.6],
+		motion: toAndFro(by => {
+			const onKnee = pinned([39, by(28, 29.5), 20], {
+				elbow: [0.5, -0.6, -1],
+				palm: [0, 1, 0],
+				fingers: [1, 0.25, 0.2],
+				curl: 0.42,
+				spread: 0.4,
+			});
+			return {
+				root: [0, 16, 0],
+				hips: [2, 0, 0],
+				chest: [by(7, -5), 0, 0],
+				head: [by(10, -14), 0, 72],
+				leftArm: onKnee,
+				rightArm: onKnee,
+				leftLeg: leg([-6, 12, 30], 0, CROSS_LEGGED),
+				rightLeg: leg([-6, 12, 22], 0, CROSS_LEGGED),
+			};
+		}),
+		props: () => asArticle('mat', [slab(-62, 0, 90, 2.6), line(4.6, [-62, 4.6])]),
+	},
+} satisfies Record<string, Action>;
