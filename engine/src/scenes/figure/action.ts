@@ -1,12 +1,13 @@
 import { seededRandom } from '../../random';
 import { type Actor, perform, type Performance } from './body/actor';
 import { type Coat, coatsOf } from './coats';
-import type { Light } from './light';
+import { type Light, screenLight } from './light';
+import { type PlacedPack, restingPack, sortOutPacks } from './packPlaces';
 import type { Motion } from './pose';
 import { type Collar, collarLight } from './props/animals';
 import type { Shape, Spot } from './shapes';
 import { inStance } from './stances';
-import type { Outfit, Person } from './types';
+import type { Article, Outfit, Person } from './types';
 
 export interface Moment extends Actor {
 	phase: number;
@@ -36,6 +37,8 @@ export interface Action extends Performance {
 	waist?: number;
 	/** Takes the place of `motion` for a man, where he would move in another way. */
 	manly?: Motion;
+	/** Fits the action to the person's manner and to their pack. */
+	suited?(person: Person): Partial<Action>;
 	/** Changes clothes or headwear for this action alone. */
 	dressed?(person: Person): Person;
 	/** Props, furniture and companions, as dark as the person. */
@@ -60,6 +63,8 @@ export interface Tableau {
 	light?: Light;
 	/** Empty unless the product is in the picture and has a colour. */
 	coats: Coat[];
+	/** Where the pack's photo goes. Empty unless it was asked for. */
+	packs: PlacedPack[];
 }
 
 /** Once the product has entered the day, hair and hems are never quite still. */
@@ -79,25 +84,41 @@ function tiedUp(person: Person): Person {
 	return person.hair === 'flowing' ? { ...person, hair: 'bun' } : person;
 }
 
-export function stage(cast: Person, action: Action, phase: number): Tableau {
+/** The action as this person does it. */
+export function suitedTo(person: Person, action: Action): Action {
+	return { ...action, ...action.suited?.(person) };
+}
+
+/** These only hold the product, so its own pack may stand beside them. */
+const VESSELS: (Article | undefined)[] = ['bowl', 'petBowl', 'mug'];
+
+/** One moment of an action. If `pictured`, the pack's photo is given a place, and nothing else stands for it. */
+export function stage(cast: Person, asked: Action, phase: number, pictured = false): Tableau {
+	const action = suitedTo(cast, asked);
 	const person = action.dressed?.(cast) ?? (action.today ? tiedUp(cast) : cast);
 	const motion = inStance(action, person, seededRandom(action.phrase, cast.manner));
 	const wind = action.wind ?? (action.today ? 0 : action.setting === 'indoors' ? DRAUGHT : BREEZE);
 	const actor = perform(person, outfitFor(person, action), { ...action, motion, wind }, phase);
 	const moment = { ...actor, phase, person };
-	const [props, cutOut, collar] = [
-		action.props?.(moment) ?? [],
-		action.cutOut?.(moment) ?? [],
-		action.collar?.(moment),
-	];
+	const [cutOut, collar] = [action.cutOut?.(moment) ?? [], action.collar?.(moment)];
+	const photo = pictured && !action.today && person.pack?.pictured ? person.pack : undefined;
+	const { props, held, standIn } = sortOutPacks(action.props?.(moment) ?? [], person, photo !== undefined);
 	const article = person.accent && !action.today ? person.article : undefined;
+	const coats = article ? coatsOf(article, actor, [...props, ...cutOut, ...(collar?.shapes ?? [])]) : [];
+	const drawnAlready = coats.length > 0 && !VESSELS.includes(article);
+	const packs = photo && held.length === 0 && !drawnAlready ? restingPack(photo, action) : held;
+	const painted = packs.length > 0 || !person.accent || action.today ? [] : standIn.length > 0 ? standIn : coats;
 	return {
 		actor,
 		props,
 		backdrop: action.backdrop?.(moment) ?? [],
 		// What is painted need not be cut out to be seen.
-		cutOut: cutOut.filter(shape => !article || shape.article !== article),
-		light: action.light?.(moment) ?? (collar && collarLight(person, collar)),
-		coats: article ? coatsOf(article, actor, [...props, ...cutOut, ...(collar?.shapes ?? [])]) : [],
+		cutOut: painted === coats && article ? cutOut.filter(shape => shape.article !== article) : cutOut,
+		light:
+			action.light?.(moment) ??
+			(collar && collarLight(person, collar)) ??
+			(article === 'phone' ? undefined : screenLight(props)),
+		coats: painted,
+		packs,
 	};
 }

@@ -1,6 +1,6 @@
 import { lerp, type Size } from '../../geometry';
 import { channels } from './ink';
-import { drawnHeight, type Shape, type Spot } from './shapes';
+import { drawnHeight, extentOf, type Shape, type Spot } from './shapes';
 import type { Lens } from './stencil';
 
 /** A flame, a bulb or a glowing strap. Lengths are in centimetres. */
@@ -12,15 +12,28 @@ export interface Light {
 	halo: number;
 	/** How far away it still lights an edge that faces it. */
 	reach: number;
+	/** The figure hides the source and its glow, as in a lit doorway. */
+	behind?: boolean;
 }
 
 export const FLAME_COLOUR = '#ffa53c';
+const SCREEN_COLOUR = '#4c9bff';
 const HALO_STRENGTH = 0.8;
 /** How far light wraps round an edge. */
 const WRAP = 4;
 const PROBES = 10;
 /** The source itself burns this much of the way to white. */
 const WHITE_HEAT = 0.62;
+
+/** The glow of a phone's screen, if one is among the props. */
+export function screenLight(props: Shape[]): Light | undefined {
+	const shapes = props.filter(shape => shape.article === 'screen').slice(0, 1);
+	if (shapes.length === 0) {
+		return undefined;
+	}
+	const { left, right, bottom, top } = extentOf(shapes);
+	return { shapes, color: SCREEN_COLOUR, centre: [(left + right) / 2, (bottom + top) / 2], halo: 2, reach: 34 };
+}
 
 interface Masks {
 	figure: Uint8Array;
@@ -79,10 +92,11 @@ export function shine(
 			}
 			const distance = Math.sqrt(squared);
 			const nearness = Math.max(0, 1 - distance / halo);
-			const air = HALO_STRENGTH * nearness * nearness;
+			const seen = light.behind ? 1 - cover / 255 : 1;
+			const air = HALO_STRENGTH * nearness * nearness * seen;
 			const edge =
 				cover > 0 ? (cover / 255) * exposure(x, y, distance) * Math.min(1, 1.5 - (1.5 * distance) / reach) : 0;
-			const heat = (source[i] ?? 0) / 255;
+			const heat = ((source[i] ?? 0) / 255) * seen;
 			const lit = Math.max(heat, air + edge * (1 - air));
 			if (lit > 0) {
 				brighten(i, lit, heat);

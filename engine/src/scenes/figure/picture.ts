@@ -6,6 +6,7 @@ import { type Action, stage, type Tableau } from './action';
 import { type ActionName, ACTIONS } from './actions';
 import { ink, softened, WORD_PIXELS } from './ink';
 import { shine } from './light';
+import { type PlacedPack, roomFor } from './packPlaces';
 import { drawnHeight, type Extent, extentOf, line, type Spot } from './shapes';
 import { steps } from './space';
 import { type Lens, printed } from './stencil';
@@ -27,11 +28,16 @@ const CUT_ALPHA = 55;
 const GARMENT_SHADE = 0.45;
 const RIM_CENTIMETRES = 1.5;
 
+type Featured = 'held' | 'resting' | null;
+
 /** In centimetres. */
 interface Measure {
 	whole: Extent;
 	body: Extent;
 	head: Spot;
+	features: Featured;
+	/** By phase, as they are asked for. */
+	packs: Map<number, PlacedPack[]>;
 }
 
 const MOST_MEASURES = 256;
@@ -46,12 +52,14 @@ function measure(person: Person, name: ActionName, crop: Framing['crop']): Measu
 	const action = ACTIONS[name];
 	const base = crop ? (action.waist ?? STANDING_WAIST) : 0;
 	const drawn = (extent: Extent) => ({ ...extent, bottom: drawnHeight(extent.bottom), top: drawnHeight(extent.top) });
-	const moments = steps(1 / MEASURED_MOMENTS, 1, MEASURED_MOMENTS - 1).map(phase => stage(person, action, phase));
+	const moments = steps(1 / MEASURED_MOMENTS, 1, MEASURED_MOMENTS - 1).map(phase => stage(person, action, phase, true));
+	const placed = moments.flatMap(({ packs }) => packs);
 	const mean = (axis: 0 | 1) => moments.reduce((sum, { actor }) => sum + actor.head[axis], 0) / moments.length;
 	const measured: Measure = {
 		whole: drawn(
 			extentOf(
-				moments.flatMap(({ actor, props, backdrop, light }) => [
+				moments.flatMap(({ actor, props, backdrop, light, packs }) => [
+					...packs.map(roomFor),
 					...actor.shapes,
 					...props,
 					...backdrop,
@@ -67,6 +75,8 @@ function measure(person: Person, name: ActionName, crop: Framing['crop']): Measu
 			),
 		),
 		head: [mean(0), drawnHeight(mean(1))],
+		features: placed.length === 0 ? null : placed.some(({ grip }) => grip !== 'none') ? 'held' : 'resting',
+		packs: new Map(),
 	};
 	if (measures.size >= MOST_MEASURES) {
 		measures.clear();
@@ -103,6 +113,35 @@ function shownPhase({ seconds: length, calm }: Action, seconds: number): number 
 	return (held ? frame - (frame % 2) : frame) / count;
 }
 
+/** Where an action shows the product's own photo, in a shot that may. */
+export function featuresProduct(person: Person, name: ActionName): Featured {
+	return measure(person, name, undefined).features;
+}
+
+/** A pack as it lies in the frame. Its own lengths are still in centimetres. */
+export interface SeenPack extends Omit<PlacedPack, 'base'> {
+	/** The middle of its base, in frame pixels from the anchor. */
+	base: Point;
+	/** Frame pixels to a centimetre. */
+	scale: number;
+}
+
+/** Where the pack's photo goes in the frame that `figureDraw` gives for the same time. */
+export function packsSeen(person: Person, name: ActionName, seconds: number, framing: Framing): SeenPack[] {
+	const { whole, features, packs } = measure(person, name, framing.crop);
+	const phase = features === 'held' ? shownPhase(ACTIONS[name], seconds) : 0;
+	const placed = packs.get(phase) ?? stage(person, ACTIONS[name], phase, true).packs;
+	packs.set(phase, placed);
+	const [scale, side] = [framing.height / STANDING_HEIGHT, framing.facing === 'right' ? 1 : -1];
+	return placed.map(({ base: [x, y], angle, fromRight, ...pack }) => ({
+		...pack,
+		base: { x: x * side * scale, y: (whole.bottom - drawnHeight(y)) * scale },
+		angle: angle * side + 0,
+		fromRight: fromRight !== side < 0,
+		scale,
+	}));
+}
+
 function paintMask({ actor, props, backdrop, cutOut }: Tableau, size: Size, lens: Lens): Uint8Array {
 	// prettier-ignore
 	return softened(printed([[backdrop, BACKDROP_ALPHA], [[...actor.shapes, ...props], 255], [cutOut, CUT_ALPHA]], size, lens), size);
@@ -125,7 +164,7 @@ export function figureDraw(person: Person, name: ActionName, seconds: number, lo
 	function paint(): Uint8Array {
 		const scale = look.height / STANDING_HEIGHT / coarseness;
 		const base = measure(person, name, look.crop).whole.bottom;
-		const tableau = stage(person, action, phase);
+		const tableau = stage(person, action, phase, look.pictured);
 		const lens = {
 			offsetX: -left / coarseness,
 			offsetY: (look.flipped ? 0 : size.height) - base * scale * down,

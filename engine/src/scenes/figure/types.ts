@@ -1,4 +1,4 @@
-import type { Box } from '../../geometry';
+import type { Box, Size } from '../../geometry';
 
 export type Gender = 'woman' | 'man';
 export type Build = 'slim' | 'medium' | 'athletic' | 'full';
@@ -12,7 +12,26 @@ export type Shoes = 'bare' | 'trainer' | 'loafer' | 'boot';
 export type Article =
 	| 'top' | 'bottom' | 'shoes' | 'gloves' | 'hat' | 'headphones' | 'earbuds' | 'watch' | 'bag' | 'backpack' | 'suitcase'
 	| 'bottle' | 'tallBottle' | 'can' | 'shaker' | 'mug' | 'bowl' | 'pan' | 'book' | 'notebook' | 'phone' | 'controller' | 'candle' | 'vase'
-	| 'weights' | 'mat' | 'lead' | 'collar' | 'petBowl';
+	| 'weights' | 'mat' | 'lead' | 'collar' | 'petBowl' | 'screen' | 'pack' | `pack in ${Grip}`;
+
+/** How a pack is held: in one fist, on a palm, between both hands, by its handle, on a hanger, or not at all. */
+export type Grip = 'fist' | 'palm' | 'both' | 'handle' | 'hanger' | 'none';
+export type PackForm = 'can' | 'bottle' | 'carton' | 'tube' | 'jar' | 'pouch' | 'box' | 'garment' | 'tumbler';
+
+/** The product as a thing to handle. Its size is in centimetres as it is drawn, which is larger than life. */
+export interface Pack extends Size {
+	/** What is drawn where its photo is not. */
+	form: PackForm;
+	grip: Exclude<Grip, 'none'>;
+	/** There is a cut-out to lay over the figure. */
+	pictured: boolean;
+	/** It was photographed on its base. */
+	stands: boolean;
+	/** It would be at home on a table or a shelf. */
+	rests: boolean;
+	/** What may be done with the contents. A `toasted` drink is poured but never swallowed, and a `shut` pack is only held. */
+	contents: 'swigged' | 'poured' | 'toasted' | 'shut' | 'eaten' | 'other';
+}
 
 export interface Outfit {
 	top: Top;
@@ -46,6 +65,7 @@ export interface Person {
 	article?: Article;
 	/** The product's colour, as #rrggbb, in which the article is painted. */
 	accent?: string;
+	pack?: Pack;
 	/** Set when the product gives light. The colour is #rrggbb. */
 	light?: { source: 'candle' | 'collar' | 'lamp'; color: string };
 }
@@ -72,6 +92,8 @@ export interface FigureLook extends Framing {
 	rim?: { color: string; from: 'left' | 'right' };
 	/** Upside down below the base line, for a reflection or a floor shadow. */
 	flipped?: boolean;
+	/** The pack's photo will be laid over the figure, so nothing is drawn in its place. */
+	pictured?: boolean;
 }
 
 /** In frame pixels from the anchor: the point under the hips on the base line (the ground, or the crop's edge). */

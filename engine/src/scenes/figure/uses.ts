@@ -49,6 +49,8 @@ const BATHROOM = use(
 const GETTING_READY = use(['handMirror', 'mirror'], ['handMirror']);
 const HOT_DRINK = drawnAs('mug', ['sipMug', 'mug'], ['sipMug', 'mug']);
 const BOTTLED = drawnAs('bottle', ['drink', 'pour', 'holdDrink'], ['drink', 'holdDrink']);
+/** Nothing is mixed or taken. */
+const HELD_SHUT = use(['showProduct', 'readLabel'], ['showProduct', 'readLabel']);
 const COOKING = use(['cook', 'season', 'chop'], ['season']);
 const TIDYING = use(['placeVase', 'flowers'], ['flowers']);
 const WATCH = drawnAs('watch', ['wearWatch'], ['wearWatch']);
@@ -200,16 +202,7 @@ const SHELF_USES: Partial<Record<ShelfName, ShelfUse>> = {
 	snacks: drawnAs('bowl', ['snack', 'bringBowl', 'shareBowl'], ['snack', 'bringBowl']),
 	storage: TIDYING,
 	sunCare: use(['sunHat'], ['sunHat']),
-	// The shaker stays shut: nothing is mixed or taken.
-	supplements: {
-		except: [
-			[/\b(?:capsule|tablet|pill|softgel|drop|tincture|gumm(?:y|ie))s?\b/i, {}],
-			[
-				/\b(?:powder|protein|whey|creatine|collagen|greens?|superfood|electrolyte|workout|shake|mix)s?\b/i,
-				drawnAs('shaker', ['holdDrink'], ['holdDrink']),
-			],
-		],
-	},
+	supplements: HELD_SHUT,
 	tools: TIDYING,
 	training: { except: [[/\b(?:dumbbell|barbell|weight)s?\b/i, drawnAs('weights')]] },
 	travel: drawnAs('suitcase'),

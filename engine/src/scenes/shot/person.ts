@@ -1,10 +1,13 @@
-import type { Draw } from '../../render/frame';
-import { actionLayout, figureDraw, type FigureLook } from '../figure';
+import type { Box } from '../../geometry';
+import { type Draw, FRAME } from '../../render/frame';
+import { actionLayout, figureDraw, type FigureLook, type Point } from '../figure';
 import { isLightGround } from '../paint/finish';
 import { hasFloor } from '../sets';
+import { enclosing } from '../story/subject';
 import type { SceneInput } from '../types';
-import { type Camera, seenAt } from './camera';
+import { type Camera, seenAt, shifted } from './camera';
 import { frameInSet, measuresOf } from './framing';
+import { stageFigure } from './heldProduct';
 import type { Layout } from './layout';
 import type { ShotPlan } from './plan';
 
@@ -31,7 +34,20 @@ export function facingOf({ productLeft }: Layout): FigureLook['facing'] {
 	return productLeft ? 'left' : 'right';
 }
 
-export function stagePerson({ shot, layout, set, ledgeY }: ShotPlan, _input: SceneInput): StagedPerson {
+/** The camera never takes a held product nearer than this to the side of the frame, or to the type. */
+const PRODUCT_MARGIN = { side: 56, type: 16 };
+
+/** How far the person must move for the product that they hold to stay in full view. */
+function keptInView(boxes: Box[], typeBottom: number): Point {
+	if (boxes.length === 0) {
+		return { x: 0, y: 0 };
+	}
+	const { x, y, width } = enclosing(boxes);
+	const [left, right] = [PRODUCT_MARGIN.side - x, FRAME.width - PRODUCT_MARGIN.side - x - width];
+	return { x: Math.max(0, left) + Math.min(0, right), y: Math.max(0, typeBottom + PRODUCT_MARGIN.type - y) };
+}
+
+export function stagePerson({ shot, layout, set, ledgeY }: ShotPlan, input: SceneInput): StagedPerson {
 	if (!shot.person || shot.inset) {
 		return { speed: 0, draws: () => [] };
 	}
@@ -40,27 +56,31 @@ export function stagePerson({ shot, layout, set, ledgeY }: ShotPlan, _input: Sce
 	const facing = facingOf(layout);
 	const { height, anchor, cropped } = frameInSet(shot, layout, ledgeY, measuresOf(shot, facing));
 	const { as, colour } = set.person;
+	const { light } = set.lighting;
 	const plain: FigureLook = { facing, height, color: colour, blur: BLUR[as] };
-	const look: FigureLook = as === 'silhouette' ? { ...plain, rim: { color: set.lighting.light, from: facing } } : plain;
+	const lit: FigureLook = as === 'silhouette' ? { ...plain, rim: { color: light, from: facing } } : plain;
 	// The wall's texture and light show through a shadow.
 	const opacity = as === 'shadow' ? (isLightGround(set.inks) ? 0.88 : 0.92) : 1;
+	const figure = stageFigure({ person, action, look: lit, anchor, light, opacity }, shot.product ? null : input);
 	const back = facing === 'left' ? 1 : -1;
 	return {
-		speed: actionLayout(person, action, look).groundSpeed * (cropped ? 0.5 : 1),
+		speed: actionLayout(person, action, lit).groundSpeed * (cropped ? 0.5 : 1),
 		draws(camera) {
 			const echoes = (as === 'print' ? ECHOES[treatment.trim] : []).map(echo => ({
-				...figureDraw(person, action, camera.seconds - echo.late, look, {
+				...figureDraw(person, action, camera.seconds - echo.late, figure.look, {
 					x: anchor.x + echo.x * back,
 					y: anchor.y + echo.y,
 				}),
 				opacity: echo.opacity,
 			}));
-			const draws = [...echoes, { ...figureDraw(person, action, camera.seconds, look, anchor), opacity }];
+			const draws = [...echoes, ...figure.draws(camera.seconds)];
 			if (hasFloor(shot.set) && ledgeY === null && !cropped) {
 				const cast = figureDraw(person, action, camera.seconds, { ...plain, blur: 12, flipped: true }, anchor);
 				draws.unshift({ ...cast, height: cast.height * 0.55, opacity: 0.5 });
 			}
-			return draws.map(draw => seenAt(draw, as === 'silhouette' ? 1 : 0.7, camera));
+			const seen = (draw: Draw) => seenAt(draw, as === 'silhouette' ? 1 : 0.7, camera);
+			const { x, y } = keptInView(figure.reach.map(seen), layout.typeBottom);
+			return draws.map(draw => shifted(seen(draw), x, y));
 		},
 	};
 }

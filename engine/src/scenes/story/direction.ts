@@ -1,7 +1,7 @@
 import { itemAt, nth, rotated } from '../../lists';
 import { seededRandom } from '../../random';
 import type { ProductKind } from '../../script/types';
-import { actionsFor, castFor, type Person, type StoryActions } from '../figure';
+import { actionsFor, castFor, packFor, type Person, type StoryActions } from '../figure';
 import type { Colourway, SkyName } from '../sets/palettes';
 import type { WallDesign } from '../sets/wall';
 import type { SceneInput } from '../types';
@@ -130,10 +130,13 @@ export function directAd(input: AdInput, take: number): Direction {
 	const known = `${brief.productName} ${product.packaging}`;
 	return {
 		story: actionsFor(script, known, seededRandom('actions', brief.productName, brief.seed)),
-		person: castFor({ ...script, buyer }, known, seededRandom('person', brief.productName, brief.seed), {
-			colour: glow ?? palette.main,
-			glows: light !== null,
-		}),
+		person: {
+			...castFor({ ...script, buyer }, known, seededRandom('person', brief.productName, brief.seed), {
+				colour: glow ?? palette.main,
+				glows: light !== null,
+			}),
+			pack: packFor(script, brief.productName, product),
+		},
 		treatment,
 		typography: {
 			...random.pick(loud.length > 0 ? loud : treatment.pairings),

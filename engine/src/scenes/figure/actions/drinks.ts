@@ -1,12 +1,13 @@
 import type { Action } from '../action';
-import { track, wave } from '../curves';
+import { track } from '../curves';
 import { arm, keyed } from '../pose';
-import { BOTTLE, CAN, drinkOf, TALL_BOTTLE } from '../props/tableware';
+import { drinkOf } from '../props/packs';
 import { GLASS, MUG, steam } from '../props/things';
 import { onHead } from '../props/worn';
-import { type Bead, beads, bend, place, type Shape, type Spot } from '../shapes';
+import { place, type Shape, type Spot } from '../shapes';
 import { cos, sin } from '../space';
-import { ahead, AT_EASE, GRIP, IN_PROFILE, wristAt } from './poses';
+import { COLD_DRINKS } from './coldDrinks';
+import { ahead, AT_EASE, GRIP, IN_PROFILE } from './poses';
 
 interface Sip {
 	/** With the place that meets the lips at the origin. */
@@ -56,14 +57,7 @@ function sipping({
 }
 
 export const DRINKS = {
-	drink: {
-		phrase: 'sipping from a bottle',
-		...sipping({ vessel: place(BOTTLE, [0, -13]), grip: [-1, -12.5], tip: 88, lean: 24 }),
-	},
-	sipCan: {
-		phrase: 'sipping from a can',
-		...sipping({ vessel: place(CAN, [-0.6, -8.6], { scale: 1.1 }), grip: [-2, -9], tip: 74, lean: 22 }),
-	},
+	...COLD_DRINKS,
 	sipMug: {
 		phrase: 'sipping from a steaming mug',
 		...sipping({ vessel: HELD_MUG, grip: [10.5, -8], tip: 30, lean: 8 }),
@@ -93,28 +87,5 @@ export const DRINKS = {
 			[0.7, { head: [-22, 0, 0], chest: [-5, 2, 0], rightArm: ahead(86, 146) }],
 		),
 		props: ({ person, right }) => place(drinkOf(person, GLASS), [right[0] + 2, right[1] + 2], { angle: -4 }),
-	},
-	pour: {
-		...IN_PROFILE,
-		phrase: 'pouring a tall glass',
-		motion: phase => ({
-			...AT_EASE,
-			head: [13 + 3 * wave(phase), 0, 0],
-			leftArm: wristAt(42, 104),
-			rightArm: wristAt(27, 129 + 2 * wave(phase), { ...GRIP, curl: 0.8, elbow: [1, -0.7, 0] }),
-		}),
-		props({ person, left, right, phase }) {
-			const bottle = person.article === 'tallBottle' ? TALL_BOTTLE : BOTTLE;
-			const [vessel, neck] = person.article === 'can' ? [CAN, 9] : [bottle, 15];
-			const centre: Spot = [right[0] + (15 - neck) / 2, right[1]];
-			const angle = -108 - 3 * wave(phase);
-			const spout: Spot = [centre[0] - neck * sin(angle), centre[1] + neck * cos(angle)];
-			const stream = bend(spout, [left[0] + 2, spout[1] - 3], [left[0] + 2 + 0.3 * wave(phase, 6), left[1] + 10]);
-			return [
-				...place(vessel, centre, { angle, scale: 1.15 }),
-				beads(...stream.map(([x, y], i): Bead => [x, y, 0.9 - i * 0.04])),
-				...place(GLASS, [left[0] + 2, left[1] + 1]),
-			];
-		},
 	},
 } satisfies Record<string, Action>;

@@ -2,7 +2,6 @@ import type { Action } from '../action';
 import { wave } from '../curves';
 import { type Arm, arm, keyed, layered } from '../pose';
 import { BINOCULARS, bouquet, CAR_KEYS, JEWEL_BOX } from '../props/belongings';
-import { BOTTLE, drinkOf } from '../props/tableware';
 import { CONTROLLER, DUMBBELL, OPEN_BOOK, PENCIL, PHONE, pottedPlant } from '../props/things';
 import { backpack, glint, headphones, onHead } from '../props/worn';
 import { arc, asArticle, bend, line, place, polygon, slab } from '../shapes';
@@ -74,12 +73,6 @@ export const IN_HAND = {
 		phrase: 'holding up a phone for a photo',
 		motion: regarding(GRIP, 34),
 		props: ({ right }) => place(PHONE, [right[0] + 1, right[1] + 1], { angle: 6 }),
-	},
-	holdDrink: {
-		...IN_PROFILE,
-		phrase: 'pausing with a refreshment in hand',
-		motion: regarding(GRIP),
-		props: ({ person, right }) => place(drinkOf(person, BOTTLE), [right[0] + 2, right[1] + 2]),
 	},
 	holdLead: {
 		...IN_PROFILE,

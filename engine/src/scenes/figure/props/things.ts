@@ -16,7 +16,25 @@ import {
 } from '../shapes';
 import { cos, sin, steps } from '../space';
 
-export const PHONE = asArticle('phone', [slab(-2.2, -3, 2.2, 14, 1.2)]);
+/** Turned to show its screen, since a phone seen edge on is only a stick. */
+export const PHONE = [
+	...asArticle('phone', [slab(-3.6, -2.5, 5.2, 14.5, 1.7)]),
+	...asArticle('screen', [
+		polygon(
+			...arc([3.4, 12.7], 1, 0, 90),
+			[2.2, 13.7],
+			[1.9, 12.8],
+			[-0.3, 12.8],
+			[-0.6, 13.7],
+			...arc([-1.8, 12.7], 1, 90, 180),
+			// The thumb lies over this corner.
+			...arc([-1.9, 3], 1.2, 140, -40),
+			[-2.8, -0.4],
+			...arc([-1.8, -0.7], 1, 180, 270),
+			...arc([3.4, -0.7], 1, 270, 360),
+		),
+	]),
+];
 export const PENCIL = [beads([0, -6, 0.2], [0, -4, 0.55], [0, 13, 0.55])];
 export const MUG = asArticle('mug', [slab(-4, 0, 4, 10, 1.2), line(0.7, ...arc([4, 5.2], 3.2, -90, 90))]);
 /** A tumbler, not a wine glass: any product may be the one that is toasted. */

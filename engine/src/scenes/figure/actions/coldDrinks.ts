@@ -1,0 +1,142 @@
+// Each is done with the product where that is true to its pack, and with a plain bottle or a glass where it is not.
+import { lerp } from '../../../geometry';
+import type { Action } from '../action';
+import { proportionsOf } from '../body/anatomy';
+import { poseTrunk } from '../body/skeleton';
+import { track, wave } from '../curves';
+import { packOf, resized, SODA, WATER } from '../pack';
+import { footOf } from '../packPlaces';
+import { holdOn } from '../props/grips';
+import { packMark } from '../props/packs';
+import { type Bead, beads, bend, between, line, place, polygon, type Shape, slab, type Spot } from '../shapes';
+import { at } from '../space';
+import type { Pack, Person } from '../types';
+import { type Bearing, fitted, type Fitting, handlessAt, heldAt, holding, standing, turned } from './holding';
+import { IN_PROFILE } from './poses';
+
+/** At the lips and over a glass, a pack is nearer to life size. */
+const IN_USE = 0.78;
+/** A pack turns only while it moves fast, and by these steps, so that few pictures of it are painted. */
+const TILT_STEP = 4;
+const TUMBLER: Pack = { ...SODA, form: 'tumbler', width: 8.6, height: 14 };
+const BAR_TOP = 102;
+const POURING_ANGLE = -76;
+
+/** Most of the loop is spent at the lips, so that any moment of it reads as a sip. */
+const nearness = track([0.02, 1], [0.6, 1], [0.78, 0], [0.84, 0]);
+
+function isDrink({ contents }: Pack): boolean {
+	return contents === 'swigged' || contents === 'poured' || contents === 'toasted';
+}
+
+function pausing(person: Person): Fitting {
+	const own = packOf(person);
+	const plain = !isDrink(own) && (own.contents !== 'shut' || own.grip === 'handle' || own.grip === 'hanger');
+	const pack = plain ? WATER : own;
+	const raised = (phase: number) => 0.5 + 0.5 * wave(phase, 1, 0.25);
+	const body = standing(person, phase => ({
+		chest: lerp(-2, -6, raised(phase)),
+		head: lerp(5, -8, raised(phase - 0.05)),
+	}));
+	const path = (phase: number) => ({
+		base: between(heldAt(pack, 138, 4), heldAt(pack, 144, 5), raised(phase)),
+		angle: 0,
+	});
+	return holding({ pack, body, path, plain });
+}
+
+function sippingFrom(person: Person, pack: Pack, plain: boolean): Fitting {
+	const body = standing(person, phase => ({
+		chest: lerp(-2, -7, nearness(phase)),
+		head: lerp(-2, -22, nearness(phase + 0.02)) + wave(phase, 3),
+		open: 24,
+	}));
+	const size = proportionsOf(person);
+	// A bottle's mouth is in the middle, and anything else is drunk from its rim.
+	const rim: Spot = [-pack.width * (pack.form === 'bottle' ? 0.08 : 0.36), pack.height];
+	function path(phase: number): Bearing {
+		const [, y, x] = at(poseTrunk(body(phase), size).head, 0, -5, 9.6);
+		const away = 1 - nearness(phase);
+		const angle = TILT_STEP * Math.round(lerp(pack.form === 'bottle' ? 84 : 72, 24, away) / TILT_STEP);
+		const [aside, up] = turned(rim, angle);
+		return { base: [x + away * 9 - aside, y - away * 3 - up], angle };
+	}
+	return holding({ pack, body, path, plain });
+}
+
+function highTable(x: number, radius: number): Shape[] {
+	return [
+		slab(x - radius, BAR_TOP - 3.4, x + radius, BAR_TOP, 1.4),
+		line(1.6, [x, BAR_TOP - 2], [x, 2]),
+		polygon([x - radius, 0], [x + radius, 0], [x, 6]),
+	];
+}
+
+function sipping(usual: Pack): (person: Person) => Fitting {
+	return person => {
+		const pack = packOf(person);
+		if (pack.contents === 'shut' || pack.contents === 'toasted') {
+			return { ...pausing(person), swallows: false };
+		}
+		if (!isDrink(pack)) {
+			return sippingFrom(person, resized(usual, IN_USE), true);
+		}
+		if (pack.contents === 'swigged' && pack.grip === 'fist') {
+			return sippingFrom(person, resized(pack, IN_USE), false);
+		}
+		const { motion, props } = sippingFrom(person, TUMBLER, true);
+		const x = 36 + pack.width / 2;
+		const standingBy = [
+			...highTable(x, pack.width / 2 + 6),
+			...place(packMark(pack, 'none'), [x, BAR_TOP - footOf(pack.width)]),
+		];
+		return { motion, props: moment => [...(props?.(moment) ?? []), ...standingBy] };
+	};
+}
+
+function pouring(person: Person): Fitting {
+	const own = packOf(person);
+	if (own.contents === 'shut' || (isDrink(own) && own.grip !== 'fist')) {
+		return pausing(person);
+	}
+	const plain = !isDrink(own);
+	const pack = resized(plain ? WATER : own, IN_USE);
+	const lip = turned([pack.width * (pack.form === 'bottle' ? 0.12 : 0.3), pack.height], POURING_ANGLE);
+	const spoutAt = (phase: number): Spot => [Math.max(43, 17 + lip[0]), 141 + 1.5 * wave(phase)];
+	const glass: Spot = [spoutAt(0)[0] + 2.5, 114];
+	const hand = holdOn(TUMBLER, 'palm');
+	const freeArm = handlessAt([glass[0] + hand.wrist[0], glass[1] + hand.wrist[1]]);
+	const body = standing(person, phase => ({ chest: 1, head: 17 + 2 * wave(phase), freeArm, open: 0 }));
+	const path = (phase: number): Bearing => ({
+		base: [spoutAt(phase)[0] - lip[0], spoutAt(phase)[1] - lip[1]],
+		angle: POURING_ANGLE,
+	});
+	const { motion, props } = holding({ pack, body, path, plain, reversed: true });
+	function stream(phase: number): Shape {
+		const from = spoutAt(phase);
+		const flow = bend([from[0] - 1, from[1]], [glass[0], from[1] - 1], [glass[0] + 0.3 * wave(phase, 6), glass[1] + 6]);
+		return beads(...flow.map(([x, y], i): Bead => [x, y, 0.95 - i * 0.04 + 0.1 * wave(phase, 6, i / 5)]));
+	}
+	const walls = [line(0.35, [-4.6, 16], [-3.6, 0.4], [3.6, 0.4], [4.6, 16])];
+	const level = (phase: number) => [
+		polygon([-3.6, 0], [3.6, 0], [4.1, 8 + 0.5 * wave(phase, 4)], [-4.1, 8 - 0.5 * wave(phase, 4)]),
+	];
+	return {
+		motion,
+		props: moment => [
+			...props(moment),
+			stream(moment.phase),
+			...place([...hand.behind, ...hand.tips, ...walls, ...level(moment.phase)], glass),
+		],
+		backdrop: () => place([polygon([-4.6, 16], [-3.6, 0], [3.6, 0], [4.6, 16])], glass),
+	};
+}
+
+const SIPPING = { ...IN_PROFILE, seconds: 3.2, calm: [0.04, 0.58], swallows: true } as const;
+
+export const COLD_DRINKS = {
+	holdDrink: fitted({ ...IN_PROFILE, phrase: 'pausing with a refreshment in hand' }, pausing),
+	drink: fitted({ ...SIPPING, phrase: 'having a long, cool sip' }, sipping(WATER)),
+	sipCan: fitted({ ...SIPPING, phrase: 'sipping from a can' }, sipping(SODA)),
+	pour: fitted({ ...IN_PROFILE, phrase: 'pouring a tall glass' }, pouring),
+} satisfies Record<string, Action>;

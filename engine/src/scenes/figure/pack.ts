@@ -1,0 +1,149 @@
+import { clamp, type Size } from '../../geometry';
+import type { ProductReading } from '../../product/types';
+import { anyOf } from '../../product/words';
+import type { ProductKind, Script, ShelfName } from '../../script/types';
+import { sample } from './curves';
+import { canBeLifted, lifeSize } from './packSizes';
+import type { Article, Pack, PackForm, Person } from './types';
+import { useOf } from './uses';
+
+type Goods = Pick<Script, 'kind' | 'shelf' | 'notices'>;
+type Reading = Pick<ProductReading, 'packaging' | 'labelText' | 'photo'>;
+
+/** The longest side in life and as drawn. Small things grow most, so that any product can be recognised. */
+// prettier-ignore
+const ENLARGED = [[0, 17], [7, 18], [12, 24], [18, 31], [24, 36], [32, 41], [50, 48]] as const;
+/** No wider than this is held up, so that the person can still be large. */
+const WIDEST = { thing: 38, garment: 48 };
+const GARMENT_LENGTH = 72;
+/** The widest pack that fingers reach round, and that one palm carries. */
+const SPAN = { fist: 15, palm: 26 };
+const LARGEST_ON_TABLE = { width: 30, height: 40 };
+const LARGEST_SWIG_MILLILITRES = 800;
+
+const FORMS: [packaging: RegExp, form: PackForm][] = [
+	[anyOf('can'), 'can'],
+	[anyOf('bottle'), 'bottle'],
+	[anyOf('carton'), 'carton'],
+	[anyOf('tube'), 'tube'],
+	[anyOf('jar tub tin'), 'jar'],
+	[anyOf('pouch bag sachet'), 'pouch'],
+	[anyOf('box blister_pack'), 'box'],
+];
+// prettier-ignore
+const USUAL_FORMS: Partial<Record<ShelfName, PackForm>> = {
+	alcohol: 'bottle', coldDrinks: 'bottle', drinkware: 'bottle', bath: 'bottle', hairCare: 'bottle', cleaning: 'bottle', laundry: 'bottle',
+	sauces: 'bottle', fragrance: 'bottle', nails: 'bottle', bodyCare: 'tube', faceCare: 'tube', sunCare: 'tube', lips: 'tube', makeup: 'tube',
+	candles: 'jar', supplements: 'jar', snacks: 'pouch', petFood: 'pouch', hotDrinks: 'pouch',
+};
+/** Width over height, where there is no cut-out to measure. */
+// prettier-ignore
+const USUAL_ASPECTS: Record<PackForm, number> = {
+	can: 0.56, bottle: 0.32, carton: 0.36, tube: 0.38, jar: 0.8, pouch: 0.7, box: 0.74, garment: 0.72, tumbler: 0.6,
+};
+
+const HUNG =
+	anyOf(`hoodie (?:t_|sweat)?shirt tee top blouse polo sweater jumper pullover cardigan fleece jacket (?:rain)?coat
+	blazer parka (?:sun)?dress gown skirt jumpsuit vest kimono (?:bath)?robe jeans trousers pants leggings joggers`);
+const WARDROBE: ShelfName[] = ['clothes', 'cosyHome', 'running', 'yoga', 'training', 'hiking', 'general'];
+const NOT_HUNG = anyOf('hat cap beanie sock belt scarf glove');
+/** A head on top of a handle, which is where it is held. */
+const HANDLED = anyOf('(?:hair_|blow_)?dryer drill driver massage_gun glue_gun racket paddle');
+const NEVER_OPENED: ProductKind[] = ['skincare', 'makeup', 'hair', 'fragrance', 'supplements'];
+const NOT_ON_TABLES: ShelfName[] = ['shoes', 'clothes', 'boxing', 'hiking', 'running', 'yoga', 'car', 'camping'];
+const DRINK_FORMS: PackForm[] = ['can', 'bottle', 'carton'];
+const VOLUME = /(\d+(?:[.,]\d+)?)\s?(ml|cl|l|lit(?:re|er)s?|fl\.? ?oz)(?!\p{L})/iu;
+const MILLILITRES: Record<string, number> = { m: 1, c: 10, l: 1000, f: 29.6 };
+
+function millilitresIn(text: string): number {
+	const [, amount = '0', unit = ''] = VOLUME.exec(text) ?? [];
+	return Number(amount.replace(',', '.')) * (MILLILITRES[unit.charAt(0).toLowerCase()] ?? 0);
+}
+
+function formOf(goods: Goods, name: string, packaging: string): PackForm {
+	if (WARDROBE.includes(goods.shelf) && !NOT_HUNG.test(name) && (goods.shelf === 'clothes' || HUNG.test(name))) {
+		return 'garment';
+	}
+	const seen = FORMS.find(([words]) => words.test(packaging))?.[1];
+	return seen ?? (useOf(goods, name)?.article === 'can' ? 'can' : (USUAL_FORMS[goods.shelf] ?? 'box'));
+}
+
+function contentsOf(goods: Goods, name: string, form: PackForm, large: boolean): Pack['contents'] {
+	const { kind, shelf, notices } = goods;
+	const poured = DRINK_FORMS.includes(form) && shelf !== 'hotDrinks' && useOf(goods, name)?.article !== 'mug';
+	if (kind === 'alcohol' && poured) {
+		return 'toasted';
+	}
+	if (kind === 'alcohol' || NEVER_OPENED.includes(kind) || notices.some(({ code }) => code === 'restricted_product')) {
+		return 'shut';
+	}
+	if (poured && (kind === 'drinks' || shelf === 'drinkware')) {
+		return form === 'carton' || (large && shelf !== 'drinkware') ? 'poured' : 'swigged';
+	}
+	return kind === 'food' || kind === 'drinks' || kind === 'kitchen' ? 'eaten' : 'other';
+}
+
+function drawnSize(longest: number, aspect: number, widest: number): Size {
+	const height = Math.min(longest, longest / aspect, widest / aspect);
+	return { width: height * aspect, height };
+}
+
+function gripFor({ width, height }: Size, form: PackForm, name: string, pictured: boolean): Pack['grip'] {
+	if (form === 'garment') {
+		return 'hanger';
+	}
+	if (pictured && HANDLED.test(name) && clamp(width / height, 0.5, 1.25) === width / height) {
+		return 'handle';
+	}
+	return width <= SPAN.fist && height > width ? 'fist' : width <= SPAN.palm ? 'palm' : 'both';
+}
+
+function plainPack(form: PackForm, longest: number, contents: Pack['contents']): Pack {
+	const size = drawnSize(longest, USUAL_ASPECTS[form], WIDEST.thing);
+	return { ...size, form, grip: gripFor(size, form, '', false), pictured: false, stands: true, rests: false, contents };
+}
+
+/** Handled in place of a product that nobody could lift, or of which nothing is known. */
+const PARCEL = plainPack('box', 26, 'other');
+export const WATER = plainPack('bottle', 25, 'swigged');
+export const SODA = plainPack('can', 20, 'swigged');
+const USUAL_PACKS: Partial<Record<Article, Pack>> = {
+	bottle: WATER,
+	can: SODA,
+	tallBottle: plainPack('bottle', 36, 'toasted'),
+};
+
+export function packOf({ pack, article }: Person): Pack {
+	return pack ?? (article && USUAL_PACKS[article]) ?? PARCEL;
+}
+
+/** What the product is like to handle, going by its shelf, its name, its packaging and its cut-out's shape. */
+export function packFor(goods: Goods, name: string, { packaging, labelText, photo }: Reading): Pack {
+	if (!canBeLifted(name)) {
+		return PARCEL;
+	}
+	const cutout = photo?.cutout;
+	const form = formOf(goods, name, packaging);
+	const aspect = cutout ? cutout.width / cutout.height : USUAL_ASPECTS[form];
+	const large = millilitresIn(`${name} ${labelText}`) > LARGEST_SWIG_MILLILITRES;
+	const life = lifeSize(goods.shelf, form, name);
+	const size =
+		form === 'garment'
+			? drawnSize(GARMENT_LENGTH, aspect, WIDEST.garment)
+			: drawnSize(sample(ENLARGED, large ? Math.max(life, 24) : life)[1], aspect, WIDEST.thing);
+	const stands = form !== 'garment' && (cutout?.standsUpright ?? true);
+	const fits = size.width <= LARGEST_ON_TABLE.width && size.height <= LARGEST_ON_TABLE.height;
+	return {
+		...size,
+		form,
+		grip: gripFor(size, form, name, Boolean(cutout)),
+		pictured: Boolean(cutout),
+		stands,
+		rests: stands && fits && !NOT_ON_TABLES.includes(goods.shelf),
+		contents: contentsOf(goods, name, form, large),
+	};
+}
+
+export function resized(pack: Pack, factor: number): Pack {
+	return { ...pack, width: pack.width * factor, height: pack.height * factor };
+}

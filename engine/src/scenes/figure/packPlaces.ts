@@ -1,0 +1,95 @@
+import type { Size } from '../../geometry';
+import { itemAt } from '../../lists';
+import type { Action } from './action';
+import type { Coat } from './coats';
+import { packOf } from './pack';
+import { holdOn } from './props/grips';
+import { packMark, plainShapes } from './props/packs';
+import { between, place, type Shape, type Spot } from './shapes';
+import { RADIANS } from './space';
+import type { Grip, Pack, Person } from './types';
+
+/** In centimetres. */
+export interface PlacedPack extends Size, Pick<Pack, 'stands'> {
+	/** The middle of its base. */
+	base: Spot;
+	/** Whole degrees anticlockwise. Each angle is another picture. */
+	angle: number;
+	grip: Grip;
+	/** The side from which the hand comes. The pack itself is never mirrored. */
+	fromRight: boolean;
+}
+
+const GRIPS: Grip[] = ['fist', 'palm', 'both', 'handle', 'hanger', 'none'];
+/** On a table, among other things, the pack is nearer to life size. */
+const AT_REST = 0.85;
+/** As a share of its width, how far a pack may be moved aside to put its handle in the hand. */
+export const HANDLE_PLAY = 0.2;
+
+function markedBy(shape: Shape, stands: boolean): PlacedPack | undefined {
+	const grip = shape.article && GRIPS.find(each => shape.article === `pack in ${each}`);
+	if (!grip || shape.kind !== 'outline') {
+		return undefined;
+	}
+	const corner = (n: number): Spot => [itemAt(shape.points, 2 * n), itemAt(shape.points, 2 * n + 1)];
+	const [near, far, top] = [corner(0), corner(1), corner(3)];
+	const [acrossX, acrossY, upX, upY] = [far[0] - near[0], far[1] - near[1], top[0] - near[0], top[1] - near[1]];
+	// Rounded, so that every frame names the same picture.
+	const length = (x: number, y: number) => Number(Math.hypot(x, y).toFixed(3));
+	return {
+		base: between(near, far, 0.5),
+		width: length(acrossX, acrossY),
+		height: length(upX, upY),
+		angle: Math.round(Math.atan2(-upX, upY) / RADIANS),
+		grip,
+		fromRight: acrossX * upY < acrossY * upX,
+		stands,
+	};
+}
+
+function onPack(shapes: Shape[], { base, angle, fromRight }: PlacedPack): Shape[] {
+	return place(shapes, base, { angle, mirrored: fromRight });
+}
+
+/** The box that the pack's photo stays inside. */
+export function roomFor(pack: PlacedPack): Shape {
+	const width = pack.width * (pack.grip === 'handle' ? 1 + 2 * HANDLE_PLAY : 1);
+	return itemAt(onPack(packMark({ ...pack, width }, pack.grip), pack), 0);
+}
+
+interface SortedProps {
+	props: Shape[];
+	held: PlacedPack[];
+	/** Paints the outline that is drawn in the photo's place. */
+	standIn: Coat[];
+}
+
+/** Takes the pack's marks out of the props, and either lists them for the photo or draws an outline on each. */
+export function sortOutPacks(shapes: Shape[], person: Person, pictured: boolean): SortedProps {
+	const { form, stands } = packOf(person);
+	const marks = shapes.map(shape => markedBy(shape, stands));
+	const [props, held] = [shapes.filter((_, i) => !marks[i]), marks.filter(mark => mark !== undefined)];
+	if (pictured || held.length === 0) {
+		return { props, held, standIn: [] };
+	}
+	const bodies = held.flatMap(pack => onPack(plainShapes(form, pack).body, pack));
+	const over = held.flatMap(pack => onPack([...plainShapes(form, pack).trim, ...holdOn(pack, pack.grip).tips], pack));
+	// prettier-ignore
+	return { props: [...props, ...bodies], held: [], standIn: [[bodies, 255], [over, 0]] };
+}
+
+/** The pack on an action's table or shelf. Beside a meal, anything but food would seem to be part of it. */
+export function restingPack(pack: Pack, { rest, swallows }: Action): PlacedPack[] {
+	const edible = pack.contents === 'eaten' || pack.contents === 'poured' || pack.contents === 'swigged';
+	if (!rest || !pack.rests || (swallows && !edible)) {
+		return [];
+	}
+	const [width, height] = [pack.width * AT_REST, pack.height * AT_REST];
+	const base: Spot = [rest[0], rest[1] - footOf(width)];
+	return [{ base, width, height, angle: 0, grip: 'none', fromRight: false, stands: true }];
+}
+
+/** How far a pack overlaps the edge of what it stands on, since its base curves up at the sides. */
+export function footOf(width: number): number {
+	return Math.min(2.2, width * 0.1);
+}
