@@ -8,7 +8,8 @@ import { packOf, resized, SODA, WATER } from '../pack';
 import { footOf } from '../packPlaces';
 import { holdOn } from '../props/grips';
 import { packMark } from '../props/packs';
-import { type Bead, beads, bend, between, line, place, polygon, type Shape, slab, type Spot } from '../shapes';
+import { highTable } from '../props/stands';
+import { type Bead, beads, bend, between, line, place, polygon, type Shape, type Spot } from '../shapes';
 import { at } from '../space';
 import type { Pack, Person } from '../types';
 import { type Bearing, fitted, type Fitting, handlessAt, heldAt, holding, standing, turned } from './holding';
@@ -18,8 +19,9 @@ import { IN_PROFILE } from './poses';
 const IN_USE = 0.78;
 /** A pack turns only while it moves fast, and by these steps, so that few pictures of it are painted. */
 const TILT_STEP = 4;
-const TUMBLER: Pack = { ...SODA, form: 'tumbler', width: 8.6, height: 14 };
-const BAR_TOP = 102;
+const TUMBLER: Pack = { ...SODA, form: 'tumbler', width: 8.6, height: 18 };
+/** The part of a tipped glass that is empty. */
+const DRAINED = [polygon([3.6, 17.6], [-2.6, 17.6], [0.6, 9.6], [3.2, 9.6])];
 const POURING_ANGLE = -76;
 
 /** Most of the loop is spent at the lips, so that any moment of it reads as a sip. */
@@ -45,7 +47,7 @@ function pausing(person: Person): Fitting {
 	return holding({ pack, body, path, plain });
 }
 
-function sippingFrom(person: Person, pack: Pack, plain: boolean): Fitting {
+function sippingFrom(person: Person, pack: Pack, plain: boolean) {
 	const body = standing(person, phase => ({
 		chest: lerp(-2, -7, nearness(phase)),
 		head: lerp(-2, -22, nearness(phase + 0.02)) + wave(phase, 3),
@@ -64,14 +66,6 @@ function sippingFrom(person: Person, pack: Pack, plain: boolean): Fitting {
 	return holding({ pack, body, path, plain });
 }
 
-function highTable(x: number, radius: number): Shape[] {
-	return [
-		slab(x - radius, BAR_TOP - 3.4, x + radius, BAR_TOP, 1.4),
-		line(1.6, [x, BAR_TOP - 2], [x, 2]),
-		polygon([x - radius, 0], [x + radius, 0], [x, 6]),
-	];
-}
-
 function sipping(usual: Pack): (person: Person) => Fitting {
 	return person => {
 		const pack = packOf(person);
@@ -84,13 +78,10 @@ function sipping(usual: Pack): (person: Person) => Fitting {
 		if (pack.contents === 'swigged' && pack.grip === 'fist') {
 			return sippingFrom(person, resized(pack, IN_USE), false);
 		}
-		const { motion, props } = sippingFrom(person, TUMBLER, true);
-		const x = 36 + pack.width / 2;
-		const standingBy = [
-			...highTable(x, pack.width / 2 + 6),
-			...place(packMark(pack, 'none'), [x, BAR_TOP - footOf(pack.width)]),
-		];
-		return { motion, props: moment => [...(props?.(moment) ?? []), ...standingBy] };
+		const { motion, props, onPack } = sippingFrom(person, TUMBLER, true);
+		const { top, frame } = highTable(38, 36 + pack.width);
+		const standingBy = [...frame, ...place(packMark(pack, 'none'), [38 + pack.width / 2, top - footOf(pack.width)])];
+		return { motion, props: moment => [...props(moment), ...standingBy], cutOut: moment => onPack(DRAINED, moment) };
 	};
 }
 
@@ -126,7 +117,7 @@ function pouring(person: Person): Fitting {
 		props: moment => [
 			...props(moment),
 			stream(moment.phase),
-			...place([...hand.behind, ...hand.tips, ...walls, ...level(moment.phase)], glass),
+			...place([...hand.heel, ...hand.behind, ...hand.tips, ...walls, ...level(moment.phase)], glass),
 		],
 		backdrop: () => place([polygon([-4.6, 16], [-3.6, 0], [3.6, 0], [4.6, 16])], glass),
 	};

@@ -1,10 +1,10 @@
 import { lerp } from '../../../geometry';
 import type { Action } from '../action';
 import { track, wave } from '../curves';
-import { arm, flung, layered } from '../pose';
+import { flung, layered } from '../pose';
 import { PHONE } from '../props/things';
 import { place } from '../shapes';
-import { fitted, standing } from './holding';
+import { AT_CHIN, fitted, standing } from './holding';
 import { GRIP, IN_PROFILE, wristAt } from './poses';
 
 const sent = track([0.4, 0], [0.62, 1], [0.85, 0.8], [0.99, 0]);
@@ -28,13 +28,7 @@ export const GESTURES = {
 		motion: layered(
 			standing(person, phase => ({ chest: -3 - wave(phase), head: -9 + 6 * wave(phase, 1, 0.6), open: 30 })),
 			phase => ({
-				rightArm: arm([2, -21.5, 13.5], {
-					from: 'head',
-					elbow: [0.1, -1, 0.5],
-					palm: [-0.3, 0, -1],
-					fingers: [0, 1, 0.05],
-					curl: 0.62 + 0.06 * wave(phase, 4),
-				}),
+				rightArm: { ...AT_CHIN, curl: AT_CHIN.curl + 0.05 * wave(phase, 4) },
 			}),
 		),
 	})),
@@ -44,8 +38,8 @@ export const GESTURES = {
 			phase => {
 				const by = (from: number, to: number) => lerp(from, to, shrugged(phase));
 				return {
-					leftArm: flung(by(-10, -20), by(-100, -146), by(-84, -100), -1, { curl: 0.16 }),
-					rightArm: flung(by(10, 20), by(100, 146), by(84, 100), 1, { curl: 0.16 }),
+					leftArm: flung(by(-6, -12), by(-120, -156), by(-84, -100), -1, { curl: 0.16 }),
+					rightArm: flung(by(6, 12), by(120, 156), by(84, 100), 1, { curl: 0.16 }),
 				};
 			},
 		),

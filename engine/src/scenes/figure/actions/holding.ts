@@ -1,18 +1,22 @@
 // Actions that are built round the pack: it is given a path, and the arms follow.
 import { lerp } from '../../../geometry';
+import { itemAt } from '../../../lists';
 import type { Action, Moment } from '../action';
 import { wave } from '../curves';
 import { type Arm, arm, layered, type Motion, opened, pinned } from '../pose';
-import { holdOn } from '../props/grips';
+import { gripHeight, holdOn, STEEP } from '../props/grips';
 import { packMark, plainShapes } from '../props/packs';
 import { place, type Shape, type Spot } from '../shapes';
-import { cos, sin } from '../space';
+import { cos, saturate, sin, type Vec } from '../space';
 import type { Grip, Pack, Person } from '../types';
-import { APART, ON_THE_BACK_TOE, TALL } from './poses';
+import { ALWAYS, APART, ON_THE_BACK_TOE, TALL } from './poses';
 
+export const SLOWLY = { seconds: 3.2, yaw: 90, calm: ALWAYS } as const;
+/** Out towards the camera as well as down, which keeps a raised arm from looking cramped. */
+const ELBOW: Vec = [0.7, -1, -0.2];
 /** The face ends about here, and a wide pack passes under the chin. */
 const CLEAR_OF_FACE = 27;
-const UNDER_CHIN = 149;
+const UNDER_CHIN = 146;
 
 /** Where the middle of a pack's base is, and its tilt in degrees anticlockwise. */
 export interface Bearing {
@@ -38,32 +42,42 @@ export function turned([x, y]: Spot, angle: number): Spot {
 
 /** An arm whose hand is drawn flat, as a prop. */
 export function handlessAt([x, y]: Spot, details: Partial<Arm> = {}): Arm {
-	return pinned([3, y, x], { elbow: [0.7, -1, -0.2], pocketed: true, ...details });
+	return pinned([3, y, x], { elbow: ELBOW, pocketed: true, ...details });
 }
 
 export function holding({ pack, grip = pack.grip, body, path, reversed, plain }: Holding) {
-	const { wrist, otherWrist, behind, tips } = holdOn(pack, grip);
 	const offset = ([x, y]: Spot, angle: number) => turned([reversed ? -x : x, y], angle);
+	// An elbow that dropped would be lost behind a garment.
+	const elbow: Vec = grip === 'hanger' ? [1, -0.3, 0] : ELBOW;
 	const thing = plain ? plainShapes(pack.form, pack).body : packMark(pack, grip);
 
-	/** Taken from the wrist as posed, so that the pack stays in a hand that falls short of its path. */
-	function bearingAt({ figure, camera, phase }: Moment): Bearing {
+	/** The hand carries on the line of the forearm, which is level at the elbow's height and steep at the shoulder's. */
+	function holdAt(phase: number) {
+		const { base, angle } = path(phase);
+		const height = base[1] + turned([0, gripHeight(pack, grip)], angle)[1];
+		return holdOn(pack, grip, Math.abs(angle) > 20 ? STEEP : lerp(4, STEEP, saturate((height - 112) / 30)));
+	}
+
+	/** Goes by the wrist as posed, so that the pack stays in a hand that falls short of its path. */
+	function onPack(shapes: Shape[], { figure, camera, phase }: Moment): Shape[] {
 		const { angle } = path(phase);
-		const [[x, y], [aside, up]] = [camera.see(figure.arms[1].end), offset(wrist, angle)];
-		return { base: [x - aside, y - up], angle };
+		const [[x, y], [aside, up]] = [camera.see(figure.arms[1].end), offset(holdAt(phase).wrist, angle)];
+		return place(shapes, [x - aside, y - up], { angle, mirrored: reversed });
 	}
 
 	return {
+		onPack,
 		motion: layered(body, phase => {
-			const { base, angle } = path(phase);
-			const armTo = (spot: Spot) => handlessAt([base[0] + offset(spot, angle)[0], base[1] + offset(spot, angle)[1]]);
+			const [{ base, angle }, { wrist, otherWrist }] = [path(phase), holdAt(phase)];
+			const armTo = (spot: Spot) =>
+				handlessAt([base[0] + offset(spot, angle)[0], base[1] + offset(spot, angle)[1]], { elbow });
 			return { rightArm: armTo(wrist), ...(otherWrist && { leftArm: armTo(otherWrist) }) };
 		}),
 		props(moment: Moment): Shape[] {
-			const { base, angle } = bearingAt(moment);
-			return place([...behind, ...tips, ...thing], base, { angle, mirrored: reversed });
+			const { heel, behind, tips } = holdAt(moment.phase);
+			return onPack([...heel, ...behind, ...tips, ...thing], moment);
 		},
-	} satisfies Partial<Action>;
+	};
 }
 
 /** The elbow shows a little daylight, and no more, since every centimetre of width makes the shot smaller. */
@@ -72,6 +86,13 @@ const ON_HIP = arm([16, 6, 1], {
 	elbow: [0.9, 0, -0.5],
 	palm: [-0.5, -0.3, 0.6],
 	fingers: [0.1, -0.7, 0.7],
+});
+export const AT_CHIN = arm([2, -22.4, 8.6], {
+	from: 'head',
+	elbow: [0.1, -1, 0.2],
+	palm: [-0.3, 0, -1],
+	fingers: [0, 1, 0.22],
+	curl: 0.78,
 });
 const POCKETED = arm([15, -1, 3], { from: 'hips', elbow: [0.9, 0, -0.45], pocketed: true });
 
@@ -107,12 +128,21 @@ export function heldAt({ width, height, grip }: Pack, middle: number, gap = 0): 
 		case 'hanger':
 			return [Math.max(52, 20 + width / 2) + gap / 4, lerp(148, middle, 0.3) - height];
 		case 'both':
-			return [17 + width / 2 + gap / 2, Math.min(middle + height / 2, UNDER_CHIN + gap) - height];
+			return [23 + width / 2 + gap / 2, Math.min(middle + height / 2, UNDER_CHIN + gap) - height];
 		case 'handle':
 			return [20 + width / 2 + gap / 2, Math.min(middle + height / 2, UNDER_CHIN + gap) - height];
 		default:
 			return [CLEAR_OF_FACE + width / 2 + gap, middle - height / 2];
 	}
+}
+
+/** Looks down as far as it takes to see a pack whose base is at `base`. */
+export function gazeAt({ height }: Pack, [x, y]: Spot): number {
+	return Math.min(24, ((166 - y - height * 0.6) / x) * 26);
+}
+
+export function variantOf<Variant>({ manner }: Person, variants: Variant[]): Variant {
+	return itemAt(variants, Math.floor(manner * 997) % variants.length);
 }
 
 export type Fitting = Partial<Action> & Pick<Action, 'motion'>;

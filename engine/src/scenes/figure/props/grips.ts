@@ -1,6 +1,7 @@
 // Hands drawn flat to fit a pack. The origin is the middle of its base, and the arm comes from the left.
 import { clamp } from '../../../geometry';
-import { arc, beads, bend, line, place, type Shape, type Spot } from '../shapes';
+import { arc, type Bead, beads, bend, line, place, type Shape, type Spot } from '../shapes';
+import { cos, sin } from '../space';
 import type { Grip, Pack } from '../types';
 
 type Held = Pick<Pack, 'width' | 'height' | 'stands'>;
@@ -9,11 +10,15 @@ interface Hold {
 	wrist: Spot;
 	/** Where a second hand joins its arm. */
 	otherWrist?: Spot;
+	/** From the wrist to the knuckles. */
+	heel: Shape[];
 	behind: Shape[];
 	/** These lie over the pack's edge. */
 	tips: Shape[];
 }
 
+/** In degrees above level, how a hand rises from its wrist to a pack that is held up. */
+export const STEEP = 52;
 const WRIST = 2.1;
 const HANDLE_WIDTH = 4;
 /** From the top of a garment to the fingers that hold its hook. */
@@ -31,13 +36,22 @@ export function gripHeight({ height }: Held, grip: Grip): number {
 	return grip === 'handle' ? height * 0.4 : grip === 'both' ? height * 0.42 : clamp(height * 0.27, 3.6, 9);
 }
 
-/** A hand's heel and thumb on a pack's near edge, which is at the origin. */
-function thumbSide(lap: number): Pick<Hold, 'wrist' | 'behind' | 'tips'> {
-	const wrist: Spot = [-5.2, -6.6];
+/** A hand that rises to a pack's near edge at `edge`, and whose thumb laps over it. */
+function thumbSide(edge: Spot, lap: number, rise: number): Omit<Hold, 'behind'> {
+	const along = (distance: number, aside = 0): Spot => [
+		distance * cos(rise) - aside * sin(rise),
+		distance * sin(rise) + aside * cos(rise),
+	];
+	const knuckle: Bead = [-2.7, 1.2, 1.5];
+	const heel = [
+		beads([...along(-8.4), WRIST], [...along(-5.4), 2.6], [...along(-1.8, -0.4), 3.4], [3, 0.6, 3.8]),
+		beads([...along(-4.8, 0.8), 2.1], knuckle),
+	];
+	const [x, y] = along(-8.4);
 	return {
-		wrist,
-		behind: [beads([...wrist, WRIST], [-3.4, -4.2, 2.6], [-0.8, -1.6, 3.5], [3, 0.6, 3.9])],
-		tips: [beads([-3.4, -3, 2.1], [-2.7, 0.8, 1.5], [lap * 0.2 - 1.5, 3.7, 1.2], [lap - 1, 6, 0.92])],
+		wrist: [edge[0] + x, edge[1] + y],
+		heel: place(heel, edge),
+		tips: place([beads(knuckle, [lap * 0.2 - 1.5, 3.8, 1.2], [lap - 1, 6, 0.92])], edge),
 	};
 }
 
@@ -56,25 +70,25 @@ function fingersAcross(from: number, to: number): Shape[] {
 	return FINGERS.map(([y, radius]) => line(radius, [from, y * 0.8], [to, y]));
 }
 
-function inFist(width: number, y: number): Hold {
-	const [near, far, lap] = [-width / 2, width / 2, clamp(width * 0.19, 0.9, 2.2)];
-	const { wrist, behind, tips } = thumbSide(lap);
+function inFist(width: number, y: number, rise: number): Hold {
+	const [near, far, lap] = [-width / 2, width / 2, clamp(width * 0.17, 0.9, 2)];
+	const hand = thumbSide([near, y], lap, rise);
 	return {
-		wrist: [near + wrist[0], y + wrist[1]],
-		behind: [...place(behind, [near, y]), ...place(fingersAcross(near, far), [0, y])],
-		tips: [...place(tips, [near, y]), ...place(fingertips(lap), [far, y])],
+		...hand,
+		behind: place(fingersAcross(near + 1, far), [0, y]),
+		tips: [...hand.tips, ...place(fingertips(lap), [far, y])],
 	};
 }
 
-function inBothHands({ width }: Held, y: number): Hold {
-	const { wrist, behind, tips } = thumbSide(2.2);
+function inBothHands({ width }: Held, y: number, rise: number): Hold {
 	// An outline seldom fills its box, so each hand reaches a little way in.
-	const [near, far] = [1.5 - width / 2, width / 2 - 1.5];
+	const [near, far] = [1 - width / 2, width / 2 - 1];
+	const [hand, other] = [thumbSide([near, y], 2, rise), thumbSide([far - 8, y], 2, rise / 2)];
 	return {
-		wrist: [near + wrist[0], y + wrist[1]],
-		otherWrist: [far - 8 + wrist[0], y + wrist[1]],
-		behind: [near, far - 8].flatMap(x => place([...behind, ...fingersAcross(2, 8)], [x, y])),
-		tips: [...place(tips, [near, y]), ...place(fingertips(2.4), [far, y])],
+		...hand,
+		otherWrist: other.wrist,
+		behind: [...other.heel, ...[near, far - 8].flatMap(x => place(fingersAcross(2, 8), [x, y]))],
+		tips: [...hand.tips, ...place(fingertips(2.2), [far, y])],
 	};
 }
 
@@ -94,7 +108,8 @@ function onPalm({ width, height, stands }: Held): Hold {
 	const thumb = beads([heel + 3, -2, 2], [heel + 5.2, 0.6, 1.4], [heel + 7.6, 1.8, 1.1], [heel + 10, 2.2, 0.85]);
 	return {
 		wrist: [heel, y - 4],
-		behind: place([palm, finger(0, -0.9), finger(1.2, 1)], [0, y]),
+		heel: place([palm], [0, y]),
+		behind: place([finger(0, -0.9), finger(1.2, 1)], [0, y]),
 		tips: place([thumb], [0, y]),
 	};
 }
@@ -113,23 +128,28 @@ function onHanger({ width, height }: Held): Hold {
 		line(0.45, [0, -4], [0, HOOK - 2], ...arc([0.4, HOOK + 1.2], 2.6, -80, 190)),
 		line(0.8, ...bend([-width * 0.2, -9], [0, 4], [width * 0.2, -9])),
 	];
-	return { wrist: [wrist[0], wrist[1] + height], behind: place([...hand, ...hanger], [0, height]), tips: [] };
+	return {
+		wrist: [wrist[0], wrist[1] + height],
+		heel: place(hand, [0, height]),
+		behind: place(hanger, [0, height]),
+		tips: [],
+	};
 }
 
-export function holdOn(pack: Held, grip: Grip): Hold {
+export function holdOn(pack: Held, grip: Grip, rise = STEEP): Hold {
 	const y = gripHeight(pack, grip);
 	switch (grip) {
 		case 'fist':
-			return inFist(pack.width, y);
+			return inFist(pack.width, y, rise);
 		case 'handle':
-			return inFist(HANDLE_WIDTH, y);
+			return inFist(HANDLE_WIDTH, y, rise);
 		case 'both':
-			return inBothHands(pack, y);
+			return inBothHands(pack, y, rise);
 		case 'palm':
 			return onPalm(pack);
 		case 'hanger':
 			return onHanger(pack);
 		case 'none':
-			return { wrist: [0, 0], behind: [], tips: [] };
+			return { wrist: [0, 0], heel: [], behind: [], tips: [] };
 	}
 }

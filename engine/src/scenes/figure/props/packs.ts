@@ -62,5 +62,5 @@ export function drinkOf(person: Person, otherwise: Shape[]): Shape[] {
 	}
 	const pack = resized(packOf(person), SOCIABLE);
 	const { behind, tips } = holdOn(pack, 'fist');
-	return place([...behind.slice(1), ...tips, ...packMark(pack, 'fist')], [1, -1 - gripHeight(pack, 'fist')]);
+	return place([...behind, ...tips, ...packMark(pack, 'fist')], [1, -1 - gripHeight(pack, 'fist')]);
 }
