@@ -116,6 +116,21 @@ export function roughNoise(random: Random, octaves: number): (x: number, y: numb
 	};
 }
 
+/** Stretches over `box` the pixels that `fill` writes, one for every `step` frame pixels. */
+export function raster(
+	pen: Pen,
+	box: Box,
+	step: number,
+	fill: (pixels: Uint8ClampedArray, width: number, height: number) => void,
+): void {
+	const canvas = createCanvas(Math.ceil(box.width / step), Math.ceil(box.height / step));
+	const context = canvas.getContext('2d');
+	const image = context.createImageData(canvas.width, canvas.height);
+	fill(image.data, image.width, image.height);
+	context.putImageData(image, 0, 0);
+	pen.drawImage(canvas, box.x, box.y, box.width, box.height);
+}
+
 /** Paints a soft field, sampled every `step` frame pixels. `sample` gives red, green, blue (0-255) and alpha (0-1). */
 export function field(
 	pen: Pen,
@@ -123,21 +138,17 @@ export function field(
 	step: number,
 	sample: (x: number, y: number) => readonly [number, number, number, number],
 ): void {
-	const canvas = createCanvas(Math.ceil(box.width / step), Math.ceil(box.height / step));
-	const context = canvas.getContext('2d');
-	const image = context.createImageData(canvas.width, canvas.height);
-	const { data, width, height } = image;
-	for (let row = 0, offset = 0; row < height; row++) {
-		for (let column = 0; column < width; column++, offset += 4) {
-			const [red, green, blue, alpha] = sample(box.x + column * step, box.y + row * step);
-			data[offset] = red;
-			data[offset + 1] = green;
-			data[offset + 2] = blue;
-			data[offset + 3] = alpha * 255;
+	raster(pen, box, step, (pixels, width, height) => {
+		for (let row = 0, offset = 0; row < height; row++) {
+			for (let column = 0; column < width; column++, offset += 4) {
+				const colour = sample(box.x + column * step, box.y + row * step);
+				pixels[offset] = colour[0];
+				pixels[offset + 1] = colour[1];
+				pixels[offset + 2] = colour[2];
+				pixels[offset + 3] = colour[3] * 255;
+			}
 		}
-	}
-	context.putImageData(image, 0, 0);
-	pen.drawImage(canvas, box.x, box.y, box.width, box.height);
+	});
 }
 
 /** 0 at `from`, 1 at `to`, and an S-curve between. */

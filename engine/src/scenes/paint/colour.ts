@@ -8,8 +8,11 @@ export function mix(from: string, to: string, share: number): string {
 }
 
 export function fade(colour: string, alpha: number): string {
-	const [r, g, b] = channelsOf(colour);
-	return formatRgb({ mode: 'rgb', r: r / 255, g: g / 255, b: b / 255, alpha });
+	return colourOf(channelsOf(colour), alpha);
+}
+
+export function colourOf([red, green, blue]: Channels, alpha = 1): string {
+	return formatRgb({ mode: 'rgb', r: red / 255, g: green / 255, b: blue / 255, alpha });
 }
 
 export type Channels = readonly [number, number, number];

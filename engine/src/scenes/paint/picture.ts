@@ -18,8 +18,17 @@ export interface Finish {
 /** Paints in the frame's own coordinates. Its random numbers follow from the picture's key. */
 export type Painter = (pen: Pen, random: Random) => void | Promise<void>;
 
-/** A picture of one box of the frame, as a draw that puts it there. `name` must tell its painter's work apart. */
-export function painted(name: unknown[], box: Box, finish: Finish, painter: Painter): Draw {
+/**
+ * A picture of one box of the frame, as a draw that puts it there. `name` must tell its painter's work apart.
+ * `overpaint` adds what the blur must not touch.
+ */
+export function painted(
+	name: unknown[],
+	box: Box,
+	finish: Finish,
+	painter: Painter,
+	overpaint?: (pen: Pen) => void,
+): Draw {
 	const { resolution = 0.5, blur = 0, grain = 0, under } = finish;
 	const width = Math.max(2, Math.round(box.width * resolution));
 	const height = Math.max(2, Math.round(box.height * resolution));
@@ -32,8 +41,12 @@ export function painted(name: unknown[], box: Box, finish: Finish, painter: Pain
 		pen.translate(margin, margin);
 		pen.scale(width / box.width, height / box.height);
 		pen.translate(-box.x, -box.y);
+		const inFrame = pen.getTransform();
 		await painter(pen, seededRandom(JSON.stringify(name)));
-		const { data } = softened(canvas, blur * resolution).getImageData(margin, margin, width, height);
+		const soft = softened(canvas, blur * resolution);
+		soft.setTransform(inFrame);
+		overpaint?.(soft);
+		const { data } = soft.getImageData(margin, margin, width, height);
 		if (under) {
 			gradeForType(data, width, row => box.y + (row * box.height) / height, under);
 		}
@@ -52,5 +65,6 @@ function softened(canvas: Canvas, blur: number): Pen {
 	const pen = createCanvas(canvas.width, canvas.height).getContext('2d');
 	pen.filter = `blur(${blur}px)`;
 	pen.drawImage(canvas, 0, 0);
+	pen.filter = 'none';
 	return pen;
 }

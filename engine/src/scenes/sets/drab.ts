@@ -1,7 +1,6 @@
-import { formatHex } from 'culori';
 import { itemAt } from '../../lists';
 import type { Hour } from '../../script/depiction';
-import { channelsOf, mix, ramp } from '../paint/colour';
+import { channelsOf, colourOf, mix, ramp } from '../paint/colour';
 import { gradeForType, type Inks, isLightGround } from '../paint/finish';
 import { type Colourway, type Sky, SKIES_AT } from './palettes';
 import type { Layer, StageSet } from './types';
@@ -40,7 +39,13 @@ const CLOUDED = ['#20242c', '#40464e', '#989ea6', '#c8ccd0', '#dcdee0'];
 /** The same hour under cloud. */
 export function sunless(sky: Sky): Sky {
 	const bands = sky.bands.map((band, position) => (sky.dark ? band : mix(band, itemAt(CLOUDED, position), 0.85)));
-	return { ...sky, hour: `${sky.hour}, under cloud`, bands, clouds: 'blanket' };
+	return {
+		...sky,
+		hour: `${sky.hour}, under cloud`,
+		bands,
+		haze: sky.dark ? sky.haze : itemAt(CLOUDED, 2),
+		clouds: 'blanket',
+	};
 }
 
 /** For walls and pages. */
@@ -86,10 +91,7 @@ export function drained(set: StageSet, name: DrabName, { time }: Sky): StageSet 
 	const { description, tones } = DRABS[name];
 	const toneAt = ramp(tones);
 	const table = Uint8Array.from(Array.from({ length: 256 }, (_, grey) => toneAt((grey / 255) ** GAMMA[time])).flat());
-	const graded = (colour: string) => {
-		const [red, green, blue] = toneAt((greyOf(...channelsOf(colour)) / 255) ** GAMMA[time]);
-		return formatHex({ mode: 'rgb', r: red / 255, g: green / 255, b: blue / 255 });
-	};
+	const graded = (colour: string) => colourOf(toneAt((greyOf(...channelsOf(colour)) / 255) ** GAMMA[time]));
 	const { shade, deep, pale, accent } = drabColourway(name);
 	const inks = isLightGround(set.inks)
 		? { ...set.inks, text: shade, accent: shade, ground: pale }

@@ -1,7 +1,7 @@
 import type { PlaceName, RoomName } from '../../script/depiction';
 import { type DrabName, drained, sunless } from './drab';
 import { lensSet } from './lens';
-import { outdoorSet } from './outdoors';
+import { outdoorSet } from './land';
 import { type PageDesign, PAGES, pageSet } from './pages';
 import { type Colourway, SKIES, type SkyName } from './palettes';
 import type { PanoramaName } from './panorama';

@@ -92,9 +92,9 @@ export const SKIES = {
 	dusk: sky('dusk', 'at dusk', 'streaks', '#090e3c #2a2c96 #8064d8 #f79cc2 #ffd9b8 #a07ccc #0d0a28 #ffe2cc'),
 	blueHour: sky('dusk', 'at blue hour', 'wisps', '#040c30 #10308c #4478e0 #a4b4f0 #ffc8a8 #6c88d8 #050a1e #ffe6c8'),
 	afterglow: sky('dusk', 'in the afterglow', 'dapples', '#1a0834 #54187c #b848a4 #fc8490 #ffc490 #b464a4 #16061e #ffdcc0'),
-	night: sky('night', 'on a moonlit night', 'heaps', '#02051a #081850 #1c409c #4070cc #7ca4e8 #3c62b8 #030616 #e4eeff'),
-	starlit: sky('night', 'under the stars', 'wisps', '#010a14 #04243c #0c5870 #2890a0 #78ccc0 #247888 #020c12 #e0fff8'),
-	midnight: sky('night', 'late at night', 'streaks', '#07041a #1c1050 #48309c #8058c0 #d88cb4 #6848a8 #080418 #f4e8ff'),
+	night: sky('night', 'on a moonlit night', 'heaps', '#02051a #0e2468 #1e44a0 #3868c4 #6c98e0 #345ab0 #030616 #e4eeff'),
+	starlit: sky('night', 'under the stars', 'wisps', '#010a14 #06344c #0e5c74 #2890a0 #78ccc0 #247888 #020c12 #e0fff8'),
+	midnight: sky('night', 'late at night', 'streaks', '#07041a #261868 #48309c #8058c0 #d88cb4 #6848a8 #080418 #f4e8ff'),
 	overcast: sky('dusk', 'under a grey sky', 'blanket', '#10182a #2c3a56 #8496b8 #b4c4de #ccd8ea #7c8cac #0a0f1c #dce6f4'),
 };
 // prettier-ignore

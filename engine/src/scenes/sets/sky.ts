@@ -1,15 +1,17 @@
-import type { Random } from '../../random';
-import { downwards, field, fillBox, glow, type Pen, roughNoise, smoothStep } from '../paint/brush';
-import { channelsOf, luminanceOf, mix } from '../paint/colour';
-import type { Inks } from '../paint/finish';
-import { lerp } from '../../geometry';
+import { type Box, lerp } from '../../geometry';
 import { itemAt } from '../../lists';
+import type { Random } from '../../random';
+import { at, blended, downwards, field, fillBox, glow, oval, type Pen, smoothStep } from '../paint/brush';
+import { channelsOf, fade, luminanceOf, mix } from '../paint/colour';
+import type { Inks } from '../paint/finish';
+import { tileDetail, tileNoise } from '../paint/noise';
 import { STAGE } from '../zones';
-import { band, raised } from './layers';
-import { type Colourway, CREAM, type Sky } from './palettes';
+import { PERIOD, raised } from './layers';
+import { type Clouds, type Colourway, CREAM, type Sky } from './palettes';
 
-export const HORIZON_Y = 1440;
-const BAND_HEIGHTS = [0, 570, 920, 1190, HORIZON_Y];
+export const HORIZON_Y = 1380;
+const BAND_HEIGHTS = [0, 560, 960, 1210, HORIZON_Y];
+const CLEAR = [0, 0, 0, 0] as const;
 
 export function skyInks(sky: Sky, colourway: Colourway): Inks {
 	const ground = mix(itemAt(sky.bands, 0), itemAt(sky.bands, 1), 0.6);
@@ -18,47 +20,132 @@ export function skyInks(sky: Sky, colourway: Colourway): Inks {
 		: { text: CREAM, accent: colourway.accent, ground };
 }
 
-/** A sheet of cloud seen in perspective, lit on the side that faces the horizon. */
-function paintClouds(pen: Pen, random: Random, sky: Sky): void {
-	const noise = roughNoise(random, 5);
-	const cover = random.between(0, 0.24);
+export function isSunny(sky: Sky): boolean {
+	return !sky.dark && sky.clouds !== 'blanket';
+}
 
-	const lit = channelsOf(mix(itemAt(sky.bands, 3), sky.sun, 0.15));
-	const unlit = channelsOf(mix(itemAt(sky.bands, 1), itemAt(sky.bands, 2), 0.35));
-	field(pen, band(STAGE.y, HORIZON_Y - 80), 5, (x, y) => {
-		const distance = 900 / (HORIZON_Y + 190 - y);
-		const [u, v] = [((x - 540) / 900) * distance, distance * 3.1];
-		const density = noise(u + v * 0.12, v);
-		if (density < cover) {
-			return [lit[0], lit[1], lit[2], 0];
+interface CloudForm {
+	/** How thick the cloud is at a point of its sheet. There is none below 0. */
+	density(u: number, v: number): number;
+	/** The thickness at which it hides the sky. */
+	edge: number;
+	/** 1 is a flat sheet seen in perspective, and less is cloud with height, seen from the side. */
+	flatness: number;
+	opacity: number;
+}
+
+const CLOUD_FORMS: Record<Clouds, CloudForm> = {
+	heaps: {
+		density: (u, v) => tileNoise(u * 0.6, v * 0.6) * 0.8 - tileDetail(u * 1.7, v * 1.3, 4, 1) * 0.36 - 0.1,
+		edge: 0.16,
+		flatness: 0.5,
+		opacity: 0.96,
+	},
+	streaks: {
+		density: (u, v) => tileDetail(u * 0.3 + v * 0.05, v * 0.9, 5) + 0.02,
+		edge: 0.45,
+		flatness: 1,
+		opacity: 0.9,
+	},
+	dapples: {
+		density: (u, v) => tileNoise(u * 0.35, v * 0.4) * 0.7 + tileDetail(u * 3, v * 3.4, 3) * 0.42 + 0.02,
+		edge: 0.55,
+		flatness: 1,
+		opacity: 0.85,
+	},
+	wisps: {
+		density: (u, v) => tileDetail(u * 0.22, v * 0.6 + u * 0.4 + tileNoise(u * 0.5, v * 0.4) * 0.07, 5),
+		edge: 0.95,
+		flatness: 0.8,
+		opacity: 0.75,
+	},
+	blanket: { density: (u, v) => tileDetail(u * 0.5, v * 0.6, 5) + 0.5, edge: 0.9, flatness: 0.9, opacity: 0.8 },
+};
+
+function cloudTones(sky: Sky): [lit: string, shaded: string] {
+	const band = (position: number) => itemAt(sky.bands, position);
+	if (sky.clouds === 'blanket') {
+		return [band(3), mix(band(1), band(2), 0.6)];
+	}
+	if (sky.time === 'day' || sky.time === 'morning') {
+		return [mix(sky.sun, '#ffffff', sky.time === 'day' ? 0.7 : 0), mix(mix(band(2), sky.haze, 0.5), '#8090b8', 0.35)];
+	}
+	return [mix(band(3), band(4), 0.4), mix(band(1), band(2), 0.3)];
+}
+
+/** Each point is as bright as the cloud thins toward the sun. */
+function paintClouds(pen: Pen, random: Random, sky: Sky, box: Box, sunX: number): void {
+	const { density, edge, flatness, opacity } = CLOUD_FORMS[sky.clouds];
+	const [startU, startV, cover] = [random.next() * 9, random.next() * 9, random.between(-0.04, 0.1)];
+	const [litTone, shadedTone] = cloudTones(sky);
+	const [lit, shaded] = [channelsOf(litTone), channelsOf(shadedTone)];
+	const fromAbove = sky.time === 'day' || sky.time === 'night';
+	const pale = luminanceOf(itemAt(sky.bands, 1)) > 0.4;
+	field(pen, box, 4, (x, y) => {
+		const distance = 900 / (HORIZON_Y + 330 - y);
+		const u = startU + ((x - sunX) / 1250) * distance ** flatness;
+		const v = startV + lerp(y / 700, distance * 1.15, flatness);
+		const thickness = density(u, v) + cover;
+		if (thickness <= 0) {
+			return CLEAR;
 		}
-		const height = smoothStep(250, 1050, y);
-		const light = smoothStep(-0.3, 0.25, density - noise(u + v * 0.12, v + 0.11)) * (0.12 + height * 0.88);
-		const alpha = smoothStep(cover, cover + 0.6, density) * (0.4 + height * 0.45) * smoothStep(HORIZON_Y - 80, 1130, y);
-		return [lerp(unlit[0], lit[0], light), lerp(unlit[1], lit[1], light), lerp(unlit[2], lit[2], light), alpha];
+		// Bright cloud would be flattened where the type is.
+		const low = pale ? 1 : smoothStep(380, 900, y);
+		const thinning = thickness - cover - density(u + (sunX - x) * 0.00002, v + (fromAbove ? -0.035 : 0.025));
+		const light = smoothStep(-0.3, 0.2, thinning + (fromAbove ? 0.06 : 0.1 - thickness * 0.3)) * (0.14 + low * 0.86);
+		const alpha = smoothStep(0, edge, thickness) * opacity * (0.22 + low * 0.78) * smoothStep(HORIZON_Y, 1200, y);
+		return [lerp(shaded[0], lit[0], light), lerp(shaded[1], lit[1], light), lerp(shaded[2], lit[2], light), alpha];
 	});
 }
 
-/** `squeeze` gathers the lower sky toward a raised horizon. */
+function paintNight(pen: Pen, random: Random, sky: Sky, box: Box, sunX: number): void {
+	for (let star = sky.time === 'night' ? 420 : 40; star > 0; star--) {
+		const [y, size] = [random.between(0, sky.time === 'night' ? 1200 : 700), random.next() ** 5];
+		pen.fillStyle = fade(sky.sun, (0.3 + size * 0.7) * (1 - y / 1700));
+		oval(pen, box.x + random.next() * box.width, y, 1.6 + size * 2.2);
+	}
+	if (sky.time === 'night') {
+		const x = sunX + random.pick([-230, 230]);
+		glow(pen, x, 860, 520, itemAt(sky.bands, 4), 0.5);
+		glow(pen, x, 860, 130, sky.sun, 0.7);
+		pen.fillStyle = sky.sun;
+		oval(pen, x, 860, 40);
+		pen.fillStyle = fade(sky.haze, 0.16);
+		[-14, 4, 15].forEach((offset, sea) => oval(pen, x + offset, 848 + ((sea * 19) % 30), 13 - sea * 2, 10));
+	}
+}
+
+function paintSun(pen: Pen, random: Random, sky: Sky, x: number, y: number): void {
+	blended(pen, 'screen', () => {
+		for (let ray = 0; ray < 12; ray++) {
+			const [length, width] = [random.between(450, 800), random.between(0.05, 0.14)];
+			at(pen, x, y, () => glow(pen, 0, 0, length, sky.sun, 0.1, width), { angle: random.next() * 7 });
+		}
+		glow(pen, x, y, 400, itemAt(sky.bands, 3), 0.7);
+	});
+	glow(pen, x, y, 230, sky.sun, 0.95);
+	glow(pen, x, y, 120, '#ffffff');
+	glow(pen, x, y, 80, '#ffffff');
+}
+
+/** A sky as wide as a strip, with the sun in its middle. `squeeze` gathers its lower part toward a raised horizon. */
 export function paintSky(pen: Pen, random: Random, sky: Sky, sunX: number, sunY: number, squeeze = 1): void {
+	const box = { ...STAGE, x: sunX - PERIOD / 2 - 100, width: PERIOD + 200 };
 	const heightOf = (position: number) =>
 		Math.min(itemAt(BAND_HEIGHTS, position), raised(itemAt(BAND_HEIGHTS, position), squeeze));
-	fillBox(
-		pen,
-		STAGE,
-		downwards(
-			pen,
-			sky.bands.map((colour, position) => [heightOf(position), colour]),
-		),
-	);
+	const stops = sky.bands.map((colour, position) => [heightOf(position), colour] as const);
+	fillBox(pen, box, downwards(pen, stops));
+	glow(pen, sunX, raised(1250, squeeze), 950 * squeeze, itemAt(sky.bands, 3), 0.55, 0.7);
 	pen.save();
 	pen.scale(1, raised(HORIZON_Y, squeeze) / HORIZON_Y);
-	paintClouds(pen, random, sky);
+	if (sky.dark && sky.clouds !== 'blanket') {
+		paintNight(pen, random, sky, box, sunX);
+	}
+	paintClouds(pen, random, sky, { ...box, height: HORIZON_Y - box.y }, sunX);
 	pen.restore();
-	glow(pen, sunX, sunY, 900 * squeeze, itemAt(sky.bands, 3), 0.6, 0.66);
-	glow(pen, sunX, sunY, 430, sky.sun, sky.dark ? 0.55 : 0.95, 0.85);
-	if (!sky.dark) {
-		glow(pen, sunX, sunY, 150, '#ffffff');
-		glow(pen, sunX, sunY, 110, '#ffffff');
+	if (isSunny(sky)) {
+		paintSun(pen, random, sky, sunX, sunY);
+	} else {
+		glow(pen, sunX, raised(1320, squeeze), 560, itemAt(sky.bands, 4), 0.6, 0.55);
 	}
 }
