@@ -28,7 +28,17 @@ const LAYERS = {
 		'pipeline',
 		'index.ts',
 	],
-	'engine/src/scenes': ['*', 'paint', 'figure type', 'sets', 'story', 'shot', 'describe.ts film.ts', 'index.ts'],
+	'engine/src/scenes': [
+		'*',
+		'paint',
+		'figure type',
+		'sets',
+		'effects',
+		'story',
+		'shot',
+		'describe.ts film.ts',
+		'index.ts',
+	],
 	'server/src': [
 		'*',
 		'db',

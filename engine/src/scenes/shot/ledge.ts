@@ -1,7 +1,9 @@
+import { clamp } from '../../geometry';
 import type { Random } from '../../random';
 import type { Draw } from '../../render/frame';
-import { across, blended, downwards, field, fillBox, glow, type Pen, roughNoise, smoothStep } from '../paint/brush';
-import { channelsOf, fade, mix } from '../paint/colour';
+import { bell, blend, ramp, withAlpha } from '../effects';
+import { at, blended, field, type Pen, roughNoise, smoothStep } from '../paint/brush';
+import { channelsOf, mix } from '../paint/colour';
 import { painted } from '../paint/picture';
 import { band, GRAIN, STAGE_BOTTOM } from '../sets/layers';
 import type { StageSet } from '../sets/types';
@@ -10,82 +12,122 @@ import { contactShadow, type Footing } from './plinth';
 
 /** How far behind the product's base the ledge ends. */
 export const LEDGE_DEPTH = 105;
+/** The far edge is out of focus, over this many pixels. */
+const SOFT_EDGE = 14;
+/** The surface is foreshortened, so it needs fewer samples across than down. */
+const SAMPLE = { across: 5, down: 2 };
 
-/** How much lighter (above 0) or darker (below 0) each material is, across (u) and into (v) the ledge. */
-const MATERIALS: Record<Material, (noise: (x: number, y: number) => number, u: number, v: number) => number> = {
-	polished: (noise, u, v) => noise(u * 1.2, v * 5) * 0.07,
-	wood: (noise, u, v) =>
-		noise(u * 26 + noise(u * 3, v * 2) * 0.9, v * 1.3 + Math.floor(u * 3.2) * 7) * 0.2 - joint(u * 3.2, 0.016) * 0.6,
-	marble: (noise, u, v) => (1 - Math.abs(noise(u * 1.1 + v, v * 2.2))) ** 16 * 0.1 + noise(u * 3, v * 5) * 0.07,
+type Noise = (x: number, y: number) => number;
+
+interface Finish {
+	/** Its own colour, and how much of that survives the set's light. */
+	colour: string;
+	own: number;
+	gloss: number;
+	/** How much lighter or darker it is, across (u) and into (v) the ledge. Fine detail shows only where `focus` is near 1. */
+	figure(noise: Noise, u: number, v: number, focus: number): number;
+}
+
+const FINISHES: Record<Material, Finish> = {
+	polished: {
+		colour: '#8a8480',
+		own: 0.15,
+		gloss: 1,
+		figure: (noise, u, v, focus) => noise(u * 2, v * 5) * 0.03 + noise(u * 26, v * 90) * 0.025 * focus,
+	},
+	wood: {
+		colour: '#96592c',
+		own: 0.6,
+		gloss: 0.6,
+		figure(noise, u, v, focus) {
+			const rings = v + u * 0.07 + noise(u * 0.7, v * 2.5) * 0.035;
+			return noise(u * 0.5, rings * 11) * 0.07 + noise(u * 2.6, rings * 75) * 0.12 * focus;
+		},
+	},
+	marble: {
+		colour: '#e6e0d8',
+		own: 0.5,
+		gloss: 0.85,
+		figure(noise, u, v, focus) {
+			const cloud = noise(u * 3.4, v * 9);
+			const seam = Math.abs(noise(u * 0.7 + v * 1.1, v * 2.1 - u * 0.5) + cloud * 0.14);
+			return cloud * 0.035 - Math.exp(-seam / (0.15 - 0.115 * focus)) * (0.04 + 0.17 * focus) * (0.7 + cloud);
+		},
+	},
 };
 
-/** 1 on the line at each whole number, and 0 a little to either side. */
-function joint(position: number, width: number): number {
-	return smoothStep(width * 1.6, width * 0.4, Math.abs(position - Math.round(position)));
+/** Light from a window, `down` pixels nearer than the product and `aside` toward the light. Its bars and the product's shadow soften as they lengthen. */
+function windowLight({ width, height, touches }: Footing, aside: number, down: number): number {
+	const across = aside + down * 0.85;
+	const soft = 16 + Math.abs(down) * 0.2;
+	const within = (from: number, to: number) =>
+		smoothStep(from - soft, from + soft, across) * smoothStep(to + soft, to - soft, across);
+	const bars = within(width / 2 + 190, width / 2 + 235) + bell(down + aside * 0.08, 250, 26);
+	const cast = touches
+		? within(-width * 0.47, width * 0.47) * smoothStep(-30, 0, down) * smoothStep(height * 0.9, 0, down)
+		: 0;
+	return within(-width / 2 - 200, width / 2 + 620) * (1 - 0.6 * Math.min(1, bars)) * (1 - 0.92 * cast);
 }
 
-function paintMaterial(pen: Pen, random: Random, material: Material, top: number, { lighting }: StageSet): void {
-	const noise = roughNoise(random, 3);
-	const [lighter, darker] = [channelsOf(lighting.light), channelsOf(mix(lighting.dark, '#000000', 0.4))];
-	field(pen, band(top), 3, (x, y) => {
-		const distance = 620 / (y - top + 420);
-		const relief = MATERIALS[material](noise, ((x - 540) / 900) * distance, distance);
-		const [red, green, blue] = relief > 0 ? lighter : darker;
-		return [red, green, blue, Math.abs(relief) * (1 - 0.5 * smoothStep(top, STAGE_BOTTOM, y))];
-	});
-}
-
-/** A shaft from the window that lights the wall, and in it the product's long shadow. */
-function paintSunlight(pen: Pen, { y, width, height }: Footing, { lighting }: StageSet): void {
-	pen.transform(1, 0, -0.62, 1, 0, 0);
-	pen.filter = 'blur(5px)';
-	pen.fillStyle = downwards(pen, [
-		[-LEDGE_DEPTH, fade(lighting.light, 0.72)],
-		[STAGE_BOTTOM - y, fade(lighting.light, 0.25)],
-	]);
-	pen.fillRect(-width / 2 - 170, -400, width + 760, 1400);
-	pen.fillStyle = downwards(pen, [
-		[0, fade(lighting.dark, 0.6)],
-		[Math.min(640, height), fade(lighting.dark, 0)],
-	]);
-	pen.fillRect(-width * 0.47, 0, width * 0.94, 1000);
+/** The surface as a lens sees it: sharp only where the product stands, bright toward the light, and falling off into the corners. */
+function paintSurface(
+	pen: Pen,
+	random: Random,
+	material: Material,
+	footing: Footing,
+	set: StageSet,
+	lightX: number,
+	top: number,
+): void {
+	const { dark, mid, light } = set.lighting;
+	const { colour, own, gloss, figure } = FINISHES[material];
+	const backlit = set.person.as === 'silhouette';
+	const body = mix(mid, colour, own * (backlit ? 0.7 : 0.85));
+	const tone = ramp(mix(dark, '#000000', 0.25), backlit ? mix(body, dark, 0.2) : body, mix(light, colour, own * 0.35));
+	const [noise, sheen] = [roughNoise(random, 2), channelsOf(light)];
+	const stretch = SAMPLE.across / SAMPLE.down;
+	const { x: left, y, width, height } = band(top - SOFT_EDGE);
+	pen.scale(stretch, 1);
+	field(
+		pen,
+		{ x: left / stretch - 2, y, width: width / stretch + 4, height: height + 4 },
+		SAMPLE.down,
+		(narrow, row) => {
+			const [x, down, near] = [narrow * stretch, row - footing.y, clamp((row - top) / (STAGE_BOTTOM - top), 0, 1)];
+			const distance = 620 / (row - top + 420);
+			const grain = figure(
+				noise,
+				((x - 540) / 900) * distance,
+				distance,
+				bell(down, 20, down < 20 ? footing.y - top : 210),
+			);
+			const sun =
+				windowLight(footing, (x - footing.x) * (footing.lightFromLeft ? -1 : 1), down) * (backlit ? 0.13 : 0.42);
+			const falloff = smoothStep(0.1, 1.25, Math.hypot(near, (x - footing.x) / 1500));
+			const level = ((backlit ? 0.5 : 0.44) + sun + grain) * (1 - falloff * (backlit ? 0.85 : 0.55));
+			// At a grazing angle, any finish mirrors the light behind it.
+			const mirrored = backlit
+				? gloss * (0.62 * bell(x, lightX, 250 + near * 160) * Math.exp(-near * 2.6) + 0.22 * Math.exp(-near * 9))
+				: 0;
+			return withAlpha(
+				blend(tone(level), sheen, mirrored * (1 + grain * 4)),
+				smoothStep(top - SOFT_EDGE, top + 2, row),
+			);
+		},
+	);
 }
 
 /** A counter in the foreground, from the height of its far edge, `top`. It catches the light from `lightX`, and the product's shadow. */
 export function ledgeDraw(material: Material, footing: Footing, set: StageSet, lightX: number, top: number): Draw {
-	const { dark, mid, light } = set.lighting;
-	const backlit = set.person.as === 'silhouette';
-	const name = ['ledge', material, footing, set.lighting, backlit, lightX, top];
-	return painted(name, band(top - 6), { grain: GRAIN, blur: 1 }, (pen, random) => {
-		const surface = downwards(pen, [
-			[top, backlit ? mix(mid, light, 0.3) : mix(mid, dark, 0.3)],
-			[top + 260, mix(mid, dark, backlit ? 0.2 : 0)],
-			[STAGE_BOTTOM, mix(mid, dark, backlit ? 0.8 : 0.5)],
-		]);
-		fillBox(pen, band(top), surface);
-		blended(pen, 'source-atop', () => {
-			if (backlit) {
-				glow(pen, lightX, top, 680, light, 0.5, 0.9);
-				glow(pen, lightX, top, 250, light, 0.5, 2.4);
-			}
-			paintMaterial(pen, random, material, top, set);
-			const edge = across(pen, [
-				[lightX - 900, fade(light, 0.15)],
-				[lightX, fade(light, 0.9)],
-				[lightX + 900, fade(light, 0.15)],
-			]);
-			fillBox(pen, band(top, top + 4), edge);
-			pen.translate(footing.x, footing.y - 16);
-			pen.scale(footing.lightFromLeft ? -1 : 1, 1);
-			if (!footing.touches) {
-				return;
-			}
-			if (!backlit) {
-				blended(pen, 'source-atop', () => paintSunlight(pen, footing, set));
-			}
+	const name = ['ledge', material, footing, set.lighting, set.person.as, lightX, top];
+	return painted(name, band(top - SOFT_EDGE), { grain: GRAIN }, (pen, random) => {
+		at(pen, 0, 0, () => paintSurface(pen, random, material, footing, set, lightX, top));
+		if (footing.touches) {
 			const extra = footing.y - top - LEDGE_DEPTH;
-			pen.translate(0, -extra * 0.4);
-			contactShadow(pen, footing, 36 + extra * 0.75, set.lighting);
-		});
+			const shadow = () => contactShadow(pen, footing, 36 + extra * 0.75, set.lighting);
+			blended(pen, 'source-atop', () =>
+				at(pen, footing.x, footing.y - 16 - extra * 0.4, shadow, { flip: footing.lightFromLeft }),
+			);
+		}
 	});
 }

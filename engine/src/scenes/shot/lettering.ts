@@ -2,18 +2,21 @@ import { easeExpOut } from 'd3-ease';
 
 import type { Draw } from '../../render/frame';
 
-import { downwards, fillBox, strokeAsFill } from '../paint/brush';
+import { pointerDraw } from '../effects';
+import { downwards, fillBox } from '../paint/brush';
 import { fade } from '../paint/colour';
 import { type Inks, isLightGround } from '../paint/finish';
 import { painted } from '../paint/picture';
 import { CREAM } from '../sets/palettes';
+import type { Direction } from '../story/direction';
 import type { Cue, Title } from '../story/titles';
 import type { Typography } from '../story/treatments';
 import { fitText, measureRow, rowDraw, type TextPaint } from '../type';
 
-import { ARROW_BOX, CUE_BOX, DISCLOSURE_BOX } from '../zones';
+import { CUE_BOX, DISCLOSURE_BOX } from '../zones';
 import { eased, scaledAbout, shifted } from './camera';
 import type { PlacedRow } from './layout';
+import { mannerOf } from './manner';
 import { enclosing, grown } from '../story/subject';
 
 const ENTRANCE_SECONDS = 0.36;
@@ -120,8 +123,8 @@ export function scrimDraw(typeBottom: number): Draw {
 	});
 }
 
-/** A few words, and an arrow that writes itself on from it, then nods toward the product tag. */
-export function cueDraws({ text, startSec }: Cue, inks: Inks, seconds: number): Draw[] {
+/** A few words, and the treatment's pointer, which grows from them toward the product tag. */
+export function cueDraws({ text, startSec }: Cue, inks: Inks, seconds: number, direction: Direction): Draw[] {
 	const [colour, edge] = isLightGround(inks) ? [inks.text, CREAM] : [CREAM, OUTLINE];
 	const since = seconds - startSec + 0.04;
 	if (since < 0) {
@@ -133,21 +136,7 @@ export function cueDraws({ text, startSec }: Cue, inks: Inks, seconds: number): 
 	const words = block.rows.map(row =>
 		rowDraw(row, paint, { x: inner.x, y: inner.y + inner.height - block.height + row.y }),
 	);
-	const arrow = painted(['arrow', colour, edge], ARROW_BOX, { resolution: 1 }, pen => {
-		pen.translate(ARROW_BOX.x, ARROW_BOX.y);
-		for (const [style, width] of [[edge, 9 + 2 * CUE_OUTLINE] as const, [colour, 9] as const]) {
-			pen.fillStyle = style;
-			pen.beginPath();
-			pen.moveTo(150, 18);
-			pen.bezierCurveTo(176, 90, 140, 170, 62, 204);
-			pen.moveTo(84, 152);
-			pen.quadraticCurveTo(76, 184, 58, 206);
-			pen.quadraticCurveTo(88, 204, 116, 216);
-			strokeAsFill(pen, width);
-		}
-	});
-	const nod = Math.sin(since * 4.2) ** 2;
-	const nodding = shifted(arrow, -8 * nod, 20 * nod);
-	const written = { ...nodding, clip: { ...nodding, height: nodding.height * eased(since, 0.35) } };
+	const pointer = pointerDraw(mannerOf(direction), { colour, edge, accent: inks.accent }, since);
+	const written = { ...pointer, clip: { ...pointer, height: pointer.height * eased(since, 0.35) } };
 	return [...words.map(word => ({ ...word, opacity: eased(since, 0.1) })), written];
 }

@@ -15,6 +15,7 @@ import { grown, type Subject } from '../story/subject';
 const GROUND: Box = { x: -130, y: -200, width: 1340, height: 2360 };
 const RESOLUTION = 0.6;
 const FEATHER = 260;
+const SURROUND = 110;
 const VIGNETTE = { from: 40, to: 760, strength: 0.85 };
 const LOW_LIGHT_REACH = 1150;
 /** The photo's rim is read at this many places along each side. */
@@ -160,15 +161,32 @@ function paintPanel(pen: Pen, { placement: { box }, typeBottom, panel }: PhotoSt
 	pen.fill('evenodd');
 }
 
+async function paintGround(pen: Pen, staging: PhotoStaging): Promise<void> {
+	const path = join(staging.assetDir, staging.photo.asset);
+	const rim = await readRim(staging, path);
+	paintBeyond(pen, rim);
+	await paintFeathered(pen, staging, path);
+	(isPale(rim) ? paintPanel : paintShade)(pen, staging);
+}
+
+function identityOf({ photo, placement, typeBottom, shade, panel, lightX }: PhotoStaging): unknown[] {
+	return [photo.asset, placement, typeBottom, shade, panel, lightX];
+}
+
 /** The whole frame, made from the photo round its product. */
 export function photoGround(staging: PhotoStaging): Draw {
-	const { photo, placement, typeBottom, shade, panel, lightX, assetDir } = staging;
-	const path = join(assetDir, photo.asset);
-	const name = ['photoGround', photo.asset, placement, typeBottom, shade, panel, lightX];
-	return painted(name, GROUND, { resolution: RESOLUTION, grain: 2 }, async pen => {
-		const rim = await readRim(staging, path);
-		paintBeyond(pen, rim);
-		await paintFeathered(pen, staging, path);
-		(isPale(rim) ? paintPanel : paintShade)(pen, staging);
+	const name = ['photoGround', ...identityOf(staging)];
+	return painted(name, GROUND, { resolution: RESOLUTION, grain: 2 }, pen => paintGround(pen, staging));
+}
+
+/** The ground just round the product, fading outward. An effect passes under it, and so meets no hard edge. */
+export function photoSurround(staging: PhotoStaging): Draw {
+	const { box } = staging.placement;
+	const area = grown(box, SURROUND);
+	return painted(['photoSurround', ...identityOf(staging)], area, { resolution: RESOLUTION }, async pen => {
+		await paintGround(pen, staging);
+		blended(pen, 'destination-in', () =>
+			field(pen, area, 4, (x, y) => [0, 0, 0, smoothStep(SURROUND - 4, 0, distanceTo(box, x, y))]),
+		);
 	});
 }

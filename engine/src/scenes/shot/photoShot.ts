@@ -1,20 +1,23 @@
 import type { ProductPhoto } from '../../product/types';
-import { FRAME } from '../../render/frame';
+import { type Draw, FRAME } from '../../render/frame';
 import { mix } from '../paint/colour';
 import { CREAM } from '../sets/palettes';
 import type { StageSet } from '../sets/types';
 import type { Shot } from '../story/storyboard';
+import type { SceneInput } from '../types';
 import { CUE_BOX } from '../zones';
 import { type Camera, scaledAbout } from './camera';
-import { photoGround } from './photoGround';
+import { stageBacking } from './manner';
+import { photoGround, photoSurround } from './photoGround';
 import { type Placement, placeProduct, type Region } from './placement';
 import { productPictures } from './product';
-import { type Subject, textureOf } from '../story/subject';
+import { type Subject } from '../story/subject';
 
 /** Room under the type, in which the shade behind it fades out before it reaches the product. */
 const SHADE_ROOM = 120;
 const MARGIN = 60;
-const MACRO_BLEED = 220;
+/** On a tabletop, the product leaves the right of the frame to a glass or a bowl. */
+const TABLETOP = { right: 560, bottom: 1540, centreX: 300, gravity: 0.85 };
 const CUE_GAP = 16;
 const BESIDE_CUE_LEAST_SIZE = 0.75;
 const PUSH = 0.07;
@@ -33,16 +36,12 @@ export function placePhoto(whole: Subject, role: Shot['product'], typeBottom: nu
 		centreX: FRAME.width / 2,
 		gravity: 0.35,
 	};
-	if (role === 'macro') {
-		const bleed = { left: -MACRO_BLEED, right: FRAME.width + MACRO_BLEED, bottom: FRAME.height + MACRO_BLEED };
-		return placeProduct(textureOf(whole), 0, { ...stage, ...bleed, gravity: 0 });
-	}
 	if (cued) {
 		const above = placeProduct(subject, 0, { ...stage, bottom: CUE_BOX.y - CUE_GAP, gravity: 1 });
 		const beside = placeProduct(subject, 0, { ...stage, left: CUE_BOX.x + CUE_BOX.width + CUE_GAP });
 		return role === 'paired' || beside.scale < above.scale * BESIDE_CUE_LEAST_SIZE ? above : beside;
 	}
-	return placeProduct(subject, 0, stage);
+	return placeProduct(subject, 0, role === 'tabletop' ? { ...stage, ...TABLETOP } : stage);
 }
 
 /** A set with no layers of its own, since the photo is the place. */
@@ -66,6 +65,8 @@ interface PhotoShot {
 	typeBottom: number;
 	set: StageSet;
 	lightX: number;
+	shot: Shot;
+	input: SceneInput;
 }
 
 /** The photo and its ground move as one, and grow from the product's top so that nothing rises behind the type. */
@@ -73,7 +74,15 @@ export function stagePhoto({ set, ...staging }: PhotoShot) {
 	const { box } = staging.placement;
 	const pivot = { x: box.x + box.width / 2, y: box.y };
 	const tones = { panel: set.inks.ground, shade: mix(set.lighting.mid, '#363636', 0.72) };
-	const draws = [photoGround({ ...staging, ...tones }), productPictures(staging).product];
-	return ({ progress, heldBack }: Camera) =>
-		draws.map(draw => scaledAbout(draw, pivot, 1 - PUSH * (1 - progress) - SNAP * heldBack));
+	const grounding = { ...staging, ...tones };
+	const ground = photoGround(grounding);
+	const { product } = productPictures(staging);
+	// Only a sensation is worth laying over a real photograph.
+	const backing = staging.shot.sensation ? stageBacking({ ...staging, set }, box) : null;
+	const front = backing ? [photoSurround(grounding), product] : [product];
+	return ({ seconds, progress, heldBack }: Camera) => {
+		const scale = 1 - PUSH * (1 - progress) - SNAP * heldBack;
+		const moved = (draw: Draw) => scaledAbout(draw, pivot, scale);
+		return [moved(ground), ...(backing?.(seconds, { pivot, scale, slide: 0 }) ?? []), ...front.map(moved)];
+	};
 }

@@ -8,8 +8,11 @@ import { fade, mix } from '../paint/colour';
 import { painted } from '../paint/picture';
 import type { StageSet } from '../sets/types';
 import type { Direction } from '../story/direction';
+import type { Shot } from '../story/storyboard';
+import type { SceneInput } from '../types';
 import { type Camera, scaledAbout, shifted } from './camera';
 import { ledgeDraw } from './ledge';
+import { arrivalAt, stageBacking } from './manner';
 import { type Placement, PRODUCT_PLAY } from './placement';
 import { podiumDraw } from './plinth';
 import { grown, type Subject } from '../story/subject';
@@ -71,6 +74,9 @@ interface ProductStaging {
 	direction: Direction;
 	lightX: number;
 	ledgeY: number | null;
+	typeBottom: number;
+	shot: Shot;
+	input: SceneInput;
 }
 
 function supportDraw({ support, direction, placement, set, lightX, ledgeY, subject }: ProductStaging): Draw | null {
@@ -147,15 +153,17 @@ export function productPictures({
 
 /** The product, standing or afloat. All light and shadow is put behind it, so its own pixels stay as photographed. */
 export function stageProduct(staging: ProductStaging): (camera: Camera) => Draw[] {
-	const { placement, set, support, lightX, subject } = staging;
+	const { placement, set, support, lightX, subject, shot, typeBottom = 600 } = staging;
 	const lying = support === 'ledge' && subject.posture === 'lies';
 	const { box } = placement;
-	const { trim } = staging.direction.treatment;
+	// A white edge belongs on paper, and looks pasted on in a lit place.
+	const trim = set && shot.set.kind === 'page' ? staging.direction.treatment.trim : 'shadow';
 	const centre = { x: box.x + box.width / 2, y: box.y + box.height / 2 };
 	const standing = set && support !== 'none';
 	const backlit = set?.person.as === 'silhouette';
 	const { product, outline, dieCut, reflection } = productPictures(staging);
 	const under = supportDraw(staging);
+	const backing = stageBacking({ ...staging, typeBottom }, box);
 
 	const shade = mix(set?.lighting.dark ?? '#000000', '#000000', 0.3);
 	const away = lightX < centre.x ? 1 : -1;
@@ -186,14 +194,18 @@ export function stageProduct(staging: ProductStaging): (camera: Camera) => Draw[
 			1 - PUSH[standing ? 'standing' : 'floating'] * (1 - progress) - (standing ? 0.05 : 0.16) * jolt - 0.08 * heldBack;
 		const bob = standing ? 0 : Math.sin(seconds * 1.9) * (PRODUCT_PLAY - 2);
 		const pivot = standing ? { x: centre.x, y: box.y + box.height } : centre;
-		const moved = (draw: Draw) => shifted(scaledAbout(draw, pivot, scale), slide, bob);
+		const headroom = box.y - typeBottom - PRODUCT_PLAY + (1 - scale) * box.height;
+		const arrival = arrivalAt(shot, Boolean(standing), headroom, seconds);
+		const moved = (draw: Draw, lift = arrival.y) =>
+			shifted(scaledAbout(draw, pivot, scale * (1 - arrival.shrink)), slide + arrival.x, bob + lift);
 		const behind = backlit && halo ? [shifted(halo, Math.sin(seconds * 1.1) * 70, 0)] : [];
 		return [
 			...behind,
 			// A support only slides, so that it always reaches the edges of the frame.
 			...(under ? [shifted(under, slide, 0)] : []),
-			...shadows.map(moved),
-			...(backlit && support === 'ledge' && !lying ? [moved(reflection)] : []),
+			...backing(seconds, { pivot, scale, slide }),
+			...shadows.map(shadow => moved(shadow)),
+			...(backlit && support === 'ledge' && !lying ? [moved(reflection, -arrival.y)] : []),
 			...(backlit && set && !lying && (standing || trim === 'shadow')
 				? [{ ...moved(outline(set.lighting.light, 5)), opacity: 0.55 }]
 				: []),

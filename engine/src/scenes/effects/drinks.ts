@@ -1,0 +1,169 @@
+import { easeSinOut } from 'd3-ease';
+import { clamp, lerp } from '../../geometry';
+import { FRAME } from '../../render/frame';
+import { TURN } from '../paint/brush';
+import { mix } from '../paint/colour';
+import { paintFluid, rope } from './fluid';
+import { type Glass, glassFor, stageGlass } from './glass';
+import { type Liquid, liquidOf } from './liquids';
+import { between, cycle, flipbook, lifelong, put, swarm, together } from './motion';
+import { splashOf } from './splash';
+import { backlight, bokeh, bubble, drop, haze, shade, spark, sprite } from './sprites';
+import { onTable } from './table';
+import type { Effect, Motion, Stage } from './types';
+
+/** The stream starts off the frame's edge, this far to the right of the glass and above its lip. */
+const SPOUT = { x: 400, y: 270 };
+const FILL_SECONDS = 2.8;
+
+function streamX({ height, radiusAt }: Glass, level: number): number {
+	const fallen = Math.max(0, height + SPOUT.y - level);
+	const free = SPOUT.x - (SPOUT.x - 62) * Math.sqrt(fallen / SPOUT.y);
+	return level > height ? free : Math.max(free, 44 - radiusAt(level));
+}
+
+/** A twisting rope of liquid, down which swellings travel. */
+function stream(glass: Glass, liquid: Liquid) {
+	const start = glass.height + SPOUT.y;
+	const box = { x: -170, y: -start - 50, width: SPOUT.x + 170, height: start + 50 - glass.bottom };
+	return flipbook(8, phase =>
+		sprite(['stream', liquid, phase], box, { resolution: 0.6 }, pen => {
+			const strands = [0, 1, 2].flatMap(strand =>
+				rope(260, share => {
+					const level = lerp(start, glass.bottom, share * share);
+					const wave = (turns: number, speed: number) => Math.sin((share * turns - phase * speed + strand / 3) * TURN);
+					const twist = wave(3.2, 1) * (13 - 5 * share);
+					return [
+						streamX(glass, level) + twist * share,
+						-level + twist * (1 - share),
+						25 - 13 * share + wave(9, 2) * 2.4 * share,
+					];
+				}),
+			);
+			paintFluid(pen, box, 1 / 0.6, liquid, { balls: strands });
+		}),
+	);
+}
+
+/** Bubbles that gather speed as they rise through the glass. */
+function bubblesIn(
+	{ random }: Stage,
+	glass: Glass,
+	liquid: Liquid,
+	count: number,
+	levelAt: (seconds: number) => number,
+): Motion {
+	const bead = bubble(mix(liquid.glow, '#ffffff', 0.5), liquid.deep, 18);
+	return swarm(count, position => {
+		// Most rise in strings, each from its own flaw in the glass.
+		const side = position % 3 ? Math.sin((position % 7) * 2.4) * 0.75 : random.between(-0.88, 0.88);
+		const [start, speed, size] = [random.next(), random.between(0.55, 0.8), 0.035 + 0.07 * random.next() ** 3];
+		return seconds => {
+			const life = cycle(start + seconds * speed);
+			const level = lerp(glass.bottom + 14, levelAt(seconds) - 14, life ** 1.4);
+			const x = side * (glass.radiusAt(level) - 18) + Math.sin(life * 9 + position) * 4;
+			return put(bead, x, -level, size * (0.7 + 0.6 * life), lifelong(life, 0.1, 0.92));
+		};
+	});
+}
+
+function glassOf(stage: Stage, liquid: Liquid, glass: Glass, motion: Motion): Motion {
+	const lamp = backlight(stage, mix(stage.lighting.light, liquid.glow, 0.5), 0.35, 4.2);
+	return together(shade(stage, 0.6), lamp, onTable(stage, 440, glass.height + 330, motion));
+}
+
+function pouring(stage: Stage): Motion {
+	const { random } = stage;
+	const liquid = liquidOf(stage);
+	const glass = glassFor(liquid);
+	const [filled, falling] = [stageGlass(stage, glass, liquid), stream(glass, liquid)];
+	const levelAt = (seconds: number) =>
+		lerp(glass.bottom, glass.full, 0.3 + 0.7 * easeSinOut(clamp(seconds / FILL_SECONDS, 0, 1)));
+	const [bead, churn] = [drop(liquid), haze(liquid.foam ?? liquid.glow)];
+	const bubbles = bubblesIn(stage, glass, liquid, liquid.clarity > 0.1 ? 70 : 0, levelAt);
+	const leaping = swarm(18, () => {
+		const [start, side, high, size] = [
+			random.next(),
+			random.between(-0.8, 0.8),
+			random.between(60, 210),
+			random.between(0.04, 0.11),
+		];
+		return seconds => {
+			const [life, level] = [cycle(start + seconds * 1.1), levelAt(seconds)];
+			const x = lerp(streamX(glass, level), side * glass.radiusAt(level), life);
+			return put(bead, x, -level - high * 4 * life * (1 - life), size, 1, size * (1 + Math.abs(life - 0.5)));
+		};
+	});
+	return glassOf(stage, liquid, glass, seconds => {
+		const level = levelAt(seconds) + Math.sin(seconds * 13) * 2;
+		const deep = (level - glass.bottom) / 260;
+		const cloud = put(churn, streamX(glass, level) * 0.4, deep * 80 - level, glass.radiusAt(level) / 130, 0.55, deep);
+		const pour = between(falling(seconds * 3.75), -FRAME.height, 4 - level);
+		return filled(level, 0.55 + 0.45 * Math.min(1, seconds / 2), [
+			between(cloud, -level, 0),
+			...bubbles(seconds),
+			pour,
+			...leaping(seconds),
+		]);
+	});
+}
+
+function fizzing(stage: Stage): Motion {
+	const { random } = stage;
+	const liquid = liquidOf(stage);
+	const glass = glassFor(liquid);
+	const filled = stageGlass(stage, glass, liquid);
+	const bubbles = bubblesIn(stage, glass, liquid, 130, () => glass.full);
+	const [speck, blur] = [spark(liquid.glow), bokeh(liquid.glow)];
+	const spitting = swarm(60, position => {
+		const [start, side, high] = [random.next(), random.between(-1, 1), random.between(130, 440)];
+		const size = position % 8 ? random.between(0.05, 0.12) : 0.22;
+		return seconds => {
+			const life = cycle(start + seconds * 0.9);
+			const [x, y] = [side * (110 + life * high * 0.35), -glass.full - high * life * (2 - life)];
+			return size > 0.2
+				? put(blur, x, y, size, lifelong(life) * 0.35)
+				: put(speck, x, y, size, lifelong(life), size * (3 - 2 * life));
+		};
+	});
+	return glassOf(stage, liquid, glass, seconds => filled(glass.full, 1, [...spitting(seconds), ...bubbles(seconds)]));
+}
+
+/** As if the lens were in the drink. */
+function submerged(stage: Stage): Motion {
+	const { random, top } = stage;
+	const liquid = liquidOf(stage);
+	const light = mix(liquid.glow, '#ffffff', 0.4);
+	const [small, large, blurred] = [bubble(light, liquid.deep, 28), bubble(light, liquid.deep, 110), bokeh(light)];
+	const rising = swarm(170, position => {
+		const [start, kind] = [random.next(), position % 10];
+		const size =
+			kind === 0 ? random.between(0.3, 0.62) : kind === 1 ? random.between(0.3, 0.7) : 0.06 + 0.16 * random.next() ** 2;
+		const x = kind > 5 ? 540 + Math.sin((position % 13) * 1.9) * 500 : random.between(0, FRAME.width);
+		return seconds => {
+			const life = cycle(start + seconds * (0.2 + size * 0.45));
+			const wobble = Math.sin(seconds * 7 + position);
+			const picture = kind === 0 ? large : kind === 1 ? blurred : small;
+			return put(
+				picture,
+				x + wobble * 7,
+				lerp(FRAME.height + 70, top, life),
+				size,
+				kind === 1 ? 0.22 : 1,
+				size * (1 + wobble * 0.06),
+			);
+		};
+	});
+	return together(
+		liquid.clarity < 1 ? backlight(stage, liquid.body, 1, 11) : shade(stage, 0.7),
+		backlight(stage, liquid.glow, 0.5),
+		rising,
+	);
+}
+
+export const POUR: Effect = {
+	around: stage => together(shade(stage, 0.7), splashOf(stage, liquidOf(stage))),
+	beside: pouring,
+};
+
+export const FIZZ: Effect = { around: submerged, beside: fizzing };

@@ -1,0 +1,161 @@
+import { easeCubicOut } from 'd3-ease';
+import { clamp } from '../../geometry';
+import { FRAME } from '../../render/frame';
+import { across, downwards, field, glow, oval, slab, smoothStep, TURN } from '../paint/brush';
+import { cycle, flipbook, lifelong, put, swarm, together } from './motion';
+import { bokeh, haze, shade, spark, sprite } from './sprites';
+import { bell, blend, ramp, withAlpha } from './studio';
+import type { Effect, Motion, Stage } from './types';
+
+const FIRE = '#ff9a32';
+const EMBER = '#ffc46a';
+const FLAME_BOX = { x: -110, y: -380, width: 220, height: 450 };
+
+/** A flame round the origin: blue at its root, dim where the vapour has yet to burn, and white above. */
+function flames(blur: number) {
+	const tone = ramp('#e8480a', '#ffb43c', '#fffdf0');
+	const resolution = blur ? 0.15 : 0.6;
+	return flipbook(16, phase =>
+		sprite(['flame', phase], FLAME_BOX, { resolution, blur }, pen =>
+			field(pen, FLAME_BOX, 1 / resolution, (x, y) => {
+				const up = clamp((52 - y) / (385 + 22 * Math.sin(phase * TURN * 2)), 0, 1);
+				const sway = Math.sin(up * 4.2 - phase * TURN) * 20 * up * up;
+				const out = Math.abs(x - sway) / (1e-3 + 118 * up ** 0.48 * (1 - up) ** 0.85);
+				const heat =
+					smoothStep(1.1, 0.35, out) * smoothStep(0.04, 0.36, up) * smoothStep(1.1, 0.7, up) +
+					0.3 * bell(up, 0.15, 0.15);
+				const colour = blend(tone(heat), [70, 110, 255], smoothStep(0.14, 0.02, up));
+				const alpha = smoothStep(1.14, 0.86, out) * (0.5 + 0.5 * smoothStep(0.05, 0.3, up + out * 0.1));
+				return withAlpha(colour, up > 0 && up < 1 ? alpha : 0);
+			}),
+		),
+	);
+}
+
+function flicker(seconds: number): number {
+	return 0.88 + 0.07 * Math.sin(seconds * 9) + 0.05 * Math.sin(seconds * 23 + 1);
+}
+
+/** Other small lights in the room, far out of focus, and embers that float up. */
+function candlelight({ random, top, floor }: Stage, count: number): Motion {
+	const [orb, ember] = [bokeh(EMBER), spark(FIRE)];
+	return together(
+		swarm(count, position => {
+			const [x, y, size] = [
+				cycle(position * 0.618) * FRAME.width,
+				random.between(top + 200, floor - 200),
+				random.between(0.3, 0.85),
+			];
+			return seconds =>
+				put(orb, x + seconds * 14 * size, y, size, (0.62 - size * 0.5) * flicker(seconds + position) ** 3);
+		}),
+		swarm(22, position => {
+			const [start, x, size] = [random.next(), random.between(0, FRAME.width), random.between(0.05, 0.12)];
+			return seconds => {
+				const life = cycle(start + seconds * 0.2);
+				return put(ember, x + Math.sin(life * 7 + position) * 30, floor - life * 900, size, lifelong(life), size * 1.6);
+			};
+		}),
+	);
+}
+
+function striking(stage: Stage): Motion {
+	const { heart, floor, top, random } = stage;
+	const match = sprite(['match'], { x: -50, y: -50, width: 620, height: 440 }, { resolution: 0.8, blur: 0.8 }, pen => {
+		pen.rotate(0.56);
+		pen.fillStyle = across(pen, [
+			[20, '#140a06'],
+			[84, '#2c160a'],
+			[124, '#f6c47c'],
+			[300, '#c48844'],
+			[660, '#4a2a12'],
+		]);
+		slab(pen, 0, -13, 680, 26, 3);
+		pen.fillStyle = downwards(pen, [
+			[-13, '#ffe0a040'],
+			[0, '#00000000'],
+			[2, '#00000048'],
+			[13, '#00000070'],
+		]);
+		slab(pen, 0, -13, 680, 26, 3);
+		pen.fillStyle = '#24100a';
+		oval(pen, 8, 0, 36, 23);
+		for (let coal = 0; coal < 9; coal++) {
+			glow(pen, 8 + Math.cos(coal * 2.4) * 22, Math.sin(coal * 2.4) * 13, 12, '#ff6a1a', 0.9);
+		}
+	});
+	const [flame, warmth, fleck] = [flames(0), haze(FIRE), spark(EMBER)];
+	const size = clamp((floor - top) / 760, 0.8, 1.3);
+	const headAt = (seconds: number) => {
+		const away = 1 - easeCubicOut(clamp(seconds / 0.6, 0, 1));
+		return [heart.x - 40 + away * 150 - seconds * 5, floor - 330 + away * 70 + Math.sin(seconds * 1.7) * 6] as const;
+	};
+	return together(
+		shade(stage),
+		candlelight(stage, 9),
+		seconds => {
+			const [x, y] = headAt(seconds);
+			const burn = size * (smoothStep(-0.1, 0.2, seconds) + 0.3 * bell(seconds, 0.3, 0.2));
+			return [
+				put(warmth, x, floor + 30, 4.4, 0.5 * flicker(seconds), 1.1),
+				put(warmth, x, y - 150, 4.6 * burn, 0.75 * flicker(seconds)),
+				put(match, x, y, size),
+				put(flame(seconds * 1.5), x + 6, y, burn * (1 + 0.4 * bell(seconds, 0.3, 0.25)), 1, burn),
+			];
+		},
+		swarm(30, () => {
+			const [angle, reach, lasts] = [random.between(-3.6, 0.4), random.between(120, 380), random.between(0.6, 1.4)];
+			return seconds => {
+				const [life, [x, y]] = [clamp(seconds / lasts, 0, 1), headAt(0.25)];
+				const flown = easeCubicOut(life) * reach;
+				return put(
+					fleck,
+					x + Math.cos(angle) * flown,
+					y + Math.sin(angle) * flown + life * life * 90,
+					0.1,
+					lifelong(life),
+				);
+			};
+		}),
+	);
+}
+
+/** Soft flames stand well back on both sides of the product. */
+function glowing(stage: Stage): Motion {
+	const { heart, box, floor } = stage;
+	const [flame, warmth] = [flames(9), haze(FIRE)];
+	const light = sprite(
+		['nightLight'],
+		{ x: -150, y: -10, width: 300, height: 330 },
+		{ resolution: 0.2, blur: 11 },
+		pen => {
+			pen.fillStyle = downwards(pen, [
+				[40, '#ffe2a4'],
+				[130, '#e08a34'],
+				[300, '#5a240a00'],
+			]);
+			slab(pen, -112, 44, 224, 260, 26);
+		},
+	);
+	const reach = Math.min(400, box.width / 2 + 110);
+	return together(
+		shade(stage),
+		seconds => [put(warmth, heart.x, heart.y, 7.5, 0.75 * flicker(seconds))],
+		candlelight(stage, 18),
+		swarm(4, position => {
+			const [side, far] = [position % 2 ? 1 : -1, position < 2];
+			const [x, y, size] = [
+				heart.x + side * (reach + (far ? 90 : 0)),
+				floor - (far ? 470 : 250) + side * 40,
+				far ? 0.42 : 0.66,
+			];
+			return seconds => [
+				put(warmth, x, y - 90 * size, size * 3.6, 0.8 * flicker(seconds + position)),
+				put(light, x, y, size, 0.9),
+				put(flame(seconds * 1.3 + position * 0.3), x, y, size),
+			];
+		}),
+	);
+}
+
+export const FLAME: Effect = { around: glowing, beside: striking };

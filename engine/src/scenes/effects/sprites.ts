@@ -1,0 +1,167 @@
+import type { Box } from '../../geometry';
+import type { Draw } from '../../render/frame';
+import { at, field, glow, roughNoise, smoothStep } from '../paint/brush';
+import { channelsOf, mix } from '../paint/colour';
+import { type Finish, painted, type Painter } from '../paint/picture';
+import { paintFluid } from './fluid';
+import type { Liquid } from './liquids';
+import { put } from './motion';
+import { bell, blend, NOTHING, type Rgba, WHITE, withAlpha } from './studio';
+import type { Motion, Stage } from './types';
+
+export function square(radius: number): Box {
+	return { x: -radius, y: -radius, width: radius * 2, height: radius * 2 };
+}
+
+/** A picture painted round its own origin, to be `put` in the frame. */
+export function sprite(name: unknown[], box: Box, finish: Finish, painter: Painter): Draw {
+	return painted(['effect', ...name], box, finish, painter);
+}
+
+/** Round sprites have this radius, so that a scale is a size in hundreds of pixels. */
+export const RADIUS = 100;
+
+/** A round sprite of `pixels` across. `shade` is given x, y and the distance from the middle, as shares of its radius. */
+function disc(name: unknown[], pixels: number, shade: (x: number, y: number, out: number) => Rgba): Draw {
+	const step = (RADIUS * 2) / pixels;
+	return sprite(name, square(RADIUS), { resolution: 1 / step }, pen =>
+		field(pen, square(RADIUS), step, (left, top) => {
+			const [x, y] = [(left + step / 2) / RADIUS, (top + step / 2) / RADIUS];
+			const out = Math.sqrt(x * x + y * y);
+			return out < 1 ? shade(x, y, out) : NOTHING;
+		}),
+	);
+}
+
+export function haze(colour: string): Draw {
+	return sprite(['haze', colour], square(RADIUS), { resolution: 0.6 }, pen => glow(pen, 0, 0, RADIUS, colour));
+}
+
+/** A point of light with a white heart. */
+export function spark(colour: string): Draw {
+	const tone = channelsOf(colour);
+	return disc(['spark', colour], 20, (_x, _y, out) =>
+		withAlpha(blend(tone, WHITE, bell(out, 0, 0.3)), bell(out, 0, 0.42) * 1.4 * (1 - out * out)),
+	);
+}
+
+/** A point of light, far out of focus. */
+export function bokeh(colour: string): Draw {
+	const tone = channelsOf(colour);
+	return disc(['bokeh', colour], 56, (_x, _y, out) =>
+		withAlpha(tone, smoothStep(1, 0.84, out) * (0.7 + 0.3 * out * out)),
+	);
+}
+
+/** A bubble of gas, with a bright rim, a dark line inside it and two highlights. */
+export function bubble(light: string, dark: string, pixels: number): Draw {
+	const [bright, dim] = [channelsOf(light), channelsOf(dark)];
+	return disc(['bubble', light, dark], pixels, (x, y, out) => {
+		const shine =
+			bell(Math.hypot(x + 0.36, y + 0.42), 0, 0.2) * 1.3 + bell(out, 0.7, 0.1) * smoothStep(0.5, 0.9, x * 0.6 + y);
+		const [rim, inner] = [bell(out, 0.9, 0.09), bell(out, 0.72, 0.14) * smoothStep(0.5, -0.6, y)];
+		const colour = blend(blend(bright, dim, inner * 1.2 - rim), WHITE, shine);
+		return withAlpha(colour, smoothStep(1, 0.93, out) * (0.1 + rim * 0.85 + inner * 0.4 + shine));
+	});
+}
+
+/** A soap bubble, whose film swirls with colour toward its edge. */
+export function soapBubble(pixels: number): Draw {
+	return disc(['soap'], pixels, (x, y, out) => {
+		const film = out * 7 + y * 3 + Math.sin(x * 4 + y * 2) * 1.3;
+		const tint = [205 + 50 * Math.sin(film), 200 + 55 * Math.sin(film + 2.1), 220 + 35 * Math.sin(film + 4.2)] as const;
+		const along = (x * 0.62 + y * 0.78) / (out + 1e-6);
+		const shine =
+			smoothStep(0.11, 0.07, Math.abs(out - 0.72)) *
+			(smoothStep(-0.88, -0.94, along) + 0.5 * smoothStep(0.9, 0.96, along));
+		const edge = bell(out, 0.97, 0.025);
+		return withAlpha(
+			blend(tint, WHITE, shine + edge * 0.6),
+			smoothStep(1, 0.98, out) * (0.05 + 0.6 * out ** 5 + shine * 0.85 + edge * 0.4),
+		);
+	});
+}
+
+export function drop(liquid: Liquid, blur = 0): Draw {
+	const box = square(RADIUS * 1.6);
+	return sprite(['drop', liquid], box, { resolution: 0.16, blur }, pen => {
+		pen.scale(5, 5);
+		paintFluid(pen, square(32), 1, liquid, { balls: [[0, 0, 20]] });
+	});
+}
+
+/** The star that a lens makes of a highlight. */
+export function flare(colour: string): Draw {
+	return sprite(['flare', colour], square(RADIUS), { resolution: 1.2 }, pen => {
+		glow(pen, 0, 0, 62, colour, 0.6);
+		for (const [angle, length] of [
+			[0.12, 100],
+			[1.69, 84],
+			[0.9, 42],
+			[2.48, 42],
+		] as const) {
+			at(
+				pen,
+				0,
+				0,
+				() => {
+					glow(pen, 0, 0, length, colour, 0.8, 0.09);
+					glow(pen, 0, 0, length, '#ffffff', 1, 0.035);
+				},
+				{ angle },
+			);
+		}
+		glow(pen, 0, 0, 22, '#ffffff');
+	});
+}
+
+/** A wave of light with a sharp front, and a wake of `wake` times its radius. */
+export function ring(colour: string, wake: number): Draw {
+	const tone = channelsOf(colour);
+	return disc(['ring', colour, wake], 400, (x, y, out) => {
+		const front = bell(out, 0.97, 0.008);
+		const trail = out < 0.97 ? 0.6 * Math.exp((out - 0.97) / wake) : 0.6 * bell(out, 0.97, 0.012);
+		return withAlpha(
+			blend(tone, WHITE, front * 0.8),
+			(front + trail) * (0.72 + (0.28 * (x * x - y * y + x * y)) / (out * out)),
+		);
+	});
+}
+
+/** A billow of dust or spray, lit from above. */
+export function puff(colour: string, shadow: string, variant: number): Draw {
+	const [lit, dim] = [channelsOf(colour), channelsOf(mix(colour, shadow, 0.55))];
+	return sprite(['puff', colour, shadow, variant], square(RADIUS), { resolution: 0.9 }, (pen, random) => {
+		const noise = roughNoise(random, 5);
+		field(pen, square(RADIUS), 1.1, (x, y) => {
+			const out = Math.sqrt(x * x + y * y) / RADIUS;
+			if (out > 1) {
+				return NOTHING;
+			}
+			const billow = noise(x / 70, y / 70);
+			const slope = billow - noise((x - 4) / 70, (y - 6) / 70);
+			return withAlpha(
+				blend(dim, lit, 0.72 + slope * 1.1 - y / 400),
+				smoothStep(0.95, 0.05, out - billow * 0.4) * smoothStep(1, 0.75, out),
+			);
+		});
+	});
+}
+
+/** A pool of colour behind the effect. */
+export function backlight({ heart }: Stage, colour: string, opacity: number, size = 6.5): Motion {
+	const pool = haze(colour);
+	return seconds => [put(pool, heart.x, heart.y, size, opacity * (0.92 + 0.08 * Math.sin(seconds * 2.3)), size * 1.1)];
+}
+
+/** Steam, spray and light show only against shade, so the set is dimmed behind them, and more so if it is pale. */
+export function shade(stage: Stage, strength = 1): Motion {
+	return backlight(stage, mix(stage.lighting.dark, '#000000', 0.25), (stage.pale ? 0.85 : 0.7) * strength, 9);
+}
+
+/** The shadow under something of `radius` that stands at the origin. */
+export function footShadow({ lighting }: Stage, radius: number): Draw[] {
+	const shadow = haze(mix(lighting.dark, '#000000', 0.6));
+	const size = radius / RADIUS;
+	return [put(shadow, -radius * 0.2, 22, size * 2.1, 0.55, size * 0.5), put(shadow, 0, 10, size * 1.5, 1, size * 0.36)];
+}
