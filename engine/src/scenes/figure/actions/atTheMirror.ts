@@ -108,14 +108,17 @@ export const AT_THE_MIRROR = {
 		rest: [78, TUB_RIM + 2.4],
 		dressed: person => ({ ...inRobe(person), article: undefined, out: { top: 'tee', bottom: 'none', shoes: 'bare' } }),
 		motion: toAndFro(by => ({
-			...trunk([2, 27], -50, by(-36, -39), by(-22, -36)),
+			...trunk([2, 32], -48, by(-34, -37), by(-22, -36)),
 			leftArm: handAt([10, 40]),
-			rightArm: handAt([by(6, 2), by(78, 82)], DOWN, aimed(by(110, 136), 0.25, 1)),
-			leftLeg: footAt([66, 36], 10, [0, 1]),
-			rightLeg: footAt([by(44, 48), 38], 0, [0, 1]),
+			rightArm: handAt([by(4, 2), by(80, 84)], DOWN, aimed(by(94, 104), 0.2, 1)),
+			leftLeg: footAt([70, 42], 10, [0, 1]),
+			rightLeg: footAt([by(56, 59), 44], 0, [0, 1]),
 		})),
 		props: () => TUB,
-		backdrop: ({ phase }) => foam(phase),
+		backdrop: ({ phase, right }) => [
+			...foam(phase),
+			...[-2.4, 0.6, 3.4].map((x, i) => line(3 + (i % 2), [right[0] + x, right[1] + 2 + 2 * (i % 2)])),
+		],
 	},
 	vanity: {
 		...IN_PROFILE,
@@ -140,6 +143,7 @@ export const AT_THE_MIRROR = {
 			centre: [VANITY_GLASS.x, 114],
 			halo: 46,
 			reach: 90,
+			behind: true,
 		}),
 	},
 	atBasin: {

@@ -1,41 +1,36 @@
 import type { Action, Moment } from '../action';
 import { wave } from '../curves';
 import { flung, planted, toAndFro } from '../pose';
-import { table } from '../props/furniture';
-import { foldedStack, FROCK, HANGER, JACKET, placeGarment, SHOE } from '../props/garments';
+import { DINING_CHAIR } from '../props/dining';
+import { bestOutfit, FOLDED_TROUSERS, foldedStack, onHanger, SHOE } from '../props/garments';
+import { drawers, legsUnder } from '../props/joinery';
 import { DAY_BAG, OPEN_CASE, STANDING_PACK } from '../props/luggage';
-import { bars } from '../props/outlines';
 import { COAT_STAND, FRONT_DOOR, plankBench } from '../props/street';
 import { asArticle, between, line, place, slab, type Spot } from '../shapes';
-import { APART, AT_EASE, CUPPED, GRIP, ON_THE_BACK_TOE, POSED } from './poses';
+import { APART, AT_EASE, CUPPED, ON_THE_BACK_TOE, POSED } from './poses';
 import { trailingJacket } from './runningLate';
 import { aimed, DOWN, footAt, handAt, trunk } from './sideOn';
 
 const INDOORS = { ...POSED, setting: 'indoors' } as const;
-const DAYLIGHT = '#ffd9a0';
+const DAYLIGHT = '#ffc266';
 
-/** Seen from the front, with tomorrow's trousers on its seat and the shoes beneath. */
-const LAID_CHAIR = [
-	...bars(1.6, [58, 98], 0, 92),
-	slab(55, 41, 101, 45, 1.5),
-	...[70, 84].map(y => slab(58, y, 98, y + 5, 1.5)),
-	...place(foldedStack(2), [78, 45]),
-	...place([SHOE], [78, 0], { mirrored: true }),
-];
+/** Tomorrow's trousers are over its back, and the shoes beneath it. */
+const LAID_CHAIR = place([...DINING_CHAIR, ...place(FOLDED_TROUSERS, [-27, 92]), ...place([SHOE], [2, 0])], [82, 0], {
+	mirrored: true,
+});
 
 function tomorrowsOutfit({ person, right, phase }: Moment) {
-	const garment = person.gender === 'woman' ? FROCK : JACKET;
-	const hung = placeGarment({ ...garment, cloth: [...garment.cloth, ...HANGER] }, [0, -13], 0);
-	return placeGarment(
-		hung,
-		[right[0] + 2, right[1]],
-		4 + 3 * wave(phase, 1, 0.4),
-		person.gender === 'woman' ? 0.72 : 0.84,
-	);
+	return onHanger(bestOutfit(person), right, 2 + 3 * wave(phase, 1, 0.4), person.gender === 'woman' ? 0.88 : 0.98);
 }
 
-const swing = (phase: number) => 30 + 16 * wave(phase, 1, 0.36);
-const CASE_AT: Spot = [84, 0];
+const swung = (moment: Moment) => trailingJacket(moment, 32 + 14 * wave(moment.phase, 1, 0.36));
+
+function dayBag({ person }: Moment) {
+	return person.article === 'backpack' ? { body: place(STANDING_PACK, [0, 0], { scale: 0.8 }), handle: [] } : DAY_BAG;
+}
+
+const CASE_AT: Spot = [96, 0];
+const BAG_AT: Spot = [60, 78];
 
 export const GETTING_READY = {
 	layOutClothes: {
@@ -46,7 +41,7 @@ export const GETTING_READY = {
 		motion: toAndFro(by => ({
 			...AT_EASE,
 			...trunk([4, 95], 4, by(8, 14), by(10, 22)),
-			rightArm: handAt([by(58, 66), by(146, 134)], DOWN, aimed(96, 0.7)),
+			rightArm: handAt([by(60, 68), by(150, 138)], DOWN, aimed(96, 0.6)),
 		})),
 		props: moment => [...LAID_CHAIR, ...tomorrowsOutfit(moment).cloth],
 		cutOut: moment => tomorrowsOutfit(moment).seams,
@@ -60,12 +55,12 @@ export const GETTING_READY = {
 		waist: 76,
 		motion: toAndFro(by => ({
 			...trunk([by(-2, 3), 100], 4, by(-2, -8), by(4, -14), by(50, 66)),
-			leftArm: flung(by(-84, -108), by(-116, -134), by(-126, -150), 1),
-			rightArm: handAt([by(2, 4), 138], [1, -0.7], { curl: 0.8 }),
+			leftArm: flung(by(-118, -134), by(-150, -146), by(-160, -150), 1),
+			rightArm: handAt([by(16, 12), 142], [1, -0.5], { curl: 0.8 }),
 			...APART,
 		})),
-		props: moment => trailingJacket(moment, 2, swing(moment.phase)).cloth,
-		cutOut: moment => trailingJacket(moment, 2, swing(moment.phase)).seams,
+		props: moment => swung(moment).cloth,
+		cutOut: moment => swung(moment).seams,
 	},
 	putOnShoes: {
 		...INDOORS,
@@ -75,8 +70,8 @@ export const GETTING_READY = {
 		rest: [-46, 44.5],
 		motion: toAndFro(by => ({
 			...trunk([0, 54], by(4, 0), by(30, 22), by(30, 22)),
-			leftArm: handAt([by(52, 49), by(62, 66)], [0.4, 1], aimed(50, 0.6)),
-			rightArm: handAt([by(50, 47), by(46, 51)], [-0.6, -1], aimed(80, 0.6, 1)),
+			leftArm: handAt([by(62, 60), by(66, 70)], [0.2, 1], aimed(40, 0.5)),
+			rightArm: handAt([by(52, 50), by(42, 46)], [-0.6, -1], aimed(84, 0.5, 1)),
 			leftLeg: planted(9, 32, 0, { knee: [0, 1, 1] }),
 			rightLeg: footAt([by(62, 60), by(46, 51)], by(14, 34), [0, 1]),
 		})),
@@ -105,7 +100,7 @@ export const GETTING_READY = {
 			color: DAYLIGHT,
 			centre: [30, 110],
 			halo: 70,
-			reach: 130,
+			reach: 136,
 			behind: true,
 		}),
 	},
@@ -113,19 +108,23 @@ export const GETTING_READY = {
 		...INDOORS,
 		phrase: 'packing a day bag on the hall table',
 		waist: 74,
-		rest: [100, 78],
+		rest: [104, 78],
 		motion: toAndFro(by => ({
 			...AT_EASE,
 			...trunk([0, 95], 4, by(6, 12), by(16, 28)),
-			leftArm: handAt([34, 106], DOWN, aimed(80, 0.7)),
-			rightArm: handAt([by(48, 52), by(138, 122)], [-0.3, -1], aimed(by(80, 56), 0.5)),
+			leftArm: handAt([30, 102], DOWN, aimed(96, 0.6)),
+			rightArm: handAt([by(56, 60), by(146, 134)], DOWN, aimed(by(84, 64), 0.5)),
 			...ON_THE_BACK_TOE,
 		})),
-		props: ({ person, right }) => [
-			...table(28, 118, 78),
-			slab(34, 66, 112, 76),
-			...place(person.article === 'backpack' ? place(STANDING_PACK, [0, 0], { scale: 0.8 }) : DAY_BAG, [54, 78]),
-			...place(asArticle('notebook', [slab(-5, -18, 8, 1, 1)]), right, { angle: 8 }),
+		props: moment => [
+			...drawers(32, 65, 120, 78, 1),
+			...legsUnder(32, 120, 66),
+			...place(dayBag(moment).body, BAG_AT),
+			...place(asArticle('notebook', [slab(-3, -21, 12, 0, 1)]), moment.right, { angle: 6 }),
+		],
+		cutOut: moment => [
+			...place(dayBag(moment).handle, BAG_AT),
+			...place([line(0.5, [8.6, -20], [8.6, -1])], moment.right, { angle: 6 }),
 		],
 	},
 	packSuitcase: {
@@ -135,16 +134,16 @@ export const GETTING_READY = {
 		waist: 0,
 		motion: toAndFro(by => ({
 			...trunk([by(-14, -8), by(36, 42)], by(8, 16), by(12, 28), by(16, 28)),
-			leftArm: handAt([by(24, 36), by(60, 52)], DOWN, CUPPED),
-			rightArm: handAt([by(26, 38), by(59, 51)], DOWN, { ...GRIP, ...CUPPED }),
+			leftArm: handAt([by(24, 36), by(64, 58)], DOWN, CUPPED),
+			rightArm: handAt([by(26, 38), by(63, 57)], DOWN, CUPPED),
 			leftLeg: footAt([-30, 11], -150, [1, -0.4]),
 			rightLeg: footAt([-26, 11], -150, [1, -0.4]),
 		})),
 		props: ({ left, right }) => [
 			...place(OPEN_CASE.shell, CASE_AT),
-			...place(foldedStack(3, 11), between(left, right, 0.5)),
+			...place(place(foldedStack(3, 11), [1, 3]), between(left, right, 0.5)),
 		],
 		backdrop: () => place(OPEN_CASE.lining, CASE_AT),
-		cutOut: () => place(OPEN_CASE.clasps, CASE_AT),
+		cutOut: () => place(OPEN_CASE.fittings, CASE_AT),
 	},
 } satisfies Record<string, Action>;

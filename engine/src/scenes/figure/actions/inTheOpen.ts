@@ -1,9 +1,9 @@
 import type { Action } from '../action';
 import { wave } from '../curves';
 import { planted, toAndFro } from '../pose';
-import { table } from '../props/furniture';
 import { STANDING_PACK } from '../props/luggage';
 import { BOULDER, campfireLight, FIRE_PIT, LOUNGER, parasol, seedling, TENT, TROWEL, tuft } from '../props/outdoors';
+import { sideTable } from '../props/sofas';
 import { WATERING_CAN } from '../props/things';
 import { inLineWithHand } from '../props/worn';
 import { arc, blob, line, place, polygon, slab } from '../shapes';
@@ -18,17 +18,17 @@ export const IN_THE_OPEN = {
 		...OUTDOORS,
 		phrase: 'stretched out on a lounger under a parasol',
 		waist: 20,
-		rest: [-84, 40],
+		rest: [-78, 36],
 		motion: toAndFro((by, phase) => ({
 			...trunk([0, 43], -52, by(-38, -41), by(-18, -30), 20),
-			leftArm: atNape(0, [-0.3, 1]),
+			leftArm: atNape(5, [-0.2, 1]),
 			rightArm: handAt([22, 66], DOWN, aimed(110)),
 			leftLeg: footAt([82, 42], 34 + 10 * wave(phase, 2), [0, 1]),
 			rightLeg: footAt([52, 43], -6, [0, 1]),
 		})),
 		props: ({ phase }) => [
 			...LOUNGER,
-			...table(-101, -67, 40),
+			...sideTable(-76, 36),
 			...place(parasol(phase), [66, 0], { angle: 16, scale: 0.92 }),
 			slab(54, 0, 78, 5, 2),
 		],
@@ -42,14 +42,14 @@ export const IN_THE_OPEN = {
 		motion: toAndFro(by => ({
 			...trunk([0, 54], 0, by(14, 8), by(-4, -16), 24),
 			leftArm: handAt([2, 66], BACK, aimed(70, 0.4)),
-			rightArm: handAt([50, 78], DOWN, aimed(by(56, 70))),
-			leftLeg: planted(8, 66, 16, { knee: [0, 1, 0.5] }),
-			rightLeg: footAt([42, 27.5]),
+			rightArm: handAt([46, 82], DOWN, aimed(by(56, 70))),
+			leftLeg: footAt([52, 27], -6),
+			rightLeg: footAt([30, 26]),
 		})),
 		props: ({ phase }) => [
 			...BOULDER.stone,
-			...place(STANDING_PACK, [110, 0], { mirrored: true, angle: -4, scale: 1.1 }),
-			...tuft(-80, 20, phase),
+			...place(STANDING_PACK, [94, 0], { mirrored: true, angle: -4, scale: 1.1 }),
+			...tuft(-68, 16, phase),
 		],
 		cutOut: () => BOULDER.cracks,
 	},
@@ -67,7 +67,7 @@ export const IN_THE_OPEN = {
 			rightLeg: planted(9, 32, 0, { knee: [0, 1, 0.5] }),
 		})),
 		props: () => [slab(-52, 0, 16, 28, 7), line(2.6, [-48, 20], [-58, 28]), ...place(FIRE_PIT, [FIRE_AT, 0])],
-		backdrop: () => place(TENT, [-46, 0]),
+		backdrop: () => place(TENT, [-10, 0], { scale: 1.15 }),
 		cutOut: () => [line(0.5, ...arc([-40, 14], 8)), line(0.5, ...arc([-40, 14], 3.6))],
 		light: ({ phase }) => campfireLight(FIRE_AT, phase),
 	},
@@ -89,9 +89,9 @@ export const IN_THE_OPEN = {
 				[polygon([-3.4, 0], [3.4, 0], [4.6, 8], [-4.6, 8]), ...place(seedling(3 * wave(moment.phase)), [0, 7])],
 				moment.left,
 			),
-			blob([30, -2], [46, 9], [66, 3], [84, 9], [104, 8], [120, 8], [130, -2]),
-			...[90, 114].flatMap(x => place(seedling(3 * wave(moment.phase, 1, x / 60)), [x, 6], { scale: 1.1 })),
+			blob([30, -2], [46, 9], [66, 3], [84, 9], [104, 8], [116, -2]),
+			...[82, 104].flatMap(x => place(seedling(3 * wave(moment.phase, 1, x / 60)), [x, 5], { scale: x / 90 })),
 		],
-		backdrop: () => place(WATERING_CAN, [-58, 30], { mirrored: true }),
+		backdrop: () => place(WATERING_CAN, [-56, 30]),
 	},
 } satisfies Record<string, Action>;

@@ -22,7 +22,7 @@ function pedalling(phase: number): Leg {
 }
 
 /** Shoes in the product's colour would show through whatever hides them. */
-export function feetHidden(person: Person): Person {
+function feetHidden(person: Person): Person {
 	return person.article === 'shoes' ? { ...person, article: undefined } : person;
 }
 
@@ -124,15 +124,16 @@ export const IN_TOWN = {
 		...OUTDOORS,
 		phrase: 'sitting easily on the front steps',
 		waist: 30,
-		rest: [-58, 51],
+		rest: [-60, 51],
 		motion: toAndFro(by => ({
 			...trunk([0, 60], -16, by(-8, -13), by(0, -18), 34),
-			leftArm: handAt([-30, 55], BACK, aimed(-84, 0.1, 1)),
+			leftArm: handAt([-27, 55], BACK, aimed(-84, 0.2, 1)),
 			rightArm: handAt([38, 90], DOWN, aimed(by(50, 66))),
 			leftLeg: footAt([66, 26], 6),
 			rightLeg: footAt([30, 43], 0, [0.5, 1]),
 		})),
 		props: () => STOOP.steps,
 		backdrop: () => STOOP.behind,
+		cutOut: () => STOOP.joints,
 	},
 } satisfies Record<string, Action>;

@@ -4,12 +4,11 @@ import { running, walking } from '../gaits';
 import { arm, layered, opened, pinned, type Pose, swung } from '../pose';
 import { collarAt, DOG_COLLAR, trottingDog } from '../props/animals';
 import { child, CHILD_SCALE } from '../props/companions';
-import { BOTTLE, drinkOf } from '../props/tableware';
 import { BRIEFCASE, HANDBAG, pottedPlant, SUITCASE } from '../props/things';
 import { backpack, headphones } from '../props/worn';
 import { asArticle, bend, between, line, place, type Shape, slab, type Spot } from '../shapes';
 import { add, cos, RADIANS, sin } from '../space';
-import { FREE_HAND, GRIP, HOLDING, IN_POCKET } from './poses';
+import { FREE_HAND, HOLDING, IN_POCKET } from './poses';
 
 const BRISK = walking();
 const EASY = walking(0.8);
@@ -67,17 +66,6 @@ export const ON_THE_MOVE = {
 	run: { phrase: 'running', setting: 'outdoors', seconds: 22 / 30, yaw: 90, wind: 1, ...running() },
 	walk: { phrase: 'walking with head high', ...walk((phase, pose) => ({ chest: swagger(phase, pose).chest })) },
 	stride: { phrase: 'striding along as if on a catwalk', ...walk(swagger), wind: 0.6 },
-	carry: {
-		phrase: 'setting off with a refreshment in hand',
-		...walk(
-			(phase, pose) => ({
-				chest: swagger(phase, pose).chest,
-				rightArm: swung(8 - 4 * wave(phase, 1, 0.27), 100, 2, GRIP),
-			}),
-			EASY,
-		),
-		props: ({ person, right }) => place(drinkOf(person, BOTTLE), [right[0] + 2, right[1] + 2]),
-	},
 	carryMat: {
 		phrase: 'walking to class with a rolled mat under one arm',
 		...walk(phase => ({ rightArm: swung(-8 + wave(phase, 2), 74, 6, HOLDING) }), EASY),

@@ -4,14 +4,13 @@ import { track, wave } from '../curves';
 import { running } from '../gaits';
 import { arm, flung, keyed, layered, type Motion, planted, toAndFro } from '../pose';
 import { CAR_KEYS } from '../props/belongings';
-import { nthFriend } from '../props/friends';
+import { guest } from '../props/companions';
 import {
-	FROCK,
+	bestOutfit,
 	type Garment,
 	halfOnJacket,
-	HANGER,
 	HEAPED_CHAIR,
-	JACKET,
+	onHanger,
 	placeGarment,
 	SHIRT,
 	TEE,
@@ -22,43 +21,40 @@ import { WASHSTAND } from '../props/washroom';
 import { wristwatch } from '../props/worn';
 import { line, place, type Spot } from '../shapes';
 import { add } from '../space';
-import { ahead, ALWAYS, AT_EASE, FIST, GRIP, HANGING, IN_POCKET, PINCH, STANDING } from './poses';
+import { ahead, ALWAYS, AT_EASE, FIST, HANGING, IN_POCKET, PINCH, STANDING } from './poses';
 import { atNape, trunk } from './sideOn';
 
 const TODAY = { today: true, seconds: 3.2, yaw: 90, calm: ALWAYS } as const;
 const DASH = running();
 
-/** The half of a jacket that hangs from the far arm. */
-export function trailingJacket({ camera, figure, phase }: Moment, flaps: number, lift: number): Garment {
+/** The half of a jacket that flies from the far shoulder. */
+export function trailingJacket({ camera, figure, phase }: Moment, lift: number): Garment {
 	const [far] = figure.arms;
-	const { cloth, seams } = halfOnJacket(phase, flaps, lift);
-	const [elbow, cuff] = [camera.see(far.frameAt(1).origin), camera.see(far.frameAt(1.8).origin)];
-	const hung = placeGarment({ cloth, seams }, camera.see(far.frameAt(0.5).origin), 0);
-	return { ...hung, cloth: [...hung.cloth, line(4.6, camera.see(far.root), elbow, cuff)] };
+	const along = (share: number) => camera.see(far.frameAt(share).origin);
+	const { cloth, seams } = placeGarment(halfOnJacket(phase, 2, lift), along(0.2), 0);
+	return { cloth: [...cloth, line(4.8, along(0), along(1)), line(4.4, along(1), along(1.76))], seams };
 }
+
+const flying = (moment: Moment) => trailingJacket(moment, 30 + 5 * wave(moment.phase, 2, 0.2));
 
 const favour = track([0, 1], [0.3, 1], [0.5, -1], [0.8, -1]);
 
 function heldOut(raised: number) {
-	return arm([36, 9 + 7 * raised, 6], { ...GRIP, curl: 0.8, elbow: [0.4, -1, 0] });
+	return arm([39, 19 + 6 * raised, 4], { elbow: [0.4, -1, 0], curl: 0.6, palm: [0, -1, 0], fingers: [1, 0.2, 0] });
 }
 
 function bothOutfits({ person, left, right, phase }: Moment): Garment[] {
-	const hung = (garment: Garment, [x, y]: Spot, delay: number) =>
-		placeGarment(
-			placeGarment({ ...garment, cloth: [...garment.cloth, ...HANGER] }, [0, -13], 0),
-			[x, y],
-			3 * wave(phase, 2, delay),
-			0.86,
-		);
-	return [hung(person.gender === 'woman' ? FROCK : JACKET, left, 0), hung(SHIRT, right, 0.3)];
+	return [
+		onHanger(bestOutfit(person), left, 3 * wave(phase, 2), 0.9),
+		onHanger(SHIRT, right, 3 * wave(phase, 2, 0.3), 0.9),
+	];
 }
 
 const SLUMPED = keyed(
 	{ ...AT_EASE, leftArm: IN_POCKET, leftLeg: planted(9, -9), rightLeg: planted(9, 9) },
-	[0, { ...trunk([2, 94], -7, 15, 26), rightArm: { ...HANGING, at: [6, -51, 9] } }],
-	[0.45, { ...trunk([0, 94], -5, 7, -12), rightArm: { ...HANGING, at: [6, -51, 3] } }],
-	[0.65, { ...trunk([1, 94], -7, 13, 12), rightArm: { ...HANGING, at: [6, -51, 7] } }],
+	[0, { ...trunk([2, 94], -8, 22, 38), rightArm: { ...HANGING, at: [6, -51, 9] } }],
+	[0.45, { ...trunk([0, 94], -7, 15, 8), rightArm: { ...HANGING, at: [6, -51, 3] } }],
+	[0.65, { ...trunk([1, 94], -8, 20, 26), rightArm: { ...HANGING, at: [6, -51, 7] } }],
 );
 const ON_THE_PHONE: Motion = phase => ({
 	...AT_EASE,
@@ -68,12 +64,12 @@ const ON_THE_PHONE: Motion = phase => ({
 });
 const STARING: Motion = phase => ({ ...AT_EASE, head: [2 * wave(phase), 0, 0] });
 const QUEUE = [
-	{ x: -58, scale: 0.94, motion: ON_THE_PHONE },
-	{ x: 56, scale: 0.97, motion: ON_THE_PHONE },
-	{ x: 104, scale: 0.9, motion: STARING },
+	{ x: -62, scale: 0.94, motion: ON_THE_PHONE },
+	{ x: 54, scale: 0.95, motion: STARING },
+	{ x: 92, scale: 0.88, motion: ON_THE_PHONE },
 ];
 
-const PILE_AT: Spot = [74, 0];
+const PILE_AT: Spot = [82, 0];
 
 export const RUNNING_LATE = {
 	rushOut: {
@@ -85,14 +81,14 @@ export const RUNNING_LATE = {
 		stride: DASH.stride,
 		motion: layered(DASH.motion, (phase, { chest }) => ({
 			chest: [chest[0] + 8, -6, 22],
-			leftArm: flung(-72 + 5 * wave(phase, 2), -100 + 6 * wave(phase, 2, 0.1), -110, 1),
+			leftArm: flung(-116 + 5 * wave(phase, 2), -140 + 6 * wave(phase, 2, 0.1), -150, 1),
 			rightArm: flung(58 + 8 * wave(phase), 104 + 10 * wave(phase, 1, 0.08), 100, -1, { curl: 0.7 }),
 		})),
 		props: moment => [
-			...trailingJacket(moment, 2, 34 + 5 * wave(moment.phase, 2, 0.2)).cloth,
+			...flying(moment).cloth,
 			...place(CAR_KEYS, moment.right, { angle: -10 + 22 * wave(moment.phase, 2, 0.3), scale: 1.15 }),
 		],
-		cutOut: moment => trailingJacket(moment, 2, 34 + 5 * wave(moment.phase, 2, 0.2)).seams,
+		cutOut: moment => flying(moment).seams,
 	},
 	basinRush: {
 		...TODAY,
@@ -103,9 +99,9 @@ export const RUNNING_LATE = {
 		calm: undefined,
 		waist: 80,
 		motion: toAndFro((by, phase) => ({
-			...trunk([-22, 94], 8, by(10, 16), by(2, 26), 30),
+			...trunk([-24, 94], 10, by(12, 18), by(8, 30), 30),
 			leftArm: atNape(6 + 3 * wave(phase, 5)),
-			rightArm: ahead(by(44, 56), by(116, 132), { ...FIST, roll: 0 }),
+			rightArm: ahead(by(36, 44), by(118, 132), { ...FIST, roll: 0 }),
 			leftLeg: planted(8, -52, -40),
 			rightLeg: planted(8, -12),
 		})),
@@ -120,7 +116,7 @@ export const RUNNING_LATE = {
 		props: () => queueRope(-34, 78),
 		backdrop: ({ person, phase }) =>
 			QUEUE.flatMap(({ x, scale, motion }, which) => {
-				const other = nthFriend(person, which, { ...TODAY, wind: 0, motion }, phase + which * 0.3);
+				const other = guest(person, which, { ...TODAY, wind: 0, motion }, phase + which * 0.3);
 				const phone = motion === ON_THE_PHONE ? place(PHONE, other.right, { angle: -30, scale: 0.8 }) : [];
 				return place([...other.shapes, ...phone], [x, 0], { scale });
 			}),
@@ -151,7 +147,7 @@ export const RUNNING_LATE = {
 		motion: toAndFro(by => ({
 			...AT_EASE,
 			head: add(AT_EASE.head, [by(8, 26), 0, 0]),
-			rightArm: flung(by(100, 82), by(112, 92), by(80, 60), -1, { ...PINCH, curl: by(0.55, 0.4) }),
+			rightArm: flung(by(104, 88), by(116, 98), by(80, 60), -1, { ...PINCH, curl: by(0.55, 0.4) }),
 		})),
 		props: ({ right, phase }) => [
 			...place(HEAPED_CHAIR.cloth, PILE_AT, { scale: 0.9 }),

@@ -2,7 +2,7 @@ import type { Action } from '../action';
 import { wave } from '../curves';
 import { keyed, layered, leg, pinned, planted } from '../pose';
 import { CAR, PARK_BENCH } from '../props/furniture';
-import { drinkOf } from '../props/tableware';
+import { drinkOf } from '../props/packs';
 import { place } from '../shapes';
 import { ALWAYS, HANGING, IN_POCKET, SEATED, STANDING } from './poses';
 

@@ -21,14 +21,16 @@ import {
 	TALL,
 } from './poses';
 
-const GUARD = arm([-5, -1, 24], { ...FIST, elbow: [0.2, -1, 0] });
+// One glove is by the chin and the other well ahead, so that there is always light between them.
+const GUARD = arm([-5, -7, 21], { ...FIST, elbow: [0.2, -1, 0] });
+const LEADING = arm([-5, -12, 41], { ...FIST, elbow: [0.2, -1, 0] });
 const PUNCH = arm([-9, 5, 51], { ...FIST, roll: 80, elbow: [0.6, -1, 0] });
 const STANCE: Pose = {
 	root: [0, 87, 0],
 	hips: [6, 0, -24],
 	chest: [12, 0, -26],
 	head: [10, 0, 0],
-	leftArm: { ...GUARD, at: [-5, -4, 29] },
+	leftArm: LEADING,
 	rightArm: GUARD,
 	leftLeg: planted(9, 27, 0, { toeOut: -8 }),
 	rightLeg: planted(13, -32, -24, { toeOut: 18 }),
@@ -174,8 +176,8 @@ export const TRAINING = {
 			...STANCE,
 			root: [0, 88 + 1.4 * wave(phase, 3), 3 * wave(phase)],
 			chest: [10 + 4 * wave(phase, 1, 0.1), 0, -26],
-			leftArm: { ...GUARD, at: [-5, 2 * wave(phase, 2), 36] },
-			rightArm: { ...GUARD, at: [-5, -5, 27] },
+			leftArm: { ...LEADING, at: add(LEADING.at, [0, 2 + 3 * wave(phase, 2), 1]) },
+			rightArm: { ...GUARD, at: add(GUARD.at, [0, 2, 4]) },
 		}),
 		props: gloves,
 	},

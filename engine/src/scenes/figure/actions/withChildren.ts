@@ -3,7 +3,7 @@ import { wave } from '../curves';
 import { walking } from '../gaits';
 import { flung, layered, type Motion, planted, toAndFro } from '../pose';
 import { child, CHILD_SCALE } from '../props/companions';
-import { ARMCHAIR, table } from '../props/furniture';
+import { EASY_CHAIR, SIDE_TABLE_TOP, sideTable } from '../props/sofas';
 import { pram, PRAM_GRIP } from '../props/vehicles';
 import { arc, asArticle, bend, line, place, polygon, type Shape, slab, type Spot } from '../shapes';
 import { add } from '../space';
@@ -106,7 +106,7 @@ export const WITH_CHILDREN = {
 		...AT_HOME,
 		phrase: 'reading a picture book to a small child on the lap',
 		waist: 40,
-		rest: [-70, 52],
+		rest: [-66, SIDE_TABLE_TOP],
 		motion: toAndFro(by => ({
 			...trunk([-4, 50], -20, by(-6, -2), by(10, 20)),
 			leftArm: handAt([14, 68], DOWN),
@@ -115,8 +115,8 @@ export const WITH_CHILDREN = {
 			rightLeg: planted(9, 40, 0, { knee: [0, 1, 1] }),
 		})),
 		props: ({ person, phase, right }) => [
-			...ARMCHAIR,
-			...table(-87, -53, 52),
+			...EASY_CHAIR,
+			...sideTable(-66),
 			...place(child(person, { ...AT_HOME, motion: ON_THE_LAP }, phase).shapes, [18, 30], { scale: CHILD_SCALE }),
 			...place(PICTURE_BOOK.covers, [right[0] + 10, right[1]], { angle: -14 }),
 		],

@@ -4,11 +4,11 @@ import type { Performance } from '../body/actor';
 import { wave } from '../curves';
 import { walking } from '../gaits';
 import { flung, layered, type Motion, opened, planted, toAndFro } from '../pose';
-import { nthFriend } from '../props/friends';
-import { HAMPER, tuft } from '../props/outdoors';
-import { asArticle, line, place, type Shape, slab } from '../shapes';
+import { guest } from '../props/companions';
+import { HAMPER, rug } from '../props/outdoors';
+import { asArticle, place, type Shape, slab } from '../shapes';
 import { DANCE } from './highSpirits';
-import { APART, BACK_HAND_IN_POCKET, CROSSED, FREE_HAND, FRONT_HAND_IN_POCKET, ON_THE_BACK_TOE, POSED } from './poses';
+import { BACK_HAND_IN_POCKET, FREE_HAND, FRONT_HAND_IN_POCKET, ON_THE_BACK_TOE, POINTED_TOE, POSED } from './poses';
 import { aimed, BACK, DOWN, footAt, handAt, trunk } from './sideOn';
 
 const TOGETHER = { ...POSED, company: true, jaw: 7 } as const;
@@ -26,7 +26,7 @@ interface Mark extends Partial<Performance> {
 function friends(...marks: Mark[]) {
 	return ({ person, phase }: Moment): Shape[] =>
 		marks.flatMap(({ x, mirrored, scale, late = 0.1, ...performance }, which) =>
-			place(nthFriend(person, which, { ...TOGETHER, ...performance }, phase - late).shapes, [x, 0], {
+			place(guest(person, which, { ...TOGETHER, ...performance }, phase - late).shapes, [x, 0], {
 				mirrored,
 				scale,
 			}),
@@ -40,11 +40,11 @@ const KNEELING_FRIEND = toAndFro(by => ({
 	leftLeg: footAt([-6, 9], -152, [1, -0.2]),
 	rightLeg: footAt([-3, 9], -152, [1, -0.2]),
 }));
-const picnicFriend = friends({ motion: KNEELING_FRIEND, x: 136, mirrored: true });
+const picnicFriend = friends({ motion: KNEELING_FRIEND, x: 132, mirrored: true });
 
 const DELIGHTED = toAndFro(by => ({
 	...trunk([by(0, 4), 100], 6, by(-4, -10), by(-4, -16), 40),
-	leftArm: flung(by(-36, -50), by(-56, -84), by(-76, -110), 1),
+	leftArm: flung(by(-40, -54), by(-130, -150), by(-130, -160), 1),
 	rightArm: flung(by(52, 64), by(104, 124), by(110, 136), 1),
 	...ON_THE_BACK_TOE,
 }));
@@ -58,17 +58,26 @@ function strolling(scale: number, changes: Parameters<typeof layered>[1]) {
 }
 
 const LEANING_IN = toAndFro(by => ({
-	...trunk([0, 100], 8, by(12, 15), by(0, -10), 44),
-	leftArm: flung(by(226, 216), by(186, 196), by(180, 200), -1, { spread: 1, curl: 0.1 }),
-	rightArm: flung(62, 84, 70, -1),
-	...APART,
-}));
-const STOOPING_IN = toAndFro(by => ({
-	...trunk([0, 86], 24, by(22, 26), by(-6, -14), 30),
+	...trunk([0, 100], 10, by(15, 18), by(-2, -12), 30),
 	leftArm: BACK_HAND_IN_POCKET,
-	rightArm: handAt([24, 74], BACK, aimed(40)),
-	leftLeg: planted(6, -12),
-	rightLeg: planted(6, 16),
+	rightArm: flung(50, 96, 80, -1),
+	...ON_THE_BACK_TOE,
+}));
+const CHEERING = toAndFro(by => ({
+	...trunk([0, 100], 10, by(8, 13), by(-6, -16), 50),
+	leftArm: flung(by(232, 220), by(190, 200), by(184, 204), -1, { spread: 1, curl: 0.1 }),
+	rightArm: flung(56, 104, 80, -1),
+	leftLeg: footAt([-44, by(46, 54)], -110, [0.4, -1]),
+	rightLeg: planted(5, 0),
+}));
+
+const HANDS_UP = layered(DANCE.motion, phase => ({
+	leftArm: flung(216, 184 + 14 * wave(phase), 184 + 24 * wave(phase, 1, 0.1), -1),
+	rightArm: flung(136, 176 + 14 * wave(phase), 176 + 24 * wave(phase, 1, 0.1), 1),
+}));
+const GROOVING = layered(DANCE.motion, phase => ({
+	leftArm: FREE_HAND,
+	rightArm: flung(30, 150 + 14 * wave(phase, 2), 156, 1, { curl: 0.7 }),
 }));
 
 export const WITH_FRIENDS = {
@@ -78,16 +87,16 @@ export const WITH_FRIENDS = {
 		setting: 'outdoors',
 		seconds: 3.2,
 		waist: 0,
-		rest: [76, 2],
+		rest: [72, 0],
 		motion: toAndFro(by => ({
-			...trunk([-6, 13], -22, by(-10, -18), by(0, -22), 30),
-			leftArm: handAt([-38, 7], BACK, aimed(-86, 0.1, 1)),
-			rightArm: handAt([28, 54], DOWN, aimed(by(60, 84))),
-			leftLeg: footAt([26, 11], 0, [0, 1]),
-			rightLeg: footAt([40, 11], 0, [0, 1]),
+			...trunk([-12, 11], -22, by(-10, -18), by(0, -22), 30),
+			leftArm: handAt([-42, 5], BACK, aimed(-86, 0.1, 1)),
+			rightArm: handAt([22, 54], DOWN, aimed(by(60, 84))),
+			leftLeg: footAt([22, 9], 0, [0, 1]),
+			rightLeg: footAt([36, 9], 0, [0, 1]),
 		})),
-		props: moment => [slab(-54, 0, 176, 2.2, 1), ...picnicFriend(moment), ...tuft(-56, 14, moment.phase)],
-		backdrop: () => place(HAMPER.basket, [166, 2]),
+		props: picnicFriend,
+		backdrop: () => [...rug(-56, 162), ...place(HAMPER, [72, 9])],
 	},
 	meetFriend: {
 		...TOGETHER,
@@ -100,7 +109,7 @@ export const WITH_FRIENDS = {
 			leftLeg: planted(5, -30, by(-30, -48)),
 			rightLeg: planted(5, 16),
 		})),
-		props: friends({ motion: DELIGHTED, x: 116, mirrored: true, scale: 0.96 }),
+		props: friends({ motion: DELIGHTED, x: 110, mirrored: true, scale: 0.96 }),
 	},
 	walkWithFriends: {
 		...TOGETHER,
@@ -112,10 +121,10 @@ export const WITH_FRIENDS = {
 		phrase: 'walking and laughing with two friends',
 		stride: walking(PACE).stride,
 		props: friends(
-			{ ...strolling(0.95, phase => ({ rightArm: flung(24, 104 + 10 * wave(phase), 116, 1) })), x: -68, late: 0.3 },
+			{ ...strolling(0.95, phase => ({ rightArm: flung(8, 130 + 10 * wave(phase), 130, 1) })), x: -66, late: 0.3 },
 			{
 				...strolling(0.98, () => ({ chest: opened(-4, 70), head: [-4, 0, 160], rightArm: FRONT_HAND_IN_POCKET })),
-				x: 70,
+				x: 66,
 				late: 0.62,
 			},
 		),
@@ -125,18 +134,18 @@ export const WITH_FRIENDS = {
 		phrase: 'taking a selfie with two friends',
 		motion: toAndFro(by => ({
 			...trunk([4, 100], 2, by(-9, -12), by(-10, -18), 36),
-			leftArm: FREE_HAND,
-			rightArm: flung(by(112, 118), by(126, 132), 150, 1, { curl: 0.6 }),
-			...CROSSED,
+			leftArm: flung(-4, 6, 10, 1),
+			rightArm: flung(by(104, 110), by(120, 126), 140, 1, { curl: 0.6 }),
+			...POINTED_TOE,
 		})),
 		props: moment => [
-			...place(asArticle('phone', [slab(-4, -2, 4, 15, 1.6)]), moment.right, { angle: 18 }),
+			...place(asArticle('phone', [slab(-4.6, -1, 4.6, 18, 1.6)]), moment.right, { angle: 18 }),
 			...friends(
-				{ motion: LEANING_IN, x: -58, scale: 1.03 },
-				{ motion: STOOPING_IN, x: -104, scale: 0.95, late: 0.25 },
+				{ motion: LEANING_IN, x: -52, scale: 1.03 },
+				{ motion: CHEERING, x: -92, scale: 0.94, late: 0.25 },
 			)(moment),
 		],
-		cutOut: ({ right }) => place([line(2.4, [0, 6], [0, 11])], right, { angle: 18 }),
+		cutOut: ({ right }) => place([slab(-3.3, 4, 3.3, 16.4, 0.8)], right, { angle: 18 }),
 	},
 	danceWithFriends: {
 		...DANCE,
@@ -144,8 +153,8 @@ export const WITH_FRIENDS = {
 		company: true,
 		jaw: 7,
 		props: friends(
-			{ ...DANCE, x: 84, mirrored: true, scale: 0.96, late: 0.5 },
-			{ ...DANCE, x: -76, scale: 0.93, late: 0.3 },
+			{ ...DANCE, motion: HANDS_UP, manly: HANDS_UP, x: 78, mirrored: true, scale: 0.96, late: 0.5 },
+			{ ...DANCE, motion: GROOVING, manly: GROOVING, x: -72, scale: 0.93, late: 0.3 },
 		),
 	},
 } satisfies Record<string, Action>;

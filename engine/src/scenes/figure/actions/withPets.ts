@@ -3,9 +3,9 @@ import { track, wave } from '../curves';
 import { running } from '../gaits';
 import { flung, keyed, layered, pinned, planted, swung, toAndFro } from '../pose';
 import { collarAt, curledPet, DOG_COLLAR, gallopingDog, standingDog, standingNeck } from '../props/animals';
-import { table } from '../props/furniture';
 import { daisy, tuft } from '../props/outdoors';
-import { asArticle, bend, between, line, place, type Shape, slab, type Spot } from '../shapes';
+import { SIDE_TABLE_TOP, sideTable, sofa, wholeSofa } from '../props/sofas';
+import { asArticle, bend, between, line, place, type Shape, type Spot } from '../shapes';
 import { saturate, sin } from '../space';
 import { ALWAYS, AT_EASE, POSED } from './poses';
 import { handAt, trunk } from './sideOn';
@@ -51,7 +51,7 @@ const THROWING = keyed(
 			root: [0, 91, -8],
 			chest: [-10, 0, -40],
 			head: [-10, 0, 0],
-			leftArm: swung(84, 100, 0),
+			leftArm: swung(96, 126, 0),
 			rightArm: handAt([-52, 152], [-0.6, -1], { curl: 0.6 }),
 		},
 	],
@@ -61,7 +61,7 @@ const THROWING = keyed(
 			root: [0, 91, -9],
 			chest: [-13, 0, -46],
 			head: [-16, 0, 0],
-			leftArm: swung(96, 110, 0),
+			leftArm: swung(112, 134, 0),
 			rightArm: handAt([-48, 162], [-0.6, -1], { curl: 0.6 }),
 		},
 	],
@@ -102,13 +102,14 @@ const [RELEASE, GONE] = [0.53, 0.92];
 /** It leaves the hand and dwindles into the distance, and the next comes out of a pocket. */
 function ball({ right, phase }: Moment): Shape {
 	if (phase < RELEASE || phase >= GONE) {
-		return line(4.6 * (phase < RELEASE ? 1 : saturate((phase - GONE) * 20)), right);
+		return line(5.4 * (phase < RELEASE ? 1 : saturate((phase - GONE) * 20)), [right[0] + 1, right[1] + 4]);
 	}
 	const flown = (phase - RELEASE) / (GONE - RELEASE);
-	return line(4.6 * (1 - flown ** 4), [4 + 140 * sin(flown * 80), 190 + 18 * sin(flown * 200)]);
+	return line(5.4 * (1 - flown ** 4), [5 + 136 * sin(flown * 80), 192 + 18 * sin(flown * 200)]);
 }
 
-const PET_AT: Spot = [52, 42];
+const PET_AT: Spot = [44, 40];
+const SOFA = sofa(-52, 104);
 
 export const WITH_PETS = {
 	dogRun: {
@@ -165,29 +166,31 @@ export const WITH_PETS = {
 		setting: 'indoors',
 		room: 'lounge',
 		seconds: 3.2,
-		yaw: -50,
+		yaw: -40,
 		calm: ALWAYS,
 		waist: 36,
-		rest: [124, 50],
+		rest: [124, SIDE_TABLE_TOP],
 		motion: toAndFro((by, phase) => ({
-			root: [0, 51, 0],
-			hips: [-10, 0, 0],
-			chest: [0, by(4, 8), 44],
-			head: [by(16, 26), 0, 128],
-			leftArm: pinned([56 + 7 * wave(phase, 2), 70, -14], { elbow: [0.2, 0.4, -1], palm: [0, -1, 0], curl: 0.2 }),
-			rightArm: pinned([10, 64, 26], { roll: 80, elbow: [1, -0.4, 0.4] }),
-			leftLeg: planted(4, 44, 0, { knee: [0, 1, 1] }),
-			rightLeg: planted(10, 62, 10, { knee: [0, 1, 1] }),
+			root: [0, 50, 0],
+			hips: [-8, 0, 0],
+			chest: [-4, by(4, 8), 44],
+			head: [by(14, 26), 0, 120],
+			leftArm: pinned([38 + 6 * wave(phase, 2), 66, -14], {
+				elbow: [1, 0.4, -1],
+				palm: [0, -1, 0],
+				fingers: [0.8, -0.3, -0.6],
+				curl: 0.2,
+			}),
+			rightArm: pinned([34, 66, 16], { palm: [0, -1, 0], elbow: [1, -0.6, 0.4] }),
+			leftLeg: planted(8, 40, 0, { knee: [0, 1, 1] }),
+			rightLeg: planted(6, 62, 10, { knee: [0, 1, 1] }),
 		})),
 		props: ({ person, phase }) => [
-			slab(-30, 24, 96, 42, 4),
-			slab(90, 24, 104, 62, 6),
-			line(1.8, [-22, 25], [-25, 0]),
-			line(1.8, [94, 25], [97, 0]),
-			...table(108, 140, 50),
-			...place(curledPet(person.pet, phase), PET_AT, { mirrored: true }),
+			...wholeSofa(SOFA),
+			...sideTable(124),
+			...place(curledPet(person.pet, phase), PET_AT),
 		],
-		backdrop: () => [slab(-32, 38, 31, 88, 9), slab(33, 38, 96, 88, 9), slab(-42, 24, -28, 62, 6)],
-		collar: ({ person }) => collarAt(person, [PET_AT[0] - 15, PET_AT[1] + (person.pet === 'dog' ? 20 : 16)], 20),
+		backdrop: () => SOFA.back,
+		collar: ({ person }) => collarAt(person, [PET_AT[0] + 15, PET_AT[1] + (person.pet === 'dog' ? 21 : 17)], -14),
 	},
 } satisfies Record<string, Action>;

@@ -1,13 +1,17 @@
 import type { Action, Moment } from '../action';
+import { perform } from '../body/actor';
 import { track, wave } from '../curves';
 import { leg, type Motion, pinned, planted, toAndFro } from '../pose';
-import { nthFriend } from '../props/friends';
-import { kitBag } from '../props/luggage';
-import { oval } from '../props/outlines';
+
+import { oval } from '../props/joinery';
+import { KIT_BAG } from '../props/luggage';
+
+import { drinkOf } from '../props/packs';
 import { plankBench } from '../props/street';
-import { BOTTLE, drinkOf } from '../props/tableware';
+import { BOTTLE } from '../props/tableware';
 import { arc, asArticle, bend, line, place, polygon, type Shape, slab } from '../shapes';
 import { at } from '../space';
+import type { Person } from '../types';
 import { ALWAYS, POSED } from './poses';
 import { aimed, BACK, DOWN, handAt, trunk } from './sideOn';
 import { gloves, ONE_TWO } from './training';
@@ -22,30 +26,25 @@ const recoil = track([0, 0], [0.15, 0], [0.22, 1], [0.34, 0], [0.4, 0], [0.47, 1
 const HOLDING_PADS: Motion = phase => ({
 	...trunk([0, 90], 8, 8 - 2 * recoil(phase), 6),
 	leftArm: handAt([40 - 4 * recoil(phase), 124], DOWN, aimed(170, 0.1)),
-	rightArm: handAt([26, 104], DOWN, aimed(140, 0.1)),
+	rightArm: handAt([30, 96], DOWN, aimed(140, 0.1)),
 	leftLeg: planted(9, 18),
 	rightLeg: planted(11, -28, -16),
 });
-const PAD = polygon(...oval([2, 0], 4.6, 13));
+const TRACKSUIT = { top: 'hoodie', bottom: 'joggers', shoes: 'trainer' } as const;
+const PAD = polygon(...oval([2, 0], 5.4, 12.4));
 
 function coach({ person, phase }: Moment): Shape[] {
-	const { shapes, left, right } = nthFriend(
-		person,
-		0,
-		{
-			seconds: 1.6,
-			yaw: 90,
-			wind: 0.1,
-			motion: HOLDING_PADS,
-			wears: { top: 'tee', bottom: 'joggers', shoes: 'trainer' },
-		},
-		phase,
-	);
-	return place(
-		[...shapes, ...place([PAD], left, { angle: 8 * recoil(phase) }), ...place([PAD], right, { angle: -24 })],
-		[128, 0],
-		{ mirrored: true },
-	);
+	const hair = person.hair === 'crop' ? 'curls' : 'crop';
+	const trainer: Person = {
+		...person,
+		gender: 'man',
+		hair,
+		build: person.build === 'full' ? 'slim' : 'full',
+		face: { ...person.face, beard: !person.face.beard },
+	};
+	const { shapes, left, right } = perform(trainer, TRACKSUIT, { seconds: 1.6, yaw: 90, motion: HOLDING_PADS }, phase);
+	const pads = [...place([PAD], left, { angle: 8 * recoil(phase) }), ...place([PAD], right, { angle: -14 })];
+	return place([...shapes, ...pads], [132, 0], { mirrored: true });
 }
 
 /** Round the neck, with one end down the chest. */
@@ -58,7 +57,7 @@ function neckTowel({ camera, figure, phase }: Moment): Shape[] {
 	];
 }
 
-const CROSS_LEGGED = { knee: [1, 0.22, 0.5], toeOut: -70 } as const;
+const CROSS_LEGGED = { knee: [1, 0.04, 0.5], toeOut: -70 } as const;
 
 export const WORKING_OUT = {
 	squat: {
@@ -80,17 +79,17 @@ export const WORKING_OUT = {
 		phrase: 'on a bench after training, a towel round the neck',
 		seconds: 3.2,
 		waist: 40,
-		rest: [-48, 44.5],
+		rest: [-54, 44.5],
 		motion: toAndFro(by => ({
-			...trunk([0, 54], 6, by(24, 16), by(6, -16), 22),
-			leftArm: handAt([8, 68], BACK, aimed(60, 0.4)),
-			rightArm: handAt([48, by(74, 78)], DOWN, aimed(96, 0.7)),
+			...trunk([0, 54], -6, by(4, -4), by(2, -24), 30),
+			leftArm: handAt([-20, 49], BACK, aimed(-80, 0.3, 1)),
+			rightArm: handAt([42, by(76, 80)], DOWN, aimed(96, 0.7)),
 			leftLeg: planted(11, 62, 12, { knee: [0.1, 1, 0.6] }),
 			rightLeg: planted(11, 32, 0, { knee: [0.1, 1, 1] }),
 		})),
 		props: moment => [
-			...plankBench(-66, 22),
-			...place(kitBag(), [-24, 0]),
+			...plankBench(-72, 22),
+			...place(KIT_BAG, [-24, 0]),
 			...neckTowel(moment),
 			...place(drinkOf(moment.person, BOTTLE), [moment.right[0] + 1, moment.right[1] + 2], { angle: -8 }),
 		],
@@ -113,7 +112,7 @@ export const WORKING_OUT = {
 		waist: 0,
 		rest: [72, 2.6],
 		motion: toAndFro(by => {
-			const onKnee = pinned([39, by(28, 29.5), 20], {
+			const onKnee = pinned([36, by(22, 23.5), 20], {
 				elbow: [0.5, -0.6, -1],
 				palm: [0, 1, 0],
 				fingers: [1, 0.25, 0.2],
@@ -121,14 +120,14 @@ export const WORKING_OUT = {
 				spread: 0.4,
 			});
 			return {
-				root: [0, 16, 0],
+				root: [0, 13, 0],
 				hips: [2, 0, 0],
 				chest: [by(7, -5), 0, 0],
 				head: [by(10, -14), 0, 72],
 				leftArm: onKnee,
 				rightArm: onKnee,
-				leftLeg: leg([-6, 12, 30], 0, CROSS_LEGGED),
-				rightLeg: leg([-6, 12, 22], 0, CROSS_LEGGED),
+				leftLeg: leg([-8, 10, 30], 0, CROSS_LEGGED),
+				rightLeg: leg([-8, 10, 22], 0, CROSS_LEGGED),
 			};
 		}),
 		props: () => asArticle('mat', [slab(-62, 0, 90, 2.6), line(4.6, [-62, 4.6])]),

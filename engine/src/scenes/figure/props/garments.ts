@@ -1,21 +1,9 @@
 // Clothes that nobody is wearing, seen from the front, with the back of the neck at the origin.
 import { wave } from '../curves';
-import {
-	arc,
-	type Bead,
-	beads,
-	bend,
-	blob,
-	line,
-	place,
-	polygon,
-	type Shape,
-	slab,
-	type Spot,
-	stroke,
-} from '../shapes';
+import { arc, beads, bend, blob, line, place, polygon, type Shape, slab, type Spot, stroke } from '../shapes';
 import { cos, sin, steps } from '../space';
-import { symmetric } from './outlines';
+import type { Person } from '../types';
+import { bars, symmetric } from './outlines';
 
 /** `seams` are cut out of the cloth. */
 export interface Garment {
@@ -23,14 +11,10 @@ export interface Garment {
 	seams: Shape[];
 }
 
-/** Its hook is held 11 above the garment's origin. */
-export const HANGER = [
-	line(0.55, [0, 3], [0, 7], ...arc([0, 9.6], 2.6, -90, 180)),
-	line(0.9, [-17, -5], [0, 3], [17, -5]),
-];
+const HANGER = [line(0.6, [0, 3], [0, 10], ...arc([0, 12.6], 2.6, -90, 180)), line(0.9, [-17, -5], [0, 3], [17, -5])];
 
 /** An empty sleeve. `heading` is 0 when it hangs, and `flap` bends it a little more at each step. */
-export function sleeve(root: Spot, heading: number, flap: (along: number) => number = () => 0): Shape {
+function sleeve(root: Spot, heading: number, flap: (along: number) => number = () => 0): Shape {
 	const edges: [Spot[], Spot[]] = [[], []];
 	let [x, y, angle] = [...root, heading];
 	for (const t of steps(0, 1, 8)) {
@@ -65,7 +49,7 @@ const JACKET_BODY = symmetric(
 	[0, -52],
 );
 
-export const JACKET: Garment = { cloth: [JACKET_BODY, ...sleeves(24)], seams: LAPELS };
+const JACKET: Garment = { cloth: [JACKET_BODY, ...sleeves(24)], seams: LAPELS };
 export const SHIRT: Garment = {
 	cloth: [
 		symmetric(
@@ -81,7 +65,7 @@ export const SHIRT: Garment = {
 	],
 	seams: [line(0.5, [-6, -2], [-4, -8], [0, -3], [4, -8], [6, -2]), ...buttons(-14, -50, 4)],
 };
-export const FROCK: Garment = {
+const FROCK: Garment = {
 	cloth: [
 		symmetric(
 			...bend([0, -17], [6, -15], [7.4, -1]),
@@ -109,10 +93,18 @@ export function placeGarment({ cloth, seams }: Garment, spot: Spot, angle: numbe
 
 /** With one arm in it, whose shoulder seam is at the origin. The rest flies out to the left, `flaps` times in a loop. */
 export function halfOnJacket(phase: number, flaps: number, lift: number): Garment {
-	const flap = (t: number) => 9 * wave(phase, flaps, t * 0.7) - lift * 0.04;
-	const cloth = [JACKET_BODY, line(5.2, [-14.6, -8]), sleeve([-14.6, -8], -38, flap)];
-	const shifted = placeGarment({ cloth, seams: LAPELS }, [-15, 6], 0);
-	return placeGarment(shifted, [0, 0], -lift, 0.94);
+	const flap = (t: number) => 9 * wave(phase, flaps, t * 0.7) + 2;
+	const cloth = [JACKET_BODY, line(5.2, [-14.6, -8]), sleeve([-14.6, -8], -46, flap)];
+	return placeGarment(placeGarment({ cloth, seams: LAPELS }, [-15, 6], 0), [0, 0], -lift, 1.04);
+}
+
+/** On a hanger whose hook is in a hand. */
+export function onHanger({ cloth, seams }: Garment, hand: Spot, angle: number, scale: number): Garment {
+	return placeGarment(placeGarment({ cloth: [...cloth, ...HANGER], seams }, [0, -16], 0), hand, angle, scale);
+}
+
+export function bestOutfit({ gender }: Person): Garment {
+	return gender === 'woman' ? FROCK : JACKET;
 }
 
 /** Folded clothes, with their base at the origin. */
@@ -134,23 +126,39 @@ export const SHOE = polygon(
 	[12, 0],
 );
 
-/** A chair that faces left, lost under a week of clothes. Its seat is centred on x = 0. */
+/** A ladder-back chair from the front, lost under a week of clothes. */
 export const HEAPED_CHAIR: Garment = {
 	cloth: [
-		slab(-23, 41, 21, 45, 1.5),
-		line(1.6, [-20, 43], [-23, 0]),
-		line(1.6, [25, 0], [19, 43], [26, 104]),
-		line(1, [-21, 16], [22, 16]),
-		blob([-30, 40], [-31, 58], [-18, 60], [-21, 73], [-6, 74], [-4, 88], [10, 84], [14, 98], [33, 98], [30, 40]),
-		sleeve([-22, 56], -40, () => 7),
-		beads(...bend([22, 92], [40, 100], [38, 70]).map(([x, y]): Bead => [x, y, 4])),
-		sleeve([37, 74], 8, t => -4 * t),
-		polygon([-6, 44], [8, 44], [7, 22], [-2, 20]),
-		blob([-52, 0], [-46, 9], [-38, 5], [-31, 8], [-26, 0]),
+		...bars(1.7, [-21, 21], 0, 112),
+		...[92, 104].map(y => slab(-21, y, 21, y + 4.6, 1.4)),
+		slab(-25, 41, 25, 45, 1.5),
+		line(1, [-21, 15], [21, 15]),
+		blob(
+			[-34, 40],
+			[-36, 58],
+			[-24, 56],
+			[-30, 74],
+			[-14, 68],
+			[-12, 88],
+			[2, 78],
+			[12, 86],
+			[20, 72],
+			[34, 70],
+			[26, 56],
+			[36, 52],
+			[30, 40],
+		),
+		sleeve([-26, 56], -42, () => 7),
+		...place([TEE], [24, 112], { angle: 38, scale: 0.62 }),
+		polygon([-8, 44], [17, 44], [16, 20], [8, 21], [5, 36], [1, 24], [-7, 26]),
+		blob([26, 0], [30, 12], [39, 6], [46, 9], [52, 0]),
 	],
 	seams: [
-		bend([-27, 58], [-4, 50], [24, 60]),
-		bend([-15, 73], [4, 64], [29, 76]),
-		bend([2, 85], [14, 78], [29, 88]),
-	].map(fold => stroke(0.6, fold)),
+		bend([-27, 55], [-12, 46], [6, 56]),
+		bend([-14, 69], [6, 58], [25, 60]),
+		bend([8, 50], [18, 44], [30, 50]),
+	].map(fold => stroke(0.7, fold)),
 };
+
+/** Over the back of a chair, with the fold at the origin. */
+export const FOLDED_TROUSERS = [beads([-3.4, -34, 2.4], [-2.6, -2, 2.8], [0, 1, 3.4], [3, -2, 2.8], [6, -44, 2.4])];

@@ -45,7 +45,7 @@ export const TROWEL = [
 /** Flat enough to sit on, 44 high. */
 export const BOULDER = {
 	stone: [
-		polygon([-76, 0], [-73, 16], [-66, 24], [-64, 38], [-57, 44], [10, 45], [19, 40], [22, 26], [27, 16], [26, 0]),
+		polygon([-70, 0], [-69, 16], [-64, 24], [-63, 38], [-57, 44], [10, 45], [19, 40], [22, 26], [27, 16], [26, 0]),
 		polygon([24, 0], [32, 15], [40, 19], [62, 18], [68, 9], [70, 0]),
 	],
 	cracks: [stroke(0.6, bend([-40, 42], [-32, 26], [-44, 12])), stroke(0.5, bend([-35, 27], [-18, 22], [-10, 8]))],
@@ -76,12 +76,19 @@ export function parasol(phase: number): Shape[] {
 	];
 }
 
-/** A ridge tent with its door open, centred on the origin. */
+/** A ridge tent seen from one corner, with its door open and its guy ropes out. */
 export const TENT = [
-	...[-1, 1].flatMap(side => [
-		polygon(...bend([0, 112], [side * 22, 48], [side * 56, 0]), ...bend([side * 26, 0], [side * 8, 30], [0, 84])),
-		line(1, [side * -5, 122], [side * 4, 102]),
-	]),
+	...[-1, 1].map(side =>
+		polygon(...bend([0, 100], [side * 20, 44], [side * 48, 0]), ...bend([side * 24, 0], [side * 7, 26], [0, 76])),
+	),
+	polygon(
+		...bend([2, 100], [36, 90], [78, 90]),
+		...bend([78, 90], [94, 40], [116, 0]),
+		...bend([51, 0], [23, 44], [2, 100]),
+	),
+	line(1, [0, 96], [0, 108]),
+	line(1, [78, 88], [78, 97]),
+	line(0.45, [0, 104], [-62, 0]),
 ];
 
 export const FIRE_PIT = [
@@ -117,14 +124,26 @@ export function campfireLight(x: number, phase: number): Light {
 }
 
 /** A hamper with a loaf sticking out of it. */
-export const HAMPER = {
-	basket: [
-		polygon([-14, 0], [14, 0], [17, 22], [-17, 22]),
-		line(1, ...arc([0, 24], 13.5, -10, 190)),
-		line(2.8, [4, 20], [17, 40]),
-		slab(-18, 20, 18, 23.4, 1.4),
-	],
-	weave: [6, 11, 16].flatMap((y, row) =>
-		steps(-9, 7, 2).map(x => line(0.6, [x - 2 + (row % 2) * 3, y], [x + 1.4 + (row % 2) * 3, y])),
-	),
-};
+export const HAMPER = [
+	polygon([-16, 0], [16, 0], [19, 22], [-19, 22]),
+	line(1.2, ...arc([0, 24], 15, -10, 190)),
+	line(3, [6, 20], [21, 42]),
+	slab(-21, 20, 21, 23.4, 1.4),
+];
+
+/** A chequered rug that runs back from the front edge of the picture. */
+export function rug(left: number, right: number): Shape[] {
+	const [columns, middle] = [14, (left + right) / 2];
+	const corner = (column: number, row: number): Spot => [
+		middle + (column / columns - 0.5) * (right - left) * (1 - row * 0.03),
+		row * 4,
+	];
+	return [
+		line(0.4, corner(0, 0), corner(0, 3), corner(columns, 3), corner(columns, 0)),
+		...[0, 1, 2].flatMap(row =>
+			steps(row % 2, columns - 2 + (row % 2), columns / 2 - 1).map(column =>
+				polygon(corner(column, row), corner(column + 1, row), corner(column + 1, row + 1), corner(column, row + 1)),
+			),
+		),
+	];
+}

@@ -1,4 +1,5 @@
 import { arc, drawnHeight, line, polygon, type Shape, type Spot } from '../shapes';
+import { turned } from './joinery';
 
 const KNEE_OF_STRETCH = 90;
 
@@ -13,11 +14,7 @@ export function trueArc([x, y]: Spot, radius: number, from = 0, to = 360): Spot[
 
 /** A shape that is the same on both sides of x = 0, from its right half. */
 export function symmetric(...half: Spot[]): Shape {
-	return polygon(...half, ...half.map(([x, y]): Spot => [-x, y]).reverse());
-}
-
-export function oval([x, y]: Spot, wide: number, tall: number): Spot[] {
-	return arc([0, 0], 13).map(([across, up]) => [x + (across * wide) / 13, y + (up * tall) / 13]);
+	return polygon(...turned(0, 0, ...half));
 }
 
 /** Upright bars between two heights. */

@@ -1,6 +1,7 @@
-import { arc, beads, bend, line, place, polygon, type Shape, slab, type Spot } from '../shapes';
+import { arc, beads, bend, line, place, polygon, type Shape, slab } from '../shapes';
 import { steps } from '../space';
-import { bars, oval, trueArc } from './outlines';
+import { oval } from './joinery';
+import { bars, trueArc } from './outlines';
 
 /** Two posts, and a rope that sags between them. */
 export function queueRope(left: number, right: number): Shape[] {
@@ -36,6 +37,7 @@ export const STOOP = {
 		const edge = 104 - step * 30;
 		return [slab(-76, 0, edge - 2, step * 17 - 1), slab(-76, step * 17 - 3.4, edge + 1, step * 17, 1.4)];
 	}),
+	joints: [1, 2].map(step => line(0.45, [-75, step * 17 - 3.6], [100 - step * 30, step * 17 - 3.6])),
 	behind: [
 		line(1.5, [-76, 132], [-6, 132], [70, 92], ...arc([71, 86], 6, 90, -160)),
 		...steps(-74, 66, 10).map(x => line(0.7, [x, 16], [x, Math.min(132, 129 - x * 0.526)])),
@@ -68,7 +70,6 @@ const [JAMB, LATCH, LINTEL] = [-34, 58, 196];
 
 /** Seen from inside, with its leaf swung back to the left. */
 export const FRONT_DOOR = {
-	handle: [-64, 102] as Spot,
 	frame: [
 		slab(JAMB - 5, 0, JAMB, LINTEL),
 		slab(LATCH, 0, LATCH + 6, LINTEL),

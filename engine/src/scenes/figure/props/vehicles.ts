@@ -2,7 +2,8 @@
 import { arc, bend, blob, drawnHeight, line, place, polygon, type Shape, slab, type Spot } from '../shapes';
 import { cos, RADIANS, sin, steps } from '../space';
 import { bouquet } from './belongings';
-import { oval, symmetric, trueArc } from './outlines';
+import { oval } from './joinery';
+import { symmetric, trueArc } from './outlines';
 
 /** The ground that a wheel covers in so many turns. */
 export function rolled(radius: number, turns: number): number {

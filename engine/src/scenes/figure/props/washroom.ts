@@ -1,14 +1,14 @@
 import { wave, wrap } from '../curves';
 import { arc, bend, line, polygon, type Shape, slab, type Spot, stroke } from '../shapes';
-import { sin, steps } from '../space';
-import { bars, oval } from './outlines';
+import { cos, sin, steps } from '../space';
+import { bars } from './outlines';
 
 /** Two streaks of light, which tell a mirror from a hoop. */
 function glints([x, y]: Spot): Shape[] {
 	return [-4, 3].map(shift => stroke(1.3, bend([x - 8 + shift, y - 7], [x + shift, y + 1], [x + 6 + shift, y + 9])));
 }
 
-const ROUND_GLASS: Spot = [52, 152];
+const ROUND_GLASS: Spot = [64, 152];
 
 /** A bowl on an open stand, with a round mirror on a stem behind it and room at its far end. */
 export const WASHSTAND = {
@@ -23,7 +23,7 @@ export const WASHSTAND = {
 		line(0.9, ...arc(ROUND_GLASS, 21)),
 		...[0, 1, 2].map(i => slab(60 + i, 22.6 + i * 6.4, 90 - i, 28.4 + i * 6.4, 2.8)),
 	],
-	glass: [polygon(...arc(ROUND_GLASS, 21)), slab(49, 84, 55, 132)],
+	glass: [polygon(...arc(ROUND_GLASS, 21)), slab(62, 84, 66, 132)],
 	glints: glints(ROUND_GLASS),
 };
 
@@ -48,7 +48,7 @@ export const TUB = [
 
 /** Heaps of foam on the water, and a few bubbles that drift up and shrink away. */
 export function foam(phase: number): Shape[] {
-	const heaps = steps(-14, 58, 12).map((x, i) => line(4.4 + 1.8 * sin(i * 97), [x, TUB_RIM + 3 + 2.4 * sin(i * 61)]));
+	const heaps = steps(-18, 58, 12).map((x, i) => line(4.4 + 1.8 * sin(i * 97), [x, TUB_RIM + 3 + 2.4 * sin(i * 61)]));
 	const bubbles = steps(0, 1, 5).map((k, i) => {
 		const age = wrap(phase + k * 1.7);
 		return line((1.6 + (i % 3) * 0.8) * sin(age * 180) ** 0.5, [8 + i * 9 + 3 * wave(age, 1, k), 66 + age * 46]);
@@ -56,14 +56,10 @@ export function foam(phase: number): Shape[] {
 	return [...heaps, ...bubbles];
 }
 
-export const VANITY_GLASS = { x: 68, bottom: 80, shoulder: 122, radius: 25 };
-const BULBS: Spot[] = [
-	...arc([68, 122], 25, 0, 180).filter((_, i) => i % 4 === 0),
-	[43, 122],
-	...[43, 93].flatMap((x): Spot[] => [
-		[x, 108],
-		[x, 94],
-	]),
+export const VANITY_GLASS = { x: 68, bottom: 74, shoulder: 122, radius: 25 };
+const BULBS = [
+	...steps(0, 180, 6).map((angle): Spot => [68 + 25 * cos(angle), 122 + 25 * sin(angle)]),
+	...[43, 93].flatMap(x => [109, 96].map((y): Spot => [x, y])),
 ];
 
 export const DRESSING_TABLE = {
@@ -78,5 +74,5 @@ export const DRESSING_TABLE = {
 		line(1.3, [-13, 38], [-17, 0]),
 		line(1.3, [11, 38], [15, 0]),
 	],
-	bulbs: BULBS.map(spot => polygon(...oval(spot, 2.7, 2.7))),
+	bulbs: BULBS.map(spot => line(2.7, spot)),
 };
