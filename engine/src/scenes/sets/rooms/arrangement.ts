@@ -1,0 +1,87 @@
+import { against, doorway, glaze, trimCeiling, trimWalls } from './architecture';
+import { gallery, tallPlant } from './decor';
+import type { Kit, Piece } from './kit';
+
+export interface Room {
+	/** For a prompt. */
+	description: string;
+	build: Piece;
+	/** One of these stands just in front of the lens. */
+	near: Piece[];
+}
+
+/** A window in the side wall, whose sun rakes across the back one. */
+export function sideWindow(kit: Kit, dressing?: Parameters<typeof glaze>[2]): void {
+	glaze(kit, { side: 'left', middle: 1.2, width: 1.3, bottom: 0.75, top: 2.65 }, dressing);
+}
+
+/** A window out of the picture, on the side of the lens. */
+export function unseenWindow(kit: Kit): void {
+	glaze(
+		kit,
+		{ side: 'right', middle: 3.3, width: 1.3, bottom: 1, top: 2.75 },
+		kit.home.style.dressing === 'blinds' ? 'blinds' : 'bare',
+	);
+}
+
+/** The ways that daylight comes in. Each says whether it leaves the middle of the back wall free. */
+const DAYLIGHTS = {
+	raking(kit) {
+		sideWindow(kit);
+		return true;
+	},
+	skylight(kit) {
+		glaze(kit, { side: 'ceiling', middle: -0.5, width: 1.3, bottom: 0.5, top: 1.7, beyond: 'hills' }, 'bare');
+		return true;
+	},
+	french(kit) {
+		glaze(kit, { side: 'back', middle: 0.05, width: 1.35, bottom: 0.04, top: 2.55 });
+		return false;
+	},
+	window(kit) {
+		glaze(kit, { side: 'back', middle: 0.05, width: 1.2, bottom: 0.7, top: 2.55 });
+		return false;
+	},
+	studio(kit) {
+		[-0.45, 0.75].forEach(middle => glaze(kit, { side: 'back', middle, width: 1, bottom: 0.35, top: 2.95 }, 'bare'));
+		sideWindow(kit);
+		return false;
+	},
+	doorway(kit) {
+		doorway(kit, 0.05);
+		sideWindow(kit);
+		return false;
+	},
+	windowless(kit) {
+		unseenWindow(kit);
+		return true;
+	},
+} satisfies Record<string, (kit: Kit) => boolean>;
+
+interface Arrangement {
+	daylights: (keyof typeof DAYLIGHTS)[];
+	/** Behind the person, if no opening is there. It must be pale and calm. */
+	middle: Piece;
+	/** To either side of them, in either order. Each is about a metre wide. */
+	flanks: [Piece, Piece];
+}
+
+export function rug(kit: Kit): void {
+	kit.box(kit.home.cloths[2] ?? kit.home.linen, [0.45, 0, 1.15], [2.7, 0.008, 2.05]);
+	kit.box(kit.home.rug, [0.45, 0, 1.27], [2.46, 0.011, 1.81]);
+}
+
+/** Lays out a living room of any kind. */
+export function arrange(kit: Kit, { daylights, middle, flanks }: Arrangement): void {
+	const daylight = kit.random.pick(daylights);
+	if (DAYLIGHTS[daylight](kit)) {
+		kit.at([0.05, 0, 0], middle);
+	}
+	kit.random.shuffle(flanks).forEach((flank, position) => kit.at([position ? 1.35 : -1.2, 0, 0.03], flank));
+	if (!kit.shell.openings.some(({ side }) => side === 'left')) {
+		against(kit, 'left', 1, gallery);
+	}
+	kit.at([2.35, 0, 0.4], tallPlant);
+	trimWalls(kit);
+	trimCeiling(kit);
+}

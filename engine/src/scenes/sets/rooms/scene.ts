@@ -1,0 +1,38 @@
+import { createNoise2D } from 'simplex-noise';
+import { seededRandom } from '../../../random';
+import type { RoomName } from '../../../script/depiction';
+import type { Room } from './arrangement';
+import type { Home } from './home';
+import type { Mood } from './hours';
+import { Kit } from './kit';
+import { LIVING_ROOMS } from './livingRooms';
+import { scaled } from './optics/tint';
+import type { Scene, Shell } from './optics/types';
+import { PUBLIC_ROOMS } from './publicRooms';
+import { matt } from './surfaces';
+import { WORKING_ROOMS } from './workingRooms';
+
+export const ROOMS: Record<RoomName, Room> = { ...LIVING_ROOMS, ...WORKING_ROOMS, ...PUBLIC_ROOMS };
+
+function emptyShell({ style, wall, plainWall, floor }: Home): Shell {
+	const surfaces = { back: wall, left: plainWall, right: plainWall, front: plainWall, floor, ceiling: matt('#f2eee6') };
+	return { left: -1.72, right: 3.3, height: style.height, surfaces, openings: [] };
+}
+
+/** Film lamps, out of the picture, on the wall and the floor behind the person. */
+function addWash(kit: Kit): void {
+	const colour = scaled(kit.mood.lamp, 1.5);
+	kit.light({ place: [0.2, 2.4, 1.7], colour, size: 0.4, axis: [-0.1, -0.75, -1], spread: [1, 0, 0], edge: [0.55, 1] });
+	kit.light({ place: [0.4, 2.4, 1.7], colour, size: 0.4, axis: [0, -1, 0], spread: [1, 0, 0], edge: [0.75, 1] });
+}
+
+/** A room, built and lit. Its shape follows from its name and the seed alone. */
+export function sceneOf(name: RoomName, seed: string, home: Home, mood: Mood): Scene & Pick<Kit, 'drapes'> {
+	const random = seededRandom('room', name, seed);
+	const noise = createNoise2D(random.next);
+	const kit = new Kit(home, mood, emptyShell(home), random);
+	ROOMS[name].build(kit);
+	addWash(kit);
+	const { shell, solids, lights, sparks, drapes } = kit;
+	return { shell, solids, lights, sparks, drapes, noise, daylight: mood.daylight };
+}
