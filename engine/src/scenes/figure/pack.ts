@@ -16,6 +16,8 @@ const ENLARGED = [[0, 17], [7, 18], [12, 24], [18, 31], [24, 36], [32, 41], [50,
 /** No wider than this is held up, so that the person can still be large. */
 const WIDEST = { thing: 38, garment: 48 };
 const GARMENT_LENGTH = 72;
+/** A garment that is this much wider than it is tall was photographed folded. */
+const FOLDED = 1.35;
 /** The widest pack that fingers reach round, and that one palm carries. */
 const SPAN = { fist: 15, palm: 26 };
 const LARGEST_ON_TABLE = { width: 30, height: 40 };
@@ -46,7 +48,7 @@ const HUNG =
 	anyOf(`hoodie (?:t_|sweat)?shirt tee top blouse polo sweater jumper pullover cardigan fleece jacket (?:rain)?coat
 	blazer parka (?:sun)?dress gown skirt jumpsuit vest kimono (?:bath)?robe jeans trousers pants leggings joggers`);
 const WARDROBE: ShelfName[] = ['clothes', 'cosyHome', 'running', 'yoga', 'training', 'hiking', 'general'];
-const NOT_HUNG = anyOf('hat cap beanie sock belt scarf glove');
+const NOT_HUNG = anyOf('hat cap beanie sock belt scarf glove blanket throw');
 /** A head on top of a handle, which is where it is held. */
 const HANDLED = anyOf('(?:hair_|blow_)?dryer drill driver massage_gun glue_gun racket paddle');
 const NEVER_OPENED: ProductKind[] = ['skincare', 'makeup', 'hair', 'fragrance', 'supplements'];
@@ -100,11 +102,20 @@ function gripFor({ width, height }: Size, form: PackForm, name: string, pictured
 
 function plainPack(form: PackForm, longest: number, contents: Pack['contents']): Pack {
 	const size = drawnSize(longest, USUAL_ASPECTS[form], WIDEST.thing);
-	return { ...size, form, grip: gripFor(size, form, '', false), pictured: false, stands: true, rests: false, contents };
+	return {
+		...size,
+		kind: 'general',
+		form,
+		grip: gripFor(size, form, '', false),
+		pictured: false,
+		stands: true,
+		rests: false,
+		contents,
+	};
 }
 
 /** Handled in place of a product that nobody could lift, or of which nothing is known. */
-const PARCEL = plainPack('box', 26, 'other');
+export const PARCEL = plainPack('box', 26, 'other');
 export const WATER = plainPack('bottle', 25, 'swigged');
 export const SODA = plainPack('can', 20, 'swigged');
 const USUAL_PACKS: Partial<Record<Article, Pack>> = {
@@ -119,11 +130,12 @@ export function packOf({ pack, article }: Person): Pack {
 
 /** What the product is like to handle, going by its shelf, its name, its packaging and its cut-out's shape. */
 export function packFor(goods: Goods, name: string, { packaging, labelText, photo }: Reading): Pack {
-	if (!canBeLifted(name)) {
+	if (!canBeLifted(goods.shelf, name)) {
 		return PARCEL;
 	}
 	const cutout = photo?.cutout;
-	const form = formOf(goods, name, packaging);
+	const named = formOf(goods, name, packaging);
+	const form = named === 'garment' && cutout && cutout.width > cutout.height * FOLDED ? 'box' : named;
 	const aspect = cutout ? cutout.width / cutout.height : USUAL_ASPECTS[form];
 	const large = millilitresIn(`${name} ${labelText}`) > LARGEST_SWIG_MILLILITRES;
 	const life = lifeSize(goods.shelf, form, name);
@@ -135,6 +147,7 @@ export function packFor(goods: Goods, name: string, { packaging, labelText, phot
 	const fits = size.width <= LARGEST_ON_TABLE.width && size.height <= LARGEST_ON_TABLE.height;
 	return {
 		...size,
+		kind: goods.kind,
 		form,
 		grip: gripFor(size, form, name, Boolean(cutout)),
 		pictured: Boolean(cutout),
@@ -142,6 +155,10 @@ export function packFor(goods: Goods, name: string, { packaging, labelText, phot
 		rests: stands && fits && !NOT_ON_TABLES.includes(goods.shelf),
 		contents: contentsOf(goods, name, form, large),
 	};
+}
+
+export function isDrink({ contents }: Pack): boolean {
+	return contents === 'swigged' || contents === 'poured' || contents === 'toasted';
 }
 
 export function resized(pack: Pack, factor: number): Pack {

@@ -1,8 +1,10 @@
-import type { Size } from '../../geometry';
+import { clamp, type Size } from '../../geometry';
 import { itemAt } from '../../lists';
+import { PRODUCT_KINDS, type ProductKind } from '../../script/types';
 import type { Action } from './action';
+import type { ActionName } from './actions';
 import type { Coat } from './coats';
-import { packOf } from './pack';
+import { packOf, resized } from './pack';
 import { holdOn } from './props/grips';
 import { packMark, plainShapes } from './props/packs';
 import { between, place, type Shape, type Spot } from './shapes';
@@ -21,8 +23,8 @@ export interface PlacedPack extends Size, Pick<Pack, 'stands'> {
 }
 
 const GRIPS: Grip[] = ['fist', 'palm', 'both', 'handle', 'hanger', 'none'];
-/** On a table, among other things, the pack is nearer to life size. */
-const AT_REST = 0.85;
+/** Tables are seen from farther off than hands, so small packs grow more on them. Large ones must fit. */
+const AT_REST = { shortest: 24, tallest: 32, widest: 25 };
 /** As a share of its width, how far a pack may be moved aside to put its handle in the hand. */
 export const HANDLE_PLAY = 0.2;
 
@@ -78,13 +80,36 @@ export function sortOutPacks(shapes: Shape[], person: Person, pictured: boolean)
 	return { props: [...props, ...bodies], held: [], standIn: [[bodies, 255], [over, 0]] };
 }
 
+function allBut(...barred: ProductKind[]): ProductKind[] {
+	return PRODUCT_KINDS.filter(kind => !barred.includes(kind));
+}
+
+const NEAR_CHILDREN = allBut('alcohol', 'supplements', 'cleaning');
+/** Places in which most products would be absurd, or some unsafe. */
+const CHOOSY: Partial<Record<ActionName, ProductKind[]>> = {
+	openFridge: ['food', 'drinks', 'alcohol'],
+	bathSoak: ['skincare', 'hair', 'fragrance', 'home'],
+	workbench: allBut('alcohol'),
+	sleep: allBut('alcohol'),
+	readToChild: NEAR_CHILDREN,
+	floorPlay: NEAR_CHILDREN,
+};
+
+export function belongsIn(name: ActionName, { pack }: Person): boolean {
+	return pack !== undefined && (CHOOSY[name]?.includes(pack.kind) ?? true);
+}
+
 /** The pack on an action's table or shelf. Beside a meal, anything but food would seem to be part of it. */
 export function restingPack(pack: Pack, { rest, swallows }: Action): PlacedPack[] {
 	const edible = pack.contents === 'eaten' || pack.contents === 'poured' || pack.contents === 'swigged';
 	if (!rest || !pack.rests || (swallows && !edible)) {
 		return [];
 	}
-	const [width, height] = [pack.width * AT_REST, pack.height * AT_REST];
+	const { shortest, tallest, widest } = AT_REST;
+	const { width, height } = resized(
+		pack,
+		Math.min(clamp(pack.height, shortest, tallest) / pack.height, widest / pack.width),
+	);
 	const base: Spot = [rest[0], rest[1] - footOf(width)];
 	return [{ base, width, height, angle: 0, grip: 'none', fromRight: false, stands: true }];
 }

@@ -77,14 +77,31 @@ const BY_NAME: [words: RegExp, centimetres: number][] = [
 	[anyOf('keyboard backpack rucksack blender pillow'), 42],
 ];
 
-const BULKY = `suitcase luggage carry_on sofa couch (?:arm|high_|office_|gaming_|camping_)?chair table desk stool nightstand
-	bookshelf mattress bed rug tent stroller pram bike bicycle scooter treadmill barbell bench cat_tree mop broom vacuum
-	vacuum_cleaner (?:espresso|washing|rowing)_machine fridge television tv curtain punch(?:ing)?_bag`;
-/** Only as the last word of a name or of its first part: a desk lamp is no desk. */
-const UNLIFTABLE = new RegExp(`${anyOf(BULKY).source}(?=\\s*(?:$|[,(\\d]|[-–|]\\s|(?:set|with|for|in|by)\\b))`, 'iu');
+// prettier-ignore
+const BULKY_SHELVES: ShelfName[] = [
+	'baby', 'bags', 'boxing', 'camping', 'cleaning', 'cosyHome', 'decor', 'deskTech', 'gaming', 'garden', 'general', 'hotDrinks',
+	'laundry', 'pets', 'running', 'storage', 'training', 'travel',
+];
+const BULKY =
+	anyOf(`suitcase luggage carry_on sofa couch (?:arm)?chair table desk stool nightstand bookshelf mattress bed rug
+	tent stroller pram bike bicycle scooter treadmill barbell bench cat_tree mop broom (?<!handheld\\s)vacuum fridge television
+	(?:espresso|washing|rowing)_machine curtain punch(?:ing)?_bag`);
+/** A desk lamp is no desk. */
+const ACCESSORY =
+	anyOf(`lamp light clock fan organi[sz]er cover cushion pillow throw sheet cloth mat pad tag strap lock peg
+	scale hook holder spray toy`);
 
-export function canBeLifted(name: string): boolean {
-	return !UNLIFTABLE.test(name);
+export function canBeLifted(shelf: ShelfName, name: string): boolean {
+	const bulky = BULKY_SHELVES.includes(shelf) && BULKY.exec(name);
+	return (
+		!bulky ||
+		ACCESSORY.test(
+			name
+				.slice(bulky.index)
+				.split(/\s(?:with|and|for)\s|,/i, 1)
+				.join(),
+		)
+	);
 }
 
 export function lifeSize(shelf: ShelfName, form: PackForm, name: string): number {

@@ -6,7 +6,7 @@ import { type Action, stage, type Tableau } from './action';
 import { type ActionName, ACTIONS } from './actions';
 import { ink, softened, WORD_PIXELS } from './ink';
 import { shine } from './light';
-import { type PlacedPack, roomFor } from './packPlaces';
+import { belongsIn, type PlacedPack, roomFor } from './packPlaces';
 import { drawnHeight, type Extent, extentOf, line, type Spot } from './shapes';
 import { steps } from './space';
 import { type Lens, printed } from './stencil';
@@ -52,7 +52,9 @@ function measure(person: Person, name: ActionName, crop: Framing['crop']): Measu
 	const action = ACTIONS[name];
 	const base = crop ? (action.waist ?? STANDING_WAIST) : 0;
 	const drawn = (extent: Extent) => ({ ...extent, bottom: drawnHeight(extent.bottom), top: drawnHeight(extent.top) });
-	const moments = steps(1 / MEASURED_MOMENTS, 1, MEASURED_MOMENTS - 1).map(phase => stage(person, action, phase, true));
+	const moments = steps(1 / MEASURED_MOMENTS, 1, MEASURED_MOMENTS - 1).map(phase =>
+		stage(person, action, phase, belongsIn(name, person)),
+	);
 	const placed = moments.flatMap(({ packs }) => packs);
 	const mean = (axis: 0 | 1) => moments.reduce((sum, { actor }) => sum + actor.head[axis], 0) / moments.length;
 	const measured: Measure = {
@@ -130,7 +132,7 @@ export interface SeenPack extends Omit<PlacedPack, 'base'> {
 export function packsSeen(person: Person, name: ActionName, seconds: number, framing: Framing): SeenPack[] {
 	const { whole, features, packs } = measure(person, name, framing.crop);
 	const phase = features === 'held' ? shownPhase(ACTIONS[name], seconds) : 0;
-	const placed = packs.get(phase) ?? stage(person, ACTIONS[name], phase, true).packs;
+	const placed = packs.get(phase) ?? stage(person, ACTIONS[name], phase, features !== null).packs;
 	packs.set(phase, placed);
 	const [scale, side] = [framing.height / STANDING_HEIGHT, framing.facing === 'right' ? 1 : -1];
 	return placed.map(({ base: [x, y], angle, fromRight, ...pack }) => ({

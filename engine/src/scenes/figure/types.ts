@@ -1,4 +1,5 @@
 import type { Box, Size } from '../../geometry';
+import type { ProductKind } from '../../script/types';
 
 export type Gender = 'woman' | 'man';
 export type Build = 'slim' | 'medium' | 'athletic' | 'full';
@@ -20,6 +21,7 @@ export type PackForm = 'can' | 'bottle' | 'carton' | 'tube' | 'jar' | 'pouch' | 
 
 /** The product as a thing to handle. Its size is in centimetres as it is drawn, which is larger than life. */
 export interface Pack extends Size {
+	kind: ProductKind;
 	/** What is drawn where its photo is not. */
 	form: PackForm;
 	grip: Exclude<Grip, 'none'>;

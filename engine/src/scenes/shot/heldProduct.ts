@@ -48,7 +48,7 @@ interface StagedFigure {
 	/** As given, or changed to leave room for the photo. Echoes and shadows of the figure take this one. */
 	look: FigureLook;
 	/** The photo's places all through the action. Empty if it is not shown. */
-	reach: Draw[];
+	reach: Box[];
 	draws(seconds: number): Draw[];
 }
 
@@ -157,7 +157,7 @@ export function stageFigure(staging: FigureStaging, input: SceneInput | null): S
 		look,
 		reach: steps(0, actionLayout(person, action, look).seconds, REACH_STEPS)
 			.flatMap(packsAt)
-			.map(picture),
+			.map(pack => placed(boxOf(pack), pack)),
 		draws(seconds) {
 			const packs = packsAt(seconds);
 			return [

@@ -1,9 +1,10 @@
 import type { Box } from '../../geometry';
+import { itemAt } from '../../lists';
 import { type Draw, FRAME } from '../../render/frame';
 import { actionLayout, figureDraw, type FigureLook, type Point } from '../figure';
 import { isLightGround } from '../paint/finish';
 import { hasFloor } from '../sets';
-import { enclosing } from '../story/subject';
+import { enclosing, grown } from '../story/subject';
 import type { SceneInput } from '../types';
 import { type Camera, seenAt, shifted } from './camera';
 import { frameInSet, measuresOf } from './framing';
@@ -36,13 +37,15 @@ export function facingOf({ productLeft }: Layout): FigureLook['facing'] {
 
 /** The camera never takes a held product nearer than this to the side of the frame, or to the type. */
 const PRODUCT_MARGIN = { side: 56, type: 16 };
+/** As a share of the person's height. */
+const HEAD_RADIUS = 0.05;
 
-/** How far the person must move for the product that they hold to stay in full view. */
-function keptInView(boxes: Box[], typeBottom: number): Point {
-	if (boxes.length === 0) {
+/** How far the person must move for their head and the product to stay in full view. */
+function keptInView(product: Box[], head: Box, typeBottom: number): Point {
+	if (product.length === 0) {
 		return { x: 0, y: 0 };
 	}
-	const { x, y, width } = enclosing(boxes);
+	const [{ x, width }, { y }] = [enclosing([...product, head]), enclosing(product)];
 	const [left, right] = [PRODUCT_MARGIN.side - x, FRAME.width - PRODUCT_MARGIN.side - x - width];
 	return { x: Math.max(0, left) + Math.min(0, right), y: Math.max(0, typeBottom + PRODUCT_MARGIN.type - y) };
 }
@@ -63,8 +66,10 @@ export function stagePerson({ shot, layout, set, ledgeY }: ShotPlan, input: Scen
 	const opacity = as === 'shadow' ? (isLightGround(set.inks) ? 0.88 : 0.92) : 1;
 	const figure = stageFigure({ person, action, look: lit, anchor, light, opacity }, shot.product ? null : input);
 	const back = facing === 'left' ? 1 : -1;
+	const { head, groundSpeed } = actionLayout(person, action, lit);
+	const headBox = grown({ x: anchor.x + head.x, y: anchor.y + head.y, width: 0, height: 0 }, height * HEAD_RADIUS);
 	return {
-		speed: actionLayout(person, action, lit).groundSpeed * (cropped ? 0.5 : 1),
+		speed: groundSpeed * (cropped ? 0.5 : 1),
 		draws(camera) {
 			const echoes = (as === 'print' ? ECHOES[treatment.trim] : []).map(echo => ({
 				...figureDraw(person, action, camera.seconds - echo.late, figure.look, {
@@ -79,7 +84,8 @@ export function stagePerson({ shot, layout, set, ledgeY }: ShotPlan, input: Scen
 				draws.unshift({ ...cast, height: cast.height * 0.55, opacity: 0.5 });
 			}
 			const seen = (draw: Draw) => seenAt(draw, as === 'silhouette' ? 1 : 0.7, camera);
-			const { x, y } = keptInView(figure.reach.map(seen), layout.typeBottom);
+			const seenBox = (box: Box) => seen({ ...itemAt(draws, 0), ...box });
+			const { x, y } = keptInView(figure.reach.map(seenBox), seenBox(headBox), layout.typeBottom);
 			return draws.map(draw => shifted(seen(draw), x, y));
 		},
 	};

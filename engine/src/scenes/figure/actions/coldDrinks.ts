@@ -4,7 +4,7 @@ import type { Action } from '../action';
 import { proportionsOf } from '../body/anatomy';
 import { poseTrunk } from '../body/skeleton';
 import { track, wave } from '../curves';
-import { packOf, resized, SODA, WATER } from '../pack';
+import { isDrink, packOf, resized, SODA, WATER } from '../pack';
 import { footOf } from '../packPlaces';
 import { holdOn } from '../props/grips';
 import { packMark } from '../props/packs';
@@ -26,10 +26,6 @@ const POURING_ANGLE = -76;
 
 /** Most of the loop is spent at the lips, so that any moment of it reads as a sip. */
 const nearness = track([0.02, 1], [0.6, 1], [0.78, 0], [0.84, 0]);
-
-function isDrink({ contents }: Pack): boolean {
-	return contents === 'swigged' || contents === 'poured' || contents === 'toasted';
-}
 
 function pausing(person: Person): Fitting {
 	const own = packOf(person);

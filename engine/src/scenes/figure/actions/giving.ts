@@ -1,7 +1,7 @@
 import { lerp } from '../../../geometry';
 import type { Action, Moment } from '../action';
 import { track } from '../curves';
-import { packOf } from '../pack';
+import { packOf, PARCEL } from '../pack';
 import { layered } from '../pose';
 import { friend } from '../props/companions';
 import { arc, between, line, place, type Shape, slab, type Spot } from '../shapes';
@@ -54,16 +54,7 @@ function giving(person: Person, pack: Pack, joy: number, plain = false) {
 	};
 }
 
-const GIFT: Pack = {
-	width: 24,
-	height: 20,
-	form: 'box',
-	grip: 'palm',
-	pictured: false,
-	stands: true,
-	rests: false,
-	contents: 'other',
-};
+const GIFT: Pack = { ...PARCEL, width: 24, height: 20, grip: 'palm' };
 const BOW = [1, -1].flatMap(side =>
 	place([line(0.8, [0, 0], ...arc([5.4, 0], 2.6, 120, -120), [0, 0]), line(0.7, [0, 0], [5, -4.4])], [0, GIFT.height], {
 		angle: 32 * side,
