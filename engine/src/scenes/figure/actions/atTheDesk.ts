@@ -2,13 +2,16 @@ import type { Action } from '../action';
 import { track, wave } from '../curves';
 import { type Arm, arm, keyed, layered, type Motion, pinned, planted, type Pose } from '../pose';
 import { sittingPet } from '../props/animals';
-import { DESK, DESK_LAMP, DESK_TOP, laptop, OFFICE_CHAIR } from '../props/furniture';
+import { DESK, desk, DESK_LAMP, DESK_TOP, laptop, OFFICE_CHAIR } from '../props/furniture';
 import { MUG, PAPER_BALL, PAPER_PLANE, paperPile, PENCIL, pottedPlant } from '../props/things';
-import { asArticle, line, place, polygon } from '../shapes';
+import { asArticle, line, place, polygon, type Spot } from '../shapes';
 import { ALWAYS, OPEN, PALM_DOWN, SEATED, typing } from './poses';
 
 const AT_DESK = { seconds: 3.2, yaw: 90, setting: 'indoors', waist: 66 } as const;
 const FURNITURE = [...DESK, ...OFFICE_CHAIR];
+
+const LONG_DESK = [...desk(132), ...OFFICE_CHAIR];
+const BEYOND_THE_WORK: Spot = [116, DESK_TOP];
 
 const KEYING: Partial<Arm> = { ...PALM_DOWN, elbow: [1, -0.5, -0.6] };
 
@@ -55,7 +58,7 @@ export const AT_THE_DESK = {
 		props: ({ person, phase }) => [
 			...FURNITURE,
 			...laptop(),
-			...place(sittingPet(person.pet, phase, { gaze: 26 + 6 * wave(phase), wags: 3 }), [-66, 0]),
+			...place(sittingPet(person.pet, phase, { gaze: 26 + 6 * wave(phase), wags: 3 }), [-58, 0]),
 		],
 	},
 	deskOverwhelmed: {
@@ -130,6 +133,7 @@ export const AT_THE_DESK = {
 		phrase: 'closing the laptop and stretching',
 		seconds: 4.8,
 		calm: [0.56, 0.72],
+		rest: BEYOND_THE_WORK,
 		motion: keyed(
 			{ ...SEATED, leftArm: pinned([12, 80, 34], { roll: 85 }) },
 			[0, { hips: [14, 0, 0], chest: [26, 0, 0], rightArm: lidHand(68, 105) }],
@@ -161,11 +165,12 @@ export const AT_THE_DESK = {
 			[0.85, { rightArm: lidHand(40, 81) }],
 			[0.91, { hips: [8, 0, 0], chest: [18, 0, 0], rightArm: lidHand(49, 102) }],
 		),
-		props: ({ phase }) => [...FURNITURE, ...laptop(lid(phase)), ...place(MUG, [92, DESK_TOP])],
+		props: ({ phase }) => [...LONG_DESK, ...laptop(lid(phase)), ...place(MUG, [92, DESK_TOP])],
 	},
 	deskFlow: {
 		...AT_DESK,
 		phrase: 'sitting tall and typing at a clear desk',
+		rest: BEYOND_THE_WORK,
 		motion: atKeyboard(
 			keyed(
 				{ ...SEATED, hips: [7, 0, 0], rightLeg: planted(11, 38, 0, { knee: [0, 1, 1] }) },
@@ -175,11 +180,12 @@ export const AT_THE_DESK = {
 			),
 			14,
 		),
-		props: ({ phase }) => [...FURNITURE, ...laptop(), ...place(pottedPlant(phase), [99, DESK_TOP], { scale: 0.6 })],
+		props: ({ phase }) => [...LONG_DESK, ...laptop(), ...place(pottedPlant(phase), [91, DESK_TOP], { scale: 0.34 })],
 	},
 	sketch: {
 		...AT_DESK,
 		phrase: 'writing and sketching in a notebook',
+		rest: BEYOND_THE_WORK,
 		motion: layered(
 			keyed(
 				{ ...SEATED, hips: [8, 0, 0], leftArm: pinned([16, 78, 36], KEYING) },
@@ -194,11 +200,11 @@ export const AT_THE_DESK = {
 			}),
 		),
 		props: ({ right }) => [
-			...FURNITURE,
+			...LONG_DESK,
 			...asArticle('notebook', [line(1.6, [42, DESK_TOP + 1.4], [76, DESK_TOP + 13])]),
 			polygon([66, DESK_TOP + 9], [68, DESK_TOP + 9], [75, DESK_TOP], [73, DESK_TOP]),
 			...place(PENCIL, [right[0] + 2, right[1]], { angle: 28 }),
-			...place([...MUG, ...[-14, 3, 16].map(lean => line(0.5, [0, 4], [lean / 3, 19]))], [93, DESK_TOP]),
+			...place([...MUG, ...[-14, 3, 16].map(lean => line(0.5, [0, 4], [lean / 3, 19]))], [89, DESK_TOP]),
 		],
 	},
 } satisfies Record<string, Action>;

@@ -1,8 +1,8 @@
 import type { Action, Moment } from '../action';
 import { track, wave, wrap } from '../curves';
 import { type Arm, arm, keyed, layered } from '../pose';
-import { counter } from '../props/belongings';
-import { friend } from '../props/companions';
+import { guest } from '../props/companions';
+import { COUNTER_TOP, island, sprigs } from '../props/dining';
 import { BAR_STOOL } from '../props/furniture';
 import { BOWL, CARROT, HEAPED_BOWL, KNIFE, PLATE, SPOON } from '../props/tableware';
 import { beads, line, place, type Shape, slab } from '../shapes';
@@ -11,7 +11,6 @@ import { HOME_LIFE } from './homeLife';
 import { ahead, AT_EASE, CUPPED, GRIP, IN_PROFILE, PERCHED, PINCH, wristAt } from './poses';
 
 const KITCHEN = { ...IN_PROFILE, setting: 'indoors', room: 'kitchen' } as const;
-const WORKTOP = 92;
 const TO_MOUTH: Partial<Arm> = { ...PINCH, curl: 0.66, roll: -75, flex: 20 };
 const spoonDip = track([0.05, 0], [0.45, 0], [0.75, 100]);
 const chopping = track([0, 1], [0.4, 0], [0.55, 0]);
@@ -83,27 +82,30 @@ export const AT_THE_TABLE = {
 		),
 		props: ({ person, right, phase }) => [
 			...place(HEAPED_BOWL, [right[0] + 2, right[1] - 1], { scale: 1.25 }),
-			...place(
-				friend(person, person.gender === 'man' ? 'woman' : 'man', { ...IN_PROFILE, motion: HELPING }, phase).shapes,
-				[96, 0],
-				{ mirrored: true },
-			),
+			...place(guest(person, 0, { ...IN_PROFILE, motion: HELPING }, phase).shapes, [96, 0], { mirrored: true }),
 		],
 	},
 	breakfast: {
 		...KITCHEN,
 		phrase: 'perched on a stool, eating from a bowl',
 		swallows: true,
-		waist: 74,
+		waist: 72,
+		rest: [76, COUNTER_TOP],
 		motion: fromBowl(11, PERCHED),
-		props: moment => [...BAR_STOOL, ...bowlAndSpoon(moment)],
+		props: moment => [
+			...BAR_STOOL,
+			...bowlAndSpoon(moment),
+			...island(40, 112),
+			...place(sprigs(2 * wave(moment.phase)), [104, COUNTER_TOP]),
+		],
 	},
 	chop: {
 		...KITCHEN,
 		phrase: 'chopping vegetables on a board',
 		seconds: 1.6,
 		calm: undefined,
-		waist: 84,
+		waist: 72,
+		rest: [105, COUNTER_TOP],
 		motion: phase => ({
 			...AT_EASE,
 			chest: [9 + 0.5 * wave(phase, 3), 2, 0],
@@ -111,12 +113,12 @@ export const AT_THE_TABLE = {
 			rightArm: wristAt(22, 103 + 4 * chopping(phase * 3), { ...GRIP, curl: 0.9 }),
 		}),
 		props: ({ right, phase }) => [
-			...counter(22, 86, WORKTOP),
-			slab(32, WORKTOP, 82, WORKTOP + 2.4, 1),
+			...island(22, 122),
+			slab(32, COUNTER_TOP, 82, COUNTER_TOP + 2.4, 1),
 			// The knife rocks on its tip, which stays on the board.
 			...place(KNIFE, right, { angle: -9 - 10 * chopping(phase * 3), scale: 0.9 }),
-			...place(CARROT, [66, WORKTOP + 2.4]),
-			...[57, 61.4].map(x => line(1.7, [x, WORKTOP + 4])),
+			...place(CARROT, [66, COUNTER_TOP + 2.4]),
+			...[57, 61.4].map(x => line(1.7, [x, COUNTER_TOP + 4])),
 		],
 	},
 	season: {

@@ -1,46 +1,38 @@
-import type { Action, Moment } from '../action';
-import type { Actor } from '../body/actor';
+import type { Action } from '../action';
 import { wave } from '../curves';
-import { arm, flung, keyed, type Motion, opened, planted, type Pose, toAndFro } from '../pose';
-import { friend } from '../props/companions';
-import { BAR_STOOL, cafeTable, DESK_TOP } from '../props/furniture';
-import { drinkOf, HEAPED_BOWL, KITCHEN_CHAIR } from '../props/tableware';
-import { GLASS } from '../props/things';
-import { place, type Shape } from '../shapes';
-import { ahead, APART, AT_EASE, HOLDING, IN_PROFILE, OPEN, PALM_DOWN, PERCHED, SEATED, TALL, wristAt } from './poses';
+import { arm, flung, keyed, layered, type Motion, opened, planted, type Pose, toAndFro } from '../pose';
+import { DINING_CHAIR, SUPPER, TABLE_TOP } from '../props/dining';
+import { BAR_STOOL, cafeTable } from '../props/furniture';
+import { place } from '../shapes';
+import {
+	ahead,
+	APART,
+	AT_EASE,
+	CROSSED,
+	HOLDING,
+	IN_PROFILE,
+	OPEN,
+	PALM_DOWN,
+	PERCHED,
+	SEATED,
+	TALL,
+	wristAt,
+} from './poses';
+import { drinkIn, visitors } from './visitors';
 
-/** Everyone has the product, if it is a drink. */
-function glassIn({ right, figure }: Actor): Shape[] {
-	return place(drinkOf(figure.person, GLASS), [right[0] + 2, right[1] + 2], { angle: -6 });
-}
-
-/** A friend who faces the buyer from `x`. */
-function guest(
-	{ person, phase }: Moment,
-	motion: Motion,
-	x: number,
-	holds: (actor: Actor) => Shape[] = glassIn,
-): Shape[] {
-	const actor = friend(person, person.gender === 'man' ? 'woman' : 'man', { ...IN_PROFILE, motion }, phase - 0.03);
-	return place([...actor.shapes, ...holds(actor)], [x, 0], { mirrored: true });
-}
-
-function toasting(up: number, ahead: number): Motion {
+function toasting(up: number, ahead: number, dip = 24): Motion {
 	const glass = (lift: number, reach: number) =>
 		arm([-3, up + lift, ahead + reach], { ...HOLDING, curl: 0.62, elbow: [0.3, -1, 0] });
 	return keyed(
 		AT_EASE,
-		[0, { rightArm: glass(-24, -11), head: [3, 0, 0] }],
+		[0, { rightArm: glass(-dip, -dip * 0.45), head: [3, 0, 0] }],
 		[0.3, { rightArm: glass(0, 0), chest: [2, 2, 8], head: [-9, 0, 0] }],
 		[0.48, { rightArm: glass(6, -4), chest: [-6, 2, 6], head: [-18, 0, 0] }],
 		[0.68, { rightArm: glass(3, -6), chest: [-5, 2, 4], head: [-12, 0, 0] }],
 	);
 }
 
-const GUESTS = [
-	{ gender: 'woman', x: 101, scale: 0.96, delay: 0.02, motion: toasting(12, 39) },
-	{ gender: 'man', x: -76, scale: 1.03, delay: 0.06, motion: toasting(20, 40) },
-] as const;
+const [ACROSS, FROM_BEHIND] = [toasting(12, 39), toasting(30, 36, 5)];
 
 const AT_TABLE: Pose = {
 	...SEATED,
@@ -49,9 +41,9 @@ const AT_TABLE: Pose = {
 };
 const CLINKING = keyed(
 	AT_TABLE,
-	[0, { chest: [2, 0, 0], head: [0, 0, 0], rightArm: wristAt(34, 92) }],
-	[0.3, { chest: [16, 0, 0], head: [2, 0, 0], rightArm: wristAt(48, 106) }],
-	[0.65, { chest: [-3, 0, 0], head: [-20, 0, 0], rightArm: wristAt(36, 104) }],
+	[0, { chest: [2, 0, 0], head: [0, 0, 0], rightArm: wristAt(31, 100) }],
+	[0.3, { chest: [16, 0, 0], head: [2, 0, 0], rightArm: wristAt(47, 114) }],
+	[0.65, { chest: [-3, 0, 0], head: [-20, 0, 0], rightArm: wristAt(35, 110) }],
 );
 
 const LAUGHING = keyed(
@@ -79,6 +71,11 @@ const ARM_IN_ARM = toAndFro(by => ({
 	...APART,
 }));
 
+const LEANING_IN = layered(ARM_IN_ARM, phase => ({
+	rightArm: flung(26, 138 + 8 * wave(phase), 130, 1, { curl: 0.62 }),
+	...CROSSED,
+}));
+
 /** Evenings with friends. Nobody drinks in them, as the product may be alcohol. */
 export const GATHERINGS = {
 	toast: {
@@ -90,11 +87,12 @@ export const GATHERINGS = {
 		calm: [0.4, 0.75],
 		motion: toasting(8, 40),
 		props: moment => [
-			...glassIn(moment),
-			...GUESTS.flatMap(({ gender, x, scale, delay, motion }) => {
-				const other = friend(moment.person, gender, { seconds: 3.2, yaw: 78, motion }, moment.phase - delay);
-				return place([...other.shapes, ...glassIn(other)], [x, 0], { mirrored: x > 0, scale });
-			}),
+			...drinkIn(moment),
+			...visitors(
+				moment,
+				{ motion: ACROSS, x: 96, mirrored: true, yaw: 78, holds: drinkIn },
+				{ motion: FROM_BEHIND, x: -64, yaw: 78, holds: drinkIn },
+			),
 		],
 	},
 	tableForTwo: {
@@ -102,13 +100,19 @@ export const GATHERINGS = {
 		phrase: 'touching glasses with a friend across a small table',
 		company: true,
 		waist: 58,
+		rest: [60, TABLE_TOP],
 		motion: CLINKING,
 		props: moment => [
-			...glassIn(moment),
-			...KITCHEN_CHAIR,
-			...cafeTable(60, DESK_TOP, 28),
-			...place(HEAPED_BOWL, [60, DESK_TOP]),
-			...guest(moment, CLINKING, 120, actor => [...glassIn(actor), ...KITCHEN_CHAIR]),
+			...drinkIn(moment),
+			...DINING_CHAIR,
+			...cafeTable(60, TABLE_TOP, 34),
+			...[35, 85].flatMap(x => place(SUPPER, [x, TABLE_TOP], { scale: 0.7 })),
+			...visitors(moment, {
+				motion: CLINKING,
+				x: 120,
+				mirrored: true,
+				holds: actor => [...drinkIn(actor), ...DINING_CHAIR],
+			}),
 		],
 	},
 	goodStory: {
@@ -117,14 +121,21 @@ export const GATHERINGS = {
 		company: true,
 		jaw: 9,
 		motion: LAUGHING,
-		props: moment => [...glassIn(moment), ...BAR_STOOL, ...guest(moment, TELLING, 104)],
+		props: moment => [
+			...drinkIn(moment),
+			...BAR_STOOL,
+			...visitors(moment, { motion: TELLING, x: 104, mirrored: true, holds: drinkIn }),
+		],
 	},
 	welcome: {
 		...IN_PROFILE,
-		phrase: 'an arm round a friend, glasses held high',
+		phrase: 'an arm round a friend, a glass held high',
 		company: true,
 		jaw: 8,
 		motion: ARM_IN_ARM,
-		props: moment => [...glassIn(moment), ...guest(moment, ARM_IN_ARM, -48)],
+		props: moment => [
+			...drinkIn(moment),
+			...visitors(moment, { motion: LEANING_IN, x: -48, mirrored: true, holds: drinkIn }),
+		],
 	},
 } satisfies Record<string, Action>;

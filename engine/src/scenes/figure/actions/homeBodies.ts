@@ -1,15 +1,18 @@
 // Poses and clothes that the actions about the house share.
-import type { Action, Moment } from '../action';
+import type { Moment } from '../action';
+import { track } from '../curves';
 import { type Arm, arm, leg, type Leg, planted, type Pose } from '../pose';
-import { HANDSET, screenLight } from '../props/lamps';
-import { place, type Shape } from '../shapes';
+import { OPEN_BOOK, PHONE } from '../props/things';
+import { line, place, type Shape } from '../shapes';
 import type { Person } from '../types';
 import { ALWAYS, SEATED } from './poses';
 
 /** Nobody keeps a coat on about the house, unless it is the product. */
 function coatOff(person: Person): Person {
 	const { out, article } = person;
-	return out.top === 'coat' && article !== 'top' ? { ...person, out: { ...out, top: 'jumper' } } : person;
+	// With nothing over them, leggings look like bare legs.
+	const bottom = out.bottom === 'leggings' && article !== 'bottom' ? 'trousers' : out.bottom;
+	return out.top === 'coat' && article !== 'top' ? { ...person, out: { ...out, top: 'jumper', bottom } } : person;
 }
 
 /** For feet on the furniture. */
@@ -52,21 +55,21 @@ export const RECLINING: Pose = {
 	rightLeg: footUp(79, 49, 48),
 };
 
-export const BEHIND_THE_HEAD: Arm = arm([7, 0, -11], {
+export const AT_THE_NAPE: Arm = arm([4, -2, -13], {
 	from: 'head',
-	elbow: [0.3, 0.7, 1],
-	palm: [0, 0, 1],
-	fingers: [-1, 0, -0.2],
+	elbow: [0.2, 0.1, -1],
+	palm: [0, -0.3, 1],
+	fingers: [0, 0.5, 1],
 });
 
-/** A lit phone in the right hand, beside whatever else is in the picture. */
-export function withPhone(
-	angle: number,
-	others: (moment: Moment) => Shape[] = () => [],
-): Pick<Action, 'props' | 'light'> {
-	const grip = ({ right }: Moment) => [right[0] + 1, right[1] + 1] as const;
-	return {
-		props: moment => [...others(moment), ...place(HANDSET, grip(moment), { angle })],
-		light: moment => screenLight(grip(moment), angle, moment.phase),
-	};
+export function phoneIn({ right }: Moment, angle: number): Shape[] {
+	return place(PHONE, [right[0] + 1, right[1] + 1], { angle });
+}
+
+const pageAngle = track([0, -20], [0.5, -20], [0.72, 48], [0.95, 48]);
+
+/** A page is turned once in a loop. */
+export function bookIn({ right, phase }: Moment): Shape[] {
+	const page = place([line(0.4, [0, 0], [0, 18])], [1, 0], { angle: pageAngle(phase) });
+	return place([...OPEN_BOOK, ...page], [right[0] + 1, right[1] + 2], { angle: 4 });
 }

@@ -1,22 +1,31 @@
-import { lerp } from '../../../geometry';
 import type { Action, Moment } from '../action';
 import { track, wave } from '../curves';
-import type { Light } from '../light';
+import { FLAME_COLOUR, type Light } from '../light';
 import { type Arm, arm, keyed, layered, leg, pinned, planted, type Pose } from '../pose';
 import { CANDLE, candleLight } from '../props/belongings';
-import { ARMCHAIR, ARMCHAIR_ARM, cafeTable, floorLamp, lampshade, table } from '../props/furniture';
+import { COUNTER_TOP, HOB, RANGE } from '../props/dining';
+import { drawers, legsUnder } from '../props/joinery';
+import { DRUM_SHADE, lamplight, tripod } from '../props/lamps';
+import { coffeeTable, EASY_CHAIR, EASY_CHAIR_ARM, SIDE_TABLE_TOP, sideTable } from '../props/sofas';
 import { BOWL } from '../props/tableware';
-import { BROOM, CONTROLLER, OPEN_BOOK, PAN, PENCIL, pottedPlant, sprinkle, steam, WATERING_CAN } from '../props/things';
-import { bend, between, blob, line, place, polygon, type Shape, slab, type Spot } from '../shapes';
+import { BROOM, CONTROLLER, PAN, PENCIL, pottedPlant, sprinkle, steam, WATERING_CAN } from '../props/things';
+import { beads, between, blob, line, place, polygon, slab, type Spot } from '../shapes';
 import { cos, sin, steps } from '../space';
-import { ahead, ALWAYS, AT_EASE, FIST, HOLDING, IN_PROFILE, SEATED, wristAt } from './poses';
+import { bookIn } from './homeBodies';
+import { ahead, ALWAYS, AT_EASE, FIST, HOLDING, IN_PROFILE, SEATED } from './poses';
 
 const CRADLING: Partial<Arm> = { curl: 0.4, palm: [-1, 0.5, 0], fingers: [0, 0.5, 1] };
 const INDOORS = { setting: 'indoors', seconds: 3.2, yaw: 90 } as const;
 
 const panLift = track([0, 0], [0.18, -2], [0.34, 9], [0.56, 3], [0.72, -1]);
 const toss = track([0, 0], [0.26, 0], [0.46, 1], [0.68, 0]);
-const pageAngle = track([0, -20], [0.5, -20], [0.72, 48], [0.95, 48]);
+
+function burner({ phase }: Moment): Light {
+	const flames = steps(-8, 8, 4).map((x, i) =>
+		beads([HOB + x, COUNTER_TOP + 2.4, 1.5], [HOB + x * 1.2, COUNTER_TOP + 8 + 1.5 * wave(phase, 4, i * 0.37), 0.2]),
+	);
+	return { shapes: flames, color: FLAME_COLOUR, centre: [HOB, COUNTER_TOP + 6], halo: 16, reach: 30 };
+}
 
 const sweepAt = track([0, 96], [0.42, 56], [0.55, 58]);
 function broomAt(phase: number): { foot: Spot; angle: number; grip(along: number): Spot } {
@@ -33,22 +42,40 @@ const GAMING: Pose = {
 	leftLeg: planted(15, 46, 0, { knee: [0.2, 1, 1] }),
 	rightLeg: planted(15, 40, -14, { knee: [0.2, 1, 1] }),
 };
-const BEANBAG = blob([-46, 0], [-44, 0], [-52, 28], [-34, 66], [-16, 44], [22, 44], [32, 18], [26, 0], [28, 0]);
-const SCREEN = [
-	...table(76, 122, 52),
-	line(1.6, [100, 52], [100, 70]),
-	slab(90, 52, 110, 54),
-	polygon([80, 72], [120, 66], [120, 116], [80, 108]),
+// prettier-ignore
+const BEANBAG = blob([-42, 0], [-40, 0], [-50, 26], [-40, 72], [-24, 70], [-14, 42], [20, 44], [30, 18], [22, 0], [24, 0]);
+const CONSOLE_TOP = 46;
+const TELEVISION = [
+	...drawers(68, 16, 142, CONSOLE_TOP, 2),
+	...legsUnder(68, 142, 17),
+	line(1.6, [90, CONSOLE_TOP], [90, 84]),
+	slab(80, CONSOLE_TOP, 100, CONSOLE_TOP + 2),
+	polygon([72, 82], [118, 78], [118, 126], [72, 118]),
 ];
 
-const CANDLE_STAND = [...cafeTable(58, 84, 11), ...place(CANDLE, [58, 84], { scale: 1.3 })];
+/** The screen flickers, and lights the player's face. */
+function screenGlow({ phase }: Moment): Light {
+	const hills = steps(116, 74, 14).map((x): Spot => [
+		x,
+		89 + 5 * wave(x / 42, 1, -2 * phase) + 2 * wave(x / 42, 2, -4 * phase),
+	]);
+	return {
+		shapes: [polygon([74, 116.4], [116, 123.6], ...hills)],
+		color: '#6f8cff',
+		centre: [74, 104],
+		halo: 20 + 2 * wave(phase, 3),
+		reach: 104,
+	};
+}
 
-/** The product, if it gives light. Otherwise the room has its own lamp. */
-function readingLight({ person: { light }, phase }: Moment): Light | undefined {
-	if (light?.source === 'lamp') {
-		return { shapes: [lampshade(-64)], color: light.color, centre: [-64, 144], halo: 38, reach: 95 };
+const BESIDE_THE_CHAIR = -66;
+
+/** A candle or a lamp that is the product lights the page. */
+function readingLight({ person, phase }: Moment): Light | undefined {
+	if (person.light?.source === 'lamp') {
+		return lamplight(person, place(DRUM_SHADE, [-30, 140]), [-30, 150], 38);
 	}
-	return light?.source === 'candle' ? { ...candleLight([58, 98], phase), halo: 30, reach: 90 } : undefined;
+	return person.light?.source === 'candle' ? { ...candleLight([58, 98], phase), halo: 30, reach: 90 } : undefined;
 }
 
 export const HOME_LIFE = {
@@ -56,7 +83,8 @@ export const HOME_LIFE = {
 		...INDOORS,
 		phrase: 'reading in an armchair',
 		calm: ALWAYS,
-		waist: 48,
+		waist: 44,
+		rest: [BESIDE_THE_CHAIR, SIDE_TABLE_TOP],
 		motion: keyed(
 			{
 				...SEATED,
@@ -69,16 +97,15 @@ export const HOME_LIFE = {
 			[0, { chest: [-6, 0, 0], head: [16, 0, 0], rightLeg: leg([-4, 34, 66], -6, { knee: [0, 1, 0.4] }) }],
 			[0.5, { chest: [-5, 0, 0], head: [22, 0, 0], rightLeg: leg([-4, 37, 68], 8, { knee: [0, 1, 0.4] }) }],
 		),
-		props({ right, phase, person }) {
-			const page = place([line(0.4, [0, 0], [0, 18])], [1, 0], { angle: pageAngle(phase) });
-			return [
-				...ARMCHAIR,
-				...(person.light?.source === 'candle' ? CANDLE_STAND : []),
-				...(person.light?.source === 'lamp' ? floorLamp(-64) : []),
-				...place([...OPEN_BOOK, ...page], [right[0] + 1, right[1] + 2], { angle: 4 }),
-			];
-		},
-		backdrop: () => ARMCHAIR_ARM,
+		suited: ({ light }) => (light?.source === 'candle' ? { rest: undefined } : {}),
+		props: moment => [
+			...EASY_CHAIR,
+			...(moment.person.light?.source === 'candle'
+				? [...sideTable(58, 84), ...place(CANDLE, [58, 84], { scale: 1.3 })]
+				: sideTable(BESIDE_THE_CHAIR)),
+			...bookIn(moment),
+		],
+		backdrop: ({ person }) => [...EASY_CHAIR_ARM, ...(person.light?.source === 'lamp' ? tripod(-30, 140) : [])],
 		light: readingLight,
 	},
 	cook: {
@@ -86,20 +113,26 @@ export const HOME_LIFE = {
 		phrase: 'tossing food in a pan',
 		seconds: 1.6,
 		room: 'kitchen',
+		waist: 72,
+		rest: [103, COUNTER_TOP],
 		motion: phase => ({
 			...AT_EASE,
-			chest: [-panLift(phase - 0.04) * 0.3, 2, 0],
+			root: [0, 95, -8],
+			leftLeg: planted(9, -32, -26),
+			rightLeg: planted(9, -6),
+			chest: [4 - panLift(phase - 0.04) * 0.3, 2, 0],
 			head: [10 - 16 * toss(phase), 0, 0],
-			rightArm: pinned([12, 115 + panLift(phase), 27 + 3 * wave(phase)], { curl: 0.9, roll: 0 }),
+			rightArm: pinned([12, 106 + panLift(phase), 17 + 3 * wave(phase)], { curl: 0.9, roll: 0 }),
 		}),
 		props({ right, phase }) {
 			const food = steps(0, 5, 5).map(i => {
 				const height = toss(phase - i * 0.012) * (20 + 9 * sin(i * 140));
 				return line(1.5 + (i % 2) * 0.5, [right[0] + 24 + i * 3.4 - height * 0.12, right[1] + 0.5 + height]);
 			});
-			return [...place(PAN, right, { angle: panLift(phase) * 1.3 }), ...food];
+			return [...RANGE, ...place(PAN, right, { angle: panLift(phase) * 1.3 }), ...food];
 		},
-		backdrop: ({ right, phase }) => place(steam(phase, 1), [right[0] + 32, 126]),
+		backdrop: ({ right, phase }) => place(steam(phase, 1), [right[0] + 32, 116]),
+		light: burner,
 	},
 	serve: {
 		...IN_PROFILE,
@@ -141,7 +174,8 @@ export const HOME_LIFE = {
 		phrase: 'watering plants from a can',
 		seconds: 2.4,
 		yaw: 90,
-		waist: 50,
+		waist: 24,
+		rest: [129, 30],
 		motion: keyed(
 			AT_EASE,
 			[0, { chest: [8, 2, 8], head: [22, 0, 0], rightArm: pinned([10, 131, 38], { curl: 0.9, roll: 60 }) }],
@@ -161,7 +195,7 @@ export const HOME_LIFE = {
 			return [
 				...place(WATERING_CAN, right, { angle, scale: 0.82 }),
 				...place(sprinkle(phase, 4, 34), spout),
-				...table(66, 106, 30),
+				...coffeeTable(68, 145, 30),
 				...place(pottedPlant(phase), [86, 30], { scale: 0.9 }),
 				...place(pottedPlant(phase + 0.4), [50, 0], { scale: 0.65, mirrored: true }),
 			];
@@ -169,6 +203,8 @@ export const HOME_LIFE = {
 	},
 	easel: {
 		phrase: 'drawing at an easel',
+		rest: [118, 66],
+		waist: 58,
 		seconds: 3.2,
 		yaw: 90,
 		motion: layered(
@@ -185,9 +221,10 @@ export const HOME_LIFE = {
 		props: ({ right }) => [
 			...place(PENCIL, right, { angle: -78 }),
 			line(1.5, [48, 0], [80, 186]),
-			line(1.5, [78, 172], [108, 0]),
-			line(1, [58, 56], [98, 56]),
+			line(1.5, [78, 172], [98, 0]),
+			line(1, [58, 56], [91, 56]),
 			line(1.6, [52, 98], [90, 98]),
+			...sideTable(118, 66),
 		],
 		backdrop: () => [polygon([54, 100], [88, 100], [98, 166], [64, 172])],
 	},
@@ -196,7 +233,8 @@ export const HOME_LIFE = {
 		phrase: 'leaning into a game with a controller',
 		seconds: 2.4,
 		yaw: 74,
-		waist: 48,
+		waist: 36,
+		rest: [127, CONSOLE_TOP],
 		motion: layered(
 			keyed(
 				GAMING,
@@ -215,19 +253,21 @@ export const HOME_LIFE = {
 		),
 		props: moment => [
 			BEANBAG,
+			...TELEVISION,
 			...place(CONTROLLER, between(moment.left, [moment.right[0] + 14, moment.right[1] + 10], 0.5), {
 				angle: 10 * wave(moment.phase, 5),
 				scale: 1.2,
 			}),
 		],
-		backdrop: () => SCREEN,
+		light: screenGlow,
 	},
 	gameWin: {
 		...INDOORS,
 		phrase: 'cheering a win, controller held high',
 		seconds: 1.2,
 		yaw: 40,
-		waist: 48,
+		waist: 36,
+		rest: [127, CONSOLE_TOP],
 		motion: keyed(
 			{ ...GAMING, hips: [-4, 0, 0] },
 			[
@@ -251,8 +291,9 @@ export const HOME_LIFE = {
 		),
 		props: moment => [
 			BEANBAG,
+			...TELEVISION,
 			...place(CONTROLLER, [moment.left[0] + 3, moment.left[1] + 5], { angle: -20, scale: 1.2 }),
 		],
-		backdrop: () => SCREEN,
+		light: screenGlow,
 	},
 } satisfies Record<string, Action>;

@@ -2,7 +2,10 @@ import type { Action } from '../action';
 import { track, wave } from '../curves';
 import { type Arm, keyed, layered, pinned } from '../pose';
 import { sittingCollar, sittingPet } from '../props/animals';
-import { BONE, CANDLE, candleLight, counter, PET_BOWL, VASE } from '../props/belongings';
+import { BONE, CANDLE, candleLight, PET_BOWL, VASE } from '../props/belongings';
+import { COUNTER_TOP, kitchenUnits } from '../props/dining';
+import { drawers, legsUnder } from '../props/joinery';
+import { books, foldedStack, storageBox } from '../props/storage';
 import { PHONE } from '../props/things';
 import { beads, bend, between, blob, line, place, polygon, slab, type Spot } from '../shapes';
 import { ahead, AT_EASE, CUPPED, GRIP, IN_PROFILE, KNEELING, PALM_DOWN, PINCH, wristAt } from './poses';
@@ -10,7 +13,6 @@ import { ahead, AT_EASE, CUPPED, GRIP, IN_PROFILE, KNEELING, PALM_DOWN, PINCH, w
 const INDOORS = { ...IN_PROFILE, setting: 'indoors' } as const;
 const CRADLED: Partial<Arm> = { ...CUPPED, curl: 0.5, fingers: [0, 0.3, 1] };
 const STRIKING: Partial<Arm> = { curl: 0.75, elbow: [1, -0.8, 0], palm: [-0.3, -1, 0], fingers: [0, 0.3, 1] };
-const WORKTOP = 92;
 const SHELF = 128;
 const plugDrop = track([0.1, 1], [0.55, 1], [0.76, 0], [0.88, 0]);
 const SWADDLED = [
@@ -52,17 +54,18 @@ export const HOUSEHOLD = {
 		room: 'kitchen',
 		seconds: 1.6,
 		calm: undefined,
-		waist: 84,
+		waist: 72,
+		rest: [101, COUNTER_TOP],
 		motion: phase => ({
 			...AT_EASE,
 			hips: [8, 0, 0],
 			chest: [21 + 4 * wave(phase, 1, 0.04), 2, 0],
 			head: [26, 0, 0],
-			rightArm: pinned([10, WORKTOP + 6, 37 + 8 * wave(phase)], { ...PALM_DOWN, curl: 0.1 }),
+			rightArm: pinned([10, COUNTER_TOP + 6, 37 + 8 * wave(phase)], { ...PALM_DOWN, curl: 0.1 }),
 		}),
 		props: ({ right }) => [
-			...counter(24, 88, WORKTOP),
-			...place([blob([-12, -1], [-8, 6], [0, 3], [9, 7], [14, -1])], [right[0], WORKTOP]),
+			...kitchenUnits(24, 118),
+			...place([blob([-12, -1], [-8, 6], [0, 3], [9, 7], [14, -1])], [right[0], COUNTER_TOP]),
 			...place(
 				[
 					polygon([-4.5, 0], [4.5, 0], [4.5, 11], [1.6, 17], [-1.6, 17], [-4.5, 11]),
@@ -70,13 +73,15 @@ export const HOUSEHOLD = {
 					line(1.3, [0, 17], [0, 21]),
 					line(0.6, [-3, 20], [-5.4, 15]),
 				],
-				[79, WORKTOP],
+				[77, COUNTER_TOP],
 			),
 		],
 	},
 	placeVase: {
 		...INDOORS,
 		phrase: 'setting a vase on a tidy shelf',
+		waist: 80,
+		rest: [78, 86],
 		motion: keyed(
 			AT_EASE,
 			[0, { head: [-6, 0, 0], rightArm: wristAt(29, SHELF + 8) }],
@@ -85,15 +90,19 @@ export const HOUSEHOLD = {
 		),
 		props: ({ right }) => [
 			...place(VASE, [right[0] + 4, Math.max(SHELF, right[1] - 7)]),
-			...[SHELF, 86, 44].map(y => slab(40, y - 2.6, 84, y)),
-			...[43, 81].map(x => line(1.2, [x, 0], [x, SHELF - 2])),
-			...[66, 70.5, 75].map((x, i) => slab(x, SHELF, x + 3.8, SHELF + 19 + ((i * 3) % 5))),
+			...[SHELF, 86, 44].map(y => slab(40, y - 2.6, 100, y)),
+			...[43, 97].map(x => line(1.2, [x, 0], [x, SHELF - 2])),
+			...place(books(5), [74, SHELF]),
+			...place(books(3), [46, 86]),
+			...place(foldedStack(3), [58, 44]),
+			...place(storageBox(20, 18), [83, 44]),
 		],
-		backdrop: () => [slab(47, 86, 77, 108, 2), slab(47, 44, 61, 66, 2), slab(63, 44, 77, 66, 2)],
 	},
 	unplugPhone: {
 		...IN_PROFILE,
 		phrase: 'unplugging a charged phone',
+		waist: 60,
+		rest: [78, 70],
 		motion: phase => ({
 			...AT_EASE,
 			head: [12 - 9 * plugDrop(phase - 0.04), 0, 0],
@@ -105,7 +114,10 @@ export const HOUSEHOLD = {
 			return [
 				...place(PHONE, [right[0] + 4, right[1] + 1], { angle: -4, scale: 1.15 }),
 				line(0.9, plug, [plug[0], plug[1] + 4]),
-				line(0.4, ...bend(plug, [plug[0] - 16 + 2 * wave(phase), 50], [48, 0])),
+				line(0.45, ...bend(plug, [plug[0] - 4 + 2 * wave(phase), 70], [54, 72])),
+				slab(52, 70, 60, 75, 1.2),
+				...drawers(48, 56, 94, 70, 1),
+				...legsUnder(48, 94, 57),
 			];
 		},
 	},
@@ -115,16 +127,16 @@ export const HOUSEHOLD = {
 		waist: 0,
 		motion: keyed(
 			{ ...KNEELING, hips: [22, 0, 0], leftArm: wristAt(30, 60, { roll: 80, flex: 20 }) },
-			[0, { chest: [32, 0, 0], head: [16, 0, 0], rightArm: wristAt(62, 58) }],
-			[0.5, { chest: [56, 0, 0], head: [34, 0, 0], rightArm: wristAt(64, 30) }],
+			[0, { chest: [32, 0, 0], head: [16, 0, 0], rightArm: wristAt(54, 58) }],
+			[0.5, { chest: [56, 0, 0], head: [34, 0, 0], rightArm: wristAt(56, 30) }],
 		),
 		props: ({ person, right, phase }) => [
 			...place(PET_BOWL, [right[0] + 9, right[1] - 4]),
-			...place(sittingPet(person.pet, phase, { gaze: -4 + 14 * wave(phase, 1, 0.8), wags: 8 }), [122, 0], {
+			...place(sittingPet(person.pet, phase, { gaze: -4 + 14 * wave(phase, 1, 0.8), wags: 8 }), [112, 0], {
 				mirrored: true,
 			}),
 		],
-		collar: ({ person }) => sittingCollar(person, [122, 0]),
+		collar: ({ person }) => sittingCollar(person, [112, 0]),
 	},
 	petTreat: {
 		...IN_PROFILE,

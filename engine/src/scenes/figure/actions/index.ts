@@ -9,6 +9,9 @@ import { DRINKS } from './drinks';
 import { AT_THE_MIRROR } from './atTheMirror';
 import { BEDTIME } from './bedtime';
 import { FRIENDS_ROUND } from './friendsRound';
+import { GRAZING } from './grazing';
+import { HANDIWORK } from './handiwork';
+import { HOSTING } from './hosting';
 import { LOUNGING } from './lounging';
 import { MEALTIMES } from './mealtimes';
 import { TIDYING } from './tidying';
@@ -42,6 +45,9 @@ const ALL = {
 	...TIDYING,
 	...MEALTIMES,
 	...FRIENDS_ROUND,
+	...GRAZING,
+	...HANDIWORK,
+	...HOSTING,
 	...IN_HAND,
 	...DRINKS,
 	...AT_THE_TABLE,

@@ -1,13 +1,16 @@
-import type { Action, Moment } from '../action';
+import type { Action } from '../action';
 import { track, wave } from '../curves';
-import { arm, keyed, layered, leg, type Motion, opened, pinned, planted, type Pose, toAndFro } from '../pose';
+import { arm, keyed, layered, type Motion, opened, pinned, planted, type Pose, toAndFro } from '../pose';
 import { sittingPet } from '../props/animals';
+import { alarmClock, bed, cushion, duvet, nightstand, NIGHTSTAND_TOP, ringing } from '../props/beds';
 import { child, CHILD_SCALE } from '../props/companions';
-import { ARMCHAIR, ARMCHAIR_ARM, bed, FRIDGE, PILLOW, SOFA, SOFA_CUSHIONS, table, wallClock } from '../props/furniture';
-import { ALARM_CLOCK, BROOM, hungGarment, LAUNDRY, OPEN_BAG, PHONE } from '../props/things';
+import { clothesRail, standingClock, table } from '../props/furniture';
+import { EASY_CHAIR, EASY_CHAIR_ARM, LONG_SOFA, scatterCushion, wholeSofa } from '../props/sofas';
+import { hungGarment, LAUNDRY, OPEN_BAG } from '../props/things';
 import { wristwatch } from '../props/worn';
-import { arc, blob, line, place, slab } from '../shapes';
+import { place, slab } from '../shapes';
 import { add } from '../space';
+import { AT_THE_NAPE, footUp, inPyjamas, phoneIn, RECLINING, shoesOff } from './homeBodies';
 import {
 	ahead,
 	ALWAYS,
@@ -44,28 +47,14 @@ function scrolling(pose: Pose, up: number, reach: number): Motion {
 	}));
 }
 
-function phoneIn({ right }: Moment, angle = -22) {
-	return place(PHONE, [right[0] + 1, right[1] + 1], { angle });
-}
-
-const LOUNGING: Pose = {
-	...SEATED,
-	root: [0, 50, 0],
-	hips: [-44, 0, 0],
-	chest: [-14, 0, 0],
-	head: [14, 0, 0],
-	leftLeg: leg([10, 50, 57], -8, { knee: [0, 1, 0] }),
-	rightLeg: leg([9, 49, 79], 48, { knee: [0, 1, 0] }),
-};
-
 const IN_BED: Pose = {
-	...LOUNGING,
+	...RECLINING,
 	root: [0, 55, 0],
 	hips: [-52, 0, 0],
-	leftLeg: leg([10, 54, 76], 0, { knee: [0, 1, 0] }),
-	rightLeg: leg([9, 52, 79], 40, { knee: [0, 1, 0] }),
+	leftLeg: footUp(68, 54),
+	rightLeg: footUp(70, 54),
 };
-const atEyes = (up: number) => arm([4, up - 8, 16], { ...FIST, from: 'head', elbow: [0.3, -1, 0.6] });
+const atEyes = (up: number) => arm([4, up - 8, 14], { ...FIST, from: 'head', elbow: [0.3, -1, 0.6] });
 
 const SLUMPED: Pose = {
 	...SEATED,
@@ -103,6 +92,8 @@ const TUGGING = keyed(
 	],
 );
 
+// prettier-ignore
+const DUVET = duvet([[-8, 44], [-2, 70], [16, 72], [38, 88], [62, 68], [90, 64]], 94);
 const RAIL = 166;
 const WATCH_UP = { ...FIST, roll: 70, flex: 8 };
 
@@ -111,44 +102,48 @@ export const TODAY_AT_HOME = {
 		...TODAY,
 		phrase: 'sitting up under the duvet, rubbing an eye as the alarm rings',
 		setting: 'indoors',
+		room: 'bedroom',
+		dressed: inPyjamas,
 		calm: undefined,
 		waist: 30,
 		motion: keyed(
 			{ ...IN_BED, hips: [-14, 0, 0], leftArm: pinned([16, 62, 22]) },
-			[0, { chest: [20, 0, 0], head: [34, 0, 0], rightArm: atEyes(0) }],
-			[0.3, { chest: [22, 0, 0], head: [40, 0, 0], rightArm: atEyes(2) }],
-			[0.6, { chest: [6, 0, 0], head: [4, 0, 0], rightArm: atEyes(-5) }],
+			[0, { chest: [20, 0, 0], head: [34, 0, 0], rightArm: atEyes(3) }],
+			[0.3, { chest: [22, 0, 0], head: [40, 0, 0], rightArm: atEyes(5) }],
+			[0.6, { chest: [6, 0, 0], head: [4, 0, 0], rightArm: atEyes(1) }],
 		),
 		props: ({ phase }) => [
-			...bed(-48, 108),
-			blob([-4, 40], [2, 68], [18, 68], [38, 84], [60, 66], [92, 68], [112, 50], [112, 24]),
-			...place(PILLOW, [-31, 69], { angle: 20 }),
-			...table(-88, -56, 58),
-			...place(ALARM_CLOCK, [-72, 58.5], { angle: 7 * wave(phase, 24), scale: 1.2 }),
+			...bed(-44, 94),
+			...DUVET,
+			...nightstand(-88, -54),
+			...place(alarmClock(5), [-72, NIGHTSTAND_TOP + 0.4], { angle: 5 * wave(phase, 16) }),
 		],
-		backdrop: ({ phase }) => [15, 20].map(r => line(0.6, ...arc([-72, 72], r + wave(phase, 8), 55, 125))),
+		backdrop: ({ phase }) => [
+			...ringing([-72, NIGHTSTAND_TOP], phase),
+			...place(cushion(15, 42), [-31, 69], { angle: 16 }),
+		],
 	},
 	bedScroll: {
 		...TODAY,
 		phrase: 'scrolling on the phone in bed, late at night',
 		setting: 'indoors',
-		waist: 44,
+		room: 'bedroom',
+		dressed: inPyjamas,
+		waist: 36,
 		motion: scrolling({ ...IN_BED, chest: [-24, 0, 0], head: [4, 0, 0] }, 4, 33),
-		props: moment => [
-			...bed(-56, 112),
-			blob([-14, 40], [-6, 72], [14, 76], [34, 98], [58, 76], [92, 70], [116, 50], [116, 24]),
-			...phoneIn(moment, -4),
-		],
-		backdrop: () => [blob([-58, 104], [-36, 98], [-10, 44], [-58, 40])],
+		props: moment => [...bed(-58, 94), ...DUVET, ...phoneIn(moment, -4)],
+		backdrop: () => place(cushion(17, 48), [-43, 72], { angle: 28 }),
 	},
 	sofaScroll: {
 		...TODAY,
 		phrase: 'lying on the sofa, scrolling on the phone',
 		setting: 'indoors',
-		waist: 44,
-		motion: scrolling(LOUNGING, -3, 33),
-		props: moment => [...SOFA, ...phoneIn(moment, -10)],
-		backdrop: () => SOFA_CUSHIONS,
+		room: 'lounge',
+		dressed: shoesOff,
+		waist: 36,
+		motion: scrolling(RECLINING, -3, 33),
+		props: moment => [...wholeSofa(LONG_SOFA), ...phoneIn(moment, -10)],
+		backdrop: () => [...LONG_SOFA.back, ...scatterCushion(-28)],
 	},
 	sofaPetWaits: {
 		...TODAY,
@@ -169,13 +164,13 @@ export const TODAY_AT_HOME = {
 			30,
 		),
 		props: moment => [
-			...ARMCHAIR,
-			...phoneIn(moment),
+			...EASY_CHAIR,
+			...phoneIn(moment, -22),
 			...place(sittingPet(moment.person.pet, moment.phase, { gaze: 18 + 7 * wave(moment.phase), wags: 3 }), [98, 0], {
 				mirrored: true,
 			}),
 		],
-		backdrop: () => ARMCHAIR_ARM,
+		backdrop: () => EASY_CHAIR_ARM,
 	},
 	standScroll: {
 		...TODAY,
@@ -211,7 +206,7 @@ export const TODAY_AT_HOME = {
 		),
 		props: moment => wristwatch(moment).rim,
 		cutOut: moment => wristwatch(moment).dial,
-		backdrop: ({ phase }) => wallClock([62, 178], phase * 360),
+		backdrop: ({ phase }) => standingClock([66, 170], phase * 360),
 	},
 	rummage: {
 		...TODAY,
@@ -226,19 +221,6 @@ export const TODAY_AT_HOME = {
 		}),
 		props: ({ left, phase }) => place(OPEN_BAG, [left[0], left[1] - 3], { angle: 2 * wave(phase, 4) }),
 	},
-	fridgeStare: {
-		...TODAY,
-		phrase: 'staring into a bare fridge',
-		setting: 'indoors',
-		room: 'kitchen',
-		motion: keyed(
-			{ ...AT_EASE, hips: [10, 0, 0], rightArm: wristAt(44, 142, { ...PINCH, flex: 10 }) },
-			[0, { chest: [22, 2, 0], head: [2, 0, 0] }],
-			[0.55, { chest: [27, 2, 0], head: [34, 0, 0] }],
-		),
-		props: () => FRIDGE.body,
-		backdrop: () => FRIDGE.shelves,
-	},
 	railChoosing: {
 		...TODAY,
 		phrase: 'sliding hangers along the clothes rail, unable to choose',
@@ -248,13 +230,12 @@ export const TODAY_AT_HOME = {
 			hips: opened(-5, 24),
 			chest: opened(by(7, 11), 34),
 			head: [by(4, 22), 0, 0],
-			leftArm: arm([4, -3, -14], { from: 'head', elbow: [0.1, 0, -1], palm: [0, -0.3, 1], fingers: [0, 0.5, 1] }),
+			leftArm: AT_THE_NAPE,
 			rightArm: wristAt(by(38, 46), 148),
 			...CROSSED,
 		})),
 		props: ({ right, phase }) => [
-			line(0.9, [30, RAIL], [118, RAIL]),
-			...[34, 114].map(x => line(0.3, [x, RAIL], [x, RAIL + 22])),
+			...clothesRail(30, 122, RAIL),
 			...place(hungGarment(70, 1), [right[0] + 9, RAIL], { angle: 3 * wave(phase, 1, 0.4), scale: 0.9 }),
 		],
 		backdrop: ({ phase, person }) =>
@@ -271,11 +252,6 @@ export const TODAY_AT_HOME = {
 		setting: 'indoors',
 		waist: 30,
 		motion: SIGHING,
-		props: () => [
-			...table(-20, 20, 46),
-			slab(-16, 16, 16, 18),
-			...place(LAUNDRY, [96, 0]),
-			...place(BROOM, [-38, 1], { angle: 5 }),
-		],
+		props: () => [...table(-20, 20, 46), slab(-16, 16, 16, 18), ...place(LAUNDRY, [96, 0])],
 	},
 } satisfies Record<string, Action>;

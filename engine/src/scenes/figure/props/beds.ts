@@ -84,5 +84,8 @@ export function ringing([x, y]: Spot, phase: number): Shape[] {
 	);
 }
 
-/** It hangs by its cuff. */
-export const SOCK = [line(3, [0, 0], [0, -15]), line(3.3, [0, -16], [1, -19], [9, -23])];
+/** Striped at the cuff, by which it hangs. */
+export const SOCK = [
+	...[0, -3.4, -6.8].map(y => slab(-3.8, y - 2.4, 3.8, y)),
+	blob([-3.8, -10], [-3.8, -10], [-5.6, -24], [9, -31], [13, -24], [3.8, -18], [3.8, -10], [3.8, -10]),
+];

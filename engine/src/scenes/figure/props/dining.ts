@@ -1,7 +1,7 @@
 // Things that stand have their base at the origin.
 import { bend, blob, line, place, polygon, type Shape, slab } from '../shapes';
 import { steps } from '../space';
-import { corners, doors, legsUnder, oval, pierced, taperedLeg, turned } from './joinery';
+import { corners, doors, drawers, legsUnder, oval, pierced, taperedLeg, turned } from './joinery';
 
 export const TABLE_TOP = 74;
 export const COUNTER_TOP = 92;
@@ -34,23 +34,11 @@ export const DINING_CHAIR = [
 ];
 
 export const TUMBLER = [pierced(turned(0, 0, [3, 0], [4, 13]), turned(0, 0, [2.7, 7.5], [3.1, 12.4]))];
-export const DISH = [polygon(...turned(0, 0, [7, 0], [8, 1.2], [13.5, 3], [13.5, 3.8]))];
+export const DISH = [polygon(...turned(0, 0, [5, 0], [5, 1], ...bend([6, 1], [10, 1.4], [13.5, 4.2]), [13.5, 4.8]))];
 export const SUPPER = [
 	...DISH,
-	blob([-9, 3], [-6, 9], [0, 8], [4, 11], [9, 3]),
-	line(0.5, [2, 9], [4, 13]),
-	line(1.2, [4.6, 13.4], [6.4, 14]),
-];
-export const JUG = [
-	polygon(
-		[-5, 0],
-		[5, 0],
-		...bend([6, 1], [9, 10], [4, 17]),
-		[8, 23],
-		[-4.6, 22],
-		...bend([-4, 17], [-9, 10], [-6, 1]),
-	),
-	line(0.8, ...bend([-4, 19], [-16, 19], [-7, 6])),
+	blob([-11, 3], [-8, 8], [-3, 7], [0, 9], [6, 8.4], [11, 3]),
+	...[-4, 2.6].map(x => line(1.6, [x, 8])),
 ];
 
 export function sprigs(sway: number): Shape[] {
@@ -61,8 +49,8 @@ export function sprigs(sway: number): Shape[] {
 	];
 	return [
 		polygon(...turned(0, 0, ...bend([2.6, 0], [7.5, 5], [1.5, 11]), [1.8, 15])),
-		...place(sprig(22), [0, 12], { angle: 12 + sway }),
-		...place(sprig(17), [0, 12], { angle: -20 + sway }),
+		...place(sprig(20), [0, 12], { angle: -3 + sway }),
+		...place(sprig(14), [0, 12], { angle: 30 + sway }),
 	];
 }
 
@@ -96,4 +84,20 @@ const STOCKPOT = [
 	line(0.9, [-14.5, 12], [14.5, 12]),
 	polygon(...oval([0, 15.6], 11, 3, 0, 180)),
 	line(1.4, [0, 19.6]),
+];
+
+export const HOB = 54;
+/** An oven with a window, under one burner, beside a cupboard. */
+export const RANGE = [
+	slab(24, COUNTER_TOP - 4, 120, COUNTER_TOP),
+	pierced(
+		corners(26, 4, 82, COUNTER_TOP - 3),
+		corners(35, 28, 73, 60),
+		corners(33, 67, 75, 68.4),
+		...steps(36, 72, 3).map(x => oval([x, 79], 2, 1.8)),
+	),
+	line(0.6, [34, 42], [74, 42]),
+	...drawers(82.8, 4, 118, COUNTER_TOP - 4.6, 3),
+	slab(30, 0, 114, 5),
+	line(0.8, [HOB - 13, COUNTER_TOP], [HOB - 13, COUNTER_TOP + 4], [HOB + 13, COUNTER_TOP + 4], [HOB + 13, COUNTER_TOP]),
 ];

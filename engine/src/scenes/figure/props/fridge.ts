@@ -8,7 +8,7 @@ const SHELVES = [58, 88, 124, 150];
 export const FRIDGE_SPACE: Spot = [91, 88];
 
 const bottle = (x: number, y: number, tall: number) =>
-	turned(x, y, [3.2, 0], [3.2, tall * 0.58], [1.2, tall * 0.76], [1.2, tall]);
+	turned(x, y, [3.6, 0], [3.6, tall * 0.55], [2, tall * 0.84], [2.4, tall]);
 const jar = (x: number, y: number) => turned(x, y, [4.2, 0], [4.2, 8.4], [3, 9.4], [3.8, 10], [3.8, 12.4]);
 const carton = (x: number, y: number) => turned(x, y, [4, 0], [4, 14], [0.6, 18], [0.6, 20]);
 const fruit = (x: number, y: number, radius: number) => arc([x, y + radius], radius);
@@ -21,7 +21,7 @@ const greens = (x: number, y: number) =>
 const STOCKS = {
 	full: [
 		[greens(65, 58), fruit(80, 58, 4), fruit(88.6, 58, 4), oval([100, 63], 6.4, 5)],
-		[bottle(59, 88, 28), bottle(67.4, 88, 24)],
+		[bottle(60, 88, 24), carton(69.4, 88)],
 		[carton(60, 124), covered(78, 124), jar(95, 124), fruit(103.6, 124, 3.4)],
 		[jar(72, 150), jar(82, 150), ...[91, 97, 103].map(x => oval([x, 153.6], 2.6, 3.6))],
 	],
@@ -50,10 +50,10 @@ export function openFridge(stock: keyof typeof STOCKS): { body: Shape[]; door: S
 		door: [polygon([RIGHT, TOP - 3], [RIGHT + 27, TOP + 4], [RIGHT + 27, 47], [RIGHT, 54])],
 		light: {
 			shapes: compartments,
-			color: stock === 'full' ? '#ffd98c' : '#8fc4ff',
-			centre: [LEFT + 3, 148],
-			halo: 30,
-			reach: 78,
+			color: stock === 'full' ? '#ffb648' : '#4c9bff',
+			centre: [LEFT + 20, 124],
+			halo: 2,
+			reach: 84,
 		},
 	};
 }

@@ -1,6 +1,7 @@
 // Furniture is drawn for a person whose hips are at x = 0 and who faces right.
 import { arc, bend, blob, drawnHeight, line, place, polygon, type Shape, slab, type Spot } from '../shapes';
 import { cos, sin, steps } from '../space';
+import { drawers, legsUnder, taperedLeg, turned } from './joinery';
 
 export const DESK_TOP = 74;
 
@@ -12,7 +13,16 @@ export function table(left: number, right: number, top: number): Shape[] {
 	return [slab(left, top - 3, right, top), ...splayedLegs(left + 3, right - 3, top - 2)];
 }
 
-export const DESK = table(28, 108, DESK_TOP);
+/** With a pair of drawers at its far end. */
+export function desk(right = 108): Shape[] {
+	return [
+		slab(28, DESK_TOP - 3, right, DESK_TOP),
+		...drawers(right - 36, 50, right - 3, DESK_TOP, 2),
+		taperedLeg(36, DESK_TOP - 2, -5),
+		...legsUnder(right - 38, right - 1, 51),
+	];
+}
+export const DESK = desk();
 
 export const OFFICE_CHAIR = [
 	slab(-19, 40, 27, 46, 3),
@@ -39,54 +49,6 @@ export const DESK_LAMP = [
 	),
 ];
 
-/** Seen from the front, for someone who lies along it. */
-export const SOFA = [
-	slab(-40, 13, 100, 41, 4),
-	slab(-52, 13, -32, 66, 8),
-	slab(92, 13, 112, 66, 8),
-	...splayedLegs(-44, 104, 14, 2),
-];
-export const SOFA_CUSHIONS = [
-	slab(-34, 38, 29, 90, 10),
-	slab(31, 38, 94, 90, 10),
-	blob([-46, 90], [-24, 82], [-6, 42], [-36, 42]),
-];
-
-/** Seen from the side. */
-export const ARMCHAIR = [
-	slab(-26, 17, 36, 41, 6),
-	line(8, [-24, 28], [-33, 72], [-39, 98]),
-	...splayedLegs(-28, 33, 19, 1.8),
-];
-export const ARMCHAIR_ARM = [slab(-28, 36, 34, 63, 9)];
-
-export function lampshade(x: number): Shape {
-	return polygon([x - 18, 130], [x + 18, 130], [x + 10, 158], [x - 10, 158]);
-}
-
-export function floorLamp(x: number): Shape[] {
-	return [slab(x - 13, 0, x + 13, 2.4), line(1, [x, 0], [x, 132]), lampshade(x)];
-}
-
-/** Its head end is on the left. */
-export function bed(left: number, right: number): Shape[] {
-	return [
-		slab(left, 27, right, 47, 6),
-		slab(left, 15, right + 1, 25.5, 1.5),
-		slab(left - 5, 0, left + 1, 96, 2.5),
-		slab(right - 8, 0, right - 3, 16),
-	];
-}
-
-/** On end, with its corners sticking out. */
-export const PILLOW = [
-	polygon(
-		...bend([-7, -22], [-14, 0], [-8, 24]),
-		...bend([-8, 24], [0, 20], [8, 24]),
-		...bend([8, 24], [14, 0], [7, -22]),
-	),
-];
-
 export function cafeTable(x: number, top: number, half: number): Shape[] {
 	return [slab(x - half, top - 3, x + half, top), line(1.5, [x, 2], [x, top - 2]), slab(x - 14, 0, x + 14, 2.6)];
 }
@@ -100,13 +62,25 @@ export const PARK_BENCH = {
 	slats: [54, 66, 78].map(y => slab(-52, y, 82, y + 9, 1.5)),
 };
 
-export function wallClock(centre: Spot, minuteAngle: number): Shape[] {
+/** On a post, so that it is as much at home in a station as in a hall. */
+export function standingClock(centre: Spot, minuteAngle: number): Shape[] {
 	const hand = (length: number, angle: number) =>
 		line(0.9, centre, [centre[0] + sin(angle) * length, centre[1] + cos(angle) * length]);
 	const ticks = steps(30, 360, 11).map(angle =>
 		line(0.7, [centre[0] + sin(angle) * 12.6, centre[1] + cos(angle) * 12.6]),
 	);
-	return [line(1.3, ...arc(centre, 16)), hand(11, minuteAngle), hand(7.5, 245), ...ticks];
+	const post = polygon(
+		...turned(
+			centre[0],
+			0,
+			[12, 0],
+			[12, 3],
+			...bend([5, 4], [1.4, 8], [1.4, 30]),
+			[1.1, centre[1] - 22],
+			[5, centre[1] - 16],
+		),
+	);
+	return [post, line(1.6, ...arc(centre, 16)), hand(11, minuteAngle), hand(7.5, 245), ...ticks];
 }
 
 /** Undoes the stretch that legs are drawn with. */
@@ -128,19 +102,24 @@ export const CAR = [
 	...[64, 268].flatMap(x => [line(5.5, ...roundOnPaper(arc([x, 31], 25.5))), ...steps(0, 288, 4).map(a => line(2.6, [x, 28], [x + cos(a) * 22, 28 + sin(a) * 20]))]),
 ];
 
-/** Open, and seen from the front. */
-export const FRIDGE = {
-	body: [line(2.2, [54, 3], [54, 170], [106, 170], [106, 3]), slab(54, 3, 106, 58)],
-	shelves: [
-		...[88, 116, 142].map(y => line(0.8, [56, y], [104, y])),
-		slab(88, 117, 95, 128, 1.5),
-		line(3.6, [70, 92.4]),
-	],
-};
-
 export const BAR_STOOL = [
 	slab(-17, 64, 17, 71, 3),
 	line(1.4, [-16, 0], [-10, 66]),
 	line(1.4, [16, 0], [10, 66]),
 	line(1, [-14, 26], [22, 26]),
 ];
+
+/** A clothes rail on castors. */
+export function clothesRail(left: number, right: number, top: number): Shape[] {
+	return [
+		line(
+			1.2,
+			[left, 8],
+			...bend([left, top - 8], [left, top], [left + 8, top]),
+			...bend([right - 8, top], [right, top], [right, top - 8]),
+			[right, 8],
+		),
+		line(1.2, [left - 5, 8], [right + 5, 8]),
+		...[left - 3, right + 3].map(x => line(3, [x, 3.2])),
+	];
+}

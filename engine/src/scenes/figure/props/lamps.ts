@@ -1,11 +1,9 @@
-import { wave } from '../curves';
 import type { Light } from '../light';
-import { bend, line, place, polygon, type Shape, slab, type Spot } from '../shapes';
+import { bend, line, polygon, type Shape, slab, type Spot } from '../shapes';
 import type { Person } from '../types';
 import { oval, turned } from './joinery';
 
 const BULB = '#ffbe5c';
-export const SCREEN_BLUE = '#8fc4ff';
 
 /** A lamp that is the product shines in its own colour. */
 export function lamplight({ light }: Person, shapes: Shape[], centre: Spot, halo: number): Light {
@@ -32,13 +30,4 @@ export function arcLamp(foot: number, [x, y]: Spot): Shape[] {
 		slab(foot - 8, 0, foot + 8, 7, 1.5),
 		line(0.9, [foot, 0], ...bend([foot, y - 70], [foot, y + 20], crest), ...bend(crest, [x, y + 20], [x, y]).slice(1)),
 	];
-}
-
-/** A phone with its screen half turned to the camera: edge on, it could be anything. Its grip is at the origin. */
-export const HANDSET = [slab(-3.9, -1, 3.9, 15, 1.4)];
-
-export function screenLight(grip: Spot, angle: number, phase: number): Light {
-	const shapes = place([slab(-2.9, 3, 2.9, 14, 0.8)], grip, { angle });
-	const centre: Spot = [grip[0] - 3 - angle * 0.14, grip[1] + 9];
-	return { shapes, color: SCREEN_BLUE, centre, halo: 15 + wave(phase, 3), reach: 52 };
 }

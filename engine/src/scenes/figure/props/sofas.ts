@@ -1,6 +1,6 @@
 import { bend, line, place, polygon, type Shape, slab } from '../shapes';
 import { cushion } from './beds';
-import { legsUnder, taperedLeg } from './joinery';
+import { legsUnder, taperedLeg, turned } from './joinery';
 
 export const SIDE_TABLE_TOP = 54;
 
@@ -30,6 +30,9 @@ export function sofa(left: number, right: number): Sofa {
 	};
 }
 
+/** For someone who lies along it, with their hips at x = 0. */
+export const LONG_SOFA = sofa(-50, 102);
+
 export function wholeSofa({ seat, arms }: Sofa): Shape[] {
 	return [...seat, ...arms.flat()];
 }
@@ -39,12 +42,21 @@ export function scatterCushion(x: number): Shape[] {
 	return place(cushion(13, 38), [x, 60], { angle: 26 });
 }
 
-/** Round, on three legs. */
+/** Round, on one flared foot. */
 export function sideTable(x: number, top = SIDE_TABLE_TOP): Shape[] {
+	const foot = bend([13, 0.8], [1.2, 2], [1.2, top * 0.4]);
 	return [
-		polygon([x - 17, top], [x + 17, top], [x + 15, top - 2.6], [x - 15, top - 2.6]),
-		...[-1, 0.15, 1].map(side => taperedLeg(x + side * 7, top - 2, side * 7, 1.4)),
-		line(0.6, [x - 11, top * 0.42], [x + 11, top * 0.42]),
+		polygon(
+			...turned(
+				x,
+				0,
+				[13, 0],
+				...foot,
+				...bend([1.2, top * 0.6], [1.2, top - 4], [6, top - 3]),
+				[16, top - 2.2],
+				[17.5, top],
+			),
+		),
 	];
 }
 
@@ -58,7 +70,4 @@ export const EASY_CHAIR = [
 	line(6, [-23, 34], ...bend([-27, 50], [-33, 76], [-41, 100])),
 	...legsUnder(-30, 34, 27, 2.4),
 ];
-export const EASY_CHAIR_ARM = [
-	line(2, [-30, 62], ...bend([18, 63], [31, 64], [28, 36])),
-	line(7, [-26, 76], [-32, 98]),
-];
+export const EASY_CHAIR_ARM = [line(2, [-30, 62], ...bend([18, 63], [31, 64], [28, 36]))];

@@ -1,7 +1,8 @@
 // Things that stand have their base at the origin.
 import { wave } from '../curves';
-import { arc, bend, blob, line, place, polygon, type Shape, slab, type Spot } from '../shapes';
+import { bend, between, blob, line, place, polygon, type Shape, slab, type Spot } from '../shapes';
 import { sin, steps } from '../space';
+import { cushion } from './beds';
 import { corners, doors, legsUnder, oval, pierced, turned } from './joinery';
 
 export function books(count: number): Shape[] {
@@ -29,20 +30,21 @@ export const WICKER_BASKET = [
 	line(1.6, [-23, 30], [23, 30]),
 ];
 
-/** A T-shirt that hangs from its two shoulders. */
+/** A T-shirt that hangs by its shoulders from two hands. */
 export function heldShirt(from: Spot, to: Spot, sway: number): Shape[] {
-	const [x, y, half] = [(from[0] + to[0]) / 2, (from[1] + to[1]) / 2, Math.abs(to[0] - from[0]) / 2];
+	const [[x, y], half] = [between(from, to, 0.5), Math.abs(to[0] - from[0]) / 2];
+	const neck = bend([0, -5], [half * 0.4, -5], [half * 0.42, 0]);
 	const outline = turned(
 		0,
 		0,
-		...bend([0, -4], [half * 0.4, -4], [half * 0.42, 1]),
-		[half, 0],
-		[half + 9, -11],
-		[half + 3, -16],
-		[half - 1, -12],
-		[half - 0.5, -42],
+		...neck,
+		[half, -1],
+		[half + 10, -13],
+		[half + 3.4, -18],
+		[half - 0.6, -13],
+		[half, -44],
 	);
-	return [polygon(...outline.map(([across, up]): Spot => [x + across + (sway * up * up) / 1700, y + up]))];
+	return [polygon(...outline.map(([across, up]): Spot => [x + across + (sway * up * up) / 1900, y + up]))];
 }
 
 const RACKET = [
@@ -54,41 +56,37 @@ const RACKET = [
 	]),
 ];
 
-/** A cupboard whose left door is forced `gap` open by what is inside. */
+/** What is caught in the door. The cupboard's edge is at x = 0. */
+const CLUTTER = [
+	...place(cushion(15, 34), [-7, 136], { angle: 24 }),
+	...place(storageBox(26, 15), [-7, 98], { angle: 16 }),
+	line(10.5, [-9, 84]),
+	blob([4, 74], [-14, 72], [-22, 58], [-10, 54], [-16, 40], [-4, 30], [4, 18]),
+];
+const SCARF = [
+	polygon(...bend([2, 3], [-16, 4], [-17, -32]), ...bend([-7, -32], [-8, -8], [2, -6])),
+	...steps(-16.4, -7.6, 4).map(x => line(0.5, [x, -31], [x * 1.1 + 1, -39])),
+];
+const BOOT = [polygon([-4, 22], [5, 22], [6, 0], [-16, 0], ...bend([-16, 0], [-17, 7], [-4, 9]))];
+
+/** A cupboard whose door is forced `gap` open by what is inside. */
 export function burstingCupboard(left: number, gap: number, phase: number): Shape[] {
 	const door = left - gap;
-	const lumps = steps(34, 160, 7).map((y, i) =>
-		line(6 + 2 * sin(i * 100), [left - gap * (0.25 + 0.3 * sin((y / 180) * 180)), y], [left + 4, y + 4]),
-	);
+	const jolt = wave(phase, 2, 0.1);
 	return [
 		doors(left, 12, left + 54, 178, 2, 98),
 		slab(left - 3, 178.6, left + 57, 184, 1.5),
 		...legsUnder(left, left + 54, 13, 2.8),
-		line(2, ...bend([left - 4, 14], [door - 12, 100], [door - 2, 176])),
-		...lumps,
-		...place(RACKET, [left - 4, 158], { angle: 32 + 4 * wave(phase, 2) }),
-		line(2.6, ...bend([left - 6, 58], [door - 18, 62], [door - 15 + 2 * wave(phase, 2, 0.2), 28])),
-		blob([door - 12, 0], [door - 10, 12], [door + 2, 8], [left + 2, 22], [left + 4, 0]),
-		...place(storageBox(30, 16), [left + 33, 184]),
-		...place(storageBox(20, 12), [left + 28, 200.6], { angle: 3 + 3 * wave(phase, 2, 0.1) }),
+		line(2.6, ...bend([left - 4, 15], [door - 14, 90], [door - 2, 174])),
+		line(2.4, [door - 10, 96]),
+		...place(CLUTTER, [left + 2 + jolt, 0]),
+		...place(RACKET, [left - 2, 152], { angle: 16 + 4 * jolt }),
+		// A striped scarf has got out.
+		...bend([door - 5, 66], [door - 16, 62], [door - 14 + 2 * jolt, 26]).map(([x, y]) =>
+			slab(x - 4, y - 4.6, x + 4, y),
+		),
+		...place(BOOT, [door - 2, 0], { scale: 0.9 }),
+		...place(storageBox(30, 14), [left + 35, 184]),
+		...place(storageBox(20, 10), [left + 30, 198.6], { angle: 3 + 3 * jolt }),
 	];
 }
-
-/** Its grip is at the origin, and it strikes to the right. */
-export const HAMMER = [
-	line(1.2, [0, -6], [0, 21]),
-	slab(-3, 19, 7.5, 24.4, 0.8),
-	line(1.1, ...bend([-2, 22.6], [-7, 22.6], [-9, 17.5])),
-];
-export const HAND_SAW = [
-	pierced(oval([0, 0], 5.6, 6.6), oval([0, 1], 3, 2)),
-	polygon([-5, -4], [-5, -42], ...steps(0, 1, 13).map((t, i): Spot => [-1 + 6.5 * t + (i % 2) * 1.3, -42 + 38 * t])),
-];
-export const SPANNER = [
-	line(1.2, [0, -4], [0, -20]),
-	line(1.3, ...arc([0, -1], 2.8, 130, 410)),
-	line(1.1, ...arc([0, -23], 2.2)),
-];
-export const PLIERS = [-1, 1].map(side =>
-	line(0.9, [side * 0.4, 2], [side * 1.6, -3], ...bend([0, -6], [-side * 5, -12], [-side * 3, -20])),
-);

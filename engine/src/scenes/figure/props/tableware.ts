@@ -1,25 +1,10 @@
 // Things that are held have their grip at the origin. Things that stand have their base there.
-import { arc, asArticle, beads, bend, blob, line, place, polygon, type Shape, slab } from '../shapes';
-import type { Article, Person } from '../types';
-import { MUG } from './things';
+import { arc, asArticle, beads, bend, blob, line, polygon, slab } from '../shapes';
 
 export const BOTTLE = asArticle('bottle', [
 	slab(-3.8, -10, 3.8, 7.6, 1.2),
 	polygon([-3.8, 6.6], [3.8, 6.6], [1.7, 10.4], [1.7, 13], [-1.7, 13], [-1.7, 10.4]),
 ]);
-/** Of wine or spirits: it is poured from, and never raised in a toast. */
-export const TALL_BOTTLE = asArticle('tallBottle', [
-	polygon([-3.6, -15], [3.6, -15], [3.6, 2], [1.3, 6], [1.3, 13], [-1.3, 13], [-1.3, 6], [-3.6, 2]),
-]);
-export const CAN = asArticle('can', [
-	polygon([-2.6, -8], [2.6, -8], [3.5, -7], [3.5, 6], [2.7, 7.4], [3, 8], [-3, 8], [-2.7, 7.4], [-3.5, 6], [-3.5, -7]),
-]);
-export const SHAKER = [
-	...asArticle('shaker', [polygon([-3.5, -9], [3.5, -9], [4.6, 9], [-4.6, 9])]),
-	slab(-5.1, 9, 5.1, 12.4, 1),
-	slab(0.6, 12, 3.8, 15.6),
-	line(0.5, ...arc([-2.4, 13], 2, 0, 180)),
-];
 export const BOWL = asArticle('bowl', [
 	polygon(...arc([0, 9.5], 10, 180, 360).map(([x, y]) => [x, 2 + y * 0.75] as const)),
 	slab(-4, 0, 4, 3),
@@ -37,21 +22,3 @@ export const KNIFE = [
 ];
 export const CARROT = [beads([0, 2.2, 1.6], [11, 2.6, 2.6]), ...[-1, 4, 9].map(up => line(0.6, [12, 3], [20, 3 + up]))];
 export const PLATE = [polygon([-14, 2.6], [14, 2.6], [8, 0], [-8, 0]), blob([-10, 2], [-4, 10], [3, 9], [10, 2])];
-export const KITCHEN_CHAIR = [
-	slab(-20, 41, 24, 45, 1.5),
-	line(1.5, [-24, 0], [-19, 43], [-26, 92]),
-	line(1.5, [21, 43], [24, 0]),
-];
-
-/** A little larger than life, so that a hand leaves some of each in view. */
-const DRINKS: Partial<Record<Article, Shape[]>> = {
-	bottle: place(BOTTLE, [0, 1], { scale: 1.1 }),
-	can: place(CAN, [0, 2], { scale: 1.2 }),
-	shaker: place(SHAKER, [0, 1], { scale: 1.1 }),
-	mug: place(MUG, [3, -5], { mirrored: true, scale: 1.15 }),
-};
-
-/** The product, if it is a drink that comes to hand. */
-export function drinkOf({ article }: Person, otherwise: Shape[]): Shape[] {
-	return (article && DRINKS[article]) ?? otherwise;
-}

@@ -23,17 +23,9 @@ export function glazingBars(
 	];
 }
 
-export function radiator(left: number, right: number, top: number): Shape[] {
-	return [
-		...steps(left, right, Math.round((right - left) / 7)).map(x => line(2.5, [x, 14], [x, top])),
-		...[17, top - 3].map(y => line(1.2, [left, y], [right, y])),
-		...[left, right].map(x => line(1.3, [x, 0.6], [x, 14])),
-	];
-}
-
 /** Drops that run down a pane, each at its own pace. */
 export function raindrops(left: number, bottom: number, right: number, top: number, phase: number): Shape[] {
-	return steps(left, right, 10).map((x, i) => {
+	return steps(left, right, 17).map((x, i) => {
 		const age = wrap(phase * (1 + (i % 2)) + i * 0.382);
 		const [y, size] = [lerp(top - 8, bottom, age), sin(age * 180) ** 0.4];
 		return beads([x, y + 8 * size, 0.15 * size], [x, y, 0.95 * size]);
