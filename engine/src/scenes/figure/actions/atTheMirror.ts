@@ -1,16 +1,30 @@
 // TikTok bars made-up pictures of beauty and health products in use, so these show only the moment around it.
+import { lerp } from '../../../geometry';
+import { itemAt } from '../../../lists';
 import type { Action, Moment } from '../action';
 import { wave } from '../curves';
-import { keyed, planted, toAndFro } from '../pose';
-import { DRESSING_TABLE, foam, TUB, TUB_RIM, VANITY_GLASS } from '../props/washroom';
+import { arm, flung, keyed, layered, leg, type Motion, planted, toAndFro } from '../pose';
+import { frame, oval } from '../props/joinery';
+import { DRESSING_TABLE, foam, TUB, TUB_RIM, VANITY_GLASS, WASHSTAND } from '../props/washroom';
 import { onHead } from '../props/worn';
-import { arc, bend, confined, line, place, polygon, type Shape, slab, type Spot, stroke } from '../shapes';
+import { arc, beads, bend, confined, line, place, polygon, type Shape, slab, type Spot, stroke } from '../shapes';
 import { steps } from '../space';
 import type { Person } from '../types';
 import { ATTITUDES } from './attitudes';
 import { DRINKS } from './drinks';
-import { ahead, AT_EASE, FRONT_HAND_ON_HIP, IN_PROFILE, PALM_DOWN, wristAt } from './poses';
-import { aimed, atNape, DOWN, footAt, handAt, trunk } from './sideOn';
+import { variantOf } from './holding';
+import {
+	ahead,
+	AT_EASE,
+	BACK_HAND_IN_POCKET,
+	CROSSED,
+	FRONT_HAND_ON_HIP,
+	IN_PROFILE,
+	ON_THE_BACK_TOE,
+	PALM_DOWN,
+	wristAt,
+} from './poses';
+import { aimed, atNape, BACK, DOWN, footAt, handAt, trunk } from './sideOn';
 
 /** An arch, by its middle, its foot and the height at which it starts to curve. */
 interface Glass {
@@ -60,27 +74,105 @@ const AT_HOME = {
 	cutOut: (moment: Moment) => (moment.person.hair === 'towel' ? onHead(moment, TOWEL_FOLDS) : []),
 } as const;
 
-const mirrorIn = ({ right, phase }: Moment, part: Shape[]) => place(part, right, { angle: -6 + 4 * wave(phase) });
-const MIRROR_OVAL = arc([0, 17], 9).map(([x, y]): Spot => [x * 0.72, y]);
-const LAST_LOOK = {
-	...IN_PROFILE,
-	motion: keyed(
+function before(glass: Glass, surround: Shape[], motion: Motion, manly: Motion) {
+	return { motion, manly, props: () => surround, backdrop: (moment: Moment) => reflection(moment, glass) };
+}
+
+const CHEVAL: Glass = { x: 80, bottom: 26, shoulder: 154, radius: 29 };
+const SQUARE: Glass = { x: 78, bottom: 4, shoulder: 154, radius: 31 };
+
+const HAND_ON_HIP = keyed(
+	AT_EASE,
+	[0, { head: [6, 0, 0], chest: [2, 2, 0], rightArm: FRONT_HAND_ON_HIP }],
+	[0.5, { head: [-11, 0, 0], chest: [-4, 2, 0], rightArm: FRONT_HAND_ON_HIP }],
+);
+const HAIR_LIFTED = toAndFro(by => ({
+	...trunk([by(-2, 2), 100], 10, by(-5, -9), by(4, -12), 36),
+	leftArm: atNape(by(-3, 5)),
+	rightArm: flung(by(8, 16), by(22, 40), by(40, 66), -1),
+	...CROSSED,
+}));
+const COLLAR_STRAIGHTENED = toAndFro((by, phase) => ({
+	...trunk([0, 100], 2, by(0, -5), by(-6, -18), 26),
+	leftArm: BACK_HAND_IN_POCKET,
+	rightArm: handAt([15 + wave(phase, 3), 136], [0.7, -1], aimed(214, 0.5, 1)),
+	...ON_THE_BACK_TOE,
+}));
+const CUFF_TUGGED = toAndFro(by => ({
+	...trunk([-2, 100], 0, by(4, -3), by(20, -6)),
+	leftArm: handAt([by(20, 17), 110], BACK, aimed(110, 0.5)),
+	rightArm: handAt([26, by(116, 120)], DOWN, aimed(126, 0.8)),
+	leftLeg: planted(6, -16),
+	rightLeg: planted(6, 12),
+}));
+const TURNED_AWAY = layered(ATTITUDES.overShoulder.motion, () => ({
+	rightArm: flung(8, 12, 20, -1),
+	rightLeg: leg([5, 17, 24], -48, { toeOut: 170, knee: [0, 0.2, -1] }),
+}));
+
+/** Each has its own mirror, and a way to stand before it for a woman and for a man. */
+const LONG_LOOKS = [
+	before(TALL, [frameOf(TALL)], HAND_ON_HIP, HAND_ON_HIP),
+	before(
+		CHEVAL,
+		[
+			frameOf(CHEVAL),
+			...[46, 114].flatMap(x => [
+				line(1.3, [x, 8], [x, 112]),
+				line(2.4, [x, 115]),
+				line(1.3, [x - 7, 1], [x, 9], [x + 7, 1]),
+				line(1, [x, 104], [lerp(x, CHEVAL.x, 0.15), 104]),
+			]),
+			line(1, [46, 16], [114, 16]),
+		],
+		HAIR_LIFTED,
+		COLLAR_STRAIGHTENED,
+	),
+	before(SQUARE, [frame(44, 0, 112, 186, 3.4)], TURNED_AWAY, CUFF_TUGGED),
+];
+
+function inHand(motion: Motion, angle: number, glass: Spot[], handle: Shape[]) {
+	const held = ({ right, phase }: Moment, part: Shape[]) => place(part, right, { angle: angle + 4 * wave(phase) });
+	return {
+		motion,
+		props: (moment: Moment) => held(moment, [...handle, line(0.9, ...glass)]),
+		backdrop: (moment: Moment) => held(moment, [polygon(...glass)]),
+	};
+}
+
+const HANDLE = [beads([0, -9, 1.5], [0, -4, 0.9], [0, 8, 1.2])];
+const LAST_LOOK = inHand(
+	keyed(
 		AT_EASE,
 		[0, { head: [-6, 0, 0], rightArm: ahead(56, 140) }],
 		[0.5, { head: [-17, 5, 0], chest: [-3, 2, 0], rightArm: ahead(68, 146) }],
 	),
-	props: (moment: Moment) => mirrorIn(moment, [line(1, [0, -7], [0, 8]), line(0.7, ...MIRROR_OVAL)]),
-	backdrop: (moment: Moment) => mirrorIn(moment, [polygon(...MIRROR_OVAL)]),
-};
-
-const ROUND = { x: 43, y: 160, radius: 21 };
-const BASIN = [
-	slab(20, 84, 66, 88),
-	polygon(...arc([40, 99], 15, 180, 360).map(([x, y]): Spot => [x, 99 - (99 - y) * 0.76])),
-	line(1, [61, 88], [61, 105], ...arc([55.5, 105], 5.5, 0, 180)),
-	...[24, 62].map(x => line(1, [x, 85], [x, 0])),
-	line(0.7, [24, 66], [62, 66]),
+	-6,
+	oval([0, 18], 7.4, 10),
+	HANDLE,
+);
+const CLOSE_LOOKS = [
+	LAST_LOOK,
+	inHand(
+		layered(HAIR_LIFTED, phase => ({ rightArm: ahead(84 + 5 * wave(phase), 128) })),
+		8,
+		oval([0, 17], 9, 9),
+		HANDLE,
+	),
+	inHand(
+		toAndFro(by => ({
+			...trunk([by(0, 3), 100], 8, by(-2, -6), by(22, 10), 24),
+			leftArm: arm([3, -16, -9], { from: 'head', elbow: [0.1, -0.5, -1], ...aimed(140, 0.4) }),
+			rightArm: ahead(by(22, 28), by(96, 106)),
+			...ON_THE_BACK_TOE,
+		})),
+		-22,
+		[[-7, 8], [7, 8], [8, 20], ...arc([0, 20], 8, 0, 180), [-7, 8]],
+		HANDLE,
+	),
 ];
+const IN_A_HAND_MIRROR = { ...IN_PROFILE, ...LAST_LOOK, suited: (person: Person) => variantOf(person, CLOSE_LOOKS) };
+
 /** Folded over a forearm, with a fringe and a woven border. */
 const TOWEL = {
 	cloth: [slab(-8, -30, 8, 4.6, 1.6), ...steps(-7, 7, 7).map(x => line(0.45, [x, -29], [x, -33.5]))],
@@ -90,9 +182,6 @@ const TOWEL = {
 function overForearm({ camera, figure, phase }: Moment, part: Shape[]): Shape[] {
 	return place(part, camera.see(figure.arms[1].frameAt(1.62).origin), { angle: 2 * wave(phase) });
 }
-
-/** Two streaks of light, which tell a mirror from a hoop. */
-const GLINTS = [-5, 3].map(shift => line(1.1, [ROUND.x - 7 + shift, ROUND.y - 6], [ROUND.x + 5 + shift, ROUND.y + 8]));
 
 const BULB_COLOUR = '#ffd08a';
 
@@ -157,8 +246,10 @@ export const AT_THE_MIRROR = {
 			[0, { head: [6, 0, 0], chest: [9, 2, 0] }],
 			[0.5, { head: [-10, 0, 0], chest: [4, 2, 0] }],
 		),
-		props: () => [...BASIN, line(0.7, ...arc([ROUND.x, ROUND.y], ROUND.radius))],
-		backdrop: () => [...GLINTS, slab(33, 34, 53, 67, 1)],
+		rest: WASHSTAND.rest,
+		props: () => WASHSTAND.frame,
+		backdrop: () => WASHSTAND.glass,
+		cutOut: moment => [...AT_HOME.cutOut(moment), ...WASHSTAND.glints],
 	},
 	freshTowel: {
 		...IN_PROFILE,
@@ -175,23 +266,18 @@ export const AT_THE_MIRROR = {
 	},
 	mirror: {
 		...IN_PROFILE,
+		...itemAt(LONG_LOOKS, 0),
 		phrase: 'taking a last look in the long mirror',
 		setting: 'indoors',
 		room: 'bedroom',
-		motion: keyed(
-			AT_EASE,
-			[0, { head: [6, 0, 0], chest: [2, 2, 0], rightArm: FRONT_HAND_ON_HIP }],
-			[0.5, { head: [-11, 0, 0], chest: [-4, 2, 0], rightArm: FRONT_HAND_ON_HIP }],
-		),
-		props: () => [frameOf(TALL)],
-		backdrop: moment => reflection(moment, TALL),
+		suited: person => variantOf(person, LONG_LOOKS),
 	},
-	handMirror: { ...LAST_LOOK, phrase: 'taking a last look in a hand mirror' },
+	handMirror: { ...IN_A_HAND_MIRROR, phrase: 'taking a last look in a hand mirror' },
 	robeWithMug: {
 		...DRINKS.mug,
 		phrase: 'wrapped in a robe, with a steaming mug',
 		...AT_HOME,
 	},
 	robeAndTowel: { ...ATTITUDES.hairFlick, ...AT_HOME, phrase: 'wrapped in a robe, in no hurry', room: 'bathroom' },
-	robeAtMirror: { ...LAST_LOOK, ...AT_HOME, phrase: 'in a robe, with a hand mirror', room: 'bathroom' },
+	robeAtMirror: { ...IN_A_HAND_MIRROR, ...AT_HOME, phrase: 'in a robe, with a hand mirror', room: 'bathroom' },
 } satisfies Record<string, Action>;

@@ -1,8 +1,12 @@
 // One person and nothing else, so these suit any product and can stand large beside it.
 import type { Action } from '../action';
+import { wave } from '../curves';
 import { type Arm, arm, flung, layered, leg, type Motion, opened, planted, type Pose, toAndFro } from '../pose';
+import { slungJacket } from '../props/garments';
+import { place } from '../shapes';
+import type { Person } from '../types';
+import { variantOf } from './holding';
 import {
-	APART,
 	BACK_HAND_ON_HIP,
 	FREE_HAND,
 	FRONT_HAND_IN_POCKET,
@@ -11,6 +15,7 @@ import {
 	POINTED_TOE,
 	POSED,
 } from './poses';
+import { trunk } from './sideOn';
 
 const TOWARDS_LEFT = { toeOut: 170, knee: [0, 0.2, -1] } as const;
 
@@ -30,8 +35,37 @@ const HAND_IN_HAIR = toAndFro(by => ({
 
 /** The same gesture with the hips square and both feet down. */
 function squared(motion: Motion, changes: Partial<Pose>): Motion {
-	return layered(motion, () => ({ hips: opened(0, 48), ...APART, ...changes }));
+	return layered(motion, () => ({ hips: opened(2, 40), ...WEIGHT_BACK, ...changes }));
 }
+
+const WEIGHT_BACK = { leftLeg: planted(5, -8), rightLeg: planted(5, 24, 0, { toeOut: 0 }) };
+
+const HANDS_ON_HIPS = toAndFro(by => ({
+	root: [0, 100, by(-6, -3)],
+	hips: opened(by(12, 9), 46),
+	chest: opened(by(-5, -9), by(46, 56)),
+	head: [by(-6, -17), 0, 0],
+	leftArm: BACK_HAND_ON_HIP,
+	rightArm: { ...FRONT_HAND_ON_HIP, at: [17, 8, 4] },
+	...POINTED_TOE,
+}));
+
+/** Dressed for town, with nothing over the shirt. */
+function hasJacketOff({ out }: Person): boolean {
+	return ['shirt', 'tee', 'dress'].includes(out.top) && !['shorts', 'joggers'].includes(out.bottom);
+}
+
+const JACKET_ON_SHOULDER: Partial<Action> = {
+	motion: toAndFro(by => ({
+		...trunk([by(0, 3), 100], 5, by(-4, -8), by(-4, -16), 30),
+		leftArm: arm([2, 9, -5], { curl: 0.8, elbow: [0.2, -0.5, 1] }),
+		rightArm: FRONT_HAND_IN_POCKET,
+		...ON_THE_BACK_TOE,
+	})),
+	manly: undefined,
+	props: ({ left, phase }) =>
+		place(slungJacket(phase), [left[0] - 3, left[1] - 2], { angle: -17 + 3 * wave(phase, 1, 0.3) }),
+};
 
 export const ATTITUDES = {
 	stretch: {
@@ -86,17 +120,11 @@ export const ATTITUDES = {
 	},
 	standTall: {
 		...POSED,
-		phrase: 'standing tall, hands on hips, chin up',
+		phrase: 'standing tall, chin up',
 		wind: 0.45,
-		motion: toAndFro(by => ({
-			root: [0, 100, by(-1, 2)],
-			hips: opened(by(4, 2), 58),
-			chest: opened(by(-3, -7), 64),
-			head: [by(-6, -17), 0, 0],
-			leftArm: BACK_HAND_ON_HIP,
-			rightArm: FRONT_HAND_ON_HIP,
-			...APART,
-		})),
+		motion: HANDS_ON_HIPS,
+		manly: layered(HANDS_ON_HIPS, () => ({ hips: opened(3, 40), rightArm: FRONT_HAND_IN_POCKET, ...WEIGHT_BACK })),
+		suited: person => (hasJacketOff(person) ? variantOf(person, [JACKET_ON_SHOULDER, {}]) : {}),
 	},
 	armsUp: {
 		...POSED,
@@ -106,12 +134,13 @@ export const ATTITUDES = {
 		calm: undefined,
 		motion: toAndFro(by => ({
 			root: [0, 100, by(0, 4)],
-			hips: opened(5, 52),
+			hips: opened(9, 40),
 			chest: opened(by(-7, -14), 64),
 			head: [by(-20, -34), 0, 0],
-			leftArm: flung(by(228, 214), by(204, 204), by(206, 214), -1, { curl: 0.9 }),
-			rightArm: flung(by(124, 142), by(156, 156), by(160, 156), 1, { curl: 0.9 }),
-			...APART,
+			leftArm: flung(by(258, 240), by(196, 204), by(196, 210), -1, { curl: 0.9 }),
+			rightArm: flung(by(138, 152), by(158, 160), by(162, 160), 1, { curl: 0.9 }),
+			leftLeg: planted(5, -34, by(-34, -54)),
+			rightLeg: planted(5, 9),
 		})),
 	},
 } satisfies Record<string, Action>;

@@ -3,7 +3,7 @@ import { wave } from '../curves';
 import { walking } from '../gaits';
 import { arm, flung, keyed, layered, leg, opened, planted, toAndFro } from '../pose';
 import { SUN_HAT } from '../props/belongings';
-import { hungGarment } from '../props/things';
+import { bestOutfit, onHanger } from '../props/garments';
 import { glint, HOOD_OPENING, onHead, wristwatch } from '../props/worn';
 import { asArticle, bend, line, place, slab, stroke, type Spot } from '../shapes';
 import { at } from '../space';
@@ -18,11 +18,11 @@ import {
 	FRONT_HAND_IN_POCKET,
 	FRONT_HAND_ON_HIP,
 	IN_PROFILE,
-	ON_THE_BACK_TOE,
 	PINCH,
 	POSED,
 	TALL,
 } from './poses';
+import { trunk } from './sideOn';
 
 const STROLL = walking(0.8);
 const STROLLING = { seconds: 1.2, yaw: 90, wind: 0.4, stride: STROLL.stride };
@@ -35,6 +35,10 @@ function onChest({ camera, figure }: Moment, across: number, up: number, forward
 	return camera.see(at(figure.spine(up), across, 0, forward));
 }
 
+function heldUp({ person, right, phase }: Moment) {
+	return onHanger(bestOutfit(person), [right[0] + 2, right[1]], 3 * wave(phase), 0.95);
+}
+
 export const DRESSING = {
 	holdUp: {
 		...IN_PROFILE,
@@ -44,11 +48,8 @@ export const DRESSING = {
 			[0, { head: [8, 0, 0], rightArm: ahead(98, 122) }],
 			[0.5, { head: [-4, 0, 0], chest: [-4, 2, 0], rightArm: ahead(106, 128) }],
 		),
-		props: ({ right, phase }) =>
-			place(hungGarment(84, 2), [right[0] + 4, right[1] - 1], {
-				angle: 3 * wave(phase),
-				scale: 0.8,
-			}),
+		props: moment => heldUp(moment).cloth,
+		cutOut: moment => heldUp(moment).seams,
 	},
 	inHoodie: {
 		...POSED,
@@ -81,22 +82,25 @@ export const DRESSING = {
 		wind: 0.7,
 		motion: toAndFro(by => ({
 			root: [0, 100, by(-3, 2)],
-			hips: opened(by(7, 2), 52),
-			chest: opened(by(-4, -7), by(48, 62)),
+			hips: opened(by(9, 6), 36),
+			chest: opened(by(-5, -8), by(38, 52)),
 			head: [by(2, -14), 0, 0],
 			leftArm: BACK_HAND_IN_POCKET,
 			rightArm: FRONT_HAND_IN_POCKET,
-			...APART,
+			leftLeg: planted(5, -34, by(-30, -44)),
+			rightLeg: planted(5, 10),
 		})),
 	},
 	heelKick: {
 		...POSED,
 		phrase: 'striking a pose in the new shoes',
 		onFeet: true,
-		manly: layered(ATTITUDES.standTall.motion, () => ({
-			leftArm: FREE_HAND,
-			rightArm: FRONT_HAND_IN_POCKET,
-			...ON_THE_BACK_TOE,
+		manly: toAndFro(by => ({
+			...trunk([by(-3, 0), 100], -3, by(6, 0), by(24, 4), 40),
+			leftArm: BACK_HAND_IN_POCKET,
+			rightArm: flung(by(14, 22), by(36, 52), by(50, 76), -1),
+			leftLeg: planted(5, -4),
+			rightLeg: planted(5, 26, by(-48, -62)),
 		})),
 		wind: 0.3,
 		motion: toAndFro(by => ({

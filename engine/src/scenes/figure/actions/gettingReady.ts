@@ -7,7 +7,7 @@ import { drawers, legsUnder } from '../props/joinery';
 import { DAY_BAG, OPEN_CASE, STANDING_PACK } from '../props/luggage';
 import { COAT_STAND, FRONT_DOOR, plankBench } from '../props/street';
 import { asArticle, between, line, place, slab, type Spot } from '../shapes';
-import { APART, AT_EASE, CUPPED, ON_THE_BACK_TOE, POSED } from './poses';
+import { AT_EASE, CUPPED, ON_THE_BACK_TOE, POSED } from './poses';
 import { trailingJacket } from './runningLate';
 import { aimed, DOWN, footAt, handAt, trunk } from './sideOn';
 
@@ -23,13 +23,13 @@ function tomorrowsOutfit({ person, right, phase }: Moment) {
 	return onHanger(bestOutfit(person), right, 2 + 3 * wave(phase, 1, 0.4), person.gender === 'woman' ? 0.88 : 0.98);
 }
 
-const swung = (moment: Moment) => trailingJacket(moment, 32 + 14 * wave(moment.phase, 1, 0.36));
+const swung = (moment: Moment) => trailingJacket(moment, 24 + 12 * wave(moment.phase, 1, 0.36));
 
 function dayBag({ person }: Moment) {
 	return person.article === 'backpack' ? { body: place(STANDING_PACK, [0, 0], { scale: 0.8 }), handle: [] } : DAY_BAG;
 }
 
-const CASE_AT: Spot = [96, 0];
+const CASE_AT: Spot = [90, 0];
 const BAG_AT: Spot = [60, 78];
 
 export const GETTING_READY = {
@@ -56,8 +56,8 @@ export const GETTING_READY = {
 		motion: toAndFro(by => ({
 			...trunk([by(-2, 3), 100], 4, by(-2, -8), by(4, -14), by(50, 66)),
 			leftArm: flung(by(-118, -134), by(-150, -146), by(-160, -150), 1),
-			rightArm: handAt([by(16, 12), 142], [1, -0.5], { curl: 0.8 }),
-			...APART,
+			rightArm: flung(by(22, 34), by(50, 76), by(60, 96), -1),
+			...ON_THE_BACK_TOE,
 		})),
 		props: moment => swung(moment).cloth,
 		cutOut: moment => swung(moment).seams,
@@ -141,7 +141,7 @@ export const GETTING_READY = {
 		})),
 		props: ({ left, right }) => [
 			...place(OPEN_CASE.shell, CASE_AT),
-			...place(place(foldedStack(3, 11), [1, 3]), between(left, right, 0.5)),
+			...place(place(foldedStack(3, 11), [1, -0.6]), between(left, right, 0.5)),
 		],
 		backdrop: () => place(OPEN_CASE.lining, CASE_AT),
 		cutOut: () => place(OPEN_CASE.fittings, CASE_AT),

@@ -11,7 +11,7 @@ import { POSED } from './poses';
 import { aimed, atNape, BACK, DOWN, footAt, handAt, trunk } from './sideOn';
 
 const OUTDOORS = { ...POSED, seconds: 3.2, setting: 'outdoors' } as const;
-const FIRE_AT = 96;
+const FIRE_AT = 88;
 
 export const IN_THE_OPEN = {
 	sunLounger: {
@@ -58,17 +58,17 @@ export const IN_THE_OPEN = {
 		phrase: 'warming both hands at a campfire, with the tent behind',
 		calm: undefined,
 		waist: 0,
-		rest: [-34, 28],
+		rest: [-31, 28],
 		motion: toAndFro(by => ({
 			...trunk([0, 37], 2, by(16, 22), by(4, 12)),
 			leftArm: handAt([by(50, 55), 80], DOWN, aimed(150, 0.12)),
 			rightArm: handAt([by(56, 52), 68], DOWN, aimed(130, 0.12)),
-			leftLeg: planted(9, 46, 0, { knee: [0, 1, 0.5] }),
-			rightLeg: planted(9, 32, 0, { knee: [0, 1, 0.5] }),
+			leftLeg: planted(9, 38, 0, { knee: [0, 1, 0.5] }),
+			rightLeg: planted(9, 26, 0, { knee: [0, 1, 0.5] }),
 		})),
-		props: () => [slab(-52, 0, 16, 28, 7), line(2.6, [-48, 20], [-58, 28]), ...place(FIRE_PIT, [FIRE_AT, 0])],
-		backdrop: () => place(TENT, [-10, 0], { scale: 1.15 }),
-		cutOut: () => [line(0.5, ...arc([-40, 14], 8)), line(0.5, ...arc([-40, 14], 3.6))],
+		props: () => [slab(-46, 0, 16, 28, 7), ...place(FIRE_PIT, [FIRE_AT, 0])],
+		backdrop: () => place(TENT, [-62, 0], { scale: 0.8 }),
+		cutOut: () => [line(0.5, ...arc([-33, 14], 8)), line(0.5, ...arc([-33, 14], 3.6))],
 		light: ({ phase }) => campfireLight(FIRE_AT, phase),
 	},
 	plantSeedling: {
@@ -92,6 +92,6 @@ export const IN_THE_OPEN = {
 			blob([30, -2], [46, 9], [66, 3], [84, 9], [104, 8], [116, -2]),
 			...[82, 104].flatMap(x => place(seedling(3 * wave(moment.phase, 1, x / 60)), [x, 5], { scale: x / 90 })),
 		],
-		backdrop: () => place(WATERING_CAN, [-56, 30]),
+		backdrop: () => place(WATERING_CAN, [128, 30], { mirrored: true }),
 	},
 } satisfies Record<string, Action>;

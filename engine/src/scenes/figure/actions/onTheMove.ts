@@ -2,12 +2,12 @@ import type { Action, Moment } from '../action';
 import { wave } from '../curves';
 import { running, walking } from '../gaits';
 import { arm, layered, opened, pinned, type Pose, swung } from '../pose';
-import { collarAt, DOG_COLLAR, trottingDog } from '../props/animals';
+import { collarAt, DOG_COLLAR, lead, trottingDog } from '../props/animals';
 import { child, CHILD_SCALE } from '../props/companions';
 import { BRIEFCASE, HANDBAG, pottedPlant, SUITCASE } from '../props/things';
 import { backpack, headphones } from '../props/worn';
-import { asArticle, bend, between, line, place, type Shape, slab, type Spot } from '../shapes';
-import { add, cos, RADIANS, sin } from '../space';
+import { asArticle, between, line, place, type Shape, slab, type Spot } from '../shapes';
+import { add, cos, RADIANS, sin, steps } from '../space';
 import { FREE_HAND, HOLDING, IN_POCKET } from './poses';
 
 const BRISK = walking();
@@ -62,6 +62,12 @@ function poleTip(phase: number): Spot {
 	return [54 - EASY.stride * behind, 0.5 + 6 * sin(swing * 180)];
 }
 
+const MAT_SPIRAL = steps(0, 1, 36).map((t): Spot => [18 + (1 + 5.4 * t) * cos(t * 760), (1 + 5.4 * t) * sin(t * 760)]);
+
+function underArm(mat: Shape[], { right }: Moment): Shape[] {
+	return place(mat, [right[0], right[1] + 6], { angle: 16 });
+}
+
 export const ON_THE_MOVE = {
 	run: { phrase: 'running', setting: 'outdoors', seconds: 22 / 30, yaw: 90, wind: 1, ...running() },
 	walk: { phrase: 'walking with head high', ...walk((phase, pose) => ({ chest: swagger(phase, pose).chest })) },
@@ -69,8 +75,8 @@ export const ON_THE_MOVE = {
 	carryMat: {
 		phrase: 'walking to class with a rolled mat under one arm',
 		...walk(phase => ({ rightArm: swung(-8 + wave(phase, 2), 74, 6, HOLDING) }), EASY),
-		props: ({ right }) =>
-			place(asArticle('mat', [slab(-50, -6.5, 16, 6.5, 2.5)]), [right[0], right[1] + 5], { angle: 16 }),
+		props: moment => underArm(asArticle('mat', [slab(-54, -8, 18, 8, 4), line(8, [18, 0])]), moment),
+		cutOut: moment => underArm([line(0.55, ...MAT_SPIRAL), line(0.7, [-42, -7.4], [-42, 7.4])], moment),
 	},
 	walkWithBag: {
 		phrase: 'walking out with a bag in hand',
@@ -118,12 +124,7 @@ export const ON_THE_MOVE = {
 		waist: 36,
 		props: ({ person, right, phase }) => [
 			...place(trottingDog(phase * 2, BRISK.stride / 2), [DOG_AHEAD, 0]),
-			...asArticle('lead', [
-				line(
-					person.article === 'lead' ? 1.1 : 0.55,
-					...bend(right, [DOG_AHEAD - 26, 72 + 3 * wave(phase, 2)], [DOG_AHEAD + DOG_COLLAR[0], DOG_COLLAR[1]]),
-				),
-			]),
+			...lead(person, right, [DOG_AHEAD + DOG_COLLAR[0], DOG_COLLAR[1]], 16 - 3 * wave(phase, 2)),
 		],
 		collar: ({ person, phase }) =>
 			collarAt(person, [DOG_AHEAD + DOG_COLLAR[0] + 1, DOG_COLLAR[1] - 3 + 0.8 * wave(phase, 4, 0.6)], -34),

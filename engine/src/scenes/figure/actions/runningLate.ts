@@ -40,7 +40,7 @@ const flying = (moment: Moment) => trailingJacket(moment, 30 + 5 * wave(moment.p
 const favour = track([0, 1], [0.3, 1], [0.5, -1], [0.8, -1]);
 
 function heldOut(raised: number) {
-	return arm([39, 19 + 6 * raised, 4], { elbow: [0.4, -1, 0], curl: 0.6, palm: [0, -1, 0], fingers: [1, 0.2, 0] });
+	return arm([37, 25 + 5 * raised, 4], { elbow: [0.4, -1, 0], curl: 0.6, palm: [0, -1, 0], fingers: [1, 0.2, 0] });
 }
 
 function bothOutfits({ person, left, right, phase }: Moment): Garment[] {
@@ -147,7 +147,7 @@ export const RUNNING_LATE = {
 		motion: toAndFro(by => ({
 			...AT_EASE,
 			head: add(AT_EASE.head, [by(8, 26), 0, 0]),
-			rightArm: flung(by(104, 88), by(116, 98), by(80, 60), -1, { ...PINCH, curl: by(0.55, 0.4) }),
+			rightArm: flung(by(108, 96), by(122, 106), by(80, 60), -1, { ...PINCH, curl: by(0.55, 0.4) }),
 		})),
 		props: ({ right, phase }) => [
 			...place(HEAPED_CHAIR.cloth, PILE_AT, { scale: 0.9 }),

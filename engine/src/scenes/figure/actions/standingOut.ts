@@ -1,10 +1,13 @@
 import type { Action } from '../action';
 import { wave } from '../curves';
 import { keyed, layered, leg, pinned, planted } from '../pose';
-import { CAR, PARK_BENCH } from '../props/furniture';
+import { PARK_BENCH } from '../props/furniture';
 import { drinkOf } from '../props/packs';
-import { place } from '../shapes';
-import { ALWAYS, HANGING, IN_POCKET, SEATED, STANDING } from './poses';
+import { hubcaps, TOWN_CAR } from '../props/vehicles';
+import { place, type Spot } from '../shapes';
+import { ALWAYS, IN_POCKET, SEATED, STANDING } from './poses';
+
+const PARKED_AT: Spot = [-6, 0];
 
 export const STANDING_OUT = {
 	bench: {
@@ -15,6 +18,7 @@ export const STANDING_OUT = {
 		wind: 0.15,
 		calm: ALWAYS,
 		waist: 44,
+		rest: [-33, 45],
 		motion: layered(
 			keyed(
 				{
@@ -46,16 +50,17 @@ export const STANDING_OUT = {
 		motion: keyed(
 			{
 				...STANDING,
-				root: [0, 89, 0],
-				hips: [-10, 0, 0],
+				root: [0, 94, 0],
+				hips: [-6, 0, 0],
 				leftArm: IN_POCKET,
-				rightArm: { ...HANGING, at: [12, -47, -14], roll: 70 },
-				leftLeg: planted(6, 30),
-				rightLeg: planted(8, 8, -38),
+				rightArm: pinned([56, 134, -20], { elbow: [0.5, -0.2, -1], palm: [0, -1, 0] }),
+				leftLeg: planted(6, 18),
+				rightLeg: planted(2, -2, -52),
 			},
 			[0, { chest: [0, 0, 0], head: [0, 0, 14] }],
 			[0.5, { chest: [-5, 0, 0], head: [-12, 0, 30] }],
 		),
-		props: () => place(CAR, [2, 0], { mirrored: true, scale: 0.92 }),
+		backdrop: () => place(TOWN_CAR.body, PARKED_AT),
+		cutOut: () => place(hubcaps(0), PARKED_AT),
 	},
 } satisfies Record<string, Action>;

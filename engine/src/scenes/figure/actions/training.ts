@@ -1,10 +1,10 @@
 import type { Action, Moment } from '../action';
 import { track, wave } from '../curves';
 import { type Arm, arm, flung, keyed, layered, leg, opened, pinned, planted, type Pose, toAndFro } from '../pose';
-import { table } from '../props/furniture';
+import { plankBench } from '../props/street';
 import { BARBELL, DUMBBELL, GLOVE } from '../props/things';
 import { backpack, inLineWithHand } from '../props/worn';
-import { asArticle, between, line, place, polygon, slab } from '../shapes';
+import { asArticle, bend, between, line, place, polygon, type Shape, slab, type Spot } from '../shapes';
 import { add, cos, sin } from '../space';
 import { ATTITUDES } from './attitudes';
 import {
@@ -22,8 +22,8 @@ import {
 } from './poses';
 
 // One glove is by the chin and the other well ahead, so that there is always light between them.
-const GUARD = arm([-5, -7, 21], { ...FIST, elbow: [0.2, -1, 0] });
-const LEADING = arm([-5, -12, 41], { ...FIST, elbow: [0.2, -1, 0] });
+const GUARD = arm([-5, -8, 20], { ...FIST, elbow: [0.2, -1, 0] });
+const LEADING = arm([-5, -7, 42], { ...FIST, elbow: [0.2, -1, 0] });
 const PUNCH = arm([-9, 5, 51], { ...FIST, roll: 80, elbow: [0.6, -1, 0] });
 const STANCE: Pose = {
 	root: [0, 87, 0],
@@ -59,6 +59,23 @@ export const ONE_TWO = layered(
 	(phase, { root }) => ({ root: add(root, [0, wave(phase, 3), 0]) }),
 );
 const bagSwing = track([0, -1], [0.18, 0], [0.27, 2.4], [0.41, 0.6], [0.55, 6], [0.82, -1.6]);
+
+const BAG_HOOK: Spot = [101, 204];
+const BAG_STAND = [
+	line(2, [146, 2], ...bend([146, 176], [146, 206], [118, 206]), [98, 206]),
+	line(2, [96, 2], [152, 2]),
+	line(1.2, [146, 34], [122, 2]),
+];
+const PUNCH_BAG = [
+	line(0.7, [0, 0], [0, -14]),
+	line(0.6, [-14, -34], [0, -14], [14, -34]),
+	slab(-17, -130, 17, -32, 7),
+];
+const BAG_SEAMS = [-44, -118].map(y => line(0.5, ...bend([-16, y], [0, y - 3], [16, y])));
+
+function swingingBag(part: Shape[], { phase }: Moment): Shape[] {
+	return place(part, BAG_HOOK, { angle: bagSwing(phase) });
+}
 
 export function gloves(moment: Moment) {
 	return [...inLineWithHand(moment, 'left', GLOVE), ...inLineWithHand(moment, 'right', GLOVE)];
@@ -116,7 +133,8 @@ export const TRAINING = {
 			leftLeg: planted(9, -10),
 			rightLeg: leg([9, 54, 42], 0, { knee: [0, 1, 1] }),
 		}),
-		props: ({ left, right }) => [...table(28, 78, 45), line(0.35, left, [51, 53], right)],
+		rest: [88, 44.5],
+		props: ({ left, right }) => [...plankBench(28, 104), line(0.35, left, [51, 53], right)],
 	},
 	press: {
 		phrase: 'pressing a barbell overhead',
@@ -131,7 +149,7 @@ export const TRAINING = {
 				[0.62, pressing(49.5)],
 				[0.9, { ...pressing(4), root: [0, 90, 0] }],
 			),
-			(_, { rightArm }) => ({ leftArm: rightArm }),
+			(_, { rightArm, head }) => ({ leftArm: rightArm, head: add(head, [-6, 0, 58]) }),
 		),
 		props: ({ left, right }) => place(BARBELL, between(left, right, 0.5)),
 	},
@@ -157,14 +175,8 @@ export const TRAINING = {
 		yaw: 90,
 		waist: 78,
 		motion: ONE_TWO,
-		props: moment => [
-			...gloves(moment),
-			...place(
-				[line(0.7, [0, 0], [0, -22]), line(0.6, [-14, -42], [0, -22], [14, -42]), slab(-17, -138, 17, -40, 7)],
-				[101, 212],
-				{ angle: bagSwing(moment.phase) },
-			),
-		],
+		props: moment => [...gloves(moment), ...BAG_STAND, ...swingingBag(PUNCH_BAG, moment)],
+		cutOut: moment => swingingBag(BAG_SEAMS, moment),
 	},
 	shadowBox: { phrase: 'shadow boxing in gloves', seconds: 1.6, yaw: 80, waist: 82, motion: ONE_TWO, props: gloves },
 	guardUp: {
@@ -287,7 +299,20 @@ export const TRAINING = {
 		props: moment => [
 			...backpack(moment),
 			line(0.9, between(moment.left, [74, 12], -0.07), [74, 12]),
-			polygon([12, 0], [20, 15], [28, 26], [58, 26.5], [66, 18], [80, 11], [88, 0]),
+			polygon(
+				[12, 0],
+				[20, 15],
+				[28, 26],
+				[58, 26.5],
+				[66, 18],
+				[74, 12],
+				[80, 34],
+				[86, 40],
+				[112, 40],
+				[118, 22],
+				[124, 0],
+			),
 		],
+		rest: [99, 40],
 	},
 } satisfies Record<string, Action>;

@@ -8,7 +8,7 @@ import { guest } from '../props/companions';
 import { HAMPER, rug } from '../props/outdoors';
 import { asArticle, place, type Shape, slab } from '../shapes';
 import { DANCE } from './highSpirits';
-import { BACK_HAND_IN_POCKET, FREE_HAND, FRONT_HAND_IN_POCKET, ON_THE_BACK_TOE, POINTED_TOE, POSED } from './poses';
+import { BACK_HAND_IN_POCKET, FREE_HAND, ON_THE_BACK_TOE, POINTED_TOE, POSED } from './poses';
 import { aimed, BACK, DOWN, footAt, handAt, trunk } from './sideOn';
 
 const TOGETHER = { ...POSED, company: true, jaw: 7 } as const;
@@ -21,12 +21,14 @@ interface Mark extends Partial<Performance> {
 	scale?: number;
 	/** How far behind the buyer they are in the loop. */
 	late?: number;
+	/** Which of the buyer's friends, if not the next. */
+	nth?: number;
 }
 
 function friends(...marks: Mark[]) {
 	return ({ person, phase }: Moment): Shape[] =>
-		marks.flatMap(({ x, mirrored, scale, late = 0.1, ...performance }, which) =>
-			place(guest(person, which, { ...TOGETHER, ...performance }, phase - late).shapes, [x, 0], {
+		marks.flatMap(({ x, mirrored, scale, late = 0.1, nth, ...performance }, which) =>
+			place(guest(person, nth ?? which, { ...TOGETHER, ...performance }, phase - late).shapes, [x, 0], {
 				mirrored,
 				scale,
 			}),
@@ -57,27 +59,25 @@ function strolling(scale: number, changes: Parameters<typeof layered>[1]) {
 	return { ...STROLL, scale, motion: layered(walking(PACE / scale).motion, changes) };
 }
 
+/** The hand is out of sight, behind the next person. */
+const ON_A_SHOULDER = { pocketed: true };
 const LEANING_IN = toAndFro(by => ({
 	...trunk([0, 100], 10, by(15, 18), by(-2, -12), 30),
 	leftArm: BACK_HAND_IN_POCKET,
-	rightArm: flung(50, 96, 80, -1),
+	rightArm: handAt([36, 134], DOWN, ON_A_SHOULDER),
 	...ON_THE_BACK_TOE,
 }));
 const CHEERING = toAndFro(by => ({
 	...trunk([0, 100], 10, by(8, 13), by(-6, -16), 50),
 	leftArm: flung(by(232, 220), by(190, 200), by(184, 204), -1, { spread: 1, curl: 0.1 }),
-	rightArm: flung(56, 104, 80, -1),
-	leftLeg: footAt([-44, by(46, 54)], -110, [0.4, -1]),
+	rightArm: handAt([42, 138], DOWN, ON_A_SHOULDER),
+	leftLeg: planted(5, -30, by(-40, -56)),
 	rightLeg: planted(5, 0),
 }));
 
 const HANDS_UP = layered(DANCE.motion, phase => ({
 	leftArm: flung(216, 184 + 14 * wave(phase), 184 + 24 * wave(phase, 1, 0.1), -1),
 	rightArm: flung(136, 176 + 14 * wave(phase), 176 + 24 * wave(phase, 1, 0.1), 1),
-}));
-const GROOVING = layered(DANCE.motion, phase => ({
-	leftArm: FREE_HAND,
-	rightArm: flung(30, 150 + 14 * wave(phase, 2), 156, 1, { curl: 0.7 }),
 }));
 
 export const WITH_FRIENDS = {
@@ -123,7 +123,7 @@ export const WITH_FRIENDS = {
 		props: friends(
 			{ ...strolling(0.95, phase => ({ rightArm: flung(8, 130 + 10 * wave(phase), 130, 1) })), x: -66, late: 0.3 },
 			{
-				...strolling(0.98, () => ({ chest: opened(-4, 70), head: [-4, 0, 160], rightArm: FRONT_HAND_IN_POCKET })),
+				...strolling(0.98, () => ({ chest: opened(-4, 48), head: [-4, 0, 160], leftArm: BACK_HAND_IN_POCKET })),
 				x: 66,
 				late: 0.62,
 			},
@@ -142,7 +142,7 @@ export const WITH_FRIENDS = {
 			...place(asArticle('phone', [slab(-4.6, -1, 4.6, 18, 1.6)]), moment.right, { angle: 18 }),
 			...friends(
 				{ motion: LEANING_IN, x: -52, scale: 1.03 },
-				{ motion: CHEERING, x: -92, scale: 0.94, late: 0.25 },
+				{ motion: CHEERING, x: -96, scale: 0.94, late: 0.25 },
 			)(moment),
 		],
 		cutOut: ({ right }) => place([slab(-3.3, 4, 3.3, 16.4, 0.8)], right, { angle: 18 }),
@@ -152,9 +152,7 @@ export const WITH_FRIENDS = {
 		phrase: 'dancing with two friends',
 		company: true,
 		jaw: 7,
-		props: friends(
-			{ ...DANCE, motion: HANDS_UP, manly: HANDS_UP, x: 78, mirrored: true, scale: 0.96, late: 0.5 },
-			{ ...DANCE, motion: GROOVING, manly: GROOVING, x: -72, scale: 0.93, late: 0.3 },
-		),
+		props: friends({ ...DANCE, motion: HANDS_UP, manly: HANDS_UP, x: -76, scale: 0.96, late: 0.5 }),
+		backdrop: friends({ ...DANCE, nth: 1, x: 60, mirrored: true, scale: 0.88, late: 0.3 }),
 	},
 } satisfies Record<string, Action>;

@@ -2,22 +2,16 @@ import type { Action, Moment } from '../action';
 import { track, wave } from '../curves';
 import { running } from '../gaits';
 import { flung, keyed, layered, pinned, planted, swung, toAndFro } from '../pose';
-import { collarAt, curledPet, DOG_COLLAR, gallopingDog, standingDog, standingNeck } from '../props/animals';
+import { collarAt, curledPet, DOG_COLLAR, gallopingDog, lead, standingDog, standingNeck } from '../props/animals';
 import { daisy, tuft } from '../props/outdoors';
 import { SIDE_TABLE_TOP, sideTable, sofa, wholeSofa } from '../props/sofas';
-import { asArticle, bend, between, line, place, type Shape, type Spot } from '../shapes';
+import { line, place, type Shape, type Spot } from '../shapes';
 import { saturate, sin } from '../space';
 import { ALWAYS, AT_EASE, POSED } from './poses';
 import { handAt, trunk } from './sideOn';
 
 const RUN = running();
 const RUNS_AHEAD = 96;
-
-/** From the hand to the collar, sagging by `slack`. */
-export function lead({ person, right }: Moment, collar: Spot, slack: number): Shape[] {
-	const [x, y] = between(right, collar, 0.5);
-	return asArticle('lead', [line(person.article === 'lead' ? 1.1 : 0.55, ...bend(right, [x, y - slack], collar))]);
-}
 
 function runningCollar(phase: number): Spot {
 	return [RUNS_AHEAD + DOG_COLLAR[0] + 1, DOG_COLLAR[1] - 3 + 2 * wave(phase, 2, 0.6)];
@@ -108,7 +102,7 @@ function ball({ right, phase }: Moment): Shape {
 	return line(5.4 * (1 - flown ** 4), [5 + 136 * sin(flown * 80), 192 + 18 * sin(flown * 200)]);
 }
 
-const PET_AT: Spot = [44, 40];
+const PET_AT: Spot = [48, 40];
 const SOFA = sofa(-52, 104);
 
 export const WITH_PETS = {
@@ -125,7 +119,7 @@ export const WITH_PETS = {
 		})),
 		props: moment => [
 			...place(gallopingDog(moment.phase * 2, RUN.stride / 2), [RUNS_AHEAD, 0]),
-			...lead(moment, runningCollar(moment.phase), 8),
+			...lead(moment.person, moment.right, runningCollar(moment.phase), 8),
 		],
 		collar: ({ person, phase }) => collarAt(person, runningCollar(phase), -40),
 	},
@@ -141,7 +135,7 @@ export const WITH_PETS = {
 		})),
 		props: moment => [
 			...place(standingDog(moment.phase, sniffing(moment.phase)), [SNIFFS_AT, 0]),
-			...lead(moment, collarOf(SNIFFS_AT, sniffing(moment.phase)), -6),
+			...lead(moment.person, moment.right, collarOf(SNIFFS_AT, sniffing(moment.phase)), -6),
 			...tuft(136, 16, moment.phase),
 			...daisy(140, 30, moment.phase),
 			...daisy(148, 21, moment.phase),
@@ -175,13 +169,13 @@ export const WITH_PETS = {
 			hips: [-8, 0, 0],
 			chest: [-4, by(4, 8), 44],
 			head: [by(14, 26), 0, 120],
-			leftArm: pinned([38 + 6 * wave(phase, 2), 66, -14], {
-				elbow: [1, 0.4, -1],
+			leftArm: pinned([42 + 5 * wave(phase, 2), 64, -16], {
+				elbow: [0.2, -1, 0.6],
 				palm: [0, -1, 0],
 				fingers: [0.8, -0.3, -0.6],
 				curl: 0.2,
 			}),
-			rightArm: pinned([34, 66, 16], { palm: [0, -1, 0], elbow: [1, -0.6, 0.4] }),
+			rightArm: pinned([42, 66, 18], { palm: [0, -1, 0], elbow: [0.4, -1, 0] }),
 			leftLeg: planted(8, 40, 0, { knee: [0, 1, 1] }),
 			rightLeg: planted(6, 62, 10, { knee: [0, 1, 1] }),
 		})),

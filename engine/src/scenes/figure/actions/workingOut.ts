@@ -22,11 +22,11 @@ const KETTLEBELL = asArticle('weights', [
 	line(10.5, [0, -20]),
 ]);
 
-const recoil = track([0, 0], [0.15, 0], [0.22, 1], [0.34, 0], [0.4, 0], [0.47, 1], [0.66, 0]);
+const recoil = track([0, 0], [0.15, 0], [0.22, 1], [0.34, 0], [0.37, 0], [0.44, 1], [0.66, 0]);
 const HOLDING_PADS: Motion = phase => ({
 	...trunk([0, 90], 8, 8 - 2 * recoil(phase), 6),
-	leftArm: handAt([40 - 4 * recoil(phase), 124], DOWN, aimed(170, 0.1)),
-	rightArm: handAt([30, 96], DOWN, aimed(140, 0.1)),
+	leftArm: handAt([45 - 7 * recoil(phase), 126], DOWN, aimed(170, 0.1)),
+	rightArm: handAt([36, 98], DOWN, aimed(150, 0.1)),
 	leftLeg: planted(9, 18),
 	rightLeg: planted(11, -28, -16),
 });
@@ -44,7 +44,7 @@ function coach({ person, phase }: Moment): Shape[] {
 	};
 	const { shapes, left, right } = perform(trainer, TRACKSUIT, { seconds: 1.6, yaw: 90, motion: HOLDING_PADS }, phase);
 	const pads = [...place([PAD], left, { angle: 8 * recoil(phase) }), ...place([PAD], right, { angle: -14 })];
-	return place([...shapes, ...pads], [132, 0], { mirrored: true });
+	return place([...shapes, ...pads], [137, 0], { mirrored: true });
 }
 
 /** Round the neck, with one end down the chest. */

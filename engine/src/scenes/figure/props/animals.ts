@@ -2,7 +2,19 @@
 import { lerp } from '../../../geometry';
 import { looped, wave, wrap } from '../curves';
 import type { Light } from '../light';
-import { asArticle, type Bead, beads, bend, blob, line, place, polygon, type Shape, type Spot } from '../shapes';
+import {
+	asArticle,
+	type Bead,
+	beads,
+	bend,
+	between,
+	blob,
+	line,
+	place,
+	polygon,
+	type Shape,
+	type Spot,
+} from '../shapes';
 import { cos, sin, steps } from '../space';
 import type { Person } from '../types';
 
@@ -245,6 +257,12 @@ export function curledPet(pet: Person['pet'], phase: number): Shape[] {
 		tail([-17, 5], 150, swish, 34, () => 1.8),
 		...place(catHead(), [17, 23], { angle: 12 + 6 * wave(phase), scale: 1.25 }),
 	];
+}
+
+/** From a hand to the collar, sagging by `slack`. */
+export function lead({ article }: Person, hand: Spot, collar: Spot, slack: number): Shape[] {
+	const [x, y] = between(hand, collar, 0.5);
+	return asArticle('lead', [line(article === 'lead' ? 1.1 : 0.55, ...bend(hand, [x, y - slack], collar))]);
 }
 
 export type Collar = Pick<Light, 'shapes' | 'centre'>;

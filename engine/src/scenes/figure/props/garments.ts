@@ -98,6 +98,14 @@ export function halfOnJacket(phase: number, flaps: number, lift: number): Garmen
 	return placeGarment(placeGarment({ cloth, seams: LAPELS }, [-15, 6], 0), [0, 0], -lift, 1.04);
 }
 
+/** Hooked on a finger by its collar, so that it hangs in folds with one sleeve loose. */
+export function slungJacket(phase: number): Shape[] {
+	return [
+		polygon([2, 1], ...bend([-4, 2], [-18, -8], [-19, -30]), [-21, -60], [-11, -57], [-6, -65], [4, -61], [5, -16]),
+		sleeve([-13, -14], -30, t => 2 + 2 * wave(phase, 2, t * 0.6)),
+	];
+}
+
 /** On a hanger whose hook is in a hand. */
 export function onHanger({ cloth, seams }: Garment, hand: Spot, angle: number, scale: number): Garment {
 	return placeGarment(placeGarment({ cloth: [...cloth, ...HANGER], seams }, [0, -16], 0), hand, angle, scale);

@@ -88,7 +88,6 @@ export const TENT = [
 	),
 	line(1, [0, 96], [0, 108]),
 	line(1, [78, 88], [78, 97]),
-	line(0.45, [0, 104], [-62, 0]),
 ];
 
 export const FIRE_PIT = [
@@ -118,7 +117,7 @@ export function campfireLight(x: number, phase: number): Light {
 		shapes: [...tongues, ...sparks],
 		color: FLAME_COLOUR,
 		centre: [x, 32],
-		halo: 40 + 1.5 * wave(phase, 5),
+		halo: 36 + 1.5 * wave(phase, 5),
 		reach: 125,
 	};
 }

@@ -58,14 +58,14 @@ export function foam(phase: number): Shape[] {
 
 export const VANITY_GLASS = { x: 68, bottom: 74, shoulder: 122, radius: 25 };
 const BULBS = [
-	...steps(0, 180, 6).map((angle): Spot => [68 + 25 * cos(angle), 122 + 25 * sin(angle)]),
-	...[43, 93].flatMap(x => [109, 96].map((y): Spot => [x, y])),
+	...steps(0, 180, 6).map((angle): Spot => [68 + 29 * cos(angle), 122 + 29 * sin(angle)]),
+	...[39, 97].flatMap(x => [108, 94].map((y): Spot => [x, y])),
 ];
 
 export const DRESSING_TABLE = {
-	rest: [112, 74] as Spot,
+	rest: [115, 74] as Spot,
 	frame: [
-		slab(30, 71, 128, 74),
+		slab(30, 71, 131, 74),
 		slab(74, 58, 124, 72, 1.5),
 		line(1.5, [36, 72], [33, 0]),
 		line(1.5, [120, 60], [124, 0]),
@@ -74,5 +74,5 @@ export const DRESSING_TABLE = {
 		line(1.3, [-13, 38], [-17, 0]),
 		line(1.3, [11, 38], [15, 0]),
 	],
-	bulbs: BULBS.map(spot => line(2.7, spot)),
+	bulbs: BULBS.map(spot => line(3, spot)),
 };
