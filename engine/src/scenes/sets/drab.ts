@@ -1,8 +1,9 @@
 import { itemAt } from '../../lists';
-import type { Hour } from '../../script/depiction';
+
 import { channelsOf, colourOf, mix, ramp } from '../paint/colour';
 import { gradeForType, type Inks, isLightGround } from '../paint/finish';
 import { type Colourway, type Sky, SKIES_AT } from './palettes';
+import { isPale } from './sky';
 import type { Layer, StageSet } from './types';
 
 // The looks of the buyer's life before the product. Each repaints a finished set in one run of tones.
@@ -20,32 +21,28 @@ function drab(description: string, hue: number, tones: string): Drab {
 }
 
 const DRABS = {
-	noir: drab('in hard black and white', 270, '#000000 #0c0c0c #383838 #8a8a8a #cecece #f2f2f2 #ffffff'),
+	noir: drab('in hard black and white', 270, '#000000 #181818 #464646 #8a8a8a #cecece #f2f2f2 #ffffff'),
 	fluorescent: drab('in sickly green light', 140, '#020a0a #0c2422 #2a4c40 #587c5c #88a874 #b4cc94 #dcecc4'),
 	screen: drab('in cold screen light', 258, '#01020c #040c2c #0e225c #20468e #3c70b8 #6c9cd4 #b8dcf4'),
 	fog: drab('in washed-out grey light', 230, '#30363e #464e58 #6c7680 #a0aab0 #c4cccf #d8dee0 #e6eaea'),
-	sepia: drab('in dull, faded brown', 75, '#1a140e #362c20 #5a4c3a #86765c #ac9c7e #c8ba9c #dcd2b8'),
+	sepia: drab('in dull, faded brown', 75, '#1a140e #3a3022 #62523e #8c7a60 #b0a080 #ccbea0 #e0d6bc'),
 };
 export type DrabName = keyof typeof DRABS;
 export const DRAB_NAMES: readonly DrabName[] = ['noir', 'fluorescent', 'screen', 'fog', 'sepia'];
 
-/** Above 1, the middle tones sink. With no colour left, this is what tells night from day. */
-const GAMMA: Record<Hour, number> = { dawn: 1, morning: 0.9, day: 0.85, sunset: 1, dusk: 1.08, night: 1.15 };
 /** The set has had its graduated filter, so this one need only catch what the new tones push past the limit. */
 const TYPE_FADE_PIXELS = 90;
 
-const CLOUDED = ['#20242c', '#40464e', '#989ea6', '#c8ccd0', '#dcdee0'];
+const CLOUDED = {
+	bright: ['#9ca0a6', '#b8bcc0', '#c8ccd0', '#dcdee0', '#e8eaea'],
+	dim: ['#20242c', '#40464e', '#989ea6', '#c8ccd0', '#dcdee0'],
+};
 
 /** The same hour under cloud. */
 export function sunless(sky: Sky): Sky {
-	const bands = sky.bands.map((band, position) => (sky.dark ? band : mix(band, itemAt(CLOUDED, position), 0.85)));
-	return {
-		...sky,
-		hour: `${sky.hour}, under cloud`,
-		bands,
-		haze: sky.dark ? sky.haze : itemAt(CLOUDED, 2),
-		clouds: 'blanket',
-	};
+	const bands = isPale(sky) ? CLOUDED.bright : CLOUDED.dim;
+	const greyed = sky.dark ? {} : { bands, haze: itemAt(bands, 2) };
+	return { ...sky, ...greyed, hour: `${sky.hour}, under cloud`, clouds: 'blanket' };
 }
 
 /** For walls and pages. */
@@ -87,16 +84,16 @@ function regraded(layer: Layer, look: string, table: Uint8Array, inks: Inks): La
 }
 
 /** Any set, wholly in a drab look. */
-export function drained(set: StageSet, name: DrabName, { time }: Sky): StageSet {
+export function drained(set: StageSet, name: DrabName): StageSet {
 	const { description, tones } = DRABS[name];
 	const toneAt = ramp(tones);
-	const table = Uint8Array.from(Array.from({ length: 256 }, (_, grey) => toneAt((grey / 255) ** GAMMA[time])).flat());
-	const graded = (colour: string) => colourOf(toneAt((greyOf(...channelsOf(colour)) / 255) ** GAMMA[time]));
+	const table = Uint8Array.from(Array.from({ length: 256 }, (_, grey) => toneAt(grey / 255)).flat());
+	const graded = (colour: string) => colourOf(toneAt(greyOf(...channelsOf(colour)) / 255));
 	const { shade, deep, pale, accent } = drabColourway(name);
 	const inks = isLightGround(set.inks)
 		? { ...set.inks, text: shade, accent: shade, ground: pale }
 		: { ...set.inks, text: mix(accent, '#ffffff', 0.7), accent, ground: mix(deep, shade, 0.2) };
-	const regrade = (layer: Layer) => regraded(layer, `${name} ${time}`, table, inks);
+	const regrade = (layer: Layer) => regraded(layer, name, table, inks);
 	const { dark, mid, light } = set.lighting;
 	return {
 		...set,

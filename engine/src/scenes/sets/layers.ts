@@ -78,10 +78,10 @@ export function sunFlare(make: LayerMaker, x: number, y: number, colour: string)
 	const box = { x: x - 520, y: y - 520, width: 1040, height: 1040 };
 	const layer = make.still('flare', 0.1, box, { resolution: 0.2, blur: 9 }, (pen, random) => {
 		for (let ray = 0; ray < 16; ray++) {
-			at(pen, x, y, () => glow(pen, 0, 0, random.between(260, 500), colour, 0.13, 0.05), { angle: random.next() * 7 });
+			at(pen, x, y, () => glow(pen, 0, 0, random.between(300, 510), colour, 0.045, 0.09), { angle: random.next() * 7 });
 		}
-		glow(pen, x, y, 380, colour, 0.3);
-		glow(pen, x, y, 510, colour, 0.3, 0.05);
+		glow(pen, x, y, 400, colour, 0.24);
+		glow(pen, x, y, 510, colour, 0.14, 0.05);
 	});
 	return { ...layer, shimmer: 0.4 };
 }

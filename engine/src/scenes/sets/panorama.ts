@@ -41,6 +41,31 @@ export const PANORAMAS = {
 		headings: [0.45, 0.85],
 		load: () => import('@pmndrs/assets/hdri/dawn.exr.js'),
 	},
+	fields: {
+		description: 'misty fields',
+		headings: [0.54, 0.64],
+		load: () => import('@pmndrs/assets/hdri/sunrise.exr.js'),
+	},
+	ballroom: {
+		description: 'a ballroom under chandeliers',
+		headings: [0.24, 0.58],
+		load: () => import('@pmndrs/assets/hdri/hall.exr.js'),
+	},
+	lobby: {
+		description: 'a bright lobby',
+		headings: [0.33, 0.6],
+		load: () => import('@pmndrs/assets/hdri/lobby.exr.js'),
+	},
+	skywalk: {
+		description: 'a glass walkway',
+		headings: [0.36, 0.85],
+		load: () => import('@pmndrs/assets/hdri/bridge.exr.js'),
+	},
+	workshop: {
+		description: 'a workshop',
+		headings: [0.13, 0.62],
+		load: () => import('@pmndrs/assets/hdri/workshop.exr.js'),
+	},
 };
 export type PanoramaName = keyof typeof PANORAMAS;
 

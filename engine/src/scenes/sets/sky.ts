@@ -13,10 +13,15 @@ export const HORIZON_Y = 1380;
 const BAND_HEIGHTS = [0, 560, 960, 1210, HORIZON_Y];
 const CLEAR = [0, 0, 0, 0] as const;
 
+/** Type over it is dark. */
+export function isPale(sky: Sky): boolean {
+	return luminanceOf(itemAt(sky.bands, 1)) > 0.4;
+}
+
 export function skyInks(sky: Sky, colourway: Colourway): Inks {
-	const ground = mix(itemAt(sky.bands, 0), itemAt(sky.bands, 1), 0.6);
-	return luminanceOf(ground) > 0.4
-		? { text: colourway.shade, accent: mix(colourway.deep, colourway.shade, 0.45), ground }
+	const ground = mix(itemAt(sky.bands, 0), itemAt(sky.bands, 1), isPale(sky) ? 1 : 0.5);
+	return isPale(sky)
+		? { text: colourway.shade, accent: mix(colourway.deep, colourway.shade, 0.55), ground }
 		: { text: CREAM, accent: colourway.accent, ground };
 }
 
@@ -36,25 +41,25 @@ interface CloudForm {
 
 const CLOUD_FORMS: Record<Clouds, CloudForm> = {
 	heaps: {
-		density: (u, v) => tileNoise(u * 0.6, v * 0.6) * 0.8 - tileDetail(u * 1.7, v * 1.3, 4, 1) * 0.36 - 0.1,
-		edge: 0.16,
+		density: (u, v) => tileNoise(u * 0.4, v * 0.36) * 0.85 - tileDetail(u * 1.1, v * 0.8, 5, 1) * 0.3 - 0.06,
+		edge: 0.22,
 		flatness: 0.5,
 		opacity: 0.96,
 	},
 	streaks: {
-		density: (u, v) => tileDetail(u * 0.3 + v * 0.05, v * 0.9, 5) + 0.02,
-		edge: 0.45,
+		density: (u, v) => tileDetail(u * 0.22 + v * 0.05, v * 0.55, 5) + 0.04,
+		edge: 0.55,
 		flatness: 1,
 		opacity: 0.9,
 	},
 	dapples: {
-		density: (u, v) => tileNoise(u * 0.35, v * 0.4) * 0.7 + tileDetail(u * 3, v * 3.4, 3) * 0.42 + 0.02,
-		edge: 0.55,
+		density: (u, v) => tileNoise(u * 0.3, v * 0.3) * 0.75 + tileDetail(u * 1.8, v * 1.7, 4) * 0.36 + 0.02,
+		edge: 0.7,
 		flatness: 1,
 		opacity: 0.85,
 	},
 	wisps: {
-		density: (u, v) => tileDetail(u * 0.22, v * 0.6 + u * 0.4 + tileNoise(u * 0.5, v * 0.4) * 0.07, 5),
+		density: (u, v) => tileDetail(u * 0.22, v * 0.6 + u * 0.4 + tileNoise(u * 0.4, v * 0.3) * 0.03, 5),
 		edge: 0.95,
 		flatness: 0.8,
 		opacity: 0.75,
@@ -68,7 +73,7 @@ function cloudTones(sky: Sky): [lit: string, shaded: string] {
 		return [band(3), mix(band(1), band(2), 0.6)];
 	}
 	if (sky.time === 'day' || sky.time === 'morning') {
-		return [mix(sky.sun, '#ffffff', sky.time === 'day' ? 0.7 : 0), mix(mix(band(2), sky.haze, 0.5), '#8090b8', 0.35)];
+		return [mix(sky.sun, '#ffffff', sky.time === 'day' ? 0.7 : 0), mix(mix(band(2), sky.haze, 0.5), '#a0a8c8', 0.4)];
 	}
 	return [mix(band(3), band(4), 0.4), mix(band(1), band(2), 0.3)];
 }
@@ -80,7 +85,7 @@ function paintClouds(pen: Pen, random: Random, sky: Sky, box: Box, sunX: number)
 	const [litTone, shadedTone] = cloudTones(sky);
 	const [lit, shaded] = [channelsOf(litTone), channelsOf(shadedTone)];
 	const fromAbove = sky.time === 'day' || sky.time === 'night';
-	const pale = luminanceOf(itemAt(sky.bands, 1)) > 0.4;
+	const pale = isPale(sky);
 	field(pen, box, 4, (x, y) => {
 		const distance = 900 / (HORIZON_Y + 330 - y);
 		const u = startU + ((x - sunX) / 1250) * distance ** flatness;
@@ -92,7 +97,7 @@ function paintClouds(pen: Pen, random: Random, sky: Sky, box: Box, sunX: number)
 		// Bright cloud would be flattened where the type is.
 		const low = pale ? 1 : smoothStep(380, 900, y);
 		const thinning = thickness - cover - density(u + (sunX - x) * 0.00002, v + (fromAbove ? -0.035 : 0.025));
-		const light = smoothStep(-0.3, 0.2, thinning + (fromAbove ? 0.06 : 0.1 - thickness * 0.3)) * (0.14 + low * 0.86);
+		const light = smoothStep(-0.35, 0.25, thinning + 0.14 - thickness * 0.3) * (0.14 + low * 0.86);
 		const alpha = smoothStep(0, edge, thickness) * opacity * (0.22 + low * 0.78) * smoothStep(HORIZON_Y, 1200, y);
 		return [lerp(shaded[0], lit[0], light), lerp(shaded[1], lit[1], light), lerp(shaded[2], lit[2], light), alpha];
 	});
@@ -105,8 +110,8 @@ function paintNight(pen: Pen, random: Random, sky: Sky, box: Box, sunX: number):
 		oval(pen, box.x + random.next() * box.width, y, 1.6 + size * 2.2);
 	}
 	if (sky.time === 'night') {
-		const x = sunX + random.pick([-230, 230]);
-		glow(pen, x, 860, 520, itemAt(sky.bands, 4), 0.5);
+		const x = sunX + random.pick([-60, 60]);
+		glow(pen, x, 860, 640, itemAt(sky.bands, 4), 0.5);
 		glow(pen, x, 860, 130, sky.sun, 0.7);
 		pen.fillStyle = sky.sun;
 		oval(pen, x, 860, 40);
@@ -121,11 +126,11 @@ function paintSun(pen: Pen, random: Random, sky: Sky, x: number, y: number): voi
 			const [length, width] = [random.between(450, 800), random.between(0.05, 0.14)];
 			at(pen, x, y, () => glow(pen, 0, 0, length, sky.sun, 0.1, width), { angle: random.next() * 7 });
 		}
-		glow(pen, x, y, 400, itemAt(sky.bands, 3), 0.7);
+		glow(pen, x, y, 620, itemAt(sky.bands, 3), isPale(sky) ? 0.5 : 0.8, 0.8);
 	});
-	glow(pen, x, y, 230, sky.sun, 0.95);
-	glow(pen, x, y, 120, '#ffffff');
-	glow(pen, x, y, 80, '#ffffff');
+	glow(pen, x, y, 330, sky.sun, 0.95);
+	glow(pen, x, y, 150, '#ffffff');
+	glow(pen, x, y, 100, '#ffffff');
 }
 
 /** A sky as wide as a strip, with the sun in its middle. `squeeze` gathers its lower part toward a raised horizon. */
@@ -146,6 +151,6 @@ export function paintSky(pen: Pen, random: Random, sky: Sky, sunX: number, sunY:
 	if (isSunny(sky)) {
 		paintSun(pen, random, sky, sunX, sunY);
 	} else {
-		glow(pen, sunX, raised(1320, squeeze), 560, itemAt(sky.bands, 4), 0.6, 0.55);
+		glow(pen, sunX, raised(1200, squeeze), 720, itemAt(sky.bands, 4), 0.5, 0.8);
 	}
 }

@@ -63,17 +63,20 @@ function shopfront(easel: Easel, right: number, [near, far]: Range, paint: strin
 	const [haze, inward] = [hazeAt(near), -Math.sign(right)];
 	const [colour, awning, sign] = [random.pick(CITY_LIGHTS.slice(0, 4)), random.next() < 0.7, random.pick(CITY_LIGHTS)];
 	if (!arcaded) {
-		pen.fillStyle = tone(paint, haze, -0.1);
+		pen.fillStyle = tone(paint, haze, 0.4);
 		panel(easel, right, [near + 0.1, far - 0.1], [0, GROUND_FLOOR - 0.2]);
 	}
 	const bay = (far - near - 0.4) / 3;
 	for (let start = near + 0.4; start < far - 0.5; start += bay) {
 		const glare = random.next();
 		pen.fillStyle = downwards(pen, [
-			[project(right, 2.3, start)[1], sky.dark ? colour : tone(arcaded ? '#584038' : '#c8e0e8', haze, glare)],
+			[
+				project(right, 2.3, start)[1],
+				sky.dark ? colour : tone(arcaded ? '#584038' : '#f0f0e0', haze, 0.4 + glare * 0.6),
+			],
 			[
 				project(right, 0, start)[1],
-				sky.dark ? fade('#f08840', 0.75) : tone(arcaded ? '#a07858' : '#586068', haze, 0.4),
+				sky.dark ? fade('#f08840', 0.75) : tone(arcaded ? '#a07858' : '#b09070', haze, 0.5),
 			],
 		]);
 		panel(easel, right, [start, start + bay - 0.4], [arcaded ? 0 : 0.4, arcaded ? 2.5 : 2.15], arcaded);
@@ -112,7 +115,7 @@ function building(easel: Easel, style: Architecture, side: number, [near, far]: 
 	const [wall, paint] = [random.pick(style.walls), random.pick(style.paints)];
 	const storeys = Math.round(random.between(...style.storeys));
 	const top = GROUND_FLOOR + storeys * STOREY + random.between(0.2, 0.9);
-	const sunlit = side === (easel.variant % 2 ? 1 : -1) ? 1.05 : 0.3;
+	const sunlit = side === (easel.variant % 2 ? 1 : -1) ? 1.05 : 0.5;
 	pen.fillStyle = tone(wall, haze, 0);
 	facing(easel, [right, right + side * 9], [0, top], near);
 	facing(easel, [right + side * 0.6, right + side * 1.2], [top, top + 0.9], near + 1);

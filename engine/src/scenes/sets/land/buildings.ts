@@ -20,7 +20,7 @@ function tower(easel: Easel, x: number, y: number, width: number, height: number
 	const [colour, crown, banded] = [random.pick(CLADDING), random.next(), random.next() < 0.5];
 	const [left, top, flank] = [x - width / 2, y - height, width * random.between(0.18, 0.36)];
 	pen.fillStyle = downwards(pen, [
-		[top, tone(colour, haze, 0.25)],
+		[top, tone(colour, haze, 0.4)],
 		[y, tone(colour, haze + 0.08, -0.2)],
 	]);
 	pen.fillRect(left, top, width, height);
@@ -137,7 +137,7 @@ export function house(easel: Easel, x: number, y: number, scale: number, haze: n
 	const draw = () => {
 		pen.fillStyle = tone('#a86048', haze, 0.3);
 		pen.fillRect(130, -wing - 185, 40, 150);
-		boards(0, 270, wing, 0.25);
+		boards(0, 270, wing, 0.5);
 		pen.fillStyle = downwards(pen, [
 			[-wing - 130, tone(roof, haze, 1)],
 			[-wing, tone(roof, haze, 0.3)],
@@ -151,9 +151,9 @@ export function house(easel: Easel, x: number, y: number, scale: number, haze: n
 		gable(34, 38);
 		pen.fillStyle = tone(TRIM, haze, 0.8);
 		gable(16, 16);
-		pen.fillStyle = tone(siding, haze, 0.35);
+		pen.fillStyle = tone(siding, haze, 0.6);
 		gable(-6, -6);
-		boards(-270, 280, eaves, 0.6);
+		boards(-270, 280, eaves, 0.85);
 		[-195, -65].forEach(middle => sash(easel, middle, 36 - eaves, 56, 86, haze));
 		sash(easel, -130, -160, 150, 104, haze);
 		sash(easel, 195, -140, 62, 80, haze);

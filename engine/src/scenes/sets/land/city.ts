@@ -1,5 +1,5 @@
 import { nth } from '../../../lists';
-import { downwards, fillBox, glow, line, oval, slab } from '../../paint/brush';
+import { downwards, fillBox, glow, line, oval, polygon, slab } from '../../paint/brush';
 import { fade } from '../../paint/colour';
 import { HORIZON_Y } from '../sky';
 import { type Architecture, avenue, facing, hazeAt, level, panel, project, scaleAt } from './avenue';
@@ -52,21 +52,28 @@ function lampPosts(height: number, start: number): Plane {
 	return {
 		depth: 0.72,
 		top: 1400 - height,
-		blur: 2.5,
+		blur: 3.2,
 		paint: easel => every(900, x => streetLamp(easel, x, groundAt(0.72), height, 0.16), start),
 	};
 }
 
 function planter(easel: Easel, x: number, y: number, height: number): void {
 	const { pen, random, tone, season } = easel;
-	bush(easel, x, y - height * 0.36, height * 0.5, 0.16, season.grass);
+	bush(easel, x, y - height * 0.36, height * 0.42, 0.2, season.grass);
 	pen.fillStyle = tone(random.pick(season.flowers), 0.1, 0.9);
 	dabs(easel, x, y - height * 0.66, height * 0.4, 8, 22, 0.5);
 	pen.fillStyle = downwards(pen, [
 		[y - height * 0.4, tone('#c87850', 0.16, 0.7)],
 		[y, tone('#c87850', 0.16, 0)],
 	]);
-	slab(pen, x - height * 0.24, y - height * 0.4, height * 0.48, height * 0.4, [3, 3, 18, 18]);
+	const [rim, brim] = [y - height * 0.4, height * 0.2];
+	polygon(pen, [
+		[x - brim, rim],
+		[x + brim, rim],
+		[x + brim * 0.68, y],
+		[x - brim * 0.68, y],
+	]);
+	slab(pen, x - brim * 1.1, rim, brim * 2.2, height * 0.06, 4);
 }
 
 const street: Landscape = {
@@ -76,7 +83,7 @@ const street: Landscape = {
 		paint(easel) {
 			skyline(easel, { y: HORIZON_Y, tallest: 330, width: 70, count: 22, haze: 0.8 });
 			land(easel, PAVING, HORIZON_Y, 0.4);
-			avenue(easel, nth(TOWNS, easel.variant), 130);
+			avenue(easel, { ...nth(TOWNS, easel.variant), halfWidth: easel.random.between(4.4, 6) }, 130);
 			for (const away of [80, 58, 42, 30, 22]) {
 				for (const side of [-1, 1]) {
 					if (easel.variant % 4 < 2 && away > 25 && away !== 42) {
@@ -93,7 +100,7 @@ const street: Landscape = {
 			wet(easel, 1420);
 		},
 	},
-	nearer: [lampPosts(900, 420)],
+	nearer: [lampPosts(760, 420)],
 	verge: VERGES.flags,
 	afterDark: TRAFFIC,
 };
@@ -142,9 +149,7 @@ const downtown: Landscape = {
 			paint: easel => every(900, x => trafficLight(easel, x, groundAt(0.72)), 400),
 		},
 	],
-	verge(easel) {
-		VERGES.flags(easel);
-	},
+	verge: VERGES.flags,
 	afterDark: TRAFFIC,
 };
 
@@ -173,9 +178,9 @@ const oldTown: Landscape = {
 	},
 	nearer: [
 		{
-			...lampPosts(820, 400),
+			...lampPosts(740, 400),
 			paint(easel) {
-				lampPosts(820, 400).paint(easel);
+				lampPosts(740, 400).paint(easel);
 				row(easel, 3, 140, (own, x) => planter(own, x, groundAt(0.72), 220), 340);
 			},
 		},
@@ -215,9 +220,15 @@ function canopy(easel: Easel, side: number): void {
 		[1300, tone('#e0d4bc', 0.5, 0.4)],
 	]);
 	level(easel, [side * 0.9, side * 6], 3.5, [3.5, 60]);
+	pen.fillStyle = tone('#fff8e8', 0.2, 0.8);
+	for (let away = 4; away < 40; away += 0.35) {
+		panel(easel, side * 0.9, [away, away + 0.27], [3.25, 3.55]);
+	}
+	pen.fillStyle = tone(iron, 0.15, 0.4);
+	[1.3, 1.8, 2.3, 2.8].forEach(right => level(easel, [side * right, side * (right + 0.1)], 3.5, [3.5, 60]));
 	for (const away of [58, 44, 34, 26, 20, 15, 11, 8]) {
 		pen.fillStyle = tone(iron, hazeAt(away) + 0.08, 0.4);
-		facing(easel, [side * 2.2, side * 2.32], [0, 3.5], away);
+		facing(easel, [side * 2.2, side * 2.34], [0, 3.5], away);
 		facing(easel, [side * 0.9, side * 6], [3.36, 3.5], away);
 		line(pen, 30 * scaleAt(away), [
 			project(side * 1.4, 3.4, away),
@@ -291,10 +302,10 @@ const waterfront: Landscape = {
 	},
 	nearer: [
 		{
-			...lampPosts(840, 440),
+			...lampPosts(750, 440),
 			paint(easel) {
 				railing(easel, 1542, 230, 0.25);
-				lampPosts(840, 440).paint(easel);
+				lampPosts(750, 440).paint(easel);
 			},
 		},
 	],
@@ -337,8 +348,8 @@ const terrace: Landscape = {
 				railing(easel, 1542, 240, 0.25);
 				every(900, x => festoon(easel, [x, 690], [x + 900, 690], 130, 9), start);
 				every(600, x => festoon(easel, [x, 790], [x + 600, 790], 90, 6), start + 130);
-				for (const x of [SUN_X - 440, SUN_X + 420, 0]) {
-					place(easel, x, 200, (own, at) => planter(own, at, 1556, own.random.between(240, 380)));
+				for (const x of [SUN_X - 580, SUN_X + 560]) {
+					place(easel, x, 200, (own, at) => planter(own, at, 1556, own.random.between(220, 320)));
 				}
 			},
 		},

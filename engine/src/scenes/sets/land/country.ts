@@ -1,13 +1,13 @@
-import { nth } from '../../../lists';
-import { blended, fillBox, glow, oval, polygon } from '../../paint/brush';
-import { mix } from '../../paint/colour';
+import { itemAt, nth } from '../../../lists';
+import { blended, downwards, fillBox, glow, oval, polygon } from '../../paint/brush';
+import { fade, mix } from '../../paint/colour';
 import { HORIZON_Y } from '../sky';
 import { festoon, lighthouse, tent, wire } from './fixtures';
 import { boulder, FOREGROUNDS, land, lawn, sheen, VERGES } from './ground';
 import type { Landscape } from './landscape';
 import { BIRDS, BOATS, FIREFLIES } from './life';
 import { type Easel, every, groundAt, mist, place, row, span, SUN_X } from './plane';
-import { reflect, type Relief, surf, terrain, water } from './terrain';
+import { type Relief, surf, terrain, water } from './terrain';
 import { broadleaf, bush, castShadow, clump, conifer, cypress, EVERGREEN, fern, palm, trunk } from './trees';
 
 function peaks({ variant }: Easel, foot: number, height: number): Relief {
@@ -19,7 +19,7 @@ function peaks({ variant }: Easel, foot: number, height: number): Relief {
 		],
 		variant,
 	);
-	return { foot, height, rugged: 1, colours, haze: [0.22, 0.42], valley: 0.42 };
+	return { foot, height, rugged: 1, colours, haze: [0.3, 0.32], valley: 0.3 };
 }
 
 export function downs({ season }: Easel, height: number): Relief {
@@ -136,7 +136,7 @@ const meadow: Landscape = {
 			sheen(easel, 0.2);
 		},
 	},
-	nearer: [{ depth: 0.3, top: 680, bottom: 1760, blur: 3, paint: easel => trees(easel, 2, 0.36, 660, 0.2, 250) }],
+	nearer: [{ depth: 0.3, top: 680, bottom: 1760, blur: 4, paint: easel => trees(easel, 2, 0.36, 660, 0.2, 250) }],
 	verge: VERGES.meadow,
 	foreground: FOREGROUNDS.grass,
 	byDay: BIRDS,
@@ -157,17 +157,12 @@ function woodland(easel: Easel, count: number, scale: number, haze: number, clea
 				y,
 				random.between(60, 110) + scale * 60,
 				colour,
-				haze * smoothHaze(y),
+				haze * (0.35 + y / 1700),
 				y / 900,
 			);
 		}
 	};
 	row(easel, count, 340, grow, clear);
-}
-
-/** The canopy is out of the mist. */
-function smoothHaze(y: number): number {
-	return 0.35 + (0.65 * y) / 1080;
 }
 
 const forest: Landscape = {
@@ -176,7 +171,7 @@ const forest: Landscape = {
 		top: -40,
 		paint(easel) {
 			pinewood(easel, HORIZON_Y, 520, 20, 0.78, 60);
-			land(easel, [easel.season.grass, '#c09858'], HORIZON_Y, 1.5);
+			land(easel, [easel.season.grass, '#a89868'], HORIZON_Y, 1.2);
 			woodland(easel, 15, 0.1, 0.62, 50);
 			treeLine(easel, HORIZON_Y + 30, 90, 0.5, 160);
 			mist(easel, HORIZON_Y + 20, 420, 0.5);
@@ -188,7 +183,7 @@ const forest: Landscape = {
 		{
 			depth: 0.5,
 			top: -40,
-			blur: 3,
+			blur: 4,
 			paint(easel) {
 				woodland(easel, 3, 0.55, 0.2, 290);
 				row(easel, 8, 170, (own, x) => fern(own, x, groundAt(own.random.between(0.55, 0.75)), 140, 0.2), 240);
@@ -198,25 +193,26 @@ const forest: Landscape = {
 	verge: VERGES.trail,
 	foreground: FOREGROUNDS.ferns,
 	afterDark: FIREFLIES,
+	canopy: true,
 	shafts: true,
 };
 
 const mountains: Landscape = {
 	description: 'a mountain ridge',
 	far: {
-		top: 520,
+		top: 480,
 		paint(easel) {
-			terrain(easel, peaks(easel, 1420, 700));
-			mist(easel, 1400, 220, 0.6);
+			terrain(easel, peaks(easel, 1490, 800));
+			mist(easel, 1440, 200, 0.45);
 			terrain(easel, {
 				...downs(easel, 230),
-				foot: 1520,
+				foot: 1530,
 				rugged: 0.6,
 				colours: [EVERGREEN, easel.season.grass],
 				haze: [0.3, 0.55],
 				valley: 0.6,
 			});
-			mist(easel, 1500, 120, 0.5);
+			mist(easel, 1500, 100, 0.3);
 			land(easel, ['#b8a488', easel.season.straw], 1520);
 			sheen(easel, 0.2);
 		},
@@ -263,8 +259,8 @@ const campsite: Landscape = {
 				row(easel, 18, 60, (own, x) => boulder(own, x, 1496, own.random.between(12, 36), 0.3));
 				pinewood(easel, 1490, 960, 6, 0.17, 420);
 				festoon(easel, [SUN_X - 560, 930], [SUN_X + 560, 960], 90, 6);
-				place(easel, SUN_X - 400, 400, (own, x) => tent(own, x, 1520, 230, 0.1));
-				place(easel, SUN_X + 370, 400, (own, x) => tent(own, x, 1504, 170, 0.16));
+				place(easel, SUN_X - 520, 400, (own, x) => tent(own, x, 1500, 190, 0.1));
+				place(easel, SUN_X + 250, 400, (own, x) => tent(own, x, 1506, 200, 0.16));
 			},
 		},
 	],
@@ -286,11 +282,17 @@ const coast: Landscape = {
 				lighthouse(easel, SUN_X + 420, 1300, 220);
 			}
 			water(easel, 1330, 1500, '#1490c0', 0.25);
-			land(easel, ['#f8dca8', '#e8c490'], 1496, 0.4);
-			reflect(easel, { line: 1496, bottom: 1700, strength: 0.2, ripple: 20, stretch: 1 });
+			land(easel, ['#ffdca8', '#f4c490'], 1496, 0.4);
+			// Wet sand holds the sky.
+			const wetSand = downwards(pen, [
+				[1500, itemAt(sky.bands, 3)],
+				[1620, fade(itemAt(sky.bands, 2), 0.55)],
+				[1780, fade(itemAt(sky.bands, 1), 0)],
+			]);
+			fillBox(pen, span(1496, 1780), wetSand);
 			surf(easel, 1420, 1550);
 			sheen(easel, 1);
-			blended(pen, 'screen', () => glow(pen, SUN_X, 1440, 240, shine, sky.dark ? 0.3 : 0.5));
+			blended(pen, 'screen', () => glow(pen, SUN_X, 1440, 240, shine, sky.dark ? 0.2 : 0.3));
 		},
 	},
 	nearer: [

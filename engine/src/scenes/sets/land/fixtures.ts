@@ -131,44 +131,41 @@ export function bench(easel: Easel, x: number, y: number, width: number, haze: n
 	at(pen, x, y, draw, { scale: width / 200 });
 }
 
-/** A ridge tent, lit from within after dark. */
+/** A dome tent, lit from within after dark. */
 export function tent(easel: Easel, x: number, y: number, height: number, haze: number): void {
 	const { pen, random, tone, sky } = easel;
 	const cloth = random.pick(['#ff8c28', '#ffc030', '#f05838']);
-	castShadow(easel, x, y, height * 0.9, 0.2);
+	const dome = (left: number, right: number, top: number) => {
+		pen.beginPath();
+		pen.moveTo(left, 0);
+		pen.bezierCurveTo(left * 0.85, top * 0.6, left * 0.5, top, 0, top);
+		pen.bezierCurveTo(right * 0.5, top, right * 0.85, top * 0.6, right, 0);
+	};
+	castShadow(easel, x, y, height * 0.8, 0.2);
 	const draw = () => {
 		if (sky.dark) {
-			glow(pen, 0, -10, 260, '#ffb050', 0.5, 0.45);
+			glow(pen, 0, -20, 300, '#ffa040', 0.55, 0.5);
 		}
-		pen.fillStyle = downwards(pen, [
-			[-100, sky.dark ? '#c85420' : tone(cloth, haze, 1)],
-			[0, sky.dark ? '#ffa840' : tone(cloth, haze, 0.6)],
-		]);
-		polygon(pen, [
-			[-40, -100],
-			[62, -90],
-			[122, -4],
-			[26, 0],
-		]);
-		pen.fillStyle = sky.dark ? '#ffbc58' : tone(cloth, haze, 0.15);
-		polygon(pen, [
-			[-106, 0],
-			[-40, -100],
-			[26, 0],
-		]);
+		const skin = pen.createRadialGradient(10, sky.dark ? -20 : -95, 5, 0, -30, 115);
+		skin.addColorStop(0, sky.dark ? '#ffdc88' : tone(cloth, haze, 1.2));
+		skin.addColorStop(1, sky.dark ? '#b8441c' : tone(cloth, haze, 0.1));
+		pen.fillStyle = skin;
+		dome(-105, 105, -100);
+		pen.fill();
+		pen.fillStyle = fade('#401808', 0.3);
+		dome(-58, 66, -100);
+		strokeAsFill(pen, 3);
+		pen.fillRect(-103, -9, 206, 9);
 		pen.fillStyle = sky.dark ? '#fff0b8' : tone('#503020', haze);
-		polygon(pen, [
-			[-64, 0],
-			[-40, -80],
-			[-16, 0],
-		]);
+		dome(-28, 34, -68);
+		pen.fill();
 		pen.fillStyle = tone('#e8e0d0', haze, 0.6);
-		line(pen, 1.4, [
-			[-150, 4],
-			[-40, -104],
-			[62, -93],
-			[160, 0],
-		]);
+		[-1, 1].forEach(side =>
+			line(pen, 1.4, [
+				[side * 68, -66],
+				[side * 150, 4],
+			]),
+		);
 	};
 	at(pen, x, y, draw, { scale: height / 100, flip: random.next() < 0.5 });
 }

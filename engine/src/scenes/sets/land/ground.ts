@@ -4,9 +4,10 @@ import { blended, downwards, field, fillBox, glow, oval, polygon, slab, smoothSt
 import { blend, channelsOf, fade, mix } from '../../paint/colour';
 import { tileDetail } from '../../paint/noise';
 import { FLOOR_Y } from '../../zones';
+import { stem, twig } from '../flora';
 import { PERIOD, STAGE_BOTTOM } from '../layers';
 import { HORIZON_Y, isSunny } from '../sky';
-import { type Easel, every, groundAt, LAMPLIGHT, type Paint, type Plane, row, span, SUN_X } from './plane';
+import { type Easel, every, groundAt, type Paint, type Plane, row, span, SUN_X } from './plane';
 import { reflect } from './terrain';
 import { clump, dabs, fern, flowers } from './trees';
 
@@ -27,10 +28,10 @@ export function land(easel: Easel, colours: readonly [string, string], top = HOR
 
 /** The light on the ground behind the person's legs, without which they would be lost. */
 export function sheen({ pen, sky, shine }: Easel, gloss: number, lamplit = false): void {
-	const colour = sky.dark ? (lamplit ? mix(LAMPLIGHT, shine, 0.25) : itemAt(sky.bands, 4)) : shine;
+	const colour = sky.dark ? (lamplit ? '#ffbc70' : itemAt(sky.bands, 4)) : shine;
 	blended(pen, 'source-atop', () => {
-		glow(pen, SUN_X, 1510, 820, colour, sky.time === 'day' ? 0.25 : 0.46, 0.27);
-		glow(pen, SUN_X, 1560, 260, colour, gloss * (isSunny(sky) ? 0.6 : 0.35), 1.7);
+		glow(pen, SUN_X, 1560, 860, colour, sky.dark ? 0.55 : 0.3, 0.2);
+		glow(pen, SUN_X, 1560, 230, sky.dark ? colour : sky.sun, gloss * (isSunny(sky) ? 0.75 : 0.4), 1.8);
 	});
 }
 
@@ -41,7 +42,7 @@ export function lawn(easel: Easel, top = HORIZON_Y): void {
 /** After dark, and under cloud, it has rained. */
 export function wet(easel: Easel, line: number): void {
 	const strength = isSunny(easel.sky) ? 0.3 : 0.62;
-	reflect(easel, { line, bottom: STAGE_BOTTOM, strength, ripple: 16, stretch: 1.5 });
+	reflect(easel, { line, bottom: STAGE_BOTTOM, strength, ripple: 7, stretch: 1.6 });
 	sheen(easel, 1, true);
 }
 
@@ -111,6 +112,15 @@ function grit({ pen, shine, sky }: Easel, strength: number, stretch = 1): void {
 	});
 }
 
+/** The shade of leaves. */
+function dapple({ pen, sky, random }: Easel): void {
+	const [[red, green, blue], start] = [channelsOf(mix(sky.land, '#283868', 0.5)), random.next()];
+	field(pen, span(1540), 6, (x, y) => {
+		const level = tileDetail(x / PERIOD + y / 1500, start + Math.log(y - HORIZON_Y) * 1.1, 4);
+		return [red, green, blue, smoothStep(-0.1, 0.25, level) * smoothStep(1560, 1720, y) * (isSunny(sky) ? 0.42 : 0.15)];
+	});
+}
+
 /** Courses of stones or boards, each `length` long where the person stands and a little unlike the next. */
 function courses(easel: Easel, length: number, depth: number, round: number): void {
 	const { pen, random, shine, sky } = easel;
@@ -119,13 +129,16 @@ function courses(easel: Easel, length: number, depth: number, round: number): vo
 		const count = Math.max(1, Math.round(PERIOD / (length * scale)));
 		const shades = Array.from({ length: count }, () => random.between(-1, 1));
 		const [gap, shows] = [PERIOD / count, smoothStep(0.6, 1.1, scale)];
-		pen.fillStyle = fade(sky.land, 0.2 * shows);
+		pen.fillStyle = fade(sky.land, (round ? 0.2 : 0.4) * shows);
 		pen.fillRect(-80, top - scale, PERIOD + 160, 2.4 * scale);
 		every(
 			gap,
 			x => {
 				const shade = itemAt(shades, Math.floor(x / gap + count * 2) % count);
-				pen.fillStyle = fade(shade > -0.2 ? shine : sky.land, (0.03 + Math.abs(shade) * 0.12) * shows);
+				pen.fillStyle = fade(
+					shade > -0.2 ? shine : sky.land,
+					(0.02 + Math.abs(shade) * (0.08 + round * 0.015)) * shows,
+				);
 				slab(pen, x + 3 * scale, top + 2 * scale, gap - 6 * scale, bottom - top - 4 * scale, round * scale);
 			},
 			random.between(0.1, 0.9) * gap,
@@ -134,17 +147,21 @@ function courses(easel: Easel, length: number, depth: number, round: number): vo
 	grit(easel, 0.09);
 }
 
-export function boulder({ pen, random, tone }: Easel, x: number, y: number, size: number, haze: number): void {
-	const outline = [-1, -0.8, -0.35, 0.15, 0.65, 1].map(
-		along => [x + along * size, y - (1 - along ** 4) * size * random.between(0.45, 0.8)] as const,
+export function boulder(easel: Easel, x: number, y: number, size: number, haze: number): void {
+	const { pen, random, tone, sky } = easel;
+	const outline = [-1, -0.92, -0.68, -0.3, 0.1, 0.5, 0.84, 1].map(
+		along => [x + along * size, y - Math.sqrt(1 - along ** 2) * size * random.between(0.6, 0.82)] as const,
 	);
-	pen.fillStyle = tone('#84786c', haze, -0.1);
-	polygon(pen, outline);
+	pen.fillStyle = fade(sky.land, 0.25);
+	oval(pen, x, y + size * 0.06, size * 1.15, size * 0.18);
 	pen.fillStyle = downwards(pen, [
-		[y - size * 0.7, tone('#b0a08c', haze, 1)],
-		[y - size * 0.1, tone('#84786c', haze, 0.1)],
+		[y - size * 0.8, tone('#c8b498', haze, 1.1)],
+		[y - size * 0.45, tone('#a89480', haze, 0.35)],
+		[y, tone('#84786c', haze, 0)],
 	]);
-	polygon(pen, [...outline.slice(1, 5), [x + size * 0.2, y - size * 0.25], [x - size * 0.4, y - size * 0.32]]);
+	polygon(pen, [...outline, [x, y + size * 0.1]]);
+	pen.fillStyle = fade(sky.land, 0.13);
+	dabs(easel, x, y - size * 0.25, size * 0.65, size * 0.16, 8, 0.3);
 }
 
 /** What lies at the person's feet, and so shows that they are moving. */
@@ -174,6 +191,27 @@ export const VERGES = {
 		litter(easel, 30, 3.5, ['#fff4e0', '#a08868']);
 	},
 	flags: easel => courses(easel, 230, 0.2, 2),
+	pavement(easel) {
+		courses(easel, 300, 0.26, 2);
+		dapple(easel);
+		litter(easel, 40, 5, easel.season.leaves);
+	},
+	path(easel) {
+		const { pen, tone, sky } = easel;
+		fillBox(pen, span(1552, 1730), tone('#e8d0a8', sky.dark ? 0.4 : 0.12, 0.85, 0.9));
+		grit(easel, 0.12);
+		dapple(easel);
+		litter(easel, 70, 5, easel.season.leaves);
+		for (const [y, height] of [
+			[1552, 26],
+			[1738, 50],
+			[1800, 70],
+			[1880, 90],
+		] as const) {
+			pen.fillStyle = tone(easel.season.grass, sky.dark ? 0.25 : 0.08, 0.6);
+			blades(easel, y, height, 9000 / height);
+		}
+	},
 	cobbles: easel => courses(easel, 62, 0.1, 9),
 	boards: easel => courses(easel, 900, 0.11, 0),
 	road(easel) {
@@ -197,10 +235,6 @@ export const VERGES = {
 		);
 		pen.fillStyle = tone(easel.season.straw, 0.25, 0.8);
 		blades(easel, 1534, 34, 200);
-	},
-	platform(easel) {
-		courses(easel, 300, 0.24, 0);
-		fillBox(easel.pen, span(FLOOR_Y + 130, FLOOR_Y + 165), easel.tone('#ffd030', 0.1, 0.9, 0.8));
 	},
 } satisfies Record<string, Paint>;
 
@@ -227,17 +261,20 @@ export const FOREGROUNDS = {
 	leaves: atTheLens(easel => row(easel, 3, 260, (own, x) => clump(own, x, 1920, 220, own.season.grass, 0.03, 0.6))),
 };
 
-/** Leaves that hang into the top of the frame, and end above the type. */
+/** Twigs that hang into the top corners of the frame, and end above the type. */
 export const BOUGHS: Plane = {
 	depth: 1.1,
 	top: -40,
-	bottom: 232,
-	blur: 7,
+	bottom: 234,
+	blur: 5,
 	paint(easel) {
 		const colour = easel.random.pick(easel.season.leaves);
-		row(easel, 22, 160, (own, x) => {
-			const hang = Math.min(1, Math.abs(x - SUN_X) / 520) * own.random.between(0.4, 1);
-			clump(own, x, hang * 170 - 75, 125, colour, 0.04, own.random.between(0.3, 1));
-		});
+		const hang = ({ pen, random, tone }: Easel, x: number) => {
+			const [toSun, drop] = [Math.sign(SUN_X - x), Math.min(1, Math.abs(x - SUN_X) / 560)];
+			const shape = twig(random.between(240, 330), Math.PI / 2 - toSun * random.between(0.8, 1.5), toSun * 0.3);
+			pen.fillStyle = tone(colour, 0.05, random.between(-0.3, 1));
+			stem(pen, random, x, drop * random.between(0, 90) - 120, { ...shape, leafLength: 56 });
+		};
+		row(easel, 30, 380, hang, 300);
 	},
 };

@@ -1,5 +1,5 @@
 import { type Box, clamp } from '../../../geometry';
-import { itemAt } from '../../../lists';
+import { itemAt, nth } from '../../../lists';
 import { seededRandom } from '../../../random';
 import type { Hour, LandscapeName } from '../../../script/depiction';
 import { mix } from '../../paint/colour';
@@ -8,7 +8,7 @@ import { painted } from '../../paint/picture';
 import { FLOOR_Y, STAGE, TYPE_ZONE_BOTTOM } from '../../zones';
 import { band, layerMaker, lightShafts, PERIOD, raised, sunFlare } from '../layers';
 import type { Colourway, Sky } from '../palettes';
-import { HORIZON_Y, isSunny, paintSky, skyInks } from '../sky';
+import { HORIZON_Y, isPale, isSunny, paintSky, skyInks } from '../sky';
 import type { Layer, SetOptions, StageSet } from '../types';
 import { CITY } from './city';
 import { COUNTRY } from './country';
@@ -18,13 +18,13 @@ import { lightOf, SEASONS } from './light';
 import { NEIGHBOURHOOD } from './neighbourhood';
 import { planeLayer, type Site, SUN_X } from './plane';
 
-export const LANDSCAPES: Record<LandscapeName, Landscape> = { ...CITY, ...NEIGHBOURHOOD, ...COUNTRY };
+const LANDSCAPES: Record<LandscapeName, Landscape> = { ...CITY, ...NEIGHBOURHOOD, ...COUNTRY };
 
 const SUN_HEIGHTS: Record<Hour, number> = {
-	dawn: 1270,
+	dawn: 1220,
 	morning: 1040,
 	day: 860,
-	sunset: 1170,
+	sunset: 1130,
 	dusk: 1320,
 	night: 1320,
 };
@@ -32,7 +32,7 @@ const SUN_HEIGHTS: Record<Hour, number> = {
 const SUN_RANGE = [330, 750] as const;
 
 /** `seed` sets the season of the whole ad, and with the name, all that stands in the place. */
-function siteOf(name: LandscapeName, sky: Sky, seed: string, inks: Inks | null, defocus: number): Site {
+function siteOf(name: LandscapeName, sky: Sky, seed: string, inks: Inks, defocus: number): Site {
 	return {
 		...lightOf(sky),
 		seed: `${name} ${seed}`,
@@ -46,7 +46,7 @@ function siteOf(name: LandscapeName, sky: Sky, seed: string, inks: Inks | null, 
 }
 
 function skyLayer({ seed, sky, sunY, inks, defocus }: Site, sunX: number, heights: Box, squeeze: number): Layer {
-	const finish = { resolution: defocus > 8 ? 0.25 : 0.4, grain: 4, under: inks };
+	const finish = { resolution: defocus > 8 ? 0.28 : 0.4, blur: defocus > 8 ? 7 : 0, grain: 4, under: inks };
 	const draw = painted(['sky', seed, sky.hour, squeeze], { ...heights, x: 0, width: PERIOD }, finish, (pen, random) =>
 		paintSky(pen, random, sky, SUN_X, raised(sunY, squeeze), squeeze),
 	);
@@ -65,32 +65,25 @@ function aimed(layer: Layer, sunX: number, squeeze: number): Layer {
 	};
 }
 
-function farLayer(site: Site, { far }: Landscape): Layer {
-	return planeLayer(site, 'far', { ...far, depth: 0.05, blur: 3.6 });
-}
-
-/** The sky and the far part of a landscape, out of focus, as a window shows them. */
-export function windowView(
-	name: LandscapeName,
-	sky: Sky,
-	view: { seed: string; sunX: number; defocus: number },
-): Layer[] {
-	const site = siteOf(name, sky, view.seed, null, view.defocus > 8 ? 14 : 7);
-	const sunX = clamp(view.sunX, ...SUN_RANGE);
-	return [skyLayer(site, sunX, band(450, 1620), 1), aimed(farLayer(site, LANDSCAPES[name]), sunX, 1)];
+function throughLeaves(sky: Sky): Sky {
+	const bands = sky.bands.map(band => mix(band, '#d4ec98', 0.55));
+	return { ...sky, bands, haze: mix(sky.haze, '#b8d488', 0.6) };
 }
 
 /** A landscape in planes, lit from behind. */
-export function outdoorSet(name: LandscapeName, sky: Sky, colourway: Colourway, options: SetOptions): StageSet {
+export function outdoorSet(name: LandscapeName, openSky: Sky, colourway: Colourway, options: SetOptions): StageSet {
 	const landscape = LANDSCAPES[name];
+	const sky = landscape.canopy && isPale(openSky) ? throughLeaves(openSky) : openSky;
 	const { seed, lightX, ledgeY, defocus } = options;
 	const inks = reaching(skyInks(sky, colourway), options.headlineBottom);
 	const site = siteOf(name, sky, seed, inks, defocus);
-	const sunX = clamp(lightX + (lightX > 540 ? -100 : 110), ...SUN_RANGE);
+	// Beside the person, toward the middle of the frame if they are not in it.
+	const side = Math.abs(lightX - 540) > 60 ? Math.sign(540 - lightX) : nth([-1, 1], Math.floor(site.variant / 6));
+	const sunX = clamp(lightX + side * 165, ...SUN_RANGE);
 	const squeeze = ledgeY ? (ledgeY - TYPE_ZONE_BOTTOM) / (FLOOR_Y - TYPE_ZONE_BOTTOM) : 1;
 	const passing = sky.dark ? landscape.afterDark : landscape.byDay;
 	const planes = [
-		farLayer(site, landscape),
+		planeLayer(site, 'far', { depth: 0.05, blur: 5.2, ...landscape.far }),
 		...[
 			...landscape.nearer.map((plane, position) => planeLayer(site, `nearer ${position}`, plane)),
 			...(passing ? [{ ...planeLayer(site, 'passing', passing), drift: { x: passing.speed, y: 0 } }] : []),

@@ -11,6 +11,8 @@ export interface Landscape {
 	foreground?: Plane;
 	/** The lens is under a tree. */
 	boughs?: true;
+	/** Daylight comes through leaves, which turn it green. */
+	canopy?: true;
 	byDay?: Passing;
 	afterDark?: Passing;
 	/** The sun comes through in beams. */

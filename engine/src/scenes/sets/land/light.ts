@@ -7,12 +7,12 @@ import { isSunny } from '../sky';
 
 /** How bright a surface is in the shade, and in the sun or moon. */
 const LEVELS: Record<Hour, readonly [shade: number, sun: number]> = {
-	dawn: [0.46, 0.95],
-	morning: [0.58, 1.3],
-	day: [0.68, 1.22],
-	sunset: [0.42, 1.15],
-	dusk: [0.42, 0.66],
-	night: [0.27, 0.52],
+	dawn: [0.36, 0.95],
+	morning: [0.44, 1.28],
+	day: [0.56, 1.26],
+	sunset: [0.32, 1.12],
+	dusk: [0.34, 0.64],
+	night: [0.24, 0.58],
 };
 
 /** What an hour makes of a thing's own colour. `haze` is the share of it that the air hides, and `sunlit` runs to 1. */
@@ -34,16 +34,23 @@ export function lightOf(sky: Sky): Light {
 	const band = (position: number) => itemAt(sky.bands, position);
 	const [shadeLevel, sunLevel] = LEVELS[sky.time];
 	const high = sky.time === 'day';
-	const shine = high ? sky.sun : mix(band(3), sky.sun, sky.dark ? 0.3 : 0.4);
+	const shine = high ? mix(sky.sun, '#ffe0a0', 0.3) : mix(band(3), sky.sun, sky.dark ? 0.3 : 0.4);
 	const air = mix(sky.haze, band(high || sky.time === 'morning' ? 2 : 1), 0.2);
-	const shade = tint(mix(mix(band(1), band(2), 0.6), '#ffffff', sky.dark ? 0.3 : 0.55), shadeLevel);
-	const sun = tint(shine, isSunny(sky) || sky.dark ? sunLevel : shadeLevel * 1.4);
+	const shade = tint(mix(mix(band(0), band(2), 0.5), high ? '#f0e8e8' : '#b8d0ff', sky.dark ? 0.4 : 0.55), shadeLevel);
+	const sun = tint(
+		sky.dark ? mix(shine, '#ffffff', 0.35) : shine,
+		isSunny(sky) || sky.dark ? sunLevel : shadeLevel * 1.4,
+	);
 	const veil = channelsOf(air);
-	const channels: Light['channels'] = (own, haze, sunlit) => [
-		lerp(own[0] * lerp(shade[0], sun[0], sunlit), veil[0], haze),
-		lerp(own[1] * lerp(shade[1], sun[1], sunlit), veil[1], haze),
-		lerp(own[2] * lerp(shade[2], sun[2], sunlit), veil[2], haze),
-	];
+	const channels: Light['channels'] = (own, haze, sunlit) => {
+		// Near things keep their depth against a low sun.
+		const hidden = sky.dark ? haze : haze * (0.55 + 0.45 * haze);
+		return [
+			lerp(own[0] * lerp(shade[0], sun[0], sunlit), veil[0], hidden),
+			lerp(own[1] * lerp(shade[1], sun[1], sunlit), veil[1], hidden),
+			lerp(own[2] * lerp(shade[2], sun[2], sunlit), veil[2], hidden),
+		];
+	};
 	return {
 		channels,
 		tone: (own, haze, sunlit = 0, alpha = 1) => colourOf(channels(channelsOf(own), haze, sunlit), alpha),

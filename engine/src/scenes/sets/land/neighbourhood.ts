@@ -35,7 +35,7 @@ const suburb: Landscape = {
 			depth: 0.24,
 			top: 740,
 			bottom: 1560,
-			blur: 3,
+			blur: 4.5,
 			paint(easel) {
 				for (const x of [SUN_X - 440, SUN_X + 440]) {
 					place(easel, x, 360, own => house(own, x, 1446, own.random.between(0.95, 1.08), 0.16));
@@ -47,19 +47,19 @@ const suburb: Landscape = {
 		{
 			depth: 0.66,
 			top: 660,
-			blur: 2.5,
+			blur: 3.5,
 			paint(easel) {
 				const { pen, tone, sky } = easel;
 				if (easel.variant % 3) {
 					picketFence(easel, 1524, 120, 0.2);
 				}
 				fillBox(pen, span(1545), tone('#d8ccbc', sky.dark ? 0.4 : 0.15, 0.75, 0.92));
-				streetLamp(easel, SUN_X + 330, 1540, 760, 0.2);
+				streetLamp(easel, SUN_X + 330, 1540, 730, 0.2);
 				sheen(easel, 0.5, true);
 			},
 		},
 	],
-	verge: VERGES.flags,
+	verge: VERGES.pavement,
 	foreground: FOREGROUNDS.leaves,
 	boughs: true,
 	byDay: BIRDS,
@@ -122,7 +122,7 @@ const garden: Landscape = {
 			depth: 0.42,
 			top: 640,
 			bottom: 1600,
-			blur: 3,
+			blur: 4,
 			paint(easel) {
 				if (easel.variant % 3) {
 					place(easel, SUN_X + (easel.variant % 2 ? -330 : 330), 320, (own, x) => arbour(own, x, 1480, 640));
@@ -155,7 +155,7 @@ const park: Landscape = {
 			lawn(easel);
 			treeLine(easel, HORIZON_Y + 10, 130, 0.5);
 			pen.fillStyle = tone('#f0dcb8', 0.3, 0.95, 0.85);
-			level(easel, [-0.9, 0.9], 0, [1.3, 120]);
+			level(easel, [-0.9, 0.9], 0, [5, 120]);
 			mist(easel, HORIZON_Y + 16, 200, 0.35);
 			for (const away of [70, 46, 31]) {
 				for (const side of [-1, 1]) {
@@ -172,14 +172,14 @@ const park: Landscape = {
 		{
 			depth: 0.45,
 			top: 180,
-			blur: 3.5,
+			blur: 4.5,
 			paint(easel) {
 				trees(easel, 2, 0.5, 1180, 0.15, 420);
 				bench(easel, SUN_X + (easel.variant % 2 ? 380 : -400), groundAt(0.45), 280, 0.2);
 			},
 		},
 	],
-	verge: easel => (easel.variant % 2 ? VERGES.lawn : VERGES.trail)(easel),
+	verge: VERGES.path,
 	foreground: FOREGROUNDS.grass,
 	boughs: true,
 	byDay: BIRDS,

@@ -2,14 +2,14 @@ import { type Box, clamp } from '../../../geometry';
 import { itemAt } from '../../../lists';
 import { type Random, seededRandom } from '../../../random';
 import { blended, downwards, field, fillBox, glow, oval, type Pen, strokeAsFill } from '../../paint/brush';
-import { fade } from '../../paint/colour';
+import { fade, mix } from '../../paint/colour';
 import type { Inks } from '../../paint/finish';
 import { tileDetail } from '../../paint/noise';
 import { painted } from '../../paint/picture';
-import { FLOOR_Y } from '../../zones';
+import { FLOOR_Y, TYPE_ZONE_BOTTOM } from '../../zones';
 import { PERIOD, STAGE_BOTTOM, STRIP_BLEED } from '../layers';
 import type { Sky } from '../palettes';
-import { HORIZON_Y, isSunny } from '../sky';
+import { HORIZON_Y, isPale, isSunny } from '../sky';
 import type { Layer } from '../types';
 import type { Light, Season } from './light';
 
@@ -112,26 +112,44 @@ export function mist({ pen, sky }: Easel, y: number, height: number, strength: n
 }
 
 /** No real surface is one colour, and the sun eats into whatever stands near it. */
-function weather({ pen, sky, shine, sunY }: Easel, box: Box): void {
+function weather({ pen, sky, shine, sunY, inks }: Easel, box: Box): void {
 	blended(pen, 'source-atop', () => {
 		field(pen, span(box.y, box.y + box.height), 12, (x, y) => {
 			const level = tileDetail((x / PERIOD) * 2, y / 800, 4);
 			return level > 0 ? [255, 236, 200, level * (sky.dark ? 0.04 : 0.1)] : [10, 14, 40, level * -0.13];
 		});
 		if (isSunny(sky)) {
-			glow(pen, SUN_X, sunY, 680, itemAt(sky.bands, 3), sky.time === 'day' ? 0.25 : 0.45);
-			glow(pen, SUN_X, sunY, 260, shine, 0.75);
+			glow(pen, SUN_X, sunY, 560, itemAt(sky.bands, 3), sky.time === 'day' ? 0.2 : 0.4);
+			glow(pen, SUN_X, sunY, 230, shine, 0.85);
+		} else {
+			// Lit mist, against which the person is seen.
+			glow(pen, SUN_X, 1180, 800, itemAt(sky.bands, 3), 0.4, 0.85);
+		}
+		const vignette = downwards(pen, [
+			[FLOOR_Y, fade(sky.land, 0)],
+			[STAGE_BOTTOM, fade(sky.land, sky.dark ? 0.3 : 0.45)],
+		]);
+		fillBox(pen, span(FLOOR_Y), vignette);
+		if (inks) {
+			// A veil keeps the detail that the grade for type would flatten.
+			const top = isPale(sky) ? mix(inks.ground, shine, 0.6) : mix(itemAt(sky.bands, 0), sky.land, 0.4);
+			const veil = downwards(pen, [
+				[TYPE_ZONE_BOTTOM - 40, fade(top, isPale(sky) ? 0.6 : 0.5)],
+				[1050, fade(top, 0)],
+			]);
+			fillBox(pen, span(-OVERSCAN, 1050), veil);
 		}
 	});
 }
 
 /** A light keeps its energy as the lens spreads it, so a wide disc is a faint one. */
 function paintSparks(pen: Pen, sparks: Spark[], blur: number): void {
-	for (const { x, y, radius, colour, strength } of sparks) {
-		const disc = radius + blur * (1 + Math.min(1.2, radius / 6));
-		const level = strength * clamp((radius / disc) * 1.7, 0.25, 0.95);
+	// The grade for type would turn any higher one grey.
+	for (const { x, y, radius, colour, strength } of sparks.filter(spark => spark.y > TYPE_ZONE_BOTTOM + 110)) {
+		const disc = radius + blur * (1.2 + Math.min(1.4, radius / 4));
+		const level = strength * clamp((radius / disc) * 2, 0.36, 0.95);
 		if (radius > 4) {
-			glow(pen, x, y, radius * 7 + disc, colour, strength * 0.42);
+			glow(pen, x, y, radius * 9 + disc, colour, strength * 0.4);
 		}
 		blended(pen, 'screen', () => {
 			pen.fillStyle = fade(colour, level);
@@ -149,7 +167,7 @@ function paintSparks(pen: Pen, sparks: Spark[], blur: number): void {
 export function planeLayer(site: Site, name: string, { depth, top, bottom = STAGE_BOTTOM, ...plane }: Plane): Layer {
 	const box = { x: -STRIP_BLEED, y: top, width: PERIOD + 2 * STRIP_BLEED, height: bottom - top };
 	const blur = Math.hypot(plane.blur, site.defocus * 0.8);
-	const finish = { blur, resolution: clamp(1.3 / blur, 0.25, 0.45), under: site.inks, grain: 3 };
+	const finish = { blur, resolution: clamp(1.3 / blur, 0.28, 0.45), under: site.inks, grain: 3 };
 	let sparks: Spark[] = [];
 	function paint(pen: Pen): void {
 		const frame = pen.getTransform();

@@ -4,11 +4,11 @@ import { downwards, field, fillBox, raster, smoothStep } from '../../paint/brush
 import { channelsOf, mix, ramp } from '../../paint/colour';
 import { tileDetail, tileNoise } from '../../paint/noise';
 import { PERIOD } from '../layers';
-import { HORIZON_Y, isSunny } from '../sky';
+import { HORIZON_Y, isPale, isSunny } from '../sky';
 import { type Easel, span, SUN_X } from './plane';
 
 const STEP = 3;
-const SLICES = 110;
+const SLICES = 90;
 
 export interface Relief {
 	/** Where its nearest edge lies. */
@@ -30,8 +30,12 @@ export function terrain(easel: Easel, { foot, height, rugged, colours, haze, val
 	const [startU, startV] = [random.next(), random.next()];
 	const colourAt = ramp(colours);
 	const box = span(foot - height * 1.25, foot + 12);
-	const levelAt = (u: number, v: number) =>
-		0.56 + 0.44 * lerp(tileDetail(u, v, 2), tileDetail(u, v, 6, rugged), 0.2 + rugged * 0.8);
+	// Two crossing trains of ridges give the great forms, which are wider than the noise's.
+	const levelAt = (u: number, v: number) => {
+		const [first, second] = [Math.sin((u * 3 + v * 2.6) * Math.PI), Math.sin((u * 2 - v * 3.4) * Math.PI)];
+		const form = lerp(1 - (first ** 2 + second ** 2) / 2, 1.1 - (Math.abs(first) + Math.abs(second)) / 2, rugged);
+		return 0.4 + form * 0.55 + tileDetail(u, v, rugged > 0.5 ? 5 : 2, rugged) * (0.07 + rugged * 0.08);
+	};
 	raster(pen, box, STEP, (pixels, width, rows) => {
 		for (let column = 0; column < width; column++) {
 			const x = box.x + column * STEP;
@@ -43,15 +47,19 @@ export function terrain(easel: Easel, { foot, height, rugged, colours, haze, val
 				const away = slice / SLICES;
 				const v = startV + away * 0.5;
 				const level = levelAt(u, v);
-				const rise = level * away ** 0.75 * dip;
+				const rise = level * smoothStep(-0.3, 1, away) * Math.min(1, away * 8) * dip;
 				const crest = Math.max(0, (foot - rise * height - box.y) / STEP);
 				if (crest >= drawn) {
 					continue;
 				}
-				const slope = (level - levelAt(u + 0.004, v)) * toSun * 26;
+				const slope = (level - levelAt(u + 0.004, v)) * toSun * 46;
 				const patch = tileNoise(u * 6, v * 9);
 				const thickness = lerp(haze[0], haze[1], away) + (1 - level) ** 2 * 0.5 * (1 - haze[1]);
-				const colour = channels(colourAt(rise + patch * 0.1 + slope * 0.08), thickness, clamp(0.42 + slope, 0, 1));
+				const colour = channels(
+					colourAt(rise * 1.15 + patch * 0.12 + slope * 0.1),
+					thickness,
+					clamp(0.42 + slope, 0, 1),
+				);
 				for (let line = Math.floor(crest); line < drawn; line++) {
 					const offset = (line * width + column) * 4;
 					pixels[offset] = colour[0];
@@ -82,9 +90,9 @@ export function reflect({ pen }: Easel, { line, bottom, strength, ripple, stretc
 	const { data, width, height } = pen.getImageData(0, 0, pen.canvas.width, Math.ceil(line * d + f));
 	field(pen, span(line, bottom), 4, (x, y) => {
 		const below = y - line;
-		const wave = tileNoise((x / PERIOD) * 4, Math.log(below + 40) * 4.5);
+		const wave = tileNoise((x / PERIOD) * 3, Math.log(below + 40) * 3.2);
 		const column = clamp(Math.round((x + wave * ripple * (0.3 + below / 300)) * a + e), 0, width - 1);
-		const source = clamp(Math.round((line - (below / stretch) * (1 + wave * 0.12)) * d + f), 0, height - 1);
+		const source = clamp(Math.round((line - (below / stretch) * (1 + wave * 0.05)) * d + f), 0, height - 1);
 		const offset = (source * width + column) * 4;
 		const alpha =
 			((data[offset + 3] ?? 0) / 255) * strength * smoothStep(-12, 24, below) * (1 - (0.5 * below) / (bottom - line));
@@ -96,10 +104,10 @@ export function reflect({ pen }: Easel, { line, bottom, strength, ripple, stretc
 export function water(easel: Easel, top: number, bottom: number, colour: string, calm: number): void {
 	const { pen, sky, tone, shine, random } = easel;
 	const deep = tone(colour, 0.1, 0.7);
-	const own = sky.time === 'day' ? 0.7 : 0.3;
+	const own = isPale(sky) ? 0.75 : 0.35;
 	const surface = downwards(pen, [
-		[top, mix(itemAt(sky.bands, 3), deep, own)],
-		[bottom, mix(itemAt(sky.bands, 2), deep, own * 0.8)],
+		[top, mix(itemAt(sky.bands, 2), deep, own)],
+		[bottom, mix(mix(itemAt(sky.bands, 1), itemAt(sky.bands, 2), 0.5), deep, own)],
 	]);
 	fillBox(pen, span(top, bottom), surface);
 	reflect(easel, { line: top, bottom, strength: calm, ripple: 30 - calm * 22, stretch: 0.7 });
@@ -117,9 +125,9 @@ export function water(easel: Easel, top: number, bottom: number, colour: string,
 }
 
 /** Lines of foam that run up a beach, the last of them at `edge`. */
-export function surf({ pen, random, tone, channels }: Easel, top: number, edge: number): void {
-	const foam = channels([255, 255, 255], 0.1, 0.9);
-	const shallows = channelsOf(tone('#58d8cc', 0.25, 0.8));
+export function surf({ pen, random, tone, channels, sky }: Easel, top: number, edge: number): void {
+	const foam = channels([255, 255, 255], 0.1, sky.dark ? 1.6 : 1);
+	const shallows = channelsOf(isPale(sky) ? tone('#58d8cc', 0.25, 0.8) : itemAt(sky.bands, 2));
 	const start = random.next();
 	field(pen, span(top, edge + 60), 3, (x, y) => {
 		const u = x / PERIOD;
