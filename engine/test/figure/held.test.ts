@@ -19,9 +19,10 @@ const LOOK = { height: 1400, facing: 'right', color: '#101018', blur: 2.5 };
 const ANCHOR = { x: 400, y: 1800 };
 const RESTRICTED = [{ code: 'restricted_product', message: '' }];
 
-function readingOf({ packaging = 'bottle', aspect = 1 / 3, stands = true, labelText = '' } = {}) {
-	const cutout = { asset: 'cutout.png', width: Math.round(900 * aspect), height: 900, standsUpright: stands };
-	return { packaging, labelText, photo: { cutout } };
+function readingOf({ packaging = 'bottle', aspect = 1 / 3, stands = true, labelText = '', label = [] } = {}) {
+	const size = { width: Math.round(900 * aspect), height: 900 };
+	const cutout = { asset: 'cutout.png', ...size, box: { x: 0, y: 0, ...size }, standsUpright: stands };
+	return { packaging, labelText, photo: { cutout, label } };
 }
 
 function buyerOf(shelf, name, reading = readingOf(), { seed = 1, notices = [] } = {}) {
@@ -90,6 +91,13 @@ describe('a pack', () => {
 		const moves = packs.slice(1).map(({ base }, i) => Math.hypot(base.x - packs[i].base.x, base.y - packs[i].base.y));
 		expect(Math.max(...moves) / packs[0].scale).toBeLessThan(4);
 		expect(new Set(packs.map(({ angle }) => angle)).size).toBeLessThanOrEqual(16);
+	});
+
+	it('is gripped clear of its name', () => {
+		const gripOver = y =>
+			buyerOf('coldDrinks', 'Juice', readingOf({ label: [{ box: { x: 20, y, width: 260, height: 90 } }] })).pack.gripAt;
+		expect(gripOver(250)).toBeLessThan(0.3);
+		expect(gripOver(620)).toBeGreaterThan(0.4);
 	});
 
 	it.each([
@@ -165,7 +173,8 @@ describe('the draws of a person with the product', () => {
 
 	function drawsOf(action, { facing = 'right', layers = 'all', product = readingOf() } = {}) {
 		const staging = { person: juice, action, look: { ...LOOK, facing }, anchor: ANCHOR, light: '#ffe0b0' };
-		return stageFigure(staging, { layers, product, assetDir }).draws(1.5);
+		const figure = stageFigure(staging, { layers, product, assetDir });
+		return [...figure.body(1.5), ...figure.product(1.5)];
 	}
 
 	async function greenPixels({ picture }) {

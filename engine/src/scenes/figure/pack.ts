@@ -1,5 +1,5 @@
-import { clamp, type Size } from '../../geometry';
-import type { ProductReading } from '../../product/types';
+import { type Box, clamp, type Size } from '../../geometry';
+import type { LabelLine, ProductReading } from '../../product/types';
 import { anyOf } from '../../product/words';
 import type { ProductKind, Script, ShelfName } from '../../script/types';
 import { sample } from './curves';
@@ -14,12 +14,15 @@ type Reading = Pick<ProductReading, 'packaging' | 'labelText' | 'photo'>;
 // prettier-ignore
 const ENLARGED = [[0, 17], [7, 18], [12, 24], [18, 31], [24, 36], [32, 41], [50, 48]] as const;
 /** No wider than this is held up, so that the person can still be large. */
-const WIDEST = { thing: 38, garment: 48 };
+const WIDEST = { thing: 38, garment: 46, handled: 32, plain: 26 };
 const GARMENT_LENGTH = 72;
 /** A garment that is this much wider than it is tall was photographed folded. */
 const FOLDED = 1.35;
-/** The widest pack that fingers reach round, and that one palm carries. */
-const SPAN = { fist: 15, palm: 26 };
+/** The widest pack that fingers reach round, the widest that one palm carries, and the height up to which it carries any. */
+const SPAN = { fist: 15, palm: 26, lowPack: 23 };
+/** How far a fist's fingertips and thumb spread from its middle. */
+const FIST = { below: 3, above: 6.5 };
+const USUAL_GRIP = 0.26;
 const LARGEST_ON_TABLE = { width: 30, height: 40 };
 const LARGEST_SWIG_MILLILITRES = 800;
 
@@ -41,7 +44,7 @@ const USUAL_FORMS: Partial<Record<ShelfName, PackForm>> = {
 /** Width over height, where there is no cut-out to measure. */
 // prettier-ignore
 const USUAL_ASPECTS: Record<PackForm, number> = {
-	can: 0.56, bottle: 0.32, carton: 0.36, tube: 0.38, jar: 0.8, pouch: 0.7, box: 0.74, garment: 0.72, tumbler: 0.6,
+	can: 0.56, bottle: 0.32, carton: 0.36, tube: 0.38, jar: 0.8, pouch: 0.7, box: 1.3, garment: 0.72, tumbler: 0.6,
 };
 
 const HUNG =
@@ -97,14 +100,34 @@ function gripFor({ width, height }: Size, form: PackForm, name: string, pictured
 	if (pictured && HANDLED.test(name) && clamp(width / height, 0.5, 1.25) === width / height) {
 		return 'handle';
 	}
-	return width <= SPAN.fist && height > width ? 'fist' : width <= SPAN.palm ? 'palm' : 'both';
+	if (width <= SPAN.fist && height > width) {
+		return 'fist';
+	}
+	return width <= SPAN.palm || height <= SPAN.lowPack ? 'palm' : 'both';
+}
+
+/** The place for a fist that hides least of the label's print. */
+function clearOfPrint(photo: Reading['photo'], height: number): number {
+	const whole = photo?.cutout?.box;
+	if (!photo || !whole) {
+		return USUAL_GRIP;
+	}
+	function hidden(share: number, { box }: LabelLine, { y, height: tall, width: wide }: Box): number {
+		const [top, bottom] = [1 - (box.y - y) / tall, 1 - (box.y + box.height - y) / tall];
+		const covered = Math.min(top, share + FIST.above / height) - Math.max(bottom, share - FIST.below / height);
+		// Large print matters most.
+		return (Math.max(0, covered) * box.width * Math.min(box.width, box.height)) / (wide * tall);
+	}
+	const cost = (share: number) => photo.label.reduce((sum, line) => sum + hidden(share, line, whole), 0);
+	return [USUAL_GRIP, 0.18, 0.36, 0.46].reduce((best, share) => (cost(share) < cost(best) * 0.7 ? share : best));
 }
 
 function plainPack(form: PackForm, longest: number, contents: Pack['contents']): Pack {
-	const size = drawnSize(longest, USUAL_ASPECTS[form], WIDEST.thing);
+	const size = drawnSize(longest, USUAL_ASPECTS[form], WIDEST.plain);
 	return {
 		...size,
 		kind: 'general',
+		gripAt: USUAL_GRIP,
 		form,
 		grip: gripFor(size, form, '', false),
 		pictured: false,
@@ -139,10 +162,11 @@ export function packFor(goods: Goods, name: string, { packaging, labelText, phot
 	const aspect = cutout ? cutout.width / cutout.height : USUAL_ASPECTS[form];
 	const large = millilitresIn(`${name} ${labelText}`) > LARGEST_SWIG_MILLILITRES;
 	const life = lifeSize(goods.shelf, form, name);
+	const widest = !cutout ? WIDEST.plain : HANDLED.test(name) ? WIDEST.handled : WIDEST.thing;
 	const size =
 		form === 'garment'
 			? drawnSize(GARMENT_LENGTH, aspect, WIDEST.garment)
-			: drawnSize(sample(ENLARGED, large ? Math.max(life, 24) : life)[1], aspect, WIDEST.thing);
+			: drawnSize(sample(ENLARGED, large ? Math.max(life, 24) : life)[1], aspect, widest);
 	const stands = form !== 'garment' && (cutout?.standsUpright ?? true);
 	const fits = size.width <= LARGEST_ON_TABLE.width && size.height <= LARGEST_ON_TABLE.height;
 	return {
@@ -150,6 +174,7 @@ export function packFor(goods: Goods, name: string, { packaging, labelText, phot
 		kind: goods.kind,
 		form,
 		grip: gripFor(size, form, name, Boolean(cutout)),
+		gripAt: clearOfPrint(photo, size.height),
 		pictured: Boolean(cutout),
 		stands,
 		rests: stands && fits && !NOT_ON_TABLES.includes(goods.shelf),

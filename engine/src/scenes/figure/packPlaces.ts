@@ -12,7 +12,7 @@ import { RADIANS } from './space';
 import type { Grip, Pack, Person } from './types';
 
 /** In centimetres. */
-export interface PlacedPack extends Size, Pick<Pack, 'stands'> {
+export interface PlacedPack extends Size, Pick<Pack, 'stands' | 'gripAt'> {
 	/** The middle of its base. */
 	base: Spot;
 	/** Whole degrees anticlockwise. Each angle is another picture. */
@@ -28,7 +28,7 @@ const AT_REST = { shortest: 24, tallest: 32, widest: 25 };
 /** As a share of its width, how far a pack may be moved aside to put its handle in the hand. */
 export const HANDLE_PLAY = 0.2;
 
-function markedBy(shape: Shape, stands: boolean): PlacedPack | undefined {
+function markedBy(shape: Shape, { stands, gripAt }: Pack): PlacedPack | undefined {
 	const grip = shape.article && GRIPS.find(each => shape.article === `pack in ${each}`);
 	if (!grip || shape.kind !== 'outline') {
 		return undefined;
@@ -46,6 +46,7 @@ function markedBy(shape: Shape, stands: boolean): PlacedPack | undefined {
 		grip,
 		fromRight: acrossX * upY < acrossY * upX,
 		stands,
+		gripAt,
 	};
 }
 
@@ -68,16 +69,17 @@ interface SortedProps {
 
 /** Takes the pack's marks out of the props, and either lists them for the photo or draws an outline on each. */
 export function sortOutPacks(shapes: Shape[], person: Person, pictured: boolean): SortedProps {
-	const { form, stands } = packOf(person);
-	const marks = shapes.map(shape => markedBy(shape, stands));
+	const { form } = packOf(person);
+	const marks = shapes.map(shape => markedBy(shape, packOf(person)));
 	const [props, held] = [shapes.filter((_, i) => !marks[i]), marks.filter(mark => mark !== undefined)];
 	if (pictured || held.length === 0) {
 		return { props, held, standIn: [] };
 	}
 	const bodies = held.flatMap(pack => onPack(plainShapes(form, pack).body, pack));
 	const over = held.flatMap(pack => onPack([...plainShapes(form, pack).trim, ...holdOn(pack, pack.grip).tips], pack));
+	const labels = held.flatMap(pack => onPack(plainShapes(form, pack).label, pack));
 	// prettier-ignore
-	return { props: [...props, ...bodies], held: [], standIn: [[bodies, 255], [over, 0]] };
+	return { props: [...props, ...bodies], held: [], standIn: [[bodies, 255], [labels, 150], [over, 0]] };
 }
 
 function allBut(...barred: ProductKind[]): ProductKind[] {
@@ -111,7 +113,7 @@ export function restingPack(pack: Pack, { rest, swallows }: Action): PlacedPack[
 		Math.min(clamp(pack.height, shortest, tallest) / pack.height, widest / pack.width),
 	);
 	const base: Spot = [rest[0], rest[1] - footOf(width)];
-	return [{ base, width, height, angle: 0, grip: 'none', fromRight: false, stands: true }];
+	return [{ base, width, height, angle: 0, grip: 'none', fromRight: false, stands: true, gripAt: pack.gripAt }];
 }
 
 /** How far a pack overlaps the edge of what it stands on, since its base curves up at the sides. */

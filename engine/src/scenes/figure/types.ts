@@ -25,6 +25,8 @@ export interface Pack extends Size {
 	/** What is drawn where its photo is not. */
 	form: PackForm;
 	grip: Exclude<Grip, 'none'>;
+	/** Where a fist closes on it, as a share of its height. */
+	gripAt: number;
 	/** There is a cut-out to lay over the figure. */
 	pictured: boolean;
 	/** It was photographed on its base. */

@@ -18,7 +18,7 @@ import { packsSeen, type SeenPack } from '../figure/picture';
 import { gripHeight, holdOn } from '../figure/props/grips';
 import { extentOf } from '../figure/shapes';
 import { RADIANS, steps } from '../figure/space';
-import { at, blended, glow, line, type Pen } from '../paint/brush';
+import { blended, glow, line, type Pen } from '../paint/brush';
 import { fade } from '../paint/colour';
 import { painted } from '../paint/picture';
 import { grown } from '../story/subject';
@@ -31,6 +31,7 @@ const RESOLUTION = 1.2;
 /** In centimetres: the thread of backlight that parts a dark pack from a dark hand, and the glow in the air. */
 const EDGE_LIGHT = 0.55;
 const HALO = 13;
+const HANGER_DROP = 2.5;
 const REACH_STEPS = 12;
 
 export interface FigureStaging {
@@ -49,7 +50,10 @@ interface StagedFigure {
 	look: FigureLook;
 	/** The photo's places all through the action. Empty if it is not shown. */
 	reach: Box[];
-	draws(seconds: number): Draw[];
+	/** The person, with the product's glow and shadow. */
+	body(seconds: number): Draw[];
+	/** It goes over any flare or haze, which would tint it. */
+	product(seconds: number): Draw[];
 }
 
 /** The pack's box round the middle of its base. */
@@ -65,6 +69,21 @@ function offCentre(photo: Canvas, shareDown: number): number {
 	const solid = Array.from({ length: photo.width }, (_, x) => x).filter(x => (data[x * 4 + 3] ?? 0) > 128);
 	const middle = solid[solid.length >> 1] ?? photo.width / 2;
 	return clamp(middle / photo.width - 0.5, -HANDLE_PLAY, HANDLE_PLAY);
+}
+
+/** The hanger's arms run to the highest part of the garment's shoulders, be that a seam or a thin strap. */
+function paintHanger(pen: Pen, photo: Canvas, { width, height, scale }: SeenPack): void {
+	function shoulderAt(share: number): [x: number, y: number] {
+		const { data } = photo.getContext('2d').getImageData(Math.floor(photo.width * share), 0, 1, photo.height);
+		const row = data.findIndex((alpha, i) => i % 4 === 3 && alpha > 128) >> 2;
+		const depth = row < 0 ? 1 : row / photo.height;
+		return [(share - 0.5) * width * scale, ((depth - 1) * height + HANGER_DROP) * scale];
+	}
+	const [x, y] = steps(0.1, 0.3, 10)
+		.map(shoulderAt)
+		.reduce((a, b) => (b[1] < a[1] ? b : a));
+	// prettier-ignore
+	line(pen, 1.3 * scale, [[x, y], [0, -(height + 0.5) * scale], [-x, y]]);
 }
 
 function paintFingertips(pen: Pen, pack: SeenPack): void {
@@ -95,22 +114,17 @@ function packPicture(
 	return painted(name, box, { resolution: RESOLUTION }, async pen => {
 		const photo = await photoOf(pack);
 		const aside = grip === 'handle' ? offCentre(photo, 1 - gripHeight(pack, grip) / height) : 0;
-		const turn = { angle: -angle * RADIANS };
-		const drawPhoto = () =>
-			pen.drawImage(photo, -(0.5 + aside) * width * scale, -height * scale, width * scale, height * scale);
-		at(
-			pen,
-			0,
-			0,
-			() => {
-				pen.shadowColor = fade(light, 0.75);
-				pen.shadowBlur = 2 * EDGE_LIGHT * scale * RESOLUTION;
-				drawPhoto();
-			},
-			turn,
-		);
+		pen.rotate(-angle * RADIANS);
 		pen.fillStyle = ink;
-		blended(pen, 'source-atop', () => at(pen, 0, 0, () => paintFingertips(pen, pack), turn));
+		if (grip === 'hanger') {
+			paintHanger(pen, photo, pack);
+		}
+		pen.save();
+		pen.shadowColor = fade(light, 0.75);
+		pen.shadowBlur = 2 * EDGE_LIGHT * scale * RESOLUTION;
+		pen.drawImage(photo, -(0.5 + aside) * width * scale, -height * scale, width * scale, height * scale);
+		pen.restore();
+		blended(pen, 'source-atop', () => paintFingertips(pen, pack));
 	});
 }
 
@@ -137,7 +151,7 @@ export function stageFigure(staging: FigureStaging, input: SceneInput | null): S
 	const look = cutout ? { ...staging.look, pictured: true } : staging.look;
 	const figure = (seconds: number) => ({ ...figureDraw(person, action, seconds, look, anchor), opacity });
 	if (!input || !cutout) {
-		return { look, reach: [], draws: seconds => [figure(seconds)] };
+		return { look, reach: [], body: seconds => [figure(seconds)], product: () => [] };
 	}
 	// A pack that tilts is painted at several angles from one reading of its file.
 	let photo: Promise<Canvas> | undefined;
@@ -158,13 +172,13 @@ export function stageFigure(staging: FigureStaging, input: SceneInput | null): S
 		reach: steps(0, actionLayout(person, action, look).seconds, REACH_STEPS)
 			.flatMap(packsAt)
 			.map(pack => placed(boxOf(pack), pack)),
-		draws(seconds) {
+		product: seconds => packsAt(seconds).map(picture),
+		body(seconds) {
 			const packs = packsAt(seconds);
 			return [
 				...packs.map(pack => placed(haloPicture(pack, light), pack)),
 				figure(seconds),
 				...packs.filter(({ grip }) => grip === 'none').map(pack => placed(contactShadow(pack), pack)),
-				...packs.map(picture),
 			];
 		},
 	};

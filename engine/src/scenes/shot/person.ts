@@ -27,7 +27,8 @@ const BLUR = { shadow: 3.5, silhouette: 2.5, print: 1.8 };
 interface StagedPerson {
 	/** Pixels a second at which the camera tracks with them. */
 	speed: number;
-	draws(camera: Camera): Draw[];
+	/** `before` is the set's foreground, which passes over the person but not over the product. */
+	draws(camera: Camera, before?: Draw[]): Draw[];
 }
 
 /** The person looks toward the product, or to where it last was. */
@@ -36,7 +37,7 @@ export function facingOf({ productLeft }: Layout): FigureLook['facing'] {
 }
 
 /** The camera never takes a held product nearer than this to the side of the frame, or to the type. */
-const PRODUCT_MARGIN = { side: 56, type: 16 };
+const PRODUCT_MARGIN = { side: 72, type: 16 };
 /** As a share of the person's height. */
 const HEAD_RADIUS = 0.05;
 
@@ -52,7 +53,7 @@ function keptInView(product: Box[], head: Box, typeBottom: number): Point {
 
 export function stagePerson({ shot, layout, set, ledgeY }: ShotPlan, input: SceneInput): StagedPerson {
 	if (!shot.person || shot.inset) {
-		return { speed: 0, draws: () => [] };
+		return { speed: 0, draws: (_, before = []) => before };
 	}
 	const { action } = shot.person;
 	const { person, treatment } = shot.direction;
@@ -70,7 +71,7 @@ export function stagePerson({ shot, layout, set, ledgeY }: ShotPlan, input: Scen
 	const headBox = grown({ x: anchor.x + head.x, y: anchor.y + head.y, width: 0, height: 0 }, height * HEAD_RADIUS);
 	return {
 		speed: groundSpeed * (cropped ? 0.5 : 1),
-		draws(camera) {
+		draws(camera, before = []) {
 			const echoes = (as === 'print' ? ECHOES[treatment.trim] : []).map(echo => ({
 				...figureDraw(person, action, camera.seconds - echo.late, figure.look, {
 					x: anchor.x + echo.x * back,
@@ -78,7 +79,7 @@ export function stagePerson({ shot, layout, set, ledgeY }: ShotPlan, input: Scen
 				}),
 				opacity: echo.opacity,
 			}));
-			const draws = [...echoes, ...figure.draws(camera.seconds)];
+			const draws = [...echoes, ...figure.body(camera.seconds)];
 			if (hasFloor(shot.set) && ledgeY === null && !cropped) {
 				const cast = figureDraw(person, action, camera.seconds, { ...plain, blur: 12, flipped: true }, anchor);
 				draws.unshift({ ...cast, height: cast.height * 0.55, opacity: 0.5 });
@@ -86,7 +87,8 @@ export function stagePerson({ shot, layout, set, ledgeY }: ShotPlan, input: Scen
 			const seen = (draw: Draw) => seenAt(draw, as === 'silhouette' ? 1 : 0.7, camera);
 			const seenBox = (box: Box) => seen({ ...itemAt(draws, 0), ...box });
 			const { x, y } = keptInView(figure.reach.map(seenBox), seenBox(headBox), layout.typeBottom);
-			return draws.map(draw => shifted(seen(draw), x, y));
+			const moved = (draw: Draw) => shifted(seen(draw), x, y);
+			return [...draws.map(moved), ...before, ...figure.product(camera.seconds).map(moved)];
 		},
 	};
 }

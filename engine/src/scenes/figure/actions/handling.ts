@@ -23,6 +23,7 @@ import {
 } from './holding';
 import { SHELVING } from './shelving';
 
+const WIDEST_CARRIED = 26;
 const STROLL = walking(0.8);
 
 function moving(from: Spot, to: Spot, share: (phase: number) => number, angle = 0): (phase: number) => Bearing {
@@ -73,7 +74,7 @@ function reading(person: Person): Fitting {
 /** A drink or a small pack goes along for the walk. Anything else stays at home, and a bottle of water goes. */
 function carrying(person: Person): Fitting {
 	const own = packOf(person);
-	const plain = (own.grip !== 'fist' && own.grip !== 'palm') || (own.contents === 'other' && !own.pictured);
+	const plain = own.width > WIDEST_CARRIED || own.grip === 'handle' || (own.contents === 'other' && !own.pictured);
 	const pack = resized(plain ? WATER : own, 0.9);
 	const body = layered(STROLL.motion, (phase, { head }) => ({
 		chest: opened(-5, 22 - 4 * wave(phase, 1, 0.27)),
@@ -88,7 +89,7 @@ function carrying(person: Person): Fitting {
 }
 
 export const HANDLING = {
-	showProduct: fitted({ ...SLOWLY, phrase: 'holding the product up, pleased' }, showing),
+	showProduct: fitted({ ...SLOWLY, calm: [0.26, 0.74], phrase: 'holding the product up, pleased' }, showing),
 	readLabel: fitted({ ...SLOWLY, phrase: 'holding the product and looking closely at it' }, reading),
 	carry: fitted(
 		{ phrase: 'setting off with something in hand', seconds: 1.2, yaw: 90, wind: 0.45, stride: STROLL.stride },

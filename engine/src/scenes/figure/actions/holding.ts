@@ -16,6 +16,7 @@ export const SLOWLY = { seconds: 3.2, yaw: 90, calm: ALWAYS } as const;
 const ELBOW: Vec = [0.7, -1, -0.2];
 /** The face ends about here, and a wide pack passes under the chin. */
 const CLEAR_OF_FACE = 27;
+const WIDE = 26;
 const UNDER_CHIN = 146;
 
 /** Where the middle of a pack's base is, and its tilt in degrees anticlockwise. */
@@ -124,16 +125,13 @@ export function standing({ gender }: Person, posture: (phase: number) => Posture
 
 /** Where the pack's base goes for its middle to be near a height, with the face left clear. */
 export function heldAt({ width, height, grip }: Pack, middle: number, gap = 0): Spot {
-	switch (grip) {
-		case 'hanger':
-			return [Math.max(52, 20 + width / 2) + gap / 4, lerp(148, middle, 0.3) - height];
-		case 'both':
-			return [23 + width / 2 + gap / 2, Math.min(middle + height / 2, UNDER_CHIN + gap) - height];
-		case 'handle':
-			return [20 + width / 2 + gap / 2, Math.min(middle + height / 2, UNDER_CHIN + gap) - height];
-		default:
-			return [CLEAR_OF_FACE + width / 2 + gap, middle - height / 2];
+	if (grip === 'hanger') {
+		return [Math.max(52, 20 + width / 2) + gap / 4, lerp(148, middle, 0.3) - height];
 	}
+	if (grip === 'both' || grip === 'handle' || width > WIDE) {
+		return [22 + width / 2 + gap / 2, Math.min(middle + height / 2, UNDER_CHIN + gap) - height];
+	}
+	return [CLEAR_OF_FACE + width / 2 + gap, middle - height / 2];
 }
 
 /** Looks down as far as it takes to see a pack whose base is at `base`. */

@@ -1,10 +1,10 @@
 // Hands drawn flat to fit a pack. The origin is the middle of its base, and the arm comes from the left.
 import { clamp } from '../../../geometry';
-import { arc, type Bead, beads, bend, line, place, type Shape, type Spot } from '../shapes';
+import { arc, type Bead, beads, line, place, type Shape, type Spot } from '../shapes';
 import { cos, sin } from '../space';
 import type { Grip, Pack } from '../types';
 
-type Held = Pick<Pack, 'width' | 'height' | 'stands'>;
+type Held = Pick<Pack, 'width' | 'height' | 'stands' | 'gripAt'>;
 
 interface Hold {
 	wrist: Spot;
@@ -31,9 +31,8 @@ const FINGERS = [
 	[-2.3, 0.9, 0.55],
 ] as const;
 
-/** Low on the pack, which leaves its name clear. */
-export function gripHeight({ height }: Held, grip: Grip): number {
-	return grip === 'handle' ? height * 0.4 : grip === 'both' ? height * 0.42 : clamp(height * 0.27, 3.6, 9);
+export function gripHeight({ height, gripAt }: Held, grip: Grip): number {
+	return grip === 'handle' || grip === 'both' ? height * 0.4 : Math.max(height * gripAt, 3.6);
 }
 
 /** A hand that rises to a pack's near edge at `edge`, and whose thumb laps over it. */
@@ -94,8 +93,8 @@ function inBothHands({ width }: Held, y: number, rise: number): Hold {
 
 function onPalm({ width, height, stands }: Held): Hold {
 	// A base that is round, or that is no base at all, sinks into the hand.
-	const y = stands ? Math.min(1.3, width * 0.06) : height * 0.1;
-	const heel = -8 - width * 0.25;
+	const y = stands ? Math.min(1.3, width * 0.06) : height * 0.17;
+	const heel = -8 - Math.min(width, 22) * 0.25;
 	const tip = Math.min(width / 2 + 3, heel + 23);
 	const finger = (short: number, rise: number) =>
 		beads(
@@ -114,7 +113,7 @@ function onPalm({ width, height, stands }: Held): Hold {
 	};
 }
 
-function onHanger({ width, height }: Held): Hold {
+function onHanger({ height }: Held): Hold {
 	const wrist: Spot = [-10.5, HOOK - 3.4];
 	const hand = [
 		beads([...wrist, WRIST], [-7.6, HOOK - 1.6, 2.8], [-4.6, HOOK - 0.2, 2.9]),
@@ -124,14 +123,11 @@ function onHanger({ width, height }: Held): Hold {
 			beads([-4, HOOK - down, 1.2], [-1.6, HOOK - down - 0.6, 1], [-2.8, HOOK - down - 1.8, 0.85]),
 		),
 	];
-	const hanger = [
-		line(0.45, [0, -4], [0, HOOK - 2], ...arc([0.4, HOOK + 1.2], 2.6, -80, 190)),
-		line(0.8, ...bend([-width * 0.2, -9], [0, 4], [width * 0.2, -9])),
-	];
+	const hook = [line(0.45, [0, -1], [0, HOOK - 2], ...arc([0.4, HOOK + 1.2], 2.6, -80, 190))];
 	return {
 		wrist: [wrist[0], wrist[1] + height],
 		heel: place(hand, [0, height]),
-		behind: place(hanger, [0, height]),
+		behind: place(hook, [0, height]),
 		tips: [],
 	};
 }

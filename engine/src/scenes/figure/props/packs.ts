@@ -20,19 +20,23 @@ const OUTLINES: Record<PackForm, Outline> = {
 	tube: { half: [[0.6, 0], [0.66, 0.02], [0.66, 0.15], [0.74, 0.17], [1, 0.94], [1, 1]], dark: [[0, 0.15], [0.94, 0.955]] },
 	jar: { half: [[0.85, 0], [1, 0.06], [1, 0.72], [0.86, 0.79], [0.94, 0.8], [0.94, 0.98], [0.88, 1]], dark: [[0.78, 1]] },
 	pouch: { half: [[0.86, 0], ...bend([0.96, 0.05], [0.84, 0.5], [1, 0.9]), [0.94, 0.92], [1, 0.93], [1, 1]], dark: [[0.89, 0.905]] },
-	box: { half: [[0.94, 0], [0.94, 0.8], [1, 0.8], [1, 1]], dark: [[0.785, 0.8]] },
+	box: { half: [[0.96, 0], [0.96, 0.76], [1, 0.76], [1, 1]], dark: [[0.73, 0.76]] },
 	garment: { half: [[0.56, 0], [0.54, 0.66], [0.72, 0.14], [1, 0.17], [0.86, 0.8], [0.72, 0.92], [0.22, 1], [0.1, 0.95]], dark: [] },
 	tumbler: { half: [[0.76, 0], [1, 1]], dark: [] },
 };
 
-/** A pack in outline, for when its photo cannot be shown, and the parts of it that take no colour. */
-export function plainShapes(form: PackForm, { width, height }: Size): { body: Shape[]; trim: Shape[] } {
+/** A pack in outline, for when its photo cannot be shown, with its dark trim and the roundel that makes it a branded thing. */
+export function plainShapes(form: PackForm, { width, height }: Size): Record<'body' | 'trim' | 'label', Shape[]> {
 	const { half, dark } = OUTLINES[form];
 	const side = (sign: number) => half.map(([x, y]): Spot => [(sign * x * width) / 2, y * height]);
 	// A ring pull tells a can from anything else.
 	const pull = form === 'can' ? [line(0.4, [-width * 0.05, height], [width * 0.2, height * 1.07])] : [];
 	return {
 		body: [polygon(...side(1), ...side(-1).reverse()), ...pull],
+		label:
+			form === 'garment'
+				? []
+				: [line(Math.min(width * 0.27, height * 0.2), [0, height * (form === 'tube' ? 0.62 : 0.47)])],
 		trim: dark.map(([from, to]) => slab(-width / 2, from * height, width / 2, to * height, 0.05)),
 	};
 }
