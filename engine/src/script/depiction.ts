@@ -4,7 +4,7 @@
 // prettier-ignore
 type TodayAction =
 	| 'bedSlump' | 'bedEdge' | 'bedScroll' | 'sofaScroll' | 'sofaText' | 'sofaSlump' | 'sofaPetWaits' | 'standScroll' | 'windowGaze'
-	| 'childWaits' | 'checkTime' | 'rushOut' | 'rushBite' | 'basinRush' | 'rummage' | 'waitInLine' | 'fridgeStare'
+	| 'childWaits' | 'babyWaits' | 'checkTime' | 'rushOut' | 'rushBite' | 'basinRush' | 'rummage' | 'waitInLine' | 'fridgeStare'
 	| 'railChoosing' | 'twoOutfits' | 'chairPile' | 'choresSlump' | 'stuffCupboard'
 	| 'deskHunch' | 'deskNibble' | 'deskPetWaits' | 'deskOverwhelmed' | 'deskDaydream' | 'blankPage';
 
@@ -15,12 +15,13 @@ type HomeAction =
 	| 'sweep' | 'wipe' | 'placeVase' | 'reachShelf' | 'foldLaundry' | 'hangPicture' | 'workbench'
 	| 'flowers' | 'holdPlant' | 'carryPlant' | 'waterPlants' | 'plantSeedling'
 	| 'closeLaptop' | 'deskFlow' | 'planner' | 'sketch' | 'easel' | 'game' | 'gameWin' | 'controller'
-	| 'headphonesOn' | 'headphoneDance' | 'chooseRecord';
+	| 'headphonesOn' | 'headphoneDance' | 'chooseRecord' | 'listen'
+	| 'comeHome' | 'lightsOff' | 'blowOutCandle' | 'washUp' | 'loadWasher' | 'drill' | 'craft' | 'deskBreak' | 'videoCall' | 'think';
 
 // prettier-ignore
 type TableAction =
 	| 'drink' | 'sipCan' | 'sipMug' | 'mug' | 'holdDrink' | 'raiseGlass' | 'pour' | 'snack' | 'spoonful' | 'bringBowl' | 'breakfast'
-	| 'openFridge' | 'chop' | 'cook' | 'season' | 'serve' | 'layTable' | 'pullUpChair' | 'tableMeal' | 'tableSit';
+	| 'openFridge' | 'chop' | 'cook' | 'season' | 'serve' | 'layTable' | 'pullUpChair' | 'tableMeal' | 'tableSit' | 'photographTable';
 
 // prettier-ignore
 type DressingAction =
@@ -32,20 +33,23 @@ type DressingAction =
 type OutingAction =
 	| 'leaveHome' | 'packBag' | 'packSuitcase' | 'walk' | 'stride' | 'carry' | 'walkWithBag' | 'shoulderBag' | 'stepOut' | 'suitcase'
 	| 'headphoneWalk' | 'hailCab' | 'cycle' | 'drive' | 'carKeys' | 'besideCar' | 'readMap' | 'takePhoto'
-	| 'bench' | 'cafeSit' | 'leanOnRail' | 'sitOnSteps' | 'sunLounger' | 'hike' | 'summit' | 'restOnRock' | 'binoculars' | 'campfire';
+	| 'bench' | 'cafeSit' | 'leanOnRail' | 'sitOnSteps' | 'sunLounger' | 'hike' | 'summit' | 'restOnRock' | 'binoculars' | 'campfire'
+	| 'tiptoeOut' | 'washCar' | 'parkedCar' | 'trainWindow' | 'stargaze';
 
 // prettier-ignore
 type TrainingAction =
 	| 'run' | 'laceUp' | 'quadStretch' | 'skipRope' | 'press' | 'curl' | 'curlInProfile' | 'squat' | 'restAfter'
 	| 'punchBag' | 'shadowBox' | 'guardUp' | 'hitPads' | 'champion'
-	| 'carryMat' | 'warrior' | 'treePose' | 'dancerPose' | 'palmsTogether' | 'meditate';
+	| 'carryMat' | 'warrior' | 'treePose' | 'dancerPose' | 'palmsTogether' | 'meditate' | 'unrollMat' | 'lieOnMat';
 
 // prettier-ignore
 type CompanyAction =
 	| 'toast' | 'tableForTwo' | 'goodStory' | 'welcome' | 'shareBowl' | 'dinnerParty' | 'sofaFriends' | 'kitchenFriends' | 'pourForFriend'
 	| 'answerDoor' | 'giveGift' | 'picnic' | 'meetFriend' | 'walkWithFriends' | 'groupPhoto' | 'danceWithFriends'
 	| 'dogWalk' | 'dogRun' | 'dogSniff' | 'throwBall' | 'holdLead' | 'greetPet' | 'petPlay' | 'petHug' | 'petTreat' | 'petBowl' | 'sofaPet'
-	| 'rockBaby' | 'pushPram' | 'childOnHip' | 'greetChild' | 'liftChild' | 'walkWithChild' | 'floorPlay' | 'readToChild';
+	| 'rockBaby' | 'pushPram' | 'childOnHip' | 'greetChild' | 'liftChild' | 'walkWithChild' | 'floorPlay' | 'readToChild'
+	| 'hugFriend' | 'showPhone' | 'compliment' | 'payAtCounter' | 'meeting' | 'campFriends' | 'runWithFriend'
+	| 'giftForChild' | 'peekaboo' | 'photographPet';
 
 // prettier-ignore
 type Attitude =

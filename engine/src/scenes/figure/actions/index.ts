@@ -33,6 +33,14 @@ import { WITH_FRIENDS } from './withFriends';
 import { WORKING_OUT } from './workingOut';
 import { WITH_PETS } from './withPets';
 import { WITH_CHILDREN } from './withChildren';
+import { COMING_AND_GOING } from './comingAndGoing';
+import { ENCOUNTERS } from './encounters';
+import { AT_WORK } from './atWork';
+import { WASHING } from './washing';
+import { QUIET_MOMENTS } from './quietMoments';
+import { AWAY_FROM_HOME } from './awayFromHome';
+import { LITTLE_ONES } from './littleOnes';
+import { ON_THE_FLOOR } from './onTheMat';
 
 const ALL = {
 	...TODAY_AT_HOME,
@@ -69,6 +77,14 @@ const ALL = {
 	...WITH_CHILDREN,
 	...HANDLING,
 	...GESTURES,
+	...COMING_AND_GOING,
+	...ENCOUNTERS,
+	...AT_WORK,
+	...WASHING,
+	...QUIET_MOMENTS,
+	...AWAY_FROM_HOME,
+	...LITTLE_ONES,
+	...ON_THE_FLOOR,
 };
 
 export type ActionName = keyof typeof ALL;

@@ -1,0 +1,139 @@
+import { itemAt } from '../../../lists';
+import type { Action } from '../action';
+import { wave } from '../curves';
+import { type Arm, arm, flung, toAndFro } from '../pose';
+import { recordCabinet, recordPlayer } from '../props/appliances';
+import { CANDLE, candleLight } from '../props/belongings';
+import { drifting, musicNotes } from '../props/cues';
+import { DINING_CHAIR, diningTable, sprigs, SUPPER, TABLE_TOP } from '../props/dining';
+import { BAR_STOOL } from '../props/furniture';
+import { corners, legsUnder, pierced } from '../props/joinery';
+import { EASY_CHAIR, sideTable } from '../props/sofas';
+import { bistroTable } from '../props/street';
+import { PHONE } from '../props/things';
+import { bend, place, slab, type Spot, stroke } from '../shapes';
+import { fitted, type Fitting } from './holding';
+import { AT_HOME, footDown } from './homeBodies';
+import { ON_THE_BACK_TOE, PERCHED, POSED } from './poses';
+import { aimed, atNape, DOWN, footAt, handAt, trunk } from './sideOn';
+import { ONE_FOOT_BACK } from './supporting';
+
+const UNDER_THE_CHIN: Arm = arm([3, -17, 1], { from: 'head', elbow: [0.1, -1, 0.5], ...aimed(122, 0.6, 1) });
+
+const NOTEPAD = [pierced(corners(-7, -2, 8, 19), ...[6, 10, 14].map(y => corners(-4, y, 5, y + 1)))];
+
+const WAYS_TO_THINK: Fitting[] = [
+	// Chin on both hands, and one foot swinging.
+	{
+		rest: [84, TABLE_TOP],
+		motion: toAndFro((by, phase) => ({
+			...trunk([-2, 54], 20, by(42, 40), by(-6, -20)),
+			leftArm: UNDER_THE_CHIN,
+			rightArm: UNDER_THE_CHIN,
+			leftLeg: footAt([50 + 7 * wave(phase, 2), 17 + 2 * wave(phase, 2)], -14, [0.6, 1]),
+			rightLeg: footDown(4, -48),
+		})),
+		props: () => [...DINING_CHAIR, ...bistroTable(64, 38)],
+	},
+	// Elbow on knee and chin on fist, as Rodin has it.
+	{
+		rest: [84, 54],
+		motion: toAndFro((by, phase) => ({
+			...trunk([-4, 50], 20, by(42, 38), by(14, -8)),
+			leftArm: handAt([48, 58 + wave(phase, 4)], [-1, 0.2], aimed(44, 0.3)),
+			rightArm: { ...UNDER_THE_CHIN, curl: 0.95, elbow: [0.1, -1, 0] },
+			leftLeg: footDown(46),
+			rightLeg: footDown(20, -46),
+		})),
+		props: () => [slab(-28, 28, 16, 41, 5), ...legsUnder(-28, 16, 29), ...sideTable(84)],
+	},
+	// On a stool, scratching the head over a notebook.
+	{
+		rest: [76, 84],
+		motion: toAndFro((by, phase) => ({
+			...PERCHED,
+			...trunk([0, 80], -2, by(8, 2), by(16, -6), 30),
+			leftArm: atNape(8 + 1.6 * wave(phase, 5), [-1, 0.5]),
+			rightArm: handAt([32, by(104, 100)], DOWN, aimed(120, 0.3, 1)),
+		})),
+		props: ({ right }) => [...BAR_STOOL, ...sideTable(76, 84), ...place(NOTEPAD, right, { angle: -24 })],
+	},
+];
+
+const CABINET_TOP = 58;
+const WICK: Spot = [62, TABLE_TOP + 18];
+
+export const QUIET_MOMENTS = {
+	think: fitted({ ...POSED, seconds: 3.2, waist: 50, phrase: 'sitting and turning a question over' }, ({ manner }) =>
+		itemAt(WAYS_TO_THINK, Math.floor(manner * 100) % WAYS_TO_THINK.length),
+	),
+	listen: {
+		...AT_HOME,
+		calm: undefined,
+		phrase: 'lost in a record, head back and heel tapping',
+		waist: 30,
+		rest: [124, CABINET_TOP],
+		motion: toAndFro((by, phase) => ({
+			...trunk([0, 50], -22, by(-12, -16), -26 + 5 * wave(phase, 4), 10),
+			leftArm: handAt([8, 62], DOWN, aimed(90)),
+			rightArm: flung(84, 160 + 14 * wave(phase, 2), 150 + 30 * wave(phase, 2, 0.12), -1),
+			leftLeg: footDown(50, 9 + 9 * wave(phase, 4)),
+			rightLeg: footDown(32, -14 + 12 * wave(phase, 4)),
+		})),
+		props: ({ phase }) => [
+			...EASY_CHAIR,
+			...recordCabinet(72, 140, CABINET_TOP),
+			...place(recordPlayer(phase), [90, CABINET_TOP]),
+			...musicNotes([84, 84], phase),
+		],
+	},
+	blowOutCandle: {
+		...AT_HOME,
+		calm: undefined,
+		jaw: 3,
+		phrase: 'leaning in to blow out a candle',
+		waist: 56,
+		rest: [98, TABLE_TOP],
+		motion: toAndFro(by => ({
+			...trunk([-2, 54], by(14, 20), by(24, 32), by(6, 12)),
+			leftArm: handAt([34, TABLE_TOP + 3], DOWN, aimed(92)),
+			rightArm: handAt([12, 62], [-1, 0.4], aimed(70)),
+			...ONE_FOOT_BACK,
+		})),
+		props: () => [...DINING_CHAIR, ...diningTable(26, 116), ...place(CANDLE, [WICK[0], TABLE_TOP], { scale: 1.6 })],
+		backdrop: ({ head: [x, y], phase }) =>
+			drifting(3, phase * 3, (age, size, nth) => [
+				stroke(
+					0.7 * size,
+					bend(
+						[x + 12 + 5 * age, y - 8 - nth],
+						[x + 17 + 5 * age, y - 9 - nth * 2],
+						[x + 21 + 6 * age, y - 7 - nth * 4],
+					),
+				),
+			]),
+		light({ phase }) {
+			const flame = candleLight([0, 0], phase);
+			const angle = -52 - 16 * wave(phase, 1, 0.3) + 5 * wave(phase, 9);
+			return { ...flame, shapes: place(flame.shapes, WICK, { angle, scale: 1.2 }), centre: [WICK[0] + 4, WICK[1] + 3] };
+		},
+	},
+	photographTable: {
+		...POSED,
+		phrase: 'photographing a plate from above',
+		waist: 56,
+		rest: [118, TABLE_TOP],
+		motion: toAndFro(by => ({
+			...trunk([by(-2, 2), 100], 10, by(10, 17), by(22, 30)),
+			leftArm: handAt([by(46, 50), by(131, 126)], DOWN, aimed(116, 0.55, 1)),
+			rightArm: handAt([by(41, 45), by(128, 123)], [-0.6, -1], aimed(116, 0.55, 1)),
+			...ON_THE_BACK_TOE,
+		})),
+		props: ({ left, phase }) => [
+			...diningTable(32, 136),
+			...place(SUPPER, [64, TABLE_TOP], { scale: 1.3 }),
+			...place(sprigs(2 * wave(phase)), [92, TABLE_TOP], { scale: 0.8 }),
+			...place(PHONE, left, { angle: -62, scale: 1.2 }),
+		],
+	},
+} satisfies Record<string, Action>;
