@@ -1,5 +1,6 @@
 import { itemAt } from '../../lists';
 
+import type { Hour } from '../../script/depiction';
 import { channelsOf, colourOf, mix, ramp } from '../paint/colour';
 import { gradeForType, type Inks, isLightGround } from '../paint/finish';
 import { type Colourway, type Sky, SKIES_AT } from './palettes';
@@ -23,15 +24,17 @@ function drab(description: string, hue: number, tones: string): Drab {
 const DRABS = {
 	noir: drab('in hard black and white', 270, '#000000 #181818 #464646 #8a8a8a #cecece #f2f2f2 #ffffff'),
 	fluorescent: drab('in sickly green light', 140, '#020a0a #0c2422 #2a4c40 #587c5c #88a874 #b4cc94 #dcecc4'),
-	screen: drab('in cold screen light', 258, '#01020c #040c2c #0e225c #20468e #3c70b8 #6c9cd4 #b8dcf4'),
+	screen: drab('in cold screen light', 258, '#01020c #081640 #16337a #2c569e #4c7cbc #88b0d8 #c8e4f4'),
 	fog: drab('in washed-out grey light', 230, '#30363e #464e58 #6c7680 #a0aab0 #c4cccf #d8dee0 #e6eaea'),
 	sepia: drab('in dull, faded brown', 75, '#1a140e #3a3022 #62523e #8c7a60 #b0a080 #ccbea0 #e0d6bc'),
 };
 export type DrabName = keyof typeof DRABS;
 export const DRAB_NAMES: readonly DrabName[] = ['noir', 'fluorescent', 'screen', 'fog', 'sepia'];
 
-/** The set has had its graduated filter, so this one need only catch what the new tones push past the limit. */
-const TYPE_FADE_PIXELS = 90;
+/** How bright white becomes. With no colour left, this helps to tell night from day. */
+const EXPOSURE: Record<Hour, number> = { dawn: 0.92, morning: 1, day: 1, sunset: 0.92, dusk: 0.84, night: 0.8 };
+/** Lifts the shadows, so that a silhouette shows against them. */
+const GAMMA = 0.8;
 
 const CLOUDED = {
 	bright: ['#9ca0a6', '#b8bcc0', '#c8ccd0', '#dcdee0', '#e8eaea'],
@@ -76,7 +79,7 @@ function regraded(layer: Layer, look: string, table: Uint8Array, inks: Inks): La
 			pixels[offset + 1] = table[entry + 1] ?? 0;
 			pixels[offset + 2] = table[entry + 2] ?? 0;
 		}
-		gradeForType(pixels, picture.width, row => layer.y + (row * layer.height) / picture.height, inks, TYPE_FADE_PIXELS);
+		gradeForType(pixels, picture.width, row => layer.y + (row * layer.height) / picture.height, inks);
 		return pixels;
 	}
 	const key = JSON.stringify([picture.key, look, inks, layer.y, layer.height]);
@@ -84,16 +87,17 @@ function regraded(layer: Layer, look: string, table: Uint8Array, inks: Inks): La
 }
 
 /** Any set, wholly in a drab look. */
-export function drained(set: StageSet, name: DrabName): StageSet {
+export function drained(set: StageSet, name: DrabName, hour: Hour): StageSet {
 	const { description, tones } = DRABS[name];
 	const toneAt = ramp(tones);
-	const table = Uint8Array.from(Array.from({ length: 256 }, (_, grey) => toneAt(grey / 255)).flat());
-	const graded = (colour: string) => colourOf(toneAt(greyOf(...channelsOf(colour)) / 255));
+	const toneOf = (grey: number) => toneAt((grey / 255) ** GAMMA * EXPOSURE[hour]);
+	const table = Uint8Array.from(Array.from({ length: 256 }, (_, grey) => toneOf(grey)).flat());
+	const graded = (colour: string) => colourOf(toneOf(greyOf(...channelsOf(colour))));
 	const { shade, deep, pale, accent } = drabColourway(name);
 	const inks = isLightGround(set.inks)
 		? { ...set.inks, text: shade, accent: shade, ground: pale }
 		: { ...set.inks, text: mix(accent, '#ffffff', 0.7), accent, ground: mix(deep, shade, 0.2) };
-	const regrade = (layer: Layer) => regraded(layer, name, table, inks);
+	const regrade = (layer: Layer) => regraded(layer, `${name} ${hour}`, table, inks);
 	const { dark, mid, light } = set.lighting;
 	return {
 		...set,

@@ -46,7 +46,7 @@ export function hasFloor(design: SetDesign): boolean {
 function placeSet({ name, sky: skyName, colourway, drab }: PlaceDesign, options: SetOptions): StageSet {
 	const sky = drab ? sunless(SKIES[skyName]) : SKIES[skyName];
 	const set = isRoom(name) ? roomSet(name, sky, colourway, options) : outdoorSet(name, sky, colourway, options);
-	return drab ? drained(set, drab) : set;
+	return drab ? drained(set, drab, sky.time) : set;
 }
 
 export function buildSet(design: SetDesign, options: SetOptions): StageSet {

@@ -1,12 +1,12 @@
 import type { Box } from '../../geometry';
 import { at, downwards, glow, oval, polygon } from '../paint/brush';
-import { fade, mix } from '../paint/colour';
+import { fade } from '../paint/colour';
 import type { Inks } from '../paint/finish';
 import { type Finish, painted, type Painter } from '../paint/picture';
 import { seededRandom } from '../../random';
 import { STAGE, TYPE_ZONE_BOTTOM } from '../zones';
 import type { Draw } from '../../render/frame';
-import { frond, stem } from './flora';
+
 import type { Layer, StageSet } from './types';
 
 /** The width after which a strip repeats. */
@@ -23,12 +23,6 @@ export function band(top: number, bottom = STAGE_BOTTOM): Box {
 /** Where a height lands when a landscape is shrunk toward the type, which keeps its grading where the type is. */
 export function raised(y: number, squeeze: number): number {
 	return TYPE_ZONE_BOTTOM + (y - TYPE_ZONE_BOTTOM) * squeeze;
-}
-
-/** A layer of a shrunken landscape. One that does not repeat keeps its width, so that it still spans the frame. */
-export function squeezed(layer: Layer, squeeze: number): Layer {
-	const width = layer.width * (layer.period ? squeeze : 1);
-	return { ...layer, y: raised(layer.y, squeeze), width, height: layer.height * squeeze };
 }
 
 export interface LayerMaker {
@@ -116,16 +110,4 @@ export function lightLeak({ lighting, inks }: StageSet, strength: number): Draw 
 		glow(pen, 540, 1180, 670, lighting.light, 1, 1.25),
 	);
 	return { ...leak, x: leak.x + 500 * (1 - strength), opacity: Math.sqrt(strength) };
-}
-
-/** A plant so near the lens that it is a blur, in the lower corner away from `lightX`. */
-export function nearLeaves(make: LayerMaker, dark: string, lightX: number): Layer {
-	const side = lightX > 540 ? -1 : 1;
-	const layer = make.still(`near ${side}`, 1.7, band(1380), { resolution: 0.2, blur: 13 }, (pen, random) => {
-		pen.fillStyle = mix(dark, '#000000', 0.3);
-		for (const lean of [0.15, 0.6, 1]) {
-			stem(pen, random, 540 + side * 640, 2040, frond(560, -Math.PI / 2 - side * lean, -side * 0.5));
-		}
-	});
-	return { ...layer, sway: 10 };
 }

@@ -41,19 +41,10 @@ export const PANORAMAS = {
 		headings: [0.45, 0.85],
 		load: () => import('@pmndrs/assets/hdri/dawn.exr.js'),
 	},
-	fields: {
-		description: 'misty fields',
-		headings: [0.54, 0.64],
-		load: () => import('@pmndrs/assets/hdri/sunrise.exr.js'),
-	},
-	ballroom: {
-		description: 'a ballroom under chandeliers',
-		headings: [0.24, 0.58],
-		load: () => import('@pmndrs/assets/hdri/hall.exr.js'),
-	},
+
 	lobby: {
 		description: 'a bright lobby',
-		headings: [0.33, 0.6],
+		headings: [0.3, 0.38],
 		load: () => import('@pmndrs/assets/hdri/lobby.exr.js'),
 	},
 	skywalk: {

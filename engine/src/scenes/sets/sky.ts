@@ -134,7 +134,7 @@ function paintSun(pen: Pen, random: Random, sky: Sky, x: number, y: number): voi
 }
 
 /** A sky as wide as a strip, with the sun in its middle. `squeeze` gathers its lower part toward a raised horizon. */
-export function paintSky(pen: Pen, random: Random, sky: Sky, sunX: number, sunY: number, squeeze = 1): void {
+export function paintSky(pen: Pen, random: Random, sky: Sky, sunX: number, sunY: number, squeeze: number): void {
 	const box = { ...STAGE, x: sunX - PERIOD / 2 - 100, width: PERIOD + 200 };
 	const heightOf = (position: number) =>
 		Math.min(itemAt(BAND_HEIGHTS, position), raised(itemAt(BAND_HEIGHTS, position), squeeze));

@@ -265,15 +265,15 @@ export const FOREGROUNDS = {
 export const BOUGHS: Plane = {
 	depth: 1.1,
 	top: -40,
-	bottom: 234,
-	blur: 5,
+	bottom: 238,
+	blur: 8,
 	paint(easel) {
 		const colour = easel.random.pick(easel.season.leaves);
 		const hang = ({ pen, random, tone }: Easel, x: number) => {
 			const [toSun, drop] = [Math.sign(SUN_X - x), Math.min(1, Math.abs(x - SUN_X) / 560)];
 			const shape = twig(random.between(240, 330), Math.PI / 2 - toSun * random.between(0.8, 1.5), toSun * 0.3);
 			pen.fillStyle = tone(colour, 0.05, random.between(-0.3, 1));
-			stem(pen, random, x, drop * random.between(0, 90) - 120, { ...shape, leafLength: 56 });
+			stem(pen, random, x, drop * random.between(0, 90) - 150, { ...shape, leafLength: 56 });
 		};
 		row(easel, 30, 380, hang, 300);
 	},

@@ -151,7 +151,7 @@ const park: Landscape = {
 		top: 560,
 		paint(easel) {
 			const { pen, tone, random } = easel;
-			skyline(easel, { y: HORIZON_Y, tallest: 560, width: 90, count: 16, haze: 0.72 });
+			skyline(easel, { y: HORIZON_Y, tallest: 560, width: 90, count: 16, haze: 0.76, clear: 130 });
 			lawn(easel);
 			treeLine(easel, HORIZON_Y + 10, 130, 0.5);
 			pen.fillStyle = tone('#f0dcb8', 0.3, 0.95, 0.85);

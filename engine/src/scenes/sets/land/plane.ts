@@ -29,6 +29,7 @@ export interface Site extends Light {
 	sunY: number;
 	/** A whole number, for choices that several planes must agree on. */
 	variant: number;
+	/** Null for a plane that never lies behind type. */
 	inks: Inks | null;
 	defocus: number;
 }

@@ -1,0 +1,96 @@
+import { wcagContrast } from 'culori';
+import { describe, expect, it } from 'vitest';
+import { Compositor } from '../../src/render/compositor';
+import { buildSet, DRAB_NAMES } from '../../src/scenes/sets';
+import { COLOURWAYS, SKIES, SKIES_AT } from '../../src/scenes/sets/palettes';
+import { layerDraws } from '../../src/scenes/shot/camera';
+import { colourAt, colourError } from '../frameColours';
+import { scratchDir } from '../scratch';
+
+// prettier-ignore
+const PLACES = [
+	'suburb', 'garden', 'terrace', 'street', 'downtown', 'oldTown', 'station', 'waterfront', 'park',
+	'road', 'meadow', 'forest', 'mountains', 'campsite', 'coast',
+];
+const ALL_SKIES = Object.values(SKIES_AT).flat();
+const COLOURS = Object.values(COLOURWAYS);
+const OPTIONS = { seed: 'one', lightX: 540, side: 1, defocus: 0, ledgeY: null, headlineBottom: 550 };
+const CAMERA = { seconds: 1, zoom: 0, pan: 0, progress: 0, jolt: 0, heldBack: 0 };
+const WHITE = new Uint8Array(1080 * 1920 * 1.5).fill(128).fill(235, 0, 1080 * 1920);
+const compositor = new Compositor(scratchDir());
+
+const setOf = (design, options = {}) =>
+	buildSet({ kind: 'place', colourway: COLOURWAYS.azure, ...design }, { ...OPTIONS, ...options });
+const keysOf = set => [...set.behind, ...set.before].map(layer => layer.picture.key);
+const rgb = ([r, g, b]) => ({ mode: 'rgb', r: Math.max(0, r) / 255, g: Math.max(0, g) / 255, b: Math.max(0, b) / 255 });
+const mean = values => values.reduce((sum, value) => sum + value, 0) / values.length;
+
+async function frameOf(set, travelled = 0, backdrop?) {
+	const draws = [...set.behind, ...set.before].flatMap(layer => layerDraws(layer, CAMERA, travelled));
+	return (await compositor.compose(draws, backdrop)).slice();
+}
+
+function coloursIn(frame, [left, right] = [0, 1079], [top, bottom] = [0, 1919]) {
+	return Array.from({ length: 400 }, (_, point) =>
+		colourAt(
+			frame,
+			Math.round(left + ((point % 20) / 19) * (right - left)),
+			Math.round(top + (Math.floor(point / 20) / 19) * (bottom - top)),
+		),
+	);
+}
+
+function difference(a, b) {
+	const others = coloursIn(b);
+	return mean(coloursIn(a).map((colour, point) => colourError(colour, others[point])));
+}
+
+async function expectReadable(set) {
+	const frame = await frameOf(set, 2500);
+	const contrasts = (ink, ...area) => coloursIn(frame, ...area).map(ground => wcagContrast(rgb(ground), ink));
+	for (const ink of [set.inks.text, set.inks.accent]) {
+		expect(Math.min(...contrasts(ink, [120, 960], [240, 594]))).toBeGreaterThanOrEqual(4.5);
+	}
+	expect(mean(contrasts(set.person.colour, [380, 700], [700, 1300])), 'body').toBeGreaterThan(2);
+	expect(mean(contrasts(set.person.colour, [380, 700], [1300, 1600])), 'legs').toBeGreaterThan(2);
+	expect(difference(frame, await frameOf(set, 2500, WHITE)), 'gaps').toBeLessThan(0.1);
+}
+
+describe('landscapes', () => {
+	it('have three skies for each hour, with lamps on only from dusk', () => {
+		for (const [hour, names] of Object.entries(SKIES_AT)) {
+			const dark = hour === 'dusk' || hour === 'night';
+			expect(names.map(name => SKIES[name])).toMatchObject(Array(3).fill({ time: hour, dark }));
+		}
+	});
+
+	it.each(PLACES)('build a different %s under every sky and in every drab look', name => {
+		const sets = ALL_SKIES.flatMap(sky => [undefined, ...DRAB_NAMES].map(drab => setOf({ name, sky, drab })));
+		expect(new Set(sets.map(set => keysOf(set).join())).size).toBe(sets.length);
+	});
+
+	it.each(ALL_SKIES.map((sky, turn) => [PLACES[(turn * 4) % PLACES.length], sky, COLOURS[turn % COLOURS.length]]))(
+		'keep the type and the person readable, with no gap, while tracking past %s at %s',
+		(name, sky, colourway) => expectReadable(setOf({ name, sky, colourway })),
+	);
+
+	it('paint a place once for all the spots where the person may stand', () => {
+		const [left, right] = [300, 800].map(lightX => setOf({ name: 'street', sky: 'dusk' }, { lightX }));
+		expect(keysOf(left)).toEqual(keysOf(right));
+	});
+
+	it('lay a place out differently for another seed', async () => {
+		const frame = seed => frameOf(setOf({ name: 'street', sky: 'daylight' }, { seed, defocus: 12 }));
+		expect(difference(await frame('one'), await frame('two'))).toBeGreaterThan(8);
+	});
+});
+
+describe('drab looks', () => {
+	it.each(DRAB_NAMES)('tell night from day in %s, and keep both readable', async drab => {
+		const [day, night] = ['daylight', 'night'].map(sky => setOf({ name: 'station', sky, drab }, { defocus: 12 }));
+		const brightness = async set => mean(coloursIn(await frameOf(set)).map(mean));
+		expect(await brightness(day)).toBeGreaterThan((await brightness(night)) + 40);
+		await expectReadable(day);
+		await expectReadable(night);
+	});
+});
