@@ -125,15 +125,15 @@ export const BEDTIME = {
 		motion: toAndFro(by => ({
 			root: [0, 52, 0],
 			hips: [-78, 0, 0],
-			chest: [by(-56, -60), 0, 0],
-			head: [by(-44, -54), 0, 0],
+			chest: [by(-55, -61), 0, 0],
+			head: [by(-40, -56), 0, 0],
 			leftArm: pinned([20, 52, -4]),
 			rightArm: pinned([8, by(79, 76), -6], { ...PALM_DOWN, fingers: [0, -0.3, 1], elbow: [1, -0.3, 0] }),
 			leftLeg: leg([4, 50, 46], 0, { knee: [1, 0.2, 0] }),
 			rightLeg: leg([4, 50, 46], 0, { knee: [1, 0.2, 0] }),
 		})),
 		props({ phase }) {
-			const breath = 2 * wave(phase, 1, 0.75);
+			const breath = -3 * wave(phase, 1, 0.25);
 			return [
 				...bed(-84, 64),
 				...duvet(

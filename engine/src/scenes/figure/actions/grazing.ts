@@ -5,7 +5,7 @@ import { arm, flung, keyed, opened, pinned, planted } from '../pose';
 import { COUNTER_TOP, DISH, kitchenUnits } from '../props/dining';
 import { openFridge } from '../props/fridge';
 import { DESK, DESK_TOP, laptop } from '../props/furniture';
-import { corners, drawers, pierced } from '../props/joinery';
+import { drawers, oval } from '../props/joinery';
 import { MUG } from '../props/things';
 import { arc, type Bead, beads, bend, line, place, polygon, type Shape, slab, type Spot } from '../shapes';
 import { steps } from '../space';
@@ -25,17 +25,11 @@ const TOAST = [polygon([0, -6], [11, -6], ...arc([12, -3.4], 3.8, -90, 40), ...a
 const bite = track([0, 0], [0.4, 0], [0.7, 1]);
 
 const crimp = (y: number) => steps(-10, 10, 10).map((x, i): Spot => [x, y + (i % 2) * 1.5]);
-const SNACK_BAG = [
-	pierced(
-		[
-			...crimp(0),
-			...bend([8.6, 4], [13, 14], [9.6, 24]),
-			...crimp(27).reverse(),
-			...bend([-9.6, 24], [-13, 14], [-8.6, 4]),
-		],
-		...[9, 17].map(y => corners(-9, y, 9, y + 1)),
-	),
-];
+/** Torn open and crumpled. */
+// prettier-ignore
+const SNACK_BAG = [polygon(...crimp(0), [8, 4], [10.4, 10], [7.4, 15], [9, 21], [12, 27], ...crimp(28).reverse(), [-12, 26], [-8.4, 20], [-10.4, 13], [-7.6, 4])];
+const BAG_LABEL = [polygon(...oval([0, 14], 5.6, 3))];
+const rustling = (shapes: Shape[], phase: number) => place(shapes, [-48, 48], { angle: -8 + 5 * wave(phase, 2) });
 const BARE_FRIDGE = openFridge('bare');
 
 /** One sleeve is on. The rest of the jacket hangs from it, with the other sleeve swinging. */
@@ -102,7 +96,7 @@ export const GRAZING = {
 			hips: [0, 0, 0],
 			chest: opened(14 + 2 * wave(phase), 30),
 			head: [10 + 3 * wave(phase), 0, 0],
-			leftArm: pinned([16, 82 + 2 * wave(phase, 3), -41 + 2 * wave(phase, 2)], {
+			leftArm: pinned([16, 80 + 2 * wave(phase, 3), -41 + 2 * wave(phase, 2)], {
 				elbow: [0.2, 0.6, -1],
 				palm: [0, 0, 1],
 				fingers: [0, -1, -0.5],
@@ -117,8 +111,10 @@ export const GRAZING = {
 			...[-1, 1].map(side => line(1.5, [side * 12, 42], [side * 18, 0.6])),
 			...place(MUG, [97, DESK_TOP]),
 			...drawers(-68, 0, -32, 48, 3),
-			...place(SNACK_BAG, [-51, 48], { angle: -12 + 5 * wave(phase, 2) }),
+			...rustling(SNACK_BAG, phase),
+			...[-60, -66].map(x => line(1.2, [x - 1.6, 49], [x + 1.6, 49.6])),
 		],
+		cutOut: ({ phase }) => rustling(BAG_LABEL, phase),
 	},
 	fridgeStare: {
 		...STUCK_AT_HOME,

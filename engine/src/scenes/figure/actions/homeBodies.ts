@@ -25,6 +25,11 @@ export function shoesOff(dressed: Person): Person {
 	};
 }
 
+/** Loose hair would hide a head that is tipped back. */
+export function hairUp(person: Person): Person {
+	return person.hair === 'long' || person.hair === 'flowing' ? { ...person, hair: 'bun' } : person;
+}
+
 /** The day's clothes are off, so a product that is worn is not shown. */
 export function inPyjamas(person: Person): Person {
 	const night = { top: 'tee', bottom: 'joggers', shoes: 'bare' } as const;

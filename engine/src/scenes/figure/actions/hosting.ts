@@ -1,6 +1,6 @@
 import type { Action } from '../action';
 import { wave } from '../curves';
-import { packOf, resized, WATER } from '../pack';
+import { isDrink, packOf, resized, WATER } from '../pack';
 import { flung, opened, planted, toAndFro } from '../pose';
 import { pierced } from '../props/joinery';
 import { sideTable } from '../props/sofas';
@@ -23,7 +23,7 @@ const HOLDING_OUT = toAndFro(by => ({
 /** From the product, if it is a drink that one hand can pour. Otherwise from a plain bottle, with the product standing by. */
 function pouringFor(person: Person): Fitting {
 	const own = packOf(person);
-	const plain = own.grip !== 'fist' || !['swigged', 'poured', 'toasted'].includes(own.contents);
+	const plain = own.grip !== 'fist' || !isDrink(own);
 	const pack = plain ? resized(WATER, 1.1) : resized(own, 0.84);
 	const lip = turned([pack.width * (pack.form === 'bottle' ? 0.12 : 0.3), pack.height], POURING_ANGLE);
 	const spoutAt = (phase: number): Spot => [Math.max(52, 24 + lip[0]), 140 + 2 * wave(phase)];

@@ -1,20 +1,21 @@
 import type { Action } from '../action';
 import { track, wave } from '../curves';
-import { type Arm, arm, opened, pinned, planted, toAndFro } from '../pose';
+import { arm, opened, pinned, planted, toAndFro } from '../pose';
 import { cushion } from '../props/beds';
 import { boards, drawers, frame } from '../props/joinery';
 import { DRUM_SHADE, lamplight, tripod } from '../props/lamps';
 import { LONG_SOFA, scatterCushion, SIDE_TABLE_TOP, sideTable, sofa, wholeSofa } from '../props/sofas';
 import { archedWindow, curtain, frenchWindow, raindrops } from '../props/windows';
 import { line, place, slab } from '../shapes';
-import { AT_HOME, AT_THE_NAPE, footUp, phoneIn, RECLINING, shoesOff, STUCK_AT_HOME } from './homeBodies';
+import type { Vec } from '../space';
+import { AT_HOME, AT_THE_NAPE, footUp, hairUp, phoneIn, RECLINING, shoesOff, STUCK_AT_HOME } from './homeBodies';
 import { AT_EASE, GRIP, HOLDING, PINCH, STANDING, TALL, wristAt } from './poses';
 
 const LOUNGE = { ...AT_HOME, room: 'lounge' } as const;
 const DEEP_SOFA = sofa(-74, 62);
 const BAY = archedWindow(-42, 44, 100, 118);
 const GARDEN_DOORS = frenchWindow(66);
-const BEHIND_THE_HEAD: Arm = { ...AT_THE_NAPE, at: [13, 7, -12], elbow: [0, 0, -1], fingers: [-0.4, 0.4, 1] };
+const behindTheHead = (elbow: Vec) => arm([4, 1, -7], { from: 'head', elbow, pocketed: true });
 const LAMP = 58;
 const tug = track([0, 0], [0.2, 1], [0.4, 0.1], [0.7, 0]);
 const swell = track([0.12, 0], [0.34, 1], [0.8, 1]);
@@ -44,24 +45,20 @@ export const LOUNGING = {
 		...STUCK_AT_HOME,
 		phrase: 'sunk in the sofa, head back, doing nothing',
 		room: 'lounge',
+		dressed: hairUp,
 		waist: 20,
 		motion: toAndFro(by => ({
 			root: [0, 49, 0],
 			hips: [-62, 0, 0],
 			chest: [by(-34, -40), 0, 0],
-			head: [by(-40, -62), 0, 0],
+			head: [by(-46, -68), 0, 0],
 			leftArm: pinned([8, by(70, 72), 2], { roll: 80, flex: 20, elbow: [1, -0.4, 0] }),
 			rightArm: pinned([20, by(66, 63), -81], { elbow: [1, 0.2, 0], palm: [0, 0, 1], fingers: [0, -1, -0.3] }),
 			leftLeg: planted(11, 56, 0, { knee: [0.1, 1, 0.5] }),
 			rightLeg: planted(11, 74, by(38, 22), { knee: [0.1, 1, 0.5] }),
 		})),
-		props: () => [
-			...DEEP_SOFA.seat.slice(1, 2),
-			...DEEP_SOFA.arms[0],
-			slab(-66, 19, 22, 41, 3),
-			...place(cushion(12, 40), [-40, 58], { angle: 40 }),
-		],
-		backdrop: () => [...DEEP_SOFA.back, ...DEEP_SOFA.seat, ...DEEP_SOFA.arms[1]],
+		props: () => [...DEEP_SOFA.seat.slice(1, 2), ...DEEP_SOFA.arms[0], slab(-66, 19, 22, 41, 3)],
+		backdrop: () => [...DEEP_SOFA.back, ...DEEP_SOFA.seat, ...DEEP_SOFA.arms[1], ...scatterCushion(-50)],
 	},
 	sofaFeetUp: {
 		...LOUNGE,
@@ -71,17 +68,17 @@ export const LOUNGING = {
 		rest: [-70, 48],
 		motion: toAndFro((by, phase) => ({
 			...RECLINING,
-			root: [0, 50, 4],
-			hips: [-46, 0, 0],
-			chest: [by(-16, -22), 0, 0],
-			head: [by(-8, -22), 0, 0],
-			leftArm: BEHIND_THE_HEAD,
-			rightArm: BEHIND_THE_HEAD,
-			leftLeg: footUp(54, 50, -6),
-			rightLeg: footUp(85, 70, 52 + 12 * wave(phase, 2)),
+			root: [0, 50, 2],
+			hips: opened(-46, 20),
+			chest: opened(by(-16, -26), 76),
+			head: opened(by(-10, -24), 66),
+			leftArm: behindTheHead([0, 0, -1]),
+			rightArm: behindTheHead([0, 0.7, 1]),
+			leftLeg: footUp(50, 50, -6),
+			rightLeg: footUp(84, 69, 50 + 18 * wave(phase, 2)),
 		})),
-		props: () => [...wholeSofa(LONG_SOFA), ...sideTable(-70, 48)],
-		backdrop: () => [...LONG_SOFA.back, ...scatterCushion(-30)],
+		props: () => [...wholeSofa(LONG_SOFA), ...place(cushion(12, 36), [-25, 54], { angle: 40 }), ...sideTable(-70, 48)],
+		backdrop: () => LONG_SOFA.back,
 	},
 	windowGaze: {
 		...STUCK_AT_HOME,

@@ -14,9 +14,10 @@ const PUSHING = { palm: [0, 0, 1], fingers: [0, 1, 0.15], curl: 0.05, spread: 0.
 const shove = (phase: number) => 0.5 + 0.5 * wave(phase, 2);
 
 const CHEST_TOP = 96;
-const drawerOut = track([0, 30], [0.62, 30], [0.74, 1], [0.78, 1], [0.89, 30]);
-const phoneUp = track([0, 38], [0.2, 30], [0.52, 17], [0.62, 0], [0.88, 0]);
-const phoneAt = (phase: number): Spot => [74 - drawerOut(phase), 75 + phoneUp(phase)];
+const drawerOut = track([0, 32], [0.5, 32], [0.72, 15], [0.8, 15]);
+/** A corner of it always shows, so that any frame tells what is being put away. */
+const phoneUp = track([0, 38], [0.42, 13], [0.72, 9], [0.82, 9]);
+const phoneAt = (phase: number): Spot => [68 - drawerOut(phase), 75 + phoneUp(phase)];
 const ABOVE_THE_DRAWER = { left: 0, right: 200, bottom: 90, top: 200 };
 const phone = (phase: number) => place(PHONE, phoneAt(phase), { angle: -14 });
 
@@ -57,7 +58,7 @@ export const TIDYING = {
 	phoneAway: {
 		...AT_HOME,
 		phrase: 'laying the phone in a drawer and shutting it',
-		seconds: 4.8,
+		seconds: 4,
 		waist: 60,
 		rest: [82, CHEST_TOP],
 		motion(phase) {
@@ -65,10 +66,13 @@ export const TIDYING = {
 			const low = 1 - phoneUp(phase) / 38;
 			return {
 				...AT_EASE,
+				root: [0, 95, -6],
+				leftLeg: planted(9, -30, -26),
+				rightLeg: planted(9, -4),
 				hips: [3 + 4 * low, 0, 0],
 				chest: [6 + 12 * low, 2, 0],
 				head: [14 + 12 * low, 0, 0],
-				rightArm: wristAt(x - 9 - (30 - drawerOut(phase)) * 0.45, Math.max(y, 86) + 4, {
+				rightArm: wristAt(x - 10 - (32 - drawerOut(phase)) * 0.3, Math.max(y, 88) + 4, {
 					...GRIP,
 					elbow: [0.3, -1, -0.6],
 				}),
@@ -91,7 +95,6 @@ export const TIDYING = {
 				light && {
 					...light,
 					shapes: confined(light.shapes, ABOVE_THE_DRAWER),
-					reach: 1 + Math.min(light.reach, phoneUp(phase) * 3),
 				}
 			);
 		},

@@ -1,5 +1,5 @@
 // Furniture is drawn for a person whose hips are at x = 0 and who faces right.
-import { arc, bend, blob, drawnHeight, line, place, polygon, type Shape, slab, type Spot } from '../shapes';
+import { arc, bend, line, place, polygon, type Shape, slab, type Spot } from '../shapes';
 import { cos, sin, steps } from '../space';
 import { drawers, legsUnder, taperedLeg, turned } from './joinery';
 
@@ -82,25 +82,6 @@ export function standingClock(centre: Spot, minuteAngle: number): Shape[] {
 	);
 	return [post, line(1.6, ...arc(centre, 16)), hand(11, minuteAngle), hand(7.5, 245), ...ticks];
 }
-
-/** Undoes the stretch that legs are drawn with. */
-function roundOnPaper(spots: Spot[]): Spot[] {
-	return spots.map(([x, y]) => [x, y / drawnHeight(1)]);
-}
-
-/** The nose of a car that points left, from its bumper at x = 0 back past the windscreen. */
-// prettier-ignore
-export const CAR = [
-	polygon(
-		[6, 20], [0, 30], [0, 50], ...bend([3, 60], [8, 76], [60, 82]), [104, 87], [275, 90], ...bend([300, 90], [336, 88], [338, 60]), [338, 32], [328, 22],
-		...roundOnPaper(arc([268, 32], 35, -10, 195)), ...roundOnPaper(arc([64, 32], 35, -15, 195)),
-	),
-	line(3, [102, 86], ...bend([132, 113], [146, 126], [184, 126]), ...bend([200, 126], [250, 126], [304, 88])),
-	line(3, [198, 125], [194, 86]),
-	polygon([246, 118], [304, 88], [258, 86]),
-	blob([118, 88], [118, 100], [134, 99], [134, 88]),
-	...[64, 268].flatMap(x => [line(5.5, ...roundOnPaper(arc([x, 31], 25.5))), ...steps(0, 288, 4).map(a => line(2.6, [x, 28], [x + cos(a) * 22, 28 + sin(a) * 20]))]),
-];
 
 export const BAR_STOOL = [
 	slab(-17, 64, 17, 71, 3),

@@ -81,10 +81,7 @@ export function burstingCupboard(left: number, gap: number, phase: number): Shap
 		line(2.4, [door - 10, 96]),
 		...place(CLUTTER, [left + 2 + jolt, 0]),
 		...place(RACKET, [left - 2, 152], { angle: 16 + 4 * jolt }),
-		// A striped scarf has got out.
-		...bend([door - 5, 66], [door - 16, 62], [door - 14 + 2 * jolt, 26]).map(([x, y]) =>
-			slab(x - 4, y - 4.6, x + 4, y),
-		),
+		...place(SCARF, [door - 1, 66], { angle: 3 * jolt }),
 		...place(BOOT, [door - 2, 0], { scale: 0.9 }),
 		...place(storageBox(30, 14), [left + 35, 184]),
 		...place(storageBox(20, 10), [left + 30, 198.6], { angle: 3 + 3 * jolt }),
