@@ -7,7 +7,7 @@ import { paintFluid, rope } from './fluid';
 import { type Glass, glassFor, stageGlass } from './glass';
 import { type Liquid, liquidOf } from './liquids';
 import { between, cycle, flipbook, lifelong, put, swarm, together } from './motion';
-import { splashOf } from './splash';
+import { splashRound } from './splash';
 import { backlight, bokeh, bubble, drop, haze, shade, spark, sprite } from './sprites';
 import { onTable } from './table';
 import type { Effect, Motion, Stage } from './types';
@@ -162,7 +162,7 @@ function submerged(stage: Stage): Motion {
 }
 
 export const POUR: Effect = {
-	around: stage => together(shade(stage, 0.7), splashOf(stage, liquidOf(stage))),
+	around: stage => splashRound(stage, liquidOf(stage)),
 	beside: pouring,
 };
 

@@ -9,7 +9,7 @@ import { paintFluid, rope } from './fluid';
 import { type Liquid, liquidOf, namedLiquid } from './liquids';
 import { between, cycle, lifelong, put, swarm, together } from './motion';
 import { curve, paintSolids, pitched, rolled, type Surface, turned } from './solids';
-import { splashOf } from './splash';
+import { splashRound } from './splash';
 import { backlight, bubble, footShadow, haze, shade, spark, sprite } from './sprites';
 import { bell, blend, daylight, glazed, lamps, type Material, ramp, steel, WHITE } from './studio';
 import { onTable } from './table';
@@ -290,7 +290,6 @@ function frying(stage: Stage): Motion {
 export const STEAM: Effect = { around: steamRound, beside: steaming };
 export const SIZZLE: Effect = { around: sizzleRound, beside: frying };
 export const SPOON: Effect = {
-	around: stage =>
-		namedLiquid(stage) ? together(shade(stage, 0.6), splashOf(stage, liquidOf(stage))) : satinRound(stage),
+	around: stage => (namedLiquid(stage) ? splashRound(stage, liquidOf(stage)) : satinRound(stage)),
 	beside: spooning,
 };

@@ -8,64 +8,75 @@ import { backlight, drop, ring, shade, sprite } from './sprites';
 import { bell } from './studio';
 import type { Effect, Motion, Stage } from './types';
 
-const CROWN = { x: -640, y: -1000, width: 1280, height: 1040 };
-/** How far from upright the crown's sides lean, in radians. */
-const SPREAD = 0.78;
-/** Its wall curls outward by this share of its lean. */
-const CURL = 0.5;
-const REACH = 800;
+/** The half-widths of a crown at its foot and at its full height. */
+interface Crown {
+	foot: number;
+	flare: number;
+	height: number;
+	fingers: number;
+}
 
-/** A sheet thrown up from the origin. Its rim hangs between fingers, and each finger breaks into drops. */
-function crown(random: Random, fingers: number, tall: number): Fluid {
+const FINGER_ROOM = 190;
+const RESOLUTION = 0.6;
+
+/** A wall thrown up from a ring on the table. Its rim hangs between fingers, and each finger breaks into drops. */
+function crown(random: Random, { foot, flare, height, fingers }: Crown): Fluid {
 	const noise = roughNoise(random, 2);
+	// `side` runs from -1 to 1 across the wall, whatever its width at that height.
 	const tips = Array.from({ length: fingers + 1 }, (_, finger) => {
-		const lean = ((finger + random.between(-0.3, 0.3)) / fingers) * 2 - 1;
-		return { lean: lean * SPREAD, reach: REACH * tall * (1 - 0.36 * lean * lean) * random.between(0.78, 1.02) };
+		const side = ((finger + (finger % fingers ? random.between(-0.3, 0.3) : 0)) / fingers) * 2 - 1;
+		return { side, up: height * (1 - 0.3 * side * side) * random.between(0.72, 1) };
 	});
-	const bent = (reach: number) => 1 - CURL + CURL * (reach / REACH) * 1.5;
-	const ball = (lean: number, reach: number, size: number): Ball => [
-		Math.sin(lean * bent(reach)) * reach,
-		-Math.cos(lean * bent(reach)) * reach,
-		size,
-	];
-	function rim(lean: number) {
-		const next = tips.findIndex(tip => tip.lean > lean);
+	const halfWidth = (up: number) => foot + (flare - foot) * (0.3 * (up / height) + 1.3 * (up / height) ** 2);
+	const ball = (side: number, up: number, size: number): Ball => [side * halfWidth(up), -up, size];
+	const hem = (side: number) => -foot * 0.16 * Math.sqrt(Math.max(0, 1 - side * side));
+	function rim(side: number) {
+		const next = tips.findIndex(tip => tip.side > side);
 		const [from, to] = [tips[next - 1], tips[next]];
 		if (!from || !to) {
-			return { reach: 0, share: 0 };
+			return { up: -Infinity, share: 0 };
 		}
-		const share = (lean - from.lean) / (to.lean - from.lean);
-		const sag = (to.lean - from.lean) * 400 * tall * Math.sqrt(4 * share * (1 - share));
-		return { reach: lerp(from.reach, to.reach, smoothStep(0, 1, share)) - sag, share };
+		const share = (side - from.side) / (to.side - from.side);
+		const sag = (to.side - from.side) * (flare * 0.3 + height * 0.2) * Math.sqrt(4 * share * (1 - share));
+		return { up: lerp(from.up, to.up, smoothStep(0, 1, share)) - sag, share };
 	}
 	const lip = rope(1500, share => {
-		const lean = (share * 2 - 1) * SPREAD * 1.1;
-		return ball(lean, rim(lean).reach, 9 + 4 * noise(lean * 9, 40));
+		const side = share * 1.998 - 0.999;
+		return ball(side, rim(side).up, 9 + 4 * noise(side * 7, 40));
 	});
-	const thrown = tips.flatMap(({ lean, reach }, position) => {
-		const [length, veer, size] = [random.between(30, 120), random.between(-0.04, 0.04), random.between(11, 19)];
-		const at = (out: number, radius: number) => ball(lean + (veer * out) / 100, reach + out, radius);
-		const edge =
-			position % fingers === 0 ? rope(300, share => ball(lean, reach * share, 9 + 4 * noise(share * 7, 9))) : [];
+	const puddle = rope(160, share => [
+		Math.cos(share * Math.PI) * (foot + 8),
+		Math.sin(share * Math.PI) * foot * 0.16,
+		13 + 5 * noise(share * 8, 70),
+	]);
+	const thrown = tips.flatMap(({ side, up }, position) => {
+		const [length, veer, size] = [
+			random.between(20, 90) * (1 - 0.5 * side * side),
+			random.between(-0.06, 0.06),
+			random.between(11, 19),
+		];
+		const at = (out: number, radius: number) => ball(side + (veer * out) / 100, up + out, radius);
+		const edge = position % fingers ? [] : rope(300, share => ball(side, up * share, 9 + 4 * noise(share * 7, 9)));
 		return [
 			...edge,
 			...rope(60, share => at(lerp(-40, length, share), 12 - 6 * bell(share, 0.68, 0.25) + (size - 12) * share ** 6)),
-			at(length + random.between(40, 70), size * random.between(0.4, 0.8)),
+			at(length + random.between(40, 60), size * random.between(0.4, 0.8)),
 		];
 	});
 	return {
-		balls: [...lip, ...thrown],
+		balls: [...lip, ...puddle, ...thrown],
 		sheet(x, y) {
-			const reach = Math.sqrt(x * x + y * y);
-			const lean = Math.atan2(x, -y) / bent(reach);
-			const edge = rim(lean);
-			if (reach >= edge.reach) {
+			const side = x / halfWidth(-y);
+			const edge = rim(side);
+			const below = edge.up + y;
+			if (below <= 0 || -y < hem(side)) {
 				return 0;
 			}
-			const near = smoothStep(170, 0, edge.reach - reach);
-			const folds = noise(lean * 4.5, reach / 420) * reach * 0.03 + noise(lean * 3 + 9, reach / 60) * (1 + 3.5 * near);
+			const near = smoothStep(200, 0, below);
+			const folds =
+				noise(side * 3.4, y / 420) * (halfWidth(-y) * 0.045) + noise(side * 2.4 + 9, y / 60) * (1.2 + 3.2 * near);
 			const rib = 9 * near * bell(Math.min(edge.share, 1 - edge.share), 0, 0.16);
-			return Math.max(0.5, lerp(22 + folds, 5, smoothStep(50, 0, edge.reach - reach)) + rib);
+			return Math.max(0.5, lerp(22 + folds, 5, smoothStep(50, 0, Math.min(below, (1 - Math.abs(side)) * flare))) + rib);
 		},
 	};
 }
@@ -92,19 +103,26 @@ function spray({ heart, floor, top, random }: Stage, liquid: Liquid, wide: numbe
 	});
 }
 
-/** A crown of liquid that leaps up, and then hangs in slow motion. */
-export function splashOf(stage: Stage, liquid: Liquid, wide = 1): Motion {
+/** A crown of liquid that leaps up from a ring of radius `foot`, and then hangs in slow motion. */
+function crowning(stage: Stage, liquid: Liquid, foot: number, flare: number): Motion {
 	const { heart, floor, top } = stage;
-	const tall = clamp((floor - top - 30) / 900, 0.6, 1.3);
+	const height = clamp(floor - top - 150, 420, 900);
+	const wide = flare / 540;
 	const sheets = [
-		{ fingers: 9, size: 1, resolution: 0.62, lag: 0 },
-		{ fingers: 7, size: 0.62, resolution: 0.62, lag: 0.08 },
-	].map(({ fingers, size, resolution, lag }) => {
-		const box = { ...CROWN, y: CROWN.y * (size + 0.1), height: CROWN.height * (size + 0.1) };
-		const picture = sprite(['crown', liquid, fingers], box, { resolution }, (pen, random) =>
-			paintFluid(pen, box, 1 / resolution, liquid, crown(random, fingers, size)),
+		{ foot: foot * 0.85, flare: flare * 0.95, height, fingers: flare > 400 ? 9 : 6 },
+		{ foot, flare: flare * 1.02, height: height * 0.46, fingers: flare > 400 ? 8 : 5 },
+	].map((shape, position) => {
+		const reach = shape.flare + FINGER_ROOM;
+		const box = {
+			x: -reach,
+			y: -shape.height - FINGER_ROOM,
+			width: reach * 2,
+			height: shape.height + FINGER_ROOM + 100,
+		};
+		const picture = sprite(['crown', liquid, shape], box, { resolution: RESOLUTION }, (pen, random) =>
+			paintFluid(pen, box, 1 / RESOLUTION, liquid, crown(random, shape)),
 		);
-		return { picture, lag, stretch: size < 1 ? 1.45 : 1.1 };
+		return { picture, lag: position * 0.08 };
 	});
 	const ripple = ring(liquid.glow, 0.06);
 	return together(
@@ -115,25 +133,26 @@ export function splashOf(stage: Stage, liquid: Liquid, wide = 1): Motion {
 				heart.x,
 				floor - 20,
 				(1.5 + life * 5) * wide,
-				lifelong(life, 0.1, 0.2) * 0.8,
+				lifelong(life, 0.1, 0.2) * 0.6,
 				0.25 + life * 0.7,
 			);
 		}),
 		seconds =>
-			sheets.map(({ picture, lag, stretch }) => {
+			sheets.map(({ picture, lag }) => {
 				const risen = 0.3 + 0.75 * slowMotion(seconds - lag);
-				return put(picture, heart.x, floor - 24, lerp(0.3, 1, risen) * wide * stretch, 1, risen * tall);
+				return put(picture, heart.x, floor - 30 - foot * 0.14, lerp(0.55, 1, risen), 1, risen * 1.05);
 			}),
 		spray(stage, liquid, 720 * wide),
 	);
 }
 
-function clearSplash(stage: Stage, wide: number): Motion {
-	return together(
-		shade(stage, 0.7),
-		backlight(stage, stage.lighting.light, 0.25, 4.5),
-		splashOf(stage, water(stage), wide),
-	);
+export function splashRound(stage: Stage, liquid: Liquid): Motion {
+	const foot = clamp(stage.box.width * 0.5, 130, 400);
+	return together(shade(stage, 0.7), crowning(stage, liquid, foot, Math.min(640, foot + 330)));
 }
 
-export const SPLASH: Effect = { around: stage => clearSplash(stage, 1), beside: stage => clearSplash(stage, 0.62) };
+export const SPLASH: Effect = {
+	around: stage => splashRound(stage, water(stage)),
+	beside: stage =>
+		together(shade(stage), backlight(stage, stage.lighting.light, 0.2, 4), crowning(stage, water(stage), 120, 290)),
+};
