@@ -152,16 +152,18 @@ async function queueJob({ context, tx, userId }: Account, adId: string, kind: 'a
 	return { jobId, attempt: null };
 }
 
-/** Seeds that follow one another give different ads, so they count up from a base of the user's and the product's own. */
+/** Seeds that follow one another give different ads, so they count up with each new product, and with each ad of one. */
 async function nextSeed({ tx, userId }: Account, productName: string): Promise<number> {
 	const nameHash = digest(productName.toLowerCase());
+	const position = await tx.$count(productCounts, eq(productCounts.userId, userId));
 	const rows = await tx
 		.insert(productCounts)
-		.values({ userId, nameHash, ads: 1 })
+		.values({ userId, nameHash, ads: 1, position })
 		.onConflictDoUpdate({
 			target: [productCounts.userId, productCounts.nameHash],
 			set: { ads: sql`${productCounts.ads} + 1` },
 		})
 		.returning();
-	return Number.parseInt(digest(userId + nameHash).slice(0, 6), 16) + onlyRow(rows).ads - 1;
+	const product = onlyRow(rows);
+	return Number.parseInt(digest(userId).slice(0, 6), 16) + product.position + product.ads - 1;
 }

@@ -245,7 +245,13 @@ export type AdRow = typeof ads.$inferSelect;
 /** How many ads a user has made of a product, deleted ones too. */
 export const productCounts = pgTable(
 	'product_counts',
-	{ userId: userId(), nameHash: text().notNull(), ads: integer().notNull() },
+	{
+		userId: userId(),
+		nameHash: text().notNull(),
+		ads: integer().notNull(),
+		/** How many other products the user had made ads for before this one. */
+		position: integer().notNull().default(0),
+	},
 	table => [primaryKey({ columns: [table.userId, table.nameHash] })],
 );
 

@@ -1,6 +1,6 @@
 import { itemAt } from '../../lists';
 import { type Random, seededRandom } from '../../random';
-import type { Script } from '../../script/types';
+import type { ProductKind, Script } from '../../script/types';
 import { stage } from './action';
 import { type ActionName, ACTIONS } from './actions';
 import { GATHERINGS } from './actions/gatherings';
@@ -23,7 +23,9 @@ const EVERYDAY: ActionName[] = [
 	'bedSlump', 'bedScroll', 'sofaScroll', 'standScroll', 'checkTime', 'rummage', 'fridgeStare', 'railChoosing', 'deskHunch', 'deskOverwhelmed',
 	'openCurtains', 'read', 'mirror', 'mug', 'takePhoto', 'walk', 'bench', 'suitcase', 'closeLaptop', 'readMap', 'dance', 'toast', 'flowers',
 ];
-const COLD_DRINKS: (Article | undefined)[] = ['bottle', 'can', 'shaker'];
+/** Tossed hair would pass for a hair product's effect. */
+const BARRED: Partial<Record<ProductKind, ActionName[]>> = { hair: ['hairFlick'] };
+const COLD_DRINKS: (Article | undefined)[] = ['bottle', 'can'];
 
 const MODEL = castPerson({ ritual: 'cityWalker', gender: 'woman', age: null, pet: null }, seededRandom('model'));
 const sightings = new Map<string, boolean>();
@@ -58,6 +60,10 @@ export interface StoryActions {
 	carrying: ActionName[];
 	/** Every action that would suit this ad, for a line that speaks of one. */
 	mayShow: ActionName[];
+	/** What is done with the product itself, the most telling first. Some products have none. */
+	uses: ActionName[];
+	/** An action that a script asks for, as this ad can show it; undefined if it must not. */
+	permit(name: ActionName): ActionName | undefined;
 	/** The life is lived at home, so an action that could be anywhere belongs in a room. */
 	indoors: boolean;
 }
@@ -88,6 +94,7 @@ export function actionsFor(
 		random.shuffle([...new Set(actions)]).sort((a, b) => Number(carries(b)) - Number(carries(a)));
 
 	const uses = allowed(use.actions);
+	const barred = BARRED[script.kind] ?? [];
 	const ritual = varied(life.becomes[0]);
 	const lived = suitable(life.becomes);
 	const openers = uses.length > 0 ? uses : lived.some(carries) ? lived.filter(carries) : lived;
@@ -111,6 +118,13 @@ export function actionsFor(
 		closeUps: [itemAt(closeUps, 0), ...closeUps.slice(1)],
 		carrying: later.filter(carries),
 		mayShow: [...new Set([...today, ...later, ...suitable(EVERYDAY)])],
+		uses,
+		permit(name) {
+			const fitted = withVessel(name, article);
+			const { swallows, dressed, today: isToday } = ACTIONS[fitted];
+			const changesClothes = use.wears && dressed && !isToday && !uses.includes(fitted);
+			return (restricted && swallows && !isToday) || changesClothes || barred.includes(fitted) ? undefined : fitted;
+		},
 		indoors: life.indoors ?? false,
 	};
 }

@@ -1,6 +1,13 @@
 import { type Box, clamp } from '../../geometry';
 import { FRAME } from '../../render/frame';
-import { type ActionLayout, actionLayout, describeAction, type FigureLook, type Point } from '../figure';
+import {
+	type ActionLayout,
+	actionLayout,
+	describeAction,
+	featuresProduct,
+	type FigureLook,
+	type Point,
+} from '../figure';
 import { hasFloor, isWindowed } from '../sets';
 import { needsFloor } from '../story/blocking';
 import type { Shot } from '../story/storyboard';
@@ -9,7 +16,7 @@ import type { Layout } from './layout';
 
 /** Actions are measured at this height, and sizes below are multiples of it. */
 const MEASURE = 1000;
-const LARGEST = { whole: 1.35, close: 2 };
+const LARGEST = { whole: 1.35, close: 2, holding: 2.5, tight: 3.4 };
 /** Sizes come in steps, so that shots share their sprites. */
 const SIZE_STEP = 0.04;
 /** Against a background with no floor, the person can be larger. */
@@ -28,6 +35,7 @@ const SMALLEST = { near: 0.84, far: 0.56 };
 const ABOVE_LEDGE = 1.12;
 const SEATED_HEAD = 0.86 * MEASURE;
 const HEADROOM = 70;
+const BEHIND_HEAD = 0.045 * MEASURE;
 
 interface Framed {
 	/** Of the person standing upright, in pixels. */
@@ -117,7 +125,18 @@ export function frameInSet(shot: Shot, layout: Layout, ledgeY: number | null, me
 		const size = stepped(Math.min(across, (ledgeY - top) / upper.height, LARGEST.close));
 		return hangingFrom(Math.max(top, ledgeY - upper.height * size * ABOVE_LEDGE), size, measures, room);
 	}
-	const closeSize = stepped(Math.min(across, LARGEST.close));
+	if (shot.person?.framing === 'tight') {
+		// Their back runs off the frame, which leaves it to the face and the product.
+		const part = { ...upper, width: full.head.x + BEHIND_HEAD - upper.x };
+		return hangingFrom(
+			top + HEADROOM / 2,
+			stepped(Math.min(room.width / part.width, LARGEST.tight)),
+			{ ...measures, upper: part },
+			room,
+		);
+	}
+	const holds = !shot.product && featuresProduct(shot.direction.person, personOf(shot).action) === 'held';
+	const closeSize = stepped(Math.min(across, holds ? LARGEST.holding : LARGEST.close));
 	const runsOffFrame = top + HEADROOM + full.bounds.height * closeSize > FRAME.height + 200;
 	if (ledgeY === null && croppable && shot.person?.framing === 'close' && runsOffFrame) {
 		return hangingFrom(top + HEADROOM, closeSize, measures, room);
@@ -142,7 +161,7 @@ export function frameInInset(shot: Shot, clear: Box, floor: number, measures: Me
 	const closeSize = stepped(
 		Math.min((clear.height - HEADROOM) / upper.height, (clear.width - 20) / upper.width, LARGEST.close),
 	);
-	const wanted = shot.person?.framing === 'close' || clear.width > clear.height || !full.groundSpeed;
+	const wanted = shot.person?.framing !== 'whole' || clear.width > clear.height || !full.groundSpeed;
 	if (wanted && croppable && closeSize * full.bounds.height > clear.height * 1.1) {
 		return hangingFrom(clear.y + HEADROOM, closeSize, measures, clear);
 	}

@@ -1,11 +1,13 @@
 import { type Box, clamp } from '../../geometry';
 import { type Draw, FRAME } from '../../render/frame';
-import { actionLayout, type FigureLook, figureDraw } from '../figure';
+import { actionLayout, type FigureLook } from '../figure';
 import type { StageSet } from '../sets/types';
 import type { Shot } from '../story/storyboard';
+import type { SceneInput } from '../types';
 import { FLOOR_Y } from '../zones';
 import { type Camera, layerDraws, scaledAbout, shifted } from './camera';
 import { frameInInset, measuresOf, personOf } from './framing';
+import { stageFigure } from './heldProduct';
 import type { InsetPlacement } from './insetLayout';
 import { mountDraw } from './mounts';
 
@@ -16,6 +18,7 @@ const HORIZON_VIEW_BOTTOM = 1520;
 
 export interface InsetPlan extends InsetPlacement {
 	place: StageSet;
+	person: Shot['person'];
 }
 
 /** `part` as it lies in `to`, given where it lies in `from`. */
@@ -43,12 +46,14 @@ function viewOf({ box, clear }: InsetPlacement, bottom: number): Box {
 
 /** A moving picture of the person in their place, in its mount. `page` is the set that it lies on. */
 export function stageInset(
-	shot: Shot,
+	whole: Shot,
 	inset: InsetPlan,
 	page: StageSet,
 	facing: FigureLook['facing'],
+	input: SceneInput,
 ): (camera: Camera) => Draw[] {
 	const { box, clear, place } = inset;
+	const shot = { ...whole, person: inset.person };
 	const { person, treatment } = shot.direction;
 	const { action } = personOf(shot);
 	const floor = carried({ x: 0, y: FLOOR_Y, width: 0, height: 0 }, viewOf(inset, VIEW.bottom), box).y;
@@ -62,6 +67,10 @@ export function stageInset(
 		rim: { color: place.lighting.light, from: facing },
 	};
 	const speed = (actionLayout(person, action, look).groundSpeed * view.width) / box.width;
+	const figure = stageFigure(
+		{ person, action, look, anchor, light: place.lighting.light },
+		shot.product ? null : input,
+	);
 	const mount = mountDraw(treatment.mount, box, page.lighting, facing === 'left' ? 1 : -1);
 	return camera => {
 		// It grows from its top and arrives from below, so it never rises behind the type.
@@ -74,15 +83,15 @@ export function stageInset(
 					...carried(draw, view, moved),
 					clip: draw.clip ? overlapOf(carried(draw.clip, view, moved), moved) : moved,
 				}));
-		const figure = scaledAbout(
-			figureDraw(person, action, camera.seconds, look, anchor),
-			{ x: anchor.x, y: box.y },
-			1 + camera.zoom * 0.3,
-		);
+		const near = (draw: Draw) => ({
+			...carried(scaledAbout(draw, { x: anchor.x, y: box.y }, 1 + camera.zoom * 0.3), box, moved),
+			clip: moved,
+		});
 		return [
 			...seen(place.behind),
-			{ ...carried(figure, box, moved), clip: moved },
+			...figure.body(camera.seconds).map(near),
 			...seen(place.before),
+			...figure.product(camera.seconds).map(near),
 			carried(mount, box, moved),
 		];
 	};

@@ -12,6 +12,8 @@ const LONE = { x: 96, bottom: 1750 };
 const UPRIGHT = { width: 640, bottom: 1640, productWidth: 520, wideProductWidth: 650, productBase: 1730 };
 /** A wide one, under it. */
 const UNDER = { productBase: 1250, overlap: 40, highest: 1090, bottom: 1860 };
+/** Two, one above the other, which the product overlaps. */
+const PAIR = { productWidth: 440, productBase: 1600, bottom: 1830, gap: 46, inset: [250, 150] };
 /** A product that starts this far down an inset leaves the person its whole width. */
 const HEADROOM = 430;
 const WIDE = 1.12;
@@ -24,7 +26,7 @@ export interface InsetPlacement {
 
 interface Arrangement {
 	product: Placement;
-	inset: InsetPlacement;
+	insets: InsetPlacement[];
 	productLeft: boolean;
 }
 
@@ -45,7 +47,7 @@ export function insetBelow(top: number): InsetPlacement {
 export function stackedOnInset(subject: Subject, tilt: number, stage: Region, cued: boolean): Arrangement {
 	const bottom = cued ? CUE_BOX.y - 22 : UNDER.productBase;
 	const product = placeProduct(subject, tilt, { ...stage, bottom, gravity: 0.6 });
-	return { product, productLeft: true, inset: insetBelow(product.box.y + product.box.height - UNDER.overlap) };
+	return { product, productLeft: true, insets: [insetBelow(product.box.y + product.box.height - UNDER.overlap)] };
 }
 
 /** The product over one edge of an upright inset. Null if it would hide too much of it. */
@@ -62,7 +64,24 @@ export function besideInset(subject: Subject, tilt: number, stage: Region, produ
 	const low = product.box.y - y > HEADROOM;
 	const hidden = Math.max(0, low ? reach / 3 : reach - 30);
 	const clear = { ...box, x: productLeft ? x + hidden : x, width: box.width - hidden };
-	return clear.width < UPRIGHT.width * 0.68 ? null : { product, productLeft, inset: { box, clear } };
+	return clear.width < UPRIGHT.width * 0.68 ? null : { product, productLeft, insets: [{ box, clear }] };
+}
+
+/** The product over one edge of two insets. */
+export function besidePair(subject: Subject, tilt: number, stage: Region, productLeft: boolean): Arrangement {
+	const left = productLeft ? MARGIN : FRAME.width - MARGIN - PAIR.productWidth;
+	const region = { left, right: left + PAIR.productWidth, centreX: productLeft ? 0 : FRAME.width, gravity: 0.7 };
+	const product = placeProduct(subject, tilt, { ...stage, ...region, bottom: PAIR.productBase });
+	const top = Math.round(stage.top + BELOW_TYPE / 3);
+	const height = Math.round((PAIR.bottom - top - PAIR.gap) / 2);
+	const free = productLeft ? FRAME.width - MARGIN - product.box.x - product.box.width : product.box.x - MARGIN;
+	const insets = PAIR.inset.map((indent, row) => {
+		const width = FRAME.width - MARGIN - indent;
+		const box = { x: productLeft ? indent : MARGIN, y: top + row * (height + PAIR.gap), width, height };
+		const clearWidth = Math.min(width, free + PAIR.gap);
+		return { box, clear: { ...box, x: productLeft ? box.x + width - clearWidth : box.x, width: clearWidth } };
+	});
+	return { product, productLeft, insets };
 }
 
 export function isWide({ width, height }: Subject): boolean {

@@ -5,15 +5,14 @@ import type { Setup } from '../story/setups';
 import type { Typography } from '../story/treatments';
 import { fitText, type TextBlock, type TextLimits, type TextRow, type TextStyle } from '../type';
 import { CAPTION_BOX, CUE_BOX, HEADLINE_BOX } from '../zones';
-import { besideInset, type InsetPlacement, isWide, loneInset, stackedOnInset } from './insetLayout';
+import { besideInset, besidePair, type InsetPlacement, isWide, loneInset, stackedOnInset } from './insetLayout';
 import { type Placement, placeProduct, type Region } from './placement';
-import { type Subject, textureOf } from '../story/subject';
+import type { Subject } from '../story/subject';
 
 const LONGEST_FINE_LEAD = 32;
 const GAP = 28;
 /** A headline with no captions under it may run this much lower. */
 const UNCAPTIONED_EXTRA = { wide: 80, narrow: 210 };
-const MACRO_BLEED = 50;
 /** Captions have the headline's room if there is one, and less if the product can use the rest. */
 const CAPTIONS_OVER_PRODUCT = 176;
 const FRAME_MARGIN = 60;
@@ -23,7 +22,10 @@ const YIELDED_WIDTH = 0.82;
 const RIGHT_LEAST_SIZE = 0.92;
 /** Above the cue a product can be larger, but leaves the lower half of the frame empty. */
 const BESIDE_CUE_LEAST_SIZE = { tall: 0.72, wide: 0.95 };
-const LOWEST_BASE = { paired: 1540, hero: 1640, closeUp: 1780, macro: 2050 };
+const LOWEST_BASE = { paired: 1540, hero: 1640, closeUp: 1780, tabletop: 1520 };
+/** The product keeps to these bounds, and its sensation has the rest of the frame. */
+const TABLETOP = { left: 50, right: 520, wideRight: 580, top: 680, centreX: 290 };
+const AMID_SENSATION = { left: 210, right: 870, belowType: 130, bottom: 1640 };
 /** Type goes in a column beside a tall product only if that leaves both of them large. */
 const COLUMN: Box = { ...HEADLINE_BOX, x: 510, width: 450 };
 const COLUMN_LEAST_SIZE = { lead: 44, punch: 88 };
@@ -41,7 +43,8 @@ export interface Layout {
 	trailing: Box | null;
 	product: Placement | null;
 	productLeft: boolean;
-	inset: InsetPlacement | null;
+	/** From the top down. */
+	insets: InsetPlacement[];
 	/** The lowest point of the headlines and the captions. */
 	typeBottom: number;
 }
@@ -63,7 +66,9 @@ interface LayoutRequest {
 	/** A window or a patch of light begins just below the usual place for type. */
 	windowed: boolean;
 	/** The shape of the person's inset, if they have one. An upright one gives way to a product that would hide it. */
-	inset: 'upright' | 'wide' | null;
+	inset: 'upright' | 'wide' | 'pair' | null;
+	/** A sensation goes on round the product. */
+	surrounded?: boolean;
 }
 
 /** One row if that stays large, and otherwise rows of even length. */
@@ -132,7 +137,7 @@ function setType(request: LayoutRequest, column: Box): Layout {
 		trailing,
 		product: null,
 		productLeft,
-		inset: null,
+		insets: [],
 		typeBottom: last.y + last.height,
 	};
 }
@@ -152,7 +157,7 @@ export function layOut(request: LayoutRequest): Layout {
 	const { role, tilt, cued } = request;
 	const stacked = setType(request, HEADLINE_BOX);
 	if (!request.subject || !role) {
-		return { ...stacked, inset: request.inset && loneInset(stacked.typeBottom) };
+		return { ...stacked, insets: request.inset ? [loneInset(stacked.typeBottom)] : [] };
 	}
 	const paired = role === 'paired';
 	// A close-up keeps the main label clear of TikTok's controls. Elsewhere the name is enough, and the product larger.
@@ -165,10 +170,19 @@ export function layOut(request: LayoutRequest): Layout {
 		centreX: FRAME.width / 2,
 		gravity: tilt === 0 ? 1 : 0.5,
 	};
-	if (role === 'macro') {
-		// It shows texture, not the label, and runs off the frame so that it is a different picture from the close-up.
-		const bleed = { left: -MACRO_BLEED, right: FRAME.width + MACRO_BLEED, gravity: 0.2 };
-		return { ...stacked, product: placeProduct(textureOf(subject), tilt, { ...stage, ...bleed }) };
+	if (role === 'tabletop') {
+		const { left, centreX } = TABLETOP;
+		const [right, top] = [isWide(subject) ? TABLETOP.wideRight : TABLETOP.right, Math.max(stage.top, TABLETOP.top)];
+		const region = { ...stage, left, right, top, centreX, gravity: 1 };
+		return { ...stacked, productLeft: true, product: placeProduct(subject, tilt, region) };
+	}
+	if (request.surrounded && !isWide(subject)) {
+		const { left, right, bottom, belowType } = AMID_SENSATION;
+		const region = { ...stage, left, right, bottom, top: stacked.typeBottom + belowType };
+		return { ...stacked, product: placeProduct(subject, tilt, region) };
+	}
+	if (request.inset === 'pair') {
+		return { ...stacked, ...besidePair(subject, tilt, stage, request.productLeft) };
 	}
 	if (request.inset) {
 		const sides = request.inset === 'wide' || cued ? [] : [true, false];

@@ -21,6 +21,8 @@ const TILT = 0.11;
 /** A ledge higher than this would leave too little room for the person or the place behind it. */
 const HIGHEST_LEDGE_Y = { withPerson: 1180, alone: 1020 };
 const BELOW_PHOTO = 70;
+/** Behind the glass or bowl that stands beside the product. */
+const TABLETOP_LIGHT_X = 780;
 
 export interface ShotPlan {
 	/** The shot as it is staged, which may not be as it was asked. */
@@ -34,7 +36,7 @@ export interface ShotPlan {
 	set: StageSet;
 	/** Where the set's light falls, which is behind the person. */
 	lightX: number;
-	inset: InsetPlan | null;
+	insets: InsetPlan[];
 	/** The photo, when it fills the frame in place of a set. */
 	photo?: ProductPhoto;
 }
@@ -46,6 +48,9 @@ function supportsFor(shot: Shot, subject: Subject | null): Support[] {
 	const { product, person, on, set, inset } = shot;
 	if (!subject || !product || !on || inset) {
 		return ['none'];
+	}
+	if (product === 'tabletop') {
+		return [subject.posture === 'floats' ? 'none' : 'ledge'];
 	}
 	// In a place, a floating product looks meant only as a sticker.
 	const { trim, supports } = shot.direction.treatment;
@@ -70,7 +75,7 @@ function layOutShot(
 	const bookend = isBookend(shot, input);
 	// Both ends are laid out with both headlines, so that the last frame has the product where the first has it.
 	const ends = bookend ? [0, -1].map(end => spelledOut(itemAt(input.lines, end))) : [];
-	const spreads = person && needsFloor(direction, person.action);
+	const wide = (person && needsFloor(direction, person.action)) || (subject && isWide(subject) && shot.swapped);
 	return layOut({
 		headlines: [...lettering.flatMap(({ title }) => title ?? []), ...ends],
 		typography: direction.typography,
@@ -83,7 +88,8 @@ function layOutShot(
 		trails: lettering.some(({ after }) => after.words.length > 0),
 		cued: cue !== null,
 		windowed: isWindowed(shot.set),
-		inset: shot.inset ? (spreads || (subject && isWide(subject) && shot.swapped) ? 'wide' : 'upright') : null,
+		inset: shot.upperInset ? 'pair' : shot.inset ? (wide ? 'wide' : 'upright') : null,
+		surrounded: Boolean(shot.sensation),
 	});
 }
 
@@ -100,20 +106,23 @@ function ledgeYOf({ product }: Layout, subject: Subject | null): number | null {
 	return Math.round(y + (subject?.posture === 'lies' ? height * 0.52 : height - ledgeDepth(width, subject)));
 }
 
-function planInset({ inset, direction, person }: Shot, layout: Layout): InsetPlan | null {
-	if (!inset || !layout.inset) {
-		return null;
-	}
-	const defocus = person?.framing === 'close' ? 10 : 4;
-	const options = {
-		seed: direction.seed,
-		lightX: FRAME.width / 2,
-		side: 1,
-		defocus,
-		ledgeY: null,
-		headlineBottom: 0,
-	} as const;
-	return { ...layout.inset, place: buildSet(inset, options) };
+function planInsets({ inset, upperInset, direction, person }: Shot, layout: Layout): InsetPlan[] {
+	const pictures = [
+		...(upperInset ? [{ set: upperInset.set, person: { action: upperInset.action, framing: 'close' } as const }] : []),
+		...(inset ? [{ set: inset, person }] : []),
+	];
+	return layout.insets.map((placement, position) => {
+		const picture = itemAt(pictures, position);
+		const options = {
+			seed: direction.seed,
+			lightX: FRAME.width / 2,
+			side: 1,
+			defocus: picture.person?.framing === 'whole' ? 4 : 10,
+			ledgeY: null,
+			headlineBottom: 0,
+		} as const;
+		return { ...placement, person: picture.person, place: buildSet(picture.set, options) };
+	});
 }
 
 function planPhotoShot(shot: Shot, input: SceneInput, photo: ProductPhoto): ShotPlan {
@@ -121,8 +130,8 @@ function planPhotoShot(shot: Shot, input: SceneInput, photo: ProductPhoto): Shot
 	const type = layOutShot(shot, input, { ...words, subject: null });
 	const subject = subjectInPlace(photo);
 	const product = placePhoto(subject, shot.product, type.typeBottom, words.cue !== null);
-	const below = shot.inset ? insetBelow(product.box.y + product.box.height + BELOW_PHOTO) : null;
-	const layout = { ...type, product, inset: below };
+	const insets = shot.inset ? [insetBelow(product.box.y + product.box.height + BELOW_PHOTO)] : [];
+	const layout = { ...type, product, insets };
 	return {
 		...words,
 		shot,
@@ -132,16 +141,16 @@ function planPhotoShot(shot: Shot, input: SceneInput, photo: ProductPhoto): Shot
 		ledgeY: null,
 		lightX: layout.productLeft ? FRAME.width : 0,
 		set: photoSet(shot),
-		inset: planInset(shot, layout),
+		insets: planInsets(shot, layout),
 	};
 }
 
 function finished(shot: Shot, contents: Contents, layout: Layout, ledgeY: number | null): ShotPlan {
-	const defocus = shot.person?.framing === 'close' || !shot.person ? 12 : layout.product ? 6 : 0;
+	const defocus = shot.person?.framing !== 'whole' ? 12 : layout.product ? 6 : 0;
 	const headlineBottom = Math.max(0, ...layout.headlines.flat().map(row => Math.ceil(row.y + row.height)));
 	const side = layout.productLeft ? 1 : -1;
 	const room = personRoom(shot, layout, ledgeY);
-	const lightX = Math.round(room.x + room.width / 2);
+	const lightX = shot.product === 'tabletop' ? TABLETOP_LIGHT_X : Math.round(room.x + room.width / 2);
 	const options = {
 		seed: shot.direction.seed,
 		lightX,
@@ -158,7 +167,7 @@ function finished(shot: Shot, contents: Contents, layout: Layout, ledgeY: number
 		ledgeY,
 		lightX,
 		set: buildSet(shot.set, options),
-		inset: planInset(shot, layout),
+		insets: planInsets(shot, layout),
 	};
 }
 
@@ -195,14 +204,13 @@ export function planShot(shot: Shot, input: SceneInput): ShotPlan {
 		}
 	}
 	const tries = supportsFor(shot, subject).flatMap(support => [false, true].map(yields => ({ support, yields })));
-	const plans = tries.map(({ support, yields }) => {
+	for (const [position, { support, yields }] of tries.entries()) {
 		const layout = layOutShot(shot, input, { ...words, support }, yields);
-		return { support, layout, ledgeY: support === 'ledge' ? ledgeYOf(layout, subject) : null };
-	});
-	const fitting = plans.find(({ layout, ledgeY }) => fits(shot, subject, layout, ledgeY));
-	if (!fitting && shot.fallbacks?.length) {
-		return planShot(fallenBack(shot, 1), input);
+		const ledgeY = support === 'ledge' ? ledgeYOf(layout, subject) : null;
+		const isLastResort = position === tries.length - 1 && !shot.fallbacks?.length;
+		if (isLastResort || fits(shot, subject, layout, ledgeY)) {
+			return finished(shot, { ...words, support }, layout, ledgeY);
+		}
 	}
-	const { support, layout, ledgeY } = fitting ?? itemAt(plans, -1);
-	return finished(shot, { ...words, support }, layout, ledgeY);
+	return planShot(fallenBack(shot, 1), input);
 }

@@ -53,9 +53,16 @@ function productFilm(plan: ShotPlan, input: SceneInput, drawsSet: boolean): (cam
 	if (!subject || !layout.product) {
 		return () => [];
 	}
-	const shown = { assetDir: input.assetDir, subject, placement: layout.product, shot, input };
+	const shown = {
+		assetDir: input.assetDir,
+		subject,
+		placement: layout.product,
+		typeBottom: layout.typeBottom,
+		shot,
+		input,
+	};
 	if (photo) {
-		return stagePhoto({ ...shown, photo, set, lightX, typeBottom: layout.typeBottom });
+		return stagePhoto({ ...shown, photo, set, lightX });
 	}
 	return stageProduct({ ...shown, set: drawsSet ? set : null, support, direction: shot.direction, ledgeY, lightX });
 }
@@ -70,7 +77,7 @@ export function shotFilm(asked: Shot, input: SceneInput): Film {
 	const drawsSet = layers === 'all' || layers === 'backdrop';
 	const inks = drawsSet ? set.inks : scrimInks(direction.main.accent);
 	const person = stagePerson(plan, input);
-	const inset = plan.inset && stageInset(shot, plan.inset, set, facingOf(layout));
+	const insets = plan.insets.map(inset => stageInset(shot, inset, set, facingOf(layout), input));
 	const product = productFilm(plan, input, drawsSet);
 	const signature = [disclosureDraw(inks), ...(subject ? [] : wordmarkDraws(input.script.displayName, inks))];
 
@@ -79,14 +86,14 @@ export function shotFilm(asked: Shot, input: SceneInput): Film {
 		const seen = (list: Layer[]) => list.flatMap(layer => layerDraws(layer, camera, person.speed * camera.seconds));
 		const leak = direction.cut === 'flare' && camera.jolt > 0.02 ? [lightLeak(set, camera.jolt)] : [];
 		const backdrop = drawsSet
-			? [...seen(set.behind), ...person.draws(camera), ...seen(set.before), ...leak]
+			? [...seen(set.behind), ...person.draws(camera, [...seen(set.before), ...leak])]
 			: [scrimDraw(layout.typeBottom)];
 		if (layers === 'backdrop') {
 			return backdrop;
 		}
 		const pointer = cue ? cueDraws(cue, inks, seconds, direction) : [];
 		// An inset lies on a full-frame photo, but under a cut-out.
-		const pictures = [inset?.(camera) ?? [], product(camera)];
+		const pictures = [insets.flatMap(inset => inset(camera)), product(camera)];
 		return [
 			...backdrop,
 			...(plan.photo ? pictures.reverse() : pictures).flat(),

@@ -1,9 +1,8 @@
 import { oklch } from 'culori';
-import { nth } from '../../lists';
 import type { ProductReading } from '../../product/types';
 import type { Random } from '../../random';
 import { mix } from '../paint/colour';
-import { COLD_LIGHTS, type Colourway, type ColourwayName, COLOURWAYS } from '../sets/palettes';
+import { type Colourway, type ColourwayName, COLOURWAYS } from '../sets/palettes';
 
 const FLAME_HUE = 40;
 const STRONG_CHROMA = 0.06;
@@ -72,11 +71,4 @@ export function lamplit(order: Colourway[]): Colourway[] {
 			lit: mix(colourway.lit, '#ffa53c', 0.8),
 			paleOnly: false,
 		}));
-}
-
-/** The drained colours of the buyer's moment today. */
-export function coldColourway(position: number): Colourway {
-	const { hue, shade, deep, lit } = nth(COLD_LIGHTS, position);
-	const [pale, accent] = [mix(lit, '#ffffff', 0.2), mix(lit, '#ffffff', 0.5)];
-	return { hue, shade, deep, vivid: mix(deep, lit, 0.55), pale, lit, accent, skies: ['overcast'] };
 }

@@ -1,12 +1,14 @@
 import { itemAt, nth, rotated } from '../../lists';
 import { seededRandom } from '../../random';
+import type { Hour } from '../../script/depiction';
 import type { ProductKind } from '../../script/types';
 import { actionsFor, castFor, packFor, type Person, type StoryActions } from '../figure';
-import type { Colourway, SkyName } from '../sets/palettes';
+import { DRAB_NAMES, type DrabName } from '../sets';
+import { type Colourway, SKIES_AT, type SkyName } from '../sets/palettes';
 import type { WallDesign } from '../sets/wall';
 import type { SceneInput } from '../types';
-import { coldColourway, colourOrder, lamplit, readPalette } from './colours';
-import { SUITED, type Treatment, type TreatmentName, TREATMENTS, type Typography } from './treatments';
+import { colourOrder, lamplit, readPalette } from './colours';
+import { type Opening, SUITED, type Treatment, type TreatmentName, TREATMENTS, type Typography } from './treatments';
 import { type Mood, type World, WORLDS } from './worlds';
 
 type AdInput = Pick<SceneInput, 'brief' | 'product' | 'script'>;
@@ -24,18 +26,21 @@ export interface Direction {
 	plinth: Plinth;
 	cut: Treatment['cuts'][number];
 	leaves: WallDesign['leaves'];
-	/** Picks the order of the shots. */
+	opening: Opening;
+	/** Two pictures may set the old life against the new. TikTok bars that wherever it could pass for a product's effect. */
+	contrastsLives: boolean;
+	/** Picks which shots are close. */
 	edit: number;
 	/** From here on, each take chooses afresh. */
 	seed: string;
 	main: Colourway;
 	second: Colourway;
-	cold: Colourway;
+	drab: DrabName;
 	/** Pale walls with dark type, in place of deep ones with light type. */
 	highKey: boolean;
 	secondHighKey: boolean;
 	material: Material;
-	skies: SkyName[];
+	skies: Record<Hour, SkyName>;
 	backdrops: Treatment['backdrops'];
 	surfaces: WallDesign['surface'][];
 	windows: WallDesign['light'][];
@@ -90,14 +95,21 @@ const USUAL_BUYER: Partial<Record<ProductKind, 'woman'>> = { makeup: 'woman', ha
 /** Names of goods that give light, in a colour or warmly. "Light" alone is more often a weight or a shade. */
 const COLOURED_LIGHT = /\b(?:led|light[- ]up|glow[- ]in[- ]the[- ]dark|(?:neon|strip)[- ]?lights?)\b/i;
 const WARM_LIGHT = /\b(?:lamps?|lanterns?|(?:night|fairy|string|tea)[- ]?lights?)\b/i;
-const AFTER_DARK = {
-	warm: { treatments: ['cinema', 'sunlit'], skies: ['sunset', 'dusk'] },
-	coloured: { treatments: ['neon'], skies: ['night', 'dusk'] },
-} satisfies Record<string, { treatments: TreatmentName[]; skies: SkyName[] }>;
+const LIT_TREATMENTS = { warm: ['cinema', 'sunlit'], coloured: ['neon'] } satisfies Record<string, TreatmentName[]>;
+/** The hour at which a product that gives light is seen, for each that a script may name. */
+const AFTER_DARK: Record<Hour, Hour> = {
+	dawn: 'dusk',
+	morning: 'dusk',
+	day: 'sunset',
+	sunset: 'sunset',
+	dusk: 'dusk',
+	night: 'night',
+};
+const BODILY: ProductKind[] = ['skincare', 'makeup', 'hair', 'fragrance', 'supplements', 'fitness'];
 const DARK_PRODUCT = 0.36;
 const PALE_PRODUCT = 0.68;
 
-function lightGiven({ brief, script }: AdInput): keyof typeof AFTER_DARK | null {
+function lightGiven({ brief, script }: AdInput): keyof typeof LIT_TREATMENTS | null {
 	if (script.shelf === 'candles' || WARM_LIGHT.test(brief.productName)) {
 		return 'warm';
 	}
@@ -111,16 +123,19 @@ export function directAd(input: AdInput, take: number): Direction {
 	const world = WORLDS[script.buyer.ritual];
 	const mood = MOODS[world.mood];
 	const light = lightGiven(input);
-	const name = nth(light ? AFTER_DARK[light].treatments : SUITED[script.kind], Math.abs(brief.seed));
+	const name = nth(light ? LIT_TREATMENTS[light] : SUITED[script.kind], Math.abs(brief.seed));
 	const treatment: Treatment = TREATMENTS[name];
 	const palette = readPalette(product);
 	const order = colourOrder(palette, treatment.colours ?? world.colours, random);
 	const colours = rotated(light === 'warm' ? lamplit(order) : order, take * 2);
 	// Only a white edge, or its own light, parts a product from a ground of its own colour.
 	const ownFirst = light !== null || treatment.trim !== 'shadow' || !palette.monochrome;
-	const hours = light ? AFTER_DARK[light].skies : name === 'neon' ? AFTER_DARK.coloured.skies : world.skies;
 	const suits = (sky: SkyName) => Number(itemAt(order, 0).skies.includes(sky));
-	const skies = random.shuffle(hours).sort((a, b) => suits(b) - suits(a));
+	const skyAt = (hour: Hour) =>
+		nth(
+			SKIES_AT[light ? AFTER_DARK[hour] : hour].toSorted((a, b) => suits(b) - suits(a)),
+			take,
+		);
 	const { lightness } = palette;
 	const chance = lightness < DARK_PRODUCT ? 1 : lightness > PALE_PRODUCT ? 0 : mood.highKeyChance;
 	const glow = light ? (light === 'warm' ? itemAt(lamplit(order), 0).lit : itemAt(order, 0).vivid) : undefined;
@@ -147,15 +162,24 @@ export function directAd(input: AdInput, take: number): Direction {
 		plinth: random.pick(mood.plinths),
 		cut: random.pick(treatment.cuts),
 		leaves: random.pick(mood.leaves),
+		opening: nth(treatment.openings, Math.abs(brief.seed)),
+		contrastsLives: !BODILY.includes(script.kind) && !script.notices.some(({ code }) => code === 'restricted_product'),
 		edit,
 		seed: `${random.next()} ${take}`,
 		main: itemAt(colours, ownFirst ? 0 : 1),
 		second: itemAt(colours, ownFirst ? 1 : 0),
-		cold: coldColourway(edit + take),
+		drab: nth(DRAB_NAMES, Math.abs(brief.seed) + take),
 		highKey: random.next() < chance && !light,
 		secondHighKey: lightness <= PALE_PRODUCT && !light,
 		material: name === 'neon' ? 'polished' : nth(random.shuffle(mood.materials), take),
-		skies: rotated(skies, take),
+		skies: {
+			dawn: skyAt('dawn'),
+			morning: skyAt('morning'),
+			day: skyAt('day'),
+			sunset: skyAt('sunset'),
+			dusk: skyAt('dusk'),
+			night: skyAt('night'),
+		},
 		backdrops: rotated(random.shuffle(treatment.backdrops), take),
 		surfaces: rotated(random.shuffle(mood.surfaces), take),
 		windows: rotated(random.shuffle(['arch', 'panes', 'glow', 'disc', 'doorway', 'arcade'] as const), take),

@@ -1,104 +1,40 @@
-import type { BeatName, LineRole } from '@adstudio/contract';
-import { itemAt, nth } from '../../lists';
+import type { LineRole } from '@adstudio/contract';
+import { itemAt } from '../../lists';
 import type { Script } from '../../script/types';
 import type { Span } from './cuts';
 
-/**
- * What a shot is for. The person is alone in `today`, `ritual`, `journey` and `portrait`, and the product in `hero`, `offer`,
- * `closeUp` and `detail`. The rest show both.
- */
-export type Moment =
-	| 'hook'
-	| 'today'
-	| 'arrival'
-	| 'ritual'
-	| 'journey'
-	| 'portrait'
-	| 'living'
-	| 'heading'
-	| 'hero'
-	| 'offer'
-	| 'closeUp'
-	| 'detail'
-	| 'loop';
-
-/** The edits of each beat, of which an ad takes one. A beat with more shots than moments starts again. */
-const EDITS: Record<BeatName, Moment[][]> = {
-	'Scroll-Stop': [['hook', 'hero']],
-	Identify: [['today']],
-	'Open-Loop': [
-		['arrival', 'portrait', 'heading'],
-		['arrival', 'living', 'portrait'],
-	],
-	'Vision Reframe': [
-		['ritual', 'living', 'portrait', 'heading'],
-		['ritual', 'portrait', 'living', 'heading'],
-		['living', 'ritual', 'heading', 'portrait'],
-	],
-	'Trust Stack': [
-		['living', 'portrait'],
-		['portrait', 'living'],
-	],
-	Urgency: [
-		['heading', 'portrait', 'living', 'ritual'],
-		['living', 'heading', 'ritual', 'living'],
-		['portrait', 'heading', 'living', 'ritual'],
-	],
-	'Hard Identity CTA': [['living', 'portrait', 'living']],
-};
+/** What a shot is for. `life` follows the buyer, and the product is alone in `hero`, `offer`, `tabletop` and `closeUp`. */
+export type Moment = 'hook' | 'life' | 'hero' | 'offer' | 'tabletop' | 'closeUp' | 'loop';
 
 const LAST_TRIGGER = 2;
 
-const SHARED: readonly Moment[] = ['living', 'heading', 'arrival'];
-export const ALONE: readonly Moment[] = ['ritual', 'journey', 'portrait'];
-
-/** The Trust Stack ends on the product's look and feel: its last shot, and the one before if that speaks of it too. */
-function closeLooks(trust: Span[], spans: Span[], triggers: Span[]): Span[] {
-	const [first, last] = trust.slice(-2);
-	const afterTrigger =
-		first && triggers.some(trigger => trigger.beat === first.beat && spans.indexOf(trigger) < spans.indexOf(first));
-	return trust.slice(afterTrigger || last?.half === 'second' ? -2 : -1);
+/** The spans that show the product's look and feel: those that tell of them, and always one for the label. */
+function closeLooks(trust: Span[], script: Script): { tabletop?: Span; closeUp?: Span } {
+	const has = (part: 'sensation' | 'shows') => (span: Span) =>
+		span.lines.some(line => itemAt(script.lines, line)[part]);
+	const [first, ...later] = trust.filter(has('sensation'));
+	const spare = later.at(-1) ?? trust.findLast(span => span !== first && !has('shows')(span));
+	return spare ? { tabletop: first, closeUp: spare } : { closeUp: first ?? trust.at(-1) };
 }
 
-/** The moment of each span. Without `macro`, the photo has too few pixels for a shot of its texture. */
-export function momentsOf(spans: Span[], script: Script, edit: number, macro: boolean): Moment[] {
+export function momentsOf(spans: Span[], script: Script): Moment[] {
 	const says = ({ lines }: Span, role: LineRole) => lines.some(line => itemAt(script.lines, line).roles.includes(role));
-	const triggers = spans.filter(span => says(span, 'trigger'));
-	function planned(span: Span): Moment {
+	const triggers = spans.filter(span => says(span, 'trigger') && span.half !== 'second');
+	const trust = spans.filter(span => span.beat === 'Trust Stack' && !says(span, 'trigger'));
+	const { tabletop, closeUp } = closeLooks(trust, script);
+	return spans.map((span, position): Moment => {
+		if (position === 0) {
+			return 'hook';
+		}
 		if (span === spans.at(-1) || says(span, 'loopBack')) {
 			return 'loop';
 		}
 		if (triggers.includes(span)) {
-			// The rest of a long trigger line names the product, so it shows it too.
-			const earlier = triggers.filter(other => other.half !== 'second').indexOf(span);
-			return earlier < 0 ? 'living' : earlier === LAST_TRIGGER ? 'offer' : 'hero';
+			return triggers.indexOf(span) === LAST_TRIGGER ? 'offer' : 'hero';
 		}
-		const rest = spans.filter(other => other.beat === span.beat && !triggers.includes(other));
-		const looks = span.beat === 'Trust Stack' ? closeLooks(rest, spans, triggers) : [];
-		const others = rest.filter(other => !looks.includes(other));
-		if (looks.includes(span)) {
-			// The label needs time to be read, so the close-up takes the longer.
-			return span === looks.reduce((best, other) => (other.weight >= best.weight ? other : best))
-				? 'closeUp'
-				: 'detail';
+		if (span === tabletop || span === closeUp) {
+			return span === closeUp ? 'closeUp' : 'tabletop';
 		}
-		const moments = nth(EDITS[span.beat], edit);
-		// A beat too short to come to its ritual starts with it.
-		const from = span.beat === 'Vision Reframe' && others.length < 2 ? moments.indexOf('ritual') : 0;
-		return nth(moments, from + others.indexOf(span));
-	}
-	const moments: Moment[] = [];
-	for (const span of spans) {
-		const wanted = planned(span);
-		const moment = wanted === 'detail' && !macro ? 'living' : wanted;
-		const [before = 'hook', last = 'hook'] = moments.slice(-2);
-		if (SHARED.includes(moment) && SHARED.includes(last) && !triggers.includes(span)) {
-			// Two shots of person and product in a row would look like one.
-			moments.push('journey');
-		} else {
-			// The product is never gone for three shots.
-			moments.push(moment === 'portrait' && ALONE.includes(before) && ALONE.includes(last) ? 'living' : moment);
-		}
-	}
-	return moments;
+		return span.beat === 'Scroll-Stop' ? 'hero' : 'life';
+	});
 }

@@ -1,19 +1,29 @@
 import { itemAt, nth } from '../../lists';
-import { type ActionName, describeAction } from '../figure';
+import type { Sensation } from '../../script/depiction';
+import { type ActionName, describeAction, featuresProduct } from '../figure';
 import type { SetDesign } from '../sets';
-import { blockingOf, suitsCloseShot } from './blocking';
+import { isNarrow, needsFloor, suitsCloseShot } from './blocking';
 import type { Direction } from './direction';
-import { backdropAt, coldBackdrop, coldPlace, placeFor } from './locations';
-import { ALONE, type Moment } from './moments';
-import type { Staging } from './treatments';
+import { backdropAt, drabBackdrop, placeSet } from './locations';
+import { type Passage, type Sight, sightsOf } from './sights';
+import type { Subject } from './subject';
+import type { Opening, Staging } from './treatments';
 
 export interface Setup {
 	set: SetDesign;
 	/** With this, the person is in a picture of their place, which is laid on the set. */
 	inset?: SetDesign;
-	person: { action: ActionName; framing: 'whole' | 'close' } | null;
-	/** `paired` shares the frame with the person, `hero` has the middle, `closeUp` shows its label, `macro` goes closer. */
-	product: 'paired' | 'hero' | 'closeUp' | 'macro' | null;
+	/** A second picture, which lies above the inset. */
+	upperInset?: { set: SetDesign; action: ActionName };
+	/** A `tight` shot is of a face and the product in hand, and looks to the left. */
+	person: { action: ActionName; framing: 'whole' | 'close' | 'tight' } | null;
+	/**
+	 * The product, shown large: `paired` shares the frame with the person, `hero` has the middle, `closeUp` shows its label,
+	 * and `tabletop` leaves room for its sensation. Without it, the product may still be in the person's hand or on their table.
+	 */
+	product: 'paired' | 'hero' | 'closeUp' | 'tabletop' | null;
+	/** What goes on round a product that is alone. */
+	sensation?: Sensation;
 	/** What a product that can stand should stand on. Without it, the product floats. */
 	on?: 'ledge' | 'podium';
 	/** The product and the person change sides from how the ad opened. */
@@ -24,25 +34,26 @@ export interface Setup {
 	standIn?: Setup['person'];
 }
 
-/** What a shot is staged from. */
-interface Call {
-	action: ActionName;
-	text: string;
-	/** It must keep its product, whatever else it gives up. */
-	essential: boolean;
-}
+/** These hold the product up by the face. */
+const FACE_TO_FACE: ActionName[] = ['showProduct', 'readLabel', 'holdDrink'];
+/** The product is never out of sight for more shots than this. */
+const LONGEST_ABSENCE = 3;
 
 export function isCloseUp({ product }: Setup): boolean {
-	return product === 'closeUp' || product === 'macro';
+	return product === 'closeUp' || product === 'tabletop';
 }
 
 function staged(staging: Staging, place: SetDesign, behind: SetDesign): Pick<Setup, 'set' | 'inset'> {
 	return staging === 'inset' ? { set: behind, inset: place } : { set: staging === 'place' ? place : behind };
 }
 
-/** Stages an ad's shots in order. Each takes the next backdrop and staging, so that neighbours never match. */
-export function setupsOf(moments: Moment[], texts: string[], direction: Direction): Setup[] {
-	const { treatment, story, turn, edit } = direction;
+/**
+ * Stages an ad's shots in order. Each takes the next backdrop and staging, so that neighbours never match.
+ * `pack` is the cut-out, if the person can be seen to handle it.
+ */
+export function setupsOf(passages: Passage[], direction: Direction, pack: Subject | null): Setup[] {
+	const { treatment, turn, edit } = direction;
+	const sights = sightsOf(passages, direction);
 	const counts = new Map<string, number>();
 	function next(list: string): number {
 		const count = counts.get(list) ?? 0;
@@ -52,86 +63,143 @@ export function setupsOf(moments: Moment[], texts: string[], direction: Directio
 	const backdrop = () => backdropAt(direction, next('backdrop'));
 	const seen = (action: ActionName, close: boolean) =>
 		({ action, framing: close && suitsCloseShot(direction, action) ? 'close' : 'whole' }) as const;
+	const features = (action: ActionName) => pack && featuresProduct(direction.person, action);
 
-	/** A basin or a pair of curtains would make no sense in a blurred wood. */
+	/** A basin or a table of friends would make no sense in a blurred wood, or on a page. */
 	function stagingFor(action: ActionName, wanted: Staging): Staging {
-		return describeAction(action).room && treatment.backdrops.includes('lens') ? 'place' : wanted;
+		const { room, setting } = describeAction(action);
+		const belongs = room || setting === 'indoors' || needsFloor(direction, action);
+		return wanted === 'backdrop' && belongs && !treatment.backdrops.includes('wall') ? 'place' : wanted;
 	}
 
-	function alone({ action, text }: Call, staging: Staging, close: boolean, position = 1 + next('place')): Setup {
-		const place = placeFor(direction, position, action, text);
-		const sets = stagingFor(action, staging) === 'place' ? { set: place } : staged(staging, place, backdrop());
-		return { ...sets, person: seen(action, close), product: null };
+	function today(sight: Sight): Setup {
+		const count = next('today');
+		const staging = nth(treatment.today, count);
+		return {
+			...staged(staging, placeSet(direction, sight), drabBackdrop(direction, count)),
+			person: seen(sight.action, count % 2 === 1),
+			product: null,
+			swapped: count % 2 === 1,
+		};
 	}
 
-	function together({ action, text, essential }: Call): Setup {
-		const count = next('together');
-		const staging = stagingFor(action, nth(treatment.together, count));
-		const [place, behind] = [placeFor(direction, count && 1 + next('place'), action, text), backdrop()];
-		const on = treatment.supports.includes('ledge') ? 'ledge' : undefined;
+	function alone(sight: Sight, wanted: Staging, close: boolean): Setup {
+		const [place, staging] = [placeSet(direction, sight), stagingFor(sight.action, wanted)];
+		return {
+			...(staging === 'place' ? { set: place } : staged(staging, place, backdrop())),
+			person: seen(sight.action, close),
+			product: null,
+			swapped: next('alone') % 2 === 1,
+		};
+	}
+
+	/** Facing left keeps the product clear of TikTok's buttons. */
+	function holding(sight: Sight, wanted: Staging): Setup {
+		const setup = alone(sight, wanted, true);
+		const tight = FACE_TO_FACE.includes(sight.action) && next('tight') % 2 === 0;
+		const person = tight ? ({ action: sight.action, framing: 'tight' } as const) : setup.person;
+		return { ...setup, person, swapped: !direction.productLeft };
+	}
+
+	/** An `essential` shot keeps its product, whatever else it gives up. */
+	function together(sight: Sight, essential: boolean, wanted = nth(treatment.together, next('together'))): Setup {
+		const count = next('paired');
+		const staging = stagingFor(sight.action, wanted);
+		const [place, behind] = [placeSet(direction, sight), backdrop()];
+		const on = treatment.supports.find(support => support === 'ledge');
 		const apart = essential ? { set: behind, inset: place } : { set: place, product: null };
+		const onBackdrop = essential && stagingFor(sight.action, 'backdrop') === 'backdrop' ? [{ set: behind, on }] : [];
 		return {
 			...staged(staging, place, behind),
-			person: seen(action, (count + edit) % 3 !== 2 && !describeAction(action).travels),
+			person: seen(sight.action, (count + edit) % 3 !== 2 && !describeAction(sight.action).travels),
 			product: 'paired',
 			on: staging === 'place' ? 'ledge' : on,
 			swapped: count % 2 === 1,
-			fallbacks: staging === 'inset' ? [] : staging === 'place' ? [{ set: behind, on }, apart] : [apart],
+			fallbacks: staging === 'inset' ? [] : staging === 'place' ? [...onBackdrop, apart] : [apart],
 		};
 	}
 
-	function hero({ action }: Call, product: 'hero' | 'closeUp' | 'macro', ...wanted: NonNullable<Setup['on']>[]): Setup {
+	function hero(sight: Sight, product: 'hero' | 'closeUp', ...wanted: NonNullable<Setup['on']>[]): Setup {
 		const on = wanted.find(support => treatment.supports.includes(support));
-		return {
-			set: backdrop(),
-			person: null,
-			product,
-			on,
-			swapped: next('hero') % 2 === 1,
-			standIn: seen(action, false),
-		};
+		const standIn = seen(sight.action, false);
+		return { set: backdrop(), person: null, product, on, swapped: next('hero') % 2 === 1, standIn };
 	}
 
-	const calls = blockingOf(moments, texts, direction).map((action, position) => {
-		const [text, previous] = [itemAt(texts, position), itemAt(moments, position - 1)];
-		const namesProduct = previous === 'hero' && text === texts[position - 1];
-		return {
-			action,
-			text,
-			essential: position === 0 || moments[position] === 'arrival' || namesProduct || ALONE.includes(previous),
-		};
-	});
-	const hook = together(itemAt(calls, 0));
-	const inPlace = treatment.alone.filter(staging => staging !== 'backdrop');
-	const stage: Record<Moment, (call: Call) => Setup> = {
-		hook: () => hook,
-		loop: () => hook,
-		today({ action }) {
-			const count = next('today');
-			const [place, behind] = [coldPlace(direction, count, action), coldBackdrop(direction, count)];
-			return {
-				...staged(nth(treatment.today, count), place, behind),
-				person: seen(action, count % 2 === 1),
-				product: null,
-			};
+	/** The product in the buyer's place, or on a backdrop if it cannot stand there. */
+	function onLocation(sight: Sight): Setup {
+		const plain = hero(sight, 'hero');
+		return { ...plain, set: placeSet(direction, sight), on: 'ledge', fallbacks: [{ set: plain.set, on: undefined }] };
+	}
+
+	function tabletop(sight: Sight, sensation?: Sensation): Setup {
+		const standIn = seen(sight.action, false);
+		return { set: placeSet(direction, sight), person: null, product: 'tabletop', on: 'ledge', sensation, standIn };
+	}
+
+	const lived = sights.filter((_, position) => itemAt(passages, position).moment === 'life');
+	const vision = passages.findIndex(({ beat, moment }) => beat === 'Vision Reframe' && moment === 'life');
+	const OPENINGS: Record<Opening, (sight: Sight) => Setup | null> = {
+		backdrop: sight => together(sight, true, 'backdrop'),
+		place: sight => together(sight, true, 'place'),
+		inset: sight => together(sight, true, 'inset'),
+		inHand: sight =>
+			features('showProduct') === 'held' ? holding({ ...sight, action: 'showProduct' }, 'place') : null,
+		tabletop(sight) {
+			const sensation = passages.find(passage => passage.sensation)?.sensation;
+			return pack?.posture === 'stands' && sensation ? tabletop(sight, sensation) : null;
 		},
-		ritual(call) {
-			const count = next('ritual');
-			return alone(call, nth(inPlace, count + edit), false, count * 2);
+		twoLives(sight) {
+			const [upper, lower] = [direction.contrastsLives ? itemAt(lived, 0) : sight, itemAt(sights, vision)];
+			const upperInset = { set: placeSet(direction, upper), action: upper.action };
+			return pack && pack.height > pack.width ? { ...together(lower, true, 'inset'), upperInset } : null;
 		},
-		journey: call => alone(call, 'place', false),
-		portrait: call => alone(call, nth(treatment.alone, 1 + next('portrait')), true),
-		arrival: together,
-		living: together,
-		heading: together,
-		hero: call => ((turn + next('stand')) % 2 ? hero(call, 'hero', 'podium', 'ledge') : hero(call, 'hero', 'ledge')),
-		offer: call => hero(call, 'hero', 'ledge'),
-		closeUp(call) {
-			const plain = hero(call, 'closeUp');
-			const inWorld = { ...plain, set: placeFor(direction, 0, story.ritual, call.text), on: 'ledge' } as const;
-			return turn % 3 ? { ...inWorld, fallbacks: [{ set: plain.set, on: undefined }] } : plain;
-		},
-		detail: call => hero(call, 'macro'),
 	};
-	return moments.map((moment, position) => stage[moment](itemAt(calls, position)));
+	const first = itemAt(sights, 0);
+	const hook = OPENINGS[direction.opening](first) ?? together(first, true);
+
+	const setups: Setup[] = [];
+	const inSight = ({ product, person }: Setup) => product || (person && features(person.action) === 'held');
+
+	function life(sight: Sight, position: number): Setup {
+		const { action } = sight;
+		if (describeAction(action).today) {
+			return today(sight);
+		}
+		const absence = position - 1 - setups.findLastIndex(inSight);
+		// The rest of a trigger's line names the product.
+		const named =
+			passages[position - 1]?.moment === 'hero' && passages[position - 1]?.text === passages[position]?.text;
+		const feature = features(action);
+		const essential = absence >= LONGEST_ABSENCE || (named && !feature);
+		const isVision = position === vision;
+		const welcome = absence > 0 && !feature && !isVision && isNarrow(direction, action);
+		const staging = isVision ? 'place' : nth(treatment.alone, next('staging'));
+		if (feature === 'held') {
+			return holding(sight, staging);
+		}
+		const close = !isVision && !feature && setups.at(-1)?.person?.framing === 'whole';
+		return essential || welcome ? together(sight, essential) : alone(sight, staging, close);
+	}
+
+	function stage({ moment, sensation }: Passage, position: number): Setup {
+		const sight = itemAt(sights, position);
+		switch (moment) {
+			case 'hook':
+			case 'loop':
+				return hook;
+			case 'life':
+				return life(sight, position);
+			case 'hero':
+				// The close looks follow the second, and one of them is on a backdrop.
+				return next('trigger') === 1 ? onLocation(sight) : hero(sight, 'hero', turn % 2 ? 'podium' : 'ledge', 'ledge');
+			case 'offer':
+				return hero(sight, 'hero', 'ledge');
+			case 'closeUp':
+				return { ...hero(sight, 'closeUp'), sensation };
+			case 'tabletop':
+				return tabletop(sight, sensation);
+		}
+	}
+	passages.forEach((passage, position) => setups.push(stage(passage, position)));
+	return setups;
 }

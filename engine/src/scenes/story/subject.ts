@@ -4,8 +4,6 @@ import type { LabelLine, ProductPhoto } from '../../product/types';
 
 /** Past this, a small photo turns to mush, so it is shown smaller. */
 const MAX_ENLARGEMENT = 4.5;
-/** A shot of texture needs real detail. */
-export const MACRO_ENLARGEMENT = 2.8;
 const SURE_OF_TEXT = 0.8;
 /** The label's other lines may run past the safe zone, or a tall label could never be shown large. */
 const MAIN_LINES = 2;
@@ -64,12 +62,6 @@ function labelIn(photo: ProductPhoto, product: Box, convert: (box: Box) => Box):
 	const rivals = sure.filter(line => lines[0] && area(line) >= area(lines[0]) * RIVAL_AREA);
 	const name = rivals.toSorted((a, b) => a.box.y + a.box.height - b.box.y - b.box.height)[0]?.box ?? crown;
 	return { label: convert(within(enclosing(boxes), product)), name: convert(within(name, product)) };
-}
-
-/** The subject for a shot of its texture, in which only its top must stay in view. */
-export function textureOf(subject: Subject): Subject {
-	const crown = { x: subject.width * 0.45, y: 0, width: subject.width * 0.1, height: subject.height * 0.3 };
-	return { ...subject, label: crown, maxScale: Math.min(subject.maxScale, MACRO_ENLARGEMENT) };
 }
 
 /** The product where it is in its photo, for a shot that the photo fills. */

@@ -17,6 +17,9 @@ export interface Typography {
 /** Where a shot is set: in the buyer's world, on one of the treatment's backdrops, or in a picture laid on one. */
 export type Staging = 'place' | 'backdrop' | 'inset';
 
+/** How an ad opens and ends: on the buyer and the product in a staging, or in one of three other ways. */
+export type Opening = Staging | 'inHand' | 'tabletop' | 'twoLives';
+
 /** The visual language of one ad. Two ads in different treatments share only the story's shape. */
 export interface Treatment {
 	/** A bold ad takes one that is in capitals. */
@@ -27,10 +30,9 @@ export interface Treatment {
 	backdrops: (PageName | 'wall' | 'lens')[];
 	/** The colours that go with the product's own, if not those of the buyer's world. */
 	colours?: ColourwayName[];
-	/**
-	 * Each list is taken in turn: for the buyer's moment today, for them alone later, and for them with the
-	 * product, which starts with the hook.
-	 */
+	/** An ad takes one. If its product does not suit it, the ad opens in the first of `together`. */
+	openings: Opening[];
+	/** Each list is taken in turn: for the buyer's moment today, for them alone later, and for them with the product. */
 	today: Staging[];
 	alone: Staging[];
 	together: Staging[];
@@ -51,6 +53,7 @@ export const TREATMENTS = {
 		type: { entrance: 'drop', dress: 'plain' },
 		cuts: ['flare', 'punch'],
 		backdrops: ['wall'],
+		openings: ['backdrop', 'inHand', 'tabletop'],
 		today: ['backdrop'],
 		alone: ['place', 'backdrop'],
 		together: ['backdrop', 'place'],
@@ -67,6 +70,7 @@ export const TREATMENTS = {
 		cuts: ['flare'],
 		backdrops: ['lens'],
 		colours: ['marigold', 'terracotta', 'teal'],
+		openings: ['place', 'inHand', 'tabletop'],
 		today: ['place', 'backdrop'],
 		alone: ['place', 'backdrop', 'place'],
 		together: ['backdrop', 'place', 'place'],
@@ -83,6 +87,7 @@ export const TREATMENTS = {
 		cuts: ['whip'],
 		backdrops: ['plate', 'alcove', 'orbit', 'cover'],
 		colours: ['terracotta', 'emerald', 'crimson', 'cobalt'],
+		openings: ['backdrop', 'twoLives', 'inHand'],
 		today: ['place', 'backdrop'],
 		alone: ['place', 'inset', 'backdrop'],
 		together: ['backdrop', 'place', 'inset'],
@@ -98,6 +103,7 @@ export const TREATMENTS = {
 		type: { entrance: 'pop', dress: 'outline' },
 		cuts: ['punch'],
 		backdrops: ['sunburst', 'chequers', 'waves', 'rosette'],
+		openings: ['backdrop', 'twoLives', 'tabletop'],
 		today: ['backdrop', 'inset'],
 		alone: ['place', 'backdrop', 'inset'],
 		together: ['backdrop', 'place'],
@@ -113,6 +119,7 @@ export const TREATMENTS = {
 		type: { entrance: 'stretch', dress: 'plain' },
 		cuts: ['whip', 'punch'],
 		backdrops: ['slash', 'chevrons', 'screen'],
+		openings: ['backdrop', 'twoLives', 'place'],
 		today: ['place', 'backdrop'],
 		alone: ['place', 'backdrop'],
 		together: ['backdrop', 'place'],
@@ -129,6 +136,7 @@ export const TREATMENTS = {
 		cuts: ['punch', 'flare'],
 		backdrops: ['halo', 'portal', 'bars', 'prism'],
 		colours: ['plum', 'cobalt', 'teal', 'rose'],
+		openings: ['backdrop', 'place', 'inHand'],
 		today: ['place'],
 		alone: ['place', 'backdrop'],
 		together: ['backdrop', 'place'],
@@ -145,6 +153,7 @@ export const TREATMENTS = {
 		cuts: ['whip'],
 		backdrops: ['squared', 'kraft', 'gingham', 'diary'],
 		colours: ['sage', 'azure', 'crimson', 'marigold'],
+		openings: ['twoLives', 'inset'],
 		today: ['inset'],
 		alone: ['inset', 'place'],
 		together: ['inset', 'backdrop', 'place'],
@@ -161,6 +170,7 @@ export const TREATMENTS = {
 		cuts: ['flare'],
 		backdrops: ['pool', 'bubbles', 'reeds', 'ripples'],
 		colours: ['teal', 'azure', 'terracotta'],
+		openings: ['backdrop', 'tabletop', 'inHand'],
 		today: ['place'],
 		alone: ['place', 'backdrop'],
 		together: ['backdrop', 'place'],

@@ -1,15 +1,16 @@
+import type { Hour } from '../../script/depiction';
 import type { Ritual } from '../../script/rituals';
 import type { PlaceName } from '../sets';
-import type { ColourwayName, SkyName } from '../sets/palettes';
+import type { ColourwayName } from '../sets/palettes';
 import type { PanoramaName } from '../sets/panorama';
 
 export type Mood = 'bold' | 'elegant' | 'gentle' | 'playful';
 
-/** Where and in what light a ritual is lived. */
+/** The mood and colours of a ritual, and where and when it is lived if the script has no shot list. */
 export interface World {
 	/** The first is where the ritual's own action takes place. */
 	places: readonly PlaceName[];
-	skies: readonly SkyName[];
+	hours: readonly Hour[];
 	/** For shots with the background out of focus. */
 	views: readonly PanoramaName[];
 	/** For a product that has no strong colour of its own. */
@@ -17,11 +18,10 @@ export interface World {
 	mood: Mood;
 }
 
-const MORNING = ['dawn', 'sunrise', 'golden', 'peach'] as const;
-const DAY = ['daylight', 'golden', 'sunrise', 'peach', 'mist'] as const;
-const EVENING = ['sunset', 'dusk', 'golden', 'night'] as const;
-const NIGHT = ['dusk', 'night', 'sunset'] as const;
-const WILD = ['mist', 'dawn', 'sunrise', 'golden'] as const;
+const MORNING = ['dawn', 'morning'] as const;
+const DAY = ['morning', 'day'] as const;
+const EVENING = ['sunset', 'dusk'] as const;
+const NIGHT = ['dusk', 'night'] as const;
 
 const FIERY = ['crimson', 'cobalt', 'tangerine', 'teal'] as const;
 const FRESH = ['azure', 'emerald', 'marigold', 'tangerine'] as const;
@@ -32,11 +32,11 @@ const HOMELY = ['terracotta', 'marigold', 'sage', 'teal'] as const;
 function world(
 	mood: Mood,
 	places: PlaceName[],
-	skies: World['skies'],
+	hours: World['hours'],
 	views: PanoramaName[],
 	colours: World['colours'],
 ) {
-	return { mood, places, skies, views, colours };
+	return { mood, places, hours, views, colours };
 }
 
 export const WORLDS: Record<Ritual, World> = {
@@ -45,13 +45,13 @@ export const WORLDS: Record<Ritual, World> = {
 	lifter: world('bold', ['gym', 'downtown'], MORNING, ['warehouse', 'towers'], FIERY),
 	boxer: world('bold', ['ring', 'waterfront', 'gym', 'downtown'], EVENING, ['warehouse', 'towers'], FIERY),
 	yoga: world('gentle', ['loft', 'coast', 'mountains'], MORNING, ['forest', 'home'], SOFT),
-	hiker: world('bold', ['mountains', 'forest'], WILD, ['forest', 'desert'], HOMELY),
+	hiker: world('bold', ['mountains', 'forest'], MORNING, ['forest', 'desert'], HOMELY),
 	cityWalker: world('elegant', ['street', 'downtown', 'waterfront'], EVENING, ['square', 'arcade'], RICH),
 	eveningOut: world('elegant', ['street', 'terrace', 'waterfront'], NIGHT, ['arcade', 'square'], RICH),
 	slowMorning: world('gentle', ['bedroom', 'loft', 'park', 'street', 'coast'], MORNING, ['home', 'forest'], SOFT),
 	windDown: world('gentle', ['lounge', 'loft', 'bedroom'], NIGHT, ['home', 'arcade'], SOFT),
 	host: world('playful', ['terrace', 'lounge'], EVENING, ['arcade', 'square'], RICH),
-	cook: world('playful', ['kitchen', 'terrace'], ['golden', 'sunset', 'sunrise'], ['home', 'arcade'], HOMELY),
+	cook: world('playful', ['kitchen', 'terrace'], EVENING, ['home', 'arcade'], HOMELY),
 	breakTaker: world('playful', ['park', 'waterfront', 'meadow'], DAY, ['forest', 'square'], FRESH),
 	deskFocus: world('bold', ['study', 'downtown'], MORNING, ['home', 'towers'], FRESH),
 	maker: world('gentle', ['study', 'loft', 'meadow'], DAY, ['home', 'forest'], HOMELY),
@@ -60,7 +60,7 @@ export const WORLDS: Record<Ritual, World> = {
 	parent: world('playful', ['meadow', 'park', 'loft'], DAY, ['forest', 'home'], FRESH),
 	homeKeeper: world('playful', ['loft', 'kitchen', 'garden'], DAY, ['home', 'forest'], FRESH),
 	gardener: world('gentle', ['garden', 'loft'], DAY, ['forest', 'desert'], HOMELY),
-	driver: world('bold', ['road', 'coast', 'mountains'], ['sunset', 'golden', 'dusk'], ['towers', 'desert'], FIERY),
+	driver: world('bold', ['road', 'coast', 'mountains'], EVENING, ['towers', 'desert'], FIERY),
 	traveller: world('elegant', ['terminal', 'coast', 'street'], MORNING, ['square', 'harbour'], FRESH),
 	musicLover: world('bold', ['terrace', 'downtown', 'den'], NIGHT, ['arcade', 'square'], RICH),
 	gamer: world('bold', ['den', 'lounge', 'downtown'], NIGHT, ['arcade', 'warehouse'], RICH),

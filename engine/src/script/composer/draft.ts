@@ -53,8 +53,9 @@ function storiesFor({ stories }: Shelf, name: string): Story[] {
 export function composeDraft(subject: Subject, placement: Placement, attempt: number): Draft {
 	const { brief, displayName, reference, product } = subject;
 	const { shelf, form } = placement;
-	// Starting each product at its own place keeps the first ads of two similar products apart.
-	const turn = Math.abs(brief.seed) + attempt + Math.floor(seededRandom(displayName).between(0, 1000));
+	const storyTurn = Math.abs(brief.seed) + attempt;
+	// Each product starts at its own links, so that ads with one seed do not share them.
+	const turn = storyTurn + Math.floor(seededRandom(displayName).between(0, 1000));
 	const noun = shelf === GENERAL_SHELF ? form.noun : spokenNoun(form, [displayName, reference]);
 	const pet = petOf(placement, `${displayName} ${reference}`);
 	const slots = slotsOf(form, noun, pet, colourOf(product));
@@ -80,7 +81,7 @@ export function composeDraft(subject: Subject, placement: Placement, attempt: nu
 		{ names, ...none },
 		{ names: names.slice(-1), ...none },
 	];
-	for (const story of rotated(storiesFor(shelf, displayName), turn)) {
+	for (const story of rotated(storiesFor(shelf, displayName), storyTurn)) {
 		const buyer = { identity: story.identity, ritual: story.ritual, pet, ...audienceTraits(displayName, audience) };
 		for (const words of creatorsWords) {
 			const lines = fitParts(outline({ shelf, form, story, slots, turn, ...words }, brief.funnel), brief.funnel)?.lines;

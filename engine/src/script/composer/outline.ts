@@ -4,7 +4,7 @@ import { estimateSeconds } from '../planning';
 import type { DraftLine } from '../types';
 import type { Choice, Part } from './fitting';
 import { CLOSER_LOOKS, FACT_TEASES, TAG_POINTERS, TAPS } from './library/links';
-import type { Form, Shelf, Story, Wording } from './library/types';
+import type { Form, Shelf, ShotList, Story, Wording } from './library/types';
 import type { Reference } from './reference';
 import { asOneSentence } from './statements';
 import { phrase, type Slots } from './wording';
@@ -33,6 +33,12 @@ interface Material extends Pick<Reference, 'facts' | 'offers'> {
 	names: string[];
 	/** Counts up with the seed, so that consecutive ads take different links. */
 	turn: number;
+}
+
+type StoryLine = Exclude<keyof ShotList, 'hook' | 'introduction'>;
+
+function isTwoShots(planned: ShotList[StoryLine]): planned is ShotList['moment'] {
+	return Array.isArray(planned[0]);
 }
 
 function dearer(part: Part, extra: number): Part {
@@ -70,6 +76,8 @@ function joined(...parts: Part[]): Part {
 
 /** The parts of a script, with every way to say each. All stages tell a story in the same order. */
 export function outline({ shelf, form, story, slots, names, facts, offers, turn }: Material, funnel: Funnel): Part[] {
+	const { shots } = story;
+
 	function say(beat: BeatName, wording: Wording, roles: LineRole[] = [], name = ''): Part {
 		return phrase(wording, { ...slots, name }).map((phrasing, position) => ({
 			lines: [{ ...phrasing, beat, roles }],
@@ -89,12 +97,21 @@ export function outline({ shelf, form, story, slots, names, facts, offers, turn 
 			const ways = TAG_POINTERS.flatMap((pointer, rank) =>
 				dearer(say(beat, story.introduction.replace('tagged below', pointer), roles, name), rank * COST.otherLink),
 			);
-			return dearer(ways, isNameLost ? COST.lostEssential : position * COST.otherName);
+			return dearer(
+				seen(ways, { shows: [shots.introduction] }),
+				isNameLost ? COST.lostEssential : position * COST.otherName,
+			);
 		});
 	}
 
 	function inEither(beats: BeatName[], wording: Wording, roles: LineRole[] = []): Part {
 		return beats.flatMap(beat => say(beat, wording, roles));
+	}
+
+	/** A line of the story, with its shots. */
+	function told(name: StoryLine, beats: BeatName[], roles: LineRole[] = []): Part {
+		const planned = shots[name];
+		return seen(inEither(beats, story[name], roles), { shows: isTwoShots(planned) ? planned : [planned] });
 	}
 
 	/** Every way to tell the facts, singly or in pairs. Only the first has a `beat` to begin in, and it is never lost. */
@@ -119,11 +136,11 @@ export function outline({ shelf, form, story, slots, names, facts, offers, turn 
 	const oneSense = dearer(seen(say('Trust Stack', starredSentence(form.senses)), { sensation }), COST.lostFact);
 	// An ad can say "but first" only once.
 	const tease = story.introduction.includes('But first') ? form.tease.replace('But first', 'Now') : form.tease;
-	const teasedSenses = [say('Trust Stack', tease, ['microLoop']), senses];
+	const teasedSenses = [seen(say('Trust Stack', tease, ['microLoop']), { sensation }), senses];
 	const factsAndSenses = [...factsFrom('Trust Stack'), [...senses, ...oneSense, ...nothing(COST.lostEssential)]];
 	const closerLook = link('Trust Stack', form.closerLook ? [form.closerLook] : CLOSER_LOOKS, ['trigger']);
 
-	const reason = say('Urgency', story.urgency);
+	const reason = told('urgency', ['Urgency']);
 	const offer = offers.flatMap((wording, position) => dearer(say('Urgency', wording), position * COST.lesserOffer));
 	// A closing ad has given its own reason by now, and a second would only repeat it.
 	const noOffer = funnel === 'BOF' ? [...nothing(0), ...dearer(reason, COST.secondReason)] : reason;
@@ -134,25 +151,25 @@ export function outline({ shelf, form, story, slots, names, facts, offers, turn 
 	];
 
 	const opening = [
-		say('Scroll-Stop', itemAt(story.hooks, HOOK_POSITION[funnel]), ['hook']),
-		say('Identify', story.moment),
+		seen(say('Scroll-Stop', itemAt(story.hooks, HOOK_POSITION[funnel]), ['hook']), { shows: [shots.hook] }),
+		told('moment', ['Identify']),
 		// A stranger hears the question as the first micro-loop falls due; the others have heard it by then.
-		say('Open-Loop', story.question, funnel === 'TOF' ? ['openLoop', 'microLoop'] : ['openLoop']),
+		told('question', ['Open-Loop'], funnel === 'TOF' ? ['openLoop', 'microLoop'] : ['openLoop']),
 	];
-	const picture = say('Vision Reframe', story.picture);
+	const picture = told('picture', ['Vision Reframe']);
 	const ending = [
 		urgency,
-		inEither(['Urgency', 'Hard Identity CTA'], story.recall, ['microLoop']),
-		inEither(['Urgency', 'Hard Identity CTA'], story.answer, ['payoff']),
-		say('Hard Identity CTA', story.command, ['cta']),
+		told('recall', ['Urgency', 'Hard Identity CTA'], ['microLoop']),
+		told('answer', ['Urgency', 'Hard Identity CTA'], ['payoff']),
+		told('command', ['Hard Identity CTA'], ['cta']),
 		link('Hard Identity CTA', TAPS, ['cta', 'trigger']),
 		say('Hard Identity CTA', story.loopBack, ['loopBack']),
 	];
 
 	if (funnel === 'BOF') {
 		const vision = [
-			say('Trust Stack', story.turn, ['microLoop']),
-			say('Trust Stack', story.reveal),
+			told('turn', ['Trust Stack'], ['microLoop']),
+			told('reveal', ['Trust Stack']),
 			[...senses, ...oneSense],
 		];
 		return [
@@ -161,14 +178,11 @@ export function outline({ shelf, form, story, slots, names, facts, offers, turn 
 			picture,
 			...(facts.length > 0 ? factsAndSenses : vision),
 			say('Urgency', shelf.nudge, ['trigger', 'microLoop']),
-			say('Urgency', shelf.push),
+			seen(say('Urgency', shelf.push), { shows: [shelf.pushShot] }),
 			...ending,
 		];
 	}
-	const vision = [
-		say('Vision Reframe', story.turn, ['microLoop']),
-		inEither(['Vision Reframe', 'Trust Stack'], story.reveal),
-	];
+	const vision = [told('turn', ['Vision Reframe'], ['microLoop']), told('reveal', ['Vision Reframe', 'Trust Stack'])];
 	// Someone who has looked before wants the facts more than the dream, if there are enough to fill its place.
 	const wantsProof = funnel === 'MOF' && facts.length > 1 && estimateSeconds(facts.join(' ')) > VISION_SECONDS;
 	return [

@@ -91,12 +91,12 @@ export type ActionName = keyof typeof ALL;
 export const ACTIONS: Record<ActionName, Action> = ALL;
 export const ACTION_NAMES = Object.keys(ALL) as ActionName[];
 
-export interface ActionFacts extends Pick<Action, 'phrase' | 'setting' | 'room' | 'company' | 'onFeet'> {
+export interface ActionFacts extends Pick<Action, 'phrase' | 'setting' | 'room' | 'company' | 'onFeet' | 'today'> {
 	/** Whether the person covers ground. */
 	travels: boolean;
 }
 
 export function describeAction(name: ActionName): ActionFacts {
-	const { phrase, setting, room, company, onFeet, stride } = ACTIONS[name];
-	return { phrase, setting, room, company, onFeet, travels: stride !== undefined };
+	const { phrase, setting, room, company, onFeet, today, stride } = ACTIONS[name];
+	return { phrase, setting, room, company, onFeet, today, travels: stride !== undefined };
 }

@@ -50,7 +50,7 @@ export interface Story {
 	answer: Wording;
 	command: Wording;
 	loopBack: Wording;
-	shots?: ShotList;
+	shots: ShotList;
 }
 
 /** Products of which the same words are true. */
@@ -66,7 +66,7 @@ export interface Form {
 	/** The product in use, in the order it happens: things to hear, touch and see. */
 	senses: Wording;
 	/** What `senses` is mostly about. */
-	sensation?: Sensation;
+	sensation: Sensation;
 	/** Its words are true of every product of the shelf, so it is the one to step back to. */
 	isBroad?: boolean;
 	/** Fills the slots that are particular to the shelf's stories. */
@@ -82,7 +82,7 @@ export interface Shelf {
 	nudge: Wording;
 	/** Answers `nudge`. */
 	push: Wording;
-	pushShot?: Depiction;
+	pushShot: Depiction;
 	/** At least five, so that five ads of one product tell five stories. */
 	stories: Story[];
 	forms: [Form, ...Form[]];

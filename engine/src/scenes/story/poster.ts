@@ -1,0 +1,38 @@
+import { itemAt } from '../../lists';
+import type { SceneInput } from '../types';
+import type { Shot } from './storyboard';
+import { letteringOf } from './titles';
+
+/** A picture is whole this long after its headline's punch, and is gone this soon before a cut. */
+const SETTLED_SECONDS = 0.4;
+const BEFORE_CUT_SECONDS = 0.1;
+
+export interface Poster {
+	shot: Shot;
+	seconds: number;
+}
+
+/** The frames of a shot that could stand for its scene, and how well: best is a whole sentence over buyer and product. */
+function candidates(shot: Shot, input: SceneInput, from: number, to: number): (Poster & { worth: number })[] {
+	const [start, end] = [Math.max(from, shot.startSec), Math.min(to, shot.endSec) - BEFORE_CUT_SECONDS];
+	const seen =
+		shot.moment === 'hook' ? 10 : (shot.product ? 2 : 0) + (shot.person ? 1.5 : 0) + Math.min(1, end - start);
+	const plain = { shot, seconds: Math.max(end, (start + end + BEFORE_CUT_SECONDS) / 2), worth: seen };
+	const titled = letteringOf(shot, input).flatMap(({ title, before, later }, position, lines) => {
+		const gone = Math.min(later.words[0]?.startSec ?? Infinity, lines[position + 1]?.startSec ?? Infinity);
+		const seconds = Math.min(end, gone - BEFORE_CUT_SECONDS);
+		const opensSentence = /^$|[.?!]$/.test(before.words.at(-1)?.text ?? '');
+		const shows = title && seconds >= Math.max(start, title.startSec) + SETTLED_SECONDS;
+		return shows ? { shot, seconds, worth: seen + (opensSentence ? 3 : 1.5) } : [];
+	});
+	return [...titled, plain];
+}
+
+/** The frame that stands for the scene between two times. */
+export function posterOf(shots: Shot[], input: SceneInput, from: number, to: number): Poster {
+	const all = shots.flatMap(shot => candidates(shot, input, from, to));
+	return itemAt(
+		all.toSorted((a, b) => b.worth - a.worth),
+		0,
+	);
+}

@@ -1,0 +1,1 @@
+ALTER TABLE "product_counts" ADD COLUMN "position" integer DEFAULT 0 NOT NULL;
