@@ -20,14 +20,15 @@ export function against(kit: Kit, side: Opening['side'], along: number, piece: P
 	}
 }
 
-/** The way to the sun. Each window has a sun of its own, as each has its own lamp on a film set. */
-function sunFor({ mood, random }: Kit, side: Opening['side']): Vector | null {
-	const slant = random.between(0.5, 0.75);
+/** The way to the sun. Each window has its own, aimed as a lamp is on a film set, so that its patch is in the picture. */
+function sunFor({ mood, random, shell }: Kit, { side, middle, bottom, top }: Gap): Vector | null {
+	const [centre, aside] = [(bottom + top) / 2, random.between(-0.35, 0.35)];
+	const onWall = 1.75 - mood.slope * 1.4;
 	const ways: Partial<Record<Opening['side'], Vector>> = {
-		back: [slant * random.pick([0.8, -0.55]), mood.slope + 0.24, -1],
-		left: [-1, mood.slope, slant],
-		right: [1, mood.slope * 0.6, slant + 0.25],
-		ceiling: [-slant, 1, 0.62 - mood.slope * 0.3],
+		back: [middle - 0.55 + aside * 1.5, centre, mood.slope * 1.4 - 2.6],
+		left: [shell.left + aside, centre - onWall + 0.1, middle],
+		right: [shell.right + Math.sign(aside) * 0.75, centre - onWall, middle],
+		ceiling: [middle - 0.2 + aside, shell.height - onWall, centre],
 	};
 	return mood.sun > 0 ? (ways[side] ?? null) : null;
 }
@@ -72,7 +73,7 @@ export function glaze(kit: Kit, gap: Gap, dressing = kit.home.style.dressing): v
 		frame: home.frame,
 		slatsTo: dressing === 'blinds' ? bottom + (top - bottom) * 0.3 : Infinity,
 		sheer: dressing === 'sheers' ? 0.45 : 0,
-		sun: sunFor(kit, side),
+		sun: sunFor(kit, gap),
 		...gap,
 	};
 	shell.openings.push(opening);

@@ -1,3 +1,4 @@
+import { mix } from '../../paint/colour';
 import { against, doorway, glaze, trimCeiling, trimWalls } from './architecture';
 import { gallery, tallPlant } from './decor';
 import type { Kit, Piece } from './kit';
@@ -13,15 +14,6 @@ export interface Room {
 /** A window in the side wall, whose sun rakes across the back one. */
 export function sideWindow(kit: Kit, dressing?: Parameters<typeof glaze>[2]): void {
 	glaze(kit, { side: 'left', middle: 1.2, width: 1.3, bottom: 0.75, top: 2.65 }, dressing);
-}
-
-/** A window out of the picture, on the side of the lens. */
-export function unseenWindow(kit: Kit): void {
-	glaze(
-		kit,
-		{ side: 'right', middle: 3.3, width: 1.3, bottom: 1, top: 2.75 },
-		kit.home.style.dressing === 'blinds' ? 'blinds' : 'bare',
-	);
 }
 
 /** The ways that daylight comes in. Each says whether it leaves the middle of the back wall free. */
@@ -52,10 +44,7 @@ const DAYLIGHTS = {
 		sideWindow(kit);
 		return false;
 	},
-	windowless(kit) {
-		unseenWindow(kit);
-		return true;
-	},
+	windowless: () => true,
 } satisfies Record<string, (kit: Kit) => boolean>;
 
 interface Arrangement {
@@ -71,8 +60,18 @@ export function rug(kit: Kit): void {
 	kit.box(kit.home.rug, [0.45, 0, 1.27], [2.46, 0.011, 1.81]);
 }
 
+/** Gives some rooms of a home a back wall in colour. Brick and panelling are left as they are. */
+export function paintWall({ home, shell, random }: Kit): void {
+	const { paint, dyes, wall } = home.colours;
+	const colour = mix(random.pick([paint, paint, dyes[0], dyes[1], wall]), wall, 0.45);
+	if (shell.surfaces.back === home.plainWall) {
+		shell.surfaces.back = home.style.wall(colour, home.colours.wood);
+	}
+}
+
 /** Lays out a living room of any kind. */
 export function arrange(kit: Kit, { daylights, middle, flanks }: Arrangement): void {
+	paintWall(kit);
 	const daylight = kit.random.pick(daylights);
 	if (DAYLIGHTS[daylight](kit)) {
 		kit.at([0.05, 0, 0], middle);

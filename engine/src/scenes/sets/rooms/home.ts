@@ -147,14 +147,15 @@ export function homeOf(seed: string, { deep, vivid, pale }: Colourway) {
 	const paint = random.pick([choose(style.paints), mix(dye, '#e4e0d4', 0.35)]);
 	const dyes = [dye, random.pick(SECOND_COLOURS), mix(pale, '#e8dcc8', 0.4), '#efe8da'] as const;
 	const floor = style.floor(wood, random);
+	const finish = style.wall(wall, wood);
 	return {
 		name,
 		style,
 		colours: { wall, wood, paint, dyes },
 		floor,
-		wall: style.wall(wall, wood),
+		wall: finish,
 		/** Brick and panelling are kept to one wall. */
-		plainWall: name === 'loft' || name === 'midCentury' ? plaster('#eee6d8') : style.wall(wall, wood),
+		plainWall: name === 'loft' || name === 'midCentury' ? plaster('#eee6d8') : finish,
 		wood: timber(wood),
 		paint: matt(paint, 0.12),
 		metal: matt(style.metal, 1),
@@ -168,7 +169,7 @@ export function homeOf(seed: string, { deep, vivid, pale }: Colourway) {
 			style.tiles,
 			0.5,
 		),
-		rug: patterned('#e9dfcc', mix(random.pick(dyes.slice(0, 2)), '#e0d4c0', 0.35), style.rug),
+		rug: patterned('#e2d6c0', mix(random.pick(dyes.slice(0, 2)), '#dccdb4', 0.6), style.rug),
 		accent: matt(dye),
 		cloths: dyes.map(colour => matt(colour)),
 	};

@@ -4,13 +4,16 @@ import type { Light, Surface, Vector } from './optics/types';
 import { glowing, matt } from './surfaces';
 
 const DOWN: Vector = [0, -1, 0];
+export const BULB_SIZE = 0.1;
 
 function lampShade({ mood }: Kit, glow = 3): Surface {
-	return mood.lamps > 0 ? glowing(mood.drab ? '#d8e0ec' : '#ffd9a4', 0.7 + glow * mood.lamps) : glowing('#f4e8d4', 0.2);
+	return mood.lamps > 0
+		? glowing(mood.drab ? '#d8e0ec' : '#ffcf94', 0.6 + glow * mood.lamps)
+		: glowing('#f4e8d4', 0.14);
 }
 
 export function shine(kit: Kit, place: Vector, power: number, spread: Light['spread']): void {
-	kit.light({ place, colour: scaled(kit.mood.lamp, power), size: 0.1, axis: DOWN, spread, edge: [0.5, 0.68] });
+	kit.light({ place, colour: scaled(kit.mood.lamp, power), size: BULB_SIZE, axis: DOWN, spread, edge: [0.5, 0.68] });
 }
 
 /** The home's kind of shade, lit, round a point. */

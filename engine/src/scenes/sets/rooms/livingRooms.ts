@@ -230,7 +230,7 @@ export const LIVING_ROOMS = {
 				BOTH_SIDES.forEach(side => kit.at([side * 0.36, 0, 0.05], chair));
 			};
 			arrange(kit, { daylights: ['french', 'french', 'doorway', 'raking'], middle: wall, flanks: [dresser, server] });
-			[-0.45, 0.85].forEach(x => pendant(kit, [x, 2.15, 1], 0.15));
+			[-0.4, 1].forEach(x => pendant(kit, [x, 1.98, 1], 0.13));
 		},
 	},
 	study: {
@@ -257,7 +257,7 @@ export const LIVING_ROOMS = {
 			const shoeShelves = () => bookcase(kit, 0.9, 2.6, [shoes, shoes, handbag, towels]);
 			const flanks: [Piece, Piece] = [fittedWardrobe, kit.random.pick([fittedWardrobe, shoeShelves])];
 			arrange(kit, { daylights: ['skylight', 'raking', 'windowless'], middle: betweenSconces(tallMirror), flanks });
-			pendant(kit, [0.9, 2.3, 1.2]);
+			pendant(kit, [1, 1.95, 1.2], 0.12);
 			rug(kit);
 		},
 	},
@@ -275,8 +275,8 @@ export const LIVING_ROOMS = {
 				shelves(kit, 0.9, [2.3], [trailingPlant, trailingPlant, vase]);
 			};
 			arrange(kit, { daylights: ['studio'], middle: gallery, flanks: [plants, studio] });
-			[-0.8, 1.3].forEach(x => pendant(kit, [x, 2.25, 1.1]));
-			fairyLights(kit, [-1.6, 2.6, 0.3], [2.2, 2.6, 0.3], 0.3);
+			[-0.8, 1.3].forEach(x => pendant(kit, [x, 2, 1.1], 0.14));
+			fairyLights(kit, [-1.6, 2.5, 0.3], [2.2, 2.5, 0.3], 0.3);
 		},
 	},
 	den: {

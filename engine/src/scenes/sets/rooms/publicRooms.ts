@@ -66,9 +66,9 @@ function cafe(kit: Kit): void {
 	kit.box(CHARCOAL, [1.3, 1.1, 0.76], [0.5, 0.16, 0.35]);
 	row(kit, [-0.7, 1.05, 0.95], 0.6, [flowers, jars]);
 	[-0.75, 1.15, 1.8].forEach(x => kit.at([x, 0, 1.4], stool));
-	[-0.75, 0.75, 1.65].forEach(x => pendant(kit, [x, 2.15, 1], 0.13));
+	[-0.75, 0.75, 1.65].forEach(x => pendant(kit, [x, 1.98, 1], 0.12));
 	kit.at([-1.5, 2.3, 0.13], trailingPlant);
-	fairyLights(kit, [-1.6, 2.6, 0.5], [2.6, 2.6, 0.5], 0.15);
+	fairyLights(kit, [-1.6, 2.35, 0.5], [2.6, 2.35, 0.5], 0.15);
 	trimCeiling(kit);
 }
 
@@ -152,7 +152,7 @@ function works(kit: Kit, windows: number[]): void {
 			'bare',
 		),
 	);
-	[-0.7, 1.2].forEach(x => pendant(kit, [x, 2.35, 1], 0.2, 'dome'));
+	[-0.7, 1.2].forEach(x => pendant(kit, [x, 2.08, 1], 0.16, 'dome'));
 	trimCeiling(kit, 'ducts');
 }
 

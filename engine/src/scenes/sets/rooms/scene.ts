@@ -1,6 +1,7 @@
 import { createNoise2D } from 'simplex-noise';
 import { seededRandom } from '../../../random';
 import type { RoomName } from '../../../script/depiction';
+import { glaze } from './architecture';
 import type { Room } from './arrangement';
 import type { Home } from './home';
 import type { Mood } from './hours';
@@ -19,6 +20,12 @@ function emptyShell({ style, wall, plainWall, floor }: Home): Shell {
 	return { left: -1.72, right: 3.3, height: style.height, surfaces, openings: [] };
 }
 
+/** A window out of the picture, whose sun falls across the back of the room. */
+function addUnseenWindow(kit: Kit): void {
+	const dressing = kit.home.style.dressing === 'blinds' ? 'blinds' : 'bare';
+	glaze(kit, { side: 'right', middle: 3.3, width: 1.2, bottom: 1.1, top: 2.75 }, dressing);
+}
+
 /** Film lamps, out of the picture, on the wall and the floor behind the person. */
 function addWash(kit: Kit): void {
 	const colour = scaled(kit.mood.lamp, 1.5);
@@ -32,6 +39,9 @@ export function sceneOf(name: RoomName, seed: string, home: Home, mood: Mood): S
 	const noise = createNoise2D(random.next);
 	const kit = new Kit(home, mood, emptyShell(home), random);
 	ROOMS[name].build(kit);
+	if (!kit.shell.openings.some(({ side }) => side === 'left')) {
+		addUnseenWindow(kit);
+	}
 	addWash(kit);
 	const { shell, solids, lights, sparks, drapes } = kit;
 	return { shell, solids, lights, sparks, drapes, noise, daylight: mood.daylight };

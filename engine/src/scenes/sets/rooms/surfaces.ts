@@ -70,8 +70,8 @@ export const lattice: Pattern = (across, up) =>
 	Math.abs(Math.abs(cycle(across / 0.42) - 0.5) + Math.abs(cycle(up / 0.6) - 0.5) - 0.45) < 0.05 ? 0.8 : 0;
 
 export const kilim: Pattern = (across, up) => {
-	const diamond = Math.abs(cycle(across / 0.5) - 0.5) + Math.abs(cycle(up / 0.7) - 0.5);
-	return (cycle(diamond * 3) < 0.45 ? 0.75 : 0.15) + mottle(across * 3, up * 3) * 0.15;
+	const diamond = Math.abs(cycle(across / 0.3) - 0.5) + Math.abs(cycle(up / 0.42) - 0.5);
+	return (cycle(diamond * 3) < 0.45 ? 0.9 : 0.35) + mottle(across * 3, up * 3) * 0.35;
 };
 
 export function plaster(colour: string, depth = 0.08): Surface {

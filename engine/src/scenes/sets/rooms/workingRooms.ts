@@ -1,7 +1,7 @@
 import { itemAt } from '../../../lists';
 import { mix } from '../../paint/colour';
 import { against, architrave, glaze, trimCeiling, trimWalls, wainscot } from './architecture';
-import { type Room, sideWindow, unseenWindow } from './arrangement';
+import { paintWall, type Room, sideWindow } from './arrangement';
 import {
 	basket,
 	bottle,
@@ -108,7 +108,7 @@ function kitchen(kit: Kit): void {
 		sideWindow(kit, 'bare');
 	}
 	wainscot(kit, home.tiles, 1.8);
-	[-0.4, 1.1].forEach(x => pendant(kit, [x, 2.2, 1.2], 0.13));
+	[-0.35, 1.05].forEach(x => pendant(kit, [x, 1.92, 1.2], 0.11));
 	trimCeiling(kit);
 }
 
@@ -162,6 +162,7 @@ function bathroom(kit: Kit): void {
 	const { random, home, shell } = kit;
 	tiledFloor(kit);
 	shell.surfaces.back = home.plainWall;
+	paintWall(kit);
 	if (random.next() < 0.55) {
 		glaze(kit, { side: 'back', middle: 0.07, width: 1.05, bottom: 0.95, top: 2.55, sheer: 0.5 }, 'bare');
 		against(kit, 'left', 0.95, towelRail);
@@ -226,8 +227,9 @@ function frontDoor(kit: Kit): void {
 }
 
 function hall(kit: Kit): void {
-	const { shell, home } = kit;
+	const { home } = kit;
 	tiledFloor(kit);
+	paintWall(kit);
 	frontDoor(kit);
 	const table = () => {
 		consoleTable(kit, [tableLamp, flowers]);
@@ -236,9 +238,8 @@ function hall(kit: Kit): void {
 	kit.random.shuffle([coats, table]).forEach((flank, position) => kit.at([position ? 1.25 : -1.15, 0, 0.03], flank));
 	against(kit, 'left', 1, gallery);
 	kit.at([2.2, 0, 0.4], tallPlant);
-	unseenWindow(kit);
 	kit.box(home.rug, [0.2, 0, 1], [1.15, 0.012, 3]);
-	pendant(kit, [0.75, shell.height - 0.85, 1.1]);
+	pendant(kit, [0.95, 2, 1.1], 0.13);
 	trimWalls(kit);
 	trimCeiling(kit);
 }
@@ -266,7 +267,7 @@ function utility(kit: Kit): void {
 		kit.rod(home.metal, [-0.6, 2.05, 0.25], [0.6, 2.05, 0.25], 0.012);
 		[-0.38, 0, 0.38].forEach(x => kit.box(kit.cloth(), [x, 1.4 + x * 0.2, 0.24], [0.32, 0.66 - x * 0.2, 0.025]));
 	});
-	pendant(kit, [0.7, 2.25, 1]);
+	pendant(kit, [0.95, 2, 1], 0.13);
 	against(kit, 'left', 1.1, towelRail);
 	wainscot(kit, home.tiles, 1.5);
 	trimCeiling(kit);
@@ -310,7 +311,7 @@ function workshop(kit: Kit): void {
 	kit.at([-1.17, 0, 0], () => bookcase(kit, 0.85, 2.3, [carton, jars, carton]));
 	[0, 0.1, 0.22].forEach(x => kit.rod(home.wood, [2.3 + x * 2, 0, 0.5], [2.2 + x, 2.2 + x, 0.05], 0.04));
 	kit.at([0.05, 0, 0], () => clock(kit, 2.68));
-	[-0.7, 1.3].forEach(x => pendant(kit, [x, 2.35, 0.8], 0.19, 'dome'));
+	[-0.7, 1.3].forEach(x => pendant(kit, [x, 2.1, 0.8], 0.19, 'dome'));
 	trimCeiling(kit, 'beams');
 }
 

@@ -16,8 +16,10 @@ const WHITE = [1, 1, 1] as const;
 
 /** The light that reaches each sample of a plate, before the lens blurs it. */
 export interface Exposure extends Plate {
-	/** Red, green and blue. */
-	light: Float32Array;
+	/** The red, green and blue that surfaces give back of the room's own light. */
+	lit: Float32Array;
+	/** Sunlight, the view and whatever glows. These keep their brightness when the room is graded. */
+	own: Float32Array;
 	/** 0 where the plate is clear. */
 	distance: Float32Array;
 	surfaces: (Surface | null)[];
@@ -54,7 +56,7 @@ class Gaffer {
 		}
 		ambient.set(
 			this.scene.daylight.ambient,
-			(1 - nx * 0.2 + ny * 0.08) * (0.5 + 0.7 / (1 + (x * x + (z - 1) ** 2) * 0.22)),
+			(1 + nx * 0.25 + ny * 0.1) * (0.5 + 0.7 / (1 + (x * x + (z - 1) ** 2) * 0.22)),
 		);
 		direct.set(colour, 0);
 		this.total = 0;
@@ -147,7 +149,7 @@ export function expose(scene: Scene, lens: Lens, plate: Plate, walls: boolean): 
 	white.set(WHITE, 1);
 	const aim = aimer(lens, plate);
 	const colours = () => new Float32Array(area * 3);
-	const [light, ambients, directs] = [colours(), colours(), colours()];
+	const [glowing, ambients, directs] = [colours(), colours(), colours()];
 	const samples = () => new Float32Array(area).fill(-1);
 	const [open, unshadowed] = [samples(), samples()];
 	const reflected = [samples(), samples(), samples()] as const;
@@ -192,7 +194,7 @@ export function expose(scene: Scene, lens: Lens, plate: Plate, walls: boolean): 
 		}
 		distance[pixel] = surface ? ray.reach : Infinity;
 		if (!surface) {
-			seen.addTo(light, pixel * 3, white);
+			seen.addTo(glowing, pixel * 3, white);
 			return;
 		}
 		surfaces[pixel] = surface;
@@ -203,7 +205,7 @@ export function expose(scene: Scene, lens: Lens, plate: Plate, walls: boolean): 
 		seen.set(scene.daylight.sun, gaffer.sunlight(ray));
 		// A shade is brightest where it faces the lens, since its bulb is behind it there.
 		seen.add(WHITE, surface.glow * (0.45 - 0.55 * (ray.dx * ray.nx + ray.dy * ray.ny + ray.dz * ray.nz)));
-		seen.addTo(light, pixel * 3, own);
+		seen.addTo(glowing, pixel * 3, own);
 		const order = (column >> 1) + row * 37;
 		const first = (order * R2[0]) % 1;
 		const second = (order * R2[1]) % 1;
@@ -227,12 +229,11 @@ export function expose(scene: Scene, lens: Lens, plate: Plate, walls: boolean): 
 		const sheen = pooled(plane, faces, plate, 0);
 		for (let pixel = 0, offset = channel; pixel < area; pixel++, offset += 3) {
 			const share = openShare[pixel] ?? 0;
-			light[offset] =
-				(light[offset] ?? 0) +
-				(ambients[offset] ?? 0) * (0.12 + 0.88 * share * share) +
+			ambients[offset] =
+				(ambients[offset] ?? 0) * (0.1 + 0.9 * share * share) +
 				(directs[offset] ?? 0) * (0.12 + 0.88 * (litShare[pixel] ?? 0)) +
 				(sheen[pixel] ?? 0);
 		}
 	});
-	return { ...plate, light, distance, surfaces };
+	return { ...plate, lit: ambients, own: glowing, distance, surfaces };
 }

@@ -55,7 +55,7 @@ export function defocused(pixels: Float32Array, { width, height }: Size, radius:
 		}
 	}
 	const halves = Array.from({ length: reach * 2 + 1 }, (_, line) =>
-		Math.round(Math.sqrt(Math.max(0, radius ** 2 - (line - reach) ** 2))),
+		Math.min(reach, Math.round(Math.sqrt(Math.max(0, radius ** 2 - (line - reach) ** 2)))),
 	);
 	const share = 1 / halves.reduce((sum, half) => sum + half * 2 + 1, 0);
 	const blurred = new Float32Array(pixels.length);

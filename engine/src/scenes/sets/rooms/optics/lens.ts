@@ -1,4 +1,4 @@
-import type { Box, Size } from '../../../../geometry';
+import { type Box, clamp, type Size } from '../../../../geometry';
 import { FRAME } from '../../../../render/frame';
 import type { Ray } from './ray';
 import type { Vector } from './types';
@@ -23,7 +23,7 @@ export interface Plate extends Size {
 }
 
 export function plateOver(box: Box, step: number): Plate {
-	return { box, step, width: Math.ceil(box.width / step), height: Math.ceil(box.height / step) };
+	return { box, step, width: 2 * Math.ceil(box.width / step / 2), height: 2 * Math.ceil(box.height / step / 2) };
 }
 
 /** Gives a function that aims a ray through a point of the plate. */
@@ -47,4 +47,10 @@ export function projected({ place, turn, focal, horizon, hand }: Lens, point: Ve
 		y: horizon - y * scale,
 		distance: Math.hypot(x, y, z),
 	};
+}
+
+/** The sample nearest to a point of the frame. */
+export function pixelAt({ box, width, height }: Plate, x: number, y: number): number {
+	const column = clamp(Math.floor(((x - box.x) / box.width) * width), 0, width - 1);
+	return clamp(Math.floor(((y - box.y) / box.height) * height), 0, height - 1) * width + column;
 }

@@ -27,7 +27,9 @@ export function seeBeyond(scene: Scene, opening: Opening, ray: Ray, seen: Tint):
 	seen.set(sky[0], 1);
 	seen.turn(sky[1], smoothStep(0, 0.15, rise));
 	seen.turn(sky[2], smoothStep(0.12, 0.36, rise + noise(bearing * 5, rise * 22) * 0.05));
-	if (opening.beyond === 'city') {
+	if (opening.side === 'ceiling') {
+		seen.turn(haze, 0.6, 0.4 + noise(bearing * 6, rise * 12) * 0.25);
+	} else if (opening.beyond === 'city') {
 		const [far, near] = [0.04 + cellNoise(bearing * 27, 1) ** 2 * 0.2, cellNoise(bearing * 15, 2) ** 2 * 0.17 - 0.02];
 		seen.turn(haze, smoothStep(0.006, -0.006, rise - far) * 0.6);
 		seen.turn(haze, smoothStep(0.006, -0.006, rise - near) * 0.8, 0.55);

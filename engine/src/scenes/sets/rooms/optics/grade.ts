@@ -1,0 +1,108 @@
+import { type Box, clamp } from '../../../../geometry';
+import { itemAt } from '../../../../lists';
+import { smoothStep } from '../../../paint/brush';
+import type { Channels } from '../../../paint/colour';
+import { FLOOR_Y, HEADLINE_BOX } from '../../../zones';
+import type { Exposure } from './exposure';
+import { pixelAt } from './lens';
+import { brightness } from './tint';
+
+/** How bright each part of the picture should be, whatever the room is made of. */
+export interface Grade {
+	/** The part of the frame where the person will be. */
+	subject: Box;
+	/** The brightness of the wall behind them. */
+	key: number;
+	/** Haze lifts anything behind them to about this. */
+	haze: Channels;
+	/** How far the sides fall off from the person, from 0 to 1. */
+	vignette: number;
+	typeBottom: number;
+	/** The type is dark, so the room behind it must be pale. */
+	pale: boolean;
+}
+
+/** The usual brightness behind the type, and the limit that it is eased toward. */
+const UNDER_TYPE = { pale: { usual: 0.85, limit: 0.38 }, dark: { usual: 0.09, limit: 0.13 } };
+const BRIGHTEST = 6;
+const FLOOR_LINE_Y = 1450;
+
+/** The brightness of the lit surfaces in a box, a little below their median. */
+function metered(exposure: Exposure, box: Box): number {
+	const { lit, surfaces } = exposure;
+	const readings = Array.from({ length: 900 }, (_, spot) =>
+		pixelAt(exposure, box.x + (box.width * (spot % 30)) / 30, box.y + (box.height * spot) / 900),
+	)
+		.filter(pixel => surfaces[pixel])
+		.map(pixel => brightness(lit[pixel * 3] ?? 0, lit[pixel * 3 + 1] ?? 0, lit[pixel * 3 + 2] ?? 0))
+		.sort((a, b) => a - b);
+	return Math.max(0.01, readings[Math.floor(readings.length * 0.45)] ?? 1);
+}
+
+/** Gives the gain at each height. Ceiling, wall and floor are metered apart, as a printer dodges and burns. */
+export function gainsFor(exposure: Exposure, { subject, key, pale, typeBottom }: Grade): (y: number) => number {
+	const band = (top: number, bottom: number, { x, width }: Box = HEADLINE_BOX) =>
+		metered(exposure, { x, width, y: top, height: bottom - top });
+	const { usual } = UNDER_TYPE[pale ? 'pale' : 'dark'];
+	const wall =
+		key /
+		band(subject.y, Math.min(FLOOR_LINE_Y, subject.y + subject.height), {
+			...subject,
+			x: subject.x - 100,
+			width: subject.width + 200,
+		});
+	const showsFloor = subject.y + subject.height >= FLOOR_Y;
+	const floor = showsFloor
+		? clamp((key * 0.8) / band(FLOOR_LINE_Y, FLOOR_Y + 60, subject), wall * 0.4, wall * 1.5)
+		: wall;
+	const stops = [
+		[100, Math.min(wall * 2.5, (usual * 0.9) / band(0, 240))],
+		[typeBottom - 130, Math.min(wall * 2.5, usual / band(300, typeBottom))],
+		[typeBottom + 260, wall],
+		[FLOOR_LINE_Y - 120, wall],
+		[FLOOR_Y - 20, floor],
+		[2050, floor * (pale ? 0.6 : 0.35)],
+	] as const;
+	return y => {
+		const next = clamp(stops.findLastIndex(([height]) => height <= y) + 1, 1, stops.length - 1);
+		const [[from, before], [to, after]] = [itemAt(stops, next - 1), itemAt(stops, next)];
+		return before * (after / before) ** smoothStep(from, to, y);
+	};
+}
+
+/** The light of an exposure, brought to the grade. */
+export function graded(exposure: Exposure, grade: Grade): Float32Array {
+	const { box, width, height, lit, own } = exposure;
+	const { subject, haze, vignette, typeBottom, pale } = grade;
+	const gainAt = gainsFor(exposure, grade);
+	const { limit } = UNDER_TYPE[pale ? 'pale' : 'dark'];
+	const light = new Float32Array(lit.length);
+	const centred = Float32Array.from({ length: width }, (_, column) => {
+		const offCentre = box.x + (column * box.width) / width - subject.x - subject.width / 2;
+		return Math.exp(-(Math.abs(offCentre / (subject.width * 0.85)) ** 3));
+	});
+	for (let row = 0; row < height; row++) {
+		const y = box.y + (row * box.height) / height;
+		const gain = gainAt(y);
+		const underType = smoothStep(typeBottom + 170, typeBottom - 10, y);
+		const hazy = smoothStep(subject.y - 160, subject.y, y) * smoothStep(1900, subject.y + subject.height, y);
+		const falloff = vignette * (pale ? 1 - underType : 1);
+		for (let column = 0, offset = row * width * 3; column < width; column++, offset += 3) {
+			const middle = centred[column] ?? 0;
+			const local = gain * (1 - falloff * (1 - middle));
+			const red = (lit[offset] ?? 0) * local + (own[offset] ?? 0);
+			const green = (lit[offset + 1] ?? 0) * local + (own[offset + 1] ?? 0);
+			const blue = (lit[offset + 2] ?? 0) * local + (own[offset + 2] ?? 0);
+			const level = brightness(red, green, blue) + 1e-4;
+			const veil = (hazy * middle) / (1 + level * level * 30);
+			const lift = pale ? underType * (Math.sqrt(level * level + limit * limit) - level) : 0;
+			const held = pale ? 1 : 1 / Math.sqrt(1 + ((underType ** 3 * level) / limit) ** 2);
+			// What is lifted keeps some of its own colour, or a wooden beam would turn grey.
+			const scale = Math.min(held + (lift * 0.4) / level, BRIGHTEST / level);
+			light[offset] = red * scale + haze[0] * veil + lift * 0.64;
+			light[offset + 1] = green * scale + haze[1] * veil + lift * 0.6;
+			light[offset + 2] = blue * scale + haze[2] * veil + lift * 0.54;
+		}
+	}
+	return light;
+}

@@ -1,0 +1,57 @@
+import type { Box } from '../../../geometry';
+import { seededRandom } from '../../../random';
+import { FRAME } from '../../../render/frame';
+import type { RoomName } from '../../../script/depiction';
+import type { Inks } from '../../paint/finish';
+import { TYPE_ZONE_BOTTOM } from '../../zones';
+import type { SetOptions } from '../types';
+import type { Lens } from './optics/lens';
+
+/** The frame, and as much round it as the camera's moves can show at the room's depth. */
+const WHOLE: Box = { x: -64, y: -12, width: 1208, height: 1944 };
+/** A ledge hides the room below it, apart from this much. */
+export const BEHIND_LEDGE = 90;
+/** It is low, so that the person's furniture, which is drawn from the side, seems to stand on this floor. */
+const EYE_HEIGHT = 0.88;
+const HORIZON_Y = 1170;
+const FOCAL = 1400;
+const WALL_DISTANCE = 4.6;
+const PERSON_STEP = 240;
+const LEDGE_STEP = 120;
+
+/** What sets one picture of a room apart from another. It is rounded, so that shots share their pictures. */
+export interface View {
+	box: Box;
+	personX: number;
+	/** The radius of the lens's blur, in frame pixels. */
+	blur: number;
+	typeBottom: number;
+}
+
+export function viewOf({ lightX, defocus, ledgeY, covered }: SetOptions, { reach = TYPE_ZONE_BOTTOM }: Inks): View {
+	const middle = FRAME.width / 2;
+	const bottom = ledgeY === null ? Infinity : Math.ceil(ledgeY / LEDGE_STEP) * LEDGE_STEP + BEHIND_LEDGE;
+	return {
+		box: { ...WHOLE, height: Math.min(WHOLE.height, bottom - WHOLE.y) },
+		personX: middle + Math.round((lightX - middle) / PERSON_STEP) * PERSON_STEP,
+		blur: covered ? 30 : 9 + defocus * 0.8,
+		typeBottom: reach,
+	};
+}
+
+export function lensFor(name: RoomName, seed: string, { personX, blur, box }: View): Lens {
+	const random = seededRandom('lens', name, seed);
+	const hand = random.pick([1, -1] as const);
+	const turn = random.between(0.16, 0.42);
+	// A closer shot has a longer lens.
+	const focal = FOCAL * (blur > 16 ? 1.1 : 1);
+	// It pans to bring the calm middle of the room toward the person.
+	const pan = ((personX - FRAME.width / 2) / focal) * hand * 0.55;
+	return {
+		place: [Math.sin(turn) * WALL_DISTANCE, EYE_HEIGHT, Math.cos(turn) * WALL_DISTANCE],
+		turn: turn + pan,
+		focal,
+		horizon: Math.min(HORIZON_Y + (focal - FOCAL) * 0.35, box.y + box.height - BEHIND_LEDGE - 90),
+		hand,
+	};
+}
