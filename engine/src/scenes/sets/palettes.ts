@@ -43,14 +43,6 @@ export const COLOURWAYS = {
 };
 export type ColourwayName = keyof typeof COLOURWAYS;
 
-/** The cold light of the buyer's moment today. */
-export const COLD_LIGHTS = [
-	{ hue: 272, shade: '#0d1226', deep: '#283252', lit: '#b4c2ee' },
-	{ hue: 212, shade: '#0a171c', deep: '#22393f', lit: '#b6d6d4' },
-	{ hue: 254, shade: '#0a1424', deep: '#1c3552', lit: '#9cc6ea' },
-	{ hue: 289, shade: '#14121f', deep: '#35324c', lit: '#c2c0e0' },
-] as const;
-
 export type Clouds = 'heaps' | 'streaks' | 'dapples' | 'wisps' | 'blanket';
 
 export interface Sky {
@@ -95,12 +87,11 @@ export const SKIES = {
 	night: sky('night', 'on a moonlit night', 'heaps', '#02051a #0e2468 #1e44a0 #3868c4 #6c98e0 #345ab0 #030616 #e4eeff'),
 	starlit: sky('night', 'under the stars', 'wisps', '#010a14 #06344c #0e5c74 #2890a0 #78ccc0 #247888 #020c12 #e0fff8'),
 	midnight: sky('night', 'late at night', 'streaks', '#07041a #261868 #48309c #8058c0 #d88cb4 #6848a8 #080418 #f4e8ff'),
-	overcast: sky('dusk', 'under a grey sky', 'blanket', '#10182a #2c3a56 #8496b8 #b4c4de #ccd8ea #7c8cac #0a0f1c #dce6f4'),
 };
 // prettier-ignore
 export type SkyName =
 	| 'dawn' | 'peach' | 'firstLight' | 'sunrise' | 'mist' | 'honey' | 'daylight' | 'summer' | 'lagoon'
-	| 'golden' | 'sunset' | 'ember' | 'dusk' | 'blueHour' | 'afterglow' | 'night' | 'starlit' | 'midnight' | 'overcast';
+	| 'golden' | 'sunset' | 'ember' | 'dusk' | 'blueHour' | 'afterglow' | 'night' | 'starlit' | 'midnight';
 
 export const SKIES_AT: Record<Hour, readonly SkyName[]> = {
 	dawn: ['dawn', 'peach', 'firstLight'],

@@ -1,19 +1,18 @@
 import { nth } from '../../../lists';
-import { downwards, fillBox, glow, line, oval, polygon, slab } from '../../paint/brush';
+import { downwards, fillBox, glow, oval, polygon, slab } from '../../paint/brush';
 import { fade } from '../../paint/colour';
 import { HORIZON_Y } from '../sky';
-import { type Architecture, avenue, facing, hazeAt, level, panel, project, scaleAt } from './avenue';
+import { type Architecture, avenue, hazeAt, project, scaleAt } from './avenue';
 import { basilica, CITY_LIGHTS, skyline } from './buildings';
-import { treeLine } from './country';
-import { bridge, bunting, festoon, IRON, railing, streak, streetLamp } from './fixtures';
-import { FOREGROUNDS, land, sheen, VERGES, wet } from './ground';
-import type { Landscape } from './landscape';
-import { BIRDS, BOATS, carEndOn, passerBy, TRAFFIC } from './life';
-import { type Easel, every, groundAt, LAMPLIGHT, mist, place, type Plane, row, span, SUN_X } from './plane';
-import { water } from './terrain';
-import { broadleaf, bush, cypress, dabs } from './trees';
 
-const PAVING = ['#b8b0a8', '#a0a0a4'] as const;
+import { bridge, bunting, festoon, IRON, railing, streetLamp } from './fixtures';
+import { FOREGROUNDS, land, PAVING, sheen, VERGES, wet } from './ground';
+import type { Landscape } from './landscape';
+import { BIRDS, BOATS, carEndOn, crowd, TRAFFIC } from './life';
+import { type Easel, every, groundAt, LAMPLIGHT, mist, type Paint, place, type Plane, row, span, SUN_X } from './plane';
+import { water } from './terrain';
+import { broadleaf, bush, cypress, dabs, treeLine } from './trees';
+
 const SHOP_PAINTS = ['#c03830', '#24684c', '#284878', '#e0a030'];
 const TOWNS: Architecture[] = [
 	['#b86448', '#98503c', '#d0a078', '#c88860'],
@@ -39,22 +38,16 @@ const OLD_TOWNS: Architecture[] = [
 	arcaded: true,
 }));
 
-/** People on both pavements, the furthest first. */
-function crowd(easel: Easel, right: number, count: number): void {
-	for (let person = count; person > 0; person--) {
-		const away = 24 + person * 5;
-		const x = project((person % 2 ? 1 : -1) * right * easel.random.between(0.6, 1), 0, away)[0];
-		passerBy(easel, x, scaleAt(away), hazeAt(away) + 0.12);
-	}
-}
+/** The scale of what stands just behind the person. */
+const KERB = 0.72;
 
-function lampPosts(height: number, start: number): Plane {
-	return {
-		depth: 0.72,
-		top: 1400 - height,
-		blur: 3.2,
-		paint: easel => every(900, x => streetLamp(easel, x, groundAt(0.72), height, 0.16), start),
-	};
+/** Lamp posts of the given height, in front of whatever `furnish` paints. */
+function kerbside(height: number, furnish?: Paint): Plane {
+	function paint(easel: Easel): void {
+		furnish?.(easel);
+		every(900, x => streetLamp(easel, x, groundAt(KERB), height, 0.16), easel.random.between(380, 520));
+	}
+	return { depth: KERB, top: 1400 - height, blur: 3.2, paint };
 }
 
 function planter(easel: Easel, x: number, y: number, height: number): void {
@@ -100,7 +93,7 @@ const street: Landscape = {
 			wet(easel, 1420);
 		},
 	},
-	nearer: [lampPosts(760, 420)],
+	nearer: [kerbside(760)],
 	verge: VERGES.flags,
 	afterDark: TRAFFIC,
 };
@@ -142,11 +135,11 @@ const downtown: Landscape = {
 	},
 	nearer: [
 		{
-			depth: 0.72,
+			depth: KERB,
 			top: 720,
 			bottom: 1560,
 			blur: 3,
-			paint: easel => every(900, x => trafficLight(easel, x, groundAt(0.72)), 400),
+			paint: easel => every(900, x => trafficLight(easel, x, groundAt(KERB)), 400),
 		},
 	],
 	verge: VERGES.flags,
@@ -176,106 +169,9 @@ const oldTown: Landscape = {
 			wet(easel, 1416);
 		},
 	},
-	nearer: [
-		{
-			...lampPosts(740, 400),
-			paint(easel) {
-				lampPosts(740, 400).paint(easel);
-				row(easel, 3, 140, (own, x) => planter(own, x, groundAt(0.72), 220), 340);
-			},
-		},
-	],
+	nearer: [kerbside(740, easel => row(easel, 3, 140, (own, x) => planter(own, x, groundAt(KERB), 220), 340))],
 	verge: VERGES.cobbles,
 	byDay: BIRDS,
-};
-
-/** A train at the platform, on the side of it that `side` gives. */
-function train(easel: Easel, side: number): void {
-	const { pen, random, tone, sky } = easel;
-	const [livery, right] = [random.pick(['#d83830', '#2868b8', '#f0b428', '#288868']), side * 2.3];
-	for (let near = 60; near > 3; near -= 7) {
-		const haze = hazeAt(near);
-		pen.fillStyle = downwards(pen, [
-			[project(right, 2.7, near + 3)[1], tone('#f4f4f4', haze, 1)],
-			[project(right, 0, near + 3)[1], tone('#b0b8c4', haze, 0.3)],
-		]);
-		panel(easel, right, [near, near + 6.8], [0, 2.7]);
-		pen.fillStyle = tone(livery, haze, 0.8);
-		panel(easel, right, [near, near + 6.8], [0.55, 0.95]);
-		panel(easel, right, [near, near + 6.8], [2.3, 2.42]);
-		panel(easel, right, [near + 2.8, near + 4], [0.05, 2.2]);
-		pen.fillStyle = sky.dark ? '#ffe8b0' : tone('#486888', haze, 0.5);
-		[0.3, 1.55, 2.95, 4.25, 5.5].forEach(start =>
-			panel(easel, right, [near + start, near + start + 0.95], [1.15, 2.05]),
-		);
-	}
-}
-
-/** The platform's roof on its row of columns, with lamps, a clock and a sign. */
-function canopy(easel: Easel, side: number): void {
-	const { pen, random, tone, sky, spark } = easel;
-	const iron = random.pick(['#3c7060', '#a04838', '#48607c']);
-	pen.fillStyle = downwards(pen, [
-		[0, tone(iron, 0.1, -0.3)],
-		[1300, tone('#e0d4bc', 0.5, 0.4)],
-	]);
-	level(easel, [side * 0.9, side * 6], 3.5, [3.5, 60]);
-	pen.fillStyle = tone('#fff8e8', 0.2, 0.8);
-	for (let away = 4; away < 40; away += 0.35) {
-		panel(easel, side * 0.9, [away, away + 0.27], [3.25, 3.55]);
-	}
-	pen.fillStyle = tone(iron, 0.15, 0.4);
-	[1.3, 1.8, 2.3, 2.8].forEach(right => level(easel, [side * right, side * (right + 0.1)], 3.5, [3.5, 60]));
-	for (const away of [58, 44, 34, 26, 20, 15, 11, 8]) {
-		pen.fillStyle = tone(iron, hazeAt(away) + 0.08, 0.4);
-		facing(easel, [side * 2.2, side * 2.34], [0, 3.5], away);
-		facing(easel, [side * 0.9, side * 6], [3.36, 3.5], away);
-		line(pen, 30 * scaleAt(away), [
-			project(side * 1.4, 3.4, away),
-			project(side * 2.26, 2.7, away),
-			project(side * 3.1, 3.4, away),
-		]);
-		if (sky.dark) {
-			spark(...project(side * 1.3, 3.25, away), 40 * scaleAt(away), '#fff0d0');
-			streak(easel, ...project(side * 1.3, 0, away), 130 * scaleAt(away));
-		}
-	}
-	pen.fillStyle = tone('#204890', 0.15, sky.dark ? 2 : 0.7);
-	facing(easel, [side * 1.1, side * 2.1], [2.3, 2.62], 20);
-	const [x, y] = project(side * 1.75, 2.45, 11);
-	pen.fillStyle = tone(IRON, 0.15);
-	pen.fillRect(x - 4, y - 190, 8, 190);
-	oval(pen, x, y, 66);
-	pen.fillStyle = sky.dark ? '#fff0c8' : tone('#ffffff', 0.1, 0.8);
-	oval(pen, x, y, 56);
-	pen.fillStyle = tone(IRON, 0.1);
-	line(pen, 7, [
-		[x - 24, y - 18],
-		[x, y],
-		[x + 30, y - 34],
-	]);
-}
-
-const station: Landscape = {
-	description: 'a station platform',
-	far: {
-		top: -40,
-		paint(easel) {
-			const { pen, tone, variant } = easel;
-			const side = variant % 2 ? 1 : -1;
-			skyline(easel, { y: HORIZON_Y, tallest: 420, width: 90, count: 16, haze: 0.72 });
-			land(easel, PAVING, HORIZON_Y, 0.3);
-			treeLine(easel, HORIZON_Y + 12, 150, 0.5, 140);
-			train(easel, side);
-			canopy(easel, -side);
-			crowd(easel, 1.7, 4);
-			wet(easel, 1440);
-			pen.fillStyle = tone('#ffd030', 0.15, 1, 0.85);
-			level(easel, [side * 1.55, side * 1.8], 0, [4.4, 60]);
-		},
-	},
-	nearer: [],
-	verge: VERGES.flags,
 };
 
 const waterfront: Landscape = {
@@ -300,15 +196,7 @@ const waterfront: Landscape = {
 			sheen(easel, 1, true);
 		},
 	},
-	nearer: [
-		{
-			...lampPosts(750, 440),
-			paint(easel) {
-				railing(easel, 1542, 230, 0.25);
-				lampPosts(750, 440).paint(easel);
-			},
-		},
-	],
+	nearer: [kerbside(750, easel => railing(easel, 1542, 230, 0.25))],
 	verge: easel => (easel.variant % 3 ? VERGES.boards : VERGES.flags)(easel),
 	byDay: BOATS,
 	afterDark: BOATS,
@@ -339,7 +227,7 @@ const terrace: Landscape = {
 	},
 	nearer: [
 		{
-			depth: 0.72,
+			depth: KERB,
 			top: 560,
 			bottom: 1580,
 			blur: 3,
@@ -359,4 +247,4 @@ const terrace: Landscape = {
 	byDay: BIRDS,
 };
 
-export const CITY = { street, downtown, oldTown, station, waterfront, terrace };
+export const CITY = { street, downtown, oldTown, waterfront, terrace };

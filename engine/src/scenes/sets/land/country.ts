@@ -8,7 +8,7 @@ import type { Landscape } from './landscape';
 import { BIRDS, BOATS, FIREFLIES } from './life';
 import { type Easel, every, groundAt, mist, place, row, span, SUN_X } from './plane';
 import { type Relief, surf, terrain, water } from './terrain';
-import { broadleaf, bush, castShadow, clump, conifer, cypress, EVERGREEN, fern, palm, trunk } from './trees';
+import { broadleaf, bush, clump, conifer, cypress, EVERGREEN, fern, palm, treeLine, trees, trunk } from './trees';
 
 function peaks({ variant }: Easel, foot: number, height: number): Relief {
 	const colours = nth(
@@ -22,15 +22,9 @@ function peaks({ variant }: Easel, foot: number, height: number): Relief {
 	return { foot, height, rugged: 1, colours, haze: [0.3, 0.32], valley: 0.3 };
 }
 
-export function downs({ season }: Easel, height: number): Relief {
+function downs({ season }: Easel, height: number): Relief {
 	const colours = [season.straw, season.grass, season.straw, EVERGREEN, season.grass];
 	return { foot: HORIZON_Y + 6, height, rugged: 0.1, colours, haze: [0.25, 0.78], valley: 0.35 };
-}
-
-export function treeLine(easel: Easel, y: number, height: number, haze: number, clear = 0): void {
-	const grow = (own: Easel, x: number) =>
-		bush(own, x, y, height * own.random.between(0.45, 1), haze, own.random.pick([...own.season.leaves, EVERGREEN]));
-	row(easel, Math.round(1500 / height), height * 1.3, grow, clear);
 }
 
 function pinewood(easel: Easel, y: number, height: number, count: number, haze: number, clear: number): void {
@@ -41,15 +35,6 @@ function pinewood(easel: Easel, y: number, height: number, count: number, haze: 
 		(own, x) => conifer(own, x, y + own.random.between(0, 14), height * own.random.between(0.5, 1), haze),
 		clear,
 	);
-}
-
-export function trees(easel: Easel, count: number, scale: number, height: number, haze: number, clear: number): void {
-	const grow = (own: Easel, x: number) => {
-		const y = groundAt(scale * own.random.between(0.85, 1.15));
-		castShadow(own, x, y, height * 0.1, 0.25);
-		broadleaf(own, x, y, height * own.random.between(0.8, 1), haze);
-	};
-	row(easel, count, height * 0.6, grow, clear);
 }
 
 /** A road that winds from the person's own to the horizon. */

@@ -3,13 +3,15 @@ import { itemAt } from '../../../lists';
 import { blended, downwards, field, fillBox, glow, oval, polygon, slab, smoothStep } from '../../paint/brush';
 import { blend, channelsOf, fade, mix } from '../../paint/colour';
 import { tileDetail } from '../../paint/noise';
-import { FLOOR_Y } from '../../zones';
+
 import { stem, twig } from '../flora';
 import { PERIOD, STAGE_BOTTOM } from '../layers';
 import { HORIZON_Y, isSunny } from '../sky';
 import { type Easel, every, groundAt, type Paint, type Plane, row, span, SUN_X } from './plane';
 import { reflect } from './terrain';
 import { clump, dabs, fern, flowers } from './trees';
+
+export const PAVING = ['#b8b0a8', '#a0a0a4'] as const;
 
 /** Open ground from `top` to the lens, in patches of two colours, of sun and of shade. */
 export function land(easel: Easel, colours: readonly [string, string], top = HORIZON_Y, patchy = 1): void {
@@ -30,7 +32,7 @@ export function land(easel: Easel, colours: readonly [string, string], top = HOR
 export function sheen({ pen, sky, shine }: Easel, gloss: number, lamplit = false): void {
 	const colour = sky.dark ? (lamplit ? '#ffbc70' : itemAt(sky.bands, 4)) : shine;
 	blended(pen, 'source-atop', () => {
-		glow(pen, SUN_X, 1560, 860, colour, sky.dark ? 0.55 : 0.3, 0.2);
+		glow(pen, SUN_X, 1540, 900, colour, sky.dark ? 0.62 : 0.34, 0.22);
 		glow(pen, SUN_X, 1560, 230, sky.dark ? colour : sky.sun, gloss * (isSunny(sky) ? 0.75 : 0.4), 1.8);
 	});
 }

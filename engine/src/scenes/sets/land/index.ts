@@ -17,8 +17,9 @@ import type { Landscape } from './landscape';
 import { lightOf, SEASONS } from './light';
 import { NEIGHBOURHOOD } from './neighbourhood';
 import { planeLayer, type Site, SUN_X } from './plane';
+import { STATION } from './station';
 
-const LANDSCAPES: Record<LandscapeName, Landscape> = { ...CITY, ...NEIGHBOURHOOD, ...COUNTRY };
+const LANDSCAPES: Record<LandscapeName, Landscape> = { ...CITY, ...NEIGHBOURHOOD, ...COUNTRY, station: STATION };
 
 const SUN_HEIGHTS: Record<Hour, number> = {
 	dawn: 1220,

@@ -1,5 +1,6 @@
 import { at, line, oval, polygon, slab, strokeAsFill } from '../../paint/brush';
 import { HORIZON_Y } from '../sky';
+import { hazeAt, project, scaleAt } from './avenue';
 import { streak } from './fixtures';
 import { type Easel, groundAt, METRE, type Plane, row } from './plane';
 
@@ -28,6 +29,15 @@ export function passerBy({ pen, random, tone }: Easel, x: number, scale: number,
 		slab(pen, -21, -145, 42, random.between(64, 90), [14, 14, 5, 5]);
 	};
 	at(pen, x, groundAt(scale), draw, { scale: (scale * METRE) / 100 });
+}
+
+/** People on both pavements, the furthest first. */
+export function crowd(easel: Easel, right: number, count: number): void {
+	for (let person = count; person > 0; person--) {
+		const away = 24 + person * 5;
+		const x = project((person % 2 ? 1 : -1) * right * easel.random.between(0.6, 1), 0, away)[0];
+		passerBy(easel, x, scaleAt(away), hazeAt(away) + 0.12);
+	}
 }
 
 /** A car that is driving toward the lens, or away. */

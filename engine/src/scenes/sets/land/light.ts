@@ -3,7 +3,7 @@ import { itemAt } from '../../../lists';
 import type { Hour } from '../../../script/depiction';
 import { type Channels, channelsOf, colourOf, mix } from '../../paint/colour';
 import type { Sky } from '../palettes';
-import { isSunny } from '../sky';
+import { isPale, isSunny } from '../sky';
 
 /** How bright a surface is in the shade, and in the sun or moon. */
 const LEVELS: Record<Hour, readonly [shade: number, sun: number]> = {
@@ -35,7 +35,7 @@ export function lightOf(sky: Sky): Light {
 	const [shadeLevel, sunLevel] = LEVELS[sky.time];
 	const high = sky.time === 'day';
 	const shine = high ? mix(sky.sun, '#ffe0a0', 0.3) : mix(band(3), sky.sun, sky.dark ? 0.3 : 0.4);
-	const air = mix(sky.haze, band(high || sky.time === 'morning' ? 2 : 1), 0.2);
+	const air = mix(sky.haze, band(sky.time === 'night' ? 4 : isPale(sky) ? 2 : 1), 0.2);
 	const shade = tint(mix(mix(band(0), band(2), 0.5), high ? '#f0e8e8' : '#b8d0ff', sky.dark ? 0.4 : 0.55), shadeLevel);
 	const sun = tint(
 		sky.dark ? mix(shine, '#ffffff', 0.35) : shine,
@@ -43,8 +43,8 @@ export function lightOf(sky: Sky): Light {
 	);
 	const veil = channelsOf(air);
 	const channels: Light['channels'] = (own, haze, sunlit) => {
-		// Near things keep their depth against a low sun.
-		const hidden = sky.dark ? haze : haze * (0.55 + 0.45 * haze);
+		// Near things keep their depth against a low sun. After dark, nothing may be as black as the person.
+		const hidden = sky.dark ? 0.12 + haze * 0.88 : haze * (0.55 + 0.45 * haze);
 		return [
 			lerp(own[0] * lerp(shade[0], sun[0], sunlit), veil[0], hidden),
 			lerp(own[1] * lerp(shade[1], sun[1], sunlit), veil[1], hidden),

@@ -2,13 +2,13 @@ import { fillBox, line, polygon, TURN } from '../../paint/brush';
 import { HORIZON_Y } from '../sky';
 import { hazeAt, level, project, scaleAt } from './avenue';
 import { house, skyline } from './buildings';
-import { treeLine, trees } from './country';
+
 import { bench, festoon, picketFence, streetLamp } from './fixtures';
 import { FOREGROUNDS, lawn, sheen, VERGES } from './ground';
 import type { Landscape } from './landscape';
 import { BIRDS, FIREFLIES, passerBy } from './life';
 import { type Easel, every, groundAt, mist, place, row, span, SUN_X } from './plane';
-import { broadleaf, bush, clump, dabs, EVERGREEN, flowers } from './trees';
+import { broadleaf, bush, clump, dabs, EVERGREEN, flowers, treeLine, trees } from './trees';
 
 function floweringBush(easel: Easel, x: number, y: number, height: number, haze: number): void {
 	const { pen, random, tone, season } = easel;
@@ -160,7 +160,7 @@ const park: Landscape = {
 			for (const away of [70, 46, 31]) {
 				for (const side of [-1, 1]) {
 					const [x, y] = project(side * 6.4, 0, away);
-					place(easel, x, 400, own => broadleaf(own, x, y, 5000 * scaleAt(away), hazeAt(away) + 0.1));
+					place(easel, x, 400, own => broadleaf(own, x, y, 5000 * scaleAt(away), hazeAt(away) + 0.16));
 					streetLamp(easel, ...project(side * 3, 0, away * 0.8), 2000 * scaleAt(away), hazeAt(away));
 				}
 			}

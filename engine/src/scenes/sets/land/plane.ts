@@ -124,7 +124,7 @@ function weather({ pen, sky, shine, sunY, inks }: Easel, box: Box): void {
 			glow(pen, SUN_X, sunY, 230, shine, 0.85);
 		} else {
 			// Lit mist, against which the person is seen.
-			glow(pen, SUN_X, 1180, 800, itemAt(sky.bands, 3), 0.4, 0.85);
+			glow(pen, SUN_X, 1180, 800, itemAt(sky.bands, 4), 0.2, 0.85);
 		}
 		const vignette = downwards(pen, [
 			[FLOOR_Y, fade(sky.land, 0)],

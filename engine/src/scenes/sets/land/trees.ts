@@ -3,7 +3,7 @@ import { across, downwards, line, oval, polygon, strokeAsFill, TURN } from '../.
 import { fade, mix } from '../../paint/colour';
 import { frond, stem } from '../flora';
 import { HORIZON_Y, isSunny } from '../sky';
-import { type Easel, SUN_X } from './plane';
+import { type Easel, groundAt, row, SUN_X } from './plane';
 
 // Everything here grows up from (x, y), and `haze` is the share of it that the air hides.
 
@@ -227,4 +227,19 @@ export function flowers(easel: Easel, x: number, y: number, height: number, haze
 		pen.fillStyle = tone(heart, haze, 0.8);
 		oval(pen, headX, headY, height * 0.016);
 	}
+}
+
+export function treeLine(easel: Easel, y: number, height: number, haze: number, clear = 0): void {
+	const grow = (own: Easel, x: number) =>
+		bush(own, x, y, height * own.random.between(0.45, 1), haze, own.random.pick([...own.season.leaves, EVERGREEN]));
+	row(easel, Math.round(1500 / height), height * 1.3, grow, clear);
+}
+
+export function trees(easel: Easel, count: number, scale: number, height: number, haze: number, clear: number): void {
+	const grow = (own: Easel, x: number) => {
+		const y = groundAt(scale * own.random.between(0.85, 1.15));
+		castShadow(own, x, y, height * 0.1, 0.25);
+		broadleaf(own, x, y, height * own.random.between(0.8, 1), haze);
+	};
+	row(easel, count, height * 0.6, grow, clear);
 }
