@@ -2,7 +2,7 @@
 import { lerp } from '../../geometry';
 import { nth } from '../../lists';
 import { FRAME } from '../../render/frame';
-import { at, glow, line, oval, TURN } from '../paint/brush';
+import { at, glow, line, strokeAsFill, TURN } from '../paint/brush';
 import { mix } from '../paint/colour';
 import { rays } from './lights';
 import { cycle, flipbook, lifelong, put, swarm, together } from './motion';
@@ -74,23 +74,24 @@ function hairlines({ heart, box, lighting, pale }: Stage): Motion {
 	});
 }
 
-function gumballs(stage: Stage): Motion {
-	const balls = ['#fffaf0', '#ffe14d', stage.colours[1]].map(colour =>
-		sprite(['gumball', colour], square(100), { resolution: 0.4 }, pen => {
-			pen.fillStyle = mix(colour, stage.lighting.dark, 0.35);
-			oval(pen, 0, 0, 96);
-			pen.clip();
-			glow(pen, -24, -30, 170, colour);
-			glow(pen, -34, -42, 44, '#ffffff');
+/** Hoops and dots, inked like the sticker that they circle. */
+function hoops(stage: Stage): Motion {
+	const shapes = ['#fffaf0', '#ffe14d', stage.colours[1]].map((colour, position) =>
+		sprite(['hoop', colour, position], square(100), { resolution: 0.4 }, pen => {
+			for (const [style, width] of [
+				['#0b0b0e', 62],
+				[colour, 34],
+			] as const) {
+				pen.fillStyle = style;
+				pen.beginPath();
+				pen.arc(0, 0, 66, position * 2, position * 2 + (position ? Math.PI : TURN));
+				strokeAsFill(pen, width);
+			}
 		}),
 	);
 	return swarm(9, position => seconds => {
 		const turns = seconds * 0.2 + position / 9;
-		return put(
-			nth(balls, position),
-			...orbit(stage, turns, -0.2),
-			(position % 2 ? 0.2 : 0.3) + 0.07 * Math.sin(turns * TURN),
-		);
+		return put(nth(shapes, position), ...orbit(stage, turns, -0.2), 0.34 + 0.08 * Math.sin(turns * TURN));
 	});
 }
 
@@ -156,7 +157,7 @@ export const AURAS: Record<Manner, (stage: Stage) => Motion> = {
 	sunlit: sunbeams,
 	cinema: lensLight,
 	magazine: hairlines,
-	pop: gumballs,
+	pop: hoops,
 	sport: speedLines,
 	neon: comets,
 	scrapbook: scribbles,

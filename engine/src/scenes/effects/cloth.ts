@@ -1,73 +1,115 @@
-import { lerp } from '../../geometry';
+import { type Box, lerp } from '../../geometry';
+import type { Random } from '../../random';
 import type { Draw } from '../../render/frame';
-import { TURN } from '../paint/brush';
-import { mix } from '../paint/colour';
+import { roughNoise, TURN } from '../paint/brush';
+import { channelsOf, mix } from '../paint/colour';
 import { put } from './motion';
-import { paintSolids } from './solids';
-import { sprite } from './sprites';
+import { paintSolids, type Surface } from './solids';
+import { footShadow, sprite } from './sprites';
 import { bell, blend, daylight, type Material, ramp } from './studio';
-import { channelsOf } from '../paint/colour';
 import type { Effect, Motion, Stage } from './types';
 
-const BOLT = { x: -900, y: -560, width: 1800, height: 1120 };
+const BOLT: Box = { x: -900, y: -560, width: 1800, height: 1120 };
+const DRAPE: Box = { x: -720, y: -900, width: 1440, height: 1600 };
 
-/** Satin is dark where it faces the lens, and shines along the sides of its folds. */
-function satin(colour: string, dark: string): Material {
-	const tone = ramp(mix(colour, dark, 0.72), mix(colour, dark, 0.12), mix(colour, '#ffffff', 0.4));
-	const shine = channelsOf(mix(colour, '#ffffff', 0.88));
+/** Satin is deep where it faces the lens, and shines along the sides of its folds, at the slope `sheenAt`. */
+function satin(colour: string, dark: string, sheenAt: number): Material {
+	const tone = ramp(mix(colour, dark, 0.7), mix(colour, dark, 0.1), mix(colour, '#ffffff', 0.3));
+	const shine = channelsOf(mix(colour, '#fffaf0', 0.78));
 	return normal => {
-		const sheen = bell(normal[1] * 0.9 - normal[0] * 0.44, 0.5, 0.17) * 0.8 + 0.3 * (1 - normal[2]) ** 3;
-		return blend(tone(daylight(normal) * 1.15 - 0.16), shine, sheen);
+		const slope = normal[1] * 0.88 - normal[0] * 0.47;
+		const sheen = 0.3 * bell(slope, sheenAt, 0.1) + 0.45 * bell(slope, sheenAt, 0.26);
+		return blend(tone(daylight(normal) * 1.15 - 0.2), shine, sheen);
 	};
 }
 
-/** A length of cloth in the air, wider than the frame. It climbs by `slope`, and twists as it goes. */
-function bolt(colour: string, dark: string, slope: number, breadth: number, blur: number): Draw {
-	const resolution = blur > 2 ? 0.25 : 0.5;
-	return sprite(['satin', colour, dark, slope, breadth], BOLT, { resolution, blur }, (pen, random) => {
-		const [first, second] = [random.between(0, TURN), random.between(0, TURN)];
-		paintSolids(pen, BOLT, 1 / resolution, 0, [
-			{
-				material: satin(colour, dark),
-				facets: [70, 90],
-				at(u, v) {
-					const twist = 0.55 + 0.62 * Math.sin(u * 6 + first);
-					const across = (v - 0.5) * breadth;
-					const fold =
-						Math.sin(v * 19 + 2.6 * Math.sin(u * 7 + second + v * 2.5)) * 22 + Math.sin(v * 8 - u * 9 + first) * 40;
-					const y = (u - 0.5) * slope + Math.sin(u * 8.5 + second) * 85;
-					return [
-						lerp(-920, 920, u),
-						y + across * Math.cos(twist) - fold * Math.sin(twist),
-						across * Math.sin(twist) + fold * Math.cos(twist),
-					];
-				},
-			},
-		]);
-	});
-}
-
-/** Two lengths of satin stream past each other, the far one out of focus. */
-function streaming({ lighting, colours, pale }: Stage, y: number, slope: number): Motion {
-	const far = bolt(mix(colours[0], lighting.mid, 0.4), lighting.dark, -slope * 0.6, 620, 9);
-	const near = bolt(
-		pale ? mix(colours[0], '#ffffff', 0.25) : mix(lighting.light, '#f6e6d6', 0.6),
-		mix(lighting.dark, lighting.mid, 0.4),
-		slope,
-		600,
-		1.2,
-	);
-	return seconds => {
-		const drift = Math.tanh(seconds / 3.2) * 2 - 1;
+/** A length of cloth in the air, wider than the frame. It climbs to the right, and twists as it goes. */
+function flying(random: Random): Surface['at'] {
+	const [first, second] = [random.between(-0.5, 0.5), random.between(0, TURN)];
+	return (u, v) => {
+		const twist = 0.5 + 0.7 * Math.cos(u * 7.5 + first - 0.4);
+		const across = (v - 0.5) * 640;
+		const depth =
+			Math.sin(v * 25 + 2.8 * Math.sin(u * 7 + second + v * 3)) * 16 + Math.sin(v * 9 - u * 11 + second) * 36;
+		const y = (u - 0.5) * 380 + Math.sin(u * 9.5 + second) * 90;
 		return [
-			put(far, 540 - drift * 200, y + 130, 1, 0.9, 1 + 0.1 * Math.cos(seconds * 1.3)),
-			put(near, 540 + drift * 330, y - drift * slope * 0.12, 1, 1, 1.02 + 0.12 * Math.sin(seconds * 1.6)),
+			lerp(-920, 920, u),
+			y + across * Math.cos(twist) - depth * Math.sin(twist),
+			across * Math.sin(twist) + depth * Math.cos(twist),
 		];
 	};
 }
 
-export function satinRound(stage: Stage): Motion {
-	return streaming(stage, Math.max(stage.heart.y, stage.top + 560), 420);
+/** Cloth that is gathered high on the right, and falls from there in long swags across the table. */
+function draped(random: Random): Surface['at'] {
+	const noise = roughNoise(random, 1);
+	return (u, v) => {
+		const crest = 300 + 560 * u ** 2.4 + 60 * Math.sin(u * 6.5 + 1.2);
+		const hem = -760 - 500 * Math.sin(u * 2.2);
+		// Folds are narrow far away, and broad near the lens.
+		const along = v ** 0.8 + noise(u * 1.1, v * 3.2) * 0.035;
+		const depth =
+			Math.sin(along * 62) * (0.6 + 0.55 * noise(u * 1.5 + 9, v * 9)) * (10 + 40 * v) +
+			Math.sin(along * 23 + u * 4) * (14 + 44 * v);
+		return [lerp(-740, 740, u), lerp(crest, hem, v) + depth * 0.45, depth - 50 * Math.exp(-v * 50)];
+	};
 }
 
-export const SILK: Effect = { around: satinRound, beside: stage => streaming(stage, stage.floor - 340, -380) };
+interface Cloth {
+	box: Box;
+	shape(random: Random): Surface['at'];
+	colour: string;
+	resolution: number;
+}
+
+function cloth({ lighting: { dark } }: Stage, { box, shape, colour, resolution }: Cloth, sheenAt: number): Draw {
+	// The sheen is in the key but not in the name, whose seed must give both lightings the same folds.
+	const picture = sprite(
+		['satin', box, colour, dark],
+		box,
+		{ resolution, blur: resolution < 0.2 ? 12 : 0.6 / resolution },
+		(pen, random) =>
+			paintSolids(pen, box, 1 / resolution, 0, [
+				{ material: satin(colour, dark, sheenAt), facets: [44, 150], at: shape(random) },
+			]),
+	);
+	return { ...picture, picture: { ...picture.picture, key: `${picture.picture.key} ${sheenAt}` } };
+}
+
+/** The ad's second colour, so that the product stands out from it. */
+function dye({ colours }: Stage): string {
+	return mix(colours[1], '#ffffff', 0.22);
+}
+
+/** Two lengths of satin stream past each other, the far one out of focus. */
+export function satinRound(stage: Stage): Motion {
+	const y = Math.max(stage.heart.y + 60, stage.top + 600);
+	const far = cloth(
+		stage,
+		{ box: BOLT, shape: flying, colour: mix(dye(stage), stage.lighting.dark, 0.25), resolution: 0.1 },
+		0.4,
+	);
+	const near = cloth(stage, { box: BOLT, shape: flying, colour: dye(stage), resolution: 0.5 }, 0.45);
+	return seconds => {
+		const drift = Math.tanh(seconds / 3.2) * 2 - 1;
+		return [
+			put(far, 540 - drift * 200, y + 280, 1, 0.9, 0.9 + 0.1 * Math.cos(seconds * 1.3)),
+			put(near, 540 + drift * 300, y - drift * 50, 1, 1, 1.02 + 0.12 * Math.sin(seconds * 1.6)),
+		];
+	};
+}
+
+/** The product rests in a drape that swells, while the light slides over its folds. */
+function draping(stage: Stage): Motion {
+	const { box, floor } = stage;
+	const drape = { box: DRAPE, shape: draped, colour: dye(stage), resolution: 0.36 };
+	const [high, low] = [cloth(stage, drape, 0.62), cloth(stage, drape, 0.36)];
+	const shadow = footShadow(stage, box.width * 0.45).map(part => put(part, box.x + box.width / 2, floor - 22, 1, 0.55));
+	const y = Math.max(floor, 1400);
+	return seconds => {
+		const [x, swell] = [540 + Math.sin(seconds * 0.8 - 1) * 46, 1 + 0.045 * Math.sin(seconds * 1.5)];
+		return [put(high, x, y, 1, 1, swell), put(low, x, y, 1, 0.5 - 0.5 * Math.cos(seconds * 2), swell), ...shadow];
+	};
+}
+
+export const SILK: Effect = { close: satinRound, wide: draping };

@@ -8,13 +8,14 @@ import { type Glass, glassFor, stageGlass } from './glass';
 import { type Liquid, liquidOf } from './liquids';
 import { between, cycle, flipbook, lifelong, put, swarm, together } from './motion';
 import { splashRound } from './splash';
-import { backlight, bokeh, bubble, drop, haze, shade, spark, sprite } from './sprites';
+import { backlight, bokeh, bubble, drop, haze, shade, spark, sprite, dimming } from './sprites';
 import { onTable } from './table';
 import type { Effect, Motion, Stage } from './types';
 
 /** The stream starts off the frame's edge, this far to the right of the glass and above its lip. */
-const SPOUT = { x: 400, y: 270 };
+const SPOUT = { x: 380, y: 240 };
 const FILL_SECONDS = 2.8;
+const FIRST_FILL = 0.3;
 
 function streamX({ height, radiusAt }: Glass, level: number): number {
 	const fallen = Math.max(0, height + SPOUT.y - level);
@@ -25,11 +26,16 @@ function streamX({ height, radiusAt }: Glass, level: number): number {
 /** A twisting rope of liquid, down which swellings travel. */
 function stream(glass: Glass, liquid: Liquid) {
 	const start = glass.height + SPOUT.y;
-	const box = { x: -170, y: -start - 50, width: SPOUT.x + 170, height: start + 50 - glass.bottom };
-	return flipbook(8, phase =>
+	const box = {
+		x: -170,
+		y: -start - 40,
+		width: SPOUT.x + 170,
+		height: start + 40 - lerp(glass.bottom, glass.full, FIRST_FILL),
+	};
+	return flipbook(6, phase =>
 		sprite(['stream', liquid, phase], box, { resolution: 0.6 }, pen => {
 			const strands = [0, 1, 2].flatMap(strand =>
-				rope(260, share => {
+				rope(150, share => {
 					const level = lerp(start, glass.bottom, share * share);
 					const wave = (turns: number, speed: number) => Math.sin((share * turns - phase * speed + strand / 3) * TURN);
 					const twist = wave(3.2, 1) * (13 - 5 * share);
@@ -69,7 +75,7 @@ function bubblesIn(
 
 function glassOf(stage: Stage, liquid: Liquid, glass: Glass, motion: Motion): Motion {
 	const lamp = backlight(stage, mix(stage.lighting.light, liquid.glow, 0.5), 0.35, 4.2);
-	return together(shade(stage, 0.6), lamp, onTable(stage, 440, glass.height + 330, motion));
+	return together(dimming(stage), lamp, onTable(stage, 440, glass.height + 330, motion));
 }
 
 function pouring(stage: Stage): Motion {
@@ -78,7 +84,7 @@ function pouring(stage: Stage): Motion {
 	const glass = glassFor(liquid);
 	const [filled, falling] = [stageGlass(stage, glass, liquid), stream(glass, liquid)];
 	const levelAt = (seconds: number) =>
-		lerp(glass.bottom, glass.full, 0.3 + 0.7 * easeSinOut(clamp(seconds / FILL_SECONDS, 0, 1)));
+		lerp(glass.bottom, glass.full, lerp(FIRST_FILL, 1, easeSinOut(clamp(seconds / FILL_SECONDS, 0, 1))));
 	const [bead, churn] = [drop(liquid), haze(liquid.foam ?? liquid.glow)];
 	const bubbles = bubblesIn(stage, glass, liquid, liquid.clarity > 0.1 ? 70 : 0, levelAt);
 	const leaping = swarm(18, () => {
@@ -98,7 +104,7 @@ function pouring(stage: Stage): Motion {
 		const level = levelAt(seconds) + Math.sin(seconds * 13) * 2;
 		const deep = (level - glass.bottom) / 260;
 		const cloud = put(churn, streamX(glass, level) * 0.4, deep * 80 - level, glass.radiusAt(level) / 130, 0.55, deep);
-		const pour = between(falling(seconds * 3.75), -FRAME.height, 4 - level);
+		const pour = between(falling(seconds * 5), -FRAME.height, 4 - level);
 		return filled(level, 0.55 + 0.45 * Math.min(1, seconds / 2), [
 			between(cloud, -level, 0),
 			...bubbles(seconds),
@@ -155,15 +161,15 @@ function submerged(stage: Stage): Motion {
 		};
 	});
 	return together(
-		liquid.clarity < 1 ? backlight(stage, liquid.body, 1, 11) : shade(stage, 0.7),
-		backlight(stage, liquid.glow, 0.5),
+		liquid.clarity < 1 ? backlight(stage, liquid.body, 1, 8) : shade(stage),
+		backlight(stage, liquid.glow, 0.35, 5),
 		rising,
 	);
 }
 
 export const POUR: Effect = {
-	around: stage => splashRound(stage, liquidOf(stage)),
+	close: stage => splashRound(stage, liquidOf(stage)),
 	beside: pouring,
 };
 
-export const FIZZ: Effect = { around: submerged, beside: fizzing };
+export const FIZZ: Effect = { close: submerged, beside: fizzing };

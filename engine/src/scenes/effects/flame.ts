@@ -24,7 +24,7 @@ function flames(blur: number) {
 				const heat =
 					smoothStep(1.1, 0.35, out) * smoothStep(0.04, 0.36, up) * smoothStep(1.1, 0.7, up) +
 					0.3 * bell(up, 0.15, 0.15);
-				const colour = blend(tone(heat), [70, 110, 255], smoothStep(0.14, 0.02, up));
+				const colour = blend(tone(heat), [90, 130, 235], smoothStep(0.13, 0.02, up) * (0.4 + 0.5 * out));
 				const alpha = smoothStep(1.14, 0.86, out) * (0.5 + 0.5 * smoothStep(0.05, 0.3, up + out * 0.1));
 				return withAlpha(colour, up > 0 && up < 1 ? alpha : 0);
 			}),
@@ -123,11 +123,11 @@ function striking(stage: Stage): Motion {
 /** Soft flames stand well back on both sides of the product. */
 function glowing(stage: Stage): Motion {
 	const { heart, box, floor } = stage;
-	const [flame, warmth] = [flames(9), haze(FIRE)];
+	const [flame, warmth] = [flames(13), haze(FIRE)];
 	const light = sprite(
 		['nightLight'],
 		{ x: -150, y: -10, width: 300, height: 330 },
-		{ resolution: 0.2, blur: 11 },
+		{ resolution: 0.2, blur: 14 },
 		pen => {
 			pen.fillStyle = downwards(pen, [
 				[40, '#ffe2a4'],
@@ -140,7 +140,7 @@ function glowing(stage: Stage): Motion {
 	const reach = Math.min(400, box.width / 2 + 110);
 	return together(
 		shade(stage),
-		seconds => [put(warmth, heart.x, heart.y, 7.5, 0.75 * flicker(seconds))],
+		seconds => [put(warmth, heart.x, heart.y, 6, 0.75 * flicker(seconds))],
 		candlelight(stage, 18),
 		swarm(4, position => {
 			const [side, far] = [position % 2 ? 1 : -1, position < 2];
@@ -151,11 +151,11 @@ function glowing(stage: Stage): Motion {
 			];
 			return seconds => [
 				put(warmth, x, y - 90 * size, size * 3.6, 0.8 * flicker(seconds + position)),
-				put(light, x, y, size, 0.9),
+				put(light, x, y, size, 0.8),
 				put(flame(seconds * 1.3 + position * 0.3), x, y, size),
 			];
 		}),
 	);
 }
 
-export const FLAME: Effect = { around: glowing, beside: striking };
+export const FLAME: Effect = { close: glowing, beside: striking };

@@ -32,11 +32,17 @@ function shader({ deep, body, glow, clarity }: Liquid): (normal: Vector, thickne
 	};
 }
 
+/** Blurs a little, across and then down, which rounds the creases where two balls meet. */
 function soften(values: Float32Array, width: number): void {
-	for (const stride of [1, width, 1, width]) {
-		const from = values.slice();
-		for (let at = stride; at < values.length - stride; at++) {
-			values[at] = ((from[at - stride] ?? 0) + (from[at] ?? 0) + (from[at + stride] ?? 0)) / 3;
+	const between = new Float32Array(values.length);
+	for (const [from, to, stride] of [
+		[values, between, 1],
+		[between, values, width],
+	] as const) {
+		for (let at = 2 * stride, end = values.length - 2 * stride; at < end; at++) {
+			const near = (from[at - stride] ?? 0) + (from[at + stride] ?? 0);
+			const far = (from[at - 2 * stride] ?? 0) + (from[at + 2 * stride] ?? 0);
+			to[at] = (3 * (from[at] ?? 0) + 2 * near + far) / 9;
 		}
 	}
 }

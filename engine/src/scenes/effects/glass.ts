@@ -114,11 +114,11 @@ function paintDew(pen: Pen, random: Random, glass: Glass, { deep }: Liquid): voi
 /** The wall: dark and bright lines at its edges, the lamps' long reflections, a thick foot and the lip. */
 function paintWall(pen: Pen, glass: Glass, liquid: Liquid, dark: string): void {
 	const { height, bottom, radiusAt } = glass;
-	const [shadow, tint] = [channelsOf(mix(dark, '#000000', 0.5)), channelsOf(liquid.glow)];
+	const [shadow, tint] = [channelsOf(mix(dark, '#000000', 0.5)), channelsOf(mix(liquid.glow, liquid.body, 0.45))];
 	pen.save();
 	trace(pen, glass, 0, 0);
 	pen.clip();
-	field(pen, boxOf(glass), 1.4, (x, y) => {
+	field(pen, boxOf(glass), 1.6, (x, y) => {
 		const radius = radiusAt(-y);
 		const side = clamp(x / radius, -1, 1);
 		const level = Math.sqrt(1 - side * side) * radius * OPENNESS - y;
@@ -131,9 +131,14 @@ function paintWall(pen: Pen, glass: Glass, liquid: Liquid, dark: string): void {
 			(0.3 +
 				0.5 * bell(level, 9, 7) +
 				0.5 * bell(level, bottom - 16, 9) * bell(side, 0.15, 0.6) +
-				0.16 * Math.sin(side * 11));
-		const bright = 0.05 + 0.14 * side ** 4 + 0.8 * bell(inside, 1.5, 2) + softbox * upright + foot;
-		const dim = 0.5 * bell(inside, WALL, 3) + 0.35 * bell(level, bottom * 0.45, bottom * 0.16);
+				0.1 * Math.sin(side * 7 + level / 9));
+		const bright =
+			0.05 +
+			0.14 * side ** 4 +
+			(0.55 + 0.3 * Math.sin(level / 90 + side * 2)) * bell(inside, 1.5, 2) +
+			softbox * upright +
+			foot;
+		const dim = 0.5 * bell(inside, WALL, 3) + 0.25 * bell(level, Math.min(bottom, 70) * 0.45, 9) * side * side;
 		return withAlpha(blend(blend(WHITE, tint, foot * 1.6), shadow, dim / (dim + bright)), bright + dim);
 	});
 	pen.restore();
@@ -229,7 +234,7 @@ export function stageGlass(
 	const caustic = haze(mix(liquid.body, liquid.glow, 0.5));
 	const table = [...footShadow(stage, foot * 0.9), put(caustic, -10, 130, foot / 62, 0.6 - 0.25 * liquid.clarity, 1.5)];
 	return (level, head, within) => {
-		const size = (Math.min(glass.radiusAt(level), foam ? glass.radiusAt(level + 50) + 3 : Infinity) - WALL) / RADIUS;
+		const size = (Math.min(glass.radiusAt(level), foam ? glass.radiusAt(level + 70) + 5 : Infinity) - WALL) / RADIUS;
 		return [
 			...table,
 			between(contents, -level, 100),

@@ -7,7 +7,8 @@ import { SILK } from './cloth';
 import { FIZZ, POUR } from './drinks';
 import { FLAME } from './flame';
 import { SIZZLE, SPOON, STEAM } from './kitchen';
-import { GLINT, GLOW, SNAP, SOUND } from './lights';
+import { GLINT, GLOW, SOUND } from './lights';
+import { SNAP } from './snap';
 import { carried, fadedUnder } from './motion';
 import { SPLASH } from './splash';
 import { BREEZE, CONFETTI, CRUNCH, PAGES } from './tumbling';
@@ -77,16 +78,24 @@ export function stageAura(manner: Manner, surroundings: Surroundings): Backing {
 	return framed(AURAS[manner](stageOf(surroundings)), surroundings.top);
 }
 
-/** What goes behind the product while a line tells of a sensation: beside it if `aside` and there is room, or else round it. */
-export function stageEffect(sensation: Sensation, surroundings: Surroundings, aside: boolean): Backing {
-	const { around, beside = around } = EFFECTS[sensation];
+/** Its wider shot puts the product to one side. */
+export function needsRoom(sensation: Sensation): boolean {
+	return 'beside' in EFFECTS[sensation];
+}
+
+/** What goes behind the product while a line tells of a sensation. */
+export function stageEffect(sensation: Sensation, surroundings: Surroundings, closeUp: boolean): Backing {
+	const effect = EFFECTS[sensation];
 	const { box, top } = surroundings;
 	const stage = stageOf(surroundings);
 	const room = FRAME.width - box.x - box.width;
-	if (!aside || room < ROOM.least) {
-		return framed(around(stage), top);
+	if (closeUp || ('beside' in effect && room < ROOM.least)) {
+		return framed(effect.close(stage), top);
+	}
+	if ('wide' in effect) {
+		return framed(effect.wide(stage), top);
 	}
 	const floor = Math.max(stage.floor, top + 700);
 	const heart = { x: FRAME.width - Math.min(room, ROOM.most) / 2 - 10, y: Math.max((top + floor) / 2, floor - 420) };
-	return framed(beside({ ...stage, heart, floor }), top);
+	return framed(effect.beside({ ...stage, heart, floor }), top);
 }

@@ -10,7 +10,7 @@ import { type Liquid, liquidOf, namedLiquid } from './liquids';
 import { between, cycle, lifelong, put, swarm, together } from './motion';
 import { curve, paintSolids, pitched, rolled, type Surface, turned } from './solids';
 import { splashRound } from './splash';
-import { backlight, bubble, footShadow, haze, shade, spark, sprite } from './sprites';
+import { backlight, bubble, footShadow, haze, shade, spark, sprite, dimming } from './sprites';
 import { bell, blend, daylight, glazed, lamps, type Material, ramp, steel, WHITE } from './studio';
 import { onTable } from './table';
 import type { Effect, Motion, Stage } from './types';
@@ -25,8 +25,8 @@ const VESSEL: Box = { x: -290, y: -360, width: 620, height: 470 };
 const BRIM = { cup: 222, bowl: 178, pan: 44 };
 
 function vessel(name: unknown[], { lighting }: Stage, surfaces: () => Surface[], box = VESSEL): Draw {
-	return sprite([...name, lighting], box, { resolution: 0.8, blur: 0.7 }, pen =>
-		paintSolids(pen, box, 1, ELEVATION, surfaces()),
+	return sprite([...name, lighting], box, { resolution: 0.8, blur: 0.8 }, pen =>
+		paintSolids(pen, box, 1.2, ELEVATION, surfaces()),
 	);
 }
 
@@ -102,7 +102,7 @@ function pan(stage: Stage): Draw {
 			const oil = ramp('#120c08', '#5a3410', '#f0b050');
 			return [
 				// prettier-ignore
-				turned([[190, 0], [226, 10], [256, 80], [266, 100], [256, 102], [248, 84], [220, 34], [190, 30]], glazed('#38363a', stage.lighting, 0.55)),
+				turned([[190, 0], [226, 10], [256, 80], [266, 100], [256, 102], [248, 84], [220, 34], [190, 30]], glazed('#1e1c1e', stage.lighting, 0.4)),
 				filling(222, 42, 0, (_, u, v) =>
 					oil(
 						0.1 +
@@ -186,7 +186,7 @@ function spooning(stage: Stage): Motion {
 		);
 	const shadow = footShadow(stage, 150);
 	return together(
-		shade(stage, 0.5),
+		dimming(stage),
 		backlight(stage, stage.lighting.light, 0.35, 4),
 		onTable(stage, 510, 800, seconds => {
 			const lift = easeCubicInOut(clamp(0.2 + seconds / 2.2, 0, 1));
@@ -202,7 +202,7 @@ function steaming(stage: Stage): Motion {
 	if (!drunk && stage.kind !== 'food') {
 		return steamRound(stage);
 	}
-	const still = [...footShadow(stage, drunk ? 190 : 150), drunk ? cup(stage) : bowl(stage)];
+	const still = [...footShadow(stage, drunk ? 240 : 160), drunk ? cup(stage) : bowl(stage)];
 	const y = 10 - BRIM[drunk ? 'cup' : 'bowl'];
 	const plumes = [-50, 50].map((x, variant) => plume(stage, { x, y }, 270, 760, variant));
 	return together(
@@ -254,7 +254,7 @@ function frying(stage: Stage): Motion {
 	}
 	const { random } = stage;
 	const [skillet, heat, blister] = [pan(stage), haze(HEAT), bubble(OIL, '#3a1c06', 24)];
-	const shadow = footShadow(stage, 220);
+	const shadow = footShadow(stage, 250);
 	const seething = swarm(60, () => {
 		const [start, angle, out, size] = [
 			random.next(),
@@ -275,10 +275,10 @@ function frying(stage: Stage): Motion {
 		shade(stage),
 		onTable(
 			stage,
-			530,
+			590,
 			760,
 			together(
-				seconds => [...shadow, put(heat, 0, 20, 3.6, 0.85 + 0.12 * Math.sin(seconds * 11), 1.1), skillet],
+				seconds => [...shadow, put(heat, 0, -150, 3.6, 0.5 + 0.08 * Math.sin(seconds * 11), 2.6), skillet],
 				seething,
 				...[-80, 80].map((x, variant) => plume(stage, { x, y: -BRIM.pan }, 320, 860, variant)),
 				spitting(stage, { x: 0, y: -BRIM.pan - 20 }, 150, 560),
@@ -287,9 +287,9 @@ function frying(stage: Stage): Motion {
 	);
 }
 
-export const STEAM: Effect = { around: steamRound, beside: steaming };
-export const SIZZLE: Effect = { around: sizzleRound, beside: frying };
+export const STEAM: Effect = { close: steamRound, beside: steaming };
+export const SIZZLE: Effect = { close: sizzleRound, beside: frying };
 export const SPOON: Effect = {
-	around: stage => (namedLiquid(stage) ? splashRound(stage, liquidOf(stage)) : satinRound(stage)),
+	close: stage => (namedLiquid(stage) ? splashRound(stage, liquidOf(stage)) : satinRound(stage)),
 	beside: spooning,
 };

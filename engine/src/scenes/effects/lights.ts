@@ -1,11 +1,12 @@
 import { easeExpOut } from 'd3-ease';
-import { lerp } from '../../geometry';
+import { clamp, lerp } from '../../geometry';
 import { nth } from '../../lists';
 import { FRAME } from '../../render/frame';
-import { at, downwards, glow, line, slab, smoothStep, TURN } from '../paint/brush';
-import { fade, mix } from '../paint/colour';
+import { at, downwards, field, glow, line, roughNoise, slab, smoothStep, TURN } from '../paint/brush';
+import { channelsOf, fade, mix } from '../paint/colour';
 import { between, cycle, flipbook, lifelong, put, swarm, together } from './motion';
 import { backlight, bokeh, flare, haze, ring, shade, spark, sprite, square } from './sprites';
+import { withAlpha } from './studio';
 import type { Effect, Motion, Stage } from './types';
 
 /** Long rays from behind the heart of the effect. */
@@ -24,11 +25,43 @@ export function rays(colour: string, variant: number) {
 	});
 }
 
-function glinting(stage: Stage): Motion {
-	const { heart, box, top, floor, random, lighting } = stage;
-	const colour = mix(lighting.light, '#fff0d0', 0.6);
-	const [star, orb, streak] = [flare(colour), bokeh(colour), haze(colour)];
-	const fans = [rays(colour, 0), rays(colour, 1)];
+function gold({ lighting }: Stage): string {
+	return mix(lighting.light, '#ffe6b8', 0.6);
+}
+
+/** Stars that wink in turn, just outside the product's edge. */
+function winking(stage: Stage): Motion {
+	const { heart, box, top, random } = stage;
+	const [star, streak] = [flare(gold(stage)), haze(gold(stage))];
+	return swarm(9, position => {
+		const angle = position * 2.4;
+		const x = clamp(heart.x + Math.cos(angle) * (box.width / 2 + 70), 60, FRAME.width - 60);
+		const y = Math.max(top + 190, heart.y + Math.sin(angle) * (box.height / 2 + 40));
+		const size = position % 3 ? random.between(0.8, 1.3) : 2.2;
+		return seconds => {
+			const lit = Math.sin(cycle(seconds * 0.55 + position * 0.37) * Math.PI) ** 2;
+			return [put(streak, x, y, size * 2.4 * lit, lit * 0.7, 0.07), put(star, x, y, size * (0.3 + 0.7 * lit), lit)];
+		};
+	});
+}
+
+/** Glitter between two heights: pinpoints at the product's own distance, and discs nearer and farther. */
+function glitter(stage: Stage, count: number, from: number, to: number): Motion {
+	const { random, floor } = stage;
+	const [orb, point] = [bokeh(gold(stage)), spark(gold(stage))];
+	return swarm(count, position => {
+		const [x, y] = [cycle(position * 0.618) * (FRAME.width + 160) - 120, random.between(from, to)];
+		const size = Math.min(0.6, Math.abs(y - floor) / 800) * random.between(0.3, 1);
+		return seconds => {
+			const [left, lit] = [x + seconds * (12 + 50 * size), 0.55 + 0.45 * Math.sin(seconds * 4.5 + position)];
+			return size < 0.08 ? put(point, left, y, 0.11, lit) : put(orb, left, y, size, (0.8 - size) * lit * 0.8);
+		};
+	});
+}
+
+function radiant(stage: Stage): Motion {
+	const { heart, top, floor } = stage;
+	const fans = [rays(gold(stage), 0), rays(gold(stage), 1)];
 	return together(
 		shade(stage),
 		seconds =>
@@ -36,46 +69,49 @@ function glinting(stage: Stage): Motion {
 				put(
 					fan,
 					heart.x + (seconds - 1.5) * 30,
-					heart.y - 80,
-					8 + seconds * 0.4,
-					0.5 + 0.4 * Math.sin(seconds * 2 + position * Math.PI),
+					heart.y - 40,
+					7 + seconds * 0.3,
+					0.6 + 0.4 * Math.sin(seconds * 2 + position * Math.PI),
 				),
 			),
-		swarm(30, position => {
-			const [x, y, size] = [
-				cycle(position * 0.618) * FRAME.width,
-				random.between(top + 100, floor + 200),
-				0.08 + 0.55 * random.next() ** 3,
-			];
-			return seconds =>
-				put(
-					orb,
-					x + seconds * 50 * size,
-					y - seconds * 16,
-					size,
-					(0.75 - size) * (0.6 + 0.4 * Math.sin(seconds * 4 + position)),
-				);
-		}),
-		swarm(9, position => {
-			const angle = position * 2.4;
-			const x = heart.x + Math.cos(angle) * Math.min(box.width / 2 + 70, FRAME.width - heart.x - 70);
-			const y = Math.max(top + 190, heart.y + Math.sin(angle) * (box.height / 2 + 20));
-			const size = position % 3 ? random.between(0.8, 1.3) : 2.3;
-			return seconds => {
-				const lit = Math.sin(cycle(seconds * 0.55 + position * 0.37) * Math.PI) ** 2;
-				return [put(streak, x, y, size * 2.4 * lit, lit * 0.7, 0.07), put(star, x, y, size * (0.3 + 0.7 * lit), lit)];
-			};
-		}),
+		glitter(stage, 44, top + 100, floor + 200),
+		winking(stage),
 	);
 }
 
-export const GLINT: Effect = { around: glinting };
+/** A jeweller's spotlight swings across the product, and the table sparkles. */
+function spotlit(stage: Stage): Motion {
+	const { heart, floor, top } = stage;
+	const colour = gold(stage);
+	const box = { x: -420, y: -1100, width: 1100, height: 1200 };
+	const cone = sprite(['spotlight', colour], box, { resolution: 0.2 }, (pen, random) => {
+		const [tone, noise] = [channelsOf(colour), roughNoise(random, 2)];
+		field(pen, box, 5, (x, y) => {
+			const off = (x + y * 0.42) / (y + 1500);
+			const strength = smoothStep(0.27, 0.12, Math.abs(off)) * smoothStep(90, -160, y) * smoothStep(-1100, -700, y);
+			return withAlpha(tone, strength * (0.36 - y / 3200 + 0.22 * noise(off * 11, 0)));
+		});
+	});
+	const pool = haze(colour);
+	return together(
+		shade(stage, 0.8),
+		seconds => {
+			const x = heart.x + Math.sin(seconds * 0.9 - 1) * 150;
+			return [put(cone, x, floor - 40, 1, 1, (floor - top) / 1050), put(pool, x, floor - 20, 6, 0.75, 1.3)];
+		},
+		glitter(stage, 150, floor - 170, floor + 380),
+		winking(stage),
+	);
+}
+
+export const GLINT: Effect = { close: radiant, wide: spotlit };
 
 function bright({ colours }: Stage): string[] {
 	return colours.map(colour => mix(colour, '#ffffff', 0.25));
 }
 
 const BEATS_PER_SECOND = 2;
+const WAVELENGTH = 1160;
 
 /** A row of level meters that kick on the beat, mirrored in the table. */
 function meters(stage: Stage, from: number, to: number, y: number, tallest: number): Motion {
@@ -111,24 +147,24 @@ function waves(stage: Stage, x: number, y: number, reach: number): Motion {
 }
 
 export const SOUND: Effect = {
-	around: stage =>
+	close: stage =>
 		together(
-			shade(stage, 1.2),
+			shade(stage),
 			waves(stage, stage.heart.x, stage.heart.y, 7),
 			meters(stage, 0, FRAME.width, stage.heart.y, 330),
 		),
 	beside(stage) {
 		const { heart, box } = stage;
 		return together(
-			shade(stage, 1.2),
+			shade(stage),
 			backlight(stage, stage.colours[0], 0.5, 4),
 			meters(stage, box.x + box.width + 10, FRAME.width - 20, heart.y, 420),
 		);
 	},
 };
 
-/** A long exposure of lights that circle the product: each orbit is a loop of pictures of a comet's tail. */
-function trailing(stage: Stage, wide: number): Motion {
+/** A long exposure of lights that circle the product: a comet runs round each of their trails. */
+function circling(stage: Stage): Motion {
 	const { heart, random, top, floor } = stage;
 	const colours = bright(stage);
 	const box = { x: -560, y: -300, width: 1120, height: 600 };
@@ -159,12 +195,12 @@ function trailing(stage: Stage, wide: number): Motion {
 	});
 	const tall = Math.min(1.4, (floor - top) / 760);
 	return together(
-		shade(stage, 1.4),
-		backlight(stage, stage.colours[0], 0.6, 6 * wide),
+		shade(stage, 0.8),
+		backlight(stage, stage.colours[0], 0.6, 5),
 		swarm(4, position => {
 			const { spot, trail, head, speck } = nth(orbits, position);
 			const [y, start] = [heart.y + (position - 1.5) * 110 * tall, random.next()];
-			const size = wide * (position % 3 ? 1.04 : 0.84);
+			const size = position % 3 ? 1.04 : 0.84;
 			return seconds => {
 				const comet = Array.from({ length: 22 }, (_, step) => {
 					const [left, down] = spot(start + seconds * 0.5 - step * 0.008);
@@ -185,68 +221,46 @@ function trailing(stage: Stage, wide: number): Motion {
 	);
 }
 
-export const GLOW: Effect = { around: stage => trailing(stage, 1), beside: stage => trailing(stage, 0.55) };
-
-const CLICK_SECONDS = 0.8;
-
-/** Clicks of light at each of some points in turn: a flash, a ring, and ticks that fly out from it. */
-function clicking(stage: Stage, points: [x: number, y: number, size: number][]): Motion {
-	const colour = mix(stage.lighting.light, '#ffffff', 0.4);
-	const [wave, star, bloom] = [ring(colour, 0.03), flare(colour), haze(colour)];
-	const ticks = flipbook(2, share =>
-		sprite(['ticks', colour, share], square(100), { resolution: 2.4 }, (pen, random) => {
-			for (let tick = 0; tick < 14; tick++) {
-				const length = random.between(10, 24);
-				at(
-					pen,
-					0,
-					0,
-					() => {
-						glow(pen, 98 - length, 0, length, colour, 0.9, 0.16);
-						glow(pen, 98 - length, 0, length, '#ffffff', 1, 0.07);
-					},
-					{ angle: ((tick + share) / 14) * TURN },
-				);
-			}
-		}),
-	);
+/** Trails that weave across the frame behind the product, as passing lights do in a long exposure. */
+function weaving(stage: Stage): Motion {
+	const { heart, floor } = stage;
+	const box = { x: -WAVELENGTH, y: -260, width: WAVELENGTH * 2, height: 520 };
 	return together(
-		shade(stage, 1.1),
-		swarm(points.length, position => seconds => {
-			const [x, y, size] = nth(points, position);
-			const life = cycle(seconds / (CLICK_SECONDS * 1.5) - position / points.length);
-			const [out, left] = [easeExpOut(life) * 0.85 + life * 0.15, smoothStep(1, 0.35, life)];
-			return [
-				put(bloom, x, y, size * 1.1, 0.6 * (1 - life) ** 2),
-				put(wave, x, y, size * out * 0.7, left),
-				put(wave, x, y, size * out * 0.42, left * 0.7),
-				put(ticks(position / 2), x, y, size * (0.3 + 0.85 * out), left),
-				put(star, x, y, size * (0.9 - 0.5 * life), left),
-			];
+		shade(stage, 0.8),
+		swarm(2, position => {
+			const colour = nth(bright(stage), position);
+			const skein = sprite(['skein', colour], box, { resolution: 0.45 }, pen => {
+				for (const [strand, width, alpha] of [
+					[0, 70, 0.08],
+					[0, 34, 0.16],
+					[0, 14, 0.8],
+					[1, 4, 0.8],
+					[2, 3, 0.6],
+					[-1, 5, 0.7],
+					[-2, 2, 0.5],
+					[0, 5, 1],
+				] as const) {
+					pen.fillStyle = fade(alpha < 1 ? colour : '#ffffff', alpha);
+					line(
+						pen,
+						width,
+						Array.from({ length: 121 }, (_, step) => [
+							box.x + (step / 120) * box.width,
+							Math.sin((step / 60) * TURN + strand * 0.22) * (170 + strand * 16),
+						]),
+					);
+				}
+			});
+			const pool = haze(colour);
+			return seconds => {
+				const x = cycle(seconds * (position ? -0.22 : 0.3) + position * 0.4) * WAVELENGTH - 40;
+				return [
+					put(pool, heart.x + (position ? 260 : -260), floor + 60, 4.4, 0.5, 1.2),
+					put(skein, x, heart.y + position * 60, 1, 1, 1.1 + 0.2 * Math.sin(seconds * 1.7 + position * 2)),
+				];
+			};
 		}),
-		seconds => [
-			between(
-				put(bloom, stage.heart.x, stage.floor, 5, 0.4 * (1 - cycle(seconds / CLICK_SECONDS)), 0.8),
-				stage.top,
-				FRAME.height,
-			),
-		],
 	);
 }
 
-export const SNAP: Effect = {
-	around(stage) {
-		const { box, top, heart } = stage;
-		const [left, right] = [Math.max(110, box.x - 30), Math.min(FRAME.width - 110, box.x + box.width + 30)];
-		return clicking(stage, [
-			[heart.x, heart.y, 7],
-			[right, Math.max(top + 260, box.y + 60), 2.3],
-			[left, heart.y + box.height * 0.2, 2],
-		]);
-	},
-	beside: stage =>
-		clicking(stage, [
-			[stage.heart.x - 20, stage.heart.y, 3.2],
-			[stage.heart.x + 110, stage.heart.y - 270, 1.5],
-		]),
-};
+export const GLOW: Effect = { close: circling, wide: weaving };

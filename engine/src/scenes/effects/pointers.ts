@@ -21,12 +21,12 @@ type Path = readonly (readonly [number, number])[];
 
 const YELLOW = '#ffe14d';
 const BLACK = '#0b0b0e';
-const POSES = 20;
+const POSES = 15;
 const LOOPS_PER_SECOND = 1;
 
 function stroked(pen: Pen, { colour, edge }: PointerInks, width: number, ...paths: Path[]): void {
 	for (const [style, extra] of [
-		[fade(edge, 0.55), 6],
+		[fade(edge, 0.7), 7],
 		[colour, 0],
 	] as const) {
 		pen.fillStyle = style;
@@ -51,19 +51,19 @@ const POINTERS: Record<Manner, Pointer> = {
 	sunlit(pen, phase, inks) {
 		for (let dot = 0; dot < 5; dot++) {
 			const y = dot * 29 - 84;
-			stroked(pen, inks, 9 + 9 * nod(cycle(phase - dot * 0.13)) ** 2, [
+			stroked(pen, inks, 12 + 10 * nod(cycle(phase - dot * 0.13)) ** 2, [
 				[0, y],
 				[0, y + 0.1],
 			]);
 		}
-		stroked(pen, inks, 8, chevron(82 + 10 * nod(phase - 0.65), 30));
+		stroked(pen, inks, 11, chevron(82 + 10 * nod(phase - 0.65), 30));
 	},
 	/** Wide, fine chevrons that sink and fade. */
 	cinema(pen, phase, inks) {
 		for (let step = 0; step < 3; step++) {
 			const life = (phase + step) / 3;
 			pen.globalAlpha = lifelong(life, 0.2, 0.8);
-			stroked(pen, inks, 7, chevron(lerp(-70, 100, life), 46, 32));
+			stroked(pen, inks, 9, chevron(lerp(-70, 100, life), 46, 32));
 		}
 	},
 	/** A long rule that draws out from a dot. */
@@ -72,7 +72,7 @@ const POINTERS: Record<Manner, Pointer> = {
 		stroked(
 			pen,
 			inks,
-			4,
+			5,
 			[
 				[0, -90],
 				[0, tip],
@@ -130,7 +130,7 @@ const POINTERS: Record<Manner, Pointer> = {
 				[-48, y + 30],
 				[-48, y],
 			];
-			pen.globalAlpha = 1 - 0.6 * cycle(phase * 2 - step / 3);
+			pen.globalAlpha = 1 - 0.45 * cycle(phase * 2 - step / 3);
 			pen.fillStyle = edge;
 			line(pen, 6, corners);
 			pen.fillStyle = step === 2 ? accent : colour;

@@ -4,7 +4,7 @@ import { roughNoise, smoothStep } from '../paint/brush';
 import { type Ball, type Fluid, paintFluid, rope } from './fluid';
 import { type Liquid, water } from './liquids';
 import { cycle, lifelong, put, slowMotion, swarm, together } from './motion';
-import { backlight, drop, ring, shade, sprite } from './sprites';
+import { backlight, drop, ring, shade, sprite, dimming } from './sprites';
 import { bell } from './studio';
 import type { Effect, Motion, Stage } from './types';
 
@@ -16,8 +16,9 @@ interface Crown {
 	fingers: number;
 }
 
-const FINGER_ROOM = 190;
-const RESOLUTION = 0.6;
+const FINGER_ROOM = 170;
+const RESOLUTION = 0.52;
+const RIM_STEPS = 1200;
 
 /** A wall thrown up from a ring on the table. Its rim hangs between fingers, and each finger breaks into drops. */
 function crown(random: Random, { foot, flare, height, fingers }: Crown): Fluid {
@@ -25,7 +26,7 @@ function crown(random: Random, { foot, flare, height, fingers }: Crown): Fluid {
 	// `side` runs from -1 to 1 across the wall, whatever its width at that height.
 	const tips = Array.from({ length: fingers + 1 }, (_, finger) => {
 		const side = ((finger + (finger % fingers ? random.between(-0.3, 0.3) : 0)) / fingers) * 2 - 1;
-		return { side, up: height * (1 - 0.3 * side * side) * random.between(0.72, 1) };
+		return { side, up: height * (1 - 0.26 * side * side) * random.between(0.8, 1) };
 	});
 	const halfWidth = (up: number) => foot + (flare - foot) * (0.3 * (up / height) + 1.3 * (up / height) ** 2);
 	const ball = (side: number, up: number, size: number): Ball => [side * halfWidth(up), -up, size];
@@ -40,7 +41,8 @@ function crown(random: Random, { foot, flare, height, fingers }: Crown): Fluid {
 		const sag = (to.side - from.side) * (flare * 0.3 + height * 0.2) * Math.sqrt(4 * share * (1 - share));
 		return { up: lerp(from.up, to.up, smoothStep(0, 1, share)) - sag, share };
 	}
-	const lip = rope(1500, share => {
+	const rims = Array.from({ length: RIM_STEPS }, (_, step) => rim((step / RIM_STEPS) * 2 - 1));
+	const lip = rope(900, share => {
 		const side = share * 1.998 - 0.999;
 		return ball(side, rim(side).up, 9 + 4 * noise(side * 7, 40));
 	});
@@ -51,15 +53,15 @@ function crown(random: Random, { foot, flare, height, fingers }: Crown): Fluid {
 	]);
 	const thrown = tips.flatMap(({ side, up }, position) => {
 		const [length, veer, size] = [
-			random.between(20, 90) * (1 - 0.5 * side * side),
+			random.between(10, 80) * (1 - 0.7 * side * side),
 			random.between(-0.06, 0.06),
 			random.between(11, 19),
 		];
 		const at = (out: number, radius: number) => ball(side + (veer * out) / 100, up + out, radius);
-		const edge = position % fingers ? [] : rope(300, share => ball(side, up * share, 9 + 4 * noise(share * 7, 9)));
+		const edge = position % fingers ? [] : rope(220, share => ball(side, up * share, 9 + 4 * noise(share * 7, 9)));
 		return [
 			...edge,
-			...rope(60, share => at(lerp(-40, length, share), 12 - 6 * bell(share, 0.68, 0.25) + (size - 12) * share ** 6)),
+			...rope(36, share => at(lerp(-40, length, share), 12 - 6 * bell(share, 0.68, 0.25) + (size - 12) * share ** 6)),
 			at(length + random.between(40, 60), size * random.between(0.4, 0.8)),
 		];
 	});
@@ -67,9 +69,9 @@ function crown(random: Random, { foot, flare, height, fingers }: Crown): Fluid {
 		balls: [...lip, ...puddle, ...thrown],
 		sheet(x, y) {
 			const side = x / halfWidth(-y);
-			const edge = rim(side);
-			const below = edge.up + y;
-			if (below <= 0 || -y < hem(side)) {
+			const edge = Math.abs(side) < 1 ? rims[Math.floor(((side + 1) / 2) * RIM_STEPS)] : undefined;
+			const below = edge ? edge.up + y : 0;
+			if (!edge || below <= 0 || -y < hem(side)) {
 				return 0;
 			}
 			const near = smoothStep(200, 0, below);
@@ -126,8 +128,8 @@ function crowning(stage: Stage, liquid: Liquid, foot: number, flare: number): Mo
 	});
 	const ripple = ring(liquid.glow, 0.06);
 	return together(
-		swarm(3, position => seconds => {
-			const life = cycle(seconds * 0.3 + position / 3);
+		swarm(2, position => seconds => {
+			const life = cycle(seconds * 0.3 + position / 2);
 			return put(
 				ripple,
 				heart.x,
@@ -148,11 +150,11 @@ function crowning(stage: Stage, liquid: Liquid, foot: number, flare: number): Mo
 
 export function splashRound(stage: Stage, liquid: Liquid): Motion {
 	const foot = clamp(stage.box.width * 0.5, 130, 400);
-	return together(shade(stage, 0.7), crowning(stage, liquid, foot, Math.min(640, foot + 330)));
+	return together(dimming(stage), crowning(stage, liquid, foot, Math.min(640, foot + 330)));
 }
 
 export const SPLASH: Effect = {
-	around: stage => splashRound(stage, water(stage)),
+	close: stage => splashRound(stage, water(stage)),
 	beside: stage =>
 		together(shade(stage), backlight(stage, stage.lighting.light, 0.2, 4), crowning(stage, water(stage), 120, 290)),
 };

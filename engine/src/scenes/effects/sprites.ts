@@ -118,7 +118,7 @@ export function flare(colour: string): Draw {
 /** A wave of light with a sharp front, and a wake of `wake` times its radius. */
 export function ring(colour: string, wake: number): Draw {
 	const tone = channelsOf(colour);
-	return disc(['ring', colour, wake], 400, (x, y, out) => {
+	return disc(['ring', colour, wake], 340, (x, y, out) => {
 		const front = bell(out, 0.97, 0.008);
 		const trail = out < 0.97 ? 0.6 * Math.exp((out - 0.97) / wake) : 0.6 * bell(out, 0.97, 0.012);
 		return withAlpha(
@@ -128,22 +128,20 @@ export function ring(colour: string, wake: number): Draw {
 	});
 }
 
-/** A billow of dust or spray, lit from above. */
-export function puff(colour: string, shadow: string, variant: number): Draw {
-	const [lit, dim] = [channelsOf(colour), channelsOf(mix(colour, shadow, 0.55))];
-	return sprite(['puff', colour, shadow, variant], square(RADIUS), { resolution: 0.9 }, (pen, random) => {
-		const noise = roughNoise(random, 5);
-		field(pen, square(RADIUS), 1.1, (x, y) => {
-			const out = Math.sqrt(x * x + y * y) / RADIUS;
+/** Powder that bursts from the middle in streaks, and billows where it slows. It is lit from above. */
+export function powder(colour: string, shadow: string, variant: number): Draw {
+	const [lit, dim] = [channelsOf(colour), channelsOf(mix(colour, shadow, 0.4))];
+	return sprite(['powder', colour, shadow, variant], square(RADIUS), { resolution: 1.7 }, (pen, random) => {
+		const [jets, noise] = [roughNoise(random, 3), roughNoise(random, 3)];
+		field(pen, square(RADIUS), 0.6, (x, y) => {
+			const out = Math.sqrt(x * x + y * y) / RADIUS + 1e-3;
 			if (out > 1) {
 				return NOTHING;
 			}
-			const billow = noise(x / 70, y / 70);
-			const slope = billow - noise((x - 4) / 70, (y - 6) / 70);
-			return withAlpha(
-				blend(dim, lit, 0.72 + slope * 1.1 - y / 400),
-				smoothStep(0.95, 0.05, out - billow * 0.4) * smoothStep(1, 0.75, out),
-			);
+			const billow = noise(x / 20, y / 20);
+			const jet = jets(x / out / 60 + billow * 0.12 + out * 0.5, y / out / 60);
+			const density = smoothStep(0.84, 0.32, out - jet * 0.36 * out - billow * 0.2 * out) * smoothStep(1, 0.85, out);
+			return withAlpha(blend(dim, lit, 0.7 + billow * 0.5 * out + jet * 0.4 - y / 300), density);
 		});
 	});
 }
@@ -151,17 +149,29 @@ export function puff(colour: string, shadow: string, variant: number): Draw {
 /** A pool of colour behind the effect. */
 export function backlight({ heart }: Stage, colour: string, opacity: number, size = 6.5): Motion {
 	const pool = haze(colour);
-	return seconds => [put(pool, heart.x, heart.y, size, opacity * (0.92 + 0.08 * Math.sin(seconds * 2.3)), size * 1.1)];
+	return seconds => [put(pool, heart.x, heart.y, size, opacity * (0.92 + 0.08 * Math.sin(seconds * 2.3)), size)];
 }
 
-/** Steam, spray and light show only against shade, so the set is dimmed behind them, and more so if it is pale. */
-export function shade(stage: Stage, strength = 1): Motion {
-	return backlight(stage, mix(stage.lighting.dark, '#000000', 0.25), (stage.pale ? 0.85 : 0.7) * strength, 9);
+/** An even pool of colour with a soft edge, wide enough to show on both sides of the product. */
+function pool({ heart }: Stage, colour: string, opacity: number): Motion {
+	const tone = channelsOf(colour);
+	const picture = disc(['pool', colour], 96, (_x, _y, out) => withAlpha(tone, smoothStep(1, 0.3, out)));
+	return () => [put(picture, heart.x, heart.y + 40, 7.4, opacity, 6.8)];
+}
+
+/** Dims a dark set behind the effect. A pale one is left clean. */
+export function dimming(stage: Stage, strength = 0.35): Motion {
+	return stage.pale ? () => [] : pool(stage, mix(stage.lighting.dark, '#000000', 0.25), strength);
+}
+
+/** Steam, spray and light show only against something deeper. Grey would dirty a pale set, so that gets a pool of colour. */
+export function shade(stage: Stage, strength = 0.66): Motion {
+	return stage.pale ? pool(stage, mix(stage.colours[0], stage.lighting.dark, 0.4), 0.85) : dimming(stage, strength);
 }
 
 /** The shadow under something of `radius` that stands at the origin. */
 export function footShadow({ lighting }: Stage, radius: number): Draw[] {
 	const shadow = haze(mix(lighting.dark, '#000000', 0.6));
 	const size = radius / RADIUS;
-	return [put(shadow, -radius * 0.2, 22, size * 2.1, 0.55, size * 0.5), put(shadow, 0, 10, size * 1.5, 1, size * 0.36)];
+	return [put(shadow, -radius * 0.2, 22, size * 2.1, 0.55, size * 0.5), put(shadow, 0, 16, size * 1.6, 1, size * 0.44)];
 }

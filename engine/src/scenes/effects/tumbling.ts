@@ -6,7 +6,7 @@ import { roughNoise, smoothStep, TURN } from '../paint/brush';
 import { mix } from '../paint/colour';
 import { cycle, flipbook, lifelong, put, slowMotion, swarm, together } from './motion';
 import { paintSolids, pitched, rolled, type Surface } from './solids';
-import { backlight, footShadow, haze, puff, RADIUS, shade, spark, sprite, square } from './sprites';
+import { backlight, footShadow, haze, powder, RADIUS, shade, spark, sprite, square, dimming } from './sprites';
 import { bell, blend, daylight, glazed, type Material, ramp } from './studio';
 import { onTable } from './table';
 import type { Effect, Motion, Stage } from './types';
@@ -32,7 +32,7 @@ function crumb(variant: number): Surface {
 	const noise = roughNoise(random, 3);
 	const breaks = Array.from({ length: 13 }, () => ({
 		facing: rolled(pitched([0, 1, 0], random.between(0, TURN)), random.between(0, TURN)),
-		depth: random.between(42, 80),
+		depth: random.between(36, 78),
 	}));
 	const tone = ramp('#54240a', '#d08a30', '#ffe6a4');
 	return {
@@ -50,7 +50,7 @@ function crumb(variant: number): Surface {
 				...breaks.map(({ facing, depth }) => depth / Math.max(0.01, x * facing[0] + y * facing[1] + z * facing[2])),
 			);
 			const rough = reach + noise(x * 2 + z, y * 2 - z) * 7;
-			return [x * rough * 1.1, y * rough, z * rough * 0.6];
+			return [x * rough * 1.15, y * rough * 1.1, z * rough * 0.36];
 		},
 	};
 }
@@ -61,12 +61,12 @@ function crunching(stage: Stage, wide: number): Motion {
 	const large = shapes.slice(0, 2).map((shape, variant) => tumbler(['crumb', variant], 60, 130, 0, shape));
 	const small = shapes.map((shape, variant) => tumbler(['crumb', variant], 4, 36, 0, shape));
 	const near = tumbler(['crumb', 'near'], 3, 50, 9, crumb(4));
-	const [dust, speck] = [puff('#f2c474', lighting.dark, 0), spark('#ffd488')];
+	const [dust, speck] = [powder('#f2c474', lighting.dark, 0), spark('#ffd488')];
 	const flying = (angle: number, reach: number, seconds: number) => {
 		const flown = slowMotion(seconds) * reach;
 		return [
 			heart.x + Math.cos(angle) * flown * 620 * wide,
-			Math.min(floor + reach * 60, heart.y + Math.sin(angle) * flown * 640 + seconds * seconds * 9),
+			Math.min(floor + reach * 60, heart.y + Math.sin(angle) * flown * (300 + 360 * wide) + seconds * seconds * 9),
 		] as const;
 	};
 	const burst = (
@@ -80,26 +80,34 @@ function crunching(stage: Stage, wide: number): Motion {
 		});
 	const inner = wide < 1 ? 0.1 : 0.55;
 	return together(
-		shade(stage),
-		backlight(stage, '#ffb84a', 0.4, 5.5 * wide),
-		seconds => [put(dust, heart.x, heart.y, (2 + 4.4 * slowMotion(seconds)) * wide, 0.6 - 0.3 * slowMotion(seconds))],
+		dimming(stage, 0.6),
+		seconds => [put(dust, heart.x, heart.y, (2 + 5 * slowMotion(seconds)) * wide, 0.6 - 0.3 * slowMotion(seconds))],
 		burst(90, inner, () => {
 			const size = random.between(0.03, 0.08);
 			return (x, y) => put(speck, x, y, size);
 		}),
-		burst(70, inner, position => {
-			const [bit, size] = [nth(small, position)(random.next()), 0.08 + 0.2 * random.next() ** 2];
+		burst(110, inner, position => {
+			const [bit, size] = [nth(small, position)(random.next()), 0.09 + 0.24 * random.next() ** 2];
 			return (x, y) => put(bit, x, y, size);
 		}),
-		burst(13, inner + 0.1, position => {
+		burst(18, inner + 0.1, position => {
 			const [start, size] = [(position % 3) * 0.14, random.between(0.42, 0.9)];
 			return (x, y, seconds) => put(nth(large, position)(start + slowMotion(seconds) * 0.22), x, y, size);
 		}),
-		burst(4, 0.95, position => (x, y) => put(near(position / 3), x, y, 1.15, 0.9)),
+		swarm(
+			3,
+			position => seconds =>
+				put(
+					near(position / 3),
+					heart.x + (position - 1) * 460 * slowMotion(seconds),
+					lerp(heart.y, floor + 330 - position * 50, slowMotion(seconds)),
+					0.3 + 0.7 * slowMotion(seconds),
+				),
+		),
 	);
 }
 
-export const CRUNCH: Effect = { around: stage => crunching(stage, 1), beside: stage => crunching(stage, 0.55) };
+export const CRUNCH: Effect = { close: stage => crunching(stage, 1), beside: stage => crunching(stage, 0.55) };
 
 /** A thin sheet whose half-width at each point along it is `width`. */
 function sheet(material: Material, width: (along: number) => number, curl: number): Surface {
@@ -128,7 +136,12 @@ function drifting({ top, random }: Stage, kinds: Tumbler[], { count, wind, fall,
 	const [wide, tall] = [FRAME.width + 400, FRAME.height - top + 200];
 	return swarm(count, position => {
 		const nearness = (position / count) ** 2;
-		const [x, y, turn, size] = [cycle(position * 0.618), random.next(), random.next(), lerp(...sizes, nearness)];
+		const [x, y, turn, size] = [
+			cycle(position * 0.57),
+			cycle(position * 0.755),
+			random.next(),
+			lerp(...sizes, nearness),
+		];
 		return seconds => {
 			const gone = (seconds + slowMotion(seconds) * 0.7) * (0.6 + nearness);
 			const flutter = Math.sin(seconds * 2.2 + position) * 34;
@@ -138,7 +151,7 @@ function drifting({ top, random }: Stage, kinds: Tumbler[], { count, wind, fall,
 	});
 }
 
-function blowing(stage: Stage): Motion {
+function blowing(stage: Stage, count: number, largest: number): Motion {
 	const { random, top, lighting } = stage;
 	const leaves = [
 		['#1e4210', '#62a028', '#dcf078'],
@@ -154,14 +167,14 @@ function blowing(stage: Stage): Motion {
 			2.5 +
 			46 * Math.sin(Math.max(0, (along - 0.14) / 0.86) ** 0.75 * Math.PI) * smoothStep(1.25, 0.5, along) -
 			2 * along;
-		return tumbler(['leaf', variant], 30, variant ? 60 : 130, variant * 4, {
+		return tumbler(['leaf', variant], 30, variant ? 60 : 150, variant * 4, {
 			...sheet(blade, outline, 36),
 			facets: [6, 24],
 		});
 	});
 	const gust = haze(mix(lighting.light, '#ffffff', 0.7));
 	return together(
-		backlight(stage, lighting.light, 0.4),
+		backlight(stage, lighting.light, 0.4, 5),
 		swarm(12, () => {
 			const [start, y] = [random.next(), random.between(top + 160, 1700)];
 			return seconds => {
@@ -169,39 +182,55 @@ function blowing(stage: Stage): Motion {
 				return put(gust, lerp(-300, 1380, life), y - life * 60, 4, lifelong(life) * 0.6, 0.07);
 			};
 		}),
-		drifting(stage, leaves, { count: 26, wind: 300, fall: -50, sizes: [0.4, 1.25], spin: 0.55 }),
+		drifting(stage, leaves, { count, wind: 300, fall: -50, sizes: [largest * 0.3, largest], spin: 0.55 }),
 	);
 }
 
-export const BREEZE: Effect = { around: blowing };
+export const BREEZE: Effect = { close: stage => blowing(stage, 18, 1.9), wide: stage => blowing(stage, 50, 1.3) };
 
-function showering(stage: Stage): Motion {
-	const foils = [...stage.colours, '#ffc83c', '#fff4e4'].map(colour => {
+function foilsOf(stage: Stage): Tumbler[] {
+	return [...stage.colours, '#ffc83c', '#fff4e4'].map(colour => {
 		const tone = ramp(mix(colour, '#000000', 0.45), colour, mix(colour, '#ffffff', 0.85));
 		const foil: Material = normal =>
 			tone(0.2 + 0.4 * daylight(normal) + 0.5 * bell(normal[1] - normal[0] * 0.6, 0.45, 0.25));
 		return tumbler(
 			['confetti', colour],
-			18,
-			56,
+			14,
+			64,
 			0,
 			sheet(foil, () => 46, 34),
 		);
 	});
-	return together(
-		shade(stage, 0.4),
-		drifting(stage, foils, { count: 110, wind: 20, fall: 210, sizes: [0.14, 0.5], spin: 0.9 }),
-	);
 }
 
-export const CONFETTI: Effect = { around: showering };
+/** A cannon's worth, fired from behind the product. */
+function popping(stage: Stage): Motion {
+	const { heart, random } = stage;
+	const foils = foilsOf(stage);
+	return swarm(150, position => {
+		const [reach, turn, size] = [random.between(330, 860), random.next(), 0.2 + 0.45 * (position / 150) ** 2];
+		return seconds => {
+			const flown = slowMotion(seconds) * reach;
+			const [x, y] = [heart.x + Math.cos(position * 2.4) * flown * 0.8, heart.y + Math.sin(position * 2.4) * flown];
+			return put(nth(foils, position)(turn + seconds * 0.8), x, y + seconds * 50 - 90, size);
+		};
+	});
+}
+
+export const CONFETTI: Effect = {
+	close: popping,
+	wide: stage => drifting(stage, foilsOf(stage), { count: 130, wind: 20, fall: 210, sizes: [0.18, 0.62], spin: 0.9 }),
+};
 
 function paper({ lighting }: Stage, dim?: (u: number, v: number) => number): Material {
-	const stock = glazed('#fffaf0', { ...lighting, dark: mix(lighting.dark, '#a08868', 0.7) }, 0, dim);
-	return (normal, u, v) => blend(stock(normal, u, v), [255, 246, 226], 0.25);
+	const stock = glazed('#f8eedc', { ...lighting, dark: mix(lighting.dark, '#6a5034', 0.7) }, 0, dim);
+	return (normal, u, v) => {
+		const ruled = u > 0.14 && u < 0.88 && v > 0.1 && v < 0.9 ? bell(cycle(v * 13), 0.5, 0.2) : 0;
+		return blend(stock(normal, u, v), [96, 84, 72], ruled * 0.3);
+	};
 }
 
-/** A blank book lies open, and its pages turn one after another. */
+/** A ruled book lies open, and its pages turn one after another. */
 function leafing(stage: Stage): Motion {
 	const { lighting } = stage;
 	const box = { x: -320, y: -440, width: 640, height: 560 };
@@ -221,23 +250,25 @@ function leafing(stage: Stage): Motion {
 			return [x * (1 + z / 1700) + z * 0.12, y, z];
 		},
 	});
-	const leaf = paper(stage, u => 0.5 + 0.5 * smoothStep(0, 0.35, u));
+	const leaf = paper(stage, u => 0.3 + 0.62 * smoothStep(0, 0.5, u));
 	const picture = (name: unknown, resolution: number, surfaces: () => Surface[]) =>
-		sprite(['book', name, lighting], box, { resolution, blur: 0.8 }, pen =>
+		sprite(['book', name, lighting], box, { resolution, blur: 0.6 / resolution }, pen =>
 			paintSolids(pen, box, 1 / resolution, 0.55, surfaces()),
 		);
-	const book = picture('open', 0.9, () =>
+	const book = picture('open', 0.7, () =>
 		[0, 1].flatMap(side => [
 			page(side, 0, glazed(lighting.dark, lighting, 0.2), 1.06),
-			...[8, 16, 24, 32, 40].map(raised => page(side, raised, raised % 16 ? leaf : paper(stage, () => 0.6))),
+			...[40, 30, 20, 10].map(raised =>
+				page(side, raised, raised === 40 ? leaf : paper(stage, () => 0.5 + raised / 150)),
+			),
 		]),
 	);
-	const turning = flipbook(24, share => picture(share, 0.5, () => [page(smoothStep(-0.15, 1.15, share), 41, leaf)]));
+	const turning = flipbook(18, share => picture(share, 0.42, () => [page(smoothStep(-0.15, 1.15, share), 41, leaf)]));
 	const shadow = footShadow(stage, 240);
 	return together(
-		shade(stage, 0.6),
+		dimming(stage),
 		backlight(stage, lighting.light, 0.4, 4),
-		onTable(stage, 540, 600, seconds => {
+		onTable(stage, 620, 600, seconds => {
 			const turns = [0, 1, 2]
 				.map(position => cycle(seconds * 0.8 + position / 3))
 				.sort((a, b) => Math.abs(b - 0.5) - Math.abs(a - 0.5));
@@ -247,17 +278,17 @@ function leafing(stage: Stage): Motion {
 }
 
 export const PAGES: Effect = {
-	around(stage) {
+	close(stage) {
 		const loose = tumbler(
 			['page', stage.lighting],
-			48,
-			170,
-			0,
+			36,
+			150,
+			1,
 			sheet(paper(stage), () => 68, 30),
 		);
 		return together(
-			shade(stage, 0.7),
-			drifting(stage, [loose], { count: 15, wind: 70, fall: -130, sizes: [0.6, 1.7], spin: 0.32 }),
+			dimming(stage),
+			drifting(stage, [loose], { count: 15, wind: 70, fall: -130, sizes: [0.8, 1.8], spin: 0.32 }),
 		);
 	},
 	beside: leafing,

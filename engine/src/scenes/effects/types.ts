@@ -31,12 +31,20 @@ export interface Stage extends Surroundings {
 /** The draws at a time in the shot. */
 export type Motion = (seconds: number) => Draw[];
 
-export interface Effect {
-	/** Behind a product that has the middle of the frame. */
-	around(stage: Stage): Motion;
-	/** On the table to its right. Without this, `around` plays there. */
-	beside?(stage: Stage): Motion;
-}
+/** A sensation is seen twice, in two different pictures. */
+export type Effect = {
+	/** Behind the product in its close-up. */
+	close(stage: Stage): Motion;
+} & (
+	| {
+			/** On the table to the product's right, for one that needs a glass, a bowl or room of its own. */
+			beside(stage: Stage): Motion;
+	  }
+	| {
+			/** Round the product in a wider shot. */
+			wide(stage: Stage): Motion;
+	  }
+);
 
 /** How a treatment moves: it picks the product's entrance, what plays behind it, and the cue's pointer. */
 export type Manner = 'sunlit' | 'cinema' | 'magazine' | 'pop' | 'sport' | 'neon' | 'scrapbook' | 'water';

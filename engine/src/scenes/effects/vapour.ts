@@ -1,11 +1,11 @@
-import { lerp } from '../../geometry';
+import { clamp, lerp } from '../../geometry';
 import { nth } from '../../lists';
-import { FRAME } from '../../render/frame';
+import { type Draw, FRAME } from '../../render/frame';
 import type { Point } from '../figure';
 import { at, field, glow, oval, roughNoise, smoothStep } from '../paint/brush';
 import { channelsOf, fade, mix } from '../paint/colour';
-import { cycle, lifelong, put, slowMotion, strips, swarm, together } from './motion';
-import { bokeh, puff, ring, shade, soapBubble, spark, sprite } from './sprites';
+import { between, cycle, lifelong, put, slowMotion, strips, swarm, together } from './motion';
+import { bokeh, powder, dimming, footShadow, ring, shade, soapBubble, spark, sprite } from './sprites';
 import { bell, NOTHING, withAlpha } from './studio';
 import type { Effect, Motion, Stage } from './types';
 
@@ -20,19 +20,19 @@ export function vapourColour({ lighting }: Stage): string {
 export function plume(stage: Stage, foot: Point, width: number, height: number, variant: number): Motion {
 	const colour = vapourColour(stage);
 	const tone = channelsOf(colour);
-	const curls = sprite(['plume', colour, variant % 2], PLUME, { resolution: 0.4 }, (pen, random) => {
+	const curls = sprite(['plume', colour, variant % 2], PLUME, { resolution: 0.3 }, (pen, random) => {
 		const [swirl, grain] = [roughNoise(random, 2), roughNoise(random, 2)];
-		field(pen, PLUME, 2.5, (x, y) => {
-			const across = x + swirl(x / 210, y / 250) * 78;
-			const along = y + swirl(x / 170 + 31, y / 230) * 110;
-			const veil = grain(across / 120, along / 520);
-			const folded = veil > 0 ? Math.exp(-veil * 4.5) : Math.exp(veil * 22);
-			return withAlpha(tone, (0.14 + 0.72 * folded) * bell(across, 0, 92) * smoothStep(200, 140, Math.abs(x)));
+		field(pen, PLUME, 3.3, (x, y) => {
+			const across = x + swirl(x / 300, y / 380) * 74;
+			const along = y + swirl(x / 220 + 31, y / 330) * 130;
+			const veil = grain(across / 150, along / 760);
+			const folded = veil > 0 ? Math.exp(-veil * 2.6) : Math.exp(veil * 9);
+			return withAlpha(tone, (0.2 + 0.62 * folded) * bell(across, 0, 92) * smoothStep(200, 140, Math.abs(x)));
 		});
 	});
 	return seconds => {
 		const risen = RISE_LIMIT * Math.tanh((seconds * (130 + variant * 22)) / RISE_LIMIT);
-		return strips(foot.y - height, foot.y, 8, y => {
+		return strips(foot.y - height, foot.y, 16, y => {
 			const up = (foot.y - y) / height;
 			const sway = Math.sin(up * 5 - seconds * 1.5 + variant * 2) * 34 * up;
 			return put(curls, foot.x + sway, foot.y - risen, (width / 260) * (0.7 + 0.75 * up), lifelong(up, 0.1, 0.4), 1);
@@ -43,11 +43,10 @@ export function plume(stage: Stage, foot: Point, width: number, height: number, 
 /** Steam that rises on both sides of the product, from behind it. */
 export function steamRound(stage: Stage): Motion {
 	const { heart, box, floor, top } = stage;
-	const reach = Math.min(400, box.width / 2 + 50);
-	const sides = Math.abs(heart.x - box.x - box.width / 2) < 1 ? [-reach, reach, 0] : [-70, 70];
+	const reach = Math.min(400, box.width / 2 + 30);
+	const sides = Math.abs(heart.x - box.x - box.width / 2) < 1 ? [-reach, reach, -reach * 0.7, reach * 0.7] : [-70, 70];
 	const plumes = sides.map((side, variant) => {
-		const y = side ? floor - 30 : box.y + 200;
-		return plume(stage, { x: heart.x + side, y }, 400, Math.min(1080, y - top + 100), variant);
+		return plume(stage, { x: heart.x + side, y: floor }, 400, Math.min(1080, floor - top + 100), variant);
 	});
 	return together(shade(stage), ...plumes);
 }
@@ -56,20 +55,20 @@ export function steamRound(stage: Stage): Motion {
 function sprayCone(colour: string, variant: number) {
 	const box = { x: -1100, y: -420, width: 1100, height: 840 };
 	const tone = channelsOf(colour);
-	return sprite(['spray', colour, variant], box, { resolution: 0.55 }, (pen, random) => {
+	return sprite(['spray', colour, variant], box, { resolution: 0.7 }, (pen, random) => {
 		const noise = roughNoise(random, 3);
 		field(pen, box, 6, (x, y) => {
 			const [out, lean] = [-x / 1100, y / (20 - x)];
 			const streaks = lerp(noise(lean * 16, out * 1.5), noise(x / 190, y / 150), out);
 			return Math.abs(lean) > 0.4
 				? NOTHING
-				: withAlpha(tone, bell(lean, 0, 0.17) * smoothStep(1, 0.1, out) * (0.5 + 0.34 * streaks));
+				: withAlpha(tone, bell(lean, 0, 0.19) * smoothStep(1, 0.2, out) * (0.6 + 0.34 * streaks));
 		});
-		for (let speck = 0; speck < 1700; speck++) {
+		for (let speck = 0; speck < 2600; speck++) {
 			const [out, lean] = [random.next() ** 0.7, (random.next() + random.next() - 1) * 0.37];
-			const size = 0.9 + random.next() ** 5 * 2.4;
-			pen.fillStyle = fade('#ffffff', random.between(0.4, 1) * smoothStep(1, 0.7, out));
-			oval(pen, -out * 1090, lean * out * 1090, size * (4 - 3 * out), size, -lean);
+			const size = 0.55 + random.next() ** 9 * 1.5;
+			pen.fillStyle = fade('#ffffff', random.between(0.3, 0.9) * smoothStep(1, 0.7, out));
+			oval(pen, -out * 1090, lean * out * 1090, size * (5 - 4 * out), size, -lean);
 		}
 	});
 }
@@ -96,60 +95,79 @@ function misting(stage: Stage): Motion {
 	);
 }
 
-export const MIST: Effect = { around: misting };
-
-/** A thud: a shock runs out through the air and along the floor, and chalk billows after it. */
-function thud(stage: Stage, wide: number): Motion {
-	const { heart, floor, top, random, lighting } = stage;
+/** Fog that hangs round the product, with fine drops falling through the light. */
+function hanging(stage: Stage): Motion {
+	const { heart, top, random } = stage;
 	const colour = vapourColour(stage);
-	const billows = [0, 1, 2].map(variant => puff(colour, lighting.dark, variant));
-	const [shock, grit] = [ring(colour, 0.07), spark(colour)];
-	const burst = (lean: number, flown: number) => ({
-		x: heart.x + Math.sin(lean) * flown * 620 * wide,
-		y: floor - 50 - Math.cos(lean) * flown * (floor - top) * 0.85,
-	});
+	const [cloud, speck] = [powder(colour, colour, 0), spark(colour)];
 	return together(
 		shade(stage),
-		swarm(11, position => {
-			const [lean, reach] = [(position / 10 - 0.5) * 3, random.between(0.5, 0.85)];
+		seconds => [put(cloud, heart.x, heart.y + seconds * 16, 5 + 2.4 * slowMotion(seconds), 0.4)],
+		swarm(260, () => {
+			const [start, side, size] = [random.next(), random.between(-1, 1), 0.04 + 0.1 * random.next() ** 4];
 			return seconds => {
-				const flown = slowMotion(seconds);
-				const { x, y } = burst(lean, flown * reach);
-				return put(nth(billows, position), x, y, (0.8 + 2.1 * flown) * Math.sqrt(wide), 1 - 0.35 * flown);
+				const life = cycle(start + seconds * (0.1 + size));
+				return put(speck, heart.x + side * (380 + life * 240), top + life * 1200, size, lifelong(life));
 			};
 		}),
-		swarm(110, () => {
-			const [lean, reach, size] = [
-				random.between(-1.55, 1.55),
-				random.between(0.4, 1.3),
-				0.04 + 0.12 * random.next() ** 3,
-			];
-			return seconds => {
-				const { x, y } = burst(lean, slowMotion(seconds) * reach);
-				return put(grit, x, y + seconds * seconds * 7, size);
-			};
-		}),
-		seconds => {
-			const life = cycle(seconds / 1.1);
-			const size = 1 + 7 * wide * (1 - (1 - life) ** 3);
-			return [
-				put(shock, heart.x, heart.y, size, (1 - life) ** 1.5),
-				put(shock, heart.x, floor - 20, size * 1.2, 1 - life, size * 0.2),
-			];
-		},
 	);
 }
 
-export const IMPACT: Effect = { around: stage => thud(stage, 1), beside: stage => thud(stage, 0.6) };
+export const MIST: Effect = { close: hanging, beside: misting };
+
+/** A thud at `from`: chalk bursts out `tall` times as high as it is wide, and shocks follow each other, as flat as `flat`. */
+function thud(stage: Stage, from: Point, tall: number, flat: number): Motion {
+	const { random, lighting, box } = stage;
+	const colour = vapourColour(stage);
+	const [far, near] = [powder(colour, lighting.dark, 0), powder(colour, lighting.dark, 1)];
+	const [shock, grit] = [ring(colour, 0.05), spark(colour)];
+	const reach = clamp(box.width / 200 + 3.8, 5.4, 7.4);
+	return together(
+		shade(stage),
+		seconds => {
+			const [flown, life] = [0.25 + 0.8 * slowMotion(seconds), cycle(seconds / 1.1)];
+			const size = 2 + 6 * (1 - (1 - life) ** 3);
+			// On a table, the lower half of the cloud is pressed flat along it.
+			const cloud = (picture: Draw, wide: number, opacity: number) => [
+				between(put(picture, from.x, from.y, wide, opacity, wide * tall), 0, from.y),
+				between(put(picture, from.x, from.y, wide, opacity, wide * flat), from.y, FRAME.height),
+			];
+			return [
+				...cloud(far, reach * flown * 1.15, 0.5),
+				...cloud(near, reach * flown ** 1.6 * 0.9, 0.85),
+				put(shock, from.x, from.y, size, (1 - life) ** 2, size * flat),
+			];
+		},
+		swarm(120, position => {
+			const [out, size] = [random.between(50, 115) * reach, 0.04 + 0.12 * random.next() ** 3];
+			const [across, down] = [Math.cos(position * 2.4), Math.sin(position * 2.4)];
+			return seconds => {
+				const flown = slowMotion(seconds) * out;
+				return put(
+					grit,
+					from.x + across * flown,
+					from.y + (flat < 1 ? -Math.abs(down) : down) * flown + seconds * seconds * 7,
+					size,
+				);
+			};
+		}),
+	);
+}
+
+export const IMPACT: Effect = {
+	close: stage => thud(stage, stage.heart, 1, 1),
+	wide: stage => thud(stage, { x: stage.heart.x, y: stage.floor - 40 }, 0.75, 0.2),
+};
 
 /** A heap of suds on the origin: soft lumps, covered in cells that are larger toward its edge. */
 function suds({ lighting }: Stage, variant: number) {
-	const shadow = mix(lighting.mid, '#c4cede', 0.72);
+	const shadow = mix(lighting.mid, '#dde4ee', 0.8);
 	const box = { x: -340, y: -470, width: 680, height: 540 };
 	return sprite(['suds', shadow, variant], box, { resolution: 0.8 }, (pen, random) => {
-		const lumps = Array.from({ length: 46 }, () => {
-			const x = random.between(-240, 240);
-			return { x, y: -random.next() * 350 * bell(x, 0, 170) - 20, size: random.between(36, 72) };
+		const lumps = Array.from({ length: 60 }, (_, lump) => {
+			const x = (cycle(lump * 0.618) * 2 - 1) * 250;
+			const up = lump % 3 ? random.next() * 290 * bell(x, 20, 210) : 0;
+			return { x, y: -up - 24, size: random.between(48, 76) * (1 - Math.abs(x) / 700) };
 		});
 		for (const { x, y, size } of lumps.sort((a, b) => a.y - b.y)) {
 			at(pen, x, y, () => {
@@ -157,14 +175,14 @@ function suds({ lighting }: Stage, variant: number) {
 				glow(pen, 0, 0, size * 1.3, shadow, 1);
 				glow(pen, -size * 0.2, -size * 0.3, size * 1.15, '#ffffff', 1);
 			});
-			for (let cell = 0; cell < 46; cell++) {
+			for (let cell = 0; cell < 34; cell++) {
 				const [angle, out, radius] = [
 					random.between(0, 7),
 					size * random.next() ** 0.4 * 0.95,
-					2 + random.next() ** 6 * 15,
+					1.6 + random.next() ** 12 * 17,
 				];
 				const [left, up] = [x + Math.cos(angle) * out, y + Math.sin(angle) * out];
-				pen.fillStyle = fade(shadow, 0.45);
+				pen.fillStyle = fade(shadow, 0.5);
 				pen.strokeStyle = fade('#ffffff', 0.8);
 				pen.lineWidth = 1.2;
 				oval(pen, left, up, radius);
@@ -178,14 +196,18 @@ function suds({ lighting }: Stage, variant: number) {
 
 function lathering(stage: Stage, heaps: number[]): Motion {
 	const { floor, top, random, heart } = stage;
-	const [small, large] = [soapBubble(56), soapBubble(200)];
+	const [small, large, shadow] = [soapBubble(56), soapBubble(200), footShadow(stage, 230)];
 	return together(
-		shade(stage, 0.7),
+		dimming(stage),
 		swarm(heaps.length, position => {
 			const heap = suds(stage, position);
 			return seconds => {
 				const swell = slowMotion(seconds * 0.6);
-				return put(heap, nth(heaps, position), floor - 40, 0.95 + 0.15 * swell, 1, 0.8 + 0.45 * swell);
+				const x = nth(heaps, position);
+				return [
+					...shadow.map(part => put(part, x, floor - 36, 1, 0.45)),
+					put(heap, x, floor - 40, 0.95 + 0.15 * swell, 1, 0.8 + 0.45 * swell),
+				];
 			};
 		}),
 		swarm(26, position => {
@@ -209,6 +231,6 @@ function lathering(stage: Stage, heaps: number[]): Motion {
 }
 
 export const LATHER: Effect = {
-	around: stage => lathering(stage, [stage.box.x - 10, stage.box.x + stage.box.width + 10]),
+	close: stage => lathering(stage, [stage.box.x - 10, stage.box.x + stage.box.width + 10]),
 	beside: stage => lathering(stage, [stage.heart.x - 30]),
 };

@@ -37,7 +37,7 @@ const FINISHES: Record<Material, Finish> = {
 	},
 	wood: {
 		colour: '#96592c',
-		own: 0.6,
+		own: 0.8,
 		gloss: 0.6,
 		figure(noise, u, v, focus) {
 			const rings = v + u * 0.07 + noise(u * 0.7, v * 2.5) * 0.035;
@@ -46,12 +46,12 @@ const FINISHES: Record<Material, Finish> = {
 	},
 	marble: {
 		colour: '#e6e0d8',
-		own: 0.5,
+		own: 0.6,
 		gloss: 0.85,
 		figure(noise, u, v, focus) {
 			const cloud = noise(u * 3.4, v * 9);
 			const seam = Math.abs(noise(u * 0.7 + v * 1.1, v * 2.1 - u * 0.5) + cloud * 0.14);
-			return cloud * 0.035 - Math.exp(-seam / (0.15 - 0.115 * focus)) * (0.04 + 0.17 * focus) * (0.7 + cloud);
+			return cloud * 0.035 - Math.exp(-seam / (0.24 - 0.15 * focus)) * (0.05 + 0.1 * focus) * (0.7 + cloud);
 		},
 	},
 };

@@ -103,6 +103,6 @@ export function stageBacking({ shot, input, set, typeBottom }: BackingStaging, b
 	if (!sensation || cueOf(shot, input)) {
 		return stageAura(mannerOf(direction), surroundings);
 	}
-	const effect = stageEffect(sensation, surroundings, shot.product !== 'closeUp');
+	const effect = stageEffect(sensation, surroundings, shot.product === 'closeUp');
 	return isOpeningOrLoop(shot) ? (seconds, framing) => effect(openingClock(seconds), framing) : effect;
 }

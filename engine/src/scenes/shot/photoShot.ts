@@ -25,8 +25,8 @@ const SNAP = 0.05;
 /** Above an inset, the product ends here. */
 const SHARED_BASE = 1160;
 
-/** Places the product of a photo that fills the frame, below the type and clear of any cue. */
-export function placePhoto(whole: Subject, role: Shot['product'], typeBottom: number, cued: boolean) {
+/** Places the product of a photo that fills the frame, below the type and clear of any cue. One set `aside` leaves room for an effect. */
+export function placePhoto(whole: Subject, role: Shot['product'], typeBottom: number, cued: boolean, aside = false) {
 	const subject = role === 'closeUp' ? whole : { ...whole, label: whole.name };
 	const stage: Region = {
 		left: MARGIN,
@@ -41,7 +41,7 @@ export function placePhoto(whole: Subject, role: Shot['product'], typeBottom: nu
 		const beside = placeProduct(subject, 0, { ...stage, left: CUE_BOX.x + CUE_BOX.width + CUE_GAP });
 		return role === 'paired' || beside.scale < above.scale * BESIDE_CUE_LEAST_SIZE ? above : beside;
 	}
-	return placeProduct(subject, 0, role === 'tabletop' ? { ...stage, ...TABLETOP } : stage);
+	return placeProduct(subject, 0, aside ? { ...stage, ...TABLETOP } : stage);
 }
 
 /** A set with no layers of its own, since the photo is the place. */

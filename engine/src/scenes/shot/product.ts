@@ -203,9 +203,9 @@ export function stageProduct(staging: ProductStaging): (camera: Camera) => Draw[
 			...behind,
 			// A support only slides, so that it always reaches the edges of the frame.
 			...(under ? [shifted(under, slide, 0)] : []),
+			...(backlit && support === 'ledge' && !lying ? [moved(reflection, -arrival.y)] : []),
 			...backing(seconds, { pivot, scale, slide }),
 			...shadows.map(shadow => moved(shadow)),
-			...(backlit && support === 'ledge' && !lying ? [moved(reflection, -arrival.y)] : []),
 			...(backlit && set && !lying && (standing || trim === 'shadow')
 				? [{ ...moved(outline(set.lighting.light, 5)), opacity: 0.55 }]
 				: []),
