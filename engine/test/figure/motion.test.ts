@@ -54,7 +54,9 @@ describe.each(ACTION_NAMES)('%s', name => {
 	});
 });
 
-describe.each(ACTION_NAMES.filter(name => describeAction(name).travels))('%s over the ground', name => {
+const ON_FOOT = ACTION_NAMES.filter(name => describeAction(name).travels && !ACTIONS[name].rolls);
+
+describe.each(ON_FOOT)('%s over the ground', name => {
 	it('does not slide its feet at the speed that the layout gives', () => {
 		const { groundSpeed } = actionLayout(person, name, { height: drawnHeight(175), facing: 'right' });
 		const soles = skeletons(name).map(({ legs }, frame) =>

@@ -80,7 +80,7 @@ export function running(): Gait {
 		motion(phase) {
 			const drive = wave(phase, 1, 0.13);
 			return {
-				root: [0, 90 + 3.6 * wave(phase, 2, 0.52), 0],
+				root: [0, 89.4 + 3.6 * wave(phase, 2, 0.52), 0],
 				hips: [12, 0, drive * 7],
 				chest: [10 + wave(phase, 2, 0.05) * 1.4, 0, drive * -14],
 				head: [wave(phase, 2, 0.15) * 1.5, 0, 0],

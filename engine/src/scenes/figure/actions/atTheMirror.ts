@@ -4,10 +4,10 @@ import { itemAt } from '../../../lists';
 import type { Action, Moment } from '../action';
 import { wave } from '../curves';
 import { arm, flung, keyed, layered, leg, type Motion, planted, toAndFro } from '../pose';
-import { frame, oval } from '../props/joinery';
+import { frame, oval, pierced } from '../props/joinery';
 import { DRESSING_TABLE, foam, TUB, TUB_RIM, VANITY_GLASS, WASHSTAND } from '../props/washroom';
 import { onHead } from '../props/worn';
-import { arc, beads, bend, confined, line, place, polygon, type Shape, slab, type Spot, stroke } from '../shapes';
+import { arc, beads, bend, confined, line, place, type Shape, slab, type Spot, stroke } from '../shapes';
 import { steps } from '../space';
 import type { Person } from '../types';
 import { ATTITUDES } from './attitudes';
@@ -24,7 +24,7 @@ import {
 	PALM_DOWN,
 	wristAt,
 } from './poses';
-import { aimed, atNape, BACK, DOWN, footAt, handAt, trunk } from './sideOn';
+import { aimed, atNape, DOWN, footAt, handAt, trunk } from './sideOn';
 
 /** An arch, by its middle, its foot and the height at which it starts to curve. */
 interface Glass {
@@ -34,7 +34,7 @@ interface Glass {
 	radius: number;
 }
 
-const TALL: Glass = { x: 72, bottom: 1, shoulder: 152, radius: 33 };
+const TALL: Glass = { x: 78, bottom: 1, shoulder: 152, radius: 33 };
 
 function frameOf({ x, bottom, shoulder, radius }: Glass): Shape {
 	return line(
@@ -95,15 +95,20 @@ const HAIR_LIFTED = toAndFro(by => ({
 const COLLAR_STRAIGHTENED = toAndFro((by, phase) => ({
 	...trunk([0, 100], 2, by(0, -5), by(-6, -18), 26),
 	leftArm: BACK_HAND_IN_POCKET,
-	rightArm: handAt([15 + wave(phase, 3), 136], [0.7, -1], aimed(214, 0.5, 1)),
+	rightArm: handAt([21 + wave(phase, 3), 139], [1, -0.9], aimed(236, 0.5, 1)),
 	...ON_THE_BACK_TOE,
 }));
-const CUFF_TUGGED = toAndFro(by => ({
-	...trunk([-2, 100], 0, by(4, -3), by(20, -6)),
-	leftArm: handAt([by(20, 17), 110], BACK, aimed(110, 0.5)),
-	rightArm: handAt([26, by(116, 120)], DOWN, aimed(126, 0.8)),
-	leftLeg: planted(6, -16),
-	rightLeg: planted(6, 12),
+const HAIR_SMOOTHED = toAndFro(by => ({
+	...trunk([by(-4, 0), 100], 4, by(4, 0), by(10, -4), 24),
+	leftArm: BACK_HAND_IN_POCKET,
+	rightArm: arm([4, by(16, 18), by(12, 6)], {
+		from: 'head',
+		elbow: [0.1, -0.3, 1],
+		palm: [0, -1, -0.3],
+		fingers: [0, 0.1, -1],
+	}),
+	leftLeg: planted(6, -26, -16),
+	rightLeg: planted(6, 8),
 }));
 const TURNED_AWAY = layered(ATTITUDES.overShoulder.motion, () => ({
 	rightArm: flung(8, 12, 20, -1),
@@ -112,7 +117,7 @@ const TURNED_AWAY = layered(ATTITUDES.overShoulder.motion, () => ({
 
 /** Each has its own mirror, and a way to stand before it for a woman and for a man. */
 const LONG_LOOKS = [
-	before(TALL, [frameOf(TALL)], HAND_ON_HIP, HAND_ON_HIP),
+	before(TALL, [frameOf(TALL)], HAND_ON_HIP, ATTITUDES.standTall.manly),
 	before(
 		CHEVAL,
 		[
@@ -128,15 +133,23 @@ const LONG_LOOKS = [
 		HAIR_LIFTED,
 		COLLAR_STRAIGHTENED,
 	),
-	before(SQUARE, [frame(44, 0, 112, 186, 3.4)], TURNED_AWAY, CUFF_TUGGED),
+	before(SQUARE, [frame(44, 0, 112, 186, 3.4)], TURNED_AWAY, HAIR_SMOOTHED),
 ];
+
+/** Streaks of light, which tell a mirror from a bat. */
+const SHEEN = [-2.4, 1.4].map((x): Spot[] => [
+	[x - 2.4, 14],
+	[x + 1.4, 22],
+	[x + 3, 22],
+	[x - 0.8, 14],
+]);
 
 function inHand(motion: Motion, angle: number, glass: Spot[], handle: Shape[]) {
 	const held = ({ right, phase }: Moment, part: Shape[]) => place(part, right, { angle: angle + 4 * wave(phase) });
 	return {
 		motion,
 		props: (moment: Moment) => held(moment, [...handle, line(0.9, ...glass)]),
-		backdrop: (moment: Moment) => held(moment, [polygon(...glass)]),
+		backdrop: (moment: Moment) => held(moment, [pierced(glass, ...SHEEN)]),
 	};
 }
 
@@ -167,7 +180,7 @@ const CLOSE_LOOKS = [
 			...ON_THE_BACK_TOE,
 		})),
 		-22,
-		[[-7, 8], [7, 8], [8, 20], ...arc([0, 20], 8, 0, 180), [-7, 8]],
+		oval([0, 19], 8, 11),
 		HANDLE,
 	),
 ];

@@ -4,9 +4,11 @@ import { wave } from '../curves';
 import { type Arm, arm, flung, layered, leg, type Motion, opened, planted, type Pose, toAndFro } from '../pose';
 import { slungJacket } from '../props/garments';
 import { place } from '../shapes';
+import { add, at } from '../space';
 import type { Person } from '../types';
 import { variantOf } from './holding';
 import {
+	BACK_HAND_IN_POCKET,
 	BACK_HAND_ON_HIP,
 	FREE_HAND,
 	FRONT_HAND_IN_POCKET,
@@ -14,8 +16,9 @@ import {
 	ON_THE_BACK_TOE,
 	POINTED_TOE,
 	POSED,
+	TALL,
 } from './poses';
-import { trunk } from './sideOn';
+import { aimed, trunk } from './sideOn';
 
 const TOWARDS_LEFT = { toeOut: 170, knee: [0, 0.2, -1] } as const;
 
@@ -35,10 +38,10 @@ const HAND_IN_HAIR = toAndFro(by => ({
 
 /** The same gesture with the hips square and both feet down. */
 function squared(motion: Motion, changes: Partial<Pose>): Motion {
-	return layered(motion, () => ({ hips: opened(2, 40), ...WEIGHT_BACK, ...changes }));
+	return layered(motion, () => ({ root: TALL, hips: opened(2, 40), ...WEIGHT_FORWARD, ...changes }));
 }
 
-const WEIGHT_BACK = { leftLeg: planted(5, -8), rightLeg: planted(5, 24, 0, { toeOut: 0 }) };
+const WEIGHT_FORWARD = { leftLeg: planted(6, -26, -12, { toeOut: 50, knee: [0.8, 0, 0.5] }), rightLeg: planted(5, 7) };
 
 const HANDS_ON_HIPS = toAndFro(by => ({
 	root: [0, 100, by(-6, -3)],
@@ -58,13 +61,13 @@ function hasJacketOff({ out }: Person): boolean {
 const JACKET_ON_SHOULDER: Partial<Action> = {
 	motion: toAndFro(by => ({
 		...trunk([by(0, 3), 100], 5, by(-4, -8), by(-4, -16), 30),
-		leftArm: arm([2, 9, -5], { curl: 0.8, elbow: [0.2, -0.5, 1] }),
-		rightArm: FRONT_HAND_IN_POCKET,
+		leftArm: BACK_HAND_IN_POCKET,
+		rightArm: arm([2, 3, 13], { elbow: [0.1, -1, 0.6], ...aimed(250, 0.6, 1) }),
 		...ON_THE_BACK_TOE,
 	})),
 	manly: undefined,
-	props: ({ left, phase }) =>
-		place(slungJacket(phase), [left[0] - 3, left[1] - 2], { angle: -17 + 3 * wave(phase, 1, 0.3) }),
+	props: ({ camera, figure, phase }) =>
+		place(slungJacket(phase), camera.see(at(figure.neck, 0, 0, -8)), { angle: -20 + 3 * wave(phase, 1, 0.3) }),
 };
 
 export const ATTITUDES = {
@@ -123,7 +126,12 @@ export const ATTITUDES = {
 		phrase: 'standing tall, chin up',
 		wind: 0.45,
 		motion: HANDS_ON_HIPS,
-		manly: layered(HANDS_ON_HIPS, () => ({ hips: opened(3, 40), rightArm: FRONT_HAND_IN_POCKET, ...WEIGHT_BACK })),
+		manly: layered(HANDS_ON_HIPS, (_, { root }) => ({
+			root: add(root, [0, 0, 5]),
+			hips: opened(1, 44),
+			rightArm: FRONT_HAND_IN_POCKET,
+			...WEIGHT_FORWARD,
+		})),
 		suited: person => (hasJacketOff(person) ? variantOf(person, [JACKET_ON_SHOULDER, {}]) : {}),
 	},
 	armsUp: {

@@ -96,11 +96,11 @@ export const DRESSING = {
 		phrase: 'striking a pose in the new shoes',
 		onFeet: true,
 		manly: toAndFro(by => ({
-			...trunk([by(-3, 0), 100], -3, by(6, 0), by(24, 4), 40),
+			...trunk([by(0, 3), 100], 4, by(2, -4), by(22, -6), 44),
 			leftArm: BACK_HAND_IN_POCKET,
-			rightArm: flung(by(14, 22), by(36, 52), by(50, 76), -1),
-			leftLeg: planted(5, -4),
-			rightLeg: planted(5, 26, by(-48, -62)),
+			rightArm: FRONT_HAND_IN_POCKET,
+			leftLeg: leg([5, by(40, 50), by(-44, -48)], by(-96, -112), { knee: [0, -1, 0.5] }),
+			rightLeg: planted(5, 3),
 		})),
 		wind: 0.3,
 		motion: toAndFro(by => ({

@@ -36,7 +36,11 @@ export const IN_TOWN = {
 		motion: toAndFro((by, phase) => ({
 			...trunk([by(0, 4), 110], 8, by(2, 5), by(-4, -10), 44),
 			leftArm: FREE_HAND,
-			rightArm: flung(by(128, 140), by(146, 158), 156 + 14 * wave(phase, 2), -1, { curl: 0.1 }),
+			rightArm: flung(by(126, 138), by(168, 178), 182 + 14 * wave(phase, 2), -1, {
+				curl: 0.15,
+				spread: 1,
+				palm: [-1, 0, 0.2],
+			}),
 			leftLeg: footAt([-28, KERB + 17], -50, [1, 0]),
 			rightLeg: footAt([6, KERB + 9], 0, [1, 0]),
 		})),

@@ -75,7 +75,7 @@ export const RUNNING_LATE = {
 	rushOut: {
 		today: true,
 		phrase: 'dashing out with one arm in a jacket and keys in hand',
-		seconds: 0.8,
+		seconds: 22 / 30,
 		yaw: 90,
 		wind: 0.8,
 		stride: DASH.stride,

@@ -18,7 +18,7 @@ export const STANDING_OUT = {
 		wind: 0.15,
 		calm: ALWAYS,
 		waist: 44,
-		rest: [-33, 45],
+		rest: [-35, 45],
 		motion: layered(
 			keyed(
 				{

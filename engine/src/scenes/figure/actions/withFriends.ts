@@ -8,7 +8,7 @@ import { guest } from '../props/companions';
 import { HAMPER, rug } from '../props/outdoors';
 import { asArticle, place, type Shape, slab } from '../shapes';
 import { DANCE } from './highSpirits';
-import { BACK_HAND_IN_POCKET, FREE_HAND, ON_THE_BACK_TOE, POINTED_TOE, POSED } from './poses';
+import { BACK_HAND_IN_POCKET, FREE_HAND, FRONT_HAND_ON_HIP, ON_THE_BACK_TOE, POINTED_TOE, POSED } from './poses';
 import { aimed, BACK, DOWN, footAt, handAt, trunk } from './sideOn';
 
 const TOGETHER = { ...POSED, company: true, jaw: 7 } as const;
@@ -21,14 +21,12 @@ interface Mark extends Partial<Performance> {
 	scale?: number;
 	/** How far behind the buyer they are in the loop. */
 	late?: number;
-	/** Which of the buyer's friends, if not the next. */
-	nth?: number;
 }
 
 function friends(...marks: Mark[]) {
 	return ({ person, phase }: Moment): Shape[] =>
-		marks.flatMap(({ x, mirrored, scale, late = 0.1, nth, ...performance }, which) =>
-			place(guest(person, nth ?? which, { ...TOGETHER, ...performance }, phase - late).shapes, [x, 0], {
+		marks.flatMap(({ x, mirrored, scale, late = 0.1, ...performance }, which) =>
+			place(guest(person, which, { ...TOGETHER, ...performance }, phase - late).shapes, [x, 0], {
 				mirrored,
 				scale,
 			}),
@@ -42,7 +40,7 @@ const KNEELING_FRIEND = toAndFro(by => ({
 	leftLeg: footAt([-6, 9], -152, [1, -0.2]),
 	rightLeg: footAt([-3, 9], -152, [1, -0.2]),
 }));
-const picnicFriend = friends({ motion: KNEELING_FRIEND, x: 132, mirrored: true });
+const picnicFriend = friends({ motion: KNEELING_FRIEND, x: 133, mirrored: true });
 
 const DELIGHTED = toAndFro(by => ({
 	...trunk([by(0, 4), 100], 6, by(-4, -10), by(-4, -16), 40),
@@ -80,6 +78,13 @@ const HANDS_UP = layered(DANCE.motion, phase => ({
 	rightArm: flung(136, 176 + 14 * wave(phase), 176 + 24 * wave(phase, 1, 0.1), 1),
 }));
 
+const ONE_ARM_UP = layered(DANCE.motion, () => ({ rightArm: FRONT_HAND_ON_HIP }));
+const TWO_STEP = layered(DANCE.manly, phase => ({
+	leftArm: BACK_HAND_IN_POCKET,
+	rightArm: flung(24, 140 + 14 * wave(phase, 2), 150, 1, { curl: 0.5 }),
+}));
+const JOINING_IN = { ...DANCE, motion: ONE_ARM_UP, manly: TWO_STEP };
+
 export const WITH_FRIENDS = {
 	picnic: {
 		...TOGETHER,
@@ -87,7 +92,7 @@ export const WITH_FRIENDS = {
 		setting: 'outdoors',
 		seconds: 3.2,
 		waist: 0,
-		rest: [72, 0],
+		rest: [69, 0],
 		motion: toAndFro(by => ({
 			...trunk([-12, 11], -22, by(-10, -18), by(0, -22), 30),
 			leftArm: handAt([-42, 5], BACK, aimed(-86, 0.1, 1)),
@@ -105,7 +110,11 @@ export const WITH_FRIENDS = {
 		motion: toAndFro((by, phase) => ({
 			...trunk([by(0, 4), 100], 6, by(-3, -7), by(-6, -14), 40),
 			leftArm: FREE_HAND,
-			rightArm: flung(132, 164 + 16 * wave(phase, 3), 168 + 28 * wave(phase, 3, 0.1), -1, { spread: 1, curl: 0.05 }),
+			rightArm: flung(118, 170 + 12 * wave(phase, 3), 174 + 26 * wave(phase, 3, 0.1), -1, {
+				spread: 1,
+				curl: 0.05,
+				palm: [-1, 0, 0.2],
+			}),
 			leftLeg: planted(5, -30, by(-30, -48)),
 			rightLeg: planted(5, 16),
 		})),
@@ -121,7 +130,7 @@ export const WITH_FRIENDS = {
 		phrase: 'walking and laughing with two friends',
 		stride: walking(PACE).stride,
 		props: friends(
-			{ ...strolling(0.95, phase => ({ rightArm: flung(8, 130 + 10 * wave(phase), 130, 1) })), x: -66, late: 0.3 },
+			{ ...strolling(0.95, phase => ({ head: [-16 + 4 * wave(phase, 2), 0, 0] })), x: -66, late: 0.3 },
 			{
 				...strolling(0.98, () => ({ chest: opened(-4, 48), head: [-4, 0, 160], leftArm: BACK_HAND_IN_POCKET })),
 				x: 66,
@@ -152,7 +161,11 @@ export const WITH_FRIENDS = {
 		phrase: 'dancing with two friends',
 		company: true,
 		jaw: 7,
-		props: friends({ ...DANCE, motion: HANDS_UP, manly: HANDS_UP, x: -76, scale: 0.96, late: 0.5 }),
-		backdrop: friends({ ...DANCE, nth: 1, x: 60, mirrored: true, scale: 0.88, late: 0.3 }),
+		motion: HANDS_UP,
+		manly: HANDS_UP,
+		props: friends(
+			{ ...JOINING_IN, x: 70, mirrored: true, scale: 0.96, late: 0.5 },
+			{ ...JOINING_IN, x: -72, scale: 0.93, late: 0.15 },
+		),
 	},
 } satisfies Record<string, Action>;

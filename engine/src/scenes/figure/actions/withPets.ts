@@ -1,14 +1,14 @@
 import type { Action, Moment } from '../action';
-import { track, wave } from '../curves';
+import { looped, track, wave, wrap } from '../curves';
 import { running } from '../gaits';
-import { flung, keyed, layered, pinned, planted, swung, toAndFro } from '../pose';
+import { flung, keyed, layered, opened, pinned, planted, swung, toAndFro } from '../pose';
 import { collarAt, curledPet, DOG_COLLAR, gallopingDog, lead, standingDog, standingNeck } from '../props/animals';
 import { daisy, tuft } from '../props/outdoors';
 import { SIDE_TABLE_TOP, sideTable, sofa, wholeSofa } from '../props/sofas';
 import { line, place, type Shape, type Spot } from '../shapes';
-import { saturate, sin } from '../space';
+import { add, saturate, sin } from '../space';
+import type { Person } from '../types';
 import { ALWAYS, AT_EASE, POSED } from './poses';
-import { handAt, trunk } from './sideOn';
 
 const RUN = running();
 const RUNS_AHEAD = 96;
@@ -24,7 +24,7 @@ const sniffing = (phase: number) => ({
 	wags: 6,
 	bow: 0.12,
 });
-const WAITS_AT = 112;
+const WAITS_AT = 102;
 const eager = track([0, 0.5], [0.3, 1], [0.48, 1], [0.62, 0], [0.85, 0]);
 const waiting = (phase: number) => ({ neck: 56, nose: 26 + 16 * (1 - eager(phase)), wags: 7, bow: eager(phase) });
 
@@ -33,83 +33,96 @@ function collarOf(x: number, pose: Parameters<typeof standingNeck>[0], side = 1)
 	return [x + side * ahead, up];
 }
 
-const THROWING = keyed(
-	{ ...AT_EASE, leftLeg: planted(7, 22), rightLeg: planted(7, -26, -10) },
-	[
-		0,
-		{ ...trunk([-2, 93], 2, 0, 6), leftArm: swung(20, 50, 4), rightArm: handAt([-24, 96], [-1, -0.4], { curl: 0.6 }) },
-	],
-	[
-		0.22,
-		{
-			root: [0, 91, -8],
-			chest: [-10, 0, -40],
-			head: [-10, 0, 0],
-			leftArm: swung(96, 126, 0),
-			rightArm: handAt([-52, 152], [-0.6, -1], { curl: 0.6 }),
-		},
-	],
-	[
-		0.42,
-		{
-			root: [0, 91, -9],
-			chest: [-13, 0, -46],
-			head: [-16, 0, 0],
-			leftArm: swung(112, 134, 0),
-			rightArm: handAt([-48, 162], [-0.6, -1], { curl: 0.6 }),
-		},
-	],
-	[
-		0.53,
-		{
-			root: [0, 93, 2],
-			chest: [2, 0, 0],
-			head: [-18, 0, 0],
-			leftArm: swung(30, 70, 4),
-			rightArm: handAt([4, 182], [0.4, -0.6], { curl: 0.5 }),
-		},
-	],
-	[
-		0.66,
-		{
-			root: [0, 92, 8],
-			chest: [12, 0, 28],
-			head: [-16, 0, 0],
-			leftArm: swung(-30, -6, 5),
-			rightArm: handAt([62, 146], [0, -1], { curl: 0.15 }),
-			rightLeg: planted(7, -26, -44),
-		},
-	],
-	[
-		0.84,
-		{
-			root: [0, 93, 4],
-			chest: [6, 0, 10],
-			head: [-6, 0, 0],
-			leftArm: swung(-10, 14, 5),
-			rightArm: handAt([20, 92], [-1, -0.6], { curl: 0.4 }),
-		},
-	],
+/** [phase, upper arm, forearm, twist of the chest]. The arm goes once right round. */
+// prettier-ignore
+const OVERARM: [number, number, number, number][] = [
+	[0, -30, -50, -6], [0.14, -78, -168, -40], [0.42, -104, -176, -52], [0.53, -190, -186, -6], [0.64, -272, -256, 26], [0.84, -310, -276, 18],
+];
+/** With the full turn taken out, so that its ends meet. */
+const overarm = looped(
+	OVERARM.map(([phase, upper, lower, twist]) => [phase, upper + 360 * phase, lower + 360 * phase, twist] as const),
 );
-const [RELEASE, GONE] = [0.53, 0.92];
+
+const THROWING = layered(
+	keyed(
+		{ ...AT_EASE, leftLeg: planted(7, 22), rightLeg: planted(7, -26, -10) },
+		[0, { root: [0, 93, -2], head: [0, 0, 0], leftArm: swung(30, 70, 4) }],
+		[0.18, { root: [0, 91, -8], chest: [-10, 0, 0], head: [-10, 0, 0], leftArm: swung(84, 126, 0, { curl: 0.6 }) }],
+		[0.42, { root: [0, 91, -9], chest: [-13, 0, 0], head: [-16, 0, 0], leftArm: swung(96, 138, 0, { curl: 0.6 }) }],
+		[
+			0.66,
+			{
+				root: [0, 92, 8],
+				chest: [12, 0, 0],
+				head: [-18, 0, 0],
+				leftArm: swung(-30, -6, 5),
+				rightLeg: planted(7, -26, -44),
+			},
+		],
+		[0.84, { root: [0, 93, 4], chest: [6, 0, 0], head: [-10, 0, 0], leftArm: swung(-30, -4, 5) }],
+	),
+	(phase, { chest }) => {
+		const [, upper, lower, twist] = overarm(phase);
+		const [turn, forearm] = [360 * wrap(phase), lower - 360 * wrap(phase)];
+		const swing = flung(upper - turn, forearm, forearm, -1, { curl: 0.55 });
+		// The elbow leads out to the side, so that it never flips as the arm straightens.
+		return {
+			chest: opened(chest[0], twist),
+			rightArm: { ...swing, at: add(swing.at, [10, 0, 0]), elbow: add(swing.elbow, [0.35, 0, 0]) },
+		};
+	},
+);
+const [RELEASE, GONE] = [0.53, 0.95];
 
 /** It leaves the hand and dwindles into the distance, and the next comes out of a pocket. */
 function ball({ right, phase }: Moment): Shape {
 	if (phase < RELEASE || phase >= GONE) {
-		return line(5.4 * (phase < RELEASE ? 1 : saturate((phase - GONE) * 20)), [right[0] + 1, right[1] + 4]);
+		return line(5.4 * (phase < RELEASE ? 1 : saturate((phase - GONE) * 25)), [right[0] + 1, right[1] + 4]);
 	}
 	const flown = (phase - RELEASE) / (GONE - RELEASE);
-	return line(5.4 * (1 - flown ** 4), [5 + 136 * sin(flown * 80), 192 + 18 * sin(flown * 200)]);
+	return line(5.4 * (1 - flown ** 6), [5 + 124 * (1 - (1 - flown) ** 4), 192 + 18 * sin(flown * 200)]);
 }
 
-const PET_AT: Spot = [48, 40];
+const SEAT = 40;
+const PLACES_ON_SOFA = {
+	dog: { x: 48, side: 1, reach: 42, height: 70, neck: 21 },
+	cat: { x: 66, side: -1, reach: 20, height: 56, neck: 16 },
+};
 const SOFA = sofa(-52, 104);
+
+/** The dog is stroked along its back. The cat would be lost under an arm, so it turns round to have its chin tickled. */
+function curledUpWith(pet: Person['pet']) {
+	const { x, side, reach, height, neck } = PLACES_ON_SOFA[pet];
+	return {
+		motion: toAndFro((by, phase) => ({
+			root: [0, 50, 0],
+			hips: [-8, 0, 0],
+			chest: [-4, by(4, 8), 44],
+			head: [by(14, 26), 0, 120],
+			leftArm: pinned([reach + 4 * wave(phase, 2), height, -18], {
+				elbow: [0.2, -1, 0.6],
+				palm: [0, -side, 0],
+				fingers: [0.8, -0.3 * side, -0.6],
+				curl: 0.2,
+			}),
+			rightArm: pinned([42, 66, 18], { palm: [0, -1, 0], elbow: [0.4, -1, 0] }),
+			leftLeg: planted(8, 40, 0, { knee: [0, 1, 1] }),
+			rightLeg: planted(6, 62, 10, { knee: [0, 1, 1] }),
+		})),
+		props: ({ phase }: Moment) => [
+			...wholeSofa(SOFA),
+			...sideTable(124),
+			...place(curledPet(pet, phase), [x, SEAT], { mirrored: side < 0 }),
+		],
+		collar: ({ person }: Moment) => collarAt(person, [x + side * 15, SEAT + neck], side * -14),
+	};
+}
 
 export const WITH_PETS = {
 	dogRun: {
 		phrase: 'running with the dog',
 		setting: 'outdoors',
-		seconds: 0.8,
+		seconds: 22 / 30,
 		yaw: 90,
 		wind: 0.9,
 		waist: 30,
@@ -156,6 +169,7 @@ export const WITH_PETS = {
 		collar: ({ person, phase }) => collarAt(person, collarOf(WAITS_AT, waiting(phase), -1), 34),
 	},
 	sofaPet: {
+		...curledUpWith('dog'),
 		phrase: 'on the sofa, stroking the pet that is curled up close',
 		setting: 'indoors',
 		room: 'lounge',
@@ -164,27 +178,7 @@ export const WITH_PETS = {
 		calm: ALWAYS,
 		waist: 36,
 		rest: [124, SIDE_TABLE_TOP],
-		motion: toAndFro((by, phase) => ({
-			root: [0, 50, 0],
-			hips: [-8, 0, 0],
-			chest: [-4, by(4, 8), 44],
-			head: [by(14, 26), 0, 120],
-			leftArm: pinned([42 + 5 * wave(phase, 2), 64, -16], {
-				elbow: [0.2, -1, 0.6],
-				palm: [0, -1, 0],
-				fingers: [0.8, -0.3, -0.6],
-				curl: 0.2,
-			}),
-			rightArm: pinned([42, 66, 18], { palm: [0, -1, 0], elbow: [0.4, -1, 0] }),
-			leftLeg: planted(8, 40, 0, { knee: [0, 1, 1] }),
-			rightLeg: planted(6, 62, 10, { knee: [0, 1, 1] }),
-		})),
-		props: ({ person, phase }) => [
-			...wholeSofa(SOFA),
-			...sideTable(124),
-			...place(curledPet(person.pet, phase), PET_AT),
-		],
+		suited: ({ pet }) => curledUpWith(pet),
 		backdrop: () => SOFA.back,
-		collar: ({ person }) => collarAt(person, [PET_AT[0] + 15, PET_AT[1] + (person.pet === 'dog' ? 21 : 17)], -14),
 	},
 } satisfies Record<string, Action>;

@@ -254,7 +254,7 @@ export function curledPet(pet: Person['pet'], phase: number): Shape[] {
 	return [
 		beads([-9, 9, 9.6 + breath], [2, 8, 8.4], [12, 8, 7.6], [15, 17, 5]),
 		beads([14, 2.4, 2.4], [25, 2, 2]),
-		tail([-17, 5], 150, swish, 34, () => 1.8),
+		tail([-16, 8], 118, swish, 34, () => 1.8),
 		...place(catHead(), [17, 23], { angle: 12 + 6 * wave(phase), scale: 1.25 }),
 	];
 }
