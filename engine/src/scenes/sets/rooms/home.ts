@@ -12,6 +12,7 @@ interface Style {
 	window: Pick<Opening, 'arched' | 'bar' | 'beyond'> & { pane: readonly [width: number, height: number] };
 	dressing: 'sheers' | 'drapes' | 'shutters' | 'blinds' | 'bare';
 	shade: 'globe' | 'dome' | 'drum' | 'cone';
+	mirror: 'round' | 'oblong' | 'arched';
 	/** Mouldings, or boards, on the lower wall. */
 	dado?: 'panels' | 'boards';
 	/** Each is a choice of colours, between spaces. */
@@ -37,6 +38,7 @@ const STYLES = {
 		window: { arched: false, bar: 0.02, beyond: 'trees', pane: [0.7, 1.3] },
 		dressing: 'sheers',
 		shade: 'globe',
+		mirror: 'round',
 		walls: '#f3f0ea #e8ecea #f2eae2',
 		paints: '#b4c4b0 #b2c4d2 #e0cdb8',
 		woods: '#dfbf94 #d8b488',
@@ -53,6 +55,7 @@ const STYLES = {
 		window: { arched: false, bar: 0.015, beyond: 'city', pane: [0.36, 0.45] },
 		dressing: 'bare',
 		shade: 'dome',
+		mirror: 'oblong',
 		walls: '#c07c5c #cc9470 #b8806c',
 		paints: '#6f8f8c #8a98a4 #7c9470',
 		woods: '#b98a58 #c49868',
@@ -69,6 +72,7 @@ const STYLES = {
 		window: { arched: true, bar: 0.016, beyond: 'hills', pane: [0.55, 0.62] },
 		dressing: 'shutters',
 		shade: 'cone',
+		mirror: 'arched',
 		walls: '#f4e8d4 #f2dcc0 #f6f0e4 #f0d8c8',
 		paints: '#7eaac0 #9cb494 #78b0ac',
 		woods: '#c0905c #cca070',
@@ -85,6 +89,7 @@ const STYLES = {
 		window: { arched: false, bar: 0.014, beyond: 'city', pane: [0.36, 0.5] },
 		dressing: 'drapes',
 		shade: 'drum',
+		mirror: 'oblong',
 		dado: 'panels',
 		walls: '#c4d2c4 #c4d2e0 #ecd0c8 #ece4d4',
 		paints: '#6c8ca4 #7c9c88 #e4dccc',
@@ -102,6 +107,7 @@ const STYLES = {
 		window: { arched: false, bar: 0.02, beyond: 'trees', pane: [0.9, 2.4] },
 		dressing: 'blinds',
 		shade: 'globe',
+		mirror: 'round',
 		walls: '#f0e4cc #e8e0cc',
 		paints: '#dcb050 #6ca8a4 #dc8c5c',
 		woods: '#c4864c #ba8050',
@@ -118,6 +124,7 @@ const STYLES = {
 		window: { arched: false, bar: 0.015, beyond: 'trees', pane: [0.3, 0.36] },
 		dressing: 'drapes',
 		shade: 'cone',
+		mirror: 'arched',
 		dado: 'boards',
 		walls: '#f4ecd4 #f2e4dc #e4ecdc',
 		paints: '#9cb8a0 #94b4cc #dcb8a4',
@@ -151,7 +158,7 @@ export function homeOf(seed: string, { deep, vivid, pale }: Colourway) {
 	return {
 		name,
 		style,
-		colours: { wall, wood, paint, dyes },
+		colours: { wall, wood, paint, dyes, worktop: random.pick([wood, wood, paint]) },
 		floor,
 		wall: finish,
 		/** Brick and panelling are kept to one wall. */

@@ -25,8 +25,8 @@ interface Levels {
 // prettier-ignore
 const HOURS: Record<Hour, Levels> = {
 	dawn: { key: 0.3, sun: 1.7, slope: 0.14, view: 1.8, skylight: 0.5, lamps: 0.16, beam: '#ffb498', shade: '#c4c4f0' },
-	morning: { key: 0.42, sun: 2.7, slope: 0.3, view: 3.2, skylight: 1, lamps: 0, beam: '#ffd490', shade: '#fff2e4' },
-	day: { key: 0.52, sun: 2.5, slope: 0.52, view: 2.8, skylight: 1.1, lamps: 0, beam: '#fff0d0', shade: '#fbf8f6' },
+	morning: { key: 0.38, sun: 2.7, slope: 0.3, view: 2.5, skylight: 1, lamps: 0, beam: '#ffd490', shade: '#fff2e4' },
+	day: { key: 0.46, sun: 2.5, slope: 0.52, view: 2.2, skylight: 1.1, lamps: 0, beam: '#fff0d0', shade: '#fbf8f6' },
 	sunset: { key: 0.27, sun: 2.6, slope: 0.17, view: 2.4, skylight: 0.45, lamps: 0.25, beam: '#ffac58', shade: '#f0ccc0' },
 	dusk: { key: 0.3, sun: 0, slope: 0.3, view: 1, skylight: 0.26, lamps: 1, beam: LAMPLIGHT, shade: '#b8b0f0' },
 	night: { key: 0.26, sun: 0, slope: 0.3, view: 0.65, skylight: 0.1, lamps: 1, beam: LAMPLIGHT, shade: '#98a0e8' },
@@ -68,8 +68,8 @@ export function moodOf(sky: Sky): Mood {
 		glow: drab ? low : sky.dark ? LAMPLIGHT : sun,
 		daylight: {
 			sky: [linear(low, view), linear(middle, view), linear(high, view)],
-			land: linear(bright && !drab ? mix('#7ca848', sky.haze, 0.2) : mix(sky.land, sky.haze, 0.5), view * 0.6),
-			haze: linear(sky.haze, view * 0.55),
+			land: linear(bright && !drab ? mix('#7ca848', sky.haze, 0.2) : mix(sky.land, sky.haze, 0.5), view * 0.42),
+			haze: linear(sky.haze, view * 0.45),
 			sun: lightOf(sun, levels.sun),
 			ambient: blend(
 				lightOf(skyTint, skylight * 0.8),

@@ -7,7 +7,7 @@ import type { Layer, SetOptions, StageSet } from '../types';
 import { homeOf } from './home';
 import { type Mood, moodOf } from './hours';
 import { type Negative, photograph } from './plates';
-import { ROOMS } from './scene';
+import { ROOMS } from './plans';
 import { viewOf } from './view';
 
 export { ROOMS };
@@ -62,7 +62,7 @@ export function roomSet(name: RoomName, sky: Sky, colourway: Colourway, options:
 	];
 
 	const dark = mix(colourway.shade, sky.land, 0.5);
-	const mid = mix(mix(home.colours.wood, colourway.deep, 0.3), dark, mood.pale ? 0 : 0.4);
+	const mid = mix(home.colours.worktop, mix(dark, '#301408', 0.6), mood.pale ? 0.15 : 0.5);
 	return {
 		description: `${ROOMS[name].description} ${sky.hour}`,
 		behind: [layer('room', ROOM_DEPTH), ...(covered ? [] : moving)],

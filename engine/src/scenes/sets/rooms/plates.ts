@@ -8,7 +8,6 @@ import { FLOOR_Y } from '../../zones';
 import type { Home } from './home';
 import type { Mood } from './hours';
 import { Kit } from './kit';
-import { BULB_SIZE } from './lamps';
 import { expose } from './optics/exposure';
 import { defocused } from './optics/filters';
 import { gainsFor, type Grade, graded } from './optics/grade';
@@ -16,7 +15,9 @@ import { type Plate, plateOver, projected } from './optics/lens';
 import { addBloom, addBokeh, printed } from './optics/print';
 import { sunlitAir } from './optics/shafts';
 import { linear } from './optics/tint';
-import { ROOMS, sceneOf } from './scene';
+import { BULB_SIZE } from './pieces/lamps';
+import { ROOMS } from './plans';
+import { sceneOf } from './scene';
 import { BEHIND_LEDGE, lensFor, type View } from './view';
 
 const HEAD_Y = 740;
@@ -35,7 +36,7 @@ function gradeFor({ key, pale, glow: light }: Mood, { personX, box, typeBottom }
 		subject: { x: personX - 330, y: HEAD_Y, width: 660, height: bottom - HEAD_Y },
 		key,
 		haze: linear(mix(light, '#ffffff', 0.15), pale ? 0.07 : 0.1),
-		vignette: pale ? 0.25 : 0.45,
+		vignette: 0.5,
 		typeBottom,
 		pale,
 	};

@@ -1,19 +1,14 @@
 import { createNoise2D } from 'simplex-noise';
 import { seededRandom } from '../../../random';
 import type { RoomName } from '../../../script/depiction';
-import { glaze } from './architecture';
-import type { Room } from './arrangement';
 import type { Home } from './home';
 import type { Mood } from './hours';
 import { Kit } from './kit';
-import { LIVING_ROOMS } from './livingRooms';
 import { scaled } from './optics/tint';
 import type { Scene, Shell } from './optics/types';
-import { PUBLIC_ROOMS } from './publicRooms';
+import { glaze } from './pieces/windows';
+import { ROOMS } from './plans';
 import { matt } from './surfaces';
-import { WORKING_ROOMS } from './workingRooms';
-
-export const ROOMS: Record<RoomName, Room> = { ...LIVING_ROOMS, ...WORKING_ROOMS, ...PUBLIC_ROOMS };
 
 function emptyShell({ style, wall, plainWall, floor }: Home): Shell {
 	const surfaces = { back: wall, left: plainWall, right: plainWall, front: plainWall, floor, ceiling: matt('#f2eee6') };

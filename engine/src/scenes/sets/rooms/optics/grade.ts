@@ -23,7 +23,7 @@ export interface Grade {
 }
 
 /** The usual brightness behind the type, and the limit that it is eased toward. */
-const UNDER_TYPE = { pale: { usual: 0.85, limit: 0.38 }, dark: { usual: 0.09, limit: 0.13 } };
+const UNDER_TYPE = { pale: { usual: 0.75, limit: 0.38 }, dark: { usual: 0.09, limit: 0.13 } };
 const BRIGHTEST = 6;
 const FLOOR_LINE_Y = 1450;
 
@@ -57,8 +57,8 @@ export function gainsFor(exposure: Exposure, { subject, key, pale, typeBottom }:
 		: wall;
 	const stops = [
 		[100, Math.min(wall * 2.5, (usual * 0.9) / band(0, 240))],
-		[typeBottom - 130, Math.min(wall * 2.5, usual / band(300, typeBottom))],
-		[typeBottom + 260, wall],
+		[typeBottom - 170, Math.min(wall * 2.5, usual / band(300, typeBottom))],
+		[typeBottom + (pale ? 200 : 310), wall],
 		[FLOOR_LINE_Y - 120, wall],
 		[FLOOR_Y - 20, floor],
 		[2050, floor * (pale ? 0.6 : 0.35)],
@@ -73,7 +73,7 @@ export function gainsFor(exposure: Exposure, { subject, key, pale, typeBottom }:
 /** The light of an exposure, brought to the grade. */
 export function graded(exposure: Exposure, grade: Grade): Float32Array {
 	const { box, width, height, lit, own } = exposure;
-	const { subject, haze, vignette, typeBottom, pale } = grade;
+	const { subject, key, haze, vignette, typeBottom, pale } = grade;
 	const gainAt = gainsFor(exposure, grade);
 	const { limit } = UNDER_TYPE[pale ? 'pale' : 'dark'];
 	const light = new Float32Array(lit.length);
@@ -89,7 +89,10 @@ export function graded(exposure: Exposure, grade: Grade): Float32Array {
 		const falloff = vignette * (pale ? 1 - underType : 1);
 		for (let column = 0, offset = row * width * 3; column < width; column++, offset += 3) {
 			const middle = centred[column] ?? 0;
-			const local = gain * (1 - falloff * (1 - middle));
+			const even = gain * brightness(lit[offset] ?? 0, lit[offset + 1] ?? 0, lit[offset + 2] ?? 0);
+			// Shadows are deepened below the type, and lamplit patches kept from burning out.
+			const contrast = even < key ? Math.sqrt(Math.sqrt(even / key)) : 1 / (1 + (even - key) * 0.3);
+			const local = gain * (1 - falloff * (1 - middle)) * (contrast + (1 - contrast) * underType);
 			const red = (lit[offset] ?? 0) * local + (own[offset] ?? 0);
 			const green = (lit[offset + 1] ?? 0) * local + (own[offset + 1] ?? 0);
 			const blue = (lit[offset + 2] ?? 0) * local + (own[offset + 2] ?? 0);

@@ -1,9 +1,10 @@
-import { type Kit, spaced } from './kit';
-import { linear, scaled } from './optics/tint';
-import type { Light, Surface, Vector } from './optics/types';
-import { glowing, matt } from './surfaces';
+import { type Kit, spaced } from '../kit';
+import { linear, scaled } from '../optics/tint';
+import type { Light, Surface, Vector } from '../optics/types';
+import { glowing, matt } from '../surfaces';
 
 const DOWN: Vector = [0, -1, 0];
+
 export const BULB_SIZE = 0.1;
 
 function lampShade({ mood }: Kit, glow = 3): Surface {
@@ -105,4 +106,15 @@ export function neon(kit: Kit, colour: string, path: Vector[]): void {
 	const middle = (part: 0 | 1 | 2) => path.reduce((sum, point) => sum + point[part], 0) / path.length;
 	const place: Vector = [middle(0), middle(1), middle(2) + 0.4];
 	kit.light({ place, colour: linear(colour, 0.9), size: 0.3, axis: DOWN, spread: [0, 0, 1], edge: [0, 1] });
+}
+
+/** Rows of strip lights overhead. */
+export function stripLights(kit: Kit): void {
+	const { height } = kit.shell;
+	for (const x of [-0.8, 1.2]) {
+		[0.5, 1.9].forEach(z =>
+			kit.box(glowing('#fff0d8', 1 + kit.mood.lamps * 4), [x, height - 0.3, z], [0.07, 0.04, 1.1]),
+		);
+		shine(kit, [x, height - 0.6, 1], 1.6, [1, 0, 0.15]);
+	}
 }

@@ -1,8 +1,12 @@
-import { books, CHARCOAL, ORNAMENTS, row, smallPlant, trailingPlant, vase } from './decor';
-import { BOTH_SIDES, type Kit, type Piece, spaced } from './kit';
+import { BOTH_SIDES, type Kit, type Piece, spaced } from '../kit';
+import type { Surface, Vector } from '../optics/types';
+import { glowing, matt } from '../surfaces';
 import { candle, shine, tableLamp } from './lamps';
-import type { Surface, Vector } from './optics/types';
-import { glowing, matt } from './surfaces';
+import { CHARCOAL } from './materials';
+import { smallPlant, trailingPlant } from './plants';
+import { books, row, stack, vase } from './things';
+
+export const ORNAMENTS: Piece[] = [vase, books, smallPlant, stack, candle, books];
 
 export function legs(kit: Kit, surface: Surface, [width, height, depth]: Vector, thickness = 0.035): void {
 	for (const side of BOTH_SIDES) {
@@ -137,4 +141,20 @@ export function monitor(kit: Kit, width = 0.52, colour = '#a8c8f0'): void {
 	kit.box(CHARCOAL, [0, 0, 0], [0.1, 0.12, 0.04]);
 	kit.box(CHARCOAL, [0, 0.1, 0.02], [width, width * 0.6, 0.03]);
 	kit.box(glowing(colour, 0.9), [0, 0.12, 0.03], [width - 0.04, width * 0.6 - 0.04, 0.03]);
+}
+
+export function lowTable(thing: Piece): Piece {
+	return kit => sideTable(kit, thing, 0.26);
+}
+
+export function blanketLadder(kit: Kit): void {
+	BOTH_SIDES.forEach(side => kit.rod(kit.home.wood, [side * 0.24, 0, 0.4], [side * 0.2, 1.95, 0.03], 0.02));
+	for (const y of [0.5, 0.9, 1.3, 1.7]) {
+		kit.rod(kit.home.wood, [-0.22, y, 0.4 - y * 0.19], [0.22, y, 0.4 - y * 0.19], 0.015);
+	}
+	[0.9, 1.7].forEach(y => kit.box(kit.cloth(), [0, y - 0.58, 0.42 - y * 0.16], [0.34, 0.6, 0.05]));
+}
+
+export function radiator(kit: Kit): void {
+	spaced(-0.42, 0.42, 12).forEach(x => kit.box(kit.home.white, [x, 0.1, 0.04], [0.05, 0.48, 0.1]));
 }

@@ -1,7 +1,10 @@
-import { mix } from '../../paint/colour';
-import { against, doorway, glaze, trimCeiling, trimWalls } from './architecture';
-import { gallery, tallPlant } from './decor';
-import type { Kit, Piece } from './kit';
+import { mix } from '../../../paint/colour';
+import type { Kit, Piece } from '../kit';
+import { radiator } from '../pieces/furniture';
+import { tallPlant } from '../pieces/plants';
+import { trimCeiling, trimWalls } from '../pieces/trim';
+import { gallery } from '../pieces/wallArt';
+import { against, doorway, glaze } from '../pieces/windows';
 
 export interface Room {
 	/** For a prompt. */
@@ -32,6 +35,15 @@ const DAYLIGHTS = {
 	},
 	window(kit) {
 		glaze(kit, { side: 'back', middle: 0.05, width: 1.2, bottom: 0.7, top: 2.55 });
+		kit.at([0.05, 0, 0], radiator);
+		return false;
+	},
+	wide(kit) {
+		const widths = kit.home.style.window.arched ? [0.62, 0.62] : [1.5];
+		widths.forEach((width, position) => {
+			const middle = 0.05 + (position - (widths.length - 1) / 2) * 0.76;
+			glaze(kit, { side: 'back', middle, width, bottom: 0.4, top: 2.7 }, widths.length > 1 ? 'bare' : undefined);
+		});
 		return false;
 	},
 	studio(kit) {
@@ -52,12 +64,7 @@ interface Arrangement {
 	/** Behind the person, if no opening is there. It must be pale and calm. */
 	middle: Piece;
 	/** To either side of them, in either order. Each is about a metre wide. */
-	flanks: [Piece, Piece];
-}
-
-export function rug(kit: Kit): void {
-	kit.box(kit.home.cloths[2] ?? kit.home.linen, [0.45, 0, 1.15], [2.7, 0.008, 2.05]);
-	kit.box(kit.home.rug, [0.45, 0, 1.27], [2.46, 0.011, 1.81]);
+	flanks: readonly [Piece, Piece];
 }
 
 /** Gives some rooms of a home a back wall in colour. Brick and panelling are left as they are. */

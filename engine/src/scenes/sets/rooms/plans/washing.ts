@@ -1,0 +1,108 @@
+import { mix } from '../../../paint/colour';
+import { BOTH_SIDES, type Kit } from '../kit';
+import { cabinet } from '../pieces/furniture';
+import { candle, pendant, sconce, underLight } from '../pieces/lamps';
+import { CHARCOAL, STEEL } from '../pieces/materials';
+import { trailingPlant } from '../pieces/plants';
+import { basket, bottle, jars, row, shelves, towels } from '../pieces/things';
+import { tiledFloor, trimCeiling, wainscot } from '../pieces/trim';
+import { mirror } from '../pieces/wallArt';
+import { against, glaze } from '../pieces/windows';
+import { courses, matt, patterned } from '../surfaces';
+import { paintWall, sideWindow } from './arrangement';
+import { COUNTER, counter, tap } from './kitchen';
+
+function bathtub(kit: Kit): void {
+	const { white, metal } = kit.home;
+	BOTH_SIDES.forEach(side => kit.drum(white, [side * 0.36, 0.06, 0.45], 0.27, 0.54, 0.38));
+	kit.box(white, [0, 0.06, 0.12], [0.72, 0.54, 0.66]);
+	kit.box(kit.cloth(), [0.3, 0.25, 0.7], [0.3, 0.365, 0.15]);
+	kit.drum(metal, [-0.55, 0, 0.1], 0.018, 0.7);
+	kit.at([-0.55, 0.62, 0.1], tap);
+	kit.at([-0.2, 0.6, 0.2], candle);
+}
+
+function washstand(kit: Kit): void {
+	const { wood, stone, white } = kit.home;
+	cabinet(kit, wood, 0.3, [0.9, 0.5, 0.46], 1, 2);
+	kit.box(stone, [0, 0.8, 0], [0.94, 0.04, 0.5]);
+	kit.drum(white, [0, 0.84, 0.28], 0.12, 0.13, 0.22);
+	kit.at([-0.05, 0.84, 0.07], tap);
+	kit.at([0.35, 0.84, 0.2], bottle, { scale: 0.75 });
+	kit.at([0, 0, 0.25], towels);
+	mirror(kit, 1.72, 0.31);
+	BOTH_SIDES.forEach(side => kit.at([side * 0.44, 1.85, 0.02], sconce));
+}
+
+function shower(kit: Kit): void {
+	const { metal, colours } = kit.home;
+	const glazed = mix(colours.paint, '#70b0b0', 0.3);
+	kit.box(
+		patterned(glazed, mix(glazed, '#ffffff', 0.6), courses(0.08, 0.24, 0, 0.45), 0.7),
+		[0, 0, 0],
+		[1.05, 2.6, 0.04],
+	);
+	kit.drum(metal, [0.1, 1.05, 0.08], 0.016, 1.22);
+	kit.rod(metal, [0.1, 2.27, 0.08], [-0.1, 2.27, 0.4], 0.016);
+	kit.drum(metal, [-0.1, 2.17, 0.4], 0.16, 0.08, 0.03);
+	kit.rod(metal, [-0.04, 1.08, 0.1], [0.24, 1.08, 0.1], 0.03);
+	kit.at([-0.25, 0, 0.04], () => shelves(kit, 0.4, [1.4], [bottle, bottle], 0.14));
+	underLight(kit, [0, 2.55, 0.45], 0.4);
+}
+
+function towelRail(kit: Kit): void {
+	kit.rod(kit.home.metal, [-0.36, 1.4, 0.08], [0.36, 1.4, 0.08], 0.014);
+	BOTH_SIDES.forEach(side =>
+		kit.box(kit.cloth(), [side * 0.16, 0.75 + side * 0.06, 0.05], [0.28, 0.67 - side * 0.06, 0.06]),
+	);
+	shelves(kit, 0.75, [1.85], [towels, trailingPlant, jars]);
+}
+
+export function bathroom(kit: Kit): void {
+	const { random, home, shell } = kit;
+	tiledFloor(kit);
+	shell.surfaces.back = home.plainWall;
+	paintWall(kit);
+	if (random.next() < 0.55) {
+		glaze(kit, { side: 'back', middle: 0.07, width: 1.05, bottom: 0.95, top: 2.55, sheer: 0.5 }, 'bare');
+		against(kit, 'left', 0.95, towelRail);
+	} else {
+		sideWindow(kit, 'blinds');
+		kit.at([0.07, 0, 0.02], () => shelves(kit, 0.9, [1.75], [towels, trailingPlant, candle]));
+	}
+	kit.at([0.07, 0, 0], bathtub);
+	random.shuffle([washstand, shower]).forEach((flank, position) => kit.at([position ? 1.35 : -1.17, 0, 0.02], flank));
+	kit.at([2.35, 0, 0], towelRail);
+	kit.box(home.rug, [0.4, 0, 1.9], [1.3, 0.015, 0.9]);
+	wainscot(kit, home.tiles, 1.45);
+	trimCeiling(kit);
+}
+
+function washer(kit: Kit): void {
+	kit.box(kit.home.white, [0, 0.01, 0.03], [0.62, 0.85, 0.6]);
+	kit.disc(STEEL, [0, 0.4, 0.63], 0.23, 0.03);
+	kit.disc(matt('#50606c', 1), [0, 0.4, 0.63], 0.17, 0.04);
+	kit.box(CHARCOAL, [0.14, 0.74, 0.63], [0.2, 0.05, 0.01]);
+}
+
+export function utility(kit: Kit): void {
+	const { home } = kit;
+	tiledFloor(kit);
+	glaze(kit, { side: 'back', middle: 0, width: 1.1, bottom: 1.1, top: 2.5 }, 'bare');
+	[0, 0.87].forEach(y => kit.at([-1.15, y, 0], washer));
+	kit.at([-1.15, 1.73, 0.35], basket);
+	kit.at([0, 0, 0], () => counter(kit, 1.5));
+	kit.at([0, COUNTER, 0.15], tap);
+	kit.at([1.1, 0, 0], washer);
+	kit.at([2.1, 0, 0], () => counter(kit, 1.3));
+	row(kit, [1.3, COUNTER, 0.3], 1, [towels, towels, jars]);
+	kit.at([1.35, 0, 0], () => {
+		shelves(kit, 1.2, [2.2], [towels, jars, trailingPlant]);
+		kit.rod(home.metal, [-0.6, 2.05, 0.25], [0.6, 2.05, 0.25], 0.012);
+		[-0.38, 0, 0.38].forEach(x => kit.box(kit.cloth(), [x, 1.4 + x * 0.2, 0.24], [0.32, 0.66 - x * 0.2, 0.025]));
+	});
+	pendant(kit, [0.95, 2, 1], 0.13);
+	against(kit, 'left', 1.1, towelRail);
+	wainscot(kit, home.tiles, 1.5);
+	trimCeiling(kit);
+}
