@@ -95,7 +95,8 @@ const VESSELS: (Article | undefined)[] = ['bowl', 'petBowl', 'mug'];
 /** One moment of an action. If `pictured`, the pack's photo is given a place, and nothing else stands for it. */
 export function stage(cast: Person, asked: Action, phase: number, pictured = false): Tableau {
 	const action = suitedTo(cast, asked);
-	const person = action.dressed?.(cast) ?? (action.today ? tiedUp(cast) : cast);
+	const groomed = action.today ? tiedUp(cast) : cast;
+	const person = action.dressed?.(groomed) ?? groomed;
 	const motion = inStance(action, person, seededRandom(action.phrase, cast.manner));
 	const wind = action.wind ?? (action.today ? 0 : action.setting === 'indoors' ? DRAUGHT : BREEZE);
 	const actor = perform(person, outfitFor(person, action), { ...action, motion, wind }, phase);

@@ -27,6 +27,8 @@ const BACKDROP_ALPHA = 120;
 const CUT_ALPHA = 55;
 const GARMENT_SHADE = 0.45;
 const RIM_CENTIMETRES = 1.5;
+/** In frame pixels. Any deeper, and it streaks across a face that is seen close. */
+const DEEPEST_RIM = 10;
 
 type Featured = 'held' | 'resting' | null;
 
@@ -153,7 +155,9 @@ function paintMask({ actor, props, backdrop, cutOut }: Tableau, size: Size, lens
 export function figureDraw(person: Person, name: ActionName, seconds: number, look: FigureLook, anchor: Point): Draw {
 	const action = ACTIONS[name];
 	const phase = shownPhase(action, seconds);
-	const { bounds } = actionLayout(person, name, look);
+	const { sunk = 0 } = look;
+	const whole = actionLayout(person, name, look).bounds;
+	const bounds = { ...whole, height: whole.height - sunk };
 	// Frame pixels to one of the picture's: scaling up gives the blur for nothing.
 	const coarseness = Math.max(1, look.blur / SOFTNESS, Math.sqrt((bounds.width * bounds.height) / MOST_PIXELS));
 	const size = {
@@ -165,7 +169,7 @@ export function figureDraw(person: Person, name: ActionName, seconds: number, lo
 
 	function paint(): Uint8Array {
 		const scale = look.height / STANDING_HEIGHT / coarseness;
-		const base = measure(person, name, look.crop).whole.bottom;
+		const base = measure(person, name, look.crop).whole.bottom + sunk / coarseness / scale;
 		const tableau = stage(person, action, phase, look.pictured);
 		const lens = {
 			offsetX: -left / coarseness,
@@ -173,7 +177,7 @@ export function figureDraw(person: Person, name: ActionName, seconds: number, lo
 			scaleX: look.facing === 'right' ? scale : -scale,
 			scaleY: scale * down,
 		};
-		const rim = look.rim && { ...look.rim, depth: RIM_CENTIMETRES * scale };
+		const rim = look.rim && { ...look.rim, depth: Math.min(RIM_CENTIMETRES * scale, DEEPEST_RIM / coarseness) };
 		const mask = paintMask(tableau, size, lens);
 		const pixels = ink(mask, size, look.color, rim);
 		// A floor shadow has no colour and no flame.
@@ -192,7 +196,7 @@ export function figureDraw(person: Person, name: ActionName, seconds: number, lo
 	return {
 		picture: { key: JSON.stringify(['figure', name, phase, look, person]), ...size, paint },
 		x: anchor.x + left,
-		y: look.flipped ? anchor.y : anchor.y - size.height * coarseness,
+		y: look.flipped ? anchor.y : anchor.y - sunk - size.height * coarseness,
 		width: size.width * coarseness,
 		height: size.height * coarseness,
 	};

@@ -12,7 +12,7 @@ export type Shoes = 'bare' | 'trainer' | 'loafer' | 'boot';
 // prettier-ignore
 export type Article =
 	| 'top' | 'bottom' | 'shoes' | 'gloves' | 'hat' | 'headphones' | 'earbuds' | 'watch' | 'bag' | 'backpack' | 'suitcase'
-	| 'bottle' | 'tallBottle' | 'can' | 'shaker' | 'mug' | 'bowl' | 'pan' | 'book' | 'notebook' | 'phone' | 'controller' | 'candle' | 'vase'
+	| 'bottle' | 'tallBottle' | 'can' | 'mug' | 'bowl' | 'pan' | 'book' | 'notebook' | 'phone' | 'controller' | 'candle' | 'vase'
 	| 'weights' | 'mat' | 'lead' | 'collar' | 'petBowl' | 'screen' | 'pack' | `pack in ${Grip}`;
 
 /** How a pack is held: in one fist, on a palm, between both hands, by its handle, on a hanger, or not at all. */
@@ -96,6 +96,8 @@ export interface FigureLook extends Framing {
 	rim?: { color: string; from: 'left' | 'right' };
 	/** Upside down below the base line, for a reflection or a floor shadow. */
 	flipped?: boolean;
+	/** This many pixels above the base line are out of the frame, and are not painted. */
+	sunk?: number;
 	/** The pack's photo will be laid over the figure, so nothing is drawn in its place. */
 	pictured?: boolean;
 }

@@ -38,15 +38,12 @@ function onFoot(shoes: Shoes, ...actions: Choices): Use {
 	return { actions, shoes, article: 'shoes' };
 }
 
-function forHair(...gettingReady: Choices): Use {
-	return { ...use(['handMirror', ...gettingReady], ['handMirror']), hairDown: true };
-}
-
+const HAIR: Use = { ...use(['vanity', 'showProduct', 'robeAndTowel'], ['showProduct', 'readLabel']), hairDown: true };
 const BATHROOM = use(
-	['atBasin', 'freshTowel', 'robeAtMirror', 'robeWithMug'],
-	['atBasin', 'robeAtMirror', 'freshTowel'],
+	['atBasin', 'freshTowel', 'showProduct', 'readLabel', 'robeWithMug'],
+	['showProduct', 'freshTowel', 'readLabel'],
 );
-const GETTING_READY = use(['handMirror', 'mirror'], ['handMirror']);
+const GETTING_READY = use(['vanity', 'showProduct', 'readLabel'], ['showProduct', 'readLabel']);
 const HOT_DRINK = drawnAs('mug', ['sipMug', 'mug'], ['sipMug', 'mug']);
 const BOTTLED = drawnAs('bottle', ['drink', 'pour', 'holdDrink'], ['drink', 'holdDrink']);
 /** Nothing is mixed or taken. */
@@ -72,7 +69,7 @@ const SHELF_USES: Partial<Record<ShelfName, ShelfUse>> = {
 	audio: {
 		...drawnAs('headphones'),
 		except: [
-			[/speaker|soundbar/i, {}],
+			[/speaker|soundbar/i, use(['listen', 'chooseRecord'])],
 			[/buds?\b|pods\b|earphone|in-ear/i, drawnAs('earbuds')],
 		],
 	},
@@ -87,6 +84,7 @@ const SHELF_USES: Partial<Record<ShelfName, ShelfUse>> = {
 		except: [[/\b(?:butter|jam|jelly|spread|honey|syrup|bread|bagels?)\b/i, use(['serve', 'sipMug'], ['sipMug'])]],
 	},
 	candles: drawnAs('candle', ['lightCandle', 'candleGlow'], ['candleGlow', 'lightCandle']),
+	car: use(['washCar', 'besideCar']),
 	chargers: use(['unplugPhone', 'takePhoto'], ['unplugPhone', 'takePhoto']),
 	cleaning: { ...use(['wipe', 'sweep']), except: [[/\b(?:mop|broom|vacuum|floors?)\b/i, use(['sweep', 'wipe'])]] },
 	clothes: {
@@ -146,15 +144,15 @@ const SHELF_USES: Partial<Record<ShelfName, ShelfUse>> = {
 	},
 	drinkware: { ...BOTTLED, except: [[/\b(?:mug|cup|coffee|tea)s?\b/i, HOT_DRINK]] },
 	faceCare: BATHROOM,
-	fragrance: use(['mirror', 'handMirror'], ['handMirror']),
+	fragrance: GETTING_READY,
 	gaming: {
 		except: [
 			[/head(?:set|phone)/i, drawnAs('headphones', ['headphonesOn', 'headphoneDance'])],
 			[/controller|gamepad/i, drawnAs('controller')],
 		],
 	},
-	hairCare: forHair('robeAndTowel', 'atBasin'),
-	hairStyling: forHair('robeAndTowel', 'mirror'),
+	hairCare: HAIR,
+	hairStyling: HAIR,
 	hiking: {
 		except: [
 			[FOOTWEAR, TRAINERS],
@@ -168,15 +166,15 @@ const SHELF_USES: Partial<Record<ShelfName, ShelfUse>> = {
 			[/\b(?:earring|stud|hoop|huggie)s?\b/i, use(['earring', 'jewelBox'], ['earring'])],
 			[/watch/i, WATCH],
 			[/\b(?:necklace|pendant|chain|locket|choker)s?\b/i, use(['wearNecklace', 'jewelBox'], ['wearNecklace'])],
-			[/glasses|\b(?:shades|clips?|scrunchies?)\b/i, GETTING_READY],
+			[/glasses|\b(?:shades|clips?|scrunchies?)\b/i, use(['handMirror', 'showProduct'], ['handMirror'])],
 		],
 	},
 	kitchenTools: use(['chop', 'season', 'cook'], ['season']),
-	laundry: use(['holdUp'], ['holdUp']),
+	laundry: use(['loadWasher', 'foldLaundry'], ['holdUp']),
 	lips: GETTING_READY,
 	makeup: GETTING_READY,
 	making: { except: [[/book|\b(?:pad|journal)s?\b/i, drawnAs('notebook')]] },
-	nails: use(['handMirror', 'flowers'], ['mug']),
+	nails: use(['vanity', 'showProduct', 'flowers'], ['showProduct', 'mug']),
 	petFood: drawnAs('petBowl', ['petBowl', 'petTreat'], ['petHug']),
 	pets: {
 		except: [
@@ -203,7 +201,7 @@ const SHELF_USES: Partial<Record<ShelfName, ShelfUse>> = {
 	storage: TIDYING,
 	sunCare: use(['sunHat'], ['sunHat']),
 	supplements: HELD_SHUT,
-	tools: TIDYING,
+	tools: use(['workbench', 'drill']),
 	training: { except: [[/\b(?:dumbbell|barbell|weight)s?\b/i, drawnAs('weights')]] },
 	travel: drawnAs('suitcase'),
 	yoga: { except: [[/\bmats?\b/i, drawnAs('mat', ['carryMat', 'treePose'], ['carryMat'])]] },
@@ -213,7 +211,7 @@ const SHELF_USES: Partial<Record<ShelfName, ShelfUse>> = {
 const KIND_USES: Partial<Record<ProductKind, Use>> = {
 	skincare: BATHROOM,
 	makeup: GETTING_READY,
-	hair: forHair('mirror'),
+	hair: HAIR,
 	food: use(['serve']),
 	drinks: use(['pour'], ['pour']),
 	kitchen: COOKING,

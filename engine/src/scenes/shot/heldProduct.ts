@@ -31,6 +31,8 @@ const RESOLUTION = 1.2;
 /** In centimetres: the thread of backlight that parts a dark pack from a dark hand, and the glow in the air. */
 const EDGE_LIGHT = 0.55;
 const HALO = 13;
+/** In frame pixels. A hand much softer than the photo would not seem to hold it. */
+const SOFTEST_HAND = 2;
 const HANGER_DROP = 2.5;
 const REACH_STEPS = 12;
 
@@ -148,7 +150,9 @@ function contactShadow({ width, scale }: SeenPack): Draw {
 export function stageFigure(staging: FigureStaging, input: SceneInput | null): StagedFigure {
 	const { person, action, anchor, light, opacity } = staging;
 	const cutout = input?.layers === 'all' && featuresProduct(person, action) ? input.product.photo?.cutout : null;
-	const look = cutout ? { ...staging.look, pictured: true } : staging.look;
+	const look = cutout
+		? { ...staging.look, pictured: true, blur: Math.min(staging.look.blur, SOFTEST_HAND) }
+		: staging.look;
 	const figure = (seconds: number) => ({ ...figureDraw(person, action, seconds, look, anchor), opacity });
 	if (!input || !cutout) {
 		return { look, reach: [], body: seconds => [figure(seconds)], product: () => [] };

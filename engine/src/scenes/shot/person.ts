@@ -1,12 +1,12 @@
-import type { Box } from '../../geometry';
+import { type Box, clamp } from '../../geometry';
 import { itemAt } from '../../lists';
 import { type Draw, FRAME } from '../../render/frame';
-import { actionLayout, figureDraw, type FigureLook, type Point } from '../figure';
+import { actionLayout, figureDraw, type FigureLook } from '../figure';
 import { isLightGround } from '../paint/finish';
 import { hasFloor } from '../sets';
-import { enclosing, grown } from '../story/subject';
+import { enclosing } from '../story/subject';
 import type { SceneInput } from '../types';
-import { type Camera, seenAt, shifted } from './camera';
+import { type Camera, scaledAbout, seenAt, shifted } from './camera';
 import { frameInSet, measuresOf } from './framing';
 import { stageFigure } from './heldProduct';
 import type { Layout } from './layout';
@@ -38,17 +38,20 @@ export function facingOf({ productLeft }: Layout): FigureLook['facing'] {
 
 /** The camera never takes a held product nearer than this to the side of the frame, or to the type. */
 const PRODUCT_MARGIN = { side: 72, type: 16 };
-/** As a share of the person's height. */
-const HEAD_RADIUS = 0.05;
 
-/** How far the person must move for their head and the product to stay in full view. */
-function keptInView(product: Box[], head: Box, typeBottom: number): Point {
+/** Holds the camera back, or moves it aside, as far as keeps the face and the product in full view. */
+function keptInView(product: Box[], headToFloor: Box, typeBottom: number): (draw: Draw) => Draw {
 	if (product.length === 0) {
-		return { x: 0, y: 0 };
+		return draw => draw;
 	}
-	const [{ x, width }, { y }] = [enclosing([...product, head]), enclosing(product)];
-	const [left, right] = [PRODUCT_MARGIN.side - x, FRAME.width - PRODUCT_MARGIN.side - x - width];
-	return { x: Math.max(0, left) + Math.min(0, right), y: Math.max(0, typeBottom + PRODUCT_MARGIN.type - y) };
+	const both = enclosing([...product, headToFloor]);
+	const width = Math.min(both.width, FRAME.width - 2 * PRODUCT_MARGIN.side);
+	const left = clamp(both.x, PRODUCT_MARGIN.side, FRAME.width - PRODUCT_MARGIN.side - width);
+	// Their feet stay on the floor, and a body that runs off the frame still does.
+	const pivot = { x: both.x, y: Math.min(headToFloor.y + headToFloor.height, FRAME.height) };
+	const fitted = <Item extends Box>(item: Item) => scaledAbout(item, pivot, width / both.width);
+	const down = Math.max(0, typeBottom + PRODUCT_MARGIN.type - fitted(enclosing(product)).y);
+	return draw => shifted(fitted(draw), left - both.x, down);
 }
 
 export function stagePerson({ shot, layout, set, ledgeY }: ShotPlan, input: SceneInput): StagedPerson {
@@ -62,13 +65,16 @@ export function stagePerson({ shot, layout, set, ledgeY }: ShotPlan, input: Scen
 	const { as, colour } = set.person;
 	const { light } = set.lighting;
 	const plain: FigureLook = { facing, height, color: colour, blur: BLUR[as] };
-	const lit: FigureLook = as === 'silhouette' ? { ...plain, rim: { color: light, from: facing } } : plain;
+	// The camera only moves in, so what starts below the frame stays there.
+	const sunk = Math.max(0, Math.floor(anchor.y - FRAME.height));
+	const rim = as === 'silhouette' ? { color: light, from: facing } : undefined;
+	const lit: FigureLook = { ...plain, sunk, rim };
 	// The wall's texture and light show through a shadow.
 	const opacity = as === 'shadow' ? (isLightGround(set.inks) ? 0.88 : 0.92) : 1;
 	const figure = stageFigure({ person, action, look: lit, anchor, light, opacity }, shot.product ? null : input);
 	const back = facing === 'left' ? 1 : -1;
 	const { head, groundSpeed } = actionLayout(person, action, lit);
-	const headBox = grown({ x: anchor.x + head.x, y: anchor.y + head.y, width: 0, height: 0 }, height * HEAD_RADIUS);
+	const headToFloor = { x: anchor.x + head.x, y: anchor.y + head.y, width: 0, height: -head.y };
 	return {
 		speed: groundSpeed * (cropped ? 0.5 : 1),
 		draws(camera, before = []) {
@@ -86,8 +92,9 @@ export function stagePerson({ shot, layout, set, ledgeY }: ShotPlan, input: Scen
 			}
 			const seen = (draw: Draw) => seenAt(draw, as === 'silhouette' ? 1 : 0.7, camera);
 			const seenBox = (box: Box) => seen({ ...itemAt(draws, 0), ...box });
-			const { x, y } = keptInView(figure.reach.map(seenBox), seenBox(headBox), layout.typeBottom);
-			const moved = (draw: Draw) => shifted(seen(draw), x, y);
+			const spine = seenBox(headToFloor);
+			const kept = keptInView(figure.reach.map(seenBox), spine, layout.typeBottom);
+			const moved = (draw: Draw) => kept(seen(draw));
 			return [...draws.map(moved), ...before, ...figure.product(camera.seconds).map(moved)];
 		},
 	};

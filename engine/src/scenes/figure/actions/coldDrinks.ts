@@ -37,7 +37,7 @@ function pausing(person: Person): Fitting {
 		head: lerp(5, -8, raised(phase - 0.05)),
 	}));
 	const path = (phase: number) => ({
-		base: between(heldAt(pack, 138, 4), heldAt(pack, 144, 5), raised(phase)),
+		base: between(heldAt(pack, 147, 4), heldAt(pack, 152, 5), raised(phase)),
 		angle: 0,
 	});
 	return holding({ pack, body, path, plain });
@@ -104,18 +104,15 @@ function pouring(person: Person): Fitting {
 		const flow = bend([from[0] - 1, from[1]], [glass[0], from[1] - 1], [glass[0] + 0.3 * wave(phase, 6), glass[1] + 6]);
 		return beads(...flow.map(([x, y], i): Bead => [x, y, 0.95 - i * 0.04 + 0.1 * wave(phase, 6, i / 5)]));
 	}
-	const walls = [line(0.35, [-4.6, 16], [-3.6, 0.4], [3.6, 0.4], [4.6, 16])];
+	const walls = [line(0.3, [-4.6, 16], [-3.6, 0.4], [3.6, 0.4], [4.6, 16]), line(0.9, [-2.9, 1], [2.9, 1])];
 	const level = (phase: number) => [
-		polygon([-3.6, 0], [3.6, 0], [4.1, 8 + 0.5 * wave(phase, 4)], [-4.1, 8 - 0.5 * wave(phase, 4)]),
+		polygon([-3.6, 0], [3.6, 0], [4.3, 11 + 0.5 * wave(phase, 4)], [-4.3, 11 - 0.5 * wave(phase, 4)]),
 	];
 	return {
 		motion,
-		props: moment => [
-			...props(moment),
-			stream(moment.phase),
-			...place([...hand.heel, ...hand.behind, ...hand.tips, ...walls, ...level(moment.phase)], glass),
-		],
-		backdrop: () => place([polygon([-4.6, 16], [-3.6, 0], [3.6, 0], [4.6, 16])], glass),
+		props: moment => [...props(moment), ...place([...hand.heel, ...hand.behind, ...hand.tips, ...walls], glass)],
+		// The light shows through the drink, whose own colour is not known.
+		backdrop: ({ phase }) => [stream(phase), ...place(level(phase), glass)],
 	};
 }
 

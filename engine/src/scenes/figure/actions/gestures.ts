@@ -1,11 +1,19 @@
 import { lerp } from '../../../geometry';
 import type { Action } from '../action';
 import { track, wave } from '../curves';
-import { flung, layered } from '../pose';
+import { arm, flung, layered } from '../pose';
 import { PHONE } from '../props/things';
 import { place } from '../shapes';
-import { AT_CHIN, fitted, standing } from './holding';
+import { fitted, standing } from './holding';
 import { GRIP, IN_PROFILE, wristAt } from './poses';
+
+const AT_CHIN = arm([2, -22.4, 8.6], {
+	from: 'head',
+	elbow: [0.1, -1, 0.2],
+	palm: [-0.3, 0, -1],
+	fingers: [0, 1, 0.22],
+	curl: 0.78,
+});
 
 const sent = track([0.4, 0], [0.62, 1], [0.85, 0.8], [0.99, 0]);
 const shrugged = track([0, 0.25], [0.2, 1], [0.6, 0.92], [0.85, 0.1]);

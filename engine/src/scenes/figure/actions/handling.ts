@@ -4,23 +4,24 @@ import type { Action } from '../action';
 import { track, wave } from '../curves';
 import { walking } from '../gaits';
 import { packOf, resized, WATER } from '../pack';
-import { layered, opened } from '../pose';
+import { type Arm, layered, opened } from '../pose';
 import { between, type Spot } from '../shapes';
 import { add } from '../space';
 import type { Person } from '../types';
 import { GIVING } from './giving';
 import {
-	AT_CHIN,
 	type Bearing,
 	fitted,
 	type Fitting,
 	gazeAt,
+	handlessAt,
 	heldAt,
 	holding,
 	SLOWLY,
 	standing,
 	variantOf,
 } from './holding';
+import { CUPPED } from './poses';
 import { SHELVING } from './shelving';
 
 const WIDEST_CARRIED = 26;
@@ -37,12 +38,12 @@ function showing(person: Person): Fitting {
 	const pack = packOf(person);
 	const palm = pack.grip === 'fist' && pack.stands && pack.width > pack.height * 0.3 ? 'palm' : pack.grip;
 	const { grip, from, to, gap, angle, lean, nod, jaw } = variantOf(person, [
-		{ grip: pack.grip, from: 145, to: 153, gap: 4, angle: -7, lean: -6, nod: -9, jaw: 4 },
-		{ grip: palm, from: 143, to: 150, gap: 7, angle: 0, lean: -4, nod: -5, jaw: 3 },
-		{ grip: pack.grip, from: 150, to: 161, gap: 9, angle: -10, lean: -9, nod: -12, jaw: 7 },
+		{ grip: pack.grip, from: 149, to: 157, gap: 5, angle: -7, lean: -6, nod: -9, jaw: 4 },
+		{ grip: palm, from: 148, to: 156, gap: 6, angle: 0, lean: -4, nod: -5, jaw: 3 },
+		{ grip: pack.grip, from: 153, to: 163, gap: 8, angle: -10, lean: -9, nod: -12, jaw: 7 },
 	]);
 	const tilt = grip === 'hanger' || grip === 'palm' ? 0 : grip === 'fist' ? angle : -4;
-	const path = moving(heldAt(pack, from, gap - 2), heldAt(pack, to, gap), rising, tilt);
+	const path = moving(heldAt({ ...pack, grip }, from, gap - 2), heldAt({ ...pack, grip }, to, gap), rising, tilt);
 	const body = standing(person, phase => ({
 		chest: lerp(-2, lean, rising(phase)),
 		head: gazeAt(pack, path(phase).base) * 0.7 + nod * rising(phase - 0.06),
@@ -50,13 +51,17 @@ function showing(person: Person): Fitting {
 	return { jaw, ...holding({ pack, grip, body, path }) };
 }
 
+/** The other hand, cupped under the pack. */
+function under({ base: [x, y] }: Bearing): Arm {
+	return handlessAt([x - 11, y - 5], { ...CUPPED, fingers: [0, 0.25, 1], curl: 0.26, pocketed: false });
+}
+
 function reading(person: Person): Fitting {
 	const pack = packOf(person);
-	const chin = pack.grip === 'fist' || pack.grip === 'palm' ? AT_CHIN : undefined;
-	const { middle, gap, angle, lean, freeArm, open } = variantOf(person, [
-		{ middle: 143, gap: 6, angle: -12, lean: 5, freeArm: undefined, open: 34 },
-		{ middle: 147, gap: 13, angle: -8, lean: -1, freeArm: chin, open: 0 },
-		{ middle: 153, gap: 8, angle: -4, lean: 7, freeArm: undefined, open: 30 },
+	const { middle, gap, angle, lean, cradled } = variantOf(person, [
+		{ middle: 149, gap: 7, angle: -12, lean: 5, cradled: false },
+		{ middle: 152, gap: 8, angle: -5, lean: 2, cradled: pack.grip === 'fist' },
+		{ middle: 156, gap: 8, angle: -4, lean: 7, cradled: false },
 	]);
 	const closer = track([0, 0], [0.35, 0.9], [0.7, 1]);
 	const tilt = pack.grip === 'fist' ? angle : 0;
@@ -65,8 +70,7 @@ function reading(person: Person): Fitting {
 		chest: lean * closer(phase),
 		// The eyes run down the label.
 		head: gazeAt(pack, path(phase).base) + 2 + 3 * wave(phase, 2, 0.3),
-		freeArm,
-		open,
+		...(cradled && { open: 0, freeArm: under(path(phase)) }),
 	}));
 	return holding({ pack, body, path });
 }

@@ -17,6 +17,8 @@ const ELBOW: Vec = [0.7, -1, -0.2];
 /** The face ends about here, and a wide pack passes under the chin. */
 const CLEAR_OF_FACE = 27;
 const WIDE = 26;
+/** In degrees, how a hand meets a pack that is tipped to drink or to pour. */
+const TIPPED_RISE = 42;
 const UNDER_CHIN = 146;
 
 /** Where the middle of a pack's base is, and its tilt in degrees anticlockwise. */
@@ -56,7 +58,7 @@ export function holding({ pack, grip = pack.grip, body, path, reversed, plain }:
 	function holdAt(phase: number) {
 		const { base, angle } = path(phase);
 		const height = base[1] + turned([0, gripHeight(pack, grip)], angle)[1];
-		return holdOn(pack, grip, Math.abs(angle) > 20 ? STEEP : lerp(4, STEEP, saturate((height - 112) / 30)));
+		return holdOn(pack, grip, Math.abs(angle) > 20 ? TIPPED_RISE : lerp(4, STEEP, saturate((height - 112) / 30)));
 	}
 
 	/** Goes by the wrist as posed, so that the pack stays in a hand that falls short of its path. */
@@ -68,11 +70,17 @@ export function holding({ pack, grip = pack.grip, body, path, reversed, plain }:
 
 	return {
 		onPack,
-		motion: layered(body, phase => {
+		motion: layered(body, (phase, { hips, chest }) => {
 			const [{ base, angle }, { wrist, otherWrist }] = [path(phase), holdAt(phase)];
 			const armTo = (spot: Spot) =>
 				handlessAt([base[0] + offset(spot, angle)[0], base[1] + offset(spot, angle)[1]], { elbow });
-			return { rightArm: armTo(wrist), ...(otherWrist && { leftArm: armTo(otherWrist) }) };
+			// With both hands on it, the body squares up to the pack.
+			const twoHanded = otherWrist && {
+				leftArm: armTo(otherWrist),
+				hips: opened(hips[0], 0),
+				chest: opened(chest[0] - 2, 0),
+			};
+			return { rightArm: armTo(wrist), ...twoHanded };
 		}),
 		props(moment: Moment): Shape[] {
 			const { heel, behind, tips } = holdAt(moment.phase);
@@ -87,13 +95,6 @@ const ON_HIP = arm([16, 6, 1], {
 	elbow: [0.9, 0, -0.5],
 	palm: [-0.5, -0.3, 0.6],
 	fingers: [0.1, -0.7, 0.7],
-});
-export const AT_CHIN = arm([2, -22.4, 8.6], {
-	from: 'head',
-	elbow: [0.1, -1, 0.2],
-	palm: [-0.3, 0, -1],
-	fingers: [0, 1, 0.22],
-	curl: 0.78,
 });
 const POCKETED = arm([15, -1, 3], { from: 'hips', elbow: [0.9, 0, -0.45], pocketed: true });
 
@@ -124,14 +125,17 @@ export function standing({ gender }: Person, posture: (phase: number) => Posture
 }
 
 /** Where the pack's base goes for its middle to be near a height, with the face left clear. */
-export function heldAt({ width, height, grip }: Pack, middle: number, gap = 0): Spot {
+export function heldAt(pack: Pack, middle: number, gap = 0): Spot {
+	const { width, height, grip } = pack;
 	if (grip === 'hanger') {
 		return [Math.max(52, 20 + width / 2) + gap / 4, lerp(148, middle, 0.3) - height];
 	}
 	if (grip === 'both' || grip === 'handle' || width > WIDE) {
-		return [22 + width / 2 + gap / 2, Math.min(middle + height / 2, UNDER_CHIN + gap) - height];
+		return [24 + width / 2 + gap / 2, Math.min(middle + height / 2, UNDER_CHIN + gap) - height];
 	}
-	return [CLEAR_OF_FACE + width / 2 + gap, middle - height / 2];
+	// The hand is at the same height wherever it grips.
+	const below = grip === 'fist' ? gripHeight(pack, grip) + height / 4 : height / 2;
+	return [CLEAR_OF_FACE + width / 2 + gap, middle - below];
 }
 
 /** Looks down as far as it takes to see a pack whose base is at `base`. */
@@ -154,5 +158,6 @@ const ANYONE: Person = {
 
 /** An action that is made anew for each person and their pack. */
 export function fitted(facts: Omit<Action, 'motion'>, suited: (person: Person) => Fitting): Action {
-	return { ...facts, motion: suited(ANYONE).motion, suited };
+	const { motion, props } = suited(ANYONE);
+	return { ...facts, motion, props, suited };
 }

@@ -18,7 +18,7 @@ interface Hold {
 }
 
 /** In degrees above level, how a hand rises from its wrist to a pack that is held up. */
-export const STEEP = 52;
+export const STEEP = 62;
 const WRIST = 2.1;
 const HANDLE_WIDTH = 4;
 /** From the top of a garment to the fingers that hold its hook. */
@@ -50,7 +50,10 @@ function thumbSide(edge: Spot, lap: number, rise: number): Omit<Hold, 'behind'> 
 	return {
 		wrist: [edge[0] + x, edge[1] + y],
 		heel: place(heel, edge),
-		tips: place([beads(knuckle, [lap * 0.2 - 1.5, 3.8, 1.2], [lap - 1, 6, 0.92])], edge),
+		tips: place(
+			[beads(knuckle, [lap * 0.2 - 1.4, 3.6, 1.2], [lap * 0.6 - 1, 5.1, 1], [lap * 0.8 - 0.8, 6.5, 0.74])],
+			edge,
+		),
 	};
 }
 
@@ -59,8 +62,8 @@ function fingertips(lap: number): Shape[] {
 	return FINGERS.map(([y, radius, reach]) =>
 		beads(
 			[-0.2 + reach * 0.75, y, radius],
-			[-lap * reach * 0.5, y + 0.1, radius],
-			[0.8 - lap * reach * 1.2, y - 0.1, radius * 0.86],
+			[-lap * reach * 0.45, y - 0.1, radius * 0.94],
+			[0.8 - lap * reach * 1.2, y - 0.55, radius * 0.76],
 		),
 	);
 }
@@ -70,7 +73,7 @@ function fingersAcross(from: number, to: number): Shape[] {
 }
 
 function inFist(width: number, y: number, rise: number): Hold {
-	const [near, far, lap] = [-width / 2, width / 2, clamp(width * 0.17, 0.9, 2)];
+	const [near, far, lap] = [-width / 2, width / 2, clamp(width * 0.13, 0.9, 1.6)];
 	const hand = thumbSide([near, y], lap, rise);
 	return {
 		...hand,
@@ -93,7 +96,7 @@ function inBothHands({ width }: Held, y: number, rise: number): Hold {
 
 function onPalm({ width, height, stands }: Held): Hold {
 	// A base that is round, or that is no base at all, sinks into the hand.
-	const y = stands ? Math.min(1.3, width * 0.06) : height * 0.17;
+	const y = stands ? 0.7 + Math.min(1.1, width * 0.05) : height * 0.17;
 	const heel = -8 - Math.min(width, 22) * 0.25;
 	const tip = Math.min(width / 2 + 3, heel + 23);
 	const finger = (short: number, rise: number) =>
@@ -104,7 +107,7 @@ function onPalm({ width, height, stands }: Held): Hold {
 			[tip - short, 1 + rise, 0.7],
 		);
 	const palm = beads([heel, -4, WRIST], [heel + 3.4, -2.9, 2.5], [heel + 7, -2, 2.3], [heel + 11, -1.5, 1.7]);
-	const thumb = beads([heel + 3, -2, 2], [heel + 5.2, 0.6, 1.4], [heel + 7.6, 1.8, 1.1], [heel + 10, 2.2, 0.85]);
+	const thumb = beads([heel + 3, -2, 2], [heel + 5.2, -0.7, 1.35], [heel + 7.6, -0.1, 1.05], [heel + 9.8, 0.5, 0.72]);
 	return {
 		wrist: [heel, y - 4],
 		heel: place([palm], [0, y]),
