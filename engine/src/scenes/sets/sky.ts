@@ -129,8 +129,8 @@ function paintSun(pen: Pen, random: Random, sky: Sky, x: number, y: number): voi
 		glow(pen, x, y, 620, itemAt(sky.bands, 3), isPale(sky) ? 0.5 : 0.8, 0.8);
 	});
 	glow(pen, x, y, 330, sky.sun, 0.95);
-	glow(pen, x, y, 150, '#ffffff');
-	glow(pen, x, y, 100, '#ffffff');
+	glow(pen, x, y, 150, '#ffffe8');
+	glow(pen, x, y, 100, '#fffff0');
 }
 
 /** A sky as wide as a strip, with the sun in its middle. `squeeze` gathers its lower part toward a raised horizon. */

@@ -6,7 +6,7 @@ import { type Architecture, avenue, hazeAt, project, scaleAt } from './avenue';
 import { basilica, CITY_LIGHTS, skyline } from './buildings';
 
 import { bridge, bunting, festoon, IRON, railing, streetLamp } from './fixtures';
-import { FOREGROUNDS, land, PAVING, sheen, VERGES, wet } from './ground';
+import { FOREGROUNDS, land, PAVING, polish, sheen, VERGES, wet } from './ground';
 import type { Landscape } from './landscape';
 import { BIRDS, BOATS, carEndOn, crowd, TRAFFIC } from './life';
 import { type Easel, every, groundAt, LAMPLIGHT, mist, type Paint, place, type Plane, row, span, SUN_X } from './plane';
@@ -118,7 +118,7 @@ const downtown: Landscape = {
 			land(easel, PAVING, HORIZON_Y, 0.4);
 			skyline(easel, { y: HORIZON_Y + 14, tallest: 1050, width: 150, count: 11, haze: 0.48, clear: 130 });
 			mist(easel, HORIZON_Y + 10, 420, 0.4);
-			skyline(easel, { y: HORIZON_Y + 30, tallest: 1900, width: 250, count: 5, haze: 0.22, clear: 330 });
+			skyline(easel, { y: HORIZON_Y + 30, tallest: 1900, width: 250, count: 5, haze: 0.22, clear: 430 });
 			treeLine(easel, HORIZON_Y + 36, 90, 0.3, 300);
 			for (const [lane, away] of [
 				[-1, 90],
@@ -154,7 +154,7 @@ const oldTown: Landscape = {
 			const { variant, sky } = easel;
 			land(easel, ['#d8c0a0', '#c0ac98'], HORIZON_Y, 0.5);
 			[-250, 260].forEach(offset => cypress(easel, SUN_X + offset, HORIZON_Y + 10, 330, 0.45));
-			basilica(easel, SUN_X + (variant % 2 ? 70 : -70), HORIZON_Y + 14, 0.92, 0.36);
+			basilica(easel, SUN_X + (variant % 2 ? 70 : -70), HORIZON_Y + 14, 0.98, 0.28);
 			avenue(easel, nth(OLD_TOWNS, variant), 36);
 			for (const away of [34, 24]) {
 				const ends = [project(-5.6, 6.2, away), project(5.6, 6.6, away)] as const;
@@ -193,6 +193,7 @@ const waterfront: Landscape = {
 				glow(pen, x, 1420, 13, colour, 0.55, 8);
 			});
 			land(easel, ['#c8b8a4', '#b0a498'], 1540, 0.4);
+			polish(easel, 1540);
 			sheen(easel, 1, true);
 		},
 	},
@@ -222,6 +223,7 @@ const terrace: Landscape = {
 				]),
 			);
 			land(easel, ['#d09c68', '#b88458'], 1540, 0.4);
+			polish(easel, 1540);
 			sheen(easel, 0.8, true);
 		},
 	},

@@ -6,7 +6,7 @@ import { tileDetail } from '../../paint/noise';
 
 import { stem, twig } from '../flora';
 import { PERIOD, STAGE_BOTTOM } from '../layers';
-import { HORIZON_Y, isSunny } from '../sky';
+import { HORIZON_Y, isPale, isSunny } from '../sky';
 import { type Easel, every, groundAt, type Paint, type Plane, row, span, SUN_X } from './plane';
 import { reflect } from './terrain';
 import { clump, dabs, fern, flowers } from './trees';
@@ -41,9 +41,17 @@ export function lawn(easel: Easel, top = HORIZON_Y): void {
 	land(easel, [easel.season.grass, easel.season.straw], top);
 }
 
-/** After dark, and under cloud, it has rained. */
+/** A hard surface seen against the light takes the colours of the sky. */
+export function polish({ pen, sky }: Easel, top: number): void {
+	const strength = isPale(sky) ? 0.25 : 0.5;
+	const mirrored = [3, 2, 1].map((band, step) => [top + step * 230, fade(itemAt(sky.bands, band), strength)] as const);
+	fillBox(pen, span(top), downwards(pen, mirrored));
+}
+
+/** A street with its buildings in it. After dark, and under cloud, it has rained. */
 export function wet(easel: Easel, line: number): void {
-	const strength = isSunny(easel.sky) ? 0.3 : 0.62;
+	polish(easel, line + 20);
+	const strength = isSunny(easel.sky) && isPale(easel.sky) ? 0.32 : 0.6;
 	reflect(easel, { line, bottom: STAGE_BOTTOM, strength, ripple: 7, stretch: 1.6 });
 	sheen(easel, 1, true);
 }
@@ -220,7 +228,7 @@ export const VERGES = {
 		const { pen, tone, sky } = easel;
 		const tarmac = downwards(pen, [
 			[1535, tone('#a8a4a4', sky.dark ? 0.6 : 0.35, 0.9, 0.85)],
-			[STAGE_BOTTOM, tone('#606068', 0.12, 0.3, 0.92)],
+			[STAGE_BOTTOM, tone('#707090', 0.12, 0, 0.92)],
 		]);
 		fillBox(pen, span(1535), tarmac);
 		grit(easel, 0.1, 2);

@@ -105,7 +105,8 @@ export function outdoorSet(name: LandscapeName, openSky: Sky, colourway: Colourw
 			...(sunny && landscape.shafts ? [lightShafts(make, sunX, 620, site.shine)] : []),
 		],
 		before: [
-			...(sunny ? [sunFlare(make, sunX, raised(site.sunY, squeeze), itemAt(sky.bands, 3))] : []),
+			// A high sun is behind the head, where its veil would grey the face.
+			...(sunny && sky.time !== 'day' ? [sunFlare(make, sunX, raised(site.sunY, squeeze), itemAt(sky.bands, 3))] : []),
 			...foreground.map(swaying),
 		],
 		inks,

@@ -7,10 +7,10 @@ import { isPale, isSunny } from '../sky';
 
 /** How bright a surface is in the shade, and in the sun or moon. */
 const LEVELS: Record<Hour, readonly [shade: number, sun: number]> = {
-	dawn: [0.36, 0.95],
+	dawn: [0.4, 1.1],
 	morning: [0.44, 1.28],
 	day: [0.56, 1.26],
-	sunset: [0.32, 1.12],
+	sunset: [0.36, 1.35],
 	dusk: [0.34, 0.64],
 	night: [0.24, 0.58],
 };
