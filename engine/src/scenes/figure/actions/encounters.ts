@@ -2,29 +2,53 @@ import type { Action } from '../action';
 import { perform } from '../body/actor';
 import { wave } from '../curves';
 import { running } from '../gaits';
-import { arm, flung, layered, type Leg, type Motion, planted, toAndFro } from '../pose';
+import { type Arm, arm, flung, layered, type Motion, pinned, planted, type Pose, toAndFro } from '../pose';
+import { stars } from '../props/cues';
 import { boards, corners, pierced } from '../props/joinery';
 import { PHONE } from '../props/things';
 import { inLineWithHand } from '../props/worn';
 import { arc, bend, line, place, polygon, slab, type Spot } from '../shapes';
-import { BACK_HAND_IN_POCKET, CROSSED, FREE_HAND, ON_THE_BACK_TOE, POSED } from './poses';
-import { aimed, DOWN, footAt, handAt, trunk } from './sideOn';
+import { BACK_HAND_IN_POCKET, CROSSED, FREE_HAND, IN_POCKET, ON_THE_BACK_TOE, OPEN, POSED, STANDING } from './poses';
+import { aimed, DOWN, handAt, trunk } from './sideOn';
 import { supporting } from './supporting';
 
 const TOGETHER = { ...POSED, company: true, jaw: 6 } as const;
 
-/** Chin over the other's shoulder, with both hands flat on the other's back. */
-function hugging(reach: number, height: number, backFoot: (by: (from: number, to: number) => number) => Leg): Motion {
+const HUG_GAP = 36;
+
+/** Side by side and square to the camera, since two people who hug face to face make one shape. */
+function hugging(
+	height: number,
+	outerArm: (by: (from: number, to: number) => number) => Arm,
+	legs: Partial<Pose>,
+): Motion {
 	return toAndFro(by => ({
-		...trunk([0, 100], 15, by(19, 23), by(2, -12)),
-		leftArm: handAt([reach + by(-2, 2), height], [0.2, -1], aimed(190, 0.2, 1)),
-		rightArm: handAt([reach + by(-1, 2), height - 14], [-0.4, -1], aimed(172, 0.2, 1)),
-		leftLeg: backFoot(by),
-		rightLeg: planted(6, -10),
+		...STANDING,
+		root: [by(-1, 3), 100, 0],
+		hips: [0, by(2, 5), 0],
+		chest: [-3, by(2, 7), 0],
+		head: [by(-10, -28), 0, 62],
+		leftArm: pinned([HUG_GAP + 17, height, -4], {
+			elbow: [0, -0.4, -1],
+			fingers: [0.6, -0.8, 0.1],
+			palm: [-0.3, -0.4, 1],
+			curl: 0.2,
+			spread: 0.7,
+		}),
+		rightArm: outerArm(by),
+		...legs,
 	}));
 }
 
-const HUGGING_BACK = hugging(41, 118, by => planted(6, -36, by(-30, -44)));
+const HUGGING_BACK = hugging(143, () => IN_POCKET, { leftLeg: planted(6, 0), rightLeg: planted(20, 4, -12) });
+const HUGGING = hugging(
+	141,
+	by => arm([by(40, 38), by(-20, -2), 8], { ...OPEN, elbow: [0.2, -1, 0], palm: [0, 1, 0.8] }),
+	{
+		leftLeg: planted(6, 0),
+		rightLeg: planted(26, 0, -34, { toeOut: 40 }),
+	},
+);
 
 const PEERING = toAndFro(by => ({
 	...trunk([0, 100], by(14, 8), by(24, 8), by(12, -8)),
@@ -38,7 +62,7 @@ const PEERING = toAndFro(by => ({
 const ADMIRING = toAndFro(by => ({
 	...trunk([0, 100], 0, by(2, 7), 0, 76),
 	head: [by(2, -16), 0, 172],
-	leftArm: flung(by(-50, -62), by(-92, -106), by(-84, -98), -1, { curl: 0.1, spread: 0.6 }),
+	leftArm: flung(by(-50, -62), by(-92, -106), by(-84, -98), -1, { curl: 0.14, spread: 0.2 }),
 	rightArm: flung(20, 24, 14, -1, { curl: 0.8 }),
 	leftLeg: planted(5, -26, -36),
 	rightLeg: planted(5, 20, 6),
@@ -83,11 +107,19 @@ const RUNNING = { seconds: 0.8, yaw: 90, wind: 1, motion: RUN.motion };
 export const ENCOUNTERS = {
 	hugFriend: {
 		...TOGETHER,
-		phrase: 'hugging a friend',
-		motion: hugging(38, 112, by => footAt([by(-36, -46), by(30, 46)], by(-84, -116), [1, -0.6])),
-		manly: hugging(38, 112, by => planted(6, -40, by(-34, -46))),
+		phrase: 'laughing with a friend, arms round each other',
+		yaw: 0,
+		motion: HUGGING,
 		props: moment =>
-			supporting(moment, { which: 1, x: 30, mirrored: true, scale: 0.94, late: 0.5, motion: HUGGING_BACK }),
+			supporting(moment, {
+				which: 1,
+				x: HUG_GAP + 8,
+				mirrored: true,
+				yaw: 0,
+				scale: 0.99,
+				late: 0.4,
+				motion: HUGGING_BACK,
+			}),
 	},
 	showPhone: {
 		...TOGETHER,
@@ -109,7 +141,7 @@ export const ENCOUNTERS = {
 		motion: toAndFro(by => ({
 			...trunk([0, 100], 7, by(-5, -10), by(-2, -16), 40),
 			leftArm: FREE_HAND,
-			rightArm: flung(by(14, 20), by(42, 60), by(84, 108), -1),
+			rightArm: flung(by(24, 30), 192, by(226, 216), 1, { curl: 0.12 }),
 			...CROSSED,
 		})),
 		props: moment =>
@@ -120,6 +152,17 @@ export const ENCOUNTERS = {
 				motion: ADMIRING,
 				brings: actor => place(SHOPPING, actor.right),
 			}),
+		light: ({ phase }) => ({
+			...stars(
+				[50, 152],
+				[
+					[66, 162],
+					[40, 168],
+				],
+				phase,
+			),
+			reach: 40,
+		}),
 	},
 	payAtCounter: {
 		...TOGETHER,

@@ -9,7 +9,7 @@ import { PHONE } from '../props/things';
 import { place, type Shape, type Spot } from '../shapes';
 import { AT_HOME, STUCK_AT_HOME } from './homeBodies';
 import { APART, POSED } from './poses';
-import { aimed, BACK, DOWN, handAt, trunk } from './sideOn';
+import { aimed, DOWN, handAt, trunk } from './sideOn';
 import { ON_ONE_KNEE, ONE_FOOT_BACK } from './supporting';
 
 const THRILLED = toAndFro((by, phase) => ({
@@ -84,13 +84,13 @@ export const LITTLE_ONES = {
 		phrase: 'looking at the phone, with a baby on one arm who reaches up',
 		motion: toAndFro((by, phase) => ({
 			...trunk([by(-3, 0), 100], 2, by(5, 8), by(24, 30), 70),
-			leftArm: handAt([-29, 99], BACK, aimed(76, 0.4, 1)),
+			leftArm: handAt([-22, 96], [0.2, -1], aimed(-92, 0.45)),
 			rightArm: handAt([34, 122 + 0.6 * wave(phase, 4)], DOWN, aimed(124, 0.6, 1)),
 			...APART,
 		})),
 		props: ({ right, phase }) => [
 			...place(PHONE, right, { angle: -22 }),
-			...place(sittingBaby(phase, 62, 2), [-28, 100], { angle: 14, scale: 1.1 }),
+			...place(sittingBaby(phase, 62, 2), [-26, 99], { angle: 12, scale: 1.1 }),
 		],
 	},
 	photographPet: {

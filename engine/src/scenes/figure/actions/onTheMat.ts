@@ -5,11 +5,16 @@ import { trueArc } from '../props/outlines';
 import { pottedPlant } from '../props/things';
 import { asArticle, drawnHeight, line, place, type Shape, slab } from '../shapes';
 import { cos, RADIANS, sin, steps } from '../space';
-import { shoesOff } from './homeBodies';
+import type { Person } from '../types';
 import { POSED } from './poses';
 import { aimed, BACK, DOWN, footAt, handAt, trunk } from './sideOn';
 
-const ON_THE_MAT = { ...POSED, seconds: 3.2, waist: 0, dressed: shoesOff } as const;
+/** On the floor, a skirt or anything tight looks like nothing at all. */
+function inLooseClothes(person: Person): Person {
+	return { ...person, out: { top: 'tee', bottom: 'joggers', shoes: 'bare' } };
+}
+
+const ON_THE_MAT = { ...POSED, seconds: 3.2, waist: 0, dressed: inLooseClothes } as const;
 const THICKNESS = 2.4;
 const ROLL = 13;
 
@@ -45,12 +50,12 @@ export const ON_THE_FLOOR = {
 		rest: [90, 0],
 		motion: toAndFro((by, phase) => ({
 			...trunk([0, 15], -90, by(-86, -90), by(-82, -90)),
-			leftArm: handAt([-22, by(27, 30)], [-0.6, 1], aimed(90, 0.1)),
+			leftArm: { ...handAt([-16, by(27, 30)], DOWN, aimed(90, 0.1)), elbow: [1, -0.4, -0.2] },
 			rightArm: handAt([-4, 7], DOWN, aimed(92, 0.3, 1)),
 			leftLeg: footAt([44, 11.4], 0, [0, 1]),
 			rightLeg: footAt([56 + 4 * wave(phase), 11.4], 0, [0, 1]),
 		})),
 		props: () => asArticle('mat', [slab(-80, 0, 76, THICKNESS), line(3.6, [-80, 3.4])]),
-		backdrop: ({ phase }) => place(pottedPlant(phase), [-36, 0], { scale: 1.7 }),
+		backdrop: ({ phase }) => place(pottedPlant(phase), [-22, 0], { scale: 1.7 }),
 	},
 } satisfies Record<string, Action>;

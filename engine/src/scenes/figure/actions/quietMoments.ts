@@ -45,7 +45,7 @@ const WAYS_TO_THINK: Fitting[] = [
 			leftLeg: footDown(46),
 			rightLeg: footDown(20, -46),
 		})),
-		props: () => [slab(-28, 28, 16, 41, 5), ...legsUnder(-28, 16, 29), ...sideTable(84)],
+		props: () => [slab(-25, 28, 19, 43, 5), ...legsUnder(-25, 19, 29), ...sideTable(84)],
 	},
 	// On a stool, scratching the head over a notebook.
 	{

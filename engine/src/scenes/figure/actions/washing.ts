@@ -77,7 +77,7 @@ export const WASHING = {
 		motion: toAndFro(by => ({
 			...trunk([-10, 48], by(6, 14), by(12, 26), by(10, 20)),
 			leftArm: flung(by(-34, -44), by(-30, -40), -36, 1, { curl: 0.6 }),
-			rightArm: handAt([by(30, 50), by(76, 58)], DOWN, aimed(by(96, 80), 0.6)),
+			rightArm: handAt([by(42, 52), by(68, 56)], DOWN, aimed(by(96, 80), 0.6)),
 			leftLeg: planted(10, 14, 0, { knee: [0.1, 1, 1] }),
 			rightLeg: { ...ON_ONE_KNEE.rightLeg, at: [10, 16, -46] },
 		})),

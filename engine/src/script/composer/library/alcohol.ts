@@ -42,10 +42,10 @@ export const alcohol: Shelf = {
 				turn: ['pourForFriend', 'dining', 'dusk'],
 				reveal: [
 					['toast', 'dining', 'night'],
-					['groupPhoto', 'terrace', 'night'],
+					['hugFriend', 'terrace', 'night'],
 				],
 				urgency: ['markCalendar', 'kitchen', 'day'],
-				recall: ['pickUp', 'kitchen', 'day'],
+				recall: ['reachShelf', 'dining', 'sunset'],
 				answer: ['sendText', 'kitchen', 'sunset'],
 				command: ['welcome', 'terrace', 'night'],
 			},
@@ -70,13 +70,13 @@ export const alcohol: Shelf = {
 			command: 'Get *invited back*.',
 			loopBack: '*Empty-handed*? Not you.',
 			shots: {
-				hook: ['showProduct', 'suburb', 'dusk'],
+				hook: ['showProduct', 'hall', 'dusk'],
 				moment: [
 					['sofaScroll', 'lounge', 'day'],
 					['sofaText', 'lounge', 'day'],
 				],
 				question: ['putOnJacket', 'hall', 'sunset'],
-				introduction: ['pickUp', 'hall', 'sunset'],
+				introduction: ['payAtCounter', 'cafe', 'sunset'],
 				picture: [
 					['handOver', 'hall', 'dusk'],
 					['readLabel', 'hall', 'dusk'],
@@ -87,9 +87,9 @@ export const alcohol: Shelf = {
 					['dinnerParty', 'dining', 'night'],
 				],
 				urgency: ['sendText', 'lounge', 'sunset'],
-				recall: ['showProduct', 'dining', 'dusk'],
+				recall: ['tableSit', 'dining', 'dusk'],
 				answer: ['pourForFriend', 'dining', 'dusk'],
-				command: ['welcome', 'suburb', 'night'],
+				command: ['hugFriend', 'hall', 'night'],
 			},
 		},
 		{
@@ -117,7 +117,7 @@ export const alcohol: Shelf = {
 					['sofaText', 'lounge', 'day'],
 					['standScroll', 'lounge', 'day'],
 				],
-				question: ['planner', 'lounge', 'sunset'],
+				question: ['think', 'lounge', 'sunset'],
 				introduction: ['pour', 'cafe', 'dusk'],
 				picture: [
 					['raiseGlass', 'cafe', 'night'],
@@ -125,7 +125,7 @@ export const alcohol: Shelf = {
 				],
 				turn: ['tableForTwo', 'cafe', 'night'],
 				reveal: [
-					['welcome', 'cafe', 'night'],
+					['hugFriend', 'cafe', 'night'],
 					['goodStory', 'cafe', 'night'],
 				],
 				urgency: ['meetFriend', 'street', 'sunset'],
@@ -159,7 +159,7 @@ export const alcohol: Shelf = {
 					['sofaSlump', 'lounge', 'day'],
 					['sofaText', 'lounge', 'day'],
 				],
-				question: ['readLabel', 'kitchen', 'day'],
+				question: ['think', 'kitchen', 'day'],
 				introduction: ['pour', 'kitchen', 'sunset'],
 				picture: [
 					['dinnerParty', 'dining', 'dusk'],
@@ -213,8 +213,8 @@ export const alcohol: Shelf = {
 					['welcome', 'garden', 'night'],
 				],
 				urgency: ['sendText', 'garden', 'sunset'],
-				recall: ['setDown', 'den', 'dusk'],
-				answer: ['lampOn', 'den', 'dusk'],
+				recall: ['layTable', 'den', 'dusk'],
+				answer: ['lightsOff', 'den', 'dusk'],
 				command: ['answerDoor', 'hall', 'night'],
 			},
 		},

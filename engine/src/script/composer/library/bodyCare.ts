@@ -32,7 +32,7 @@ export const bodyCare: Shelf = {
 					['bedScroll', 'bedroom', 'night'],
 					['bedEdge', 'bedroom', 'night'],
 				],
-				question: ['readLabel', 'bathroom', 'dusk'],
+				question: ['think', 'bedroom', 'dusk'],
 				introduction: ['setDown', 'bathroom', 'dusk'],
 				picture: [
 					['lampOn', 'lounge', 'night'],
@@ -72,7 +72,7 @@ export const bodyCare: Shelf = {
 				hook: ['freshTowel', 'bathroom', 'morning'],
 				moment: [
 					['basinRush', 'bathroom', 'dawn'],
-					['rushOut', 'hall', 'dawn'],
+					['rushOut', 'street', 'dawn'],
 				],
 				question: ['checkTime', 'hall', 'dawn'],
 				introduction: ['pickUp', 'bathroom', 'morning'],
@@ -127,7 +127,7 @@ export const bodyCare: Shelf = {
 					['bedRead', 'bedroom', 'night'],
 					['sleep', 'bedroom', 'night'],
 				],
-				urgency: ['foldLaundry', 'utility', 'day'],
+				urgency: ['loadWasher', 'utility', 'day'],
 				recall: ['makeBed', 'bedroom', 'dusk'],
 				answer: ['pickUp', 'bathroom', 'dusk'],
 				command: ['windowSeat', 'lounge', 'night'],
@@ -155,19 +155,19 @@ export const bodyCare: Shelf = {
 			shots: {
 				hook: ['showProduct', 'bathroom', 'morning'],
 				moment: [
-					['rushOut', 'hall', 'morning'],
+					['rummage', 'hall', 'morning'],
 					['checkTime', 'hall', 'morning'],
 				],
 				question: ['stuffCupboard', 'bathroom', 'morning'],
-				introduction: ['readLabel', 'bathroom', 'morning'],
+				introduction: ['pickUp', 'bathroom', 'morning'],
 				picture: [
 					['robeAndTowel', 'loft', 'morning'],
-					['pickUp', 'loft', 'morning'],
+					['openCurtains', 'loft', 'morning'],
 				],
-				turn: ['markCalendar', 'kitchen', 'day'],
+				turn: ['reachShelf', 'bathroom', 'day'],
 				reveal: [
 					['showProduct', 'kitchen', 'day'],
-					['kitchenFriends', 'kitchen', 'day'],
+					['showPhone', 'kitchen', 'day'],
 				],
 				urgency: ['atBasin', 'bathroom', 'dawn'],
 				recall: ['freshTowel', 'bathroom', 'morning'],
@@ -195,7 +195,7 @@ export const bodyCare: Shelf = {
 			command: 'Be *good to yourself*.',
 			loopBack: 'Goodnight, *legs*.',
 			shots: {
-				hook: ['windowSeat', 'lounge', 'dusk'],
+				hook: ['robeWithMug', 'lounge', 'dusk'],
 				moment: [
 					['bedEdge', 'bedroom', 'night'],
 					['bedScroll', 'bedroom', 'night'],
@@ -212,7 +212,7 @@ export const bodyCare: Shelf = {
 					['bedRead', 'bedroom', 'night'],
 				],
 				urgency: ['putOnShoes', 'hall', 'morning'],
-				recall: ['readLabel', 'bedroom', 'dusk'],
+				recall: ['windowSeat', 'bedroom', 'dusk'],
 				answer: ['robeAndTowel', 'bedroom', 'dusk'],
 				command: ['sofaFeetUp', 'lounge', 'night'],
 			},

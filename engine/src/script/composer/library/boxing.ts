@@ -44,7 +44,7 @@ export const boxing: Shelf = {
 					['shadowBox', 'ring', 'night'],
 				],
 				urgency: ['closeLaptop', 'office', 'sunset'],
-				recall: ['showProduct', 'office', 'sunset'],
+				recall: ['deskBreak', 'office', 'sunset'],
 				answer: ['setDown', 'office', 'sunset'],
 				command: ['champion', 'ring', 'night'],
 			},
@@ -69,7 +69,7 @@ export const boxing: Shelf = {
 			command: 'Go *the distance*.',
 			loopBack: "That's *one full round*.",
 			shots: {
-				hook: ['shadowBox', 'ring', 'dusk'],
+				hook: ['guardUp', 'ring', 'dusk'],
 				moment: [
 					['deskHunch', 'study', 'day'],
 					['sofaSlump', 'lounge', 'dusk'],
@@ -86,7 +86,7 @@ export const boxing: Shelf = {
 					['shadowBox', 'ring', 'night'],
 				],
 				urgency: ['packBag', 'lounge', 'sunset'],
-				recall: ['guardUp', 'gym', 'dusk'],
+				recall: ['laceUp', 'gym', 'dusk'],
 				answer: ['punchBag', 'gym', 'dusk'],
 				command: ['champion', 'ring', 'night'],
 			},
@@ -111,7 +111,7 @@ export const boxing: Shelf = {
 			command: 'Be *the contender*.',
 			loopBack: 'Roll the *training montage*.',
 			shots: {
-				hook: ['shadowBox', 'waterfront', 'dawn'],
+				hook: ['run', 'waterfront', 'dawn'],
 				moment: [
 					['deskHunch', 'office', 'night'],
 					['deskNibble', 'office', 'night'],
@@ -159,12 +159,12 @@ export const boxing: Shelf = {
 					['deskHunch', 'office', 'dusk'],
 				],
 				question: ['guardUp', 'gym', 'dusk'],
-				introduction: ['readLabel', 'gym', 'dusk'],
+				introduction: ['laceUp', 'gym', 'dusk'],
 				picture: [
 					['punchBag', 'gym', 'night'],
 					['skipRope', 'gym', 'night'],
 				],
-				turn: ['deskFlow', 'office', 'morning'],
+				turn: ['meeting', 'office', 'morning'],
 				reveal: [
 					['holdDrink', 'office', 'morning'],
 					['walk', 'downtown', 'day'],
@@ -195,7 +195,7 @@ export const boxing: Shelf = {
 			command: 'Get *in the ring*.',
 			loopBack: 'Sorry, *office chair*.',
 			shots: {
-				hook: ['champion', 'gym', 'sunset'],
+				hook: ['guardUp', 'gym', 'sunset'],
 				moment: [
 					['deskHunch', 'study', 'night'],
 					['checkTime', 'study', 'night'],
@@ -211,10 +211,10 @@ export const boxing: Shelf = {
 					['walkWithBag', 'street', 'dusk'],
 					['restAfter', 'gym', 'night'],
 				],
-				urgency: ['markCalendar', 'study', 'day'],
+				urgency: ['deskBreak', 'study', 'day'],
 				recall: ['closeLaptop', 'study', 'sunset'],
 				answer: ['pickUp', 'study', 'sunset'],
-				command: ['guardUp', 'ring', 'night'],
+				command: ['shadowBox', 'ring', 'night'],
 			},
 		},
 	],

@@ -27,12 +27,12 @@ export const chargers: Shelf = {
 			command: 'Leave *fully charged*.',
 			loopBack: 'Low battery? *Not you*.',
 			shots: {
-				hook: ['unplugPhone', 'bedroom', 'morning'],
+				hook: ['sendText', 'bedroom', 'morning'],
 				moment: [
 					['checkTime', 'hall', 'morning'],
 					['standScroll', 'hall', 'morning'],
 				],
-				question: ['rushOut', 'hall', 'morning'],
+				question: ['rushOut', 'street', 'morning'],
 				introduction: ['showProduct', 'bedroom', 'dusk'],
 				picture: [
 					['openCurtains', 'bedroom', 'morning'],
@@ -44,7 +44,7 @@ export const chargers: Shelf = {
 					['sendText', 'street', 'morning'],
 				],
 				urgency: ['setAlarm', 'bedroom', 'night'],
-				recall: ['pickUp', 'hall', 'dusk'],
+				recall: ['comeHome', 'hall', 'dusk'],
 				answer: ['setDown', 'hall', 'dusk'],
 				command: ['stride', 'street', 'morning'],
 			},
@@ -74,7 +74,7 @@ export const chargers: Shelf = {
 					['deskDaydream', 'office', 'day'],
 					['standScroll', 'office', 'day'],
 				],
-				question: ['readLabel', 'bedroom', 'dusk'],
+				question: ['think', 'bedroom', 'dusk'],
 				introduction: ['packSuitcase', 'bedroom', 'dusk'],
 				picture: [
 					['suitcase', 'terminal', 'dawn'],
@@ -85,8 +85,8 @@ export const chargers: Shelf = {
 					['handOver', 'terminal', 'morning'],
 					['groupPhoto', 'oldTown', 'sunset'],
 				],
-				urgency: ['markCalendar', 'office', 'day'],
-				recall: ['pickUp', 'terminal', 'day'],
+				urgency: ['trainWindow', 'oldTown', 'day'],
+				recall: ['showPhone', 'terminal', 'day'],
 				answer: ['handOver', 'terminal', 'day'],
 				command: ['takePhoto', 'oldTown', 'dusk'],
 			},
@@ -111,7 +111,7 @@ export const chargers: Shelf = {
 			command: 'Keep *the peace*.',
 			loopBack: "That's *your charger*.",
 			shots: {
-				hook: ['unplugPhone', 'kitchen', 'morning'],
+				hook: ['showProduct', 'kitchen', 'morning'],
 				moment: [
 					['rummage', 'lounge', 'morning'],
 					['checkTime', 'hall', 'morning'],
@@ -124,12 +124,12 @@ export const chargers: Shelf = {
 				],
 				turn: ['sofaFeetUp', 'lounge', 'day'],
 				reveal: [
-					['kitchenFriends', 'kitchen', 'sunset'],
+					['hugFriend', 'kitchen', 'sunset'],
 					['sofaFriends', 'lounge', 'dusk'],
 				],
-				urgency: ['sleep', 'bedroom', 'night'],
-				recall: ['readLabel', 'kitchen', 'morning'],
-				answer: ['planner', 'kitchen', 'morning'],
+				urgency: ['tiptoeOut', 'bedroom', 'night'],
+				recall: ['ponder', 'kitchen', 'morning'],
+				answer: ['craft', 'kitchen', 'morning'],
 				command: ['windowSeat', 'lounge', 'sunset'],
 			},
 		},
@@ -153,7 +153,7 @@ export const chargers: Shelf = {
 			command: 'Fly *prepared*.',
 			loopBack: 'Goodbye, *airport floor*.',
 			shots: {
-				hook: ['unplugPhone', 'terminal', 'dawn'],
+				hook: ['sendText', 'terminal', 'dawn'],
 				moment: [
 					['deskDaydream', 'study', 'dusk'],
 					['rummage', 'terminal', 'morning'],
@@ -169,8 +169,8 @@ export const chargers: Shelf = {
 					['cafeSit', 'terminal', 'morning'],
 					['takePhoto', 'terminal', 'morning'],
 				],
-				urgency: ['readLabel', 'terminal', 'day'],
-				recall: ['pickUp', 'bedroom', 'dusk'],
+				urgency: ['payAtCounter', 'terminal', 'day'],
+				recall: ['holdUp', 'bedroom', 'dusk'],
 				answer: ['packSuitcase', 'bedroom', 'dusk'],
 				command: ['suitcase', 'terminal', 'sunset'],
 			},
@@ -200,7 +200,7 @@ export const chargers: Shelf = {
 					['sofaText', 'lounge', 'sunset'],
 					['sofaSlump', 'lounge', 'sunset'],
 				],
-				question: ['readLabel', 'bedroom', 'sunset'],
+				question: ['think', 'bedroom', 'sunset'],
 				introduction: ['setDown', 'bedroom', 'sunset'],
 				picture: [
 					['stepOut', 'downtown', 'dusk'],
@@ -208,7 +208,7 @@ export const chargers: Shelf = {
 				],
 				turn: ['walkWithFriends', 'downtown', 'night'],
 				reveal: [
-					['groupPhoto', 'terrace', 'night'],
+					['showPhone', 'terrace', 'night'],
 					['hailCab', 'downtown', 'night'],
 				],
 				urgency: ['sendText', 'lounge', 'sunset'],

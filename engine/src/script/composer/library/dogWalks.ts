@@ -120,9 +120,9 @@ export const dogWalks: Shelf = {
 				introduction: ['showProduct', 'loft', 'day'],
 				picture: [
 					['dogWalk', 'downtown', 'sunset'],
-					['takePhoto', 'downtown', 'sunset'],
+					['photographPet', 'downtown', 'sunset'],
 				],
-				turn: ['meetFriend', 'park', 'sunset'],
+				turn: ['compliment', 'park', 'sunset'],
 				reveal: [
 					['greetPet', 'park', 'sunset'],
 					['dogSniff', 'park', 'sunset'],
@@ -159,7 +159,7 @@ export const dogWalks: Shelf = {
 					['sofaSlump', 'lounge', 'day'],
 				],
 				question: ['readMap', 'lounge', 'day'],
-				introduction: ['readLabel', 'lounge', 'day'],
+				introduction: ['pickUp', 'lounge', 'day'],
 				picture: [
 					['dogWalk', 'oldTown', 'sunset'],
 					['dogSniff', 'oldTown', 'sunset'],
@@ -195,7 +195,7 @@ export const dogWalks: Shelf = {
 			command: 'Keep *the date*.',
 			loopBack: 'Worth waiting *all day*.',
 			shots: {
-				hook: ['greetPet', 'park', 'sunset'],
+				hook: ['petHug', 'park', 'sunset'],
 				moment: [
 					['sofaPetWaits', 'lounge', 'sunset'],
 					['sofaScroll', 'lounge', 'sunset'],

@@ -33,7 +33,7 @@ export const fragrance: Shelf = {
 					['railChoosing', 'closet', 'morning'],
 					['twoOutfits', 'closet', 'morning'],
 				],
-				question: ['readLabel', 'closet', 'morning'],
+				question: ['ponder', 'closet', 'morning'],
 				introduction: ['pickUp', 'closet', 'morning'],
 				picture: [
 					['stride', 'downtown', 'day'],
@@ -41,8 +41,8 @@ export const fragrance: Shelf = {
 				],
 				turn: ['walk', 'station', 'sunset'],
 				reveal: [
-					['overShoulder', 'station', 'dusk'],
-					['meetFriend', 'station', 'dusk'],
+					['compliment', 'station', 'dusk'],
+					['hugFriend', 'station', 'dusk'],
 				],
 				urgency: ['cafeSit', 'downtown', 'day'],
 				recall: ['setDown', 'closet', 'morning'],
@@ -81,13 +81,13 @@ export const fragrance: Shelf = {
 					['stepOut', 'street', 'night'],
 					['hailCab', 'street', 'night'],
 				],
-				turn: ['meetFriend', 'street', 'night'],
+				turn: ['hugFriend', 'street', 'night'],
 				reveal: [
-					['answerDoor', 'hall', 'night'],
+					['compliment', 'street', 'night'],
 					['goodStory', 'terrace', 'night'],
 				],
 				urgency: ['sendText', 'lounge', 'sunset'],
-				recall: ['pickUp', 'lounge', 'dusk'],
+				recall: ['putOnJacket', 'lounge', 'dusk'],
 				answer: ['leaveHome', 'hall', 'dusk'],
 				command: ['danceWithFriends', 'terrace', 'night'],
 			},
@@ -112,7 +112,7 @@ export const fragrance: Shelf = {
 			command: 'Be *fully dressed*.',
 			loopBack: 'Nobody can see it. *You know*.',
 			shots: {
-				hook: ['putOnJacket', 'hall', 'morning'],
+				hook: ['overShoulder', 'hall', 'morning'],
 				moment: [
 					['twoOutfits', 'bedroom', 'morning'],
 					['chairPile', 'bedroom', 'morning'],
@@ -129,7 +129,7 @@ export const fragrance: Shelf = {
 					['walk', 'waterfront', 'sunset'],
 				],
 				urgency: ['layOutClothes', 'bedroom', 'night'],
-				recall: ['readLabel', 'bedroom', 'morning'],
+				recall: ['ponder', 'bedroom', 'morning'],
 				answer: ['setDown', 'bedroom', 'morning'],
 				command: ['inJacket', 'waterfront', 'dusk'],
 			},
@@ -154,12 +154,12 @@ export const fragrance: Shelf = {
 			command: 'Collect *memories*.',
 			loopBack: 'Enjoy your *time machine*.',
 			shots: {
-				hook: ['cafeSit', 'oldTown', 'sunset'],
+				hook: ['takePhoto', 'oldTown', 'sunset'],
 				moment: [
 					['deskDaydream', 'office', 'day'],
 					['windowGaze', 'office', 'day'],
 				],
-				question: ['readLabel', 'bedroom', 'dusk'],
+				question: ['think', 'bedroom', 'dusk'],
 				introduction: ['packSuitcase', 'bedroom', 'dusk'],
 				picture: [
 					['suitcase', 'oldTown', 'morning'],
@@ -171,7 +171,7 @@ export const fragrance: Shelf = {
 					['sitOnSteps', 'oldTown', 'sunset'],
 				],
 				urgency: ['suitcase', 'terminal', 'dawn'],
-				recall: ['pickUp', 'bedroom', 'morning'],
+				recall: ['trainWindow', 'oldTown', 'morning'],
 				answer: ['walk', 'oldTown', 'day'],
 				command: ['leanOnRail', 'oldTown', 'dusk'],
 			},
@@ -196,7 +196,7 @@ export const fragrance: Shelf = {
 			command: 'Be *the intriguing one*.',
 			loopBack: "You'll *get noticed*.",
 			shots: {
-				hook: ['leanOnRail', 'terrace', 'night'],
+				hook: ['standTall', 'terrace', 'night'],
 				moment: [
 					['sofaSlump', 'loft', 'dusk'],
 					['sofaText', 'loft', 'dusk'],
@@ -214,7 +214,7 @@ export const fragrance: Shelf = {
 				],
 				urgency: ['sendText', 'loft', 'sunset'],
 				recall: ['mirror', 'closet', 'dusk'],
-				answer: ['welcome', 'terrace', 'night'],
+				answer: ['hugFriend', 'terrace', 'night'],
 				command: ['overShoulder', 'downtown', 'night'],
 			},
 		},

@@ -32,7 +32,7 @@ export const garden: Shelf = {
 					['sofaScroll', 'lounge', 'day'],
 					['windowGaze', 'lounge', 'day'],
 				],
-				question: ['readLabel', 'workshop', 'day'],
+				question: ['readStanding', 'workshop', 'day'],
 				introduction: ['pickUp', 'workshop', 'day'],
 				picture: [
 					['waterPlants', 'garden', 'morning'],
@@ -41,10 +41,10 @@ export const garden: Shelf = {
 				turn: ['holdPlant', 'garden', 'morning'],
 				reveal: [
 					['takePhoto', 'garden', 'day'],
-					['sendText', 'garden', 'day'],
+					['showPhone', 'garden', 'day'],
 				],
 				urgency: ['carryPlant', 'suburb', 'sunset'],
-				recall: ['readLabel', 'garden', 'sunset'],
+				recall: ['waterPlants', 'garden', 'sunset'],
 				answer: ['plantSeedling', 'garden', 'sunset'],
 				command: ['flowers', 'garden', 'sunset'],
 			},
@@ -69,7 +69,7 @@ export const garden: Shelf = {
 			command: 'Do *the rounds*.',
 			loopBack: 'Say hi to *your plants*.',
 			shots: {
-				hook: ['waterPlants', 'garden', 'dawn'],
+				hook: ['carryPlant', 'garden', 'dawn'],
 				moment: [
 					['bedScroll', 'bedroom', 'dawn'],
 					['standScroll', 'kitchen', 'dawn'],
@@ -85,10 +85,10 @@ export const garden: Shelf = {
 					['flowers', 'garden', 'morning'],
 					['bench', 'garden', 'morning'],
 				],
-				urgency: ['markCalendar', 'kitchen', 'day'],
-				recall: ['leaveHome', 'hall', 'dawn'],
+				urgency: ['plantSeedling', 'garden', 'day'],
+				recall: ['tiptoeOut', 'hall', 'dawn'],
 				answer: ['holdPlant', 'garden', 'dawn'],
-				command: ['carryPlant', 'garden', 'morning'],
+				command: ['waterPlants', 'garden', 'morning'],
 			},
 		},
 		{
@@ -158,7 +158,7 @@ export const garden: Shelf = {
 					['sofaScroll', 'lounge', 'morning'],
 					['sofaSlump', 'lounge', 'morning'],
 				],
-				question: ['readLabel', 'workshop', 'morning'],
+				question: ['holdPlant', 'workshop', 'morning'],
 				introduction: ['showProduct', 'workshop', 'morning'],
 				picture: [
 					['plantSeedling', 'garden', 'morning'],
@@ -201,7 +201,7 @@ export const garden: Shelf = {
 					['windowGaze', 'kitchen', 'day'],
 				],
 				question: ['markCalendar', 'kitchen', 'day'],
-				introduction: ['openBox', 'kitchen', 'day'],
+				introduction: ['payAtCounter', 'kitchen', 'day'],
 				picture: [
 					['plantSeedling', 'garden', 'sunset'],
 					['sunHat', 'garden', 'sunset'],
@@ -212,7 +212,7 @@ export const garden: Shelf = {
 					['mug', 'garden', 'dusk'],
 				],
 				urgency: ['carryPlant', 'suburb', 'morning'],
-				recall: ['readLabel', 'kitchen', 'morning'],
+				recall: ['sitOnSteps', 'garden', 'morning'],
 				answer: ['plantSeedling', 'garden', 'morning'],
 				command: ['holdPlant', 'garden', 'sunset'],
 			},

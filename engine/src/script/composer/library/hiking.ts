@@ -27,7 +27,7 @@ export const hiking: Shelf = {
 			command: 'Be *the outdoorsy one*.',
 			loopBack: 'See you *this weekend*.',
 			shots: {
-				hook: ['summit', 'mountains', 'morning'],
+				hook: ['hike', 'mountains', 'morning'],
 				moment: [
 					['sofaScroll', 'lounge', 'day'],
 					['choresSlump', 'lounge', 'day'],
@@ -40,13 +40,13 @@ export const hiking: Shelf = {
 				],
 				turn: ['deskFlow', 'office', 'day'],
 				reveal: [
-					['meetFriend', 'office', 'day'],
+					['showPhone', 'office', 'day'],
 					['takePhoto', 'mountains', 'sunset'],
 				],
-				urgency: ['markCalendar', 'lounge', 'dusk'],
-				recall: ['pickUp', 'hall', 'night'],
+				urgency: ['deskBreak', 'office', 'dusk'],
+				recall: ['readMap', 'hall', 'night'],
 				answer: ['packBag', 'hall', 'night'],
-				command: ['hike', 'mountains', 'dawn'],
+				command: ['summit', 'mountains', 'dawn'],
 			},
 		},
 		{
@@ -125,10 +125,10 @@ export const hiking: Shelf = {
 				turn: ['restOnRock', 'mountains', 'morning'],
 				reveal: [
 					['takePhoto', 'mountains', 'morning'],
-					['sendText', 'mountains', 'morning'],
+					['showPhone', 'mountains', 'morning'],
 				],
 				urgency: ['binoculars', 'mountains', 'day'],
-				recall: ['setAlarm', 'bedroom', 'night'],
+				recall: ['tiptoeOut', 'hall', 'dawn'],
 				answer: ['hike', 'mountains', 'dawn'],
 				command: ['summit', 'mountains', 'morning'],
 			},
@@ -195,7 +195,7 @@ export const hiking: Shelf = {
 			command: 'Be *a hiker*.',
 			loopBack: 'Now *go hiking*.',
 			shots: {
-				hook: ['restOnRock', 'meadow', 'morning'],
+				hook: ['readMap', 'meadow', 'morning'],
 				moment: [
 					['bedScroll', 'bedroom', 'morning'],
 					['sofaSlump', 'lounge', 'day'],
@@ -206,13 +206,13 @@ export const hiking: Shelf = {
 					['summit', 'coast', 'day'],
 					['restOnRock', 'coast', 'day'],
 				],
-				turn: ['takePhoto', 'coast', 'day'],
+				turn: ['showPhone', 'coast', 'day'],
 				reveal: [
 					['hike', 'coast', 'sunset'],
 					['binoculars', 'coast', 'sunset'],
 				],
 				urgency: ['readMap', 'meadow', 'morning'],
-				recall: ['ponder', 'meadow', 'day'],
+				recall: ['sitOnSteps', 'meadow', 'day'],
 				answer: ['hike', 'meadow', 'day'],
 				command: ['armsUp', 'coast', 'sunset'],
 			},

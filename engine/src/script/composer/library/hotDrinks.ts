@@ -32,7 +32,7 @@ export const hotDrinks: Shelf = {
 					['checkTime', 'kitchen', 'dawn'],
 					['deskNibble', 'study', 'day'],
 				],
-				question: ['ponder', 'kitchen', 'morning'],
+				question: ['think', 'kitchen', 'morning'],
 				introduction: ['pickUp', 'kitchen', 'morning'],
 				picture: [
 					['openCurtains', 'lounge', 'morning'],
@@ -43,7 +43,7 @@ export const hotDrinks: Shelf = {
 					['sipMug', 'lounge', 'morning'],
 					['sofaFeetUp', 'lounge', 'morning'],
 				],
-				urgency: ['lampOn', 'lounge', 'night'],
+				urgency: ['lightsOff', 'lounge', 'night'],
 				recall: ['robeWithMug', 'kitchen', 'morning'],
 				answer: ['tableSit', 'kitchen', 'morning'],
 				command: ['sipMug', 'terrace', 'morning'],
@@ -69,12 +69,12 @@ export const hotDrinks: Shelf = {
 			command: 'Be *the barista*.',
 			loopBack: 'See you at your *favorite café*.',
 			shots: {
-				hook: ['cafeSit', 'kitchen', 'morning'],
+				hook: ['sipMug', 'kitchen', 'morning'],
 				moment: [
 					['waitInLine', 'cafe', 'morning'],
 					['checkTime', 'cafe', 'morning'],
 				],
-				question: ['ponder', 'cafe', 'morning'],
+				question: ['payAtCounter', 'cafe', 'morning'],
 				introduction: ['showProduct', 'kitchen', 'morning'],
 				picture: [
 					['windowSeat', 'loft', 'morning'],
@@ -82,11 +82,11 @@ export const hotDrinks: Shelf = {
 				],
 				turn: ['robeWithMug', 'kitchen', 'morning'],
 				reveal: [
-					['sipMug', 'kitchen', 'morning'],
+					['mug', 'kitchen', 'morning'],
 					['tableSit', 'kitchen', 'morning'],
 				],
 				urgency: ['setAlarm', 'bedroom', 'night'],
-				recall: ['setDown', 'kitchen', 'morning'],
+				recall: ['washUp', 'kitchen', 'morning'],
 				answer: ['mug', 'kitchen', 'morning'],
 				command: ['robeWithMug', 'loft', 'morning'],
 			},
@@ -111,7 +111,7 @@ export const hotDrinks: Shelf = {
 			command: 'Be *up first*.',
 			loopBack: "There's your *reason to get up*.",
 			shots: {
-				hook: ['robeWithMug', 'terrace', 'dawn'],
+				hook: ['sipMug', 'terrace', 'dawn'],
 				moment: [
 					['bedEdge', 'bedroom', 'dawn'],
 					['bedSlump', 'bedroom', 'dawn'],
@@ -128,7 +128,7 @@ export const hotDrinks: Shelf = {
 					['stretch', 'terrace', 'dawn'],
 				],
 				urgency: ['openCurtains', 'bedroom', 'morning'],
-				recall: ['lampOn', 'kitchen', 'night'],
+				recall: ['lightsOff', 'kitchen', 'night'],
 				answer: ['setDown', 'kitchen', 'night'],
 				command: ['mug', 'terrace', 'dawn'],
 			},
@@ -158,7 +158,7 @@ export const hotDrinks: Shelf = {
 					['deskOverwhelmed', 'study', 'morning'],
 					['blankPage', 'study', 'morning'],
 				],
-				question: ['ponder', 'study', 'morning'],
+				question: ['think', 'study', 'morning'],
 				introduction: ['pickUp', 'kitchen', 'morning'],
 				picture: [
 					['deskFlow', 'study', 'day'],
@@ -166,7 +166,7 @@ export const hotDrinks: Shelf = {
 				],
 				turn: ['closeLaptop', 'study', 'sunset'],
 				reveal: [
-					['stretch', 'study', 'sunset'],
+					['deskBreak', 'study', 'sunset'],
 					['mug', 'kitchen', 'sunset'],
 				],
 				urgency: ['blankPage', 'study', 'morning'],
@@ -195,7 +195,7 @@ export const hotDrinks: Shelf = {
 			command: 'Step *away*.',
 			loopBack: "Typing *doesn't count*. This does.",
 			shots: {
-				hook: ['bench', 'park', 'day'],
+				hook: ['sipMug', 'park', 'day'],
 				moment: [
 					['deskNibble', 'office', 'day'],
 					['deskHunch', 'office', 'day'],
@@ -213,7 +213,7 @@ export const hotDrinks: Shelf = {
 				],
 				urgency: ['deskFlow', 'office', 'morning'],
 				recall: ['walk', 'park', 'day'],
-				answer: ['sipMug', 'waterfront', 'day'],
+				answer: ['mug', 'waterfront', 'day'],
 				command: ['stride', 'waterfront', 'sunset'],
 			},
 		},

@@ -28,13 +28,13 @@ export const laundry: Shelf = {
 			command: 'Be *all caught up*.',
 			loopBack: 'So long, *laundry chair*.',
 			shots: {
-				hook: ['read', 'bedroom', 'day'],
+				hook: ['showProduct', 'bedroom', 'day'],
 				moment: [
 					['choresSlump', 'bedroom', 'dusk'],
 					['chairPile', 'bedroom', 'dusk'],
 				],
-				question: ['ponder', 'utility', 'morning'],
-				introduction: ['showProduct', 'utility', 'morning'],
+				question: ['think', 'bedroom', 'morning'],
+				introduction: ['loadWasher', 'utility', 'morning'],
 				picture: [
 					['foldLaundry', 'bedroom', 'day'],
 					['makeBed', 'bedroom', 'day'],
@@ -45,7 +45,7 @@ export const laundry: Shelf = {
 					['lampOn', 'bedroom', 'dusk'],
 				],
 				urgency: ['chairPile', 'bedroom', 'night'],
-				recall: ['setDown', 'utility', 'morning'],
+				recall: ['holdUp', 'utility', 'morning'],
 				answer: ['foldLaundry', 'utility', 'day'],
 				command: ['sofaFeetUp', 'lounge', 'sunset'],
 			},
@@ -70,12 +70,12 @@ export const laundry: Shelf = {
 			command: 'Get *ahead of the basket*.',
 			loopBack: 'Enjoy *your Sunday*.',
 			shots: {
-				hook: ['sitOnSteps', 'suburb', 'morning'],
+				hook: ['walk', 'suburb', 'morning'],
 				moment: [
 					['sofaScroll', 'lounge', 'dusk'],
 					['choresSlump', 'utility', 'day'],
 				],
-				question: ['markCalendar', 'utility', 'day'],
+				question: ['think', 'utility', 'day'],
 				introduction: ['setDown', 'utility', 'day'],
 				picture: [
 					['headphoneDance', 'lounge', 'sunset'],
@@ -87,8 +87,8 @@ export const laundry: Shelf = {
 					['cycle', 'park', 'day'],
 				],
 				urgency: ['choresSlump', 'utility', 'dusk'],
-				recall: ['showProduct', 'utility', 'dusk'],
-				answer: ['foldLaundry', 'utility', 'night'],
+				recall: ['holdUp', 'utility', 'dusk'],
+				answer: ['loadWasher', 'utility', 'night'],
 				command: ['armsWide', 'park', 'morning'],
 			},
 		},
@@ -112,12 +112,12 @@ export const laundry: Shelf = {
 			command: 'Wear *your first choice*.',
 			loopBack: 'Hello, *favorite shirt*.',
 			shots: {
-				hook: ['holdUp', 'closet', 'morning'],
+				hook: ['inJacket', 'closet', 'morning'],
 				moment: [
 					['railChoosing', 'closet', 'morning'],
 					['twoOutfits', 'closet', 'morning'],
 				],
-				question: ['ponder', 'utility', 'morning'],
+				question: ['ponder', 'closet', 'morning'],
 				introduction: ['readLabel', 'utility', 'morning'],
 				picture: [
 					['stride', 'downtown', 'day'],
@@ -125,12 +125,12 @@ export const laundry: Shelf = {
 				],
 				turn: ['cafeSit', 'cafe', 'day'],
 				reveal: [
-					['meetFriend', 'cafe', 'day'],
+					['compliment', 'cafe', 'day'],
 					['inJacket', 'downtown', 'sunset'],
 				],
 				urgency: ['layOutClothes', 'closet', 'night'],
 				recall: ['foldLaundry', 'utility', 'morning'],
-				answer: ['holdUp', 'utility', 'morning'],
+				answer: ['loadWasher', 'utility', 'morning'],
 				command: ['stride', 'downtown', 'sunset'],
 			},
 		},
@@ -168,9 +168,9 @@ export const laundry: Shelf = {
 				turn: ['reachShelf', 'utility', 'day'],
 				reveal: [
 					['holdUp', 'utility', 'day'],
-					['shrug', 'utility', 'day'],
+					['standTall', 'utility', 'day'],
 				],
-				urgency: ['showProduct', 'utility', 'sunset'],
+				urgency: ['loadWasher', 'utility', 'sunset'],
 				recall: ['sofaFeetUp', 'lounge', 'dusk'],
 				answer: ['use', 'lounge', 'dusk'],
 				command: ['foldLaundry', 'bedroom', 'morning'],
@@ -196,13 +196,13 @@ export const laundry: Shelf = {
 			command: 'Start the day *ready*.',
 			loopBack: "You're *out of the dryer*.",
 			shots: {
-				hook: ['putOnJacket', 'hall', 'morning'],
+				hook: ['standTall', 'hall', 'morning'],
 				moment: [
 					['rummage', 'utility', 'dawn'],
 					['bedEdge', 'bedroom', 'dawn'],
 				],
-				question: ['rushOut', 'hall', 'dawn'],
-				introduction: ['showProduct', 'utility', 'morning'],
+				question: ['rushOut', 'suburb', 'dawn'],
+				introduction: ['loadWasher', 'utility', 'morning'],
 				picture: [
 					['openCurtains', 'bedroom', 'morning'],
 					['foldLaundry', 'bedroom', 'morning'],

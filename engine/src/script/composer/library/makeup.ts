@@ -40,7 +40,7 @@ export const makeup: Shelf = {
 				],
 				turn: ['leanOnRail', 'terrace', 'dusk'],
 				reveal: [
-					['meetFriend', 'terrace', 'night'],
+					['hugFriend', 'terrace', 'night'],
 					['danceWithFriends', 'terrace', 'night'],
 				],
 				urgency: ['sendText', 'lounge', 'sunset'],
@@ -75,7 +75,7 @@ export const makeup: Shelf = {
 					['checkTime', 'bathroom', 'dawn'],
 				],
 				question: ['robeWithMug', 'bedroom', 'dawn'],
-				introduction: ['readLabel', 'bedroom', 'morning'],
+				introduction: ['pickUp', 'bedroom', 'morning'],
 				picture: [
 					['showProduct', 'loft', 'morning'],
 					['openCurtains', 'loft', 'morning'],
@@ -124,11 +124,11 @@ export const makeup: Shelf = {
 				],
 				turn: ['hailCab', 'downtown', 'day'],
 				reveal: [
-					['meetFriend', 'street', 'day'],
+					['compliment', 'street', 'day'],
 					['walkWithFriends', 'street', 'sunset'],
 				],
-				urgency: ['markCalendar', 'closet', 'dusk'],
-				recall: ['showProduct', 'bathroom', 'morning'],
+				urgency: ['openCurtains', 'closet', 'morning'],
+				recall: ['vanity', 'closet', 'morning'],
 				answer: ['freshTowel', 'bathroom', 'morning'],
 				command: ['overShoulder', 'downtown', 'sunset'],
 			},
@@ -155,7 +155,7 @@ export const makeup: Shelf = {
 			shots: {
 				hook: ['robeWithMug', 'loft', 'morning'],
 				moment: [
-					['rushOut', 'hall', 'dawn'],
+					['rushOut', 'station', 'dawn'],
 					['waitInLine', 'station', 'dawn'],
 				],
 				question: ['windowSeat', 'loft', 'morning'],
@@ -166,10 +166,10 @@ export const makeup: Shelf = {
 				],
 				turn: ['mug', 'study', 'day'],
 				reveal: [
-					['deskFlow', 'study', 'day'],
+					['videoCall', 'study', 'day'],
 					['closeLaptop', 'study', 'sunset'],
 				],
-				urgency: ['markCalendar', 'study', 'sunset'],
+				urgency: ['planner', 'study', 'sunset'],
 				recall: ['robeAndTowel', 'loft', 'morning'],
 				answer: ['handMirror', 'loft', 'morning'],
 				command: ['twirl', 'loft', 'sunset'],

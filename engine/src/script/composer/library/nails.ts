@@ -32,7 +32,7 @@ export const nails: Shelf = {
 					['sofaText', 'lounge', 'sunset'],
 					['sofaSlump', 'lounge', 'sunset'],
 				],
-				question: ['ponder', 'bedroom', 'sunset'],
+				question: ['think', 'bedroom', 'sunset'],
 				introduction: ['pickUp', 'bedroom', 'sunset'],
 				picture: [
 					['meetFriend', 'downtown', 'dusk'],
@@ -40,10 +40,10 @@ export const nails: Shelf = {
 				],
 				turn: ['goodStory', 'cafe', 'night'],
 				reveal: [
-					['tableForTwo', 'cafe', 'night'],
+					['compliment', 'cafe', 'night'],
 					['welcome', 'cafe', 'night'],
 				],
-				urgency: ['markCalendar', 'bedroom', 'day'],
+				urgency: ['holdUp', 'bedroom', 'day'],
 				recall: ['lampOn', 'bedroom', 'dusk'],
 				answer: ['vanity', 'bedroom', 'night'],
 				command: ['goodStory', 'cafe', 'night'],
@@ -69,12 +69,12 @@ export const nails: Shelf = {
 			command: 'Be *your own nail tech*.',
 			loopBack: 'Welcome to the *nail bar*.',
 			shots: {
-				hook: ['read', 'lounge', 'dusk'],
+				hook: ['robeWithMug', 'lounge', 'dusk'],
 				moment: [
 					['bedScroll', 'bedroom', 'night'],
 					['sofaScroll', 'lounge', 'night'],
 				],
-				question: ['ponder', 'lounge', 'sunset'],
+				question: ['think', 'lounge', 'sunset'],
 				introduction: ['setDown', 'lounge', 'sunset'],
 				picture: [
 					['read', 'lounge', 'dusk'],
@@ -83,12 +83,12 @@ export const nails: Shelf = {
 				turn: ['tableSit', 'kitchen', 'dusk'],
 				reveal: [
 					['sofaFeetUp', 'lounge', 'night'],
-					['shrug', 'lounge', 'night'],
+					['listen', 'lounge', 'night'],
 				],
 				urgency: ['pullUpChair', 'kitchen', 'dusk'],
-				recall: ['showProduct', 'kitchen', 'dusk'],
+				recall: ['tableSit', 'kitchen', 'dusk'],
 				answer: ['vanity', 'bedroom', 'night'],
-				command: ['robeWithMug', 'lounge', 'night'],
+				command: ['sofaFeetUp', 'lounge', 'night'],
 			},
 		},
 		{
@@ -111,7 +111,7 @@ export const nails: Shelf = {
 			command: 'Look *finished*.',
 			loopBack: 'Right to *your fingertips*.',
 			shots: {
-				hook: ['hailCab', 'downtown', 'day'],
+				hook: ['shoulderBag', 'downtown', 'day'],
 				moment: [
 					['railChoosing', 'closet', 'morning'],
 					['chairPile', 'closet', 'morning'],
@@ -127,7 +127,7 @@ export const nails: Shelf = {
 					['stride', 'street', 'sunset'],
 					['inJacket', 'street', 'sunset'],
 				],
-				urgency: ['sendText', 'cafe', 'day'],
+				urgency: ['payAtCounter', 'cafe', 'day'],
 				recall: ['holdUp', 'closet', 'morning'],
 				answer: ['flowers', 'street', 'day'],
 				command: ['overShoulder', 'downtown', 'sunset'],
@@ -161,16 +161,16 @@ export const nails: Shelf = {
 				question: ['windowSeat', 'loft', 'morning'],
 				introduction: ['pickUp', 'loft', 'morning'],
 				picture: [
-					['tableSit', 'loft', 'day'],
+					['craft', 'loft', 'day'],
 					['showProduct', 'loft', 'day'],
 				],
 				turn: ['shoulderBag', 'street', 'day'],
 				reveal: [
 					['cafeSit', 'street', 'day'],
-					['meetFriend', 'street', 'sunset'],
+					['compliment', 'street', 'sunset'],
 				],
-				urgency: ['markCalendar', 'study', 'dusk'],
-				recall: ['setDown', 'loft', 'morning'],
+				urgency: ['deskBreak', 'study', 'dusk'],
+				recall: ['readLabel', 'loft', 'morning'],
 				answer: ['vanity', 'loft', 'day'],
 				command: ['takePhoto', 'street', 'sunset'],
 			},
@@ -197,10 +197,10 @@ export const nails: Shelf = {
 			shots: {
 				hook: ['mug', 'kitchen', 'morning'],
 				moment: [
-					['rushOut', 'kitchen', 'dawn'],
+					['rushOut', 'street', 'dawn'],
 					['checkTime', 'kitchen', 'dawn'],
 				],
-				question: ['markCalendar', 'kitchen', 'morning'],
+				question: ['think', 'kitchen', 'morning'],
 				introduction: ['pickUp', 'kitchen', 'morning'],
 				picture: [
 					['openCurtains', 'lounge', 'morning'],
@@ -211,7 +211,7 @@ export const nails: Shelf = {
 					['planner', 'office', 'day'],
 					['closeLaptop', 'office', 'sunset'],
 				],
-				urgency: ['deskFlow', 'office', 'morning'],
+				urgency: ['meeting', 'office', 'morning'],
 				recall: ['lampOn', 'lounge', 'dusk'],
 				answer: ['sofaFeetUp', 'lounge', 'night'],
 				command: ['walkWithBag', 'street', 'morning'],

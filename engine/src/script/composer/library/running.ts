@@ -27,21 +27,21 @@ export const running: Shelf = {
 			command: 'Get *out there*.',
 			loopBack: 'Good morning, *runner*.',
 			shots: {
-				hook: ['laceUp', 'road', 'dawn'],
+				hook: ['run', 'road', 'dawn'],
 				moment: [
 					['sofaScroll', 'lounge', 'day'],
 					['windowGaze', 'lounge', 'day'],
 				],
-				question: ['ponder', 'lounge', 'sunset'],
+				question: ['sitOnSteps', 'park', 'sunset'],
 				introduction: ['showProduct', 'lounge', 'sunset'],
 				picture: [
 					['run', 'road', 'dawn'],
 					['quadStretch', 'road', 'dawn'],
 				],
-				turn: ['meetFriend', 'park', 'morning'],
+				turn: ['laceUp', 'park', 'morning'],
 				reveal: [
-					['run', 'park', 'morning'],
-					['armsUp', 'park', 'morning'],
+					['meetFriend', 'park', 'morning'],
+					['runWithFriend', 'park', 'morning'],
 				],
 				urgency: ['putOnShoes', 'hall', 'dawn'],
 				recall: ['quadStretch', 'road', 'dawn'],
@@ -74,7 +74,7 @@ export const running: Shelf = {
 					['sofaText', 'den', 'dusk'],
 					['sofaSlump', 'den', 'dusk'],
 				],
-				question: ['putOnShoes', 'hall', 'dawn'],
+				question: ['think', 'den', 'dusk'],
 				introduction: ['showProduct', 'hall', 'dawn'],
 				picture: [
 					['run', 'waterfront', 'dawn'],
@@ -87,7 +87,7 @@ export const running: Shelf = {
 				],
 				urgency: ['leaveHome', 'hall', 'sunset'],
 				recall: ['quadStretch', 'waterfront', 'sunset'],
-				answer: ['walkWithFriends', 'waterfront', 'sunset'],
+				answer: ['runWithFriend', 'waterfront', 'sunset'],
 				command: ['restAfter', 'coast', 'dusk'],
 			},
 		},
@@ -125,12 +125,12 @@ export const running: Shelf = {
 				turn: ['freshTowel', 'bathroom', 'morning'],
 				reveal: [
 					['robeAndTowel', 'bathroom', 'morning'],
-					['sendText', 'lounge', 'morning'],
+					['showPhone', 'lounge', 'morning'],
 				],
 				urgency: ['sleep', 'bedroom', 'dawn'],
-				recall: ['setDown', 'bedroom', 'night'],
-				answer: ['laceUp', 'downtown', 'dawn'],
-				command: ['standTall', 'downtown', 'morning'],
+				recall: ['lightsOff', 'bedroom', 'night'],
+				answer: ['tiptoeOut', 'bedroom', 'dawn'],
+				command: ['runWithFriend', 'downtown', 'morning'],
 			},
 		},
 		{
@@ -153,12 +153,12 @@ export const running: Shelf = {
 			command: 'Be *in training*.',
 			loopBack: 'See you at the *start line*.',
 			shots: {
-				hook: ['restAfter', 'park', 'morning'],
+				hook: ['quadStretch', 'park', 'morning'],
 				moment: [
 					['bedScroll', 'bedroom', 'night'],
 					['standScroll', 'bedroom', 'night'],
 				],
-				question: ['markCalendar', 'bedroom', 'morning'],
+				question: ['think', 'bedroom', 'morning'],
 				introduction: ['readLabel', 'bedroom', 'morning'],
 				picture: [
 					['run', 'road', 'morning'],

@@ -38,7 +38,7 @@ export const sauces: Shelf = {
 					['cook', 'kitchen', 'dusk'],
 					['chop', 'kitchen', 'dusk'],
 				],
-				turn: ['season', 'kitchen', 'night'],
+				turn: ['photographTable', 'kitchen', 'night'],
 				reveal: [
 					['spoonful', 'kitchen', 'night'],
 					['tableMeal', 'kitchen', 'night'],
@@ -116,7 +116,7 @@ export const sauces: Shelf = {
 					['fridgeStare', 'kitchen', 'day'],
 					['standScroll', 'kitchen', 'day'],
 				],
-				question: ['ponder', 'kitchen', 'day'],
+				question: ['reachShelf', 'kitchen', 'day'],
 				introduction: ['showProduct', 'kitchen', 'day'],
 				picture: [
 					['cook', 'kitchen', 'sunset'],
@@ -153,7 +153,7 @@ export const sauces: Shelf = {
 			command: 'Be *the improviser*.',
 			loopBack: 'Nothing to eat? *Please*.',
 			shots: {
-				hook: ['chop', 'kitchen', 'day'],
+				hook: ['season', 'kitchen', 'day'],
 				moment: [
 					['fridgeStare', 'kitchen', 'night'],
 					['sofaScroll', 'lounge', 'night'],
@@ -164,13 +164,13 @@ export const sauces: Shelf = {
 					['cook', 'kitchen', 'dusk'],
 					['season', 'kitchen', 'dusk'],
 				],
-				turn: ['serve', 'loft', 'dusk'],
+				turn: ['photographTable', 'loft', 'dusk'],
 				reveal: [
 					['tableMeal', 'loft', 'night'],
 					['spoonful', 'loft', 'night'],
 				],
 				urgency: ['fridgeStare', 'kitchen', 'sunset'],
-				recall: ['pickUp', 'kitchen', 'sunset'],
+				recall: ['openFridge', 'kitchen', 'sunset'],
 				answer: ['cook', 'kitchen', 'sunset'],
 				command: ['raiseGlass', 'loft', 'dusk'],
 			},
@@ -209,10 +209,10 @@ export const sauces: Shelf = {
 				turn: ['kitchenFriends', 'kitchen', 'sunset'],
 				reveal: [
 					['bringBowl', 'terrace', 'dusk'],
-					['dinnerParty', 'terrace', 'dusk'],
+					['tableForTwo', 'terrace', 'dusk'],
 				],
-				urgency: ['markCalendar', 'kitchen', 'morning'],
-				recall: ['setDown', 'kitchen', 'day'],
+				urgency: ['planner', 'kitchen', 'morning'],
+				recall: ['chop', 'kitchen', 'day'],
 				answer: ['use', 'kitchen', 'day'],
 				command: ['toast', 'terrace', 'night'],
 			},

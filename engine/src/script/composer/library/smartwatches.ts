@@ -33,7 +33,7 @@ export const smartwatches: Shelf = {
 					['deskHunch', 'office', 'day'],
 					['deskNibble', 'office', 'day'],
 				],
-				question: ['closeLaptop', 'office', 'day'],
+				question: ['think', 'office', 'day'],
 				introduction: ['showProduct', 'office', 'day'],
 				picture: [
 					['stride', 'park', 'day'],
@@ -70,7 +70,7 @@ export const smartwatches: Shelf = {
 			command: 'Look *up*.',
 			loopBack: 'Go on, *check the time*.',
 			shots: {
-				hook: ['bench', 'park', 'day'],
+				hook: ['wearWatch', 'park', 'day'],
 				moment: [
 					['standScroll', 'study', 'day'],
 					['deskHunch', 'study', 'day'],
@@ -86,7 +86,7 @@ export const smartwatches: Shelf = {
 					['leanOnRail', 'waterfront', 'day'],
 					['walk', 'waterfront', 'day'],
 				],
-				urgency: ['wearWatch', 'study', 'sunset'],
+				urgency: ['deskBreak', 'study', 'sunset'],
 				recall: ['unplugPhone', 'study', 'sunset'],
 				answer: ['phoneAway', 'study', 'sunset'],
 				command: ['armsWide', 'waterfront', 'sunset'],
@@ -131,7 +131,7 @@ export const smartwatches: Shelf = {
 				urgency: ['putOnShoes', 'hall', 'sunset'],
 				recall: ['windowGaze', 'lounge', 'sunset'],
 				answer: ['run', 'suburb', 'dusk'],
-				command: ['armsUp', 'road', 'morning'],
+				command: ['runWithFriend', 'road', 'morning'],
 			},
 		},
 		{
@@ -171,9 +171,9 @@ export const smartwatches: Shelf = {
 					['breakfast', 'kitchen', 'morning'],
 				],
 				urgency: ['sleep', 'bedroom', 'night'],
-				recall: ['setDown', 'hall', 'night'],
+				recall: ['lightsOff', 'hall', 'night'],
 				answer: ['putOnShoes', 'hall', 'dawn'],
-				command: ['leaveHome', 'hall', 'dawn'],
+				command: ['tiptoeOut', 'hall', 'dawn'],
 			},
 		},
 		{
@@ -210,7 +210,7 @@ export const smartwatches: Shelf = {
 				turn: ['meetFriend', 'office', 'morning'],
 				reveal: [
 					['wearWatch', 'office', 'morning'],
-					['shrug', 'office', 'morning'],
+					['compliment', 'office', 'morning'],
 				],
 				urgency: ['laceUp', 'forest', 'morning'],
 				recall: ['hike', 'forest', 'day'],

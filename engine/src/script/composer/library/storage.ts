@@ -32,7 +32,7 @@ export const storage: Shelf = {
 					['choresSlump', 'lounge', 'morning'],
 					['rummage', 'hall', 'morning'],
 				],
-				question: ['ponder', 'hall', 'morning'],
+				question: ['think', 'lounge', 'morning'],
 				introduction: ['readLabel', 'hall', 'morning'],
 				picture: [
 					['reachShelf', 'loft', 'day'],
@@ -44,7 +44,7 @@ export const storage: Shelf = {
 					['handOver', 'lounge', 'sunset'],
 				],
 				urgency: ['rummage', 'hall', 'morning'],
-				recall: ['pickUp', 'hall', 'morning'],
+				recall: ['comeHome', 'hall', 'morning'],
 				answer: ['setDown', 'lounge', 'day'],
 				command: ['reachShelf', 'loft', 'sunset'],
 			},
@@ -69,7 +69,7 @@ export const storage: Shelf = {
 			command: 'Open *any door*.',
 			loopBack: 'Never open it? *Show it off*.',
 			shots: {
-				hook: ['reachShelf', 'closet', 'day'],
+				hook: ['openBox', 'closet', 'day'],
 				moment: [
 					['stuffCupboard', 'hall', 'dusk'],
 					['sofaSlump', 'lounge', 'dusk'],
@@ -83,7 +83,7 @@ export const storage: Shelf = {
 				turn: ['answerDoor', 'hall', 'dusk'],
 				reveal: [
 					['meetFriend', 'closet', 'dusk'],
-					['showProduct', 'closet', 'dusk'],
+					['welcome', 'closet', 'dusk'],
 				],
 				urgency: ['stuffCupboard', 'hall', 'night'],
 				recall: ['holdUp', 'closet', 'morning'],
@@ -111,7 +111,7 @@ export const storage: Shelf = {
 			command: 'Keep it *clear*.',
 			loopBack: 'Nice to see *that table*.',
 			shots: {
-				hook: ['placeVase', 'dining', 'morning'],
+				hook: ['flowers', 'dining', 'morning'],
 				moment: [
 					['chairPile', 'dining', 'dusk'],
 					['choresSlump', 'dining', 'dusk'],
@@ -128,7 +128,7 @@ export const storage: Shelf = {
 					['dinnerParty', 'dining', 'dusk'],
 				],
 				urgency: ['openBox', 'hall', 'morning'],
-				recall: ['pickUp', 'hall', 'morning'],
+				recall: ['shrug', 'dining', 'morning'],
 				answer: ['setDown', 'dining', 'day'],
 				command: ['wipe', 'dining', 'sunset'],
 			},
@@ -167,10 +167,10 @@ export const storage: Shelf = {
 				turn: ['leaveHome', 'hall', 'day'],
 				reveal: [
 					['cycle', 'park', 'day'],
-					['sofaFeetUp', 'lounge', 'sunset'],
+					['comeHome', 'lounge', 'sunset'],
 				],
-				urgency: ['markCalendar', 'hall', 'dusk'],
-				recall: ['headphoneDance', 'lounge', 'morning'],
+				urgency: ['planner', 'lounge', 'dusk'],
+				recall: ['listen', 'lounge', 'morning'],
 				answer: ['foldLaundry', 'bedroom', 'morning'],
 				command: ['standTall', 'lounge', 'day'],
 			},
@@ -200,7 +200,7 @@ export const storage: Shelf = {
 					['sofaScroll', 'den', 'night'],
 					['stuffCupboard', 'kitchen', 'night'],
 				],
-				question: ['readStanding', 'kitchen', 'morning'],
+				question: ['think', 'kitchen', 'morning'],
 				introduction: ['openBox', 'kitchen', 'morning'],
 				picture: [
 					['reachShelf', 'kitchen', 'day'],
@@ -209,7 +209,7 @@ export const storage: Shelf = {
 				turn: ['mug', 'kitchen', 'sunset'],
 				reveal: [
 					['overShoulder', 'kitchen', 'sunset'],
-					['showProduct', 'kitchen', 'sunset'],
+					['takePhoto', 'kitchen', 'sunset'],
 				],
 				urgency: ['lampOn', 'den', 'dusk'],
 				recall: ['foldLaundry', 'utility', 'dusk'],

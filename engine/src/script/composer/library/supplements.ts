@@ -30,10 +30,10 @@ export const supplements: Shelf = {
 			shots: {
 				hook: ['showProduct', 'kitchen', 'morning'],
 				moment: [
-					['rushOut', 'hall', 'dawn'],
+					['rushOut', 'station', 'dawn'],
 					['rummage', 'station', 'dawn'],
 				],
-				question: ['ponder', 'kitchen', 'morning'],
+				question: ['think', 'kitchen', 'morning'],
 				introduction: ['pickUp', 'kitchen', 'morning'],
 				picture: [
 					['openCurtains', 'lounge', 'morning'],
@@ -41,11 +41,11 @@ export const supplements: Shelf = {
 				],
 				turn: ['shoulderBag', 'station', 'morning'],
 				reveal: [
-					['bench', 'station', 'morning'],
+					['trainWindow', 'station', 'morning'],
 					['headphonesOn', 'station', 'morning'],
 				],
 				urgency: ['openBox', 'hall', 'dusk'],
-				recall: ['pickUp', 'kitchen', 'morning'],
+				recall: ['comeHome', 'hall', 'dusk'],
 				answer: ['setDown', 'kitchen', 'morning'],
 				command: ['markCalendar', 'kitchen', 'morning'],
 			},
@@ -70,7 +70,7 @@ export const supplements: Shelf = {
 			command: 'Start the day *ahead*.',
 			loopBack: "That's *one small win*.",
 			shots: {
-				hook: ['sitOnSteps', 'suburb', 'dawn'],
+				hook: ['walk', 'suburb', 'dawn'],
 				moment: [
 					['bedEdge', 'bedroom', 'dawn'],
 					['checkTime', 'bedroom', 'dawn'],
@@ -83,11 +83,11 @@ export const supplements: Shelf = {
 				],
 				turn: ['planner', 'kitchen', 'morning'],
 				reveal: [
-					['leaveHome', 'hall', 'morning'],
-					['walk', 'suburb', 'morning'],
+					['tiptoeOut', 'hall', 'morning'],
+					['sitOnSteps', 'suburb', 'morning'],
 				],
 				urgency: ['setAlarm', 'bedroom', 'night'],
-				recall: ['showProduct', 'kitchen', 'dawn'],
+				recall: ['ponder', 'kitchen', 'dawn'],
 				answer: ['markCalendar', 'kitchen', 'morning'],
 				command: ['shoulderBag', 'suburb', 'morning'],
 			},
@@ -112,7 +112,7 @@ export const supplements: Shelf = {
 			command: 'Keep it *simple*.',
 			loopBack: "That's a *morning routine*.",
 			shots: {
-				hook: ['windowSeat', 'loft', 'morning'],
+				hook: ['readStanding', 'loft', 'morning'],
 				moment: [
 					['deskOverwhelmed', 'study', 'dawn'],
 					['checkTime', 'study', 'dawn'],
@@ -128,8 +128,8 @@ export const supplements: Shelf = {
 					['binoculars', 'garden', 'morning'],
 					['bench', 'garden', 'morning'],
 				],
-				urgency: ['lampOn', 'study', 'dusk'],
-				recall: ['pickUp', 'kitchen', 'morning'],
+				urgency: ['lightsOff', 'study', 'dusk'],
+				recall: ['shrug', 'kitchen', 'morning'],
 				answer: ['setDown', 'kitchen', 'morning'],
 				command: ['sitOnSteps', 'garden', 'day'],
 			},
@@ -167,7 +167,7 @@ export const supplements: Shelf = {
 				],
 				turn: ['putOnJacket', 'hall', 'morning'],
 				reveal: [
-					['markCalendar', 'hall', 'morning'],
+					['planner', 'hall', 'morning'],
 					['walkWithBag', 'street', 'morning'],
 				],
 				urgency: ['windowGaze', 'bedroom', 'dusk'],
@@ -199,7 +199,7 @@ export const supplements: Shelf = {
 				hook: ['readLabel', 'kitchen', 'morning'],
 				moment: [
 					['checkTime', 'hall', 'dawn'],
-					['rushOut', 'hall', 'dawn'],
+					['rushOut', 'suburb', 'dawn'],
 				],
 				question: ['readStanding', 'lounge', 'morning'],
 				introduction: ['pickUp', 'kitchen', 'morning'],
@@ -207,13 +207,13 @@ export const supplements: Shelf = {
 					['openCurtains', 'lounge', 'morning'],
 					['showProduct', 'lounge', 'morning'],
 				],
-				turn: ['meetFriend', 'lounge', 'day'],
+				turn: ['showPhone', 'lounge', 'day'],
 				reveal: [
 					['handOver', 'lounge', 'day'],
 					['readStanding', 'lounge', 'day'],
 				],
 				urgency: ['windowSeat', 'lounge', 'sunset'],
-				recall: ['pickUp', 'kitchen', 'sunset'],
+				recall: ['planner', 'kitchen', 'sunset'],
 				answer: ['readLabel', 'kitchen', 'sunset'],
 				command: ['setDown', 'kitchen', 'dusk'],
 			},

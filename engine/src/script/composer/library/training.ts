@@ -75,7 +75,7 @@ export const training: Shelf = {
 					['sofaScroll', 'den', 'day'],
 					['sofaSlump', 'den', 'day'],
 				],
-				question: ['ponder', 'den', 'day'],
+				question: ['think', 'den', 'day'],
 				introduction: ['showProduct', 'den', 'day'],
 				picture: [
 					['skipRope', 'loft', 'sunset'],
@@ -87,7 +87,7 @@ export const training: Shelf = {
 					['standTall', 'loft', 'dusk'],
 				],
 				urgency: ['leaveHome', 'hall', 'sunset'],
-				recall: ['readLabel', 'den', 'sunset'],
+				recall: ['comeHome', 'den', 'sunset'],
 				answer: ['setDown', 'den', 'sunset'],
 				command: ['squat', 'loft', 'morning'],
 			},
@@ -112,7 +112,7 @@ export const training: Shelf = {
 			command: 'Keep *the appointment*.',
 			loopBack: "That's your *workout hour*.",
 			shots: {
-				hook: ['press', 'gym', 'morning'],
+				hook: ['squat', 'gym', 'morning'],
 				moment: [
 					['sofaSlump', 'lounge', 'dusk'],
 					['standScroll', 'lounge', 'dusk'],
@@ -128,7 +128,7 @@ export const training: Shelf = {
 					['squat', 'gym', 'sunset'],
 					['restAfter', 'gym', 'sunset'],
 				],
-				urgency: ['markCalendar', 'office', 'dusk'],
+				urgency: ['meeting', 'office', 'dusk'],
 				recall: ['closeLaptop', 'office', 'dusk'],
 				answer: ['sendText', 'office', 'dusk'],
 				command: ['curlInProfile', 'gym', 'dusk'],
@@ -154,18 +154,18 @@ export const training: Shelf = {
 			command: 'Make *your comeback*.',
 			loopBack: 'Happy *day one*.',
 			shots: {
-				hook: ['laceUp', 'park', 'morning'],
+				hook: ['stretch', 'park', 'morning'],
 				moment: [
 					['sofaText', 'lounge', 'night'],
 					['deskDaydream', 'study', 'day'],
 				],
-				question: ['ponder', 'study', 'day'],
+				question: ['think', 'study', 'day'],
 				introduction: ['openBox', 'study', 'sunset'],
 				picture: [
 					['quadStretch', 'gym', 'morning'],
 					['use', 'gym', 'morning'],
 				],
-				turn: ['markCalendar', 'study', 'morning'],
+				turn: ['packBag', 'study', 'morning'],
 				reveal: [
 					['walkWithBag', 'park', 'day'],
 					['press', 'gym', 'day'],
@@ -196,7 +196,7 @@ export const training: Shelf = {
 			command: 'Be the one who *went*.',
 			loopBack: 'Good *workout*.',
 			shots: {
-				hook: ['restAfter', 'gym', 'night'],
+				hook: ['standTall', 'gym', 'night'],
 				moment: [
 					['sofaSlump', 'lounge', 'sunset'],
 					['windowGaze', 'lounge', 'sunset'],

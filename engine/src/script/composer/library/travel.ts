@@ -27,12 +27,12 @@ export const travel: Shelf = {
 			command: 'Be the one who *books it*.',
 			loopBack: '*Out-of-office*, on.',
 			shots: {
-				hook: ['suitcase', 'terminal', 'morning'],
+				hook: ['shoulderBag', 'terminal', 'morning'],
 				moment: [
 					['deskHunch', 'office', 'day'],
 					['deskDaydream', 'office', 'day'],
 				],
-				question: ['markCalendar', 'office', 'sunset'],
+				question: ['think', 'office', 'sunset'],
 				introduction: ['packSuitcase', 'hall', 'dusk'],
 				picture: [
 					['suitcase', 'street', 'dawn'],
@@ -74,7 +74,7 @@ export const travel: Shelf = {
 					['deskDaydream', 'study', 'day'],
 					['chairPile', 'bedroom', 'night'],
 				],
-				question: ['ponder', 'bedroom', 'sunset'],
+				question: ['think', 'bedroom', 'sunset'],
 				introduction: ['packSuitcase', 'bedroom', 'sunset'],
 				picture: [
 					['suitcase', 'suburb', 'morning'],
@@ -120,14 +120,14 @@ export const travel: Shelf = {
 				introduction: ['packSuitcase', 'bedroom', 'dusk'],
 				picture: [
 					['suitcase', 'station', 'sunset'],
-					['sunLounger', 'coast', 'day'],
+					['trainWindow', 'coast', 'sunset'],
 				],
 				turn: ['deskFlow', 'office', 'morning'],
 				reveal: [
-					['meetFriend', 'office', 'morning'],
+					['showPhone', 'office', 'morning'],
 					['takePhoto', 'coast', 'sunset'],
 				],
-				urgency: ['markCalendar', 'office', 'day'],
+				urgency: ['deskBreak', 'office', 'day'],
 				recall: ['holdUp', 'bedroom', 'night'],
 				answer: ['suitcase', 'station', 'morning'],
 				command: ['armsWide', 'coast', 'sunset'],
@@ -167,7 +167,7 @@ export const travel: Shelf = {
 				turn: ['walk', 'oldTown', 'day'],
 				reveal: [
 					['cafeSit', 'station', 'day'],
-					['suitcase', 'station', 'day'],
+					['trainWindow', 'station', 'day'],
 				],
 				urgency: ['planner', 'bedroom', 'dusk'],
 				recall: ['foldLaundry', 'bedroom', 'dusk'],
@@ -209,9 +209,9 @@ export const travel: Shelf = {
 				turn: ['walk', 'oldTown', 'dusk'],
 				reveal: [
 					['cafeSit', 'oldTown', 'dusk'],
-					['tableMeal', 'cafe', 'night'],
+					['photographTable', 'cafe', 'night'],
 				],
-				urgency: ['markCalendar', 'study', 'morning'],
+				urgency: ['trainWindow', 'oldTown', 'morning'],
 				recall: ['readStanding', 'study', 'morning'],
 				answer: ['packSuitcase', 'study', 'day'],
 				command: ['takePhoto', 'oldTown', 'sunset'],
