@@ -13,6 +13,8 @@ const LONGEST_FINE_LEAD = 32;
 const GAP = 28;
 /** A headline with no captions under it may run this much lower. */
 const UNCAPTIONED_EXTRA = { wide: 80, narrow: 210 };
+/** With no large product to make room for, the type is larger. */
+const ALONE_EXTRA = 76;
 /** Captions have the headline's room if there is one, and less if the product can use the rest. */
 const CAPTIONS_OVER_PRODUCT = 176;
 const FRAME_MARGIN = 60;
@@ -23,8 +25,11 @@ const RIGHT_LEAST_SIZE = 0.92;
 /** Above the cue a product can be larger, but leaves the lower half of the frame empty. */
 const BESIDE_CUE_LEAST_SIZE = { tall: 0.72, wide: 0.95 };
 const LOWEST_BASE = { paired: 1540, hero: 1640, closeUp: 1780, tabletop: 1520 };
-/** The product keeps to these bounds, and its sensation has the rest of the frame. */
-const TABLETOP = { left: 50, right: 520, wideRight: 580, top: 680, centreX: 290 };
+/** Where a product stands on a table: to one side of a glass or a bowl, or in the middle of any other sensation. */
+const TABLETOP = {
+	aside: { left: 50, right: 520, wider: 60, belowType: 130, centreX: 290 },
+	amid: { left: 220, right: 860, wider: 90, belowType: 150, centreX: 540 },
+};
 const AMID_SENSATION = { left: 210, right: 870, belowType: 130, bottom: 1640 };
 /** Type goes in a column beside a tall product only if that leaves both of them large. */
 const COLUMN: Box = { ...HEADLINE_BOX, x: 510, width: 450 };
@@ -67,8 +72,8 @@ interface LayoutRequest {
 	windowed: boolean;
 	/** The shape of the person's inset, if they have one. An upright one gives way to a product that would hide it. */
 	inset: 'upright' | 'wide' | 'pair' | null;
-	/** A sensation goes on round the product. */
-	surrounded?: boolean;
+	/** The product's place in a sensation that goes on round it. */
+	sensation?: keyof typeof TABLETOP;
 }
 
 /** One row if that stays large, and otherwise rows of even length. */
@@ -121,14 +126,16 @@ function setHeadline({ lead, punch }: Headline, typography: Typography, box: Box
 	return [...place(leadBlock, top, 'lead'), ...place(punchBlock, top + drop, 'punch')];
 }
 
-function setType(request: LayoutRequest, column: Box): Layout {
+function setType(request: LayoutRequest, usual: Box): Layout {
 	const { headlines, typography, captioned, trails, productLeft, windowed } = request;
+	const spare = captioned && !request.role ? ALONE_EXTRA : 0;
+	const column = { ...usual, height: usual.height + spare };
 	const narrow = column.width < HEADLINE_BOX.width;
 	const align = narrow ? 'left' : typography.align;
 	const extra = captioned ? 0 : UNCAPTIONED_EXTRA[narrow && !windowed ? 'narrow' : 'wide'];
-	const box = { ...column, height: trails ? CAPTION_BOX.y - column.y - 18 : column.height + extra };
+	const box = { ...column, height: trails ? CAPTION_BOX.y + spare - column.y - 18 : column.height + extra };
 	const captions = headlines.length > 0 || !request.role ? column : { ...column, height: CAPTIONS_OVER_PRODUCT };
-	const trailing = trails ? { ...CAPTION_BOX, x: column.x, width: column.width } : null;
+	const trailing = trails ? { ...CAPTION_BOX, x: column.x, y: CAPTION_BOX.y + spare, width: column.width } : null;
 	const last = trailing ?? (headlines.length > 0 ? box : captions);
 	return {
 		headlines: headlines.map(headline => setHeadline(headline, { ...typography, align }, box, trails ? 1 : 0.4)),
@@ -171,12 +178,13 @@ export function layOut(request: LayoutRequest): Layout {
 		gravity: tilt === 0 ? 1 : 0.5,
 	};
 	if (role === 'tabletop') {
-		const { left, centreX } = TABLETOP;
-		const [right, top] = [isWide(subject) ? TABLETOP.wideRight : TABLETOP.right, Math.max(stage.top, TABLETOP.top)];
-		const region = { ...stage, left, right, top, centreX, gravity: 1 };
+		const { left, right, wider, belowType, centreX } = TABLETOP[request.sensation ?? 'amid'];
+		const extra = isWide(subject) ? wider : 0;
+		const sides = { left: Math.max(TABLETOP.aside.left, left - extra), right: right + extra };
+		const region = { ...stage, ...sides, top: stacked.typeBottom + belowType, centreX, gravity: 1 };
 		return { ...stacked, productLeft: true, product: placeProduct(subject, tilt, region) };
 	}
-	if (request.surrounded && !isWide(subject)) {
+	if (request.sensation && !isWide(subject)) {
 		const { left, right, bottom, belowType } = AMID_SENSATION;
 		const region = { ...stage, left, right, bottom, top: stacked.typeBottom + belowType };
 		return { ...stacked, product: placeProduct(subject, tilt, region) };

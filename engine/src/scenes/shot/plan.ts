@@ -1,6 +1,7 @@
 import { itemAt } from '../../lists';
 import type { ProductPhoto } from '../../product/types';
 import { FRAME } from '../../render/frame';
+import { needsRoom } from '../effects';
 import { buildSet, isWindowed } from '../sets';
 import type { StageSet } from '../sets/types';
 import { needsFloor } from '../story/blocking';
@@ -61,6 +62,10 @@ function supportsFor(shot: Shot, subject: Subject | null): Support[] {
 	return person || set.kind === 'place' ? ['ledge', ...afloat] : [on, 'podium'];
 }
 
+function standsAside({ product, sensation }: Shot): boolean {
+	return product === 'tabletop' && sensation !== undefined && needsRoom(sensation);
+}
+
 function layOutShot(
 	shot: Shot,
 	input: SceneInput,
@@ -89,7 +94,7 @@ function layOutShot(
 		cued: cue !== null,
 		windowed: isWindowed(shot.set),
 		inset: shot.upperInset ? 'pair' : shot.inset ? (wide ? 'wide' : 'upright') : null,
-		surrounded: Boolean(shot.sensation),
+		sensation: shot.sensation && (standsAside(shot) ? 'aside' : 'amid'),
 	});
 }
 
@@ -129,7 +134,7 @@ function planPhotoShot(shot: Shot, input: SceneInput, photo: ProductPhoto): Shot
 	const words = { lettering: letteringOf(shot, input), cue: cueOf(shot, input), support: 'none' } as const;
 	const type = layOutShot(shot, input, { ...words, subject: null });
 	const subject = subjectInPlace(photo);
-	const product = placePhoto(subject, shot.product, type.typeBottom, words.cue !== null);
+	const product = placePhoto(subject, shot.product, type.typeBottom, words.cue !== null, standsAside(shot));
 	const insets = shot.inset ? [insetBelow(product.box.y + product.box.height + BELOW_PHOTO)] : [];
 	const layout = { ...type, product, insets };
 	return {
@@ -147,10 +152,10 @@ function planPhotoShot(shot: Shot, input: SceneInput, photo: ProductPhoto): Shot
 
 function finished(shot: Shot, contents: Contents, layout: Layout, ledgeY: number | null): ShotPlan {
 	const defocus = shot.person?.framing !== 'whole' ? 12 : layout.product ? 6 : 0;
-	const headlineBottom = Math.max(0, ...layout.headlines.flat().map(row => Math.ceil(row.y + row.height)));
+	const headlineBottom = Math.ceil(layout.typeBottom);
 	const side = layout.productLeft ? 1 : -1;
 	const room = personRoom(shot, layout, ledgeY);
-	const lightX = shot.product === 'tabletop' ? TABLETOP_LIGHT_X : Math.round(room.x + room.width / 2);
+	const lightX = standsAside(shot) ? TABLETOP_LIGHT_X : Math.round(room.x + room.width / 2);
 	const options = {
 		seed: shot.direction.seed,
 		lightX,

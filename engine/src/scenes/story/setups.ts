@@ -53,7 +53,8 @@ function staged(staging: Staging, place: SetDesign, behind: SetDesign): Pick<Set
  */
 export function setupsOf(passages: Passage[], direction: Direction, pack: Subject | null): Setup[] {
 	const { treatment, turn, edit } = direction;
-	const sights = sightsOf(passages, direction);
+	const features = (action: ActionName) => pack && featuresProduct(direction.person, action);
+	const sights = sightsOf(passages, direction, features('showProduct') === 'held');
 	const counts = new Map<string, number>();
 	function next(list: string): number {
 		const count = counts.get(list) ?? 0;
@@ -63,7 +64,6 @@ export function setupsOf(passages: Passage[], direction: Direction, pack: Subjec
 	const backdrop = () => backdropAt(direction, next('backdrop'));
 	const seen = (action: ActionName, close: boolean) =>
 		({ action, framing: close && suitsCloseShot(direction, action) ? 'close' : 'whole' }) as const;
-	const features = (action: ActionName) => pack && featuresProduct(direction.person, action);
 
 	/** A basin or a table of friends would make no sense in a blurred wood, or on a page. */
 	function stagingFor(action: ActionName, wanted: Staging): Staging {
@@ -149,7 +149,11 @@ export function setupsOf(passages: Passage[], direction: Direction, pack: Subjec
 			return pack?.posture === 'stands' && sensation ? tabletop(sight, sensation) : null;
 		},
 		twoLives(sight) {
-			const [upper, lower] = [direction.contrastsLives ? itemAt(lived, 0) : sight, itemAt(sights, vision)];
+			const lower = itemAt(sights, vision);
+			const differs = ({ action, place }: Sight) =>
+				action !== lower.action && place !== lower.place && isNarrow(direction, action);
+			const other = [sight, ...lived].find(one => differs(one) && !describeAction(one.action).today) ?? sight;
+			const upper = direction.contrastsLives ? itemAt(lived, 0) : other;
 			const upperInset = { set: placeSet(direction, upper), action: upper.action };
 			return pack && pack.height > pack.width ? { ...together(lower, true, 'inset'), upperInset } : null;
 		},

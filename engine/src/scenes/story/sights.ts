@@ -24,7 +24,8 @@ export interface Passage {
 	sensation?: Sensation;
 }
 
-const HANDLING: ActionName[] = ['showProduct', 'readLabel'];
+/** These mean nothing unless the product's own photo is in hand. The first two need no furniture or company. */
+const HANDLING: ActionName[] = ['showProduct', 'readLabel', 'pickUp', 'setDown', 'handOver'];
 const HOME_ROOMS: PlaceName[] = ['lounge', 'bedroom', 'study'];
 
 function suitsAction(place: PlaceName, action: ActionName): boolean {
@@ -42,10 +43,12 @@ function located(action: ActionName, places: PlaceName[]): PlaceName {
  * What is seen of the buyer in each shot: what the script asks for, or else what its words describe, or else whatever
  * has waited longest. A shot of the product alone gets a sight too, for its background and for an ad with no photo.
  */
-export function sightsOf(passages: Passage[], direction: Direction): Sight[] {
+export function sightsOf(passages: Passage[], direction: Direction, canHandle: boolean): Sight[] {
 	const { story, world, turn } = direction;
 	const isDirected = passages.some(({ depiction }) => depiction);
 	const shown: Sight[] = [];
+	const uses = story.uses.filter(action => canHandle || !HANDLING.includes(action));
+	const withProduct = canHandle ? HANDLING.slice(0, 2) : story.closeUps;
 
 	function freshest(choices: readonly ActionName[]): ActionName {
 		const last = (action: ActionName) => shown.findLastIndex(sight => sight.action === action);
@@ -53,10 +56,11 @@ export function sightsOf(passages: Passage[], direction: Direction): Sight[] {
 	}
 
 	function asked([name, place, hour]: Depiction): Sight | undefined {
-		const fitting = story.uses.filter(use => suitsAction(place, use) && (describeAction(use).room ?? place) === place);
+		const fitting = uses.filter(use => suitsAction(place, use) && (describeAction(use).room ?? place) === place);
 		const action =
 			name === 'use' ? freshest([...fitting, ...(fitting.length < 2 ? HANDLING : [])]) : story.permit(name);
-		return action && action !== shown.at(-1)?.action ? { action, place: located(action, [place]), hour } : undefined;
+		const where = action && located(action, [(isUse && describeAction(action).room) || place]);
+		return action && where && action !== shown.at(-1)?.action ? { action, place: where, hour } : undefined;
 	}
 
 	function improvisedAction({ beat, text }: Passage, opensBeat: boolean): ActionName {
@@ -67,10 +71,10 @@ export function sightsOf(passages: Passage[], direction: Direction): Sight[] {
 		}
 		if (isDirected) {
 			// The lines that a shot list leaves out are about the product.
-			return said ?? freshest([...story.uses, ...HANDLING]);
+			return said ?? freshest([...uses, ...withProduct]);
 		}
 		const opener = beat === 'Open-Loop' ? story.turn : beat === 'Vision Reframe' ? story.ritual : undefined;
-		return (opensBeat ? opener : undefined) ?? said ?? freshest([...story.becomes, ...HANDLING]);
+		return (opensBeat ? opener : undefined) ?? said ?? freshest([...story.becomes, ...withProduct]);
 	}
 
 	/** An ad with no shot list keeps to two places, or it would seem to be cut from several. */
