@@ -13,7 +13,9 @@ function closeLooks(trust: Span[], script: Script): { tabletop?: Span; closeUp?:
 	const has = (part: 'sensation' | 'shows') => (span: Span) =>
 		span.lines.some(line => itemAt(script.lines, line)[part]);
 	const [first, ...later] = trust.filter(has('sensation'));
-	const spare = later.at(-1) ?? trust.findLast(span => span !== first && !has('shows')(span));
+	const others = trust.filter(span => span !== first);
+	const spare =
+		later.at(-1) ?? others.findLast(span => !has('shows')(span)) ?? others.findLast(({ half }) => half === 'second');
 	return spare ? { tabletop: first, closeUp: spare } : { closeUp: first ?? trust.at(-1) };
 }
 

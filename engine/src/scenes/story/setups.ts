@@ -161,6 +161,7 @@ export function setupsOf(passages: Passage[], direction: Direction, pack: Subjec
 	const first = itemAt(sights, 0);
 	const hook = OPENINGS[direction.opening](first) ?? together(first, true);
 
+	const isElsewhere = ({ place, action }: Sight) => place !== first.place && !describeAction(action).today;
 	const setups: Setup[] = [];
 	const inSight = ({ product, person }: Setup) => product || (person && features(person.action) === 'held');
 
@@ -201,7 +202,8 @@ export function setupsOf(passages: Passage[], direction: Direction, pack: Subjec
 			case 'closeUp':
 				return { ...hero(sight, 'closeUp'), sensation };
 			case 'tabletop':
-				return tabletop(sight, sensation);
+				// An ad that opened this way has another place for it now.
+				return tabletop(hook.product === 'tabletop' ? (lived.findLast(isElsewhere) ?? sight) : sight, sensation);
 		}
 	}
 	passages.forEach((passage, position) => setups.push(stage(passage, position)));

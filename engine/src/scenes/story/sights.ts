@@ -57,8 +57,8 @@ export function sightsOf(passages: Passage[], direction: Direction, canHandle: b
 
 	function asked([name, place, hour]: Depiction): Sight | undefined {
 		const fitting = uses.filter(use => suitsAction(place, use) && (describeAction(use).room ?? place) === place);
-		const action =
-			name === 'use' ? freshest([...fitting, ...(fitting.length < 2 ? HANDLING : [])]) : story.permit(name);
+		const isUse = name === 'use' || (HANDLING.includes(name) && !canHandle);
+		const action = isUse ? freshest([...fitting, ...(fitting.length < 2 ? withProduct : [])]) : story.permit(name);
 		const where = action && located(action, [(isUse && describeAction(action).room) || place]);
 		return action && where && action !== shown.at(-1)?.action ? { action, place: where, hour } : undefined;
 	}
