@@ -13,8 +13,8 @@ const BOLT: Box = { x: -900, y: -560, width: 1800, height: 1120 };
 const DRAPE: Box = { x: -720, y: -900, width: 1440, height: 1600 };
 
 /** Satin is deep where it faces the lens, and shines along the sides of its folds, at the slope `sheenAt`. */
-function satin(colour: string, dark: string, sheenAt: number): Material {
-	const tone = ramp(mix(colour, dark, 0.7), mix(colour, dark, 0.1), mix(colour, '#ffffff', 0.3));
+function satin(colour: string, sheenAt: number): Material {
+	const tone = ramp(mix(colour, '#14060a', 0.6), colour, mix(colour, '#ffffff', 0.42));
 	const shine = channelsOf(mix(colour, '#fffaf0', 0.78));
 	return normal => {
 		const slope = normal[1] * 0.88 - normal[0] * 0.47;
@@ -40,12 +40,19 @@ function flying(random: Random): Surface['at'] {
 	};
 }
 
-/** Cloth that is gathered high on the right, and falls from there in long swags across the table. */
+/** Cloth that is gathered up at one side or at both, and falls from there in long swags across the table. */
 function draped(random: Random): Surface['at'] {
 	const noise = roughNoise(random, 1);
+	const [left, right] = random.pick([
+		[0, 560],
+		[560, 0],
+		[460, 300],
+		[60, 140],
+	] as const);
+	const wave = random.between(0, TURN);
 	return (u, v) => {
-		const crest = 300 + 560 * u ** 2.4 + 60 * Math.sin(u * 6.5 + 1.2);
-		const hem = -760 - 500 * Math.sin(u * 2.2);
+		const crest = 260 + left * (1 - u) ** 2.6 + right * u ** 2.6 + 70 * Math.sin(u * 6.5 + wave);
+		const hem = -820 - 420 * Math.sin(u * 2.2 + (left - right + 560) / 1200);
 		// Folds are narrow far away, and broad near the lens.
 		const along = v ** 0.8 + noise(u * 1.1, v * 3.2) * 0.035;
 		const depth =
@@ -60,17 +67,18 @@ interface Cloth {
 	shape(random: Random): Surface['at'];
 	colour: string;
 	resolution: number;
+	seed: string;
 }
 
-function cloth({ lighting: { dark } }: Stage, { box, shape, colour, resolution }: Cloth, sheenAt: number): Draw {
+function cloth({ box, shape, colour, resolution, seed }: Cloth, sheenAt: number): Draw {
 	// The sheen is in the key but not in the name, whose seed must give both lightings the same folds.
 	const picture = sprite(
-		['satin', box, colour, dark],
+		['satin', box, colour, seed],
 		box,
-		{ resolution, blur: resolution < 0.2 ? 12 : 0.6 / resolution },
+		{ resolution, blur: resolution < 0.2 ? 12 : 0.8 / resolution },
 		(pen, random) =>
 			paintSolids(pen, box, 1 / resolution, 0, [
-				{ material: satin(colour, dark, sheenAt), facets: [44, 150], at: shape(random) },
+				{ material: satin(colour, sheenAt), facets: [44, 150], at: shape(random) },
 			]),
 	);
 	return { ...picture, picture: { ...picture.picture, key: `${picture.picture.key} ${sheenAt}` } };
@@ -78,22 +86,22 @@ function cloth({ lighting: { dark } }: Stage, { box, shape, colour, resolution }
 
 /** The ad's second colour, so that the product stands out from it. */
 function dye({ colours }: Stage): string {
-	return mix(colours[1], '#ffffff', 0.22);
+	return mix(colours[1], '#ffffff', 0.1);
 }
 
 /** Two lengths of satin stream past each other, the far one out of focus. */
 export function satinRound(stage: Stage): Motion {
-	const y = Math.max(stage.heart.y + 60, stage.top + 600);
+	// A photo would cut a square hole in it, so there it passes below.
+	const y = stage.photographed ? stage.floor + 400 : Math.max(stage.heart.y + 60, stage.top + 600);
 	const far = cloth(
-		stage,
-		{ box: BOLT, shape: flying, colour: mix(dye(stage), stage.lighting.dark, 0.25), resolution: 0.1 },
+		{ box: BOLT, shape: flying, colour: mix(dye(stage), '#ffffff', 0.2), resolution: 0.1, seed: stage.seed },
 		0.4,
 	);
-	const near = cloth(stage, { box: BOLT, shape: flying, colour: dye(stage), resolution: 0.5 }, 0.45);
+	const near = cloth({ box: BOLT, shape: flying, colour: dye(stage), resolution: 0.5, seed: stage.seed }, 0.45);
 	return seconds => {
 		const drift = Math.tanh(seconds / 3.2) * 2 - 1;
 		return [
-			put(far, 540 - drift * 200, y + 280, 1, 0.9, 0.9 + 0.1 * Math.cos(seconds * 1.3)),
+			put(far, 540 - drift * 200, y + 280, 1, 1, 0.9 + 0.1 * Math.cos(seconds * 1.3)),
 			put(near, 540 + drift * 300, y - drift * 50, 1, 1, 1.02 + 0.12 * Math.sin(seconds * 1.6)),
 		];
 	};
@@ -102,8 +110,8 @@ export function satinRound(stage: Stage): Motion {
 /** The product rests in a drape that swells, while the light slides over its folds. */
 function draping(stage: Stage): Motion {
 	const { box, floor } = stage;
-	const drape = { box: DRAPE, shape: draped, colour: dye(stage), resolution: 0.36 };
-	const [high, low] = [cloth(stage, drape, 0.62), cloth(stage, drape, 0.36)];
+	const drape = { box: DRAPE, shape: draped, colour: dye(stage), resolution: 0.36, seed: stage.seed };
+	const [high, low] = [cloth(drape, 0.62), cloth(drape, 0.36)];
 	const shadow = footShadow(stage, box.width * 0.45).map(part => put(part, box.x + box.width / 2, floor - 22, 1, 0.55));
 	const y = Math.max(floor, 1400);
 	return seconds => {
@@ -112,4 +120,7 @@ function draping(stage: Stage): Motion {
 	};
 }
 
-export const SILK: Effect = { close: satinRound, wide: draping };
+export const SILK: Effect = {
+	close: satinRound,
+	wide: stage => (stage.photographed ? satinRound(stage) : draping(stage)),
+};

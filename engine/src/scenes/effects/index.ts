@@ -1,7 +1,7 @@
 import { seededRandom } from '../../random';
 import { type Draw, FRAME } from '../../render/frame';
 import type { Sensation } from '../../script/depiction';
-import type { Point } from '../figure';
+
 import { AURAS } from './auras';
 import { SILK } from './cloth';
 import { FIZZ, POUR } from './drinks';
@@ -9,7 +9,7 @@ import { FLAME } from './flame';
 import { SIZZLE, SPOON, STEAM } from './kitchen';
 import { GLINT, GLOW, SOUND } from './lights';
 import { SNAP } from './snap';
-import { carried, fadedUnder } from './motion';
+import { carried, fadedNearCue, fadedUnder } from './motion';
 import { SPLASH } from './splash';
 import { BREEZE, CONFETTI, CRUNCH, PAGES } from './tumbling';
 import type { Effect, Manner, Motion, Stage, Surroundings } from './types';
@@ -45,20 +45,25 @@ export const EFFECTS: Record<Sensation, Effect> = {
 const ROOM = { least: 440, most: 580 };
 const LOWEST_FLOOR = 1760;
 
-/** How the camera has moved the product: scaled about `pivot`, then slid sideways. */
-export interface Framing {
-	pivot: Point;
+/** How the camera has moved the product: its scale, which is 1 at most, and its slide sideways. */
+interface Framing {
 	scale: number;
 	slide: number;
 }
 
 export type Backing = (seconds: number, framing: Framing) => Draw[];
 
-/** Follows the product, and stays out of the type. */
-function framed(motion: Motion, top: number): Backing {
-	return (seconds, { pivot, scale, slide }) => {
-		const corner = { x: pivot.x * (1 - scale) + slide, y: pivot.y * (1 - scale) };
-		return motion(seconds).flatMap(draw => fadedUnder(carried(draw, corner, scale), top));
+/** Being farther off, it grows less than the product. It never shrinks, which would bring its ends into the frame. */
+const PARALLAX = { share: 0.3, from: 0.84 };
+
+/** Follows the camera, and stays out of the type. */
+function framed(play: (stage: Stage) => Motion, stage: Stage): Backing {
+	const { heart, floor, top } = stage;
+	const motion = play(stage);
+	return (seconds, { scale, slide }) => {
+		const growth = PARALLAX.share * Math.max(0, scale - PARALLAX.from);
+		const corner = { x: slide - heart.x * growth, y: -floor * growth };
+		return motion(seconds).flatMap(draw => fadedUnder(carried(draw, corner, 1 + growth), top));
 	};
 }
 
@@ -74,8 +79,9 @@ function stageOf(surroundings: Surroundings): Stage {
 }
 
 /** What goes behind a product that is alone in its shot. */
-export function stageAura(manner: Manner, surroundings: Surroundings): Backing {
-	return framed(AURAS[manner](stageOf(surroundings)), surroundings.top);
+export function stageAura(manner: Manner, surroundings: Surroundings, cued: boolean): Backing {
+	const aura = framed(AURAS[manner], stageOf(surroundings));
+	return cued ? (seconds, framing) => aura(seconds, framing).map(fadedNearCue) : aura;
 }
 
 /** Its wider shot puts the product to one side. */
@@ -90,12 +96,12 @@ export function stageEffect(sensation: Sensation, surroundings: Surroundings, cl
 	const stage = stageOf(surroundings);
 	const room = FRAME.width - box.x - box.width;
 	if (closeUp || ('beside' in effect && room < ROOM.least)) {
-		return framed(effect.close(stage), top);
+		return framed(effect.close, stage);
 	}
 	if ('wide' in effect) {
-		return framed(effect.wide(stage), top);
+		return framed(effect.wide, stage);
 	}
 	const floor = Math.max(stage.floor, top + 700);
 	const heart = { x: FRAME.width - Math.min(room, ROOM.most) / 2 - 10, y: Math.max((top + floor) / 2, floor - 420) };
-	return framed(effect.beside({ ...stage, heart, floor }), top);
+	return framed(effect.beside, { ...stage, heart, floor });
 }

@@ -1,10 +1,9 @@
-import { easeExpOut } from 'd3-ease';
 import { clamp, lerp } from '../../geometry';
 import { nth } from '../../lists';
 import { FRAME } from '../../render/frame';
 import { at, downwards, field, glow, line, roughNoise, slab, smoothStep, TURN } from '../paint/brush';
 import { channelsOf, fade, mix } from '../paint/colour';
-import { between, cycle, flipbook, lifelong, put, swarm, together } from './motion';
+import { cycle, lifelong, put, swarm, together } from './motion';
 import { backlight, bokeh, flare, haze, ring, shade, spark, sprite, square } from './sprites';
 import { withAlpha } from './studio';
 import type { Effect, Motion, Stage } from './types';
@@ -94,7 +93,7 @@ function spotlit(stage: Stage): Motion {
 	});
 	const pool = haze(colour);
 	return together(
-		shade(stage, 0.8),
+		shade(stage, 0.62),
 		seconds => {
 			const x = heart.x + Math.sin(seconds * 0.9 - 1) * 150;
 			return [put(cone, x, floor - 40, 1, 1, (floor - top) / 1050), put(pool, x, floor - 20, 6, 0.75, 1.3)];
@@ -195,11 +194,11 @@ function circling(stage: Stage): Motion {
 	});
 	const tall = Math.min(1.4, (floor - top) / 760);
 	return together(
-		shade(stage, 0.8),
+		shade(stage, 0.62),
 		backlight(stage, stage.colours[0], 0.6, 5),
 		swarm(4, position => {
 			const { spot, trail, head, speck } = nth(orbits, position);
-			const [y, start] = [heart.y + (position - 1.5) * 110 * tall, random.next()];
+			const [y, start] = [heart.y + (position - 1.5) * Math.max(110 * tall, stage.box.height * 0.26), random.next()];
 			const size = position % 3 ? 1.04 : 0.84;
 			return seconds => {
 				const comet = Array.from({ length: 22 }, (_, step) => {
@@ -224,9 +223,10 @@ function circling(stage: Stage): Motion {
 /** Trails that weave across the frame behind the product, as passing lights do in a long exposure. */
 function weaving(stage: Stage): Motion {
 	const { heart, floor } = stage;
+	const swing = clamp(stage.box.height / 300, 1.3, 2.2);
 	const box = { x: -WAVELENGTH, y: -260, width: WAVELENGTH * 2, height: 520 };
 	return together(
-		shade(stage, 0.8),
+		shade(stage, 0.62),
 		swarm(2, position => {
 			const colour = nth(bright(stage), position);
 			const skein = sprite(['skein', colour], box, { resolution: 0.45 }, pen => {
@@ -256,7 +256,7 @@ function weaving(stage: Stage): Motion {
 				const x = cycle(seconds * (position ? -0.22 : 0.3) + position * 0.4) * WAVELENGTH - 40;
 				return [
 					put(pool, heart.x + (position ? 260 : -260), floor + 60, 4.4, 0.5, 1.2),
-					put(skein, x, heart.y + position * 60, 1, 1, 1.1 + 0.2 * Math.sin(seconds * 1.7 + position * 2)),
+					put(skein, x, heart.y + position * 60, 1, 1, swing + 0.2 * Math.sin(seconds * 1.7 + position * 2)),
 				];
 			};
 		}),

@@ -65,7 +65,7 @@ function clicking(stage: Stage): Motion {
 		y: Math.max(top + 300, box.y + box.height * down),
 	});
 	return together(
-		shade(stage, 0.8),
+		shade(stage, 0.62),
 		swarm(4, position => seconds => {
 			const life = cycle(seconds / CLICK_SECONDS / 2 - position / 4);
 			const size = box.width / 200 + 4.6 * life * (2 - life);
@@ -77,6 +77,6 @@ function clicking(stage: Stage): Motion {
 }
 
 export const SNAP: Effect = {
-	close: stage => together(shade(stage, 0.8), click(stage, stage.heart, 6.4, 0), click(stage, stage.heart, 5, 0.5)),
+	close: stage => together(shade(stage, 0.62), click(stage, stage.heart, 6.4, 0), click(stage, stage.heart, 5, 0.5)),
 	wide: clicking,
 };

@@ -108,11 +108,11 @@ function spray({ heart, floor, top, random }: Stage, liquid: Liquid, wide: numbe
 /** A crown of liquid that leaps up from a ring of radius `foot`, and then hangs in slow motion. */
 function crowning(stage: Stage, liquid: Liquid, foot: number, flare: number): Motion {
 	const { heart, floor, top } = stage;
-	const height = clamp(floor - top - 150, 420, 900);
+	const height = clamp(floor - top - 150, 420, Math.min(900, flare * 1.8));
 	const wide = flare / 540;
 	const sheets = [
-		{ foot: foot * 0.85, flare: flare * 0.95, height, fingers: flare > 400 ? 9 : 6 },
-		{ foot, flare: flare * 1.02, height: height * 0.46, fingers: flare > 400 ? 8 : 5 },
+		{ foot: foot * 0.85, flare: flare * 0.95, height, fingers: flare > 400 ? 8 : 5 },
+		{ foot, flare: flare * 1.02, height: height * 0.46, fingers: flare > 400 ? 7 : 4 },
 	].map((shape, position) => {
 		const reach = shape.flare + FINGER_ROOM;
 		const box = {
@@ -156,5 +156,5 @@ export function splashRound(stage: Stage, liquid: Liquid): Motion {
 export const SPLASH: Effect = {
 	close: stage => splashRound(stage, water(stage)),
 	beside: stage =>
-		together(shade(stage), backlight(stage, stage.lighting.light, 0.2, 4), crowning(stage, water(stage), 120, 290)),
+		together(shade(stage), backlight(stage, stage.lighting.light, 0.2, 4), crowning(stage, water(stage), 150, 310)),
 };

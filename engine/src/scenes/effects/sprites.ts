@@ -1,5 +1,5 @@
 import type { Box } from '../../geometry';
-import type { Draw } from '../../render/frame';
+import { type Draw, FRAME } from '../../render/frame';
 import { at, field, glow, roughNoise, smoothStep } from '../paint/brush';
 import { channelsOf, mix } from '../paint/colour';
 import { type Finish, painted, type Painter } from '../paint/picture';
@@ -147,26 +147,34 @@ export function powder(colour: string, shadow: string, variant: number): Draw {
 }
 
 /** A pool of colour behind the effect. */
-export function backlight({ heart }: Stage, colour: string, opacity: number, size = 6.5): Motion {
+export function backlight({ heart, photographed }: Stage, colour: string, opacity: number, size = 6.5): Motion {
 	const pool = haze(colour);
-	return seconds => [put(pool, heart.x, heart.y, size, opacity * (0.92 + 0.08 * Math.sin(seconds * 2.3)), size)];
+	return seconds =>
+		photographed ? [] : [put(pool, heart.x, heart.y, size, opacity * (0.92 + 0.08 * Math.sin(seconds * 2.3)), size)];
 }
 
-/** An even pool of colour with a soft edge, wide enough to show on both sides of the product. */
-function pool({ heart }: Stage, colour: string, opacity: number): Motion {
+/** A graduated filter across the whole frame, deepest at the height of the effect, so that it reads as the set's own light. */
+function graduated({ top, floor, photographed }: Stage, colour: string, opacity: number): Motion {
+	const box = { x: -140, y: top, width: FRAME.width + 280, height: floor + 260 - top };
 	const tone = channelsOf(colour);
-	const picture = disc(['pool', colour], 96, (_x, _y, out) => withAlpha(tone, smoothStep(1, 0.3, out)));
-	return () => [put(picture, heart.x, heart.y + 40, 7.4, opacity, 6.8)];
+	const filter = sprite(['filter', colour], box, { resolution: 0.08 }, pen =>
+		field(pen, box, 12, (_, y) =>
+			withAlpha(tone, smoothStep(top + 60, top + 460, y) * smoothStep(floor + 240, floor - 160, y)),
+		),
+	);
+	return () => (photographed ? [] : [{ ...filter, opacity }]);
 }
 
 /** Dims a dark set behind the effect. A pale one is left clean. */
-export function dimming(stage: Stage, strength = 0.35): Motion {
-	return stage.pale ? () => [] : pool(stage, mix(stage.lighting.dark, '#000000', 0.25), strength);
+export function dimming(stage: Stage, strength = 0.25): Motion {
+	return stage.pale ? () => [] : graduated(stage, mix(stage.lighting.dark, '#000000', 0.25), strength);
 }
 
-/** Steam, spray and light show only against something deeper. Grey would dirty a pale set, so that gets a pool of colour. */
-export function shade(stage: Stage, strength = 0.66): Motion {
-	return stage.pale ? pool(stage, mix(stage.colours[0], stage.lighting.dark, 0.4), 0.85) : dimming(stage, strength);
+/** Steam, spray and light show only against something deeper. Black would dirty a pale set, so that deepens in its own colour. */
+export function shade(stage: Stage, strength = 0.55): Motion {
+	return stage.pale
+		? graduated(stage, mix(stage.lighting.mid, stage.lighting.dark, 0.6), 0.72)
+		: dimming(stage, strength);
 }
 
 /** The shadow under something of `radius` that stands at the origin. */

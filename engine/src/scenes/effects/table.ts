@@ -8,7 +8,7 @@ const SET_BACK = 26;
 
 /** Stands something that is drawn round the origin on the table, as large as a `width` and `height` of it allow. */
 export function onTable({ heart, floor, top }: Stage, width: number, height: number, motion: Motion): Motion {
-	const scale = clamp(Math.min(((FRAME.width - heart.x) * 2) / width, (floor - top) / height), 0.5, 1.12);
+	const scale = clamp(Math.min(((FRAME.width - heart.x) * 1.94) / width, (floor - top) / height), 0.5, 1.08);
 	const spot = { x: heart.x, y: floor - SET_BACK };
 	return seconds => motion(seconds).map(draw => carried(draw, spot, scale));
 }

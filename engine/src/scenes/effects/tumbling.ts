@@ -80,7 +80,7 @@ function crunching(stage: Stage, wide: number): Motion {
 		});
 	const inner = wide < 1 ? 0.1 : 0.55;
 	return together(
-		dimming(stage, 0.6),
+		shade(stage, 0.45),
 		seconds => [put(dust, heart.x, heart.y, (2 + 5 * slowMotion(seconds)) * wide, 0.6 - 0.3 * slowMotion(seconds))],
 		burst(90, inner, () => {
 			const size = random.between(0.03, 0.08);

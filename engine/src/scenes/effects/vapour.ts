@@ -12,8 +12,9 @@ import type { Effect, Motion, Stage } from './types';
 const PLUME = { x: -200, y: -1100, width: 400, height: 2100 };
 const RISE_LIMIT = 1000;
 
-export function vapourColour({ lighting }: Stage): string {
-	return mix(lighting.light, '#ffffff', 0.75);
+/** Over a photo it is a grey, which shows on white as well as on black. */
+function vapourColour({ lighting, photographed }: Stage): string {
+	return photographed ? '#c8ccd2' : mix(lighting.light, '#ffffff', 0.75);
 }
 
 /** Curls of steam that rise from `foot`, spread and thin out. One long painting slides up through strips that sway. */
@@ -121,7 +122,7 @@ function thud(stage: Stage, from: Point, tall: number, flat: number): Motion {
 	const colour = vapourColour(stage);
 	const [far, near] = [powder(colour, lighting.dark, 0), powder(colour, lighting.dark, 1)];
 	const [shock, grit] = [ring(colour, 0.05), spark(colour)];
-	const reach = clamp(box.width / 200 + 3.8, 5.4, 7.4);
+	const reach = clamp(box.width / 200 + 4.4, 6, 8);
 	return together(
 		shade(stage),
 		seconds => {
@@ -156,7 +157,7 @@ function thud(stage: Stage, from: Point, tall: number, flat: number): Motion {
 
 export const IMPACT: Effect = {
 	close: stage => thud(stage, stage.heart, 1, 1),
-	wide: stage => thud(stage, { x: stage.heart.x, y: stage.floor - 40 }, 0.75, 0.2),
+	wide: stage => thud(stage, { x: stage.heart.x, y: stage.floor - 40 }, 0.95, 0.2),
 };
 
 /** A heap of suds on the origin: soft lumps, covered in cells that are larger toward its edge. */

@@ -4,6 +4,7 @@ import type { Draw } from '../../render/frame';
 import { bell, blend, ramp, withAlpha } from '../effects';
 import { at, blended, field, type Pen, roughNoise, smoothStep } from '../paint/brush';
 import { channelsOf, mix } from '../paint/colour';
+import { isLightGround } from '../paint/finish';
 import { painted } from '../paint/picture';
 import { band, GRAIN, STAGE_BOTTOM } from '../sets/layers';
 import type { StageSet } from '../sets/types';
@@ -84,6 +85,8 @@ function paintSurface(
 	const backlit = set.person.as === 'silhouette';
 	const body = mix(mid, colour, own * (backlit ? 0.7 : 0.85));
 	const tone = ramp(mix(dark, '#000000', 0.25), backlit ? mix(body, dark, 0.2) : body, mix(light, colour, own * 0.35));
+	// A bright room lights the shadows too.
+	const gloom = isLightGround(set.inks) ? 0.3 : backlit ? 0.85 : 0.55;
 	const [noise, sheen] = [roughNoise(random, 2), channelsOf(light)];
 	const stretch = SAMPLE.across / SAMPLE.down;
 	const { x: left, y, width, height } = band(top - SOFT_EDGE);
@@ -104,7 +107,7 @@ function paintSurface(
 			const sun =
 				windowLight(footing, (x - footing.x) * (footing.lightFromLeft ? -1 : 1), down) * (backlit ? 0.13 : 0.42);
 			const falloff = smoothStep(0.1, 1.25, Math.hypot(near, (x - footing.x) / 1500));
-			const level = ((backlit ? 0.5 : 0.44) + sun + grain) * (1 - falloff * (backlit ? 0.85 : 0.55));
+			const level = ((backlit ? 0.5 : 0.44) + sun + grain) * (1 - falloff * gloom);
 			// At a grazing angle, any finish mirrors the light behind it.
 			const mirrored = backlit
 				? gloss * (0.62 * bell(x, lightX, 250 + near * 160) * Math.exp(-near * 2.6) + 0.22 * Math.exp(-near * 9))
@@ -119,7 +122,7 @@ function paintSurface(
 
 /** A counter in the foreground, from the height of its far edge, `top`. It catches the light from `lightX`, and the product's shadow. */
 export function ledgeDraw(material: Material, footing: Footing, set: StageSet, lightX: number, top: number): Draw {
-	const name = ['ledge', material, footing, set.lighting, set.person.as, lightX, top];
+	const name = ['ledge', material, footing, set.lighting, set.person.as, set.inks, lightX, top];
 	return painted(name, band(top - SOFT_EDGE), { grain: GRAIN }, (pen, random) => {
 		at(pen, 0, 0, () => paintSurface(pen, random, material, footing, set, lightX, top));
 		if (footing.touches) {

@@ -1,6 +1,7 @@
 // How a product that has the frame to itself arrives, and what plays behind it.
 import { easeBackOut, easeBounceOut, easeCubicOut, easeExpOut } from 'd3-ease';
 import type { Box } from '../../geometry';
+import type { ProductPhoto } from '../../product/types';
 import { type Backing, type Manner, stageAura, stageEffect } from '../effects';
 import { isLightGround } from '../paint/finish';
 import type { StageSet } from '../sets/types';
@@ -23,6 +24,12 @@ const MANNERS: Record<Treatment['mount'], Manner> = {
 
 export function mannerOf({ treatment }: Direction): Manner {
 	return treatment.backdrops.includes('lens') ? 'cinema' : MANNERS[treatment.mount];
+}
+
+/** Drawn ornaments belong on a page. Anywhere else, only light moves. */
+function auraOf({ direction, set }: Shot): Manner {
+	const manner = mannerOf(direction);
+	return set.kind === 'page' || manner === 'neon' || manner === 'cinema' ? manner : 'sunlit';
 }
 
 function isOpeningOrLoop({ moment }: Shot): boolean {
@@ -82,9 +89,11 @@ interface BackingStaging {
 	/** Null over a clip, which is left as it was filmed. */
 	set: StageSet | null;
 	typeBottom: number;
+	/** Set when the product's photo is the whole picture. */
+	photo?: ProductPhoto;
 }
 
-export function stageBacking({ shot, input, set, typeBottom }: BackingStaging, box: Box): Backing {
+export function stageBacking({ shot, input, set, typeBottom, photo }: BackingStaging, box: Box): Backing {
 	const { direction, sensation } = shot;
 	if (!set || shot.person) {
 		return () => [];
@@ -92,7 +101,9 @@ export function stageBacking({ shot, input, set, typeBottom }: BackingStaging, b
 	const surroundings = {
 		box,
 		top: typeBottom,
-		lighting: set.lighting,
+		// Pale light would be lost on a white photo.
+		lighting: photo ? { ...set.lighting, light: direction.main.vivid } : set.lighting,
+		photographed: photo !== undefined,
 		pale: isLightGround(set.inks),
 		colours: [direction.main.vivid, direction.second.vivid],
 		name: input.brief.productName,
@@ -100,8 +111,9 @@ export function stageBacking({ shot, input, set, typeBottom }: BackingStaging, b
 		seed: direction.seed,
 	} as const;
 	// A cue wants a quiet ground.
-	if (!sensation || cueOf(shot, input)) {
-		return stageAura(mannerOf(direction), surroundings);
+	const cued = cueOf(shot, input) !== null;
+	if (!sensation || cued) {
+		return stageAura(auraOf(shot), surroundings, cued);
 	}
 	const effect = stageEffect(sensation, surroundings, shot.product === 'closeUp');
 	return isOpeningOrLoop(shot) ? (seconds, framing) => effect(openingClock(seconds), framing) : effect;

@@ -16,8 +16,11 @@ import { type Subject } from '../story/subject';
 /** Room under the type, in which the shade behind it fades out before it reaches the product. */
 const SHADE_ROOM = 120;
 const MARGIN = 60;
-/** On a tabletop, the product leaves the right of the frame to a glass or a bowl. */
-const TABLETOP = { right: 560, bottom: 1540, centreX: 300, gravity: 0.85 };
+/** On a tabletop, the product leaves room for an effect: all round it, or on the right for a glass or a bowl. */
+const TABLETOP = {
+	aside: { right: 560, bottom: 1540, centreX: 300, gravity: 0.85 },
+	centred: { left: 220, right: 860, bottom: 1440, gravity: 0.7 },
+};
 const CUE_GAP = 16;
 const BESIDE_CUE_LEAST_SIZE = 0.75;
 const PUSH = 0.07;
@@ -41,7 +44,7 @@ export function placePhoto(whole: Subject, role: Shot['product'], typeBottom: nu
 		const beside = placeProduct(subject, 0, { ...stage, left: CUE_BOX.x + CUE_BOX.width + CUE_GAP });
 		return role === 'paired' || beside.scale < above.scale * BESIDE_CUE_LEAST_SIZE ? above : beside;
 	}
-	return placeProduct(subject, 0, aside ? { ...stage, ...TABLETOP } : stage);
+	return placeProduct(subject, 0, role === 'tabletop' ? { ...stage, ...TABLETOP[aside ? 'aside' : 'centred'] } : stage);
 }
 
 /** A set with no layers of its own, since the photo is the place. */
@@ -83,6 +86,6 @@ export function stagePhoto({ set, ...staging }: PhotoShot) {
 	return ({ seconds, progress, heldBack }: Camera) => {
 		const scale = 1 - PUSH * (1 - progress) - SNAP * heldBack;
 		const moved = (draw: Draw) => scaledAbout(draw, pivot, scale);
-		return [moved(ground), ...(backing?.(seconds, { pivot, scale, slide: 0 }) ?? []), ...front.map(moved)];
+		return [moved(ground), ...(backing?.(seconds, { scale, slide: 0 }) ?? []), ...front.map(moved)];
 	};
 }

@@ -153,7 +153,7 @@ export function productPictures({
 
 /** The product, standing or afloat. All light and shadow is put behind it, so its own pixels stay as photographed. */
 export function stageProduct(staging: ProductStaging): (camera: Camera) => Draw[] {
-	const { placement, set, support, lightX, subject, shot, typeBottom = 600 } = staging;
+	const { placement, set, support, lightX, subject, shot, typeBottom } = staging;
 	const lying = support === 'ledge' && subject.posture === 'lies';
 	const { box } = placement;
 	// A white edge belongs on paper, and looks pasted on in a lit place.
@@ -163,7 +163,7 @@ export function stageProduct(staging: ProductStaging): (camera: Camera) => Draw[
 	const backlit = set?.person.as === 'silhouette';
 	const { product, outline, dieCut, reflection } = productPictures(staging);
 	const under = supportDraw(staging);
-	const backing = stageBacking({ ...staging, typeBottom }, box);
+	const backing = stageBacking(staging, box);
 
 	const shade = mix(set?.lighting.dark ?? '#000000', '#000000', 0.3);
 	const away = lightX < centre.x ? 1 : -1;
@@ -204,7 +204,7 @@ export function stageProduct(staging: ProductStaging): (camera: Camera) => Draw[
 			// A support only slides, so that it always reaches the edges of the frame.
 			...(under ? [shifted(under, slide, 0)] : []),
 			...(backlit && support === 'ledge' && !lying ? [moved(reflection, -arrival.y)] : []),
-			...backing(seconds, { pivot, scale, slide }),
+			...backing(seconds, { scale, slide }),
 			...shadows.map(shadow => moved(shadow)),
 			...(backlit && set && !lying && (standing || trim === 'shadow')
 				? [{ ...moved(outline(set.lighting.light, 5)), opacity: 0.55 }]
