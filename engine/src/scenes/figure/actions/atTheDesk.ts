@@ -1,6 +1,6 @@
 import type { Action } from '../action';
 import { track, wave } from '../curves';
-import { type Arm, arm, keyed, layered, type Motion, pinned, planted, type Pose } from '../pose';
+import { arm, type Arm, keyed, layered, type Motion, pinned, planted, type Pose } from '../pose';
 import { sittingPet } from '../props/animals';
 import { DESK, desk, DESK_LAMP, DESK_TOP, laptop, OFFICE_CHAIR } from '../props/furniture';
 import { MUG, PAPER_BALL, PAPER_PLANE, paperPile, PENCIL, pottedPlant } from '../props/things';

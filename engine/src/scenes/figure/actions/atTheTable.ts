@@ -1,6 +1,6 @@
 import type { Action, Moment } from '../action';
 import { track, wave, wrap } from '../curves';
-import { type Arm, arm, keyed, layered } from '../pose';
+import { arm, type Arm, keyed, layered } from '../pose';
 import { guest } from '../props/companions';
 import { COUNTER_TOP, island, sprigs } from '../props/dining';
 import { BAR_STOOL } from '../props/furniture';

@@ -91,7 +91,7 @@ export const BEDTIME = {
 				rightLeg: footUp(72, 54),
 			},
 			[0, { chest: [-14, 0, 0], head: [8, 0, 0] }],
-			[0.5, { chest: [-10, 0, 0], head: [18, 0, 0] }],
+			[0.5, { chest: [-6, 0, 0], head: [22, 0, 0] }],
 		),
 		props: moment => [
 			...bed(-48, 94),

@@ -8,7 +8,7 @@ import { coffeeTable, sofa } from '../props/sofas';
 import { HEAPED_BOWL } from '../props/tableware';
 import { line, place, polygon, slab, type Spot } from '../shapes';
 import { steps } from '../space';
-import { footDown } from './homeBodies';
+import { footDown, footUp } from './homeBodies';
 import { ahead, AT_EASE, GRIP, OPEN, PALM_DOWN, PERCHED, PINCH, SEATED, wristAt } from './poses';
 import { drinkIn, TOGETHER, visitors } from './visitors';
 
@@ -38,13 +38,13 @@ const listening = (laugh: number) =>
 		head: [by(2, -laugh), 0, 48],
 		leftArm: pinned([4, TABLE_TOP + 2, 26], { elbow: [0.3, -1, -0.3], pocketed: true }),
 		rightArm: pinned([4, TABLE_TOP + 2, 28], { elbow: [0.3, -1, -0.3], pocketed: true }),
-		leftLeg: planted(6, 12, 0, { knee: [0, 1, 1] }),
-		rightLeg: planted(6, 8, 0, { knee: [0, 1, 1] }),
+		leftLeg: footUp(56, 30),
+		rightLeg: footUp(56, 30),
 	}));
 const [SMILING, CHUCKLING] = [listening(8), listening(22)];
 const PENDANT: Spot = [88, 152];
 
-const BIG_SOFA = sofa(-52, 166);
+const BIG_SOFA = sofa(-50, 158);
 const ON_THE_SOFA: Pose = { ...SEATED, root: [0, 50, 0], leftLeg: footDown(42), rightLeg: footDown(30, -16) };
 const ROARING = toAndFro(by => ({
 	...ON_THE_SOFA,
@@ -86,6 +86,8 @@ export const FRIENDS_ROUND = {
 	dinnerParty: {
 		...TOGETHER,
 		phrase: 'at dinner with three friends, under a low lamp',
+		setting: undefined,
+		wind: 0.1,
 		waist: 56,
 		rest: [88, TABLE_TOP],
 		motion: RAISING,
@@ -112,7 +114,7 @@ export const FRIENDS_ROUND = {
 		room: 'lounge',
 		yaw: 50,
 		waist: 30,
-		rest: [94, 46],
+		rest: [92, 46],
 		motion: toAndFro(by => ({
 			...ON_THE_SOFA,
 			root: [6, 50, 6],
@@ -125,13 +127,13 @@ export const FRIENDS_ROUND = {
 		props: moment => [
 			...BIG_SOFA.arms.flat(),
 			slab(-42, 19, 14, 41, 4),
-			slab(126, 19, 156, 41, 4),
-			...coffeeTable(52, 110, 46),
-			...place(HEAPED_BOWL, [67, 46], { scale: 1.1 }),
+			slab(120, 19, 148, 41, 4),
+			...coffeeTable(52, 107, 46),
+			...place(HEAPED_BOWL, [65, 46], { scale: 1.1 }),
 			...visitors(
 				moment,
-				{ motion: ROARING, x: 142, mirrored: true, yaw: 30, holds: actor => drinkIn(actor, 'left') },
-				{ motion: ON_THE_ARM, x: -42, yaw: 30, holds: actor => drinkIn(actor, 'left') },
+				{ motion: ROARING, x: 135, mirrored: true, yaw: 30, holds: actor => drinkIn(actor, 'left') },
+				{ motion: ON_THE_ARM, x: -39, yaw: 30, holds: actor => drinkIn(actor, 'left') },
 			),
 		],
 		backdrop: () => [...BIG_SOFA.back, ...BIG_SOFA.seat],

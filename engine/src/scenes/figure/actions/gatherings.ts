@@ -6,6 +6,7 @@ import { BAR_STOOL, cafeTable } from '../props/furniture';
 import { place } from '../shapes';
 import {
 	ahead,
+	ALWAYS,
 	APART,
 	AT_EASE,
 	CROSSED,
@@ -84,7 +85,7 @@ export const GATHERINGS = {
 		jaw: 6,
 		seconds: 3.2,
 		yaw: 78,
-		calm: [0.4, 0.75],
+		calm: ALWAYS,
 		motion: toasting(8, 40),
 		props: moment => [
 			...drinkIn(moment),

@@ -23,7 +23,7 @@ const RINGED: Spot = [59.2, 140.5];
 
 const MANTEL = 104;
 const NAIL: Spot = [64, 190];
-const tilt = track([0, 10], [0.35, -5], [0.6, 0], [0.75, 0]);
+const tilt = track([0, 8], [0.35, -6], [0.6, 0], [0.75, 0]);
 const hung = (shapes: Shape[], phase: number) => place(shapes, NAIL, { angle: tilt(phase) });
 const CANVAS = corners(-19, -60, 19, -10);
 const PICTURE = [
@@ -37,7 +37,7 @@ const PICTURE = [
 	line(0.5, ...steps(-17, 17, 16).map((x): Spot => [x, -52 + sin(x * 42)])),
 ];
 const FIREPLACE = [
-	slab(30, MANTEL - 4, 122, MANTEL),
+	slab(29, MANTEL - 4, 123, MANTEL),
 	pierced(corners(38, 0, 114, MANTEL - 4.8), turned(76, 4, [26, 0], ...bend([26, 54], [26, 72], [0, 72]))),
 	slab(32, 0, 120, 4),
 	...[66, 76, 86].map(x => line(4.6, [x, 9])),
@@ -80,7 +80,7 @@ export const HANDIWORK = {
 		phrase: 'straightening a picture over the mantelpiece',
 		room: 'lounge',
 		waist: 84,
-		rest: [106, MANTEL],
+		rest: [108, MANTEL],
 		motion: phase => ({
 			...AT_EASE,
 			root: [0, 95, -3],

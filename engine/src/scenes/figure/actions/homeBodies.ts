@@ -1,7 +1,7 @@
 // Poses and clothes that the actions about the house share.
 import type { Moment } from '../action';
 import { track } from '../curves';
-import { type Arm, arm, leg, type Leg, planted, type Pose } from '../pose';
+import { arm, type Arm, leg, type Leg, planted, type Pose } from '../pose';
 import { OPEN_BOOK, PHONE } from '../props/things';
 import { line, place, type Shape } from '../shapes';
 import type { Person } from '../types';

@@ -1,7 +1,7 @@
 import type { Action, Moment } from '../action';
 import { track, wave } from '../curves';
 import { FLAME_COLOUR, type Light } from '../light';
-import { type Arm, arm, keyed, layered, leg, pinned, planted, type Pose } from '../pose';
+import { arm, type Arm, keyed, layered, leg, pinned, planted, type Pose } from '../pose';
 import { CANDLE, candleLight } from '../props/belongings';
 import { COUNTER_TOP, HOB, RANGE } from '../props/dining';
 import { drawers, legsUnder } from '../props/joinery';
@@ -112,6 +112,7 @@ export const HOME_LIFE = {
 		...INDOORS,
 		phrase: 'tossing food in a pan',
 		seconds: 1.6,
+		calm: [0.68, 1],
 		room: 'kitchen',
 		waist: 72,
 		rest: [103, COUNTER_TOP],
@@ -233,6 +234,7 @@ export const HOME_LIFE = {
 		phrase: 'leaning into a game with a controller',
 		seconds: 2.4,
 		yaw: 74,
+		calm: ALWAYS,
 		waist: 36,
 		rest: [127, CONSOLE_TOP],
 		motion: layered(

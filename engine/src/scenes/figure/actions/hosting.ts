@@ -2,9 +2,10 @@ import type { Action } from '../action';
 import { wave } from '../curves';
 import { isDrink, packOf, resized, WATER } from '../pack';
 import { flung, opened, planted, toAndFro } from '../pose';
-import { pierced } from '../props/joinery';
+import { TUMBLER } from '../props/dining';
+import { corners, pierced } from '../props/joinery';
 import { sideTable } from '../props/sofas';
-import { HEAPED_BOWL } from '../props/tableware';
+import { daylight, SUNLIGHT } from '../props/windows';
 import { type Bead, beads, bend, line, place, polygon, type Shape, slab, type Spot } from '../shapes';
 import type { Person } from '../types';
 import { fitted, type Fitting, holding, standing, turned } from './holding';
@@ -47,7 +48,7 @@ function pouringFor(person: Person): Fitting {
 			...props(moment),
 			stream(moment.phase),
 			...sideTable(glass - 4, 66),
-			...(plain ? [] : place(HEAPED_BOWL, [glass - 4, 66])),
+			...(plain ? [] : [-11, 0].flatMap(aside => place(TUMBLER, [glass + aside, 66]))),
 			...visitors(moment, { motion: HOLDING_OUT, x: glass + 45, mirrored: true, holds: tumblerIn }),
 		],
 	};
@@ -66,6 +67,7 @@ const GIFT_BAG = [
 	polygon([-10, -10], [10, -10], [11.5, -36], [-11.5, -36]),
 ];
 const DOORWAY = [...[50, 140].map(x => slab(x, 0, x + 5, 196)), slab(47, 194, 148, 201), slab(46, 0, 149, 2.4)];
+const PORCH_LIGHT = daylight(corners(53, 1, 142, 195), SUNLIGHT);
 /** Swung inwards, so its free edge is the nearer and the taller. */
 // prettier-ignore
 const DOOR = [
@@ -77,7 +79,10 @@ const DOOR = [
 ];
 
 export const HOSTING = {
-	pourForFriend: fitted({ ...TOGETHER, phrase: 'filling a friend’s glass', jaw: 4, waist: 56 }, pouringFor),
+	pourForFriend: fitted(
+		{ ...TOGETHER, phrase: 'filling a friend’s glass', setting: undefined, jaw: 4, waist: 56 },
+		pouringFor,
+	),
 	answerDoor: {
 		...TOGETHER,
 		phrase: 'opening the door to a friend, arms out',
@@ -102,5 +107,6 @@ export const HOSTING = {
 			}),
 		],
 		backdrop: () => DOOR,
+		light: () => PORCH_LIGHT,
 	},
 } satisfies Record<string, Action>;

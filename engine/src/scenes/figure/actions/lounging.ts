@@ -2,20 +2,21 @@ import type { Action } from '../action';
 import { track, wave } from '../curves';
 import { arm, opened, pinned, planted, toAndFro } from '../pose';
 import { cushion } from '../props/beds';
-import { boards, drawers, frame } from '../props/joinery';
+import { boards, corners, drawers, frame, taperedLeg } from '../props/joinery';
 import { DRUM_SHADE, lamplight, tripod } from '../props/lamps';
-import { LONG_SOFA, scatterCushion, SIDE_TABLE_TOP, sideTable, sofa, wholeSofa } from '../props/sofas';
-import { archedWindow, curtain, frenchWindow, raindrops } from '../props/windows';
+import { LONG_SOFA, SIDE_TABLE_TOP, sideTable, sofa, wholeSofa } from '../props/sofas';
+import { archedWindow, curtain, daylight, frenchWindow, RAIN_CLOUD, raindrops } from '../props/windows';
 import { line, place, slab } from '../shapes';
 import type { Vec } from '../space';
 import { AT_HOME, AT_THE_NAPE, footUp, hairUp, phoneIn, RECLINING, shoesOff, STUCK_AT_HOME } from './homeBodies';
 import { AT_EASE, GRIP, HOLDING, PINCH, STANDING, TALL, wristAt } from './poses';
 
 const LOUNGE = { ...AT_HOME, room: 'lounge' } as const;
-const DEEP_SOFA = sofa(-74, 62);
+const DEEP_SOFA = sofa(-74, 42);
 const BAY = archedWindow(-42, 44, 100, 118);
 const GARDEN_DOORS = frenchWindow(66);
 const behindTheHead = (elbow: Vec) => arm([4, 1, -7], { from: 'head', elbow, pocketed: true });
+const WET_DAY = daylight(corners(-42, 85, 76, 196), RAIN_CLOUD);
 const LAMP = 58;
 const tug = track([0, 0], [0.2, 1], [0.4, 0.1], [0.7, 0]);
 const swell = track([0.12, 0], [0.34, 1], [0.8, 1]);
@@ -57,13 +58,13 @@ export const LOUNGING = {
 			leftLeg: planted(11, 56, 0, { knee: [0.1, 1, 0.5] }),
 			rightLeg: planted(11, 74, by(38, 22), { knee: [0.1, 1, 0.5] }),
 		})),
-		props: () => [...DEEP_SOFA.seat.slice(1, 2), ...DEEP_SOFA.arms[0], slab(-66, 19, 22, 41, 3)],
-		backdrop: () => [...DEEP_SOFA.back, ...DEEP_SOFA.seat, ...DEEP_SOFA.arms[1], ...scatterCushion(-50)],
+		props: () => [...DEEP_SOFA.seat, ...DEEP_SOFA.arms[0], taperedLeg(30.6, 20, 3.6, 2.4)],
+		backdrop: () => [...DEEP_SOFA.back, ...DEEP_SOFA.arms[1]],
 	},
 	sofaFeetUp: {
 		...LOUNGE,
 		phrase: 'content on the sofa, feet up and hands behind the head',
-		dressed: shoesOff,
+		dressed: person => hairUp(shoesOff(person)),
 		waist: 36,
 		rest: [-70, 48],
 		motion: toAndFro((by, phase) => ({
@@ -88,8 +89,8 @@ export const LOUNGING = {
 			...AT_EASE,
 			root: TALL,
 			hips: opened(0, 24),
-			chest: opened(by(9, 14), 30),
-			head: [by(2, 16), 0, 0],
+			chest: opened(by(6, 16), 30),
+			head: [by(-4, 20), 0, 0],
 			leftArm: arm([-20, -19, 23], { elbow: [0.5, -1, -0.4], curl: 0.6 }),
 			rightArm: arm([-22, -20, 0], { elbow: [0.3, -1, 0.7], curl: 0.6 }),
 			leftLeg: planted(6, -28, -52),
@@ -103,6 +104,7 @@ export const LOUNGING = {
 			line(1.2, [-36, 140], [-36, 137]),
 			...boards(-44, 0, 78.4, 81, 8),
 		],
+		light: () => WET_DAY,
 	},
 	windowSeat: {
 		...LOUNGE,
@@ -114,8 +116,8 @@ export const LOUNGING = {
 			...RECLINING,
 			root: [0, 54, -4],
 			hips: [-22, 0, 0],
-			chest: [by(6, -1), 0, 0],
-			head: [by(0, -16), 0, 0],
+			chest: [by(10, -2), 0, 0],
+			head: [by(4, -18), 0, 0],
 			leftArm: wristAt(30, 88, { roll: 80, flex: 30 }),
 			rightArm: wristAt(by(36, 33), 92, { roll: 80, flex: by(44, 28) }),
 			leftLeg: footUp(34, 54),
@@ -128,6 +130,7 @@ export const LOUNGING = {
 			...drawers(29.4, 0, 100, 36, 1),
 		],
 		backdrop: () => [...BAY.bars, ...place(cushion(13, 40), [-28, 66], { angle: 12 })],
+		light: () => BAY.light,
 	},
 	openCurtains: {
 		...LOUNGE,
@@ -153,6 +156,7 @@ export const LOUNGING = {
 			...curtain(-76, right, phase),
 		],
 		backdrop: () => GARDEN_DOORS.bars,
+		light: () => GARDEN_DOORS.light,
 	},
 	lampOn: {
 		...LOUNGE,

@@ -9,6 +9,8 @@ import { place, type Shape } from '../shapes';
 import { AT_HOME, footDown } from './homeBodies';
 import { AT_EASE, CUPPED, GRIP, PALM_DOWN, SEATED, wristAt } from './poses';
 
+/** A table may as well be on a terrace. */
+const AT_TABLE = { ...AT_HOME, setting: undefined, wind: 0.1 };
 const FULL_FRIDGE = openFridge('full');
 
 /** From the table's near edge at `x`: a place laid, and something in a vase. The far end is left clear. */
@@ -42,7 +44,7 @@ export const MEALTIMES = {
 		light: () => FULL_FRIDGE.light,
 	},
 	layTable: {
-		...AT_HOME,
+		...AT_TABLE,
 		phrase: 'laying a place at the table',
 		waist: 56,
 		rest: [110, TABLE_TOP],
@@ -62,7 +64,7 @@ export const MEALTIMES = {
 		],
 	},
 	pullUpChair: {
-		...AT_HOME,
+		...AT_TABLE,
 		phrase: 'pulling out a chair at a laid table',
 		waist: 36,
 		rest: [135, TABLE_TOP],
@@ -88,7 +90,7 @@ export const MEALTIMES = {
 		backdrop: ({ phase }) => place(steam(phase, 1), [83, TABLE_TOP + 12], { scale: 0.8 }),
 	},
 	tableMeal: {
-		...AT_HOME,
+		...AT_TABLE,
 		phrase: 'sitting at a laid table, eating slowly',
 		swallows: true,
 		seconds: 4,
@@ -119,7 +121,7 @@ export const MEALTIMES = {
 		],
 	},
 	tableSit: {
-		...AT_HOME,
+		...AT_TABLE,
 		phrase: 'sitting back at a laid table, in no hurry',
 		waist: 50,
 		rest: [124, TABLE_TOP],

@@ -3,7 +3,7 @@ import { arc, bend, blob, line, place, polygon, type Shape, slab, type Spot } fr
 import { steps } from '../space';
 import { drawers, legsUnder, oval, pierced, spindles } from './joinery';
 
-export const MATTRESS_TOP = 47;
+const MATTRESS_TOP = 47;
 export const NIGHTSTAND_TOP = 56;
 
 /** Plump, with its corners sticking out. Its middle is at the origin. */

@@ -1,18 +1,40 @@
 // Whatever belongs on a wall brings a piece of that wall, down to the floor, so that nothing hangs in the air.
 import { lerp } from '../../../geometry';
 import { wave, wrap } from '../curves';
-import { arc, beads, bend, line, polygon, type Shape, slab, type Spot } from '../shapes';
+import type { Light } from '../light';
+import { arc, beads, bend, extentOf, line, polygon, type Shape, slab, type Spot } from '../shapes';
 import { sin, steps } from '../space';
 import { corners, frame, pierced } from './joinery';
 
-export function glazingBars(
-	left: number,
-	bottom: number,
-	right: number,
-	top: number,
-	across: number,
-	up: number,
-): Shape[] {
+interface Glazing {
+	frame: Shape[];
+	bars: Shape[];
+	light: Light;
+}
+
+export const SUNLIGHT = '#ffc455';
+/** Pale enough for a morning, and cool enough for a moonlit night. */
+const ANY_SKY = '#9a9cf0';
+export const RAIN_CLOUD = '#7f9cc8';
+
+/** The sky in a pane. Without it the room's own wall would show through, and a window would look like a cage. */
+export function daylight(pane: Spot[], color: string): Light {
+	const shapes = [polygon(...pane)];
+	const { left, right, bottom, top } = extentOf(shapes);
+	const centre: Spot = [(left + right) / 2, (bottom + top) / 2];
+	// The picture is stretched a little, and a source shows only within the light's reach.
+	return { shapes, color, centre, halo: 2, reach: 0.56 * Math.hypot(right - left, top - bottom), behind: true };
+}
+
+function treetops(left: number, bottom: number, right: number, height: number): Shape {
+	const crowns = steps(right, left, 70).map((x): Spot => [
+		x,
+		bottom + height + 5 * sin(x * 2.6) + 9 * Math.abs(sin(x * 7)) ** 0.6,
+	]);
+	return polygon([left, bottom], [right, bottom], ...crowns);
+}
+
+function glazingBars(left: number, bottom: number, right: number, top: number, across: number, up: number): Shape[] {
 	return [
 		...steps(left, right, across)
 			.slice(1, -1)
@@ -32,12 +54,7 @@ export function raindrops(left: number, bottom: number, right: number, top: numb
 	});
 }
 
-export function archedWindow(
-	left: number,
-	bottom: number,
-	right: number,
-	spring: number,
-): { frame: Shape[]; bars: Shape[] } {
+export function archedWindow(left: number, bottom: number, right: number, spring: number): Glazing {
 	const [middle, radius] = [(left + right) / 2, (right - left) / 2];
 	const opening = (inset: number): Spot[] => [
 		[right - inset, bottom],
@@ -46,7 +63,9 @@ export function archedWindow(
 	];
 	return {
 		frame: [pierced(opening(0), opening(4))],
+		light: daylight(opening(2), ANY_SKY),
 		bars: [
+			treetops(left + 2, bottom, right - 2, 26),
 			...glazingBars(left, bottom, right, spring, 3, 1),
 			line(1, [left, spring], [right, spring]),
 			line(0.8, ...arc([middle, spring], radius / 3, 0, 180)),
@@ -60,7 +79,7 @@ export function archedWindow(
 const RAIL = 203;
 
 /** Tall glazed doors, with a curtain pole on brackets above them. */
-export function frenchWindow(half: number): { frame: Shape[]; bars: Shape[] } {
+export function frenchWindow(half: number): Glazing {
 	return {
 		frame: [
 			line(1.2, [-half - 12, RAIL], [half + 12, RAIL]),
@@ -69,7 +88,9 @@ export function frenchWindow(half: number): { frame: Shape[]; bars: Shape[] } {
 				line(1.2, [side * (half - 2), RAIL], [side * (half - 2), RAIL - 12]),
 			]),
 		],
+		light: daylight(corners(2 - half, 10, half - 2, RAIL - 12), SUNLIGHT),
 		bars: [
+			treetops(-half, 0, half, 62),
 			frame(-half, 0, half, RAIL - 8, 4),
 			line(1.2, [-half, 172], [half, 172]),
 			...glazingBars(-half, 172, half, RAIL - 9, 5, 1),

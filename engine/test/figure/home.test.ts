@@ -1,0 +1,50 @@
+import { describe, expect, it } from 'vitest';
+import { stage, suitedTo } from '../../src/scenes/figure/action';
+import { AT_THE_DESK } from '../../src/scenes/figure/actions/atTheDesk';
+import { AT_THE_TABLE } from '../../src/scenes/figure/actions/atTheTable';
+import { BEDTIME } from '../../src/scenes/figure/actions/bedtime';
+import { HANDIWORK } from '../../src/scenes/figure/actions/handiwork';
+import { HOME_LIFE } from '../../src/scenes/figure/actions/homeLife';
+import { HOUSEHOLD } from '../../src/scenes/figure/actions/household';
+import { LOUNGING } from '../../src/scenes/figure/actions/lounging';
+import { MEALTIMES } from '../../src/scenes/figure/actions/mealtimes';
+import { AT_EASE } from '../../src/scenes/figure/actions/poses';
+import { TIDYING } from '../../src/scenes/figure/actions/tidying';
+import { guest } from '../../src/scenes/figure/props/companions';
+import { drawnHeight } from '../../src/scenes/figure/shapes';
+import { printed } from '../../src/scenes/figure/stencil';
+import { somebody } from './people';
+
+const GROUPS = [AT_THE_DESK, AT_THE_TABLE, BEDTIME, HANDIWORK, HOME_LIFE, HOUSEHOLD, LOUNGING, MEALTIMES, TIDYING];
+/** A pixel to the centimetre, from just under the surface upwards. */
+const SPACE = { width: 24, height: 32 };
+
+const FURNISHED = GROUPS.flatMap(group => Object.entries(group)).filter(([, { rest }]) => rest);
+
+describe.each(FURNISHED)('the place for the product in %s', (name, action) => {
+	it('has a surface under it, and is clear of props and limbs', () => {
+		for (const phase of [0, 0.25, 0.5, 0.75]) {
+			const person = somebody(name + phase);
+			const [x, y] = suitedTo(person, action).rest;
+			const { actor, props, light } = stage(person, action, phase);
+			const lens = { offsetX: SPACE.width / 2 - x, offsetY: 2 - drawnHeight(y), scaleX: 1, scaleY: 1 };
+			const glowing = light && !light.behind ? light.shapes : [];
+			// prettier-ignore
+			const cover = printed([[[...actor.shapes, ...props], 255], [glowing, 0]], SPACE, lens);
+			expect(Math.min(...cover.subarray(SPACE.width, 2 * SPACE.width))).toBeGreaterThan(200);
+			expect(Math.max(...cover.subarray(4 * SPACE.width))).toBe(0);
+		}
+	});
+});
+
+describe('a group of guests', () => {
+	it('is mixed, and nobody in it has the looks of the buyer or of another guest', () => {
+		for (let seed = 0; seed < 20; seed++) {
+			const buyer = somebody(seed);
+			const guests = [0, 1, 2].map(nth => guest(buyer, nth, { seconds: 2, yaw: 90, motion: () => AT_EASE }, 0));
+			const people = [buyer, ...guests.map(({ figure }) => figure.person)];
+			expect(new Set(people.map(({ gender }) => gender)).size).toBe(2);
+			expect(new Set(people.map(({ gender, hair }) => gender + hair)).size).toBe(4);
+		}
+	});
+});
