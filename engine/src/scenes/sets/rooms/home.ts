@@ -160,6 +160,7 @@ export function homeOf(seed: string, { deep, vivid, pale }: Colourway) {
 		style,
 		colours: { wall, wood, paint, dyes, worktop: random.pick([wood, wood, paint]) },
 		floor,
+		ceiling: matt(mix('#f4eee2', pale, 0.2)),
 		wall: finish,
 		/** Brick and panelling are kept to one wall. */
 		plainWall: name === 'loft' || name === 'midCentury' ? plaster('#eee6d8') : finish,

@@ -1,11 +1,11 @@
 import { itemAt } from '../../../lists';
 import type { Hour } from '../../../script/depiction';
 import { blend, type Channels, mix } from '../../paint/colour';
-import type { Sky } from '../palettes';
+import type { Colourway, Sky } from '../palettes';
 import { brightness, linear, scaled } from './optics/tint';
 import type { Daylight } from './optics/types';
 
-const LAMPLIGHT = '#ffc690';
+const LAMPLIGHT = '#ffc28c';
 
 interface Levels {
 	/** How bright the room is behind the person. */
@@ -24,12 +24,12 @@ interface Levels {
 
 // prettier-ignore
 const HOURS: Record<Hour, Levels> = {
-	dawn: { key: 0.3, sun: 1.7, slope: 0.14, view: 1.8, skylight: 0.5, lamps: 0.16, beam: '#ffb498', shade: '#c4c4f0' },
-	morning: { key: 0.38, sun: 2.7, slope: 0.3, view: 2.5, skylight: 1, lamps: 0, beam: '#ffd490', shade: '#fff2e4' },
-	day: { key: 0.46, sun: 2.5, slope: 0.52, view: 2.2, skylight: 1.1, lamps: 0, beam: '#fff0d0', shade: '#fbf8f6' },
-	sunset: { key: 0.27, sun: 2.6, slope: 0.17, view: 2.4, skylight: 0.45, lamps: 0.25, beam: '#ffac58', shade: '#f0ccc0' },
-	dusk: { key: 0.3, sun: 0, slope: 0.3, view: 1, skylight: 0.26, lamps: 1, beam: LAMPLIGHT, shade: '#b8b0f0' },
-	night: { key: 0.26, sun: 0, slope: 0.3, view: 0.65, skylight: 0.1, lamps: 1, beam: LAMPLIGHT, shade: '#98a0e8' },
+	dawn: { key: 0.33, sun: 2.2, slope: 0.14, view: 1.7, skylight: 0.6, lamps: 0.1, beam: '#ffac78', shade: '#ffe0d4' },
+	morning: { key: 0.39, sun: 2.7, slope: 0.3, view: 1.9, skylight: 1, lamps: 0, beam: '#ffd490', shade: '#fff0dc' },
+	day: { key: 0.47, sun: 2.5, slope: 0.52, view: 1.8, skylight: 1.1, lamps: 0, beam: '#ffeec8', shade: '#fdf8f2' },
+	sunset: { key: 0.3, sun: 2.1, slope: 0.17, view: 1.7, skylight: 0.45, lamps: 0.25, beam: '#ffa058', shade: '#ffd0b0' },
+	dusk: { key: 0.42, sun: 0, slope: 0.3, view: 1, skylight: 0.14, lamps: 1, beam: LAMPLIGHT, shade: '#e0b8e0' },
+	night: { key: 0.38, sun: 0, slope: 0.3, view: 0.95, skylight: 0.04, lamps: 1, beam: LAMPLIGHT, shade: '#a8b0e8' },
 };
 
 /** The light of one hour. */
@@ -40,6 +40,9 @@ export interface Mood extends Levels {
 	daylight: Daylight;
 	window: Channels;
 	lamp: Channels;
+	/** The light in the air behind the person, and the colour of the shadows far from them. */
+	haze: Channels;
+	shadows: Channels;
 	/** The colour of the strongest light, as #rrggbb. */
 	glow: string;
 }
@@ -49,27 +52,34 @@ function lightOf(colour: string, level: number): Channels {
 	return scaled(linear(colour), level / brightness(...linear(colour)));
 }
 
-export function moodOf(sky: Sky): Mood {
+export function moodOf(sky: Sky, colourway: Colourway): Mood {
 	const drab = sky.clouds === 'blanket';
 	const usual = HOURS[sky.time];
-	const levels = drab ? { ...usual, key: 0.36, sun: 0, lamps: sky.dark ? 0.5 : 0 } : usual;
+	const levels = drab ? { ...usual, key: 0.27, sun: 0, lamps: sky.dark ? 0.5 : 0 } : usual;
 	const { view, skylight, lamps } = levels;
 	const bright = sky.time === 'morning' || sky.time === 'day';
+	const pale = (bright || sky.time === 'dawn') && !drab;
 	const [high, middle, low] = [itemAt(sky.bands, 2), itemAt(sky.bands, 3), itemAt(sky.bands, 4)];
 	const sun = mix(levels.beam, middle, bright ? 0.1 : 0.3);
-	const skyTint = mix(levels.shade, high, bright ? 0.07 : 0.18);
+	const skyTint = mix(levels.shade, high, pale ? 0.08 : 0.18);
 	const lamp = lightOf(drab ? '#d0dcec' : LAMPLIGHT, lamps);
 	return {
 		...levels,
-		pale: bright && !drab,
+		pale,
+		haze: lightOf(sky.dark ? '#ffa858' : sun, pale ? 0.06 : 0.11),
+		shadows: lightOf(mix(colourway.deep, '#585058', 0.25), 1),
 		drab,
 		window: lightOf(skyTint, skylight),
 		lamp,
 		glow: drab ? low : sky.dark ? LAMPLIGHT : sun,
 		daylight: {
-			sky: [linear(low, view), linear(middle, view), linear(high, view)],
-			land: linear(bright && !drab ? mix('#7ca848', sky.haze, 0.2) : mix(sky.land, sky.haze, 0.5), view * 0.42),
-			haze: linear(sky.haze, view * 0.45),
+			// The top of a night sky is too dark to show a head against.
+			sky: [linear(low, view), linear(middle, view), linear(mix(high, middle, sky.dark ? 0.65 : 0), view)],
+			land: linear(
+				bright && !drab ? mix('#7ca848', sky.haze, 0.2) : mix(sky.land, sky.haze, sky.dark ? 0.95 : 0.7),
+				view * (sky.dark ? 0.8 : 0.42),
+			),
+			haze: linear(sky.haze, view * (sky.dark ? 1.2 : 0.36)),
 			sun: lightOf(sun, levels.sun),
 			ambient: blend(
 				lightOf(skyTint, skylight * 0.8),

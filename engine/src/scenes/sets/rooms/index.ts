@@ -18,6 +18,8 @@ const NEAR_DEPTH = 1.7;
 const GRAIN = 2.5;
 /** The room is already graded for the type, so the filter that makes sure of it can end soon below. */
 const TYPE_FADE_PIXELS = 80;
+/** Headlines are taken to end on one of these, so that shots share their pictures. */
+const HEADLINE_STEP = 95;
 const AIR = { top: 580, bottom: 1680 };
 
 function inksFor({ pale }: Mood, { shade, deep, pale: tint, accent }: Colourway, sky: Sky): Inks {
@@ -40,11 +42,14 @@ function layerOf(name: unknown[], depth: number, inks: Inks, { plate, develop }:
 /** A room of the ad's home, photographed with the lens on the person. */
 export function roomSet(name: RoomName, sky: Sky, colourway: Colourway, options: SetOptions): StageSet {
 	const { seed, covered, ledgeY } = options;
-	const mood = moodOf(sky);
+	const mood = moodOf(sky, colourway);
 	const home = homeOf(seed, colourway);
-	const inks = reaching(inksFor(mood, colourway, sky), options.headlineBottom);
+	const inks = reaching(
+		inksFor(mood, colourway, sky),
+		Math.ceil(options.headlineBottom / HEADLINE_STEP) * HEADLINE_STEP,
+	);
 	const view = viewOf(options, inks);
-	const identity = [name, sky.hour, home.colours, seed, view];
+	const identity = [name, sky.hour, colourway.deep, home.colours, seed, view];
 	const photo = photograph(name, seed, home, mood, view);
 	const layer = (part: 'room' | 'drapes' | 'near', depth: number) =>
 		layerOf([part, identity], depth, inks, photo[part]);
@@ -57,7 +62,7 @@ export function roomSet(name: RoomName, sky: Sky, colourway: Colourway, options:
 	const curtained = home.style.dressing === 'sheers' || home.style.dressing === 'drapes';
 	const moving = [
 		...(curtained ? [{ ...layer('drapes', ROOM_DEPTH), sway: 6 }] : []),
-		...(mood.sun > 0 ? [{ ...air, shimmer: 0.55, sway: 12 }, dust(make, mood.glow)] : []),
+		...(mood.sun > 0 ? [{ ...air, shimmer: 0.55, sway: 12 }, dust(layerMaker(mood.glow, inks), mood.glow)] : []),
 		...(mood.sun === 0 && mood.lamps > 0 ? [{ ...air, shimmer: 0.5 }] : []),
 	];
 

@@ -14,7 +14,6 @@ import { gainsFor, type Grade, graded } from './optics/grade';
 import { type Plate, plateOver, projected } from './optics/lens';
 import { addBloom, addBokeh, printed } from './optics/print';
 import { sunlitAir } from './optics/shafts';
-import { linear } from './optics/tint';
 import { BULB_SIZE } from './pieces/lamps';
 import { ROOMS } from './plans';
 import { sceneOf } from './scene';
@@ -22,7 +21,7 @@ import { BEHIND_LEDGE, lensFor, type View } from './view';
 
 const HEAD_Y = 740;
 /** The lens's blur spans about two samples, or more where it is wide. */
-const FINEST_STEP = 2.3;
+const FINEST_STEP = 2.1;
 const NEAR = { ahead: 1.42, aside: 0.5, step: 8, blur: 3.2 };
 
 function once<Result>(work: () => Result): () => Result {
@@ -30,16 +29,10 @@ function once<Result>(work: () => Result): () => Result {
 	return () => (done ??= { result: work() }).result;
 }
 
-function gradeFor({ key, pale, glow: light }: Mood, { personX, box, typeBottom }: View): Grade {
+function gradeFor({ key, pale, haze, shadows }: Mood, { personX, box, typeBottom }: View): Grade {
 	const bottom = Math.min(FLOOR_Y, box.y + box.height - BEHIND_LEDGE);
-	return {
-		subject: { x: personX - 330, y: HEAD_Y, width: 660, height: bottom - HEAD_Y },
-		key,
-		haze: linear(mix(light, '#ffffff', 0.15), pale ? 0.07 : 0.1),
-		vignette: 0.5,
-		typeBottom,
-		pale,
-	};
+	const subject = { x: personX - 330, y: HEAD_Y, width: 660, height: bottom - HEAD_Y };
+	return { subject, key, haze, shadows, toning: pale ? 0.12 : 0.6, typeBottom, pale };
 }
 
 /** A picture's samples, and the work of making its pixels. */
@@ -53,7 +46,7 @@ export function photograph(name: RoomName, seed: string, home: Home, mood: Mood,
 	const { box, blur, typeBottom, personX } = view;
 	const lens = lensFor(name, seed, view);
 	const grade = gradeFor(mood, view);
-	const plate = plateOver(box, FINEST_STEP + blur * 0.2);
+	const plate = plateOver(box, FINEST_STEP + blur * 0.25);
 	const scene = once(() => sceneOf(name, seed, home, mood));
 	const developed = once(() => {
 		const exposure = expose(scene(), lens, plate, true);

@@ -8,10 +8,9 @@ import { scaled } from './optics/tint';
 import type { Scene, Shell } from './optics/types';
 import { glaze } from './pieces/windows';
 import { ROOMS } from './plans';
-import { matt } from './surfaces';
 
-function emptyShell({ style, wall, plainWall, floor }: Home): Shell {
-	const surfaces = { back: wall, left: plainWall, right: plainWall, front: plainWall, floor, ceiling: matt('#f2eee6') };
+function emptyShell({ style, wall, plainWall, floor, ceiling }: Home): Shell {
+	const surfaces = { back: wall, left: plainWall, right: plainWall, front: plainWall, floor, ceiling };
 	return { left: -1.72, right: 3.3, height: style.height, surfaces, openings: [] };
 }
 

@@ -16,6 +16,7 @@ const EYE_HEIGHT = 0.88;
 const HORIZON_Y = 1170;
 const FOCAL = 1400;
 const WALL_DISTANCE = 4.6;
+const BLURS = { wide: 9, middle: 13, close: 17, hidden: 30 };
 const PERSON_STEP = 240;
 const LEDGE_STEP = 120;
 
@@ -34,7 +35,7 @@ export function viewOf({ lightX, defocus, ledgeY, covered }: SetOptions, { reach
 	return {
 		box: { ...WHOLE, height: Math.min(WHOLE.height, bottom - WHOLE.y) },
 		personX: middle + Math.round((lightX - middle) / PERSON_STEP) * PERSON_STEP,
-		blur: covered ? 30 : 9 + defocus * 0.8,
+		blur: covered ? BLURS.hidden : defocus >= 10 ? BLURS.close : defocus > 4 ? BLURS.middle : BLURS.wide,
 		typeBottom: reach,
 	};
 }
@@ -42,9 +43,11 @@ export function viewOf({ lightX, defocus, ledgeY, covered }: SetOptions, { reach
 export function lensFor(name: RoomName, seed: string, { personX, blur, box }: View): Lens {
 	const random = seededRandom('lens', name, seed);
 	const hand = random.pick([1, -1] as const);
-	const turn = random.between(0.16, 0.42);
-	// A closer shot has a longer lens.
-	const focal = FOCAL * (blur > 16 ? 1.1 : 1);
+	const wideTurn = random.between(0.16, 0.42);
+	// A closer shot is taken from another angle, with a longer lens.
+	const close = blur >= BLURS.close;
+	const turn = close ? wideTurn + (wideTurn > 0.29 ? -0.3 : 0.24) : wideTurn;
+	const focal = FOCAL * (close ? 1.1 : 1);
 	// It pans to bring the calm middle of the room toward the person.
 	const pan = ((personX - FRAME.width / 2) / focal) * hand * 0.55;
 	return {

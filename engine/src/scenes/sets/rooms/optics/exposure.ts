@@ -44,21 +44,28 @@ class Gaffer {
 		this.strengths = new Float64Array(scene.lights.length);
 	}
 
-	/** Finds the colour of the surface that a ray has met, and the light on it if nothing were in the way. */
-	measure(ray: Ray, { colour, second, pattern, gloss }: Surface): void {
-		const { probe, own, ambient, direct, strengths } = this;
-		const { nx, ny, nz } = ray;
+	/** Moves to where a ray has ended, and finds the colour of the surface there. */
+	visit(ray: Ray, { colour, second, pattern }: Surface): void {
+		const { probe, own } = this;
+		const { nx, ny } = ray;
 		probe.leave(ray);
 		const { x, y, z } = probe;
 		own.set(colour, 1);
 		if (pattern) {
 			own.turn(second, Math.abs(ny) > 0.8 ? pattern(x, z) : pattern(Math.abs(nx) > 0.8 ? z : x, y));
 		}
+	}
+
+	/** Finds the light on the point, if nothing were in the way. */
+	measure(ray: Ray, { gloss }: Surface): void {
+		const { ambient, direct, strengths } = this;
+		const { nx, ny, nz } = ray;
+		const { x, y, z } = this.probe;
 		ambient.set(
 			this.scene.daylight.ambient,
 			(1 + nx * 0.25 + ny * 0.1) * (0.5 + 0.7 / (1 + (x * x + (z - 1) ** 2) * 0.22)),
 		);
-		direct.set(colour, 0);
+		direct.set(WHITE, 0);
 		this.total = 0;
 		let position = 0;
 		for (const { place, axis, spread, edge, size, colour: light } of this.scene.lights) {
@@ -82,7 +89,7 @@ class Gaffer {
 		}
 	}
 
-	/** 1 if a ray from the measured point gets to a light, which is chosen by its share of the light there. */
+	/** 1 if a ray from the point gets to a light, which is chosen by its share of the light there. */
 	reachesLight(choice: number, jitter: number): number {
 		const { probe, strengths } = this;
 		let position = 0;
@@ -105,7 +112,7 @@ class Gaffer {
 		return probe.surface ? 0 : 1;
 	}
 
-	/** How open the room is in one direction from the measured point, from 0 to 1. */
+	/** How open the room is in one direction from the point, from 0 to 1. */
 	openness({ nx, ny, nz }: Ray, height: number, bearing: number): number {
 		const { probe } = this;
 		const up = height * 1.98 - 0.99;
@@ -119,7 +126,7 @@ class Gaffer {
 		return probe.surface ? (probe.reach / OCCLUSION_REACH) * 0.8 : 0.3 + (0.7 * toWall) / OCCLUSION_REACH;
 	}
 
-	/** How strongly the sun falls on the measured point. */
+	/** How strongly the sun falls on the point. */
 	sunlight({ nx, ny, nz }: Ray): number {
 		const { probe, scene } = this;
 		for (const opening of scene.shell.openings) {
@@ -173,6 +180,7 @@ export function expose(scene: Scene, lens: Lens, plate: Plate, walls: boolean): 
 		mirrored.aim(ray.dx + (first - 0.5) * 0.02, -ray.dy * (0.8 + second * 0.4), ray.dz);
 		const surface = follow(mirrored);
 		if (surface) {
+			gaffer.visit(mirrored, surface);
 			gaffer.measure(mirrored, surface);
 			seen.red = own.red * (ambient.red * 0.7 + direct.red * 0.8 + surface.glow);
 			seen.green = own.green * (ambient.green * 0.7 + direct.green * 0.8 + surface.glow);
@@ -199,7 +207,11 @@ export function expose(scene: Scene, lens: Lens, plate: Plate, walls: boolean): 
 		}
 		surfaces[pixel] = surface;
 		faces[pixel] = ray.face;
-		gaffer.measure(ray, surface);
+		gaffer.visit(ray, surface);
+		// Light changes slowly over a wall or a floor, so every other sample there keeps its neighbour's.
+		if (ray.face >= LAST_SHELL_FACE || column % 2 === 0 || faces[pixel - 1] !== ray.face) {
+			gaffer.measure(ray, surface);
+		}
 		ambient.addTo(ambients, pixel * 3, own);
 		direct.addTo(directs, pixel * 3, own);
 		seen.set(scene.daylight.sun, gaffer.sunlight(ray));

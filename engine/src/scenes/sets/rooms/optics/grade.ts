@@ -13,17 +13,19 @@ export interface Grade {
 	subject: Box;
 	/** The brightness of the wall behind them. */
 	key: number;
-	/** Haze lifts anything behind them to about this. */
+	/** The light in the air behind them. */
 	haze: Channels;
-	/** How far the sides fall off from the person, from 0 to 1. */
-	vignette: number;
+	/** Away from them, shadows turn by the share `toning` to this colour, whose brightness is 1. */
+	shadows: Channels;
+	toning: number;
 	typeBottom: number;
 	/** The type is dark, so the room behind it must be pale. */
 	pale: boolean;
 }
 
 /** The usual brightness behind the type, and the limit that it is eased toward. */
-const UNDER_TYPE = { pale: { usual: 0.75, limit: 0.38 }, dark: { usual: 0.09, limit: 0.13 } };
+const UNDER_TYPE = { pale: { usual: 0.85, limit: 0.38 }, dark: { usual: 0.068, limit: 0.125 } };
+const VIGNETTE = 0.55;
 const BRIGHTEST = 6;
 const FLOOR_LINE_Y = 1450;
 
@@ -57,8 +59,8 @@ export function gainsFor(exposure: Exposure, { subject, key, pale, typeBottom }:
 		: wall;
 	const stops = [
 		[100, Math.min(wall * 2.5, (usual * 0.9) / band(0, 240))],
-		[typeBottom - 170, Math.min(wall * 2.5, usual / band(300, typeBottom))],
-		[typeBottom + (pale ? 200 : 310), wall],
+		[typeBottom - (pale ? 170 : 110), Math.min(wall * 2.5, usual / band(300, typeBottom))],
+		[typeBottom + (pale ? 200 : 350), wall],
 		[FLOOR_LINE_Y - 120, wall],
 		[FLOOR_Y - 20, floor],
 		[2050, floor * (pale ? 0.6 : 0.35)],
@@ -73,38 +75,43 @@ export function gainsFor(exposure: Exposure, { subject, key, pale, typeBottom }:
 /** The light of an exposure, brought to the grade. */
 export function graded(exposure: Exposure, grade: Grade): Float32Array {
 	const { box, width, height, lit, own } = exposure;
-	const { subject, key, haze, vignette, typeBottom, pale } = grade;
+	const { subject, key, haze, shadows, toning, typeBottom, pale } = grade;
 	const gainAt = gainsFor(exposure, grade);
 	const { limit } = UNDER_TYPE[pale ? 'pale' : 'dark'];
 	const light = new Float32Array(lit.length);
 	const centred = Float32Array.from({ length: width }, (_, column) => {
 		const offCentre = box.x + (column * box.width) / width - subject.x - subject.width / 2;
-		return Math.exp(-(Math.abs(offCentre / (subject.width * 0.85)) ** 3));
+		return Math.exp(-(Math.abs(offCentre / (subject.width * 0.8)) ** 2.6));
 	});
 	for (let row = 0; row < height; row++) {
 		const y = box.y + (row * box.height) / height;
 		const gain = gainAt(y);
 		const underType = smoothStep(typeBottom + 170, typeBottom - 10, y);
-		const hazy = smoothStep(subject.y - 160, subject.y, y) * smoothStep(1900, subject.y + subject.height, y);
-		const falloff = vignette * (pale ? 1 - underType : 1);
+		const inPool = smoothStep(subject.y - 150, subject.y + 220, y) * smoothStep(1950, 1350, y);
+		const vignette = VIGNETTE * (pale ? 1 - underType : 1);
 		for (let column = 0, offset = row * width * 3; column < width; column++, offset += 3) {
 			const middle = centred[column] ?? 0;
+			const pool = middle * inPool;
 			const even = gain * brightness(lit[offset] ?? 0, lit[offset + 1] ?? 0, lit[offset + 2] ?? 0);
 			// Shadows are deepened below the type, and lamplit patches kept from burning out.
 			const contrast = even < key ? Math.sqrt(Math.sqrt(even / key)) : 1 / (1 + (even - key) * 0.3);
-			const local = gain * (1 - falloff * (1 - middle)) * (contrast + (1 - contrast) * underType);
+			const local = gain * (1 - vignette * (1 - middle)) * (contrast + (1 - contrast) * underType);
 			const red = (lit[offset] ?? 0) * local + (own[offset] ?? 0);
 			const green = (lit[offset + 1] ?? 0) * local + (own[offset + 1] ?? 0);
 			const blue = (lit[offset + 2] ?? 0) * local + (own[offset + 2] ?? 0);
 			const level = brightness(red, green, blue) + 1e-4;
-			const veil = (hazy * middle) / (1 + level * level * 30);
 			const lift = pale ? underType * (Math.sqrt(level * level + limit * limit) - level) : 0;
-			const held = pale ? 1 : 1 / Math.sqrt(1 + ((underType ** 3 * level) / limit) ** 2);
+			const held = pale ? 1 : 1 / Math.sqrt(1 + ((underType * underType * underType * level) / limit) ** 2);
 			// What is lifted keeps some of its own colour, or a wooden beam would turn grey.
 			const scale = Math.min(held + (lift * 0.4) / level, BRIGHTEST / level);
-			light[offset] = red * scale + haze[0] * veil + lift * 0.64;
-			light[offset + 1] = green * scale + haze[1] * veil + lift * 0.6;
-			light[offset + 2] = blue * scale + haze[2] * veil + lift * 0.54;
+			const toned = ((even > 0 ? toning : 0) * (1 - pool) * (1 - pool)) / (1 + (level * scale) ** 2 * 14);
+			const kept = scale * (1 - toned);
+			const shade = level * scale * toned;
+			// The view keeps its own colour, or night would not be blue.
+			const veil = (even > 0 ? pool : pool * 0.15) / (1 + level * level * 3);
+			light[offset] = red * kept + shadows[0] * shade + haze[0] * veil + lift * 0.64;
+			light[offset + 1] = green * kept + shadows[1] * shade + haze[1] * veil + lift * 0.6;
+			light[offset + 2] = blue * kept + shadows[2] * shade + haze[2] * veil + lift * 0.54;
 		}
 	}
 	return light;

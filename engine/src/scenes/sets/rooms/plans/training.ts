@@ -25,15 +25,15 @@ export function kettlebell(kit: Kit): void {
 }
 
 function squatRack(kit: Kit): void {
-	const { accent } = kit.home;
+	const steel = matt('#6c7078', 0.8);
 	for (const side of BOTH_SIDES) {
-		[0.1, 0.7].forEach(z => kit.box(accent, [side * 0.36, 0, z], [0.06, 2.3, 0.06]));
-		kit.box(accent, [side * 0.36, 2.25, 0.1], [0.06, 0.06, 0.66]);
+		[0.1, 0.7].forEach(z => kit.box(steel, [side * 0.36, 0, z], [0.06, 2.3, 0.06]));
+		kit.box(steel, [side * 0.36, 2.25, 0.1], [0.06, 0.06, 0.66]);
 		kit.rod(CHARCOAL, [side * 0.48, 1.4, 0.8], [side * 0.58, 1.4, 0.8], 0.22);
 	}
 	kit.rod(STEEL, [-0.36, 2.25, 0.75], [0.36, 2.25, 0.75], 0.02);
 	kit.rod(STEEL, [-0.72, 1.4, 0.8], [0.72, 1.4, 0.8], 0.018);
-	[0.35, 0.85].forEach(y => kit.disc(CHARCOAL, [0.36, y, 0.78], 0.2, 0.05));
+	[0.35, 0.85].forEach(y => kit.disc(kit.home.accent, [-0.36, y, 0.78], 0.2, 0.05));
 }
 
 /** The shell of an old works. */
@@ -45,7 +45,7 @@ function works(kit: Kit, windows: number[]): void {
 	windows.forEach(middle =>
 		glaze(
 			kit,
-			{ ...STEEL_WINDOW, side: 'back', middle, width: 1.3, bottom: 0.9, top: 2.75, columns: 4, rows: 4, sheer: 0.3 },
+			{ ...STEEL_WINDOW, side: 'back', middle, width: 1.3, bottom: 0.9, top: 2.75, columns: 4, rows: 4 },
 			'bare',
 		),
 	);

@@ -1,8 +1,9 @@
+import { mix } from '../../../paint/colour';
 import { type Kit, spaced } from '../kit';
 import { bookcase, cabinet, legs, monitor, stool } from '../pieces/furniture';
 import { fairyLights, pendant, stripLights, twinkle, underLight } from '../pieces/lamps';
 import { CHARCOAL, STEEL, STEEL_WINDOW } from '../pieces/materials';
-import { flowers, smallPlant, tallPlant, trailingPlant } from '../pieces/plants';
+import { flowers, smallPlant, trailingPlant } from '../pieces/plants';
 import { bottle, carton, crockery, jars, row, shelves } from '../pieces/things';
 import { trimCeiling } from '../pieces/trim';
 import { clock } from '../pieces/wallArt';
@@ -58,9 +59,9 @@ function workstation(kit: Kit): void {
 export function office(kit: Kit): void {
 	const { shell, home } = kit;
 	shell.height = 3.3;
-	shell.surfaces.back = shell.surfaces.left = plaster('#ecebe6', 0.03);
+	shell.surfaces.back = shell.surfaces.left = plaster(mix(home.colours.paint, '#ecebe6', 0.5), 0.03);
 	shell.surfaces.ceiling = patterned('#f0f0ec', '#b8b8b4', courses(0.6, 0.6, 0, 0.1, 0.025));
-	shell.surfaces.floor = patterned('#c0c2c4', '#a0a4a8', courses(0.5, 0.5, 0, 0.6), 0.3);
+	shell.surfaces.floor = patterned('#a8b0b8', '#8890a0', courses(0.5, 0.5, 0, 0.6), 0.3);
 	glaze(
 		kit,
 		{
@@ -72,8 +73,7 @@ export function office(kit: Kit): void {
 			top: 2.65,
 			columns: 4,
 			rows: 1,
-			slatsTo: 2.05,
-			sheer: 0.25,
+			slatsTo: 2.2,
 		},
 		'bare',
 	);
@@ -83,7 +83,6 @@ export function office(kit: Kit): void {
 		kit.box(home.white, [0, 1.1, 0], [1.3, 1, 0.03]);
 		spaced(-0.5, 0.5, 6).forEach(x => kit.box(kit.cloth(), [x, kit.random.between(1.2, 1.9), 0], [0.12, 0.12, 0.035]));
 	});
-	kit.at([0.55, 0, 0.3], tallPlant, { scale: 0.7 });
 	stripLights(kit);
 }
 
