@@ -87,6 +87,13 @@ describe('an outing', () => {
 	});
 });
 
+it.each(['guardUp', 'shadowBox'])('the gloves stay apart all through %s', name => {
+	for (let frame = 0; frame < 48; frame++) {
+		const { left, right } = stage(PEOPLE[frame % PEOPLE.length], ACTIONS[name], frame / 48).actor;
+		expect(Math.hypot(left[0] - right[0], left[1] - right[1])).toBeGreaterThan(15);
+	}
+});
+
 describe('a wheel', () => {
 	const STEP = 1e-4;
 	const drawn = shape => shape.beads.map(([x, y]) => [x, drawnHeight(y)]);

@@ -3,11 +3,11 @@ import { wave } from '../curves';
 import { walking } from '../gaits';
 import { arm, flung, keyed, layered, leg, opened, planted, toAndFro } from '../pose';
 import { SUN_HAT } from '../props/belongings';
-import { bestOutfit, onHanger } from '../props/garments';
 import { glint, HOOD_OPENING, onHead, wristwatch } from '../props/worn';
 import { asArticle, bend, line, place, slab, stroke, type Spot } from '../shapes';
 import { at } from '../space';
 import { ATTITUDES } from './attitudes';
+import { withHanger } from './gettingReady';
 import {
 	ahead,
 	APART,
@@ -35,21 +35,15 @@ function onChest({ camera, figure }: Moment, across: number, up: number, forward
 	return camera.see(at(figure.spine(up), across, 0, forward));
 }
 
-function heldUp({ person, right, phase }: Moment) {
-	return onHanger(bestOutfit(person), [right[0] + 2, right[1]], 3 * wave(phase), 0.95);
-}
-
 export const DRESSING = {
 	holdUp: {
 		...IN_PROFILE,
 		phrase: 'holding up the day’s outfit on its hanger',
-		motion: keyed(
-			AT_EASE,
-			[0, { head: [8, 0, 0], rightArm: ahead(98, 122) }],
-			[0.5, { head: [-4, 0, 0], chest: [-4, 2, 0], rightArm: ahead(106, 128) }],
-		),
-		props: moment => heldUp(moment).cloth,
-		cutOut: moment => heldUp(moment).seams,
+		waist: 70,
+		...withHanger(keyed(AT_EASE, [0, { head: [10, 0, 0] }], [0.5, { head: [-4, 0, 0], chest: [-4, 2, 0] }]), phase => [
+			57,
+			158 + 4 * wave(phase, 1, 0.25),
+		]),
 	},
 	inHoodie: {
 		...POSED,

@@ -1,12 +1,16 @@
 import type { Action, Moment } from '../action';
 import { wave } from '../curves';
-import { flung, planted, toAndFro } from '../pose';
+import { packOf } from '../pack';
+import { flung, layered, type Motion, planted, toAndFro } from '../pose';
 import { DINING_CHAIR } from '../props/dining';
 import { bestOutfit, FOLDED_TROUSERS, foldedStack, onHanger, SHOE } from '../props/garments';
+import { HOOK } from '../props/grips';
 import { drawers, legsUnder } from '../props/joinery';
 import { DAY_BAG, OPEN_CASE, STANDING_PACK } from '../props/luggage';
-import { COAT_STAND, FRONT_DOOR, plankBench } from '../props/street';
-import { asArticle, between, line, place, slab, type Spot } from '../shapes';
+import { FRONT_DOOR, plankBench } from '../props/street';
+import { asArticle, between, line, place, type Shape, slab, type Spot } from '../shapes';
+import type { Person } from '../types';
+import { type Bearing, holding } from './holding';
 import { AT_EASE, CUPPED, ON_THE_BACK_TOE, POSED } from './poses';
 import { trailingJacket } from './runningLate';
 import { aimed, DOWN, footAt, handAt, trunk } from './sideOn';
@@ -19,8 +23,33 @@ const LAID_CHAIR = place([...DINING_CHAIR, ...place(FOLDED_TROUSERS, [-27, 92]),
 	mirrored: true,
 });
 
-function tomorrowsOutfit({ person, right, phase }: Moment) {
-	return onHanger(bestOutfit(person), right, 2 + 3 * wave(phase, 1, 0.4), person.gender === 'woman' ? 0.88 : 0.98);
+/** Holds an outfit by its hanger's hook. If the product is a garment, it is the product that hangs there, not yet put on. */
+export function withHanger(body: Motion, hook: (phase: number) => Spot, furniture: Shape[] = []) {
+	const sway = (phase: number) => 2 + 3 * wave(phase, 1, 0.4);
+	const outfit = ({ person, right, phase }: Moment) =>
+		onHanger(bestOutfit(person), right, sway(phase), person.gender === 'woman' ? 0.88 : 0.98);
+	return {
+		motion: layered(body, phase => ({ rightArm: handAt([hook(phase)[0] - 8, hook(phase)[1]], DOWN, aimed(96, 0.6)) })),
+		props: (moment: Moment) => [...furniture, ...outfit(moment).cloth],
+		cutOut: (moment: Moment) => outfit(moment).seams,
+		suited(person: Person): Partial<Action> {
+			const pack = packOf(person);
+			if (pack.grip !== 'hanger') {
+				return {};
+			}
+			const path = (phase: number): Bearing => ({
+				base: [hook(phase)[0] - 6, hook(phase)[1] - HOOK - pack.height],
+				angle: 0,
+			});
+			const { motion, props } = holding({ pack, body, path });
+			return {
+				motion,
+				props: moment => [...furniture, ...props(moment)],
+				cutOut: undefined,
+				dressed: buyer => ({ ...buyer, out: buyer.home }),
+			};
+		},
+	};
 }
 
 const swung = (moment: Moment) => trailingJacket(moment, 24 + 12 * wave(moment.phase, 1, 0.36));
@@ -37,14 +66,12 @@ export const GETTING_READY = {
 		...INDOORS,
 		phrase: 'laying tomorrow’s outfit over a chair',
 		room: 'bedroom',
-		waist: 44,
-		motion: toAndFro(by => ({
-			...AT_EASE,
-			...trunk([4, 95], 4, by(8, 14), by(10, 22)),
-			rightArm: handAt([by(60, 68), by(150, 138)], DOWN, aimed(96, 0.6)),
-		})),
-		props: moment => [...LAID_CHAIR, ...tomorrowsOutfit(moment).cloth],
-		cutOut: moment => tomorrowsOutfit(moment).seams,
+		waist: 20,
+		...withHanger(
+			toAndFro(by => ({ ...AT_EASE, ...trunk([4, 95], 4, by(8, 14), by(10, 22)), ...ON_THE_BACK_TOE })),
+			phase => [70 + 3 * wave(phase, 1, 0.3), 143 - 6 * wave(phase, 1, 0.3)],
+			LAID_CHAIR,
+		),
 	},
 	putOnJacket: {
 		...POSED,
@@ -80,7 +107,6 @@ export const GETTING_READY = {
 			line(1, [-58, 12], [14, 12]),
 			...[-38, -6].flatMap(x => place([SHOE], [x, 13])),
 		],
-		backdrop: () => place(COAT_STAND, [-76, 0], { scale: 0.9 }),
 	},
 	leaveHome: {
 		...INDOORS,

@@ -78,6 +78,7 @@ export const HIGH_SPIRITS = {
 		phrase: 'skipping rope',
 		seconds: 0.6,
 		yaw: 90,
+		waist: 0,
 		wind: 0.3,
 		motion(phase) {
 			const [hop, turn] = [0.5 - 0.5 * cos(phase * 360), 5 * wave(phase)];

@@ -37,7 +37,7 @@ export const IN_THE_OPEN = {
 		...OUTDOORS,
 		phrase: 'resting on a rock with the backpack off, looking out',
 		wind: 0.5,
-		waist: 24,
+		waist: 0,
 		rest: [-44, 44],
 		motion: toAndFro(by => ({
 			...trunk([0, 54], 0, by(14, 8), by(-4, -16), 24),

@@ -4,14 +4,13 @@ import { flung, type Leg, planted, toAndFro } from '../pose';
 import { BISTRO_CHAIR, bistroTable, CUP_AND_SAUCER, RAIL_TOP, railing, STOOP } from '../props/street';
 import { steam } from '../props/things';
 import { bicycle, BIKE_GRIP, BIKE_STRIDE, CAR_STRIDE, hubcaps, pedalAt, TAXI, TOWN_CAR } from '../props/vehicles';
-import { place, slab, type Spot } from '../shapes';
+import { place, type Spot } from '../shapes';
 import type { Person } from '../types';
 import { FREE_HAND, POSED } from './poses';
 import { aimed, BACK, DOWN, footAt, handAt, trunk } from './sideOn';
 
 const OUTDOORS = { ...POSED, seconds: 3.2, setting: 'outdoors' } as const;
-const TAXI_AT: Spot = [98, 0];
-const KERB = 9;
+const TAXI_AT: Spot = [90, 0];
 
 /** The ball of the foot stays on the pedal, and the heel drops as it pushes. */
 function pedalling(phase: number): Leg {
@@ -32,20 +31,19 @@ export const IN_TOWN = {
 		phrase: 'at the kerb with an arm up for a cab',
 		seconds: 2,
 		wind: 0.5,
-		waist: 40,
+		waist: 24,
 		motion: toAndFro((by, phase) => ({
-			...trunk([by(0, 4), 110], 8, by(2, 5), by(-4, -10), 44),
+			...trunk([by(0, 4), 100], 8, by(2, 5), by(-4, -10), 44),
 			leftArm: FREE_HAND,
 			rightArm: flung(by(126, 138), by(168, 178), 182 + 14 * wave(phase, 2), -1, {
 				curl: 0.15,
 				spread: 1,
 				palm: [-1, 0, 0.2],
 			}),
-			leftLeg: footAt([-28, KERB + 17], -50, [1, 0]),
-			rightLeg: footAt([6, KERB + 9], 0, [1, 0]),
+			leftLeg: planted(5, -34, by(-36, -52)),
+			rightLeg: planted(5, 6),
 		})),
-		props: () => [slab(-48, 0, 32, KERB, 2.4)],
-		backdrop: () => place(TAXI.body, TAXI_AT),
+		props: () => place(TAXI.body, TAXI_AT),
 		cutOut: () => place(TAXI.grille, TAXI_AT),
 		light: () => ({
 			shapes: place(TAXI.lamps, TAXI_AT),
@@ -61,7 +59,7 @@ export const IN_TOWN = {
 		seconds: 1.2,
 		yaw: 90,
 		wind: 0.7,
-		waist: 50,
+		waist: 0,
 		stride: BIKE_STRIDE,
 		rolls: true,
 		motion: phase => ({
@@ -91,7 +89,7 @@ export const IN_TOWN = {
 			rightLeg: footAt([74, 32], 30, [0, 1]),
 		})),
 		props: () => TOWN_CAR.body,
-		cutOut: ({ phase }) => [...TOWN_CAR.trim, ...hubcaps(phase)],
+		cutOut: ({ phase }) => [...TOWN_CAR.trim, TOWN_CAR.headlamp, ...hubcaps(phase)],
 	},
 	cafeSit: {
 		...POSED,

@@ -112,6 +112,7 @@ export const RUNNING_LATE = {
 	waitInLine: {
 		...TODAY,
 		phrase: 'waiting in a queue, shoulders down',
+		waist: 56,
 		motion: SLUMPED,
 		props: () => queueRope(-34, 78),
 		backdrop: ({ person, phase }) =>
@@ -143,7 +144,7 @@ export const RUNNING_LATE = {
 		phrase: 'dropping one more top on a chair heaped with clothes',
 		setting: 'indoors',
 		room: 'bedroom',
-		waist: 44,
+		waist: 12,
 		motion: toAndFro(by => ({
 			...AT_EASE,
 			head: add(AT_EASE.head, [by(8, 26), 0, 0]),

@@ -4,10 +4,12 @@ import { keyed, layered, leg, pinned, planted } from '../pose';
 import { PARK_BENCH } from '../props/furniture';
 import { drinkOf } from '../props/packs';
 import { hubcaps, TOWN_CAR } from '../props/vehicles';
-import { place, type Spot } from '../shapes';
+import { place, type Shape } from '../shapes';
 import { ALWAYS, IN_POCKET, SEATED, STANDING } from './poses';
 
-const PARKED_AT: Spot = [-6, 0];
+function parked(part: Shape[]): Shape[] {
+	return place(part, [-108, 0], { scale: 0.9 });
+}
 
 export const STANDING_OUT = {
 	bench: {
@@ -50,17 +52,17 @@ export const STANDING_OUT = {
 		motion: keyed(
 			{
 				...STANDING,
-				root: [0, 94, 0],
-				hips: [-6, 0, 0],
+				root: [0, 82, 0],
+				hips: [-14, 0, 0],
 				leftArm: IN_POCKET,
-				rightArm: pinned([56, 134, -20], { elbow: [0.5, -0.2, -1], palm: [0, -1, 0] }),
-				leftLeg: planted(6, 18),
-				rightLeg: planted(2, -2, -52),
+				rightArm: pinned([18, 72, -20], { elbow: [0.5, 0, -1], palm: [0, -1, 0], fingers: [0.3, -0.2, -1] }),
+				leftLeg: planted(6, 38),
+				rightLeg: planted(6, 16, -38),
 			},
 			[0, { chest: [0, 0, 0], head: [0, 0, 14] }],
 			[0.5, { chest: [-5, 0, 0], head: [-12, 0, 30] }],
 		),
-		backdrop: () => place(TOWN_CAR.body, PARKED_AT),
-		cutOut: () => place(hubcaps(0), PARKED_AT),
+		props: () => parked(TOWN_CAR.body),
+		cutOut: () => parked([...TOWN_CAR.trim, ...hubcaps(0)]),
 	},
 } satisfies Record<string, Action>;

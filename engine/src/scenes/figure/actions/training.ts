@@ -24,6 +24,8 @@ import {
 // One glove is by the chin and the other well ahead, so that there is always light between them.
 const GUARD = arm([-5, -8, 20], { ...FIST, elbow: [0.2, -1, 0] });
 const LEADING = arm([-5, -7, 42], { ...FIST, elbow: [0.2, -1, 0] });
+/** The front glove drops to the ribs while the other passes over it. */
+const DROPPED = arm([-5, -27, 27], { ...FIST, elbow: [0.2, -1, -0.4] });
 const PUNCH = arm([-9, 5, 51], { ...FIST, roll: 80, elbow: [0.6, -1, 0] });
 const STANCE: Pose = {
 	root: [0, 87, 0],
@@ -41,20 +43,21 @@ export const ONE_TWO = layered(
 		[0, {}],
 		[0.08, { root: [0, 86, -2] }],
 		[0.18, { root: [0, 87, 5], chest: [14, 0, -44], leftArm: PUNCH }],
-		[0.3, { root: [0, 86, 2] }],
+		[0.3, { root: [0, 86, 2], leftArm: DROPPED }],
 		[
 			0.42,
 			{
 				root: [0, 86, 10],
 				hips: [10, 0, 12],
 				chest: [19, 0, 36],
-				leftArm: GUARD,
+				leftArm: DROPPED,
 				rightArm: PUNCH,
 				rightLeg: planted(13, -32, -48, { toeOut: 18 }),
 			},
 		],
-		[0.6, {}],
-		[0.78, { root: [0, 80, -3], chest: [22, 0, -26], head: [16, 0, 0] }],
+		[0.56, { leftArm: DROPPED }],
+		[0.68, { root: [0, 84, -1] }],
+		[0.82, { root: [0, 80, -3], chest: [22, 0, -26], head: [16, 0, 0] }],
 	),
 	(phase, { root }) => ({ root: add(root, [0, wave(phase, 3), 0]) }),
 );

@@ -73,7 +73,7 @@ export const WITH_CHILDREN = {
 		seconds: 1.2,
 		yaw: 90,
 		wind: 0.35,
-		waist: 50,
+		waist: 0,
 		stride: STROLL.stride,
 		motion: layered(STROLL.motion, (_, { head, chest }) => ({
 			chest: [chest[0] + 8, 0, 0],

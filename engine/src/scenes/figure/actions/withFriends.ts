@@ -128,6 +128,7 @@ export const WITH_FRIENDS = {
 			leftArm: FREE_HAND,
 		})),
 		phrase: 'walking and laughing with two friends',
+		waist: 60,
 		stride: walking(PACE).stride,
 		props: friends(
 			{ ...strolling(0.95, phase => ({ head: [-16 + 4 * wave(phase, 2), 0, 0] })), x: -66, late: 0.3 },

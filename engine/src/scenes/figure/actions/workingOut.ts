@@ -64,7 +64,7 @@ export const WORKING_OUT = {
 		phrase: 'squatting with a kettlebell',
 		seconds: 2.4,
 		yaw: 90,
-		waist: 30,
+		waist: 0,
 		motion: toAndFro(by => ({
 			...trunk([by(-17, -25), by(74, 48)], by(24, 36), by(14, 24), by(-2, -6)),
 			leftArm: handAt([by(36, 38), by(112, 88)], DOWN, aimed(96, 0.9)),
@@ -93,7 +93,14 @@ export const WORKING_OUT = {
 			...neckTowel(moment),
 			...place(drinkOf(moment.person, BOTTLE), [moment.right[0] + 1, moment.right[1] + 2], { angle: -8 }),
 		],
-		cutOut: neckTowel,
+		// A light with no glow, so that the towel stays white against any wall.
+		light: moment => ({
+			shapes: neckTowel(moment),
+			color: '#4a403a',
+			centre: [moment.head[0] + 6, 92],
+			halo: 1,
+			reach: 32,
+		}),
 	},
 	hitPads: {
 		phrase: 'hitting a coach’s pads in gloves',

@@ -1,6 +1,5 @@
-import { arc, beads, bend, line, place, polygon, type Shape, slab } from '../shapes';
+import { arc, beads, bend, line, polygon, type Shape, slab } from '../shapes';
 import { steps } from '../space';
-import { oval } from './joinery';
 import { bars, trueArc } from './outlines';
 
 /** Two posts, and a rope that sags between them. */
@@ -93,14 +92,3 @@ export function plankBench(left: number, right: number): Shape[] {
 		line(1.8, [right - 9, 41], [right - 5, 0]),
 	];
 }
-
-export const COAT_STAND = [
-	line(1.4, [0, 8], [0, 176]),
-	line(2.4, [0, 178]),
-	...[-1, 1].flatMap(side => [
-		line(1.2, ...bend([0, 22], [side * 3, 4], [side * 17, 1])),
-		line(1, ...bend([0, 154], [side * 14, 152], [side * 14, 168])),
-	]),
-	...place([polygon(...oval([0, 0], 14, 2)), polygon(...arc([0, 0], 8.4, 0, 180))], [16, 168], { angle: -34 }),
-	polygon(...bend([-12, 160], [-26, 146], [-27, 92]), [-17, 88], [-4, 92], [-4, 146]),
-];

@@ -102,8 +102,8 @@ export const TOWN_CAR = {
 		...CAR_AXLES.map(x => line(0.8, ...trueArc(hubOf(x, CAR_WHEEL), CAR_WHEEL + 2.4, -6, 186))),
 		line(0.4, [-34, 69], ...bend([-33, 56], [-22, 40], [-22, 23]), [46, 23], ...bend([50, 30], [62, 52], [64, 69])),
 		line(1, [-25, 62], [-14, 62]),
-		polygon(...oval([116, 54], 3, 6)),
 	],
+	headlamp: polygon(...oval([116, 54], 3, 6)),
 };
 
 export function hubcaps(phase: number): Shape[] {
@@ -123,7 +123,8 @@ export const TAXI = {
 			slab(side * 38 - 7, 0, side * 38 + 7, 16, 3),
 			line(2.8, [side * 46, 59], [side * 51, 59]),
 		]),
-		line(5.4, [15, 69]),
+		line(5.4, [15, 70]),
+		line(2.6, [15, 68], [15, 60]),
 		slab(4, 53, 26, 62, 5),
 		slab(-13, 85, 13, 89),
 	],
