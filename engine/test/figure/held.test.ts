@@ -198,16 +198,28 @@ describe('the draws of a person with the product', () => {
 		}
 	});
 
+	it('put no finger over the label’s text', async () => {
+		async function darkPixels(label) {
+			const pixels = await drawsOf('holdDrink', { product: readingOf({ label }) })
+				.at(-1)
+				.picture.paint();
+			return pixels.filter((alpha, i) => i % 4 === 3 && alpha === 255 && pixels[i - 3] + pixels[i - 1] < 60).length;
+		}
+		expect(await darkPixels([])).toBeGreaterThan(100);
+		expect(await darkPixels([{ box: { x: 0, y: 0, width: 300, height: 900 } }])).toBe(0);
+	});
+
 	it('have no stand-in for it in the figure', async () => {
 		const figure = drawsOf('holdDrink').find(({ picture }) => picture.key.startsWith('["figure"'));
 		expect(await greenPixels(figure)).toBe(0);
 	});
 
-	it('have a plain pack in its colour, where there is no cut-out or the layer is a backdrop', async () => {
+	it('have an outline in a backdrop, which takes the product’s colour if there is no cut-out', async () => {
 		const plain = figureDraw(juice, 'showProduct', 1.5, LOOK, ANCHOR);
 		for (const options of [{ layers: 'backdrop' }, { product: { photo: null } }]) {
 			expect(drawsOf('showProduct', options).map(({ picture }) => picture.key)).toEqual([plain.picture.key]);
 		}
-		expect(await greenPixels(plain)).toBeGreaterThan(500);
+		const uncut = buyerOf('coldDrinks', 'Apple juice', { ...readingOf(), photo: null });
+		expect(await greenPixels(figureDraw(uncut, 'showProduct', 1.5, LOOK, ANCHOR))).toBeGreaterThan(500);
 	});
 });

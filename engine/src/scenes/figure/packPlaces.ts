@@ -25,6 +25,8 @@ export interface PlacedPack extends Size, Pick<Pack, 'stands' | 'gripAt'> {
 const GRIPS: Grip[] = ['fist', 'palm', 'both', 'handle', 'hanger', 'none'];
 /** Tables are seen from farther off than hands, so small packs grow more on them. Large ones must fit. */
 const AT_REST = { shortest: 24, tallest: 32, widest: 25 };
+/** How much of the product's colour an outline takes. In an ad that shows the real pack, a bright one would seem a rival. */
+const TINTS = { alone: { body: 255, label: 150 }, understudy: { body: 36, label: 90 } };
 /** As a share of its width, how far a pack may be moved aside to put its handle in the hand. */
 export const HANDLE_PLAY = 0.2;
 
@@ -77,9 +79,10 @@ export function sortOutPacks(shapes: Shape[], person: Person, pictured: boolean)
 	}
 	const bodies = held.flatMap(pack => onPack(plainShapes(form, pack).body, pack));
 	const over = held.flatMap(pack => onPack([...plainShapes(form, pack).trim, ...holdOn(pack, pack.grip).tips], pack));
+	const tint = person.pack?.pictured ? TINTS.understudy : TINTS.alone;
 	const labels = held.flatMap(pack => onPack(plainShapes(form, pack).label, pack));
 	// prettier-ignore
-	return { props: [...props, ...bodies], held: [], standIn: [[bodies, 255], [labels, 150], [over, 0]] };
+	return { props: [...props, ...bodies], held: [], standIn: [[bodies, tint.body], [labels, tint.label], [over, 0]] };
 }
 
 function allBut(...barred: ProductKind[]): ProductKind[] {

@@ -37,7 +37,7 @@ export function facingOf({ productLeft }: Layout): FigureLook['facing'] {
 }
 
 /** The camera never takes a held product nearer than this to the side of the frame, or to the type. */
-const PRODUCT_MARGIN = { side: 72, type: 16 };
+const PRODUCT_MARGIN = { left: 110, right: 72, type: 16 };
 
 /** Holds the camera back, or moves it aside, as far as keeps the face and the product in full view. */
 function keptInView(product: Box[], headToFloor: Box, typeBottom: number): (draw: Draw) => Draw {
@@ -45,8 +45,8 @@ function keptInView(product: Box[], headToFloor: Box, typeBottom: number): (draw
 		return draw => draw;
 	}
 	const both = enclosing([...product, headToFloor]);
-	const width = Math.min(both.width, FRAME.width - 2 * PRODUCT_MARGIN.side);
-	const left = clamp(both.x, PRODUCT_MARGIN.side, FRAME.width - PRODUCT_MARGIN.side - width);
+	const width = Math.min(both.width, FRAME.width - PRODUCT_MARGIN.left - PRODUCT_MARGIN.right);
+	const left = clamp(both.x, PRODUCT_MARGIN.left, FRAME.width - PRODUCT_MARGIN.right - width);
 	// Their feet stay on the floor, and a body that runs off the frame still does.
 	const pivot = { x: both.x, y: Math.min(headToFloor.y + headToFloor.height, FRAME.height) };
 	const fitted = <Item extends Box>(item: Item) => scaledAbout(item, pivot, width / both.width);

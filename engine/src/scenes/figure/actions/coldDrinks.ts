@@ -18,7 +18,7 @@ import { IN_PROFILE } from './poses';
 /** At the lips and over a glass, a pack is nearer to life size. */
 const IN_USE = 0.78;
 /** A pack turns only while it moves fast, and by these steps, so that few pictures of it are painted. */
-const TILT_STEP = 4;
+const TILT_STEP = 6;
 const TUMBLER: Pack = { ...SODA, form: 'tumbler', width: 8.6, height: 18 };
 /** The part of a tipped glass that is empty. */
 const DRAINED = [polygon([3.6, 17.6], [-2.6, 17.6], [0.6, 9.6], [3.2, 9.6])];
@@ -37,7 +37,7 @@ function pausing(person: Person): Fitting {
 		head: lerp(5, -8, raised(phase - 0.05)),
 	}));
 	const path = (phase: number) => ({
-		base: between(heldAt(pack, 147, 4), heldAt(pack, 152, 5), raised(phase)),
+		base: between(heldAt(pack, 153, 6), heldAt(pack, 157, 7), raised(phase)),
 		angle: 0,
 	});
 	return holding({ pack, body, path, plain });

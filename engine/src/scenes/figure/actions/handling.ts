@@ -38,12 +38,12 @@ function showing(person: Person): Fitting {
 	const pack = packOf(person);
 	const palm = pack.grip === 'fist' && pack.stands && pack.width > pack.height * 0.3 ? 'palm' : pack.grip;
 	const { grip, from, to, gap, angle, lean, nod, jaw } = variantOf(person, [
-		{ grip: pack.grip, from: 149, to: 157, gap: 5, angle: -7, lean: -6, nod: -9, jaw: 4 },
-		{ grip: palm, from: 148, to: 156, gap: 6, angle: 0, lean: -4, nod: -5, jaw: 3 },
-		{ grip: pack.grip, from: 153, to: 163, gap: 8, angle: -10, lean: -9, nod: -12, jaw: 7 },
+		{ grip: pack.grip, from: 152, to: 159, gap: 7, angle: -7, lean: -6, nod: -9, jaw: 4 },
+		{ grip: palm, from: 151, to: 158, gap: 6, angle: 0, lean: -4, nod: -5, jaw: 3 },
+		{ grip: pack.grip, from: 155, to: 164, gap: 9, angle: -10, lean: -9, nod: -12, jaw: 7 },
 	]);
 	const tilt = grip === 'hanger' || grip === 'palm' ? 0 : grip === 'fist' ? angle : -4;
-	const path = moving(heldAt({ ...pack, grip }, from, gap - 2), heldAt({ ...pack, grip }, to, gap), rising, tilt);
+	const path = moving(heldAt(pack, from, gap - 2), heldAt(pack, to, gap), rising, tilt);
 	const body = standing(person, phase => ({
 		chest: lerp(-2, lean, rising(phase)),
 		head: gazeAt(pack, path(phase).base) * 0.7 + nod * rising(phase - 0.06),
@@ -59,9 +59,9 @@ function under({ base: [x, y] }: Bearing): Arm {
 function reading(person: Person): Fitting {
 	const pack = packOf(person);
 	const { middle, gap, angle, lean, cradled } = variantOf(person, [
-		{ middle: 149, gap: 7, angle: -12, lean: 5, cradled: false },
-		{ middle: 152, gap: 8, angle: -5, lean: 2, cradled: pack.grip === 'fist' },
-		{ middle: 156, gap: 8, angle: -4, lean: 7, cradled: false },
+		{ middle: 153, gap: 8, angle: -12, lean: 5, cradled: false },
+		{ middle: 155, gap: 8, angle: -5, lean: 2, cradled: pack.grip === 'fist' },
+		{ middle: 157, gap: 9, angle: -4, lean: 7, cradled: false },
 	]);
 	const closer = track([0, 0], [0.35, 0.9], [0.7, 1]);
 	const tilt = pack.grip === 'fist' ? angle : 0;

@@ -13,7 +13,7 @@ import { ALWAYS, APART, ON_THE_BACK_TOE, TALL } from './poses';
 
 export const SLOWLY = { seconds: 3.2, yaw: 90, calm: ALWAYS } as const;
 /** Out towards the camera as well as down, which keeps a raised arm from looking cramped. */
-const ELBOW: Vec = [0.7, -1, -0.2];
+const ELBOW: Vec = [1, -1, -0.2];
 /** The face ends about here, and a wide pack passes under the chin. */
 const CLEAR_OF_FACE = 27;
 const WIDE = 26;
@@ -133,9 +133,7 @@ export function heldAt(pack: Pack, middle: number, gap = 0): Spot {
 	if (grip === 'both' || grip === 'handle' || width > WIDE) {
 		return [24 + width / 2 + gap / 2, Math.min(middle + height / 2, UNDER_CHIN + gap) - height];
 	}
-	// The hand is at the same height wherever it grips.
-	const below = grip === 'fist' ? gripHeight(pack, grip) + height / 4 : height / 2;
-	return [CLEAR_OF_FACE + width / 2 + gap, middle - below];
+	return [CLEAR_OF_FACE + width / 2 + gap, middle - height / 2];
 }
 
 /** Looks down as far as it takes to see a pack whose base is at `base`. */

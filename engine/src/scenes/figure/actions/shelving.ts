@@ -9,11 +9,11 @@ import { HOOK } from '../props/grips';
 import { packMark } from '../props/packs';
 import { bookcase, chestOfDrawers, clothesRail, highTable, type StandMaker } from '../props/stands';
 import { between, place, type Spot } from '../shapes';
-import type { Grip, Pack, Person } from '../types';
+import type { Pack, Person } from '../types';
 import { fitted, type Fitting, gazeAt, heldAt, holding, SLOWLY, standing, variantOf } from './holding';
 
 /** A pack is taken up by its sides, whichever way it is then shown. */
-function liftingGrip({ grip, width }: Pack): Grip {
+function liftingGrip({ grip, width }: Pack): Pack['grip'] {
 	return grip === 'palm' ? (width > 20 ? 'both' : 'fist') : grip;
 }
 

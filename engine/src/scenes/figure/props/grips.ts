@@ -61,7 +61,7 @@ function thumbSide(edge: Spot, lap: number, rise: number): Omit<Hold, 'behind'> 
 function fingertips(lap: number): Shape[] {
 	return FINGERS.map(([y, radius, reach]) =>
 		beads(
-			[-0.2 + reach * 0.75, y, radius],
+			[reach * 0.9, y, radius],
 			[-lap * reach * 0.45, y - 0.1, radius * 0.94],
 			[0.8 - lap * reach * 1.2, y - 0.55, radius * 0.76],
 		),
