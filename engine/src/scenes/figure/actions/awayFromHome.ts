@@ -2,14 +2,14 @@ import type { Action } from '../action';
 import { wave } from '../curves';
 import { arm, flung, planted, toAndFro } from '../pose';
 import { BONNET, CAR_FRONT, TELESCOPE } from '../props/appliances';
-import { BOGIES, CARRIAGE, CARRIAGE_FLOOR, CARRIAGE_STRIDE, CARRIAGE_TABLE, wheelMarks } from '../props/carriage';
+import { CARRIAGE, CARRIAGE_STRIDE, carriageMarks, SILL } from '../props/carriage';
 import { FOREFINGER, stars } from '../props/cues';
 import { campfireLight, FIRE_PIT } from '../props/outdoors';
 import { inLineWithHand } from '../props/worn';
 import { arc, beads, line, place, slab, type Spot } from '../shapes';
 import { POSED } from './poses';
 import { aimed, BACK, DOWN, footAt, handAt, trunk } from './sideOn';
-import { supporting } from './supporting';
+import { supporting, unshod } from './supporting';
 
 const OUTDOORS = { ...POSED, seconds: 3.2, setting: 'outdoors' } as const;
 const ON_A_LOG = {
@@ -110,17 +110,18 @@ export const AWAY_FROM_HOME = {
 		rolls: true,
 		stride: CARRIAGE_STRIDE,
 		phrase: 'at the window of a train, watching the country go by',
-		waist: 80,
-		rest: [80, CARRIAGE_TABLE],
+		waist: 50,
+		rest: [58, SILL],
+		// Shoes would be painted over the side of the train.
+		dressed: unshod,
 		motion: toAndFro((by, phase) => ({
-			...trunk([0, CARRIAGE_FLOOR + 54], 18, 34 + 0.8 * wave(phase, 4), by(-4, -14)),
-			leftArm: handAt([46, CARRIAGE_TABLE + 3], DOWN, aimed(92)),
+			...trunk([-4, 56], 14, by(26, 22) + 0.8 * wave(phase, 4), by(-2, -16)),
+			leftArm: handAt([26, SILL - 12]),
 			rightArm: arm([3, -17, 1], { from: 'head', elbow: [0.1, -1, 0.5], ...aimed(122, 0.6, 1) }),
-			leftLeg: footAt([54, CARRIAGE_FLOOR + 9]),
-			rightLeg: footAt([24, CARRIAGE_FLOOR + 13], -26),
+			leftLeg: footAt([46, 27]),
+			rightLeg: footAt([42, 27]),
 		})),
-		props: () => [...CARRIAGE.frame, ...BOGIES],
-		cutOut: ({ phase }) => wheelMarks(phase),
-		backdrop: () => CARRIAGE.wall,
+		props: () => CARRIAGE,
+		cutOut: ({ phase }) => carriageMarks(phase),
 	},
 } satisfies Record<string, Action>;

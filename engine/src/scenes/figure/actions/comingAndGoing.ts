@@ -10,6 +10,7 @@ import { inLineWithHand } from '../props/worn';
 import { line, place, slab, type Spot } from '../shapes';
 import { AT_HOME } from './homeBodies';
 import { aimed, DOWN, footAt, handAt, trunk } from './sideOn';
+import { unshod } from './supporting';
 
 const WAY_IN = doorAjar(-74, -28, -44);
 const WAY_OUT = doorAjar(64, 112, 96);
@@ -73,12 +74,7 @@ export const COMING_AND_GOING = {
 		seconds: 2.4,
 		phrase: 'tiptoeing to the door, shoes in hand, a finger to the lips',
 		waist: 50,
-		// The shoes are carried, so bare feet must not take their colour.
-		dressed: person => ({
-			...person,
-			out: { ...person.out, shoes: 'bare' },
-			article: person.article === 'shoes' ? undefined : person.article,
-		}),
+		dressed: unshod,
 		motion: toAndFro(by => ({
 			...trunk([by(-4, 3), by(91, 87)], 14, by(16, 24), by(-6, 0), 16),
 			leftArm: handAt([by(-42, -36), by(108, 113)], [-1, 0.7], aimed(-24, 0.75, 1)),

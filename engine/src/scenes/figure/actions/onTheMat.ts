@@ -2,8 +2,7 @@ import type { Action } from '../action';
 import { wave } from '../curves';
 import { toAndFro } from '../pose';
 import { trueArc } from '../props/outlines';
-import { pottedPlant } from '../props/things';
-import { asArticle, drawnHeight, line, place, type Shape, slab } from '../shapes';
+import { asArticle, drawnHeight, line, type Shape, slab } from '../shapes';
 import { cos, RADIANS, sin, steps } from '../space';
 import type { Person } from '../types';
 import { POSED } from './poses';
@@ -55,7 +54,9 @@ export const ON_THE_FLOOR = {
 			leftLeg: footAt([44, 11.4], 0, [0, 1]),
 			rightLeg: footAt([56 + 4 * wave(phase), 11.4], 0, [0, 1]),
 		})),
-		props: () => asArticle('mat', [slab(-80, 0, 76, THICKNESS), line(3.6, [-80, 3.4])]),
-		backdrop: ({ phase }) => place(pottedPlant(phase), [-22, 0], { scale: 1.7 }),
+		props: () => [
+			...asArticle('mat', [slab(-84, 0, 76, THICKNESS), line(3.6, [-84, 3.4])]),
+			slab(-78, 2, -56, 12, 4.5),
+		],
 	},
 } satisfies Record<string, Action>;

@@ -1,13 +1,15 @@
 // Other people in the buyer's picture, and poses that several themes share.
 import type { Moment } from '../action';
 import type { Actor, Performance } from '../body/actor';
-import { leg, planted } from '../pose';
+import { leg, type Motion, planted } from '../pose';
 import { guest } from '../props/companions';
 import { place, type Shape } from '../shapes';
+import type { Person } from '../types';
 import { footDown } from './homeBodies';
 import { POSED } from './poses';
 
-interface Role extends Partial<Performance>, Pick<Performance, 'motion'> {
+interface Role extends Partial<Performance> {
+	motion: Motion;
 	/** Which of the buyer's friends plays it. */
 	which: number;
 	x: number;
@@ -36,3 +38,9 @@ export const ON_ONE_KNEE = {
 
 /** For hips on a chair. */
 export const ONE_FOOT_BACK = { leftLeg: footDown(46), rightLeg: footDown(14, -34) };
+
+/** Barefoot, even if the shoes are the product. */
+export function unshod(person: Person): Person {
+	const { out, article } = person;
+	return { ...person, out: { ...out, shoes: 'bare' }, article: article === 'shoes' ? undefined : article };
+}

@@ -159,7 +159,7 @@ export const car: Shelf = {
 					['rummage', 'suburb', 'morning'],
 				],
 				question: ['ponder', 'workshop', 'day'],
-				introduction: ['payAtCounter', 'workshop', 'day'],
+				introduction: ['readLabel', 'workshop', 'day'],
 				picture: [
 					['washCar', 'suburb', 'sunset'],
 					['besideCar', 'suburb', 'sunset'],
@@ -170,7 +170,7 @@ export const car: Shelf = {
 					['overShoulder', 'suburb', 'dusk'],
 				],
 				urgency: ['drive', 'road', 'day'],
-				recall: ['deskBreak', 'workshop', 'morning'],
+				recall: ['pickUp', 'workshop', 'morning'],
 				answer: ['openBox', 'workshop', 'morning'],
 				command: ['compliment', 'suburb', 'sunset'],
 			},

@@ -128,7 +128,7 @@ export const dinners: Shelf = {
 					['hugFriend', 'hall', 'night'],
 				],
 				urgency: ['answerDoor', 'hall', 'sunset'],
-				recall: ['payAtCounter', 'kitchen', 'day'],
+				recall: ['reachShelf', 'kitchen', 'day'],
 				answer: ['handOver', 'kitchen', 'day'],
 				command: ['layTable', 'dining', 'dusk'],
 			},

@@ -119,18 +119,18 @@ export const gaming: Shelf = {
 				question: ['deskDaydream', 'study', 'night'],
 				introduction: ['reachShelf', 'study', 'sunset'],
 				picture: [
-					['use', 'study', 'night'],
+					['game', 'study', 'night'],
 					['controller', 'study', 'night'],
 				],
 				turn: ['lightsOff', 'study', 'night'],
 				reveal: [
-					['game', 'study', 'night'],
+					['use', 'study', 'night'],
 					['deskBreak', 'study', 'dawn'],
 				],
 				urgency: ['walk', 'downtown', 'sunset'],
 				recall: ['closeLaptop', 'study', 'dusk'],
 				answer: ['phoneAway', 'study', 'dusk'],
-				command: ['gameWin', 'den', 'night'],
+				command: ['game', 'den', 'night'],
 			},
 		},
 		{
@@ -164,7 +164,7 @@ export const gaming: Shelf = {
 					['game', 'loft', 'dusk'],
 					['headphoneDance', 'loft', 'dusk'],
 				],
-				turn: ['gameWin', 'loft', 'dusk'],
+				turn: ['controller', 'loft', 'dusk'],
 				reveal: [
 					['sofaFriends', 'loft', 'night'],
 					['snack', 'loft', 'night'],
@@ -172,7 +172,7 @@ export const gaming: Shelf = {
 				urgency: ['closeLaptop', 'office', 'sunset'],
 				recall: ['comeHome', 'loft', 'sunset'],
 				answer: ['sofaFeetUp', 'loft', 'sunset'],
-				command: ['game', 'den', 'night'],
+				command: ['gameWin', 'den', 'night'],
 			},
 		},
 		{

@@ -201,7 +201,7 @@ export const garden: Shelf = {
 					['windowGaze', 'kitchen', 'day'],
 				],
 				question: ['markCalendar', 'kitchen', 'day'],
-				introduction: ['payAtCounter', 'kitchen', 'day'],
+				introduction: ['openBox', 'kitchen', 'day'],
 				picture: [
 					['plantSeedling', 'garden', 'sunset'],
 					['sunHat', 'garden', 'sunset'],

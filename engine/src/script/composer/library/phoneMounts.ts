@@ -165,15 +165,15 @@ export const phoneMounts: Shelf = {
 					['drive', 'waterfront', 'sunset'],
 					['besideCar', 'waterfront', 'sunset'],
 				],
-				turn: ['washCar', 'waterfront', 'sunset'],
+				turn: ['carKeys', 'waterfront', 'sunset'],
 				reveal: [
 					['drive', 'street', 'dusk'],
 					['leanOnRail', 'waterfront', 'dusk'],
 				],
 				urgency: ['packBag', 'hall', 'night'],
 				recall: ['sendText', 'street', 'morning'],
-				answer: ['carKeys', 'street', 'morning'],
-				command: ['besideCar', 'waterfront', 'sunset'],
+				answer: ['besideCar', 'street', 'morning'],
+				command: ['parkedCar', 'waterfront', 'sunset'],
 			},
 		},
 		{

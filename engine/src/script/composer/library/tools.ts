@@ -45,7 +45,7 @@ export const tools: Shelf = {
 				],
 				urgency: ['readStanding', 'lounge', 'dusk'],
 				recall: ['workbench', 'workshop', 'morning'],
-				answer: ['deskBreak', 'workshop', 'morning'],
+				answer: ['sofaFeetUp', 'lounge', 'morning'],
 				command: ['standTall', 'hall', 'sunset'],
 			},
 		},
