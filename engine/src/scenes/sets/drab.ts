@@ -2,10 +2,11 @@ import { itemAt } from '../../lists';
 
 import type { Hour } from '../../script/depiction';
 import { channelsOf, colourOf, mix, ramp } from '../paint/colour';
-import { gradeForType, type Inks, isLightGround } from '../paint/finish';
+import { isLightGround } from '../paint/finish';
 import { type Colourway, type Sky, SKIES_AT } from './palettes';
+import { greyOf, regraded } from './regrade';
 import { isPale } from './sky';
-import type { Layer, StageSet } from './types';
+import type { StageSet } from './types';
 
 // The looks of the buyer's life before the product. Each repaints a finished set in one run of tones.
 
@@ -64,47 +65,21 @@ export function drabColourway(name: DrabName): Colourway {
 	};
 }
 
-function greyOf(red: number, green: number, blue: number): number {
-	return (red * 70 + green * 160 + blue * 26) >> 8;
-}
-
-/** `table` holds the red, green and blue that each of 256 greys becomes. */
-function regraded(layer: Layer, look: string, table: Uint8Array, inks: Inks): Layer {
-	const { picture } = layer;
-	async function paint() {
-		const pixels = new Uint8ClampedArray(await picture.paint());
-		for (let offset = 0; offset < pixels.length; offset += 4) {
-			const entry = greyOf(pixels[offset] ?? 0, pixels[offset + 1] ?? 0, pixels[offset + 2] ?? 0) * 3;
-			pixels[offset] = table[entry] ?? 0;
-			pixels[offset + 1] = table[entry + 1] ?? 0;
-			pixels[offset + 2] = table[entry + 2] ?? 0;
-		}
-		gradeForType(pixels, picture.width, row => layer.y + (row * layer.height) / picture.height, inks);
-		return pixels;
-	}
-	const key = JSON.stringify([picture.key, look, inks, layer.y, layer.height]);
-	return { ...layer, picture: { ...picture, key, paint } };
-}
-
 /** Any set, wholly in a drab look. */
 export function drained(set: StageSet, name: DrabName, hour: Hour): StageSet {
 	const { description, tones } = DRABS[name];
 	const toneAt = ramp(tones);
 	const toneOf = (grey: number) => toneAt((grey / 255) ** GAMMA * EXPOSURE[hour]);
-	const table = Uint8Array.from(Array.from({ length: 256 }, (_, grey) => toneOf(grey)).flat());
 	const graded = (colour: string) => colourOf(toneOf(greyOf(...channelsOf(colour))));
 	const { shade, deep, pale, accent } = drabColourway(name);
 	const inks = isLightGround(set.inks)
 		? { ...set.inks, text: shade, accent: shade, ground: pale }
 		: { ...set.inks, text: mix(accent, '#ffffff', 0.7), accent, ground: mix(deep, shade, 0.2) };
-	const regrade = (layer: Layer) => regraded(layer, `${name} ${hour}`, table, inks);
 	const { dark, mid, light } = set.lighting;
 	return {
 		...set,
 		description: `${set.description}, ${description}`,
-		behind: set.behind.map(regrade),
-		before: set.before.map(regrade),
-		inks,
+		...regraded(set, { name: `${name} ${hour}`, toneOf, kept: 0 }, inks),
 		lighting: { dark: graded(dark), mid: graded(mid), light: graded(light) },
 		person: { ...set.person, colour: mix(shade, '#000000', 0.2) },
 	};

@@ -6,6 +6,7 @@ import { type PageDesign, PAGES, pageSet } from './pages';
 import { type Colourway, SKIES, type SkyName } from './palettes';
 import type { PanoramaName } from './panorama';
 import { ROOMS, roomSet } from './rooms';
+import { type Grade, onStock } from './stocks';
 import type { SetOptions, StageSet } from './types';
 import { type WallDesign, wallSet } from './wall';
 
@@ -18,6 +19,8 @@ interface PlaceDesign {
 	colourway: Colourway;
 	/** The look of the buyer's life before the product. */
 	drab?: DrabName;
+	/** The look of their life with it. */
+	grade?: Grade;
 }
 
 export type SetDesign =
@@ -30,9 +33,9 @@ export function isRoom(name: PlaceName): name is RoomName {
 	return name in ROOMS;
 }
 
-/** The set is bright in a window, or a patch of light, that begins just below the type. */
+/** The set is bright in a patch of window light that begins just below the type. */
 export function isWindowed(design: SetDesign): boolean {
-	return design.kind === 'wall' ? design.light !== 'glow' : design.kind === 'place' && isRoom(design.name);
+	return design.kind === 'wall' && design.light !== 'glow';
 }
 
 export function hasFloor(design: SetDesign): boolean {
@@ -43,10 +46,13 @@ export function hasFloor(design: SetDesign): boolean {
 			: design.kind === 'place';
 }
 
-function placeSet({ name, sky: skyName, colourway, drab }: PlaceDesign, options: SetOptions): StageSet {
+function placeSet({ name, sky: skyName, colourway, drab, grade }: PlaceDesign, options: SetOptions): StageSet {
 	const sky = drab ? sunless(SKIES[skyName]) : SKIES[skyName];
 	const set = isRoom(name) ? roomSet(name, sky, colourway, options) : outdoorSet(name, sky, colourway, options);
-	return drab ? drained(set, drab, sky.time) : set;
+	if (drab) {
+		return drained(set, drab, sky.time);
+	}
+	return grade ? onStock(set, grade, colourway, isRoom(name) ? 'indoors' : 'outdoors') : set;
 }
 
 export function buildSet(design: SetDesign, options: SetOptions): StageSet {

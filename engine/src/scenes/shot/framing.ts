@@ -11,6 +11,7 @@ import {
 import { hasFloor, isWindowed } from '../sets';
 import { needsFloor } from '../story/blocking';
 import type { Shot } from '../story/storyboard';
+import { grown } from '../story/subject';
 import { FLOOR_Y } from '../zones';
 import type { Layout } from './layout';
 
@@ -29,8 +30,9 @@ const EDGE = 30;
 const OVERLAP = 10;
 /** A product whose top is this near to its ledge is below the person, and leaves them more of the frame. */
 const LOW_PRODUCT = { height: 300, room: 190 };
-/** Any smaller, and a person beside the product is a doll. One who walks in the distance may be. */
-const SMALLEST = { near: 0.84, far: 0.56 };
+/** Any smaller, and a person beside the product is a doll. */
+const SMALLEST = 0.84;
+const SMALLEST_BEHIND_LEDGE = 1.08;
 /** A ledge crosses a standing person at about their hips. */
 const ABOVE_LEDGE = 1.12;
 const SEATED_HEAD = 0.86 * MEASURE;
@@ -89,13 +91,13 @@ function centred(part: Box, size: number, room: Pick<Box, 'x' | 'width'>): numbe
 	return room.x + room.width / 2 - (part.x + part.width / 2) * size;
 }
 
-function standingOn(floor: number, size: number, x: number, smallest: number): Framed {
-	return { height: Math.round(size * MEASURE), anchor: { x, y: floor }, cropped: false, cramped: size < smallest };
+function standingOn(floor: number, size: number, x: number): Framed {
+	return { height: Math.round(size * MEASURE), anchor: { x, y: floor }, cropped: false, cramped: size < SMALLEST };
 }
 
 function hangingFrom(top: number, size: number, { full, upper }: Measures, room: Pick<Box, 'x' | 'width'>): Framed {
 	const anchor = { x: centred(upper, size, room), y: top + full.bounds.height * size };
-	return { height: Math.round(size * MEASURE), anchor, cropped: true, cramped: size < SMALLEST.near };
+	return { height: Math.round(size * MEASURE), anchor, cropped: true, cramped: size < SMALLEST };
 }
 
 /** The part of the frame's width that the person has. */
@@ -117,13 +119,14 @@ export function frameInSet(shot: Shot, layout: Layout, ledgeY: number | null, me
 	const top = Math.max(layout.typeBottom + 40, isWindowed(shot.set) ? LIT_FROM_Y : HIGHEST_HEAD);
 	const floor = ledgeY ?? (hasFloor(shot.set) ? FLOOR_Y : LOW_FLOOR_Y);
 	const across = room.width / upper.width;
-	if (ledgeY !== null && measures.seated) {
-		// They would seem to sit on the ledge.
-		return { ...standingOn(floor, 1, 0, 0), cramped: true };
+	if (ledgeY !== null && (measures.seated || !croppable)) {
+		// They would seem to be on the ledge.
+		return { ...standingOn(floor, 1, 0), cramped: true };
 	}
-	if (ledgeY !== null && croppable && !full.groundSpeed) {
+	if (ledgeY !== null) {
 		const size = stepped(Math.min(across, (ledgeY - top) / upper.height, LARGEST.close));
-		return hangingFrom(Math.max(top, ledgeY - upper.height * size * ABOVE_LEDGE), size, measures, room);
+		const framed = hangingFrom(Math.max(top, ledgeY - upper.height * size * ABOVE_LEDGE), size, measures, room);
+		return { ...framed, cramped: size < SMALLEST_BEHIND_LEDGE };
 	}
 	if (shot.person?.framing === 'tight') {
 		// Their back runs off the frame, which leaves it to the face and the product.
@@ -138,11 +141,11 @@ export function frameInSet(shot: Shot, layout: Layout, ledgeY: number | null, me
 	const holds = !shot.product && featuresProduct(shot.direction.person, personOf(shot).action) === 'held';
 	const closeSize = stepped(Math.min(across, holds ? LARGEST.holding : LARGEST.close));
 	const runsOffFrame = top + HEADROOM + full.bounds.height * closeSize > FRAME.height + 200;
-	if (ledgeY === null && croppable && shot.person?.framing === 'close' && runsOffFrame) {
+	if (croppable && shot.person?.framing === 'close' && runsOffFrame) {
 		return hangingFrom(top + HEADROOM, closeSize, measures, room);
 	}
 	// A stride may pass under or behind the product, but a chair or a dog may not.
-	const part = spreads ? full.bounds : upper;
+	const part = spreads ? full.bounds : grown(upper, full.groundSpeed ? (full.bounds.width - upper.width) / 4 : 0);
 	const widest = Math.min(room.width / part.width, (FRAME.width - 4 * EDGE) / full.bounds.width);
 	const size = stepped(Math.min(widest, (floor - top) / full.bounds.height, LARGEST.whole));
 	const [leftmost, rightmost] = [
@@ -152,7 +155,7 @@ export function frameInSet(shot: Shot, layout: Layout, ledgeY: number | null, me
 	const wanted = centred(part, size, room);
 	// A foot may swing out of the frame, so that the head need not go behind the product.
 	const x = full.groundSpeed && !spreads ? wanted : clamp(wanted, leftmost + EDGE, rightmost - EDGE);
-	return standingOn(floor, size, x, ledgeY === null ? SMALLEST.near : SMALLEST.far);
+	return standingOn(floor, size, x);
 }
 
 /** The person in an inset's `clear` part: from the waist up where they can be, or else standing on its `floor`. */
@@ -168,5 +171,5 @@ export function frameInInset(shot: Shot, clear: Box, floor: number, measures: Me
 	const size = stepped(
 		Math.min((floor - clear.y - HEADROOM) / full.bounds.height, (clear.width - 30) / full.bounds.width),
 	);
-	return standingOn(floor, size, centred(full.bounds, size, clear), 0);
+	return standingOn(floor, size, centred(full.bounds, size, clear));
 }

@@ -68,7 +68,7 @@ interface LayoutRequest {
 	trails: boolean;
 	/** A trigger's cue takes the lower left. */
 	cued: boolean;
-	/** A window or a patch of light begins just below the usual place for type. */
+	/** A patch of light begins just below the usual place for type. */
 	windowed: boolean;
 	/** The shape of the person's inset, if they have one. An upright one gives way to a product that would hide it. */
 	inset: 'upright' | 'wide' | 'pair' | null;
@@ -128,7 +128,7 @@ function setHeadline({ lead, punch }: Headline, typography: Typography, box: Box
 
 function setType(request: LayoutRequest, usual: Box): Layout {
 	const { headlines, typography, captioned, trails, productLeft, windowed } = request;
-	const spare = captioned && !request.role ? ALONE_EXTRA : 0;
+	const spare = captioned && !request.role && !windowed ? ALONE_EXTRA : 0;
 	const column = { ...usual, height: usual.height + spare };
 	const narrow = column.width < HEADLINE_BOX.width;
 	const align = narrow ? 'left' : typography.align;

@@ -53,11 +53,10 @@ function supportsFor(shot: Shot, subject: Subject | null): Support[] {
 	if (product === 'tabletop') {
 		return [subject.posture === 'floats' ? 'none' : 'ledge'];
 	}
-	// In a place, a floating product looks meant only as a sticker.
-	const { trim, supports } = shot.direction.treatment;
-	const afloat: Support[] = set.kind === 'place' && trim === 'shadow' && shot.fallbacks?.length ? [] : ['none'];
+	// In a place, a floating product looks pasted on.
+	const afloat: Support[] = set.kind === 'place' && shot.fallbacks?.length ? [] : ['none'];
 	if (subject.posture !== 'stands') {
-		return subject.posture === 'lies' && supports.includes('ledge') ? ['ledge', ...afloat] : afloat;
+		return subject.posture === 'lies' && !person ? ['ledge', ...afloat] : afloat;
 	}
 	return person || set.kind === 'place' ? ['ledge', ...afloat] : [on, 'podium'];
 }

@@ -1,7 +1,9 @@
 import { oklch } from 'culori';
+import { nth } from '../../lists';
 import type { ProductReading } from '../../product/types';
 import type { Random } from '../../random';
 import { mix } from '../paint/colour';
+import { DRAB_NAMES, drabColourway, type DrabName } from '../sets';
 import { type Colourway, type ColourwayName, COLOURWAYS } from '../sets/palettes';
 
 const FLAME_HUE = 40;
@@ -71,4 +73,13 @@ export function lamplit(order: Colourway[]): Colourway[] {
 			lit: mix(colourway.lit, '#ffa53c', 0.8),
 			paleOnly: false,
 		}));
+}
+
+/** One of the drab looks that could not be taken for the ad's own colours. */
+export function drabAgainst(colourways: Colourway[], position: number): DrabName {
+	const distinct = DRAB_NAMES.filter(name => {
+		const { c = 0, h = 0 } = oklch(drabColourway(name).vivid) ?? {};
+		return c < STRONG_CHROMA || colourways.every(({ hue }) => hueGap(hue, h) >= DISTINCT_HUE);
+	});
+	return nth(distinct, position);
 }

@@ -3,11 +3,11 @@ import { seededRandom } from '../../random';
 import type { Hour } from '../../script/depiction';
 import type { ProductKind } from '../../script/types';
 import { actionsFor, castFor, packFor, type Person, type StoryActions } from '../figure';
-import { DRAB_NAMES, type DrabName } from '../sets';
+import type { DrabName } from '../sets';
 import { type Colourway, SKIES_AT, type SkyName } from '../sets/palettes';
 import type { WallDesign } from '../sets/wall';
 import type { SceneInput } from '../types';
-import { colourOrder, lamplit, readPalette } from './colours';
+import { colourOrder, drabAgainst, lamplit, readPalette } from './colours';
 import { type Opening, SUITED, type Treatment, type TreatmentName, TREATMENTS, type Typography } from './treatments';
 import { type Mood, type World, WORLDS } from './worlds';
 
@@ -168,7 +168,7 @@ export function directAd(input: AdInput, take: number): Direction {
 		seed: `${random.next()} ${take}`,
 		main: itemAt(colours, ownFirst ? 0 : 1),
 		second: itemAt(colours, ownFirst ? 1 : 0),
-		drab: nth(DRAB_NAMES, Math.abs(brief.seed) + take),
+		drab: drabAgainst(colours.slice(0, 2), Math.abs(brief.seed) + take),
 		highKey: random.next() < chance && !light,
 		secondHighKey: lightness <= PALE_PRODUCT && !light,
 		material: name === 'neon' ? 'polished' : nth(random.shuffle(mood.materials), take),

@@ -1,17 +1,18 @@
 import { nth } from '../../lists';
 import { describeAction } from '../figure';
 import { drabColourway, type SetDesign } from '../sets';
-import { type Colourway, COLOURWAYS } from '../sets/palettes';
+import type { Colourway } from '../sets/palettes';
 import { type WallDesign, wallTones } from '../sets/wall';
 import type { Direction } from './direction';
 import type { Sight } from './sights';
 
 /** A place in the buyer's world, which is drab in their life before the product. */
-export function placeSet({ main, skies, drab }: Direction, { action, place, hour }: Sight): SetDesign {
-	// A room is dark, so it cannot take a pale-only colour.
-	const colourway = main.paleOnly ? COLOURWAYS.terracotta : main;
+export function placeSet(direction: Direction, { action, place, hour }: Sight, inSecond: boolean): SetDesign {
+	const { main, second, skies, drab, treatment } = direction;
+	// A place has dark tones, so it cannot take a pale-only colour.
+	const [colourway, partner] = main.paleOnly || (inSecond && !second.paleOnly) ? [second, main] : [main, second];
 	const design = { kind: 'place', name: place, sky: skies[hour], colourway } as const;
-	return describeAction(action).today ? { ...design, drab } : design;
+	return describeAction(action).today ? { ...design, drab } : { ...design, grade: { stock: treatment.stock, partner } };
 }
 
 function wall(colourway: Colourway, pale: boolean, design: Omit<WallDesign, 'tones'>): SetDesign {

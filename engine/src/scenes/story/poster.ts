@@ -1,4 +1,5 @@
 import { itemAt } from '../../lists';
+import { featuresProduct } from '../figure';
 import type { SceneInput } from '../types';
 import type { Shot } from './storyboard';
 import { letteringOf } from './titles';
@@ -7,16 +8,28 @@ import { letteringOf } from './titles';
 const SETTLED_SECONDS = 0.4;
 const BEFORE_CUT_SECONDS = 0.1;
 
+/** A shot that is mostly in the next scene, or the last, stands for that one. */
+const BORROWED = 6;
+
 export interface Poster {
 	shot: Shot;
 	seconds: number;
 }
 
+function worthOf({ moment, person, product, sensation, direction }: Shot): number {
+	if (moment === 'hook' || moment === 'loop') {
+		return moment === 'hook' ? 10 : 0;
+	}
+	const pack = person && featuresProduct(direction.person, person.action);
+	const shown = product || pack === 'held' ? 2.5 : pack ? 1.5 : 0;
+	return shown + (person ? 1.5 : sensation ? 3.5 : 0);
+}
+
 /** The frames of a shot that could stand for its scene, and how well: best is a whole sentence over buyer and product. */
 function candidates(shot: Shot, input: SceneInput, from: number, to: number): (Poster & { worth: number })[] {
 	const [start, end] = [Math.max(from, shot.startSec), Math.min(to, shot.endSec) - BEFORE_CUT_SECONDS];
-	const seen =
-		shot.moment === 'hook' ? 10 : (shot.product ? 2 : 0) + (shot.person ? 1.5 : 0) + Math.min(1, end - start);
+	const isBorrowed = end - start < (shot.endSec - shot.startSec) * 0.45;
+	const seen = worthOf(shot) + Math.min(1, end - start) - (isBorrowed ? BORROWED : 0);
 	const plain = { shot, seconds: Math.max(end, (start + end + BEFORE_CUT_SECONDS) / 2), worth: seen };
 	const titled = letteringOf(shot, input).flatMap(({ title, before, later }, position, lines) => {
 		const gone = Math.min(later.words[0]?.startSec ?? Infinity, lines[position + 1]?.startSec ?? Infinity);

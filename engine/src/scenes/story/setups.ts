@@ -54,7 +54,8 @@ function staged(staging: Staging, place: SetDesign, behind: SetDesign): Pick<Set
 export function setupsOf(passages: Passage[], direction: Direction, pack: Subject | null): Setup[] {
 	const { treatment, turn, edit } = direction;
 	const features = (action: ActionName) => pack && featuresProduct(direction.person, action);
-	const sights = sightsOf(passages, direction, features('showProduct') === 'held');
+	const canHandle = features('showProduct') === 'held';
+	const sights = sightsOf(passages, direction, canHandle);
 	const counts = new Map<string, number>();
 	function next(list: string): number {
 		const count = counts.get(list) ?? 0;
@@ -62,6 +63,9 @@ export function setupsOf(passages: Passage[], direction: Direction, pack: Subjec
 		return count;
 	}
 	const backdrop = () => backdropAt(direction, next('backdrop'));
+	// Each place keeps one of the ad's two colours.
+	const places = [...new Set(sights.filter(({ action }) => !describeAction(action).today).map(({ place }) => place))];
+	const located = (sight: Sight) => placeSet(direction, sight, places.indexOf(sight.place) % 2 === 1);
 	const seen = (action: ActionName, close: boolean) =>
 		({ action, framing: close && suitsCloseShot(direction, action) ? 'close' : 'whole' }) as const;
 
@@ -76,7 +80,7 @@ export function setupsOf(passages: Passage[], direction: Direction, pack: Subjec
 		const count = next('today');
 		const staging = nth(treatment.today, count);
 		return {
-			...staged(staging, placeSet(direction, sight), drabBackdrop(direction, count)),
+			...staged(staging, located(sight), drabBackdrop(direction, count)),
 			person: seen(sight.action, count % 2 === 1),
 			product: null,
 			swapped: count % 2 === 1,
@@ -84,7 +88,7 @@ export function setupsOf(passages: Passage[], direction: Direction, pack: Subjec
 	}
 
 	function alone(sight: Sight, wanted: Staging, close: boolean): Setup {
-		const [place, staging] = [placeSet(direction, sight), stagingFor(sight.action, wanted)];
+		const [place, staging] = [located(sight), stagingFor(sight.action, wanted)];
 		return {
 			...(staging === 'place' ? { set: place } : staged(staging, place, backdrop())),
 			person: seen(sight.action, close),
@@ -105,9 +109,11 @@ export function setupsOf(passages: Passage[], direction: Direction, pack: Subjec
 	function together(sight: Sight, essential: boolean, wanted = nth(treatment.together, next('together'))): Setup {
 		const count = next('paired');
 		const staging = stagingFor(sight.action, wanted);
-		const [place, behind] = [placeSet(direction, sight), backdrop()];
+		const [place, behind] = [located(sight), backdrop()];
 		const on = treatment.supports.find(support => support === 'ledge');
-		const apart = essential ? { set: behind, inset: place } : { set: place, product: null };
+		const person = { action: 'showProduct', framing: 'close' } as const;
+		const inHand = { set: place, product: null, person, swapped: !direction.productLeft };
+		const apart = essential ? (canHandle ? inHand : { set: behind, inset: place }) : { set: place, product: null };
 		const onBackdrop = essential && stagingFor(sight.action, 'backdrop') === 'backdrop' ? [{ set: behind, on }] : [];
 		return {
 			...staged(staging, place, behind),
@@ -128,12 +134,12 @@ export function setupsOf(passages: Passage[], direction: Direction, pack: Subjec
 	/** The product in the buyer's place, or on a backdrop if it cannot stand there. */
 	function onLocation(sight: Sight): Setup {
 		const plain = hero(sight, 'hero');
-		return { ...plain, set: placeSet(direction, sight), on: 'ledge', fallbacks: [{ set: plain.set, on: undefined }] };
+		return { ...plain, set: located(sight), on: 'ledge', fallbacks: [{ set: plain.set, on: undefined }] };
 	}
 
 	function tabletop(sight: Sight, sensation?: Sensation): Setup {
 		const standIn = seen(sight.action, false);
-		return { set: placeSet(direction, sight), person: null, product: 'tabletop', on: 'ledge', sensation, standIn };
+		return { set: located(sight), person: null, product: 'tabletop', on: 'ledge', sensation, standIn };
 	}
 
 	const lived = sights.filter((_, position) => itemAt(passages, position).moment === 'life');
@@ -142,8 +148,7 @@ export function setupsOf(passages: Passage[], direction: Direction, pack: Subjec
 		backdrop: sight => together(sight, true, 'backdrop'),
 		place: sight => together(sight, true, 'place'),
 		inset: sight => together(sight, true, 'inset'),
-		inHand: sight =>
-			features('showProduct') === 'held' ? holding({ ...sight, action: 'showProduct' }, 'place') : null,
+		inHand: sight => (canHandle ? holding({ ...sight, action: 'showProduct' }, 'place') : null),
 		tabletop(sight) {
 			const sensation = passages.find(passage => passage.sensation)?.sensation;
 			return pack?.posture === 'stands' && sensation ? tabletop(sight, sensation) : null;
@@ -154,7 +159,7 @@ export function setupsOf(passages: Passage[], direction: Direction, pack: Subjec
 				action !== lower.action && place !== lower.place && isNarrow(direction, action);
 			const other = [sight, ...lived].find(one => differs(one) && !describeAction(one.action).today) ?? sight;
 			const upper = direction.contrastsLives ? itemAt(lived, 0) : other;
-			const upperInset = { set: placeSet(direction, upper), action: upper.action };
+			const upperInset = { set: located(upper), action: upper.action };
 			return pack && pack.height > pack.width ? { ...together(lower, true, 'inset'), upperInset } : null;
 		},
 	};
@@ -163,7 +168,7 @@ export function setupsOf(passages: Passage[], direction: Direction, pack: Subjec
 
 	const isElsewhere = ({ place, action }: Sight) => place !== first.place && !describeAction(action).today;
 	const setups: Setup[] = [];
-	const inSight = ({ product, person }: Setup) => product || (person && features(person.action) === 'held');
+	const inSight = ({ product, person }: Setup) => product || (person && features(person.action));
 
 	function life(sight: Sight, position: number): Setup {
 		const { action } = sight;
@@ -175,9 +180,9 @@ export function setupsOf(passages: Passage[], direction: Direction, pack: Subjec
 		const named =
 			passages[position - 1]?.moment === 'hero' && passages[position - 1]?.text === passages[position]?.text;
 		const feature = features(action);
-		const essential = absence >= LONGEST_ABSENCE || (named && !feature);
+		const essential = absence >= LONGEST_ABSENCE || (named && !canHandle);
 		const isVision = position === vision;
-		const welcome = absence > 0 && !feature && !isVision && isNarrow(direction, action);
+		const welcome = (absence > 0 || named) && !feature && !isVision && isNarrow(direction, action);
 		const staging = isVision ? 'place' : nth(treatment.alone, next('staging'));
 		if (feature === 'held') {
 			return holding(sight, staging);

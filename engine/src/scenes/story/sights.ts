@@ -98,8 +98,12 @@ export function sightsOf(passages: Passage[], direction: Direction, canHandle: b
 	function opening(passage: Passage): Sight {
 		const narrow = (action: ActionName) => isNarrow(direction, action);
 		const planned = passage.depiction && asked(passage.depiction);
-		const otherwise = [...story.becomes, ...story.closeUps].find(narrow) ?? story.becomes[0];
-		return planned && narrow(planned.action) ? planned : improvised(passage, otherwise);
+		const otherwise =
+			[...story.becomes, ...story.closeUps].find(action => narrow(action) && !HANDLING.includes(action)) ??
+			story.becomes[0];
+		return planned && narrow(planned.action) && !HANDLING.includes(planned.action)
+			? planned
+			: improvised(passage, otherwise);
 	}
 
 	return passages.map((passage, position) => {

@@ -1,6 +1,7 @@
 import type { ProductKind } from '../../script/types';
 import type { PageName } from '../sets/pages';
 import type { ColourwayName } from '../sets/palettes';
+import type { StockName } from '../sets/stocks';
 import type { Face } from '../type';
 
 export interface Typography {
@@ -30,6 +31,8 @@ export interface Treatment {
 	backdrops: (PageName | 'wall' | 'lens')[];
 	/** The colours that go with the product's own, if not those of the buyer's world. */
 	colours?: ColourwayName[];
+	/** How the buyer's places take the ad's colours. */
+	stock: StockName;
 	/** An ad takes one. If its product does not suit it, the ad opens in the first of `together`. */
 	openings: Opening[];
 	/** Each list is taken in turn: for the buyer's moment today, for them alone later, and for them with the product. */
@@ -53,6 +56,7 @@ export const TREATMENTS = {
 		type: { entrance: 'drop', dress: 'plain' },
 		cuts: ['flare', 'punch'],
 		backdrops: ['wall'],
+		stock: 'glow',
 		openings: ['backdrop', 'inHand', 'tabletop'],
 		today: ['backdrop'],
 		alone: ['place', 'backdrop'],
@@ -70,6 +74,7 @@ export const TREATMENTS = {
 		cuts: ['flare'],
 		backdrops: ['lens'],
 		colours: ['marigold', 'terracotta', 'teal'],
+		stock: 'split',
 		openings: ['place', 'inHand', 'tabletop'],
 		today: ['place', 'backdrop'],
 		alone: ['place', 'backdrop', 'place'],
@@ -87,6 +92,7 @@ export const TREATMENTS = {
 		cuts: ['whip'],
 		backdrops: ['plate', 'alcove', 'orbit', 'cover'],
 		colours: ['terracotta', 'emerald', 'crimson', 'cobalt'],
+		stock: 'matte',
 		openings: ['backdrop', 'twoLives', 'inHand'],
 		today: ['place', 'backdrop'],
 		alone: ['place', 'inset', 'backdrop'],
@@ -103,6 +109,7 @@ export const TREATMENTS = {
 		type: { entrance: 'pop', dress: 'outline' },
 		cuts: ['punch'],
 		backdrops: ['sunburst', 'chequers', 'waves', 'rosette'],
+		stock: 'candy',
 		openings: ['backdrop', 'twoLives', 'tabletop'],
 		today: ['backdrop', 'inset'],
 		alone: ['place', 'backdrop', 'inset'],
@@ -119,6 +126,7 @@ export const TREATMENTS = {
 		type: { entrance: 'stretch', dress: 'plain' },
 		cuts: ['whip', 'punch'],
 		backdrops: ['slash', 'chevrons', 'screen'],
+		stock: 'hard',
 		openings: ['backdrop', 'twoLives', 'place'],
 		today: ['place', 'backdrop'],
 		alone: ['place', 'backdrop'],
@@ -136,6 +144,7 @@ export const TREATMENTS = {
 		cuts: ['punch', 'flare'],
 		backdrops: ['halo', 'portal', 'bars', 'prism'],
 		colours: ['plum', 'cobalt', 'teal', 'rose'],
+		stock: 'electric',
 		openings: ['backdrop', 'place', 'inHand'],
 		today: ['place'],
 		alone: ['place', 'backdrop'],
@@ -153,6 +162,7 @@ export const TREATMENTS = {
 		cuts: ['whip'],
 		backdrops: ['squared', 'kraft', 'gingham', 'diary'],
 		colours: ['sage', 'azure', 'crimson', 'marigold'],
+		stock: 'faded',
 		openings: ['twoLives', 'inset'],
 		today: ['inset'],
 		alone: ['inset', 'place'],
@@ -170,6 +180,7 @@ export const TREATMENTS = {
 		cuts: ['flare'],
 		backdrops: ['pool', 'bubbles', 'reeds', 'ripples'],
 		colours: ['teal', 'azure', 'terracotta'],
+		stock: 'rinsed',
 		openings: ['backdrop', 'tabletop', 'inHand'],
 		today: ['place'],
 		alone: ['place', 'backdrop'],
