@@ -86,7 +86,7 @@ function pouring(stage: Stage): Motion {
 	const levelAt = (seconds: number) =>
 		lerp(glass.bottom, glass.full, lerp(FIRST_FILL, 1, easeSinOut(clamp(seconds / FILL_SECONDS, 0, 1))));
 	const [bead, churn] = [drop(liquid), haze(liquid.foam ?? liquid.glow)];
-	const bubbles = bubblesIn(stage, glass, liquid, liquid.clarity > 0.1 ? 70 : 0, levelAt);
+	const bubbles = bubblesIn(stage, glass, liquid, liquid.foam || liquid.clarity >= 0.5 ? 70 : 14, levelAt);
 	const leaping = swarm(18, () => {
 		const [start, side, high, size] = [
 			random.next(),
@@ -103,7 +103,14 @@ function pouring(stage: Stage): Motion {
 	return glassOf(stage, liquid, glass, seconds => {
 		const level = levelAt(seconds) + Math.sin(seconds * 13) * 2;
 		const deep = (level - glass.bottom) / 260;
-		const cloud = put(churn, streamX(glass, level) * 0.4, deep * 80 - level, glass.radiusAt(level) / 130, 0.55, deep);
+		const cloud = put(
+			churn,
+			streamX(glass, level) * 0.4,
+			deep * 80 - level,
+			glass.radiusAt(level) / 130,
+			liquid.foam ? 0.55 : 0.25,
+			deep,
+		);
 		const pour = between(falling(seconds * 5), -FRAME.height, 4 - level);
 		return filled(level, 0.55 + 0.45 * Math.min(1, seconds / 2), [
 			between(cloud, -level, 0),

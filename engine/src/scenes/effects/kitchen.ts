@@ -16,7 +16,9 @@ import { onTable } from './table';
 import type { Effect, Motion, Stage } from './types';
 import { plume, steamRound } from './vapour';
 
-const ELEVATION = 0.36;
+const BREWERS = /\b(?:kettle|teapot|coffee|espresso)\b/i;
+/** The lens looks into a vessel only if the name tells what is in it. Otherwise it is nearly level with the rim. */
+const ELEVATION = { into: 0.36, level: 0.11 };
 const CHINA = '#f6f1e8';
 const HEAT = '#ff8a2a';
 const OIL = '#ffd98a';
@@ -24,9 +26,9 @@ const VESSEL: Box = { x: -290, y: -360, width: 620, height: 470 };
 /** The height of what is in each vessel, as it is seen. */
 const BRIM = { cup: 222, bowl: 178, pan: 44 };
 
-function vessel(name: unknown[], { lighting }: Stage, surfaces: () => Surface[], box = VESSEL): Draw {
+function vessel(name: unknown[], { lighting }: Stage, full: boolean, surfaces: () => Surface[], box = VESSEL): Draw {
 	return sprite([...name, lighting], box, { resolution: 0.8, blur: 0.8 }, pen =>
-		paintSolids(pen, box, 1.2, ELEVATION, surfaces()),
+		paintSolids(pen, box, 1.2, ELEVATION[full ? 'into' : 'level'], surfaces()),
 	);
 }
 
@@ -67,7 +69,7 @@ function handle(path: [number, number][], thick: number, wide: number, material:
 
 function cup(stage: Stage): Draw {
 	const liquid = namedLiquid(stage);
-	return vessel(['cup', liquid], stage, () => {
+	return vessel(['cup', liquid], stage, liquid !== null, () => {
 		const china = (dim?: (u: number, v: number) => number) => glazed(CHINA, stage.lighting, 0.8, dim);
 		const drink = liquid && ramp(liquid.deep, liquid.body, liquid.glow);
 		// prettier-ignore
@@ -80,15 +82,14 @@ function cup(stage: Stage): Draw {
 	});
 }
 
-/** With a food that the name does not tell, nothing shows above the rim. */
 function bowl(stage: Stage): Draw {
 	const food = namedLiquid(stage);
 	const glaze = mix(stage.lighting.mid, stage.pale ? '#27323a' : '#56626a', 0.6);
-	return vessel(['bowl', food, glaze], stage, () => [
+	return vessel(['bowl', food, glaze], stage, food !== null, () => [
 		// prettier-ignore
 		turned(
 			[[98, 0], [102, 20], [112, 24], [200, 76], [240, 170], [246, 218], [238, 224], [232, 210], [214, 130], [130, 50], [0, 40]],
-			glazed(food ? glaze : CHINA, stage.lighting, 0.7, (_, v) => (0.55 + 0.45 * smoothStep(0.1, 0.4, v)) * (1 - 0.5 * smoothStep(0.62, 0.9, v))),
+			glazed(glaze, stage.lighting, 0.7, (_, v) => (0.55 + 0.45 * smoothStep(0.1, 0.4, v)) * (1 - 0.5 * smoothStep(0.62, 0.9, v))),
 		),
 		...(food ? [filling(229, 190, food.clarity > 0.1 ? 3 : 46, creamy(food))] : []),
 	]);
@@ -98,6 +99,7 @@ function pan(stage: Stage): Draw {
 	return vessel(
 		['pan'],
 		stage,
+		true,
 		() => {
 			const oil = ramp('#120c08', '#5a3410', '#f0b050');
 			return [
@@ -133,6 +135,7 @@ function spoon(stage: Stage, food: Liquid | null): Draw {
 	return vessel(
 		['spoon', food],
 		stage,
+		food !== null,
 		() => {
 			const metal = steel(stage.lighting);
 			const oval = (height: (u: number, v: number) => number, size: number, material: Material): Surface => ({
@@ -192,17 +195,24 @@ function spooning(stage: Stage): Motion {
 			const lift = easeCubicInOut(clamp(0.2 + seconds / 2.2, 0, 1));
 			const [x, y] = [lift * 14 - 20, -BRIM.bowl - 50 - lift * 250 - seconds * 6];
 			const strand = thread ? [put(thread, x - 26, y, 1.25 - 0.55 * lift, 1, (-BRIM.bowl - 22 - y) / 320)] : [];
-			return [...shadow, dish, ...strand, put(lifted, x, y, 1.15)];
+			const raised = put(lifted, x, y, 1.15);
+			return [...shadow, ...(food ? [dish, ...strand, raised] : [raised, dish])];
 		}),
 	);
 }
 
+/** With no vessel to show, the effect comes from the product's own edge. */
+function atProduct(stage: Stage): Stage {
+	const { box, heart } = stage;
+	return { ...stage, heart: { ...heart, x: box.x + box.width * 0.8 } };
+}
+
 function steaming(stage: Stage): Motion {
-	const drunk = stage.kind === 'drinks';
-	if (!drunk && stage.kind !== 'food') {
-		return steamRound(stage);
+	const drunk = stage.kind === 'drinks' || BREWERS.test(stage.name);
+	if (!drunk && stage.kind !== 'food' && stage.kind !== 'kitchen') {
+		return steamRound(atProduct(stage));
 	}
-	const still = [...footShadow(stage, drunk ? 240 : 160), drunk ? cup(stage) : bowl(stage)];
+	const [shadow, dish] = [footShadow(stage, drunk ? 240 : 160), drunk ? cup(stage) : bowl(stage)];
 	const y = 10 - BRIM[drunk ? 'cup' : 'bowl'];
 	const plumes = [-50, 50].map((x, variant) => plume(stage, { x, y }, 270, 760, variant));
 	return together(
@@ -211,7 +221,7 @@ function steaming(stage: Stage): Motion {
 			stage,
 			520,
 			800,
-			together(() => still, ...plumes),
+			together(() => shadow, ...(namedLiquid(stage) ? [() => [dish], ...plumes] : [...plumes, () => [dish]])),
 		),
 	);
 }
@@ -250,7 +260,7 @@ function sizzleRound(stage: Stage): Motion {
 function frying(stage: Stage): Motion {
 	// A second pan would be taken for the product.
 	if (stage.kind !== 'food') {
-		return sizzleRound(stage);
+		return sizzleRound(atProduct(stage));
 	}
 	const { random } = stage;
 	const [skillet, heat, blister] = [pan(stage), haze(HEAT), bubble(OIL, '#3a1c06', 24)];

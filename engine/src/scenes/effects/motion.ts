@@ -91,7 +91,7 @@ export function fadedUnder(draw: Draw, top: number): Draw[] {
 	if (Math.max(y, draw.y) >= top + FADE) {
 		return [draw];
 	}
-	if (height < SMALL) {
+	if (!draw.clip && height < SMALL) {
 		return y > top ? [dimmed(y)] : [];
 	}
 	const parts = [...strips(top + 2, top + 2 + FADE, FADE_PITCH, dimmed), between(draw, top + 2 + FADE, FRAME.height)];

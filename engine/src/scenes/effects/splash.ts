@@ -91,8 +91,8 @@ function spray({ heart, floor, top, random }: Stage, liquid: Liquid, wide: numbe
 		const near = position % 9 === 0;
 		const size = near ? random.between(0.24, 0.4) : 0.04 + 0.13 * random.next() ** 2;
 		return seconds => {
-			const flown = slowMotion(seconds) * reach;
-			const y = floor - (floor - top) * flown * (1.1 - 0.55 * lean * lean) + seconds * seconds * 5;
+			const flown = lerp(0.22, 1, slowMotion(seconds)) * reach;
+			const y = floor - Math.min(floor - top, wide * 1.9) * flown * (1.1 - 0.55 * lean * lean) + seconds * seconds * 5;
 			return put(
 				near ? soft : sharp,
 				heart.x + lean * wide * flown,

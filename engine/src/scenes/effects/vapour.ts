@@ -28,7 +28,7 @@ export function plume(stage: Stage, foot: Point, width: number, height: number, 
 			const along = y + swirl(x / 220 + 31, y / 330) * 130;
 			const veil = grain(across / 150, along / 760);
 			const folded = veil > 0 ? Math.exp(-veil * 2.6) : Math.exp(veil * 9);
-			return withAlpha(tone, (0.2 + 0.62 * folded) * bell(across, 0, 92) * smoothStep(200, 140, Math.abs(x)));
+			return withAlpha(tone, (0.24 + 0.7 * folded) * bell(across, 0, 92) * smoothStep(200, 140, Math.abs(x)));
 		});
 	});
 	return seconds => {
@@ -45,9 +45,8 @@ export function plume(stage: Stage, foot: Point, width: number, height: number, 
 export function steamRound(stage: Stage): Motion {
 	const { heart, box, floor, top } = stage;
 	const reach = Math.min(400, box.width / 2 + 30);
-	const sides = Math.abs(heart.x - box.x - box.width / 2) < 1 ? [-reach, reach, -reach * 0.7, reach * 0.7] : [-70, 70];
-	const plumes = sides.map((side, variant) => {
-		return plume(stage, { x: heart.x + side, y: floor }, 400, Math.min(1080, floor - top + 100), variant);
+	const plumes = [-reach, reach, 0].map((side, variant) => {
+		return plume(stage, { x: heart.x + side, y: floor }, 460, Math.min(1080, floor - top + 100), variant);
 	});
 	return together(shade(stage), ...plumes);
 }

@@ -21,6 +21,7 @@ const TABLETOP = {
 	aside: { right: 560, bottom: 1540, centreX: 300, gravity: 0.85 },
 	centred: { left: 220, right: 860, bottom: 1440, gravity: 0.7 },
 };
+const CLOSE_UP = { left: 150, right: 930, bottom: 1560 };
 const CUE_GAP = 16;
 const BESIDE_CUE_LEAST_SIZE = 0.75;
 const PUSH = 0.07;
@@ -35,7 +36,7 @@ export function placePhoto(whole: Subject, role: Shot['product'], typeBottom: nu
 		left: MARGIN,
 		right: FRAME.width - MARGIN,
 		top: typeBottom + SHADE_ROOM,
-		bottom: role === 'paired' ? SHARED_BASE : role === 'closeUp' ? 1840 : 1700,
+		bottom: role === 'paired' ? SHARED_BASE : 1700,
 		centreX: FRAME.width / 2,
 		gravity: 0.35,
 	};
@@ -44,7 +45,8 @@ export function placePhoto(whole: Subject, role: Shot['product'], typeBottom: nu
 		const beside = placeProduct(subject, 0, { ...stage, left: CUE_BOX.x + CUE_BOX.width + CUE_GAP });
 		return role === 'paired' || beside.scale < above.scale * BESIDE_CUE_LEAST_SIZE ? above : beside;
 	}
-	return placeProduct(subject, 0, role === 'tabletop' ? { ...stage, ...TABLETOP[aside ? 'aside' : 'centred'] } : stage);
+	const room = role === 'tabletop' ? TABLETOP[aside ? 'aside' : 'centred'] : role === 'closeUp' ? CLOSE_UP : {};
+	return placeProduct(subject, 0, { ...stage, ...room });
 }
 
 /** A set with no layers of its own, since the photo is the place. */
