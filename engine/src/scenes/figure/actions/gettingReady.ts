@@ -156,6 +156,7 @@ export const GETTING_READY = {
 	packSuitcase: {
 		...INDOORS,
 		phrase: 'kneeling to pack an open suitcase',
+		onFeet: true,
 		room: 'bedroom',
 		waist: 0,
 		motion: toAndFro(by => ({

@@ -37,6 +37,7 @@ export const DANCE = { seconds: 1.2, yaw: 90, wind: 0.3, swirl: 0.25, motion: DA
 export const HIGH_SPIRITS = {
 	twirl: {
 		phrase: 'dancing a few light steps',
+		onFeet: true,
 		manly: STEPPING,
 		seconds: 1.6,
 		yaw: 90,
@@ -76,6 +77,7 @@ export const HIGH_SPIRITS = {
 	},
 	skipRope: {
 		phrase: 'skipping rope',
+		onFeet: true,
 		seconds: 0.6,
 		yaw: 90,
 		waist: 0,

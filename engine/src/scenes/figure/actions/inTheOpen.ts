@@ -56,6 +56,7 @@ export const IN_THE_OPEN = {
 	campfire: {
 		...OUTDOORS,
 		phrase: 'warming both hands at a campfire, with the tent behind',
+		onFeet: true,
 		calm: undefined,
 		waist: 0,
 		rest: [-31, 28],
@@ -74,6 +75,7 @@ export const IN_THE_OPEN = {
 	plantSeedling: {
 		...OUTDOORS,
 		phrase: 'kneeling with a trowel to plant a seedling',
+		onFeet: true,
 		seconds: 2.4,
 		waist: 0,
 		motion: toAndFro(by => ({

@@ -4,13 +4,18 @@ import { flung, type Leg, planted, toAndFro } from '../pose';
 import { BISTRO_CHAIR, bistroTable, CUP_AND_SAUCER, RAIL_TOP, railing, STOOP } from '../props/street';
 import { steam } from '../props/things';
 import { bicycle, BIKE_GRIP, BIKE_STRIDE, CAR_STRIDE, hubcaps, pedalAt, TAXI, TOWN_CAR } from '../props/vehicles';
-import { place, type Spot } from '../shapes';
+import { place, type Shape, type Spot } from '../shapes';
 import type { Person } from '../types';
 import { FREE_HAND, POSED } from './poses';
 import { aimed, BACK, DOWN, footAt, handAt, trunk } from './sideOn';
 
 const OUTDOORS = { ...POSED, seconds: 3.2, setting: 'outdoors' } as const;
-const TAXI_AT: Spot = [90, 0];
+const TAXI_AT: Spot = [98, 0];
+const TAXI_SCALE = 1.25;
+
+function inStreet(part: Shape[]): Shape[] {
+	return place(part, TAXI_AT, { scale: TAXI_SCALE });
+}
 
 /** The ball of the foot stays on the pedal, and the heel drops as it pushes. */
 function pedalling(phase: number): Leg {
@@ -43,18 +48,19 @@ export const IN_TOWN = {
 			leftLeg: planted(5, -34, by(-36, -52)),
 			rightLeg: planted(5, 6),
 		})),
-		props: () => place(TAXI.body, TAXI_AT),
-		cutOut: () => place(TAXI.grille, TAXI_AT),
+		props: () => inStreet(TAXI.body),
+		cutOut: () => inStreet(TAXI.grille),
 		light: () => ({
-			shapes: place(TAXI.lamps, TAXI_AT),
+			shapes: inStreet(TAXI.lamps),
 			color: '#ffc83c',
-			centre: [TAXI_AT[0], 92],
+			centre: [TAXI_AT[0], 92 * TAXI_SCALE],
 			halo: 24,
-			reach: 76,
+			reach: 92,
 		}),
 	},
 	cycle: {
 		phrase: 'riding a bicycle',
+		onFeet: true,
 		setting: 'outdoors',
 		seconds: 1.2,
 		yaw: 90,

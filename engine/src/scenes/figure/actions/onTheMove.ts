@@ -69,7 +69,7 @@ function underArm(mat: Shape[], { right }: Moment): Shape[] {
 }
 
 export const ON_THE_MOVE = {
-	run: { phrase: 'running', setting: 'outdoors', seconds: 22 / 30, yaw: 90, wind: 1, ...running() },
+	run: { phrase: 'running', onFeet: true, setting: 'outdoors', seconds: 22 / 30, yaw: 90, wind: 1, ...running() },
 	walk: { phrase: 'walking with head high', ...walk((phase, pose) => ({ chest: swagger(phase, pose).chest })) },
 	stride: { phrase: 'striding along as if on a catwalk', ...walk(swagger), wind: 0.6 },
 	carryMat: {

@@ -142,6 +142,7 @@ export const RUNNING_LATE = {
 	chairPile: {
 		...TODAY,
 		phrase: 'dropping one more top on a chair heaped with clothes',
+		onFeet: true,
 		setting: 'indoors',
 		room: 'bedroom',
 		waist: 12,

@@ -200,6 +200,7 @@ export const TRAINING = {
 	quadStretch: {
 		...POSED,
 		phrase: 'stretching a leg before setting off',
+		onFeet: true,
 		motion: toAndFro(by => ({
 			root: TALL,
 			hips: opened(by(10, 15), 10),
@@ -214,6 +215,7 @@ export const TRAINING = {
 	dancerPose: {
 		...POSED,
 		phrase: 'balancing in a yoga dancer’s pose',
+		onFeet: true,
 		props: mat,
 		motion: toAndFro(by => ({
 			root: TALL,
@@ -237,6 +239,7 @@ export const TRAINING = {
 	},
 	treePose: {
 		phrase: 'balancing in a yoga tree pose',
+		onFeet: true,
 		props: mat,
 		seconds: 4,
 		yaw: 0,
@@ -254,6 +257,7 @@ export const TRAINING = {
 	},
 	warrior: {
 		phrase: 'holding a yoga warrior pose',
+		onFeet: true,
 		props: mat,
 		seconds: 4,
 		yaw: 0,
@@ -284,6 +288,7 @@ export const TRAINING = {
 	},
 	summit: {
 		phrase: 'standing on a summit with a backpack, looking out',
+		onFeet: true,
 		setting: 'outdoors',
 		seconds: 3.2,
 		yaw: 82,

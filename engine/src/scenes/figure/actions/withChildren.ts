@@ -69,6 +69,7 @@ const PICTURE_BOOK = {
 export const WITH_CHILDREN = {
 	pushPram: {
 		phrase: 'pushing a pram',
+		onFeet: true,
 		setting: 'outdoors',
 		seconds: 1.2,
 		yaw: 90,
@@ -86,6 +87,7 @@ export const WITH_CHILDREN = {
 	floorPlay: {
 		...AT_HOME,
 		phrase: 'on the floor with a small child, stacking blocks',
+		onFeet: true,
 		waist: 0,
 		motion: toAndFro(by => ({
 			...trunk([0, 29], 2, by(8, 18), by(2, 14)),

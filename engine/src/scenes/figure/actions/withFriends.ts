@@ -89,6 +89,7 @@ export const WITH_FRIENDS = {
 	picnic: {
 		...TOGETHER,
 		phrase: 'laughing with a friend on a picnic blanket',
+		onFeet: true,
 		setting: 'outdoors',
 		seconds: 3.2,
 		waist: 0,

@@ -121,6 +121,7 @@ function curledUpWith(pet: Person['pet']) {
 export const WITH_PETS = {
 	dogRun: {
 		phrase: 'running with the dog',
+		onFeet: true,
 		setting: 'outdoors',
 		seconds: 22 / 30,
 		yaw: 90,
@@ -139,6 +140,7 @@ export const WITH_PETS = {
 	dogSniff: {
 		...POSED,
 		phrase: 'waiting fondly on the lead while the dog sniffs',
+		onFeet: true,
 		setting: 'outdoors',
 		waist: 0,
 		motion: toAndFro(by => ({
@@ -157,6 +159,7 @@ export const WITH_PETS = {
 	},
 	throwBall: {
 		phrase: 'throwing a ball for the dog',
+		onFeet: true,
 		setting: 'outdoors',
 		seconds: 2.4,
 		yaw: 90,

@@ -62,6 +62,7 @@ const CROSS_LEGGED = { knee: [1, 0.04, 0.5], toeOut: -70 } as const;
 export const WORKING_OUT = {
 	squat: {
 		phrase: 'squatting with a kettlebell',
+		onFeet: true,
 		seconds: 2.4,
 		yaw: 90,
 		waist: 0,
@@ -113,6 +114,7 @@ export const WORKING_OUT = {
 	},
 	meditate: {
 		phrase: 'sitting cross-legged on a mat, breathing slowly',
+		onFeet: true,
 		seconds: 4,
 		yaw: 0,
 		calm: ALWAYS,

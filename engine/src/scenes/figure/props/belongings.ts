@@ -55,16 +55,6 @@ export function candleLight([x, y]: Spot, phase: number): Light {
 	return { shapes: place([flame], [x, y]), color: FLAME_COLOUR, centre: [x, y + 4], halo, reach: 62 };
 }
 
-export function counter(left: number, right: number, top: number): Shape[] {
-	return [
-		slab(left, top - 4, right, top),
-		slab(left + 4, top - 18, right - 3, top - 3),
-		line(1.8, [left + 7, top - 5], [left + 7, 0]),
-		line(1.8, [right - 6, top - 5], [right - 6, 0]),
-		slab(left + 7, 20, right - 6, 23),
-	];
-}
-
 export const JEWEL_BOX = [
 	slab(-4, 0, 4, 4),
 	line(1.1, [4, 4], [7, 11]),
