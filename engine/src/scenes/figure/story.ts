@@ -87,8 +87,12 @@ export function actionsFor(
 	const allowed = (actions: readonly ActionName[] = []) =>
 		actions.map(varied).filter(name => !(restricted && ACTIONS[name].swallows));
 	// A garment that is the product stays on.
-	const suitable = (actions: readonly ActionName[]) =>
-		allowed(actions).filter(name => !(use.wears && ACTIONS[name].dressed));
+	function changesClothes(name: ActionName): boolean {
+		const { wears } = use;
+		const worn = wears && ACTIONS[name].dressed?.({ ...MODEL, out: wears, article }).out;
+		return worn !== undefined && (worn.top !== wears?.top || worn.bottom !== wears.bottom);
+	}
+	const suitable = (actions: readonly ActionName[]) => allowed(actions).filter(name => !changesClothes(name));
 	const carries = (name: ActionName) => article !== undefined && shows(name, article);
 	const carriersFirst = (actions: ActionName[]) =>
 		random.shuffle([...new Set(actions)]).sort((a, b) => Number(carries(b)) - Number(carries(a)));
@@ -121,9 +125,9 @@ export function actionsFor(
 		uses,
 		permit(name) {
 			const fitted = withVessel(name, article);
-			const { swallows, dressed, today: isToday } = ACTIONS[fitted];
-			const changesClothes = use.wears && dressed && !isToday && !uses.includes(fitted);
-			return (restricted && swallows && !isToday) || changesClothes || barred.includes(fitted) ? undefined : fitted;
+			const { swallows, today: isToday } = ACTIONS[fitted];
+			const unfit = !isToday && ((restricted && swallows) || changesClothes(fitted));
+			return unfit || barred.includes(fitted) ? undefined : fitted;
 		},
 		indoors: life.indoors ?? false,
 	};

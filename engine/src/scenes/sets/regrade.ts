@@ -1,3 +1,4 @@
+import type { Channels } from '../paint/colour';
 import { gradeForType, type Inks } from '../paint/finish';
 import type { Layer, StageSet } from './types';
 
@@ -5,7 +6,7 @@ import type { Layer, StageSet } from './types';
 export interface GradientMap {
 	/** Names all that decides the map. */
 	name: string;
-	toneOf(grey: number): readonly number[];
+	toneOf(grey: number): Channels;
 	/** From 0 to 1. */
 	kept: number;
 }

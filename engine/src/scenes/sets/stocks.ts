@@ -1,6 +1,5 @@
-import { lerp } from '../../geometry';
 import { itemAt } from '../../lists';
-import { channelsOf, colourOf, mix } from '../paint/colour';
+import { blend, type Channels, channelsOf, colourOf, mix } from '../paint/colour';
 import type { Colourway } from './palettes';
 import { greyOf, regraded } from './regrade';
 import type { StageSet } from './types';
@@ -56,15 +55,13 @@ export interface Grade {
 }
 
 /** The colour between two of the tones that is as bright as a grey. */
-function toneAsBright(tones: number[][], grey: number): number[] {
-	const level = ([red = 0, green = 0, blue = 0]: number[]) => greyOf(red, green, blue);
+function toneAsBright(tones: Channels[], grey: number): Channels {
 	const upper = Math.max(
 		1,
-		tones.findIndex(tone => level(tone) >= grey),
+		tones.findIndex(tone => greyOf(...tone) >= grey),
 	);
 	const [from, to] = [itemAt(tones, upper - 1), itemAt(tones, upper)];
-	const share = (grey - level(from)) / Math.max(1, level(to) - level(from));
-	return from.map((channel, position) => lerp(channel, itemAt(to, position), share));
+	return blend(from, to, (grey - greyOf(...from)) / Math.max(1, greyOf(...to) - greyOf(...from)));
 }
 
 export function onStock(
@@ -76,9 +73,9 @@ export function onStock(
 	const { tones: tonesOf, gamma, [where]: strength } = STOCKS[stock];
 	const colours = ['#000000', ...tonesOf(main, partner), '#ffffff'];
 	const tones = colours.map(channelsOf).toSorted((a, b) => greyOf(...a) - greyOf(...b));
-	function toneOf(grey: number): number[] {
+	function toneOf(grey: number): Channels {
 		const lifted = 255 * (grey / 255) ** gamma;
-		return toneAsBright(tones, lifted).map(channel => lerp(lifted, channel, strength));
+		return blend([lifted, lifted, lifted], toneAsBright(tones, lifted), strength);
 	}
 	const graded = (colour: string) =>
 		mix(colour, colourOf(toneAsBright(tones, greyOf(...channelsOf(colour)))), strength);

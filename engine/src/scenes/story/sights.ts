@@ -96,14 +96,13 @@ export function sightsOf(passages: Passage[], direction: Direction, canHandle: b
 
 	/** The product shares the first frame, so the action must leave it room. */
 	function opening(passage: Passage): Sight {
-		const narrow = (action: ActionName) => isNarrow(direction, action);
-		const planned = passage.depiction && asked(passage.depiction);
-		const otherwise =
-			[...story.becomes, ...story.closeUps].find(action => narrow(action) && !HANDLING.includes(action)) ??
-			story.becomes[0];
-		return planned && narrow(planned.action) && !HANDLING.includes(planned.action)
-			? planned
-			: improvised(passage, otherwise);
+		const suits = (action: ActionName) =>
+			isNarrow(direction, action) && !HANDLING.includes(action) && !describeAction(action).today;
+		// Failing the hook's own shot, the ad's last ones say best who the buyer becomes.
+		const planned = [passage, ...passages.toReversed()]
+			.flatMap(({ depiction }) => (depiction && asked(depiction)) ?? [])
+			.find(({ action }) => suits(action));
+		return planned ?? improvised(passage, [...story.becomes, ...story.closeUps].find(suits) ?? story.becomes[0]);
 	}
 
 	return passages.map((passage, position) => {
