@@ -116,8 +116,10 @@ describe('the shot lists', () => {
 		expect(Object.keys(ACTIONS).filter(name => share(name) > 0.04)).toEqual([]);
 	});
 
-	it('show no effect of a hair product', () => {
-		expect(showing(['hair'], ({ action }) => action === 'hairFlick')).toEqual([]);
+	it('show no effect of a beauty or health product', () => {
+		// A compliment is drawn with sparkles beside the face.
+		const isEffect = ({ action }) => action === 'hairFlick' || action === 'compliment';
+		expect(showing(['skincare', 'makeup', 'hair', 'supplements'], isEffect)).toEqual([]);
 	});
 
 	it('show nothing eaten or drunk, and no training, for a supplement', () => {

@@ -82,7 +82,7 @@ export const bath: Shelf = {
 				],
 				turn: ['windowSeat', 'bedroom', 'morning'],
 				reveal: [
-					['compliment', 'suburb', 'morning'],
+					['meetFriend', 'suburb', 'morning'],
 					['walk', 'suburb', 'morning'],
 				],
 				urgency: ['setAlarm', 'bedroom', 'night'],

@@ -122,7 +122,7 @@ export const hairStyling: Shelf = {
 					['stride', 'downtown', 'day'],
 					['hailCab', 'downtown', 'day'],
 				],
-				turn: ['compliment', 'street', 'day'],
+				turn: ['meetFriend', 'street', 'day'],
 				reveal: [
 					['walkWithBag', 'street', 'day'],
 					['payAtCounter', 'street', 'day'],

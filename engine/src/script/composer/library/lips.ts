@@ -124,7 +124,7 @@ export const lips: Shelf = {
 				],
 				turn: ['meeting', 'office', 'day'],
 				reveal: [
-					['compliment', 'office', 'day'],
+					['meetFriend', 'office', 'day'],
 					['deskBreak', 'office', 'day'],
 				],
 				urgency: ['setAlarm', 'bedroom', 'night'],
@@ -206,7 +206,7 @@ export const lips: Shelf = {
 					['stride', 'street', 'day'],
 					['inJacket', 'street', 'day'],
 				],
-				turn: ['compliment', 'street', 'day'],
+				turn: ['meetFriend', 'street', 'day'],
 				reveal: [
 					['overShoulder', 'street', 'sunset'],
 					['sitOnSteps', 'street', 'sunset'],

@@ -124,7 +124,7 @@ export const makeup: Shelf = {
 				],
 				turn: ['hailCab', 'downtown', 'day'],
 				reveal: [
-					['compliment', 'street', 'day'],
+					['meetFriend', 'street', 'day'],
 					['walkWithFriends', 'street', 'sunset'],
 				],
 				urgency: ['openCurtains', 'closet', 'morning'],

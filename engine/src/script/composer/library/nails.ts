@@ -40,8 +40,8 @@ export const nails: Shelf = {
 				],
 				turn: ['goodStory', 'cafe', 'night'],
 				reveal: [
-					['compliment', 'cafe', 'night'],
-					['welcome', 'cafe', 'night'],
+					['tableForTwo', 'cafe', 'night'],
+					['hugFriend', 'cafe', 'night'],
 				],
 				urgency: ['holdUp', 'bedroom', 'day'],
 				recall: ['lampOn', 'bedroom', 'dusk'],
@@ -167,7 +167,7 @@ export const nails: Shelf = {
 				turn: ['shoulderBag', 'street', 'day'],
 				reveal: [
 					['cafeSit', 'street', 'day'],
-					['compliment', 'street', 'sunset'],
+					['showPhone', 'street', 'sunset'],
 				],
 				urgency: ['deskBreak', 'study', 'dusk'],
 				recall: ['readLabel', 'loft', 'morning'],
