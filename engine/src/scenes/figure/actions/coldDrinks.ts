@@ -5,9 +5,7 @@ import { proportionsOf } from '../body/anatomy';
 import { poseTrunk } from '../body/skeleton';
 import { track, wave } from '../curves';
 import { isDrink, packOf, resized, SODA, WATER } from '../pack';
-import { footOf } from '../packPlaces';
 import { holdOn } from '../props/grips';
-import { packMark } from '../props/packs';
 import { highTable } from '../props/stands';
 import { type Bead, beads, bend, between, line, place, polygon, type Shape, type Spot } from '../shapes';
 import { at } from '../space';
@@ -75,9 +73,14 @@ function sipping(usual: Pack): (person: Person) => Fitting {
 			return sippingFrom(person, resized(pack, IN_USE), false);
 		}
 		const { motion, props, onPack } = sippingFrom(person, TUMBLER, true);
-		const { top, frame } = highTable(38, 36 + pack.width);
-		const standingBy = [...frame, ...place(packMark(pack, 'none'), [38 + pack.width / 2, top - footOf(pack.width)])];
-		return { motion, props: moment => [...props(moment), ...standingBy], cutOut: moment => onPack(DRAINED, moment) };
+		const { top, frame, behind } = highTable(38, 36 + pack.width);
+		return {
+			motion,
+			rest: [38 + pack.width / 2, top],
+			props: moment => [...props(moment), ...frame],
+			backdrop: () => behind,
+			cutOut: moment => onPack(DRAINED, moment),
+		};
 	};
 }
 

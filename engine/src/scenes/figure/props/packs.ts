@@ -52,7 +52,7 @@ const SOCIABLE = 0.8;
 const TALLEST_SINGLE_DRINK = 36;
 
 /** A drink that one person would have to themselves. */
-export function isSingleDrink({ contents, form, grip, height }: Pack): boolean {
+function isSingleDrink({ contents, form, grip, height }: Pack): boolean {
 	return (
 		grip === 'fist' &&
 		(contents === 'swigged' || (contents === 'toasted' && form !== 'carton' && height < TALLEST_SINGLE_DRINK))
