@@ -138,7 +138,7 @@ const STYLES = {
 		rug: stripes(0.16, 0.4),
 	},
 } satisfies Record<string, Style>;
-export type StyleName = keyof typeof STYLES;
+type StyleName = keyof typeof STYLES;
 export const STYLE_NAMES = Object.keys(STYLES) as StyleName[];
 
 const SECOND_COLOURS = ['#d8a440', '#c47050', '#7c9c7c', '#5c7c9c', '#d8a498'];

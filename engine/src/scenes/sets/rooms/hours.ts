@@ -25,11 +25,11 @@ interface Levels {
 // prettier-ignore
 const HOURS: Record<Hour, Levels> = {
 	dawn: { key: 0.33, sun: 2.2, slope: 0.14, view: 1.7, skylight: 0.6, lamps: 0.1, beam: '#ffac78', shade: '#ffe0d4' },
-	morning: { key: 0.39, sun: 2.7, slope: 0.3, view: 1.9, skylight: 1, lamps: 0, beam: '#ffd490', shade: '#fff0dc' },
-	day: { key: 0.47, sun: 2.5, slope: 0.52, view: 1.8, skylight: 1.1, lamps: 0, beam: '#ffeec8', shade: '#fdf8f2' },
+	morning: { key: 0.39, sun: 2.7, slope: 0.3, view: 2.3, skylight: 1, lamps: 0, beam: '#ffd490', shade: '#fff0dc' },
+	day: { key: 0.47, sun: 2.5, slope: 0.52, view: 2, skylight: 1.1, lamps: 0, beam: '#ffeec8', shade: '#fdf8f2' },
 	sunset: { key: 0.3, sun: 2.1, slope: 0.17, view: 1.7, skylight: 0.45, lamps: 0.25, beam: '#ffa058', shade: '#ffd0b0' },
-	dusk: { key: 0.42, sun: 0, slope: 0.3, view: 1, skylight: 0.14, lamps: 1, beam: LAMPLIGHT, shade: '#e0b8e0' },
-	night: { key: 0.38, sun: 0, slope: 0.3, view: 0.95, skylight: 0.04, lamps: 1, beam: LAMPLIGHT, shade: '#a8b0e8' },
+	dusk: { key: 0.39, sun: 0, slope: 0.3, view: 1, skylight: 0.14, lamps: 1, beam: LAMPLIGHT, shade: '#e0b8e0' },
+	night: { key: 0.33, sun: 0, slope: 0.3, view: 0.95, skylight: 0.04, lamps: 1, beam: LAMPLIGHT, shade: '#a8b0e8' },
 };
 
 /** The light of one hour. */
@@ -67,7 +67,7 @@ export function moodOf(sky: Sky, colourway: Colourway): Mood {
 		...levels,
 		pale,
 		haze: lightOf(sky.dark ? '#ffa858' : sun, pale ? 0.06 : 0.11),
-		shadows: lightOf(mix(colourway.deep, '#585058', 0.25), 1),
+		shadows: lightOf(mix(colourway.deep, '#585058', 0.36), 1),
 		drab,
 		window: lightOf(skyTint, skylight),
 		lamp,

@@ -32,7 +32,7 @@ function once<Result>(work: () => Result): () => Result {
 function gradeFor({ key, pale, haze, shadows }: Mood, { personX, box, typeBottom }: View): Grade {
 	const bottom = Math.min(FLOOR_Y, box.y + box.height - BEHIND_LEDGE);
 	const subject = { x: personX - 330, y: HEAD_Y, width: 660, height: bottom - HEAD_Y };
-	return { subject, key, haze, shadows, toning: pale ? 0.12 : 0.6, typeBottom, pale };
+	return { subject, key, haze, shadows, toning: pale ? 0.12 : 0.66, typeBottom, pale };
 }
 
 /** A picture's samples, and the work of making its pixels. */

@@ -63,7 +63,7 @@ export function gainsFor(exposure: Exposure, { subject, key, pale, typeBottom }:
 		[typeBottom + (pale ? 200 : 350), wall],
 		[FLOOR_LINE_Y - 120, wall],
 		[FLOOR_Y - 20, floor],
-		[2050, floor * (pale ? 0.6 : 0.35)],
+		[2050, floor * (pale ? 0.72 : 0.35)],
 	] as const;
 	return y => {
 		const next = clamp(stops.findLastIndex(([height]) => height <= y) + 1, 1, stops.length - 1);
@@ -86,8 +86,10 @@ export function graded(exposure: Exposure, grade: Grade): Float32Array {
 	for (let row = 0; row < height; row++) {
 		const y = box.y + (row * box.height) / height;
 		const gain = gainAt(y);
-		const underType = smoothStep(typeBottom + 170, typeBottom - 10, y);
+		const underType = smoothStep(typeBottom + 230, typeBottom - 20, y);
 		const inPool = smoothStep(subject.y - 150, subject.y + 220, y) * smoothStep(1950, 1350, y);
+		// The furniture keeps more of its own colours than the ceiling and the floor do.
+		const rowToning = toning * (1 - inPool * 0.5);
 		const vignette = VIGNETTE * (pale ? 1 - underType : 1);
 		for (let column = 0, offset = row * width * 3; column < width; column++, offset += 3) {
 			const middle = centred[column] ?? 0;
@@ -104,7 +106,7 @@ export function graded(exposure: Exposure, grade: Grade): Float32Array {
 			const held = pale ? 1 : 1 / Math.sqrt(1 + ((underType * underType * underType * level) / limit) ** 2);
 			// What is lifted keeps some of its own colour, or a wooden beam would turn grey.
 			const scale = Math.min(held + (lift * 0.4) / level, BRIGHTEST / level);
-			const toned = ((even > 0 ? toning : 0) * (1 - pool) * (1 - pool)) / (1 + (level * scale) ** 2 * 14);
+			const toned = ((even > 0 ? rowToning : 0) * (1 - pool) * (1 - pool)) / (1 + (level * scale) ** 2 * 14);
 			const kept = scale * (1 - toned);
 			const shade = level * scale * toned;
 			// The view keeps its own colour, or night would not be blue.

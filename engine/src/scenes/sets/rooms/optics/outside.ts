@@ -49,7 +49,7 @@ export function seeBeyond(scene: Scene, opening: Opening, ray: Ray, seen: Tint):
 	if (opening.sheer > 0) {
 		const across = opening.side === 'back' ? ray.x + ray.dx * ray.reach : ray.z + ray.dz * ray.reach;
 		const fold = Math.sin(across * 42 + noise(across * 4, rise) * 3);
-		seen.turn(sky[0], opening.sheer * (0.85 + fold * 0.15), neighbours > 0 ? 0.1 : 0.55 - fold * 0.1);
+		seen.turn(sky[0], opening.sheer * (0.85 + fold * 0.15), neighbours > 0 ? 0.1 : 0.85 - fold * 0.15);
 		seen.add(nextRoom, neighbours * opening.sheer * (0.9 + fold * 0.25));
 	}
 }

@@ -90,9 +90,15 @@ export function printed(light: Float32Array, cover?: Float32Array): Uint8Clamped
 	for (let from = 0, to = 0; from < light.length; from += 3, to += 4) {
 		const opacity = cover ? (cover[from] ?? 0) : 1;
 		const scale = 1 / Math.max(opacity, 0.01);
-		pixels[to] = tone((light[from] ?? 0) * scale);
-		pixels[to + 1] = tone((light[from + 1] ?? 0) * scale);
-		pixels[to + 2] = tone((light[from + 2] ?? 0) * scale);
+		const red = tone((light[from] ?? 0) * scale);
+		const green = tone((light[from + 1] ?? 0) * scale);
+		const blue = tone((light[from + 2] ?? 0) * scale);
+		// The shoulder takes colour out of pale tones, and this gives it back.
+		const grey = brightness(red, green, blue);
+		const richness = 1 + Math.max(0, grey - 110) * 0.0022;
+		pixels[to] = grey + (red - grey) * richness;
+		pixels[to + 1] = grey + (green - grey) * richness;
+		pixels[to + 2] = grey + (blue - grey) * richness;
 		pixels[to + 3] = opacity * 255;
 	}
 	return pixels;

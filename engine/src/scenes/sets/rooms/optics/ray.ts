@@ -2,6 +2,7 @@ import type { Surface } from './types';
 
 /** A ray, and the nearest thing that it has met. One is aimed again and again, since a picture takes half a million. */
 export class Ray {
+	// Each starts as a fraction, so that V8 keeps it as one and never has to recompile the code that reads it.
 	x = 0.5;
 	y = 0.5;
 	z = 0.5;

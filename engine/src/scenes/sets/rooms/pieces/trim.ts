@@ -85,7 +85,7 @@ export function tiledFloor(kit: Kit): void {
 	const { paint } = kit.home.colours;
 	const chequered = patterned('#ece6da', mix(paint, '#a09c94', 0.55), chequers(0.5), 0.55);
 	const flagged = patterned('#dcd4c8', '#b0a698', courses(0.55, 0.55, 0, 0.35), 0.55);
-	kit.shell.surfaces.floor = kit.random.pick([chequered, flagged, kit.home.floor]);
+	kit.shell.surfaces.floor = kit.random.pick([chequered, flagged, kit.home.floor, kit.home.floor]);
 }
 
 export function rug(kit: Kit): void {

@@ -70,7 +70,7 @@ interface Arrangement {
 /** Gives some rooms of a home a back wall in colour. Brick and panelling are left as they are. */
 export function paintWall({ home, shell, random }: Kit): void {
 	const { paint, dyes, wall } = home.colours;
-	const colour = mix(random.pick([paint, paint, dyes[0], dyes[1], wall]), wall, 0.45);
+	const colour = mix(random.pick([paint, paint, dyes[0], dyes[1], wall]), wall, 0.35);
 	if (shell.surfaces.back === home.plainWall) {
 		shell.surfaces.back = home.style.wall(colour, home.colours.wood);
 	}

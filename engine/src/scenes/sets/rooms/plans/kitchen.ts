@@ -7,7 +7,7 @@ import { bottle, crockery, fruitBowl, jars, row, shelves } from '../pieces/thing
 import { tiledFloor, trimCeiling, wainscot } from '../pieces/trim';
 import { against, glaze } from '../pieces/windows';
 import { matt } from '../surfaces';
-import { sideWindow } from './arrangement';
+import { paintWall, sideWindow } from './arrangement';
 
 export const COUNTER = 0.92;
 
@@ -74,6 +74,7 @@ function fridge(kit: Kit): void {
 export function kitchen(kit: Kit): void {
 	const { random, home } = kit;
 	tiledFloor(kit);
+	paintWall(kit);
 	kit.at([0.55, 0, 0], () => counter(kit, 4.5));
 	const overSink = random.next() < 0.5;
 	const flanks: Piece[] = overSink

@@ -1,3 +1,4 @@
+import { itemAt } from '../../../../lists';
 import { mix } from '../../../paint/colour';
 import { BOTH_SIDES, type Kit } from '../kit';
 import { cabinet } from '../pieces/furniture';
@@ -14,11 +15,11 @@ import { COUNTER, counter, tap } from './kitchen';
 
 function bathtub(kit: Kit): void {
 	const { white, metal } = kit.home;
-	BOTH_SIDES.forEach(side => kit.drum(white, [side * 0.36, 0.06, 0.45], 0.27, 0.54, 0.38));
-	kit.box(white, [0, 0.06, 0.12], [0.72, 0.54, 0.66]);
-	kit.box(kit.cloth(), [0.3, 0.25, 0.7], [0.3, 0.365, 0.15]);
-	kit.drum(metal, [-0.55, 0, 0.1], 0.018, 0.7);
-	kit.at([-0.55, 0.62, 0.1], tap);
+	BOTH_SIDES.forEach(side => kit.drum(white, [side * 0.24, 0.06, 0.45], 0.25, 0.54, 0.35));
+	kit.box(white, [0, 0.06, 0.14], [0.48, 0.54, 0.62]);
+	kit.box(kit.cloth(), [0.12, 0.25, 0.65], [0.3, 0.365, 0.15]);
+	kit.drum(metal, [-0.42, 0, 0.1], 0.018, 0.7);
+	kit.at([-0.42, 0.62, 0.1], tap);
 	kit.at([-0.2, 0.6, 0.2], candle);
 }
 
@@ -63,15 +64,16 @@ export function bathroom(kit: Kit): void {
 	tiledFloor(kit);
 	shell.surfaces.back = home.plainWall;
 	paintWall(kit);
-	if (random.next() < 0.55) {
-		glaze(kit, { side: 'back', middle: 0.07, width: 1.05, bottom: 0.95, top: 2.55, sheer: 0.5 }, 'bare');
-		against(kit, 'left', 0.95, towelRail);
+	const bays = [-1.17, 0.07, 1.35];
+	const fittings = random.shuffle([bathtub, washstand, shower]);
+	fittings.forEach((fitting, bay) => kit.at([itemAt(bays, bay), 0, 0.02], fitting));
+	const overTub = itemAt(bays, fittings.indexOf(bathtub));
+	glaze(kit, { side: 'back', middle: overTub, width: 0.95, bottom: 0.95, top: 2.55, sheer: 0.4 }, 'bare');
+	if (random.next() < 0.5) {
+		against(kit, 'left', 1.2, towelRail);
 	} else {
 		sideWindow(kit, 'blinds');
-		kit.at([0.07, 0, 0.02], () => shelves(kit, 0.9, [1.75], [towels, trailingPlant, candle]));
 	}
-	kit.at([0.07, 0, 0], bathtub);
-	random.shuffle([washstand, shower]).forEach((flank, position) => kit.at([position ? 1.35 : -1.17, 0, 0.02], flank));
 	kit.at([2.35, 0, 0], towelRail);
 	kit.box(home.rug, [0.4, 0, 1.9], [1.3, 0.015, 0.9]);
 	wainscot(kit, home.tiles, 1.45);
