@@ -23,7 +23,7 @@ export interface Action extends Performance {
 	room?: 'kitchen' | 'bathroom' | 'bedroom' | 'study' | 'lounge';
 	/** Other adults share it. */
 	company?: boolean;
-	/** It is about the shoes, so it says nothing when cut off at the waist. */
+	/** It needs the legs or the ground, so it says nothing when cut off at the waist. */
 	onFeet?: boolean;
 	/** Shows the life before, in home clothes. */
 	today?: boolean;

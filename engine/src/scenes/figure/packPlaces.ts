@@ -94,14 +94,19 @@ const NEAR_CHILDREN = allBut('alcohol', 'supplements', 'cleaning');
 const CHOOSY: Partial<Record<ActionName, ProductKind[]>> = {
 	openFridge: ['food', 'drinks', 'alcohol'],
 	bathSoak: ['skincare', 'hair', 'fragrance', 'home'],
-	workbench: allBut('alcohol'),
-	sleep: allBut('alcohol'),
 	readToChild: NEAR_CHILDREN,
 	floorPlay: NEAR_CHILDREN,
 };
 
+/** Alcohol is not seen with sport, tools or sleep. */
+// prettier-ignore
+const SOBER: ActionName[] = [
+	'workbench', 'sleep', 'setAlarm', 'bedRead', 'restAfter', 'meditate', 'laceUp', 'summit', 'restOnRock',
+];
+
 export function belongsIn(name: ActionName, { pack }: Person): boolean {
-	return pack !== undefined && (CHOOSY[name]?.includes(pack.kind) ?? true);
+	const kinds = CHOOSY[name] ?? (SOBER.includes(name) ? allBut('alcohol') : PRODUCT_KINDS);
+	return kinds.some(kind => kind === pack?.kind);
 }
 
 /** The pack on an action's table or shelf. Beside a meal, anything but food would seem to be part of it. */
