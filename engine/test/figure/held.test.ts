@@ -132,7 +132,7 @@ describe('the product’s photo', () => {
 		['faceCare', 'Serum', {}, 'openFridge'],
 		['supplements', 'Whey', {}, 'tableMeal'],
 		['alcohol', 'Gin', {}, 'readToChild'],
-		['alcohol', 'Gin', {}, 'meditate'],
+		['alcohol', 'Gin', {}, 'parkedCar'],
 	])('is left out where it would be absurd: %s, %s', (shelf, name, shape, action) => {
 		expect(featuresProduct(buyerOf(shelf, name, readingOf(shape)), action)).toBeNull();
 	});

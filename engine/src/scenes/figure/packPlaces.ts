@@ -98,15 +98,17 @@ const CHOOSY: Partial<Record<ActionName, ProductKind[]>> = {
 	floorPlay: NEAR_CHILDREN,
 };
 
-/** Alcohol is not seen with sport, tools or sleep. */
+/** Without adult company, alcohol stands only in these. That keeps it from cars, tools, sport and beds. */
 // prettier-ignore
-const SOBER: ActionName[] = [
-	'workbench', 'sleep', 'setAlarm', 'bedRead', 'restAfter', 'meditate', 'laceUp', 'summit', 'restOnRock',
+const SETTLED: ActionName[] = [
+	'openFridge', 'layTable', 'pullUpChair', 'tableSit', 'photographTable', 'cafeSit', 'sofaFeetUp', 'windowSeat', 'read', 'listen', 'lampOn', 'placeVase',
 ];
 
-export function belongsIn(name: ActionName, { pack }: Person): boolean {
-	const kinds = CHOOSY[name] ?? (SOBER.includes(name) ? allBut('alcohol') : PRODUCT_KINDS);
-	return kinds.some(kind => kind === pack?.kind);
+export function belongsIn(name: ActionName, { rest, company }: Action, { pack }: Person): boolean {
+	if (!pack || (pack.kind === 'alcohol' && rest && !company && !SETTLED.includes(name))) {
+		return false;
+	}
+	return CHOOSY[name]?.includes(pack.kind) ?? true;
 }
 
 /** The pack on an action's table or shelf. Beside a meal, anything but food would seem to be part of it. */

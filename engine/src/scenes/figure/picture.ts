@@ -55,7 +55,7 @@ function measure(person: Person, name: ActionName, crop: Framing['crop']): Measu
 	const base = crop ? (action.waist ?? STANDING_WAIST) : 0;
 	const drawn = (extent: Extent) => ({ ...extent, bottom: drawnHeight(extent.bottom), top: drawnHeight(extent.top) });
 	const moments = steps(1 / MEASURED_MOMENTS, 1, MEASURED_MOMENTS - 1).map(phase =>
-		stage(person, action, phase, belongsIn(name, person)),
+		stage(person, action, phase, belongsIn(name, action, person)),
 	);
 	const placed = moments.flatMap(({ packs }) => packs);
 	const mean = (axis: 0 | 1) => moments.reduce((sum, { actor }) => sum + actor.head[axis], 0) / moments.length;
