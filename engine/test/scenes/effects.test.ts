@@ -128,3 +128,14 @@ describe('a product alone in its shot', () => {
 		expect(new Set(pointers.map(([{ picture }]) => JSON.parse(picture.key)[0][1])).size).toBe(heroes.length);
 	});
 });
+
+it('blows air, not cloth, round a hairdryer', () => {
+	const [{ input, quiet }] = STAGED;
+	const kindsFor = productName => {
+		const film = shotFilm({ ...quiet, sensation: 'silk' }, { ...input, brief: { ...input.brief, productName } });
+		return drawsOf('effect', film(quiet.startSec + 1)).map(draw => /^\[\["effect","(\w+)/.exec(draw.picture.key)?.[1]);
+	};
+	expect(kindsFor('Ionic Hairdryer')).toContain('air');
+	expect(kindsFor('Ionic Hairdryer')).not.toContain('satin');
+	expect(kindsFor('Fancy Body Lotion')).toContain('satin');
+});

@@ -2,6 +2,7 @@ import { seededRandom } from '../../random';
 import { type Draw, FRAME } from '../../render/frame';
 import type { Sensation } from '../../script/depiction';
 
+import { AIR, BLOWERS } from './air';
 import { AURAS } from './auras';
 import { SILK } from './cloth';
 import { FIZZ, POUR } from './drinks';
@@ -91,7 +92,8 @@ export function needsRoom(sensation: Sensation): boolean {
 
 /** What goes behind the product while a line tells of a sensation. */
 export function stageEffect(sensation: Sensation, surroundings: Surroundings, closeUp: boolean): Backing {
-	const effect = EFFECTS[sensation];
+	const blows = (sensation === 'silk' || sensation === 'breeze') && BLOWERS.test(surroundings.name);
+	const effect = blows ? AIR : EFFECTS[sensation];
 	const { box, top } = surroundings;
 	const stage = stageOf(surroundings);
 	const room = FRAME.width - box.x - box.width;

@@ -154,12 +154,14 @@ export function backlight({ heart, photographed }: Stage, colour: string, opacit
 }
 
 /** A graduated filter across the whole frame, deepest at the height of the effect, so that it reads as the set's own light. */
-function graduated({ top, floor, photographed }: Stage, colour: string, opacity: number): Motion {
-	const box = { x: -140, y: top, width: FRAME.width + 280, height: floor + 260 - top };
+function graduated({ top, floor, pale, photographed }: Stage, colour: string, opacity: number): Motion {
+	// On a pale set, a band would look like a smudge.
+	const end = pale ? FRAME.height + 600 : floor + 240;
+	const box = { x: -140, y: top, width: FRAME.width + 280, height: Math.min(end, FRAME.height) + 20 - top };
 	const tone = channelsOf(colour);
-	const filter = sprite(['filter', colour], box, { resolution: 0.08 }, pen =>
+	const filter = sprite(['filter', colour, end], box, { resolution: 0.08 }, pen =>
 		field(pen, box, 12, (_, y) =>
-			withAlpha(tone, smoothStep(top + 60, top + 460, y) * smoothStep(floor + 240, floor - 160, y)),
+			withAlpha(tone, smoothStep(top + 60, top + 460, y) * smoothStep(end, floor - 160, y)),
 		),
 	);
 	return () => (photographed ? [] : [{ ...filter, opacity }]);

@@ -36,7 +36,7 @@ export function plume(stage: Stage, foot: Point, width: number, height: number, 
 		return strips(foot.y - height, foot.y, 16, y => {
 			const up = (foot.y - y) / height;
 			const sway = Math.sin(up * 5 - seconds * 1.5 + variant * 2) * 34 * up;
-			return put(curls, foot.x + sway, foot.y - risen, (width / 260) * (0.7 + 0.75 * up), lifelong(up, 0.1, 0.4), 1);
+			return put(curls, foot.x + sway, foot.y - risen, (width / 260) * (0.7 + 0.75 * up), lifelong(up, 0.18, 0.4), 1);
 		});
 	};
 }

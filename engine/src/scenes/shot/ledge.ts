@@ -18,6 +18,15 @@ const SOFT_EDGE = 14;
 /** The surface is foreshortened, so it needs fewer samples across than down. */
 const SAMPLE = { across: 5, down: 2 };
 
+interface LedgeStaging {
+	set: StageSet;
+	lightX: number;
+	/** The height of its far edge. */
+	top: number;
+	/** Someone stands behind it, and would seem to float unless its far edge were sharp and lit. */
+	peopled: boolean;
+}
+
 type Noise = (x: number, y: number) => number;
 
 interface Finish {
@@ -46,8 +55,8 @@ const FINISHES: Record<Material, Finish> = {
 		},
 	},
 	marble: {
-		colour: '#e6e0d8',
-		own: 0.6,
+		colour: '#f0dcc4',
+		own: 0.42,
 		gloss: 0.85,
 		figure(noise, u, v, focus) {
 			const cloud = noise(u * 3.4, v * 9);
@@ -76,9 +85,7 @@ function paintSurface(
 	random: Random,
 	material: Material,
 	footing: Footing,
-	set: StageSet,
-	lightX: number,
-	top: number,
+	{ set, lightX, top, peopled }: LedgeStaging,
 ): void {
 	const { dark, mid, light } = set.lighting;
 	const { colour, own, gloss, figure } = FINISHES[material];
@@ -112,19 +119,23 @@ function paintSurface(
 			const mirrored = backlit
 				? gloss * (0.62 * bell(x, lightX, 250 + near * 160) * Math.exp(-near * 2.6) + 0.22 * Math.exp(-near * 9))
 				: 0;
+			const lip = peopled
+				? (0.55 + 0.45 * bell(x, lightX, 520)) * (bell(row, top + 1, 4) + 0.3 * Math.exp(-near * 7))
+				: 0;
 			return withAlpha(
-				blend(tone(level), sheen, mirrored * (1 + grain * 4)),
-				smoothStep(top - SOFT_EDGE, top + 2, row),
+				blend(tone(level), sheen, mirrored * (1 + grain * 4) + lip),
+				smoothStep(top - (peopled ? 3 : SOFT_EDGE), top, row),
 			);
 		},
 	);
 }
 
-/** A counter in the foreground, from the height of its far edge, `top`. It catches the light from `lightX`, and the product's shadow. */
-export function ledgeDraw(material: Material, footing: Footing, set: StageSet, lightX: number, top: number): Draw {
-	const name = ['ledge', material, footing, set.lighting, set.person.as, set.inks, lightX, top];
+/** A counter in the foreground. It catches the light from `lightX`, and the product's shadow. */
+export function ledgeDraw(material: Material, footing: Footing, staging: LedgeStaging): Draw {
+	const { set, lightX, top, peopled } = staging;
+	const name = ['ledge', material, footing, set.lighting, set.person.as, set.inks, lightX, top, peopled];
 	return painted(name, band(top - SOFT_EDGE), { grain: GRAIN }, (pen, random) => {
-		at(pen, 0, 0, () => paintSurface(pen, random, material, footing, set, lightX, top));
+		at(pen, 0, 0, () => paintSurface(pen, random, material, footing, staging));
 		if (footing.touches) {
 			const extra = footing.y - top - LEDGE_DEPTH;
 			const shadow = () => contactShadow(pen, footing, 36 + extra * 0.75, set.lighting);

@@ -79,7 +79,16 @@ interface ProductStaging {
 	input: SceneInput;
 }
 
-function supportDraw({ support, direction, placement, set, lightX, ledgeY, subject }: ProductStaging): Draw | null {
+function supportDraw({
+	support,
+	direction,
+	placement,
+	set,
+	lightX,
+	ledgeY,
+	subject,
+	shot,
+}: ProductStaging): Draw | null {
 	if (!set || support === 'none') {
 		return null;
 	}
@@ -93,7 +102,7 @@ function supportDraw({ support, direction, placement, set, lightX, ledgeY, subje
 		touches: subject.posture === 'stands',
 	};
 	if (ledgeY !== null) {
-		return ledgeDraw(direction.material, footing, set, lightX, ledgeY);
+		return ledgeDraw(direction.material, footing, { set, lightX, top: ledgeY, peopled: shot.person !== null });
 	}
 	return podiumDraw(direction.plinth, footing, set.lighting);
 }
