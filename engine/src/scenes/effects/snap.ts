@@ -66,8 +66,8 @@ function clicking(stage: Stage): Motion {
 	});
 	return together(
 		shade(stage, 0.62),
-		swarm(4, position => seconds => {
-			const life = cycle(seconds / CLICK_SECONDS / 2 - position / 4);
+		swarm(3, position => seconds => {
+			const life = cycle(seconds / CLICK_SECONDS / 2 - position / 3);
 			const size = box.width / 200 + 4.6 * life * (2 - life);
 			return put(wave, heart.x, floor - 14, size, 1 - life, size * 0.17);
 		}),
@@ -77,6 +77,6 @@ function clicking(stage: Stage): Motion {
 }
 
 export const SNAP: Effect = {
-	close: stage => together(shade(stage, 0.62), click(stage, stage.heart, 6.4, 0), click(stage, stage.heart, 5, 0.5)),
+	close: stage => together(shade(stage, 0.62), click(stage, stage.heart, 6.2, 0), click(stage, stage.heart, 4.6, 0.5)),
 	wide: clicking,
 };

@@ -36,7 +36,7 @@ function crumb(variant: number): Surface {
 	}));
 	const tone = ramp('#54240a', '#d08a30', '#ffe6a4');
 	return {
-		facets: [22, 14],
+		facets: [18, 11],
 		material: (normal, u, v) =>
 			tone(daylight(normal) * 1.05 - 0.06 + noise(u * 16, v * 9) * 0.2 + 0.45 * (1 - normal[2]) ** 2),
 		at(u, v) {
@@ -58,8 +58,8 @@ function crumb(variant: number): Surface {
 function crunching(stage: Stage, wide: number): Motion {
 	const { heart, floor, random, lighting } = stage;
 	const shapes = [0, 1, 2, 3].map(crumb);
-	const large = shapes.slice(0, 2).map((shape, variant) => tumbler(['crumb', variant], 60, 130, 0, shape));
-	const small = shapes.map((shape, variant) => tumbler(['crumb', variant], 4, 36, 0, shape));
+	const large = shapes.slice(0, 2).map((shape, variant) => tumbler(['crumb', variant], 60, 116, 0, shape));
+	const small = shapes.map((shape, variant) => tumbler(['crumb', variant], 2, 36, 0, shape));
 	const near = tumbler(['crumb', 'near'], 3, 50, 9, crumb(4));
 	const [dust, speck] = [powder('#f2c474', lighting.dark, 0), spark('#ffd488')];
 	const flying = (angle: number, reach: number, seconds: number) => {
@@ -82,16 +82,16 @@ function crunching(stage: Stage, wide: number): Motion {
 	return together(
 		shade(stage, 0.45),
 		seconds => [put(dust, heart.x, heart.y, (2 + 5 * slowMotion(seconds)) * wide, 0.6 - 0.3 * slowMotion(seconds))],
-		burst(90, inner, () => {
+		burst(60, inner, () => {
 			const size = random.between(0.03, 0.08);
 			return (x, y) => put(speck, x, y, size);
 		}),
-		burst(110, inner, position => {
+		burst(90, inner, position => {
 			const [bit, size] = [nth(small, position)(random.next()), 0.09 + 0.24 * random.next() ** 2];
 			return (x, y) => put(bit, x, y, size);
 		}),
 		burst(18, inner + 0.1, position => {
-			const [start, size] = [(position % 3) * 0.14, random.between(0.42, 0.9)];
+			const [start, size] = [(position % 3) * 0.08, random.between(0.42, 0.9)];
 			return (x, y, seconds) => put(nth(large, position)(start + slowMotion(seconds) * 0.22), x, y, size);
 		}),
 		swarm(
