@@ -28,8 +28,8 @@ const HOURS: Record<Hour, Levels> = {
 	morning: { key: 0.39, sun: 2.7, slope: 0.3, view: 2.3, skylight: 1, lamps: 0, beam: '#ffd490', shade: '#fff0dc' },
 	day: { key: 0.47, sun: 2.5, slope: 0.52, view: 2, skylight: 1.1, lamps: 0, beam: '#ffeec8', shade: '#fdf8f2' },
 	sunset: { key: 0.3, sun: 2.1, slope: 0.17, view: 1.7, skylight: 0.45, lamps: 0.25, beam: '#ffa058', shade: '#ffd0b0' },
-	dusk: { key: 0.39, sun: 0, slope: 0.3, view: 1, skylight: 0.14, lamps: 1, beam: LAMPLIGHT, shade: '#e0b8e0' },
-	night: { key: 0.33, sun: 0, slope: 0.3, view: 0.95, skylight: 0.04, lamps: 1, beam: LAMPLIGHT, shade: '#a8b0e8' },
+	dusk: { key: 0.43, sun: 0, slope: 0.3, view: 1, skylight: 0.14, lamps: 1, beam: LAMPLIGHT, shade: '#e0b8e0' },
+	night: { key: 0.38, sun: 0, slope: 0.3, view: 0.95, skylight: 0.04, lamps: 1, beam: LAMPLIGHT, shade: '#a8b0e8' },
 };
 
 /** The light of one hour. */
@@ -66,7 +66,7 @@ export function moodOf(sky: Sky, colourway: Colourway): Mood {
 	return {
 		...levels,
 		pale,
-		haze: lightOf(sky.dark ? '#ffa858' : sun, pale ? 0.06 : 0.11),
+		haze: lightOf(sky.dark ? '#ffa858' : sun, pale ? 0.05 : 0.095),
 		shadows: lightOf(mix(colourway.deep, '#585058', 0.36), 1),
 		drab,
 		window: lightOf(skyTint, skylight),
