@@ -20,7 +20,7 @@ function tumbler(name: unknown[], poses: number, pixels: number, blur: number, s
 	return flipbook(poses, share =>
 		sprite([...name, share], box, { resolution, blur }, pen => {
 			const at = (u: number, v: number) =>
-				rolled(pitched(surface.at(u, v), 0.5 + Math.sin(share * TURN) * 0.9), share * TURN);
+				rolled(pitched(surface.at(u, v), 0.15 + Math.sin(share * TURN) * 0.85), share * TURN);
 			paintSolids(pen, box, 0.7 / resolution, 0, [{ ...surface, at }]);
 		}),
 	);
@@ -50,7 +50,7 @@ function crumb(variant: number): Surface {
 				...breaks.map(({ facing, depth }) => depth / Math.max(0.01, x * facing[0] + y * facing[1] + z * facing[2])),
 			);
 			const rough = reach + noise(x * 2 + z, y * 2 - z) * 7;
-			return [x * rough * 1.15, y * rough * 1.1, z * rough * 0.36];
+			return [x * rough * 1.15, y * rough * 1.1, z * rough * 0.46];
 		},
 	};
 }
@@ -91,7 +91,7 @@ function crunching(stage: Stage, wide: number): Motion {
 			return (x, y) => put(bit, x, y, size);
 		}),
 		burst(18, inner + 0.1, position => {
-			const [start, size] = [(position % 3) * 0.08, random.between(0.42, 0.9)];
+			const [start, size] = [(position % 3) * 0.15 - 0.24, random.between(0.42, 0.9)];
 			return (x, y, seconds) => put(nth(large, position)(start + slowMotion(seconds) * 0.22), x, y, size);
 		}),
 		swarm(
