@@ -2,6 +2,7 @@ import { join } from 'node:path';
 import { beatRanges, SCENE_SECONDS } from '@adstudio/contract';
 import sharp from 'sharp';
 import { sceneFilm } from '../../src/scenes';
+import { featuresProduct } from '../../src/scenes/figure';
 import { sceneShots } from '../../src/scenes/story/storyboard';
 import { spreadWords } from '../../src/script/planning';
 import { briefFor, NO_PHOTO } from '../script/fixtures';
@@ -120,4 +121,13 @@ export function drawsOf(kind, draws) {
 
 export function textsOf(draws) {
 	return drawsOf('text', draws).map(draw => JSON.parse(draw.picture.key)[1]);
+}
+
+/** The product, shown large or at the buyer's own scale. */
+export function productsOf(draws) {
+	return [...drawsOf('product', draws), ...drawsOf('held', draws)];
+}
+
+export function showsProduct({ product, person, direction }) {
+	return Boolean(product ?? (person && featuresProduct(direction.person, person.action)));
 }

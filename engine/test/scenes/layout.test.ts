@@ -65,19 +65,21 @@ const request = fc
 			align: fc.constantFrom('left', 'center'),
 		}),
 		subject: photo.map(subjectOf),
-		role: fc.constantFrom('paired', 'hero', 'closeUp', 'macro'),
+		role: fc.constantFrom('paired', 'hero', 'closeUp', 'tabletop'),
+		sensation: fc.constantFrom(undefined, 'aside', 'amid'),
 		productLeft: fc.boolean(),
 		tilt: fc.constantFrom(0, 0.055, -0.11),
 		extra: fc.constantFrom('captions', 'trailing', 'cue', 'none'),
 		windowed: fc.boolean(),
-		inset: fc.constantFrom(null, null, 'upright', 'wide'),
+		inset: fc.constantFrom(null, null, 'upright', 'wide', 'pair'),
 	})
 	.map(({ extra, ...rest }) => ({
 		...rest,
 		inset: rest.role === 'paired' ? rest.inset : null,
 		captioned: extra !== 'none',
 		trails: extra === 'trailing',
-		cued: extra === 'cue' && rest.role !== 'macro',
+		sensation: ['closeUp', 'tabletop'].includes(rest.role) ? rest.sensation : undefined,
+		cued: extra === 'cue' && ['paired', 'hero'].includes(rest.role) && rest.inset !== 'pair',
 	}));
 
 function forAnyLayout(check) {
@@ -101,8 +103,8 @@ describe('the layout, for any product shape and any text', () => {
 		});
 	});
 
-	it('keeps the product clear of type wherever the camera moves it, and whole but in a macro shot', () => {
-		forAnyLayout((layout, { cued, role }) => {
+	it('keeps the product whole and clear of type wherever the camera moves it', () => {
+		forAnyLayout((layout, { cued }) => {
 			const reach = grown(layout.product.box, PRODUCT_PLAY);
 			const type = [
 				DISCLOSURE_BOX,
@@ -111,19 +113,20 @@ describe('the layout, for any product shape and any text', () => {
 				layout.trailing,
 				...(cued ? [CUE_BOX, ARROW_BOX] : []),
 			];
-			expect(role === 'macro' || inside(reach, { x: 0, y: 0, ...FRAME })).toBe(true);
+			expect(inside(reach, { x: 0, y: 0, ...FRAME })).toBe(true);
 			expect(type.filter(box => box && overlap(box, reach))).toEqual([]);
 		});
 	});
 
 	it('keeps an inset in the frame, below the type, and mostly clear of the product', () => {
-		forAnyLayout(({ inset, typeBottom }, asked) => {
+		forAnyLayout(({ insets, typeBottom }, asked) => {
 			fc.pre(asked.inset !== null);
-			expect(
-				inside(inset.box, { x: 0, y: typeBottom + 40, width: FRAME.width, height: FRAME.height - typeBottom - 40 }),
-			).toBe(true);
-			expect(inside(inset.clear, inset.box)).toBe(true);
-			expect(Math.min(inset.clear.width, inset.clear.height)).toBeGreaterThan(400);
+			const below = { x: 0, y: typeBottom + 40, width: FRAME.width, height: FRAME.height - typeBottom - 40 };
+			expect(insets).toHaveLength(asked.inset === 'pair' ? 2 : 1);
+			for (const { box, clear } of insets) {
+				expect([inside(box, below), inside(clear, box)]).toEqual([true, true]);
+				expect(Math.min(clear.width, clear.height)).toBeGreaterThan(400);
+			}
 		});
 	});
 

@@ -6,7 +6,7 @@ import { facingOf } from '../../src/scenes/shot/person';
 import { planShot } from '../../src/scenes/shot/plan';
 import { RITUALS } from '../../src/script/rituals';
 import { PRODUCT_KINDS } from '../../src/script/types';
-import { adInputs, adShots } from './fixtures';
+import { adInputs, adShots, showsProduct } from './fixtures';
 
 const [{ product: BOTTLE }] = adInputs();
 const side = fc.integer({ min: 150, max: 1600 });
@@ -34,8 +34,8 @@ it('opens any ad on its product, and never puts the product over a face', () => 
 		fc.property(ad, options => {
 			const inputs = adInputs(options);
 			const plans = adShots(inputs).map(shot => planShot(shot, inputs[0]));
-			expect(plans[0].layout.product).not.toBeNull();
-			for (const { shot, layout, ledgeY } of plans.filter(plan => plan.shot.product === 'paired' && !plan.inset)) {
+			expect(showsProduct(plans[0].shot)).toBe(true);
+			for (const { shot, layout, ledgeY } of plans.filter(plan => plan.shot.product === 'paired' && !plan.shot.inset)) {
 				const facing = facingOf(layout);
 				const { height, anchor } = frameInSet(shot, layout, ledgeY, measuresOf(shot, facing));
 				const { head } = actionLayout(shot.direction.person, shot.person.action, { height, facing });

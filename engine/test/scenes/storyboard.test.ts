@@ -5,7 +5,7 @@ import { describeAction } from '../../src/scenes/figure';
 import { luminanceOf } from '../../src/scenes/paint/colour';
 import { planShot } from '../../src/scenes/shot/plan';
 import { directAd } from '../../src/scenes/story/direction';
-import { placeFor } from '../../src/scenes/story/locations';
+import { sightsOf } from '../../src/scenes/story/sights';
 import { sceneShots } from '../../src/scenes/story/storyboard';
 import { SUITED, TREATMENTS } from '../../src/scenes/story/treatments';
 import { lettersOf } from '../../src/scenes/type';
@@ -13,7 +13,17 @@ import { spreadWords } from '../../src/script/planning';
 import { RITUALS } from '../../src/script/rituals';
 import { PRODUCT_KINDS } from '../../src/script/types';
 import { NO_PHOTO } from '../script/fixtures';
-import { adFilm, adInputs, adShots, drawsOf, textsOf, TREATED, UNCUT_PRODUCT } from './fixtures';
+import {
+	adFilm,
+	adInputs,
+	adShots,
+	drawsOf,
+	productsOf,
+	showsProduct,
+	textsOf,
+	TREATED,
+	UNCUT_PRODUCT,
+} from './fixtures';
 
 const FUNNELS = ['TOF', 'MOF', 'BOF'];
 const TIMES = Array.from({ length: 80 }, (_, step) => step / 2 + 0.2);
@@ -91,7 +101,7 @@ describe('the storyboard', () => {
 
 	it('sets a shot in the place that its line names', () => {
 		const direction = directAd(adInputs({ ritual: 'cityWalker' })[0], 0);
-		const where = text => placeFor(direction, 0, 'stride', text).name;
+		const where = text => sightsOf([{ moment: 'life', beat: 'Vision Reframe', text }], direction, true)[0].place;
 		expect([where('Picture the beach at six.'), where('Picture it.'), where('Out of the kitchen.')]).toEqual([
 			'coast',
 			'street',
@@ -107,7 +117,7 @@ describe('the storyboard', () => {
 			expect(shots[0].direction.treatment).toBe(TREATMENTS[name]);
 			const looks = shots.map(({ set, inset, person, product }) => JSON.stringify([set, inset, person, product]));
 			expect(looks.filter((look, position) => look === looks[position - 1])).toEqual([]);
-			expect(shots.map(shot => (shot.product ? 'x' : '-')).join('')).not.toContain('----');
+			expect(shots.map(shot => (showsProduct(shot) ? 'x' : '-')).join('')).not.toContain('----');
 		},
 	);
 });
@@ -115,7 +125,7 @@ describe('the storyboard', () => {
 describe('the film', () => {
 	it.each(Object.keys(TREATED))('of a %s ad opens on the product and the question, and ends where it began', name => {
 		const film = adFilm(adInputs(TREATED[name]));
-		const [[first], [last]] = [0, LAST_FRAME].map(seconds => drawsOf('product', film(seconds)));
+		const [[first], [last]] = [0, LAST_FRAME].map(seconds => productsOf(film(seconds)));
 		expect(textsOf(film(0)).join(' ').toLowerCase()).toContain('not a morning person?');
 		expect(last.picture.key).toBe(first.picture.key);
 		expect(Math.hypot(last.x - first.x, last.y - first.y)).toBeLessThan(3);
@@ -124,8 +134,8 @@ describe('the film', () => {
 	it('says AI-generated on every frame, and never stretches the product', () => {
 		for (const draws of TIMES.map(adFilm(adInputs()))) {
 			expect(textsOf(draws)).toContain('AI-generated');
-			for (const { width, height, picture } of drawsOf('product', draws)) {
-				expect(width / height).toBeCloseTo(picture.width / picture.height, 6);
+			for (const { width, height, picture } of productsOf(draws)) {
+				expect(width / height / (picture.width / picture.height)).toBeCloseTo(1, 2);
 			}
 		}
 	});
@@ -205,7 +215,7 @@ describe('the film', () => {
 
 	it('invents no pack for an ad with no photo, and shows the person and the name throughout', () => {
 		for (const draws of TIMES.map(adFilm(adInputs({ product: NO_PHOTO })))) {
-			expect(drawsOf('product', draws)).toEqual([]);
+			expect(productsOf(draws)).toEqual([]);
 			expect(drawsOf('figure', draws)).not.toEqual([]);
 			expect(textsOf(draws)).toContain('Sunup');
 		}

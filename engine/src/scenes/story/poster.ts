@@ -16,13 +16,13 @@ export interface Poster {
 	seconds: number;
 }
 
-function worthOf({ moment, person, product, sensation, direction }: Shot): number {
+function worthOf({ moment, person, product, direction }: Shot): number {
 	if (moment === 'hook' || moment === 'loop') {
 		return moment === 'hook' ? 10 : 0;
 	}
 	const pack = person && featuresProduct(direction.person, person.action);
 	const shown = product || pack === 'held' ? 2.5 : pack ? 1.5 : 0;
-	return shown + (person ? 1.5 : sensation ? 3.5 : 0);
+	return shown + (person ? 1.5 : product === 'tabletop' ? 3.5 : 0);
 }
 
 /** The frames of a shot that could stand for its scene, and how well: best is a whole sentence over buyer and product. */

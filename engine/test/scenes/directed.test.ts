@@ -1,0 +1,111 @@
+import { SCENE_SECONDS } from '@adstudio/contract';
+import { describe, expect, it } from 'vitest';
+import { FRAME } from '../../src/render/frame';
+import { describeScene } from '../../src/scenes';
+import { describeAction } from '../../src/scenes/figure';
+import { planShot } from '../../src/scenes/shot/plan';
+import { directAd } from '../../src/scenes/story/direction';
+import { sceneShots } from '../../src/scenes/story/storyboard';
+import { composeDraft } from '../../src/script/composer';
+import { SHELVES } from '../../src/script/composer/library';
+import { planLines } from '../../src/script/planning';
+import { screenInput } from '../../src/script/subject';
+import { adFilm, adInputs, adShots, drawsOf, productsOf, showsProduct, UNCUT_PRODUCT } from './fixtures';
+
+const FUNNELS = ['TOF', 'MOF', 'BOF'];
+const HANDLING = ['showProduct', 'readLabel', 'pickUp', 'setDown', 'handOver'];
+
+/** The six scenes' inputs for a story of the library. */
+function storyInputs(shelfName, seed, options = {}) {
+	const shelf = SHELVES.find(({ name }) => name === shelfName);
+	const inputs = adInputs({ seed, funnel: FUNNELS[seed % 3], ...options });
+	const [{ brief, product, script }] = inputs;
+	const placement = { kind: shelf.kind, shelf, form: shelf.forms[0], notices: [] };
+	const draft = composeDraft(screenInput(brief, product), placement, 0);
+	const told = { ...script, ...draft, kind: shelf.kind, shelf: shelf.name };
+	return inputs.map(input => ({ ...input, script: told, lines: planLines(draft.lines, brief.funnel) }));
+}
+
+const placeOf = ({ inset, set }) => inset ?? set;
+
+describe('an ad with a shot list', () => {
+	it.each(SHELVES.map(({ name }, seed) => [name, seed]))('for %s shows what its lines ask for', (shelf, seed) => {
+		const inputs = storyInputs(shelf, seed);
+		const shots = adShots(inputs);
+		const asked = shots
+			.filter(({ moment, lines }) => moment === 'life' && lines.length === 1)
+			.map(shot => ({ shot, wanted: inputs[0].script.lines[shot.lines[0]].shows?.at(shot.half === 'second' ? -1 : 0) }))
+			.filter(({ wanted }) => wanted && wanted[0] !== 'use');
+		const followed = asked.filter(({ shot, wanted }) => shot.person.action === wanted[0]);
+		expect(followed.length).toBeGreaterThanOrEqual(Math.max(4, asked.length - 2));
+		for (const { shot, wanted } of followed.filter(each => placeOf(each.shot).kind === 'place')) {
+			expect(placeOf(shot)).toMatchObject({ name: wanted[1], sky: shot.direction.skies[wanted[2]] });
+			expect('drab' in placeOf(shot)).toBe(Boolean(describeAction(shot.person.action).today));
+		}
+		expect(showsProduct(shots[0])).toBe(true);
+		expect(shots.filter(({ product }) => product === 'closeUp')).toHaveLength(1);
+		expect(inputs.filter(input => sceneShots(input).some(({ person }) => person)).length).toBeGreaterThanOrEqual(4);
+	});
+
+	it('shows the pour while the lines tell of it', () => {
+		const inputs = storyInputs('coldDrinks', 0);
+		const [shot] = adShots(inputs).filter(({ moment }) => moment === 'tabletop');
+		expect(inputs[0].lines[shot.lines[0]].text).toMatch(/pour/);
+		expect(shot.sensation).toBe('pour');
+	});
+
+	it('handles no plain box in place of a product that has no cut-out', () => {
+		for (const seed of [0, 1, 2, 3, 4]) {
+			const shots = adShots(storyInputs('deskTech', seed, { product: UNCUT_PRODUCT }));
+			expect(shots.filter(({ person }) => HANDLING.includes(person?.action))).toEqual([]);
+		}
+	});
+
+	it.each([1, 2, 3, 4])('keeps a held product in the frame and below the type, for seed %i', seed => {
+		const inputs = storyInputs('coldDrinks', seed);
+		const film = adFilm(inputs);
+		const held = adShots(inputs).flatMap(shot => {
+			const { typeBottom } = planShot(shot, inputs[0]).layout;
+			const times = [shot.startSec + 0.5, shot.endSec - 0.05];
+			return times.flatMap(seconds => drawsOf('held', film(seconds))).map(draw => ({ ...draw, typeBottom }));
+		});
+		expect(held.length).toBeGreaterThan(4);
+		expect(held.filter(({ x, y, width, typeBottom }) => x < 0 || x + width > FRAME.width || y < typeBottom)).toEqual(
+			[],
+		);
+	});
+});
+
+describe('the opening', () => {
+	it('takes six forms, each with the product in the first frame and where the last frame leaves it', () => {
+		const openings = new Set();
+		for (let seed = 0; seed < 12; seed++) {
+			for (const shelf of ['coldDrinks', 'snacks']) {
+				const inputs = storyInputs(shelf, seed);
+				const film = adFilm([inputs[0], inputs[0], inputs[0], inputs[0], inputs[0], inputs[5]]);
+				const [[first], [last]] = [0, 40 - 1 / 30].map(seconds => productsOf(film(seconds)));
+				expect(Math.hypot(last.x - first.x, last.y - first.y)).toBeLessThan(8);
+				openings.add(directAd(inputs[0], 0).opening);
+			}
+		}
+		expect(openings.size).toBe(6);
+	});
+
+	it('never sets the old life beside the new for beauty or health goods', () => {
+		const pairs = shelf =>
+			Array.from({ length: 12 }, (_, seed) => sceneShots(storyInputs(shelf, seed)[0])[0].upperInset).filter(Boolean);
+		const showsToday = ({ action }) => Boolean(describeAction(action).today);
+		expect(new Set(pairs('snacks').map(showsToday))).toEqual(new Set([true]));
+		expect(new Set(['lips', 'supplements', 'training'].flatMap(pairs).map(showsToday))).toEqual(new Set([false]));
+	});
+});
+
+it('gives each scene a thumbnail from a shot of its own', () => {
+	for (const seed of [0, 1, 2]) {
+		const inputs = storyInputs('candles', seed);
+		const shots = adShots(inputs);
+		const times = inputs.map(input => describeScene(input).posterSec);
+		expect(times.map(seconds => Math.ceil(seconds / SCENE_SECONDS))).toEqual([1, 2, 3, 4, 5, 6]);
+		expect(new Set(times.map(seconds => shots.findLast(shot => shot.startSec <= seconds))).size).toBe(6);
+	}
+});
