@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
 import { seededRandom } from '../../src/random';
-import { actionLayout, actionsFor, describeAction } from '../../src/scenes/figure';
+import { ACTION_NAMES, actionLayout, actionsFor, describeAction } from '../../src/scenes/figure';
 import { ACTIONS } from '../../src/scenes/figure/actions';
 import { SHELVES } from '../../src/script/composer/library';
 import { RITUALS } from '../../src/script/rituals';
@@ -135,7 +135,11 @@ describe('the actions of an ad', () => {
 
 	it('never change out of a garment that is the product', () => {
 		const story = storyOf('clothes', 'Zip hoodie', { ritual: 'selfAssured' });
-		expect(later(story).filter(name => ACTIONS[name].dressed && name !== 'inHoodie')).toEqual([]);
+		const person = { ...somebody(1), out: { top: 'hoodie', bottom: 'joggers', shoes: 'trainer' }, article: 'top' };
+		const shown = [...later(story), ...ACTION_NAMES.filter(name => !ACTIONS[name].today && story.permit(name))];
+		expect(new Set(shown.map(name => (ACTIONS[name].dressed?.(person) ?? person).out.top))).toEqual(
+			new Set(['hoodie']),
+		);
 	});
 
 	it('mark every action that eats or sips', () => {

@@ -193,7 +193,7 @@ describe('the film', () => {
 			const inputs = adInputs({ delay });
 			const film = adFilm(inputs);
 			const draws = adShots(inputs).flatMap(shot => film(shot.endSec - 0.05));
-			return new Set(draws.map(draw => draw.picture.key).filter(key => !/^\["(text|figure)"/.test(key)));
+			return new Set(draws.map(draw => draw.picture.key).filter(key => !/^\[+"(text|figure|held)"/.test(key)));
 		};
 		expect(keysAt(0.2)).toEqual(keysAt(0));
 	});

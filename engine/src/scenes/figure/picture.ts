@@ -42,24 +42,28 @@ interface Measure {
 	packs: Map<number, PlacedPack[]>;
 }
 
-const MOST_MEASURES = 256;
-const measures = new Map<string, Measure>();
+const MOST_MEASURES = 128;
+const measures = new Map<string, Record<'whole' | 'waistUp', Measure>>();
 
 function measure(person: Person, name: ActionName, crop: Framing['crop']): Measure {
-	const key = JSON.stringify([person, name, crop]);
-	const known = measures.get(key);
-	if (known) {
-		return known;
+	const key = JSON.stringify([person, name]);
+	const both = measures.get(key) ?? measuredBothWays(person, name);
+	if (measures.size >= MOST_MEASURES) {
+		measures.clear();
 	}
+	measures.set(key, both);
+	return both[crop ?? 'whole'];
+}
+
+function measuredBothWays(person: Person, name: ActionName) {
 	const action = ACTIONS[name];
-	const base = crop ? (action.waist ?? STANDING_WAIST) : 0;
 	const drawn = (extent: Extent) => ({ ...extent, bottom: drawnHeight(extent.bottom), top: drawnHeight(extent.top) });
 	const moments = steps(1 / MEASURED_MOMENTS, 1, MEASURED_MOMENTS - 1).map(phase =>
 		stage(person, action, phase, belongsIn(name, action, person)),
 	);
 	const placed = moments.flatMap(({ packs }) => packs);
 	const mean = (axis: 0 | 1) => moments.reduce((sum, { actor }) => sum + actor.head[axis], 0) / moments.length;
-	const measured: Measure = {
+	const above = (base: number): Measure => ({
 		whole: drawn(
 			extentOf(
 				moments.flatMap(({ actor, props, backdrop, light, packs }) => [
@@ -81,12 +85,8 @@ function measure(person: Person, name: ActionName, crop: Framing['crop']): Measu
 		head: [mean(0), drawnHeight(mean(1))],
 		features: placed.length === 0 ? null : placed.some(({ grip }) => grip !== 'none') ? 'held' : 'resting',
 		packs: new Map(),
-	};
-	if (measures.size >= MOST_MEASURES) {
-		measures.clear();
-	}
-	measures.set(key, measured);
-	return measured;
+	});
+	return { whole: above(0), waistUp: above(action.waist ?? STANDING_WAIST) };
 }
 
 /** Where an action lies round its anchor. Every length is in proportion to `height`. */

@@ -57,7 +57,7 @@ export function drabColourway(name: DrabName): Colourway {
 		hue,
 		shade: mix(tone(0), '#000000', 0.25),
 		deep: mix(tone(1), tone(2), 0.6),
-		vivid: tone(3),
+		vivid: mix(tone(3), tone(5), 0.35),
 		pale: tone(5),
 		lit: mix(tone(4), tone(5), 0.5),
 		accent: mix(tone(5), '#ffffff', 0.5),

@@ -13,7 +13,7 @@ const UPRIGHT = { width: 640, bottom: 1640, productWidth: 520, wideProductWidth:
 /** A wide one, under it. */
 const UNDER = { productBase: 1250, overlap: 40, highest: 1090, bottom: 1860 };
 /** Two, one above the other, which the product overlaps. */
-const PAIR = { productWidth: 440, productBase: 1600, bottom: 1830, gap: 46, inset: [250, 150] };
+const PAIR = { productWidth: 440, productBase: 1600, bottom: 1830, gap: 46, indents: [250, 150] };
 /** A product that starts this far down an inset leaves the person its whole width. */
 const HEADROOM = 430;
 const WIDE = 1.12;
@@ -67,21 +67,23 @@ export function besideInset(subject: Subject, tilt: number, stage: Region, produ
 	return clear.width < UPRIGHT.width * 0.68 ? null : { product, productLeft, insets: [{ box, clear }] };
 }
 
-/** The product over one edge of two insets. */
-export function besidePair(subject: Subject, tilt: number, stage: Region, productLeft: boolean): Arrangement {
-	const left = productLeft ? MARGIN : FRAME.width - MARGIN - PAIR.productWidth;
-	const region = { left, right: left + PAIR.productWidth, centreX: productLeft ? 0 : FRAME.width, gravity: 0.7 };
+/** The product over the left edge of two insets. */
+export function besidePair(subject: Subject, tilt: number, stage: Region): Arrangement {
+	const region = { left: MARGIN, right: MARGIN + PAIR.productWidth, centreX: 0, gravity: 0.7 };
 	const product = placeProduct(subject, tilt, { ...stage, ...region, bottom: PAIR.productBase });
 	const top = Math.round(stage.top + BELOW_TYPE / 3);
 	const height = Math.round((PAIR.bottom - top - PAIR.gap) / 2);
-	const free = productLeft ? FRAME.width - MARGIN - product.box.x - product.box.width : product.box.x - MARGIN;
-	const insets = PAIR.inset.map((indent, row) => {
-		const width = FRAME.width - MARGIN - indent;
-		const box = { x: productLeft ? indent : MARGIN, y: top + row * (height + PAIR.gap), width, height };
-		const clearWidth = Math.min(width, free + PAIR.gap);
-		return { box, clear: { ...box, x: productLeft ? box.x + width - clearWidth : box.x, width: clearWidth } };
+	const clearFrom = product.box.x + product.box.width - PAIR.gap;
+	const insets = PAIR.indents.map((x, row) => {
+		const from = (left: number) => ({
+			x: left,
+			y: top + row * (height + PAIR.gap),
+			width: FRAME.width - MARGIN - left,
+			height,
+		});
+		return { box: from(x), clear: from(Math.max(x, clearFrom)) };
 	});
-	return { product, productLeft, insets };
+	return { product, productLeft: true, insets };
 }
 
 export function isWide({ width, height }: Subject): boolean {

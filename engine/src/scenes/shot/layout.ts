@@ -190,7 +190,8 @@ export function layOut(request: LayoutRequest): Layout {
 		return { ...stacked, product: placeProduct(subject, tilt, region) };
 	}
 	if (request.inset === 'pair') {
-		return { ...stacked, ...besidePair(subject, tilt, stage, request.productLeft) };
+		// On the right, the rail would cost the product its size.
+		return { ...stacked, ...besidePair(subject, -Math.abs(tilt), stage) };
 	}
 	if (request.inset) {
 		const sides = request.inset === 'wide' || cued ? [] : [true, false];
