@@ -1,4 +1,6 @@
+import { lerp } from '../../geometry';
 import { itemAt } from '../../lists';
+import { smoothStep } from '../paint/brush';
 import { blend, type Channels, channelsOf, colourOf, mix } from '../paint/colour';
 import type { Colourway } from './palettes';
 import { greyOf, regraded } from './regrade';
@@ -13,7 +15,7 @@ interface Stock {
 	indoors: number;
 	/** A sky has colour of its own, and tells the hour by it. */
 	outdoors: number;
-	/** Below 1, the middle tones are brighter. */
+	/** Below 1, the lighter tones are brighter still. */
 	gamma: number;
 }
 
@@ -24,7 +26,12 @@ const STOCKS = {
 		outdoors: 0.2,
 		gamma: 0.9,
 	},
-	split: { tones: () => ['#02161e', '#0a4654', '#d8863c', '#ffd896'], indoors: 0.55, outdoors: 0.25, gamma: 0.95 },
+	tungsten: {
+		tones: ({ shade, deep, vivid }) => [shade, deep, mix(vivid, '#f09a40', 0.45), '#ffd896'],
+		indoors: 0.5,
+		outdoors: 0.15,
+		gamma: 0.95,
+	},
 	matte: { tones: ({ shade, deep, pale }) => [shade, deep, pale, '#fff4e4'], indoors: 0.7, outdoors: 0.4, gamma: 0.85 },
 	candy: {
 		tones: ({ deep, vivid, pale }, partner) => [deep, vivid, pale, partner.lit],
@@ -74,7 +81,8 @@ export function onStock(
 	const colours = ['#000000', ...tonesOf(main, partner), '#ffffff'];
 	const tones = colours.map(channelsOf).toSorted((a, b) => greyOf(...a) - greyOf(...b));
 	function toneOf(grey: number): Channels {
-		const lifted = 255 * (grey / 255) ** gamma;
+		// The dark tones lie behind the type, so they stay as they are.
+		const lifted = lerp(grey, 255 * (grey / 255) ** gamma, smoothStep(95, 175, grey));
 		return blend([lifted, lifted, lifted], toneAsBright(tones, lifted), strength);
 	}
 	const graded = (colour: string) =>

@@ -115,7 +115,7 @@ function setHeadline({ lead, punch }: Headline, typography: Typography, box: Box
 		width,
 		height: height - drop,
 		maxSize: 240,
-		leading: typography.dress === 'outline' ? 0.16 : 0.07,
+		leading: typography.dress === 'outline' ? 0.16 : 0.11,
 		pitch: typography.capitals ? 0 : 0.9,
 	};
 	const punchBlock = fitEvenly(typography.capitals ? punch.toUpperCase() : punch, style, limits);

@@ -36,7 +36,7 @@ export interface Setup {
 
 /** These hold the product up by the face. */
 const FACE_TO_FACE: ActionName[] = ['showProduct', 'readLabel', 'holdDrink'];
-/** The product is never out of sight for more shots than this. */
+/** After this many shots without it, the product comes back, in any shot but one with friends. */
 const LONGEST_ABSENCE = 3;
 
 export function isCloseUp({ product }: Setup): boolean {
@@ -180,9 +180,9 @@ export function setupsOf(passages: Passage[], direction: Direction, pack: Subjec
 		const named =
 			passages[position - 1]?.moment === 'hero' && passages[position - 1]?.text === passages[position]?.text;
 		const feature = features(action);
-		const essential = absence >= LONGEST_ABSENCE || (named && !canHandle);
+		const essential = (absence >= LONGEST_ABSENCE && !describeAction(action).company) || (named && !feature);
 		const isVision = position === vision;
-		const welcome = (absence > 0 || named) && !feature && !isVision && isNarrow(direction, action);
+		const welcome = absence > 0 && !feature && !isVision && isNarrow(direction, action);
 		const staging = isVision ? 'place' : nth(treatment.alone, next('staging'));
 		if (feature === 'held') {
 			return holding(sight, staging);

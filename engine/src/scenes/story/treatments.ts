@@ -74,7 +74,7 @@ export const TREATMENTS = {
 		cuts: ['flare'],
 		backdrops: ['lens'],
 		colours: ['marigold', 'terracotta', 'teal'],
-		stock: 'split',
+		stock: 'tungsten',
 		openings: ['place', 'inHand', 'tabletop'],
 		today: ['place', 'backdrop'],
 		alone: ['place', 'backdrop', 'place'],
