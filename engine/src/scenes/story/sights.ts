@@ -50,6 +50,8 @@ export function sightsOf(passages: Passage[], direction: Direction, canHandle: b
 	const uses = story.uses.filter(action => canHandle || !HANDLING.includes(action));
 	const withProduct = canHandle ? HANDLING.slice(0, 2) : story.closeUps;
 
+	const standIns = [...new Set([...uses.filter(action => isNarrow(direction, action)), ...story.closeUps])];
+
 	function freshest(choices: readonly ActionName[]): ActionName {
 		const last = (action: ActionName) => shown.findLastIndex(sight => sight.action === action);
 		return choices.reduce((a, b) => (last(b) < last(a) ? b : a));
@@ -109,7 +111,7 @@ export function sightsOf(passages: Passage[], direction: Direction, canHandle: b
 		const { moment, beat, depiction } = passage;
 		const opensBeat = passages.findIndex(other => other.beat === beat && other.moment === 'life') === position;
 		if (moment !== 'life' && moment !== 'hook') {
-			const sight = improvised({ ...passage, depiction: undefined }, nth(story.becomes, position));
+			const sight = improvised({ ...passage, depiction: undefined }, nth(standIns, position));
 			return moment === 'tabletop' ? { ...sight, hour: shown[0]?.hour ?? sight.hour } : sight;
 		}
 		const sight =

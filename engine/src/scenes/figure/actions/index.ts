@@ -1,3 +1,4 @@
+import type { ActionName } from '../../../script/depiction';
 import type { Action } from '../action';
 import { AT_THE_DESK } from './atTheDesk';
 import { ATTITUDES } from './attitudes';
@@ -42,7 +43,7 @@ import { AWAY_FROM_HOME } from './awayFromHome';
 import { LITTLE_ONES } from './littleOnes';
 import { ON_THE_FLOOR } from './onTheMat';
 
-const ALL = {
+export const ACTIONS: Record<ActionName, Action> = {
 	...TODAY_AT_HOME,
 	...AT_THE_DESK,
 	...ON_THE_MOVE,
@@ -87,9 +88,8 @@ const ALL = {
 	...ON_THE_FLOOR,
 };
 
-export type ActionName = keyof typeof ALL;
-export const ACTIONS: Record<ActionName, Action> = ALL;
-export const ACTION_NAMES = Object.keys(ALL) as ActionName[];
+export type { ActionName };
+export const ACTION_NAMES = Object.keys(ACTIONS) as ActionName[];
 
 export interface ActionFacts extends Pick<Action, 'phrase' | 'setting' | 'room' | 'company' | 'onFeet' | 'today'> {
 	/** Whether the person covers ground. */
