@@ -1,10 +1,8 @@
 import { createHash } from 'node:crypto';
-import { existsSync, readFileSync } from 'node:fs';
-import { writeFile } from 'node:fs/promises';
+import { existsSync, mkdirSync, readFileSync, renameSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 import sharp from 'sharp';
 import type { Size } from '../geometry';
-import { writeToCache } from '../models/cache';
 import type { Draw, Picture } from './frame';
 import type { Kernel } from './kernel';
 
@@ -49,7 +47,9 @@ export class Bakery {
 	constructor(
 		private readonly kernel: Kernel,
 		private readonly dir: string,
-	) {}
+	) {
+		mkdirSync(dir, { recursive: true });
+	}
 
 	async planesOf(picture: Picture): Promise<Planes> {
 		const key = `${picture.width}x${picture.height} ${picture.key}`;
@@ -79,7 +79,10 @@ export class Bakery {
 				kernel.view(address, rgba.length).set(rgba);
 				kernel.routines.splitPlanes(address, picture.width, picture.height, luma, alpha, chroma);
 			});
-			await writeToCache(file, partial => writeFile(partial, kernel.view(luma, bytes)));
+			// Others see the whole file or none of it. Over a thousand pictures, waiting on the thread pool costs seconds.
+			const partial = `${file}.${process.pid}.part`;
+			writeFileSync(partial, kernel.view(luma, bytes));
+			renameSync(partial, file);
 		}
 
 		const [lumaSpans, chromaSpans] = [kernel.allocate(height * 4), kernel.allocate(height * 2)];

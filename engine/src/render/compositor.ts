@@ -1,6 +1,6 @@
 import type { Box } from '../geometry';
 import { Bakery, pictureFor, type Planes } from './bakery';
-import { type Draw, FRAME, FRAME_BYTES } from './frame';
+import { type Draw, FRAME, FRAME_BYTES, type Picture } from './frame';
 import { Kernel } from './kernel';
 
 const LUMA_BYTES = FRAME.width * FRAME.height;
@@ -17,6 +17,20 @@ export function visibleEdges(draw: Draw) {
 	return shows ? { left, top, right, bottom } : null;
 }
 
+type Edges = NonNullable<ReturnType<typeof visibleEdges>>;
+
+/** A draw that shows, with its picture painted. */
+interface Baked {
+	draw: Draw;
+	edges: Edges;
+	picture: Picture;
+	planes: Planes;
+}
+
+function hidesAll({ draw: { opacity = 1 }, edges: { left, top, right, bottom }, planes }: Baked): boolean {
+	return planes.opaque && opacity >= 1 && right - left === FRAME.width && bottom - top === FRAME.height;
+}
+
 /** Blends draws into a YUV 4:2:0 frame, which is what the encoder takes, so no frame is ever converted. */
 export class Compositor {
 	private readonly kernel = new Kernel();
@@ -28,50 +42,58 @@ export class Compositor {
 	}
 
 	/** Paints what the draws need, without drawing them. */
-	async prepare(draws: readonly Draw[]): Promise<void> {
-		for (const draw of draws.filter(visibleEdges)) {
-			await this.bakery.planesOf(pictureFor(draw));
-		}
-	}
-
-	/** The draws over `backdrop`, or over black. The result is valid until the next call. */
-	async compose(draws: readonly Draw[], backdrop?: Uint8Array): Promise<Uint8Array> {
-		const frame = this.kernel.view(this.frame, FRAME_BYTES);
-		if (backdrop) {
-			frame.set(backdrop);
-		} else {
-			frame.fill(16, 0, LUMA_BYTES).fill(128, LUMA_BYTES);
-		}
+	async prepare(draws: readonly Draw[]): Promise<Baked[]> {
+		const baked = [];
 		for (const draw of draws) {
 			const edges = visibleEdges(draw);
 			if (edges) {
 				const picture = pictureFor(draw);
-				const steps = [picture.width / draw.width, picture.height / draw.height];
-				this.blend(await this.bakery.planesOf(picture), draw, steps, Object.values(edges));
+				baked.push({ draw, edges, picture, planes: await this.bakery.planesOf(picture) });
 			}
 		}
-		return this.kernel.view(this.frame, FRAME_BYTES);
+		return baked;
 	}
 
-	private blend(planes: Planes, draw: Draw, steps: number[], edges: number[]): void {
-		const quarter = (planes.width * planes.height) / 4;
-		const chroma = { alpha: planes.chroma + 2 * quarter, spans: planes.chromaSpans, scale: 0.5 };
-		for (const { target, source, alpha, spans, scale } of [
-			{ target: 0, source: planes.luma, alpha: planes.alpha, spans: planes.lumaSpans, scale: 1 },
-			{ target: LUMA_BYTES, source: planes.chroma, ...chroma },
-			{ target: LUMA_BYTES * 1.25, source: planes.chroma + quarter, ...chroma },
-		]) {
-			this.kernel.routines.blendPlane(
-				this.frame + target,
-				FRAME.width * scale,
-				source,
-				planes.opaque ? 0 : alpha,
-				spans,
-				...[planes.width, planes.height, draw.x, draw.y].map(value => value * scale),
-				...steps,
-				...edges.map(value => value * scale),
-				Math.min(1, draw.opacity ?? 1),
-			);
+	/** The draws over `backdrop`, or over black. The result is valid until the next call. */
+	async compose(draws: readonly Draw[], backdrop?: Uint8Array): Promise<Uint8Array> {
+		const baked = await this.prepare(draws);
+		const frame = this.kernel.view(this.frame, FRAME_BYTES);
+		const cover = baked.findLastIndex(hidesAll);
+		if (cover < 0 && backdrop) {
+			frame.set(backdrop);
+		} else if (cover < 0) {
+			frame.fill(16, 0, LUMA_BYTES).fill(128, LUMA_BYTES);
 		}
+		for (const each of baked.slice(Math.max(0, cover))) {
+			const { width, height, luma, alpha, chroma, lumaSpans, chromaSpans } = each.planes;
+			const quarter = (width * height) / 4;
+			this.blend(each, 1, 0, luma, alpha, lumaSpans);
+			this.blend(each, 0.5, LUMA_BYTES, chroma, chroma + 2 * quarter, chromaSpans);
+			this.blend(each, 0.5, LUMA_BYTES * 1.25, chroma + quarter, chroma + 2 * quarter, chromaSpans);
+		}
+		return frame;
+	}
+
+	/** One plane, at `scale` of the frame's size, which starts `target` bytes into the frame. */
+	private blend(baked: Baked, scale: number, target: number, source: number, alpha: number, spans: number): void {
+		const { draw, edges, picture, planes } = baked;
+		this.kernel.routines.blendPlane(
+			this.frame + target,
+			FRAME.width * scale,
+			source,
+			planes.opaque ? 0 : alpha,
+			spans,
+			planes.width * scale,
+			planes.height * scale,
+			draw.x * scale,
+			draw.y * scale,
+			picture.width / draw.width,
+			picture.height / draw.height,
+			edges.left * scale,
+			edges.top * scale,
+			edges.right * scale,
+			edges.bottom * scale,
+			Math.min(1, draw.opacity ?? 1),
+		);
 	}
 }

@@ -10,7 +10,7 @@ const GROWTH_BYTES = 64 * 2 ** 20;
 /** The routine reads 16 bytes at a time, and so a little past the end of a plane. */
 const SLACK_BYTES = 32;
 
-/** See assembly/blend.ts. */
+/** See the assembly folder. */
 interface Routines {
 	memory: { buffer: ArrayBuffer; grow(pages: number): void };
 	firstFreeAddress(): number;
