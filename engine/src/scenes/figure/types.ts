@@ -51,7 +51,7 @@ export interface Face {
 	beard: boolean;
 }
 
-/** Plain data. Body and face stay the same all through an ad; only the clothes change, and how the hair is worn. */
+/** Plain data. Body and face stay the same all through an ad; only the clothes change. */
 export interface Person {
 	gender: Gender;
 	age: 'young' | 'older' | 'child';

@@ -13,7 +13,7 @@ interface Use {
 	wears?: Outfit;
 	/** The nearest drawn shoe to the product. */
 	shoes?: Shoes;
-	/** Hair is worn loose on leaving the house. */
+	/** Hair is worn loose all through the ad: a change would pass for the product's effect. */
 	hairDown?: boolean;
 }
 

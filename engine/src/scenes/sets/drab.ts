@@ -24,7 +24,7 @@ function drab(description: string, hue: number, tones: string): Drab {
 
 const DRABS = {
 	noir: drab('in hard black and white', 270, '#000000 #181818 #464646 #8a8a8a #cecece #f2f2f2 #ffffff'),
-	fluorescent: drab('in sickly green light', 140, '#020a0a #0c2422 #2a4c40 #587c5c #88a874 #b4cc94 #dcecc4'),
+	fluorescent: drab('under cold strip lights', 205, '#040a0c #122228 #2e484e #5c7c80 #8eacac #b8d2ce #e0f0ec'),
 	screen: drab('in cold screen light', 258, '#01020c #081640 #16337a #2c569e #4c7cbc #88b0d8 #c8e4f4'),
 	fog: drab('in washed-out grey light', 230, '#30363e #464e58 #6c7680 #a0aab0 #c4cccf #d8dee0 #e6eaea'),
 	sepia: drab('in dull, faded brown', 75, '#1a140e #3a3022 #62523e #8c7a60 #b0a080 #ccbea0 #e0d6bc'),

@@ -33,6 +33,8 @@ const LOW_PRODUCT = { height: 300, room: 190 };
 /** Any smaller, and a person beside the product is a doll. */
 const SMALLEST = 0.84;
 const SMALLEST_BEHIND_LEDGE = 1.08;
+/** Beyond a ledge: how much of the legs it hides, how far the body and what share of the product's width furniture may pass behind it. */
+const BEYOND = { hidden: 90, body: 50, furniture: 0.8, smallest: 0.68 };
 /** A ledge crosses a standing person at about their hips. */
 const ABOVE_LEDGE = 1.12;
 const SEATED_HEAD = 0.86 * MEASURE;
@@ -100,6 +102,31 @@ function hangingFrom(top: number, size: number, { full, upper }: Measures, room:
 	return { height: Math.round(size * MEASURE), anchor, cropped: true, cramped: size < SMALLEST };
 }
 
+/** The whole action on the far side of a ledge, which hides its feet. Its furniture may pass behind the product. */
+function beyondLedge(
+	product: Box,
+	productLeft: boolean,
+	top: number,
+	ledgeY: number,
+	{ bounds, body }: ActionLayout,
+): Framed {
+	const free = (productLeft ? FRAME.width - product.x - product.width : product.x) - EDGE;
+	// From the end of the action that is furthest from the product, to the front of the person.
+	const toFront = productLeft ? bounds.x + bounds.width - body.x : body.x + body.width - bounds.x;
+	const floor = ledgeY + BEYOND.hidden;
+	const size = stepped(
+		Math.min(
+			(free + BEYOND.body) / toFront,
+			(free + product.width * BEYOND.furniture) / bounds.width,
+			(floor - top) / bounds.height,
+			LARGEST.whole,
+		),
+	);
+	const margin = EDGE + Math.max(0, free - bounds.width * size) / 2;
+	const x = productLeft ? FRAME.width - margin - (bounds.x + bounds.width) * size : margin - bounds.x * size;
+	return { ...standingOn(floor, size, x), cramped: size < BEYOND.smallest };
+}
+
 /** The part of the frame's width that the person has. */
 export function personRoom({ product, inset }: Shot, layout: Layout, ledgeY: number | null): Pick<Box, 'x' | 'width'> {
 	const box = product === 'paired' && !inset ? layout.product?.box : undefined;
@@ -119,6 +146,9 @@ export function frameInSet(shot: Shot, layout: Layout, ledgeY: number | null, me
 	const top = Math.max(layout.typeBottom + 40, isWindowed(shot.set) ? LIT_FROM_Y : HIGHEST_HEAD);
 	const floor = ledgeY ?? (hasFloor(shot.set) ? FLOOR_Y : LOW_FLOOR_Y);
 	const across = room.width / upper.width;
+	if (ledgeY !== null && shot.near && layout.product) {
+		return beyondLedge(layout.product.box, layout.productLeft, top, ledgeY, full);
+	}
 	if (ledgeY !== null && (measures.seated || !croppable)) {
 		// They would seem to be on the ledge.
 		return { ...standingOn(floor, 1, 0), cramped: true };

@@ -20,6 +20,7 @@ const CAPTIONS_OVER_PRODUCT = 176;
 const FRAME_MARGIN = 60;
 /** How wide a product may be beside the person. One that lies on a ledge is below them, and can be wider. */
 const PAIRED_WIDTH = { slim: 430, squarish: 530, wide: 590, lying: 700 };
+const NEAR = { top: 860, bottom: 1680, width: 390, wideWidth: 520 };
 const YIELDED_WIDTH = 0.82;
 const RIGHT_LEAST_SIZE = 0.92;
 /** Above the cue a product can be larger, but leaves the lower half of the frame empty. */
@@ -61,6 +62,8 @@ interface LayoutRequest {
 	role: Setup['product'];
 	productLeft: boolean;
 	tilt: number;
+	/** The product is low in the frame, in front of the person's scene. */
+	near?: boolean;
 	/** The product gives up some of its width to the person beside it. */
 	yields?: boolean;
 	captioned: boolean;
@@ -202,9 +205,11 @@ export function layOut(request: LayoutRequest): Layout {
 			!request.productLeft && right && right.product.scale >= (left?.product.scale ?? 0) * RIGHT_LEAST_SIZE;
 		return { ...stacked, ...((suitsRight ? right : left) ?? stackedOnInset(subject, tilt, stage, cued)) };
 	}
-	const span = pairedWidth(subject, tilt === 0) * (request.yields ? YIELDED_WIDTH : 1);
-	const leftHalf = paired ? { right: stage.left + span, centreX: 270 } : {};
-	const rightHalf = paired ? { left: stage.right - span, centreX: 800 } : {};
+	const widest = request.near ? NEAR[isWide(subject) ? 'wideWidth' : 'width'] : pairedWidth(subject, tilt === 0);
+	const span = widest * (request.yields ? YIELDED_WIDTH : 1);
+	const low = request.near ? { top: Math.max(stage.top, NEAR.top), bottom: NEAR.bottom } : {};
+	const leftHalf = paired ? { ...low, right: stage.left + span, centreX: request.near ? 0 : 270 } : {};
+	const rightHalf = paired ? { ...low, left: stage.right - span, centreX: request.near ? FRAME.width : 800 } : {};
 	const option = (layout: Layout, productLeft: boolean, region: Partial<Region>) => ({
 		...layout,
 		productLeft,
@@ -220,6 +225,9 @@ export function layOut(request: LayoutRequest): Layout {
 	const right = option(stacked, false, rightHalf);
 	// On the right, the rail can cost a wide label too much of its size.
 	const plain = request.productLeft || right.product.scale < left.product.scale * RIGHT_LEAST_SIZE ? left : right;
+	if (request.near) {
+		return plain;
+	}
 	const column = option(setType(request, COLUMN), true, {
 		top: HEADLINE_BOX.y + GAP,
 		right: COLUMN.x - GAP,

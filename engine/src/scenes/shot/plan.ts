@@ -54,9 +54,9 @@ function supportsFor(shot: Shot, subject: Subject | null): Support[] {
 		return [subject.posture === 'floats' ? 'none' : 'ledge'];
 	}
 	// In a place, a floating product looks pasted on.
-	const afloat: Support[] = set.kind === 'place' && shot.fallbacks?.length ? [] : ['none'];
+	const afloat: Support[] = (set.kind === 'place' || shot.near) && shot.fallbacks?.length ? [] : ['none'];
 	if (subject.posture !== 'stands') {
-		return subject.posture === 'lies' && !person ? ['ledge', ...afloat] : afloat;
+		return subject.posture === 'lies' && (!person || shot.near) ? ['ledge', ...afloat] : afloat;
 	}
 	return person || set.kind === 'place' ? ['ledge', ...afloat] : [on, 'podium'];
 }
@@ -88,6 +88,7 @@ function layOutShot(
 		productLeft,
 		tilt: support === 'none' ? lean : 0,
 		yields,
+		near: shot.near,
 		captioned: !bookend,
 		trails: lettering.some(({ after }) => after.words.length > 0),
 		cued: cue !== null,
@@ -150,7 +151,7 @@ function planPhotoShot(shot: Shot, input: SceneInput, photo: ProductPhoto): Shot
 }
 
 function finished(shot: Shot, contents: Contents, layout: Layout, ledgeY: number | null): ShotPlan {
-	const defocus = shot.person?.framing !== 'whole' ? 12 : layout.product ? 6 : 0;
+	const defocus = shot.person?.framing !== 'whole' && !shot.near ? 12 : layout.product ? 6 : 0;
 	const headlineBottom = Math.ceil(layout.typeBottom);
 	const side = layout.productLeft ? 1 : -1;
 	const room = personRoom(shot, layout, ledgeY);
@@ -179,8 +180,8 @@ function fallenBack({ fallbacks = [], ...shot }: Shot, steps: number): Shot {
 	return { ...shot, ...fallbacks[steps - 1], fallbacks: fallbacks.slice(steps) };
 }
 
-function fits(shot: Shot, subject: Subject | null, layout: Layout, ledgeY: number | null): boolean {
-	const highest = HIGHEST_LEDGE_Y[shot.person && subject?.posture === 'stands' ? 'withPerson' : 'alone'];
+function fits(shot: Shot, layout: Layout, ledgeY: number | null): boolean {
+	const highest = HIGHEST_LEDGE_Y[shot.person ? 'withPerson' : 'alone'];
 	const cramped =
 		shot.person && !shot.inset && frameInSet(shot, layout, ledgeY, measuresOf(shot, facingOf(layout))).cramped;
 	return (ledgeY ?? highest) >= highest && !cramped;
@@ -212,7 +213,7 @@ export function planShot(shot: Shot, input: SceneInput): ShotPlan {
 		const layout = layOutShot(shot, input, { ...words, support }, yields);
 		const ledgeY = support === 'ledge' ? ledgeYOf(layout, subject) : null;
 		const isLastResort = position === tries.length - 1 && !shot.fallbacks?.length;
-		if (isLastResort || fits(shot, subject, layout, ledgeY)) {
+		if (isLastResort || fits(shot, layout, ledgeY)) {
 			return finished(shot, { ...words, support }, layout, ledgeY);
 		}
 	}

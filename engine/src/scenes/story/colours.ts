@@ -1,5 +1,5 @@
 import { oklch } from 'culori';
-import { nth } from '../../lists';
+import { itemAt, nth } from '../../lists';
 import type { ProductReading } from '../../product/types';
 import type { Random } from '../../random';
 import { mix } from '../paint/colour';
@@ -22,6 +22,10 @@ interface Palette {
 
 function hueGap(a: number, b: number): number {
 	return Math.abs(((a - b + 540) % 360) - 180);
+}
+
+function isWarm({ hue }: Colourway): boolean {
+	return hueGap(hue, FLAME_HUE) < 50;
 }
 
 function nearestColourway(hue: number): Colourway {
@@ -48,14 +52,16 @@ export function readPalette({ palette }: ProductReading): Palette {
 	};
 }
 
-/** The colourways in the order that takes use them: the product's own, then those named, each far in hue from the last two. */
+/** The colourways in the order that takes use them: the product's own, then those named, warm and cool in turn. */
 export function colourOrder({ colourways }: Palette, names: readonly ColourwayName[], random: Random): Colourway[] {
 	const usual = random.shuffle(names).map(name => COLOURWAYS[name]);
 	const left = [...new Set([...colourways, ...usual, ...Object.values(COLOURWAYS)])];
 	const order = left.splice(0, 1);
 	while (left.length > 0) {
-		const distinct = left.findIndex(next => order.slice(-2).every(last => hueGap(last.hue, next.hue) >= DISTINCT_HUE));
-		order.push(...left.splice(Math.max(0, distinct), 1));
+		const isDistinct = (next: Colourway) => order.slice(-2).every(last => hueGap(last.hue, next.hue) >= DISTINCT_HUE);
+		const answers = (next: Colourway) => colourways.includes(next) || isWarm(next) !== isWarm(itemAt(order, -1));
+		const next = left.find(each => isDistinct(each) && answers(each)) ?? left.find(isDistinct) ?? itemAt(left, 0);
+		order.push(...left.splice(left.indexOf(next), 1));
 	}
 	return order;
 }

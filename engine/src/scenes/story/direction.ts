@@ -27,8 +27,8 @@ export interface Direction {
 	cut: Treatment['cuts'][number];
 	leaves: WallDesign['leaves'];
 	opening: Opening;
-	/** Two pictures may set the old life against the new. TikTok bars that wherever it could pass for a product's effect. */
-	contrastsLives: boolean;
+	/** The product is for the body, so TikTok would take the old life set against it, or against the new, for its effect. */
+	isBodily: boolean;
 	/** Picks which shots are close. */
 	edit: number;
 	/** From here on, each take chooses afresh. */
@@ -163,7 +163,7 @@ export function directAd(input: AdInput, take: number): Direction {
 		cut: random.pick(treatment.cuts),
 		leaves: random.pick(mood.leaves),
 		opening: nth(treatment.openings, Math.abs(brief.seed)),
-		contrastsLives: !BODILY.includes(script.kind) && !script.notices.some(({ code }) => code === 'restricted_product'),
+		isBodily: BODILY.includes(script.kind) || script.notices.some(({ code }) => code === 'restricted_product'),
 		edit,
 		seed: `${random.next()} ${take}`,
 		main: itemAt(colours, ownFirst ? 0 : 1),

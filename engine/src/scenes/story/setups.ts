@@ -26,6 +26,8 @@ export interface Setup {
 	sensation?: Sensation;
 	/** What a product that can stand should stand on. Without it, the product floats. */
 	on?: 'ledge' | 'podium';
+	/** The product is close to the lens, on a ledge, and the person's whole scene lies beyond it. */
+	near?: boolean;
 	/** The product and the person change sides from how the ad opened. */
 	swapped?: boolean;
 	/** What the shot becomes, in turn, while the product and the person do not fit in one space. */
@@ -38,6 +40,8 @@ export interface Setup {
 const FACE_TO_FACE: ActionName[] = ['showProduct', 'readLabel', 'holdDrink'];
 /** After this many shots without it, the product comes back, in any shot but one with friends. */
 const LONGEST_ABSENCE = 3;
+/** After this many shots of the two side by side, the person has the frame. */
+const MOST_SHARED = 2;
 
 export function isCloseUp({ product }: Setup): boolean {
 	return product === 'closeUp' || product === 'tabletop';
@@ -76,15 +80,23 @@ export function setupsOf(passages: Passage[], direction: Direction, pack: Subjec
 		return wanted === 'backdrop' && belongs && !treatment.backdrops.includes('wall') ? 'place' : wanted;
 	}
 
+	/** A product that cannot stand can be beside the person only on a backdrop. */
+	function mayLeavePlace(action: ActionName): boolean {
+		return isNarrow(direction, action) && stagingFor(action, 'backdrop') === 'backdrop';
+	}
+
 	function today(sight: Sight): Setup {
 		const count = next('today');
 		const staging = nth(treatment.today, count);
-		return {
+		const setup = {
 			...staged(staging, located(sight), drabBackdrop(direction, count)),
 			person: seen(sight.action, count % 2 === 1),
-			product: null,
 			swapped: count % 2 === 1,
 		};
+		// From the second of these shots, the product waits in the foreground, the only thing in colour.
+		const waits = count > 0 && pack && !direction.isBodily && setup.set.kind !== 'page';
+		const fallbacks = [{ product: null, near: false }];
+		return waits ? { ...setup, product: 'paired', on: 'ledge', near: true, fallbacks } : { ...setup, product: null };
 	}
 
 	function alone(sight: Sight, wanted: Staging, close: boolean): Setup {
@@ -108,20 +120,31 @@ export function setupsOf(passages: Passage[], direction: Direction, pack: Subjec
 	/** An `essential` shot keeps its product, whatever else it gives up. */
 	function together(sight: Sight, essential: boolean, wanted = nth(treatment.together, next('together'))): Setup {
 		const count = next('paired');
-		const staging = stagingFor(sight.action, wanted);
+		const staging = stagingFor(
+			sight.action,
+			wanted === 'inset' && needsFloor(direction, sight.action) && !essential ? 'place' : wanted,
+		);
 		const [place, behind] = [located(sight), backdrop()];
 		const on = treatment.supports.find(support => support === 'ledge');
 		const person = { action: 'showProduct', framing: 'close' } as const;
 		const inHand = { set: place, product: null, person, swapped: !direction.productLeft };
 		const apart = essential ? (canHandle ? inHand : { set: behind, inset: place }) : { set: place, product: null };
-		const onBackdrop = essential && stagingFor(sight.action, 'backdrop') === 'backdrop' ? [{ set: behind, on }] : [];
+		const narrow = isNarrow(direction, sight.action);
+		const mayLeave = mayLeavePlace(sight.action) && (essential || pack?.posture !== 'stands');
+		const beyond = { set: place, near: true, on: 'ledge' } as const;
+		const instead = [
+			...(staging === 'place' && !narrow ? [] : [beyond]),
+			...(staging === 'place' && mayLeave ? [{ set: behind, on, near: false }] : []),
+			{ ...apart, near: false },
+		];
 		return {
 			...staged(staging, place, behind),
 			person: seen(sight.action, (count + edit) % 3 !== 2 && !describeAction(sight.action).travels),
 			product: 'paired',
 			on: staging === 'place' ? 'ledge' : on,
+			near: !narrow && (staging === 'place' || on !== undefined),
 			swapped: count % 2 === 1,
-			fallbacks: staging === 'inset' ? [] : staging === 'place' ? [...onBackdrop, apart] : [apart],
+			fallbacks: staging === 'inset' ? [] : instead,
 		};
 	}
 
@@ -158,7 +181,7 @@ export function setupsOf(passages: Passage[], direction: Direction, pack: Subjec
 			const differs = ({ action, place }: Sight) =>
 				action !== lower.action && place !== lower.place && isNarrow(direction, action);
 			const other = [sight, ...lived].find(one => differs(one) && !describeAction(one.action).today) ?? sight;
-			const upper = direction.contrastsLives ? itemAt(lived, 0) : other;
+			const upper = direction.isBodily ? other : itemAt(lived, 0);
 			const upperInset = { set: located(upper), action: upper.action };
 			return pack && pack.height > pack.width ? { ...together(lower, true, 'inset'), upperInset } : null;
 		},
@@ -175,20 +198,25 @@ export function setupsOf(passages: Passage[], direction: Direction, pack: Subjec
 		if (describeAction(action).today) {
 			return today(sight);
 		}
-		const absence = position - 1 - setups.findLastIndex(inSight);
 		// The rest of a trigger's line names the product.
 		const named =
 			passages[position - 1]?.moment === 'hero' && passages[position - 1]?.text === passages[position]?.text;
-		const feature = features(action);
-		const essential = (absence >= LONGEST_ABSENCE && !describeAction(action).company) || (named && !feature);
 		const isVision = position === vision;
-		const welcome = absence > 0 && !feature && !isVision && isNarrow(direction, action);
 		const staging = isVision ? 'place' : nth(treatment.alone, next('staging'));
-		if (feature === 'held') {
+		if (features(action) === 'held') {
 			return holding(sight, staging);
 		}
-		const close = !isVision && !feature && setups.at(-1)?.person?.framing === 'whole';
-		return essential || welcome ? together(sight, essential) : alone(sight, staging, close);
+		const { company } = describeAction(action);
+		const absence = position - 1 - setups.findLastIndex(inSight);
+		const essential = named || (absence >= LONGEST_ABSENCE && !company);
+		const shared = setups.slice(-MOST_SHARED).every(({ product }) => product === 'paired');
+		// With no cut-out, the two can share a frame only as small pictures.
+		const fitsBeside = pack?.posture !== 'floats' || mayLeavePlace(action);
+		const welcome = pack ? !company && !shared && fitsBeside : absence > 0 && !isVision && isNarrow(direction, action);
+		if (essential || welcome) {
+			return together(sight, essential, isVision ? 'place' : undefined);
+		}
+		return alone(sight, staging, !isVision && !features(action) && setups.at(-1)?.person?.framing === 'whole');
 	}
 
 	function stage({ moment, sensation }: Passage, position: number): Setup {

@@ -25,9 +25,9 @@ const NIGHT = ['dusk', 'night'] as const;
 
 const FIERY = ['crimson', 'cobalt', 'tangerine', 'teal'] as const;
 const FRESH = ['azure', 'emerald', 'marigold', 'tangerine'] as const;
-const SOFT = ['rose', 'sage', 'terracotta', 'violet', 'teal'] as const;
+const SOFT = ['rose', 'terracotta', 'azure', 'teal'] as const;
 const RICH = ['plum', 'emerald', 'crimson', 'violet', 'cobalt'] as const;
-const HOMELY = ['terracotta', 'marigold', 'sage', 'teal'] as const;
+const HOMELY = ['terracotta', 'marigold', 'cobalt', 'teal'] as const;
 
 function world(
 	mood: Mood,
