@@ -1,21 +1,20 @@
-import { easeSinOut } from 'd3-ease';
-import { clamp, lerp } from '../../geometry';
+import { lerp } from '../../geometry';
 import { FRAME } from '../../render/frame';
 import { TURN } from '../paint/brush';
 import { mix } from '../paint/colour';
 import { paintFluid, rope } from './fluid';
 import { type Glass, glassFor, stageGlass } from './glass';
 import { type Liquid, liquidOf } from './liquids';
-import { between, cycle, flipbook, lifelong, put, swarm, together } from './motion';
-import { splashRound } from './splash';
-import { backlight, bokeh, bubble, drop, haze, shade, spark, sprite, dimming } from './sprites';
+import { between, carried, cycle, flipbook, lifelong, put, swarm, together } from './motion';
+import { backlight, bubble, drop, haze, spark, sprite, dimming } from './sprites';
 import { onTable } from './table';
-import type { Effect, Motion, Stage } from './types';
+import type { Motion, Stage } from './types';
 
 /** The stream starts off the frame's edge, this far to the right of the glass and above its lip. */
 const SPOUT = { x: 380, y: 240 };
-const FILL_SECONDS = 2.8;
-const FIRST_FILL = 0.3;
+/** The glass fills ever more slowly, so that the longest shot never sees it run over. */
+const FILL_SECONDS = 2.2;
+const FIRST_FILL = 0.14;
 
 function streamX({ height, radiusAt }: Glass, level: number): number {
 	const fallen = Math.max(0, height + SPOUT.y - level);
@@ -78,16 +77,16 @@ function glassOf(stage: Stage, liquid: Liquid, glass: Glass, motion: Motion): Mo
 	return together(dimming(stage), lamp, onTable(stage, 440, glass.height + 330, motion));
 }
 
-function pouring(stage: Stage): Motion {
+export function pouring(stage: Stage): Motion {
 	const { random } = stage;
 	const liquid = liquidOf(stage);
 	const glass = glassFor(liquid);
 	const [filled, falling] = [stageGlass(stage, glass, liquid), stream(glass, liquid)];
 	const levelAt = (seconds: number) =>
-		lerp(glass.bottom, glass.full, lerp(FIRST_FILL, 1, easeSinOut(clamp(seconds / FILL_SECONDS, 0, 1))));
+		lerp(glass.bottom, glass.full, lerp(FIRST_FILL, 1, 1 - Math.exp(-seconds / FILL_SECONDS)));
 	const [bead, churn] = [drop(liquid), haze(liquid.foam ?? liquid.glow)];
 	const bubbles = bubblesIn(stage, glass, liquid, liquid.foam || liquid.clarity >= 0.5 ? 70 : 14, levelAt);
-	const leaping = swarm(18, () => {
+	const leaping = swarm(9, () => {
 		const [start, side, high, size] = [
 			random.next(),
 			random.between(-0.8, 0.8),
@@ -121,62 +120,29 @@ function pouring(stage: Stage): Motion {
 	});
 }
 
-function fizzing(stage: Stage): Motion {
-	const { random } = stage;
+/** A full glass behind the product's shoulder, whose head sinks as the drink clears. */
+export function settling(stage: Stage): Motion {
+	const { random, box, top, floor, horizon } = stage;
 	const liquid = liquidOf(stage);
 	const glass = glassFor(liquid);
 	const filled = stageGlass(stage, glass, liquid);
-	const bubbles = bubblesIn(stage, glass, liquid, 130, () => glass.full);
-	const [speck, blur] = [spark(liquid.glow), bokeh(liquid.glow)];
-	const spitting = swarm(60, position => {
-		const [start, side, high] = [random.next(), random.between(-1, 1), random.between(130, 440)];
-		const size = position % 8 ? random.between(0.05, 0.12) : 0.22;
+	const headAt = (seconds: number) => 0.8 + 0.65 * Math.exp(-seconds / 1.8);
+	const levelAt = (seconds: number) => glass.full - 80 * (headAt(seconds) - 0.9);
+	const bubbles = bubblesIn(stage, glass, liquid, 90, levelAt);
+	const speck = spark(liquid.glow);
+	const spitting = swarm(16, () => {
+		const [start, side, high] = [random.next(), random.between(-1, 1), random.between(130, 260)];
 		return seconds => {
 			const life = cycle(start + seconds * 0.9);
-			const [x, y] = [side * (110 + life * high * 0.35), -glass.full - high * life * (2 - life)];
-			return size > 0.2
-				? put(blur, x, y, size, lifelong(life) * 0.35)
-				: put(speck, x, y, size, lifelong(life), size * (3 - 2 * life));
+			return put(speck, side * (100 + life * 50), -glass.full - high * life * (2 - life), 0.035, lifelong(life));
 		};
 	});
-	return glassOf(stage, liquid, glass, seconds => filled(glass.full, 1, [...spitting(seconds), ...bubbles(seconds)]));
+	// With no table to stand on, it is so near that its foot is below the frame.
+	const foot = horizon === null ? FRAME.height + 70 : floor - 50;
+	const scale = Math.min(horizon === null ? 1.9 : 1.25, (foot - top - 170) / glass.height);
+	const spot = { x: Math.min(box.x + box.width + 70 * scale, FRAME.width - 95 * scale), y: foot };
+	return seconds =>
+		filled(levelAt(seconds), headAt(seconds), [...spitting(seconds), ...bubbles(seconds)]).map(draw =>
+			carried(draw, spot, scale),
+		);
 }
-
-/** As if the lens were in the drink. */
-function submerged(stage: Stage): Motion {
-	const { random, top } = stage;
-	const liquid = liquidOf(stage);
-	const light = mix(liquid.glow, '#ffffff', 0.4);
-	const [small, large, blurred] = [bubble(light, liquid.deep, 28), bubble(light, liquid.deep, 110), bokeh(light)];
-	const rising = swarm(170, position => {
-		const [start, kind] = [random.next(), position % 10];
-		const size =
-			kind === 0 ? random.between(0.3, 0.62) : kind === 1 ? random.between(0.3, 0.7) : 0.06 + 0.16 * random.next() ** 2;
-		const x = kind > 5 ? 540 + Math.sin((position % 13) * 1.9) * 500 : random.between(0, FRAME.width);
-		return seconds => {
-			const life = cycle(start + seconds * (0.2 + size * 0.45));
-			const wobble = Math.sin(seconds * 7 + position);
-			const picture = kind === 0 ? large : kind === 1 ? blurred : small;
-			return put(
-				picture,
-				x + wobble * 7,
-				lerp(FRAME.height + 70, top, life),
-				size,
-				kind === 1 ? 0.22 : 1,
-				size * (1 + wobble * 0.06),
-			);
-		};
-	});
-	return together(
-		liquid.clarity < 1 ? backlight(stage, liquid.body, 1, 8) : shade(stage),
-		backlight(stage, liquid.glow, 0.35, 5),
-		rising,
-	);
-}
-
-export const POUR: Effect = {
-	close: stage => splashRound(stage, liquidOf(stage)),
-	beside: pouring,
-};
-
-export const FIZZ: Effect = { close: submerged, beside: fizzing };

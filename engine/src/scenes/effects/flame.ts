@@ -5,7 +5,7 @@ import { across, downwards, field, glow, oval, slab, smoothStep, TURN } from '..
 import { cycle, flipbook, lifelong, put, swarm, together } from './motion';
 import { bokeh, haze, shade, spark, sprite } from './sprites';
 import { bell, blend, ramp, withAlpha } from './studio';
-import type { Effect, Motion, Stage } from './types';
+import type { Motion, Stage } from './types';
 
 const FIRE = '#ff9a32';
 const EMBER = '#ffc46a';
@@ -59,7 +59,7 @@ function candlelight({ random, top, floor }: Stage, count: number): Motion {
 	);
 }
 
-function striking(stage: Stage): Motion {
+export function striking(stage: Stage): Motion {
 	const { heart, floor, top, random } = stage;
 	const match = sprite(['match'], { x: -50, y: -50, width: 620, height: 440 }, { resolution: 0.8, blur: 0.8 }, pen => {
 		pen.rotate(0.56);
@@ -121,7 +121,7 @@ function striking(stage: Stage): Motion {
 }
 
 /** Soft flames stand well back on both sides of the product. */
-function glowing(stage: Stage): Motion {
+export function candlelit(stage: Stage): Motion {
 	const { heart, box, floor } = stage;
 	const [flame, warmth] = [flames(13), haze(FIRE)];
 	const light = sprite(
@@ -157,5 +157,3 @@ function glowing(stage: Stage): Motion {
 		}),
 	);
 }
-
-export const FLAME: Effect = { close: glowing, beside: striking };

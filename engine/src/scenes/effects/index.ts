@@ -1,46 +1,18 @@
+import { nth } from '../../lists';
 import { seededRandom } from '../../random';
 import { type Draw, FRAME } from '../../render/frame';
 import type { Sensation } from '../../script/depiction';
+import { EFFECTS, OVER_PHOTO } from './looks';
+import { carried, fadedUnder } from './motion';
+import type { Look, Stage, Surroundings } from './types';
 
-import { AIR, BLOWERS } from './air';
-import { AURAS } from './auras';
-import { SILK } from './cloth';
-import { FIZZ, POUR } from './drinks';
-import { FLAME } from './flame';
-import { SIZZLE, SPOON, STEAM } from './kitchen';
-import { GLINT, GLOW, SOUND } from './lights';
-import { SNAP } from './snap';
-import { carried, fadedNearCue, fadedUnder } from './motion';
-import { SPLASH } from './splash';
-import { BREEZE, CONFETTI, CRUNCH, PAGES } from './tumbling';
-import type { Effect, Manner, Motion, Stage, Surroundings } from './types';
-import { IMPACT, LATHER, MIST } from './vapour';
-
+export { EFFECTS } from './looks';
 export { pointerDraw } from './pointers';
 export { bell, blend, ramp, withAlpha } from './studio';
 export type { Manner } from './types';
 
-export const EFFECTS: Record<Sensation, Effect> = {
-	pour: POUR,
-	fizz: FIZZ,
-	steam: STEAM,
-	sizzle: SIZZLE,
-	crunch: CRUNCH,
-	spoon: SPOON,
-	flame: FLAME,
-	mist: MIST,
-	lather: LATHER,
-	splash: SPLASH,
-	silk: SILK,
-	glint: GLINT,
-	sound: SOUND,
-	impact: IMPACT,
-	glow: GLOW,
-	pages: PAGES,
-	breeze: BREEZE,
-	confetti: CONFETTI,
-	snap: SNAP,
-};
+/** What these give to feel is moving air. */
+const BLOWERS = /(?:dryer|drier|\bfan|\bheater|\bpurifier|\bblow[- ]?dry)s?\b/i;
 
 /** The room to the right of the product that a glass or a bowl needs, and the most that one takes. */
 const ROOM = { least: 440, most: 580 };
@@ -58,7 +30,7 @@ export type Backing = (seconds: number, framing: Framing) => Draw[];
 const PARALLAX = { share: 0.3, from: 0.84 };
 
 /** Follows the camera, and stays out of the type. */
-function framed(play: (stage: Stage) => Motion, stage: Stage): Backing {
+function framed(play: Look, stage: Stage): Backing {
 	const { heart, floor, top } = stage;
 	const motion = play(stage);
 	return (seconds, { scale, slide }) => {
@@ -79,31 +51,23 @@ function stageOf(surroundings: Surroundings): Stage {
 	};
 }
 
-/** What goes behind a product that is alone in its shot. */
-export function stageAura(manner: Manner, surroundings: Surroundings, cued: boolean): Backing {
-	const aura = framed(AURAS[manner], stageOf(surroundings));
-	return cued ? (seconds, framing) => aura(seconds, framing).map(fadedNearCue) : aura;
-}
-
 /** Its wider shot puts the product to one side. */
 export function needsRoom(sensation: Sensation): boolean {
-	return 'beside' in EFFECTS[sensation];
+	return EFFECTS[sensation].beside !== undefined;
 }
 
 /** What goes behind the product while a line tells of a sensation. */
 export function stageEffect(sensation: Sensation, surroundings: Surroundings, closeUp: boolean): Backing {
-	const blows = (sensation === 'silk' || sensation === 'breeze') && BLOWERS.test(surroundings.name);
-	const effect = blows ? AIR : EFFECTS[sensation];
-	const { box, top } = surroundings;
+	const { box, top, deep, photographed, name, variant } = surroundings;
+	const { wall, place, beside } = EFFECTS[sensation === 'silk' && BLOWERS.test(name) ? 'breeze' : sensation];
 	const stage = stageOf(surroundings);
 	const room = FRAME.width - box.x - box.width;
-	if (closeUp || ('beside' in effect && room < ROOM.least)) {
-		return framed(effect.close, stage);
-	}
-	if ('wide' in effect) {
-		return framed(effect.wide, stage);
+	if (closeUp || !beside || room < ROOM.least) {
+		const looks = photographed ? (OVER_PHOTO[sensation] ?? OVER_PHOTO.other) : deep ? place : wall;
+		// Where both of an ad's shots draw on one list, the close-up takes the next look.
+		return framed(nth(looks, variant + Number(closeUp && (deep || photographed))), stage);
 	}
 	const floor = Math.max(stage.floor, top + 700);
 	const heart = { x: FRAME.width - Math.min(room, ROOM.most) / 2 - 10, y: Math.max((top + floor) / 2, floor - 420) };
-	return framed(effect.beside, { ...stage, heart, floor });
+	return framed(beside, { ...stage, heart, floor });
 }

@@ -4,17 +4,16 @@ import type { Draw } from '../../render/frame';
 import type { Point } from '../figure';
 import { smoothStep, TURN } from '../paint/brush';
 import { mix } from '../paint/colour';
-import { satinRound } from './cloth';
+import { sunShaft } from './daylight';
 import { paintFluid, rope } from './fluid';
 import { type Liquid, liquidOf, namedLiquid } from './liquids';
 import { between, cycle, lifelong, put, swarm, together } from './motion';
 import { curve, paintSolids, pitched, rolled, type Surface, turned } from './solids';
-import { splashRound } from './splash';
 import { backlight, bubble, footShadow, haze, shade, spark, sprite, dimming } from './sprites';
 import { bell, blend, daylight, glazed, lamps, type Material, ramp, steel, WHITE } from './studio';
 import { onTable } from './table';
-import type { Effect, Motion, Stage } from './types';
-import { plume, steamRound } from './vapour';
+import type { Motion, Stage } from './types';
+import { plume } from './vapour';
 
 const BREWERS = /\b(?:kettle|teapot|coffee|espresso)\b/i;
 /** The lens looks into a vessel only if the name tells what is in it. Otherwise it is nearly level with the rim. */
@@ -172,7 +171,7 @@ function spoon(stage: Stage, food: Liquid | null): Draw {
 	);
 }
 
-function spooning(stage: Stage): Motion {
+export function spooning(stage: Stage): Motion {
 	const food = namedLiquid(stage);
 	const [dish, lifted] = [bowl(stage), spoon(stage, food)];
 	const box = { x: -50, y: -10, width: 100, height: 330 };
@@ -201,16 +200,16 @@ function spooning(stage: Stage): Motion {
 	);
 }
 
-/** With no vessel to show, the effect comes from the product's own edge. */
-function atProduct(stage: Stage): Stage {
-	const { box, heart } = stage;
-	return { ...stage, heart: { ...heart, x: box.x + box.width * 0.8 } };
+/** With no vessel to show, the steam rises in a shaft of sun at the product's right. */
+function steamAlone(stage: Stage): Motion {
+	const { heart, floor, top } = stage;
+	return together(shade(stage, 0.4), sunShaft(stage), plume(stage, { x: heart.x, y: floor }, 300, floor - top, 0));
 }
 
-function steaming(stage: Stage): Motion {
+export function steaming(stage: Stage): Motion {
 	const drunk = stage.kind === 'drinks' || BREWERS.test(stage.name);
 	if (!drunk && stage.kind !== 'food' && stage.kind !== 'kitchen') {
-		return steamRound(atProduct(stage));
+		return steamAlone(stage);
 	}
 	const [shadow, dish] = [footShadow(stage, drunk ? 240 : 160), drunk ? cup(stage) : bowl(stage)];
 	const y = 10 - BRIM[drunk ? 'cup' : 'bowl'];
@@ -229,7 +228,7 @@ function steaming(stage: Stage): Motion {
 /** Hot oil that leaps in arcs from a line `wide` to each side of `from`. */
 function spitting({ random }: Stage, from: Point, wide: number, high: number): Motion {
 	const fleck = spark(OIL);
-	return swarm(80, () => {
+	return swarm(36, () => {
 		const [start, side, veer] = [random.next(), random.between(-1, 1), random.between(-170, 170)];
 		const [leap, size] = [high * (0.2 + 0.8 * random.next() ** 2), random.between(0.05, 0.14)];
 		return seconds => {
@@ -247,20 +246,10 @@ function spitting({ random }: Stage, from: Point, wide: number, high: number): M
 	});
 }
 
-function sizzleRound(stage: Stage): Motion {
-	const { heart, floor, top } = stage;
-	const heat = haze(HEAT);
-	return together(
-		steamRound(stage),
-		seconds => [put(heat, heart.x, floor - 90, 7, 0.75 + 0.1 * Math.sin(seconds * 11), 3.2)],
-		spitting(stage, { x: heart.x, y: floor - 40 }, 440, floor - top),
-	);
-}
-
-function frying(stage: Stage): Motion {
+export function frying(stage: Stage): Motion {
 	// A second pan would be taken for the product.
 	if (stage.kind !== 'food') {
-		return sizzleRound(atProduct(stage));
+		return steamAlone(stage);
 	}
 	const { random } = stage;
 	const [skillet, heat, blister] = [pan(stage), haze(HEAT), bubble(OIL, '#3a1c06', 24)];
@@ -296,10 +285,3 @@ function frying(stage: Stage): Motion {
 		),
 	);
 }
-
-export const STEAM: Effect = { close: steamRound, beside: steaming };
-export const SIZZLE: Effect = { close: sizzleRound, beside: frying };
-export const SPOON: Effect = {
-	close: stage => (namedLiquid(stage) ? splashRound(stage, liquidOf(stage)) : satinRound(stage)),
-	beside: spooning,
-};

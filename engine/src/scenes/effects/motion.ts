@@ -4,7 +4,6 @@ import { nth } from '../../lists';
 import { type Draw, FRAME } from '../../render/frame';
 import type { Point } from '../figure';
 import { smoothStep } from '../paint/brush';
-import { ARROW_BOX, CUE_BOX } from '../zones';
 import type { Motion } from './types';
 
 export function together(...motions: Motion[]): Motion {
@@ -96,11 +95,4 @@ export function fadedUnder(draw: Draw, top: number): Draw[] {
 	}
 	const parts = [...strips(top + 2, top + 2 + FADE, FADE_PITCH, dimmed), between(draw, top + 2 + FADE, FRAME.height)];
 	return parts.filter(({ clip }) => clip && clip.height > 0);
-}
-
-/** Anything small enough to be taken for a letter is gone before it reaches the cue. Broad washes of light may pass behind it. */
-export function fadedNearCue(draw: Draw): Draw {
-	const { x, y, width, height, opacity = 1 } = draw;
-	const gap = Math.max(x - CUE_BOX.x - CUE_BOX.width, CUE_BOX.y - y - height, y - ARROW_BOX.y - ARROW_BOX.height);
-	return Math.min(width, height) > 2 * SMALL ? draw : { ...draw, opacity: opacity * smoothStep(0, 50, gap) };
 }

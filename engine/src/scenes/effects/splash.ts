@@ -1,12 +1,13 @@
 import { clamp, lerp } from '../../geometry';
 import type { Random } from '../../random';
+import { FRAME } from '../../render/frame';
 import { roughNoise, smoothStep } from '../paint/brush';
 import { type Ball, type Fluid, paintFluid, rope } from './fluid';
 import { type Liquid, water } from './liquids';
 import { cycle, lifelong, put, slowMotion, swarm, together } from './motion';
-import { backlight, drop, ring, shade, sprite, dimming } from './sprites';
+import { backlight, drop, ring, shade, sprite } from './sprites';
 import { bell } from './studio';
-import type { Effect, Motion, Stage } from './types';
+import type { Motion, Stage } from './types';
 
 /** The half-widths of a crown at its foot and at its full height. */
 interface Crown {
@@ -84,9 +85,9 @@ function crown(random: Random, { foot, flare, height, fingers }: Crown): Fluid {
 }
 
 /** Drops that are flung up and out from the foot of the effect. The nearest are out of focus. */
-function spray({ heart, floor, top, random }: Stage, liquid: Liquid, wide: number): Motion {
+function spray({ heart, floor, top, random }: Stage, liquid: Liquid, wide: number, count: number): Motion {
 	const [sharp, soft] = [drop(liquid), drop(liquid, 22)];
-	return swarm(54, position => {
+	return swarm(count, position => {
 		const [lean, reach] = [random.between(-1, 1), random.between(0.5, 1.05)];
 		const near = position % 9 === 0;
 		const size = near ? random.between(0.24, 0.4) : 0.04 + 0.13 * random.next() ** 2;
@@ -144,17 +145,76 @@ function crowning(stage: Stage, liquid: Liquid, foot: number, flare: number): Mo
 				const risen = 0.3 + 0.75 * slowMotion(seconds - lag);
 				return put(picture, heart.x, floor - 30 - foot * 0.14, lerp(0.55, 1, risen), 1, risen * 1.05);
 			}),
-		spray(stage, liquid, 720 * wide),
+		spray(stage, liquid, 720 * wide, 30),
 	);
 }
 
-export function splashRound(stage: Stage, liquid: Liquid): Motion {
+export function crownRound(stage: Stage, liquid: Liquid): Motion {
 	const foot = clamp(stage.box.width * 0.5, 130, 400);
-	return together(dimming(stage), crowning(stage, liquid, foot, Math.min(640, foot + 330)));
+	return crowning(stage, liquid, foot, Math.min(640, foot + 330));
 }
 
-export const SPLASH: Effect = {
-	close: stage => splashRound(stage, water(stage)),
-	beside: stage =>
-		together(shade(stage), backlight(stage, stage.lighting.light, 0.2, 4), crowning(stage, water(stage), 150, 310)),
-};
+export function crownBeside(stage: Stage): Motion {
+	return together(
+		shade(stage),
+		backlight(stage, stage.lighting.light, 0.2, 4),
+		crowning(stage, water(stage), 150, 310),
+	);
+}
+
+const WAVE = { x: -640, y: -560, width: 1280, height: 1120 };
+
+/** A sheet that is thrown along a curve. It twists as it goes, and its edges break into drops at the far end. */
+function wave(random: Random, side: number): Fluid {
+	const noise = roughNoise(random, 2);
+	const middle = (along: number) => -along * 330 + Math.sin(along * 3.4) * 95;
+	const half = (along: number) => (58 + 44 * Math.sin(along * 5.2 - 1) + 40 * along) * smoothStep(0.86, 0.5, along) + 5;
+	const edge = (along: number, way: number) =>
+		middle(along) + way * half(along) * (1 + 0.3 * noise(along * 4, way * 9));
+	const rims = [-1, 1].flatMap(way =>
+		rope(700, share => {
+			const along = lerp(-1.02, 0.84, share);
+			return [side * along * 620, edge(along, way), 11 + 6 * noise(along * 7, way * 20)];
+		}),
+	);
+	const fingers = Array.from({ length: 9 }, (_, finger) => {
+		const [along, way] = [lerp(-0.85, 0.8, finger / 8) + random.between(-0.05, 0.05), finger % 2 ? 1 : -1];
+		const [length, size] = [random.between(40, 110), random.between(9, 16)];
+		const at = (out: number, radius: number): Ball => [
+			side * (along * 620 + out * (0.7 + way * 0.3)),
+			edge(along, way) + out * (way * 0.6 - 0.4),
+			radius,
+		];
+		return [
+			...rope(40, share => at(length * share, 12 - 7 * bell(share, 0.65, 0.3) + (size - 12) * share ** 6)),
+			at(length + random.between(34, 60), size * 0.6),
+		];
+	});
+	return {
+		balls: [...rims, ...fingers.flat()],
+		sheet(x, y) {
+			const along = (x * side) / 620;
+			if (along > 0.84 || Math.abs(y - middle(along)) > 200) {
+				return 0;
+			}
+			const inside = Math.min(y - edge(along, -1), edge(along, 1) - y);
+			const folds = noise(along * 2.4, (y - middle(along)) / 55) * 8;
+			return inside > 0 ? Math.max(0.5, lerp(5, 20 + folds, smoothStep(0, 46, inside))) : 0;
+		},
+	};
+}
+
+/** One arc of liquid that sweeps up behind the product from the edge of the frame. */
+export function waveBehind(stage: Stage, liquid: Liquid): Motion {
+	const { heart, side, seed } = stage;
+	const arc = sprite(['wave', liquid, side, seed], WAVE, { resolution: RESOLUTION }, (pen, random) =>
+		paintFluid(pen, WAVE, 1 / RESOLUTION, liquid, wave(random, side)),
+	);
+	return together(
+		seconds => {
+			const left = 1 - slowMotion(seconds);
+			return [put(arc, FRAME.width / 2 - side * left * 380, heart.y + 30 + left * 230, 1.08)];
+		},
+		spray(stage, liquid, 620, 16),
+	);
+}

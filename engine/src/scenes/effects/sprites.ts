@@ -1,6 +1,6 @@
 import type { Box } from '../../geometry';
 import { type Draw, FRAME } from '../../render/frame';
-import { at, field, glow, roughNoise, smoothStep } from '../paint/brush';
+import { field, glow, smoothStep } from '../paint/brush';
 import { channelsOf, mix } from '../paint/colour';
 import { type Finish, painted, type Painter } from '../paint/picture';
 import { paintFluid } from './fluid';
@@ -48,8 +48,8 @@ export function spark(colour: string): Draw {
 /** A point of light, far out of focus. */
 export function bokeh(colour: string): Draw {
 	const tone = channelsOf(colour);
-	return disc(['bokeh', colour], 56, (_x, _y, out) =>
-		withAlpha(tone, smoothStep(1, 0.84, out) * (0.7 + 0.3 * out * out)),
+	return disc(['bokeh', colour], 72, (_x, _y, out) =>
+		withAlpha(tone, smoothStep(1, 0.86, out) * (0.78 + 0.22 * out * out)),
 	);
 }
 
@@ -90,31 +90,6 @@ export function drop(liquid: Liquid, blur = 0): Draw {
 	});
 }
 
-/** The star that a lens makes of a highlight. */
-export function flare(colour: string): Draw {
-	return sprite(['flare', colour], square(RADIUS), { resolution: 1.2 }, pen => {
-		glow(pen, 0, 0, 62, colour, 0.6);
-		for (const [angle, length] of [
-			[0.12, 100],
-			[1.69, 84],
-			[0.9, 42],
-			[2.48, 42],
-		] as const) {
-			at(
-				pen,
-				0,
-				0,
-				() => {
-					glow(pen, 0, 0, length, colour, 0.8, 0.09);
-					glow(pen, 0, 0, length, '#ffffff', 1, 0.035);
-				},
-				{ angle },
-			);
-		}
-		glow(pen, 0, 0, 22, '#ffffff');
-	});
-}
-
 /** A wave of light with a sharp front, and a wake of `wake` times its radius. */
 export function ring(colour: string, wake: number): Draw {
 	const tone = channelsOf(colour);
@@ -125,24 +100,6 @@ export function ring(colour: string, wake: number): Draw {
 			blend(tone, WHITE, front * 0.8),
 			(front + trail) * (0.72 + (0.28 * (x * x - y * y + x * y)) / (out * out)),
 		);
-	});
-}
-
-/** Powder that bursts from the middle in streaks, and billows where it slows. It is lit from above. */
-export function powder(colour: string, shadow: string, variant: number): Draw {
-	const [lit, dim] = [channelsOf(colour), channelsOf(mix(colour, shadow, 0.4))];
-	return sprite(['powder', colour, shadow, variant], square(RADIUS), { resolution: 1.7 }, (pen, random) => {
-		const [jets, noise] = [roughNoise(random, 3), roughNoise(random, 3)];
-		field(pen, square(RADIUS), 0.6, (x, y) => {
-			const out = Math.sqrt(x * x + y * y) / RADIUS + 1e-3;
-			if (out > 1) {
-				return NOTHING;
-			}
-			const billow = noise(x / 20, y / 20);
-			const jet = jets(x / out / 60 + billow * 0.12 + out * 0.5, y / out / 60);
-			const density = smoothStep(0.84, 0.32, out - jet * 0.36 * out - billow * 0.2 * out) * smoothStep(1, 0.85, out);
-			return withAlpha(blend(dim, lit, 0.7 + billow * 0.5 * out + jet * 0.4 - y / 300), density);
-		});
 	});
 }
 
@@ -175,7 +132,7 @@ export function dimming(stage: Stage, strength = 0.25): Motion {
 /** Steam, spray and light show only against something deeper. Black would dirty a pale set, so that deepens in its own colour. */
 export function shade(stage: Stage, strength = 0.55): Motion {
 	return stage.pale
-		? graduated(stage, mix(stage.lighting.mid, stage.lighting.dark, 0.6), 0.72)
+		? graduated(stage, mix(stage.lighting.mid, stage.lighting.dark, 0.6), 0.5)
 		: dimming(stage, strength);
 }
 

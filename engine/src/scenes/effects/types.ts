@@ -10,6 +10,12 @@ export interface Surroundings {
 	box: Box;
 	/** Above this is type. */
 	top: number;
+	/** The far edge of the table, if there is one. */
+	horizon: number | null;
+	/** 1 if the light travels to the right, and -1 if to the left. */
+	side: 1 | -1;
+	/** Behind it is a place, and no wall for light to fall on. */
+	deep: boolean;
 	lighting: Lighting;
 	/** The ground is pale, so that light alone would not show on it. */
 	pale: boolean;
@@ -20,6 +26,8 @@ export interface Surroundings {
 	name: string;
 	kind: ProductKind;
 	seed: string;
+	/** Picks one of a sensation's looks. */
+	variant: number;
 }
 
 export interface Stage extends Surroundings {
@@ -33,20 +41,18 @@ export interface Stage extends Surroundings {
 /** The draws at a time in the shot. */
 export type Motion = (seconds: number) => Draw[];
 
-/** A sensation is seen twice, in two different pictures. */
-export type Effect = {
-	/** Behind the product in its close-up. */
-	close(stage: Stage): Motion;
-} & (
-	| {
-			/** On the table to the product's right, for one that needs a glass, a bowl or room of its own. */
-			beside(stage: Stage): Motion;
-	  }
-	| {
-			/** Round the product in a wider shot. */
-			wide(stage: Stage): Motion;
-	  }
-);
+/** One way to show a sensation. */
+export type Look = (stage: Stage) => Motion;
 
-/** How a treatment moves: it picks the product's entrance, what plays behind it, and the cue's pointer. */
+/** A sensation is seen twice: on a table, and then in a close-up. An ad's seed picks from each list. */
+export interface Effect {
+	/** Round a product that has a wall behind it. */
+	wall: Look[];
+	/** Round a product in a place. */
+	place: Look[];
+	/** On the table to the product's right, for one that needs a glass, a bowl or room of its own. */
+	beside?: Look;
+}
+
+/** How a treatment moves: it picks the product's entrance and the cue's pointer. */
 export type Manner = 'sunlit' | 'cinema' | 'magazine' | 'pop' | 'sport' | 'neon' | 'scrapbook' | 'water';

@@ -1,8 +1,9 @@
 // How a product that has the frame to itself arrives, and what plays behind it.
-import { easeBackOut, easeBounceOut, easeCubicOut, easeExpOut } from 'd3-ease';
+import { easeBackOut, easeCubicOut, easeExpOut } from 'd3-ease';
 import type { Box } from '../../geometry';
 import type { ProductPhoto } from '../../product/types';
-import { type Backing, type Manner, stageAura, stageEffect } from '../effects';
+import { seededRandom } from '../../random';
+import { type Backing, type Manner, stageEffect } from '../effects';
 import { isLightGround } from '../paint/finish';
 import type { StageSet } from '../sets/types';
 import type { Direction } from '../story/direction';
@@ -24,12 +25,6 @@ const MANNERS: Record<Treatment['mount'], Manner> = {
 
 export function mannerOf({ treatment }: Direction): Manner {
 	return treatment.backdrops.includes('lens') ? 'cinema' : MANNERS[treatment.mount];
-}
-
-/** Drawn ornaments belong on a page. Anywhere else, only light moves. */
-function auraOf({ direction, set }: Shot): Manner {
-	const manner = mannerOf(direction);
-	return set.kind === 'page' || manner === 'neon' || manner === 'cinema' ? manner : 'sunlit';
 }
 
 function isOpeningOrLoop({ moment }: Shot): boolean {
@@ -62,7 +57,7 @@ const ENTRANCES: Record<Manner, (seconds: number) => Partial<Arrival>> = {
 	water: seconds => ({ y: 340 * left(seconds, 1) }),
 };
 
-/** One that stands is dropped on its spot, from no higher than the `headroom` under the type. */
+/** One that stands is set down on its spot, from no higher than the `headroom` under the type. */
 export function arrivalAt(shot: Shot, standing: boolean, headroom: number, seconds: number): Arrival {
 	if (shot.product !== 'hero' || isOpeningOrLoop(shot)) {
 		return LANDED;
@@ -71,8 +66,7 @@ export function arrivalAt(shot: Shot, standing: boolean, headroom: number, secon
 	if (!standing) {
 		return { ...LANDED, ...ENTRANCES[manner](seconds) };
 	}
-	const falling = manner === 'cinema' ? left(seconds, 0.6) : left(seconds, 0.5, easeBounceOut);
-	return { ...LANDED, y: -Math.min(DROP, headroom) * falling };
+	return { ...LANDED, y: -Math.min(DROP, headroom) * left(seconds, 0.6) };
 }
 
 /** An effect that opens the ad is this far on in its first frame. */
@@ -83,24 +77,34 @@ function openingClock(seconds: number): number {
 	return seconds < 0 ? HEAD_START_SECONDS * Math.exp(seconds / HEAD_START_SECONDS) : HEAD_START_SECONDS + seconds;
 }
 
+/** Divides evenly among two, three or four looks. */
+const VARIANTS = 12;
+
 interface BackingStaging {
 	shot: Shot;
 	input: SceneInput;
 	/** Null over a clip, which is left as it was filmed. */
 	set: StageSet | null;
 	typeBottom: number;
+	lightX: number;
+	ledgeY?: number | null;
 	/** Set when the product's photo is the whole picture. */
 	photo?: ProductPhoto;
 }
 
-export function stageBacking({ shot, input, set, typeBottom, photo }: BackingStaging, box: Box): Backing {
+export function stageBacking(staging: BackingStaging, box: Box): Backing {
+	const { shot, input, set, typeBottom, photo, lightX, ledgeY } = staging;
 	const { direction, sensation } = shot;
-	if (!set || shot.person) {
+	// A cue wants a quiet ground.
+	if (!set || !sensation || shot.person || cueOf(shot, input)) {
 		return () => [];
 	}
 	const surroundings = {
 		box,
 		top: typeBottom,
+		horizon: ledgeY ?? null,
+		side: lightX < box.x + box.width / 2 ? 1 : -1,
+		deep: shot.set.kind === 'place' || shot.set.kind === 'lens',
 		// Pale light would be lost on a white photo.
 		lighting: photo ? { ...set.lighting, light: direction.main.vivid } : set.lighting,
 		photographed: photo !== undefined,
@@ -109,12 +113,8 @@ export function stageBacking({ shot, input, set, typeBottom, photo }: BackingSta
 		name: input.brief.productName,
 		kind: input.script.kind,
 		seed: direction.seed,
+		variant: Math.floor(seededRandom('look', direction.seed).between(0, VARIANTS)),
 	} as const;
-	// A cue wants a quiet ground.
-	const cued = cueOf(shot, input) !== null;
-	if (!sensation || cued) {
-		return stageAura(auraOf(shot), surroundings, cued);
-	}
 	const effect = stageEffect(sensation, surroundings, shot.product === 'closeUp');
 	return isOpeningOrLoop(shot) ? (seconds, framing) => effect(openingClock(seconds), framing) : effect;
 }
