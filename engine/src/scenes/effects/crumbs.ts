@@ -53,8 +53,8 @@ export function crumbs(stage: Stage): Motion {
 		const isShard = position < 8;
 		const size = isShard ? random.between(0.24, 0.42) : 0.035 + 0.1 * random.next() ** 3;
 		const way = position % 3 ? side : -side;
-		const slant = way * side * -0.5 + (random.next() + random.next() - 1) * 0.6;
-		const reach = hidden + random.between(isShard ? 50 : 0, Math.min(330, 560 - hidden));
+		const slant = way * side * -0.5 + (random.next() + random.next() - 1) * 0.85;
+		const reach = hidden + random.between(isShard ? 50 : 0, Math.min(300, 500 - hidden));
 		return seconds => {
 			const flown = reach * (0.3 + 0.8 * slowMotion(seconds));
 			const y = Math.min(floor - 20, heart.y + slant * flown + seconds * seconds * 4);

@@ -32,8 +32,8 @@ export function wallHeight({ top, horizon }: Stage): number {
 interface Throw {
 	/** Frame pixels between samples. A harder edge needs fewer. */
 	step?: number;
-	/** How much of it shows above the table. A place has no wall there to catch it. */
-	wall?: number;
+	/** It shows above the table too. A place has no wall there to catch it. */
+	wall?: boolean;
 	/** How deep the shade round the light is. */
 	surround?: number;
 }
@@ -41,7 +41,7 @@ interface Throw {
 /** A pattern on the wall, which runs on over the table toward the lens. */
 export function gobo(stage: Stage, name: unknown[], make: (random: Random) => Pattern, options: Throw = {}): Draw {
 	const { top, horizon, heart, side, pale, seed } = stage;
-	const { step = 5, wall = stage.deep ? 0 : 1, surround = pale ? 0.5 : 0.34 } = options;
+	const { step = 5, wall = !stage.deep, surround = pale ? 0.5 : 0.34 } = options;
 	const [light, shadow] = [lightOf(stage), shadowOf(stage)];
 	const edge = horizon ?? Infinity;
 	const y = wall || horizon === null ? top : horizon;
@@ -55,7 +55,7 @@ export function gobo(stage: Stage, name: unknown[], make: (random: Random) => Pa
 				near < 0
 					? pattern(across, down - top)
 					: pattern((across - near * 0.9) / (1 + near / 900), edge - top - (near * 1.5) / (1 + near / 700));
-			const shown = near < 0 ? wall : 0.85 * smoothStep(0, 12, near) * smoothStep(1100, 150, near);
+			const shown = near < 0 ? Number(wall) : 0.85 * smoothStep(0, 12, near) * smoothStep(1100, 150, near);
 			const lit = passed * (pale ? 0.8 : 0.74);
 			// The shade gathers slowly, or it would end in a line under the type.
 			const shaded = (1 - passed) ** 2 * surround * smoothStep(top - 40, top + 620, down);

@@ -200,16 +200,11 @@ export function spooning(stage: Stage): Motion {
 	);
 }
 
-/** With no vessel to show, the steam rises in a shaft of sun at the product's right. */
-function steamAlone(stage: Stage): Motion {
-	const { heart, floor, top } = stage;
-	return together(shade(stage, 0.4), sunShaft(stage), plume(stage, { x: heart.x, y: floor }, 300, floor - top, 0));
-}
-
 export function steaming(stage: Stage): Motion {
 	const drunk = stage.kind === 'drinks' || BREWERS.test(stage.name);
+	// Steam with no vessel under it would be taken for smoke.
 	if (!drunk && stage.kind !== 'food' && stage.kind !== 'kitchen') {
-		return steamAlone(stage);
+		return sunShaft(stage);
 	}
 	const [shadow, dish] = [footShadow(stage, drunk ? 240 : 160), drunk ? cup(stage) : bowl(stage)];
 	const y = 10 - BRIM[drunk ? 'cup' : 'bowl'];
@@ -249,7 +244,7 @@ function spitting({ random }: Stage, from: Point, wide: number, high: number): M
 export function frying(stage: Stage): Motion {
 	// A second pan would be taken for the product.
 	if (stage.kind !== 'food') {
-		return steamAlone(stage);
+		return sunShaft(stage);
 	}
 	const { random } = stage;
 	const [skillet, heat, blister] = [pan(stage), haze(HEAT), bubble(OIL, '#3a1c06', 24)];

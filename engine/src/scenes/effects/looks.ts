@@ -1,11 +1,12 @@
 import type { Sensation } from '../../script/depiction';
 import { leafing } from './book';
 import { crumbs } from './crumbs';
-import { dappled, leafy, sheer, sunShaft, windowLight } from './daylight';
+import { sheer, sunShaft, windowLight } from './daylight';
 import { pouring, settling } from './drinks';
 import { candlelit, striking } from './flame';
 import { frying, spooning, steaming } from './kitchen';
 import { beams, blade, blinds, PULSE, spot, THUD } from './lamps';
+import { dappled, leafy } from './leaves';
 import { liquidOf, water } from './liquids';
 import { together } from './motion';
 import { bubbles, caustics, farLights, prism } from './optics';
@@ -29,40 +30,37 @@ const stillLife: Look = stage => (stage.deep ? sunShaft : windowLight)(stage);
 const palm = leafy('palm', WIND.draught);
 const olive = leafy('olive', WIND.draught);
 const curtain = sheer(WIND.draught);
-const gusts = [leafy('palm', WIND.gust), sheer(WIND.gust), leafy('olive', WIND.gust)];
+const gusts = [leafy('palm', WIND.gust), leafy('olive', WIND.gust)];
 const poured = [drunk(waveBehind), drunk(crownRound), caustics];
 const splashed: Look[] = [
 	stage => both(caustics, () => waveBehind(stage, water(stage)))(stage),
 	stage => crownRound(stage, water(stage)),
 	caustics,
 ];
-const steamy = {
-	wall: [both(windowLight, steamBehind), both(blinds, steamBehind)],
-	place: [both(sunShaft, steamBehind)],
-};
+const steamy = [both(sunShaft, steamBehind), both(olive, steamBehind)];
 const morning = { wall: [windowLight, olive, dappled(WIND.draught)], place: [sunShaft, olive] };
 const party = farLights({ festive: true });
 
 export const EFFECTS: Record<Sensation, Effect> = {
-	silk: { wall: [curtain, palm, windowLight], place: [sunShaft, curtain, olive] },
+	silk: { wall: [curtain, palm, windowLight], place: [sunShaft, palm, olive] },
 	snap: { wall: [blade, blinds], place: [blinds, blade] },
-	glint: { wall: [prism, caustics, both(windowLight, prism)], place: [farLights(), both(sunShaft, prism)] },
+	glint: { wall: [prism, caustics, both(windowLight, prism)], place: [farLights(), sunShaft] },
 	impact: { wall: [spot(THUD), beams(THUD, 0.3)], place: [beams(THUD, -0.5, 0.5), beams(THUD, 0)] },
 	sound: {
 		wall: [spot(PULSE), beams(PULSE, -0.5, 0.5)],
 		place: [farLights({ festive: true, driven: PULSE }), beams(PULSE, -0.6, 0, 0.6)],
 	},
 	glow: { wall: [circling, weaving], place: [weaving, farLights()] },
-	breeze: { wall: [...gusts, dappled(WIND.gust)], place: gusts },
-	confetti: { wall: [party, dappled(WIND.gust), both(windowLight, prism)], place: [both(sunShaft, prism), party] },
+	breeze: { wall: [sheer(WIND.gust), ...gusts], place: gusts },
+	confetti: { wall: [dappled(WIND.gust), party], place: [party, leafy('olive', WIND.gust)] },
 	crunch: { wall: [both(blade, crumbs), both(spot(THUD), crumbs)], place: [both(beams(THUD, 0.3), crumbs)] },
 	lather: { wall: [bubbles, caustics], place: [bubbles] },
 	pour: { wall: poured, place: poured, beside: pouring },
 	fizz: { wall: [settling], place: [settling], beside: pouring },
 	splash: { wall: splashed, place: splashed, beside: crownBeside },
 	mist: { wall: [caustics, curtain, prism], place: [sunShaft, farLights()], beside: misting },
-	steam: { ...steamy, beside: steaming },
-	sizzle: { ...steamy, beside: frying },
+	steam: { wall: steamy, place: steamy, beside: steaming },
+	sizzle: { wall: steamy, place: steamy, beside: frying },
 	spoon: { ...morning, beside: spooning },
 	pages: { ...morning, beside: leafing },
 	flame: { wall: [candlelit], place: [candlelit], beside: striking },

@@ -9,7 +9,7 @@ import { sweep } from './daylight';
 import { gobo, lightOf, type Pattern, swayed, wallHeight } from './gobo';
 import type { Beat } from './lamps';
 import { cycle, lifelong, put, swarm, together } from './motion';
-import { bokeh, soapBubble, sprite } from './sprites';
+import { bokeh, shade, soapBubble, sprite } from './sprites';
 import { bell, blend, withAlpha } from './studio';
 import type { Look } from './types';
 
@@ -58,21 +58,24 @@ function spread(x: number, y: number, visit: (column: number, row: number, share
 /** Sun off moving water. */
 export const caustics: Look = stage => {
 	const height = wallHeight(stage);
-	const net = gobo(
+	const light = gobo(
 		stage,
 		['caustics'],
 		random => {
-			const rippled = causticNet(random);
+			const net = causticNet(random);
+			// A table's perspective enlarges it.
+			const fineness = stage.horizon === null ? 1.1 : 2.1;
+			const rippled: Pattern = (x, y) => net(x * fineness, y * fineness);
 			return (x, y) => {
 				const reach = bell(x * 0.5 - (y - height * 0.58) * 0.86, 0, 560) * smoothStep(0, 280, y);
 				return reach * (0.1 + 0.9 * rippled((x * 0.86 + y * 0.5) * 0.62, y * 0.86 - x * 0.5));
 			};
 		},
-		{ step: 4, wall: stage.deep ? 0.4 : 1 },
+		{ step: 4, wall: stage.horizon === null || !stage.deep },
 	);
 	return seconds =>
 		swayed(
-			net,
+			light,
 			y => sweep(stage, seconds) + Math.sin(y / 120 + seconds * 2.2) * 11 + Math.sin(y / 67 - seconds * 1.7) * 4,
 		);
 };
@@ -128,7 +131,7 @@ export function farLights({ festive, driven }: Lights = {}): Look {
 			: [warm, '#fff6e6', warm];
 		const discs = tints.map(bokeh);
 		const lowest = (horizon ?? FRAME.height - 200) - 110;
-		return swarm(26, position => {
+		const lamps = swarm(26, position => {
 			const share = cycle(position * 0.618);
 			const size = position % 4 ? random.between(0.36, 0.62) : random.between(0.9, 1.3);
 			const hung = 0.5 + side * (share - 0.5) * 0.5 + random.between(-0.36, 0.36);
@@ -140,6 +143,7 @@ export function farLights({ festive, driven }: Lights = {}): Look {
 				return put(nth(discs, position), x + sweep(stage, seconds, 130 * size), y - rise, size, strength * lit);
 			};
 		});
+		return together(shade(stage, 0.3), lamps);
 	};
 }
 

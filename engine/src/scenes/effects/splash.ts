@@ -4,8 +4,8 @@ import { FRAME } from '../../render/frame';
 import { roughNoise, smoothStep } from '../paint/brush';
 import { type Ball, type Fluid, paintFluid, rope } from './fluid';
 import { type Liquid, water } from './liquids';
-import { cycle, lifelong, put, slowMotion, swarm, together } from './motion';
-import { backlight, drop, ring, shade, sprite } from './sprites';
+import { put, slowMotion, swarm, together } from './motion';
+import { backlight, drop, shade, sprite } from './sprites';
 import { bell } from './studio';
 import type { Motion, Stage } from './types';
 
@@ -127,19 +127,7 @@ function crowning(stage: Stage, liquid: Liquid, foot: number, flare: number): Mo
 		);
 		return { picture, lag: position * 0.08 };
 	});
-	const ripple = ring(liquid.glow, 0.06);
 	return together(
-		swarm(2, position => seconds => {
-			const life = cycle(seconds * 0.3 + position / 2);
-			return put(
-				ripple,
-				heart.x,
-				floor - 20,
-				(1.5 + life * 5) * wide,
-				lifelong(life, 0.1, 0.2) * 0.6,
-				0.25 + life * 0.7,
-			);
-		}),
 		seconds =>
 			sheets.map(({ picture, lag }) => {
 				const risen = 0.3 + 0.75 * slowMotion(seconds - lag);

@@ -90,19 +90,6 @@ export function drop(liquid: Liquid, blur = 0): Draw {
 	});
 }
 
-/** A wave of light with a sharp front, and a wake of `wake` times its radius. */
-export function ring(colour: string, wake: number): Draw {
-	const tone = channelsOf(colour);
-	return disc(['ring', colour, wake], 340, (x, y, out) => {
-		const front = bell(out, 0.97, 0.008);
-		const trail = out < 0.97 ? 0.6 * Math.exp((out - 0.97) / wake) : 0.6 * bell(out, 0.97, 0.012);
-		return withAlpha(
-			blend(tone, WHITE, front * 0.8),
-			(front + trail) * (0.72 + (0.28 * (x * x - y * y + x * y)) / (out * out)),
-		);
-	});
-}
-
 /** A pool of colour behind the effect. */
 export function backlight({ heart, photographed }: Stage, colour: string, opacity: number, size = 6.5): Motion {
 	const pool = haze(colour);
@@ -132,7 +119,7 @@ export function dimming(stage: Stage, strength = 0.25): Motion {
 /** Steam, spray and light show only against something deeper. Black would dirty a pale set, so that deepens in its own colour. */
 export function shade(stage: Stage, strength = 0.55): Motion {
 	return stage.pale
-		? graduated(stage, mix(stage.lighting.mid, stage.lighting.dark, 0.6), 0.5)
+		? graduated(stage, mix(stage.lighting.mid, stage.lighting.dark, 0.6), strength * 0.9)
 		: dimming(stage, strength);
 }
 

@@ -46,10 +46,10 @@ export function circling(stage: Stage): Motion {
 	return together(
 		shade(stage, 0.62),
 		backlight(stage, stage.colours[0], 0.6, 5),
-		swarm(4, position => {
+		swarm(2, position => {
 			const { spot, trail, speck } = nth(orbits, position);
-			const [y, start] = [heart.y + (position - 1.5) * Math.max(110 * tall, stage.box.height * 0.26), random.next()];
-			const size = position % 3 ? 1.04 : 0.84;
+			const [y, start] = [heart.y + (position - 0.5) * Math.max(110 * tall, stage.box.height * 0.26), random.next()];
+			const size = position ? 1.04 : 0.92;
 			return seconds => {
 				const comet = Array.from({ length: 22 }, (_, step) => {
 					const [left, down] = spot(start + seconds * 0.5 - step * 0.008);

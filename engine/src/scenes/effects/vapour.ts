@@ -41,11 +41,14 @@ export function plume(stage: Stage, foot: Point, width: number, height: number, 
 	};
 }
 
-/** One curl of steam that rises from behind the product's shoulder. */
+/** A curl of steam that rises from behind each of the product's shoulders. */
 export function steamBehind(stage: Stage): Motion {
-	const { heart, box, floor, top, side } = stage;
-	const x = heart.x - side * Math.min(360, box.width / 2 + 40);
-	return plume(stage, { x, y: floor - 60 }, 300, Math.min(1080, floor - top), 0);
+	const { heart, box, floor, top } = stage;
+	const reach = Math.min(380, box.width / 2 + 70);
+	const height = Math.min(1080, floor - top);
+	return together(
+		...[-reach, reach].map((x, variant) => plume(stage, { x: heart.x + x, y: floor }, 300, height, variant)),
+	);
 }
 
 /** A cone of fine spray from the origin, blowing to the left. */
