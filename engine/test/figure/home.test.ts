@@ -1,5 +1,6 @@
 import { describe, expect, it } from 'vitest';
 import { stage, suitedTo } from '../../src/scenes/figure/action';
+import { ACTIONS } from '../../src/scenes/figure/actions';
 import { AT_THE_DESK } from '../../src/scenes/figure/actions/atTheDesk';
 import { AT_THE_TABLE } from '../../src/scenes/figure/actions/atTheTable';
 import { BEDTIME } from '../../src/scenes/figure/actions/bedtime';
@@ -10,8 +11,9 @@ import { LOUNGING } from '../../src/scenes/figure/actions/lounging';
 import { MEALTIMES } from '../../src/scenes/figure/actions/mealtimes';
 import { AT_EASE } from '../../src/scenes/figure/actions/poses';
 import { TIDYING } from '../../src/scenes/figure/actions/tidying';
+import { WATER } from '../../src/scenes/figure/pack';
 import { guest } from '../../src/scenes/figure/props/companions';
-import { drawnHeight } from '../../src/scenes/figure/shapes';
+import { drawnHeight, extentOf } from '../../src/scenes/figure/shapes';
 import { printed } from '../../src/scenes/figure/stencil';
 import { somebody } from './people';
 
@@ -35,6 +37,48 @@ describe.each(FURNISHED)('the place for the product in %s', (name, action) => {
 			expect(Math.max(...cover.subarray(4 * SPACE.width))).toBe(0);
 		}
 	});
+});
+
+const PEOPLE = Array.from({ length: 20 }, (_, seed) => somebody(seed));
+
+// prettier-ignore
+describe.each([
+	'sofaText', 'sofaScroll', 'sofaSlump', 'sofaFeetUp', 'bedScroll', 'checkTime', 'deskHunch', 'openCurtains', 'windowSeat', 'think', 'read', 'stepOut',
+])('%s, which many ads show', name => {
+	it('has three poses, chosen by manner', () => {
+		expect(new Set(PEOPLE.map(person => suitedTo(person, ACTIONS[name]).motion)).size).toBe(3);
+	});
+});
+
+// prettier-ignore
+it.each([
+	'openCurtains', 'windowSeat', 'windowGaze', 'trainWindow', 'leaveHome', 'answerDoor', 'comeHome', 'lightsOff', 'tiptoeOut',
+	'markCalendar', 'hangPicture', 'drill', 'basinRush', 'atBasin', 'checkTime',
+])('%s brings nothing as tall as a door', name => {
+	for (const person of PEOPLE.slice(0, 6)) {
+		const { props, backdrop, light } = stage(person, ACTIONS[name], 0.3);
+		expect(extentOf([...props, ...backdrop, ...(light?.shapes ?? [])]).top).toBeLessThan(190);
+	}
+});
+
+it.each(['sofaText', 'sofaScroll', 'sofaSlump', 'sofaFeetUp', 'sofaPet', 'bedScroll', 'bench', 'waitInLine'])(
+	'%s has nothing that the room shows through',
+	name => {
+		expect(PEOPLE.flatMap(person => stage(person, ACTIONS[name], 0.3).backdrop)).toEqual([]);
+	},
+);
+
+it.each(['lightCandle', 'candleGlow', 'read'])('%s is lit by a candle without drawing a rival to it', name => {
+	const buyer = { ...somebody(1), light: { source: 'candle', color: '#ffa53c' } };
+	const { props, light } = stage(buyer, ACTIONS[name], 0.3);
+	expect(light).toBeDefined();
+	expect(props.filter(({ article }) => article === 'candle')).toEqual([]);
+});
+
+it('puts no mug in the hand of someone who is sold a supplement', () => {
+	const mugs = pack => PEOPLE.flatMap(person => stage({ ...person, pack }, ACTIONS.openCurtains, 0).props);
+	expect(mugs(undefined)).not.toEqual([]);
+	expect(mugs({ ...WATER, kind: 'supplements' })).toEqual([]);
 });
 
 describe('a group of guests', () => {

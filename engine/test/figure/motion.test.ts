@@ -3,6 +3,7 @@ import { itemAt } from '../../src/lists';
 import { seededRandom } from '../../src/random';
 import { FRAMES_PER_SECOND } from '../../src/render/frame';
 import { ACTION_NAMES, actionLayout, describeAction } from '../../src/scenes/figure';
+import { suitedTo } from '../../src/scenes/figure/action';
 import { ACTIONS } from '../../src/scenes/figure/actions';
 import { proportionsOf, SHOES } from '../../src/scenes/figure/body/anatomy';
 import { shoeSolid } from '../../src/scenes/figure/body/flesh';
@@ -18,22 +19,28 @@ const person = somebody(1);
 const size = proportionsOf(person);
 const distance = (a: Vec, b: Vec) => Math.hypot(...add(a, b, -1));
 
+/** Each picks another of an action's three variants. */
+const MANNERS = [0.5, 1.5, 2.5].map(nth => nth / 997);
+const PLAYERS = GENDERS.flatMap(gender => MANNERS.map(manner => ({ ...person, gender, manner })));
+
 /** Every frame of a loop and the first two of the next, so that the join is judged like any other moment. */
-function skeletons(name: (typeof ACTION_NAMES)[number], perFrame = 1, gender: Gender = 'woman') {
+function skeletons(name: (typeof ACTION_NAMES)[number], perFrame = 1, player = person) {
 	const { seconds } = ACTIONS[name];
-	const motion = inStance(ACTIONS[name], { ...person, gender }, seededRandom(name));
+	const motion = inStance(suitedTo(player, ACTIONS[name]), player, seededRandom(name));
 	const count = Math.round(seconds * FRAMES_PER_SECOND) * perFrame;
 	return Array.from({ length: count + 2 }, (_, i) => poseSkeleton(motion((i % count) / count), size));
 }
 
 describe.each(ACTION_NAMES)('%s', name => {
+	const players = PLAYERS.filter(({ manner }) => ACTIONS[name].suited || manner === MANNERS[0]);
+
 	it('lasts a whole number of frames', () => {
 		const frames = ACTIONS[name].seconds * FRAMES_PER_SECOND;
 		expect(frames).toBeCloseTo(Math.round(frames));
 	});
 
-	it.each(GENDERS)('moves a %s, and no joint jumps, even where the loop joins', gender => {
-		const joints = skeletons(name, 8, gender).map(({ head, arms, legs }) => [
+	it.each(players)('moves a $gender, and no joint jumps, even where the loop joins (%#)', player => {
+		const joints = skeletons(name, 8, player).map(({ head, arms, legs }) => [
 			head.origin,
 			...[...arms, ...legs].flatMap(limb => [limb.frameAt(1).origin, limb.end]),
 			...arms.map(arm => at(handFrame(arm), 0, -12, 5)),
@@ -46,8 +53,8 @@ describe.each(ACTION_NAMES)('%s', name => {
 		expect(Math.max(...moves)).toBeGreaterThan(0.01);
 	});
 
-	it.each(GENDERS)('keeps the shoes of a %s out of the floor', gender => {
-		const soles = skeletons(name, 1, gender).flatMap(({ legs }) =>
+	it.each(players)('keeps the shoes of a $gender out of the floor (%#)', player => {
+		const soles = skeletons(name, 1, player).flatMap(({ legs }) =>
 			legs.flatMap(leg => shoeSolid(leg, SHOES.trainer, size.foot).rings.flat()),
 		);
 		expect(Math.min(...soles.map(point => point[1]))).toBeGreaterThan(-2);

@@ -87,7 +87,7 @@ describe('a figure', () => {
 	});
 
 	it('holds an amber flame, whatever its own colour', async () => {
-		const pixels = await figureDraw(person, 'candleGlow', 0, LOOK, ANCHOR).picture.paint();
+		const pixels = await figureDraw(person, 'lightCandle', 0, LOOK, ANCHOR).picture.paint();
 		const amber = along(pixels.length / 4, i => i * 4).filter(i => pixels[i] > 240 && pixels[i + 3] > 200);
 		expect(amber.length).toBeGreaterThan(5);
 	});

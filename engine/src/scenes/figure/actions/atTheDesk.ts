@@ -1,17 +1,24 @@
 import type { Action } from '../action';
 import { track, wave } from '../curves';
-import { arm, type Arm, keyed, layered, type Motion, pinned, planted, type Pose } from '../pose';
+import { arm, type Arm, keyed, layered, type Motion, pinned, planted, type Pose, toAndFro } from '../pose';
 import { sittingPet } from '../props/animals';
-import { DESK, desk, DESK_LAMP, DESK_TOP, laptop, OFFICE_CHAIR } from '../props/furniture';
+import { DINING_CHAIR } from '../props/dining';
+import { BAR_STOOL, cafeTable, DESK, DESK_LAMP, DESK_TOP, laptop, OFFICE_CHAIR, table } from '../props/furniture';
 import { MUG, PAPER_BALL, PAPER_PLANE, paperPile, PENCIL, pottedPlant } from '../props/things';
-import { asArticle, line, place, polygon, type Spot } from '../shapes';
-import { ALWAYS, OPEN, PALM_DOWN, SEATED, typing } from './poses';
+import { asArticle, line, place, polygon, slab } from '../shapes';
+import { ALWAYS, OPEN, PALM_DOWN, PERCHED, SEATED, typing } from './poses';
+import { atNape, trunk } from './sideOn';
+import { ONE_FOOT_BACK } from './supporting';
+import { varied } from './variants';
 
 const AT_DESK = { seconds: 3.2, yaw: 90, setting: 'indoors', waist: 66 } as const;
 const FURNITURE = [...DESK, ...OFFICE_CHAIR];
 
-const LONG_DESK = [...desk(132), ...OFFICE_CHAIR];
-const BEYOND_THE_WORK: Spot = [116, DESK_TOP];
+const MONITOR = [
+	polygon([66, 94], [92, 90], [92, 126], [66, 122]),
+	line(1.8, [82, DESK_TOP], [82, 94]),
+	slab(72, DESK_TOP, 92, DESK_TOP + 2),
+];
 
 const KEYING: Partial<Arm> = { ...PALM_DOWN, elbow: [1, -0.5, -0.6] };
 
@@ -40,14 +47,27 @@ const lidHand = (ahead: number, up: number) =>
 const stretched = (side: number) => pinned([22, 148, -33 + side * 7], { ...OPEN, elbow: [1, 0, 0.4], roll: 0 });
 
 export const AT_THE_DESK = {
-	deskHunch: {
-		...AT_DESK,
-		phrase: 'hunched over a laptop at the desk',
-		today: true,
-		calm: ALWAYS,
-		motion: HUNCHED,
-		props: () => [...FURNITURE, ...laptop(), ...DESK_LAMP],
-	},
+	deskHunch: varied({ ...AT_DESK, phrase: 'hunched over the work at a desk', today: true, calm: ALWAYS }, [
+		{ motion: HUNCHED, props: () => [...FURNITURE, ...laptop(), ...DESK_LAMP] },
+		{
+			motion: toAndFro((by, phase) => ({
+				...trunk([-2, 54], 14, by(34, 40), by(4, 18)),
+				leftArm: typing(pinned([10, 80, 50], KEYING), phase, 4, 0),
+				rightArm: { ...IN_HAIR, elbow: [0.15, -1, 1] },
+				...ONE_FOOT_BACK,
+			})),
+			props: () => [...DINING_CHAIR, ...table(24, 96, DESK_TOP), ...MONITOR],
+		},
+		{
+			motion: toAndFro((by, phase) => ({
+				...PERCHED,
+				...trunk([0, 80], 2, by(30, 36), by(22, 34), 20),
+				leftArm: atNape(by(-6, -3), [-1, 0.4]),
+				rightArm: typing(pinned([10, 106, 44], KEYING), phase, 9, 0),
+			})),
+			props: () => [...BAR_STOOL, ...cafeTable(58, DESK_TOP + 26, 25), ...place(laptop(), [0, 26])],
+		},
+	]),
 	deskPetWaits: {
 		...AT_DESK,
 		phrase: 'working at the laptop while the pet waits',
@@ -133,7 +153,6 @@ export const AT_THE_DESK = {
 		phrase: 'closing the laptop and stretching',
 		seconds: 4.8,
 		calm: [0.56, 0.72],
-		rest: BEYOND_THE_WORK,
 		motion: keyed(
 			{ ...SEATED, leftArm: pinned([12, 80, 34], { roll: 85 }) },
 			[0, { hips: [14, 0, 0], chest: [26, 0, 0], rightArm: lidHand(68, 105) }],
@@ -165,12 +184,11 @@ export const AT_THE_DESK = {
 			[0.85, { rightArm: lidHand(40, 81) }],
 			[0.91, { hips: [8, 0, 0], chest: [18, 0, 0], rightArm: lidHand(49, 102) }],
 		),
-		props: ({ phase }) => [...LONG_DESK, ...laptop(lid(phase)), ...place(MUG, [92, DESK_TOP])],
+		props: ({ phase }) => [...FURNITURE, ...laptop(lid(phase)), ...place(MUG, [92, DESK_TOP])],
 	},
 	deskFlow: {
 		...AT_DESK,
 		phrase: 'sitting tall and typing at a clear desk',
-		rest: BEYOND_THE_WORK,
 		motion: atKeyboard(
 			keyed(
 				{ ...SEATED, hips: [7, 0, 0], rightLeg: planted(11, 38, 0, { knee: [0, 1, 1] }) },
@@ -180,12 +198,11 @@ export const AT_THE_DESK = {
 			),
 			14,
 		),
-		props: ({ phase }) => [...LONG_DESK, ...laptop(), ...place(pottedPlant(phase), [91, DESK_TOP], { scale: 0.34 })],
+		props: ({ phase }) => [...FURNITURE, ...laptop(), ...place(pottedPlant(phase), [91, DESK_TOP], { scale: 0.34 })],
 	},
 	sketch: {
 		...AT_DESK,
 		phrase: 'writing and sketching in a notebook',
-		rest: BEYOND_THE_WORK,
 		motion: layered(
 			keyed(
 				{ ...SEATED, hips: [8, 0, 0], leftArm: pinned([16, 78, 36], KEYING) },
@@ -200,7 +217,7 @@ export const AT_THE_DESK = {
 			}),
 		),
 		props: ({ right }) => [
-			...LONG_DESK,
+			...FURNITURE,
 			...asArticle('notebook', [line(1.6, [42, DESK_TOP + 1.4], [76, DESK_TOP + 13])]),
 			polygon([66, DESK_TOP + 9], [68, DESK_TOP + 9], [75, DESK_TOP], [73, DESK_TOP]),
 			...place(PENCIL, [right[0] + 2, right[1]], { angle: 28 }),

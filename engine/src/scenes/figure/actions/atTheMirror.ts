@@ -4,7 +4,7 @@ import { itemAt } from '../../../lists';
 import type { Action, Moment } from '../action';
 import { wave } from '../curves';
 import { arm, flung, keyed, layered, leg, type Motion, planted, toAndFro } from '../pose';
-import { frame, oval, pierced } from '../props/joinery';
+import { frame, legsUnder, oval, pierced } from '../props/joinery';
 import { DRESSING_TABLE, foam, TUB, TUB_RIM, VANITY_GLASS, WASHSTAND } from '../props/washroom';
 import { onHead } from '../props/worn';
 import { arc, beads, bend, confined, line, place, type Shape, slab, type Spot, stroke } from '../shapes';
@@ -34,11 +34,11 @@ interface Glass {
 	radius: number;
 }
 
-const TALL: Glass = { x: 78, bottom: 1, shoulder: 152, radius: 33 };
+const TALL: Glass = { x: 74, bottom: 24, shoulder: 152, radius: 28 };
 
 function frameOf({ x, bottom, shoulder, radius }: Glass): Shape {
 	return line(
-		0.8,
+		1.4,
 		[x + radius, bottom],
 		...arc([x, shoulder], radius, 0, 180),
 		[x - radius, bottom],
@@ -79,7 +79,7 @@ function before(glass: Glass, surround: Shape[], motion: Motion, manly: Motion) 
 }
 
 const CHEVAL: Glass = { x: 80, bottom: 26, shoulder: 154, radius: 29 };
-const SQUARE: Glass = { x: 78, bottom: 4, shoulder: 154, radius: 31 };
+const SQUARE: Glass = { x: 74, bottom: 27, shoulder: 152, radius: 27 };
 
 const HAND_ON_HIP = keyed(
 	AT_EASE,
@@ -117,7 +117,7 @@ const TURNED_AWAY = layered(ATTITUDES.overShoulder.motion, () => ({
 
 /** Each has its own mirror, and a way to stand before it for a woman and for a man. */
 const LONG_LOOKS = [
-	before(TALL, [frameOf(TALL)], HAND_ON_HIP, ATTITUDES.standTall.manly),
+	before(TALL, [frameOf(TALL), ...legsUnder(44, 104, 24, 1.6)], HAND_ON_HIP, ATTITUDES.standTall.manly),
 	before(
 		CHEVAL,
 		[
@@ -133,7 +133,7 @@ const LONG_LOOKS = [
 		HAIR_LIFTED,
 		COLLAR_STRAIGHTENED,
 	),
-	before(SQUARE, [frame(44, 0, 112, 186, 3.4)], TURNED_AWAY, HAIR_SMOOTHED),
+	before(SQUARE, [frame(44, 24, 104, 182, 3), ...legsUnder(42, 106, 25)], TURNED_AWAY, HAIR_SMOOTHED),
 ];
 
 /** Streaks of light, which tell a mirror from a bat. */
@@ -251,7 +251,7 @@ export const AT_THE_MIRROR = {
 	atBasin: {
 		...IN_PROFILE,
 		...AT_HOME,
-		phrase: 'in a robe at the basin, before a round mirror',
+		phrase: 'in a robe, leaning on the basin',
 		room: 'bathroom',
 		waist: 82,
 		motion: keyed(
@@ -259,10 +259,7 @@ export const AT_THE_MIRROR = {
 			[0, { head: [6, 0, 0], chest: [9, 2, 0] }],
 			[0.5, { head: [-10, 0, 0], chest: [4, 2, 0] }],
 		),
-		rest: WASHSTAND.rest,
-		props: () => WASHSTAND.frame,
-		backdrop: () => WASHSTAND.glass,
-		cutOut: moment => [...AT_HOME.cutOut(moment), ...WASHSTAND.glints],
+		props: () => WASHSTAND,
 	},
 	freshTowel: {
 		...IN_PROFILE,

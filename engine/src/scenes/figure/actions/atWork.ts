@@ -1,14 +1,14 @@
 import type { Action } from '../action';
 import { wave } from '../curves';
 import { flung, planted, toAndFro } from '../pose';
-import { POWER_DRILL, TOOLBOX } from '../props/appliances';
+import { POWER_DRILL } from '../props/appliances';
 import { drifting } from '../props/cues';
 import { DINING_CHAIR, diningTable, TABLE_TOP } from '../props/dining';
 import { OFFICE_CHAIR, table } from '../props/furniture';
 import { corners, drawers, frame, oval, pierced } from '../props/joinery';
 import { inLineWithHand } from '../props/worn';
-import { arc, beads, bend, between, line, place, polygon, type Shape, slab, type Spot } from '../shapes';
-import { sin, steps } from '../space';
+import { arc, beads, bend, line, place, polygon, type Shape, slab, type Spot } from '../shapes';
+import { sin } from '../space';
 import { AT_HOME, footDown } from './homeBodies';
 import { APART, CROSSED, FRONT_HAND_IN_POCKET } from './poses';
 import { aimed, atNape, BACK, DOWN, footAt, handAt, trunk } from './sideOn';
@@ -93,20 +93,13 @@ const BRUSH_POT = [
 	),
 ];
 
-const WALL_FACE = 80;
-const HOLE: Spot = [WALL_FACE, 143];
-const BRICKS = steps(0, 192, 24).flatMap((y, row) =>
-	(row % 2
-		? [
-				[0, 7],
-				[7.6, 22],
-			]
-		: [
-				[0, 14.4],
-				[15, 22],
-			]
-	).map(([from = 0, to = 0]) => slab(WALL_FACE + from, y, WALL_FACE + to, y + 7.4)),
-);
+const PLANK_TOP = 70;
+const SAWHORSE = [
+	slab(22, PLANK_TOP - 4, 92, PLANK_TOP),
+	slab(32, PLANK_TOP - 11, 82, PLANK_TOP - 4.6),
+	...[-1, 1].map(side => line(2.2, [57 + side * 16, PLANK_TOP - 8], [57 + side * 28, 1])),
+	line(1.4, [35, 28], [79, 28]),
+];
 
 export const AT_WORK = {
 	videoCall: {
@@ -115,7 +108,6 @@ export const AT_WORK = {
 		jaw: 6,
 		phrase: 'waving at a friend on the laptop',
 		waist: 56,
-		rest: [118, TABLE_TOP],
 		motion: toAndFro((by, phase) => ({
 			...trunk([0, 54], 0, by(10, 2), by(8, -6)),
 			leftArm: handAt([32, TABLE_TOP + 3], DOWN, aimed(92)),
@@ -128,7 +120,7 @@ export const AT_WORK = {
 		})),
 		props: () => [
 			...OFFICE_CHAIR,
-			...table(26, 136, TABLE_TOP),
+			...table(26, 106, TABLE_TOP),
 			...place([slab(-20, 0, 20, 28, 1.8), polygon([-20, 0], [20, 0], [20, -3], [-28, -3], [-28, -1.6])], SCREEN),
 		],
 		cutOut: ({ phase }) => caller(phase),
@@ -172,7 +164,6 @@ export const AT_WORK = {
 		phrase: 'leaning back with both feet up on the desk',
 		room: 'study',
 		waist: 34,
-		rest: [112, TABLE_TOP],
 		motion: toAndFro((by, phase) => ({
 			...trunk([0, 55], by(-40, -44), by(-14, -22), by(-4, -16), 30),
 			leftArm: atNape(4, [-1, 0.9]),
@@ -182,11 +173,10 @@ export const AT_WORK = {
 		})),
 		props: () => [
 			...RECLINED_CHAIR,
-			slab(50, TABLE_TOP - 3, 127, TABLE_TOP),
+			slab(50, TABLE_TOP - 3, 106, TABLE_TOP),
 			line(1.5, [56, 72], [53, 0]),
-			...drawers(94, 0, 124, TABLE_TOP - 2, 3),
+			...drawers(76, 0, 103, TABLE_TOP - 2, 3),
 		],
-		backdrop: () => [slab(54, 100, 98, 126, 2), slab(74, TABLE_TOP, 78, 102)],
 	},
 	craft: {
 		...AT_HOME,
@@ -213,25 +203,21 @@ export const AT_WORK = {
 		...AT_HOME,
 		calm: undefined,
 		seconds: 2.4,
-		phrase: 'drilling into a brick wall',
-		waist: 56,
-		rest: [-64, 62],
+		phrase: 'drilling a plank on a sawhorse',
+		waist: 52,
 		motion: toAndFro((by, phase) => ({
-			...trunk([by(-4, 1), 100], 6, by(5, 9), 4, 10),
-			leftArm: handAt([by(42, 46), 119], DOWN, aimed(96, 0.3, 1)),
-			rightArm: handAt([by(39, 43) + 0.25 * wave(phase, 18), HOLE[1] - 12], DOWN, aimed(96, 0.9)),
-			leftLeg: planted(6, -30, -20),
-			rightLeg: planted(6, 22),
+			...trunk([-6, 100], 16, by(26, 30), 30),
+			leftArm: handAt([28, PLANK_TOP + 12], BACK, aimed(50, 0.2)),
+			rightArm: handAt([44, by(104, 101) + 0.25 * wave(phase, 18)], [-1, 0.3], aimed(80, 0.9)),
+			leftLeg: planted(6, -32, -20),
+			rightLeg: planted(6, 10),
 		})),
 		props: ({ right, phase }) => [
-			...BRICKS,
-			...place(POWER_DRILL, right),
-			...drifting(9, phase * 2, (age, size, nth) => [
-				line(0.7 * size, between(HOLE, [WALL_FACE - 7 + 5 * sin(nth * 130), HOLE[1] - 56 * age], age)),
+			...SAWHORSE,
+			...place(POWER_DRILL, right, { angle: -90 }),
+			...drifting(6, phase * 2, (age, size, nth) => [
+				line(0.7 * size, [right[0] + 11 + 16 * age * sin(nth * 130), PLANK_TOP + 9 * sin(age * 180)]),
 			]),
-			...table(-82, -46, 62),
-			line(1.2, [-78, 30], [-50, 30]),
-			...place(TOOLBOX, [60, 0]),
 		],
 	},
 } satisfies Record<string, Action>;

@@ -1,15 +1,16 @@
 import type { Action } from '../action';
 import { wave } from '../curves';
-import { arm, flung, planted, toAndFro } from '../pose';
+import { flung, planted, toAndFro } from '../pose';
 import { BONNET, CAR_FRONT, TELESCOPE } from '../props/appliances';
-import { CARRIAGE, CARRIAGE_STRIDE, carriageMarks, SILL } from '../props/carriage';
 import { FOREFINGER, stars } from '../props/cues';
+import { CABIN_CASE } from '../props/luggage';
 import { campfireLight, FIRE_PIT } from '../props/outdoors';
 import { inLineWithHand } from '../props/worn';
 import { arc, beads, line, place, slab, type Spot } from '../shapes';
+import { footDown } from './homeBodies';
 import { POSED } from './poses';
-import { aimed, BACK, DOWN, footAt, handAt, trunk } from './sideOn';
-import { supporting, unshod } from './supporting';
+import { aimed, BACK, DOWN, footAt, handAt, trunk, UNDER_THE_CHIN } from './sideOn';
+import { supporting } from './supporting';
 
 const OUTDOORS = { ...POSED, seconds: 3.2, setting: 'outdoors' } as const;
 const ON_A_LOG = {
@@ -99,29 +100,22 @@ export const AWAY_FROM_HOME = {
 			leftLeg: footAt([62, BONNET + 6], -10, [0, 1]),
 			rightLeg: footAt([88 + 4 * wave(phase, 2), 44], -20, [0.6, 1]),
 		})),
-		props: () => place(CAR_FRONT.body, CAR_AT),
-		backdrop: () => place(CAR_FRONT.cabin, CAR_AT),
+		props: () => place([...CAR_FRONT.body, ...CAR_FRONT.cabin], CAR_AT),
 		cutOut: () => place(CAR_FRONT.lamps, CAR_AT),
 	},
 	trainWindow: {
 		...OUTDOORS,
-		calm: undefined,
-		wind: 0.1,
-		rolls: true,
-		stride: CARRIAGE_STRIDE,
-		phrase: 'at the window of a train, watching the country go by',
-		waist: 50,
-		rest: [58, SILL],
-		// Shoes would be painted over the side of the train.
-		dressed: unshod,
-		motion: toAndFro((by, phase) => ({
-			...trunk([-4, 56], 14, by(26, 22) + 0.8 * wave(phase, 4), by(-2, -16)),
-			leftArm: handAt([26, SILL - 12]),
-			rightArm: arm([3, -17, 1], { from: 'head', elbow: [0.1, -1, 0.5], ...aimed(122, 0.6, 1) }),
-			leftLeg: footAt([46, 27]),
-			rightLeg: footAt([42, 27]),
+		wind: 0.4,
+		phrase: 'travelling by train: perched on a suitcase, chin in hand, watching the view',
+		waist: 40,
+		motion: toAndFro(by => ({
+			...trunk([0, 64], 12, by(34, 30), by(-2, -16)),
+			leftArm: handAt([40, 66], BACK, aimed(60)),
+			rightArm: UNDER_THE_CHIN,
+			leftLeg: footDown(52, 10),
+			rightLeg: footDown(28, -34),
 		})),
-		props: () => CARRIAGE,
-		cutOut: ({ phase }) => carriageMarks(phase),
+		props: () => CABIN_CASE.shell,
+		cutOut: () => CABIN_CASE.ribs,
 	},
 } satisfies Record<string, Action>;

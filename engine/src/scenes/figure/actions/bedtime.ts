@@ -2,18 +2,16 @@ import { lerp } from '../../../geometry';
 import type { Action, Moment } from '../action';
 import { wave } from '../curves';
 import { arm, keyed, layered, leg, pinned, planted, type Pose, toAndFro } from '../pose';
-import { alarmClock, bed, bedEndOn, cushion, duvet, nightstand, NIGHTSTAND_TOP, ringing, SOCK } from '../props/beds';
+import { alarmClock, bed, cushion, duvet, nightstand, NIGHTSTAND_TOP, ringing, SOCK } from '../props/beds';
 import { DOME_BULB, DOME_SHADE, lamplight } from '../props/lamps';
-import { between, blob, line, place, polygon, type Spot } from '../shapes';
+import { between, line, place, polygon, type Spot } from '../shapes';
 import { sin, steps } from '../space';
 import { AT_HOME, bookIn, footDown, footUp, inPyjamas, RECLINING, STUCK_AT_HOME } from './homeBodies';
 import { AT_EASE, GRIP, HOLDING, PALM_DOWN, PINCH, SEATED, wristAt } from './poses';
 
 const BEDROOM = { ...AT_HOME, room: 'bedroom', dressed: inPyjamas } as const;
-const BED_END = bedEndOn(-72, 20);
+const SHORT_BED = [...bed(-66, 20), ...place(cushion(11, 32), [-54, 62], { angle: 20 })];
 const ON_THE_EDGE: Pose = { ...SEATED, root: [0, 55, 0], leftLeg: footDown(44), rightLeg: footDown(30, -20) };
-// prettier-ignore
-const RUMPLED = blob([-76, 16], [-74, 56], [-58, 60], [-48, 52], [-34, 64], [-18, 48], [-24, 22], [-40, 12], [-52, 20], [-64, 8]);
 
 const READING_LAMP: Spot = [-8, 150];
 const LAMP_TILT = { angle: 24, scale: 0.7 };
@@ -45,19 +43,17 @@ export const BEDTIME = {
 			rightArm: wristAt(by(56, 58), by(74, 66), { ...PINCH, flex: 10, elbow: [0.3, -1, -0.5] }),
 		})),
 		props: ({ right, phase }) => [
-			...BED_END.near,
-			RUMPLED,
+			...SHORT_BED,
 			...place(SOCK, [right[0] + 2, right[1] - 2], { angle: 7 * wave(phase, 2), scale: 0.9, mirrored: true }),
 			...nightstand(78, 110),
 			...place(alarmClock(5), [94, NIGHTSTAND_TOP + 0.4], { angle: 5 * wave(phase, 16) }),
 		],
-		backdrop: ({ phase }) => [...BED_END.far, ...ringing([94, NIGHTSTAND_TOP], phase)],
+		backdrop: ({ phase }) => ringing([94, NIGHTSTAND_TOP], phase),
 	},
 	setAlarm: {
 		...BEDROOM,
 		phrase: 'sitting on the bed, setting the alarm clock',
 		waist: 44,
-		rest: [92, NIGHTSTAND_TOP],
 		motion: toAndFro((by, phase) => ({
 			...ON_THE_EDGE,
 			hips: [8, 0, 0],
@@ -68,18 +64,12 @@ export const BEDTIME = {
 			leftLeg: footDown(34),
 			rightLeg: footDown(20, -26),
 		})),
-		props: ({ phase }) => [
-			...BED_END.near,
-			...nightstand(54, 108),
-			...place(alarmClock(60 * phase), [65, NIGHTSTAND_TOP]),
-		],
-		backdrop: () => BED_END.far,
+		props: ({ phase }) => [...SHORT_BED, ...nightstand(54, 82), ...place(alarmClock(60 * phase), [65, NIGHTSTAND_TOP])],
 	},
 	bedRead: {
 		...BEDROOM,
 		phrase: 'reading in bed by a lamp',
 		waist: 40,
-		rest: [-74, NIGHTSTAND_TOP],
 		motion: keyed(
 			{
 				...RECLINING,
@@ -106,13 +96,12 @@ export const BEDTIME = {
 				],
 				94,
 			),
-			...nightstand(-91, -57),
+			...place(cushion(12, 38), [-34, 65], { angle: 20 }),
 			line(0.9, [-54, 98], [-50, 142], [READING_LAMP[0] - 5, READING_LAMP[1] + 11]),
 			line(1.8, [-50, 142]),
 			...place(DOME_SHADE, READING_LAMP, LAMP_TILT),
 			...bookIn(moment),
 		],
-		backdrop: () => place(cushion(16, 46), [-36, 72], { angle: 20 }),
 		light: ({ person }) => lamplight(person, place(DOME_BULB, READING_LAMP, LAMP_TILT), [-6, 146], 26),
 	},
 	sleep: {
@@ -148,10 +137,10 @@ export const BEDTIME = {
 					],
 					64,
 				),
+				...place(cushion(42, 9), [-60, 54]),
 				...nightstand(-126, -92),
 			];
 		},
-		backdrop: () => [...place(cushion(42, 9), [-60, 54]), ...place(cushion(40, 12), [-63, 70], { angle: -32 })],
 	},
 	makeBed: {
 		...AT_HOME,
@@ -168,16 +157,16 @@ export const BEDTIME = {
 			),
 			(_, { rightArm }) => ({ leftArm: { ...rightArm, at: [22, rightArm.at[1] - 14, rightArm.at[2] - 1] } }),
 		),
-		props: moment => [
-			...place([...bed(-146, -34), ...place(cushion(32, 8), [-127, 54], { angle: -8 })], [0, 0], { mirrored: true }),
-			line(0.7, ...topEdge(moment)),
-		],
-		backdrop(moment) {
+		props(moment) {
 			const middle = sheetEdge(between(moment.left, moment.right, 0.4), [126, 86], 6, moment.phase - 0.08);
 			const low = sheetEdge(moment.left, [108, 68], -8, moment.phase - 0.16);
 			// The two halves part by a hair, which draws a crease.
 			const crease = middle.map(([x, y]): Spot => [x, y - 0.9]);
-			return [polygon(...topEdge(moment), ...middle.reverse()), polygon(...crease, ...low.reverse())];
+			return [
+				...place([...bed(-146, -34), ...place(cushion(32, 8), [-127, 54], { angle: -8 })], [0, 0], { mirrored: true }),
+				polygon(...topEdge(moment), ...middle.reverse()),
+				polygon(...crease, ...low.reverse()),
+			];
 		},
 	},
 } satisfies Record<string, Action>;

@@ -1,78 +1,64 @@
 import type { Action } from '../action';
-import { wave } from '../curves';
+import { track, wave } from '../curves';
 import { arm, flung, planted, toAndFro } from '../pose';
 import { CAR_KEYS } from '../props/belongings';
-import { FOREFINGER } from '../props/cues';
-import { doorAjar, gourdLamp, hallTable, lightSwitch, wallEnd } from '../props/doorways';
+import { hallTable } from '../props/furniture';
 import { SHOE } from '../props/garments';
-import { lamplight } from '../props/lamps';
+import { gourdLamp, lamplight } from '../props/lamps';
+import { DUFFEL_IN_HAND } from '../props/luggage';
+import { sideTable } from '../props/sofas';
 import { inLineWithHand } from '../props/worn';
-import { line, place, slab, type Spot } from '../shapes';
+import { line, place } from '../shapes';
 import { AT_HOME } from './homeBodies';
-import { aimed, DOWN, footAt, handAt, trunk } from './sideOn';
+import { FIST } from './poses';
+import { aimed, atNape, DOWN, footAt, handAt, trunk } from './sideOn';
 import { unshod } from './supporting';
 
-const WAY_IN = doorAjar(-74, -28, -44);
-const WAY_OUT = doorAjar(64, 112, 96);
 const TABLE_TOP = 76;
-const HALL_LAMP = gourdLamp([86, TABLE_TOP]);
-const NIGHT_LAMP = gourdLamp([-82, 62]);
-const WALL = wallEnd(38, 70);
-const SWITCH: Spot = [55, 130];
+const HALL_LAMP = gourdLamp([66, TABLE_TOP]);
+const NIGHT_LAMP = gourdLamp([58, TABLE_TOP]);
+const dimming = track([0, 1], [0.4, 1], [0.6, 0], [0.85, 0]);
 
 export const COMING_AND_GOING = {
 	comeHome: {
 		...AT_HOME,
 		dressed: undefined,
-		phrase: 'stepping in at the door, keys in hand, and stopping to admire the room',
+		phrase: 'just in, bag in hand, dropping the keys on the hall table',
 		jaw: 3,
 		waist: 60,
-		rest: [57, TABLE_TOP],
 		motion: toAndFro(by => ({
-			...trunk([by(0, 5), 100], 5, by(-2, -9), by(0, -17), 36),
-			leftArm: handAt([-38, 106], [-0.6, -1], aimed(-64, 0.7, 1)),
-			rightArm: flung(by(14, 22), by(124, 138), by(100, 112), -1, { curl: 0.6, spread: 0.1 }),
-			leftLeg: planted(5, -30, by(-24, -48)),
-			rightLeg: planted(5, 14),
+			...trunk([by(-4, 0), 100], 5, by(2, -7), by(8, -16), 36),
+			leftArm: flung(by(-14, -18), -12, -8, 1, FIST),
+			rightArm: handAt([33, by(110, 116)], DOWN, aimed(70, 0.55)),
+			leftLeg: planted(5, -26, by(-24, -48)),
+			rightLeg: planted(5, 10),
 		})),
-		props: ({ right, phase }) => [
-			...WAY_IN.frame,
-			slab(-72, 0, 8, 1.4),
-			...place(CAR_KEYS, right, { angle: 12 * wave(phase, 3), scale: 0.9 }),
-			...hallTable(41, 100, TABLE_TOP),
+		props: ({ left, right, phase }) => [
+			...place(CAR_KEYS, right, { angle: 12 * wave(phase, 3) }),
+			...place(DUFFEL_IN_HAND, left, { angle: 2 * wave(phase) }),
+			...hallTable(32, 82, TABLE_TOP),
 			...HALL_LAMP.stand,
 		],
-		backdrop: () => WAY_IN.leaf,
-		light: ({ person }) => lamplight(person, HALL_LAMP.shade, HALL_LAMP.bulb, 25),
+		light: ({ person }) => lamplight(person, HALL_LAMP.shade, HALL_LAMP.bulb, 20),
 	},
 	lightsOff: {
 		...AT_HOME,
-		phrase: 'a hand on the light switch, looking back at the lamp’s glow',
-		waist: 50,
-		rest: [-53, 62],
+		phrase: 'turning a table lamp down for the night',
+		waist: 60,
 		motion: toAndFro(by => ({
-			...trunk([by(2, -2), 100], 4, by(0, -5), 0, 46),
-			head: [by(4, 16), 0, 168],
-			leftArm: flung(by(-10, -15), by(-4, -12), -10, 1),
-			rightArm: handAt([SWITCH[0] - 20, SWITCH[1] - by(4, 7)], DOWN, aimed(by(112, 100), 0.9)),
-			leftLeg: planted(5, -22, by(-44, -30)),
+			...trunk([by(-2, 0), 100], 8, by(14, 20), by(14, 22), 24),
+			leftArm: atNape(by(-6, -2), [-1, 0]),
+			rightArm: handAt([42, by(99, 96)], DOWN, aimed(84, 0.55)),
+			leftLeg: planted(5, -24, by(-44, -30)),
 			rightLeg: planted(5, 6),
 		})),
-		props: moment => [
-			...WALL.edge,
-			...lightSwitch(SWITCH, 0).plate,
-			...inLineWithHand(moment, 'right', FOREFINGER),
-			...hallTable(-96, -37, 62),
-			...NIGHT_LAMP.stand,
-		],
-		backdrop: () => WALL.face,
-		cutOut: ({ phase }) => lightSwitch(SWITCH, wave(phase, 1, 0.3)).face,
-		light: ({ person, phase }) => lamplight(person, NIGHT_LAMP.shade, NIGHT_LAMP.bulb, 29 + 3 * wave(phase, 1, 0.3)),
+		props: () => [...sideTable(58, TABLE_TOP), ...NIGHT_LAMP.stand],
+		light: ({ person, phase }) => lamplight(person, NIGHT_LAMP.shade, NIGHT_LAMP.bulb, 15 + 15 * dimming(phase)),
 	},
 	tiptoeOut: {
 		...AT_HOME,
 		seconds: 2.4,
-		phrase: 'tiptoeing to the door, shoes in hand, a finger to the lips',
+		phrase: 'tiptoeing out, shoes in hand, a finger to the lips',
 		waist: 50,
 		dressed: unshod,
 		motion: toAndFro(by => ({
@@ -83,12 +69,10 @@ export const COMING_AND_GOING = {
 			rightLeg: footAt([by(20, 38), by(36, 22)], by(-62, -44), [1, 0.6]),
 		})),
 		props: moment => [
-			...WAY_OUT.frame,
 			...inLineWithHand(moment, 'right', [line(0.95, [0, -2], [0, 8])]),
 			...[-128, -62].flatMap((angle, i) =>
 				place(place([SHOE], [10, -7]), moment.left, { angle: angle + 6 * wave(moment.phase, 2, i * 0.2), scale: 1.1 }),
 			),
 		],
-		backdrop: () => WAY_OUT.leaf,
 	},
 } satisfies Record<string, Action>;

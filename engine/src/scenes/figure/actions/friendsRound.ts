@@ -4,9 +4,9 @@ import { arm, leg, pinned, planted, type Pose, toAndFro } from '../pose';
 import { COUNTER_TOP, DINING_CHAIR, diningTable, island, TABLE_TOP } from '../props/dining';
 import { BAR_STOOL } from '../props/furniture';
 import { arcLamp, DOME_BULB, DOME_SHADE, lamplight } from '../props/lamps';
-import { coffeeTable, sofa } from '../props/sofas';
+import { couch } from '../props/sofas';
 import { HEAPED_BOWL } from '../props/tableware';
-import { line, place, polygon, slab, type Spot } from '../shapes';
+import { line, place, polygon, type Spot } from '../shapes';
 import { steps } from '../space';
 import { footDown, footUp } from './homeBodies';
 import { ahead, AT_EASE, GRIP, OPEN, PALM_DOWN, PERCHED, PINCH, SEATED, wristAt } from './poses';
@@ -44,7 +44,7 @@ const listening = (laugh: number) =>
 const [SMILING, CHUCKLING] = [listening(8), listening(22)];
 const PENDANT: Spot = [88, 152];
 
-const BIG_SOFA = sofa(-50, 158);
+const BIG_SOFA = couch(-50, 158);
 const ON_THE_SOFA: Pose = { ...SEATED, root: [0, 50, 0], leftLeg: footDown(42), rightLeg: footDown(30, -16) };
 const ROARING = toAndFro(by => ({
 	...ON_THE_SOFA,
@@ -97,6 +97,7 @@ export const FRIENDS_ROUND = {
 			...diningTable(24, 152),
 			polygon([24, TABLE_TOP], ...steps(22, 154, 24).map((x, i): Spot => [x, 46 + (i % 2) * 1.6]), [152, TABLE_TOP]),
 			...place(DOME_SHADE, PENDANT, { scale: 1.2 }),
+			...arcLamp(196, [PENDANT[0], 182]),
 			line(0.5, PENDANT, [PENDANT[0], 186]),
 			...visitors(
 				moment,
@@ -105,7 +106,6 @@ export const FRIENDS_ROUND = {
 				{ motion: SMILING, x: 55, yaw: 30, waistUp: true },
 			),
 		],
-		backdrop: () => arcLamp(196, [PENDANT[0], 182]),
 		light: ({ person }) => lamplight(person, place(DOME_BULB, PENDANT, { scale: 1.2 }), [PENDANT[0], 144], 40),
 	},
 	sofaFriends: {
@@ -114,7 +114,6 @@ export const FRIENDS_ROUND = {
 		room: 'lounge',
 		yaw: 50,
 		waist: 30,
-		rest: [92, 46],
 		motion: toAndFro(by => ({
 			...ON_THE_SOFA,
 			root: [6, 50, 6],
@@ -125,18 +124,14 @@ export const FRIENDS_ROUND = {
 			rightArm: pinned([-18, by(88, 76), by(52, 57)], { ...PINCH, flex: 44 }),
 		})),
 		props: moment => [
-			...BIG_SOFA.arms.flat(),
-			slab(-42, 19, 14, 41, 4),
-			slab(120, 19, 148, 41, 4),
-			...coffeeTable(52, 107, 46),
-			...place(HEAPED_BOWL, [65, 46], { scale: 1.1 }),
+			...BIG_SOFA,
+			...place(HEAPED_BOWL, [68, 42], { scale: 1.1 }),
 			...visitors(
 				moment,
 				{ motion: ROARING, x: 135, mirrored: true, yaw: 30, holds: actor => drinkIn(actor, 'left') },
 				{ motion: ON_THE_ARM, x: -39, yaw: 30, holds: actor => drinkIn(actor, 'left') },
 			),
 		],
-		backdrop: () => [...BIG_SOFA.back, ...BIG_SOFA.seat],
 	},
 	kitchenFriends: {
 		...TOGETHER,

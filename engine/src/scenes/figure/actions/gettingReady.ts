@@ -1,22 +1,22 @@
 import type { Action, Moment } from '../action';
 import { wave } from '../curves';
 import { packOf } from '../pack';
-import { flung, layered, type Motion, planted, toAndFro } from '../pose';
+import { arm, flung, layered, type Motion, planted, toAndFro } from '../pose';
+import { CAR_KEYS } from '../props/belongings';
 import { DINING_CHAIR } from '../props/dining';
-import { bestOutfit, FOLDED_TROUSERS, foldedStack, onHanger, SHOE } from '../props/garments';
+import { table } from '../props/furniture';
+import { bestOutfit, FOLDED_TROUSERS, foldedStack, type Garment, onHanger, SHOE } from '../props/garments';
 import { HOOK } from '../props/grips';
-import { drawers, legsUnder } from '../props/joinery';
-import { DAY_BAG, OPEN_CASE, STANDING_PACK } from '../props/luggage';
-import { FRONT_DOOR, plankBench } from '../props/street';
-import { asArticle, between, line, place, type Shape, slab, type Spot } from '../shapes';
+import { DUFFEL, OPEN_CASE, SATCHEL, STANDING_PACK } from '../props/luggage';
+import { symmetric } from '../props/outlines';
+import { plankBench } from '../props/street';
+import { between, line, place, type Shape, type Spot } from '../shapes';
 import type { Person } from '../types';
 import { type Bearing, holding } from './holding';
-import { AT_EASE, CUPPED, ON_THE_BACK_TOE, POSED } from './poses';
-import { trailingJacket } from './runningLate';
-import { aimed, DOWN, footAt, handAt, trunk } from './sideOn';
+import { AT_EASE, BACK_HAND_IN_POCKET, CUPPED, FIST, ON_THE_BACK_TOE, POSED, STANDING } from './poses';
+import { aimed, BACK, DOWN, footAt, handAt, trunk } from './sideOn';
 
 const INDOORS = { ...POSED, setting: 'indoors' } as const;
-const DAYLIGHT = '#ffc266';
 
 /** Tomorrow's trousers are over its back, and the shoes beneath it. */
 const LAID_CHAIR = place([...DINING_CHAIR, ...place(FOLDED_TROUSERS, [-27, 92]), ...place([SHOE], [2, 0])], [82, 0], {
@@ -52,14 +52,32 @@ export function withHanger(body: Motion, hook: (phase: number) => Spot, furnitur
 	};
 }
 
-const swung = (moment: Moment) => trailingJacket(moment, 24 + 12 * wave(moment.phase, 1, 0.36));
-
 function dayBag({ person }: Moment) {
-	return person.article === 'backpack' ? { body: place(STANDING_PACK, [0, 0], { scale: 0.8 }), handle: [] } : DAY_BAG;
+	return person.article === 'backpack' ? { body: place(STANDING_PACK, [0, 0], { scale: 0.8 }), straps: [] } : DUFFEL;
+}
+
+function inAJacket(person: Person): Person {
+	const { out, article } = person;
+	const bottom = out.bottom === 'none' ? 'skirt' : out.bottom === 'shorts' ? 'trousers' : out.bottom;
+	return article === 'top' || out.top === 'coat' ? person : { ...person, out: { ...out, top: 'blazer', bottom } };
+}
+
+/** Seen from the front, with the base of the neck at the origin. Its lapels and front edges are lines of light. */
+function openJacket({ camera, figure, phase }: Moment): Garment {
+	const flare = 24 + 2.5 * wave(phase, 1, 0.3);
+	const neck = camera.see(figure.spine(48).origin);
+	return {
+		cloth: place([symmetric([0, -2], [17, -5], [16, -30], [flare, -58], [9, -62], [0, -50])], neck),
+		seams: [false, true].flatMap(mirrored =>
+			place([line(0.4, [5, -1], [3.4, -24], [4, -46], [9, -60]), line(0.35, [7.6, -4], [10, -11], [3.6, -28])], neck, {
+				mirrored,
+			}),
+		),
+	};
 }
 
 const CASE_AT: Spot = [90, 0];
-const BAG_AT: Spot = [60, 78];
+const BAG_AT: Spot = [58, 62];
 
 export const GETTING_READY = {
 	layOutClothes: {
@@ -75,26 +93,26 @@ export const GETTING_READY = {
 	},
 	putOnJacket: {
 		...POSED,
-		phrase: 'swinging a jacket on',
+		phrase: 'pulling a jacket straight by its lapels',
 		seconds: 2,
-		calm: undefined,
+		yaw: 0,
 		wind: 0.3,
 		waist: 76,
-		motion: toAndFro(by => ({
-			...trunk([by(-2, 3), 100], 4, by(-2, -8), by(4, -14), by(50, 66)),
-			leftArm: flung(by(-118, -134), by(-150, -146), by(-160, -150), 1),
-			rightArm: flung(by(22, 34), by(50, 76), by(60, 96), -1),
-			...ON_THE_BACK_TOE,
-		})),
-		props: moment => swung(moment).cloth,
-		cutOut: moment => swung(moment).seams,
+		dressed: inAJacket,
+		// A garment that is the product is already on, and no jacket may hide it.
+		suited: ({ article }) => (article === 'top' ? { props: undefined, cutOut: undefined } : {}),
+		motion: toAndFro(by => {
+			const atLapel = arm([by(-1, -5), by(-12, -16), 14], { ...FIST, elbow: [1, by(-0.3, -0.6), 0] });
+			return { ...STANDING, chest: [by(0, -5), 2, 0], head: [by(6, -10), 0, 78], leftArm: atLapel, rightArm: atLapel };
+		}),
+		props: moment => openJacket(moment).cloth,
+		cutOut: moment => openJacket(moment).seams,
 	},
 	putOnShoes: {
 		...INDOORS,
 		phrase: 'on the hall bench, pulling a shoe on',
 		onFeet: true,
 		waist: 20,
-		rest: [-46, 44.5],
 		motion: toAndFro(by => ({
 			...trunk([0, 54], by(4, 0), by(30, 22), by(30, 22)),
 			leftArm: handAt([by(62, 60), by(66, 70)], [0.2, 1], aimed(40, 0.5)),
@@ -102,56 +120,40 @@ export const GETTING_READY = {
 			leftLeg: planted(9, 32, 0, { knee: [0, 1, 1] }),
 			rightLeg: footAt([by(62, 60), by(46, 51)], by(14, 34), [0, 1]),
 		})),
-		props: () => [
-			...plankBench(-64, 20),
-			line(1, [-58, 12], [14, 12]),
-			...[-38, -6].flatMap(x => place([SHOE], [x, 13])),
-		],
+		props: () => [...plankBench(-36, 20), line(1, [-30, 12], [14, 12]), ...place([SHOE], [-8, 13])],
 	},
 	leaveHome: {
 		...INDOORS,
-		phrase: 'opening the front door and stepping into the light',
-		wind: 0.5,
+		phrase: 'setting off with a bag, keys in hand',
+		wind: 0.4,
 		motion: toAndFro(by => ({
-			...trunk([by(2, 8), 100], 5, by(-2, -5), by(-4, -14), 34),
-			leftArm: handAt([-36, 108], [-0.2, -1], aimed(-70, 0.5, 1)),
-			rightArm: flung(by(14, 22), by(30, 46), by(36, 56), -1),
+			...trunk([by(2, 7), 100], 5, by(-2, -5), by(-4, -14), 34),
+			leftArm: BACK_HAND_IN_POCKET,
+			rightArm: flung(by(22, 30), by(118, 132), by(100, 112), -1, { curl: 0.6, spread: 0.1 }),
 			leftLeg: planted(6, -22, by(-22, -46)),
-			rightLeg: planted(6, 30, by(14, 0)),
+			rightLeg: planted(6, 28, by(14, 0)),
 		})),
-		props: () => FRONT_DOOR.frame,
-		cutOut: () => FRONT_DOOR.panels,
-		light: () => ({
-			shapes: FRONT_DOOR.opening,
-			color: DAYLIGHT,
-			centre: [30, 110],
-			halo: 70,
-			reach: 136,
-			behind: true,
-		}),
+		props: ({ camera, figure, right, phase }) => [
+			...place(SATCHEL, camera.see(figure.spine(46).origin), { angle: -20 + 2 * wave(phase, 1, 0.4) }),
+			...place(CAR_KEYS, right, { angle: 14 * wave(phase, 3), scale: 1.1 }),
+		],
 	},
 	packBag: {
 		...INDOORS,
-		phrase: 'packing a day bag on the hall table',
-		waist: 74,
-		rest: [104, 78],
+		phrase: 'packing a duffel bag on a bench',
+		waist: 52,
 		motion: toAndFro(by => ({
-			...AT_EASE,
-			...trunk([0, 95], 4, by(6, 12), by(16, 28)),
-			leftArm: handAt([30, 102], DOWN, aimed(96, 0.6)),
-			rightArm: handAt([by(56, 60), by(146, 134)], DOWN, aimed(by(84, 64), 0.5)),
+			...trunk([-4, 100], 8, by(12, 20), by(20, 30)),
+			leftArm: handAt([28, 96], BACK, aimed(50, 0.7)),
+			rightArm: handAt([by(46, 50), by(120, 109)], DOWN, CUPPED),
 			...ON_THE_BACK_TOE,
 		})),
 		props: moment => [
-			...drawers(32, 65, 120, 78, 1),
-			...legsUnder(32, 120, 66),
+			...table(28, 88, BAG_AT[1]),
 			...place(dayBag(moment).body, BAG_AT),
-			...place(asArticle('notebook', [slab(-3, -21, 12, 0, 1)]), moment.right, { angle: 6 }),
+			...place(foldedStack(2, 11), [moment.right[0] + 3, moment.right[1] - 0.6]),
 		],
-		cutOut: moment => [
-			...place(dayBag(moment).handle, BAG_AT),
-			...place([line(0.5, [8.6, -20], [8.6, -1])], moment.right, { angle: 6 }),
-		],
+		cutOut: moment => place(dayBag(moment).straps, BAG_AT),
 	},
 	packSuitcase: {
 		...INDOORS,
@@ -170,7 +172,6 @@ export const GETTING_READY = {
 			...place(OPEN_CASE.shell, CASE_AT),
 			...place(place(foldedStack(3, 11), [1, -0.6]), between(left, right, 0.5)),
 		],
-		backdrop: () => place(OPEN_CASE.lining, CASE_AT),
 		cutOut: () => place(OPEN_CASE.fittings, CASE_AT),
 	},
 } satisfies Record<string, Action>;

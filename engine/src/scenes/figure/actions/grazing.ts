@@ -6,11 +6,11 @@ import { COUNTER_TOP, DISH, kitchenUnits } from '../props/dining';
 import { openFridge } from '../props/fridge';
 import { DESK, DESK_TOP, laptop } from '../props/furniture';
 import { drawers, oval } from '../props/joinery';
-import { MUG } from '../props/things';
-import { arc, type Bead, beads, bend, line, place, polygon, type Shape, slab, type Spot } from '../shapes';
+import { BRIEFCASE, MUG } from '../props/things';
+import { arc, line, place, polygon, type Shape, slab, type Spot } from '../shapes';
 import { steps } from '../space';
 import { STUCK_AT_HOME } from './homeBodies';
-import { AT_EASE, GRIP, PALM_DOWN, SEATED, typing, wristAt } from './poses';
+import { AT_EASE, FIST, GRIP, PALM_DOWN, SEATED, typing, wristAt } from './poses';
 
 const SINK = [
 	...kitchenUnits(26, 108),
@@ -32,26 +32,6 @@ const BAG_LABEL = [polygon(...oval([0, 14], 5.6, 3))];
 const rustling = (shapes: Shape[], phase: number) => place(shapes, [-48, 48], { angle: -8 + 5 * wave(phase, 2) });
 const BARE_FRIDGE = openFridge('bare');
 
-/** One sleeve is on. The rest of the jacket hangs from it, with the other sleeve swinging. */
-function halfOnJacket({ figure, camera, phase }: Moment): Shape[] {
-	const onArm = (along: number) => camera.see(figure.arms[0].frameAt(along).origin);
-	const sway = 3 * wave(phase, 1, 0.25);
-	const hanging = [
-		polygon(
-			[9, 0],
-			[-8, 0],
-			...bend([-10, -8], [-8, -30], [-14 + sway, -52]),
-			[-3 + sway, -56],
-			[-1 + sway, -50],
-			[7 + sway, -52],
-			[4, -24],
-		),
-		beads(...bend([-7, -8], [-19, -16], [-22 + 2 * sway, -46]).map(([x, y], i): Bead => [x, y, 5 - i * 0.16])),
-		slab(-26 + 2 * sway, -53, -18 + 2 * sway, -45),
-	];
-	return [line(5.6, onArm(0.15), onArm(1)), line(4.8, onArm(1), onArm(1.75)), ...place(hanging, onArm(0.8))];
-}
-
 function crumbs({ right: [x, y], phase }: Moment): Shape[] {
 	return steps(0, 0.8, 4).map((delay, i) => {
 		const age = wrap(phase * 2 + delay);
@@ -63,7 +43,7 @@ function crumbs({ right: [x, y], phase }: Moment): Shape[] {
 export const GRAZING = {
 	rushBite: {
 		...STUCK_AT_HOME,
-		phrase: 'bolting a bite over the kitchen sink, one arm in a jacket',
+		phrase: 'bolting a bite over the kitchen sink, bag in hand',
 		room: 'kitchen',
 		swallows: true,
 		seconds: 1.6,
@@ -75,7 +55,7 @@ export const GRAZING = {
 			hips: opened(12, 14),
 			chest: opened(22 - 4 * bite(phase), 26),
 			head: [8 - 8 * bite(phase), 0, 0],
-			leftArm: flung(-74 + 6 * wave(phase), -88 + 10 * wave(phase, 1, 0.1), -90, 1),
+			leftArm: flung(-34 + 3 * wave(phase), -24, -16, 1, FIST),
 			rightArm: arm([5, -21 - bite(phase), 26 + 5 * bite(phase)], { from: 'head', elbow: [0.5, -1, 0.2], ...GRIP }),
 			leftLeg: planted(9, -42, -44),
 			rightLeg: planted(9, 0),
@@ -84,7 +64,7 @@ export const GRAZING = {
 			...SINK,
 			...place(TOAST, [moment.right[0] - 12, moment.right[1] + 8], { angle: 14 }),
 			...crumbs(moment),
-			...halfOnJacket(moment),
+			...place(BRIEFCASE, moment.left, { scale: 0.85 }),
 		],
 	},
 	deskNibble: {
@@ -126,7 +106,6 @@ export const GRAZING = {
 			[0.55, { chest: [29, 2, 0], head: [34, 0, 0] }],
 		),
 		props: () => BARE_FRIDGE.body,
-		backdrop: () => BARE_FRIDGE.door,
 		light: () => BARE_FRIDGE.light,
 	},
 } satisfies Record<string, Action>;

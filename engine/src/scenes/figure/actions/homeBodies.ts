@@ -1,11 +1,12 @@
 // Poses and clothes that the actions about the house share.
 import type { Moment } from '../action';
-import { track } from '../curves';
-import { arm, type Arm, leg, type Leg, planted, type Pose } from '../pose';
+import { track, wave } from '../curves';
+import { arm, type Arm, keyed, layered, leg, type Leg, type Motion, planted, type Pose } from '../pose';
 import { OPEN_BOOK, PHONE } from '../props/things';
 import { line, place, type Shape } from '../shapes';
+import { add } from '../space';
 import type { Person } from '../types';
-import { ALWAYS, SEATED } from './poses';
+import { ALWAYS, HOLDING, SEATED } from './poses';
 
 /** Nobody keeps a coat on about the house, unless it is the product. */
 function coatOff(person: Person): Person {
@@ -77,4 +78,22 @@ const pageAngle = track([0, -20], [0.5, -20], [0.72, 48], [0.95, 48]);
 export function bookIn({ right, phase }: Moment): Shape[] {
 	const page = place([line(0.4, [0, 0], [0, 18])], [1, 0], { angle: pageAngle(phase) });
 	return place([...OPEN_BOOK, ...page], [right[0] + 1, right[1] + 2], { angle: 4 });
+}
+
+const flick = track([0, 0], [0.3, 0], [0.55, 1], [0.7, 0.9]);
+
+/** One hand holds a phone while a finger of the other keeps flicking up it. */
+export function scrolling(pose: Pose, up: number, reach: number): Motion {
+	const sinking = keyed(pose, [0, {}], [0.55, { head: add(pose.head, [6, 0, 0]), chest: add(pose.chest, [2, 0, 0]) }]);
+	return layered(sinking, phase => ({
+		rightArm: arm([-9, up + wave(phase), reach], { ...HOLDING, elbow: [0.2, -1, -0.2] }),
+		leftArm: arm([-9, up + 4 + flick(phase * 3) * 4, reach - 8], {
+			curl: 0.5,
+			spread: 0,
+			flex: 8 - flick(phase * 3) * 20,
+			elbow: [0.3, -1, -0.4],
+			palm: [-1, 0, 0.4],
+			fingers: [0, 0.8, 1],
+		}),
+	}));
 }

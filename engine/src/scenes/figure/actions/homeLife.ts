@@ -1,18 +1,15 @@
 import type { Action, Moment } from '../action';
 import { track, wave } from '../curves';
 import { FLAME_COLOUR, type Light } from '../light';
-import { arm, type Arm, keyed, layered, leg, pinned, planted, type Pose } from '../pose';
-import { CANDLE, candleLight } from '../props/belongings';
+import { arm, type Arm, keyed, layered, pinned, planted, type Pose } from '../pose';
 import { COUNTER_TOP, HOB, RANGE } from '../props/dining';
 import { drawers, legsUnder } from '../props/joinery';
-import { DRUM_SHADE, lamplight, tripod } from '../props/lamps';
-import { coffeeTable, EASY_CHAIR, EASY_CHAIR_ARM, SIDE_TABLE_TOP, sideTable } from '../props/sofas';
+import { coffeeTable } from '../props/sofas';
 import { BOWL } from '../props/tableware';
 import { BROOM, CONTROLLER, PAN, PENCIL, pottedPlant, sprinkle, steam, WATERING_CAN } from '../props/things';
 import { beads, between, blob, line, place, polygon, slab, type Spot } from '../shapes';
 import { cos, sin, steps } from '../space';
-import { bookIn } from './homeBodies';
-import { ahead, ALWAYS, AT_EASE, FIST, HOLDING, IN_PROFILE, SEATED } from './poses';
+import { ahead, ALWAYS, AT_EASE, FIST, IN_PROFILE, SEATED } from './poses';
 
 const CRADLING: Partial<Arm> = { curl: 0.4, palm: [-1, 0.5, 0], fingers: [0, 0.5, 1] };
 const INDOORS = { setting: 'indoors', seconds: 3.2, yaw: 90 } as const;
@@ -68,46 +65,7 @@ function screenGlow({ phase }: Moment): Light {
 	};
 }
 
-const BESIDE_THE_CHAIR = -66;
-
-/** A candle or a lamp that is the product lights the page. */
-function readingLight({ person, phase }: Moment): Light | undefined {
-	if (person.light?.source === 'lamp') {
-		return lamplight(person, place(DRUM_SHADE, [-30, 140]), [-30, 150], 38);
-	}
-	return person.light?.source === 'candle' ? { ...candleLight([58, 98], phase), halo: 30, reach: 90 } : undefined;
-}
-
 export const HOME_LIFE = {
-	read: {
-		...INDOORS,
-		phrase: 'reading in an armchair',
-		calm: ALWAYS,
-		waist: 44,
-		rest: [BESIDE_THE_CHAIR, SIDE_TABLE_TOP],
-		motion: keyed(
-			{
-				...SEATED,
-				root: [0, 49, 0],
-				hips: [-22, 0, 0],
-				leftArm: arm([-4, -15, 33], HOLDING),
-				rightArm: arm([-4, -17, 34], HOLDING),
-				leftLeg: planted(9, 46, 0, { knee: [0, 1, 1] }),
-			},
-			[0, { chest: [-6, 0, 0], head: [16, 0, 0], rightLeg: leg([-4, 34, 66], -6, { knee: [0, 1, 0.4] }) }],
-			[0.5, { chest: [-5, 0, 0], head: [22, 0, 0], rightLeg: leg([-4, 37, 68], 8, { knee: [0, 1, 0.4] }) }],
-		),
-		suited: ({ light }) => (light?.source === 'candle' ? { rest: undefined } : {}),
-		props: moment => [
-			...EASY_CHAIR,
-			...(moment.person.light?.source === 'candle'
-				? [...sideTable(58, 84), ...place(CANDLE, [58, 84], { scale: 1.3 })]
-				: sideTable(BESIDE_THE_CHAIR)),
-			...bookIn(moment),
-		],
-		backdrop: ({ person }) => [...EASY_CHAIR_ARM, ...(person.light?.source === 'lamp' ? tripod(-30, 140) : [])],
-		light: readingLight,
-	},
 	cook: {
 		...INDOORS,
 		phrase: 'tossing food in a pan',
@@ -204,7 +162,6 @@ export const HOME_LIFE = {
 	},
 	easel: {
 		phrase: 'drawing at an easel',
-		rest: [118, 66],
 		waist: 58,
 		seconds: 3.2,
 		yaw: 90,
@@ -225,9 +182,8 @@ export const HOME_LIFE = {
 			line(1.5, [78, 172], [98, 0]),
 			line(1, [58, 56], [91, 56]),
 			line(1.6, [52, 98], [90, 98]),
-			...sideTable(118, 66),
+			polygon([54, 100], [88, 100], [98, 166], [64, 172]),
 		],
-		backdrop: () => [polygon([54, 100], [88, 100], [98, 166], [64, 172])],
 	},
 	game: {
 		...INDOORS,

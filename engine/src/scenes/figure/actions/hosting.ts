@@ -1,12 +1,8 @@
 import type { Action } from '../action';
 import { wave } from '../curves';
-import { isDrink, packOf, resized, WATER } from '../pack';
+import { isCanned, packOf, resized, WATER } from '../pack';
 import { flung, opened, planted, toAndFro } from '../pose';
-import { TUMBLER } from '../props/dining';
-import { corners, pierced } from '../props/joinery';
-import { sideTable } from '../props/sofas';
-import { daylight, SUNLIGHT } from '../props/windows';
-import { type Bead, beads, bend, line, place, polygon, type Shape, slab, type Spot } from '../shapes';
+import { type Bead, beads, bend, line, place, polygon, type Shape, type Spot } from '../shapes';
 import type { Person } from '../types';
 import { fitted, type Fitting, holding, standing, turned } from './holding';
 import { ahead, AT_EASE, OPEN, wristAt } from './poses';
@@ -21,10 +17,10 @@ const HOLDING_OUT = toAndFro(by => ({
 	rightArm: wristAt(36, GLASS_HEIGHT),
 }));
 
-/** From the product, if it is a drink that one hand can pour. Otherwise from a plain bottle, with the product standing by. */
+/** From the product if it is a can, and otherwise from a plain bottle. */
 function pouringFor(person: Person): Fitting {
 	const own = packOf(person);
-	const plain = own.grip !== 'fist' || !isDrink(own);
+	const plain = !isCanned(own);
 	const pack = plain ? resized(WATER, 1.1) : resized(own, 0.84);
 	const lip = turned([pack.width * (pack.form === 'bottle' ? 0.12 : 0.3), pack.height], POURING_ANGLE);
 	const spoutAt = (phase: number): Spot => [Math.max(52, 24 + lip[0]), 140 + 2 * wave(phase)];
@@ -43,12 +39,9 @@ function pouringFor(person: Person): Fitting {
 	}
 	return {
 		motion,
-		rest: [glass - 4, 66],
+		backdrop: ({ phase }) => [stream(phase)],
 		props: moment => [
 			...props(moment),
-			stream(moment.phase),
-			...sideTable(glass - 4, 66),
-			...(plain ? [] : [-11, 0].flatMap(aside => place(TUMBLER, [glass + aside, 66]))),
 			...visitors(moment, { motion: HOLDING_OUT, x: glass + 45, mirrored: true, holds: tumblerIn }),
 		],
 	};
@@ -66,17 +59,6 @@ const GIFT_BAG = [
 	line(0.5, ...bend([-5, -10], [0, 10], [5, -10])),
 	polygon([-10, -10], [10, -10], [11.5, -36], [-11.5, -36]),
 ];
-const DOORWAY = [...[50, 140].map(x => slab(x, 0, x + 5, 196)), slab(47, 194, 148, 201), slab(46, 0, 149, 2.4)];
-const PORCH_LIGHT = daylight(corners(53, 1, 142, 195), SUNLIGHT);
-/** Swung inwards, so its free edge is the nearer and the taller. */
-// prettier-ignore
-const DOOR = [
-	pierced(
-		[[50, 3], [50, 193], [14, 200], [14, 0]],
-		[[44, 116], [44, 180], [33.6, 182], [33.6, 116]],
-		[[31, 116], [31, 182.4], [20.6, 184], [20.6, 116]],
-	),
-];
 
 export const HOSTING = {
 	pourForFriend: fitted(
@@ -85,7 +67,7 @@ export const HOSTING = {
 	),
 	answerDoor: {
 		...TOGETHER,
-		phrase: 'opening the door to a friend, arms out',
+		phrase: 'welcoming a friend who has just arrived, arms out',
 		motion: toAndFro(by => ({
 			root: [0, 100, -4],
 			hips: opened(4, 40),
@@ -96,17 +78,12 @@ export const HOSTING = {
 			leftLeg: planted(5, -34, -40),
 			rightLeg: planted(5, 2),
 		})),
-		props: moment => [
-			...DOORWAY,
-			line(2.2, [19, 100]),
-			...visitors(moment, {
+		props: moment =>
+			visitors(moment, {
 				motion: ARRIVING,
-				x: 110,
+				x: 96,
 				mirrored: true,
 				holds: ({ right }) => place(GIFT_BAG, right, { angle: 4 * wave(moment.phase) }),
 			}),
-		],
-		backdrop: () => DOOR,
-		light: () => PORCH_LIGHT,
 	},
 } satisfies Record<string, Action>;

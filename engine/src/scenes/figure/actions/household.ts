@@ -1,18 +1,18 @@
-import type { Action } from '../action';
+import type { Action, Moment } from '../action';
 import { track, wave } from '../curves';
-import { type Arm, keyed, layered, pinned } from '../pose';
+import { keyed, layered, pinned, toAndFro } from '../pose';
 import { sittingCollar, sittingPet } from '../props/animals';
-import { BONE, CANDLE, candleLight, PET_BOWL, VASE } from '../props/belongings';
+import { BONE, candleLight, candleOutOfSight, PET_BOWL, VASE } from '../props/belongings';
 import { COUNTER_TOP, kitchenUnits } from '../props/dining';
 import { drawers, legsUnder } from '../props/joinery';
 import { books, foldedStack, storageBox } from '../props/storage';
 import { PHONE } from '../props/things';
-import { beads, bend, between, blob, line, place, polygon, slab, type Spot } from '../shapes';
+import { beads, bend, blob, line, place, polygon, slab, type Spot } from '../shapes';
 import { ahead, AT_EASE, CUPPED, GRIP, IN_PROFILE, KNEELING, PALM_DOWN, PINCH, wristAt } from './poses';
+import { aimed, DOWN, handAt } from './sideOn';
 
 const INDOORS = { ...IN_PROFILE, setting: 'indoors' } as const;
-const CRADLED: Partial<Arm> = { ...CUPPED, curl: 0.5, fingers: [0, 0.3, 1] };
-const STRIKING: Partial<Arm> = { curl: 0.75, elbow: [1, -0.8, 0], palm: [-0.3, -1, 0], fingers: [0, 0.3, 1] };
+const matchHead = ({ right }: Moment): Spot => [right[0] + 1, right[1] + 12];
 const SHELF = 128;
 const plugDrop = track([0.1, 1], [0.55, 1], [0.76, 0], [0.88, 0]);
 const SWADDLED = [
@@ -25,28 +25,35 @@ const SWADDLED = [
 export const HOUSEHOLD = {
 	lightCandle: {
 		...INDOORS,
-		phrase: 'lighting a candle with a long match',
-		motion: keyed(
-			{ ...AT_EASE, leftArm: wristAt(38, 119, CRADLED) },
-			[0.1, { head: [14, 0, 0], chest: [4, 2, 0], rightArm: wristAt(22, 137, STRIKING) }],
-			[0.6, { head: [2, 0, 0], rightArm: wristAt(20, 141, STRIKING) }],
-		),
-		props: ({ left, right }) => [
-			...place(CANDLE, [left[0], left[1] - 2], { scale: 1.25 }),
-			line(0.35, right, between(right, [left[0], left[1] + 13], 0.86)),
-		],
-		light: ({ left, phase }) => candleLight([left[0], left[1] + 12], phase),
+		phrase: 'holding up a freshly struck match',
+		motion: toAndFro(by => ({
+			...AT_EASE,
+			chest: [by(4, 0), 2, 0],
+			head: [by(10, 2), 0, 0],
+			rightArm: handAt([by(30, 32), by(133, 137)], DOWN, aimed(150, 0.7)),
+		})),
+		props: moment => [line(0.45, moment.right, matchHead(moment)), line(0.9, matchHead(moment))],
+		light(moment) {
+			const flame = candleLight([0, 0], moment.phase);
+			const [x, y] = matchHead(moment);
+			return {
+				...flame,
+				shapes: place(flame.shapes, [x, y], { scale: 0.7 }),
+				centre: [x, y + 3],
+				halo: flame.halo * 0.7,
+			};
+		},
 	},
 	candleGlow: {
 		...INDOORS,
-		phrase: 'holding a lit candle and breathing it in',
-		motion: keyed(
-			AT_EASE,
-			[0, { head: [10, 0, 0], rightArm: ahead(26, 130, CRADLED) }],
-			[0.5, { head: [-3, 0, 0], chest: [-3, 2, 0], rightArm: ahead(32, 140, CRADLED) }],
-		),
-		props: ({ right }) => place(CANDLE, [right[0], right[1] - 2], { scale: 1.25 }),
-		light: ({ right, phase }) => candleLight([right[0], right[1] + 12], phase),
+		phrase: 'breathing in slowly, the face lit from below by a candle',
+		motion: toAndFro(by => ({
+			...AT_EASE,
+			chest: [by(9, 1), 2, 0],
+			head: [by(12, -10), 0, 0],
+			rightArm: handAt([by(34, 31), 117], DOWN, aimed(by(128, 138), 0.2)),
+		})),
+		light: ({ phase }) => candleOutOfSight([46, 140], phase),
 	},
 	wipe: {
 		...INDOORS,

@@ -2,9 +2,8 @@ import type { Action } from '../action';
 import { wave } from '../curves';
 import { planted, toAndFro } from '../pose';
 import { STANDING_PACK } from '../props/luggage';
-import { BOULDER, campfireLight, FIRE_PIT, LOUNGER, parasol, seedling, TENT, TROWEL, tuft } from '../props/outdoors';
+import { BOULDER, campfireLight, FIRE_PIT, LOUNGER, parasol, seedling, TROWEL, tuft } from '../props/outdoors';
 import { sideTable } from '../props/sofas';
-import { WATERING_CAN } from '../props/things';
 import { inLineWithHand } from '../props/worn';
 import { arc, blob, line, place, polygon, slab } from '../shapes';
 import { POSED } from './poses';
@@ -68,7 +67,6 @@ export const IN_THE_OPEN = {
 			rightLeg: planted(9, 26, 0, { knee: [0, 1, 0.5] }),
 		})),
 		props: () => [slab(-46, 0, 16, 28, 7), ...place(FIRE_PIT, [FIRE_AT, 0])],
-		backdrop: () => place(TENT, [-62, 0], { scale: 0.8 }),
 		cutOut: () => [line(0.5, ...arc([-33, 14], 8)), line(0.5, ...arc([-33, 14], 3.6))],
 		light: ({ phase }) => campfireLight(FIRE_AT, phase),
 	},
@@ -94,6 +92,5 @@ export const IN_THE_OPEN = {
 			blob([30, -2], [46, 9], [66, 3], [84, 9], [104, 8], [116, -2]),
 			...[82, 104].flatMap(x => place(seedling(3 * wave(moment.phase, 1, x / 60)), [x, 5], { scale: x / 90 })),
 		],
-		backdrop: () => place(WATERING_CAN, [128, 30], { mirrored: true }),
 	},
 } satisfies Record<string, Action>;

@@ -2,20 +2,14 @@ import type { Action } from '../action';
 import { wave } from '../curves';
 import { flung, type Leg, planted, toAndFro } from '../pose';
 import { BISTRO_CHAIR, bistroTable, CUP_AND_SAUCER, RAIL_TOP, railing, STOOP } from '../props/street';
-import { steam } from '../props/things';
-import { bicycle, BIKE_GRIP, BIKE_STRIDE, CAR_STRIDE, hubcaps, pedalAt, TAXI, TOWN_CAR } from '../props/vehicles';
-import { place, type Shape, type Spot } from '../shapes';
+import { pottedPlant, steam } from '../props/things';
+import { bicycle, BIKE_GRIP, BIKE_STRIDE, CAR_STRIDE, hubcaps, pedalAt, TOWN_CAR } from '../props/vehicles';
+import { place } from '../shapes';
 import type { Person } from '../types';
 import { FREE_HAND, POSED } from './poses';
 import { aimed, BACK, DOWN, footAt, handAt, trunk } from './sideOn';
 
 const OUTDOORS = { ...POSED, seconds: 3.2, setting: 'outdoors' } as const;
-const TAXI_AT: Spot = [98, 0];
-const TAXI_SCALE = 1.25;
-
-function inStreet(part: Shape[]): Shape[] {
-	return place(part, TAXI_AT, { scale: TAXI_SCALE });
-}
 
 /** The ball of the foot stays on the pedal, and the heel drops as it pushes. */
 function pedalling(phase: number): Leg {
@@ -36,7 +30,6 @@ export const IN_TOWN = {
 		phrase: 'at the kerb with an arm up for a cab',
 		seconds: 2,
 		wind: 0.5,
-		waist: 24,
 		motion: toAndFro((by, phase) => ({
 			...trunk([by(0, 4), 100], 8, by(2, 5), by(-4, -10), 44),
 			leftArm: FREE_HAND,
@@ -48,15 +41,6 @@ export const IN_TOWN = {
 			leftLeg: planted(5, -34, by(-36, -52)),
 			rightLeg: planted(5, 6),
 		})),
-		props: () => inStreet(TAXI.body),
-		cutOut: () => inStreet(TAXI.grille),
-		light: () => ({
-			shapes: inStreet(TAXI.lamps),
-			color: '#ffc83c',
-			centre: [TAXI_AT[0], 92 * TAXI_SCALE],
-			halo: 24,
-			reach: 92,
-		}),
 	},
 	cycle: {
 		phrase: 'riding a bicycle',
@@ -102,7 +86,6 @@ export const IN_TOWN = {
 		phrase: 'alone at a small cafe table, legs crossed',
 		seconds: 3.2,
 		waist: 56,
-		rest: [94, 74],
 		motion: toAndFro((by, phase) => ({
 			...trunk([0, 54], -10, by(-4, -9), by(2, -16), 36),
 			leftArm: handAt([-40, 70], [-0.5, 1], aimed(-4, 0.25, 1)),
@@ -110,7 +93,7 @@ export const IN_TOWN = {
 			leftLeg: planted(6, 32, 0, { knee: [0, 1, 1] }),
 			rightLeg: footAt([58 + 2 * wave(phase, 2), 28], -24 + 9 * wave(phase, 2, 0.1), [0.3, 1]),
 		})),
-		props: () => [...BISTRO_CHAIR, ...bistroTable(82, 32), ...place(CUP_AND_SAUCER, [65, 74])],
+		props: () => [...BISTRO_CHAIR, ...bistroTable(66, 24), ...place(CUP_AND_SAUCER, [65, 74])],
 		backdrop: ({ phase }) => place(steam(phase, 2), [65, 85], { scale: 0.6 }),
 	},
 	leanOnRail: {
@@ -125,23 +108,19 @@ export const IN_TOWN = {
 			leftLeg: planted(5, -44, by(-52, -62)),
 			rightLeg: planted(5, -8),
 		})),
-		props: () => railing(28, 106),
-		backdrop: () => railing(-63, 28),
+		props: () => railing(-50, 80),
 	},
 	sitOnSteps: {
 		...OUTDOORS,
 		phrase: 'sitting easily on the front steps',
-		waist: 30,
-		rest: [-60, 51],
+		waist: 16,
 		motion: toAndFro(by => ({
-			...trunk([0, 60], -16, by(-8, -13), by(0, -18), 34),
-			leftArm: handAt([-27, 55], BACK, aimed(-84, 0.2, 1)),
-			rightArm: handAt([38, 90], DOWN, aimed(by(50, 66))),
-			leftLeg: footAt([66, 26], 6),
-			rightLeg: footAt([30, 43], 0, [0.5, 1]),
+			...trunk([2, 43], -4, by(10, 2), by(2, -18), 14),
+			leftArm: handAt([-18, 39], BACK, aimed(-84, 0.2, 1)),
+			rightArm: handAt([48, 72], DOWN, aimed(by(50, 66))),
+			leftLeg: planted(8, 70, 8, { knee: [0, 1, 0.4] }),
+			rightLeg: footAt([34, 26], 0, [0.5, 1]),
 		})),
-		props: () => STOOP.steps,
-		backdrop: () => STOOP.behind,
-		cutOut: () => STOOP.joints,
+		props: ({ phase }) => [...STOOP, ...place(pottedPlant(phase), [-42, 34], { scale: 0.62 })],
 	},
 } satisfies Record<string, Action>;

@@ -22,6 +22,7 @@ import { HANDLING } from './handling';
 import { HOUSEHOLD } from './household';
 import { IN_HAND } from './inHand';
 import { ON_THE_MOVE } from './onTheMove';
+import { ON_THE_SOFA } from './onTheSofa';
 import { STANDING_OUT } from './standingOut';
 import { TODAY_AT_HOME } from './todayAtHome';
 import { TOGETHER } from './together';
@@ -51,6 +52,7 @@ export const ACTIONS: Record<ActionName, Action> = {
 	...HOME_LIFE,
 	...BEDTIME,
 	...LOUNGING,
+	...ON_THE_SOFA,
 	...TIDYING,
 	...MEALTIMES,
 	...FRIENDS_ROUND,

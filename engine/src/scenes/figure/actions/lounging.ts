@@ -1,168 +1,140 @@
-import type { Action } from '../action';
-import { track, wave } from '../curves';
-import { arm, opened, pinned, planted, toAndFro } from '../pose';
-import { cushion } from '../props/beds';
-import { boards, corners, drawers, frame, taperedLeg } from '../props/joinery';
+// The rooms have their own windows, so these only turn towards the light.
+import type { Action, Moment } from '../action';
+import { track } from '../curves';
+import type { Light } from '../light';
+import { arm, type Arm, flung, type Motion, planted, type Pose, toAndFro } from '../pose';
+import { candleOutOfSight } from '../props/belongings';
+import { DINING_CHAIR } from '../props/dining';
 import { DRUM_SHADE, lamplight, tripod } from '../props/lamps';
-import { LONG_SOFA, SIDE_TABLE_TOP, sideTable, sofa, wholeSofa } from '../props/sofas';
-import { archedWindow, curtain, daylight, frenchWindow, RAIN_CLOUD, raindrops } from '../props/windows';
-import { line, place, slab } from '../shapes';
-import type { Vec } from '../space';
-import { AT_HOME, AT_THE_NAPE, footUp, hairUp, phoneIn, RECLINING, shoesOff, STUCK_AT_HOME } from './homeBodies';
-import { AT_EASE, GRIP, HOLDING, PINCH, STANDING, TALL, wristAt } from './poses';
+import { BOWL_CHAIR, EASY_CHAIR, ROCKING_CHAIR, WING_CHAIR } from '../props/sofas';
+import { MUG, steam } from '../props/things';
+import { line, place, type Shape } from '../shapes';
+import type { Fitting } from './holding';
+import { AT_HOME, bookIn, footDown, footUp, shoesOff, STUCK_AT_HOME } from './homeBodies';
+import { AT_EASE, BACK_HAND_ON_HIP, CROSSED, FIST, HOLDING, ON_THE_BACK_TOE, PINCH, wristAt } from './poses';
+import { aimed, atNape, DOWN, footAt, handAt, trunk, UNDER_THE_CHIN } from './sideOn';
+import { varied } from './variants';
+
+type By = (from: number, to: number) => number;
 
 const LOUNGE = { ...AT_HOME, room: 'lounge' } as const;
-const DEEP_SOFA = sofa(-74, 42);
-const BAY = archedWindow(-42, 44, 100, 118);
-const GARDEN_DOORS = frenchWindow(66);
-const behindTheHead = (elbow: Vec) => arm([4, 1, -7], { from: 'head', elbow, pocketed: true });
-const WET_DAY = daylight(corners(-42, 85, 76, 196), RAIN_CLOUD);
 const LAMP = 58;
 const tug = track([0, 0], [0.2, 1], [0.4, 0.1], [0.7, 0]);
 const swell = track([0.12, 0], [0.34, 1], [0.8, 1]);
 
-export const LOUNGING = {
-	sofaText: {
-		...STUCK_AT_HOME,
-		phrase: 'curled on the sofa, thumbing a message and hesitating',
-		room: 'lounge',
-		dressed: shoesOff,
-		waist: 36,
-		motion: toAndFro((by, phase) => ({
-			...RECLINING,
-			root: [0, 50, -8],
-			hips: [-18, 0, 0],
-			chest: [by(16, 4), 0, 0],
-			head: [by(24, 4), 0, 0],
-			leftArm: AT_THE_NAPE,
-			rightArm: wristAt(by(25, 29), by(100, 96), { ...HOLDING, curl: 0.6 + 0.08 * wave(phase, 6) }),
-			leftLeg: footUp(50, 50),
-			rightLeg: footUp(62, 50, -10),
-		})),
-		props: moment => [...wholeSofa(LONG_SOFA), ...phoneIn(moment, -8)],
-		backdrop: () => LONG_SOFA.back,
-	},
-	sofaSlump: {
-		...STUCK_AT_HOME,
-		phrase: 'sunk in the sofa, head back, doing nothing',
-		room: 'lounge',
-		dressed: hairUp,
-		waist: 20,
+/** A supplement must not seem to be taken with it. */
+function withMug(furniture: Shape[] = []): Pick<Action, 'props' | 'backdrop'> {
+	const atHand = ({ person, right }: Moment, shapes: Shape[]) =>
+		person.pack?.kind === 'supplements' ? [] : place(shapes, [right[0] + 3, right[1] - 4]);
+	return {
+		props: moment => [...furniture, ...atHand(moment, place(MUG, [0, 0], { scale: 1.2 }))],
+		backdrop: moment => atHand(moment, place(steam(moment.phase, 2), [0, 14], { scale: 0.55 })),
+	};
+}
+
+const WAYS_TO_WAKE: Fitting[] = [
+	{
 		motion: toAndFro(by => ({
-			root: [0, 49, 0],
-			hips: [-62, 0, 0],
-			chest: [by(-34, -40), 0, 0],
-			head: [by(-46, -68), 0, 0],
-			leftArm: pinned([8, by(70, 72), 2], { roll: 80, flex: 20, elbow: [1, -0.4, 0] }),
-			rightArm: pinned([20, by(66, 63), -81], { elbow: [1, 0.2, 0], palm: [0, 0, 1], fingers: [0, -1, -0.3] }),
-			leftLeg: planted(11, 56, 0, { knee: [0.1, 1, 0.5] }),
-			rightLeg: planted(11, 74, by(38, 22), { knee: [0.1, 1, 0.5] }),
+			...trunk([0, 100], 8, by(-5, -11), by(-8, -22), 44),
+			leftArm: flung(by(-150, -162), by(-176, -178), -176, 1, { curl: 0.6 }),
+			rightArm: flung(20, by(126, 132), 100, -1, HOLDING),
+			...ON_THE_BACK_TOE,
 		})),
-		props: () => [...DEEP_SOFA.seat, ...DEEP_SOFA.arms[0], taperedLeg(30.6, 20, 3.6, 2.4)],
-		backdrop: () => [...DEEP_SOFA.back, ...DEEP_SOFA.arms[1]],
+		...withMug(),
 	},
-	sofaFeetUp: {
-		...LOUNGE,
-		phrase: 'content on the sofa, feet up and hands behind the head',
-		dressed: person => hairUp(shoesOff(person)),
-		waist: 36,
-		rest: [-70, 48],
-		motion: toAndFro((by, phase) => ({
-			...RECLINING,
-			root: [0, 50, 2],
-			hips: opened(-46, 20),
-			chest: opened(by(-16, -26), 76),
-			head: opened(by(-10, -24), 66),
-			leftArm: behindTheHead([0, 0, -1]),
-			rightArm: behindTheHead([0, 0.7, 1]),
-			leftLeg: footUp(50, 50, -6),
-			rightLeg: footUp(84, 69, 50 + 18 * wave(phase, 2)),
+	{
+		motion: toAndFro(by => ({
+			...trunk([0, 100], 8, by(-4, -10), by(-12, -26), 66),
+			leftArm: flung(by(-112, -128), by(-196, -178), by(-200, -180), 1, FIST),
+			rightArm: flung(by(106, 122), by(176, 160), by(180, 164), -1, FIST),
+			leftLeg: planted(5, -22, by(-24, -44)),
+			rightLeg: planted(5, 4),
 		})),
-		props: () => [...wholeSofa(LONG_SOFA), ...place(cushion(12, 36), [-25, 54], { angle: 40 }), ...sideTable(-70, 48)],
-		backdrop: () => LONG_SOFA.back,
 	},
+	{
+		motion: toAndFro(by => ({
+			...trunk([0, 100], 6, by(-4, -8), by(-8, -18), 40),
+			leftArm: BACK_HAND_ON_HIP,
+			rightArm: arm([4, 4, 20], { from: 'head', elbow: [0.1, -1, 0.8], ...aimed(-112, 0.15, 1) }),
+			...CROSSED,
+		})),
+	},
+];
+
+function kneesUp(seat: number, rightArm: (by: By) => Arm): Motion {
+	return toAndFro(by => ({
+		...trunk([-4, seat + 9], -20, by(4, -4), by(2, -18)),
+		leftArm: handAt([30, seat + 44], DOWN, aimed(50)),
+		rightArm: rightArm(by),
+		leftLeg: footUp(30, seat + 9),
+		rightLeg: footUp(38, seat + 9, by(-4, 6)),
+	}));
+}
+
+const WAYS_TO_CURL_UP: Fitting[] = [
+	{ motion: kneesUp(41, by => wristAt(by(24, 27), 98, HOLDING)), ...withMug(WING_CHAIR) },
+	{ motion: kneesUp(38, by => handAt([by(34, 32), 78], DOWN, aimed(by(40, 54)))), props: () => BOWL_CHAIR },
+	{
+		motion: toAndFro(by => ({
+			...trunk([0, 50], -20, by(-10, -14), by(-4, -22), 24),
+			leftArm: atNape(0, [-1, 0.4]),
+			rightArm: handAt([34, 84], DOWN, aimed(by(56, 72))),
+			leftLeg: footDown(50),
+			rightLeg: footUp(30, 50),
+		})),
+		props: () => ROCKING_CHAIR,
+	},
+];
+
+const READING_LAMP = -52;
+
+function reading(chair: Shape[], lean: number, legs: (by: By) => Pick<Pose, 'leftLeg' | 'rightLeg'>): Fitting {
+	return {
+		motion: toAndFro(by => ({
+			...trunk([0, 50], lean, by(-4, -2), by(10, 18)),
+			leftArm: arm([-4, -7, 35], HOLDING),
+			rightArm: arm([-4, -9, 36], HOLDING),
+			...legs(by),
+		})),
+		props: moment => [
+			...chair,
+			...bookIn(moment),
+			...(moment.person.light?.source === 'lamp' ? tripod(READING_LAMP, 140) : []),
+		],
+	};
+}
+
+/** A candle or a lamp that is the product lights the reader. */
+function readingLight({ person, phase }: Moment): Light | undefined {
+	if (person.light?.source === 'lamp') {
+		return lamplight(person, place(DRUM_SHADE, [READING_LAMP, 140]), [READING_LAMP, 150], 30);
+	}
+	return person.light?.source === 'candle' ? candleOutOfSight([46, 92], phase) : undefined;
+}
+
+export const LOUNGING = {
 	windowGaze: {
 		...STUCK_AT_HOME,
-		phrase: 'at the window with arms folded, watching the rain',
-		waist: 78,
+		phrase: 'leaning on a chair back, chin in hand, gazing out',
+		waist: 40,
 		motion: toAndFro(by => ({
-			...AT_EASE,
-			root: TALL,
-			hips: opened(0, 24),
-			chest: opened(by(6, 16), 30),
-			head: [by(-4, 20), 0, 0],
-			leftArm: arm([-20, -19, 23], { elbow: [0.5, -1, -0.4], curl: 0.6 }),
-			rightArm: arm([-22, -20, 0], { elbow: [0.3, -1, 0.7], curl: 0.6 }),
-			leftLeg: planted(6, -28, -52),
-			rightLeg: planted(6, -4),
+			...trunk([-12, 54], 12, by(30, 33), by(-12, 2)),
+			leftArm: handAt([44, 95], [0.2, -1], aimed(40)),
+			rightArm: { ...UNDER_THE_CHIN, elbow: [0.1, -1, 1] },
+			leftLeg: footDown(40),
+			rightLeg: footDown(6, -44),
 		})),
-		props: () => [frame(-44, 84, 78, 198, 3.6), slab(-50, 81, 84, 86), line(1.4, [42, 86], [42, 196])],
-		backdrop: ({ phase }) => [
-			...raindrops(-36, 88, 70, 182, phase),
-			...[183, 187, 191].map(y => slab(-42, y, 76, y + 3.2)),
-			line(0.4, [-36, 184], [-36, 140]),
-			line(1.2, [-36, 140], [-36, 137]),
-			...boards(-44, 0, 78.4, 81, 8),
-		],
-		light: () => WET_DAY,
+		props: () => place(DINING_CHAIR, [4, 0], { mirrored: true }),
 	},
-	windowSeat: {
-		...LOUNGE,
-		phrase: 'curled on a window seat, knees up, looking out',
-		dressed: shoesOff,
-		waist: 36,
-		rest: [79, 45],
-		motion: toAndFro(by => ({
-			...RECLINING,
-			root: [0, 54, -4],
-			hips: [-22, 0, 0],
-			chest: [by(10, -2), 0, 0],
-			head: [by(4, -18), 0, 0],
-			leftArm: wristAt(30, 88, { roll: 80, flex: 30 }),
-			rightArm: wristAt(by(36, 33), 92, { roll: 80, flex: by(44, 28) }),
-			leftLeg: footUp(34, 54),
-			rightLeg: footUp(44, 54, by(0, 8)),
-		})),
-		props: () => [
-			...BAY.frame,
-			slab(-42, 37, 100, 45, 3.5),
-			...drawers(-42, 0, 28.6, 36, 1),
-			...drawers(29.4, 0, 100, 36, 1),
-		],
-		backdrop: () => [...BAY.bars, ...place(cushion(13, 40), [-28, 66], { angle: 12 })],
-		light: () => BAY.light,
-	},
-	openCurtains: {
-		...LOUNGE,
-		phrase: 'throwing the curtains open to the morning',
-		yaw: 20,
-		motion: toAndFro(by => {
-			const hand = (out: number, up: number) => pinned([out, up, 0], { ...GRIP, elbow: [0.5, -1, 0] });
-			return {
-				...STANDING,
-				root: [5, 95, 0],
-				hips: [1, -6, 0],
-				chest: [-4, by(2, 6), 0],
-				head: [by(-4, -16), 0, 56],
-				leftArm: hand(by(40, 52), by(150, 156)),
-				rightArm: hand(by(42, 53), by(144, 152)),
-				leftLeg: planted(7, 0, 0, { toeOut: 24 }),
-				rightLeg: planted(18, -14, -36, { toeOut: 20, knee: [-0.3, 0, 1] }),
-			};
-		}),
-		props: ({ left, right, phase }) => [
-			...GARDEN_DOORS.frame,
-			...curtain(76, left, phase),
-			...curtain(-76, right, phase),
-		],
-		backdrop: () => GARDEN_DOORS.bars,
-		light: () => GARDEN_DOORS.light,
-	},
+	windowSeat: varied(
+		{ ...LOUNGE, phrase: 'curled up in a soft seat, looking out at the light', dressed: shoesOff, waist: 30 },
+		WAYS_TO_CURL_UP,
+	),
+	openCurtains: varied({ ...LOUNGE, phrase: 'greeting the morning, face turned up to the light' }, WAYS_TO_WAKE),
 	lampOn: {
 		...LOUNGE,
 		phrase: 'pulling the cord of a standing lamp, which glows',
 		waist: 50,
-		rest: [96, SIDE_TABLE_TOP],
 		motion: phase => ({
 			...AT_EASE,
 			chest: [3 * tug(phase), 2, 0],
@@ -173,9 +145,16 @@ export const LOUNGING = {
 			...tripod(LAMP, 150),
 			line(0.35, [LAMP - 11, 150], right, [right[0], right[1] - 7]),
 			line(1.2, [right[0], right[1] - 8]),
-			...sideTable(96),
 		],
 		light: ({ person, phase }) =>
-			lamplight(person, place(DRUM_SHADE, [LAMP, 150]), [LAMP, 160], 30 + 16 * swell(phase)),
+			lamplight(person, place(DRUM_SHADE, [LAMP, 150]), [LAMP, 160], 24 + 10 * swell(phase)),
 	},
+	read: varied({ ...AT_HOME, phrase: 'reading in a comfortable chair', waist: 40, light: readingLight }, [
+		reading(EASY_CHAIR, -22, by => ({
+			leftLeg: footDown(46),
+			rightLeg: footAt([64, by(32, 35)], by(-8, 6), [0.4, 1]),
+		})),
+		reading(ROCKING_CHAIR, -12, by => ({ leftLeg: footDown(50, by(0, 10)), rightLeg: footDown(36, by(-30, -14)) })),
+		reading(WING_CHAIR, -24, by => ({ leftLeg: footUp(36, 50), rightLeg: footAt([58, by(24, 27)], -24, [0.4, 1]) })),
+	]),
 } satisfies Record<string, Action>;

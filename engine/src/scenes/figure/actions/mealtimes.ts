@@ -40,7 +40,6 @@ export const MEALTIMES = {
 			[0.5, { chest: [3, 2, 0], head: [-10, 0, 0], rightArm: wristAt(43, 128, GRIP) }],
 		),
 		props: () => FULL_FRIDGE.body,
-		backdrop: () => FULL_FRIDGE.door,
 		light: () => FULL_FRIDGE.light,
 	},
 	layTable: {

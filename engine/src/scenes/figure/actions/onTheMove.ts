@@ -1,20 +1,25 @@
 import type { Action, Moment } from '../action';
 import { wave } from '../curves';
 import { running, walking } from '../gaits';
-import { arm, layered, opened, pinned, type Pose, swung } from '../pose';
-import { collarAt, DOG_COLLAR, lead, trottingDog } from '../props/animals';
+import { arm, flung, layered, type Motion, opened, pinned, type Pose, swung } from '../pose';
+import { collarAt, DOG_COLLAR, DOG_SCALE, lead, trottingDog } from '../props/animals';
+import { CAR_KEYS } from '../props/belongings';
 import { child, CHILD_SCALE } from '../props/companions';
 import { BRIEFCASE, HANDBAG, pottedPlant, SUITCASE } from '../props/things';
 import { backpack, headphones } from '../props/worn';
 import { asArticle, between, line, place, type Shape, slab, type Spot } from '../shapes';
 import { add, cos, RADIANS, sin, steps } from '../space';
-import { FREE_HAND, HOLDING, IN_POCKET } from './poses';
+import type { Fitting } from './holding';
+import { FIST, FREE_HAND, HOLDING, IN_POCKET } from './poses';
+import { atNape } from './sideOn';
+import { varied } from './variants';
 
 const BRISK = walking();
 const EASY = walking(0.8);
 /** Two of a child's strides to one of the parent's. */
 const TODDLE = walking(0.8 / 2 / CHILD_SCALE);
-const DOG_AHEAD = 98;
+const DOG_AHEAD = 64;
+const DOG_NECK: Spot = [DOG_AHEAD + DOG_SCALE * DOG_COLLAR[0], DOG_SCALE * DOG_COLLAR[1]];
 const SUITCASE_REACH = 93;
 
 function walk(changes: (phase: number, pose: Pose) => Partial<Pose> = () => ({}), gait = BRISK) {
@@ -68,6 +73,41 @@ function underArm(mat: Shape[], { right }: Moment): Shape[] {
 	return place(mat, [right[0], right[1] + 6], { angle: 16 });
 }
 
+function strutting(arms: (phase: number) => Partial<Pose>): Motion {
+	return layered(BRISK.motion, (phase, pose) => ({ ...swagger(phase, pose), ...arms(phase) }));
+}
+
+function byGender(hers: (moment: Moment) => Shape[], his: (moment: Moment) => Shape[] = () => []) {
+	return (moment: Moment) => (moment.person.gender === 'woman' ? hers : his)(moment);
+}
+
+const EVENING_BAG = place(HANDBAG, [0, 0], { scale: 0.8 });
+const CLUTCH = asArticle('bag', [slab(-7, -5, 16, 8, 2)]);
+
+const WAYS_TO_STEP_OUT: Fitting[] = [
+	{
+		motion: strutting(phase => ({ rightArm: swung(14 - 5 * wave(phase, 1, 0.27), 104, 4, HOLDING) })),
+		manly: strutting(() => ({})),
+		props: byGender(moment => swinging(EVENING_BAG, moment)),
+	},
+	{
+		motion: strutting(phase => ({ leftArm: atNape(4 + wave(phase), [-1, 0.3]), rightArm: swung(10, 70, 4, HOLDING) })),
+		manly: strutting(phase => ({ leftArm: atNape(8 + wave(phase), [-1, 0.3]) })),
+		props: byGender(({ right }) => place(CLUTCH, right, { angle: -16 })),
+	},
+	{
+		motion: strutting(phase => ({
+			leftArm: swung(-24 + 8 * wave(phase, 1, 0.27), -20, 4, FIST),
+			rightArm: flung(50, 160 + 8 * wave(phase), 166 + 14 * wave(phase, 1, 0.1), -1),
+		})),
+		manly: strutting(phase => ({ rightArm: flung(30, 124 + 4 * wave(phase), 110, -1, { curl: 0.7 }) })),
+		props: byGender(
+			({ left, phase }) => place(EVENING_BAG, left, { angle: -14 + 10 * wave(phase, 1, 0.4), scale: 0.9 }),
+			({ right, phase }) => place(CAR_KEYS, right, { angle: 24 * wave(phase, 2) }),
+		),
+	},
+];
+
 export const ON_THE_MOVE = {
 	run: { phrase: 'running', onFeet: true, setting: 'outdoors', seconds: 22 / 30, yaw: 90, wind: 1, ...running() },
 	walk: { phrase: 'walking with head high', ...walk((phase, pose) => ({ chest: swagger(phase, pose).chest })) },
@@ -83,16 +123,7 @@ export const ON_THE_MOVE = {
 		...CARRYING,
 		props: moment => swinging(moment.person.gender === 'woman' ? HANDBAG : BRIEFCASE, moment),
 	},
-	stepOut: {
-		phrase: 'stepping out for the evening',
-		...walk((phase, pose) => ({
-			...swagger(phase, pose),
-			rightArm: swung(14 - 5 * wave(phase, 1, 0.27), 104, 4, HOLDING),
-		})),
-		manly: layered(BRISK.motion, swagger),
-		wind: 0.55,
-		props: moment => (moment.person.gender === 'woman' ? swinging(place(HANDBAG, [0, 0], { scale: 0.8 }), moment) : []),
-	},
+	stepOut: varied({ phrase: 'stepping out for the evening', ...walk(), wind: 0.55 }, WAYS_TO_STEP_OUT),
 	suitcase: {
 		phrase: 'walking out with a wheeled suitcase',
 		...walk(phase => ({ rightArm: swung(-27 + wave(phase, 2), -19, 7, { curl: 0.9 }) })),
@@ -123,11 +154,11 @@ export const ON_THE_MOVE = {
 		...walk(phase => ({ rightArm: swung(14 + 2 * wave(phase, 2), 62 + 3 * wave(phase, 2, 0.1), 3, { curl: 0.9 }) })),
 		waist: 36,
 		props: ({ person, right, phase }) => [
-			...place(trottingDog(phase * 2, BRISK.stride / 2), [DOG_AHEAD, 0]),
-			...lead(person, right, [DOG_AHEAD + DOG_COLLAR[0], DOG_COLLAR[1]], 16 - 3 * wave(phase, 2)),
+			...place(trottingDog(phase * 2, BRISK.stride / 2 / DOG_SCALE), [DOG_AHEAD, 0], { scale: DOG_SCALE }),
+			...lead(person, right, DOG_NECK, 10 - 3 * wave(phase, 2)),
 		],
 		collar: ({ person, phase }) =>
-			collarAt(person, [DOG_AHEAD + DOG_COLLAR[0] + 1, DOG_COLLAR[1] - 3 + 0.8 * wave(phase, 4, 0.6)], -34),
+			collarAt(person, [DOG_NECK[0] + 1, DOG_NECK[1] - 3 + 0.8 * wave(phase, 4, 0.6)], -34),
 	},
 	walkWithChild: {
 		phrase: 'walking hand in hand with a small child',

@@ -1,31 +1,28 @@
-import { itemAt } from '../../../lists';
 import type { Action } from '../action';
 import { wave } from '../curves';
-import { type Arm, arm, flung, toAndFro } from '../pose';
+import { flung, toAndFro } from '../pose';
 import { recordCabinet, recordPlayer } from '../props/appliances';
 import { CANDLE, candleLight } from '../props/belongings';
 import { drifting, musicNotes } from '../props/cues';
 import { DINING_CHAIR, diningTable, sprigs, SUPPER, TABLE_TOP } from '../props/dining';
 import { BAR_STOOL } from '../props/furniture';
 import { corners, legsUnder, pierced } from '../props/joinery';
-import { EASY_CHAIR, sideTable } from '../props/sofas';
+import { EASY_CHAIR } from '../props/sofas';
 import { bistroTable } from '../props/street';
 import { PHONE } from '../props/things';
 import { bend, place, slab, type Spot, stroke } from '../shapes';
-import { fitted, type Fitting } from './holding';
+import type { Fitting } from './holding';
 import { AT_HOME, footDown } from './homeBodies';
 import { ON_THE_BACK_TOE, PERCHED, POSED } from './poses';
-import { aimed, atNape, DOWN, footAt, handAt, trunk } from './sideOn';
+import { aimed, atNape, DOWN, footAt, handAt, trunk, UNDER_THE_CHIN } from './sideOn';
 import { ONE_FOOT_BACK } from './supporting';
-
-const UNDER_THE_CHIN: Arm = arm([3, -17, 1], { from: 'head', elbow: [0.1, -1, 0.5], ...aimed(122, 0.6, 1) });
+import { varied } from './variants';
 
 const NOTEPAD = [pierced(corners(-7, -2, 8, 19), ...[6, 10, 14].map(y => corners(-4, y, 5, y + 1)))];
 
 const WAYS_TO_THINK: Fitting[] = [
 	// Chin on both hands, and one foot swinging.
 	{
-		rest: [84, TABLE_TOP],
 		motion: toAndFro((by, phase) => ({
 			...trunk([-2, 54], 20, by(42, 40), by(-6, -20)),
 			leftArm: UNDER_THE_CHIN,
@@ -33,11 +30,10 @@ const WAYS_TO_THINK: Fitting[] = [
 			leftLeg: footAt([50 + 7 * wave(phase, 2), 17 + 2 * wave(phase, 2)], -14, [0.6, 1]),
 			rightLeg: footDown(4, -48),
 		})),
-		props: () => [...DINING_CHAIR, ...bistroTable(64, 38)],
+		props: () => [...DINING_CHAIR, ...bistroTable(52, 26)],
 	},
 	// Elbow on knee and chin on fist, as Rodin has it.
 	{
-		rest: [84, 54],
 		motion: toAndFro((by, phase) => ({
 			...trunk([-4, 50], 20, by(42, 38), by(14, -8)),
 			leftArm: handAt([48, 58 + wave(phase, 4)], [-1, 0.2], aimed(44, 0.3)),
@@ -45,18 +41,17 @@ const WAYS_TO_THINK: Fitting[] = [
 			leftLeg: footDown(46),
 			rightLeg: footDown(20, -46),
 		})),
-		props: () => [slab(-25, 28, 19, 43, 5), ...legsUnder(-25, 19, 29), ...sideTable(84)],
+		props: () => [slab(-25, 28, 19, 43, 5), ...legsUnder(-25, 19, 29)],
 	},
 	// On a stool, scratching the head over a notebook.
 	{
-		rest: [76, 84],
 		motion: toAndFro((by, phase) => ({
 			...PERCHED,
 			...trunk([0, 80], -2, by(8, 2), by(16, -6), 30),
 			leftArm: atNape(8 + 1.6 * wave(phase, 5), [-1, 0.5]),
 			rightArm: handAt([32, by(104, 100)], DOWN, aimed(120, 0.3, 1)),
 		})),
-		props: ({ right }) => [...BAR_STOOL, ...sideTable(76, 84), ...place(NOTEPAD, right, { angle: -24 })],
+		props: ({ right }) => [...BAR_STOOL, ...place(NOTEPAD, right, { angle: -24 })],
 	},
 ];
 
@@ -64,9 +59,7 @@ const CABINET_TOP = 58;
 const WICK: Spot = [62, TABLE_TOP + 18];
 
 export const QUIET_MOMENTS = {
-	think: fitted({ ...POSED, seconds: 3.2, waist: 50, phrase: 'sitting and turning a question over' }, ({ manner }) =>
-		itemAt(WAYS_TO_THINK, Math.floor(manner * 100) % WAYS_TO_THINK.length),
-	),
+	think: varied({ ...POSED, seconds: 3.2, waist: 50, phrase: 'sitting and turning a question over' }, WAYS_TO_THINK),
 	listen: {
 		...AT_HOME,
 		calm: undefined,

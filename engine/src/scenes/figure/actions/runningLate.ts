@@ -5,18 +5,8 @@ import { running } from '../gaits';
 import { arm, flung, keyed, layered, type Motion, planted, toAndFro } from '../pose';
 import { CAR_KEYS } from '../props/belongings';
 import { guest } from '../props/companions';
-import {
-	bestOutfit,
-	type Garment,
-	halfOnJacket,
-	HEAPED_CHAIR,
-	onHanger,
-	placeGarment,
-	SHIRT,
-	TEE,
-} from '../props/garments';
-import { queueRope } from '../props/street';
-import { PHONE } from '../props/things';
+import { bestOutfit, type Garment, HEAPED_CHAIR, onHanger, SHIRT, TEE } from '../props/garments';
+import { BRIEFCASE, PHONE } from '../props/things';
 import { WASHSTAND } from '../props/washroom';
 import { wristwatch } from '../props/worn';
 import { line, place, type Spot } from '../shapes';
@@ -26,16 +16,6 @@ import { atNape, trunk } from './sideOn';
 
 const TODAY = { today: true, seconds: 3.2, yaw: 90, calm: ALWAYS } as const;
 const DASH = running();
-
-/** The half of a jacket that flies from the far shoulder. */
-export function trailingJacket({ camera, figure, phase }: Moment, lift: number): Garment {
-	const [far] = figure.arms;
-	const along = (share: number) => camera.see(far.frameAt(share).origin);
-	const { cloth, seams } = placeGarment(halfOnJacket(phase, 2, lift), along(0.2), 0);
-	return { cloth: [...cloth, line(4.8, along(0), along(1)), line(4.4, along(1), along(1.76))], seams };
-}
-
-const flying = (moment: Moment) => trailingJacket(moment, 30 + 5 * wave(moment.phase, 2, 0.2));
 
 const favour = track([0, 1], [0.3, 1], [0.5, -1], [0.8, -1]);
 
@@ -64,9 +44,8 @@ const ON_THE_PHONE: Motion = phase => ({
 });
 const STARING: Motion = phase => ({ ...AT_EASE, head: [2 * wave(phase), 0, 0] });
 const QUEUE = [
-	{ x: -62, scale: 0.94, motion: ON_THE_PHONE },
-	{ x: 54, scale: 0.95, motion: STARING },
-	{ x: 92, scale: 0.88, motion: ON_THE_PHONE },
+	{ x: -58, scale: 0.94, motion: ON_THE_PHONE },
+	{ x: 62, scale: 0.95, motion: STARING },
 ];
 
 const PILE_AT: Spot = [82, 0];
@@ -74,21 +53,20 @@ const PILE_AT: Spot = [82, 0];
 export const RUNNING_LATE = {
 	rushOut: {
 		today: true,
-		phrase: 'dashing out with one arm in a jacket and keys in hand',
+		phrase: 'dashing out with a bag swinging and keys in hand',
 		seconds: 22 / 30,
 		yaw: 90,
 		wind: 0.8,
 		stride: DASH.stride,
 		motion: layered(DASH.motion, (phase, { chest }) => ({
 			chest: [chest[0] + 8, -6, 22],
-			leftArm: flung(-116 + 5 * wave(phase, 2), -140 + 6 * wave(phase, 2, 0.1), -150, 1),
+			leftArm: flung(-52 + 10 * wave(phase), -30 + 10 * wave(phase, 1, 0.1), -30, 1, FIST),
 			rightArm: flung(58 + 8 * wave(phase), 104 + 10 * wave(phase, 1, 0.08), 100, -1, { curl: 0.7 }),
 		})),
 		props: moment => [
-			...flying(moment).cloth,
+			...place(BRIEFCASE, moment.left, { angle: -30 + 12 * wave(moment.phase, 1, 0.25), scale: 0.85 }),
 			...place(CAR_KEYS, moment.right, { angle: -10 + 22 * wave(moment.phase, 2, 0.3), scale: 1.15 }),
 		],
-		cutOut: moment => flying(moment).seams,
 	},
 	basinRush: {
 		...TODAY,
@@ -105,17 +83,16 @@ export const RUNNING_LATE = {
 			leftLeg: planted(8, -52, -40),
 			rightLeg: planted(8, -12),
 		})),
-		props: moment => [...WASHSTAND.frame, ...wristwatch(moment, 1).rim],
-		backdrop: ({ phase }) => [...WASHSTAND.glass, line(1 + 0.2 * wave(phase, 9), [51, 104], [51, 96])],
-		cutOut: moment => [...WASHSTAND.glints, ...wristwatch(moment, 1).dial],
+		props: moment => [...WASHSTAND, ...wristwatch(moment, 1).rim],
+		backdrop: ({ phase }) => [line(1 + 0.2 * wave(phase, 9), [51, 104], [51, 96])],
+		cutOut: moment => wristwatch(moment, 1).dial,
 	},
 	waitInLine: {
 		...TODAY,
 		phrase: 'waiting in a queue, shoulders down',
 		waist: 56,
 		motion: SLUMPED,
-		props: () => queueRope(-34, 78),
-		backdrop: ({ person, phase }) =>
+		props: ({ person, phase }) =>
 			QUEUE.flatMap(({ x, scale, motion }, which) => {
 				const other = guest(person, which, { ...TODAY, wind: 0, motion }, phase + which * 0.3);
 				const phone = motion === ON_THE_PHONE ? place(PHONE, other.right, { angle: -30, scale: 0.8 }) : [];

@@ -36,3 +36,5 @@ export function trunk([x, y]: Spot, hips: number, chest: number, head: number, o
 export function atNape(up: number, [ahead, rise]: Spot = [-1, 0.2]): Arm {
 	return arm([3, up, -14], { from: 'head', elbow: [0.1, rise, ahead], palm: [0, -0.4, 1], fingers: [0, 0.7, 0.7] });
 }
+
+export const UNDER_THE_CHIN: Arm = arm([3, -17, 1], { from: 'head', elbow: [0.1, -1, 0.5], ...aimed(122, 0.6, 1) });

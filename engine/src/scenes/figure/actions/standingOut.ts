@@ -20,7 +20,6 @@ export const STANDING_OUT = {
 		wind: 0.15,
 		calm: ALWAYS,
 		waist: 44,
-		rest: [-35, 45],
 		motion: layered(
 			keyed(
 				{
@@ -38,8 +37,7 @@ export const STANDING_OUT = {
 				rightLeg: leg([-14, 34 + 2 * wave(phase, 2), 62], 8 * wave(phase, 2, 0.1) - 10, { knee: [0, 1, 0.4] }),
 			}),
 		),
-		props: ({ person, left }) => [...PARK_BENCH.frame, ...place(drinkOf(person, []), [left[0] + 1, left[1] - 7])],
-		backdrop: () => PARK_BENCH.slats,
+		props: ({ person, left }) => [...PARK_BENCH, ...place(drinkOf(person, []), [left[0] + 1, left[1] - 7])],
 	},
 	besideCar: {
 		phrase: 'leaning on the car, looking down the road',

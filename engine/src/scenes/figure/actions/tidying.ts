@@ -124,7 +124,6 @@ export const TIDYING = {
 		...AT_HOME,
 		phrase: 'folding laundry onto neat stacks',
 		waist: 62,
-		rest: [124, TABLE_TOP],
 		motion: toAndFro(by => ({
 			...AT_EASE,
 			hips: [3, 0, 0],
@@ -133,12 +132,12 @@ export const TIDYING = {
 			leftArm: wristAt(by(51, 53), by(149, 139), { ...PINCH, flex: 50 }),
 			rightArm: wristAt(by(26, 32), by(139, 130), { ...PINCH, flex: 60 }),
 		})),
-		props: () => [
-			...diningTable(34, 140),
+		props: ({ left, right, phase }) => [
+			...heldShirt(right, left, 5 * wave(phase, 1, 0.4)),
+			...diningTable(34, 118),
 			...place(foldedStack(3), [70, TABLE_TOP]),
 			...place(foldedStack(6), [95, TABLE_TOP]),
-			...place([...WICKER_BASKET, blob([-22, 28], [-14, 44], [-2, 36], [8, 46], [22, 28])], [87, 0]),
+			...place([...WICKER_BASKET, blob([-22, 28], [-14, 44], [-2, 36], [8, 46], [22, 28])], [76, 0]),
 		],
-		backdrop: ({ left, right, phase }) => heldShirt(right, left, 5 * wave(phase, 1, 0.4)),
 	},
 } satisfies Record<string, Action>;

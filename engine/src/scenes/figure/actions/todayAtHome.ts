@@ -1,24 +1,24 @@
 import type { Action } from '../action';
-import { track, wave } from '../curves';
-import { arm, keyed, layered, type Motion, opened, pinned, planted, type Pose, toAndFro } from '../pose';
+import { wave } from '../curves';
+import { arm, flung, keyed, opened, pinned, planted, type Pose, toAndFro } from '../pose';
 import { sittingPet } from '../props/animals';
 import { alarmClock, bed, cushion, duvet, nightstand, NIGHTSTAND_TOP, ringing } from '../props/beds';
 import { child, CHILD_SCALE } from '../props/companions';
-import { clothesRail, standingClock, table } from '../props/furniture';
-import { EASY_CHAIR, EASY_CHAIR_ARM, LONG_SOFA, scatterCushion, wholeSofa } from '../props/sofas';
-import { hungGarment, LAUNDRY, OPEN_BAG } from '../props/things';
+import { clothesRail, table } from '../props/furniture';
+import { EASY_CHAIR } from '../props/sofas';
+import { BRIEFCASE, hungGarment, LAUNDRY, OPEN_BAG } from '../props/things';
 import { wristwatch } from '../props/worn';
 import { place, slab } from '../shapes';
-import { add } from '../space';
-import { AT_THE_NAPE, footUp, inPyjamas, phoneIn, RECLINING, shoesOff } from './homeBodies';
+import type { Fitting } from './holding';
+import { AT_THE_NAPE, footUp, inPyjamas, phoneIn, RECLINING, scrolling } from './homeBodies';
 import {
 	ahead,
 	ALWAYS,
 	AT_EASE,
+	BACK_HAND_ON_HIP,
 	CROSSED,
 	CUPPED,
 	FIST,
-	HANGING,
 	HOLDING,
 	PINCH,
 	SEATED,
@@ -26,26 +26,10 @@ import {
 	TALL,
 	wristAt,
 } from './poses';
+import { aimed, atNape, DOWN, footAt, handAt, trunk } from './sideOn';
+import { varied } from './variants';
 
 const TODAY = { today: true, seconds: 3.2, yaw: 90, calm: ALWAYS } as const;
-
-const flick = track([0, 0], [0.3, 0], [0.55, 1], [0.7, 0.9]);
-
-/** One hand holds a phone while a finger of the other keeps flicking up it. */
-function scrolling(pose: Pose, up: number, reach: number): Motion {
-	const sinking = keyed(pose, [0, {}], [0.55, { head: add(pose.head, [6, 0, 0]), chest: add(pose.chest, [2, 0, 0]) }]);
-	return layered(sinking, phase => ({
-		rightArm: arm([-9, up + wave(phase), reach], { ...HOLDING, elbow: [0.2, -1, -0.2] }),
-		leftArm: arm([-9, up + 4 + flick(phase * 3) * 4, reach - 8], {
-			curl: 0.5,
-			spread: 0,
-			flex: 8 - flick(phase * 3) * 20,
-			elbow: [0.3, -1, -0.4],
-			palm: [-1, 0, 0.4],
-			fingers: [0, 0.8, 1],
-		}),
-	}));
-}
 
 const IN_BED: Pose = {
 	...RECLINING,
@@ -97,6 +81,87 @@ const DUVET = duvet([[-8, 44], [-2, 70], [16, 72], [38, 88], [62, 68], [90, 64]]
 const RAIL = 166;
 const WATCH_UP = { ...FIST, roll: 70, flex: 8 };
 
+const WAYS_TO_LIE_AWAKE: Fitting[] = [
+	{
+		motion: scrolling({ ...IN_BED, chest: [-24, 0, 0], head: [4, 0, 0] }, 4, 33),
+		props: moment => [
+			...bed(-54, 94),
+			...DUVET,
+			...place(cushion(12, 36), [-40, 62], { angle: 34 }),
+			...phoneIn(moment, -4),
+		],
+	},
+	// On the front, with both heels in the air.
+	{
+		motion: toAndFro((by, phase) => ({
+			...trunk([0, 55], 76, by(44, 48), by(6, 16)),
+			leftArm: handAt([62, 52], DOWN, aimed(90)),
+			rightArm: wristAt(68, 66, { ...HOLDING, curl: 0.6 + 0.08 * wave(phase, 6) }),
+			leftLeg: footAt([by(-58, -46), 90], -190, [-0.6, -1]),
+			rightLeg: footAt([by(-28, -40), 91], -200, [-0.6, -1]),
+		})),
+		props: moment => [...place(bed(-86, 56), [0, 0], { mirrored: true }), ...phoneIn(moment, -14)],
+	},
+	// Hunched over it, with the duvet round the knees.
+	{
+		motion: scrolling(
+			{ ...IN_BED, ...trunk([0, 55], -4, 26, 34), leftLeg: footUp(48, 54), rightLeg: footUp(52, 54) },
+			0,
+			31,
+		),
+		props: moment => [
+			...bed(-46, 72),
+			...duvet(
+				[
+					[-12, 44],
+					[4, 66],
+					[28, 92],
+					[52, 66],
+					[70, 62],
+				],
+				72,
+			),
+			...place(cushion(11, 34), [-33, 63], { angle: 20 }),
+			...phoneIn(moment, -24),
+		],
+	},
+];
+
+function watching(
+	body: (by: (from: number, to: number) => number) => Omit<Pose, 'leftLeg' | 'rightLeg'>,
+	brings?: Action['props'],
+): Fitting {
+	return {
+		motion: toAndFro((by, phase) => ({
+			...body(by),
+			leftLeg: planted(9, -8),
+			rightLeg: planted(9, 18, 9 + 9 * wave(phase, 6)),
+		})),
+		props: moment => [...wristwatch(moment, 1).rim, ...(brings?.(moment) ?? [])],
+	};
+}
+
+const WAYS_TO_BE_LATE = [
+	watching(by => ({
+		...trunk([0, 100], 0, by(12, 6), by(32, 14), 30),
+		leftArm: BACK_HAND_ON_HIP,
+		rightArm: ahead(by(40, 34), by(134, 124), WATCH_UP),
+	})),
+	watching(by => ({
+		...trunk([0, 100], 2, by(0, -6), by(16, 0), 40),
+		leftArm: atNape(by(10, 13), [-1, 0.5]),
+		rightArm: ahead(by(56, 62), by(136, 146), WATCH_UP),
+	})),
+	watching(
+		by => ({
+			...trunk([0, 100], 4, by(14, 10), by(34, 22), 20),
+			leftArm: flung(-18, -12, -8, 1, FIST),
+			rightArm: ahead(by(28, 34), by(116, 126), WATCH_UP),
+		}),
+		({ left, phase }) => place(BRIEFCASE, left, { angle: 3 * wave(phase, 2), scale: 0.9 }),
+	),
+];
+
 export const TODAY_AT_HOME = {
 	bedSlump: {
 		...TODAY,
@@ -115,36 +180,23 @@ export const TODAY_AT_HOME = {
 		props: ({ phase }) => [
 			...bed(-44, 94),
 			...DUVET,
+			...place(cushion(15, 42), [-33, 69], { angle: 12 }),
 			...nightstand(-88, -54),
 			...place(alarmClock(5), [-72, NIGHTSTAND_TOP + 0.4], { angle: 5 * wave(phase, 16) }),
 		],
-		backdrop: ({ phase }) => [
-			...ringing([-72, NIGHTSTAND_TOP], phase),
-			...place(cushion(15, 42), [-31, 69], { angle: 16 }),
-		],
+		backdrop: ({ phase }) => ringing([-72, NIGHTSTAND_TOP], phase),
 	},
-	bedScroll: {
-		...TODAY,
-		phrase: 'scrolling on the phone in bed, late at night',
-		setting: 'indoors',
-		room: 'bedroom',
-		dressed: inPyjamas,
-		waist: 36,
-		motion: scrolling({ ...IN_BED, chest: [-24, 0, 0], head: [4, 0, 0] }, 4, 33),
-		props: moment => [...bed(-58, 94), ...DUVET, ...phoneIn(moment, -4)],
-		backdrop: () => place(cushion(17, 48), [-43, 72], { angle: 28 }),
-	},
-	sofaScroll: {
-		...TODAY,
-		phrase: 'lying on the sofa, scrolling on the phone',
-		setting: 'indoors',
-		room: 'lounge',
-		dressed: shoesOff,
-		waist: 36,
-		motion: scrolling(RECLINING, -3, 33),
-		props: moment => [...wholeSofa(LONG_SOFA), ...phoneIn(moment, -10)],
-		backdrop: () => [...LONG_SOFA.back, ...scatterCushion(-28)],
-	},
+	bedScroll: varied(
+		{
+			...TODAY,
+			phrase: 'scrolling on the phone in bed, late at night',
+			setting: 'indoors',
+			room: 'bedroom',
+			dressed: inPyjamas,
+			waist: 36,
+		},
+		WAYS_TO_LIE_AWAKE,
+	),
 	sofaPetWaits: {
 		...TODAY,
 		phrase: 'sitting with the phone while the pet waits',
@@ -170,7 +222,6 @@ export const TODAY_AT_HOME = {
 				mirrored: true,
 			}),
 		],
-		backdrop: () => EASY_CHAIR_ARM,
 	},
 	standScroll: {
 		...TODAY,
@@ -191,23 +242,15 @@ export const TODAY_AT_HOME = {
 			}),
 		],
 	},
-	checkTime: {
-		...TODAY,
-		phrase: 'bent over a wristwatch, one foot tapping, as the clock runs on',
-		calm: undefined,
-		motion: layered(
-			keyed(
-				{ ...AT_EASE, rightArm: HANGING, leftLeg: planted(9, -6) },
-				[0, { head: [30, 0, 0], chest: [11, 2, 0], leftArm: ahead(44, 142, WATCH_UP) }],
-				[0.5, { head: [34, 0, 0], chest: [14, 2, 0], leftArm: ahead(48, 150, WATCH_UP) }],
-				[0.75, { head: [10, 0, 0], chest: [6, 2, 0], leftArm: ahead(42, 136, WATCH_UP) }],
-			),
-			phase => ({ rightLeg: planted(9, 18, 9 + 9 * wave(phase, 6)) }),
-		),
-		props: moment => wristwatch(moment).rim,
-		cutOut: moment => wristwatch(moment).dial,
-		backdrop: ({ phase }) => standingClock([66, 170], phase * 360),
-	},
+	checkTime: varied(
+		{
+			...TODAY,
+			phrase: 'checking a wristwatch, one foot tapping',
+			calm: undefined,
+			cutOut: moment => wristwatch(moment, 1).dial,
+		},
+		WAYS_TO_BE_LATE,
+	),
 	rummage: {
 		...TODAY,
 		phrase: 'rummaging through a bag',
@@ -234,17 +277,11 @@ export const TODAY_AT_HOME = {
 			rightArm: wristAt(by(38, 46), 148),
 			...CROSSED,
 		})),
-		props: ({ right, phase }) => [
-			...clothesRail(30, 122, RAIL),
-			...place(hungGarment(70, 1), [right[0] + 9, RAIL], { angle: 3 * wave(phase, 1, 0.4), scale: 0.9 }),
+		props: ({ right, phase, person }) => [
+			...clothesRail(30, 118, RAIL),
+			...place(hungGarment(70, 1), [right[0] + 5, RAIL], { angle: 3 * wave(phase, 1, 0.4), scale: 0.85 }),
+			...place(hungGarment(112, person.gender === 'woman' ? 8 : 2), [97, RAIL], { angle: wave(phase), scale: 0.85 }),
 		],
-		backdrop: ({ phase, person }) =>
-			[74, 86, 98].flatMap((x, i) =>
-				place(hungGarment(84 + ((i * 31) % 45), person.gender === 'woman' ? 8 : 2), [x, RAIL], {
-					angle: wave(phase, 1, i * 0.2),
-					scale: 0.9,
-				}),
-			),
 	},
 	choresSlump: {
 		...TODAY,
@@ -252,6 +289,6 @@ export const TODAY_AT_HOME = {
 		setting: 'indoors',
 		waist: 30,
 		motion: SIGHING,
-		props: () => [...table(-20, 20, 46), slab(-16, 16, 16, 18), ...place(LAUNDRY, [96, 0])],
+		props: () => [...table(-20, 20, 46), slab(-16, 16, 16, 18), ...place(LAUNDRY, [90, 0], { scale: 0.9 })],
 	},
 } satisfies Record<string, Action>;

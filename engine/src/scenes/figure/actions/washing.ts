@@ -73,24 +73,23 @@ export const WASHING = {
 		...AT_HOME,
 		phrase: 'kneeling to load the washing machine',
 		waist: 0,
-		rest: [72, WASHER_TOP],
 		motion: toAndFro(by => ({
 			...trunk([-10, 48], by(6, 14), by(12, 26), by(10, 20)),
 			leftArm: flung(by(-34, -44), by(-30, -40), -36, 1, { curl: 0.6 }),
-			rightArm: handAt([by(42, 52), by(68, 56)], DOWN, aimed(by(96, 80), 0.6)),
+			rightArm: handAt([by(20, 28), by(84, 74)], DOWN, aimed(by(96, 80), 0.6)),
 			leftLeg: planted(10, 14, 0, { knee: [0.1, 1, 1] }),
 			rightLeg: { ...ON_ONE_KNEE.rightLeg, at: [10, 16, -46] },
 		})),
 		props: ({ right, phase }) => [
 			...WASHER.trim,
+			...WASHER.panel,
+			...place([...WICKER_BASKET, blob([-22, 28], [-16, 46], [-4, 38], [8, 50], [22, 28])], [72, WASHER_TOP], {
+				scale: 0.8,
+			}),
 			...place(heldShirt([-11, 0], [11, 0], 6 * wave(phase, 1, 0.4)), [right[0] + 7, right[1]], {
 				scale: 0.62,
 				angle: -8,
 			}),
-		],
-		backdrop: () => [
-			...WASHER.panel,
-			...place([...WICKER_BASKET, blob([-22, 28], [-16, 46], [-4, 38], [8, 50], [22, 28])], [-52, 0]),
 		],
 	},
 	washCar: {

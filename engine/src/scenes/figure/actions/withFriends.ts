@@ -5,7 +5,7 @@ import { wave } from '../curves';
 import { walking } from '../gaits';
 import { flung, layered, type Motion, opened, planted, toAndFro } from '../pose';
 import { guest } from '../props/companions';
-import { HAMPER, rug } from '../props/outdoors';
+import { HAMPER } from '../props/outdoors';
 import { asArticle, place, type Shape, slab } from '../shapes';
 import { DANCE } from './highSpirits';
 import { BACK_HAND_IN_POCKET, FREE_HAND, FRONT_HAND_ON_HIP, ON_THE_BACK_TOE, POINTED_TOE, POSED } from './poses';
@@ -93,7 +93,6 @@ export const WITH_FRIENDS = {
 		setting: 'outdoors',
 		seconds: 3.2,
 		waist: 0,
-		rest: [69, 0],
 		motion: toAndFro(by => ({
 			...trunk([-12, 11], -22, by(-10, -18), by(0, -22), 30),
 			leftArm: handAt([-42, 5], BACK, aimed(-86, 0.1, 1)),
@@ -101,8 +100,7 @@ export const WITH_FRIENDS = {
 			leftLeg: footAt([22, 9], 0, [0, 1]),
 			rightLeg: footAt([36, 9], 0, [0, 1]),
 		})),
-		props: picnicFriend,
-		backdrop: () => [...rug(-56, 162), ...place(HAMPER, [72, 9])],
+		props: moment => [...picnicFriend(moment), slab(-56, 0, 162, 1.6), ...place(HAMPER, [76, 0], { scale: 0.85 })],
 	},
 	meetFriend: {
 		...TOGETHER,

@@ -2,19 +2,28 @@ import type { Action, Moment } from '../action';
 import { looped, track, wave, wrap } from '../curves';
 import { running } from '../gaits';
 import { flung, keyed, layered, opened, pinned, planted, swung, toAndFro } from '../pose';
-import { collarAt, curledPet, DOG_COLLAR, gallopingDog, lead, standingDog, standingNeck } from '../props/animals';
+import {
+	collarAt,
+	curledPet,
+	DOG_COLLAR,
+	DOG_SCALE,
+	gallopingDog,
+	lead,
+	standingDog,
+	standingNeck,
+} from '../props/animals';
 import { daisy, tuft } from '../props/outdoors';
-import { SIDE_TABLE_TOP, sideTable, sofa, wholeSofa } from '../props/sofas';
+import { couch } from '../props/sofas';
 import { line, place, type Shape, type Spot } from '../shapes';
 import { add, saturate, sin } from '../space';
 import type { Person } from '../types';
 import { ALWAYS, AT_EASE, POSED } from './poses';
 
 const RUN = running();
-const RUNS_AHEAD = 96;
+const RUNS_AHEAD = 76;
 
 function runningCollar(phase: number): Spot {
-	return [RUNS_AHEAD + DOG_COLLAR[0] + 1, DOG_COLLAR[1] - 3 + 2 * wave(phase, 2, 0.6)];
+	return [RUNS_AHEAD + DOG_SCALE * DOG_COLLAR[0] + 1, DOG_SCALE * DOG_COLLAR[1] - 3 + 2 * wave(phase, 2, 0.6)];
 }
 
 const SNIFFS_AT = 76;
@@ -88,7 +97,7 @@ const PLACES_ON_SOFA = {
 	dog: { x: 48, side: 1, reach: 42, height: 70, neck: 21 },
 	cat: { x: 66, side: -1, reach: 20, height: 56, neck: 16 },
 };
-const SOFA = sofa(-52, 104);
+const SOFA = couch(-44, 104);
 
 /** The dog is stroked along its back. The cat would be lost under an arm, so it turns round to have its chin tickled. */
 function curledUpWith(pet: Person['pet']) {
@@ -109,11 +118,7 @@ function curledUpWith(pet: Person['pet']) {
 			leftLeg: planted(8, 40, 0, { knee: [0, 1, 1] }),
 			rightLeg: planted(6, 62, 10, { knee: [0, 1, 1] }),
 		})),
-		props: ({ phase }: Moment) => [
-			...wholeSofa(SOFA),
-			...sideTable(124),
-			...place(curledPet(pet, phase), [x, SEAT], { mirrored: side < 0 }),
-		],
+		props: ({ phase }: Moment) => [...SOFA, ...place(curledPet(pet, phase), [x, SEAT], { mirrored: side < 0 })],
 		collar: ({ person }: Moment) => collarAt(person, [x + side * 15, SEAT + neck], side * -14),
 	};
 }
@@ -132,7 +137,7 @@ export const WITH_PETS = {
 			rightArm: swung(22 + 10 * wave(phase, 1, 0.63), 84 + 10 * wave(phase, 1, 0.68), 3, { curl: 0.9 }),
 		})),
 		props: moment => [
-			...place(gallopingDog(moment.phase * 2, RUN.stride / 2), [RUNS_AHEAD, 0]),
+			...place(gallopingDog(moment.phase * 2, RUN.stride / 2 / DOG_SCALE), [RUNS_AHEAD, 0], { scale: DOG_SCALE }),
 			...lead(moment.person, moment.right, runningCollar(moment.phase), 8),
 		],
 		collar: ({ person, phase }) => collarAt(person, runningCollar(phase), -40),
@@ -180,8 +185,6 @@ export const WITH_PETS = {
 		yaw: -40,
 		calm: ALWAYS,
 		waist: 36,
-		rest: [124, SIDE_TABLE_TOP],
 		suited: ({ pet }) => curledUpWith(pet),
-		backdrop: () => SOFA.back,
 	},
 } satisfies Record<string, Action>;

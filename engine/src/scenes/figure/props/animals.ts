@@ -168,6 +168,8 @@ function dogLeg(root: Spot, ahead: number, lift: number, fold: number, hind: boo
 }
 
 export const DOG_COLLAR: Spot = [24, 58];
+/** A dog on the move is drawn small, so that it stays in frame with its owner. */
+export const DOG_SCALE = 0.86;
 
 const DOG_TRUNK = [
 	beads([-21, 45, 8.6], [-9, 46, 7.8], [4, 43.5, 10.6], [15, 43.5, 11.4]),

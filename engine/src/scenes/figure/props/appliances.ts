@@ -9,7 +9,7 @@ export const PORTHOLE: Spot = [69, 38];
 
 /** From the front, with its round door swung to the right. */
 export const WASHER = {
-	panel: [pierced(corners(39, 2, 99, WASHER_TOP), trueArc(PORTHOLE, 19))],
+	panel: [pierced(corners(39, 2, 99, 67.4), trueArc(PORTHOLE, 19))],
 	trim: [
 		frame(38, 2, 100, WASHER_TOP, 2),
 		pierced(
@@ -71,12 +71,6 @@ export const POWER_DRILL = [
 	line(0.6, [22, 11], [34, 11]),
 	line(2.3, [1, 7], [-1.6, -8]),
 	slab(-7, -13.6, 7.5, -8, 1.2),
-];
-
-export const TOOLBOX = [
-	slab(-17, 0, 17, 12, 1),
-	polygon(...turned(0, 12.6, [17, 0], [14, 5])),
-	line(0.9, [-6, 17], [-5, 22], [5, 22], [6, 17]),
 ];
 
 /** Open, on the lid's hinge at the right, with its base at the origin. */

@@ -1,7 +1,7 @@
 import { wave } from '../curves';
 import { arc, bend, blob, line, place, polygon, type Shape, slab, type Spot } from '../shapes';
 import { steps } from '../space';
-import { drawers, legsUnder, oval, pierced, spindles } from './joinery';
+import { drawers, legsUnder, oval, pierced } from './joinery';
 
 const MATTRESS_TOP = 47;
 export const NIGHTSTAND_TOP = 56;
@@ -41,20 +41,6 @@ export function duvet(ridge: Spot[], foot: number): Shape[] {
 	const head = ridge[0]?.[0] ?? 0;
 	const hem = steps(foot + 4, head + 8, 7).map((x, i): Spot => [x, 13 + (i % 2) * 5 + i * 0.8]);
 	return [blob([head, 40], ...ridge, [foot + 4, 54], ...hem)];
-}
-
-/** From its foot, for someone who sits on its right edge. */
-export function bedEndOn(left: number, right: number): { near: Shape[]; far: Shape[] } {
-	const middle = (left + right) / 2;
-	return {
-		near: bedstead(left, right),
-		far: [
-			...[left + 2, right - 2].flatMap(x => [line(1.8, [x, 40], [x, 104]), line(2.8, [x, 107])]),
-			line(1.8, ...bend([left + 2, 96], [middle, 108], [right - 2, 96])),
-			...spindles(left + 12, 40, right - 12, 98, 7),
-			...place(cushion(44, 18), [left + 29, 61], { angle: -5 }),
-		],
-	};
 }
 
 export function nightstand(left: number, right: number): Shape[] {

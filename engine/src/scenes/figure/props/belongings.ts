@@ -55,6 +55,11 @@ export function candleLight([x, y]: Spot, phase: number): Light {
 	return { shapes: place([flame], [x, y]), color: FLAME_COLOUR, centre: [x, y + 4], halo, reach: 62 };
 }
 
+/** Only its light, which flickers on whatever faces it. A drawn candle would be a rival to the real one. */
+export function candleOutOfSight(centre: Spot, phase: number): Light {
+	return { shapes: [], color: FLAME_COLOUR, centre, halo: 0.01, reach: 84 + 6 * wave(phase, 5) };
+}
+
 export const JEWEL_BOX = [
 	slab(-4, 0, 4, 4),
 	line(1.1, [4, 4], [7, 11]),

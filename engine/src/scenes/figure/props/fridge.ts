@@ -29,8 +29,7 @@ const STOCKS = {
 };
 
 /** From the front, with its door swung wide to the right. */
-export function openFridge(stock: keyof typeof STOCKS): { body: Shape[]; door: Shape[]; light: Light } {
-	const racks = [62, 100, 138];
+export function openFridge(stock: keyof typeof STOCKS): { body: Shape[]; light: Light } {
 	const compartments = SHELVES.map((y, i) =>
 		pierced(corners(LEFT + 4, y, RIGHT - 4, (SHELVES[i + 1] ?? TOP - 3) - 1.6), ...(STOCKS[stock][i] ?? [])),
 	);
@@ -39,15 +38,9 @@ export function openFridge(stock: keyof typeof STOCKS): { body: Shape[]; door: S
 			slab(LEFT, 53, RIGHT, TOP, 5),
 			pierced(corners(LEFT, 4, RIGHT, 52), oval([(LEFT + RIGHT) / 2, 45], 14, 0.9)),
 			...[LEFT + 5, RIGHT - 11].map(x => slab(x, 0, x + 6, 5)),
-			line(1.6, [RIGHT, TOP - 3], [RIGHT + 27, TOP + 4], [RIGHT + 27, 47], [RIGHT, 54]),
-			...racks.flatMap((y, i) => [
-				polygon([RIGHT + 2, y], [RIGHT + 26, y - 3 + i * 3], [RIGHT + 26, y + 4 + i * 3], [RIGHT + 2, y + 6]),
-				...(stock === 'full'
-					? [polygon(...bottle(RIGHT + 9, y + 2, 25)), polygon(...(i % 2 ? carton : jar)(RIGHT + 19, y + 5))]
-					: []),
-			]),
+			polygon([RIGHT + 0.6, TOP - 3], [RIGHT + 14, TOP + 4], [RIGHT + 14, 47], [RIGHT + 0.6, 54]),
+			line(1.2, [RIGHT + 14, 100], [RIGHT + 17, 102], [RIGHT + 17, 126], [RIGHT + 14, 128]),
 		],
-		door: [polygon([RIGHT, TOP - 3], [RIGHT + 27, TOP + 4], [RIGHT + 27, 47], [RIGHT, 54])],
 		light: {
 			shapes: compartments,
 			color: stock === 'full' ? '#ffb648' : '#4c9bff',

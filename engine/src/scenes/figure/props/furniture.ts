@@ -1,7 +1,7 @@
 // Furniture is drawn for a person whose hips are at x = 0 and who faces right.
 import { arc, bend, line, place, polygon, type Shape, slab, type Spot } from '../shapes';
-import { cos, sin, steps } from '../space';
-import { drawers, legsUnder, taperedLeg, turned } from './joinery';
+import { cos, sin } from '../space';
+import { drawers, legsUnder, taperedLeg } from './joinery';
 
 export const DESK_TOP = 74;
 
@@ -14,15 +14,12 @@ export function table(left: number, right: number, top: number): Shape[] {
 }
 
 /** With a pair of drawers at its far end. */
-export function desk(right = 108): Shape[] {
-	return [
-		slab(28, DESK_TOP - 3, right, DESK_TOP),
-		...drawers(right - 36, 50, right - 3, DESK_TOP, 2),
-		taperedLeg(36, DESK_TOP - 2, -5),
-		...legsUnder(right - 38, right - 1, 51),
-	];
-}
-export const DESK = desk();
+export const DESK = [
+	slab(28, DESK_TOP - 3, 108, DESK_TOP),
+	...drawers(72, 50, 105, DESK_TOP, 2),
+	taperedLeg(36, DESK_TOP - 2, -5),
+	...legsUnder(70, 107, 51),
+];
 
 export const OFFICE_CHAIR = [
 	slab(-19, 40, 27, 46, 3),
@@ -53,35 +50,12 @@ export function cafeTable(x: number, top: number, half: number): Shape[] {
 	return [slab(x - half, top - 3, x + half, top), line(1.5, [x, 2], [x, top - 2]), slab(x - 14, 0, x + 14, 2.6)];
 }
 
-export const PARK_BENCH = {
-	frame: [
-		slab(-52, 40, 82, 45),
-		...[-46, 76].map(x => line(2, [x, 0], [x, 88])),
-		...[-52, 82].map(x => line(1.8, [x, 42], [x, 61], [x * 0.9, 63])),
-	],
-	slats: [54, 66, 78].map(y => slab(-52, y, 82, y + 9, 1.5)),
-};
-
-/** On a post, so that it is as much at home in a station as in a hall. */
-export function standingClock(centre: Spot, minuteAngle: number): Shape[] {
-	const hand = (length: number, angle: number) =>
-		line(0.9, centre, [centre[0] + sin(angle) * length, centre[1] + cos(angle) * length]);
-	const ticks = steps(30, 360, 11).map(angle =>
-		line(0.7, [centre[0] + sin(angle) * 12.6, centre[1] + cos(angle) * 12.6]),
-	);
-	const post = polygon(
-		...turned(
-			centre[0],
-			0,
-			[12, 0],
-			[12, 3],
-			...bend([5, 4], [1.4, 8], [1.4, 30]),
-			[1.1, centre[1] - 22],
-			[5, centre[1] - 16],
-		),
-	);
-	return [post, line(1.6, ...arc(centre, 16)), hand(11, minuteAngle), hand(7.5, 245), ...ticks];
-}
+export const PARK_BENCH = [
+	slab(-40, 39, 72, 45),
+	...[-34, 66].map(x => line(2, [x, 0], [x, 82])),
+	...[-40, 72].map(x => line(1.8, [x, 42], [x, 59], [x * 0.9, 61])),
+	...[67, 77].map(y => slab(-40, y, 72, y + 6.5, 1.5)),
+];
 
 export const BAR_STOOL = [
 	slab(-17, 64, 17, 71, 3),
@@ -102,5 +76,13 @@ export function clothesRail(left: number, right: number, top: number): Shape[] {
 		),
 		line(1.2, [left - 5, 8], [right + 5, 8]),
 		...[left - 3, right + 3].map(x => line(3, [x, 3.2])),
+	];
+}
+
+export function hallTable(left: number, right: number, top: number): Shape[] {
+	return [
+		slab(left, top - 2.6, right, top),
+		slab(left + 5, top - 10, right - 5, top - 2),
+		...legsUnder(left, right, top - 8, 1.7),
 	];
 }

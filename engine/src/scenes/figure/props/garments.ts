@@ -87,15 +87,8 @@ export const TEE = symmetric(
 	[0, -51],
 );
 
-export function placeGarment({ cloth, seams }: Garment, spot: Spot, angle: number, scale = 1): Garment {
+function placeGarment({ cloth, seams }: Garment, spot: Spot, angle: number, scale = 1): Garment {
 	return { cloth: place(cloth, spot, { angle, scale }), seams: place(seams, spot, { angle, scale }) };
-}
-
-/** With one arm in it, whose shoulder seam is at the origin. The rest flies out to the left, `flaps` times in a loop. */
-export function halfOnJacket(phase: number, flaps: number, lift: number): Garment {
-	const flap = (t: number) => 9 * wave(phase, flaps, t * 0.7) + 2;
-	const cloth = [JACKET_BODY, line(5.2, [-14.6, -8]), sleeve([-14.6, -8], -46, flap)];
-	return placeGarment(placeGarment({ cloth, seams: LAPELS }, [-15, 6], 0), [0, 0], -lift, 1.04);
 }
 
 /** Hooked on a finger by its collar, so that it hangs in folds with one sleeve loose. */

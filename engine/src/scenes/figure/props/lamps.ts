@@ -31,3 +31,12 @@ export function arcLamp(foot: number, [x, y]: Spot): Shape[] {
 		line(0.9, [foot, 0], ...bend([foot, y - 70], [foot, y + 20], crest), ...bend(crest, [x, y + 20], [x, y]).slice(1)),
 	];
 }
+
+/** It stands at a spot. */
+export function gourdLamp([x, y]: Spot): { stand: Shape[]; shade: Shape[]; bulb: Spot } {
+	return {
+		stand: [polygon(...turned(x, y, ...bend([3.4, 0], [11, 9], [1.4, 19]), [0.8, 26]))],
+		shade: [polygon(...turned(x, y + 25, [13, 0], [8.5, 20]))],
+		bulb: [x, y + 34],
+	};
+}

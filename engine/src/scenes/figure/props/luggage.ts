@@ -1,16 +1,17 @@
 // Bases are at the origin.
 import { arc, asArticle, bend, blob, line, place, polygon, slab } from '../shapes';
 import { foldedStack } from './garments';
-import { symmetric } from './outlines';
 
-/** An open tote. One handle stands up, and the other has fallen against its side. */
-export const DAY_BAG = {
-	body: asArticle('bag', [
-		symmetric([0, 0], [15, 0], ...bend([15, 0], [18, 0], [18.4, 4]), [22, 27], [0, 25]),
-		line(1, ...bend([-11, 25], [0, 62], [11, 25])),
-	]),
-	handle: asArticle('bag', [line(0.7, ...bend([-10, 22], [0, -4], [10, 22]))]),
+/** A barrel bag. Its `straps` are cut out of it. */
+export const DUFFEL = {
+	body: asArticle('bag', [slab(-28, 0, 28, 25, 10), line(1.1, ...bend([-12, 23], [0, 50], [12, 23]))]),
+	straps: [
+		...[-12, 12].map(x => line(0.5, [x, 1], [x, 24])),
+		...[-1, 1].map(side => line(0.4, ...bend([side * 20, 2], [side * 25, 12], [side * 20, 23]))),
+	],
 };
+/** This one has its handle at the origin. */
+export const DUFFEL_IN_HAND = place(DUFFEL.body, [0, -29], { scale: 0.8 });
 
 export const STANDING_PACK = asArticle('backpack', [
 	polygon([-13, 0], [13, 0], ...bend([14, 4], [16, 42], [0, 42]), ...bend([0, 42], [-15, 42], [-14, 4])),
@@ -24,15 +25,15 @@ const LID = [...bend([-33, 22], [-40, 66], [-30, 66]), ...bend([30, 66], [40, 66
 /** Seen from the front, with its lid thrown back behind what has been packed. */
 export const OPEN_CASE = {
 	shell: [
-		...asArticle('suitcase', [slab(-38, 0, 38, 23, 5), line(1.7, ...LID)]),
+		...asArticle('suitcase', [slab(-38, 0, 38, 23, 5), line(1.7, ...LID), polygon(...LID)]),
 		line(1.3, [-9, 67], [-8, 72], [8, 72], [9, 67]),
 		...place(foldedStack(3, 13), [17, 23]),
 		blob([-33, 20], [-30, 33], [-18, 29], [-8, 34], [2, 20]),
 		line(0.4, [38, 15], [43, 13]),
 		...place([slab(0, -2.6, 10, 2.6, 1)], [42, 14], { angle: -66 }),
 	],
-	lining: [polygon(...LID)],
 	fittings: [
+		line(0.5, [-35, 23], [35, 23]),
 		line(0.9, [-9, 15], [-8, 9], [8, 9], [9, 15]),
 		...[-23, 23].flatMap(x => [
 			line(0.5, [x - 2.4, 1], [x - 2.4, 22]),
@@ -44,3 +45,17 @@ export const OPEN_CASE = {
 };
 
 export const KIT_BAG = asArticle('bag', [slab(-22, 0, 22, 19, 7), line(0.8, ...bend([-9, 18], [0, 36], [9, 18]))]);
+
+/** It hangs from a shoulder, which is at the origin. */
+export const SATCHEL = asArticle('bag', [line(1, [-13, -46], [0, 2], [13, -46]), slab(-17, -68, 17, -44, 4)]);
+
+/** Upright on its wheels, with the handle drawn out. */
+export const CABIN_CASE = {
+	shell: [
+		...asArticle('suitcase', [slab(-28, 6, 12, 56, 5)]),
+		line(1, [-25, 54], [-25, 92]),
+		line(1.6, [-28, 93], [-21, 93]),
+		...[-22, 6].map(x => line(3, [x, 3])),
+	],
+	ribs: [-18, -8, 2].map(x => line(0.5, [x, 14], [x, 46])),
+};

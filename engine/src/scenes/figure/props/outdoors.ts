@@ -76,20 +76,6 @@ export function parasol(phase: number): Shape[] {
 	];
 }
 
-/** A ridge tent seen from one corner, with its door open and its guy ropes out. */
-export const TENT = [
-	...[-1, 1].map(side =>
-		polygon(...bend([0, 100], [side * 20, 44], [side * 48, 0]), ...bend([side * 24, 0], [side * 7, 26], [0, 76])),
-	),
-	polygon(
-		...bend([2, 100], [36, 90], [78, 90]),
-		...bend([78, 90], [94, 40], [116, 0]),
-		...bend([51, 0], [23, 44], [2, 100]),
-	),
-	line(1, [0, 96], [0, 108]),
-	line(1, [78, 88], [78, 97]),
-];
-
 export const FIRE_PIT = [
 	line(3.4, [-21, 4], [15, 15]),
 	line(3.4, [21, 4], [-15, 15]),

@@ -1,46 +1,72 @@
-import { bend, line, place, polygon, type Shape, slab } from '../shapes';
+import { beads, bend, line, place, polygon, type Shape, slab } from '../shapes';
 import { cushion } from './beds';
 import { legsUnder, taperedLeg, turned } from './joinery';
 
 export const SIDE_TABLE_TOP = 54;
 
-interface Sofa {
-	seat: Shape[];
-	arms: [left: Shape[], right: Shape[]];
-	/** Drawn fainter, so that whoever sits there stands out. */
-	back: Shape[];
-}
-
-/** From the front: two seats on a slim frame, between rolled arms. */
-export function sofa(left: number, right: number): Sofa {
+/** From the front: two seats between rolled arms. It has no back, against which a sitter would be lost. */
+export function couch(left: number, right: number): Shape[] {
 	const middle = (left + right) / 2;
 	const rolledArm = (x: number, out: number) => [
-		line(5.5, [x, 24], [x + out, 54]),
-		line(7.4, [x + out * 1.6, 55]),
-		taperedLeg(x - out * 2, 20, out * 3, 2.4),
+		line(6.5, [x, 18], [x + out, 54]),
+		line(8, [x + out * 1.4, 55]),
+		taperedLeg(x - out * 2, 14, out * 2, 2.6),
 	];
-	return {
-		seat: [
-			slab(left + 6, 19, right - 6, 27, 1.5),
-			slab(left + 10, 27.8, middle - 0.4, 41, 4.5),
-			slab(middle + 0.4, 27.8, right - 10, 41, 4.5),
-		],
-		arms: [rolledArm(left + 9, -1.2), rolledArm(right - 9, 1.2)],
-		back: [slab(left + 11, 36, middle - 0.5, 84, 9), slab(middle + 0.5, 36, right - 11, 84, 9)],
-	};
+	return [
+		slab(left + 6, 11, right - 6, 26, 1.5),
+		slab(left + 10, 26.7, middle - 0.35, 42, 4.5),
+		slab(middle + 0.35, 26.7, right - 10, 42, 4.5),
+		...rolledArm(left + 9, -1.2),
+		...rolledArm(right - 9, 1.2),
+	];
 }
 
 /** For someone who lies along it, with their hips at x = 0. */
-export const LONG_SOFA = sofa(-50, 102);
+export const COUCH = [...couch(-44, 92), ...place(cushion(11, 32), [-22, 54], { angle: 34 })];
 
-export function wholeSofa({ seat, arms }: Sofa): Shape[] {
-	return [...seat, ...arms.flat()];
-}
+/** A sofa from its end. */
+export const DEEP_SEAT = [
+	slab(-36, 9, 36, 27, 3),
+	slab(-24, 27.7, 40, 42, 6),
+	line(9, [-29, 20], [-36, 72]),
+	...place(cushion(10, 36), [-21, 62], { angle: 17 }),
+	...legsUnder(-36, 36, 10, 2.8),
+];
 
-/** Propped against a sofa's left arm. */
-export function scatterCushion(x: number): Shape[] {
-	return place(cushion(13, 38), [x, 60], { angle: 26 });
-}
+/** A sofa with one high, scrolled end. */
+export const CHAISE = [
+	slab(-26, 19, 84, 28, 2),
+	slab(-18, 28.7, 87, 42, 6.5),
+	line(7, ...bend([-18, 26], [-28, 40], [-36, 70])),
+	line(9.5, [-41, 72]),
+	...legsUnder(-26, 84, 20, 3),
+];
+
+export const FOOTSTOOL = [slab(-20, 20, 20, 36, 6), ...legsUnder(-20, 20, 21, 2.2)];
+
+export const WING_CHAIR = [
+	slab(-32, 17, 44, 28, 3),
+	slab(-24, 28.7, 48, 42, 6),
+	beads([-28, 24, 7], [-32, 70, 7], [-38, 100, 8], [-42, 108, 6]),
+	...legsUnder(-32, 44, 18, 2.6),
+];
+
+/** A padded bowl on a cane foot. */
+export const BOWL_CHAIR = [
+	line(6.5, ...bend([-42, 88], [-40, 30], [6, 31]), ...bend([6, 31], [34, 30], [54, 40]).slice(1)),
+	...[-1, 1].map(side => line(1.6, [5 + side * 16, 28], [5 + side * 28, 2])),
+	line(1.6, [-24, 1.6], [34, 1.6]),
+	line(1, [-16, 15], [26, 15]),
+];
+
+export const ROCKING_CHAIR = [
+	slab(-22, 36, 26, 42, 2.6),
+	line(2.4, [-18, 38], ...bend([-20, 50], [-22, 80], [-36, 110])),
+	line(1.8, ...bend([-46, 12], [-6, -8], [36, 10])),
+	line(1.6, [-16, 38], [-22, 4]),
+	line(1.6, [19, 38], [22, 5]),
+	line(1, [-19, 20], [20, 20]),
+];
 
 /** Round, on one flared foot. */
 export function sideTable(x: number, top = SIDE_TABLE_TOP): Shape[] {
@@ -64,10 +90,9 @@ export function coffeeTable(left: number, right: number, top: number): Shape[] {
 	return [slab(left, top - 3.4, right, top, 1.6), ...legsUnder(left + 3, right - 3, top - 2)];
 }
 
-/** From the side, with a winged back and an open arm. */
+/** From the side, with a raked back. */
 export const EASY_CHAIR = [
 	slab(-26, 26, 34, 41, 6),
 	line(6, [-23, 34], ...bend([-27, 50], [-33, 76], [-41, 100])),
 	...legsUnder(-30, 34, 27, 2.4),
 ];
-export const EASY_CHAIR_ARM = [line(2, [-30, 62], ...bend([18, 63], [31, 64], [28, 36]))];

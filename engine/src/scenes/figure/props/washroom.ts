@@ -1,31 +1,18 @@
 import { wave, wrap } from '../curves';
-import { arc, bend, line, polygon, type Shape, slab, type Spot, stroke } from '../shapes';
+import { arc, bend, line, polygon, type Shape, slab, type Spot } from '../shapes';
 import { cos, sin, steps } from '../space';
 import { bars } from './outlines';
 
-/** Two streaks of light, which tell a mirror from a hoop. */
-function glints([x, y]: Spot): Shape[] {
-	return [-4, 3].map(shift => stroke(1.3, bend([x - 8 + shift, y - 7], [x + shift, y + 1], [x + 6 + shift, y + 9])));
-}
-
-const ROUND_GLASS: Spot = [64, 152];
-
-/** A bowl on an open stand, with a round mirror on a stem behind it and room at its far end. */
-export const WASHSTAND = {
-	rest: [85, 84] as Spot,
-	frame: [
-		slab(22, 80, 102, 84),
-		slab(26, 66, 98, 81),
-		...bars(1.4, [28, 96], 0, 68),
-		slab(28, 20, 96, 22.4),
-		polygon(...arc([42, 97], 17, 180, 360).map(([x, y]): Spot => [x, 97 - (97 - y) * 0.8])),
-		line(1.1, [64, 84], [64, 107], ...arc([57.5, 107], 6.5, 0, 180), [51, 105]),
-		line(0.9, ...arc(ROUND_GLASS, 21)),
-		...[0, 1, 2].map(i => slab(60 + i, 22.6 + i * 6.4, 90 - i, 28.4 + i * 6.4, 2.8)),
-	],
-	glass: [polygon(...arc(ROUND_GLASS, 21)), slab(62, 84, 66, 132)],
-	glints: glints(ROUND_GLASS),
-};
+/** A bowl and its tap on an open stand, with towels below. */
+export const WASHSTAND = [
+	slab(22, 80, 72, 84),
+	slab(25, 66, 69, 81),
+	...bars(1.4, [27, 67], 0, 68),
+	slab(27, 20, 67, 22.4),
+	polygon(...arc([42, 97], 17, 180, 360).map(([x, y]): Spot => [x, 97 - (97 - y) * 0.8])),
+	line(1.1, [64, 84], [64, 107], ...arc([57.5, 107], 6.5, 0, 180), [51, 105]),
+	...[0, 1, 2].map(i => slab(32 + i, 22.6 + i * 6.4, 62 - i, 28.4 + i * 6.4, 2.8)),
+];
 
 export const TUB_RIM = 56;
 

@@ -1,0 +1,170 @@
+// Each action lists the couch, the deep seat and the chaise in that order, so a person has one sofa all through an ad.
+import type { Action, Moment } from '../action';
+import { wave } from '../curves';
+import { arm, opened, planted, toAndFro } from '../pose';
+import { CHAISE, COUCH, DEEP_SEAT, FOOTSTOOL } from '../props/sofas';
+import { place, type Shape } from '../shapes';
+import type { Vec } from '../space';
+import type { Person } from '../types';
+import {
+	AT_HOME,
+	AT_THE_NAPE,
+	footDown,
+	footUp,
+	hairUp,
+	phoneIn,
+	RECLINING,
+	scrolling,
+	shoesOff,
+	STUCK_AT_HOME,
+} from './homeBodies';
+import { HOLDING, wristAt } from './poses';
+import { aimed, atNape, BACK, DOWN, footAt, handAt, trunk } from './sideOn';
+import { varied } from './variants';
+
+const STUCK = { ...STUCK_AT_HOME, room: 'lounge', waist: 30 } as const;
+const atEase = (person: Person) => hairUp(shoesOff(person));
+const thumbing = (phase: number) => ({ ...HOLDING, curl: 0.6 + 0.08 * wave(phase, 6) });
+const behindTheHead = (elbow: Vec) => arm([4, 1, -7], { from: 'head', elbow, pocketed: true });
+const HANDS_BEHIND_HEAD = { leftArm: behindTheHead([0, 0, -1]), rightArm: behindTheHead([0, 0.7, 1]) };
+
+function onTheFootstool(phase: number) {
+	return { leftLeg: footAt([78, 42], 56, [0, 1]), rightLeg: footAt([72, 50], 58 + 14 * wave(phase, 2), [0, 1]) };
+}
+
+function withPhone(furniture: Shape[], angle: number) {
+	return (moment: Moment) => [...furniture, ...phoneIn(moment, angle)];
+}
+
+export const ON_THE_SOFA = {
+	sofaText: varied({ ...STUCK, phrase: 'on the sofa, thumbing a message and hesitating', dressed: shoesOff }, [
+		{
+			motion: toAndFro((by, phase) => ({
+				...trunk([-6, 50], -18, by(14, 4), by(24, 4)),
+				leftArm: AT_THE_NAPE,
+				rightArm: wristAt(by(25, 29), by(102, 98), thumbing(phase)),
+				leftLeg: footUp(42, 50),
+				rightLeg: footUp(54, 50, -10),
+			})),
+			props: withPhone(COUCH, -8),
+		},
+		{
+			motion: toAndFro((by, phase) => ({
+				...trunk([8, 50], 14, by(36, 30), by(26, 12)),
+				leftArm: handAt([56, 62], BACK, aimed(50)),
+				rightArm: wristAt(by(60, 63), 84, thumbing(phase)),
+				leftLeg: footDown(56),
+				rightLeg: footDown(42, -26),
+			})),
+			props: withPhone(DEEP_SEAT, -20),
+		},
+		{
+			motion: toAndFro((by, phase) => ({
+				...trunk([14, 50], -2, by(10, 2), by(20, 2), 30),
+				leftArm: handAt([-10, 47], BACK, aimed(-80, 0.1, 1)),
+				rightArm: wristAt(by(50, 53), 96, thumbing(phase)),
+				leftLeg: footAt([92, 44], 20, [0, 1]),
+				rightLeg: footUp(66, 50),
+			})),
+			props: withPhone(CHAISE, -10),
+		},
+	]),
+	sofaScroll: varied({ ...STUCK, phrase: 'sprawled on the sofa, scrolling on the phone', dressed: atEase }, [
+		{
+			motion: scrolling(
+				{ ...RECLINING, ...trunk([14, 50], -66, -44, -18), leftLeg: footUp(58, 50), rightLeg: footUp(90, 69, 44) },
+				24,
+				22,
+			),
+			props: withPhone(COUCH, 24),
+		},
+		{
+			motion: scrolling(
+				{ ...RECLINING, ...trunk([6, 50], -34, 2, 26), leftLeg: footDown(62), rightLeg: footUp(72, 62, 10) },
+				-2,
+				31,
+			),
+			props: withPhone(DEEP_SEAT, -12),
+		},
+		{
+			motion: scrolling(
+				{ ...RECLINING, ...trunk([4, 50], -44, -24, 0), leftLeg: footUp(48, 50), rightLeg: footUp(84, 50, 44) },
+				12,
+				32,
+			),
+			props: withPhone(CHAISE, 0),
+		},
+	]),
+	sofaSlump: varied({ ...STUCK, phrase: 'sunk in the sofa, doing nothing', dressed: atEase }, [
+		{
+			motion: toAndFro(by => ({
+				...trunk([12, 50], -68, by(-48, -52), by(-52, -66)),
+				leftArm: handAt([6, 66], DOWN, aimed(90)),
+				rightArm: arm([0, 9, 11], { from: 'head', elbow: [0.1, 0, 1], ...aimed(-60, 0.3, 1) }),
+				leftLeg: footUp(56, 50),
+				rightLeg: footUp(88, 69, by(50, 34)),
+			})),
+			props: () => COUCH,
+		},
+		{
+			motion: toAndFro(by => ({
+				...trunk([16, 49], -56, by(-28, -34), by(-34, -58)),
+				leftArm: handAt([14, 68], DOWN, aimed(90)),
+				rightArm: handAt([20, by(64, 66)], DOWN, aimed(80)),
+				leftLeg: footDown(66),
+				rightLeg: planted(11, 86, by(38, 22), { knee: [0.1, 1, 0.5] }),
+			})),
+			props: () => DEEP_SEAT,
+		},
+		{
+			motion: toAndFro(by => ({
+				...trunk([6, 50], -48, by(-30, -36), by(-30, -52), 20),
+				leftArm: handAt([10, 68], DOWN, aimed(90)),
+				rightArm: handAt([-48, by(64, 61)], [-0.2, 1], aimed(-10, 0.2, 1)),
+				leftLeg: footAt([84, 49], by(50, 34), [0, 1]),
+				rightLeg: footUp(52, 50),
+			})),
+			props: () => CHAISE,
+		},
+	]),
+	sofaFeetUp: varied(
+		{
+			...AT_HOME,
+			room: 'lounge',
+			phrase: 'content on the sofa, feet up',
+			dressed: atEase,
+			waist: 30,
+		},
+		[
+			{
+				motion: toAndFro((by, phase) => ({
+					...trunk([2, 50], -46, by(-16, -26), 0, 76),
+					head: opened(by(-10, -24), 66),
+					...HANDS_BEHIND_HEAD,
+					leftLeg: footUp(48, 50, -6),
+					rightLeg: footUp(80, 69, 50 + 18 * wave(phase, 2)),
+				})),
+				props: () => COUCH,
+			},
+			{
+				motion: toAndFro((by, phase) => ({
+					...trunk([2, 50], -26, by(-8, -14), by(-6, -22), 20),
+					leftArm: atNape(4, [-1, 0.5]),
+					rightArm: handAt([32, 70], DOWN, aimed(96)),
+					...onTheFootstool(phase),
+				})),
+				props: () => [...DEEP_SEAT, ...place(FOOTSTOOL, [72, 0])],
+			},
+			{
+				motion: toAndFro((by, phase) => ({
+					...trunk([2, 50], -34, by(-12, -18), by(-6, -24), 40),
+					leftArm: handAt([-52, 86], [-0.4, 1], aimed(-30, 0.25, 1)),
+					rightArm: handAt([34, 86], DOWN, aimed(by(70, 90))),
+					leftLeg: footAt([82, 49], 46 + 14 * wave(phase, 2), [0, 1]),
+					rightLeg: footUp(46, 50),
+				})),
+				props: () => CHAISE,
+			},
+		],
+	),
+} satisfies Record<string, Action>;
