@@ -5,7 +5,7 @@ import { channelsOf, fade, mix } from '../paint/colour';
 import { type Inks, isLightGround, reaching } from '../paint/finish';
 import { FLOOR_Y, STAGE } from '../zones';
 import { frond, stem, twig } from './flora';
-import { band, dust, GRAIN, type LayerMaker, layerMaker, STAGE_BOTTOM } from './layers';
+import { band, GRAIN, type LayerMaker, layerMaker, STAGE_BOTTOM } from './layers';
 import { type Colourway, CREAM } from './palettes';
 import type { Layer, SetOptions, StageSet } from './types';
 
@@ -166,7 +166,7 @@ export function wallSet(design: WallDesign, { seed, lightX, headlineBottom }: Se
 	}
 	return {
 		description: `a ${surface === 'plaster' ? 'plain' : 'textured'} wall in ${light === 'glow' ? 'soft studio' : 'window'} light`,
-		behind: [...behind, dust(make, mix(tones.lit, '#ffffff', 0.5))],
+		behind,
 		before: [],
 		inks,
 		lighting: { dark: tones.dark, mid: tones.wall, light: tones.lit },

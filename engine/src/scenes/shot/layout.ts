@@ -102,7 +102,7 @@ function setHeadline({ lead, punch }: Headline, typography: Typography, box: Box
 	const { width, height } = box;
 	// A fine face is too thin at the size that a long lead must take.
 	const face = lead.length > LONGEST_FINE_LEAD && typography.lead === 'italic' ? 'plain' : typography.lead;
-	const small = face === 'plain' || face === 'grotesque';
+	const small = face === 'plain';
 	const leadLimits = {
 		width,
 		height: height * (height > HEADLINE_BOX.height ? 0.4 : 0.46),
@@ -118,7 +118,7 @@ function setHeadline({ lead, punch }: Headline, typography: Typography, box: Box
 		width,
 		height: height - drop,
 		maxSize: 240,
-		leading: typography.dress === 'outline' ? 0.16 : 0.11,
+		leading: 0.11,
 		pitch: typography.capitals ? 0 : 0.9,
 	};
 	const punchBlock = fitEvenly(typography.capitals ? punch.toUpperCase() : punch, style, limits);

@@ -28,19 +28,16 @@ const SMALLEST_WORDMARK = 24;
 const CUE_OUTLINE = 5;
 const OUTLINE = '#0b0b0e';
 
-const MARKER = '#ffe14d';
+const MARKER = '#ffd95e';
 
 /** How a loud word is painted. A `lit` one is being said, or is a headline's punch once it has been. */
 export function loudPaint({ dress }: Typography, inks: Inks, size: number, lit: boolean): TextPaint {
-	const pale = isLightGround(inks);
 	switch (dress) {
-		case 'outline': {
-			const edge = pale ? inks.text : OUTLINE;
-			const shadow = { color: edge, blur: 0.01, offsetY: size * 0.06 };
-			return { color: lit ? MARKER : CREAM, outline: { color: edge, width: size * 0.06 }, shadow };
-		}
 		case 'highlighter':
-			return lit ? { color: OUTLINE, band: MARKER } : { color: inks.text };
+			// Pale letters would be lost on the stroke, so on a dark ground they take its colour.
+			return isLightGround(inks)
+				? { color: inks.text, band: lit ? MARKER : undefined }
+				: { color: lit ? MARKER : inks.text };
 		case 'glow':
 			return lit
 				? { color: inks.accent, shadow: { color: fade(inks.accent, 0.55), blur: size * 0.4 } }

@@ -26,11 +26,11 @@ interface Mount {
 const MOUNTS: Record<Treatment['mount'], Mount> = {
 	keyline: { border: 4, lip: 4, radius: 4, tone: 'paper', shadow: 'soft' },
 	arch: { border: 16, lip: 6, radius: 0, tone: 'paper', shadow: 'soft', arched: true },
-	bold: { border: 11, lip: 4, radius: 34, tone: 'dark', shadow: 'hard' },
+	bold: { border: 5, lip: 4, radius: 0, tone: 'light', shadow: 'hard' },
 	tube: { border: 7, lip: 3, radius: 22, tone: 'light', shadow: 'glow' },
 	instant: { border: 18, lip: 18, radius: 3, tone: 'paper', shadow: 'soft', angle: 0.028, foot: 60, taped: true },
-	skewed: { border: 11, lip: 11, radius: 0, tone: 'paper', shadow: 'hard', angle: -0.018 },
-	rounded: { border: 15, lip: 3, radius: 48, tone: 'paper', shadow: 'soft' },
+	skewed: { border: 3, lip: 3, radius: 0, tone: 'dark', shadow: 'soft' },
+	rounded: { border: 7, lip: 3, radius: 22, tone: 'paper', shadow: 'soft' },
 };
 const PAPER = '#fdfaf3';
 const SHADOW_ROOM = 70;
@@ -41,7 +41,7 @@ function paintMount(pen: Pen, mount: Mount, { width, height }: Box, { dark, ligh
 	const [outer, hole] = [grown(centred, border), grown(centred, -lip)];
 	const card = (shift: number) => slab(pen, outer.x + shift, outer.y + shift, outer.width, outer.height + foot, radius);
 	pen.filter = shadow === 'hard' ? 'none' : 'blur(11px)';
-	pen.fillStyle = shadow === 'glow' ? light : fade(dark, shadow === 'hard' ? 1 : 0.45);
+	pen.fillStyle = shadow === 'glow' ? light : fade(dark, 0.45);
 	card(shadow === 'glow' ? 0 : 16);
 	pen.filter = 'none';
 	pen.fillStyle = { paper: PAPER, dark, light: mix(light, '#ffffff', 0.75) }[mount.tone];
@@ -50,7 +50,7 @@ function paintMount(pen: Pen, mount: Mount, { width, height }: Box, { dark, ligh
 	const top = mount.arched && height > width * 1.1 ? hole.width / 2 : inner;
 	blended(pen, 'destination-out', () => slab(pen, hole.x, hole.y, hole.width, hole.height, [top, top, inner, inner]));
 	if (mount.taped) {
-		at(pen, 0, outer.y + 22, () => tape(pen, light), { angle: -0.06 });
+		at(pen, 0, outer.y + 22, () => tape(pen), { angle: -0.06 });
 	}
 }
 

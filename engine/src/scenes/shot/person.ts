@@ -12,16 +12,6 @@ import { stageFigure } from './heldProduct';
 import type { Layout } from './layout';
 import type { ShotPlan } from './plan';
 
-/** The fainter copies behind a printed person: how far back each is, in pixels and in time. */
-const ECHOES = {
-	echo: [
-		{ x: 150, y: 0, late: 0.2, opacity: 0.14 },
-		{ x: 75, y: 0, late: 0.1, opacity: 0.28 },
-	],
-	sticker: [{ x: 22, y: 12, late: 0, opacity: 0.25 }],
-	cutting: [{ x: 9, y: 9, late: 0, opacity: 0.22 }],
-	shadow: [],
-};
 const BLUR = { shadow: 3.5, silhouette: 2.5, print: 1.8 };
 
 interface StagedPerson {
@@ -59,7 +49,7 @@ export function stagePerson({ shot, layout, set, ledgeY }: ShotPlan, input: Scen
 		return { speed: 0, draws: (_, before = []) => before };
 	}
 	const { action } = shot.person;
-	const { person, treatment } = shot.direction;
+	const { person } = shot.direction;
 	const facing = facingOf(layout);
 	const { height, anchor, cropped } = frameInSet(shot, layout, ledgeY, measuresOf(shot, facing));
 	const { as, colour } = set.person;
@@ -72,20 +62,12 @@ export function stagePerson({ shot, layout, set, ledgeY }: ShotPlan, input: Scen
 	// The wall's texture and light show through a shadow.
 	const opacity = as === 'shadow' ? (isLightGround(set.inks) ? 0.88 : 0.92) : 1;
 	const figure = stageFigure({ person, action, look: lit, anchor, light, opacity }, shot.product ? null : input);
-	const back = facing === 'left' ? 1 : -1;
 	const { head, groundSpeed } = actionLayout(person, action, lit);
 	const headToFloor = { x: anchor.x + head.x, y: anchor.y + head.y, width: 0, height: -head.y };
 	return {
 		speed: groundSpeed * (cropped ? 0.5 : 1),
 		draws(camera, before = []) {
-			const echoes = (as === 'print' ? ECHOES[treatment.trim] : []).map(echo => ({
-				...figureDraw(person, action, camera.seconds - echo.late, figure.look, {
-					x: anchor.x + echo.x * back,
-					y: anchor.y + echo.y,
-				}),
-				opacity: echo.opacity,
-			}));
-			const draws = [...echoes, ...figure.body(camera.seconds)];
+			const draws = [...figure.body(camera.seconds)];
 			if (hasFloor(shot.set) && ledgeY === null && !cropped) {
 				const cast = figureDraw(person, action, camera.seconds, { ...plain, blur: 12, flipped: true }, anchor);
 				draws.unshift({ ...cast, height: cast.height * 0.55, opacity: 0.5 });

@@ -3,7 +3,7 @@ import { type Canvas, createCanvas, ImageData } from '@napi-rs/canvas';
 import sharp from 'sharp';
 import type { Box } from '../../geometry';
 import { type Draw } from '../../render/frame';
-import { at, blended, downwards, fillBox, glow, type Pen, TURN } from '../paint/brush';
+import { at, blended, downwards, fillBox, glow, type Pen } from '../paint/brush';
 import { fade, mix } from '../paint/colour';
 import { painted } from '../paint/picture';
 import type { StageSet } from '../sets/types';
@@ -61,7 +61,6 @@ async function paintSubject(
 export type Support = 'none' | 'ledge' | 'podium';
 
 const HALO = 250;
-const DIE_CUT = 13;
 const REFLECTION_HEIGHT = 430;
 
 interface ProductStaging {
@@ -133,19 +132,6 @@ export function productPictures({
 				await paint(pen, 0.2);
 				blended(pen, 'source-in', () => fillBox(pen, grown(canvas, blur * 3), colour));
 			}),
-		/** The shape with a border round it, as on a sticker. */
-		dieCut: (colour: string) =>
-			painted(['dieCut', colour, ...name], grown(canvas, DIE_CUT), { resolution: 0.6 }, async pen => {
-				await paint(pen, 0.6);
-				const shape = createCanvas(pen.canvas.width, pen.canvas.height);
-				shape.getContext('2d').drawImage(pen.canvas, 0, 0);
-				pen.resetTransform();
-				for (let step = 0; step < 16; step++) {
-					const angle = (step / 16) * TURN;
-					pen.drawImage(shape, Math.cos(angle) * DIE_CUT * 0.6, Math.sin(angle) * DIE_CUT * 0.6);
-				}
-				blended(pen, 'source-in', () => fillBox(pen, { x: 0, y: 0, width: shape.width, height: shape.height }, colour));
-			}),
 		reflection: painted(['reflection', ...name], below, { resolution: 0.3, blur: 6 }, async pen => {
 			pen.save();
 			pen.transform(1, 0, 0, -1, 0, 2 * mirrorY);
@@ -165,30 +151,21 @@ export function stageProduct(staging: ProductStaging): (camera: Camera) => Draw[
 	const { placement, set, support, lightX, subject, shot, typeBottom } = staging;
 	const lying = support === 'ledge' && subject.posture === 'lies';
 	const { box } = placement;
-	// A white edge belongs on paper, and looks pasted on in a lit place.
-	const trim = set && shot.set.kind === 'page' ? staging.direction.treatment.trim : 'shadow';
 	const centre = { x: box.x + box.width / 2, y: box.y + box.height / 2 };
 	const standing = set && support !== 'none';
 	const backlit = set?.person.as === 'silhouette';
-	const { product, outline, dieCut, reflection } = productPictures(staging);
+	const { product, outline, reflection } = productPictures(staging);
 	const under = supportDraw(staging);
 	const backing = stageBacking(staging, box);
 
 	const shade = mix(set?.lighting.dark ?? '#000000', '#000000', 0.3);
 	const away = lightX < centre.x ? 1 : -1;
 	const drop = { ...shifted(outline(shade, 20), away * 30, 34), opacity: 0.45 };
-	const edge = subject.border ? [] : [dieCut('#ffffff')];
-	const trims = {
-		shadow: backlit ? [] : [drop],
-		sticker: [shifted(dieCut(shade), 16, 18), ...edge],
-		cutting: [{ ...shifted(outline(shade, 9), 12, 20), opacity: 0.55 }, ...edge],
-		echo: [{ ...shifted(dieCut(shade), away * 44, 26), opacity: 0.3 }, shifted(dieCut(shade), away * 18, 12), ...edge],
-	};
 	const resting = [
 		{ ...shifted(outline(shade, 22), away * 26, 36), opacity: 0.6 },
 		{ ...shifted(outline(shade, 6), away * 4, 12), opacity: 0.8 },
 	];
-	const shadows = lying ? resting : standing ? [] : trims[trim];
+	const shadows = lying ? resting : standing || backlit ? [] : [drop];
 	const radius = box.width / 2 + HALO;
 	const halo =
 		set &&
@@ -215,9 +192,7 @@ export function stageProduct(staging: ProductStaging): (camera: Camera) => Draw[
 			...(backlit && support === 'ledge' && !lying ? [moved(reflection, -arrival.y)] : []),
 			...backing(seconds, { scale, slide }),
 			...shadows.map(shadow => moved(shadow)),
-			...(backlit && set && !lying && (standing || trim === 'shadow')
-				? [{ ...moved(outline(set.lighting.light, 5)), opacity: 0.55 }]
-				: []),
+			...(backlit && set && !lying ? [{ ...moved(outline(set.lighting.light, 5)), opacity: 0.55 }] : []),
 			moved(product),
 		];
 	};

@@ -128,8 +128,8 @@ export function directAd(input: AdInput, take: number): Direction {
 	const palette = readPalette(product);
 	const order = colourOrder(palette, treatment.colours ?? world.colours, random);
 	const colours = rotated(light === 'warm' ? lamplit(order) : order, take * 2);
-	// Only a white edge, or its own light, parts a product from a ground of its own colour.
-	const ownFirst = light !== null || treatment.trim !== 'shadow' || !palette.monochrome;
+	// Only its own light parts a product from a ground of its own colour.
+	const ownFirst = light !== null || !palette.monochrome;
 	const suits = (sky: SkyName) => Number(itemAt(order, 0).skies.includes(sky));
 	const skyAt = (hour: Hour) =>
 		nth(
@@ -171,7 +171,7 @@ export function directAd(input: AdInput, take: number): Direction {
 		drab: drabAgainst(colours.slice(0, 2), Math.abs(brief.seed) + take),
 		highKey: random.next() < chance && !light,
 		secondHighKey: lightness <= PALE_PRODUCT && !light,
-		material: name === 'neon' ? 'polished' : nth(random.shuffle(mood.materials), take),
+		material: treatment.material ?? nth(random.shuffle(mood.materials), take),
 		skies: {
 			dawn: skyAt('dawn'),
 			morning: skyAt('morning'),

@@ -12,7 +12,7 @@ export interface Typography {
 	align: 'left' | 'center';
 	entrance: 'drop' | 'pop' | 'stretch';
 	/** How the loud words are finished. */
-	dress: 'plain' | 'outline' | 'glow' | 'highlighter';
+	dress: 'plain' | 'glow' | 'highlighter';
 }
 
 /** Where a shot is set: in the buyer's world, on one of the treatment's backdrops, or in a picture laid on one. */
@@ -41,17 +41,17 @@ export interface Treatment {
 	together: Staging[];
 	/** The border of an inset. */
 	mount: 'keyline' | 'arch' | 'bold' | 'tube' | 'instant' | 'skewed' | 'rounded';
-	/** What lies just behind the product and the person. */
-	trim: 'shadow' | 'sticker' | 'cutting' | 'echo';
 	/** What a product that can stand may be put on. Otherwise it is laid on the page like any other shape. */
 	supports: ('ledge' | 'podium')[];
+	/** What its ledges are made of, if not what suits the buyer's mood. */
+	material?: 'polished' | 'marble';
 }
 
 export const TREATMENTS = {
 	sunlit: {
 		pairings: [
-			{ lead: 'italic', punch: 'editorial', capitals: false, tracking: -0.02 },
-			{ lead: 'italic', punch: 'grotesque', capitals: true, tracking: -0.03 },
+			{ lead: 'italic', punch: 'editorial', capitals: false, tracking: -0.03 },
+			{ lead: 'italic', punch: 'condensed', capitals: true, tracking: -0.005 },
 		],
 		type: { entrance: 'drop', dress: 'plain' },
 		cuts: ['flare', 'punch'],
@@ -62,13 +62,12 @@ export const TREATMENTS = {
 		alone: ['place', 'backdrop'],
 		together: ['backdrop', 'place'],
 		mount: 'keyline',
-		trim: 'shadow',
 		supports: ['ledge', 'podium'],
 	},
 	cinema: {
 		pairings: [
+			{ lead: 'italic', punch: 'gothic', capitals: true, tracking: 0.005 },
 			{ lead: 'italic', punch: 'condensed', capitals: true, tracking: 0 },
-			{ lead: 'plain', punch: 'editorialItalic', capitals: false, tracking: -0.015 },
 		],
 		type: { entrance: 'drop', dress: 'plain' },
 		cuts: ['flare'],
@@ -80,17 +79,16 @@ export const TREATMENTS = {
 		alone: ['place', 'backdrop', 'place'],
 		together: ['backdrop', 'place', 'place'],
 		mount: 'keyline',
-		trim: 'shadow',
 		supports: ['ledge'],
 	},
 	magazine: {
 		pairings: [
-			{ lead: 'italic', punch: 'didone', capitals: false, tracking: -0.03 },
-			{ lead: 'italic', punch: 'didone', capitals: true, tracking: -0.02 },
+			{ lead: 'italic', punch: 'serif', capitals: true, tracking: -0.035 },
+			{ lead: 'italic', punch: 'editorial', capitals: false, tracking: -0.03 },
 		],
 		type: { entrance: 'drop', dress: 'plain' },
 		cuts: ['whip'],
-		backdrops: ['plate', 'alcove', 'orbit', 'cover'],
+		backdrops: ['plate', 'alcove', 'frame', 'cover'],
 		colours: ['terracotta', 'emerald', 'crimson', 'cobalt'],
 		stock: 'matte',
 		openings: ['backdrop', 'twoLives', 'inHand'],
@@ -98,51 +96,49 @@ export const TREATMENTS = {
 		alone: ['place', 'inset', 'backdrop'],
 		together: ['backdrop', 'place', 'inset'],
 		mount: 'arch',
-		trim: 'shadow',
-		supports: [],
+		supports: ['podium'],
 	},
 	pop: {
 		pairings: [
-			{ lead: 'grotesque', punch: 'chubby', capitals: true, tracking: 0.005 },
-			{ lead: 'hand', punch: 'chubby', capitals: false, tracking: 0.005 },
+			{ lead: 'italic', punch: 'condensed', capitals: true, tracking: -0.01 },
+			{ lead: 'italic', punch: 'poster', capitals: false, tracking: -0.015 },
 		],
-		type: { entrance: 'pop', dress: 'outline' },
+		type: { entrance: 'pop', dress: 'plain' },
 		cuts: ['punch'],
-		backdrops: ['sunburst', 'chequers', 'waves', 'rosette'],
+		backdrops: ['steps', 'blocks', 'corner', 'seamless'],
 		stock: 'candy',
 		openings: ['backdrop', 'twoLives', 'tabletop'],
-		today: ['backdrop', 'inset'],
-		alone: ['place', 'backdrop', 'inset'],
+		today: ['backdrop', 'place'],
+		alone: ['place', 'backdrop'],
 		together: ['backdrop', 'place'],
 		mount: 'bold',
-		trim: 'sticker',
-		supports: [],
+		supports: ['ledge', 'podium'],
+		material: 'polished',
 	},
 	sport: {
 		pairings: [
-			{ lead: 'plain', punch: 'slanted', capitals: true, tracking: -0.01 },
-			{ lead: 'plain', punch: 'wide', capitals: true, tracking: -0.035 },
+			{ lead: 'plain', punch: 'slanted', capitals: true, tracking: -0.02 },
+			{ lead: 'italic', punch: 'slanted', capitals: true, tracking: -0.02 },
 		],
 		type: { entrance: 'stretch', dress: 'plain' },
 		cuts: ['whip', 'punch'],
-		backdrops: ['slash', 'chevrons', 'screen'],
+		backdrops: ['track', 'court', 'concrete', 'streaks'],
 		stock: 'hard',
 		openings: ['backdrop', 'twoLives', 'place'],
 		today: ['place', 'backdrop'],
 		alone: ['place', 'backdrop'],
 		together: ['backdrop', 'place'],
 		mount: 'skewed',
-		trim: 'echo',
 		supports: [],
 	},
 	neon: {
 		pairings: [
-			{ lead: 'plain', punch: 'extended', capitals: true, tracking: -0.03 },
-			{ lead: 'hand', punch: 'extended', capitals: false, tracking: -0.04 },
+			{ lead: 'italic', punch: 'gothic', capitals: true, tracking: 0.01 },
+			{ lead: 'plain', punch: 'gothic', capitals: true, tracking: 0.01 },
 		],
 		type: { entrance: 'stretch', dress: 'glow' },
 		cuts: ['punch', 'flare'],
-		backdrops: ['halo', 'portal', 'bars', 'prism'],
+		backdrops: ['halo', 'portal', 'bars', 'leaning'],
 		colours: ['plum', 'cobalt', 'teal', 'rose'],
 		stock: 'electric',
 		openings: ['backdrop', 'place', 'inHand'],
@@ -150,17 +146,17 @@ export const TREATMENTS = {
 		alone: ['place', 'backdrop'],
 		together: ['backdrop', 'place'],
 		mount: 'tube',
-		trim: 'shadow',
-		supports: ['podium'],
+		supports: ['ledge'],
+		material: 'polished',
 	},
 	scrapbook: {
 		pairings: [
-			{ lead: 'hand', punch: 'marker', capitals: false, tracking: -0.03 },
-			{ lead: 'hand', punch: 'grotesque', capitals: false, tracking: -0.035 },
+			{ lead: 'hand', punch: 'poster', capitals: false, tracking: -0.01 },
+			{ lead: 'hand', punch: 'poster', capitals: true, tracking: -0.005 },
 		],
 		type: { entrance: 'pop', dress: 'highlighter' },
 		cuts: ['whip'],
-		backdrops: ['squared', 'kraft', 'gingham', 'diary'],
+		backdrops: ['linen', 'kraft', 'wash', 'diary'],
 		colours: ['sage', 'azure', 'crimson', 'marigold'],
 		stock: 'faded',
 		openings: ['twoLives', 'inset'],
@@ -168,26 +164,25 @@ export const TREATMENTS = {
 		alone: ['inset', 'place'],
 		together: ['inset', 'backdrop', 'place'],
 		mount: 'instant',
-		trim: 'cutting',
 		supports: [],
 	},
 	water: {
 		pairings: [
-			{ lead: 'italic', punch: 'soft', capitals: false, tracking: -0.03 },
-			{ lead: 'plain', punch: 'editorialItalic', capitals: false, tracking: -0.015 },
+			{ lead: 'italic', punch: 'serif', capitals: false, tracking: -0.03 },
+			{ lead: 'italic', punch: 'gothic', capitals: true, tracking: 0.005 },
 		],
 		type: { entrance: 'drop', dress: 'plain' },
 		cuts: ['flare'],
-		backdrops: ['pool', 'bubbles', 'reeds', 'ripples'],
-		colours: ['teal', 'azure', 'terracotta'],
+		backdrops: ['caustics', 'reeds', 'prism', 'fluting'],
+		colours: ['teal', 'azure', 'sage', 'terracotta'],
 		stock: 'rinsed',
 		openings: ['backdrop', 'tabletop', 'inHand'],
 		today: ['place'],
 		alone: ['place', 'backdrop'],
 		together: ['backdrop', 'place'],
 		mount: 'rounded',
-		trim: 'shadow',
-		supports: [],
+		supports: ['ledge', 'podium'],
+		material: 'marble',
 	},
 } satisfies Record<string, Treatment>;
 export type TreatmentName = keyof typeof TREATMENTS;
@@ -197,27 +192,27 @@ export type TreatmentName = keyof typeof TREATMENTS;
 export const SUITED: Record<ProductKind, TreatmentName[]> = {
 	skincare:    ['water', 'sunlit', 'magazine', 'cinema'],
 	makeup:      ['magazine', 'neon', 'sunlit', 'pop'],
-	hair:        ['neon', 'sunlit', 'pop', 'magazine'],
+	hair:        ['water', 'sunlit', 'pop', 'magazine'],
 	fragrance:   ['cinema', 'magazine', 'water', 'neon'],
-	clothes:     ['sport', 'scrapbook', 'cinema', 'magazine'],
-	shoes:       ['sunlit', 'sport', 'scrapbook', 'cinema'],
-	bags:        ['scrapbook', 'cinema', 'magazine', 'sunlit'],
+	clothes:     ['pop', 'sunlit', 'cinema', 'magazine'],
+	shoes:       ['sunlit', 'pop', 'magazine', 'cinema'],
+	bags:        ['pop', 'cinema', 'magazine', 'sunlit'],
 	jewellery:   ['magazine', 'sunlit', 'cinema', 'water'],
 	food:        ['pop', 'cinema', 'scrapbook', 'sunlit'],
-	drinks:      ['sunlit', 'pop', 'water', 'scrapbook'],
-	// Never pop, which would draw children.
+	drinks:      ['sunlit', 'pop', 'cinema', 'magazine'],
+	// Never pop, whose bright colours would draw children.
 	alcohol:     ['cinema', 'magazine', 'neon', 'sunlit'],
-	supplements: ['water', 'sunlit', 'sport', 'magazine'],
+	supplements: ['water', 'sunlit', 'pop', 'magazine'],
 	kitchen:     ['scrapbook', 'sunlit', 'pop', 'cinema'],
 	home:        ['sunlit', 'magazine', 'cinema', 'scrapbook'],
-	cleaning:    ['pop', 'water', 'sunlit', 'scrapbook'],
-	electronics: ['neon', 'pop', 'magazine', 'sport'],
+	cleaning:    ['pop', 'water', 'sunlit', 'magazine'],
+	electronics: ['neon', 'pop', 'magazine', 'cinema'],
 	fitness:     ['neon', 'cinema', 'sport', 'pop'],
 	outdoors:    ['cinema', 'sport', 'scrapbook', 'sunlit'],
 	pets:        ['scrapbook', 'pop', 'sunlit', 'cinema'],
 	baby:        ['sunlit', 'scrapbook', 'water', 'magazine'],
-	toys:        ['pop', 'scrapbook', 'sunlit', 'neon'],
+	toys:        ['pop', 'scrapbook', 'sunlit', 'cinema'],
 	stationery:  ['magazine', 'sunlit', 'pop', 'scrapbook'],
-	car:         ['sport', 'neon', 'cinema', 'magazine'],
+	car:         ['sunlit', 'neon', 'cinema', 'magazine'],
 	general:     ['cinema', 'pop', 'magazine', 'sunlit'],
 };

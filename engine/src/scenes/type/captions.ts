@@ -12,9 +12,10 @@ const SHRINKS = [
 	{ share: 0.86, cost: 0.1 },
 	{ share: 0.72, cost: 0.25 },
 	{ share: 0.62, cost: 0.6 },
+	{ share: 0.52, cost: 1 },
 ];
 const SMALLEST = 62;
-const LARGEST = 120;
+const LARGEST = 156;
 /** Captions are sized for a row to hold about this much, however wide the face. */
 const SAMPLE = 'good morning';
 const NARROWEST_ROW = 620;

@@ -154,15 +154,14 @@ export function rowDraw(row: TextRow, paint: TextPaint, at: Pick<Box, 'x' | 'y'>
 			const context = createCanvas(width, height).getContext('2d');
 			const pen = [setFont(context, row.text, row, row.size), margin + row.overhang, margin + row.ascent] as const;
 			if (band) {
-				const rise = Math.min(row.ascent, row.size * 0.72) + row.size * 0.04;
+				// It stays within the height of the letters, so it cannot touch another row.
+				const [left, right] = [margin - row.size * 0.05, margin + row.width + row.size * 0.05];
+				const [foot, nib] = [pen[2], Math.min(row.ascent, row.size * 0.36)];
 				context.fillStyle = band;
-				context.roundRect(
-					margin - row.size * 0.09,
-					pen[2] - rise,
-					row.width + row.size * 0.18,
-					rise + row.size * 0.13,
-					row.size * 0.07,
-				);
+				context.moveTo(left + nib * 0.18, foot - nib * 0.9);
+				context.lineTo(right, foot - nib);
+				context.lineTo(right - nib * 0.18, foot - nib * 0.08);
+				context.lineTo(left, foot);
 				context.fill();
 			}
 			if (shadow) {

@@ -1,3 +1,4 @@
+import { FRAME } from '../../../render/frame';
 import { reaching } from '../../paint/finish';
 import { TYPE_ZONE_BOTTOM } from '../../zones';
 import { layerMaker } from '../layers';
@@ -31,10 +32,14 @@ export function pageSet(
 ): StageSet {
 	const { name, colourway: own, partner } = design;
 	const page = PAGES[name];
-	const stock = page.stock(own);
+	const stock = page.stock(own, partner);
 	const inks = reaching(stock.inks, headlineBottom);
 	const top = Math.max(TYPE_ZONE_BOTTOM, headlineBottom) + CLEARANCE;
 	const make = layerMaker([design, seed, lightX, top, side, covered], inks);
-	const behind = page.layers({ make, own, partner, top, side, covered, focus: { x: lightX, y: FOCUS_Y } });
+	const mirrored = side < 0;
+	const focus = { x: mirrored ? FRAME.width - lightX : lightX, y: FOCUS_Y };
+	// Only a drab look has no second colour.
+	const drab = own.hue === partner.hue;
+	const behind = page.layers({ make, own, partner, top, mirrored, covered, focus, drab });
 	return { ...stock, inks, description: page.description, behind, before: [] };
 }

@@ -1,13 +1,19 @@
-import { blended, downwards, fillBox, glow, type Pen, strokeAsFill, TURN } from '../../paint/brush';
+// Lit tubes in a hazy room with a wet floor.
+import { downwards, fillBox, glow, type Pen, smoothStep, strokeAsFill, TURN } from '../../paint/brush';
 import { fade, mix } from '../../paint/colour';
-import { FLOOR_Y, STAGE } from '../../zones';
-import { band, dust, GRAIN, STAGE_BOTTOM } from '../layers';
+import { tileDetail, tileNoise } from '../../paint/noise';
+import { STAGE } from '../../zones';
+import { band, GRAIN, STAGE_BOTTOM } from '../layers';
 import type { Colourway } from '../palettes';
 import type { Layer } from '../types';
-import { ground, type Page, type Sheet } from './page';
+import { ground, layer, type Page, relief, type Sheet, UNGRADED, WALL_FOOT, within } from './page';
 
-/** Adds one tube's shape to the pen's path. */
-type Tube = (pen: Pen) => void;
+interface Tube {
+	/** Adds its shape to the pen's path. */
+	trace(pen: Pen): void;
+	/** 1 is at the lens's focus. One further off is thinner and dimmer. */
+	nearness: number;
+}
 
 function nightOf({ shade }: Colourway): string {
 	return mix(shade, '#020208', 0.6);
@@ -19,73 +25,101 @@ const stock: Page['stock'] = own => ({
 	person: { as: 'silhouette', colour: '#030308' },
 });
 
-function strokeTubes(pen: Pen, tubes: Tube[], width: number, colour: (position: number) => string): void {
-	tubes.forEach((tube, position) => {
-		pen.fillStyle = colour(position);
+function strokeTubes(pen: Pen, tubes: Tube[], width: number, colour: string, strength = 1): void {
+	for (const { trace, nearness } of tubes) {
+		pen.fillStyle = fade(colour, strength * nearness);
 		pen.beginPath();
-		tube(pen);
-		strokeAsFill(pen, width);
+		trace(pen);
+		strokeAsFill(pen, width * nearness);
+	}
+}
+
+function aboveFloor(pen: Pen, draw: () => void): void {
+	within(pen, () => pen.rect(STAGE.x - 100, STAGE.y, STAGE.width + 200, WALL_FOOT - STAGE.y), draw);
+}
+
+function paintRoom(pen: Pen, { own, partner, focus }: Sheet): void {
+	fillBox(pen, STAGE, nightOf(own));
+	glow(pen, -40, 1330, 800, partner.vivid, 0.6);
+	glow(pen, focus.x, 1180, 950, own.vivid, 0.9);
+	glow(pen, focus.x, 1150, 520, own.pale, 0.4);
+	const floor = downwards(pen, [
+		[WALL_FOOT - 14, fade(nightOf(own), 0)],
+		[WALL_FOOT, fade(nightOf(own), 0.5)],
+		[WALL_FOOT + 110, fade(nightOf(own), 0.2)],
+		[STAGE_BOTTOM, fade(nightOf(own), 0.85)],
+	]);
+	fillBox(pen, band(WALL_FOOT - 14), floor);
+	glow(pen, focus.x, WALL_FOOT + 150, 560, mix(own.vivid, own.pale, 0.4), 0.55, 0.4);
+	relief(pen, 6, (x, y) => {
+		if (y < WALL_FOOT) {
+			const smoke = tileDetail(x / 2300 + tileNoise(x / 2900, y / 2900) * 0.1, y / 1500, 4);
+			return -smoothStep(-0.7, 0.9, smoke) * 0.26;
+		}
+		const distance = 500 / (y - WALL_FOOT + 330);
+		return -smoothStep(-0.4, 0.6, tileDetail(((x - 540) / 1500) * distance, distance * 2.4, 4)) * 0.34;
 	});
 }
 
-/** Lit tubes in a haze, and their reflection in a wet floor. They take the two colours in turn. */
 function lit(sheet: Sheet, tubes: Tube[]): Layer[] {
-	const { make, own, partner, focus, top, side } = sheet;
-	const gas = (position: number) => (position % 2 ? partner : own);
-	const haze = ground(sheet, { grain: GRAIN }, pen => {
-		fillBox(pen, STAGE, nightOf(own));
-		glow(pen, 540 - side * 480, 1420, 760, partner.vivid, 0.5);
-		glow(pen, focus.x, 1180, 980, own.vivid, 0.85);
-		glow(pen, focus.x, 1150, 560, own.pale, 0.45);
-		const floor = downwards(pen, [
-			[FLOOR_Y, fade(nightOf(own), 0.35)],
-			[STAGE_BOTTOM, fade(nightOf(own), 0.9)],
-		]);
-		fillBox(pen, band(FLOOR_Y), floor);
+	const { own, top, drab } = sheet;
+	const gas = mix(own.vivid, own.pale, 0.25);
+	const room = ground(sheet, { grain: GRAIN + 1 }, pen => paintRoom(pen, sheet));
+	const bloom = layer(sheet, 'bloom', 0.55, top - 80, { resolution: 0.2, blur: 18 }, pen => {
+		aboveFloor(pen, () => {
+			strokeTubes(pen, tubes, 120, own.vivid, 0.25);
+			strokeTubes(pen, tubes, 40, gas);
+		});
+		pen.transform(1, 0, 0, -0.8, 0, WALL_FOOT * 1.8);
+		aboveFloor(pen, () => strokeTubes(pen, tubes, 30, mix(gas, own.pale, 0.5), 0.6));
 	});
-	const bloom = make.still('bloom', 0.6, band(top - 80), { resolution: 0.2, blur: 20 }, pen => {
-		strokeTubes(pen, tubes, 46, position => gas(position).vivid);
-		pen.clearRect(STAGE.x - 100, FLOOR_Y, STAGE.width + 200, 500);
-		pen.beginPath();
-		pen.rect(STAGE.x - 100, FLOOR_Y, STAGE.width + 200, 500);
-		pen.clip();
-		pen.transform(1, 0, 0, -0.6, 0, FLOOR_Y * 1.6);
-		strokeTubes(pen, tubes, 26, position => fade(mix(gas(position).vivid, gas(position).pale, 0.4), 0.7));
-	});
-	const glass = make.still('tubes', 0.6, band(top - 20, FLOOR_Y), { resolution: 0.6, under: null }, pen => {
-		strokeTubes(pen, tubes, 20, position => mix(gas(position).vivid, gas(position).pale, 0.35));
-		blended(pen, 'source-atop', () => strokeTubes(pen, tubes, 9, () => '#ffffff'));
-	});
-	return [haze, { ...bloom, shimmer: 0.4 }, glass, dust(make, own.pale, 2)];
+	const glass = layer(sheet, 'tubes', 0.55, top - 20, { ...UNGRADED, resolution: 0.6 }, pen =>
+		aboveFloor(pen, () => {
+			strokeTubes(pen, tubes, 19, mix(gas, own.pale, 0.4), 0.6);
+			strokeTubes(pen, tubes, 10, '#ffffff');
+		}),
+	);
+	const strength = drab ? 0.4 : 1;
+	return [room, { ...bloom, shimmer: 0.25, opacity: strength }, { ...glass, opacity: strength }];
 }
 
 function neon(description: string, tubesOf: (sheet: Sheet) => Tube[]): Page {
 	return { description, floor: true, stock, layers: sheet => lit(sheet, tubesOf(sheet)) };
 }
 
+function straight(nearness: number, from: readonly [number, number], to: readonly [number, number]): Tube {
+	return {
+		nearness,
+		trace(pen) {
+			pen.moveTo(...from);
+			pen.lineTo(...to);
+		},
+	};
+}
+
+const RECEDING = [1, 0.74, 0.55, 0.41];
+
 export const NEON_PAGES = {
-	halo: neon('a ring of neon in the dark', ({ focus, top }) =>
-		[490, 420].map(radius => pen => pen.arc(focus.x, top + 510, radius, 0, TURN)),
+	halo: neon('a ring of neon in a haze', ({ focus, top }) => [
+		{ nearness: 1, trace: pen => pen.arc((focus.x + 540) / 2, top + 480, 450, 0, TURN) },
+	]),
+	portal: neon('a corridor of neon frames', ({ top }) =>
+		RECEDING.map(nearness => ({
+			nearness,
+			trace: pen => pen.roundRect(540 - 470 * nearness, 1250 - (1220 - top) * nearness, 940 * nearness, 1600, 26),
+		})),
 	),
-	portal: neon('a corridor of neon arches', ({ top }) =>
-		[0, 1, 2].map(step => pen => {
-			const half = 480 - step * 105;
-			pen.roundRect(540 - half, top + 20 + step * 105, half * 2, 1600, [half * 0.5, half * 0.5, 0, 0]);
-		}),
+	bars: neon('two rows of upright neon tubes', ({ top }) =>
+		RECEDING.slice(0, 3).flatMap(nearness =>
+			[-470, 470].map(offset => {
+				const x = 540 + offset * nearness;
+				return straight(nearness, [x, 1250 - (1220 - top) * nearness], [x, WALL_FOOT]);
+			}),
+		),
 	),
-	bars: neon('upright bars of neon', ({ top }) =>
-		[-470, -290, 290, 470].map(offset => pen => {
-			pen.moveTo(540 + offset, top + 20 + (470 - Math.abs(offset)) * 0.9);
-			pen.lineTo(540 + offset, FLOOR_Y - 20);
-		}),
-	),
-	prism: neon('a triangle of neon', ({ focus, top }) =>
-		[0, 1].map(step => pen => {
-			const half = 660 - step * 130;
-			pen.moveTo(focus.x - half, FLOOR_Y - 50 - step * 70);
-			pen.lineTo(focus.x, top + 20 + step * 130);
-			pen.lineTo(focus.x + half, FLOOR_Y - 50 - step * 70);
-			pen.closePath();
-		}),
-	),
+	leaning: neon('neon tubes leaning on a wall', ({ top }) => [
+		straight(1, [620, WALL_FOOT], [1040, top + 30]),
+		straight(0.8, [800, WALL_FOOT], [1220, top + 30]),
+		straight(0.8, [-130, WALL_FOOT], [290, top + 30]),
+	]),
 } satisfies Record<string, Page>;

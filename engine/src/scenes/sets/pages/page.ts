@@ -1,12 +1,14 @@
 import type { Point } from '../../figure';
-import { oval, type Pen, polygon, TURN } from '../../paint/brush';
+import { at, blended, downwards, field, fillBox, type Pen } from '../../paint/brush';
+import { channelsOf, fade } from '../../paint/colour';
 import type { Finish, Painter } from '../../paint/picture';
+import { FRAME } from '../../../render/frame';
 import { STAGE } from '../../zones';
-import type { LayerMaker } from '../layers';
+import { band, GRAIN, type LayerMaker, STAGE_BOTTOM } from '../layers';
 import type { Colourway } from '../palettes';
 import type { Layer, StageSet } from '../types';
 
-/** What a page is drawn from. */
+/** What a page is drawn from. Pages are designed with the person on the right, and mirrored if they are not. */
 export interface Sheet {
 	make: LayerMaker;
 	own: Colourway;
@@ -16,59 +18,90 @@ export interface Sheet {
 	focus: Point;
 	/** Above this is type, which only the page's ground may lie behind. */
 	top: number;
-	/** 1 if the page's weight is on the right, and -1 if on the left. */
-	side: 1 | -1;
+	mirrored: boolean;
 	/** An inset will hide most of the page. */
 	covered: boolean;
+	/** It shows the buyer's life before the product, so its sun is behind cloud. */
+	drab: boolean;
 }
 
-/** A designed background, as on a poster or in a magazine, where other sets are places. */
+/** A background built in a studio or on a table, where other sets are places. */
 export interface Page {
 	description: string;
 	/** It has a floor, at the usual height. */
 	floor?: true;
-	stock(own: Colourway): Pick<StageSet, 'inks' | 'lighting' | 'person'>;
+	stock(own: Colourway, partner: Colourway): Pick<StageSet, 'inks' | 'lighting' | 'person'>;
 	layers(sheet: Sheet): Layer[];
 }
 
-/** For hard edges, which the usual half size would soften. */
-export const CRISP: Finish = { resolution: 0.75 };
+/** Where a studio's floor meets its wall, a few steps behind the person. */
+export const WALL_FOOT = 1450;
+
+/** For a page that keeps its own contrast above `top`, since the grade would smear a hard edge just below the type. */
+export const UNGRADED: Finish = { under: null };
+
+/** A layer from one side of the stage to the other. */
+export function layer(
+	sheet: Sheet,
+	name: string,
+	depth: number,
+	from: number,
+	finish: Finish,
+	painter: Painter,
+): Layer {
+	return sheet.make.still(name, depth, band(from), finish, (pen, random) =>
+		at(pen, sheet.mirrored ? FRAME.width : 0, 0, () => painter(pen, random), { flip: sheet.mirrored }),
+	);
+}
 
 /** The layer that fills the frame. */
-export function ground({ make }: Sheet, finish: Finish, painter: Painter): Layer {
-	return make.still('ground', 0.4, STAGE, finish, painter);
-}
-
-/** A star round the origin. With four points and a small `waist` it is a sparkle. */
-export function star(pen: Pen, radius: number, points: number, waist: number): void {
-	const corners = Array.from({ length: points * 2 }, (_, corner) => {
-		const [angle, reach] = [(corner / points / 2) * TURN, corner % 2 ? radius * waist : radius];
-		return [Math.sin(angle) * reach, -Math.cos(angle) * reach] as const;
-	});
-	polygon(pen, corners);
-}
-
-/** A printer's dot screen over the stage. `cover` is from 0 to 1 at each point. */
-export function halftone(pen: Pen, pitch: number, cover: (x: number, y: number) => number): void {
-	for (let row = 0, y = STAGE.y; y < STAGE.y + STAGE.height + pitch; row++, y += pitch / 2) {
-		for (let x = STAGE.x + (row % 2) * (pitch / 2); x < STAGE.x + STAGE.width + pitch; x += pitch) {
-			const radius = cover(x, y) * pitch * 0.52;
-			if (radius > 0.8) {
-				oval(pen, x, y, radius);
-			}
+export function ground(sheet: Sheet, finish: Finish, painter: Painter): Layer {
+	return layer(sheet, 'ground', 0.55, STAGE.y, { grain: GRAIN, ...finish }, (pen, random) => {
+		void painter(pen, random);
+		if (sheet.drab) {
+			const gloom = downwards(pen, [
+				[sheet.top, fade(sheet.own.deep, 0)],
+				[sheet.top + 500, fade(sheet.own.deep, 0.2)],
+				[STAGE_BOTTOM, fade(sheet.own.deep, 0.55)],
+			]);
+			fillBox(pen, STAGE, gloom);
 		}
-	}
+	});
 }
 
-/** Places down both sides of the frame, below the type, for small ornaments. */
-export function margins(top: number): Point[] {
-	const spots = [
-		[70, 0.06],
-		[1000, 0.14],
-		[1030, 0.52],
-		[50, 0.7],
-		[420, 0.93],
-		[900, 0.9],
-	] as const;
-	return spots.map(([x, share]) => ({ x, y: top + 40 + share * (1840 - top) }));
+/** Runs `draw` inside the path that `outline` traces. */
+export function within(pen: Pen, outline: () => void, draw: () => void): void {
+	pen.save();
+	pen.beginPath();
+	outline();
+	pen.clip();
+	draw();
+	pen.restore();
+}
+
+/** Runs `draw` out of focus. */
+export function softly(pen: Pen, blur: number, draw: () => void): void {
+	pen.save();
+	pen.filter = `blur(${blur}px)`;
+	draw();
+	pen.restore();
+}
+
+/** Lightens (toward 1) and darkens (toward -1) what is painted, as a surface that is not flat takes the light. */
+export function relief(pen: Pen, step: number, level: (x: number, y: number) => number): void {
+	blended(pen, 'hard-light', () =>
+		field(pen, STAGE, step, (x, y) => {
+			const grey = 128 + 127 * level(x, y);
+			return [grey, grey, grey, 1];
+		}),
+	);
+}
+
+/** Shade that deepens away from a point. */
+export function falloff(pen: Pen, { x, y }: Point, colour: string, strength: number): void {
+	const [red, green, blue] = channelsOf(colour);
+	field(pen, STAGE, 20, (across, down) => {
+		const distance = ((across - x) / 950) ** 2 + ((down - y) / 1050) ** 2;
+		return [red, green, blue, strength * (1 - Math.exp(-distance))];
+	});
 }

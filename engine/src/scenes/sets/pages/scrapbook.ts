@@ -1,185 +1,179 @@
+// Paper and cloth on a table by a window, seen from above.
 import type { Box } from '../../../geometry';
 import type { Random } from '../../../random';
-import { at, field, fillBox, line, type Pen, polygon, roughNoise, strokeAsFill } from '../../paint/brush';
-import { fade, mix } from '../../paint/colour';
+import { at, blended, downwards, field, fillBox, type Pen, polygon, roughNoise, smoothStep } from '../../paint/brush';
+import { channelsOf, fade, mix } from '../../paint/colour';
+import { tileDetail } from '../../paint/noise';
 import { STAGE } from '../../zones';
-import { band, GRAIN } from '../layers';
+import { stem, twig } from '../flora';
+import { band, GRAIN, STAGE_BOTTOM } from '../layers';
 import type { Colourway } from '../palettes';
 import type { Layer } from '../types';
-import { CRISP, ground, margins, type Page, type Sheet, star } from './page';
+import { falloff, ground, layer, type Page, relief, type Sheet, softly, UNGRADED } from './page';
 
-const NOTEPAPER = '#fbf6ea';
+const NOTEPAPER = '#f7f1e3';
+const LINEN = '#e6dcc8';
 const KRAFT = '#d2ac7c';
 const PEN_INK = '#221a14';
+const WARM_SHADE = '#3a2410';
 
-function on(paper: string): Page['stock'] {
-	return own => ({
-		inks: { text: PEN_INK, accent: paper === KRAFT ? own.shade : own.deep, ground: paper },
-		lighting: { dark: own.shade, mid: own.deep, light: own.pale },
-		person: { as: 'print', colour: mix(own.shade, own.deep, 0.3) },
-	});
+type Arrangement = (pen: Pen, sheet: Sheet, random: Random) => void;
+
+/** Dyed paper is never as bright as ink. */
+function dyed({ vivid, pale }: Colourway): string {
+	return mix(mix(vivid, pale, 0.3), '#c8b89c', 0.18);
 }
 
-function sugarPaper({ vivid, pale }: Colourway): string {
-	return mix(vivid, pale, 0.4);
+/** Lights a surface of this height from the upper right. */
+function rake(pen: Pen, step: number, height: (x: number, y: number) => number): void {
+	relief(pen, step, (x, y) => height(x - step, y + step) - height(x, y));
 }
 
-/** Soft creases, as in a sheet that has been handled. */
-function crumple(pen: Pen, random: Random): void {
-	const noise = roughNoise(random, 3);
-	field(pen, STAGE, 8, (x, y) => [70, 45, 20, Math.abs(noise(x / 380, y / 380)) * 0.075]);
+/** Flat facets between sharp creases, as in a sheet that has been balled up and smoothed out. */
+function crumple(pen: Pen, random: Random, depth: number): void {
+	for (let crease = 0; crease < 260; crease++) {
+		const length = 50 + random.next() ** 3 * 420;
+		const fold = () => {
+			for (const side of [-1, 1]) {
+				const [width, tone] = [side * length * random.between(0.3, 0.7), side > 0 ? WARM_SHADE : '#ffffff'];
+				pen.fillStyle = downwards(pen, [
+					[0, fade(tone, depth * (side > 0 ? 0.11 : 0.16))],
+					[width, fade(tone, 0)],
+				]);
+				polygon(pen, [
+					[-length, 0],
+					[length, 0],
+					[length * random.between(-0.7, 0.7), width],
+				]);
+			}
+		};
+		at(pen, random.between(-100, 1180), random.between(0, STAGE_BOTTOM), fold, { angle: random.between(-1.2, 1.9) });
+	}
 }
 
-/** A piece torn from a sheet, with the white of its core showing round it. */
+/** A piece torn from a sheet, with the white of its core showing here and there. */
 function tornPiece(pen: Pen, random: Random, { x, y, width, height }: Box, colour: string, angle: number): void {
-	const noise = roughNoise(random, 5);
+	const noise = roughNoise(random, 6);
 	const outline = (spread: number) =>
-		Array.from({ length: 480 }, (_, step) => {
-			const [edge, share] = [Math.floor(step / 120), (step % 120) / 60 - 1];
-			const ragged = spread * (1 + noise(step / 17, 9)) + noise(step / 34, 0) * 13;
+		Array.from({ length: 640 }, (_, step) => {
+			const [edge, share] = [Math.floor(step / 160), (step % 160) / 80 - 1];
+			const ragged = spread * Math.max(0.1, 0.7 + 1.4 * noise(step / 45, 9)) + noise(step / 70, 0) * 16;
 			const [outward, along] = [edge % 3 ? 1 : -1, edge < 2 ? share : -share];
 			return edge % 2
 				? ([outward * (width / 2 + ragged), (along * height) / 2] as const)
 				: ([(along * width) / 2, outward * (height / 2 + ragged)] as const);
 		});
 	const draw = () => {
-		pen.fillStyle = fade(PEN_INK, 0.16);
-		at(pen, 5, 9, () => polygon(pen, outline(11)));
-		pen.fillStyle = '#fffdf6';
-		polygon(pen, outline(10));
+		const core = outline(11);
+		pen.fillStyle = fade(WARM_SHADE, 0.4);
+		softly(pen, 5, () => at(pen, -8, 10, () => polygon(pen, core)));
+		pen.fillStyle = '#fbf7ec';
+		polygon(pen, core);
 		pen.fillStyle = colour;
 		polygon(pen, outline(0));
 	};
 	at(pen, x + width / 2, y + height / 2, draw, { angle });
 }
 
-/** A strip of paper tape, centred on the origin. */
-export function tape(pen: Pen, colour: string): void {
+/** A strip of masking tape, centred on the origin. */
+export function tape(pen: Pen): void {
 	const end = (side: number) =>
-		[0, 1, 2, 3, 4, 5, 6].map(tooth => [side * (115 + (tooth % 2) * 9), side * (tooth * 11 - 33)] as const);
-	pen.fillStyle = fade(colour, 0.85);
+		[0, 5, 2, 9, 6, 8, 13].map((tear, tooth) => [side * (112 + tear), side * (tooth * 10 - 30)] as const);
+	pen.fillStyle = fade(WARM_SHADE, 0.12);
+	at(pen, -1, 3, () => polygon(pen, [...end(1), ...end(-1)]));
+	pen.fillStyle = fade('#eadbb4', 0.82);
 	polygon(pen, [...end(1), ...end(-1)]);
 }
 
-const DOODLES: ((pen: Pen) => void)[] = [
-	pen => {
-		star(pen, 40, 5, 0.48);
-	},
-	pen => {
-		pen.beginPath();
-		pen.moveTo(0, 36);
-		pen.bezierCurveTo(-76, -14, -22, -58, 0, -16);
-		pen.bezierCurveTo(26, -60, 72, -8, -4, 40);
-		strokeAsFill(pen, 8);
-	},
-	pen =>
-		[-0.7, 0, 0.7].forEach(angle =>
-			at(
-				pen,
-				0,
-				44,
-				() =>
-					line(pen, 8, [
-						[0, -36],
-						[0, -84],
-					]),
-				{ angle },
-			),
-		),
-];
+function weave(pen: Pen, random: Random): void {
+	for (let thread = 0; thread < 2600; thread++) {
+		const [x, y] = [STAGE.x - 200 + random.next() * 1540, STAGE.y - 200 + random.next() * 2200];
+		const length = random.between(90, 520);
+		pen.fillStyle = thread % 4 < 2 ? 'rgba(255,255,255,0.2)' : 'rgba(70,50,20,0.08)';
+		pen.fillRect(x, y, thread % 2 ? length : 2.5, thread % 2 ? 2.5 : length);
+	}
+}
 
-/** Marks in felt pen, which jitter as drawn animation does. */
-function doodles({ make, top, own }: Sheet): Layer[] {
-	return margins(top).map(({ x, y }, position) => {
-		const box = { x: x - 70, y: y - 70, width: 140, height: 140 };
-		const doodle = make.still(
-			`doodle ${position}`,
-			0.8 + position * 0.03,
-			box,
-			{ ...CRISP, under: null },
-			(pen, random) => {
-				pen.fillStyle = own.deep;
-				at(pen, x, y, () => random.pick(DOODLES)(pen), { angle: random.between(-0.4, 0.4) });
-			},
-		);
-		return { ...doodle, pulse: 0.12 };
+/** Watercolour, which dries darkest at its edge. */
+function paintWash(pen: Pen, { own, top }: Sheet, random: Random): void {
+	const [shift, [red, green, blue]] = [random.next(), channelsOf(mix(own.vivid, own.deep, 0.12))];
+	field(pen, band(top), 4, (x, y) => {
+		const wet = tileDetail(x / 2000 + shift, y / 1300, 5);
+		const inside = y - top - 130 + (x - 540) * 0.1 + wet * 55;
+		const pigment =
+			0.52 + 0.2 * tileDetail(x / 2600, y / 2600 + shift, 3, 0.5) + 0.26 * Math.exp(-Math.abs(inside) / 22);
+		return [red, green, blue, smoothStep(0, 6, inside) * pigment];
 	});
 }
 
-function pasted(sheet: Sheet, colour: string): Layer {
-	const { make, partner, top, side } = sheet;
-	return make.still('pasted', 0.6, band(top - 30), { ...CRISP, grain: GRAIN, under: null }, (pen, random) => {
-		const scrap = { x: 240 - side * 300, y: 1300, width: 600, height: 480 };
-		tornPiece(pen, random, scrap, sugarPaper(partner), -side * 0.14);
-		tornPiece(pen, random, { x: 130 + side * 30, y: top + 70, width: 820, height: 1640 - top }, colour, side * 0.035);
-		at(pen, 540 + side * 400, top + 100, () => tape(pen, partner.pale), { angle: side * 0.6 });
+/** The shadow of a plant on the windowsill, which lies across everything on the table. */
+function windowShade(sheet: Sheet): Layer {
+	const { top, own } = sheet;
+	const tone = mix(own.deep, own.shade, 0.6);
+	const shade = layer(sheet, 'window', 0.8, top, { ...UNGRADED, resolution: 0.2, blur: 8 }, (pen, random) => {
+		pen.fillStyle = downwards(pen, [
+			[top + 40, fade(tone, 0)],
+			[top + 260, fade(tone, 0.22)],
+			[STAGE_BOTTOM, fade(tone, 0.26)],
+		]);
+		for (const [y, angle] of [
+			[1500, -0.75],
+			[1780, -0.55],
+			[1980, -0.15],
+		] as const) {
+			stem(pen, random, -170, y, twig(random.between(680, 860), angle, -0.4));
+		}
 	});
+	return { ...shade, sway: 14 };
 }
 
-function ruled(sheet: Sheet, across: number, down: number): Layer {
-	return ground(sheet, { resolution: 0.6, grain: GRAIN - 2 }, (pen, random) => {
-		fillBox(pen, STAGE, NOTEPAPER);
-		pen.fillStyle = fade(sheet.own.vivid, 0.24);
-		for (let x = STAGE.x + 200; x < STAGE.x + STAGE.width + 200; x += across) {
-			pen.fillRect(x % STAGE.width, STAGE.y, 2.5, STAGE.height);
-		}
-		for (let y = STAGE.y; y < STAGE.y + STAGE.height; y += down) {
-			pen.fillRect(STAGE.x, y, STAGE.width, 2.5);
-		}
-		crumple(pen, random);
-	});
+function table(description: string, surface: string, arrange: Arrangement): Page {
+	const cloth = (own: Colourway, partner: Colourway) => mix(surface, own.pale, own.hue === partner.hue ? 0.8 : 0);
+	return {
+		description,
+		stock: (own, partner) => ({
+			inks: { text: PEN_INK, accent: own.shade, ground: cloth(own, partner) },
+			lighting: { dark: mix(own.shade, WARM_SHADE, 0.5), mid: own.deep, light: own.pale },
+			person: { as: 'shadow', colour: mix(own.shade, PEN_INK, 0.4) },
+		}),
+		layers: sheet => [
+			ground(sheet, { resolution: 0.6, grain: GRAIN + 2 }, (pen, random) => {
+				fillBox(pen, STAGE, cloth(sheet.own, sheet.partner));
+				arrange(pen, sheet, random);
+				blended(pen, 'soft-light', () => falloff(pen, { x: 800, y: 620 }, '#000000', 0.5));
+			}),
+			windowShade(sheet),
+		],
+	};
+}
+
+function pasted(pen: Pen, { top }: Sheet, random: Random, colour: string): void {
+	tornPiece(pen, random, { x: 110, y: top + 70, width: 1200, height: 1500 }, colour, -0.06);
+	at(pen, 880, top + 44, () => tape(pen), { angle: 0.12 });
 }
 
 export const SCRAPBOOK_PAGES = {
-	squared: {
-		description: 'torn paper on a squared notebook',
-		stock: on(NOTEPAPER),
-		layers: sheet => [ruled(sheet, 67, 67), pasted(sheet, sugarPaper(sheet.own)), ...doodles(sheet)],
-	},
-	kraft: {
-		description: 'torn paper on brown card',
-		stock: on(KRAFT),
-		layers: sheet => [
-			ground(sheet, { grain: GRAIN + 3 }, (pen, random) => {
-				fillBox(pen, STAGE, KRAFT);
-				crumple(pen, random);
-			}),
-			pasted(sheet, mix(sheet.own.pale, sheet.own.vivid, 0.2)),
-			...doodles(sheet),
-		],
-	},
-	gingham: {
-		description: 'a note on a gingham cloth',
-		stock: on(NOTEPAPER),
-		layers(sheet) {
-			const { make, own, top, side } = sheet;
-			const cloth = ground(sheet, { resolution: 0.6, grain: GRAIN, under: null }, (pen, random) => {
-				fillBox(pen, STAGE, NOTEPAPER);
-				const weave = () => {
-					pen.fillStyle = fade(own.vivid, 0.42);
-					for (let stripe = -1300; stripe < 1300; stripe += 150) {
-						pen.fillRect(stripe, -1300, 75, 2600);
-						pen.fillRect(-1300, stripe, 2600, 75);
-					}
-				};
-				at(pen, 540, 960, weave, { angle: side * 0.16 });
-				crumple(pen, random);
-			});
-			const note = make.still('note', 0.4, band(90, top + 60), { ...CRISP, under: null }, (pen, random) =>
-				tornPiece(pen, random, { x: -160, y: 160, width: 1400, height: top - 170 }, NOTEPAPER, -side * 0.015),
-			);
-			return [cloth, note];
-		},
-	},
-	diary: {
-		description: 'a torn page of a diary',
-		stock: on(NOTEPAPER),
-		layers(sheet) {
-			const { make, own, top, side } = sheet;
-			const lower = make.still('lower', 0.6, band(top - 30), { ...CRISP, grain: GRAIN, under: null }, (pen, random) =>
-				tornPiece(pen, random, { x: -260, y: top + 70, width: 1600, height: 1500 }, sugarPaper(own), side * 0.06),
-			);
-			return [ruled(sheet, STAGE.width, 74), lower, ...doodles(sheet)];
-		},
-	},
+	linen: table('torn paper on linen, in window light', LINEN, (pen, sheet, random) => {
+		weave(pen, random);
+		pasted(pen, sheet, random, dyed(sheet.own));
+		rake(pen, 10, (x, y) => tileDetail((x + y) / 2600, (y - x) / 7000, 3, 0.4) * 0.7);
+	}),
+	kraft: table('torn paper on creased brown paper, in window light', KRAFT, (pen, sheet, random) => {
+		pasted(pen, sheet, random, mix(sheet.own.pale, dyed(sheet.own), 0.35));
+		crumple(pen, random, 0.8);
+	}),
+	diary: table('a torn page of a diary, in window light', NOTEPAPER, (pen, sheet, random) => {
+		pen.fillStyle = fade(sheet.own.deep, 0.13);
+		for (let y = STAGE.y; y < STAGE_BOTTOM; y += 74) {
+			pen.fillRect(STAGE.x, y, STAGE.width, 2);
+		}
+		const { top, own, partner } = sheet;
+		tornPiece(pen, random, { x: -260, y: top + 70, width: 1600, height: 1500 }, dyed(own), -0.06);
+		tornPiece(pen, random, { x: -300, y: 1690, width: 1600, height: 500 }, mix(partner.pale, LINEN, 0.5), 0.1);
+		crumple(pen, random, 0.4);
+	}),
+	wash: table('a wash of watercolour on rough paper, in window light', NOTEPAPER, (pen, sheet, random) => {
+		paintWash(pen, sheet, random);
+		rake(pen, 4, (x, y) => tileDetail((x + y * 0.3) / 130, (y - x * 0.3) / 130, 1) * 0.035);
+	}),
 } satisfies Record<string, Page>;

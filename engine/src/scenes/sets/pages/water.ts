@@ -1,152 +1,147 @@
-import { createNoise2D } from 'simplex-noise';
-import type { Random } from '../../../random';
-import { downwards, field, fillBox, glow, oval, type Pen, smoothStep, strokeAsFill, TURN } from '../../paint/brush';
-import { channelsOf, fade, mix } from '../../paint/colour';
-import { lerp } from '../../../geometry';
+// A pale studio with nothing in it but light that has passed through glass.
+import { across, at, blended, downwards, field, fillBox, glow, type Pen, smoothStep } from '../../paint/brush';
+import { blend, channelsOf, fade, mix } from '../../paint/colour';
+import { tileNoise } from '../../paint/noise';
+import type { Painter } from '../../paint/picture';
 import { STAGE } from '../../zones';
-import { GRAIN, STAGE_BOTTOM } from '../layers';
+import { band, GRAIN, STAGE_BOTTOM } from '../layers';
 import type { Colourway } from '../palettes';
 import type { Layer } from '../types';
-import { ground, margins, type Page, type Sheet } from './page';
+import { paintCaustics } from './caustics';
+import { ground, layer, type Page, type Sheet, UNGRADED, WALL_FOOT } from './page';
+
+const DAYLIGHT = '#fffdf6';
+const SPECTRUM = ['#ff9c80', '#ffd890', '#fffbe0', '#d0fff0', '#8cd0ff', '#b8a8ff'];
+const RIB = 56;
 
 function mist({ pale }: Colourway): string {
-	return mix(pale, '#ffffff', 0.5);
+	return mix(pale, '#f6f5f2', 0.68);
+}
+
+/** The wall out of the light: deep enough for that light, and a white product, to show. */
+function dusk({ vivid, pale, deep }: Colourway): string {
+	return mix(mix(pale, vivid, 0.3), mix(deep, '#9aa0a6', 0.72), 0.4);
 }
 
 const stock: Page['stock'] = own => ({
-	inks: { text: own.shade, accent: own.deep, ground: mist(own) },
-	lighting: { dark: own.deep, mid: mix(own.vivid, own.pale, 0.5), light: mist(own) },
-	person: { as: 'print', colour: mix(own.deep, own.shade, 0.6) },
+	inks: { text: own.shade, accent: mix(own.deep, own.shade, 0.35), ground: mist(own) },
+	lighting: { dark: mix(own.deep, '#50565c', 0.5), mid: dusk(own), light: mist(own) },
+	person: { as: 'shadow', colour: mix(own.deep, own.shade, 0.9) },
 });
 
-/** Pale behind the type, and deep enough lower down for a white product to stand out. */
-function paintDepths(pen: Pen, { own, partner, top, side }: Sheet): void {
-	const depths = downwards(pen, [
+function paintWall(pen: Pen, { own, top }: Sheet): void {
+	const wall = downwards(pen, [
 		[0, mist(own)],
-		[top - 140, own.pale],
-		[top + 420, mix(own.vivid, own.pale, 0.5)],
-		[STAGE_BOTTOM, mix(own.vivid, own.pale, 0.12)],
+		[top - 200, mix(mist(own), dusk(own), 0.35)],
+		[top + 420, dusk(own)],
 	]);
-	fillBox(pen, STAGE, depths);
-	glow(pen, 540 + side * 620, 420, 760, partner.pale, 0.8);
+	fillBox(pen, STAGE, wall);
+	glow(pen, 1150, 250, 1100, DAYLIGHT, 0.7);
 }
 
-/** The net of light that ripples throw on the floor of a pool: bright where two cells of a warped grid meet. */
-function paintCaustics(pen: Pen, random: Random, cell: number): void {
-	const noise = createNoise2D(random.next);
-	const jitter = Array.from({ length: 512 }, () => random.next());
-	field(pen, STAGE, 4, (x, y) => {
-		const u = 20 + x / cell + noise(x / 260, y / 260) * 0.26;
-		const v = 20 + (y / cell) * 1.25 + noise(y / 260 + 40, x / 260) * 0.26;
-		let [nearest, next] = [9, 9];
-		for (let neighbour = 0; neighbour < 9; neighbour++) {
-			const [column, row] = [Math.floor(u) + (neighbour % 3) - 1, Math.floor(v) + Math.floor(neighbour / 3) - 1];
-			const slot = (column * 31 + row * 17) % 256;
-			const distance = (column + (jitter[slot] ?? 0) - u) ** 2 + (row + (jitter[slot + 256] ?? 0) - v) ** 2;
-			[nearest, next] = distance < nearest ? [distance, nearest] : [nearest, Math.min(next, distance)];
-		}
-		const edge = Math.sqrt(next) - Math.sqrt(nearest);
-		const brightness = 0.62 * Math.exp(-edge * 24) + 0.3 * Math.exp(-edge * 5);
-		return [255, 255, 255, brightness * (0.25 + nearest * 1.5) * (0.35 + 0.65 * smoothStep(300, 900, y))];
+function paintFloor(pen: Pen, { own, focus }: Sheet): void {
+	const floor = downwards(pen, [
+		[WALL_FOOT - 10, fade(mist(own), 0)],
+		[WALL_FOOT + 10, mix(mist(own), dusk(own), 0.4)],
+		[STAGE_BOTTOM, dusk(own)],
+	]);
+	fillBox(pen, band(WALL_FOOT - 10), floor);
+	glow(pen, focus.x - 120, WALL_FOOT + 170, 760, DAYLIGHT, 0.6, 0.22);
+}
+
+/** Pools of colour seen through fluted glass, each rib of which squeezes a wider view. */
+function paintReeds(pen: Pen, { own, partner, top, focus }: Sheet): void {
+	const [light, deep] = [channelsOf(mist(own)), channelsOf(mix(own.vivid, dusk(own), 0.5))];
+	const [other, white] = [channelsOf(mix(partner.pale, partner.vivid, 0.2)), channelsOf(DAYLIGHT)];
+	// The ribs are upright, so they need far fewer samples down than across.
+	const stretch = 8;
+	pen.save();
+	pen.scale(1, stretch);
+	field(pen, { ...STAGE, y: STAGE.y / stretch, height: STAGE.height / stretch }, 2, (x, row) => {
+		const [y, rib] = [row * stretch, (((x + 1000) % RIB) / RIB) * 2 - 1];
+		const seenX = x + rib * 150;
+		const depth = smoothStep(top - 380, top + 520, y + tileNoise(seenX / 3400, y / 4200) * 330);
+		const tint = smoothStep(620, 60, Math.hypot(seenX - 60, (y - 1250) * 0.8));
+		const sun = smoothStep(560, 0, Math.hypot(seenX - focus.x, (y - 1000) * 0.8));
+		const gleam = smoothStep(0.72, 0.95, rib) * (0.2 + 0.3 * depth);
+		const seen = blend(blend(light, deep, depth + smoothStep(-0.6, -1, rib) * 0.16), other, tint * 0.85);
+		const [red, green, blue] = blend(seen, white, Math.max(sun * 0.75, gleam));
+		return [red, green, blue, 1];
 	});
+	pen.restore();
 }
 
-function caustics({ make }: Sheet, cell: number, depth: number, drift: number): Layer {
-	const net = make.still(`caustics ${cell}`, depth, STAGE, { resolution: 0.3, under: null }, (pen, random) =>
-		paintCaustics(pen, random, cell),
-	);
-	return { ...net, drift: { x: drift, y: 0 }, sway: 14, shimmer: 0.45 };
+/** A ray from the origin along the x axis, which widens by `spread` radians and fades out. */
+function ray(pen: Pen, colours: string[], length: number, spread: number, strength: number): void {
+	const fan = pen.createConicGradient(-spread / 2, 0, 0);
+	const stops = [fade(colours[0] ?? DAYLIGHT, 0), ...colours.map(colour => fade(colour, strength)), fade(DAYLIGHT, 0)];
+	stops.forEach((colour, stop) => fan.addColorStop(((stop / (stops.length - 1)) * spread) / (2 * Math.PI), colour));
+	fillBox(pen, { x: 0, y: -length * spread, width: length, height: 2 * length * spread }, fan);
 }
 
-function paintBubble(pen: Pen, x: number, y: number, radius: number, { deep }: Colourway): void {
-	const skin = pen.createRadialGradient(x - radius * 0.12, y - radius * 0.12, radius * 0.5, x, y, radius);
-	skin.addColorStop(0, fade('#ffffff', 0.05));
-	skin.addColorStop(0.72, fade(deep, 0.16));
-	skin.addColorStop(0.93, fade('#ffffff', 0.45));
-	skin.addColorStop(1, fade('#ffffff', 0.85));
-	pen.fillStyle = skin;
-	oval(pen, x, y, radius);
-	glow(pen, x + radius * 0.36, y + radius * 0.45, radius * 0.45, '#ffffff', 0.65, 0.7);
-	pen.fillStyle = fade('#ffffff', 0.9);
-	oval(pen, x - radius * 0.42, y - radius * 0.52, radius * 0.2, radius * 0.09, -0.7);
-}
-
-function bubbles({ make, own, top }: Sheet): Layer[] {
-	return margins(top + 160).map(({ x, y }, position) => {
-		const radius = 60 + ((position * 53) % 110);
-		const box = { x: x - radius - 90, y: y - radius - 90, width: 2 * radius + 180, height: 2 * radius + 180 };
-		const cluster = make.still(
-			`bubble ${position}`,
-			0.7 + position * 0.15,
-			box,
-			{ resolution: 0.7, under: null },
-			pen => {
-				paintBubble(pen, x, y, radius, own);
-				paintBubble(pen, x + (x < 540 ? 1 : -1) * (radius + 30), y - radius * 0.7, 28, own);
-			},
-		);
-		return { ...cluster, drift: { x: 0, y: -22 }, sway: 12 };
+/** Light on the wall, which drifts and breathes. It only brightens, so it cannot spoil dark type. */
+function playOfLight(sheet: Sheet, painter: Painter): Layer {
+	const from = sheet.top - 260;
+	const light = layer(sheet, 'light', 0.7, from, { ...UNGRADED, resolution: 0.3, blur: 3 }, (pen, random) => {
+		at(pen, 0, 0, () => painter(pen, random));
+		const arrival = downwards(pen, [
+			[from, '#000000'],
+			[from + 320, fade('#000000', 0)],
+		]);
+		blended(pen, 'destination-out', () => fillBox(pen, band(from - 20, from + 320), arrival));
 	});
+	return { ...light, sway: 22, shimmer: 0.25, opacity: sheet.drab ? 0.35 : 1 };
 }
 
-function ripples({ make, own, focus }: Sheet): Layer {
-	const box = { x: focus.x - 900, y: focus.y - 760, width: 1800, height: 1800 };
-	const rings = make.still('ripples', 0.6, box, { resolution: 0.35, blur: 4 }, pen => {
-		for (let ring = 0; ring < 7; ring++) {
-			const strength = 1 - ring / 8;
-			for (const [drop, colour] of [
-				[16, fade(own.deep, 0.26 * strength)],
-				[0, fade('#ffffff', 0.8 * strength)],
-			] as const) {
-				pen.fillStyle = colour;
-				pen.beginPath();
-				pen.arc(focus.x, focus.y + 120 + drop, 200 + ring * 70 + ring ** 2 * 5, 0, TURN);
-				strokeAsFill(pen, 13 + ring);
-			}
-		}
-	});
-	return { ...rings, pulse: 0.05 };
-}
-
-/** Pools of colour seen through ribbed glass, each rib of which squeezes a wider view. */
-function paintReeds(pen: Pen, random: Random, { own, partner, top }: Sheet): void {
-	const noise = createNoise2D(random.next);
-	const [light, deep, other] = [
-		channelsOf(mist(own)),
-		channelsOf(own.vivid),
-		channelsOf(mix(partner.pale, partner.vivid, 0.4)),
-	];
-	field(pen, STAGE, 4, (x, y) => {
-		const rib = (((x + 1000) % 72) - 36) / 36;
-		const seenX = x + rib * 130;
-		const depth = smoothStep(top - 420, top + 700, y + noise(seenX / 700, y / 900) * 300) * 0.85;
-		const tint = smoothStep(0, 0.8, noise(seenX / 800 + 9, y / 800)) * 0.8;
-		const gleam = smoothStep(0.7, 1, rib) * 26 - smoothStep(-0.6, -1, rib) * 12;
-		const tone = (channel: 0 | 1 | 2) => lerp(light[channel], lerp(deep[channel], other[channel], tint), depth) + gleam;
-		return [tone(0), tone(1), tone(2), 1];
-	});
-}
-
-const depths = (sheet: Sheet) => ground(sheet, { resolution: 0.35, grain: GRAIN - 2 }, pen => paintDepths(pen, sheet));
-
-export const WATER_PAGES = {
-	pool: {
-		description: 'sunlight in shallow water',
-		stock,
-		layers: sheet => [depths(sheet), caustics(sheet, 250, 0.5, 11), caustics(sheet, 170, 0.7, -9)],
-	},
-	bubbles: { description: 'bubbles rising', stock, layers: sheet => [depths(sheet), ...bubbles(sheet)] },
-	ripples: {
-		description: 'ripples spreading on water',
-		stock,
-		layers: sheet => [depths(sheet), ripples(sheet), { ...caustics(sheet, 320, 0.5, 10), opacity: 0.5 }],
-	},
-	reeds: {
-		description: 'colour behind ribbed glass',
+function airy(description: string, wall: (pen: Pen, sheet: Sheet) => void, light?: Painter): Page {
+	return {
+		description,
+		floor: true,
 		stock,
 		layers: sheet => [
-			ground(sheet, { grain: GRAIN - 2 }, (pen, random) => paintReeds(pen, random, sheet)),
-			...bubbles(sheet).slice(3, 5),
+			ground(sheet, { grain: GRAIN - 1 }, pen => {
+				wall(pen, sheet);
+				paintFloor(pen, sheet);
+			}),
+			...(light ? [playOfLight(sheet, light)] : []),
 		],
-	},
+	};
+}
+
+export const WATER_PAGES = {
+	caustics: airy('a pale wall in rippled light', paintWall, (pen, random) => {
+		pen.translate(560, 1020);
+		pen.rotate(-0.8);
+		pen.scale(3.2, 1);
+		glow(pen, 0, 0, 480, DAYLIGHT, 0.45);
+		paintCaustics(pen, random, { x: -360, y: -520, width: 720, height: 1040 }, 150);
+	}),
+	reeds: airy('soft colour behind fluted glass', paintReeds),
+	prism: airy('a pale wall in light from a prism', paintWall, pen => {
+		const beam = (angle: number, draw: () => void) => at(pen, 1500, 60, draw, { angle });
+		beam(2.27, () => ray(pen, Array<string>(9).fill(DAYLIGHT), 2800, 0.36, 0.72));
+		beam(2.445, () => ray(pen, SPECTRUM, 2800, 0.05, 0.6));
+		beam(2.1, () => ray(pen, SPECTRUM, 2800, 0.03, 0.45));
+		beam(2.6, () => ray(pen, [DAYLIGHT, DAYLIGHT], 2800, 0.025, 0.7));
+	}),
+	fluting: airy('a pale wall in light through ribbed glass', paintWall, (pen, random) => {
+		pen.transform(1, -0.3, 0, 1, 0, 160);
+		for (let x = 110; x < 1060; x += RIB) {
+			const streak = across(pen, [
+				[x, fade('#bfe0ff', 0.25)],
+				[x + RIB * 0.3, fade(DAYLIGHT, random.between(0.75, 1))],
+				[x + RIB * 0.55, fade('#fff0d0', 0.55)],
+				[x + RIB, fade(DAYLIGHT, 0.25)],
+			]);
+			fillBox(pen, { x, y: 700, width: RIB, height: 1500 }, streak);
+		}
+		pen.transform(1, 0.3, 0, 1, 0, -160);
+		const floor = downwards(pen, [
+			[WALL_FOOT - 260, fade('#000000', 0)],
+			[WALL_FOOT, fade('#000000', 0.35)],
+			[WALL_FOOT + 10, fade('#000000', 0.7)],
+			[WALL_FOOT + 360, '#000000'],
+		]);
+		blended(pen, 'destination-out', () => fillBox(pen, band(WALL_FOOT - 260, STAGE_BOTTOM + 40), floor));
+	}),
 } satisfies Record<string, Page>;
