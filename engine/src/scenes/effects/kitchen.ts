@@ -6,7 +6,7 @@ import { smoothStep, TURN } from '../paint/brush';
 import { mix } from '../paint/colour';
 import { sunShaft } from './daylight';
 import { paintFluid, rope } from './fluid';
-import { type Liquid, liquidOf, namedLiquid } from './liquids';
+import { type Liquid, namedLiquid } from './liquids';
 import { between, cycle, lifelong, put, swarm, together } from './motion';
 import { curve, paintSolids, pitched, rolled, type Surface, turned } from './solids';
 import { backlight, bubble, footShadow, haze, shade, spark, sprite, dimming } from './sprites';
