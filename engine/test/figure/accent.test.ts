@@ -19,12 +19,12 @@ async function count(person, action, passes, look = LOOK) {
 	const pixels = await figureDraw(person, action, 0.4, look, { x: 0, y: 0 }).picture.paint();
 	let found = 0;
 	for (let i = 0; i < pixels.length; i += 4) {
-		found += Number(pixels[i + 3] > 200 && passes(pixels[i], pixels[i + 1]));
+		found += Number(pixels[i + 3] > 200 && passes(pixels[i], pixels[i + 1], pixels[i + 2]));
 	}
 	return found;
 }
 
-const isGreen = (red, green) => green > red + 50;
+const isGreen = (red, green, blue) => green > red + 50 && green > blue;
 
 describe('the product’s colour', () => {
 	it.each([
@@ -46,7 +46,8 @@ describe('the product’s colour', () => {
 	])('shows in the actions that carry it and in no other: %s, %s', async (shelf, name, article) => {
 		const { person, today, becomes, carrying } = adFor(shelf, name);
 		expect(person.article).toBe(article);
-		expect(carrying).toContain(becomes[0]);
+		// A bottle is drunk from and poured as a plain dark one, so it shows only where it is held.
+		expect(carrying).toContain(/bottle/i.test(article) ? 'carry' : becomes[0]);
 		for (const action of [...today, ...becomes]) {
 			expect((await count(person, action, isGreen)) > 10, action).toBe(carrying.includes(action));
 		}

@@ -1,5 +1,8 @@
 // Where the product shows within a silhouette, as coats of paint laid from back to front.
 import type { Actor } from './body/actor';
+import { SHOES } from './body/anatomy';
+import { shoeSolid } from './body/flesh';
+import type { Section } from './body/solids';
 import { faceInHood } from './props/worn';
 import { line, type Shape } from './shapes';
 import type { Article } from './types';
@@ -11,6 +14,8 @@ const LIT = 255;
 /** Parts a sleeve from the body behind it. */
 const SHADED = 234;
 const HIDDEN = 0;
+/** In centimetres. */
+const SOLE = 1.3;
 /** Nothing passes in front of these. */
 const OUTERMOST: Article[] = ['gloves', 'headphones', 'earbuds', 'watch', 'collar'];
 
@@ -38,6 +43,11 @@ function ankles({ figure, camera }: Actor): Shape[] {
 	return figure.outfit.shoes === 'loafer' ? figure.legs.map(leg => line(3.6, camera.see(leg.end))) : [];
 }
 
+function soles({ figure: { legs, outfit, size }, camera }: Actor): Shape[] {
+	const sections = SHOES[outfit.shoes].map(([z, width, , sole]): Section => [z, width, sole + SOLE, sole]);
+	return legs.map(leg => camera.flatten(shoeSolid(leg, sections, size.foot)));
+}
+
 /** Empty if the product is not in the picture. */
 export function coatsOf(article: Article, actor: Actor, props: Shape[]): Coat[] {
 	const { parts } = actor;
@@ -53,7 +63,7 @@ export function coatsOf(article: Article, actor: Actor, props: Shape[]): Coat[] 
 		return painted(parts.bottom, [...parts.top, ...nearArm, ...props]);
 	}
 	if (article === 'shoes') {
-		return painted(parts.shoes, ankles(actor));
+		return painted(parts.shoes, [...ankles(actor), ...soles(actor), ...parts.bottom]);
 	}
 	const shapes = props.filter(shape => shape.article === article);
 	if (shapes.length === 0) {

@@ -14,15 +14,20 @@ type Reading = Pick<ProductReading, 'packaging' | 'labelText' | 'photo'>;
 // prettier-ignore
 const ENLARGED = [[0, 17], [7, 18], [12, 24], [18, 31], [24, 36], [32, 41], [50, 48]] as const;
 /** No wider than this is held up, so that the person can still be large. */
-const WIDEST = { thing: 38, garment: 46, handled: 32, plain: 26 };
-const GARMENT_LENGTH = 72;
+const WIDEST = { thing: 34, garment: 68, tool: 30, plain: 26 };
+/** Garments hang at life size. */
+const GARMENT_LENGTH = { usual: 80, long: 104 };
+/** Any taller, and a tool would come up to the face. */
+const LONGEST_TOOL = 29;
 /** A garment that is this much wider than it is tall was photographed folded. */
 const FOLDED = 1.35;
-/** The widest pack that fingers reach round, the widest that one palm carries, and the height up to which it carries any. */
-const SPAN = { fist: 15, palm: 26, lowPack: 23 };
+/** A fist closes on nothing wider, in centimetres or for its height. That leaves out sets and pairs. */
+const IN_FIST = { width: 15, aspect: 0.64 };
 /** How far a fist's fingertips and thumb spread from its middle. */
 const FIST = { below: 3, above: 6.5 };
 const USUAL_GRIP = 0.26;
+/** A dark bottle reads only if its base shows beyond the hand. */
+const PLAIN_GRIP = 0.38;
 const LARGEST_ON_TABLE = { width: 30, height: 40 };
 const LARGEST_SWIG_MILLILITRES = 800;
 
@@ -52,8 +57,13 @@ const HUNG =
 	blazer parka (?:sun)?dress gown skirt jumpsuit vest kimono (?:bath)?robe jeans trousers pants leggings joggers`);
 const WARDROBE: ShelfName[] = ['clothes', 'cosyHome', 'running', 'yoga', 'training', 'hiking', 'general'];
 const NOT_HUNG = anyOf('hat cap beanie sock belt scarf glove blanket throw');
-/** A head on top of a handle, which is where it is held. */
-const HANDLED = anyOf('(?:hair_|blow_)?dryer drill driver massage_gun glue_gun racket paddle');
+const LONG = anyOf(
+	'(?:sun)?dress gown jumpsuit kimono (?:bath)?robe (?:rain)?coat jeans trousers pants leggings joggers',
+);
+/** Gripped, or raised to the head, these would seem to be in use. */
+const TOOLS =
+	anyOf(`(?:hair_|blow_)?dryer straightener curler styler (?:curling|flat)_iron (?:hair|tooth)?brush razor shaver
+	trimmer clipper epilator gua_sha (?:face|facial|jade|derma)_roller drill driver massage_gun glue_gun`);
 const NEVER_OPENED: ProductKind[] = ['skincare', 'makeup', 'hair', 'fragrance', 'supplements'];
 const NOT_ON_TABLES: ShelfName[] = ['shoes', 'clothes', 'boxing', 'hiking', 'running', 'yoga', 'car', 'camping'];
 const DRINK_FORMS: PackForm[] = ['can', 'bottle', 'carton'];
@@ -93,17 +103,14 @@ function drawnSize(longest: number, aspect: number, widest: number): Size {
 	return { width: height * aspect, height };
 }
 
-function gripFor({ width, height }: Size, form: PackForm, name: string, pictured: boolean): Pack['grip'] {
+function gripFor({ width, height }: Size, form: PackForm, tool = false): Pack['grip'] {
 	if (form === 'garment') {
 		return 'hanger';
 	}
-	if (pictured && HANDLED.test(name) && clamp(width / height, 0.5, 1.25) === width / height) {
-		return 'handle';
+	if (tool) {
+		return 'lowPalm';
 	}
-	if (width <= SPAN.fist && height > width) {
-		return 'fist';
-	}
-	return width <= SPAN.palm || height <= SPAN.lowPack ? 'palm' : 'both';
+	return width <= Math.min(IN_FIST.width, height * IN_FIST.aspect) ? 'fist' : 'palm';
 }
 
 /** The place for a fist that hides least of the label's print. */
@@ -127,9 +134,9 @@ function plainPack(form: PackForm, longest: number, contents: Pack['contents']):
 	return {
 		...size,
 		kind: 'general',
-		gripAt: USUAL_GRIP,
+		gripAt: PLAIN_GRIP,
 		form,
-		grip: gripFor(size, form, '', false),
+		grip: gripFor(size, form),
 		pictured: false,
 		stands: true,
 		rests: false,
@@ -162,18 +169,20 @@ export function packFor(goods: Goods, name: string, { packaging, labelText, phot
 	const aspect = cutout ? cutout.width / cutout.height : USUAL_ASPECTS[form];
 	const large = millilitresIn(`${name} ${labelText}`) > LARGEST_SWIG_MILLILITRES;
 	const life = lifeSize(goods.shelf, form, name);
-	const widest = !cutout ? WIDEST.plain : HANDLED.test(name) ? WIDEST.handled : WIDEST.thing;
+	const tool = goods.shelf === 'hairStyling' || TOOLS.test(name);
+	const widest = !cutout ? WIDEST.plain : tool ? WIDEST.tool : WIDEST.thing;
+	const enlarged = sample(ENLARGED, large ? Math.max(life, 24) : life)[1];
 	const size =
 		form === 'garment'
-			? drawnSize(GARMENT_LENGTH, aspect, WIDEST.garment)
-			: drawnSize(sample(ENLARGED, large ? Math.max(life, 24) : life)[1], aspect, widest);
+			? drawnSize(LONG.test(name) ? GARMENT_LENGTH.long : GARMENT_LENGTH.usual, aspect, WIDEST.garment)
+			: drawnSize(tool ? Math.min(enlarged, LONGEST_TOOL) : enlarged, aspect, widest);
 	const stands = form !== 'garment' && (cutout?.standsUpright ?? true);
 	const fits = size.width <= LARGEST_ON_TABLE.width && size.height <= LARGEST_ON_TABLE.height;
 	return {
 		...size,
 		kind: goods.kind,
 		form,
-		grip: gripFor(size, form, name, Boolean(cutout)),
+		grip: gripFor(size, form, tool),
 		gripAt: clearOfPrint(photo, size.height),
 		pictured: Boolean(cutout),
 		stands,
@@ -184,6 +193,11 @@ export function packFor(goods: Goods, name: string, { packaging, labelText, phot
 
 export function isDrink({ contents }: Pack): boolean {
 	return contents === 'swigged' || contents === 'poured' || contents === 'toasted';
+}
+
+/** A photo shows a bottle or a carton with its cap on, so only a can is tipped as its photo. */
+export function isCanned(pack: Pack): boolean {
+	return isDrink(pack) && pack.form === 'can' && pack.grip === 'fist';
 }
 
 export function resized(pack: Pack, factor: number): Pack {

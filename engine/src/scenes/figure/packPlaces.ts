@@ -22,13 +22,13 @@ export interface PlacedPack extends Size, Pick<Pack, 'stands' | 'gripAt'> {
 	fromRight: boolean;
 }
 
-const GRIPS: Grip[] = ['fist', 'palm', 'both', 'handle', 'hanger', 'none'];
+const GRIPS: Grip[] = ['fist', 'palm', 'lowPalm', 'hanger', 'none'];
 /** Tables are seen from farther off than hands, so small packs grow more on them. Large ones must fit. */
 const AT_REST = { shortest: 24, tallest: 32, widest: 25 };
 /** How much of the product's colour an outline takes. In an ad that shows the real pack, a bright one would seem a rival. */
 const TINTS = { alone: { body: 255, label: 150 }, understudy: { body: 36, label: 90 } };
-/** As a share of its width, how far a pack may be moved aside to put its handle in the hand. */
-export const HANDLE_PLAY = 0.2;
+/** As a share of its width, how far a pack may be moved aside to put its lowest part on the palm. */
+export const PLAY = 0.16;
 
 function markedBy(shape: Shape, { stands, gripAt }: Pack): PlacedPack | undefined {
 	const grip = shape.article && GRIPS.find(each => shape.article === `pack in ${each}`);
@@ -56,9 +56,14 @@ function onPack(shapes: Shape[], { base, angle, fromRight }: PlacedPack): Shape[
 	return place(shapes, base, { angle, mirrored: fromRight });
 }
 
+/** It lies on a palm, and has no flat base. */
+export function isBalanced({ grip, stands }: Pick<PlacedPack, 'grip' | 'stands'>): boolean {
+	return !stands && (grip === 'palm' || grip === 'lowPalm');
+}
+
 /** The box that the pack's photo stays inside. */
 export function roomFor(pack: PlacedPack): Shape {
-	const width = pack.width * (pack.grip === 'handle' ? 1 + 2 * HANDLE_PLAY : 1);
+	const width = pack.width * (isBalanced(pack) ? 1 + 2 * PLAY : 1);
 	return itemAt(onPack(packMark({ ...pack, width }, pack.grip), pack), 0);
 }
 
@@ -78,7 +83,7 @@ export function sortOutPacks(shapes: Shape[], person: Person, pictured: boolean)
 		return { props, held, standIn: [] };
 	}
 	const bodies = held.flatMap(pack => onPack(plainShapes(form, pack).body, pack));
-	const over = held.flatMap(pack => onPack([...plainShapes(form, pack).trim, ...holdOn(pack, pack.grip).tips], pack));
+	const over = held.flatMap(pack => onPack([...plainShapes(form, pack).trim, ...holdOn(pack, pack.grip).thumb], pack));
 	const tint = person.pack?.pictured ? TINTS.understudy : TINTS.alone;
 	const labels = held.flatMap(pack => onPack(plainShapes(form, pack).label, pack));
 	// prettier-ignore
@@ -101,7 +106,7 @@ const CHOOSY: Partial<Record<ActionName, ProductKind[]>> = {
 /** Without adult company, alcohol stands only in these. That keeps it from cars, tools, sport and beds. */
 // prettier-ignore
 const SETTLED: ActionName[] = [
-	'openFridge', 'layTable', 'pullUpChair', 'tableSit', 'photographTable', 'cafeSit', 'sofaFeetUp', 'windowSeat', 'read', 'listen', 'lampOn', 'placeVase',
+	'openFridge', 'layTable', 'pullUpChair', 'tableSit', 'photographTable', 'listen', 'placeVase',
 ];
 
 export function belongsIn(name: ActionName, { rest, company }: Action, { pack }: Person): boolean {

@@ -1,7 +1,6 @@
 import type { Box, Size } from '../../geometry';
 import { type Draw, FRAMES_PER_SECOND } from '../../render/frame';
-import { mix } from '../paint/colour';
-import { legible, paintAccent } from './accent';
+import { paintAccent, toneOf } from './accent';
 import { type Action, stage, type Tableau } from './action';
 import { type ActionName, ACTIONS } from './actions';
 import { ink, softened, WORD_PIXELS } from './ink';
@@ -25,7 +24,6 @@ const SOFTNESS = 0.85;
 const CLEAR_BORDER = WORD_PIXELS + 1;
 const BACKDROP_ALPHA = 120;
 const CUT_ALPHA = 55;
-const GARMENT_SHADE = 0.45;
 const RIM_CENTIMETRES = 1.5;
 /** In frame pixels. Any deeper, and it streaks across a face that is seen close. */
 const DEEPEST_RIM = 10;
@@ -182,9 +180,7 @@ export function figureDraw(person: Person, name: ActionName, seconds: number, lo
 		const pixels = ink(mask, size, look.color, rim);
 		// A floor shadow has no colour and no flame.
 		if (person.accent && tableau.coats.length > 0 && !look.flipped) {
-			// A whole garment at full strength would turn the silhouette into a cartoon.
-			const shade = person.article === 'top' || person.article === 'bottom' ? GARMENT_SHADE : 0;
-			paintAccent(pixels, size, lens, tableau.coats, legible(mix(person.accent, look.color, shade), look.color));
+			paintAccent(pixels, size, lens, tableau.coats, toneOf(person.accent, person.article, look.color));
 		}
 		if (tableau.light && !look.flipped) {
 			const source = softened(printed([[tableau.light.shapes, 255]], size, lens), size);

@@ -3,9 +3,9 @@ import type { Canvas } from '@napi-rs/canvas';
 import { type Box, clamp } from '../../geometry';
 import type { Cutout, LabelLine } from '../../product/types';
 import type { Draw } from '../../render/frame';
-import { HANDLE_PLAY, roomFor } from '../figure/packPlaces';
+import { isBalanced, PLAY, roomFor } from '../figure/packPlaces';
 import type { SeenPack } from '../figure/picture';
-import { gripHeight, holdOn } from '../figure/props/grips';
+import { holdOn } from '../figure/props/grips';
 import { extentOf, place, type Shape } from '../figure/shapes';
 import { RADIANS, steps } from '../figure/space';
 import { blended, line, type Pen } from '../paint/brush';
@@ -18,6 +18,8 @@ import { photoCanvas } from './product';
 const RESOLUTION = 1.2;
 /** In centimetres: the thread of backlight that parts a dark pack from a dark hand. */
 const EDGE_LIGHT = 0.55;
+/** What has no flat base is centred on the palm by this row, as a share from its top. */
+const FOOT = 0.92;
 const HANGER_DROP = 2.5;
 /** Print changes a colour channel by this much, over this share of a patch. */
 const PRINT = { contrast: 70, share: 0.025 };
@@ -38,8 +40,8 @@ export function boxOf(pack: SeenPack): Box {
 function offCentre(photo: Canvas, shareDown: number): number {
 	const { data } = photo.getContext('2d').getImageData(0, Math.floor(photo.height * shareDown), photo.width, 1);
 	const solid = Array.from({ length: photo.width }, (_, x) => x).filter(x => (data[x * 4 + 3] ?? 0) > 128);
-	const middle = solid[solid.length >> 1] ?? photo.width / 2;
-	return clamp(middle / photo.width - 0.5, -HANDLE_PLAY, HANDLE_PLAY);
+	const middle = ((solid[0] ?? 0) + (solid.at(-1) ?? photo.width)) / 2;
+	return clamp(middle / photo.width - 0.5, -PLAY, PLAY);
 }
 
 /** The hanger's arms run to the highest part of the garment's shoulders, be that a seam or a thin strap. */
@@ -83,22 +85,22 @@ function isPrinted(part: Box, photo: Canvas, { label, cutout }: CutPhoto): boole
 	return edges > (PRINT.share * data.length) / 4 || label.some(({ box }) => meets(box));
 }
 
-/** The thumb, and the fingers together, stay behind the pack if they would hide any print. */
-function tipsOver(pack: SeenPack, photo: Canvas, source: CutPhoto): Shape[] {
-	const tips = place(holdOn(pack, pack.grip).tips, [0, 0], { mirrored: pack.fromRight });
-	function hidesPrint(shapes: Shape[]): boolean {
-		const { left, right, bottom, top } = extentOf(shapes);
+/** The thumb stays behind the pack if it would hide any print. */
+function thumbOver(pack: SeenPack, photo: Canvas, source: CutPhoto): Shape[] {
+	return place(holdOn(pack, pack.grip).thumb, [0, 0], { mirrored: pack.fromRight }).filter(thumb => {
+		const { left, right, bottom, top } = extentOf([thumb]);
 		const [x, y] = [left / pack.width + 0.5, 1 - top / pack.height];
-		return isPrinted({ x, y, width: (right - left) / pack.width, height: (top - bottom) / pack.height }, photo, source);
-	}
-	return [tips.slice(0, 1), tips.slice(1)]
-		.filter(shapes => shapes.length > 0 && (pack.grip === 'handle' || !hidesPrint(shapes)))
-		.flat();
+		return !isPrinted(
+			{ x, y, width: (right - left) / pack.width, height: (top - bottom) / pack.height },
+			photo,
+			source,
+		);
+	});
 }
 
-function paintTips(pen: Pen, tips: Shape[], scale: number): void {
+function paintThumb(pen: Pen, thumb: Shape[], scale: number): void {
 	pen.scale(scale, -scale);
-	for (const beads of tips.map(tip => (tip.kind === 'beads' ? tip.beads : []))) {
+	for (const beads of thumb.map(shape => (shape.kind === 'beads' ? shape.beads : []))) {
 		beads.forEach(([x, y, radius], i) => {
 			const [fromX, fromY] = beads[i - 1] ?? [x, y];
 			// prettier-ignore
@@ -128,7 +130,7 @@ export function packPictures({ source, assetDir, ink, light }: PackLook): (pack:
 		return painted(name, box, { resolution: RESOLUTION }, async pen => {
 			reading ??= photoCanvas(join(assetDir, asset), { ...whole, x: 0, y: 0 }, pixels(width), pixels(height));
 			const photo = await reading;
-			const aside = grip === 'handle' ? offCentre(photo, 1 - gripHeight(pack, grip) / height) : 0;
+			const aside = isBalanced(pack) ? offCentre(photo, FOOT) : 0;
 			pen.rotate(-angle * RADIANS);
 			pen.fillStyle = ink;
 			if (grip === 'hanger') {
@@ -139,7 +141,7 @@ export function packPictures({ source, assetDir, ink, light }: PackLook): (pack:
 			pen.shadowBlur = 2 * EDGE_LIGHT * scale * RESOLUTION;
 			pen.drawImage(photo, -(0.5 + aside) * width * scale, -height * scale, width * scale, height * scale);
 			pen.restore();
-			blended(pen, 'source-atop', () => paintTips(pen, tipsOver(pack, photo, source), scale));
+			blended(pen, 'source-atop', () => paintThumb(pen, thumbOver(pack, photo, source), scale));
 		});
 	};
 }

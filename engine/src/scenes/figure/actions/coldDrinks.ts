@@ -1,16 +1,25 @@
-// Each is done with the product where that is true to its pack, and with a plain bottle or a glass where it is not.
+// Only a can is drunk from or poured as its photo. A plain bottle or a glass stands for anything with a cap.
 import { lerp } from '../../../geometry';
 import type { Action } from '../action';
 import { proportionsOf } from '../body/anatomy';
 import { poseTrunk } from '../body/skeleton';
 import { track, wave } from '../curves';
-import { isDrink, packOf, resized, SODA, WATER } from '../pack';
-import { holdOn } from '../props/grips';
-import { highTable } from '../props/stands';
-import { type Bead, beads, bend, between, line, place, polygon, type Shape, type Spot } from '../shapes';
+import { isCanned, isDrink, packOf, resized, SODA, WATER } from '../pack';
+import { holdOn, wholeHand } from '../props/grips';
+import { type Bead, beads, bend, line, place, polygon, type Shape, type Spot } from '../shapes';
 import { at } from '../space';
 import type { Pack, Person } from '../types';
-import { type Bearing, fitted, type Fitting, handlessAt, heldAt, holding, standing, turned } from './holding';
+import {
+	type Bearing,
+	fitted,
+	type Fitting,
+	handlessAt,
+	heldAt,
+	holding,
+	presenting,
+	standing,
+	turned,
+} from './holding';
 import { IN_PROFILE } from './poses';
 
 /** At the lips and over a glass, a pack is nearer to life size. */
@@ -25,20 +34,34 @@ const POURING_ANGLE = -76;
 /** Most of the loop is spent at the lips, so that any moment of it reads as a sip. */
 const nearness = track([0.02, 1], [0.6, 1], [0.78, 0], [0.84, 0]);
 
-function pausing(person: Person): Fitting {
-	const own = packOf(person);
-	const plain = !isDrink(own) && (own.contents !== 'shut' || own.grip === 'handle' || own.grip === 'hanger');
-	const pack = plain ? WATER : own;
-	const raised = (phase: number) => 0.5 + 0.5 * wave(phase, 1, 0.25);
+function raised(phase: number): number {
+	return 0.5 + 0.5 * wave(phase, 1, 0.25);
+}
+
+function pausingWith(person: Person, pack: Pack, plain: boolean) {
 	const body = standing(person, phase => ({
 		chest: lerp(-2, -6, raised(phase)),
 		head: lerp(5, -8, raised(phase - 0.05)),
 	}));
-	const path = (phase: number) => ({
-		base: between(heldAt(pack, 153, 6), heldAt(pack, 157, 7), raised(phase)),
-		angle: 0,
-	});
-	return holding({ pack, body, path, plain });
+	const path = (phase: number) => ({ base: heldAt(pack, 0.4 + 0.5 * raised(phase)), angle: 0 });
+	return holding({ pack: resized(pack, IN_USE), body, path, plain });
+}
+
+function pausing(person: Person): Fitting {
+	const pack = packOf(person);
+	if (isCanned(pack)) {
+		return pausingWith(person, pack, false);
+	}
+	const shown = isDrink(pack) || (pack.contents === 'shut' && pack.grip !== 'hanger');
+	return shown
+		? presenting(person, pack, phase => 0.4 + 0.5 * raised(phase), { lean: -6, nod: -6 })
+		: pausingWith(person, WATER, true);
+}
+
+/** For what may not be seen to be swallowed. */
+function abstaining(person: Person): Fitting {
+	const pack = packOf(person);
+	return isCanned(pack) ? pausingWith(person, pack, false) : pausingWith(person, resized(TUMBLER, 1 / IN_USE), true);
 }
 
 function sippingFrom(person: Person, pack: Pack, plain: boolean) {
@@ -64,37 +87,30 @@ function sipping(usual: Pack): (person: Person) => Fitting {
 	return person => {
 		const pack = packOf(person);
 		if (pack.contents === 'shut' || pack.contents === 'toasted') {
-			return { ...pausing(person), swallows: false };
+			return { ...abstaining(person), swallows: false };
 		}
-		if (!isDrink(pack)) {
-			return sippingFrom(person, resized(usual, IN_USE), true);
-		}
-		if (pack.contents === 'swigged' && pack.grip === 'fist') {
+		if (isCanned(pack)) {
 			return sippingFrom(person, resized(pack, IN_USE), false);
 		}
+		if (pack.contents !== 'poured') {
+			return sippingFrom(person, isDrink(pack) ? WATER : usual, true);
+		}
 		const { motion, props, onPack } = sippingFrom(person, TUMBLER, true);
-		const { top, frame, behind } = highTable(38, 36 + pack.width);
-		return {
-			motion,
-			rest: [38 + pack.width / 2, top],
-			props: moment => [...props(moment), ...frame],
-			backdrop: () => behind,
-			cutOut: moment => onPack(DRAINED, moment),
-		};
+		return { motion, props, cutOut: moment => onPack(DRAINED, moment) };
 	};
 }
 
 function pouring(person: Person): Fitting {
 	const own = packOf(person);
-	if (own.contents === 'shut' || (isDrink(own) && own.grip !== 'fist')) {
-		return pausing(person);
+	if (own.contents === 'shut') {
+		return abstaining(person);
 	}
-	const plain = !isDrink(own);
-	const pack = resized(plain ? WATER : own, IN_USE);
+	const plain = !isCanned(own);
+	const pack = plain ? WATER : resized(own, IN_USE);
 	const lip = turned([pack.width * (pack.form === 'bottle' ? 0.12 : 0.3), pack.height], POURING_ANGLE);
-	const spoutAt = (phase: number): Spot => [Math.max(43, 17 + lip[0]), 141 + 1.5 * wave(phase)];
-	const glass: Spot = [spoutAt(0)[0] + 2.5, 114];
-	const hand = holdOn(TUMBLER, 'palm');
+	const spoutAt = (phase: number): Spot => [Math.max(49, 24 + lip[0]), 143 + 1.5 * wave(phase)];
+	const glass: Spot = [spoutAt(0)[0] + 2.5, 110];
+	const hand = holdOn(TUMBLER, 'palm', 0);
 	const freeArm = handlessAt([glass[0] + hand.wrist[0], glass[1] + hand.wrist[1]]);
 	const body = standing(person, phase => ({ chest: 1, head: 17 + 2 * wave(phase), freeArm, open: 0 }));
 	const path = (phase: number): Bearing => ({
@@ -113,7 +129,7 @@ function pouring(person: Person): Fitting {
 	];
 	return {
 		motion,
-		props: moment => [...props(moment), ...place([...hand.heel, ...hand.behind, ...hand.tips, ...walls], glass)],
+		props: moment => [...props(moment), ...place([...wholeHand(hand), ...walls], glass)],
 		// The light shows through the drink, whose own colour is not known.
 		backdrop: ({ phase }) => [stream(phase), ...place(level(phase), glass)],
 	};
@@ -124,6 +140,6 @@ const SIPPING = { ...IN_PROFILE, seconds: 3.2, calm: [0.04, 0.58], swallows: tru
 export const COLD_DRINKS = {
 	holdDrink: fitted({ ...IN_PROFILE, phrase: 'pausing with a refreshment in hand' }, pausing),
 	drink: fitted({ ...SIPPING, phrase: 'having a long, cool sip' }, sipping(WATER)),
-	sipCan: fitted({ ...SIPPING, phrase: 'sipping from a can' }, sipping(SODA)),
+	sipCan: fitted({ ...SIPPING, phrase: 'sipping from a can' }, sipping(resized(SODA, IN_USE))),
 	pour: fitted({ ...IN_PROFILE, phrase: 'pouring a tall glass' }, pouring),
 } satisfies Record<string, Action>;

@@ -28,7 +28,7 @@ function receiver({ person, phase }: Moment, x: number, [toX, toY]: Spot, joy: n
 					palm: [-0.4, 1, 0],
 					fingers: [0, 0.3, 1],
 					curl: 0.22,
-					spread: 0.5,
+					spread: 0.12,
 				}),
 			};
 		},
@@ -36,9 +36,12 @@ function receiver({ person, phase }: Moment, x: number, [toX, toY]: Spot, joy: n
 	return place(friend(person, gender, { ...SLOWLY, motion, jaw: 7 }, phase).shapes, [x, 0], { mirrored: true });
 }
 
-function giving(person: Person, pack: Pack, joy: number, plain = false) {
+function giving(person: Person, own: Pack, joy: number, plain = false) {
+	const pack: Pack = own.grip === 'fist' ? { ...own, grip: 'palm' } : own;
 	const hung = pack.grip === 'hanger';
-	const to: Spot = [(pack.width > 25 ? 27 : 33) + pack.width / 2, hung ? 146 - pack.height : 136 - pack.height / 2];
+	const to: Spot = hung
+		? [Math.max(56, 24 + pack.width / 2), 150 - pack.height]
+		: [52, Math.min(126, 142 - pack.height)];
 	const path = (phase: number) => ({ base: between([to[0] - 7, to[1] - 4], to, offering(phase)), angle: 0 });
 	const body = standing(person, phase => ({
 		chest: lerp(-3, 3, offering(phase)),
@@ -46,11 +49,11 @@ function giving(person: Person, pack: Pack, joy: number, plain = false) {
 		open: 20,
 	}));
 	const { motion, props, onPack } = holding({ pack, body, path, plain });
-	const reach: Spot = hung ? [to[0] + pack.width / 2 + 6, 122] : [to[0] + pack.width / 2 + 8, to[1] - 4];
+	const reach: Spot = hung ? [to[0] + pack.width / 2 + 6, 122] : [to[0] + Math.max(pack.width / 2 + 12, 30), to[1] - 2];
 	return {
 		motion,
 		onPack,
-		props: (moment: Moment) => [...props(moment), ...receiver(moment, 2 * to[0] + 4, reach, joy)],
+		props: (moment: Moment) => [...props(moment), ...receiver(moment, reach[0] + (hung ? 24 : 32), reach, joy)],
 	};
 }
 

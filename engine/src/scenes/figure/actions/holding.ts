@@ -4,22 +4,21 @@ import { itemAt } from '../../../lists';
 import type { Action, Moment } from '../action';
 import { wave } from '../curves';
 import { type Arm, arm, layered, type Motion, opened, pinned } from '../pose';
-import { gripHeight, holdOn, STEEP } from '../props/grips';
+import { gripHeight, holdOn, STEEP, wholeHand } from '../props/grips';
 import { packMark, plainShapes } from '../props/packs';
 import { place, type Shape, type Spot } from '../shapes';
 import { cos, saturate, sin, type Vec } from '../space';
-import type { Grip, Pack, Person } from '../types';
+import type { Pack, Person } from '../types';
 import { ALWAYS, APART, ON_THE_BACK_TOE, TALL } from './poses';
 
 export const SLOWLY = { seconds: 3.2, yaw: 90, calm: ALWAYS } as const;
-/** Out towards the camera as well as down, which keeps a raised arm from looking cramped. */
-const ELBOW: Vec = [1, -1, -0.2];
-/** The face ends about here, and a wide pack passes under the chin. */
-const CLEAR_OF_FACE = 27;
-const WIDE = 26;
+/** The arm lies in the plane of the picture, since a silhouette shows a foreshortened forearm as a stump. */
+const ELBOW: Vec = [0.12, -1, -0.25];
+const SHOULDER_OUT = 12;
 /** In degrees, how a hand meets a pack that is tipped to drink or to pour. */
 const TIPPED_RISE = 42;
-const UNDER_CHIN = 146;
+/** The top of a tool stays below the shoulders. */
+const TOOL_TOP = 141;
 
 /** Where the middle of a pack's base is, and its tilt in degrees anticlockwise. */
 export interface Bearing {
@@ -29,7 +28,6 @@ export interface Bearing {
 
 interface Holding {
 	pack: Pack;
-	grip?: Grip;
 	/** Everything but the arms that hold. */
 	body: Motion;
 	path: (phase: number) => Bearing;
@@ -45,20 +43,19 @@ export function turned([x, y]: Spot, angle: number): Spot {
 
 /** An arm whose hand is drawn flat, as a prop. */
 export function handlessAt([x, y]: Spot, details: Partial<Arm> = {}): Arm {
-	return pinned([3, y, x], { elbow: ELBOW, pocketed: true, ...details });
+	return pinned([SHOULDER_OUT, y, x], { elbow: ELBOW, pocketed: true, ...details });
 }
 
-export function holding({ pack, grip = pack.grip, body, path, reversed, plain }: Holding) {
+export function holding({ pack, body, path, reversed, plain }: Holding) {
+	const { grip } = pack;
 	const offset = ([x, y]: Spot, angle: number) => turned([reversed ? -x : x, y], angle);
-	// An elbow that dropped would be lost behind a garment.
-	const elbow: Vec = grip === 'hanger' ? [1, -0.3, 0] : ELBOW;
 	const thing = plain ? plainShapes(pack.form, pack).body : packMark(pack, grip);
 
 	/** The hand carries on the line of the forearm, which is level at the elbow's height and steep at the shoulder's. */
 	function holdAt(phase: number) {
 		const { base, angle } = path(phase);
 		const height = base[1] + turned([0, gripHeight(pack, grip)], angle)[1];
-		return holdOn(pack, grip, Math.abs(angle) > 20 ? TIPPED_RISE : lerp(4, STEEP, saturate((height - 112) / 30)));
+		return holdOn(pack, grip, Math.abs(angle) > 20 ? TIPPED_RISE : lerp(4, STEEP, saturate((height - 114) / 26)));
 	}
 
 	/** Goes by the wrist as posed, so that the pack stays in a hand that falls short of its path. */
@@ -70,33 +67,23 @@ export function holding({ pack, grip = pack.grip, body, path, reversed, plain }:
 
 	return {
 		onPack,
-		motion: layered(body, (phase, { hips, chest }) => {
-			const [{ base, angle }, { wrist, otherWrist }] = [path(phase), holdAt(phase)];
-			const armTo = (spot: Spot) =>
-				handlessAt([base[0] + offset(spot, angle)[0], base[1] + offset(spot, angle)[1]], { elbow });
-			// With both hands on it, the body squares up to the pack.
-			const twoHanded = otherWrist && {
-				leftArm: armTo(otherWrist),
-				hips: opened(hips[0], 0),
-				chest: opened(chest[0] - 2, 0),
-			};
-			return { rightArm: armTo(wrist), ...twoHanded };
+		motion: layered(body, phase => {
+			const { base, angle } = path(phase);
+			const [aside, up] = offset(holdAt(phase).wrist, angle);
+			return { rightArm: handlessAt([base[0] + aside, base[1] + up]) };
 		}),
-		props(moment: Moment): Shape[] {
-			const { heel, behind, tips } = holdAt(moment.phase);
-			return onPack([...heel, ...behind, ...tips, ...thing], moment);
-		},
+		props: (moment: Moment) => onPack([...wholeHand(holdAt(moment.phase)), ...thing], moment),
 	};
 }
 
-/** The elbow shows a little daylight, and no more, since every centimetre of width makes the shot smaller. */
-const ON_HIP = arm([16, 6, 1], {
+/** The elbow shows some daylight, and no more, since every centimetre of width makes the shot smaller. */
+const ON_HIP = arm([16, 7, -1], {
 	from: 'hips',
-	elbow: [0.9, 0, -0.5],
+	elbow: [0.6, 0, -0.8],
 	palm: [-0.5, -0.3, 0.6],
 	fingers: [0.1, -0.7, 0.7],
 });
-const POCKETED = arm([15, -1, 3], { from: 'hips', elbow: [0.9, 0, -0.45], pocketed: true });
+const POCKETED = arm([15, -1, 1], { from: 'hips', elbow: [0.5, 0, -0.9], pocketed: true });
 
 export interface Posture {
 	/** Degrees forward. */
@@ -124,21 +111,40 @@ export function standing({ gender }: Person, posture: (phase: number) => Posture
 	};
 }
 
-/** Where the pack's base goes for its middle to be near a height, with the face left clear. */
-export function heldAt(pack: Pack, middle: number, gap = 0): Spot {
-	const { width, height, grip } = pack;
-	if (grip === 'hanger') {
-		return [Math.max(52, 20 + width / 2) + gap / 4, lerp(148, middle, 0.3) - height];
+/** Where the pack's base goes: at a `lift` of 0 it is before the chest, and at 1 beside the face. */
+export function heldAt({ width, height, grip }: Pack, lift: number): Spot {
+	switch (grip) {
+		case 'hanger':
+			return [Math.max(56, 22 + width / 2), 147 + 4 * lift - height];
+		case 'lowPalm':
+			return [50, Math.min(TOOL_TOP - height, 128) + 3 * (lift - 1)];
+		case 'fist':
+			return [41 - 2 * lift + width / 2, 135 + 7 * lift - height * 0.26];
+		case 'palm':
+			return [44 - 3 * lift + width * 0.14, 137 + 8 * lift - height * 0.1];
 	}
-	if (grip === 'both' || grip === 'handle' || width > WIDE) {
-		return [24 + width / 2 + gap / 2, Math.min(middle + height / 2, UNDER_CHIN + gap) - height];
-	}
-	return [CLEAR_OF_FACE + width / 2 + gap, middle - height / 2];
 }
 
 /** Looks down as far as it takes to see a pack whose base is at `base`. */
 export function gazeAt({ height }: Pack, [x, y]: Spot): number {
 	return Math.min(24, ((166 - y - height * 0.6) / x) * 26);
+}
+
+interface Manner {
+	/** Degrees forward, once the pack is up. */
+	lean: number;
+	nod: number;
+}
+
+/** Holds a pack out on an open palm, which hides none of it, or a garment by its hanger. */
+export function presenting(person: Person, own: Pack, lift: (phase: number) => number, { lean, nod }: Manner) {
+	const pack: Pack = own.grip === 'fist' ? { ...own, grip: 'palm' } : own;
+	const path = (phase: number) => ({ base: heldAt(pack, lift(phase)), angle: 0 });
+	const body = standing(person, phase => ({
+		chest: lerp(-2, lean, lift(phase)),
+		head: gazeAt(pack, path(phase).base) * 0.7 + nod * lift(phase - 0.06),
+	}));
+	return holding({ pack, body, path });
 }
 
 export function variantOf<Variant>({ manner }: Person, variants: Variant[]): Variant {

@@ -1,12 +1,14 @@
 // Cloth reads through its edges: a step at each hem, slack that hangs, a few uneven folds.
 import { lerp } from '../../../geometry';
 import { itemAt } from '../../../lists';
+import type { Arm } from '../pose';
 import { between, polygon, type Spot } from '../shapes';
 import { add, at, bump, dot, saturate, shift, sin, steps, turn } from '../space';
 import type { Bottom, Top } from '../types';
 import { ARM, LEG, SHOES } from './anatomy';
 import {
 	type Figure,
+	alongArm,
 	armSolids,
 	handSolids,
 	hipSolid,
@@ -50,15 +52,15 @@ interface TopGarment extends Garment {
 
 // prettier-ignore
 const TOPS: Record<Top, TopGarment> = {
-	tee: { ease: 0.9, hem: 4, hang: 0.86, tube: { length: 0.56, cuff: 5.9 } },
-	shirt: { ease: 1, hem: 14, hang: 0.8, tube: { length: 1.35, cuff: 4.5 }, collar: 4 },
-	hoodie: { ease: 2.3, hem: 1, hang: 1, tube: { length: 1.97, cuff: 5 }, ribbed: true, hood: true },
-	jumper: { ease: 1.1, hem: 7, hang: 0.88, tube: { length: 1.93, cuff: 3.9 }, ribbed: true, collar: 2.5 },
-	blazer: { ease: 1, hem: 4, hang: 0.72, tube: { length: 1.88, cuff: 3.8 }, collar: 4, skirt: { length: 0.32, flare: 1, blows: 0.16 } },
-	coat: { ease: 1.3, hem: 10, hang: 0.86, tube: { length: 1.9, cuff: 4.2 }, collar: 7.5, skirt: { length: 1.05, flare: 7, blows: 0.9 } },
-	robe: { ease: 1.4, hem: 16, hang: 0.7, tube: { length: 1.6, cuff: 5.6 }, collar: 3.5, belted: true, skirt: { length: 1.15, flare: 4, blows: 0.4 } },
+	tee: { ease: 0.9, hem: 4, hang: 0.86, tube: { length: 0.52, cuff: 5.4 } },
+	shirt: { ease: 1, hem: 14, hang: 0.8, tube: { length: 1.5, cuff: 3.8 }, collar: 4 },
+	hoodie: { ease: 2.3, hem: 1, hang: 1, tube: { length: 1.88, cuff: 3.9 }, ribbed: true, hood: true },
+	jumper: { ease: 1.1, hem: 7, hang: 0.88, tube: { length: 1.84, cuff: 3.2 }, ribbed: true, collar: 2.5 },
+	blazer: { ease: 1, hem: 4, hang: 0.72, tube: { length: 1.82, cuff: 3.3 }, collar: 4, skirt: { length: 0.32, flare: 1, blows: 0.16 } },
+	coat: { ease: 1.3, hem: 10, hang: 0.86, tube: { length: 1.84, cuff: 3.7 }, collar: 7.5, skirt: { length: 1.05, flare: 7, blows: 0.9 } },
+	robe: { ease: 1.4, hem: 16, hang: 0.7, tube: { length: 1.55, cuff: 5.2 }, collar: 3.5, belted: true, skirt: { length: 1.15, flare: 4, blows: 0.4 } },
 	smock: { ease: 1.8, hem: 4, hang: 1, tube: { length: 0.6, cuff: 6.6 }, skirt: { length: 0.85, flare: 14, blows: 0.5 } },
-	dress: { ease: 0.6, hem: 16, hang: 0.45, tube: { length: 0.36, cuff: 6.2 }, skirt: { length: 1.25, flare: 10, blows: 1 } },
+	dress: { ease: 0.6, hem: 16, hang: 0.45, tube: { length: 0.34, cuff: 5.8 }, skirt: { length: 1.25, flare: 10, blows: 1 } },
 };
 
 const BOTTOMS: Record<Bottom, Garment> = {
@@ -75,20 +77,39 @@ function fold(value: number): number {
 	return Math.sin(value) * 0.65 + Math.sin(value * 1.71 + 1.3) * 0.35;
 }
 
-/** A cone round the limb, sagging as far as its slack allows. */
-function tubeSolids(figure: Figure, limb: Limb<unknown>, table: Section[], size: number, garment: Garment): Solid[] {
+/** Seen from close to, a sleeve needs long, clean lines. It gathers only inside the elbow, and steps in at its end. */
+function sleeveSolids({ size }: Figure, arm: Limb<Arm>, { tube: sleeve, ease, ribbed }: Garment): Solid[] {
+	if (!sleeve) {
+		return [];
+	}
+	const { length, cuff } = sleeve;
+	const end = ribbed ? length - 0.16 : length;
+	const top = limbSection(ARM, 0.15, size.arm)[2] + ease * 0.4;
+	function cloth(t: number): Section {
+		const [, width, front, back] = padded(limbSection(ARM, t, size.arm), ease * 0.25);
+		const cone = lerp(top, cuff * Math.sqrt(size.arm), t / end) - (end > 1 ? 0.3 * bump(t, 1, 0.4) : 0);
+		const gathers = 0.22 * bump(t, 1, 0.4) * Math.sin(t * 21 + arm.side);
+		return [0, Math.max(width, cone * 0.92), Math.max(front, cone) + gathers, Math.min(back, -cone)];
+	}
+	const band = ribbed ? alongArm(arm, end - 0.02, length, t => padded(limbSection(ARM, t, size.arm), 0.45)) : [];
+	return [...alongArm(arm, 0, end, cloth), ...band];
+}
+
+/** A cone round the leg, sagging as far as its slack allows. */
+function trouserSolids(figure: Figure, limb: Limb<unknown>, garment: Garment): Solid[] {
 	if (!garment.tube) {
 		return [];
 	}
+	const size = figure.size.leg;
 	const { ease, ribbed } = garment;
 	const { length, cuff } = garment.tube;
 	const pull = add([0, -0.75, 0], figure.camera.downwind, figure.wind * 0.6);
-	const top = limbSection(table, 0.15, size)[2] + ease * 0.6;
+	const top = limbSection(LEG, 0.15, size)[2] + ease * 0.6;
 	const end = ribbed ? length - 0.14 : length;
 	const seed = limb.side * 2;
 	const rings = [...LIMB_STOPS.filter(t => t < end - 0.02), end].map(t => {
 		const frame = limb.frameAt(t);
-		const [, width, front, back] = limbSection(table, t, size);
+		const [, width, front, back] = limbSection(LEG, t, size);
 		const cone = lerp(top, cuff * Math.sqrt(size), t / end);
 		const slack = Math.max(ease * 0.4, cone - (front - back) / 2) * saturate(0.3 + t * 3);
 		const crumple = 0.1 + 0.45 * bump(t, 1, 0.25) + (length > 1 ? 0.5 * bump(t, end, 0.22) : 0);
@@ -100,11 +121,11 @@ function tubeSolids(figure: Figure, limb: Limb<unknown>, table: Section[], size:
 			back - slack + sag - crumple * fold(t * 22 + seed),
 		]);
 	});
-	const band = (t: number) => ring(limb.frameAt(t), padded(limbSection(table, t, size), 0.55));
+	const band = (t: number) => ring(limb.frameAt(t), padded(limbSection(LEG, t, size), 0.55));
 	// A tightly bent joint would otherwise come to a point.
 	const joint = tube(
 		[limb.frameAt(1).origin],
-		[Math.max(limbSection(table, 1, size)[1], lerp(top, cuff, 1 / end)) * 0.86],
+		[Math.max(limbSection(LEG, 1, size)[1], lerp(top, cuff, 1 / end)) * 0.86],
 	);
 	return [{ rings: ribbed ? [...rings, band(end + 0.04), band(length)] : rings }, ...(length > 1 ? [joint] : [])];
 }
@@ -257,12 +278,12 @@ export function dressedSolids(figure: Figure) {
 	return {
 		farArm: armSolids(figure, far, sleeve),
 		farHand: handSolids(far, size.hand),
-		farSleeve: tubeSolids(figure, far, ARM, size.arm, top),
+		farSleeve: sleeveSolids(figure, far, top),
 		legs: legSolids(figure, bottom.tube?.length ?? 0),
 		shoes: legs.map((leg): Solid => shoeSolid(leg, SHOES[outfit.shoes], size.foot)),
 		bottom: [
 			hipSolid(figure),
-			...legs.flatMap(leg => tubeSolids(figure, leg, LEG, size.leg, bottom)),
+			...legs.flatMap(leg => trouserSolids(figure, leg, bottom)),
 			...skirtSolids(figure, bottom),
 		],
 		top: [
@@ -272,7 +293,7 @@ export function dressedSolids(figure: Figure) {
 		],
 		trim: trimSolids(figure, top),
 		nearArm: armSolids(figure, near, sleeve),
-		nearSleeve: tubeSolids(figure, near, ARM, size.arm, top),
+		nearSleeve: sleeveSolids(figure, near, top),
 		nearHand: handSolids(near, size.hand),
 	};
 }

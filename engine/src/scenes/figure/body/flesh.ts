@@ -1,7 +1,22 @@
 import { clamp, lerp } from '../../../geometry';
 import { sample } from '../curves';
 import { ANKLE_HEIGHT, type Arm, BALL, type Leg } from '../pose';
-import { at, bump, cos, enlarge, mix, RADIANS, saturate, shift, sin, steps, turn, type Vec, WORLD } from '../space';
+import {
+	at,
+	bump,
+	cos,
+	enlarge,
+	mix,
+	moveTo,
+	RADIANS,
+	saturate,
+	shift,
+	sin,
+	steps,
+	turn,
+	type Vec,
+	WORLD,
+} from '../space';
 import type { Outfit, Person } from '../types';
 import { ARM, LEG, type Proportions } from './anatomy';
 import { handFrame, type Limb, type Skeleton } from './skeleton';
@@ -95,7 +110,7 @@ export function handSolids(arm: Limb<Arm>, scale: number): Solid[] {
 		}
 		return tube(
 			points,
-			[1.12, 0.95, 0.78, 0.58].map(radius => radius * scale),
+			[1.2, 1.04, 0.86, 0.62].map(radius => radius * scale),
 		);
 	});
 	const tucked = Math.max(curl ** 2, 0.75 - spread);
@@ -136,21 +151,28 @@ export function shoeSolid(leg: Limb<Leg>, sections: readonly Section[], scale: n
 	};
 }
 
-/** The skin of a limb, from where its sleeve or trouser leg ends. */
-function bareSolid(limb: Limb<unknown>, table: Section[], thickness: number, covered: number): Solid {
-	const stops = LIMB_STOPS.filter(t => t > covered - 0.25);
-	return { rings: stops.map(t => ring(limb.frameAt(t), limbSection(table, t, thickness))) };
+/**
+ * An arm or a sleeve between two places along it. Each bone is swept straight and a ball joins them,
+ * since rings that turn a tight corner pile up into a lump.
+ */
+export function alongArm(arm: Limb<Arm>, from: number, to: number, sectionAt: (t: number) => Section): Solid[] {
+	function bone(start: number, end: number, middle: number): Solid[] {
+		const axes = arm.frameAt(middle);
+		const stops = start < end ? steps(start, end, Math.ceil((end - start) * 10)) : [];
+		return [{ rings: stops.map(t => ring(moveTo(axes, arm.frameAt(t).origin), sectionAt(t))) }];
+	}
+	const elbow = from < 1 && to > 1 ? [tube([arm.frameAt(1).origin], [-sectionAt(1)[3]])] : [];
+	return [...bone(from, Math.min(1, to), 0.5), ...elbow, ...bone(Math.max(1, from), to, 1.5)];
 }
 
+/** The skin shows from where the sleeve ends. */
 export function armSolids({ size }: Figure, arm: Limb<Arm>, sleeve: number): Solid[] {
-	return [
-		bareSolid(arm, ARM, size.arm, sleeve),
-		tube([arm.frameAt(1).origin], [limbSection(ARM, 1, size.arm)[2] * 0.98]),
-	];
+	return alongArm(arm, Math.max(0, sleeve - 0.2), 2, t => limbSection(ARM, t, size.arm));
 }
 
 export function legSolids({ legs, size }: Figure, trouserLeg: number): Solid[] {
-	return legs.map(leg => bareSolid(leg, LEG, size.leg, trouserLeg));
+	const stops = LIMB_STOPS.filter(t => t > trouserLeg - 0.25);
+	return legs.map(leg => ({ rings: stops.map(t => ring(leg.frameAt(t), limbSection(LEG, t, size.leg))) }));
 }
 
 export function hipSolid(figure: Figure): Solid {

@@ -1,154 +1,131 @@
 // Hands drawn flat to fit a pack. The origin is the middle of its base, and the arm comes from the left.
-import { clamp } from '../../../geometry';
+import { clamp, lerp } from '../../../geometry';
+import { sample } from '../curves';
 import { arc, type Bead, beads, line, place, type Shape, type Spot } from '../shapes';
-import { cos, sin } from '../space';
+import { cos, sin, steps } from '../space';
 import type { Grip, Pack } from '../types';
 
 type Held = Pick<Pack, 'width' | 'height' | 'stands' | 'gripAt'>;
 
 interface Hold {
 	wrist: Spot;
-	/** Where a second hand joins its arm. */
-	otherWrist?: Spot;
 	/** From the wrist to the knuckles. */
 	heel: Shape[];
-	behind: Shape[];
-	/** These lie over the pack's edge. */
-	tips: Shape[];
+	fingers: Shape[];
+	/** It lies over the pack's edge. */
+	thumb: Shape[];
 }
 
-/** In degrees above level, how a hand rises from its wrist to a pack that is held up. */
-export const STEEP = 62;
+/** In degrees above level, how a forearm rises to a pack that is held up. */
+export const STEEP = 56;
 const WRIST = 2.1;
-const HANDLE_WIDTH = 4;
 /** From the top of a garment to the fingers that hold its hook. */
 export const HOOK = 7;
-/** From the forefinger down: how high each lies, how thick it is, and how far round it reaches. */
+/** In a fist, from the forefinger down: how high each lies, and how far past the pack it bends. */
 const FINGERS = [
-	[4.3, 1.08, 0.85],
-	[2, 1.12, 1],
-	[-0.25, 1.05, 0.9],
-	[-2.3, 0.9, 0.55],
+	[4.2, -0.1],
+	[2.4, 0.25],
+	[0.6, 0.05],
+	[-1.1, -0.6],
 ] as const;
 
-export function gripHeight({ height, gripAt }: Held, grip: Grip): number {
-	return grip === 'handle' || grip === 'both' ? height * 0.4 : Math.max(height * gripAt, 3.6);
+/** A finger or a palm: one smooth, tapering curve through its joints. */
+function flesh(...joints: Bead[]): Shape {
+	const rows = joints.map((joint, i) => [i, ...joint] as const);
+	const last = joints.length - 1;
+	return beads(
+		...steps(0, last, last * 4).map((along): Bead => {
+			const [, x, y, radius] = sample(rows, along);
+			return [x, y, radius];
+		}),
+	);
 }
 
-/** A hand that rises to a pack's near edge at `edge`, and whose thumb laps over it. */
-function thumbSide(edge: Spot, lap: number, rise: number): Omit<Hold, 'behind'> {
+export function gripHeight({ height, gripAt }: Held, grip: Grip): number {
+	return grip === 'fist' ? Math.max(height * gripAt, 3.6) : 0;
+}
+
+/** The fingers pass behind the pack, and the thumb runs up its near edge. */
+function inFist(width: number, y: number, rise: number): Hold {
 	const along = (distance: number, aside = 0): Spot => [
 		distance * cos(rise) - aside * sin(rise),
 		distance * sin(rise) + aside * cos(rise),
 	];
-	const knuckle: Bead = [-2.7, 1.2, 1.5];
+	const [edge, lap] = [[-width / 2, y] as const, clamp(width * 0.13, 0.9, 1.6)];
+	const [wristX, wristY] = along(-8.6, 0.4);
+	const knuckle: Bead = [-2.5, 1.3, 1.45];
 	const heel = [
-		beads([...along(-8.4), WRIST], [...along(-5.4), 2.6], [...along(-1.8, -0.4), 3.4], [3, 0.6, 3.8]),
-		beads([...along(-4.8, 0.8), 2.1], knuckle),
+		flesh([wristX, wristY, WRIST], [...along(-6, 0.2), 2.35], [...along(-2.4, -0.5), 3.2], [3, 0.8, 3.7]),
+		flesh([...along(-7, 0.5), 1.9], [...along(-4, 1.4), 2], knuckle),
 	];
-	const [x, y] = along(-8.4);
+	// They show beyond the far edge as one mass, since fingertips apart from their hand look like beads.
+	const fingers = FINGERS.map(([up, beyond]) => line(1.3, [2, up * 0.8], [width + beyond, up]));
+	const thumb = flesh(knuckle, [lap * 0.3 - 1.3, 3.7, 1.2], [lap * 0.8 - 0.8, 5.3, 1.02], [lap - 0.4, 7, 0.72]);
 	return {
-		wrist: [edge[0] + x, edge[1] + y],
+		wrist: [edge[0] + wristX, y + wristY],
 		heel: place(heel, edge),
-		tips: place(
-			[beads(knuckle, [lap * 0.2 - 1.4, 3.6, 1.2], [lap * 0.6 - 1, 5.1, 1], [lap * 0.8 - 0.8, 6.5, 0.74])],
-			edge,
+		fingers: place(fingers, edge),
+		thumb: place([thumb], edge),
+	};
+}
+
+/** An open hand, seen from the thumb's side. The fingers lie together, and part only at their tips. */
+function onPalm({ width, stands }: Held, rise: number): Hold {
+	// A base curves up at its sides, so it sinks into the hand.
+	const top = stands ? 0.6 + Math.min(1.1, width * 0.06) : 2.2;
+	const heel = -10 - Math.min(width, 24) * 0.14;
+	const drop = lerp(2.5, 5.8, rise / STEEP);
+	const onHand = (...shapes: Shape[]) => place(shapes, [heel, top]);
+	return {
+		wrist: [heel, top - drop],
+		heel: onHand(
+			flesh([0, -drop, WRIST], [2.2, -1.2 - drop * 0.42, 2.35], [5.6, -2.4, 2.55], [10.6, -2, 1.9]),
+			flesh([0.6, 0.9 - drop, 1.8], [2.5, -0.2 - drop * 0.25, 1.95], [4.9, 0.6, 1.3], [7, 1.7, 1], [9.3, 2.3, 0.68]),
 		),
-	};
-}
-
-/** Fingertips that curl round a pack's far edge, which is at the origin. */
-function fingertips(lap: number): Shape[] {
-	return FINGERS.map(([y, radius, reach]) =>
-		beads(
-			[reach * 0.9, y, radius],
-			[-lap * reach * 0.45, y - 0.1, radius * 0.94],
-			[0.8 - lap * reach * 1.2, y - 0.55, radius * 0.76],
+		fingers: onHand(
+			flesh([10, -2.3, 1.55], [14.6, -2.1, 1.15], [17.8, -1.6, 0.92], [20.2, -0.9, 0.64]),
+			flesh([10, -1.5, 1.4], [15, -1.2, 1.1], [18.6, -0.5, 0.9], [21.6, 0.7, 0.6]),
+			flesh([10, -1, 1.2], [14.4, -0.6, 1], [17, 0.1, 0.84], [19.2, 1.2, 0.58]),
 		),
-	);
-}
-
-function fingersAcross(from: number, to: number): Shape[] {
-	return FINGERS.map(([y, radius]) => line(radius, [from, y * 0.8], [to, y]));
-}
-
-function inFist(width: number, y: number, rise: number): Hold {
-	const [near, far, lap] = [-width / 2, width / 2, clamp(width * 0.13, 0.9, 1.6)];
-	const hand = thumbSide([near, y], lap, rise);
-	return {
-		...hand,
-		behind: place(fingersAcross(near + 1, far), [0, y]),
-		tips: [...hand.tips, ...place(fingertips(lap), [far, y])],
+		thumb: [],
 	};
 }
 
-function inBothHands({ width }: Held, y: number, rise: number): Hold {
-	// An outline seldom fills its box, so each hand reaches a little way in.
-	const [near, far] = [1 - width / 2, width / 2 - 1];
-	const [hand, other] = [thumbSide([near, y], 2, rise), thumbSide([far - 8, y], 2, rise / 2)];
-	return {
-		...hand,
-		otherWrist: other.wrist,
-		behind: [...other.heel, ...[near, far - 8].flatMap(x => place(fingersAcross(2, 8), [x, y]))],
-		tips: [...hand.tips, ...place(fingertips(2.2), [far, y])],
-	};
-}
-
-function onPalm({ width, height, stands }: Held): Hold {
-	// A base that is round, or that is no base at all, sinks into the hand.
-	const y = stands ? 0.7 + Math.min(1.1, width * 0.05) : height * 0.17;
-	const heel = -8 - Math.min(width, 22) * 0.25;
-	const tip = Math.min(width / 2 + 3, heel + 23);
-	const finger = (short: number, rise: number) =>
-		beads(
-			[heel + 10, -1.6, 1.6],
-			[tip - 5.5 - short, -1.1 + rise * 0.2, 1.15],
-			[tip - 2.4 - short, -0.4 + rise * 0.5, 0.95],
-			[tip - short, 1 + rise, 0.7],
-		);
-	const palm = beads([heel, -4, WRIST], [heel + 3.4, -2.9, 2.5], [heel + 7, -2, 2.3], [heel + 11, -1.5, 1.7]);
-	const thumb = beads([heel + 3, -2, 2], [heel + 5.2, -0.7, 1.35], [heel + 7.6, -0.1, 1.05], [heel + 9.8, 0.5, 0.72]);
-	return {
-		wrist: [heel, y - 4],
-		heel: place([palm], [0, y]),
-		behind: place([finger(0, -0.9), finger(1.2, 1)], [0, y]),
-		tips: place([thumb], [0, y]),
-	};
-}
-
+/** The hook is pinched between thumb and forefinger, with the other fingers arched over them. */
 function onHanger({ height }: Held): Hold {
-	const wrist: Spot = [-10.5, HOOK - 3.4];
-	const hand = [
-		beads([...wrist, WRIST], [-7.6, HOOK - 1.6, 2.8], [-4.6, HOOK - 0.2, 2.9]),
-		beads([-4, HOOK + 1.4, 1.3], [-0.4, HOOK + 1, 1], [2.6, HOOK + 1.6, 0.8]),
-		beads([-7, HOOK, 1.7], [-6, HOOK + 3.4, 1.2], [-3.8, HOOK + 5.2, 0.85]),
-		...[0.8, 2.4].map(down =>
-			beads([-4, HOOK - down, 1.2], [-1.6, HOOK - down - 0.6, 1], [-2.8, HOOK - down - 1.8, 0.85]),
-		),
+	const pinch: Spot = [0, height + HOOK];
+	const [wristX, wristY] = [-12.4, -3.6];
+	const heel = [
+		flesh([wristX, wristY, WRIST], [-10.2, -1, 2.5], [-7.8, 2, 2.6], [-6, 4.4, 1.7]),
+		flesh([-10.6, -2, 2], [-7, -1.3, 1.6], [-3.8, -1.1, 1.08], [-0.6, -0.3, 0.72]),
 	];
-	const hook = [line(0.45, [0, -1], [0, HOOK - 2], ...arc([0.4, HOOK + 1.2], 2.6, -80, 190))];
+	const fingers = [
+		flesh([-6, 4.3, 1.4], [-2, 4.9, 1.05], [0, 2.9, 0.85], [0.3, 0.6, 0.64]),
+		flesh([-6, 4.7, 1.35], [-1.6, 6, 1.02], [1.4, 4.6, 0.84], [2.8, 2.4, 0.6]),
+	];
+	const hook = line(0.36, [0, -HOOK - 1], [0, -5], ...arc([0, -2.4], 2.4, -80, 190));
 	return {
-		wrist: [wrist[0], wrist[1] + height],
-		heel: place(hand, [0, height]),
-		behind: place(hook, [0, height]),
-		tips: [],
+		wrist: [wristX, pinch[1] + wristY],
+		heel: place(heel, pinch),
+		fingers: place([...fingers, hook], pinch),
+		thumb: [],
 	};
 }
 
 export function holdOn(pack: Held, grip: Grip, rise = STEEP): Hold {
-	const y = gripHeight(pack, grip);
 	switch (grip) {
 		case 'fist':
-			return inFist(pack.width, y, rise);
-		case 'handle':
-			return inFist(HANDLE_WIDTH, y, rise);
-		case 'both':
-			return inBothHands(pack, y, rise);
+			return inFist(pack.width, gripHeight(pack, grip), rise);
 		case 'palm':
-			return onPalm(pack);
+		case 'lowPalm':
+			return onPalm(pack, rise);
 		case 'hanger':
 			return onHanger(pack);
 		case 'none':
-			return { wrist: [0, 0], heel: [], behind: [], tips: [] };
+			return { wrist: [0, 0], heel: [], fingers: [], thumb: [] };
 	}
+}
+
+export function wholeHand({ heel, fingers, thumb }: Hold): Shape[] {
+	return [...heel, ...fingers, ...thumb];
 }

@@ -65,6 +65,6 @@ export function drinkOf(person: Person, otherwise: Shape[]): Shape[] {
 		return otherwise;
 	}
 	const pack = resized(packOf(person), SOCIABLE);
-	const { behind, tips } = holdOn(pack, 'fist');
-	return place([...behind, ...tips, ...packMark(pack, 'fist')], [1, -1 - gripHeight(pack, 'fist')]);
+	const { fingers, thumb } = holdOn(pack, 'fist');
+	return place([...fingers, ...thumb, ...packMark(pack, 'fist')], [1, -1 - gripHeight(pack, 'fist')]);
 }

@@ -43,10 +43,6 @@ export const GLASS = [
 	polygon(...arc([4.6, 12.4], 3.2, -80, 170)),
 	line(0.35, [-1, 10], [-3.4, 18]),
 ];
-export const GLOVE = asArticle('gloves', [
-	beads([0, -11, 4.2], [0, -6, 4.4], [0, -1, 6.6], [0.6, 3, 6.8]),
-	line(2.5, [4, -5], [6.4, 0]),
-]);
 export const PAPER_PLANE = [polygon([19, 5], [-12, 13], [-7, 5.4]), polygon([19, 5], [-7, 4.4], [-9, -1])];
 export const CONTROLLER = asArticle('controller', [
 	line(2.6, [-5, 2.5], [5, 2.5]),
