@@ -1,4 +1,4 @@
-import { type Box, clamp, type Size } from '../../geometry';
+import { type Box, type Size } from '../../geometry';
 import type { LabelLine, ProductReading } from '../../product/types';
 import { anyOf } from '../../product/words';
 import type { ProductKind, Script, ShelfName } from '../../script/types';

@@ -121,7 +121,7 @@ export function heldAt({ width, height, grip }: Pack, lift: number): Spot {
 		case 'fist':
 			return [41 - 2 * lift + width / 2, 135 + 7 * lift - height * 0.26];
 		case 'palm':
-			return [44 - 3 * lift + width * 0.14, 137 + 8 * lift - height * 0.1];
+			return [45 - 2 * lift + width * 0.14, 138 + 7 * lift - height * 0.1];
 	}
 }
 

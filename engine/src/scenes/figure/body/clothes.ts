@@ -213,11 +213,11 @@ function hoodSolids({ spine, wind, flutter }: Figure): Solid[] {
 	const nape = spine(SPINE);
 	const bounce = wind * Math.sin(flutter);
 	const strings = [1, -1].map(side => {
-		const swing = 13.6 + side * (0.6 + bounce * 3);
+		const swing = 12.8 + side * (0.6 + bounce * 3);
 		return tube(
 			[
-				at(nape, side * 3, -2, 6),
-				at(nape, side * 4, -8, 12),
+				at(nape, side * 3, -3, 4),
+				at(nape, side * 4, -9, 8.6),
 				at(nape, side * 4, -17, swing),
 				at(nape, side * 4, -20, swing),
 			],
