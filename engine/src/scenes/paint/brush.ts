@@ -1,6 +1,6 @@
 import { createCanvas, type SKRSContext2D } from '@napi-rs/canvas';
 import { createNoise2D } from 'simplex-noise';
-import { type Box, clamp } from '../../geometry';
+import type { Box } from '../../geometry';
 import type { Random } from '../../random';
 import { fade } from './colour';
 
@@ -153,6 +153,6 @@ export function field(
 
 /** 0 at `from`, 1 at `to`, and an S-curve between. */
 export function smoothStep(from: number, to: number, value: number): number {
-	const share = clamp((value - from) / (to - from), 0, 1);
-	return share * share * (3 - 2 * share);
+	const share = (value - from) / (to - from);
+	return share <= 0 ? 0 : share >= 1 ? 1 : share * share * (3 - 2 * share);
 }

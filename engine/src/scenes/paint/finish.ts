@@ -72,13 +72,15 @@ export function gradeForType(
 
 /** Film grain, which also hides the bands that a video encoder makes of smooth gradients. */
 export function addGrain(pixels: Uint8ClampedArray, amount: number): void {
+	// By the sum of two random bytes. Whole numbers are far quicker to clamp than fractions.
+	const grains = Int16Array.from({ length: 511 }, (_, sum) => Math.round((sum / 255 - 1) * amount));
 	// A xorshift: the seeded generator is too slow to call for every pixel.
-	let state = 0x9e3779b9;
+	let state = 0x9e3779b9 | 0;
 	for (let offset = 0; offset < pixels.length; offset += 4) {
 		state ^= state << 13;
 		state ^= state >>> 17;
 		state ^= state << 5;
-		const grain = (((state & 255) + ((state >>> 8) & 255)) / 255 - 1) * amount;
+		const grain = grains[(state & 255) + ((state >>> 8) & 255)] ?? 0;
 		pixels[offset] = (pixels[offset] ?? 0) + grain;
 		pixels[offset + 1] = (pixels[offset + 1] ?? 0) + grain;
 		pixels[offset + 2] = (pixels[offset + 2] ?? 0) + grain;

@@ -14,6 +14,7 @@ import { gainsFor, type Grade, graded } from './optics/grade';
 import { type Plate, plateOver, projected } from './optics/lens';
 import { addBloom, addBokeh, printed } from './optics/print';
 import { sunlitAir } from './optics/shafts';
+import type { Surface } from './optics/types';
 import { BULB_SIZE } from './pieces/lamps';
 import { ROOMS } from './plans';
 import { sceneOf } from './scene';
@@ -33,6 +34,25 @@ function gradeFor({ key, pale, haze, shadows }: Mood, { personX, box, typeBottom
 	const bottom = Math.min(FLOOR_Y, box.y + box.height - BEHIND_LEDGE);
 	const subject = { x: personX - 330, y: HEAD_Y, width: 660, height: bottom - HEAD_Y };
 	return { subject, key, haze, shadows, toning: pale ? 0.12 : 0.66, typeBottom, pale };
+}
+
+/** 1 where a sample shows one of the chosen surfaces, in the first of three channels. */
+function coverOf(surfaces: (Surface | null)[], chosen: Set<Surface>): Float32Array {
+	const cover = new Float32Array(surfaces.length * 3);
+	for (const surface of chosen) {
+		for (let pixel = surfaces.indexOf(surface); pixel >= 0; pixel = surfaces.indexOf(surface, pixel + 1)) {
+			cover[pixel * 3] = 1;
+		}
+	}
+	return cover;
+}
+
+function cutOut(pixels: Uint8ClampedArray, cover: Float32Array): Uint8ClampedArray {
+	const cut = pixels.slice();
+	for (let pixel = 0; pixel * 3 < cover.length; pixel++) {
+		cut[pixel * 4 + 3] = (cover[pixel * 3] ?? 0) * 255;
+	}
+	return cut;
 }
 
 /** A picture's samples, and the work of making its pixels. */
@@ -59,12 +79,7 @@ export function photograph(name: RoomName, seed: string, home: Home, mood: Mood,
 	/** The curtains alone, to be swayed over the picture that they are cut from. */
 	function drapes(): Uint8ClampedArray {
 		const { pixels, surfaces } = developed();
-		const cloth = scene().drapes;
-		const cover = new Float32Array(surfaces.length * 3);
-		surfaces.forEach((surface, pixel) => (cover[pixel * 3] = surface && cloth.has(surface) ? 1 : 0));
-		const [soft, cut] = [defocused(cover, plate, blur / plate.step), pixels.slice()];
-		surfaces.forEach((_, pixel) => (cut[pixel * 4 + 3] = (soft[pixel * 3] ?? 0) * 255));
-		return cut;
+		return cutOut(pixels, defocused(coverOf(surfaces, scene().drapes), plate, blur / plate.step));
 	}
 
 	const side = personX === FRAME.width / 2 ? -lens.hand : Math.sign(FRAME.width / 2 - personX);

@@ -5,7 +5,7 @@ import type { Home } from './home';
 import type { Mood } from './hours';
 import { Kit } from './kit';
 import { scaled } from './optics/tint';
-import type { Scene, Shell } from './optics/types';
+import type { Opening, Scene, Shell } from './optics/types';
 import { glaze } from './pieces/windows';
 import { ROOMS } from './plans';
 
@@ -27,6 +27,12 @@ function addWash(kit: Kit): void {
 	kit.light({ place: [0.4, 2.4, 1.7], colour, size: 0.4, axis: [0, -1, 0], spread: [1, 0, 0], edge: [0.75, 1] });
 }
 
+/** A copy with its fields in one order. Every ray reads the openings, and V8 is quick only if all have one shape. */
+function uniform(opening: Opening): Opening {
+	const { side, middle, width, bottom, top, arched, columns, rows, bar, frame, slatsTo, sheer, beyond, sun } = opening;
+	return { side, middle, width, bottom, top, arched, columns, rows, bar, frame, slatsTo, sheer, beyond, sun };
+}
+
 /** A room, built and lit. Its shape follows from its name and the seed alone. */
 export function sceneOf(name: RoomName, seed: string, home: Home, mood: Mood): Scene & Pick<Kit, 'drapes'> {
 	const random = seededRandom('room', name, seed);
@@ -38,5 +44,6 @@ export function sceneOf(name: RoomName, seed: string, home: Home, mood: Mood): S
 	}
 	addWash(kit);
 	const { shell, solids, lights, sparks, drapes } = kit;
+	shell.openings = shell.openings.map(uniform);
 	return { shell, solids, lights, sparks, drapes, noise, daylight: mood.daylight };
 }

@@ -1,6 +1,6 @@
 import { smoothStep } from '../../paint/brush';
 import { mix } from '../../paint/colour';
-import { cellNoise, linear } from './optics/tint';
+import { cellNoise, fraction, linear } from './optics/tint';
 import type { Pattern, Surface } from './optics/types';
 
 export function matt(colour: string, gloss = 0): Surface {
@@ -19,11 +19,6 @@ export function darker(colour: string, share: number): string {
 	return mix(colour, '#1c0e06', share);
 }
 
-/** From 0 to 1, and round again at each whole number. */
-function cycle(position: number): number {
-	return position - Math.floor(position);
-}
-
 /** Soft blotches from -1 to 1, a few to the metre. */
 function mottle(across: number, up: number): number {
 	return Math.sin(across * 3.1 + Math.sin(up * 4.3) * 1.7) * Math.sin(up * 2.6 + Math.sin(across * 5.3));
@@ -34,7 +29,7 @@ export function courses(width: number, height: number, stagger: number, variety:
 	return (across, up) => {
 		const row = up / height;
 		const column = across / width + Math.floor(row) * stagger;
-		const inJoint = cycle(row) * height < joint || cycle(column) * width < joint;
+		const inJoint = fraction(row) * height < joint || fraction(column) * width < joint;
 		return inJoint ? 1 : cellNoise(column, row) * variety;
 	};
 }
@@ -47,8 +42,8 @@ export function boards(width: number, variety = 0.5): Pattern {
 
 export const chevrons: Pattern = (across, up) => {
 	const strip = across / 0.3;
-	const block = (up + Math.abs(cycle(strip / 2) - 0.5) * 0.6) / 0.1;
-	return cycle(block) < 0.08 ? 1 : cellNoise(strip, block) * 0.7;
+	const block = (up + Math.abs(fraction(strip / 2) - 0.5) * 0.6) / 0.1;
+	return fraction(block) < 0.08 ? 1 : cellNoise(strip, block) * 0.7;
 };
 
 export function chequers(size: number): Pattern {
@@ -56,22 +51,22 @@ export function chequers(size: number): Pattern {
 }
 
 export function stripes(pitch: number, share = 0.5, level = false): Pattern {
-	return (across, up) => (cycle((level ? up : across) / pitch) < share ? 1 : 0);
+	return (across, up) => (fraction((level ? up : across) / pitch) < share ? 1 : 0);
 }
 
 export function dots(pitch: number, radius: number): Pattern {
 	return (across, up) => {
-		const along = cycle(across / pitch + Math.floor(up / pitch) * 0.5) - 0.5;
-		return Math.sqrt(along ** 2 + (cycle(up / pitch) - 0.5) ** 2) * pitch < radius ? 1 : 0;
+		const along = fraction(across / pitch + Math.floor(up / pitch) * 0.5) - 0.5;
+		return Math.sqrt(along ** 2 + (fraction(up / pitch) - 0.5) ** 2) * pitch < radius ? 1 : 0;
 	};
 }
 
 export const lattice: Pattern = (across, up) =>
-	Math.abs(Math.abs(cycle(across / 0.42) - 0.5) + Math.abs(cycle(up / 0.6) - 0.5) - 0.45) < 0.05 ? 0.8 : 0;
+	Math.abs(Math.abs(fraction(across / 0.42) - 0.5) + Math.abs(fraction(up / 0.6) - 0.5) - 0.45) < 0.05 ? 0.8 : 0;
 
 export const kilim: Pattern = (across, up) => {
-	const diamond = Math.abs(cycle(across / 0.3) - 0.5) + Math.abs(cycle(up / 0.42) - 0.5);
-	return (cycle(diamond * 3) < 0.45 ? 0.9 : 0.35) + mottle(across * 3, up * 3) * 0.35;
+	const diamond = Math.abs(fraction(across / 0.3) - 0.5) + Math.abs(fraction(up / 0.42) - 0.5);
+	return (fraction(diamond * 3) < 0.45 ? 0.9 : 0.35) + mottle(across * 3, up * 3) * 0.35;
 };
 
 export function plaster(colour: string, depth = 0.08): Surface {

@@ -1,18 +1,18 @@
-import { smoothStep } from '../../../paint/brush';
+import type { Box } from '../../../../geometry';
 import { pooled } from './filters';
-import { aimer, type Lens, type Plate } from './lens';
+import { Gaffer } from './gaffer';
+import { aimer, type Lens, type Plate, sidesOf } from './lens';
 import { seeBeyond } from './outside';
 import { Ray } from './ray';
-import { LAST_SHELL_FACE, reachShell, reachWall, sunThrough } from './shell';
-import { type Branch, trace, treeOf } from './solids';
-import { brightness, Tint } from './tint';
-import type { Light, Opening, Scene, Surface } from './types';
+import { LAST_SHELL_FACE, reachShell } from './shell';
+import { type Branch, pruned, reachesPast, trace, treeOf } from './solids';
+import { fraction, Tint, WHITE } from './tint';
+import type { Scene, Surface } from './types';
 
-/** Anything nearer than this to a surface shades it from the light that the walls throw back. */
-const OCCLUSION_REACH = 0.9;
 /** Steps of the R2 sequence, which spread the samples of neighbouring pixels evenly. */
 const R2 = [0.7548776662, 0.569840291] as const;
-const WHITE = [1, 1, 1] as const;
+/** The side of a square of samples whose rays try only the solids that it can see. It is even. */
+const TILE = 16;
 
 /** The light that reaches each sample of a plate, before the lens blurs it. */
 export interface Exposure extends Plate {
@@ -25,160 +25,149 @@ export interface Exposure extends Plate {
 	surfaces: (Surface | null)[];
 }
 
-/**
- * Lights one point after another. Each point casts a single ray for its soft shadows, and the results are pooled
- * afterwards over its neighbours on the same face.
- */
-class Gaffer {
-	readonly own = new Tint();
-	readonly ambient = new Tint();
-	readonly direct = new Tint();
-	private readonly probe = new Ray();
-	private readonly strengths: Float64Array;
-	private total = 0.5;
+/** Gathers the samples of one plate. Were these closures, V8 would compile them again for each picture. */
+class Sensor {
+	private readonly tree: Branch;
+	private readonly gaffer: Gaffer;
+	private readonly aim: ReturnType<typeof aimer>;
+	private readonly sight = new Ray();
+	private readonly mirrored = new Ray();
+	private readonly seen = new Tint();
+	private readonly white = new Tint();
+	private readonly glowing: Float32Array;
+	private readonly ambients: Float32Array;
+	private readonly directs: Float32Array;
+	/** These three hold -1 where no sample was taken. */
+	private readonly open: Float32Array;
+	private readonly unshadowed: Float32Array;
+	private readonly reflected: readonly [Float32Array, Float32Array, Float32Array];
+	private readonly distance: Float32Array;
+	private readonly faces: Int32Array;
+	private readonly surfaces: (Surface | null)[];
 
 	constructor(
 		private readonly scene: Scene,
-		private readonly tree: Branch,
+		private readonly lens: Lens,
+		private readonly plate: Plate,
+		private readonly walls: boolean,
 	) {
-		this.strengths = new Float64Array(scene.lights.length);
+		const area = plate.width * plate.height;
+		const colours = () => new Float32Array(area * 3);
+		const samples = () => new Float32Array(area).fill(-1);
+		this.tree = treeOf(scene.solids);
+		this.gaffer = new Gaffer(scene, this.tree);
+		this.aim = aimer(lens, plate);
+		this.white.set(WHITE, 1);
+		[this.glowing, this.ambients, this.directs] = [colours(), colours(), colours()];
+		[this.open, this.unshadowed] = [samples(), samples()];
+		this.reflected = [samples(), samples(), samples()];
+		this.distance = new Float32Array(area);
+		this.faces = new Int32Array(area).fill(-1);
+		this.surfaces = new Array<Surface | null>(area).fill(null);
 	}
 
-	/** Moves to where a ray has ended, and finds the colour of the surface there. */
-	visit(ray: Ray, { colour, second, pattern }: Surface): void {
-		const { probe, own } = this;
-		const { nx, ny } = ray;
-		probe.leave(ray);
-		const { x, y, z } = probe;
-		own.set(colour, 1);
-		if (pattern) {
-			own.turn(second, Math.abs(ny) > 0.8 ? pattern(x, z) : pattern(Math.abs(nx) > 0.8 ? z : x, y));
+	shootTile(tile: Box): void {
+		const sides = sidesOf(this.lens, this.plate, tile);
+		const inView = pruned(this.tree, branch => sides.every(side => reachesPast(branch, this.lens.place, side)));
+		if (!inView && !this.walls) {
+			return;
 		}
-	}
-
-	/** Finds the light on the point, if nothing were in the way. */
-	measure(ray: Ray, { gloss }: Surface): void {
-		const { ambient, direct, strengths } = this;
-		const { nx, ny, nz } = ray;
-		const { x, y, z } = this.probe;
-		ambient.set(
-			this.scene.daylight.ambient,
-			(1 + nx * 0.25 + ny * 0.1) * (0.5 + 0.7 / (1 + (x * x + (z - 1) ** 2) * 0.22)),
-		);
-		direct.set(WHITE, 0);
-		this.total = 0;
-		let position = 0;
-		for (const { place, axis, spread, edge, size, colour: light } of this.scene.lights) {
-			const dx = place[0] - x, dy = place[1] - y, dz = place[2] - z; // prettier-ignore
-			const square = dx * dx + dy * dy + dz * dz;
-			const scale = 1 / Math.sqrt(square);
-			const facing = (dx * nx + dy * ny + dz * nz) * scale + Math.min(0.5, size * scale * 0.7);
-			if (facing > 0) {
-				const along = -(dx * axis[0] + dy * axis[1] + dz * axis[2]) * scale;
-				const beam = spread[2] + (along > 0 ? spread[0] : spread[1]) * smoothStep(edge[0], edge[1], Math.abs(along));
-				let strength = (facing * beam) / (square + size * size + 0.12);
-				if (gloss > 0) {
-					const hx = dx * scale - ray.dx, hy = dy * scale - ray.dy, hz = dz * scale - ray.dz; // prettier-ignore
-					const shine = (hx * nx + hy * ny + hz * nz) ** 2 / (hx * hx + hy * hy + hz * hz);
-					strength *= 1 + (gloss * 5 * shine) / (14 - 13 * shine);
-				}
-				direct.add(light, strength);
-				this.total += strength * brightness(light[0], light[1], light[2]);
-			}
-			strengths[position++] = this.total;
-		}
-	}
-
-	/** 1 if a ray from the point gets to a light, which is chosen by its share of the light there. */
-	reachesLight(choice: number, jitter: number): number {
-		const { probe, strengths } = this;
-		let position = 0;
-		while ((strengths[position] ?? Infinity) < choice * this.total) {
-			position++;
-		}
-		const light: Light | undefined = this.scene.lights[position];
-		if (!light) {
-			return 1;
-		}
-		const { place, size } = light;
-		const sideways = (((choice * 13) % 1) - 0.5) * size * 1.6;
-		probe.aim(
-			place[0] + sideways - probe.x,
-			place[1] + (jitter - 0.5) * size * 1.6 - probe.y,
-			place[2] + sideways - probe.z,
-		);
-		probe.reach -= size + 0.1;
-		trace(this.tree, probe, true);
-		return probe.surface ? 0 : 1;
-	}
-
-	/** How open the room is in one direction from the point, from 0 to 1. */
-	openness({ nx, ny, nz }: Ray, height: number, bearing: number): number {
-		const { probe } = this;
-		const up = height * 1.98 - 0.99;
-		const out = Math.sqrt(0.99 - up * up);
-		probe.aim(nx + out * Math.cos(bearing * 6.283), ny + up, nz + out * Math.sin(bearing * 6.283));
-		reachWall(this.scene.shell, probe);
-		const toWall = Math.min(probe.reach, OCCLUSION_REACH);
-		probe.reach = toWall;
-		probe.surface = null;
-		trace(this.tree, probe, true);
-		return probe.surface ? (probe.reach / OCCLUSION_REACH) * 0.8 : 0.3 + (0.7 * toWall) / OCCLUSION_REACH;
-	}
-
-	/** How strongly the sun falls on the point. */
-	sunlight({ nx, ny, nz }: Ray): number {
-		const { probe, scene } = this;
-		for (const opening of scene.shell.openings) {
-			const { sun } = opening;
-			if (sun && sun[0] * nx + sun[1] * ny + sun[2] * nz > 0) {
-				probe.aim(sun[0], sun[1], sun[2]);
-				const share = sunThrough(scene, opening, probe);
-				if (share > 0) {
-					probe.reach -= 0.2;
-					trace(this.tree, probe, true);
-					return probe.surface ? 0 : share * (0.3 + 0.7 * (probe.dx * nx + probe.dy * ny + probe.dz * nz));
-				}
+		for (let row = tile.y; row < tile.y + tile.height; row++) {
+			for (let column = tile.x; column < tile.x + tile.width; column++) {
+				// Samples sit on a turned grid, so that the lens's blur leaves no stairs on an edge.
+				this.aim(this.sight, column + 0.25 + (row & 1) * 0.5, row + 0.25 + (column & 1) * 0.5);
+				this.shoot(inView, column, row);
 			}
 		}
-		return 0;
 	}
-}
 
-/** Photographs the scene. With `walls` false, only its solids show, and the rest of the plate is left clear. */
-export function expose(scene: Scene, lens: Lens, plate: Plate, walls: boolean): Exposure {
-	const { width, height } = plate;
-	const area = width * height;
-	const tree = treeOf(scene.solids);
-	const gaffer = new Gaffer(scene, tree);
-	const { own, ambient, direct } = gaffer;
-	const [ray, mirrored, seen, white] = [new Ray(), new Ray(), new Tint(), new Tint()];
-	white.set(WHITE, 1);
-	const aim = aimer(lens, plate);
-	const colours = () => new Float32Array(area * 3);
-	const [glowing, ambients, directs] = [colours(), colours(), colours()];
-	const samples = () => new Float32Array(area).fill(-1);
-	const [open, unshadowed] = [samples(), samples()];
-	const reflected = [samples(), samples(), samples()] as const;
-	const [distance, faces] = [new Float32Array(area), new Int32Array(area).fill(-1)];
-	const surfaces = new Array<Surface | null>(area).fill(null);
+	private shoot(inView: Branch | null, column: number, row: number): void {
+		const { scene, gaffer, sight: ray, seen, faces } = this;
+		const { own, ambient, direct } = gaffer;
+		const pixel = row * this.plate.width + column;
+		const surface = this.follow(ray, inView);
+		if (!this.walls && ray.face <= LAST_SHELL_FACE) {
+			return;
+		}
+		this.distance[pixel] = surface ? ray.reach : Infinity;
+		if (!surface) {
+			seen.addTo(this.glowing, pixel * 3, this.white);
+			return;
+		}
+		this.surfaces[pixel] = surface;
+		faces[pixel] = ray.face;
+		gaffer.visit(ray, surface);
+		// Light changes slowly over a wall or a floor, so every other sample there keeps its neighbour's.
+		if (ray.face >= LAST_SHELL_FACE || column % 2 === 0 || faces[pixel - 1] !== ray.face) {
+			gaffer.measure(ray, surface);
+		}
+		ambient.addTo(this.ambients, pixel * 3, own);
+		direct.addTo(this.directs, pixel * 3, own);
+		seen.set(scene.daylight.sun, gaffer.sunlight(ray));
+		// A shade is brightest where it faces the lens, since its bulb is behind it there.
+		seen.add(WHITE, surface.glow * (0.45 - 0.55 * (ray.dx * ray.nx + ray.dy * ray.ny + ray.dz * ray.nz)));
+		seen.addTo(this.glowing, pixel * 3, own);
+		const order = (column >> 1) + row * 37;
+		const first = fraction(order * R2[0]);
+		const second = fraction(order * R2[1]);
+		if ((column + row) & 1) {
+			this.open[pixel] = gaffer.openness(ray, first, second);
+		} else {
+			this.unshadowed[pixel] = gaffer.reachesLight(first, second);
+		}
+		if (surface === scene.shell.surfaces.floor && column & row & 1) {
+			this.reflect(ray, pixel, surface.gloss, first, second);
+		}
+	}
+
+	/** Pools the shadows and reflections, and adds up the light. */
+	exposure(): Exposure {
+		const { plate, faces, ambients, directs } = this;
+		const openShare = pooled(this.open, faces, plate, 0.6);
+		const litShare = pooled(this.unshadowed, faces, plate, 0.8);
+		for (const [channel, plane] of this.reflected.entries()) {
+			const sheen = pooled(plane, faces, plate, 0);
+			for (let pixel = 0, offset = channel; pixel < faces.length; pixel++, offset += 3) {
+				const share = openShare[pixel] ?? 0;
+				ambients[offset] =
+					(ambients[offset] ?? 0) * (0.1 + 0.9 * share * share) +
+					(directs[offset] ?? 0) * (0.12 + 0.88 * (litShare[pixel] ?? 0)) +
+					(sheen[pixel] ?? 0);
+			}
+		}
+		const { box, step, width, height } = plate;
+		return {
+			box,
+			step,
+			width,
+			height,
+			lit: ambients,
+			own: this.glowing,
+			distance: this.distance,
+			surfaces: this.surfaces,
+		};
+	}
 
 	/** Follows a ray to a surface, or else out of the room, when `seen` is what it sees there. */
-	function follow(path: Ray): Surface | null {
-		const opening: Opening | null = reachShell(scene.shell, path);
+	private follow(path: Ray, solids: Branch | null): Surface | null {
+		const opening = reachShell(this.scene.shell, path);
 		const { face } = path;
-		trace(tree, path, false);
+		if (solids) {
+			trace(solids, path, false);
+		}
 		if (opening && path.face === face) {
-			seeBeyond(scene, opening, path, seen);
+			seeBeyond(this.scene, opening, path, this.seen);
 			return null;
 		}
 		return path.surface;
 	}
 
-	function reflect(pixel: number, gloss: number, first: number, second: number): void {
+	private reflect(ray: Ray, pixel: number, gloss: number, first: number, second: number): void {
+		const { gaffer, mirrored, seen, reflected } = this;
+		const { own, ambient, direct } = gaffer;
 		mirrored.leave(ray);
 		mirrored.aim(ray.dx + (first - 0.5) * 0.02, -ray.dy * (0.8 + second * 0.4), ray.dz);
-		const surface = follow(mirrored);
+		const surface = this.follow(mirrored, this.tree);
 		if (surface) {
 			gaffer.visit(mirrored, surface);
 			gaffer.measure(mirrored, surface);
@@ -191,61 +180,15 @@ export function expose(scene: Scene, lens: Lens, plate: Plate, walls: boolean): 
 		reflected[1][pixel] = Math.min(4, seen.green) * share;
 		reflected[2][pixel] = Math.min(4, seen.blue) * share;
 	}
+}
 
-	function shoot(column: number, row: number): void {
-		const pixel = row * width + column;
-		// Samples sit on a turned grid, so that the lens's blur leaves no stairs on an edge.
-		aim(ray, column + 0.25 + (row & 1) * 0.5, row + 0.25 + (column & 1) * 0.5);
-		const surface = follow(ray);
-		if (!walls && ray.face <= LAST_SHELL_FACE) {
-			return;
-		}
-		distance[pixel] = surface ? ray.reach : Infinity;
-		if (!surface) {
-			seen.addTo(glowing, pixel * 3, white);
-			return;
-		}
-		surfaces[pixel] = surface;
-		faces[pixel] = ray.face;
-		gaffer.visit(ray, surface);
-		// Light changes slowly over a wall or a floor, so every other sample there keeps its neighbour's.
-		if (ray.face >= LAST_SHELL_FACE || column % 2 === 0 || faces[pixel - 1] !== ray.face) {
-			gaffer.measure(ray, surface);
-		}
-		ambient.addTo(ambients, pixel * 3, own);
-		direct.addTo(directs, pixel * 3, own);
-		seen.set(scene.daylight.sun, gaffer.sunlight(ray));
-		// A shade is brightest where it faces the lens, since its bulb is behind it there.
-		seen.add(WHITE, surface.glow * (0.45 - 0.55 * (ray.dx * ray.nx + ray.dy * ray.ny + ray.dz * ray.nz)));
-		seen.addTo(glowing, pixel * 3, own);
-		const order = (column >> 1) + row * 37;
-		const first = (order * R2[0]) % 1;
-		const second = (order * R2[1]) % 1;
-		if ((column + row) & 1) {
-			open[pixel] = gaffer.openness(ray, first, second);
-		} else {
-			unshadowed[pixel] = gaffer.reachesLight(first, second);
-		}
-		if (surface === scene.shell.surfaces.floor && column & row & 1) {
-			reflect(pixel, surface.gloss, first, second);
+/** Photographs the scene. With `walls` false, only its solids show, and the rest of the plate is left clear. */
+export function expose(scene: Scene, lens: Lens, plate: Plate, walls: boolean): Exposure {
+	const sensor = new Sensor(scene, lens, plate, walls);
+	for (let y = 0; y < plate.height; y += TILE) {
+		for (let x = 0; x < plate.width; x += TILE) {
+			sensor.shootTile({ x, y, width: Math.min(TILE, plate.width - x), height: Math.min(TILE, plate.height - y) });
 		}
 	}
-
-	for (let row = 0; row < height; row++) {
-		for (let column = 0; column < width; column++) {
-			shoot(column, row);
-		}
-	}
-	const [openShare, litShare] = [pooled(open, faces, plate, 0.6), pooled(unshadowed, faces, plate, 0.8)];
-	reflected.forEach((plane, channel) => {
-		const sheen = pooled(plane, faces, plate, 0);
-		for (let pixel = 0, offset = channel; pixel < area; pixel++, offset += 3) {
-			const share = openShare[pixel] ?? 0;
-			ambients[offset] =
-				(ambients[offset] ?? 0) * (0.1 + 0.9 * share * share) +
-				(directs[offset] ?? 0) * (0.12 + 0.88 * (litShare[pixel] ?? 0)) +
-				(sheen[pixel] ?? 0);
-		}
-	});
-	return { ...plate, lit: ambients, own: glowing, distance, surfaces };
+	return sensor.exposure();
 }

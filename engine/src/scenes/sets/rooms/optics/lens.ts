@@ -38,6 +38,20 @@ export function aimer({ place, turn, focal, horizon, hand }: Lens, { box, width,
 	};
 }
 
+/** The four planes through the lens that bound what a tile of the plate sees, as normals that point inward. */
+export function sidesOf({ turn, focal, horizon, hand }: Lens, { box, width, height }: Plate, tile: Box): Vector[] {
+	const [sin, cos] = [Math.sin(turn), Math.cos(turn)];
+	function upright(column: number, inward: number): Vector {
+		const slope = (box.x + (column * box.width) / width - FRAME.width / 2) / focal;
+		return [(hand * cos + slope * sin) * inward, 0, (slope * cos - hand * sin) * inward];
+	}
+	function level(row: number, inward: number): Vector {
+		const slope = (horizon - box.y - (row * box.height) / height) / focal;
+		return [slope * sin * inward, inward, slope * cos * inward];
+	}
+	return [upright(tile.x, 1), upright(tile.x + tile.width, -1), level(tile.y, -1), level(tile.y + tile.height, 1)];
+}
+
 /** Where a point of the room is in the frame. */
 export function projected({ place, turn, focal, horizon, hand }: Lens, point: Vector) {
 	const [x, y, z] = [point[0] - place[0], point[1] - place[1], point[2] - place[2]];

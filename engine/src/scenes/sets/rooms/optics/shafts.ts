@@ -1,6 +1,7 @@
 import { aimer, type Lens, type Plate } from './lens';
 import { Ray } from './ray';
 import { reachWall, sunThrough } from './shell';
+import { fraction } from './tint';
 import type { Scene } from './types';
 
 /** The air is hazy only this far in front of the walls. */
@@ -22,9 +23,10 @@ export function sunlitAir(scene: Scene, lens: Lens, plate: Plate): (column: numb
 	return (column, row) => {
 		aim(sight, column + 0.5, row + 0.5);
 		reachWall(scene.shell, sight);
+		const jitter = fraction(column * 0.75 + row * 0.57);
 		let lit = 0;
 		for (let step = 0; step < STEPS; step++) {
-			const reach = sight.reach - ((step + ((column * 0.75 + row * 0.57) % 1)) * HAZY_DEPTH) / STEPS;
+			const reach = sight.reach - ((step + jitter) * HAZY_DEPTH) / STEPS;
 			for (const { opening, ray } of beams) {
 				ray.x = sight.x + sight.dx * reach;
 				ray.y = sight.y + sight.dy * reach;

@@ -1,23 +1,32 @@
 import { itemAt } from '../../../../lists';
 import type { Ray } from './ray';
 import { LAST_SHELL_FACE } from './shell';
-import type { Solid, Vector } from './types';
+import type { Solid, Surface, Vector } from './types';
 
 /** A solid, with the matrix that takes the room into its own space. */
 class Body {
 	readonly x: number;
 	readonly y: number;
 	readonly z: number;
-	readonly matrix: Float64Array;
+	readonly matrix = new Float64Array(9);
 	readonly radius: number;
 	readonly flare: number;
+	readonly form: Solid['form'];
+	readonly surface: Surface;
+	readonly glows: boolean;
 
 	constructor(
-		readonly solid: Solid,
+		solid: Solid,
 		readonly face: number,
 	) {
 		[this.x, this.y, this.z] = solid.centre;
-		this.matrix = Float64Array.from(solid.axes.flatMap(axis => axis.map(part => part / Math.hypot(...axis) ** 2)));
+		for (const [row, [x, y, z]] of solid.axes.entries()) {
+			const square = x * x + y * y + z * z;
+			this.matrix.set([x / square, y / square, z / square], row * 3);
+		}
+		this.form = solid.form;
+		this.surface = solid.surface;
+		this.glows = solid.surface.glow > 0;
 		this.radius = (solid.radii[0] + solid.radii[1]) / 2;
 		this.flare = (solid.radii[1] - solid.radii[0]) / 2;
 	}
@@ -98,8 +107,28 @@ export function treeOf(solids: Solid[]): Branch {
 	return grouped(solids.map(leafOf));
 }
 
+/** The part of a tree whose leaves pass a test. A branch that fails it must have no leaf that would pass. */
+export function pruned(branch: Branch | null, mayShow: (branch: Branch) => boolean): Branch | null {
+	if (!branch || !mayShow(branch)) {
+		return null;
+	}
+	if (branch.body) {
+		return branch;
+	}
+	const [first, second] = [pruned(branch.first, mayShow), pruned(branch.second, mayShow)];
+	return first && second ? joined(first, second) : (first ?? second);
+}
+
+/** Whether any of a branch's box lies on the side of a plane that its normal points to. */
+export function reachesPast(branch: Branch, point: Vector, normal: Vector): boolean {
+	const x = (normal[0] > 0 ? branch.right : branch.left) - point[0];
+	const y = (normal[1] > 0 ? branch.top : branch.bottom) - point[1];
+	const z = (normal[2] > 0 ? branch.front : branch.back) - point[2];
+	return x * normal[0] + y * normal[1] + z * normal[2] >= 0;
+}
+
 function strike(body: Body, ray: Ray): void {
-	const { matrix: m, radius, flare, solid } = body;
+	const { matrix: m, radius, flare, form } = body;
 	const ax = m[0] ?? 0, ay = m[1] ?? 0, az = m[2] ?? 0; // prettier-ignore
 	const bx = m[3] ?? 0, by = m[4] ?? 0, bz = m[5] ?? 0; // prettier-ignore
 	const cx = m[6] ?? 0, cy = m[7] ?? 0, cz = m[8] ?? 0; // prettier-ignore
@@ -114,7 +143,7 @@ function strike(body: Body, ray: Ray): void {
 	const leavesY = -y / dy + Math.abs(1 / dy);
 	let reach: number;
 	let nx = 0, ny = 0, nz = 0, face = 0; // prettier-ignore
-	if (solid.form === 'block') {
+	if (form === 'block') {
 		const entersX = -x / dx - Math.abs(1 / dx);
 		const entersZ = -z / dz - Math.abs(1 / dz);
 		reach = Math.max(entersX, entersY, entersZ);
@@ -125,7 +154,7 @@ function strike(body: Body, ray: Ray): void {
 		nx = face === 1 ? -dx : 0;
 		ny = face === 2 ? -dy : 0;
 		nz = face === 3 ? -dz : 0;
-	} else if (solid.form === 'ball') {
+	} else if (form === 'ball') {
 		const square = dx * dx + dy * dy + dz * dz;
 		const half = x * dx + y * dy + z * dz;
 		reach = (-half - Math.sqrt(half * half - square * (x * x + y * y + z * z - 1))) / square;
@@ -151,21 +180,25 @@ function strike(body: Body, ray: Ray): void {
 	if (reach > 0 && reach < ray.reach) {
 		ray.reach = reach;
 		// prettier-ignore
-		ray.meet(solid.surface, body.face + face, nx * ax + ny * bx + nz * cx, nx * ay + ny * by + nz * cy, nx * az + ny * bz + nz * cz);
+		ray.meet(body.surface, body.face + face, nx * ax + ny * bx + nz * cx, nx * ay + ny * by + nz * cy, nx * az + ny * bz + nz * cz);
 	}
 }
 
 /** Cuts the ray short at the nearest solid. For a `shadow`, any solid that does not glow will do. */
 export function trace(branch: Branch, ray: Ray, shadow: boolean): void {
-	const left = (branch.left - ray.x) * ray.overDx;
-	const right = (branch.right - ray.x) * ray.overDx;
-	const bottom = (branch.bottom - ray.y) * ray.overDy;
-	const top = (branch.top - ray.y) * ray.overDy;
-	const back = (branch.back - ray.z) * ray.overDz;
-	const front = (branch.front - ray.z) * ray.overDz;
-	const enters = Math.max(left < right ? left : right, bottom < top ? bottom : top, back < front ? back : front, 0);
-	const leaves = Math.min(left < right ? right : left, bottom < top ? top : bottom, back < front ? front : back);
-	if (enters > leaves || enters > ray.reach) {
+	// Math.min and Math.max must look out for NaN, which makes them several times slower than these tests.
+	let enters = ((ray.overDx < 0 ? branch.right : branch.left) - ray.x) * ray.overDx;
+	let leaves = ((ray.overDx < 0 ? branch.left : branch.right) - ray.x) * ray.overDx;
+	const entersY = ((ray.overDy < 0 ? branch.top : branch.bottom) - ray.y) * ray.overDy;
+	const leavesY = ((ray.overDy < 0 ? branch.bottom : branch.top) - ray.y) * ray.overDy;
+	enters = entersY > enters ? entersY : enters;
+	leaves = leavesY < leaves ? leavesY : leaves;
+	if (enters > leaves || leaves < 0 || enters > ray.reach) {
+		return;
+	}
+	const entersZ = ((ray.overDz < 0 ? branch.front : branch.back) - ray.z) * ray.overDz;
+	const leavesZ = ((ray.overDz < 0 ? branch.back : branch.front) - ray.z) * ray.overDz;
+	if (entersZ > leaves || enters > leavesZ || leavesZ < 0 || entersZ > ray.reach) {
 		return;
 	}
 	const { body, first, second } = branch;
@@ -174,7 +207,7 @@ export function trace(branch: Branch, ray: Ray, shadow: boolean): void {
 		if (!shadow || !ray.surface) {
 			trace(first, ray, shadow);
 		}
-	} else if (body && !(shadow && body.solid.surface.glow > 0)) {
+	} else if (body && !(shadow && body.glows)) {
 		strike(body, ray);
 	}
 }

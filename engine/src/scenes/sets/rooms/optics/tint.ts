@@ -1,5 +1,7 @@
 import { type Channels, channelsOf } from '../../../paint/colour';
 
+export const WHITE: Channels = [1, 1, 1];
+
 export function linear(colour: string, strength = 1): Channels {
 	const [red, green, blue] = channelsOf(colour);
 	return scaled([(red / 255) ** 2.2, (green / 255) ** 2.2, (blue / 255) ** 2.2], strength);
@@ -43,6 +45,11 @@ export class Tint {
 		pixels[offset + 1] = (pixels[offset + 1] ?? 0) + this.green * filter.green;
 		pixels[offset + 2] = (pixels[offset + 2] ?? 0) + this.blue * filter.blue;
 	}
+}
+
+/** From 0 to 1, and round again at each whole number. It is far quicker than `% 1`. */
+export function fraction(position: number): number {
+	return position - Math.floor(position);
 }
 
 /** A fixed number from 0 to 1 for each cell of a grid. */
