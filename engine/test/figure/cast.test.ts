@@ -66,13 +66,13 @@ describe('the buyer of a product', () => {
 		expect(buyerOf('clothes', name, 1, 'man').out.top).not.toBe('dress');
 	});
 
-	it('has her hair up while getting ready and down on leaving, on the same body', () => {
+	it('has the same hair and body before and after a hair product', () => {
 		const people = [1, 2, 3, 4, 5].map(seed => buyerOf('hairStyling', 'Hair dryer', seed, 'woman'));
 		const straight = people.filter(({ hair }) => hair !== 'curls');
 		expect(straight.length).toBeGreaterThan(0);
 		for (const person of straight) {
 			const [today, ready, out] = ['sofaScroll', 'robeAndTowel', 'stepOut'].map(action => seen(person, action));
-			expect([today, ready, out].map(figure => figure.person.hair)).toEqual(['bun', 'towel', 'flowing']);
+			expect([today, ready, out].map(figure => figure.person.hair)).toEqual(['flowing', 'towel', 'flowing']);
 			expect(out.size).toEqual(today.size);
 		}
 	});

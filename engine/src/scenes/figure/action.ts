@@ -79,11 +79,6 @@ function outfitFor({ home, out }: Person, { today, setting, room }: Action): Out
 	return setting === 'indoors' && room !== 'bedroom' && out.shoes === 'boot' ? { ...out, shoes: 'loafer' } : out;
 }
 
-/** The same hair, put up. */
-function tiedUp(person: Person): Person {
-	return person.hair === 'flowing' ? { ...person, hair: 'bun' } : person;
-}
-
 /** The action as this person does it. */
 export function suitedTo(person: Person, action: Action): Action {
 	return { ...action, ...action.suited?.(person) };
@@ -92,14 +87,24 @@ export function suitedTo(person: Person, action: Action): Action {
 /** These only hold the product, so its own pack may stand beside them. */
 const VESSELS: (Article | undefined)[] = ['bowl', 'petBowl', 'mug'];
 
-/** One moment of an action. If `pictured`, the pack's photo is given a place, and nothing else stands for it. */
-export function stage(cast: Person, asked: Action, phase: number, pictured = false): Tableau {
+function posed(cast: Person, asked: Action, phase: number) {
 	const action = suitedTo(cast, asked);
-	const groomed = action.today ? tiedUp(cast) : cast;
-	const person = action.dressed?.(groomed) ?? groomed;
+	const person = action.dressed?.(cast) ?? cast;
 	const motion = inStance(action, person, seededRandom(action.phrase, cast.manner));
 	const wind = action.wind ?? (action.today ? 0 : action.setting === 'indoors' ? DRAUGHT : BREEZE);
 	const actor = perform(person, outfitFor(person, action), { ...action, motion, wind }, phase);
+	return { cast, asked, phase, action, person, actor };
+}
+
+/** A frame asks for one pose up to three times running: for the pack, the floor shadow and the person. */
+let lastPosed: ReturnType<typeof posed> | undefined;
+
+/** One moment of an action. If `pictured`, the pack's photo is given a place, and nothing else stands for it. */
+export function stage(cast: Person, asked: Action, phase: number, pictured = false): Tableau {
+	if (lastPosed?.cast !== cast || lastPosed.asked !== asked || lastPosed.phase !== phase) {
+		lastPosed = posed(cast, asked, phase);
+	}
+	const { action, person, actor } = lastPosed;
 	const moment = { ...actor, phase, person };
 	const [cutOut, collar] = [action.cutOut?.(moment) ?? [], action.collar?.(moment)];
 	const photo = pictured && !action.today && person.pack?.pictured ? person.pack : undefined;

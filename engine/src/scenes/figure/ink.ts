@@ -1,4 +1,4 @@
-import type { Size } from '../../geometry';
+import { lerp, type Size } from '../../geometry';
 
 interface Rim {
 	color: string;
@@ -59,18 +59,28 @@ export function channels(color: string): [number, number, number] {
 	return [value >> 16, (value >> 8) & 0xff, value & 0xff];
 }
 
+/** The colour in 256 steps of light, each as a pixel with no alpha. */
+function shadesOf(dark: string, light: string): Int32Array {
+	const [[red, green, blue], [litRed, litGreen, litBlue]] = [channels(dark), channels(light)];
+	return new Int32Array(256).map((_, lit) => {
+		const share = lit / 255;
+		return (
+			Math.round(lerp(red, litRed, share)) |
+			(Math.round(lerp(green, litGreen, share)) << 8) |
+			(Math.round(lerp(blue, litBlue, share)) << 16)
+		);
+	});
+}
+
 /**
  * Colours a mask. Clear pixels keep a colour too, so that scaling the picture up leaves no dark fringe.
  * Rim light crosses each row from one side and dies away inside the figure. It is strongest at the top.
  */
 export function ink(alpha: Uint8Array, { width, height }: Size, color: string, rim?: Rim): Uint8Array {
-	const [[r, g, b], [rimR, rimG, rimB]] = [channels(color), channels(rim?.color ?? color)];
-	const shades = Int32Array.from({ length: 256 }, (_, lit) => {
-		const shade = (dark: number, light: number) => Math.round(dark + ((light - dark) * lit) / 255);
-		return shade(r, rimR) | (shade(g, rimG) << 8) | (shade(b, rimB) << 16);
-	});
+	const shades = shadesOf(color, rim?.color ?? color);
 	const dark = shades[0] ?? 0;
-	const pixels = new Int32Array(alpha.length).fill(dark);
+	const bytes = new Uint8Array(alpha.length * 4);
+	const pixels = new Int32Array(bytes.buffer).fill(dark);
 	const words = new Int32Array(alpha.buffer);
 	const stride = width / WORD_PIXELS;
 	const step = rim?.from === 'right' ? -1 : 1;
@@ -95,5 +105,5 @@ export function ink(alpha: Uint8Array, { width, height }: Size, color: string, r
 			}
 		}
 	}
-	return new Uint8Array(pixels.buffer);
+	return bytes;
 }

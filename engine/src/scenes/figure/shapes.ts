@@ -86,20 +86,7 @@ interface Placement {
 	mirrored?: boolean;
 }
 
-type Coordinate = (x: number, y: number) => number;
-
-function moved(shapes: Shape[], toX: Coordinate, toY: Coordinate, scale = 1): Shape[] {
-	function moveAll(points: number[]): number[] {
-		const result = points.slice();
-		for (let i = 0; i < points.length; i += 2) {
-			const x = points[i] ?? 0;
-			const y = points[i + 1] ?? 0;
-			result[i] = toX(x, y);
-			result[i + 1] = toY(x, y);
-		}
-		return result;
-	}
-	const moveBead = ([x, y, radius]: Bead): Bead => [toX(x, y), toY(x, y), radius * scale];
+function moved(shapes: Shape[], moveAll: (points: number[]) => number[], moveBead: (bead: Bead) => Bead): Shape[] {
 	return shapes.map(shape => {
 		const { article } = shape;
 		switch (shape.kind) {
@@ -116,12 +103,21 @@ function moved(shapes: Shape[], toX: Coordinate, toY: Coordinate, scale = 1): Sh
 /** Moves shapes that were drawn round their own origin. */
 export function place(shapes: Shape[], [x, y]: Spot, { angle = 0, scale = 1, mirrored }: Placement = {}): Shape[] {
 	const [c, s, side] = [cos(angle) * scale, sin(angle) * scale, mirrored ? -1 : 1];
-	return moved(
-		shapes,
-		(px, py) => x + px * side * c - py * s,
-		(px, py) => y + px * side * s + py * c,
-		scale,
-	);
+	function moveAll(points: number[]): number[] {
+		const result = points.slice();
+		for (let i = 0; i < points.length; i += 2) {
+			const across = (points[i] ?? 0) * side;
+			const up = points[i + 1] ?? 0;
+			result[i] = x + across * c - up * s;
+			result[i + 1] = y + across * s + up * c;
+		}
+		return result;
+	}
+	return moved(shapes, moveAll, ([across, up, radius]) => [
+		x + across * side * c - up * s,
+		y + across * side * s + up * c,
+		radius * scale,
+	]);
 }
 
 /** Keeps shapes inside a box, roughly: corners are pushed in, and beads that stick out are dropped. */
@@ -176,10 +172,14 @@ export function drawnHeight(y: number): number {
 	return y + LEG_STRETCH * Math.min(y, LEG_TOP);
 }
 
+function elongatedPoints(points: number[]): number[] {
+	const result = points.slice();
+	for (let i = 1; i < points.length; i += 2) {
+		result[i] = drawnHeight(points[i] ?? 0);
+	}
+	return result;
+}
+
 export function elongated(shapes: Shape[]): Shape[] {
-	return moved(
-		shapes,
-		x => x,
-		(_, y) => drawnHeight(y),
-	);
+	return moved(shapes, elongatedPoints, bead => [bead[0], drawnHeight(bead[1]), bead[2]]);
 }

@@ -1,16 +1,11 @@
 import type { Size } from '../../geometry';
+import { Hull, type Lens } from './hull';
 import { type Bead, elongated, type Shape } from './shapes';
 
 /** Samples along each side of a pixel. A sample is one bit, so a word holds a row of eight pixels. */
 const SAMPLES = 4;
 
-/** Maps centimetres to pixels: pixel = offset + centimetres * scale. */
-export interface Lens {
-	offsetX: number;
-	offsetY: number;
-	scaleX: number;
-	scaleY: number;
-}
+export type { Lens };
 
 /** A short string of beads is a row of balls, each of which shapes the outline. A long one is a curve. */
 const FEW_BEADS = 6;
@@ -42,42 +37,44 @@ function bitsPerNibble(word: number): number {
  */
 export class Stencil {
 	private readonly rows: number;
+	private readonly columns: number;
 	private readonly stride: number;
 	private readonly bits: Int32Array;
-	private readonly lefts: Float32Array;
-	private readonly rights: Float32Array;
 	private readonly lens: Lens;
-	private firstRow = Infinity;
-	private endRow = 0;
+	/** The piece that is being filled. */
+	private piece: Hull;
+	/** A sweep's next ring, which ends one slab and starts the next, and so is traced once for both. */
+	private ahead: Hull;
 
 	constructor(
 		private readonly size: Size,
 		{ offsetX, offsetY, scaleX, scaleY }: Lens,
 	) {
 		this.rows = size.height * SAMPLES;
+		this.columns = size.width * SAMPLES;
 		this.stride = Math.ceil(size.width / 8);
 		this.bits = new Int32Array(this.rows * this.stride);
-		this.lefts = new Float32Array(this.rows).fill(Infinity);
-		this.rights = new Float32Array(this.rows).fill(-Infinity);
 		this.lens = {
 			offsetX: offsetX * SAMPLES,
 			offsetY: offsetY * SAMPLES,
 			scaleX: scaleX * SAMPLES,
 			scaleY: scaleY * SAMPLES,
 		};
+		this.piece = new Hull(this.rows, this.lens);
+		this.ahead = new Hull(this.rows, this.lens);
 	}
 
 	fill(shape: Shape): void {
 		if (shape.kind === 'outline') {
 			this.fillOutline(shape.points);
 		} else if (shape.kind === 'sweep') {
-			shape.rings.forEach((ring, i) => this.fillSlab(ring, shape.rings[i + 1]));
+			this.fillSweep(shape.rings);
 		} else {
 			this.fillBeads(shape.beads);
 		}
 	}
 
-	/** Moves each pixel of `alpha` towards `strength` by how much of it is covered. */
+	/** Moves each pixel of `alpha` towards `strength` by how much of it is covered, and clears the stencil. */
 	print(alpha: Uint8Array, strength: number): void {
 		const { bits, stride } = this;
 		const { width, height } = this.size;
@@ -112,27 +109,38 @@ export class Stencil {
 				}
 			}
 		}
+		bits.fill(0);
 	}
 
-	private fillSlab(ring: number[], next: number[] | undefined): void {
-		if (!next) {
-			return;
+	private fillSweep(rings: number[][]): void {
+		let last: number[] | undefined;
+		for (const ring of rings) {
+			const { piece, ahead } = this;
+			ahead.addRing(ring);
+			if (last) {
+				this.addSides(last, ring);
+				this.flush();
+			}
+			this.piece = ahead;
+			this.ahead = piece;
+			last = ring;
 		}
+		this.piece.clear();
+	}
+
+	/** Of all the edges between two rings, only the outermost on each side can show. */
+	private addSides(ring: number[], next: number[]): void {
 		let alongX = 0;
 		let alongY = 0;
-		for (let i = 0, j = ring.length - 2; i < ring.length; j = i, i += 2) {
-			this.edge(ring[j] ?? 0, ring[j + 1] ?? 0, ring[i] ?? 0, ring[i + 1] ?? 0);
-			this.edge(next[j] ?? 0, next[j + 1] ?? 0, next[i] ?? 0, next[i + 1] ?? 0);
+		for (let i = 0; i < ring.length; i += 2) {
 			alongX += (next[i] ?? 0) - (ring[i] ?? 0);
 			alongY += (next[i + 1] ?? 0) - (ring[i + 1] ?? 0);
 		}
-		// Of all the edges between the two rings, only the outermost on each side can show.
 		for (let side = -1; side <= 1; side += 2) {
 			const from = farthest(ring, side * alongY, -side * alongX);
 			const to = farthest(next, side * alongY, -side * alongX);
-			this.edge(ring[from] ?? 0, ring[from + 1] ?? 0, next[to] ?? 0, next[to + 1] ?? 0);
+			this.piece.addEdge(ring[from] ?? 0, ring[from + 1] ?? 0, next[to] ?? 0, next[to + 1] ?? 0);
 		}
-		this.flush();
 	}
 
 	/** Where the line hardly turns, each piece starts on the last one's end, and no disc is needed to join them. */
@@ -156,10 +164,10 @@ export class Stencil {
 			const startY = (smooth ? lastY : acrossY) * bead[2];
 			const endX = acrossX * next[2];
 			const endY = acrossY * next[2];
-			this.edge(bead[0] - startX, bead[1] - startY, bead[0] + startX, bead[1] + startY);
-			this.edge(bead[0] + startX, bead[1] + startY, next[0] + endX, next[1] + endY);
-			this.edge(next[0] - endX, next[1] - endY, next[0] + endX, next[1] + endY);
-			this.edge(bead[0] - startX, bead[1] - startY, next[0] - endX, next[1] - endY);
+			this.piece.addEdge(bead[0] - startX, bead[1] - startY, bead[0] + startX, bead[1] + startY);
+			this.piece.addEdge(bead[0] + startX, bead[1] + startY, next[0] + endX, next[1] + endY);
+			this.piece.addEdge(next[0] - endX, next[1] - endY, next[0] + endX, next[1] + endY);
+			this.piece.addEdge(bead[0] - startX, bead[1] - startY, next[0] - endX, next[1] - endY);
 			this.flush();
 			lastX = acrossX;
 			lastY = acrossY;
@@ -181,11 +189,13 @@ export class Stencil {
 	private fillOutline(points: number[]): void {
 		const { offsetX, offsetY, scaleX, scaleY } = this.lens;
 		// A crossing is stored as row * pitch + x, so that one sort puts them all in reading order.
-		const pitch = this.size.width * SAMPLES + 1;
+		const pitch = this.columns + 1;
 		const crossings: number[] = [];
 		for (let i = 0, j = points.length - 2; i < points.length; j = i, i += 2) {
-			const [x0, y0] = [offsetX + (points[j] ?? 0) * scaleX, offsetY + (points[j + 1] ?? 0) * scaleY];
-			const [x1, y1] = [offsetX + (points[i] ?? 0) * scaleX, offsetY + (points[i + 1] ?? 0) * scaleY];
+			const x0 = offsetX + (points[j] ?? 0) * scaleX;
+			const y0 = offsetY + (points[j + 1] ?? 0) * scaleY;
+			const x1 = offsetX + (points[i] ?? 0) * scaleX;
+			const y1 = offsetY + (points[i + 1] ?? 0) * scaleY;
 			const end = Math.min(this.rows, Math.max(y0, y1));
 			for (let row = Math.max(0, Math.ceil(Math.min(y0, y1))); row < end; row++) {
 				const x = Math.round(x0 + ((row - y0) * (x1 - x0)) / (y1 - y0));
@@ -199,43 +209,26 @@ export class Stencil {
 		}
 	}
 
-	/** Widens the pending rows to take in an edge. */
-	private edge(fromX: number, fromY: number, toX: number, toY: number): void {
-		const { lefts, rights, lens } = this;
-		const y0 = lens.offsetY + fromY * lens.scaleY;
-		const y1 = lens.offsetY + toY * lens.scaleY;
-		const first = Math.max(0, Math.ceil(Math.min(y0, y1)));
-		const end = Math.min(this.rows, Math.ceil(Math.max(y0, y1)));
-		if (first >= end) {
-			return;
-		}
-		const slope = ((toX - fromX) * lens.scaleX) / (y1 - y0);
-		let x = lens.offsetX + fromX * lens.scaleX + (first - y0) * slope;
-		for (let row = first; row < end; row++, x += slope) {
-			if (x < (lefts[row] ?? 0)) {
-				lefts[row] = x;
-			}
-			if (x > (rights[row] ?? 0)) {
-				rights[row] = x;
-			}
-		}
-		this.firstRow = Math.min(this.firstRow, first);
-		this.endRow = Math.max(this.endRow, end);
-	}
-
+	/** Fills the piece, together with the ring ahead if there is one. */
 	private flush(): void {
-		for (let row = this.firstRow; row < this.endRow; row++) {
-			this.span(row, this.lefts[row] ?? 0, this.rights[row] ?? 0);
-			this.lefts[row] = Infinity;
-			this.rights[row] = -Infinity;
+		const { piece, ahead } = this;
+		const end = Math.max(piece.endRow, ahead.endRow);
+		for (let row = Math.min(piece.firstRow, ahead.firstRow); row < end; row++) {
+			const left = piece.lefts[row] ?? 0;
+			const right = piece.rights[row] ?? 0;
+			const nextLeft = ahead.lefts[row] ?? 0;
+			const nextRight = ahead.rights[row] ?? 0;
+			this.span(row, left < nextLeft ? left : nextLeft, right > nextRight ? right : nextRight);
 		}
-		this.firstRow = this.rows;
-		this.endRow = 0;
+		piece.clear();
 	}
 
 	private span(row: number, left: number, right: number): void {
-		const first = Math.max(0, Math.ceil(left));
-		const last = Math.min(this.size.width * SAMPLES, Math.ceil(right)) - 1;
+		if (left >= right) {
+			return;
+		}
+		const first = Math.max(0, Math.ceil(left) | 0);
+		const last = Math.min(this.columns, Math.ceil(right) | 0) - 1;
 		if (first > last) {
 			return;
 		}
@@ -250,8 +243,8 @@ export class Stencil {
 /** Lays shapes over one another, each group at its own strength. */
 export function printed(layers: [shapes: Shape[], strength: number][], size: Size, lens: Lens): Uint8Array {
 	const alpha = new Uint8Array(size.width * size.height);
+	const stencil = new Stencil(size, lens);
 	for (const [shapes, strength] of layers.filter(([shapes]) => shapes.length > 0)) {
-		const stencil = new Stencil(size, lens);
 		elongated(shapes).forEach(shape => stencil.fill(shape));
 		stencil.print(alpha, strength);
 	}
