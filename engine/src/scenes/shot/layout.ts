@@ -9,7 +9,7 @@ import { besideInset, besidePair, type InsetPlacement, isWide, loneInset, stacke
 import { type Placement, placeProduct, type Region } from './placement';
 import type { Subject } from '../story/subject';
 
-const LONGEST_FINE_LEAD = 32;
+const LONGEST_FINE_LEAD = 48;
 const GAP = 28;
 /** A headline with no captions under it may run this much lower. */
 const UNCAPTIONED_EXTRA = { wide: 80, narrow: 210 };

@@ -21,6 +21,9 @@ export const FACE_SOURCES = {
 
 export type Face = keyof typeof FACE_SOURCES;
 
+/** Faces that come in one weight, whose hairlines video would lose. Each stroke gains this share of the size. */
+export const THICKENING: Partial<Record<Face, number>> = { serif: 0.02, italic: 0.01 };
+
 /** Tried in this order for a character that the chosen face lacks. */
 export const FALLBACK_FACES: readonly Face[] = [
 	'noto',

@@ -2,7 +2,7 @@ import { createCanvas, type SKRSContext2D } from '@napi-rs/canvas';
 import { LRUCache } from 'lru-cache';
 import type { Box, Size } from '../../geometry';
 import type { Draw, Picture } from '../../render/frame';
-import type { Face } from './faces';
+import { type Face, THICKENING } from './faces';
 import { drawableText, faceFor } from './fonts';
 
 const MEASURING_SIZE = 100;
@@ -178,6 +178,14 @@ export function rowDraw(row: TextRow, paint: TextPaint, at: Pick<Box, 'x' | 'y'>
 			}
 			context.fillStyle = paint.color;
 			context.fillText(...pen);
+			const thickening = THICKENING[row.face];
+			if (thickening) {
+				context.shadowColor = 'transparent';
+				context.strokeStyle = paint.color;
+				context.lineWidth = thickening * row.size;
+				context.lineJoin = 'round';
+				context.strokeText(...pen);
+			}
 			return context.getImageData(0, 0, width, height).data;
 		},
 	};

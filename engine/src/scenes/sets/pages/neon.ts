@@ -42,7 +42,7 @@ function paintRoom(pen: Pen, { own, partner, focus }: Sheet): void {
 	fillBox(pen, STAGE, nightOf(own));
 	glow(pen, -40, 1330, 800, partner.vivid, 0.6);
 	glow(pen, focus.x, 1180, 950, own.vivid, 0.9);
-	glow(pen, focus.x, 1150, 520, own.pale, 0.4);
+	glow(pen, focus.x, 1150, 600, own.pale, 0.48);
 	const floor = downwards(pen, [
 		[WALL_FOOT - 14, fade(nightOf(own), 0)],
 		[WALL_FOOT, fade(nightOf(own), 0.5)],

@@ -22,7 +22,7 @@ function sunny({ vivid, pale }: Colourway): string {
 
 /** Dark type on the sunlit wall. Whatever the product stands on takes the second colour. */
 const inSun: Page['stock'] = (own, partner) => ({
-	inks: { text: own.shade, accent: own.shade, ground: sunny(own) },
+	inks: { text: own.shade, accent: partner.shade, ground: sunny(own) },
 	lighting: { dark: mix(partner.shade, partner.deep, 0.5), mid: partner.vivid, light: partner.pale },
 	person: { as: 'print', colour: own.shade },
 });
@@ -30,7 +30,7 @@ const inSun: Page['stock'] = (own, partner) => ({
 /** Pale type on the wall's shade. A yellow's shade is brown, so it stays in the sun. */
 const inShade: Page['stock'] = (own, partner) => ({
 	...inSun(own, partner),
-	...(own.paleOnly ? {} : { inks: { text: CREAM, accent: CREAM, ground: own.deep } }),
+	...(own.paleOnly ? {} : { inks: { text: CREAM, accent: own.accent, ground: own.deep } }),
 });
 
 function sunlitWall(pen: Pen, { own, focus }: Sheet): void {

@@ -31,7 +31,7 @@ function rake(pen: Pen, step: number, height: (x: number, y: number) => number):
 
 /** Flat facets between sharp creases, as in a sheet that has been balled up and smoothed out. */
 function crumple(pen: Pen, random: Random, depth: number): void {
-	for (let crease = 0; crease < 260; crease++) {
+	for (let crease = 0; crease < 170; crease++) {
 		const length = 50 + random.next() ** 3 * 420;
 		const fold = () => {
 			for (const side of [-1, 1]) {
@@ -160,7 +160,7 @@ export const SCRAPBOOK_PAGES = {
 	}),
 	kraft: table('torn paper on creased brown paper, in window light', KRAFT, (pen, sheet, random) => {
 		pasted(pen, sheet, random, mix(sheet.own.pale, dyed(sheet.own), 0.35));
-		crumple(pen, random, 0.8);
+		crumple(pen, random, 0.45);
 	}),
 	diary: table('a torn page of a diary, in window light', NOTEPAPER, (pen, sheet, random) => {
 		pen.fillStyle = fade(sheet.own.deep, 0.13);
@@ -170,7 +170,7 @@ export const SCRAPBOOK_PAGES = {
 		const { top, own, partner } = sheet;
 		tornPiece(pen, random, { x: -260, y: top + 70, width: 1600, height: 1500 }, dyed(own), -0.06);
 		tornPiece(pen, random, { x: -300, y: 1690, width: 1600, height: 500 }, mix(partner.pale, LINEN, 0.5), 0.1);
-		crumple(pen, random, 0.4);
+		crumple(pen, random, 0.2);
 	}),
 	wash: table('a wash of watercolour on rough paper, in window light', NOTEPAPER, (pen, sheet, random) => {
 		paintWash(pen, sheet, random);
