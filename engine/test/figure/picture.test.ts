@@ -155,6 +155,14 @@ describe('a stencil', () => {
 		expect(area(beads(...ring)) / (2 * Math.PI * 15 * 8)).toBeCloseTo(1, 1);
 	});
 
+	it('stretches a skin over a sweep’s rings, and leaves nothing of it on the next shape', () => {
+		const diamond = y => [5, y, 10, y - 3, 15, y, 10, y + 3];
+		const sweep = { kind: 'sweep', rings: [10, 20, 40].map(diamond) } as const;
+		const disc = beads([35, 40, 4], [35, 30, 4]);
+		expect(area(sweep) / 330).toBeCloseTo(1, 1);
+		expect(area(sweep, disc)).toBeCloseTo(area(sweep) + area(disc));
+	});
+
 	it('leaves no hairline where shapes meet, and drops what lies outside', () => {
 		expect(
 			area(polygon([-9, -9], [20.4, -9], [31, 70], [-9, 70]), polygon([20.4, -9], [70, -9], [70, 70], [31, 70])),

@@ -2,6 +2,7 @@ import { join } from 'node:path';
 import { execa } from 'execa';
 import fc from 'fast-check';
 import { expect, test, vi } from 'vitest';
+import { clamp, lerp } from '../../src/geometry';
 import { Compositor } from '../../src/render/compositor';
 import { FRAME } from '../../src/render/frame';
 import { joinSegments } from '../../src/render/join';
@@ -60,6 +61,40 @@ test('a move of a tenth of a pixel moves the picture by a tenth of a pixel', asy
 		const centre = row.reduce((sum, light, x) => sum + light * (x + 0.5), 0) / row.reduce((a, b) => a + b);
 		expect(centre).toBeCloseTo(126 + step / 10, 1);
 	}
+});
+
+test('a picture of any size is sampled bilinearly at any scale, opaque or not', async () => {
+	const side = fc.integer({ min: 1, max: 40 });
+	const size = fc.record({ width: between(60, 1000), height: between(60, 1800) });
+	const place = fc.record({ x: between(0, 70), y: between(0, 70) });
+	const alphas = fc.constantFrom(255, 140);
+	const property = fc.asyncProperty(side, side, size, place, alphas, async (columns, rows, box, { x, y }, alpha) => {
+		const greyAt = (column, row) => (column * 97 + row * row * 61) % 256;
+		const greys = picture(`greys ${alpha}`, columns, rows, (...at) => [...Array(3).fill(greyAt(...at)), alpha]);
+		const frame = await compositor.compose([{ picture: greys, x, y, ...box }]);
+		const source = (pixel, length, count) => clamp(((pixel + 0.5) * count) / length - 0.5, 0, count - 1);
+		const mixed = (position, read) => lerp(read(Math.floor(position)), read(Math.ceil(position)), position % 1);
+		let worst = 0;
+		for (let down = Math.ceil(y); down < y + box.height - 1; down += 3) {
+			for (let across = Math.ceil(x); across < x + box.width - 1; across += 13) {
+				const grey = mixed(source(down - y, box.height, rows), row =>
+					mixed(source(across - x, box.width, columns), column => greyAt(column, row)),
+				);
+				worst = Math.max(worst, Math.abs(frame[down * FRAME.width + across] - 16 - (grey * alpha * 219) / 255 ** 2));
+			}
+		}
+		expect(worst).toBeLessThan(2.5);
+	});
+	await fc.assert(property, { seed: 3, numRuns: 30 });
+});
+
+test('an opaque picture over the whole frame leaves nothing of the last frame', async () => {
+	const frames = [];
+	for (const last of [0, 255]) {
+		await compositor.compose([fill([last, 0, 255 - last])]);
+		frames.push(Buffer.from(await compositor.compose([fill([10, 200, 90])])));
+	}
+	expect(frames[0].equals(frames[1])).toBe(true);
 });
 
 test('a fine pattern drawn small is averaged rather than aliased', async () => {
