@@ -56,7 +56,7 @@ export function crumbs(stage: Stage): Motion {
 		const slant = way * side * -0.5 + (random.next() + random.next() - 1) * 0.85;
 		const reach = hidden + random.between(isShard ? 50 : 0, Math.min(300, 500 - hidden));
 		return seconds => {
-			const flown = reach * (0.3 + 0.8 * slowMotion(seconds));
+			const flown = reach * (0.45 + 0.6 * slowMotion(seconds));
 			const y = Math.min(floor - 20, heart.y + slant * flown + seconds * seconds * 4);
 			return put(nth(pictures, position), heart.x + way * flown, y, size);
 		};

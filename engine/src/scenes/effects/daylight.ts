@@ -91,12 +91,14 @@ export function sheer(wind: number): Look {
 					return cloth * (0.3 * smoothStep(0, 420, y) + 0.72 * window);
 				};
 			},
-			{ step: 4 },
+			{ step: 5, blur: 4 },
 		);
 		return seconds =>
 			swayed(folds, y => {
 				const down = (y - top) / 1200;
-				return side * Math.sin(seconds * (0.7 + 0.45 * wind) - down * (1 + 0.5 * wind)) * (14 + down * (44 + 9 * wind));
+				return (
+					side * Math.sin(seconds * (0.7 + 0.45 * wind) - down * (1.2 + 0.2 * wind)) * (14 + down * (44 + 9 * wind))
+				);
 			});
 	};
 }

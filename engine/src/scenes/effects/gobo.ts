@@ -32,6 +32,7 @@ export function wallHeight({ top, horizon }: Stage): number {
 interface Throw {
 	/** Frame pixels between samples. A harder edge needs fewer. */
 	step?: number;
+	blur?: number;
 	/** It shows above the table too. A place has no wall there to catch it. */
 	wall?: boolean;
 	/** How deep the shade round the light is. */
@@ -41,13 +42,13 @@ interface Throw {
 /** A pattern on the wall, which runs on over the table toward the lens. */
 export function gobo(stage: Stage, name: unknown[], make: (random: Random) => Pattern, options: Throw = {}): Draw {
 	const { top, horizon, heart, side, pale, seed } = stage;
-	const { step = 5, wall = !stage.deep, surround = pale ? 0.5 : 0.34 } = options;
+	const { step = 5, blur, wall = !stage.deep, surround = pale ? 0.5 : 0.34 } = options;
 	const [light, shadow] = [lightOf(stage), shadowOf(stage)];
 	const edge = horizon ?? Infinity;
 	const y = wall || horizon === null ? top : horizon;
 	const box = { x: -BLEED, y, width: FRAME.width + 2 * BLEED, height: FRAME.height + 20 - y };
 	const key = [...name, light, shadow, heart, horizon, side, wall, seed];
-	return sprite(key, box, { resolution: 1 / step }, (pen, random) => {
+	return sprite(key, box, { resolution: 1 / step, blur }, (pen, random) => {
 		const [pattern, bright, dim] = [make(random), channelsOf(light), channelsOf(shadow)];
 		field(pen, box, step, (left, down) => {
 			const [across, near] = [(left - heart.x) * side, down - edge];

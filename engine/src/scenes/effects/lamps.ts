@@ -59,7 +59,7 @@ export const blade = cut(
 		const lintel = smoothStep(-soft, soft, y - 190 - x * 0.2);
 		return open * lintel * (0.5 + 0.5 * bell(y, height * 0.35, 700));
 	},
-	60,
+	95,
 );
 
 export const blinds = cut(
@@ -92,8 +92,10 @@ export function spot(driven: Beat): Look {
 		);
 		return seconds => {
 			const hit = driven(seconds);
-			const size = 1 + 0.09 * hit;
-			return [put(disc, heart.x * (1 - size) + sweep(stage, seconds, 70), centre * (1 - size), size, 0.8 + 0.2 * hit)];
+			const size = 1 + 0.14 * hit;
+			return [
+				put(disc, heart.x * (1 - size) + sweep(stage, seconds, 70), centre * (1 - size), size, 0.72 + 0.28 * hit),
+			];
 		};
 	};
 }
@@ -111,7 +113,7 @@ export function beams(driven: Beat, ...leans: number[]): Look {
 			field(pen, box, 5, (x, y) => {
 				const lit = leans.reduce((sum, lean) => {
 					const off = ((x - heart.x) * side - (y - floor) * lean) / (y - floor + 1650);
-					return sum + gap(off, -spread, spread, 0.035) * (0.62 + 0.14 * noise(off * 10, lean));
+					return sum + gap(off, -spread, spread, 0.035) * (0.62 + 0.08 * noise(off * 10, lean));
 				}, 0);
 				return withAlpha(tone, lit * smoothStep(top - 20, top + 380, y) * smoothStep(end, end - 420, y) ** 0.7);
 			});
@@ -123,7 +125,7 @@ export function beams(driven: Beat, ...leans: number[]): Look {
 				const [hit, x] = [driven(seconds), sweep(stage, seconds, 70)];
 				const size = 1 + 0.1 * hit;
 				return [
-					put(cones, x + heart.x * (1 - size), 0, size, 0.66 + 0.34 * hit, 1),
+					put(cones, x + heart.x * (1 - size), 0, size, 0.56 + 0.44 * hit, 1),
 					...(horizon === null ? [] : [put(pool, heart.x + x, floor, 7.5 * size, 0.7 + 0.3 * hit, 1.5)]),
 				];
 			},

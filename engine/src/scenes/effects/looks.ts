@@ -1,7 +1,7 @@
 import type { Sensation } from '../../script/depiction';
 import { leafing } from './book';
 import { crumbs } from './crumbs';
-import { sheer, sunShaft, windowLight } from './daylight';
+import { dust, sheer, sunShaft, windowLight } from './daylight';
 import { pouring, settling } from './drinks';
 import { candlelit, striking } from './flame';
 import { frying, spooning, steaming } from './kitchen';
@@ -71,5 +71,7 @@ export const OVER_PHOTO: Partial<Record<Sensation, Look[]>> & { other: Look[] } 
 	glow: [circling, weaving],
 	flame: [candlelit],
 	fizz: [settling],
-	other: [farLights(), prism],
+	silk: [olive, palm],
+	breeze: gusts,
+	other: [stage => dust(stage, 40)],
 };

@@ -42,7 +42,7 @@ function causticNet(random: Random): Pattern {
 		spread((x / pixels) * cells, (y / pixels) * cells, (column, row, share) => {
 			sum += (landed[cell(column, row)] ?? 0) * share;
 		});
-		return 1 - Math.exp(-0.42 * Math.max(0, sum * (cells / rays) ** 2 - 0.35));
+		return 1 - Math.exp(-0.42 * Math.max(0, sum * (cells / rays) ** 2 - 0.3));
 	};
 }
 
@@ -71,12 +71,12 @@ export const caustics: Look = stage => {
 				return reach * (0.1 + 0.9 * rippled((x * 0.86 + y * 0.5) * 0.62, y * 0.86 - x * 0.5));
 			};
 		},
-		{ step: 4, wall: stage.horizon === null || !stage.deep },
+		{ step: 4, blur: 3.5, wall: stage.horizon === null || !stage.deep },
 	);
 	return seconds =>
 		swayed(
 			light,
-			y => sweep(stage, seconds) + Math.sin(y / 120 + seconds * 2.2) * 11 + Math.sin(y / 67 - seconds * 1.7) * 4,
+			y => sweep(stage, seconds) + Math.sin(y / 160 + seconds * 2.2) * 11 + Math.sin(y / 90 - seconds * 1.7) * 3,
 		);
 };
 

@@ -14,7 +14,7 @@ export interface Surroundings {
 	horizon: number | null;
 	/** 1 if the light travels to the right, and -1 if to the left. */
 	side: 1 | -1;
-	/** Behind it is a place, and no wall for light to fall on. */
+	/** Behind it is a place, or a wall that is already lit: no bare ground for a pattern of light. */
 	deep: boolean;
 	lighting: Lighting;
 	/** The ground is pale, so that light alone would not show on it. */

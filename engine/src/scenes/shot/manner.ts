@@ -77,6 +77,11 @@ function openingClock(seconds: number): number {
 	return seconds < 0 ? HEAD_START_SECONDS * Math.exp(seconds / HEAD_START_SECONDS) : HEAD_START_SECONDS + seconds;
 }
 
+/** A pattern of light needs a flat ground that has none of its own. */
+function isBare(set: Shot['set']): boolean {
+	return set.kind === 'page' || (set.kind === 'wall' && set.light === 'glow');
+}
+
 /** Divides evenly among two, three or four looks. */
 const VARIANTS = 12;
 
@@ -104,7 +109,7 @@ export function stageBacking(staging: BackingStaging, box: Box): Backing {
 		top: typeBottom,
 		horizon: ledgeY ?? null,
 		side: lightX < box.x + box.width / 2 ? 1 : -1,
-		deep: shot.set.kind === 'place' || shot.set.kind === 'lens',
+		deep: photo !== undefined || !isBare(shot.set),
 		// Pale light would be lost on a white photo.
 		lighting: photo ? { ...set.lighting, light: direction.main.vivid } : set.lighting,
 		photographed: photo !== undefined,
