@@ -114,6 +114,8 @@ export interface DraftLine {
 export interface Buyer {
 	/** Who the buyer becomes, such as "the morning person". */
 	identity: string;
+	/** The words of `identity` that its headline shouts, if the writer chose them. */
+	identityPunch?: string;
 	ritual: Ritual;
 	/** Set only when the name or the reference names an audience. */
 	gender: 'woman' | 'man' | null;

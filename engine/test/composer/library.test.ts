@@ -1,7 +1,7 @@
 import { describe, expect, it } from 'vitest';
 import { composeDraft } from '../../src/script/composer';
 import { namesOf, SHELVES } from '../../src/script/composer/library';
-import { nounSlots } from '../../src/script/composer/wording';
+import { nounSlots, phrase } from '../../src/script/composer/wording';
 import { PRODUCT_KINDS } from '../../src/script/types';
 import { groundingFaults } from '../../src/script/validation/claims';
 import { FUNNELS, subjectOf, textsOf } from './subjects';
@@ -39,12 +39,12 @@ describe('the library', () => {
 	it('can tell every story at every funnel stage', () => {
 		for (const { shelf, drafts, title } of runs) {
 			const told = drafts.map(draft => draft.buyer.identity).sort();
-			expect(told, title).toEqual(shelf.stories.map(story => story.identity).sort());
+			expect(told, title).toEqual(shelf.stories.map(story => story.identity.replaceAll('*', '')).sort());
 		}
 	});
 
 	it('names no material, scent or ingredient among the senses of any form', () => {
-		const senses = SHELVES.flatMap(shelf => shelf.forms.map(form => form.senses));
+		const senses = SHELVES.flatMap(shelf => shelf.forms.flatMap(form => [form.senses, ...(form.moreSenses ?? [])]));
 		const plain = senses.map(sense => sense.replaceAll('*', ''));
 		expect(groundingFaults(plain, subjectOf({ name: 'Lumo' }))).toEqual([]);
 	});
@@ -76,7 +76,68 @@ describe('the library', () => {
 	});
 });
 
+describe('headlines', () => {
+	const headlineOf = (wording, slots = {}) => phrase(wording, slots)[0].headline;
+
+	it('stars no more words than a punch can hold', () => {
+		const starred = JSON.stringify(SHELVES).match(/\*[^*]+\*/g);
+		expect(starred.filter(words => words.split(' ').length > 3)).toEqual([]);
+	});
+
+	it('leads with the rest of the clause, without the word that links it to the last', () => {
+		expect(headlineOf('It is late, and the night is *all yours*.')).toEqual({
+			lead: 'the night is',
+			punch: 'all yours',
+		});
+		expect(headlineOf('Your table, and *every glass up*.')).toEqual({ lead: '', punch: 'every glass up' });
+	});
+
+	it('leads with the last whole phrases of a long clause', () => {
+		expect(headlineOf('You stand at the window all morning and watch them hunt for *their keys*.').lead).toBe(
+			'watch them hunt for',
+		);
+	});
+
+	it('moves the first words of a long name into the lead', () => {
+		expect(headlineOf('Get *{name}*.', { name: 'this Lumo Wild Cherry Balm' })).toEqual({
+			lead: 'Get this Lumo',
+			punch: 'Wild Cherry Balm',
+		});
+	});
+
+	it('gives every identity a punch of its own words, and keeps it plain', () => {
+		for (const { identity, identityPunch } of runs.flatMap(run => run.drafts.map(draft => draft.buyer))) {
+			expect(identity).not.toContain('*');
+			expect(identityPunch, identity).toBeTruthy();
+			expect(identity).toContain(identityPunch);
+		}
+	});
+});
+
 describe('variety', () => {
+	function commonestOpening(wordings: string[]) {
+		const openings = wordings.map(wording => wording.match(/[\w']+/)[0]);
+		return Math.max(...openings.map(word => openings.filter(other => other === word).length));
+	}
+
+	it('opens no more than a quarter of the pictures or the teases on one word, nor three pictures of a shelf', () => {
+		const pictures = SHELVES.map(shelf => shelf.stories.map(story => story.picture));
+		const teases = SHELVES.flatMap(shelf => shelf.forms.map(form => form.tease));
+		expect(commonestOpening(pictures.flat())).toBeLessThanOrEqual(pictures.flat().length / 4);
+		expect(commonestOpening(teases)).toBeLessThanOrEqual(teases.length / 4);
+		expect(pictures.filter(shelf => commonestOpening(shelf) > 2)).toEqual([]);
+	});
+
+	it('takes the senses of a common form in turn', () => {
+		const shelf = SHELVES.find(({ name }) => name === 'coldDrinks');
+		const placement = { kind: shelf.kind, shelf, form: shelf.forms[1], notices: [] };
+		const said = [0, 1, 2].map(seed => {
+			const { lines } = composeDraft(subjectOf({ name: 'Lumo', funnel: 'TOF', seed }), placement, 0);
+			return lines.findLast(line => line.sensation).text;
+		});
+		expect(new Set(said).size).toBe(3);
+	});
+
 	it('gives five ads of one product five hooks, and no two of them 40% of their lines', () => {
 		for (const { drafts, title } of runs) {
 			const scripts = drafts.slice(0, 5).map(textsOf);

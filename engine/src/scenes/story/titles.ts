@@ -1,5 +1,5 @@
 import { itemAt, nth } from '../../lists';
-import type { Headline, TimedLine } from '../../script/types';
+import type { Buyer, Headline, TimedLine } from '../../script/types';
 import { lettersOf } from '../type';
 import type { SceneInput } from '../types';
 import { LEAD_SECONDS } from './cuts';
@@ -11,8 +11,13 @@ const CUES = ['find it here', 'see the tag', 'down here'];
 /** More words than this after a headline would not fit the one row below it. */
 const MOST_TRAILING = 5;
 
+/** A headline that holds a whole line. `tail` is the rest of it after the punch, set as quietly as the lead. */
+export interface SpelledOut extends Headline {
+	tail?: string;
+}
+
 /** A headline. It takes over from the captions as its first word is said, and its punch hits on its own word. */
-export interface Title extends Headline {
+export interface Title extends SpelledOut {
 	startSec: number;
 	hitSec: number;
 }
@@ -49,6 +54,13 @@ export function spelledOut({ text, headline }: Pick<TimedLine, 'text' | 'headlin
 	return { lead: words.slice(0, split).join(' '), punch: words.slice(split).join(' ') };
 }
 
+export function identityHeadline({ identity, identityPunch }: Pick<Buyer, 'identity' | 'identityPunch'>): SpelledOut {
+	return spelledOut({
+		text: /^(?:the|your) /i.test(identity) ? `Be ${identity}` : identity,
+		headline: identityPunch ? { lead: '', punch: identityPunch } : null,
+	});
+}
+
 /** The first and last shots spell out their line in place of captions, which leaves more room for the product. */
 export function isBookend({ moment, lines }: Shot, input: SceneInput): boolean {
 	const plain = lines.every(line => !itemAt(input.lines, line).roles.includes('trigger'));
@@ -80,10 +92,7 @@ function headlineOf(shot: Shot, line: TimedLine, input: SceneInput): Headline | 
 	}
 	if (shot.moment === 'offer' && line.roles.includes('trigger')) {
 		// The last call says once more who the buyer becomes.
-		return spelledOut({
-			text: /^the /i.test(buyer.identity) ? `Be ${buyer.identity}` : buyer.identity,
-			headline: null,
-		});
+		return identityHeadline(buyer);
 	}
 	// A close-up or a trigger has no headline, which leaves the product more room.
 	const bare = isCloseUp(shot) || (shot.product !== null && cueOf(shot, input) !== null);

@@ -39,6 +39,10 @@ function slotsOf(form: Form, noun: string, pet: Buyer['pet'], colour: string): S
 	return { ...slots, ...Object.fromEntries(words) };
 }
 
+function identityOf({ identity }: Story): Pick<Buyer, 'identity' | 'identityPunch'> {
+	return { identity: identity.replaceAll('*', ''), identityPunch: identity.split('*')[1] };
+}
+
 /** A night cream has no place in a story about mornings. General stories take the place of those. */
 function storiesFor({ stories }: Shelf, name: string): Story[] {
 	const isForNight = /\b(?:night|nighttime|overnight|sleep|sleepy|bedtime|melatonin|retinol)\b/i.test(name);
@@ -82,7 +86,7 @@ export function composeDraft(subject: Subject, placement: Placement, attempt: nu
 		{ names: names.slice(-1), ...none },
 	];
 	for (const story of rotated(storiesFor(shelf, displayName), storyTurn)) {
-		const buyer = { identity: story.identity, ritual: story.ritual, pet, ...audienceTraits(displayName, audience) };
+		const buyer = { ...identityOf(story), ritual: story.ritual, pet, ...audienceTraits(displayName, audience) };
 		for (const words of creatorsWords) {
 			const lines = fitParts(outline({ shelf, form, story, slots, turn, ...words }, brief.funnel), brief.funnel)?.lines;
 			if (lines && validateDraft({ buyer, lines }, subject).length === 0) {

@@ -1,5 +1,5 @@
 import type { BeatName, Funnel, LineRole } from '@adstudio/contract';
-import { itemAt, rotated } from '../../lists';
+import { itemAt, nth, rotated } from '../../lists';
 import { estimateSeconds } from '../planning';
 import type { DraftLine } from '../types';
 import type { Choice, Part } from './fitting';
@@ -132,8 +132,9 @@ export function outline({ shelf, form, story, slots, names, facts, offers, turn 
 	}
 
 	const { sensation } = form;
-	const senses = seen(say('Trust Stack', form.senses), { sensation });
-	const oneSense = dearer(seen(say('Trust Stack', starredSentence(form.senses)), { sensation }), COST.lostFact);
+	const felt = nth([form.senses, ...(form.moreSenses ?? [])], turn);
+	const senses = seen(say('Trust Stack', felt), { sensation });
+	const oneSense = dearer(seen(say('Trust Stack', starredSentence(felt)), { sensation }), COST.lostFact);
 	// An ad can say "but first" only once.
 	const tease = story.introduction.includes('But first') ? form.tease.replace('But first', 'Now') : form.tease;
 	const teasedSenses = [seen(say('Trust Stack', tease, ['microLoop']), { sensation }), senses];

@@ -2,8 +2,12 @@ import type { Headline } from '../types';
 import type { Wording } from './library/types';
 
 const MAX_PUNCH_WORDS = 3;
-const MAX_LEAD_CHARACTERS = 30;
+const MAX_LEAD_CHARACTERS = 36;
 const WEAK_OPENING = /^(?:(?:an?|the|to|of|in|on|at|for|with|from|and|or|than|like|your|who|it) )+/;
+/** A lead may begin after the first of these words, or on the second. */
+const JOINT =
+	/(?<=\b(?:and|but|so|because|while|until) )|(?<= )(?=(?:you|they|it's|who|what|like|with|at|for|from|by|in|on|an?|the|your)\b)/i;
+const LEADING_LINK = /^(?:and|but|then|because|while|with|or)(?: |$)/i;
 
 /** The words that fill a wording's braces. A slot written with a capital, as `{This}`, is filled with one. */
 export type Slots = Record<string, string>;
@@ -35,7 +39,14 @@ export function fill(wording: Wording, slots: Slots): string {
 	});
 }
 
-/** The starred words end on the punch. The lead is the rest of their clause if that is short, and never part of it. */
+/** The words of a clause that lead to its punch: all of them if they are few, or else its last whole phrases. */
+function leadOf(clause: string): string {
+	const phrases = clause.split(JOINT);
+	const endings = phrases.map((_, start) => phrases.slice(start).join('').trim().replace(LEADING_LINK, ''));
+	return endings.find(ending => ending.length <= MAX_LEAD_CHARACTERS) ?? '';
+}
+
+/** The starred words are the punch. A long name or noun can make too many, and then the first of them join the lead. */
 function headlineOf(marked: string): Headline | null {
 	const [before = '', starred] = marked.split('*');
 	if (!starred) {
@@ -45,8 +56,7 @@ function headlineOf(marked: string): Headline | null {
 	const ending = words.slice(-MAX_PUNCH_WORDS).join(' ');
 	const punch = words.length > MAX_PUNCH_WORDS ? ending.replace(WEAK_OPENING, '') : ending;
 	const overflow = starred.slice(0, -punch.length);
-	const lead = `${before.split(/[,.?!:] /).at(-1)}${overflow}`.trim();
-	return { lead: lead.length > MAX_LEAD_CHARACTERS ? overflow.trim() : lead, punch };
+	return { lead: leadOf(`${before.split(/[,.?!:] /).at(-1)}${overflow}`) || overflow.trim(), punch };
 }
 
 /** The ways to say a wording: in full, and then without its optional words if it has any. */

@@ -8,7 +8,7 @@ export const audio: Shelf = {
 	pushShot: ['use', 'station', 'sunset'],
 	stories: [
 		{
-			identity: 'the one with a soundtrack',
+			identity: 'the one with *a soundtrack*',
 			ritual: 'musicLover',
 			hooks: [
 				'Your life has a decent plot. It just needs *a soundtrack*.',
@@ -18,9 +18,9 @@ export const audio: Shelf = {
 			moment: "You're standing around, waiting, *checking the time*[ for the tenth time].",
 			question: 'Which song should *go first*?',
 			introduction: 'Put on *{name}*, tagged below. You already know the answer.',
-			picture: 'Picture that wait with {this}, as *the chorus hits*.',
+			picture: 'Same wait, but with {this}, just as *the chorus hits*.',
 			turn: 'And how does the street look?',
-			reveal: "Like the opening scene of a movie, and *you're the lead* in it.",
+			reveal: "Like the opening scene of a movie, and you're *the lead* in it.",
 			urgency: "You'll be waiting somewhere *tomorrow*.",
 			recall: 'So, which song first?',
 			answer: 'The one you *just thought of*.',
@@ -36,7 +36,7 @@ export const audio: Shelf = {
 				introduction: ['use', 'station', 'day'],
 				picture: [
 					['headphoneWalk', 'station', 'sunset'],
-					['dance', 'station', 'sunset'],
+					['headphoneDance', 'station', 'sunset'],
 				],
 				turn: ['leanOnRail', 'downtown', 'sunset'],
 				reveal: [
@@ -50,7 +50,7 @@ export const audio: Shelf = {
 			},
 		},
 		{
-			identity: 'the one who dances anyway',
+			identity: 'the one who *dances anyway*',
 			ritual: 'musicLover',
 			hooks: [
 				'When did a song last make you *dance* for no reason?',
@@ -60,9 +60,9 @@ export const audio: Shelf = {
 			moment: 'Most of your day is waiting around and *watching the clock*[ crawl].',
 			question: 'How do you *stop feeling silly*?',
 			introduction: 'Turn up *{name}*, tagged below, and make one move.',
-			picture: 'Picture {this} playing, and your *shoulders moving*.',
+			picture: 'Then {this} kick{s} in, and your *shoulders move*.',
 			turn: 'And by the second chorus?',
-			reveal: "It's a full routine, with a spin. You didn't know *you had a spin*.",
+			reveal: "It's a full routine, with a spin. You didn't know you had *a spin*.",
 			urgency: "Your song's been *waiting all day*.",
 			recall: 'So, that one move?',
 			answer: 'Press play, and *shut your eyes*.',
@@ -92,7 +92,7 @@ export const audio: Shelf = {
 			},
 		},
 		{
-			identity: 'the one who hears the whole album',
+			identity: 'the one who hears the *whole album*',
 			ritual: 'musicLover',
 			hooks: [
 				'When did you last listen to a *whole album*, in order?',
@@ -102,7 +102,7 @@ export const audio: Shelf = {
 			moment: 'You kill time with ten-second clips, *checking the clock*[ between them].',
 			question: 'Can an old song *sound new*?',
 			introduction: 'First, play it on *{name}*, tagged below. Then try something.',
-			picture: 'Picture track five on {this}, and you, *eyes shut*.',
+			picture: 'Imagine track five on {this}, and you, *eyes shut*.',
 			turn: 'And what time is it, anyway?',
 			reveal: "You have no idea. You're *mouthing the words* like you're sixteen.",
 			urgency: "You've got a spare hour *this week*.",
@@ -134,7 +134,7 @@ export const audio: Shelf = {
 			},
 		},
 		{
-			identity: 'the one who likes the wait',
+			identity: 'the one who *enjoys the wait*',
 			ritual: 'musicLover',
 			hooks: [
 				"Your friend is *running late*. That's three more songs.",
@@ -144,7 +144,7 @@ export const audio: Shelf = {
 			moment: "Normally you'd pace, sigh, and *check the time*[ every few seconds].",
 			question: 'How do you *enjoy it*?',
 			introduction: 'Play *{name}*, tagged below. But stop counting minutes.',
-			picture: 'Picture that same wait, {this} on, *your heel tapping*.',
+			picture: "Now it's that same wait, {this} on, *your heel tapping*.",
 			turn: 'And when they finally show up?',
 			reveal: "You hold up one finger. You're *mid-chorus*, and they can wait now.",
 			urgency: 'Someone will be late *again this week*.',
@@ -164,10 +164,10 @@ export const audio: Shelf = {
 					['use', 'park', 'sunset'],
 					['sitOnSteps', 'street', 'sunset'],
 				],
-				turn: ['meetFriend', 'park', 'sunset'],
+				turn: ['sendText', 'park', 'sunset'],
 				reveal: [
-					['showPhone', 'park', 'sunset'],
-					['hugFriend', 'park', 'dusk'],
+					['meetFriend', 'park', 'dusk'],
+					['headphoneDance', 'park', 'dusk'],
 				],
 				urgency: ['checkTime', 'street', 'day'],
 				recall: ['bench', 'park', 'sunset'],
@@ -176,7 +176,7 @@ export const audio: Shelf = {
 			},
 		},
 		{
-			identity: 'the friend with the playlist',
+			identity: 'the friend with *the playlist*',
 			ritual: 'musicLover',
 			hooks: [
 				'Every group has one friend who makes *the playlist*.',
@@ -188,7 +188,7 @@ export const audio: Shelf = {
 			introduction: 'Play it on *{name}*, tagged below. Then give it one test.',
 			picture: 'Picture a new song on {this}, and you, *dancing in place*.',
 			turn: 'And at the next get-together?',
-			reveal: 'That song comes on, and everybody says they *got it from you*.',
+			reveal: 'That song comes on, and everybody says they got it *from you*.',
 			urgency: 'Your next favorite song is *already out*.',
 			recall: 'That test for a keeper?',
 			answer: 'You *played it twice* in a row.',
@@ -222,15 +222,15 @@ export const audio: Shelf = {
 		{
 			noun: 'headphones',
 			names: 'headphones, wireless headphones, over-ear headphones, noise cancelling headphones, bluetooth headset',
-			tease: 'But first, listen with me.',
-			senses: 'Feel them settle on. Press play. *Hear the first note land*.',
+			tease: 'Go on, listen with me.',
+			senses: 'Feel them settle on. Press play. Hear the *first note* land.',
 			sensation: 'sound',
 		},
 		{
 			noun: 'earbuds',
 			names: 'earbuds, wireless earbuds, earphones, in-ear monitors, bluetooth earbuds, AirPods',
-			tease: 'But first, listen with me.',
-			senses: 'Left one in. Right one in. *Hear the first note land*.[ Watch the street keep time.]',
+			tease: 'Wait, listen with me.',
+			senses: 'Left one in. Right one in. Hear the *first note* land.[ Watch the street keep time.]',
 			sensation: 'sound',
 		},
 		{

@@ -9,7 +9,7 @@ export const baby: Shelf = {
 	pushShot: ['childOnHip', 'nursery', 'morning'],
 	stories: [
 		{
-			identity: 'the one who is there for it',
+			identity: 'the one who is *there for it*',
 			ritual: 'parent',
 			hooks: [
 				'Babies only stay this *little* for about five minutes.',
@@ -19,7 +19,7 @@ export const baby: Shelf = {
 			moment: "You're researching baby things on your phone, while *the baby waits*.",
 			question: 'What do they *need most*?',
 			introduction: 'Basics like *{name}*, tagged below. But one thing matters more.',
-			picture: 'Picture a patch of sun, your baby, and *{inUse}*.',
+			picture: "There's a patch of sun, your baby, and {inUse}.",
 			turn: "And where's your mind right now?",
 			reveal: 'Right here, for once. That whole-face smile just happened, and *you saw it*.',
 			urgency: "They'll be bigger *by next week*.",
@@ -30,8 +30,8 @@ export const baby: Shelf = {
 			shots: {
 				hook: ['childOnHip', 'nursery', 'morning'],
 				moment: [
-					['babyWaits', 'lounge', 'day'],
 					['sofaScroll', 'lounge', 'day'],
+					['babyWaits', 'lounge', 'day'],
 				],
 				question: ['think', 'lounge', 'day'],
 				introduction: ['setDown', 'nursery', 'morning'],
@@ -51,7 +51,7 @@ export const baby: Shelf = {
 			},
 		},
 		{
-			identity: 'the confident parent',
+			identity: 'the *confident parent*',
 			ritual: 'parent',
 			hooks: [
 				"Everyone has *advice* about your baby, don't they?",
@@ -61,9 +61,9 @@ export const baby: Shelf = {
 			moment: "You're deep in a forum, phone in hand, while *someone small* waits.",
 			question: 'Whose opinion *matters most*?',
 			introduction: 'Look at *{name}*, tagged below. Only one vote counts.',
-			picture: 'Picture the tabs closed, your baby close, and *{inUse}*.',
+			picture: 'Imagine no tabs, your baby close, and {inUse}.',
 			turn: 'And how do you feel about it?',
-			reveal: "Calm, for once. Like someone who *knows what* they're doing.",
+			reveal: "Calm, for once. Like someone who's *got this*, because you really have.",
 			urgency: 'The forums will *never agree*.',
 			recall: 'So whose vote counts?',
 			answer: 'You. *You know* this baby.',
@@ -72,8 +72,8 @@ export const baby: Shelf = {
 			shots: {
 				hook: ['childOnHip', 'park', 'morning'],
 				moment: [
-					['babyWaits', 'kitchen', 'day'],
 					['deskHunch', 'kitchen', 'day'],
+					['babyWaits', 'kitchen', 'day'],
 				],
 				question: ['videoCall', 'kitchen', 'day'],
 				introduction: ['readLabel', 'nursery', 'day'],
@@ -93,7 +93,7 @@ export const baby: Shelf = {
 			},
 		},
 		{
-			identity: 'the one with one less thing to do',
+			identity: "the one who's *the fun part*",
 			ritual: 'parent',
 			hooks: [
 				'You had a baby, and then your *to-do list* had one, too.',
@@ -103,9 +103,9 @@ export const baby: Shelf = {
 			moment: "You're checking things off on your phone, with *a small hand* tugging.",
 			question: 'How do you *get through it*?',
 			introduction: 'Cross off *{name}*, tagged below. Then follow one rule.',
-			picture: 'Picture yourself on the rug, with *{inUse}*.',
+			picture: "Soon you're down on the rug, with {inUse}.",
 			turn: "And how's your peekaboo going?",
-			reveal: "It gets a huge laugh, every time. You've *never been* this funny.",
+			reveal: "It gets a huge laugh, every time. You've never been *this funny*.",
 			urgency: 'Nap time is *a short window*.',
 			recall: 'So, that one rule?',
 			answer: 'Pick once, and *stop researching*.',
@@ -114,8 +114,8 @@ export const baby: Shelf = {
 			shots: {
 				hook: ['childOnHip', 'lounge', 'sunset'],
 				moment: [
-					['babyWaits', 'kitchen', 'morning'],
 					['choresSlump', 'utility', 'morning'],
+					['babyWaits', 'kitchen', 'morning'],
 				],
 				question: ['loadWasher', 'utility', 'morning'],
 				introduction: ['planner', 'kitchen', 'day'],
@@ -135,7 +135,7 @@ export const baby: Shelf = {
 			},
 		},
 		{
-			identity: 'the keeper of small moments',
+			identity: 'the keeper of *small moments*',
 			ritual: 'parent',
 			hooks: [
 				"With a baby, it's the *ordinary days* you end up missing.",
@@ -145,10 +145,10 @@ export const baby: Shelf = {
 			moment: 'You check one message, then ten, while *two big eyes* wait for you.',
 			question: 'How do you *remember it all*?',
 			introduction: 'It starts with little things, like *{name}*, tagged below.',
-			picture: 'Picture a plain old Tuesday, your baby, and *{inUse}*.',
+			picture: 'Picture a plain old Tuesday, your baby, and {inUse}.',
 			turn: "And when they're all grown up?",
 			reveal: "You'll find {it} in a box, and *this whole day* will come right back.",
-			urgency: 'Today is *one of those days*.',
+			urgency: 'Today is one of *those days*.',
 			recall: 'So how do you remember?',
 			answer: 'Take *one photo* with {it} today.',
 			command: 'Be *the memory keeper*.',
@@ -177,7 +177,7 @@ export const baby: Shelf = {
 			},
 		},
 		{
-			identity: 'the one who is doing great',
+			identity: 'the one who is *doing great*',
 			ritual: 'parent',
 			hooks: [
 				"New baby? In case nobody's said it, you're *doing great*.",
@@ -187,7 +187,7 @@ export const baby: Shelf = {
 			moment: "You're on your phone, *second-guessing* it all, while your tiny boss waits.",
 			question: 'Want *some proof*?',
 			introduction: "You paused on *{name}*, tagged below. That's a clue.",
-			picture: 'Picture the phone away, your baby close, and *{inUse}*.',
+			picture: "Now it's phone away, baby close, and {inUse}.",
 			turn: 'And who does that baby want?',
 			reveal: "You, exactly as you are, *messy hair* and yesterday's shirt included.",
 			urgency: "They'll need you again *in a minute*.",
@@ -204,8 +204,8 @@ export const baby: Shelf = {
 				question: ['windowGaze', 'bedroom', 'night'],
 				introduction: ['readLabel', 'nursery', 'dawn'],
 				picture: [
-					['rockBaby', 'nursery', 'dawn'],
 					['phoneAway', 'nursery', 'dawn'],
+					['rockBaby', 'nursery', 'dawn'],
 				],
 				turn: ['peekaboo', 'nursery', 'morning'],
 				reveal: [
@@ -224,51 +224,51 @@ export const baby: Shelf = {
 			noun: 'baby gear',
 			names:
 				'baby essentials, diaper bag, pacifier, baby gift set, nursery decor, baby lotion, baby bath, baby shampoo, baby wash, baby wipes',
-			tease: 'But first, listen to that gurgle.',
+			tease: 'Just listen to that gurgle.',
 			senses: 'A tiny hand *grabs your finger*.[ Two eyes find yours.]',
 			sensation: 'silk',
 			isBroad: true,
-			words: { inUse: 'nothing left to fetch' },
+			words: { inUse: '*everything handy*' },
 		},
 		{
 			noun: 'swaddle',
 			names: 'swaddle, swaddle blanket, baby blanket, sleep sack, muslin wrap',
-			tease: 'But first, listen to that yawn.',
-			senses: 'Fold it, tuck it, and lift. *Feel that warm weight*[ on your arm].',
+			tease: 'Hang on, listen to that yawn.',
+			senses: 'Fold it, tuck it, and lift. Feel *that warm weight*[ on your arm].',
 			sensation: 'silk',
-			words: { inUse: 'one neat little bundle' },
+			words: { inUse: 'one *neat little bundle*' },
 		},
 		{
 			noun: 'outfit',
 			names: 'baby clothes, onesie, baby romper, baby socks, toddler outfit',
-			tease: 'But first, listen to that gurgle.',
+			tease: 'Go on, listen to that gurgle.',
 			senses: 'Guide one wriggly limb in. Then the other. *Look how small*.',
 			sensation: 'silk',
-			words: { inUse: 'that tiny outfit on' },
+			words: { inUse: 'that *tiny outfit* on' },
 		},
 		{
 			noun: 'feeding gear',
 			names: 'baby bottle, bib, bibs, sippy cup, high chair, baby spoon, toddler plate',
-			tease: 'But first, listen to lunch.',
-			senses: 'Lunch is loud. A tiny hand grabs yours. *Look at that serious face*.',
+			tease: 'Wait, listen to lunch.',
+			senses: 'Lunch is loud. A tiny hand grabs yours. Look at *that serious face*.',
 			sensation: 'spoon',
-			words: { inUse: 'lunch going everywhere' },
+			words: { inUse: 'lunch *going everywhere*' },
 		},
 		{
 			noun: 'baby gear',
 			names: 'stroller, baby carrier, pram, baby wrap, baby bouncer',
 			tease: 'But first, listen to that babble.',
-			senses: 'Settle them in. *Feel those feet kick*.[ Watch them take it all in.]',
+			senses: 'Settle them in. Feel *those feet kick*.[ Watch them take it all in.]',
 			sensation: 'silk',
-			words: { inUse: 'everyone settled in' },
+			words: { inUse: 'everyone *settled in*' },
 		},
 		{
 			noun: 'toy',
 			names: 'teether, rattle, teething ring, stacking toy, baby toy, play mat, baby gym',
-			tease: 'But first, listen for the squeal.',
-			senses: 'Hold it out. *Feel that tiny grip*.[ Watch those eyes go wide.]',
+			tease: 'Just listen for the squeal.',
+			senses: 'Hold it out. Feel *that tiny grip*.[ Watch those eyes go wide.]',
 			sensation: 'confetti',
-			words: { inUse: 'a brand new toy' },
+			words: { inUse: 'a *brand new toy*' },
 		},
 	],
 };

@@ -8,7 +8,7 @@ export const bags: Shelf = {
 	pushShot: ['packBag', 'hall', 'morning'],
 	stories: [
 		{
-			identity: 'the one who has it together',
+			identity: 'the one who *has it together*',
 			ritual: 'slowMorning',
 			hooks: [
 				"*Keys, phone, wallet*. Which one's missing this morning?",
@@ -18,12 +18,12 @@ export const bags: Shelf = {
 			moment: "You're [lapping the apartment,] patting pockets and *watching the clock*.",
 			question: 'How is anyone ever *on time*?',
 			introduction: 'Half of it is one good bag, like *{name}*, tagged below.',
-			picture: 'Picture the curtains open, and {this} *packed by the door*.',
+			picture: "Tomorrow there's sun in the hall, and {this}, *already packed*.",
 			turn: 'So what do you do with the time?',
-			reveal: 'You stand at the window and watch the neighbors *hunt for their keys*.',
+			reveal: 'You sip your coffee, *ready early*, while the neighbors hunt for keys.',
 			urgency: "You're leaving the house *again tomorrow*.",
 			recall: 'The other half?',
-			answer: 'Your keys *live in the bag*. Always.',
+			answer: 'Your keys live *in the bag*. Always.',
 			command: 'Be *the organized one*.',
 			loopBack: 'Keys, phone, wallet. *Go*.',
 			shots: {
@@ -38,10 +38,10 @@ export const bags: Shelf = {
 					['openCurtains', 'lounge', 'morning'],
 					['packBag', 'hall', 'morning'],
 				],
-				turn: ['mug', 'lounge', 'morning'],
+				turn: ['putOnJacket', 'lounge', 'morning'],
 				reveal: [
+					['mug', 'lounge', 'morning'],
 					['windowSeat', 'lounge', 'morning'],
-					['putOnJacket', 'hall', 'morning'],
 				],
 				urgency: ['leaveHome', 'hall', 'morning'],
 				recall: ['comeHome', 'hall', 'dusk'],
@@ -50,7 +50,7 @@ export const bags: Shelf = {
 			},
 		},
 		{
-			identity: 'the one who looks finished',
+			identity: 'the one who *looks the part*',
 			ritual: 'cityWalker',
 			hooks: [
 				"Your outfit's fine. It's just missing *the right bag*.",
@@ -60,12 +60,12 @@ export const bags: Shelf = {
 			moment: "You're at the closet, changing again, sure that *something's off*.",
 			question: "Know the stylist's *rule of three*?",
 			introduction: 'Number three is *{name}*, tagged below. Guess the other two.',
-			picture: 'Picture crossing town in plain basics, *carrying {this}*.',
+			picture: "You're crossing town in plain basics, carrying *{this}*.",
 			turn: 'And how does that outfit look?',
 			reveal: 'Like you planned it all week. You got dressed in *about a minute*.',
 			urgency: "You'll wear those basics *again tomorrow*.",
 			recall: 'The rule of three?',
-			answer: 'Top, bottom, and *one bag you love*.',
+			answer: 'Top, bottom, and *one bag* you love.',
 			command: 'Look *finished*.',
 			loopBack: "That's *the right bag*.",
 			shots: {
@@ -92,7 +92,7 @@ export const bags: Shelf = {
 			},
 		},
 		{
-			identity: 'the one who is out all day',
+			identity: 'the one who is *out all day*',
 			ritual: 'cityWalker',
 			hooks: [
 				"With the right bag, you don't have to *go home first*.",
@@ -100,9 +100,9 @@ export const bags: Shelf = {
 				"Get the bag. Don't *go home first*.",
 			],
 			moment: "You're at the closet, trying to dress for *three different plans*[ at once].",
-			question: 'How do you *stay out all day*?',
+			question: 'How do you stay *out all day*?',
 			introduction: 'Carry *{name}*, tagged below, with a secret extra inside.',
-			picture: "Picture five o'clock, {this} in hand, and a friend saying, *dinner*?",
+			picture: "It's *five o'clock*, {this} in hand, and a friend says, dinner?",
 			turn: 'And what do you tell them?',
 			reveal: 'On my way. Everything you need tonight is *already with you*.',
 			urgency: 'Good plans *rarely give notice*.',
@@ -134,7 +134,7 @@ export const bags: Shelf = {
 			},
 		},
 		{
-			identity: 'the one who is up for it',
+			identity: 'the one who is *up for it*',
 			ritual: 'eveningOut',
 			hooks: [
 				'Could you grab your bag and be *out the door* right now?',
@@ -144,12 +144,12 @@ export const bags: Shelf = {
 			moment: 'They say, come out. You look around from the couch and *give up*.',
 			question: 'What does a night out *really need*?',
 			introduction: 'Just *{name}*, tagged below, and three things. Guess which.',
-			picture: 'Picture the streetlights, and you, *carrying {this}*.',
+			picture: 'Imagine the streetlights, and you, carrying *{this}*.',
 			turn: 'And who gets invited next time?',
 			reveal: "You, before anyone else. You're the friend who's *there in ten*.",
 			urgency: "Someone's typing an invite *about now*.",
 			recall: 'Those three things?',
-			answer: 'Keys, card, phone. *Keep them in there*.',
+			answer: 'Keys, card, phone. Keep them *in there*.',
 			command: 'Be *ready to go*.',
 			loopBack: "And you're *out the door*.",
 			shots: {
@@ -176,7 +176,7 @@ export const bags: Shelf = {
 			},
 		},
 		{
-			identity: 'the one who carries it well',
+			identity: 'the one who *carries it well*',
 			ritual: 'cityWalker',
 			hooks: [
 				'Is your everyday bag secretly a *grocery bag*? No judgment.',
@@ -188,7 +188,7 @@ export const bags: Shelf = {
 			introduction: "Here's a hint. It could be *{name}*, tagged below.",
 			picture: 'Picture striding into town with {this}, *on purpose*.',
 			turn: 'And when you set it down at lunch?',
-			reveal: 'It gets its own chair. You want it *where you can see it*.',
+			reveal: 'It gets *its own chair*. You want it where you can see it.',
 			urgency: "You're carrying something *tomorrow*.",
 			recall: 'So what gets worn most?',
 			answer: '*Your bag*. It goes out every day.',
@@ -223,7 +223,7 @@ export const bags: Shelf = {
 			noun: 'bag',
 			names:
 				'bag, handbag, purse, tote, tote bag, crossbody bag, shoulder bag, clutch, sling bag, belt bag, satchel, backpack, rucksack, laptop bag, messenger bag',
-			tease: 'Now, pack it with me.',
+			tease: 'Next, pack it with me.',
 			senses: 'Hear your keys drop in. *Pick it up*.[ Check the mirror on the way out.]',
 			sensation: 'snap',
 			isBroad: true,

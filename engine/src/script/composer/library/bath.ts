@@ -4,21 +4,21 @@ export const bath: Shelf = {
 	name: 'bath',
 	kind: 'skincare',
 	nudge: "It's one tap away, in the tag. Why get it now?",
-	push: "Because you're washing every day, and you *might as well enjoy it*.",
+	push: "Because you're washing every day, and you might as well *enjoy it*.",
 	pushShot: ['showProduct', 'bathroom', 'morning'],
 	stories: [
 		{
-			identity: 'the one who washes the day off',
+			identity: 'the one who *switches off*',
 			ritual: 'windDown',
 			hooks: [
 				"Some days really need to be *washed off*, don't they?",
 				'Another day that needs to be *washed off*?',
 				'Get this day *washed off*.',
 			],
-			moment: 'You lie in the dark, scrolling, still *wearing the whole day*[ to bed].',
+			moment: 'You lie in the dark, scrolling, still wearing *the whole day*[ to bed].',
 			question: 'How do you really *end a day*?',
 			introduction: 'Wash it off with *{name}*, tagged below. Next, flip a switch.',
-			picture: 'Picture yourself after, warm and clean, *deep in a book*.',
+			picture: "Afterward you're warm and clean, and deep in *a good book*.",
 			turn: 'And that annoying meeting?',
 			reveal: 'It went down the drain an hour ago. You *barely remember* who was there.',
 			urgency: "There's another long day *coming tomorrow*.",
@@ -50,17 +50,17 @@ export const bath: Shelf = {
 			},
 		},
 		{
-			identity: 'the shower headliner',
+			identity: 'the shower *headliner*',
 			ritual: 'slowMorning',
 			hooks: [
 				'Your *shower concert* deserves a better supporting act.',
 				"How's your *shower concert* going?",
 				'Upgrade your *shower concert*.',
 			],
-			moment: "Lately it's in, out, check the clock, *not even a chorus*[ before work].",
+			moment: "Lately it's in, out, check the clock, not even *a chorus*[ before work].",
 			question: 'How do you fit in *an encore*?',
 			introduction: 'Bring *{name}*, tagged below. The secret is your timing.',
-			picture: 'Picture yourself after, curtains open, *still humming*.',
+			picture: 'Imagine yourself after, in the morning sun, *still humming*.',
 			turn: 'And what do the neighbors think?',
 			reveal: "They know all the words by now. You're *a local act* with a following.",
 			urgency: 'The next show is *tomorrow morning*.',
@@ -77,8 +77,8 @@ export const bath: Shelf = {
 				question: ['checkTime', 'hall', 'dawn'],
 				introduction: ['showProduct', 'bathroom', 'morning'],
 				picture: [
-					['openCurtains', 'bedroom', 'morning'],
 					['robeAndTowel', 'bedroom', 'morning'],
+					['openCurtains', 'bedroom', 'morning'],
 				],
 				turn: ['windowSeat', 'bedroom', 'morning'],
 				reveal: [
@@ -92,7 +92,7 @@ export const bath: Shelf = {
 			},
 		},
 		{
-			identity: 'the one behind the locked door',
+			identity: "the one who's *off the clock*",
 			ritual: 'windDown',
 			hooks: [
 				'The bathroom is the one room with *a lock*. Use it.',
@@ -100,9 +100,9 @@ export const bath: Shelf = {
 				'Your bathroom has *a lock*. Use it.',
 			],
 			moment: 'You wait until midnight for a moment alone, then *scroll it away*.',
-			question: 'How long can you *disappear for*?',
+			question: 'How long can you *disappear* for?',
 			introduction: 'Take *{name}*, tagged below, and watch the mirror.',
-			picture: 'Picture coming out warm, and heading *straight for the armchair*.',
+			picture: 'You come out warm, and head straight for *the armchair*.',
 			turn: 'And what did you miss out there?',
 			reveal: 'Not one thing. The house *managed fine*, and you feel like a person again.',
 			urgency: "You'll want a minute alone *tonight*.",
@@ -119,10 +119,10 @@ export const bath: Shelf = {
 				question: ['phoneAway', 'bedroom', 'dusk'],
 				introduction: ['pickUp', 'bathroom', 'dusk'],
 				picture: [
+					['windowSeat', 'lounge', 'dusk'],
 					['robeAndTowel', 'lounge', 'dusk'],
-					['read', 'lounge', 'dusk'],
 				],
-				turn: ['windowSeat', 'lounge', 'night'],
+				turn: ['read', 'lounge', 'night'],
 				reveal: [
 					['robeWithMug', 'lounge', 'night'],
 					['sofaFeetUp', 'lounge', 'night'],
@@ -134,7 +134,7 @@ export const bath: Shelf = {
 			},
 		},
 		{
-			identity: 'the one with the hotel bathroom',
+			identity: 'the one with the *hotel bathroom*',
 			ritual: 'slowMorning',
 			hooks: [
 				'Why does a *hotel shower* feel so much better than yours?',
@@ -144,7 +144,7 @@ export const bath: Shelf = {
 			moment: 'Yours is a race against the clock, past *six empty bottles*[ on the ledge].',
 			question: 'What do hotels *do differently*?',
 			introduction: "They put out something like *{name}*, tagged below. That's half.",
-			picture: 'Picture a big towel, open curtains, and *nowhere to be*.',
+			picture: 'Think big towel, morning light, and *nowhere to be*.',
 			turn: 'And when do you check out?',
 			reveal: "There's no checkout. You live here, and you're *the favorite guest*.",
 			urgency: 'Your next stay starts *tomorrow morning*.',
@@ -176,7 +176,7 @@ export const bath: Shelf = {
 			},
 		},
 		{
-			identity: 'the one with a Sunday ritual',
+			identity: 'the one with a *Sunday ritual*',
 			ritual: 'windDown',
 			hooks: [
 				'Sunday night needs *hot water* and nowhere to be.',
@@ -231,7 +231,7 @@ export const bath: Shelf = {
 			noun: 'soak',
 			names: 'bath bomb, bath salts, bubble bath, bath soak, bath fizzers',
 			closerLook: 'Tap the tag to check out {the}.',
-			tease: 'But first, hear the tub fill.',
+			tease: 'Want to hear the tub fill?',
 			senses: 'Test the water with one foot. *Sink in*.[ Watch the steam curl up.]',
 			sensation: 'steam',
 		},

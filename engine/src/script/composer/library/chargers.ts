@@ -4,11 +4,11 @@ export const chargers: Shelf = {
 	name: 'chargers',
 	kind: 'electronics',
 	nudge: 'Tap the tag before you need it. Why so early?',
-	push: 'Because nobody can order a charger *on a dead phone*.',
+	push: 'Because nobody can order a charger on *a dead phone*.',
 	pushShot: ['unplugPhone', 'hall', 'morning'],
 	stories: [
 		{
-			identity: 'the one who leaves fully charged',
+			identity: 'the one who leaves *fully charged*',
 			ritual: 'slowMorning',
 			hooks: [
 				"Why is your phone on *low battery* before you've left home?",
@@ -18,12 +18,12 @@ export const chargers: Shelf = {
 			moment: 'You check the time, see the red bar, and *start panicking*[ quietly].',
 			question: 'How do you *stay charged*?',
 			introduction: 'Keep *{name}*, tagged below, somewhere smart. Guess where.',
-			picture: 'Picture the curtains open, and your phone *fully charged*.',
+			picture: "Tomorrow the sun's up, and your phone is *fully charged*.",
 			turn: "And how's your morning going?",
-			reveal: "You're playing music and checking maps, like someone *with power to burn*.",
+			reveal: "You're playing music and checking maps, like someone with *power to burn*.",
 			urgency: 'That red bar is due *again tomorrow*.',
 			recall: 'So where does it go?',
-			answer: 'Right *where you drop your keys*.',
+			answer: 'Right where you drop *your keys*.',
 			command: 'Leave *fully charged*.',
 			loopBack: 'Low battery? *Not you*.',
 			shots: {
@@ -35,8 +35,8 @@ export const chargers: Shelf = {
 				question: ['rushOut', 'street', 'morning'],
 				introduction: ['showProduct', 'bedroom', 'dusk'],
 				picture: [
-					['openCurtains', 'bedroom', 'morning'],
 					['unplugPhone', 'bedroom', 'morning'],
+					['openCurtains', 'bedroom', 'morning'],
 				],
 				turn: ['leaveHome', 'hall', 'morning'],
 				reveal: [
@@ -50,7 +50,7 @@ export const chargers: Shelf = {
 			},
 		},
 		{
-			identity: 'the friend with the charger',
+			identity: 'the friend with *the charger*',
 			ritual: 'traveller',
 			hooks: [
 				'On every trip, somebody asks, who has *a charger*?',
@@ -60,10 +60,10 @@ export const chargers: Shelf = {
 			moment: "You're at your desk, dreaming of a trip you'd *start half charged*.",
 			question: 'How do you become *the hero*?',
 			introduction: 'First, pack *{name}*, tagged below. Then say two words.',
-			picture: 'Picture rolling out with your suitcase, *{noun} packed*.',
+			picture: "You're rolling out with your suitcase, *{noun} packed*.",
 			turn: "And when a friend's phone dies?",
 			reveal: 'Everybody turns to you. You could ask for *the window seat*, and get it.',
-			urgency: 'The next trip is *closer than it looks*.',
+			urgency: 'The next trip is *closing in* fast.',
 			recall: 'Those two words?',
 			answer: '*Use mine*. Then get it back.',
 			command: 'Be *the prepared one*.',
@@ -92,7 +92,7 @@ export const chargers: Shelf = {
 			},
 		},
 		{
-			identity: 'the one who stops fighting for it',
+			identity: 'the one who *keeps the peace*',
 			ritual: 'slowMorning',
 			hooks: [
 				'Who in your house keeps stealing *your charger*?',
@@ -100,9 +100,9 @@ export const chargers: Shelf = {
 				"Get one that's really *your charger*.",
 			],
 			moment: 'You tear through every room, checking the time, *naming suspects*.',
-			question: 'How do you *end the crime wave*?',
+			question: 'How do you end the *crime wave*?',
 			introduction: 'First, claim *{name}*, tagged below. Then take one precaution.',
-			picture: 'Picture a calm, bright morning, and *{this} right there*.',
+			picture: 'Imagine a calm, bright morning, and {this} *right there*.',
 			turn: 'And who are you accusing today?',
 			reveal: "Nobody. You're *on speaking terms* with the whole household again.",
 			urgency: 'The thief strikes *again tonight*.',
@@ -119,8 +119,8 @@ export const chargers: Shelf = {
 				question: ['stuffCupboard', 'hall', 'morning'],
 				introduction: ['pickUp', 'lounge', 'morning'],
 				picture: [
-					['unplugPhone', 'kitchen', 'morning'],
 					['mug', 'kitchen', 'morning'],
+					['unplugPhone', 'kitchen', 'morning'],
 				],
 				turn: ['sofaFeetUp', 'lounge', 'day'],
 				reveal: [
@@ -134,7 +134,7 @@ export const chargers: Shelf = {
 			},
 		},
 		{
-			identity: 'the one who is ready at the gate',
+			identity: 'the *frequent flyer*',
 			ritual: 'traveller',
 			hooks: [
 				'Ever sat on an *airport floor* just to charge your phone?',
@@ -149,7 +149,7 @@ export const chargers: Shelf = {
 			reveal: 'In an actual chair, watching the planes *like a tourist*.',
 			urgency: 'Airport shops *love the forgetful*.',
 			recall: 'So where do they hide it?',
-			answer: 'It *lives in the suitcase*.',
+			answer: 'It lives in *the suitcase*.',
 			command: 'Fly *prepared*.',
 			loopBack: 'Goodbye, *airport floor*.',
 			shots: {
@@ -176,7 +176,7 @@ export const chargers: Shelf = {
 			},
 		},
 		{
-			identity: 'the one who stays out',
+			identity: 'the one who *stays out*',
 			ritual: 'eveningOut',
 			hooks: [
 				'Does your night end when *your battery* says so?',
@@ -186,12 +186,12 @@ export const chargers: Shelf = {
 			moment: "You're on the couch, about to cancel, because your phone's *nearly dead*.",
 			question: 'When should you *plug in*?',
 			introduction: "Get out *{name}*, tagged below. There's a perfect moment.",
-			picture: 'Picture stepping out at dusk, with *a full phone*.',
+			picture: "Now you're stepping out at dusk, with *a full phone*.",
 			turn: 'And when they say, one more place?',
-			reveal: "You're in. You can still *find the address*, and a ride home after.",
+			reveal: "*You're in*. You can still find the address, and a ride home after.",
 			urgency: "The next invite *won't give notice*.",
 			recall: 'That perfect moment?',
-			answer: 'Plug in *while you get ready*.',
+			answer: 'Plug in while you *get ready*.',
 			command: 'Stay *out late*.',
 			loopBack: '*Your battery* can keep up.',
 			shots: {
@@ -206,10 +206,10 @@ export const chargers: Shelf = {
 					['stepOut', 'downtown', 'dusk'],
 					['sendText', 'downtown', 'dusk'],
 				],
-				turn: ['walkWithFriends', 'downtown', 'night'],
+				turn: ['meetFriend', 'downtown', 'night'],
 				reveal: [
+					['walkWithFriends', 'downtown', 'night'],
 					['showPhone', 'terrace', 'night'],
-					['hailCab', 'downtown', 'night'],
 				],
 				urgency: ['sendText', 'lounge', 'sunset'],
 				recall: ['putOnJacket', 'bedroom', 'dusk'],
@@ -223,7 +223,7 @@ export const chargers: Shelf = {
 			noun: 'charger',
 			names:
 				'charger, power bank, portable charger, charging cable, wireless charger, USB-C cable, battery pack, charging station',
-			tease: 'But first, listen for the chime.',
+			tease: 'Hang on, listen for the chime.',
 			senses: 'Connect it. Feel the little buzz. *Watch the bar* start to climb.',
 			sensation: 'glow',
 			isBroad: true,

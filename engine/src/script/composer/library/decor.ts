@@ -8,7 +8,7 @@ export const decor: Shelf = {
 	pushShot: ['setDown', 'lounge', 'day'],
 	stories: [
 		{
-			identity: 'the one who finishes moving in',
+			identity: "the one who's *finally home*",
 			ritual: 'homeKeeper',
 			hooks: [
 				"You've lived there how long, and you're *still moving in*?",
@@ -18,7 +18,7 @@ export const decor: Shelf = {
 			moment: 'You slump down, look at that bare spot, and say *next weekend*.',
 			question: 'Where do *decorators* begin?',
 			introduction: 'With one piece, like *{name}*, tagged below. But where?',
-			picture: 'Picture a bright, swept room, with *{this} in place*.',
+			picture: "Now it's a *bright, swept room*, with {this} in place.",
 			turn: 'And when you come home to it?',
 			reveal: 'You stop in the doorway for a second, because it *looks like you*.',
 			urgency: 'Next weekend is *nearly here*.',
@@ -50,7 +50,7 @@ export const decor: Shelf = {
 			},
 		},
 		{
-			identity: 'the one who is ready for the doorbell',
+			identity: 'the *proud host*',
 			ritual: 'homeKeeper',
 			hooks: [
 				'A friend wants to *see your place*. Do you panic?',
@@ -58,15 +58,15 @@ export const decor: Shelf = {
 				'Get ready to let friends *see your place*.',
 			],
 			moment: "You've been meaning to fix up that room, from *a seated position*.",
-			question: 'Do you *redo the whole room*?',
+			question: 'Do you redo the *whole room*?',
 			introduction: 'Try adding *{name}*, tagged below, before you decide.',
-			picture: 'Picture a sunny room, and you, *straightening {this}*.',
+			picture: 'Imagine *a sunny room*, and you, straightening {this}.',
 			turn: 'And when the doorbell rings?',
 			reveal: "You just open the door. No speech about how it's *not finished yet*.",
 			urgency: "Somebody's dropping by *sooner or later*.",
 			recall: 'So, the whole room?',
 			answer: 'No. Eyes go to *one nice thing*.',
-			command: 'Be *proud of your place*.',
+			command: 'Be proud of *your place*.',
 			loopBack: 'Let them *see your place*.',
 			shots: {
 				hook: ['showProduct', 'lounge', 'sunset'],
@@ -92,20 +92,20 @@ export const decor: Shelf = {
 			},
 		},
 		{
-			identity: 'the one who lives in the mood board',
+			identity: 'the one who lives in *the mood board*',
 			ritual: 'homeKeeper',
 			hooks: [
 				'Your *mood board* has a nicer home than you do.',
 				'Is your *mood board* still nicer than home?',
 				'Bring your *mood board* home.',
 			],
-			moment: "You save another dream room, slumped in the *very real one*[ you've got].",
+			moment: "You save another *dream room*, slumped in the very real one[ you've got].",
 			question: 'How do you *get that look*?',
 			introduction: 'Bring in *{name}*, tagged below. But stop right there.',
-			picture: 'Picture your own room, windows open, *{this} in it*.',
+			picture: 'Cut to your own room, *full of light*, with {this} in it.',
 			turn: "And what's the first thing you do?",
-			reveal: "You take a photo. Now you're on *somebody else's* mood board.",
-			urgency: "Saving pictures *won't change the room*.",
+			reveal: "You *take a photo*. Now you're on somebody else's mood board.",
+			urgency: "Saving pictures won't change *the room*.",
 			recall: 'Why stop there?',
 			answer: '*One detail* sets the mood. Copy that.',
 			command: 'Live *in the picture*.',
@@ -113,14 +113,14 @@ export const decor: Shelf = {
 			shots: {
 				hook: ['holdPlant', 'bedroom', 'morning'],
 				moment: [
-					['sofaScroll', 'lounge', 'night'],
 					['bedScroll', 'bedroom', 'night'],
+					['sofaScroll', 'lounge', 'night'],
 				],
 				question: ['sketch', 'study', 'day'],
 				introduction: ['pickUp', 'study', 'day'],
 				picture: [
-					['openCurtains', 'bedroom', 'morning'],
 					['setDown', 'bedroom', 'morning'],
+					['openCurtains', 'bedroom', 'morning'],
 				],
 				turn: ['flowers', 'bedroom', 'morning'],
 				reveal: [
@@ -134,7 +134,7 @@ export const decor: Shelf = {
 			},
 		},
 		{
-			identity: 'the one who fixes that one spot',
+			identity: 'the one with *an eye*',
 			ritual: 'homeKeeper',
 			hooks: [
 				'Every home has *that one spot*. You just pictured yours.',
@@ -144,9 +144,9 @@ export const decor: Shelf = {
 			moment: 'You sit with your back to it, which is *technically a solution*.',
 			question: 'What does that spot *actually need*?',
 			introduction: 'Maybe just *{name}*, tagged below, and one step first.',
-			picture: 'Picture a swept floor, and *{this} there*.',
+			picture: 'Picture a swept floor, and {this} *right at home*.',
 			turn: 'And when you give the tour?',
-			reveal: "It's the first thing you show people. You *used to stand* in front of it.",
+			reveal: "It's the *first thing* you show people. You used to stand in front of it.",
 			urgency: "It'll be there tonight, *looking at you*.",
 			recall: 'That first step?',
 			answer: '*Clear it completely*. Then add {this}.',
@@ -161,8 +161,8 @@ export const decor: Shelf = {
 				question: ['think', 'den', 'day'],
 				introduction: ['readLabel', 'den', 'day'],
 				picture: [
-					['sweep', 'den', 'morning'],
 					['setDown', 'den', 'morning'],
+					['sweep', 'den', 'morning'],
 				],
 				turn: ['answerDoor', 'hall', 'sunset'],
 				reveal: [
@@ -176,7 +176,7 @@ export const decor: Shelf = {
 			},
 		},
 		{
-			identity: 'the one who loves coming home',
+			identity: 'the one who loves *coming home*',
 			ritual: 'homeKeeper',
 			hooks: [
 				"What's the first thing you see when you *get home*?",
@@ -186,7 +186,7 @@ export const decor: Shelf = {
 			moment: 'You drop your bag, slump, and stare at *everything undone*.',
 			question: 'How do you *love the place* again?',
 			introduction: "Bring home *{name}*, tagged below. Then there's a little test.",
-			picture: 'Picture the door opening on a bright room, and *{this}*.',
+			picture: "The door opens on *a bright room*, and there's {this}.",
 			turn: "And what's your first thought?",
 			reveal: 'Oh, good, I live here. You think it *every single evening* now.',
 			urgency: "You're coming home *tonight, too*.",
@@ -204,7 +204,7 @@ export const decor: Shelf = {
 				introduction: ['openBox', 'hall', 'day'],
 				picture: [
 					['comeHome', 'dining', 'sunset'],
-					['placeVase', 'dining', 'sunset'],
+					['setDown', 'dining', 'sunset'],
 				],
 				turn: ['flowers', 'dining', 'sunset'],
 				reveal: [
@@ -223,8 +223,8 @@ export const decor: Shelf = {
 			noun: 'piece',
 			names:
 				'home decor, vase, ornament, picture frame, wall clock, artificial flowers, decorative tray, cushion, throw pillow',
-			tease: 'Now, find the spot with me.',
-			senses: 'Set {it} down. Nudge {it} an inch. *Step back and look*.',
+			tease: 'Okay, now find the spot with me.',
+			senses: 'Set {it} down. Nudge {it} an inch. *Step back* and look.',
 			sensation: 'glint',
 			isBroad: true,
 		},
@@ -232,21 +232,21 @@ export const decor: Shelf = {
 			noun: 'piece',
 			names: 'wall art, art print, poster, mirror, tapestry, neon sign, canvas painting, wall hanging',
 			tease: 'Now, find a wall for it.',
-			senses: 'Hold it up. Left a little. *Step back and look*.[ Hear yourself say, oh.]',
+			senses: 'Hold it up. Left a little. *Step back* and look.[ Hear yourself say, oh.]',
 			sensation: 'glint',
 		},
 		{
 			noun: 'piece',
 			names: 'rug, curtains, doormat, bath mat, tablecloth, shower curtain',
-			tease: 'Now, shake {it} out with me.',
-			senses: 'Smooth {it} with your hand. *Step back and look*.',
+			tease: 'Next, shake {it} out with me.',
+			senses: 'Smooth {it} with your hand. *Step back* and look.',
 			sensation: 'silk',
 		},
 		{
 			noun: 'piece',
 			names: 'furniture, side table, coffee table, armchair, sofa, bookshelf, stool, nightstand',
 			tease: 'Now, slide it into place.',
-			senses: 'Run your hand along it. *Step back and look*.[ Yes, right there.]',
+			senses: 'Run your hand along it. *Step back* and look.[ Yes, right there.]',
 			sensation: 'glint',
 		},
 	],

@@ -8,7 +8,7 @@ export const drinkware: Shelf = {
 	pushShot: ['use', 'office', 'morning'],
 	stories: [
 		{
-			identity: 'the one who is never without it',
+			identity: 'the one with *a sidekick*',
 			ritual: 'breakTaker',
 			hooks: [
 				'Every main character needs *a sidekick*. Yours holds water.',
@@ -18,7 +18,7 @@ export const drinkware: Shelf = {
 			moment: "You've been at that desk since nine, beside *one empty glass*[, ignoring it].",
 			question: "What's a polite way to *escape*?",
 			introduction: "Hold up *{name}*, tagged below. There's a magic sentence.",
-			picture: 'Picture a sunny bench, and one long drink *from {this}*.',
+			picture: 'Think sunny bench, and *one long drink* from {this}.',
 			turn: "And if someone's looking for you?",
 			reveal: "They'll spot {the} first. The two of you are *never apart* now.",
 			urgency: "It's another long day *tomorrow*.",
@@ -35,12 +35,12 @@ export const drinkware: Shelf = {
 				question: ['deskDaydream', 'office', 'day'],
 				introduction: ['showProduct', 'office', 'day'],
 				picture: [
-					['bench', 'park', 'day'],
 					['use', 'park', 'day'],
+					['bench', 'park', 'day'],
 				],
-				turn: ['carry', 'downtown', 'day'],
+				turn: ['sitOnSteps', 'downtown', 'day'],
 				reveal: [
-					['sitOnSteps', 'downtown', 'sunset'],
+					['carry', 'downtown', 'sunset'],
 					['use', 'downtown', 'sunset'],
 				],
 				urgency: ['packBag', 'office', 'dusk'],
@@ -50,17 +50,17 @@ export const drinkware: Shelf = {
 			},
 		},
 		{
-			identity: 'the one who packs for the top',
+			identity: 'the one who *makes the summit*',
 			ritual: 'hiker',
 			hooks: [
 				'No restaurant beats a drink of water at *the summit*.',
 				'Still thinking about a sip at *the summit*?',
 				'Take your next sip at *the summit*.',
 			],
-			moment: 'This weekend you climbed from the bed *to the couch*[, with breaks].',
+			moment: 'This weekend you climbed from the bed to *the couch*[, with breaks].',
 			question: 'What gets you *up that hill*?',
 			introduction: 'Get out *{name}*, tagged below. It starts the night before.',
-			picture: 'Picture a ridge, your pack off, and *{this} tipped back*.',
+			picture: "You're on a ridge, pack off, with {this} *tipped back*.",
 			turn: 'And who carried it all this way?',
 			reveal: 'You did. Your couch is *a tiny dot* somewhere down there.',
 			urgency: 'That hill is free *on Saturday*.',
@@ -77,8 +77,8 @@ export const drinkware: Shelf = {
 				question: ['think', 'lounge', 'day'],
 				introduction: ['pickUp', 'hall', 'night'],
 				picture: [
-					['restOnRock', 'mountains', 'morning'],
 					['use', 'mountains', 'morning'],
+					['restOnRock', 'mountains', 'morning'],
 				],
 				turn: ['hike', 'mountains', 'morning'],
 				reveal: [
@@ -92,7 +92,7 @@ export const drinkware: Shelf = {
 			},
 		},
 		{
-			identity: 'the one who leaves ready',
+			identity: 'the one who *leaves ready*',
 			ritual: 'slowMorning',
 			hooks: [
 				'How many *forgotten drinks* are on your counter right now?',
@@ -102,12 +102,12 @@ export const drinkware: Shelf = {
 			moment: 'You pour it, see the time, and *leave without it*.',
 			question: 'How do you *remember your drink*?',
 			introduction: 'First, pour it in *{name}*, tagged below. Then park it right.',
-			picture: 'Picture the curtains open, {this} full, and *time to spare*.',
+			picture: "Tomorrow it's sunshine, {this} full, and *time to spare*.",
 			turn: 'And halfway to work?',
 			reveal: 'You reach for a sip, and *there it is*, right where you wanted it.',
 			urgency: 'The morning rush is *back tomorrow*.',
 			recall: 'So where do you park it?',
-			answer: 'Right *on top of your keys*.',
+			answer: 'Right on top of *your keys*.',
 			command: 'Leave *prepared*.',
 			loopBack: '*Forgotten drinks*? Not yours.',
 			shots: {
@@ -119,8 +119,8 @@ export const drinkware: Shelf = {
 				question: ['rummage', 'station', 'morning'],
 				introduction: ['pickUp', 'kitchen', 'dawn'],
 				picture: [
-					['openCurtains', 'kitchen', 'morning'],
 					['holdDrink', 'kitchen', 'morning'],
+					['openCurtains', 'kitchen', 'morning'],
 				],
 				turn: ['carry', 'street', 'morning'],
 				reveal: [
@@ -134,17 +134,17 @@ export const drinkware: Shelf = {
 			},
 		},
 		{
-			identity: 'the one with the clear desk',
+			identity: 'the one with the *clear desk*',
 			ritual: 'deskFocus',
 			hooks: [
 				'Is your desk slowly turning into *a cup museum*?',
 				'Is your desk still *a cup museum*?',
 				'Your desk is *a cup museum*. Close it.',
 			],
-			moment: 'Four old glasses, two mugs, and *no room to work*[ between them].',
-			question: 'How do you *win the desk back*?',
+			moment: 'Four old glasses, two mugs, and *no room* to work[ between them].',
+			question: 'How do you win the *desk back*?',
 			introduction: "Bring in *{name}*, tagged below. But there's a strict rule.",
-			picture: 'Picture a clear, bright desk, with *just {this}* on it.',
+			picture: 'Imagine a clear, bright desk, with just *{this}* on it.',
 			turn: 'And what about the dishes?',
 			reveal: "There's one thing to wash tonight, instead of *a whole exhibit*.",
 			urgency: 'The collection grows *by lunchtime*.',
@@ -176,17 +176,17 @@ export const drinkware: Shelf = {
 			},
 		},
 		{
-			identity: 'the one who walks at dawn',
+			identity: 'the one who *walks at dawn*',
 			ritual: 'earlyRiser',
 			hooks: [
 				'A *sunrise walk* takes shoes, some water, and you, upright.',
 				'Still planning that *sunrise walk*?',
 				'Fill up for a *sunrise walk*.',
 			],
-			moment: "So far you've made it to *the edge* of the bed[, and stopped].",
-			question: 'How do you *get out that early*?',
+			moment: "So far you've made it to the edge of *the bed*[, and stopped].",
+			question: 'How do you get out *that early*?',
 			introduction: 'Fill *{name}*, tagged below, at one clever moment.',
-			picture: 'Picture an empty street, a gold sky, and *{this} in hand*.',
+			picture: 'Picture an empty street, a gold sky, and {this} *in hand*.',
 			turn: 'And those early dog walkers?',
 			reveal: "They've started nodding when you pass. You're *one of them* now.",
 			urgency: "The sun's booked *for tomorrow*.",
@@ -230,7 +230,7 @@ export const drinkware: Shelf = {
 		{
 			noun: 'cup',
 			names: 'tumbler, travel cup, tumbler with straw, travel mug',
-			tease: 'But first, take it to the tap.',
+			tease: 'First, though, take it to the tap.',
 			senses: 'Hear it fill. *Wrap your hand* around it.[ Take a sip.]',
 			sensation: 'pour',
 		},

@@ -5,11 +5,11 @@ export const fragrance: Shelf = {
 	name: 'fragrance',
 	kind: 'fragrance',
 	nudge: 'Tap the tag and make it yours. Why today?',
-	push: "Because somebody's about to meet you *for the first time*.",
+	push: "Because somebody's about to meet you for *the first time*.",
 	pushShot: ['meetFriend', 'street', 'sunset'],
 	stories: [
 		{
-			identity: 'the one with a signature scent',
+			identity: 'the one with a *signature scent*',
 			ritual: 'cityWalker',
 			hooks: [
 				'People forget your outfit. They remember *your scent*.',
@@ -19,12 +19,12 @@ export const fragrance: Shelf = {
 			moment: 'You spend ages at the closet, on shirts *nobody will recall*[ tomorrow].',
 			question: 'How does a scent *become yours*?',
 			introduction: 'Pick one, like *{name}*, tagged below. Then break one habit.',
-			picture: 'Picture crossing town, collar up, *leaving a little trail*.',
+			picture: "You're crossing town, collar up, leaving *a little trail*.",
 			turn: 'And what happens years from now?',
 			reveal: 'Someone catches it in a crowd, turns around, and *looks for you*.',
 			urgency: "You'll meet someone new *this week*.",
 			recall: 'Which habit?',
-			answer: 'Saving it. *Wear it every day*.',
+			answer: 'Saving it. Wear it *every day*.',
 			command: 'Be *remembered*.',
 			loopBack: "That's *your scent*.",
 			shots: {
@@ -51,7 +51,7 @@ export const fragrance: Shelf = {
 			},
 		},
 		{
-			identity: 'the one who goes out',
+			identity: 'the one who *goes out*',
 			ritual: 'eveningOut',
 			hooks: [
 				'A night out begins with *one spritz*. Not with the taxi.',
@@ -61,9 +61,9 @@ export const fragrance: Shelf = {
 			moment: "You're on the couch, trying to word *a nice excuse*[ for tonight].",
 			question: 'What gets you *off the couch*?',
 			introduction: 'Put on *{name}*, tagged below. Now try staying in.',
-			picture: 'Picture the night air, and *that scent* coming with you.',
+			picture: 'Imagine the night air, and *that scent* coming with you.',
 			turn: 'And that first hello at the door?',
-			reveal: 'A hug, a pause, and then they ask, *what are you wearing*?',
+			reveal: "A hug, a pause, and then they ask, *what's that scent*?",
 			urgency: "The next invite *won't wait*.",
 			recall: "So why can't you stay in?",
 			answer: 'Nobody wastes perfume *on the couch*.',
@@ -81,9 +81,9 @@ export const fragrance: Shelf = {
 					['stepOut', 'street', 'night'],
 					['hailCab', 'street', 'night'],
 				],
-				turn: ['hugFriend', 'street', 'night'],
+				turn: ['meetFriend', 'street', 'night'],
 				reveal: [
-					['compliment', 'street', 'night'],
+					['hugFriend', 'street', 'night'],
 					['goodStory', 'terrace', 'night'],
 				],
 				urgency: ['sendText', 'lounge', 'sunset'],
@@ -93,7 +93,7 @@ export const fragrance: Shelf = {
 			},
 		},
 		{
-			identity: 'the one who is fully dressed',
+			identity: 'the one who is *fully dressed*',
 			ritual: 'cityWalker',
 			hooks: [
 				'Your outfit is missing a scent, the part *nobody can see*.',
@@ -103,7 +103,7 @@ export const fragrance: Shelf = {
 			moment: "You've tried three jackets, and you still feel *unfinished*.",
 			question: 'Know the classic *perfume mistake*?',
 			introduction: 'Put on *{name}*, tagged below, and watch what you do next.',
-			picture: 'Picture the same old jacket, a new scent, *a taller walk*.',
+			picture: "It's the same old jacket, a new scent, and *a taller walk*.",
 			turn: 'So what actually changed?',
 			reveal: 'Nothing you could photograph. You just feel *completely dressed* now.',
 			urgency: 'You get dressed *again tomorrow*.',
@@ -120,8 +120,8 @@ export const fragrance: Shelf = {
 				question: ['vanity', 'bedroom', 'morning'],
 				introduction: ['pickUp', 'bedroom', 'morning'],
 				picture: [
-					['inJacket', 'street', 'day'],
 					['stride', 'street', 'day'],
+					['inJacket', 'street', 'day'],
 				],
 				turn: ['cafeSit', 'street', 'day'],
 				reveal: [
@@ -135,7 +135,7 @@ export const fragrance: Shelf = {
 			},
 		},
 		{
-			identity: 'the one who bottles memories',
+			identity: 'the one who *bottles memories*',
 			ritual: 'traveller',
 			hooks: [
 				"A new perfume is basically a *time machine*. Here's why.",
@@ -177,7 +177,7 @@ export const fragrance: Shelf = {
 			},
 		},
 		{
-			identity: 'the quietly memorable one',
+			identity: 'the *quietly memorable* one',
 			ritual: 'eveningOut',
 			hooks: [
 				'With the right scent, you can whisper and still *get noticed*.',
@@ -187,7 +187,7 @@ export const fragrance: Shelf = {
 			moment: "There's a big party, and you're on the couch, *leaning toward no*.",
 			question: 'How much should you *put on*?',
 			introduction: "Go easy with *{name}*, tagged below. There's a simple test.",
-			picture: 'Picture arriving late, saying little, *smelling wonderful*.',
+			picture: 'Say you arrive late, speak little, and *smell wonderful*.',
 			turn: 'And who do they ask about later?',
 			reveal: 'You. The quiet one that everybody had to *lean in* to hear.',
 			urgency: 'That invite is *waiting on you*.',
@@ -225,7 +225,7 @@ export const fragrance: Shelf = {
 			names:
 				'fragrance, perfume, cologne, eau de parfum, eau de toilette, body mist, body spray, oud perfume, EDP, EDT, pour homme, perfume oil',
 			closerLook: 'See the bottle up close in the tag.',
-			tease: 'Now, try it on with me.',
+			tease: 'Next, try it on with me.',
 			senses: 'The scent lands cool on your wrist. *Breathe in*.[ Then breathe in again.]',
 			sensation: 'mist',
 			isBroad: true,

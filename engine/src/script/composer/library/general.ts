@@ -9,7 +9,7 @@ export const general: Shelf = {
 	pushShot: ['showProduct', 'lounge', 'day'],
 	stories: [
 		{
-			identity: 'the one who decides',
+			identity: 'the one who *decides*',
 			ritual: 'selfAssured',
 			hooks: [
 				'Be honest. How many shopping *tabs* have you got open?',
@@ -19,12 +19,12 @@ export const general: Shelf = {
 			moment: 'You scroll, you compare, you scroll again, and *nothing gets picked*.',
 			question: 'How do people *just decide*?',
 			introduction: 'Look at *{name}*, tagged below, and ask one question.',
-			picture: "Picture tomorrow. You've chosen, and you're *out the door*.",
+			picture: "By tomorrow you've chosen, and you're *out the door*.",
 			turn: "And what's on your mind now?",
 			reveal: 'Not shopping, for once. You got *your whole evening* back from it.',
 			urgency: "Otherwise it's *another night* of comparing.",
 			recall: 'So, that one question?',
-			answer: 'Would I use this *in the first week*?',
+			answer: 'Would I use this in the *first week*?',
 			command: 'Be the one who *decides*.',
 			loopBack: 'Now close those *tabs*.',
 			shots: {
@@ -51,7 +51,7 @@ export const general: Shelf = {
 			},
 		},
 		{
-			identity: "the one who doesn't need a vote",
+			identity: 'the one with *their own taste*',
 			ritual: 'selfAssured',
 			hooks: [
 				'Does everything you buy have to go past *the group chat*?',
@@ -61,7 +61,7 @@ export const general: Shelf = {
 			moment: 'You send three screenshots, get four opinions, and *keep scrolling*.',
 			question: 'Is there *a quicker test*?',
 			introduction: 'There is. First, look at *{name}*, tagged below.',
-			picture: 'Picture heading out, mind made up, *no vote taken*.',
+			picture: "You're heading out, mind made up, *no vote taken*.",
 			turn: 'And what happens in the chat?',
 			reveal: "Your friends start sending their screenshots to you. *You're the judge* now.",
 			urgency: 'The chat could take *all week*.',
@@ -93,7 +93,7 @@ export const general: Shelf = {
 			},
 		},
 		{
-			identity: 'the one who gets around to it',
+			identity: 'the one who *gets it done*',
 			ritual: 'selfAssured',
 			hooks: [
 				'Your *someday list* of things to get is pretty long, huh?',
@@ -103,12 +103,12 @@ export const general: Shelf = {
 			moment: 'You see it, you like it, you say maybe later, and *you scroll on*.',
 			question: 'Which one should you *get first*?',
 			introduction: "Maybe it's *{name}*, tagged below. There's a way to tell.",
-			picture: 'Picture stepping outside, with *one less thing* on that list.',
+			picture: 'Imagine stepping outside, with *one less thing* on that list.',
 			turn: 'And how does it feel out there?',
 			reveal: "Lighter. It took a minute, and you'd been *carrying it* for months.",
 			urgency: "That list *won't shorten itself*.",
 			recall: 'So how do you tell?',
-			answer: "It's the one you *keep coming back to*.",
+			answer: "It's the one you *can't forget* about.",
 			command: 'Get *around to it*.',
 			loopBack: 'Look at that. *Someday came*.',
 			shots: {
@@ -135,7 +135,7 @@ export const general: Shelf = {
 			},
 		},
 		{
-			identity: 'the friend who finds things',
+			identity: 'the friend who *finds things*',
 			ritual: 'selfAssured',
 			hooks: [
 				'Everyone has one friend who *finds things first*. Why not you?',
@@ -177,22 +177,22 @@ export const general: Shelf = {
 			},
 		},
 		{
-			identity: 'the one who goes on instinct',
+			identity: 'the one who goes *on instinct*',
 			ritual: 'selfAssured',
 			hooks: [
 				'Are you *overthinking* one very small purchase right now?',
 				'Still *overthinking* that one purchase?',
 				'Stop *overthinking* this one purchase.',
 			],
-			moment: "Pros, cons, another scroll, and you're *back at the start*.",
+			moment: "Pros, cons, another scroll, and you're back at *the start*.",
 			question: 'Could a *coin toss* settle it?',
 			introduction: "Heads, you get *{name}*, tagged below. But you won't need to look.",
-			picture: 'Picture tomorrow, out the door, *your mind made up*.',
+			picture: "Now it's tomorrow, you're out, and your mind's *made up*.",
 			turn: "And now that it's settled?",
 			reveal: "You can save your thinking for the big stuff, like *what's for lunch*.",
 			urgency: "More scrolling *won't settle it*.",
 			recall: 'Why not look at the coin?',
-			answer: "You're already *hoping for one side*.",
+			answer: "You're already hoping for *one side*.",
 			command: 'Go with *your gut*.',
 			loopBack: 'Enough *overthinking*.',
 			shots: {

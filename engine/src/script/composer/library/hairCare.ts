@@ -8,7 +8,7 @@ export const hairCare: Shelf = {
 	pushShot: ['robeAndTowel', 'bathroom', 'morning'],
 	stories: [
 		{
-			identity: 'the one who loves wash day',
+			identity: 'the one who loves *wash day*',
 			ritual: 'windDown',
 			hooks: [
 				'What if hair *wash day* was the treat of your week?',
@@ -16,9 +16,9 @@ export const hairCare: Shelf = {
 				"Make tonight your hair's *wash day*.",
 			],
 			moment: "It's late, you're scrolling, and you've *rescheduled your hair*.",
-			question: 'What makes it *feel like a salon*?',
+			question: 'What makes it feel like *a salon*?',
 			introduction: 'Reach for *{name}*, tagged below. Then slow one thing down.',
-			picture: 'Picture a towel on your head, lamp on, *chapter three*.',
+			picture: 'Think towel on your head, lamp on, and *chapter three*.',
 			turn: 'And if anyone wants you tonight?',
 			reveal: "Sorry, you're *washing your hair*. And for once, you really mean it.",
 			urgency: "You can't push it back *another night*.",
@@ -35,8 +35,8 @@ export const hairCare: Shelf = {
 				question: ['lightCandle', 'bathroom', 'dusk'],
 				introduction: ['pickUp', 'bathroom', 'dusk'],
 				picture: [
-					['robeAndTowel', 'lounge', 'night'],
 					['read', 'lounge', 'night'],
+					['robeAndTowel', 'lounge', 'night'],
 				],
 				turn: ['sendText', 'lounge', 'night'],
 				reveal: [
@@ -50,7 +50,7 @@ export const hairCare: Shelf = {
 			},
 		},
 		{
-			identity: 'the one with a hair routine',
+			identity: 'the one *friends ask*',
 			ritual: 'windDown',
 			hooks: [
 				'Is your whole *hair routine* just crossing your fingers?',
@@ -60,9 +60,9 @@ export const hairCare: Shelf = {
 			moment: "It's midnight, and you're watching *other people's routines*[ in the dark].",
 			question: 'What do theirs all *have in common*?',
 			introduction: 'A favorite, like *{name}*, tagged below, and one dull secret.',
-			picture: 'Picture yourself in the armchair, hair done, *phone away*.',
+			picture: "You're in the armchair, hair washed, *phone away*.",
 			turn: 'And when a friend asks what you use?',
-			reveal: "You have an actual answer, instead of *whatever's in the shower*.",
+			reveal: "You have *an actual answer*, instead of whatever's in the shower.",
 			urgency: 'Every routine has *a first night*.',
 			recall: 'That dull secret?',
 			answer: "They *stick with it*. That's all.",
@@ -77,8 +77,8 @@ export const hairCare: Shelf = {
 				question: ['reachShelf', 'bathroom', 'dusk'],
 				introduction: ['readLabel', 'bathroom', 'dusk'],
 				picture: [
-					['read', 'loft', 'dusk'],
 					['phoneAway', 'loft', 'dusk'],
+					['read', 'loft', 'dusk'],
 				],
 				turn: ['showPhone', 'street', 'day'],
 				reveal: [
@@ -92,7 +92,7 @@ export const hairCare: Shelf = {
 			},
 		},
 		{
-			identity: 'the one who is kind to their hair',
+			identity: 'the one who *takes good care*',
 			ritual: 'slowMorning',
 			hooks: [
 				'Your hair goes *everywhere with you*. Ever thanked it?',
@@ -102,9 +102,9 @@ export const hairCare: Shelf = {
 			moment: 'Most mornings it gets a glance, a tug, and *out the door*[ you go].',
 			question: 'How do you *say thanks*?',
 			introduction: 'Treat it to *{name}*, tagged below, and change one habit.',
-			picture: 'Picture the curtains open, and you, *working it through*.',
+			picture: 'Imagine the morning sun, and you, *taking your time*.',
 			turn: 'And how do you leave the house?',
-			reveal: "With one hand in your hair, because you *can't stop touching* it.",
+			reveal: "Without rushing, because for once you've had *a minute* to yourself.",
 			urgency: "It's coming with you *again tomorrow*.",
 			recall: 'So, that one habit?',
 			answer: "Squeeze it dry. *Don't rub*.",
@@ -125,7 +125,7 @@ export const hairCare: Shelf = {
 				turn: ['leaveHome', 'hall', 'morning'],
 				reveal: [
 					['stride', 'park', 'morning'],
-					['cycle', 'park', 'morning'],
+					['walk', 'park', 'morning'],
 				],
 				urgency: ['packBag', 'hall', 'dusk'],
 				recall: ['freshTowel', 'bathroom', 'morning'],
@@ -134,7 +134,7 @@ export const hairCare: Shelf = {
 			},
 		},
 		{
-			identity: 'the one with a Sunday reset',
+			identity: 'the one with a *Sunday reset*',
 			ritual: 'windDown',
 			hooks: [
 				'Does your *Sunday reset* ever make it up to your hair?',
@@ -142,11 +142,11 @@ export const hairCare: Shelf = {
 				'Add your hair to the *Sunday reset*.',
 			],
 			moment: 'The weekend ends with you in the dark, *dreading Monday*[ and scrolling].',
-			question: "What's the right order *to reset*?",
+			question: "What's the *right order* to reset?",
 			introduction: 'One step of three is *{name}*, tagged below.',
-			picture: 'Picture lamplight, clean sheets, and *your hair wrapped up*.',
+			picture: 'Picture lamplight, clean sheets, and your *hair wrapped up*.',
 			turn: 'And on Monday morning?',
-			reveal: "That's one whole job already done. You get to *hit snooze* with honor.",
+			reveal: "That's one whole job *already done*. You get to hit snooze with honor.",
 			urgency: 'Sunday is *only days away*.',
 			recall: 'So, the order?',
 			answer: 'Laundry first, *hair second*, then feet up.',
@@ -176,7 +176,7 @@ export const hairCare: Shelf = {
 			},
 		},
 		{
-			identity: 'the one who wears it down',
+			identity: 'the one who *wears it down*',
 			ritual: 'slowMorning',
 			hooks: [
 				'Has your hair been in the *same bun* since Monday?',
@@ -186,9 +186,9 @@ export const hairCare: Shelf = {
 			moment: 'You check the clock, grab an elastic, and say, *tomorrow*[, for sure].',
 			question: 'How do you *make time* for hair?',
 			introduction: 'Use *{name}*, tagged below. But pick a better time.',
-			picture: 'Picture a sunny window, and you, *wearing it down*.',
+			picture: "There's a sunny room, and you, *wearing it down*.",
 			turn: 'And what do they say at work?',
-			reveal: 'Did you get a haircut? No. You just *finally paid* it some attention.',
+			reveal: 'Did you get a haircut? No. You just finally paid it *some attention*.',
 			urgency: "Tomorrow's bun is *already forming*.",
 			recall: 'That better time?',
 			answer: '*The night before*, with no clock.',
@@ -223,7 +223,7 @@ export const hairCare: Shelf = {
 			noun: 'hair care',
 			names: 'hair care, hair care set, curl cream, leave-in conditioner',
 			closerLook: 'Tap the tag to check out {the}.',
-			tease: 'But first, use your hands.',
+			tease: 'Wait, use your hands.',
 			senses: 'Take a little. *Work it through*.[ Watch it in the mirror.]',
 			sensation: 'silk',
 			isBroad: true,
@@ -232,7 +232,7 @@ export const hairCare: Shelf = {
 			noun: 'hair care',
 			names: 'shampoo, conditioner, hair mask, shampoo bar, scalp scrub',
 			closerLook: 'Tap the tag to check out {the}.',
-			tease: 'But first, hear the water drum.',
+			tease: 'Can you hear the water drum?',
 			senses: 'Close your eyes. *Work it through*.[ Feel the long, warm rinse.]',
 			sensation: 'lather',
 		},
@@ -240,7 +240,7 @@ export const hairCare: Shelf = {
 			noun: 'hair oil',
 			names: 'hair oil, hair serum, scalp oil, scalp serum, rosemary hair oil, argan oil',
 			closerLook: 'Tap the tag to check out {the}.',
-			tease: 'Now, warm up your hands.',
+			tease: 'Next, warm up your hands.',
 			senses: 'Rub a little between your palms. *Work it in*.[ Take your time.]',
 			sensation: 'silk',
 		},

@@ -8,7 +8,7 @@ export const jewellery: Shelf = {
 	pushShot: ['use', 'loft', 'day'],
 	stories: [
 		{
-			identity: 'the one with a signature piece',
+			identity: 'the one with a *signature piece*',
 			ritual: 'cityWalker',
 			hooks: [
 				'The *smallest thing* you wear gets the most compliments.',
@@ -18,12 +18,12 @@ export const jewellery: Shelf = {
 			moment: "You've been through every hanger, and it all looks *a bit plain*.",
 			question: 'How do you dress up *a plain shirt*?',
 			introduction: 'Add *{name}*, tagged below. But know when to stop.',
-			picture: 'Picture a white shirt, a busy street, and *{this}*.',
+			picture: 'Think white shirt, and {this}, *catching the light*.',
 			turn: 'And in line at the café?',
-			reveal: 'A stranger leans over to ask *where you got* {it}. It happens a lot now.',
+			reveal: 'A stranger leans over to ask about {it}. It *happens a lot* now.',
 			urgency: 'That plain shirt is *up again tomorrow*.',
 			recall: 'So when do you stop?',
-			answer: 'Right there. *Just {the}*.',
+			answer: '*Right there*. Just {the}.',
 			command: 'Be known for *the details*.',
 			loopBack: "It's the *smallest thing*.",
 			shots: {
@@ -35,13 +35,13 @@ export const jewellery: Shelf = {
 				question: ['holdUp', 'closet', 'morning'],
 				introduction: ['showProduct', 'closet', 'morning'],
 				picture: [
-					['stride', 'downtown', 'day'],
 					['use', 'downtown', 'day'],
+					['stride', 'downtown', 'day'],
 				],
 				turn: ['payAtCounter', 'cafe', 'day'],
 				reveal: [
-					['compliment', 'cafe', 'day'],
 					['tableForTwo', 'cafe', 'day'],
+					['compliment', 'cafe', 'day'],
 				],
 				urgency: ['layOutClothes', 'closet', 'night'],
 				recall: ['putOnJacket', 'closet', 'morning'],
@@ -50,7 +50,7 @@ export const jewellery: Shelf = {
 			},
 		},
 		{
-			identity: 'your own admirer',
+			identity: 'your *own admirer*',
 			ritual: 'eveningOut',
 			hooks: [
 				'Who says *someone else* has to buy you {this}?',
@@ -60,7 +60,7 @@ export const jewellery: Shelf = {
 			moment: "You're on the couch, sending links and *dropping hints* nobody picks up.",
 			question: 'Do you need *a special reason*?',
 			introduction: 'For *{name}*, tagged below? Only a very small one.',
-			picture: 'Picture the evening lights, and you, in {this}, *from you to you*.',
+			picture: 'Imagine a night out in {this}, your *own gift*.',
 			turn: "And when they ask who it's from?",
 			reveal: 'From me, you say. I have *excellent taste*, and I know what I like.',
 			urgency: 'Hints can take *years to land*.',
@@ -77,8 +77,8 @@ export const jewellery: Shelf = {
 				question: ['think', 'lounge', 'day'],
 				introduction: ['payAtCounter', 'cafe', 'sunset'],
 				picture: [
-					['leanOnRail', 'waterfront', 'dusk'],
 					['use', 'waterfront', 'dusk'],
+					['leanOnRail', 'waterfront', 'dusk'],
 				],
 				turn: ['tableForTwo', 'cafe', 'night'],
 				reveal: [
@@ -92,7 +92,7 @@ export const jewellery: Shelf = {
 			},
 		},
 		{
-			identity: 'the one who goes from day to night',
+			identity: 'the one who goes from *day to night*',
 			ritual: 'eveningOut',
 			hooks: [
 				"Going out tonight? You don't need *a new outfit*.",
@@ -102,12 +102,12 @@ export const jewellery: Shelf = {
 			moment: "You're on the couch in work clothes, and dinner feels *like effort*.",
 			question: 'Can you dress up *in one minute*?',
 			introduction: 'You can, with *{name}*, tagged below. Watch for three moves.',
-			picture: 'Picture the evening lights, the same clothes, and *{this}*.',
+			picture: "Now it's *evening lights*, the same clothes, and {this}.",
 			turn: 'And what do they say at dinner?',
 			reveal: 'You look nice, did you go home and change? *You did not*.',
 			urgency: "Dinner's at eight, *ready or not*.",
 			recall: 'Those three moves?',
-			answer: 'Sleeves up, shoulders back, *{noun} on*.',
+			answer: 'Sleeves up, *shoulders back*, {noun} on.',
 			command: 'Be *ready for anything*.',
 			loopBack: 'Who needs a *new outfit*?',
 			shots: {
@@ -119,8 +119,8 @@ export const jewellery: Shelf = {
 				question: ['putOnShoes', 'hall', 'sunset'],
 				introduction: ['pickUp', 'hall', 'sunset'],
 				picture: [
-					['hailCab', 'street', 'dusk'],
 					['use', 'street', 'dusk'],
+					['hailCab', 'street', 'dusk'],
 				],
 				turn: ['dinnerParty', 'cafe', 'night'],
 				reveal: [
@@ -134,7 +134,7 @@ export const jewellery: Shelf = {
 			},
 		},
 		{
-			identity: 'the one who marks the moment',
+			identity: 'the one who *marks the moment*',
 			ritual: 'cityWalker',
 			hooks: [
 				'You did something big this year. Wear something to *mark it*.',
@@ -144,12 +144,12 @@ export const jewellery: Shelf = {
 			moment: 'You got dressed the next day, and just *carried on* as usual.',
 			question: 'What makes something *a keepsake*?',
 			introduction: 'Choose *{name}*, tagged below. Then add one thing.',
-			picture: 'Picture walking through town, wearing *a tiny private trophy*.',
+			picture: 'You walk through town, wearing a tiny *private trophy*.',
 			turn: 'And who knows what it stands for?',
 			reveal: "Only you. That's why you're *smiling to yourself* at the crosswalk.",
 			urgency: 'Wins fade when *nobody marks them*.',
 			recall: 'That one thing?',
-			answer: 'Name the win, *then put {it} on*.',
+			answer: 'Name the win, then *put {it} on*.',
 			command: 'Be *proud of yourself*.',
 			loopBack: 'Go on, *mark it*.',
 			shots: {
@@ -161,8 +161,8 @@ export const jewellery: Shelf = {
 				question: ['windowSeat', 'loft', 'day'],
 				introduction: ['jewelBox', 'loft', 'day'],
 				picture: [
-					['walk', 'street', 'sunset'],
 					['use', 'street', 'sunset'],
+					['walk', 'street', 'sunset'],
 				],
 				turn: ['sitOnSteps', 'street', 'sunset'],
 				reveal: [
@@ -176,7 +176,7 @@ export const jewellery: Shelf = {
 			},
 		},
 		{
-			identity: 'the one who wears the nice things',
+			identity: 'the one who wears *the nice things*',
 			ritual: 'cityWalker',
 			hooks: [
 				'Why do all your *nice things* live at the back of a drawer?',
@@ -186,9 +186,9 @@ export const jewellery: Shelf = {
 			moment: 'Each morning you stall at the closet, then *play it safe*.',
 			question: 'How do people *wear theirs daily*?',
 			introduction: 'Get *{name}*, tagged below. The trick is where {they} live{s}.',
-			picture: 'Picture a regular Tuesday, and you, *wearing {this}*.',
+			picture: 'Picture *a regular Tuesday*, and you, wearing {this}.',
 			turn: "And where's the big event?",
-			reveal: "The post office. It has *never seen* such glamour, and it's grateful.",
+			reveal: "The post office. It has never seen *such glamour*, and it's grateful.",
 			urgency: "There's a Tuesday *every single week*.",
 			recall: 'So, the right spot?',
 			answer: 'Out in a dish, *by your mirror*.',
@@ -223,7 +223,7 @@ export const jewellery: Shelf = {
 			noun: 'piece',
 			names: 'jewelry, jewellery, jewelry set, brooch, anklet, charm, cufflinks',
 			closerLook: 'See the detail up close in the tag.',
-			tease: 'Now, hold it to the light.',
+			tease: 'Okay, now hold it to the light.',
 			senses: 'Turn it over in your palm. *Put it on*.[ Look again.]',
 			sensation: 'glint',
 			isBroad: true,
@@ -238,7 +238,7 @@ export const jewellery: Shelf = {
 		{
 			noun: 'earrings',
 			names: 'earrings, hoops, studs, hoop earrings, huggies earrings, drop earrings',
-			tease: 'Now, lean in to the mirror.',
+			tease: 'Next, lean in to the mirror.',
 			senses: 'Left ear, right ear. *Turn your head*.[ Watch them catch the light.]',
 			sensation: 'glint',
 		},
@@ -252,8 +252,8 @@ export const jewellery: Shelf = {
 		{
 			noun: 'bracelet',
 			names: 'bracelet, bangle, cuff bracelet, charm bracelet, beaded bracelet',
-			tease: 'Now, push up your sleeve.',
-			senses: 'Put it on. Feel it *settle on your wrist*.[ Hear it tap the table.]',
+			tease: 'Okay, now push up your sleeve.',
+			senses: 'Put it on. Feel it settle on *your wrist*.[ Hear it tap the table.]',
 			sensation: 'glint',
 		},
 		{
@@ -266,7 +266,7 @@ export const jewellery: Shelf = {
 		{
 			noun: 'clip',
 			names: 'claw clip, hair clip, hair clips, scrunchie, scrunchies, headband, hair bow',
-			tease: 'Now, gather up your hair.',
+			tease: 'Next, gather up your hair.',
 			senses: 'Put {it} in. *Turn your head*.[ Check the view from the side.]',
 			sensation: 'snap',
 		},

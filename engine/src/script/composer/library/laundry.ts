@@ -9,22 +9,22 @@ export const laundry: Shelf = {
 	pushShot: ['pickUp', 'utility', 'day'],
 	stories: [
 		{
-			identity: 'the one who sees the chair again',
+			identity: "the one who's *all caught up*",
 			ritual: 'homeKeeper',
 			hooks: [
 				'Everybody has *a laundry chair*. How tall is yours?',
 				'Is your *laundry chair* still growing?',
 				"It's time to dig out your *laundry chair*.",
 			],
-			moment: 'You slump across from it, and *pretend not to notice*.',
+			moment: 'You slump across from it, and pretend *not to notice*.',
 			question: 'How do you *catch up*?',
 			introduction: 'Use *{name}*, tagged below, and keep one rule.',
-			picture: 'Picture a bright room, and *everything folded*.',
+			picture: "Now there's a bright room, and *everything folded*.",
 			turn: "And what's that in the corner?",
-			reveal: "A chair. You can sit in it. You'd *forgotten* what color it was.",
+			reveal: "*A chair*. You can sit in it. You'd forgotten what color it was.",
 			urgency: 'That pile gets taller *at bedtime*.',
 			recall: 'So, that one rule?',
-			answer: 'One load, *start to drawer*, same day.',
+			answer: '*One load*, start to drawer, same day.',
 			command: 'Be *all caught up*.',
 			loopBack: 'So long, *laundry chair*.',
 			shots: {
@@ -51,7 +51,7 @@ export const laundry: Shelf = {
 			},
 		},
 		{
-			identity: 'the one who keeps Sunday',
+			identity: 'the one who *keeps Sunday*',
 			ritual: 'homeKeeper',
 			hooks: [
 				'Who decided that laundry gets *your Sunday*? The whole thing?',
@@ -61,13 +61,13 @@ export const laundry: Shelf = {
 			moment: "You put it off all week, from the couch, until it's *five loads deep*.",
 			question: 'Could you *skip laundry day*?',
 			introduction: 'Get *{name}*, tagged below. The secret is the schedule.',
-			picture: 'Picture a weekday, music on, and one small load *already done*.',
+			picture: "It's a weekday, music on, and one small load is *already done*.",
 			turn: 'And when the weekend comes?',
 			reveal: 'The basket is empty, the sun is out, and you have *nowhere to be*.',
 			urgency: 'The basket is filling *as we speak*.',
 			recall: 'So, the schedule?',
 			answer: 'One small load, *every other night*.',
-			command: 'Get *ahead of the basket*.',
+			command: 'Get *ahead of it*.',
 			loopBack: 'Enjoy *your Sunday*.',
 			shots: {
 				hook: ['walk', 'suburb', 'morning'],
@@ -78,8 +78,8 @@ export const laundry: Shelf = {
 				question: ['think', 'utility', 'day'],
 				introduction: ['setDown', 'utility', 'day'],
 				picture: [
-					['headphoneDance', 'lounge', 'sunset'],
 					['foldLaundry', 'lounge', 'sunset'],
+					['headphoneDance', 'lounge', 'sunset'],
 				],
 				turn: ['openCurtains', 'lounge', 'morning'],
 				reveal: [
@@ -93,7 +93,7 @@ export const laundry: Shelf = {
 			},
 		},
 		{
-			identity: 'the one whose favorite is always ready',
+			identity: 'the one whose favorite is *always ready*',
 			ritual: 'cityWalker',
 			hooks: [
 				'Why is your *favorite shirt* always in the wash when you need it?',
@@ -103,7 +103,7 @@ export const laundry: Shelf = {
 			moment: "You flip through every hanger, and it's *nothing but backups*.",
 			question: 'How do you *keep it ready*?',
 			introduction: 'Get *{name}*, tagged below, and change one habit.',
-			picture: 'Picture walking downtown in the shirt you *actually wanted*.',
+			picture: 'Imagine walking downtown in the shirt you *actually wanted*.',
 			turn: 'And how does the day go?',
 			reveal: "A little better. It always does, when you're wearing *your first choice*.",
 			urgency: "You'll want that shirt *by Friday*.",
@@ -135,7 +135,7 @@ export const laundry: Shelf = {
 			},
 		},
 		{
-			identity: 'the one who likes folding',
+			identity: 'the one with *neat little stacks*',
 			ritual: 'homeKeeper',
 			hooks: [
 				'What if laundry was secretly *the good chore*? Hear me out.',
@@ -151,7 +151,7 @@ export const laundry: Shelf = {
 			urgency: "There's a load waiting *right now*.",
 			recall: "So what's the deal?",
 			answer: 'Save your show *for laundry time*.',
-			command: 'Be *the one who folds*.',
+			command: 'Be the one who *folds*.',
 			loopBack: 'Told you. *The good chore*.',
 			shots: {
 				hook: ['showProduct', 'utility', 'morning'],
@@ -160,10 +160,10 @@ export const laundry: Shelf = {
 					['sofaSlump', 'lounge', 'night'],
 				],
 				question: ['ponder', 'utility', 'morning'],
-				introduction: ['setDown', 'utility', 'morning'],
+				introduction: ['pickUp', 'utility', 'morning'],
 				picture: [
-					['foldLaundry', 'bedroom', 'morning'],
 					['makeBed', 'bedroom', 'morning'],
+					['foldLaundry', 'bedroom', 'morning'],
 				],
 				turn: ['reachShelf', 'utility', 'day'],
 				reveal: [
@@ -177,35 +177,35 @@ export const laundry: Shelf = {
 			},
 		},
 		{
-			identity: 'the one who is ready for the week',
+			identity: 'the one who *starts ready*',
 			ritual: 'slowMorning',
 			hooks: [
-				'Have you ever gotten dressed straight *out of the dryer*?',
-				'Still getting dressed *out of the dryer*?',
-				'Stop getting dressed *out of the dryer*.',
+				'Have you ever gotten dressed straight out of *the dryer*?',
+				'Still getting dressed out of *the dryer*?',
+				'Stop getting dressed out of *the dryer*.',
 			],
 			moment: "You're watching the clock, and digging for *one matching sock*[, any sock].",
 			question: 'How do you *break the cycle*?',
 			introduction: 'Use *{name}*, tagged below, and add one last step.',
-			picture: 'Picture open curtains, a full drawer, and *the laundry done*.',
+			picture: 'Think morning sun, a full drawer, and *the laundry done*.',
 			turn: 'And how long does dressing take?',
 			reveal: "About a minute. Both socks match, and you *didn't even look*.",
 			urgency: 'You need clean clothes *again tomorrow*.',
 			recall: 'That last step?',
 			answer: '*Put it away* before you sit down.',
 			command: 'Start the day *ready*.',
-			loopBack: "You're *out of the dryer*.",
+			loopBack: "You're out of *the dryer*.",
 			shots: {
 				hook: ['standTall', 'hall', 'morning'],
 				moment: [
-					['rummage', 'utility', 'dawn'],
 					['bedEdge', 'bedroom', 'dawn'],
+					['rummage', 'utility', 'dawn'],
 				],
 				question: ['rushOut', 'suburb', 'dawn'],
 				introduction: ['loadWasher', 'utility', 'morning'],
 				picture: [
-					['openCurtains', 'bedroom', 'morning'],
 					['foldLaundry', 'bedroom', 'morning'],
+					['openCurtains', 'bedroom', 'morning'],
 				],
 				turn: ['holdUp', 'bedroom', 'morning'],
 				reveal: [
@@ -224,8 +224,8 @@ export const laundry: Shelf = {
 			noun: 'detergent',
 			names: 'laundry detergent, laundry pods, detergent sheets, laundry soap, washing powder',
 			closerLook: 'Tap the tag to check out {the}.',
-			tease: 'But first, hear the washer fill.',
-			senses: 'Shut the door. Press start. *Watch it all tumble*.[ Walk away.]',
+			tease: 'Can you hear the washer fill?',
+			senses: 'Shut the door. Press start. Watch it *all tumble*.[ Walk away.]',
 			sensation: 'lather',
 		},
 		{
@@ -233,15 +233,15 @@ export const laundry: Shelf = {
 			names:
 				'laundry supplies, fabric softener, dryer sheets, dryer balls, laundry scent booster, laundry stain remover',
 			tease: 'But first, hear the dryer stop.',
-			senses: 'Open the door. *Hug that warm pile*.[ Stay there a second.]',
+			senses: 'Open the door. Hug *that warm pile*.[ Stay there a second.]',
 			sensation: 'silk',
 			isBroad: true,
 		},
 		{
 			noun: 'basket',
 			names: 'laundry basket, laundry hamper, laundry bag',
-			tease: 'But first, hear the dryer stop.',
-			senses: 'Pile it all in. *Feel the warm towels*.[ Carry it off.]',
+			tease: 'Want to hear the dryer stop?',
+			senses: 'Pile it all in. Feel the *warm towels*.[ Carry it off.]',
 			sensation: 'silk',
 		},
 	],

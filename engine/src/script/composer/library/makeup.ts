@@ -8,7 +8,7 @@ export const makeup: Shelf = {
 	pushShot: ['pickUp', 'bathroom', 'morning'],
 	stories: [
 		{
-			identity: 'the one who shows up anyway',
+			identity: 'the one who *shows up anyway*',
 			ritual: 'eveningOut',
 			hooks: [
 				'Getting ready is *half the fun* of going out, remember?',
@@ -18,9 +18,9 @@ export const makeup: Shelf = {
 			moment: "Tonight you're on the couch, wondering if you can *skip the party*.",
 			question: 'What gets you *in the mood*?',
 			introduction: 'Get ready with *{name}*, tagged below. Then add one thing.',
-			picture: 'Picture the door swinging open, and you, *makeup done*.',
+			picture: 'The door swings open, and there you are, *ready to go*.',
 			turn: "And who's the first to arrive?",
-			reveal: 'You are, for once. You were having *too good a time* to cancel.',
+			reveal: 'You are, for once. You were having *too much fun* to cancel.',
 			urgency: 'The next invite is *on its way*.',
 			recall: 'That one thing?',
 			answer: '*One loud song*, while you put it on.',
@@ -50,17 +50,17 @@ export const makeup: Shelf = {
 			},
 		},
 		{
-			identity: 'the one with a five-minute face',
+			identity: 'the one with a *five-minute face*',
 			ritual: 'slowMorning',
 			hooks: [
 				"Do you do your makeup like it's *a pit stop*?",
 				'Is your makeup still *a pit stop*?',
 				"Your makeup shouldn't be *a pit stop*.",
 			],
-			moment: 'You dig through the whole bag with *one eye* on the clock[, every day].',
+			moment: 'You dig through the whole bag, *watching the clock*[, every day].',
 			question: 'How do you *get ready early*?',
 			introduction: 'Get *{name}*, tagged below. The trick is where {they} live{s}.',
-			picture: 'Picture good window light, {the} in hand, *no rush*.',
+			picture: 'Imagine good morning light, {the} in hand, and *no rush*.',
 			turn: 'And the strangest part of all?',
 			reveal: "You're enjoying yourself. Getting ready is your *favorite five minutes*.",
 			urgency: "The mirror's expecting you *at seven*.",
@@ -92,7 +92,7 @@ export const makeup: Shelf = {
 			},
 		},
 		{
-			identity: 'the one who tries the look',
+			identity: 'the one who *tries the look*',
 			ritual: 'cityWalker',
 			hooks: [
 				'How many *makeup tutorials* have you saved and never tried?',
@@ -102,9 +102,9 @@ export const makeup: Shelf = {
 			moment: 'You stand at the closet, run out of nerve, and do *the usual*.',
 			question: 'How do you *get braver*?',
 			introduction: 'Play with *{name}*, tagged below, and remember one thing.',
-			picture: 'Picture walking downtown in a look *you did yourself*.',
+			picture: "You're walking downtown in a look *you did yourself*.",
 			turn: "And who's taking notes now?",
-			reveal: "Someone at the crosswalk, who's about to *ask you* how you did it.",
+			reveal: "Someone at the crosswalk, who's about to ask for *your secret*.",
 			urgency: "There's a free morning *this weekend*.",
 			recall: 'The thing to remember?',
 			answer: 'Makeup *comes off*. So try anything.',
@@ -134,19 +134,19 @@ export const makeup: Shelf = {
 			},
 		},
 		{
-			identity: 'the one who does it for themselves',
+			identity: 'the one who does it *for fun*',
 			ritual: 'slowMorning',
 			hooks: [
 				'Who says you need *somewhere to go* to do your makeup?',
 				'Still saving makeup for *somewhere to go*?',
 				"Makeup doesn't need *somewhere to go*.",
 			],
-			moment: 'Most days you race the clock and *barely see* your own face.',
+			moment: 'Most days you *race the clock* and barely see your own face.',
 			question: "So *who's it for*, really?",
 			introduction: 'Put on *{name}*, tagged below, and take a guess.',
-			picture: 'Picture a quiet Tuesday, sun on the mirror, *{noun} out*.',
+			picture: "It's *a quiet Tuesday*, with the sun in, and {noun} out.",
 			turn: 'And what are your big plans?',
-			reveal: "Emails, mostly. But you'll be *smiling at* every reflection you pass.",
+			reveal: "Emails, mostly. But you'll be *smiling* at every reflection you pass.",
 			urgency: 'Tuesday comes *every single week*.',
 			recall: "So who's it for?",
 			answer: 'The person *holding the mirror*.',
@@ -161,8 +161,8 @@ export const makeup: Shelf = {
 				question: ['windowSeat', 'loft', 'morning'],
 				introduction: ['showProduct', 'loft', 'morning'],
 				picture: [
-					['openCurtains', 'loft', 'morning'],
 					['setDown', 'loft', 'morning'],
+					['openCurtains', 'loft', 'morning'],
 				],
 				turn: ['mug', 'study', 'day'],
 				reveal: [
@@ -176,7 +176,7 @@ export const makeup: Shelf = {
 			},
 		},
 		{
-			identity: 'the one who goes from desk to dinner',
+			identity: 'the one who goes from *desk to dinner*',
 			ritual: 'eveningOut',
 			hooks: [
 				"Dinner's in an hour, and you still look like *a workday*.",
@@ -231,7 +231,7 @@ export const makeup: Shelf = {
 		{
 			noun: 'eye makeup',
 			names: 'mascara, eyeliner, eyeshadow, eyeshadow palette, brow pencil, brow gel, lashes, false eyelashes',
-			tease: 'Now, hold very still.',
+			tease: 'Okay, now hold very still.',
 			senses: 'Lean in. Steady your hand. *Blink once*.[ Now do the other side.]',
 			sensation: 'glint',
 		},

@@ -4,11 +4,11 @@ export const making: Shelf = {
 	name: 'making',
 	kind: 'stationery',
 	nudge: 'Tap the tag for your next free hour. Why plan for it?',
-	push: 'Because otherwise that hour *goes to your phone*, like the last one.',
+	push: 'Because otherwise that hour goes to *your phone*, like the last one.',
 	pushShot: ['use', 'loft', 'day'],
 	stories: [
 		{
-			identity: 'the one who makes things',
+			identity: 'the one who *makes things*',
 			ritual: 'maker',
 			hooks: [
 				'You used to *make things* all the time. What happened?',
@@ -18,7 +18,7 @@ export const making: Shelf = {
 			moment: 'Now you stare at a blank page, waiting to be *good enough*[ to start].',
 			question: 'How do artists *begin*?',
 			introduction: 'They grab something like *{name}*, tagged below. But they cheat.',
-			picture: 'Picture {this} on a sunny table, and *your hands busy*.',
+			picture: 'Imagine {this} on a sunny table, and *your hands busy*.',
 			turn: 'And when you check the clock?',
 			reveal: "Two hours have vanished, and there's *something there* that wasn't before.",
 			urgency: "That idea *won't wait around*.",
@@ -40,8 +40,8 @@ export const making: Shelf = {
 				],
 				turn: ['lampOn', 'loft', 'dusk'],
 				reveal: [
-					['hangPicture', 'loft', 'dusk'],
 					['standTall', 'loft', 'dusk'],
+					['hangPicture', 'loft', 'dusk'],
 				],
 				urgency: ['deskBreak', 'study', 'morning'],
 				recall: ['windowSeat', 'study', 'morning'],
@@ -50,7 +50,7 @@ export const making: Shelf = {
 			},
 		},
 		{
-			identity: 'the one with a real hobby',
+			identity: 'the one with a *real hobby*',
 			ritual: 'maker',
 			hooks: [
 				"Someone asks about your *hobbies*. You can't say scrolling.",
@@ -60,7 +60,7 @@ export const making: Shelf = {
 			moment: 'You sit down to start something, and the blank page *stares back*.',
 			question: 'When does it count as *a hobby*?',
 			introduction: "Pick up *{name}*, tagged below. Sooner than you'd guess.",
-			picture: 'Picture an afternoon with {this}, *making something*.',
+			picture: 'Think one whole afternoon with {this}, *making something*.',
 			turn: 'And the next time someone asks?',
 			reveal: 'You pull out a photo and say, *I made this*. Then you show six more.',
 			urgency: "There's a free afternoon *this weekend*.",
@@ -82,8 +82,8 @@ export const making: Shelf = {
 				],
 				turn: ['meetFriend', 'garden', 'sunset'],
 				reveal: [
-					['showPhone', 'den', 'dusk'],
 					['hangPicture', 'den', 'dusk'],
+					['showPhone', 'den', 'dusk'],
 				],
 				urgency: ['openCurtains', 'den', 'morning'],
 				recall: ['reachShelf', 'den', 'morning'],
@@ -92,7 +92,7 @@ export const making: Shelf = {
 			},
 		},
 		{
-			identity: 'the one who fills the page',
+			identity: 'the one who *fills the page*',
 			ritual: 'maker',
 			hooks: [
 				"That *blank page* isn't judging you. It's only paper.",
@@ -102,7 +102,7 @@ export const making: Shelf = {
 			moment: "You've been looking at it so long, your tea's *gone cold*[ twice].",
 			question: 'Where do you *get an idea*?',
 			introduction: "Grab *{name}*, tagged below. There's one within arm's reach.",
-			picture: 'Picture yourself by the window, with {this}, *humming a bit*.',
+			picture: "You're in a patch of sun, with {this}, *humming a bit*.",
 			turn: 'And is it any good, in the end?',
 			reveal: 'You forgot to ask. You were having *too much fun* to check.',
 			urgency: 'It stays empty *until you start*.',
@@ -134,7 +134,7 @@ export const making: Shelf = {
 			},
 		},
 		{
-			identity: 'the one who makes the presents',
+			identity: 'the one who *makes the presents*',
 			ritual: 'maker',
 			hooks: [
 				'The presents people keep are the ones *you made*.',
@@ -144,12 +144,12 @@ export const making: Shelf = {
 			moment: "You want to make a gift, but you're staring at *an empty page*.",
 			question: 'What if it comes out *crooked*?',
 			introduction: "Make it with *{name}*, tagged below. But don't fix a thing.",
-			picture: 'Picture yourself with {this}, adding *one last touch*.',
+			picture: "Now you've got {this}, and you're adding *one last touch*.",
 			turn: 'And where does your gift end up?',
 			reveal: 'On their shelf, for years. They point it out to *every single guest*.',
 			urgency: "Somebody's birthday is *coming up*.",
 			recall: 'Why leave it crooked?',
-			answer: "*That's how they know* it's yours.",
+			answer: "That's how they know *it's yours*.",
 			command: 'Be *the maker*.',
 			loopBack: 'Look what *you made*.',
 			shots: {
@@ -176,7 +176,7 @@ export const making: Shelf = {
 			},
 		},
 		{
-			identity: 'the one who makes a little every day',
+			identity: 'the *everyday artist*',
 			ritual: 'maker',
 			hooks: [
 				'You watch people make art all day. Want to take *a turn*?',
@@ -191,7 +191,7 @@ export const making: Shelf = {
 			reveal: "There's a whole pile, and it's all starting to *look like you*.",
 			urgency: "Tonight's scroll could be *tonight's project*.",
 			recall: 'Their one habit?',
-			answer: 'They *never put {it} away*.',
+			answer: 'They never *put {it} away*.',
 			command: 'Be *an artist*.',
 			loopBack: "Go on. It's *your turn*.",
 			shots: {
@@ -223,8 +223,8 @@ export const making: Shelf = {
 			noun: 'kit',
 			names:
 				'art supplies, craft kit, scrapbook kit, calligraphy set, diamond painting kit, modeling clay, embroidery kit, crochet kit, stickers, washi tape',
-			tease: 'Now, listen to the room go quiet.',
-			senses: 'Lay it all out. *Let your hands figure it out*.[ Watch it take shape.]',
+			tease: 'Next, listen to the room go quiet.',
+			senses: 'Lay it all out. Let your hands *figure it out*.[ Watch it take shape.]',
 			sensation: 'confetti',
 			isBroad: true,
 		},
@@ -232,22 +232,22 @@ export const making: Shelf = {
 			noun: 'colors',
 			names: 'markers, colored pencils, watercolors, acrylic paint, paint set, oil pastels, paint by numbers, crayons',
 			closerLook: 'See the colors up close in the tag.',
-			tease: 'But first, listen to the paper.',
-			senses: 'Pick a color. *Make one long stroke*.[ Watch the white disappear.]',
+			tease: 'Hang on, listen to the paper.',
+			senses: 'Pick a color. Make *one long stroke*.[ Watch the white disappear.]',
 			sensation: 'glow',
 		},
 		{
 			noun: 'sketchbook',
 			names: 'sketchbook, sketch pad, coloring book, drawing pad, watercolor paper',
-			tease: 'But first, listen to it open.',
-			senses: 'Run your hand over the page. *Make the first mark*.[ There. Started.]',
+			tease: 'Go on, listen to it open.',
+			senses: 'Run your hand over the page. Make the *first mark*.[ There. Started.]',
 			sensation: 'pages',
 		},
 		{
 			noun: 'pen',
 			names: 'pen, pens, gel pens, fountain pen, ballpoint pen, mechanical pencil, fineliners',
-			tease: 'But first, listen to the paper.',
-			senses: 'Find the balance in your fingers. *Draw one clean line*.[ Now another.]',
+			tease: 'Wait, listen to the paper.',
+			senses: 'Find the balance in your fingers. Draw *one clean line*.[ Now another.]',
 			sensation: 'pages',
 		},
 	],

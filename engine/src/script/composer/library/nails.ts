@@ -8,7 +8,7 @@ export const nails: Shelf = {
 	pushShot: ['readLabel', 'loft', 'day'],
 	stories: [
 		{
-			identity: 'the one who talks with their hands',
+			identity: 'the *storyteller*',
 			ritual: 'eveningOut',
 			hooks: [
 				'You talk with *your hands*. Give them something to wear.',
@@ -18,9 +18,9 @@ export const nails: Shelf = {
 			moment: "Tonight they're on the couch with you, *typing an excuse*[ not to go].",
 			question: 'When should you *do your nails*?',
 			introduction: 'Get out *{name}*, tagged below, but not at the last minute.',
-			picture: 'Picture the city lights, and you, waving, *nails done*.',
+			picture: 'Cut to the city lights, and you, waving, *nails done*.',
 			turn: 'And halfway through your story?',
-			reveal: 'Someone grabs your wrist and says, *wait, let me see* those.',
+			reveal: 'Someone grabs your wrist and says, wait, *let me see* those.',
 			urgency: 'The next night out is *days away*.',
 			recall: 'So when do you do them?',
 			answer: '*The night before*. No rushing.',
@@ -50,23 +50,23 @@ export const nails: Shelf = {
 			},
 		},
 		{
-			identity: 'the one with a home nail bar',
+			identity: 'the one with a *home nail bar*',
 			ritual: 'windDown',
 			hooks: [
 				'Your new favorite *nail bar* has your own couch in it.',
 				'Still want a *nail bar* with your own couch?',
 				'Open your own *nail bar* tonight.',
 			],
-			moment: 'Most nights, all those fingers do is *scroll in the dark*[ for hours].',
+			moment: 'Most nights, all those fingers do is scroll *in the dark*[ for hours].',
 			question: 'Which hand should you *do first*?',
 			introduction: 'Set out *{name}*, tagged below. Most people guess wrong.',
-			picture: 'Picture lamplight, a book open, and *your nails just done*.',
+			picture: "There's lamplight, a book open, and your nails *just done*.",
 			turn: 'And if the dishes need doing?',
-			reveal: "So sorry, you can't. You've *just done your nails*, you see.",
+			reveal: "So sorry, you can't. You've just *done your nails*, you see.",
 			urgency: "There's a chair free *tonight*.",
 			recall: 'Which hand first?',
 			answer: "The tricky one, *while you're patient*.",
-			command: 'Be *your own nail tech*.',
+			command: 'Be your own *nail tech*.',
 			loopBack: 'Welcome to the *nail bar*.',
 			shots: {
 				hook: ['robeWithMug', 'lounge', 'dusk'],
@@ -92,7 +92,7 @@ export const nails: Shelf = {
 			},
 		},
 		{
-			identity: 'the one who looks done in anything',
+			identity: 'the one who *looks finished*',
 			ritual: 'cityWalker',
 			hooks: [
 				"An outfit isn't finished until it reaches *your fingertips*.",
@@ -102,7 +102,7 @@ export const nails: Shelf = {
 			moment: "You're at the closet again, and everything looks *half finished*.",
 			question: 'Should nails *match the outfit*?',
 			introduction: 'Try *{name}*, tagged below, before you answer that.',
-			picture: 'Picture plain basics, fresh nails, and you, *hailing a cab*.',
+			picture: 'Think plain basics, *fresh nails*, and you, hailing a cab.',
 			turn: 'And how does the outfit look?',
 			reveal: "Like you planned the whole thing. It's the *same shirt* as yesterday.",
 			urgency: 'Your hands are on show *all day*.',
@@ -134,7 +134,7 @@ export const nails: Shelf = {
 			},
 		},
 		{
-			identity: 'the one with a tiny gallery',
+			identity: 'the one with a *tiny gallery*',
 			ritual: 'maker',
 			hooks: [
 				"Your nails are *ten tiny canvases*, and they're all blank.",
@@ -144,9 +144,9 @@ export const nails: Shelf = {
 			moment: 'You want to make something, but a blank page is *too big*[ to start].',
 			question: "What's the *easy way in*?",
 			introduction: 'Get out *{name}*, tagged below, and start small.',
-			picture: 'Picture a sunny table, and you, *finishing the last nail*.',
+			picture: 'Imagine a sunny table, and you, finishing *the last nail*.',
 			turn: "And where's the exhibition?",
-			reveal: "Everywhere you go this week. You're the artist *and the gallery*.",
+			reveal: "Everywhere you go this week. You're the artist and *the gallery*.",
 			urgency: "You've got a free hour *this weekend*.",
 			recall: 'So, how small?',
 			answer: "Do *one nail*. You won't stop there.",
@@ -176,7 +176,7 @@ export const nails: Shelf = {
 			},
 		},
 		{
-			identity: 'the one who starts the week polished',
+			identity: 'the *polished* one',
 			ritual: 'slowMorning',
 			hooks: [
 				'You see *your nails* more often than your own face.',
@@ -186,7 +186,7 @@ export const nails: Shelf = {
 			moment: 'You notice them mid-rush, check the clock, and think, *not today*.',
 			question: 'When does anyone *find the time*?',
 			introduction: "Get out *{name}*, tagged below. There's a spare hour hiding.",
-			picture: 'Picture Monday, curtains open, *ten neat nails* on a mug.',
+			picture: 'Picture Monday, the sun up, and *ten neat nails* on a mug.',
 			turn: 'And all day at the keyboard?',
 			reveal: 'You keep glancing down, feeling *a little pleased* with yourself.',
 			urgency: 'A whole week of typing *is coming*.',
@@ -203,8 +203,8 @@ export const nails: Shelf = {
 				question: ['think', 'kitchen', 'morning'],
 				introduction: ['pickUp', 'kitchen', 'morning'],
 				picture: [
-					['openCurtains', 'lounge', 'morning'],
 					['mug', 'lounge', 'morning'],
+					['openCurtains', 'lounge', 'morning'],
 				],
 				turn: ['deskFlow', 'office', 'day'],
 				reveal: [

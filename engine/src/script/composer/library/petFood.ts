@@ -8,7 +8,7 @@ export const petFood: Shelf = {
 	pushShot: ['greetPet', 'kitchen', 'sunset'],
 	stories: [
 		{
-			identity: 'the keeper of the snacks',
+			identity: 'the *favorite human*',
 			ritual: 'petCompanion',
 			hooks: [
 				'Your {pet} ignores your voice, but always hears *a bag open*.',
@@ -16,11 +16,11 @@ export const petFood: Shelf = {
 				'Give your {pet} *a bag* worth running for.',
 			],
 			moment: "You're at the laptop, and you're being *stared at*[, without blinking].",
-			question: 'How do you get them *to come*?',
+			question: 'How do you *call them over*?',
 			introduction: 'Open *{name}*, tagged below. But first, say one word.',
-			picture: 'Picture yourself on the floor, and your {pet} *nosing your hand*.',
+			picture: "You're down on the floor, and your {pet} is *nosing your hand*.",
 			turn: "And who's the favorite human now?",
-			reveal: "You are, by a mile. It's partly the food, but *you'll take it*.",
+			reveal: "You are, *by a mile*. It's partly the food, but you'll take it.",
 			urgency: 'That stare starts again *around five*.',
 			recall: 'That one word?',
 			answer: '*Their name*, every time you open it.',
@@ -50,7 +50,7 @@ export const petFood: Shelf = {
 			},
 		},
 		{
-			identity: 'the devoted member of staff',
+			identity: 'the *star employee*',
 			ritual: 'petCompanion',
 			hooks: [
 				"Let's be honest, your {pet} is *the boss*, and the boss is hungry.",
@@ -60,9 +60,9 @@ export const petFood: Shelf = {
 			moment: "You're typing away, and management is *sitting there*, unimpressed.",
 			question: 'How do you *get promoted*?',
 			introduction: "Serve *{name}*, tagged below. That's half the job.",
-			picture: 'Picture yourself down on the floor, *serving {the}*.',
+			picture: 'Imagine yourself on the floor, *proudly serving* {the}.',
 			turn: 'And how does the meeting go?',
-			reveal: 'Very well. You get a head bump, which makes you *employee of the month*.',
+			reveal: "Very well. You get a head bump, and you're now *star employee*[ of the month].",
 			urgency: 'Your next check-in is *at dinnertime*.',
 			recall: 'And the other half?',
 			answer: 'Serve {it} *on time*. They can tell.',
@@ -72,7 +72,7 @@ export const petFood: Shelf = {
 				hook: ['showProduct', 'kitchen', 'morning'],
 				moment: [
 					['deskPetWaits', 'study', 'day'],
-					['deskHunch', 'study', 'day'],
+					['sofaPetWaits', 'study', 'day'],
 				],
 				question: ['closeLaptop', 'study', 'sunset'],
 				introduction: ['pickUp', 'kitchen', 'sunset'],
@@ -92,7 +92,7 @@ export const petFood: Shelf = {
 			},
 		},
 		{
-			identity: 'the one with a daily ritual',
+			identity: 'the one with a *daily ritual*',
 			ritual: 'petCompanion',
 			hooks: [
 				"Your {pet} can't read a clock, but knows it's *snack time*.",
@@ -102,7 +102,7 @@ export const petFood: Shelf = {
 			moment: "You've been behind the laptop since breakfast, saying, *in a minute*.",
 			question: "What makes your {pet}'s *whole day*?",
 			introduction: "Start with *{name}*, tagged below. But that's only half of it.",
-			picture: 'Picture the two of you on the rug, and *{the} coming out*.',
+			picture: "It's the *two of you* on the rug, and out come{s} {the}.",
 			turn: 'And what do you get in return?',
 			reveal: 'That look. Like you personally *invented food*, just for them.',
 			urgency: 'Your {pet} is already *counting down*.',
@@ -114,7 +114,7 @@ export const petFood: Shelf = {
 				hook: ['petHug', 'den', 'day'],
 				moment: [
 					['deskPetWaits', 'den', 'morning'],
-					['checkTime', 'den', 'day'],
+					['sofaPetWaits', 'den', 'day'],
 				],
 				question: ['petPlay', 'den', 'day'],
 				introduction: ['openBox', 'den', 'day'],
@@ -134,7 +134,7 @@ export const petFood: Shelf = {
 			},
 		},
 		{
-			identity: 'the personal chef',
+			identity: 'the *personal chef*',
 			ritual: 'petCompanion',
 			hooks: [
 				"You live with a *food critic*, and it's your {pet}.",
@@ -144,9 +144,9 @@ export const petFood: Shelf = {
 			moment: "You look up from the laptop, and there's a face, *judging the menu*.",
 			question: 'How do you *present something new*?',
 			introduction: 'Put down *{name}*, tagged below. But play it cool.',
-			picture: 'Picture yourself on the floor, and *one long, careful sniff*.',
+			picture: "Down on the floor, there's one long, *careful sniff*.",
 			turn: 'And how do you feel, watching?',
-			reveal: "Like a chef on opening night. You're *holding your breath*, aren't you?",
+			reveal: "Like a chef on *opening night*. You're holding your breath, aren't you?",
 			urgency: 'The critic dines *again at six*.',
 			recall: 'How do you play it cool?',
 			answer: 'Offer *a little*, and look away.',
@@ -156,7 +156,7 @@ export const petFood: Shelf = {
 				hook: ['readLabel', 'kitchen', 'morning'],
 				moment: [
 					['deskPetWaits', 'dining', 'day'],
-					['fridgeStare', 'kitchen', 'day'],
+					['sofaPetWaits', 'dining', 'day'],
 				],
 				question: ['think', 'kitchen', 'day'],
 				introduction: ['pickUp', 'kitchen', 'day'],
@@ -171,12 +171,12 @@ export const petFood: Shelf = {
 				],
 				urgency: ['layTable', 'dining', 'dusk'],
 				recall: ['petBowl', 'kitchen', 'dusk'],
-				answer: ['readStanding', 'kitchen', 'dusk'],
+				answer: ['petTreat', 'kitchen', 'dusk'],
 				command: ['showProduct', 'kitchen', 'night'],
 			},
 		},
 		{
-			identity: 'the one who teaches a trick',
+			identity: 'the *proud teacher*',
 			ritual: 'petCompanion',
 			hooks: [
 				'Your {pet} has *trained you* beautifully. Your turn.',
@@ -186,7 +186,7 @@ export const petFood: Shelf = {
 			moment: 'One look, and you leave the laptop to *open the pantry*[, obediently].',
 			question: 'Could you *teach them* a trick?',
 			introduction: 'You could, with *{name}*, tagged below. The secret is timing.',
-			picture: 'Picture yourself on the floor, and *one paw coming up*.',
+			picture: 'Picture yourself on the floor, and *one paw* coming up.',
 			turn: 'And who do you show it to?',
 			reveal: "Everyone who visits, plus the mail carrier. You're *unbearably proud*.",
 			urgency: 'Class could start *after dinner*.',
@@ -197,8 +197,8 @@ export const petFood: Shelf = {
 			shots: {
 				hook: ['takePhoto', 'garden', 'morning'],
 				moment: [
+					['sofaPetWaits', 'study', 'morning'],
 					['deskPetWaits', 'study', 'morning'],
-					['rummage', 'kitchen', 'morning'],
 				],
 				question: ['greetPet', 'garden', 'morning'],
 				introduction: ['showProduct', 'garden', 'day'],
@@ -223,7 +223,7 @@ export const petFood: Shelf = {
 			noun: 'food',
 			names: 'pet food, dog food, cat food, kibble, wet cat food, puppy food',
 			closerLook: "Read what's in it, right there in the tag.",
-			tease: 'But first, open it with me.',
+			tease: 'First, though, open it with me.',
 			senses: 'Paws come running. *Feel the nudge* at your ankle.[ Watch that face.]',
 			sensation: 'confetti',
 			isBroad: true,
@@ -232,7 +232,7 @@ export const petFood: Shelf = {
 			noun: 'treats',
 			names: 'dog treats, cat treats, dog chews, freeze-dried salmon treats, chicken bites for pets, training treats',
 			closerLook: "Read what's in them, right there in the tag.",
-			tease: 'But first, open it with me.',
+			tease: 'Wait, open it with me.',
 			senses: 'Paws come running. *Feel the whiskers* on your palm.[ Watch that face.]',
 			sensation: 'crunch',
 		},

@@ -8,7 +8,7 @@ export const phoneCases: Shelf = {
 	pushShot: ['showProduct', 'loft', 'day'],
 	stories: [
 		{
-			identity: 'the one whose phone matches',
+			identity: 'the one who *matches*',
 			ritual: 'cityWalker',
 			hooks: [
 				'Your phone case is in *every mirror selfie*. Is it ready?',
@@ -18,7 +18,7 @@ export const phoneCases: Shelf = {
 			moment: 'You try on three outfits, then pick up *that yellowed thing*.',
 			question: 'What do you wear *most of all*?',
 			introduction: "Here's a hint. Look at *{name}*, tagged below.",
-			picture: 'Picture walking downtown, *{this} in your hand*.',
+			picture: "You're *walking downtown*, with {this} in your hand.",
 			turn: 'And when you set it on the table?',
 			reveal: "Someone flips it over for a better look, and asks *where it's from*.",
 			urgency: 'Your next photo is *hours away*.',
@@ -50,7 +50,7 @@ export const phoneCases: Shelf = {
 			},
 		},
 		{
-			identity: 'the one with the new-phone feeling',
+			identity: 'the one with the *new-phone feeling*',
 			ritual: 'selfAssured',
 			hooks: [
 				"You don't need *a new phone*. You're just bored of the case.",
@@ -60,7 +60,7 @@ export const phoneCases: Shelf = {
 			moment: 'You scroll through upgrades for hours, and *put off choosing*.',
 			question: 'Can an old phone *feel new*?',
 			introduction: 'Snap on *{name}*, tagged below. Then make one more change.',
-			picture: 'Picture heading out into the sun, *{this} in hand*.',
+			picture: 'Imagine heading out *into the sun*, {this} in hand.',
 			turn: 'And what do your friends ask?',
 			reveal: 'Whether you got a new phone. You *let them wonder* for a while.',
 			urgency: "You'll pick it up again *in a minute*.",
@@ -92,7 +92,7 @@ export const phoneCases: Shelf = {
 			},
 		},
 		{
-			identity: 'the one who knows which phone is theirs',
+			identity: 'the one who *stands out*',
 			ritual: 'host',
 			hooks: [
 				"Five phones on the table. *Which one's yours*?",
@@ -102,9 +102,9 @@ export const phoneCases: Shelf = {
 			moment: "You're on the couch, holding a phone that looks *like everyone else's*.",
 			question: 'How do you *choose a case*?',
 			introduction: "Look at *{name}*, tagged below. There's one test.",
-			picture: 'Picture dinner with friends, and *{this} on the table*.',
+			picture: "It's dinner with friends, with {this} *on the table*.",
 			turn: 'And when a phone starts buzzing?',
-			reveal: 'Everyone else has to check. You know yours *from across the room*.',
+			reveal: 'Everyone else has to check. You know yours from *across the room*.',
 			urgency: "There's another dinner *this weekend*.",
 			recall: 'That one test?',
 			answer: 'Would you lay it down *case side up*?',
@@ -134,7 +134,7 @@ export const phoneCases: Shelf = {
 			},
 		},
 		{
-			identity: 'the one who finally replaces it',
+			identity: 'the one with *a fresh look*',
 			ritual: 'selfAssured',
 			hooks: [
 				"Be honest. How old is *that phone case* you're holding?",
@@ -144,12 +144,12 @@ export const phoneCases: Shelf = {
 			moment: 'You keep meaning to, you keep scrolling, and *another month* goes by.',
 			question: 'When is a case *officially done*?',
 			introduction: 'Hold yours up to *{name}*, tagged below, and check one thing.',
-			picture: 'Picture stepping outside, with *{this} freshly on*.',
+			picture: 'Picture stepping outside, with {this} *freshly on*.',
 			turn: 'And what do you keep doing?',
 			reveal: "Turning your phone over, just to look. It's *a tiny thrill* every time.",
 			urgency: "You're holding the old one *right now*.",
 			recall: 'That one thing?',
-			answer: 'The corners. *Worn out* means done.',
+			answer: "The corners. If they're worn, *treat yourself*.",
 			command: 'Make *the swap*.',
 			loopBack: 'Nice *phone case*.',
 			shots: {
@@ -176,7 +176,7 @@ export const phoneCases: Shelf = {
 			},
 		},
 		{
-			identity: 'the one with a going-out case',
+			identity: 'the one with a *going-out case*',
 			ritual: 'eveningOut',
 			hooks: [
 				'You dress up to go out. Does *your phone* get to?',
@@ -186,7 +186,7 @@ export const phoneCases: Shelf = {
 			moment: "You're on the couch, ready to cancel, and *nothing feels fresh*[ tonight].",
 			question: "What's the *quickest makeover*?",
 			introduction: 'Get out *{name}*, tagged below. It takes two moves. Watch.',
-			picture: 'Picture the evening lights, and *{this} in your hand*.',
+			picture: 'Cut to the *evening lights*, and {this} in your hand.',
 			turn: "And when it's group photo time?",
 			reveal: "You're the one holding the camera, so *everybody's looking* right at it.",
 			urgency: 'Friday night is *coming up*.',
@@ -208,8 +208,8 @@ export const phoneCases: Shelf = {
 				],
 				turn: ['meetFriend', 'terrace', 'night'],
 				reveal: [
-					['groupPhoto', 'terrace', 'night'],
 					['danceWithFriends', 'terrace', 'night'],
+					['groupPhoto', 'terrace', 'night'],
 				],
 				urgency: ['closeLaptop', 'lounge', 'sunset'],
 				recall: ['mirror', 'closet', 'dusk'],
@@ -222,7 +222,7 @@ export const phoneCases: Shelf = {
 		{
 			noun: 'case',
 			names: 'phone case, iPhone case, phone cover',
-			tease: 'But first, listen to it go on.',
+			tease: 'Just listen to it go on.',
 			senses: 'Press in each corner. Run your thumb along it. *Flip it over*.',
 			sensation: 'snap',
 			isBroad: true,

@@ -8,7 +8,7 @@ export const planning: Shelf = {
 	pushShot: ['showProduct', 'study', 'day'],
 	stories: [
 		{
-			identity: 'the one who writes it down',
+			identity: 'the one who *writes it down*',
 			ritual: 'deskFocus',
 			hooks: [
 				'Your brain is a terrible place to keep *a to-do list*.',
@@ -16,15 +16,15 @@ export const planning: Shelf = {
 				'Get your *to-do list* onto paper.',
 			],
 			moment: 'Messy desk, [head in hands,] and something you *definitely forgot*.',
-			question: 'How many tasks *fit in a day*?',
+			question: 'How many tasks fit *in a day*?',
 			introduction: 'Open *{name}*, tagged below. The answer is a small number.',
-			picture: 'Picture a clear desk, and your day *written in {this}*.',
+			picture: 'Imagine a clear desk, and *your whole day* written in {this}.',
 			turn: "And what's it like in your head?",
-			reveal: 'Quiet. Everything that was shouting in there is *on the page* now.',
+			reveal: '*Quiet*. Everything that was shouting in there is on the page now.',
 			urgency: "Tomorrow's tasks are *already lining up*.",
 			recall: 'So how many tasks?',
 			answer: 'Write down *three*. Do those.',
-			command: 'Be *on top of it*.',
+			command: 'Be *on top* of it.',
 			loopBack: "Now that's a *to-do list*.",
 			shots: {
 				hook: ['planner', 'study', 'morning'],
@@ -50,7 +50,7 @@ export const planning: Shelf = {
 			},
 		},
 		{
-			identity: 'the one who crosses things off',
+			identity: 'the one who *crosses things off*',
 			ritual: 'deskFocus',
 			hooks: [
 				'Has any app ever felt as good as *crossing it off* on paper?',
@@ -60,7 +60,7 @@ export const planning: Shelf = {
 			moment: "You've got [reminders everywhere,] a buried desk, and *no starting point*.",
 			question: 'Want a harmless *cheat*?',
 			introduction: 'Open *{name}*, tagged below. The first line is a freebie.',
-			picture: 'Picture {this} open, and *line after line* crossed off.',
+			picture: "You've got {this} open, and line after line *crossed off*.",
 			turn: "And when five o'clock comes?",
 			reveal: 'You can see your whole day in ink. You really *did all that*.',
 			urgency: 'The pile gets taller *overnight*.',
@@ -92,7 +92,7 @@ export const planning: Shelf = {
 			},
 		},
 		{
-			identity: 'the one who is ready for Monday',
+			identity: 'the one who is *ready for Monday*',
 			ritual: 'deskFocus',
 			hooks: [
 				"Does *Monday* keep taking you by surprise? It's weekly, you know.",
@@ -102,9 +102,9 @@ export const planning: Shelf = {
 			moment: 'You land at a messy desk, open your inbox, and *start guessing*.',
 			question: 'When should you *plan your week*?',
 			introduction: "Open *{name}*, tagged below. Hint: it's not on Monday.",
-			picture: 'Picture a tidy desk, and your whole week *in {this}*.',
+			picture: "Now there's a tidy desk, and *your whole week* in {this}.",
 			turn: 'And when something goes sideways?',
-			reveal: 'You cross it out, write it on Thursday, and *carry on* with your coffee.',
+			reveal: 'You cross it out, move it to Thursday, and *carry on* with your coffee.',
 			urgency: 'Another week is *about to start*.',
 			recall: 'So when do you plan?',
 			answer: 'On *Friday*, before you log off.',
@@ -134,7 +134,7 @@ export const planning: Shelf = {
 			},
 		},
 		{
-			identity: 'the one who starts fresh',
+			identity: 'the one who *starts fresh*',
 			ritual: 'deskFocus',
 			hooks: [
 				"You don't need January for a blank page and *a fresh start*.",
@@ -176,7 +176,7 @@ export const planning: Shelf = {
 			},
 		},
 		{
-			identity: 'the one who remembers',
+			identity: 'the one who *remembers*',
 			ritual: 'deskFocus',
 			hooks: [
 				'How many *sticky notes* and scraps is your life written on?',
@@ -184,14 +184,14 @@ export const planning: Shelf = {
 				'Get your life off those *sticky notes*.',
 			],
 			moment: "They're under the keyboard, under the mug, and *under your elbows*.",
-			question: 'How do you *never lose a note*?',
+			question: 'How do you never *lose a note*?',
 			introduction: "Carry *{name}*, tagged below. But there's a strict rule.",
-			picture: 'Picture a bare, sunny desk, with *just {this}* open.',
+			picture: 'Think *bare, sunny desk*, with just {this} open.',
 			turn: 'And when someone asks for that date?',
 			reveal: 'You flip two pages and tell them. They look at you *like a wizard*.',
 			urgency: "You'll scribble another one *by noon*.",
 			recall: 'That strict rule?',
-			answer: '*Everything* goes in here. No scraps.',
+			answer: 'Everything goes in here. *No scraps*.',
 			command: 'Be the one who *remembers*.',
 			loopBack: 'So long, *sticky notes*.',
 			shots: {
@@ -223,7 +223,7 @@ export const planning: Shelf = {
 			noun: 'notebook',
 			names:
 				'planner, notebook, journal, diary, notepad, weekly planner, dotted journal, daily planner, agenda, habit tracker',
-			tease: 'But first, listen to a page turn.',
+			tease: 'Hang on, listen to a page turn.',
 			senses: 'Smooth the page with your palm. *Hear your pen* get going.[ Look at that.]',
 			sensation: 'pages',
 			isBroad: true,

@@ -8,7 +8,7 @@ export const running: Shelf = {
 	pushShot: ['laceUp', 'suburb', 'morning'],
 	stories: [
 		{
-			identity: 'the runner',
+			identity: 'the *runner*',
 			ritual: 'runner',
 			hooks: [
 				'At what point do you get to call yourself *a runner*?',
@@ -18,7 +18,7 @@ export const running: Shelf = {
 			moment: "You're on the couch, checking the weather *for an excuse*[ not to go].",
 			question: 'How far is *a real run*?',
 			introduction: "Put on *{name}*, tagged below. You'll like the answer.",
-			picture: 'Picture an open road at dawn, and you, *in {this}*.',
+			picture: "It's dawn on *an open road*, and you're in {this}.",
 			turn: 'And the other runners out there?',
 			reveal: "They give you the little nod as they pass. That's it. *You're in*.",
 			urgency: "The road's empty *tomorrow at six*.",
@@ -50,7 +50,7 @@ export const running: Shelf = {
 			},
 		},
 		{
-			identity: 'the one who gets past the first mile',
+			identity: 'the one who *keeps going*',
 			ritual: 'runner',
 			hooks: [
 				"On any run, don't believe a word *the first mile* says.",
@@ -60,9 +60,9 @@ export const running: Shelf = {
 			moment: 'You remember it from the couch, phone in hand, and *stay put*.',
 			question: "What's the *beginner's mistake*?",
 			introduction: 'Head out in *{name}*, tagged below, and avoid one thing.',
-			picture: 'Picture mile two, a pink sky, and {this} *keeping pace*.',
+			picture: 'Cut to mile two, a pink sky, and {this} *keeping pace*.',
 			turn: "And what's your next thought?",
-			reveal: "Maybe I'll go a little farther. *Who even are you* right now?",
+			reveal: "Maybe I'll go *a little farther*. Who even are you right now?",
 			urgency: "Today's run is *still out there*.",
 			recall: 'The thing to avoid?',
 			answer: 'Starting fast. Go at *talking pace*.',
@@ -92,7 +92,7 @@ export const running: Shelf = {
 			},
 		},
 		{
-			identity: 'the one who owns the dawn',
+			identity: 'the one who *owns the dawn*',
 			ritual: 'runner',
 			hooks: [
 				"There's a version of your town that only *early runners* see.",
@@ -102,10 +102,10 @@ export const running: Shelf = {
 			moment: 'You see their photos from the couch, and think, *tomorrow, definitely*.',
 			question: 'How do you *join them*?',
 			introduction: 'Lay out *{name}*, tagged below. The trick is doing it at bedtime.',
-			picture: 'Picture yourself in {this}, *running into the sunrise*.',
+			picture: 'Imagine yourself in {this}, running into *the sunrise*.',
 			turn: 'And where are you by eight?',
 			reveal: 'Home, showered, and *slightly unbearable* about it to everyone you meet.',
-			urgency: "Dawn's going ahead *with or without you*.",
+			urgency: "Dawn's *going ahead* with or without you.",
 			recall: 'Why at bedtime?',
 			answer: "You wake up, and *it's already decided*.",
 			command: 'Own *the dawn*.',
@@ -134,7 +134,7 @@ export const running: Shelf = {
 			},
 		},
 		{
-			identity: 'the one who signed up',
+			identity: 'the one who *signed up*',
 			ritual: 'runner',
 			hooks: [
 				'That race you keep thinking about has a *start line* waiting.',
@@ -146,7 +146,7 @@ export const running: Shelf = {
 			introduction: "Train in *{name}*, tagged below. Hint: it's not the longest.",
 			picture: 'Picture a quiet road, and {this}, *well broken in*.',
 			turn: 'And when friends want a late night?',
-			reveal: "You say you can't, you're in training. And *it's actually true*.",
+			reveal: "You say you can't, you're *in training*. And it's actually true.",
 			urgency: 'Race day gets closer *either way*.',
 			recall: 'Which run matters?',
 			answer: 'The one you *almost skipped*.',
@@ -155,8 +155,8 @@ export const running: Shelf = {
 			shots: {
 				hook: ['quadStretch', 'park', 'morning'],
 				moment: [
-					['bedScroll', 'bedroom', 'night'],
 					['standScroll', 'bedroom', 'night'],
+					['bedScroll', 'bedroom', 'night'],
 				],
 				question: ['think', 'bedroom', 'morning'],
 				introduction: ['readLabel', 'bedroom', 'morning'],
@@ -176,7 +176,7 @@ export const running: Shelf = {
 			},
 		},
 		{
-			identity: 'the one who runs to think',
+			identity: 'the one who *runs to think*',
 			ritual: 'runner',
 			hooks: [
 				'Your next *good idea* is about a two-mile run from here.',
@@ -186,12 +186,12 @@ export const running: Shelf = {
 			moment: "You've been looking for it on the couch, *inside your phone*[, for hours].",
 			question: 'What should you *bring along*?',
 			introduction: 'Bring *{name}*, tagged below. And leave one thing home.',
-			picture: 'Picture first light, an open road, and you, *in {this}*.',
+			picture: "There's *first light*, an open road, and you, in {this}.",
 			turn: 'And what happens halfway home?',
-			reveal: 'There it is, out of nowhere. You *run faster*, just to write it down.',
-			urgency: "There's daylight *for one more run*.",
+			reveal: 'There it is, *out of nowhere*. You run faster, just to write it down.',
+			urgency: "There's daylight for *one more run*.",
 			recall: 'What stays home?',
-			answer: '*The stopwatch*. Just go.',
+			answer: 'The stopwatch. *Just go*.',
 			command: 'Run *for yourself*.',
 			loopBack: "Now that's a *good idea*.",
 			shots: {
@@ -209,7 +209,7 @@ export const running: Shelf = {
 				turn: ['walk', 'meadow', 'morning'],
 				reveal: [
 					['run', 'meadow', 'morning'],
-					['sketch', 'study', 'morning'],
+					['stride', 'meadow', 'morning'],
 				],
 				urgency: ['putOnShoes', 'hall', 'sunset'],
 				recall: ['phoneAway', 'hall', 'sunset'],
@@ -222,16 +222,16 @@ export const running: Shelf = {
 		{
 			noun: 'gear',
 			names: 'running gear, running shorts, running vest, running belt, running socks, marathon gear',
-			tease: 'But first, head out with me.',
-			senses: 'Hear your feet find the beat. *Feel the cool air*.[ Watch the road open up.]',
+			tease: 'Before that, head out with me.',
+			senses: 'Hear your feet find the beat. Feel the *cool air*.[ Watch the road open up.]',
 			sensation: 'breeze',
 			isBroad: true,
 		},
 		{
 			noun: 'shoes',
 			names: 'running shoes, trail runners, running sneakers, road running trainers',
-			tease: 'But first, listen to your stride.',
-			senses: 'Pull them snug. *Push off the curb*.[ Hear them keep time.]',
+			tease: 'Go on, listen to your stride.',
+			senses: 'Pull them snug. *Push off* the curb.[ Hear them keep time.]',
 			sensation: 'impact',
 		},
 	],

@@ -4,21 +4,21 @@ export const sauces: Shelf = {
 	name: 'sauces',
 	kind: 'food',
 	nudge: 'Tap the tag before dinnertime. Why the hurry?',
-	push: "Because there's a plain plate of rice *in your near future*.",
+	push: "Because there's a *plain plate* of rice in your near future.",
 	pushShot: ['showProduct', 'kitchen', 'sunset'],
 	stories: [
 		{
-			identity: 'the one who cooks tonight',
+			identity: 'the one who *cooks tonight*',
 			ritual: 'cook',
 			hooks: [
 				'Your *delivery driver* knows you a little too well.',
 				'Still seeing a lot of your *delivery driver*?',
 				'Give your *delivery driver* a night off.',
 			],
-			moment: "You're on the couch, and you've scrolled menus *for half an hour*.",
-			question: "What's quicker *than takeout*?",
+			moment: "You're on the couch, and you've scrolled menus for *half an hour*.",
+			question: "What's quicker than *takeout*?",
 			introduction: 'Dinner with *{name}*, tagged below, and one more ingredient.',
-			picture: 'Picture yourself at the stove, *tasting as you go*.',
+			picture: "You're standing at the stove, *tasting* as you go.",
 			turn: 'And how does dinner turn out?',
 			reveal: 'So good that you eat it at the stove, *nodding to yourself*.',
 			urgency: "You'll be hungry *around seven*.",
@@ -50,7 +50,7 @@ export const sauces: Shelf = {
 			},
 		},
 		{
-			identity: 'the one with a secret ingredient',
+			identity: 'the one with a *secret ingredient*',
 			ritual: 'cook',
 			hooks: [
 				"Every good cook has a *secret ingredient*. Where's yours?",
@@ -60,7 +60,7 @@ export const sauces: Shelf = {
 			moment: "Dinner's so predictable that you're on the couch, *browsing takeout*.",
 			question: 'What if guests *want the recipe*?',
 			introduction: 'Hide *{name}*, tagged below, and remember one line.',
-			picture: 'Picture yourself at the stove, *sneaking in {the}*.',
+			picture: 'Imagine yourself at the stove, sneaking in *{the}*.',
 			turn: "And after everyone's first bite?",
 			reveal: "The table goes quiet, and somebody asks *what's in this*.",
 			urgency: "Tonight's dinner is *still undecided*.",
@@ -77,8 +77,8 @@ export const sauces: Shelf = {
 				question: ['answerDoor', 'hall', 'dusk'],
 				introduction: ['setDown', 'kitchen', 'dusk'],
 				picture: [
-					['cook', 'kitchen', 'dusk'],
 					['season', 'kitchen', 'dusk'],
+					['cook', 'kitchen', 'dusk'],
 				],
 				turn: ['tableMeal', 'dining', 'night'],
 				reveal: [
@@ -92,17 +92,17 @@ export const sauces: Shelf = {
 			},
 		},
 		{
-			identity: 'the one who rescues leftovers',
+			identity: 'the one who *rescues leftovers*',
 			ritual: 'cook',
 			hooks: [
 				'Those *sad leftovers* in your fridge deserve a second chance.',
 				'Still ignoring those *sad leftovers*?',
 				'Rescue your *sad leftovers* tonight.',
 			],
-			moment: 'You looked at them, shut the door, and *opened the takeout app*.',
+			moment: 'You looked at them, shut the door, and opened the *takeout app*.',
 			question: 'How do you make them *exciting*?',
 			introduction: 'Bring in *{name}*, tagged below, after one quick step.',
-			picture: "Picture yesterday's rice, a warm kitchen, and *{this}*.",
+			picture: "Take *yesterday's rice*, a warm kitchen, and {this}.",
 			turn: 'And what happens next time?',
 			reveal: 'You cook extra on purpose, because *day two* is your favorite now.',
 			urgency: "There's a container *waiting right now*.",
@@ -134,7 +134,7 @@ export const sauces: Shelf = {
 			},
 		},
 		{
-			identity: 'the one who makes something from nothing',
+			identity: 'the *improviser*',
 			ritual: 'cook',
 			hooks: [
 				"There's *nothing to eat* in your kitchen? Let's look again.",
@@ -144,12 +144,12 @@ export const sauces: Shelf = {
 			moment: 'You checked the fridge twice, then lay down *with a menu*[ on your phone].',
 			question: 'Want a formula *for any dinner*?',
 			introduction: 'There are three parts. The last part is *{name}*, tagged below.',
-			picture: 'Picture a hot pan, some odds and ends, and *{this}*.',
+			picture: 'Think hot pan, some *odds and ends*, and {this}.',
 			turn: 'And what do you call this dish?',
 			reveal: "It doesn't have a name. You *just invented it*, and you want seconds.",
 			urgency: "You'll be staring at that fridge *by six*.",
 			recall: 'So, the formula?',
-			answer: 'Noodles, any vegetable, *plus {noun}*.',
+			answer: 'Noodles, *any vegetable*, plus {noun}.',
 			command: 'Be *the improviser*.',
 			loopBack: 'Nothing to eat? *Please*.',
 			shots: {
@@ -176,7 +176,7 @@ export const sauces: Shelf = {
 			},
 		},
 		{
-			identity: 'the one with a signature dish',
+			identity: 'the one with a *signature dish*',
 			ritual: 'cook',
 			hooks: [
 				"Quick, what's your *signature dish*? Toast doesn't count.",
@@ -188,10 +188,10 @@ export const sauces: Shelf = {
 			introduction: 'Reach for *{name}*, tagged below. The next part is easy.',
 			picture: 'Picture yourself at the stove, adding {noun} *by feel*.',
 			turn: 'And what do your friends request?',
-			reveal: "That thing you make. It has no other name, and *it doesn't need one*.",
+			reveal: "It's just called *your thing*. It has no other name, and doesn't need one.",
 			urgency: 'This week has *seven dinners* to try it.',
 			recall: 'The easy part?',
-			answer: 'Add it to *what you already cook*.',
+			answer: 'Add it to what you *already cook*.',
 			command: 'Be *known for something*.',
 			loopBack: "There's your *signature dish*.",
 			shots: {
@@ -224,7 +224,7 @@ export const sauces: Shelf = {
 			names:
 				'sauce, hot sauce, chili crisp, chili oil, barbecue sauce, salsa, pesto, soy sauce, ketchup, dressing, marinade, condiment',
 			closerLook: 'Tap the tag to check out {the}.',
-			tease: 'But first, hear that pan sizzle.',
+			tease: 'Wait until you hear that pan sizzle.',
 			senses: 'Add a little. Watch it spread. *Sneak a taste* off the spoon.',
 			sensation: 'spoon',
 		},
@@ -232,8 +232,8 @@ export const sauces: Shelf = {
 			noun: 'seasoning',
 			names: 'seasoning, spice blend, spices, sea salt, dry rub, curry powder, paprika',
 			closerLook: 'Tap the tag to check out {the}.',
-			tease: 'But first, hear that pan sizzle.',
-			senses: 'Take a pinch. *Sprinkle from a height*.[ Lean in and breathe.]',
+			tease: 'Can you hear that pan sizzle?',
+			senses: 'Take a pinch. *Sprinkle* from a height.[ Lean in and breathe.]',
 			sensation: 'sizzle',
 		},
 		{

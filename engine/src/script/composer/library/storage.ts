@@ -8,7 +8,7 @@ export const storage: Shelf = {
 	pushShot: ['showProduct', 'lounge', 'day'],
 	stories: [
 		{
-			identity: 'the one who knows where things are',
+			identity: 'the one who *finds everything*',
 			ritual: 'homeKeeper',
 			hooks: [
 				'How much of your life do you spend *looking for stuff*?',
@@ -18,12 +18,12 @@ export const storage: Shelf = {
 			moment: "You slump beside the clutter, knowing it's *in there somewhere*[, probably].",
 			question: 'How do you *stop the pile*?',
 			introduction: 'Get *{name}*, tagged below. The trick is where {they} sit{s}.',
-			picture: 'Picture a bright room, and everything *tucked into {this}*.',
+			picture: "Now it's a bright room, with everything *tucked away* in {this}.",
 			turn: 'And when someone asks for the tape?',
 			reveal: 'You tell them exactly where it is, *without looking up*. What a feeling.',
 			urgency: "You'll lose something *by tomorrow*.",
 			recall: "So where's the spot?",
-			answer: 'Right *where the pile is*.',
+			answer: 'Right where *the pile* is.',
 			command: 'Know *where things are*.',
 			loopBack: 'No more *looking for stuff*.',
 			shots: {
@@ -35,13 +35,13 @@ export const storage: Shelf = {
 				question: ['think', 'lounge', 'morning'],
 				introduction: ['readLabel', 'hall', 'morning'],
 				picture: [
-					['reachShelf', 'loft', 'day'],
 					['openCurtains', 'loft', 'day'],
+					['reachShelf', 'loft', 'day'],
 				],
 				turn: ['sendText', 'lounge', 'day'],
 				reveal: [
-					['read', 'lounge', 'day'],
 					['handOver', 'lounge', 'sunset'],
+					['read', 'lounge', 'day'],
 				],
 				urgency: ['rummage', 'hall', 'morning'],
 				recall: ['comeHome', 'hall', 'morning'],
@@ -50,7 +50,7 @@ export const storage: Shelf = {
 			},
 		},
 		{
-			identity: 'the one who opens any door',
+			identity: 'the one who *opens any door*',
 			ritual: 'homeKeeper',
 			hooks: [
 				"Is there a closet you'd *never open* in front of guests?",
@@ -60,7 +60,7 @@ export const storage: Shelf = {
 			moment: 'You shove one more thing in, lean on the door, and *sit back down*.',
 			question: 'Where do you *even start*?',
 			introduction: 'Get *{name}*, tagged below. Then take one bold step.',
-			picture: 'Picture that closet wide open, and *{this} inside*.',
+			picture: 'That closet is *wide open*, with {this} inside.',
 			turn: 'And when a guest walks past it?',
 			reveal: 'You leave it open on purpose. You might even *mention it* first.',
 			urgency: "That door can't hold *much longer*.",
@@ -92,17 +92,17 @@ export const storage: Shelf = {
 			},
 		},
 		{
-			identity: 'the one with a clear surface',
+			identity: 'the one with a *clear surface*',
 			ritual: 'homeKeeper',
 			hooks: [
 				'When did you last see the top of *that table*?',
 				"Still can't see the top of *that table*?",
 				'Dig out the top of *that table*.',
 			],
-			moment: 'You move the pile to the chair, then slump *next to the pile*.',
+			moment: 'You move the pile to the chair, then slump next to *the pile*.',
 			question: 'Why does clutter *come back*?',
 			introduction: "Here's a hint. It's missing *{name}*, tagged below.",
-			picture: 'Picture sunlight on a bare table, and *{this} nearby*.',
+			picture: 'Imagine sunlight on *a bare table*, and {this} nearby.',
 			turn: 'And what do you do with the space?',
 			reveal: "You eat dinner there. It's been *a dining table* this entire time.",
 			urgency: "Today's mail is *on its way*.",
@@ -134,7 +134,7 @@ export const storage: Shelf = {
 			},
 		},
 		{
-			identity: 'the one with the five-minute tidy',
+			identity: 'the one with the *five-minute tidy*',
 			ritual: 'homeKeeper',
 			hooks: [
 				"Tidying up shouldn't take your *whole Sunday*, should it?",
@@ -144,9 +144,9 @@ export const storage: Shelf = {
 			moment: 'You put it off all week, slumped, while the stuff *quietly multiplies*.',
 			question: 'How do you *tidy faster*?',
 			introduction: "Grab *{name}*, tagged below, and pick a song. You'll see why.",
-			picture: 'Picture one quick lap of the room, *filling {this}*.',
+			picture: 'Picture *one quick lap* of the room, filling {this}.',
 			turn: "And how's your Sunday looking?",
-			reveal: 'Completely free. You might go out, just to *come home* to this.',
+			reveal: '*Completely free*. You might go out, just to come home to this.',
 			urgency: 'The weekend is *filling up fast*.',
 			recall: "What's the song for?",
 			answer: 'Put things away *until it ends*.',
@@ -176,7 +176,7 @@ export const storage: Shelf = {
 			},
 		},
 		{
-			identity: 'the one with the satisfying shelf',
+			identity: 'the one with the *satisfying shelf*',
 			ritual: 'homeKeeper',
 			hooks: [
 				'You love *organizing videos*. Your own shelves, not so much.',
@@ -186,7 +186,7 @@ export const storage: Shelf = {
 			moment: "You're slumped there, deeply satisfied by *a stranger's pantry*.",
 			question: "What's *their secret*?",
 			introduction: 'Things like *{name}*, tagged below. But the sorting matters more.',
-			picture: 'Picture your own shelf, and *{this}, neatly filled*.',
+			picture: 'Cut to your own shelf, and {this}, *neatly filled*.',
 			turn: 'And what do you keep doing?',
 			reveal: "Walking past, just to look. It's *even better* when it's yours.",
 			urgency: 'One shelf fits in *one evening*.',

@@ -9,7 +9,7 @@ export const toys: Shelf = {
 	pushShot: ['showProduct', 'nursery', 'day'],
 	stories: [
 		{
-			identity: 'the one who says yes to playing',
+			identity: 'the one who *says yes*',
 			ritual: 'parent',
 			hooks: [
 				"How often do you tell your kid you'll play *in a minute*?",
@@ -17,11 +17,11 @@ export const toys: Shelf = {
 				'Stop telling your kid, *in a minute*.',
 			],
 			moment: "You're checking your phone, and someone small is *still standing there*.",
-			question: 'What makes you *fun to play with*?',
+			question: 'What makes you *fun* to play with?',
 			introduction: 'Bring out *{name}*, tagged below. Now you have one job.',
-			picture: 'Picture the two of you on the floor, *{inUse}*.',
+			picture: "Soon it's the two of you on the floor, {inUse}.",
 			turn: "And who's having more fun here?",
-			reveal: "Honestly, it might be you. You're the one who *asks for more* time.",
+			reveal: "Honestly, it might be you. You're the one asking for *five more minutes*.",
 			urgency: "They'll ask again *after school*.",
 			recall: 'So, your one job?',
 			answer: 'Hand {it} over, and *take orders*.',
@@ -30,8 +30,8 @@ export const toys: Shelf = {
 			shots: {
 				hook: ['childOnHip', 'lounge', 'day'],
 				moment: [
-					['childWaits', 'lounge', 'day'],
 					['sofaScroll', 'lounge', 'day'],
+					['childWaits', 'lounge', 'day'],
 				],
 				question: ['think', 'lounge', 'day'],
 				introduction: ['pickUp', 'nursery', 'day'],
@@ -39,19 +39,19 @@ export const toys: Shelf = {
 					['floorPlay', 'nursery', 'sunset'],
 					['greetChild', 'nursery', 'sunset'],
 				],
-				turn: ['liftChild', 'nursery', 'sunset'],
+				turn: ['childOnHip', 'nursery', 'sunset'],
 				reveal: [
-					['armsUp', 'nursery', 'sunset'],
+					['liftChild', 'nursery', 'dusk'],
 					['floorPlay', 'nursery', 'dusk'],
 				],
 				urgency: ['walkWithChild', 'suburb', 'day'],
-				recall: ['childOnHip', 'nursery', 'sunset'],
+				recall: ['greetChild', 'nursery', 'sunset'],
 				answer: ['giftForChild', 'nursery', 'sunset'],
 				command: ['liftChild', 'garden', 'sunset'],
 			},
 		},
 		{
-			identity: 'the rainy day hero',
+			identity: 'the *rainy day hero*',
 			ritual: 'parent',
 			hooks: [
 				"There are two words every parent dreads. Ready? *I'm bored*.",
@@ -61,9 +61,9 @@ export const toys: Shelf = {
 			moment: "You look up from your phone, and you've got *no ideas left*.",
 			question: 'What do *clever parents* do?',
 			introduction: 'They get something like *{name}*, tagged below. Then they wait.',
-			picture: 'Picture rain outside, and both of you, *{inUse}*.',
+			picture: "There's rain outside, and you're both {inUse}.",
 			turn: 'And the next thing you hear?',
-			reveal: "Can we do it again tomorrow? You haven't *heard that* in a while.",
+			reveal: "Can we do it *again tomorrow*? You haven't heard that in a while.",
 			urgency: 'A rainy day is *always coming*.',
 			recall: 'What do they wait for?',
 			answer: "The next *I'm bored*. Then out {they} come{s}.",
@@ -93,7 +93,7 @@ export const toys: Shelf = {
 			},
 		},
 		{
-			identity: 'the favorite gift giver',
+			identity: 'the *favorite gift giver*',
 			ritual: 'parent',
 			hooks: [
 				'Want to be the grown-up who brings kids *the good present*?',
@@ -103,7 +103,7 @@ export const toys: Shelf = {
 			moment: "You're scrolling gift lists, while the actual kid *waits to play*.",
 			question: 'What do kids *really remember*?',
 			introduction: 'Half of it is the gift, like *{name}*, tagged below.',
-			picture: 'Picture the paper flying, and both of you, *{inUse}*.',
+			picture: "The paper flies, and you're both {inUse}.",
 			turn: 'And where do you sit at dinner?',
 			reveal: 'Right next to them, by special request. They *saved your chair*.',
 			urgency: 'Birthdays *sneak up* every year.',
@@ -114,14 +114,14 @@ export const toys: Shelf = {
 			shots: {
 				hook: ['openBox', 'lounge', 'day'],
 				moment: [
-					['childWaits', 'lounge', 'morning'],
 					['standScroll', 'lounge', 'morning'],
+					['childWaits', 'lounge', 'morning'],
 				],
 				question: ['walkWithChild', 'park', 'day'],
 				introduction: ['showProduct', 'hall', 'day'],
 				picture: [
-					['giftForChild', 'lounge', 'sunset'],
 					['floorPlay', 'lounge', 'sunset'],
+					['giftForChild', 'lounge', 'sunset'],
 				],
 				turn: ['pullUpChair', 'dining', 'dusk'],
 				reveal: [
@@ -135,7 +135,7 @@ export const toys: Shelf = {
 			},
 		},
 		{
-			identity: 'the one who makes the memories',
+			identity: 'the one who *makes the memories*',
 			ritual: 'parent',
 			hooks: [
 				'Remember playing on the floor when you were *a kid*?',
@@ -143,9 +143,9 @@ export const toys: Shelf = {
 				'Get on the floor, and play like *a kid*.',
 			],
 			moment: "These days you're scrolling, with *somebody small* at your elbow.",
-			question: 'How much playtime *is enough*?',
+			question: 'How much playtime is *enough*?',
 			introduction: "Bring out *{name}*, tagged below. It's less than you'd guess.",
-			picture: 'Picture the carpet, and the two of you, *{inUse}*.',
+			picture: 'Imagine the carpet, and the two of you, {inUse}.',
 			turn: 'And twenty years from now?',
 			reveal: "They'll say, remember when we did that? And *you really will*.",
 			urgency: 'Kids get *a little older* every day.',
@@ -156,8 +156,8 @@ export const toys: Shelf = {
 			shots: {
 				hook: ['childOnHip', 'garden', 'morning'],
 				moment: [
-					['childWaits', 'kitchen', 'morning'],
 					['sofaText', 'lounge', 'morning'],
+					['childWaits', 'kitchen', 'morning'],
 				],
 				question: ['greetChild', 'lounge', 'day'],
 				introduction: ['giftForChild', 'lounge', 'day'],
@@ -177,7 +177,7 @@ export const toys: Shelf = {
 			},
 		},
 		{
-			identity: 'the one who starts family playtime',
+			identity: 'the one who starts *family playtime*',
 			ritual: 'parent',
 			hooks: [
 				"The kids are home, and everyone's on a *different screen*.",
@@ -187,9 +187,9 @@ export const toys: Shelf = {
 			moment: "You're glued to your phone, while someone small *hovers nearby*[, hopefully].",
 			question: 'How do you *get them playing*?',
 			introduction: "Get out *{name}*, tagged below, but don't say a word.",
-			picture: 'Picture one room, one floor, and everybody *{inUse}*.',
+			picture: 'Picture one room, one floor, and everybody {inUse}.',
 			turn: 'And where are all the phones?',
-			reveal: "In a pile on the couch, *buzzing away*, and nobody's getting up.",
+			reveal: "*In a pile* on the couch, buzzing away, and nobody's getting up.",
 			urgency: "There's a gap *right after dinner*.",
 			recall: 'Why not say a word?',
 			answer: "Start playing *by yourself*. They'll come.",
@@ -198,14 +198,14 @@ export const toys: Shelf = {
 			shots: {
 				hook: ['childOnHip', 'loft', 'sunset'],
 				moment: [
-					['childWaits', 'loft', 'sunset'],
 					['sofaScroll', 'loft', 'sunset'],
+					['childWaits', 'loft', 'sunset'],
 				],
 				question: ['think', 'loft', 'sunset'],
 				introduction: ['pickUp', 'loft', 'sunset'],
 				picture: [
-					['floorPlay', 'loft', 'dusk'],
 					['liftChild', 'loft', 'dusk'],
+					['floorPlay', 'loft', 'dusk'],
 				],
 				turn: ['phoneAway', 'loft', 'dusk'],
 				reveal: [
@@ -224,35 +224,35 @@ export const toys: Shelf = {
 			noun: 'toy',
 			names:
 				'toy, kids toy, toy car, action figure, doll, dollhouse, remote control car, RC truck, play kitchen, fidget toy, montessori toy, bubble machine, slime',
-			tease: 'But first, listen for the shriek.',
-			senses: 'The box opens. Small hands grab yours. *Watch that face light up*.',
+			tease: 'Just listen for the shriek.',
+			senses: 'The box opens. Small hands grab yours. Watch that *face light up*.',
 			sensation: 'confetti',
 			isBroad: true,
-			words: { inUse: 'deep in a made-up game' },
+			words: { inUse: 'deep in *a made-up game*' },
 		},
 		{
 			noun: 'building set',
 			names: 'building blocks, blocks, construction set, building bricks, LEGO set, train set',
-			tease: 'But first, listen to the rummage.',
-			senses: 'Find the piece. Set it in place. *Watch the tower rise*.[ Hold your breath.]',
+			tease: 'Hang on, listen to the rummage.',
+			senses: 'Find the piece. Set it in place. Watch the *tower rise*.[ Hold your breath.]',
 			sensation: 'snap',
-			words: { inUse: 'building something huge' },
+			words: { inUse: 'building *something huge*' },
 		},
 		{
 			noun: 'tiles',
 			names: 'magnetic tiles, magnetic blocks, magnet building tiles',
-			tease: 'But first, listen for the click.',
-			senses: 'Feel two edges pull together. *Watch the castle rise*.[ Hold your breath.]',
+			tease: 'Go on, listen for the click.',
+			senses: 'Feel two edges pull together. Watch the *castle rise*.[ Hold your breath.]',
 			sensation: 'snap',
-			words: { inUse: 'building a castle' },
+			words: { inUse: 'building *a castle*' },
 		},
 		{
 			noun: 'plush',
 			names: 'plush, plushie, teddy bear, stuffed animal, plush toy',
-			tease: 'But first, listen for its name.',
+			tease: 'Wait, listen for its name.',
 			senses: "It gets a name and a big squeeze. *It's family now*.",
 			sensation: 'silk',
-			words: { inUse: 'hosting a tea party' },
+			words: { inUse: 'hosting *a tea party*' },
 		},
 		{
 			noun: 'game',
@@ -260,7 +260,7 @@ export const toys: Shelf = {
 			tease: 'But first, listen to the table.',
 			senses: 'Someone yells, my turn. Elbows bump. *Heads lean in*.',
 			sensation: 'confetti',
-			words: { inUse: 'taking turns' },
+			words: { inUse: '*taking turns*' },
 		},
 	],
 };

@@ -8,7 +8,7 @@ export const travel: Shelf = {
 	pushShot: ['packSuitcase', 'bedroom', 'sunset'],
 	stories: [
 		{
-			identity: 'the one who books it',
+			identity: 'the one who *books it*',
 			ritual: 'traveller',
 			hooks: [
 				'Your *out-of-office* reply is getting dusty. So is your luggage.',
@@ -18,12 +18,12 @@ export const travel: Shelf = {
 			moment: "You're at your desk, checking flights that you *never book*.",
 			question: 'What turns a daydream *into a trip*?',
 			introduction: 'Get *{name}*, tagged below. The trick is where you park it.',
-			picture: 'Picture the early taxi, and you, walking out *with {this}*.',
+			picture: "There's *the early taxi*, and you, walking out with {this}.",
 			turn: 'And that Thursday meeting?',
-			reveal: "It goes ahead without you. You're *in a window seat*, over the clouds.",
+			reveal: "It goes ahead without you. You're at the gate, and *about to board*.",
 			urgency: "Those vacation days *won't use themselves*.",
 			recall: 'So where does it go?',
-			answer: '*By the front door*, until you book.',
+			answer: 'By the *front door*, until you book.',
 			command: 'Be the one who *books it*.',
 			loopBack: '*Out-of-office*, on.',
 			shots: {
@@ -40,8 +40,8 @@ export const travel: Shelf = {
 				],
 				turn: ['cafeSit', 'terminal', 'morning'],
 				reveal: [
-					['windowSeat', 'terminal', 'morning'],
 					['takePhoto', 'terminal', 'morning'],
+					['suitcase', 'terminal', 'morning'],
 				],
 				urgency: ['closeLaptop', 'office', 'sunset'],
 				recall: ['packBag', 'hall', 'dusk'],
@@ -50,7 +50,7 @@ export const travel: Shelf = {
 			},
 		},
 		{
-			identity: 'the calm packer',
+			identity: 'the *calm packer*',
 			ritual: 'traveller',
 			hooks: [
 				'Do you always pack *at midnight*, the night before the trip?',
@@ -60,9 +60,9 @@ export const travel: Shelf = {
 			moment: 'All week you daydream at your desk, and *pack nothing*.',
 			question: 'How do you *skip the panic*?',
 			introduction: 'Get out *{name}*, tagged below, and try one lazy trick.',
-			picture: 'Picture strolling out with {this}, *packed since Tuesday*.',
+			picture: 'Imagine strolling out with {this}, *packed since Tuesday*.',
 			turn: 'And when you get to the airport?',
-			reveal: "You're reading a book, while someone repacks *on the floor* beside you.",
+			reveal: "You're *reading a book*, while someone repacks on the floor beside you.",
 			urgency: 'Departure day *sneaks up* on everyone.',
 			recall: 'That lazy trick?',
 			answer: 'Leave it open. *Toss things in* all week.',
@@ -92,7 +92,7 @@ export const travel: Shelf = {
 			},
 		},
 		{
-			identity: 'the weekend escaper',
+			identity: 'the *weekend escaper*',
 			ritual: 'traveller',
 			hooks: [
 				'A weekend is *two whole days*. You could pack a bag and go.',
@@ -102,19 +102,19 @@ export const travel: Shelf = {
 			moment: "It's Thursday, you're at your desk, and the big plan is *laundry*.",
 			question: 'How do you *get away more*?',
 			introduction: 'Get *{name}*, tagged below. The secret is one small habit.',
-			picture: 'Picture Friday at five, and you, leaving *with {this}*.',
+			picture: "It's *Friday at five*, and you're leaving with {this}.",
 			turn: 'And back at work on Monday?',
 			reveal: 'Someone asks what you did, and for once you *have a story*.',
-			urgency: 'Friday is *closer than it looks*.',
+			urgency: 'Friday is *almost here* again.',
 			recall: 'So, that one habit?',
-			answer: 'Pack Thursday, and *bring it to work*.',
+			answer: '*Pack Thursday*, and bring it to work.',
 			command: 'Be *gone by Friday*.',
 			loopBack: '*Two whole days*, yours.',
 			shots: {
 				hook: ['shoulderBag', 'station', 'sunset'],
 				moment: [
-					['deskHunch', 'office', 'day'],
 					['choresSlump', 'bedroom', 'dusk'],
+					['deskHunch', 'office', 'day'],
 				],
 				question: ['readMap', 'bedroom', 'dusk'],
 				introduction: ['packSuitcase', 'bedroom', 'dusk'],
@@ -134,7 +134,7 @@ export const travel: Shelf = {
 			},
 		},
 		{
-			identity: 'the light packer',
+			identity: 'the *light packer*',
 			ritual: 'traveller',
 			hooks: [
 				'Do you pack for every possible *disaster*, on every trip?',
@@ -144,9 +144,9 @@ export const travel: Shelf = {
 			moment: "You're at your desk, listing nine outfits for *a three-day trip*.",
 			question: 'How do you *pack light*?',
 			introduction: "Take *{name}*, tagged below. But there's a harsh rule.",
-			picture: "Picture gliding out the door with {this}, *and that's all*.",
+			picture: "You glide out the door with {this}, and *that's all*.",
 			turn: 'And what do you miss on the trip?',
-			reveal: 'Not a thing. You even have a hand free *for a pastry* at the station.',
+			reveal: 'Not a thing. You even have a hand free for *a pastry* at the station.',
 			urgency: 'Your next packing list is *already growing*.',
 			recall: 'The harsh rule?',
 			answer: 'Lay it all out. *Pack half*.',
@@ -161,13 +161,13 @@ export const travel: Shelf = {
 				question: ['holdUp', 'bedroom', 'day'],
 				introduction: ['packSuitcase', 'bedroom', 'sunset'],
 				picture: [
-					['leaveHome', 'hall', 'morning'],
 					['suitcase', 'station', 'morning'],
+					['leaveHome', 'hall', 'morning'],
 				],
 				turn: ['walk', 'oldTown', 'day'],
 				reveal: [
-					['cafeSit', 'station', 'day'],
 					['trainWindow', 'station', 'day'],
+					['cafeSit', 'station', 'day'],
 				],
 				urgency: ['planner', 'bedroom', 'dusk'],
 				recall: ['foldLaundry', 'bedroom', 'dusk'],
@@ -176,7 +176,7 @@ export const travel: Shelf = {
 			},
 		},
 		{
-			identity: 'the one who gets a stamp',
+			identity: 'the one who *goes far*',
 			ritual: 'traveller',
 			hooks: [
 				"*Your passport* called. It's wondering if you're okay.",
@@ -188,10 +188,10 @@ export const travel: Shelf = {
 			introduction: "First, get *{name}*, tagged below. I've got a tiebreaker.",
 			picture: 'Picture leaving at dawn with {this}, *boarding pass ready*.',
 			turn: 'And where are you by dinner?',
-			reveal: "Pointing at a menu you can't read, *happier than* you've been all year.",
+			reveal: "Pointing at a menu you can't read, and *loving every minute* of it.",
 			urgency: 'This year has *only so many* weekends.',
 			recall: 'That tiebreaker?',
-			answer: "Pack for where you'd *most like to eat*.",
+			answer: "Pack for where you'd most *like to eat*.",
 			command: 'Be *somewhere else*.',
 			loopBack: 'Go grab *your passport*.',
 			shots: {
@@ -208,8 +208,8 @@ export const travel: Shelf = {
 				],
 				turn: ['walk', 'oldTown', 'dusk'],
 				reveal: [
-					['cafeSit', 'oldTown', 'dusk'],
 					['photographTable', 'cafe', 'night'],
+					['cafeSit', 'oldTown', 'dusk'],
 				],
 				urgency: ['trainWindow', 'oldTown', 'morning'],
 				recall: ['readStanding', 'study', 'morning'],
@@ -223,7 +223,7 @@ export const travel: Shelf = {
 			noun: 'bag',
 			names:
 				'suitcase, luggage, carry-on, hard shell suitcase, travel bag, duffel bag, weekender bag, weekender, overnight bag',
-			tease: 'Now, pack it with me.',
+			tease: 'Next, pack it with me.',
 			senses: 'Close it up. *Grab the handle*.[ Hear the front door lock behind you.]',
 			sensation: 'snap',
 			isBroad: true,

@@ -3,11 +3,12 @@ import type { Ritual } from '../../rituals';
 import type { Buyer, ProductKind, ShelfName } from '../../types';
 
 /**
- * A line of the library. `*Stars*` mark the headline's punch, `[brackets]` the words that may go when time is short,
- * and `{braces}` a word of the product's own (see `Slots`).
+ * A line of the library. `*Stars*` mark the headline's punch of up to three words, `[brackets]` the words that may go
+ * when time is short, and `{braces}` a word of the product's own (see `Slots`).
  */
 export type Wording = string;
 
+/** Only the first is seen if the line is short. Whichever is on screen for the starred words must show them. */
 type TwoShots = readonly [Depiction, Depiction];
 
 /** What is seen during each of a story's lines. The long ones are cut in two, and the last returns to the hook. */
@@ -28,7 +29,8 @@ export interface ShotList {
 
 /** One ad's argument, in the order in which it is said. */
 export interface Story {
-	identity: string;
+	/** Who the buyer becomes. Its stars mark the punch of the closing headline. */
+	identity: Wording;
 	ritual: Ritual;
 	/** For a stranger, for someone who has looked before, and to close. Each stands alone, and `loopBack` echoes it. */
 	hooks: [Wording, Wording, Wording];
@@ -65,11 +67,13 @@ export interface Form {
 	tease: Wording;
 	/** The product in use, in the order it happens: things to hear, touch and see. */
 	senses: Wording;
+	/** Taken in turn with `senses`, so that rival products of a common form do not all say the same. */
+	moreSenses?: Wording[];
 	/** What `senses` is mostly about. */
 	sensation: Sensation;
 	/** Its words are true of every product of the shelf, so it is the one to step back to. */
 	isBroad?: boolean;
-	/** Fills the slots that are particular to the shelf's stories. */
+	/** Fills the slots that are particular to the shelf's stories. One may hold the stars of its line. */
 	words?: Record<string, Wording>;
 	pet?: Buyer['pet'];
 }

@@ -8,7 +8,7 @@ export const wallets: Shelf = {
 	pushShot: ['readLabel', 'hall', 'day'],
 	stories: [
 		{
-			identity: 'the one who carries less',
+			identity: 'the one who *carries less*',
 			ritual: 'cityWalker',
 			hooks: [
 				'Is your wallet secretly *a filing cabinet*? Be honest.',
@@ -18,7 +18,7 @@ export const wallets: Shelf = {
 			moment: 'You try on another jacket, and *that lump* ruins this one, too.',
 			question: 'How much do you *need to carry*?',
 			introduction: 'Move into *{name}*, tagged below, on one condition.',
-			picture: 'Picture walking downtown with {this}, *and nothing extra*.',
+			picture: "You're walking downtown with {this}, and *nothing extra*.",
 			turn: 'And all those old receipts?',
 			reveal: 'Gone. It turns out you never needed proof of *that sandwich*.',
 			urgency: 'Another receipt is coming *at lunch*.',
@@ -50,7 +50,7 @@ export const wallets: Shelf = {
 			},
 		},
 		{
-			identity: 'the one who gets this round',
+			identity: 'the one who *gets this round*',
 			ritual: 'host',
 			hooks: [
 				'Would you put your wallet *on the table*, in front of people?',
@@ -60,7 +60,7 @@ export const wallets: Shelf = {
 			moment: "You're on the couch, and you still *owe a friend* that dinner.",
 			question: 'How do you *get the check* first?',
 			introduction: 'Bring *{name}*, tagged below. The trick is your timing.',
-			picture: 'Picture dinner with friends, and you, *pulling out {this}*.',
+			picture: "It's *dinner with friends*, and you're pulling out {this}.",
 			turn: 'And what does everybody say?',
 			reveal: "Oh, you shouldn't have. And then, wait, *where's that from*?",
 			urgency: 'That dinner is *long overdue*.',
@@ -92,7 +92,7 @@ export const wallets: Shelf = {
 			},
 		},
 		{
-			identity: 'the one who leaves on time',
+			identity: 'the one who *leaves on time*',
 			ritual: 'slowMorning',
 			hooks: [
 				"*Where's my wallet*? How often do you say that in a week?",
@@ -102,9 +102,9 @@ export const wallets: Shelf = {
 			moment: "You're checking the clock, and searching *yesterday's pants*.",
 			question: 'How do you *keep track*?',
 			introduction: 'Half the trick is one you love, like *{name}*, tagged below.',
-			picture: 'Picture the curtains open, and {this} *right where you left it*.',
+			picture: 'Imagine the morning sun, and {this}, right where *you left it*.',
 			turn: 'So what do you do with the time?',
-			reveal: 'You finish your breakfast, sitting down, like *a person in a movie*.',
+			reveal: 'You finish your breakfast, *sitting down*, like a person in a movie.',
 			urgency: 'The next search party is *tomorrow morning*.',
 			recall: 'And the other half?',
 			answer: 'One dish by the door. *It lives there*.',
@@ -113,8 +113,8 @@ export const wallets: Shelf = {
 			shots: {
 				hook: ['inJacket', 'hall', 'morning'],
 				moment: [
-					['checkTime', 'bedroom', 'dawn'],
 					['rummage', 'bedroom', 'dawn'],
+					['checkTime', 'bedroom', 'dawn'],
 				],
 				question: ['think', 'bedroom', 'dawn'],
 				introduction: ['showProduct', 'hall', 'morning'],
@@ -134,7 +134,7 @@ export const wallets: Shelf = {
 			},
 		},
 		{
-			identity: 'the one who finally upgrades',
+			identity: 'the one with *good taste*',
 			ritual: 'selfAssured',
 			hooks: [
 				'Be honest. Is your wallet older than *your phone*? By a lot?',
@@ -144,12 +144,12 @@ export const wallets: Shelf = {
 			moment: 'You keep meaning to, you keep scrolling, and *another year* goes by.',
 			question: 'When is a wallet *officially done*?',
 			introduction: "Hold yours up to *{name}*, tagged below. There's a test.",
-			picture: 'Picture heading out, with every card *moved into {this}*.',
+			picture: 'Picture heading out, with *every card* moved into {this}.',
 			turn: 'And at the very first register?',
-			reveal: 'You take your time paying, just so it *stays out* a little longer.',
+			reveal: 'You *take your time* paying, just so it stays out a little longer.',
 			urgency: "You'll pull the old one out *again today*.",
 			recall: 'So, that test?',
-			answer: "If you *hide it to pay*, it's done.",
+			answer: "If you *hide it* to pay, it's done.",
 			command: 'Make *the switch*.',
 			loopBack: 'Now *your phone* looks old.',
 			shots: {
@@ -164,9 +164,9 @@ export const wallets: Shelf = {
 					['stride', 'street', 'day'],
 					['inJacket', 'street', 'day'],
 				],
-				turn: ['payAtCounter', 'cafe', 'day'],
+				turn: ['showProduct', 'cafe', 'day'],
 				reveal: [
-					['showProduct', 'cafe', 'day'],
+					['payAtCounter', 'cafe', 'day'],
 					['cafeSit', 'cafe', 'sunset'],
 				],
 				urgency: ['rummage', 'station', 'dusk'],
@@ -176,7 +176,7 @@ export const wallets: Shelf = {
 			},
 		},
 		{
-			identity: 'the one who travels light',
+			identity: 'the one who *travels light*',
 			ritual: 'traveller',
 			hooks: [
 				'Ever held up *the whole line*, digging through your wallet?',
@@ -186,10 +186,10 @@ export const wallets: Shelf = {
 			moment: "You're at your desk, planning a trip, and *dreading the airport*.",
 			question: 'How do you *breeze through*?',
 			introduction: 'Carry *{name}*, tagged below. The secret is the card order.',
-			picture: 'Picture your suitcase in one hand, and *{this} in the other*.',
+			picture: 'Think suitcase *in one hand*, and {this} in the other.',
 			turn: 'And when you reach the counter?',
 			reveal: 'One card, first try. The person behind you *nearly applauds*.',
-			urgency: 'Your next trip is *sneaking up on you*.',
+			urgency: 'Your next trip is *sneaking up* on you.',
 			recall: "So what's the order?",
 			answer: 'What you use most *goes in front*.',
 			command: 'Travel like *a regular*.',
@@ -208,8 +208,8 @@ export const wallets: Shelf = {
 				],
 				turn: ['payAtCounter', 'terminal', 'morning'],
 				reveal: [
-					['stride', 'terminal', 'day'],
 					['overShoulder', 'terminal', 'day'],
+					['stride', 'terminal', 'day'],
 				],
 				urgency: ['deskBreak', 'office', 'sunset'],
 				recall: ['packBag', 'bedroom', 'night'],
@@ -224,7 +224,7 @@ export const wallets: Shelf = {
 			names:
 				'wallet, bifold wallet, slim wallet, leather wallet, card holder, cardholder, money clip, card wallet, coin purse',
 			tease: 'Now, load it up with me.',
-			senses: 'Slide the first card in. *Feel it in your hand*.[ Hear it land on the table.]',
+			senses: 'Slide the first card in. Feel it *in your hand*.[ Hear it land on the table.]',
 			sensation: 'snap',
 			isBroad: true,
 		},

@@ -8,7 +8,7 @@ export const yoga: Shelf = {
 	pushShot: ['stretch', 'loft', 'day'],
 	stories: [
 		{
-			identity: 'the one who unfolds',
+			identity: 'the one who *stands tall*',
 			ritual: 'yoga',
 			hooks: [
 				'Sitting like *a shrimp* right now? You need some yoga.',
@@ -18,9 +18,9 @@ export const yoga: Shelf = {
 			moment: "Nine hours at the laptop, and you've slowly *folded in half*.",
 			question: 'How much yoga *even counts*?',
 			introduction: "Get out *{name}*, tagged below. It's less than you'd guess.",
-			picture: 'Picture a bright window, {noun} out, *one enormous stretch*.',
+			picture: 'Cut to a bright room, {noun} out, and *one enormous stretch*.',
 			turn: 'And what about the laptop?',
-			reveal: "It's shut. Your arms are overhead, and you *forgot how tall* you were.",
+			reveal: "It's shut. Your arms are overhead, and you forgot *how tall* you were.",
 			urgency: 'That chair wants you back *at nine*.',
 			recall: 'So how much counts?',
 			answer: '{Use}, and take *five breaths*.',
@@ -50,7 +50,7 @@ export const yoga: Shelf = {
 			},
 		},
 		{
-			identity: 'the one with a home practice',
+			identity: 'the one with a *home practice*',
 			ritual: 'yoga',
 			hooks: [
 				'The closest *yoga studio* is the floor right behind you.',
@@ -60,10 +60,10 @@ export const yoga: Shelf = {
 			moment: 'You browse class times, [hunched] at the laptop, and *book nothing*.',
 			question: 'How do you *practice at home*?',
 			introduction: 'Get *{name}*, tagged below. Then learn one lazy trick.',
-			picture: 'Picture {this} in the sun, and you, *moving slowly*.',
+			picture: 'Imagine {this} in the sun, and you, *moving slowly*.',
 			turn: "And who's watching you wobble?",
 			reveal: "One houseplant. It's *very supportive*, and it never takes your spot.",
-			urgency: 'Class starts *when you stand up*.',
+			urgency: 'Class starts when *you stand up*.',
 			recall: 'That lazy trick?',
 			answer: 'Never put {it} away. *Leave {it} out*.',
 			command: 'Have *a practice*.',
@@ -92,7 +92,7 @@ export const yoga: Shelf = {
 			},
 		},
 		{
-			identity: 'the happy beginner',
+			identity: 'the *happy beginner*',
 			ritual: 'yoga',
 			hooks: [
 				'Nobody said you have to touch *your toes* to start yoga.',
@@ -102,7 +102,7 @@ export const yoga: Shelf = {
 			moment: 'You watch flexible strangers on your laptop, thinking, *maybe someday*.',
 			question: 'What makes you *good at yoga*?',
 			introduction: "Get out *{name}*, tagged below. Hint: it's not flexibility.",
-			picture: 'Picture yourself by the window, with {this}, *wobbling happily*.',
+			picture: "You're in a patch of sun, with {this}, *wobbling happily*.",
 			turn: 'And does that really count?',
 			reveal: 'Completely. Next time someone asks, you get to say, *I do yoga*.',
 			urgency: 'Someday could be *before dinner*.',
@@ -134,7 +134,7 @@ export const yoga: Shelf = {
 			},
 		},
 		{
-			identity: 'the one who closes the day',
+			identity: 'the one who *unwinds*',
 			ritual: 'yoga',
 			hooks: [
 				'Working from home needs *a commute*. Yoga is a short one.',
@@ -146,8 +146,8 @@ export const yoga: Shelf = {
 			introduction: "Get out *{name}*, tagged below. Hint: it's the easiest one.",
 			picture: 'Picture late sun on {this}, and *one long reach*.',
 			turn: 'And when you stand back up?',
-			reveal: "You're home. You *left the office* without even leaving the room.",
-			urgency: 'Quitting time is *a few hours off*.',
+			reveal: "*You're home*. You left the office without even leaving the room.",
+			urgency: 'Quitting time is *coming up* soon.',
 			recall: 'So, which pose?',
 			answer: 'Flat on your back, *doing nothing*.',
 			command: 'Clock out *slowly*.',
@@ -176,7 +176,7 @@ export const yoga: Shelf = {
 			},
 		},
 		{
-			identity: 'the still one',
+			identity: 'the *still* one',
 			ritual: 'yoga',
 			hooks: [
 				"When did you last hear *yourself breathe*? Yoga's good for that.",
@@ -186,7 +186,7 @@ export const yoga: Shelf = {
 			moment: "It's been pings and typing all day, with your *shoulders up high*.",
 			question: "What's yoga's *hardest move*?",
 			introduction: "Get out *{name}*, tagged below. Hint: it's not a pose.",
-			picture: 'Picture a quiet room, {noun} out, and *one slow stretch*.',
+			picture: "There's a quiet room, {noun} out, and *one slow stretch*.",
 			turn: 'And what about all those pings?',
 			reveal: "They carry on without you. You'll get to them *after this side*.",
 			urgency: "There's a gap *between two meetings*.",
@@ -203,7 +203,7 @@ export const yoga: Shelf = {
 				question: ['dancerPose', 'loft', 'day'],
 				introduction: ['unrollMat', 'loft', 'day'],
 				picture: [
-					['meditate', 'loft', 'sunset'],
+					['stretch', 'loft', 'sunset'],
 					['lieOnMat', 'loft', 'sunset'],
 				],
 				turn: ['palmsTogether', 'loft', 'sunset'],
@@ -223,7 +223,7 @@ export const yoga: Shelf = {
 			noun: 'gear',
 			names:
 				'yoga gear, yoga block, foam roller, pilates ring, yoga strap, leggings, yoga pants, grip socks, pilates kit',
-			tease: 'Now, breathe out with me.',
+			tease: 'Okay, now breathe out with me.',
 			senses: 'Plant your feet. *Reach up slowly*.[ Watch the light cross the floor.]',
 			sensation: 'breeze',
 			isBroad: true,
@@ -232,8 +232,8 @@ export const yoga: Shelf = {
 		{
 			noun: 'yoga mat',
 			names: 'yoga mat, exercise mat, pilates mat',
-			tease: 'But first, unroll it with me.',
-			senses: 'Hear it slap the floor. Step on. *Press your palms down*.[ Breathe out.]',
+			tease: 'First, though, unroll it with me.',
+			senses: 'Hear it slap the floor. Step on. Press your *palms down*.[ Breathe out.]',
 			sensation: 'impact',
 			words: { use: 'unroll it' },
 		},
