@@ -88,12 +88,23 @@ export function enlarge({ origin, x, y, z }: Frame, factor: number): Frame {
 
 /** Turns a frame so that one axis swings towards another. */
 export function turn(frame: Frame, from: Axis, towards: Axis, degrees: number): Frame {
+	const [c, s] = [cos(degrees), sin(degrees)];
 	const turned = moveTo(frame, frame.origin);
-	turned[from] = add(times(frame[from], cos(degrees)), frame[towards], sin(degrees));
-	turned[towards] = add(times(frame[towards], cos(degrees)), frame[from], -sin(degrees));
+	turned[from] = add(times(frame[from], c), frame[towards], s);
+	turned[towards] = add(times(frame[towards], c), frame[from], -s);
 	return turned;
 }
 
+/** The world's axes, twisted, then leant, then tilted. A spine takes a dozen, so the three turns are written out. */
 export function oriented(origin: Vec, [lean, tilt, twist]: Angles): Frame {
-	return turn(turn(turn(moveTo(WORLD, origin), 'z', 'x', twist), 'y', 'z', lean), 'y', 'x', tilt);
+	const leanCos = cos(lean), leanSin = sin(lean); // prettier-ignore
+	const tiltCos = cos(tilt), tiltSin = sin(tilt); // prettier-ignore
+	const twistCos = cos(twist), twistSin = sin(twist); // prettier-ignore
+	const upX = twistSin * leanSin, upZ = twistCos * leanSin; // prettier-ignore
+	return {
+		origin,
+		x: [twistCos * tiltCos - upX * tiltSin, -leanCos * tiltSin, -twistSin * tiltCos - upZ * tiltSin],
+		y: [upX * tiltCos + twistCos * tiltSin, leanCos * tiltCos, upZ * tiltCos - twistSin * tiltSin],
+		z: [twistSin * leanCos, -leanSin, twistCos * leanCos],
+	};
 }
