@@ -17,7 +17,7 @@ import type { Layout } from './layout';
 
 /** Actions are measured at this height, and sizes below are multiples of it. */
 const MEASURE = 1000;
-const LARGEST = { whole: 1.35, close: 2, holding: 2.5, tight: 3.4 };
+const LARGEST = { whole: 1.35, close: 2, holding: 2.5, tight: 2.8 };
 /** Sizes come in steps, so that shots share their sprites. */
 const SIZE_STEP = 0.04;
 /** Against a background with no floor, the person can be larger. */
@@ -39,7 +39,7 @@ const BEYOND = { hidden: 90, body: 50, furniture: 0.8, smallest: 0.68 };
 const ABOVE_LEDGE = 1.12;
 const SEATED_HEAD = 0.86 * MEASURE;
 const HEADROOM = 70;
-const BEHIND_HEAD = 0.045 * MEASURE;
+const BEHIND_HEAD = 0.08 * MEASURE;
 
 interface Framed {
 	/** Of the person standing upright, in pixels. */

@@ -3,13 +3,12 @@ import { FRAME } from '../../render/frame';
 import type { Headline } from '../../script/types';
 import type { Setup } from '../story/setups';
 import type { Typography } from '../story/treatments';
-import { fitText, type TextBlock, type TextLimits, type TextRow, type TextStyle } from '../type';
 import { CAPTION_BOX, CUE_BOX, HEADLINE_BOX } from '../zones';
+import { type PlacedRow, setHeadline } from './headline';
 import { besideInset, besidePair, type InsetPlacement, isWide, loneInset, stackedOnInset } from './insetLayout';
 import { type Placement, placeProduct, type Region } from './placement';
 import type { Subject } from '../story/subject';
 
-const LONGEST_FINE_LEAD = 48;
 const GAP = 28;
 /** A headline with no captions under it may run this much lower. */
 const UNCAPTIONED_EXTRA = { wide: 80, narrow: 210 };
@@ -36,8 +35,6 @@ const AMID_SENSATION = { left: 210, right: 870, belowType: 130, bottom: 1640 };
 const COLUMN: Box = { ...HEADLINE_BOX, x: 510, width: 450 };
 const COLUMN_LEAST_SIZE = { lead: 44, punch: 88 };
 const COLUMN_LEAST_GAIN = 1.15;
-
-export type PlacedRow = TextRow & Box & { part: keyof Headline };
 
 export interface Layout {
 	/** The rows of each of the shot's headlines. */
@@ -75,58 +72,8 @@ interface LayoutRequest {
 	windowed: boolean;
 	/** The shape of the person's inset, if they have one. An upright one gives way to a product that would hide it. */
 	inset: 'upright' | 'wide' | 'pair' | null;
-	/** The product's place in a sensation that goes on round it. */
+	/** The sensation round the product needs room `aside`, for a glass or a bowl, or has the product `amid` its light. */
 	sensation?: keyof typeof TABLETOP;
-}
-
-/** One row if that stays large, and otherwise rows of even length. */
-function fitEvenly(text: string, style: TextStyle, limits: TextLimits): TextBlock {
-	const single = fitText(text, style, { ...limits, maxRows: 1 });
-	let block = fitText(text, style, limits);
-	if (single.size >= block.size * 0.84) {
-		return single;
-	}
-	const { size } = block;
-	for (let width = block.width * 0.94; ; width *= 0.94) {
-		const narrower = fitText(text, style, { ...limits, width, maxSize: block.size, maxRows: block.rows.length });
-		if (narrower.size < size * 0.92) {
-			return block;
-		}
-		// Smaller type is worth it only if the words have moved.
-		block = narrower.rows[0]?.text === block.rows[0]?.text ? block : narrower;
-	}
-}
-
-/** Sets a headline in its box: `gravity` 0 is at the top, and 1 at the foot. */
-function setHeadline({ lead, punch }: Headline, typography: Typography, box: Box, gravity: number): PlacedRow[] {
-	const { width, height } = box;
-	// A fine face is too thin at the size that a long lead must take.
-	const face = lead.length > LONGEST_FINE_LEAD && typography.lead === 'italic' ? 'plain' : typography.lead;
-	const small = face === 'plain';
-	const leadLimits = {
-		width,
-		height: height * (height > HEADLINE_BOX.height ? 0.4 : 0.46),
-		maxSize: small ? 62 : 100,
-		maxRows: height > width ? 3 : 2,
-		leading: 0.02,
-		pitch: 0.95,
-	};
-	const leadBlock = fitEvenly(lead, { face, tracking: -0.015 }, leadLimits);
-	const drop = leadBlock.rows.length > 0 ? leadBlock.height + (small ? 22 : 18) : 0;
-	const style = { face: typography.punch, tracking: typography.tracking };
-	const limits = {
-		width,
-		height: height - drop,
-		maxSize: 240,
-		leading: 0.11,
-		pitch: typography.capitals ? 0 : 0.9,
-	};
-	const punchBlock = fitEvenly(typography.capitals ? punch.toUpperCase() : punch, style, limits);
-	const top = box.y + (height - drop - punchBlock.height) * gravity;
-	const indent = (row: TextRow) => (typography.align === 'center' ? (width - row.width) / 2 : 0);
-	const place = (block: TextBlock, y: number, part: keyof Headline) =>
-		block.rows.map(row => ({ ...row, part, x: box.x + indent(row), y: y + row.y }));
-	return [...place(leadBlock, top, 'lead'), ...place(punchBlock, top + drop, 'punch')];
 }
 
 function setType(request: LayoutRequest, usual: Box): Layout {
@@ -187,7 +134,7 @@ export function layOut(request: LayoutRequest): Layout {
 		const region = { ...stage, ...sides, top: stacked.typeBottom + belowType, centreX, gravity: 1 };
 		return { ...stacked, productLeft: true, product: placeProduct(subject, tilt, region) };
 	}
-	if (request.sensation && !isWide(subject)) {
+	if (request.sensation === 'aside' && !isWide(subject)) {
 		const { left, right, bottom, belowType } = AMID_SENSATION;
 		const region = { ...stage, left, right, bottom, top: stacked.typeBottom + belowType };
 		return { ...stacked, product: placeProduct(subject, tilt, region) };

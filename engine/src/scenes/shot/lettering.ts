@@ -15,7 +15,7 @@ import { fitText, measureRow, rowDraw, type TextPaint } from '../type';
 
 import { CUE_BOX, DISCLOSURE_BOX } from '../zones';
 import { eased, scaledAbout, shifted } from './camera';
-import type { PlacedRow } from './layout';
+import type { PlacedRow } from './headline';
 import { mannerOf } from './manner';
 import { enclosing, grown } from '../story/subject';
 

@@ -94,7 +94,7 @@ function layOutShot(
 		cued: cue !== null,
 		windowed: isWindowed(shot.set),
 		inset: shot.upperInset ? 'pair' : shot.inset ? (wide ? 'wide' : 'upright') : null,
-		sensation: shot.sensation && (standsAside(shot) ? 'aside' : 'amid'),
+		sensation: shot.sensation && (needsRoom(shot.sensation) ? 'aside' : 'amid'),
 	});
 }
 

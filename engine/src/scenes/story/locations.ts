@@ -19,8 +19,8 @@ function wall(colourway: Colourway, pale: boolean, design: Omit<WallDesign, 'ton
 	return { kind: 'wall', tones: wallTones(colourway, pale, design.light === 'glow'), ...design };
 }
 
-/** The treatment's backdrops in turn, in the ad's two colours. */
-export function backdropAt(direction: Direction, position: number): SetDesign {
+/** The treatment's backdrops in turn, in the ad's two colours. A `bare` wall is left for an effect's own light. */
+export function backdropAt(direction: Direction, position: number, bare = false): SetDesign {
 	const { backdrops, main, second, world, surfaces, windows, leaves, turn } = direction;
 	const name = nth(backdrops, position);
 	const isSecond = (position % 5) % 2 === 1;
@@ -31,8 +31,12 @@ export function backdropAt(direction: Direction, position: number): SetDesign {
 	if (name !== 'wall') {
 		return { kind: 'page', name, colourway, partner };
 	}
+	const pale = isSecond ? direction.secondHighKey : direction.highKey;
+	if (bare) {
+		return wall(colourway, pale, { light: 'glow', surface: 'plaster', leaves: null, floor: false });
+	}
 	const light = nth(windows, position);
-	return wall(colourway, isSecond ? direction.secondHighKey : direction.highKey, {
+	return wall(colourway, pale, {
 		light,
 		surface: light === 'glow' || position % 2 ? nth(surfaces, position) : 'plaster',
 		leaves: light === 'glow' ? leaves : null,

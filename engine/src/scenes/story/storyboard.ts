@@ -6,7 +6,8 @@ import type { SceneInput } from '../types';
 import { cutIntoSpans, type Span } from './cuts';
 import { directAd, type Direction } from './direction';
 import { type Moment, momentsOf } from './moments';
-import { type Setup, setupsOf } from './setups';
+import { setupsOf } from './sequence';
+import type { Setup } from './setups';
 import type { Passage } from './sights';
 import { type Subject, subjectOf } from './subject';
 
