@@ -3,7 +3,7 @@ import type { Random } from '../../random';
 import { FRAME } from '../../render/frame';
 import { at, line, type Pen, roughNoise, smoothStep } from '../paint/brush';
 import { frond, stem } from '../sets/flora';
-import { sweep } from './daylight';
+import { rays, sweep } from './daylight';
 import { gobo, shadowOf, swayed, wallHeight } from './gobo';
 import { put } from './motion';
 import { sprite } from './sprites';
@@ -81,14 +81,14 @@ export function dappled(wind: number): Look {
 	};
 }
 
-/** The light that the leaves stand in: a pool on a wall, or coins on the table of a place. */
+/** The light that the leaves stand in: a pool on a wall, coins on a place's table, or else rays. */
 function sunRound(stage: Stage) {
 	if (stage.deep) {
-		return stage.horizon === null ? [] : [dapple(stage)];
+		return stage.horizon === null ? rays(stage, 0) : dapple(stage);
 	}
 	const middle = wallHeight(stage) * 0.52;
 	const pool = (x: number, y: number) => bell(Math.hypot(x, y - middle), 0, 560) * smoothStep(-60, 560, y);
-	return [gobo(stage, ['sun'], () => pool, { step: 12 })];
+	return gobo(stage, ['sun'], () => pool, { step: 12 });
 }
 
 /** Boughs that nod in the sun: their shadows on a wall, or in a place one bough itself, far out of focus. */
@@ -110,7 +110,7 @@ export function leafy(kind: keyof typeof BOUGHS, wind: number): Look {
 			return { picture, x: flip ? FRAME.width + 70 : -70, y };
 		});
 		return seconds => [
-			...sun.map(light => put(light, sweep(stage, seconds, 60), 0)),
+			put(sun, sweep(stage, seconds, 80), 0),
 			...boughs.map(({ picture, x, y }, position) => {
 				const nod = Math.sin(seconds * (1 + 0.4 * wind) + position * 2) * (1 + 0.3 * wind);
 				return put(picture, x + nod * 24, y + nod * 9, 1, deep ? 0.66 : pale ? 0.5 : 0.58, 1 + nod * 0.025);

@@ -71,7 +71,5 @@ export const OVER_PHOTO: Partial<Record<Sensation, Look[]>> & { other: Look[] } 
 	glow: [circling, weaving],
 	flame: [candlelit],
 	fizz: [settling],
-	silk: [olive, palm],
-	breeze: gusts,
 	other: [stage => dust(stage, 40)],
 };
