@@ -182,7 +182,6 @@ export const AT_WORK = {
 		...AT_HOME,
 		phrase: 'cutting out a string of paper flags at a table',
 		waist: 56,
-		rest: [130, TABLE_TOP],
 		motion: toAndFro(by => ({
 			...trunk([0, 54], 4, by(12, 16), by(14, 4)),
 			leftArm: handAt([50, by(110, 116)], DOWN, aimed(116, 0.55)),
@@ -191,7 +190,7 @@ export const AT_WORK = {
 		})),
 		props: moment => [
 			...DINING_CHAIR,
-			...diningTable(26, 146),
+			...diningTable(26, 116),
 			...inLineWithHand(moment, 'right', scissors(15 + 9 * wave(moment.phase, 4))),
 			...bunting(moment.left, moment.phase),
 			...BRUSH_POT,

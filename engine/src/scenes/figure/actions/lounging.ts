@@ -11,8 +11,8 @@ import { MUG, steam } from '../props/things';
 import { line, place, type Shape } from '../shapes';
 import type { Fitting } from './holding';
 import { AT_HOME, bookIn, footDown, footUp, shoesOff, STUCK_AT_HOME } from './homeBodies';
-import { AT_EASE, BACK_HAND_ON_HIP, CROSSED, FIST, HOLDING, ON_THE_BACK_TOE, PINCH, wristAt } from './poses';
-import { aimed, atNape, DOWN, footAt, handAt, trunk, UNDER_THE_CHIN } from './sideOn';
+import { AT_EASE, CROSSED, FIST, HOLDING, ON_THE_BACK_TOE, PINCH, wristAt } from './poses';
+import { aimed, atNape, BACK, DOWN, footAt, handAt, trunk, UNDER_THE_CHIN } from './sideOn';
 import { varied } from './variants';
 
 type By = (from: number, to: number) => number;
@@ -30,6 +30,11 @@ function withMug(furniture: Shape[] = []): Pick<Action, 'props' | 'backdrop'> {
 		props: moment => [...furniture, ...atHand(moment, place(MUG, [0, 0], { scale: 1.2 }))],
 		backdrop: moment => atHand(moment, place(steam(moment.phase, 2), [0, 14], { scale: 0.55 })),
 	};
+}
+
+/** Only the first variant has a mug, so that is the one for a product that is drunk from it. */
+function withTheMug(facts: Omit<Action, 'motion'>, variants: Fitting[]): Action {
+	return varied(facts, variants, ({ article }) => article === 'mug');
 }
 
 const WAYS_TO_WAKE: Fitting[] = [
@@ -53,9 +58,9 @@ const WAYS_TO_WAKE: Fitting[] = [
 	},
 	{
 		motion: toAndFro(by => ({
-			...trunk([0, 100], 6, by(-4, -8), by(-8, -18), 40),
-			leftArm: BACK_HAND_ON_HIP,
-			rightArm: arm([4, 4, 20], { from: 'head', elbow: [0.1, -1, 0.8], ...aimed(-112, 0.15, 1) }),
+			...trunk([0, 100], 9, by(-6, -12), by(-10, -26), 60),
+			leftArm: atNape(by(0, 4), [-1, 0.6]),
+			rightArm: flung(by(20, 28), by(44, 62), by(56, 84), 1),
 			...CROSSED,
 		})),
 	},
@@ -119,18 +124,18 @@ export const LOUNGING = {
 		waist: 40,
 		motion: toAndFro(by => ({
 			...trunk([-12, 54], 12, by(30, 33), by(-12, 2)),
-			leftArm: handAt([44, 95], [0.2, -1], aimed(40)),
+			leftArm: handAt([26, 70], BACK, aimed(80)),
 			rightArm: { ...UNDER_THE_CHIN, elbow: [0.1, -1, 1] },
 			leftLeg: footDown(40),
 			rightLeg: footDown(6, -44),
 		})),
 		props: () => place(DINING_CHAIR, [4, 0], { mirrored: true }),
 	},
-	windowSeat: varied(
+	windowSeat: withTheMug(
 		{ ...LOUNGE, phrase: 'curled up in a soft seat, looking out at the light', dressed: shoesOff, waist: 30 },
 		WAYS_TO_CURL_UP,
 	),
-	openCurtains: varied({ ...LOUNGE, phrase: 'greeting the morning, face turned up to the light' }, WAYS_TO_WAKE),
+	openCurtains: withTheMug({ ...LOUNGE, phrase: 'greeting the morning, face turned up to the light' }, WAYS_TO_WAKE),
 	lampOn: {
 		...LOUNGE,
 		phrase: 'pulling the cord of a standing lamp, which glows',

@@ -69,7 +69,7 @@ export const ON_THE_SOFA = {
 			props: withPhone(CHAISE, -10),
 		},
 	]),
-	sofaScroll: varied({ ...STUCK, phrase: 'sprawled on the sofa, scrolling on the phone', dressed: atEase }, [
+	sofaScroll: varied({ ...STUCK, phrase: 'sprawled on the sofa, scrolling on the phone', dressed: shoesOff }, [
 		{
 			motion: scrolling(
 				{ ...RECLINING, ...trunk([14, 50], -66, -44, -18), leftLeg: footUp(58, 50), rightLeg: footUp(90, 69, 44) },
@@ -120,7 +120,7 @@ export const ON_THE_SOFA = {
 			motion: toAndFro(by => ({
 				...trunk([6, 50], -48, by(-30, -36), by(-30, -52), 20),
 				leftArm: handAt([10, 68], DOWN, aimed(90)),
-				rightArm: handAt([-48, by(64, 61)], [-0.2, 1], aimed(-10, 0.2, 1)),
+				rightArm: handAt([by(4, 6), 76], DOWN, aimed(80)),
 				leftLeg: footAt([84, 49], by(50, 34), [0, 1]),
 				rightLeg: footUp(52, 50),
 			})),

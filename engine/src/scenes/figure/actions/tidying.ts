@@ -21,17 +21,12 @@ const phoneAt = (phase: number): Spot => [68 - drawerOut(phase), 75 + phoneUp(ph
 const ABOVE_THE_DRAWER = { left: 0, right: 200, bottom: 90, top: 200 };
 const phone = (phase: number) => place(PHONE, phoneAt(phase), { angle: -14 });
 
-const SHELF_HEIGHTS = [10, 50, 90, 130, 164, 196];
 const SHELVING = [
-	...[44, 116].map(x => line(1.4, [x, 1], [x, 196])),
-	...SHELF_HEIGHTS.map(y => slab(43, y - 2.4, 117, y)),
-	...[62, 97].flatMap(x => place(storageBox(29, 25), [x, 10])),
-	...place(books(7), [49, 50]),
-	...place(foldedStack(4), [99, 50]),
-	...place(books(4), [49, 90]),
-	...place(books(6), [86, 130]),
-	...[56, 70].flatMap(x => place([slab(-5, 0, 5, 15, 2), slab(-3.6, 15.6, 3.6, 18.6)], [x, 164])),
-	...place(storageBox(26, 17), [97, 164]),
+	...[44, 88].map(x => line(1.6, [x, 1], [x, 128])),
+	...[10, 50, 90, 130].map(y => slab(42, y - 2.6, 90, y)),
+	...place(storageBox(32, 25), [66, 10]),
+	...place(foldedStack(4), [66, 50]),
+	...place(books(6), [49, 90]),
 ];
 
 export const TIDYING = {
@@ -101,9 +96,8 @@ export const TIDYING = {
 	},
 	reachShelf: {
 		...AT_HOME,
-		phrase: 'sliding a box into its place on tall, neat shelves',
+		phrase: 'sliding a box into its place on neat shelves',
 		waist: 80,
-		rest: [94, 90],
 		motion: toAndFro(by => ({
 			...AT_EASE,
 			root: [0, 98, by(-12, -7)],
@@ -117,7 +111,7 @@ export const TIDYING = {
 		props: ({ right, phase }) => [
 			...SHELVING,
 			...place(storageBox(26, 22), [right[0] + 12, 130]),
-			...place(pottedPlant(phase), [100, 196], { scale: 0.36 }),
+			...place(pottedPlant(phase), [80, 130], { scale: 0.36 }),
 		],
 	},
 	foldLaundry: {

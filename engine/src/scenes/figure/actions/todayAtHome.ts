@@ -149,7 +149,7 @@ const WAYS_TO_BE_LATE = [
 	})),
 	watching(by => ({
 		...trunk([0, 100], 2, by(0, -6), by(16, 0), 40),
-		leftArm: atNape(by(10, 13), [-1, 0.5]),
+		leftArm: atNape(by(2, 5), [-1, 0.3]),
 		rightArm: ahead(by(56, 62), by(136, 146), WATCH_UP),
 	})),
 	watching(

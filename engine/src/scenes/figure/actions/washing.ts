@@ -44,7 +44,6 @@ export const WASHING = {
 		phrase: 'washing a plate at a sink full of suds',
 		room: 'kitchen',
 		waist: 74,
-		rest: [134, COUNTER_TOP],
 		motion: layered(
 			toAndFro(by => ({
 				...trunk([-2, 100], 5, by(6, 10), by(20, 10)),
@@ -56,7 +55,7 @@ export const WASHING = {
 			phase => ({ rightArm: handAt([30 + 3 * wave(phase, 4), 123 + 4 * wave(phase, 4, 0.25)], DOWN, aimed(116, 0.5)) }),
 		),
 		props: ({ left, right }) => [
-			...kitchenUnits(24, 152),
+			...kitchenUnits(24, 118),
 			line(1.3, [82, COUNTER_TOP], ...arc([74, 116], 8, 0, 180), [66, 113]),
 			line(12.5, plateIn(left)),
 			...place([slab(-3, -5, 3, 5, 1.6)], right),

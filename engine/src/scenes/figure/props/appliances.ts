@@ -5,7 +5,7 @@ import { corners, frame, legsUnder, oval, pierced, turned } from './joinery';
 import { trueArc } from './outlines';
 
 export const WASHER_TOP = 84;
-export const PORTHOLE: Spot = [69, 38];
+const PORTHOLE: Spot = [69, 38];
 
 /** From the front, with its round door swung to the right. */
 export const WASHER = {

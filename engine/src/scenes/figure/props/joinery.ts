@@ -1,5 +1,5 @@
 // The parts that furniture is built from.
-import { arc, beads, line, polygon, type Shape, slab, type Spot } from '../shapes';
+import { arc, beads, polygon, type Shape, slab, type Spot } from '../shapes';
 import { steps } from '../space';
 
 /** The gap between two panels: it lets a hairline of light through. */
@@ -72,8 +72,4 @@ export function doors(left: number, bottom: number, right: number, top: number, 
 export function boards(left: number, bottom: number, right: number, top: number, count: number): Shape[] {
 	const width = (right - left) / count;
 	return steps(left, right - width, count - 1).map(x => polygon(...corners(x, bottom, x + width - JOINT, top)));
-}
-
-export function spindles(left: number, bottom: number, right: number, top: number, gaps: number): Shape[] {
-	return steps(left, right, gaps).map(x => line(0.9, [x, bottom], [x, top]));
 }

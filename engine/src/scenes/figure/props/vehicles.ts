@@ -1,9 +1,9 @@
 // Vehicles point right. Their wheels turn by exactly the ground that they cover.
-import { arc, bend, blob, drawnHeight, line, place, polygon, type Shape, slab, type Spot } from '../shapes';
+import { arc, bend, blob, drawnHeight, line, place, polygon, type Shape, type Spot } from '../shapes';
 import { cos, RADIANS, sin, steps } from '../space';
 import { bouquet } from './belongings';
 import { oval } from './joinery';
-import { symmetric, trueArc } from './outlines';
+import { trueArc } from './outlines';
 
 /** The ground that a wheel covers in so many turns. */
 export function rolled(radius: number, turns: number): number {
@@ -15,7 +15,7 @@ function hubOf(x: number, radius: number): Spot {
 }
 
 /** Where the spokes of a wheel that stands at `x` end, at a distance from its hub. */
-export function spokeEnds(x: number, radius: number, count: number, turns: number, reach = radius): Spot[] {
+function spokeEnds(x: number, radius: number, count: number, turns: number, reach = radius): Spot[] {
 	return steps(360 / count, 360, count - 1).map(angle => [
 		x + reach * cos(angle - turns * 360),
 		(radius + reach * sin(angle - turns * 360)) / drawnHeight(1),
@@ -113,24 +113,6 @@ export function hubcaps(phase: number): Shape[] {
 		...spokeEnds(x, CAR_WHEEL, 5, phase * CAR_TURNS, 9).map(spot => line(2.6, spot)),
 	]);
 }
-
-/** Head on, some way down the street. */
-export const TAXI = {
-	body: [
-		symmetric([0, 12], [46, 12], [49, 24], ...bend([49, 36], [49, 52], [41, 55]), [0, 55]),
-		line(2.2, [-41, 54], ...bend([-34, 78], [-32, 85], [-22, 85]), ...bend([22, 85], [32, 85], [34, 78]), [41, 54]),
-		...[-1, 1].flatMap(side => [
-			slab(side * 38 - 7, 0, side * 38 + 7, 16, 3),
-			line(2.8, [side * 46, 59], [side * 51, 59]),
-		]),
-		line(5.4, [15, 70]),
-		line(2.6, [15, 68], [15, 60]),
-		slab(4, 53, 26, 62, 5),
-		slab(-13, 85, 13, 89),
-	],
-	lamps: [polygon([-12, 88], [12, 88], [9, 97], [-9, 97]), line(5.4, [-35, 39]), line(5.4, [35, 39])],
-	grille: [28, 33, 38].map(y => line(0.9, [-19, y], [19, y])),
-};
 
 export const PRAM_GRIP: Spot = [42, 103];
 
