@@ -53,7 +53,7 @@ export const HOUSEHOLD = {
 			head: [by(12, -10), 0, 0],
 			rightArm: handAt([by(34, 31), 117], DOWN, aimed(by(128, 138), 0.2)),
 		})),
-		light: ({ phase }) => candleOutOfSight([42, 134], phase),
+		light: ({ phase }) => candleOutOfSight([45, 140], phase),
 	},
 	wipe: {
 		...INDOORS,
