@@ -54,7 +54,7 @@ const photo = fc
 
 const request = fc
 	.record({
-		headlines: fc.array(fc.record({ lead: text(0, 9), punch: text(1, 6) }), { maxLength: 2 }),
+		headlines: fc.array(fc.record({ lead: text(0, 9), punch: text(1, 6), tail: text(0, 4) }), { maxLength: 2 }),
 		typography: fc.record({
 			lead: fc.constantFrom('italic', 'plain', 'hand'),
 			punch: fc.constantFrom(
@@ -71,11 +71,13 @@ const request = fc
 		tilt: fc.constantFrom(0, 0.055, -0.11),
 		extra: fc.constantFrom('captions', 'trailing', 'cue', 'none'),
 		windowed: fc.boolean(),
+		near: fc.boolean(),
 		inset: fc.constantFrom(null, null, 'upright', 'wide', 'pair'),
 	})
 	.map(({ extra, ...rest }) => ({
 		...rest,
 		inset: rest.role === 'paired' ? rest.inset : null,
+		near: rest.near && rest.role === 'paired' && !rest.inset && extra !== 'cue',
 		captioned: extra !== 'none',
 		trails: extra === 'trailing',
 		sensation: ['closeUp', 'tabletop'].includes(rest.role) ? rest.sensation : undefined,

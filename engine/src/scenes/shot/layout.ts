@@ -118,7 +118,9 @@ export function layOut(request: LayoutRequest): Layout {
 	}
 	const paired = role === 'paired';
 	// A close-up keeps the main label clear of TikTok's controls. Elsewhere the name is enough, and the product larger.
-	const subject = role === 'closeUp' ? request.subject : { ...request.subject, label: request.subject.name };
+	// In front of a scene it must stand low, so only its top is kept clear, except in the first frame.
+	const kept = role === 'closeUp' ? 'label' : request.near && request.captioned ? 'crown' : 'name';
+	const subject = { ...request.subject, label: request.subject[kept] };
 	const stage: Region = {
 		left: FRAME_MARGIN,
 		right: FRAME.width - FRAME_MARGIN,

@@ -99,20 +99,24 @@ export class Stager {
 		const staging = isLostInInset ? 'place' : this.stagingFor(action, wanted);
 		const [place, behind] = [this.located(sight), this.backdrop()];
 		const ledge = direction.treatment.supports.find(support => support === 'ledge');
-		const narrow = isNarrow(direction, action);
+		// A product that lies flat makes a doll of anyone who stands beyond it.
+		const spreads =
+			this.pack?.posture === 'lies'
+				? needsFloor(direction, action)
+				: !isNarrow(direction, action) || describeAction(action).travels;
 		const mayLeave =
 			staging === 'place' && this.suitsBackdrop(action) && (essential || this.pack?.posture !== 'stands');
 		const fallbacks: Partial<Setup>[] = [
-			{ set: place, near: true, on: 'ledge' },
+			...(spreads || this.pack?.posture === 'stands' ? [{ set: place, near: true, on: 'ledge' } as const] : []),
 			...(mayLeave ? [{ set: behind, on: ledge, near: false }] : []),
 			{ ...(essential ? this.lastResort(place, behind) : { set: place, product: null }), near: false },
 		];
 		return {
 			...staged(staging, place, behind),
-			person: this.seen(action, (count + direction.edit) % 3 !== 2 && !describeAction(action).travels),
+			person: this.seen(action, (count + direction.edit) % 3 !== 2),
 			product: 'paired',
 			on: staging === 'place' ? 'ledge' : ledge,
-			near: !narrow && (staging === 'place' || ledge !== undefined),
+			near: spreads && (staging === 'place' || ledge !== undefined),
 			swapped: count % 2 === 1,
 			fallbacks: staging === 'inset' ? [] : fallbacks,
 		};
@@ -153,13 +157,15 @@ export class Stager {
 	}
 
 	private seen(action: ActionName, close: boolean): Setup['person'] {
-		return { action, framing: close && suitsCloseShot(this.direction, action) ? 'close' : 'whole' };
+		const isStill = !describeAction(action).travels || this.features(action) === 'held';
+		return { action, framing: close && isStill && suitsCloseShot(this.direction, action) ? 'close' : 'whole' };
 	}
 
-	/** A basin or a table of friends would make no sense in a blurred wood, or on a page. */
+	/** A basin or a table of friends would make no sense in a blurred wood or on a page, nor a summit against a wall. */
 	private stagingFor(action: ActionName, wanted: Staging): Staging {
 		const { room, setting } = describeAction(action);
 		const belongs = room || setting === 'indoors' || needsFloor(this.direction, action);
-		return wanted === 'backdrop' && belongs && !this.direction.treatment.backdrops.includes('wall') ? 'place' : wanted;
+		const isWall = this.direction.treatment.backdrops.includes('wall');
+		return wanted === 'backdrop' && (setting === 'outdoors' || (belongs && !isWall)) ? 'place' : wanted;
 	}
 }

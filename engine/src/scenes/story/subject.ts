@@ -26,6 +26,8 @@ export interface Subject extends Size {
 	label: Box;
 	/** The label's most prominent line. */
 	name: Box;
+	/** The middle of the product's top. */
+	crown: Box;
 	maxScale: number;
 }
 
@@ -47,7 +49,11 @@ function within(box: Box, limit: Box): Box {
 }
 
 /** The label and its name, moved from the photo's pixels to the subject's by `convert`. */
-function labelIn(photo: ProductPhoto, product: Box, convert: (box: Box) => Box): Pick<Subject, 'label' | 'name'> {
+function labelIn(
+	photo: ProductPhoto,
+	product: Box,
+	convert: (box: Box) => Box,
+): Pick<Subject, 'label' | 'name' | 'crown'> {
 	const holds = ({ x, y, width, height }: Box) =>
 		Math.abs(x + width / 2 - product.x - product.width / 2) < product.width / 2 &&
 		Math.abs(y + height / 2 - product.y - product.height / 2) < product.height / 2;
@@ -61,7 +67,11 @@ function labelIn(photo: ProductPhoto, product: Box, convert: (box: Box) => Box):
 	// Of lines that are about as prominent, the highest lets the product be largest.
 	const rivals = sure.filter(line => lines[0] && area(line) >= area(lines[0]) * RIVAL_AREA);
 	const name = rivals.toSorted((a, b) => a.box.y + a.box.height - b.box.y - b.box.height)[0]?.box ?? crown;
-	return { label: convert(within(enclosing(boxes), product)), name: convert(within(name, product)) };
+	return {
+		label: convert(within(enclosing(boxes), product)),
+		name: convert(within(name, product)),
+		crown: convert(within(crown, product)),
+	};
 }
 
 /** The product where it is in its photo, for a shot that the photo fills. */
