@@ -97,6 +97,7 @@ export const TREATMENTS = {
 		together: ['backdrop', 'place', 'inset'],
 		mount: 'arch',
 		supports: ['podium'],
+		material: 'marble',
 	},
 	pop: {
 		pairings: [
@@ -106,6 +107,7 @@ export const TREATMENTS = {
 		type: { entrance: 'pop', dress: 'plain' },
 		cuts: ['punch'],
 		backdrops: ['steps', 'blocks', 'corner', 'seamless'],
+		colours: ['cobalt', 'tangerine', 'rose', 'marigold'],
 		stock: 'candy',
 		openings: ['backdrop'],
 		today: ['backdrop', 'place'],
@@ -208,7 +210,7 @@ export const SUITED: Record<ProductKind, TreatmentName[]> = {
 	cleaning:    ['pop', 'water', 'sunlit', 'magazine'],
 	electronics: ['neon', 'pop', 'magazine', 'cinema'],
 	fitness:     ['neon', 'cinema', 'sport', 'pop'],
-	outdoors:    ['cinema', 'sport', 'scrapbook', 'sunlit'],
+	outdoors:    ['cinema', 'magazine', 'scrapbook', 'sunlit'],
 	pets:        ['scrapbook', 'pop', 'sunlit', 'cinema'],
 	baby:        ['sunlit', 'scrapbook', 'water', 'magazine'],
 	toys:        ['pop', 'scrapbook', 'sunlit', 'cinema'],

@@ -63,7 +63,7 @@ function studio(description: string, stock: Page['stock'], build: (pen: Pen, she
 		floor: true,
 		stock,
 		layers: sheet => [
-			ground(sheet, { ...(stock === inShade ? UNGRADED : {}), resolution: 0.6, grain: GRAIN + 3 }, pen => {
+			ground(sheet, { ...(stock === inShade ? UNGRADED : {}), resolution: 0.6, grain: GRAIN + 2 }, pen => {
 				build(pen, sheet);
 				// Soft light deepens each paper in its own colour.
 				blended(pen, 'soft-light', () => falloff(pen, { x: 560, y: stock === inSun ? 620 : 1000 }, '#000000', 0.6));
