@@ -42,14 +42,16 @@ type TrainingAction =
 	| 'punchBag' | 'shadowBox' | 'guardUp' | 'hitPads' | 'champion'
 	| 'carryMat' | 'warrior' | 'treePose' | 'dancerPose' | 'palmsTogether' | 'meditate' | 'unrollMat' | 'lieOnMat';
 
+/** With friends, a pet or a child. */
 // prettier-ignore
-type CompanyAction =
-	| 'toast' | 'tableForTwo' | 'goodStory' | 'welcome' | 'shareBowl' | 'dinnerParty' | 'sofaFriends' | 'kitchenFriends' | 'pourForFriend'
-	| 'answerDoor' | 'giveGift' | 'picnic' | 'meetFriend' | 'walkWithFriends' | 'groupPhoto' | 'danceWithFriends'
-	| 'dogWalk' | 'dogRun' | 'dogSniff' | 'throwBall' | 'holdLead' | 'greetPet' | 'petPlay' | 'petHug' | 'petTreat' | 'petBowl' | 'sofaPet'
-	| 'rockBaby' | 'pushPram' | 'childOnHip' | 'greetChild' | 'liftChild' | 'walkWithChild' | 'floorPlay' | 'readToChild'
-	| 'hugFriend' | 'showPhone' | 'compliment' | 'payAtCounter' | 'meeting' | 'campFriends' | 'runWithFriend'
-	| 'giftForChild' | 'peekaboo' | 'photographPet';
+export const COMPANY_ACTIONS = [
+	'toast', 'tableForTwo', 'goodStory', 'welcome', 'shareBowl', 'dinnerParty', 'sofaFriends', 'kitchenFriends', 'pourForFriend',
+	'answerDoor', 'giveGift', 'picnic', 'meetFriend', 'walkWithFriends', 'groupPhoto', 'danceWithFriends',
+	'dogWalk', 'dogRun', 'dogSniff', 'throwBall', 'holdLead', 'greetPet', 'petPlay', 'petHug', 'petTreat', 'petBowl', 'sofaPet',
+	'rockBaby', 'pushPram', 'childOnHip', 'greetChild', 'liftChild', 'walkWithChild', 'floorPlay', 'readToChild',
+	'hugFriend', 'showPhone', 'compliment', 'payAtCounter', 'meeting', 'campFriends', 'runWithFriend',
+	'giftForChild', 'peekaboo', 'photographPet',
+] as const;
 
 // prettier-ignore
 type Attitude =
@@ -65,7 +67,7 @@ export type ActionName =
 	| DressingAction
 	| OutingAction
 	| TrainingAction
-	| CompanyAction
+	| (typeof COMPANY_ACTIONS)[number]
 	| Attitude
 	| HandlingAction;
 

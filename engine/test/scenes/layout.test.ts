@@ -66,7 +66,7 @@ const request = fc
 		}),
 		subject: photo.map(subjectOf),
 		role: fc.constantFrom('paired', 'hero', 'closeUp', 'tabletop'),
-		sensation: fc.constantFrom(undefined, 'aside', 'amid'),
+		surrounded: fc.boolean(),
 		productLeft: fc.boolean(),
 		tilt: fc.constantFrom(0, 0.055, -0.11),
 		extra: fc.constantFrom('captions', 'trailing', 'cue', 'none'),
@@ -80,7 +80,7 @@ const request = fc
 		near: rest.near && rest.role === 'paired' && !rest.inset && extra !== 'cue',
 		captioned: extra !== 'none',
 		trails: extra === 'trailing',
-		sensation: ['closeUp', 'tabletop'].includes(rest.role) ? rest.sensation : undefined,
+		surrounded: rest.surrounded && rest.role === 'closeUp',
 		cued: extra === 'cue' && ['paired', 'hero'].includes(rest.role) && rest.inset !== 'pair',
 	}));
 

@@ -19,17 +19,14 @@ const CAPTIONS_OVER_PRODUCT = 176;
 const FRAME_MARGIN = 60;
 /** How wide a product may be beside the person. One that lies on a ledge is below them, and can be wider. */
 const PAIRED_WIDTH = { slim: 430, squarish: 530, wide: 590, lying: 700 };
-const NEAR = { top: 860, bottom: 1680, width: 390, wideWidth: 520 };
+const NEAR = { top: 860, bottom: 1680, width: 390, wideWidth: 520, rightmostMiddle: 735 };
 const YIELDED_WIDTH = 0.82;
 const RIGHT_LEAST_SIZE = 0.92;
 /** Above the cue a product can be larger, but leaves the lower half of the frame empty. */
 const BESIDE_CUE_LEAST_SIZE = { tall: 0.72, wide: 0.95 };
 const LOWEST_BASE = { paired: 1540, hero: 1640, closeUp: 1780, tabletop: 1520 };
-/** Where a product stands on a table: to one side of a glass or a bowl, or in the middle of any other sensation. */
-const TABLETOP = {
-	aside: { left: 50, right: 520, wider: 60, belowType: 130, centreX: 290 },
-	amid: { left: 220, right: 860, wider: 90, belowType: 150, centreX: 540 },
-};
+/** A product on a table stands to one side of a glass or a bowl. */
+const TABLETOP = { left: 50, right: 520, wideRight: 580, belowType: 130, centreX: 290 };
 const AMID_SENSATION = { left: 210, right: 870, belowType: 130, bottom: 1640 };
 /** Type goes in a column beside a tall product only if that leaves both of them large. */
 const COLUMN: Box = { ...HEADLINE_BOX, x: 510, width: 450 };
@@ -72,8 +69,8 @@ interface LayoutRequest {
 	windowed: boolean;
 	/** The shape of the person's inset, if they have one. An upright one gives way to a product that would hide it. */
 	inset: 'upright' | 'wide' | 'pair' | null;
-	/** The sensation round the product needs room `aside`, for a glass or a bowl, or has the product `amid` its light. */
-	sensation?: keyof typeof TABLETOP;
+	/** A sensation needs room round the product. */
+	surrounded?: boolean;
 }
 
 function setType(request: LayoutRequest, usual: Box): Layout {
@@ -130,13 +127,12 @@ export function layOut(request: LayoutRequest): Layout {
 		gravity: tilt === 0 ? 1 : 0.5,
 	};
 	if (role === 'tabletop') {
-		const { left, right, wider, belowType, centreX } = TABLETOP[request.sensation ?? 'amid'];
-		const extra = isWide(subject) ? wider : 0;
-		const sides = { left: Math.max(TABLETOP.aside.left, left - extra), right: right + extra };
-		const region = { ...stage, ...sides, top: stacked.typeBottom + belowType, centreX, gravity: 1 };
+		const { left, belowType, centreX } = TABLETOP;
+		const right = TABLETOP[isWide(subject) ? 'wideRight' : 'right'];
+		const region = { ...stage, left, right, top: stacked.typeBottom + belowType, centreX, gravity: 1 };
 		return { ...stacked, productLeft: true, product: placeProduct(subject, tilt, region) };
 	}
-	if (request.sensation === 'aside' && !isWide(subject)) {
+	if (request.surrounded && !isWide(subject)) {
 		const { left, right, bottom, belowType } = AMID_SENSATION;
 		const region = { ...stage, left, right, bottom, top: stacked.typeBottom + belowType };
 		return { ...stacked, product: placeProduct(subject, tilt, region) };
@@ -158,7 +154,9 @@ export function layOut(request: LayoutRequest): Layout {
 	const span = widest * (request.yields ? YIELDED_WIDTH : 1);
 	const low = request.near ? { top: Math.max(stage.top, NEAR.top), bottom: NEAR.bottom } : {};
 	const leftHalf = paired ? { ...low, right: stage.left + span, centreX: request.near ? 0 : 270 } : {};
-	const rightHalf = paired ? { ...low, left: stage.right - span, centreX: request.near ? FRAME.width : 800 } : {};
+	// On the right, its middle must stay left of TikTok's buttons.
+	const edge = request.near ? Math.min(stage.right, NEAR.rightmostMiddle + span / 2) : stage.right;
+	const rightHalf = paired ? { ...low, left: edge - span, right: edge, centreX: request.near ? FRAME.width : 800 } : {};
 	const option = (layout: Layout, productLeft: boolean, region: Partial<Region>) => ({
 		...layout,
 		productLeft,

@@ -61,10 +61,6 @@ function supportsFor(shot: Shot, subject: Subject | null): Support[] {
 	return person || set.kind === 'place' ? ['ledge', ...afloat] : [on, 'podium'];
 }
 
-function standsAside({ product, sensation }: Shot): boolean {
-	return product === 'tabletop' && sensation !== undefined && needsRoom(sensation);
-}
-
 function layOutShot(
 	shot: Shot,
 	input: SceneInput,
@@ -94,7 +90,7 @@ function layOutShot(
 		cued: cue !== null,
 		windowed: isWindowed(shot.set),
 		inset: shot.upperInset ? 'pair' : shot.inset ? (wide ? 'wide' : 'upright') : null,
-		sensation: shot.sensation && (needsRoom(shot.sensation) ? 'aside' : 'amid'),
+		surrounded: shot.sensation && needsRoom(shot.sensation),
 	});
 }
 
@@ -134,7 +130,7 @@ function planPhotoShot(shot: Shot, input: SceneInput, photo: ProductPhoto): Shot
 	const words = { lettering: letteringOf(shot, input), cue: cueOf(shot, input), support: 'none' } as const;
 	const type = layOutShot(shot, input, { ...words, subject: null });
 	const subject = subjectInPlace(photo);
-	const product = placePhoto(subject, shot.product, type.typeBottom, words.cue !== null, standsAside(shot));
+	const product = placePhoto(subject, shot.product, type.typeBottom, words.cue !== null, shot.product === 'tabletop');
 	const insets = shot.inset ? [insetBelow(product.box.y + product.box.height + BELOW_PHOTO)] : [];
 	const layout = { ...type, product, insets };
 	return {
@@ -155,7 +151,7 @@ function finished(shot: Shot, contents: Contents, layout: Layout, ledgeY: number
 	const headlineBottom = Math.ceil(layout.typeBottom);
 	const side = layout.productLeft ? 1 : -1;
 	const room = personRoom(shot, layout, ledgeY);
-	const lightX = standsAside(shot) ? TABLETOP_LIGHT_X : Math.round(room.x + room.width / 2);
+	const lightX = shot.product === 'tabletop' ? TABLETOP_LIGHT_X : Math.round(room.x + room.width / 2);
 	const options = {
 		seed: shot.direction.seed,
 		lightX,

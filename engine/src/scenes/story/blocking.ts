@@ -1,9 +1,11 @@
+import { COMPANY_ACTIONS } from '../../script/depiction';
 import { type ActionName, actionLayout, describeAction } from '../figure';
 import type { Direction } from './direction';
 
 /** From the waist up, as a share of the person's height. */
 const WIDEST_BESIDE_PRODUCT = 0.6;
 const HIGHEST_OVER_HEAD = 0.19;
+const WITH_OTHERS: ActionName[] = [...COMPANY_ACTIONS, 'sofaPetWaits', 'deskPetWaits', 'childWaits'];
 /** Their furniture and company lose nothing with their legs, and the product is in hand. */
 const CROPS_AT_THE_HIPS: ActionName[] = ['pickUp', 'setDown', 'handOver'];
 
@@ -24,4 +26,9 @@ export function suitsCloseShot(direction: Direction, action: ActionName): boolea
 export function isNarrow(direction: Direction, action: ActionName): boolean {
 	const { bounds } = actionLayout(direction.person, action, { height: 1, facing: 'left', crop: 'waistUp' });
 	return bounds.width < WIDEST_BESIDE_PRODUCT && !needsFloor(direction, action);
+}
+
+/** Someone else takes up the room that the large product would need. */
+export function isAccompanied(direction: Direction, action: ActionName): boolean {
+	return WITH_OTHERS.includes(action) && needsFloor(direction, action);
 }

@@ -1,6 +1,7 @@
 import type { LineRole } from '@adstudio/contract';
 import { itemAt } from '../../lists';
 import type { Script } from '../../script/types';
+import { needsRoom } from '../effects';
 import type { Span } from './cuts';
 
 /** What a shot is for. `life` follows the buyer, and the product is alone in `hero`, `offer`, `tabletop` and `closeUp`. */
@@ -8,15 +9,17 @@ export type Moment = 'hook' | 'life' | 'hero' | 'offer' | 'tabletop' | 'closeUp'
 
 const LAST_TRIGGER = 2;
 
-/** The spans that show the product's look and feel: those that tell of them, and always one for the label. */
+/** The spans that show the product's look and feel: always one for its label, and a table for a glass or a bowl. */
 function closeLooks(trust: Span[], script: Script): { tabletop?: Span; closeUp?: Span } {
-	const has = (part: 'sensation' | 'shows') => (span: Span) =>
-		span.lines.some(line => itemAt(script.lines, line)[part]);
-	const [first, ...later] = trust.filter(has('sensation'));
-	const others = trust.filter(span => span !== first);
-	const spare =
-		later.at(-1) ?? others.findLast(span => !has('shows')(span)) ?? others.findLast(({ half }) => half === 'second');
-	return spare ? { tabletop: first, closeUp: spare } : { closeUp: first ?? trust.at(-1) };
+	const linesOf = (span: Span) => span.lines.map(line => itemAt(script.lines, line));
+	const sensory = trust.filter(span => linesOf(span).some(({ sensation }) => sensation));
+	const tabletop = sensory.find(span => linesOf(span).some(({ sensation }) => sensation && needsRoom(sensation)));
+	const others = trust.filter(span => span !== tabletop);
+	const closeUp =
+		others.findLast(span => sensory.includes(span)) ??
+		others.findLast(span => !linesOf(span).some(({ shows }) => shows)) ??
+		others.findLast(({ half }) => half === 'second');
+	return closeUp ? { tabletop, closeUp } : { closeUp: tabletop ?? trust.at(-1) };
 }
 
 export function momentsOf(spans: Span[], script: Script): Moment[] {

@@ -16,20 +16,29 @@ export interface Poster {
 	seconds: number;
 }
 
-function worthOf({ moment, person, product, direction }: Shot): number {
-	if (moment === 'hook' || moment === 'loop') {
-		return moment === 'hook' ? 10 : 0;
-	}
+/** What each scene's thumbnail should tell, so that the six tell the story. */
+const TELLING: ((shot: Shot) => boolean)[] = [
+	({ moment }) => moment === 'hook',
+	({ moment, person }) => moment === 'life' && person !== null,
+	({ beat, moment }) => beat === 'Vision Reframe' && moment === 'life',
+	({ moment }) => moment === 'tabletop',
+	({ moment }) => moment === 'closeUp',
+	({ beat, moment }) => beat === 'Hard Identity CTA' && moment === 'life',
+];
+
+function worthOf(shot: Shot, index: number): number {
+	const { moment, person, product, direction } = shot;
 	const pack = person && featuresProduct(direction.person, person.action);
-	const shown = product || pack === 'held' ? 2.5 : pack ? 1.5 : 0;
-	return shown + (person ? 1.5 : product === 'tabletop' ? 3.5 : 0);
+	const shown = product || pack === 'held' ? 2 : pack ? 1 : 0;
+	const seen = moment === 'loop' ? 0 : shown + (person ? 1.5 : 0);
+	return seen + (itemAt(TELLING, index - 1)(shot) ? (person ? 2 : 5) : 0) + (moment === 'hook' ? 5 : 0);
 }
 
 /** The frames of a shot that could stand for its scene, and how well: best is a whole sentence over buyer and product. */
 function candidates(shot: Shot, input: SceneInput, from: number, to: number): (Poster & { worth: number })[] {
 	const [start, end] = [Math.max(from, shot.startSec), Math.min(to, shot.endSec) - BEFORE_CUT_SECONDS];
 	const isBorrowed = end - start < (shot.endSec - shot.startSec) * 0.45;
-	const seen = worthOf(shot) + Math.min(1, end - start) - (isBorrowed ? BORROWED : 0);
+	const seen = worthOf(shot, input.index) + Math.min(1, end - start) - (isBorrowed ? BORROWED : 0);
 	const plain = { shot, seconds: Math.max(end, (start + end + BEFORE_CUT_SECONDS) / 2), worth: seen };
 	const titled = letteringOf(shot, input).flatMap(({ title, before, later }, position, lines) => {
 		const gone = Math.min(later.words[0]?.startSec ?? Infinity, lines[position + 1]?.startSec ?? Infinity);

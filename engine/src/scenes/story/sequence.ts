@@ -1,6 +1,6 @@
 import { itemAt, nth } from '../../lists';
 import { describeAction } from '../figure';
-import { isNarrow } from './blocking';
+import { isAccompanied, isNarrow } from './blocking';
 import type { Direction } from './direction';
 import { openingOf } from './openings';
 import type { Setup } from './setups';
@@ -8,10 +8,8 @@ import { type Passage, type Sight, sightsOf } from './sights';
 import { Stager } from './stager';
 import type { Subject } from './subject';
 
-/** After this many shots without it, the product comes back, in any shot but one with friends. */
+/** After this many shots without it, the product comes back, in any shot but one with company. */
 const LONGEST_ABSENCE = 3;
-/** After this many shots of the two side by side, the person has the frame. */
-const MOST_SHARED = 2;
 
 interface Context {
 	earlier: Setup[];
@@ -29,11 +27,12 @@ function lifeShot(stager: Stager, sight: Sight, { earlier, named, isVision }: Co
 	if (stager.features(action) === 'held') {
 		return stager.holding(sight, staging);
 	}
-	const { company } = describeAction(action);
+	const company = isAccompanied(direction, action);
 	const showsProduct = ({ product, person }: Setup) => product || (person && stager.features(person.action));
 	const absence = earlier.length - 1 - earlier.findLastIndex(showsProduct);
-	const essential = named || (absence >= LONGEST_ABSENCE && !company);
-	const isCrowded = company || earlier.slice(-MOST_SHARED).every(({ product }) => product === 'paired');
+	const essential = !company && (named || absence >= LONGEST_ABSENCE);
+	const isCrowded =
+		company || earlier.slice(-direction.treatment.mostShared).every(({ product }) => product === 'paired');
 	// With no cut-out, the two can share a frame only as small pictures, so they seldom do.
 	const welcome = pack
 		? !isCrowded && (pack.posture !== 'floats' || stager.suitsBackdrop(action))

@@ -2,7 +2,7 @@ import { nth } from '../../lists';
 import type { Sensation } from '../../script/depiction';
 import { type ActionName, describeAction, featuresProduct } from '../figure';
 import type { PlaceName, SetDesign } from '../sets';
-import { isNarrow, needsFloor, suitsCloseShot } from './blocking';
+import { isAccompanied, isNarrow, needsFloor, suitsCloseShot } from './blocking';
 import type { Direction } from './direction';
 import { backdropAt, drabBackdrop, placeSet } from './locations';
 import type { Setup } from './setups';
@@ -65,7 +65,8 @@ export class Stager {
 			swapped: count % 2 === 1,
 		};
 		// From the second of these shots, the product waits in the foreground, the only thing in colour.
-		const waits = count > 0 && this.pack && !direction.isBodily && setup.set.kind !== 'page';
+		const hasRoom = setup.set.kind !== 'page' && !isAccompanied(direction, sight.action);
+		const waits = count > 0 && this.pack && !direction.isBodily && hasRoom;
 		const fallbacks = [{ product: null, near: false }];
 		return waits ? { ...setup, product: 'paired', on: 'ledge', near: true, fallbacks } : { ...setup, product: null };
 	}

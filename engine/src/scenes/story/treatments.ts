@@ -39,6 +39,8 @@ export interface Treatment {
 	today: Staging[];
 	alone: Staging[];
 	together: Staging[];
+	/** After this many shots of the buyer beside the large product, they have the frame. */
+	mostShared: number;
 	/** The border of an inset. */
 	mount: 'keyline' | 'arch' | 'bold' | 'tube' | 'instant' | 'skewed' | 'rounded';
 	/** What a product that can stand may be put on. Otherwise it is laid on the page like any other shape. */
@@ -61,6 +63,7 @@ export const TREATMENTS = {
 		today: ['backdrop'],
 		alone: ['place', 'backdrop'],
 		together: ['backdrop', 'place'],
+		mostShared: 2,
 		mount: 'keyline',
 		supports: ['ledge', 'podium'],
 	},
@@ -78,6 +81,7 @@ export const TREATMENTS = {
 		today: ['place', 'backdrop'],
 		alone: ['place', 'backdrop', 'place'],
 		together: ['backdrop', 'place', 'place'],
+		mostShared: 1,
 		mount: 'keyline',
 		supports: ['ledge'],
 	},
@@ -95,6 +99,7 @@ export const TREATMENTS = {
 		today: ['place', 'backdrop'],
 		alone: ['place', 'inset', 'backdrop'],
 		together: ['backdrop', 'place', 'inset'],
+		mostShared: 1,
 		mount: 'arch',
 		supports: ['podium'],
 		material: 'marble',
@@ -113,6 +118,7 @@ export const TREATMENTS = {
 		today: ['backdrop', 'place'],
 		alone: ['backdrop', 'place'],
 		together: ['backdrop', 'place'],
+		mostShared: 2,
 		mount: 'bold',
 		supports: ['ledge', 'podium'],
 		material: 'polished',
@@ -130,6 +136,7 @@ export const TREATMENTS = {
 		today: ['place', 'backdrop'],
 		alone: ['place', 'backdrop'],
 		together: ['backdrop', 'place'],
+		mostShared: 2,
 		mount: 'skewed',
 		supports: [],
 	},
@@ -147,6 +154,7 @@ export const TREATMENTS = {
 		today: ['place'],
 		alone: ['place', 'backdrop'],
 		together: ['backdrop', 'place'],
+		mostShared: 1,
 		mount: 'tube',
 		supports: ['ledge'],
 		material: 'polished',
@@ -165,6 +173,7 @@ export const TREATMENTS = {
 		today: ['inset'],
 		alone: ['inset', 'place'],
 		together: ['inset', 'backdrop', 'place'],
+		mostShared: 1,
 		mount: 'instant',
 		supports: [],
 	},
@@ -182,6 +191,7 @@ export const TREATMENTS = {
 		today: ['place'],
 		alone: ['place', 'backdrop'],
 		together: ['backdrop', 'place'],
+		mostShared: 2,
 		mount: 'rounded',
 		supports: ['ledge', 'podium'],
 		material: 'marble',
