@@ -6,7 +6,6 @@ import { LEAD_SECONDS } from './cuts';
 import { isCloseUp } from './setups';
 import type { Shot } from './storyboard';
 
-const LONGEST_PUNCH = 4;
 const CUES = ['find it here', 'see the tag', 'down here'];
 /** More words than this after a headline would not fit the one row below it. */
 const MOST_TRAILING = 5;
@@ -37,6 +36,10 @@ export interface Cue {
 	startSec: number;
 }
 
+function countOf(words = ''): number {
+	return words ? words.split(' ').length : 0;
+}
+
 /** The position of the word at which a punch begins, or -1. */
 function punchPosition(punch: string, words: readonly string[]): number {
 	return words.findIndex(
@@ -44,14 +47,15 @@ function punchPosition(punch: string, words: readonly string[]): number {
 	);
 }
 
-/** All of a text as a headline, loud from its punch on, or else in its last words. */
-export function spelledOut({ text, headline }: Pick<TimedLine, 'text' | 'headline'>): Headline {
+/** All of a text as a headline, loud in its punch, or else in its last words. */
+export function spelledOut({ text, headline }: Pick<TimedLine, 'text' | 'headline'>): SpelledOut {
 	const words = text.split(' ');
-	const start = headline ? punchPosition(headline.punch, words) : -1;
-	const fromPunch = start >= 0 && words.length - start <= LONGEST_PUNCH ? start : Math.max(0, words.length - 2);
-	// The loud part never runs across the end of a sentence.
-	const split = Math.max(fromPunch, words.slice(0, -1).findLastIndex(word => /[.?!]$/.test(word)) + 1);
-	return { lead: words.slice(0, split).join(' '), punch: words.slice(split).join(' ') };
+	const marked = headline ? punchPosition(headline.punch, words) : -1;
+	// The last words never run across the end of a sentence.
+	const ending = Math.max(words.length - 2, words.slice(0, -1).findLastIndex(word => /[.?!]$/.test(word)) + 1);
+	const [start, end] = headline && marked >= 0 ? [marked, marked + countOf(headline.punch)] : [ending, words.length];
+	const part = (from: number, to?: number) => words.slice(from, to).join(' ');
+	return { lead: part(0, start), punch: part(start, end), tail: part(end) };
 }
 
 export function identityHeadline({ identity, identityPunch }: Pick<Buyer, 'identity' | 'identityPunch'>): SpelledOut {
@@ -77,15 +81,17 @@ export function cueOf(shot: Shot, { lines }: SceneInput): Cue | null {
 }
 
 /** A headline that would break inside the product's name has all of the name as its punch. */
-function keepingName(headline: Headline, name: string): Headline {
+function keepingName(headline: SpelledOut, name: string): SpelledOut {
 	const words = `${headline.lead} ${headline.punch}`.trim().split(' ');
 	const start = name ? punchPosition(name, words) : -1;
 	const leadWords = words.length - headline.punch.split(' ').length;
 	const broken = start >= 0 && start < leadWords && start + name.split(' ').length > leadWords;
-	return broken ? { lead: words.slice(0, start).join(' '), punch: words.slice(start).join(' ') } : headline;
+	return broken
+		? { ...headline, lead: words.slice(0, start).join(' '), punch: words.slice(start).join(' ') }
+		: headline;
 }
 
-function headlineOf(shot: Shot, line: TimedLine, input: SceneInput): Headline | null {
+function headlineOf(shot: Shot, line: TimedLine, input: SceneInput): SpelledOut | null {
 	const { buyer, displayName } = input.script;
 	if (isBookend(shot, input)) {
 		return keepingName(spelledOut(line), displayName);
@@ -99,7 +105,7 @@ function headlineOf(shot: Shot, line: TimedLine, input: SceneInput): Headline | 
 	return bare || !line.headline ? null : keepingName(line.headline, displayName);
 }
 
-function letter(line: TimedLine, headline: Headline | null): Lettered {
+function letter(line: TimedLine, headline: SpelledOut | null): Lettered {
 	const startSec = line.startSec - LEAD_SECONDS;
 	const words = line.words.map(word => word.text);
 	const part = (from: number, to?: number) => ({ ...line, words: line.words.slice(from, to) });
@@ -120,7 +126,7 @@ function letter(line: TimedLine, headline: Headline | null): Lettered {
 	const first = lead < 0 ? punch : lead;
 	const said = (position: number) => itemAt(line.words, position).startSec - LEAD_SECONDS;
 	const title = { ...headline, startSec: said(first), hitSec: said(punch) };
-	const end = punch + headline.punch.split(' ').length;
+	const end = punch + countOf(headline.punch) + countOf(headline.tail);
 	// Only words that carry the headline on go under it. The end of another sentence would misread there.
 	const pause = words.findIndex((word, position) => position >= end - 1 && /[.?!]$/.test(word)) + 1;
 	const resumes =

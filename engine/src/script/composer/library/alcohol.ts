@@ -70,7 +70,7 @@ export const alcohol: Shelf = {
 			command: 'Get *invited back*.',
 			loopBack: '*Empty-handed*? Not you.',
 			shots: {
-				hook: ['showProduct', 'hall', 'dusk'],
+				hook: ['raiseGlass', 'dining', 'sunset'],
 				moment: [
 					['sofaScroll', 'lounge', 'day'],
 					['sofaText', 'lounge', 'day'],

@@ -62,7 +62,7 @@ export const audio: Shelf = {
 			introduction: 'Turn up *{name}*, tagged below, and make one move.',
 			picture: 'Then {this} kick{s} in, and your *shoulders move*.',
 			turn: 'And by the second chorus?',
-			reveal: "It's a full routine, with a spin. You didn't know you had *a spin*.",
+			reveal: "It's a full routine, big finish included. Who knew you had *a spin*?",
 			urgency: "Your song's been *waiting all day*.",
 			recall: 'So, that one move?',
 			answer: 'Press play, and *shut your eyes*.',

@@ -11,7 +11,7 @@ export const bags: Shelf = {
 			identity: 'the one who *has it together*',
 			ritual: 'slowMorning',
 			hooks: [
-				"*Keys, phone, wallet*. Which one's missing this morning?",
+				"Which one's missing this morning? *Keys, phone, wallet*?",
 				'Still hunting for *keys, phone, wallet*?',
 				'Give your *keys, phone, wallet* one home.',
 			],

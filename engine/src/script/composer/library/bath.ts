@@ -53,7 +53,7 @@ export const bath: Shelf = {
 			identity: 'the shower *headliner*',
 			ritual: 'slowMorning',
 			hooks: [
-				'Your *shower concert* deserves a better supporting act.',
+				'Get a better supporting act for your *shower concert*.',
 				"How's your *shower concert* going?",
 				'Upgrade your *shower concert*.',
 			],

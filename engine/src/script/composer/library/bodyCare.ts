@@ -50,7 +50,7 @@ export const bodyCare: Shelf = {
 			},
 		},
 		{
-			identity: 'the *unhurried* one',
+			identity: 'the *unhurried one*',
 			ritual: 'slowMorning',
 			hooks: [
 				'The nicest part of a shower is the *two minutes* after.',
@@ -179,7 +179,7 @@ export const bodyCare: Shelf = {
 			identity: 'the one with *their feet up*',
 			ritual: 'windDown',
 			hooks: [
-				'*Your legs* carried you all day. Did you say thanks?',
+				'They carried you all day. Did you thank *your legs*?',
 				'Have you thanked *your legs* yet?',
 				'Tonight, say thanks to *your legs*.',
 			],

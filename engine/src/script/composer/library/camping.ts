@@ -111,7 +111,7 @@ export const camping: Shelf = {
 			command: 'Be *the ringleader*.',
 			loopBack: 'Enjoy *that camping trip*.',
 			shots: {
-				hook: ['showProduct', 'campsite', 'sunset'],
+				hook: ['hike', 'forest', 'sunset'],
 				moment: [
 					['sofaText', 'den', 'day'],
 					['standScroll', 'den', 'day'],

@@ -153,7 +153,7 @@ export const car: Shelf = {
 			command: 'Be *a good owner*.',
 			loopBack: '*Favor* returned.',
 			shots: {
-				hook: ['showProduct', 'workshop', 'day'],
+				hook: ['carKeys', 'suburb', 'day'],
 				moment: [
 					['rushOut', 'suburb', 'morning'],
 					['rummage', 'suburb', 'morning'],

@@ -92,7 +92,7 @@ export const cleaning: Shelf = {
 			},
 		},
 		{
-			identity: 'the *star* of the show',
+			identity: 'the one *worth filming*',
 			ritual: 'homeKeeper',
 			hooks: [
 				"You'll watch strangers clean for an hour. Now it's *your turn*.",

@@ -153,7 +153,7 @@ export const coldDrinks: Shelf = {
 			command: 'Be *the meeting place*.',
 			loopBack: 'Now open *your fridge*.',
 			shots: {
-				hook: ['showProduct', 'kitchen', 'sunset'],
+				hook: ['pour', 'kitchen', 'sunset'],
 				moment: [
 					['sofaText', 'lounge', 'day'],
 					['sofaScroll', 'lounge', 'day'],
@@ -179,7 +179,7 @@ export const coldDrinks: Shelf = {
 			identity: 'the one who *gets some sun*',
 			ritual: 'breakTaker',
 			hooks: [
-				"It's *sunny out*, and you're drinking yesterday's water.",
+				"You're drinking yesterday's water, and it's *sunny out*.",
 				'Is it *sunny out* again, without you?',
 				"It's *sunny out*. Take a drink outside.",
 			],

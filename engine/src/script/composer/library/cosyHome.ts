@@ -95,7 +95,7 @@ export const cosyHome: Shelf = {
 			identity: 'the one who *reads before bed*',
 			ritual: 'windDown',
 			hooks: [
-				'That book *by your bed* is just waiting for a cozy night.',
+				"One cozy night, and you'd read that book *by your bed*.",
 				'Is that book still unread *by your bed*?',
 				'Get cozy, and read the book *by your bed*.',
 			],

@@ -11,7 +11,7 @@ export const deskTech: Shelf = {
 			identity: 'the one with *the setup*',
 			ritual: 'deskFocus',
 			hooks: [
-				'Is your *desk setup* just a pile with a screen on top?',
+				'Is a pile with a screen on top your whole *desk setup*?',
 				'Still living with the same *desk setup*?',
 				'Finish your *desk setup* this week.',
 			],
@@ -27,7 +27,7 @@ export const deskTech: Shelf = {
 			command: 'Own *your desk*.',
 			loopBack: "Now that's a *desk setup*.",
 			shots: {
-				hook: ['showProduct', 'study', 'morning'],
+				hook: ['mug', 'study', 'morning'],
 				moment: [
 					['deskOverwhelmed', 'study', 'day'],
 					['deskHunch', 'study', 'day'],
@@ -95,7 +95,7 @@ export const deskTech: Shelf = {
 			identity: 'the one with a *side project*',
 			ritual: 'deskFocus',
 			hooks: [
-				'That *big idea* of yours needs a desk to happen at.',
+				'You could use a proper desk for that *big idea* of yours.',
 				'Does your *big idea* still need a desk?',
 				'Set up a desk for your *big idea*.',
 			],

@@ -179,7 +179,7 @@ export const drinkware: Shelf = {
 			identity: 'the one who *walks at dawn*',
 			ritual: 'earlyRiser',
 			hooks: [
-				'A *sunrise walk* takes shoes, some water, and you, upright.',
+				"Shoes, some water, and you, upright. That's a *sunrise walk*.",
 				'Still planning that *sunrise walk*?',
 				'Fill up for a *sunrise walk*.',
 			],

@@ -138,7 +138,7 @@ export const faceCare: Shelf = {
 			identity: 'the one with a *home spa*',
 			ritual: 'windDown',
 			hooks: [
-				"There's *a tiny spa* in your home. It's the bathroom sink.",
+				"Look again at your bathroom sink. It's *a tiny spa*.",
 				'Still wish you had *a tiny spa* at home?',
 				'Turn your sink into *a tiny spa*.',
 			],

@@ -177,7 +177,7 @@ export const fragrance: Shelf = {
 			},
 		},
 		{
-			identity: 'the *quietly memorable* one',
+			identity: 'the quietly *memorable one*',
 			ritual: 'eveningOut',
 			hooks: [
 				'With the right scent, you can whisper and still *get noticed*.',

@@ -176,7 +176,7 @@ export const garden: Shelf = {
 			},
 		},
 		{
-			identity: 'the *patient* one',
+			identity: 'the *patient one*',
 			ritual: 'gardener',
 			hooks: [
 				'Plants are the one hobby with no *notifications*.',

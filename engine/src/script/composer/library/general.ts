@@ -96,7 +96,7 @@ export const general: Shelf = {
 			identity: 'the one who *gets it done*',
 			ritual: 'selfAssured',
 			hooks: [
-				'Your *someday list* of things to get is pretty long, huh?',
+				'How many things to get are on your *someday list* by now?',
 				'Is this still on your *someday list*?',
 				'Cross one thing off your *someday list*.',
 			],
@@ -180,7 +180,7 @@ export const general: Shelf = {
 			identity: 'the one who goes *on instinct*',
 			ritual: 'selfAssured',
 			hooks: [
-				'Are you *overthinking* one very small purchase right now?',
+				"Is there one very small purchase you're *overthinking*?",
 				'Still *overthinking* that one purchase?',
 				'Stop *overthinking* this one purchase.',
 			],

@@ -137,7 +137,7 @@ export const hairStyling: Shelf = {
 			identity: 'the one with the *home salon*',
 			ritual: 'slowMorning',
 			hooks: [
-				'You know that *salon walk*, right after you get your hair done?',
+				'Right after you get your hair done, you do that *salon walk*.',
 				'Miss that *salon walk* after a blowout?',
 				'Do the *salon walk* from your own bathroom.',
 			],

@@ -50,7 +50,7 @@ export const hiking: Shelf = {
 			},
 		},
 		{
-			identity: 'the *unreachable* one',
+			identity: 'the *unreachable one*',
 			ritual: 'hiker',
 			hooks: [
 				'The nicest two words on any hike? *No signal*.',

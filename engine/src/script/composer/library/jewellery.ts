@@ -11,7 +11,7 @@ export const jewellery: Shelf = {
 			identity: 'the one with a *signature piece*',
 			ritual: 'cityWalker',
 			hooks: [
-				'The *smallest thing* you wear gets the most compliments.',
+				'In any outfit, the compliments go to the *smallest thing*.',
 				'Is your outfit missing the *smallest thing*?',
 				'Finish your outfit with the *smallest thing*.',
 			],

@@ -134,7 +134,7 @@ export const kitchenTools: Shelf = {
 			},
 		},
 		{
-			identity: 'the *star* of the kitchen',
+			identity: 'the *kitchen star*',
 			ritual: 'cook',
 			hooks: [
 				"You've watched a lot of *cooking videos* for someone ordering in.",

@@ -28,7 +28,7 @@ export const laundry: Shelf = {
 			command: 'Be *all caught up*.',
 			loopBack: 'So long, *laundry chair*.',
 			shots: {
-				hook: ['showProduct', 'bedroom', 'day'],
+				hook: ['freshTowel', 'bedroom', 'day'],
 				moment: [
 					['choresSlump', 'bedroom', 'dusk'],
 					['chairPile', 'bedroom', 'dusk'],
@@ -96,7 +96,7 @@ export const laundry: Shelf = {
 			identity: 'the one whose favorite is *always ready*',
 			ritual: 'cityWalker',
 			hooks: [
-				'Why is your *favorite shirt* always in the wash when you need it?',
+				"What's always in the wash when you need it? Your *favorite shirt*.",
 				'Is your *favorite shirt* in the wash again?',
 				'Get your *favorite shirt* out of the laundry.',
 			],
@@ -154,7 +154,7 @@ export const laundry: Shelf = {
 			command: 'Be the one who *folds*.',
 			loopBack: 'Told you. *The good chore*.',
 			shots: {
-				hook: ['showProduct', 'utility', 'morning'],
+				hook: ['headphoneDance', 'utility', 'morning'],
 				moment: [
 					['choresSlump', 'lounge', 'dusk'],
 					['sofaSlump', 'lounge', 'night'],

@@ -95,7 +95,7 @@ export const making: Shelf = {
 			identity: 'the one who *fills the page*',
 			ritual: 'maker',
 			hooks: [
-				"That *blank page* isn't judging you. It's only paper.",
+				"It's only paper. Why be scared of a *blank page*?",
 				'Is that *blank page* still winning?',
 				"It's time to beat that *blank page*.",
 			],

@@ -176,7 +176,7 @@ export const nails: Shelf = {
 			},
 		},
 		{
-			identity: 'the *polished* one',
+			identity: 'the *polished one*',
 			ritual: 'slowMorning',
 			hooks: [
 				'You see *your nails* more often than your own face.',

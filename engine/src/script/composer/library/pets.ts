@@ -95,7 +95,7 @@ export const pets: Shelf = {
 			identity: 'the *good roommate*',
 			ritual: 'petCompanion',
 			hooks: [
-				'Your furry *roommate* pays no rent and deserves nice things.',
+				'No rent, no chores, and still your favorite furry *roommate*.',
 				"How's your {pet}, the freeloading *roommate*?",
 				'Spoil your {pet}, the freeloading *roommate*.',
 			],
@@ -134,7 +134,7 @@ export const pets: Shelf = {
 			},
 		},
 		{
-			identity: 'the *highlight* of their day',
+			identity: 'the *daily highlight*',
 			ritual: 'petCompanion',
 			hooks: [
 				'You have work and friends. Your {pet} *just has you*.',
@@ -176,7 +176,7 @@ export const pets: Shelf = {
 			},
 		},
 		{
-			identity: 'the *generous* one',
+			identity: 'the *generous one*',
 			ritual: 'petCompanion',
 			hooks: [
 				'When did your {pet} last get *a present* for no reason?',

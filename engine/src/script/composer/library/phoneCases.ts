@@ -111,7 +111,7 @@ export const phoneCases: Shelf = {
 			command: 'Stand *out*.',
 			loopBack: "Now you know *which one's yours*.",
 			shots: {
-				hook: ['showProduct', 'dining', 'dusk'],
+				hook: ['takePhoto', 'terrace', 'dusk'],
 				moment: [
 					['sofaScroll', 'lounge', 'day'],
 					['sofaText', 'lounge', 'day'],

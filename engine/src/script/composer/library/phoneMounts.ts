@@ -54,7 +54,7 @@ export const phoneMounts: Shelf = {
 			identity: 'the *organized driver*',
 			ritual: 'driver',
 			hooks: [
-				'Your *cup holder* was never meant to hold a phone.',
+				'Your phone was never meant to live in the *cup holder*.',
 				'Phone still living in your *cup holder*?',
 				'Get your phone out of the *cup holder*.',
 			],
@@ -96,7 +96,7 @@ export const phoneMounts: Shelf = {
 			identity: 'the *road trip captain*',
 			ritual: 'driver',
 			hooks: [
-				'Every *road trip* has a passenger stuck holding the map.',
+				'Who gets stuck holding the map on every *road trip*?',
 				'Is a friend still your *road trip* map holder?',
 				'Mount the map before your *road trip*.',
 			],

@@ -95,7 +95,7 @@ export const planning: Shelf = {
 			identity: 'the one who is *ready for Monday*',
 			ritual: 'deskFocus',
 			hooks: [
-				"Does *Monday* keep taking you by surprise? It's weekly, you know.",
+				'It comes every week. So why are you surprised by *Monday*?',
 				'Did *Monday* catch you without a plan again?',
 				'Get your plan on paper before *Monday*.',
 			],
@@ -179,7 +179,7 @@ export const planning: Shelf = {
 			identity: 'the one who *remembers*',
 			ritual: 'deskFocus',
 			hooks: [
-				'How many *sticky notes* and scraps is your life written on?',
+				'Is your whole life written on scraps and *sticky notes*?',
 				'Is your life still on scraps and *sticky notes*?',
 				'Get your life off those *sticky notes*.',
 			],

@@ -179,7 +179,7 @@ export const running: Shelf = {
 			identity: 'the one who *runs to think*',
 			ritual: 'runner',
 			hooks: [
-				'Your next *good idea* is about a two-mile run from here.',
+				"You're about a two-mile run from your next *good idea*.",
 				'Still short of a *good idea*? Go for a run.',
 				'Go for a run, and find a *good idea*.',
 			],

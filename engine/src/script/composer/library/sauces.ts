@@ -95,7 +95,7 @@ export const sauces: Shelf = {
 			identity: 'the one who *rescues leftovers*',
 			ritual: 'cook',
 			hooks: [
-				'Those *sad leftovers* in your fridge deserve a second chance.',
+				'Open the fridge. Give a second chance to those *sad leftovers*.',
 				'Still ignoring those *sad leftovers*?',
 				'Rescue your *sad leftovers* tonight.',
 			],
@@ -137,7 +137,7 @@ export const sauces: Shelf = {
 			identity: 'the *improviser*',
 			ritual: 'cook',
 			hooks: [
-				"There's *nothing to eat* in your kitchen? Let's look again.",
+				"A whole kitchen, and *nothing to eat*? Let's look again.",
 				"Still saying there's *nothing to eat*?",
 				"Stop saying there's *nothing to eat*.",
 			],

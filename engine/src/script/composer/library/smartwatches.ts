@@ -12,7 +12,7 @@ export const smartwatches: Shelf = {
 			identity: 'the one who *takes the walk*',
 			ritual: 'breakTaker',
 			hooks: [
-				'How many *steps* have you taken today? The fridge counts.',
+				'Counting trips to the fridge, how many *steps* today?',
 				'Still have no idea how many *steps* you take?',
 				'Start counting your *steps* today.',
 			],

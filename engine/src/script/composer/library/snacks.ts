@@ -11,7 +11,7 @@ export const snacks: Shelf = {
 			identity: 'the one who takes a *snack break*',
 			ritual: 'breakTaker',
 			hooks: [
-				'Do *your snacks* vanish while you type? Every time?',
+				'Every time you type, do *your snacks* just vanish?',
 				'Are *your snacks* still vanishing while you type?',
 				'Take *your snacks* away from the keyboard.',
 			],

@@ -27,7 +27,7 @@ export const storage: Shelf = {
 			command: 'Know *where things are*.',
 			loopBack: 'No more *looking for stuff*.',
 			shots: {
-				hook: ['showProduct', 'study', 'morning'],
+				hook: ['standTall', 'loft', 'morning'],
 				moment: [
 					['choresSlump', 'lounge', 'morning'],
 					['rummage', 'hall', 'morning'],
@@ -99,7 +99,7 @@ export const storage: Shelf = {
 				"Still can't see the top of *that table*?",
 				'Dig out the top of *that table*.',
 			],
-			moment: 'You move the pile to the chair, then slump next to *the pile*.',
+			moment: 'You move the pile to the chair, then slump *right beside it*.',
 			question: 'Why does clutter *come back*?',
 			introduction: "Here's a hint. It's missing *{name}*, tagged below.",
 			picture: 'Imagine sunlight on *a bare table*, and {this} nearby.',

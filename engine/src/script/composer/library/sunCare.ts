@@ -137,7 +137,7 @@ export const sunCare: Shelf = {
 			identity: 'the one who is *out all day*',
 			ritual: 'hiker',
 			hooks: [
-				"It's a *beautiful day*. Are you watching it through glass?",
+				'Why are you looking through glass at such a *beautiful day*?',
 				'Another *beautiful day*, spent indoors?',
 				'Spend the next *beautiful day* outside.',
 			],

@@ -28,7 +28,7 @@ export const supplements: Shelf = {
 			command: 'Be the one who *keeps it up*.',
 			loopBack: 'See you *past Thursday*.',
 			shots: {
-				hook: ['showProduct', 'kitchen', 'morning'],
+				hook: ['stretch', 'kitchen', 'morning'],
 				moment: [
 					['rummage', 'station', 'dawn'],
 					['rushOut', 'station', 'dawn'],
@@ -181,7 +181,7 @@ export const supplements: Shelf = {
 			ritual: 'traveller',
 			hooks: [
 				"You're going places. Is your supplement *coming along*?",
-				'Still traveling without your supplement *coming along*?',
+				'Is your supplement finally *coming along* this trip?',
 				"Pack a bag. Your supplement's *coming along*.",
 			],
 			moment: "You're at your desk, dreaming of a trip, with *nothing packed*[ as usual].",

@@ -11,7 +11,7 @@ export const tools: Shelf = {
 			identity: 'the one who *fixes it*',
 			ritual: 'homeKeeper',
 			hooks: [
-				"Every home has *that one job* you've been walking past for a year.",
+				"For a year now, you've been walking past *that one job*.",
 				'Still walking past *that one job* at home?',
 				'Finally fix *that one job* at home.',
 			],
@@ -69,7 +69,7 @@ export const tools: Shelf = {
 			command: 'Be the one *they call*.',
 			loopBack: 'Hello, *handy friend*.',
 			shots: {
-				hook: ['showProduct', 'workshop', 'morning'],
+				hook: ['standTall', 'workshop', 'morning'],
 				moment: [
 					['sofaText', 'lounge', 'day'],
 					['windowGaze', 'lounge', 'day'],
@@ -111,7 +111,7 @@ export const tools: Shelf = {
 			command: 'Finish *the room*.',
 			loopBack: 'Look at *that shelf*.',
 			shots: {
-				hook: ['showProduct', 'loft', 'day'],
+				hook: ['standTall', 'loft', 'day'],
 				moment: [
 					['sofaSlump', 'loft', 'night'],
 					['standScroll', 'loft', 'night'],

@@ -70,7 +70,7 @@ export const toys: Shelf = {
 			command: 'Save *the afternoon*.',
 			loopBack: "Who's *bored* now?",
 			shots: {
-				hook: ['showProduct', 'den', 'day'],
+				hook: ['childOnHip', 'den', 'day'],
 				moment: [
 					['childWaits', 'den', 'day'],
 					['windowGaze', 'den', 'day'],

@@ -51,7 +51,7 @@ export const training: Shelf = {
 			},
 		},
 		{
-			identity: 'the *consistent* one',
+			identity: 'the *consistent one*',
 			ritual: 'lifter',
 			hooks: [
 				"Waiting for *motivation* to work out? It's not coming.",
@@ -180,7 +180,7 @@ export const training: Shelf = {
 			identity: 'the one who *went anyway*',
 			ritual: 'lifter',
 			hooks: [
-				"Name one *workout* you regretted finishing. I'll wait.",
+				"When did you ever regret finishing *a workout*? I'll wait.",
 				'Talked yourself out of that *workout* again?',
 				'Stop arguing with your *workout*.',
 			],

@@ -11,7 +11,7 @@ export const travel: Shelf = {
 			identity: 'the one who *books it*',
 			ritual: 'traveller',
 			hooks: [
-				'Your *out-of-office* reply is getting dusty. So is your luggage.',
+				'Your luggage is getting dusty. So is your *out-of-office*.',
 				"Still haven't used your *out-of-office*?",
 				'Pack a bag. Write the *out-of-office*.',
 			],
@@ -179,7 +179,7 @@ export const travel: Shelf = {
 			identity: 'the one who *goes far*',
 			ritual: 'traveller',
 			hooks: [
-				"*Your passport* called. It's wondering if you're okay.",
+				"Guess who's wondering if you're okay? *Your passport*.",
 				'*Your passport* is still in that drawer.',
 				'Get *your passport* out of the drawer.',
 			],

@@ -69,7 +69,7 @@ export const wallets: Shelf = {
 			command: 'Be *the generous one*.',
 			loopBack: 'Leave it *on the table*.',
 			shots: {
-				hook: ['showProduct', 'cafe', 'dusk'],
+				hook: ['inJacket', 'cafe', 'dusk'],
 				moment: [
 					['sofaText', 'lounge', 'day'],
 					['sofaSlump', 'lounge', 'day'],
@@ -95,7 +95,7 @@ export const wallets: Shelf = {
 			identity: 'the one who *leaves on time*',
 			ritual: 'slowMorning',
 			hooks: [
-				"*Where's my wallet*? How often do you say that in a week?",
+				"How many times a week do you say, *where's my wallet*?",
 				"Still asking, *where's my wallet*?",
 				"Stop asking, *where's my wallet*?",
 			],

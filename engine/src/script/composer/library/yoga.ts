@@ -176,7 +176,7 @@ export const yoga: Shelf = {
 			},
 		},
 		{
-			identity: 'the *still* one',
+			identity: 'the *still one*',
 			ritual: 'yoga',
 			hooks: [
 				"When did you last hear *yourself breathe*? Yoga's good for that.",
