@@ -24,10 +24,6 @@ export function boundsOf(points: Iterable<Point>): Box {
 	return { x: left, y: top, width: right - left, height: bottom - top };
 }
 
-export function enclose(...boxes: Box[]): Box {
-	return boundsOf(boxes.flatMap(box => [box, { x: box.x + box.width, y: box.y + box.height }]));
-}
-
 /** A box on a grid that was stretched over `area`, in the units of `area`. */
 export function placeIn(area: Box, grid: Size, box: Box): Box {
 	const across = area.width / grid.width;

@@ -1,10 +1,10 @@
 import { join } from 'node:path';
 import sharp from 'sharp';
 import { newAssetName } from '../assetName';
-import type { Box } from '../geometry';
+import { type Box, enclose } from '../geometry';
 import type { AdBrief } from '../brief';
 import type { EngineSettings } from '../settings';
-import { boundsOf, enclose, grow, placeIn, wholeOf } from './boxes';
+import { boundsOf, grow, placeIn, wholeOf } from './boxes';
 import { readColours } from './colours';
 import { cutOut, type Finding } from './cutout/cutOut';
 import type { Doubt } from './cutout/doubts';

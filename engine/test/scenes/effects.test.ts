@@ -1,11 +1,11 @@
 import { describe, expect, it } from 'vitest';
+import { grown } from '../../src/geometry';
 import { visibleEdges } from '../../src/render/compositor';
 import { EFFECTS, stageEffect } from '../../src/scenes/effects';
 import { namedLiquid } from '../../src/scenes/effects/liquids';
 import { PRODUCT_PLAY } from '../../src/scenes/shot/placement';
 import { planShot } from '../../src/scenes/shot/plan';
 import { shotFilm } from '../../src/scenes/shot/shot';
-import { grown } from '../../src/scenes/story/subject';
 import { ARROW_BOX } from '../../src/scenes/zones';
 import { adInputs, adShots, drawsOf, TREATED, UNCUT_PRODUCT } from './fixtures';
 

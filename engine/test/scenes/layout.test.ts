@@ -1,10 +1,11 @@
 import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
+import { grown } from '../../src/geometry';
 import { FRAME } from '../../src/render/frame';
 import { layOut } from '../../src/scenes/shot/layout';
 import { placePhoto } from '../../src/scenes/shot/photoShot';
 import { PRODUCT_PLAY } from '../../src/scenes/shot/placement';
-import { grown, subjectInPlace, subjectOf } from '../../src/scenes/story/subject';
+import { subjectInPlace, subjectOf } from '../../src/scenes/story/subject';
 import { TREATMENTS } from '../../src/scenes/story/treatments';
 import { ARROW_BOX, BUTTON_RAIL, CUE_BOX, DISCLOSURE_BOX, SAFE_ZONE } from '../../src/scenes/zones';
 

@@ -1,5 +1,5 @@
-import { type Box, clamp } from '../../geometry';
-import { enclose, grow, placeIn, wholeOf } from '../boxes';
+import { type Box, clamp, enclose } from '../../geometry';
+import { grow, placeIn, wholeOf } from '../boxes';
 import { cellCentre, cellsOf, type Field, hullOf, isOnBorder, maskOf, type Patch, regionsOf, resample } from '../field';
 import type { CutoutModels } from '../models';
 import { type Picture, viewOf } from '../picture';

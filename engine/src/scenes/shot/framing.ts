@@ -1,4 +1,4 @@
-import { type Box, clamp } from '../../geometry';
+import { type Box, clamp, grown } from '../../geometry';
 import { FRAME } from '../../render/frame';
 import {
 	type ActionLayout,
@@ -11,7 +11,6 @@ import {
 import { hasFloor, isWindowed } from '../sets';
 import { needsFloor } from '../story/blocking';
 import type { Shot } from '../story/storyboard';
-import { grown } from '../story/subject';
 import { FLOOR_Y } from '../zones';
 import type { Layout } from './layout';
 

@@ -1,5 +1,5 @@
 // The product's own photo in the buyer's hand or on their table.
-import type { Box } from '../../geometry';
+import { type Box, grown } from '../../geometry';
 import type { Draw } from '../../render/frame';
 import {
 	type ActionName,
@@ -14,7 +14,6 @@ import { packsSeen, type SeenPack } from '../figure/picture';
 import { steps } from '../figure/space';
 import { glow } from '../paint/brush';
 import { painted } from '../paint/picture';
-import { grown } from '../story/subject';
 import type { SceneInput } from '../types';
 import { shifted } from './camera';
 import { boxOf, packPictures } from './packPicture';

@@ -1,5 +1,6 @@
 import { easeExpOut } from 'd3-ease';
 
+import { enclose, grown } from '../../geometry';
 import type { Draw } from '../../render/frame';
 
 import { pointerDraw } from '../effects';
@@ -17,7 +18,6 @@ import { CUE_BOX, DISCLOSURE_BOX } from '../zones';
 import { eased, scaledAbout, shifted } from './camera';
 import type { PlacedRow } from './headline';
 import { mannerOf } from './manner';
-import { enclosing, grown } from '../story/subject';
 
 const ENTRANCE_SECONDS = 0.36;
 const ROW_DELAY_SECONDS = 0.05;
@@ -70,7 +70,7 @@ export function headlineDraws(
 	const hit = seconds >= title.hitSec;
 	// The punch is a little small until it is said, so that its hit never passes the size that it was laid out at.
 	const scale = 1 - HIT * (1 - eased(seconds - title.hitSec, ENTRANCE_SECONDS, easeExpOut));
-	const punch = enclosing(rows.filter(row => row.part === 'punch'));
+	const punch = enclose(...rows.filter(row => row.part === 'punch'));
 	const pivot = { x: punch.x + (typography.align === 'center' ? punch.width / 2 : 0), y: punch.y };
 	return rows.flatMap((row, position) => {
 		const since = seconds - title.startSec - position * ROW_DELAY_SECONDS;

@@ -1,11 +1,10 @@
-import type { Box } from '../../geometry';
+import { type Box, grown } from '../../geometry';
 import type { Draw } from '../../render/frame';
 import { at, blended, type Pen, slab } from '../paint/brush';
 import { fade, mix } from '../paint/colour';
 import { painted } from '../paint/picture';
 import { tape } from '../sets/pages/scrapbook';
 import type { Lighting } from '../sets/types';
-import { grown } from '../story/subject';
 import type { Treatment } from '../story/treatments';
 
 interface Mount {

@@ -1,6 +1,6 @@
 import { join } from 'node:path';
 import type { Canvas } from '@napi-rs/canvas';
-import { type Box, clamp } from '../../geometry';
+import { type Box, clamp, grown } from '../../geometry';
 import type { Cutout, LabelLine } from '../../product/types';
 import type { Draw } from '../../render/frame';
 import { isBalanced, PLAY, roomFor } from '../figure/packPlaces';
@@ -11,7 +11,6 @@ import { RADIANS, steps } from '../figure/space';
 import { blended, line, type Pen } from '../paint/brush';
 import { fade } from '../paint/colour';
 import { painted } from '../paint/picture';
-import { grown } from '../story/subject';
 import { photoCanvas } from './product';
 
 /** Leaves detail for the camera to move in on. */

@@ -1,10 +1,9 @@
-import { type Box, clamp } from '../../geometry';
+import { type Box, clamp, enclose } from '../../geometry';
 import { itemAt } from '../../lists';
 import { type Draw, FRAME } from '../../render/frame';
 import { actionLayout, figureDraw, type FigureLook } from '../figure';
 import { isLightGround } from '../paint/finish';
 import { hasFloor } from '../sets';
-import { enclosing } from '../story/subject';
 import type { SceneInput } from '../types';
 import { type Camera, scaledAbout, seenAt, shifted } from './camera';
 import { frameInSet, measuresOf } from './framing';
@@ -34,13 +33,13 @@ function keptInView(product: Box[], headToFloor: Box, typeBottom: number): (draw
 	if (product.length === 0) {
 		return draw => draw;
 	}
-	const both = enclosing([...product, headToFloor]);
+	const both = enclose(...product, headToFloor);
 	const width = Math.min(both.width, FRAME.width - PRODUCT_MARGIN.left - PRODUCT_MARGIN.right);
 	const left = clamp(both.x, PRODUCT_MARGIN.left, FRAME.width - PRODUCT_MARGIN.right - width);
 	// Their feet stay on the floor, and a body that runs off the frame still does.
 	const pivot = { x: both.x, y: Math.min(headToFloor.y + headToFloor.height, FRAME.height) };
 	const fitted = <Item extends Box>(item: Item) => scaledAbout(item, pivot, width / both.width);
-	const down = Math.max(0, typeBottom + PRODUCT_MARGIN.type - fitted(enclosing(product)).y);
+	const down = Math.max(0, typeBottom + PRODUCT_MARGIN.type - fitted(enclose(...product)).y);
 	return draw => shifted(fitted(draw), left - both.x, down);
 }
 

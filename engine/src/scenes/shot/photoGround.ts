@@ -1,6 +1,6 @@
 import { join } from 'node:path';
 import { createCanvas } from '@napi-rs/canvas';
-import { type Box, clamp } from '../../geometry';
+import { type Box, clamp, grown } from '../../geometry';
 import { grow, wholeOf } from '../../product/boxes';
 import type { ProductPhoto } from '../../product/types';
 import { type Draw, FRAME } from '../../render/frame';
@@ -9,7 +9,7 @@ import { channelsOf, fade, mix } from '../paint/colour';
 import { painted } from '../paint/picture';
 import type { Placement } from './placement';
 import { photoCanvas } from './product';
-import { grown, type Subject } from '../story/subject';
+import type { Subject } from '../story/subject';
 
 /** The frame, and what shows round it before the camera has pushed in. */
 const GROUND: Box = { x: -130, y: -200, width: 1340, height: 2360 };

@@ -16,11 +16,8 @@ import { type Subject } from '../story/subject';
 /** Room under the type, in which the shade behind it fades out before it reaches the product. */
 const SHADE_ROOM = 120;
 const MARGIN = 60;
-/** On a tabletop, the product leaves room for an effect: all round it, or on the right for a glass or a bowl. */
-const TABLETOP = {
-	aside: { right: 560, bottom: 1540, centreX: 300, gravity: 0.85 },
-	centred: { left: 220, right: 860, bottom: 1440, gravity: 0.7 },
-};
+/** On a tabletop, the product leaves room on the right for a glass or a bowl. */
+const TABLETOP = { right: 560, bottom: 1540, centreX: 300, gravity: 0.85 };
 const CLOSE_UP = { left: 150, right: 930, bottom: 1560 };
 const CUE_GAP = 16;
 const BESIDE_CUE_LEAST_SIZE = 0.75;
@@ -30,7 +27,7 @@ const SNAP = 0.05;
 const SHARED_BASE = 1160;
 
 /** Places the product of a photo that fills the frame, below the type and clear of any cue. One set `aside` leaves room for an effect. */
-export function placePhoto(whole: Subject, role: Shot['product'], typeBottom: number, cued: boolean, aside = false) {
+export function placePhoto(whole: Subject, role: Shot['product'], typeBottom: number, cued: boolean) {
 	const subject = role === 'closeUp' ? whole : { ...whole, label: whole.name };
 	const stage: Region = {
 		left: MARGIN,
@@ -45,7 +42,7 @@ export function placePhoto(whole: Subject, role: Shot['product'], typeBottom: nu
 		const beside = placeProduct(subject, 0, { ...stage, left: CUE_BOX.x + CUE_BOX.width + CUE_GAP });
 		return role === 'paired' || beside.scale < above.scale * BESIDE_CUE_LEAST_SIZE ? above : beside;
 	}
-	const room = role === 'tabletop' ? TABLETOP[aside ? 'aside' : 'centred'] : role === 'closeUp' ? CLOSE_UP : {};
+	const room = role === 'tabletop' ? TABLETOP : role === 'closeUp' ? CLOSE_UP : {};
 	return placeProduct(subject, 0, { ...stage, ...room });
 }
 

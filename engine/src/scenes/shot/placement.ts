@@ -1,6 +1,6 @@
-import { type Box, clamp } from '../../geometry';
+import { type Box, clamp, enclose } from '../../geometry';
 import { BUTTON_RAIL, SAFE_ZONE } from '../zones';
-import { enclosing, type Subject } from '../story/subject';
+import type { Subject } from '../story/subject';
 
 /** The product never strays further than this from its place, however the camera moves. */
 export const PRODUCT_PLAY = 14;
@@ -26,7 +26,7 @@ function tilted(part: Box, subject: Subject, tilt: number, scale: number): Box {
 			height: 0,
 		};
 	});
-	return enclosing(corners);
+	return enclose(...corners);
 }
 
 export interface Region {

@@ -130,7 +130,7 @@ function planPhotoShot(shot: Shot, input: SceneInput, photo: ProductPhoto): Shot
 	const words = { lettering: letteringOf(shot, input), cue: cueOf(shot, input), support: 'none' } as const;
 	const type = layOutShot(shot, input, { ...words, subject: null });
 	const subject = subjectInPlace(photo);
-	const product = placePhoto(subject, shot.product, type.typeBottom, words.cue !== null, shot.product === 'tabletop');
+	const product = placePhoto(subject, shot.product, type.typeBottom, words.cue !== null);
 	const insets = shot.inset ? [insetBelow(product.box.y + product.box.height + BELOW_PHOTO)] : [];
 	const layout = { ...type, product, insets };
 	return {

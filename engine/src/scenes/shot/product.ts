@@ -1,7 +1,7 @@
 import { join } from 'node:path';
 import { type Canvas, createCanvas, ImageData } from '@napi-rs/canvas';
 import sharp from 'sharp';
-import type { Box } from '../../geometry';
+import { type Box, grown } from '../../geometry';
 import { type Draw } from '../../render/frame';
 import { at, blended, downwards, fillBox, glow, type Pen } from '../paint/brush';
 import { fade, mix } from '../paint/colour';
@@ -15,7 +15,7 @@ import { ledgeDraw } from './ledge';
 import { arrivalAt, stageBacking } from './manner';
 import { type Placement, PRODUCT_PLAY } from './placement';
 import { podiumDraw } from './plinth';
-import { grown, type Subject } from '../story/subject';
+import type { Subject } from '../story/subject';
 
 const PAPER = '#fbf8f2';
 /** The product starts this much smaller than its place, and grows into it. */

@@ -1,4 +1,4 @@
-import { type Box, clamp, type Size } from '../../geometry';
+import { type Box, clamp, enclose, grown, type Size } from '../../geometry';
 import { grow } from '../../product/boxes';
 import type { LabelLine, ProductPhoto } from '../../product/types';
 
@@ -31,16 +31,6 @@ export interface Subject extends Size {
 	maxScale: number;
 }
 
-export function enclosing(boxes: readonly Box[]): Box {
-	const [x, y] = [Math.min(...boxes.map(box => box.x)), Math.min(...boxes.map(box => box.y))];
-	const width = Math.max(...boxes.map(box => box.x + box.width)) - x;
-	return { x, y, width, height: Math.max(...boxes.map(box => box.y + box.height)) - y };
-}
-
-export function grown(box: Box, across: number, down = across): Box {
-	return { x: box.x - across, y: box.y - down, width: box.width + 2 * across, height: box.height + 2 * down };
-}
-
 function within(box: Box, limit: Box): Box {
 	const x = Math.round(clamp(box.x, limit.x, limit.x + limit.width - 1));
 	const y = Math.round(clamp(box.y, limit.y, limit.y + limit.height - 1));
@@ -68,7 +58,7 @@ function labelIn(
 	const rivals = sure.filter(line => lines[0] && area(line) >= area(lines[0]) * RIVAL_AREA);
 	const name = rivals.toSorted((a, b) => a.box.y + a.box.height - b.box.y - b.box.height)[0]?.box ?? crown;
 	return {
-		label: convert(within(enclosing(boxes), product)),
+		label: convert(within(enclose(...boxes), product)),
 		name: convert(within(name, product)),
 		crown: convert(within(crown, product)),
 	};
