@@ -91,7 +91,9 @@ function posed(cast: Person, asked: Action, phase: number) {
 	const action = suitedTo(cast, asked);
 	const person = action.dressed?.(cast) ?? cast;
 	const motion = inStance(action, person, seededRandom(action.phrase, cast.manner));
-	const wind = action.wind ?? (action.today ? 0 : action.setting === 'indoors' ? DRAUGHT : BREEZE);
+	const usual = action.wind ?? (action.today ? 0 : action.setting === 'indoors' ? DRAUGHT : BREEZE);
+	// Blown hair would pass for a hair product at work.
+	const wind = cast.pack?.kind === 'hair' ? 0 : usual;
 	const actor = perform(person, outfitFor(person, action), { ...action, motion, wind }, phase);
 	return { cast, asked, phase, action, person, actor };
 }

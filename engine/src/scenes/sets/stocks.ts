@@ -56,9 +56,6 @@ const STOCKS = {
 } satisfies Record<string, Stock>;
 export type StockName = keyof typeof STOCKS;
 
-/** Green light flatters no place, so it is kept faint. */
-const SICKLY = { fromHue: 100, toHue: 180, share: 0.4 };
-
 export interface Grade {
 	stock: StockName;
 	partner: Colourway;
@@ -80,8 +77,7 @@ export function onStock(
 	main: Colourway,
 	where: 'indoors' | 'outdoors',
 ): StageSet {
-	const { tones: tonesOf, gamma, [where]: usual } = STOCKS[stock];
-	const strength = usual * (main.hue > SICKLY.fromHue && main.hue < SICKLY.toHue ? SICKLY.share : 1);
+	const { tones: tonesOf, gamma, [where]: strength } = STOCKS[stock];
 	const colours = ['#000000', ...tonesOf(main, partner), '#ffffff'];
 	const tones = colours.map(channelsOf).toSorted((a, b) => greyOf(...a) - greyOf(...b));
 	function toneOf(grey: number): Channels {

@@ -33,7 +33,7 @@ const LOW_PRODUCT = { height: 300, room: 190 };
 const SMALLEST = 0.84;
 const SMALLEST_BEHIND_LEDGE = 1.08;
 /** Beyond a ledge: how much of the legs it hides, how far the body and what share of the product's width furniture may pass behind it. */
-const BEYOND = { hidden: 90, body: 50, furniture: 0.8, smallest: 0.68 };
+const BEYOND = { hidden: 130, body: 50, furniture: 0.8, smallest: 0.68 };
 /** A ledge crosses a standing person at about their hips. */
 const ABOVE_LEDGE = 1.12;
 const SEATED_HEAD = 0.86 * MEASURE;

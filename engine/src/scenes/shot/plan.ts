@@ -58,7 +58,7 @@ function supportsFor(shot: Shot, subject: Subject | null): Support[] {
 	if (subject.posture !== 'stands') {
 		return subject.posture === 'lies' && (!person || shot.near) ? ['ledge', ...afloat] : afloat;
 	}
-	return person || set.kind === 'place' ? ['ledge', ...afloat] : [on, 'podium'];
+	return person || set.kind === 'place' || product === 'closeUp' ? ['ledge', ...afloat] : [on, 'podium'];
 }
 
 function layOutShot(

@@ -86,7 +86,7 @@ export function shotFilm(asked: Shot, input: SceneInput): Film {
 		const seen = (list: Layer[]) => list.flatMap(layer => layerDraws(layer, camera, person.speed * camera.seconds));
 		const leak = direction.cut === 'flare' && camera.jolt > 0.02 ? [lightLeak(set, camera.jolt)] : [];
 		const backdrop = drawsSet
-			? [...seen(set.behind), ...person.draws(camera, [...seen(set.before), ...leak])]
+			? [...seen(set.behind), ...leak, ...person.draws(camera, seen(set.before))]
 			: [scrimDraw(layout.typeBottom)];
 		if (layers === 'backdrop') {
 			return backdrop;

@@ -32,3 +32,9 @@ export function isNarrow(direction: Direction, action: ActionName): boolean {
 export function isAccompanied(direction: Direction, action: ActionName): boolean {
 	return WITH_OTHERS.includes(action) && needsFloor(direction, action);
 }
+
+/** It says nothing unless the feet are seen. */
+export function isAfoot(action: ActionName): boolean {
+	const { travels, onFeet } = describeAction(action);
+	return travels || Boolean(onFeet);
+}

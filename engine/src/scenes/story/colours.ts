@@ -7,6 +7,7 @@ import { DRAB_NAMES, drabColourway, type DrabName } from '../sets';
 import { type Colourway, type ColourwayName, COLOURWAYS } from '../sets/palettes';
 
 const FLAME_HUE = 40;
+const LEAF_HUE = 140;
 const STRONG_CHROMA = 0.06;
 const DISTINCT_HUE = 50;
 
@@ -24,7 +25,11 @@ function hueGap(a: number, b: number): number {
 	return Math.abs(((a - b + 540) % 360) - 180);
 }
 
-function isWarm({ hue }: Colourway): boolean {
+export function isGreen({ hue }: Colourway): boolean {
+	return hueGap(hue, LEAF_HUE) < 40;
+}
+
+export function isWarm({ hue }: Colourway): boolean {
 	return hueGap(hue, FLAME_HUE) < 50;
 }
 
@@ -46,7 +51,7 @@ export function readPalette({ palette }: ProductReading): Palette {
 		.reduce((sum, { share }) => sum + share, 0);
 	return {
 		colourways: strong.map(colour => nearestColourway(colour.h ?? 0)),
-		monochrome: shareOfFirst >= 0.4,
+		monochrome: shareOfFirst >= 0.3,
 		main: (shareOfFirst >= 0.15 ? strong[0] : colours[0])?.hex,
 		lightness: total ? colours.reduce((sum, colour) => sum + colour.l * colour.share, 0) / total : 0.6,
 	};
@@ -66,8 +71,15 @@ export function colourOrder({ colourways }: Palette, names: readonly ColourwayNa
 	return order;
 }
 
-/** The warm colourways, after dark, by a flame or a bulb. */
+/** The warm colourways, after dark, by a flame or a bulb. Each is followed by the blue of the night outside. */
 export function lamplit(order: Colourway[]): Colourway[] {
+	const { cobalt } = COLOURWAYS;
+	const night = {
+		...cobalt,
+		deep: mix(cobalt.deep, cobalt.shade, 0.65),
+		vivid: mix(cobalt.vivid, cobalt.shade, 0.45),
+		lit: '#ffc47c',
+	};
 	return order
 		.filter(({ hue }) => hueGap(hue, FLAME_HUE) < 80)
 		.map(colourway => ({
@@ -78,7 +90,8 @@ export function lamplit(order: Colourway[]): Colourway[] {
 			pale: '#ffc47c',
 			lit: mix(colourway.lit, '#ffa53c', 0.8),
 			paleOnly: false,
-		}));
+		}))
+		.flatMap(warm => [warm, night]);
 }
 
 /** One of the drab looks that could not be taken for the ad's own colours. */

@@ -35,6 +35,10 @@ export interface Direction {
 	seed: string;
 	main: Colourway;
 	second: Colourway;
+	/** The product's own colour, if it would be lost against it. */
+	own: Colourway | null;
+	/** The product gives light, and is seen after dark. */
+	glows: boolean;
 	drab: DrabName;
 	/** Pale walls with dark type, in place of deep ones with light type. */
 	highKey: boolean;
@@ -168,6 +172,8 @@ export function directAd(input: AdInput, take: number): Direction {
 		seed: `${random.next()} ${take}`,
 		main: itemAt(colours, ownFirst ? 0 : 1),
 		second: itemAt(colours, ownFirst ? 1 : 0),
+		own: ownFirst ? null : itemAt(order, 0),
+		glows: light !== null,
 		drab: drabAgainst(colours.slice(0, 2), Math.abs(brief.seed) + take),
 		highKey: random.next() < chance && !light,
 		secondHighKey: lightness <= PALE_PRODUCT && !light,

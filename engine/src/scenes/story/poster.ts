@@ -39,9 +39,14 @@ function candidates(shot: Shot, input: SceneInput, from: number, to: number): (P
 	const [start, end] = [Math.max(from, shot.startSec), Math.min(to, shot.endSec) - BEFORE_CUT_SECONDS];
 	const isBorrowed = end - start < (shot.endSec - shot.startSec) * 0.45;
 	const seen = worthOf(shot, input.index) + Math.min(1, end - start) - (isBorrowed ? BORROWED : 0);
-	const plain = { shot, seconds: Math.max(end, (start + end + BEFORE_CUT_SECONDS) / 2), worth: seen };
-	const titled = letteringOf(shot, input).flatMap(({ title, before, later }, position, lines) => {
-		const gone = Math.min(later.words[0]?.startSec ?? Infinity, lines[position + 1]?.startSec ?? Infinity);
+	const lettering = letteringOf(shot, input);
+	// Captions read best from the start of their line.
+	const opens = Math.max(start, itemAt(lettering, 0).startSec) + 2 * SETTLED_SECONDS;
+	const plain = { shot, seconds: Math.min(opens, Math.max(end, (start + end + BEFORE_CUT_SECONDS) / 2)), worth: seen };
+	const titled = lettering.flatMap(({ title, before, after, later }, position) => {
+		// Words under a headline belong in a thumbnail only if they end its sentence.
+		const spoils = later.words.length > 0 && !/[.?!]$/.test(after.words.at(-1)?.text ?? '.') ? after : later;
+		const gone = Math.min(spoils.words[0]?.startSec ?? Infinity, lettering[position + 1]?.startSec ?? Infinity);
 		const seconds = Math.min(end, gone - BEFORE_CUT_SECONDS);
 		const opensSentence = /^$|[.?!]$/.test(before.words.at(-1)?.text ?? '');
 		const shows = title && seconds >= Math.max(start, title.startSec) + SETTLED_SECONDS;

@@ -1,6 +1,6 @@
 import { itemAt, nth } from '../../lists';
 import { describeAction } from '../figure';
-import { isAccompanied, isNarrow } from './blocking';
+import { isAccompanied, isAfoot, isNarrow, needsFloor } from './blocking';
 import type { Direction } from './direction';
 import { openingOf } from './openings';
 import type { Setup } from './setups';
@@ -33,9 +33,10 @@ function lifeShot(stager: Stager, sight: Sight, { earlier, named, isVision }: Co
 	const essential = !company && (named || absence >= LONGEST_ABSENCE);
 	const isCrowded =
 		company || earlier.slice(-direction.treatment.mostShared).every(({ product }) => product === 'paired');
+	const needsBackdrop = pack?.posture === 'floats' || (isAfoot(action) && !needsFloor(direction, action));
 	// With no cut-out, the two can share a frame only as small pictures, so they seldom do.
 	const welcome = pack
-		? !isCrowded && (pack.posture !== 'floats' || stager.suitsBackdrop(action))
+		? !isCrowded && (!needsBackdrop || (!isVision && stager.suitsBackdrop(action)))
 		: absence > 0 && !isVision && isNarrow(direction, action);
 	if (essential || welcome) {
 		return stager.together(sight, essential, isVision ? 'place' : undefined);
@@ -74,11 +75,9 @@ export function setupsOf(passages: Passage[], direction: Direction, pack: Subjec
 			}
 			case 'hero':
 				// The close looks follow the second, and one of them is on a backdrop.
-				return stager.next('trigger') === 1
-					? stager.onLocation(sight)
-					: stager.hero(sight, direction.turn % 2 ? 'podium' : 'ledge', 'ledge');
+				return stager.next('trigger') === 1 ? stager.onLocation(sight) : stager.hero(sight);
 			case 'offer':
-				return stager.hero(sight, 'ledge');
+				return stager.hero(sight);
 			case 'closeUp':
 				return stager.closeUp(sight, sensation);
 			case 'tabletop': {

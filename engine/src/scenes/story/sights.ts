@@ -26,6 +26,8 @@ export interface Passage {
 
 /** These mean nothing unless the product's own photo is in hand. The first two need no furniture or company. */
 const HANDLING: ActionName[] = ['showProduct', 'readLabel', 'pickUp', 'setDown', 'handOver'];
+/** Seen more often, the opening included, they make the buyer a shop demonstrator. */
+const MOST_HANDLED = 2;
 const HOME_ROOMS: PlaceName[] = ['lounge', 'bedroom', 'study'];
 
 function suitsAction(place: PlaceName, action: ActionName): boolean {
@@ -47,10 +49,22 @@ export function sightsOf(passages: Passage[], direction: Direction, canHandle: b
 	const { story, world, turn } = direction;
 	const isDirected = passages.some(({ depiction }) => depiction);
 	const shown: Sight[] = [];
-	const uses = story.uses.filter(action => canHandle || !HANDLING.includes(action));
-	const withProduct = canHandle ? HANDLING.slice(0, 2) : story.closeUps;
+	const isHandling = (action: ActionName) => HANDLING.includes(action);
+	const uses = story.uses.filter(action => !isHandling(action));
+	const habits = [...new Set([...story.closeUps, ...story.becomes])].filter(
+		action => !isHandling(action) && isNarrow(direction, action),
+	);
+	const standIns = [...new Set([...uses.filter(action => isNarrow(direction, action)), ...habits, story.ritual])];
 
-	const standIns = [...new Set([...uses.filter(action => isNarrow(direction, action)), ...story.closeUps])];
+	function mayHandle(): boolean {
+		const handled = shown.filter(({ action }) => isHandling(action)).length + Number(direction.opening === 'inHand');
+		return canHandle && handled < MOST_HANDLED;
+	}
+
+	/** What the buyer can do beside the product, or with it, wherever they are. */
+	function withProduct(): ActionName[] {
+		return mayHandle() ? HANDLING.slice(0, 2) : standIns.slice(0, 3);
+	}
 
 	function freshest(choices: readonly ActionName[]): ActionName {
 		const last = (action: ActionName) => shown.findLastIndex(sight => sight.action === action);
@@ -59,8 +73,8 @@ export function sightsOf(passages: Passage[], direction: Direction, canHandle: b
 
 	function asked([name, place, hour]: Depiction): Sight | undefined {
 		const fitting = uses.filter(use => suitsAction(place, use) && (describeAction(use).room ?? place) === place);
-		const isUse = name === 'use' || (HANDLING.includes(name) && !canHandle);
-		const action = isUse ? freshest([...fitting, ...(fitting.length < 2 ? withProduct : [])]) : story.permit(name);
+		const isUse = name === 'use' || (isHandling(name) && !mayHandle());
+		const action = isUse ? freshest([...fitting, ...(fitting.length < 2 ? withProduct() : [])]) : story.permit(name);
 		const where = action && located(action, [(isUse && describeAction(action).room) || place]);
 		return action && where && action !== shown.at(-1)?.action ? { action, place: where, hour } : undefined;
 	}
@@ -73,10 +87,14 @@ export function sightsOf(passages: Passage[], direction: Direction, canHandle: b
 		}
 		if (isDirected) {
 			// The lines that a shot list leaves out are about the product.
-			return said ?? freshest([...uses, ...withProduct]);
+			return said ?? freshest([...uses, ...withProduct()]);
 		}
 		const opener = beat === 'Open-Loop' ? story.turn : beat === 'Vision Reframe' ? story.ritual : undefined;
-		return (opensBeat ? opener : undefined) ?? said ?? freshest([...story.becomes, ...withProduct]);
+		return (
+			(opensBeat ? opener : undefined) ??
+			said ??
+			freshest([...story.becomes.filter(action => !isHandling(action)), ...withProduct()])
+		);
 	}
 
 	/** An ad with no shot list keeps to two places, or it would seem to be cut from several. */
@@ -99,7 +117,7 @@ export function sightsOf(passages: Passage[], direction: Direction, canHandle: b
 	/** The product shares the first frame, so the action must leave it room. */
 	function opening(passage: Passage): Sight {
 		const suits = (action: ActionName) =>
-			isNarrow(direction, action) && !HANDLING.includes(action) && !describeAction(action).today;
+			isNarrow(direction, action) && !isHandling(action) && !describeAction(action).today;
 		// Failing the hook's own shot, the ad's last ones say best who the buyer becomes.
 		const planned = [passage, ...passages.toReversed()]
 			.flatMap(({ depiction }) => (depiction && asked(depiction)) ?? [])

@@ -2,9 +2,9 @@ import { nth } from '../../lists';
 import type { Sensation } from '../../script/depiction';
 import { type ActionName, describeAction, featuresProduct } from '../figure';
 import type { PlaceName, SetDesign } from '../sets';
-import { isAccompanied, isNarrow, needsFloor, suitsCloseShot } from './blocking';
+import { isAccompanied, isAfoot, isNarrow, needsFloor, suitsCloseShot } from './blocking';
 import type { Direction } from './direction';
-import { backdropAt, drabBackdrop, placeSet } from './locations';
+import { backdropAt, closeUpBackdrop, drabBackdrop, placeSet } from './locations';
 import type { Setup } from './setups';
 import type { Sight } from './sights';
 import type { Subject } from './subject';
@@ -12,6 +12,8 @@ import type { Staging } from './treatments';
 
 /** These hold the product up by the face. */
 const FACE_TO_FACE: ActionName[] = ['showProduct', 'readLabel', 'holdDrink'];
+
+const UPRIGHT = 1.2;
 
 function staged(staging: Staging, place: SetDesign, behind: SetDesign): Pick<Setup, 'set' | 'inset'> {
 	return staging === 'inset' ? { set: behind, inset: place } : { set: staging === 'place' ? place : behind };
@@ -28,8 +30,11 @@ export class Stager {
 		readonly pack: Subject | null,
 	) {}
 
+	/** Only an upright pack or a garment looks natural held up. */
 	get canHandle(): boolean {
-		return this.features('showProduct') === 'held';
+		const { pack } = this;
+		const isUpright = pack?.posture === 'stands' && pack.height > pack.width * UPRIGHT;
+		return (isUpright || this.direction.person.pack?.grip === 'hanger') && this.features('showProduct') === 'held';
 	}
 
 	/** How many times a list has been drawn on before. */
@@ -85,7 +90,7 @@ export class Stager {
 	holding(sight: Sight, wanted: Staging): Setup {
 		const { person, productLeft } = this.direction;
 		const setup = { ...this.alone(sight, wanted, true), swapped: !productLeft };
-		const isByFace = FACE_TO_FACE.includes(sight.action) && !['hanger', 'lowPalm'].includes(person.pack?.grip ?? '');
+		const isByFace = FACE_TO_FACE.includes(sight.action) && person.pack?.grip !== 'hanger';
 		const tight = isByFace && this.next('tight') % 2 === 0;
 		return tight ? { ...setup, person: { action: sight.action, framing: 'tight' } } : setup;
 	}
@@ -95,11 +100,13 @@ export class Stager {
 		const { direction } = this;
 		const { action } = sight;
 		const count = this.next('together');
-		const wanted = asked ?? nth(direction.treatment.together, count);
+		// A ledge would cut off their feet, so they pass the product on a backdrop.
+		const afoot = isAfoot(action) && this.suitsBackdrop(action);
+		const wanted = afoot && asked !== 'inset' ? 'backdrop' : (asked ?? nth(direction.treatment.together, count));
 		const isLostInInset = wanted === 'inset' && !essential && needsFloor(direction, action);
 		const staging = isLostInInset ? 'place' : this.stagingFor(action, wanted);
 		const [place, behind] = [this.located(sight), this.backdrop()];
-		const ledge = direction.treatment.supports.find(support => support === 'ledge');
+		const ledge = afoot ? undefined : direction.treatment.supports.find(support => support === 'ledge');
 		// A product that lies flat makes a doll of anyone who stands beyond it.
 		const spreads =
 			this.pack?.posture === 'lies'
@@ -123,9 +130,9 @@ export class Stager {
 		};
 	}
 
-	hero(sight: Sight, ...wanted: NonNullable<Setup['on']>[]): Setup {
-		const on = wanted.find(support => this.direction.treatment.supports.includes(support));
-		return { ...this.productAlone(sight, this.backdrop()), product: 'hero', on };
+	hero(sight: Sight): Setup {
+		const { supports } = this.direction.treatment;
+		return { ...this.productAlone(sight, this.backdrop()), product: 'hero', on: supports[0] };
 	}
 
 	/** The product in the buyer's place, or on a backdrop if it cannot stand there. */
@@ -135,7 +142,8 @@ export class Stager {
 	}
 
 	closeUp(sight: Sight, sensation?: Sensation): Setup {
-		return { ...this.productAlone(sight, this.backdrop(sensation !== undefined)), product: 'closeUp', sensation };
+		const set = closeUpBackdrop(this.direction, this.next('backdrop'));
+		return { ...this.productAlone(sight, set), product: 'closeUp', on: 'ledge', sensation };
 	}
 
 	tabletop(sight: Sight, sensation?: Sensation): Setup {
@@ -146,15 +154,17 @@ export class Stager {
 		return { set, person: null, swapped: this.next('product') % 2 === 1, standIn: this.seen(action, false) };
 	}
 
-	/** Where the two cannot share a space, the person holds the product, or has a picture of their own. */
+	/** Where the two cannot share a space, the person holds the product, or it is alone, or each has a picture. */
 	private lastResort(place: SetDesign, behind: SetDesign): Partial<Setup> {
-		const person = { action: 'showProduct', framing: 'close' } as const;
-		const swapped = !this.direction.productLeft;
-		return this.canHandle ? { set: place, product: null, person, swapped } : { set: behind, inset: place };
+		if (this.canHandle) {
+			const person = { action: 'showProduct', framing: 'close' } as const;
+			return { set: place, product: null, person, swapped: !this.direction.productLeft };
+		}
+		return this.pack ? { set: behind, product: 'hero', person: null } : { set: behind, inset: place };
 	}
 
-	private backdrop(bare = false): SetDesign {
-		return backdropAt(this.direction, this.next('backdrop'), bare);
+	private backdrop(): SetDesign {
+		return backdropAt(this.direction, this.next('backdrop'));
 	}
 
 	private seen(action: ActionName, close: boolean): Setup['person'] {

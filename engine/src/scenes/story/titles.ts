@@ -125,8 +125,9 @@ function letter(line: TimedLine, headline: SpelledOut | null): Lettered {
 	const lead = punchPosition(`${headline.lead} ${headline.punch}`, words);
 	const first = lead < 0 ? punch : lead;
 	const said = (position: number) => itemAt(line.words, position).startSec - LEAD_SECONDS;
-	const title = { ...headline, startSec: said(first), hitSec: said(punch) };
 	const end = punch + countOf(headline.punch) + countOf(headline.tail);
+	const asks = !headline.tail && !headline.punch.endsWith('?') && words[end - 1]?.endsWith('?');
+	const title = { ...headline, punch: headline.punch + (asks ? '?' : ''), startSec: said(first), hitSec: said(punch) };
 	// Only words that carry the headline on go under it. The end of another sentence would misread there.
 	const pause = words.findIndex((word, position) => position >= end - 1 && /[.?!]$/.test(word)) + 1;
 	const resumes =

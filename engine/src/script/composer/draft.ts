@@ -22,9 +22,10 @@ const MAIN_COLOUR_SHARE = 0.5;
 const MORNING_RITUALS = new Set<Ritual>(['earlyRiser', 'slowMorning']);
 
 /** Only the colour of the thing itself is worth a line, and only when there is no doubt which it is. */
-function colourOf({ colorway, packaging, palette, photo }: ProductReading): string {
+function colourOf({ colorway, packaging, palette, photo }: ProductReading, name: string): string {
 	const isPlain = photo?.cutout && packaging === 'no packaging' && (palette[0]?.share ?? 0) >= MAIN_COLOUR_SHARE;
-	return isPlain ? (colorway[0] ?? '').replace('grey', 'gray') : '';
+	const colour = isPlain ? (colorway[0] ?? '') : '';
+	return /\bgrey\b/i.test(name) ? colour : colour.replace('grey', 'gray');
 }
 
 function petOf({ kind, form }: Placement, text: string): Buyer['pet'] {
@@ -62,7 +63,7 @@ export function composeDraft(subject: Subject, placement: Placement, attempt: nu
 	const turn = storyTurn + Math.floor(seededRandom(displayName).between(0, 1000));
 	const noun = shelf === GENERAL_SHELF ? form.noun : spokenNoun(form, [displayName, reference]);
 	const pet = petOf(placement, `${displayName} ${reference}`);
-	const slots = slotsOf(form, noun, pet, colourOf(product));
+	const slots = slotsOf(form, noun, pet, colourOf(product, displayName));
 	const { facts, offers, audience } = readReference(reference, displayName, slots);
 
 	const isClean = (wording: Wording) => {

@@ -62,7 +62,7 @@ export const hairStyling: Shelf = {
 			introduction: "Plug in *{name}*, tagged below. There's a shortcut.",
 			picture: 'You step out the door, and the night is *all yours*.',
 			turn: 'And when you reach the party?',
-			reveal: "Everybody cheers. Good thing you came, or you'd have *missed all this*.",
+			reveal: "Everybody cheers. Stay home, and you'd have *missed all this*.",
 			urgency: 'The next invite could come *any minute*.',
 			recall: 'That shortcut?',
 			answer: "Just style *the front*. It's in the photos.",

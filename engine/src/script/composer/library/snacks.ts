@@ -102,7 +102,7 @@ export const snacks: Shelf = {
 			moment: "Four o'clock, messy desk, [head in hands,] and *no reward* in sight.",
 			question: 'How do you *get through it*?',
 			introduction: 'First, stash *{name}*, tagged below. Then make yourself a deal.',
-			picture: 'Imagine a clear desk, the *hard thing done*, and {the} out.',
+			picture: 'Imagine a clear desk, the *big task done*, and a snack.',
 			turn: 'And who approved this bonus?',
 			reveal: "You did. It turns out you're a very *generous boss* to work for.",
 			urgency: "Four o'clock comes *every working day*.",

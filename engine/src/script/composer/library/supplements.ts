@@ -185,7 +185,7 @@ export const supplements: Shelf = {
 				"Pack a bag. Your supplement's *coming along*.",
 			],
 			moment: "You're at your desk, dreaming of a trip, with *nothing packed*[ as usual].",
-			question: 'How do regulars *travel so calmly*?',
+			question: 'How do frequent flyers *remember it*?',
 			introduction: 'They pack *{name}*, tagged below. Guess when.',
 			picture: "You wheel your bag into *a new city*, and you've {taken}.",
 			turn: 'And what feels like home here?',
