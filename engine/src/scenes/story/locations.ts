@@ -1,4 +1,4 @@
-import { itemAt, nth } from '../../lists';
+import { itemAt, nth, rotated } from '../../lists';
 import type { Hour } from '../../script/depiction';
 import { describeAction } from '../figure';
 import { drabColourway, type SetDesign } from '../sets';
@@ -8,14 +8,15 @@ import { isGreen, isWarm } from './colours';
 import type { Direction } from './direction';
 import type { Sight } from './sights';
 
+const SPARE_COLOURS = [COLOURWAYS.tangerine, COLOURWAYS.teal, COLOURWAYS.cobalt];
 const LOW_SUN: Hour[] = ['dawn', 'sunset'];
 
 /** A place in the buyer's world, which is drab in their life before the product. */
 export function placeSet(direction: Direction, { action, place, hour }: Sight, inSecond: boolean): SetDesign {
-	const { main, second, own, skies, drab, treatment } = direction;
+	const { main, second, own, skies, drab, treatment, turn } = direction;
 	const pair = inSecond ? [second, main] : [main, second];
 	// A place has dark tones, green light flatters none, and a low sun is warm.
-	const suited = [...pair, COLOURWAYS.terracotta, COLOURWAYS.cobalt].filter(
+	const suited = [...pair, ...rotated(SPARE_COLOURS, turn)].filter(
 		colourway => !colourway.paleOnly && !isGreen(colourway) && colourway.hue !== own?.hue,
 	);
 	const colourway = (LOW_SUN.includes(hour) ? suited.find(isWarm) : undefined) ?? itemAt(suited, 0);

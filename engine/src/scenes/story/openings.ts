@@ -8,6 +8,9 @@ import type { Sight } from './sights';
 import type { Stager } from './stager';
 import type { Opening } from './treatments';
 
+/** In centimetres as drawn. Anything smaller is lost in the first frame. */
+const SMALLEST_IN_HAND = 23;
+
 /** What of the story an opening may show. */
 interface Preview {
 	hook: Sight;
@@ -35,7 +38,10 @@ const OPENINGS: Record<Opening, (stager: Stager, preview: Preview) => Setup | nu
 	backdrop: (stager, { hook }) => stager.together(hook, true, 'backdrop'),
 	place: (stager, { hook }) => stager.together(hook, true, 'place'),
 	inset: (stager, { hook }) => stager.together(hook, true, 'inset'),
-	inHand: (stager, { hook }) => (stager.canHandle ? stager.holding({ ...hook, action: 'showProduct' }, 'place') : null),
+	inHand: (stager, { hook }) =>
+		stager.canHandle && (stager.direction.person.pack?.height ?? 0) >= SMALLEST_IN_HAND
+			? stager.holding({ ...hook, action: 'showProduct' }, 'place')
+			: null,
 	tabletop: (stager, { hook, sensation }) =>
 		stager.pack?.posture === 'stands' && sensation && needsRoom(sensation) ? stager.tabletop(hook, sensation) : null,
 	twoLives: (stager, preview) =>

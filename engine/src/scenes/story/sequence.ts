@@ -15,7 +15,7 @@ interface Context {
 	earlier: Setup[];
 	/** Its words name the product. */
 	named: boolean;
-	/** It is the first sight of who the buyer becomes, which is always in their own world. */
+	/** It is the first line about who the buyer becomes, which is always seen in their own world. */
 	isVision: boolean;
 }
 
@@ -70,7 +70,7 @@ export function setupsOf(passages: Passage[], direction: Direction, pack: Subjec
 			case 'life': {
 				const previous = itemAt(passages, position - 1);
 				const named = previous.moment === 'hero' && previous.text === text;
-				const context = { earlier: setups, named, isVision: position === vision };
+				const context = { earlier: setups, named, isVision: text === passages[vision]?.text };
 				return describeAction(sight.action).today ? stager.today(sight) : lifeShot(stager, sight, context);
 			}
 			case 'hero':
