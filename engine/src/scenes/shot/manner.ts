@@ -79,7 +79,7 @@ function openingClock(seconds: number): number {
 
 /** A pattern of light needs a flat ground that has none of its own. */
 function isBare(set: Shot['set']): boolean {
-	return set.kind === 'page' || (set.kind === 'wall' && set.light === 'glow');
+	return set.kind === 'wall' && set.light === 'glow';
 }
 
 /** Divides evenly among two, three or four looks. */

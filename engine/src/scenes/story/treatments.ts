@@ -169,7 +169,7 @@ export const TREATMENTS = {
 		backdrops: ['linen', 'kraft', 'wash', 'diary'],
 		colours: ['sage', 'azure', 'crimson', 'marigold'],
 		stock: 'faded',
-		openings: ['twoLives', 'inset'],
+		openings: ['twoLives', 'inset', 'inset'],
 		today: ['inset'],
 		alone: ['inset', 'place'],
 		together: ['inset', 'backdrop', 'place'],
