@@ -68,6 +68,18 @@ describe('a room', () => {
 		expect(await overhead(SKIES.daylight)).toBeGreaterThan(4 * (await overhead(SKIES.night)));
 	});
 
+	it('has a ceiling in view in one style of home alone, and never in a bathroom, kitchen or gym', () => {
+		const seeds = Array.from({ length: 40 }, (_, seed) => `home ${seed}`);
+		const lowStyles = name =>
+			new Set(
+				seeds
+					.filter(seed => built(name, seed, SKIES.daylight).shell.height < 5)
+					.map(seed => homeOf(seed, COLOURWAYS.teal).name),
+			);
+		expect(lowStyles('lounge')).toEqual(new Set(['cottage']));
+		expect(['bathroom', 'kitchen', 'gym'].flatMap(name => [...lowStyles(name)])).toEqual([]);
+	});
+
 	it('differs from home to home, and homes come in every style', () => {
 		const seeds = Array.from({ length: 40 }, (_, seed) => `home ${seed}`);
 		expect(new Set(seeds.map(seed => homeOf(seed, COLOURWAYS.teal).name))).toEqual(new Set(STYLE_NAMES));

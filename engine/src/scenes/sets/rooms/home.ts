@@ -7,8 +7,8 @@ import { plaster, stripes, timber } from './surfaces';
 
 /** What the rooms of one home have in common. */
 interface Style {
-	height: number;
-	overhead: 'beams' | 'rafters' | 'cornice' | 'ducts' | 'slats';
+	/** Its living rooms have low ceilings, with beams. */
+	beamed?: true;
 	window: Pick<Opening, 'arched' | 'bar' | 'beyond'> & { pane: readonly [width: number, height: number] };
 	dressing: 'sheers' | 'drapes' | 'shutters' | 'blinds' | 'bare';
 	shade: 'globe' | 'dome' | 'drum' | 'cone';
@@ -21,7 +21,7 @@ interface Style {
 	woods: string;
 	metal: string;
 	frame: string;
-	wall(colour: string, wood: string): Surface;
+	wall(colour: string): Surface;
 	floor(wood: string, random: Random): Surface;
 	tiles: Pattern;
 	rug: Pattern;
@@ -33,8 +33,6 @@ function planks(wood: string, pattern = boards(0.17)): Surface {
 
 const STYLES = {
 	scandinavian: {
-		height: 3.3,
-		overhead: 'rafters',
 		window: { arched: false, bar: 0.02, beyond: 'trees', pane: [0.7, 1.3] },
 		dressing: 'sheers',
 		shade: 'globe',
@@ -50,8 +48,6 @@ const STYLES = {
 		rug: lattice,
 	},
 	loft: {
-		height: 3.9,
-		overhead: 'ducts',
 		window: { arched: false, bar: 0.015, beyond: 'city', pane: [0.36, 0.45] },
 		dressing: 'bare',
 		shade: 'dome',
@@ -67,8 +63,6 @@ const STYLES = {
 		rug: kilim,
 	},
 	mediterranean: {
-		height: 3.4,
-		overhead: 'beams',
 		window: { arched: true, bar: 0.016, beyond: 'hills', pane: [0.55, 0.62] },
 		dressing: 'shutters',
 		shade: 'cone',
@@ -84,8 +78,6 @@ const STYLES = {
 		rug: stripes(0.3, 0.25, true),
 	},
 	townhouse: {
-		height: 3.6,
-		overhead: 'cornice',
 		window: { arched: false, bar: 0.014, beyond: 'city', pane: [0.36, 0.5] },
 		dressing: 'drapes',
 		shade: 'drum',
@@ -102,25 +94,22 @@ const STYLES = {
 		rug: kilim,
 	},
 	midCentury: {
-		height: 3.1,
-		overhead: 'slats',
 		window: { arched: false, bar: 0.02, beyond: 'trees', pane: [0.9, 2.4] },
 		dressing: 'blinds',
 		shade: 'globe',
 		mirror: 'round',
-		walls: '#f0e4cc #e8e0cc',
+		walls: '#90b8b0 #b0b888 #9cb0c8',
 		paints: '#dcb050 #6ca8a4 #dc8c5c',
 		woods: '#c4864c #ba8050',
 		metal: '#d0a450',
 		frame: '#9c6c44',
-		wall: (colour, wood) => patterned(mix(wood, colour, 0.3), darker(wood, 0.25), boards(0.13, 0.4), 0.1),
+		wall: colour => patterned(colour, darker(colour, 0.18), boards(0.13, 0.3), 0.1),
 		floor: (wood, random) => random.pick([planks(mix(wood, '#e8d0a8', 0.4)), { ...plaster('#d8d0c0'), gloss: 0.55 }]),
 		tiles: courses(0.07, 0.22, 0, 0.4),
 		rug: chequers(0.5),
 	},
 	cottage: {
-		height: 3.2,
-		overhead: 'beams',
+		beamed: true,
 		window: { arched: false, bar: 0.015, beyond: 'trees', pane: [0.3, 0.36] },
 		dressing: 'drapes',
 		shade: 'cone',
@@ -154,7 +143,7 @@ export function homeOf(seed: string, { deep, vivid, pale }: Colourway) {
 	const paint = random.pick([choose(style.paints), mix(dye, '#e4e0d4', 0.35)]);
 	const dyes = [dye, random.pick(SECOND_COLOURS), mix(pale, '#e8dcc8', 0.4), '#efe8da'] as const;
 	const floor = style.floor(wood, random);
-	const finish = style.wall(wall, wood);
+	const finish = style.wall(wall);
 	return {
 		name,
 		style,

@@ -42,7 +42,7 @@ function layerOf(name: unknown[], depth: number, inks: Inks, { plate, develop }:
 /** A room of the ad's home, photographed with the lens on the person. */
 export function roomSet(name: RoomName, sky: Sky, colourway: Colourway, options: SetOptions): StageSet {
 	const { seed, covered, ledgeY } = options;
-	const mood = moodOf(sky, colourway);
+	const mood = moodOf(sky, colourway, ROOMS[name].steamy);
 	const home = homeOf(seed, colourway);
 	const inks = reaching(
 		inksFor(mood, colourway, sky),

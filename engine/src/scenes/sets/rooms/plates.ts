@@ -1,4 +1,4 @@
-import { type Box, clamp } from '../../../geometry';
+import { type Box, clamp, lerp } from '../../../geometry';
 import { seededRandom } from '../../../random';
 import { FRAME } from '../../../render/frame';
 import type { RoomName } from '../../../script/depiction';
@@ -21,8 +21,6 @@ import { sceneOf } from './scene';
 import { BEHIND_LEDGE, lensFor, type View } from './view';
 
 const HEAD_Y = 740;
-/** The lens's blur spans about two samples, or more where it is wide. */
-const FINEST_STEP = 2.1;
 const NEAR = { ahead: 1.42, aside: 0.5, step: 8, blur: 3.2 };
 
 function once<Result>(work: () => Result): () => Result {
@@ -33,7 +31,7 @@ function once<Result>(work: () => Result): () => Result {
 function gradeFor({ key, pale, haze, shadows }: Mood, { personX, box, typeBottom }: View): Grade {
 	const bottom = Math.min(FLOOR_Y, box.y + box.height - BEHIND_LEDGE);
 	const subject = { x: personX - 330, y: HEAD_Y, width: 660, height: bottom - HEAD_Y };
-	return { subject, key, haze, shadows, toning: pale ? 0.12 : 0.66, typeBottom, pale };
+	return { subject, key, haze, shadows, toning: pale ? 0.12 : 0.55, typeBottom, pale };
 }
 
 /** 1 where a sample shows one of the chosen surfaces, in the first of three channels. */
@@ -66,13 +64,13 @@ export function photograph(name: RoomName, seed: string, home: Home, mood: Mood,
 	const { box, blur, typeBottom, personX } = view;
 	const lens = lensFor(name, seed, view);
 	const grade = gradeFor(mood, view);
-	const plate = plateOver(box, FINEST_STEP + blur * 0.25);
+	const plate = plateOver(box, view.step);
 	const scene = once(() => sceneOf(name, seed, home, mood));
 	const developed = once(() => {
 		const exposure = expose(scene(), lens, plate, true);
 		const light = defocused(graded(exposure, grade), plate, blur / plate.step);
-		addBloom(light, plate, y => (mood.pale ? 0.14 : 0.42 * smoothStep(typeBottom - 120, typeBottom + 120, y)));
-		addBokeh(light, exposure, lens, scene().sparks, blur * 1.15, typeBottom);
+		addBloom(light, plate, y => (mood.pale ? 0.06 : 0.42 * smoothStep(typeBottom - 120, typeBottom + 120, y)));
+		addBokeh(light, exposure, lens, scene().sparks, blur * 1.45, typeBottom);
 		return { surfaces: exposure.surfaces, gainAt: gainsFor(exposure, grade), pixels: printed(light) };
 	});
 
@@ -99,7 +97,7 @@ export function photograph(name: RoomName, seed: string, home: Home, mood: Mood,
 		return printed(soften(lit.map((light, part) => light * gain + (own[part] ?? 0))), soften(cover));
 	}
 
-	/** Sunbeams, and the haze round each lamp. */
+	/** Sunbeams, steam, and the haze round each lamp. */
 	function paintAir(pen: Pen, air: Box): void {
 		if (mood.sun > 0) {
 			const coarse = plateOver(air, 14);
@@ -108,8 +106,13 @@ export function photograph(name: RoomName, seed: string, home: Home, mood: Mood,
 			field(pen, air, coarse.step, (x, y) => {
 				const ends = smoothStep(0, 240, Math.min(y - air.y, air.y + air.height - y));
 				const beams = litAt((x - air.x) / coarse.step, (y - air.y) / coarse.step);
-				return [red, green, blue, clamp(beams * 0.8, 0, 0.28) * ends];
+				return [red, green, blue, clamp(beams * 0.8, 0, mood.pale ? 0.13 : 0.24) * ends];
 			});
+		}
+		const random = seededRandom('steam', seed);
+		for (let puff = 0; ROOMS[name].steamy && puff < 9; puff++) {
+			const y = lerp(air.y + 260, air.y + air.height - 160, random.next());
+			glow(pen, random.between(0, FRAME.width), y, random.between(130, 230), '#f4faff', 0.3, 0.65);
 		}
 		for (const { place } of scene().lights.filter(({ size }) => size <= BULB_SIZE)) {
 			const { x, y } = projected(lens, place);

@@ -9,9 +9,12 @@ import type { Opening, Scene, Shell } from './optics/types';
 import { glaze } from './pieces/windows';
 import { ROOMS } from './plans';
 
-function emptyShell({ style, wall, plainWall, floor, ceiling }: Home): Shell {
+/** The walls run out of the top of the picture, so that the type has a plain ground. */
+const WALL_HEIGHT = 5.8;
+
+function emptyShell({ wall, plainWall, floor, ceiling }: Home): Shell {
 	const surfaces = { back: wall, left: plainWall, right: plainWall, front: plainWall, floor, ceiling };
-	return { left: -1.72, right: 3.3, height: style.height, surfaces, openings: [] };
+	return { left: -1.72, right: 3.3, height: WALL_HEIGHT, surfaces, openings: [] };
 }
 
 /** A window out of the picture, whose sun falls across the back of the room. */

@@ -87,5 +87,3 @@ export function silvered(glow: number): Surface {
 	const sheen: Pattern = (across, up) => 0.5 + Math.sin(across * 6 + up * 3.4) * 0.5;
 	return { ...patterned('#e6f0f0', '#9fb2b6', sheen), glow };
 }
-
-export const STEEL_DUCT = patterned('#c8cacc', '#94969a', stripes(0.2, 0.12), 0.8);

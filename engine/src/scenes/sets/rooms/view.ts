@@ -16,7 +16,13 @@ const EYE_HEIGHT = 0.88;
 const HORIZON_Y = 1170;
 const FOCAL = 1400;
 const WALL_DISTANCE = 4.6;
-const BLURS = { wide: 9, middle: 13, close: 17, hidden: 30 };
+/** In frame pixels: the radius of the lens's blur, and the distance between samples, which sets the cost. */
+const FOCUSES = {
+	wide: { blur: 7, step: 4.4, close: false },
+	middle: { blur: 8, step: 5.4, close: false },
+	close: { blur: 10, step: 6.4, close: true },
+	hidden: { blur: 30, step: 9.6, close: true },
+};
 const PERSON_STEP = 240;
 const LEDGE_STEP = 120;
 
@@ -24,8 +30,9 @@ const LEDGE_STEP = 120;
 export interface View {
 	box: Box;
 	personX: number;
-	/** The radius of the lens's blur, in frame pixels. */
 	blur: number;
+	step: number;
+	close: boolean;
 	typeBottom: number;
 }
 
@@ -35,17 +42,16 @@ export function viewOf({ lightX, defocus, ledgeY, covered }: SetOptions, { reach
 	return {
 		box: { ...WHOLE, height: Math.min(WHOLE.height, bottom - WHOLE.y) },
 		personX: middle + Math.round((lightX - middle) / PERSON_STEP) * PERSON_STEP,
-		blur: covered ? BLURS.hidden : defocus >= 10 ? BLURS.close : defocus > 4 ? BLURS.middle : BLURS.wide,
+		...FOCUSES[covered ? 'hidden' : defocus >= 10 ? 'close' : defocus > 4 ? 'middle' : 'wide'],
 		typeBottom: reach,
 	};
 }
 
-export function lensFor(name: RoomName, seed: string, { personX, blur, box }: View): Lens {
+export function lensFor(name: RoomName, seed: string, { personX, close, box }: View): Lens {
 	const random = seededRandom('lens', name, seed);
 	const hand = random.pick([1, -1] as const);
 	const wideTurn = random.between(0.16, 0.42);
 	// A closer shot is taken from another angle, with a longer lens.
-	const close = blur >= BLURS.close;
 	const turn = close ? wideTurn + (wideTurn > 0.29 ? -0.3 : 0.24) : wideTurn;
 	const focal = FOCAL * (close ? 1.1 : 1);
 	// It pans to bring the calm middle of the room toward the person.

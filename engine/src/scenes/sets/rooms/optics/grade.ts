@@ -24,7 +24,7 @@ export interface Grade {
 }
 
 /** The usual brightness behind the type, and the limit that it is eased toward. */
-const UNDER_TYPE = { pale: { usual: 0.85, limit: 0.38 }, dark: { usual: 0.05, limit: 0.105 } };
+const UNDER_TYPE = { pale: { usual: 0.72, limit: 0.38 }, dark: { usual: 0.05, limit: 0.105 } };
 const VIGNETTE = 0.55;
 const BRIGHTEST = 6;
 const FLOOR_LINE_Y = 1450;
@@ -60,7 +60,7 @@ export function gainsFor(exposure: Exposure, { subject, key, pale, typeBottom }:
 	const stops = [
 		[100, Math.min(wall * 2.5, (usual * 0.9) / band(0, 240))],
 		[typeBottom - (pale ? 170 : 110), Math.min(wall * 2.5, usual / band(300, typeBottom))],
-		[typeBottom + (pale ? 200 : 320), wall],
+		[typeBottom + (pale ? 150 : 320), wall],
 		[FLOOR_LINE_Y - 120, wall],
 		[FLOOR_Y - 20, floor],
 		[2050, floor * (pale ? 0.72 : 0.35)],
@@ -86,7 +86,7 @@ export function graded(exposure: Exposure, grade: Grade): Float32Array {
 	for (let row = 0; row < height; row++) {
 		const y = box.y + (row * box.height) / height;
 		const gain = gainAt(y);
-		const underType = smoothStep(typeBottom + 230, typeBottom - 20, y);
+		const underType = smoothStep(typeBottom + (pale ? 170 : 230), typeBottom - 20, y);
 		const inPool = smoothStep(subject.y - 150, subject.y + 220, y) * smoothStep(1950, 1350, y);
 		// The furniture keeps more of its own colours than the ceiling and the floor do.
 		const rowToning = toning * (1 - inPool * 0.5);
@@ -96,7 +96,7 @@ export function graded(exposure: Exposure, grade: Grade): Float32Array {
 			const pool = middle * inPool;
 			const even = gain * brightness(lit[offset] ?? 0, lit[offset + 1] ?? 0, lit[offset + 2] ?? 0);
 			// Shadows are deepened below the type, and lamplit patches kept from burning out.
-			const contrast = even < key ? 0.35 + 0.65 * Math.sqrt(even / key) : 1 / (1 + (even - key) * 0.3);
+			const contrast = even < key ? 0.35 + 0.65 * Math.sqrt(even / key) : 1 / (1 + (even - key) * (pale ? 0.6 : 0.3));
 			const local = gain * (1 - vignette * (1 - middle)) * (contrast + (1 - contrast) * underType);
 			const red = (lit[offset] ?? 0) * local + (own[offset] ?? 0);
 			const green = (lit[offset + 1] ?? 0) * local + (own[offset + 1] ?? 0);

@@ -1,10 +1,10 @@
 import { mix } from '../../../paint/colour';
 import { BOTH_SIDES, type Kit, spaced } from '../kit';
 import type { Surface } from '../optics/types';
-import { boards, chequers, courses, darker, matt, patterned, STEEL_DUCT, stripes, timber } from '../surfaces';
+import { chequers, courses, darker, matt, patterned, stripes, timber } from '../surfaces';
 import { against } from './windows';
 
-/** Walls are dressed this far toward the lens, and the ceiling a little further. */
+/** Walls are dressed this far toward the lens. */
 const SEEN_DEPTH = 3;
 
 /** Calls `build` for each stretch of the back and left walls that has no opening between two heights. */
@@ -55,30 +55,22 @@ export function trimWalls(kit: Kit): void {
 	}
 }
 
-export function trimCeiling(kit: Kit, overhead = kit.home.style.overhead): void {
+/** Lowers the ceiling onto beams, if the home has them. Call it before anything is hung from it. */
+export function beamCeiling(kit: Kit): void {
 	const { shell, home } = kit;
-	const { left, right, height } = shell;
-	const span = (surface: Surface, z: number, deep: number, thick: number) =>
-		kit.box(surface, [(left + right) / 2, height - deep, z], [right - left, deep, thick]);
-	const paleWood = mix(home.colours.wood, '#f0e4d0', 0.3);
-	if (overhead === 'beams') {
-		spaced(0, 2.7, 5).forEach(z => span(timber(paleWood), z, 0.14, 0.13));
-	} else if (overhead === 'rafters') {
-		spaced(left + 0.3, right - 0.3, 8).forEach(x => kit.box(home.white, [x, height - 0.15, 0], [0.08, 0.15, 4]));
-	} else if (overhead === 'slats') {
-		shell.surfaces.ceiling = patterned(mix(paleWood, '#f8ecd8', 0.4), home.colours.wood, boards(0.15));
-		spaced(left + 0.7, right - 0.7, 4).forEach(x => kit.box(home.white, [x, height - 0.17, 0], [0.1, 0.17, 4]));
-	} else if (overhead === 'ducts') {
-		kit.rod(STEEL_DUCT, [left, height - 0.3, 0.9], [right, height - 0.3, 0.9], 0.16);
-		[0, 1.6].forEach(z => span(matt('#c8c4bc'), z, 0.2, 0.16));
-	} else {
-		for (const drop of [0.08, 0.16, 0.24]) {
-			alongWalls(kit, height, height, width =>
-				kit.box(home.white, [0, height - drop, 0], [width, drop, 0.24 - drop * 0.8]),
-			);
-		}
-		[0.4, 0.26].forEach((radius, tier) => kit.drum(home.white, [0.3, height - 0.03 - tier * 0.03, 1.5], radius, 0.03));
+	if (!home.style.beamed) {
+		return;
 	}
+	shell.height = 3.4;
+	const oak = timber(mix(home.colours.wood, '#f0e4d0', 0.3));
+	for (const z of spaced(0, 2.7, 5)) {
+		kit.box(oak, [(shell.left + shell.right) / 2, shell.height - 0.14, z], [shell.right - shell.left, 0.14, 0.13]);
+	}
+}
+
+/** Glazed tiles, large enough to be seen out of focus. */
+export function glazedTiles(colour: string, width: number, height: number, stagger = 0): Surface {
+	return patterned(colour, '#f4f8f8', courses(width, height, stagger, 0.14, 0.024), 0.4);
 }
 
 export function tiledFloor(kit: Kit): void {

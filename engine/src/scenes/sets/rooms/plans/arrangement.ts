@@ -2,7 +2,7 @@ import { mix } from '../../../paint/colour';
 import type { Kit, Piece } from '../kit';
 import { radiator } from '../pieces/furniture';
 import { tallPlant } from '../pieces/plants';
-import { trimCeiling, trimWalls } from '../pieces/trim';
+import { beamCeiling, trimWalls } from '../pieces/trim';
 import { gallery } from '../pieces/wallArt';
 import { against, doorway, glaze } from '../pieces/windows';
 
@@ -12,6 +12,8 @@ export interface Room {
 	build: Piece;
 	/** One of these stands just in front of the lens. */
 	near: Piece[];
+	/** Its light is cool, and steam hangs in it. */
+	steamy?: true;
 }
 
 /** A window in the side wall, whose sun rakes across the back one. */
@@ -72,12 +74,13 @@ export function paintWall({ home, shell, random }: Kit): void {
 	const { paint, dyes, wall } = home.colours;
 	const colour = mix(random.pick([paint, paint, dyes[0], dyes[1], wall]), wall, 0.35);
 	if (shell.surfaces.back === home.plainWall) {
-		shell.surfaces.back = home.style.wall(colour, home.colours.wood);
+		shell.surfaces.back = home.style.wall(colour);
 	}
 }
 
 /** Lays out a living room of any kind. */
 export function arrange(kit: Kit, { daylights, middle, flanks }: Arrangement): void {
+	beamCeiling(kit);
 	paintWall(kit);
 	const daylight = kit.random.pick(daylights);
 	if (DAYLIGHTS[daylight](kit)) {
@@ -89,5 +92,4 @@ export function arrange(kit: Kit, { daylights, middle, flanks }: Arrangement): v
 	}
 	kit.at([2.35, 0, 0.4], tallPlant);
 	trimWalls(kit);
-	trimCeiling(kit);
 }

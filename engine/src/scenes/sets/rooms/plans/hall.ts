@@ -5,7 +5,7 @@ import { consoleTable, legs } from '../pieces/furniture';
 import { pendant, sconce, tableLamp } from '../pieces/lamps';
 import { flowers, tallPlant, trailingPlant } from '../pieces/plants';
 import { handbag, row, shelves, shoes, towels } from '../pieces/things';
-import { tiledFloor, trimCeiling, trimWalls } from '../pieces/trim';
+import { tiledFloor, trimWalls } from '../pieces/trim';
 import { gallery, mirror } from '../pieces/wallArt';
 import { against, architrave, glaze } from '../pieces/windows';
 import { matt } from '../surfaces';
@@ -93,5 +93,4 @@ export function hall(kit: Kit): void {
 	kit.box(home.rug, [0.2, 0, 1], [1.15, 0.012, 3]);
 	pendant(kit, [-0.3, 2.02, 1], 0.12);
 	trimWalls(kit);
-	trimCeiling(kit);
 }

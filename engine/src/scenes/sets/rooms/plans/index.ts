@@ -17,7 +17,7 @@ export const ROOMS: Record<RoomName, Room> = {
 	...LIVING_ROOMS,
 	...SLEEPING_ROOMS,
 	kitchen: { description: 'a kitchen', build: kitchen, near: [fruitBowl, smallPlant, jars].map(lowTable) },
-	bathroom: { description: 'a bathroom', build: bathroom, near: [lowTable(towels), nearPlant, basket] },
+	bathroom: { description: 'a bathroom', build: bathroom, near: [lowTable(towels), nearPlant, basket], steamy: true },
 	hall: { description: 'a hall, by the front door', build: hall, near: [nearPlant, lowTable(vase), basket] },
 	utility: { description: 'a laundry room', build: utility, near: [basket] },
 	workshop: { description: 'a garage workshop', build: workshop, near: [carton, lowTable(jars)] },

@@ -4,12 +4,13 @@ import { pendant, underLight } from '../pieces/lamps';
 import { CHARCOAL, COPPER, STEEL } from '../pieces/materials';
 import { smallPlant, trailingPlant } from '../pieces/plants';
 import { bottle, crockery, fruitBowl, jars, row, shelves } from '../pieces/things';
-import { tiledFloor, trimCeiling, wainscot } from '../pieces/trim';
+import { glazedTiles, tiledFloor, wainscot } from '../pieces/trim';
 import { against, glaze } from '../pieces/windows';
 import { matt } from '../surfaces';
 import { paintWall, sideWindow } from './arrangement';
 
 export const COUNTER = 0.92;
+const SPLASHBACKS = ['#6ca890', '#7098c0', '#e0b050', '#d88860', '#a8b878'];
 
 export function tap(kit: Kit, height = 0.3): void {
 	const { metal } = kit.home;
@@ -26,26 +27,26 @@ export function counter(kit: Kit, width: number): void {
 
 function hangingPans(kit: Kit, y: number): void {
 	kit.rod(kit.home.metal, [-0.45, y, 0.05], [0.45, y, 0.05], 0.011);
-	[0.125, 0.085, 0.11, 0.05].forEach((radius, hook) => {
-		const [x, metal] = [hook * 0.23 - 0.32, hook === 2 ? CHARCOAL : COPPER];
+	[0.15, 0.11, 0.14].forEach((radius, hook) => {
+		const [x, metal] = [hook * 0.31 - 0.31, hook === 1 ? COPPER : CHARCOAL];
 		kit.box(metal, [x, y - 0.17, 0.05], [0.026, 0.17, 0.02]);
 		kit.disc(metal, [x, y - 0.15 - radius, 0.04], radius, 0.05);
 	});
 }
 
 function range(kit: Kit): void {
-	const { home, shell } = kit;
+	const { home } = kit;
 	kit.box(STEEL, [0, 0.05, 0.05], [0.8, COUNTER - 0.04, 0.6]);
 	kit.box(CHARCOAL, [0, 0.25, 0.06], [0.58, 0.36, 0.6]);
 	spaced(-0.3, 0.3, 5).forEach(x => kit.disc(CHARCOAL, [x, 0.8, 0.65], 0.026));
 	kit.drum({ ...home.accent, gloss: 0.8 }, [-0.17, COUNTER + 0.02, 0.38], 0.13, 0.15);
 	kit.ball(COPPER, [0.2, COUNTER + 0.1, 0.35], [0.1, 0.095, 0.1]);
-	const hood = home.name === 'loft' || home.name === 'midCentury' ? STEEL : home.white;
+	const hood = home.name === 'loft' || home.name === 'midCentury' ? matt('#80868c', 0.8) : COPPER;
 	kit.box(home.wood, [0, 1.76, 0], [0.94, 0.07, 0.52]);
 	spaced(0, 1, 7).forEach(step =>
 		kit.box(hood, [0, 1.83 + step * 0.33, 0], [0.9 - step * 0.44, 0.056, 0.5 - step * 0.2]),
 	);
-	kit.box(hood, [0, 2.2, 0], [0.42, shell.height - 2.2, 0.28]);
+	kit.box(hood, [0, 2.2, 0], [0.42, 0.35, 0.28]);
 	underLight(kit, [0, 1.7, 0.32], 0.26);
 }
 
@@ -96,7 +97,6 @@ export function kitchen(kit: Kit): void {
 		kit.at([0.07, 0, 0], range);
 		sideWindow(kit, 'bare');
 	}
-	wainscot(kit, home.tiles, 1.8);
+	wainscot(kit, glazedTiles(random.pick(SPLASHBACKS), 0.3, 0.15, 0.5), 1.8);
 	[-0.35, 1.05].forEach(x => pendant(kit, [x, 1.92, 1.2], 0.11));
-	trimCeiling(kit);
 }

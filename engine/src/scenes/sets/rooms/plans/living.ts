@@ -157,7 +157,6 @@ export const LIVING_ROOMS = {
 		description: 'an airy studio full of plants',
 		near: [nearPlant],
 		build(kit) {
-			kit.shell.height = 4;
 			const plants = () => {
 				kit.at([0.1, 0, 0.5], tallPlant, { scale: 1.15 });
 				kit.at([-0.25, 0, 0.9], sideTable);

@@ -1,7 +1,6 @@
 import { type Kit, spaced } from '../kit';
 import { stripLights, twinkle } from '../pieces/lamps';
 import { CHARCOAL, CONCRETE, STEEL } from '../pieces/materials';
-import { trimCeiling } from '../pieces/trim';
 import { glaze } from '../pieces/windows';
 import { courses, glowing, patterned } from '../surfaces';
 
@@ -59,5 +58,4 @@ export function terminal(kit: Kit): void {
 	[-1.25, -0.65, 1.15, 1.75].forEach(x => kit.drum(STEEL, [x, 2.2, 0.83], 0.008, 1.8));
 	spaced(-3, 3, 16).forEach(x => twinkle(kit, [x, kit.random.between(0.5, 0.9), -2.5], 0.6));
 	stripLights(kit);
-	trimCeiling(kit, 'rafters');
 }

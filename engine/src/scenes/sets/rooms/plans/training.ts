@@ -1,13 +1,13 @@
+import { mix } from '../../../paint/colour';
 import { BOTH_SIDES, type Kit } from '../kit';
 import type { Vector } from '../optics/types';
 import { legs } from '../pieces/furniture';
 import { pendant } from '../pieces/lamps';
 import { CHARCOAL, CONCRETE, STEEL, STEEL_WINDOW } from '../pieces/materials';
-import { row } from '../pieces/things';
-import { trimCeiling, wainscot } from '../pieces/trim';
+import { wainscot } from '../pieces/trim';
 import { clock, picture } from '../pieces/wallArt';
 import { glaze } from '../pieces/windows';
-import { boards, courses, matt, patterned, plaster, silvered } from '../surfaces';
+import { boards, courses, matt, patterned, plaster } from '../surfaces';
 import { sideWindow } from './arrangement';
 
 const RED = matt('#c83c34', 0.5);
@@ -25,23 +25,26 @@ export function kettlebell(kit: Kit): void {
 }
 
 function squatRack(kit: Kit): void {
-	const steel = matt('#6c7078', 0.8);
+	const steel = matt('#484c54', 0.8);
 	for (const side of BOTH_SIDES) {
-		[0.1, 0.7].forEach(z => kit.box(steel, [side * 0.36, 0, z], [0.06, 2.3, 0.06]));
+		[0.1, 0.7].forEach(z => kit.box(steel, [side * 0.36, 0, z], [0.08, 2.3, 0.08]));
 		kit.box(steel, [side * 0.36, 2.25, 0.1], [0.06, 0.06, 0.66]);
-		kit.rod(CHARCOAL, [side * 0.48, 1.4, 0.8], [side * 0.58, 1.4, 0.8], 0.22);
+		kit.rod(RED, [side * 0.44, 1.5, 0.8], [side * 0.52, 1.5, 0.8], 0.26);
+		kit.rod(CHARCOAL, [side * 0.53, 1.5, 0.8], [side * 0.61, 1.5, 0.8], 0.2);
 	}
 	kit.rod(STEEL, [-0.36, 2.25, 0.75], [0.36, 2.25, 0.75], 0.02);
-	kit.rod(STEEL, [-0.72, 1.4, 0.8], [0.72, 1.4, 0.8], 0.018);
+	kit.rod(CHARCOAL, [-0.72, 1.5, 0.8], [0.72, 1.5, 0.8], 0.026);
 	[0.35, 0.85].forEach(y => kit.disc(kit.home.accent, [-0.36, y, 0.78], 0.2, 0.05));
 }
 
 /** The shell of an old works. */
 function works(kit: Kit, windows: number[]): void {
-	kit.shell.height = 3.9;
+	const brick = kit.random.pick(['#b87458', '#8c9cac', '#a89c90']);
 	kit.shell.surfaces.left = CONCRETE;
 	kit.shell.surfaces.back =
-		kit.home.name === 'loft' ? kit.home.wall : patterned('#e4ded4', '#b4aca0', courses(0.25, 0.085, 0.5, 0.4));
+		kit.home.name === 'loft'
+			? kit.home.wall
+			: patterned(brick, mix(brick, '#e8e0d4', 0.6), courses(0.3, 0.11, 0.5, 0.4));
 	windows.forEach(middle =>
 		glaze(
 			kit,
@@ -50,23 +53,21 @@ function works(kit: Kit, windows: number[]): void {
 		),
 	);
 	[-0.7, 1.2].forEach(x => pendant(kit, [x, 2.08, 1], 0.16, 'dome'));
-	trimCeiling(kit, 'ducts');
 }
 
 export function gym(kit: Kit): void {
 	works(kit, [0.1]);
 	kit.shell.surfaces.floor = patterned('#d4b080', '#a88050', boards(0.1), 0.55);
-	kit.at([-1.05, 0, 0], squatRack);
-	kit.at([1.6, 0, 0], () => {
-		kit.box(silvered(kit.mood.key * 0.4), [0, 0.3, 0], [1.4, 2, 0.02]);
-		legs(kit, CHARCOAL, [1.4, 1.05, 0.45], 0.05);
-		for (const y of [0.35, 0.7, 1.05]) {
-			kit.box(CHARCOAL, [0, y - 0.03, 0.1], [1.4, 0.03, 0.3]);
-			row(kit, [0, y, 0.36], 1.3, [y < 0.5 ? kettlebell : dumbbell]);
+	kit.at([-0.9, 0, 0], squatRack);
+	kit.at([1.45, 0, 0], () => {
+		legs(kit, CHARCOAL, [1.3, 1.6, 0.4], 0.05);
+		for (const y of [0.5, 1.05, 1.6]) {
+			kit.box(CHARCOAL, [0, y - 0.03, 0.1], [1.3, 0.03, 0.3]);
+			[-0.42, 0, 0.42].forEach(x => kit.at([x, y, 0.3], y > 1.5 ? kettlebell : dumbbell, { scale: 1.5 }));
 		}
 	});
 	kit.ball({ ...kit.home.accent, gloss: 0.6 }, [0.6, 0.3, 0.4], 0.3);
-	kit.at([1.4, 0, 0], () => clock(kit, 2.6));
+	kit.at([1.4, 0, 0], () => clock(kit, 2.45));
 	wainscot(kit, kit.home.paint, 0.85);
 }
 
@@ -81,14 +82,14 @@ export function ring(kit: Kit): void {
 	works(kit, [0.1]);
 	sideWindow(kit, 'bare');
 	kit.shell.surfaces.floor = { ...plaster('#b8c4d4'), gloss: 0.2 };
-	const corners = [-1, 1.9];
-	corners.forEach((x, corner) => kit.drum(corner ? matt('#3c64b0', 0.5) : RED, [x, 0, 1.1], 0.085, 1.45));
-	[RED, kit.home.white, matt('#3c64b0')].forEach((rope, level) => {
-		const y = 0.5 + level * 0.4;
-		kit.rod(rope, [-1, y, 1.1], [1.9, y, 1.1], 0.02);
-		corners.forEach(x => kit.rod(rope, [x, y, 1.1], [x + (x > 0 ? 0.8 : 0), y, 4], 0.02));
+	const corners = [-0.75, 1.9];
+	corners.forEach((x, corner) => kit.drum(corner ? matt('#3c64b0', 0.5) : RED, [x, 0, 1.1], 0.11, 1.55));
+	[matt('#3c64b0'), kit.home.white, RED].forEach((rope, level) => {
+		const y = 0.62 + level * 0.38;
+		kit.rod(rope, [-0.75, y, 1.1], [1.9, y, 1.1], 0.034);
+		corners.forEach(x => kit.rod(rope, [x, y, 1.1], [x + (x > 0 ? 0.8 : 0), y, 4], 0.03));
 	});
-	heavyBag(kit, [1.15, 0.95, 0.45]);
-	heavyBag(kit, [1.85, 0.95, 0.45]);
+	heavyBag(kit, [1.1, 1.2, 0.45]);
+	heavyBag(kit, [1.85, 1.2, 0.45]);
 	[1.5, 2.2].forEach(y => picture(kit, [-1.15, y, 0], 0.48, 0.62));
 }

@@ -1,17 +1,17 @@
-import { itemAt } from '../../../../lists';
 import { mix } from '../../../paint/colour';
-import { BOTH_SIDES, type Kit } from '../kit';
+import { BOTH_SIDES, type Kit, spaced } from '../kit';
 import { cabinet } from '../pieces/furniture';
 import { candle, pendant, sconce, underLight } from '../pieces/lamps';
 import { CHARCOAL, STEEL } from '../pieces/materials';
 import { trailingPlant } from '../pieces/plants';
 import { basket, bottle, jars, row, shelves, towels } from '../pieces/things';
-import { tiledFloor, trimCeiling, wainscot } from '../pieces/trim';
-import { mirror } from '../pieces/wallArt';
+import { glazedTiles, tiledFloor, wainscot } from '../pieces/trim';
 import { against, glaze } from '../pieces/windows';
-import { courses, matt, patterned } from '../surfaces';
-import { paintWall, sideWindow } from './arrangement';
+import { chequers, glowing, matt, patterned, plaster, silvered } from '../surfaces';
+import { sideWindow } from './arrangement';
 import { COUNTER, counter, tap } from './kitchen';
+
+const BATHROOM_GLAZES = ['#58a8b4', '#6098c8', '#68b0a0', '#7c9cb8'];
 
 function bathtub(kit: Kit): void {
 	const { white, metal } = kit.home;
@@ -27,27 +27,24 @@ function washstand(kit: Kit): void {
 	const { wood, stone, white } = kit.home;
 	cabinet(kit, wood, 0.3, [0.9, 0.5, 0.46], 1, 2);
 	kit.box(stone, [0, 0.8, 0], [0.94, 0.04, 0.5]);
-	kit.drum(white, [0, 0.84, 0.28], 0.12, 0.13, 0.22);
-	kit.at([-0.05, 0.84, 0.07], tap);
-	kit.at([0.35, 0.84, 0.2], bottle, { scale: 0.75 });
+	kit.drum(white, [0, 0.84, 0.28], 0.16, 0.16, 0.28);
+	kit.at([-0.05, 0.9, 0.07], tap);
+	kit.at([0.38, 0.84, 0.2], bottle);
 	kit.at([0, 0, 0.25], towels);
-	mirror(kit, 1.72, 0.31);
-	BOTH_SIDES.forEach(side => kit.at([side * 0.44, 1.85, 0.02], sconce));
+	kit.disc(CHARCOAL, [0, 1.76, 0], 0.45, 0.04);
+	kit.disc(silvered(kit.mood.key * 0.5), [0, 1.76, 0], 0.41, 0.05);
+	BOTH_SIDES.forEach(side => kit.at([side * 0.54, 2.05, 0.02], sconce));
 }
 
 function shower(kit: Kit): void {
-	const { metal, colours } = kit.home;
-	const glazed = mix(colours.paint, '#70b0b0', 0.3);
-	kit.box(
-		patterned(glazed, mix(glazed, '#ffffff', 0.6), courses(0.08, 0.24, 0, 0.45), 0.7),
-		[0, 0, 0],
-		[1.05, 2.6, 0.04],
-	);
-	kit.drum(metal, [0.1, 1.05, 0.08], 0.016, 1.22);
-	kit.rod(metal, [0.1, 2.27, 0.08], [-0.1, 2.27, 0.4], 0.016);
-	kit.drum(metal, [-0.1, 2.17, 0.4], 0.16, 0.08, 0.03);
-	kit.rod(metal, [-0.04, 1.08, 0.1], [0.24, 1.08, 0.1], 0.03);
-	kit.at([-0.25, 0, 0.04], () => shelves(kit, 0.4, [1.4], [bottle, bottle], 0.14));
+	kit.drum(CHARCOAL, [0.25, 1.05, 0.08], 0.026, 1.25);
+	kit.rod(CHARCOAL, [0.27, 2.3, 0.08], [-0.12, 2.3, 0.35], 0.026);
+	kit.drum(CHARCOAL, [-0.12, 2.16, 0.35], 0.22, 0.12, 0.04);
+	kit.rod(CHARCOAL, [0.1, 1.08, 0.1], [0.4, 1.08, 0.1], 0.04);
+	const water = glowing('#e8f6ff', kit.mood.key * 1.6);
+	for (const aside of spaced(-0.17, 0.17, 5)) {
+		kit.rod(water, [aside - 0.12, 2.15, 0.35], [aside * 1.7 - 0.12, kit.random.between(0.5, 1.1), 0.35], 0.008);
+	}
 	underLight(kit, [0, 2.55, 0.45], 0.4);
 }
 
@@ -61,14 +58,13 @@ function towelRail(kit: Kit): void {
 
 export function bathroom(kit: Kit): void {
 	const { random, home, shell } = kit;
-	tiledFloor(kit);
-	shell.surfaces.back = home.plainWall;
-	paintWall(kit);
-	const bays = [-1.17, 0.07, 1.35];
-	const fittings = random.shuffle([bathtub, washstand, shower]);
-	fittings.forEach((fitting, bay) => kit.at([itemAt(bays, bay), 0, 0.02], fitting));
-	const overTub = itemAt(bays, fittings.indexOf(bathtub));
-	glaze(kit, { side: 'back', middle: overTub, width: 0.95, bottom: 0.95, top: 2.55, sheer: 0.4 }, 'bare');
+	const glazeColour = random.pick(BATHROOM_GLAZES);
+	shell.surfaces.floor = patterned('#eef2f2', mix(glazeColour, '#8898a0', 0.5), chequers(0.4), 0.6);
+	shell.surfaces.back = shell.surfaces.left = plaster(mix(glazeColour, '#f0f6f8', 0.65), 0.02);
+	// The person hides the middle, so the two fittings that name the room go to the sides.
+	random.shuffle([washstand, shower]).forEach((fitting, bay) => kit.at([bay ? 1.15 : -1.05, 0, 0.02], fitting));
+	kit.at([0.05, 0, 0.02], bathtub);
+	glaze(kit, { side: 'back', middle: 0.05, width: 0.8, bottom: 1.05, top: 2.35, sheer: 0.5 }, 'bare');
 	if (random.next() < 0.5) {
 		against(kit, 'left', 1.2, towelRail);
 	} else {
@@ -76,8 +72,7 @@ export function bathroom(kit: Kit): void {
 	}
 	kit.at([2.35, 0, 0], towelRail);
 	kit.box(home.rug, [0.4, 0, 1.9], [1.3, 0.015, 0.9]);
-	wainscot(kit, home.tiles, 1.45);
-	trimCeiling(kit);
+	wainscot(kit, random.pick([glazedTiles(glazeColour, 0.24, 0.24), glazedTiles(glazeColour, 0.36, 0.18, 0.5)]), 2.5);
 }
 
 function washer(kit: Kit): void {
@@ -106,5 +101,4 @@ export function utility(kit: Kit): void {
 	pendant(kit, [0.95, 2, 1], 0.13);
 	against(kit, 'left', 1.1, towelRail);
 	wainscot(kit, home.tiles, 1.5);
-	trimCeiling(kit);
 }
