@@ -74,9 +74,33 @@ describe('landscapes', () => {
 		(name, sky, colourway) => expectReadable(setOf({ name, sky, colourway })),
 	);
 
+	it.each([
+		['street', 'midnight', 'two'],
+		['terrace', 'night', 'three'],
+		['terrace', 'afterglow', 'four'],
+	])('stay readable where the town colours the sky over a %s at %s', (name, sky, seed) =>
+		expectReadable(setOf({ name, sky }, { seed })),
+	);
+
 	it('paint a place once for all the spots where the person may stand', () => {
 		const [left, right] = [300, 800].map(lightX => setOf({ name: 'street', sky: 'dusk' }, { lightX }));
 		expect(keysOf(left)).toEqual(keysOf(right));
+	});
+
+	it.each([1020, 1200, 1380])('keep tall buildings running out of the frame above a ledge at %i', ledgeY => {
+		const [, far] = setOf({ name: 'downtown', sky: 'dusk' }, { ledgeY }).behind;
+		expect(far.y).toBeLessThan(0);
+		expect(far.y + far.height).toBeGreaterThan(ledgeY);
+	});
+
+	it('hang boughs that are the same on both sides of the join in their strip', async () => {
+		const { picture, width, period } = setOf({ name: 'park', sky: 'sunset' }).behind.find(layer => layer.sway === 10);
+		const pixels = await picture.paint();
+		const opacity = (x, row) => pixels[(row * picture.width + Math.floor((x / width) * picture.width)) * 4 + 3];
+		const steps = Array.from({ length: picture.height }, (_, row) =>
+			Math.abs(opacity(24, row) - opacity(24 + period, row)),
+		);
+		expect(mean(steps)).toBeLessThan(6);
 	});
 
 	it('lay a place out differently for another seed', async () => {

@@ -1,30 +1,39 @@
-import { nth } from '../../../lists';
-import { downwards, fillBox, glow, oval, polygon, slab } from '../../paint/brush';
-import { fade } from '../../paint/colour';
+import { itemAt, nth } from '../../../lists';
+import { glow, oval, slab } from '../../paint/brush';
 import { HORIZON_Y } from '../sky';
 import { type Architecture, avenue, hazeAt, project, scaleAt } from './avenue';
 import { basilica, CITY_LIGHTS, skyline } from './buildings';
 
-import { bridge, bunting, festoon, IRON, railing, streetLamp } from './fixtures';
-import { FOREGROUNDS, land, PAVING, polish, sheen, VERGES, wet } from './ground';
+import { bridge, bunting, festoon, IRON, lanterns, railing, streetLamp } from './fixtures';
+import { land, PAVING, polish, sheen, VERGES, wet } from './ground';
 import type { Landscape } from './landscape';
 import { BIRDS, BOATS, carEndOn, crowd, TRAFFIC } from './life';
-import { type Easel, every, groundAt, LAMPLIGHT, mist, type Paint, place, type Plane, row, span, SUN_X } from './plane';
+import { type Easel, every, groundAt, mist, type Paint, type Plane, row, SUN_X } from './plane';
 import { water } from './terrain';
-import { broadleaf, bush, cypress, dabs, treeLine } from './trees';
+import { broadleaf, cypress, palm, planter, treeLine } from './trees';
 
 const SHOP_PAINTS = ['#c03830', '#24684c', '#284878', '#e0a030'];
-const TOWNS: Architecture[] = [
-	['#b86448', '#98503c', '#d0a078', '#c88860'],
-	['#f0e0c4', '#e0ccac', '#d8d0c4'],
-	['#f0b8a8', '#a8ccd0', '#f4dc98', '#f4ecdc', '#b8c8a0'],
-].map((walls, kind) => ({
-	halfWidth: 5,
-	storeys: kind === 1 ? [2, 3] : [1, 2.6],
-	length: 5,
-	walls,
-	paints: SHOP_PAINTS,
-}));
+const BRICK = ['#b86448', '#98503c', '#d0a078', '#c88860'];
+const STONE = ['#f0e0c4', '#e0ccac', '#d8d0c4'];
+const PASTELS = ['#f0b8a8', '#a8ccd0', '#f4dc98', '#f4ecdc', '#b8c8a0'];
+
+interface Street extends Pick<Architecture, 'halfWidth' | 'storeys' | 'walls'> {
+	/** The height of the towers at its end. */
+	towers: number;
+	tree?: typeof broadleaf;
+	/** It is cobbled, and hung with lanterns. */
+	lane?: true;
+}
+
+/** A high street, a boulevard, a lane, a seaside strip, a canyon and a village street. */
+const STREETS: Street[] = [
+	{ halfWidth: 5, storeys: [1, 2.6], walls: BRICK, towers: 330 },
+	{ halfWidth: 8, storeys: [2, 3], walls: STONE, towers: 200, tree: broadleaf },
+	{ halfWidth: 3.2, storeys: [0.6, 1.6], walls: BRICK, towers: 560, lane: true },
+	{ halfWidth: 7.5, storeys: [0, 0.9], walls: PASTELS, towers: 70, tree: palm },
+	{ halfWidth: 5.6, storeys: [4, 6], walls: ['#88a0b4', '#b4b8bc', '#6c8098'], towers: 900 },
+	{ halfWidth: 4.4, storeys: [0, 1.2], walls: PASTELS, towers: 60, tree: cypress, lane: true },
+];
 const OLD_TOWNS: Architecture[] = [
 	['#f0b860', '#e08850', '#f4d8a0', '#d87058'],
 	['#fffaf0', '#f4ecdc', '#f8e4c4'],
@@ -50,51 +59,41 @@ function kerbside(height: number, furnish?: Paint): Plane {
 	return { depth: KERB, top: 1400 - height, blur: 3.2, paint };
 }
 
-function planter(easel: Easel, x: number, y: number, height: number): void {
-	const { pen, random, tone, season } = easel;
-	bush(easel, x, y - height * 0.36, height * 0.42, 0.2, season.grass);
-	pen.fillStyle = tone(random.pick(season.flowers), 0.1, 0.9);
-	dabs(easel, x, y - height * 0.66, height * 0.4, 8, 22, 0.5);
-	pen.fillStyle = downwards(pen, [
-		[y - height * 0.4, tone('#c87850', 0.16, 0.7)],
-		[y, tone('#c87850', 0.16, 0)],
-	]);
-	const [rim, brim] = [y - height * 0.4, height * 0.2];
-	polygon(pen, [
-		[x - brim, rim],
-		[x + brim, rim],
-		[x + brim * 0.68, y],
-		[x - brim * 0.68, y],
-	]);
-	slab(pen, x - brim * 1.1, rim, brim * 2.2, height * 0.06, 4);
-}
-
 const street: Landscape = {
 	description: 'a street of shops and lamps',
 	far: {
 		top: -40,
 		paint(easel) {
-			skyline(easel, { y: HORIZON_Y, tallest: 330, width: 70, count: 22, haze: 0.8 });
+			const { towers, tree, lane, ...style } = nth(STREETS, easel.variant);
+			const kerb = style.halfWidth * 0.66;
+			skyline(easel, { y: HORIZON_Y, tallest: towers, width: 70, count: 22, haze: 0.7 });
 			land(easel, PAVING, HORIZON_Y, 0.4);
-			avenue(easel, { ...nth(TOWNS, easel.variant), halfWidth: easel.random.between(4.4, 6) }, 130);
+			avenue(easel, { ...style, length: 5, paints: SHOP_PAINTS }, lane ? 70 : 130);
 			for (const away of [80, 58, 42, 30, 22]) {
 				for (const side of [-1, 1]) {
-					if (easel.variant % 4 < 2 && away > 25 && away !== 42) {
-						broadleaf(easel, ...project(side * 3.9, 0, away + 3), 2700 * scaleAt(away), hazeAt(away));
+					if (tree && away !== 58) {
+						tree(easel, ...project(side * (kerb + 0.5), 0, away + 3), 3300 * scaleAt(away), hazeAt(away));
 					}
-					streetLamp(easel, ...project(side * 3.3, 0, away), 2000 * scaleAt(away), hazeAt(away));
+					if (!lane) {
+						streetLamp(easel, ...project(side * kerb, 0, away), 2000 * scaleAt(away), hazeAt(away));
+					}
+				}
+				if (lane) {
+					const across = [-1, 1].map(side => project(side * style.halfWidth, 4.2, away * 0.8));
+					lanterns(easel, itemAt(across, 0), itemAt(across, 1), 120 * scaleAt(away));
 				}
 			}
-			[70, 44].forEach((away, lane) =>
-				carEndOn(easel, project(lane ? 1.5 : -1.3, 0, away)[0], scaleAt(away), hazeAt(away), !lane),
+			(lane ? [] : [70, 44]).forEach((away, oncoming) =>
+				carEndOn(easel, project(oncoming ? 1.5 : -1.3, 0, away)[0], scaleAt(away), hazeAt(away), !oncoming),
 			);
-			crowd(easel, 4.4, 6);
+			crowd(easel, style.halfWidth - 0.6, 6);
 			mist(easel, HORIZON_Y + 20, 260, 0.22);
 			wet(easel, 1420);
 		},
 	},
 	nearer: [kerbside(760)],
-	verge: VERGES.flags,
+	verge: easel => (nth(STREETS, easel.variant).lane ? VERGES.cobbles : VERGES.flags)(easel),
+	townGlow: true,
 	afterDark: TRAFFIC,
 };
 
@@ -203,50 +202,4 @@ const waterfront: Landscape = {
 	afterDark: BOATS,
 };
 
-const terrace: Landscape = {
-	description: 'a roof terrace under strings of lights',
-	far: {
-		top: 700,
-		paint(easel) {
-			const { pen, air, sky } = easel;
-			fillBox(pen, span(HORIZON_Y - 10, 1560), air);
-			skyline(easel, { y: 1420, tallest: 330, width: 56, count: 34, haze: 0.72 });
-			skyline(easel, { y: 1480, tallest: 620, width: 100, count: 10, haze: 0.48, clear: 170 });
-			mist(easel, 1480, 240, 0.45);
-			skyline(easel, { y: 1560, tallest: 240, width: 150, count: 14, haze: 0.36 });
-			fillBox(
-				pen,
-				span(1400, 1545),
-				downwards(pen, [
-					[1400, fade(LAMPLIGHT, 0)],
-					[1545, fade(LAMPLIGHT, sky.dark ? 0.35 : 0)],
-				]),
-			);
-			land(easel, ['#d09c68', '#b88458'], 1540, 0.4);
-			polish(easel, 1540);
-			sheen(easel, 0.8, true);
-		},
-	},
-	nearer: [
-		{
-			depth: KERB,
-			top: 560,
-			bottom: 1580,
-			blur: 3,
-			paint(easel) {
-				const start = easel.random.between(300, 500);
-				railing(easel, 1542, 240, 0.25);
-				every(900, x => festoon(easel, [x, 690], [x + 900, 690], 130, 9), start);
-				every(600, x => festoon(easel, [x, 790], [x + 600, 790], 90, 6), start + 130);
-				for (const x of [SUN_X - 580, SUN_X + 560]) {
-					place(easel, x, 200, (own, at) => planter(own, at, 1556, own.random.between(220, 320)));
-				}
-			},
-		},
-	],
-	verge: VERGES.boards,
-	foreground: FOREGROUNDS.leaves,
-	byDay: BIRDS,
-};
-
-export const CITY = { street, downtown, oldTown, waterfront, terrace };
+export const CITY = { street, downtown, oldTown, waterfront };

@@ -1,3 +1,4 @@
+import { nth } from '../../../lists';
 import { at, downwards, fillBox, glow, line, oval, polygon, slab, strokeAsFill } from '../../paint/brush';
 import { fade } from '../../paint/colour';
 import { HORIZON_Y } from '../sky';
@@ -80,6 +81,24 @@ export function festoon(easel: Easel, from: Point, to: Point, sag: number, bulb:
 		oval(pen, x, y + bulb * 2, bulb);
 		if (sky.dark || sky.time === 'sunset') {
 			spark(x, y + bulb * 2, bulb);
+		}
+	}
+}
+
+/** A string of paper lanterns. */
+export function lanterns(easel: Easel, from: Point, to: Point, radius: number): void {
+	const { pen, tone, sky, variant } = easel;
+	const papers = variant < 6 ? ['#ff6840', '#ff9048'] : ['#ffe4b0', '#ffc470'];
+	pen.fillStyle = tone(IRON, 0.3);
+	const along = wire(easel, from, to, radius * 2);
+	const count = Math.round(Math.abs(to[0] - from[0]) / (radius * 6));
+	for (let hook = 0; hook < count; hook++) {
+		const [[x, y], paper] = [along((hook + 0.5) / count), nth(papers, hook)];
+		pen.fillStyle = sky.dark ? paper : tone(paper, 0.15, 0.9);
+		oval(pen, x, y + radius, radius, radius * 1.1);
+		if (sky.dark) {
+			glow(pen, x, y + radius, radius * 3, paper, 0.4);
+			glow(pen, x, y + radius * 1.1, radius, '#fff4d0', 0.9);
 		}
 	}
 }

@@ -280,7 +280,9 @@ export const BOUGHS: Plane = {
 	paint(easel) {
 		const colour = easel.random.pick(easel.season.leaves);
 		const hang = ({ pen, random, tone }: Easel, x: number) => {
-			const [toSun, drop] = [Math.sign(SUN_X - x), Math.min(1, Math.abs(x - SUN_X) / 560)];
+			// A twig that hangs over the strip's end must be the same twig at the other.
+			const fromSun = ((x + PERIOD) % PERIOD) - SUN_X;
+			const [toSun, drop] = [-Math.sign(fromSun), Math.min(1, Math.abs(fromSun) / 560)];
 			const shape = twig(random.between(240, 330), Math.PI / 2 - toSun * random.between(0.8, 1.5), toSun * 0.3);
 			pen.fillStyle = tone(colour, 0.05, random.between(-0.3, 1));
 			stem(pen, random, x, drop * random.between(0, 90) - 150, { ...shape, leafLength: 56 });

@@ -2,12 +2,13 @@ import { type Box, clamp } from '../../../geometry';
 import { itemAt, nth } from '../../../lists';
 import { seededRandom } from '../../../random';
 import type { Hour, LandscapeName } from '../../../script/depiction';
-import { mix } from '../../paint/colour';
+import { channelsOf, colourOf, mix } from '../../paint/colour';
 import { type Inks, reaching } from '../../paint/finish';
 import { painted } from '../../paint/picture';
 import { FLOOR_Y, STAGE, TYPE_ZONE_BOTTOM } from '../../zones';
 import { band, layerMaker, lightShafts, PERIOD, raised, sunFlare } from '../layers';
 import type { Colourway, Sky } from '../palettes';
+import { greyOf } from '../regrade';
 import { HORIZON_Y, isPale, isSunny, paintSky, skyInks } from '../sky';
 import type { Layer, SetOptions, StageSet } from '../types';
 import { CITY } from './city';
@@ -16,10 +17,17 @@ import { BOUGHS } from './ground';
 import type { Landscape } from './landscape';
 import { lightOf, SEASONS } from './light';
 import { NEIGHBOURHOOD } from './neighbourhood';
-import { planeLayer, type Site, SUN_X } from './plane';
+import { type Plane, planeLayer, type Site, SUN_X } from './plane';
 import { STATION } from './station';
+import { TERRACE } from './terrace';
 
-const LANDSCAPES: Record<LandscapeName, Landscape> = { ...CITY, ...NEIGHBOURHOOD, ...COUNTRY, station: STATION };
+const LANDSCAPES: Record<LandscapeName, Landscape> = {
+	...CITY,
+	...NEIGHBOURHOOD,
+	...COUNTRY,
+	station: STATION,
+	terrace: TERRACE,
+};
 
 const SUN_HEIGHTS: Record<Hour, number> = {
 	dawn: 1220,
@@ -31,6 +39,17 @@ const SUN_HEIGHTS: Record<Hour, number> = {
 };
 /** Between these, the sky still spans the stage. */
 const SUN_RANGE = [330, 750] as const;
+
+/** The tops of planes are rounded to this, so that shots share their pictures. */
+const TOP_STEP = 120;
+/** Overhead, and at the horizon. */
+const NIGHT_GLOWS = [
+	['#00849c', '#ffd080'],
+	['#1058e0', '#b0e0ff'],
+	['#1848c0', '#ffa860'],
+] as const;
+/** By night, the warm ones would be brown. */
+const DUSK_GLOWS = [...NIGHT_GLOWS, ['#c85410', '#ffc050'], ['#c82850', '#ffb080']] as const;
 
 /** `seed` sets the season of the whole ad, and with the name, all that stands in the place. */
 function siteOf(name: LandscapeName, sky: Sky, seed: string, inks: Inks, defocus: number): Site {
@@ -66,16 +85,48 @@ function aimed(layer: Layer, sunX: number, squeeze: number): Layer {
 	};
 }
 
+/** A plane that runs out of the top of the frame must still do so when shrunk. The ledge hides what it gives up below. */
+function heightened(plane: Plane, squeeze: number): Plane {
+	if (plane.top > 0 || squeeze >= 1) {
+		return plane;
+	}
+	const top = Math.floor(raised(STAGE.y, 1 / squeeze) / TOP_STEP) * TOP_STEP;
+	return { ...plane, top, bottom: Math.min(plane.bottom ?? Infinity, FLOOR_Y + 100) };
+}
+
+/** The lights of a town colour its sky after dark, and each ad's town has its own. The brightness stays. */
+function overTown(sky: Sky, seed: string): Sky {
+	const [high, low] = seededRandom('town glow', seed).pick(sky.time === 'dusk' ? DUSK_GLOWS : NIGHT_GLOWS);
+	function tinted(colour: string, hue: string): string {
+		const [red, green, blue] = channelsOf(hue);
+		const gain = greyOf(...channelsOf(colour)) / greyOf(red, green, blue);
+		return mix(
+			colour,
+			colourOf([Math.min(255, red * gain), Math.min(255, green * gain), Math.min(255, blue * gain)]),
+			0.88,
+		);
+	}
+	const bands = sky.bands.map((band, position) => tinted(band, position < 3 ? high : low));
+	return { ...sky, bands, haze: tinted(sky.haze, mix(high, low, 0.22)) };
+}
+
 function throughLeaves(sky: Sky): Sky {
 	const bands = sky.bands.map(band => mix(band, '#d4ec98', 0.55));
 	return { ...sky, bands, haze: mix(sky.haze, '#b8d488', 0.6) };
 }
 
+function skyOver({ canopy, townGlow }: Landscape, sky: Sky, seed: string): Sky {
+	if (townGlow && sky.dark && sky.clouds !== 'blanket') {
+		return overTown(sky, seed);
+	}
+	return canopy && isPale(sky) ? throughLeaves(sky) : sky;
+}
+
 /** A landscape in planes, lit from behind. */
 export function outdoorSet(name: LandscapeName, openSky: Sky, colourway: Colourway, options: SetOptions): StageSet {
 	const landscape = LANDSCAPES[name];
-	const sky = landscape.canopy && isPale(openSky) ? throughLeaves(openSky) : openSky;
 	const { seed, lightX, ledgeY, defocus } = options;
+	const sky = skyOver(landscape, openSky, seed);
 	const inks = reaching(skyInks(sky, colourway), options.headlineBottom);
 	const site = siteOf(name, sky, seed, inks, defocus);
 	// Beside the person, toward the middle of the frame if they are not in it.
@@ -84,9 +135,9 @@ export function outdoorSet(name: LandscapeName, openSky: Sky, colourway: Colourw
 	const squeeze = ledgeY ? (ledgeY - TYPE_ZONE_BOTTOM) / (FLOOR_Y - TYPE_ZONE_BOTTOM) : 1;
 	const passing = sky.dark ? landscape.afterDark : landscape.byDay;
 	const planes = [
-		planeLayer(site, 'far', { depth: 0.05, blur: 5.2, ...landscape.far }),
+		planeLayer(site, 'far', heightened({ depth: 0.05, blur: 5.2, ...landscape.far }, squeeze)),
 		...[
-			...landscape.nearer.map((plane, position) => planeLayer(site, `nearer ${position}`, plane)),
+			...landscape.nearer.map((plane, position) => planeLayer(site, `nearer ${position}`, heightened(plane, squeeze))),
 			...(passing ? [{ ...planeLayer(site, 'passing', passing), drift: { x: passing.speed, y: 0 } }] : []),
 		].sort((a, b) => a.depth - b.depth),
 		planeLayer(site, 'verge', { depth: 1, top: 1490, blur: 2, paint: landscape.verge }),

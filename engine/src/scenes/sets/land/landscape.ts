@@ -13,6 +13,8 @@ export interface Landscape {
 	boughs?: true;
 	/** Daylight comes through leaves, which turn it green. */
 	canopy?: true;
+	/** After dark, the town's lights colour the sky. */
+	townGlow?: true;
 	byDay?: Passing;
 	afterDark?: Passing;
 	/** The sun comes through in beams. */

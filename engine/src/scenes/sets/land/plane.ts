@@ -6,7 +6,7 @@ import { fade, mix } from '../../paint/colour';
 import type { Inks } from '../../paint/finish';
 import { tileDetail } from '../../paint/noise';
 import { painted } from '../../paint/picture';
-import { FLOOR_Y, TYPE_ZONE_BOTTOM } from '../../zones';
+import { FLOOR_Y, STAGE, TYPE_ZONE_BOTTOM } from '../../zones';
 import { PERIOD, STAGE_BOTTOM, STRIP_BLEED } from '../layers';
 import type { Sky } from '../palettes';
 import { HORIZON_Y, isPale, isSunny } from '../sky';
@@ -138,7 +138,7 @@ function weather({ pen, sky, shine, sunY, inks }: Easel, box: Box): void {
 				[TYPE_ZONE_BOTTOM - 40, fade(top, isPale(sky) ? 0.6 : 0.5)],
 				[1050, fade(top, 0)],
 			]);
-			fillBox(pen, span(-OVERSCAN, 1050), veil);
+			fillBox(pen, span(Math.min(0, box.y) - OVERSCAN, 1050), veil);
 		}
 	});
 }
@@ -168,7 +168,9 @@ function paintSparks(pen: Pen, sparks: Spark[], blur: number): void {
 export function planeLayer(site: Site, name: string, { depth, top, bottom = STAGE_BOTTOM, ...plane }: Plane): Layer {
 	const box = { x: -STRIP_BLEED, y: top, width: PERIOD + 2 * STRIP_BLEED, height: bottom - top };
 	const blur = Math.hypot(plane.blur, site.defocus * 0.8);
-	const finish = { blur, resolution: clamp(1.3 / blur, 0.28, 0.45), under: site.inks, grain: 3 };
+	// A plane that is taller than the stage is shown shrunk, so it needs no more pixels.
+	const thrift = Math.min(1, Math.sqrt(STAGE.height / box.height));
+	const finish = { blur, resolution: clamp(1.3 / blur, 0.28, 0.45) * thrift, under: site.inks, grain: 3 };
 	let sparks: Spark[] = [];
 	function paint(pen: Pen): void {
 		const frame = pen.getTransform();

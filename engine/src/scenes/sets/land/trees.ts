@@ -1,5 +1,5 @@
 import { itemAt } from '../../../lists';
-import { across, downwards, line, oval, polygon, strokeAsFill, TURN } from '../../paint/brush';
+import { across, downwards, line, oval, polygon, slab, strokeAsFill, TURN } from '../../paint/brush';
 import { fade, mix } from '../../paint/colour';
 import { frond, stem } from '../flora';
 import { HORIZON_Y, isSunny } from '../sky';
@@ -8,6 +8,8 @@ import { type Easel, groundAt, row, SUN_X } from './plane';
 // Everything here grows up from (x, y), and `haze` is the share of it that the air hides.
 
 const BARK = '#5c4434';
+/** Above the frame, even when the forest is shrunk. */
+const TRUNK_TOP = -1100;
 export const EVERGREEN = '#4c8450';
 
 /** Loose strokes within an oval, in the pen's colour. */
@@ -161,8 +163,8 @@ export function trunk(easel: Easel, x: number, y: number, width: number, haze: n
 	polygon(pen, [
 		[x - width * 0.75, y],
 		[x - width / 2, y - width],
-		[x - width * 0.3, -100],
-		[x + width * 0.3, -100],
+		[x - width * 0.3, TRUNK_TOP],
+		[x + width * 0.3, TRUNK_TOP],
 		[x + width / 2, y - width],
 		[x + width * 0.75, y],
 	]);
@@ -242,4 +244,23 @@ export function trees(easel: Easel, count: number, scale: number, height: number
 		broadleaf(own, x, y, height * own.random.between(0.8, 1), haze);
 	};
 	row(easel, count, height * 0.6, grow, clear);
+}
+
+export function planter(easel: Easel, x: number, y: number, height: number): void {
+	const { pen, random, tone, season } = easel;
+	bush(easel, x, y - height * 0.36, height * 0.42, 0.2, season.grass);
+	pen.fillStyle = tone(random.pick(season.flowers), 0.1, 0.9);
+	dabs(easel, x, y - height * 0.66, height * 0.4, 8, 22, 0.5);
+	pen.fillStyle = downwards(pen, [
+		[y - height * 0.4, tone('#c87850', 0.16, 0.7)],
+		[y, tone('#c87850', 0.16, 0)],
+	]);
+	const [rim, brim] = [y - height * 0.4, height * 0.2];
+	polygon(pen, [
+		[x - brim, rim],
+		[x + brim, rim],
+		[x + brim * 0.68, y],
+		[x - brim * 0.68, y],
+	]);
+	slab(pen, x - brim * 1.1, rim, brim * 2.2, height * 0.06, 4);
 }
