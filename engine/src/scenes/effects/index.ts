@@ -7,7 +7,7 @@ import { carried, fadedUnder } from './motion';
 import type { Look, Stage, Surroundings } from './types';
 
 export { EFFECTS } from './looks';
-export { pointerDraw } from './pointers';
+export { type CueInks, HALO, pointerDraw } from './pointers';
 export { bell, blend, ramp, withAlpha } from './studio';
 export type { Manner } from './types';
 

@@ -1,18 +1,19 @@
+import { createCanvas, ImageData } from '@napi-rs/canvas';
 import { easeExpOut } from 'd3-ease';
 
-import { enclose, grown } from '../../geometry';
+import { type Box, enclose, grown } from '../../geometry';
 import type { Draw } from '../../render/frame';
 
-import { pointerDraw } from '../effects';
+import { type CueInks, HALO, pointerDraw } from '../effects';
 import { downwards, fillBox } from '../paint/brush';
-import { fade } from '../paint/colour';
+import { fade, mix } from '../paint/colour';
 import { type Inks, isLightGround } from '../paint/finish';
 import { painted } from '../paint/picture';
 import { CREAM } from '../sets/palettes';
 import type { Direction } from '../story/direction';
 import type { Cue, Title } from '../story/titles';
 import type { Typography } from '../story/treatments';
-import { fitText, measureRow, rowDraw, type TextPaint } from '../type';
+import { fitText, measureRow, rowDraw, type TextPaint, type TextRow } from '../type';
 
 import { CUE_BOX, DISCLOSURE_BOX } from '../zones';
 import { eased, scaledAbout, shifted } from './camera';
@@ -25,8 +26,9 @@ const HIT = 0.07;
 
 const DISCLOSURE_WIDTH = 260;
 const SMALLEST_WORDMARK = 24;
-const CUE_OUTLINE = 5;
-const OUTLINE = '#0b0b0e';
+const CUE_MARGIN = 2;
+/** Keeps the halo off a product that stands to the cue's right. */
+const HALO_ROOM = 10;
 
 const MARKER = '#ffd95e';
 
@@ -120,20 +122,40 @@ export function scrimDraw(typeBottom: number): Draw {
 	});
 }
 
-/** A few words, and the treatment's pointer, which grows from them toward the product tag. */
+function cueInks(inks: Inks): CueInks {
+	return isLightGround(inks)
+		? { colour: mix(inks.text, '#000000', 0.35), halo: mix(inks.ground, '#ffffff', 0.4) }
+		: { colour: mix(CREAM, '#ffffff', 0.5), halo: mix(inks.ground, '#000000', 0.45) };
+}
+
+/** One halo for all the rows, so that none falls on another's letters. */
+function wordsHalo(rows: (TextRow & Box)[], halo: string): Draw {
+	const paint = { color: halo, outline: { color: halo, width: HALO.spread } };
+	const shapes = rows.map(row => rowDraw(row, paint, row));
+	const box = grown(CUE_BOX, HALO.reach - CUE_MARGIN);
+	return painted(['halo', rows, halo], box, { resolution: 0.5, blur: HALO.blur }, async pen => {
+		for (const { picture, x, y, width, height } of shapes) {
+			const canvas = createCanvas(width, height);
+			const pixels = new Uint8ClampedArray(await picture.paint());
+			canvas.getContext('2d').putImageData(new ImageData(pixels, width, height), 0, 0);
+			pen.drawImage(canvas, x, y);
+		}
+	});
+}
+
+/** A few words in the headline's face, and the treatment's pointer, which leads from them toward the product tag. */
 export function cueDraws({ text, startSec }: Cue, inks: Inks, seconds: number, direction: Direction): Draw[] {
-	const [colour, edge] = isLightGround(inks) ? [inks.text, CREAM] : [CREAM, OUTLINE];
 	const since = seconds - startSec + 0.04;
 	if (since < 0) {
 		return [];
 	}
-	const inner = grown(CUE_BOX, -CUE_OUTLINE);
-	const block = fitText(text, { face: 'caption' }, { ...inner, maxSize: 58, leading: 0.28 });
-	const paint = { color: colour, outline: { color: edge, width: CUE_OUTLINE } };
-	const words = block.rows.map(row =>
-		rowDraw(row, paint, { x: inner.x, y: inner.y + inner.height - block.height + row.y }),
-	);
-	const pointer = pointerDraw(mannerOf(direction), { colour, edge, accent: inks.accent }, since);
-	const written = { ...pointer, clip: { ...pointer, height: pointer.height * eased(since, 0.35) } };
-	return [...words.map(word => ({ ...word, opacity: eased(since, 0.1) })), written];
+	const { punch: face, tracking, capitals } = direction.typography;
+	const tones = cueInks(inks);
+	const inner = grown(CUE_BOX, -CUE_MARGIN);
+	const limits = { ...inner, width: inner.width - HALO_ROOM, maxSize: 110, leading: 0.1 };
+	const block = fitText(capitals ? text.toUpperCase() : text, { face, tracking }, limits);
+	const rows = block.rows.map(row => ({ ...row, x: inner.x, y: inner.y + inner.height - block.height + row.y }));
+	const words = rows.map(row => rowDraw(row, { color: tones.colour }, row));
+	const pointer = { ...pointerDraw(mannerOf(direction), tones, since), opacity: eased(since, 0.2) };
+	return [pointer, ...[wordsHalo(rows, tones.halo), ...words].map(draw => ({ ...draw, opacity: eased(since, 0.1) }))];
 }
