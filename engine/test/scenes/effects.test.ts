@@ -183,11 +183,46 @@ describe('the looks of a sensation', () => {
 	});
 
 	it('fill a beer’s glass on the table, and let its head settle in the close-up', () => {
-		const beer = { ...WALL, box: { ...WALL.box, x: 80 }, name: 'Pale Ale', kind: 'alcohol', variant: 0 };
+		const beer = { ...WALL, box: { ...WALL.box, x: 80 }, horizon: 1420, name: 'Pale Ale', kind: 'alcohol', variant: 0 };
 		const head = (closeUp, seconds) =>
 			stageEffect('fizz', beer, closeUp)(seconds, STILL).find(draw => kindsOf([draw]) === 'surface');
 		expect(head(false, 2).y).toBeLessThan(head(false, 0.2).y - 150);
 		expect(head(true, 2).height).toBeLessThan(head(true, 0.2).height * 0.8);
+	});
+
+	it('stand a glass no taller than the can on its table, and none in the air', () => {
+		const beer = { ...WALL, horizon: 1420, name: 'Pale Ale', kind: 'alcohol', variant: 0 };
+		const glass = stageEffect('fizz', beer, true)(1, STILL).find(draw => kindsOf([draw]) === 'glass');
+		// Its picture has a clear margin of a ninth of its height.
+		expect((glass.height * 8) / 9).toBeLessThanOrEqual(WALL.box.height);
+		expect(glass.height).toBeGreaterThan(WALL.box.height * 0.7);
+		expect(looksOf('fizz', { ...beer, horizon: null }).join()).not.toMatch(/glass/);
+	});
+
+	it('always show a juice that is poured or splashed', () => {
+		for (const sensation of ['pour', 'splash']) {
+			for (const kinds of looksOf(sensation, { horizon: 1420, name: 'Orange Juice', kind: 'drinks' })) {
+				expect(kinds).toMatch(/crown|wave|glass/);
+			}
+		}
+	});
+
+	it('throw water light only on a bare blue wall, and never behind a drink', () => {
+		const rippled = changes => SENSATIONS.some(sensation => /caustics/.test(looksOf(sensation, changes).join()));
+		expect(rippled({})).toBe(true);
+		expect(rippled({ deep: true })).toBe(false);
+		expect(rippled({ kind: 'drinks' })).toBe(false);
+		for (const mid of ['#8a5a20', '#2f6a58', '#d8602a']) {
+			expect(rippled({ lighting: { ...WALL.lighting, mid } }), mid).toBe(false);
+		}
+	});
+
+	it('serve a yoghurt in different dishes', () => {
+		const dishes = SEEDS.map(variant => {
+			const table = { ...WALL, horizon: 1420, name: 'Yoghurt', kind: 'food', variant, seed: `${variant}` };
+			return stageEffect('spoon', table, true)(1, STILL).find(draw => kindsOf([draw]) === 'bowl').picture.key;
+		});
+		expect(new Set(dishes).size).toBeGreaterThan(8);
 	});
 
 	it('are a wind round a hairdryer', () => {

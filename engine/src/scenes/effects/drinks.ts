@@ -7,18 +7,18 @@ import { type Glass, glassFor, stageGlass } from './glass';
 import { type Liquid, liquidOf } from './liquids';
 import { between, carried, cycle, flipbook, lifelong, put, swarm, together } from './motion';
 import { backlight, bubble, drop, haze, spark, sprite, dimming } from './sprites';
-import { onTable } from './table';
+import { behindShoulder, onTable } from './table';
 import type { Motion, Stage } from './types';
 
-/** The stream starts off the frame's edge, this far to the right of the glass and above its lip. */
-const SPOUT = { x: 380, y: 240 };
+/** The stream comes in from the frame's side. It starts this far to the right of the glass and above its lip. */
+const SPOUT = { x: 400, y: 135 };
 /** The glass fills ever more slowly, so that the longest shot never sees it run over. */
 const FILL_SECONDS = 2.2;
 const FIRST_FILL = 0.14;
 
 function streamX({ height, radiusAt }: Glass, level: number): number {
 	const fallen = Math.max(0, height + SPOUT.y - level);
-	const free = SPOUT.x - (SPOUT.x - 62) * Math.sqrt(fallen / SPOUT.y);
+	const free = SPOUT.x - (SPOUT.x - 70) * Math.sqrt(fallen / SPOUT.y);
 	return level > height ? free : Math.max(free, 44 - radiusAt(level));
 }
 
@@ -120,27 +120,27 @@ export function pouring(stage: Stage): Motion {
 	});
 }
 
-/** A full glass behind the product's shoulder, whose head sinks as the drink clears. */
+/** A full glass on the table just behind the product, whose head sinks as the drink clears. */
 export function settling(stage: Stage): Motion {
-	const { random, box, top, floor, horizon } = stage;
+	const { random, box } = stage;
 	const liquid = liquidOf(stage);
 	const glass = glassFor(liquid);
 	const filled = stageGlass(stage, glass, liquid);
 	const headAt = (seconds: number) => 0.8 + 0.65 * Math.exp(-seconds / 1.8);
 	const levelAt = (seconds: number) => glass.full - 80 * (headAt(seconds) - 0.9);
-	const bubbles = bubblesIn(stage, glass, liquid, 90, levelAt);
+	const still = !liquid.foam && liquid.clarity < 0.15;
+	const bubbles = bubblesIn(stage, glass, liquid, still ? 10 : 90, levelAt);
 	const speck = spark(liquid.glow);
-	const spitting = swarm(16, () => {
+	const spitting = swarm(still ? 0 : 16, () => {
 		const [start, side, high] = [random.next(), random.between(-1, 1), random.between(130, 260)];
 		return seconds => {
 			const life = cycle(start + seconds * 0.9);
 			return put(speck, side * (100 + life * 50), -glass.full - high * life * (2 - life), 0.035, lifelong(life));
 		};
 	});
-	// With no table to stand on, it is so near that its foot is below the frame.
-	const foot = horizon === null ? FRAME.height + 70 : floor - 50;
-	const scale = Math.min(horizon === null ? 1.9 : 1.25, (foot - top - 170) / glass.height);
-	const spot = { x: Math.min(box.x + box.width + 70 * scale, FRAME.width - 95 * scale), y: foot };
+	// A little lower than a can, and about half as high as a slim bottle.
+	const scale = Math.min(box.height * 0.88, box.width * 1.7) / 640;
+	const spot = behindShoulder(stage, glass.radiusAt(glass.full) * scale);
 	return seconds =>
 		filled(levelAt(seconds), headAt(seconds), [...spitting(seconds), ...bubbles(seconds)]).map(draw =>
 			carried(draw, spot, scale),

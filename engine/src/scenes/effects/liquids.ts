@@ -64,9 +64,9 @@ const NAMED: [RegExp, Liquid | null][] = [
 
 const SWALLOWED: ProductKind[] = ['food', 'drinks', 'alcohol'];
 
-/** Clear liquid has only the colours of the light round it. */
+/** Water keeps its own cool tones: in those of a warm set it looks dirty. */
 export function water({ lighting }: Surroundings): Liquid {
-	const [deep, body] = [mix(lighting.dark, '#06121c', 0.5), mix(lighting.light, '#cfe4f0', 0.7)];
+	const [deep, body] = [mix(lighting.dark, '#1c5a86', 0.85), mix(lighting.light, '#c4e8fa', 0.9)];
 	return { deep, body, glow: '#ffffff', clarity: 1, glass: 'tumbler' };
 }
 

@@ -55,11 +55,13 @@ function spread(x: number, y: number, visit: (column: number, row: number, share
 	visit(column + 1, row + 1, (x - column) * (y - row));
 }
 
-/** Sun off moving water. */
+const WATER_LIGHT = '#8fe4ff';
+
+/** Sun off moving water, on a bare wall. It casts next to no shade, which would muddy it. */
 export const caustics: Look = stage => {
 	const height = wallHeight(stage);
 	const light = gobo(
-		stage,
+		{ ...stage, pale: true, lighting: { ...stage.lighting, light: WATER_LIGHT } },
 		['caustics'],
 		random => {
 			const net = causticNet(random);
@@ -68,10 +70,10 @@ export const caustics: Look = stage => {
 			const rippled: Pattern = (x, y) => net(x * fineness, y * fineness);
 			return (x, y) => {
 				const reach = bell(x * 0.5 - (y - height * 0.58) * 0.86, 0, 560) * smoothStep(0, 280, y);
-				return reach * (0.1 + 0.9 * rippled((x * 0.86 + y * 0.5) * 0.62, y * 0.86 - x * 0.5));
+				return reach * (0.2 + 0.8 * rippled((x * 0.86 + y * 0.5) * 0.62, y * 0.86 - x * 0.5));
 			};
 		},
-		{ step: 4, blur: 3.5, wall: stage.horizon === null || !stage.deep },
+		{ step: 4, blur: 3.5, surround: 0.1 },
 	);
 	return seconds =>
 		swayed(
@@ -147,11 +149,11 @@ export function farLights({ festive, driven }: Lights = {}): Look {
 	};
 }
 
-/** A few soap bubbles, in the light off the water. */
+/** A few soap bubbles. */
 export const bubbles: Look = stage => {
 	const { heart, box, top, floor, random } = stage;
 	const film = soapBubble(160);
-	const floating = swarm(7, position => {
+	return swarm(7, position => {
 		const x = heart.x + (position % 2 ? 1 : -1) * Math.min(440, box.width / 2 + random.between(10, 190));
 		const size = position % 3 ? random.between(0.2, 0.42) : random.between(0.65, 0.95);
 		return seconds => {
@@ -160,5 +162,4 @@ export const bubbles: Look = stage => {
 			return put(film, x + wobble * 18, y, size, lifelong(life, 0.08, 0.9) * 0.85, size * (1 + wobble * 0.03));
 		};
 	});
-	return together(caustics(stage), floating);
 };
