@@ -18,9 +18,9 @@ const FOCAL = 1400;
 const WALL_DISTANCE = 4.6;
 /** In frame pixels: the radius of the lens's blur, and the distance between samples, which sets the cost. */
 const FOCUSES = {
-	wide: { blur: 7, step: 4.4, close: false },
-	middle: { blur: 8, step: 5.4, close: false },
-	close: { blur: 10, step: 6.4, close: true },
+	wide: { blur: 7, step: 4.6, close: false },
+	middle: { blur: 8, step: 5.6, close: false },
+	close: { blur: 10, step: 6.7, close: true },
 	hidden: { blur: 30, step: 9.6, close: true },
 };
 const PERSON_STEP = 240;
