@@ -68,12 +68,15 @@ it.each(['sofaText', 'sofaScroll', 'sofaSlump', 'sofaFeetUp', 'sofaPet', 'bedScr
 	},
 );
 
-it.each(['lightCandle', 'candleGlow', 'read'])('%s is lit by a candle without drawing a rival to it', name => {
-	const buyer = { ...somebody(1), light: { source: 'candle', color: '#ffa53c' } };
-	const { props, light } = stage(buyer, ACTIONS[name], 0.3);
-	expect(light).toBeDefined();
-	expect(props.filter(({ article }) => article === 'candle')).toEqual([]);
-});
+it.each(['lightCandle', 'candleGlow', 'read', 'blowOutCandle'])(
+	'%s is lit by a candle without drawing a rival to it',
+	name => {
+		const buyer = { ...somebody(1), light: { source: 'candle', color: '#ffa53c' } };
+		const { props, light } = stage(buyer, ACTIONS[name], 0.3);
+		expect(light).toBeDefined();
+		expect(props.filter(({ article }) => article === 'candle')).toEqual([]);
+	},
+);
 
 it('puts no mug in the hand of someone who is sold a supplement', () => {
 	const mugs = pack => PEOPLE.flatMap(person => stage({ ...person, pack }, ACTIONS.openCurtains, 0).props);

@@ -15,7 +15,7 @@ const LIT = 255;
 const SHADED = 234;
 const HIDDEN = 0;
 /** In centimetres. */
-const SOLE = 1.3;
+const SOLE = 1.9;
 /** Nothing passes in front of these. */
 const OUTERMOST: Article[] = ['gloves', 'headphones', 'earbuds', 'watch', 'collar'];
 

@@ -46,7 +46,9 @@ export function walking(reach = 1): Gait {
 		stance: [[0, 20 * reach], [0.1, 0], [0.3, 0], [0.42, -9 * reach], [0.52, -28 * reach], [0.6, -54 * reach]],
 		swing: [[0.69, -35 * reach, 9 + 14 * reach, -60 * reach], [0.79, -9 * reach, 15.5, -24], [0.88, 19 * reach, 11.5, 3], [0.95, 31 * reach, 12, 17 * reach]],
 	});
-	const swingArm = (drive: number, late: number) => swung(-7 + 26 * drive * reach, 16 + 32 * late * reach, 5);
+	// The elbow stays bent and the palm faces the thigh, or the arm seems to bend the wrong way.
+	const swingArm = (drive: number, late: number) =>
+		swung(-7 + 22 * drive * reach, 22 + 30 * late * reach, 5, { roll: 0, curl: 0.5 });
 	return {
 		stride,
 		motion(phase) {

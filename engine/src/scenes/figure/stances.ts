@@ -1,8 +1,16 @@
 import type { Random } from '../../random';
 import type { Action } from './action';
-import { APART, BACK_HAND_IN_POCKET, BACK_HAND_ON_HIP, CROSSED, ON_THE_BACK_TOE, POINTED_TOE } from './actions/poses';
+import {
+	APART,
+	BACK_ARM_LOOSE,
+	BACK_HAND_IN_POCKET,
+	BACK_HAND_ON_HIP,
+	CROSSED,
+	ON_THE_BACK_TOE,
+	POINTED_TOE,
+} from './actions/poses';
 import { wave } from './curves';
-import { type Arm, layered, type Leg, type Motion, opened, planted, swung } from './pose';
+import { type Arm, layered, type Leg, type Motion, opened, planted } from './pose';
 import { add, sin } from './space';
 import type { Gender, Person } from './types';
 
@@ -19,20 +27,22 @@ interface Stance {
 
 const onHip = () => BACK_HAND_ON_HIP;
 const inPocket = () => BACK_HAND_IN_POCKET;
-const trailing = (sway: number) => swung(-24 + 3 * sway, -14 + 5 * sway, 4, { roll: 60, flex: -14, curl: 0.25 });
+const loose = (sway: number): Arm => ({ ...BACK_ARM_LOOSE, at: add(BACK_ARM_LOOSE.at, [0, 0, 1.5 * sway]) });
 
 const STANCES: Record<Gender, Stance[]> = {
 	woman: [
 		{ freeArm: onHip, hips: 11, chest: -8, open: 42, ...POINTED_TOE },
-		{ freeArm: onHip, hips: 9, chest: -8, open: 36, ...CROSSED },
-		{ freeArm: trailing, hips: 10, chest: -7, open: 26, ...ON_THE_BACK_TOE },
+		{ freeArm: loose, hips: 9, chest: -8, open: 36, ...CROSSED },
+		{ freeArm: loose, hips: 10, chest: -7, open: 26, ...ON_THE_BACK_TOE },
+		{ freeArm: loose, hips: 8, chest: -6, open: 38, ...POINTED_TOE },
+		{ freeArm: loose, hips: 7, chest: -5, open: 44, ...ON_THE_BACK_TOE },
 		{ freeArm: inPocket, hips: 6, chest: -7, open: 44, ...ON_THE_BACK_TOE },
 	],
 	man: [
 		{ freeArm: inPocket, hips: 0, chest: -3, open: 44, ...APART },
 		{ freeArm: inPocket, hips: -4, chest: 0, open: 36, ...CROSSED },
-		{ freeArm: onHip, hips: 3, chest: -5, open: 40, ...APART },
-		{ freeArm: inPocket, hips: 4, chest: -5, open: 30, ...ON_THE_BACK_TOE },
+		{ freeArm: loose, hips: 3, chest: -5, open: 40, ...APART },
+		{ freeArm: loose, hips: 4, chest: -5, open: 30, ...ON_THE_BACK_TOE },
 	],
 };
 const SLOUCH: Stance = {
@@ -54,7 +64,7 @@ export function inStance(
 	return layered(gender === 'man' ? manly : motion, (phase, pose) => {
 		const { leftArm, rightArm } = pose;
 		if (!pose.leftLeg.idle) {
-			return leftArm.idle ? { leftArm: gender === 'woman' ? onHip() : inPocket() } : {};
+			return leftArm.idle ? { leftArm: gender === 'woman' ? loose(wave(phase)) : inPocket() } : {};
 		}
 		const twist = leftArm.idle ? open : 0;
 		// The turn brings the busy shoulder forward, and its hand stays where it was.

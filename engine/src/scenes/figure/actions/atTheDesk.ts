@@ -6,7 +6,7 @@ import { DINING_CHAIR } from '../props/dining';
 import { BAR_STOOL, cafeTable, DESK, DESK_LAMP, DESK_TOP, laptop, OFFICE_CHAIR, table } from '../props/furniture';
 import { MUG, PAPER_BALL, PAPER_PLANE, paperPile, PENCIL, pottedPlant } from '../props/things';
 import { asArticle, line, place, polygon, slab } from '../shapes';
-import { ALWAYS, OPEN, PALM_DOWN, PERCHED, SEATED, typing } from './poses';
+import { ALWAYS, PALM_DOWN, PERCHED, SEATED, typing } from './poses';
 import { atNape, trunk } from './sideOn';
 import { ONE_FOOT_BACK } from './supporting';
 import { varied } from './variants';
@@ -42,9 +42,11 @@ const LEANING_BACK: Partial<Pose> = { hips: [-14, 0, 0], chest: [-16, 0, 0], hea
 const PEN_HAND: Partial<Arm> = { roll: 55, curl: 0.55, elbow: [0.6, -1, -0.5] };
 
 const lid = track([0, 108], [0.07, 108], [0.25, 3], [0.85, 3], [0.97, 100]);
-const lidHand = (ahead: number, up: number) =>
-	pinned([8, up, ahead], { roll: 85, curl: 0.2, flex: 22, elbow: [0.4, -1, -0.3] });
-const stretched = (side: number) => pinned([22, 148, -33 + side * 7], { ...OPEN, elbow: [1, 0, 0.4], roll: 0 });
+const flatHand = (ahead: number, up: number) =>
+	pinned([8, up, ahead], { ...PALM_DOWN, curl: 0.2, flex: 10, elbow: [0.4, -1, -0.3] });
+const AT_THE_LID: Partial<Pose> = { hips: [14, 0, 0], chest: [26, 0, 0], rightArm: flatHand(68, 105) };
+const LID_HALF_SHUT: Partial<Pose> = { hips: [8, 0, 0], chest: [18, 0, 0], rightArm: flatHand(49, 102) };
+const SAT_BACK: Partial<Pose> = { hips: [-14, 0, 0], chest: [-12, 0, 0], rightArm: flatHand(22, 79) };
 
 export const AT_THE_DESK = {
 	deskHunch: varied({ ...AT_DESK, phrase: 'hunched over the work at a desk', today: true, calm: ALWAYS }, [
@@ -150,39 +152,20 @@ export const AT_THE_DESK = {
 	},
 	closeLaptop: {
 		...AT_DESK,
-		phrase: 'closing the laptop and stretching',
+		phrase: 'closing the laptop and sitting back',
 		seconds: 4.8,
 		calm: [0.56, 0.72],
 		motion: keyed(
-			{ ...SEATED, leftArm: pinned([12, 80, 34], { roll: 85 }) },
-			[0, { hips: [14, 0, 0], chest: [26, 0, 0], rightArm: lidHand(68, 105) }],
-			[0.07, { hips: [14, 0, 0], chest: [26, 0, 0], rightArm: lidHand(69, 106) }],
-			[0.16, { hips: [8, 0, 0], chest: [18, 0, 0], rightArm: lidHand(49, 102) }],
-			[0.26, { rightArm: lidHand(40, 81) }],
-			[
-				0.37,
-				{
-					hips: [-8, 0, 0],
-					chest: [-4, 0, 0],
-					head: [0, 0, 0],
-					leftArm: pinned([20, 112, 22], { elbow: [0.6, -1, 0.4] }),
-					rightArm: pinned([20, 116, 24], { elbow: [0.6, -1, 0.4] }),
-				},
-			],
-			[0.5, { ...LEANING_BACK, leftArm: stretched(-1), rightArm: stretched(1) }],
-			[
-				0.7,
-				{ ...LEANING_BACK, chest: [-21, 0, 0], head: [-26, 0, 0], leftArm: stretched(-1.8), rightArm: stretched(0.4) },
-			],
-			[
-				0.78,
-				{
-					leftArm: pinned([20, 108, 26], { elbow: [0.6, -1, 0.4] }),
-					rightArm: pinned([20, 108, 30], { elbow: [0.6, -1, 0.4] }),
-				},
-			],
-			[0.85, { rightArm: lidHand(40, 81) }],
-			[0.91, { hips: [8, 0, 0], chest: [18, 0, 0], rightArm: lidHand(49, 102) }],
+			{ ...SEATED, leftArm: flatHand(16, 64) },
+			[0, AT_THE_LID],
+			[0.07, AT_THE_LID],
+			[0.16, LID_HALF_SHUT],
+			[0.26, { rightArm: flatHand(42, 81) }],
+			[0.34, { head: [4, 0, 0], rightArm: flatHand(42, 80) }],
+			[0.5, { ...SAT_BACK, head: [-14, 0, 0] }],
+			[0.7, { ...SAT_BACK, head: [-24, 0, 0] }],
+			[0.85, { rightArm: flatHand(42, 81) }],
+			[0.91, LID_HALF_SHUT],
 		),
 		props: ({ phase }) => [...FURNITURE, ...laptop(lid(phase)), ...place(MUG, [92, DESK_TOP])],
 	},

@@ -288,6 +288,13 @@ export const AT_THE_MIRROR = {
 		phrase: 'wrapped in a robe, with a steaming mug',
 		...AT_HOME,
 	},
-	robeAndTowel: { ...ATTITUDES.hairFlick, ...AT_HOME, phrase: 'wrapped in a robe, in no hurry', room: 'bathroom' },
+	robeAndTowel: {
+		...IN_PROFILE,
+		...AT_HOME,
+		phrase: 'wrapped in a robe, towel in hand, in no hurry',
+		room: 'bathroom',
+		motion: keyed({ ...AT_EASE, rightArm: ahead(26, 66) }, [0, { head: [2, 0, 0] }], [0.5, { head: [-16, 0, 0] }]),
+		props: ({ right, phase }) => place(TOWEL.cloth, right, { angle: 3 * wave(phase) }),
+	},
 	robeAtMirror: { ...IN_A_HAND_MIRROR, ...AT_HOME, phrase: 'in a robe, with a hand mirror', room: 'bathroom' },
 } satisfies Record<string, Action>;

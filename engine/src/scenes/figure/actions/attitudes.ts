@@ -1,26 +1,24 @@
 // One person and nothing else, so these suit any product and can stand large beside it.
 import type { Action } from '../action';
 import { wave } from '../curves';
-import { type Arm, arm, flung, layered, leg, type Motion, opened, planted, type Pose, toAndFro } from '../pose';
+import { type Arm, arm, flung, layered, type Motion, opened, planted, type Pose, toAndFro } from '../pose';
 import { slungJacket } from '../props/garments';
 import { place } from '../shapes';
 import { add, at } from '../space';
 import type { Person } from '../types';
-import { variantOf } from './holding';
+import { type Fitting, variantOf } from './holding';
 import {
+	AT_THE_COLLAR,
+	BACK_ARM_LOOSE,
 	BACK_HAND_IN_POCKET,
-	BACK_HAND_ON_HIP,
-	FREE_HAND,
+	FRONT_ARM_LOOSE,
 	FRONT_HAND_IN_POCKET,
-	FRONT_HAND_ON_HIP,
 	ON_THE_BACK_TOE,
 	POINTED_TOE,
 	POSED,
 	TALL,
 } from './poses';
 import { aimed, trunk } from './sideOn';
-
-const TOWARDS_LEFT = { toeOut: 170, knee: [0, 0.2, -1] } as const;
 
 function handInHair(up: number, ahead: number): Arm {
 	return arm([3, up, ahead], { from: 'head', elbow: [0.1, 0.2, -1], palm: [0, -1, 0.3], fingers: [0, -0.2, 1] });
@@ -32,7 +30,7 @@ const HAND_IN_HAIR = toAndFro(by => ({
 	chest: opened(by(-6, -10), 62),
 	head: [by(-6, -22), 0, 0],
 	leftArm: handInHair(by(12, 7), by(-11, -14)),
-	rightArm: FRONT_HAND_ON_HIP,
+	rightArm: FRONT_ARM_LOOSE,
 	...POINTED_TOE,
 }));
 
@@ -43,13 +41,13 @@ function squared(motion: Motion, changes: Partial<Pose>): Motion {
 
 const WEIGHT_FORWARD = { leftLeg: planted(6, -26, -12, { toeOut: 50, knee: [0.8, 0, 0.5] }), rightLeg: planted(5, 7) };
 
-const HANDS_ON_HIPS = toAndFro(by => ({
+const CHIN_UP = toAndFro(by => ({
 	root: [0, 100, by(-6, -3)],
 	hips: opened(by(12, 9), 46),
 	chest: opened(by(-5, -9), by(46, 56)),
 	head: [by(-6, -17), 0, 0],
-	leftArm: BACK_HAND_ON_HIP,
-	rightArm: { ...FRONT_HAND_ON_HIP, at: [17, 8, 4] },
+	leftArm: BACK_ARM_LOOSE,
+	rightArm: FRONT_ARM_LOOSE,
 	...POINTED_TOE,
 }));
 
@@ -58,7 +56,7 @@ function hasJacketOff({ out }: Person): boolean {
 	return ['shirt', 'tee', 'dress'].includes(out.top) && !['shorts', 'joggers'].includes(out.bottom);
 }
 
-const JACKET_ON_SHOULDER: Partial<Action> = {
+export const JACKET_ON_SHOULDER: Fitting = {
 	motion: toAndFro(by => ({
 		...trunk([by(0, 3), 100], 5, by(-4, -8), by(-4, -16), 30),
 		leftArm: BACK_HAND_IN_POCKET,
@@ -101,10 +99,11 @@ export const ATTITUDES = {
 	},
 	hairFlick: {
 		...POSED,
-		phrase: 'running a hand through the hair, chin up',
+		phrase: 'a hand to the hair or the collar, chin up',
 		wind: 0.5,
 		motion: HAND_IN_HAIR,
-		manly: squared(HAND_IN_HAIR, { rightArm: FRONT_HAND_IN_POCKET }),
+		// With short hair, the same gesture is a scratch of the head.
+		manly: squared(HAND_IN_HAIR, { leftArm: BACK_HAND_IN_POCKET, rightArm: AT_THE_COLLAR }),
 	},
 	overShoulder: {
 		...POSED,
@@ -112,21 +111,22 @@ export const ATTITUDES = {
 		wind: 0.4,
 		motion: toAndFro(by => ({
 			root: [0, 100, by(1, 4)],
-			hips: opened(-9, 140),
-			chest: opened(by(4, 7), by(122, 110)),
+			hips: opened(-6, 84),
+			chest: opened(by(1, 4), by(84, 72)),
 			head: [by(6, -10), 0, by(16, 2)],
-			leftArm: FREE_HAND,
-			rightArm: flung(by(14, 20), by(8, 18), by(20, 40), -1),
-			leftLeg: planted(5, -6, 0, TOWARDS_LEFT),
-			rightLeg: leg([5, 17, 36], -48, TOWARDS_LEFT),
+			// Square to the camera, since limbs that point away from the face seem to bend backwards.
+			leftArm: flung(by(-14, -18), by(0, -4), 2, 1, { curl: 0.45, spread: 0.1 }),
+			rightArm: flung(by(12, 15), by(6, 12), 6, -1, { curl: 0.45, spread: 0.1 }),
+			leftLeg: planted(5, -24, -14, { toeOut: 60, knee: [1, 0, 0.2] }),
+			rightLeg: planted(5, 11),
 		})),
 	},
 	standTall: {
 		...POSED,
 		phrase: 'standing tall, chin up',
 		wind: 0.45,
-		motion: HANDS_ON_HIPS,
-		manly: layered(HANDS_ON_HIPS, (_, { root }) => ({
+		motion: CHIN_UP,
+		manly: layered(CHIN_UP, (_, { root }) => ({
 			root: add(root, [0, 0, 5]),
 			hips: opened(1, 44),
 			rightArm: FRONT_HAND_IN_POCKET,

@@ -2,53 +2,27 @@ import type { Action } from '../action';
 import { perform } from '../body/actor';
 import { wave } from '../curves';
 import { running } from '../gaits';
-import { type Arm, arm, flung, layered, type Motion, pinned, planted, type Pose, toAndFro } from '../pose';
+import { arm, flung, layered, planted, toAndFro } from '../pose';
 import { stars } from '../props/cues';
 import { boards, corners, pierced } from '../props/joinery';
 import { PHONE } from '../props/things';
 import { inLineWithHand } from '../props/worn';
 import { arc, bend, line, place, polygon, slab, type Spot } from '../shapes';
-import { BACK_HAND_IN_POCKET, CROSSED, FREE_HAND, IN_POCKET, ON_THE_BACK_TOE, OPEN, POSED, STANDING } from './poses';
+import { BACK_HAND_IN_POCKET, CROSSED, FREE_HAND, ON_THE_BACK_TOE, POSED } from './poses';
 import { aimed, DOWN, handAt, trunk } from './sideOn';
 import { supporting } from './supporting';
 
 const TOGETHER = { ...POSED, company: true, jaw: 6 } as const;
 
-const HUG_GAP = 36;
-
-/** Side by side and square to the camera, since two people who hug face to face make one shape. */
-function hugging(
-	height: number,
-	outerArm: (by: (from: number, to: number) => number) => Arm,
-	legs: Partial<Pose>,
-): Motion {
-	return toAndFro(by => ({
-		...STANDING,
-		root: [by(-1, 3), 100, 0],
-		hips: [0, by(2, 5), 0],
-		chest: [-3, by(2, 7), 0],
-		head: [by(-10, -28), 0, 62],
-		leftArm: pinned([HUG_GAP + 17, height, -4], {
-			elbow: [0, -0.4, -1],
-			fingers: [0.6, -0.8, 0.1],
-			palm: [-0.3, -0.4, 1],
-			curl: 0.2,
-			spread: 0.7,
-		}),
-		rightArm: outerArm(by),
-		...legs,
-	}));
-}
-
-const HUGGING_BACK = hugging(143, () => IN_POCKET, { leftLeg: planted(6, 0), rightLeg: planted(20, 4, -12) });
-const HUGGING = hugging(
-	141,
-	by => arm([by(40, 38), by(-20, -2), 8], { ...OPEN, elbow: [0.2, -1, 0], palm: [0, 1, 0.8] }),
-	{
-		leftLeg: planted(6, 0),
-		rightLeg: planted(26, 0, -34, { toeOut: 40 }),
-	},
-);
+/** Hand in hand and leaning apart, since two people who have closed a hug make one shape. */
+const HUG_GAP = 84;
+const GREETING = toAndFro(by => ({
+	...trunk([by(0, 2), 100], 5, by(2, -7), by(-2, -22), 10),
+	leftArm: handAt([HUG_GAP / 2 - 7, 123], DOWN, aimed(124, 0.6)),
+	rightArm: handAt([HUG_GAP / 2 - 8, 120], DOWN, aimed(118, 0.6)),
+	leftLeg: planted(6, -28, by(-36, -54)),
+	rightLeg: planted(6, 8),
+}));
 
 const PEERING = toAndFro(by => ({
 	...trunk([0, 100], by(14, 8), by(24, 8), by(12, -8)),
@@ -107,19 +81,10 @@ const RUNNING = { seconds: 0.8, yaw: 90, wind: 1, motion: RUN.motion };
 export const ENCOUNTERS = {
 	hugFriend: {
 		...TOGETHER,
-		phrase: 'laughing with a friend, arms round each other',
-		yaw: 0,
-		motion: HUGGING,
+		phrase: 'laughing with a friend, clasping each other’s hands',
+		motion: GREETING,
 		props: moment =>
-			supporting(moment, {
-				which: 1,
-				x: HUG_GAP + 8,
-				mirrored: true,
-				yaw: 0,
-				scale: 0.99,
-				late: 0.4,
-				motion: HUGGING_BACK,
-			}),
+			supporting(moment, { which: 1, x: HUG_GAP, mirrored: true, scale: 0.98, late: 0.3, motion: GREETING }),
 	},
 	showPhone: {
 		...TOGETHER,

@@ -1,19 +1,19 @@
 import type { Action, Moment } from '../action';
 import { wave } from '../curves';
 import { packOf } from '../pack';
-import { arm, flung, layered, type Motion, planted, toAndFro } from '../pose';
+import { flung, layered, type Motion, planted, toAndFro } from '../pose';
 import { CAR_KEYS } from '../props/belongings';
 import { DINING_CHAIR } from '../props/dining';
 import { table } from '../props/furniture';
-import { bestOutfit, FOLDED_TROUSERS, foldedStack, type Garment, onHanger, SHOE } from '../props/garments';
+import { bestOutfit, FOLDED_TROUSERS, foldedStack, onHanger, SHOE } from '../props/garments';
 import { HOOK } from '../props/grips';
 import { DUFFEL, OPEN_CASE, SATCHEL, STANDING_PACK } from '../props/luggage';
-import { symmetric } from '../props/outlines';
 import { plankBench } from '../props/street';
 import { between, line, place, type Shape, type Spot } from '../shapes';
 import type { Person } from '../types';
+import { JACKET_ON_SHOULDER } from './attitudes';
 import { type Bearing, holding } from './holding';
-import { AT_EASE, BACK_HAND_IN_POCKET, CUPPED, FIST, ON_THE_BACK_TOE, POSED, STANDING } from './poses';
+import { AT_EASE, AT_THE_COLLAR, BACK_ARM_LOOSE, BACK_HAND_IN_POCKET, CUPPED, ON_THE_BACK_TOE, POSED } from './poses';
 import { aimed, BACK, DOWN, footAt, handAt, trunk } from './sideOn';
 
 const INDOORS = { ...POSED, setting: 'indoors' } as const;
@@ -56,25 +56,23 @@ function dayBag({ person }: Moment) {
 	return person.article === 'backpack' ? { body: place(STANDING_PACK, [0, 0], { scale: 0.8 }), straps: [] } : DUFFEL;
 }
 
-function inAJacket(person: Person): Person {
+function inShirtsleeves(person: Person): Person {
 	const { out, article } = person;
-	const bottom = out.bottom === 'none' ? 'skirt' : out.bottom === 'shorts' ? 'trousers' : out.bottom;
-	return article === 'top' || out.top === 'coat' ? person : { ...person, out: { ...out, top: 'blazer', bottom } };
+	const bottom = out.bottom === 'shorts' || out.bottom === 'leggings' ? 'trousers' : out.bottom;
+	const layer = out.top === 'blazer' || out.top === 'coat';
+	return article === 'top' ? person : { ...person, out: { ...out, top: layer ? 'shirt' : out.top, bottom } };
 }
 
-/** Seen from the front, with the base of the neck at the origin. Its lapels and front edges are lines of light. */
-function openJacket({ camera, figure, phase }: Moment): Garment {
-	const flare = 24 + 2.5 * wave(phase, 1, 0.3);
-	const neck = camera.see(figure.spine(48).origin);
-	return {
-		cloth: place([symmetric([0, -2], [17, -5], [16, -30], [flare, -58], [9, -62], [0, -50])], neck),
-		seams: [false, true].flatMap(mirrored =>
-			place([line(0.4, [5, -1], [3.4, -24], [4, -46], [9, -60]), line(0.35, [7.6, -4], [10, -11], [3.6, -28])], neck, {
-				mirrored,
-			}),
-		),
-	};
-}
+/** A garment that is the product is already on, and no jacket may hide it. */
+const SETTLING_THE_COLLAR: Partial<Action> = {
+	motion: toAndFro(by => ({
+		...trunk([by(0, 3), 100], 4, by(2, -5), by(8, -10), 36),
+		leftArm: BACK_ARM_LOOSE,
+		rightArm: AT_THE_COLLAR,
+		...ON_THE_BACK_TOE,
+	})),
+	props: undefined,
+};
 
 const CASE_AT: Spot = [90, 0];
 const BAG_AT: Spot = [58, 62];
@@ -93,20 +91,13 @@ export const GETTING_READY = {
 	},
 	putOnJacket: {
 		...POSED,
-		phrase: 'pulling a jacket straight by its lapels',
+		...JACKET_ON_SHOULDER,
+		phrase: 'swinging a jacket over one shoulder',
 		seconds: 2,
-		yaw: 0,
 		wind: 0.3,
 		waist: 76,
-		dressed: inAJacket,
-		// A garment that is the product is already on, and no jacket may hide it.
-		suited: ({ article }) => (article === 'top' ? { props: undefined, cutOut: undefined } : {}),
-		motion: toAndFro(by => {
-			const atLapel = arm([by(-1, -5), by(-12, -16), 14], { ...FIST, elbow: [1, by(-0.3, -0.6), 0] });
-			return { ...STANDING, chest: [by(0, -5), 2, 0], head: [by(6, -10), 0, 78], leftArm: atLapel, rightArm: atLapel };
-		}),
-		props: moment => openJacket(moment).cloth,
-		cutOut: moment => openJacket(moment).seams,
+		dressed: inShirtsleeves,
+		suited: ({ article }) => (article === 'top' ? SETTLING_THE_COLLAR : {}),
 	},
 	putOnShoes: {
 		...INDOORS,

@@ -9,7 +9,7 @@ import { packMark, plainShapes } from '../props/packs';
 import { place, type Shape, type Spot } from '../shapes';
 import { cos, saturate, sin, type Vec } from '../space';
 import type { Pack, Person } from '../types';
-import { ALWAYS, APART, ON_THE_BACK_TOE, TALL } from './poses';
+import { ALWAYS, APART, BACK_ARM_LOOSE, ON_THE_BACK_TOE, TALL } from './poses';
 
 export const SLOWLY = { seconds: 3.2, yaw: 90, calm: ALWAYS } as const;
 /** The arm lies in the plane of the picture, since a silhouette shows a foreshortened forearm as a stump. */
@@ -76,14 +76,7 @@ export function holding({ pack, body, path, reversed, plain }: Holding) {
 	};
 }
 
-/** The elbow shows some daylight, and no more, since every centimetre of width makes the shot smaller. */
-const ON_HIP = arm([16, 7, -1], {
-	from: 'hips',
-	elbow: [0.6, 0, -0.8],
-	palm: [-0.5, -0.3, 0.6],
-	fingers: [0.1, -0.7, 0.7],
-});
-const POCKETED = arm([15, -1, 1], { from: 'hips', elbow: [0.5, 0, -0.9], pocketed: true });
+const POCKETED = arm([15, -3, 1], { from: 'hips', elbow: [0.5, 0, -0.9], pocketed: true });
 
 export interface Posture {
 	/** Degrees forward. */
@@ -98,7 +91,7 @@ export interface Posture {
 export function standing({ gender }: Person, posture: (phase: number) => Posture): Motion {
 	const woman = gender === 'woman';
 	return phase => {
-		const { chest, head, freeArm = woman ? ON_HIP : POCKETED, open = 34 } = posture(phase);
+		const { chest, head, freeArm = woman ? BACK_ARM_LOOSE : POCKETED, open = 34 } = posture(phase);
 		return {
 			root: [0, TALL[1], wave(phase)],
 			hips: opened((woman ? 8 : 1) + chest * 0.3, open),

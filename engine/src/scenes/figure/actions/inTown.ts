@@ -1,12 +1,12 @@
 import type { Action } from '../action';
 import { wave } from '../curves';
 import { flung, type Leg, planted, toAndFro } from '../pose';
-import { BISTRO_CHAIR, bistroTable, CUP_AND_SAUCER, RAIL_TOP, railing, STOOP } from '../props/street';
+import { BISTRO_CHAIR, bistroTable, CUP_AND_SAUCER, STOOP } from '../props/street';
 import { pottedPlant, steam } from '../props/things';
 import { bicycle, BIKE_GRIP, BIKE_STRIDE, CAR_STRIDE, hubcaps, pedalAt, TOWN_CAR } from '../props/vehicles';
 import { place } from '../shapes';
 import type { Person } from '../types';
-import { FREE_HAND, POSED } from './poses';
+import { FREE_HAND, FRONT_ARM_LOOSE, POSED } from './poses';
 import { aimed, BACK, DOWN, footAt, handAt, trunk } from './sideOn';
 
 const OUTDOORS = { ...POSED, seconds: 3.2, setting: 'outdoors' } as const;
@@ -88,7 +88,7 @@ export const IN_TOWN = {
 		waist: 56,
 		motion: toAndFro((by, phase) => ({
 			...trunk([0, 54], -10, by(-4, -9), by(2, -16), 36),
-			leftArm: handAt([-40, 70], [-0.5, 1], aimed(-4, 0.25, 1)),
+			leftArm: handAt([14, 66], DOWN, aimed(90)),
 			rightArm: handAt([45, 79], DOWN, aimed(92, 0.4)),
 			leftLeg: planted(6, 32, 0, { knee: [0, 1, 1] }),
 			rightLeg: footAt([58 + 2 * wave(phase, 2), 28], -24 + 9 * wave(phase, 2, 0.1), [0.3, 1]),
@@ -98,17 +98,16 @@ export const IN_TOWN = {
 	},
 	leanOnRail: {
 		...OUTDOORS,
-		phrase: 'forearms on a railing, taking in the view',
+		phrase: 'face to the wind, taking in the view',
 		wind: 0.5,
 		waist: 76,
 		motion: toAndFro(by => ({
-			...trunk([by(-8, -5), 100], 24, by(40, 36), by(0, -16)),
-			leftArm: handAt([50, RAIL_TOP + 12], DOWN, aimed(104, 0.35)),
-			rightArm: handAt([52, RAIL_TOP + 4], DOWN, aimed(70, 0.3)),
-			leftLeg: planted(5, -44, by(-52, -62)),
-			rightLeg: planted(5, -8),
+			...trunk([by(0, 3), 100], 7, by(-3, -9), by(-8, -22), 34),
+			leftArm: FREE_HAND,
+			rightArm: FRONT_ARM_LOOSE,
+			leftLeg: planted(5, -34, by(-40, -52)),
+			rightLeg: planted(5, 2),
 		})),
-		props: () => railing(-50, 80),
 	},
 	sitOnSteps: {
 		...OUTDOORS,

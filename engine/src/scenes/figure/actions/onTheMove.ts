@@ -10,8 +10,7 @@ import { backpack, headphones } from '../props/worn';
 import { asArticle, between, line, place, type Shape, slab, type Spot } from '../shapes';
 import { add, cos, RADIANS, sin, steps } from '../space';
 import type { Fitting } from './holding';
-import { FIST, FREE_HAND, HOLDING, IN_POCKET } from './poses';
-import { atNape } from './sideOn';
+import { AT_THE_COLLAR, FIST, HOLDING, IN_POCKET } from './poses';
 import { varied } from './variants';
 
 const BRISK = walking();
@@ -32,15 +31,13 @@ function walk(changes: (phase: number, pose: Pose) => Partial<Pose> = () => ({})
 	};
 }
 
-/** Shoulders back and opened to the camera, so that the resting arm stands clear of the body. */
+/** Shoulders back and opened to the camera, so that the far arm swings clear of the body. */
 function swagger(phase: number, { hips, head }: Pose) {
 	const drive = wave(phase, 1, 0.27);
 	return {
 		hips: opened(hips[0] + 2, 14 + hips[2]),
 		chest: opened(-7, 36 - 5 * drive),
 		head: add(head, [-4, 0, 0]),
-		leftArm: FREE_HAND,
-		rightArm: swung(8 - 15 * drive, 26 - 22 * wave(phase, 1, 0.33), 4, { roll: 60 }),
 	};
 }
 
@@ -91,8 +88,8 @@ const WAYS_TO_STEP_OUT: Fitting[] = [
 		props: byGender(moment => swinging(EVENING_BAG, moment)),
 	},
 	{
-		motion: strutting(phase => ({ leftArm: atNape(4 + wave(phase), [-1, 0.3]), rightArm: swung(10, 70, 4, HOLDING) })),
-		manly: strutting(phase => ({ leftArm: atNape(8 + wave(phase), [-1, 0.3]) })),
+		motion: strutting(() => ({ rightArm: swung(10, 70, 4, HOLDING) })),
+		manly: strutting(() => ({ rightArm: AT_THE_COLLAR })),
 		props: byGender(({ right }) => place(CLUTCH, right, { angle: -16 })),
 	},
 	{

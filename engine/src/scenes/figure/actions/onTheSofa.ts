@@ -8,7 +8,6 @@ import type { Vec } from '../space';
 import type { Person } from '../types';
 import {
 	AT_HOME,
-	AT_THE_NAPE,
 	footDown,
 	footUp,
 	hairUp,
@@ -40,11 +39,11 @@ export const ON_THE_SOFA = {
 	sofaText: varied({ ...STUCK, phrase: 'on the sofa, thumbing a message and hesitating', dressed: shoesOff }, [
 		{
 			motion: toAndFro((by, phase) => ({
-				...trunk([-6, 50], -18, by(14, 4), by(24, 4)),
-				leftArm: AT_THE_NAPE,
-				rightArm: wristAt(by(25, 29), by(102, 98), thumbing(phase)),
-				leftLeg: footUp(42, 50),
-				rightLeg: footUp(54, 50, -10),
+				...trunk([0, 50], -34, by(-8, -14), by(18, 4)),
+				leftArm: handAt([14, 66], DOWN, aimed(110)),
+				rightArm: wristAt(by(16, 19), by(94, 91), thumbing(phase)),
+				leftLeg: footUp(60, 50),
+				rightLeg: footUp(70, 50, -10),
 			})),
 			props: withPhone(COUCH, -8),
 		},
@@ -72,7 +71,7 @@ export const ON_THE_SOFA = {
 	sofaScroll: varied({ ...STUCK, phrase: 'sprawled on the sofa, scrolling on the phone', dressed: shoesOff }, [
 		{
 			motion: scrolling(
-				{ ...RECLINING, ...trunk([14, 50], -66, -44, -18), leftLeg: footUp(58, 50), rightLeg: footUp(90, 69, 44) },
+				{ ...RECLINING, ...trunk([10, 49], -60, -44, -18), leftLeg: footUp(56, 50), rightLeg: footUp(86, 65, 44) },
 				24,
 				22,
 			),
@@ -98,11 +97,11 @@ export const ON_THE_SOFA = {
 	sofaSlump: varied({ ...STUCK, phrase: 'sunk in the sofa, doing nothing', dressed: atEase }, [
 		{
 			motion: toAndFro(by => ({
-				...trunk([12, 50], -68, by(-48, -52), by(-52, -66)),
+				...trunk([16, 49], -64, by(-46, -50), by(-26, -42)),
 				leftArm: handAt([6, 66], DOWN, aimed(90)),
-				rightArm: arm([0, 9, 11], { from: 'head', elbow: [0.1, 0, 1], ...aimed(-60, 0.3, 1) }),
+				rightArm: handAt([by(4, 6), 68], DOWN, aimed(80)),
 				leftLeg: footUp(56, 50),
-				rightLeg: footUp(88, 69, by(50, 34)),
+				rightLeg: footUp(88, 65, by(50, 34)),
 			})),
 			props: () => COUCH,
 		},
@@ -142,7 +141,7 @@ export const ON_THE_SOFA = {
 					head: opened(by(-10, -24), 66),
 					...HANDS_BEHIND_HEAD,
 					leftLeg: footUp(48, 50, -6),
-					rightLeg: footUp(80, 69, 50 + 18 * wave(phase, 2)),
+					rightLeg: footUp(80, 65, 50 + 18 * wave(phase, 2)),
 				})),
 				props: () => COUCH,
 			},
@@ -157,8 +156,8 @@ export const ON_THE_SOFA = {
 			},
 			{
 				motion: toAndFro((by, phase) => ({
-					...trunk([2, 50], -34, by(-12, -18), by(-6, -24), 40),
-					leftArm: handAt([-52, 86], [-0.4, 1], aimed(-30, 0.25, 1)),
+					...trunk([2, 50], -42, by(-24, -28), by(-10, -26), 16),
+					leftArm: handAt([12, 66], DOWN, aimed(90)),
 					rightArm: handAt([34, 86], DOWN, aimed(by(70, 90))),
 					leftLeg: footAt([82, 49], 46 + 14 * wave(phase, 2), [0, 1]),
 					rightLeg: footUp(46, 50),

@@ -1,8 +1,8 @@
 import type { Action } from '../action';
 import { wave } from '../curves';
-import { flung, toAndFro } from '../pose';
+import { toAndFro } from '../pose';
 import { recordCabinet, recordPlayer } from '../props/appliances';
-import { CANDLE, candleLight } from '../props/belongings';
+import { candleOutOfSight } from '../props/belongings';
 import { drifting, musicNotes } from '../props/cues';
 import { DINING_CHAIR, diningTable, sprigs, SUPPER, TABLE_TOP } from '../props/dining';
 import { BAR_STOOL } from '../props/furniture';
@@ -10,11 +10,11 @@ import { corners, legsUnder, pierced } from '../props/joinery';
 import { EASY_CHAIR } from '../props/sofas';
 import { bistroTable } from '../props/street';
 import { PHONE } from '../props/things';
-import { bend, place, slab, type Spot, stroke } from '../shapes';
+import { bend, place, slab, stroke } from '../shapes';
 import type { Fitting } from './holding';
 import { AT_HOME, footDown } from './homeBodies';
 import { ON_THE_BACK_TOE, PERCHED, POSED } from './poses';
-import { aimed, atNape, DOWN, footAt, handAt, trunk, UNDER_THE_CHIN } from './sideOn';
+import { aimed, DOWN, footAt, handAt, trunk, UNDER_THE_CHIN } from './sideOn';
 import { ONE_FOOT_BACK } from './supporting';
 import { varied } from './variants';
 
@@ -43,20 +43,18 @@ const WAYS_TO_THINK: Fitting[] = [
 		})),
 		props: () => [slab(-25, 28, 19, 43, 5), ...legsUnder(-25, 19, 29)],
 	},
-	// On a stool, scratching the head over a notebook.
+	// On a stool, poring over a notebook.
 	{
-		motion: toAndFro((by, phase) => ({
+		motion: toAndFro(by => ({
 			...PERCHED,
-			...trunk([0, 80], -2, by(8, 2), by(16, -6), 30),
-			leftArm: atNape(8 + 1.6 * wave(phase, 5), [-1, 0.5]),
-			rightArm: handAt([32, by(104, 100)], DOWN, aimed(120, 0.3, 1)),
+			...trunk([0, 80], -2, by(8, 2), by(16, -6)),
+			rightArm: handAt([38, by(104, 100)], DOWN, aimed(120, 0.3, 1)),
 		})),
 		props: ({ right }) => [...BAR_STOOL, ...place(NOTEPAD, right, { angle: -24 })],
 	},
 ];
 
 const CABINET_TOP = 58;
-const WICK: Spot = [62, TABLE_TOP + 18];
 
 export const QUIET_MOMENTS = {
 	think: varied({ ...POSED, seconds: 3.2, waist: 50, phrase: 'sitting and turning a question over' }, WAYS_TO_THINK),
@@ -69,7 +67,7 @@ export const QUIET_MOMENTS = {
 		motion: toAndFro((by, phase) => ({
 			...trunk([0, 50], -22, by(-12, -16), -26 + 5 * wave(phase, 4), 10),
 			leftArm: handAt([8, 62], DOWN, aimed(90)),
-			rightArm: flung(84, 160 + 14 * wave(phase, 2), 150 + 30 * wave(phase, 2, 0.12), -1),
+			rightArm: handAt([24, 68], DOWN, aimed(96 + 14 * wave(phase, 4))),
 			leftLeg: footDown(50, 9 + 9 * wave(phase, 4)),
 			rightLeg: footDown(32, -14 + 12 * wave(phase, 4)),
 		})),
@@ -86,14 +84,14 @@ export const QUIET_MOMENTS = {
 		jaw: 3,
 		phrase: 'leaning in to blow out a candle',
 		waist: 56,
-		rest: [98, TABLE_TOP],
+		rest: [68, TABLE_TOP],
 		motion: toAndFro(by => ({
 			...trunk([-2, 54], by(14, 20), by(24, 32), by(6, 12)),
 			leftArm: handAt([34, TABLE_TOP + 3], DOWN, aimed(92)),
 			rightArm: handAt([12, 62], [-1, 0.4], aimed(70)),
 			...ONE_FOOT_BACK,
 		})),
-		props: () => [...DINING_CHAIR, ...diningTable(26, 116), ...place(CANDLE, [WICK[0], TABLE_TOP], { scale: 1.6 })],
+		props: () => [...DINING_CHAIR, ...diningTable(26, 100)],
 		backdrop: ({ head: [x, y], phase }) =>
 			drifting(3, phase * 3, (age, size, nth) => [
 				stroke(
@@ -105,11 +103,7 @@ export const QUIET_MOMENTS = {
 					),
 				),
 			]),
-		light({ phase }) {
-			const flame = candleLight([0, 0], phase);
-			const angle = -52 - 16 * wave(phase, 1, 0.3) + 5 * wave(phase, 9);
-			return { ...flame, shapes: place(flame.shapes, WICK, { angle, scale: 1.2 }), centre: [WICK[0] + 4, WICK[1] + 3] };
-		},
+		light: ({ phase }) => candleOutOfSight([68, TABLE_TOP + 22], phase),
 	},
 	photographTable: {
 		...POSED,

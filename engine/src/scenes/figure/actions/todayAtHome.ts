@@ -87,7 +87,7 @@ const WAYS_TO_LIE_AWAKE: Fitting[] = [
 		props: moment => [
 			...bed(-54, 94),
 			...DUVET,
-			...place(cushion(12, 36), [-40, 62], { angle: 34 }),
+			...place(cushion(22, 38), [-37, 61], { angle: 34 }),
 			...phoneIn(moment, -4),
 		],
 	},

@@ -144,16 +144,18 @@ const STYLES: Record<Hair, (figure: Figure) => Solid[]> = {
 	ponytail(figure) {
 		const { head } = figure;
 		const start = scalp(head, 180, 32, 2.2);
+		// Gathered hair is heavy: it swings, but only a run lifts it.
+		const sheltered = { ...figure, wind: 0.4 * figure.wind ** 2 };
 		const locks = STRANDS.slice(0, 9).map(({ a, b, c }, i) => {
-			const heading = unit(add(outwards(head, start), [a - 0.5, b - 0.5, c - 0.5], 0.6));
+			const heading = unit(add(outwards(head, start), [a - 0.5, b - 1.1, c - 0.5], 0.6));
 			const radius = i < 6 ? 2.3 : 0.4;
-			return lockSolid(figure, {
+			return lockSolid(sheltered, {
 				start,
 				heading,
 				length: 25 + a * 13,
 				radius,
 				offset: i * 0.2,
-				limpness: 0.36 + b * 0.22,
+				limpness: 0.44 + b * 0.22,
 			});
 		});
 		return [cap(head, 1), wisp(figure), tube([scalp(head, 180, 32), start], [2.2, 1.6]), ...locks];

@@ -23,7 +23,7 @@ export function cushion(wide: number, tall: number): Shape[] {
 function bedstead(left: number, right: number): Shape[] {
 	return [
 		slab(left, 27, right, MATTRESS_TOP, 5),
-		slab(left - 1, 18, right + 1, 26, 1.5),
+		slab(left - 1, 18, right + 1, 30, 1.5),
 		...legsUnder(left, right, 19, 2.6),
 	];
 }

@@ -4,7 +4,6 @@ import { FLAME_COLOUR, type Light } from '../light';
 import { arc, asArticle, beads, bend, blob, line, place, polygon, type Shape, slab, type Spot } from '../shapes';
 import { steps } from '../space';
 
-export const CANDLE = [...asArticle('candle', [slab(-4.6, 0, 4.6, 9.5, 1.2)]), line(0.3, [0, 9], [0, 11.5])];
 export const VASE = [
 	...asArticle('vase', [
 		polygon(...bend([-3, 0], [-9, 7], [-2, 15]), [-2.6, 18], [2.6, 18], ...bend([2, 15], [9, 7], [3, 0])),

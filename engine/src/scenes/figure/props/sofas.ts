@@ -3,6 +3,8 @@ import { cushion } from './beds';
 import { legsUnder, taperedLeg, turned } from './joinery';
 
 export const SIDE_TABLE_TOP = 54;
+/** Higher than a sitter's underside, so that they sink in. */
+const SEAT = 45;
 
 /** From the front: two seats between rolled arms. It has no back, against which a sitter would be lost. */
 export function couch(left: number, right: number): Shape[] {
@@ -13,30 +15,31 @@ export function couch(left: number, right: number): Shape[] {
 		taperedLeg(x - out * 2, 14, out * 2, 2.6),
 	];
 	return [
-		slab(left + 6, 11, right - 6, 26, 1.5),
-		slab(left + 10, 26.7, middle - 0.35, 42, 4.5),
-		slab(middle + 0.35, 26.7, right - 10, 42, 4.5),
+		slab(left + 6, 11, right - 6, 36, 1.5),
+		slab(left + 10, 26, middle + 1, SEAT, 4.5),
+		slab(middle - 1, 26, right - 10, SEAT, 4.5),
 		...rolledArm(left + 9, -1.2),
 		...rolledArm(right - 9, 1.2),
 	];
 }
 
 /** For someone who lies along it, with their hips at x = 0. */
-export const COUCH = [...couch(-44, 92), ...place(cushion(11, 32), [-22, 54], { angle: 34 })];
+export const COUCH = [...couch(-44, 92), ...place(cushion(17, 36), [-20, 55], { angle: 40 })];
 
 /** A sofa from its end. */
 export const DEEP_SEAT = [
-	slab(-36, 9, 36, 27, 3),
-	slab(-24, 27.7, 40, 42, 6),
+	slab(-36, 9, 36, 32, 3),
+	slab(-30, 27, 40, SEAT, 6),
 	line(9, [-29, 20], [-36, 72]),
-	...place(cushion(10, 36), [-21, 62], { angle: 17 }),
+	...place(cushion(17, 40), [-19, 60], { angle: 17 }),
 	...legsUnder(-36, 36, 10, 2.8),
 ];
 
 /** A sofa with one high, scrolled end. */
 export const CHAISE = [
-	slab(-26, 19, 84, 28, 2),
-	slab(-18, 28.7, 87, 42, 6.5),
+	slab(-26, 19, 84, 32, 2),
+	slab(-24, 27, 87, SEAT, 6.5),
+	...place(cushion(15, 34), [-19, 57], { angle: 32 }),
 	line(7, ...bend([-18, 26], [-28, 40], [-36, 70])),
 	line(9.5, [-41, 72]),
 	...legsUnder(-26, 84, 20, 3),
@@ -45,8 +48,9 @@ export const CHAISE = [
 export const FOOTSTOOL = [slab(-20, 20, 20, 36, 6), ...legsUnder(-20, 20, 21, 2.2)];
 
 export const WING_CHAIR = [
-	slab(-32, 17, 44, 28, 3),
-	slab(-24, 28.7, 48, 42, 6),
+	slab(-32, 17, 44, 32, 3),
+	slab(-28, 27, 48, SEAT, 6),
+	...place(cushion(14, 36), [-19, 60], { angle: 8 }),
 	beads([-28, 24, 7], [-32, 70, 7], [-38, 100, 8], [-42, 108, 6]),
 	...legsUnder(-32, 44, 18, 2.6),
 ];
@@ -92,7 +96,7 @@ export function coffeeTable(left: number, right: number, top: number): Shape[] {
 
 /** From the side, with a raked back. */
 export const EASY_CHAIR = [
-	slab(-26, 26, 34, 41, 6),
+	slab(-26, 26, 34, 44, 6),
 	line(6, [-23, 34], ...bend([-27, 50], [-33, 76], [-41, 100])),
 	...legsUnder(-30, 34, 27, 2.4),
 ];

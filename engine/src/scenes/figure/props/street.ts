@@ -1,22 +1,4 @@
 import { arc, beads, bend, line, polygon, type Shape, slab } from '../shapes';
-import { steps } from '../space';
-import { bars, trueArc } from './outlines';
-
-export const RAIL_TOP = 101;
-
-/** Wrought iron, with a band of rings under the handrail. */
-export function railing(left: number, right: number): Shape[] {
-	const gaps = Math.round((right - left) / 13);
-	const uprights = steps(left, right, gaps);
-	const half = (right - left) / gaps / 2;
-	return [
-		slab(left - 4, RAIL_TOP - 3.6, right + 4, RAIL_TOP, 1.6),
-		...[84, 9].map(y => line(0.9, [left, y], [right, y])),
-		...bars(0.75, uprights, 9, 84),
-		...bars(2, [left, right], 0, RAIL_TOP - 2),
-		...uprights.slice(1).map(x => line(0.6, ...trueArc([x - half, 91], half - 0.4))),
-	];
-}
 
 /** Two broad steps that go down to the right. */
 export const STOOP = [slab(-52, 0, 50, 16.6, 1.4), slab(-52, 17.3, 20, 34, 1.4)];
