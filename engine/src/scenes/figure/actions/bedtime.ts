@@ -114,10 +114,10 @@ export const BEDTIME = {
 		motion: toAndFro(by => ({
 			root: [0, 52, 0],
 			hips: [-80, 0, 0],
-			chest: [by(-63, -68), 0, 0],
-			head: [by(-52, -66), 0, 0],
+			chest: [by(-65, -64), 0, 0],
+			head: [by(-54, -66), 0, 0],
 			leftArm: pinned([20, 52, -4]),
-			rightArm: pinned([8, by(76, 73), -8], { ...PALM_DOWN, fingers: [0, -0.3, 1], elbow: [1, -0.3, 0] }),
+			rightArm: pinned([8, by(76, 71), -8], { ...PALM_DOWN, fingers: [0, -0.3, 1], elbow: [1, -0.3, 0] }),
 			leftLeg: leg([4, 50, 46], 0, { knee: [1, 0.2, 0] }),
 			rightLeg: leg([4, 50, 46], 0, { knee: [1, 0.2, 0] }),
 		})),
@@ -137,7 +137,7 @@ export const BEDTIME = {
 					],
 					64,
 				),
-				...place(cushion(48, 16), [-57, 55], { angle: -14 }),
+				...place(cushion(48, 16), [-57, 56], { angle: -14 }),
 				...nightstand(-126, -92),
 			];
 		},

@@ -67,7 +67,7 @@ export const QUIET_MOMENTS = {
 		motion: toAndFro((by, phase) => ({
 			...trunk([0, 50], -22, by(-12, -16), -26 + 5 * wave(phase, 4), 10),
 			leftArm: handAt([8, 62], DOWN, aimed(90)),
-			rightArm: handAt([24, 68], DOWN, aimed(96 + 14 * wave(phase, 4))),
+			rightArm: handAt([25, 63], DOWN, aimed(96 + 10 * wave(phase, 4))),
 			leftLeg: footDown(50, 9 + 9 * wave(phase, 4)),
 			rightLeg: footDown(32, -14 + 12 * wave(phase, 4)),
 		})),
