@@ -90,7 +90,10 @@ describe('the opening', () => {
 	});
 
 	it('never sets the old life beside the new for beauty or health goods', () => {
-		const pairs = shelf => [1, 4, 7, 10].flatMap(seed => sceneShots(storyInputs(shelf, seed)[0])[0].upperInset ?? []);
+		const pairs = shelf =>
+			Array.from({ length: 12 }, (_, seed) => storyInputs(shelf, seed)[0])
+				.filter(input => directAd(input, 0).opening === 'twoLives')
+				.map(input => sceneShots(input)[0].upperInset);
 		const showsToday = ({ action }) => Boolean(describeAction(action).today);
 		expect(new Set(pairs('snacks').map(showsToday))).toEqual(new Set([true]));
 		expect(new Set(['lips', 'supplements', 'training'].flatMap(pairs).map(showsToday))).toEqual(new Set([false]));

@@ -2,6 +2,7 @@ import { lerp } from '../../geometry';
 import { itemAt } from '../../lists';
 import { smoothStep } from '../paint/brush';
 import { blend, type Channels, channelsOf, colourOf, mix } from '../paint/colour';
+import { isLightGround } from '../paint/finish';
 import type { Colourway } from './palettes';
 import { greyOf, regraded } from './regrade';
 import type { StageSet } from './types';
@@ -56,6 +57,8 @@ const STOCKS = {
 } satisfies Record<string, Stock>;
 export type StockName = keyof typeof STOCKS;
 
+const PALE_SHARE = 0.6;
+
 export interface Grade {
 	stock: StockName;
 	partner: Colourway;
@@ -77,7 +80,10 @@ export function onStock(
 	main: Colourway,
 	where: 'indoors' | 'outdoors',
 ): StageSet {
-	const { tones: tonesOf, gamma, [where]: strength } = STOCKS[stock];
+	const { tones: tonesOf, gamma: lift, [where]: usual } = STOCKS[stock];
+	// A pale room would wash out.
+	const isPale = where === 'indoors' && isLightGround(set.inks);
+	const [strength, gamma] = isPale ? [usual * PALE_SHARE, 1] : [usual, lift];
 	const colours = ['#000000', ...tonesOf(main, partner), '#ffffff'];
 	const tones = colours.map(channelsOf).toSorted((a, b) => greyOf(...a) - greyOf(...b));
 	function toneOf(grey: number): Channels {
