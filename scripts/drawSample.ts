@@ -29,7 +29,7 @@ function drawLabel(): Uint8ClampedArray {
 	context.fillStyle = SUN;
 	[300, 220, 140, 70].forEach((width, row) => context.fillRect(middle - width / 2, 582 + row * 26, width, 9));
 	print('DAYBREAK', 'condensed', 112, 290, NIGHT);
-	print('Cold Brew', 'editorialItalic', 84, 780, CREAM);
+	print('Cold Brew', 'italic', 84, 780, CREAM);
 	print('BLACK COFFEE', 'caption', 34, 846, CREAM);
 	print('330 ml', 'plain', 28, 900, SUN);
 	return context.getImageData(0, 0, LABEL.width, LABEL.height).data;

@@ -74,6 +74,8 @@ describe('the buyer of a product', () => {
 			const [today, ready, out] = ['sofaScroll', 'robeAndTowel', 'stepOut'].map(action => seen(person, action));
 			expect([today, ready, out].map(figure => figure.person.hair)).toEqual(['flowing', 'towel', 'flowing']);
 			expect(out.size).toEqual(today.size);
+			const todays = Object.keys(ACTIONS).filter(action => ACTIONS[action].today);
+			expect(new Set(todays.map(action => seen(person, action).person.hair))).toEqual(new Set(['flowing']));
 		}
 	});
 

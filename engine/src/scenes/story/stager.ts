@@ -12,7 +12,7 @@ import type { Staging } from './treatments';
 
 /** These hold the product up by the face. */
 const FACE_TO_FACE: ActionName[] = ['showProduct', 'readLabel', 'holdDrink'];
-
+/** Height over width. */
 const UPRIGHT = 1.2;
 
 function staged(staging: Staging, place: SetDesign, behind: SetDesign): Pick<Setup, 'set' | 'inset'> {

@@ -26,9 +26,9 @@ export function shoesOff(dressed: Person): Person {
 	};
 }
 
-/** Loose hair would hide a head that is tipped back. */
+/** Loose hair would hide a head that is tipped back. A hair product's buyer keeps her `flowing` hair throughout. */
 export function hairUp(person: Person): Person {
-	return person.hair === 'long' || person.hair === 'flowing' ? { ...person, hair: 'bun' } : person;
+	return person.hair === 'long' ? { ...person, hair: 'bun' } : person;
 }
 
 /** The day's clothes are off, so a product that is worn is not shown. */
