@@ -65,7 +65,8 @@ test('a 401 returns to Sign in and clears what was cached', async ({ page, user 
 test('a slow call shows a spinner, times out, and offers Retry', async ({ page, user }) => {
 	await page.route('**/me/ledger*', () => undefined, { times: 1 });
 	await user.open(page, '/billing');
-	await expect(control(page, 'progressbar', 'Loading')).toBeVisible();
+	// The plans above the ledger have a spinner of their own for a moment.
+	await expect(control(page, 'progressbar', 'Loading').last()).toBeVisible();
 	await expect(words(page, 'The server took too long to answer.')).toBeVisible({ timeout: 40_000 });
 	await button(page, 'Retry').click();
 	await expect(words(page, 'Every credit you buy')).toBeVisible();
