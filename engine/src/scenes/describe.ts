@@ -35,12 +35,7 @@ function filmingTip({ beat }: Shot, { script }: SceneInput): string {
 export function describeScene(input: SceneInput): SceneDescription {
 	const [from, to] = [(input.index - 1) * SCENE_SECONDS, input.index * SCENE_SECONDS];
 	const plans = sceneShots(input).map(shot => planShot(shot, input));
-	const poster = posterOf(
-		plans.map(({ shot }) => shot),
-		input,
-		from,
-		to,
-	);
+	const poster = posterOf(plans, input.index, from, to);
 	const { colorway, packaging, labelText } = input.product;
 	const prompt = [
 		`Vertical, cinematic scene of becoming ${input.script.buyer.identity}.`,

@@ -1,8 +1,7 @@
 import { itemAt } from '../../lists';
 import { featuresProduct } from '../figure';
-import type { SceneInput } from '../types';
 import type { Shot } from './storyboard';
-import { letteringOf } from './titles';
+import type { Lettered } from './titles';
 
 /** A picture is whole this long after its headline's punch, and is gone this soon before a cut. */
 const SETTLED_SECONDS = 0.4;
@@ -14,6 +13,11 @@ const BORROWED = 6;
 export interface Poster {
 	shot: Shot;
 	seconds: number;
+}
+
+interface LetteredShot {
+	shot: Shot;
+	lettering: Lettered[];
 }
 
 /** What each scene's thumbnail should tell, so that the six tell the story. */
@@ -35,11 +39,15 @@ function worthOf(shot: Shot, index: number): number {
 }
 
 /** The frames of a shot that could stand for its scene, and how well: best is a whole sentence over buyer and product. */
-function candidates(shot: Shot, input: SceneInput, from: number, to: number): (Poster & { worth: number })[] {
+function candidates(
+	{ shot, lettering }: LetteredShot,
+	index: number,
+	from: number,
+	to: number,
+): (Poster & { worth: number })[] {
 	const [start, end] = [Math.max(from, shot.startSec), Math.min(to, shot.endSec) - BEFORE_CUT_SECONDS];
 	const isBorrowed = end - start < (shot.endSec - shot.startSec) * 0.45;
-	const seen = worthOf(shot, input.index) + Math.min(1, end - start) - (isBorrowed ? BORROWED : 0);
-	const lettering = letteringOf(shot, input);
+	const seen = worthOf(shot, index) + Math.min(1, end - start) - (isBorrowed ? BORROWED : 0);
 	// Captions read best from the start of their line.
 	const opens = Math.max(start, itemAt(lettering, 0).startSec) + 2 * SETTLED_SECONDS;
 	const plain = { shot, seconds: Math.min(opens, Math.max(end, (start + end + BEFORE_CUT_SECONDS) / 2)), worth: seen };
@@ -55,9 +63,9 @@ function candidates(shot: Shot, input: SceneInput, from: number, to: number): (P
 	return [...titled, plain];
 }
 
-/** The frame that stands for the scene between two times. */
-export function posterOf(shots: Shot[], input: SceneInput, from: number, to: number): Poster {
-	const all = shots.flatMap(shot => candidates(shot, input, from, to));
+/** The frame that stands for scene `index`, which lies between two times. */
+export function posterOf(shots: LetteredShot[], index: number, from: number, to: number): Poster {
+	const all = shots.flatMap(shot => candidates(shot, index, from, to));
 	return itemAt(
 		all.toSorted((a, b) => b.worth - a.worth),
 		0,
