@@ -1,9 +1,9 @@
 import { smoothStep } from '../paint/brush';
-import { mix } from '../paint/colour';
+import { blend, mix } from '../paint/colour';
 import { cycle, flipbook, put, together } from './motion';
 import { paintSolids, type Surface } from './solids';
 import { backlight, dimming, footShadow, sprite } from './sprites';
-import { bell, blend, glazed, type Material } from './studio';
+import { bell, glazed, type Material } from './studio';
 import { onTable } from './table';
 import type { Motion, Stage } from './types';
 

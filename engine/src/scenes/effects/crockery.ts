@@ -3,11 +3,11 @@ import { nth } from '../../lists';
 import { seededRandom } from '../../random';
 import type { Draw } from '../../render/frame';
 import { smoothStep, TURN } from '../paint/brush';
-import { mix } from '../paint/colour';
+import { blend, mix, ramp } from '../paint/colour';
 import { type Liquid, namedLiquid } from './liquids';
 import { curve, paintSolids, pitched, rolled, type Surface, turned } from './solids';
 import { sprite } from './sprites';
-import { bell, blend, daylight, glazed, lamps, type Material, ramp, steel, WHITE } from './studio';
+import { bell, daylight, glazed, lamps, type Material, steel, WHITE } from './studio';
 import type { Stage } from './types';
 
 /** The lens looks into a vessel only if the name tells what is in it. Otherwise it is nearly level with the rim. */
@@ -30,7 +30,7 @@ function vessel(
 }
 
 function creamy({ deep, body, glow }: Liquid): Material {
-	const tone = ramp(deep, body, glow);
+	const tone = ramp([deep, body, glow]);
 	return normal => blend(tone(daylight(normal) * 1.7 - 0.72), WHITE, lamps(normal) * 0.75);
 }
 
@@ -68,7 +68,7 @@ export function cup(stage: Stage): Draw {
 	const liquid = namedLiquid(stage);
 	return vessel(['cup', liquid], stage, ELEVATION[liquid ? 'into' : 'level'], () => {
 		const china = (dim?: (u: number, v: number) => number) => glazed(CHINA, stage.lighting, 0.8, dim);
-		const drink = liquid && ramp(liquid.deep, liquid.body, liquid.glow);
+		const drink = liquid && ramp([liquid.deep, liquid.body, liquid.glow]);
 		// prettier-ignore
 		return [
 			turned([[0, 12], [100, 12], [170, 18], [236, 44], [246, 44], [236, 30], [130, 0]], china((_, v) => 0.3 + 0.7 * smoothStep(0.18, 0.48, v))),
@@ -121,7 +121,7 @@ export function pan(stage: Stage): Draw {
 		stage,
 		ELEVATION.into,
 		() => {
-			const oil = ramp('#120c08', '#5a3410', '#f0b050');
+			const oil = ramp(['#120c08', '#5a3410', '#f0b050']);
 			return [
 				// prettier-ignore
 				turned([[190, 0], [226, 10], [256, 80], [266, 100], [256, 102], [248, 84], [220, 34], [190, 30]], glazed('#1e1c1e', stage.lighting, 0.4)),

@@ -2,10 +2,11 @@ import { nth } from '../../lists';
 import { seededRandom } from '../../random';
 import type { Draw } from '../../render/frame';
 import { roughNoise, TURN } from '../paint/brush';
+import { ramp } from '../paint/colour';
 import { put, slowMotion, swarm } from './motion';
 import { paintSolids, pitched, rolled, type Surface } from './solids';
 import { RADIUS, sprite, square } from './sprites';
-import { daylight, ramp } from './studio';
+import { daylight } from './studio';
 import type { Motion, Stage } from './types';
 
 /** A golden, broken bit of nothing in particular. */
@@ -16,7 +17,7 @@ function crumb(variant: number): Surface {
 		facing: rolled(pitched([0, 1, 0], random.between(0, TURN)), random.between(0, TURN)),
 		depth: random.between(36, 78),
 	}));
-	const tone = ramp('#3c1c0a', '#c8924c', '#fff0cc');
+	const tone = ramp(['#3c1c0a', '#c8924c', '#fff0cc']);
 	return {
 		facets: [18, 11],
 		material: (normal, u, v) =>

@@ -2,9 +2,10 @@ import { easeCubicOut } from 'd3-ease';
 import { clamp } from '../../geometry';
 import { FRAME } from '../../render/frame';
 import { across, downwards, field, glow, oval, slab, smoothStep, TURN } from '../paint/brush';
+import { blend, ramp } from '../paint/colour';
 import { cycle, flipbook, lifelong, put, swarm, together } from './motion';
 import { bokeh, haze, shade, spark, sprite } from './sprites';
-import { bell, blend, ramp, withAlpha } from './studio';
+import { bell, withAlpha } from './studio';
 import type { Motion, Stage } from './types';
 
 const FIRE = '#ff9a32';
@@ -13,7 +14,7 @@ const FLAME_BOX = { x: -110, y: -380, width: 220, height: 450 };
 
 /** A flame round the origin: blue at its root, dim where the vapour has yet to burn, and white above. */
 function flames(blur: number) {
-	const tone = ramp('#e8480a', '#ffb43c', '#fffdf0');
+	const tone = ramp(['#e8480a', '#ffb43c', '#fffdf0']);
 	const resolution = blur ? 0.15 : 0.6;
 	return flipbook(16, phase =>
 		sprite(['flame', phase], FLAME_BOX, { resolution, blur }, pen =>

@@ -1,7 +1,8 @@
 import { type Box, clamp, lerp } from '../../geometry';
 import { field, type Pen, smoothStep } from '../paint/brush';
+import { blend, ramp } from '../paint/colour';
 import type { Liquid } from './liquids';
-import { bell, blend, daylight, lamps, NOTHING, ramp, type Rgba, type Vector, WHITE, withAlpha } from './studio';
+import { bell, daylight, lamps, NOTHING, type Rgba, type Vector, WHITE, withAlpha } from './studio';
 
 export type Ball = readonly [x: number, y: number, radius: number];
 
@@ -13,7 +14,7 @@ export interface Fluid {
 
 /** A liquid lit from behind: light gathers on the side away from the lamp, and steep edges turn dark. */
 function shader({ deep, body, glow, clarity }: Liquid): (normal: Vector, thickness: number) => Rgba {
-	const tone = ramp(deep, body, glow);
+	const tone = ramp([deep, body, glow]);
 	const lens = smoothStep(0, 0.3, clarity);
 	const clear = smoothStep(0.5, 1, clarity);
 	return (normal, thickness) => {

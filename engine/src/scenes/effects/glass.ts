@@ -15,12 +15,12 @@ import {
 	strokeAsFill,
 	TURN,
 } from '../paint/brush';
-import { channelsOf, fade, mix } from '../paint/colour';
+import { blend, channelsOf, fade, mix, ramp } from '../paint/colour';
 import type { GlassName, Liquid } from './liquids';
 import { between, put } from './motion';
 import { curve } from './solids';
 import { footShadow, haze, RADIUS, sprite, square } from './sprites';
-import { bell, blend, ramp, WHITE, withAlpha } from './studio';
+import { bell, WHITE, withAlpha } from './studio';
 import type { Stage } from './types';
 
 /** How round a circle on the table looks. */
@@ -85,7 +85,7 @@ function boxOf({ height }: Glass) {
 }
 
 function paintLiquid(pen: Pen, random: Random, glass: Glass, { deep, body, glow: lit, clarity }: Liquid): void {
-	const [tone, noise] = [ramp(deep, body, lit), roughNoise(random, 2)];
+	const [tone, noise] = [ramp([deep, body, lit]), roughNoise(random, 2)];
 	const lens = smoothStep(0, 0.3, clarity);
 	trace(pen, glass, glass.bottom, WALL);
 	pen.clip();

@@ -2,10 +2,10 @@
 import type { Random } from '../../random';
 import { type Draw, FRAME } from '../../render/frame';
 import { field, smoothStep } from '../paint/brush';
-import { channelsOf, mix } from '../paint/colour';
+import { blend, channelsOf, mix } from '../paint/colour';
 import { put, strips } from './motion';
 import { sprite } from './sprites';
-import { blend, withAlpha } from './studio';
+import { withAlpha } from './studio';
 import type { Stage } from './types';
 
 /** How much light passes, from 0 to 1. `x` runs from the product's middle away from the lamp, and `y` down from the type. */

@@ -8,7 +8,7 @@ import type { Look, Stage, Surroundings } from './types';
 
 export { EFFECTS } from './looks';
 export { type CueInks, HALO, pointerDraw } from './pointers';
-export { bell, blend, ramp, withAlpha } from './studio';
+export { bell, withAlpha } from './studio';
 export type { Manner } from './types';
 
 /** What these give to feel is moving air. */

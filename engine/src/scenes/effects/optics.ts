@@ -4,13 +4,13 @@ import { nth } from '../../lists';
 import type { Random } from '../../random';
 import { FRAME } from '../../render/frame';
 import { field, smoothStep, TURN } from '../paint/brush';
-import { channelsOf, mix, ramp } from '../paint/colour';
+import { blend, channelsOf, mix, ramp } from '../paint/colour';
 import { sweep } from './daylight';
 import { gobo, lightOf, type Pattern, swayed, wallHeight } from './gobo';
 import type { Beat } from './lamps';
 import { cycle, lifelong, put, swarm, together } from './motion';
 import { bokeh, shade, soapBubble, sprite } from './sprites';
-import { bell, blend, withAlpha } from './studio';
+import { bell, withAlpha } from './studio';
 import type { Look } from './types';
 
 /** The net of light is worked out on a square of cells that repeats. */

@@ -1,12 +1,12 @@
 import type { Box } from '../../geometry';
 import { type Draw, FRAME } from '../../render/frame';
 import { field, glow, smoothStep } from '../paint/brush';
-import { channelsOf, mix } from '../paint/colour';
+import { blend, channelsOf, mix } from '../paint/colour';
 import { type Finish, painted, type Painter } from '../paint/picture';
 import { paintFluid } from './fluid';
 import type { Liquid } from './liquids';
 import { put } from './motion';
-import { bell, blend, NOTHING, type Rgba, WHITE, withAlpha } from './studio';
+import { bell, NOTHING, type Rgba, WHITE, withAlpha } from './studio';
 import type { Motion, Stage } from './types';
 
 export function square(radius: number): Box {

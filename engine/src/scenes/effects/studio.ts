@@ -1,6 +1,6 @@
 import { clamp } from '../../geometry';
 import { smoothStep } from '../paint/brush';
-import { channelsOf, mix } from '../paint/colour';
+import { blend, channelsOf, mix, ramp } from '../paint/colour';
 import type { Lighting } from '../sets/types';
 
 export type Rgb = readonly [red: number, green: number, blue: number];
@@ -13,19 +13,8 @@ export type Material = (normal: Vector, u: number, v: number) => Rgb;
 export const WHITE: Rgb = [255, 255, 255];
 export const NOTHING: Rgba = [0, 0, 0, 0];
 
-export function blend(from: Rgb | Rgba, to: Rgb, share: number): Rgb {
-	const part = clamp(share, 0, 1);
-	return [from[0] + (to[0] - from[0]) * part, from[1] + (to[1] - from[1]) * part, from[2] + (to[2] - from[2]) * part];
-}
-
 export function withAlpha(colour: Rgb, alpha: number): Rgba {
 	return [colour[0], colour[1], colour[2], alpha];
-}
-
-/** From the first colour at 0, through the second, to the third at 1. */
-export function ramp(dark: string, middle: string, light: string): (level: number) => Rgb {
-	const [low, mid, high] = [channelsOf(dark), channelsOf(middle), channelsOf(light)];
-	return level => (level < 0.5 ? blend(low, mid, level * 2) : blend(mid, high, level * 2 - 1));
 }
 
 /** 1 at `centre`, and next to nothing two widths away. */
@@ -56,7 +45,7 @@ export function glazed(
 	gloss: number,
 	shade: (u: number, v: number) => number = () => 1,
 ): Material {
-	const tone = ramp(mix(mix(colour, dark, 0.72), '#000000', 0.25), mix(colour, dark, 0.26), mix(colour, light, 0.14));
+	const tone = ramp([mix(mix(colour, dark, 0.72), '#000000', 0.25), mix(colour, dark, 0.26), mix(colour, light, 0.14)]);
 	const back = channelsOf(mix(light, '#ffffff', 0.3));
 	return (normal, u, v) => {
 		const open = shade(u, v);
@@ -71,6 +60,6 @@ export function glazed(
 
 /** Polished steel, which mirrors the room in bands. */
 export function steel({ dark, mid, light }: Lighting): Material {
-	const tone = ramp(mix(dark, '#0c0c0e', 0.6), mix(mid, '#a8a8ac', 0.75), mix(light, '#ffffff', 0.75));
+	const tone = ramp([mix(dark, '#0c0c0e', 0.6), mix(mid, '#a8a8ac', 0.75), mix(light, '#ffffff', 0.75)]);
 	return normal => blend(tone(0.55 + 0.45 * Math.sin(normal[1] * 6.5 - normal[0] * 3.4 + 2.6)), WHITE, lamps(normal));
 }

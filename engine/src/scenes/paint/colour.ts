@@ -26,16 +26,19 @@ export function channelsOf(colour: string): Channels {
 	return [parsed.r * 255, parsed.g * 255, parsed.b * 255];
 }
 
-export function blend(from: Channels, to: Channels, share: number): Channels {
-	return [lerp(from[0], to[0], share), lerp(from[1], to[1], share), lerp(from[2], to[2], share)];
+/** Never passes either colour. An alpha after `from`'s channels is dropped. */
+export function blend(from: readonly [...Channels, number?], to: Channels, share: number): Channels {
+	const part = clamp(share, 0, 1);
+	return [lerp(from[0], to[0], part), lerp(from[1], to[1], part), lerp(from[2], to[2], part)];
 }
 
 /** Reads evenly spaced colours at any level from 0 to 1, quickly enough for every pixel of a field. */
 export function ramp(colours: readonly string[]): (level: number) => Channels {
 	const stops = colours.map(channelsOf);
 	return level => {
-		const position = clamp(level, 0, 0.9999) * (stops.length - 1);
-		return blend(itemAt(stops, Math.floor(position)), itemAt(stops, Math.floor(position) + 1), position % 1);
+		const position = level * (stops.length - 1);
+		const lower = clamp(Math.floor(position), 0, stops.length - 2);
+		return blend(itemAt(stops, lower), itemAt(stops, lower + 1), position - lower);
 	};
 }
 

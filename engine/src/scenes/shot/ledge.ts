@@ -1,9 +1,9 @@
 import { clamp } from '../../geometry';
 import type { Random } from '../../random';
 import type { Draw } from '../../render/frame';
-import { bell, blend, ramp, withAlpha } from '../effects';
+import { bell, withAlpha } from '../effects';
 import { at, blended, field, type Pen, roughNoise, smoothStep } from '../paint/brush';
-import { channelsOf, mix } from '../paint/colour';
+import { blend, channelsOf, mix, ramp } from '../paint/colour';
 import { isLightGround } from '../paint/finish';
 import { painted } from '../paint/picture';
 import { band, GRAIN, STAGE_BOTTOM } from '../sets/layers';
@@ -91,7 +91,11 @@ function paintSurface(
 	const { colour, own, gloss, figure } = FINISHES[material];
 	const backlit = set.person.as === 'silhouette';
 	const body = mix(mid, colour, own * (backlit ? 0.7 : 0.85));
-	const tone = ramp(mix(dark, '#000000', 0.25), backlit ? mix(body, dark, 0.2) : body, mix(light, colour, own * 0.35));
+	const tone = ramp([
+		mix(dark, '#000000', 0.25),
+		backlit ? mix(body, dark, 0.2) : body,
+		mix(light, colour, own * 0.35),
+	]);
 	// A bright room lights the shadows too.
 	const gloom = isLightGround(set.inks) ? 0.3 : backlit ? 0.85 : 0.55;
 	const [noise, sheen] = [roughNoise(random, 2), channelsOf(light)];
