@@ -85,20 +85,18 @@ export function outline({ shelf, form, story, slots, names, facts, offers, turn 
 		}));
 	}
 
-	function link(beat: BeatName, wordings: Wording[], roles: LineRole[]): Part {
+	function link(beat: BeatName, wordings: Wording[], roles: LineRole[], name = ''): Part {
 		return rotated(wordings, turn).flatMap((wording, position) =>
-			dearer(say(beat, wording, roles), position === 0 ? 0 : COST.otherLink),
+			dearer(say(beat, wording, roles, name), position === 0 ? 0 : COST.otherLink),
 		);
 	}
 
 	function introduction(beat: BeatName, roles: LineRole[]): Part {
+		const wordings = TAG_POINTERS.map(pointer => story.introduction.replace('tagged below', pointer));
 		return names.flatMap((name, position) => {
 			const isNameLost = position > 0 && position === names.length - 1;
-			const ways = TAG_POINTERS.flatMap((pointer, rank) =>
-				dearer(say(beat, story.introduction.replace('tagged below', pointer), roles, name), rank * COST.otherLink),
-			);
 			return dearer(
-				seen(ways, { shows: [shots.introduction] }),
+				seen(link(beat, wordings, roles, name), { shows: [shots.introduction] }),
 				isNameLost ? COST.lostEssential : position * COST.otherName,
 			);
 		});
@@ -135,9 +133,7 @@ export function outline({ shelf, form, story, slots, names, facts, offers, turn 
 	const felt = nth([form.senses, ...(form.moreSenses ?? [])], turn);
 	const senses = seen(say('Trust Stack', felt), { sensation });
 	const oneSense = dearer(seen(say('Trust Stack', starredSentence(felt)), { sensation }), COST.lostFact);
-	// An ad can say "but first" only once.
-	const tease = story.introduction.includes('But first') ? form.tease.replace('But first', 'Now') : form.tease;
-	const teasedSenses = [seen(say('Trust Stack', tease, ['microLoop']), { sensation }), senses];
+	const teasedSenses = [seen(say('Trust Stack', form.tease, ['microLoop']), { sensation }), senses];
 	const factsAndSenses = [...factsFrom('Trust Stack'), [...senses, ...oneSense, ...nothing(COST.lostEssential)]];
 	const closerLook = link('Trust Stack', form.closerLook ? [form.closerLook] : CLOSER_LOOKS, ['trigger']);
 
