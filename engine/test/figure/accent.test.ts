@@ -4,6 +4,8 @@ import { describe, expect, it } from 'vitest';
 import { seededRandom } from '../../src/random';
 import { actionsFor, castFor, figureDraw } from '../../src/scenes/figure';
 import { legible } from '../../src/scenes/figure/accent';
+import { stage } from '../../src/scenes/figure/action';
+import { ACTIONS } from '../../src/scenes/figure/actions';
 import { SHELVES } from '../../src/script/composer/library';
 
 const LOOK = { height: 900, facing: 'left', color: '#101018', blur: 2.5 };
@@ -12,7 +14,10 @@ function adFor(shelfName, name, colour = '#20e040') {
 	const { kind, stories } = SHELVES.find(shelf => shelf.name === shelfName);
 	const buyer = { ritual: stories[0].ritual, gender: 'woman', age: null, pet: null };
 	const script = { kind, shelf: shelfName, buyer, notices: [] };
-	return { person: castFor(script, name, seededRandom(1), { colour }), ...actionsFor(script, name, seededRandom(1)) };
+	const person = castFor(script, name, seededRandom(1), { colour });
+	const { today, turn, becomes, closeUps } = actionsFor(script, name, seededRandom(1));
+	const carrying = [turn, ...becomes, ...closeUps].filter(action => stage(person, ACTIONS[action], 0).coats.length > 0);
+	return { person, today, becomes, carrying };
 }
 
 async function count(person, action, passes, look = LOOK) {
@@ -29,9 +34,6 @@ const isGreen = (red, green, blue) => green > red + 50 && green > blue;
 describe('the product’s colour', () => {
 	it.each([
 		['boxing', 'Sparring gloves', 'gloves'],
-		['clothes', 'Zip hoodie', 'top'],
-		['clothes', 'Slim jeans', 'bottom'],
-		['shoes', 'Penny loafers', 'shoes'],
 		['bags', 'Canvas tote', 'bag'],
 		['audio', 'Studio headphones', 'headphones'],
 		['coldDrinks', 'Apple juice', 'bottle'],
@@ -53,10 +55,19 @@ describe('the product’s colour', () => {
 		}
 	});
 
-	it('is on nothing in an ad for beauty goods', () => {
+	it.each([
+		['clothes', 'Zip hoodie', 'top'],
+		['clothes', 'Slim jeans', 'bottom'],
+		['shoes', 'Penny loafers', 'shoes'],
+	])('is not painted on what the buyer wears: %s, %s', async (shelf, name, article) => {
+		const { person } = adFor(shelf, name);
+		expect(person.article).toBe(article);
+		expect(await count(person, 'stride', isGreen)).toBe(0);
+	});
+
+	it('is on no prop in an ad for beauty goods', () => {
 		for (const { name } of SHELVES.filter(({ kind }) => /skincare|makeup|hair|fragrance/.test(kind))) {
-			const { person, carrying } = adFor(name, 'Sun hat bottle');
-			expect([person.article, carrying]).toEqual([undefined, []]);
+			expect(adFor(name, 'Sun hat bottle').person.article).toBeUndefined();
 		}
 	});
 
@@ -66,11 +77,11 @@ describe('the product’s colour', () => {
 	});
 
 	it('stays out of the floor shadow', async () => {
-		expect(await count(adFor('clothes', 'Hoodie').person, 'stride', isGreen, { ...LOOK, flipped: true })).toBe(0);
+		expect(await count(adFor('boxing', 'Gloves').person, 'guardUp', isGreen, { ...LOOK, flipped: true })).toBe(0);
 	});
 
 	it('still shows when the product is black', async () => {
-		expect(await count(adFor('clothes', 'Hoodie', '#000000').person, 'stride', red => red > 55)).toBeGreaterThan(500);
+		expect(await count(adFor('boxing', 'Gloves', '#000000').person, 'guardUp', red => red > 55)).toBeGreaterThan(500);
 	});
 
 	it('always stands apart from the silhouette', () => {

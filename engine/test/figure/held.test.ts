@@ -103,13 +103,13 @@ describe('a pack', () => {
 
 	it.each([
 		['lips', 'Lipstick', { packaging: 'tube', aspect: 0.25 }, 'fist'],
-		['candles', 'Jar candle', { packaging: 'jar', aspect: 0.95 }, 'palm'],
-		['shoes', 'Loafers', { packaging: 'no packaging', aspect: 1.4 }, 'palm'],
-		['hairStyling', 'Hairdryer', { packaging: 'no packaging', aspect: 1 }, 'lowPalm'],
-		['faceCare', 'Jade roller', { packaging: 'no packaging', aspect: 0.3 }, 'lowPalm'],
-		['lips', 'Lipstick beside its cap', { packaging: 'tube', aspect: 0.75 }, 'palm'],
+		['candles', 'Jar candle', { packaging: 'jar', aspect: 0.95 }, 'hands'],
+		['shoes', 'Loafers', { packaging: 'no packaging', aspect: 1.4 }, 'hands'],
+		['hairStyling', 'Hairdryer', { packaging: 'no packaging', aspect: 1 }, 'hands'],
+		['faceCare', 'Jade roller', { packaging: 'no packaging', aspect: 0.3 }, 'hands'],
+		['lips', 'Lipstick beside its cap', { packaging: 'tube', aspect: 0.75 }, 'hands'],
 		['clothes', 'Hoodie', { packaging: 'no packaging', aspect: 0.8 }, 'hanger'],
-		['cosyHome', 'Fleece blanket', { packaging: 'no packaging', aspect: 1 }, 'palm'],
+		['cosyHome', 'Fleece blanket', { packaging: 'no packaging', aspect: 1 }, 'hands'],
 	])('is held as suits it: %s, %s', (shelf, name, shape, grip) => {
 		expect(buyerOf(shelf, name, readingOf(shape)).pack.grip).toBe(grip);
 	});
@@ -165,12 +165,12 @@ describe('the product’s photo', () => {
 		}
 	});
 
-	it('lies on an open palm, well below the head, if it is a beauty tool', () => {
+	it('is never in a fist, and stays well below the head, if it is a beauty tool', () => {
 		const person = buyerOf('hairStyling', 'Hairdryer', readingOf({ packaging: 'no packaging', aspect: 1 }));
 		for (const action of [...HANDLING, 'holdDrink']) {
 			for (const phase of [0, 0.3, 0.6]) {
 				const { actor, packs } = stage(person, ACTIONS[action], phase, true);
-				expect(packs[0].grip).toBe('lowPalm');
+				expect(['hands', 'none']).toContain(packs[0].grip);
 				expect(packs[0].base[1] + packs[0].height).toBeLessThan(actor.head[1] - 15);
 			}
 		}

@@ -61,12 +61,26 @@ it.each([
 	}
 });
 
-it.each(['sofaText', 'sofaScroll', 'sofaSlump', 'sofaFeetUp', 'sofaPet', 'bedScroll', 'bench', 'waitInLine'])(
-	'%s has nothing that the room shows through',
-	name => {
-		expect(PEOPLE.flatMap(person => stage(person, ACTIONS[name], 0.3).backdrop)).toEqual([]);
-	},
-);
+// prettier-ignore
+it.each([
+	'sofaText', 'sofaScroll', 'sofaSlump', 'sofaFeetUp', 'sofaPet', 'sofaPetWaits', 'windowSeat', 'read', 'bedScroll', 'bedRead', 'sleep', 'bench',
+])('%s keeps the sitter’s outline clear of the furniture', name => {
+	const [size, lens] = [{ width: 320, height: 200 }, { offsetX: 160, offsetY: 0, scaleX: 1, scaleY: 1 }];
+	const area = shapes => printed([[shapes, 255]], size, lens).reduce((sum, cover) => sum + cover, 0);
+	for (const person of PEOPLE.slice(0, 8)) {
+		const { actor, props } = stage(person, ACTIONS[name], 0.3);
+		const shared = area(actor.shapes) + area(props) - area([...actor.shapes, ...props]);
+		expect(shared / area(actor.shapes)).toBeLessThan(0.08);
+	}
+});
+
+it('crops no action far below the hips, unless it is to be seen whole', () => {
+	const cutLow = Object.entries(ACTIONS).filter(([, action]) => {
+		const [, hips] = stage(PEOPLE[0], action, 0.3).actor.figure.spine(0).origin;
+		return !action.onFeet && action.waist < Math.max(30, hips - 32);
+	});
+	expect(cutLow.map(([name]) => name)).toEqual([]);
+});
 
 it.each(['lightCandle', 'candleGlow', 'read', 'blowOutCandle'])(
 	'%s is lit by a candle without drawing a rival to it',

@@ -73,8 +73,8 @@ describe('the actions of an ad', () => {
 	});
 
 	it('have a prop or the product in every close-up', () => {
-		forEveryAd(SHELVES, ({ closeUps, carrying }) => {
-			const empty = closeUps.filter(name => !carrying.includes(name) && !ACTIONS[name].props && !ACTIONS[name].light);
+		forEveryAd(SHELVES, ({ closeUps }) => {
+			const empty = closeUps.filter(name => !ACTIONS[name].props && !ACTIONS[name].cutOut && !ACTIONS[name].light);
 			expect(empty).toEqual([]);
 		});
 	});

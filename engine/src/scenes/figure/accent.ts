@@ -13,8 +13,8 @@ const LEAST_DIFFERENCE = 0.27;
 const MODELLING = { depth: 5, shade: 0.6 };
 /** Pixels round the product for the border that softening leaves alone. */
 const PATCH_MARGIN = 2 * WORD_PIXELS;
-/** Worn at its full colour, a product would turn the silhouette into a cartoon. Shoes are too small to. */
-const WORN: (Article | undefined)[] = ['top', 'bottom', 'gloves', 'hat', 'bag', 'backpack'];
+/** Worn at its full colour, a product would turn the silhouette into a cartoon. */
+const WORN: (Article | undefined)[] = ['gloves', 'hat', 'bag', 'backpack'];
 const WORN_SHADE = 0.36;
 
 const difference = differenceEuclidean('oklab');

@@ -118,8 +118,8 @@ export function stage(cast: Person, asked: Action, phase: number, pictured = fal
 	const painted = packs.length > 0 || !person.accent || action.today ? [] : standIn.length > 0 ? standIn : coats;
 	return {
 		actor,
-		props,
-		backdrop: action.backdrop?.(moment) ?? [],
+		props: props.filter(shape => !shape.faint),
+		backdrop: [...props.filter(shape => shape.faint), ...(action.backdrop?.(moment) ?? [])],
 		// What is painted need not be cut out to be seen.
 		cutOut: painted === coats && article ? cutOut.filter(shape => shape.article !== article) : cutOut,
 		light:

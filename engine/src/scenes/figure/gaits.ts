@@ -48,7 +48,7 @@ export function walking(reach = 1): Gait {
 	});
 	// The elbow stays bent and the palm faces the thigh, or the arm seems to bend the wrong way.
 	const swingArm = (drive: number, late: number) =>
-		swung(-7 + 22 * drive * reach, 22 + 30 * late * reach, 5, { roll: 0, curl: 0.5 });
+		swung(-12 + 28 * drive * reach, 18 + 36 * late * reach, 5, { roll: 0, curl: 0.5 });
 	return {
 		stride,
 		motion(phase) {

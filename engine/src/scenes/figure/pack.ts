@@ -14,7 +14,7 @@ type Reading = Pick<ProductReading, 'packaging' | 'labelText' | 'photo'>;
 // prettier-ignore
 const ENLARGED = [[0, 17], [7, 18], [12, 24], [18, 31], [24, 36], [32, 41], [50, 48]] as const;
 /** No wider than this is held up, so that the person can still be large. */
-const WIDEST = { thing: 34, garment: 68, tool: 30, plain: 26 };
+const WIDEST = { thing: 27, garment: 68, plain: 22 };
 /** Garments hang at life size. */
 const GARMENT_LENGTH = { usual: 80, long: 104 };
 /** Any taller, and a tool would come up to the face. */
@@ -60,7 +60,7 @@ const NOT_HUNG = anyOf('hat cap beanie sock belt scarf glove blanket throw');
 const LONG = anyOf(
 	'(?:sun)?dress gown jumpsuit kimono (?:bath)?robe (?:rain)?coat jeans trousers pants leggings joggers',
 );
-/** Gripped, or raised to the head, these would seem to be in use. */
+/** In a fist, or raised to the head, these would seem to be in use. */
 const TOOLS =
 	anyOf(`(?:hair_|blow_)?dryer straightener curler styler (?:curling|flat)_iron (?:hair|tooth)?brush razor shaver
 	trimmer clipper epilator gua_sha (?:face|facial|jade|derma)_roller drill driver massage_gun glue_gun`);
@@ -107,10 +107,7 @@ function gripFor({ width, height }: Size, form: PackForm, tool = false): Pack['g
 	if (form === 'garment') {
 		return 'hanger';
 	}
-	if (tool) {
-		return 'lowPalm';
-	}
-	return width <= Math.min(IN_FIST.width, height * IN_FIST.aspect) ? 'fist' : 'palm';
+	return !tool && width <= Math.min(IN_FIST.width, height * IN_FIST.aspect) ? 'fist' : 'hands';
 }
 
 /** The place for a fist that hides least of the label's print. */
@@ -170,7 +167,7 @@ export function packFor(goods: Goods, name: string, { packaging, labelText, phot
 	const large = millilitresIn(`${name} ${labelText}`) > LARGEST_SWIG_MILLILITRES;
 	const life = lifeSize(goods.shelf, form, name);
 	const tool = goods.shelf === 'hairStyling' || TOOLS.test(name);
-	const widest = !cutout ? WIDEST.plain : tool ? WIDEST.tool : WIDEST.thing;
+	const widest = cutout ? WIDEST.thing : WIDEST.plain;
 	const enlarged = sample(ENLARGED, large ? Math.max(life, 24) : life)[1];
 	const size =
 		form === 'garment'

@@ -22,12 +22,12 @@ export interface PlacedPack extends Size, Pick<Pack, 'stands' | 'gripAt'> {
 	fromRight: boolean;
 }
 
-const GRIPS: Grip[] = ['fist', 'palm', 'lowPalm', 'hanger', 'none'];
+const GRIPS: Grip[] = ['fist', 'hands', 'hanger', 'none'];
 /** Tables are seen from farther off than hands, so small packs grow more on them. Large ones must fit. */
 const AT_REST = { shortest: 24, tallest: 32, widest: 25 };
 /** How much of the product's colour an outline takes. In an ad that shows the real pack, a bright one would seem a rival. */
 const TINTS = { alone: { body: 255, label: 150 }, understudy: { body: 36, label: 90 } };
-/** As a share of its width, how far a pack may be moved aside to put its lowest part on the palm. */
+/** As a share of its width, how far a pack may be moved aside to put its lowest part in the hand beneath it. */
 export const PLAY = 0.16;
 
 function markedBy(shape: Shape, { stands, gripAt }: Pack): PlacedPack | undefined {
@@ -56,9 +56,9 @@ function onPack(shapes: Shape[], { base, angle, fromRight }: PlacedPack): Shape[
 	return place(shapes, base, { angle, mirrored: fromRight });
 }
 
-/** It lies on a palm, and has no flat base. */
+/** It lies in both hands, and has no flat base. */
 export function isBalanced({ grip, stands }: Pick<PlacedPack, 'grip' | 'stands'>): boolean {
-	return !stands && (grip === 'palm' || grip === 'lowPalm');
+	return !stands && grip === 'hands';
 }
 
 /** The box that the pack's photo stays inside. */

@@ -15,7 +15,7 @@ type Geometry =
 	/** A rounded line of varying thickness. */
 	| { kind: 'beads'; beads: readonly Bead[] };
 
-export type Shape = Geometry & { article?: Article };
+export type Shape = Geometry & { article?: Article; faint?: boolean };
 
 export interface Extent {
 	left: number;
@@ -27,6 +27,11 @@ export interface Extent {
 /** Marks shapes as a thing that may be the product. */
 export function asArticle(article: Article, shapes: Shape[]): Shape[] {
 	return shapes.map(shape => ({ ...shape, article }));
+}
+
+/** Marks the bulk of furniture, which goes behind the person in half-tone, so that their outline shows against it. */
+export function faint(...shapes: Shape[]): Shape[] {
+	return shapes.map(shape => ({ ...shape, faint: true }));
 }
 
 export function beads(...list: Bead[]): Shape {
@@ -88,14 +93,14 @@ interface Placement {
 
 function moved(shapes: Shape[], moveAll: (points: number[]) => number[], moveBead: (bead: Bead) => Bead): Shape[] {
 	return shapes.map(shape => {
-		const { article } = shape;
+		const { article, faint } = shape;
 		switch (shape.kind) {
 			case 'sweep':
-				return { kind: 'sweep', rings: shape.rings.map(moveAll), article };
+				return { kind: 'sweep', rings: shape.rings.map(moveAll), article, faint };
 			case 'outline':
-				return { kind: 'outline', points: moveAll(shape.points), article };
+				return { kind: 'outline', points: moveAll(shape.points), article, faint };
 			case 'beads':
-				return { kind: 'beads', beads: shape.beads.map(moveBead), article };
+				return { kind: 'beads', beads: shape.beads.map(moveBead), article, faint };
 		}
 	});
 }

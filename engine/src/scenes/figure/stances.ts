@@ -8,6 +8,7 @@ import {
 	CROSSED,
 	ON_THE_BACK_TOE,
 	POINTED_TOE,
+	WEIGHT_FORWARD,
 } from './actions/poses';
 import { wave } from './curves';
 import { type Arm, layered, type Leg, type Motion, opened, planted } from './pose';
@@ -32,26 +33,26 @@ const loose = (sway: number): Arm => ({ ...BACK_ARM_LOOSE, at: add(BACK_ARM_LOOS
 const STANCES: Record<Gender, Stance[]> = {
 	woman: [
 		{ freeArm: onHip, hips: 11, chest: -8, open: 42, ...POINTED_TOE },
-		{ freeArm: loose, hips: 9, chest: -8, open: 36, ...CROSSED },
-		{ freeArm: loose, hips: 10, chest: -7, open: 26, ...ON_THE_BACK_TOE },
-		{ freeArm: loose, hips: 8, chest: -6, open: 38, ...POINTED_TOE },
-		{ freeArm: loose, hips: 7, chest: -5, open: 44, ...ON_THE_BACK_TOE },
+		{ freeArm: onHip, hips: 11, chest: -9, open: 38, ...CROSSED },
+		{ freeArm: loose, hips: 12, chest: -9, open: 34, ...ON_THE_BACK_TOE },
+		{ freeArm: loose, hips: 11, chest: -8, open: 40, ...POINTED_TOE },
+		{ freeArm: onHip, hips: 10, chest: -7, open: 44, ...ON_THE_BACK_TOE },
 		{ freeArm: inPocket, hips: 6, chest: -7, open: 44, ...ON_THE_BACK_TOE },
 	],
 	man: [
 		{ freeArm: inPocket, hips: 0, chest: -3, open: 44, ...APART },
 		{ freeArm: inPocket, hips: -4, chest: 0, open: 36, ...CROSSED },
-		{ freeArm: loose, hips: 3, chest: -5, open: 40, ...APART },
-		{ freeArm: loose, hips: 4, chest: -5, open: 30, ...ON_THE_BACK_TOE },
+		{ freeArm: onHip, hips: 4, chest: -6, open: 40, ...WEIGHT_FORWARD },
+		{ freeArm: inPocket, hips: 5, chest: -6, open: 36, ...ON_THE_BACK_TOE },
 	],
 };
 const SLOUCH: Stance = {
 	freeArm: inPocket,
-	hips: -7,
-	chest: 5,
+	hips: -9,
+	chest: 9,
 	open: 0,
-	leftLeg: planted(9, -12, -14),
-	rightLeg: planted(9, 7),
+	leftLeg: planted(9, -24, -30),
+	rightLeg: planted(9, 8),
 };
 
 /** Gives idle limbs somewhere to be, and the body a curve and a slow shift of weight to go with them. */

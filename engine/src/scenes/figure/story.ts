@@ -56,8 +56,6 @@ export interface StoryActions {
 	becomes: readonly [ActionName, ActionName, ...ActionName[]];
 	/** These still say who the person is when cut off at the waist. The product's own use comes first. */
 	closeUps: Choices;
-	/** Those of the actions above in which the product is seen in its own colour. Some products have none. */
-	carrying: ActionName[];
 	/** Every action that would suit this ad, for a line that speaks of one. */
 	mayShow: ActionName[];
 	/** What is done with the product itself, the most telling first. Some products have none. */
@@ -120,7 +118,6 @@ export function actionsFor(
 		ritual,
 		becomes: [telling, itemAt(others, 0), ...others.slice(1)],
 		closeUps: [itemAt(closeUps, 0), ...closeUps.slice(1)],
-		carrying: later.filter(carries),
 		mayShow: [...new Set([...today, ...later, ...suitable(EVERYDAY)])],
 		uses,
 		permit(name) {

@@ -15,8 +15,8 @@ export type Article =
 	| 'bottle' | 'tallBottle' | 'can' | 'mug' | 'bowl' | 'pan' | 'book' | 'notebook' | 'phone' | 'controller' | 'candle' | 'vase'
 	| 'weights' | 'mat' | 'lead' | 'collar' | 'petBowl' | 'screen' | 'pack' | `pack in ${Grip}`;
 
-/** How a pack is held: in one fist, on a palm, on a palm well below the face, on a hanger, or not at all. */
-export type Grip = 'fist' | 'palm' | 'lowPalm' | 'hanger' | 'none';
+/** How a pack is held: in one fist, in both hands before the chest, on a hanger, or not at all. */
+export type Grip = 'fist' | 'hands' | 'hanger' | 'none';
 export type PackForm = 'can' | 'bottle' | 'carton' | 'tube' | 'jar' | 'pouch' | 'box' | 'garment' | 'tumbler';
 
 /** The product as a thing to handle. Its size is in centimetres as it is drawn, which is larger than life. */

@@ -46,7 +46,7 @@ const flatHand = (ahead: number, up: number) =>
 	pinned([8, up, ahead], { ...PALM_DOWN, curl: 0.2, flex: 10, elbow: [0.4, -1, -0.3] });
 const AT_THE_LID: Partial<Pose> = { hips: [14, 0, 0], chest: [26, 0, 0], rightArm: flatHand(68, 105) };
 const LID_HALF_SHUT: Partial<Pose> = { hips: [8, 0, 0], chest: [18, 0, 0], rightArm: flatHand(49, 102) };
-const SAT_BACK: Partial<Pose> = { hips: [-14, 0, 0], chest: [-12, 0, 0], rightArm: flatHand(22, 79) };
+const SAT_BACK: Partial<Pose> = { hips: [-19, 0, 0], chest: [-20, 0, 0], rightArm: flatHand(18, 70) };
 
 export const AT_THE_DESK = {
 	deskHunch: varied({ ...AT_DESK, phrase: 'hunched over the work at a desk', today: true, calm: ALWAYS }, [
@@ -75,7 +75,7 @@ export const AT_THE_DESK = {
 		phrase: 'working at the laptop while the pet waits',
 		today: true,
 		calm: ALWAYS,
-		waist: 26,
+		waist: 42,
 		motion: HUNCHED,
 		props: ({ person, phase }) => [
 			...FURNITURE,

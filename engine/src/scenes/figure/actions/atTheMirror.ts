@@ -4,10 +4,11 @@ import { itemAt } from '../../../lists';
 import type { Action, Moment } from '../action';
 import { wave } from '../curves';
 import { arm, flung, keyed, layered, leg, type Motion, planted, toAndFro } from '../pose';
+import { foldedStack } from '../props/garments';
 import { frame, legsUnder, oval, pierced } from '../props/joinery';
 import { DRESSING_TABLE, foam, TUB, TUB_RIM, VANITY_GLASS, WASHSTAND } from '../props/washroom';
 import { onHead } from '../props/worn';
-import { arc, beads, bend, confined, line, place, type Shape, slab, type Spot, stroke } from '../shapes';
+import { arc, beads, bend, confined, line, place, polygon, type Shape, slab, type Spot, stroke } from '../shapes';
 import { steps } from '../space';
 import type { Person } from '../types';
 import { ATTITUDES } from './attitudes';
@@ -187,13 +188,17 @@ const CLOSE_LOOKS = [
 const IN_A_HAND_MIRROR = { ...IN_PROFILE, ...LAST_LOOK, suited: (person: Person) => variantOf(person, CLOSE_LOOKS) };
 
 /** Folded over a forearm, with a fringe and a woven border. */
+/** Gathered where it is held, with a striped border and a fringe. */
 const TOWEL = {
-	cloth: [slab(-8, -30, 8, 4.6, 1.6), ...steps(-7, 7, 7).map(x => line(0.45, [x, -29], [x, -33.5]))],
-	border: [-21, -24.4].map(y => slab(-8, y - 0.6, 8, y + 0.6, 0.1)),
+	cloth: [
+		polygon([-1, 5], [4, 6], ...bend([3, -2], [10, -14], [12, -36]), ...bend([-8, -36], [-7, -14], [-2, -2])),
+		...steps(-7, 11, 7).map(x => line(0.45, [x, -35], [x, -39.5])),
+	],
+	border: [-27, -30.4].map(y => slab(-7.4, y - 0.6, 11.2, y + 0.6, 0.1)),
 };
 
-function overForearm({ camera, figure, phase }: Moment, part: Shape[]): Shape[] {
-	return place(part, camera.see(figure.arms[1].frameAt(1.62).origin), { angle: 2 * wave(phase) });
+function swinging(part: Shape[], { right, phase }: Moment): Shape[] {
+	return place(part, right, { angle: 3 * wave(phase) });
 }
 
 const BULB_COLOUR = '#ffd08a';
@@ -264,15 +269,15 @@ export const AT_THE_MIRROR = {
 	freshTowel: {
 		...IN_PROFILE,
 		...AT_HOME,
-		phrase: 'in a robe, with a fresh towel over one arm',
+		phrase: 'in a robe, with an armful of fresh towels',
 		room: 'bathroom',
-		motion: keyed(
-			AT_EASE,
-			[0, { head: [14, 0, 0], rightArm: ahead(46, 98) }],
-			[0.5, { head: [-4, 0, 0], chest: [-3, 2, 0], rightArm: ahead(50, 104) }],
-		),
-		props: moment => overForearm(moment, TOWEL.cloth),
-		cutOut: moment => [...AT_HOME.cutOut(moment), ...overForearm(moment, TOWEL.border)],
+		motion: toAndFro(by => ({
+			...trunk([0, 100], 7, by(-1, -7), by(16, -8), 10),
+			leftArm: handAt([22, by(134, 137)], DOWN, aimed(100, 0.25)),
+			rightArm: handAt([24, by(108, 111)], DOWN, aimed(96, 0.4, 1)),
+			...ON_THE_BACK_TOE,
+		})),
+		props: ({ right }) => place(foldedStack(5, 13), [right[0] + 1, right[1]]),
 	},
 	mirror: {
 		...IN_PROFILE,
@@ -293,8 +298,9 @@ export const AT_THE_MIRROR = {
 		...AT_HOME,
 		phrase: 'wrapped in a robe, towel in hand, in no hurry',
 		room: 'bathroom',
-		motion: keyed({ ...AT_EASE, rightArm: ahead(26, 66) }, [0, { head: [2, 0, 0] }], [0.5, { head: [-16, 0, 0] }]),
-		props: ({ right, phase }) => place(TOWEL.cloth, right, { angle: 3 * wave(phase) }),
+		motion: keyed({ ...AT_EASE, rightArm: ahead(44, 134) }, [0, { head: [2, 0, 0] }], [0.5, { head: [-16, 0, 0] }]),
+		props: moment => swinging(TOWEL.cloth, moment),
+		cutOut: moment => [...AT_HOME.cutOut(moment), ...swinging(TOWEL.border, moment)],
 	},
 	robeAtMirror: { ...IN_A_HAND_MIRROR, ...AT_HOME, phrase: 'in a robe, with a hand mirror', room: 'bathroom' },
 } satisfies Record<string, Action>;

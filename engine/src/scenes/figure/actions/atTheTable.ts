@@ -104,7 +104,7 @@ export const AT_THE_TABLE = {
 		phrase: 'chopping vegetables on a board',
 		seconds: 1.6,
 		calm: undefined,
-		waist: 72,
+		waist: 86,
 		rest: [105, COUNTER_TOP],
 		motion: phase => ({
 			...AT_EASE,

@@ -130,6 +130,7 @@ export const AT_WORK = {
 		company: true,
 		jaw: 4,
 		phrase: 'presenting at a flip chart to two colleagues',
+		onFeet: true,
 		waist: 56,
 		motion: toAndFro(by => ({
 			...trunk([2, 100], 2, by(-6, 0), by(-4, 8), 56),
@@ -163,7 +164,7 @@ export const AT_WORK = {
 		...AT_HOME,
 		phrase: 'leaning back with both feet up on the desk',
 		room: 'study',
-		waist: 34,
+		waist: 42,
 		motion: toAndFro((by, phase) => ({
 			...trunk([0, 55], by(-40, -44), by(-14, -22), by(-4, -16), 30),
 			leftArm: atNape(4, [-1, 0.9]),
@@ -203,7 +204,7 @@ export const AT_WORK = {
 		calm: undefined,
 		seconds: 2.4,
 		phrase: 'drilling a plank on a sawhorse',
-		waist: 52,
+		waist: 64,
 		motion: toAndFro((by, phase) => ({
 			...trunk([-6, 100], 16, by(26, 30), 30),
 			leftArm: handAt([28, PLANK_TOP + 12], BACK, aimed(50, 0.2)),

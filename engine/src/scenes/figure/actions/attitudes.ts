@@ -9,14 +9,15 @@ import type { Person } from '../types';
 import { type Fitting, variantOf } from './holding';
 import {
 	AT_THE_COLLAR,
-	BACK_ARM_LOOSE,
 	BACK_HAND_IN_POCKET,
+	BACK_HAND_ON_HIP,
 	FRONT_ARM_LOOSE,
 	FRONT_HAND_IN_POCKET,
 	ON_THE_BACK_TOE,
 	POINTED_TOE,
 	POSED,
 	TALL,
+	WEIGHT_FORWARD,
 } from './poses';
 import { aimed, trunk } from './sideOn';
 
@@ -39,14 +40,12 @@ function squared(motion: Motion, changes: Partial<Pose>): Motion {
 	return layered(motion, () => ({ root: TALL, hips: opened(2, 40), ...WEIGHT_FORWARD, ...changes }));
 }
 
-const WEIGHT_FORWARD = { leftLeg: planted(6, -26, -12, { toeOut: 50, knee: [0.8, 0, 0.5] }), rightLeg: planted(5, 7) };
-
 const CHIN_UP = toAndFro(by => ({
 	root: [0, 100, by(-6, -3)],
 	hips: opened(by(12, 9), 46),
 	chest: opened(by(-5, -9), by(46, 56)),
 	head: [by(-6, -17), 0, 0],
-	leftArm: BACK_ARM_LOOSE,
+	leftArm: BACK_HAND_ON_HIP,
 	rightArm: FRONT_ARM_LOOSE,
 	...POINTED_TOE,
 }));
@@ -111,12 +110,12 @@ export const ATTITUDES = {
 		wind: 0.4,
 		motion: toAndFro(by => ({
 			root: [0, 100, by(1, 4)],
-			hips: opened(-6, 84),
-			chest: opened(by(1, 4), by(84, 72)),
+			hips: opened(-10, 84),
+			chest: opened(by(5, 9), by(84, 72)),
 			head: [by(6, -10), 0, by(16, 2)],
 			// Square to the camera, since limbs that point away from the face seem to bend backwards.
-			leftArm: flung(by(-14, -18), by(0, -4), 2, 1, { curl: 0.45, spread: 0.1 }),
-			rightArm: flung(by(12, 15), by(6, 12), 6, -1, { curl: 0.45, spread: 0.1 }),
+			leftArm: BACK_HAND_ON_HIP,
+			rightArm: flung(by(16, 20), by(22, 32), 30, -1, { curl: 0.45, spread: 0.1 }),
 			leftLeg: planted(5, -24, -14, { toeOut: 60, knee: [1, 0, 0.2] }),
 			rightLeg: planted(5, 11),
 		})),

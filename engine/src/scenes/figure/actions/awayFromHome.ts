@@ -6,7 +6,7 @@ import { FOREFINGER, stars } from '../props/cues';
 import { CABIN_CASE } from '../props/luggage';
 import { campfireLight, FIRE_PIT } from '../props/outdoors';
 import { inLineWithHand } from '../props/worn';
-import { arc, beads, line, place, slab, type Spot } from '../shapes';
+import { arc, beads, faint, line, place, slab, type Spot } from '../shapes';
 import { footDown } from './homeBodies';
 import { POSED } from './poses';
 import { aimed, BACK, DOWN, footAt, handAt, trunk, UNDER_THE_CHIN } from './sideOn';
@@ -44,6 +44,7 @@ export const AWAY_FROM_HOME = {
 		company: true,
 		jaw: 6,
 		phrase: 'at the campfire with a friend who plays the guitar',
+		onFeet: true,
 		waist: 0,
 		rest: [-35, 28],
 		motion: toAndFro(by => ({
@@ -70,6 +71,7 @@ export const AWAY_FROM_HOME = {
 	stargaze: {
 		...OUTDOORS,
 		phrase: 'sitting beside a telescope, pointing out a star',
+		onFeet: true,
 		waist: 0,
 		rest: [-62, 2],
 		motion: toAndFro(by => ({
@@ -91,6 +93,7 @@ export const AWAY_FROM_HOME = {
 		...OUTDOORS,
 		wind: 0.45,
 		phrase: 'sitting on the bonnet of the parked car, taking in the view',
+		onFeet: true,
 		waist: 34,
 		rest: [-34, BONNET],
 		motion: toAndFro((by, phase) => ({
@@ -100,14 +103,14 @@ export const AWAY_FROM_HOME = {
 			leftLeg: footAt([62, BONNET + 6], -10, [0, 1]),
 			rightLeg: footAt([88 + 4 * wave(phase, 2), 44], -20, [0.6, 1]),
 		})),
-		props: () => place([...CAR_FRONT.body, ...CAR_FRONT.cabin], CAR_AT),
+		props: () => place(faint(...CAR_FRONT.body, ...CAR_FRONT.cabin), CAR_AT),
 		cutOut: () => place(CAR_FRONT.lamps, CAR_AT),
 	},
 	trainWindow: {
 		...OUTDOORS,
 		wind: 0.4,
 		phrase: 'travelling by train: perched on a suitcase, chin in hand, watching the view',
-		waist: 40,
+		waist: 52,
 		motion: toAndFro(by => ({
 			...trunk([0, 64], 12, by(34, 30), by(-2, -16)),
 			leftArm: handAt([40, 66], BACK, aimed(60)),

@@ -1,16 +1,18 @@
 import { lerp } from '../../../geometry';
 import type { Action, Moment } from '../action';
 import { wave } from '../curves';
-import { arm, keyed, layered, leg, pinned, planted, type Pose, toAndFro } from '../pose';
-import { alarmClock, bed, cushion, duvet, nightstand, NIGHTSTAND_TOP, ringing, SOCK } from '../props/beds';
+import { arm, keyed, layered, pinned, planted, type Pose, toAndFro } from '../pose';
+import { alarmClock, bed, duvet, nightstand, NIGHTSTAND_TOP, pillow, ringing, SOCK } from '../props/beds';
+import { snores } from '../props/cues';
 import { DOME_BULB, DOME_SHADE, lamplight } from '../props/lamps';
 import { between, line, place, polygon, type Spot } from '../shapes';
 import { sin, steps } from '../space';
 import { AT_HOME, bookIn, footDown, footUp, inPyjamas, RECLINING, STUCK_AT_HOME } from './homeBodies';
 import { AT_EASE, GRIP, HOLDING, PALM_DOWN, PINCH, SEATED, wristAt } from './poses';
+import { aimed, atNape, DOWN, handAt, trunk } from './sideOn';
 
 const BEDROOM = { ...AT_HOME, room: 'bedroom', dressed: inPyjamas } as const;
-const SHORT_BED = [...bed(-66, 20), ...place(cushion(11, 32), [-54, 62], { angle: 20 })];
+const SHORT_BED = [...bed(-66, 20), ...pillow(11, 32, [-54, 62], 20)];
 const ON_THE_EDGE: Pose = { ...SEATED, root: [0, 55, 0], leftLeg: footDown(44), rightLeg: footDown(30, -20) };
 
 const READING_LAMP: Spot = [-8, 150];
@@ -33,7 +35,7 @@ export const BEDTIME = {
 		room: 'bedroom',
 		dressed: inPyjamas,
 		calm: undefined,
-		waist: 26,
+		waist: 44,
 		motion: toAndFro(by => ({
 			...ON_THE_EDGE,
 			hips: [6, 0, 0],
@@ -69,7 +71,7 @@ export const BEDTIME = {
 	bedRead: {
 		...BEDROOM,
 		phrase: 'reading in bed by a lamp',
-		waist: 40,
+		waist: 44,
 		motion: keyed(
 			{
 				...RECLINING,
@@ -96,8 +98,8 @@ export const BEDTIME = {
 				],
 				94,
 			),
-			...place(cushion(24, 40), [-32, 65], { angle: 16 }),
-			line(0.9, [-54, 98], [-50, 142], [READING_LAMP[0] - 5, READING_LAMP[1] + 11]),
+			...pillow(24, 40, [-32, 65], 16),
+			line(0.9, [-54, 91], [-50, 142], [READING_LAMP[0] - 5, READING_LAMP[1] + 11]),
 			line(1.8, [-50, 142]),
 			...place(DOME_SHADE, READING_LAMP, LAMP_TILT),
 			...bookIn(moment),
@@ -109,38 +111,33 @@ export const BEDTIME = {
 		phrase: 'asleep in bed, beside a nightstand',
 		seconds: 4,
 		wind: 0,
-		waist: 26,
+		waist: 42,
 		rest: [-109, NIGHTSTAND_TOP],
+		// One knee is up and one arm behind the head, since a straight, covered body looks laid out.
 		motion: toAndFro(by => ({
-			root: [0, 52, 0],
-			hips: [-80, 0, 0],
-			chest: [by(-65, -64), 0, 0],
-			head: [by(-54, -66), 0, 0],
-			leftArm: pinned([20, 52, -4]),
-			rightArm: pinned([8, by(76, 71), -8], { ...PALM_DOWN, fingers: [0, -0.3, 1], elbow: [1, -0.3, 0] }),
-			leftLeg: leg([4, 50, 46], 0, { knee: [1, 0.2, 0] }),
-			rightLeg: leg([4, 50, 46], 0, { knee: [1, 0.2, 0] }),
+			...trunk([0, 54], -68, by(-48, -52), by(-34, -44)),
+			leftArm: atNape(5, [-1, 0.3]),
+			rightArm: handAt([-8, by(75, 72)], DOWN, aimed(84, 0.3)),
+			leftLeg: footUp(64, 54, 20),
+			rightLeg: footUp(44, 55, -8),
 		})),
-		props({ phase }) {
-			const breath = -3 * wave(phase, 1, 0.25);
-			return [
-				...bed(-84, 64),
-				...duvet(
-					[
-						[-46, 48],
-						[-32, 77 + breath],
-						[-16, 76 + breath],
-						[0, 68 + breath],
-						[24, 82],
-						[46, 62],
-						[62, 68],
-					],
-					64,
-				),
-				...place(cushion(48, 16), [-57, 56], { angle: -14 }),
-				...nightstand(-126, -92),
-			];
-		},
+		props: ({ head, phase }) => [
+			...bed(-88, 80),
+			...duvet(
+				[
+					[-22, 48],
+					[-16, 72],
+					[4, 76],
+					[22, 102],
+					[48, 72],
+					[76, 70],
+				],
+				80,
+			),
+			...pillow(54, 22, [-56, 62], -30),
+			...nightstand(-126, -94),
+			...snores([head[0] + 16, head[1] + 20], phase),
+		],
 	},
 	makeBed: {
 		...AT_HOME,
@@ -148,6 +145,7 @@ export const BEDTIME = {
 		room: 'bedroom',
 		seconds: 2,
 		calm: undefined,
+		onFeet: true,
 		waist: 40,
 		motion: layered(
 			keyed(
@@ -163,7 +161,7 @@ export const BEDTIME = {
 			// The two halves part by a hair, which draws a crease.
 			const crease = middle.map(([x, y]): Spot => [x, y - 0.9]);
 			return [
-				...place([...bed(-146, -34), ...place(cushion(32, 8), [-127, 54], { angle: -8 })], [0, 0], { mirrored: true }),
+				...place([...bed(-146, -34), ...pillow(32, 8, [-127, 54], -8)], [0, 0], { mirrored: true }),
 				polygon(...topEdge(moment), ...middle.reverse()),
 				polygon(...crease, ...low.reverse()),
 			];

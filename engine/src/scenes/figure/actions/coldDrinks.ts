@@ -109,8 +109,8 @@ function pouring(person: Person): Fitting {
 	const pack = plain ? WATER : resized(own, IN_USE);
 	const lip = turned([pack.width * (pack.form === 'bottle' ? 0.12 : 0.3), pack.height], POURING_ANGLE);
 	const spoutAt = (phase: number): Spot => [Math.max(49, 24 + lip[0]), 143 + 1.5 * wave(phase)];
-	const glass: Spot = [spoutAt(0)[0] + 2.5, 110];
-	const hand = holdOn(TUMBLER, 'palm', 0);
+	const glass: Spot = [spoutAt(0)[0] + 2.5, 108];
+	const hand = holdOn(TUMBLER, 'fist', 4);
 	const freeArm = handlessAt([glass[0] + hand.wrist[0], glass[1] + hand.wrist[1]]);
 	const body = standing(person, phase => ({ chest: 1, head: 17 + 2 * wave(phase), freeArm, open: 0 }));
 	const path = (phase: number): Bearing => ({
@@ -123,15 +123,15 @@ function pouring(person: Person): Fitting {
 		const flow = bend([from[0] - 1, from[1]], [glass[0], from[1] - 1], [glass[0] + 0.3 * wave(phase, 6), glass[1] + 6]);
 		return beads(...flow.map(([x, y], i): Bead => [x, y, 0.95 - i * 0.04 + 0.1 * wave(phase, 6, i / 5)]));
 	}
-	const walls = [line(0.3, [-4.6, 16], [-3.6, 0.4], [3.6, 0.4], [4.6, 16]), line(0.9, [-2.9, 1], [2.9, 1])];
+	const walls = [line(0.3, [-4.9, 19], [-3.6, 0.4], [3.6, 0.4], [4.9, 19]), line(0.9, [-2.9, 1], [2.9, 1])];
 	const level = (phase: number) => [
-		polygon([-3.6, 0], [3.6, 0], [4.3, 11 + 0.5 * wave(phase, 4)], [-4.3, 11 - 0.5 * wave(phase, 4)]),
+		polygon([-3.6, 0], [3.6, 0], [4.5, 14 + 0.5 * wave(phase, 4)], [-4.5, 14 - 0.5 * wave(phase, 4)]),
 	];
 	return {
 		motion,
-		props: moment => [...props(moment), ...place([...wholeHand(hand), ...walls], glass)],
+		props: moment => [...props(moment), ...place([...wholeHand(hand), ...walls, ...level(moment.phase)], glass)],
 		// The light shows through the drink, whose own colour is not known.
-		backdrop: ({ phase }) => [stream(phase), ...place(level(phase), glass)],
+		backdrop: ({ phase }) => [stream(phase)],
 	};
 }
 

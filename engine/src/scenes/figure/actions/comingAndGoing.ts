@@ -25,7 +25,7 @@ export const COMING_AND_GOING = {
 		dressed: undefined,
 		phrase: 'just in, bag in hand, dropping the keys on the hall table',
 		jaw: 3,
-		waist: 60,
+		waist: 73,
 		motion: toAndFro(by => ({
 			...trunk([by(-4, 0), 100], 5, by(2, -7), by(8, -16), 36),
 			leftArm: flung(by(-14, -18), -12, -8, 1, FIST),
@@ -44,7 +44,7 @@ export const COMING_AND_GOING = {
 	lightsOff: {
 		...AT_HOME,
 		phrase: 'turning a table lamp down for the night',
-		waist: 60,
+		waist: 73,
 		motion: toAndFro(by => ({
 			...trunk([by(-2, 0), 100], 8, by(14, 20), by(14, 22), 24),
 			leftArm: atNape(by(-6, -2), [-1, 0]),
@@ -59,6 +59,7 @@ export const COMING_AND_GOING = {
 		...AT_HOME,
 		seconds: 2.4,
 		phrase: 'tiptoeing out, shoes in hand, a finger to the lips',
+		onFeet: true,
 		waist: 50,
 		dressed: unshod,
 		motion: toAndFro(by => ({

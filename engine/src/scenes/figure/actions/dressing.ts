@@ -39,7 +39,7 @@ export const DRESSING = {
 	holdUp: {
 		...IN_PROFILE,
 		phrase: 'holding up the day’s outfit on its hanger',
-		waist: 70,
+		waist: 80,
 		...withHanger(keyed(AT_EASE, [0, { head: [10, 0, 0] }], [0.5, { head: [-4, 0, 0], chest: [-4, 2, 0] }]), phase => [
 			57,
 			158 + 4 * wave(phase, 1, 0.25),

@@ -82,9 +82,9 @@ export const DRINKS = {
 		jaw: 5,
 		motion: keyed(
 			AT_EASE,
-			[0, { head: [-9, 0, 0], rightArm: ahead(66, 134) }],
-			[0.35, { head: [-16, 0, 0], chest: [-3, 2, 0], rightArm: ahead(84, 140) }],
-			[0.7, { head: [-22, 0, 0], chest: [-5, 2, 0], rightArm: ahead(86, 146) }],
+			[0, { head: [-9, 0, 0], rightArm: ahead(52, 140) }],
+			[0.35, { head: [-16, 0, 0], chest: [-6, 2, 0], rightArm: ahead(96, 140) }],
+			[0.7, { head: [-22, 0, 0], chest: [-9, 2, 0], rightArm: ahead(102, 146) }],
 		),
 		props: ({ person, right }) => place(drinkOf(person, GLASS), [right[0] + 2, right[1] + 2], { angle: -4 }),
 	},

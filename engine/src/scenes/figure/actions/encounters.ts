@@ -9,19 +9,25 @@ import { PHONE } from '../props/things';
 import { inLineWithHand } from '../props/worn';
 import { arc, bend, line, place, polygon, slab, type Spot } from '../shapes';
 import { BACK_HAND_IN_POCKET, CROSSED, FREE_HAND, ON_THE_BACK_TOE, POSED } from './poses';
-import { aimed, DOWN, handAt, trunk } from './sideOn';
+import { aimed, DOWN, footAt, handAt, trunk } from './sideOn';
 import { supporting } from './supporting';
 
 const TOGETHER = { ...POSED, company: true, jaw: 6 } as const;
 
-/** Hand in hand and leaning apart, since two people who have closed a hug make one shape. */
-const HUG_GAP = 84;
-const GREETING = toAndFro(by => ({
-	...trunk([by(0, 2), 100], 5, by(2, -7), by(-2, -22), 10),
-	leftArm: handAt([HUG_GAP / 2 - 7, 123], DOWN, aimed(124, 0.6)),
-	rightArm: handAt([HUG_GAP / 2 - 8, 120], DOWN, aimed(118, 0.6)),
-	leftLeg: planted(6, -28, by(-36, -54)),
-	rightLeg: planted(6, 8),
+const HUG_GAP = 37;
+const HUGGING = toAndFro(by => ({
+	...trunk([0, 100], 9, by(6, 12), by(-4, -18)),
+	leftArm: handAt([40, 119], DOWN, { pocketed: true }),
+	rightArm: handAt([46, by(121, 124)], DOWN, aimed(172, 0.1, 1)),
+	leftLeg: footAt([-44, by(20, 34)], by(-70, -96), [1, -0.4]),
+	rightLeg: planted(6, 2),
+}));
+const ROUND_THE_BACK = handAt([32, 122], DOWN, { pocketed: true });
+const HUGGED = layered(HUGGING, () => ({
+	...trunk([0, 100], 0, -5, -20),
+	leftArm: ROUND_THE_BACK,
+	rightArm: ROUND_THE_BACK,
+	...ON_THE_BACK_TOE,
 }));
 
 const PEERING = toAndFro(by => ({
@@ -81,10 +87,12 @@ const RUNNING = { seconds: 0.8, yaw: 90, wind: 1, motion: RUN.motion };
 export const ENCOUNTERS = {
 	hugFriend: {
 		...TOGETHER,
-		phrase: 'laughing with a friend, clasping each other’s hands',
-		motion: GREETING,
-		props: moment =>
-			supporting(moment, { which: 1, x: HUG_GAP, mirrored: true, scale: 0.98, late: 0.3, motion: GREETING }),
+		phrase: 'laughing with a friend, in a hug',
+		motion: HUGGING,
+		manly: layered(HUGGING, () => ON_THE_BACK_TOE),
+		// In one tone, two people in a hug would make one shape.
+		backdrop: moment =>
+			supporting(moment, { which: 1, x: HUG_GAP, mirrored: true, scale: 0.98, late: 0.3, motion: HUGGED }),
 	},
 	showPhone: {
 		...TOGETHER,
@@ -106,7 +114,7 @@ export const ENCOUNTERS = {
 		motion: toAndFro(by => ({
 			...trunk([0, 100], 7, by(-5, -10), by(-2, -16), 40),
 			leftArm: FREE_HAND,
-			rightArm: flung(by(24, 30), 192, by(226, 216), 1, { curl: 0.12 }),
+			rightArm: flung(by(44, 50), 204, by(236, 226), 1, { curl: 0.12 }),
 			...CROSSED,
 		})),
 		props: moment =>
@@ -133,7 +141,6 @@ export const ENCOUNTERS = {
 		...TOGETHER,
 		jaw: 3,
 		phrase: 'tapping a card at a shop counter',
-		waist: 74,
 		rest: [93, COUNTER_TOP],
 		motion: toAndFro(by => ({
 			...trunk([-4, 100], 5, by(-3, 3), by(-4, 12), 26),

@@ -113,7 +113,7 @@ export const FRIENDS_ROUND = {
 		phrase: 'laughing on the sofa with two friends, reaching for the bowl',
 		room: 'lounge',
 		yaw: 50,
-		waist: 30,
+		waist: 40,
 		motion: toAndFro(by => ({
 			...ON_THE_SOFA,
 			root: [6, 50, 6],
@@ -137,7 +137,7 @@ export const FRIENDS_ROUND = {
 		...TOGETHER,
 		phrase: 'leaning on the kitchen counter with two friends',
 		room: 'kitchen',
-		waist: 72,
+		waist: 86,
 		rest: [60, COUNTER_TOP],
 		motion: toAndFro(by => ({
 			...AT_EASE,

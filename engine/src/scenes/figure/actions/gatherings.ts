@@ -26,14 +26,14 @@ function toasting(up: number, ahead: number, dip = 24): Motion {
 		arm([-3, up + lift, ahead + reach], { ...HOLDING, curl: 0.62, elbow: [0.3, -1, 0] });
 	return keyed(
 		AT_EASE,
-		[0, { rightArm: glass(-dip, -dip * 0.45), head: [3, 0, 0] }],
-		[0.3, { rightArm: glass(0, 0), chest: [2, 2, 8], head: [-9, 0, 0] }],
-		[0.48, { rightArm: glass(6, -4), chest: [-6, 2, 6], head: [-18, 0, 0] }],
-		[0.68, { rightArm: glass(3, -6), chest: [-5, 2, 4], head: [-12, 0, 0] }],
+		[0, { rightArm: glass(-dip, -dip * 0.45), chest: [0, 2, 0], head: [3, 0, 0] }],
+		[0.26, { rightArm: glass(2, -3), hips: [5, 0, 0], chest: [12, 2, 8], head: [-9, 0, 0] }],
+		[0.5, { rightArm: glass(17, -5), hips: [-2, 0, 0], chest: [-9, 2, 6], head: [-28, 0, 0] }],
+		[0.72, { rightArm: glass(10, -7), chest: [-6, 2, 4], head: [-16, 0, 0] }],
 	);
 }
 
-const [ACROSS, FROM_BEHIND] = [toasting(12, 39), toasting(30, 36, 5)];
+const [ACROSS, FROM_BEHIND] = [toasting(12, 39), toasting(26, 30, 5)];
 
 const AT_TABLE: Pose = {
 	...SEATED,
@@ -91,8 +91,8 @@ export const GATHERINGS = {
 			...drinkIn(moment),
 			...visitors(
 				moment,
-				{ motion: ACROSS, x: 96, mirrored: true, yaw: 78, holds: drinkIn },
-				{ motion: FROM_BEHIND, x: -64, yaw: 78, holds: drinkIn },
+				{ motion: ACROSS, x: 106, mirrored: true, yaw: 78, holds: drinkIn },
+				{ motion: FROM_BEHIND, x: -76, yaw: 78, holds: drinkIn },
 			),
 		],
 	},

@@ -7,11 +7,11 @@ import { place } from '../shapes';
 import { fitted, standing } from './holding';
 import { GRIP, IN_PROFILE, wristAt } from './poses';
 
-const AT_CHIN = arm([2, -22.4, 8.6], {
+const AT_CHIN = arm([2, -21.4, 11.6], {
 	from: 'head',
-	elbow: [0.1, -1, 0.2],
+	elbow: [0, -1, 1],
 	palm: [-0.3, 0, -1],
-	fingers: [0, 1, 0.22],
+	fingers: [0, 1, -0.12],
 	curl: 0.78,
 });
 
@@ -34,7 +34,7 @@ export const GESTURES = {
 	})),
 	ponder: fitted({ ...IN_PROFILE, seconds: 3.2, phrase: 'hand at chin, working it out' }, person => ({
 		motion: layered(
-			standing(person, phase => ({ chest: -3 - wave(phase), head: -9 + 6 * wave(phase, 1, 0.6), open: 30 })),
+			standing(person, phase => ({ chest: -3 - wave(phase), head: -14 + 6 * wave(phase, 1, 0.6), open: 30 })),
 			phase => ({
 				rightArm: { ...AT_CHIN, curl: AT_CHIN.curl + 0.05 * wave(phase, 4) },
 			}),

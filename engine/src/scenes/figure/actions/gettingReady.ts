@@ -82,7 +82,7 @@ export const GETTING_READY = {
 		...INDOORS,
 		phrase: 'laying tomorrow’s outfit over a chair',
 		room: 'bedroom',
-		waist: 20,
+		waist: 70,
 		...withHanger(
 			toAndFro(by => ({ ...AT_EASE, ...trunk([4, 95], 4, by(8, 14), by(10, 22)), ...ON_THE_BACK_TOE })),
 			phase => [70 + 3 * wave(phase, 1, 0.3), 143 - 6 * wave(phase, 1, 0.3)],
@@ -95,7 +95,6 @@ export const GETTING_READY = {
 		phrase: 'swinging a jacket over one shoulder',
 		seconds: 2,
 		wind: 0.3,
-		waist: 76,
 		dressed: inShirtsleeves,
 		suited: ({ article }) => (article === 'top' ? SETTLING_THE_COLLAR : {}),
 	},
@@ -132,6 +131,7 @@ export const GETTING_READY = {
 	packBag: {
 		...INDOORS,
 		phrase: 'packing a duffel bag on a bench',
+		onFeet: true,
 		waist: 52,
 		motion: toAndFro(by => ({
 			...trunk([-4, 100], 8, by(12, 20), by(20, 30)),
@@ -142,7 +142,7 @@ export const GETTING_READY = {
 		props: moment => [
 			...table(28, 88, BAG_AT[1]),
 			...place(dayBag(moment).body, BAG_AT),
-			...place(foldedStack(2, 11), [moment.right[0] + 3, moment.right[1] - 0.6]),
+			...place(foldedStack(2), [moment.right[0] + 3, moment.right[1] - 0.6]),
 		],
 		cutOut: moment => place(dayBag(moment).straps, BAG_AT),
 	},
@@ -161,7 +161,7 @@ export const GETTING_READY = {
 		})),
 		props: ({ left, right }) => [
 			...place(OPEN_CASE.shell, CASE_AT),
-			...place(place(foldedStack(3, 11), [1, -0.6]), between(left, right, 0.5)),
+			...place(place(foldedStack(3), [1, -0.6]), between(left, right, 0.5)),
 		],
 		cutOut: () => place(OPEN_CASE.fittings, CASE_AT),
 	},

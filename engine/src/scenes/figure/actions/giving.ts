@@ -6,7 +6,7 @@ import { layered } from '../pose';
 import { friend } from '../props/companions';
 import { arc, between, line, place, type Shape, slab, type Spot } from '../shapes';
 import type { Pack, Person } from '../types';
-import { fitted, type Fitting, handlessAt, holding, SLOWLY, standing } from './holding';
+import { fitted, type Fitting, handlessAt, holding, openFor, SLOWLY, standing } from './holding';
 
 const offering = track([0, 0], [0.3, 0.95], [0.7, 1]);
 
@@ -36,20 +36,19 @@ function receiver({ person, phase }: Moment, x: number, [toX, toY]: Spot, joy: n
 	return place(friend(person, gender, { ...SLOWLY, motion, jaw: 7 }, phase).shapes, [x, 0], { mirrored: true });
 }
 
-function giving(person: Person, own: Pack, joy: number, plain = false) {
-	const pack: Pack = own.grip === 'fist' ? { ...own, grip: 'palm' } : own;
+function giving(person: Person, pack: Pack, joy: number, plain = false) {
 	const hung = pack.grip === 'hanger';
 	const to: Spot = hung
 		? [Math.max(56, 24 + pack.width / 2), 150 - pack.height]
-		: [52, Math.min(126, 142 - pack.height)];
+		: [36 + pack.width / 2, Math.min(122, 142 - pack.height)];
 	const path = (phase: number) => ({ base: between([to[0] - 7, to[1] - 4], to, offering(phase)), angle: 0 });
 	const body = standing(person, phase => ({
 		chest: lerp(-3, 3, offering(phase)),
 		head: lerp(12, -4, offering(phase - 0.08)),
-		open: 20,
+		open: Math.min(20, openFor(pack)),
 	}));
 	const { motion, props, onPack } = holding({ pack, body, path, plain });
-	const reach: Spot = hung ? [to[0] + pack.width / 2 + 6, 122] : [to[0] + Math.max(pack.width / 2 + 12, 30), to[1] - 2];
+	const reach: Spot = hung ? [to[0] + pack.width / 2 + 6, 122] : [to[0] + pack.width / 2 + 20, to[1] + 2];
 	return {
 		motion,
 		onPack,
@@ -57,7 +56,7 @@ function giving(person: Person, own: Pack, joy: number, plain = false) {
 	};
 }
 
-const GIFT: Pack = { ...PARCEL, width: 24, height: 20, grip: 'palm' };
+const GIFT: Pack = { ...PARCEL, width: 24, height: 20 };
 const BOW = [1, -1].flatMap(side =>
 	place([line(0.8, [0, 0], ...arc([5.4, 0], 2.6, 120, -120), [0, 0]), line(0.7, [0, 0], [5, -4.4])], [0, GIFT.height], {
 		angle: 32 * side,

@@ -49,7 +49,7 @@ export const GRAZING = {
 		seconds: 1.6,
 		calm: undefined,
 		jaw: 7,
-		waist: 70,
+		waist: 86,
 		motion: phase => ({
 			root: [0, 100, -2],
 			hips: opened(12, 14),

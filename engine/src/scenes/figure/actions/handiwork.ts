@@ -53,7 +53,7 @@ export const HANDIWORK = {
 	markCalendar: {
 		...AT_HOME,
 		phrase: 'circling a day on a desk calendar',
-		waist: 70,
+		waist: 76,
 		motion: phase => ({
 			...AT_EASE,
 			hips: [5, 0, 0],
@@ -87,7 +87,7 @@ export const HANDIWORK = {
 		phrase: 'hammering at a workbench',
 		seconds: 1.2,
 		calm: undefined,
-		waist: 66,
+		waist: 78,
 		motion: phase => ({
 			...AT_EASE,
 			hips: [6, 0, 0],

@@ -10,7 +10,6 @@ import { GIVING } from './giving';
 import { type Bearing, fitted, type Fitting, holding, presenting, SLOWLY, variantOf } from './holding';
 import { SHELVING } from './shelving';
 
-const WIDEST_CARRIED = 26;
 const STROLL = walking(0.8);
 
 /** Up in the first second, and then held, since most shots end before the loop does. */
@@ -27,8 +26,8 @@ function showing(person: Person): Fitting {
 
 function reading(person: Person): Fitting {
 	const closer = track([0, 0.3], [0.35, 0.8], [0.7, 0.9]);
-	const lean = variantOf(person, [1, -1, 2]);
-	const { motion, props } = presenting(person, packOf(person), closer, { lean, nod: 5 });
+	const lean = variantOf(person, [5, 3, 7]);
+	const { motion, props } = presenting(person, packOf(person), closer, { lean, nod: 12 });
 	// The eyes run down the label.
 	return {
 		props,
@@ -36,10 +35,10 @@ function reading(person: Person): Fitting {
 	};
 }
 
-/** A drink or a small pack goes along for the walk. Anything else stays at home, and a bottle of water goes. */
+/** A pack that fits in a fist goes along for the walk. Anything else stays at home, and a bottle of water goes. */
 function carrying(person: Person): Fitting {
 	const own = packOf(person);
-	const plain = own.width > WIDEST_CARRIED || own.grip === 'lowPalm' || (own.contents === 'other' && !own.pictured);
+	const plain = own.grip !== 'fist' || (own.contents === 'other' && !own.pictured);
 	const pack = resized(plain ? WATER : own, 0.9);
 	const body = layered(STROLL.motion, (phase, { head }) => ({
 		chest: opened(-5, 22 - 4 * wave(phase, 1, 0.27)),
@@ -47,10 +46,7 @@ function carrying(person: Person): Fitting {
 	}));
 	// The arm takes up half of each step's bounce.
 	const path = (phase: number): Bearing => ({
-		base: [
-			(pack.grip === 'fist' ? 33 + pack.width / 2 : 42) + 0.8 * wave(phase, 1, 0.3),
-			121 + (body(phase - 0.04).root[1] - 92.5) / 2,
-		],
+		base: [33 + pack.width / 2 + 0.8 * wave(phase, 1, 0.3), 121 + (body(phase - 0.04).root[1] - 92.5) / 2],
 		angle: 0,
 	});
 	return holding({ pack, body, path, plain });

@@ -3,13 +3,13 @@ import { lerp } from '../../../geometry';
 import { itemAt } from '../../../lists';
 import type { Action, Moment } from '../action';
 import { wave } from '../curves';
-import { type Arm, arm, layered, type Motion, opened, pinned } from '../pose';
+import { type Arm, layered, type Motion, opened, pinned } from '../pose';
 import { gripHeight, holdOn, STEEP, wholeHand } from '../props/grips';
 import { packMark, plainShapes } from '../props/packs';
 import { place, type Shape, type Spot } from '../shapes';
 import { cos, saturate, sin, type Vec } from '../space';
 import type { Pack, Person } from '../types';
-import { ALWAYS, APART, BACK_ARM_LOOSE, ON_THE_BACK_TOE, TALL } from './poses';
+import { ALWAYS, BACK_HAND_IN_POCKET, BACK_HAND_ON_HIP, ON_THE_BACK_TOE, TALL, WEIGHT_FORWARD } from './poses';
 
 export const SLOWLY = { seconds: 3.2, yaw: 90, calm: ALWAYS } as const;
 /** The arm lies in the plane of the picture, since a silhouette shows a foreshortened forearm as a stump. */
@@ -17,8 +17,8 @@ const ELBOW: Vec = [0.12, -1, -0.25];
 const SHOULDER_OUT = 12;
 /** In degrees, how a hand meets a pack that is tipped to drink or to pour. */
 const TIPPED_RISE = 42;
-/** The top of a tool stays below the shoulders. */
-const TOOL_TOP = 141;
+/** What takes both hands stays below the chin, so that no tool seems to be in use. */
+const CHEST_TOP = 144;
 
 /** Where the middle of a pack's base is, and its tilt in degrees anticlockwise. */
 export interface Bearing {
@@ -68,15 +68,18 @@ export function holding({ pack, body, path, reversed, plain }: Holding) {
 	return {
 		onPack,
 		motion: layered(body, phase => {
-			const { base, angle } = path(phase);
-			const [aside, up] = offset(holdAt(phase).wrist, angle);
-			return { rightArm: handlessAt([base[0] + aside, base[1] + up]) };
+			const [{ base, angle }, { wrist, otherWrist }] = [path(phase), holdAt(phase)];
+			function armTo(spot: Spot): Arm {
+				const [aside, up] = offset(spot, angle);
+				return handlessAt([base[0] + aside, base[1] + up]);
+			}
+			return { rightArm: armTo(wrist), ...(otherWrist && { leftArm: armTo(otherWrist) }) };
 		}),
 		props: (moment: Moment) => onPack([...wholeHand(holdAt(moment.phase)), ...thing], moment),
 	};
 }
 
-const POCKETED = arm([15, -3, 1], { from: 'hips', elbow: [0.5, 0, -0.9], pocketed: true });
+const OPEN = 40;
 
 export interface Posture {
 	/** Degrees forward. */
@@ -91,7 +94,7 @@ export interface Posture {
 export function standing({ gender }: Person, posture: (phase: number) => Posture): Motion {
 	const woman = gender === 'woman';
 	return phase => {
-		const { chest, head, freeArm = woman ? BACK_ARM_LOOSE : POCKETED, open = 34 } = posture(phase);
+		const { chest, head, freeArm = woman ? BACK_HAND_ON_HIP : BACK_HAND_IN_POCKET, open = OPEN } = posture(phase);
 		return {
 			root: [0, TALL[1], wave(phase)],
 			hips: opened((woman ? 8 : 1) + chest * 0.3, open),
@@ -99,7 +102,7 @@ export function standing({ gender }: Person, posture: (phase: number) => Posture
 			head: [head, 0, 0],
 			leftArm: freeArm,
 			rightArm: freeArm,
-			...(woman ? ON_THE_BACK_TOE : APART),
+			...(woman ? ON_THE_BACK_TOE : WEIGHT_FORWARD),
 		};
 	};
 }
@@ -109,12 +112,10 @@ export function heldAt({ width, height, grip }: Pack, lift: number): Spot {
 	switch (grip) {
 		case 'hanger':
 			return [Math.max(56, 22 + width / 2), 147 + 4 * lift - height];
-		case 'lowPalm':
-			return [50, Math.min(TOOL_TOP - height, 128) + 3 * (lift - 1)];
 		case 'fist':
-			return [41 - 2 * lift + width / 2, 135 + 7 * lift - height * 0.26];
-		case 'palm':
-			return [45 - 2 * lift + width * 0.14, 138 + 7 * lift - height * 0.1];
+			return [34 + 2 * lift + width / 2, 126 + 15 * lift - height * 0.26];
+		case 'hands':
+			return [29 + width / 2, Math.min(CHEST_TOP - height, 127) + 7 * (lift - 1)];
 	}
 }
 
@@ -123,19 +124,24 @@ export function gazeAt({ height }: Pack, [x, y]: Spot): number {
 	return Math.min(24, ((166 - y - height * 0.6) / x) * 26);
 }
 
+/** Both arms reach a pack only from a body that faces it. */
+export function openFor({ grip }: Pack): number {
+	return grip === 'hands' ? 8 : OPEN;
+}
+
 interface Manner {
 	/** Degrees forward, once the pack is up. */
 	lean: number;
 	nod: number;
 }
 
-/** Holds a pack out on an open palm, which hides none of it, or a garment by its hanger. */
-export function presenting(person: Person, own: Pack, lift: (phase: number) => number, { lean, nod }: Manner) {
-	const pack: Pack = own.grip === 'fist' ? { ...own, grip: 'palm' } : own;
+/** Holds a pack up in a fist or in both hands, or a garment by its hanger. */
+export function presenting(person: Person, pack: Pack, lift: (phase: number) => number, { lean, nod }: Manner) {
 	const path = (phase: number) => ({ base: heldAt(pack, lift(phase)), angle: 0 });
 	const body = standing(person, phase => ({
 		chest: lerp(-2, lean, lift(phase)),
 		head: gazeAt(pack, path(phase).base) * 0.7 + nod * lift(phase - 0.06),
+		open: openFor(pack),
 	}));
 	return holding({ pack, body, path });
 }

@@ -7,7 +7,7 @@ import { drawers, legsUnder } from '../props/joinery';
 import { coffeeTable } from '../props/sofas';
 import { BOWL } from '../props/tableware';
 import { BROOM, CONTROLLER, PAN, PENCIL, pottedPlant, sprinkle, steam, WATERING_CAN } from '../props/things';
-import { beads, between, blob, line, place, polygon, slab, type Spot } from '../shapes';
+import { beads, between, blob, faint, line, place, polygon, slab, type Spot } from '../shapes';
 import { cos, sin, steps } from '../space';
 import { ahead, ALWAYS, AT_EASE, FIST, IN_PROFILE, SEATED } from './poses';
 
@@ -72,7 +72,7 @@ export const HOME_LIFE = {
 		seconds: 1.6,
 		calm: [0.68, 1],
 		room: 'kitchen',
-		waist: 72,
+		waist: 86,
 		rest: [103, COUNTER_TOP],
 		motion: phase => ({
 			...AT_EASE,
@@ -111,6 +111,7 @@ export const HOME_LIFE = {
 		...INDOORS,
 		phrase: 'sweeping the floor',
 		seconds: 1.4,
+		onFeet: true,
 		waist: 70,
 		motion(phase) {
 			const { grip } = broomAt(phase);
@@ -133,6 +134,7 @@ export const HOME_LIFE = {
 		phrase: 'watering plants from a can',
 		seconds: 2.4,
 		yaw: 90,
+		onFeet: true,
 		waist: 24,
 		rest: [129, 30],
 		motion: keyed(
@@ -162,7 +164,7 @@ export const HOME_LIFE = {
 	},
 	easel: {
 		phrase: 'drawing at an easel',
-		waist: 58,
+		waist: 88,
 		seconds: 3.2,
 		yaw: 90,
 		motion: layered(
@@ -210,7 +212,7 @@ export const HOME_LIFE = {
 			},
 		),
 		props: moment => [
-			BEANBAG,
+			...faint(BEANBAG),
 			...TELEVISION,
 			...place(CONTROLLER, between(moment.left, [moment.right[0] + 14, moment.right[1] + 10], 0.5), {
 				angle: 10 * wave(moment.phase, 5),
@@ -248,7 +250,7 @@ export const HOME_LIFE = {
 			],
 		),
 		props: moment => [
-			BEANBAG,
+			...faint(BEANBAG),
 			...TELEVISION,
 			...place(CONTROLLER, [moment.left[0] + 3, moment.left[1] + 5], { angle: -20, scale: 1.2 }),
 		],

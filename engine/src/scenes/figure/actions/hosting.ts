@@ -62,7 +62,7 @@ const GIFT_BAG = [
 
 export const HOSTING = {
 	pourForFriend: fitted(
-		{ ...TOGETHER, phrase: 'filling a friend’s glass', setting: undefined, jaw: 4, waist: 56 },
+		{ ...TOGETHER, phrase: 'filling a friend’s glass', setting: undefined, jaw: 4, waist: 86 },
 		pouringFor,
 	),
 	answerDoor: {

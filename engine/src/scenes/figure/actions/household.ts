@@ -5,7 +5,8 @@ import { sittingCollar, sittingPet } from '../props/animals';
 import { BONE, candleLight, candleOutOfSight, PET_BOWL, VASE } from '../props/belongings';
 import { COUNTER_TOP, kitchenUnits } from '../props/dining';
 import { drawers, legsUnder } from '../props/joinery';
-import { books, foldedStack, storageBox } from '../props/storage';
+import { foldedStack } from '../props/garments';
+import { books, storageBox } from '../props/storage';
 import { PHONE } from '../props/things';
 import { beads, bend, blob, line, place, polygon, slab, type Spot } from '../shapes';
 import { ahead, AT_EASE, CUPPED, GRIP, IN_PROFILE, KNEELING, PALM_DOWN, PINCH, wristAt } from './poses';
@@ -61,7 +62,7 @@ export const HOUSEHOLD = {
 		room: 'kitchen',
 		seconds: 1.6,
 		calm: undefined,
-		waist: 72,
+		waist: 86,
 		rest: [101, COUNTER_TOP],
 		motion: phase => ({
 			...AT_EASE,
@@ -108,7 +109,7 @@ export const HOUSEHOLD = {
 	unplugPhone: {
 		...IN_PROFILE,
 		phrase: 'unplugging a charged phone',
-		waist: 60,
+		waist: 64,
 		rest: [78, 70],
 		motion: phase => ({
 			...AT_EASE,
@@ -131,6 +132,7 @@ export const HOUSEHOLD = {
 	petBowl: {
 		...IN_PROFILE,
 		phrase: 'kneeling to set the pet’s bowl down',
+		onFeet: true,
 		waist: 0,
 		motion: keyed(
 			{ ...KNEELING, hips: [22, 0, 0], leftArm: wristAt(30, 60, { roll: 80, flex: 20 }) },
@@ -148,7 +150,7 @@ export const HOUSEHOLD = {
 	petTreat: {
 		...IN_PROFILE,
 		phrase: 'holding out a treat for the pet',
-		waist: 30,
+		waist: 38,
 		motion: keyed(
 			KNEELING,
 			[0, { chest: [12, 0, 0], head: [16, 0, 0], rightArm: wristAt(36, 94, { ...PINCH, flex: 40 }) }],

@@ -128,8 +128,8 @@ export const IN_HAND = {
 	holdPlant: {
 		...IN_PROFILE,
 		phrase: 'holding a young plant up to the light',
-		motion: regarding(CUPPED),
-		props: ({ right, phase }) => place(pottedPlant(phase), [right[0], right[1] - 1], { scale: 0.52 }),
+		motion: regarding(GRIP, -8),
+		props: ({ right, phase }) => place(pottedPlant(phase), [right[0] + 3, right[1] - 6], { scale: 0.52 }),
 	},
 	openBox: {
 		...IN_PROFILE,

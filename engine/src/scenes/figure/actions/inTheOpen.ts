@@ -5,7 +5,7 @@ import { STANDING_PACK } from '../props/luggage';
 import { BOULDER, campfireLight, FIRE_PIT, LOUNGER, parasol, seedling, TROWEL, tuft } from '../props/outdoors';
 import { sideTable } from '../props/sofas';
 import { inLineWithHand } from '../props/worn';
-import { arc, blob, line, place, polygon, slab } from '../shapes';
+import { arc, blob, faint, line, place, polygon, slab } from '../shapes';
 import { POSED } from './poses';
 import { aimed, atNape, BACK, DOWN, footAt, handAt, trunk } from './sideOn';
 
@@ -16,7 +16,7 @@ export const IN_THE_OPEN = {
 	sunLounger: {
 		...OUTDOORS,
 		phrase: 'stretched out on a lounger under a parasol',
-		waist: 20,
+		waist: 32,
 		rest: [-78, 36],
 		motion: toAndFro((by, phase) => ({
 			...trunk([0, 43], -52, by(-38, -41), by(-18, -30), 20),
@@ -36,7 +36,7 @@ export const IN_THE_OPEN = {
 		...OUTDOORS,
 		phrase: 'resting on a rock with the backpack off, looking out',
 		wind: 0.5,
-		waist: 0,
+		waist: 42,
 		rest: [-44, 44],
 		motion: toAndFro(by => ({
 			...trunk([0, 54], 0, by(14, 8), by(-4, -16), 24),
@@ -46,7 +46,7 @@ export const IN_THE_OPEN = {
 			rightLeg: footAt([30, 26]),
 		})),
 		props: ({ phase }) => [
-			...BOULDER.stone,
+			...faint(...BOULDER.stone),
 			...place(STANDING_PACK, [94, 0], { mirrored: true, angle: -4, scale: 1.1 }),
 			...tuft(-68, 16, phase),
 		],

@@ -4,12 +4,19 @@ import { flung, type Leg, planted, toAndFro } from '../pose';
 import { BISTRO_CHAIR, bistroTable, CUP_AND_SAUCER, STOOP } from '../props/street';
 import { pottedPlant, steam } from '../props/things';
 import { bicycle, BIKE_GRIP, BIKE_STRIDE, CAR_STRIDE, hubcaps, pedalAt, TOWN_CAR } from '../props/vehicles';
-import { place } from '../shapes';
-import type { Person } from '../types';
-import { FREE_HAND, FRONT_ARM_LOOSE, POSED } from './poses';
+import { faint, line, place, slab } from '../shapes';
+import { steps } from '../space';
+import { BACK_ARM_LOOSE, POSED } from './poses';
 import { aimed, BACK, DOWN, footAt, handAt, trunk } from './sideOn';
 
 const OUTDOORS = { ...POSED, seconds: 3.2, setting: 'outdoors' } as const;
+
+const RAIL_TOP = 108;
+const RAILING = [
+	slab(22, RAIL_TOP - 2, 96, RAIL_TOP + 1.6, 1.6),
+	slab(22, 0, 96, 3),
+	...faint(...steps(28, 90, 6).map(x => line(1.1, [x, RAIL_TOP], [x, 2]))),
+];
 
 /** The ball of the foot stays on the pedal, and the heel drops as it pushes. */
 function pedalling(phase: number): Leg {
@@ -19,11 +26,6 @@ function pedalling(phase: number): Leg {
 	return footAt([at[2], at[1] + y + 1], pitch, [1, 0.5]);
 }
 
-/** Shoes in the product's colour would show through whatever hides them. */
-function feetHidden(person: Person): Person {
-	return person.article === 'shoes' ? { ...person, article: undefined } : person;
-}
-
 export const IN_TOWN = {
 	hailCab: {
 		...OUTDOORS,
@@ -31,14 +33,15 @@ export const IN_TOWN = {
 		seconds: 2,
 		wind: 0.5,
 		motion: toAndFro((by, phase) => ({
-			...trunk([by(0, 4), 100], 8, by(2, 5), by(-4, -10), 44),
-			leftArm: FREE_HAND,
-			rightArm: flung(by(126, 138), by(168, 178), 182 + 14 * wave(phase, 2), -1, {
+			...trunk([by(2, 7), 100], 13, by(7, 11), by(-4, -10), 44),
+			leftArm: BACK_ARM_LOOSE,
+			// The elbow stays bent: a straight arm at this height is a salute.
+			rightArm: flung(by(92, 102), by(152, 164), 168 + 14 * wave(phase, 2), -1, {
 				curl: 0.15,
 				spread: 1,
 				palm: [-1, 0, 0.2],
 			}),
-			leftLeg: planted(5, -34, by(-36, -52)),
+			leftLeg: planted(5, -42, by(-44, -60)),
 			rightLeg: planted(5, 6),
 		})),
 	},
@@ -70,7 +73,6 @@ export const IN_TOWN = {
 		waist: 50,
 		stride: CAR_STRIDE,
 		rolls: true,
-		dressed: feetHidden,
 		motion: toAndFro((by, phase) => ({
 			...trunk([0, 45 + 0.4 * wave(phase, 3)], -14, by(-6, -3), by(-9, 0)),
 			leftArm: handAt([36, by(96, 93)], DOWN, aimed(104, 0.85)),
@@ -98,21 +100,21 @@ export const IN_TOWN = {
 	},
 	leanOnRail: {
 		...OUTDOORS,
-		phrase: 'face to the wind, taking in the view',
+		phrase: 'leaning on a rail, face to the wind, taking in the view',
 		wind: 0.5,
-		waist: 76,
 		motion: toAndFro(by => ({
-			...trunk([by(0, 3), 100], 7, by(-3, -9), by(-8, -22), 34),
-			leftArm: FREE_HAND,
-			rightArm: FRONT_ARM_LOOSE,
-			leftLeg: planted(5, -34, by(-40, -52)),
-			rightLeg: planted(5, 2),
+			...trunk([by(-4, -2), 100], 22, by(24, 19), by(-4, -20), 14),
+			leftArm: handAt([44, RAIL_TOP + 5], DOWN, aimed(80, 0.4)),
+			rightArm: handAt([52, RAIL_TOP + 6], DOWN, aimed(by(60, 76), 0.3)),
+			leftLeg: planted(5, -40, by(-44, -58)),
+			rightLeg: planted(5, -2),
 		})),
+		props: () => RAILING,
 	},
 	sitOnSteps: {
 		...OUTDOORS,
 		phrase: 'sitting easily on the front steps',
-		waist: 16,
+		waist: 31,
 		motion: toAndFro(by => ({
 			...trunk([2, 43], -4, by(10, 2), by(2, -18), 14),
 			leftArm: handAt([-18, 39], BACK, aimed(-84, 0.2, 1)),

@@ -33,7 +33,7 @@ export const LITTLE_ONES = {
 		calm: undefined,
 		jaw: 5,
 		phrase: 'kneeling to give a present to a delighted child',
-		waist: 30,
+		waist: 38,
 		motion: toAndFro(by => ({
 			...trunk([0, 48], 4, by(2, 10), by(0, 8)),
 			leftArm: handAt([by(38, 46), 70], DOWN, aimed(92, 0.15, 1)),
@@ -97,6 +97,7 @@ export const LITTLE_ONES = {
 		...POSED,
 		jaw: 3,
 		phrase: 'kneeling to photograph the pet, who poses',
+		onFeet: true,
 		waist: 0,
 		motion: toAndFro(by => ({
 			...trunk([0, 48], 8, by(8, 16), by(8, 14)),

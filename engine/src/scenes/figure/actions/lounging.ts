@@ -8,7 +8,7 @@ import { DINING_CHAIR } from '../props/dining';
 import { DRUM_SHADE, lamplight, tripod } from '../props/lamps';
 import { BOWL_CHAIR, EASY_CHAIR, ROCKING_CHAIR, WING_CHAIR } from '../props/sofas';
 import { MUG, steam } from '../props/things';
-import { line, place, type Shape } from '../shapes';
+import { faint, line, place, type Shape } from '../shapes';
 import type { Fitting } from './holding';
 import { AT_HOME, bookIn, footDown, footUp, shoesOff, STUCK_AT_HOME } from './homeBodies';
 import { AT_EASE, CROSSED, FIST, HOLDING, ON_THE_BACK_TOE, PINCH, wristAt } from './poses';
@@ -50,8 +50,8 @@ const WAYS_TO_WAKE: Fitting[] = [
 	{
 		motion: toAndFro(by => ({
 			...trunk([0, 100], 8, by(-4, -10), by(-12, -26), 66),
-			leftArm: flung(by(-112, -128), by(-196, -178), by(-200, -180), 1, FIST),
-			rightArm: flung(by(106, 122), by(176, 160), by(180, 164), -1, FIST),
+			leftArm: flung(by(-122, -146), by(-178, -156), by(-180, -150), 1, FIST),
+			rightArm: flung(by(122, 140), by(160, 148), by(160, 144), -1, FIST),
 			leftLeg: planted(5, -22, by(-24, -44)),
 			rightLeg: planted(5, 4),
 		})),
@@ -129,17 +129,16 @@ export const LOUNGING = {
 			leftLeg: footDown(40),
 			rightLeg: footDown(6, -44),
 		})),
-		props: () => place(DINING_CHAIR, [4, 0], { mirrored: true }),
+		props: () => faint(...place(DINING_CHAIR, [4, 0], { mirrored: true })),
 	},
 	windowSeat: withTheMug(
-		{ ...LOUNGE, phrase: 'curled up in a soft seat, looking out at the light', dressed: shoesOff, waist: 30 },
+		{ ...LOUNGE, phrase: 'curled up in a soft seat, looking out at the light', dressed: shoesOff, waist: 38 },
 		WAYS_TO_CURL_UP,
 	),
 	openCurtains: withTheMug({ ...LOUNGE, phrase: 'greeting the morning, face turned up to the light' }, WAYS_TO_WAKE),
 	lampOn: {
 		...LOUNGE,
 		phrase: 'pulling the cord of a standing lamp, which glows',
-		waist: 50,
 		motion: phase => ({
 			...AT_EASE,
 			chest: [3 * tug(phase), 2, 0],

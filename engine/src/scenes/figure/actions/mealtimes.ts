@@ -32,7 +32,7 @@ export const MEALTIMES = {
 		phrase: 'pleased at an open, well-filled, glowing fridge',
 		room: 'kitchen',
 		jaw: 4,
-		waist: 56,
+		waist: 82,
 		rest: FRIDGE_SPACE,
 		motion: keyed(
 			AT_EASE,
@@ -45,7 +45,7 @@ export const MEALTIMES = {
 	layTable: {
 		...AT_TABLE,
 		phrase: 'laying a place at the table',
-		waist: 56,
+		waist: 71,
 		rest: [110, TABLE_TOP],
 		motion: toAndFro(by => ({
 			...AT_EASE,
@@ -65,7 +65,7 @@ export const MEALTIMES = {
 	pullUpChair: {
 		...AT_TABLE,
 		phrase: 'pulling out a chair at a laid table',
-		waist: 36,
+		waist: 71,
 		rest: [135, TABLE_TOP],
 		motion(phase) {
 			const x = chairAt(phase);

@@ -13,7 +13,7 @@ function inLooseClothes(person: Person): Person {
 	return { ...person, out: { top: 'tee', bottom: 'joggers', shoes: 'bare' } };
 }
 
-const ON_THE_MAT = { ...POSED, seconds: 3.2, waist: 0, dressed: inLooseClothes } as const;
+const ON_THE_MAT = { ...POSED, seconds: 3.2, onFeet: true, waist: 0, dressed: inLooseClothes } as const;
 const THICKNESS = 2.4;
 const ROLL = 13;
 

@@ -10,10 +10,10 @@ import { backpack, headphones } from '../props/worn';
 import { asArticle, between, line, place, type Shape, slab, type Spot } from '../shapes';
 import { add, cos, RADIANS, sin, steps } from '../space';
 import type { Fitting } from './holding';
-import { AT_THE_COLLAR, FIST, HOLDING, IN_POCKET } from './poses';
+import { AT_THE_COLLAR, BACK_HAND_IN_POCKET, BACK_HAND_ON_HIP, FIST, HOLDING, IN_POCKET } from './poses';
 import { varied } from './variants';
 
-const BRISK = walking();
+const BRISK = walking(1.12);
 const EASY = walking(0.8);
 /** Two of a child's strides to one of the parent's. */
 const TODDLE = walking(0.8 / 2 / CHILD_SCALE);
@@ -23,7 +23,7 @@ const SUITCASE_REACH = 93;
 
 function walk(changes: (phase: number, pose: Pose) => Partial<Pose> = () => ({}), gait = BRISK) {
 	return {
-		seconds: gait === BRISK ? 32 / 30 : 1.2,
+		seconds: gait === BRISK ? 34 / 30 : 1.2,
 		yaw: 90,
 		wind: 0.45,
 		stride: gait.stride,
@@ -107,8 +107,19 @@ const WAYS_TO_STEP_OUT: Fitting[] = [
 
 export const ON_THE_MOVE = {
 	run: { phrase: 'running', onFeet: true, setting: 'outdoors', seconds: 22 / 30, yaw: 90, wind: 1, ...running() },
-	walk: { phrase: 'walking with head high', ...walk((phase, pose) => ({ chest: swagger(phase, pose).chest })) },
-	stride: { phrase: 'striding along as if on a catwalk', ...walk(swagger), wind: 0.6 },
+	walk: {
+		phrase: 'walking with head high',
+		onFeet: true,
+		...walk((_, { chest }) => ({ chest: opened(-5, 10 + chest[2]) })),
+	},
+	stride: {
+		phrase: 'striding along as if on a catwalk',
+		onFeet: true,
+		...walk(),
+		wind: 0.7,
+		motion: strutting(() => ({ leftArm: BACK_HAND_ON_HIP })),
+		manly: strutting(() => ({ leftArm: BACK_HAND_IN_POCKET })),
+	},
 	carryMat: {
 		phrase: 'walking to class with a rolled mat under one arm',
 		...walk(phase => ({ rightArm: swung(-8 + wave(phase, 2), 74, 6, HOLDING) }), EASY),
@@ -117,6 +128,7 @@ export const ON_THE_MOVE = {
 	},
 	walkWithBag: {
 		phrase: 'walking out with a bag in hand',
+		onFeet: true,
 		...CARRYING,
 		props: moment => swinging(moment.person.gender === 'woman' ? HANDBAG : BRIEFCASE, moment),
 	},
@@ -124,6 +136,7 @@ export const ON_THE_MOVE = {
 	suitcase: {
 		phrase: 'walking out with a wheeled suitcase',
 		...walk(phase => ({ rightArm: swung(-27 + wave(phase, 2), -19, 7, { curl: 0.9 }) })),
+		onFeet: true,
 		waist: 60,
 		// It leans as far as keeps its wheel on the ground.
 		props: ({ right }) => place(SUITCASE, right, { angle: -Math.acos((right[1] - 3) / SUITCASE_REACH) / RADIANS }),
@@ -149,6 +162,7 @@ export const ON_THE_MOVE = {
 		phrase: 'walking a dog on a lead',
 		setting: 'outdoors',
 		...walk(phase => ({ rightArm: swung(14 + 2 * wave(phase, 2), 62 + 3 * wave(phase, 2, 0.1), 3, { curl: 0.9 }) })),
+		onFeet: true,
 		waist: 36,
 		props: ({ person, right, phase }) => [
 			...place(trottingDog(phase * 2, BRISK.stride / 2 / DOG_SCALE), [DOG_AHEAD, 0], { scale: DOG_SCALE }),
@@ -167,6 +181,7 @@ export const ON_THE_MOVE = {
 			}),
 			EASY,
 		),
+		onFeet: true,
 		waist: 50,
 		props: ({ person, phase }) =>
 			place(
@@ -188,7 +203,11 @@ export const ON_THE_MOVE = {
 	},
 	headphoneWalk: {
 		phrase: 'walking to the beat with headphones on',
-		...walk((phase, pose) => ({ ...swagger(phase, pose), head: add(pose.head, [5 * wave(phase, 2, 0.1), 0, 0]) })),
+		...walk((phase, pose) => ({
+			...swagger(phase, pose),
+			leftArm: BACK_HAND_IN_POCKET,
+			head: add(pose.head, [5 * wave(phase, 2, 0.1), 0, 0]),
+		})),
 		...headphones,
 	},
 } satisfies Record<string, Action>;

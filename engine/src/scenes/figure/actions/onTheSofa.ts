@@ -21,7 +21,7 @@ import { HOLDING, wristAt } from './poses';
 import { aimed, atNape, BACK, DOWN, footAt, handAt, trunk } from './sideOn';
 import { varied } from './variants';
 
-const STUCK = { ...STUCK_AT_HOME, room: 'lounge', waist: 30 } as const;
+const STUCK = { ...STUCK_AT_HOME, room: 'lounge', waist: 38 } as const;
 const atEase = (person: Person) => hairUp(shoesOff(person));
 const thumbing = (phase: number) => ({ ...HOLDING, curl: 0.6 + 0.08 * wave(phase, 6) });
 const behindTheHead = (elbow: Vec) => arm([4, 1, -7], { from: 'head', elbow, pocketed: true });
@@ -97,9 +97,9 @@ export const ON_THE_SOFA = {
 	sofaSlump: varied({ ...STUCK, phrase: 'sunk in the sofa, doing nothing', dressed: atEase }, [
 		{
 			motion: toAndFro(by => ({
-				...trunk([16, 49], -64, by(-46, -50), by(-26, -42)),
+				...trunk([16, 49], -62, by(-38, -44), by(4, -14)),
 				leftArm: handAt([6, 66], DOWN, aimed(90)),
-				rightArm: handAt([by(4, 6), 68], DOWN, aimed(80)),
+				rightArm: handAt([by(-8, -5), 32], BACK, aimed(14, 0.35)),
 				leftLeg: footUp(56, 50),
 				rightLeg: footUp(88, 65, by(50, 34)),
 			})),
@@ -119,7 +119,7 @@ export const ON_THE_SOFA = {
 			motion: toAndFro(by => ({
 				...trunk([6, 50], -48, by(-30, -36), by(-30, -52), 20),
 				leftArm: handAt([10, 68], DOWN, aimed(90)),
-				rightArm: handAt([by(4, 6), 76], DOWN, aimed(80)),
+				rightArm: arm([3, 10, 9], { from: 'head', elbow: [0.1, 0.3, 1], palm: [0, -0.5, -1], fingers: [0, 0.6, -1] }),
 				leftLeg: footAt([84, 49], by(50, 34), [0, 1]),
 				rightLeg: footUp(52, 50),
 			})),
@@ -132,7 +132,7 @@ export const ON_THE_SOFA = {
 			room: 'lounge',
 			phrase: 'content on the sofa, feet up',
 			dressed: atEase,
-			waist: 30,
+			waist: 38,
 		},
 		[
 			{

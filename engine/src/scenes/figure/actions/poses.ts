@@ -55,17 +55,21 @@ export const FRONT_HAND_ON_HIP = arm([18, 14, 2], {
 	palm: [-0.5, -0.3, -0.6],
 	fingers: [0.2, -0.6, -0.8],
 });
-// Deep in the pocket: any higher, and the elbow juts as if the hand were on the hip.
-export const BACK_HAND_IN_POCKET = arm([15, -2.5, 0], { from: 'hips', elbow: [0.3, 0, -1], pocketed: true });
-export const FRONT_HAND_IN_POCKET = arm([15, -2.5, 2], { from: 'hips', elbow: [0.3, 0, 1], pocketed: true });
-export const BACK_ARM_LOOSE = swung(-21, -3, 4, { roll: 10, curl: 0.4 });
-export const FRONT_ARM_LOOSE = swung(4, 26, 4, { roll: 10, curl: 0.4 });
+// High enough in the pocket for light to show inside the elbow.
+export const BACK_HAND_IN_POCKET = arm([15, 1.5, -2], { from: 'hips', elbow: [0.3, 0, -1], pocketed: true });
+export const FRONT_HAND_IN_POCKET = arm([15, 1, 3], { from: 'hips', elbow: [0.3, 0, 1], pocketed: true });
+export const BACK_ARM_LOOSE = swung(-31, -7, 4, { roll: 10, curl: 0.4 });
+export const FRONT_ARM_LOOSE = swung(10, 42, 4, { roll: 10, curl: 0.4 });
 /** Holds a collar or a lapel, with the elbow clear of the chest. */
 export const AT_THE_COLLAR = flung(38, 186, 236, 1, { curl: 0.3, spread: 0.1 });
 export const POINTED_TOE = { leftLeg: planted(5, -7), rightLeg: planted(5, 31, -26) };
 export const ON_THE_BACK_TOE = { leftLeg: planted(5, -41, -52), rightLeg: planted(5, 0) };
 export const CROSSED = { leftLeg: planted(5, 0), rightLeg: planted(5, -24, -62) };
 export const APART = { leftLeg: planted(6, -21, 0, { toeOut: 70, knee: [1, 0, 0.2] }), rightLeg: planted(6, 21) };
+export const WEIGHT_FORWARD = {
+	leftLeg: planted(6, -30, -22, { toeOut: 40, knee: [0.6, 0, 0.6] }),
+	rightLeg: planted(5, 7),
+};
 /** As high as the legs allow. */
 export const TALL: Vec = [0, 100, 0];
 export const POSED = { seconds: 2.4, yaw: 90, calm: ALWAYS } as const;

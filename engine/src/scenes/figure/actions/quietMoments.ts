@@ -62,7 +62,7 @@ export const QUIET_MOMENTS = {
 		...AT_HOME,
 		calm: undefined,
 		phrase: 'lost in a record, head back and heel tapping',
-		waist: 30,
+		waist: 42,
 		rest: [124, CABINET_TOP],
 		motion: toAndFro((by, phase) => ({
 			...trunk([0, 50], -22, by(-12, -16), -26 + 5 * wave(phase, 4), 10),
@@ -108,7 +108,7 @@ export const QUIET_MOMENTS = {
 	photographTable: {
 		...POSED,
 		phrase: 'photographing a plate from above',
-		waist: 56,
+		waist: 71,
 		rest: [118, TABLE_TOP],
 		motion: toAndFro(by => ({
 			...trunk([by(-2, 2), 100], 10, by(10, 17), by(22, 30)),

@@ -90,7 +90,7 @@ export const RUNNING_LATE = {
 	waitInLine: {
 		...TODAY,
 		phrase: 'waiting in a queue, shoulders down',
-		waist: 56,
+		waist: 86,
 		motion: SLUMPED,
 		props: ({ person, phase }) =>
 			QUEUE.flatMap(({ x, scale, motion }, which) => {
@@ -105,7 +105,7 @@ export const RUNNING_LATE = {
 		setting: 'indoors',
 		room: 'bedroom',
 		yaw: 0,
-		waist: 66,
+		waist: 80,
 		motion: phase => ({
 			...STANDING,
 			chest: [0, 1 - 3 * favour(phase - 0.04), 0],

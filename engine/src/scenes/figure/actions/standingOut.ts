@@ -4,7 +4,7 @@ import { keyed, layered, leg, pinned, planted } from '../pose';
 import { PARK_BENCH } from '../props/furniture';
 import { drinkOf } from '../props/packs';
 import { hubcaps, TOWN_CAR } from '../props/vehicles';
-import { place, type Shape } from '../shapes';
+import { faint, place, type Shape } from '../shapes';
 import { ALWAYS, IN_POCKET, SEATED, STANDING } from './poses';
 
 function parked(part: Shape[]): Shape[] {
@@ -37,7 +37,7 @@ export const STANDING_OUT = {
 				rightLeg: leg([-14, 34 + 2 * wave(phase, 2), 62], 8 * wave(phase, 2, 0.1) - 10, { knee: [0, 1, 0.4] }),
 			}),
 		),
-		props: ({ person, left }) => [...PARK_BENCH, ...place(drinkOf(person, []), [left[0] + 1, left[1] - 7])],
+		props: ({ person, left }) => [...faint(...PARK_BENCH), ...place(drinkOf(person, []), [left[0] + 1, left[1] - 7])],
 	},
 	besideCar: {
 		phrase: 'leaning on the car, looking down the road',
@@ -46,7 +46,7 @@ export const STANDING_OUT = {
 		yaw: 62,
 		wind: 0.4,
 		calm: ALWAYS,
-		waist: 56,
+		waist: 72,
 		motion: keyed(
 			{
 				...STANDING,
@@ -60,7 +60,7 @@ export const STANDING_OUT = {
 			[0, { chest: [0, 0, 0], head: [0, 0, 14] }],
 			[0.5, { chest: [-5, 0, 0], head: [-12, 0, 30] }],
 		),
-		props: () => parked(TOWN_CAR.body),
+		props: () => faint(...parked(TOWN_CAR.body)),
 		cutOut: () => parked([...TOWN_CAR.trim, ...hubcaps(0)]),
 	},
 } satisfies Record<string, Action>;

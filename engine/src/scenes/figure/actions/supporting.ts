@@ -41,6 +41,5 @@ export const ONE_FOOT_BACK = { leftLeg: footDown(46), rightLeg: footDown(14, -34
 
 /** Barefoot, even if the shoes are the product. */
 export function unshod(person: Person): Person {
-	const { out, article } = person;
-	return { ...person, out: { ...out, shoes: 'bare' }, article: article === 'shoes' ? undefined : article };
+	return { ...person, out: { ...person.out, shoes: 'bare' } };
 }

@@ -4,7 +4,8 @@ import { screenLight } from '../light';
 import { planted, toAndFro } from '../pose';
 import { diningTable, TABLE_TOP } from '../props/dining';
 import { drawers, legsUnder } from '../props/joinery';
-import { books, burstingCupboard, foldedStack, heldShirt, storageBox, WICKER_BASKET } from '../props/storage';
+import { foldedStack } from '../props/garments';
+import { books, burstingCupboard, heldShirt, storageBox, WICKER_BASKET } from '../props/storage';
 import { PHONE, pottedPlant } from '../props/things';
 import { blob, confined, line, place, slab, type Spot } from '../shapes';
 import { AT_HOME, STUCK_AT_HOME } from './homeBodies';
@@ -54,7 +55,7 @@ export const TIDYING = {
 		...AT_HOME,
 		phrase: 'laying the phone in a drawer and shutting it',
 		seconds: 4,
-		waist: 60,
+		waist: 82,
 		rest: [82, CHEST_TOP],
 		motion(phase) {
 			const [x, y] = phoneAt(phase);
@@ -117,7 +118,7 @@ export const TIDYING = {
 	foldLaundry: {
 		...AT_HOME,
 		phrase: 'folding laundry onto neat stacks',
-		waist: 62,
+		waist: 72,
 		motion: toAndFro(by => ({
 			...AT_EASE,
 			hips: [3, 0, 0],

@@ -2,7 +2,7 @@ import type { Action } from '../action';
 import { wave } from '../curves';
 import { arm, flung, keyed, opened, pinned, planted, type Pose, toAndFro } from '../pose';
 import { sittingPet } from '../props/animals';
-import { alarmClock, bed, cushion, duvet, nightstand, NIGHTSTAND_TOP, ringing } from '../props/beds';
+import { alarmClock, bed, duvet, nightstand, NIGHTSTAND_TOP, pillow, ringing } from '../props/beds';
 import { child, CHILD_SCALE } from '../props/companions';
 import { clothesRail, table } from '../props/furniture';
 import { EASY_CHAIR } from '../props/sofas';
@@ -84,12 +84,7 @@ const WATCH_UP = { ...FIST, roll: 70, flex: 8 };
 const WAYS_TO_LIE_AWAKE: Fitting[] = [
 	{
 		motion: scrolling({ ...IN_BED, chest: [-24, 0, 0], head: [4, 0, 0] }, 4, 33),
-		props: moment => [
-			...bed(-54, 94),
-			...DUVET,
-			...place(cushion(22, 38), [-37, 61], { angle: 34 }),
-			...phoneIn(moment, -4),
-		],
+		props: moment => [...bed(-54, 94), ...DUVET, ...pillow(22, 38, [-37, 61], 34), ...phoneIn(moment, -4)],
 	},
 	// On the front, with both heels in the air.
 	{
@@ -121,7 +116,7 @@ const WAYS_TO_LIE_AWAKE: Fitting[] = [
 				],
 				72,
 			),
-			...place(cushion(11, 34), [-33, 63], { angle: 20 }),
+			...pillow(11, 34, [-33, 63], 20),
 			...phoneIn(moment, -24),
 		],
 	},
@@ -170,7 +165,7 @@ export const TODAY_AT_HOME = {
 		room: 'bedroom',
 		dressed: inPyjamas,
 		calm: undefined,
-		waist: 30,
+		waist: 44,
 		motion: keyed(
 			{ ...IN_BED, hips: [-14, 0, 0], leftArm: pinned([16, 62, 22]) },
 			[0, { chest: [20, 0, 0], head: [34, 0, 0], rightArm: atEyes(3) }],
@@ -180,7 +175,7 @@ export const TODAY_AT_HOME = {
 		props: ({ phase }) => [
 			...bed(-44, 94),
 			...DUVET,
-			...place(cushion(15, 42), [-33, 69], { angle: 12 }),
+			...pillow(15, 42, [-33, 69], 12),
 			...nightstand(-88, -54),
 			...place(alarmClock(5), [-72, NIGHTSTAND_TOP + 0.4], { angle: 5 * wave(phase, 16) }),
 		],
@@ -193,7 +188,7 @@ export const TODAY_AT_HOME = {
 			setting: 'indoors',
 			room: 'bedroom',
 			dressed: inPyjamas,
-			waist: 36,
+			waist: 44,
 		},
 		WAYS_TO_LIE_AWAKE,
 	),
@@ -201,7 +196,7 @@ export const TODAY_AT_HOME = {
 		...TODAY,
 		phrase: 'sitting with the phone while the pet waits',
 		setting: 'indoors',
-		waist: 30,
+		waist: 40,
 		motion: scrolling(
 			{
 				...SEATED,
@@ -233,7 +228,7 @@ export const TODAY_AT_HOME = {
 	childWaits: {
 		...TODAY,
 		phrase: 'looking at the phone while a small child waits',
-		waist: 56,
+		waist: 74,
 		motion: ON_THE_PHONE,
 		props: moment => [
 			...phoneIn(moment, -35),
@@ -287,7 +282,7 @@ export const TODAY_AT_HOME = {
 		...TODAY,
 		phrase: 'slumped beside a full laundry basket, putting the chores off',
 		setting: 'indoors',
-		waist: 30,
+		waist: 42,
 		motion: SIGHING,
 		props: () => [...table(-20, 20, 46), slab(-16, 16, 16, 18), ...place(LAUNDRY, [90, 0], { scale: 0.9 })],
 	},

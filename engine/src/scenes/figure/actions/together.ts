@@ -63,7 +63,7 @@ export const TOGETHER = {
 		seconds: 2.4,
 		yaw: 90,
 		calm: ALWAYS,
-		waist: 22,
+		waist: 38,
 		motion: layered(
 			keyed(
 				{ ...KNEELING, leftArm: ON_KNEE, hips: [16, 0, 0] },
@@ -93,6 +93,7 @@ export const TOGETHER = {
 		seconds: 2.4,
 		yaw: 90,
 		calm: ALWAYS,
+		onFeet: true,
 		waist: 10,
 		motion: phase => ({
 			root: [0, 11, 0],
@@ -124,7 +125,7 @@ export const TOGETHER = {
 		...IN_PROFILE,
 		phrase: 'nose to nose with the pet, which is up in both arms',
 		jaw: 5,
-		waist: 74,
+		waist: 84,
 		motion: keyed(
 			{ ...AT_EASE, leftArm: wristAt(31, 100, HUGGING), rightArm: wristAt(33, 103, HUGGING) },
 			[0, { hips: [4, 0, 0], head: [32, 0, 0], chest: [36, 0, 0] }],

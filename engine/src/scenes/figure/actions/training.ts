@@ -23,52 +23,54 @@ import {
 } from './poses';
 
 // One glove is by the chin and the other well ahead, so that there is always light between them.
-const GUARD = arm([-5, -8, 20], { ...FIST, elbow: [0.2, -1, 0] });
-const LEADING = arm([-5, -7, 42], { ...FIST, elbow: [0.2, -1, 0] });
-/** The front glove drops to the ribs while the other passes over it. */
-const DROPPED = arm([-5, -27, 27], { ...FIST, elbow: [0.2, -1, -0.4] });
-const PUNCH = arm([-9, 5, 51], { ...FIST, roll: 80, elbow: [0.6, -1, 0] });
+const GUARD = arm([-5, -4, 21], { ...FIST, elbow: [0.2, -1, 0] });
+const LEADING = arm([-5, -1, 40], { ...FIST, elbow: [0.2, -1, 0] });
+/** The front glove comes back to the ribs while the other passes over it. */
+const DROPPED = arm([-5, -26, 22], { ...FIST, elbow: [0.2, -1, -0.4] });
+const PUNCH = arm([-9, 8, 51], { ...FIST, roll: 80, elbow: [0.6, -1, 0] });
 const STANCE: Pose = {
-	root: [0, 87, 0],
-	hips: [6, 0, -24],
-	chest: [12, 0, -26],
-	head: [10, 0, 0],
+	root: [0, 84, 0],
+	hips: [9, 0, -24],
+	chest: [15, 0, -26],
+	head: [12, 0, 0],
 	leftArm: LEADING,
 	rightArm: GUARD,
-	leftLeg: planted(9, 27, 0, { toeOut: -8 }),
-	rightLeg: planted(13, -32, -24, { toeOut: 18 }),
+	leftLeg: planted(9, 33, 0, { toeOut: -8 }),
+	rightLeg: planted(13, -42, -28, { toeOut: 18 }),
 };
+const JAB: Partial<Pose> = { root: [0, 84, 6], chest: [18, 0, -44], leftArm: PUNCH };
+const CROSS: Partial<Pose> = {
+	root: [0, 82, 10],
+	hips: [16, 0, 12],
+	chest: [24, 0, 36],
+	leftArm: DROPPED,
+	rightArm: PUNCH,
+	rightLeg: planted(13, -42, -54, { toeOut: 18 }),
+};
+/** Each punch is held at full stretch for a few frames, or it would never be seen. */
 export const ONE_TWO = layered(
 	keyed(
 		STANCE,
 		[0, {}],
-		[0.08, { root: [0, 86, -2] }],
-		[0.18, { root: [0, 87, 5], chest: [14, 0, -44], leftArm: PUNCH }],
-		[0.3, { root: [0, 86, 2], leftArm: DROPPED }],
-		[
-			0.42,
-			{
-				root: [0, 86, 10],
-				hips: [10, 0, 12],
-				chest: [19, 0, 36],
-				leftArm: DROPPED,
-				rightArm: PUNCH,
-				rightLeg: planted(13, -32, -48, { toeOut: 18 }),
-			},
-		],
-		[0.56, { leftArm: DROPPED }],
-		[0.68, { root: [0, 84, -1] }],
-		[0.82, { root: [0, 80, -3], chest: [22, 0, -26], head: [16, 0, 0] }],
+		[0.06, { root: [0, 83, -2] }],
+		[0.16, JAB],
+		[0.23, JAB],
+		[0.33, { root: [0, 83, 7], leftArm: DROPPED }],
+		[0.45, CROSS],
+		[0.6, CROSS],
+		[0.72, { leftArm: DROPPED }],
+		[0.82, { root: [0, 81, -1] }],
+		[0.91, { root: [0, 78, -3], chest: [22, 0, -26], head: [16, 0, 0] }],
 	),
 	(phase, { root }) => ({ root: add(root, [0, wave(phase, 3), 0]) }),
 );
 const bagSwing = track([0, -1], [0.18, 0], [0.27, 2.4], [0.41, 0.6], [0.55, 6], [0.82, -1.6]);
 
-const BAG_HOOK: Spot = [101, 204];
+const BAG_HOOK: Spot = [109, 204];
 const BAG_STAND = [
-	line(2, [146, 2], ...bend([146, 176], [146, 206], [118, 206]), [98, 206]),
-	line(2, [96, 2], [152, 2]),
-	line(1.2, [146, 34], [122, 2]),
+	line(2, [154, 2], ...bend([154, 176], [154, 206], [126, 206]), [106, 206]),
+	line(2, [104, 2], [160, 2]),
+	line(1.2, [154, 34], [130, 2]),
 ];
 const PUNCH_BAG = [
 	line(0.7, [0, 0], [0, -14]),
@@ -161,7 +163,7 @@ export const TRAINING = {
 		phrase: 'curling dumbbells',
 		seconds: 2.4,
 		yaw: 12,
-		waist: 72,
+		waist: 80,
 		motion: phase => ({
 			...BRACED,
 			root: [wave(phase), 93.5, 0],
@@ -190,8 +192,8 @@ export const TRAINING = {
 		waist: 82,
 		motion: phase => ({
 			...STANCE,
-			root: [0, 88 + 1.4 * wave(phase, 3), 3 * wave(phase)],
-			chest: [10 + 4 * wave(phase, 1, 0.1), 0, -26],
+			root: [0, 85 + 1.4 * wave(phase, 3), 3 * wave(phase)],
+			chest: [13 + 4 * wave(phase, 1, 0.1), 0, -26],
 			leftArm: { ...LEADING, at: add(LEADING.at, [0, 2 + 3 * wave(phase, 2), 1]) },
 			rightArm: { ...GUARD, at: add(GUARD.at, [0, 2, 4]) },
 		}),

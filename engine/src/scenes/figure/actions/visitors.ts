@@ -4,7 +4,7 @@ import type { Motion } from '../pose';
 import { guest } from '../props/companions';
 import { TUMBLER } from '../props/dining';
 import { drinkOf } from '../props/packs';
-import { place, type Shape } from '../shapes';
+import { faint, place, type Shape } from '../shapes';
 import { AT_HOME } from './homeBodies';
 
 export const TOGETHER = { ...AT_HOME, company: true, jaw: 7 } as const;
@@ -15,7 +15,7 @@ interface Visitor {
 	/** They face left. */
 	mirrored?: boolean;
 	yaw?: number;
-	/** A tablecloth hides their legs. */
+	/** They sit beyond the table, in half-tone, and its cloth hides their legs. */
 	waistUp?: boolean;
 	holds?(actor: Actor): Shape[];
 }
@@ -26,9 +26,8 @@ export function visitors({ person, phase }: Moment, ...everyone: Visitor[]): Sha
 		const actor = guest(person, nth, { seconds: 3.2, yaw, jaw: 7, wind: 0.1, motion }, phase - 0.06 - nth * 0.21);
 		const { legs, shoes, bottom } = actor.parts;
 		const hidden = new Set(waistUp ? [...legs, ...shoes, ...bottom] : []);
-		return place([...actor.shapes.filter(shape => !hidden.has(shape)), ...(holds?.(actor) ?? [])], [x, 0], {
-			mirrored,
-		});
+		const seen = actor.shapes.filter(shape => !hidden.has(shape));
+		return place([...(waistUp ? faint(...seen) : seen), ...(holds?.(actor) ?? [])], [x, 0], { mirrored });
 	});
 }
 

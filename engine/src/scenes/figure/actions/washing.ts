@@ -6,7 +6,7 @@ import { soapBubbles, suds } from '../props/cues';
 import { COUNTER_TOP, kitchenUnits } from '../props/dining';
 import { oval } from '../props/joinery';
 import { heldShirt, WICKER_BASKET } from '../props/storage';
-import { arc, blob, line, place, polygon, slab, type Spot } from '../shapes';
+import { arc, blob, faint, line, place, polygon, slab, type Spot } from '../shapes';
 import { AT_HOME } from './homeBodies';
 import { POSED } from './poses';
 import { aimed, DOWN, handAt, trunk } from './sideOn';
@@ -43,7 +43,7 @@ export const WASHING = {
 		calm: undefined,
 		phrase: 'washing a plate at a sink full of suds',
 		room: 'kitchen',
-		waist: 74,
+		waist: 86,
 		motion: layered(
 			toAndFro(by => ({
 				...trunk([-2, 100], 5, by(6, 10), by(20, 10)),
@@ -71,6 +71,7 @@ export const WASHING = {
 	loadWasher: {
 		...AT_HOME,
 		phrase: 'kneeling to load the washing machine',
+		onFeet: true,
 		waist: 0,
 		motion: toAndFro(by => ({
 			...trunk([-10, 48], by(6, 14), by(12, 26), by(10, 20)),
@@ -96,7 +97,7 @@ export const WASHING = {
 		calm: undefined,
 		setting: 'outdoors',
 		phrase: 'washing the car with a sponge and a bucket of suds',
-		waist: 36,
+		waist: 76,
 		rest: [104, CAR_ROOF * PARKED.scale],
 		motion: toAndFro((by, phase) => ({
 			...trunk([by(0, 5), 100], 12, by(16, 24), by(14, 20), 20),
@@ -106,7 +107,7 @@ export const WASHING = {
 			rightLeg: planted(6, 10),
 		})),
 		props: ({ left, right }) => [
-			...place([...CAR_FRONT.body, ...CAR_FRONT.cabin], CAR_AT, PARKED),
+			...place(faint(...CAR_FRONT.body, ...CAR_FRONT.cabin), CAR_AT, PARKED),
 			...place(BUCKET, left, { scale: 0.9 }),
 			slab(right[0] - 6, right[1] - 5, right[0] + 12, right[1] + 3, 3.4),
 		],

@@ -8,7 +8,15 @@ import { guest } from '../props/companions';
 import { HAMPER } from '../props/outdoors';
 import { asArticle, place, type Shape, slab } from '../shapes';
 import { DANCE } from './highSpirits';
-import { BACK_HAND_IN_POCKET, FREE_HAND, FRONT_HAND_ON_HIP, ON_THE_BACK_TOE, POINTED_TOE, POSED } from './poses';
+import {
+	BACK_ARM_LOOSE,
+	BACK_HAND_IN_POCKET,
+	FREE_HAND,
+	FRONT_HAND_ON_HIP,
+	ON_THE_BACK_TOE,
+	POINTED_TOE,
+	POSED,
+} from './poses';
 import { aimed, BACK, DOWN, footAt, handAt, trunk } from './sideOn';
 
 const TOGETHER = { ...POSED, company: true, jaw: 7 } as const;
@@ -43,10 +51,11 @@ const KNEELING_FRIEND = toAndFro(by => ({
 const picnicFriend = friends({ motion: KNEELING_FRIEND, x: 133, mirrored: true });
 
 const DELIGHTED = toAndFro(by => ({
-	...trunk([by(0, 4), 100], 6, by(-4, -10), by(-4, -16), 40),
-	leftArm: flung(by(-40, -54), by(-130, -150), by(-130, -160), 1),
-	rightArm: flung(by(52, 64), by(104, 124), by(110, 136), 1),
-	...ON_THE_BACK_TOE,
+	...trunk([by(0, 4), 100], 8, by(0, -8), by(-4, -18), 30),
+	leftArm: BACK_ARM_LOOSE,
+	rightArm: flung(by(24, 32), by(92, 108), by(100, 120), 1),
+	leftLeg: planted(5, -36, by(-36, -54)),
+	rightLeg: planted(5, 18),
 }));
 
 const PACE = 0.8;
@@ -107,9 +116,9 @@ export const WITH_FRIENDS = {
 		phrase: 'waving to a friend, who turns in delight',
 		calm: undefined,
 		motion: toAndFro((by, phase) => ({
-			...trunk([by(0, 4), 100], 6, by(-3, -7), by(-6, -14), 40),
+			...trunk([by(0, 4), 100], 9, by(3, -2), by(-2, -9), 40),
 			leftArm: FREE_HAND,
-			rightArm: flung(118, 170 + 12 * wave(phase, 3), 174 + 26 * wave(phase, 3, 0.1), -1, {
+			rightArm: flung(62, 158 + 12 * wave(phase, 3), 164 + 22 * wave(phase, 3, 0.1), -1, {
 				spread: 1,
 				curl: 0.05,
 				palm: [-1, 0, 0.2],
@@ -117,7 +126,7 @@ export const WITH_FRIENDS = {
 			leftLeg: planted(5, -30, by(-30, -48)),
 			rightLeg: planted(5, 16),
 		})),
-		props: friends({ motion: DELIGHTED, x: 110, mirrored: true, scale: 0.96 }),
+		props: friends({ motion: DELIGHTED, x: 118, mirrored: true, scale: 0.96 }),
 	},
 	walkWithFriends: {
 		...TOGETHER,
@@ -127,7 +136,7 @@ export const WITH_FRIENDS = {
 			leftArm: FREE_HAND,
 		})),
 		phrase: 'walking and laughing with two friends',
-		waist: 60,
+		waist: 86,
 		stride: walking(PACE).stride,
 		props: friends(
 			{ ...strolling(0.95, phase => ({ head: [-16 + 4 * wave(phase, 2), 0, 0] })), x: -66, late: 0.3 },

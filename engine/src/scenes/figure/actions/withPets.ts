@@ -184,7 +184,7 @@ export const WITH_PETS = {
 		seconds: 3.2,
 		yaw: -40,
 		calm: ALWAYS,
-		waist: 36,
+		waist: 40,
 		suited: ({ pet }) => curledUpWith(pet),
 	},
 } satisfies Record<string, Action>;

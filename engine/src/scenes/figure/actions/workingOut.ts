@@ -44,7 +44,7 @@ function coach({ person, phase }: Moment): Shape[] {
 	};
 	const { shapes, left, right } = perform(trainer, TRACKSUIT, { seconds: 1.6, yaw: 90, motion: HOLDING_PADS }, phase);
 	const pads = [...place([PAD], left, { angle: 8 * recoil(phase) }), ...place([PAD], right, { angle: -14 })];
-	return place([...shapes, ...pads], [137, 0], { mirrored: true });
+	return place([...shapes, ...pads], [145, 0], { mirrored: true });
 }
 
 /** Round the neck, with one end down the chest. */

@@ -101,18 +101,28 @@ function sweptFringe(head: Frame, height: number): Solid {
 	);
 }
 
-/** Combed up and back, tallest at the brow. */
-function tufts(head: Frame, height: number): Solid[] {
-	const combed = STRANDS.slice(0, 14).map(({ a, b, c }, i) => {
-		const [around, up] = [(a - 0.5) * 70, 32 + i * 6.5];
-		const lift = height * (1.15 - i / 17) * (0.75 + b * 0.35) + 0.7;
-		const path = steps(0, 1, 4);
+/** A quiff that juts over the brow, tufts that break the crown, and a step at the nape: without them it is an egg. */
+function cropped(head: Frame, height: number): Solid[] {
+	const path = steps(0, 1, 4);
+	const tufts = STRANDS.slice(0, 10).map(({ a, b }, i) => {
+		const [around, up] = [(a - 0.5) * 60, 40 + i * 10];
+		const lift = height * (1.25 - i / 10) * (0.8 + b * 0.3) + 1.9;
 		return tube(
-			path.map(t => scalp(head, around, up + t * t * (20 + c * 10), lift * sin(t * 90) * 1.25 - 0.2 + t * 0.7)),
-			path.map(t => 1.7 - 1.55 * t * t),
+			path.map(t => scalp(head, around, up + 14 - 22 * t * t, lift * sin(t * 90) - 0.4)),
+			path.map(t => 2.3 - 2.1 * t * t),
 		);
 	});
-	return [sweptFringe(head, height * 0.8), ...combed];
+	const quiff = tube(
+		[
+			at(head, 0, 12, 1),
+			at(head, 0, 11.2 + height * 0.4, 6.6),
+			at(head, 0, 10.6 + height * 0.7, 9.4 + height * 0.3),
+			at(head, 0, 12.6 + height * 1.2, 10.8 + height * 0.4),
+		],
+		[3, 3.2, 1.9, 0.3],
+	);
+	const nape = tube([at(head, 0, 3, -7.6), at(head, 0, -2, -7.4), at(head, 0, -4.6, -8.4)], [3.6, 2.4, 0.4]);
+	return [cap(head, 1.4), quiff, nape, ...tufts];
 }
 
 // prettier-ignore
@@ -125,8 +135,8 @@ const HOOD = refine([
 const TURBAN = refine([[-4, 5, -2, -8], [1, 8.4, 2, -11.4], [6.4, 9, 9.6, -13.4], [11, 8.6, 9, -14.4], [16, 7.4, 5, -15.6], [20.4, 5, -1, -14.6], [22.6, 1, -7, -10.4]], 3);
 
 const STYLES: Record<Hair, (figure: Figure) => Solid[]> = {
-	crop: ({ head }) => [cap(head, 1.3), ...tufts(head, 0.9)],
-	short: ({ head }) => [cap(head, 1.5), ...tufts(head, 2.6)],
+	crop: ({ head }) => cropped(head, 1),
+	short: ({ head }) => cropped(head, 2.6),
 	curls({ head, person, headSpeed }) {
 		const volume = person.gender === 'woman' ? 6 : 2.2;
 		// Coils are set along the two outlines that a camera can see, so that none is wasted inside the mass.

@@ -1,5 +1,5 @@
 import { wave } from '../curves';
-import { arc, bend, blob, line, place, polygon, type Shape, slab, type Spot } from '../shapes';
+import { arc, bend, blob, faint, line, place, polygon, type Shape, slab, type Spot } from '../shapes';
 import { steps } from '../space';
 import { drawers, legsUnder, oval, pierced } from './joinery';
 
@@ -20,27 +20,28 @@ export function cushion(wide: number, tall: number): Shape[] {
 	];
 }
 
+export function pillow(wide: number, tall: number, at: Spot, angle: number): Shape[] {
+	return faint(...place(cushion(wide, tall), at, { angle }));
+}
+
 function bedstead(left: number, right: number): Shape[] {
 	return [
-		slab(left, 27, right, MATTRESS_TOP, 5),
-		slab(left - 1, 18, right + 1, 30, 1.5),
-		...legsUnder(left, right, 19, 2.6),
+		...faint(slab(left, 28, right, MATTRESS_TOP, 5)),
+		slab(left - 1, 25, right + 1, 29.5, 1.5),
+		...legsUnder(left, right, 26, 2.2),
 	];
 }
 
 /** From the side, with its head on the left. */
 export function bed(left: number, right: number): Shape[] {
-	return [
-		...bedstead(left, right),
-		line(2.8, [left - 1, 22], ...bend([left - 1, 50], [left - 1, 82], [left - 7, 100])),
-	];
+	return [...bedstead(left, right), line(2, [left - 1, 27], ...bend([left - 1, 50], [left - 1, 76], [left - 6, 92]))];
 }
 
 /** A duvet along `ridge`, which falls over the foot of the bed and hangs down its side in soft folds. */
 export function duvet(ridge: Spot[], foot: number): Shape[] {
 	const head = ridge[0]?.[0] ?? 0;
-	const hem = steps(foot + 4, head + 8, 7).map((x, i): Spot => [x, 13 + (i % 2) * 5 + i * 0.8]);
-	return [blob([head, 40], ...ridge, [foot + 4, 54], ...hem)];
+	const hem = steps(foot + 4, head + 8, 7).map((x, i): Spot => [x, 30 + (i % 2) * 3]);
+	return faint(blob([head, 40], ...ridge, [foot + 4, 54], ...hem));
 }
 
 export function nightstand(left: number, right: number): Shape[] {

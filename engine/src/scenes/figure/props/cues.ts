@@ -35,6 +35,14 @@ export function musicNotes([x, y]: Spot, phase: number): Shape[] {
 	);
 }
 
+const ZED = [line(0.8, [-4, 4.4], [4, 4.4], [-4, -4.4], [4, -4.4])];
+
+export function snores([x, y]: Spot, phase: number): Shape[] {
+	return drifting(3, phase, (age, size) =>
+		place(ZED, [x + 30 * age, y + 40 * age], { scale: size * (0.6 + age), angle: 10 }),
+	);
+}
+
 export function soapBubbles([x, y]: Spot, phase: number): Shape[] {
 	return drifting(5, phase, (age, size, nth) => [
 		line(

@@ -109,7 +109,7 @@ export function bestOutfit({ gender }: Person): Garment {
 }
 
 /** Folded clothes, with their base at the origin. */
-export function foldedStack(layers: number, half = 14): Shape[] {
+export function foldedStack(layers: number, half = 11): Shape[] {
 	return steps(0, layers - 1, layers - 1).map(i => {
 		const shift = 1.4 * sin(i * 130);
 		return slab(shift - half + i * 0.7, i * 4.6, shift + half - i * 0.7, i * 4.6 + 4.2, 2);

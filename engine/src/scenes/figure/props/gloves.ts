@@ -12,4 +12,4 @@ const OUTLINE = [
 	]),
 ];
 
-export const GLOVE = place(OUTLINE, [0, 0.6], { scale: 0.9 });
+export const GLOVE = place(OUTLINE, [0, 2.4], { scale: 1.16 });

@@ -1,5 +1,5 @@
 // Hands drawn flat to fit a pack. The origin is the middle of its base, and the arm comes from the left.
-import { clamp, lerp } from '../../../geometry';
+import { clamp } from '../../../geometry';
 import { sample } from '../curves';
 import { arc, type Bead, beads, line, place, type Shape, type Spot } from '../shapes';
 import { cos, sin, steps } from '../space';
@@ -14,6 +14,8 @@ interface Hold {
 	fingers: Shape[];
 	/** It lies over the pack's edge. */
 	thumb: Shape[];
+	/** Where it takes both hands. */
+	otherWrist?: Spot;
 }
 
 /** In degrees above level, how a forearm rises to a pack that is held up. */
@@ -69,25 +71,22 @@ function inFist(width: number, y: number, rise: number): Hold {
 	};
 }
 
-/** An open hand, seen from the thumb's side. The fingers lie together, and part only at their tips. */
-function onPalm({ width, stands }: Held, rise: number): Hold {
+/** One hand closes on the near side, and the other cups the base, with its fingers curled up round the far corner. */
+function inBothHands({ width, height, stands }: Held): Hold {
+	const side = inFist(Math.min(width, 6), 0, 30);
+	const onSide: Spot = [Math.min(width, 6) / 2 - width / 2, Math.max(height * 0.5, 7)];
 	// A base curves up at its sides, so it sinks into the hand.
-	const top = stands ? 0.6 + Math.min(1.1, width * 0.06) : 2.2;
-	const heel = -10 - Math.min(width, 24) * 0.14;
-	const drop = lerp(2.5, 5.8, rise / STEEP);
-	const onHand = (...shapes: Shape[]) => place(shapes, [heel, top]);
+	const corner: Spot = [width / 2 - (stands ? 0.6 : width * 0.2), stands ? 0.8 : 2.2];
+	const cup = [
+		flesh([-15, -4.6, WRIST], [-12, -3, 2.1], [-8, -1.6, 2.2], [-3.4, -0.8, 1.6]),
+		flesh([-4, -1, 1.3], [0.2, -0.6, 1.05], [1.3, 2.4, 0.9], [0.7, 5.6, 0.7]),
+	];
 	return {
-		wrist: [heel, top - drop],
-		heel: onHand(
-			flesh([0, -drop, WRIST], [2.2, -1.2 - drop * 0.38, 2.15], [5.6, -2.4, 2.55], [10.6, -2, 1.9]),
-			flesh([0.6, 0.7 - drop, 1.7], [2.9, -0.4 - drop * 0.26, 1.85], [5.4, 0.2, 1.3], [7.6, 1.3, 1], [9.9, 2, 0.68]),
-		),
-		fingers: onHand(
-			flesh([10, -2.3, 1.55], [14.6, -2.1, 1.15], [17.8, -1.6, 0.92], [20.2, -0.9, 0.64]),
-			flesh([10, -1.5, 1.4], [15, -1.2, 1.1], [18.6, -0.5, 0.9], [21.6, 0.7, 0.6]),
-			flesh([10, -1, 1.2], [14.4, -0.6, 1], [17, 0.1, 0.84], [19.2, 1.2, 0.58]),
-		),
-		thumb: [],
+		wrist: [corner[0] - 15, corner[1] - 4.6],
+		otherWrist: [onSide[0] + side.wrist[0], onSide[1] + side.wrist[1]],
+		heel: place(side.heel, onSide),
+		fingers: place(cup, corner),
+		thumb: place(side.thumb, onSide),
 	};
 }
 
@@ -116,9 +115,8 @@ export function holdOn(pack: Held, grip: Grip, rise = STEEP): Hold {
 	switch (grip) {
 		case 'fist':
 			return inFist(pack.width, gripHeight(pack, grip), rise);
-		case 'palm':
-		case 'lowPalm':
-			return onPalm(pack, rise);
+		case 'hands':
+			return inBothHands(pack);
 		case 'hanger':
 			return onHanger(pack);
 		case 'none':

@@ -1,63 +1,60 @@
-import { beads, bend, line, place, polygon, type Shape, slab } from '../shapes';
+import { bend, faint, line, place, polygon, type Shape, slab } from '../shapes';
+import { steps } from '../space';
 import { cushion } from './beds';
-import { legsUnder, taperedLeg, turned } from './joinery';
+import { legsUnder, turned } from './joinery';
 
 export const SIDE_TABLE_TOP = 54;
 /** Higher than a sitter's underside, so that they sink in. */
 const SEAT = 45;
 
-/** From the front: two seats between rolled arms. It has no back, against which a sitter would be lost. */
+const RAIL = 24;
+
+/** The slim, dark frame on which upholstery rests. */
+function frame(left: number, right: number): Shape[] {
+	return [slab(left, RAIL, right, RAIL + 4, 1.6), ...legsUnder(left + 2, right - 2, RAIL + 1, 2)];
+}
+
+/** From the front, with a low back of loose cushions between two arms. */
 export function couch(left: number, right: number): Shape[] {
-	const middle = (left + right) / 2;
-	const rolledArm = (x: number, out: number) => [
-		line(6.5, [x, 18], [x + out, 54]),
-		line(8, [x + out * 1.4, 55]),
-		taperedLeg(x - out * 2, 14, out * 2, 2.6),
-	];
-	return [
-		slab(left + 6, 11, right - 6, 36, 1.5),
-		slab(left + 10, 26, middle + 1, SEAT, 4.5),
-		slab(middle - 1, 26, right - 10, SEAT, 4.5),
-		...rolledArm(left + 9, -1.2),
-		...rolledArm(right - 9, 1.2),
-	];
+	const count = Math.round((right - left) / 68);
+	const wide = (right - left - 26) / count;
+	const cushions = steps(left + 13, right - 13 - wide, count - 1).flatMap(x => [
+		slab(x + 0.5, RAIL + 3, x + wide - 0.5, SEAT, 4),
+		slab(x + 0.5, SEAT + 1, x + wide - 0.5, 76, 7),
+	]);
+	const arms = [left, right - 12].map(x => slab(x, RAIL + 1, x + 12, 60, 5.5));
+	return [...faint(...cushions, ...arms), ...frame(left + 1, right - 1)];
 }
 
 /** For someone who lies along it, with their hips at x = 0. */
-export const COUCH = [...couch(-44, 92), ...place(cushion(17, 36), [-20, 55], { angle: 40 })];
+export const COUCH = couch(-48, 92);
 
 /** A sofa from its end. */
 export const DEEP_SEAT = [
-	slab(-36, 9, 36, 32, 3),
-	slab(-30, 27, 40, SEAT, 6),
-	line(9, [-29, 20], [-36, 72]),
-	...place(cushion(17, 40), [-19, 60], { angle: 17 }),
-	...legsUnder(-36, 36, 10, 2.8),
+	...faint(slab(-28, RAIL + 3, 38, SEAT, 6), ...place(cushion(13, 40), [-23, 62], { angle: 17 })),
+	line(2, [-29, RAIL + 2], [-42, 78]),
+	...frame(-31, 37),
 ];
 
 /** A sofa with one high, scrolled end. */
 export const CHAISE = [
-	slab(-26, 19, 84, 32, 2),
-	slab(-24, 27, 87, SEAT, 6.5),
-	...place(cushion(15, 34), [-19, 57], { angle: 32 }),
-	line(7, ...bend([-18, 26], [-28, 40], [-36, 70])),
-	line(9.5, [-41, 72]),
-	...legsUnder(-26, 84, 20, 3),
+	...faint(slab(-22, RAIL + 3, 87, SEAT, 6.5), ...place(cushion(15, 38), [-24, 58], { angle: 32 })),
+	line(2, ...bend([-21, RAIL + 2], [-32, 40], [-46, 72])),
+	...frame(-23, 86),
 ];
 
-export const FOOTSTOOL = [slab(-20, 20, 20, 36, 6), ...legsUnder(-20, 20, 21, 2.2)];
+export const FOOTSTOOL = [...faint(slab(-20, RAIL + 3, 20, 37, 4.5)), ...frame(-20, 20)];
 
 export const WING_CHAIR = [
-	slab(-32, 17, 44, 32, 3),
-	slab(-28, 27, 48, SEAT, 6),
-	...place(cushion(14, 36), [-19, 60], { angle: 8 }),
-	beads([-28, 24, 7], [-32, 70, 7], [-38, 100, 8], [-42, 108, 6]),
-	...legsUnder(-32, 44, 18, 2.6),
+	...faint(slab(-26, RAIL + 3, 48, SEAT, 6), line(6, [-25, 40], [-28, 70], [-35, 98])),
+	line(2, ...bend([-29, RAIL + 2], [-33, 70], [-42, 100])),
+	...frame(-31, 46),
 ];
 
 /** A padded bowl on a cane foot. */
 export const BOWL_CHAIR = [
-	line(6.5, ...bend([-42, 88], [-40, 30], [6, 31]), ...bend([6, 31], [34, 30], [54, 40]).slice(1)),
+	...faint(line(6, ...bend([-40, 86], [-38, 32], [6, 33]), ...bend([6, 33], [34, 32], [52, 41]).slice(1))),
+	line(1.6, ...bend([-46, 86], [-44, 26], [6, 27]), ...bend([6, 27], [36, 26], [56, 36]).slice(1)),
 	...[-1, 1].map(side => line(1.6, [5 + side * 16, 28], [5 + side * 28, 2])),
 	line(1.6, [-24, 1.6], [34, 1.6]),
 	line(1, [-16, 15], [26, 15]),
@@ -96,7 +93,7 @@ export function coffeeTable(left: number, right: number, top: number): Shape[] {
 
 /** From the side, with a raked back. */
 export const EASY_CHAIR = [
-	slab(-26, 26, 34, 44, 6),
-	line(6, [-23, 34], ...bend([-27, 50], [-33, 76], [-41, 100])),
-	...legsUnder(-30, 34, 27, 2.4),
+	...faint(slab(-24, RAIL + 3, 34, 44, 6), line(5, ...bend([-22, 42], [-28, 70], [-36, 92]))),
+	line(2, ...bend([-26, RAIL + 2], [-32, 68], [-42, 94])),
+	...frame(-28, 33),
 ];

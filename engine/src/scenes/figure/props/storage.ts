@@ -16,12 +16,6 @@ export function storageBox(wide: number, tall: number): Shape[] {
 	];
 }
 
-export function foldedStack(count: number): Shape[] {
-	return steps(0, count - 1, count - 1).map(i =>
-		slab(-11 + 0.6 * sin(i * 130), i * 5, 11 + 0.6 * sin(i * 130), i * 5 + 4.4, 2.1),
-	);
-}
-
 export const WICKER_BASKET = [
 	pierced(
 		turned(0, 0, [17, 0], [22, 30]),

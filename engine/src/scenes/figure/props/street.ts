@@ -1,7 +1,11 @@
-import { arc, beads, bend, line, polygon, type Shape, slab } from '../shapes';
+import { arc, beads, bend, faint, line, polygon, type Shape, slab } from '../shapes';
 
 /** Two broad steps that go down to the right. */
-export const STOOP = [slab(-52, 0, 50, 16.6, 1.4), slab(-52, 17.3, 20, 34, 1.4)];
+export const STOOP = [
+	...faint(slab(-50, 0, 48, 15), slab(-50, 15, 18, 32)),
+	slab(16, 14, 51, 17, 1),
+	slab(-52, 31, 21, 34, 1),
+];
 
 /** A bentwood chair, seen from the side. */
 export const BISTRO_CHAIR = [

@@ -34,10 +34,6 @@ export const headphones = {
 
 export const HOOD_OPENING = bend([11.6, 7.4], [-5, 3], [5, -14]);
 
-export function faceInHood(actor: Actor): Shape[] {
-	return onHead(actor, [polygon(...HOOD_OPENING, [14, -12], [15, 5])]);
-}
-
 const PACK = refine([
 	[8, 9, -12, -22],
 	[12, 14, -8, -29],
