@@ -1,6 +1,7 @@
 import { describe, expect, it } from 'vitest';
 import { composeDraft } from '../../src/script/composer';
 import { namesOf, SHELVES } from '../../src/script/composer/library';
+import { TAG_POINTERS } from '../../src/script/composer/library/links';
 import { nounSlots, phrase } from '../../src/script/composer/wording';
 import { PRODUCT_KINDS } from '../../src/script/types';
 import { groundingFaults } from '../../src/script/validation/claims';
@@ -41,6 +42,19 @@ describe('the library', () => {
 			const told = drafts.map(draft => draft.buyer.identity).sort();
 			expect(told, title).toEqual(shelf.stories.map(story => story.identity.replaceAll('*', '')).sort());
 		}
+	});
+
+	it('can tell a story with each of the lines that shelves share', () => {
+		const [shelf] = SHELVES;
+		const placement = { kind: shelf.kind, shelf, form: { ...shelf.forms[0], closerLook: undefined }, notices: [] };
+		TAG_POINTERS.forEach((_, seed) => {
+			const { buyer } = composeDraft(
+				subjectOf({ name: 'Lumo', reference: 'Made in small batches', seed }),
+				placement,
+				0,
+			);
+			expect(buyer.identity).toBe(shelf.stories[seed % shelf.stories.length].identity.replaceAll('*', ''));
+		});
 	});
 
 	it('names no material, scent or ingredient among the senses of any form', () => {
@@ -84,6 +98,22 @@ describe('headlines', () => {
 		expect(starred.filter(words => words.split(' ').length > 3)).toEqual([]);
 	});
 
+	it('keeps punches short enough to be set huge', () => {
+		const punches = JSON.stringify(SHELVES)
+			.match(/\*[^*]+\*/g)
+			.filter(starred => !starred.includes('{'))
+			.map(starred => starred.slice(1, -1));
+		const long = punches.filter(punch => punch.length > 12);
+		expect(long.filter(punch => punch.includes(' '))).toEqual([]);
+		expect(long.length / punches.length).toBeLessThan(0.005);
+		expect(punches.filter(punch => punch.split(' ').length > 2).length / punches.length).toBeLessThan(0.05);
+	});
+
+	it('keeps hooks short enough to be set whole', () => {
+		const hooks = runs.flatMap(run => run.drafts.map(draft => draft.lines[0].text));
+		expect(hooks.filter(hook => hook.length > 50)).toEqual([]);
+	});
+
 	it('leads with the rest of the clause, without the word that links it to the last', () => {
 		expect(headlineOf('It is late, and the night is *all yours*.')).toEqual({
 			lead: 'the night is',
@@ -115,8 +145,13 @@ describe('headlines', () => {
 });
 
 describe('variety', () => {
-	function commonestOpening(wordings: string[]) {
-		const openings = wordings.map(wording => wording.match(/[\w']+/)[0]);
+	function commonestOpening(wordings: string[], words = 1) {
+		const openings = wordings.map(wording =>
+			wording
+				.match(/[\w']+/g)
+				.slice(0, words)
+				.join(' '),
+		);
 		return Math.max(...openings.map(word => openings.filter(other => other === word).length));
 	}
 
@@ -126,6 +161,26 @@ describe('variety', () => {
 		expect(commonestOpening(pictures.flat())).toBeLessThanOrEqual(pictures.flat().length / 4);
 		expect(commonestOpening(teases)).toBeLessThanOrEqual(teases.length / 4);
 		expect(pictures.filter(shelf => commonestOpening(shelf) > 2)).toEqual([]);
+	});
+
+	it('opens no more than an eighth of the recalls or the teases on the same two words', () => {
+		const recalls = SHELVES.flatMap(shelf => shelf.stories.map(story => story.recall));
+		const teases = SHELVES.flatMap(shelf => shelf.forms.map(form => form.tease));
+		expect(commonestOpening(recalls, 2)).toBeLessThanOrEqual(recalls.length / 8);
+		expect(commonestOpening(teases, 2)).toBeLessThanOrEqual(teases.length / 8);
+	});
+
+	it('points to the tag in many ways across different products', () => {
+		const names = 'Lumo Arden Brio Calla Dune Eko Faro Gale Halo Iver Juno Kite Marlo Nova Orla Pike'.split(' ');
+		const pointers = names.map((name, position) => {
+			const shelf = SHELVES[position];
+			const placement = { kind: shelf.kind, shelf, form: shelf.forms[0], notices: [] };
+			const { lines } = composeDraft(subjectOf({ name }), placement, 0);
+			const { text } = lines.find(line => line.roles.includes('trigger'));
+			return TAG_POINTERS.find(pointer => text.includes(`, ${pointer}`));
+		});
+		expect(pointers).not.toContain(undefined);
+		expect(new Set(pointers).size).toBeGreaterThanOrEqual(names.length / 2);
 	});
 
 	it('takes the senses of a common form in turn', () => {

@@ -116,6 +116,18 @@ describe('the shot lists', () => {
 		expect(Object.keys(ACTIONS).filter(name => share(name) > 0.04)).toEqual([]);
 	});
 
+	it('seldom merely hold the product up, and never for the hook or the command', () => {
+		const isDisplay = ({ action }) => action === 'showProduct' || action === 'readLabel';
+		expect(breaking(isDisplay).length).toBeLessThan(STORIES.length / 10);
+		expect(breaking(shot => isDisplay(shot) && ['hook', 'command'].includes(shot.line))).toEqual([]);
+	});
+
+	it('show the old life as sitting with a phone in under a tenth of the stories', () => {
+		const isOnPhone = ({ line, action }) =>
+			line === 'moment' && ['sofaScroll', 'sofaText', 'bedScroll'].includes(action);
+		expect(STORIES.filter(story => story.shots.some(isOnPhone)).length).toBeLessThan(STORIES.length / 10);
+	});
+
 	it('show no effect of a beauty or health product', () => {
 		// A compliment is drawn with sparkles beside the face.
 		const isEffect = ({ action }) => action === 'hairFlick' || action === 'compliment';

@@ -123,7 +123,7 @@ export const baby: Shelf = {
 					['floorPlay', 'lounge', 'day'],
 					['rockBaby', 'lounge', 'day'],
 				],
-				turn: ['foldLaundry', 'lounge', 'day'],
+				turn: ['peekaboo', 'lounge', 'day'],
 				reveal: [
 					['liftChild', 'lounge', 'sunset'],
 					['peekaboo', 'lounge', 'sunset'],
@@ -131,7 +131,7 @@ export const baby: Shelf = {
 				urgency: ['tiptoeOut', 'nursery', 'day'],
 				recall: ['washUp', 'kitchen', 'sunset'],
 				answer: ['phoneAway', 'lounge', 'dusk'],
-				command: ['peekaboo', 'lounge', 'sunset'],
+				command: ['liftChild', 'lounge', 'sunset'],
 			},
 		},
 		{
@@ -184,7 +184,7 @@ export const baby: Shelf = {
 				"New baby, and not sure you're *doing great*?",
 				"You've got a baby, and you're *doing great*.",
 			],
-			moment: "You're on your phone, *second-guessing* it all, while your tiny boss waits.",
+			moment: "You're on your phone, *doubting* every choice, while your tiny boss waits.",
 			question: 'Want *some proof*?',
 			introduction: "You paused on *{name}*, tagged below. That's a clue.",
 			picture: "Now it's phone away, baby close, and {inUse}.",

@@ -189,7 +189,7 @@ export const bath: Shelf = {
 			picture: 'Picture yourself clean, warm, and three *chapters* in.',
 			turn: 'How does Monday look now?',
 			reveal: "A lot farther away. You've still got a whole *evening* to yourself.",
-			urgency: 'Sunday is *never* far off.',
+			urgency: 'Sunday is never *far off*.',
 			recall: 'When do you get in?',
 			answer: 'Before *dinner*, not after.',
 			command: 'Keep your *Sunday*.',

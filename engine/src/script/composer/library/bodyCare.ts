@@ -65,11 +65,11 @@ export const bodyCare: Shelf = {
 			reveal: "Slowly, like someone who's just had a night at a *grand hotel*.",
 			urgency: "You're showering *tomorrow* anyway.",
 			recall: 'Where are they hiding?',
-			answer: 'Right after you *towel off*.',
+			answer: 'While the room is *still warm*.',
 			command: 'Be the *unhurried* one.',
 			loopBack: 'Enjoy your *two minutes*.',
 			shots: {
-				hook: ['stretch', 'bathroom', 'morning'],
+				hook: ['freshTowel', 'bathroom', 'morning'],
 				moment: [
 					['checkTime', 'bathroom', 'dawn'],
 					['basinRush', 'bathroom', 'dawn'],
@@ -77,7 +77,7 @@ export const bodyCare: Shelf = {
 				question: ['think', 'hall', 'dawn'],
 				introduction: ['pickUp', 'bathroom', 'morning'],
 				picture: [
-					['freshTowel', 'bedroom', 'morning'],
+					['robeAndTowel', 'bedroom', 'morning'],
 					['openCurtains', 'bedroom', 'morning'],
 				],
 				turn: ['putOnJacket', 'bedroom', 'morning'],
@@ -86,8 +86,8 @@ export const bodyCare: Shelf = {
 					['stride', 'street', 'morning'],
 				],
 				urgency: ['freshTowel', 'bathroom', 'dawn'],
-				recall: ['ponder', 'bathroom', 'dawn'],
-				answer: ['robeAndTowel', 'bathroom', 'morning'],
+				recall: ['think', 'bathroom', 'dawn'],
+				answer: ['atBasin', 'bathroom', 'morning'],
 				command: ['armsWide', 'street', 'sunset'],
 			},
 		},
@@ -106,8 +106,8 @@ export const bodyCare: Shelf = {
 			turn: 'And who else is invited?',
 			reveal: "Nobody. This is your *big night*, and you're in bed by ten.",
 			urgency: 'Laundry day is *coming up*.',
-			recall: 'Which comes first?',
-			answer: 'Sheets, shower, *{noun} last*.',
+			recall: "What's the right order?",
+			answer: 'Sheets, shower, {noun} *last*.',
 			command: 'Be *happily home*.',
 			loopBack: "Now that's a *better night*.",
 			shots: {
@@ -137,7 +137,7 @@ export const bodyCare: Shelf = {
 			identity: 'the one with a *daily ritual*',
 			ritual: 'slowMorning',
 			hooks: [
-				"Admit it. You've never *finished* a {noun}.",
+				'Be honest. Ever really *finished* your {noun}?',
 				"Still no {noun} you've *finished*?",
 				'Get {noun} that actually gets *finished*.',
 			],
@@ -183,7 +183,7 @@ export const bodyCare: Shelf = {
 				'Have you thanked your *legs* yet?',
 				'Tonight, say thanks to your *legs*.',
 			],
-			moment: 'You stand in lines, run for buses, and *forget them*[, every night].',
+			moment: 'You stand in lines, run for buses, and *forget them*[, all day long].',
 			question: "So what's a proper *thank-you*?",
 			introduction: "A handful of *{name}*, tagged below. But there's a right way.",
 			picture: "Now there's lamplight, {noun} in reach, and your *feet up*.",
@@ -204,7 +204,7 @@ export const bodyCare: Shelf = {
 				introduction: ['pickUp', 'bedroom', 'dusk'],
 				picture: [
 					['sofaFeetUp', 'lounge', 'night'],
-					['freshTowel', 'bedroom', 'night'],
+					['lampOn', 'lounge', 'night'],
 				],
 				turn: ['windowSeat', 'lounge', 'night'],
 				reveal: [

@@ -4,7 +4,7 @@ export const books: Shelf = {
 	name: 'books',
 	kind: 'home',
 	nudge: 'Tap the tag and start reading. Why not add it to the list?',
-	push: "Because you have a *list already*, and it's never once been read.",
+	push: "Because you have a *list* already, and it's never once been read.",
 	pushShot: ['read', 'lounge', 'dusk'],
 	stories: [
 		{
@@ -50,7 +50,7 @@ export const books: Shelf = {
 			},
 		},
 		{
-			identity: 'the friend with *recommendations*',
+			identity: 'the friend with *good books*',
 			ritual: 'windDown',
 			hooks: [
 				'Read anything *good* lately? No? Really?',
@@ -58,7 +58,7 @@ export const books: Shelf = {
 				"It's time you read something *good*.",
 			],
 			moment: 'You read all day long, but every word of it is *email*[ from your coworkers].',
-			question: 'Where do readers find *the time*?',
+			question: 'Where do readers find the *time*?',
 			introduction: 'Pick up *{name}*, tagged below, and look close to home.',
 			picture: "Soon it's lamplight, your feet up, and half the *book* gone.",
 			turn: 'And the next time someone asks?',
@@ -161,7 +161,7 @@ export const books: Shelf = {
 				question: ['planner', 'kitchen', 'day'],
 				introduction: ['openBox', 'kitchen', 'day'],
 				picture: [
-					['windowSeat', 'den', 'dusk'],
+					['read', 'den', 'dusk'],
 					['lampOn', 'den', 'dusk'],
 				],
 				turn: ['readStanding', 'den', 'dusk'],
@@ -172,7 +172,7 @@ export const books: Shelf = {
 				urgency: ['comeHome', 'den', 'sunset'],
 				recall: ['reachShelf', 'den', 'dusk'],
 				answer: ['sendText', 'den', 'dusk'],
-				command: ['read', 'bedroom', 'night'],
+				command: ['bedRead', 'bedroom', 'night'],
 			},
 		},
 		{
@@ -191,7 +191,7 @@ export const books: Shelf = {
 			reveal: 'It takes them three tries. You were a very long way *away*.',
 			urgency: 'Departures are *every night* at nine.',
 			recall: 'What stays behind?',
-			answer: '*Your phone*. In the kitchen.',
+			answer: 'Your *phone*. In the kitchen.',
 			command: 'Get *away*.',
 			loopBack: 'Enjoy your *vacation*.',
 			shots: {

@@ -25,7 +25,7 @@ export const boxing: Shelf = {
 			recall: 'Where, exactly?',
 			answer: 'Right on top of your *desk*.',
 			command: 'Be the *fighter*.',
-			loopBack: '*Your inbox* can wait.',
+			loopBack: 'Your *inbox* can wait.',
 			shots: {
 				hook: ['guardUp', 'ring', 'night'],
 				moment: [

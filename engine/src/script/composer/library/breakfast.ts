@@ -105,7 +105,7 @@ export const breakfast: Shelf = {
 			picture: "You're dressed, enjoying {dish} *in the sun*.",
 			turn: 'What day of the week is it?',
 			reveal: "It's only *Wednesday*. This is just how you live now, apparently.",
-			urgency: "There's a weekday *coming* right up.",
+			urgency: "There's a weekday coming *right up*.",
 			recall: 'What gets swapped?',
 			answer: 'Eat it with *music on*, not email.',
 			command: 'Be *unhurried*.',
@@ -188,14 +188,14 @@ export const breakfast: Shelf = {
 			introduction: 'First, bring *{name}*, tagged below. Then get a little sneaky.',
 			picture: "There's a bench *in the sun*, and {dish} from home.",
 			turn: 'And the people hurrying past?',
-			reveal: 'They all look a little envious. You clearly know how *to live*.',
+			reveal: 'They all look a little envious. You clearly know how to *live*.',
 			urgency: 'Ten thirty comes *every day*.',
 			recall: 'How sneaky, exactly?',
 			answer: 'Put it in your calendar as a *meeting*.',
 			command: 'Take the *meeting*.',
 			loopBack: 'Enjoy *second* breakfast.',
 			shots: {
-				hook: ['spoonful', 'park', 'morning'],
+				hook: ['bringBowl', 'kitchen', 'morning'],
 				moment: [
 					['deskHunch', 'office', 'morning'],
 					['deskNibble', 'office', 'morning'],
@@ -204,7 +204,7 @@ export const breakfast: Shelf = {
 				introduction: ['packBag', 'kitchen', 'dawn'],
 				picture: [
 					['bench', 'park', 'morning'],
-					['layTable', 'kitchen', 'morning'],
+					['spoonful', 'park', 'morning'],
 				],
 				turn: ['sitOnSteps', 'downtown', 'morning'],
 				reveal: [

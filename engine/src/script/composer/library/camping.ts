@@ -38,7 +38,7 @@ export const camping: Shelf = {
 					['hike', 'mountains', 'sunset'],
 					['restOnRock', 'mountains', 'sunset'],
 				],
-				turn: ['packBag', 'lounge', 'dusk'],
+				turn: ['campfire', 'campsite', 'dusk'],
 				reveal: [
 					['stargaze', 'campsite', 'night'],
 					['campfire', 'campsite', 'night'],
@@ -46,14 +46,14 @@ export const camping: Shelf = {
 				urgency: ['markCalendar', 'lounge', 'morning'],
 				recall: ['openBox', 'garden', 'sunset'],
 				answer: ['setDown', 'garden', 'dusk'],
-				command: ['campfire', 'campsite', 'dawn'],
+				command: ['armsWide', 'campsite', 'dawn'],
 			},
 		},
 		{
 			identity: 'the one with the *view*',
 			ritual: 'hiker',
 			hooks: [
-				'Campers get the morning *view* without a hotel.',
+				'Skip the hotel. Campers get the morning *view*.',
 				'Still want that campsite *morning view*?',
 				'Wake up to a campsite *morning view*.',
 			],
@@ -151,7 +151,7 @@ export const camping: Shelf = {
 			recall: 'How close is it?',
 			answer: 'Check the map. Maybe *one playlist* away.',
 			command: 'Sleep *outside*.',
-			loopBack: 'Hear that? *The wind* in the trees.',
+			loopBack: 'Hear that? The *wind* in the trees.',
 			shots: {
 				hook: ['binoculars', 'forest', 'morning'],
 				moment: [

@@ -15,12 +15,12 @@ export const candles: Shelf = {
 				'Still miss being a *reader*? Get a candle.',
 				'Get a candle, and be a *reader* again.',
 			],
-			moment: "Your book's on the shelf, and all you read tonight is *email*[ from work].",
+			moment: 'You carry the same book from room to room, and never *open it*[ at all].',
 			question: 'How do you *start a book* again?',
 			introduction: 'Half the trick is having *{name}*, tagged below.',
 			picture: 'Cut to the armchair, a warm room, and a *book open*.',
 			turn: 'And when you next look up?',
-			reveal: "It's three chapters later, and you haven't *moved once* all evening.",
+			reveal: "It's three chapters later, and your tea has gone *stone cold*.",
 			urgency: "Your bookmark *hasn't moved* in months.",
 			recall: 'Ready for the rest?',
 			answer: 'Sit beside it for just *one page*.',
@@ -29,7 +29,7 @@ export const candles: Shelf = {
 			shots: {
 				hook: ['readStanding', 'lounge', 'night'],
 				moment: [
-					['deskHunch', 'study', 'night'],
+					['choresSlump', 'bedroom', 'night'],
 					['sofaSlump', 'lounge', 'night'],
 				],
 				question: ['reachShelf', 'study', 'sunset'],
@@ -53,7 +53,7 @@ export const candles: Shelf = {
 			identity: 'the one who loves *staying in*',
 			ritual: 'windDown',
 			hooks: [
-				'A candle turns stuck home into *staying in*.',
+				'Stuck at home? A candle makes it *staying in*.',
 				'Still *staying in* without a candle?',
 				'Get a candle. Make *staying in* a plan.',
 			],
@@ -92,7 +92,7 @@ export const candles: Shelf = {
 			},
 		},
 		{
-			identity: 'the *cozy one*',
+			identity: 'the *cozy* one',
 			ritual: 'windDown',
 			hooks: [
 				'Nobody ever felt cozy under the *big light*.',
@@ -108,7 +108,7 @@ export const candles: Shelf = {
 			urgency: 'It gets dark again *tonight*.',
 			recall: 'Where should it sit?',
 			answer: 'On a low table, below *eye level*.',
-			command: 'Be the *cozy one*.',
+			command: 'Be the *cozy* one.',
 			loopBack: 'Goodnight, *big light*.',
 			shots: {
 				hook: ['mug', 'dining', 'dusk'],
@@ -120,7 +120,7 @@ export const candles: Shelf = {
 				introduction: ['robeWithMug', 'den', 'dusk'],
 				picture: [
 					['lampOn', 'den', 'night'],
-					['sipMug', 'terrace', 'night'],
+					['sipMug', 'den', 'night'],
 				],
 				turn: ['answerDoor', 'hall', 'dusk'],
 				reveal: [
@@ -142,7 +142,7 @@ export const candles: Shelf = {
 				'Get a candle. Give your day an *ending*.',
 			],
 			moment: "One more email, one more, and [suddenly] it's *tomorrow* already.",
-			question: 'How do you know when *to stop*?',
+			question: 'How do you know when to *stop*?',
 			introduction: 'Set out *{name}*, tagged below. It has a second job.',
 			picture: "Now the laptop's shut, and you're up to your chin in a *hot bath*.",
 			turn: "What's left on your list?",
@@ -156,15 +156,15 @@ export const candles: Shelf = {
 				hook: ['stretch', 'lounge', 'night'],
 				moment: [
 					['deskHunch', 'study', 'night'],
-					['deskOverwhelmed', 'bedroom', 'dawn'],
+					['deskOverwhelmed', 'study', 'night'],
 				],
 				question: ['think', 'study', 'sunset'],
 				introduction: ['pickUp', 'study', 'dusk'],
 				picture: [
-					['closeLaptop', 'bedroom', 'night'],
+					['closeLaptop', 'study', 'night'],
 					['bathSoak', 'bathroom', 'night'],
 				],
-				turn: ['robeAndTowel', 'lounge', 'night'],
+				turn: ['robeAndTowel', 'bathroom', 'night'],
 				reveal: [
 					['robeWithMug', 'lounge', 'night'],
 					['windowSeat', 'bedroom', 'night'],
@@ -176,7 +176,7 @@ export const candles: Shelf = {
 			},
 		},
 		{
-			identity: 'the one who burns the *good candle*',
+			identity: 'the one who uses the *good candle*',
 			ritual: 'windDown',
 			hooks: [
 				'Who exactly are you saving the *good candle* for?',

@@ -60,13 +60,13 @@ export const chargers: Shelf = {
 			moment: "You're at your desk, dreaming of a trip you'd start *half charged*.",
 			question: 'How do you become the *hero*?',
 			introduction: 'First, pack *{name}*, tagged below. Then say two words.',
-			picture: "You're rolling out with your suitcase, *{noun} packed*.",
+			picture: "You're rolling out with your suitcase, {noun} *packed*.",
 			turn: "And when a friend's phone dies?",
 			reveal: 'Everybody turns to you. You could ask for the *window seat*, and get it.',
 			urgency: 'The next trip is *closing in* fast.',
 			recall: 'Which two words?',
 			answer: '*Use mine*. Then get it back.',
-			command: 'Be the *prepared one*.',
+			command: 'Be the *prepared* one.',
 			loopBack: "You've got a *charger*.",
 			shots: {
 				hook: ['shoulderBag', 'terminal', 'morning'],
@@ -193,7 +193,7 @@ export const chargers: Shelf = {
 			recall: "When's that moment?",
 			answer: 'Plug in while you *get ready*.',
 			command: 'Stay *out late*.',
-			loopBack: '*Your battery* can keep up.',
+			loopBack: 'Your *battery* can keep up.',
 			shots: {
 				hook: ['takePhoto', 'downtown', 'night'],
 				moment: [

@@ -189,7 +189,7 @@ export const cleaning: Shelf = {
 			picture: "It's a plain old weekday, and you're {inUse}.",
 			turn: 'And when the weekend arrives?',
 			reveal: "You wake up, look around, and there's nothing to do. So you *go out*.",
-			urgency: "It's piling up as *we speak*.",
+			urgency: "It's piling up as we *speak*.",
 			recall: "What's the schedule?",
 			answer: 'Use {it} a *little* every day.',
 			command: 'Keep your *weekend*.',

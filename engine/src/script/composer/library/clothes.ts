@@ -23,7 +23,7 @@ export const clothes: Shelf = {
 			reveal: "Already decided. You've got twenty spare minutes, and a *hot coffee*.",
 			urgency: "You'll face that closet in the *morning*.",
 			recall: "Here's the method.",
-			answer: '*{Noun} first*. Build the rest around {it}.',
+			answer: '{Noun} *first*. Build the rest around {it}.',
 			command: 'Get dressed *once*.',
 			loopBack: 'Nothing to wear? *Not you*.',
 			shots: {
@@ -107,7 +107,7 @@ export const clothes: Shelf = {
 			reveal: "What you'll order. Your clothes haven't crossed your *mind* since seven.",
 			urgency: 'The next invite comes without *warning*.',
 			recall: "What's the missing half?",
-			answer: 'Lay {the} out before *you sit*.',
+			answer: 'Lay {the} out before you *sit*.',
 			command: 'Be the one who *shows up*.',
 			loopBack: 'No outfit? *Not anymore*.',
 			shots: {

@@ -134,7 +134,7 @@ export const decor: Shelf = {
 			},
 		},
 		{
-			identity: 'the one with *an eye*',
+			identity: 'the one with an *eye*',
 			ritual: 'homeKeeper',
 			hooks: [
 				'Every home has that *one spot*. Yours too.',

@@ -99,7 +99,7 @@ export const dogWalks: Shelf = {
 				"How's your dog, the local *celebrity*?",
 				"Your dog's a *celebrity*. Dress the part.",
 			],
-			moment: '*The star* is waiting by the couch while you finish one more video.',
+			moment: 'The *star* is waiting by the couch while you finish one more video.',
 			question: 'How do you keep the *fans happy*?',
 			introduction: 'Dress the star in *{name}*, tagged below. Next, a schedule.',
 			picture: 'Cut to the evening walk, and {inUse}.',

@@ -33,7 +33,7 @@ export const gaming: Shelf = {
 					['checkTime', 'office', 'night'],
 				],
 				question: ['closeLaptop', 'office', 'sunset'],
-				introduction: ['headphonesOn', 'station', 'sunset'],
+				introduction: ['setDown', 'study', 'sunset'],
 				picture: [
 					['game', 'den', 'dusk'],
 					['use', 'den', 'dusk'],
@@ -60,7 +60,7 @@ export const gaming: Shelf = {
 			moment: "You were going to play tonight, but you're answering *emails*[ instead].",
 			question: 'How do you finally *finish it*?',
 			introduction: 'Get *{name}*, tagged below, and keep one rule.',
-			picture: "The boss is wobbling, and you're one *hit away*.",
+			picture: "The boss is wobbling, and you're *one hit* away.",
 			turn: 'And when the credits finally roll?',
 			reveal: 'You set down {the}, put both arms up, and read every *name*.',
 			urgency: 'Spoilers get closer *every day*.',
@@ -92,7 +92,7 @@ export const gaming: Shelf = {
 			},
 		},
 		{
-			identity: 'the one with the battle *station*',
+			identity: 'the one with the *battle* station',
 			ritual: 'gamer',
 			hooks: [
 				'Your desk needs a *night job*. Try gaming.',
@@ -107,7 +107,7 @@ export const gaming: Shelf = {
 			reveal: "It doesn't exist after dark. This is your *arena* until morning.",
 			urgency: 'The shift change is *this evening*.',
 			recall: "What's the drawer for?",
-			answer: 'Work laptop in, *{noun} out*.',
+			answer: 'Work laptop in, {noun} *out*.',
 			command: 'Take the *controls*.',
 			loopBack: 'Enjoy the *night job*.',
 			shots: {
@@ -138,8 +138,8 @@ export const gaming: Shelf = {
 			ritual: 'gamer',
 			hooks: [
 				'Remember begging for one more *round* before bed?',
-				'Still miss playing one *more round*?',
-				'Get back to playing one *more round*.',
+				'Still miss playing one more *round*?',
+				'Get back to playing one more *round*.',
 			],
 			moment: "Now it's one more email, at the desk, way past *dinner*[, every night].",
 			question: "What's the *lesson* there?",
@@ -151,7 +151,7 @@ export const gaming: Shelf = {
 			recall: 'Remember the lesson yet?',
 			answer: "You don't have to *earn playing*.",
 			command: 'Just *play*.',
-			loopBack: 'Okay, one *more round*.',
+			loopBack: 'Okay, one more *round*.',
 			shots: {
 				hook: ['controller', 'loft', 'sunset'],
 				moment: [
@@ -192,7 +192,7 @@ export const gaming: Shelf = {
 			urgency: 'The lobby fills up *after dinner*.',
 			recall: 'What should you check?',
 			answer: 'Your hands. *Loosen* your grip.',
-			command: 'Be the *clutch one*.',
+			command: 'Be the *clutch* one.',
 			loopBack: '*Final round*. Go.',
 			shots: {
 				hook: ['use', 'study', 'dusk'],
@@ -201,7 +201,7 @@ export const gaming: Shelf = {
 					['deskHunch', 'study', 'night'],
 				],
 				question: ['meditate', 'den', 'sunset'],
-				introduction: ['headphonesOn', 'station', 'sunset'],
+				introduction: ['pickUp', 'den', 'sunset'],
 				picture: [
 					['game', 'den', 'night'],
 					['controller', 'den', 'night'],

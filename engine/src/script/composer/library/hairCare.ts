@@ -60,7 +60,7 @@ export const hairCare: Shelf = {
 			moment: "You're at the sink, grabbing whichever bottle is *closest*[, again].",
 			question: 'What do good routines *share*?',
 			introduction: 'A favorite, like *{name}*, tagged below, and one dull secret.',
-			picture: "You're in the armchair, hair washed, *phone away*.",
+			picture: "You're in the armchair, hair washed, with *nothing* left to do.",
 			turn: 'And when a friend asks what you use?',
 			reveal: "You have an actual *answer*, instead of whatever's in the shower.",
 			urgency: 'Every routine has a *first night*.',
@@ -77,7 +77,7 @@ export const hairCare: Shelf = {
 				question: ['reachShelf', 'bathroom', 'dusk'],
 				introduction: ['robeWithMug', 'loft', 'dusk'],
 				picture: [
-					['phoneAway', 'loft', 'dusk'],
+					['robeAndTowel', 'loft', 'dusk'],
 					['read', 'loft', 'dusk'],
 				],
 				turn: ['showPhone', 'street', 'day'],

@@ -13,7 +13,7 @@ export const hiking: Shelf = {
 			hooks: [
 				'Laundry or a mountain? Pick your *weekend*.',
 				'Still no hike planned for *this weekend*?',
-				'Put a real hike in this *weekend*.',
+				'Put a real hike in your *weekend*.',
 			],
 			moment: 'You spend two whole days indoors, matching up *socks*[ in front of the television].',
 			question: 'How do you *get going*?',
@@ -146,7 +146,7 @@ export const hiking: Shelf = {
 			introduction: 'Get *{name}*, tagged below. Then give it one test.',
 			picture: 'Picture *leading* the way uphill, with {this}.',
 			turn: 'Who does everybody follow?',
-			reveal: 'You, apparently. You just look like someone who knows *the way*.',
+			reveal: 'You, apparently. You just look like someone who knows the *way*.',
 			urgency: 'Hikes get planned *in a hurry*.',
 			recall: 'How do you test it?',
 			answer: 'Try {it} out close to *home*.',

@@ -149,11 +149,11 @@ export const hotDrinks: Shelf = {
 			reveal: "The hard part's behind you, and you're due for a *refill*.",
 			urgency: 'That task will be there *at nine*.',
 			recall: 'Guessed the timer?',
-			answer: "Your cup. Work until *it's empty*.",
+			answer: "Your cup. Work until it's *empty*.",
 			command: 'Be the one who *starts*.',
 			loopBack: 'It takes *one cup*.',
 			shots: {
-				hook: ['sipMug', 'study', 'morning'],
+				hook: ['mug', 'study', 'morning'],
 				moment: [
 					['deskOverwhelmed', 'study', 'morning'],
 					['blankPage', 'study', 'morning'],
@@ -162,7 +162,7 @@ export const hotDrinks: Shelf = {
 				introduction: ['pickUp', 'kitchen', 'morning'],
 				picture: [
 					['deskFlow', 'study', 'day'],
-					['openCurtains', 'kitchen', 'day'],
+					['sipMug', 'study', 'day'],
 				],
 				turn: ['closeLaptop', 'study', 'sunset'],
 				reveal: [
@@ -234,7 +234,7 @@ export const hotDrinks: Shelf = {
 				'coffee, coffee beans, ground coffee, espresso, dark roast, coffee pods, instant coffee, medium roast blend, whole bean coffee',
 			closerLook: 'Tap the tag to check out the coffee.',
 			tease: 'Can you smell it yet?',
-			senses: 'Hear it pour. *The smell* reaches the hallway.[ The cup warms your hands.]',
+			senses: 'Hear it pour. The *smell* reaches the hallway.[ The cup warms your hands.]',
 			moreSenses: ['Breathe in the steam. Feel the warm cup. Take the *first sip*.'],
 			sensation: 'steam',
 			words: { cup: 'coffee' },
@@ -269,7 +269,7 @@ export const hotDrinks: Shelf = {
 			noun: 'coffee maker',
 			names: 'coffee maker, french press, espresso machine, moka pot, pour over dripper, coffee grinder, milk frother',
 			tease: "What's that in the kitchen?",
-			senses: 'The coffee pours. *The smell* reaches the hallway.[ The cup warms your hands.]',
+			senses: 'The coffee pours. The *smell* reaches the hallway.[ The cup warms your hands.]',
 			sensation: 'steam',
 			words: { cup: 'coffee' },
 		},

@@ -13,9 +13,9 @@ export const jewellery: Shelf = {
 			hooks: [
 				'The compliments all go to the *smallest* thing.',
 				'Is your outfit missing the *smallest* thing?',
-				'Finish it with the *smallest* thing.',
+				'Complete the look with the *smallest* thing.',
 			],
-			moment: "You've been through every hanger, and it all looks a *bit plain*[ today].",
+			moment: "You've been through every hanger, and it all looks a bit *plain*[ today].",
 			question: 'How do you dress up a *plain shirt*?',
 			introduction: 'Add *{name}*, tagged below. But know when to stop.',
 			picture: 'Think white shirt, and {this}, catching the *light*.',
@@ -50,14 +50,14 @@ export const jewellery: Shelf = {
 			},
 		},
 		{
-			identity: 'your *own admirer*',
+			identity: 'your own *admirer*',
 			ritual: 'eveningOut',
 			hooks: [
 				'Why are you waiting for someone else to *buy it*?',
 				'Still hoping someone else will *buy it*?',
 				"Don't wait for someone else to *buy it*.",
 			],
-			moment: 'You stop at every shop window, dropping *hints* nobody picks up.',
+			moment: 'You sigh at the window, dropping *hints* that nobody picks up.',
 			question: 'Do you need a special *reason*?',
 			introduction: 'For *{name}*, tagged below? Only a very small one.',
 			picture: 'Imagine a night out in {this}, your *own gift*.',
@@ -66,7 +66,7 @@ export const jewellery: Shelf = {
 			urgency: 'Hints can take years to *land*.',
 			recall: 'How small a reason?',
 			answer: 'You saw {it}, and *you smiled*.',
-			command: 'Be your *own admirer*.',
+			command: 'Be your own *admirer*.',
 			loopBack: 'Who needs *someone else*?',
 			shots: {
 				hook: ['jewelBox', 'bedroom', 'sunset'],

@@ -106,7 +106,7 @@ export const kitchenTools: Shelf = {
 			turn: 'What happens at the table?',
 			reveal: 'Someone asks where you ordered from. You take *your time* answering.',
 			urgency: "There's a free evening *this week*.",
-			recall: "What's the bigger half?",
+			recall: "What's the other half?",
 			answer: 'Practice. Use {it} *twice a week*.',
 			command: 'Be a *home cook*.',
 			loopBack: 'Say it. *I made it*.',
@@ -179,7 +179,7 @@ export const kitchenTools: Shelf = {
 			identity: "the one who's a *week ahead*",
 			ritual: 'cook',
 			hooks: [
-				"So, who's making your *Wednesday* night dinner?",
+				"Who's making your *Wednesday* dinner this week?",
 				'Still no plan for Wednesday *dinner*?',
 				'Get ahead of Wednesday *dinner*.',
 			],

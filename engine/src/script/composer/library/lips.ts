@@ -138,8 +138,8 @@ export const lips: Shelf = {
 			ritual: 'eveningOut',
 			hooks: [
 				'What exactly are you *saving* that {noun} for?',
-				'Still saving *the good {noun}*?',
-				'Stop saving *the good {noun}*.',
+				'Still saving the *good* {noun}?',
+				'Stop saving the *good* {noun}.',
 			],
 			moment: 'An invite comes in, and you [go to the closet and] reach for *beige*.',
 			question: 'What counts as an *occasion*?',
@@ -151,7 +151,7 @@ export const lips: Shelf = {
 			recall: 'What counts, then?',
 			answer: 'Any night you *put it on*.',
 			command: 'Be the *occasion*.',
-			loopBack: 'Wear *the good {noun}*.',
+			loopBack: 'Wear the *good* {noun}.',
 			shots: {
 				hook: ['overShoulder', 'waterfront', 'dusk'],
 				moment: [
@@ -192,7 +192,7 @@ export const lips: Shelf = {
 			urgency: "Tomorrow doesn't have to be the *usual*.",
 			recall: "Where's the rehearsal?",
 			answer: "*At home*, until you forget it's on.",
-			command: 'Be the *bold one*.',
+			command: 'Be the *bold* one.',
 			loopBack: 'See? You can *pull off* anything.',
 			shots: {
 				hook: ['standTall', 'loft', 'day'],

@@ -183,7 +183,7 @@ export const makeup: Shelf = {
 				'Still going out looking like a *workday*?',
 				'Stop wearing a *workday* to dinner.',
 			],
-			moment: "You hit the couch at six, and going out feels like a *project*[ you didn't order].",
+			moment: 'You hit the couch at six, and going out feels like a *project*[, honestly].',
 			question: 'Do you have to *start over*?',
 			introduction: 'Grab *{name}*, tagged below, before you wash anything off.',
 			picture: 'Picture the evening lights, and you, freshly *touched up*.',

@@ -162,7 +162,7 @@ export const nails: Shelf = {
 				introduction: ['pickUp', 'loft', 'morning'],
 				picture: [
 					['craft', 'loft', 'day'],
-					['mug', 'loft', 'day'],
+					['windowSeat', 'loft', 'day'],
 				],
 				turn: ['shoulderBag', 'street', 'day'],
 				reveal: [
@@ -176,7 +176,7 @@ export const nails: Shelf = {
 			},
 		},
 		{
-			identity: 'the *polished one*',
+			identity: 'the *polished* one',
 			ritual: 'slowMorning',
 			hooks: [
 				'You see your *nails* more often than your face.',
@@ -184,12 +184,12 @@ export const nails: Shelf = {
 				'Do something nice for your *nails*.',
 			],
 			moment: 'You notice them mid-rush, check the clock, and think, *not today*.',
-			question: 'When does anyone find *the time*?',
+			question: 'When does anyone find the *time*?',
 			introduction: "Get out *{name}*, tagged below. There's a spare hour hiding.",
 			picture: 'Picture Monday, the sun up, and ten *neat nails* on a mug.',
 			turn: 'And all day at the keyboard?',
 			reveal: 'You keep glancing down, feeling a little *pleased* with yourself.',
-			urgency: 'A whole week of typing *is coming*.',
+			urgency: 'A whole week of typing is *coming*.',
 			recall: "Where's the spare hour?",
 			answer: 'Sunday night, during the *movie*.',
 			command: 'Start the week *polished*.',

@@ -4,7 +4,7 @@ export const petFood: Shelf = {
 	name: 'petFood',
 	kind: 'pets',
 	nudge: 'Tap the tag and stock up. Thinking of waiting?',
-	push: "Do you want to be the one to *tell your {pet}*? I didn't think so.",
+	push: "Do you want to be the one to *tell* your {pet}? I didn't think so.",
 	pushShot: ['greetPet', 'kitchen', 'sunset'],
 	stories: [
 		{
@@ -13,7 +13,7 @@ export const petFood: Shelf = {
 			hooks: [
 				'Your {pet} ignores you, but hears a *bag open*.',
 				'Does your {pet} still come when a *bag opens*?',
-				'Give your {pet} *a bag* worth running for.',
+				'Give your {pet} a *bag* worth running for.',
 			],
 			moment: "You're at the laptop, and you're being *stared at*[, without blinking].",
 			question: 'How do you *call* them over?',
@@ -25,7 +25,7 @@ export const petFood: Shelf = {
 			recall: 'Which word is it?',
 			answer: '*Their name*, every time you open it.',
 			command: 'Be the *favorite*.',
-			loopBack: 'Go open *a bag*.',
+			loopBack: 'Go open a *bag*.',
 			shots: {
 				hook: ['petHug', 'lounge', 'sunset'],
 				moment: [
@@ -50,19 +50,19 @@ export const petFood: Shelf = {
 			},
 		},
 		{
-			identity: 'the star *employee*',
+			identity: 'the *star* employee',
 			ritual: 'petCompanion',
 			hooks: [
 				'Your {pet} is the *boss*, and the boss is hungry.',
 				'Is your {pet}, the *boss*, hungry again?',
 				"Your {pet}'s the *boss*. Bring food.",
 			],
-			moment: "You're typing away, and management is sitting *there*, unimpressed.",
+			moment: "You're typing away, and management is *sitting* there, unimpressed.",
 			question: 'How do you *get promoted*?',
 			introduction: "Serve *{name}*, tagged below. That's half the job.",
 			picture: 'Imagine yourself on the floor, proudly *serving* {the}.',
 			turn: 'How does the meeting go?',
-			reveal: "Very well. You get a head bump, and you're now star *employee*[ of the month].",
+			reveal: "Very well. You get a head bump, and you're now *star* employee[ of the month].",
 			urgency: 'Your next check-in is at *dinnertime*.',
 			recall: "What's the rest of the job?",
 			answer: 'Serve {it} *on time*. They can tell.',
@@ -104,7 +104,7 @@ export const petFood: Shelf = {
 			introduction: "Start with *{name}*, tagged below. But that's only half of it.",
 			picture: "It's the *two of you* on the rug, and out come{s} {the}.",
 			turn: 'What do you get in return?',
-			reveal: 'That look. Like you personally invented *food*, just for them.',
+			reveal: 'That look. Like you personally *invented* food, just for them.',
 			urgency: 'Your {pet} is already *counting* down.',
 			recall: "What's the better half?",
 			answer: 'Getting it from your *hand*.',
@@ -146,7 +146,7 @@ export const petFood: Shelf = {
 			introduction: 'Put down *{name}*, tagged below. But play it cool.',
 			picture: "Down on the floor, there's one long, careful *sniff*.",
 			turn: 'How do you feel, watching?',
-			reveal: "Like a chef on opening *night*. You're holding your breath, aren't you?",
+			reveal: "Like a chef on *opening* night. You're holding your breath, aren't you?",
 			urgency: 'The critic dines *again at six*.',
 			recall: 'How do you play it cool?',
 			answer: 'Offer a *little*, and look away.',
@@ -161,7 +161,7 @@ export const petFood: Shelf = {
 				question: ['think', 'kitchen', 'day'],
 				introduction: ['pickUp', 'kitchen', 'day'],
 				picture: [
-					['greetPet', 'kitchen', 'sunset'],
+					['petBowl', 'kitchen', 'sunset'],
 					['petTreat', 'kitchen', 'sunset'],
 				],
 				turn: ['tableSit', 'kitchen', 'sunset'],
@@ -172,7 +172,7 @@ export const petFood: Shelf = {
 				urgency: ['layTable', 'dining', 'dusk'],
 				recall: ['petBowl', 'kitchen', 'dusk'],
 				answer: ['petTreat', 'kitchen', 'dusk'],
-				command: ['petBowl', 'kitchen', 'night'],
+				command: ['petPlay', 'kitchen', 'night'],
 			},
 		},
 		{

@@ -35,7 +35,7 @@ export const pets: Shelf = {
 				question: ['closeLaptop', 'study', 'sunset'],
 				introduction: ['petTreat', 'lounge', 'sunset'],
 				picture: [
-					['think', 'lounge', 'sunset'],
+					['petPlay', 'lounge', 'sunset'],
 					['greetPet', 'lounge', 'sunset'],
 				],
 				turn: ['sofaPet', 'lounge', 'dusk'],
@@ -45,8 +45,8 @@ export const pets: Shelf = {
 				],
 				urgency: ['sofaPetWaits', 'lounge', 'day'],
 				recall: ['openBox', 'lounge', 'sunset'],
-				answer: ['greetPet', 'lounge', 'sunset'],
-				command: ['petPlay', 'lounge', 'night'],
+				answer: ['petPlay', 'lounge', 'sunset'],
+				command: ['sofaPet', 'lounge', 'night'],
 			},
 		},
 		{
@@ -57,7 +57,7 @@ export const pets: Shelf = {
 				'Is your *camera roll* still all {pet}?',
 				'Get your {pet} back on your *camera roll*.',
 			],
-			moment: '*The star* is waiting by your desk while you stare at a laptop[ all afternoon].',
+			moment: 'The *star* is waiting by your desk while you stare at a laptop[ all afternoon].',
 			question: 'Want a really great *pet photo*?',
 			introduction: 'Your prop is *{name}*, tagged below. The rest is one camera trick.',
 			picture: 'Imagine yourself on the floor, and {inUse}.',
@@ -80,15 +80,15 @@ export const pets: Shelf = {
 					['petPlay', 'loft', 'sunset'],
 					['greetPet', 'loft', 'sunset'],
 				],
-				turn: ['petTreat', 'garden', 'sunset'],
+				turn: ['photographPet', 'garden', 'sunset'],
 				reveal: [
 					['sofaPet', 'lounge', 'dusk'],
 					['showPhone', 'lounge', 'dusk'],
 				],
 				urgency: ['petHug', 'lounge', 'night'],
 				recall: ['takePhoto', 'loft', 'morning'],
-				answer: ['petTreat', 'loft', 'morning'],
-				command: ['photographPet', 'garden', 'sunset'],
+				answer: ['photographPet', 'loft', 'morning'],
+				command: ['petPlay', 'garden', 'sunset'],
 			},
 		},
 		{
@@ -176,7 +176,7 @@ export const pets: Shelf = {
 			},
 		},
 		{
-			identity: 'the *generous one*',
+			identity: 'the *generous* one',
 			ritual: 'petCompanion',
 			hooks: [
 				'When did your {pet} last get a surprise *present*?',
@@ -192,7 +192,7 @@ export const pets: Shelf = {
 			urgency: "They'll check the *next box*, hoping.",
 			recall: 'Want my guess?',
 			answer: '*The box*. Then {the}.',
-			command: 'Be the *generous one*.',
+			command: 'Be the *generous* one.',
 			loopBack: 'Enjoy the *present*.',
 			shots: {
 				hook: ['openBox', 'hall', 'day'],

@@ -9,7 +9,7 @@ export const phoneMounts: Shelf = {
 	pushShot: ['carKeys', 'suburb', 'morning'],
 	stories: [
 		{
-			identity: 'the one who knows *the way*',
+			identity: 'the one who knows the *way*',
 			ritual: 'driver',
 			hooks: [
 				'Where does your phone land when you *turn left*?',
@@ -25,7 +25,7 @@ export const phoneMounts: Shelf = {
 			urgency: "You're driving somewhere *tomorrow*.",
 			recall: 'Where should it ride?',
 			answer: 'Near *eye level*, never blocking your view.',
-			command: 'Drive like *a pro*.',
+			command: 'Drive like a *pro*.',
 			loopBack: 'Go ahead, *turn left*.',
 			shots: {
 				hook: ['carKeys', 'road', 'sunset'],
@@ -36,7 +36,7 @@ export const phoneMounts: Shelf = {
 				question: ['readMap', 'suburb', 'morning'],
 				introduction: ['carKeys', 'suburb', 'day'],
 				picture: [
-					['think', 'road', 'sunset'],
+					['drive', 'road', 'sunset'],
 					['besideCar', 'road', 'sunset'],
 				],
 				turn: ['readMap', 'mountains', 'sunset'],
@@ -47,7 +47,7 @@ export const phoneMounts: Shelf = {
 				urgency: ['comeHome', 'hall', 'night'],
 				recall: ['parkedCar', 'suburb', 'morning'],
 				answer: ['besideCar', 'suburb', 'morning'],
-				command: ['drive', 'road', 'sunset'],
+				command: ['armsWide', 'road', 'sunset'],
 			},
 		},
 		{
@@ -162,7 +162,7 @@ export const phoneMounts: Shelf = {
 				question: ['think', 'workshop', 'morning'],
 				introduction: ['readMap', 'hall', 'morning'],
 				picture: [
-					['carKeys', 'waterfront', 'sunset'],
+					['drive', 'waterfront', 'sunset'],
 					['besideCar', 'waterfront', 'sunset'],
 				],
 				turn: ['carKeys', 'waterfront', 'sunset'],
@@ -173,7 +173,7 @@ export const phoneMounts: Shelf = {
 				urgency: ['packBag', 'hall', 'night'],
 				recall: ['sendText', 'street', 'morning'],
 				answer: ['besideCar', 'street', 'morning'],
-				command: ['drive', 'waterfront', 'sunset'],
+				command: ['armsWide', 'waterfront', 'sunset'],
 			},
 		},
 		{

@@ -57,7 +57,7 @@ export const planning: Shelf = {
 				'Still miss *crossing* it off on paper?',
 				'Get some paper, and start *crossing* it off.',
 			],
-			moment: "You've got [reminders everywhere,] a buried desk, and *no starting* point.",
+			moment: "You've got [reminders everywhere,] a buried desk, and no *starting* point.",
 			question: 'Want a harmless *cheat*?',
 			introduction: 'Open *{name}*, tagged below. The first line is a freebie.',
 			picture: "You've got {this} open, and line after line *crossed off*.",
@@ -69,7 +69,7 @@ export const planning: Shelf = {
 			command: 'Be a *finisher*.',
 			loopBack: 'Enjoy *crossing* it off.',
 			shots: {
-				hook: ['planner', 'office', 'sunset'],
+				hook: ['readStanding', 'office', 'sunset'],
 				moment: [
 					['deskOverwhelmed', 'office', 'morning'],
 					['standScroll', 'office', 'morning'],
@@ -78,7 +78,7 @@ export const planning: Shelf = {
 				introduction: ['wipe', 'office', 'morning'],
 				picture: [
 					['sketch', 'office', 'day'],
-					['wipe', 'office', 'day'],
+					['planner', 'office', 'day'],
 				],
 				turn: ['closeLaptop', 'office', 'sunset'],
 				reveal: [
@@ -105,7 +105,7 @@ export const planning: Shelf = {
 			picture: "Now there's a tidy desk, and your *whole week* in {this}.",
 			turn: 'And when something goes sideways?',
 			reveal: 'You cross it out, move it to Thursday, and *carry on* with your coffee.',
-			urgency: 'Another week is about *to start*.',
+			urgency: 'Another week is about to *start*.',
 			recall: 'When do you plan?',
 			answer: 'On *Friday*, before you log off.',
 			command: 'Run your *week*.',

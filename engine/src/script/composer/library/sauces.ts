@@ -15,7 +15,7 @@ export const sauces: Shelf = {
 				'Still seeing that delivery *driver*?',
 				'Give your delivery *driver* a night off.',
 			],
-			moment: "You're at the window, watching for a *scooter*, again[ with your dinner on it].",
+			moment: "You're at the window, watching for a *scooter*[ with your dinner on it].",
 			question: "What's quicker than *takeout*?",
 			introduction: 'Dinner with *{name}*, tagged below, and one more ingredient.',
 			picture: "You're standing at the stove, *tasting* as you go.",
@@ -23,7 +23,7 @@ export const sauces: Shelf = {
 			reveal: 'So good that you eat it at the stove, *nodding* to yourself.',
 			urgency: "You'll be hungry *around seven*.",
 			recall: "What's the other ingredient?",
-			answer: 'An egg. Fry it, and *add {noun}*.',
+			answer: 'An egg. Fry it, and *add* {noun}.',
 			command: 'Be the *cook*.',
 			loopBack: 'Sorry, delivery *driver*.',
 			shots: {
@@ -35,7 +35,7 @@ export const sauces: Shelf = {
 				question: ['openFridge', 'kitchen', 'dusk'],
 				introduction: ['pickUp', 'kitchen', 'dusk'],
 				picture: [
-					['season', 'kitchen', 'dusk'],
+					['cook', 'kitchen', 'dusk'],
 					['chop', 'kitchen', 'dusk'],
 				],
 				turn: ['photographTable', 'kitchen', 'night'],
@@ -45,8 +45,8 @@ export const sauces: Shelf = {
 				],
 				urgency: ['layTable', 'dining', 'sunset'],
 				recall: ['openFridge', 'kitchen', 'dusk'],
-				answer: ['chop', 'kitchen', 'dusk'],
-				command: ['cook', 'kitchen', 'night'],
+				answer: ['cook', 'kitchen', 'dusk'],
+				command: ['serve', 'dining', 'night'],
 			},
 		},
 		{
@@ -65,7 +65,7 @@ export const sauces: Shelf = {
 			reveal: "The table goes quiet, and somebody asks what's *in this*.",
 			urgency: "Tonight's dinner is still *undecided*.",
 			recall: 'What do you tell them?',
-			answer: 'Oh, just something I threw *together*.',
+			answer: 'Oh, just something I *threw* together.',
 			command: 'Keep them *guessing*.',
 			loopBack: "That's your little *secret*.",
 			shots: {
@@ -144,7 +144,7 @@ export const sauces: Shelf = {
 			moment: 'You checked the fridge twice, in case it had *changed*[ its mind].',
 			question: 'Want a formula for *any dinner*?',
 			introduction: 'There are three parts. The last part is *{name}*, tagged below.',
-			picture: 'Think hot pan, some odds and *ends*, and {this}.',
+			picture: 'Think hot pan, some *odds* and ends, and {this}.',
 			turn: 'What do you call this dish?',
 			reveal: "It doesn't have a name. You just *invented it*, and you want seconds.",
 			urgency: "You'll be staring at that fridge *by six*.",
@@ -153,7 +153,7 @@ export const sauces: Shelf = {
 			command: 'Be the *improviser*.',
 			loopBack: 'Nothing to eat? *Please*.',
 			shots: {
-				hook: ['think', 'kitchen', 'day'],
+				hook: ['season', 'kitchen', 'day'],
 				moment: [
 					['fridgeStare', 'kitchen', 'night'],
 					['sofaSlump', 'lounge', 'night'],
@@ -172,7 +172,7 @@ export const sauces: Shelf = {
 				urgency: ['fridgeStare', 'kitchen', 'sunset'],
 				recall: ['openFridge', 'kitchen', 'sunset'],
 				answer: ['cook', 'kitchen', 'sunset'],
-				command: ['season', 'loft', 'dusk'],
+				command: ['serve', 'loft', 'dusk'],
 			},
 		},
 		{

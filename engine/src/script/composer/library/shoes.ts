@@ -23,7 +23,7 @@ export const shoes: Shelf = {
 			reveal: "You let it go by. You could be there by now, but you'd *rather walk*.",
 			urgency: "You're headed somewhere *tomorrow* anyway.",
 			recall: 'What goes on first?',
-			answer: '*The shoes*. Then pick the clothes.',
+			answer: 'The *shoes*. Then pick the clothes.',
 			command: 'Walk like you *mean it*.',
 			loopBack: 'Go on, keep *looking down*.',
 			shots: {
@@ -65,7 +65,7 @@ export const shoes: Shelf = {
 			reveal: 'The door swings open, the room turns around, and you *stroll in*.',
 			urgency: "The night won't come to *you*.",
 			recall: 'How do you get moving?',
-			answer: 'Put them on before *you decide*.',
+			answer: 'Put them on before you *decide*.',
 			command: 'Make an *entrance*.',
 			loopBack: 'Great *opening line*.',
 			shots: {

@@ -25,7 +25,7 @@ export const snacks: Shelf = {
 			recall: 'On what condition?',
 			answer: "Don't open {it} near a *screen*.",
 			command: 'Take the *whole break*.',
-			loopBack: '*Your snacks* deserve daylight.',
+			loopBack: 'Your *snacks* deserve daylight.',
 			shots: {
 				hook: ['snack', 'park', 'day'],
 				moment: [
@@ -36,11 +36,11 @@ export const snacks: Shelf = {
 				introduction: ['pickUp', 'office', 'day'],
 				picture: [
 					['bench', 'park', 'day'],
-					['stretch', 'park', 'day'],
+					['snack', 'park', 'day'],
 				],
 				turn: ['leanOnRail', 'street', 'day'],
 				reveal: [
-					['snack', 'street', 'sunset'],
+					['sitOnSteps', 'street', 'sunset'],
 					['bench', 'street', 'sunset'],
 				],
 				urgency: ['deskHunch', 'office', 'day'],
@@ -75,10 +75,10 @@ export const snacks: Shelf = {
 					['fridgeStare', 'kitchen', 'sunset'],
 				],
 				question: ['think', 'kitchen', 'sunset'],
-				introduction: ['stretch', 'kitchen', 'sunset'],
+				introduction: ['openBox', 'kitchen', 'sunset'],
 				picture: [
 					['sofaFriends', 'lounge', 'night'],
-					['snack', 'lounge', 'night'],
+					['shareBowl', 'lounge', 'night'],
 				],
 				turn: ['handOver', 'lounge', 'night'],
 				reveal: [
@@ -88,7 +88,7 @@ export const snacks: Shelf = {
 				urgency: ['sendText', 'kitchen', 'sunset'],
 				recall: ['reachShelf', 'kitchen', 'sunset'],
 				answer: ['bringBowl', 'kitchen', 'dusk'],
-				command: ['shareBowl', 'lounge', 'night'],
+				command: ['welcome', 'hall', 'night'],
 			},
 		},
 		{
@@ -99,7 +99,7 @@ export const snacks: Shelf = {
 				'Still no snack *stash* at your desk?',
 				'Start your own snack *stash* today.',
 			],
-			moment: "Four o'clock, messy desk, [head in hands,] and hours *to go*[ before you can leave].",
+			moment: "Four o'clock, messy desk, [head in hands,] and *hours* to go[ before you can leave].",
 			question: 'How do you get *through it*?',
 			introduction: 'First, stash *{name}*, tagged below. Then make yourself a deal.',
 			picture: 'Imagine a clear desk, the big task *done*, and a snack.',
@@ -111,7 +111,7 @@ export const snacks: Shelf = {
 			command: 'Reward your *best worker*.',
 			loopBack: 'Guard that snack *stash*.',
 			shots: {
-				hook: ['snack', 'study', 'sunset'],
+				hook: ['bringBowl', 'terrace', 'sunset'],
 				moment: [
 					['deskOverwhelmed', 'study', 'day'],
 					['checkTime', 'study', 'day'],
@@ -120,7 +120,7 @@ export const snacks: Shelf = {
 				introduction: ['setDown', 'study', 'day'],
 				picture: [
 					['closeLaptop', 'study', 'sunset'],
-					['stretch', 'study', 'sunset'],
+					['snack', 'study', 'sunset'],
 				],
 				turn: ['standTall', 'study', 'sunset'],
 				reveal: [
@@ -149,7 +149,7 @@ export const snacks: Shelf = {
 			reveal: 'Everyone who packed nothing. You might even *share*.',
 			urgency: 'Saturday morning is *wide open*.',
 			recall: 'Ready for the catch?',
-			answer: 'Not one bite until *the top*.',
+			answer: 'Not one bite until the *top*.',
 			command: 'Earn the *view*.',
 			loopBack: 'See you on the *hill*.',
 			shots: {
@@ -204,7 +204,7 @@ export const snacks: Shelf = {
 				introduction: ['pickUp', 'lounge', 'dusk'],
 				picture: [
 					['read', 'lounge', 'dusk'],
-					['bringBowl', 'lounge', 'dusk'],
+					['snack', 'lounge', 'dusk'],
 				],
 				turn: ['phoneAway', 'lounge', 'night'],
 				reveal: [
@@ -214,7 +214,7 @@ export const snacks: Shelf = {
 				urgency: ['windowSeat', 'bedroom', 'sunset'],
 				recall: ['lightsOff', 'bedroom', 'dusk'],
 				answer: ['bedRead', 'bedroom', 'night'],
-				command: ['snack', 'lounge', 'night'],
+				command: ['dance', 'lounge', 'night'],
 			},
 		},
 	],

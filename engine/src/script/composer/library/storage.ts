@@ -4,7 +4,7 @@ export const storage: Shelf = {
 	name: 'storage',
 	kind: 'home',
 	nudge: 'Tap the tag and check the size. Think it can wait?',
-	push: "The pile doesn't wait. It's had *two* new things added since lunch.",
+	push: "The pile doesn't wait. It's had *two new* things added since lunch.",
 	pushShot: ['showProduct', 'lounge', 'day'],
 	stories: [
 		{
@@ -12,8 +12,8 @@ export const storage: Shelf = {
 			ritual: 'homeKeeper',
 			hooks: [
 				'Do you spend half your life *looking* for stuff?',
-				'Still spending mornings looking for *stuff*?',
-				'Stop losing time looking for *stuff*.',
+				'Still spending mornings *looking* for stuff?',
+				'Stop losing time *looking* for stuff.',
 			],
 			moment: "You slump beside the clutter, knowing it's in there *somewhere*[, probably].",
 			question: 'How do you stop the *pile*?',
@@ -25,7 +25,7 @@ export const storage: Shelf = {
 			recall: "Where's the spot?",
 			answer: 'Right where the *pile* is.',
 			command: 'Know *where* things are.',
-			loopBack: 'No more looking for *stuff*.',
+			loopBack: 'No more *looking* for stuff.',
 			shots: {
 				hook: ['standTall', 'loft', 'morning'],
 				moment: [
@@ -50,15 +50,15 @@ export const storage: Shelf = {
 			},
 		},
 		{
-			identity: 'the one who opens any *door*',
+			identity: 'the one who opens *any door*',
 			ritual: 'homeKeeper',
 			hooks: [
 				'Is there a closet you *never open* for guests?',
 				'Still got a closet you *never open*?',
 				'Fix the closet you *never open*.',
 			],
-			moment: 'You shove one more thing in, lean on the door, and *sit* back down.',
-			question: 'Where do you *even start*?',
+			moment: 'You shove one more thing in, lean on the door, and sit *back down*.',
+			question: 'Where do you even *start*?',
 			introduction: 'Get *{name}*, tagged below. Then take one bold step.',
 			picture: 'That closet is *wide open*, with {this} inside.',
 			turn: 'And when a guest walks past it?',
@@ -191,7 +191,7 @@ export const storage: Shelf = {
 			reveal: "Walking past, just to look. It's *even better* when it's yours.",
 			urgency: 'One shelf fits in *one evening*.',
 			recall: 'How do they sort?',
-			answer: 'Like *with like*, one group each.',
+			answer: '*Like* with like, one group each.',
 			command: 'Be the *organized* one.',
 			loopBack: 'Better than *organizing* videos.',
 			shots: {

@@ -24,7 +24,7 @@ export const sunCare: Shelf = {
 			urgency: 'The sun is *due back* tomorrow.',
 			recall: 'Why so sneaky?',
 			answer: "Once it's on, you're *going out*.",
-			command: 'Be up with *the sun*.',
+			command: 'Be up with the *sun*.',
 			loopBack: 'There goes your *excuse*.',
 			shots: {
 				hook: ['walk', 'suburb', 'morning'],
@@ -108,7 +108,7 @@ export const sunCare: Shelf = {
 			urgency: 'Trips have a way of *sneaking up*.',
 			recall: 'How do you pack it?',
 			answer: 'Sunscreen goes in before the *clothes*.',
-			command: 'Be the *prepared one*.',
+			command: 'Be the *prepared* one.',
 			loopBack: "That's the *one thing*, packed.",
 			shots: {
 				hook: ['sunHat', 'coast', 'day'],
@@ -150,16 +150,16 @@ export const sunCare: Shelf = {
 			urgency: 'The weekend is *nearly here* again.',
 			recall: 'Which pocket, then?',
 			answer: '*Top pocket*, for reapplying.',
-			command: 'Be the *one outside*.',
+			command: 'Be the one *outside*.',
 			loopBack: 'Have a *beautiful* day.',
 			shots: {
-				hook: ['sunHat', 'meadow', 'day'],
+				hook: ['hike', 'meadow', 'day'],
 				moment: [
 					['windowGaze', 'lounge', 'day'],
 					['sofaSlump', 'lounge', 'day'],
 				],
 				question: ['think', 'lounge', 'morning'],
-				introduction: ['openCurtains', 'lounge', 'morning'],
+				introduction: ['sunHat', 'meadow', 'morning'],
 				picture: [
 					['summit', 'mountains', 'day'],
 					['armsWide', 'mountains', 'day'],
@@ -172,7 +172,7 @@ export const sunCare: Shelf = {
 				urgency: ['closeLaptop', 'lounge', 'dusk'],
 				recall: ['readMap', 'hall', 'morning'],
 				answer: ['packBag', 'hall', 'morning'],
-				command: ['hike', 'meadow', 'sunset'],
+				command: ['summit', 'mountains', 'sunset'],
 			},
 		},
 		{

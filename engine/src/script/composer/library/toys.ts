@@ -108,7 +108,7 @@ export const toys: Shelf = {
 			reveal: 'Right next to them, by special request. They saved your *chair*.',
 			urgency: 'Birthdays *sneak up* every year.',
 			recall: 'Which half matters?',
-			answer: 'You stayed, and *played with {it}*.',
+			answer: 'You stayed, and *played* with {it}.',
 			command: 'Be the favorite *grown-up*.',
 			loopBack: "That's the *good present*.",
 			shots: {
@@ -138,9 +138,9 @@ export const toys: Shelf = {
 			identity: 'the one who makes the *memories*',
 			ritual: 'parent',
 			hooks: [
-				'Remember playing on the floor all day as *a kid*?',
-				'Do you miss playing like *a kid*?',
-				'Get on the floor, and play like *a kid*.',
+				'Remember playing on the floor all day as a *kid*?',
+				'Do you miss playing like a *kid*?',
+				'Get on the floor, and play like a *kid*.',
 			],
 			moment: "These days you're doing chores, with somebody *small* at your elbow.",
 			question: 'How much playtime is *enough*?',
@@ -152,7 +152,7 @@ export const toys: Shelf = {
 			recall: 'How much is enough?',
 			answer: '*Ten minutes*, with your phone away.',
 			command: 'Get on the *floor*.',
-			loopBack: 'Enjoy being *a kid*.',
+			loopBack: 'Enjoy being a *kid*.',
 			shots: {
 				hook: ['childOnHip', 'garden', 'morning'],
 				moment: [

@@ -65,7 +65,7 @@ export const training: Shelf = {
 			turn: 'Did you feel like it today?',
 			reveal: "Not even slightly. You *went anyway*, and that's the part you're proud of.",
 			urgency: "Today's session is still *available*.",
-			recall: "Where's it in the way?",
+			recall: 'Which place is that?',
 			answer: 'On the *couch*, right where you sit.',
 			command: 'Be *consistent*.',
 			loopBack: 'Who needs *motivation*?',
@@ -76,7 +76,7 @@ export const training: Shelf = {
 					['checkTime', 'den', 'day'],
 				],
 				question: ['think', 'den', 'day'],
-				introduction: ['packBag', 'hall', 'day'],
+				introduction: ['pickUp', 'den', 'day'],
 				picture: [
 					['skipRope', 'loft', 'sunset'],
 					['use', 'loft', 'sunset'],

@@ -20,7 +20,7 @@ export const travel: Shelf = {
 			introduction: 'Get *{name}*, tagged below. The trick is where you park it.',
 			picture: "There's the *early taxi*, and you, walking out with {this}.",
 			turn: 'And that Thursday meeting?',
-			reveal: "It goes ahead without you. You're at the gate, and about *to board*.",
+			reveal: "It goes ahead without you. You're at the gate, and about to *board*.",
 			urgency: "This summer won't *book itself*.",
 			recall: 'Where do you park it?',
 			answer: 'By the *front door*, until you book.',
@@ -35,7 +35,7 @@ export const travel: Shelf = {
 				question: ['think', 'office', 'sunset'],
 				introduction: ['packSuitcase', 'hall', 'dusk'],
 				picture: [
-					['readMap', 'hall', 'dawn'],
+					['suitcase', 'street', 'dawn'],
 					['hailCab', 'street', 'dawn'],
 				],
 				turn: ['cafeSit', 'terminal', 'morning'],
@@ -46,7 +46,7 @@ export const travel: Shelf = {
 				urgency: ['closeLaptop', 'office', 'sunset'],
 				recall: ['packBag', 'hall', 'dusk'],
 				answer: ['leaveHome', 'hall', 'dusk'],
-				command: ['suitcase', 'terminal', 'dawn'],
+				command: ['hailCab', 'street', 'dawn'],
 			},
 		},
 		{
@@ -54,8 +54,8 @@ export const travel: Shelf = {
 			ritual: 'traveller',
 			hooks: [
 				'Why do you always start packing at *midnight*?',
-				'Still packing for trips *at midnight*?',
-				'No more packing *at midnight*.',
+				'Still packing for trips at *midnight*?',
+				'No more packing at *midnight*.',
 			],
 			moment: 'All week you daydream at your desk, and *pack nothing*[ until the very last minute].',
 			question: 'How do you skip the *panic*?',
@@ -191,7 +191,7 @@ export const travel: Shelf = {
 			reveal: "Pointing at a menu you can't read, and *loving* every minute of it.",
 			urgency: 'This year has *only so many* weekends.',
 			recall: 'Need that tiebreaker?',
-			answer: "Pack for where you'd most like *to eat*.",
+			answer: "Pack for where you'd most like to *eat*.",
 			command: 'Be *somewhere* else.',
 			loopBack: 'Go grab your *passport*.',
 			shots: {

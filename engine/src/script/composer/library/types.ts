@@ -3,7 +3,7 @@ import type { Ritual } from '../../rituals';
 import type { Buyer, ProductKind, ShelfName } from '../../types';
 
 /**
- * A line of the library. `*Stars*` mark the headline's punch of up to three words, `[brackets]` the words that may go
+ * A line of the library. `*Stars*` mark the punch, of twelve characters at most, `[brackets]` the words that may go
  * when time is short, and `{braces}` a word of the product's own (see `Slots`).
  */
 export type Wording = string;
@@ -34,13 +34,13 @@ export interface Story {
 	ritual: Ritual;
 	/** For a stranger, for someone who has looked before, and to close. Each stands alone, and `loopBack` echoes it. */
 	hooks: [Wording, Wording, Wording];
-	/** The ritual's `today`. */
+	/** The buyer's day before the product. */
 	moment: Wording;
 	/** Left open until `answer`. It has little over two seconds before the first trigger is due. */
 	question: Wording;
 	/** The first trigger: it names the product as part of the answer, and holds the rest back. */
 	introduction: Wording;
-	/** The ritual's `becomes`, with the product in use. */
+	/** Who the buyer becomes, with the product in use. */
 	picture: Wording;
 	/** Teases `reveal`. An ad with many facts to tell leaves out both, so no later line may lean on them. */
 	turn: Wording;
@@ -65,7 +65,7 @@ export interface Form {
 	closerLook?: Wording;
 	/** Leads into `senses`, which must also stand without it. */
 	tease: Wording;
-	/** The product in use, in the order it happens: things to hear, touch and see. */
+	/** The product in use, in the order it happens: things to hear, smell and touch. Its photo cannot open or light up. */
 	senses: Wording;
 	/** Taken in turn with `senses`, so that rival products of a common form do not all say the same. */
 	moreSenses?: Wording[];

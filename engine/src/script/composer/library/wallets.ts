@@ -36,7 +36,7 @@ export const wallets: Shelf = {
 				introduction: ['pickUp', 'closet', 'morning'],
 				picture: [
 					['stride', 'downtown', 'day'],
-					['putOnJacket', 'closet', 'day'],
+					['inJacket', 'downtown', 'day'],
 				],
 				turn: ['cafeSit', 'cafe', 'day'],
 				reveal: [
@@ -62,11 +62,11 @@ export const wallets: Shelf = {
 			introduction: 'Bring *{name}*, tagged below. The trick is your timing.',
 			picture: "It's dinner with *friends*, and you're pulling out {this}.",
 			turn: 'What does everybody say?',
-			reveal: "Oh, you shouldn't have. And then, wait, where's *that from*?",
+			reveal: "Oh, you shouldn't have. And then, wait, *where's* that from?",
 			urgency: 'That dinner is *long overdue*.',
 			recall: 'When do you pay?',
 			answer: 'Pay quietly, before *dessert*.',
-			command: 'Be the *generous one*.',
+			command: 'Be the *generous* one.',
 			loopBack: 'Leave it on the *table*.',
 			shots: {
 				hook: ['inJacket', 'cafe', 'dusk'],
@@ -78,7 +78,7 @@ export const wallets: Shelf = {
 				introduction: ['pickUp', 'hall', 'sunset'],
 				picture: [
 					['dinnerParty', 'cafe', 'dusk'],
-					['putOnJacket', 'hall', 'dusk'],
+					['payAtCounter', 'cafe', 'dusk'],
 				],
 				turn: ['toast', 'cafe', 'night'],
 				reveal: [
@@ -164,9 +164,9 @@ export const wallets: Shelf = {
 					['stride', 'street', 'day'],
 					['inJacket', 'street', 'day'],
 				],
-				turn: ['standTall', 'cafe', 'day'],
+				turn: ['payAtCounter', 'cafe', 'day'],
 				reveal: [
-					['payAtCounter', 'cafe', 'day'],
+					['pickUp', 'cafe', 'day'],
 					['cafeSit', 'cafe', 'sunset'],
 				],
 				urgency: ['rummage', 'station', 'dusk'],
@@ -204,7 +204,7 @@ export const wallets: Shelf = {
 				introduction: ['putOnJacket', 'bedroom', 'dusk'],
 				picture: [
 					['suitcase', 'terminal', 'morning'],
-					['putOnJacket', 'bedroom', 'morning'],
+					['pickUp', 'bedroom', 'morning'],
 				],
 				turn: ['payAtCounter', 'terminal', 'morning'],
 				reveal: [
@@ -213,7 +213,7 @@ export const wallets: Shelf = {
 				],
 				urgency: ['deskBreak', 'office', 'sunset'],
 				recall: ['packBag', 'bedroom', 'night'],
-				answer: ['payAtCounter', 'terminal', 'night'],
+				answer: ['pickUp', 'bedroom', 'night'],
 				command: ['hailCab', 'oldTown', 'sunset'],
 			},
 		},

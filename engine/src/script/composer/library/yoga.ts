@@ -16,7 +16,7 @@ export const yoga: Shelf = {
 				'Do some yoga. Stop sitting like a *shrimp*.',
 			],
 			moment: "Nine hours at the laptop, and you've slowly *folded* in half[, like paper].",
-			question: 'How much yoga *even counts*?',
+			question: 'How much yoga even *counts*?',
 			introduction: "Get out *{name}*, tagged below. It's less than you'd guess.",
 			picture: 'Cut to a bright room, {noun} out, and one enormous *stretch*.',
 			turn: 'What about the laptop?',
@@ -65,7 +65,7 @@ export const yoga: Shelf = {
 			reveal: "One houseplant. It's very *supportive*, and it never takes your spot.",
 			urgency: 'Class starts when you *stand up*.',
 			recall: 'Want the lazy way?',
-			answer: 'Never put {it} away. *Leave {it} out*.',
+			answer: 'Never put {it} away. Leave {it} *out*.',
 			command: 'Have a *practice*.',
 			loopBack: 'Your *yoga studio* is open.',
 			shots: {
@@ -97,7 +97,7 @@ export const yoga: Shelf = {
 			hooks: [
 				'Nobody needs to touch their *toes* to do yoga.',
 				'Still waiting until you reach your *toes*?',
-				'Start yoga now. *Your toes* can wait.',
+				'Start yoga now. Your *toes* can wait.',
 			],
 			moment: 'You watch flexible strangers on your laptop, thinking, maybe *someday*.',
 			question: 'What makes you *good at yoga*?',
@@ -176,7 +176,7 @@ export const yoga: Shelf = {
 			},
 		},
 		{
-			identity: 'the *still one*',
+			identity: 'the *still* one',
 			ritual: 'yoga',
 			hooks: [
 				'Can you hear yourself *breathe*? Try some yoga.',
@@ -192,7 +192,7 @@ export const yoga: Shelf = {
 			urgency: "There's a gap between *two meetings*.",
 			recall: 'Guessed the hardest move?',
 			answer: 'Leaving your phone *out of reach*.',
-			command: 'Be the *still one*.',
+			command: 'Be the *still* one.',
 			loopBack: 'Now hear yourself *breathe*.',
 			shots: {
 				hook: ['treePose', 'garden', 'dawn'],
