@@ -121,9 +121,8 @@ export function stageScene(work: AdWork, position: number, version: Version, ass
 	}
 	const { take, creatorClip, modelClip } = itemAt(work.scenes, position);
 	const layers = creatorClip ? 'overCreator' : modelClip ? 'overModel' : 'all';
-	const timing = { lines: linesOf(work, version), voiced: version === 'voiced' };
 	return {
-		input: { brief, product, script, index: position + 1, take, assetDir, layers, ...timing },
+		input: { brief, product, script, index: position + 1, take, assetDir, layers, lines: linesOf(work, version) },
 		clip: creatorClip ?? modelClip,
 	};
 }

@@ -6,13 +6,11 @@ import { posterOf } from './story/poster';
 import { sceneShots, type Shot } from './story/storyboard';
 import type { SceneDescription, SceneInput } from './types';
 
-function describeShot({ shot, set, insets }: ShotPlan): string {
+function describeShot({ shot, set }: ShotPlan): string {
 	const { gender, age } = shot.direction.person;
 	const who = `${age === 'older' ? 'an older' : 'a'} ${gender} in silhouette, ${shot.person && describeAction(shot.person.action).phrase}`;
 	const product = shot.product === 'closeUp' ? 'a slow close-up of the product' : 'the product in the foreground';
-	return [(insets.at(-1)?.place ?? set).description, shot.person && who, shot.product && product]
-		.filter(Boolean)
-		.join(', ');
+	return [set.description, shot.person && who, shot.product && product].filter(Boolean).join(', ');
 }
 
 /** No tip asks for the product in use: TikTok bars that for beauty and health, and any product may be one. */

@@ -13,8 +13,6 @@ export interface SceneInput {
 	take: number;
 	/** The whole ad's lines, as timed in this version. */
 	lines: TimedLine[];
-	/** Without a voice, the captions are larger. */
-	voiced: boolean;
 	/** The folder that holds the product's photo and cut-out. */
 	assetDir: string;
 	/**

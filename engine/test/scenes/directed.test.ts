@@ -4,7 +4,6 @@ import { FRAME } from '../../src/render/frame';
 import { describeScene, sceneFilm } from '../../src/scenes';
 import { describeAction } from '../../src/scenes/figure';
 import { planShot } from '../../src/scenes/shot/plan';
-import { directAd } from '../../src/scenes/story/direction';
 import { sceneShots } from '../../src/scenes/story/storyboard';
 import { composeDraft } from '../../src/script/composer';
 import { SHELVES } from '../../src/script/composer/library';
@@ -26,21 +25,24 @@ function storyInputs(shelfName, seed, options = {}) {
 	return inputs.map(input => ({ ...input, script: told, lines: planLines(draft.lines, brief.funnel) }));
 }
 
-const placeOf = ({ inset, set }) => inset ?? set;
-
 describe('an ad with a shot list', () => {
 	it.each(SHELVES.map(({ name }, seed) => [name, seed]))('for %s shows what its lines ask for', (shelf, seed) => {
 		const inputs = storyInputs(shelf, seed);
 		const shots = adShots(inputs);
 		const asked = shots
 			.filter(({ moment, lines }) => moment === 'life' && lines.length === 1)
-			.map(shot => ({ shot, wanted: inputs[0].script.lines[shot.lines[0]].shows?.at(shot.half === 'second' ? -1 : 0) }))
-			.filter(({ wanted }) => wanted && wanted[0] !== 'use');
+			.map(shot => {
+				const { shows = [] } = inputs[0].script.lines[shot.lines[0]];
+				const either = shot.half ? undefined : shows.find(([action]) => action === shot.person.action);
+				return { shot, wanted: either ?? shows.at(shot.half === 'second' ? -1 : 0) };
+			})
+			.filter(({ wanted }) => wanted && ![...HANDLING, 'use'].includes(wanted[0]));
 		const followed = asked.filter(({ shot, wanted }) => shot.person.action === wanted[0]);
 		expect(followed.length).toBeGreaterThanOrEqual(Math.max(4, asked.length - 2));
-		for (const { shot, wanted } of followed.filter(each => placeOf(each.shot).kind === 'place')) {
-			expect(placeOf(shot)).toMatchObject({ name: wanted[1], sky: shot.direction.skies[wanted[2]] });
-			expect('drab' in placeOf(shot)).toBe(Boolean(describeAction(shot.person.action).today));
+		for (const { shot, wanted } of followed) {
+			const { set, direction, person } = shot;
+			expect(set).toMatchObject(set.kind === 'landscape' ? { sky: direction.skies[wanted[2]] } : { kind: 'backdrop' });
+			expect(set.drab || !describeAction(person.action).today).toBe(true);
 		}
 		expect(showsProduct(shots[0])).toBe(true);
 		expect(shots.filter(({ product }) => product === 'closeUp')).toHaveLength(1);
@@ -49,8 +51,8 @@ describe('an ad with a shot list', () => {
 
 	it('shows the pour while the lines tell of it', () => {
 		const inputs = storyInputs('coldDrinks', 0);
-		const [shot] = adShots(inputs).filter(({ moment }) => moment === 'tabletop');
-		expect(inputs[0].lines[shot.lines[0]].text).toMatch(/pour/);
+		const [shot] = adShots(inputs).filter(({ moment }) => moment === 'closeUp');
+		expect(inputs[0].lines[shot.lines[0]].beat).toBe('Trust Stack');
 		expect(shot.sensation).toBe('pour');
 	});
 
@@ -61,13 +63,15 @@ describe('an ad with a shot list', () => {
 		}
 	});
 
-	it.each([1, 2, 3, 4])('keeps a held product in the frame and below the type, for seed %i', seed => {
-		const inputs = storyInputs('coldDrinks', seed);
-		const film = adFilm(inputs);
-		const held = adShots(inputs).flatMap(shot => {
-			const { typeBottom } = planShot(shot, inputs[0]).layout;
-			const times = [shot.startSec + 0.5, shot.endSec - 0.05];
-			return times.flatMap(seconds => drawsOf('held', film(seconds))).map(draw => ({ ...draw, typeBottom }));
+	it('keeps a held product in the frame and below the type', () => {
+		const held = [1, 2, 3, 4].flatMap(seed => {
+			const inputs = storyInputs('coldDrinks', seed);
+			const film = adFilm(inputs);
+			return adShots(inputs).flatMap(shot => {
+				const { typeBottom } = planShot(shot, inputs[0]).layout;
+				const times = [shot.startSec + 0.5, shot.endSec - 0.05];
+				return times.flatMap(seconds => drawsOf('held', film(seconds))).map(draw => ({ ...draw, typeBottom }));
+			});
 		});
 		expect(held.length).toBeGreaterThan(0);
 		expect(held.filter(({ x, y, width, typeBottom }) => x < 0 || x + width > FRAME.width || y < typeBottom)).toEqual(
@@ -77,26 +81,16 @@ describe('an ad with a shot list', () => {
 });
 
 describe('the opening', () => {
-	it('takes six forms, each with the product in the first frame and where the last frame leaves it', () => {
+	it('takes four forms, each with the product in the first frame and where the last frame leaves it', () => {
 		const ads = ['coldDrinks', 'snacks', 'lips'].flatMap(shelf =>
 			Array.from({ length: 12 }, (_, seed) => storyInputs(shelf, seed)),
 		);
-		const openings = new Map(ads.map(inputs => [directAd(inputs[0], 0).opening, inputs]));
+		const openings = new Map(ads.map(inputs => [sceneShots(inputs[0])[0].view, inputs]));
 		for (const inputs of openings.values()) {
 			const [[first], [last]] = [sceneFilm(inputs[0])(0), sceneFilm(inputs[5])(AD_SECONDS - 1 / 30)].map(productsOf);
 			expect(Math.hypot(last.x - first.x, last.y - first.y)).toBeLessThan(8);
 		}
-		expect(openings.size).toBe(6);
-	});
-
-	it('never sets the old life beside the new for beauty or health goods', () => {
-		const pairs = shelf =>
-			Array.from({ length: 12 }, (_, seed) => storyInputs(shelf, seed)[0])
-				.filter(input => directAd(input, 0).opening === 'twoLives')
-				.map(input => sceneShots(input)[0].upperInset);
-		const showsToday = ({ action }) => Boolean(describeAction(action).today);
-		expect(new Set(pairs('snacks').map(showsToday))).toEqual(new Set([true]));
-		expect(new Set(['lips', 'supplements', 'training'].flatMap(pairs).map(showsToday))).toEqual(new Set([false]));
+		expect(openings.size).toBe(4);
 	});
 });
 

@@ -59,6 +59,8 @@ const PRODUCT = {
 	},
 };
 export const UNCUT_PRODUCT = { ...PRODUCT, photo: { ...PRODUCT.photo, cutout: null } };
+const WIDE_BOX = { x: 100, y: 400, width: 800, height: 400 };
+export const WIDE_UNCUT_PRODUCT = { ...PRODUCT, photo: { ...UNCUT_PRODUCT.photo, subject: WIDE_BOX, label: [] } };
 export const DIM_UNCUT_PRODUCT = { ...PRODUCT, photo: { ...UNCUT_PRODUCT.photo, asset: 'dim.png' } };
 
 /** A kind of product and a seed that give each treatment. */
@@ -70,6 +72,7 @@ export const TREATED = {
 	water: { kind: 'cleaning', seed: 5 },
 	sport: { kind: 'fitness', seed: 6, ritual: 'runner' },
 	neon: { kind: 'electronics', seed: 4, ritual: 'musicLover' },
+	gels: { kind: 'shoes', seed: 9, ritual: 'cityWalker' },
 	pop: { kind: 'toys', seed: 8 },
 };
 
@@ -100,7 +103,7 @@ export function adInputs({
 	const buyer = { identity: 'the morning person', ritual, gender, age: null, pet: null };
 	const script = { buyer, lines, kind, shelf: 'coldDrinks', displayName: 'Sunup', notices: [] };
 	const brief = { ...briefFor('Sunup'), funnel, seed };
-	const common = { brief, product: PRODUCT, script, take: 0, lines, voiced: true, assetDir: '', layers: 'all' };
+	const common = { brief, product: PRODUCT, script, take: 0, lines, assetDir: '', layers: 'all' };
 	return SCENES.map(index => ({ ...common, index, ...rest }));
 }
 

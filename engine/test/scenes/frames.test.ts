@@ -17,6 +17,7 @@ import {
 	PRODUCT_COLOURS,
 	TREATED,
 	UNCUT_PRODUCT,
+	WIDE_UNCUT_PRODUCT,
 	writeProduct,
 } from './fixtures';
 
@@ -55,6 +56,7 @@ describe('composed frames', () => {
 		...Object.entries(TREATED),
 		['pale photo’s', { product: UNCUT_PRODUCT }],
 		['dim photo’s', { product: DIM_UNCUT_PRODUCT }],
+		['wide photo’s', { product: WIDE_UNCUT_PRODUCT }],
 	])('of a %s ad leave no gap, and give every headline a contrast of 4.5', async (_, options) => {
 		const inputs = adInputs({ assetDir, ...options });
 		const film = adFilm(inputs);
@@ -64,9 +66,9 @@ describe('composed frames', () => {
 				const draws = film(seconds).filter(draw => drawsOf('text', [draw]).length === 0);
 				const frame = await compose(draws);
 				const boxes = [
-					{ ...DISCLOSURE_BOX, width: 200 },
+					{ ...DISCLOSURE_BOX, width: layout.aside ? 200 : DISCLOSURE_BOX.width },
 					...layout.headlines.flat(),
-					...[layout.captions, layout.trailing].filter(Boolean),
+					...(layout.cue?.rows ?? []),
 				];
 				expect(worstContrast(frame, boxes, [set.inks.text, set.inks.accent]), shot.moment).toBeGreaterThanOrEqual(4.5);
 				expect(meanDifference(frame, await compose(draws, WHITE)), shot.moment).toBeLessThan(0.1);
@@ -74,7 +76,7 @@ describe('composed frames', () => {
 		}
 	});
 
-	it('give a video model a whole backdrop, with no gap where the ledge would be', async () => {
+	it('give a video model a whole backdrop', async () => {
 		const draws = sceneFilm(adInputs({ ritual: 'runner', layers: 'backdrop', assetDir })[2])(19.5);
 		expect(meanDifference(await compose(draws), await compose(draws, WHITE))).toBeLessThan(0.1);
 	});
@@ -96,7 +98,7 @@ describe('composed frames', () => {
 		const film = adFilm(inputs);
 		const staged = adShots(inputs).map(shot => planShot(shot, inputs[0]).shot);
 		for (const shot of staged.filter(({ product }, position) => product && position % 2 === 0)) {
-			const draws = film(shot.endSec - 0.2);
+			const draws = film(shot.startSec + (shot.person ? 0.05 : 1));
 			const [{ x, y, width, height }] = drawsOf('product', draws);
 			const frame = await compose(draws);
 			for (const [side, colour] of Object.entries(PRODUCT_COLOURS)) {

@@ -5,9 +5,10 @@ import { FRAME } from '../../src/render/frame';
 import { layOut } from '../../src/scenes/shot/layout';
 import { placePhoto } from '../../src/scenes/shot/photoShot';
 import { PRODUCT_PLAY } from '../../src/scenes/shot/placement';
+import { isGrounded } from '../../src/scenes/story/setups';
 import { subjectInPlace, subjectOf } from '../../src/scenes/story/subject';
 import { TREATMENTS } from '../../src/scenes/story/treatments';
-import { ARROW_BOX, BUTTON_RAIL, CUE_BOX, DISCLOSURE_BOX, SAFE_ZONE } from '../../src/scenes/zones';
+import { BUTTON_RAIL, DISCLOSURE_BOX, SAFE_ZONE } from '../../src/scenes/zones';
 
 const SLACK = 0.01;
 const inside = (box, limit) =>
@@ -55,35 +56,30 @@ const photo = fc
 
 const request = fc
 	.record({
-		headlines: fc.array(fc.record({ lead: text(0, 9), punch: text(1, 6), tail: text(0, 4) }), { maxLength: 2 }),
-		typography: fc.record({
-			lead: fc.constantFrom('italic', 'plain', 'hand'),
-			punch: fc.constantFrom(
-				...Object.values(TREATMENTS).flatMap(({ pairings }) => pairings.map(({ punch }) => punch)),
-			),
-			capitals: fc.boolean(),
-			tracking: fc.constantFrom(0, -0.035),
-			align: fc.constantFrom('left', 'center'),
+		headlines: fc.array(fc.record({ lead: text(0, 9), punch: text(1, 6), tail: text(0, 4) }), {
+			minLength: 1,
+			maxLength: 2,
 		}),
+		cue: fc.option(text(1, 6)),
+		typography: fc.constantFrom(
+			...Object.values(TREATMENTS).flatMap(({ pairings, type }) => pairings.map(pairing => ({ ...pairing, ...type }))),
+		),
 		subject: photo.map(subjectOf),
-		role: fc.constantFrom('paired', 'hero', 'closeUp', 'tabletop'),
-		surrounded: fc.boolean(),
+		staging: fc.constantFrom(
+			...['table', 'floor', 'aside', 'afloat', 'overhead'].map(view => ({ role: 'paired', view })),
+			...['floor', 'afloat'].map(view => ({ role: 'hero', view })),
+			{ role: 'closeUp', view: 'afloat' },
+		),
 		productLeft: fc.boolean(),
-		tilt: fc.constantFrom(0, 0.055, -0.11),
-		extra: fc.constantFrom('captions', 'trailing', 'cue', 'none'),
-		windowed: fc.boolean(),
-		near: fc.boolean(),
-		inset: fc.constantFrom(null, null, 'upright', 'wide', 'pair'),
+		yields: fc.boolean(),
+		tilt: fc.constantFrom(0.07, 0.14),
 	})
-	.map(({ extra, ...rest }) => ({
-		...rest,
-		inset: rest.role === 'paired' ? rest.inset : null,
-		near: rest.near && rest.role === 'paired' && !rest.inset && extra !== 'cue',
-		captioned: extra !== 'none',
-		trails: extra === 'trailing',
-		surrounded: rest.surrounded && rest.role === 'closeUp',
-		cued: extra === 'cue' && ['paired', 'hero'].includes(rest.role) && rest.inset !== 'pair',
-	}));
+	.map(({ staging, tilt, ...rest }) => {
+		const grounded = isGrounded(staging);
+		return { ...rest, ...staging, grounded, tilt: grounded ? 0 : tilt };
+	});
+
+const cueOf = ({ cue }) => (cue ? [...cue.rows, cue.arrow] : []);
 
 function forAnyLayout(check) {
 	fc.assert(
@@ -94,10 +90,10 @@ function forAnyLayout(check) {
 
 describe('the layout, for any product shape and any text', () => {
 	it('keeps all type in the safe zone, and no two pieces of it overlap', () => {
-		forAnyLayout((layout, { cued }) => {
-			// Captions and headlines take turns in one place.
-			for (const rows of [[layout.captions], ...layout.headlines.map(headline => [...headline, layout.trailing])]) {
-				const boxes = [DISCLOSURE_BOX, ...rows, cued && CUE_BOX].filter(Boolean);
+		forAnyLayout((paired, asked) => {
+			const alone = ['solo', 'card'].map(view => layOut({ ...asked, role: null, view, cue: null }));
+			const shown = [paired, ...alone].flatMap(layout => layout.headlines.map(rows => [...rows, ...cueOf(layout)]));
+			for (const boxes of shown.map(rows => [DISCLOSURE_BOX, ...rows])) {
 				expect(boxes.filter(box => !isSafe(box))).toEqual([]);
 				expect(boxes.filter((box, position) => boxes.slice(0, position).some(other => overlap(box, other)))).toEqual(
 					[],
@@ -107,29 +103,20 @@ describe('the layout, for any product shape and any text', () => {
 	});
 
 	it('keeps the product whole and clear of type wherever the camera moves it', () => {
-		forAnyLayout((layout, { cued }) => {
+		forAnyLayout(layout => {
 			const reach = grown(layout.product.box, PRODUCT_PLAY);
-			const type = [
-				DISCLOSURE_BOX,
-				...layout.headlines.flat(),
-				layout.captions,
-				layout.trailing,
-				...(cued ? [CUE_BOX, ARROW_BOX] : []),
-			];
+			const type = [DISCLOSURE_BOX, ...layout.headlines.flat(), ...cueOf(layout)];
 			expect(inside(reach, { x: 0, y: 0, ...FRAME })).toBe(true);
 			expect(type.filter(box => box && overlap(box, reach))).toEqual([]);
 		});
 	});
 
-	it('keeps an inset in the frame, below the type, and mostly clear of the product', () => {
-		forAnyLayout(({ insets, typeBottom }, asked) => {
-			fc.pre(asked.inset !== null);
-			const below = { x: 0, y: typeBottom + 40, width: FRAME.width, height: FRAME.height - typeBottom - 40 };
-			expect(insets).toHaveLength(asked.inset === 'pair' ? 2 : 1);
-			for (const { box, clear } of insets) {
-				expect([inside(box, below), inside(clear, box)]).toEqual([true, true]);
-				expect(Math.min(clear.width, clear.height)).toBeGreaterThan(400);
-			}
+	it('stands the product in front of the horizon, and keeps that below the type', () => {
+		forAnyLayout(({ product: { box }, horizon, typeBottom }, { grounded }) => {
+			expect(horizon !== null).toBe(grounded);
+			fc.pre(grounded);
+			expect(horizon).toBeLessThan(box.y + box.height);
+			expect(horizon).toBeGreaterThan(typeBottom);
 		});
 	});
 
@@ -140,13 +127,12 @@ describe('the layout, for any product shape and any text', () => {
 		});
 	});
 
-	it('keeps the product of a full-frame photo below the type and off the cue, with its label in the safe zone', () => {
-		const role = fc.constantFrom('hero', 'closeUp');
+	it('keeps the product of a full-frame photo below the type, with its label in the safe zone', () => {
+		const role = fc.constantFrom('hero', 'closeUp', 'paired');
 		fc.assert(
-			fc.property(photo, role, fc.integer({ min: 400, max: 650 }), fc.boolean(), (uncut, product, typeBottom, cued) => {
-				const { box, label } = placePhoto(subjectInPlace(uncut), product, typeBottom, cued);
+			fc.property(photo, role, fc.integer({ min: 400, max: 780 }), (uncut, product, typeBottom) => {
+				const { box, label } = placePhoto(subjectInPlace(uncut), product, typeBottom);
 				expect(inside(box, { x: 0, y: typeBottom, width: FRAME.width, height: FRAME.height - typeBottom })).toBe(true);
-				expect(cued && [CUE_BOX, ARROW_BOX].some(part => overlap(part, box))).toBe(false);
 				expect(isSafe(label)).toBe(true);
 			}),
 			{ seed: 4, numRuns: 150 },

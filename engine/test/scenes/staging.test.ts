@@ -1,8 +1,6 @@
 import fc from 'fast-check';
 import { expect, it } from 'vitest';
 import { actionLayout } from '../../src/scenes/figure';
-import { frameInSet, measuresOf } from '../../src/scenes/shot/framing';
-import { facingOf } from '../../src/scenes/shot/person';
 import { planShot } from '../../src/scenes/shot/plan';
 import { RITUALS } from '../../src/script/rituals';
 import { PRODUCT_KINDS } from '../../src/script/types';
@@ -35,10 +33,9 @@ it('opens any ad on its product, and never puts the product over a face', () => 
 			const inputs = adInputs(options);
 			const plans = adShots(inputs).map(shot => planShot(shot, inputs[0]));
 			expect(showsProduct(plans[0].shot)).toBe(true);
-			for (const { shot, layout, ledgeY } of plans.filter(plan => plan.shot.product === 'paired' && !plan.shot.inset)) {
-				const facing = facingOf(layout);
-				const { height, anchor } = frameInSet(shot, layout, ledgeY, measuresOf(shot, facing));
-				const { head } = actionLayout(shot.direction.person, shot.person.action, { height, facing });
+			for (const { shot, layout, person } of plans.filter(plan => plan.shot.product === 'paired')) {
+				const { anchor } = person;
+				const { head } = actionLayout(shot.direction.person, shot.person.action, person);
 				const [x, y, { box }] = [anchor.x + head.x, anchor.y + head.y, layout.product];
 				const covered = x > box.x && x < box.x + box.width && y > box.y && y < box.y + box.height;
 				expect(covered, `${shot.person.action} in ${shot.moment}`).toBe(false);

@@ -2,7 +2,7 @@ import { AD_SECONDS, SCENE_SECONDS } from '@adstudio/contract';
 import { describe, expect, it } from 'vitest';
 import { describeScene, sceneFilm } from '../../src/scenes';
 import { describeAction } from '../../src/scenes/figure';
-import { luminanceOf } from '../../src/scenes/paint/colour';
+import { COLOURWAYS } from '../../src/scenes/sets/palettes';
 import { planShot } from '../../src/scenes/shot/plan';
 import { directAd } from '../../src/scenes/story/direction';
 import { sightsOf } from '../../src/scenes/story/sights';
@@ -78,17 +78,17 @@ describe('the storyboard', () => {
 		for (const seed of [1, 2, 3]) {
 			const [input] = adInputs({ seed });
 			const ad = { ...input, brief: { ...input.brief, productName }, script: { ...input.script, shelf } };
-			const { main, second, highKey, secondHighKey } = directAd(ad, 0);
-			const dark = [main, second].every(({ deep }) => luminanceOf(deep) < 0.04);
-			expect(dark && !highKey && !secondHighKey).toBe(glows);
+			const { colours, bright } = directAd(ad, 0);
+			const isLamplit = Object.values(colours).every(({ lit }) => lit === '#ffc47c');
+			expect(isLamplit && !bright.main && !bright.second).toBe(glows);
 		}
 	});
 
 	it('shows a light-up collar after dark, glowing in its own colour', () => {
 		const [input] = adInputs({ kind: 'pets', ritual: 'dogWalker' });
-		const { treatment, person, main } = directAd({ ...input, brief: { ...input.brief, productName: 'LED Collar' } }, 0);
+		const { treatment, person } = directAd({ ...input, brief: { ...input.brief, productName: 'LED Collar' } }, 0);
 		expect(treatment).toBe(TREATMENTS.neon);
-		expect(person.light).toEqual({ source: 'collar', color: main.vivid });
+		expect(person.light).toEqual({ source: 'collar', color: COLOURWAYS.terracotta.vivid });
 	});
 
 	it.each(PRODUCT_KINDS)('gives four ads of one %s product four treatments', kind => {
@@ -101,7 +101,7 @@ describe('the storyboard', () => {
 
 	it('sets a shot in the place that its line names', () => {
 		const direction = directAd(adInputs({ ritual: 'cityWalker' })[0], 0);
-		const where = text => sightsOf([{ moment: 'life', beat: 'Vision Reframe', text }], direction, true)[0].place;
+		const where = text => sightsOf([{ moment: 'life', beat: 'Vision Reframe', text }], direction)[0].place;
 		expect([where('Picture the beach at six.'), where('Picture it.'), where('Out of the kitchen.')]).toEqual([
 			'coast',
 			'street',
@@ -115,7 +115,7 @@ describe('the storyboard', () => {
 			const inputs = adInputs(options);
 			const shots = adShots(inputs).map(shot => planShot(shot, inputs[0]).shot);
 			expect(shots[0].direction.treatment).toBe(TREATMENTS[name]);
-			const looks = shots.map(({ set, inset, person, product }) => JSON.stringify([set, inset, person, product]));
+			const looks = shots.map(({ set, view, person, product }) => JSON.stringify([set, view, person, product]));
 			expect(looks.filter((look, position) => look === looks[position - 1])).toEqual([]);
 			expect(shots.map(shot => (showsProduct(shot) ? 'x' : '-')).join('')).not.toContain('----');
 		},
@@ -151,14 +151,14 @@ describe('the film', () => {
 				expect(drawsOf('arrow', draws)).toHaveLength(Number(triggers));
 				if (triggers) {
 					expect(drawsOf('product', draws)).toHaveLength(1);
-					expect(textsOf(draws).join(' ')).toMatch(/find it here|see the tag|down here/i);
+					expect(textsOf(draws).join(' ')).toMatch(/tagged below|in the tag|tap the product tag/i);
 				}
 			}
 		},
 	);
 
-	it.each(Object.keys(TREATED))('shows every word of a silent %s ad as it is due', name => {
-		const inputs = adInputs({ ...TREATED[name], voiced: false });
+	it.each(Object.keys(TREATED))('shows every word of a %s ad as it is due', name => {
+		const inputs = adInputs({ ...TREATED[name] });
 		const film = adFilm(inputs);
 		for (const word of inputs[0].lines.flatMap(line => line.words)) {
 			const shown = textsOf(film((word.startSec + word.endSec) / 2 - 0.03)).join(' ');
@@ -180,12 +180,28 @@ describe('the film', () => {
 		expect(shown).not.toMatch(/flame/i);
 	});
 
-	it('holds a headline back until its words are said', () => {
+	it('lands a headline as its first word is said, and hits its punch on its own word', () => {
 		const inputs = adInputs();
-		const { startSec } = inputs[0].lines[4].words.find(word => word.text === 'still');
-		const shown = seconds => textsOf(adFilm(inputs)(seconds)).join(' ').toLowerCase();
-		expect(shown(startSec - 0.3)).toContain('curtains');
-		expect(shown(startSec + 0.1)).toBe('ai-generated still quiet');
+		const film = adFilm(inputs);
+		const when = text => inputs[0].lines[1].words.find(word => word.text === text).startSec;
+		const punchAt = seconds => drawsOf('text', film(seconds)).find(draw => /already/i.test(textsOf([draw])[0]));
+		expect(punchAt(when('and') - 0.3)).toBeUndefined();
+		expect(punchAt(when('already') + 0.3).width).toBeGreaterThan(punchAt(when('already') - 0.1).width * 1.04);
+	});
+
+	it.each(['skincare', 'hair', 'supplements'])('never sets %s beside the life before it', kind => {
+		const shots = [1, 2, 3, 4].flatMap(seed => adShots(adInputs({ kind, seed })));
+		const cold = shots.filter(({ set }) => set.drab);
+		expect(cold).not.toEqual([]);
+		expect(cold.filter(({ product }) => product)).toEqual([]);
+	});
+
+	it('never floats a hairdryer by a head', () => {
+		const { photo } = adInputs()[0].product;
+		const product = { ...UNCUT_PRODUCT, photo: { ...photo, cutout: { ...photo.cutout, standsUpright: false } } };
+		const shots = [1, 2, 3, 4].flatMap(seed => adShots(adInputs({ kind: 'hair', seed, product })));
+		const views = shots.filter(shot => shot.product === 'paired').map(({ view }) => view);
+		expect(new Set(views)).toEqual(new Set(['floor', 'aside']));
 	});
 
 	it('paints the same sets and products when the speech comes later than planned', () => {
@@ -205,10 +221,9 @@ describe('the film', () => {
 		const triggers = inputs[0].lines.filter(line => line.roles.includes('trigger')).map(line => line.startSec + 0.5);
 		expect([0, ...triggers, LAST_FRAME].filter(seconds => !shows('product', seconds))).toEqual([]);
 		for (const seconds of TIMES) {
-			// The photo and the person share a frame only as two pictures.
-			expect(shows('photoGround', seconds) || shows('mount', seconds) || !shows('product', seconds)).toBe(true);
 			expect(shows('figure', seconds) || shows('product', seconds)).toBe(true);
 		}
+		expect(TIMES.filter(seconds => shows('photoGround', seconds))).not.toEqual([]);
 		const peopled = TIMES.filter(seconds => shows('figure', seconds));
 		expect(new Set(peopled.map(seconds => Math.floor(seconds / SCENE_SECONDS))).size).toBeGreaterThanOrEqual(4);
 	});

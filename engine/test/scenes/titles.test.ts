@@ -1,10 +1,12 @@
+import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
+import { phrasesOf } from '../../src/scenes/story/phrases';
 import { identityHeadline, spelledOut } from '../../src/scenes/story/titles';
 
 describe('a line that is spelled out', () => {
 	it('is loud in its punch alone, wherever that falls', () => {
 		const line = { text: 'Do you eat standing up, over the sink?', headline: { lead: '', punch: 'standing up' } };
-		expect(spelledOut(line)).toEqual({ lead: 'Do you eat', punch: 'standing up,', tail: 'over the sink?' });
+		expect(spelledOut(line)).toEqual({ lead: 'Do you eat', punch: 'standing up', tail: 'over the sink?' });
 	});
 
 	it('is loud in the last words of its last sentence if it has no punch', () => {
@@ -16,16 +18,70 @@ describe('a line that is spelled out', () => {
 	});
 });
 
+describe('the phrases of a line', () => {
+	const phrased = (text, punch) =>
+		phrasesOf({ text, headline: punch && { lead: '', punch } }).map(phrase =>
+			text
+				.split(' ')
+				.map((word, position) =>
+					position >= phrase.punch[0] && position < phrase.punch[1] ? word.toUpperCase() : word,
+				)
+				.slice(...phrase.words)
+				.join(' '),
+		);
+
+	it('end where the voice pauses, and are loud in words that mean something', () => {
+		expect(phrased('The kettle is on, the radio is playing, and nobody needs you.', 'nobody')).toEqual([
+			'The kettle is on, the radio is PLAYING,',
+			'and NOBODY needs you.',
+		]);
+	});
+
+	it('keep a product’s name whole and loud, and where it is tagged quiet', () => {
+		expect(phrased('Pack this Fjord Trail Flask, pinned below. There is a reason.', 'Trail Flask')).toEqual([
+			'Pack this FJORD TRAIL FLASK, pinned below.',
+			'There is a REASON.',
+		]);
+	});
+
+	it('hold every word once and in order, each with a punch of its own words', () => {
+		const word = fc.constantFrom(
+			'the',
+			'and',
+			'morning,',
+			'go.',
+			'Sunup',
+			'it',
+			'tagged',
+			'below',
+			'why?',
+			'横越大西洋',
+			'—',
+		);
+		fc.assert(
+			fc.property(fc.array(word, { minLength: 1, maxLength: 30 }), fc.nat(), (words, marked) => {
+				const line = { text: words.join(' '), headline: { lead: '', punch: words[marked % words.length] } };
+				const phrases = phrasesOf(line);
+				expect(phrases.flatMap(phrase => words.slice(...phrase.words))).toEqual(words);
+				for (const { words: run, punch } of phrases) {
+					expect(run[0] <= punch[0] && punch[0] < punch[1] && punch[1] <= run[1]).toBe(true);
+				}
+			}),
+			{ seed: 4, numRuns: 300 },
+		);
+	});
+});
+
 describe('the closing headline', () => {
 	it('shouts the chosen words of the identity', () => {
 		expect(identityHeadline({ identity: 'the one who says yes to plans', identityPunch: 'says yes' })).toEqual({
 			lead: 'Be the one who',
 			punch: 'says yes',
-			tail: 'to plans',
+			tail: 'to plans.',
 		});
 	});
 
 	it('shouts the last words of an identity that has none chosen', () => {
-		expect(identityHeadline({ identity: 'the morning person' })).toMatchObject({ punch: 'morning person' });
+		expect(identityHeadline({ identity: 'the morning person' })).toMatchObject({ punch: 'person.' });
 	});
 });

@@ -1,7 +1,7 @@
 import { describe, expect, it } from 'vitest';
 import { describeAction } from '../../src/scenes/figure';
 import { ACTIONS } from '../../src/scenes/figure/actions';
-import { isRoom } from '../../src/scenes/sets';
+import { isLandscape } from '../../src/scenes/sets';
 import { isNarrow } from '../../src/scenes/story/blocking';
 import { SHELVES } from '../../src/script/composer/library';
 import { somebody } from '../figure/people';
@@ -101,7 +101,7 @@ describe('the shot lists', () => {
 	it('keep indoor actions in rooms, and outdoor ones out of them', () => {
 		function isMisplaced({ action, place }) {
 			const { setting, travels } = describeAction(action);
-			return isRoom(place) ? (travels || setting === 'outdoors') && place !== 'terminal' : setting === 'indoors';
+			return !isLandscape(place) ? (travels || setting === 'outdoors') && place !== 'terminal' : setting === 'indoors';
 		}
 		expect(breaking(shot => shot.action !== 'use' && isMisplaced(shot))).toEqual([]);
 	});

@@ -29,16 +29,16 @@ export function dust(stage: Stage, count = 26, lean = 0.5): Motion {
 	});
 }
 
-/** Rays that slant down through the air of a room, and end on the table. */
-export function rays(stage: Stage, hardness: number) {
-	const { heart, top, floor, side, horizon } = stage;
-	const [colour, end] = [lightOf(stage), horizon === null ? FRAME.height + 300 : floor + 60];
-	const box = { x: -240, y: top, width: FRAME.width + 480, height: Math.min(end, FRAME.height + 20) - top };
-	return sprite(['rays', colour, heart, side, hardness, end], box, { resolution: 0.2 }, (pen, random) => {
+/** Rays that slant down through the air of a room. */
+function rays(stage: Stage) {
+	const { heart, top, side } = stage;
+	const [colour, end] = [lightOf(stage), FRAME.height + 300];
+	const box = { x: -240, y: top, width: FRAME.width + 480, height: FRAME.height + 20 - top };
+	return sprite(['rays', colour, heart, side], box, { resolution: 0.2 }, (pen, random) => {
 		const [tone, noise] = [channelsOf(colour), roughNoise(random, 2)];
 		field(pen, box, 5, (x, y) => {
 			const off = ((x - heart.x) * side - (y - heart.y) * 0.56) / (y - heart.y + 2000);
-			const beam = gap(off, -0.19, 0.19, lerp(0.11, 0.012, hardness)) * (0.62 + 0.5 * noise(off * 9, 0));
+			const beam = gap(off, -0.19, 0.19, 0.085) * (0.62 + 0.5 * noise(off * 9, 0));
 			const along = smoothStep(top - 30, top + 300, y) * smoothStep(end, end - 620, y) ** 0.6;
 			return withAlpha(tone, beam * along * 0.72);
 		});
@@ -56,11 +56,10 @@ function panes(height: number, columns: number): Pattern {
 	};
 }
 
-/** A shaft of sun with dust in it, and the window's shape where it lands. */
+/** A shaft of sun with dust in it. */
 export const sunShaft: Look = stage => {
-	const landed = stage.horizon === null ? [] : [gobo(stage, ['panes', 3], () => panes(wallHeight(stage), 3))];
-	const pictures = [...landed, rays(stage, 0.25)];
-	return together(seconds => pictures.map(picture => put(picture, sweep(stage, seconds), 0)), dust(stage));
+	const shaft = rays(stage);
+	return together(seconds => [put(shaft, sweep(stage, seconds), 0)], dust(stage));
 };
 
 export const windowLight: Look = stage => {

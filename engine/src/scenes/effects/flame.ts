@@ -1,7 +1,6 @@
-import { easeCubicOut } from 'd3-ease';
 import { clamp } from '../../geometry';
 import { FRAME } from '../../render/frame';
-import { across, downwards, field, glow, oval, slab, smoothStep, TURN } from '../paint/brush';
+import { downwards, field, slab, smoothStep, TURN } from '../paint/brush';
 import { blend, ramp } from '../paint/colour';
 import { cycle, flipbook, lifelong, put, swarm, together } from './motion';
 import { bokeh, haze, shade, spark, sprite } from './sprites';
@@ -60,68 +59,7 @@ function candlelight({ random, top, floor }: Stage, count: number): Motion {
 	);
 }
 
-export function striking(stage: Stage): Motion {
-	const { heart, floor, top, random } = stage;
-	const match = sprite(['match'], { x: -50, y: -50, width: 620, height: 440 }, { resolution: 0.8, blur: 0.8 }, pen => {
-		pen.rotate(0.56);
-		pen.fillStyle = across(pen, [
-			[20, '#140a06'],
-			[84, '#2c160a'],
-			[124, '#f6c47c'],
-			[300, '#c48844'],
-			[660, '#4a2a12'],
-		]);
-		slab(pen, 0, -13, 680, 26, 3);
-		pen.fillStyle = downwards(pen, [
-			[-13, '#ffe0a040'],
-			[0, '#00000000'],
-			[2, '#00000048'],
-			[13, '#00000070'],
-		]);
-		slab(pen, 0, -13, 680, 26, 3);
-		pen.fillStyle = '#24100a';
-		oval(pen, 8, 0, 36, 23);
-		for (let coal = 0; coal < 9; coal++) {
-			glow(pen, 8 + Math.cos(coal * 2.4) * 22, Math.sin(coal * 2.4) * 13, 12, '#ff6a1a', 0.9);
-		}
-	});
-	const [flame, warmth, fleck] = [flames(0), haze(FIRE), spark(EMBER)];
-	const size = clamp((floor - top) / 760, 0.8, 1.3);
-	const headAt = (seconds: number) => {
-		const away = 1 - easeCubicOut(clamp(seconds / 0.6, 0, 1));
-		return [heart.x - 40 + away * 150 - seconds * 5, floor - 330 + away * 70 + Math.sin(seconds * 1.7) * 6] as const;
-	};
-	return together(
-		shade(stage),
-		candlelight(stage, 9),
-		seconds => {
-			const [x, y] = headAt(seconds);
-			const burn = size * (smoothStep(-0.1, 0.2, seconds) + 0.3 * bell(seconds, 0.3, 0.2));
-			return [
-				put(warmth, x, floor + 30, 4.4, 0.5 * flicker(seconds), 1.1),
-				put(warmth, x, y - 150, 4.6 * burn, 0.75 * flicker(seconds)),
-				put(match, x, y, size),
-				put(flame(seconds * 1.5), x + 6, y, burn * (1 + 0.4 * bell(seconds, 0.3, 0.25)), 1, burn),
-			];
-		},
-		swarm(30, () => {
-			const [angle, reach, lasts] = [random.between(-3.6, 0.4), random.between(120, 380), random.between(0.6, 1.4)];
-			return seconds => {
-				const [life, [x, y]] = [clamp(seconds / lasts, 0, 1), headAt(0.25)];
-				const flown = easeCubicOut(life) * reach;
-				return put(
-					fleck,
-					x + Math.cos(angle) * flown,
-					y + Math.sin(angle) * flown + life * life * 90,
-					0.1,
-					lifelong(life),
-				);
-			};
-		}),
-	);
-}
-
-/** Soft flames stand well back on both sides of the product. */
+/** /** Soft flames stand well back on both sides of the product. */
 export function candlelit(stage: Stage): Motion {
 	const { heart, box, floor } = stage;
 	const [flame, warmth] = [flames(13), haze(FIRE)];

@@ -1,21 +1,16 @@
 import { nth } from '../../lists';
 import { seededRandom } from '../../random';
-import { type Draw, FRAME } from '../../render/frame';
+import { type Draw } from '../../render/frame';
 import type { Sensation } from '../../script/depiction';
-import { EFFECTS, OVER_PHOTO } from './looks';
+import { DUSTY, EFFECTS, OVER_PHOTO } from './looks';
 import { carried, fadedUnder } from './motion';
 import type { Look, Stage, Surroundings } from './types';
 
 export { EFFECTS } from './looks';
-export { type CueInks, HALO, pointerDraw } from './pointers';
-export { bell, withAlpha } from './studio';
-export type { Manner } from './types';
 
 /** What these give to feel is moving air. */
 const BLOWERS = /(?:dryer|drier|\bfan|\bheater|\bpurifier|\bblow[- ]?dry)s?\b/i;
 
-/** The room to the right of the product that a glass or a bowl needs, and the most that one takes. */
-const ROOM = { least: 440, most: 580 };
 const LOWEST_FLOOR = 1760;
 
 /** How the camera has moved the product: its scale, which is 1 at most, and its slide sideways. */
@@ -51,23 +46,10 @@ function stageOf(surroundings: Surroundings): Stage {
 	};
 }
 
-/** Its wider shot puts the product to one side. */
-export function needsRoom(sensation: Sensation): boolean {
-	return EFFECTS[sensation].beside !== undefined;
-}
-
 /** What goes behind the product while a line tells of a sensation. */
-export function stageEffect(sensation: Sensation, surroundings: Surroundings, closeUp: boolean): Backing {
-	const { box, top, deep, photographed, name, variant } = surroundings;
-	const { wall, place, beside } = EFFECTS[sensation === 'silk' && BLOWERS.test(name) ? 'breeze' : sensation];
-	const stage = stageOf(surroundings);
-	const room = FRAME.width - box.x - box.width;
-	if (closeUp || !beside || room < ROOM.least) {
-		const looks = photographed ? (OVER_PHOTO[sensation] ?? OVER_PHOTO.other) : deep ? place : wall;
-		// Where both of an ad's shots draw on one list, the close-up takes the next look.
-		return framed(nth(looks, variant + Number(closeUp && (deep || photographed))), stage);
-	}
-	const floor = Math.max(stage.floor, top + 700);
-	const heart = { x: FRAME.width - Math.min(room, ROOM.most) / 2 - 10, y: Math.max((top + floor) / 2, floor - 420) };
-	return framed(beside, { ...stage, heart, floor });
+export function stageEffect(sensation: Sensation, surroundings: Surroundings): Backing {
+	const { photographed, name, variant } = surroundings;
+	const { bare, patterned = DUSTY } = EFFECTS[sensation === 'silk' && BLOWERS.test(name) ? 'breeze' : sensation];
+	const looks = photographed ? (OVER_PHOTO[sensation] ?? DUSTY) : surroundings.bare ? bare : patterned;
+	return framed(nth(looks, variant), stageOf(surroundings));
 }

@@ -1,15 +1,15 @@
 // Hard light that keeps time: it switches, hits or pulses.
 import { easeExpOut } from 'd3-ease';
 import { clamp } from '../../geometry';
-import { type Draw, FRAME } from '../../render/frame';
+import { FRAME } from '../../render/frame';
 import { field, roughNoise, smoothStep } from '../paint/brush';
 import { channelsOf } from '../paint/colour';
-import { dust, rays, sweep } from './daylight';
+import { dust, sweep } from './daylight';
 import { gap, gobo, lightOf, type Pattern, wallHeight } from './gobo';
 import { cycle, put, together } from './motion';
-import { haze, shade, sprite } from './sprites';
+import { shade, sprite } from './sprites';
 import { bell, withAlpha } from './studio';
-import type { Look, Stage } from './types';
+import type { Look } from './types';
 
 /** How hard a light is driven at a time: 1 on the beat, and falling toward 0. */
 export type Beat = (seconds: number) => number;
@@ -34,17 +34,10 @@ function toggled(seconds: number): number {
 }
 
 /** A hard light that clicks from one place to the next. */
-function clicking(stage: Stage, pictures: Draw[], reach: number) {
-	return (seconds: number) =>
-		pictures.map(picture => put(picture, stage.side * toggled(seconds) * reach + sweep(stage, seconds, 70), 0));
-}
-
-/** In a place, the pattern lies on the table and its rays cross the air. */
 function cut(name: string, pattern: (height: number) => Pattern, reach: number): Look {
 	return stage => {
 		const patch = gobo(stage, [name], () => pattern(wallHeight(stage)), { step: 3 });
-		const air = stage.deep ? [rays(stage, 1)] : [];
-		return clicking(stage, [...(stage.deep && stage.horizon === null ? [] : [patch]), ...air], reach);
+		return seconds => [put(patch, stage.side * toggled(seconds) * reach + sweep(stage, seconds, 70), 0)];
 	};
 }
 
@@ -103,9 +96,9 @@ export function spot(driven: Beat): Look {
 /** Stage lamps above the frame, whose beams meet at the product. Each `lean` is one lamp's slant. */
 export function beams(driven: Beat, ...leans: number[]): Look {
 	return stage => {
-		const { heart, floor, top, side, horizon } = stage;
+		const { heart, floor, top, side } = stage;
 		const colour = lightOf(stage);
-		const end = horizon === null ? FRAME.height : floor + 30;
+		const end = FRAME.height;
 		const spread = leans.length > 1 ? 0.15 : 0.27;
 		const box = { x: -160, y: top, width: FRAME.width + 320, height: end - top };
 		const cones = sprite(['beams', colour, leans, heart, side], box, { resolution: 0.2 }, (pen, random) => {
@@ -118,16 +111,12 @@ export function beams(driven: Beat, ...leans: number[]): Look {
 				return withAlpha(tone, lit * smoothStep(top - 20, top + 380, y) * smoothStep(end, end - 420, y) ** 0.7);
 			});
 		});
-		const pool = haze(colour);
 		return together(
 			shade(stage, 0.5),
 			seconds => {
 				const [hit, x] = [driven(seconds), sweep(stage, seconds, 70)];
 				const size = 1 + 0.1 * hit;
-				return [
-					put(cones, x + heart.x * (1 - size), 0, size, 0.56 + 0.44 * hit, 1),
-					...(horizon === null ? [] : [put(pool, heart.x + x, floor, 7.5 * size, 0.7 + 0.3 * hit, 1.5)]),
-				];
+				return [put(cones, x + heart.x * (1 - size), 0, size, 0.56 + 0.44 * hit, 1)];
 			},
 			dust(stage, 18, 0),
 		);

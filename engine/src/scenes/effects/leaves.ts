@@ -3,7 +3,7 @@ import type { Random } from '../../random';
 import { FRAME } from '../../render/frame';
 import { at, line, type Pen, roughNoise, smoothStep } from '../paint/brush';
 import { frond, stem } from '../sets/flora';
-import { rays, sweep } from './daylight';
+import { sweep } from './daylight';
 import { gobo, shadowOf, swayed, wallHeight } from './gobo';
 import { put } from './motion';
 import { sprite } from './sprites';
@@ -81,24 +81,21 @@ export function dappled(wind: number): Look {
 	};
 }
 
-/** The light that the leaves stand in: a pool on a wall, coins on a place's table, or else rays. */
+/** The pool of light that the leaves stand in. */
 function sunRound(stage: Stage) {
-	if (stage.deep) {
-		return stage.horizon === null ? rays(stage, 0) : dapple(stage);
-	}
 	const middle = wallHeight(stage) * 0.52;
 	const pool = (x: number, y: number) => bell(Math.hypot(x, y - middle), 0, 560) * smoothStep(-60, 560, y);
 	return gobo(stage, ['sun'], () => pool, { step: 12 });
 }
 
-/** Boughs that nod in the sun: their shadows on a wall, or in a place one bough itself, far out of focus. */
+/** Boughs that nod in the sun, as shadows on the wall. */
 export function leafy(kind: keyof typeof BOUGHS, wind: number): Look {
 	return stage => {
-		const { top, side, deep, pale, seed } = stage;
+		const { top, side, pale, seed } = stage;
 		const [height, colour, sun] = [wallHeight(stage), shadowOf(stage), sunRound(stage)];
-		const upper = { flip: side > 0, y: top + 330, angle: 0.1, length: deep ? 560 : 700, blur: deep ? 15 : 7 };
+		const upper = { flip: side > 0, y: top + 330, angle: 0.1, length: 700, blur: 7 };
 		const lower = { flip: side < 0, y: top + height * 0.95, angle: -0.8, length: 660, blur: 15 };
-		const boughs = (deep ? [upper] : [upper, lower]).map(({ flip, y, angle, length, blur }) => {
+		const boughs = [upper, lower].map(({ flip, y, angle, length, blur }) => {
 			const box = { x: flip ? -1000 : -40, y: angle < 0 ? -900 : -420, width: 1040, height: 1200 };
 			const name = ['bough', kind, colour, angle, length, seed];
 			const picture = sprite(name, box, { resolution: 0.25, blur }, (pen, random) => {
@@ -113,7 +110,7 @@ export function leafy(kind: keyof typeof BOUGHS, wind: number): Look {
 			put(sun, sweep(stage, seconds, 80), 0),
 			...boughs.map(({ picture, x, y }, position) => {
 				const nod = Math.sin(seconds * (1 + 0.4 * wind) + position * 2) * (1 + 0.3 * wind);
-				return put(picture, x + nod * 24, y + nod * 9, 1, deep ? 0.66 : pale ? 0.5 : 0.58, 1 + nod * 0.025);
+				return put(picture, x + nod * 24, y + nod * 9, 1, pale ? 0.5 : 0.58, 1 + nod * 0.025);
 			}),
 		];
 	};

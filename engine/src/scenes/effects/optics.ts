@@ -65,12 +65,9 @@ export const caustics: Look = stage => {
 		['caustics'],
 		random => {
 			const net = causticNet(random);
-			// A table's perspective enlarges it.
-			const fineness = stage.horizon === null ? 1.1 : 2.1;
-			const rippled: Pattern = (x, y) => net(x * fineness, y * fineness);
 			return (x, y) => {
 				const reach = bell(x * 0.5 - (y - height * 0.58) * 0.86, 0, 560) * smoothStep(0, 280, y);
-				return reach * (0.2 + 0.8 * rippled((x * 0.86 + y * 0.5) * 0.62, y * 0.86 - x * 0.5));
+				return reach * (0.2 + 0.8 * net((x * 0.86 + y * 0.5) * 0.68, y * 0.95 - x * 0.55));
 			};
 		},
 		{ step: 4, blur: 3.5, surround: 0.1 },
@@ -126,13 +123,13 @@ interface Lights {
 /** Lamps far behind the product, which the lens opens into discs. They hang in a loose arc, and the nearer drift faster. */
 export function farLights({ festive, driven }: Lights = {}): Look {
 	return stage => {
-		const { random, top, side, colours, horizon } = stage;
+		const { random, top, side, colours } = stage;
 		const warm = mix(lightOf(stage), '#ffd9a0', stage.pale ? 0 : 0.4);
 		const tints = festive
 			? [warm, ...colours.map(colour => mix(colour, warm, 0.5)), '#fff6e6']
 			: [warm, '#fff6e6', warm];
 		const discs = tints.map(bokeh);
-		const lowest = (horizon ?? FRAME.height - 200) - 110;
+		const lowest = FRAME.height - 310;
 		const lamps = swarm(26, position => {
 			const share = cycle(position * 0.618);
 			const size = position % 4 ? random.between(0.36, 0.62) : random.between(0.9, 1.3);

@@ -3,9 +3,9 @@ import type { Random } from '../../random';
 import { FRAME } from '../../render/frame';
 import { roughNoise, smoothStep } from '../paint/brush';
 import { type Ball, type Fluid, paintFluid, rope } from './fluid';
-import { type Liquid, water } from './liquids';
+import { type Liquid } from './liquids';
 import { put, slowMotion, swarm, together } from './motion';
-import { backlight, drop, shade, sprite } from './sprites';
+import { drop, sprite } from './sprites';
 import { bell } from './studio';
 import type { Motion, Stage } from './types';
 
@@ -140,14 +140,6 @@ function crowning(stage: Stage, liquid: Liquid, foot: number, flare: number): Mo
 export function crownRound(stage: Stage, liquid: Liquid): Motion {
 	const foot = clamp(stage.box.width * 0.5, 130, 400);
 	return crowning(stage, liquid, foot, Math.min(640, foot + 330));
-}
-
-export function crownBeside(stage: Stage): Motion {
-	return together(
-		shade(stage),
-		backlight(stage, stage.lighting.light, 0.2, 4),
-		crowning(stage, water(stage), 150, 310),
-	);
 }
 
 const WAVE = { x: -640, y: -560, width: 1280, height: 1120 };

@@ -19,7 +19,7 @@ export function sprite(name: unknown[], box: Box, finish: Finish, painter: Paint
 }
 
 /** Round sprites have this radius, so that a scale is a size in hundreds of pixels. */
-export const RADIUS = 100;
+const RADIUS = 100;
 
 /** A round sprite of `pixels` across. `shade` is given x, y and the distance from the middle, as shares of its radius. */
 function disc(name: unknown[], pixels: number, shade: (x: number, y: number, out: number) => Rgba): Draw {
@@ -121,11 +121,4 @@ export function shade(stage: Stage, strength = 0.55): Motion {
 	return stage.pale
 		? graduated(stage, mix(stage.lighting.mid, stage.lighting.dark, 0.6), strength * 0.9)
 		: dimming(stage, strength);
-}
-
-/** The shadow under something of `radius` that stands at the origin. */
-export function footShadow({ lighting }: Stage, radius: number): Draw[] {
-	const shadow = haze(mix(lighting.dark, '#000000', 0.6));
-	const size = radius / RADIUS;
-	return [put(shadow, -radius * 0.2, 22, size * 2.1, 0.55, size * 0.5), put(shadow, 0, 16, size * 1.6, 1, size * 0.44)];
 }

@@ -10,12 +10,10 @@ export interface Surroundings {
 	box: Box;
 	/** Above this is type. */
 	top: number;
-	/** The far edge of the table, if there is one. */
-	horizon: number | null;
 	/** 1 if the light travels to the right, and -1 if to the left. */
 	side: 1 | -1;
-	/** Behind it is a place, or a wall that is already lit: no bare ground for a pattern of light. */
-	deep: boolean;
+	/** Behind it is a plain wall, on which a pattern of light can play. */
+	bare: boolean;
 	lighting: Lighting;
 	/** The ground is pale, so that light alone would not show on it. */
 	pale: boolean;
@@ -31,7 +29,7 @@ export interface Surroundings {
 }
 
 export interface Stage extends Surroundings {
-	/** The middle of the effect: the product's, or that of the room beside it. */
+	/** The middle of the product. */
 	heart: Point;
 	/** The height of the table. */
 	floor: number;
@@ -44,15 +42,10 @@ export type Motion = (seconds: number) => Draw[];
 /** One way to show a sensation. */
 export type Look = (stage: Stage) => Motion;
 
-/** A sensation is seen twice: on a table, and then in a close-up. An ad's seed picks from each list. */
+/** An ad's seed picks from each list. */
 export interface Effect {
-	/** Round a product that has a wall behind it. */
-	wall: Look[];
-	/** Round a product in a place. */
-	place: Look[];
-	/** On the table to the product's right, for one that needs a glass, a bowl or room of its own. */
-	beside?: Look;
+	/** Patterns of light, for a bare wall. */
+	bare: Look[];
+	/** What still shows on a backdrop with a pattern of its own, if not just dust in the air. */
+	patterned?: Look[];
 }
-
-/** How a treatment moves: it picks the product's entrance and the cue's pointer. */
-export type Manner = 'sunlit' | 'cinema' | 'magazine' | 'pop' | 'sport' | 'neon' | 'scrapbook' | 'water';

@@ -58,7 +58,7 @@ export function slab(pen: Pen, x: number, y: number, width: number, height: numb
 	pen.fill();
 }
 
-type Corners = readonly (readonly [x: number, y: number])[];
+export type Corners = readonly (readonly [x: number, y: number])[];
 
 export function polygon(pen: Pen, corners: Corners): void {
 	trace(pen, corners);

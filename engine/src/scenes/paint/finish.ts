@@ -7,15 +7,13 @@ export interface Inks {
 	text: string;
 	accent: string;
 	ground: string;
-	/** How far down the headline runs, if further than usual. */
+	/** How far down the type runs, if not as far as usual. */
 	reach?: number;
 }
 
 /** Above WCAG's 4.5, to leave room for grain and for the video's compression. */
 const CONTRAST = 4.9;
-/** The level of the dimmest colour in which a caption's word is lit. */
-const MARKER_LEVEL = 0.73;
-const CAMERA_PLAY = 30;
+const CAMERA_PLAY = 10;
 const FADE_PIXELS = 260;
 const LINEAR = Float32Array.from({ length: 256 }, (_, value) => luminanceOf(`rgb(${value},${value},${value})`));
 
@@ -26,7 +24,7 @@ export function isLightGround(inks: Inks): boolean {
 /** The brightest that a dark ground may be under these inks, or the darkest that a light one may be. */
 function luminanceLimit(inks: Inks): number {
 	const levels = [inks.text, inks.accent].map(ink => luminanceOf(ink) + 0.05);
-	return (isLightGround(inks) ? Math.max(...levels) * CONTRAST : Math.min(...levels, MARKER_LEVEL) / CONTRAST) - 0.05;
+	return (isLightGround(inks) ? Math.max(...levels) * CONTRAST : Math.min(...levels) / CONTRAST) - 0.05;
 }
 
 function luminance(red: number, green: number, blue: number): number {
@@ -37,13 +35,7 @@ function luminance(red: number, green: number, blue: number): number {
  * Pulls every pixel behind the headline toward the ground colour, just far enough for the type to read, like a
  * graduated filter on a lens. Every layer of a set passes through it, so no mix of them can break the contrast.
  */
-export function gradeForType(
-	pixels: Uint8ClampedArray,
-	width: number,
-	frameY: (row: number) => number,
-	inks: Inks,
-	fadePixels = FADE_PIXELS,
-) {
+export function gradeForType(pixels: Uint8ClampedArray, width: number, frameY: (row: number) => number, inks: Inks) {
 	const [groundRed, groundGreen, groundBlue] = channelsOf(inks.ground);
 	const { reach = TYPE_ZONE_BOTTOM } = inks;
 	const direction = isLightGround(inks) ? -1 : 1;
@@ -51,7 +43,7 @@ export function gradeForType(
 	const limit = Math.sqrt(luminanceLimit(inks));
 	const ground = Math.sqrt(luminanceOf(inks.ground));
 	for (let row = 0; row * width * 4 < pixels.length; row++) {
-		const strength = 1 - smoothStep(reach, reach + fadePixels, frameY(row));
+		const strength = 1 - smoothStep(reach, reach + FADE_PIXELS, frameY(row));
 		if (strength === 0) {
 			return;
 		}
@@ -87,7 +79,7 @@ export function addGrain(pixels: Uint8ClampedArray, amount: number): void {
 	}
 }
 
-/** The same inks, for a headline that runs down to `bottom`. */
+/** The same inks, for type that runs down to `bottom`. */
 export function reaching(inks: Inks, bottom: number): Inks {
-	return bottom + CAMERA_PLAY > TYPE_ZONE_BOTTOM ? { ...inks, reach: bottom + CAMERA_PLAY } : inks;
+	return { ...inks, reach: bottom + CAMERA_PLAY };
 }

@@ -1,20 +1,20 @@
 import type { Box } from '../../geometry';
-import { at, downwards, glow, oval, polygon } from '../paint/brush';
-import { fade } from '../paint/colour';
+import { at, blended, downwards, fillBox, glow, oval, type Pen, polygon } from '../paint/brush';
+import { fade, mix } from '../paint/colour';
 import type { Inks } from '../paint/finish';
 import { type Finish, painted, type Painter } from '../paint/picture';
 import { seededRandom } from '../../random';
 import { STAGE, TYPE_ZONE_BOTTOM } from '../zones';
 import type { Draw } from '../../render/frame';
 
-import type { Layer, StageSet } from './types';
+import type { Layer, Lighting, StageSet } from './types';
 
 /** The width after which a strip repeats. */
 export const PERIOD = 1800;
 /** Strips are painted a little wider than they repeat, so that their joins have no soft edge. */
 export const STRIP_BLEED = 24;
 export const STAGE_BOTTOM = STAGE.y + STAGE.height;
-export const GRAIN = 5;
+export const GRAIN = 6;
 
 export function band(top: number, bottom = STAGE_BOTTOM): Box {
 	return { ...STAGE, y: top, height: bottom - top };
@@ -53,6 +53,24 @@ export function layerMaker(identity: unknown, inks: Inks | null, defocus = 0): L
 			return { ...layer, period: PERIOD };
 		},
 	};
+}
+
+/** A dark, polished floor from `horizon` down, which mirrors the light behind `lightX`. */
+export function paintGloss(pen: Pen, horizon: number, lightX: number, { dark, mid, light }: Lighting): void {
+	const floor = band(horizon, horizon + 1000);
+	const body = downwards(pen, [
+		[horizon, mid],
+		[horizon + 190, mix(mid, dark, 0.35)],
+		[horizon + 620, dark],
+	]);
+	fillBox(pen, floor, body);
+	pen.save();
+	pen.beginPath();
+	pen.rect(floor.x, floor.y, floor.width, floor.height);
+	pen.clip();
+	blended(pen, 'screen', () => glow(pen, lightX, horizon, 620, light, 0.8, 0.9));
+	pen.restore();
+	glow(pen, lightX, horizon + 1, 900, light, 0.9, 0.005);
 }
 
 /** Specks of dust that drift through the light, out of focus. */

@@ -29,21 +29,31 @@ export const COLOURWAYS = {
 	terracotta: colourway(38, '#2f0f08 #a63614 #f07a48 #f7cfb4 #ffdcb4 #ffe2b0', ['peach', 'honey', 'lagoon', 'golden', 'afterglow', 'starlit']),
 	tangerine: colourway(50, '#3d0d02 #bb3503 #ff7d1a #ffd2a0 #ffdfa6 #fff0b0', ['dawn', 'honey', 'summer', 'ember', 'blueHour', 'night']),
 	marigold: {
-		...colourway(85, '#2e1703 #8a4a06 #f7ac10 #ffd84d #fff0a8 #ffe88a', ['firstLight', 'sunrise', 'summer', 'golden', 'blueHour', 'starlit']),
+		...colourway(85, '#2e1703 #9c4a02 #f9a808 #ffd84d #fff0a8 #ffe88a', ['firstLight', 'sunrise', 'summer', 'golden', 'blueHour', 'starlit']),
 		paleOnly: true,
 	},
-	sage: colourway(135, '#0f1f10 #2c6420 #8cc04c #d5e5b4 #f6f5c8 #eef7a0', ['firstLight', 'mist', 'summer', 'golden', 'dusk', 'starlit']),
+	sage: colourway(135, '#141f08 #446214 #94b83c #d5e5b4 #f6f5c8 #eef7a0', ['firstLight', 'mist', 'summer', 'golden', 'dusk', 'starlit']),
 	emerald: colourway(162, '#02201a #04634a #14b07c #b8ead0 #e6f7cc #ffe0cc', ['peach', 'mist', 'lagoon', 'ember', 'blueHour', 'starlit']),
 	teal: colourway(200, '#02202a #045f6e #12b0b8 #b0e8e4 #dcfbf0 #ffe9a0', ['firstLight', 'sunrise', 'lagoon', 'ember', 'blueHour', 'starlit']),
 	azure: colourway(240, '#041b36 #0a559c #2ea0f0 #b8defa #e4f6ff #ffeb99', ['firstLight', 'sunrise', 'daylight', 'ember', 'blueHour', 'night']),
 	cobalt: colourway(264, '#050e48 #0c38d0 #2f78ff #c0d4ff #e2ecff #ffe680', ['dawn', 'sunrise', 'daylight', 'sunset', 'dusk', 'night']),
 	violet: colourway(298, '#170838 #5424b4 #9a66ff #dccaff #ffdff0 #e6ff9a', ['dawn', 'mist', 'daylight', 'sunset', 'dusk', 'midnight']),
 	plum: colourway(335, '#26061f #78175e #cc4a9c #f3c6e2 #ffd8cc #ffe0b8', ['dawn', 'honey', 'lagoon', 'sunset', 'afterglow', 'midnight']),
+	wine: colourway(12, '#1e0408 #6c0c24 #c42c48 #f4c4c0 #ffc8a8 #ffdcb0', ['peach', 'honey', 'summer', 'sunset', 'afterglow', 'midnight']),
+	blush: colourway(20, '#3c1012 #b0403e #f4806c #fcd4c8 #ffd4bc #ffe8d8', ['peach', 'honey', 'summer', 'golden', 'dusk', 'starlit']),
+	navy: colourway(258, '#040a22 #122a6c #3c68c8 #c8d4f4 #ffdca8 #ffdc90', ['dawn', 'sunrise', 'summer', 'ember', 'blueHour', 'night']),
 	rose: colourway(5, '#33091a #a52450 #f76a8c #ffcbd2 #ffe2d2 #ffe6d8', ['peach', 'honey', 'summer', 'sunset', 'dusk', 'midnight']),
 };
 export type ColourwayName = keyof typeof COLOURWAYS;
 
-export type Clouds = 'heaps' | 'streaks' | 'dapples' | 'wisps' | 'blanket';
+/** The cold tones of the buyer's life before the product. */
+export const DRABS = [
+	colourway(270, '#0d1024 #2c3350 #59648e #c0c8e4 #b8c2e4 #eef0fa', []),
+	colourway(205, '#071417 #243c40 #4c7074 #bcd8d2 #c0dcd2 #eef8f4', []),
+	colourway(245, '#06101e #1c3652 #44688c #b8d0e4 #b4cce0 #eef4fa', []),
+];
+
+export type Clouds = 'heaps' | 'streaks' | 'dapples' | 'wisps';
 
 export interface Sky {
 	time: Hour;
@@ -72,12 +82,12 @@ export const SKIES = {
 	dawn: sky('dawn', 'at dawn', 'streaks', '#141f58 #43479a #d088b4 #ffb088 #ffe6b0 #d890a0 #170f26 #fff0c8'),
 	peach: sky('dawn', 'in soft early light', 'dapples', '#46204a #98466a #f4988c #ffd0a8 #fff0d0 #e8a498 #240c1c #fff6dc'),
 	firstLight: sky('dawn', 'at first light', 'wisps', '#0c3050 #2c6284 #a4b4d0 #ffc4c4 #ffecd8 #c8b0c4 #0e1626 #fff0e0'),
-	sunrise: sky('morning', 'in the morning sun', 'dapples', '#78b8e4 #a8d4e8 #e4ecd4 #ffe098 #fff0b8 #e8d4a4 #0a1c1f #fff8d8'),
-	mist: sky('morning', 'in morning mist', 'wisps', '#84c8c0 #b4e0cc #e0f0c8 #f8f0b0 #fffad8 #c4dcb0 #04160f #fffbd8'),
-	honey: sky('morning', 'on a bright, hazy morning', 'streaks', '#f4c8a0 #fcdcac #ffdc98 #ffcc78 #ffecb4 #f4c890 #20140a #fffae0'),
-	daylight: sky('day', 'on a clear day', 'heaps', '#64acff #80c0ff #a4d4ff #d0ecff #f4faf8 #b0d0ec #071c2a #fffcec'),
-	summer: sky('day', 'on a summer day', 'dapples', '#94c4f4 #c0def8 #e4f0f4 #fff4d8 #fff8e0 #dce0d8 #08202a #fffdf0'),
-	lagoon: sky('day', 'under a turquoise sky', 'wisps', '#38c0e4 #60d4ec #98e8f0 #d0f8f0 #fcfce4 #ace0e0 #061e22 #fffde8'),
+	sunrise: sky('morning', 'in the morning sun', 'dapples', '#082c6c #1858a8 #e8bc98 #ffc860 #fff0b4 #e8b880 #0a141f #fff8d8'),
+	mist: sky('morning', 'in morning mist', 'wisps', '#03302c #0c6858 #b4cc84 #ffe080 #fff8c8 #c4c47c #04160f #fffbd8'),
+	honey: sky('morning', 'on a bright, hazy morning', 'streaks', '#5c1c0c #b04814 #ffa850 #ffd078 #fff4c4 #f8b468 #20100a #fffae0'),
+	daylight: sky('day', 'on a clear day', 'heaps', '#062c9c #1058d4 #a8b8e0 #ffe0a0 #fff8d8 #e8c8a0 #061428 #fffcec'),
+	summer: sky('day', 'on a summer day', 'dapples', '#08388c #1468b8 #b8ccc8 #ffdc88 #fff4c8 #e8c888 #08182a #fffdf0'),
+	lagoon: sky('day', 'under a turquoise sky', 'wisps', '#03404c #06707c #90c8b0 #ffe498 #fffad0 #e0cc8c #061e22 #fffde8'),
 	golden: sky('sunset', 'in golden light', 'dapples', '#48180c #9a3c10 #f0902c #ffc85c #fff0b4 #f0a450 #220d07 #fff6cc'),
 	sunset: sky('sunset', 'at sunset', 'streaks', '#2c0c44 #8a1e5a #f05c50 #ffa24e #ffe29a #e4705c #1c081a #ffeab0'),
 	ember: sky('sunset', 'as the sun goes down', 'heaps', '#10204c #444478 #e48468 #ffa040 #ffe088 #d88068 #16100f #ffe8a8'),

@@ -19,44 +19,6 @@ export const PANORAMAS = {
 		headings: [0.3, 0.62, 0.95],
 		load: () => import('@pmndrs/assets/hdri/esplanade.exr.js'),
 	},
-	square: {
-		description: 'an old town square',
-		headings: [0.14, 0.44],
-		load: () => import('@pmndrs/assets/hdri/sunset.exr.js'),
-	},
-	towers: {
-		description: 'a city square',
-		headings: [0.5, 0.68],
-		load: () => import('@pmndrs/assets/hdri/city.exr.js'),
-	},
-	home: { description: 'a sunny room', headings: [0.6], load: () => import('@pmndrs/assets/hdri/apartment.exr.js') },
-	warehouse: {
-		description: 'a warehouse',
-		headings: [0.15, 0.6],
-		load: () => import('@pmndrs/assets/hdri/warehouse.exr.js'),
-	},
-	harbour: { description: 'a harbour', headings: [0.2, 0.34], load: () => import('@pmndrs/assets/hdri/venice.exr.js') },
-	desert: {
-		description: 'open country',
-		headings: [0.45, 0.85],
-		load: () => import('@pmndrs/assets/hdri/dawn.exr.js'),
-	},
-
-	lobby: {
-		description: 'a bright lobby',
-		headings: [0.3, 0.38],
-		load: () => import('@pmndrs/assets/hdri/lobby.exr.js'),
-	},
-	skywalk: {
-		description: 'a glass walkway',
-		headings: [0.36, 0.85],
-		load: () => import('@pmndrs/assets/hdri/bridge.exr.js'),
-	},
-	workshop: {
-		description: 'a workshop',
-		headings: [0.13, 0.62],
-		load: () => import('@pmndrs/assets/hdri/workshop.exr.js'),
-	},
 };
 export type PanoramaName = keyof typeof PANORAMAS;
 

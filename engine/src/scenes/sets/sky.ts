@@ -2,31 +2,27 @@ import { type Box, lerp } from '../../geometry';
 import { itemAt } from '../../lists';
 import type { Random } from '../../random';
 import { at, blended, downwards, field, fillBox, glow, oval, type Pen, smoothStep } from '../paint/brush';
-import { channelsOf, fade, luminanceOf, mix } from '../paint/colour';
+import { channelsOf, fade, mix } from '../paint/colour';
 import type { Inks } from '../paint/finish';
 import { tileDetail, tileNoise } from '../paint/noise';
 import { STAGE } from '../zones';
 import { PERIOD, raised } from './layers';
-import { type Clouds, type Colourway, CREAM, type Sky } from './palettes';
+import { type Clouds, CREAM, type Sky } from './palettes';
 
 export const HORIZON_Y = 1380;
 const BAND_HEIGHTS = [0, 560, 960, 1210, HORIZON_Y];
 const CLEAR = [0, 0, 0, 0] as const;
 
-/** Type over it is dark. */
-export function isPale(sky: Sky): boolean {
-	return luminanceOf(itemAt(sky.bands, 1)) > 0.4;
+export function skyInks(sky: Sky): Inks {
+	return { text: CREAM, accent: CREAM, ground: mix(itemAt(sky.bands, 0), itemAt(sky.bands, 1), 0.5) };
 }
 
-export function skyInks(sky: Sky, colourway: Colourway): Inks {
-	const ground = mix(itemAt(sky.bands, 0), itemAt(sky.bands, 1), isPale(sky) ? 1 : 0.5);
-	return isPale(sky)
-		? { text: colourway.shade, accent: mix(colourway.deep, colourway.shade, 0.55), ground }
-		: { text: CREAM, accent: colourway.accent, ground };
+export function isDaytime({ time }: Sky): boolean {
+	return time === 'day' || time === 'morning';
 }
 
 export function isSunny(sky: Sky): boolean {
-	return !sky.dark && sky.clouds !== 'blanket';
+	return !sky.dark;
 }
 
 interface CloudForm {
@@ -64,15 +60,11 @@ const CLOUD_FORMS: Record<Clouds, CloudForm> = {
 		flatness: 0.8,
 		opacity: 0.75,
 	},
-	blanket: { density: (u, v) => tileDetail(u * 0.5, v * 0.6, 5) + 0.5, edge: 0.9, flatness: 0.9, opacity: 0.8 },
 };
 
 function cloudTones(sky: Sky): [lit: string, shaded: string] {
 	const band = (position: number) => itemAt(sky.bands, position);
-	if (sky.clouds === 'blanket') {
-		return [band(3), mix(band(1), band(2), 0.6)];
-	}
-	if (sky.time === 'day' || sky.time === 'morning') {
+	if (isDaytime(sky)) {
 		return [mix(sky.sun, '#ffffff', sky.time === 'day' ? 0.7 : 0), mix(mix(band(2), sky.haze, 0.5), '#a0a8c8', 0.4)];
 	}
 	return [mix(band(3), band(4), 0.4), mix(band(1), band(2), 0.3)];
@@ -85,7 +77,6 @@ function paintClouds(pen: Pen, random: Random, sky: Sky, box: Box, sunX: number)
 	const [litTone, shadedTone] = cloudTones(sky);
 	const [lit, shaded] = [channelsOf(litTone), channelsOf(shadedTone)];
 	const fromAbove = sky.time === 'day' || sky.time === 'night';
-	const pale = isPale(sky);
 	field(pen, box, 4, (x, y) => {
 		const distance = 900 / (HORIZON_Y + 330 - y);
 		const u = startU + ((x - sunX) / 1250) * distance ** flatness;
@@ -95,7 +86,7 @@ function paintClouds(pen: Pen, random: Random, sky: Sky, box: Box, sunX: number)
 			return CLEAR;
 		}
 		// Bright cloud would be flattened where the type is.
-		const low = pale ? 1 : smoothStep(380, 900, y);
+		const low = smoothStep(380, 900, y);
 		const thinning = thickness - cover - density(u + (sunX - x) * 0.00002, v + (fromAbove ? -0.035 : 0.025));
 		const light = smoothStep(-0.35, 0.25, thinning + 0.14 - thickness * 0.3) * (0.14 + low * 0.86);
 		const alpha = smoothStep(0, edge, thickness) * opacity * (0.22 + low * 0.78) * smoothStep(HORIZON_Y, 1200, y);
@@ -126,7 +117,7 @@ function paintSun(pen: Pen, random: Random, sky: Sky, x: number, y: number): voi
 			const [length, width] = [random.between(450, 800), random.between(0.05, 0.14)];
 			at(pen, x, y, () => glow(pen, 0, 0, length, sky.sun, 0.1, width), { angle: random.next() * 7 });
 		}
-		glow(pen, x, y, 620, itemAt(sky.bands, 3), isPale(sky) ? 0.5 : 0.8, 0.8);
+		glow(pen, x, y, 620, itemAt(sky.bands, 3), 0.8, 0.8);
 	});
 	glow(pen, x, y, 330, sky.sun, 0.95);
 	glow(pen, x, y, 150, '#ffffe8');
@@ -143,7 +134,7 @@ export function paintSky(pen: Pen, random: Random, sky: Sky, sunX: number, sunY:
 	glow(pen, sunX, raised(1250, squeeze), 950 * squeeze, itemAt(sky.bands, 3), 0.55, 0.7);
 	pen.save();
 	pen.scale(1, raised(HORIZON_Y, squeeze) / HORIZON_Y);
-	if (sky.dark && sky.clouds !== 'blanket') {
+	if (sky.dark) {
 		paintNight(pen, random, sky, box, sunX);
 	}
 	paintClouds(pen, random, sky, { ...box, height: HORIZON_Y - box.y }, sunX);

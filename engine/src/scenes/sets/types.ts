@@ -1,3 +1,4 @@
+import type { Box } from '../../geometry';
 import type { Draw } from '../../render/frame';
 import type { Inks } from '../paint/finish';
 
@@ -35,22 +36,34 @@ export interface StageSet {
 	inks: Inks;
 	lighting: Lighting;
 	/** A shadow lies on the wall; a silhouette stands in the place, lit from behind; a print is flat ink. */
-	person: { as: 'shadow' | 'silhouette' | 'print'; colour: string };
+	person: { as: 'shadow' | 'silhouette' | 'print'; colour: string; echoes?: Echo[] };
+	/** A matte floor takes long shadows, and a glossy one reflections. */
+	floor: 'matte' | 'gloss';
+}
+
+/** A copy of the person, `x` pixels behind their back and `lag` seconds late. */
+interface Echo {
+	x: number;
+	y: number;
+	opacity: number;
+	lag?: number;
+	/** If not the person's own. */
+	colour?: string;
 }
 
 export interface SetOptions {
 	/** Tells two sets of one kind apart. */
 	seed: string;
-	/** Where the person stands, which is where the light must be. */
-	lightX: number;
+	/** What the light must hold: the person, or a product that is alone. */
+	subject: Box;
 	/** 1 if the person's side of the frame is the right, and -1 if the left. */
 	side: 1 | -1;
-	/** An inset will hide most of it. */
-	covered?: boolean;
-	/** Extra blur for the background, in pixels, when the lens is on something nearer. */
+	/** Extra blur for a landscape, in pixels, when the lens is on something nearer. */
 	defocus: number;
-	/** The far edge of a ledge in the foreground. A landscape shrinks to stay in view above it. */
-	ledgeY: number | null;
-	/** How far down the headline runs. It must stay above a window, or a patch of light on a wall. */
-	headlineBottom: number;
+	/** The far edge of the floor, if there is one. A landscape shrinks to stay in view above it. */
+	horizon: number | null;
+	/** How far down the type runs. */
+	typeBottom: number;
+	/** The type is in a column beside the person, so the light may run up past it. */
+	aside: boolean;
 }

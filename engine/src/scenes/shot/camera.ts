@@ -6,13 +6,11 @@ import { STRIP_BLEED } from '../sets/layers';
 import type { Layer } from '../sets/types';
 import type { Shot } from '../story/storyboard';
 
-/** Near the headline, so that zooming brings nothing bright up behind it. */
-const PIVOT: Point = { x: FRAME.width / 2, y: 900 };
-const ZOOM = 0.075;
+const ZOOM = 0.06;
 const PAN_PIXELS = 36;
 /** Half way through a shot longer than this, the camera snaps closer: less so if the person is near the edge. */
 const REFRAME_AFTER_SECONDS = 2.6;
-const REFRAME_ZOOM = 0.13;
+const REFRAME_ZOOM = 0.11;
 const CUT_SECONDS = 0.5;
 
 /** Where the camera is, as it moves what lies at the person's depth. */
@@ -20,6 +18,8 @@ export interface Camera {
 	/** The shot's own clock, by which everything in it moves. */
 	seconds: number;
 	zoom: number;
+	/** It zooms about the foot of the type, so that nothing bright rises behind it. */
+	pivot: Point;
 	pan: number;
 	/** From 0 to 1 through the shot. */
 	progress: number;
@@ -33,7 +33,11 @@ export function eased(seconds: number, duration: number, ease = easeCubicOut): n
 	return ease(clamp(seconds / duration, 0, 1));
 }
 
-export function cameraAt(shot: Shot, adSeconds: number): Camera {
+export function cameraAt(shot: Shot, adSeconds: number, typeBottom: number): Camera {
+	return { ...moveAt(shot, adSeconds), pivot: { x: FRAME.width / 2, y: typeBottom } };
+}
+
+function moveAt(shot: Shot, adSeconds: number): Omit<Camera, 'pivot'> {
 	const length = shot.endSec - shot.startSec;
 	const elapsed = adSeconds - shot.startSec;
 	const share = clamp(elapsed / length, 0, 1);
@@ -61,7 +65,7 @@ export function cameraAt(shot: Shot, adSeconds: number): Camera {
 		zoom:
 			ZOOM * progress +
 			(shot.product === 'paired' ? REFRAME_ZOOM / 4 : REFRAME_ZOOM) * reframed +
-			(cut === 'punch' ? 0.12 * jolt : 0),
+			(cut === 'punch' ? 0.08 * jolt : 0),
 		pan: side * (PAN_PIXELS * (2 * share - 1) - (cut === 'whip' ? 55 * jolt : 0)),
 		progress,
 		jolt,
@@ -79,7 +83,7 @@ export function shifted<Item extends Box>(item: Item, x: number, y: number): Ite
 }
 
 export function seenAt(draw: Draw, depth: number, camera: Camera): Draw {
-	return shifted(scaledAbout(draw, PIVOT, 1 + camera.zoom * (0.3 + 0.7 * depth)), camera.pan * depth, 0);
+	return shifted(scaledAbout(draw, camera.pivot, 1 + camera.zoom * (0.3 + 0.7 * depth)), camera.pan * depth, 0);
 }
 
 /** A layer as the camera sees it. `travelled` is how far the camera has tracked with a person who is moving. */

@@ -1,204 +1,92 @@
-import { type Box, clamp, grown } from '../../geometry';
+import { type Box, clamp } from '../../geometry';
 import { FRAME } from '../../render/frame';
-import {
-	type ActionLayout,
-	actionLayout,
-	describeAction,
-	featuresProduct,
-	type FigureLook,
-	type Point,
-} from '../figure';
-import { hasFloor, isWindowed } from '../sets';
-import { needsFloor } from '../story/blocking';
+import { actionLayout, describeAction, type FigureLook, type Framing, type Point } from '../figure';
 import type { Shot } from '../story/storyboard';
-import { FLOOR_Y } from '../zones';
+import { shifted } from './camera';
 import type { Layout } from './layout';
 
 /** Actions are measured at this height, and sizes below are multiples of it. */
 const MEASURE = 1000;
-const LARGEST = { whole: 1.35, close: 2, holding: 2.5, tight: 2.8 };
+const LARGEST = { whole: 1.3, close: 2.1 };
+/** Any smaller, and the person is lost beside the product. */
+const SMALLEST = { whole: 0.5, close: 0.92 };
 /** Sizes come in steps, so that shots share their sprites. */
-const SIZE_STEP = 0.04;
-/** Against a background with no floor, the person can be larger. */
-const LOW_FLOOR_Y = 1830;
-/** In a patch of light, the person keeps below this. */
-const LIT_FROM_Y = 700;
-const HIGHEST_HEAD = 580;
-const EDGE = 30;
-/** How far an elbow or a prop may pass behind the product. */
-const OVERLAP = 10;
-/** A product whose top is this near to its ledge is below the person, and leaves them more of the frame. */
-const LOW_PRODUCT = { height: 300, room: 190 };
-/** Any smaller, and a person beside the product is a doll. */
-const SMALLEST = 0.84;
-const SMALLEST_BEHIND_LEDGE = 1.08;
-/** Beyond a ledge: how much of the legs it hides, how far the body and what share of the product's width furniture may pass behind it. */
-const BEYOND = { hidden: 130, body: 50, furniture: 0.8, smallest: 0.68 };
-/** A ledge crosses a standing person at about their hips. */
-const ABOVE_LEDGE = 1.12;
-const SEATED_HEAD = 0.86 * MEASURE;
-const HEADROOM = 70;
-const BEHIND_HEAD = 0.08 * MEASURE;
+const SIZE_STEP = 0.03;
+/** Where their feet are with no floor in view. */
+const LOW_FLOOR_Y = 1810;
+/** Between the type and the top of the action, for the edge of the light to pass. */
+const HEADROOM = { lit: 125, afloat: 70 };
+const EDGE = 52;
+/** Beside a column of type, the person has this part of the frame. */
+const ASIDE = { x: 640, width: 470, top: 290 };
+/** The back of someone seen close may be nearer to the frame's edge. */
+const CLOSE_EDGE = 30;
+/** The share of the product's width that may hide part of the action: more if it reaches only their legs or furniture. */
+const OVERLAP = { face: 0.1, legs: 0.6, stride: 0.16 };
 
-interface Framed {
-	/** Of the person standing upright, in pixels. */
-	height: number;
+/** The person in the frame. */
+export interface Framed extends Framing {
 	anchor: Point;
-	/** Their legs are out of the picture. */
-	cropped: boolean;
+	/** Holds what shows of the action. */
+	box: Box;
 	/** They are too small for the shot to work. */
 	cramped: boolean;
 }
 
-interface Measures {
-	full: ActionLayout;
-	/** Holds what shows from the waist up. */
-	upper: Box;
-	/** The action must be seen whole. */
-	spreads: boolean;
-	/** Its legs may be out of the picture. */
-	croppable: boolean;
-	seated: boolean;
+/** The person looks toward the product, or to where it last was. A shadow on the ground walks on past it. */
+function facingOf({ productLeft }: Layout, view: Shot['view']): FigureLook['facing'] {
+	return productLeft !== (view === 'overhead') ? 'left' : 'right';
 }
 
-export function personOf({ person }: Shot): NonNullable<Shot['person']> {
-	if (!person) {
-		throw new Error('The shot has no person');
+/** The part of the frame's width that the person has, if `overlap` of the product may hide them. */
+function roomBeside({ product, productLeft, aside }: Layout, overlap: number, edge = EDGE): Pick<Box, 'x' | 'width'> {
+	if (aside) {
+		return ASIDE;
 	}
-	return person;
-}
-
-export function measuresOf(shot: Shot, facing: FigureLook['facing']): Measures {
-	const [{ direction }, person] = [shot, personOf(shot)];
-	const measure = (crop?: 'waistUp') =>
-		actionLayout(direction.person, person.action, { height: MEASURE, facing, crop });
-	const spreads = needsFloor(direction, person.action);
-	const seated = -measure().head.y < SEATED_HEAD;
-	return {
-		full: measure(),
-		upper: measure('waistUp').bounds,
-		spreads,
-		seated,
-		croppable: !spreads && !describeAction(person.action).onFeet,
-	};
-}
-
-function stepped(size: number): number {
-	return Math.floor(size / SIZE_STEP) * SIZE_STEP;
-}
-
-/** The anchor's x that puts `part` in the middle of `room`. */
-function centred(part: Box, size: number, room: Pick<Box, 'x' | 'width'>): number {
-	return room.x + room.width / 2 - (part.x + part.width / 2) * size;
-}
-
-function standingOn(floor: number, size: number, x: number): Framed {
-	return { height: Math.round(size * MEASURE), anchor: { x, y: floor }, cropped: false, cramped: size < SMALLEST };
-}
-
-function hangingFrom(top: number, size: number, { full, upper }: Measures, room: Pick<Box, 'x' | 'width'>): Framed {
-	const anchor = { x: centred(upper, size, room), y: top + full.bounds.height * size };
-	return { height: Math.round(size * MEASURE), anchor, cropped: true, cramped: size < SMALLEST };
-}
-
-/** The whole action on the far side of a ledge, which hides its feet. Its furniture may pass behind the product. */
-function beyondLedge(
-	product: Box,
-	productLeft: boolean,
-	top: number,
-	ledgeY: number,
-	{ bounds, body }: ActionLayout,
-): Framed {
-	const free = (productLeft ? FRAME.width - product.x - product.width : product.x) - EDGE;
-	// From the end of the action that is furthest from the product, to the front of the person.
-	const toFront = productLeft ? bounds.x + bounds.width - body.x : body.x + body.width - bounds.x;
-	const floor = ledgeY + BEYOND.hidden;
-	const size = stepped(
-		Math.min(
-			(free + BEYOND.body) / toFront,
-			(free + product.width * BEYOND.furniture) / bounds.width,
-			(floor - top) / bounds.height,
-			LARGEST.whole,
-		),
-	);
-	const margin = EDGE + Math.max(0, free - bounds.width * size) / 2;
-	const x = productLeft ? FRAME.width - margin - (bounds.x + bounds.width) * size : margin - bounds.x * size;
-	return { ...standingOn(floor, size, x), cramped: size < BEYOND.smallest };
-}
-
-/** The part of the frame's width that the person has. */
-export function personRoom({ product, inset }: Shot, layout: Layout, ledgeY: number | null): Pick<Box, 'x' | 'width'> {
-	const box = product === 'paired' && !inset ? layout.product?.box : undefined;
-	if (!box) {
-		return { x: EDGE, width: FRAME.width - 2 * EDGE };
+	if (!product) {
+		return { x: EDGE * 1.5, width: FRAME.width - 3 * EDGE };
 	}
-	const low = ledgeY !== null && ledgeY - box.y < LOW_PRODUCT.height;
-	const free = layout.productLeft ? FRAME.width - box.x - box.width : box.x;
-	const width = free - EDGE + (low ? LOW_PRODUCT.room : OVERLAP);
-	return { x: layout.productLeft ? FRAME.width - EDGE - width : EDGE, width };
+	const { x, width } = product.box;
+	const free = (productLeft ? FRAME.width - x - width : x) - edge + width * overlap;
+	return { x: productLeft ? FRAME.width - edge - free : edge, width: free };
 }
 
 /** How large the person is, and where: below the type, beside the product and inside the frame. */
-export function frameInSet(shot: Shot, layout: Layout, ledgeY: number | null, measures: Measures): Framed {
-	const { full, upper, spreads, croppable } = measures;
-	const room = personRoom(shot, layout, ledgeY);
-	const top = Math.max(layout.typeBottom + 40, isWindowed(shot.set) ? LIT_FROM_Y : HIGHEST_HEAD);
-	const floor = ledgeY ?? (hasFloor(shot.set) ? FLOOR_Y : LOW_FLOOR_Y);
-	const across = room.width / upper.width;
-	if (ledgeY !== null && shot.near && layout.product) {
-		return beyondLedge(layout.product.box, layout.productLeft, top, ledgeY, full);
+export function framePerson({ direction, person, set, view }: Shot, layout: Layout): Framed | null {
+	if (!person) {
+		return null;
 	}
-	if (ledgeY !== null && (measures.seated || !croppable)) {
-		// They would seem to be on the ledge.
-		return { ...standingOn(floor, 1, 0), cramped: true };
-	}
-	if (ledgeY !== null) {
-		const size = stepped(Math.min(across, (ledgeY - top) / upper.height, LARGEST.close));
-		const framed = hangingFrom(Math.max(top, ledgeY - upper.height * size * ABOVE_LEDGE), size, measures, room);
-		return { ...framed, cramped: size < SMALLEST_BEHIND_LEDGE };
-	}
-	if (shot.person?.framing === 'tight') {
-		// Their back runs off the frame, which leaves it to the face and the product.
-		const part = { ...upper, width: full.head.x + BEHIND_HEAD - upper.x };
-		return hangingFrom(
-			top + HEADROOM / 2,
-			stepped(Math.min(room.width / part.width, LARGEST.tight)),
-			{ ...measures, upper: part },
-			room,
-		);
-	}
-	const holds = !shot.product && featuresProduct(shot.direction.person, personOf(shot).action) === 'held';
-	const closeSize = stepped(Math.min(across, holds ? LARGEST.holding : LARGEST.close));
-	const runsOffFrame = top + HEADROOM + full.bounds.height * closeSize > FRAME.height + 200;
-	if (croppable && shot.person?.framing === 'close' && runsOffFrame) {
-		return hangingFrom(top + HEADROOM, closeSize, measures, room);
-	}
-	// A stride may pass under or behind the product, but a chair or a dog may not.
-	const part = spreads ? full.bounds : grown(upper, full.groundSpeed ? (full.bounds.width - upper.width) / 4 : 0);
-	const widest = Math.min(room.width / part.width, (FRAME.width - 4 * EDGE) / full.bounds.width);
-	const size = stepped(Math.min(widest, (floor - top) / full.bounds.height, LARGEST.whole));
-	const [leftmost, rightmost] = [
-		EDGE - full.bounds.x * size,
-		FRAME.width - EDGE - (full.bounds.x + full.bounds.width) * size,
-	];
-	const wanted = centred(part, size, room);
-	// A foot may swing out of the frame, so that the head need not go behind the product.
-	const x = full.groundSpeed && !spreads ? wanted : clamp(wanted, leftmost + EDGE, rightmost - EDGE);
-	return standingOn(floor, size, x);
-}
-
-/** The person in an inset's `clear` part: from the waist up where they can be, or else standing on its `floor`. */
-export function frameInInset(shot: Shot, clear: Box, floor: number, measures: Measures): Framed {
-	const { full, upper, croppable } = measures;
-	const closeSize = stepped(
-		Math.min((clear.height - HEADROOM) / upper.height, (clear.width - 20) / upper.width, LARGEST.close),
+	const { horizon, product, typeBottom } = layout;
+	const [facing, close] = [facingOf(layout, view), person.framing === 'close'];
+	const measure = (crop?: 'waistUp') =>
+		actionLayout(direction.person, person.action, { height: MEASURE, facing, crop });
+	const [full, upper] = [measure().bounds, measure('waistUp').bounds];
+	const top = layout.aside
+		? ASIDE.top
+		: typeBottom + HEADROOM[(horizon === null || set.kind === 'landscape') && product ? 'afloat' : 'lit'];
+	const floor = horizon ?? LOW_FLOOR_Y;
+	const edge = close ? CLOSE_EDGE : EDGE;
+	const shown = close ? upper : full;
+	const isLow = product && !describeAction(person.action).company && product.box.y > top + (floor - top) * 0.42;
+	const face = roomBeside(layout, isLow && !close ? OVERLAP.legs : OVERLAP.face, edge);
+	const legs = roomBeside(layout, isLow || horizon === null ? OVERLAP.legs : OVERLAP.stride, edge);
+	const fitting = Math.min(
+		face.width / upper.width,
+		legs.width / shown.width,
+		(floor - top) / shown.height,
+		LARGEST[person.framing],
 	);
-	const wanted = shot.person?.framing !== 'whole' || clear.width > clear.height || !full.groundSpeed;
-	if (wanted && croppable && closeSize * full.bounds.height > clear.height * 1.1) {
-		return hangingFrom(clear.y + HEADROOM, closeSize, measures, clear);
-	}
-	const size = stepped(
-		Math.min((floor - clear.y - HEADROOM) / full.bounds.height, (clear.width - 30) / full.bounds.width),
-	);
-	return standingOn(floor, size, centred(full.bounds, size, clear));
+	const size = Math.max(1, Math.floor(fitting / SIZE_STEP)) * SIZE_STEP;
+	const within = (part: Box, room: typeof face, x: number) =>
+		clamp(x, room.x - part.x * size, room.x + room.width - (part.x + part.width) * size);
+	const free = roomBeside(layout, 0);
+	const x = within(upper, face, within(shown, legs, free.x + free.width / 2 - (shown.x + shown.width / 2) * size));
+	const crop = close && horizon !== null ? 'waistUp' : undefined;
+	// With no table to cut them off, a close figure runs out of the frame, or else stands on the floor.
+	const y = close && !crop ? Math.max(floor, top + full.height * size) : floor;
+	const height = Math.round(size * MEASURE);
+	const { bounds } = actionLayout(direction.person, person.action, { height, facing, crop });
+	const across = close ? { x: upper.x * size, width: upper.width * size } : {};
+	const box = shifted({ ...bounds, ...across }, x, y);
+	return { height, facing, crop, anchor: { x, y }, box, cramped: size < SMALLEST[person.framing] };
 }

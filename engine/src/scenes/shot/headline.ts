@@ -1,19 +1,47 @@
 import type { Box } from '../../geometry';
-import type { Headline } from '../../script/types';
+import type { SpelledOut } from '../story/titles';
 import type { Typography } from '../story/treatments';
 import { fitText, type TextBlock, type TextLimits, type TextRow, type TextStyle } from '../type';
-import { HEADLINE_BOX } from '../zones';
 
-const LONGEST_FINE_LEAD = 48;
-const ABOVE_TAIL = 22;
+const LARGEST_PUNCH = 310;
+/** A second row must make the words this much larger. */
+const WRAP_GAIN = { lead: 1.42, punch: 1.22 };
+const GAP = 24;
+/** The share of a headline's height that its quiet words may take. */
+const QUIET_SHARE = 0.44;
 
-export type PlacedRow = TextRow & Box & { part: keyof Headline };
+/** The share of a row's spare width that goes before it. */
+export const INDENT: Record<Typography['align'], number> = { left: 0, center: 0.5, right: 1 };
 
-/** One row if that stays large, and otherwise rows of even length. */
-function fitEvenly(text: string, style: TextStyle, limits: TextLimits): TextBlock {
+export type PlacedRow = TextRow & Box & { part: 'lead' | 'punch' | 'cue' };
+
+interface Voice extends TextStyle {
+	capitals: boolean;
+	maxSize: number;
+}
+
+function quietVoice({ lead, punch, tracking }: Typography): Voice {
+	switch (lead) {
+		case 'italic':
+			return { face: 'italic', tracking: -0.02, capitals: false, maxSize: 116 };
+		case 'hand':
+			return { face: 'hand', tracking: -0.02, capitals: false, maxSize: 116 };
+		case 'plain':
+			return { face: 'plain', tracking: -0.03, capitals: false, maxSize: 76 };
+		case 'spaced':
+			return { face: 'plain', tracking: 0.11, capitals: true, maxSize: 56 };
+		case 'stacked':
+			return { face: punch, tracking, capitals: true, maxSize: 124 };
+	}
+}
+
+/** One row unless more would be larger by `gain`, and then rows of even length. */
+function fitEvenly(words: string, { capitals, ...voice }: Voice, room: Omit<TextLimits, 'maxSize'>, gain: number) {
+	const [text, limits] = [capitals ? words.toUpperCase() : words, { ...room, maxSize: voice.maxSize }];
+	const style = { face: voice.face, tracking: voice.tracking };
 	const single = fitText(text, style, { ...limits, maxRows: 1 });
 	let block = fitText(text, style, limits);
-	if (single.size >= block.size * 0.84) {
+	if (block.size <= single.size * gain) {
 		return single;
 	}
 	const { size } = block;
@@ -27,49 +55,35 @@ function fitEvenly(text: string, style: TextStyle, limits: TextLimits): TextBloc
 	}
 }
 
-/** Sets a headline in its box: `gravity` 0 is at the top, and 1 at the foot. */
-export function setHeadline(
-	{ lead, punch, tail = '' }: Headline & { tail?: string },
-	typography: Typography,
-	box: Box,
-	gravity: number,
-): PlacedRow[] {
+/** Sets a headline from the top of its box. */
+export function setHeadline({ lead, punch, tail }: SpelledOut, typography: Typography, box: Box): PlacedRow[] {
 	const { width, height } = box;
-	// A fine face is too thin at the size that a long lead must take.
-	const face = (lead + tail).length > LONGEST_FINE_LEAD && typography.lead === 'italic' ? 'plain' : typography.lead;
-	const small = face === 'plain';
-	const leadLimits = {
+	const voice = quietVoice(typography);
+	const room = {
 		width,
-		// Words on both sides of the punch share little more than the room of a lead.
-		height: height * (height > HEADLINE_BOX.height ? 0.4 : 0.46) * (lead && tail ? 0.62 : 1),
-		maxSize: small ? 62 : 100,
-		maxRows: height > width ? 3 : 2,
-		leading: 0.02,
-		pitch: 0.95,
+		height: height * QUIET_SHARE * (lead && tail ? 0.6 : 1),
+		leading: voice.capitals ? (typography.lead === 'spaced' ? 0.4 : 0.12) : 0.02,
+		pitch: voice.capitals ? 0 : 0.9,
 	};
 	const quiet = (text: string, maxSize: number) =>
-		fitEvenly(text, { face, tracking: -0.015 }, { ...leadLimits, maxSize });
-	const { maxSize } = leadLimits;
-	const size = lead && tail ? Math.min(quiet(lead, maxSize).size, quiet(tail, maxSize).size) : maxSize;
+		fitEvenly(text, { ...voice, maxSize }, room, width < height ? 1 : WRAP_GAIN.lead);
+	const size = Math.min(...[lead, tail].map(text => quiet(text, voice.maxSize).size));
 	const [leadBlock, tailBlock] = [quiet(lead, size), quiet(tail, size)];
-	const drop = lead ? leadBlock.height + (small ? 22 : 18) : 0;
-	const foot = tail ? tailBlock.height + ABOVE_TAIL : 0;
-	const style = { face: typography.punch, tracking: typography.tracking };
-	const limits = {
-		width,
-		height: height - drop - foot,
-		maxSize: 240,
-		leading: 0.11,
-		pitch: typography.capitals ? 0 : 0.9,
-	};
-	const punchBlock = fitEvenly(typography.capitals ? punch.toUpperCase() : punch, style, limits);
-	const top = box.y + (limits.height - punchBlock.height) * gravity;
-	const indent = (row: TextRow) => (typography.align === 'center' ? (width - row.width) / 2 : 0);
-	const place = (block: TextBlock, y: number, part: keyof Headline) =>
-		block.rows.map(row => ({ ...row, part, x: box.x + indent(row), y: y + row.y }));
+	const gap = GAP * (typography.lead === 'spaced' ? 1.6 : 1);
+	const [drop, foot] = [lead ? leadBlock.height + gap : 0, tail ? tailBlock.height + gap : 0];
+	const { punch: face, tracking, capitals } = typography;
+	const punchBlock = fitEvenly(
+		punch,
+		{ face, tracking, capitals, maxSize: LARGEST_PUNCH },
+		{ width, height: height - drop - foot, leading: 0.08, pitch: capitals ? 0 : 0.84 },
+		WRAP_GAIN.punch,
+	);
+	const indent = (row: TextRow) => (width - row.width) * INDENT[typography.align];
+	const place = (block: TextBlock, y: number, part: PlacedRow['part']) =>
+		block.rows.map(row => ({ ...row, part, x: box.x + indent(row), y: box.y + y + row.y }));
 	return [
-		...place(leadBlock, top, 'lead'),
-		...place(punchBlock, top + drop, 'punch'),
-		...place(tailBlock, top + drop + punchBlock.height + ABOVE_TAIL, 'lead'),
+		...place(leadBlock, 0, 'lead'),
+		...place(punchBlock, drop, 'punch'),
+		...place(tailBlock, drop + punchBlock.height + gap, 'lead'),
 	];
 }

@@ -1,189 +1,196 @@
-import type { Box } from '../../geometry';
+import { type Box, clamp } from '../../geometry';
 import { FRAME } from '../../render/frame';
-import type { Headline } from '../../script/types';
 import type { Setup } from '../story/setups';
-import type { Typography } from '../story/treatments';
-import { CAPTION_BOX, CUE_BOX, HEADLINE_BOX } from '../zones';
+import { isWide, type Subject } from '../story/subject';
+import type { SpelledOut } from '../story/titles';
+import type { Typography, View } from '../story/treatments';
+import { HEADLINE_BOX } from '../zones';
+import { CUE_HEIGHT, type PlacedCue, setCue } from './cue';
 import { type PlacedRow, setHeadline } from './headline';
-import { besideInset, besidePair, type InsetPlacement, isWide, loneInset, stackedOnInset } from './insetLayout';
 import { type Placement, placeProduct, type Region } from './placement';
-import type { Subject } from '../story/subject';
 
-const GAP = 28;
-/** A headline with no captions under it may run this much lower. */
-const UNCAPTIONED_EXTRA = { wide: 80, narrow: 210 };
-/** With no large product to make room for, the type is larger. */
-const ALONE_EXTRA = 76;
-/** Captions have the headline's room if there is one, and less if the product can use the rest. */
-const CAPTIONS_OVER_PRODUCT = 176;
-const FRAME_MARGIN = 60;
-/** How wide a product may be beside the person. One that lies on a ledge is below them, and can be wider. */
-const PAIRED_WIDTH = { slim: 430, squarish: 530, wide: 590, lying: 700 };
-const NEAR = { top: 860, bottom: 1680, width: 390, wideWidth: 520, rightmostMiddle: 735 };
-const YIELDED_WIDTH = 0.82;
-const RIGHT_LEAST_SIZE = 0.92;
-/** Above the cue a product can be larger, but leaves the lower half of the frame empty. */
-const BESIDE_CUE_LEAST_SIZE = { tall: 0.72, wide: 0.95 };
-const LOWEST_BASE = { paired: 1540, hero: 1640, closeUp: 1780, tabletop: 1520 };
-/** A product on a table stands to one side of a glass or a bowl. */
-const TABLETOP = { left: 50, right: 520, wideRight: 580, belowType: 130, centreX: 290 };
-const AMID_SENSATION = { left: 210, right: 870, belowType: 130, bottom: 1640 };
+const GAP = 36;
+const CUE_GAP = 22;
+const FRAME_MARGIN = 56;
+/** How tall a headline may be, by what is under it. */
+const TYPE_HEIGHT = { paired: 410, hero: 350, closeUp: 320, solo: 470 };
+const TAIL_HEIGHT = 60;
+/** A card's type runs down past TikTok's buttons, so it is narrower. */
+const CARD = { ...HEADLINE_BOX, width: 660, height: 800 };
+/** The type's foot is rounded to this, so that shots share their pictures. */
+const FOOT_STEP = 20;
+/** The floor's far edge lies this far below the type, within these heights. */
+const HORIZON = {
+	close: { below: 700, highest: 1290, lowest: 1430 },
+	whole: { below: 820, highest: 1380, lowest: 1500 },
+	aside: { below: 0, highest: 1470, lowest: 1470 },
+	solo: { below: 1000, highest: 1560, lowest: 1660 },
+	card: { below: 760, highest: 1660, lowest: 1790 },
+};
+/** How far in front of the horizon a product's base is. One that lies flat covers more of the floor. */
+const DEPTH = { least: 130, stands: 260, lies: 380, floats: 330 };
+/** The most room that a product takes beside the person. */
+const ON_FLOOR = { height: 760, slim: 400, squarish: 470, wide: 600 };
+const AFLOAT = { height: 960, slim: 520, squarish: 560, wide: 640, bottom: 1600 };
+const TABLE_WIDTH = 0.88;
+const YIELDED_WIDTH = 0.84;
+/** A product on the right that starts before this leaves the person too little. */
+const RIGHT_FROM = 440;
+/** A close-up keeps all of the main label clear of TikTok's controls, unless that leaves it less of its size than this. */
+const WHOLE_LABEL_SIZE = 0.82;
+const LOWEST_BASE = { hero: 1680, closeUp: 1800 };
+/** A lesser choice is taken only if the product keeps this much of its size. */
+const LEAST_SIZE = 0.9;
 /** Type goes in a column beside a tall product only if that leaves both of them large. */
-const COLUMN: Box = { ...HEADLINE_BOX, x: 510, width: 450 };
-const COLUMN_LEAST_SIZE = { lead: 44, punch: 88 };
-const COLUMN_LEAST_GAIN = 1.15;
+const COLUMN = { x: 530, width: 430, height: 520, gain: 1.15, shortest: 880 };
+const ASIDE = { ...HEADLINE_BOX, width: 430, height: 520 };
+/** A column is used only if its type stays this large. */
+const LEAST_IN_COLUMN = { lead: 44, punch: 120, cue: 36 };
 
 export interface Layout {
 	/** The rows of each of the shot's headlines. */
 	headlines: PlacedRow[][];
+	cue: PlacedCue | null;
 	align: Typography['align'];
-	/** Null when the headlines spell out every word. */
-	captions: Box | null;
-	/** For words that follow a headline, if any do. */
-	trailing: Box | null;
+	/** The lowest point of the type. */
+	typeBottom: number;
 	product: Placement | null;
 	productLeft: boolean;
-	/** From the top down. */
-	insets: InsetPlacement[];
-	/** The lowest point of the headlines and the captions. */
-	typeBottom: number;
+	/** The type is in a column over the product, and the person has the other side at full height. */
+	aside?: boolean;
+	/** The far edge of the floor, if there is one. */
+	horizon: number | null;
 }
 
 interface LayoutRequest {
-	headlines: Headline[];
+	headlines: SpelledOut[];
+	cue: string | null;
 	typography: Typography;
 	subject: Subject | null;
 	role: Setup['product'];
+	view: View;
+	grounded: boolean;
 	productLeft: boolean;
+	/** In radians. The product leans toward the middle of the frame. */
 	tilt: number;
-	/** The product is low in the frame, in front of the person's scene. */
-	near?: boolean;
 	/** The product gives up some of its width to the person beside it. */
 	yields?: boolean;
-	captioned: boolean;
-	/** Some words follow a headline in its line. */
-	trails: boolean;
-	/** A trigger's cue takes the lower left. */
-	cued: boolean;
-	/** A patch of light begins just below the usual place for type. */
-	windowed: boolean;
-	/** The shape of the person's inset, if they have one. An upright one gives way to a product that would hide it. */
-	inset: 'upright' | 'wide' | 'pair' | null;
-	/** A sensation needs room round the product. */
-	surrounded?: boolean;
 }
 
-function setType(request: LayoutRequest, usual: Box): Layout {
-	const { headlines, typography, captioned, trails, productLeft, windowed } = request;
-	const spare = captioned && !request.role && !windowed ? ALONE_EXTRA : 0;
-	const column = { ...usual, height: usual.height + spare };
-	const narrow = column.width < HEADLINE_BOX.width;
-	const align = narrow ? 'left' : typography.align;
-	const extra = captioned ? 0 : UNCAPTIONED_EXTRA[narrow && !windowed ? 'narrow' : 'wide'];
-	const box = { ...column, height: trails ? CAPTION_BOX.y + spare - column.y - 18 : column.height + extra };
-	const captions = headlines.length > 0 || !request.role ? column : { ...column, height: CAPTIONS_OVER_PRODUCT };
-	const trailing = trails ? { ...CAPTION_BOX, x: column.x, y: CAPTION_BOX.y + spare, width: column.width } : null;
-	const last = trailing ?? (headlines.length > 0 ? box : captions);
+type Arranged = Layout & { product: Placement };
+
+function setType({ headlines, cue, typography, productLeft }: LayoutRequest, room: Box): Layout {
+	const align = room.width < HEADLINE_BOX.width ? 'left' : typography.align;
+	const box = { ...room, height: room.height - (cue ? CUE_HEIGHT / 2 + CUE_GAP : 0) };
+	const set = headlines.map(headline => {
+		const height = Math.min(
+			box.height + (headline.lead && headline.tail ? TAIL_HEIGHT : 0),
+			Math.max(box.height, TYPE_HEIGHT.solo),
+		);
+		return setHeadline(headline, { ...typography, align }, { ...box, height });
+	});
+	const foot = Math.max(box.y, ...set.flat().map(row => row.y + row.height));
 	return {
-		headlines: headlines.map(headline => setHeadline(headline, { ...typography, align }, box, trails ? 1 : 0.4)),
+		headlines: set,
+		cue: cue ? setCue(cue, align, { ...box, y: foot + CUE_GAP }) : null,
 		align,
-		captions: captioned ? captions : null,
-		trailing,
+		typeBottom: Math.ceil((foot + (cue ? CUE_GAP + CUE_HEIGHT : 0)) / FOOT_STEP) * FOOT_STEP,
 		product: null,
 		productLeft,
-		insets: [],
-		typeBottom: last.y + last.height,
+		horizon: null,
 	};
 }
 
-function pairedWidth(subject: Subject, rests: boolean): number {
-	if (rests && subject.posture === 'lies') {
-		return PAIRED_WIDTH.lying;
+function isLegible({ headlines, cue }: Layout): boolean {
+	return [...headlines.flat(), ...(cue?.rows ?? [])].every(row => row.size >= LEAST_IN_COLUMN[row.part]);
+}
+
+function horizonUnder({ typeBottom }: Layout, { below, highest, lowest }: typeof HORIZON.close): number {
+	return clamp(typeBottom + below, highest, lowest);
+}
+
+function regionUnder({ typeBottom }: Layout, bottom: number): Region {
+	const sides = { left: FRAME_MARGIN, right: FRAME.width - FRAME_MARGIN, centreX: FRAME.width / 2 };
+	return { ...sides, top: typeBottom + GAP, bottom, gravity: 0.5 };
+}
+
+/** The product on one side, and on the floor if there is one. */
+function beside(type: Layout, request: LayoutRequest, subject: Subject, productLeft: boolean): Arranged {
+	const { grounded, view, yields } = request;
+	const sizes = grounded ? ON_FLOOR : AFLOAT;
+	const shape = isWide(subject) ? 'wide' : subject.width < subject.height * 0.8 ? 'slim' : 'squarish';
+	// Across a table the person is the larger of the two.
+	const span = sizes[shape] * (view === 'table' ? TABLE_WIDTH : 1) * (yields ? YIELDED_WIDTH : 1);
+	const horizon = horizonUnder(type, HORIZON[view === 'table' ? 'close' : type.aside ? 'aside' : 'whole']);
+	const stage = regionUnder(type, grounded ? horizon + DEPTH[subject.posture] : AFLOAT.bottom);
+	// On the right, its middle must stay left of TikTok's buttons.
+	const left = productLeft ? stage.left : Math.min(stage.right - span, 745 - span / 2);
+	const region = {
+		...stage,
+		left,
+		right: left + span,
+		top: Math.max(stage.top, grounded ? stage.bottom - sizes.height : 0),
+		bottom: grounded ? stage.bottom : Math.min(stage.bottom, stage.top + sizes.height),
+		centreX: productLeft ? 250 : FRAME.width,
+		gravity: grounded ? 1 : 0.4,
+	};
+	const place = (label: Box) => placeProduct({ ...subject, label }, request.tilt * (productLeft ? 1 : -1), region);
+	const named = place(subject.name);
+	if (!grounded) {
+		return { ...type, productLeft, product: named };
 	}
-	const slim = subject.width < subject.height * 0.85;
-	const width = PAIRED_WIDTH[isWide(subject) ? 'wide' : slim ? 'slim' : 'squarish'];
-	// The box of a floating product holds its tilt too.
-	return rests || isWide(subject) ? width : width + 70;
+	// On a floor it must stand low, so if its name cannot be clear of TikTok's captions, only its top is.
+	const low = place(subject.crown);
+	const depthOf = ({ box }: Placement) => box.y + box.height - Math.max(DEPTH.least, box.width * 0.36);
+	const product = depthOf(named) >= horizon && named.scale >= low.scale * LEAST_SIZE ? named : low;
+	return { ...type, productLeft, product, horizon: Math.min(horizon, Math.round(depthOf(product))) };
+}
+
+/** The product alone: under the type, or beside a column of it if that makes it larger. */
+function alone(type: Layout, request: LayoutRequest, subject: Subject, role: 'hero' | 'closeUp'): Arranged {
+	const stage = { ...regionUnder(type, LOWEST_BASE[role]), gravity: request.grounded ? 1 : 0.4 };
+	const under = { ...type, product: placeProduct(subject, request.tilt * (type.productLeft ? 1 : -1), stage) };
+	if (request.grounded) {
+		const { y, width, height } = under.product.box;
+		return { ...under, horizon: Math.round(y + height - Math.max(DEPTH.least * 1.5, width * 0.4)) };
+	}
+	const { x, width, height, gain } = COLUMN;
+	const column = setType(request, { ...HEADLINE_BOX, x, width, height });
+	const region = { ...stage, top: HEADLINE_BOX.y + GAP / 2, right: x - GAP, left: FRAME_MARGIN / 2, centreX: 280 };
+	const product = placeProduct(subject, -request.tilt / 2, region);
+	const isLarger = product.scale >= under.product.scale * gain && product.box.height >= COLUMN.shortest;
+	return isLegible(column) && isLarger ? { ...column, product, productLeft: true } : under;
 }
 
 /** Puts type and product where neither covers the other, and where TikTok's own controls cover neither. */
 export function layOut(request: LayoutRequest): Layout {
-	const { role, tilt, cued } = request;
-	const stacked = setType(request, HEADLINE_BOX);
-	if (!request.subject || !role) {
-		return { ...stacked, insets: request.inset ? [loneInset(stacked.typeBottom)] : [] };
+	const { role, subject, grounded } = request;
+	if (request.view === 'card') {
+		const headlines = request.headlines.map(({ lead, punch, tail }) => ({
+			lead: '',
+			punch: `${lead} ${punch} ${tail}`.trim(),
+			tail: '',
+		}));
+		const card = setType({ ...request, headlines }, CARD);
+		return { ...card, productLeft: true, horizon: horizonUnder(card, HORIZON.card) };
 	}
-	const paired = role === 'paired';
-	// A close-up keeps the main label clear of TikTok's controls. Elsewhere the name is enough, and the product larger.
-	// In front of a scene it must stand low, so only its top is kept clear, except in the first frame.
-	const kept = role === 'closeUp' ? 'label' : request.near && request.captioned ? 'crown' : 'name';
-	const subject = { ...request.subject, label: request.subject[kept] };
-	const stage: Region = {
-		left: FRAME_MARGIN,
-		right: FRAME.width - FRAME_MARGIN,
-		top: stacked.typeBottom + GAP,
-		bottom: LOWEST_BASE[role],
-		centreX: FRAME.width / 2,
-		gravity: tilt === 0 ? 1 : 0.5,
-	};
-	if (role === 'tabletop') {
-		const { left, belowType, centreX } = TABLETOP;
-		const right = TABLETOP[isWide(subject) ? 'wideRight' : 'right'];
-		const region = { ...stage, left, right, top: stacked.typeBottom + belowType, centreX, gravity: 1 };
-		return { ...stacked, productLeft: true, product: placeProduct(subject, tilt, region) };
+	const type = setType(request, { ...HEADLINE_BOX, height: TYPE_HEIGHT[role ?? 'solo'] });
+	if (!subject || !role) {
+		return { ...type, horizon: grounded ? horizonUnder(type, HORIZON.solo) : null };
 	}
-	if (request.surrounded && !isWide(subject)) {
-		const { left, right, bottom, belowType } = AMID_SENSATION;
-		const region = { ...stage, left, right, bottom, top: stacked.typeBottom + belowType };
-		return { ...stacked, product: placeProduct(subject, tilt, region) };
+	if (role !== 'paired') {
+		const named = alone(type, request, { ...subject, label: subject.name }, role);
+		const labelled = role === 'closeUp' && alone(type, request, subject, role);
+		return labelled && labelled.product.scale >= named.product.scale * WHOLE_LABEL_SIZE ? labelled : named;
 	}
-	if (request.inset === 'pair') {
-		// On the right, the rail would cost the product its size.
-		return { ...stacked, ...besidePair(subject, -Math.abs(tilt), stage) };
+	if (request.view === 'aside') {
+		const column = { ...setType(request, ASIDE), aside: true };
+		if (isLegible(column)) {
+			return beside(column, request, subject, true);
+		}
 	}
-	if (request.inset) {
-		const sides = request.inset === 'wide' || cued ? [] : [true, false];
-		const [left, right] = sides.map(productLeft =>
-			besideInset(subject, productLeft ? -Math.abs(tilt) : Math.abs(tilt), stage, productLeft),
-		);
-		const suitsRight =
-			!request.productLeft && right && right.product.scale >= (left?.product.scale ?? 0) * RIGHT_LEAST_SIZE;
-		return { ...stacked, ...((suitsRight ? right : left) ?? stackedOnInset(subject, tilt, stage, cued)) };
-	}
-	const widest = request.near ? NEAR[isWide(subject) ? 'wideWidth' : 'width'] : pairedWidth(subject, tilt === 0);
-	const span = widest * (request.yields ? YIELDED_WIDTH : 1);
-	const low = request.near ? { top: Math.max(stage.top, NEAR.top), bottom: NEAR.bottom } : {};
-	const leftHalf = paired ? { ...low, right: stage.left + span, centreX: request.near ? 0 : 270 } : {};
-	// On the right, its middle must stay left of TikTok's buttons.
-	const edge = request.near ? Math.min(stage.right, NEAR.rightmostMiddle + span / 2) : stage.right;
-	const rightHalf = paired ? { ...low, left: edge - span, right: edge, centreX: request.near ? FRAME.width : 800 } : {};
-	const option = (layout: Layout, productLeft: boolean, region: Partial<Region>) => ({
-		...layout,
-		productLeft,
-		product: placeProduct(subject, tilt, { ...stage, ...region }),
-	});
-	if (cued) {
-		const above = option(stacked, true, { ...leftHalf, bottom: CUE_BOX.y - GAP });
-		const beside = option(stacked, false, { left: CUE_BOX.x + CUE_BOX.width + GAP });
-		const least = isWide(subject) ? BESIDE_CUE_LEAST_SIZE.wide : BESIDE_CUE_LEAST_SIZE.tall;
-		return paired || beside.product.scale < above.product.scale * least ? above : beside;
-	}
-	const left = option(stacked, true, leftHalf);
-	const right = option(stacked, false, rightHalf);
-	// On the right, the rail can cost a wide label too much of its size.
-	const plain = request.productLeft || right.product.scale < left.product.scale * RIGHT_LEAST_SIZE ? left : right;
-	if (request.near) {
-		return plain;
-	}
-	const column = option(setType(request, COLUMN), true, {
-		top: HEADLINE_BOX.y + GAP,
-		right: COLUMN.x - GAP,
-		left: FRAME_MARGIN,
-		centreX: 290,
-	});
-	const legible = column.headlines.flat().every(row => row.size >= COLUMN_LEAST_SIZE[row.part]);
-
-	return request.headlines.length > 0 && legible && column.product.scale >= plain.product.scale * COLUMN_LEAST_GAIN
-		? column
-		: plain;
+	const [left, right] = [beside(type, request, subject, true), beside(type, request, subject, false)];
+	// On the right, TikTok's buttons can cost a product too much of its size, or the person their room.
+	const suitsRight = right.product.scale >= left.product.scale * LEAST_SIZE && right.product.box.x >= RIGHT_FROM;
+	return !request.productLeft && suitsRight ? right : left;
 }

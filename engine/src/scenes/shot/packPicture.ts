@@ -17,7 +17,7 @@ import { photoCanvas } from './product';
 const RESOLUTION = 1.2;
 /** In centimetres: the thread of backlight that parts a dark pack from a dark hand. */
 const EDGE_LIGHT = 0.55;
-/** What has no flat base is centred on the palm by this row, as a share from its top. */
+/** What has no flat base is centred in the hands by this row, as a share from its top. */
 const FOOT = 0.92;
 const HANGER_DROP = 2.5;
 /** Print changes a colour channel by this much, over this share of a patch. */

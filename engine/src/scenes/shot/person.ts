@@ -2,27 +2,21 @@ import { type Box, clamp, enclose } from '../../geometry';
 import { itemAt } from '../../lists';
 import { type Draw, FRAME } from '../../render/frame';
 import { actionLayout, figureDraw, type FigureLook } from '../figure';
-import { isLightGround } from '../paint/finish';
-import { hasFloor } from '../sets';
 import type { SceneInput } from '../types';
 import { type Camera, scaledAbout, seenAt, shifted } from './camera';
-import { frameInSet, measuresOf } from './framing';
 import { stageFigure } from './heldProduct';
-import type { Layout } from './layout';
 import type { ShotPlan } from './plan';
+import { fromAbove, onFloor } from './slanted';
 
-const BLUR = { shadow: 3.5, silhouette: 2.5, print: 1.8 };
+const BLUR = { shadow: 3.5, silhouette: 3.2, print: 1.8, floor: 11 };
+/** The wall's texture and light show through a shadow. */
+const SHADOW_OPACITY = 0.94;
 
 interface StagedPerson {
 	/** Pixels a second at which the camera tracks with them. */
 	speed: number;
 	/** `before` is the set's foreground, which passes over the person but not over the product. */
 	draws(camera: Camera, before?: Draw[]): Draw[];
-}
-
-/** The person looks toward the product, or to where it last was. */
-export function facingOf({ productLeft }: Layout): FigureLook['facing'] {
-	return productLeft ? 'left' : 'right';
 }
 
 /** The camera never takes a held product nearer than this to the side of the frame, or to the type. */
@@ -43,40 +37,49 @@ function keptInView(product: Box[], headToFloor: Box, typeBottom: number): (draw
 	return draw => shifted(fitted(draw), left - both.x, down);
 }
 
-export function stagePerson({ shot, layout, set, ledgeY }: ShotPlan, input: SceneInput): StagedPerson {
-	if (!shot.person || shot.inset) {
+export function stagePerson({ shot, layout, set, person: framed }: ShotPlan, input: SceneInput): StagedPerson {
+	if (!shot.person || !framed) {
 		return { speed: 0, draws: (_, before = []) => before };
 	}
 	const { action } = shot.person;
-	const { person } = shot.direction;
-	const facing = facingOf(layout);
-	const { height, anchor, cropped } = frameInSet(shot, layout, ledgeY, measuresOf(shot, facing));
-	const { as, colour } = set.person;
+	// Only the shape of the product shows in a shadow on the ground.
+	const person = shot.view === 'overhead' ? { ...shot.direction.person, accent: undefined } : shot.direction.person;
+	const { height, facing, crop, anchor } = framed;
+	const { as, colour, echoes = [] } = set.person;
 	const { light } = set.lighting;
-	const plain: FigureLook = { facing, height, color: colour, blur: BLUR[as] };
+	const plain: FigureLook = { facing, height, crop, color: colour, blur: BLUR[as] };
 	// The camera only moves in, so what starts below the frame stays there.
 	const sunk = Math.max(0, Math.floor(anchor.y - FRAME.height));
-	const rim = as === 'silhouette' ? { color: light, from: facing } : undefined;
-	const lit: FigureLook = { ...plain, sunk, rim };
-	// The wall's texture and light show through a shadow.
-	const opacity = as === 'shadow' ? (isLightGround(set.inks) ? 0.88 : 0.92) : 1;
-	const figure = stageFigure({ person, action, look: lit, anchor, light, opacity }, shot.product ? null : input);
-	const { head, groundSpeed } = actionLayout(person, action, lit);
+	const look = { ...plain, sunk, rim: as === 'silhouette' ? { color: light, from: facing } : undefined };
+	const opacity = as === 'shadow' ? SHADOW_OPACITY : 1;
+	const figure = stageFigure({ person, action, look, anchor, light, opacity }, shot.product ? null : input);
+	const { head, groundSpeed } = actionLayout(person, action, look);
 	const headToFloor = { x: anchor.x + head.x, y: anchor.y + head.y, width: 0, height: -head.y };
+	const ahead = facing === 'left' ? -1 : 1;
+
+	function underfoot(seconds: number): Draw[] {
+		if (layout.horizon === null) {
+			return [];
+		}
+		const flipped = figureDraw(person, action, seconds, { ...plain, blur: BLUR.floor, flipped: true }, anchor);
+		return [{ ...(set.floor === 'matte' ? onFloor(flipped, ahead) : onFloor(flipped, 0, 0.8)), opacity: 0.6 }];
+	}
+
 	return {
-		speed: groundSpeed * (cropped ? 0.5 : 1),
+		speed: groundSpeed,
 		draws(camera, before = []) {
-			const draws = [...figure.body(camera.seconds)];
-			if (hasFloor(shot.set) && ledgeY === null && !cropped) {
-				const cast = figureDraw(person, action, camera.seconds, { ...plain, blur: 12, flipped: true }, anchor);
-				draws.unshift({ ...cast, height: cast.height * 0.55, opacity: 0.5 });
-			}
-			const seen = (draw: Draw) => seenAt(draw, as === 'silhouette' ? 1 : 0.7, camera);
+			const { seconds } = camera;
+			const copies = echoes.map(({ x, y, lag = 0, colour: color = colour, ...echo }) => ({
+				...shifted(figureDraw(person, action, seconds - lag, { ...figure.look, color }, anchor), -ahead * x, y),
+				opacity: echo.opacity,
+			}));
+			const body = figure.body(seconds).map(draw => (shot.view === 'overhead' ? fromAbove(draw, -ahead) : draw));
+			const draws = [...underfoot(seconds), ...copies, ...body];
+			const seen = (draw: Draw) => seenAt(draw, 1, camera);
 			const seenBox = (box: Box) => seen({ ...itemAt(draws, 0), ...box });
-			const spine = seenBox(headToFloor);
-			const kept = keptInView(figure.reach.map(seenBox), spine, layout.typeBottom);
+			const kept = keptInView(figure.reach.map(seenBox), seenBox(headToFloor), layout.typeBottom);
 			const moved = (draw: Draw) => kept(seen(draw));
-			return [...draws.map(moved), ...before, ...figure.product(camera.seconds).map(moved)];
+			return [...draws.map(moved), ...before, ...figure.product(seconds).map(moved)];
 		},
 	};
 }

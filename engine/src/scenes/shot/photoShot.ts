@@ -1,11 +1,13 @@
 import type { ProductPhoto } from '../../product/types';
 import { type Draw, FRAME } from '../../render/frame';
-import { mix } from '../paint/colour';
+import { downwards, fillBox, glow } from '../paint/brush';
+import { fade, mix } from '../paint/colour';
+import { painted } from '../paint/picture';
+import { band, GRAIN, paintGloss } from '../sets/layers';
 import { CREAM } from '../sets/palettes';
-import type { StageSet } from '../sets/types';
+import type { Layer, Lighting, StageSet } from '../sets/types';
 import type { Shot } from '../story/storyboard';
 import type { SceneInput } from '../types';
-import { CUE_BOX } from '../zones';
 import { type Camera, scaledAbout } from './camera';
 import { stageBacking } from './manner';
 import { photoGround, photoSurround } from './photoGround';
@@ -16,46 +18,54 @@ import { type Subject } from '../story/subject';
 /** Room under the type, in which the shade behind it fades out before it reaches the product. */
 const SHADE_ROOM = 120;
 const MARGIN = 60;
-/** On a tabletop, the product leaves room on the right for a glass or a bowl. */
-const TABLETOP = { right: 560, bottom: 1540, centreX: 300, gravity: 0.85 };
 const CLOSE_UP = { left: 150, right: 930, bottom: 1560 };
-const CUE_GAP = 16;
-const BESIDE_CUE_LEAST_SIZE = 0.75;
+/** The buyer is under the product, in a strip of the ad's colour. */
+export const STRIP = { top: 1200, floor: 1810 };
 const PUSH = 0.07;
 const SNAP = 0.05;
-/** Above an inset, the product ends here. */
-const SHARED_BASE = 1160;
 
-/** Places the product of a photo that fills the frame, below the type and clear of any cue. One set `aside` leaves room for an effect. */
-export function placePhoto(whole: Subject, role: Shot['product'], typeBottom: number, cued: boolean) {
+/** Places the product of a photo that fills the frame, below the type. */
+export function placePhoto(whole: Subject, role: Shot['product'], typeBottom: number) {
 	const subject = role === 'closeUp' ? whole : { ...whole, label: whole.name };
 	const stage: Region = {
 		left: MARGIN,
 		right: FRAME.width - MARGIN,
 		top: typeBottom + SHADE_ROOM,
-		bottom: role === 'paired' ? SHARED_BASE : 1700,
+		bottom: role === 'paired' ? STRIP.top : 1700,
 		centreX: FRAME.width / 2,
 		gravity: 0.35,
 	};
-	if (cued) {
-		const above = placeProduct(subject, 0, { ...stage, bottom: CUE_BOX.y - CUE_GAP, gravity: 1 });
-		const beside = placeProduct(subject, 0, { ...stage, left: CUE_BOX.x + CUE_BOX.width + CUE_GAP });
-		return role === 'paired' || beside.scale < above.scale * BESIDE_CUE_LEAST_SIZE ? above : beside;
-	}
-	const room = role === 'tabletop' ? TABLETOP : role === 'closeUp' ? CLOSE_UP : {};
-	return placeProduct(subject, 0, { ...stage, ...room });
+	return placeProduct(subject, 0, { ...stage, ...(role === 'closeUp' ? CLOSE_UP : {}) });
 }
 
-/** A set with no layers of its own, since the photo is the place. */
-export function photoSet({ direction, swapped }: Shot): StageSet {
-	const { shade, deep, lit, accent } = swapped ? direction.second : direction.main;
+function stripLayer(lighting: Lighting, vivid: string): Layer {
+	const { top, floor } = STRIP;
+	const strip = painted(['strip', lighting], band(top), { grain: GRAIN }, pen => {
+		const dusk = downwards(pen, [
+			[top, fade(lighting.dark, 0)],
+			[top + 110, fade(mix(lighting.dark, lighting.mid, 0.6), 0.85)],
+			[top + 220, lighting.mid],
+			[floor, vivid],
+		]);
+		fillBox(pen, band(top), dusk);
+		glow(pen, FRAME.width / 2, floor - 60, 900, lighting.light, 0.95, 0.62);
+		paintGloss(pen, floor, FRAME.width / 2, lighting);
+	});
+	return { ...strip, depth: 1 };
+}
+
+/** The photo is the place, so the set has no layers but a strip for the buyer. */
+export function photoSet({ direction, swapped, person }: Shot): StageSet {
+	const { shade, deep, vivid, lit, accent } = swapped ? direction.colours.second : direction.colours.main;
+	const lighting = { dark: shade, mid: deep, light: lit };
 	return {
 		description: 'the setting of the product photo',
-		behind: [],
+		behind: person ? [stripLayer(lighting, vivid)] : [],
 		before: [],
 		inks: { text: CREAM, accent, ground: mix(deep, shade, 0.3) },
-		lighting: { dark: shade, mid: deep, light: lit },
+		lighting,
 		person: { as: 'silhouette', colour: shade },
+		floor: 'matte',
 	};
 }
 

@@ -6,20 +6,18 @@ import { type Draw } from '../../render/frame';
 import { at, blended, downwards, fillBox, glow, type Pen } from '../paint/brush';
 import { fade, mix } from '../paint/colour';
 import { painted } from '../paint/picture';
+import { FALL } from '../sets';
 import type { StageSet } from '../sets/types';
-import type { Direction } from '../story/direction';
 import type { Shot } from '../story/storyboard';
 import type { SceneInput } from '../types';
 import { type Camera, scaledAbout, shifted } from './camera';
-import { ledgeDraw } from './ledge';
 import { arrivalAt, stageBacking } from './manner';
 import { type Placement, PRODUCT_PLAY } from './placement';
-import { podiumDraw } from './plinth';
 import type { Subject } from '../story/subject';
 
 const PAPER = '#fbf8f2';
 /** The product starts this much smaller than its place, and grows into it. */
-const PUSH = { standing: 0.04, floating: 0.08 };
+const PUSH = { standing: 0.04, floating: 0.06 };
 
 /** A part of an image file, at a size in whole pixels. */
 export async function photoCanvas(path: string, crop: Box, width: number, height: number): Promise<Canvas> {
@@ -57,11 +55,10 @@ async function paintSubject(
 	at(pen, box.x + box.width / 2, box.y + box.height / 2, draw, { angle: tilt });
 }
 
-/** What is under the product. */
-export type Support = 'none' | 'ledge' | 'podium';
-
 const HALO = 250;
 const REFLECTION_HEIGHT = 430;
+/** As a share of the product's height. */
+const CAST_LENGTH = 0.7;
 
 interface ProductStaging {
 	subject: Subject;
@@ -69,41 +66,11 @@ interface ProductStaging {
 	assetDir: string;
 	/** Null over a clip, whose light and floor are unknown. */
 	set: StageSet | null;
-	support: Support;
-	direction: Direction;
 	lightX: number;
-	ledgeY: number | null;
+	horizon: number | null;
 	typeBottom: number;
 	shot: Shot;
 	input: SceneInput;
-}
-
-function supportDraw({
-	support,
-	direction,
-	placement,
-	set,
-	lightX,
-	ledgeY,
-	subject,
-	shot,
-}: ProductStaging): Draw | null {
-	if (!set || support === 'none') {
-		return null;
-	}
-	const { x, y, width, height } = placement.box;
-	const footing = {
-		x: x + width / 2,
-		y: y + height,
-		width,
-		height,
-		lightFromLeft: lightX < x + width / 2,
-		touches: subject.posture === 'stands',
-	};
-	if (ledgeY !== null) {
-		return ledgeDraw(direction.material, footing, { set, lightX, top: ledgeY, peopled: shot.person !== null });
-	}
-	return podiumDraw(direction.plinth, footing, set.lighting);
 }
 
 /** The product, and pictures made from its shape. */
@@ -132,6 +99,26 @@ export function productPictures({
 				await paint(pen, 0.2);
 				blended(pen, 'source-in', () => fillBox(pen, grown(canvas, blur * 3), colour));
 			}),
+		/** Its long shadow on the floor, toward the lens and to one `side`. */
+		cast(colour: string, side: number) {
+			const [near, aside] = [box.height * CAST_LENGTH, (box.height * CAST_LENGTH * FALL.aside) / FALL.near];
+			const area = grown(
+				{ x: box.x + Math.min(0, side * aside), y: mirrorY, width: box.width + aside, height: near },
+				50,
+			);
+			return painted(['cast', colour, side, ...name], area, { resolution: 0.2, blur: 9 }, async pen => {
+				pen.save();
+				const [lean, foot] = [(-side * aside) / box.height, mirrorY - box.width * 0.08];
+				pen.transform(1, 0, lean, -CAST_LENGTH, -lean * mirrorY, foot + mirrorY * CAST_LENGTH);
+				await paint(pen, 0.2);
+				pen.restore();
+				const fading = downwards(pen, [
+					[mirrorY, fade(colour, 0.8)],
+					[mirrorY + near, fade(colour, 0.1)],
+				]);
+				blended(pen, 'source-in', () => fillBox(pen, grown(area, 40), fading));
+			});
+		},
 		reflection: painted(['reflection', ...name], below, { resolution: 0.3, blur: 6 }, async pen => {
 			pen.save();
 			pen.transform(1, 0, 0, -1, 0, 2 * mirrorY);
@@ -146,54 +133,73 @@ export function productPictures({
 	};
 }
 
+/** Three ovals, ever tighter and darker, under the product's base. */
+function contactShadow({ x, y, width, height }: Box, colour: string): Draw {
+	const [middle, base, depth] = [x + width / 2, y + height - width * 0.04, 22 + width * 0.12];
+	const area = { x: middle - width, y: base - depth * 1.5, width: width * 2, height: depth * 3 };
+	return painted(['contact', colour], area, { resolution: 0.4 }, pen => {
+		glow(pen, middle, base, width * 0.85, colour, 0.45, (depth * 1.3) / width);
+		glow(pen, middle, base, width * 0.68, colour, 0.85, depth / width);
+		glow(pen, middle, base, width * 0.58, colour, 1, (depth * 0.66) / width);
+	});
+}
+
+/** What the product throws on its ground, and what does not move with it when it is lifted. */
+function shadowsOf(staging: ProductStaging, { outline, cast, reflection }: ReturnType<typeof productPictures>) {
+	const { placement, set, horizon, lightX, subject, shot } = staging;
+	const { box } = placement;
+	const shade = mix(set?.lighting.dark ?? '#000000', '#000000', 0.3);
+	const lightFromRight = shot.person ? lightX > box.x + box.width / 2 : shot.direction.productLeft !== shot.swapped;
+	const away = lightFromRight ? -1 : 1;
+	const thrown = (blur: number, far: number, opacity: number) => ({
+		...shifted(outline(shade, blur), away * far * 0.8, far),
+		opacity,
+	});
+	if (shot.view === 'overhead' || (set && horizon !== null && subject.posture !== 'stands')) {
+		return { close: [thrown(24, 44, 0.6), thrown(6, 12, 0.75)], grounded: [] };
+	}
+	if (!set || horizon === null) {
+		return { close: [thrown(22, 40, set?.person.as === 'silhouette' ? 0.3 : 0.5)], grounded: [] };
+	}
+	return { close: [], grounded: [set.floor === 'matte' ? cast(shade, away) : reflection, contactShadow(box, shade)] };
+}
+
 /** The product, standing or afloat. All light and shadow is put behind it, so its own pixels stay as photographed. */
 export function stageProduct(staging: ProductStaging): (camera: Camera) => Draw[] {
-	const { placement, set, support, lightX, subject, shot, typeBottom } = staging;
-	const lying = support === 'ledge' && subject.posture === 'lies';
+	const { placement, set, horizon, shot, typeBottom } = staging;
 	const { box } = placement;
 	const centre = { x: box.x + box.width / 2, y: box.y + box.height / 2 };
-	const standing = set && support !== 'none';
-	const backlit = set?.person.as === 'silhouette';
-	const { product, outline, reflection } = productPictures(staging);
-	const under = supportDraw(staging);
+	const standing = set !== null && (horizon !== null || shot.view === 'overhead');
+	const pictures = productPictures(staging);
+	const { close, grounded } = shadowsOf(staging, pictures);
 	const backing = stageBacking(staging, box);
-
-	const shade = mix(set?.lighting.dark ?? '#000000', '#000000', 0.3);
-	const away = lightX < centre.x ? 1 : -1;
-	const drop = { ...shifted(outline(shade, 20), away * 30, 34), opacity: 0.45 };
-	const resting = [
-		{ ...shifted(outline(shade, 22), away * 26, 36), opacity: 0.6 },
-		{ ...shifted(outline(shade, 6), away * 4, 12), opacity: 0.8 },
-	];
-	const shadows = lying ? resting : standing || backlit ? [] : [drop];
 	const radius = box.width / 2 + HALO;
-	const halo =
-		set &&
-		painted(['halo', set.lighting, box], grown(box, HALO), { resolution: 0.15, under: set.inks }, pen =>
-			glow(pen, centre.x, centre.y, radius, set.lighting.light, 0.7, (box.height / 2 + HALO) / radius),
-		);
+	// Against the light, a glow parts it from the dark.
+	const backlight =
+		set?.person.as === 'silhouette'
+			? [
+					painted(['halo', set.lighting, box], grown(box, HALO), { resolution: 0.15, under: set.inks }, pen =>
+						glow(pen, centre.x, centre.y, radius, set.lighting.light, 0.5, (box.height / 2 + HALO) / radius),
+					),
+				]
+			: [];
 
 	return camera => {
 		const { seconds, progress, pan, jolt, heldBack } = camera;
 		const slide = Math.tanh(pan / 50) * (PRODUCT_PLAY - 1);
 		const scale =
-			1 - PUSH[standing ? 'standing' : 'floating'] * (1 - progress) - (standing ? 0.05 : 0.16) * jolt - 0.08 * heldBack;
+			1 - PUSH[standing ? 'standing' : 'floating'] * (1 - progress) - (standing ? 0.05 : 0.16) * jolt - 0.06 * heldBack;
 		const bob = standing ? 0 : Math.sin(seconds * 1.9) * (PRODUCT_PLAY - 2);
 		const pivot = standing ? { x: centre.x, y: box.y + box.height } : centre;
 		const headroom = box.y - typeBottom - PRODUCT_PLAY + (1 - scale) * box.height;
-		const arrival = arrivalAt(shot, Boolean(standing), headroom, seconds);
-		const moved = (draw: Draw, lift = arrival.y) =>
-			shifted(scaledAbout(draw, pivot, scale * (1 - arrival.shrink)), slide + arrival.x, bob + lift);
-		const behind = backlit && halo ? [shifted(halo, Math.sin(seconds * 1.1) * 70, 0)] : [];
+		const arrival = arrivalAt(shot, standing, headroom, seconds);
+		const moved = (draw: Draw, lift: number) =>
+			shifted(scaledAbout(draw, pivot, scale * (1 - arrival.shrink)), slide + arrival.x, lift);
 		return [
-			...behind,
-			// A support only slides, so that it always reaches the edges of the frame.
-			...(under ? [shifted(under, slide, 0)] : []),
-			...(backlit && support === 'ledge' && !lying ? [moved(reflection, -arrival.y)] : []),
+			...backlight.map(halo => shifted(halo, Math.sin(seconds * 1.1) * 50, 0)),
+			...grounded.map(draw => moved(draw, -arrival.y)),
 			...backing(seconds, { scale, slide }),
-			...shadows.map(shadow => moved(shadow)),
-			...(backlit && set && !lying ? [{ ...moved(outline(set.lighting.light, 5)), opacity: 0.55 }] : []),
-			moved(product),
+			...[...close, pictures.product].map(draw => moved(draw, bob + arrival.y)),
 		];
 	};
 }

@@ -1,40 +1,47 @@
-import { COMPANY_ACTIONS } from '../../script/depiction';
 import { type ActionName, actionLayout, describeAction } from '../figure';
 import type { Direction } from './direction';
 
-/** From the waist up, as a share of the person's height. */
-const WIDEST_BESIDE_PRODUCT = 0.6;
-const HIGHEST_OVER_HEAD = 0.19;
-const WITH_OTHERS: ActionName[] = [...COMPANY_ACTIONS, 'sofaPetWaits', 'deskPetWaits', 'childWaits'];
-/** Their furniture and company lose nothing with their legs, and the product is in hand. */
-const CROPS_AT_THE_HIPS: ActionName[] = ['pickUp', 'setDown', 'handOver'];
+/** As shares of the person's height. */
+const WIDEST = { besideProduct: 0.6, close: 0.68, onFloor: 0.98, aside: 0.56 };
+const LOWEST_CLOSE = 0.34;
+const LOWEST_ON_FLOOR = 0.7;
+const HIGHEST_OVER_HEAD = 0.3;
+const SEATED_HEAD = 0.86;
 
-/** The action spreads along the ground, with a dog, a chair or a friend, and must be seen whole. */
-export function needsFloor({ person }: Direction, action: ActionName): boolean {
-	const { bounds } = actionLayout(person, action, { height: 1, facing: 'left' });
-	const spreads = bounds.width > bounds.height * 0.92 || Boolean(describeAction(action).company);
-	return spreads && !CROPS_AT_THE_HIPS.includes(action);
+function measured({ person }: Direction, action: ActionName, crop?: 'waistUp') {
+	return actionLayout(person, action, { height: 1, facing: 'left', crop });
 }
 
-/** The face can be large and still in the middle of the frame, and nothing is lost with the legs. */
+export function isSeated(direction: Direction, action: ActionName): boolean {
+	return -measured(direction, action).head.y < SEATED_HEAD;
+}
+
+/** It is tall and thin enough to stand beside a column of type. */
+export function isUpright(direction: Direction, action: ActionName): boolean {
+	return measured(direction, action).bounds.width < WIDEST.aside;
+}
+
+/** The face can be large, and nothing is lost with the legs. */
 export function suitsCloseShot(direction: Direction, action: ActionName): boolean {
-	const { head, bounds } = actionLayout(direction.person, action, { height: 1, facing: 'left' });
-	return head.y - bounds.y < HIGHEST_OVER_HEAD && !needsFloor(direction, action) && !describeAction(action).onFeet;
+	const { head, bounds } = measured(direction, action, 'waistUp');
+	const { company, onFeet } = describeAction(action);
+	const fits = bounds.width < WIDEST.close && bounds.height > LOWEST_CLOSE;
+	return fits && head.y - bounds.y < HIGHEST_OVER_HEAD && !company && !onFeet;
 }
 
 /** It leaves room for the product, even when the person is large. */
 export function isNarrow(direction: Direction, action: ActionName): boolean {
-	const { bounds } = actionLayout(direction.person, action, { height: 1, facing: 'left', crop: 'waistUp' });
-	return bounds.width < WIDEST_BESIDE_PRODUCT && !needsFloor(direction, action);
+	return measured(direction, action, 'waistUp').bounds.width < WIDEST.besideProduct && !needsFloor(direction, action);
 }
 
-/** Someone else takes up the room that the large product would need. */
-export function isAccompanied(direction: Direction, action: ActionName): boolean {
-	return WITH_OTHERS.includes(action) && needsFloor(direction, action);
+/** The action spreads along the ground, with a dog, a chair or a friend. */
+function needsFloor(direction: Direction, action: ActionName): boolean {
+	const { bounds } = measured(direction, action);
+	return bounds.width > bounds.height * 0.92 || Boolean(describeAction(action).company);
 }
 
-/** It says nothing unless the feet are seen. */
-export function isAfoot(action: ActionName): boolean {
-	const { travels, onFeet } = describeAction(action);
-	return travels || Boolean(onFeet);
+/** Seen whole, it can share a floor with the product and still be a fair size. */
+export function leavesRoom(direction: Direction, action: ActionName): boolean {
+	const { bounds } = measured(direction, action);
+	return bounds.width < WIDEST.onFloor && bounds.height > LOWEST_ON_FLOOR;
 }

@@ -1,24 +1,42 @@
 import { oklch } from 'culori';
-import { itemAt, nth } from '../../lists';
 import type { ProductReading } from '../../product/types';
 import type { Random } from '../../random';
 import { mix } from '../paint/colour';
-import { DRAB_NAMES, drabColourway, type DrabName } from '../sets';
 import { type Colourway, type ColourwayName, COLOURWAYS } from '../sets/palettes';
 
-const FLAME_HUE = 40;
 const LEAF_HUE = 140;
 const STRONG_CHROMA = 0.06;
-const DISTINCT_HUE = 50;
+/** Nearer than this, a product and its ground are one colour. */
+const SAME_HUE = 40;
+/** In Oklab lightness. */
+export const DARK_PRODUCT = 0.42;
+export const PALE_PRODUCT = 0.68;
 
-interface Palette {
-	/** The product's strong colours, the strongest first. */
-	colourways: Colourway[];
+/** Colours that go together. An ad opens in the first, and its buyer arrives in the second. */
+// prettier-ignore
+const PAIRS: (readonly [ColourwayName, ColourwayName])[] = [
+	['cobalt', 'tangerine'], ['cobalt', 'rose'], ['cobalt', 'marigold'], ['emerald', 'blush'], ['emerald', 'marigold'],
+	['teal', 'blush'], ['teal', 'terracotta'], ['navy', 'marigold'], ['navy', 'blush'], ['azure', 'crimson'],
+	['violet', 'tangerine'], ['violet', 'rose'], ['plum', 'blush'], ['plum', 'marigold'], ['crimson', 'navy'],
+	['crimson', 'marigold'], ['wine', 'rose'], ['wine', 'emerald'], ['tangerine', 'cobalt'], ['terracotta', 'sage'],
+	['rose', 'cobalt'], ['sage', 'terracotta'], ['blush', 'emerald'], ['marigold', 'violet'],
+	['navy', 'teal'], ['cobalt', 'emerald'], ['teal', 'violet'], ['violet', 'azure'],
+];
+
+export interface Palette {
+	/** The hues of the product's strong colours, the strongest first. */
+	hues: number[];
 	lightness: number;
-	/** Much of the product is in the first of them. */
+	/** A good part of the product is in the first of them, or most of it is. */
+	dominant: boolean;
 	monochrome: boolean;
 	/** The colour that it is known by, as #rrggbb. */
 	main?: string;
+}
+
+export interface ColourPair {
+	main: Colourway;
+	second: Colourway;
 }
 
 function hueGap(a: number, b: number): number {
@@ -29,11 +47,7 @@ export function isGreen({ hue }: Colourway): boolean {
 	return hueGap(hue, LEAF_HUE) < 40;
 }
 
-export function isWarm({ hue }: Colourway): boolean {
-	return hueGap(hue, FLAME_HUE) < 50;
-}
-
-function nearestColourway(hue: number): Colourway {
+export function nearestColourway(hue: number): Colourway {
 	return Object.values(COLOURWAYS).reduce((a, b) => (hueGap(a.hue, hue) <= hueGap(b.hue, hue) ? a : b));
 }
 
@@ -47,58 +61,53 @@ export function readPalette({ palette }: ProductReading): Palette {
 		.filter(colour => colour.c >= STRONG_CHROMA && colour.share >= 0.05)
 		.sort((a, b) => b.c * b.share - a.c * a.share);
 	const shareOfFirst = strong
-		.filter(({ h = 0 }) => hueGap(h, strong[0]?.h ?? 0) < DISTINCT_HUE)
+		.filter(({ h = 0 }) => hueGap(h, strong[0]?.h ?? 0) < SAME_HUE)
 		.reduce((sum, { share }) => sum + share, 0);
 	return {
-		colourways: strong.map(colour => nearestColourway(colour.h ?? 0)),
-		monochrome: shareOfFirst >= 0.3,
+		hues: strong.map(({ h = 0 }) => h),
+		dominant: shareOfFirst >= 0.25,
+		monochrome: shareOfFirst >= 0.45,
 		main: (shareOfFirst >= 0.15 ? strong[0] : colours[0])?.hex,
 		lightness: total ? colours.reduce((sum, colour) => sum + colour.l * colour.share, 0) / total : 0.6,
 	};
 }
 
-/** The colourways in the order that takes use them: the product's own, then those named, warm and cool in turn. */
-export function colourOrder({ colourways }: Palette, names: readonly ColourwayName[], random: Random): Colourway[] {
-	const usual = random.shuffle(names).map(name => COLOURWAYS[name]);
-	const left = [...new Set([...colourways, ...usual, ...Object.values(COLOURWAYS)])];
-	const order = left.splice(0, 1);
-	while (left.length > 0) {
-		const isDistinct = (next: Colourway) => order.slice(-2).every(last => hueGap(last.hue, next.hue) >= DISTINCT_HUE);
-		const answers = (next: Colourway) => colourways.includes(next) || isWarm(next) !== isWarm(itemAt(order, -1));
-		const next = left.find(each => isDistinct(each) && answers(each)) ?? left.find(isDistinct) ?? itemAt(left, 0);
-		order.push(...left.splice(left.indexOf(next), 1));
+/** The pair would lose the product: it opens in the product's own colour, or is the only colour that the product has. */
+function hides({ main, second }: ColourPair, { hues: [own], dominant, monochrome, lightness }: Palette): boolean {
+	const isNear = ({ hue }: Colourway, gap: number) => own !== undefined && hueGap(hue, own) < gap;
+	const washesOut = lightness > PALE_PRODUCT && Boolean(main.paleOnly);
+	return (dominant && isNear(main, SAME_HUE * 1.6)) || (monochrome && isNear(second, SAME_HUE)) || washesOut;
+}
+
+/**
+ * The pairs in the order that takes use them. Those that set the product off, answer one of its own colours or hold
+ * one that is `liked` come sooner, and no two running are alike.
+ */
+export function pairOrder(
+	palette: Palette,
+	liked: readonly ColourwayName[],
+	deepOnly: boolean,
+	random: Random,
+): ColourPair[] {
+	const left = PAIRS.map(names => {
+		const pair = { main: COLOURWAYS[names[0]], second: COLOURWAYS[names[1]] };
+		const both = [pair.main, pair.second];
+		const echoes = both.some(({ hue }) => palette.hues.some(own => hueGap(hue, own) < SAME_HUE / 2));
+		const worth = Number(echoes) * 0.45 + Number(names.some(name => liked.includes(name))) * 0.3 + random.next();
+		const isUnfit = hides(pair, palette) || (deepOnly && both.some(({ paleOnly }) => paleOnly));
+		return { ...pair, worth: worth - Number(isUnfit) * 10 };
+	}).sort((a, b) => b.worth - a.worth);
+	const order: ColourPair[] = [];
+	const isFresh = ({ main, second }: ColourPair) =>
+		order.slice(-1).every(last => hueGap(last.main.hue, main.hue) > 60 && hueGap(last.second.hue, second.hue) > 60);
+	for (let next = left.findIndex(isFresh); next >= 0; next = left.findIndex(isFresh)) {
+		order.push(...left.splice(next, 1));
 	}
 	return order;
 }
 
-/** The warm colourways, after dark, by a flame or a bulb. Each is followed by the blue of the night outside. */
-export function lamplit(order: Colourway[]): Colourway[] {
-	const { cobalt } = COLOURWAYS;
-	const night = {
-		...cobalt,
-		deep: mix(cobalt.deep, cobalt.shade, 0.65),
-		vivid: mix(cobalt.vivid, cobalt.shade, 0.45),
-		lit: '#ffc47c',
-	};
-	return order
-		.filter(({ hue }) => hueGap(hue, FLAME_HUE) < 80)
-		.map(colourway => ({
-			...colourway,
-			shade: mix(colourway.shade, '#0c0402', 0.6),
-			deep: mix(colourway.deep, '#220c05', 0.68),
-			vivid: mix(colourway.vivid, '#c85a10', 0.8),
-			pale: '#ffc47c',
-			lit: mix(colourway.lit, '#ffa53c', 0.8),
-			paleOnly: false,
-		}))
-		.flatMap(warm => [warm, night]);
-}
-
-/** One of the drab looks that could not be taken for the ad's own colours. */
-export function drabAgainst(colourways: Colourway[], position: number): DrabName {
-	const distinct = DRAB_NAMES.filter(name => {
-		const { c = 0, h = 0 } = oklch(drabColourway(name).vivid) ?? {};
-		return c < STRONG_CHROMA || colourways.every(({ hue }) => hueGap(hue, h) >= DISTINCT_HUE);
-	});
-	return nth(distinct, position);
+/** A colourway after dark, by a flame or a bulb. */
+export function lamplit(colourway: Colourway): Colourway {
+	const { shade, deep, vivid } = colourway;
+	return { ...colourway, deep: mix(deep, shade, 0.35), vivid: mix(vivid, deep, 0.3), lit: '#ffc47c', paleOnly: false };
 }

@@ -2,6 +2,7 @@ import { AD_SECONDS, type BeatName, SCENE_SECONDS } from '@adstudio/contract';
 import { itemAt } from '../../lists';
 import { estimateSeconds } from '../../script/planning';
 import type { DraftLine, TimedLine } from '../../script/types';
+import { halfway } from './phrases';
 
 const SHORTEST_SECONDS = 1.25;
 const LONGEST_SECONDS = 3.25;
@@ -28,13 +29,9 @@ export interface Span {
 	endSec: number;
 }
 
-/** The start of the word nearest to the middle of a line, favouring one that follows a pause. */
-function middleOf({ words, startSec, endSec }: TimedLine): number {
-	const cost = (position: number) =>
-		Math.abs(itemAt(words, position).startSec - (startSec + endSec) / 2) -
-		(/[,.?!:]$/.test(itemAt(words, position - 1).text) ? 0.35 : 0);
-	const best = [...words.keys()].slice(1).sort((a, b) => cost(a) - cost(b))[0];
-	return best === undefined ? (startSec + endSec) / 2 : itemAt(words, best).startSec;
+function middleOf(line: TimedLine): number {
+	const cut = halfway(line);
+	return cut > 0 ? itemAt(line.words, cut).startSec : (line.startSec + line.endSec) / 2;
 }
 
 function snapped(seconds: number): number {

@@ -1,14 +1,13 @@
 import { itemAt } from '../../lists';
-import { featuresProduct } from '../figure';
 import type { Shot } from './storyboard';
-import type { Lettered } from './titles';
+import type { Lettering } from './titles';
 
-/** A picture is whole this long after its headline's punch, and is gone this soon before a cut. */
+/** A picture is whole this long after its headline lands, and is gone this soon before the next. */
 const SETTLED_SECONDS = 0.4;
 const BEFORE_CUT_SECONDS = 0.1;
 
 /** A shot that is mostly in the next scene, or the last, stands for that one. */
-const BORROWED = 6;
+const BORROWED = 14;
 
 export interface Poster {
 	shot: Shot;
@@ -17,50 +16,36 @@ export interface Poster {
 
 interface LetteredShot {
 	shot: Shot;
-	lettering: Lettered[];
+	lettering: Lettering;
 }
 
 /** What each scene's thumbnail should tell, so that the six tell the story. */
 const TELLING: ((shot: Shot) => boolean)[] = [
 	({ moment }) => moment === 'hook',
-	({ moment, person }) => moment === 'life' && person !== null,
+	({ set }) => set.kind === 'backdrop' && set.drab,
 	({ beat, moment }) => beat === 'Vision Reframe' && moment === 'life',
-	({ moment }) => moment === 'tabletop',
+	({ moment, set }) => moment === 'closeUp' || (set.kind === 'landscape' && moment === 'life'),
 	({ moment }) => moment === 'closeUp',
-	({ beat, moment }) => beat === 'Hard Identity CTA' && moment === 'life',
+	({ moment }) => moment === 'offer',
 ];
 
 function worthOf(shot: Shot, index: number): number {
-	const { moment, person, product, direction } = shot;
-	const pack = person && featuresProduct(direction.person, person.action);
-	const shown = product || pack === 'held' ? 2 : pack ? 1 : 0;
-	const seen = moment === 'loop' ? 0 : shown + (person ? 1.5 : 0);
-	return seen + (itemAt(TELLING, index - 1)(shot) ? (person ? 2 : 5) : 0) + (moment === 'hook' ? 5 : 0);
+	const { moment, person, product } = shot;
+	const seen = moment === 'loop' || moment === 'hero' ? -1 : (product ? 2.5 : 0) + (person ? 2 : 0);
+	return seen + (itemAt(TELLING, index - 1)(shot) ? (moment === 'life' ? 2 : 6) : 0);
 }
 
 /** The frames of a shot that could stand for its scene, and how well: best is a whole sentence over buyer and product. */
-function candidates(
-	{ shot, lettering }: LetteredShot,
-	index: number,
-	from: number,
-	to: number,
-): (Poster & { worth: number })[] {
-	const [start, end] = [Math.max(from, shot.startSec), Math.min(to, shot.endSec) - BEFORE_CUT_SECONDS];
-	const isBorrowed = end - start < (shot.endSec - shot.startSec) * 0.45;
+function candidates({ shot, lettering: { titles } }: LetteredShot, index: number, from: number, to: number) {
+	const [start, end] = [Math.max(from, shot.startSec), Math.min(to, shot.endSec)];
+	const isBorrowed = end - start < (shot.endSec - shot.startSec) / 2;
 	const seen = worthOf(shot, index) + Math.min(1, end - start) - (isBorrowed ? BORROWED : 0);
-	// Captions read best from the start of their line.
-	const opens = Math.max(start, itemAt(lettering, 0).startSec) + 2 * SETTLED_SECONDS;
-	const plain = { shot, seconds: Math.min(opens, Math.max(end, (start + end + BEFORE_CUT_SECONDS) / 2)), worth: seen };
-	const titled = lettering.flatMap(({ title, before, after, later }, position) => {
-		// Words under a headline belong in a thumbnail only if they end its sentence.
-		const spoils = later.words.length > 0 && !/[.?!]$/.test(after.words.at(-1)?.text ?? '.') ? after : later;
-		const gone = Math.min(spoils.words[0]?.startSec ?? Infinity, lettering[position + 1]?.startSec ?? Infinity);
-		const seconds = Math.min(end, gone - BEFORE_CUT_SECONDS);
-		const opensSentence = /^$|[.?!]$/.test(before.words.at(-1)?.text ?? '');
-		const shows = title && seconds >= Math.max(start, title.startSec) + SETTLED_SECONDS;
-		return shows ? { shot, seconds, worth: seen + (opensSentence ? 3 : 1.5) } : [];
+	const titled = titles.flatMap(({ startSec, marked, whole }, position) => {
+		const seconds = Math.min(end, titles[position + 1]?.startSec ?? end) - BEFORE_CUT_SECONDS;
+		const shows = seconds >= Math.max(start, startSec) + SETTLED_SECONDS;
+		return shows ? { shot, seconds, worth: seen + 1 + Number(marked) + Number(whole) * 1.5 } : [];
 	});
-	return [...titled, plain];
+	return [...titled, { shot, seconds: (start + end) / 2, worth: seen - 1 }];
 }
 
 /** The frame that stands for scene `index`, which lies between two times. */

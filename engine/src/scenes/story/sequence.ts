@@ -1,92 +1,113 @@
-import { itemAt, nth } from '../../lists';
+import type { BeatName } from '@adstudio/contract';
+import { itemAt, rotated } from '../../lists';
 import { describeAction } from '../figure';
-import { isAccompanied, isAfoot, isNarrow, needsFloor } from './blocking';
+import { isLandscape } from '../sets';
 import type { Direction } from './direction';
-import { openingOf } from './openings';
 import type { Setup } from './setups';
 import { type Passage, type Sight, sightsOf } from './sights';
-import { Stager } from './stager';
+import { type Key, opposite, Stager } from './stager';
 import type { Subject } from './subject';
+import type { View } from './treatments';
 
-/** After this many shots without it, the product comes back, in any shot but one with company. */
-const LONGEST_ABSENCE = 3;
+/** The colour changes where the story turns. */
+const KEYS: Record<BeatName, Key> = {
+	'Scroll-Stop': 'main',
+	Identify: 'main',
+	'Open-Loop': 'second',
+	'Vision Reframe': 'second',
+	'Trust Stack': 'main',
+	Urgency: 'main',
+	'Hard Identity CTA': 'second',
+};
+/** After this many shots in one colour, the next is in the other. */
+const LONGEST_RUN = 2;
+/** A question of no more characters than this is set as a card, once or twice in an ad. */
+const CARD = { longest: 26, most: 2 };
 
-interface Context {
-	earlier: Setup[];
-	/** Its words name the product. */
-	named: boolean;
-	/** It is the first line about who the buyer becomes, which is always seen in their own world. */
-	isVision: boolean;
-}
+/** These need a wall or a bare ground. */
+const STUDIO_VIEWS: View[] = ['afloat', 'overhead', 'aside'];
 
-/** A shot of the buyer's life with the product, which is in it wherever it can be. */
-function lifeShot(stager: Stager, sight: Sight, { earlier, named, isVision }: Context): Setup {
-	const { direction, pack } = stager;
-	const { action } = sight;
-	const staging = isVision ? 'place' : nth(direction.treatment.alone, stager.next('staging'));
-	if (stager.features(action) === 'held') {
-		return stager.holding(sight, staging);
-	}
-	const company = isAccompanied(direction, action);
-	const showsProduct = ({ product, person }: Setup) => product || (person && stager.features(person.action));
-	const absence = earlier.length - 1 - earlier.findLastIndex(showsProduct);
-	const essential = !company && (named || absence >= LONGEST_ABSENCE);
-	const isCrowded =
-		company || earlier.slice(-direction.treatment.mostShared).every(({ product }) => product === 'paired');
-	const needsBackdrop = pack?.posture === 'floats' || (isAfoot(action) && !needsFloor(direction, action));
-	// With no cut-out, the two can share a frame only as small pictures, so they seldom do.
-	const welcome = pack
-		? !isCrowded && (!needsBackdrop || (!isVision && stager.suitsBackdrop(action)))
-		: absence > 0 && !isVision && isNarrow(direction, action);
-	if (essential || welcome) {
-		return stager.together(sight, essential, isVision ? 'place' : undefined);
-	}
-	const close = !isVision && !stager.features(action) && earlier.at(-1)?.person?.framing === 'whole';
-	return stager.alone(sight, staging, close);
-}
-
-/** An ad's shots in order. `pack` is the cut-out, if the person can be seen with it. */
-export function setupsOf(passages: Passage[], direction: Direction, pack: Subject | null): Setup[] {
-	const stager = new Stager(direction, pack);
-	const sights = sightsOf(passages, direction, stager.canHandle);
-	const lived = sights.filter((_, position) => itemAt(passages, position).moment === 'life');
-	const vision = passages.findIndex(({ beat, moment }) => beat === 'Vision Reframe' && moment === 'life');
-	const hook = itemAt(sights, 0);
-	const opening = openingOf(stager, {
-		hook,
-		vision: itemAt(sights, vision),
-		lived,
-		sensation: passages.find(({ sensation }) => sensation)?.sensation,
-	});
-	const isElsewhere = ({ place, action }: Sight) => place !== hook.place && !describeAction(action).today;
+/** An ad's shots in order. */
+export function setupsOf(passages: Passage[], direction: Direction, subject: Subject | null): Setup[] {
+	const { treatment, opening, edit } = direction;
+	const stager = new Stager(direction, subject);
+	const sights = sightsOf(passages, direction);
 	const setups: Setup[] = [];
+	const keys: Key[] = [];
+	// What cannot stand was photographed from above, and looks right that way.
+	const flatLay: View[] = subject && subject.posture !== 'stands' ? ['overhead', 'afloat'] : [];
+	let lastView: View | undefined;
 
-	function stage({ moment, text, sensation }: Passage, position: number): Setup {
-		const sight = itemAt(sights, position);
+	/** The first of the views that suits the action, and if it can be, is not the one just seen. */
+	function viewOf(sight: Sight, wanted: readonly View[], outside = false): View {
+		const suited = wanted.filter(view => stager.suits(view, sight) && !(outside && STUDIO_VIEWS.includes(view)));
+		lastView = suited.find(view => view !== lastView) ?? suited[0] ?? 'solo';
+		return lastView;
+	}
+
+	function today(sight: Sight, key: Key): Setup {
+		// Beside the old life, a product for the body would be taken for its cure.
+		const isAlone = direction.isBodily || subject?.border || (stager.next('alone') === 0 && edit % 2 === 0);
+		return stager.life(sight, viewOf(sight, isAlone ? [] : ['table', 'floor']), key, { cold: true });
+	}
+
+	function life(sight: Sight, key: Key, { beat, text }: Passage): Setup {
+		const previous = itemAt(setups, -1);
+		const isCard = text.length <= CARD.longest && text.endsWith('?') && previous.product;
+		if (isCard && stager.next('card') < CARD.most) {
+			return stager.life(sight, viewOf(sight, ['card']), key, {});
+		}
+		const isVision = beat === 'Vision Reframe' || beat === 'Hard Identity CTA';
+		const mayRoam = previous.set.kind !== 'landscape' && (isVision || treatment.roams);
+		const outside = isLandscape(sight.place) && (describeAction(sight.action).setting === 'outdoors' || mayRoam);
+		const views = [
+			...(stager.next('flat') % 2 ? [] : flatLay),
+			...rotated(treatment.views, stager.next('view') + edit),
+		];
+		const wanted = views.filter(view => view !== 'solo' || previous.product);
+		// The photo is the same picture each time, so it never shows twice running.
+		if (subject?.border && previous.product) {
+			return stager.life(sight, viewOf(sight, []), key, { outside });
+		}
+		return stager.life(sight, viewOf(sight, wanted, outside), key, { outside });
+	}
+
+	/** The product, with the buyer as who they become if the two can share the frame. */
+	function emblem(sight: Sight, key: Key, wanted: readonly View[], outside: boolean): Setup {
+		const view = viewOf(sight, [...wanted, 'table', 'floor'], outside);
+		return view === 'solo'
+			? stager.hero(sight, key)
+			: { ...stager.life(sight, view, key, { outside }), essential: true };
+	}
+
+	function stage(passage: Passage, sight: Sight, key: Key): Setup {
+		const { moment, beat, sensation } = passage;
 		switch (moment) {
 			case 'hook':
+				return emblem(sight, key, [opening, ...flatLay, 'afloat'], treatment.roams && opening === 'floor');
 			case 'loop':
-				return opening;
+				return itemAt(setups, 0);
 			case 'life': {
-				const previous = itemAt(passages, position - 1);
-				const named = previous.moment === 'hero' && previous.text === text;
-				const context = { earlier: setups, named, isVision: text === passages[vision]?.text };
-				return describeAction(sight.action).today ? stager.today(sight) : lifeShot(stager, sight, context);
+				// The colour comes with the product, unless that would seem to be its effect on the body.
+				const waits = beat === 'Open-Loop' && !direction.isBodily && setups.every(({ product }) => product !== 'hero');
+				return describeAction(sight.action).today || waits ? today(sight, key) : life(sight, key, passage);
 			}
 			case 'hero':
-				// The close looks follow the second, and one of them is on a backdrop.
-				return stager.next('trigger') === 1 ? stager.onLocation(sight) : stager.hero(sight);
-			case 'offer':
-				return stager.hero(sight);
-			case 'closeUp':
-				return stager.closeUp(sight, sensation);
-			case 'tabletop': {
-				// An ad that opened this way has another place for it now.
-				const other = opening.product === 'tabletop' ? lived.findLast(isElsewhere) : undefined;
-				return stager.tabletop(other ?? sight, sensation);
+				return stager.hero(sight, key);
+			case 'offer': {
+				const unlikeHook = treatment.views.filter(view => view !== 'solo' && view !== setups[0]?.view);
+				return emblem(sight, 'second', unlikeHook, treatment.roams && setups[0]?.set.kind !== 'landscape');
 			}
+			case 'closeUp':
+				return stager.closeUp(sight, 'main', sensation);
 		}
 	}
-	passages.forEach((passage, position) => setups.push(stage(passage, position)));
+
+	passages.forEach((passage, position) => {
+		const usual = KEYS[passage.beat];
+		const isWorn = position > 2 && keys.slice(-LONGEST_RUN).every(key => key === usual);
+		keys.push(isWorn ? opposite(usual) : usual);
+		setups.push(stage(passage, itemAt(sights, position), itemAt(keys, position)));
+	});
 	return setups;
 }

@@ -2,8 +2,8 @@ import type { BeatName } from '@adstudio/contract';
 import { itemAt, nth, rotated } from '../../lists';
 import type { Depiction, Hour, Sensation } from '../../script/depiction';
 import { type ActionName, actionSaid, describeAction } from '../figure';
-import { isRoom, type PlaceName } from '../sets';
-import { isNarrow } from './blocking';
+import { isLandscape, type PlaceName } from '../sets';
+import { isNarrow, leavesRoom } from './blocking';
 import type { Direction } from './direction';
 import type { Moment } from './moments';
 import { placesNamed } from './placeWords';
@@ -24,15 +24,15 @@ export interface Passage {
 	sensation?: Sensation;
 }
 
-/** These mean nothing unless the product's own photo is in hand. The first two need no furniture or company. */
+/** The product is large in the foreground, so the buyer does not show it off as well. */
 const HANDLING: ActionName[] = ['showProduct', 'readLabel', 'pickUp', 'setDown', 'handOver'];
-/** Seen more often, the opening included, they make the buyer a shop demonstrator. */
-const MOST_HANDLED = 2;
 const HOME_ROOMS: PlaceName[] = ['lounge', 'bedroom', 'study'];
 
 function suitsAction(place: PlaceName, action: ActionName): boolean {
 	const { setting, travels } = describeAction(action);
-	return travels || setting === 'outdoors' ? !isRoom(place) || place === 'terminal' : !setting || isRoom(place);
+	return travels || setting === 'outdoors'
+		? isLandscape(place) || place === 'terminal'
+		: !setting || !isLandscape(place);
 }
 
 /** The first of the places in which the action makes sense. */
@@ -45,7 +45,7 @@ function located(action: ActionName, places: PlaceName[]): PlaceName {
  * What is seen of the buyer in each shot: what the script asks for, or else what its words describe, or else whatever
  * has waited longest. A shot of the product alone gets a sight too, for its background and for an ad with no photo.
  */
-export function sightsOf(passages: Passage[], direction: Direction, canHandle: boolean): Sight[] {
+export function sightsOf(passages: Passage[], direction: Direction): Sight[] {
 	const { story, world, turn } = direction;
 	const isDirected = passages.some(({ depiction }) => depiction);
 	const shown: Sight[] = [];
@@ -56,15 +56,7 @@ export function sightsOf(passages: Passage[], direction: Direction, canHandle: b
 	);
 	const standIns = [...new Set([...uses.filter(action => isNarrow(direction, action)), ...habits, story.ritual])];
 
-	function mayHandle(): boolean {
-		const handled = shown.filter(({ action }) => isHandling(action)).length + Number(direction.opening === 'inHand');
-		return canHandle && handled < MOST_HANDLED;
-	}
-
-	/** What the buyer can do beside the product, or with it, wherever they are. */
-	function withProduct(): ActionName[] {
-		return mayHandle() ? HANDLING.slice(0, 2) : standIns.slice(0, 3);
-	}
+	const besideProduct = standIns.slice(0, 3);
 
 	function freshest(choices: readonly ActionName[]): ActionName {
 		const last = (action: ActionName) => shown.findLastIndex(sight => sight.action === action);
@@ -73,8 +65,8 @@ export function sightsOf(passages: Passage[], direction: Direction, canHandle: b
 
 	function asked([name, place, hour]: Depiction): Sight | undefined {
 		const fitting = uses.filter(use => suitsAction(place, use) && (describeAction(use).room ?? place) === place);
-		const isUse = name === 'use' || (isHandling(name) && !mayHandle());
-		const action = isUse ? freshest([...fitting, ...(fitting.length < 2 ? withProduct() : [])]) : story.permit(name);
+		const isUse = name === 'use' || isHandling(name);
+		const action = isUse ? freshest([...fitting, ...(fitting.length < 2 ? besideProduct : [])]) : story.permit(name);
 		const where = action && located(action, [(isUse && describeAction(action).room) || place]);
 		return action && where && action !== shown.at(-1)?.action ? { action, place: where, hour } : undefined;
 	}
@@ -87,13 +79,13 @@ export function sightsOf(passages: Passage[], direction: Direction, canHandle: b
 		}
 		if (isDirected) {
 			// The lines that a shot list leaves out are about the product.
-			return said ?? freshest([...uses, ...withProduct()]);
+			return said ?? freshest([...uses, ...besideProduct]);
 		}
 		const opener = beat === 'Open-Loop' ? story.turn : beat === 'Vision Reframe' ? story.ritual : undefined;
 		return (
 			(opensBeat ? opener : undefined) ??
 			said ??
-			freshest([...story.becomes.filter(action => !isHandling(action)), ...withProduct()])
+			freshest([...story.becomes.filter(action => !isHandling(action)), ...besideProduct])
 		);
 	}
 
@@ -101,7 +93,7 @@ export function sightsOf(passages: Passage[], direction: Direction, canHandle: b
 	function improvised({ text, depiction }: Passage, action: ActionName): Sight {
 		const { room, today } = describeAction(action);
 		const others = rotated(world.places.slice(1), turn).toSorted(
-			(a, b) => Number(story.indoors && isRoom(b)) - Number(story.indoors && isRoom(a)),
+			(a, b) => Number(story.indoors && !isLandscape(b)) - Number(story.indoors && !isLandscape(a)),
 		);
 		const own = itemAt(world.places, 0);
 		const usual = action === story.ritual || shown.length % 2 === 0 ? [own, ...others] : [...others, own];
@@ -114,29 +106,35 @@ export function sightsOf(passages: Passage[], direction: Direction, canHandle: b
 		};
 	}
 
-	/** The product shares the first frame, so the action must leave it room. */
-	function opening(passage: Passage): Sight {
+	/** The product shares the first frame and the last call, so the action must leave it room. */
+	function emblem(passage: Passage, planned: (Sight | undefined)[]): Sight {
 		const suits = (action: ActionName) =>
-			isNarrow(direction, action) && !isHandling(action) && !describeAction(action).today;
-		// Failing the hook's own shot, the ad's last ones say best who the buyer becomes.
-		const planned = [passage, ...passages.toReversed()]
-			.flatMap(({ depiction }) => (depiction && asked(depiction)) ?? [])
-			.find(({ action }) => suits(action));
-		return planned ?? improvised(passage, [...story.becomes, ...story.closeUps].find(suits) ?? story.becomes[0]);
+			leavesRoom(direction, action) && !isHandling(action) && !describeAction(action).today;
+		return (
+			planned.find(sight => sight && suits(sight.action)) ??
+			improvised(passage, [...story.becomes, ...story.closeUps].find(suits) ?? story.becomes[0])
+		);
+	}
+
+	function sightOf(passage: Passage, position: number): Sight {
+		const { moment, beat, depiction } = passage;
+		const wanted = (other: Passage) => other.depiction && asked(other.depiction);
+		const vision = passages.filter(other => other.beat === 'Vision Reframe' && other.moment === 'life');
+		if (moment === 'hook') {
+			return emblem(passage, [passage, ...vision, ...passages.toReversed()].map(wanted));
+		}
+		if (moment === 'offer') {
+			return emblem(passage, [shown.at(-1), ...vision.toReversed().map(wanted)]);
+		}
+		const opensBeat = passages.findIndex(other => other.beat === beat && other.moment === 'life') === position;
+		return (depiction && asked(depiction)) ?? improvised(passage, improvisedAction(passage, opensBeat));
 	}
 
 	return passages.map((passage, position) => {
-		const { moment, beat, depiction } = passage;
-		const opensBeat = passages.findIndex(other => other.beat === beat && other.moment === 'life') === position;
-		if (moment !== 'life' && moment !== 'hook') {
-			const sight = improvised({ ...passage, depiction: undefined }, nth(standIns, position));
-			return moment === 'tabletop' ? { ...sight, hour: shown[0]?.hour ?? sight.hour } : sight;
+		if (!['hook', 'life', 'offer'].includes(passage.moment)) {
+			return improvised({ ...passage, depiction: undefined }, nth(standIns, position));
 		}
-		const sight =
-			moment === 'hook'
-				? opening(passage)
-				: ((depiction && asked(depiction)) ?? improvised(passage, improvisedAction(passage, opensBeat)));
-		shown.push(sight);
-		return sight;
+		shown.push(sightOf(passage, position));
+		return itemAt(shown, -1);
 	});
 }

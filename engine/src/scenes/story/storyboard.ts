@@ -36,11 +36,14 @@ function passageOf({ lines, half, beat }: Span, moment: Moment, script: Script):
 	const said = lines.map(line => itemAt(script.lines, line));
 	// Of lines that share a shot, the longest is heard for most of it.
 	const longestFirst = said.toSorted((a, b) => estimateSeconds(b.text) - estimateSeconds(a.text));
+	const directed = longestFirst.find(({ shows }) => shows);
+	// A line with a picture for each half, heard in one shot, shows the half that holds its punch.
+	const isLate = directed?.headline && directed.text.lastIndexOf(directed.headline.punch) > directed.text.length / 2;
 	return {
 		moment,
 		beat,
 		text: said.map(({ text }) => text).join(' '),
-		depiction: longestFirst.find(({ shows }) => shows)?.shows?.at(half === 'second' ? -1 : 0),
+		depiction: directed?.shows?.at((half ? half === 'second' : isLate) ? -1 : 0),
 		sensation: said.find(({ sensation }) => sensation)?.sensation,
 	};
 }
@@ -53,11 +56,9 @@ export function sceneShots(input: SceneInput): Shot[] {
 	const passages = spans.map((span, position) => passageOf(span, itemAt(moments, position), input.script));
 	const { photo } = input.product;
 	const subject = photo && subjectOf(photo);
-	// A video model would redraw a pack that it was given.
-	const pack = photo?.cutout && input.layers === 'all' ? subject : null;
 	function stage(take: number) {
 		const direction = directAd(input, take);
-		return { direction, setups: setupsOf(passages, direction, pack) };
+		return { direction, setups: setupsOf(passages, direction, subject) };
 	}
 	const thisTake = stage(input.take);
 	const firstTake = input.take === 0 ? thisTake : stage(0);

@@ -31,6 +31,10 @@ export interface Subject extends Size {
 	maxScale: number;
 }
 
+export function isWide({ width, height }: Size): boolean {
+	return width > height * 1.12;
+}
+
 function within(box: Box, limit: Box): Box {
 	const x = Math.round(clamp(box.x, limit.x, limit.x + limit.width - 1));
 	const y = Math.round(clamp(box.y, limit.y, limit.y + limit.height - 1));
@@ -53,7 +57,7 @@ function labelIn(
 	const middle = grown(product, -product.width * 0.3, -product.height * 0.3);
 	const boxes = lines.length > 0 ? lines.map(line => line.box) : [middle];
 	// With no text to keep in view, all but the top of the product may run below the safe zone.
-	const crown = { ...grown(product, -product.width * 0.44), y: product.y, height: product.height * 0.35 };
+	const crown = { ...grown(product, -product.width * 0.44), y: product.y, height: product.height * 0.2 };
 	// Of lines that are about as prominent, the highest lets the product be largest.
 	const rivals = sure.filter(line => lines[0] && area(line) >= area(lines[0]) * RIVAL_AREA);
 	const name = rivals.toSorted((a, b) => a.box.y + a.box.height - b.box.y - b.box.height)[0]?.box ?? crown;

@@ -1,149 +1,93 @@
 import { itemAt, nth } from '../../lists';
 import type { Buyer, Headline, TimedLine } from '../../script/types';
-import { lettersOf } from '../type';
 import type { SceneInput } from '../types';
 import { LEAD_SECONDS } from './cuts';
-import { isCloseUp } from './setups';
+import { AFTERTHOUGHT, halfway, type Phrase, phrasesOf, wholePhrase } from './phrases';
 import type { Shot } from './storyboard';
 
-const CUES = ['find it here', 'see the tag', 'down here'];
-/** More words than this after a headline would not fit the one row below it. */
-const MOST_TRAILING = 5;
+const CUES = ['Find it here', 'Down here', 'Right here'];
+/** In characters. A longer call would not fit the cue's one row. */
+const LONGEST_CUE = 36;
 
-/** A headline that holds a whole line. `tail` is the rest of it after the punch, set as quietly as the lead. */
+/** `tail` is the rest of the phrase after the punch, set as quietly as the lead. */
 export interface SpelledOut extends Headline {
-	tail?: string;
+	tail: string;
 }
 
-/** A headline. It takes over from the captions as its first word is said, and its punch hits on its own word. */
+/** A headline. It lands as its first word is said, and its punch hits on its own word. */
 export interface Title extends SpelledOut {
 	startSec: number;
 	hitSec: number;
+	/** It holds the words that the script marks, and is a whole sentence. */
+	marked: boolean;
+	whole: boolean;
 }
 
-/** How one line is lettered: captions `before` its headline, a few words `after` it, and captions again `later`. */
-export interface Lettered {
-	startSec: number;
-	before: TimedLine;
-	title: Title | null;
-	after: TimedLine;
-	later: TimedLine;
+/** What a shot says: its headlines in turn, and the words by the arrow if it is a trigger's. */
+export interface Lettering {
+	titles: Title[];
+	cue: string | null;
 }
 
-/** The words by the arrow, while a trigger is said. */
-export interface Cue {
-	text: string;
-	startSec: number;
+function spelled(text: string, { words: [from, to], punch: [start, end] }: Phrase): SpelledOut {
+	const part = (first: number, last: number) => text.split(' ').slice(first, last).join(' ');
+	const [punch, tail] = [part(start, end), part(end, to)].map(words => words.replace(/[,;:]$/, ''));
+	return { lead: part(from, start), punch: punch ?? '', tail: tail ?? '' };
 }
 
-function countOf(words = ''): number {
-	return words ? words.split(' ').length : 0;
-}
-
-/** The position of the word at which a punch begins, or -1. */
-function punchPosition(punch: string, words: readonly string[]): number {
-	return words.findIndex(
-		(word, start) => lettersOf(word) && lettersOf(words.slice(start).join('')).startsWith(lettersOf(punch)),
-	);
-}
-
-/** All of a text as a headline, loud in its punch, or else in its last words. */
-export function spelledOut({ text, headline }: Pick<TimedLine, 'text' | 'headline'>): SpelledOut {
-	const words = text.split(' ');
-	const marked = headline ? punchPosition(headline.punch, words) : -1;
-	// The last words never run across the end of a sentence.
-	const ending = Math.max(words.length - 2, words.slice(0, -1).findLastIndex(word => /[.?!]$/.test(word)) + 1);
-	const [start, end] = headline && marked >= 0 ? [marked, marked + countOf(headline.punch)] : [ending, words.length];
-	const part = (from: number, to?: number) => words.slice(from, to).join(' ');
-	return { lead: part(0, start), punch: part(start, end), tail: part(end) };
+/** All of a line as one headline. */
+export function spelledOut(line: Pick<TimedLine, 'text' | 'headline'>): SpelledOut {
+	return spelled(line.text, wholePhrase(line));
 }
 
 export function identityHeadline({ identity, identityPunch }: Pick<Buyer, 'identity' | 'identityPunch'>): SpelledOut {
 	return spelledOut({
-		text: /^(?:the|your) /i.test(identity) ? `Be ${identity}` : identity,
+		text: `${/^(?:the|your) /i.test(identity) ? 'Be ' : ''}${identity}.`,
 		headline: identityPunch ? { lead: '', punch: identityPunch } : null,
 	});
 }
 
-/** The first and last shots spell out their line in place of captions, which leaves more room for the product. */
-export function isBookend({ moment, lines }: Shot, input: SceneInput): boolean {
-	const plain = lines.every(line => !itemAt(input.lines, line).roles.includes('trigger'));
-	return plain && (moment === 'hook' || moment === 'loop');
+export function isBookend({ moment }: Pick<Shot, 'moment'>): boolean {
+	return moment === 'hook' || moment === 'loop';
 }
 
-export function cueOf(shot: Shot, { lines }: SceneInput): Cue | null {
-	const triggers = lines.filter(line => line.roles.includes('trigger'));
-	const line = shot.lines.map(position => itemAt(lines, position)).find(said => triggers.includes(said));
-	if (!line || shot.half === 'second') {
-		return null;
-	}
-	return { text: nth(CUES, triggers.indexOf(line)), startSec: line.startSec - LEAD_SECONDS };
-}
-
-/** A headline that would break inside the product's name has all of the name as its punch. */
-function keepingName(headline: SpelledOut, name: string): SpelledOut {
-	const words = `${headline.lead} ${headline.punch}`.trim().split(' ');
-	const start = name ? punchPosition(name, words) : -1;
-	const leadWords = words.length - headline.punch.split(' ').length;
-	const broken = start >= 0 && start < leadWords && start + name.split(' ').length > leadWords;
-	return broken
-		? { ...headline, lead: words.slice(0, start).join(' '), punch: words.slice(start).join(' ') }
-		: headline;
-}
-
-function headlineOf(shot: Shot, line: TimedLine, input: SceneInput): SpelledOut | null {
-	const { buyer, displayName } = input.script;
-	if (isBookend(shot, input)) {
-		return keepingName(spelledOut(line), displayName);
-	}
-	if (shot.moment === 'offer' && line.roles.includes('trigger')) {
-		// The last call says once more who the buyer becomes.
-		return identityHeadline(buyer);
-	}
-	// A close-up or a trigger has no headline, which leaves the product more room.
-	const bare = isCloseUp(shot) || (shot.product !== null && cueOf(shot, input) !== null);
-	return bare || !line.headline ? null : keepingName(line.headline, displayName);
-}
-
-function letter(line: TimedLine, headline: SpelledOut | null): Lettered {
-	const startSec = line.startSec - LEAD_SECONDS;
-	const words = line.words.map(word => word.text);
-	const part = (from: number, to?: number) => ({ ...line, words: line.words.slice(from, to) });
-	if (!headline) {
-		return { startSec, before: line, title: null, after: part(0, 0), later: part(0, 0) };
-	}
-	const punch = punchPosition(headline.punch, words);
-	if (punch < 0) {
-		return {
-			startSec,
-			before: part(0, 0),
-			title: { ...headline, startSec, hitSec: startSec },
-			after: line,
-			later: part(0, 0),
-		};
-	}
-	const lead = punchPosition(`${headline.lead} ${headline.punch}`, words);
-	const first = lead < 0 ? punch : lead;
+function titlesOf(line: TimedLine, shot: Shot): Title[] {
 	const said = (position: number) => itemAt(line.words, position).startSec - LEAD_SECONDS;
-	const end = punch + countOf(headline.punch) + countOf(headline.tail);
-	const asks = !headline.tail && !headline.punch.endsWith('?') && words[end - 1]?.endsWith('?');
-	const title = { ...headline, punch: headline.punch + (asks ? '?' : ''), startSec: said(first), hitSec: said(punch) };
-	// Only words that carry the headline on go under it. The end of another sentence would misread there.
-	const pause = words.findIndex((word, position) => position >= end - 1 && /[.?!]$/.test(word)) + 1;
-	const resumes =
-		words.length - end <= MOST_TRAILING ? words.length : Math.min(pause || words.length, end + MOST_TRAILING - 2);
-	return { startSec, before: part(0, first), title, after: part(end, resumes), later: part(resumes) };
+	const cut = halfway(line);
+	const isHeard = ({ words: [from, to] }: Phrase) => !shot.half || (shot.half === 'first' ? from < cut : to > cut);
+	const endsSentence = (position: number) => position < 0 || /[.?!]$/.test(itemAt(line.words, position).text);
+	const marked = line.headline && wholePhrase(line).punch[0];
+	return (isBookend(shot) ? [wholePhrase(line)] : phrasesOf(line).filter(isHeard)).map(phrase => ({
+		...spelled(line.text, phrase),
+		startSec: said(phrase.words[0]),
+		hitSec: said(phrase.punch[0]),
+		marked: phrase.punch[0] === marked,
+		whole: endsSentence(phrase.words[0] - 1) && endsSentence(phrase.words[1] - 1),
+	}));
 }
 
-/** The lettering of each line of a shot. */
-export function letteringOf(shot: Shot, input: SceneInput): Lettered[] {
-	return shot.lines.map((position, order) => {
-		const line = itemAt(input.lines, position);
-		const lettered = letter(line, headlineOf(shot, line, input));
-		const { title, before } = lettered;
-		// The hook's question is whole in the first frame, and a cut that came early brings its headline with it.
-		const opens = position === 0 ? -1 : shot.startSec;
-		const early = title && order === 0 && before.words.length === 0;
-		return early ? { ...lettered, title: { ...title, startSec: Math.min(title.startSec, opens) } } : lettered;
-	});
+export function letteringOf(shot: Shot, { lines, script }: SceneInput): Lettering {
+	const heard = shot.lines.map(position => itemAt(lines, position));
+	const triggers = lines.filter(line => line.roles.includes('trigger'));
+	const trigger = shot.half === 'second' ? undefined : heard.find(line => triggers.includes(line));
+	if (shot.moment === 'offer' && trigger && heard.length === 1 && trigger.text.length <= LONGEST_CUE) {
+		// The call itself is the cue, under who the buyer becomes.
+		const times = { startSec: shot.startSec, hitSec: shot.startSec };
+		const title = { ...identityHeadline(script.buyer), ...times, marked: true, whole: true };
+		return { titles: [title], cue: trigger.text.replace(/\.$/, '') };
+	}
+	// The hook's question is whole in the first frame, and a cut that came early brings its headline with it.
+	const opens = shot.moment === 'hook' ? -1 : shot.startSec;
+	const titles = heard
+		.flatMap(line => titlesOf(line, shot))
+		.map((title, order) => (order === 0 ? { ...title, startSec: Math.min(title.startSec, opens) } : title));
+	if (!trigger) {
+		return { titles, cue: null };
+	}
+	// Words that only say where the product is go by the arrow.
+	const pointing = titles.find(({ tail }) => AFTERTHOUGHT.test(`, ${tail}`) && tail.length <= LONGEST_CUE);
+	return {
+		titles: titles.map(title => (title === pointing ? { ...title, tail: '' } : title)),
+		cue: pointing?.tail.replace(/\.$/, '') ?? nth(CUES, triggers.indexOf(trigger)),
+	};
 }

@@ -1,200 +1,222 @@
 import type { ProductKind } from '../../script/types';
-import type { PageName } from '../sets/pages';
+import type { BackdropName } from '../sets';
 import type { ColourwayName } from '../sets/palettes';
-import type { StockName } from '../sets/stocks';
 import type { Face } from '../type';
 
 export interface Typography {
-	lead: Face;
+	/** The quiet words: in an italic, by hand, in a plain face, in small spaced capitals, or as loud as the punch and stacked on it. */
+	lead: 'italic' | 'hand' | 'plain' | 'spaced' | 'stacked';
 	punch: Face;
 	capitals: boolean;
 	tracking: number;
-	align: 'left' | 'center';
+	align: 'left' | 'center' | 'right';
 	entrance: 'drop' | 'pop' | 'stretch';
 	/** How the loud words are finished. */
 	dress: 'plain' | 'glow' | 'highlighter';
 }
 
-/** Where a shot is set: in the buyer's world, on one of the treatment's backdrops, or in a picture laid on one. */
-export type Staging = 'place' | 'backdrop' | 'inset';
-
-/** How an ad opens and ends: on the buyer and the product in a staging, or in one of three other ways. */
-export type Opening = Staging | 'inHand' | 'tabletop' | 'twoLives';
+/**
+ * How the buyer is seen. With the product in front: from the waist up behind a `table`, whole on a `floor`, or full
+ * height with the type `aside`. With it in the air: large and `afloat`, or as a long shadow from `overhead`. Without
+ * it: `solo`, or small under a `card` of giant type.
+ */
+export type View = 'table' | 'floor' | 'aside' | 'afloat' | 'overhead' | 'solo' | 'card';
 
 /** The visual language of one ad. Two ads in different treatments share only the story's shape. */
 export interface Treatment {
-	/** A bold ad takes one that is in capitals. */
 	pairings: Pick<Typography, 'lead' | 'punch' | 'capitals' | 'tracking'>[];
-	type: Pick<Typography, 'entrance' | 'dress'>;
+	type: Pick<Typography, 'align' | 'entrance' | 'dress'>;
 	cuts: ('punch' | 'whip' | 'flare')[];
-	/** A `wall` is sunlit, and a `lens` is a real place out of focus. */
-	backdrops: (PageName | 'wall' | 'lens')[];
-	/** The colours that go with the product's own, if not those of the buyer's world. */
+	/** Each list is taken in turn: for shots with a floor, with none, of the buyer's moment today, and of the label. */
+	lists: Record<'backdrops' | 'flats' | 'today' | 'closeUps', BackdropName[]>;
+	/** Behind a buyer who has the type beside them, if not a sunlit doorway. */
+	aside?: BackdropName;
+	/** The colours that it favours, if not those of the buyer's world. */
 	colours?: ColourwayName[];
-	/** How the buyer's places take the ad's colours. */
-	stock: StockName;
-	/** An ad takes one. If its product does not suit it, the ad opens in the first of `together`. */
-	openings: Opening[];
-	/** Each list is taken in turn: for the buyer's moment today, for them alone later, and for them with the product. */
-	today: Staging[];
-	alone: Staging[];
-	together: Staging[];
-	/** After this many shots of the buyer beside the large product, they have the frame. */
-	mostShared: number;
-	/** The border of an inset. */
-	mount: 'keyline' | 'arch' | 'bold' | 'tube' | 'instant' | 'skewed' | 'rounded';
-	/** What a product that can stand may be put on. Otherwise it is laid on the page like any other shape. */
-	supports: ('ledge' | 'podium')[];
-	/** What its ledges are made of, if not what suits the buyer's mood. */
-	material?: 'polished' | 'marble';
+	/** Its backdrops can be light, which a yellow must be. */
+	brightens: boolean;
+	/** Its landscapes are printed in one of the ad's colours. */
+	duotone: boolean;
+	/** It goes outside wherever the story does. Others do so only for who the buyer becomes. */
+	roams: boolean;
+	/** An ad opens and ends on one. */
+	openings: View[];
+	views: View[];
 }
 
 export const TREATMENTS = {
 	sunlit: {
 		pairings: [
-			{ lead: 'italic', punch: 'editorial', capitals: false, tracking: -0.03 },
 			{ lead: 'italic', punch: 'condensed', capitals: true, tracking: -0.005 },
+			{ lead: 'italic', punch: 'editorial', capitals: false, tracking: -0.03 },
 		],
-		type: { entrance: 'drop', dress: 'plain' },
+		type: { align: 'left', entrance: 'drop', dress: 'plain' },
 		cuts: ['flare', 'punch'],
-		backdrops: ['wall'],
-		stock: 'glow',
-		openings: ['backdrop', 'inHand', 'tabletop'],
-		today: ['backdrop'],
-		alone: ['place', 'backdrop'],
-		together: ['backdrop', 'place'],
-		mostShared: 2,
-		mount: 'keyline',
-		supports: ['ledge', 'podium'],
+		lists: {
+			backdrops: ['arch', 'window', 'doorway', 'disc', 'panes', 'arcade'],
+			flats: ['glow', 'shaft'],
+			today: ['blinds', 'panes'],
+			closeUps: ['glow'],
+		},
+		brightens: true,
+		duotone: false,
+		roams: false,
+		openings: ['afloat', 'aside', 'table'],
+		views: ['table', 'floor', 'aside', 'table', 'afloat', 'solo'],
 	},
 	cinema: {
 		pairings: [
+			{ lead: 'spaced', punch: 'serif', capitals: true, tracking: -0.02 },
 			{ lead: 'italic', punch: 'gothic', capitals: true, tracking: 0.005 },
-			{ lead: 'italic', punch: 'condensed', capitals: true, tracking: 0 },
 		],
-		type: { entrance: 'drop', dress: 'plain' },
+		type: { align: 'left', entrance: 'drop', dress: 'plain' },
 		cuts: ['flare'],
-		backdrops: ['lens'],
-		colours: ['marigold', 'terracotta', 'teal'],
-		stock: 'tungsten',
-		openings: ['place', 'inHand', 'tabletop'],
-		today: ['place', 'backdrop'],
-		alone: ['place', 'backdrop', 'place'],
-		together: ['backdrop', 'place', 'place'],
-		mostShared: 1,
-		mount: 'keyline',
-		supports: ['ledge'],
+		lists: {
+			backdrops: ['threshold', 'sundown', 'lights', 'cloister', 'sundown', 'daybreak'],
+			flats: ['sundown', 'lights'],
+			today: ['slats', 'daybreak'],
+			closeUps: ['woods', 'lights'],
+		},
+		colours: ['wine', 'teal', 'navy', 'terracotta'],
+		brightens: false,
+		duotone: false,
+		roams: true,
+		openings: ['floor', 'table'],
+		views: ['table', 'floor', 'solo', 'table'],
 	},
 	magazine: {
 		pairings: [
-			{ lead: 'italic', punch: 'serif', capitals: true, tracking: -0.015 },
-			{ lead: 'italic', punch: 'editorial', capitals: false, tracking: -0.03 },
+			{ lead: 'italic', punch: 'serif', capitals: true, tracking: -0.025 },
+			{ lead: 'spaced', punch: 'editorial', capitals: false, tracking: -0.03 },
 		],
-		type: { entrance: 'drop', dress: 'plain' },
+		type: { align: 'center', entrance: 'drop', dress: 'plain' },
 		cuts: ['whip'],
-		backdrops: ['plate', 'alcove', 'frame', 'cover'],
-		colours: ['terracotta', 'emerald', 'crimson', 'cobalt'],
-		stock: 'matte',
-		openings: ['backdrop', 'twoLives', 'backdrop'],
-		today: ['place', 'backdrop'],
-		alone: ['place', 'inset', 'backdrop'],
-		together: ['backdrop', 'place', 'inset'],
-		mostShared: 1,
-		mount: 'arch',
-		supports: ['podium'],
-		material: 'marble',
+		lists: {
+			backdrops: ['curtain', 'alcove', 'proscenium', 'salon'],
+			flats: ['proscenium', 'alcove'],
+			today: ['salon', 'curtain'],
+			closeUps: ['glow'],
+		},
+		colours: ['wine', 'emerald', 'crimson', 'cobalt'],
+		brightens: false,
+		duotone: true,
+		roams: false,
+		openings: ['afloat', 'table'],
+		views: ['table', 'floor', 'afloat', 'table', 'solo'],
 	},
 	pop: {
 		pairings: [
-			{ lead: 'italic', punch: 'condensed', capitals: true, tracking: -0.01 },
-			{ lead: 'italic', punch: 'poster', capitals: false, tracking: -0.015 },
+			{ lead: 'stacked', punch: 'condensed', capitals: true, tracking: -0.01 },
+			{ lead: 'stacked', punch: 'poster', capitals: true, tracking: -0.01 },
 		],
-		type: { entrance: 'pop', dress: 'plain' },
+		type: { align: 'left', entrance: 'pop', dress: 'plain' },
 		cuts: ['punch'],
-		backdrops: ['steps', 'blocks', 'corner', 'seamless'],
+		lists: {
+			backdrops: ['rainbow', 'bigTop', 'awning', 'rays'],
+			flats: ['rays', 'bigTop'],
+			today: ['blinds', 'panes'],
+			closeUps: ['rays', 'rainbow'],
+		},
+		aside: 'rainbow',
 		colours: ['cobalt', 'tangerine', 'rose', 'marigold'],
-		stock: 'candy',
-		openings: ['backdrop'],
-		today: ['backdrop', 'place'],
-		alone: ['backdrop', 'place'],
-		together: ['backdrop', 'place'],
-		mostShared: 2,
-		mount: 'bold',
-		supports: ['ledge', 'podium'],
-		material: 'polished',
+		brightens: true,
+		duotone: true,
+		roams: false,
+		openings: ['afloat', 'aside'],
+		views: ['floor', 'aside', 'table', 'afloat', 'solo'],
 	},
 	sport: {
-		pairings: [
-			{ lead: 'plain', punch: 'slanted', capitals: true, tracking: -0.02 },
-			{ lead: 'italic', punch: 'slanted', capitals: true, tracking: -0.02 },
-		],
-		type: { entrance: 'stretch', dress: 'plain' },
+		pairings: [{ lead: 'stacked', punch: 'slanted', capitals: true, tracking: -0.02 }],
+		type: { align: 'left', entrance: 'stretch', dress: 'plain' },
 		cuts: ['whip', 'punch'],
-		backdrops: ['track', 'court', 'concrete', 'streaks'],
-		stock: 'hard',
-		openings: ['backdrop', 'backdrop', 'place'],
-		today: ['place', 'backdrop'],
-		alone: ['place', 'backdrop'],
-		together: ['backdrop', 'place'],
-		mostShared: 2,
-		mount: 'skewed',
-		supports: [],
+		lists: {
+			backdrops: ['floodlights', 'shutters', 'slash'],
+			flats: ['slash', 'shutters'],
+			today: ['blinds', 'panes'],
+			closeUps: ['floodlights'],
+		},
+		brightens: false,
+		duotone: true,
+		roams: false,
+		openings: ['afloat'],
+		views: ['afloat', 'floor', 'solo', 'overhead', 'table'],
 	},
 	neon: {
 		pairings: [
-			{ lead: 'italic', punch: 'gothic', capitals: true, tracking: 0.01 },
-			{ lead: 'plain', punch: 'gothic', capitals: true, tracking: 0.01 },
+			{ lead: 'hand', punch: 'gothic', capitals: true, tracking: 0.02 },
+			{ lead: 'spaced', punch: 'condensed', capitals: true, tracking: 0.01 },
 		],
-		type: { entrance: 'stretch', dress: 'glow' },
+		type: { align: 'center', entrance: 'stretch', dress: 'glow' },
 		cuts: ['punch', 'flare'],
-		backdrops: ['halo', 'portal', 'bars', 'leaning'],
-		colours: ['plum', 'cobalt', 'teal', 'rose'],
-		stock: 'electric',
-		openings: ['backdrop', 'place', 'inHand'],
-		today: ['place'],
-		alone: ['place', 'backdrop'],
-		together: ['backdrop', 'place'],
-		mostShared: 1,
-		mount: 'tube',
-		supports: ['ledge'],
-		material: 'polished',
+		lists: {
+			backdrops: ['halo', 'portal', 'bars', 'leaning'],
+			flats: ['halo', 'portal'],
+			today: ['blinds', 'daybreak'],
+			closeUps: ['halo'],
+		},
+		colours: ['plum', 'cobalt', 'violet', 'rose'],
+		brightens: false,
+		duotone: true,
+		roams: true,
+		openings: ['afloat', 'floor'],
+		views: ['floor', 'table', 'solo', 'afloat'],
+	},
+	gels: {
+		pairings: [{ lead: 'plain', punch: 'caption', capitals: false, tracking: -0.055 }],
+		type: { align: 'left', entrance: 'stretch', dress: 'plain' },
+		cuts: ['flare', 'punch'],
+		lists: {
+			backdrops: ['slabs', 'spots', 'domes'],
+			flats: ['spots', 'slabs'],
+			today: ['panes', 'blinds'],
+			closeUps: ['spots'],
+		},
+		colours: ['cobalt', 'violet', 'rose', 'crimson'],
+		brightens: false,
+		duotone: true,
+		roams: false,
+		openings: ['afloat', 'table'],
+		views: ['afloat', 'table', 'solo', 'floor'],
 	},
 	scrapbook: {
 		pairings: [
 			{ lead: 'hand', punch: 'poster', capitals: false, tracking: -0.01 },
 			{ lead: 'hand', punch: 'poster', capitals: true, tracking: -0.005 },
 		],
-		type: { entrance: 'pop', dress: 'highlighter' },
+		type: { align: 'left', entrance: 'pop', dress: 'highlighter' },
 		cuts: ['whip'],
-		backdrops: ['linen', 'kraft', 'wash', 'diary'],
-		colours: ['sage', 'azure', 'crimson', 'marigold'],
-		stock: 'faded',
-		openings: ['twoLives', 'inset', 'inset'],
-		today: ['inset'],
-		alone: ['inset', 'place'],
-		together: ['inset', 'backdrop', 'place'],
-		mostShared: 1,
-		mount: 'instant',
-		supports: [],
+		lists: {
+			backdrops: ['linen', 'kraft', 'wash', 'diary'],
+			flats: ['diary', 'wash'],
+			today: ['kraft', 'linen'],
+			closeUps: ['wash'],
+		},
+		colours: ['emerald', 'azure', 'crimson', 'marigold'],
+		brightens: true,
+		duotone: false,
+		roams: false,
+		openings: ['afloat', 'table'],
+		views: ['afloat', 'floor', 'table', 'solo'],
 	},
 	water: {
 		pairings: [
-			{ lead: 'italic', punch: 'serif', capitals: false, tracking: -0.012 },
-			{ lead: 'italic', punch: 'gothic', capitals: true, tracking: 0.005 },
+			{ lead: 'spaced', punch: 'serif', capitals: false, tracking: -0.02 },
+			{ lead: 'italic', punch: 'serif', capitals: true, tracking: -0.02 },
 		],
-		type: { entrance: 'drop', dress: 'plain' },
+		type: { align: 'right', entrance: 'drop', dress: 'plain' },
 		cuts: ['flare'],
-		backdrops: ['caustics', 'reeds', 'prism', 'fluting'],
-		colours: ['teal', 'azure', 'sage', 'terracotta'],
-		stock: 'rinsed',
-		openings: ['backdrop', 'tabletop', 'backdrop'],
-		today: ['place'],
-		alone: ['place', 'backdrop'],
-		together: ['backdrop', 'place'],
-		mostShared: 2,
-		mount: 'rounded',
-		supports: ['ledge', 'podium'],
-		material: 'marble',
+		lists: {
+			backdrops: ['pearl', 'reeds', 'baths', 'caustics'],
+			flats: ['caustics', 'reeds'],
+			today: ['blinds', 'panes'],
+			closeUps: ['caustics'],
+		},
+		colours: ['teal', 'azure', 'rose', 'terracotta'],
+		brightens: true,
+		duotone: false,
+		roams: false,
+		openings: ['table', 'afloat'],
+		views: ['floor', 'table', 'afloat', 'solo'],
 	},
 } satisfies Record<string, Treatment>;
 export type TreatmentName = keyof typeof TREATMENTS;
@@ -202,12 +224,12 @@ export type TreatmentName = keyof typeof TREATMENTS;
 /** The treatments that suit each kind of product. Its ads take them in turn. */
 // prettier-ignore
 export const SUITED: Record<ProductKind, TreatmentName[]> = {
-	skincare:    ['water', 'sunlit', 'magazine', 'cinema'],
-	makeup:      ['magazine', 'neon', 'sunlit', 'pop'],
-	hair:        ['water', 'sunlit', 'pop', 'magazine'],
-	fragrance:   ['cinema', 'magazine', 'water', 'neon'],
-	clothes:     ['pop', 'sunlit', 'cinema', 'magazine'],
-	shoes:       ['sunlit', 'pop', 'magazine', 'cinema'],
+	skincare:    ['water', 'sunlit', 'pop', 'magazine'],
+	makeup:      ['magazine', 'gels', 'sunlit', 'pop'],
+	hair:        ['water', 'sunlit', 'gels', 'magazine'],
+	fragrance:   ['cinema', 'magazine', 'water', 'gels'],
+	clothes:     ['pop', 'gels', 'sunlit', 'magazine'],
+	shoes:       ['sunlit', 'gels', 'magazine', 'cinema'],
 	bags:        ['pop', 'cinema', 'magazine', 'sunlit'],
 	jewellery:   ['magazine', 'sunlit', 'cinema', 'water'],
 	food:        ['pop', 'cinema', 'scrapbook', 'sunlit'],
@@ -218,8 +240,8 @@ export const SUITED: Record<ProductKind, TreatmentName[]> = {
 	kitchen:     ['scrapbook', 'sunlit', 'pop', 'cinema'],
 	home:        ['sunlit', 'magazine', 'cinema', 'scrapbook'],
 	cleaning:    ['pop', 'water', 'sunlit', 'magazine'],
-	electronics: ['neon', 'pop', 'magazine', 'cinema'],
-	fitness:     ['neon', 'cinema', 'sport', 'pop'],
+	electronics: ['neon', 'gels', 'magazine', 'cinema'],
+	fitness:     ['neon', 'cinema', 'sport', 'gels'],
 	outdoors:    ['cinema', 'magazine', 'scrapbook', 'sunlit'],
 	pets:        ['scrapbook', 'pop', 'sunlit', 'cinema'],
 	baby:        ['sunlit', 'scrapbook', 'water', 'magazine'],

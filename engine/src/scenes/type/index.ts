@@ -1,4 +1,3 @@
-export { captionDraws } from './captions';
 export type { Face } from './faces';
 export {
 	fitText,

@@ -1,14 +1,14 @@
 import { itemAt, nth } from '../../../lists';
-import { glow, oval, slab } from '../../paint/brush';
+import { glow } from '../../paint/brush';
 import { HORIZON_Y } from '../sky';
 import { type Architecture, avenue, hazeAt, project, scaleAt } from './avenue';
 import { basilica, CITY_LIGHTS, skyline } from './buildings';
 
-import { bridge, bunting, festoon, IRON, lanterns, railing, streetLamp } from './fixtures';
+import { bridge, bunting, festoon, lanterns, railing, streetLamp } from './fixtures';
 import { land, PAVING, polish, sheen, VERGES, wet } from './ground';
 import type { Landscape } from './landscape';
 import { BIRDS, BOATS, carEndOn, crowd, TRAFFIC } from './life';
-import { type Easel, every, groundAt, mist, type Paint, type Plane, row, SUN_X } from './plane';
+import { groundAt, mist, type Paint, type Plane, row, SUN_X } from './plane';
 import { water } from './terrain';
 import { broadleaf, cypress, palm, planter, treeLine } from './trees';
 
@@ -50,13 +50,9 @@ const OLD_TOWNS: Architecture[] = [
 /** The scale of what stands just behind the person. */
 const KERB = 0.72;
 
-/** Lamp posts of the given height, in front of whatever `furnish` paints. */
-function kerbside(height: number, furnish?: Paint): Plane {
-	function paint(easel: Easel): void {
-		furnish?.(easel);
-		every(900, x => streetLamp(easel, x, groundAt(KERB), height, 0.16), easel.random.between(380, 520));
-	}
-	return { depth: KERB, top: 1400 - height, blur: 3.2, paint };
+/** Only low things stand just behind the person: a post would seem to run through them. */
+function kerbside(paint: Paint): Plane {
+	return { depth: KERB, top: 1100, blur: 3.2, paint };
 }
 
 const street: Landscape = {
@@ -91,22 +87,11 @@ const street: Landscape = {
 			wet(easel, 1420);
 		},
 	},
-	nearer: [kerbside(760)],
+	nearer: [],
 	verge: easel => (nth(STREETS, easel.variant).lane ? VERGES.cobbles : VERGES.flags)(easel),
 	townGlow: true,
 	afterDark: TRAFFIC,
 };
-
-function trafficLight({ pen, tone, spark, sky }: Easel, x: number, y: number): void {
-	pen.fillStyle = tone(IRON, 0.2, 0.2);
-	pen.fillRect(x - 7, y - 720, 14, 720);
-	slab(pen, x - 27, y - 740, 54, 150, 12);
-	['#803028', '#806020', '#50f0a0'].forEach((colour, lamp) => {
-		pen.fillStyle = colour;
-		oval(pen, x, y - 710 + lamp * 45, 15);
-	});
-	spark(x, y - 620, 13, '#50f0a0', sky.dark ? 1 : 0.4);
-}
 
 const downtown: Landscape = {
 	description: 'the city, among its towers',
@@ -132,15 +117,7 @@ const downtown: Landscape = {
 			wet(easel, 1416);
 		},
 	},
-	nearer: [
-		{
-			depth: KERB,
-			top: 720,
-			bottom: 1560,
-			blur: 3,
-			paint: easel => every(900, x => trafficLight(easel, x, groundAt(KERB)), 400),
-		},
-	],
+	nearer: [],
 	verge: VERGES.flags,
 	afterDark: TRAFFIC,
 };
@@ -168,7 +145,7 @@ const oldTown: Landscape = {
 			wet(easel, 1416);
 		},
 	},
-	nearer: [kerbside(740, easel => row(easel, 3, 140, (own, x) => planter(own, x, groundAt(KERB), 220), 340))],
+	nearer: [kerbside(easel => row(easel, 3, 140, (own, x) => planter(own, x, groundAt(KERB), 220), 340))],
 	verge: VERGES.cobbles,
 	byDay: BIRDS,
 };
@@ -196,7 +173,7 @@ const waterfront: Landscape = {
 			sheen(easel, 1, true);
 		},
 	},
-	nearer: [kerbside(750, easel => railing(easel, 1542, 230, 0.25))],
+	nearer: [kerbside(easel => railing(easel, 1542, 230, 0.25))],
 	verge: easel => (easel.variant % 3 ? VERGES.boards : VERGES.flags)(easel),
 	byDay: BOATS,
 	afterDark: BOATS,

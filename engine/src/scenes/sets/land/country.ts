@@ -178,7 +178,6 @@ const forest: Landscape = {
 	verge: VERGES.trail,
 	foreground: FOREGROUNDS.ferns,
 	afterDark: FIREFLIES,
-	canopy: true,
 	shafts: true,
 };
 

@@ -6,7 +6,7 @@ import { tileDetail } from '../../paint/noise';
 
 import { stem, twig } from '../flora';
 import { PERIOD, STAGE_BOTTOM } from '../layers';
-import { HORIZON_Y, isPale, isSunny } from '../sky';
+import { HORIZON_Y, isDaytime, isSunny } from '../sky';
 import { type Easel, every, groundAt, type Paint, type Plane, row, span, SUN_X } from './plane';
 import { reflect } from './terrain';
 import { clump, dabs, fern, flowers } from './trees';
@@ -43,7 +43,7 @@ export function lawn(easel: Easel, top = HORIZON_Y): void {
 
 /** A hard surface seen against the light takes the colours of the sky. */
 export function polish({ pen, sky }: Easel, top: number): void {
-	const strength = isPale(sky) ? 0.25 : 0.5;
+	const strength = isDaytime(sky) ? 0.25 : 0.5;
 	const mirrored = [3, 2, 1].map((band, step) => [top + step * 230, fade(itemAt(sky.bands, band), strength)] as const);
 	fillBox(pen, span(top), downwards(pen, mirrored));
 }
@@ -51,7 +51,7 @@ export function polish({ pen, sky }: Easel, top: number): void {
 /** A street with its buildings in it. After dark, and under cloud, it has rained. */
 export function wet(easel: Easel, line: number): void {
 	polish(easel, line + 20);
-	const strength = isSunny(easel.sky) && isPale(easel.sky) ? 0.32 : 0.6;
+	const strength = isSunny(easel.sky) && isDaytime(easel.sky) ? 0.32 : 0.6;
 	reflect(easel, { line, bottom: STAGE_BOTTOM, strength, ripple: 7, stretch: 1.6 });
 	sheen(easel, 1, true);
 }

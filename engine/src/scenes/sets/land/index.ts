@@ -6,10 +6,10 @@ import { channelsOf, colourOf, mix } from '../../paint/colour';
 import { type Inks, reaching } from '../../paint/finish';
 import { painted } from '../../paint/picture';
 import { FLOOR_Y, STAGE, TYPE_ZONE_BOTTOM } from '../../zones';
-import { band, layerMaker, lightShafts, PERIOD, raised, sunFlare } from '../layers';
-import type { Colourway, Sky } from '../palettes';
-import { greyOf } from '../regrade';
-import { HORIZON_Y, isPale, isSunny, paintSky, skyInks } from '../sky';
+import { band, GRAIN, layerMaker, lightShafts, paintGloss, PERIOD, raised, sunFlare } from '../layers';
+import type { Sky } from '../palettes';
+import { greyOf } from '../duotone';
+import { HORIZON_Y, isSunny, paintSky, skyInks } from '../sky';
 import type { Layer, SetOptions, StageSet } from '../types';
 import { CITY } from './city';
 import { COUNTRY } from './country';
@@ -21,7 +21,7 @@ import { type Plane, planeLayer, type Site, SUN_X } from './plane';
 import { STATION } from './station';
 import { TERRACE } from './terrace';
 
-const LANDSCAPES: Record<LandscapeName, Landscape> = {
+export const LANDSCAPES: Record<LandscapeName, Landscape> = {
 	...CITY,
 	...NEIGHBOURHOOD,
 	...COUNTRY,
@@ -32,7 +32,7 @@ const LANDSCAPES: Record<LandscapeName, Landscape> = {
 const SUN_HEIGHTS: Record<Hour, number> = {
 	dawn: 1220,
 	morning: 1040,
-	day: 860,
+	day: 1000,
 	sunset: 1130,
 	dusk: 1320,
 	night: 1320,
@@ -85,7 +85,7 @@ function aimed(layer: Layer, sunX: number, squeeze: number): Layer {
 	};
 }
 
-/** A plane that runs out of the top of the frame must still do so when shrunk. The ledge hides what it gives up below. */
+/** A plane that runs out of the top of the frame must still do so when shrunk. The floor hides what it gives up below. */
 function heightened(plane: Plane, squeeze: number): Plane {
 	if (plane.top > 0 || squeeze >= 1) {
 		return plane;
@@ -110,29 +110,19 @@ function overTown(sky: Sky, seed: string): Sky {
 	return { ...sky, bands, haze: tinted(sky.haze, mix(high, low, 0.22)) };
 }
 
-function throughLeaves(sky: Sky): Sky {
-	const bands = sky.bands.map(band => mix(band, '#d4ec98', 0.55));
-	return { ...sky, bands, haze: mix(sky.haze, '#b8d488', 0.6) };
-}
-
-function skyOver({ canopy, townGlow }: Landscape, sky: Sky, seed: string): Sky {
-	if (townGlow && sky.dark && sky.clouds !== 'blanket') {
-		return overTown(sky, seed);
-	}
-	return canopy && isPale(sky) ? throughLeaves(sky) : sky;
-}
-
 /** A landscape in planes, lit from behind. */
-export function outdoorSet(name: LandscapeName, openSky: Sky, colourway: Colourway, options: SetOptions): StageSet {
+export function outdoorSet(name: LandscapeName, openSky: Sky, options: SetOptions): StageSet {
 	const landscape = LANDSCAPES[name];
-	const { seed, lightX, ledgeY, defocus } = options;
-	const sky = skyOver(landscape, openSky, seed);
-	const inks = reaching(skyInks(sky, colourway), options.headlineBottom);
-	const site = siteOf(name, sky, seed, inks, defocus);
+	const { seed, subject, horizon, defocus, typeBottom } = options;
+	const lightX = subject.x + subject.width / 2;
+	const squeeze = horizon ? (horizon - TYPE_ZONE_BOTTOM) / (FLOOR_Y - TYPE_ZONE_BOTTOM) : 1;
+	const sky = landscape.townGlow && openSky.dark ? overTown(openSky, seed) : openSky;
+	const inks = reaching(skyInks(sky), typeBottom);
+	// The planes are graded before they are shrunk.
+	const site = siteOf(name, sky, seed, reaching(inks, Math.max(typeBottom, raised(typeBottom, 1 / squeeze))), defocus);
 	// Beside the person, toward the middle of the frame if they are not in it.
 	const side = Math.abs(lightX - 540) > 60 ? Math.sign(540 - lightX) : nth([-1, 1], Math.floor(site.variant / 6));
 	const sunX = clamp(lightX + side * 165, ...SUN_RANGE);
-	const squeeze = ledgeY ? (ledgeY - TYPE_ZONE_BOTTOM) / (FLOOR_Y - TYPE_ZONE_BOTTOM) : 1;
 	const passing = sky.dark ? landscape.afterDark : landscape.byDay;
 	const planes = [
 		planeLayer(site, 'far', heightened({ depth: 0.05, blur: 5.2, ...landscape.far }, squeeze)),
@@ -143,25 +133,29 @@ export function outdoorSet(name: LandscapeName, openSky: Sky, colourway: Colourw
 		planeLayer(site, 'verge', { depth: 1, top: 1490, blur: 2, paint: landscape.verge }),
 	];
 	const boughs = landscape.boughs ? [planeLayer({ ...site, inks: null }, 'boughs', BOUGHS)] : [];
-	const foreground = landscape.foreground && !ledgeY ? [planeLayer(site, 'foreground', landscape.foreground)] : [];
+	const foreground = landscape.foreground && !horizon ? [planeLayer(site, 'foreground', landscape.foreground)] : [];
 	const swaying = (layer: Layer) => ({ ...aimed(layer, sunX, 1), sway: 10 });
 	const make = layerMaker([name, sky.hour, sunX, squeeze], inks);
 	const sunny = isSunny(sky);
+	const lighting = { dark: sky.land, mid: mix(sky.haze, sky.land, 0.62), light: itemAt(sky.bands, 3) };
+	const floor = (top: number) =>
+		make.still('floor', 1, band(top), { grain: GRAIN }, pen => paintGloss(pen, top - 2, sunX, lighting));
 	return {
 		description: `${landscape.description} ${sky.hour}`,
 		behind: [
 			skyLayer(site, sunX, band(STAGE.y, raised(HORIZON_Y + 160, squeeze)), squeeze),
 			...planes.map(layer => aimed(layer, sunX, squeeze)),
+			...(horizon ? [floor(horizon)] : []),
 			...boughs.map(swaying),
 			...(sunny && landscape.shafts ? [lightShafts(make, sunX, 620, site.shine)] : []),
 		],
 		before: [
-			// A high sun is behind the head, where its veil would grey the face.
-			...(sunny && sky.time !== 'day' ? [sunFlare(make, sunX, raised(site.sunY, squeeze), itemAt(sky.bands, 3))] : []),
+			...(sunny ? [sunFlare(make, sunX, raised(site.sunY, squeeze), itemAt(sky.bands, 3))] : []),
 			...foreground.map(swaying),
 		],
 		inks,
-		lighting: { dark: sky.land, mid: mix(sky.haze, sky.land, 0.5), light: mix(sky.sun, itemAt(sky.bands, 3), 0.5) },
+		lighting,
+		floor: 'matte',
 		person: { as: 'silhouette', colour: mix(sky.land, '#000000', 0.15) },
 	};
 }

@@ -11,8 +11,6 @@ export interface Landscape {
 	foreground?: Plane;
 	/** The lens is under a tree. */
 	boughs?: true;
-	/** Daylight comes through leaves, which turn it green. */
-	canopy?: true;
 	/** After dark, the town's lights colour the sky. */
 	townGlow?: true;
 	byDay?: Passing;

@@ -3,13 +3,12 @@ import { itemAt } from '../../../lists';
 import type { Hour } from '../../../script/depiction';
 import { type Channels, channelsOf, colourOf, mix } from '../../paint/colour';
 import type { Sky } from '../palettes';
-import { isPale, isSunny } from '../sky';
 
 /** How bright a surface is in the shade, and in the sun or moon. */
 const LEVELS: Record<Hour, readonly [shade: number, sun: number]> = {
 	dawn: [0.4, 1.1],
-	morning: [0.44, 1.28],
-	day: [0.56, 1.26],
+	morning: [0.3, 1.2],
+	day: [0.3, 1.1],
 	sunset: [0.36, 1.35],
 	dusk: [0.34, 0.64],
 	night: [0.24, 0.58],
@@ -33,14 +32,10 @@ function tint(colour: string, level: number): Channels {
 export function lightOf(sky: Sky): Light {
 	const band = (position: number) => itemAt(sky.bands, position);
 	const [shadeLevel, sunLevel] = LEVELS[sky.time];
-	const high = sky.time === 'day';
-	const shine = high ? mix(sky.sun, '#ffe0a0', 0.3) : mix(band(3), sky.sun, sky.dark ? 0.3 : 0.4);
-	const air = mix(sky.haze, band(sky.time === 'night' ? 4 : isPale(sky) ? 2 : 1), 0.2);
-	const shade = tint(mix(mix(band(0), band(2), 0.5), high ? '#f0e8e8' : '#b8d0ff', sky.dark ? 0.4 : 0.55), shadeLevel);
-	const sun = tint(
-		sky.dark ? mix(shine, '#ffffff', 0.35) : shine,
-		isSunny(sky) || sky.dark ? sunLevel : shadeLevel * 1.4,
-	);
+	const shine = mix(band(3), sky.sun, sky.dark ? 0.3 : 0.4);
+	const air = mix(sky.haze, band(sky.time === 'night' ? 4 : 1), 0.2);
+	const shade = tint(mix(mix(band(0), band(2), 0.5), '#b8d0ff', sky.dark ? 0.4 : 0.55), shadeLevel);
+	const sun = tint(sky.dark ? mix(shine, '#ffffff', 0.35) : shine, sunLevel);
 	const veil = channelsOf(air);
 	const channels: Light['channels'] = (own, haze, sunlit) => {
 		// Near things keep their depth against a low sun. After dark, nothing may be as black as the person.

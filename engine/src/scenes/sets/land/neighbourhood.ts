@@ -54,7 +54,6 @@ const suburb: Landscape = {
 					picketFence(easel, 1524, 120, 0.2);
 				}
 				fillBox(pen, span(1545), tone('#d8ccbc', sky.dark ? 0.4 : 0.15, 0.75, 0.92));
-				streetLamp(easel, SUN_X + 330, 1540, 730, 0.2);
 				sheen(easel, 0.5, true);
 			},
 		},

@@ -9,7 +9,7 @@ import { painted } from '../../paint/picture';
 import { FLOOR_Y, STAGE, TYPE_ZONE_BOTTOM } from '../../zones';
 import { PERIOD, STAGE_BOTTOM, STRIP_BLEED } from '../layers';
 import type { Sky } from '../palettes';
-import { HORIZON_Y, isPale, isSunny } from '../sky';
+import { HORIZON_Y, isSunny } from '../sky';
 import type { Layer } from '../types';
 import type { Light, Season } from './light';
 
@@ -133,9 +133,9 @@ function weather({ pen, sky, shine, sunY, inks }: Easel, box: Box): void {
 		fillBox(pen, span(FLOOR_Y), vignette);
 		if (inks) {
 			// A veil keeps the detail that the grade for type would flatten.
-			const top = isPale(sky) ? mix(inks.ground, shine, 0.6) : mix(itemAt(sky.bands, 0), sky.land, 0.4);
+			const top = mix(itemAt(sky.bands, 0), sky.land, 0.4);
 			const veil = downwards(pen, [
-				[TYPE_ZONE_BOTTOM - 40, fade(top, isPale(sky) ? 0.6 : 0.5)],
+				[TYPE_ZONE_BOTTOM - 40, fade(top, 0.5)],
 				[1050, fade(top, 0)],
 			]);
 			fillBox(pen, span(Math.min(0, box.y) - OVERSCAN, 1050), veil);

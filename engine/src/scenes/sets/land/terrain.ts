@@ -4,7 +4,7 @@ import { downwards, field, fillBox, raster, smoothStep } from '../../paint/brush
 import { channelsOf, mix, ramp } from '../../paint/colour';
 import { tileDetail, tileNoise } from '../../paint/noise';
 import { PERIOD } from '../layers';
-import { HORIZON_Y, isPale, isSunny } from '../sky';
+import { HORIZON_Y, isDaytime, isSunny } from '../sky';
 import { type Easel, span, SUN_X } from './plane';
 
 const STEP = 3;
@@ -104,7 +104,7 @@ export function reflect({ pen }: Easel, { line, bottom, strength, ripple, stretc
 export function water(easel: Easel, top: number, bottom: number, colour: string, calm: number): void {
 	const { pen, sky, tone, shine, random } = easel;
 	const deep = tone(colour, 0.1, 0.7);
-	const own = isPale(sky) ? 0.75 : 0.35;
+	const own = isDaytime(sky) ? 0.75 : 0.35;
 	const surface = downwards(pen, [
 		[top, mix(itemAt(sky.bands, 2), deep, own)],
 		[bottom, mix(mix(itemAt(sky.bands, 1), itemAt(sky.bands, 2), 0.5), deep, own)],
@@ -127,7 +127,7 @@ export function water(easel: Easel, top: number, bottom: number, colour: string,
 /** Lines of foam that run up a beach, the last of them at `edge`. */
 export function surf({ pen, random, tone, channels, sky }: Easel, top: number, edge: number): void {
 	const foam = channels([255, 255, 255], 0.1, sky.dark ? 1.6 : 1);
-	const shallows = channelsOf(isPale(sky) ? tone('#58d8cc', 0.25, 0.8) : itemAt(sky.bands, 2));
+	const shallows = channelsOf(isDaytime(sky) ? tone('#58d8cc', 0.25, 0.8) : itemAt(sky.bands, 2));
 	const start = random.next();
 	field(pen, span(top, edge + 60), 3, (x, y) => {
 		const u = x / PERIOD;

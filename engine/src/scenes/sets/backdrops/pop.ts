@@ -1,0 +1,99 @@
+// Two saturated papers, a giant pattern in tones of the first, and one hard spot of light.
+import { blended, downwards, fillBox, type Pen, TURN } from '../../paint/brush';
+import { fade, mix } from '../../paint/colour';
+import { tileDetail } from '../../paint/noise';
+import { STAGE } from '../../zones';
+import { band, GRAIN } from '../layers';
+import { CREAM } from '../palettes';
+import { type Backdrop, falloff, ground, type Paints, relief, type Sheet, softly, UNGRADED } from './backdrop';
+import { fillOpening, fillSpill, type Opening, spanOf } from './openings';
+
+/** Both tones of the wall hold the type, so their pattern can fill the frame. */
+function papersOf({ own, partner, bright }: Paints) {
+	const [wall, stripe] = bright
+		? [mix(own.vivid, own.pale, 0.32), mix(own.vivid, own.pale, 0.48)]
+		: [own.deep, mix(own.deep, own.shade, 0.16)];
+	const spot = bright ? mix(own.lit, '#ffffff', 0.3) : mix(partner.lit, partner.vivid, 0.25);
+	return { wall, stripe, spot, floor: mix(partner.deep, partner.vivid, partner.paleOnly ? 0.8 : 0.45) };
+}
+
+const stock: Backdrop['stock'] = paints => {
+	const { own, partner, bright } = paints;
+	const { wall, spot, floor } = papersOf(paints);
+	const type = bright ? { text: own.shade, accent: own.shade } : { text: CREAM, accent: own.accent };
+	return {
+		inks: { ...type, ground: wall },
+		lighting: { dark: mix(partner.deep, partner.shade, 0.6), mid: floor, light: spot },
+		person: { as: 'shadow', colour: mix(own.deep, own.shade, bright ? 0.25 : 0.5) },
+		floor: 'matte',
+	};
+};
+
+function paintFloor(pen: Pen, sheet: Sheet, opening: Opening): void {
+	const { floorY, partner } = sheet;
+	const { floor, spot } = papersOf(sheet);
+	const paper = downwards(pen, [
+		[floorY, mix(floor, partner.shade, 0.3)],
+		[floorY + 40, floor],
+		[floorY + 700, mix(floor, partner.shade, 0.4)],
+	]);
+	fillBox(pen, band(floorY, floorY + 1000), paper);
+	pen.fillStyle = downwards(pen, [
+		[floorY, fade(mix(spot, partner.pale, 0.5), 0.85)],
+		[floorY + 700, fade(partner.vivid, 0.6)],
+	]);
+	softly(pen, 2, () => fillSpill(pen, opening, sheet));
+}
+
+function poster(description: string, opening: Opening, pattern: (pen: Pen, sheet: Sheet) => void): Backdrop {
+	return {
+		description,
+		stock,
+		layers: sheet => [
+			ground(sheet, { ...UNGRADED, resolution: 0.6, grain: GRAIN + 2 }, pen => {
+				const { wall, stripe, spot } = papersOf(sheet);
+				fillBox(pen, STAGE, wall);
+				pen.fillStyle = stripe;
+				pattern(pen, sheet);
+				pen.fillStyle = spot;
+				softly(pen, 2, () => fillOpening(pen, opening, sheet));
+				paintFloor(pen, sheet, opening);
+				// Soft light deepens each paper in its own colour.
+				blended(pen, 'soft-light', () => falloff(pen, { x: 560, y: sheet.bright ? 600 : 1000 }, '#000000', 0.7));
+				relief(pen, 10, (x, y) => tileDetail(x / 1900, y / 1300, 4) * 0.018);
+			}),
+		],
+	};
+}
+
+function paintRays(pen: Pen, { focus: { x, y } }: Sheet): void {
+	for (let ray = 0; ray < 14; ray++) {
+		pen.beginPath();
+		pen.moveTo(x, y);
+		pen.arc(x, y, 2200, (ray / 14) * TURN, ((ray + 0.5) / 14) * TURN);
+		pen.fill();
+	}
+}
+
+function paintArches(pen: Pen, sheet: Sheet): void {
+	const { left, right, top } = spanOf(sheet);
+	pen.beginPath();
+	for (let ring = 0; ring < 12; ring++) {
+		const [out, radius] = [ring * 95, (right - left) / 2 + ring * 95];
+		pen.roundRect(left - out, top - out, 2 * radius, 4000, [radius, radius, 0, 0]);
+	}
+	pen.fill('evenodd');
+}
+
+function paintStripes(pen: Pen): void {
+	for (let x = STAGE.x; x < STAGE.x + STAGE.width; x += 224) {
+		pen.fillRect(x, STAGE.y, 112, STAGE.height);
+	}
+}
+
+export const POP = {
+	rays: poster('a painted sunburst in a hard spot of light', 'disc', paintRays),
+	rainbow: poster('painted arches in hard sunlight', 'arch', paintArches),
+	awning: poster('a striped wall in hard sunlight', 'window', paintStripes),
+	bigTop: poster('a striped wall in a hard spot of light', 'disc', paintStripes),
+} satisfies Record<string, Backdrop>;
