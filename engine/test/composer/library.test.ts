@@ -170,6 +170,11 @@ describe('variety', () => {
 		expect(commonestOpening(teases, 2)).toBeLessThanOrEqual(teases.length / 8);
 	});
 
+	it('opens under three tenths of the hooks for returning viewers on one word', () => {
+		const hooks = SHELVES.flatMap(shelf => shelf.stories.map(story => story.hooks[1]));
+		expect(commonestOpening(hooks)).toBeLessThan(hooks.length * 0.3);
+	});
+
 	it('points to the tag in many ways across different products', () => {
 		const names = 'Lumo Arden Brio Calla Dune Eko Faro Gale Halo Iver Juno Kite Marlo Nova Orla Pike'.split(' ');
 		const pointers = names.map((name, position) => {

@@ -2,8 +2,10 @@ import { describe, expect, it } from 'vitest';
 import { describeAction } from '../../src/scenes/figure';
 import { ACTIONS } from '../../src/scenes/figure/actions';
 import { isLandscape } from '../../src/scenes/sets';
-import { isNarrow } from '../../src/scenes/story/blocking';
+import { leavesRoom } from '../../src/scenes/story/blocking';
 import { SHELVES } from '../../src/script/composer/library';
+import { nounSlots, phrase } from '../../src/script/composer/wording';
+import { estimateSeconds } from '../../src/script/planning';
 import { somebody } from '../figure/people';
 
 const LINES = [
@@ -20,9 +22,13 @@ const LINES = [
 	'command',
 ];
 
+/** A line that takes longer is cut in two. */
+const LONGEST_SHOT_SECONDS = 3.25;
+
 const STORIES = SHELVES.flatMap(shelf =>
 	shelf.stories.map(story => ({
 		shelf,
+		story,
 		title: `${shelf.name}, ${story.identity}`,
 		shots: LINES.flatMap(line => {
 			const planned = story.shots[line];
@@ -45,6 +51,11 @@ const PUSHES = SHELVES.map(shelf => {
 /** `use` stands for another action with each product, so nothing is known of it here. */
 function facts({ action }) {
 	return action === 'use' ? {} : ACTIONS[action];
+}
+
+/** Every way in which a line is said, for each of the shelf's forms. */
+function phrasings({ forms }, wording) {
+	return forms.flatMap(({ noun, pet = 'dog', words }) => phrase(wording, { ...nounSlots(noun), pet, ...words }));
 }
 
 /** The shots that break a rule, named so that a failure says where to look. */
@@ -88,14 +99,42 @@ describe('the shot lists', () => {
 		);
 	});
 
-	it('open on one person, narrow enough to leave room for the product', () => {
-		const isCrowded = ({ action }) => action !== 'use' && !isNarrow({ person: somebody(1) }, action);
-		expect(breaking(shot => shot.line === 'hook' && isCrowded(shot))).toEqual([]);
+	it('leave room for the product in the hook and the command', () => {
+		const isCrowded = ({ action }) => action !== 'use' && !leavesRoom({ person: somebody(1) }, action);
+		expect(breaking(shot => ['hook', 'command'].includes(shot.line) && isCrowded(shot))).toEqual([]);
 	});
 
-	it('show the old life during the moment, and never once the product is being enjoyed', () => {
+	it('show the old life during the moment and the question, and never once the product is being enjoyed', () => {
+		const before = ['moment', 'question'];
 		const later = ['hook', 'introduction', 'picture', 'reveal', 'answer', 'command'];
-		expect(breaking(shot => (facts(shot).today ? later.includes(shot.line) : shot.line === 'moment'))).toEqual([]);
+		expect(breaking(shot => (facts(shot).today ? later : before).includes(shot.line))).toEqual([]);
+	});
+
+	it('give the hook, the question, the picture and the command four different actions', () => {
+		function telling({ shelf, story }) {
+			const [{ text, headline }] = phrasings(shelf, story.picture);
+			const isLate = headline && text.lastIndexOf(headline.punch) > text.length / 2;
+			const { hook, question, picture, command } = story.shots;
+			return new Set([hook, question, picture.at(isLate ? -1 : 0), command].map(([action]) => action));
+		}
+		expect(STORIES.filter(entry => telling(entry).size < 4).map(({ title }) => title)).toEqual([]);
+	});
+
+	it('give two pictures to the lines that can be cut in two, and one to the rest', () => {
+		const wrong = STORIES.flatMap(({ shelf, story, title }) =>
+			['moment', 'picture', 'reveal']
+				.filter(line => {
+					const isLong = phrasings(shelf, story[line]).some(({ text }) => estimateSeconds(text) > LONGEST_SHOT_SECONDS);
+					return story.shots[line].length !== (isLong ? 2 : 1);
+				})
+				.map(line => `${title}: ${line}`),
+		);
+		expect(wrong).toEqual([]);
+	});
+
+	it('seldom close on a pose that could end any ad', () => {
+		const isGeneric = ({ line, action }) => line === 'command' && ['armsWide', 'armsUp', 'twirl'].includes(action);
+		expect(breaking(isGeneric).length).toBeLessThan(25);
 	});
 
 	it('keep indoor actions in rooms, and outdoor ones out of them', () => {
@@ -116,10 +155,9 @@ describe('the shot lists', () => {
 		expect(Object.keys(ACTIONS).filter(name => share(name) > 0.04)).toEqual([]);
 	});
 
-	it('seldom merely hold the product up, and never for the hook or the command', () => {
-		const isDisplay = ({ action }) => action === 'showProduct' || action === 'readLabel';
-		expect(breaking(isDisplay).length).toBeLessThan(STORIES.length / 10);
-		expect(breaking(shot => isDisplay(shot) && ['hook', 'command'].includes(shot.line))).toEqual([]);
+	it('never have the buyer merely handle the product, which already stands in the foreground', () => {
+		const handling = ['showProduct', 'readLabel', 'pickUp', 'setDown', 'handOver'];
+		expect(breaking(({ action }) => handling.includes(action))).toEqual([]);
 	});
 
 	it('show the old life as sitting with a phone in under a tenth of the stories', () => {

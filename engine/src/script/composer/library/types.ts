@@ -8,19 +8,24 @@ import type { Buyer, ProductKind, ShelfName } from '../../types';
  */
 export type Wording = string;
 
-/** Only the first is seen if the line is short. Whichever is on screen for the starred words must show them. */
-type TwoShots = readonly [Depiction, Depiction];
+/**
+ * One picture, or for a line long enough to be cut in two, one for what each half says. Where such a line is heard in
+ * one shot, it shows the half that holds its punch.
+ */
+type Shots = readonly [Depiction] | readonly [Depiction, Depiction];
 
 /** What is seen during each of a story's lines. The long ones are cut in two, and the last returns to the hook. */
 export interface ShotList {
+	/** Who the buyer becomes, in motion. Like `command`, it shares the frame with the product. */
 	hook: Depiction;
-	moment: TwoShots;
+	moment: Shots;
+	/** Still the old life. */
 	question: Depiction;
 	/** Follows the shot of the product alone. */
 	introduction: Depiction;
-	picture: TwoShots;
+	picture: Shots;
 	turn: Depiction;
-	reveal: TwoShots;
+	reveal: Shots;
 	urgency: Depiction;
 	recall: Depiction;
 	answer: Depiction;
