@@ -1,5 +1,5 @@
 import { sample, wave, wrap } from './curves';
-import { leg, type Leg, type Motion, planted, swung } from './pose';
+import { leg, type Leg, type Motion, opened, planted, swung } from './pose';
 
 interface Gait {
 	/** Centimetres covered in one loop, which is two steps. */
@@ -44,22 +44,22 @@ export function walking(reach = 1): Gait {
 		stride,
 		landing: 32 * reach,
 		stance: [[0, 20 * reach], [0.1, 0], [0.3, 0], [0.42, -9 * reach], [0.52, -28 * reach], [0.6, -54 * reach]],
-		swing: [[0.69, -35 * reach, 9 + 14 * reach, -60 * reach], [0.79, -9 * reach, 15.5, -24], [0.88, 19 * reach, 11.5, 3], [0.95, 31 * reach, 12, 17 * reach]],
+		swing: [[0.69, -35 * reach, 9 + 14 * reach, -60 * reach], [0.79, -11 * reach, 18, -32], [0.88, 19 * reach, 11.5, 3], [0.95, 31 * reach, 12, 17 * reach]],
 	});
-	// The elbow stays bent and the palm faces the thigh, or the arm seems to bend the wrong way.
+	// The forearms trail well behind the legs, so that a hand shows on each side of the body as the legs pass.
 	const swingArm = (drive: number, late: number) =>
-		swung(-12 + 28 * drive * reach, 18 + 36 * late * reach, 5, { roll: 0, curl: 0.5 });
+		swung(-14 + 25 * drive * reach, 26 + 30 * late * reach, 5, { roll: 0, curl: 0.5 });
 	return {
 		stride,
 		motion(phase) {
-			const [drive, late] = [wave(phase, 1, 0.27), wave(phase, 1, 0.32)];
+			const [drive, swing, late] = [wave(phase, 1, 0.27), wave(phase, 1, 0.35), wave(phase, 1, 0.43)];
 			return {
 				root: [wave(phase) * 1.2, 93.7 - 1.5 * reach * (1 + wave(phase, 2, -0.18)), 0],
-				hips: [5, wave(phase) * -2.5, drive * 6],
-				chest: [wave(phase, 2, -0.05) * 0.8 - 4, wave(phase), drive * -7],
+				hips: [4, wave(phase) * -2.5, drive * 6],
+				chest: opened(wave(phase, 2, -0.05) * 0.8, 6 - drive * 7),
 				head: [wave(phase, 2, 0.1) - 8, 0, 0],
-				leftArm: swingArm(drive, late),
-				rightArm: swingArm(-drive, -late),
+				leftArm: swingArm(swing, late),
+				rightArm: swingArm(-swing, -late),
 				leftLeg: foot(phase),
 				rightLeg: foot(phase + 0.5),
 			};

@@ -170,7 +170,7 @@ export function extentOf(shapes: Shape[], above = -Infinity): Extent {
 }
 
 const LEG_TOP = 90;
-const LEG_STRETCH = 0.12;
+const LEG_STRETCH = 0.08;
 
 /** Fashion drawing's long legs. Props stretch with them, so that hands and seats still meet what they touch. */
 export function drawnHeight(y: number): number {

@@ -1,17 +1,16 @@
 import type { Random } from '../../random';
 import type { Action } from './action';
 import {
-	APART,
+	BACK_ARM_FOLDED,
 	BACK_ARM_LOOSE,
 	BACK_HAND_IN_POCKET,
-	BACK_HAND_ON_HIP,
 	CROSSED,
+	KNEE_EASED,
 	ON_THE_BACK_TOE,
-	POINTED_TOE,
 	WEIGHT_FORWARD,
 } from './actions/poses';
 import { wave } from './curves';
-import { type Arm, layered, type Leg, type Motion, opened, planted } from './pose';
+import { type Arm, layered, type Leg, type Motion, opened, planted, type Pose } from './pose';
 import { add, sin } from './space';
 import type { Gender, Person } from './types';
 
@@ -26,34 +25,37 @@ interface Stance {
 	rightLeg: Leg;
 }
 
-const onHip = () => BACK_HAND_ON_HIP;
+// A hand on the hip is a shop dummy's pose, and its elbow takes room from the face.
+const folded = () => BACK_ARM_FOLDED;
 const inPocket = () => BACK_HAND_IN_POCKET;
 const loose = (sway: number): Arm => ({ ...BACK_ARM_LOOSE, at: add(BACK_ARM_LOOSE.at, [0, 0, 1.5 * sway]) });
 
 const STANCES: Record<Gender, Stance[]> = {
 	woman: [
-		{ freeArm: onHip, hips: 11, chest: -8, open: 42, ...POINTED_TOE },
-		{ freeArm: onHip, hips: 11, chest: -9, open: 38, ...CROSSED },
-		{ freeArm: loose, hips: 12, chest: -9, open: 34, ...ON_THE_BACK_TOE },
-		{ freeArm: loose, hips: 11, chest: -8, open: 40, ...POINTED_TOE },
-		{ freeArm: onHip, hips: 10, chest: -7, open: 44, ...ON_THE_BACK_TOE },
-		{ freeArm: inPocket, hips: 6, chest: -7, open: 44, ...ON_THE_BACK_TOE },
+		{ freeArm: folded, hips: 5, chest: -6, open: 10, ...CROSSED },
+		{ freeArm: loose, hips: 7, chest: -5, open: 26, ...ON_THE_BACK_TOE },
+		{ freeArm: folded, hips: -4, chest: -2, open: 10, ...KNEE_EASED },
+		{ freeArm: inPocket, hips: 3, chest: -4, open: 34, ...KNEE_EASED },
 	],
 	man: [
-		{ freeArm: inPocket, hips: 0, chest: -3, open: 44, ...APART },
-		{ freeArm: inPocket, hips: -4, chest: 0, open: 36, ...CROSSED },
-		{ freeArm: onHip, hips: 4, chest: -6, open: 40, ...WEIGHT_FORWARD },
-		{ freeArm: inPocket, hips: 5, chest: -6, open: 36, ...ON_THE_BACK_TOE },
+		{ freeArm: folded, hips: -5, chest: 0, open: 12, ...KNEE_EASED },
+		{ freeArm: folded, hips: -4, chest: 1, open: 10, ...CROSSED },
+		{ freeArm: inPocket, hips: 2, chest: -3, open: 36, ...WEIGHT_FORWARD },
 	],
 };
 const SLOUCH: Stance = {
 	freeArm: inPocket,
-	hips: -9,
-	chest: 9,
+	hips: -6,
+	chest: 7,
 	open: 0,
 	leftLeg: planted(9, -24, -30),
 	rightLeg: planted(9, 8),
 };
+
+/** The life before weighs on whatever is being done: the back rounds and the head hangs. */
+function weary(_: number, { hips, chest, head }: Pose): Partial<Pose> {
+	return { hips: add(hips, [-4, 0, 0]), chest: add(chest, [7, 0, 0]), head: add(head, [9, 0, 0]) };
+}
 
 /** Gives idle limbs somewhere to be, and the body a curve and a slow shift of weight to go with them. */
 export function inStance(
@@ -62,7 +64,8 @@ export function inStance(
 	random: Random,
 ): Motion {
 	const { freeArm, hips, chest, open, leftLeg, rightLeg } = today ? SLOUCH : random.pick(STANCES[gender]);
-	return layered(gender === 'man' ? manly : motion, (phase, pose) => {
+	const own = gender === 'man' ? manly : motion;
+	return layered(today ? layered(own, weary) : own, (phase, pose) => {
 		const { leftArm, rightArm } = pose;
 		if (!pose.leftLeg.idle) {
 			return leftArm.idle ? { leftArm: gender === 'woman' ? loose(wave(phase)) : inPocket() } : {};
@@ -76,8 +79,8 @@ export function inStance(
 			chest: opened(pose.chest[0] + chest, twist),
 			leftArm: leftArm.idle ? freeArm(wave(phase, 1, 0.2)) : leftArm,
 			rightArm: { ...rightArm, at: add(rightArm.at, [0, 0, drawnIn]) },
-			// Seen square on from the side, a pointed toe is only a bent knee.
-			...(twist === 0 && rightLeg === POINTED_TOE.rightLeg ? ON_THE_BACK_TOE : { leftLeg, rightLeg }),
+			leftLeg,
+			rightLeg,
 		};
 	});
 }

@@ -2,17 +2,17 @@ import type { Action } from '../action';
 import { track, wave } from '../curves';
 import { arm, type Arm, keyed, layered, type Motion, pinned, planted, type Pose, toAndFro } from '../pose';
 import { sittingPet } from '../props/animals';
-import { DINING_CHAIR } from '../props/dining';
-import { BAR_STOOL, cafeTable, DESK, DESK_LAMP, DESK_TOP, laptop, OFFICE_CHAIR, table } from '../props/furniture';
+import { DESK, DESK_TOP, laptop, LOW_CHAIR, OFFICE_CHAIR, OVER_THE_DESK, table } from '../props/furniture';
 import { MUG, PAPER_BALL, PAPER_PLANE, paperPile, PENCIL, pottedPlant } from '../props/things';
 import { asArticle, line, place, polygon, slab } from '../shapes';
-import { ALWAYS, PALM_DOWN, PERCHED, SEATED, typing } from './poses';
-import { atNape, trunk } from './sideOn';
+import { ALWAYS, PALM_DOWN, SEATED, typing } from './poses';
+import { AT_THE_BROW, trunk } from './sideOn';
 import { ONE_FOOT_BACK } from './supporting';
 import { varied } from './variants';
 
-const AT_DESK = { seconds: 3.2, yaw: 90, setting: 'indoors', waist: 66 } as const;
+const AT_DESK = { seconds: 3.2, yaw: 90, setting: 'indoors', waist: OVER_THE_DESK } as const;
 const FURNITURE = [...DESK, ...OFFICE_CHAIR];
+const BARE_DESK = [...LOW_CHAIR, ...table(24, 96, DESK_TOP)];
 
 const MONITOR = [
 	polygon([66, 94], [92, 90], [92, 126], [66, 122]),
@@ -32,12 +32,17 @@ function atKeyboard(motion: Motion, taps: number): Motion {
 const HUNCHED = atKeyboard(
 	keyed(
 		SEATED,
-		[0, { hips: [2, 0, 0], chest: [36, 0, 0], head: [12, 0, 0] }],
-		[0.6, { hips: [4, 0, 0], chest: [42, 0, 0], head: [24, 0, 0] }],
+		[0, { hips: [2, 0, 0], chest: [28, 0, 0], head: [10, 0, 0] }],
+		[0.6, { hips: [4, 0, 0], chest: [34, 0, 0], head: [22, 0, 0] }],
 	),
 	9,
 );
-const IN_HAIR = arm([7, 0, 13], { from: 'head', elbow: [0.15, -1, 0.5], roll: -20, flex: 14, curl: 0.3, spread: 0.8 });
+const DESPAIRING = toAndFro(by => ({
+	...trunk([-2, 54], 16, by(24, 29), by(24, 34)),
+	leftArm: AT_THE_BROW,
+	rightArm: AT_THE_BROW,
+	...ONE_FOOT_BACK,
+}));
 const LEANING_BACK: Partial<Pose> = { hips: [-14, 0, 0], chest: [-16, 0, 0], head: [-16, 0, 0] };
 const PEN_HAND: Partial<Arm> = { roll: 55, curl: 0.55, elbow: [0.6, -1, -0.5] };
 
@@ -50,24 +55,11 @@ const SAT_BACK: Partial<Pose> = { hips: [-19, 0, 0], chest: [-20, 0, 0], rightAr
 
 export const AT_THE_DESK = {
 	deskHunch: varied({ ...AT_DESK, phrase: 'hunched over the work at a desk', today: true, calm: ALWAYS }, [
-		{ motion: HUNCHED, props: () => [...FURNITURE, ...laptop(), ...DESK_LAMP] },
+		{ motion: DESPAIRING, props: () => [...BARE_DESK, ...place(laptop(), [4, 0])] },
+		{ motion: HUNCHED, props: () => [...BARE_DESK, ...laptop()] },
 		{
-			motion: toAndFro((by, phase) => ({
-				...trunk([-2, 54], 14, by(34, 40), by(4, 18)),
-				leftArm: typing(pinned([10, 80, 50], KEYING), phase, 4, 0),
-				rightArm: { ...IN_HAIR, elbow: [0.15, -1, 1] },
-				...ONE_FOOT_BACK,
-			})),
-			props: () => [...DINING_CHAIR, ...table(24, 96, DESK_TOP), ...MONITOR],
-		},
-		{
-			motion: toAndFro((by, phase) => ({
-				...PERCHED,
-				...trunk([0, 80], 2, by(30, 36), by(22, 34), 20),
-				leftArm: atNape(by(-6, -3), [-1, 0.4]),
-				rightArm: typing(pinned([10, 106, 44], KEYING), phase, 9, 0),
-			})),
-			props: () => [...BAR_STOOL, ...cafeTable(58, DESK_TOP + 26, 25), ...place(laptop(), [0, 26])],
+			motion: layered(DESPAIRING, phase => ({ leftArm: typing(pinned([10, 79, 54], KEYING), phase, 4, 0) })),
+			props: () => [...BARE_DESK, ...MONITOR],
 		},
 	]),
 	deskPetWaits: {
@@ -88,18 +80,8 @@ export const AT_THE_DESK = {
 		phrase: 'head in hands at a desk piled with papers',
 		today: true,
 		calm: ALWAYS,
-		motion: keyed(
-			{ ...SEATED, hips: [14, 0, 0], leftArm: IN_HAIR, rightArm: { ...IN_HAIR, at: [7, -3, 14] } },
-			[0, { chest: [38, 0, 0], head: [36, 0, -6] }],
-			[0.35, { chest: [33, 0, 0], head: [28, 0, 6] }],
-			[0.7, { chest: [42, 0, 0], head: [46, 0, 0] }],
-		),
-		props: () => [
-			...FURNITURE,
-			...place(paperPile(7), [72, DESK_TOP]),
-			...place(paperPile(13), [97, DESK_TOP]),
-			...place(PAPER_BALL, [84, 0]),
-		],
+		motion: DESPAIRING,
+		props: () => [...BARE_DESK, ...place(paperPile(11), [78, DESK_TOP]), ...place(PAPER_BALL, [84, 0])],
 	},
 	deskDaydream: {
 		...AT_DESK,

@@ -9,9 +9,9 @@ import { frame, legsUnder, oval, pierced } from '../props/joinery';
 import { DRESSING_TABLE, foam, TUB, TUB_RIM, VANITY_GLASS, WASHSTAND } from '../props/washroom';
 import { onHead } from '../props/worn';
 import { arc, beads, bend, confined, line, place, polygon, type Shape, slab, type Spot, stroke } from '../shapes';
-import { steps } from '../space';
+import { at, steps } from '../space';
 import type { Person } from '../types';
-import { ATTITUDES } from './attitudes';
+import { ATTITUDES, JACKET_ON_SHOULDER } from './attitudes';
 import { DRINKS } from './drinks';
 import { variantOf } from './holding';
 import {
@@ -187,7 +187,6 @@ const CLOSE_LOOKS = [
 ];
 const IN_A_HAND_MIRROR = { ...IN_PROFILE, ...LAST_LOOK, suited: (person: Person) => variantOf(person, CLOSE_LOOKS) };
 
-/** Folded over a forearm, with a fringe and a woven border. */
 /** Gathered where it is held, with a striped border and a fringe. */
 const TOWEL = {
 	cloth: [
@@ -197,8 +196,8 @@ const TOWEL = {
 	border: [-27, -30.4].map(y => slab(-7.4, y - 0.6, 11.2, y + 0.6, 0.1)),
 };
 
-function swinging(part: Shape[], { right, phase }: Moment): Shape[] {
-	return place(part, right, { angle: 3 * wave(phase) });
+function swinging(part: Shape[], { camera, figure, phase }: Moment): Shape[] {
+	return place(part, camera.see(at(figure.neck, 0, -4, -11)), { angle: -20 + 3 * wave(phase) });
 }
 
 const BULB_COLOUR = '#ffd08a';
@@ -272,12 +271,12 @@ export const AT_THE_MIRROR = {
 		phrase: 'in a robe, with an armful of fresh towels',
 		room: 'bathroom',
 		motion: toAndFro(by => ({
-			...trunk([0, 100], 7, by(-1, -7), by(16, -8), 10),
-			leftArm: handAt([22, by(134, 137)], DOWN, aimed(100, 0.25)),
-			rightArm: handAt([24, by(108, 111)], DOWN, aimed(96, 0.4, 1)),
+			...trunk([0, 100], 0, by(3, -4), by(28, 10)),
+			leftArm: handAt([27, by(120, 122)], DOWN, aimed(130, 0.5, 1)),
+			rightArm: handAt([17, by(113, 115)], DOWN, aimed(96, 0.4, 1)),
 			...ON_THE_BACK_TOE,
 		})),
-		props: ({ right }) => place(foldedStack(5, 13), [right[0] + 1, right[1]]),
+		props: ({ right }) => place(foldedStack(4, 13), [right[0] + 1, right[1]]),
 	},
 	mirror: {
 		...IN_PROFILE,
@@ -296,9 +295,10 @@ export const AT_THE_MIRROR = {
 	robeAndTowel: {
 		...IN_PROFILE,
 		...AT_HOME,
-		phrase: 'wrapped in a robe, towel in hand, in no hurry',
+		phrase: 'wrapped in a robe, a towel over one shoulder, in no hurry',
 		room: 'bathroom',
-		motion: keyed({ ...AT_EASE, rightArm: ahead(44, 134) }, [0, { head: [2, 0, 0] }], [0.5, { head: [-16, 0, 0] }]),
+		jaw: 4,
+		motion: JACKET_ON_SHOULDER.motion,
 		props: moment => swinging(TOWEL.cloth, moment),
 		cutOut: moment => [...AT_HOME.cutOut(moment), ...swinging(TOWEL.border, moment)],
 	},

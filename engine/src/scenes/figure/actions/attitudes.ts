@@ -9,6 +9,7 @@ import type { Person } from '../types';
 import { type Fitting, variantOf } from './holding';
 import {
 	AT_THE_COLLAR,
+	BACK_ARM_FOLDED,
 	BACK_HAND_IN_POCKET,
 	BACK_HAND_ON_HIP,
 	FRONT_ARM_LOOSE,
@@ -57,9 +58,9 @@ function hasJacketOff({ out }: Person): boolean {
 
 export const JACKET_ON_SHOULDER: Fitting = {
 	motion: toAndFro(by => ({
-		...trunk([by(0, 3), 100], 5, by(-4, -8), by(-4, -16), 30),
-		leftArm: BACK_HAND_IN_POCKET,
-		rightArm: arm([2, 3, 13], { elbow: [0.1, -1, 0.6], ...aimed(250, 0.6, 1) }),
+		...trunk([by(0, 3), 100], 2, by(-2, -7), by(-6, -22), 12),
+		leftArm: BACK_ARM_FOLDED,
+		rightArm: arm([2, 5, 18], { elbow: [0.1, -1, 0.6], ...aimed(244, 0.6, 1) }),
 		...ON_THE_BACK_TOE,
 	})),
 	manly: undefined,
@@ -85,14 +86,15 @@ export const ATTITUDES = {
 		...POSED,
 		phrase: 'arms thrown wide to the view, face to the sky',
 		wind: 0.6,
+		jaw: 7,
 		calm: undefined,
 		motion: toAndFro(by => ({
 			root: [0, 100, by(2, 5)],
-			hips: opened(6, 40),
-			chest: opened(by(-11, -17), 58),
-			head: [by(-24, -36), 0, 0],
-			leftArm: flung(by(-66, -84), by(-80, -102), by(-98, -122), 1),
-			rightArm: flung(by(104, 118), by(122, 132), by(116, 140), 1),
+			hips: opened(7, 24),
+			chest: opened(by(-12, -19), 44),
+			head: [by(-28, -42), 0, 0],
+			leftArm: flung(by(-52, -66), by(-26, -44), by(-46, -70), 1, { curl: 0.3 }),
+			rightArm: flung(by(100, 116), by(140, 150), by(122, 136), 1, { curl: 0.3 }),
 			...ON_THE_BACK_TOE,
 		})),
 	},
@@ -114,7 +116,7 @@ export const ATTITUDES = {
 			chest: opened(by(5, 9), by(84, 72)),
 			head: [by(6, -10), 0, by(16, 2)],
 			// Square to the camera, since limbs that point away from the face seem to bend backwards.
-			leftArm: BACK_HAND_ON_HIP,
+			leftArm: BACK_HAND_IN_POCKET,
 			rightArm: flung(by(16, 20), by(22, 32), 30, -1, { curl: 0.45, spread: 0.1 }),
 			leftLeg: planted(5, -24, -14, { toeOut: 60, knee: [1, 0, 0.2] }),
 			rightLeg: planted(5, 11),
@@ -128,6 +130,7 @@ export const ATTITUDES = {
 		manly: layered(CHIN_UP, (_, { root }) => ({
 			root: add(root, [0, 0, 5]),
 			hips: opened(1, 44),
+			leftArm: BACK_HAND_IN_POCKET,
 			rightArm: FRONT_HAND_IN_POCKET,
 			...WEIGHT_FORWARD,
 		})),
@@ -144,8 +147,8 @@ export const ATTITUDES = {
 			hips: opened(9, 40),
 			chest: opened(by(-7, -14), 64),
 			head: [by(-20, -34), 0, 0],
-			leftArm: flung(by(258, 240), by(196, 204), by(196, 210), -1, { curl: 0.9 }),
-			rightArm: flung(by(138, 152), by(158, 160), by(162, 160), 1, { curl: 0.9 }),
+			leftArm: flung(by(236, 222), by(198, 200), by(204, 214), -1, { spread: 0.8 }),
+			rightArm: flung(by(126, 140), by(160, 160), by(154, 146), 1, { spread: 0.8 }),
 			leftLeg: planted(5, -34, by(-34, -54)),
 			rightLeg: planted(5, 9),
 		})),

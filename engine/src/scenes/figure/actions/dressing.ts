@@ -1,7 +1,7 @@
 import type { Action, Moment } from '../action';
 import { wave } from '../curves';
 import { walking } from '../gaits';
-import { arm, flung, keyed, layered, leg, opened, planted, toAndFro } from '../pose';
+import { arm, keyed, layered, opened, planted, toAndFro } from '../pose';
 import { SUN_HAT } from '../props/belongings';
 import { glint, HOOD_OPENING, onHead, wristwatch } from '../props/worn';
 import { asArticle, bend, line, place, slab, stroke, type Spot } from '../shapes';
@@ -16,11 +16,9 @@ import {
 	FIST,
 	FREE_HAND,
 	FRONT_HAND_IN_POCKET,
-	FRONT_HAND_ON_HIP,
 	IN_PROFILE,
 	PINCH,
 	POSED,
-	TALL,
 } from './poses';
 import { trunk } from './sideOn';
 
@@ -87,25 +85,16 @@ export const DRESSING = {
 	},
 	heelKick: {
 		...POSED,
-		phrase: 'striking a pose in the new shoes',
+		phrase: 'rocking one foot on its heel, to admire the new shoes',
 		onFeet: true,
-		manly: toAndFro(by => ({
-			...trunk([by(0, 3), 100], 4, by(2, -4), by(22, -6), 44),
+		wind: 0.3,
+		jaw: 3,
+		motion: toAndFro(by => ({
+			...trunk([by(-4, -6), 100], -4, by(5, 0), by(34, 22), 30),
 			leftArm: BACK_HAND_IN_POCKET,
 			rightArm: FRONT_HAND_IN_POCKET,
-			leftLeg: leg([5, by(40, 50), by(-44, -48)], by(-96, -112), { knee: [0, -1, 0.5] }),
-			rightLeg: planted(5, 3),
-		})),
-		wind: 0.3,
-		motion: toAndFro(by => ({
-			root: TALL,
-			hips: opened(14, 20),
-			chest: opened(by(-12, -16), 56),
-			head: [by(-4, -16), 0, 0],
-			leftArm: flung(by(-22, -26), by(-26, -30), -50, 1),
-			rightArm: FRONT_HAND_ON_HIP,
-			leftLeg: leg([5, by(68, 74), by(-52, -50)], by(-128, -142), { knee: [0, -1, 0.4] }),
-			rightLeg: planted(5, 2),
+			leftLeg: planted(5, -12),
+			rightLeg: planted(5, 32, by(34, 12)),
 		})),
 	},
 	bestFootForward: {

@@ -8,6 +8,7 @@ import { place, type Shape, type Spot } from '../shapes';
 import { cos, sin } from '../space';
 import { COLD_DRINKS } from './coldDrinks';
 import { ahead, AT_EASE, GRIP, IN_PROFILE } from './poses';
+import { savouring } from './sideOn';
 
 interface Sip {
 	/** With the place that meets the lips at the origin. */
@@ -68,11 +69,9 @@ export const DRINKS = {
 	mug: {
 		...IN_PROFILE,
 		phrase: 'pausing with a steaming mug',
-		motion: keyed(
-			AT_EASE,
-			[0, { head: [8, 0, 0], rightArm: ahead(26, 140) }],
-			[0.5, { head: [-8, 0, 0], chest: [-3, 2, 0], rightArm: ahead(32, 150) }],
-		),
+		jaw: 3,
+		seconds: 3.2,
+		motion: savouring(GRIP, 23, -7),
 		props: ({ right }) => place(MUG, [right[0] + 5, right[1] - 3], { mirrored: true, scale: 1.15 }),
 		backdrop: ({ right, phase }) => place(steam(phase, 2), [right[0] + 5, right[1] + 10], { scale: 0.65 }),
 	},

@@ -9,25 +9,23 @@ import { PHONE } from '../props/things';
 import { inLineWithHand } from '../props/worn';
 import { arc, bend, line, place, polygon, slab, type Spot } from '../shapes';
 import { BACK_HAND_IN_POCKET, CROSSED, FREE_HAND, ON_THE_BACK_TOE, POSED } from './poses';
-import { aimed, DOWN, footAt, handAt, trunk } from './sideOn';
+import { aimed, DOWN, handAt, trunk } from './sideOn';
 import { supporting } from './supporting';
 
 const TOGETHER = { ...POSED, company: true, jaw: 6 } as const;
 
-const HUG_GAP = 37;
+const HUG_GAP = 47;
+/** Side by side with an arm round each other, since two people chest to chest would make one shape. */
 const HUGGING = toAndFro(by => ({
-	...trunk([0, 100], 9, by(6, 12), by(-4, -18)),
-	leftArm: handAt([40, 119], DOWN, { pocketed: true }),
-	rightArm: handAt([46, by(121, 124)], DOWN, aimed(172, 0.1, 1)),
-	leftLeg: footAt([-44, by(20, 34)], by(-70, -96), [1, -0.4]),
-	rightLeg: planted(6, 2),
-}));
-const ROUND_THE_BACK = handAt([32, 122], DOWN, { pocketed: true });
-const HUGGED = layered(HUGGING, () => ({
-	...trunk([0, 100], 0, -5, -20),
-	leftArm: ROUND_THE_BACK,
-	rightArm: ROUND_THE_BACK,
+	...trunk([-2, 100], 7, by(3, -3), by(-4, -26), 56),
+	leftArm: BACK_HAND_IN_POCKET,
+	rightArm: handAt([52, 137], DOWN, aimed(50, 0.4)),
 	...ON_THE_BACK_TOE,
+}));
+const HUGGED = layered(HUGGING, phase => ({
+	leftArm: flung(-24, -130 + 14 * wave(phase), -140, -1),
+	rightArm: handAt([40, 112], DOWN, { pocketed: true }),
+	...CROSSED,
 }));
 
 const PEERING = toAndFro(by => ({
@@ -89,10 +87,8 @@ export const ENCOUNTERS = {
 		...TOGETHER,
 		phrase: 'laughing with a friend, in a hug',
 		motion: HUGGING,
-		manly: layered(HUGGING, () => ON_THE_BACK_TOE),
-		// In one tone, two people in a hug would make one shape.
-		backdrop: moment =>
-			supporting(moment, { which: 1, x: HUG_GAP, mirrored: true, scale: 0.98, late: 0.3, motion: HUGGED }),
+		props: moment =>
+			supporting(moment, { which: 1, x: HUG_GAP, mirrored: true, scale: 0.98, late: 0.2, motion: HUGGED }),
 	},
 	showPhone: {
 		...TOGETHER,

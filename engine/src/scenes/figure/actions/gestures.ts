@@ -7,7 +7,7 @@ import { place } from '../shapes';
 import { fitted, standing } from './holding';
 import { GRIP, IN_PROFILE, wristAt } from './poses';
 
-const AT_CHIN = arm([2, -21.4, 11.6], {
+const AT_CHIN = arm([2, -18.6, 11.4], {
 	from: 'head',
 	elbow: [0, -1, 1],
 	palm: [-0.3, 0, -1],
@@ -21,9 +21,9 @@ const shrugged = track([0, 0.25], [0.2, 1], [0.6, 0.92], [0.85, 0.1]);
 export const GESTURES = {
 	sendText: fitted({ ...IN_PROFILE, seconds: 3.2, jaw: 4, phrase: 'sending a message, with a smile' }, person => ({
 		motion: layered(
-			standing(person, phase => ({ chest: lerp(-1, -6, sent(phase)), head: lerp(13, -6, sent(phase)) })),
+			standing(person, phase => ({ chest: lerp(-1, -6, sent(phase)), head: lerp(20, -8, sent(phase)) })),
 			phase => ({
-				rightArm: wristAt(27, 134 + 4 * sent(phase) + 0.4 * wave(phase, 6) * (1 - sent(phase)), {
+				rightArm: wristAt(29, 131 + 4 * sent(phase) + 0.4 * wave(phase, 6) * (1 - sent(phase)), {
 					...GRIP,
 					palm: [-1, 0, 0],
 					fingers: [0, 0.9, 1],
@@ -34,7 +34,7 @@ export const GESTURES = {
 	})),
 	ponder: fitted({ ...IN_PROFILE, seconds: 3.2, phrase: 'hand at chin, working it out' }, person => ({
 		motion: layered(
-			standing(person, phase => ({ chest: -3 - wave(phase), head: -14 + 6 * wave(phase, 1, 0.6), open: 30 })),
+			standing(person, phase => ({ chest: 1 - wave(phase), head: 9 + 8 * wave(phase, 1, 0.6), open: 12 })),
 			phase => ({
 				rightArm: { ...AT_CHIN, curl: AT_CHIN.curl + 0.05 * wave(phase, 4) },
 			}),

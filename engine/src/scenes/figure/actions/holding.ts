@@ -9,7 +9,7 @@ import { packMark, plainShapes } from '../props/packs';
 import { place, type Shape, type Spot } from '../shapes';
 import { cos, saturate, sin, type Vec } from '../space';
 import type { Pack, Person } from '../types';
-import { ALWAYS, BACK_HAND_IN_POCKET, BACK_HAND_ON_HIP, ON_THE_BACK_TOE, TALL, WEIGHT_FORWARD } from './poses';
+import { ALWAYS, BACK_ARM_FOLDED, ON_THE_BACK_TOE, TALL, WEIGHT_FORWARD } from './poses';
 
 export const SLOWLY = { seconds: 3.2, yaw: 90, calm: ALWAYS } as const;
 /** The arm lies in the plane of the picture, since a silhouette shows a foreshortened forearm as a stump. */
@@ -79,7 +79,7 @@ export function holding({ pack, body, path, reversed, plain }: Holding) {
 	};
 }
 
-const OPEN = 40;
+const OPEN = 16;
 
 export interface Posture {
 	/** Degrees forward. */
@@ -94,10 +94,10 @@ export interface Posture {
 export function standing({ gender }: Person, posture: (phase: number) => Posture): Motion {
 	const woman = gender === 'woman';
 	return phase => {
-		const { chest, head, freeArm = woman ? BACK_HAND_ON_HIP : BACK_HAND_IN_POCKET, open = OPEN } = posture(phase);
+		const { chest, head, freeArm = BACK_ARM_FOLDED, open = OPEN } = posture(phase);
 		return {
 			root: [0, TALL[1], wave(phase)],
-			hips: opened((woman ? 8 : 1) + chest * 0.3, open),
+			hips: opened((woman ? 3 : -3) + chest * 0.3, open),
 			chest: opened(chest, open),
 			head: [head, 0, 0],
 			leftArm: freeArm,
@@ -121,7 +121,7 @@ export function heldAt({ width, height, grip }: Pack, lift: number): Spot {
 
 /** Looks down as far as it takes to see a pack whose base is at `base`. */
 export function gazeAt({ height }: Pack, [x, y]: Spot): number {
-	return Math.min(24, ((166 - y - height * 0.6) / x) * 26);
+	return Math.min(26, ((168 - y - height * 0.6) / x) * 30);
 }
 
 /** Both arms reach a pack only from a body that faces it. */

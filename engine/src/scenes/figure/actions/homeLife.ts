@@ -9,7 +9,8 @@ import { BOWL } from '../props/tableware';
 import { BROOM, CONTROLLER, PAN, PENCIL, pottedPlant, sprinkle, steam, WATERING_CAN } from '../props/things';
 import { beads, between, blob, faint, line, place, polygon, slab, type Spot } from '../shapes';
 import { cos, sin, steps } from '../space';
-import { ahead, ALWAYS, AT_EASE, FIST, IN_PROFILE, SEATED } from './poses';
+import { ALWAYS, AT_EASE, FIST, IN_PROFILE, SEATED } from './poses';
+import { savouring } from './sideOn';
 
 const CRADLING: Partial<Arm> = { curl: 0.4, palm: [-1, 0.5, 0], fingers: [0, 0.5, 1] };
 const INDOORS = { setting: 'indoors', seconds: 3.2, yaw: 90 } as const;
@@ -96,16 +97,10 @@ export const HOME_LIFE = {
 	serve: {
 		...IN_PROFILE,
 		phrase: 'breathing in the steam of a home-made dish',
-		motion: layered(
-			keyed(
-				AT_EASE,
-				[0, { head: [14, 0, 0], chest: [3, 2, 0], rightArm: ahead(18, 122, CRADLING) }],
-				[0.5, { head: [-14, 0, 0], chest: [-3, 2, 0], rightArm: ahead(22, 130, CRADLING) }],
-			),
-			(_, { rightArm }) => ({ leftArm: rightArm }),
-		),
+		seconds: 3.2,
+		motion: layered(savouring(CRADLING, 22, -11), (_, { rightArm }) => ({ leftArm: rightArm })),
 		props: ({ right }) => place(BOWL, [right[0] + 1, right[1] - 4], { scale: 1.25 }),
-		backdrop: ({ right, phase }) => place(steam(phase, 1), [right[0] + 2, right[1] + 9], { scale: 0.85 }),
+		backdrop: ({ right, phase }) => place(steam(phase, 1), [right[0] + 6, right[1] + 9], { scale: 0.7 }),
 	},
 	sweep: {
 		...INDOORS,

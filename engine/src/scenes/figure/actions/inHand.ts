@@ -7,13 +7,28 @@ import { backpack, glint, headphones, onHead } from '../props/worn';
 import { arc, asArticle, bend, line, place, polygon, slab } from '../shapes';
 import { sin } from '../space';
 import { ahead, APART, AT_EASE, CUPPED, GRIP, IN_PROFILE, PINCH, wristAt } from './poses';
+import { savouring } from './sideOn';
 
 /** Lifts something from chest height to look at it. `raise` is in degrees of the upper arm. */
 function regarding(hand: Partial<Arm>, raise = 0) {
 	return keyed(
 		AT_EASE,
-		[0, { head: [12 - raise * 0.4, 0, 0], rightArm: ahead(36 + raise, 126 + raise * 0.6, hand) }],
-		[0.5, { head: [2 - raise * 0.4, 0, 0], chest: [-3, 2, 0], rightArm: ahead(46 + raise, 138 + raise * 0.6, hand) }],
+		[
+			0,
+			{
+				head: [22 - raise * 0.8, 0, 0],
+				chest: [3 - raise * 0.2, 2, 0],
+				rightArm: ahead(22 + raise, 128 + raise * 0.6, hand),
+			},
+		],
+		[
+			0.5,
+			{
+				head: [12 - raise * 0.8, 0, 0],
+				chest: [-raise * 0.2, 2, 0],
+				rightArm: ahead(30 + raise, 138 + raise * 0.6, hand),
+			},
+		],
 	);
 }
 
@@ -111,11 +126,7 @@ export const IN_HAND = {
 	flowers: {
 		...IN_PROFILE,
 		phrase: 'breathing in an armful of flowers',
-		motion: keyed(
-			AT_EASE,
-			[0, { head: [12, 0, 0], rightArm: ahead(14, 112) }],
-			[0.5, { head: [-12, 0, 0], chest: [-3, 2, 0], rightArm: ahead(18, 118) }],
-		),
+		motion: savouring(GRIP, 29, -26),
 		props: ({ right, phase }) => place(bouquet(phase), right, { angle: 8 }),
 	},
 	jewelBox: {
@@ -134,11 +145,12 @@ export const IN_HAND = {
 	openBox: {
 		...IN_PROFILE,
 		phrase: 'lifting the lid of a parcel',
+		jaw: 6,
 		motion: keyed(
 			{ ...AT_EASE, leftArm: wristAt(27, 108, CUPPED) },
-			[0, { head: [20, 0, 0], chest: [3, 2, 0], rightArm: wristAt(22, 134, PINCH) }],
-			[0.35, { head: [12, 0, 0], rightArm: wristAt(24, 145, PINCH) }],
-			[0.7, { head: [4, 0, 0], chest: [-3, 2, 0], rightArm: wristAt(24, 147, PINCH) }],
+			[0, { head: [20, 0, 0], chest: [3, 2, 0], rightArm: wristAt(24, 132, PINCH) }],
+			[0.35, { head: [24, 0, 0], rightArm: wristAt(28, 140, PINCH) }],
+			[0.7, { head: [12, 0, 0], chest: [-3, 2, 0], rightArm: wristAt(28, 143, PINCH) }],
 		),
 		props: ({ left, right, phase }) => [
 			...place([slab(-10, 0, 12, 14)], [left[0], left[1] - 1]),

@@ -5,17 +5,19 @@ import { BISTRO_CHAIR, bistroTable, CUP_AND_SAUCER, STOOP } from '../props/stree
 import { pottedPlant, steam } from '../props/things';
 import { bicycle, BIKE_GRIP, BIKE_STRIDE, CAR_STRIDE, hubcaps, pedalAt, TOWN_CAR } from '../props/vehicles';
 import { faint, line, place, slab } from '../shapes';
-import { steps } from '../space';
 import { BACK_ARM_LOOSE, POSED } from './poses';
 import { aimed, BACK, DOWN, footAt, handAt, trunk } from './sideOn';
 
 const OUTDOORS = { ...POSED, seconds: 3.2, setting: 'outdoors' } as const;
 
-const RAIL_TOP = 108;
+const RAIL_TOP = 102;
+/** A promenade's railing, which runs on behind the person. */
 const RAILING = [
-	slab(22, RAIL_TOP - 2, 96, RAIL_TOP + 1.6, 1.6),
-	slab(22, 0, 96, 3),
-	...faint(...steps(28, 90, 6).map(x => line(1.1, [x, RAIL_TOP], [x, 2]))),
+	slab(-52, RAIL_TOP - 4, 80, RAIL_TOP, 2),
+	...faint(
+		...[36, 68].map(y => line(1, [-50, y], [78, y])),
+		...[-40, 66].flatMap(x => [slab(x - 2, 0, x + 2, RAIL_TOP - 2), slab(x - 4.5, 0, x + 4.5, 9, 2)]),
+	),
 ];
 
 /** The ball of the foot stays on the pedal, and the heel drops as it pushes. */
@@ -102,11 +104,12 @@ export const IN_TOWN = {
 		...OUTDOORS,
 		phrase: 'leaning on a rail, face to the wind, taking in the view',
 		wind: 0.5,
+		waist: RAIL_TOP + 0.1,
 		motion: toAndFro(by => ({
-			...trunk([by(-4, -2), 100], 22, by(24, 19), by(-4, -20), 14),
-			leftArm: handAt([44, RAIL_TOP + 5], DOWN, aimed(80, 0.4)),
-			rightArm: handAt([52, RAIL_TOP + 6], DOWN, aimed(by(60, 76), 0.3)),
-			leftLeg: planted(5, -40, by(-44, -58)),
+			...trunk([by(-10, -8), 100], 30, by(40, 36), by(-2, -18), 8),
+			leftArm: handAt([40, RAIL_TOP + 4], DOWN, aimed(88, 0.5)),
+			rightArm: handAt([45, RAIL_TOP + 5], DOWN, aimed(by(80, 92), 0.4)),
+			leftLeg: planted(5, -34, by(-44, -58)),
 			rightLeg: planted(5, -2),
 		})),
 		props: () => RAILING,

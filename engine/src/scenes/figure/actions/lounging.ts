@@ -4,15 +4,15 @@ import { track } from '../curves';
 import type { Light } from '../light';
 import { arm, type Arm, flung, type Motion, planted, type Pose, toAndFro } from '../pose';
 import { candleOutOfSight } from '../props/belongings';
-import { DINING_CHAIR } from '../props/dining';
+import { DESK_TOP, LOW_CHAIR, OVER_THE_DESK, table } from '../props/furniture';
 import { DRUM_SHADE, lamplight, tripod } from '../props/lamps';
 import { BOWL_CHAIR, EASY_CHAIR, ROCKING_CHAIR, WING_CHAIR } from '../props/sofas';
 import { MUG, steam } from '../props/things';
-import { faint, line, place, type Shape } from '../shapes';
+import { line, place, type Shape } from '../shapes';
 import type { Fitting } from './holding';
 import { AT_HOME, bookIn, footDown, footUp, shoesOff, STUCK_AT_HOME } from './homeBodies';
 import { AT_EASE, CROSSED, FIST, HOLDING, ON_THE_BACK_TOE, PINCH, wristAt } from './poses';
-import { aimed, atNape, BACK, DOWN, footAt, handAt, trunk, UNDER_THE_CHIN } from './sideOn';
+import { aimed, atNape, DOWN, footAt, handAt, trunk, UNDER_THE_CHIN } from './sideOn';
 import { varied } from './variants';
 
 type By = (from: number, to: number) => number;
@@ -120,16 +120,16 @@ function readingLight({ person, phase }: Moment): Light | undefined {
 export const LOUNGING = {
 	windowGaze: {
 		...STUCK_AT_HOME,
-		phrase: 'leaning on a chair back, chin in hand, gazing out',
-		waist: 40,
+		phrase: 'slumped at a table, chin in hand, gazing out',
+		waist: OVER_THE_DESK,
 		motion: toAndFro(by => ({
-			...trunk([-12, 54], 12, by(30, 33), by(-12, 2)),
-			leftArm: handAt([26, 70], BACK, aimed(80)),
-			rightArm: { ...UNDER_THE_CHIN, elbow: [0.1, -1, 1] },
+			...trunk([-4, 54], 6, by(26, 30), by(-10, 0)),
+			leftArm: handAt([40, 77], DOWN, aimed(88)),
+			rightArm: UNDER_THE_CHIN,
 			leftLeg: footDown(40),
 			rightLeg: footDown(6, -44),
 		})),
-		props: () => faint(...place(DINING_CHAIR, [4, 0], { mirrored: true })),
+		props: () => [...LOW_CHAIR, ...table(20, 70, DESK_TOP)],
 	},
 	windowSeat: withTheMug(
 		{ ...LOUNGE, phrase: 'curled up in a soft seat, looking out at the light', dressed: shoesOff, waist: 38 },

@@ -10,7 +10,7 @@ import { backpack, headphones } from '../props/worn';
 import { asArticle, between, line, place, type Shape, slab, type Spot } from '../shapes';
 import { add, cos, RADIANS, sin, steps } from '../space';
 import type { Fitting } from './holding';
-import { AT_THE_COLLAR, BACK_HAND_IN_POCKET, BACK_HAND_ON_HIP, FIST, HOLDING, IN_POCKET } from './poses';
+import { AT_THE_COLLAR, BACK_HAND_IN_POCKET, FIST, HOLDING, IN_POCKET } from './poses';
 import { varied } from './variants';
 
 const BRISK = walking(1.12);
@@ -36,17 +36,17 @@ function swagger(phase: number, { hips, head }: Pose) {
 	const drive = wave(phase, 1, 0.27);
 	return {
 		hips: opened(hips[0] + 2, 14 + hips[2]),
-		chest: opened(-7, 36 - 5 * drive),
+		chest: opened(-3, 34 - 5 * drive),
 		head: add(head, [-4, 0, 0]),
 	};
 }
 
 const CARRYING = walk(phase => ({
-	rightArm: swung(-10 - 21 * wave(phase, 1, 0.27), 3 - 27 * wave(phase, 1, 0.32), 7, { curl: 0.8 }),
+	rightArm: swung(-10 - 21 * wave(phase, 1, 0.35), 3 - 27 * wave(phase, 1, 0.41), 7, { curl: 0.8 }),
 }));
 
 function swinging(bag: Shape[], { right, phase }: Moment): Shape[] {
-	return place(bag, right, { angle: -6 - 18 * wave(phase, 1, 0.4), scale: 0.9 });
+	return place(bag, right, { angle: -6 - 18 * wave(phase, 1, 0.48), scale: 0.9 });
 }
 
 /** The child leads, and both wrists are fixed in the room so that the hands stay joined. */
@@ -83,7 +83,7 @@ const CLUTCH = asArticle('bag', [slab(-7, -5, 16, 8, 2)]);
 
 const WAYS_TO_STEP_OUT: Fitting[] = [
 	{
-		motion: strutting(phase => ({ rightArm: swung(14 - 5 * wave(phase, 1, 0.27), 104, 4, HOLDING) })),
+		motion: strutting(phase => ({ rightArm: swung(6 - 5 * wave(phase, 1, 0.27), 122, 4, HOLDING) })),
 		manly: strutting(() => ({})),
 		props: byGender(moment => swinging(EVENING_BAG, moment)),
 	},
@@ -107,18 +107,16 @@ const WAYS_TO_STEP_OUT: Fitting[] = [
 
 export const ON_THE_MOVE = {
 	run: { phrase: 'running', onFeet: true, setting: 'outdoors', seconds: 22 / 30, yaw: 90, wind: 1, ...running() },
-	walk: {
-		phrase: 'walking with head high',
-		onFeet: true,
-		...walk((_, { chest }) => ({ chest: opened(-5, 10 + chest[2]) })),
-	},
+	walk: { phrase: 'walking with head high', onFeet: true, ...walk() },
 	stride: {
-		phrase: 'striding along as if on a catwalk',
+		phrase: 'striding along, one hand in a pocket',
 		onFeet: true,
 		...walk(),
 		wind: 0.7,
-		motion: strutting(() => ({ leftArm: BACK_HAND_ON_HIP })),
-		manly: strutting(() => ({ leftArm: BACK_HAND_IN_POCKET })),
+		motion: strutting(phase => ({
+			leftArm: { ...BACK_HAND_IN_POCKET, at: [15, 3, -3] },
+			rightArm: swung(4 - 17 * wave(phase, 1, 0.33), 38 - 22 * wave(phase, 1, 0.41), 5, { roll: 0, curl: 0.5 }),
+		})),
 	},
 	carryMat: {
 		phrase: 'walking to class with a rolled mat under one arm',
@@ -137,7 +135,6 @@ export const ON_THE_MOVE = {
 		phrase: 'walking out with a wheeled suitcase',
 		...walk(phase => ({ rightArm: swung(-27 + wave(phase, 2), -19, 7, { curl: 0.9 }) })),
 		onFeet: true,
-		waist: 60,
 		// It leans as far as keeps its wheel on the ground.
 		props: ({ right }) => place(SUITCASE, right, { angle: -Math.acos((right[1] - 3) / SUITCASE_REACH) / RADIANS }),
 	},

@@ -56,14 +56,17 @@ export const FRONT_HAND_ON_HIP = arm([18, 14, 2], {
 	fingers: [0.2, -0.6, -0.8],
 });
 // High enough in the pocket for light to show inside the elbow.
-export const BACK_HAND_IN_POCKET = arm([15, 1.5, -2], { from: 'hips', elbow: [0.3, 0, -1], pocketed: true });
-export const FRONT_HAND_IN_POCKET = arm([15, 1, 3], { from: 'hips', elbow: [0.3, 0, 1], pocketed: true });
-export const BACK_ARM_LOOSE = swung(-31, -7, 4, { roll: 10, curl: 0.4 });
+export const BACK_HAND_IN_POCKET = arm([15, 1, -3], { from: 'hips', elbow: [0.3, 0, -1], pocketed: true });
+export const FRONT_HAND_IN_POCKET = arm([15, -1, 3], { from: 'hips', elbow: [0.3, 0, 1], pocketed: true });
+export const BACK_ARM_LOOSE = swung(-22, 8, 4, { roll: 10, curl: 0.5 });
+/** Round the waist, where it leaves the line of the back clear. */
+export const BACK_ARM_FOLDED = arm([-4, 19, 8], { from: 'hips', elbow: [1, -0.6, 0], pocketed: true });
 export const FRONT_ARM_LOOSE = swung(10, 42, 4, { roll: 10, curl: 0.4 });
 /** Holds a collar or a lapel, with the elbow clear of the chest. */
 export const AT_THE_COLLAR = flung(38, 186, 236, 1, { curl: 0.3, spread: 0.1 });
 export const POINTED_TOE = { leftLeg: planted(5, -7), rightLeg: planted(5, 31, -26) };
-export const ON_THE_BACK_TOE = { leftLeg: planted(5, -41, -52), rightLeg: planted(5, 0) };
+export const ON_THE_BACK_TOE = { leftLeg: planted(5, -33, -40), rightLeg: planted(5, 0) };
+export const KNEE_EASED = { leftLeg: planted(6, -12), rightLeg: planted(6, 17, -9) };
 export const CROSSED = { leftLeg: planted(5, 0), rightLeg: planted(5, -24, -62) };
 export const APART = { leftLeg: planted(6, -21, 0, { toeOut: 70, knee: [1, 0, 0.2] }), rightLeg: planted(6, 21) };
 export const WEIGHT_FORWARD = {

@@ -5,59 +5,62 @@ import { recordCabinet, recordPlayer } from '../props/appliances';
 import { candleOutOfSight } from '../props/belongings';
 import { drifting, musicNotes } from '../props/cues';
 import { DINING_CHAIR, diningTable, sprigs, SUPPER, TABLE_TOP } from '../props/dining';
-import { BAR_STOOL } from '../props/furniture';
-import { corners, legsUnder, pierced } from '../props/joinery';
+import { DESK_TOP, LOW_CHAIR, OVER_THE_DESK } from '../props/furniture';
 import { EASY_CHAIR } from '../props/sofas';
-import { bistroTable } from '../props/street';
+import { bistroTable, CUP_AND_SAUCER } from '../props/street';
 import { PHONE } from '../props/things';
-import { bend, place, slab, stroke } from '../shapes';
+import { bend, place, stroke } from '../shapes';
 import type { Fitting } from './holding';
 import { AT_HOME, footDown } from './homeBodies';
-import { ON_THE_BACK_TOE, PERCHED, POSED } from './poses';
-import { aimed, DOWN, footAt, handAt, trunk, UNDER_THE_CHIN } from './sideOn';
+import { ON_THE_BACK_TOE, POSED } from './poses';
+import { aimed, atNape, DOWN, footAt, handAt, trunk, UNDER_THE_CHIN } from './sideOn';
 import { ONE_FOOT_BACK } from './supporting';
 import { varied } from './variants';
 
-const NOTEPAD = [pierced(corners(-7, -2, 8, 19), ...[6, 10, 14].map(y => corners(-4, y, 5, y + 1)))];
+const THINKING_PLACE = [...LOW_CHAIR, ...bistroTable(46, 24)];
+const ON_THE_TABLE = handAt([36, 77], DOWN, aimed(88, 0.4));
 
 const WAYS_TO_THINK: Fitting[] = [
-	// Chin on both hands, and one foot swinging.
+	// Chin on hand, eyes on the distance, and one foot swinging.
 	{
 		motion: toAndFro((by, phase) => ({
-			...trunk([-2, 54], 20, by(42, 40), by(-6, -20)),
-			leftArm: UNDER_THE_CHIN,
+			...trunk([-2, 54], 14, by(26, 24), by(-4, -16)),
+			leftArm: ON_THE_TABLE,
 			rightArm: UNDER_THE_CHIN,
 			leftLeg: footAt([50 + 7 * wave(phase, 2), 17 + 2 * wave(phase, 2)], -14, [0.6, 1]),
 			rightLeg: footDown(4, -48),
 		})),
-		props: () => [...DINING_CHAIR, ...bistroTable(52, 26)],
+		props: () => THINKING_PLACE,
 	},
-	// Elbow on knee and chin on fist, as Rodin has it.
-	{
-		motion: toAndFro((by, phase) => ({
-			...trunk([-4, 50], 20, by(42, 38), by(14, -8)),
-			leftArm: handAt([48, 58 + wave(phase, 4)], [-1, 0.2], aimed(44, 0.3)),
-			rightArm: { ...UNDER_THE_CHIN, curl: 0.95, elbow: [0.1, -1, 0] },
-			leftLeg: footDown(46),
-			rightLeg: footDown(20, -46),
-		})),
-		props: () => [slab(-25, 28, 19, 43, 5), ...legsUnder(-25, 19, 29)],
-	},
-	// On a stool, poring over a notebook.
+	// Chin on clasped hands, over a cup.
 	{
 		motion: toAndFro(by => ({
-			...PERCHED,
-			...trunk([0, 80], -2, by(8, 2), by(16, -6)),
-			rightArm: handAt([38, by(104, 100)], DOWN, aimed(120, 0.3, 1)),
+			...trunk([-2, 54], 14, by(26, 24), by(2, -8)),
+			leftArm: { ...UNDER_THE_CHIN, at: [3, -17, 13] },
+			rightArm: UNDER_THE_CHIN,
+			...ONE_FOOT_BACK,
 		})),
-		props: ({ right }) => [...BAR_STOOL, ...place(NOTEPAD, right, { angle: -24 })],
+		props: () => [...THINKING_PLACE, ...place(CUP_AND_SAUCER, [58, DESK_TOP])],
+	},
+	// Rubbing the back of the neck, with the eyes on the ceiling.
+	{
+		motion: toAndFro(by => ({
+			...trunk([-2, 54], 8, by(12, 8), by(-10, -24)),
+			leftArm: ON_THE_TABLE,
+			rightArm: atNape(by(-7, -3), [-1, -0.3]),
+			...ONE_FOOT_BACK,
+		})),
+		props: () => THINKING_PLACE,
 	},
 ];
 
 const CABINET_TOP = 58;
 
 export const QUIET_MOMENTS = {
-	think: varied({ ...POSED, seconds: 3.2, waist: 50, phrase: 'sitting and turning a question over' }, WAYS_TO_THINK),
+	think: varied(
+		{ ...POSED, seconds: 3.2, waist: OVER_THE_DESK, phrase: 'sitting and turning a question over' },
+		WAYS_TO_THINK,
+	),
 	listen: {
 		...AT_HOME,
 		calm: undefined,

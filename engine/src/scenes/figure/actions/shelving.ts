@@ -84,7 +84,10 @@ function settingDown(person: Person): Fitting {
 	};
 }
 
+/** The crop keeps the table's top alone. */
+const AT_THE_TABLE = { ...SLOWLY, seconds: 4, waist: STAND_TOP - 2.4 };
+
 export const SHELVING = {
-	pickUp: fitted({ ...SLOWLY, phrase: 'picking the product up', seconds: 4, calm: [0.34, 0.74] }, pickingUp),
-	setDown: fitted({ ...SLOWLY, phrase: 'setting the product in its place', seconds: 4, calm: [0.44, 1] }, settingDown),
+	pickUp: fitted({ ...AT_THE_TABLE, phrase: 'picking the product up', calm: [0.34, 0.74] }, pickingUp),
+	setDown: fitted({ ...AT_THE_TABLE, phrase: 'setting the product in its place', calm: [0.44, 1] }, settingDown),
 } satisfies Record<string, Action>;

@@ -1,7 +1,8 @@
 // Poses by where things lie in the picture, for someone who faces right.
-import { type Arm, arm, leg, type Leg, opened, pinned, type Pose } from '../pose';
+import { type Arm, arm, keyed, leg, type Leg, type Motion, opened, pinned, type Pose } from '../pose';
 import type { Spot } from '../shapes';
 import { cos, sin } from '../space';
+import { AT_EASE } from './poses';
 
 export const DOWN: Spot = [-0.2, -1];
 export const BACK: Spot = [-1, -0.1];
@@ -37,4 +38,19 @@ export function atNape(up: number, [ahead, rise]: Spot = [-1, 0.2]): Arm {
 	return arm([3, up, -14], { from: 'head', elbow: [0.1, rise, ahead], palm: [0, -0.4, 1], fingers: [0, 0.7, 0.7] });
 }
 
-export const UNDER_THE_CHIN: Arm = arm([3, -17, 1], { from: 'head', elbow: [0.1, -1, 0.5], ...aimed(122, 0.6, 1) });
+/** The chin rests on the knuckles, which leaves the profile clear. */
+export const UNDER_THE_CHIN = arm([3, -18.6, 10], { from: 'head', elbow: [0.1, -1, 0.7], ...aimed(196, 0.85, 1) });
+
+/** For a head bowed by 40 degrees or so. Light shows between the face and the forearm. */
+export const AT_THE_BROW = arm([3, 4.5, 16], { from: 'head', elbow: [0.1, -1, 0.5], ...aimed(196, 0.3, 1) });
+
+/** Bows over something held in under the chin, and then lifts the face. Lengths are from the shoulder. */
+export function savouring(hand: Partial<Arm>, reach: number, up: number): Motion {
+	const close = (rise: number) => arm([-5, up + rise, reach], { elbow: [0.15, -1, 0], ...hand });
+	return keyed(
+		AT_EASE,
+		[0.05, { chest: [3, 2, 0], head: [17, 0, 0], rightArm: close(0) }],
+		[0.4, { chest: [5, 2, 0], head: [22, 0, 0], rightArm: close(1.5) }],
+		[0.72, { chest: [-3, 2, 0], head: [-14, 0, 0], rightArm: close(-2) }],
+	);
+}

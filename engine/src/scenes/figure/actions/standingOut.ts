@@ -1,11 +1,13 @@
 import type { Action } from '../action';
 import { wave } from '../curves';
-import { keyed, layered, leg, pinned, planted } from '../pose';
+import { keyed, pinned, planted, toAndFro } from '../pose';
 import { PARK_BENCH } from '../props/furniture';
 import { drinkOf } from '../props/packs';
 import { hubcaps, TOWN_CAR } from '../props/vehicles';
 import { faint, place, type Shape } from '../shapes';
-import { ALWAYS, IN_POCKET, SEATED, STANDING } from './poses';
+import { footDown } from './homeBodies';
+import { ALWAYS, GRIP, IN_POCKET, POSED, STANDING } from './poses';
+import { atNape, DOWN, footAt, handAt, trunk } from './sideOn';
 
 function parked(part: Shape[]): Shape[] {
 	return place(part, [-108, 0], { scale: 0.9 });
@@ -13,31 +15,20 @@ function parked(part: Shape[]): Shape[] {
 
 export const STANDING_OUT = {
 	bench: {
+		...POSED,
 		phrase: 'leaning back on a park bench, face to the sun',
 		setting: 'outdoors',
 		seconds: 4,
-		yaw: 48,
 		wind: 0.15,
-		calm: ALWAYS,
-		waist: 44,
-		motion: layered(
-			keyed(
-				{
-					...SEATED,
-					root: [0, 53, 0],
-					hips: [-16, 0, 0],
-					leftArm: pinned([62, 92, -8], { roll: 10, flex: 30, elbow: [0, -0.4, -1] }),
-					rightArm: pinned([12, 66, 20], { roll: 80 }),
-					leftLeg: planted(8, 46, 0, { knee: [0, 1, 1] }),
-				},
-				[0, { chest: [-8, 0, 0], head: [-8, 0, 28] }],
-				[0.5, { chest: [-13, 0, 0], head: [-26, 0, 36] }],
-			),
-			phase => ({
-				rightLeg: leg([-14, 34 + 2 * wave(phase, 2), 62], 8 * wave(phase, 2, 0.1) - 10, { knee: [0, 1, 0.4] }),
-			}),
-		),
-		props: ({ person, left }) => [...faint(...PARK_BENCH), ...place(drinkOf(person, []), [left[0] + 1, left[1] - 7])],
+		waist: 72,
+		motion: toAndFro((by, phase) => ({
+			...trunk([2, 52], -22, by(-14, -19), by(-16, -34), 24),
+			leftArm: atNape(by(1, 3), [-1, 0.3]),
+			rightArm: handAt([20, 72], DOWN, GRIP),
+			leftLeg: footDown(50),
+			rightLeg: footAt([60, 30 + 2 * wave(phase, 2)], 8 * wave(phase, 2, 0.1) - 10, [0.4, 1]),
+		})),
+		props: ({ person, right }) => [...PARK_BENCH, ...place(drinkOf(person, []), [right[0] + 1, right[1] - 3])],
 	},
 	besideCar: {
 		phrase: 'leaning on the car, looking down the road',

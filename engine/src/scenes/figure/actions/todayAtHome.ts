@@ -4,18 +4,17 @@ import { arm, flung, keyed, opened, pinned, planted, type Pose, toAndFro } from 
 import { sittingPet } from '../props/animals';
 import { alarmClock, bed, duvet, nightstand, NIGHTSTAND_TOP, pillow, ringing } from '../props/beds';
 import { child, CHILD_SCALE } from '../props/companions';
-import { clothesRail, table } from '../props/furniture';
+import { clothesRail, DESK_TOP, LOW_CHAIR, OVER_THE_DESK, table } from '../props/furniture';
 import { EASY_CHAIR } from '../props/sofas';
 import { BRIEFCASE, hungGarment, LAUNDRY, OPEN_BAG } from '../props/things';
 import { wristwatch } from '../props/worn';
-import { place, slab } from '../shapes';
+import { place } from '../shapes';
 import type { Fitting } from './holding';
 import { AT_THE_NAPE, footUp, inPyjamas, phoneIn, RECLINING, scrolling } from './homeBodies';
 import {
 	ahead,
 	ALWAYS,
 	AT_EASE,
-	BACK_HAND_ON_HIP,
 	CROSSED,
 	CUPPED,
 	FIST,
@@ -26,7 +25,8 @@ import {
 	TALL,
 	wristAt,
 } from './poses';
-import { aimed, atNape, DOWN, footAt, handAt, trunk } from './sideOn';
+import { aimed, AT_THE_BROW, atNape, DOWN, footAt, handAt, trunk } from './sideOn';
+import { ONE_FOOT_BACK } from './supporting';
 import { varied } from './variants';
 
 const TODAY = { today: true, seconds: 3.2, yaw: 90, calm: ALWAYS } as const;
@@ -40,25 +40,12 @@ const IN_BED: Pose = {
 };
 const atEyes = (up: number) => arm([4, up - 8, 14], { ...FIST, from: 'head', elbow: [0.3, -1, 0.6] });
 
-const SLUMPED: Pose = {
-	...SEATED,
-	root: [0, 55, 0],
-	hips: [8, 0, 0],
-	chest: [46, 0, 0],
-	head: [56, 0, 0],
-	leftArm: pinned([7, 59, 52], { elbow: [0.4, -1, -0.6], roll: 80, flex: 50 }),
-	rightArm: pinned([7, 62, 55], { elbow: [0.4, -1, -0.6], roll: 80, flex: 36 }),
-	leftLeg: planted(13, 46, 0, { knee: [0.1, 1, 1] }),
-};
-
-const SIGHING = keyed(
-	SLUMPED,
-	[0, {}],
-	[0.14, {}],
-	[0.4, { chest: [32, 0, 0], head: [14, 0, 0] }],
-	[0.56, { chest: [31, 0, 0], head: [12, 0, 0] }],
-	[0.8, { chest: [48, 0, 0], head: [60, 0, 0] }],
-);
+const SIGHING = toAndFro(by => ({
+	...trunk([-2, 54], 12, by(22, 30), by(22, 34)),
+	leftArm: handAt([36, 77], DOWN, aimed(88)),
+	rightArm: AT_THE_BROW,
+	...ONE_FOOT_BACK,
+}));
 
 const ON_THE_PHONE = scrolling({ ...AT_EASE, chest: [10, 2, 0], head: [30, 0, 0] }, -17, 28);
 
@@ -138,14 +125,14 @@ function watching(
 
 const WAYS_TO_BE_LATE = [
 	watching(by => ({
-		...trunk([0, 100], 0, by(12, 6), by(32, 14), 30),
-		leftArm: BACK_HAND_ON_HIP,
-		rightArm: ahead(by(40, 34), by(134, 124), WATCH_UP),
+		...trunk([0, 100], -4, by(8, 4), by(28, 20)),
+		leftArm: AT_THE_BROW,
+		rightArm: ahead(by(4, 0), by(100, 94), WATCH_UP),
 	})),
 	watching(by => ({
-		...trunk([0, 100], 2, by(0, -6), by(16, 0), 40),
-		leftArm: atNape(by(2, 5), [-1, 0.3]),
-		rightArm: ahead(by(56, 62), by(136, 146), WATCH_UP),
+		...trunk([0, 100], 2, by(4, 0), by(22, 12), 24),
+		leftArm: atNape(by(-4, -1), [-0.7, -0.2]),
+		rightArm: ahead(by(24, 28), by(130, 138), WATCH_UP),
 	})),
 	watching(
 		by => ({
@@ -282,8 +269,8 @@ export const TODAY_AT_HOME = {
 		...TODAY,
 		phrase: 'slumped beside a full laundry basket, putting the chores off',
 		setting: 'indoors',
-		waist: 42,
+		waist: OVER_THE_DESK,
 		motion: SIGHING,
-		props: () => [...table(-20, 20, 46), slab(-16, 16, 16, 18), ...place(LAUNDRY, [90, 0], { scale: 0.9 })],
+		props: () => [...LOW_CHAIR, ...table(22, 98, DESK_TOP), ...place(LAUNDRY, [76, DESK_TOP], { scale: 0.66 })],
 	},
 } satisfies Record<string, Action>;

@@ -52,13 +52,13 @@ interface TopGarment extends Garment {
 
 // prettier-ignore
 const TOPS: Record<Top, TopGarment> = {
-	tee: { ease: 0.9, hem: 4, hang: 0.86, tube: { length: 0.52, cuff: 5.4 } },
-	shirt: { ease: 1, hem: 14, hang: 0.8, tube: { length: 1.5, cuff: 3.8 }, collar: 4 },
-	hoodie: { ease: 2.3, hem: 1, hang: 1, tube: { length: 1.88, cuff: 3.9 }, ribbed: true, hood: true },
-	jumper: { ease: 1.1, hem: 7, hang: 0.88, tube: { length: 1.84, cuff: 3.2 }, ribbed: true, collar: 2.5 },
-	blazer: { ease: 1, hem: 4, hang: 0.72, tube: { length: 1.82, cuff: 3.3 }, collar: 4, skirt: { length: 0.32, flare: 1, blows: 0.16 } },
-	coat: { ease: 1.3, hem: 10, hang: 0.86, tube: { length: 1.84, cuff: 3.7 }, collar: 7.5, skirt: { length: 1.05, flare: 7, blows: 0.9 } },
-	robe: { ease: 1.4, hem: 16, hang: 0.7, tube: { length: 1.55, cuff: 5.2 }, collar: 3.5, belted: true, skirt: { length: 1.15, flare: 4, blows: 0.4 } },
+	tee: { ease: 1.1, hem: 2, hang: 0.9, tube: { length: 0.62, cuff: 6.1 } },
+	shirt: { ease: 1.3, hem: 12, hang: 0.84, tube: { length: 1.5, cuff: 4.3 }, collar: 4.6 },
+	hoodie: { ease: 2.1, hem: 1, hang: 1, tube: { length: 1.92, cuff: 4.5 }, ribbed: true, hood: true },
+	jumper: { ease: 1.5, hem: 5, hang: 0.9, tube: { length: 1.92, cuff: 4.2 }, ribbed: true, collar: 2.5 },
+	blazer: { ease: 1.5, hem: 4, hang: 0.86, tube: { length: 1.84, cuff: 3.9 }, collar: 4.6, skirt: { length: 0.32, flare: 2, blows: 0.3 } },
+	coat: { ease: 1.8, hem: 10, hang: 0.9, tube: { length: 1.86, cuff: 4.3 }, collar: 7.5, skirt: { length: 1.05, flare: 7, blows: 0.9 } },
+	robe: { ease: 2, hem: 16, hang: 0.8, tube: { length: 1.62, cuff: 6 }, collar: 4.6, belted: true, skirt: { length: 1.15, flare: 4, blows: 0.4 } },
 	smock: { ease: 1.8, hem: 4, hang: 1, tube: { length: 0.6, cuff: 6.6 }, skirt: { length: 0.85, flare: 14, blows: 0.5 } },
 	dress: { ease: 0.6, hem: 16, hang: 0.45, tube: { length: 0.34, cuff: 5.8 }, skirt: { length: 1.25, flare: 10, blows: 1 } },
 };
@@ -67,8 +67,8 @@ const BOTTOMS: Record<Bottom, Garment> = {
 	none: { ease: 0 },
 	leggings: { ease: 0 },
 	shorts: { ease: 1.1, tube: { length: 0.56, cuff: 9.4 } },
-	joggers: { ease: 0.9, tube: { length: 1.93, cuff: 5.2 }, ribbed: true },
-	trousers: { ease: 0.7, tube: { length: 1.93, cuff: 5.2 } },
+	joggers: { ease: 1.5, tube: { length: 1.93, cuff: 5.7 }, ribbed: true },
+	trousers: { ease: 1.2, tube: { length: 1.97, cuff: 5.8 } },
 	wide: { ease: 0.6, tube: { length: 2.03, cuff: 8.2 } },
 	skirt: { ease: 0.5, skirt: { length: 1.15, flare: 7, blows: 0.9 } },
 };
@@ -77,19 +77,25 @@ function fold(value: number): number {
 	return Math.sin(value) * 0.65 + Math.sin(value * 1.71 + 1.3) * 0.35;
 }
 
-/** Seen from close to, a sleeve needs long, clean lines. It gathers only inside the elbow, and steps in at its end. */
+/** A sleeve rests on top of the arm and hangs below it. It gathers inside the elbow and above the cuff. */
 function sleeveSolids({ size }: Figure, arm: Limb<Arm>, { tube: sleeve, ease, ribbed }: Garment): Solid[] {
 	if (!sleeve) {
 		return [];
 	}
 	const { length, cuff } = sleeve;
 	const end = ribbed ? length - 0.16 : length;
-	const top = limbSection(ARM, 0.15, size.arm)[2] + ease * 0.4;
+	const top = limbSection(ARM, 0.15, size.arm)[2] + ease * 0.5;
 	function cloth(t: number): Section {
 		const [, width, front, back] = padded(limbSection(ARM, t, size.arm), ease * 0.25);
 		const cone = lerp(top, cuff * Math.sqrt(size.arm), t / end) - (end > 1 ? 0.3 * bump(t, 1, 0.4) : 0);
-		const gathers = 0.22 * bump(t, 1, 0.4) * Math.sin(t * 21 + arm.side);
-		return [0, Math.max(width, cone * 0.92), Math.max(front, cone) + gathers, Math.min(back, -cone)];
+		const gathers = ease * 0.3 * (bump(t, 1, 0.4) + bump(t, end, 0.25)) * fold(t * 17 + arm.side);
+		const sag = -0.5 * ease * saturate(t * 2) * bump(t, t < 1 ? 0.5 : 1.6, 0.4) * arm.frameAt(t < 1 ? 0.5 : 1.5).z[1];
+		return [
+			0,
+			Math.max(width, cone * 0.92),
+			Math.max(front, cone + sag) + gathers,
+			Math.min(back, sag - cone) + gathers / 3,
+		];
 	}
 	const band = ribbed ? alongArm(arm, end - 0.02, length, t => padded(limbSection(ARM, t, size.arm), 0.45)) : [];
 	return [...alongArm(arm, 0, end, cloth), ...band];
@@ -151,8 +157,8 @@ function bodiceSolid(figure: Figure, top: TopGarment): Solid {
 		return onSpine(figure, [
 			y,
 			above[1] + low ** 2 * 1.4 + low * 0.45 * fold(y * 0.6),
-			above[2] + low ** 2 * 1.2 + low * 0.45 * fold(y * 0.55 + 2),
-			above[3] - low * 0.45 * fold(y * 0.5) - billow,
+			above[2] + low ** 2 * 1.2 + low * 0.7 * fold(y * 0.5 + 2),
+			above[3] - low * 0.7 * fold(y * 0.45) - billow,
 		]);
 	});
 	return { rings };
@@ -253,8 +259,8 @@ function trimSolids(figure: Figure, top: TopGarment): Solid[] {
 		const r = size.neck * Math.sqrt(size.girth) + 0.9;
 		solids.push(
 			loft(turn(shift(neck, 0, -1.2, 0), 'y', 'z', 16), [
-				[0, r + 1.6, r + 0.4, -r - 0.4],
-				[top.collar, r, r - 0.2, -r],
+				[0, r + 2.2, r + 1, -r - 1.6],
+				[top.collar, r + 0.4, r - 0.2, -r - 0.7],
 			]),
 		);
 	}
@@ -288,7 +294,7 @@ export function dressedSolids(figure: Figure) {
 		],
 		top: [
 			bodiceSolid(figure, top),
-			...shoulderSolids(figure, top.tube ? top.ease * 0.4 : 0),
+			...shoulderSolids(figure, top.tube ? top.ease * 0.5 : 0),
 			...skirtSolids(figure, top),
 		],
 		trim: trimSolids(figure, top),

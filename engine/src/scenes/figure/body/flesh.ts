@@ -110,7 +110,7 @@ export function handSolids(arm: Limb<Arm>, scale: number): Solid[] {
 		}
 		return tube(
 			points,
-			[1.2, 1.04, 0.86, 0.62].map(radius => radius * scale),
+			[1.25, 1.1, 0.95, 0.74].map(radius => radius * scale),
 		);
 	});
 	const tucked = Math.max(curl ** 2, 0.75 - spread);

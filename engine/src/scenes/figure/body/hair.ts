@@ -101,28 +101,23 @@ function sweptFringe(head: Frame, height: number): Solid {
 	);
 }
 
-/** A quiff that juts over the brow, tufts that break the crown, and a step at the nape: without them it is an egg. */
+/** Swept up from the brow and back in tufts, and tapered at the nape: without them it is an egg. */
 function cropped(head: Frame, height: number): Solid[] {
 	const path = steps(0, 1, 4);
-	const tufts = STRANDS.slice(0, 10).map(({ a, b }, i) => {
-		const [around, up] = [(a - 0.5) * 60, 40 + i * 10];
-		const lift = height * (1.25 - i / 10) * (0.8 + b * 0.3) + 1.9;
+	const tufts = STRANDS.slice(0, 9).map(({ a, b }, i) => {
+		const [around, up] = [(a - 0.5) * 30, 30 + i * 14];
+		const lift = height * (1 - i / 11) * (0.8 + b * 0.4) + 1.7;
 		return tube(
-			path.map(t => scalp(head, around, up + 14 - 22 * t * t, lift * sin(t * 90) - 0.4)),
-			path.map(t => 2.3 - 2.1 * t * t),
+			path.map(t => scalp(head, around, up + 34 * t * t, lift * sin(25 + t * 65) - 0.6)),
+			path.map(t => 2.1 - 1.8 * t * t),
 		);
 	});
 	const quiff = tube(
-		[
-			at(head, 0, 12, 1),
-			at(head, 0, 11.2 + height * 0.4, 6.6),
-			at(head, 0, 10.6 + height * 0.7, 9.4 + height * 0.3),
-			at(head, 0, 12.6 + height * 1.2, 10.8 + height * 0.4),
-		],
-		[3, 3.2, 1.9, 0.3],
+		[at(head, 0, 12, 2), at(head, 0, 10.6 + height * 0.7, 7.4 + height * 0.5)],
+		[3, 1.9 + height * 0.3],
 	);
-	const nape = tube([at(head, 0, 3, -7.6), at(head, 0, -2, -7.4), at(head, 0, -4.6, -8.4)], [3.6, 2.4, 0.4]);
-	return [cap(head, 1.4), quiff, nape, ...tufts];
+	const nape = tube([at(head, 0, 3, -7.4), at(head, 0, -2, -6.6), at(head, 0, -5.6, -6.4)], [3.6, 2.6, 0.8]);
+	return [cap(head, 1.3), quiff, nape, ...tufts];
 }
 
 // prettier-ignore
@@ -158,25 +153,25 @@ const STYLES: Record<Hair, (figure: Figure) => Solid[]> = {
 		const sheltered = { ...figure, wind: 0.4 * figure.wind ** 2 };
 		const locks = STRANDS.slice(0, 9).map(({ a, b, c }, i) => {
 			const heading = unit(add(outwards(head, start), [a - 0.5, b - 1.1, c - 0.5], 0.6));
-			const radius = i < 6 ? 2.3 : 0.4;
+			const radius = i < 6 ? 2.7 : 0.4;
 			return lockSolid(sheltered, {
 				start,
 				heading,
-				length: 25 + a * 13,
+				length: 23 + a * 11,
 				radius,
 				offset: i * 0.2,
 				limpness: 0.44 + b * 0.22,
 			});
 		});
-		return [cap(head, 1), wisp(figure), tube([scalp(head, 180, 32), start], [2.2, 1.6]), ...locks];
+		return [cap(head, 1.5), wisp(figure), tube([scalp(head, 180, 32), start], [2.2, 1.6]), ...locks];
 	},
 	bun(figure) {
 		const { head, headSpeed, person } = figure;
-		const centre = add(scalp(head, 180, person.age === 'older' ? 5 : 50, 3.6), headSpeed(0.3), -0.008);
+		const centre = add(scalp(head, 180, person.age === 'older' ? 5 : 50, 4.6), headSpeed(0.3), -0.008);
 		const coils = STRANDS.slice(0, 12).map(({ a, b, c }) =>
-			tube([add(centre, unit([a - 0.5, b - 0.5, c - 0.5]), 1.9)], [3]),
+			tube([add(centre, unit([a - 0.5, b - 0.5, c - 0.5]), 2)], [3.2]),
 		);
-		return [cap(head, 1.2), wisp(figure), ...coils];
+		return [cap(head, 1.6), wisp(figure), ...coils];
 	},
 	bob: figure => loose(figure, 23),
 	long: figure => loose(figure, 42),

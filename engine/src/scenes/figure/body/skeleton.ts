@@ -25,6 +25,8 @@ const UPPER_ARM = 28;
 const FOREARM = 24;
 export const SPINE = 52;
 const VERTEBRA = 4;
+/** In degrees, how far the top of an easy back curves forward. */
+const RESTING_BOW = 4;
 /** A limb never locks quite straight. */
 const SLACK = 0.12;
 
@@ -68,16 +70,19 @@ export function poseTrunk(pose: Pose, size: Proportions): Trunk {
 	const wanted = oriented(pose.root, pose.hips);
 	const sink = Math.max(0, shortfall(wanted, pose.leftLeg, 1), shortfall(wanted, pose.rightLeg, -1));
 	const frames = [oriented(add(pose.root, [0, -sink, 0]), pose.hips)];
+	// A bowed head takes the upper back with it. On a straight spine it would hinge like a doll's.
+	const bow = RESTING_BOW + 0.42 * clamp(pose.head[0] - pose.chest[0] * 0.5, -14, 40);
 	for (let y = VERTEBRA; y <= SPINE; y += VERTEBRA) {
-		frames.push(oriented(at(itemAt(frames, -1), 0, VERTEBRA, 0), mix(pose.hips, pose.chest, saturate((y - 4) / 34))));
+		const angles = add(mix(pose.hips, pose.chest, saturate((y - 4) / 34)), [bow, 0, 0], saturate((y - 26) / 22));
+		frames.push(oriented(at(itemAt(frames, -1), 0, VERTEBRA, 0), angles));
 	}
 	function spine(y: number): Frame {
 		const nearest = Math.round(clamp(y, 0, SPINE) / VERTEBRA);
 		return shift(itemAt(frames, nearest), 0, y - nearest * VERTEBRA, 0);
 	}
-	const [lean, tilt] = mix(pose.chest, pose.head, 0.5);
-	const neck = oriented(at(spine(SPINE), 0, -1, -2.6), [lean + 14, tilt, pose.chest[2] * 0.7 + pose.head[2] * 0.3]);
-	const head = shift(oriented(at(neck, 0, 16.6 - size.neck, 0), pose.head), 0, 3 * size.head, 1);
+	const [lean, tilt] = mix(pose.chest, pose.head, 0.6);
+	const neck = oriented(at(spine(SPINE), 0, -1, -2.6), [lean + 18, tilt, pose.chest[2] * 0.7 + pose.head[2] * 0.3]);
+	const head = shift(oriented(at(neck, 0, 16.9 - size.neck, 0), pose.head), 0, 3 * size.head, 1);
 	return { spine, neck, head: enlarge(head, size.head) };
 }
 

@@ -4,6 +4,8 @@ import { cos, sin } from '../space';
 import { drawers, legsUnder, taperedLeg } from './joinery';
 
 export const DESK_TOP = 74;
+/** Cropped here, a desk gives way to the scene's own table, and its things stand on that. */
+export const OVER_THE_DESK = DESK_TOP + 0.1;
 
 function splayedLegs(left: number, right: number, top: number, radius = 1.5): Shape[] {
 	return [line(radius, [left + 3, top], [left, 0]), line(radius, [right - 3, top], [right, 0])];
@@ -30,6 +32,14 @@ export const OFFICE_CHAIR = [
 	...[-22, 2, 26].map(x => line(2.8, [x, 2.8])),
 ];
 
+/** Its back ends below a table top, so a crop there shows the person alone. */
+export const LOW_CHAIR = [
+	slab(-20, 41, 21, 45.5, 2),
+	line(1.5, ...bend([-25, 0], [-14, 40], [-23, 68])),
+	line(2.6, [-20.5, 58], [-23, 70]),
+	line(1.5, [16, 43], [21, 0]),
+];
+
 /** `lid` is in degrees from shut. */
 export function laptop(lid = 108): Shape[] {
 	const hinge: Spot = [74, DESK_TOP + 2];
@@ -50,11 +60,13 @@ export function cafeTable(x: number, top: number, half: number): Shape[] {
 	return [slab(x - half, top - 3, x + half, top), line(1.5, [x, 2], [x, top - 2]), slab(x - 14, 0, x + 14, 2.6)];
 }
 
+/** Seen end on: slats on a cast-iron frame. */
 export const PARK_BENCH = [
-	slab(-40, 39, 72, 45),
-	...[-34, 66].map(x => line(2, [x, 0], [x, 82])),
-	...[-40, 72].map(x => line(1.8, [x, 42], [x, 59], [x * 0.9, 61])),
-	...[67, 77].map(y => slab(-40, y, 72, y + 6.5, 1.5)),
+	...[-14, -4, 6, 16].map(x => slab(x - 4.4, 40, x + 4.4, 44.5, 1.4)),
+	...[0, 1, 2, 3].map(i => line(2.4, [-21 - i * 3.4, 52 + i * 10], [-22.4 - i * 3.4, 56 + i * 10])),
+	line(1.7, ...bend([-34, 1.7], [-14, 14], [-22, 42]), [-37, 88]),
+	line(1.7, [-22, 39], ...bend([18, 39], [10, 12], [26, 1.7])),
+	line(1, ...bend([-21, 16], [-2, 42], [16, 16])),
 ];
 
 export const BAR_STOOL = [
