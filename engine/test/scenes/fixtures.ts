@@ -72,7 +72,7 @@ export const TREATED = {
 	water: { kind: 'cleaning', seed: 5 },
 	sport: { kind: 'fitness', seed: 6, ritual: 'runner' },
 	neon: { kind: 'electronics', seed: 4, ritual: 'musicLover' },
-	gels: { kind: 'shoes', seed: 9, ritual: 'cityWalker' },
+	lamp: { kind: 'shoes', seed: 9, ritual: 'cityWalker' },
 	pop: { kind: 'toys', seed: 8 },
 };
 

@@ -81,7 +81,7 @@ function SwitchSheet({
 			message={
 				enabled
 					? onMessage
-					: 'You get a silent version with larger captions. The voiceover is kept, so switching back is free too.'
+					: 'You get a silent version, with every word on screen. The voiceover is kept, so switching back is free too.'
 			}
 			credits={credits}
 			action={enabled ? 'Switch on' : 'Switch off'}

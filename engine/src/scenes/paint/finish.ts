@@ -12,7 +12,7 @@ export interface Inks {
 }
 
 /** Above WCAG's 4.5, to leave room for grain and for the video's compression. */
-const CONTRAST = 4.9;
+const CONTRAST = 5.25;
 const CAMERA_PLAY = 10;
 const FADE_PIXELS = 260;
 const LINEAR = Float32Array.from({ length: 256 }, (_, value) => luminanceOf(`rgb(${value},${value},${value})`));

@@ -14,7 +14,7 @@ export const PERIOD = 1800;
 /** Strips are painted a little wider than they repeat, so that their joins have no soft edge. */
 export const STRIP_BLEED = 24;
 export const STAGE_BOTTOM = STAGE.y + STAGE.height;
-export const GRAIN = 6;
+export const GRAIN = 11;
 
 export function band(top: number, bottom = STAGE_BOTTOM): Box {
 	return { ...STAGE, y: top, height: bottom - top };

@@ -15,7 +15,7 @@ export interface Colourway {
 	/** The sky that suits it best at each hour. */
 	skies: readonly SkyName[];
 	/** Its deep tone is a brown, so its walls are always pale. */
-	paleOnly?: boolean;
+	bright?: boolean;
 }
 
 function colourway(hue: number, tones: string, skies: SkyName[]): Colourway {
@@ -30,7 +30,7 @@ export const COLOURWAYS = {
 	tangerine: colourway(50, '#3d0d02 #bb3503 #ff7d1a #ffd2a0 #ffdfa6 #fff0b0', ['dawn', 'honey', 'summer', 'ember', 'blueHour', 'night']),
 	marigold: {
 		...colourway(85, '#2e1703 #9c4a02 #f9a808 #ffd84d #fff0a8 #ffe88a', ['firstLight', 'sunrise', 'summer', 'golden', 'blueHour', 'starlit']),
-		paleOnly: true,
+		bright: true,
 	},
 	sage: colourway(135, '#141f08 #446214 #94b83c #d5e5b4 #f6f5c8 #eef7a0', ['firstLight', 'mist', 'summer', 'golden', 'dusk', 'starlit']),
 	emerald: colourway(162, '#02201a #04634a #14b07c #b8ead0 #e6f7cc #ffe0cc', ['peach', 'mist', 'lagoon', 'ember', 'blueHour', 'starlit']),
@@ -82,11 +82,11 @@ export const SKIES = {
 	dawn: sky('dawn', 'at dawn', 'streaks', '#141f58 #43479a #d088b4 #ffb088 #ffe6b0 #d890a0 #170f26 #fff0c8'),
 	peach: sky('dawn', 'in soft early light', 'dapples', '#46204a #98466a #f4988c #ffd0a8 #fff0d0 #e8a498 #240c1c #fff6dc'),
 	firstLight: sky('dawn', 'at first light', 'wisps', '#0c3050 #2c6284 #a4b4d0 #ffc4c4 #ffecd8 #c8b0c4 #0e1626 #fff0e0'),
-	sunrise: sky('morning', 'in the morning sun', 'dapples', '#082c6c #1858a8 #e8bc98 #ffc860 #fff0b4 #e8b880 #0a141f #fff8d8'),
+	sunrise: sky('morning', 'in the morning sun', 'dapples', '#082c6c #5c4488 #f48860 #ffc050 #fff0b4 #f0a060 #0a141f #fff8d8'),
 	mist: sky('morning', 'in morning mist', 'wisps', '#03302c #0c6858 #b4cc84 #ffe080 #fff8c8 #c4c47c #04160f #fffbd8'),
 	honey: sky('morning', 'on a bright, hazy morning', 'streaks', '#5c1c0c #b04814 #ffa850 #ffd078 #fff4c4 #f8b468 #20100a #fffae0'),
-	daylight: sky('day', 'on a clear day', 'heaps', '#062c9c #1058d4 #a8b8e0 #ffe0a0 #fff8d8 #e8c8a0 #061428 #fffcec'),
-	summer: sky('day', 'on a summer day', 'dapples', '#08388c #1468b8 #b8ccc8 #ffdc88 #fff4c8 #e8c888 #08182a #fffdf0'),
+	daylight: sky('day', 'on a clear day', 'heaps', '#0a2884 #48489c #f0a078 #ffd470 #fff8d8 #f0b078 #061428 #fffcec'),
+	summer: sky('day', 'on a summer day', 'dapples', '#0a3068 #34588c #f4ac68 #ffd060 #fff4c8 #f0b468 #08182a #fffdf0'),
 	lagoon: sky('day', 'under a turquoise sky', 'wisps', '#03404c #06707c #90c8b0 #ffe498 #fffad0 #e0cc8c #061e22 #fffde8'),
 	golden: sky('sunset', 'in golden light', 'dapples', '#48180c #9a3c10 #f0902c #ffc85c #fff0b4 #f0a450 #220d07 #fff6cc'),
 	sunset: sky('sunset', 'at sunset', 'streaks', '#2c0c44 #8a1e5a #f05c50 #ffa24e #ffe29a #e4705c #1c081a #ffeab0'),
@@ -112,4 +112,5 @@ export const SKIES_AT: Record<Hour, readonly SkyName[]> = {
 	night: ['night', 'starlit', 'midnight'],
 };
 
-export const CREAM = '#fff8ec';
+export const SUNLIGHT = '#ffdcb0';
+export const CREAM = '#fff4e0';

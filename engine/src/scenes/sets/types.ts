@@ -41,14 +41,12 @@ export interface StageSet {
 	floor: 'matte' | 'gloss';
 }
 
-/** A copy of the person, `x` pixels behind their back and `lag` seconds late. */
+/** A faint copy of the person, `x` pixels behind their back and `lag` seconds late. */
 interface Echo {
 	x: number;
 	y: number;
 	opacity: number;
 	lag?: number;
-	/** If not the person's own. */
-	colour?: string;
 }
 
 export interface SetOptions {
@@ -66,4 +64,6 @@ export interface SetOptions {
 	typeBottom: number;
 	/** The type is in a column beside the person, so the light may run up past it. */
 	aside: boolean;
+	/** The person covers ground, so something must pass them. */
+	travels: boolean;
 }

@@ -2,6 +2,7 @@ import { type Box, clamp } from '../../geometry';
 import { FRAME } from '../../render/frame';
 import { actionLayout, describeAction, type FigureLook, type Framing, type Point } from '../figure';
 import type { Shot } from '../story/storyboard';
+import { UNDER_PRODUCT } from '../zones';
 import { shifted } from './camera';
 import type { Layout } from './layout';
 
@@ -15,14 +16,14 @@ const SIZE_STEP = 0.03;
 /** Where their feet are with no floor in view. */
 const LOW_FLOOR_Y = 1810;
 /** Between the type and the top of the action, for the edge of the light to pass. */
-const HEADROOM = { lit: 125, afloat: 70 };
+const HEADROOM = { lit: 115, afloat: 70 };
 const EDGE = 52;
 /** Beside a column of type, the person has this part of the frame. */
 const ASIDE = { x: 640, width: 470, top: 290 };
 /** The back of someone seen close may be nearer to the frame's edge. */
 const CLOSE_EDGE = 30;
 /** The share of the product's width that may hide part of the action: more if it reaches only their legs or furniture. */
-const OVERLAP = { face: 0.1, legs: 0.6, stride: 0.16 };
+const OVERLAP = { face: 0.1, legs: 0.66, stride: 0.16 };
 
 /** The person in the frame. */
 export interface Framed extends Framing {
@@ -33,9 +34,9 @@ export interface Framed extends Framing {
 	cramped: boolean;
 }
 
-/** The person looks toward the product, or to where it last was. A shadow on the ground walks on past it. */
-function facingOf({ productLeft }: Layout, view: Shot['view']): FigureLook['facing'] {
-	return productLeft !== (view === 'overhead') ? 'left' : 'right';
+/** The person looks toward the product, or to where it last was. */
+function facingOf({ productLeft }: Layout): FigureLook['facing'] {
+	return productLeft ? 'left' : 'right';
 }
 
 /** The part of the frame's width that the person has, if `overlap` of the product may hide them. */
@@ -52,12 +53,15 @@ function roomBeside({ product, productLeft, aside }: Layout, overlap: number, ed
 }
 
 /** How large the person is, and where: below the type, beside the product and inside the frame. */
-export function framePerson({ direction, person, set, view }: Shot, layout: Layout): Framed | null {
+export function framePerson({ direction, person, set, view }: Shot, whole: Layout): Framed | null {
 	if (!person) {
 		return null;
 	}
+	// Under the product, they have the frame's whole width.
+	const layout =
+		view === 'under' ? { ...whole, product: null, typeBottom: UNDER_PRODUCT.top - HEADROOM.afloat } : whole;
 	const { horizon, product, typeBottom } = layout;
-	const [facing, close] = [facingOf(layout, view), person.framing === 'close'];
+	const [facing, close] = [facingOf(layout), person.framing === 'close'];
 	const measure = (crop?: 'waistUp') =>
 		actionLayout(direction.person, person.action, { height: MEASURE, facing, crop });
 	const [full, upper] = [measure().bounds, measure('waistUp').bounds];
@@ -67,8 +71,9 @@ export function framePerson({ direction, person, set, view }: Shot, layout: Layo
 	const floor = horizon ?? LOW_FLOOR_Y;
 	const edge = close ? CLOSE_EDGE : EDGE;
 	const shown = close ? upper : full;
-	const isLow = product && !describeAction(person.action).company && product.box.y > top + (floor - top) * 0.42;
-	const face = roomBeside(layout, isLow && !close ? OVERLAP.legs : OVERLAP.face, edge);
+	const isLow =
+		product && !describeAction(person.action).company && product.box.y > top + (floor - top) * (close ? 0.62 : 0.42);
+	const face = roomBeside(layout, isLow ? OVERLAP.legs : OVERLAP.face, edge);
 	const legs = roomBeside(layout, isLow || horizon === null ? OVERLAP.legs : OVERLAP.stride, edge);
 	const fitting = Math.min(
 		face.width / upper.width,
@@ -80,7 +85,17 @@ export function framePerson({ direction, person, set, view }: Shot, layout: Layo
 	const within = (part: Box, room: typeof face, x: number) =>
 		clamp(x, room.x - part.x * size, room.x + room.width - (part.x + part.width) * size);
 	const free = roomBeside(layout, 0);
-	const x = within(upper, face, within(shown, legs, free.x + free.width / 2 - (shown.x + shown.width / 2) * size));
+	const x = within(
+		upper,
+		face,
+		within(
+			shown,
+			legs,
+			free.x +
+				free.width * (view === 'under' ? (layout.productLeft ? 0.64 : 0.36) : 0.5) -
+				(shown.x + shown.width / 2) * size,
+		),
+	);
 	const crop = close && horizon !== null ? 'waistUp' : undefined;
 	// With no table to cut them off, a close figure runs out of the frame, or else stands on the floor.
 	const y = close && !crop ? Math.max(floor, top + full.height * size) : floor;
@@ -88,5 +103,5 @@ export function framePerson({ direction, person, set, view }: Shot, layout: Layo
 	const { bounds } = actionLayout(direction.person, person.action, { height, facing, crop });
 	const across = close ? { x: upper.x * size, width: upper.width * size } : {};
 	const box = shifted({ ...bounds, ...across }, x, y);
-	return { height, facing, crop, anchor: { x, y }, box, cramped: size < SMALLEST[person.framing] };
+	return { height, facing, crop, anchor: { x, y }, box, cramped: size < SMALLEST[person.framing] && view !== 'under' };
 }

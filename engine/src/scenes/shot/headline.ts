@@ -3,10 +3,10 @@ import type { SpelledOut } from '../story/titles';
 import type { Typography } from '../story/treatments';
 import { fitText, type TextBlock, type TextLimits, type TextRow, type TextStyle } from '../type';
 
-const LARGEST_PUNCH = 310;
+const LARGEST_PUNCH = 270;
 /** A second row must make the words this much larger. */
-const WRAP_GAIN = { lead: 1.42, punch: 1.22 };
-const GAP = 24;
+const WRAP_GAIN = { lead: 1.3, punch: 1.22 };
+const GAP = 18;
 /** The share of a headline's height that its quiet words may take. */
 const QUIET_SHARE = 0.44;
 
@@ -23,11 +23,9 @@ interface Voice extends TextStyle {
 function quietVoice({ lead, punch, tracking }: Typography): Voice {
 	switch (lead) {
 		case 'italic':
-			return { face: 'italic', tracking: -0.02, capitals: false, maxSize: 116 };
+			return { face: 'italic', tracking: -0.015, capitals: false, maxSize: 104 };
 		case 'hand':
 			return { face: 'hand', tracking: -0.02, capitals: false, maxSize: 116 };
-		case 'plain':
-			return { face: 'plain', tracking: -0.03, capitals: false, maxSize: 76 };
 		case 'spaced':
 			return { face: 'plain', tracking: 0.11, capitals: true, maxSize: 56 };
 		case 'stacked':
@@ -69,7 +67,7 @@ export function setHeadline({ lead, punch, tail }: SpelledOut, typography: Typog
 		fitEvenly(text, { ...voice, maxSize }, room, width < height ? 1 : WRAP_GAIN.lead);
 	const size = Math.min(...[lead, tail].map(text => quiet(text, voice.maxSize).size));
 	const [leadBlock, tailBlock] = [quiet(lead, size), quiet(tail, size)];
-	const gap = GAP * (typography.lead === 'spaced' ? 1.6 : 1);
+	const gap = GAP * (typography.lead === 'spaced' ? 1.8 : 1);
 	const [drop, foot] = [lead ? leadBlock.height + gap : 0, tail ? tailBlock.height + gap : 0];
 	const { punch: face, tracking, capitals } = typography;
 	const punchBlock = fitEvenly(

@@ -4,16 +4,17 @@ import type { Setup } from '../story/setups';
 import { isWide, type Subject } from '../story/subject';
 import type { SpelledOut } from '../story/titles';
 import type { Typography, View } from '../story/treatments';
-import { HEADLINE_BOX } from '../zones';
+import { HEADLINE_BOX, UNDER_PRODUCT } from '../zones';
 import { CUE_HEIGHT, type PlacedCue, setCue } from './cue';
 import { type PlacedRow, setHeadline } from './headline';
 import { type Placement, placeProduct, type Region } from './placement';
+import { HOOK_DROP } from './rail';
 
 const GAP = 36;
 const CUE_GAP = 22;
-const FRAME_MARGIN = 56;
+const FRAME_MARGIN = 76;
 /** How tall a headline may be, by what is under it. */
-const TYPE_HEIGHT = { paired: 410, hero: 350, closeUp: 320, solo: 470 };
+const TYPE_HEIGHT = { paired: 370, hero: 340, closeUp: 310, solo: 470 };
 const TAIL_HEIGHT = 60;
 /** A card's type runs down past TikTok's buttons, so it is narrower. */
 const CARD = { ...HEADLINE_BOX, width: 660, height: 800 };
@@ -21,14 +22,14 @@ const CARD = { ...HEADLINE_BOX, width: 660, height: 800 };
 const FOOT_STEP = 20;
 /** The floor's far edge lies this far below the type, within these heights. */
 const HORIZON = {
-	close: { below: 700, highest: 1290, lowest: 1430 },
+	close: { below: 720, highest: 1290, lowest: 1430 },
 	whole: { below: 820, highest: 1380, lowest: 1500 },
 	aside: { below: 0, highest: 1470, lowest: 1470 },
 	solo: { below: 1000, highest: 1560, lowest: 1660 },
 	card: { below: 760, highest: 1660, lowest: 1790 },
 };
 /** How far in front of the horizon a product's base is. One that lies flat covers more of the floor. */
-const DEPTH = { least: 130, stands: 260, lies: 380, floats: 330 };
+const DEPTH = { least: 130, stands: 260, lies: 380, floats: 330, hangs: 60 };
 /** The most room that a product takes beside the person. */
 const ON_FLOOR = { height: 760, slim: 400, squarish: 470, wide: 600 };
 const AFLOAT = { height: 960, slim: 520, squarish: 560, wide: 640, bottom: 1600 };
@@ -39,6 +40,8 @@ const RIGHT_FROM = 440;
 /** A close-up keeps all of the main label clear of TikTok's controls, unless that leaves it less of its size than this. */
 const WHOLE_LABEL_SIZE = 0.82;
 const LOWEST_BASE = { hero: 1680, closeUp: 1800 };
+/** A product in the air keeps its name in the safe zone unless that leaves it less of its size than this. */
+const NAMED_SIZE = 0.8;
 /** A lesser choice is taken only if the product keeps this much of its size. */
 const LEAST_SIZE = 0.9;
 /** Type goes in a column beside a tall product only if that leaves both of them large. */
@@ -109,20 +112,22 @@ function horizonUnder({ typeBottom }: Layout, { below, highest, lowest }: typeof
 	return clamp(typeBottom + below, highest, lowest);
 }
 
-function regionUnder({ typeBottom }: Layout, bottom: number): Region {
+function regionUnder({ typeBottom }: Layout, { posture }: Subject, bottom: number): Region {
 	const sides = { left: FRAME_MARGIN, right: FRAME.width - FRAME_MARGIN, centreX: FRAME.width / 2 };
-	return { ...sides, top: typeBottom + GAP, bottom, gravity: 0.5 };
+	return { ...sides, top: typeBottom + GAP + (posture === 'hangs' ? HOOK_DROP : 0), bottom, gravity: 0.5 };
 }
 
 /** The product on one side, and on the floor if there is one. */
 function beside(type: Layout, request: LayoutRequest, subject: Subject, productLeft: boolean): Arranged {
 	const { grounded, view, yields } = request;
-	const sizes = grounded ? ON_FLOOR : AFLOAT;
-	const shape = isWide(subject) ? 'wide' : subject.width < subject.height * 0.8 ? 'slim' : 'squarish';
+	const hangs = subject.posture === 'hangs';
+	const sizes = grounded && !hangs ? ON_FLOOR : AFLOAT;
+	const shape =
+		isWide(subject) || (grounded && request.tilt) ? 'wide' : subject.width < subject.height * 0.8 ? 'slim' : 'squarish';
 	// Across a table the person is the larger of the two.
 	const span = sizes[shape] * (view === 'table' ? TABLE_WIDTH : 1) * (yields ? YIELDED_WIDTH : 1);
 	const horizon = horizonUnder(type, HORIZON[view === 'table' ? 'close' : type.aside ? 'aside' : 'whole']);
-	const stage = regionUnder(type, grounded ? horizon + DEPTH[subject.posture] : AFLOAT.bottom);
+	const stage = regionUnder(type, subject, grounded ? horizon + DEPTH[subject.posture] : AFLOAT.bottom);
 	// On the right, its middle must stay left of TikTok's buttons.
 	const left = productLeft ? stage.left : Math.min(stage.right - span, 745 - span / 2);
 	const region = {
@@ -131,16 +136,17 @@ function beside(type: Layout, request: LayoutRequest, subject: Subject, productL
 		right: left + span,
 		top: Math.max(stage.top, grounded ? stage.bottom - sizes.height : 0),
 		bottom: grounded ? stage.bottom : Math.min(stage.bottom, stage.top + sizes.height),
-		centreX: productLeft ? 250 : FRAME.width,
-		gravity: grounded ? 1 : 0.4,
+		centreX: productLeft ? 280 : FRAME.width,
+		gravity: grounded && !hangs ? 1 : 0.4,
 	};
 	const place = (label: Box) => placeProduct({ ...subject, label }, request.tilt * (productLeft ? 1 : -1), region);
 	const named = place(subject.name);
-	if (!grounded) {
-		return { ...type, productLeft, product: named };
-	}
-	// On a floor it must stand low, so if its name cannot be clear of TikTok's captions, only its top is.
+	// If its name cannot be clear of TikTok's captions, only its top is.
 	const low = place(subject.crown);
+	if (!grounded || hangs) {
+		const product = named.scale >= low.scale * NAMED_SIZE ? named : low;
+		return { ...type, productLeft, product, horizon: grounded ? horizon : null };
+	}
 	const depthOf = ({ box }: Placement) => box.y + box.height - Math.max(DEPTH.least, box.width * 0.36);
 	const product = depthOf(named) >= horizon && named.scale >= low.scale * LEAST_SIZE ? named : low;
 	return { ...type, productLeft, product, horizon: Math.min(horizon, Math.round(depthOf(product))) };
@@ -148,7 +154,7 @@ function beside(type: Layout, request: LayoutRequest, subject: Subject, productL
 
 /** The product alone: under the type, or beside a column of it if that makes it larger. */
 function alone(type: Layout, request: LayoutRequest, subject: Subject, role: 'hero' | 'closeUp'): Arranged {
-	const stage = { ...regionUnder(type, LOWEST_BASE[role]), gravity: request.grounded ? 1 : 0.4 };
+	const stage = { ...regionUnder(type, subject, LOWEST_BASE[role]), gravity: request.grounded ? 1 : 0.4 };
 	const under = { ...type, product: placeProduct(subject, request.tilt * (type.productLeft ? 1 : -1), stage) };
 	if (request.grounded) {
 		const { y, width, height } = under.product.box;
@@ -158,7 +164,8 @@ function alone(type: Layout, request: LayoutRequest, subject: Subject, role: 'he
 	const column = setType(request, { ...HEADLINE_BOX, x, width, height });
 	const region = { ...stage, top: HEADLINE_BOX.y + GAP / 2, right: x - GAP, left: FRAME_MARGIN / 2, centreX: 280 };
 	const product = placeProduct(subject, -request.tilt / 2, region);
-	const isLarger = product.scale >= under.product.scale * gain && product.box.height >= COLUMN.shortest;
+	const isLarger =
+		product.scale >= under.product.scale * gain && product.box.height >= COLUMN.shortest && subject.posture !== 'hangs';
 	return isLegible(column) && isLarger ? { ...column, product, productLeft: true } : under;
 }
 
@@ -174,7 +181,10 @@ export function layOut(request: LayoutRequest): Layout {
 		const card = setType({ ...request, headlines }, CARD);
 		return { ...card, productLeft: true, horizon: horizonUnder(card, HORIZON.card) };
 	}
-	const type = setType(request, { ...HEADLINE_BOX, height: TYPE_HEIGHT[role ?? 'solo'] });
+	const type = setType(request, {
+		...HEADLINE_BOX,
+		height: TYPE_HEIGHT[request.view === 'under' ? 'closeUp' : (role ?? 'solo')],
+	});
 	if (!subject || !role) {
 		return { ...type, horizon: grounded ? horizonUnder(type, HORIZON.solo) : null };
 	}
@@ -182,6 +192,14 @@ export function layOut(request: LayoutRequest): Layout {
 		const named = alone(type, request, { ...subject, label: subject.name }, role);
 		const labelled = role === 'closeUp' && alone(type, request, subject, role);
 		return labelled && labelled.product.scale >= named.product.scale * WHOLE_LABEL_SIZE ? labelled : named;
+	}
+	if (request.view === 'under') {
+		const region = regionUnder(type, subject, UNDER_PRODUCT.top);
+		return {
+			...type,
+			product: placeProduct({ ...subject, label: subject.name }, request.tilt, region),
+			horizon: UNDER_PRODUCT.floor,
+		};
 	}
 	if (request.view === 'aside') {
 		const column = { ...setType(request, ASIDE), aside: true };

@@ -32,7 +32,7 @@ const ENTRANCES: Record<TreatmentName, (seconds: number) => Partial<Arrival>> = 
 	pop: seconds => ({ shrink: 0.5 * left(seconds, 0.42, easeBackOut.overshoot(1.1)) }),
 	sport: seconds => ({ x: 620 * left(seconds, 0.45, easeExpOut) }),
 	neon: seconds => ({ y: 420 * left(seconds, 0.7, easeExpOut), shrink: 0.2 * left(seconds, 0.5) }),
-	gels: seconds => ({ shrink: 0.3 * left(seconds, 0.6, easeExpOut) }),
+	lamp: seconds => ({ shrink: 0.3 * left(seconds, 0.6, easeExpOut) }),
 	scrapbook(seconds) {
 		const stopMotion = left(Math.floor(seconds * 12) / 12, 0.45);
 		return { x: 240 * stopMotion, y: 300 * stopMotion };

@@ -4,13 +4,13 @@ import { type Draw, FRAME } from '../../render/frame';
 import { actionLayout, figureDraw, type FigureLook } from '../figure';
 import type { SceneInput } from '../types';
 import { type Camera, scaledAbout, seenAt, shifted } from './camera';
+import { onFloor } from './floorShadow';
 import { stageFigure } from './heldProduct';
 import type { ShotPlan } from './plan';
-import { fromAbove, onFloor } from './slanted';
 
 const BLUR = { shadow: 3.5, silhouette: 3.2, print: 1.8, floor: 11 };
 /** The wall's texture and light show through a shadow. */
-const SHADOW_OPACITY = 0.94;
+const SHADOW_OPACITY = 0.9;
 
 interface StagedPerson {
 	/** Pixels a second at which the camera tracks with them. */
@@ -42,8 +42,7 @@ export function stagePerson({ shot, layout, set, person: framed }: ShotPlan, inp
 		return { speed: 0, draws: (_, before = []) => before };
 	}
 	const { action } = shot.person;
-	// Only the shape of the product shows in a shadow on the ground.
-	const person = shot.view === 'overhead' ? { ...shot.direction.person, accent: undefined } : shot.direction.person;
+	const { person } = shot.direction;
 	const { height, facing, crop, anchor } = framed;
 	const { as, colour, echoes = [] } = set.person;
 	const { light } = set.lighting;
@@ -62,19 +61,18 @@ export function stagePerson({ shot, layout, set, person: framed }: ShotPlan, inp
 			return [];
 		}
 		const flipped = figureDraw(person, action, seconds, { ...plain, blur: BLUR.floor, flipped: true }, anchor);
-		return [{ ...(set.floor === 'matte' ? onFloor(flipped, ahead) : onFloor(flipped, 0, 0.8)), opacity: 0.6 }];
+		return [{ ...(set.floor === 'matte' ? onFloor(flipped, ahead) : onFloor(flipped, 0, 0.8)), opacity: 0.5 }];
 	}
 
 	return {
 		speed: groundSpeed,
 		draws(camera, before = []) {
 			const { seconds } = camera;
-			const copies = echoes.map(({ x, y, lag = 0, colour: color = colour, ...echo }) => ({
-				...shifted(figureDraw(person, action, seconds - lag, { ...figure.look, color }, anchor), -ahead * x, y),
+			const copies = echoes.map(({ x, y, lag = 0, ...echo }) => ({
+				...shifted(figureDraw(person, action, seconds - lag, figure.look, anchor), -ahead * x, y),
 				opacity: echo.opacity,
 			}));
-			const body = figure.body(seconds).map(draw => (shot.view === 'overhead' ? fromAbove(draw, -ahead) : draw));
-			const draws = [...underfoot(seconds), ...copies, ...body];
+			const draws = [...underfoot(seconds), ...copies, ...figure.body(seconds)];
 			const seen = (draw: Draw) => seenAt(draw, 1, camera);
 			const seenBox = (box: Box) => seen({ ...itemAt(draws, 0), ...box });
 			const kept = keptInView(figure.reach.map(seenBox), seenBox(headToFloor), layout.typeBottom);

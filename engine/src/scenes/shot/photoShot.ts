@@ -8,6 +8,7 @@ import { CREAM } from '../sets/palettes';
 import type { Layer, Lighting, StageSet } from '../sets/types';
 import type { Shot } from '../story/storyboard';
 import type { SceneInput } from '../types';
+import { UNDER_PRODUCT } from '../zones';
 import { type Camera, scaledAbout } from './camera';
 import { stageBacking } from './manner';
 import { photoGround, photoSurround } from './photoGround';
@@ -19,8 +20,6 @@ import { type Subject } from '../story/subject';
 const SHADE_ROOM = 120;
 const MARGIN = 60;
 const CLOSE_UP = { left: 150, right: 930, bottom: 1560 };
-/** The buyer is under the product, in a strip of the ad's colour. */
-export const STRIP = { top: 1200, floor: 1810 };
 const PUSH = 0.07;
 const SNAP = 0.05;
 
@@ -31,7 +30,7 @@ export function placePhoto(whole: Subject, role: Shot['product'], typeBottom: nu
 		left: MARGIN,
 		right: FRAME.width - MARGIN,
 		top: typeBottom + SHADE_ROOM,
-		bottom: role === 'paired' ? STRIP.top : 1700,
+		bottom: role === 'paired' ? UNDER_PRODUCT.top : 1700,
 		centreX: FRAME.width / 2,
 		gravity: 0.35,
 	};
@@ -39,7 +38,7 @@ export function placePhoto(whole: Subject, role: Shot['product'], typeBottom: nu
 }
 
 function stripLayer(lighting: Lighting, vivid: string): Layer {
-	const { top, floor } = STRIP;
+	const { top, floor } = UNDER_PRODUCT;
 	const strip = painted(['strip', lighting], band(top), { grain: GRAIN }, pen => {
 		const dusk = downwards(pen, [
 			[top, fade(lighting.dark, 0)],

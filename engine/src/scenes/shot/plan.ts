@@ -1,20 +1,22 @@
-import type { Box } from '../../geometry';
+import { type Box, enclose } from '../../geometry';
 import { itemAt } from '../../lists';
 import type { ProductPhoto } from '../../product/types';
 import { FRAME } from '../../render/frame';
+import { describeAction } from '../figure';
 import { buildSet } from '../sets';
 import type { StageSet } from '../sets/types';
 import { isGrounded } from '../story/setups';
 import type { Shot } from '../story/storyboard';
-import { type Subject, subjectInPlace, subjectOf } from '../story/subject';
+import { type Subject, subjectInPlace } from '../story/subject';
 import { isBookend, type Lettering, letteringOf, spelledOut } from '../story/titles';
 import type { SceneInput } from '../types';
+import { UNDER_PRODUCT } from '../zones';
 import { type Framed, framePerson } from './framing';
 import { layOut, type Layout } from './layout';
-import { photoSet, placePhoto, STRIP } from './photoShot';
+import { photoSet, placePhoto } from './photoShot';
 
 /** In radians. A tilt costs a wide product more of its size, and a print looks best nearly straight. */
-const TILT = { slim: 0.14, other: 0.07 };
+const TILT = { slim: 0.14, other: 0.07, fallen: 0.38 };
 const MIDDLE: Box = { x: 240, y: 760, width: 600, height: 800 };
 
 export interface ShotPlan {
@@ -32,8 +34,12 @@ export interface ShotPlan {
 type Arrangement = Omit<ShotPlan, 'set'>;
 
 function tiltOf(shot: Shot, subject: Subject | null): number {
-	if (!subject || isGrounded(shot)) {
+	if (!subject || subject.posture === 'hangs') {
 		return 0;
+	}
+	if (isGrounded(shot) && shot.view !== 'under') {
+		// Upright, what has no base would seem to balance on its tip.
+		return subject.posture === 'floats' ? TILT.fallen : 0;
 	}
 	const isSlim = !subject.border && subject.height > subject.width * 1.3;
 	return TILT[isSlim && shot.product !== 'closeUp' ? 'slim' : 'other'];
@@ -61,13 +67,18 @@ function arranged(shot: Shot, input: SceneInput, subject: Subject | null, yields
 
 function withSet(arrangement: Arrangement): ShotPlan {
 	const { shot, layout, person } = arrangement;
-	const { x, y, width, height } = person?.box ?? layout.product?.box ?? MIDDLE;
+	const lit = [
+		person?.box,
+		(!person || shot.direction.isDark || shot.view === 'under') && !layout.aside && layout.product?.box,
+	].filter(box => !!box);
+	const { x, y, width, height } = lit.length > 0 ? enclose(...lit) : MIDDLE;
 	const set = buildSet(shot.set, {
 		seed: shot.direction.seed,
 		subject: { x: Math.round(x), y: Math.round(y), width: Math.round(width), height: Math.round(height) },
 		side: layout.productLeft ? 1 : -1,
 		defocus: layout.product ? 12 : 6,
 		aside: Boolean(layout.aside),
+		travels: shot.person !== null && describeAction(shot.person.action).travels,
 		horizon: layout.horizon,
 		typeBottom: layout.typeBottom,
 	});
@@ -78,8 +89,8 @@ function planPhotoShot(shot: Shot, input: SceneInput, photo: ProductPhoto): Shot
 	const { layout: type, ...rest } = arranged({ ...shot, view: 'afloat' }, input, null);
 	const subject = subjectInPlace(photo);
 	const product = placePhoto(subject, shot.product, type.typeBottom);
-	const layout = { ...type, product, horizon: shot.person ? STRIP.floor : null };
-	const person = framePerson(shot, { ...layout, product: null, typeBottom: STRIP.top });
+	const layout = { ...type, product, horizon: shot.person ? UNDER_PRODUCT.floor : null };
+	const person = framePerson(shot, layout);
 	return { ...rest, shot, subject, photo, layout, person, set: photoSet(shot) };
 }
 
@@ -91,10 +102,10 @@ export function lightXOf({ person, layout, photo }: ShotPlan): number {
 
 export function planShot(shot: Shot, input: SceneInput): ShotPlan {
 	const { photo } = input.product;
-	if (input.layers === 'all' && photo && !photo.cutout && shot.product && (!shot.person || shot.view === 'floor')) {
+	if (input.layers === 'all' && photo && !photo.cutout && shot.product && (!shot.person || shot.view === 'under')) {
 		return planPhotoShot(shot, input, photo);
 	}
-	const subject = photo && subjectOf(photo);
+	const { subject } = shot;
 	// A clip's floor is unknown, so the product floats over it.
 	const asked: Shot = input.layers === 'overModel' && shot.product ? { ...shot, view: 'afloat' } : shot;
 	const whole = asked.person && ({ ...asked.person, framing: 'whole' } as const);

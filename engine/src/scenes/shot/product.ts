@@ -13,6 +13,7 @@ import type { SceneInput } from '../types';
 import { type Camera, scaledAbout, shifted } from './camera';
 import { arrivalAt, stageBacking } from './manner';
 import { type Placement, PRODUCT_PLAY } from './placement';
+import { railDraw } from './rail';
 import type { Subject } from '../story/subject';
 
 const PAPER = '#fbf8f2';
@@ -67,7 +68,8 @@ interface ProductStaging {
 	/** Null over a clip, whose light and floor are unknown. */
 	set: StageSet | null;
 	lightX: number;
-	horizon: number | null;
+	/** It is on the floor or the table, and not in the air. */
+	rests: boolean;
 	typeBottom: number;
 	shot: Shot;
 	input: SceneInput;
@@ -146,7 +148,7 @@ function contactShadow({ x, y, width, height }: Box, colour: string): Draw {
 
 /** What the product throws on its ground, and what does not move with it when it is lifted. */
 function shadowsOf(staging: ProductStaging, { outline, cast, reflection }: ReturnType<typeof productPictures>) {
-	const { placement, set, horizon, lightX, subject, shot } = staging;
+	const { placement, set, rests, lightX, subject, shot } = staging;
 	const { box } = placement;
 	const shade = mix(set?.lighting.dark ?? '#000000', '#000000', 0.3);
 	const lightFromRight = shot.person ? lightX > box.x + box.width / 2 : shot.direction.productLeft !== shot.swapped;
@@ -155,10 +157,16 @@ function shadowsOf(staging: ProductStaging, { outline, cast, reflection }: Retur
 		...shifted(outline(shade, blur), away * far * 0.8, far),
 		opacity,
 	});
-	if (shot.view === 'overhead' || (set && horizon !== null && subject.posture !== 'stands')) {
+	if (subject.posture === 'hangs') {
+		return {
+			close: [thrown(18, 44, 0.5), railDraw(box, set ? mix(set.lighting.light, set.lighting.mid, 0.45) : PAPER)],
+			grounded: [],
+		};
+	}
+	if (set && rests && subject.posture !== 'stands') {
 		return { close: [thrown(24, 44, 0.6), thrown(6, 12, 0.75)], grounded: [] };
 	}
-	if (!set || horizon === null) {
+	if (!set || !rests) {
 		return { close: [thrown(22, 40, set?.person.as === 'silhouette' ? 0.3 : 0.5)], grounded: [] };
 	}
 	return { close: [], grounded: [set.floor === 'matte' ? cast(shade, away) : reflection, contactShadow(box, shade)] };
@@ -166,10 +174,10 @@ function shadowsOf(staging: ProductStaging, { outline, cast, reflection }: Retur
 
 /** The product, standing or afloat. All light and shadow is put behind it, so its own pixels stay as photographed. */
 export function stageProduct(staging: ProductStaging): (camera: Camera) => Draw[] {
-	const { placement, set, horizon, shot, typeBottom } = staging;
+	const { placement, set, rests, shot, typeBottom } = staging;
 	const { box } = placement;
 	const centre = { x: box.x + box.width / 2, y: box.y + box.height / 2 };
-	const standing = set !== null && (horizon !== null || shot.view === 'overhead');
+	const standing = set !== null && rests;
 	const pictures = productPictures(staging);
 	const { close, grounded } = shadowsOf(staging, pictures);
 	const backing = stageBacking(staging, box);

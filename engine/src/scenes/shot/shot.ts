@@ -5,12 +5,13 @@ import { lightLeak } from '../sets/layers';
 import type { Layer } from '../sets/types';
 import type { Shot } from '../story/storyboard';
 import type { SceneInput } from '../types';
+import { UNDER_PRODUCT } from '../zones';
 import { type Camera, cameraAt, layerDraws } from './camera';
 import { cueDraws } from './cue';
 import { INDENT } from './headline';
 import { disclosureDraw, headlineDraws, scrimDraw, scrimInks, wordmarkDraws } from './lettering';
 import { stagePerson } from './person';
-import { stagePhoto, STRIP } from './photoShot';
+import { stagePhoto } from './photoShot';
 import { lightXOf, planShot, type ShotPlan } from './plan';
 import { stageProduct } from './product';
 import { tableEdge } from './table';
@@ -45,7 +46,11 @@ function productFilm(plan: ShotPlan, input: SceneInput, drawsSet: boolean): (cam
 	if (photo) {
 		return stagePhoto({ ...shown, photo, set });
 	}
-	return stageProduct({ ...shown, set: drawsSet ? set : null, horizon: layout.horizon });
+	return stageProduct({
+		...shown,
+		set: drawsSet ? set : null,
+		rests: layout.horizon !== null && shot.view !== 'under',
+	});
 }
 
 /** The draws of one shot at any time in the ad. */
@@ -66,7 +71,7 @@ export function shotFilm(asked: Shot, input: SceneInput): Film {
 	];
 
 	return seconds => {
-		const camera = cameraAt(shot, seconds, plan.photo && shot.person ? STRIP.top : layout.typeBottom);
+		const camera = cameraAt(shot, seconds, plan.photo && shot.person ? UNDER_PRODUCT.top : layout.typeBottom);
 		const seen = (list: Layer[]) => list.flatMap(layer => layerDraws(layer, camera, person.speed * camera.seconds));
 		const leak = direction.cut === 'flare' && camera.jolt > 0.02 && !plan.photo ? [lightLeak(set, camera.jolt)] : [];
 		const backdrop = drawsSet

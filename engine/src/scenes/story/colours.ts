@@ -1,27 +1,16 @@
 import { oklch } from 'culori';
+import { itemAt, rotated } from '../../lists';
 import type { ProductReading } from '../../product/types';
-import type { Random } from '../../random';
 import { mix } from '../paint/colour';
-import { type Colourway, type ColourwayName, COLOURWAYS } from '../sets/palettes';
+import { type Colourway, COLOURWAYS } from '../sets/palettes';
+import { PAIRS } from './pairs';
+import type { TreatmentName } from './treatments';
 
-const LEAF_HUE = 140;
 const STRONG_CHROMA = 0.06;
 /** Nearer than this, a product and its ground are one colour. */
 const SAME_HUE = 40;
-/** In Oklab lightness. */
-export const DARK_PRODUCT = 0.42;
-export const PALE_PRODUCT = 0.68;
-
-/** Colours that go together. An ad opens in the first, and its buyer arrives in the second. */
-// prettier-ignore
-const PAIRS: (readonly [ColourwayName, ColourwayName])[] = [
-	['cobalt', 'tangerine'], ['cobalt', 'rose'], ['cobalt', 'marigold'], ['emerald', 'blush'], ['emerald', 'marigold'],
-	['teal', 'blush'], ['teal', 'terracotta'], ['navy', 'marigold'], ['navy', 'blush'], ['azure', 'crimson'],
-	['violet', 'tangerine'], ['violet', 'rose'], ['plum', 'blush'], ['plum', 'marigold'], ['crimson', 'navy'],
-	['crimson', 'marigold'], ['wine', 'rose'], ['wine', 'emerald'], ['tangerine', 'cobalt'], ['terracotta', 'sage'],
-	['rose', 'cobalt'], ['sage', 'terracotta'], ['blush', 'emerald'], ['marigold', 'violet'],
-	['navy', 'teal'], ['cobalt', 'emerald'], ['teal', 'violet'], ['violet', 'azure'],
-];
+/** This far from the last take's colour, a new take's is plainly another. */
+const FRESH_HUE = 70;
 
 export interface Palette {
 	/** The hues of the product's strong colours, the strongest first. */
@@ -41,10 +30,6 @@ export interface ColourPair {
 
 function hueGap(a: number, b: number): number {
 	return Math.abs(((a - b + 540) % 360) - 180);
-}
-
-export function isGreen({ hue }: Colourway): boolean {
-	return hueGap(hue, LEAF_HUE) < 40;
 }
 
 export function nearestColourway(hue: number): Colourway {
@@ -72,36 +57,32 @@ export function readPalette({ palette }: ProductReading): Palette {
 	};
 }
 
-/** The pair would lose the product: it opens in the product's own colour, or is the only colour that the product has. */
-function hides({ main, second }: ColourPair, { hues: [own], dominant, monochrome, lightness }: Palette): boolean {
+/** How badly a pair would lose the product: most by opening in its colour, and less by going on to its only one. */
+function hiding({ main, second }: ColourPair, { hues: [own], dominant, monochrome }: Palette): number {
 	const isNear = ({ hue }: Colourway, gap: number) => own !== undefined && hueGap(hue, own) < gap;
-	const washesOut = lightness > PALE_PRODUCT && Boolean(main.paleOnly);
-	return (dominant && isNear(main, SAME_HUE * 1.6)) || (monochrome && isNear(second, SAME_HUE)) || washesOut;
+	return 2 * Number(dominant && isNear(main, SAME_HUE * 1.6)) + Number(monochrome && isNear(second, SAME_HUE));
 }
 
 /**
- * The pairs in the order that takes use them. Those that set the product off, answer one of its own colours or hold
- * one that is `liked` come sooner, and no two running are alike.
+ * The pairs in the order that takes use them. Those that set the product off come first, one that answers a colour of
+ * its own jumps the queue by one, and each is far from the one before.
  */
-export function pairOrder(
-	palette: Palette,
-	liked: readonly ColourwayName[],
-	deepOnly: boolean,
-	random: Random,
-): ColourPair[] {
-	const left = PAIRS.map(names => {
-		const pair = { main: COLOURWAYS[names[0]], second: COLOURWAYS[names[1]] };
-		const both = [pair.main, pair.second];
-		const echoes = both.some(({ hue }) => palette.hues.some(own => hueGap(hue, own) < SAME_HUE / 2));
-		const worth = Number(echoes) * 0.45 + Number(names.some(name => liked.includes(name))) * 0.3 + random.next();
-		const isUnfit = hides(pair, palette) || (deepOnly && both.some(({ paleOnly }) => paleOnly));
-		return { ...pair, worth: worth - Number(isUnfit) * 10 };
-	}).sort((a, b) => b.worth - a.worth);
-	const order: ColourPair[] = [];
-	const isFresh = ({ main, second }: ColourPair) =>
-		order.slice(-1).every(last => hueGap(last.main.hue, main.hue) > 60 && hueGap(last.second.hue, second.hue) > 60);
-	for (let next = left.findIndex(isFresh); next >= 0; next = left.findIndex(isFresh)) {
-		order.push(...left.splice(next, 1));
+export function pairOrder(treatment: TreatmentName, palette: Palette, seed: number): ColourPair[] {
+	const left = rotated(PAIRS[treatment], seed)
+		.map(([main, second]) => ({ main: COLOURWAYS[main], second: COLOURWAYS[second] }))
+		.map((pair, position) => {
+			const answers = ({ hue }: Colourway) => palette.hues.some(own => hueGap(hue, own) < SAME_HUE / 2);
+			const place = position - (answers(pair.main) || answers(pair.second) ? 1.5 : 0);
+			return { ...pair, place: place + hiding(pair, palette) * PAIRS[treatment].length * 2 };
+		})
+		.sort((a, b) => a.place - b.place);
+	const order = left.splice(0, 1);
+	while (left.length > 0) {
+		const last = itemAt(order, -1);
+		const change = ({ main, second }: ColourPair) =>
+			Math.min(hueGap(last.main.hue, main.hue), hueGap(last.second.hue, second.hue), FRESH_HUE);
+		const next = left.reduce((best, pair) => (change(pair) > change(best) ? pair : best));
+		order.push(...left.splice(left.indexOf(next), 1));
 	}
 	return order;
 }
@@ -109,5 +90,5 @@ export function pairOrder(
 /** A colourway after dark, by a flame or a bulb. */
 export function lamplit(colourway: Colourway): Colourway {
 	const { shade, deep, vivid } = colourway;
-	return { ...colourway, deep: mix(deep, shade, 0.35), vivid: mix(vivid, deep, 0.3), lit: '#ffc47c', paleOnly: false };
+	return { ...colourway, deep: mix(deep, shade, 0.35), vivid: mix(vivid, deep, 0.3), lit: '#ffc47c', bright: false };
 }

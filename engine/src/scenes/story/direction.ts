@@ -3,18 +3,10 @@ import { seededRandom } from '../../random';
 import type { Hour } from '../../script/depiction';
 import type { ProductKind } from '../../script/types';
 import { actionsFor, castFor, packFor, type Person, type StoryActions } from '../figure';
+import type { BackdropName } from '../sets';
 import { type Colourway, DRABS, SKIES_AT, type SkyName } from '../sets/palettes';
 import type { SceneInput } from '../types';
-import {
-	type ColourPair,
-	DARK_PRODUCT,
-	isGreen,
-	lamplit,
-	nearestColourway,
-	PALE_PRODUCT,
-	pairOrder,
-	readPalette,
-} from './colours';
+import { type ColourPair, lamplit, nearestColourway, pairOrder, readPalette } from './colours';
 import { SUITED, type Treatment, type TreatmentName, TREATMENTS, type Typography, type View } from './treatments';
 import { type World, WORLDS } from './worlds';
 
@@ -39,8 +31,8 @@ export interface Direction {
 	/** From here on, each take chooses afresh. */
 	seed: string;
 	colours: ColourPair;
-	/** Which of them make light grounds, for a dark product to stand out on. */
-	bright: Record<keyof ColourPair, boolean>;
+	/** The product would be lost on a deep wall, so the light holds it too. */
+	isDark: boolean;
 	drab: Colourway;
 	skies: Record<Hour, SkyName>;
 	lists: Treatment['lists'];
@@ -68,6 +60,8 @@ const AFTER_DARK: Record<Hour, Hour> = {
 };
 const BODILY: ProductKind[] = ['skincare', 'makeup', 'hair', 'fragrance', 'supplements', 'fitness'];
 const GROOMING: ProductKind[] = ['hair', 'skincare'];
+/** In Oklab lightness. */
+const DARK_PRODUCT = 0.56;
 const CANDLELIGHT = '#ffb050';
 
 function lightGiven({ brief, script }: AdInput): keyof typeof LIT_TREATMENTS | null {
@@ -86,7 +80,7 @@ export function directAd(input: AdInput, take: number): Direction {
 	const name = nth(light ? LIT_TREATMENTS[light] : SUITED[script.kind], Math.abs(brief.seed));
 	const treatment: Treatment = TREATMENTS[name];
 	const palette = readPalette(product);
-	const pair = nth(pairOrder(palette, treatment.colours ?? world.colours, !treatment.brightens, random), take);
+	const pair = nth(pairOrder(name, palette, Math.abs(brief.seed)), take);
 	const colours = light === 'warm' ? { main: lamplit(pair.main), second: lamplit(pair.second) } : pair;
 	const suits = (sky: SkyName) => Number(colours.second.skies.includes(sky));
 	const skyAt = (hour: Hour) =>
@@ -94,8 +88,9 @@ export function directAd(input: AdInput, take: number): Direction {
 			SKIES_AT[light ? AFTER_DARK[hour] : hour].toSorted((a, b) => suits(b) - suits(a)),
 			take,
 		);
-	const isDark = palette.lightness < DARK_PRODUCT && !light && treatment.brightens;
 	const glow = light && (light === 'warm' ? CANDLELIGHT : nearestColourway(palette.hues[0] ?? colours.main.hue).vivid);
+	const isDark = palette.lightness < DARK_PRODUCT;
+	const lit = (backdrop: BackdropName) => (isDark && backdrop === 'glow' ? 'disc' : backdrop);
 	const turn = Math.floor(random.between(0, 12)) + take;
 	const { backdrops, flats, today, closeUps } = treatment.lists;
 	const edit = Math.floor(random.between(0, 12));
@@ -121,10 +116,7 @@ export function directAd(input: AdInput, take: number): Direction {
 		edit,
 		seed: `${random.next()} ${take}`,
 		colours,
-		bright: {
-			main: isDark && !isGreen(colours.main),
-			second: (isDark && !isGreen(colours.second)) || (name === 'pop' && palette.lightness < PALE_PRODUCT),
-		},
+		isDark,
 		drab: nth(DRABS, turn),
 		skies: {
 			dawn: skyAt('dawn'),
@@ -136,9 +128,9 @@ export function directAd(input: AdInput, take: number): Direction {
 		},
 		lists: {
 			backdrops: rotated(backdrops, turn),
-			flats: rotated(flats, take),
+			flats: rotated(flats, take).map(lit),
 			today: rotated(today, turn),
-			closeUps: rotated(closeUps, turn),
+			closeUps: rotated(closeUps, turn).map(lit),
 		},
 		turn,
 		productLeft: random.next() < 0.5 === (take % 2 === 0),

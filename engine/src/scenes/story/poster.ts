@@ -43,7 +43,7 @@ function candidates({ shot, lettering: { titles } }: LetteredShot, index: number
 	const titled = titles.flatMap(({ startSec, marked, whole }, position) => {
 		const seconds = Math.min(end, titles[position + 1]?.startSec ?? end) - BEFORE_CUT_SECONDS;
 		const shows = seconds >= Math.max(start, startSec) + SETTLED_SECONDS;
-		return shows ? { shot, seconds, worth: seen + 1 + Number(marked) + Number(whole) * 1.5 } : [];
+		return shows ? { shot, seconds, worth: seen + 1 + Number(marked) * 1.8 + Number(whole) * 1.6 } : [];
 	});
 	return [...titled, { shot, seconds: (start + end) / 2, worth: seen - 1 }];
 }

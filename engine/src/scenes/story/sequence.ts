@@ -21,11 +21,12 @@ const KEYS: Record<BeatName, Key> = {
 };
 /** After this many shots in one colour, the next is in the other. */
 const LONGEST_RUN = 2;
+const SELDOM = 2;
 /** A question of no more characters than this is set as a card, once or twice in an ad. */
 const CARD = { longest: 26, most: 2 };
 
 /** These need a wall or a bare ground. */
-const STUDIO_VIEWS: View[] = ['afloat', 'overhead', 'aside'];
+const STUDIO_VIEWS: View[] = ['afloat', 'aside', 'under'];
 
 /** An ad's shots in order. */
 export function setupsOf(passages: Passage[], direction: Direction, subject: Subject | null): Setup[] {
@@ -34,8 +35,6 @@ export function setupsOf(passages: Passage[], direction: Direction, subject: Sub
 	const sights = sightsOf(passages, direction);
 	const setups: Setup[] = [];
 	const keys: Key[] = [];
-	// What cannot stand was photographed from above, and looks right that way.
-	const flatLay: View[] = subject && subject.posture !== 'stands' ? ['overhead', 'afloat'] : [];
 	let lastView: View | undefined;
 
 	/** The first of the views that suits the action, and if it can be, is not the one just seen. */
@@ -60,34 +59,41 @@ export function setupsOf(passages: Passage[], direction: Direction, subject: Sub
 		const isVision = beat === 'Vision Reframe' || beat === 'Hard Identity CTA';
 		const mayRoam = previous.set.kind !== 'landscape' && (isVision || treatment.roams);
 		const outside = isLandscape(sight.place) && (describeAction(sight.action).setting === 'outdoors' || mayRoam);
-		const views = [
-			...(stager.next('flat') % 2 ? [] : flatLay),
-			...rotated(treatment.views, stager.next('view') + edit),
-		];
+		const views = rotated(treatment.views, stager.next('view') + edit);
 		const wanted = views.filter(view => view !== 'solo' || previous.product);
-		// The photo is the same picture each time, so it never shows twice running.
-		if (subject?.border && previous.product) {
+		// A print, or a product over the buyer, is much the same picture each time, so it is seen seldom.
+		if (!stager.suits('floor', sight) && setups.slice(-SELDOM).some(({ product }) => product)) {
 			return stager.life(sight, viewOf(sight, []), key, { outside });
 		}
-		return stager.life(sight, viewOf(sight, wanted, outside), key, { outside });
+		return stager.life(sight, viewOf(sight, [...wanted, 'under'], outside), key, { outside });
 	}
 
 	/** The product, with the buyer as who they become if the two can share the frame. */
-	function emblem(sight: Sight, key: Key, wanted: readonly View[], outside: boolean): Setup {
-		const view = viewOf(sight, [...wanted, 'table', 'floor'], outside);
+	function emblem(sight: Sight, key: Key, wanted: readonly View[], roams: boolean): Setup {
+		const outside = roams && stager.suits('floor', sight);
+		const view = viewOf(sight, [...wanted, 'table', 'floor', 'under'], outside);
 		return view === 'solo'
 			? stager.hero(sight, key)
 			: { ...stager.life(sight, view, key, { outside }), essential: true };
 	}
 
-	function stage(passage: Passage, sight: Sight, key: Key): Setup {
+	function stage(passage: Passage, sight: Sight, key: Key, before?: Passage): Setup {
 		const { moment, beat, sensation } = passage;
 		switch (moment) {
 			case 'hook':
-				return emblem(sight, key, [opening, ...flatLay, 'afloat'], treatment.roams && opening === 'floor');
+				return emblem(sight, key, [opening, 'afloat'], treatment.roams && opening === 'floor');
 			case 'loop':
 				return itemAt(setups, 0);
 			case 'life': {
+				if (before?.moment === 'hero' && before.text === passage.text) {
+					// The rest of a trigger's line may still be about the product.
+					return emblem(
+						sight,
+						key,
+						treatment.views.filter(view => view !== 'solo'),
+						false,
+					);
+				}
 				// The colour comes with the product, unless that would seem to be its effect on the body.
 				const waits = beat === 'Open-Loop' && !direction.isBodily && setups.every(({ product }) => product !== 'hero');
 				return describeAction(sight.action).today || waits ? today(sight, key) : life(sight, key, passage);
@@ -107,7 +113,7 @@ export function setupsOf(passages: Passage[], direction: Direction, subject: Sub
 		const usual = KEYS[passage.beat];
 		const isWorn = position > 2 && keys.slice(-LONGEST_RUN).every(key => key === usual);
 		keys.push(isWorn ? opposite(usual) : usual);
-		setups.push(stage(passage, itemAt(sights, position), itemAt(keys, position)));
+		setups.push(stage(passage, itemAt(sights, position), itemAt(keys, position), passages[position - 1]));
 	});
 	return setups;
 }

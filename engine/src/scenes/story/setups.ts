@@ -27,5 +27,5 @@ export interface Setup {
 
 /** There is a floor or a table in the picture. */
 export function isGrounded({ view, person }: Pick<Setup, 'view' | 'person'>): boolean {
-	return view === 'solo' ? person?.framing === 'whole' : view !== 'afloat' && view !== 'overhead';
+	return view === 'solo' ? person?.framing === 'whole' : view !== 'afloat';
 }

@@ -35,25 +35,24 @@ export class Stager {
 	}
 
 	/** Whether an action can be seen that way. */
-	suits(view: View, sight: Sight): boolean {
-		const { action } = sight;
+	suits(view: View, { action }: Sight): boolean {
 		const { direction, subject } = this;
 		const isSlim = isNarrow(direction, action) && !isSeated(direction, action);
-		// A print would hide the scene, so it is only ever in the air. A wide photo has room for the buyer under it.
 		const isPrint = Boolean(subject?.border);
-		const isOver = subject !== null && isPrint && isWide(subject);
+		// A nozzle beside the buyer might point at them, and a wide photo would hide them.
+		const keepsAbove = direction.isGroomer || (subject !== null && isPrint && isWide(subject));
+		const mayRest = !keepsAbove && !isPrint;
 		switch (view) {
 			case 'table':
-				return suitsCloseShot(direction, action) && !describeAction(action).travels && !isPrint && !direction.isGroomer;
+				return mayRest && suitsCloseShot(direction, action) && !describeAction(action).travels;
 			case 'floor':
-				return !isPrint || isOver;
+				return mayRest;
 			case 'aside':
-				return isSlim && isUpright(direction, action) && !isPrint;
+				return mayRest && isSlim && isUpright(direction, action);
 			case 'afloat':
-				return isSlim && !direction.isGroomer && !isOver;
-			case 'overhead':
-				// A slanted shadow that stood still would seem to topple.
-				return describeAction(action).travels && this.suits('afloat', sight);
+				return isSlim && !keepsAbove;
+			case 'under':
+				return keepsAbove;
 			default:
 				return true;
 		}
@@ -97,24 +96,23 @@ export class Stager {
 	}
 
 	private backdropFor(view: View, cold: boolean): BackdropName {
-		if (view === 'aside' || view === 'overhead') {
-			return view === 'aside' ? (this.direction.treatment.aside ?? nth(ASIDES, this.next('aside'))) : 'shaft';
+		if (view === 'aside') {
+			return this.direction.treatment.aside ?? nth(ASIDES, this.next('aside'));
 		}
 		return this.nextOf(cold ? 'today' : view === 'afloat' ? 'flats' : 'backdrops');
 	}
 
 	/** With no `key`, it is drab. */
 	private backdrop(name: BackdropName, key: Key | null, sight?: Sight): SetDesign {
-		const { colours, drab, bright } = this.direction;
+		const { colours, drab } = this.direction;
 		const [own, partner] = key ? [colours[key], colours[opposite(key)]] : [drab, drab];
-		const isBright = key !== null && (bright[key] || Boolean(own.paleOnly));
-		return { kind: 'backdrop', name, place: sight?.place, own, partner, bright: isBright, drab: key === null };
+		return { kind: 'backdrop', name, place: sight?.place, own, partner, drab: key === null };
 	}
 
 	private landscape(name: LandscapeName, hour: Hour, key: Key): SetDesign {
 		const { colours, skies, treatment } = this.direction;
 		// A yellow's dark tones are brown.
-		const ink = colours[key].paleOnly ? colours[opposite(key)] : colours[key];
+		const ink = colours[key].bright ? colours[opposite(key)] : colours[key];
 		return { kind: 'landscape', name, sky: skies[hour], duotone: treatment.duotone ? ink : null };
 	}
 }

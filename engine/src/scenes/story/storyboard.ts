@@ -14,6 +14,8 @@ import { type Subject, subjectOf } from './subject';
 export interface Shot extends Span, Setup {
 	moment: Moment;
 	direction: Direction;
+	/** What stands for the product, if there is a photo. */
+	subject: Subject | null;
 }
 
 /** A shot that shows for less than this in a regenerated scene just runs on from its neighbour. */
@@ -55,10 +57,10 @@ export function sceneShots(input: SceneInput): Shot[] {
 	const moments = momentsOf(spans, input.script);
 	const passages = spans.map((span, position) => passageOf(span, itemAt(moments, position), input.script));
 	const { photo } = input.product;
-	const subject = photo && subjectOf(photo);
 	function stage(take: number) {
 		const direction = directAd(input, take);
-		return { direction, setups: setupsOf(passages, direction, subject) };
+		const subject = photo && subjectOf(photo, direction.person.pack?.grip === 'hanger');
+		return { direction, subject, setups: setupsOf(passages, direction, subject) };
 	}
 	const thisTake = stage(input.take);
 	const firstTake = input.take === 0 ? thisTake : stage(0);
@@ -68,8 +70,8 @@ export function sceneShots(input: SceneInput): Shot[] {
 			return [];
 		}
 		const runsOn = shown < RETAKE_SECONDS && (span.startSec < from || span.endSec > to);
-		const { direction, setups } = runsOn ? firstTake : thisTake;
+		const { direction, subject, setups } = runsOn ? firstTake : thisTake;
 		const setup = itemAt(setups, position);
-		return { ...span, ...adapted(setup, subject), moment: itemAt(moments, position), direction };
+		return { ...span, ...adapted(setup, subject), moment: itemAt(moments, position), direction, subject };
 	});
 }

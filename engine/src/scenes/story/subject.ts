@@ -20,8 +20,8 @@ export interface Subject extends Size {
 	/** The part of the asset that shows. The subject's size is this and its border. */
 	crop: Box;
 	border: number;
-	/** One that `lies` was shot from above, and is low enough to rest on a table. */
-	posture: 'stands' | 'lies' | 'floats';
+	/** One that `lies` was shot from above, and is low enough to rest on a table. A garment `hangs` on a rail. */
+	posture: 'stands' | 'lies' | 'floats' | 'hangs';
 	/** What must be readable, from the subject's corner: the main label, or the middle of a product that has none. */
 	label: Box;
 	/** The label's most prominent line. */
@@ -68,6 +68,15 @@ function labelIn(
 	};
 }
 
+function postureOf(cutout: Size & { standsUpright: boolean }, isGarment: boolean): Subject['posture'] {
+	const isLow = cutout.width > cutout.height * 1.2;
+	// A garment that is wider than that has been folded.
+	if (isGarment && !isLow) {
+		return 'hangs';
+	}
+	return cutout.standsUpright ? 'stands' : isLow ? 'lies' : 'floats';
+}
+
 /** The product where it is in its photo, for a shot that the photo fills. */
 export function subjectInPlace(photo: ProductPhoto): Subject {
 	const { subject } = photo;
@@ -88,7 +97,7 @@ function photoPart(photo: ProductPhoto, crop: Box, border: number): Subject {
 	};
 }
 
-export function subjectOf(photo: ProductPhoto): Subject {
+export function subjectOf(photo: ProductPhoto, isGarment = false): Subject {
 	const { cutout } = photo;
 	if (cutout) {
 		const scale = cutout.width / cutout.box.width;
@@ -99,7 +108,7 @@ export function subjectOf(photo: ProductPhoto): Subject {
 			height: cutout.height,
 			crop: { x: 0, y: 0, width: cutout.width, height: cutout.height },
 			border: 0,
-			posture: cutout.standsUpright ? 'stands' : cutout.width > cutout.height * 1.2 ? 'lies' : 'floats',
+			posture: postureOf(cutout, isGarment),
 			...labelIn(photo, cutout.box, ({ x, y, width, height }) => ({
 				x: (x - cutout.box.x) * scale,
 				y: (y - cutout.box.y) * scale,

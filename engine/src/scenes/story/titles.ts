@@ -69,8 +69,8 @@ function titlesOf(line: TimedLine, shot: Shot): Title[] {
 export function letteringOf(shot: Shot, { lines, script }: SceneInput): Lettering {
 	const heard = shot.lines.map(position => itemAt(lines, position));
 	const triggers = lines.filter(line => line.roles.includes('trigger'));
-	const trigger = shot.half === 'second' ? undefined : heard.find(line => triggers.includes(line));
-	if (shot.moment === 'offer' && trigger && heard.length === 1 && trigger.text.length <= LONGEST_CUE) {
+	const trigger = heard.find(line => triggers.includes(line));
+	if (shot.moment === 'offer' && trigger && !shot.half && heard.length === 1 && trigger.text.length <= LONGEST_CUE) {
 		// The call itself is the cue, under who the buyer becomes.
 		const times = { startSec: shot.startSec, hitSec: shot.startSec };
 		const title = { ...identityHeadline(script.buyer), ...times, marked: true, whole: true };
@@ -81,11 +81,11 @@ export function letteringOf(shot: Shot, { lines, script }: SceneInput): Letterin
 	const titles = heard
 		.flatMap(line => titlesOf(line, shot))
 		.map((title, order) => (order === 0 ? { ...title, startSec: Math.min(title.startSec, opens) } : title));
-	if (!trigger) {
+	// Words that only say where the product is go by the arrow, which leaves once the line has moved on from it.
+	const pointing = titles.find(({ tail }) => AFTERTHOUGHT.test(`, ${tail}`) && tail.length <= LONGEST_CUE);
+	if (!trigger || (shot.half === 'second' && !pointing)) {
 		return { titles, cue: null };
 	}
-	// Words that only say where the product is go by the arrow.
-	const pointing = titles.find(({ tail }) => AFTERTHOUGHT.test(`, ${tail}`) && tail.length <= LONGEST_CUE);
 	return {
 		titles: titles.map(title => (title === pointing ? { ...title, tail: '' } : title)),
 		cue: pointing?.tail.replace(/\.$/, '') ?? nth(CUES, triggers.indexOf(trigger)),

@@ -1,11 +1,10 @@
 import type { ProductKind } from '../../script/types';
 import type { BackdropName } from '../sets';
-import type { ColourwayName } from '../sets/palettes';
 import type { Face } from '../type';
 
 export interface Typography {
-	/** The quiet words: in an italic, by hand, in a plain face, in small spaced capitals, or as loud as the punch and stacked on it. */
-	lead: 'italic' | 'hand' | 'plain' | 'spaced' | 'stacked';
+	/** The quiet words: in an italic, by hand, in small spaced capitals, or as loud as the punch and stacked on it. */
+	lead: 'italic' | 'hand' | 'spaced' | 'stacked';
 	punch: Face;
 	capitals: boolean;
 	tracking: number;
@@ -17,10 +16,10 @@ export interface Typography {
 
 /**
  * How the buyer is seen. With the product in front: from the waist up behind a `table`, whole on a `floor`, or full
- * height with the type `aside`. With it in the air: large and `afloat`, or as a long shadow from `overhead`. Without
- * it: `solo`, or small under a `card` of giant type.
+ * height with the type `aside`. With it in the air: large and `afloat` beside it, or small and `under` it.
+ * Without it: `solo`, or small under a `card` of giant type.
  */
-export type View = 'table' | 'floor' | 'aside' | 'afloat' | 'overhead' | 'solo' | 'card';
+export type View = 'table' | 'floor' | 'aside' | 'afloat' | 'under' | 'solo' | 'card';
 
 /** The visual language of one ad. Two ads in different treatments share only the story's shape. */
 export interface Treatment {
@@ -31,10 +30,6 @@ export interface Treatment {
 	lists: Record<'backdrops' | 'flats' | 'today' | 'closeUps', BackdropName[]>;
 	/** Behind a buyer who has the type beside them, if not a sunlit doorway. */
 	aside?: BackdropName;
-	/** The colours that it favours, if not those of the buyer's world. */
-	colours?: ColourwayName[];
-	/** Its backdrops can be light, which a yellow must be. */
-	brightens: boolean;
 	/** Its landscapes are printed in one of the ad's colours. */
 	duotone: boolean;
 	/** It goes outside wherever the story does. Others do so only for who the buyer becomes. */
@@ -54,11 +49,10 @@ export const TREATMENTS = {
 		cuts: ['flare', 'punch'],
 		lists: {
 			backdrops: ['arch', 'window', 'doorway', 'disc', 'panes', 'arcade'],
-			flats: ['glow', 'shaft'],
+			flats: ['glow', 'shaft', 'disc'],
 			today: ['blinds', 'panes'],
 			closeUps: ['glow'],
 		},
-		brightens: true,
 		duotone: false,
 		roams: false,
 		openings: ['afloat', 'aside', 'table'],
@@ -77,8 +71,6 @@ export const TREATMENTS = {
 			today: ['slats', 'daybreak'],
 			closeUps: ['woods', 'lights'],
 		},
-		colours: ['wine', 'teal', 'navy', 'terracotta'],
-		brightens: false,
 		duotone: false,
 		roams: true,
 		openings: ['floor', 'table'],
@@ -97,8 +89,6 @@ export const TREATMENTS = {
 			today: ['salon', 'curtain'],
 			closeUps: ['glow'],
 		},
-		colours: ['wine', 'emerald', 'crimson', 'cobalt'],
-		brightens: false,
 		duotone: true,
 		roams: false,
 		openings: ['afloat', 'table'],
@@ -106,8 +96,8 @@ export const TREATMENTS = {
 	},
 	pop: {
 		pairings: [
-			{ lead: 'stacked', punch: 'condensed', capitals: true, tracking: -0.01 },
-			{ lead: 'stacked', punch: 'poster', capitals: true, tracking: -0.01 },
+			{ lead: 'hand', punch: 'condensed', capitals: true, tracking: -0.01 },
+			{ lead: 'italic', punch: 'poster', capitals: true, tracking: -0.01 },
 		],
 		type: { align: 'left', entrance: 'pop', dress: 'plain' },
 		cuts: ['punch'],
@@ -118,8 +108,6 @@ export const TREATMENTS = {
 			closeUps: ['rays', 'rainbow'],
 		},
 		aside: 'rainbow',
-		colours: ['cobalt', 'tangerine', 'rose', 'marigold'],
-		brightens: true,
 		duotone: true,
 		roams: false,
 		openings: ['afloat', 'aside'],
@@ -135,11 +123,10 @@ export const TREATMENTS = {
 			today: ['blinds', 'panes'],
 			closeUps: ['floodlights'],
 		},
-		brightens: false,
 		duotone: true,
 		roams: false,
 		openings: ['afloat'],
-		views: ['afloat', 'floor', 'solo', 'overhead', 'table'],
+		views: ['afloat', 'floor', 'solo', 'table'],
 	},
 	neon: {
 		pairings: [
@@ -154,25 +141,21 @@ export const TREATMENTS = {
 			today: ['blinds', 'daybreak'],
 			closeUps: ['halo'],
 		},
-		colours: ['plum', 'cobalt', 'violet', 'rose'],
-		brightens: false,
 		duotone: true,
 		roams: true,
 		openings: ['afloat', 'floor'],
 		views: ['floor', 'table', 'solo', 'afloat'],
 	},
-	gels: {
-		pairings: [{ lead: 'plain', punch: 'caption', capitals: false, tracking: -0.055 }],
-		type: { align: 'left', entrance: 'stretch', dress: 'plain' },
+	lamp: {
+		pairings: [{ lead: 'spaced', punch: 'fashion', capitals: false, tracking: -0.025 }],
+		type: { align: 'center', entrance: 'drop', dress: 'plain' },
 		cuts: ['flare', 'punch'],
 		lists: {
-			backdrops: ['slabs', 'spots', 'domes'],
-			flats: ['spots', 'slabs'],
+			backdrops: ['ember', 'afterglow', 'dome'],
+			flats: ['afterglow', 'dome'],
 			today: ['panes', 'blinds'],
-			closeUps: ['spots'],
+			closeUps: ['afterglow'],
 		},
-		colours: ['cobalt', 'violet', 'rose', 'crimson'],
-		brightens: false,
 		duotone: true,
 		roams: false,
 		openings: ['afloat', 'table'],
@@ -191,8 +174,6 @@ export const TREATMENTS = {
 			today: ['kraft', 'linen'],
 			closeUps: ['wash'],
 		},
-		colours: ['emerald', 'azure', 'crimson', 'marigold'],
-		brightens: true,
 		duotone: false,
 		roams: false,
 		openings: ['afloat', 'table'],
@@ -211,9 +192,7 @@ export const TREATMENTS = {
 			today: ['blinds', 'panes'],
 			closeUps: ['caustics'],
 		},
-		colours: ['teal', 'azure', 'rose', 'terracotta'],
-		brightens: true,
-		duotone: false,
+		duotone: true,
 		roams: false,
 		openings: ['table', 'afloat'],
 		views: ['floor', 'table', 'afloat', 'solo'],
@@ -225,11 +204,11 @@ export type TreatmentName = keyof typeof TREATMENTS;
 // prettier-ignore
 export const SUITED: Record<ProductKind, TreatmentName[]> = {
 	skincare:    ['water', 'sunlit', 'pop', 'magazine'],
-	makeup:      ['magazine', 'gels', 'sunlit', 'pop'],
-	hair:        ['water', 'sunlit', 'gels', 'magazine'],
-	fragrance:   ['cinema', 'magazine', 'water', 'gels'],
-	clothes:     ['pop', 'gels', 'sunlit', 'magazine'],
-	shoes:       ['sunlit', 'gels', 'magazine', 'cinema'],
+	makeup:      ['magazine', 'lamp', 'sunlit', 'pop'],
+	hair:        ['water', 'sunlit', 'lamp', 'magazine'],
+	fragrance:   ['cinema', 'magazine', 'water', 'lamp'],
+	clothes:     ['pop', 'lamp', 'sunlit', 'magazine'],
+	shoes:       ['sunlit', 'lamp', 'magazine', 'cinema'],
 	bags:        ['pop', 'cinema', 'magazine', 'sunlit'],
 	jewellery:   ['magazine', 'sunlit', 'cinema', 'water'],
 	food:        ['pop', 'cinema', 'scrapbook', 'sunlit'],
@@ -240,8 +219,8 @@ export const SUITED: Record<ProductKind, TreatmentName[]> = {
 	kitchen:     ['scrapbook', 'sunlit', 'pop', 'cinema'],
 	home:        ['sunlit', 'magazine', 'cinema', 'scrapbook'],
 	cleaning:    ['pop', 'water', 'sunlit', 'magazine'],
-	electronics: ['neon', 'gels', 'magazine', 'cinema'],
-	fitness:     ['neon', 'cinema', 'sport', 'gels'],
+	electronics: ['neon', 'lamp', 'magazine', 'cinema'],
+	fitness:     ['neon', 'cinema', 'sport', 'lamp'],
 	outdoors:    ['cinema', 'magazine', 'scrapbook', 'sunlit'],
 	pets:        ['scrapbook', 'pop', 'sunlit', 'cinema'],
 	baby:        ['sunlit', 'scrapbook', 'water', 'magazine'],

@@ -1,15 +1,12 @@
 import type { Hour } from '../../script/depiction';
 import type { Ritual } from '../../script/rituals';
 import type { PlaceName } from '../sets';
-import type { ColourwayName } from '../sets/palettes';
 
-/** The colours of a ritual, and where and when it is lived if the script has no shot list. */
+/** Where and when a ritual is lived if the script has no shot list. */
 export interface World {
 	/** The first is where the ritual's own action takes place. */
 	places: readonly PlaceName[];
 	hours: readonly Hour[];
-	/** For a product that has no strong colour of its own. */
-	colours: readonly ColourwayName[];
 }
 
 const MORNING = ['dawn', 'morning'] as const;
@@ -17,40 +14,30 @@ const DAY = ['morning', 'day'] as const;
 const EVENING = ['sunset', 'dusk'] as const;
 const NIGHT = ['dusk', 'night'] as const;
 
-const FIERY = ['crimson', 'cobalt', 'tangerine', 'teal'] as const;
-const FRESH = ['azure', 'emerald', 'marigold', 'tangerine'] as const;
-const SOFT = ['rose', 'terracotta', 'azure', 'teal'] as const;
-const RICH = ['plum', 'emerald', 'crimson', 'violet', 'cobalt'] as const;
-const HOMELY = ['terracotta', 'marigold', 'cobalt', 'teal'] as const;
-
-function world(places: PlaceName[], hours: World['hours'], colours: World['colours']): World {
-	return { places, hours, colours };
-}
-
 export const WORLDS: Record<Ritual, World> = {
-	earlyRiser: world(['meadow', 'coast', 'waterfront'], MORNING, FRESH),
-	runner: world(['road', 'waterfront', 'mountains'], MORNING, FIERY),
-	lifter: world(['gym', 'downtown'], MORNING, FIERY),
-	boxer: world(['ring', 'waterfront', 'gym', 'downtown'], EVENING, FIERY),
-	yoga: world(['loft', 'coast', 'mountains'], MORNING, SOFT),
-	hiker: world(['mountains', 'forest'], MORNING, HOMELY),
-	cityWalker: world(['street', 'downtown', 'waterfront'], EVENING, RICH),
-	eveningOut: world(['street', 'terrace', 'waterfront'], NIGHT, RICH),
-	slowMorning: world(['bedroom', 'loft', 'park', 'street', 'coast'], MORNING, SOFT),
-	windDown: world(['lounge', 'loft', 'bedroom'], NIGHT, SOFT),
-	host: world(['terrace', 'lounge'], EVENING, RICH),
-	cook: world(['kitchen', 'terrace'], EVENING, HOMELY),
-	breakTaker: world(['park', 'waterfront', 'meadow'], DAY, FRESH),
-	deskFocus: world(['study', 'downtown'], MORNING, FRESH),
-	maker: world(['study', 'loft', 'meadow'], DAY, HOMELY),
-	dogWalker: world(['park', 'coast', 'meadow'], EVENING, FRESH),
-	petCompanion: world(['lounge', 'garden', 'loft'], DAY, HOMELY),
-	parent: world(['meadow', 'park', 'loft'], DAY, FRESH),
-	homeKeeper: world(['loft', 'kitchen', 'garden'], DAY, FRESH),
-	gardener: world(['garden', 'loft'], DAY, HOMELY),
-	driver: world(['road', 'coast', 'mountains'], EVENING, FIERY),
-	traveller: world(['terminal', 'coast', 'street'], MORNING, FRESH),
-	musicLover: world(['terrace', 'downtown', 'den'], NIGHT, RICH),
-	gamer: world(['den', 'lounge', 'downtown'], NIGHT, RICH),
-	selfAssured: world(['downtown', 'coast', 'waterfront'], MORNING, RICH),
+	earlyRiser: { places: ['meadow', 'coast', 'waterfront'], hours: MORNING },
+	runner: { places: ['road', 'waterfront', 'mountains'], hours: MORNING },
+	lifter: { places: ['gym', 'downtown'], hours: MORNING },
+	boxer: { places: ['ring', 'waterfront', 'gym', 'downtown'], hours: EVENING },
+	yoga: { places: ['loft', 'coast', 'mountains'], hours: MORNING },
+	hiker: { places: ['mountains', 'forest'], hours: MORNING },
+	cityWalker: { places: ['street', 'downtown', 'waterfront'], hours: EVENING },
+	eveningOut: { places: ['street', 'terrace', 'waterfront'], hours: NIGHT },
+	slowMorning: { places: ['bedroom', 'loft', 'park', 'street', 'coast'], hours: MORNING },
+	windDown: { places: ['lounge', 'loft', 'bedroom'], hours: NIGHT },
+	host: { places: ['terrace', 'lounge'], hours: EVENING },
+	cook: { places: ['kitchen', 'terrace'], hours: EVENING },
+	breakTaker: { places: ['park', 'waterfront', 'meadow'], hours: DAY },
+	deskFocus: { places: ['study', 'downtown'], hours: MORNING },
+	maker: { places: ['study', 'loft', 'meadow'], hours: DAY },
+	dogWalker: { places: ['park', 'coast', 'meadow'], hours: EVENING },
+	petCompanion: { places: ['lounge', 'garden', 'loft'], hours: DAY },
+	parent: { places: ['meadow', 'park', 'loft'], hours: DAY },
+	homeKeeper: { places: ['loft', 'kitchen', 'garden'], hours: DAY },
+	gardener: { places: ['garden', 'loft'], hours: DAY },
+	driver: { places: ['road', 'coast', 'mountains'], hours: EVENING },
+	traveller: { places: ['terminal', 'coast', 'street'], hours: MORNING },
+	musicLover: { places: ['terrace', 'downtown', 'den'], hours: NIGHT },
+	gamer: { places: ['den', 'lounge', 'downtown'], hours: NIGHT },
+	selfAssured: { places: ['downtown', 'coast', 'waterfront'], hours: MORNING },
 };

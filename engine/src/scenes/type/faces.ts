@@ -5,6 +5,7 @@ export const FACE_SOURCES = {
 	poster: '@expo-google-fonts/sofia-sans-extra-condensed/900Black/SofiaSansExtraCondensed_900Black.ttf',
 	serif: '@expo-google-fonts/instrument-serif/400Regular/InstrumentSerif_400Regular.ttf',
 	editorial: '@expo-google-fonts/dm-serif-display/400Regular/DMSerifDisplay_400Regular.ttf',
+	fashion: '@expo-google-fonts/dm-serif-display/400Regular_Italic/DMSerifDisplay_400Regular_Italic.ttf',
 	slanted: '@expo-google-fonts/barlow-condensed/800ExtraBold_Italic/BarlowCondensed_800ExtraBold_Italic.ttf',
 	italic: '@expo-google-fonts/instrument-serif/400Regular_Italic/InstrumentSerif_400Regular_Italic.ttf',
 	hand: '@expo-google-fonts/caveat/700Bold/Caveat_700Bold.ttf',
@@ -22,7 +23,7 @@ export const FACE_SOURCES = {
 export type Face = keyof typeof FACE_SOURCES;
 
 /** Faces that come in one weight, whose hairlines video would lose. Each stroke gains this share of the size. */
-export const THICKENING: Partial<Record<Face, number>> = { serif: 0.02, italic: 0.01 };
+export const THICKENING: Partial<Record<Face, number>> = { serif: 0.016, italic: 0.005 };
 
 /** Tried in this order for a character that the chosen face lacks. */
 export const FALLBACK_FACES: readonly Face[] = [

@@ -16,8 +16,6 @@ export interface Paints {
 	own: Colourway;
 	/** A second colour, far from the first. */
 	partner: Colourway;
-	/** A light ground with dark type, in place of a deep one with light type. */
-	bright: boolean;
 	/** It shows the buyer's life before the product. */
 	drab: boolean;
 }
@@ -52,8 +50,8 @@ export interface Backdrop {
 export const UNGRADED: Finish = { under: null };
 
 /** Cream type on a deep ground, or dark type on a bright one. */
-export function inksOn({ own, bright }: Paints): Inks {
-	return bright
+export function inksOn({ own }: Paints): Inks {
+	return own.bright
 		? { text: own.shade, accent: own.shade, ground: own.pale }
 		: { text: CREAM, accent: CREAM, ground: mix(own.deep, own.shade, 0.3) };
 }

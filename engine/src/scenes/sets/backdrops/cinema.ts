@@ -18,7 +18,7 @@ const STEP = 8;
 /** White, as a low sun makes it. */
 const DAYLIGHT = [280, 240, 190] as const;
 /** How much of the photograph's own colour shows through the grade. */
-const OWN_COLOUR = 0.42;
+const OWN_COLOUR = 0.5;
 const EMBER = '#ff9a3c';
 const WHITE_HOT = '#fff6dc';
 /** A real place is graded as by a low sun, whatever colour lies over it. */
@@ -35,7 +35,7 @@ function lightingOf({ shade, deep }: Colourway, light: string) {
 }
 
 const stock: Backdrop['stock'] = paints => ({
-	inks: inksOn({ ...paints, bright: false }),
+	inks: inksOn(paints),
 	lighting: lightingOf(paints.own, paints.drab ? paints.own.lit : '#ffb860'),
 	person: { as: 'silhouette', colour: mix(paints.own.shade, '#000000', 0.2) },
 	floor: 'matte',
@@ -47,7 +47,7 @@ async function paintView(pen: Pen, sheet: Sheet, random: Random, name: PanoramaN
 	const [width, height] = [Math.ceil(STAGE.width / STEP), Math.ceil(STAGE.height / STEP)];
 	const heading = random.pick(PANORAMAS[name].headings) + random.between(-0.015, 0.015);
 	const horizon = Math.min(floorY - 60, 1380) / STEP;
-	const planes = await defocusedView(name, { width, height, heading, horizon, focalLength: 110, blur: 4 });
+	const planes = await defocusedView(name, { width, height, heading, horizon, focalLength: 110, blur: 5 });
 	const [reds, greens, blues] = [itemAt(planes, 0), itemAt(planes, 1), itemAt(planes, 2)];
 	const exposure = 1 / Math.exp(greens.reduce((sum, value) => sum + Math.log(value + 0.01), 0) / greens.length);
 	const toneAt = ramp(AMBER);
@@ -55,7 +55,7 @@ async function paintView(pen: Pen, sheet: Sheet, random: Random, name: PanoramaN
 		const pixel = Math.round((y - STAGE.y) / STEP) * width + Math.round((x - STAGE.x) / STEP);
 		const pool = Math.exp(-(((x - focus.x) / 640) ** 2) - ((y - focus.y - 60) / 560) ** 2);
 		const exposed = (plane: Float32Array) => {
-			const light = (plane[pixel] ?? 0) * exposure * (0.2 + pool * 1.7) + pool * pool * 1.3;
+			const light = (plane[pixel] ?? 0) * exposure * (0.07 + pool * 1.3) + pool * pool * 0.5;
 			return (light / (1 + light)) ** 0.8;
 		};
 		const [red, green, blue] = [exposed(reds), exposed(greens), exposed(blues)];

@@ -6,7 +6,7 @@ import { tileDetail, tileNoise } from '../../paint/noise';
 import { DISCLOSURE_BOX, STAGE } from '../../zones';
 import { frond, stem } from '../flora';
 import { band, STAGE_BOTTOM } from '../layers';
-import type { Colourway } from '../palettes';
+import { type Colourway, SUNLIGHT } from '../palettes';
 import { type Backdrop, falloff, ground, relief, type Sheet, softly, UNGRADED, within } from './backdrop';
 import { fillOpening, fillSpill, type Opening } from './openings';
 
@@ -19,14 +19,14 @@ function paperOf({ pale }: Colourway): string {
 const stock: Backdrop['stock'] = ({ own }) => ({
 	inks: { text: PRINTERS_INK, accent: mix(own.deep, own.shade, 0.12), ground: paperOf(own) },
 	lighting: { dark: own.shade, mid: own.deep, light: own.lit },
-	person: { as: 'shadow', colour: mix(own.deep, own.shade, 0.8) },
+	person: { as: 'shadow', colour: mix(own.deep, own.shade, 0.55) },
 	floor: 'matte',
 });
 
 /** A deep ground, and a follow-spot on it and on the floor. */
 function paintSpotlit(pen: Pen, sheet: Sheet, opening: Opening, surface: () => void): void {
-	const { own, focus, floorY } = sheet;
-	const lamp = mix(own.lit, own.vivid, 0.22);
+	const { own, focus, floorY, drab } = sheet;
+	const lamp = drab ? own.lit : mix(mix(own.lit, SUNLIGHT, 0.55), own.vivid, 0.1);
 	fillBox(pen, STAGE, mix(own.deep, own.vivid, 0.15));
 	falloff(pen, focus, own.shade, 0.8);
 	glow(pen, focus.x, focus.y, 900, own.vivid, 0.6);

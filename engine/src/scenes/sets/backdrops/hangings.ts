@@ -1,9 +1,10 @@
-// One thing that hangs into the light and tells what kind of room it is.
+// What else throws a shadow into the light: one hanging thing that tells the kind of room, and whatever is walked past.
 import type { Random } from '../../../random';
 import type { PlaceName } from '../../../script/depiction';
-import { across, at, fillBox, line, oval, type Pen, strokeAsFill, TURN } from '../../paint/brush';
+import { across, at, fillBox, glow, line, oval, type Pen, strokeAsFill, TURN } from '../../paint/brush';
 import { fade } from '../../paint/colour';
 import { frond, stem, twig } from '../flora';
+import { band, PERIOD } from '../layers';
 import type { Layer } from '../types';
 import { layer, type Sheet } from './backdrop';
 import { spanOf } from './openings';
@@ -79,4 +80,15 @@ export function hangingShadow(sheet: Sheet, colour: string): Layer[] {
 		at(pen, Math.max(left, 40), top, () => HANGINGS[name ?? 'leaves'](pen, random, colour));
 	});
 	return [{ ...shadow, sway: 12, opacity: 0.5 }];
+}
+
+/** Soft patches of shade that slide by as the camera keeps pace with the person, who would otherwise walk on the spot. */
+export function passingShade({ make, top }: Sheet, colour: string): Layer {
+	const from = Math.max(top, 700);
+	return make.strip('passing', 1, band(from), { resolution: 0.1 }, (pen, random) => {
+		for (let patch = 0; patch < 6; patch++) {
+			const [x, y] = [((patch + random.next()) / 6) * PERIOD, random.between(from + 520, 1700)];
+			glow(pen, x, y, random.between(90, 130), colour, 0.2, 4);
+		}
+	});
 }

@@ -6,7 +6,8 @@ import type { SetOptions, StageSet } from '../types';
 import type { Backdrop, Paints } from './backdrop';
 import { CINEMA } from './cinema';
 import { EDITORIAL } from './editorial';
-import { GELS } from './gels';
+import { passingShade } from './hangings';
+import { LAMP } from './lamp';
 import { NEON } from './neon';
 import { POP } from './pop';
 import { SCRAPBOOK } from './scrapbook';
@@ -14,7 +15,7 @@ import { SPORT } from './sport';
 import { SUNLIT } from './sunlit';
 import { WATER } from './water';
 
-const ALL = { ...SUNLIT, ...CINEMA, ...POP, ...GELS, ...SPORT, ...EDITORIAL, ...NEON, ...SCRAPBOOK, ...WATER };
+const ALL = { ...SUNLIT, ...CINEMA, ...POP, ...LAMP, ...SPORT, ...EDITORIAL, ...NEON, ...SCRAPBOOK, ...WATER };
 export type BackdropName = keyof typeof ALL;
 export const BACKDROPS: Record<BackdropName, Backdrop> = ALL;
 
@@ -38,7 +39,7 @@ export function backdropSet(design: BackdropDesign, options: SetOptions): StageS
 	const mirrored = side < 0;
 	const { x, y, width, height } = options.subject;
 	const subject = { x: mirrored ? FRAME.width - x - width : x, y, width, height };
-	const behind = backdrop.layers({
+	const sheet = {
 		...design,
 		make: layerMaker([design, options], inks),
 		subject,
@@ -47,6 +48,7 @@ export function backdropSet(design: BackdropDesign, options: SetOptions): StageS
 		leftmost: options.aside ? ASIDE_LEFT : -Infinity,
 		floorY: horizon ?? NO_FLOOR_Y,
 		mirrored,
-	});
+	};
+	const behind = [...backdrop.layers(sheet), ...(options.travels ? [passingShade(sheet, stock.lighting.mid)] : [])];
 	return { ...stock, inks, description: backdrop.description, behind, before: [] };
 }

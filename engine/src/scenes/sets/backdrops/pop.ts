@@ -4,23 +4,26 @@ import { fade, mix } from '../../paint/colour';
 import { tileDetail } from '../../paint/noise';
 import { STAGE } from '../../zones';
 import { band, GRAIN } from '../layers';
-import { CREAM } from '../palettes';
+import { CREAM, SUNLIGHT } from '../palettes';
 import { type Backdrop, falloff, ground, type Paints, relief, type Sheet, softly, UNGRADED } from './backdrop';
 import { fillOpening, fillSpill, type Opening, spanOf } from './openings';
 
 /** Both tones of the wall hold the type, so their pattern can fill the frame. */
-function papersOf({ own, partner, bright }: Paints) {
+function papersOf({ own, partner }: Paints) {
+	const { bright } = own;
 	const [wall, stripe] = bright
 		? [mix(own.vivid, own.pale, 0.32), mix(own.vivid, own.pale, 0.48)]
-		: [own.deep, mix(own.deep, own.shade, 0.16)];
-	const spot = bright ? mix(own.lit, '#ffffff', 0.3) : mix(partner.lit, partner.vivid, 0.25);
-	return { wall, stripe, spot, floor: mix(partner.deep, partner.vivid, partner.paleOnly ? 0.8 : 0.45) };
+		: [own.deep, mix(own.deep, own.shade, 0.12)];
+	const isWarm = own.hue < 120;
+	const spot = bright ? mix(own.lit, '#ffffff', 0.3) : mix(SUNLIGHT, isWarm ? own.vivid : partner.vivid, 0.16);
+	return { wall, stripe, spot, floor: mix(partner.deep, partner.vivid, partner.bright ? 0.8 : 0.45) };
 }
 
 const stock: Backdrop['stock'] = paints => {
-	const { own, partner, bright } = paints;
+	const { own, partner } = paints;
+	const { bright } = own;
 	const { wall, spot, floor } = papersOf(paints);
-	const type = bright ? { text: own.shade, accent: own.shade } : { text: CREAM, accent: own.accent };
+	const type = bright ? { text: own.shade, accent: own.shade } : { text: CREAM, accent: CREAM };
 	return {
 		inks: { ...type, ground: wall },
 		lighting: { dark: mix(partner.deep, partner.shade, 0.6), mid: floor, light: spot },
@@ -35,12 +38,12 @@ function paintFloor(pen: Pen, sheet: Sheet, opening: Opening): void {
 	const paper = downwards(pen, [
 		[floorY, mix(floor, partner.shade, 0.3)],
 		[floorY + 40, floor],
-		[floorY + 700, mix(floor, partner.shade, 0.4)],
+		[floorY + 640, mix(floor, partner.shade, 0.6)],
 	]);
 	fillBox(pen, band(floorY, floorY + 1000), paper);
 	pen.fillStyle = downwards(pen, [
 		[floorY, fade(mix(spot, partner.pale, 0.5), 0.85)],
-		[floorY + 700, fade(partner.vivid, 0.6)],
+		[floorY + 640, fade(partner.vivid, 0.3)],
 	]);
 	softly(pen, 2, () => fillSpill(pen, opening, sheet));
 }
@@ -59,7 +62,7 @@ function poster(description: string, opening: Opening, pattern: (pen: Pen, sheet
 				softly(pen, 2, () => fillOpening(pen, opening, sheet));
 				paintFloor(pen, sheet, opening);
 				// Soft light deepens each paper in its own colour.
-				blended(pen, 'soft-light', () => falloff(pen, { x: 560, y: sheet.bright ? 600 : 1000 }, '#000000', 0.7));
+				blended(pen, 'soft-light', () => falloff(pen, { x: 560, y: sheet.own.bright ? 600 : 1000 }, '#000000', 0.7));
 				relief(pen, 10, (x, y) => tileDetail(x / 1900, y / 1300, 4) * 0.018);
 			}),
 		],

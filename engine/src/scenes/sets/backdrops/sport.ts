@@ -21,11 +21,11 @@ const stock: Backdrop['stock'] = ({ own }) => ({
 	inks: { text: CREAM, accent: mix(own.vivid, own.pale, 0.6), ground: nightOf(own) },
 	lighting: { dark: CHARCOAL, mid: own.deep, light: mix(own.vivid, own.pale, 0.6) },
 	person: {
-		as: 'shadow',
+		as: 'print',
 		colour: nightOf(own),
 		echoes: [
-			{ x: 150, y: 0, opacity: 0.12, lag: 0.2 },
-			{ x: 75, y: 0, opacity: 0.24, lag: 0.1 },
+			{ x: 150, y: 0, opacity: 0.07, lag: 0.2 },
+			{ x: 75, y: 0, opacity: 0.16, lag: 0.1 },
 		],
 	},
 	floor: 'matte',
@@ -36,7 +36,7 @@ function bar(pen: Pen, { own, focus }: Sheet, from: number, to: number, top: num
 	const leaning = (x: number, y: number) => [x + (focus.y - y) * LEAN, y] as const;
 	pen.fillStyle = downwards(pen, [
 		[top, own.vivid],
-		[focus.y + 200, mix(own.vivid, own.pale, 0.55)],
+		[focus.y + 200, mix(own.vivid, own.pale, 0.42)],
 		[STAGE_BOTTOM, own.vivid],
 	]);
 	polygon(pen, [leaning(from, top), leaning(to, top), leaning(to, 2100), leaning(from, 2100)]);

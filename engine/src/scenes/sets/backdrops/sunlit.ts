@@ -4,14 +4,18 @@ import { fade, mix } from '../../paint/colour';
 import { tileDetail } from '../../paint/noise';
 import { STAGE } from '../../zones';
 import { band, GRAIN, STAGE_BOTTOM } from '../layers';
+import { SUNLIGHT } from '../palettes';
 import { type Backdrop, falloff, ground, inksOn, layer, type Paints, relief, type Sheet, UNGRADED } from './backdrop';
 import { hangingShadow } from './hangings';
 import { fillOpening, fillSpill, type Opening } from './openings';
 
-function tonesOf({ own: { shade, deep, vivid, pale, lit }, bright }: Paints) {
-	return bright
-		? { dark: mix(deep, vivid, 0.35), wall: mix(vivid, pale, 0.3), sun: mix(lit, '#ffffff', 0.4), shadow: deep }
-		: { dark: shade, wall: mix(deep, vivid, 0.1), sun: mix(lit, vivid, 0.14), shadow: mix(deep, shade, 0.5) };
+function tonesOf({ own: { shade, deep, vivid, pale, lit, bright }, drab }: Paints) {
+	if (bright) {
+		return { dark: mix(deep, vivid, 0.35), wall: mix(vivid, pale, 0.3), sun: mix(lit, '#ffffff', 0.4), shadow: deep };
+	}
+	// The sun is warm on any wall, and its shadow is only the wall without it.
+	const sun = drab ? lit : mix(mix(lit, SUNLIGHT, 0.75), vivid, 0.08);
+	return { dark: shade, wall: mix(deep, vivid, 0.06), sun, shadow: mix(deep, shade, 0.32) };
 }
 
 const stock: Backdrop['stock'] = paints => {
@@ -25,7 +29,8 @@ const stock: Backdrop['stock'] = paints => {
 };
 
 function paintRoom(pen: Pen, sheet: Sheet, glowing: number): void {
-	const { own, focus, floorY, bright } = sheet;
+	const { own, focus, floorY } = sheet;
+	const { bright } = own;
 	const { dark, wall } = tonesOf(sheet);
 	fillBox(pen, STAGE, wall);
 	falloff(pen, { x: focus.x * 0.5 + 270, y: bright ? 700 : 1000 }, dark, bright ? 0.5 : 0.62);
@@ -33,24 +38,24 @@ function paintRoom(pen: Pen, sheet: Sheet, glowing: number): void {
 	const floor = downwards(pen, [
 		[floorY, mix(wall, dark, 0.4)],
 		[floorY + 30, mix(wall, dark, 0.22)],
-		[floorY + 640, mix(wall, dark, 0.85)],
+		[floorY + 560, mix(wall, dark, 0.92)],
 	]);
 	fillBox(pen, band(floorY, floorY + 1000), floor);
-	relief(pen, 10, (x, y) => tileDetail(x / 1500, y / 1500, 4) * 0.022);
+	relief(pen, 6, (x, y) => tileDetail(x / 900, y / 900, 5) * 0.022);
 }
 
 function paintSun(pen: Pen, sheet: Sheet, opening: Opening): void {
-	const { own, top, floorY, bright } = sheet;
+	const { own, top, floorY } = sheet;
 	const { sun } = tonesOf(sheet);
 	pen.fillStyle = downwards(pen, [
-		[top, mix(sun, own.vivid, bright ? 0 : 0.14)],
+		[top, mix(sun, own.vivid, own.bright ? 0 : 0.08)],
 		[Math.min(floorY, STAGE_BOTTOM), sun],
 	]);
 	fillOpening(pen, opening, sheet);
 	pen.fillStyle = downwards(pen, [
 		[floorY, fade(mix(sun, own.vivid, 0.12), 0.92)],
-		[floorY + 260, fade(mix(sun, own.vivid, 0.3), 0.72)],
-		[floorY + 680, fade(mix(sun, own.vivid, 0.55), 0.3)],
+		[floorY + 260, fade(mix(sun, own.vivid, 0.25), 0.66)],
+		[floorY + 620, fade(mix(sun, own.vivid, 0.5), 0.16)],
 	]);
 	fillSpill(pen, opening, sheet);
 	blended(pen, 'destination-out', () => fillBox(pen, band(floorY - 2, floorY + 3), fade('#000000', 0.55)));
@@ -64,7 +69,7 @@ function lit(description: string, opening: Opening): Backdrop {
 			const finish = { ...UNGRADED, resolution: 0.4, blur: 5.5, grain: GRAIN };
 			const sun = layer(sheet, 'sun', 1, sheet.top - 30, finish, pen => paintSun(pen, sheet, opening));
 			return [
-				ground(sheet, {}, pen => paintRoom(pen, sheet, 0.42)),
+				ground(sheet, {}, pen => paintRoom(pen, sheet, 0.3)),
 				{ ...sun, sway: 14, shimmer: 0.07 },
 				...hangingShadow(sheet, tonesOf(sheet).wall),
 			];
@@ -85,7 +90,7 @@ export const SUNLIT = {
 		bare: true,
 		stock: paints => ({
 			...stock(paints),
-			person: { as: 'shadow', colour: mix(paints.own.deep, paints.own.shade, paints.bright ? 0.2 : 0.8) },
+			person: { as: 'shadow', colour: mix(paints.own.deep, paints.own.shade, paints.own.bright ? 0.2 : 0.8) },
 		}),
 		layers: sheet => [ground(sheet, {}, pen => paintRoom(pen, sheet, 1))],
 	},
@@ -110,7 +115,7 @@ export const SUNLIT = {
 					[560, top + 10],
 				]);
 			});
-			return [ground(sheet, {}, pen => paintRoom(pen, sheet, 0.42)), { ...shaft, sway: 18, shimmer: 0.07 }];
+			return [ground(sheet, {}, pen => paintRoom(pen, sheet, 0.3)), { ...shaft, sway: 18, shimmer: 0.07 }];
 		},
 	},
 } satisfies Record<string, Backdrop>;

@@ -2,6 +2,7 @@ import { type Box, clamp } from '../../../geometry';
 import { itemAt, nth } from '../../../lists';
 import { seededRandom } from '../../../random';
 import type { Hour, LandscapeName } from '../../../script/depiction';
+import { glow } from '../../paint/brush';
 import { channelsOf, colourOf, mix } from '../../paint/colour';
 import { type Inks, reaching } from '../../paint/finish';
 import { painted } from '../../paint/picture';
@@ -40,6 +41,8 @@ const SUN_HEIGHTS: Record<Hour, number> = {
 /** Between these, the sky still spans the stage. */
 const SUN_RANGE = [330, 750] as const;
 
+const WARM_EARTH = '#240c04';
+
 /** The tops of planes are rounded to this, so that shots share their pictures. */
 const TOP_STEP = 120;
 /** Overhead, and at the horizon. */
@@ -66,7 +69,7 @@ function siteOf(name: LandscapeName, sky: Sky, seed: string, inks: Inks, defocus
 }
 
 function skyLayer({ seed, sky, sunY, inks, defocus }: Site, sunX: number, heights: Box, squeeze: number): Layer {
-	const finish = { resolution: defocus > 8 ? 0.28 : 0.4, blur: defocus > 8 ? 7 : 0, grain: 4, under: inks };
+	const finish = { resolution: defocus > 8 ? 0.28 : 0.4, blur: defocus > 8 ? 7 : 0, grain: GRAIN - 3, under: inks };
 	const draw = painted(['sky', seed, sky.hour, squeeze], { ...heights, x: 0, width: PERIOD }, finish, (pen, random) =>
 		paintSky(pen, random, sky, SUN_X, raised(sunY, squeeze), squeeze),
 	);
@@ -137,7 +140,15 @@ export function outdoorSet(name: LandscapeName, openSky: Sky, options: SetOption
 	const swaying = (layer: Layer) => ({ ...aimed(layer, sunX, 1), sway: 10 });
 	const make = layerMaker([name, sky.hour, sunX, squeeze], inks);
 	const sunny = isSunny(sky);
-	const lighting = { dark: sky.land, mid: mix(sky.haze, sky.land, 0.62), light: itemAt(sky.bands, 3) };
+	const lighting = {
+		dark: sunny ? WARM_EARTH : sky.land,
+		mid: mix(itemAt(sky.bands, 2), sunny ? WARM_EARTH : sky.land, 0.6),
+		light: itemAt(sky.bands, 3),
+	};
+	// The low sun burns out what is near it, which parts the person from the trees.
+	const bloom = make.still('bloom', 0.1, band(typeBottom - 200), { resolution: 0.1 }, pen =>
+		glow(pen, sunX, raised(site.sunY, squeeze) + 60, 820, lighting.light, 0.72, 0.72),
+	);
 	const floor = (top: number) =>
 		make.still('floor', 1, band(top), { grain: GRAIN }, pen => paintGloss(pen, top - 2, sunX, lighting));
 	return {
@@ -145,6 +156,7 @@ export function outdoorSet(name: LandscapeName, openSky: Sky, options: SetOption
 		behind: [
 			skyLayer(site, sunX, band(STAGE.y, raised(HORIZON_Y + 160, squeeze)), squeeze),
 			...planes.map(layer => aimed(layer, sunX, squeeze)),
+			...(sunny ? [bloom] : []),
 			...(horizon ? [floor(horizon)] : []),
 			...boughs.map(swaying),
 			...(sunny && landscape.shafts ? [lightShafts(make, sunX, 620, site.shine)] : []),

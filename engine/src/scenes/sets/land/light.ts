@@ -6,10 +6,10 @@ import type { Sky } from '../palettes';
 
 /** How bright a surface is in the shade, and in the sun or moon. */
 const LEVELS: Record<Hour, readonly [shade: number, sun: number]> = {
-	dawn: [0.4, 1.1],
-	morning: [0.3, 1.2],
-	day: [0.3, 1.1],
-	sunset: [0.36, 1.35],
+	dawn: [0.3, 0.95],
+	morning: [0.3, 1.25],
+	day: [0.32, 1.3],
+	sunset: [0.26, 1.1],
 	dusk: [0.34, 0.64],
 	night: [0.24, 0.58],
 };

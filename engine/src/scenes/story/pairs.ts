@@ -1,0 +1,47 @@
+import type { ColourwayName } from '../sets/palettes';
+import type { TreatmentName } from './treatments';
+
+/**
+ * The colours that go together in each treatment. An ad opens in the first of a pair, and its buyer arrives in the
+ * second. Each list's length is prime, so the seeds that share a treatment still take its pairs in turn.
+ */
+// prettier-ignore
+export const PAIRS: Record<TreatmentName, (readonly [ColourwayName, ColourwayName])[]> = {
+	sunlit: [
+		['cobalt', 'tangerine'], ['emerald', 'blush'], ['teal', 'terracotta'], ['sage', 'terracotta'],
+		['plum', 'blush'], ['wine', 'blush'], ['navy', 'terracotta'], ['terracotta', 'teal'],
+		['navy', 'emerald'], ['crimson', 'navy'], ['rose', 'plum'],
+	],
+	cinema: [
+		['teal', 'terracotta'], ['navy', 'terracotta'], ['wine', 'navy'], ['emerald', 'terracotta'],
+		['terracotta', 'navy'], ['navy', 'wine'], ['wine', 'teal'],
+	],
+	magazine: [
+		['cobalt', 'terracotta'], ['emerald', 'blush'], ['wine', 'teal'], ['navy', 'blush'],
+		['terracotta', 'sage'], ['teal', 'navy'], ['plum', 'terracotta'],
+	],
+	pop: [
+		['cobalt', 'tangerine'], ['crimson', 'marigold'], ['teal', 'tangerine'], ['cobalt', 'marigold'],
+		['tangerine', 'cobalt'], ['emerald', 'marigold'], ['azure', 'tangerine'],
+	],
+	sport: [
+		['cobalt', 'tangerine'], ['azure', 'teal'], ['crimson', 'cobalt'], ['teal', 'tangerine'],
+		['tangerine', 'azure'], ['cobalt', 'teal'], ['violet', 'azure'],
+	],
+	neon: [
+		['plum', 'cobalt'], ['cobalt', 'rose'], ['violet', 'teal'], ['teal', 'violet'],
+		['rose', 'azure'], ['azure', 'plum'], ['cobalt', 'teal'],
+	],
+	lamp: [
+		['navy', 'wine'], ['plum', 'navy'], ['teal', 'plum'], ['wine', 'violet'],
+		['cobalt', 'wine'], ['violet', 'teal'], ['emerald', 'navy'],
+	],
+	scrapbook: [
+		['emerald', 'marigold'], ['azure', 'blush'], ['crimson', 'marigold'], ['sage', 'terracotta'],
+		['teal', 'blush'], ['blush', 'azure'], ['azure', 'teal'],
+	],
+	water: [
+		['teal', 'blush'], ['azure', 'teal'], ['blush', 'teal'], ['sage', 'azure'],
+		['rose', 'azure'], ['teal', 'azure'], ['azure', 'blush'],
+	],
+};
