@@ -82,6 +82,13 @@ it('crops no action far below the hips, unless it is to be seen whole', () => {
 	expect(cutLow.map(([name]) => name)).toEqual([]);
 });
 
+it.each(['think', 'windowGaze', 'deskHunch', 'choresSlump', 'cafeSit'])('crops %s above the lap', name => {
+	for (const person of PEOPLE) {
+		const { legs } = stage(person, ACTIONS[name], 0.3).actor.figure;
+		expect(Math.max(...legs.map(leg => leg.frameAt(1).origin[1])) + 6).toBeLessThan(ACTIONS[name].waist);
+	}
+});
+
 it.each(['lightCandle', 'candleGlow', 'read', 'blowOutCandle'])(
 	'%s is lit by a candle without drawing a rival to it',
 	name => {

@@ -80,3 +80,12 @@ describe.each(ON_FOOT)('%s over the ground', name => {
 		expect(Math.max(...slides)).toBeLessThan(0.5);
 	});
 });
+
+it.each(['walk', 'stride'] as const)('keeps an arm clear of the body as the legs pass in %s', name => {
+	const passing = skeletons(name).filter(({ legs }) => Math.abs(legs[0].end[2] - legs[1].end[2]) < 15);
+	expect(passing.length).toBeGreaterThan(1);
+	for (const { arms } of passing) {
+		const ahead = arms.flatMap(arm => [arm.frameAt(1).origin[2], at(handFrame(arm), 0, -12, 0)[2]]);
+		expect(Math.max(...ahead) - Math.min(...ahead)).toBeGreaterThan(30);
+	}
+});

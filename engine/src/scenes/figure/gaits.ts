@@ -52,7 +52,7 @@ export function walking(reach = 1): Gait {
 	return {
 		stride,
 		motion(phase) {
-			const [drive, swing, late] = [wave(phase, 1, 0.27), wave(phase, 1, 0.35), wave(phase, 1, 0.43)];
+			const [drive, swing, late] = [wave(phase, 1, 0.27), wave(phase, 1, 0.37), wave(phase, 1, 0.45)];
 			return {
 				root: [wave(phase) * 1.2, 93.7 - 1.5 * reach * (1 + wave(phase, 2, -0.18)), 0],
 				hips: [4, wave(phase) * -2.5, drive * 6],

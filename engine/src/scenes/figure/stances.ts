@@ -12,7 +12,7 @@ import {
 import { wave } from './curves';
 import { type Arm, layered, type Leg, type Motion, opened, planted, type Pose } from './pose';
 import { add, sin } from './space';
-import type { Gender, Person } from './types';
+import type { Gender, Person, Top } from './types';
 
 /** A way of standing for someone who faces right. Leans are in degrees forward, as the picture shows them. */
 interface Stance {
@@ -43,6 +43,8 @@ const STANCES: Record<Gender, Stance[]> = {
 		{ freeArm: inPocket, hips: 2, chest: -3, open: 36, ...WEIGHT_FORWARD },
 	],
 };
+/** No light shows inside these sleeves, so an arm behind the back would only fatten it. */
+const BULKY: Top[] = ['hoodie', 'robe', 'coat'];
 const SLOUCH: Stance = {
 	freeArm: inPocket,
 	hips: -6,
@@ -60,10 +62,11 @@ function weary(_: number, { hips, chest, head }: Pose): Partial<Pose> {
 /** Gives idle limbs somewhere to be, and the body a curve and a slow shift of weight to go with them. */
 export function inStance(
 	{ motion, manly = motion, today }: Pick<Action, 'motion' | 'manly' | 'today'>,
-	{ gender }: Person,
+	{ gender, out }: Person,
 	random: Random,
 ): Motion {
-	const { freeArm, hips, chest, open, leftLeg, rightLeg } = today ? SLOUCH : random.pick(STANCES[gender]);
+	const suitable = STANCES[gender].filter(({ freeArm }) => freeArm === folded || !BULKY.includes(out.top));
+	const { freeArm, hips, chest, open, leftLeg, rightLeg } = today ? SLOUCH : random.pick(suitable);
 	const own = gender === 'man' ? manly : motion;
 	return layered(today ? layered(own, weary) : own, (phase, pose) => {
 		const { leftArm, rightArm } = pose;

@@ -149,7 +149,7 @@ export const AT_THE_DESK = {
 			[0.85, { rightArm: flatHand(42, 81) }],
 			[0.91, LID_HALF_SHUT],
 		),
-		props: ({ phase }) => [...FURNITURE, ...laptop(lid(phase)), ...place(MUG, [92, DESK_TOP])],
+		props: ({ phase }) => [...FURNITURE, ...laptop(lid(phase))],
 	},
 	deskFlow: {
 		...AT_DESK,

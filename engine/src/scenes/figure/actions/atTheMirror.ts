@@ -232,7 +232,7 @@ export const AT_THE_MIRROR = {
 		setting: 'indoors',
 		room: 'bedroom',
 		seconds: 3.2,
-		waist: 62,
+		waist: 71,
 		rest: DRESSING_TABLE.rest,
 		motion: toAndFro(by => ({
 			...trunk([0, 54], 6, by(2, -4), by(4, -12), 30),

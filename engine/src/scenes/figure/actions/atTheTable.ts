@@ -20,10 +20,10 @@ function fromBowl(gap: number, body = AT_EASE) {
 	const fromLips = (forward: number, up: number) =>
 		arm([6, up, forward], { from: 'head', elbow: [0.9, -1, -0.1], curl: 0.72, palm: [-1, 0, -0.2] });
 	const reaching = keyed(
-		{ ...body, leftArm: ahead(20, 92, { ...CUPPED, curl: 0.4 }) },
-		[0.05, { head: [-4, 0, 0], rightArm: fromLips(19 + gap, -14) }],
-		[0.42, { head: [-12, 0, 0], chest: [-3, 2, 0], rightArm: fromLips(21 + gap, -16) }],
-		[0.75, { head: [12, 0, 0], chest: [3, 2, 0], rightArm: fromLips(35, -23 + gap * 0.4) }],
+		{ ...body, leftArm: ahead(14, 100, { ...CUPPED, curl: 0.4 }) },
+		[0.05, { head: [8, 0, 0], rightArm: fromLips(17.6 + gap * 0.93, -14) }],
+		[0.42, { head: [-6, 0, 0], chest: [-3, 2, 0], rightArm: fromLips(19.6 + gap * 0.93, -16) }],
+		[0.75, { head: [16, 0, 0], chest: [3, 2, 0], rightArm: fromLips(30, -20 + gap * 0.4) }],
 	);
 	return layered(reaching, (phase, { rightArm }) => {
 		const pointing = spoonDip(phase) * 1.2 - 30;
@@ -89,7 +89,7 @@ export const AT_THE_TABLE = {
 		...KITCHEN,
 		phrase: 'perched on a stool, eating from a bowl',
 		swallows: true,
-		waist: 72,
+		waist: 89,
 		rest: [76, COUNTER_TOP],
 		motion: fromBowl(11, PERCHED),
 		props: moment => [
@@ -128,12 +128,12 @@ export const AT_THE_TABLE = {
 		calm: undefined,
 		motion: layered(
 			keyed(
-				{ ...AT_EASE, leftArm: ahead(18, 86, CUPPED) },
-				[0, { head: [14, 0, 0] }],
-				[0.5, { head: [6, 0, 0], chest: [-3, 2, 0] }],
+				{ ...AT_EASE, leftArm: ahead(14, 100, CUPPED) },
+				[0, { head: [24, 0, 0], chest: [4, 2, 0] }],
+				[0.5, { head: [14, 0, 0] }],
 			),
 			phase => ({
-				rightArm: wristAt(29 + 1.5 * wave(phase), 151 + 2 * wave(phase, 1, 0.25), {
+				rightArm: wristAt(31 + 1.5 * wave(phase), 147 + 2 * wave(phase, 1, 0.25), {
 					...PINCH,
 					flex: 78,
 					curl: 0.3 + 0.06 * wave(phase, 6),

@@ -107,7 +107,7 @@ export const AT_WORK = {
 		calm: undefined,
 		jaw: 6,
 		phrase: 'waving at a friend on the laptop',
-		waist: 56,
+		waist: 71,
 		motion: toAndFro((by, phase) => ({
 			...trunk([0, 54], 0, by(10, 2), by(8, -6)),
 			leftArm: handAt([32, TABLE_TOP + 3], DOWN, aimed(92)),
@@ -182,7 +182,7 @@ export const AT_WORK = {
 	craft: {
 		...AT_HOME,
 		phrase: 'cutting out a string of paper flags at a table',
-		waist: 56,
+		waist: 71,
 		motion: toAndFro(by => ({
 			...trunk([0, 54], 4, by(12, 16), by(14, 4)),
 			leftArm: handAt([50, by(110, 116)], DOWN, aimed(116, 0.55)),

@@ -85,16 +85,16 @@ export const DRESSING = {
 	},
 	heelKick: {
 		...POSED,
-		phrase: 'rocking one foot on its heel, to admire the new shoes',
+		phrase: 'at ease in the new shoes, one toe tipped behind the other',
 		onFeet: true,
 		wind: 0.3,
 		jaw: 3,
 		motion: toAndFro(by => ({
-			...trunk([by(-4, -6), 100], -4, by(5, 0), by(34, 22), 30),
+			...trunk([by(2, 5), 100], 2, by(-3, -7), by(-4, -18), 40),
 			leftArm: BACK_HAND_IN_POCKET,
 			rightArm: FRONT_HAND_IN_POCKET,
-			leftLeg: planted(5, -12),
-			rightLeg: planted(5, 32, by(34, 12)),
+			leftLeg: planted(5, 6),
+			rightLeg: planted(5, -30, by(-48, -62)),
 		})),
 	},
 	bestFootForward: {

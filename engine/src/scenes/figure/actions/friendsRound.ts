@@ -88,7 +88,7 @@ export const FRIENDS_ROUND = {
 		phrase: 'at dinner with three friends, under a low lamp',
 		setting: undefined,
 		wind: 0.1,
-		waist: 56,
+		waist: 71,
 		rest: [88, TABLE_TOP],
 		motion: RAISING,
 		props: moment => [

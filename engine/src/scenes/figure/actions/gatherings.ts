@@ -100,7 +100,7 @@ export const GATHERINGS = {
 		...IN_PROFILE,
 		phrase: 'touching glasses with a friend across a small table',
 		company: true,
-		waist: 58,
+		waist: 71,
 		rest: [60, TABLE_TOP],
 		motion: CLINKING,
 		props: moment => [

@@ -57,9 +57,9 @@ export const IN_HAND = {
 		seconds: 2.4,
 		calm: undefined,
 		motion: layered(
-			keyed({ ...AT_EASE, leftArm: wristAt(29, 112, CUPPED) }, [0, { head: [22, 0, 0] }], [0.5, { head: [16, 0, 0] }]),
+			keyed({ ...AT_EASE, leftArm: wristAt(27, 117, CUPPED) }, [0, { head: [28, 0, 0] }], [0.5, { head: [20, 0, 0] }]),
 			phase => ({
-				rightArm: wristAt(23 + 2 * wave(phase) + 0.7 * wave(phase, 7), 129 + wave(phase) + 0.5 * wave(phase, 7, 0.25), {
+				rightArm: wristAt(22 + 2 * wave(phase) + 0.7 * wave(phase, 7), 133 + wave(phase) + 0.5 * wave(phase, 7, 0.25), {
 					...PINCH,
 					flex: 40,
 				}),

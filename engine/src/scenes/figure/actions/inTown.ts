@@ -1,8 +1,9 @@
 import type { Action } from '../action';
 import { wave } from '../curves';
 import { flung, type Leg, planted, toAndFro } from '../pose';
-import { BISTRO_CHAIR, bistroTable, CUP_AND_SAUCER, STOOP } from '../props/street';
-import { pottedPlant, steam } from '../props/things';
+import { LOW_CHAIR, OVER_THE_DESK } from '../props/furniture';
+import { bistroTable, STOOP } from '../props/street';
+import { MUG, pottedPlant, steam } from '../props/things';
 import { bicycle, BIKE_GRIP, BIKE_STRIDE, CAR_STRIDE, hubcaps, pedalAt, TOWN_CAR } from '../props/vehicles';
 import { faint, line, place, slab } from '../shapes';
 import { BACK_ARM_LOOSE, POSED } from './poses';
@@ -89,16 +90,20 @@ export const IN_TOWN = {
 		...POSED,
 		phrase: 'alone at a small cafe table, legs crossed',
 		seconds: 3.2,
-		waist: 56,
+		waist: OVER_THE_DESK,
 		motion: toAndFro((by, phase) => ({
-			...trunk([0, 54], -10, by(-4, -9), by(2, -16), 36),
+			...trunk([0, 54], 4, by(10, 4), by(12, -16), 10),
 			leftArm: handAt([14, 66], DOWN, aimed(90)),
-			rightArm: handAt([45, 79], DOWN, aimed(92, 0.4)),
+			rightArm: handAt([29, by(98, 95)], DOWN, aimed(140, 0.6)),
 			leftLeg: planted(6, 32, 0, { knee: [0, 1, 1] }),
 			rightLeg: footAt([58 + 2 * wave(phase, 2), 28], -24 + 9 * wave(phase, 2, 0.1), [0.3, 1]),
 		})),
-		props: () => [...BISTRO_CHAIR, ...bistroTable(66, 24), ...place(CUP_AND_SAUCER, [65, 74])],
-		backdrop: ({ phase }) => place(steam(phase, 2), [65, 85], { scale: 0.6 }),
+		props: ({ right }) => [
+			...LOW_CHAIR,
+			...bistroTable(62, 24),
+			...place(MUG, [right[0] + 5, right[1] - 3], { mirrored: true }),
+		],
+		backdrop: ({ right, phase }) => place(steam(phase, 2), [right[0] + 5, right[1] + 9], { scale: 0.6 }),
 	},
 	leanOnRail: {
 		...OUTDOORS,

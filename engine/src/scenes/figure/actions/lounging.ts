@@ -40,9 +40,9 @@ function withTheMug(facts: Omit<Action, 'motion'>, variants: Fitting[]): Action 
 const WAYS_TO_WAKE: Fitting[] = [
 	{
 		motion: toAndFro(by => ({
-			...trunk([0, 100], 8, by(-5, -11), by(-8, -22), 44),
-			leftArm: flung(by(-150, -162), by(-176, -178), -176, 1, { curl: 0.6 }),
-			rightArm: flung(20, by(126, 132), 100, -1, HOLDING),
+			...trunk([0, 100], 4, by(-5, -10), by(-14, -30), 20),
+			leftArm: atNape(by(-4, 0), [-1, 0.1]),
+			rightArm: flung(24, by(148, 154), 136, -1, HOLDING),
 			...ON_THE_BACK_TOE,
 		})),
 		...withMug(),
@@ -68,7 +68,7 @@ const WAYS_TO_WAKE: Fitting[] = [
 
 function kneesUp(seat: number, rightArm: (by: By) => Arm): Motion {
 	return toAndFro(by => ({
-		...trunk([-4, seat + 9], -20, by(4, -4), by(2, -18)),
+		...trunk([-4, seat + 9], -20, by(10, 2), by(12, -18)),
 		leftArm: handAt([30, seat + 44], DOWN, aimed(50)),
 		rightArm: rightArm(by),
 		leftLeg: footUp(30, seat + 9),

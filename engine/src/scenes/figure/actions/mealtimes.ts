@@ -93,7 +93,7 @@ export const MEALTIMES = {
 		phrase: 'sitting at a laid table, eating slowly',
 		swallows: true,
 		seconds: 4,
-		waist: 56,
+		waist: 71,
 		rest: [108, TABLE_TOP],
 		motion(phase) {
 			const up = spoonUp(phase);
@@ -122,7 +122,7 @@ export const MEALTIMES = {
 	tableSit: {
 		...AT_TABLE,
 		phrase: 'sitting back at a laid table, in no hurry',
-		waist: 50,
+		waist: 71,
 		rest: [124, TABLE_TOP],
 		motion: toAndFro((by, phase) => ({
 			...SEATED,

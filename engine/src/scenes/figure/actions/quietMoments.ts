@@ -13,7 +13,7 @@ import { bend, place, stroke } from '../shapes';
 import type { Fitting } from './holding';
 import { AT_HOME, footDown } from './homeBodies';
 import { ON_THE_BACK_TOE, POSED } from './poses';
-import { aimed, atNape, DOWN, footAt, handAt, trunk, UNDER_THE_CHIN } from './sideOn';
+import { aimed, DOWN, footAt, handAt, trunk, UNDER_THE_CHIN } from './sideOn';
 import { ONE_FOOT_BACK } from './supporting';
 import { varied } from './variants';
 
@@ -42,12 +42,12 @@ const WAYS_TO_THINK: Fitting[] = [
 		})),
 		props: () => [...THINKING_PLACE, ...place(CUP_AND_SAUCER, [58, DESK_TOP])],
 	},
-	// Rubbing the back of the neck, with the eyes on the ceiling.
+	// Sitting up, with the eyes on the ceiling.
 	{
 		motion: toAndFro(by => ({
-			...trunk([-2, 54], 8, by(12, 8), by(-10, -24)),
+			...trunk([-2, 54], 10, by(16, 12), by(-14, -26)),
 			leftArm: ON_THE_TABLE,
-			rightArm: atNape(by(-7, -3), [-1, -0.3]),
+			rightArm: UNDER_THE_CHIN,
 			...ONE_FOOT_BACK,
 		})),
 		props: () => THINKING_PLACE,
@@ -86,7 +86,7 @@ export const QUIET_MOMENTS = {
 		calm: undefined,
 		jaw: 3,
 		phrase: 'leaning in to blow out a candle',
-		waist: 56,
+		waist: 71,
 		rest: [68, TABLE_TOP],
 		motion: toAndFro(by => ({
 			...trunk([-2, 54], by(14, 20), by(24, 32), by(6, 12)),

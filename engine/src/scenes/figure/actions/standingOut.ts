@@ -20,7 +20,7 @@ export const STANDING_OUT = {
 		setting: 'outdoors',
 		seconds: 4,
 		wind: 0.15,
-		waist: 72,
+		waist: 42,
 		motion: toAndFro((by, phase) => ({
 			...trunk([2, 52], -22, by(-14, -19), by(-16, -34), 24),
 			leftArm: atNape(by(1, 3), [-1, 0.3]),

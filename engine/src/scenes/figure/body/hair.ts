@@ -148,7 +148,9 @@ const STYLES: Record<Hair, (figure: Figure) => Solid[]> = {
 	},
 	ponytail(figure) {
 		const { head } = figure;
-		const start = scalp(head, 180, 32, 2.2);
+		// From the top of a bowed head the tail would fall inside its outline, so there it is tied lower.
+		const tied = 26 - 44 * saturate(-head.z[1]);
+		const start = scalp(head, 180, tied, 2.6);
 		// Gathered hair is heavy: it swings, but only a run lifts it.
 		const sheltered = { ...figure, wind: 0.4 * figure.wind ** 2 };
 		const locks = STRANDS.slice(0, 9).map(({ a, b, c }, i) => {
@@ -163,7 +165,7 @@ const STYLES: Record<Hair, (figure: Figure) => Solid[]> = {
 				limpness: 0.44 + b * 0.22,
 			});
 		});
-		return [cap(head, 1.5), wisp(figure), tube([scalp(head, 180, 32), start], [2.2, 1.6]), ...locks];
+		return [cap(head, 1.5), wisp(figure), tube([scalp(head, 180, tied), start], [2.2, 1.6]), ...locks];
 	},
 	bun(figure) {
 		const { head, headSpeed, person } = figure;

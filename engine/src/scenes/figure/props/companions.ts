@@ -41,7 +41,7 @@ const CIRCLE: Record<Gender, Looks[]> = {
 export function friend(buyer: Person, gender: Gender, performance: Performance, phase: number, nth = 0): Actor {
 	const others = CIRCLE[gender].filter(({ hair }) => hair !== buyer.hair);
 	const { outfit, ...own } = itemAt(others, (Math.floor(buyer.manner * 12) + nth) % others.length);
-	const person: Person = { ...buyer, ...own, gender };
+	const person: Person = { ...buyer, ...own, gender, out: outfit };
 	const motion = inStance(performance, person, seededRandom(gender, buyer.manner + nth));
 	return perform(person, outfit, { wind: 0.2, ...performance, motion }, phase);
 }

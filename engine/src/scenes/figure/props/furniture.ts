@@ -1,5 +1,5 @@
 // Furniture is drawn for a person whose hips are at x = 0 and who faces right.
-import { arc, bend, line, place, polygon, type Shape, slab, type Spot } from '../shapes';
+import { bend, line, type Shape, slab, type Spot } from '../shapes';
 import { cos, sin } from '../space';
 import { drawers, legsUnder, taperedLeg } from './joinery';
 
@@ -45,16 +45,6 @@ export function laptop(lid = 108): Shape[] {
 	const hinge: Spot = [74, DESK_TOP + 2];
 	return [slab(46, DESK_TOP, 75, DESK_TOP + 2.2), line(0.9, hinge, [74 - cos(lid) * 27, hinge[1] + sin(lid) * 27])];
 }
-
-export const DESK_LAMP = [
-	slab(92, DESK_TOP, 106, DESK_TOP + 2),
-	line(0.8, [99, DESK_TOP], [106, 104], [90, 125]),
-	...place(
-		[polygon([-2, 3], [2, 3], [3, -2], ...arc([0, -10], 8.5, 70, 0), ...arc([0, -10], 8.5, 180, 110), [-3, -2])],
-		[89, 125],
-		{ angle: -32 },
-	),
-];
 
 export function cafeTable(x: number, top: number, half: number): Shape[] {
 	return [slab(x - half, top - 3, x + half, top), line(1.5, [x, 2], [x, top - 2]), slab(x - 14, 0, x + 14, 2.6)];

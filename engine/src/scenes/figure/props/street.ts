@@ -7,14 +7,6 @@ export const STOOP = [
 	slab(-52, 31, 21, 34, 1),
 ];
 
-/** A bentwood chair, seen from the side. */
-export const BISTRO_CHAIR = [
-	slab(-20, 41.5, 21, 45, 1.6),
-	line(1.3, ...bend([-27, 0], [-14, 36], [-21, 58]), ...bend([-21, 58], [-25, 74], [-30, 88])),
-	line(1.3, ...bend([17, 43], [17, 16], [23, 0])),
-	line(0.8, ...bend([-19, 20], [0, 52], [18, 20])),
-];
-
 export function bistroTable(x: number, half: number): Shape[] {
 	return [
 		slab(x - half, 71, x + half, 74, 1.4),
