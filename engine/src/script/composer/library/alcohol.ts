@@ -135,7 +135,7 @@ export const alcohol: Shelf = {
 			reveal: "One says autumn. One says my *uncle's shed*. Everyone's a critic now.",
 			urgency: 'Saturday still *needs a plan*.',
 			recall: "Here's the question.",
-			answer: '*Take a sip*. What does it remind you of?',
+			answer: '*Raise it*. What does it remind you of?',
 			command: 'Be the host with *taste*.',
 			loopBack: 'Enjoy your *tasting*.',
 			shots: {

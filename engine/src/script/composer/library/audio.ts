@@ -134,7 +134,7 @@ export const audio: Shelf = {
 			introduction: 'Play *{name}*, tagged below. But stop counting minutes.',
 			picture: "Now it's that same wait, {this} on, your *heel tapping*.",
 			turn: 'And when they finally show up?',
-			reveal: "You hold up one finger. You're *mid-chorus*, and they can wait now.",
+			reveal: "You keep right on going. You're *mid-chorus*, and they can wait now.",
 			urgency: 'Someone will be late again this *week*.',
 			recall: 'What do you count instead?',
 			answer: '*Songs*. That was only three.',

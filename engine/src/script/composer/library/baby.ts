@@ -189,16 +189,16 @@ export const baby: Shelf = {
 			shots: {
 				hook: ['childOnHip', 'bedroom', 'morning'],
 				moment: [
-					['babyWaits', 'bedroom', 'night'],
 					['bedScroll', 'bedroom', 'night'],
+					['babyWaits', 'bedroom', 'night'],
 				],
 				question: ['windowGaze', 'bedroom', 'night'],
 				introduction: ['foldLaundry', 'nursery', 'dawn'],
 				picture: [['rockBaby', 'nursery', 'dawn']],
-				turn: ['greetChild', 'nursery', 'morning'],
+				turn: ['peekaboo', 'nursery', 'morning'],
 				reveal: [
 					['childOnHip', 'kitchen', 'morning'],
-					['mug', 'kitchen', 'morning'],
+					['rockBaby', 'kitchen', 'morning'],
 				],
 				urgency: ['lightsOff', 'nursery', 'night'],
 				recall: ['think', 'nursery', 'night'],

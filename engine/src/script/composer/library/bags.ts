@@ -40,7 +40,7 @@ export const bags: Shelf = {
 				],
 				turn: ['putOnJacket', 'lounge', 'morning'],
 				reveal: [
-					['mug', 'lounge', 'morning'],
+					['sipMug', 'lounge', 'morning'],
 					['windowSeat', 'lounge', 'morning'],
 				],
 				urgency: ['leaveHome', 'hall', 'morning'],
@@ -171,7 +171,7 @@ export const bags: Shelf = {
 			moment: 'You agonize over the outfit, then grab whatever has *handles*[ by the door].',
 			question: 'What do you wear *most often*?',
 			introduction: "Here's a hint. It could be *{name}*, tagged below.",
-			picture: 'Picture striding into town with {this}, *on purpose*.',
+			picture: 'Picture heading into town with {this}, *on purpose*.',
 			turn: 'And when you set it down at lunch?',
 			reveal: 'It gets its *own chair*. You want it where you can see it.',
 			urgency: "You're carrying something *tomorrow*.",

@@ -15,7 +15,7 @@ export const books: Shelf = {
 				'Still miss that one more *chapter*?',
 				'Stay up for one more *chapter* tonight.',
 			],
-			moment: 'Now you stay up just as late, *scrolling* in the dark[, remembering none of it].',
+			moment: 'Now you stay up on the couch, then keep *scrolling* in bed[, night after night].',
 			question: 'How do you *get hooked* again?',
 			introduction: 'Open *{name}*, tagged below. But first, make me a promise.',
 			picture: 'Cut to the armchair, a *warm lamp*, and {this} open.',
@@ -29,8 +29,8 @@ export const books: Shelf = {
 			shots: {
 				hook: ['readStanding', 'study', 'dusk'],
 				moment: [
-					['bedScroll', 'bedroom', 'night'],
 					['sofaScroll', 'lounge', 'night'],
+					['bedScroll', 'bedroom', 'night'],
 				],
 				question: ['sofaSlump', 'lounge', 'sunset'],
 				introduction: ['reachShelf', 'study', 'sunset'],
@@ -126,7 +126,7 @@ export const books: Shelf = {
 				'Still dreaming of a *book* and no plans?',
 				'Make plans with a *book* this week.',
 			],
-			moment: 'Your free nights keep vanishing into *chores*[ and errands, one by one].',
+			moment: 'You look forward to a free night, and it vanishes into *chores*[, again].',
 			question: 'How do you keep one *free*?',
 			introduction: 'First, get *{name}*, tagged below. Then learn one line.',
 			picture: 'Picture a big armchair, a small lamp, and *chapter one*.',
@@ -140,10 +140,10 @@ export const books: Shelf = {
 			shots: {
 				hook: ['readStanding', 'den', 'night'],
 				moment: [
+					['windowGaze', 'den', 'night'],
 					['choresSlump', 'den', 'night'],
-					['sofaSlump', 'den', 'night'],
 				],
-				question: ['windowGaze', 'kitchen', 'day'],
+				question: ['sofaSlump', 'lounge', 'day'],
 				introduction: ['openBox', 'kitchen', 'day'],
 				picture: [['read', 'den', 'dusk']],
 				turn: ['lampOn', 'lounge', 'night'],

@@ -68,10 +68,10 @@ export const camping: Shelf = {
 			shots: {
 				hook: ['summit', 'campsite', 'dawn'],
 				moment: [
+					['sofaSlump', 'lounge', 'day'],
 					['windowGaze', 'bedroom', 'day'],
-					['bedSlump', 'bedroom', 'day'],
 				],
-				question: ['sofaSlump', 'lounge', 'day'],
+				question: ['bedScroll', 'bedroom', 'day'],
 				introduction: ['packBag', 'bedroom', 'morning'],
 				picture: [['hike', 'mountains', 'sunset']],
 				turn: ['stretch', 'campsite', 'dawn'],
@@ -151,7 +151,7 @@ export const camping: Shelf = {
 				urgency: ['binoculars', 'forest', 'day'],
 				recall: ['restOnRock', 'forest', 'morning'],
 				answer: ['readMap', 'forest', 'morning'],
-				command: ['summit', 'campsite', 'night'],
+				command: ['summit', 'campsite', 'dawn'],
 			},
 		},
 		{

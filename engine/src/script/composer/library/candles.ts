@@ -15,7 +15,7 @@ export const candles: Shelf = {
 				'Still miss being a *reader*? Get a candle.',
 				'Get a candle, and be a *reader* again.',
 			],
-			moment: 'You carry the same book from room to room, and never *open it*[ at all].',
+			moment: 'You mean to read after the chores, and pick up your *phone*[ instead].',
 			question: 'How do you *start a book* again?',
 			introduction: 'Half the trick is having *{name}*, tagged below.',
 			picture: 'Cut to the armchair, a warm room, and a *book open*.',
@@ -30,7 +30,7 @@ export const candles: Shelf = {
 				hook: ['lightCandle', 'lounge', 'night'],
 				moment: [
 					['choresSlump', 'bedroom', 'night'],
-					['sofaSlump', 'lounge', 'night'],
+					['sofaScroll', 'lounge', 'night'],
 				],
 				question: ['bedScroll', 'bedroom', 'sunset'],
 				introduction: ['candleGlow', 'lounge', 'dusk'],

@@ -27,7 +27,7 @@ export const car: Shelf = {
 			command: 'Be proud of your *ride*.',
 			loopBack: 'Nice, is that your *car*?',
 			shots: {
-				hook: ['carKeys', 'suburb', 'dusk'],
+				hook: ['takePhoto', 'suburb', 'dusk'],
 				moment: [['rushOut', 'suburb', 'morning']],
 				question: ['sofaSlump', 'lounge', 'day'],
 				introduction: ['washCar', 'suburb', 'day'],
@@ -40,7 +40,7 @@ export const car: Shelf = {
 				urgency: ['meetFriend', 'suburb', 'morning'],
 				recall: ['workbench', 'workshop', 'day'],
 				answer: ['washCar', 'suburb', 'day'],
-				command: ['takePhoto', 'coast', 'dusk'],
+				command: ['carKeys', 'coast', 'dusk'],
 			},
 		},
 		{
@@ -63,7 +63,7 @@ export const car: Shelf = {
 			command: 'Love your *car*.',
 			loopBack: 'Welcome to your *second home*.',
 			shots: {
-				hook: ['carKeys', 'waterfront', 'sunset'],
+				hook: ['takePhoto', 'waterfront', 'sunset'],
 				moment: [
 					['rushOut', 'suburb', 'morning'],
 					['checkTime', 'downtown', 'morning'],
@@ -82,7 +82,7 @@ export const car: Shelf = {
 				urgency: ['leaveHome', 'hall', 'morning'],
 				recall: ['drive', 'waterfront', 'sunset'],
 				answer: ['parkedCar', 'waterfront', 'sunset'],
-				command: ['takePhoto', 'suburb', 'dusk'],
+				command: ['carKeys', 'suburb', 'dusk'],
 			},
 		},
 		{
@@ -177,10 +177,10 @@ export const car: Shelf = {
 			urgency: "There's a clear evening *this week*.",
 			recall: 'What gets skipped?',
 			answer: 'The arrival time. *Just go*.',
-			command: 'Grab the *keys*.',
+			command: 'Go see the *view*.',
 			loopBack: 'Go for a *drive*.',
 			shots: {
-				hook: ['takePhoto', 'coast', 'dusk'],
+				hook: ['carKeys', 'coast', 'dusk'],
 				moment: [
 					['rummage', 'hall', 'morning'],
 					['checkTime', 'downtown', 'morning'],
@@ -188,15 +188,15 @@ export const car: Shelf = {
 				question: ['windowGaze', 'hall', 'day'],
 				introduction: ['besideCar', 'coast', 'day'],
 				picture: [
+					['parkedCar', 'road', 'sunset'],
 					['drive', 'road', 'sunset'],
-					['leanOnRail', 'road', 'sunset'],
 				],
 				turn: ['readMap', 'road', 'sunset'],
 				reveal: [['besideCar', 'coast', 'dusk']],
 				urgency: ['closeLaptop', 'hall', 'sunset'],
 				recall: ['ponder', 'road', 'sunset'],
 				answer: ['drive', 'coast', 'sunset'],
-				command: ['carKeys', 'coast', 'night'],
+				command: ['leanOnRail', 'coast', 'night'],
 			},
 		},
 	],

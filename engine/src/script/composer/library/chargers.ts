@@ -27,18 +27,18 @@ export const chargers: Shelf = {
 			command: 'Leave fully *charged*.',
 			loopBack: 'Low battery? *Not you*.',
 			shots: {
-				hook: ['unplugPhone', 'bedroom', 'morning'],
+				hook: ['takePhoto', 'bedroom', 'morning'],
 				moment: [
 					['checkTime', 'hall', 'morning'],
 					['standScroll', 'hall', 'morning'],
 				],
 				question: ['bedSlump', 'bedroom', 'morning'],
 				introduction: ['ponder', 'bedroom', 'dusk'],
-				picture: [['sendText', 'bedroom', 'morning']],
+				picture: [['unplugPhone', 'bedroom', 'morning']],
 				turn: ['leaveHome', 'hall', 'morning'],
 				reveal: [
 					['headphoneWalk', 'street', 'morning'],
-					['takePhoto', 'street', 'morning'],
+					['sendText', 'street', 'morning'],
 				],
 				urgency: ['setAlarm', 'bedroom', 'night'],
 				recall: ['think', 'hall', 'dusk'],
@@ -102,7 +102,7 @@ export const chargers: Shelf = {
 			command: 'Keep the *peace*.',
 			loopBack: "That's your *charger*.",
 			shots: {
-				hook: ['unplugPhone', 'kitchen', 'morning'],
+				hook: ['sendText', 'kitchen', 'morning'],
 				moment: [
 					['rummage', 'lounge', 'morning'],
 					['checkTime', 'hall', 'morning'],
@@ -111,7 +111,7 @@ export const chargers: Shelf = {
 				introduction: ['ponder', 'lounge', 'morning'],
 				picture: [
 					['mug', 'kitchen', 'morning'],
-					['sendText', 'kitchen', 'morning'],
+					['unplugPhone', 'kitchen', 'morning'],
 				],
 				turn: ['sofaFeetUp', 'lounge', 'day'],
 				reveal: [
@@ -120,7 +120,7 @@ export const chargers: Shelf = {
 				],
 				urgency: ['tiptoeOut', 'bedroom', 'night'],
 				recall: ['ponder', 'kitchen', 'morning'],
-				answer: ['craft', 'kitchen', 'morning'],
+				answer: ['planner', 'kitchen', 'morning'],
 				command: ['welcome', 'lounge', 'sunset'],
 			},
 		},

@@ -29,8 +29,8 @@ export const cookware: Shelf = {
 			shots: {
 				hook: ['season', 'kitchen', 'dusk'],
 				moment: [
+					['checkTime', 'kitchen', 'dusk'],
 					['fridgeStare', 'kitchen', 'dusk'],
-					['sofaSlump', 'lounge', 'dusk'],
 				],
 				question: ['rushBite', 'kitchen', 'dusk'],
 				introduction: ['openFridge', 'kitchen', 'dusk'],
@@ -93,7 +93,7 @@ export const cookware: Shelf = {
 				'Having Sunday *brunch* delivered again?',
 				'Make Sunday *brunch* in your own pan.',
 			],
-			moment: 'You stand on a sidewalk for an hour, for *two eggs*[ and a slice of toast].',
+			moment: 'You stand in line for an hour, watching the *time*[, just for two eggs].',
 			question: "What's the secret to *diner eggs*?",
 			introduction: 'Heat up *{name}*, tagged below. Then avoid one mistake.',
 			picture: "There's a warm kitchen, and *two eggs* sliding into {this}.",

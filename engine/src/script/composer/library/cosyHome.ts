@@ -27,11 +27,11 @@ export const cosyHome: Shelf = {
 			command: 'Make yourself *at home*.',
 			loopBack: 'Enjoy your *cozy corner*.',
 			shots: {
-				hook: ['read', 'loft', 'dusk'],
+				hook: ['windowSeat', 'lounge', 'dusk'],
 				moment: [['sofaSlump', 'lounge', 'night']],
 				question: ['bedEdge', 'bedroom', 'day'],
 				introduction: ['lampOn', 'lounge', 'night'],
-				picture: [['windowSeat', 'lounge', 'dusk']],
+				picture: [['read', 'loft', 'dusk']],
 				turn: ['choresSlump', 'lounge', 'dusk'],
 				reveal: [
 					['sipMug', 'loft', 'night'],
@@ -56,7 +56,7 @@ export const cosyHome: Shelf = {
 			introduction: 'Settle in with *{name}*, tagged below, but do it early.',
 			picture: "It's eight o'clock, with a new chapter, and {inUse}.",
 			turn: 'And everyone who went out?',
-			reveal: "They're waiting for a taxi in the *cold*. You think of them fondly.",
+			reveal: 'You think of them fondly, out in the cold, waiting for a *taxi*.',
 			urgency: "There's a free night *this week*.",
 			recall: 'How early is early?',
 			answer: 'Walk in the door, and *{use}*.',
@@ -72,10 +72,7 @@ export const cosyHome: Shelf = {
 					['read', 'lounge', 'night'],
 				],
 				turn: ['windowSeat', 'lounge', 'night'],
-				reveal: [
-					['hailCab', 'street', 'night'],
-					['mug', 'lounge', 'night'],
-				],
+				reveal: [['hailCab', 'street', 'night']],
 				urgency: ['closeLaptop', 'lounge', 'sunset'],
 				recall: ['walk', 'street', 'sunset'],
 				answer: ['comeHome', 'hall', 'sunset'],
@@ -102,7 +99,7 @@ export const cosyHome: Shelf = {
 			command: 'Be a *reader* again.',
 			loopBack: 'New book by your *bed*?',
 			shots: {
-				hook: ['read', 'bedroom', 'dusk'],
+				hook: ['readStanding', 'bedroom', 'dusk'],
 				moment: [
 					['bedScroll', 'bedroom', 'night'],
 					['bedEdge', 'bedroom', 'night'],
@@ -118,7 +115,7 @@ export const cosyHome: Shelf = {
 				urgency: ['lampOn', 'lounge', 'night'],
 				recall: ['lightsOff', 'bedroom', 'dusk'],
 				answer: ['phoneAway', 'bedroom', 'dusk'],
-				command: ['readStanding', 'bedroom', 'night'],
+				command: ['read', 'bedroom', 'night'],
 			},
 		},
 		{
@@ -129,7 +126,7 @@ export const cosyHome: Shelf = {
 				'Still not ready for a *rainy night* in?',
 				'Get {this} before a *rainy night*.',
 			],
-			moment: 'Right now a gray evening means *staring* at the weather[, and sighing].',
+			moment: 'Right now a gray evening means sighing, and *staring* at the weather[ outside].',
 			question: 'What makes rain *feel cozy*?',
 			introduction: 'Half of it is being indoors with *{name}*, tagged below.',
 			picture: 'Picture the armchair, a thick novel, and {inUse}.',
@@ -143,18 +140,18 @@ export const cosyHome: Shelf = {
 			shots: {
 				hook: ['mug', 'den', 'dusk'],
 				moment: [
-					['windowGaze', 'den', 'dusk'],
-					['sofaSlump', 'den', 'night'],
+					['sofaSlump', 'lounge', 'dusk'],
+					['windowGaze', 'den', 'night'],
 				],
 				question: ['bedEdge', 'bedroom', 'dusk'],
-				introduction: ['lampOn', 'lounge', 'night'],
+				introduction: ['lightCandle', 'den', 'dusk'],
 				picture: [
-					['windowSeat', 'lounge', 'night'],
+					['lampOn', 'lounge', 'night'],
 					['read', 'den', 'night'],
 				],
 				turn: ['ponder', 'den', 'night'],
 				reveal: [
-					['sendText', 'den', 'night'],
+					['windowSeat', 'lounge', 'night'],
 					['sofaFeetUp', 'lounge', 'night'],
 				],
 				urgency: ['putOnJacket', 'hall', 'day'],
@@ -171,7 +168,7 @@ export const cosyHome: Shelf = {
 				'Home at last, and still not *off duty*?',
 				'Get {this}, and go *off duty*.',
 			],
-			moment: 'You get home, and start straight in on the *chores*[, with your coat still on].',
+			moment: 'You get home, check the time, and start in on the *chores*[, as usual].',
 			question: 'How do you really *switch off*?',
 			introduction: "You need a signal, like *{name}*, tagged below. Here's how.",
 			picture: "There's a quiet room, your book, and {inUse}.",
@@ -185,8 +182,8 @@ export const cosyHome: Shelf = {
 			shots: {
 				hook: ['robeWithMug', 'bedroom', 'dusk'],
 				moment: [
-					['choresSlump', 'study', 'night'],
-					['checkTime', 'bedroom', 'night'],
+					['checkTime', 'study', 'night'],
+					['choresSlump', 'bedroom', 'night'],
 				],
 				question: ['sofaSlump', 'lounge', 'sunset'],
 				introduction: ['makeBed', 'bedroom', 'dusk'],

@@ -126,7 +126,7 @@ export const decor: Shelf = {
 			moment: 'You sit with your back to it, which is technically a *solution*[, for now].',
 			question: 'What does that spot actually *need*?',
 			introduction: 'Maybe just *{name}*, tagged below, and one step first.',
-			picture: 'Picture a swept floor, and {this} right at *home*.',
+			picture: 'Picture that spot, and {this} looking right at *home*.',
 			turn: 'And when you give the tour?',
 			reveal: "It's the *first thing* you show people. You used to stand in front of it.",
 			urgency: "It'll be there tonight, looking *at you*.",
@@ -135,14 +135,14 @@ export const decor: Shelf = {
 			command: 'Love *every corner*.',
 			loopBack: 'Even that *one spot*.',
 			shots: {
-				hook: ['placeVase', 'loft', 'sunset'],
+				hook: ['hangPicture', 'lounge', 'sunset'],
 				moment: [
 					['sofaSlump', 'den', 'day'],
 					['stuffCupboard', 'den', 'day'],
 				],
 				question: ['windowGaze', 'den', 'day'],
 				introduction: ['ponder', 'hall', 'day'],
-				picture: [['hangPicture', 'lounge', 'morning']],
+				picture: [['placeVase', 'den', 'morning']],
 				turn: ['answerDoor', 'hall', 'sunset'],
 				reveal: [
 					['welcome', 'den', 'sunset'],
@@ -181,7 +181,7 @@ export const decor: Shelf = {
 				],
 				question: ['windowGaze', 'lounge', 'dusk'],
 				introduction: ['openBox', 'hall', 'day'],
-				picture: [['openCurtains', 'lounge', 'sunset']],
+				picture: [['comeHome', 'dining', 'sunset']],
 				turn: ['flowers', 'dining', 'sunset'],
 				reveal: [
 					['tableSit', 'dining', 'dusk'],

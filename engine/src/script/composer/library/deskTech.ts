@@ -108,14 +108,14 @@ export const deskTech: Shelf = {
 			command: 'Be the *builder*.',
 			loopBack: 'Hello, *big idea*.',
 			shots: {
-				hook: ['deskFlow', 'loft', 'night'],
+				hook: ['planner', 'loft', 'night'],
 				moment: [
 					['blankPage', 'loft', 'dusk'],
 					['deskOverwhelmed', 'loft', 'dusk'],
 				],
 				question: ['deskDaydream', 'loft', 'dusk'],
 				introduction: ['closeLaptop', 'loft', 'dusk'],
-				picture: [['sketch', 'loft', 'night']],
+				picture: [['deskFlow', 'loft', 'night']],
 				turn: ['walkWithFriends', 'street', 'day'],
 				reveal: [
 					['meeting', 'cafe', 'day'],
@@ -124,7 +124,7 @@ export const deskTech: Shelf = {
 				urgency: ['lampOn', 'loft', 'dusk'],
 				recall: ['ponder', 'loft', 'night'],
 				answer: ['deskFlow', 'loft', 'dawn'],
-				command: ['easel', 'loft', 'dawn'],
+				command: ['sketch', 'loft', 'dawn'],
 			},
 		},
 		{

@@ -84,7 +84,7 @@ export const dinners: Shelf = {
 				'Could you tell a friend, stay for *dinner*?',
 				'Be ready to say, stay for *dinner*.',
 			],
-			moment: "You'd open the fridge, and offer them *leftovers*[, if you even have any].",
+			moment: "You'd hunt around, open the fridge, and offer them *leftovers*[, at best].",
 			question: 'How do you *pull it off*?',
 			introduction: "Stock *{name}*, tagged below. But there's a shopping trick.",
 			picture: 'Imagine your friend at the counter, and you, *making* {noun}.',
@@ -98,8 +98,8 @@ export const dinners: Shelf = {
 			shots: {
 				hook: ['serve', 'dining', 'dusk'],
 				moment: [
+					['rummage', 'kitchen', 'dusk'],
 					['fridgeStare', 'kitchen', 'dusk'],
-					['rummage', 'lounge', 'dusk'],
 				],
 				question: ['sofaSlump', 'lounge', 'dusk'],
 				introduction: ['reachShelf', 'kitchen', 'sunset'],

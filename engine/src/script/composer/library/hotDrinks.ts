@@ -15,7 +15,7 @@ export const hotDrinks: Shelf = {
 				'Never get to drink your {cup} *hot*?',
 				'Drink your {cup} *hot* for once.',
 			],
-			moment: 'You make it, get *called away*, and find it later in the microwave.',
+			moment: 'You make it, get *called away*, and forget it while you work.',
 			question: 'How do you *finish a cup*?',
 			introduction: 'Make it with *{name}*, tagged below. Then follow one rule.',
 			picture: 'Think morning sun, hands around the cup, *steam rising*.',
@@ -28,10 +28,7 @@ export const hotDrinks: Shelf = {
 			loopBack: 'Go on, drink your {cup} *hot*.',
 			shots: {
 				hook: ['sipMug', 'lounge', 'morning'],
-				moment: [
-					['rushOut', 'terrace', 'dawn'],
-					['deskHunch', 'study', 'day'],
-				],
+				moment: [['rushOut', 'terrace', 'dawn']],
 				question: ['windowGaze', 'kitchen', 'morning'],
 				introduction: ['pour', 'kitchen', 'morning'],
 				picture: [['mug', 'lounge', 'morning']],
@@ -66,7 +63,7 @@ export const hotDrinks: Shelf = {
 			command: 'Be the *barista*.',
 			loopBack: 'See you at your favorite *café*.',
 			shots: {
-				hook: ['pour', 'kitchen', 'morning'],
+				hook: ['sipMug', 'kitchen', 'morning'],
 				moment: [['waitInLine', 'cafe', 'morning']],
 				question: ['checkTime', 'cafe', 'morning'],
 				introduction: ['openCurtains', 'kitchen', 'morning'],
@@ -78,8 +75,8 @@ export const hotDrinks: Shelf = {
 				],
 				urgency: ['setAlarm', 'bedroom', 'night'],
 				recall: ['washUp', 'kitchen', 'morning'],
-				answer: ['pour', 'kitchen', 'morning'],
-				command: ['sipMug', 'loft', 'morning'],
+				answer: ['mug', 'kitchen', 'morning'],
+				command: ['pour', 'loft', 'morning'],
 			},
 		},
 		{
@@ -102,14 +99,14 @@ export const hotDrinks: Shelf = {
 			command: 'Be *up first*.',
 			loopBack: "There's your reason to *get up*.",
 			shots: {
-				hook: ['sipMug', 'terrace', 'dawn'],
+				hook: ['mug', 'terrace', 'dawn'],
 				moment: [
 					['bedEdge', 'bedroom', 'dawn'],
 					['bedSlump', 'bedroom', 'dawn'],
 				],
-				question: ['bedEdge', 'bedroom', 'dawn'],
+				question: ['bedScroll', 'bedroom', 'dawn'],
 				introduction: ['openCurtains', 'bedroom', 'dawn'],
-				picture: [['mug', 'suburb', 'dawn']],
+				picture: [['sipMug', 'suburb', 'dawn']],
 				turn: ['leanOnRail', 'terrace', 'dawn'],
 				reveal: [['sitOnSteps', 'terrace', 'dawn']],
 				urgency: ['openCurtains', 'bedroom', 'morning'],

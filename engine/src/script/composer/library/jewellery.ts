@@ -27,7 +27,7 @@ export const jewellery: Shelf = {
 			command: 'Be known for the *details*.',
 			loopBack: "It's the *smallest* thing.",
 			shots: {
-				hook: ['stepOut', 'downtown', 'day'],
+				hook: ['use', 'downtown', 'day'],
 				moment: [
 					['railChoosing', 'closet', 'morning'],
 					['chairPile', 'closet', 'morning'],
@@ -36,13 +36,13 @@ export const jewellery: Shelf = {
 				introduction: ['jewelBox', 'bedroom', 'morning'],
 				picture: [
 					['walk', 'downtown', 'day'],
-					['use', 'downtown', 'day'],
+					['stride', 'downtown', 'day'],
 				],
 				turn: ['payAtCounter', 'cafe', 'day'],
 				reveal: [['compliment', 'cafe', 'day']],
 				urgency: ['layOutClothes', 'closet', 'night'],
 				recall: ['ponder', 'closet', 'morning'],
-				answer: ['use', 'closet', 'morning'],
+				answer: ['mirror', 'closet', 'morning'],
 				command: ['hailCab', 'downtown', 'sunset'],
 			},
 		},
@@ -110,8 +110,8 @@ export const jewellery: Shelf = {
 				question: ['bedEdge', 'bedroom', 'sunset'],
 				introduction: ['jewelBox', 'hall', 'sunset'],
 				picture: [
-					['hailCab', 'street', 'dusk'],
 					['stepOut', 'street', 'dusk'],
+					['hailCab', 'street', 'dusk'],
 				],
 				turn: ['dinnerParty', 'cafe', 'night'],
 				reveal: [['tableForTwo', 'cafe', 'night']],

@@ -56,7 +56,7 @@ export const kitchenTools: Shelf = {
 			introduction: 'Get out *{name}*, tagged below, and borrow one habit.',
 			picture: 'Imagine warm light, your phone far away, and {inUse}.',
 			turn: 'And all those work emails?',
-			reveal: "Gone from your head. You're too busy *singing* into a spoon.",
+			reveal: "Gone from your head. You're too busy *dancing* around the stove.",
 			urgency: "The evening's coming, *hungry* as ever.",
 			recall: 'Which habit is that?',
 			answer: '*Press play*, then {use}.',
@@ -65,8 +65,8 @@ export const kitchenTools: Shelf = {
 			shots: {
 				hook: ['chop', 'kitchen', 'sunset'],
 				moment: [
+					['checkTime', 'kitchen', 'sunset'],
 					['rushBite', 'kitchen', 'sunset'],
-					['sofaSlump', 'lounge', 'sunset'],
 				],
 				question: ['fridgeStare', 'kitchen', 'sunset'],
 				introduction: ['season', 'kitchen', 'sunset'],
@@ -79,7 +79,7 @@ export const kitchenTools: Shelf = {
 				urgency: ['layTable', 'dining', 'dusk'],
 				recall: ['listen', 'lounge', 'dusk'],
 				answer: ['use', 'kitchen', 'dusk'],
-				command: ['headphoneDance', 'kitchen', 'night'],
+				command: ['serve', 'kitchen', 'night'],
 			},
 		},
 		{
@@ -176,7 +176,7 @@ export const kitchenTools: Shelf = {
 			introduction: 'Get out *{name}*, tagged below. The secret is simple math.',
 			picture: "It's a slow Sunday in the kitchen, with {inUse}.",
 			turn: 'And when you get home midweek?',
-			reveal: "You open the fridge, and there's *dinner*. Thank you, Sunday you.",
+			reveal: "You open the fridge, and there's *dinner*, thanks to Sunday you.",
 			urgency: 'Another busy week is *on the way*.',
 			recall: 'How simple is the math?',
 			answer: 'When {the} {is} out, *make double*.',
@@ -192,10 +192,7 @@ export const kitchenTools: Shelf = {
 				introduction: ['planner', 'kitchen', 'morning'],
 				picture: [['cook', 'kitchen', 'day']],
 				turn: ['comeHome', 'kitchen', 'dusk'],
-				reveal: [
-					['openFridge', 'kitchen', 'dusk'],
-					['tableMeal', 'dining', 'dusk'],
-				],
+				reveal: [['openFridge', 'kitchen', 'dusk']],
 				urgency: ['markCalendar', 'kitchen', 'morning'],
 				recall: ['ponder', 'kitchen', 'morning'],
 				answer: ['cook', 'kitchen', 'day'],

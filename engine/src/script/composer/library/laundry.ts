@@ -28,23 +28,23 @@ export const laundry: Shelf = {
 			command: 'Be all *caught up*.',
 			loopBack: 'So long, laundry *chair*.',
 			shots: {
-				hook: ['foldLaundry', 'bedroom', 'day'],
+				hook: ['freshTowel', 'bedroom', 'day'],
 				moment: [
 					['choresSlump', 'bedroom', 'dusk'],
 					['chairPile', 'bedroom', 'dusk'],
 				],
 				question: ['sofaSlump', 'lounge', 'morning'],
 				introduction: ['loadWasher', 'utility', 'morning'],
-				picture: [['freshTowel', 'bathroom', 'day']],
+				picture: [['foldLaundry', 'bedroom', 'day']],
 				turn: ['layOutClothes', 'bedroom', 'sunset'],
 				reveal: [
-					['windowSeat', 'lounge', 'sunset'],
-					['sofaFeetUp', 'lounge', 'dusk'],
+					['read', 'bedroom', 'sunset'],
+					['windowSeat', 'lounge', 'dusk'],
 				],
 				urgency: ['chairPile', 'bedroom', 'night'],
 				recall: ['holdUp', 'utility', 'morning'],
 				answer: ['foldLaundry', 'utility', 'day'],
-				command: ['read', 'lounge', 'sunset'],
+				command: ['sofaFeetUp', 'lounge', 'sunset'],
 			},
 		},
 		{
@@ -139,7 +139,7 @@ export const laundry: Shelf = {
 			command: 'Be the one who *folds*.',
 			loopBack: 'Told you. The *good chore*.',
 			shots: {
-				hook: ['freshTowel', 'bathroom', 'morning'],
+				hook: ['holdUp', 'utility', 'morning'],
 				moment: [
 					['choresSlump', 'lounge', 'dusk'],
 					['sofaSlump', 'lounge', 'night'],
@@ -148,17 +148,17 @@ export const laundry: Shelf = {
 				introduction: ['loadWasher', 'utility', 'morning'],
 				picture: [
 					['makeBed', 'bedroom', 'morning'],
-					['foldLaundry', 'bedroom', 'morning'],
+					['freshTowel', 'bathroom', 'morning'],
 				],
 				turn: ['reachShelf', 'utility', 'day'],
 				reveal: [
-					['ponder', 'utility', 'day'],
+					['shrug', 'utility', 'day'],
 					['standTall', 'utility', 'day'],
 				],
 				urgency: ['loadWasher', 'utility', 'sunset'],
-				recall: ['sofaFeetUp', 'lounge', 'dusk'],
-				answer: ['foldLaundry', 'lounge', 'dusk'],
-				command: ['holdUp', 'bedroom', 'morning'],
+				recall: ['ponder', 'lounge', 'dusk'],
+				answer: ['sofaFeetUp', 'lounge', 'dusk'],
+				command: ['foldLaundry', 'bedroom', 'morning'],
 			},
 		},
 		{
@@ -184,7 +184,7 @@ export const laundry: Shelf = {
 				hook: ['holdUp', 'hall', 'morning'],
 				moment: [
 					['checkTime', 'bedroom', 'dawn'],
-					['bedEdge', 'bedroom', 'dawn'],
+					['rummage', 'utility', 'dawn'],
 				],
 				question: ['choresSlump', 'hall', 'dawn'],
 				introduction: ['loadWasher', 'utility', 'morning'],

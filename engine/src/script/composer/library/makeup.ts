@@ -51,7 +51,7 @@ export const makeup: Shelf = {
 				'Is your makeup still a *pit stop*?',
 				"Your makeup shouldn't be a *pit stop*.",
 			],
-			moment: 'You dig through the whole bag, watching the *clock*[, every day].',
+			moment: 'You watch the clock, and dig through the *whole bag*[, every day].',
 			question: 'How do you *get ready* early?',
 			introduction: 'Get *{name}*, tagged below. The trick is where {they} live{s}.',
 			picture: 'Imagine good morning light, a seat at the mirror, and *no rush*.',

@@ -66,7 +66,7 @@ export const making: Shelf = {
 			command: 'Be the *creative* one.',
 			loopBack: 'Look at you, with *hobbies*.',
 			shots: {
-				hook: ['sketch', 'den', 'day'],
+				hook: ['planner', 'den', 'day'],
 				moment: [
 					['blankPage', 'den', 'morning'],
 					['deskDaydream', 'office', 'morning'],
@@ -74,8 +74,8 @@ export const making: Shelf = {
 				question: ['sofaScroll', 'lounge', 'morning'],
 				introduction: ['openBox', 'den', 'day'],
 				picture: [
-					['craft', 'den', 'day'],
-					['easel', 'garden', 'sunset'],
+					['sketch', 'den', 'day'],
+					['craft', 'den', 'sunset'],
 				],
 				turn: ['meetFriend', 'garden', 'sunset'],
 				reveal: [
@@ -85,7 +85,7 @@ export const making: Shelf = {
 				urgency: ['openCurtains', 'den', 'morning'],
 				recall: ['reachShelf', 'den', 'morning'],
 				answer: ['sketch', 'den', 'day'],
-				command: ['planner', 'garden', 'sunset'],
+				command: ['easel', 'garden', 'sunset'],
 			},
 		},
 		{
@@ -108,20 +108,20 @@ export const making: Shelf = {
 			command: 'Make your *mark*.',
 			loopBack: 'What *blank page*?',
 			shots: {
-				hook: ['sketch', 'study', 'morning'],
+				hook: ['planner', 'study', 'morning'],
 				moment: [
 					['blankPage', 'study', 'dawn'],
 					['deskDaydream', 'study', 'dawn'],
 				],
 				question: ['deskOverwhelmed', 'study', 'morning'],
-				introduction: ['ponder', 'study', 'morning'],
+				introduction: ['think', 'study', 'morning'],
 				picture: [['craft', 'loft', 'morning']],
 				turn: ['hangPicture', 'lounge', 'day'],
-				reveal: [['dance', 'loft', 'sunset']],
+				reveal: [['headphoneDance', 'loft', 'sunset']],
 				urgency: ['blankPage', 'study', 'dusk'],
-				recall: ['holdPlant', 'loft', 'morning'],
-				answer: ['easel', 'loft', 'morning'],
-				command: ['planner', 'loft', 'sunset'],
+				recall: ['ponder', 'loft', 'morning'],
+				answer: ['sketch', 'loft', 'morning'],
+				command: ['easel', 'loft', 'sunset'],
 			},
 		},
 		{
@@ -146,8 +146,8 @@ export const making: Shelf = {
 			shots: {
 				hook: ['easel', 'workshop', 'day'],
 				moment: [
+					['deskDaydream', 'workshop', 'morning'],
 					['blankPage', 'workshop', 'morning'],
-					['deskOverwhelmed', 'workshop', 'morning'],
 				],
 				question: ['windowGaze', 'workshop', 'morning'],
 				introduction: ['ponder', 'workshop', 'morning'],

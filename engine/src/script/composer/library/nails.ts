@@ -62,8 +62,8 @@ export const nails: Shelf = {
 			shots: {
 				hook: ['chooseRecord', 'lounge', 'dusk'],
 				moment: [
-					['waitInLine', 'station', 'night'],
-					['checkTime', 'lounge', 'night'],
+					['checkTime', 'station', 'night'],
+					['waitInLine', 'lounge', 'night'],
 				],
 				question: ['sofaSlump', 'lounge', 'sunset'],
 				introduction: ['ponder', 'lounge', 'sunset'],
@@ -87,7 +87,7 @@ export const nails: Shelf = {
 			moment: "You're at the closet again, and everything looks *half* finished.",
 			question: 'Should nails match the *outfit*?',
 			introduction: 'Try *{name}*, tagged below, before you answer that.',
-			picture: 'Think plain basics, *fresh nails*, and you, hailing a cab.',
+			picture: 'Think plain basics, fresh nails, and you, *hailing* a cab.',
 			turn: 'How does the outfit look?',
 			reveal: "Like you planned the whole thing. It's the *same shirt* as yesterday.",
 			urgency: 'Your hands are on show *all day*.',

@@ -15,7 +15,7 @@ export const petFood: Shelf = {
 				'Does your {pet} still come when a *bag opens*?',
 				'Give your {pet} a *bag* worth running for.',
 			],
-			moment: "You're at the laptop, and you're being *stared at*[, without blinking].",
+			moment: "Couch or laptop, you're being *stared at*[, without a single blink].",
 			question: 'How do you *call* them over?',
 			introduction: 'Open *{name}*, tagged below. But first, say one word.',
 			picture: "You're down on the floor, and your {pet} is *nosing* your hand.",
@@ -29,10 +29,10 @@ export const petFood: Shelf = {
 			shots: {
 				hook: ['petHug', 'lounge', 'sunset'],
 				moment: [
-					['deskPetWaits', 'study', 'day'],
-					['sofaPetWaits', 'lounge', 'day'],
+					['sofaPetWaits', 'study', 'day'],
+					['deskPetWaits', 'lounge', 'day'],
 				],
-				question: ['deskHunch', 'study', 'day'],
+				question: ['sofaPetWaits', 'study', 'day'],
 				introduction: ['greetPet', 'kitchen', 'day'],
 				picture: [['petTreat', 'lounge', 'sunset']],
 				turn: ['petPlay', 'lounge', 'sunset'],
@@ -65,10 +65,10 @@ export const petFood: Shelf = {
 			shots: {
 				hook: ['petHug', 'kitchen', 'morning'],
 				moment: [
+					['deskHunch', 'study', 'day'],
 					['deskPetWaits', 'study', 'day'],
-					['sofaPetWaits', 'study', 'day'],
 				],
-				question: ['deskOverwhelmed', 'study', 'sunset'],
+				question: ['sofaPetWaits', 'study', 'sunset'],
 				introduction: ['greetPet', 'kitchen', 'sunset'],
 				picture: [['petBowl', 'kitchen', 'sunset']],
 				turn: ['petTreat', 'lounge', 'dusk'],
@@ -104,10 +104,10 @@ export const petFood: Shelf = {
 			shots: {
 				hook: ['petHug', 'den', 'day'],
 				moment: [
-					['deskPetWaits', 'den', 'morning'],
-					['sofaPetWaits', 'den', 'day'],
+					['deskHunch', 'den', 'morning'],
+					['deskPetWaits', 'den', 'day'],
 				],
-				question: ['sofaSlump', 'lounge', 'day'],
+				question: ['sofaPetWaits', 'den', 'day'],
 				introduction: ['petBowl', 'den', 'day'],
 				picture: [['petTreat', 'lounge', 'sunset']],
 				turn: ['petPlay', 'lounge', 'sunset'],
@@ -143,10 +143,10 @@ export const petFood: Shelf = {
 			shots: {
 				hook: ['petHug', 'kitchen', 'morning'],
 				moment: [
+					['deskHunch', 'dining', 'day'],
 					['deskPetWaits', 'dining', 'day'],
-					['sofaPetWaits', 'dining', 'day'],
 				],
-				question: ['fridgeStare', 'kitchen', 'day'],
+				question: ['sofaPetWaits', 'kitchen', 'day'],
 				introduction: ['shrug', 'kitchen', 'day'],
 				picture: [['petBowl', 'kitchen', 'sunset']],
 				turn: ['ponder', 'kitchen', 'sunset'],
@@ -157,7 +157,7 @@ export const petFood: Shelf = {
 				urgency: ['layTable', 'dining', 'dusk'],
 				recall: ['think', 'kitchen', 'dusk'],
 				answer: ['petTreat', 'kitchen', 'dusk'],
-				command: ['serve', 'kitchen', 'night'],
+				command: ['sofaPet', 'lounge', 'night'],
 			},
 		},
 		{
@@ -168,7 +168,7 @@ export const petFood: Shelf = {
 				'Does your {pet} still have *you trained*?',
 				"Your {pet} *trained you*. Now it's your turn.",
 			],
-			moment: 'One look, and you leave the laptop to open the *pantry*[, obediently].',
+			moment: 'One look, and you leave the laptop to open the *fridge*[, obediently].',
 			question: 'Could you *teach them* a trick?',
 			introduction: 'You could, with *{name}*, tagged below. The secret is timing.',
 			picture: 'Picture yourself on the floor, and *one paw* coming up.',
@@ -182,8 +182,8 @@ export const petFood: Shelf = {
 			shots: {
 				hook: ['petHug', 'garden', 'morning'],
 				moment: [
-					['sofaPetWaits', 'study', 'morning'],
 					['deskPetWaits', 'study', 'morning'],
+					['fridgeStare', 'kitchen', 'morning'],
 				],
 				question: ['sofaPetWaits', 'study', 'morning'],
 				introduction: ['petBowl', 'kitchen', 'day'],

@@ -29,16 +29,16 @@ export const pets: Shelf = {
 			shots: {
 				hook: ['petHug', 'lounge', 'sunset'],
 				moment: [
+					['deskHunch', 'study', 'day'],
 					['deskPetWaits', 'study', 'day'],
-					['sofaPetWaits', 'study', 'day'],
 				],
-				question: ['deskOverwhelmed', 'study', 'sunset'],
+				question: ['sofaPetWaits', 'study', 'sunset'],
 				introduction: ['petTreat', 'lounge', 'sunset'],
 				picture: [['petPlay', 'lounge', 'sunset']],
 				turn: ['sofaPet', 'lounge', 'dusk'],
 				reveal: [
-					['petHug', 'lounge', 'dusk'],
-					['petBowl', 'kitchen', 'dusk'],
+					['greetPet', 'lounge', 'dusk'],
+					['petHug', 'kitchen', 'dusk'],
 				],
 				urgency: ['sofaPetWaits', 'lounge', 'day'],
 				recall: ['openBox', 'lounge', 'sunset'],
@@ -54,7 +54,7 @@ export const pets: Shelf = {
 				'Is your *camera roll* still all {pet}?',
 				'Get your {pet} back on your *camera roll*.',
 			],
-			moment: 'The *star* is waiting by your desk while you stare at a laptop[ all afternoon].',
+			moment: 'You stare at a laptop, while the *star* waits by your desk[ all afternoon].',
 			question: 'Want a really great *pet photo*?',
 			introduction: 'Your prop is *{name}*, tagged below. The rest is one camera trick.',
 			picture: 'Imagine yourself on the floor, and {inUse}.',
@@ -68,8 +68,8 @@ export const pets: Shelf = {
 			shots: {
 				hook: ['petHug', 'loft', 'morning'],
 				moment: [
+					['deskHunch', 'loft', 'day'],
 					['deskPetWaits', 'loft', 'day'],
-					['deskOverwhelmed', 'loft', 'day'],
 				],
 				question: ['sofaPetWaits', 'loft', 'day'],
 				introduction: ['takePhoto', 'loft', 'day'],
@@ -104,10 +104,10 @@ export const pets: Shelf = {
 			shots: {
 				hook: ['petHug', 'den', 'sunset'],
 				moment: [
+					['deskHunch', 'den', 'day'],
 					['deskPetWaits', 'den', 'day'],
-					['sofaPetWaits', 'den', 'day'],
 				],
-				question: ['sofaSlump', 'lounge', 'sunset'],
+				question: ['sofaPetWaits', 'den', 'sunset'],
 				introduction: ['ponder', 'den', 'sunset'],
 				picture: [['petPlay', 'lounge', 'dusk']],
 				turn: ['lampOn', 'lounge', 'dusk'],
@@ -143,10 +143,10 @@ export const pets: Shelf = {
 			shots: {
 				hook: ['petHug', 'garden', 'morning'],
 				moment: [
-					['deskPetWaits', 'study', 'morning'],
-					['sofaPetWaits', 'study', 'day'],
+					['deskHunch', 'study', 'morning'],
+					['deskPetWaits', 'study', 'day'],
 				],
-				question: ['deskOverwhelmed', 'study', 'day'],
+				question: ['sofaPetWaits', 'study', 'day'],
 				introduction: ['petTreat', 'lounge', 'day'],
 				picture: [['petPlay', 'garden', 'sunset']],
 				turn: ['petHug', 'garden', 'sunset'],
@@ -182,10 +182,10 @@ export const pets: Shelf = {
 			shots: {
 				hook: ['petHug', 'hall', 'day'],
 				moment: [
-					['deskPetWaits', 'study', 'morning'],
-					['sofaPetWaits', 'lounge', 'morning'],
+					['sofaPetWaits', 'study', 'morning'],
+					['deskPetWaits', 'lounge', 'morning'],
 				],
-				question: ['deskHunch', 'hall', 'day'],
+				question: ['sofaPetWaits', 'hall', 'day'],
 				introduction: ['openBox', 'hall', 'day'],
 				picture: [
 					['greetPet', 'lounge', 'day'],

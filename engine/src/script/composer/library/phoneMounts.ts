@@ -77,13 +77,13 @@ export const phoneMounts: Shelf = {
 				],
 				turn: ['ponder', 'coast', 'sunset'],
 				reveal: [
-					['sipMug', 'coast', 'dusk'],
+					['mug', 'coast', 'dusk'],
 					['leanOnRail', 'coast', 'dusk'],
 				],
 				urgency: ['walkWithBag', 'suburb', 'morning'],
 				recall: ['think', 'suburb', 'morning'],
 				answer: ['drive', 'suburb', 'morning'],
-				command: ['mug', 'downtown', 'day'],
+				command: ['sipMug', 'downtown', 'day'],
 			},
 		},
 		{
@@ -145,15 +145,15 @@ export const phoneMounts: Shelf = {
 			command: 'Run a *tidy cockpit*.',
 			loopBack: 'Give your *knee* a rest.',
 			shots: {
-				hook: ['carKeys', 'waterfront', 'sunset'],
+				hook: ['readMap', 'waterfront', 'sunset'],
 				moment: [
 					['rushOut', 'street', 'morning'],
 					['rummage', 'street', 'morning'],
 				],
 				question: ['checkTime', 'workshop', 'morning'],
-				introduction: ['readMap', 'hall', 'morning'],
+				introduction: ['ponder', 'hall', 'morning'],
 				picture: [['drive', 'waterfront', 'sunset']],
-				turn: ['carKeys', 'waterfront', 'sunset'],
+				turn: ['parkedCar', 'waterfront', 'sunset'],
 				reveal: [
 					['besideCar', 'street', 'dusk'],
 					['drive', 'waterfront', 'dusk'],
@@ -161,7 +161,7 @@ export const phoneMounts: Shelf = {
 				urgency: ['packBag', 'hall', 'night'],
 				recall: ['sendText', 'street', 'morning'],
 				answer: ['besideCar', 'street', 'morning'],
-				command: ['standTall', 'waterfront', 'sunset'],
+				command: ['carKeys', 'waterfront', 'sunset'],
 			},
 		},
 		{
@@ -200,7 +200,7 @@ export const phoneMounts: Shelf = {
 				urgency: ['takePhoto', 'mountains', 'sunset'],
 				recall: ['carKeys', 'downtown', 'day'],
 				answer: ['sendText', 'downtown', 'day'],
-				command: ['leanOnRail', 'downtown', 'sunset'],
+				command: ['leanOnRail', 'mountains', 'sunset'],
 			},
 		},
 	],

@@ -176,8 +176,8 @@ export const planning: Shelf = {
 			shots: {
 				hook: ['planner', 'office', 'day'],
 				moment: [
-					['deskOverwhelmed', 'office', 'morning'],
 					['rummage', 'office', 'morning'],
+					['deskOverwhelmed', 'office', 'morning'],
 				],
 				question: ['blankPage', 'office', 'morning'],
 				introduction: ['packBag', 'hall', 'morning'],

@@ -63,10 +63,10 @@ export const shoes: Shelf = {
 			command: 'Make an *entrance*.',
 			loopBack: 'Great *opening line*.',
 			shots: {
-				hook: ['heelKick', 'downtown', 'dusk'],
+				hook: ['bestFootForward', 'downtown', 'dusk'],
 				moment: [
-					['checkTime', 'lounge', 'sunset'],
 					['rummage', 'lounge', 'sunset'],
+					['checkTime', 'lounge', 'sunset'],
 				],
 				question: ['sofaSlump', 'lounge', 'sunset'],
 				introduction: ['openBox', 'hall', 'sunset'],
@@ -77,7 +77,7 @@ export const shoes: Shelf = {
 				turn: ['answerDoor', 'lounge', 'night'],
 				reveal: [
 					['meetFriend', 'cafe', 'night'],
-					['overShoulder', 'downtown', 'night'],
+					['walk', 'downtown', 'night'],
 				],
 				urgency: ['hailCab', 'downtown', 'dusk'],
 				recall: ['ponder', 'hall', 'dusk'],
@@ -93,7 +93,7 @@ export const shoes: Shelf = {
 				'Still looking for a *go-to pair* of shoes?',
 				'Get yourself a *go-to pair* of shoes.',
 			],
-			moment: "You're at the mirror in two different shoes, taking a *vote*[ of one].",
+			moment: 'You hold up one outfit, then another, and the *clock*[ keeps going].',
 			question: 'How do you spot the *right ones*?',
 			introduction: 'Look at *{name}*, tagged below, and try one quick test.',
 			picture: 'You walk out in {this}, on the *first try*.',
@@ -184,8 +184,8 @@ export const shoes: Shelf = {
 				picture: [['suitcase', 'oldTown', 'morning']],
 				turn: ['showPhone', 'oldTown', 'day'],
 				reveal: [
-					['takePhoto', 'oldTown', 'day'],
-					['bestFootForward', 'oldTown', 'sunset'],
+					['bestFootForward', 'oldTown', 'day'],
+					['sitOnSteps', 'oldTown', 'sunset'],
 				],
 				urgency: ['trainWindow', 'oldTown', 'dusk'],
 				recall: ['putOnShoes', 'bedroom', 'morning'],

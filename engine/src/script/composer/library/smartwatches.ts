@@ -144,7 +144,7 @@ export const smartwatches: Shelf = {
 					['bedEdge', 'bedroom', 'dawn'],
 					['bedSlump', 'bedroom', 'dawn'],
 				],
-				question: ['bedEdge', 'bedroom', 'dawn'],
+				question: ['bedScroll', 'bedroom', 'dawn'],
 				introduction: ['ponder', 'suburb', 'dawn'],
 				picture: [
 					['leanOnRail', 'suburb', 'dawn'],

@@ -51,7 +51,7 @@ export const snacks: Shelf = {
 				'Does your group still need a *snack friend*?',
 				'Apply now to be the *snack friend*.',
 			],
-			moment: "It's movie night, and your cupboard has one *stale* cracker[ left to offer].",
+			moment: "It's movie night, and your kitchen has one *stale* cracker[ left to offer].",
 			question: 'How do you make a snack *look fancy*?',
 			introduction: 'Open *{name}*, tagged below. Then make one move.',
 			picture: "There's a *full sofa*, and every hand reaching for {the}.",

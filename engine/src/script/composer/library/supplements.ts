@@ -24,7 +24,7 @@ export const supplements: Shelf = {
 			reveal: 'You just look out the window, feeling a little bit *smug* about it.',
 			urgency: 'Day one could be *this week*.',
 			recall: 'Got the spot yet?',
-			answer: 'On the counter, next to your *mug*.',
+			answer: 'On the shelf, right next to your *mugs*.',
 			command: 'Be the one who *keeps it up*.',
 			loopBack: 'See you past *Thursday*.',
 			shots: {
@@ -68,7 +68,7 @@ export const supplements: Shelf = {
 				moment: [['bedEdge', 'bedroom', 'dawn']],
 				question: ['bedSlump', 'bedroom', 'dawn'],
 				introduction: ['ponder', 'kitchen', 'dawn'],
-				picture: [['walk', 'suburb', 'morning']],
+				picture: [['walk', 'suburb', 'dawn']],
 				turn: ['planner', 'kitchen', 'morning'],
 				reveal: [['stride', 'suburb', 'morning']],
 				urgency: ['setAlarm', 'bedroom', 'night'],

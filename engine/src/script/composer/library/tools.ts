@@ -27,7 +27,7 @@ export const tools: Shelf = {
 			command: 'Be the one who *fixes it*.',
 			loopBack: 'That *one job*? Done.',
 			shots: {
-				hook: ['drill', 'hall', 'day'],
+				hook: ['hangPicture', 'lounge', 'day'],
 				moment: [
 					['sofaSlump', 'lounge', 'dusk'],
 					['choresSlump', 'lounge', 'dusk'],
@@ -37,10 +37,10 @@ export const tools: Shelf = {
 				picture: [['workbench', 'hall', 'day']],
 				turn: ['mug', 'lounge', 'day'],
 				reveal: [['placeVase', 'hall', 'sunset']],
-				urgency: ['readStanding', 'lounge', 'dusk'],
+				urgency: ['ponder', 'lounge', 'dusk'],
 				recall: ['think', 'workshop', 'morning'],
 				answer: ['sofaFeetUp', 'lounge', 'morning'],
-				command: ['hangPicture', 'lounge', 'sunset'],
+				command: ['drill', 'hall', 'sunset'],
 			},
 		},
 		{
@@ -170,7 +170,7 @@ export const tools: Shelf = {
 				question: ['sofaSlump', 'lounge', 'morning'],
 				introduction: ['openBox', 'utility', 'day'],
 				picture: [['drill', 'utility', 'day']],
-				turn: ['hangPicture', 'lounge', 'sunset'],
+				turn: ['ponder', 'lounge', 'sunset'],
 				reveal: [
 					['workbench', 'kitchen', 'dusk'],
 					['dinnerParty', 'kitchen', 'dusk'],
@@ -178,7 +178,7 @@ export const tools: Shelf = {
 				urgency: ['stuffCupboard', 'utility', 'morning'],
 				recall: ['ponder', 'hall', 'morning'],
 				answer: ['reachShelf', 'hall', 'morning'],
-				command: ['standTall', 'hall', 'day'],
+				command: ['hangPicture', 'lounge', 'day'],
 			},
 		},
 	],

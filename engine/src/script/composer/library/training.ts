@@ -113,8 +113,8 @@ export const training: Shelf = {
 				picture: [['curl', 'gym', 'day']],
 				turn: ['phoneAway', 'gym', 'day'],
 				reveal: [
-					['squat', 'gym', 'sunset'],
 					['restAfter', 'gym', 'sunset'],
+					['squat', 'gym', 'sunset'],
 				],
 				urgency: ['meeting', 'office', 'dusk'],
 				recall: ['closeLaptop', 'office', 'dusk'],
@@ -130,7 +130,7 @@ export const training: Shelf = {
 				'Been putting off *day one* at the gym?',
 				'Make today *day one* of training.',
 			],
-			moment: 'You keep planning the comeback, from your desk, in great *detail*.',
+			moment: 'You keep planning the comeback, and you do it all from your *desk*.',
 			question: 'Why do comebacks *fizzle out*?',
 			introduction: 'Pick up *{name}*, tagged below. But dodge one mistake.',
 			picture: 'Imagine your first session *back*, with {this} ready.',
@@ -144,8 +144,8 @@ export const training: Shelf = {
 			shots: {
 				hook: ['curl', 'park', 'morning'],
 				moment: [
-					['deskDaydream', 'study', 'night'],
-					['sofaSlump', 'lounge', 'day'],
+					['sofaSlump', 'lounge', 'night'],
+					['deskDaydream', 'lounge', 'day'],
 				],
 				question: ['deskOverwhelmed', 'study', 'day'],
 				introduction: ['openBox', 'study', 'sunset'],

@@ -77,7 +77,7 @@ export const travel: Shelf = {
 				turn: ['trainWindow', 'terminal', 'day'],
 				reveal: [
 					['readStanding', 'terminal', 'day'],
-					['packSuitcase', 'bedroom', 'day'],
+					['cafeSit', 'terminal', 'day'],
 				],
 				urgency: ['markCalendar', 'study', 'dusk'],
 				recall: ['holdUp', 'bedroom', 'dusk'],
@@ -93,7 +93,7 @@ export const travel: Shelf = {
 				'Another two *whole days* at home?',
 				'Pack a bag for two *whole days* away.',
 			],
-			moment: "It's Thursday, you're at your desk, and the big plan is *laundry*.",
+			moment: "It's Thursday, you're at your desk, and there's *no plan* at all.",
 			question: 'How do you *get away* more?',
 			introduction: 'Get *{name}*, tagged below. The secret is one small habit.',
 			picture: "It's Friday at *five*, and you're leaving with {this}.",

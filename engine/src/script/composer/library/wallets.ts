@@ -66,7 +66,7 @@ export const wallets: Shelf = {
 				hook: ['stepOut', 'suburb', 'dusk'],
 				moment: [
 					['rummage', 'lounge', 'day'],
-					['checkTime', 'lounge', 'day'],
+					['waitInLine', 'lounge', 'day'],
 				],
 				question: ['sofaSlump', 'lounge', 'sunset'],
 				introduction: ['ponder', 'hall', 'sunset'],
