@@ -3,7 +3,7 @@ import type { Direction } from './direction';
 
 /** As shares of the person's height. */
 const WIDEST = { besideProduct: 0.6, close: 0.68, onFloor: 0.98, aside: 0.56 };
-const LOWEST_CLOSE = 0.34;
+const LOWEST_CLOSE = 0.3;
 const LOWEST_ON_FLOOR = 0.7;
 const HIGHEST_OVER_HEAD = 0.3;
 const SEATED_HEAD = 0.86;

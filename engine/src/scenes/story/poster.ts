@@ -30,9 +30,9 @@ const TELLING: ((shot: Shot) => boolean)[] = [
 ];
 
 function worthOf(shot: Shot, index: number): number {
-	const { moment, person, product } = shot;
-	const seen = moment === 'loop' || moment === 'hero' ? -1 : (product ? 2.5 : 0) + (person ? 2 : 0);
-	return seen + (itemAt(TELLING, index - 1)(shot) ? (moment === 'life' ? 2 : 6) : 0);
+	const { moment, person, product, view } = shot;
+	const seen = moment === 'loop' || moment === 'hero' ? -1 : (product && view !== 'under' ? 2.5 : 0) + (person ? 2 : 0);
+	return seen + (itemAt(TELLING, index - 1)(shot) ? (moment === 'life' ? 3 : 6) : 0);
 }
 
 /** The frames of a shot that could stand for its scene, and how well: best is a whole sentence over buyer and product. */

@@ -102,7 +102,12 @@ export function setupsOf(passages: Passage[], direction: Direction, subject: Sub
 				return stager.hero(sight, key);
 			case 'offer': {
 				const unlikeHook = treatment.views.filter(view => view !== 'solo' && view !== setups[0]?.view);
-				return emblem(sight, 'second', unlikeHook, treatment.roams && setups[0]?.set.kind !== 'landscape');
+				return emblem(
+					sight,
+					'second',
+					unlikeHook,
+					treatment.roams || describeAction(sight.action).setting === 'outdoors',
+				);
 			}
 			case 'closeUp':
 				return stager.closeUp(sight, 'main', sensation);

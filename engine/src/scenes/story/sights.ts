@@ -68,7 +68,7 @@ export function sightsOf(passages: Passage[], direction: Direction): Sight[] {
 		const isUse = name === 'use' || isHandling(name);
 		const action = isUse ? freshest([...fitting, ...(fitting.length < 2 ? besideProduct : [])]) : story.permit(name);
 		const where = action && located(action, [(isUse && describeAction(action).room) || place]);
-		return action && where && action !== shown.at(-1)?.action ? { action, place: where, hour } : undefined;
+		return action && where && !(isUse && action === shown.at(-1)?.action) ? { action, place: where, hour } : undefined;
 	}
 
 	function improvisedAction({ beat, text }: Passage, opensBeat: boolean): ActionName {
