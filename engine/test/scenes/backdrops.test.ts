@@ -5,7 +5,6 @@ import { colourOf } from '../../src/scenes/paint/colour';
 import { BACKDROPS, backdropSet } from '../../src/scenes/sets/backdrops';
 import { COLOURWAYS, DRABS } from '../../src/scenes/sets/palettes';
 import { layerDraws } from '../../src/scenes/shot/camera';
-import { PAIRS } from '../../src/scenes/story/pairs';
 import { TREATMENTS } from '../../src/scenes/story/treatments';
 import { measureRow, rowDraw } from '../../src/scenes/type';
 import { HEADLINE_BOX } from '../../src/scenes/zones';
@@ -13,7 +12,7 @@ import { colourAt } from '../frameColours';
 import { scratchDir } from '../scratch';
 
 const NAMES = Object.keys(BACKDROPS);
-const DEEP = Object.values(COLOURWAYS).filter(({ bright }) => !bright);
+const COLOURS = Object.values(COLOURWAYS);
 const TYPE = { x: 120, y: 240, width: 840, height: 400 };
 const BODY = { x: 640, y: 800, width: 260, height: 580 };
 const CAMERA = { seconds: 1, zoom: 0, pivot: { x: 540, y: 640 }, pan: 0, progress: 0, jolt: 0, heldBack: 0 };
@@ -36,17 +35,13 @@ describe('a backdrop', () => {
 	it.each(NAMES)('%s keeps the type and the person clear, in any of its colours and when drab', async name => {
 		const turn = NAMES.indexOf(name);
 		const users = Object.values(TREATMENTS).filter(({ lists }) => Object.values(lists).flat().includes(name));
-		const takesYellow = Object.entries(TREATMENTS).some(
-			([manner, treatment]) => users.includes(treatment) && PAIRS[manner].flat().includes('marigold'),
-		);
 		const drab = DRABS[turn % DRABS.length];
 		const designs = [0, 4, 8].map(step => ({
-			own: DEEP[(turn + step) % DEEP.length],
-			partner: DEEP[(turn + step + 5) % DEEP.length],
+			own: COLOURS[(turn + step) % COLOURS.length],
+			partner: COLOURS[(turn + step + 5) % COLOURS.length],
 		}));
 		for (const design of [
 			...designs,
-			...(takesYellow ? [{ ...designs[1], own: COLOURWAYS.marigold }] : []),
 			...(users.some(({ lists }) => lists.today.includes(name)) ? [{ own: drab, partner: drab, drab: true }] : []),
 		]) {
 			const { inks, person, coloursIn } = await groundOf({ name, drab: false, ...design });

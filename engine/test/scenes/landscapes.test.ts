@@ -13,7 +13,7 @@ const PLACES = [
 	'road', 'meadow', 'forest', 'mountains', 'campsite', 'coast',
 ];
 const ALL_SKIES = Object.values(SKIES_AT).flat();
-const COLOURS = Object.values(COLOURWAYS).filter(({ bright }) => !bright);
+const COLOURS = Object.values(COLOURWAYS);
 const BODY = { x: 380, y: 700, width: 320, height: 860 };
 const OPTIONS = { seed: 'one', subject: BODY, side: 1, defocus: 6, horizon: 1560, typeBottom: 600, aside: false };
 const CAMERA = { seconds: 1, zoom: 0, pivot: { x: 540, y: 600 }, pan: 0, progress: 0, jolt: 0, heldBack: 0 };

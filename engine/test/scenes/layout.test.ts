@@ -66,7 +66,7 @@ const request = fc
 		),
 		subject: photo.map(subjectOf),
 		staging: fc.constantFrom(
-			...['table', 'floor', 'aside', 'afloat', 'under'].map(view => ({ role: 'paired', view })),
+			...['table', 'floor', 'aside', 'afloat'].map(view => ({ role: 'paired', view })),
 			...['floor', 'afloat'].map(view => ({ role: 'hero', view })),
 			{ role: 'closeUp', view: 'afloat' },
 		),
@@ -112,9 +112,9 @@ describe('the layout, for any product shape and any text', () => {
 	});
 
 	it('stands the product in front of the horizon, and keeps that below the type', () => {
-		forAnyLayout(({ product: { box }, horizon, typeBottom }, { grounded, view }) => {
+		forAnyLayout(({ product: { box }, horizon, typeBottom }, { grounded }) => {
 			expect(horizon !== null).toBe(grounded);
-			fc.pre(grounded && view !== 'under');
+			fc.pre(grounded);
 			expect(horizon).toBeLessThan(box.y + box.height);
 			expect(horizon).toBeGreaterThan(typeBottom);
 		});

@@ -196,12 +196,11 @@ describe('the film', () => {
 		expect(cold.filter(({ product }) => product)).toEqual([]);
 	});
 
-	it('never shows a hairdryer level with the buyer', () => {
+	it('never shows a hairdryer in one frame with the buyer', () => {
 		const { photo } = adInputs()[0].product;
 		const product = { ...UNCUT_PRODUCT, photo: { ...photo, cutout: { ...photo.cutout, standsUpright: false } } };
 		const shots = [1, 2, 3, 4].flatMap(seed => adShots(adInputs({ kind: 'hair', seed, product })));
-		const views = shots.filter(shot => shot.product === 'paired').map(({ view }) => view);
-		expect(new Set(views)).toEqual(new Set(['under']));
+		expect(new Set(shots.map(shot => shot.product))).toEqual(new Set([null, 'hero', 'closeUp']));
 	});
 
 	it('paints the same sets and products when the speech comes later than planned', () => {

@@ -14,8 +14,6 @@ export interface Colourway {
 	accent: string;
 	/** The sky that suits it best at each hour. */
 	skies: readonly SkyName[];
-	/** Its deep tone is a brown, so its walls are always pale. */
-	bright?: boolean;
 }
 
 function colourway(hue: number, tones: string, skies: SkyName[]): Colourway {
@@ -28,10 +26,7 @@ export const COLOURWAYS = {
 	crimson: colourway(22, '#2e040d #a50f26 #f0343f #ffc4bc #ffd2b8 #ffe3a8', ['peach', 'honey', 'daylight', 'sunset', 'afterglow', 'midnight']),
 	terracotta: colourway(38, '#2f0f08 #a63614 #f07a48 #f7cfb4 #ffdcb4 #ffe2b0', ['peach', 'honey', 'lagoon', 'golden', 'afterglow', 'starlit']),
 	tangerine: colourway(50, '#3d0d02 #bb3503 #ff7d1a #ffd2a0 #ffdfa6 #fff0b0', ['dawn', 'honey', 'summer', 'ember', 'blueHour', 'night']),
-	marigold: {
-		...colourway(85, '#2e1703 #9c4a02 #f9a808 #ffd84d #fff0a8 #ffe88a', ['firstLight', 'sunrise', 'summer', 'golden', 'blueHour', 'starlit']),
-		bright: true,
-	},
+	ochre: colourway(75, '#2a1502 #8e5202 #eca414 #ffdc88 #ffe8b0 #ffe88a', ['firstLight', 'sunrise', 'summer', 'golden', 'blueHour', 'starlit']),
 	sage: colourway(135, '#141f08 #446214 #94b83c #d5e5b4 #f6f5c8 #eef7a0', ['firstLight', 'mist', 'summer', 'golden', 'dusk', 'starlit']),
 	emerald: colourway(162, '#02201a #04634a #14b07c #b8ead0 #e6f7cc #ffe0cc', ['peach', 'mist', 'lagoon', 'ember', 'blueHour', 'starlit']),
 	teal: colourway(200, '#02202a #045f6e #12b0b8 #b0e8e4 #dcfbf0 #ffe9a0', ['firstLight', 'sunrise', 'lagoon', 'ember', 'blueHour', 'starlit']),

@@ -23,7 +23,7 @@ const ASIDE = { x: 640, width: 470, top: 290 };
 /** The back of someone seen close may be nearer to the frame's edge. */
 const CLOSE_EDGE = 30;
 /** The share of the product's width that may hide part of the action: more if it reaches only their legs or furniture. */
-const OVERLAP = { face: 0.1, legs: 0.66, stride: 0.16 };
+const OVERLAP = { face: 0.1, legs: 0.45, stride: 0.16 };
 
 /** The person in the frame. */
 export interface Framed extends Framing {
@@ -85,17 +85,7 @@ export function framePerson({ direction, person, set, view }: Shot, whole: Layou
 	const within = (part: Box, room: typeof face, x: number) =>
 		clamp(x, room.x - part.x * size, room.x + room.width - (part.x + part.width) * size);
 	const free = roomBeside(layout, 0);
-	const x = within(
-		upper,
-		face,
-		within(
-			shown,
-			legs,
-			free.x +
-				free.width * (view === 'under' ? (layout.productLeft ? 0.64 : 0.36) : 0.5) -
-				(shown.x + shown.width / 2) * size,
-		),
-	);
+	const x = within(upper, face, within(shown, legs, free.x + free.width / 2 - (shown.x + shown.width / 2) * size));
 	const crop = close && horizon !== null ? 'waistUp' : undefined;
 	// With no table to cut them off, a close figure runs out of the frame, or else stands on the floor.
 	const y = close && !crop ? Math.max(floor, top + full.height * size) : floor;

@@ -6,7 +6,7 @@ import { fitText, type TextBlock, type TextLimits, type TextRow, type TextStyle 
 const LARGEST_PUNCH = 270;
 /** A second row must make the words this much larger. */
 const WRAP_GAIN = { lead: 1.3, punch: 1.22 };
-const GAP = 18;
+const GAP = 22;
 /** The share of a headline's height that its quiet words may take. */
 const QUIET_SHARE = 0.44;
 
@@ -67,7 +67,7 @@ export function setHeadline({ lead, punch, tail }: SpelledOut, typography: Typog
 		fitEvenly(text, { ...voice, maxSize }, room, width < height ? 1 : WRAP_GAIN.lead);
 	const size = Math.min(...[lead, tail].map(text => quiet(text, voice.maxSize).size));
 	const [leadBlock, tailBlock] = [quiet(lead, size), quiet(tail, size)];
-	const gap = GAP * (typography.lead === 'spaced' ? 1.8 : 1);
+	const gap = GAP * (typography.lead === 'spaced' ? 1.5 : 1);
 	const [drop, foot] = [lead ? leadBlock.height + gap : 0, tail ? tailBlock.height + gap : 0];
 	const { punch: face, tracking, capitals } = typography;
 	const punchBlock = fitEvenly(

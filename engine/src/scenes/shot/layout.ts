@@ -4,7 +4,7 @@ import type { Setup } from '../story/setups';
 import { isWide, type Subject } from '../story/subject';
 import type { SpelledOut } from '../story/titles';
 import type { Typography, View } from '../story/treatments';
-import { HEADLINE_BOX, UNDER_PRODUCT } from '../zones';
+import { HEADLINE_BOX } from '../zones';
 import { CUE_HEIGHT, type PlacedCue, setCue } from './cue';
 import { type PlacedRow, setHeadline } from './headline';
 import { type Placement, placeProduct, type Region } from './placement';
@@ -37,11 +37,9 @@ const TABLE_WIDTH = 0.88;
 const YIELDED_WIDTH = 0.84;
 /** A product on the right that starts before this leaves the person too little. */
 const RIGHT_FROM = 440;
-/** A close-up keeps all of the main label clear of TikTok's controls, unless that leaves it less of its size than this. */
-const WHOLE_LABEL_SIZE = 0.82;
-const LOWEST_BASE = { hero: 1680, closeUp: 1800 };
-/** A product in the air keeps its name in the safe zone unless that leaves it less of its size than this. */
-const NAMED_SIZE = 0.8;
+/** More of a label is kept in the safe zone unless that leaves the product less of its size than this. */
+const SAFE_SIZE = 0.8;
+const LOWEST_BASE = { hero: 1640, closeUp: 1800 };
 /** A lesser choice is taken only if the product keeps this much of its size. */
 const LEAST_SIZE = 0.9;
 /** Type goes in a column beside a tall product only if that leaves both of them large. */
@@ -144,7 +142,7 @@ function beside(type: Layout, request: LayoutRequest, subject: Subject, productL
 	// If its name cannot be clear of TikTok's captions, only its top is.
 	const low = place(subject.crown);
 	if (!grounded || hangs) {
-		const product = named.scale >= low.scale * NAMED_SIZE ? named : low;
+		const product = named.scale >= low.scale * SAFE_SIZE ? named : low;
 		return { ...type, productLeft, product, horizon: grounded ? horizon : null };
 	}
 	const depthOf = ({ box }: Placement) => box.y + box.height - Math.max(DEPTH.least, box.width * 0.36);
@@ -183,23 +181,19 @@ export function layOut(request: LayoutRequest): Layout {
 	}
 	const type = setType(request, {
 		...HEADLINE_BOX,
-		height: TYPE_HEIGHT[request.view === 'under' ? 'closeUp' : (role ?? 'solo')],
+		height: TYPE_HEIGHT[role ?? 'solo'],
 	});
 	if (!subject || !role) {
 		return { ...type, horizon: grounded ? horizonUnder(type, HORIZON.solo) : null };
 	}
 	if (role !== 'paired') {
-		const named = alone(type, request, { ...subject, label: subject.name }, role);
-		const labelled = role === 'closeUp' && alone(type, request, subject, role);
-		return labelled && labelled.product.scale >= named.product.scale * WHOLE_LABEL_SIZE ? labelled : named;
-	}
-	if (request.view === 'under') {
-		const region = regionUnder(type, subject, UNDER_PRODUCT.top);
-		return {
-			...type,
-			product: placeProduct({ ...subject, label: subject.name }, request.tilt, region),
-			horizon: UNDER_PRODUCT.floor,
-		};
+		// A close-up tries to keep more of the label clear of TikTok's controls, and a hero may keep less.
+		const [kept, least] = role === 'closeUp' ? [subject.label, subject.name] : [subject.name, subject.crown];
+		const [safe, large] = [
+			alone(type, request, { ...subject, label: kept }, role),
+			alone(type, request, { ...subject, label: least }, role),
+		];
+		return safe.product.scale >= large.product.scale * SAFE_SIZE ? safe : large;
 	}
 	if (request.view === 'aside') {
 		const column = { ...setType(request, ASIDE), aside: true };

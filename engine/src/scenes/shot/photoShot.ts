@@ -42,12 +42,12 @@ function stripLayer(lighting: Lighting, vivid: string): Layer {
 	const strip = painted(['strip', lighting], band(top), { grain: GRAIN }, pen => {
 		const dusk = downwards(pen, [
 			[top, fade(lighting.dark, 0)],
-			[top + 110, fade(mix(lighting.dark, lighting.mid, 0.6), 0.85)],
-			[top + 220, lighting.mid],
-			[floor, vivid],
+			[top + 160, fade(lighting.dark, 0.9)],
+			[floor, mix(lighting.dark, lighting.mid, 0.7)],
 		]);
 		fillBox(pen, band(top), dusk);
-		glow(pen, FRAME.width / 2, floor - 60, 900, lighting.light, 0.95, 0.62);
+		glow(pen, FRAME.width / 2, floor - 40, 1150, vivid, 1, 0.5);
+		glow(pen, FRAME.width / 2, floor - 120, 680, lighting.light, 0.95, 0.66);
 		paintGloss(pen, floor, FRAME.width / 2, lighting);
 	});
 	return { ...strip, depth: 1 };
@@ -55,13 +55,13 @@ function stripLayer(lighting: Lighting, vivid: string): Layer {
 
 /** The photo is the place, so the set has no layers but a strip for the buyer. */
 export function photoSet({ direction, swapped, person }: Shot): StageSet {
-	const { shade, deep, vivid, lit, accent } = swapped ? direction.colours.second : direction.colours.main;
+	const { shade, deep, vivid, lit } = swapped ? direction.colours.second : direction.colours.main;
 	const lighting = { dark: shade, mid: deep, light: lit };
 	return {
 		description: 'the setting of the product photo',
 		behind: person ? [stripLayer(lighting, vivid)] : [],
 		before: [],
-		inks: { text: CREAM, accent, ground: mix(deep, shade, 0.3) },
+		inks: { text: CREAM, accent: CREAM, ground: mix(deep, shade, 0.3) },
 		lighting,
 		person: { as: 'silhouette', colour: shade },
 		floor: 'matte',

@@ -37,7 +37,7 @@ function tiltOf(shot: Shot, subject: Subject | null): number {
 	if (!subject || subject.posture === 'hangs') {
 		return 0;
 	}
-	if (isGrounded(shot) && shot.view !== 'under') {
+	if (isGrounded(shot)) {
 		// Upright, what has no base would seem to balance on its tip.
 		return subject.posture === 'floats' ? TILT.fallen : 0;
 	}
@@ -67,10 +67,9 @@ function arranged(shot: Shot, input: SceneInput, subject: Subject | null, yields
 
 function withSet(arrangement: Arrangement): ShotPlan {
 	const { shot, layout, person } = arrangement;
-	const lit = [
-		person?.box,
-		(!person || shot.direction.isDark || shot.view === 'under') && !layout.aside && layout.product?.box,
-	].filter(box => !!box);
+	const lit = [person?.box, (!person || shot.direction.isDark) && !layout.aside && layout.product?.box].filter(
+		box => !!box,
+	);
 	const { x, y, width, height } = lit.length > 0 ? enclose(...lit) : MIDDLE;
 	const set = buildSet(shot.set, {
 		seed: shot.direction.seed,
@@ -106,8 +105,8 @@ export function planShot(shot: Shot, input: SceneInput): ShotPlan {
 		return planPhotoShot(shot, input, photo);
 	}
 	const { subject } = shot;
-	// A clip's floor is unknown, so the product floats over it.
-	const asked: Shot = input.layers === 'overModel' && shot.product ? { ...shot, view: 'afloat' } : shot;
+	// A clip's floor is unknown, so the product floats over it, and the model's backdrop leaves it that room.
+	const asked: Shot = input.layers !== 'all' && shot.product ? { ...shot, view: 'afloat' } : shot;
 	const whole = asked.person && ({ ...asked.person, framing: 'whole' } as const);
 	const view = asked.view === 'table' ? 'floor' : asked.view;
 	const fallbacks = [

@@ -49,7 +49,7 @@ function productFilm(plan: ShotPlan, input: SceneInput, drawsSet: boolean): (cam
 	return stageProduct({
 		...shown,
 		set: drawsSet ? set : null,
-		rests: layout.horizon !== null && shot.view !== 'under',
+		rests: layout.horizon !== null,
 	});
 }
 

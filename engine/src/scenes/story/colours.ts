@@ -90,5 +90,5 @@ export function pairOrder(treatment: TreatmentName, palette: Palette, seed: numb
 /** A colourway after dark, by a flame or a bulb. */
 export function lamplit(colourway: Colourway): Colourway {
 	const { shade, deep, vivid } = colourway;
-	return { ...colourway, deep: mix(deep, shade, 0.35), vivid: mix(vivid, deep, 0.3), lit: '#ffc47c', bright: false };
+	return { ...colourway, deep: mix(deep, shade, 0.35), vivid: mix(vivid, deep, 0.3), lit: '#ffc47c' };
 }

@@ -34,7 +34,8 @@ export interface Direction {
 	/** The product would be lost on a deep wall, so the light holds it too. */
 	isDark: boolean;
 	drab: Colourway;
-	skies: Record<Hour, SkyName>;
+	/** Each landscape takes the next of its hour's. */
+	skies: Record<Hour, SkyName[]>;
 	lists: Treatment['lists'];
 	/** Shuffles the places that the script leaves open. */
 	turn: number;
@@ -84,7 +85,7 @@ export function directAd(input: AdInput, take: number): Direction {
 	const colours = light === 'warm' ? { main: lamplit(pair.main), second: lamplit(pair.second) } : pair;
 	const suits = (sky: SkyName) => Number(colours.second.skies.includes(sky));
 	const skyAt = (hour: Hour) =>
-		nth(
+		rotated(
 			SKIES_AT[light ? AFTER_DARK[hour] : hour].toSorted((a, b) => suits(b) - suits(a)),
 			take,
 		);

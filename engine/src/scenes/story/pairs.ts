@@ -10,19 +10,19 @@ export const PAIRS: Record<TreatmentName, (readonly [ColourwayName, ColourwayNam
 	sunlit: [
 		['cobalt', 'tangerine'], ['emerald', 'blush'], ['teal', 'terracotta'], ['sage', 'terracotta'],
 		['plum', 'blush'], ['wine', 'blush'], ['navy', 'terracotta'], ['terracotta', 'teal'],
-		['navy', 'emerald'], ['crimson', 'navy'], ['rose', 'plum'],
+		['navy', 'ochre'], ['crimson', 'navy'], ['rose', 'plum'],
 	],
 	cinema: [
 		['teal', 'terracotta'], ['navy', 'terracotta'], ['wine', 'navy'], ['emerald', 'terracotta'],
-		['terracotta', 'navy'], ['navy', 'wine'], ['wine', 'teal'],
+		['terracotta', 'navy'], ['navy', 'ochre'], ['teal', 'ochre'],
 	],
 	magazine: [
 		['cobalt', 'terracotta'], ['emerald', 'blush'], ['wine', 'teal'], ['navy', 'blush'],
 		['terracotta', 'sage'], ['teal', 'navy'], ['plum', 'terracotta'],
 	],
 	pop: [
-		['cobalt', 'tangerine'], ['crimson', 'marigold'], ['teal', 'tangerine'], ['cobalt', 'marigold'],
-		['tangerine', 'cobalt'], ['emerald', 'marigold'], ['azure', 'tangerine'],
+		['cobalt', 'tangerine'], ['wine', 'tangerine'], ['teal', 'tangerine'], ['cobalt', 'ochre'],
+		['tangerine', 'cobalt'], ['emerald', 'ochre'], ['azure', 'tangerine'],
 	],
 	sport: [
 		['cobalt', 'tangerine'], ['azure', 'teal'], ['crimson', 'cobalt'], ['teal', 'tangerine'],
@@ -37,11 +37,11 @@ export const PAIRS: Record<TreatmentName, (readonly [ColourwayName, ColourwayNam
 		['cobalt', 'wine'], ['violet', 'teal'], ['emerald', 'navy'],
 	],
 	scrapbook: [
-		['emerald', 'marigold'], ['azure', 'blush'], ['crimson', 'marigold'], ['sage', 'terracotta'],
+		['emerald', 'ochre'], ['azure', 'blush'], ['wine', 'tangerine'], ['sage', 'terracotta'],
 		['teal', 'blush'], ['blush', 'azure'], ['azure', 'teal'],
 	],
 	water: [
-		['teal', 'blush'], ['azure', 'teal'], ['blush', 'teal'], ['sage', 'azure'],
-		['rose', 'azure'], ['teal', 'azure'], ['azure', 'blush'],
+		['teal', 'blush'], ['azure', 'teal'], ['blush', 'teal'], ['sage', 'terracotta'],
+		['rose', 'azure'], ['teal', 'terracotta'], ['azure', 'blush'],
 	],
 };

@@ -40,10 +40,14 @@ function candidates({ shot, lettering: { titles } }: LetteredShot, index: number
 	const [start, end] = [Math.max(from, shot.startSec), Math.min(to, shot.endSec)];
 	const isBorrowed = end - start < (shot.endSec - shot.startSec) / 2;
 	const seen = worthOf(shot, index) + Math.min(1, end - start) - (isBorrowed ? BORROWED : 0);
-	const titled = titles.flatMap(({ startSec, marked, whole }, position) => {
+	const titled = titles.flatMap(({ startSec, marked, whole, punch, tail }, position) => {
 		const seconds = Math.min(end, titles[position + 1]?.startSec ?? end) - BEFORE_CUT_SECONDS;
 		const shows = seconds >= Math.max(start, startSec) + SETTLED_SECONDS;
-		return shows ? { shot, seconds, worth: seen + 1 + Number(marked) * 1.8 + Number(whole) * 1.6 } : [];
+		// Once the story has turned, an answer tells more of it than a question.
+		const asks = index > 2 && (tail || punch).endsWith('?');
+		return shows
+			? { shot, seconds, worth: seen + 1 + Number(marked) * 1.8 + Number(whole) * 1.6 - Number(asks) * 2 }
+			: [];
 	});
 	return [...titled, { shot, seconds: (start + end) / 2, worth: seen - 1 }];
 }

@@ -21,12 +21,13 @@ const KEYS: Record<BeatName, Key> = {
 };
 /** After this many shots in one colour, the next is in the other. */
 const LONGEST_RUN = 2;
+/** Shots between two of an uncut photo, and between two landscapes in a treatment that keeps indoors. */
 const SELDOM = 2;
 /** A question of no more characters than this is set as a card, once or twice in an ad. */
 const CARD = { longest: 26, most: 2 };
 
-/** These need a wall or a bare ground. */
-const STUDIO_VIEWS: View[] = ['afloat', 'aside', 'under'];
+/** These make no sense out of doors. */
+const STUDIO_VIEWS: View[] = ['table', 'afloat', 'aside', 'under'];
 
 /** An ad's shots in order. */
 export function setupsOf(passages: Passage[], direction: Direction, subject: Subject | null): Setup[] {
@@ -35,6 +36,7 @@ export function setupsOf(passages: Passage[], direction: Direction, subject: Sub
 	const sights = sightsOf(passages, direction);
 	const setups: Setup[] = [];
 	const keys: Key[] = [];
+	const paired = treatment.views.filter(view => view !== 'solo');
 	let lastView: View | undefined;
 
 	/** The first of the views that suits the action, and if it can be, is not the one just seen. */
@@ -46,23 +48,22 @@ export function setupsOf(passages: Passage[], direction: Direction, subject: Sub
 
 	function today(sight: Sight, key: Key): Setup {
 		// Beside the old life, a product for the body would be taken for its cure.
-		const isAlone = direction.isBodily || subject?.border || (stager.next('alone') === 0 && edit % 2 === 0);
+		const isAlone = direction.isBodily || subject?.border || stager.next('alone') === 0;
 		return stager.life(sight, viewOf(sight, isAlone ? [] : ['table', 'floor']), key, { cold: true });
 	}
 
-	function life(sight: Sight, key: Key, { beat, text }: Passage): Setup {
+	function life(sight: Sight, key: Key, { text }: Passage): Setup {
 		const previous = itemAt(setups, -1);
 		const isCard = text.length <= CARD.longest && text.endsWith('?') && previous.product;
 		if (isCard && stager.next('card') < CARD.most) {
 			return stager.life(sight, viewOf(sight, ['card']), key, {});
 		}
-		const isVision = beat === 'Vision Reframe' || beat === 'Hard Identity CTA';
-		const mayRoam = previous.set.kind !== 'landscape' && (isVision || treatment.roams);
+		const mayRoam = setups.slice(treatment.roams ? -1 : -SELDOM).every(({ set }) => set.kind !== 'landscape');
 		const outside = isLandscape(sight.place) && (describeAction(sight.action).setting === 'outdoors' || mayRoam);
 		const views = rotated(treatment.views, stager.next('view') + edit);
 		const wanted = views.filter(view => view !== 'solo' || previous.product);
-		// A print, or a product over the buyer, is much the same picture each time, so it is seen seldom.
-		if (!stager.suits('floor', sight) && setups.slice(-SELDOM).some(({ product }) => product)) {
+		// A photo is much the same picture each time, so it is seen seldom.
+		if (subject?.border && setups.slice(-SELDOM).some(({ product }) => product)) {
 			return stager.life(sight, viewOf(sight, []), key, { outside });
 		}
 		return stager.life(sight, viewOf(sight, [...wanted, 'under'], outside), key, { outside });
@@ -81,18 +82,13 @@ export function setupsOf(passages: Passage[], direction: Direction, subject: Sub
 		const { moment, beat, sensation } = passage;
 		switch (moment) {
 			case 'hook':
-				return emblem(sight, key, [opening, 'afloat'], treatment.roams && opening === 'floor');
+				return emblem(sight, key, [opening, ...paired], treatment.roams && opening === 'floor');
 			case 'loop':
 				return itemAt(setups, 0);
 			case 'life': {
 				if (before?.moment === 'hero' && before.text === passage.text) {
 					// The rest of a trigger's line may still be about the product.
-					return emblem(
-						sight,
-						key,
-						treatment.views.filter(view => view !== 'solo'),
-						false,
-					);
+					return emblem(sight, key, paired, false);
 				}
 				// The colour comes with the product, unless that would seem to be its effect on the body.
 				const waits = beat === 'Open-Loop' && !direction.isBodily && setups.every(({ product }) => product !== 'hero');
@@ -101,7 +97,7 @@ export function setupsOf(passages: Passage[], direction: Direction, subject: Sub
 			case 'hero':
 				return stager.hero(sight, key);
 			case 'offer': {
-				const unlikeHook = treatment.views.filter(view => view !== 'solo' && view !== setups[0]?.view);
+				const unlikeHook = paired.filter(view => view !== setups[0]?.view);
 				return emblem(
 					sight,
 					'second',

@@ -39,9 +39,10 @@ export class Stager {
 		const { direction, subject } = this;
 		const isSlim = isNarrow(direction, action) && !isSeated(direction, action);
 		const isPrint = Boolean(subject?.border);
-		// A nozzle beside the buyer might point at them, and a wide photo would hide them.
-		const keepsAbove = direction.isGroomer || (subject !== null && isPrint && isWide(subject));
-		const mayRest = !keepsAbove && !isPrint;
+		// A wide photo would hide the buyer, and a nozzle in the same frame might point at them.
+		const isOver = subject !== null && isPrint && isWide(subject);
+		const mayShare = !isOver && !direction.isGroomer;
+		const mayRest = mayShare && !isPrint;
 		switch (view) {
 			case 'table':
 				return mayRest && suitsCloseShot(direction, action) && !describeAction(action).travels;
@@ -50,9 +51,9 @@ export class Stager {
 			case 'aside':
 				return mayRest && isSlim && isUpright(direction, action);
 			case 'afloat':
-				return isSlim && !keepsAbove;
+				return isSlim && mayShare;
 			case 'under':
-				return keepsAbove;
+				return isOver;
 			default:
 				return true;
 		}
@@ -111,8 +112,11 @@ export class Stager {
 
 	private landscape(name: LandscapeName, hour: Hour, key: Key): SetDesign {
 		const { colours, skies, treatment } = this.direction;
-		// A yellow's dark tones are brown.
-		const ink = colours[key].bright ? colours[opposite(key)] : colours[key];
-		return { kind: 'landscape', name, sky: skies[hour], duotone: treatment.duotone ? ink : null };
+		return {
+			kind: 'landscape',
+			name,
+			sky: nth(skies[hour], this.next(hour)),
+			duotone: treatment.duotone ? colours[key] : null,
+		};
 	}
 }

@@ -6,6 +6,7 @@ import type { SceneInput } from '../types';
 import { cutIntoSpans, type Span } from './cuts';
 import { directAd, type Direction } from './direction';
 import { type Moment, momentsOf } from './moments';
+import { halfway, wholePhrase } from './phrases';
 import { setupsOf } from './sequence';
 import type { Setup } from './setups';
 import type { Passage } from './sights';
@@ -40,7 +41,7 @@ function passageOf({ lines, half, beat }: Span, moment: Moment, script: Script):
 	const longestFirst = said.toSorted((a, b) => estimateSeconds(b.text) - estimateSeconds(a.text));
 	const directed = longestFirst.find(({ shows }) => shows);
 	// A line with a picture for each half, heard in one shot, shows the half that holds its punch.
-	const isLate = directed?.headline && directed.text.lastIndexOf(directed.headline.punch) > directed.text.length / 2;
+	const isLate = directed?.headline && wholePhrase(directed).punch[1] > halfway(directed);
 	return {
 		moment,
 		beat,

@@ -16,7 +16,7 @@ export interface Typography {
 
 /**
  * How the buyer is seen. With the product in front: from the waist up behind a `table`, whole on a `floor`, or full
- * height with the type `aside`. With it in the air: large and `afloat` beside it, or small and `under` it.
+ * height with the type `aside`. With it in the air: large and `afloat` beside it, or small and `under` its photo.
  * Without it: `solo`, or small under a `card` of giant type.
  */
 export type View = 'table' | 'floor' | 'aside' | 'afloat' | 'under' | 'solo' | 'card';
@@ -32,7 +32,7 @@ export interface Treatment {
 	aside?: BackdropName;
 	/** Its landscapes are printed in one of the ad's colours. */
 	duotone: boolean;
-	/** It goes outside wherever the story does. Others do so only for who the buyer becomes. */
+	/** It opens and closes out of doors if the story does, and is there more often. */
 	roams: boolean;
 	/** An ad opens and ends on one. */
 	openings: View[];
@@ -96,7 +96,7 @@ export const TREATMENTS = {
 	},
 	pop: {
 		pairings: [
-			{ lead: 'hand', punch: 'condensed', capitals: true, tracking: -0.01 },
+			{ lead: 'spaced', punch: 'condensed', capitals: true, tracking: -0.01 },
 			{ lead: 'italic', punch: 'poster', capitals: true, tracking: -0.01 },
 		],
 		type: { align: 'left', entrance: 'pop', dress: 'plain' },
@@ -130,7 +130,7 @@ export const TREATMENTS = {
 	},
 	neon: {
 		pairings: [
-			{ lead: 'hand', punch: 'gothic', capitals: true, tracking: 0.02 },
+			{ lead: 'italic', punch: 'gothic', capitals: true, tracking: 0.02 },
 			{ lead: 'spaced', punch: 'condensed', capitals: true, tracking: 0.01 },
 		],
 		type: { align: 'center', entrance: 'stretch', dress: 'glow' },
@@ -156,10 +156,11 @@ export const TREATMENTS = {
 			today: ['panes', 'blinds'],
 			closeUps: ['afterglow'],
 		},
+		aside: 'ember',
 		duotone: true,
 		roams: false,
 		openings: ['afloat', 'table'],
-		views: ['afloat', 'table', 'solo', 'floor'],
+		views: ['afloat', 'table', 'solo', 'aside', 'floor'],
 	},
 	scrapbook: {
 		pairings: [
@@ -187,10 +188,10 @@ export const TREATMENTS = {
 		type: { align: 'right', entrance: 'drop', dress: 'plain' },
 		cuts: ['flare'],
 		lists: {
-			backdrops: ['pearl', 'reeds', 'baths', 'caustics'],
-			flats: ['caustics', 'reeds'],
+			backdrops: ['baths', 'reeds', 'pearl'],
+			flats: ['pearl', 'reeds'],
 			today: ['blinds', 'panes'],
-			closeUps: ['caustics'],
+			closeUps: ['caustics', 'reeds'],
 		},
 		duotone: true,
 		roams: false,

@@ -49,11 +49,9 @@ export interface Backdrop {
 /** For a backdrop that keeps its own contrast above `top`, since the grade would smear a hard edge just below the type. */
 export const UNGRADED: Finish = { under: null };
 
-/** Cream type on a deep ground, or dark type on a bright one. */
+/** Cream type on a deep ground. */
 export function inksOn({ own }: Paints): Inks {
-	return own.bright
-		? { text: own.shade, accent: own.shade, ground: own.pale }
-		: { text: CREAM, accent: CREAM, ground: mix(own.deep, own.shade, 0.3) };
+	return { text: CREAM, accent: CREAM, ground: mix(own.deep, own.shade, 0.3) };
 }
 
 /** A layer from one side of the stage to the other. */

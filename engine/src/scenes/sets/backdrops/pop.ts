@@ -4,30 +4,28 @@ import { fade, mix } from '../../paint/colour';
 import { tileDetail } from '../../paint/noise';
 import { STAGE } from '../../zones';
 import { band, GRAIN } from '../layers';
-import { CREAM, SUNLIGHT } from '../palettes';
-import { type Backdrop, falloff, ground, type Paints, relief, type Sheet, softly, UNGRADED } from './backdrop';
+import { SUNLIGHT } from '../palettes';
+import { type Backdrop, falloff, ground, inksOn, type Paints, relief, type Sheet, softly, UNGRADED } from './backdrop';
 import { fillOpening, fillSpill, type Opening, spanOf } from './openings';
 
 /** Both tones of the wall hold the type, so their pattern can fill the frame. */
 function papersOf({ own, partner }: Paints) {
-	const { bright } = own;
-	const [wall, stripe] = bright
-		? [mix(own.vivid, own.pale, 0.32), mix(own.vivid, own.pale, 0.48)]
-		: [own.deep, mix(own.deep, own.shade, 0.12)];
-	const isWarm = own.hue < 120;
-	const spot = bright ? mix(own.lit, '#ffffff', 0.3) : mix(SUNLIGHT, isWarm ? own.vivid : partner.vivid, 0.16);
-	return { wall, stripe, spot, floor: mix(partner.deep, partner.vivid, partner.bright ? 0.8 : 0.45) };
+	const warmer = own.hue < 120 ? own : partner;
+	return {
+		wall: own.deep,
+		stripe: mix(own.deep, own.shade, 0.12),
+		spot: mix(SUNLIGHT, warmer.vivid, 0.16),
+		floor: mix(partner.deep, partner.vivid, 0.25),
+	};
 }
 
 const stock: Backdrop['stock'] = paints => {
 	const { own, partner } = paints;
-	const { bright } = own;
-	const { wall, spot, floor } = papersOf(paints);
-	const type = bright ? { text: own.shade, accent: own.shade } : { text: CREAM, accent: CREAM };
+	const { spot, floor } = papersOf(paints);
 	return {
-		inks: { ...type, ground: wall },
+		inks: inksOn(paints),
 		lighting: { dark: mix(partner.deep, partner.shade, 0.6), mid: floor, light: spot },
-		person: { as: 'shadow', colour: mix(own.deep, own.shade, bright ? 0.25 : 0.5) },
+		person: { as: 'shadow', colour: mix(own.deep, own.shade, 0.5) },
 		floor: 'matte',
 	};
 };
@@ -42,7 +40,7 @@ function paintFloor(pen: Pen, sheet: Sheet, opening: Opening): void {
 	]);
 	fillBox(pen, band(floorY, floorY + 1000), paper);
 	pen.fillStyle = downwards(pen, [
-		[floorY, fade(mix(spot, partner.pale, 0.5), 0.85)],
+		[floorY, fade(spot, 0.8)],
 		[floorY + 640, fade(partner.vivid, 0.3)],
 	]);
 	softly(pen, 2, () => fillSpill(pen, opening, sheet));
@@ -62,7 +60,7 @@ function poster(description: string, opening: Opening, pattern: (pen: Pen, sheet
 				softly(pen, 2, () => fillOpening(pen, opening, sheet));
 				paintFloor(pen, sheet, opening);
 				// Soft light deepens each paper in its own colour.
-				blended(pen, 'soft-light', () => falloff(pen, { x: 560, y: sheet.own.bright ? 600 : 1000 }, '#000000', 0.7));
+				blended(pen, 'soft-light', () => falloff(pen, { x: 560, y: 1000 }, '#000000', 0.7));
 				relief(pen, 10, (x, y) => tileDetail(x / 1900, y / 1300, 4) * 0.018);
 			}),
 		],

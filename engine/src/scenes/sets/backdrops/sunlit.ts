@@ -9,10 +9,7 @@ import { type Backdrop, falloff, ground, inksOn, layer, type Paints, relief, typ
 import { hangingShadow } from './hangings';
 import { fillOpening, fillSpill, type Opening } from './openings';
 
-function tonesOf({ own: { shade, deep, vivid, pale, lit, bright }, drab }: Paints) {
-	if (bright) {
-		return { dark: mix(deep, vivid, 0.35), wall: mix(vivid, pale, 0.3), sun: mix(lit, '#ffffff', 0.4), shadow: deep };
-	}
+function tonesOf({ own: { shade, deep, vivid, lit }, drab }: Paints) {
 	// The sun is warm on any wall, and its shadow is only the wall without it.
 	const sun = drab ? lit : mix(mix(lit, SUNLIGHT, 0.75), vivid, 0.08);
 	return { dark: shade, wall: mix(deep, vivid, 0.06), sun, shadow: mix(deep, shade, 0.32) };
@@ -30,11 +27,10 @@ const stock: Backdrop['stock'] = paints => {
 
 function paintRoom(pen: Pen, sheet: Sheet, glowing: number): void {
 	const { own, focus, floorY } = sheet;
-	const { bright } = own;
 	const { dark, wall } = tonesOf(sheet);
 	fillBox(pen, STAGE, wall);
-	falloff(pen, { x: focus.x * 0.5 + 270, y: bright ? 700 : 1000 }, dark, bright ? 0.5 : 0.62);
-	glow(pen, focus.x - 120, focus.y + 60, 1150, bright ? own.lit : own.vivid, glowing, 1.15);
+	falloff(pen, { x: focus.x * 0.5 + 270, y: 1000 }, dark, 0.62);
+	glow(pen, focus.x - 120, focus.y + 60, 1150, own.vivid, glowing, 1.15);
 	const floor = downwards(pen, [
 		[floorY, mix(wall, dark, 0.4)],
 		[floorY + 30, mix(wall, dark, 0.22)],
@@ -48,7 +44,7 @@ function paintSun(pen: Pen, sheet: Sheet, opening: Opening): void {
 	const { own, top, floorY } = sheet;
 	const { sun } = tonesOf(sheet);
 	pen.fillStyle = downwards(pen, [
-		[top, mix(sun, own.vivid, own.bright ? 0 : 0.08)],
+		[top, mix(sun, own.vivid, 0.08)],
 		[Math.min(floorY, STAGE_BOTTOM), sun],
 	]);
 	fillOpening(pen, opening, sheet);
@@ -90,7 +86,7 @@ export const SUNLIT = {
 		bare: true,
 		stock: paints => ({
 			...stock(paints),
-			person: { as: 'shadow', colour: mix(paints.own.deep, paints.own.shade, paints.own.bright ? 0.2 : 0.8) },
+			person: { as: 'shadow', colour: mix(paints.own.deep, paints.own.shade, 0.8) },
 		}),
 		layers: sheet => [ground(sheet, {}, pen => paintRoom(pen, sheet, 1))],
 	},

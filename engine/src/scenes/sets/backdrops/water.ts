@@ -1,11 +1,11 @@
-// A clear, bright colour, light that has passed through glass, and a floor of still water.
+// A clear, bright colour, light that has passed through glass, and a polished floor.
 import type { Random } from '../../../random';
 import { at, blended, downwards, field, fillBox, glow, type Pen, smoothStep } from '../../paint/brush';
 import { blend, channelsOf, fade, mix } from '../../paint/colour';
-import { tileDetail, tileNoise } from '../../paint/noise';
+import { tileNoise } from '../../paint/noise';
 import { STAGE } from '../../zones';
-import { band, GRAIN, STAGE_BOTTOM } from '../layers';
-import type { Colourway } from '../palettes';
+import { band, GRAIN, paintGloss, STAGE_BOTTOM } from '../layers';
+import { type Colourway, SUNLIGHT } from '../palettes';
 import type { Layer } from '../types';
 import { type Backdrop, ground, layer, type Sheet, softly, UNGRADED } from './backdrop';
 import { paintCaustics } from './caustics';
@@ -27,7 +27,7 @@ const stock: Backdrop['stock'] = ({ own }) => ({
 	inks: { text: own.shade, accent: mix(own.deep, own.shade, 0.25), ground: mist(own) },
 	lighting: { dark: own.deep, mid: shallows(own), light: mist(own) },
 	person: { as: 'shadow', colour: mix(own.deep, own.shade, 0.35) },
-	floor: 'gloss',
+	floor: 'matte',
 });
 
 function paintWall(pen: Pen, { own, top, focus }: Sheet): void {
@@ -39,24 +39,6 @@ function paintWall(pen: Pen, { own, top, focus }: Sheet): void {
 	]);
 	fillBox(pen, STAGE, wall);
 	glow(pen, focus.x, focus.y, 640, mist(own), 0.75);
-}
-
-/** Ripples in perspective, which break up the light's reflection. */
-function paintPool(pen: Pen, { own, focus, floorY }: Sheet): void {
-	const [near, far, light] = [channelsOf(own.deep), channelsOf(own.vivid), channelsOf(DAYLIGHT)];
-	// The ripples lie across, so they need far fewer samples that way.
-	const stretch = 4;
-	const { x, y, width, height } = band(floorY, floorY + 800);
-	pen.save();
-	pen.scale(stretch, 1);
-	field(pen, { x: x / stretch - 2, y, width: width / stretch + 4, height }, 2, (narrow, row) => {
-		const distance = 420 / (row - floorY + 150);
-		const ripple = tileDetail(((narrow * stretch - 540) / 2600) * distance, distance * 1.7, 3);
-		const sheen = Math.exp(-(((narrow * stretch + ripple * 190 - focus.x) / 380) ** 2)) * distance * 0.3;
-		const body = blend(far, near, smoothStep(floorY, floorY + 760, row) * 0.85 - ripple * 0.16);
-		return [...blend(body, light, sheen * (0.8 + ripple * 0.5) + smoothStep(0.4, 0.8, ripple) * 0.14), 1];
-	});
-	pen.restore();
 }
 
 /** A pool of sun seen through fluted glass, each rib of which squeezes a wider view. */
@@ -104,9 +86,10 @@ function airy(description: string, wall: (pen: Pen, sheet: Sheet) => void, rippl
 		description,
 		stock,
 		layers: sheet => [
-			ground(sheet, { grain: GRAIN - 2 }, pen => {
+			ground(sheet, { grain: GRAIN - 3 }, pen => {
 				wall(pen, sheet);
-				paintPool(pen, sheet);
+				const { own, focus, floorY } = sheet;
+				paintGloss(pen, floorY, focus.x, { dark: own.deep, mid: own.vivid, light: DAYLIGHT });
 			}),
 			...(rippled ? [playOfLight(sheet)] : []),
 		],
@@ -118,15 +101,15 @@ function risen(opening: 'disc' | 'arcade'): (pen: Pen, sheet: Sheet) => void {
 		paintWall(pen, sheet);
 		pen.fillStyle = downwards(pen, [
 			[sheet.top, DAYLIGHT],
-			[sheet.top + 900, mix(sheet.partner.lit, sheet.partner.pale, 0.6)],
+			[sheet.top + 900, SUNLIGHT],
 		]);
 		softly(pen, 1.5, () => fillOpening(pen, opening, sheet));
 	};
 }
 
 export const WATER = {
-	caustics: airy('a bright wall in rippled light, over still water', paintWall, true),
-	reeds: airy('sun behind fluted glass, over still water', paintReeds),
-	pearl: airy('a pale sun over still water', risen('disc')),
-	baths: airy('white arches over still water', risen('arcade'), true),
+	caustics: airy('a bright wall in rippled light', paintWall, true),
+	reeds: airy('sun behind fluted glass', paintReeds),
+	pearl: airy('a pale sun on a bright wall', risen('disc')),
+	baths: airy('white arches in rippled light', risen('arcade'), true),
 } satisfies Record<string, Backdrop>;
