@@ -6,7 +6,7 @@ export const SAFE_ZONE: Box = { x: 120, y: 240, width: 840, height: 1020 };
 export const BUTTON_RAIL: Box = { x: 780, y: 840, width: 300, height: 1080 };
 
 export const DISCLOSURE_BOX: Box = { x: 120, y: 240, width: 840, height: 34 };
-/** The most that a headline and its cue may take. */
+/** The room for a headline that stays above TikTok's buttons. */
 export const HEADLINE_BOX: Box = { x: 120, y: 304, width: 840, height: 520 };
 
 /** Where the type usually ends. */

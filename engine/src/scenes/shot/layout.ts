@@ -2,24 +2,14 @@ import { type Box, clamp } from '../../geometry';
 import { FRAME } from '../../render/frame';
 import type { Setup } from '../story/setups';
 import { isWide, type Subject } from '../story/subject';
-import type { SpelledOut } from '../story/titles';
-import type { Typography, View } from '../story/treatments';
+import type { View } from '../story/treatments';
 import { HEADLINE_BOX } from '../zones';
-import { CUE_HEIGHT, type PlacedCue, setCue } from './cue';
-import { type PlacedRow, setHeadline } from './headline';
-import { type Placement, placeProduct, type Region } from './placement';
+import { labelChoices, type Placement, placeProduct, type Region, safeOrLarge } from './placement';
 import { HOOK_DROP } from './rail';
+import { RIGHT_COLUMN_X, setType, suitsColumn, type TypeBlock, type Words } from './typeBlock';
 
 const GAP = 36;
-const CUE_GAP = 22;
 const FRAME_MARGIN = 76;
-/** How tall a headline may be, by what is under it. */
-const TYPE_HEIGHT = { paired: 370, hero: 340, closeUp: 310, solo: 470 };
-const TAIL_HEIGHT = 60;
-/** A card's type runs down past TikTok's buttons, so it is narrower. */
-const CARD = { ...HEADLINE_BOX, width: 660, height: 800 };
-/** The type's foot is rounded to this, so that shots share their pictures. */
-const FOOT_STEP = 20;
 /** The floor's far edge lies this far below the type, within these heights. */
 const HORIZON = {
 	close: { below: 720, highest: 1290, lowest: 1430 },
@@ -37,24 +27,13 @@ const TABLE_WIDTH = 0.88;
 const YIELDED_WIDTH = 0.84;
 /** A product on the right that starts before this leaves the person too little. */
 const RIGHT_FROM = 440;
-/** More of a label is kept in the safe zone unless that leaves the product less of its size than this. */
-const SAFE_SIZE = 0.8;
 const LOWEST_BASE = { hero: 1640, closeUp: 1800 };
 /** A lesser choice is taken only if the product keeps this much of its size. */
 const LEAST_SIZE = 0.9;
 /** Type goes in a column beside a tall product only if that leaves both of them large. */
-const COLUMN = { x: 530, width: 430, height: 520, gain: 1.15, shortest: 880 };
-const ASIDE = { ...HEADLINE_BOX, width: 430, height: 520 };
-/** A column is used only if its type stays this large. */
-const LEAST_IN_COLUMN = { lead: 44, punch: 120, cue: 36 };
+const COLUMN = { gain: 1.15, shortest: 880 };
 
-export interface Layout {
-	/** The rows of each of the shot's headlines. */
-	headlines: PlacedRow[][];
-	cue: PlacedCue | null;
-	align: Typography['align'];
-	/** The lowest point of the type. */
-	typeBottom: number;
+export interface Layout extends TypeBlock {
 	product: Placement | null;
 	productLeft: boolean;
 	/** The type is in a column over the product, and the person has the other side at full height. */
@@ -63,10 +42,7 @@ export interface Layout {
 	horizon: number | null;
 }
 
-interface LayoutRequest {
-	headlines: SpelledOut[];
-	cue: string | null;
-	typography: Typography;
+interface LayoutRequest extends Words {
 	subject: Subject | null;
 	role: Setup['product'];
 	view: View;
@@ -80,33 +56,11 @@ interface LayoutRequest {
 
 type Arranged = Layout & { product: Placement };
 
-function setType({ headlines, cue, typography, productLeft }: LayoutRequest, room: Box): Layout {
-	const align = room.width < HEADLINE_BOX.width ? 'left' : typography.align;
-	const box = { ...room, height: room.height - (cue ? CUE_HEIGHT / 2 + CUE_GAP : 0) };
-	const set = headlines.map(headline => {
-		const height = Math.min(
-			box.height + (headline.lead && headline.tail ? TAIL_HEIGHT : 0),
-			Math.max(box.height, TYPE_HEIGHT.solo),
-		);
-		return setHeadline(headline, { ...typography, align }, { ...box, height });
-	});
-	const foot = Math.max(box.y, ...set.flat().map(row => row.y + row.height));
-	return {
-		headlines: set,
-		cue: cue ? setCue(cue, align, { ...box, y: foot + CUE_GAP }) : null,
-		align,
-		typeBottom: Math.ceil((foot + (cue ? CUE_GAP + CUE_HEIGHT : 0)) / FOOT_STEP) * FOOT_STEP,
-		product: null,
-		productLeft,
-		horizon: null,
-	};
+function typeAlone(request: LayoutRequest, where: Parameters<typeof setType>[1]): Layout {
+	return { ...setType(request, where), product: null, productLeft: request.productLeft, horizon: null };
 }
 
-function isLegible({ headlines, cue }: Layout): boolean {
-	return [...headlines.flat(), ...(cue?.rows ?? [])].every(row => row.size >= LEAST_IN_COLUMN[row.part]);
-}
-
-function horizonUnder({ typeBottom }: Layout, { below, highest, lowest }: typeof HORIZON.close): number {
+function horizonUnder({ typeBottom }: TypeBlock, { below, highest, lowest }: typeof HORIZON.close): number {
 	return clamp(typeBottom + below, highest, lowest);
 }
 
@@ -142,8 +96,12 @@ function beside(type: Layout, request: LayoutRequest, subject: Subject, productL
 	// If its name cannot be clear of TikTok's captions, only its top is.
 	const low = place(subject.crown);
 	if (!grounded || hangs) {
-		const product = named.scale >= low.scale * SAFE_SIZE ? named : low;
-		return { ...type, productLeft, product, horizon: grounded ? horizon : null };
+		return {
+			...type,
+			productLeft,
+			...safeOrLarge({ product: named }, { product: low }),
+			horizon: grounded ? horizon : null,
+		};
 	}
 	const depthOf = ({ box }: Placement) => box.y + box.height - Math.max(DEPTH.least, box.width * 0.36);
 	const product = depthOf(named) >= horizon && named.scale >= low.scale * LEAST_SIZE ? named : low;
@@ -158,46 +116,40 @@ function alone(type: Layout, request: LayoutRequest, subject: Subject, role: 'he
 		const { y, width, height } = under.product.box;
 		return { ...under, horizon: Math.round(y + height - Math.max(DEPTH.least * 1.5, width * 0.4)) };
 	}
-	const { x, width, height, gain } = COLUMN;
-	const column = setType(request, { ...HEADLINE_BOX, x, width, height });
-	const region = { ...stage, top: HEADLINE_BOX.y + GAP / 2, right: x - GAP, left: FRAME_MARGIN / 2, centreX: 280 };
+	const column = typeAlone(request, 'rightColumn');
+	const region = {
+		...stage,
+		top: HEADLINE_BOX.y + GAP / 2,
+		right: RIGHT_COLUMN_X - GAP,
+		left: FRAME_MARGIN / 2,
+		centreX: 280,
+	};
 	const product = placeProduct(subject, -request.tilt / 2, region);
 	const isLarger =
-		product.scale >= under.product.scale * gain && product.box.height >= COLUMN.shortest && subject.posture !== 'hangs';
-	return isLegible(column) && isLarger ? { ...column, product, productLeft: true } : under;
+		product.scale >= under.product.scale * COLUMN.gain &&
+		product.box.height >= COLUMN.shortest &&
+		subject.posture !== 'hangs';
+	return suitsColumn(column) && isLarger ? { ...column, product, productLeft: true } : under;
 }
 
 /** Puts type and product where neither covers the other, and where TikTok's own controls cover neither. */
 export function layOut(request: LayoutRequest): Layout {
 	const { role, subject, grounded } = request;
 	if (request.view === 'card') {
-		const headlines = request.headlines.map(({ lead, punch, tail }) => ({
-			lead: '',
-			punch: `${lead} ${punch} ${tail}`.trim(),
-			tail: '',
-		}));
-		const card = setType({ ...request, headlines }, CARD);
+		const card = typeAlone(request, 'card');
 		return { ...card, productLeft: true, horizon: horizonUnder(card, HORIZON.card) };
 	}
-	const type = setType(request, {
-		...HEADLINE_BOX,
-		height: TYPE_HEIGHT[role ?? 'solo'],
-	});
+	const type = typeAlone(request, role ?? 'solo');
 	if (!subject || !role) {
 		return { ...type, horizon: grounded ? horizonUnder(type, HORIZON.solo) : null };
 	}
 	if (role !== 'paired') {
-		// A close-up tries to keep more of the label clear of TikTok's controls, and a hero may keep less.
-		const [kept, least] = role === 'closeUp' ? [subject.label, subject.name] : [subject.name, subject.crown];
-		const [safe, large] = [
-			alone(type, request, { ...subject, label: kept }, role),
-			alone(type, request, { ...subject, label: least }, role),
-		];
-		return safe.product.scale >= large.product.scale * SAFE_SIZE ? safe : large;
+		const [safe, large] = labelChoices(subject, role === 'closeUp');
+		return safeOrLarge(alone(type, request, safe, role), alone(type, request, large, role));
 	}
 	if (request.view === 'aside') {
-		const column = { ...setType(request, ASIDE), aside: true };
-		if (isLegible(column)) {
+		const column = { ...typeAlone(request, 'leftColumn'), aside: true };
+		if (suitsColumn(column)) {
 			return beside(column, request, subject, true);
 		}
 	}

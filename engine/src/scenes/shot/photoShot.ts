@@ -12,7 +12,7 @@ import { UNDER_PRODUCT } from '../zones';
 import { type Camera, scaledAbout } from './camera';
 import { stageBacking } from './manner';
 import { photoGround, photoSurround } from './photoGround';
-import { type Placement, placeProduct, type Region } from './placement';
+import { labelChoices, type Placement, placeProduct, type Region, safeOrLarge } from './placement';
 import { productPictures } from './product';
 import { type Subject } from '../story/subject';
 
@@ -25,7 +25,7 @@ const SNAP = 0.05;
 
 /** Places the product of a photo that fills the frame, below the type. */
 export function placePhoto(whole: Subject, role: Shot['product'], typeBottom: number) {
-	const subject = role === 'closeUp' ? whole : { ...whole, label: whole.name };
+	const [safe, large] = labelChoices(whole, role === 'closeUp');
 	const stage: Region = {
 		left: MARGIN,
 		right: FRAME.width - MARGIN,
@@ -34,7 +34,10 @@ export function placePhoto(whole: Subject, role: Shot['product'], typeBottom: nu
 		centreX: FRAME.width / 2,
 		gravity: 0.35,
 	};
-	return placeProduct(subject, 0, { ...stage, ...(role === 'closeUp' ? CLOSE_UP : {}) });
+	const placed = (subject: Subject) => ({
+		product: placeProduct(subject, 0, { ...stage, ...(role === 'closeUp' ? CLOSE_UP : {}) }),
+	});
+	return safeOrLarge(placed(safe), placed(large)).product;
 }
 
 function stripLayer(lighting: Lighting, vivid: string): Layer {

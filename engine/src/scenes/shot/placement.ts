@@ -29,6 +29,23 @@ function tilted(part: Box, subject: Subject, tilt: number, scale: number): Box {
 	return enclose(...corners);
 }
 
+/** More of a label is kept in the safe zone unless that leaves the product less of its size than this. */
+const SAFE_SIZE = 0.8;
+
+/** The first of two arrangements, whose label is safer, unless the second's product is much larger. */
+export function safeOrLarge<Option extends { product: Placement }>(safe: Option, large: Option): Option {
+	return safe.product.scale >= large.product.scale * SAFE_SIZE ? safe : large;
+}
+
+/** What to keep clear of TikTok's controls, and what will do. A close-up keeps more of the label. */
+export function labelChoices(subject: Subject, isCloseUp: boolean): [safe: Subject, large: Subject] {
+	const { label, name, crown } = subject;
+	return [
+		{ ...subject, label: isCloseUp ? label : name },
+		{ ...subject, label: isCloseUp ? name : crown },
+	];
+}
+
 export interface Region {
 	left: number;
 	right: number;

@@ -2,6 +2,7 @@ import type { BeatName } from '@adstudio/contract';
 import { itemAt, rotated } from '../../lists';
 import { describeAction } from '../figure';
 import { isLandscape } from '../sets';
+import { leavesRoom } from './blocking';
 import type { Direction } from './direction';
 import type { Setup } from './setups';
 import { type Passage, type Sight, sightsOf } from './sights';
@@ -86,24 +87,22 @@ export function setupsOf(passages: Passage[], direction: Direction, subject: Sub
 			case 'loop':
 				return itemAt(setups, 0);
 			case 'life': {
-				if (before?.moment === 'hero' && before.text === passage.text) {
-					// The rest of a trigger's line may still be about the product.
+				const { action } = sight;
+				// The rest of a trigger's line may still be about the product.
+				const goesOn = before?.moment === 'hero' && before.text === passage.text;
+				if (goesOn && leavesRoom(direction, action) && !describeAction(action).today) {
 					return emblem(sight, key, paired, false);
 				}
 				// The colour comes with the product, unless that would seem to be its effect on the body.
 				const waits = beat === 'Open-Loop' && !direction.isBodily && setups.every(({ product }) => product !== 'hero');
-				return describeAction(sight.action).today || waits ? today(sight, key) : life(sight, key, passage);
+				return describeAction(action).today || waits ? today(sight, key) : life(sight, key, passage);
 			}
 			case 'hero':
 				return stager.hero(sight, key);
 			case 'offer': {
 				const unlikeHook = paired.filter(view => view !== setups[0]?.view);
-				return emblem(
-					sight,
-					'second',
-					unlikeHook,
-					treatment.roams || describeAction(sight.action).setting === 'outdoors',
-				);
+				const roams = treatment.roams || describeAction(sight.action).setting === 'outdoors';
+				return emblem(sight, 'second', unlikeHook, roams);
 			}
 			case 'closeUp':
 				return stager.closeUp(sight, 'main', sensation);
