@@ -68,7 +68,7 @@ const request = fc
 		staging: fc.constantFrom(
 			...['table', 'floor', 'aside', 'afloat'].map(view => ({ role: 'paired', view })),
 			...['floor', 'afloat'].map(view => ({ role: 'hero', view })),
-			{ role: 'closeUp', view: 'afloat' },
+			...['floor', 'afloat'].map(view => ({ role: 'closeUp', view })),
 		),
 		productLeft: fc.boolean(),
 		yields: fc.boolean(),

@@ -196,11 +196,18 @@ describe('the film', () => {
 		expect(cold.filter(({ product }) => product)).toEqual([]);
 	});
 
-	it('never shows a hairdryer in one frame with the buyer', () => {
+	it('shows a hairdryer with the buyer only as it lies on the floor', () => {
 		const { photo } = adInputs()[0].product;
 		const product = { ...UNCUT_PRODUCT, photo: { ...photo, cutout: { ...photo.cutout, standsUpright: false } } };
 		const shots = [1, 2, 3, 4].flatMap(seed => adShots(adInputs({ kind: 'hair', seed, product })));
-		expect(new Set(shots.map(shot => shot.product))).toEqual(new Set([null, 'hero', 'closeUp']));
+		const shared = shots
+			.filter(shot => shot.product === 'paired')
+			.map(shot => planShot(shot, adInputs({ product })[0]));
+		expect(shared).not.toEqual([]);
+		for (const { layout, person } of shared) {
+			expect(layout.product.box.y).toBeGreaterThan(person.box.y + person.box.height * 0.3);
+			expect(layout.product.tilt * (layout.productLeft ? 1 : -1)).toBeGreaterThan(0.5);
+		}
 	});
 
 	it('paints the same sets and products when the speech comes later than planned', () => {

@@ -45,6 +45,7 @@ export type ColourwayName = keyof typeof COLOURWAYS;
 export const DRABS = [
 	colourway(270, '#0d1024 #2c3350 #59648e #c0c8e4 #b8c2e4 #eef0fa', []),
 	colourway(205, '#071417 #243c40 #4c7074 #bcd8d2 #c0dcd2 #eef8f4', []),
+	colourway(0, '#0a0a0b #2a2a2c #606064 #d4d4d4 #d0d0d0 #f4f4f4', []),
 	colourway(245, '#06101e #1c3652 #44688c #b8d0e4 #b4cce0 #eef4fa', []),
 ];
 

@@ -16,7 +16,7 @@ import { layOut, type Layout } from './layout';
 import { photoSet, placePhoto } from './photoShot';
 
 /** In radians. A tilt costs a wide product more of its size, and a print looks best nearly straight. */
-const TILT = { slim: 0.14, other: 0.07, fallen: 0.38 };
+const TILT = { slim: 0.14, other: 0.07, fallen: 0.6 };
 const MIDDLE: Box = { x: 240, y: 760, width: 600, height: 800 };
 
 export interface ShotPlan {
@@ -38,8 +38,8 @@ function tiltOf(shot: Shot, subject: Subject | null): number {
 		return 0;
 	}
 	if (isGrounded(shot)) {
-		// Upright, what has no base would seem to balance on its tip.
-		return subject.posture === 'floats' ? TILT.fallen : 0;
+		// Upright, what has no base would seem to balance on its tip. Fallen, a nozzle points at the floor or away.
+		return subject.posture === 'floats' || shot.direction.isGroomer ? TILT.fallen : 0;
 	}
 	const isSlim = !subject.border && subject.height > subject.width * 1.3;
 	return TILT[isSlim && shot.product !== 'closeUp' ? 'slim' : 'other'];

@@ -21,8 +21,8 @@ export const PAIRS: Record<TreatmentName, (readonly [ColourwayName, ColourwayNam
 		['terracotta', 'sage'], ['teal', 'navy'], ['plum', 'terracotta'],
 	],
 	pop: [
-		['cobalt', 'tangerine'], ['wine', 'tangerine'], ['teal', 'tangerine'], ['cobalt', 'ochre'],
-		['tangerine', 'cobalt'], ['emerald', 'ochre'], ['azure', 'tangerine'],
+		['cobalt', 'tangerine'], ['wine', 'tangerine'], ['teal', 'tangerine'], ['cobalt', 'blush'],
+		['tangerine', 'cobalt'], ['emerald', 'tangerine'], ['azure', 'tangerine'],
 	],
 	sport: [
 		['cobalt', 'tangerine'], ['azure', 'teal'], ['crimson', 'cobalt'], ['teal', 'tangerine'],

@@ -1,4 +1,5 @@
 import { itemAt } from '../../lists';
+import type { ActionName } from '../figure';
 import type { Shot } from './storyboard';
 import type { Lettering } from './titles';
 
@@ -20,26 +21,36 @@ interface LetteredShot {
 }
 
 /** What each scene's thumbnail should tell, so that the six tell the story. */
-const TELLING: ((shot: Shot) => boolean)[] = [
+const TELLING: ((shot: Shot, promise?: ActionName) => boolean)[] = [
 	({ moment }) => moment === 'hook',
 	({ set }) => set.kind === 'backdrop' && set.drab,
 	({ beat, moment }) => beat === 'Vision Reframe' && moment === 'life',
 	({ moment, set }) => moment === 'closeUp' || (set.kind === 'landscape' && moment === 'life'),
 	({ moment }) => moment === 'closeUp',
-	({ moment }) => moment === 'offer',
+	({ person }, promise) => person !== null && person.action === promise,
 ];
 
-function worthOf(shot: Shot, index: number): number {
+function worthOf(shot: Shot, index: number, promise?: ActionName): number {
 	const { moment, person, product, view } = shot;
 	const seen = moment === 'loop' || moment === 'hero' ? -1 : (product && view !== 'under' ? 2.5 : 0) + (person ? 2 : 0);
-	return seen + (itemAt(TELLING, index - 1)(shot) ? (moment === 'life' ? 3 : 6) : 0);
+	return (
+		seen +
+		(itemAt(TELLING, index - 1)(shot, promise) ? (moment === 'life' && index < TELLING.length ? 3 : 6) : 0) +
+		Number(moment === 'offer')
+	);
 }
 
 /** The frames of a shot that could stand for its scene, and how well: best is a whole sentence over buyer and product. */
-function candidates({ shot, lettering: { titles } }: LetteredShot, index: number, from: number, to: number) {
+function candidates(
+	{ shot, lettering: { titles } }: LetteredShot,
+	worth: number,
+	index: number,
+	from: number,
+	to: number,
+) {
 	const [start, end] = [Math.max(from, shot.startSec), Math.min(to, shot.endSec)];
 	const isBorrowed = end - start < (shot.endSec - shot.startSec) / 2;
-	const seen = worthOf(shot, index) + Math.min(1, end - start) - (isBorrowed ? BORROWED : 0);
+	const seen = worth + Math.min(1, end - start) - (isBorrowed ? BORROWED : 0);
 	const titled = titles.flatMap(({ startSec, marked, whole, punch, tail }, position) => {
 		const seconds = Math.min(end, titles[position + 1]?.startSec ?? end) - BEFORE_CUT_SECONDS;
 		const shows = seconds >= Math.max(start, startSec) + SETTLED_SECONDS;
@@ -54,7 +65,9 @@ function candidates({ shot, lettering: { titles } }: LetteredShot, index: number
 
 /** The frame that stands for scene `index`, which lies between two times. */
 export function posterOf(shots: LetteredShot[], index: number, from: number, to: number): Poster {
-	const all = shots.flatMap(shot => candidates(shot, index, from, to));
+	// The call to action shows what is promised.
+	const promise = shots.findLast(({ shot }) => shot.moment === 'life')?.shot.person?.action;
+	const all = shots.flatMap(each => candidates(each, worthOf(each.shot, index, promise), index, from, to));
 	return itemAt(
 		all.toSorted((a, b) => b.worth - a.worth),
 		0,

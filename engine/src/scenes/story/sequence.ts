@@ -7,7 +7,7 @@ import type { Direction } from './direction';
 import type { Setup } from './setups';
 import { type Passage, type Sight, sightsOf } from './sights';
 import { type Key, opposite, Stager } from './stager';
-import type { Subject } from './subject';
+import { isWidePhoto, type Subject } from './subject';
 import type { View } from './treatments';
 
 /** The colour changes where the story turns. */
@@ -22,7 +22,7 @@ const KEYS: Record<BeatName, Key> = {
 };
 /** After this many shots in one colour, the next is in the other. */
 const LONGEST_RUN = 2;
-/** Shots between two of an uncut photo, and between two landscapes in a treatment that keeps indoors. */
+/** Shots between two of a product that has one view, and between two landscapes in a treatment that keeps indoors. */
 const SELDOM = 2;
 /** A question of no more characters than this is set as a card, once or twice in an ad. */
 const CARD = { longest: 26, most: 2 };
@@ -34,7 +34,7 @@ const STUDIO_VIEWS: View[] = ['table', 'afloat', 'aside', 'under'];
 export function setupsOf(passages: Passage[], direction: Direction, subject: Subject | null): Setup[] {
 	const { treatment, opening, edit } = direction;
 	const stager = new Stager(direction, subject);
-	const sights = sightsOf(passages, direction);
+	const sights = sightsOf(passages, direction, isWidePhoto(subject));
 	const setups: Setup[] = [];
 	const keys: Key[] = [];
 	const paired = treatment.views.filter(view => view !== 'solo');
@@ -63,8 +63,8 @@ export function setupsOf(passages: Passage[], direction: Direction, subject: Sub
 		const outside = isLandscape(sight.place) && (describeAction(sight.action).setting === 'outdoors' || mayRoam);
 		const views = rotated(treatment.views, stager.next('view') + edit);
 		const wanted = views.filter(view => view !== 'solo' || previous.product);
-		// A photo is much the same picture each time, so it is seen seldom.
-		if (subject?.border && setups.slice(-SELDOM).some(({ product }) => product)) {
+		// With only one view, the product makes much the same picture each time, so it is seen seldom.
+		if ((subject?.border || direction.isGroomer) && setups.slice(-SELDOM).some(({ product }) => product)) {
 			return stager.life(sight, viewOf(sight, []), key, { outside });
 		}
 		return stager.life(sight, viewOf(sight, [...wanted, 'under'], outside), key, { outside });

@@ -1,12 +1,12 @@
 import { nth } from '../../lists';
 import type { Hour, LandscapeName, Sensation } from '../../script/depiction';
 import { describeAction } from '../figure';
-import { type BackdropName, isLandscape, type SetDesign } from '../sets';
+import { type BackdropName, isBare, isLandscape, type SetDesign } from '../sets';
 import { isNarrow, isSeated, isUpright, suitsCloseShot } from './blocking';
 import type { Direction } from './direction';
 import type { Setup } from './setups';
 import type { Sight } from './sights';
-import { isWide, type Subject } from './subject';
+import { isWidePhoto, type Subject } from './subject';
 import type { View } from './treatments';
 
 const ASIDES: BackdropName[] = ['doorway', 'arch'];
@@ -39,19 +39,19 @@ export class Stager {
 		const { direction, subject } = this;
 		const isSlim = isNarrow(direction, action) && !isSeated(direction, action);
 		const isPrint = Boolean(subject?.border);
-		// A wide photo would hide the buyer, and a nozzle in the same frame might point at them.
-		const isOver = subject !== null && isPrint && isWide(subject);
-		const mayShare = !isOver && !direction.isGroomer;
-		const mayRest = mayShare && !isPrint;
+		const isOver = isWidePhoto(subject);
+		// A nozzle that is not on the floor might point at the buyer.
+		const mayRise = !isOver && !direction.isGroomer;
 		switch (view) {
 			case 'table':
-				return mayRest && suitsCloseShot(direction, action) && !describeAction(action).travels;
+				return mayRise && !isPrint && suitsCloseShot(direction, action) && !describeAction(action).travels;
 			case 'floor':
-				return mayRest;
+				return !isPrint;
 			case 'aside':
-				return mayRest && isSlim && isUpright(direction, action);
+				// The light does not reach the product there.
+				return !isPrint && isSlim && isUpright(direction, action) && !direction.isDark;
 			case 'afloat':
-				return isSlim && mayShare;
+				return isSlim && mayRise;
 			case 'under':
 				return isOver;
 			default:
@@ -85,7 +85,9 @@ export class Stager {
 
 	closeUp(sight: Sight, key: Key, sensation?: Sensation): Setup {
 		const set = this.backdrop(this.nextOf('closeUps'), key);
-		return { ...this.alone(sight), set, product: 'closeUp', view: 'afloat', sensation };
+		// A bare wall is for the sensation's own light, which a floor would break.
+		const view = this.subject?.posture === 'stands' && !isBare(set) ? 'floor' : 'afloat';
+		return { ...this.alone(sight), set, product: 'closeUp', view, sensation };
 	}
 
 	private alone({ action }: Sight) {

@@ -48,7 +48,7 @@ export const TREATMENTS = {
 		type: { align: 'left', entrance: 'drop', dress: 'plain' },
 		cuts: ['flare', 'punch'],
 		lists: {
-			backdrops: ['arch', 'window', 'doorway', 'disc', 'panes', 'arcade'],
+			backdrops: ['arch', 'window', 'doorway', 'blinds', 'panes', 'arcade'],
 			flats: ['glow', 'shaft', 'disc'],
 			today: ['blinds', 'panes'],
 			closeUps: ['glow'],
@@ -66,7 +66,7 @@ export const TREATMENTS = {
 		type: { align: 'left', entrance: 'drop', dress: 'plain' },
 		cuts: ['flare'],
 		lists: {
-			backdrops: ['threshold', 'sundown', 'lights', 'cloister', 'sundown', 'daybreak'],
+			backdrops: ['threshold', 'sundown', 'lights', 'daybreak', 'slats', 'cloister'],
 			flats: ['sundown', 'lights'],
 			today: ['slats', 'daybreak'],
 			closeUps: ['woods', 'lights'],
@@ -102,9 +102,9 @@ export const TREATMENTS = {
 		type: { align: 'left', entrance: 'pop', dress: 'plain' },
 		cuts: ['punch'],
 		lists: {
-			backdrops: ['rainbow', 'bigTop', 'awning', 'rays'],
-			flats: ['rays', 'bigTop'],
-			today: ['blinds', 'panes'],
+			backdrops: ['tiles', 'rainbow', 'porch', 'rays'],
+			flats: ['rays', 'tiles'],
+			today: ['porch', 'tiles'],
 			closeUps: ['rays', 'rainbow'],
 		},
 		aside: 'rainbow',
@@ -120,7 +120,7 @@ export const TREATMENTS = {
 		lists: {
 			backdrops: ['floodlights', 'shutters', 'slash'],
 			flats: ['slash', 'shutters'],
-			today: ['blinds', 'panes'],
+			today: ['floodlights', 'shutters'],
 			closeUps: ['floodlights'],
 		},
 		duotone: true,
@@ -138,7 +138,7 @@ export const TREATMENTS = {
 		lists: {
 			backdrops: ['halo', 'portal', 'bars', 'leaning'],
 			flats: ['halo', 'portal'],
-			today: ['blinds', 'daybreak'],
+			today: ['leaning', 'bars'],
 			closeUps: ['halo'],
 		},
 		duotone: true,
@@ -153,7 +153,7 @@ export const TREATMENTS = {
 		lists: {
 			backdrops: ['ember', 'afterglow', 'dome'],
 			flats: ['afterglow', 'dome'],
-			today: ['panes', 'blinds'],
+			today: ['afterglow', 'ember'],
 			closeUps: ['afterglow'],
 		},
 		aside: 'ember',
@@ -190,7 +190,7 @@ export const TREATMENTS = {
 		lists: {
 			backdrops: ['baths', 'reeds', 'pearl'],
 			flats: ['pearl', 'reeds'],
-			today: ['blinds', 'panes'],
+			today: ['reeds', 'baths'],
 			closeUps: ['caustics', 'reeds'],
 		},
 		duotone: true,

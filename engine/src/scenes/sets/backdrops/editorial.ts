@@ -101,7 +101,9 @@ function spread(
 }
 
 export const EDITORIAL = {
-	curtain: spread('a magazine page with a spotlit curtain', 'disc', 0, (pen, _, random) => paintFolds(pen, random)),
+	curtain: spread('a magazine page with a shaft of light on a curtain', 'doorway', 0, (pen, _, random) =>
+		paintFolds(pen, random),
+	),
 	alcove: spread('a magazine page with an arched niche', 'arch', 0, paintPalmShadow),
 	proscenium: spread('a magazine page with an arched stage', 'disc', STAGE.width / 2, (pen, _, random) =>
 		paintFolds(pen, random),

@@ -1,4 +1,5 @@
 // A room after dark, and the ring of colour that a sunset lamp throws on its wall.
+import { itemAt } from '../../../lists';
 import { downwards, fillBox, glow, type Pen } from '../../paint/brush';
 import { fade, mix } from '../../paint/colour';
 import { STAGE } from '../../zones';
@@ -10,13 +11,20 @@ const CORE = '#ffe9a8';
 const AMBER = '#ffa83c';
 const CORAL = '#fa5a3c';
 
+/** The lens parts the lamp's colours: gold in the middle, and the room's own at the rim. In a drab life, it is a screen. */
+function ringsOf({ own, drab }: Paints): string[] {
+	return drab
+		? [0, 0.15, 0.4, 0.7, 1].map(share => mix(own.lit, own.vivid, share))
+		: [CORE, mix(CORE, AMBER, 0.45), AMBER, mix(AMBER, CORAL, 0.7), mix(CORAL, own.vivid, 0.3)];
+}
+
 function nightOf({ own }: Paints): string {
 	return mix(own.shade, own.deep, 0.45);
 }
 
 const stock: Backdrop['stock'] = paints => ({
 	inks: inksOn(paints),
-	lighting: { dark: paints.own.shade, mid: paints.own.deep, light: AMBER },
+	lighting: { dark: paints.own.shade, mid: paints.own.deep, light: itemAt(ringsOf(paints), 2) },
 	person: { as: 'shadow', colour: mix(paints.own.shade, paints.own.deep, 0.3) },
 	floor: 'matte',
 });
@@ -34,20 +42,18 @@ function paintRoom(pen: Pen, sheet: Sheet): void {
 	fillBox(pen, band(floorY, floorY + 1000), floor);
 }
 
-/** The lens parts the lamp's colours: gold in the middle, and the room's own at the rim. */
 function paintLamp(pen: Pen, sheet: Sheet, opening: Opening): void {
 	const { own, focus, floorY } = sheet;
 	const { top, foot } = spanOf(sheet);
 	const radius = Math.min(640, (foot - top) * 0.72);
 	const rings = pen.createRadialGradient(focus.x, top + radius * 0.95, 0, focus.x, top + radius * 0.95, radius * 1.05);
-	[CORE, mix(CORE, AMBER, 0.45), AMBER, mix(AMBER, CORAL, 0.7), mix(CORAL, own.vivid, 0.3)].forEach((colour, ring) =>
-		rings.addColorStop(ring / 4, colour),
-	);
+	const colours = ringsOf(sheet);
+	colours.forEach((colour, ring) => rings.addColorStop(ring / (colours.length - 1), colour));
 	pen.fillStyle = rings;
 	fillOpening(pen, opening, sheet);
 	pen.fillStyle = downwards(pen, [
-		[floorY, fade(AMBER, 0.85)],
-		[floorY + 240, fade(CORAL, 0.66)],
+		[floorY, fade(itemAt(colours, 2), 0.85)],
+		[floorY + 240, fade(itemAt(colours, -1), 0.66)],
 		[floorY + 640, fade(own.vivid, 0.1)],
 	]);
 	fillSpill(pen, opening, sheet);

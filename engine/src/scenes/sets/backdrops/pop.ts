@@ -6,15 +6,16 @@ import { STAGE } from '../../zones';
 import { band, GRAIN } from '../layers';
 import { SUNLIGHT } from '../palettes';
 import { type Backdrop, falloff, ground, inksOn, type Paints, relief, type Sheet, softly, UNGRADED } from './backdrop';
+import { hangingShadow } from './hangings';
 import { fillOpening, fillSpill, type Opening, spanOf } from './openings';
 
 /** Both tones of the wall hold the type, so their pattern can fill the frame. */
-function papersOf({ own, partner }: Paints) {
+function papersOf({ own, partner, drab }: Paints) {
 	const warmer = own.hue < 120 ? own : partner;
 	return {
 		wall: own.deep,
 		stripe: mix(own.deep, own.shade, 0.12),
-		spot: mix(SUNLIGHT, warmer.vivid, 0.16),
+		spot: drab ? own.lit : mix(SUNLIGHT, warmer.vivid, 0.2),
 		floor: mix(partner.deep, partner.vivid, 0.25),
 	};
 }
@@ -56,13 +57,20 @@ function poster(description: string, opening: Opening, pattern: (pen: Pen, sheet
 				fillBox(pen, STAGE, wall);
 				pen.fillStyle = stripe;
 				pattern(pen, sheet);
-				pen.fillStyle = spot;
+				pen.fillStyle = downwards(pen, [
+					[sheet.top, mix(spot, sheet.own.lit, 0.6)],
+					[sheet.top + 900, spot],
+				]);
 				softly(pen, 2, () => fillOpening(pen, opening, sheet));
+				// The pattern shows faintly in the light.
+				pen.fillStyle = fade(wall, 0.1);
+				pattern(pen, sheet);
 				paintFloor(pen, sheet, opening);
 				// Soft light deepens each paper in its own colour.
 				blended(pen, 'soft-light', () => falloff(pen, { x: 560, y: 1000 }, '#000000', 0.7));
 				relief(pen, 10, (x, y) => tileDetail(x / 1900, y / 1300, 4) * 0.018);
 			}),
+			...hangingShadow(sheet, sheet.own.deep),
 		],
 	};
 }
@@ -86,15 +94,16 @@ function paintArches(pen: Pen, sheet: Sheet): void {
 	pen.fill('evenodd');
 }
 
-function paintStripes(pen: Pen): void {
-	for (let x = STAGE.x; x < STAGE.x + STAGE.width; x += 224) {
-		pen.fillRect(x, STAGE.y, 112, STAGE.height);
+function paintTiles(pen: Pen): void {
+	for (let along = -200; along < 2100; along += 170) {
+		pen.fillRect(along, STAGE.y, 9, STAGE.height);
+		pen.fillRect(STAGE.x, along, STAGE.width, 9);
 	}
 }
 
 export const POP = {
 	rays: poster('a painted sunburst in a hard spot of light', 'disc', paintRays),
 	rainbow: poster('painted arches in hard sunlight', 'arch', paintArches),
-	awning: poster('a striped wall in hard sunlight', 'window', paintStripes),
-	bigTop: poster('a striped wall in a hard spot of light', 'disc', paintStripes),
+	tiles: poster('a tiled wall in the sun from a window', 'panes', paintTiles),
+	porch: poster('a tiled wall in the sun from a door', 'doorway', paintTiles),
 } satisfies Record<string, Backdrop>;

@@ -20,7 +20,7 @@ function mist({ pale }: Colourway): string {
 
 /** The wall out of the light: deep enough for that light, and a white product, to show. */
 function shallows({ vivid, pale }: Colourway): string {
-	return mix(vivid, pale, 0.2);
+	return mix(vivid, pale, 0.08);
 }
 
 const stock: Backdrop['stock'] = ({ own }) => ({
@@ -35,7 +35,7 @@ function paintWall(pen: Pen, { own, top, focus }: Sheet): void {
 		[0, mist(own)],
 		[top - 100, own.pale],
 		[top + 560, shallows(own)],
-		[STAGE_BOTTOM, own.vivid],
+		[STAGE_BOTTOM, mix(own.vivid, own.deep, 0.6)],
 	]);
 	fillBox(pen, STAGE, wall);
 	glow(pen, focus.x, focus.y, 640, mist(own), 0.75);
@@ -89,7 +89,11 @@ function airy(description: string, wall: (pen: Pen, sheet: Sheet) => void, rippl
 			ground(sheet, { grain: GRAIN - 3 }, pen => {
 				wall(pen, sheet);
 				const { own, focus, floorY } = sheet;
-				paintGloss(pen, floorY, focus.x, { dark: own.deep, mid: own.vivid, light: DAYLIGHT });
+				paintGloss(pen, floorY, focus.x, {
+					dark: own.deep,
+					mid: mix(own.vivid, own.deep, 0.4),
+					light: sheet.drab ? DAYLIGHT : SUNLIGHT,
+				});
 			}),
 			...(rippled ? [playOfLight(sheet)] : []),
 		],
@@ -101,7 +105,7 @@ function risen(opening: 'disc' | 'arcade'): (pen: Pen, sheet: Sheet) => void {
 		paintWall(pen, sheet);
 		pen.fillStyle = downwards(pen, [
 			[sheet.top, DAYLIGHT],
-			[sheet.top + 900, SUNLIGHT],
+			[sheet.top + 900, sheet.drab ? sheet.own.lit : SUNLIGHT],
 		]);
 		softly(pen, 1.5, () => fillOpening(pen, opening, sheet));
 	};

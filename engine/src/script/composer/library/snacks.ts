@@ -115,7 +115,7 @@ export const snacks: Shelf = {
 				urgency: ['videoCall', 'study', 'morning'],
 				recall: ['deskFlow', 'study', 'day'],
 				answer: ['snack', 'study', 'day'],
-				command: ['bringBowl', 'terrace', 'sunset'],
+				command: ['armsUp', 'terrace', 'sunset'],
 			},
 		},
 		{
