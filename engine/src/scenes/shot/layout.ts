@@ -110,7 +110,7 @@ function beside(type: Layout, request: LayoutRequest, subject: Subject, productL
 
 /** The product alone: under the type, or beside a column of it if that makes it larger. */
 function alone(type: Layout, request: LayoutRequest, subject: Subject, role: 'hero' | 'closeUp'): Arranged {
-	const stage = { ...regionUnder(type, subject, LOWEST_BASE[role]), gravity: request.grounded ? 1 : 0.4 };
+	const stage = { ...regionUnder(type, subject, LOWEST_BASE[role]), gravity: request.grounded ? 1 : 0.5 };
 	const under = { ...type, product: placeProduct(subject, request.tilt * (type.productLeft ? 1 : -1), stage) };
 	if (request.grounded) {
 		const { y, width, height } = under.product.box;

@@ -83,7 +83,10 @@ export function setupsOf(passages: Passage[], direction: Direction, subject: Sub
 		const { moment, beat, sensation } = passage;
 		switch (moment) {
 			case 'hook':
-				return emblem(sight, key, [opening, ...paired], treatment.roams && opening === 'floor');
+				// On the floor, a tool would be too small for the first frame.
+				return direction.isGroomer
+					? stager.hero(sight, key)
+					: emblem(sight, key, [opening, ...paired], treatment.roams && opening === 'floor');
 			case 'loop':
 				return itemAt(setups, 0);
 			case 'life': {
@@ -105,7 +108,7 @@ export function setupsOf(passages: Passage[], direction: Direction, subject: Sub
 				return emblem(sight, 'second', unlikeHook, roams);
 			}
 			case 'closeUp':
-				return stager.closeUp(sight, 'main', sensation);
+				return stager.closeUp(sight, setups[0]?.person ? 'main' : 'second', sensation);
 		}
 	}
 

@@ -22,7 +22,7 @@ export interface Subject extends Size {
 	border: number;
 	/** One that `lies` was shot from above, and is low enough to rest on a table. A garment `hangs` on a rail. */
 	posture: 'stands' | 'lies' | 'floats' | 'hangs';
-	/** What must be readable, from the subject's corner: the main label, or the middle of a product that has none. */
+	/** What must be readable, from the subject's corner: the main label, or the upper middle of a product that has none. */
 	label: Box;
 	/** The label's most prominent line. */
 	name: Box;
@@ -59,7 +59,11 @@ function labelIn(
 	const sure = photo.label.filter(line => line.confidence >= SURE_OF_TEXT && holds(line.box));
 	const area = ({ box }: LabelLine) => box.width * box.height;
 	const lines = sure.toSorted((a, b) => area(b) - area(a)).slice(0, MAIN_LINES);
-	const middle = grown(product, -product.width * 0.3, -product.height * 0.3);
+	const middle = {
+		...grown(product, -product.width * 0.3),
+		y: product.y + product.height * 0.15,
+		height: product.height * 0.3,
+	};
 	const boxes = lines.length > 0 ? lines.map(line => line.box) : [middle];
 	// With no text to keep in view, all but the top of the product may run below the safe zone.
 	const crown = { ...grown(product, -product.width * 0.44), y: product.y, height: product.height * 0.2 };

@@ -7,7 +7,7 @@ import { DISCLOSURE_BOX, STAGE } from '../../zones';
 import { frond, stem } from '../flora';
 import { band, STAGE_BOTTOM } from '../layers';
 import { type Colourway, SUNLIGHT } from '../palettes';
-import { type Backdrop, falloff, ground, relief, type Sheet, softly, UNGRADED, within } from './backdrop';
+import { type Backdrop, falloff, ground, inksOn, relief, type Sheet, softly, UNGRADED, within } from './backdrop';
 import { fillOpening, fillSpill, type Opening } from './openings';
 
 const PRINTERS_INK = '#17130f';
@@ -101,6 +101,13 @@ function spread(
 }
 
 export const EDITORIAL = {
+	cover: {
+		description: 'a magazine cover with a spotlit curtain',
+		stock: paints => ({ ...stock(paints), inks: inksOn(paints) }),
+		layers: sheet => [
+			ground(sheet, {}, (pen, random) => paintSpotlit(pen, sheet, 'window', () => paintFolds(pen, random))),
+		],
+	},
 	curtain: spread('a magazine page with a shaft of light on a curtain', 'doorway', 0, (pen, _, random) =>
 		paintFolds(pen, random),
 	),

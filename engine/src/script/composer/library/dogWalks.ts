@@ -174,11 +174,11 @@ export const dogWalks: Shelf = {
 			command: 'Keep the *date*.',
 			loopBack: 'Worth waiting *all day*.',
 			shots: {
-				hook: ['holdLead', 'park', 'sunset'],
+				hook: ['dogWalk', 'park', 'sunset'],
 				moment: [['deskPetWaits', 'lounge', 'sunset']],
 				question: ['sofaPetWaits', 'study', 'sunset'],
 				introduction: ['greetPet', 'hall', 'sunset'],
-				picture: [['dogWalk', 'park', 'dusk']],
+				picture: [['dogRun', 'park', 'dusk']],
 				turn: ['petHug', 'park', 'dusk'],
 				reveal: [
 					['throwBall', 'park', 'dusk'],
