@@ -34,7 +34,8 @@ export interface ShotPlan {
 type Arrangement = Omit<ShotPlan, 'set'>;
 
 function tiltOf(shot: Shot, subject: Subject | null): number {
-	if (!subject || subject.posture === 'hangs') {
+	// Small print reads best upright.
+	if (!subject || subject.posture === 'hangs' || (shot.product === 'closeUp' && subject.posture === 'stands')) {
 		return 0;
 	}
 	if (isGrounded(shot)) {
