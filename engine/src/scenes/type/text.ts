@@ -19,8 +19,7 @@ export interface TextStyle {
 
 export interface TextPaint {
 	color: string;
-	outline?: { color: string; width: number };
-	shadow?: { color: string; blur: number; offsetY?: number };
+	shadow?: { color: string; blur: number };
 	/** The colour of a highlighter's stroke behind the text. */
 	band?: string;
 }
@@ -138,10 +137,10 @@ export function fitText(text: string, wanted: TextStyle, limits: TextLimits): Te
 	}
 }
 
-/** The draw that puts the top left of a row's ink at a point. Its box includes room for outline and shadow. */
+/** The draw that puts the top left of a row's ink at a point. Its box includes room for its shadow. */
 export function rowDraw(row: TextRow, paint: TextPaint, at: Pick<Box, 'x' | 'y'>): Draw {
-	const { outline, shadow, band } = paint;
-	const reach = (outline?.width ?? 0) + (shadow ? shadow.blur * 1.5 + Math.abs(shadow.offsetY ?? 0) : 0);
+	const { shadow, band } = paint;
+	const reach = shadow ? shadow.blur * 1.5 : 0;
 	// A fallback font's ink can pass the measured box a little.
 	const margin = Math.ceil(reach + row.size * 0.15);
 	const width = Math.ceil(row.width) + 2 * margin;
@@ -167,14 +166,6 @@ export function rowDraw(row: TextRow, paint: TextPaint, at: Pick<Box, 'x' | 'y'>
 			if (shadow) {
 				context.shadowColor = shadow.color;
 				context.shadowBlur = shadow.blur;
-				context.shadowOffsetY = shadow.offsetY ?? 0;
-			}
-			if (outline) {
-				context.strokeStyle = outline.color;
-				context.lineWidth = outline.width * 2;
-				context.lineJoin = 'round';
-				context.strokeText(...pen);
-				context.shadowColor = 'transparent';
 			}
 			context.fillStyle = paint.color;
 			context.fillText(...pen);

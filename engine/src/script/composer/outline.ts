@@ -37,7 +37,7 @@ interface Material extends Pick<Reference, 'facts' | 'offers'> {
 
 type StoryLine = Exclude<keyof ShotList, 'hook' | 'introduction'>;
 
-function isTwoShots(planned: ShotList[StoryLine]): planned is ShotList['moment'] {
+function isShotList(planned: ShotList[StoryLine]): planned is ShotList['moment'] {
 	return Array.isArray(planned[0]);
 }
 
@@ -109,7 +109,7 @@ export function outline({ shelf, form, story, slots, names, facts, offers, turn 
 	/** A line of the story, with its shots. */
 	function told(name: StoryLine, beats: BeatName[], roles: LineRole[] = []): Part {
 		const planned = shots[name];
-		return seen(inEither(beats, story[name], roles), { shows: isTwoShots(planned) ? planned : [planned] });
+		return seen(inEither(beats, story[name], roles), { shows: isShotList(planned) ? planned : [planned] });
 	}
 
 	/** Every way to tell the facts, singly or in pairs. Only the first has a `beat` to begin in, and it is never lost. */

@@ -3,7 +3,7 @@ import { blended, downwards, fillBox, glow, oval, polygon } from '../../paint/br
 import { fade, mix } from '../../paint/colour';
 import { HORIZON_Y } from '../sky';
 import { festoon, lighthouse, tent, wire } from './fixtures';
-import { boulder, FOREGROUNDS, land, lawn, sheen, VERGES } from './ground';
+import { boulder, land, lawn, sheen, VERGES } from './ground';
 import type { Landscape } from './landscape';
 import { BIRDS, BOATS, FIREFLIES } from './life';
 import { type Easel, every, groundAt, mist, place, row, span, SUN_X } from './plane';
@@ -123,7 +123,6 @@ const meadow: Landscape = {
 	},
 	nearer: [{ depth: 0.3, top: 680, bottom: 1760, blur: 4, paint: easel => trees(easel, 2, 0.36, 660, 0.2, 250) }],
 	verge: VERGES.meadow,
-	foreground: FOREGROUNDS.grass,
 	byDay: BIRDS,
 	afterDark: FIREFLIES,
 };
@@ -176,7 +175,6 @@ const forest: Landscape = {
 		},
 	],
 	verge: VERGES.trail,
-	foreground: FOREGROUNDS.ferns,
 	afterDark: FIREFLIES,
 	shafts: true,
 };
@@ -216,7 +214,6 @@ const mountains: Landscape = {
 		},
 	],
 	verge: VERGES.trail,
-	foreground: FOREGROUNDS.grass,
 	byDay: BIRDS,
 };
 
@@ -249,7 +246,6 @@ const campsite: Landscape = {
 		},
 	],
 	verge: VERGES.trail,
-	foreground: FOREGROUNDS.grass,
 	byDay: BIRDS,
 	afterDark: FIREFLIES,
 };

@@ -1,4 +1,4 @@
-import { clamp, lerp } from '../../../geometry';
+import { clamp } from '../../../geometry';
 import { itemAt } from '../../../lists';
 import { blended, downwards, field, fillBox, glow, oval, polygon, slab, smoothStep } from '../../paint/brush';
 import { blend, channelsOf, fade, mix } from '../../paint/colour';
@@ -9,7 +9,7 @@ import { PERIOD, STAGE_BOTTOM } from '../layers';
 import { HORIZON_Y, isDaytime, isSunny } from '../sky';
 import { type Easel, every, groundAt, type Paint, type Plane, row, span, SUN_X } from './plane';
 import { reflect } from './terrain';
-import { clump, dabs, fern, flowers } from './trees';
+import { dabs, flowers } from './trees';
 
 export const PAVING = ['#b8b0a8', '#a0a0a4'] as const;
 
@@ -247,29 +247,6 @@ export const VERGES = {
 		blades(easel, 1534, 34, 200);
 	},
 } satisfies Record<string, Paint>;
-
-function atTheLens(paint: Paint): Plane {
-	return { depth: 1.7, top: 1620, blur: 12, paint };
-}
-
-/** What grows so near the lens that it is a blur. */
-export const FOREGROUNDS = {
-	grass: atTheLens(easel => {
-		for (const sunlit of [-0.4, 0.2, 0.8]) {
-			easel.pen.fillStyle = easel.tone(sunlit > 0.5 ? easel.season.straw : easel.season.grass, 0.03, sunlit);
-			blades(easel, 2030, 290, lerp(26, 12, sunlit));
-		}
-	}),
-	flowers: atTheLens(easel => {
-		row(easel, 8, 200, (own, x) => {
-			clump(own, x, 1950, 150, own.season.grass, 0.03, 0.5);
-			own.pen.fillStyle = own.tone(own.random.pick(own.season.flowers), 0.03, 0.85);
-			dabs(own, x, 1830, 150, 32, 7);
-		});
-	}),
-	ferns: atTheLens(easel => row(easel, 5, 340, (own, x) => fern(own, x, 2010, 300, 0.02))),
-	leaves: atTheLens(easel => row(easel, 3, 260, (own, x) => clump(own, x, 1920, 220, own.season.grass, 0.03, 0.6))),
-};
 
 /** Twigs that hang into the top corners of the frame, and end above the type. */
 export const BOUGHS: Plane = {

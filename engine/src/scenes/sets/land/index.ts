@@ -136,7 +136,6 @@ export function outdoorSet(name: LandscapeName, openSky: Sky, options: SetOption
 		planeLayer(site, 'verge', { depth: 1, top: 1490, blur: 2, paint: landscape.verge }),
 	];
 	const boughs = landscape.boughs ? [planeLayer({ ...site, inks: null }, 'boughs', BOUGHS)] : [];
-	const foreground = landscape.foreground && !horizon ? [planeLayer(site, 'foreground', landscape.foreground)] : [];
 	const swaying = (layer: Layer) => ({ ...aimed(layer, sunX, 1), sway: 10 });
 	const make = layerMaker([name, sky.hour, sunX, squeeze], inks);
 	const sunny = isSunny(sky);
@@ -161,10 +160,7 @@ export function outdoorSet(name: LandscapeName, openSky: Sky, options: SetOption
 			...boughs.map(swaying),
 			...(sunny && landscape.shafts ? [lightShafts(make, sunX, 620, site.shine)] : []),
 		],
-		before: [
-			...(sunny ? [sunFlare(make, sunX, raised(site.sunY, squeeze), itemAt(sky.bands, 3))] : []),
-			...foreground.map(swaying),
-		],
+		before: [...(sunny ? [sunFlare(make, sunX, raised(site.sunY, squeeze), itemAt(sky.bands, 3))] : [])],
 		inks,
 		lighting,
 		floor: 'matte',

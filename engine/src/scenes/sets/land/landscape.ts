@@ -8,7 +8,6 @@ export interface Landscape {
 	/** What passes behind a person who walks, the furthest first. */
 	nearer: readonly Plane[];
 	verge: Paint;
-	foreground?: Plane;
 	/** The lens is under a tree. */
 	boughs?: true;
 	/** After dark, the town's lights colour the sky. */

@@ -4,7 +4,7 @@ import { hazeAt, level, project, scaleAt } from './avenue';
 import { house, skyline } from './buildings';
 
 import { bench, festoon, picketFence, streetLamp } from './fixtures';
-import { FOREGROUNDS, lawn, sheen, VERGES } from './ground';
+import { lawn, sheen, VERGES } from './ground';
 import type { Landscape } from './landscape';
 import { BIRDS, FIREFLIES, passerBy } from './life';
 import { type Easel, every, groundAt, mist, place, row, span, SUN_X } from './plane';
@@ -59,7 +59,6 @@ const suburb: Landscape = {
 		},
 	],
 	verge: VERGES.pavement,
-	foreground: FOREGROUNDS.leaves,
 	boughs: true,
 	byDay: BIRDS,
 };
@@ -139,7 +138,6 @@ const garden: Landscape = {
 		},
 	],
 	verge: VERGES.lawn,
-	foreground: FOREGROUNDS.flowers,
 	boughs: true,
 	afterDark: FIREFLIES,
 };
@@ -179,7 +177,6 @@ const park: Landscape = {
 		},
 	],
 	verge: VERGES.path,
-	foreground: FOREGROUNDS.grass,
 	boughs: true,
 	byDay: BIRDS,
 	shafts: true,

@@ -4,7 +4,7 @@ import { fade } from '../../paint/colour';
 import { HORIZON_Y } from '../sky';
 import { basilica, CITY_LIGHTS, skyline } from './buildings';
 import { festoon, IRON, lanterns, railing } from './fixtures';
-import { FOREGROUNDS, land, polish, sheen, VERGES } from './ground';
+import { land, polish, sheen, VERGES } from './ground';
 import type { Landscape } from './landscape';
 import { BIRDS } from './life';
 import { type Easel, every, LAMPLIGHT, mist, type Paint, place, row, span, SUN_X } from './plane';
@@ -142,7 +142,6 @@ export const TERRACE: Landscape = {
 		},
 	],
 	verge: easel => (easel.variant % VIEWS.length ? VERGES.flags : VERGES.boards)(easel),
-	foreground: FOREGROUNDS.leaves,
 	townGlow: true,
 	byDay: BIRDS,
 };
