@@ -13,7 +13,5 @@ export const HEADLINE_BOX: Box = { x: 120, y: 304, width: 840, height: 520 };
 export const TYPE_ZONE_BOTTOM = 600;
 /** The frame and the margin that the camera's moves may reveal. */
 export const STAGE: Box = { x: -130, y: -40, width: 1340, height: 2000 };
-/** A buyer who is under the product has the frame from `top` to `floor`. */
-export const UNDER_PRODUCT = { top: 1210, floor: 1820 };
 /** Where a person seen at full length has their feet. */
 export const FLOOR_Y = 1600;

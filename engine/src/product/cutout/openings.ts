@@ -17,7 +17,7 @@ import {
 	valueAt,
 	valueOf,
 } from '../field';
-import { colourDistance, medianColour, medianOf, type Picture, pixelOf, type Rgb, sampleColour } from '../picture';
+import { colourDistance, medianColour, medianOf, oklchOf, type Picture, pixelOf, type Rgb, sampleColour } from '../picture';
 import { type Ring, ringsOf } from './outline';
 
 // The model is too coarse to see through a hanging loop. Colour alone would also find white print on a white backdrop,
@@ -31,6 +31,9 @@ const RAYS = 24;
 const WALL = { least: 0.25, most: 1.6 };
 /** How many radii from a loop the backdrop is also cleared from the corners where it joins the product. */
 const REACH = 2.4;
+/** The share of a loop that may be backdrop. A dark slit, as in one seen from the side, passes for its own shadow. */
+const FILLING = { dark: 0.3, other: 0.08 };
+const SHADOW_LIGHTNESS = 0.25;
 
 /** Paths round the backdrop that the silhouette holds in and beside small loops. `model` holds the model's logits. */
 export function findOpenings(model: Patch, silhouette: Patch, photo: Picture): Ring[] {
@@ -129,5 +132,6 @@ export function hasFilledOpening(silhouette: Patch, photo: Picture): boolean {
 		inside,
 		(value, cell) => value * (MIN_CONTRAST / 2 - colourDistance(colourOf(cell), backdrop)),
 	);
-	return regionsOf(alike).some(region => region.length > 0.08 * size);
+	const allowed = oklchOf(backdrop).lightness < SHADOW_LIGHTNESS ? FILLING.dark : FILLING.other;
+	return regionsOf(alike).some(region => region.length > allowed * size);
 }

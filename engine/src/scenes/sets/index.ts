@@ -14,6 +14,8 @@ interface LandscapeDesign {
 	sky: SkyName;
 	/** It is printed in this colour, in place of its own. */
 	duotone: Colourway | null;
+	/** It is a photograph, if there is one of such a place. */
+	onLocation: boolean;
 }
 
 export type SetDesign = ({ kind: 'backdrop' } & BackdropDesign) | ({ kind: 'landscape' } & LandscapeDesign);
@@ -31,6 +33,6 @@ export function buildSet(design: SetDesign, options: SetOptions): StageSet {
 	if (design.kind === 'backdrop') {
 		return backdropSet(design, options);
 	}
-	const set = outdoorSet(design.name, SKIES[design.sky], options);
+	const set = outdoorSet(design.name, SKIES[design.sky], options, design.onLocation);
 	return design.duotone ? duotoned(set, design.duotone) : set;
 }

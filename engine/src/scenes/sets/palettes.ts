@@ -12,41 +12,43 @@ export interface Colourway {
 	lit: string;
 	/** A second colour for type on the dark tones. */
 	accent: string;
+	/** A loud paper that still holds dark type. */
+	bright: string;
 	/** The sky that suits it best at each hour. */
 	skies: readonly SkyName[];
 }
 
 function colourway(hue: number, tones: string, skies: SkyName[]): Colourway {
-	const [shade = '', deep = '', vivid = '', pale = '', lit = '', accent = ''] = tones.split(' ');
-	return { hue, shade, deep, vivid, pale, lit, accent, skies };
+	const [shade = '', deep = '', vivid = '', pale = '', lit = '', accent = '', bright = ''] = tones.split(' ');
+	return { hue, shade, deep, vivid, pale, lit, accent, bright, skies };
 }
 
 // prettier-ignore
 export const COLOURWAYS = {
-	crimson: colourway(22, '#2e040d #a50f26 #f0343f #ffc4bc #ffd2b8 #ffe3a8', ['peach', 'honey', 'daylight', 'sunset', 'afterglow', 'midnight']),
-	terracotta: colourway(38, '#2f0f08 #a63614 #f07a48 #f7cfb4 #ffdcb4 #ffe2b0', ['peach', 'honey', 'lagoon', 'golden', 'afterglow', 'starlit']),
-	tangerine: colourway(50, '#3d0d02 #bb3503 #ff7d1a #ffd2a0 #ffdfa6 #fff0b0', ['dawn', 'honey', 'summer', 'ember', 'blueHour', 'night']),
-	ochre: colourway(75, '#2a1502 #8e5202 #eca414 #ffdc88 #ffe8b0 #ffe88a', ['firstLight', 'sunrise', 'summer', 'golden', 'blueHour', 'starlit']),
-	sage: colourway(135, '#141f08 #446214 #94b83c #d5e5b4 #f6f5c8 #eef7a0', ['firstLight', 'mist', 'summer', 'golden', 'dusk', 'starlit']),
-	emerald: colourway(162, '#02201a #04634a #14b07c #b8ead0 #e6f7cc #ffe0cc', ['peach', 'mist', 'lagoon', 'ember', 'blueHour', 'starlit']),
-	teal: colourway(200, '#02202a #045f6e #12b0b8 #b0e8e4 #dcfbf0 #ffe9a0', ['firstLight', 'sunrise', 'lagoon', 'ember', 'blueHour', 'starlit']),
-	azure: colourway(240, '#041b36 #0a559c #2ea0f0 #b8defa #e4f6ff #ffeb99', ['firstLight', 'sunrise', 'daylight', 'ember', 'blueHour', 'night']),
-	cobalt: colourway(264, '#050e48 #0c38d0 #2f78ff #c0d4ff #e2ecff #ffe680', ['dawn', 'sunrise', 'daylight', 'sunset', 'dusk', 'night']),
-	violet: colourway(298, '#170838 #5424b4 #9a66ff #dccaff #ffdff0 #e6ff9a', ['dawn', 'mist', 'daylight', 'sunset', 'dusk', 'midnight']),
-	plum: colourway(335, '#26061f #78175e #cc4a9c #f3c6e2 #ffd8cc #ffe0b8', ['dawn', 'honey', 'lagoon', 'sunset', 'afterglow', 'midnight']),
-	wine: colourway(12, '#1e0408 #6c0c24 #c42c48 #f4c4c0 #ffc8a8 #ffdcb0', ['peach', 'honey', 'summer', 'sunset', 'afterglow', 'midnight']),
-	blush: colourway(20, '#3c1012 #b0403e #f4806c #fcd4c8 #ffd4bc #ffe8d8', ['peach', 'honey', 'summer', 'golden', 'dusk', 'starlit']),
-	navy: colourway(258, '#040a22 #122a6c #3c68c8 #c8d4f4 #ffdca8 #ffdc90', ['dawn', 'sunrise', 'summer', 'ember', 'blueHour', 'night']),
-	rose: colourway(5, '#33091a #a52450 #f76a8c #ffcbd2 #ffe2d2 #ffe6d8', ['peach', 'honey', 'summer', 'sunset', 'dusk', 'midnight']),
+	crimson: colourway(22, '#2e040d #a50f26 #f0343f #ffc4bc #ffd2b8 #ffe3a8 #ff9484', ['peach', 'honey', 'daylight', 'sunset', 'afterglow', 'midnight']),
+	terracotta: colourway(38, '#2f0f08 #a63614 #f07a48 #f7cfb4 #ffdcb4 #ffe2b0 #ffa070', ['peach', 'honey', 'lagoon', 'golden', 'afterglow', 'starlit']),
+	tangerine: colourway(50, '#3d0d02 #bb3503 #ff7d1a #ffd2a0 #ffdfa6 #fff0b0 #ffa040', ['dawn', 'honey', 'summer', 'ember', 'blueHour', 'night']),
+	ochre: colourway(75, '#2a1502 #8e5202 #eca414 #ffdc88 #ffe8b0 #ffe88a #ffcc1c', ['firstLight', 'sunrise', 'summer', 'golden', 'blueHour', 'starlit']),
+	sage: colourway(135, '#141f08 #446214 #94b83c #d5e5b4 #f6f5c8 #eef7a0 #c4e844', ['firstLight', 'mist', 'summer', 'golden', 'dusk', 'starlit']),
+	emerald: colourway(162, '#02201a #04634a #14b07c #b8ead0 #e6f7cc #ffe0cc #58e0a0', ['peach', 'mist', 'lagoon', 'ember', 'blueHour', 'starlit']),
+	teal: colourway(200, '#02202a #045f6e #12b0b8 #b0e8e4 #dcfbf0 #ffe9a0 #48dcd4', ['firstLight', 'sunrise', 'lagoon', 'ember', 'blueHour', 'starlit']),
+	azure: colourway(240, '#041b36 #0a559c #2ea0f0 #b8defa #e4f6ff #ffeb99 #5cc4ff', ['firstLight', 'sunrise', 'daylight', 'ember', 'blueHour', 'night']),
+	cobalt: colourway(264, '#050e48 #0c38d0 #2f78ff #c0d4ff #e2ecff #ffe680 #88b8ff', ['dawn', 'sunrise', 'daylight', 'sunset', 'dusk', 'night']),
+	violet: colourway(298, '#170838 #5424b4 #9a66ff #dccaff #ffdff0 #e6ff9a #c4a0ff', ['dawn', 'mist', 'daylight', 'sunset', 'dusk', 'midnight']),
+	plum: colourway(335, '#26061f #78175e #cc4a9c #f3c6e2 #ffd8cc #ffe0b8 #f49cdc', ['dawn', 'honey', 'lagoon', 'sunset', 'afterglow', 'midnight']),
+	wine: colourway(12, '#1e0408 #6c0c24 #c42c48 #f4c4c0 #ffc8a8 #ffdcb0 #ff98a0', ['peach', 'honey', 'summer', 'sunset', 'afterglow', 'midnight']),
+	blush: colourway(20, '#3c1012 #b0403e #f4806c #fcd4c8 #ffd4bc #ffe8d8 #ffa490', ['peach', 'honey', 'summer', 'golden', 'dusk', 'starlit']),
+	navy: colourway(258, '#040a22 #122a6c #3c68c8 #c8d4f4 #ffdca8 #ffdc90 #98b8f8', ['dawn', 'sunrise', 'summer', 'ember', 'blueHour', 'night']),
+	rose: colourway(5, '#33091a #a52450 #f76a8c #ffcbd2 #ffe2d2 #ffe6d8 #ff98bc', ['peach', 'honey', 'summer', 'sunset', 'dusk', 'midnight']),
 };
 export type ColourwayName = keyof typeof COLOURWAYS;
 
 /** The cold tones of the buyer's life before the product. */
 export const DRABS = [
-	colourway(270, '#0d1024 #2c3350 #59648e #c0c8e4 #b8c2e4 #eef0fa', []),
-	colourway(205, '#071417 #243c40 #4c7074 #bcd8d2 #c0dcd2 #eef8f4', []),
-	colourway(0, '#0a0a0b #2a2a2c #606064 #d4d4d4 #d0d0d0 #f4f4f4', []),
-	colourway(245, '#06101e #1c3652 #44688c #b8d0e4 #b4cce0 #eef4fa', []),
+	colourway(270, '#0d1024 #2c3350 #59648e #c0c8e4 #b8c2e4 #eef0fa #a0a8c4', []),
+	colourway(205, '#071417 #243c40 #4c7074 #bcd8d2 #c0dcd2 #eef8f4 #98b4b0', []),
+	colourway(0, '#0a0a0b #2a2a2c #606064 #d4d4d4 #d0d0d0 #f4f4f4 #acacac', []),
+	colourway(245, '#06101e #1c3652 #44688c #b8d0e4 #b4cce0 #eef4fa #98b0c4', []),
 ];
 
 export type Clouds = 'heaps' | 'streaks' | 'dapples' | 'wisps';

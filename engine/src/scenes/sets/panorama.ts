@@ -19,6 +19,36 @@ export const PANORAMAS = {
 		headings: [0.3, 0.62, 0.95],
 		load: () => import('@pmndrs/assets/hdri/esplanade.exr.js'),
 	},
+	meadow: {
+		description: 'a misty meadow',
+		headings: [0.55, 0.47],
+		load: () => import('@pmndrs/assets/hdri/sunrise.exr.js'),
+	},
+	common: {
+		description: 'a green at the edge of town',
+		headings: [0.3, 0.4],
+		load: () => import('@pmndrs/assets/hdri/park.exr.js'),
+	},
+	hills: {
+		description: 'bare hills',
+		headings: [0.5, 0.68],
+		load: () => import('@pmndrs/assets/hdri/dawn.exr.js'),
+	},
+	piazza: {
+		description: 'an old square',
+		headings: [0.2, 0.36],
+		load: () => import('@pmndrs/assets/hdri/sunset.exr.js'),
+	},
+	towers: {
+		description: 'a crossing among towers',
+		headings: [0.64, 0.52],
+		load: () => import('@pmndrs/assets/hdri/city.exr.js'),
+	},
+	quay: {
+		description: 'a quay',
+		headings: [0.66, 0.58],
+		load: () => import('@pmndrs/assets/hdri/sunset.exr.js'),
+	},
 };
 export type PanoramaName = keyof typeof PANORAMAS;
 

@@ -2,7 +2,6 @@ import { type Box, clamp } from '../../geometry';
 import { FRAME } from '../../render/frame';
 import { actionLayout, describeAction, type FigureLook, type Framing, type Point } from '../figure';
 import type { Shot } from '../story/storyboard';
-import { UNDER_PRODUCT } from '../zones';
 import { shifted } from './camera';
 import type { Layout } from './layout';
 
@@ -16,7 +15,7 @@ const SIZE_STEP = 0.03;
 /** Where their feet are with no floor in view. */
 const LOW_FLOOR_Y = 1810;
 /** Between the type and the top of the action, for the edge of the light to pass. */
-const HEADROOM = { lit: 115, afloat: 70 };
+const HEADROOM = { lit: 100, afloat: 70 };
 const EDGE = 52;
 /** Beside a column of type, the person has this part of the frame. */
 const ASIDE = { x: 640, width: 470, top: 290 };
@@ -53,13 +52,10 @@ function roomBeside({ product, productLeft, aside }: Layout, overlap: number, ed
 }
 
 /** How large the person is, and where: below the type, beside the product and inside the frame. */
-export function framePerson({ direction, person, set, view }: Shot, whole: Layout): Framed | null {
+export function framePerson({ direction, person, set }: Shot, layout: Layout): Framed | null {
 	if (!person) {
 		return null;
 	}
-	// Under the product, they have the frame's whole width.
-	const layout =
-		view === 'under' ? { ...whole, product: null, typeBottom: UNDER_PRODUCT.top - HEADROOM.afloat } : whole;
 	const { horizon, product, typeBottom } = layout;
 	const [facing, close] = [facingOf(layout), person.framing === 'close'];
 	const measure = (crop?: 'waistUp') =>
@@ -93,5 +89,5 @@ export function framePerson({ direction, person, set, view }: Shot, whole: Layou
 	const { bounds } = actionLayout(direction.person, person.action, { height, facing, crop });
 	const across = close ? { x: upper.x * size, width: upper.width * size } : {};
 	const box = shifted({ ...bounds, ...across }, x, y);
-	return { height, facing, crop, anchor: { x, y }, box, cramped: size < SMALLEST[person.framing] && view !== 'under' };
+	return { height, facing, crop, anchor: { x, y }, box, cramped: size < SMALLEST[person.framing] };
 }

@@ -13,16 +13,18 @@ const FRAME_MARGIN = 76;
 /** The floor's far edge lies this far below the type, within these heights. */
 const HORIZON = {
 	close: { below: 720, highest: 1290, lowest: 1430 },
-	whole: { below: 820, highest: 1380, lowest: 1500 },
+	whole: { below: 930, highest: 1490, lowest: 1560 },
 	aside: { below: 0, highest: 1470, lowest: 1470 },
 	solo: { below: 1000, highest: 1560, lowest: 1660 },
 	card: { below: 760, highest: 1660, lowest: 1790 },
 };
 /** How far in front of the horizon a product's base is. One that lies flat covers more of the floor. */
-const DEPTH = { least: 130, stands: 260, lies: 380, floats: 330, hangs: 60 };
+const DEPTH = { least: 130, stands: 200, lies: 300, floats: 250, hangs: 60 };
 /** The most room that a product takes beside the person. */
 const ON_FLOOR = { height: 760, slim: 400, squarish: 470, wide: 600 };
 const AFLOAT = { height: 960, slim: 520, squarish: 560, wide: 640, bottom: 1600 };
+const SHOULDER_DROP = 340;
+const LOWEST_TOP = 1100;
 const TABLE_WIDTH = 0.88;
 const YIELDED_WIDTH = 0.84;
 /** A product on the right that starts before this leaves the person too little. */
@@ -52,6 +54,8 @@ interface LayoutRequest extends Words {
 	tilt: number;
 	/** The product gives up some of its width to the person beside it. */
 	yields?: boolean;
+	/** It floats below the person's shoulders. */
+	low?: boolean;
 }
 
 type Arranged = Layout & { product: Placement };
@@ -79,15 +83,16 @@ function beside(type: Layout, request: LayoutRequest, subject: Subject, productL
 	// Across a table the person is the larger of the two.
 	const span = sizes[shape] * (view === 'table' ? TABLE_WIDTH : 1) * (yields ? YIELDED_WIDTH : 1);
 	const horizon = horizonUnder(type, HORIZON[view === 'table' ? 'close' : type.aside ? 'aside' : 'whole']);
-	const stage = regionUnder(type, subject, grounded ? horizon + DEPTH[subject.posture] : AFLOAT.bottom);
+	const drop = request.low ? SHOULDER_DROP : 0;
+	const stage = regionUnder(type, subject, grounded ? horizon + DEPTH[subject.posture] : AFLOAT.bottom + drop / 2);
 	// On the right, its middle must stay left of TikTok's buttons.
 	const left = productLeft ? stage.left : Math.min(stage.right - span, 745 - span / 2);
 	const region = {
 		...stage,
 		left,
 		right: left + span,
-		top: Math.max(stage.top, grounded ? stage.bottom - sizes.height : 0),
-		bottom: grounded ? stage.bottom : Math.min(stage.bottom, stage.top + sizes.height),
+		top: Math.max(stage.top, grounded ? stage.bottom - sizes.height : Math.min(stage.top + drop, LOWEST_TOP)),
+		bottom: grounded ? stage.bottom : Math.min(stage.bottom, stage.top + drop + sizes.height),
 		centreX: productLeft ? 280 : FRAME.width,
 		gravity: grounded && !hangs ? 1 : 0.4,
 	};

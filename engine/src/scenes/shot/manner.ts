@@ -37,6 +37,7 @@ const ENTRANCES: Record<TreatmentName, (seconds: number) => Partial<Arrival>> = 
 		const stopMotion = left(Math.floor(seconds * 12) / 12, 0.45);
 		return { x: 240 * stopMotion, y: 300 * stopMotion };
 	},
+	soiree: seconds => ({ shrink: 0.2 * left(seconds, 0.9) }),
 	water: seconds => ({ y: 340 * left(seconds, 1) }),
 };
 

@@ -1,14 +1,10 @@
 import type { ProductPhoto } from '../../product/types';
 import { type Draw, FRAME } from '../../render/frame';
-import { downwards, fillBox, glow } from '../paint/brush';
-import { fade, mix } from '../paint/colour';
-import { painted } from '../paint/picture';
-import { band, GRAIN, paintGloss } from '../sets/layers';
+import { mix } from '../paint/colour';
 import { CREAM } from '../sets/palettes';
-import type { Layer, Lighting, StageSet } from '../sets/types';
+import type { StageSet } from '../sets/types';
 import type { Shot } from '../story/storyboard';
 import type { SceneInput } from '../types';
-import { UNDER_PRODUCT } from '../zones';
 import { type Camera, scaledAbout } from './camera';
 import { stageBacking } from './manner';
 import { photoGround, photoSurround } from './photoGround';
@@ -30,7 +26,7 @@ export function placePhoto(whole: Subject, role: Shot['product'], typeBottom: nu
 		left: MARGIN,
 		right: FRAME.width - MARGIN,
 		top: typeBottom + SHADE_ROOM,
-		bottom: role === 'paired' ? UNDER_PRODUCT.top : 1700,
+		bottom: 1700,
 		centreX: FRAME.width / 2,
 		gravity: 0.35,
 	};
@@ -40,29 +36,13 @@ export function placePhoto(whole: Subject, role: Shot['product'], typeBottom: nu
 	return safeOrLarge(placed(safe), placed(large)).product;
 }
 
-function stripLayer(lighting: Lighting, vivid: string): Layer {
-	const { top, floor } = UNDER_PRODUCT;
-	const strip = painted(['strip', lighting], band(top), { grain: GRAIN }, pen => {
-		const dusk = downwards(pen, [
-			[top, fade(lighting.dark, 0)],
-			[top + 160, fade(lighting.dark, 0.9)],
-			[floor, mix(lighting.dark, lighting.mid, 0.7)],
-		]);
-		fillBox(pen, band(top), dusk);
-		glow(pen, FRAME.width / 2, floor - 40, 1150, vivid, 1, 0.5);
-		glow(pen, FRAME.width / 2, floor - 120, 680, lighting.light, 0.95, 0.66);
-		paintGloss(pen, floor, FRAME.width / 2, lighting);
-	});
-	return { ...strip, depth: 1 };
-}
-
-/** The photo is the place, so the set has no layers but a strip for the buyer. */
-export function photoSet({ direction, swapped, person }: Shot): StageSet {
+/** The photo is the place, so the set has no layers. */
+export function photoSet({ direction, swapped }: Shot): StageSet {
 	const { shade, deep, vivid, lit } = swapped ? direction.colours.second : direction.colours.main;
 	const lighting = { dark: shade, mid: deep, light: lit };
 	return {
 		description: 'the setting of the product photo',
-		behind: person ? [stripLayer(lighting, vivid)] : [],
+		behind: [],
 		before: [],
 		inks: { text: CREAM, accent: CREAM, ground: mix(deep, shade, 0.3) },
 		lighting,

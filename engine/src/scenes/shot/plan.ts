@@ -10,7 +10,6 @@ import type { Shot } from '../story/storyboard';
 import { type Subject, subjectInPlace } from '../story/subject';
 import { isBookend, type Lettering, letteringOf, spelledOut } from '../story/titles';
 import type { SceneInput } from '../types';
-import { UNDER_PRODUCT } from '../zones';
 import { type Framed, framePerson } from './framing';
 import { layOut, type Layout } from './layout';
 import { photoSet, placePhoto } from './photoShot';
@@ -62,6 +61,7 @@ function arranged(shot: Shot, input: SceneInput, subject: Subject | null, yields
 		productLeft: direction.productLeft !== shot.swapped,
 		tilt: tiltOf(shot, subject),
 		yields,
+		low: direction.isGroomer,
 	});
 	return { shot, lettering, subject, layout, person: framePerson(shot, layout) };
 }
@@ -89,9 +89,7 @@ function planPhotoShot(shot: Shot, input: SceneInput, photo: ProductPhoto): Shot
 	const { layout: type, ...rest } = arranged({ ...shot, view: 'afloat' }, input, null);
 	const subject = subjectInPlace(photo);
 	const product = placePhoto(subject, shot.product, type.typeBottom);
-	const layout = { ...type, product, horizon: shot.person ? UNDER_PRODUCT.floor : null };
-	const person = framePerson(shot, layout);
-	return { ...rest, shot, subject, photo, layout, person, set: photoSet(shot) };
+	return { ...rest, shot, subject, photo, layout: { ...type, product }, set: photoSet(shot) };
 }
 
 /** Where the set's light is. */
@@ -102,7 +100,7 @@ export function lightXOf({ person, layout, photo }: ShotPlan): number {
 
 export function planShot(shot: Shot, input: SceneInput): ShotPlan {
 	const { photo } = input.product;
-	if (input.layers === 'all' && photo && !photo.cutout && shot.product && (!shot.person || shot.view === 'under')) {
+	if (input.layers === 'all' && photo && !photo.cutout && shot.product && !shot.person) {
 		return planPhotoShot(shot, input, photo);
 	}
 	const { subject } = shot;

@@ -5,7 +5,6 @@ import { lightLeak } from '../sets/layers';
 import type { Layer } from '../sets/types';
 import type { Shot } from '../story/storyboard';
 import type { SceneInput } from '../types';
-import { UNDER_PRODUCT } from '../zones';
 import { type Camera, cameraAt, layerDraws } from './camera';
 import { cueDraws } from './cue';
 import { INDENT } from './headline';
@@ -71,7 +70,7 @@ export function shotFilm(asked: Shot, input: SceneInput): Film {
 	];
 
 	return seconds => {
-		const camera = cameraAt(shot, seconds, plan.photo && shot.person ? UNDER_PRODUCT.top : layout.typeBottom);
+		const camera = cameraAt(shot, seconds, layout.typeBottom);
 		const seen = (list: Layer[]) => list.flatMap(layer => layerDraws(layer, camera, person.speed * camera.seconds));
 		const leak = direction.cut === 'flare' && camera.jolt > 0.02 && !plan.photo ? [lightLeak(set, camera.jolt)] : [];
 		const backdrop = drawsSet
@@ -80,8 +79,6 @@ export function shotFilm(asked: Shot, input: SceneInput): Film {
 		if (layers === 'backdrop') {
 			return backdrop;
 		}
-		// A photo that fills the frame is the place, and so is behind the person.
-		const pictures = plan.photo ? [...product(camera), ...backdrop] : [...backdrop, ...product(camera)];
-		return [...pictures, ...signature, ...spokenDraws(plan, inks, seconds)];
+		return [...backdrop, ...product(camera), ...signature, ...spokenDraws(plan, inks, seconds)];
 	};
 }

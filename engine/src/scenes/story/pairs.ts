@@ -21,8 +21,8 @@ export const PAIRS: Record<TreatmentName, (readonly [ColourwayName, ColourwayNam
 		['terracotta', 'sage'], ['teal', 'navy'], ['plum', 'terracotta'],
 	],
 	pop: [
-		['cobalt', 'tangerine'], ['wine', 'tangerine'], ['teal', 'tangerine'], ['cobalt', 'blush'],
-		['tangerine', 'cobalt'], ['emerald', 'tangerine'], ['azure', 'tangerine'],
+		['ochre', 'cobalt'], ['rose', 'teal'], ['azure', 'tangerine'], ['sage', 'violet'],
+		['tangerine', 'azure'], ['ochre', 'emerald'], ['violet', 'ochre'],
 	],
 	sport: [
 		['cobalt', 'tangerine'], ['azure', 'teal'], ['crimson', 'cobalt'], ['teal', 'tangerine'],
@@ -39,6 +39,10 @@ export const PAIRS: Record<TreatmentName, (readonly [ColourwayName, ColourwayNam
 	scrapbook: [
 		['emerald', 'ochre'], ['azure', 'blush'], ['wine', 'tangerine'], ['sage', 'terracotta'],
 		['teal', 'blush'], ['blush', 'azure'], ['azure', 'teal'],
+	],
+	soiree: [
+		['emerald', 'wine'], ['navy', 'plum'], ['wine', 'navy'], ['teal', 'wine'],
+		['plum', 'emerald'], ['navy', 'wine'], ['wine', 'teal'],
 	],
 	water: [
 		['teal', 'blush'], ['azure', 'teal'], ['blush', 'teal'], ['sage', 'terracotta'],

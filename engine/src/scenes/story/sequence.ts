@@ -7,7 +7,7 @@ import type { Direction } from './direction';
 import type { Setup } from './setups';
 import { type Passage, type Sight, sightsOf } from './sights';
 import { type Key, opposite, Stager } from './stager';
-import { isWidePhoto, type Subject } from './subject';
+import type { Subject } from './subject';
 import type { View } from './treatments';
 
 /** The colour changes where the story turns. */
@@ -22,19 +22,19 @@ const KEYS: Record<BeatName, Key> = {
 };
 /** After this many shots in one colour, the next is in the other. */
 const LONGEST_RUN = 2;
-/** Shots between two of a product that has one view, and between two landscapes in a treatment that keeps indoors. */
+/** Shots between two landscapes in a treatment that keeps indoors. */
 const SELDOM = 2;
 /** A question of no more characters than this is set as a card, once or twice in an ad. */
 const CARD = { longest: 26, most: 2 };
 
 /** These make no sense out of doors. */
-const STUDIO_VIEWS: View[] = ['table', 'afloat', 'aside', 'under'];
+const STUDIO_VIEWS: View[] = ['table', 'afloat', 'aside'];
 
 /** An ad's shots in order. */
 export function setupsOf(passages: Passage[], direction: Direction, subject: Subject | null): Setup[] {
 	const { treatment, opening, edit } = direction;
 	const stager = new Stager(direction, subject);
-	const sights = sightsOf(passages, direction, isWidePhoto(subject));
+	const sights = sightsOf(passages, direction);
 	const setups: Setup[] = [];
 	const keys: Key[] = [];
 	const paired = treatment.views.filter(view => view !== 'solo');
@@ -63,17 +63,17 @@ export function setupsOf(passages: Passage[], direction: Direction, subject: Sub
 		const outside = isLandscape(sight.place) && (describeAction(sight.action).setting === 'outdoors' || mayRoam);
 		const views = rotated(treatment.views, stager.next('view') + edit);
 		const wanted = views.filter(view => view !== 'solo' || previous.product);
-		// With only one view, the product makes much the same picture each time, so it is seen seldom.
-		if ((subject?.border || direction.isGroomer) && setups.slice(-SELDOM).some(({ product }) => product)) {
+		// A print makes much the same picture each time, so it never shows twice running.
+		if (subject?.border && previous.product) {
 			return stager.life(sight, viewOf(sight, []), key, { outside });
 		}
-		return stager.life(sight, viewOf(sight, [...wanted, 'under'], outside), key, { outside });
+		return stager.life(sight, viewOf(sight, wanted, outside), key, { outside });
 	}
 
 	/** The product, with the buyer as who they become if the two can share the frame. */
 	function emblem(sight: Sight, key: Key, wanted: readonly View[], roams: boolean): Setup {
 		const outside = roams && stager.suits('floor', sight);
-		const view = viewOf(sight, [...wanted, 'table', 'floor', 'under'], outside);
+		const view = viewOf(sight, [...wanted, 'table', 'floor'], outside);
 		return view === 'solo'
 			? stager.hero(sight, key)
 			: { ...stager.life(sight, view, key, { outside }), essential: true };
@@ -83,10 +83,7 @@ export function setupsOf(passages: Passage[], direction: Direction, subject: Sub
 		const { moment, beat, sensation } = passage;
 		switch (moment) {
 			case 'hook':
-				// On the floor, a tool would be too small for the first frame.
-				return direction.isGroomer
-					? stager.hero(sight, key)
-					: emblem(sight, key, [opening, ...paired], treatment.roams && opening === 'floor');
+				return emblem(sight, key, [opening, ...paired], treatment.roams && opening === 'floor');
 			case 'loop':
 				return itemAt(setups, 0);
 			case 'life': {

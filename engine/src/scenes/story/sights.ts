@@ -44,9 +44,8 @@ function located(action: ActionName, places: PlaceName[]): PlaceName {
 /**
  * What is seen of the buyer in each shot: what the script asks for, or else what its words describe, or else whatever
  * has waited longest. A shot of the product alone gets a sight too, for its background and for an ad with no photo.
- * The buyer `hasFullWidth` if the product is never beside them.
  */
-export function sightsOf(passages: Passage[], direction: Direction, hasFullWidth = false): Sight[] {
+export function sightsOf(passages: Passage[], direction: Direction): Sight[] {
 	const { story, world, turn } = direction;
 	const isDirected = passages.some(({ depiction }) => depiction);
 	const shown: Sight[] = [];
@@ -110,7 +109,7 @@ export function sightsOf(passages: Passage[], direction: Direction, hasFullWidth
 	/** The product shares the first frame and the last call, so the action must leave it room. */
 	function emblem(passage: Passage, planned: (Sight | undefined)[]): Sight {
 		const suits = (action: ActionName) =>
-			(hasFullWidth || leavesRoom(direction, action)) && !isHandling(action) && !describeAction(action).today;
+			leavesRoom(direction, action) && !isHandling(action) && !describeAction(action).today;
 		return (
 			planned.find(sight => sight && suits(sight.action)) ??
 			improvised(passage, [...story.becomes, ...story.closeUps].find(suits) ?? story.becomes[0])

@@ -6,7 +6,7 @@ import { isNarrow, isSeated, isUpright, suitsCloseShot } from './blocking';
 import type { Direction } from './direction';
 import type { Setup } from './setups';
 import type { Sight } from './sights';
-import { isWidePhoto, type Subject } from './subject';
+import type { Subject } from './subject';
 import type { View } from './treatments';
 
 const ASIDES: BackdropName[] = ['doorway', 'arch'];
@@ -39,21 +39,15 @@ export class Stager {
 		const { direction, subject } = this;
 		const isSlim = isNarrow(direction, action) && !isSeated(direction, action);
 		const isPrint = Boolean(subject?.border);
-		const isOver = isWidePhoto(subject);
-		// A nozzle that is not on the floor might point at the buyer.
-		const mayRise = !isOver && !direction.isGroomer;
 		switch (view) {
 			case 'table':
-				return mayRise && !isPrint && suitsCloseShot(direction, action) && !describeAction(action).travels;
-			case 'floor':
-				return !isPrint;
+				// On a table, a nozzle would be level with the buyer's face.
+				return !direction.isGroomer && suitsCloseShot(direction, action) && !describeAction(action).travels;
 			case 'aside':
 				// The light does not reach the product there.
 				return !isPrint && isSlim && isUpright(direction, action) && !direction.isDark;
 			case 'afloat':
-				return isSlim && mayRise;
-			case 'under':
-				return isOver;
+				return isSlim;
 			default:
 				return true;
 		}
@@ -63,7 +57,7 @@ export class Stager {
 	life(sight: Sight, view: View, key: Key, { outside = false, cold = false }): Setup {
 		const { action, place, hour } = sight;
 		const mayClose = suitsCloseShot(this.direction, action) && !describeAction(action).travels;
-		const wantsClose = view === 'solo' ? !outside && this.next('solo') % 2 === 0 : view === 'afloat';
+		const wantsClose = view === 'solo' ? !outside && this.next('solo') % 2 === 0 : view === 'afloat' && !this.direction.isGroomer;
 		const name = this.backdropFor(view, cold);
 		return {
 			set:
@@ -118,7 +112,8 @@ export class Stager {
 			kind: 'landscape',
 			name,
 			sky: nth(skies[hour], this.next(hour)),
-			duotone: treatment.duotone ? colours[key] : null,
+			duotone: treatment.outdoors === 'printed' ? colours[key] : null,
+			onLocation: treatment.outdoors === 'photographed',
 		};
 	}
 }

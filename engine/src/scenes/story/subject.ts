@@ -35,11 +35,6 @@ export function isWide({ width, height }: Size): boolean {
 	return width > height * 1.12;
 }
 
-/** An uncut photo that would hide the buyer if it were beside them, and leaves room for them under it. */
-export function isWidePhoto(subject: Subject | null): boolean {
-	return subject !== null && subject.border > 0 && isWide(subject);
-}
-
 function within(box: Box, limit: Box): Box {
 	const x = Math.round(clamp(box.x, limit.x, limit.x + limit.width - 1));
 	const y = Math.round(clamp(box.y, limit.y, limit.y + limit.height - 1));

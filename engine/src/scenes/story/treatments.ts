@@ -16,10 +16,10 @@ export interface Typography {
 
 /**
  * How the buyer is seen. With the product in front: from the waist up behind a `table`, whole on a `floor`, or full
- * height with the type `aside`. With it in the air: large and `afloat` beside it, or small and `under` its photo.
+ * height with the type `aside`. With it in the air: large and `afloat` beside it.
  * Without it: `solo`, or small under a `card` of giant type.
  */
-export type View = 'table' | 'floor' | 'aside' | 'afloat' | 'under' | 'solo' | 'card';
+export type View = 'table' | 'floor' | 'aside' | 'afloat' | 'solo' | 'card';
 
 /** The visual language of one ad. Two ads in different treatments share only the story's shape. */
 export interface Treatment {
@@ -30,8 +30,8 @@ export interface Treatment {
 	lists: Record<'backdrops' | 'flats' | 'today' | 'closeUps', BackdropName[]>;
 	/** Behind a buyer who has the type beside them, if not a sunlit doorway. */
 	aside?: BackdropName;
-	/** Its landscapes are printed in one of the ad's colours. */
-	duotone: boolean;
+	/** A `printed` landscape is painted in one of the ad's colours. */
+	outdoors: 'painted' | 'printed' | 'photographed';
 	/** It opens and closes out of doors if the story does, and is there more often. */
 	roams: boolean;
 	/** An ad opens and ends on one. */
@@ -53,7 +53,7 @@ export const TREATMENTS = {
 			today: ['blinds', 'panes'],
 			closeUps: ['glow'],
 		},
-		duotone: false,
+		outdoors: 'painted',
 		roams: false,
 		openings: ['afloat', 'aside', 'table'],
 		views: ['table', 'floor', 'aside', 'table', 'afloat', 'solo'],
@@ -71,7 +71,7 @@ export const TREATMENTS = {
 			today: ['slats', 'daybreak'],
 			closeUps: ['woods', 'lights'],
 		},
-		duotone: false,
+		outdoors: 'photographed',
 		roams: true,
 		openings: ['floor', 'table'],
 		views: ['table', 'floor', 'solo', 'table'],
@@ -84,12 +84,12 @@ export const TREATMENTS = {
 		type: { align: 'center', entrance: 'drop', dress: 'plain' },
 		cuts: ['whip'],
 		lists: {
-			backdrops: ['curtain', 'cover', 'alcove', 'proscenium', 'salon'],
-			flats: ['proscenium', 'cover'],
+			backdrops: ['curtain', 'alcove', 'porthole', 'salon'],
+			flats: ['porthole', 'alcove'],
 			today: ['salon', 'curtain'],
 			closeUps: ['glow'],
 		},
-		duotone: true,
+		outdoors: 'photographed',
 		roams: false,
 		openings: ['afloat', 'table'],
 		views: ['table', 'floor', 'afloat', 'table', 'solo'],
@@ -108,7 +108,7 @@ export const TREATMENTS = {
 			closeUps: ['rays', 'rainbow'],
 		},
 		aside: 'rainbow',
-		duotone: true,
+		outdoors: 'painted',
 		roams: false,
 		openings: ['afloat', 'aside'],
 		views: ['floor', 'aside', 'table', 'afloat', 'solo'],
@@ -123,7 +123,7 @@ export const TREATMENTS = {
 			today: ['floodlights', 'shutters'],
 			closeUps: ['floodlights'],
 		},
-		duotone: true,
+		outdoors: 'printed',
 		roams: false,
 		openings: ['afloat'],
 		views: ['afloat', 'floor', 'solo', 'table'],
@@ -141,7 +141,7 @@ export const TREATMENTS = {
 			today: ['leaning', 'bars'],
 			closeUps: ['halo'],
 		},
-		duotone: true,
+		outdoors: 'printed',
 		roams: true,
 		openings: ['afloat', 'floor'],
 		views: ['floor', 'table', 'solo', 'afloat'],
@@ -157,7 +157,7 @@ export const TREATMENTS = {
 			closeUps: ['afterglow'],
 		},
 		aside: 'ember',
-		duotone: true,
+		outdoors: 'printed',
 		roams: false,
 		openings: ['afloat', 'table'],
 		views: ['afloat', 'table', 'solo', 'aside', 'floor'],
@@ -175,7 +175,7 @@ export const TREATMENTS = {
 			today: ['kraft', 'linen'],
 			closeUps: ['wash'],
 		},
-		duotone: false,
+		outdoors: 'painted',
 		roams: false,
 		openings: ['afloat', 'table'],
 		views: ['afloat', 'floor', 'table', 'solo'],
@@ -193,10 +193,28 @@ export const TREATMENTS = {
 			today: ['fluting', 'reeds'],
 			closeUps: ['reeds', 'caustics'],
 		},
-		duotone: false,
+		outdoors: 'photographed',
 		roams: false,
 		openings: ['table', 'afloat'],
 		views: ['floor', 'table', 'afloat', 'solo'],
+	},
+	soiree: {
+		pairings: [
+			{ lead: 'spaced', punch: 'editorial', capitals: true, tracking: -0.01 },
+			{ lead: 'italic', punch: 'editorial', capitals: true, tracking: -0.01 },
+		],
+		type: { align: 'center', entrance: 'drop', dress: 'plain' },
+		cuts: ['flare'],
+		lists: {
+			backdrops: ['festoon', 'lounge', 'fairy'],
+			flats: ['lounge', 'festoon'],
+			today: ['daybreak', 'slats'],
+			closeUps: ['lounge', 'fairy'],
+		},
+		outdoors: 'painted',
+		roams: false,
+		openings: ['table'],
+		views: ['table', 'solo', 'table', 'floor'],
 	},
 } satisfies Record<string, Treatment>;
 export type TreatmentName = keyof typeof TREATMENTS;
@@ -207,15 +225,15 @@ export const SUITED: Record<ProductKind, TreatmentName[]> = {
 	skincare:    ['water', 'sunlit', 'pop', 'magazine'],
 	makeup:      ['magazine', 'lamp', 'sunlit', 'pop'],
 	hair:        ['water', 'sunlit', 'lamp', 'magazine'],
-	fragrance:   ['cinema', 'magazine', 'water', 'lamp'],
+	fragrance:   ['soiree', 'magazine', 'water', 'lamp'],
 	clothes:     ['pop', 'lamp', 'sunlit', 'magazine'],
 	shoes:       ['sunlit', 'lamp', 'magazine', 'cinema'],
 	bags:        ['pop', 'cinema', 'magazine', 'sunlit'],
-	jewellery:   ['magazine', 'sunlit', 'cinema', 'water'],
+	jewellery:   ['magazine', 'soiree', 'cinema', 'water'],
 	food:        ['pop', 'cinema', 'scrapbook', 'sunlit'],
 	drinks:      ['sunlit', 'pop', 'cinema', 'magazine'],
 	// Never pop, whose bright colours would draw children.
-	alcohol:     ['cinema', 'magazine', 'neon', 'sunlit'],
+	alcohol:     ['cinema', 'magazine', 'neon', 'soiree'],
 	supplements: ['water', 'sunlit', 'pop', 'magazine'],
 	kitchen:     ['scrapbook', 'sunlit', 'pop', 'cinema'],
 	home:        ['sunlit', 'magazine', 'cinema', 'scrapbook'],

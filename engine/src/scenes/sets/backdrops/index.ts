@@ -11,11 +11,12 @@ import { LAMP } from './lamp';
 import { NEON } from './neon';
 import { POP } from './pop';
 import { SCRAPBOOK } from './scrapbook';
+import { SOIREE } from './soiree';
 import { SPORT } from './sport';
 import { SUNLIT } from './sunlit';
 import { WATER } from './water';
 
-const ALL = { ...SUNLIT, ...CINEMA, ...POP, ...LAMP, ...SPORT, ...EDITORIAL, ...NEON, ...SCRAPBOOK, ...WATER };
+const ALL = { ...SUNLIT, ...CINEMA, ...POP, ...LAMP, ...SPORT, ...EDITORIAL, ...NEON, ...SCRAPBOOK, ...WATER, ...SOIREE };
 export type BackdropName = keyof typeof ALL;
 export const BACKDROPS: Record<BackdropName, Backdrop> = ALL;
 

@@ -1,32 +1,36 @@
-// Two saturated papers, a giant pattern in tones of the first, and one hard spot of light.
+// Two bright papers, a giant pattern in tones of the first, and one hard spot of light.
 import { blended, downwards, fillBox, type Pen, TURN } from '../../paint/brush';
 import { fade, mix } from '../../paint/colour';
 import { tileDetail } from '../../paint/noise';
 import { STAGE } from '../../zones';
 import { band, GRAIN } from '../layers';
-import { SUNLIGHT } from '../palettes';
-import { type Backdrop, falloff, ground, inksOn, type Paints, relief, type Sheet, softly, UNGRADED } from './backdrop';
+import { CREAM } from '../palettes';
+import { type Backdrop, falloff, ground, type Paints, relief, type Sheet, softly, UNGRADED } from './backdrop';
 import { hangingShadow } from './hangings';
 import { fillOpening, fillSpill, type Opening, spanOf } from './openings';
 
+const YELLOW = 85;
+
 /** Both tones of the wall hold the type, so their pattern can fill the frame. */
 function papersOf({ own, partner, drab }: Paints) {
-	const warmer = own.hue < 120 ? own : partner;
 	return {
-		wall: own.deep,
-		stripe: mix(own.deep, own.shade, 0.12),
-		spot: drab ? own.lit : mix(SUNLIGHT, warmer.vivid, 0.2),
-		floor: mix(partner.deep, partner.vivid, 0.25),
+		wall: own.bright,
+		stripe: mix(own.bright, '#ffffff', 0.24),
+		spot: drab ? mix(own.pale, '#ffffff', 0.5) : CREAM,
+		floor: mix(partner.deep, partner.vivid, 0.75),
 	};
 }
 
 const stock: Backdrop['stock'] = paints => {
 	const { own, partner } = paints;
-	const { spot, floor } = papersOf(paints);
+	const { wall, spot, floor } = papersOf(paints);
+	// A dark yellow is brown, so the cooler paper lends the ink.
+	const cooler = Math.abs(own.hue - YELLOW) > Math.abs(partner.hue - YELLOW) ? own : partner;
+	const ink = mix(cooler.deep, cooler.shade, 0.62);
 	return {
-		inks: inksOn(paints),
-		lighting: { dark: mix(partner.deep, partner.shade, 0.6), mid: floor, light: spot },
-		person: { as: 'shadow', colour: mix(own.deep, own.shade, 0.5) },
+		inks: { text: ink, accent: ink, ground: wall },
+		lighting: { dark: mix(partner.deep, partner.shade, 0.4), mid: floor, light: spot },
+		person: { as: 'print', colour: mix(cooler.deep, cooler.shade, 0.15) },
 		floor: 'matte',
 	};
 };
@@ -37,7 +41,7 @@ function paintFloor(pen: Pen, sheet: Sheet, opening: Opening): void {
 	const paper = downwards(pen, [
 		[floorY, mix(floor, partner.shade, 0.3)],
 		[floorY + 40, floor],
-		[floorY + 640, mix(floor, partner.shade, 0.6)],
+		[floorY + 640, mix(floor, partner.deep, 0.7)],
 	]);
 	fillBox(pen, band(floorY, floorY + 1000), paper);
 	pen.fillStyle = downwards(pen, [
@@ -63,14 +67,14 @@ function poster(description: string, opening: Opening, pattern: (pen: Pen, sheet
 				]);
 				softly(pen, 2, () => fillOpening(pen, opening, sheet));
 				// The pattern shows faintly in the light.
-				pen.fillStyle = fade(wall, 0.1);
+				pen.fillStyle = fade(wall, 0.16);
 				pattern(pen, sheet);
 				paintFloor(pen, sheet, opening);
 				// Soft light deepens each paper in its own colour.
-				blended(pen, 'soft-light', () => falloff(pen, { x: 560, y: 1000 }, '#000000', 0.7));
+				blended(pen, 'soft-light', () => falloff(pen, { x: 560, y: 700 }, '#000000', 0.5));
 				relief(pen, 10, (x, y) => tileDetail(x / 1900, y / 1300, 4) * 0.018);
 			}),
-			...hangingShadow(sheet, sheet.own.deep),
+			...hangingShadow(sheet, sheet.own.bright),
 		],
 	};
 }

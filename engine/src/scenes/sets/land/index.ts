@@ -18,6 +18,7 @@ import { BOUGHS } from './ground';
 import type { Landscape } from './landscape';
 import { lightOf, SEASONS } from './light';
 import { NEIGHBOURHOOD } from './neighbourhood';
+import { PHOTOGRAPHED, photographLayer } from './photograph';
 import { type Plane, planeLayer, type Site, SUN_X } from './plane';
 import { STATION } from './station';
 import { TERRACE } from './terrace';
@@ -113,8 +114,8 @@ function overTown(sky: Sky, seed: string): Sky {
 	return { ...sky, bands, haze: tinted(sky.haze, mix(high, low, 0.22)) };
 }
 
-/** A landscape in planes, lit from behind. */
-export function outdoorSet(name: LandscapeName, openSky: Sky, options: SetOptions): StageSet {
+/** A landscape lit from behind: in painted planes or, by day and `onLocation`, a photograph if there is one. */
+export function outdoorSet(name: LandscapeName, openSky: Sky, options: SetOptions, onLocation: boolean): StageSet {
 	const landscape = LANDSCAPES[name];
 	const { seed, subject, horizon, defocus, typeBottom } = options;
 	const lightX = subject.x + subject.width / 2;
@@ -133,8 +134,8 @@ export function outdoorSet(name: LandscapeName, openSky: Sky, options: SetOption
 			...landscape.nearer.map((plane, position) => planeLayer(site, `nearer ${position}`, heightened(plane, squeeze))),
 			...(passing ? [{ ...planeLayer(site, 'passing', passing), drift: { x: passing.speed, y: 0 } }] : []),
 		].sort((a, b) => a.depth - b.depth),
-		planeLayer(site, 'verge', { depth: 1, top: 1490, blur: 2, paint: landscape.verge }),
 	];
+	const verge = planeLayer(site, 'verge', { depth: 1, top: 1490, blur: 2, paint: landscape.verge });
 	const boughs = landscape.boughs ? [planeLayer({ ...site, inks: null }, 'boughs', BOUGHS)] : [];
 	const swaying = (layer: Layer) => ({ ...aimed(layer, sunX, 1), sway: 10 });
 	const make = layerMaker([name, sky.hour, sunX, squeeze], inks);
@@ -150,11 +151,18 @@ export function outdoorSet(name: LandscapeName, openSky: Sky, options: SetOption
 	);
 	const floor = (top: number) =>
 		make.still('floor', 1, band(top), { grain: GRAIN }, pen => paintGloss(pen, top - 2, sunX, lighting));
+	const panorama = onLocation && sunny && PHOTOGRAPHED[name];
+	const distance = panorama
+		? [photographLayer(panorama, site, { floorY: horizon ?? FLOOR_Y, typeBottom, inks })]
+		: [
+				skyLayer(site, sunX, band(STAGE.y, raised(HORIZON_Y + 160, squeeze)), squeeze),
+				...planes.map(layer => aimed(layer, sunX, squeeze)),
+			];
 	return {
 		description: `${landscape.description} ${sky.hour}`,
 		behind: [
-			skyLayer(site, sunX, band(STAGE.y, raised(HORIZON_Y + 160, squeeze)), squeeze),
-			...planes.map(layer => aimed(layer, sunX, squeeze)),
+			...distance,
+			aimed(verge, sunX, squeeze),
 			...(sunny ? [bloom] : []),
 			...(horizon ? [floor(horizon)] : []),
 			...boughs.map(swaying),
