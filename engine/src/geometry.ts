@@ -25,3 +25,7 @@ export function enclose(...boxes: Box[]): Box {
 export function grown(box: Box, across: number, down = across): Box {
 	return { x: box.x - across, y: box.y - down, width: box.width + 2 * across, height: box.height + 2 * down };
 }
+
+export function holds(box: Box, x: number, y: number): boolean {
+	return x > box.x && x < box.x + box.width && y > box.y && y < box.y + box.height;
+}

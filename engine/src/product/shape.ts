@@ -2,6 +2,7 @@ import type { Box } from '../geometry';
 import { itemAt } from '../lists';
 import { type Point, turn, wholeOf } from './boxes';
 import { type Field, regionsOf, cellCentre, cellsOf, boxOfCells, covers, mapField, resample } from './field';
+import type { Cutout } from './types';
 
 /** What a silhouette says of the product. */
 export interface Shape {
@@ -13,9 +14,11 @@ export interface Shape {
 	balances: boolean;
 	/** Symmetric and with a curved base, as a can or a jar is from any side. */
 	isRound: boolean;
+	outline: Cutout['outline'];
 }
 
 const BANDS = 20;
+const OUTLINE_STEPS = 100;
 /** About seven degrees. A pack that leans more would rest on a corner. */
 const MAX_TILT = 0.12;
 
@@ -40,6 +43,7 @@ export function shapeOf(silhouette: Field): Shape {
 		tallness: box.height / box.width,
 		form: formOf(widths, piece.length / (box.width * box.height), asymmetry),
 		isRound: asymmetry < 0.012 && itemAt(rows, Math.floor(0.99 * box.height)) < 0.85 * box.width,
+		outline: outlineOf(silhouette),
 		balances:
 			balances(silhouette) &&
 			tiltOf(
@@ -47,6 +51,17 @@ export function shapeOf(silhouette: Field): Shape {
 				box,
 			) < MAX_TILT,
 	};
+}
+
+function outlineOf(silhouette: Field): Cutout['outline'] {
+	const grid = { width: OUTLINE_STEPS, height: BANDS };
+	const { values } = resample(silhouette, wholeOf(silhouette), grid);
+	return Array.from({ length: BANDS }, (_, band) => {
+		const row = values.subarray(band * grid.width, (band + 1) * grid.width);
+		const isIn = (value: number) => value > 0.5;
+		const [first, last] = [row.findIndex(isIn), row.findLastIndex(isIn)];
+		return first < 0 ? [0.5, 0.5] : [first / grid.width, (last + 1) / grid.width];
+	});
 }
 
 /** `widths` run from top to bottom, as shares of the widest. */

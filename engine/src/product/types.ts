@@ -18,6 +18,8 @@ export interface Cutout extends ImageAsset {
 	box: Box;
 	/** False when the product was shot from above or has no base, so that it would look pasted onto a floor. */
 	standsUpright: boolean;
+	/** Its edges in even bands from top to bottom, as shares of its width. */
+	outline: [left: number, right: number][];
 }
 
 /** The brief's photo or, where the product leaned, a copy that is turned so that it stands. */

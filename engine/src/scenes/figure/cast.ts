@@ -1,6 +1,6 @@
 import type { Random } from '../../random';
 import type { Ritual } from '../../script/rituals';
-import type { Buyer, Script } from '../../script/types';
+import type { Buyer, ProductKind, Script } from '../../script/types';
 import { FLAME_COLOUR } from './light';
 import type { Bottom, Build, Gender, Hair, Outfit, Person, Shoes, Top } from './types';
 import { useOf } from './uses';
@@ -67,6 +67,8 @@ const HAIRS: Record<Gender, Record<'young' | 'older', Hair[]>> = {
 	woman: { young: ['ponytail', 'bun', 'curls', 'bob', 'long', 'long'], older: ['bob', 'bun', 'curls'] },
 	man: { young: ['short', 'short', 'crop', 'curls'], older: ['crop', 'short'] },
 };
+/** How often a woman is cast when the brief names no audience, if not as often as usual. */
+const WOMEN_SHARES: Partial<Record<ProductKind, number>> = { makeup: 1, hair: 1, jewellery: 1, skincare: 0.85, home: 0.75 };
 const TIED_HAIRS: Hair[] = ['ponytail', 'ponytail', 'bun', 'curls'];
 const BUILDS: Build[] = ['slim', 'medium', 'medium', 'athletic', 'full'];
 
@@ -76,8 +78,8 @@ function pickOutfit(occasion: Occasion, gender: Gender, random: Random): Outfit 
 }
 
 /** The one person of an ad. The build never changes between today and later, so no ad shows a change of body. */
-export function castPerson(buyer: Omit<Buyer, 'identity'>, random: Random): Person {
-	const gender = buyer.gender ?? random.pick<Gender>(['woman', 'man']);
+export function castPerson(buyer: Omit<Buyer, 'identity'>, random: Random, womenShare = 0.55): Person {
+	const gender = buyer.gender ?? (random.next() < womenShare ? 'woman' : 'man');
 	const age = buyer.age ?? (random.next() < 0.15 ? 'older' : 'young');
 	const occasion = OCCASIONS[buyer.ritual] ?? 'casual';
 	const tiesHairBack = gender === 'woman' && (occasion === 'sport' || occasion === 'studio');
@@ -127,7 +129,7 @@ export function castFor(
 ): Person {
 	const { wears, shoes, hairDown, article } = useOf(script, productName) ?? {};
 	const skirted = wears?.top === 'dress' || wears?.bottom === 'skirt';
-	const person = castPerson({ ...script.buyer, gender: script.buyer.gender ?? (skirted ? 'woman' : null) }, random);
+	const person = castPerson(script.buyer, random, skirted ? 1 : WOMEN_SHARES[script.kind]);
 	return {
 		...person,
 		hair: hairDown && person.gender === 'woman' && person.hair !== 'curls' ? 'flowing' : person.hair,

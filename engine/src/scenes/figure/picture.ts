@@ -8,6 +8,7 @@ import { shine } from './light';
 import { belongsIn, type PlacedPack, roomFor } from './packPlaces';
 import { drawnHeight, type Extent, extentOf, line, type Spot } from './shapes';
 import { steps } from './space';
+import { spotsCovered } from './spots';
 import { type Lens, printed } from './stencil';
 import type { ActionLayout, FigureLook, Framing, Person, Point } from './types';
 
@@ -38,6 +39,7 @@ interface Measure {
 	features: Featured;
 	/** By phase, as they are asked for. */
 	packs: Map<number, PlacedPack[]>;
+	spots?: Spot[];
 }
 
 const MOST_MEASURES = 128;
@@ -105,6 +107,14 @@ export function actionLayout(person: Person, name: ActionName, { height, facing,
 		head: { x: head[0] * side * scale, y: (whole.bottom - head[1]) * scale },
 		groundSpeed: (stride / seconds) * side * scale,
 	};
+}
+
+/** Points spread over what an action covers, in frame pixels from its anchor. */
+export function actionPoints(person: Person, name: ActionName, { height, facing, crop }: Framing): Point[] {
+	const measured = measure(person, name, crop);
+	measured.spots ??= spotsCovered(person, name, measured.whole);
+	const scale = height / STANDING_HEIGHT;
+	return measured.spots.map(([x, y]) => ({ x: (facing === 'right' ? x : -x) * scale, y: -y * scale }));
 }
 
 /** The phase of the frame that shows a time. */

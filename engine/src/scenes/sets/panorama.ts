@@ -76,8 +76,12 @@ async function decode(name: PanoramaName): Promise<LightPlanes> {
 		encoding: 'buffer',
 		stripFinalNewline: false,
 	});
-	const values = floatsOf(Uint8Array.from(stdout).buffer).map(value => clamp(value || 0, 0, BRIGHTEST));
-	return [2, 0, 1].map(plane => values.subarray(plane * WIDTH * HEIGHT, (plane + 1) * WIDTH * HEIGHT));
+	const raw = floatsOf(Uint8Array.from(stdout).buffer);
+	const area = WIDTH * HEIGHT;
+	// Round a bare sun, the files' compression overflows and leaves nothing but blue.
+	const isSun = (pixel: number) => Math.abs(raw[area + pixel] ?? 0) > 100 * Math.abs(raw[pixel] ?? 0) + 0.01;
+	const values = raw.map((value, offset) => (isSun(offset % area) ? BRIGHTEST : clamp(value || 0, 0, BRIGHTEST)));
+	return [2, 0, 1].map(plane => values.subarray(plane * area, (plane + 1) * area));
 }
 
 interface View {

@@ -5,7 +5,6 @@ import { isWide, type Subject } from '../story/subject';
 import type { View } from '../story/treatments';
 import { HEADLINE_BOX } from '../zones';
 import { labelChoices, type Placement, placeProduct, type Region, safeOrLarge } from './placement';
-import { HOOK_DROP } from './rail';
 import { RIGHT_COLUMN_X, setType, suitsColumn, type TypeBlock, type Words } from './typeBlock';
 
 const GAP = 36;
@@ -21,10 +20,8 @@ const HORIZON = {
 /** How far in front of the horizon a product's base is. One that lies flat covers more of the floor. */
 const DEPTH = { least: 130, stands: 200, lies: 300, floats: 250, hangs: 60 };
 /** The most room that a product takes beside the person. */
-const ON_FLOOR = { height: 760, slim: 400, squarish: 470, wide: 600 };
-const AFLOAT = { height: 960, slim: 520, squarish: 560, wide: 640, bottom: 1600 };
-const SHOULDER_DROP = 340;
-const LOWEST_TOP = 1100;
+const ON_FLOOR = { height: 760, slim: 400, squarish: 510, wide: 600 };
+const AFLOAT = { height: 960, slim: 520, squarish: 560, wide: 590, bottom: 1600, floor: 1720 };
 const TABLE_WIDTH = 0.88;
 const YIELDED_WIDTH = 0.84;
 /** A product on the right that starts before this leaves the person too little. */
@@ -54,8 +51,10 @@ interface LayoutRequest extends Words {
 	tilt: number;
 	/** The product gives up some of its width to the person beside it. */
 	yields?: boolean;
-	/** It floats below the person's shoulders. */
-	low?: boolean;
+	/** The person is seen whole, and so needs a floor even if the product floats. */
+	onFeet?: boolean;
+	/** The product may not change sides. */
+	keepsSide?: boolean;
 }
 
 type Arranged = Layout & { product: Placement };
@@ -68,9 +67,9 @@ function horizonUnder({ typeBottom }: TypeBlock, { below, highest, lowest }: typ
 	return clamp(typeBottom + below, highest, lowest);
 }
 
-function regionUnder({ typeBottom }: Layout, { posture }: Subject, bottom: number): Region {
+function regionUnder({ typeBottom }: Layout, bottom: number): Region {
 	const sides = { left: FRAME_MARGIN, right: FRAME.width - FRAME_MARGIN, centreX: FRAME.width / 2 };
-	return { ...sides, top: typeBottom + GAP + (posture === 'hangs' ? HOOK_DROP : 0), bottom, gravity: 0.5 };
+	return { ...sides, top: typeBottom + GAP, bottom, gravity: 0.5 };
 }
 
 /** The product on one side, and on the floor if there is one. */
@@ -83,18 +82,18 @@ function beside(type: Layout, request: LayoutRequest, subject: Subject, productL
 	// Across a table the person is the larger of the two.
 	const span = sizes[shape] * (view === 'table' ? TABLE_WIDTH : 1) * (yields ? YIELDED_WIDTH : 1);
 	const horizon = horizonUnder(type, HORIZON[view === 'table' ? 'close' : type.aside ? 'aside' : 'whole']);
-	const drop = request.low ? SHOULDER_DROP : 0;
-	const stage = regionUnder(type, subject, grounded ? horizon + DEPTH[subject.posture] : AFLOAT.bottom + drop / 2);
+	const stage = regionUnder(type, grounded ? horizon + DEPTH[subject.posture] : AFLOAT.bottom);
 	// On the right, its middle must stay left of TikTok's buttons.
 	const left = productLeft ? stage.left : Math.min(stage.right - span, 745 - span / 2);
 	const region = {
 		...stage,
 		left,
 		right: left + span,
-		top: Math.max(stage.top, grounded ? stage.bottom - sizes.height : Math.min(stage.top + drop, LOWEST_TOP)),
-		bottom: grounded ? stage.bottom : Math.min(stage.bottom, stage.top + drop + sizes.height),
+		top: Math.max(stage.top, grounded ? stage.bottom - sizes.height : 0),
+		bottom: grounded ? stage.bottom : Math.min(stage.bottom, stage.top + sizes.height),
 		centreX: productLeft ? 280 : FRAME.width,
-		gravity: grounded && !hangs ? 1 : 0.4,
+		// A wide one floats high, so that a chair or a dog has room under it.
+		gravity: grounded ? 1 : isWide(subject) ? 0.12 : 0.4,
 	};
 	const place = (label: Box) => placeProduct({ ...subject, label }, request.tilt * (productLeft ? 1 : -1), region);
 	const named = place(subject.name);
@@ -105,7 +104,7 @@ function beside(type: Layout, request: LayoutRequest, subject: Subject, productL
 			...type,
 			productLeft,
 			...safeOrLarge({ product: named }, { product: low }),
-			horizon: grounded ? horizon : null,
+			horizon: grounded ? horizon : request.onFeet ? AFLOAT.floor : null,
 		};
 	}
 	const depthOf = ({ box }: Placement) => box.y + box.height - Math.max(DEPTH.least, box.width * 0.36);
@@ -115,7 +114,7 @@ function beside(type: Layout, request: LayoutRequest, subject: Subject, productL
 
 /** The product alone: under the type, or beside a column of it if that makes it larger. */
 function alone(type: Layout, request: LayoutRequest, subject: Subject, role: 'hero' | 'closeUp'): Arranged {
-	const stage = { ...regionUnder(type, subject, LOWEST_BASE[role]), gravity: request.grounded ? 1 : 0.5 };
+	const stage = { ...regionUnder(type, LOWEST_BASE[role]), gravity: request.grounded ? 1 : 0.5 };
 	const under = { ...type, product: placeProduct(subject, request.tilt * (type.productLeft ? 1 : -1), stage) };
 	if (request.grounded) {
 		const { y, width, height } = under.product.box;
@@ -161,5 +160,5 @@ export function layOut(request: LayoutRequest): Layout {
 	const [left, right] = [beside(type, request, subject, true), beside(type, request, subject, false)];
 	// On the right, TikTok's buttons can cost a product too much of its size, or the person their room.
 	const suitsRight = right.product.scale >= left.product.scale * LEAST_SIZE && right.product.box.x >= RIGHT_FROM;
-	return !request.productLeft && suitsRight ? right : left;
+	return !request.productLeft && (suitsRight || request.keepsSide) ? right : left;
 }

@@ -29,6 +29,16 @@ function tilted(part: Box, subject: Subject, tilt: number, scale: number): Box {
 	return enclose(...corners);
 }
 
+/** Whether the product, or a `margin` to each side of it, lies over a point of the frame. */
+export function hides(subject: Subject, { box, scale, tilt }: Placement, x: number, y: number, margin: number): boolean {
+	const [right, down] = [x - box.x - box.width / 2, y - box.y - box.height / 2];
+	const across = right * Math.cos(tilt) + down * Math.sin(tilt);
+	const share = 0.5 + (down * Math.cos(tilt) - right * Math.sin(tilt)) / (subject.height * scale);
+	const edges = subject.outline[Math.floor(share * subject.outline.length)];
+	const inFrame = (edge: number) => (edge - 0.5) * subject.width * scale;
+	return edges !== undefined && across > inFrame(edges[0]) - margin && across < inFrame(edges[1]) + margin;
+}
+
 /** More of a label is kept in the safe zone unless that leaves the product less of its size than this. */
 const SAFE_SIZE = 0.8;
 

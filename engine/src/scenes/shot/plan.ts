@@ -7,7 +7,7 @@ import { buildSet } from '../sets';
 import type { StageSet } from '../sets/types';
 import { isGrounded } from '../story/setups';
 import type { Shot } from '../story/storyboard';
-import { type Subject, subjectInPlace } from '../story/subject';
+import { floatsWell, type Subject, subjectInPlace } from '../story/subject';
 import { isBookend, type Lettering, letteringOf, spelledOut } from '../story/titles';
 import type { SceneInput } from '../types';
 import { type Framed, framePerson } from './framing';
@@ -38,8 +38,8 @@ function tiltOf(shot: Shot, subject: Subject | null): number {
 		return 0;
 	}
 	if (isGrounded(shot)) {
-		// Upright, what has no base would seem to balance on its tip. Fallen, a nozzle points at the floor or away.
-		return subject.posture === 'floats' || shot.direction.isGroomer ? TILT.fallen : 0;
+		// Upright, what has no base would seem to balance on its tip.
+		return subject.posture === 'floats' ? TILT.fallen : 0;
 	}
 	const isSlim = !subject.border && subject.height > subject.width * 1.3;
 	return TILT[isSlim && shot.product !== 'closeUp' ? 'slim' : 'other'];
@@ -58,10 +58,11 @@ function arranged(shot: Shot, input: SceneInput, subject: Subject | null, yields
 		role: shot.product,
 		view: shot.view,
 		grounded: isGrounded(shot),
-		productLeft: direction.productLeft !== shot.swapped,
+		productLeft: direction.nozzle ? direction.nozzle === 'left' : direction.productLeft !== shot.swapped,
 		tilt: tiltOf(shot, subject),
 		yields,
-		low: direction.isGroomer,
+		onFeet: shot.person?.framing === 'whole',
+		keepsSide: direction.nozzle !== null,
 	});
 	return { shot, lettering, subject, layout, person: framePerson(shot, layout) };
 }
@@ -98,6 +99,10 @@ export function lightXOf({ person, layout, photo }: ShotPlan): number {
 	return box ? box.x + box.width / 2 : layout.productLeft ? FRAME.width : 0;
 }
 
+function roomOf({ person }: Arrangement): number {
+	return person?.room ?? 1;
+}
+
 export function planShot(shot: Shot, input: SceneInput): ShotPlan {
 	const { photo } = input.product;
 	if (input.layers === 'all' && photo && !photo.cutout && shot.product && !shot.person) {
@@ -108,14 +113,17 @@ export function planShot(shot: Shot, input: SceneInput): ShotPlan {
 	const asked: Shot = input.layers !== 'all' && shot.product ? { ...shot, view: 'afloat' } : shot;
 	const whole = asked.person && ({ ...asked.person, framing: 'whole' } as const);
 	const view = asked.view === 'table' ? 'floor' : asked.view;
+	const afloat = (yields: boolean) => () => arranged({ ...asked, person: whole, view: 'afloat' }, input, subject, yields);
+	const solo = () => arranged({ ...asked, person: whole, view: 'solo', product: null }, input, subject);
+	// A low product on the floor pulls the horizon up. In the air, it leaves the person their height.
+	const lifted = subject && floatsWell(subject) ? [afloat(false), afloat(true)] : [];
 	const fallbacks = [
 		() => arranged(asked, input, subject, true),
 		() => arranged({ ...asked, person: whole, view }, input, subject, true),
-		...(shot.essential
-			? []
-			: [() => arranged({ ...asked, person: whole, view: 'solo', product: null }, input, subject)]),
+		...(shot.essential ? lifted : [solo]),
 	];
+	const roomier = (best: Arrangement, other: Arrangement) => (roomOf(other) > roomOf(best) ? other : best);
 	return withSet(
-		fallbacks.reduce((best, next) => (best.person?.cramped ? next() : best), arranged(asked, input, subject)),
+		fallbacks.reduce((best, next) => (roomOf(best) < 1 ? roomier(best, next()) : best), arranged(asked, input, subject)),
 	);
 }

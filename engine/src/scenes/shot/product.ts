@@ -11,9 +11,9 @@ import type { StageSet } from '../sets/types';
 import type { Shot } from '../story/storyboard';
 import type { SceneInput } from '../types';
 import { type Camera, scaledAbout, shifted } from './camera';
+import { garmentStand } from './garmentStand';
 import { arrivalAt, stageBacking } from './manner';
 import { type Placement, PRODUCT_PLAY } from './placement';
-import { railDraw } from './rail';
 import type { Subject } from '../story/subject';
 
 const PAPER = '#fbf8f2';
@@ -158,10 +158,8 @@ function shadowsOf(staging: ProductStaging, { outline, cast, reflection }: Retur
 		opacity,
 	});
 	if (subject.posture === 'hangs') {
-		return {
-			close: [thrown(18, 44, 0.5), railDraw(box, set ? mix(set.lighting.light, set.lighting.mid, 0.45) : PAPER)],
-			grounded: [],
-		};
+		const stand = garmentStand(box, { dark: shade, light: set?.lighting.light ?? PAPER }, rests);
+		return { close: [stand, thrown(18, 44, 0.5)], grounded: [] };
 	}
 	if (set && rests && subject.posture !== 'stands') {
 		return { close: [thrown(24, 44, 0.6), thrown(6, 12, 0.75)], grounded: [] };

@@ -3,6 +3,7 @@ import { type Draw, type Film } from '../../render/frame';
 import type { Inks } from '../paint/finish';
 import { lightLeak } from '../sets/layers';
 import type { Layer } from '../sets/types';
+import { isGrounded } from '../story/setups';
 import type { Shot } from '../story/storyboard';
 import type { SceneInput } from '../types';
 import { type Camera, cameraAt, layerDraws } from './camera';
@@ -48,7 +49,7 @@ function productFilm(plan: ShotPlan, input: SceneInput, drawsSet: boolean): (cam
 	return stageProduct({
 		...shown,
 		set: drawsSet ? set : null,
-		rests: layout.horizon !== null,
+		rests: isGrounded(shot),
 	});
 }
 

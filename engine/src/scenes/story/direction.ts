@@ -7,6 +7,7 @@ import type { BackdropName } from '../sets';
 import { type Colourway, DRABS, SKIES_AT, type SkyName } from '../sets/palettes';
 import type { SceneInput } from '../types';
 import { type ColourPair, lamplit, nearestColourway, pairOrder, readPalette } from './colours';
+import { nozzleOf } from './subject';
 import { SUITED, type Treatment, type TreatmentName, TREATMENTS, type Typography, type View } from './treatments';
 import { type World, WORLDS } from './worlds';
 
@@ -24,8 +25,8 @@ export interface Direction {
 	opening: View;
 	/** The product is for the body, so TikTok would take the old life set against it for its effect. */
 	isBodily: boolean;
-	/** It is a tool for the hair or the skin, which would seem to be in use if it were near a head. */
-	isGroomer: boolean;
+	/** Where a tool for the hair or the skin points. It would seem to be in use if that were at the buyer. */
+	nozzle: 'left' | 'right' | null;
 	/** Picks the order of the views. */
 	edit: number;
 	/** From here on, each take chooses afresh. */
@@ -42,9 +43,6 @@ export interface Direction {
 	/** The product opens the ad on the left. */
 	productLeft: boolean;
 }
-
-/** Who is cast when the brief names no audience. Any other kind of product is for anyone. */
-const USUAL_BUYER: Partial<Record<ProductKind, 'woman'>> = { makeup: 'woman', hair: 'woman', jewellery: 'woman' };
 
 /** Names of goods that give light, in a colour or warmly. "Light" alone is more often a weight or a shade. */
 const COLOURED_LIGHT = /\b(?:led|light[- ]up|glow[- ]in[- ]the[- ]dark|(?:neon|strip)[- ]?lights?)\b/i;
@@ -75,7 +73,6 @@ function lightGiven({ brief, script }: AdInput): keyof typeof LIT_TREATMENTS | n
 export function directAd(input: AdInput, take: number): Direction {
 	const { brief, product, script } = input;
 	const random = seededRandom('direction', brief.productName, brief.seed);
-	const buyer = { ...script.buyer, gender: script.buyer.gender ?? USUAL_BUYER[script.kind] ?? null };
 	const world = WORLDS[script.buyer.ritual];
 	const light = lightGiven(input);
 	const name = nth(light ? LIT_TREATMENTS[light] : SUITED[script.kind], Math.abs(brief.seed));
@@ -100,7 +97,7 @@ export function directAd(input: AdInput, take: number): Direction {
 	return {
 		story: actionsFor(script, known, seededRandom('actions', brief.productName, brief.seed)),
 		person: {
-			...castFor({ ...script, buyer }, known, seededRandom('person', brief.productName, brief.seed), {
+			...castFor(script, known, seededRandom('person', brief.productName, brief.seed), {
 				colour: glow ?? palette.main,
 				glows: light !== null,
 			}),
@@ -113,7 +110,7 @@ export function directAd(input: AdInput, take: number): Direction {
 		cut: random.pick(treatment.cuts),
 		opening: nth(treatment.openings, Math.abs(brief.seed)),
 		isBodily: BODILY.includes(script.kind) || script.notices.some(({ code }) => code === 'restricted_product'),
-		isGroomer: GROOMING.includes(script.kind) && product.photo?.cutout?.standsUpright === false,
+		nozzle: GROOMING.includes(script.kind) && product.photo?.cutout ? nozzleOf(product.photo.cutout) : null,
 		edit,
 		seed: `${random.next()} ${take}`,
 		colours,

@@ -21,8 +21,8 @@ export const PAIRS: Record<TreatmentName, (readonly [ColourwayName, ColourwayNam
 		['terracotta', 'sage'], ['teal', 'navy'], ['plum', 'terracotta'],
 	],
 	pop: [
-		['ochre', 'cobalt'], ['rose', 'teal'], ['azure', 'tangerine'], ['sage', 'violet'],
-		['tangerine', 'azure'], ['ochre', 'emerald'], ['violet', 'ochre'],
+		['ochre', 'cobalt'], ['rose', 'crimson'], ['azure', 'tangerine'], ['tangerine', 'plum'],
+		['tangerine', 'azure'], ['ochre', 'emerald'], ['blush', 'teal'],
 	],
 	sport: [
 		['cobalt', 'tangerine'], ['azure', 'teal'], ['crimson', 'cobalt'], ['teal', 'tangerine'],

@@ -31,8 +31,8 @@ const TELLING: ((shot: Shot, promise?: ActionName) => boolean)[] = [
 ];
 
 function worthOf(shot: Shot, index: number, promise?: ActionName): number {
-	const { moment, person, product, view } = shot;
-	const seen = moment === 'loop' || moment === 'hero' ? -1 : (product && view !== 'under' ? 2.5 : 0) + (person ? 2 : 0);
+	const { moment, person, product } = shot;
+	const seen = moment === 'loop' || moment === 'hero' ? -1 : (product ? 2.5 : 0) + (person ? 2 : 0);
 	return (
 		seen +
 		(itemAt(TELLING, index - 1)(shot, promise) ? (moment === 'life' && index < TELLING.length ? 3 : 6) : 0) +

@@ -42,7 +42,8 @@ export function setupsOf(passages: Passage[], direction: Direction, subject: Sub
 
 	/** The first of the views that suits the action, and if it can be, is not the one just seen. */
 	function viewOf(sight: Sight, wanted: readonly View[], outside = false): View {
-		const suited = wanted.filter(view => stager.suits(view, sight) && !(outside && STUDIO_VIEWS.includes(view)));
+		const isBarred = (view: View) => outside && STUDIO_VIEWS.includes(view) && !direction.nozzle;
+		const suited = wanted.filter(view => stager.suits(view, sight) && !isBarred(view));
 		lastView = suited.find(view => view !== lastView) ?? suited[0] ?? 'solo';
 		return lastView;
 	}
@@ -53,7 +54,7 @@ export function setupsOf(passages: Passage[], direction: Direction, subject: Sub
 		return stager.life(sight, viewOf(sight, isAlone ? [] : ['table', 'floor']), key, { cold: true });
 	}
 
-	function life(sight: Sight, key: Key, { text }: Passage): Setup {
+	function life(sight: Sight, key: Key, { text, namesProduct }: Passage): Setup {
 		const previous = itemAt(setups, -1);
 		const isCard = text.length <= CARD.longest && text.endsWith('?') && previous.product;
 		if (isCard && stager.next('card') < CARD.most) {
@@ -62,6 +63,9 @@ export function setupsOf(passages: Passage[], direction: Direction, subject: Sub
 		const mayRoam = setups.slice(treatment.roams ? -1 : -SELDOM).every(({ set }) => set.kind !== 'landscape');
 		const outside = isLandscape(sight.place) && (describeAction(sight.action).setting === 'outdoors' || mayRoam);
 		const views = rotated(treatment.views, stager.next('view') + edit);
+		if (namesProduct && leavesRoom(direction, sight.action)) {
+			return emblem(sight, key, paired, outside);
+		}
 		const wanted = views.filter(view => view !== 'solo' || previous.product);
 		// A print makes much the same picture each time, so it never shows twice running.
 		if (subject?.border && previous.product) {
@@ -70,13 +74,10 @@ export function setupsOf(passages: Passage[], direction: Direction, subject: Sub
 		return stager.life(sight, viewOf(sight, wanted, outside), key, { outside });
 	}
 
-	/** The product, with the buyer as who they become if the two can share the frame. */
-	function emblem(sight: Sight, key: Key, wanted: readonly View[], roams: boolean): Setup {
-		const outside = roams && stager.suits('floor', sight);
-		const view = viewOf(sight, [...wanted, 'table', 'floor'], outside);
-		return view === 'solo'
-			? stager.hero(sight, key)
-			: { ...stager.life(sight, view, key, { outside }), essential: true };
+	/** The product, with the buyer as who they become. */
+	function emblem(sight: Sight, key: Key, wanted: readonly View[], outside: boolean): Setup {
+		const view = viewOf(sight, [...wanted, 'table', 'floor', 'afloat'], outside);
+		return { ...stager.life(sight, view, key, { outside }), essential: true };
 	}
 
 	function stage(passage: Passage, sight: Sight, key: Key, before?: Passage): Setup {

@@ -20,6 +20,7 @@ export interface Passage {
 	moment: Moment;
 	beat: BeatName;
 	text: string;
+	namesProduct?: boolean;
 	depiction?: Depiction;
 	sensation?: Sensation;
 }

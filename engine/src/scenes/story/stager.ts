@@ -39,15 +39,18 @@ export class Stager {
 		const { direction, subject } = this;
 		const isSlim = isNarrow(direction, action) && !isSeated(direction, action);
 		const isPrint = Boolean(subject?.border);
+		// A tool would seem to have been dropped.
+		const rests = !direction.nozzle;
 		switch (view) {
 			case 'table':
-				// On a table, a nozzle would be level with the buyer's face.
-				return !direction.isGroomer && suitsCloseShot(direction, action) && !describeAction(action).travels;
+				return rests && suitsCloseShot(direction, action) && !describeAction(action).travels;
+			case 'floor':
+				return rests;
 			case 'aside':
 				// The light does not reach the product there.
-				return !isPrint && isSlim && isUpright(direction, action) && !direction.isDark;
+				return rests && !isPrint && isSlim && isUpright(direction, action) && !direction.isDark;
 			case 'afloat':
-				return isSlim;
+				return isSlim || !rests;
 			default:
 				return true;
 		}
@@ -57,7 +60,7 @@ export class Stager {
 	life(sight: Sight, view: View, key: Key, { outside = false, cold = false }): Setup {
 		const { action, place, hour } = sight;
 		const mayClose = suitsCloseShot(this.direction, action) && !describeAction(action).travels;
-		const wantsClose = view === 'solo' ? !outside && this.next('solo') % 2 === 0 : view === 'afloat' && !this.direction.isGroomer;
+		const wantsClose = view === 'solo' ? !outside && this.next('solo') % 2 === 0 : view === 'afloat' && isNarrow(this.direction, action) && !isSeated(this.direction, action);
 		const name = this.backdropFor(view, cold);
 		return {
 			set:

@@ -2,6 +2,7 @@ import { SCENE_SECONDS } from '@adstudio/contract';
 import { itemAt } from '../../lists';
 import { estimateSeconds } from '../../script/planning';
 import type { Script } from '../../script/types';
+import { lettersOf } from '../type';
 import type { SceneInput } from '../types';
 import { cutIntoSpans, type Span } from './cuts';
 import { directAd, type Direction } from './direction';
@@ -42,10 +43,13 @@ function passageOf({ lines, half, beat }: Span, moment: Moment, script: Script):
 	const directed = longestFirst.find(({ shows }) => shows);
 	// A line with a picture for each half, heard in one shot, shows the half that holds its punch.
 	const isLate = directed?.headline && wholePhrase(directed).punch[1] > halfway(directed);
+	const text = said.map(line => line.text).join(' ');
+	const noun = lettersOf(script.displayName.split(' ').at(-1) ?? '');
 	return {
 		moment,
 		beat,
-		text: said.map(({ text }) => text).join(' '),
+		text,
+		namesProduct: noun !== '' && text.split(' ').map(lettersOf).includes(noun),
 		depiction: directed?.shows?.at((half ? half === 'second' : isLate) ? -1 : 0),
 		sensation: said.find(({ sensation }) => sensation)?.sensation,
 	};

@@ -1,6 +1,6 @@
-import { type Box, clamp, enclose, grown, type Size } from '../../geometry';
+import { type Box, clamp, enclose, grown, holds, type Size } from '../../geometry';
 import { grow } from '../../product/boxes';
-import type { LabelLine, ProductPhoto } from '../../product/types';
+import type { Cutout, LabelLine, ProductPhoto } from '../../product/types';
 
 /** Past this, a small photo turns to mush, so it is shown smaller. */
 const MAX_ENLARGEMENT = 4.5;
@@ -13,6 +13,8 @@ const PRINT_MARGIN = 0.1;
 const PRINT_BORDER = 0.03;
 /** The product's box is a guess, so a little more than it is kept untouched. */
 const IN_PLACE_MARGIN = 0.02;
+/** As a share of the width. */
+const LEAST_OVERHANG = 0.04;
 
 /** What stands for the product on screen: its cut-out, or a part of the untouched photo. */
 export interface Subject extends Size {
@@ -20,7 +22,7 @@ export interface Subject extends Size {
 	/** The part of the asset that shows. The subject's size is this and its border. */
 	crop: Box;
 	border: number;
-	/** One that `lies` was shot from above, and is low enough to rest on a table. A garment `hangs` on a rail. */
+	/** One that `lies` was shot from above, and is low enough to rest on a table. A garment `hangs` on a stand. */
 	posture: 'stands' | 'lies' | 'floats' | 'hangs';
 	/** What must be readable, from the subject's corner: the main label, or the upper middle of a product that has none. */
 	label: Box;
@@ -28,11 +30,24 @@ export interface Subject extends Size {
 	name: Box;
 	/** The middle of the product's top. */
 	crown: Box;
+	outline: Cutout['outline'];
 	maxScale: number;
 }
 
 export function isWide({ width, height }: Size): boolean {
 	return width > height * 1.12;
+}
+
+/** A pack that stands looks wrong in the air beside furniture, unless it is low or only a print. */
+export function floatsWell({ posture, border, width, height }: Subject): boolean {
+	return posture !== 'stands' || border > 0 || height < width * 0.7;
+}
+
+/** The side to which a tool juts out past its handle, which is its lower half. */
+export function nozzleOf({ outline, standsUpright }: Cutout): 'left' | 'right' | null {
+	const handle = outline.slice(outline.length / 2).flat();
+	const offset = handle.reduce((sum, edge) => sum + edge, 0) / handle.length - 0.5;
+	return standsUpright || Math.abs(offset) < LEAST_OVERHANG ? null : offset < 0 ? 'right' : 'left';
 }
 
 function within(box: Box, limit: Box): Box {
@@ -48,10 +63,8 @@ function labelIn(
 	product: Box,
 	convert: (box: Box) => Box,
 ): Pick<Subject, 'label' | 'name' | 'crown'> {
-	const holds = ({ x, y, width, height }: Box) =>
-		Math.abs(x + width / 2 - product.x - product.width / 2) < product.width / 2 &&
-		Math.abs(y + height / 2 - product.y - product.height / 2) < product.height / 2;
-	const sure = photo.label.filter(line => line.confidence >= SURE_OF_TEXT && holds(line.box));
+	const isOnProduct = ({ x, y, width, height }: Box) => holds(product, x + width / 2, y + height / 2);
+	const sure = photo.label.filter(line => line.confidence >= SURE_OF_TEXT && isOnProduct(line.box));
 	const area = ({ box }: LabelLine) => box.width * box.height;
 	const lines = sure.toSorted((a, b) => area(b) - area(a)).slice(0, MAIN_LINES);
 	const middle = {
@@ -96,6 +109,7 @@ function photoPart(photo: ProductPhoto, crop: Box, border: number): Subject {
 		crop,
 		border,
 		posture: 'stands',
+		outline: [[0, 1]],
 		...labelIn(photo, photo.subject, box => ({ ...box, x: box.x - crop.x + border, y: box.y - crop.y + border })),
 		maxScale: MAX_ENLARGEMENT,
 	};
@@ -112,6 +126,7 @@ export function subjectOf(photo: ProductPhoto, isGarment = false): Subject {
 			height: cutout.height,
 			crop: { x: 0, y: 0, width: cutout.width, height: cutout.height },
 			border: 0,
+			outline: cutout.outline,
 			posture: postureOf(cutout, isGarment),
 			...labelIn(photo, cutout.box, ({ x, y, width, height }) => ({
 				x: (x - cutout.box.x) * scale,

@@ -108,7 +108,7 @@ export const TREATMENTS = {
 			closeUps: ['rays', 'rainbow'],
 		},
 		aside: 'rainbow',
-		outdoors: 'painted',
+		outdoors: 'photographed',
 		roams: false,
 		openings: ['afloat', 'aside'],
 		views: ['floor', 'aside', 'table', 'afloat', 'solo'],

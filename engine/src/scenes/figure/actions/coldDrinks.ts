@@ -52,6 +52,10 @@ function pausing(person: Person): Fitting {
 	if (isCanned(pack)) {
 		return pausingWith(person, pack, false);
 	}
+	// Nobody pauses with a family carton.
+	if (pack.contents === 'poured') {
+		return abstaining(person);
+	}
 	const shown = isDrink(pack) || (pack.contents === 'shut' && pack.grip !== 'hanger');
 	return shown
 		? presenting(person, pack, phase => 0.4 + 0.5 * raised(phase), { lean: -6, nod: -6 })

@@ -10,13 +10,13 @@ import { hangingShadow } from './hangings';
 import { fillOpening, fillSpill, type Opening } from './openings';
 
 const PLASTER = '#ecdcc4';
-const DAYLIGHT = '#fff8e6';
+const DAYLIGHT = '#fff0d0';
 
 type Surface = (pen: Pen, random: Random) => void;
 
 function tonesOf({ own: { shade, deep, vivid, pale }, drab }: Paints) {
 	return {
-		wall: drab ? mix(pale, vivid, 0.2) : mix(mix(pale, vivid, 0.22), PLASTER, 0.36),
+		wall: drab ? mix(pale, vivid, 0.2) : mix(mix(pale, vivid, 0.3), PLASTER, 0.25),
 		sun: drab ? mix(pale, '#ffffff', 0.6) : DAYLIGHT,
 		ink: mix(deep, shade, 0.45),
 	};
@@ -28,7 +28,7 @@ const stock: Backdrop['stock'] = paints => {
 	return {
 		inks: { text: own.shade, accent: ink, ground: mix(wall, sun, 0.4) },
 		lighting: { dark: own.shade, mid: own.deep, light: sun },
-		person: { as: 'shadow', colour: mix(own.deep, own.shade, 0.2) },
+		person: { as: 'shadow', colour: mix(own.deep, own.shade, 0.5) },
 		floor: 'matte',
 	};
 };
@@ -36,7 +36,7 @@ const stock: Backdrop['stock'] = paints => {
 function paintRoom(pen: Pen, sheet: Sheet, random: Random, surface: Surface): void {
 	const { own, focus, floorY } = sheet;
 	fillBox(pen, STAGE, tonesOf(sheet).wall);
-	blended(pen, 'multiply', () => falloff(pen, { x: focus.x, y: 420 }, mix(own.vivid, own.deep, 0.35), 0.5));
+	blended(pen, 'multiply', () => falloff(pen, { x: focus.x, y: 420 }, mix(own.vivid, own.deep, 0.35), 0.7));
 	surface(pen, random);
 	const floor = downwards(pen, [
 		[floorY, mix(own.deep, own.shade, 0.3)],

@@ -1,10 +1,10 @@
 // Two bright papers, a giant pattern in tones of the first, and one hard spot of light.
-import { blended, downwards, fillBox, type Pen, TURN } from '../../paint/brush';
+import { downwards, fillBox, type Pen, TURN } from '../../paint/brush';
 import { fade, mix } from '../../paint/colour';
 import { tileDetail } from '../../paint/noise';
 import { STAGE } from '../../zones';
 import { band, GRAIN } from '../layers';
-import { CREAM } from '../palettes';
+import { CREAM, SUNLIGHT } from '../palettes';
 import { type Backdrop, falloff, ground, type Paints, relief, type Sheet, softly, UNGRADED } from './backdrop';
 import { hangingShadow } from './hangings';
 import { fillOpening, fillSpill, type Opening, spanOf } from './openings';
@@ -15,9 +15,9 @@ const YELLOW = 85;
 function papersOf({ own, partner, drab }: Paints) {
 	return {
 		wall: own.bright,
-		stripe: mix(own.bright, '#ffffff', 0.24),
-		spot: drab ? mix(own.pale, '#ffffff', 0.5) : CREAM,
-		floor: mix(partner.deep, partner.vivid, 0.75),
+		stripe: mix(own.bright, '#ffffff', 0.17),
+		spot: drab ? mix(own.pale, '#ffffff', 0.5) : mix(CREAM, SUNLIGHT, 0.3),
+		floor: mix(partner.deep, partner.vivid, 0.4),
 	};
 }
 
@@ -30,7 +30,7 @@ const stock: Backdrop['stock'] = paints => {
 	return {
 		inks: { text: ink, accent: ink, ground: wall },
 		lighting: { dark: mix(partner.deep, partner.shade, 0.4), mid: floor, light: spot },
-		person: { as: 'print', colour: mix(cooler.deep, cooler.shade, 0.15) },
+		person: { as: 'shadow', colour: mix(cooler.deep, cooler.shade, 0.5) },
 		floor: 'matte',
 	};
 };
@@ -41,7 +41,7 @@ function paintFloor(pen: Pen, sheet: Sheet, opening: Opening): void {
 	const paper = downwards(pen, [
 		[floorY, mix(floor, partner.shade, 0.3)],
 		[floorY + 40, floor],
-		[floorY + 640, mix(floor, partner.deep, 0.7)],
+		[floorY + 640, mix(floor, partner.shade, 0.45)],
 	]);
 	fillBox(pen, band(floorY, floorY + 1000), paper);
 	pen.fillStyle = downwards(pen, [
@@ -61,8 +61,9 @@ function poster(description: string, opening: Opening, pattern: (pen: Pen, sheet
 				fillBox(pen, STAGE, wall);
 				pen.fillStyle = stripe;
 				pattern(pen, sheet);
+				falloff(pen, { x: 540, y: 480 }, mix(sheet.own.vivid, sheet.own.deep, 0.15), 0.75);
 				pen.fillStyle = downwards(pen, [
-					[sheet.top, mix(spot, sheet.own.lit, 0.6)],
+					[sheet.top, mix(spot, '#ffffff', 0.3)],
 					[sheet.top + 900, spot],
 				]);
 				softly(pen, 2, () => fillOpening(pen, opening, sheet));
@@ -70,8 +71,6 @@ function poster(description: string, opening: Opening, pattern: (pen: Pen, sheet
 				pen.fillStyle = fade(wall, 0.16);
 				pattern(pen, sheet);
 				paintFloor(pen, sheet, opening);
-				// Soft light deepens each paper in its own colour.
-				blended(pen, 'soft-light', () => falloff(pen, { x: 560, y: 700 }, '#000000', 0.5));
 				relief(pen, 10, (x, y) => tileDetail(x / 1900, y / 1300, 4) * 0.018);
 			}),
 			...hangingShadow(sheet, sheet.own.bright),

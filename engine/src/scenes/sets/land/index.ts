@@ -163,7 +163,7 @@ export function outdoorSet(name: LandscapeName, openSky: Sky, options: SetOption
 		behind: [
 			...distance,
 			aimed(verge, sunX, squeeze),
-			...(sunny ? [bloom] : []),
+			...(sunny && !panorama ? [bloom] : []),
 			...(horizon ? [floor(horizon)] : []),
 			...boughs.map(swaying),
 			...(sunny && landscape.shafts ? [lightShafts(make, sunX, 620, site.shine)] : []),

@@ -14,12 +14,12 @@ import type { Site } from './plane';
 
 const STEP = 6;
 /** The photograph's horizon is this far above the buyer's feet. */
-const EYE_LEVEL = 150;
+const EYE_LEVEL = 220;
 const EXPOSURE = 1.25;
 
 // prettier-ignore
 export const PHOTOGRAPHED: Partial<Record<LandscapeName, PanoramaName>> = {
-	park: 'forest', garden: 'meadow', suburb: 'common', meadow: 'meadow', forest: 'forest', mountains: 'hills',
+	park: 'common', garden: 'forest', suburb: 'meadow', meadow: 'meadow', forest: 'forest', mountains: 'hills',
 	street: 'piazza', oldTown: 'piazza', downtown: 'towers', waterfront: 'quay',
 };
 
