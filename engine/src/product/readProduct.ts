@@ -68,7 +68,10 @@ export async function readProduct({ brief, dir, settings }: ReadingRequest): Pro
 			width,
 			height,
 			subject: upright?.matte.box ?? subject,
-			cutout: shown && shape && (await saveCutout(shown, dir, { standsUpright: shape.balances && !soft, outline: shape.outline })),
+			cutout:
+				shown &&
+				shape &&
+				(await saveCutout(shown, dir, { standsUpright: shape.balances && !soft, outline: shape.outline })),
 			label: label.map(({ text, confidence, box, corners }) => ({
 				text,
 				confidence,
@@ -134,7 +137,11 @@ async function savePhoto(picture: Picture, dir: string): Promise<string> {
 	return asset;
 }
 
-async function saveCutout({ box, rgba }: Matte, dir: string, form: Pick<Cutout, 'standsUpright' | 'outline'>): Promise<Cutout> {
+async function saveCutout(
+	{ box, rgba }: Matte,
+	dir: string,
+	form: Pick<Cutout, 'standsUpright' | 'outline'>,
+): Promise<Cutout> {
 	const asset = newAssetName('cutout', 'png');
 	const { width, height } = box;
 	await sharp(rgba, { raw: { width, height, channels: 4 } }).toFile(join(dir, asset));

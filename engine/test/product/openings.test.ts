@@ -66,4 +66,14 @@ describe('hasFilledOpening', () => {
 		expect(hasFilledOpening({ mask: logitsOf(SIZE, outer), area }, photo)).toBe(true);
 		expect(hasFilledOpening({ mask: logitsOf(SIZE, band), area }, photo)).toBe(false);
 	});
+
+	it('takes a narrow slit for the band’s own shadow only if it is dark', () => {
+		const [whole, slit] = [box(60, 140, 340, 260), box(90, 188, 310, 212)];
+		const isFilledOn = backdrop =>
+			hasFilledOpening(
+				{ mask: logitsOf(SIZE, whole), area },
+				pictureOf(SIZE, (x, y) => (whole(x, y) && !slit(x, y) ? RED : backdrop)),
+			);
+		expect([BLACK, WHITE].map(isFilledOn)).toEqual([false, true]);
+	});
 });

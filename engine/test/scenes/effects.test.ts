@@ -13,7 +13,7 @@ const [{ product: BOTTLE }] = adInputs();
 
 function shaped(width, height, standsUpright) {
 	const box = { x: 0, y: 0, width, height };
-	const cutout = { asset: 'c.png', width, height, box, standsUpright };
+	const cutout = { asset: 'c.png', width, height, box, standsUpright, outline: [[0, 1]] };
 	return { ...BOTTLE, photo: { asset: 'p.png', width, height, subject: box, cutout, label: [] } };
 }
 

@@ -54,7 +54,7 @@ const PRODUCT = {
 		width: 1000,
 		height: 1200,
 		subject: BOX,
-		cutout: { asset: 'cutout.png', width: 300, height: 900, box: BOX, standsUpright: true },
+		cutout: { asset: 'cutout.png', width: 300, height: 900, box: BOX, standsUpright: true, outline: [[0, 1]] },
 		label: [{ text: 'SUNUP', confidence: 0.99, box: { x: 380, y: 520, width: 240, height: 90 } }],
 	},
 };
@@ -73,6 +73,7 @@ export const TREATED = {
 	sport: { kind: 'fitness', seed: 6, ritual: 'runner' },
 	neon: { kind: 'electronics', seed: 4, ritual: 'musicLover' },
 	lamp: { kind: 'shoes', seed: 9, ritual: 'cityWalker' },
+	soiree: { kind: 'alcohol', seed: 3, ritual: 'host' },
 	pop: { kind: 'toys', seed: 8 },
 };
 

@@ -2,6 +2,8 @@ import { wcagContrast } from 'culori';
 import { describe, expect, it } from 'vitest';
 import { Compositor } from '../../src/render/compositor';
 import { buildSet } from '../../src/scenes/sets';
+import { PHOTOGRAPHED } from '../../src/scenes/sets/land/photograph';
+import { defocusedView } from '../../src/scenes/sets/panorama';
 import { COLOURWAYS, SKIES, SKIES_AT } from '../../src/scenes/sets/palettes';
 import { layerDraws } from '../../src/scenes/shot/camera';
 import { colourAt, colourError } from '../frameColours';
@@ -68,6 +70,21 @@ describe('landscapes', () => {
 	it.each(PLACES)('build a different %s under every sky', name => {
 		const sets = ALL_SKIES.map(sky => setOf({ name, sky }));
 		expect(new Set(sets.map(set => keysOf(set).join())).size).toBe(sets.length);
+	});
+
+	it.each(Object.keys(PHOTOGRAPHED).map((name, turn) => [name, ALL_SKIES[turn]]))(
+		'keep the type and the person readable in a photograph of %s at %s',
+		async (name, sky) => {
+			const set = setOf({ name, sky, onLocation: true });
+			expect(keysOf(set)[0]).toContain('photograph');
+			await expectReadable(set);
+		},
+	);
+
+	it('show a photographed sun as white, where its file holds only blue', async () => {
+		const view = { width: 40, height: 40, heading: 0.6, horizon: 30, focalLength: 80, blur: 1 };
+		const [reds, , blues] = await defocusedView('meadow', view);
+		expect(Math.max(...blues.map((blue, pixel) => blue - reds[pixel]))).toBeLessThan(1);
 	});
 
 	it.each(ALL_SKIES.map((sky, turn) => [PLACES[(turn * 4) % PLACES.length], sky, COLOURS[turn % COLOURS.length]]))(

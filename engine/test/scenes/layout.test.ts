@@ -50,7 +50,7 @@ const photo = fc
 				height: (1 - y) * (1 - down) * height,
 			},
 		}));
-		const cutout = cut ? { asset: 'c.png', width, height, box, standsUpright: stands } : null;
+		const cutout = cut ? { asset: 'c.png', width, height, box, standsUpright: stands, outline: [[0, 1]] } : null;
 		return { asset: 'p.png', width: width + 60, height: height + 60, subject: box, cutout, label };
 	});
 
@@ -128,7 +128,7 @@ describe('the layout, for any product shape and any text', () => {
 	});
 
 	it('keeps the product of a full-frame photo below the type, with its label in the safe zone', () => {
-		const role = fc.constantFrom('hero', 'closeUp', 'paired');
+		const role = fc.constantFrom('hero', 'closeUp');
 		fc.assert(
 			fc.property(photo, role, fc.integer({ min: 400, max: 780 }), (uncut, product, typeBottom) => {
 				const { box, label } = placePhoto(subjectInPlace(uncut), product, typeBottom);

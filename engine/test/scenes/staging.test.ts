@@ -1,6 +1,7 @@
 import fc from 'fast-check';
 import { expect, it } from 'vitest';
-import { actionLayout } from '../../src/scenes/figure';
+import { actionLayout, actionPoints } from '../../src/scenes/figure';
+import { hides } from '../../src/scenes/shot/placement';
 import { planShot } from '../../src/scenes/shot/plan';
 import { RITUALS } from '../../src/script/rituals';
 import { PRODUCT_KINDS } from '../../src/script/types';
@@ -14,7 +15,7 @@ const product = fc
 	.map(({ width, height, cut, standsUpright, labelAt }) => {
 		const box = { x: 0, y: 0, width, height };
 		const line = { x: width * 0.2, y: (height * labelAt) / 10, width: width * 0.6, height: height * 0.1 };
-		const cutout = cut ? { asset: 'c.png', width, height, box, standsUpright } : null;
+		const cutout = cut ? { asset: 'c.png', width, height, box, standsUpright, outline: [[0, 1]] } : null;
 		const label = [{ text: 'LABEL', confidence: 1, box: line }];
 		return { ...BOTTLE, photo: { asset: 'p.png', width, height, subject: box, cutout, label } };
 	});
@@ -27,7 +28,7 @@ const ad = fc.record({
 	seed: fc.nat(1000),
 });
 
-it('opens any ad on its product, and never puts the product over a face', () => {
+it('opens any ad on its product, and never puts the product over a face or much of the buyer', () => {
 	fc.assert(
 		fc.property(ad, options => {
 			const inputs = adInputs(options);
@@ -39,6 +40,12 @@ it('opens any ad on its product, and never puts the product over a face', () => 
 				const [x, y, { box }] = [anchor.x + head.x, anchor.y + head.y, layout.product];
 				const covered = x > box.x && x < box.x + box.width && y > box.y && y < box.y + box.height;
 				expect(covered, `${shot.person.action} in ${shot.moment}`).toBe(false);
+				const points = actionPoints(shot.direction.person, shot.person.action, person);
+				const hidden = points.filter(point =>
+					hides(shot.subject, layout.product, anchor.x + point.x, anchor.y + point.y, 0),
+				);
+				expect(hidden.length / points.length).toBeLessThan(0.07);
+				expect(person.height, `${shot.person.action} in ${shot.moment}`).toBeGreaterThanOrEqual(360);
 			}
 		}),
 		{ seed: 4, numRuns: 20 },

@@ -196,17 +196,21 @@ describe('the film', () => {
 		expect(cold.filter(({ product }) => product)).toEqual([]);
 	});
 
-	it('shows a hairdryer with the buyer only as it lies on the floor', () => {
+	it.each([
+		['right', [0.2, 0.35]],
+		['left', [0.65, 0.8]],
+	])('keeps a hairdryer that points %s on that side of the buyer', (side, handle) => {
 		const { photo } = adInputs()[0].product;
-		const product = { ...UNCUT_PRODUCT, photo: { ...photo, cutout: { ...photo.cutout, standsUpright: false } } };
+		const cutout = { ...photo.cutout, standsUpright: false, outline: [[0, 1], handle] };
+		const product = { ...UNCUT_PRODUCT, photo: { ...photo, cutout } };
 		const shots = [1, 2, 3, 4].flatMap(seed => adShots(adInputs({ kind: 'hair', seed, product })));
 		const shared = shots
-			.filter(shot => shot.product === 'paired')
-			.map(shot => planShot(shot, adInputs({ product })[0]));
-		expect(shared).not.toEqual([]);
+			.map(shot => planShot(shot, adInputs({ product })[0]))
+			.filter(({ shot }) => shot.product === 'paired');
+		expect(shared.filter(({ shot }) => shot.moment === 'hook')).toHaveLength(4);
 		for (const { layout, person } of shared) {
-			expect(layout.product.box.y).toBeGreaterThan(person.box.y + person.box.height * 0.3);
-			expect(layout.product.tilt * (layout.productLeft ? 1 : -1)).toBeGreaterThan(0.5);
+			const { x, width } = layout.product.box;
+			expect(x + width / 2 > person.anchor.x ? 'right' : 'left').toBe(side);
 		}
 	});
 

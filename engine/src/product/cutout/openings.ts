@@ -17,7 +17,16 @@ import {
 	valueAt,
 	valueOf,
 } from '../field';
-import { colourDistance, medianColour, medianOf, oklchOf, type Picture, pixelOf, type Rgb, sampleColour } from '../picture';
+import {
+	colourDistance,
+	medianColour,
+	medianOf,
+	oklchOf,
+	type Picture,
+	pixelOf,
+	type Rgb,
+	sampleColour,
+} from '../picture';
 import { type Ring, ringsOf } from './outline';
 
 // The model is too coarse to see through a hanging loop. Colour alone would also find white print on a white backdrop,

@@ -68,7 +68,13 @@ const HAIRS: Record<Gender, Record<'young' | 'older', Hair[]>> = {
 	man: { young: ['short', 'short', 'crop', 'curls'], older: ['crop', 'short'] },
 };
 /** How often a woman is cast when the brief names no audience, if not as often as usual. */
-const WOMEN_SHARES: Partial<Record<ProductKind, number>> = { makeup: 1, hair: 1, jewellery: 1, skincare: 0.85, home: 0.75 };
+const WOMEN_SHARES: Partial<Record<ProductKind, number>> = {
+	makeup: 1,
+	hair: 1,
+	jewellery: 1,
+	skincare: 0.85,
+	home: 0.75,
+};
 const TIED_HAIRS: Hair[] = ['ponytail', 'ponytail', 'bun', 'curls'];
 const BUILDS: Build[] = ['slim', 'medium', 'medium', 'athletic', 'full'];
 

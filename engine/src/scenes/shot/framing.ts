@@ -69,7 +69,8 @@ export function framePerson({ direction, person, set, subject }: Shot, layout: L
 	const { horizon, product, typeBottom } = layout;
 	const [facing, close] = [facingOf(layout), person.framing === 'close'];
 	const crop = close && horizon !== null ? 'waistUp' : undefined;
-	const measure = (cut?: 'waistUp') => actionLayout(direction.person, person.action, { height: MEASURE, facing, crop: cut });
+	const measure = (cut?: 'waistUp') =>
+		actionLayout(direction.person, person.action, { height: MEASURE, facing, crop: cut });
 	const [full, upper, { head }] = [measure().bounds, measure('waistUp').bounds, measure(crop)];
 	const top = layout.aside
 		? ASIDE.top
@@ -87,7 +88,11 @@ export function framePerson({ direction, person, set, subject }: Shot, layout: L
 		const hidden = points
 			.filter(({ x, y }) => hides(subject, product, anchor.x + x * size, anchor.y + y * size, DRIFT))
 			.reduce((sum, { y }) => sum + (y < waist ? HIDDEN.upperWeight : lowerWeight), 0);
-		const nearFace = holds(grown(product.box, FACE_ROOM * MEASURE * size), anchor.x + head.x * size, anchor.y + head.y * size);
+		const nearFace = holds(
+			grown(product.box, FACE_ROOM * MEASURE * size),
+			anchor.x + head.x * size,
+			anchor.y + head.y * size,
+		);
 		return hidden <= HIDDEN.most * points.length && !nearFace;
 	}
 

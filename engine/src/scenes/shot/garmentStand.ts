@@ -10,7 +10,11 @@ const POLE_RADIUS = 9;
 const LEG = 110;
 
 /** A shop's stand, whose pole rises behind the garment. If it `rests` on no floor in view, it runs out of the frame. */
-export function garmentStand({ x, y, width, height }: Box, { dark, light }: Omit<Lighting, 'mid'>, rests: boolean): Draw {
+export function garmentStand(
+	{ x, y, width, height }: Box,
+	{ dark, light }: Omit<Lighting, 'mid'>,
+	rests: boolean,
+): Draw {
 	const [middle, top] = [Math.round(x + width / 2), Math.round(y + height * 0.2)];
 	const [foot, radius] = [rests ? Math.round(y + height + LEG) : STAGE_BOTTOM + LEG * 2, Math.round(width * 0.24)];
 	const half = rests ? radius * 2 : POLE_RADIUS * 2;

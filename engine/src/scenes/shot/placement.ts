@@ -30,7 +30,13 @@ function tilted(part: Box, subject: Subject, tilt: number, scale: number): Box {
 }
 
 /** Whether the product, or a `margin` to each side of it, lies over a point of the frame. */
-export function hides(subject: Subject, { box, scale, tilt }: Placement, x: number, y: number, margin: number): boolean {
+export function hides(
+	subject: Subject,
+	{ box, scale, tilt }: Placement,
+	x: number,
+	y: number,
+	margin: number,
+): boolean {
 	const [right, down] = [x - box.x - box.width / 2, y - box.y - box.height / 2];
 	const across = right * Math.cos(tilt) + down * Math.sin(tilt);
 	const share = 0.5 + (down * Math.cos(tilt) - right * Math.sin(tilt)) / (subject.height * scale);

@@ -113,7 +113,8 @@ export function planShot(shot: Shot, input: SceneInput): ShotPlan {
 	const asked: Shot = input.layers !== 'all' && shot.product ? { ...shot, view: 'afloat' } : shot;
 	const whole = asked.person && ({ ...asked.person, framing: 'whole' } as const);
 	const view = asked.view === 'table' ? 'floor' : asked.view;
-	const afloat = (yields: boolean) => () => arranged({ ...asked, person: whole, view: 'afloat' }, input, subject, yields);
+	const afloat = (yields: boolean) => () =>
+		arranged({ ...asked, person: whole, view: 'afloat' }, input, subject, yields);
 	const solo = () => arranged({ ...asked, person: whole, view: 'solo', product: null }, input, subject);
 	// A low product on the floor pulls the horizon up. In the air, it leaves the person their height.
 	const lifted = subject && floatsWell(subject) ? [afloat(false), afloat(true)] : [];
@@ -124,6 +125,9 @@ export function planShot(shot: Shot, input: SceneInput): ShotPlan {
 	];
 	const roomier = (best: Arrangement, other: Arrangement) => (roomOf(other) > roomOf(best) ? other : best);
 	return withSet(
-		fallbacks.reduce((best, next) => (roomOf(best) < 1 ? roomier(best, next()) : best), arranged(asked, input, subject)),
+		fallbacks.reduce(
+			(best, next) => (roomOf(best) < 1 ? roomier(best, next()) : best),
+			arranged(asked, input, subject),
+		),
 	);
 }

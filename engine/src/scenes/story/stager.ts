@@ -60,7 +60,10 @@ export class Stager {
 	life(sight: Sight, view: View, key: Key, { outside = false, cold = false }): Setup {
 		const { action, place, hour } = sight;
 		const mayClose = suitsCloseShot(this.direction, action) && !describeAction(action).travels;
-		const wantsClose = view === 'solo' ? !outside && this.next('solo') % 2 === 0 : view === 'afloat' && isNarrow(this.direction, action) && !isSeated(this.direction, action);
+		const wantsClose =
+			view === 'solo'
+				? !outside && this.next('solo') % 2 === 0
+				: view === 'afloat' && isNarrow(this.direction, action) && !isSeated(this.direction, action);
 		const name = this.backdropFor(view, cold);
 		return {
 			set:

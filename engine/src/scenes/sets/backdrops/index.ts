@@ -16,7 +16,18 @@ import { SPORT } from './sport';
 import { SUNLIT } from './sunlit';
 import { WATER } from './water';
 
-const ALL = { ...SUNLIT, ...CINEMA, ...POP, ...LAMP, ...SPORT, ...EDITORIAL, ...NEON, ...SCRAPBOOK, ...WATER, ...SOIREE };
+const ALL = {
+	...SUNLIT,
+	...CINEMA,
+	...POP,
+	...LAMP,
+	...SPORT,
+	...EDITORIAL,
+	...NEON,
+	...SCRAPBOOK,
+	...WATER,
+	...SOIREE,
+};
 export type BackdropName = keyof typeof ALL;
 export const BACKDROPS: Record<BackdropName, Backdrop> = ALL;
 
