@@ -32,7 +32,7 @@ describe('casting', () => {
 	it('varies gender, build, hair and face between ads', () => {
 		const people = Array.from({ length: 60 }, (_, seed) => somebody(seed));
 		const kinds = (trait: 'gender' | 'build' | 'hair') => new Set(people.map(person => person[trait])).size;
-		expect([kinds('gender'), kinds('build'), kinds('hair')]).toEqual([2, 4, 7]);
+		expect([kinds('gender'), kinds('build'), kinds('hair')]).toEqual([2, 4, 9]);
 		expect(new Set(people.map(person => person.face.nose)).size).toBe(60);
 	});
 

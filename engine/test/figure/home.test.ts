@@ -1,4 +1,6 @@
 import { describe, expect, it } from 'vitest';
+import { seededRandom } from '../../src/random';
+import { castFor } from '../../src/scenes/figure';
 import { stage, suitedTo } from '../../src/scenes/figure/action';
 import { ACTIONS } from '../../src/scenes/figure/actions';
 import { AT_THE_DESK } from '../../src/scenes/figure/actions/atTheDesk';
@@ -41,9 +43,17 @@ describe.each(FURNISHED)('the place for the product in %s', (name, action) => {
 
 const PEOPLE = Array.from({ length: 20 }, (_, seed) => somebody(seed));
 
+function coveredShare(shapes, others) {
+	const size = { width: 320, height: 200 };
+	const lens = { offsetX: 160, offsetY: 0, scaleX: 1, scaleY: 1 };
+	const area = all => printed([[all, 255]], size, lens).reduce((sum, cover) => sum + cover, 0);
+	return 1 + (area(others) - area([...shapes, ...others])) / area(shapes);
+}
+
 // prettier-ignore
 describe.each([
 	'sofaText', 'sofaScroll', 'sofaSlump', 'sofaFeetUp', 'bedScroll', 'checkTime', 'deskHunch', 'openCurtains', 'windowSeat', 'think', 'read', 'stepOut',
+	'deskOverwhelmed', 'welcome',
 ])('%s, which many ads show', name => {
 	it('has three poses, chosen by manner', () => {
 		expect(new Set(PEOPLE.map(person => suitedTo(person, ACTIONS[name]).motion)).size).toBe(3);
@@ -65,12 +75,9 @@ it.each([
 it.each([
 	'sofaText', 'sofaScroll', 'sofaSlump', 'sofaFeetUp', 'sofaPet', 'sofaPetWaits', 'windowSeat', 'read', 'bedScroll', 'bedRead', 'sleep', 'bench',
 ])('%s keeps the sitter’s outline clear of the furniture', name => {
-	const [size, lens] = [{ width: 320, height: 200 }, { offsetX: 160, offsetY: 0, scaleX: 1, scaleY: 1 }];
-	const area = shapes => printed([[shapes, 255]], size, lens).reduce((sum, cover) => sum + cover, 0);
 	for (const person of PEOPLE.slice(0, 8)) {
 		const { actor, props } = stage(person, ACTIONS[name], 0.3);
-		const shared = area(actor.shapes) + area(props) - area([...actor.shapes, ...props]);
-		expect(shared / area(actor.shapes)).toBeLessThan(0.08);
+		expect(coveredShare(actor.shapes, props)).toBeLessThan(0.08);
 	}
 });
 
@@ -103,6 +110,32 @@ it('puts no mug in the hand of someone who is sold a supplement', () => {
 	const mugs = pack => PEOPLE.flatMap(person => stage({ ...person, pack }, ACTIONS.openCurtains, 0).props);
 	expect(mugs(undefined)).not.toEqual([]);
 	expect(mugs({ ...WATER, kind: 'supplements' })).toEqual([]);
+});
+
+it('welcomes a friend with a drink only if the product is one', () => {
+	const held = kind =>
+		PEOPLE.map(
+			person => stage({ ...person, pack: { ...WATER, kind, pictured: true } }, ACTIONS.welcome, 0, true).packs.length,
+		);
+	expect(Math.min(...held('drinks'))).toBe(1);
+	expect(Math.max(...held('makeup'))).toBe(0);
+});
+
+it.each(['welcome', 'hugFriend', 'groupPhoto'])('leaves light between the friends in %s', name => {
+	PEOPLE.forEach((person, i) => {
+		const { actor, props } = stage(person, ACTIONS[name], i / PEOPLE.length);
+		expect(coveredShare(actor.parts.head, props)).toBeLessThan(0.01);
+		expect(coveredShare(actor.shapes, props)).toBeLessThan(0.06);
+	});
+});
+
+it.each([
+	['dinners', true],
+	['breakfast', false],
+])('serves %s with steam: %s', (shelf, steams) => {
+	const buyer = { ritual: 'cook', gender: null, age: null, pet: null };
+	const person = castFor({ kind: 'food', shelf, buyer }, 'Oat pot', seededRandom(1));
+	expect(stage(person, ACTIONS.serve, 0.3).backdrop.length > 0).toBe(steams);
 });
 
 describe('a group of guests', () => {

@@ -65,7 +65,7 @@ const OCCASIONS: Partial<Record<Ritual, Occasion>> = {
 
 const HAIRS: Record<Gender, Record<'young' | 'older', Hair[]>> = {
 	woman: { young: ['ponytail', 'bun', 'curls', 'bob', 'long', 'long'], older: ['bob', 'bun', 'curls'] },
-	man: { young: ['short', 'short', 'crop', 'curls'], older: ['crop', 'short'] },
+	man: { young: ['short', 'topknot', 'shaved', 'crop', 'curls'], older: ['crop', 'shaved', 'short'] },
 };
 /** How often a woman is cast when the brief names no audience, if not as often as usual. */
 const WOMEN_SHARES: Partial<Record<ProductKind, number>> = {
@@ -76,6 +76,8 @@ const WOMEN_SHARES: Partial<Record<ProductKind, number>> = {
 	home: 0.75,
 };
 const TIED_HAIRS: Hair[] = ['ponytail', 'ponytail', 'bun', 'curls'];
+/** Without a beard, a bare skull is a shop dummy's and a knot is a woman's. */
+const BEARDED: Hair[] = ['shaved', 'topknot'];
 const BUILDS: Build[] = ['slim', 'medium', 'medium', 'athletic', 'full'];
 
 function pickOutfit(occasion: Occasion, gender: Gender, random: Random): Outfit {
@@ -89,16 +91,18 @@ export function castPerson(buyer: Omit<Buyer, 'identity'>, random: Random, women
 	const age = buyer.age ?? (random.next() < 0.15 ? 'older' : 'young');
 	const occasion = OCCASIONS[buyer.ritual] ?? 'casual';
 	const tiesHairBack = gender === 'woman' && (occasion === 'sport' || occasion === 'studio');
+	const build = random.pick(BUILDS);
+	const hair = random.pick(tiesHairBack ? TIED_HAIRS : HAIRS[gender][age]);
 	return {
 		gender,
 		age,
-		build: random.pick(BUILDS),
-		hair: random.pick(tiesHairBack ? TIED_HAIRS : HAIRS[gender][age]),
+		build,
+		hair,
 		face: {
 			nose: random.between(-1, 1),
 			lips: random.between(-1, 1),
 			chin: random.between(-1, 1),
-			beard: gender === 'man' && random.next() < 0.35,
+			beard: gender === 'man' && (random.next() < 0.35 || BEARDED.includes(hair)),
 		},
 		home: pickOutfit('home', gender, random),
 		out: pickOutfit(occasion, gender, random),
@@ -117,6 +121,10 @@ function lightOf({ kind, shelf }: Pick<Script, 'kind' | 'shelf'>, glow?: string)
 		return { source: 'candle', color: FLAME_COLOUR };
 	}
 	return glow ? { source: kind === 'pets' ? 'collar' : 'lamp', color: glow } : undefined;
+}
+
+function isServedCold({ kind, shelf }: Pick<Script, 'kind' | 'shelf'>): boolean {
+	return kind === 'food' && shelf !== 'dinners' && shelf !== 'sauces';
 }
 
 interface ProductLook {
@@ -144,6 +152,7 @@ export function castFor(
 		// A glowing collar is drawn as light.
 		article: glows && article === 'collar' ? undefined : article,
 		accent: colour,
+		servesCold: isServedCold(script),
 		light: lightOf(script, glows ? colour : undefined),
 	};
 }

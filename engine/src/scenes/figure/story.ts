@@ -9,7 +9,7 @@ import { type Choices, LIVES } from './rituals';
 import type { Article } from './types';
 import { useOf } from './uses';
 
-const GATHERING_NAMES = Object.keys(GATHERINGS) as (keyof typeof GATHERINGS)[];
+const GATHERING_NAMES = [...Object.keys(GATHERINGS), 'welcome'] as ActionName[];
 
 /** The seed picks an ad's first action from this many of the most telling. */
 const OPENERS = 2;

@@ -3,7 +3,19 @@ import type { ProductKind } from '../../script/types';
 
 export type Gender = 'woman' | 'man';
 export type Build = 'slim' | 'medium' | 'athletic' | 'full';
-export type Hair = 'short' | 'crop' | 'curls' | 'ponytail' | 'bun' | 'bob' | 'long' | 'flowing' | 'towel' | 'hood';
+export type Hair =
+	| 'short'
+	| 'crop'
+	| 'shaved'
+	| 'topknot'
+	| 'curls'
+	| 'ponytail'
+	| 'bun'
+	| 'bob'
+	| 'long'
+	| 'flowing'
+	| 'towel'
+	| 'hood';
 export type Top = 'tee' | 'shirt' | 'hoodie' | 'jumper' | 'blazer' | 'coat' | 'dress' | 'smock' | 'robe';
 export type Bottom = 'none' | 'shorts' | 'leggings' | 'joggers' | 'trousers' | 'wide' | 'skirt';
 export type Shoes = 'bare' | 'trainer' | 'loafer' | 'boot';
@@ -27,6 +39,8 @@ export interface Pack extends Size {
 	grip: Exclude<Grip, 'none'>;
 	/** Where a fist closes on it, as a share of its height. */
 	gripAt: number;
+	/** A tool's handle: how far behind its middle and how thick, as shares of its width. */
+	handle?: { behind: number; thickness: number; nozzle: 'left' | 'right' };
 	/** There is a cut-out to lay over the figure. */
 	pictured: boolean;
 	/** It was photographed on its base. */
@@ -70,6 +84,8 @@ export interface Person {
 	/** The product's colour, as #rrggbb, in which the article is painted. */
 	accent?: string;
 	pack?: Pack;
+	/** The product is a food that may not be hot, so no dish of theirs steams. */
+	servesCold?: boolean;
 	/** Set when the product gives light. The colour is #rrggbb. */
 	light?: { source: 'candle' | 'collar' | 'lamp'; color: string };
 }

@@ -2,11 +2,12 @@ import type { Action } from '../action';
 import { track, wave } from '../curves';
 import { arm, type Arm, keyed, layered, type Motion, pinned, planted, type Pose, toAndFro } from '../pose';
 import { sittingPet } from '../props/animals';
+import { fallingSheets } from '../props/cues';
 import { DESK, DESK_TOP, laptop, LOW_CHAIR, OFFICE_CHAIR, OVER_THE_DESK, table } from '../props/furniture';
 import { MUG, PAPER_BALL, PAPER_PLANE, paperPile, PENCIL, pottedPlant } from '../props/things';
 import { asArticle, line, place, polygon, slab } from '../shapes';
 import { ALWAYS, PALM_DOWN, SEATED, typing } from './poses';
-import { AT_THE_BROW, trunk } from './sideOn';
+import { aimed, AT_THE_BROW, DOWN, handAt, trunk, UNDER_THE_CHIN } from './sideOn';
 import { ONE_FOOT_BACK } from './supporting';
 import { varied } from './variants';
 
@@ -70,19 +71,52 @@ export const AT_THE_DESK = {
 		waist: 42,
 		motion: HUNCHED,
 		props: ({ person, phase }) => [
-			...FURNITURE,
+			...BARE_DESK,
 			...laptop(),
-			...place(sittingPet(person.pet, phase, { gaze: 26 + 6 * wave(phase), wags: 3 }), [-58, 0]),
+			...place(sittingPet(person.pet, phase, { gaze: 26 + 6 * wave(phase), wags: 3 }), [
+				person.pet === 'dog' ? -70 : -56,
+				0,
+			]),
 		],
 	},
-	deskOverwhelmed: {
-		...AT_DESK,
-		phrase: 'head in hands at a desk piled with papers',
-		today: true,
-		calm: ALWAYS,
-		motion: DESPAIRING,
-		props: () => [...BARE_DESK, ...place(paperPile(11), [78, DESK_TOP]), ...place(PAPER_BALL, [84, 0])],
-	},
+	deskOverwhelmed: varied(
+		{ ...AT_DESK, phrase: 'head in hands at a desk piled with papers', today: true, calm: ALWAYS },
+		[
+			{
+				motion: DESPAIRING,
+				props: () => [...BARE_DESK, ...place(paperPile(11), [78, DESK_TOP]), ...place(PAPER_BALL, [84, 0])],
+			},
+			// Rearing back from a pile that is about to fall.
+			{
+				motion: toAndFro(by => ({
+					...trunk([0, 54], -2, by(-10, -15), by(-20, -32), 10),
+					leftArm: handAt([32, 78], DOWN, aimed(88)),
+					rightArm: arm([3, 9, 13], {
+						from: 'head',
+						elbow: [0.1, -0.3, 1],
+						palm: [0, -0.5, -1],
+						fingers: [0, 0.7, -1],
+					}),
+					...ONE_FOOT_BACK,
+				})),
+				props: ({ phase }) => [
+					...BARE_DESK,
+					...place(paperPile(5), [58, DESK_TOP], { scale: 0.85 }),
+					...place(paperPile(21), [83, DESK_TOP - 0.5], { angle: 3 + 2 * wave(phase) }),
+				],
+			},
+			// Propped on a fist, while more sheets come down.
+			{
+				motion: toAndFro(by => ({
+					...trunk([-2, 54], 18, by(18, 22), by(-6, 4)),
+					leftArm: handAt([42, 78], DOWN, aimed(88)),
+					rightArm: UNDER_THE_CHIN,
+					...ONE_FOOT_BACK,
+				})),
+				props: ({ phase }) => [...BARE_DESK, ...place(paperPile(6), [78, DESK_TOP]), ...fallingSheets([76, 96], phase)],
+			},
+		],
+	),
 	deskDaydream: {
 		...AT_DESK,
 		phrase: 'leaning back from the desk, flying a paper plane',

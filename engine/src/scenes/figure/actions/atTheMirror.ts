@@ -4,9 +4,8 @@ import { itemAt } from '../../../lists';
 import type { Action, Moment } from '../action';
 import { wave } from '../curves';
 import { arm, flung, keyed, layered, leg, type Motion, planted, toAndFro } from '../pose';
-import { foldedStack } from '../props/garments';
 import { frame, legsUnder, oval, pierced } from '../props/joinery';
-import { DRESSING_TABLE, foam, TUB, TUB_RIM, VANITY_GLASS, WASHSTAND } from '../props/washroom';
+import { DRESSING_TABLE, foam, spreadTowel, TUB, TUB_RIM, VANITY_GLASS, WASHSTAND } from '../props/washroom';
 import { onHead } from '../props/worn';
 import { arc, beads, bend, confined, line, place, polygon, type Shape, slab, type Spot, stroke } from '../shapes';
 import { at, steps } from '../space';
@@ -268,15 +267,16 @@ export const AT_THE_MIRROR = {
 	freshTowel: {
 		...IN_PROFILE,
 		...AT_HOME,
-		phrase: 'in a robe, with an armful of fresh towels',
+		phrase: 'in a robe, holding up a fresh towel',
 		room: 'bathroom',
+		waist: 72,
 		motion: toAndFro(by => ({
-			...trunk([0, 100], 0, by(3, -4), by(28, 10)),
-			leftArm: handAt([27, by(120, 122)], DOWN, aimed(130, 0.5, 1)),
-			rightArm: handAt([17, by(113, 115)], DOWN, aimed(96, 0.4, 1)),
+			...trunk([-4, 100], 0, by(-1, -5), by(14, -4)),
+			leftArm: handAt([19, by(133, 136)], DOWN, aimed(140, 0.7)),
+			rightArm: handAt([45, by(143, 146)], DOWN, aimed(96, 0.7)),
 			...ON_THE_BACK_TOE,
 		})),
-		props: ({ right }) => place(foldedStack(4, 13), [right[0] + 1, right[1]]),
+		backdrop: ({ left, right, phase }) => spreadTowel(left, right, 2 * wave(phase)),
 	},
 	mirror: {
 		...IN_PROFILE,

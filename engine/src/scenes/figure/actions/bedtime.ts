@@ -2,17 +2,19 @@ import { lerp } from '../../../geometry';
 import type { Action, Moment } from '../action';
 import { wave } from '../curves';
 import { arm, keyed, layered, pinned, planted, type Pose, toAndFro } from '../pose';
-import { alarmClock, bed, duvet, nightstand, NIGHTSTAND_TOP, pillow, ringing, SOCK } from '../props/beds';
+import { alarmClock, bed, duvet, nightstand, NIGHTSTAND_TOP, pillow } from '../props/beds';
 import { snores } from '../props/cues';
 import { DOME_BULB, DOME_SHADE, lamplight } from '../props/lamps';
 import { between, line, place, polygon, type Spot } from '../shapes';
 import { sin, steps } from '../space';
 import { AT_HOME, bookIn, footDown, footUp, inPyjamas, RECLINING, STUCK_AT_HOME } from './homeBodies';
 import { AT_EASE, GRIP, HOLDING, PALM_DOWN, PINCH, SEATED, wristAt } from './poses';
-import { aimed, atNape, DOWN, handAt, trunk } from './sideOn';
+import { aimed, atNape, DOWN, handAt, trunk, UNDER_THE_CHIN } from './sideOn';
 
 const BEDROOM = { ...AT_HOME, room: 'bedroom', dressed: inPyjamas } as const;
 const SHORT_BED = [...bed(-66, 20), ...pillow(11, 32, [-54, 62], 20)];
+// prettier-ignore
+const RUMPLED_DUVET = duvet([[-58, 46], [-50, 64], [-36, 54], [-22, 62], [-6, 50]], 14);
 const ON_THE_EDGE: Pose = { ...SEATED, root: [0, 55, 0], leftLeg: footDown(44), rightLeg: footDown(30, -20) };
 
 const READING_LAMP: Spot = [-8, 150];
@@ -31,26 +33,20 @@ const topEdge = ({ right, phase }: Moment) => sheetEdge(right, [138, 106], 18, p
 export const BEDTIME = {
 	bedEdge: {
 		...STUCK_AT_HOME,
-		phrase: 'hunched on the edge of the bed, a sock in hand, as the alarm rings',
+		phrase: 'worn out on the edge of the bed, chin in hand',
 		room: 'bedroom',
 		dressed: inPyjamas,
-		calm: undefined,
 		waist: 44,
 		motion: toAndFro(by => ({
 			...ON_THE_EDGE,
-			hips: [6, 0, 0],
-			chest: [by(34, 44), 0, 0],
-			head: [by(26, 50), 0, 0],
-			leftArm: arm([5, -6, 13], { from: 'head', elbow: [0.1, -1, 0.3], roll: -20, flex: 14 }),
-			rightArm: wristAt(by(56, 58), by(74, 66), { ...PINCH, flex: 10, elbow: [0.3, -1, -0.5] }),
+			hips: [18, 0, 0],
+			chest: [by(28, 34), 0, 0],
+			head: [by(6, 22), 0, 0],
+			leftArm: handAt([42, 66], DOWN, aimed(40)),
+			rightArm: UNDER_THE_CHIN,
 		})),
-		props: ({ right, phase }) => [
-			...SHORT_BED,
-			...place(SOCK, [right[0] + 2, right[1] - 2], { angle: 7 * wave(phase, 2), scale: 0.9, mirrored: true }),
-			...nightstand(78, 110),
-			...place(alarmClock(5), [94, NIGHTSTAND_TOP + 0.4], { angle: 5 * wave(phase, 16) }),
-		],
-		backdrop: ({ phase }) => ringing([94, NIGHTSTAND_TOP], phase),
+		props: () => [...bed(-98, 20), ...pillow(34, 11, [-76, 55], -12), ...RUMPLED_DUVET],
+		backdrop: ({ phase }) => snores([50, 112], phase),
 	},
 	setAlarm: {
 		...BEDROOM,

@@ -4,13 +4,12 @@ import { walking } from '../gaits';
 import { arm, keyed, layered, opened, planted, toAndFro } from '../pose';
 import { SUN_HAT } from '../props/belongings';
 import { glint, HOOD_OPENING, onHead, wristwatch } from '../props/worn';
-import { asArticle, bend, line, place, slab, stroke, type Spot } from '../shapes';
+import { asArticle, bend, line, place, type Shape, slab, stroke, type Spot } from '../shapes';
 import { at } from '../space';
 import { ATTITUDES } from './attitudes';
 import { withHanger } from './gettingReady';
 import {
 	ahead,
-	APART,
 	AT_EASE,
 	BACK_HAND_IN_POCKET,
 	FIST,
@@ -19,6 +18,7 @@ import {
 	IN_PROFILE,
 	PINCH,
 	POSED,
+	WEIGHT_FORWARD,
 } from './poses';
 import { trunk } from './sideOn';
 
@@ -31,6 +31,18 @@ const atBrim = (forward: number, up: number) =>
 
 function onChest({ camera, figure }: Moment, across: number, up: number, forward: number): Spot {
 	return camera.see(at(figure.spine(up), across, 0, forward));
+}
+
+/** The hood's rim, the drawstrings and the pouch, without which it is any bulky top. */
+function hoodieSeams(moment: Moment): Shape[] {
+	const on = (across: number, up: number) => onChest(moment, across, up, 5);
+	return [
+		...onHead(moment, [stroke(0.8, HOOD_OPENING)]),
+		...[-3.5, 3.5].map(across =>
+			line(0.6, on(across, 48), on(across * 1.2 + 0.5 * wave(moment.phase), 33 + across / 3)),
+		),
+		line(0.55, on(-6, 22), on(6, 22), on(10, 13), on(10, 8), on(-10, 8), on(-10, 13), on(-6, 22)),
+	];
 }
 
 export const DRESSING = {
@@ -47,26 +59,17 @@ export const DRESSING = {
 		...POSED,
 		phrase: 'hood up, hands deep in the hoodie’s pocket',
 		dressed: person => ({ ...person, hair: 'hood' }),
+		waist: 76,
 		motion: toAndFro(by => ({
 			root: [0, 100, by(0, 3)],
-			hips: opened(-3, 40),
-			chest: opened(by(3, -3), 44),
-			head: [by(6, -11), 0, 0],
-			leftArm: arm([12, 8, 6], { from: 'hips', elbow: [0.2, 0, -1], pocketed: true }),
-			rightArm: arm([12, 8, 8], { from: 'hips', elbow: [0.2, 0, 1], pocketed: true }),
-			...APART,
+			hips: opened(1, 72),
+			chest: opened(by(1, -2), 76),
+			head: [by(4, -9), 0, 0],
+			leftArm: arm([13, 3, 7], { from: 'hips', elbow: [0.1, 0, -1], pocketed: true }),
+			rightArm: arm([13, 3, 7], { from: 'hips', elbow: [0.1, 0, 1], pocketed: true }),
+			...WEIGHT_FORWARD,
 		})),
-		cutOut: moment =>
-			asArticle('top', [
-				...onHead(moment, [stroke(0.55, HOOD_OPENING)]),
-				...[-3.5, 3].map(across => {
-					const [x, y] = onChest(moment, across, 48, 7);
-					return stroke(
-						0.35,
-						bend([x, y], [x + 1.6, y - 7], [x + 1 + 0.6 * wave(moment.phase, 1, across), y - 17 + across / 2]),
-					);
-				}),
-			]),
+		cutOut: hoodieSeams,
 	},
 	inJacket: {
 		...POSED,

@@ -14,20 +14,6 @@ import { supporting } from './supporting';
 
 const TOGETHER = { ...POSED, company: true, jaw: 6 } as const;
 
-const HUG_GAP = 47;
-/** Side by side with an arm round each other, since two people chest to chest would make one shape. */
-const HUGGING = toAndFro(by => ({
-	...trunk([-2, 100], 7, by(3, -3), by(-4, -26), 56),
-	leftArm: BACK_HAND_IN_POCKET,
-	rightArm: handAt([52, 137], DOWN, aimed(50, 0.4)),
-	...ON_THE_BACK_TOE,
-}));
-const HUGGED = layered(HUGGING, phase => ({
-	leftArm: flung(-24, -130 + 14 * wave(phase), -140, -1),
-	rightArm: handAt([40, 112], DOWN, { pocketed: true }),
-	...CROSSED,
-}));
-
 const PEERING = toAndFro(by => ({
 	...trunk([0, 100], by(14, 8), by(24, 8), by(12, -8)),
 	leftArm: flung(-30, by(-10, -30), -24, 1),
@@ -83,13 +69,6 @@ const RUN = running();
 const RUNNING = { seconds: 0.8, yaw: 90, wind: 1, motion: RUN.motion };
 
 export const ENCOUNTERS = {
-	hugFriend: {
-		...TOGETHER,
-		phrase: 'laughing with a friend, in a hug',
-		motion: HUGGING,
-		props: moment =>
-			supporting(moment, { which: 1, x: HUG_GAP, mirrored: true, scale: 0.98, late: 0.2, motion: HUGGED }),
-	},
 	showPhone: {
 		...TOGETHER,
 		phrase: 'holding out the phone to a friend, who leans in to look',

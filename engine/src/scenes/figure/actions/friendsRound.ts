@@ -44,7 +44,7 @@ const listening = (laugh: number) =>
 const [SMILING, CHUCKLING] = [listening(8), listening(22)];
 const PENDANT: Spot = [88, 152];
 
-const BIG_SOFA = couch(-50, 158);
+const BIG_SOFA = couch(-64, 150);
 const ON_THE_SOFA: Pose = { ...SEATED, root: [0, 50, 0], leftLeg: footDown(42), rightLeg: footDown(30, -16) };
 const ROARING = toAndFro(by => ({
 	...ON_THE_SOFA,
@@ -128,8 +128,8 @@ export const FRIENDS_ROUND = {
 			...place(HEAPED_BOWL, [68, 42], { scale: 1.1 }),
 			...visitors(
 				moment,
-				{ motion: ROARING, x: 135, mirrored: true, yaw: 30, holds: actor => drinkIn(actor, 'left') },
-				{ motion: ON_THE_ARM, x: -39, yaw: 30, holds: actor => drinkIn(actor, 'left') },
+				{ motion: ROARING, x: 128, mirrored: true, yaw: 30, holds: actor => drinkIn(actor, 'left') },
+				{ motion: ON_THE_ARM, x: -58, yaw: 30, holds: actor => drinkIn(actor, 'left') },
 			),
 		],
 	},

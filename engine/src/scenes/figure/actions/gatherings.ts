@@ -1,24 +1,10 @@
 import type { Action } from '../action';
 import { wave } from '../curves';
-import { arm, flung, keyed, layered, type Motion, opened, planted, type Pose, toAndFro } from '../pose';
+import { arm, keyed, type Motion, planted, type Pose } from '../pose';
 import { DINING_CHAIR, SUPPER, TABLE_TOP } from '../props/dining';
 import { BAR_STOOL, cafeTable } from '../props/furniture';
 import { place } from '../shapes';
-import {
-	ahead,
-	ALWAYS,
-	APART,
-	AT_EASE,
-	CROSSED,
-	HOLDING,
-	IN_PROFILE,
-	OPEN,
-	PALM_DOWN,
-	PERCHED,
-	SEATED,
-	TALL,
-	wristAt,
-} from './poses';
+import { ahead, ALWAYS, AT_EASE, HOLDING, IN_PROFILE, OPEN, PALM_DOWN, PERCHED, SEATED, wristAt } from './poses';
 import { drinkIn, visitors } from './visitors';
 
 function toasting(up: number, ahead: number, dip = 24): Motion {
@@ -60,22 +46,6 @@ const TELLING: Motion = phase => ({
 	leftArm: ahead(30 + 8 * wave(phase, 2), 140 + 14 * wave(phase, 2, 0.1), OPEN),
 	rightArm: ahead(8, 84),
 });
-
-/** One arm goes round a friend's shoulders, and the other holds a glass high. */
-const ARM_IN_ARM = toAndFro(by => ({
-	root: TALL,
-	hips: opened(4, 50),
-	chest: opened(by(-5, -11), 60),
-	head: [by(-12, -28), 0, 0],
-	leftArm: flung(-44, -70, -70, 1, { pocketed: true }),
-	rightArm: flung(by(84, 104), by(146, 156), 160, 1, { curl: 0.62 }),
-	...APART,
-}));
-
-const LEANING_IN = layered(ARM_IN_ARM, phase => ({
-	rightArm: flung(26, 138 + 8 * wave(phase), 130, 1, { curl: 0.62 }),
-	...CROSSED,
-}));
 
 /** Evenings with friends. Nobody drinks in them, as the product may be alcohol. */
 export const GATHERINGS = {
@@ -126,17 +96,6 @@ export const GATHERINGS = {
 			...drinkIn(moment),
 			...BAR_STOOL,
 			...visitors(moment, { motion: TELLING, x: 104, mirrored: true, holds: drinkIn }),
-		],
-	},
-	welcome: {
-		...IN_PROFILE,
-		phrase: 'an arm round a friend, a glass held high',
-		company: true,
-		jaw: 8,
-		motion: ARM_IN_ARM,
-		props: moment => [
-			...drinkIn(moment),
-			...visitors(moment, { motion: LEANING_IN, x: -48, mirrored: true, holds: drinkIn }),
 		],
 	},
 } satisfies Record<string, Action>;

@@ -1,29 +1,27 @@
 import type { Action, Moment } from '../action';
 import { track, wave } from '../curves';
-import { hallTable } from '../props/furniture';
-import { pierced } from '../props/joinery';
+import { frame, pierced } from '../props/joinery';
 import { PENCIL } from '../props/things';
 import { BENCH, BENCH_TOP, HAMMER } from '../props/tools';
-import { arc, line, place, polygon, type Shape, slab, type Spot } from '../shapes';
+import { arc, line, place, type Shape, slab, type Spot } from '../shapes';
 import { cos, sin, steps } from '../space';
 import { AT_HOME } from './homeBodies';
 import { AT_EASE, FIST, PALM_DOWN, wristAt } from './poses';
-import { aimed, BACK, DOWN, handAt } from './sideOn';
+import { aimed, DOWN, handAt } from './sideOn';
 
-const STAND_TOP = 88;
-const DAY: Spot = [55, 103];
-/** A desk calendar. Its `days` are cut out of it. */
-const CALENDAR = {
-	card: [
-		slab(42, STAND_TOP, 78, 124, 1),
-		polygon([78, 122], [84, STAND_TOP], [78, STAND_TOP]),
-		...steps(47, 73, 4).map(x => line(0.8, [x, 123], [x, 127])),
-	],
-	days: [
-		...steps(48, 72, 4).flatMap(x => steps(94, 112, 3).map(y => slab(x - 2.1, y - 2.1, x + 2.1, y + 2.1))),
-		slab(52, 117.6, 68, 119.4),
-	],
-};
+const DAY: Spot = [51, 139];
+const DAYS = steps(155, 131, 3).flatMap(y => steps(51, 75, 3).map((x): Spot => [x, y]));
+const CROSS = [-2, 2].map(y => line(0.65, [-2, y], [2, -y]));
+/** It hangs from a nail, and the weeks before the day are crossed off. */
+const CALENDAR = [
+	line(0.5, [51, 170], [63, 180], [75, 170]),
+	line(1.3, [63, 180]),
+	slab(43, 161, 83, 170),
+	frame(43, 124, 83, 170, 1.2),
+	...DAYS.flatMap(day => (day[1] > DAY[1] ? place(CROSS, day) : [line(1.2, day)])),
+	line(0.75, ...arc(DAY, 4.4)),
+];
+const BINDING = steps(49, 77, 4).map(x => line(1.1, [x, 166]));
 
 const tilt = track([0, 7], [0.35, -5], [0.6, 0], [0.75, 0]);
 const heldUp = (shapes: Shape[], { right, phase }: Moment) =>
@@ -52,21 +50,15 @@ const swing = track([0, 1], [0.42, 0.9], [0.62, 0], [0.7, 0.08]);
 export const HANDIWORK = {
 	markCalendar: {
 		...AT_HOME,
-		phrase: 'circling a day on a desk calendar',
-		waist: 76,
+		phrase: 'circling a day on a wall calendar',
 		motion: phase => ({
 			...AT_EASE,
-			hips: [5, 0, 0],
-			chest: [14 + wave(phase), 2, 0],
-			head: [22 + 4 * wave(phase), 0, 0],
-			rightArm: handAt(
-				[DAY[0] - 29 + 2.4 * cos(phase * 720), DAY[1] + 6 + 2.4 * sin(phase * 720)],
-				BACK,
-				aimed(90, 0.55),
-			),
+			chest: [2 + wave(phase), 2, 0],
+			head: [6 + 4 * wave(phase), 0, 0],
+			rightArm: handAt([DAY[0] - 21 + 2 * cos(phase * 720), DAY[1] - 8 + 2 * sin(phase * 720)], DOWN, aimed(124, 0.6)),
 		}),
-		props: ({ right }) => [...CALENDAR.card, ...place(PENCIL, right, { angle: 50 }), ...hallTable(34, 88, STAND_TOP)],
-		cutOut: () => CALENDAR.days,
+		props: ({ right }) => [...CALENDAR, ...place(PENCIL, [right[0] + 5, right[1] + 3], { angle: 110 })],
+		cutOut: () => BINDING,
 	},
 	hangPicture: {
 		...AT_HOME,

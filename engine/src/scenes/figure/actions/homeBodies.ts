@@ -26,11 +26,6 @@ export function shoesOff(dressed: Person): Person {
 	};
 }
 
-/** Loose hair would hide a head that is tipped back. A hair product's buyer keeps her `flowing` hair throughout. */
-export function hairUp(person: Person): Person {
-	return person.hair === 'long' ? { ...person, hair: 'bun' } : person;
-}
-
 /** The day's clothes are off, so a product that is worn is not shown. */
 export function inPyjamas(person: Person): Person {
 	const night = { top: 'tee', bottom: 'joggers', shoes: 'bare' } as const;

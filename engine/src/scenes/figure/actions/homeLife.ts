@@ -5,7 +5,7 @@ import { arm, type Arm, keyed, layered, pinned, planted, type Pose } from '../po
 import { COUNTER_TOP, HOB, RANGE } from '../props/dining';
 import { drawers, legsUnder } from '../props/joinery';
 import { coffeeTable } from '../props/sofas';
-import { BOWL } from '../props/tableware';
+import { BOWL, HEAPED_BOWL } from '../props/tableware';
 import { BROOM, CONTROLLER, PAN, PENCIL, pottedPlant, sprinkle, steam, WATERING_CAN } from '../props/things';
 import { beads, between, blob, faint, line, place, polygon, slab, type Spot } from '../shapes';
 import { cos, sin, steps } from '../space';
@@ -14,6 +14,8 @@ import { savouring } from './sideOn';
 
 const CRADLING: Partial<Arm> = { curl: 0.4, palm: [-1, 0.5, 0], fingers: [0, 0.5, 1] };
 const INDOORS = { setting: 'indoors', seconds: 3.2, yaw: 90 } as const;
+
+const COLD_DISH = [...HEAPED_BOWL, beads([5, 9, 0.5], [13, 19, 0.9])];
 
 const panLift = track([0, 0], [0.18, -2], [0.34, 9], [0.56, 3], [0.72, -1]);
 const toss = track([0, 0], [0.26, 0], [0.46, 1], [0.68, 0]);
@@ -96,11 +98,13 @@ export const HOME_LIFE = {
 	},
 	serve: {
 		...IN_PROFILE,
-		phrase: 'breathing in the steam of a home-made dish',
+		phrase: 'bringing out a dish, and savouring it',
 		seconds: 3.2,
 		motion: layered(savouring(CRADLING, 22, -11), (_, { rightArm }) => ({ leftArm: rightArm })),
-		props: ({ right }) => place(BOWL, [right[0] + 1, right[1] - 4], { scale: 1.25 }),
-		backdrop: ({ right, phase }) => place(steam(phase, 1), [right[0] + 6, right[1] + 9], { scale: 0.7 }),
+		props: ({ right, person }) =>
+			place(person.servesCold ? COLD_DISH : BOWL, [right[0] + 1, right[1] - 4], { scale: 1.25 }),
+		backdrop: ({ right, phase, person }) =>
+			person.servesCold ? [] : place(steam(phase, 1), [right[0] + 6, right[1] + 9], { scale: 0.7 }),
 	},
 	sweep: {
 		...INDOORS,

@@ -2,10 +2,11 @@ import type { Action, Moment } from '../action';
 import { track, wave } from '../curves';
 import { keyed, layered, pinned, toAndFro } from '../pose';
 import { sittingCollar, sittingPet } from '../props/animals';
-import { BONE, candleLight, candleOutOfSight, PET_BOWL, VASE } from '../props/belongings';
+import { BONE, candleLight, flameAt, PET_BOWL, SMALL_CANDLE, VASE } from '../props/belongings';
 import { COUNTER_TOP, kitchenUnits } from '../props/dining';
 import { drawers, legsUnder } from '../props/joinery';
 import { foldedStack } from '../props/garments';
+import { sideTable } from '../props/sofas';
 import { books, storageBox } from '../props/storage';
 import { PHONE } from '../props/things';
 import { beads, bend, blob, line, place, polygon, slab, type Spot } from '../shapes';
@@ -13,7 +14,8 @@ import { ahead, AT_EASE, CUPPED, GRIP, IN_PROFILE, KNEELING, PALM_DOWN, PINCH, w
 import { aimed, DOWN, handAt } from './sideOn';
 
 const INDOORS = { ...IN_PROFILE, setting: 'indoors' } as const;
-const matchHead = ({ right }: Moment): Spot => [right[0] + 1, right[1] + 12];
+const matchHead = ({ right }: Moment): Spot => [right[0] + 13, right[1] - 4];
+const ON_THE_STAND: Spot = [50, 104];
 const SHELF = 128;
 const plugDrop = track([0.1, 1], [0.55, 1], [0.76, 0], [0.88, 0]);
 const SWADDLED = [
@@ -26,35 +28,37 @@ const SWADDLED = [
 export const HOUSEHOLD = {
 	lightCandle: {
 		...INDOORS,
-		phrase: 'holding up a freshly struck match',
+		phrase: 'lighting a small candle with a long match',
 		motion: toAndFro(by => ({
 			...AT_EASE,
-			chest: [by(4, 0), 2, 0],
-			head: [by(10, 2), 0, 0],
-			rightArm: handAt([by(30, 32), by(133, 137)], DOWN, aimed(150, 0.7)),
+			chest: [by(7, 2), 2, 0],
+			head: [by(20, 12), 0, 0],
+			rightArm: handAt([by(28, 22), by(123, 128)], DOWN, aimed(by(96, 116), 0.7)),
 		})),
-		props: moment => [line(0.45, moment.right, matchHead(moment)), line(0.9, matchHead(moment))],
+		props: moment => [
+			...sideTable(ON_THE_STAND[0], ON_THE_STAND[1]),
+			...place(SMALL_CANDLE, ON_THE_STAND),
+			line(0.5, moment.right, matchHead(moment)),
+		],
 		light(moment) {
-			const flame = candleLight([0, 0], moment.phase);
-			const [x, y] = matchHead(moment);
+			const flame = candleLight(ON_THE_STAND, moment.phase);
 			return {
 				...flame,
-				shapes: place(flame.shapes, [x, y], { scale: 0.7 }),
-				centre: [x, y + 3],
-				halo: flame.halo * 0.7,
+				shapes: [...flame.shapes, ...place(flameAt(moment.phase + 0.4), matchHead(moment), { scale: 0.5 })],
 			};
 		},
 	},
 	candleGlow: {
 		...INDOORS,
-		phrase: 'breathing in slowly, the face lit from below by a candle',
+		phrase: 'breathing in slowly, the face lit by a small candle on the palm',
 		motion: toAndFro(by => ({
 			...AT_EASE,
-			chest: [by(9, 1), 2, 0],
-			head: [by(12, -10), 0, 0],
-			rightArm: handAt([by(34, 31), 117], DOWN, aimed(by(128, 138), 0.2)),
+			chest: [by(6, 0), 2, 0],
+			head: [by(14, -8), 0, 0],
+			rightArm: handAt([by(29, 28), by(122, 124)], DOWN, aimed(94, 0.2, 1)),
 		})),
-		light: ({ phase }) => candleOutOfSight([45, 140], phase),
+		props: ({ right }) => place(SMALL_CANDLE, right),
+		light: ({ right, phase }) => candleLight(right, phase),
 	},
 	wipe: {
 		...INDOORS,

@@ -2,24 +2,14 @@ import type { Action } from '../action';
 import { wave } from '../curves';
 import { flung, type Leg, planted, toAndFro } from '../pose';
 import { LOW_CHAIR, OVER_THE_DESK } from '../props/furniture';
-import { bistroTable, STOOP } from '../props/street';
+import { BALUSTRADE, bistroTable, CAB, RAIL_TOP, STOOP } from '../props/street';
 import { MUG, pottedPlant, steam } from '../props/things';
 import { bicycle, BIKE_GRIP, BIKE_STRIDE, CAR_STRIDE, hubcaps, pedalAt, TOWN_CAR } from '../props/vehicles';
-import { faint, line, place, slab } from '../shapes';
+import { place } from '../shapes';
 import { BACK_ARM_LOOSE, POSED } from './poses';
 import { aimed, BACK, DOWN, footAt, handAt, trunk } from './sideOn';
 
 const OUTDOORS = { ...POSED, seconds: 3.2, setting: 'outdoors' } as const;
-
-const RAIL_TOP = 102;
-/** A promenade's railing, which runs on behind the person. */
-const RAILING = [
-	slab(-52, RAIL_TOP - 4, 80, RAIL_TOP, 2),
-	...faint(
-		...[36, 68].map(y => line(1, [-50, y], [78, y])),
-		...[-40, 66].flatMap(x => [slab(x - 2, 0, x + 2, RAIL_TOP - 2), slab(x - 4.5, 0, x + 4.5, 9, 2)]),
-	),
-];
 
 /** The ball of the foot stays on the pedal, and the heel drops as it pushes. */
 function pedalling(phase: number): Leg {
@@ -32,7 +22,9 @@ function pedalling(phase: number): Leg {
 export const IN_TOWN = {
 	hailCab: {
 		...OUTDOORS,
-		phrase: 'at the kerb with an arm up for a cab',
+		phrase: 'at the kerb with an arm up as a cab draws near',
+		onFeet: true,
+		waist: 46,
 		seconds: 2,
 		wind: 0.5,
 		motion: toAndFro((by, phase) => ({
@@ -44,9 +36,11 @@ export const IN_TOWN = {
 				spread: 1,
 				palm: [-1, 0, 0.2],
 			}),
-			leftLeg: planted(5, -42, by(-44, -60)),
+			leftLeg: planted(5, -30, by(-44, -60)),
 			rightLeg: planted(5, 6),
 		})),
+		backdrop: () => CAB.body,
+		light: () => CAB.lamps,
 	},
 	cycle: {
 		phrase: 'riding a bicycle',
@@ -107,7 +101,7 @@ export const IN_TOWN = {
 	},
 	leanOnRail: {
 		...OUTDOORS,
-		phrase: 'leaning on a rail, face to the wind, taking in the view',
+		phrase: 'leaning on a balustrade, face to the wind, taking in the view',
 		wind: 0.5,
 		waist: RAIL_TOP + 0.1,
 		motion: toAndFro(by => ({
@@ -117,7 +111,7 @@ export const IN_TOWN = {
 			leftLeg: planted(5, -34, by(-44, -58)),
 			rightLeg: planted(5, -2),
 		})),
-		props: () => RAILING,
+		props: () => BALUSTRADE,
 	},
 	sitOnSteps: {
 		...OUTDOORS,

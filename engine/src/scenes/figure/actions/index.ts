@@ -18,6 +18,7 @@ import { MEALTIMES } from './mealtimes';
 import { TIDYING } from './tidying';
 import { GATHERINGS } from './gatherings';
 import { GESTURES } from './gestures';
+import { GREETINGS } from './greetings';
 import { HANDLING } from './handling';
 import { HOUSEHOLD } from './household';
 import { IN_HAND } from './inHand';
@@ -67,6 +68,7 @@ export const ACTIONS: Record<ActionName, Action> = {
 	...HOUSEHOLD,
 	...TOGETHER,
 	...GATHERINGS,
+	...GREETINGS,
 	...STANDING_OUT,
 	...ATTITUDES,
 	...HIGH_SPIRITS,

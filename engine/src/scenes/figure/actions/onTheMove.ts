@@ -3,14 +3,14 @@ import { wave } from '../curves';
 import { running, walking } from '../gaits';
 import { arm, flung, layered, type Motion, opened, pinned, type Pose, swung } from '../pose';
 import { collarAt, DOG_COLLAR, DOG_SCALE, lead, trottingDog } from '../props/animals';
-import { CAR_KEYS } from '../props/belongings';
+import { bouquet, CAR_KEYS } from '../props/belongings';
 import { child, CHILD_SCALE } from '../props/companions';
 import { BRIEFCASE, HANDBAG, pottedPlant, SUITCASE } from '../props/things';
 import { backpack, headphones } from '../props/worn';
 import { asArticle, between, line, place, type Shape, slab, type Spot } from '../shapes';
 import { add, cos, RADIANS, sin, steps } from '../space';
 import type { Fitting } from './holding';
-import { AT_THE_COLLAR, BACK_HAND_IN_POCKET, FIST, HOLDING, IN_POCKET } from './poses';
+import { BACK_HAND_IN_POCKET, FIST, HOLDING, IN_POCKET } from './poses';
 import { varied } from './variants';
 
 const BRISK = walking(1.12);
@@ -74,6 +74,12 @@ function strutting(arms: (phase: number) => Partial<Pose>): Motion {
 	return layered(BRISK.motion, (phase, pose) => ({ ...swagger(phase, pose), ...arms(phase) }));
 }
 
+/** Each arm keeps to its side, so that one always shows. The back one is straight, or it is a hand on the hip. */
+const ARMS_SWINGING = strutting(phase => ({
+	leftArm: swung(-17 + 13 * wave(phase, 1, 0.33), -3 + 15 * wave(phase, 1, 0.41), 5, { roll: 0, curl: 0.6 }),
+	rightArm: swung(8 - 15 * wave(phase, 1, 0.33), 48 - 16 * wave(phase, 1, 0.41), 5, { roll: 0, curl: 0.6 }),
+}));
+
 function byGender(hers: (moment: Moment) => Shape[], his: (moment: Moment) => Shape[] = () => []) {
 	return (moment: Moment) => (moment.person.gender === 'woman' ? hers : his)(moment);
 }
@@ -84,20 +90,23 @@ const CLUTCH = asArticle('bag', [slab(-7, -5, 16, 8, 2)]);
 const WAYS_TO_STEP_OUT: Fitting[] = [
 	{
 		motion: strutting(phase => ({ rightArm: swung(6 - 5 * wave(phase, 1, 0.27), 122, 4, HOLDING) })),
-		manly: strutting(() => ({})),
+		manly: ARMS_SWINGING,
 		props: byGender(moment => swinging(EVENING_BAG, moment)),
 	},
 	{
 		motion: strutting(() => ({ rightArm: swung(10, 70, 4, HOLDING) })),
-		manly: strutting(() => ({ rightArm: AT_THE_COLLAR })),
-		props: byGender(({ right }) => place(CLUTCH, right, { angle: -16 })),
+		manly: layered(ARMS_SWINGING, phase => ({ rightArm: swung(14 - 3 * wave(phase, 1, 0.27), 84, 4, HOLDING) })),
+		props: byGender(
+			({ right }) => place(CLUTCH, right, { angle: -16 }),
+			({ right, phase }) => place(bouquet(phase), right, { angle: -16, scale: 0.8 }),
+		),
 	},
 	{
 		motion: strutting(phase => ({
 			leftArm: swung(-24 + 8 * wave(phase, 1, 0.27), -20, 4, FIST),
 			rightArm: flung(50, 160 + 8 * wave(phase), 166 + 14 * wave(phase, 1, 0.1), -1),
 		})),
-		manly: strutting(phase => ({ rightArm: flung(30, 124 + 4 * wave(phase), 110, -1, { curl: 0.7 }) })),
+		manly: layered(ARMS_SWINGING, phase => ({ rightArm: flung(30, 124 + 4 * wave(phase), 110, -1, { curl: 0.7 }) })),
 		props: byGender(
 			({ left, phase }) => place(EVENING_BAG, left, { angle: -14 + 10 * wave(phase, 1, 0.4), scale: 0.9 }),
 			({ right, phase }) => place(CAR_KEYS, right, { angle: 24 * wave(phase, 2) }),
@@ -109,7 +118,7 @@ export const ON_THE_MOVE = {
 	run: { phrase: 'running', onFeet: true, setting: 'outdoors', seconds: 22 / 30, yaw: 90, wind: 1, ...running() },
 	walk: { phrase: 'walking with head high', onFeet: true, ...walk() },
 	stride: {
-		phrase: 'striding along, one hand in a pocket',
+		phrase: 'striding along, shoulders back',
 		onFeet: true,
 		...walk(),
 		wind: 0.7,
@@ -117,6 +126,7 @@ export const ON_THE_MOVE = {
 			leftArm: { ...BACK_HAND_IN_POCKET, at: [15, 3, -3] },
 			rightArm: swung(4 - 17 * wave(phase, 1, 0.33), 38 - 22 * wave(phase, 1, 0.41), 5, { roll: 0, curl: 0.5 }),
 		})),
+		manly: ARMS_SWINGING,
 	},
 	carryMat: {
 		phrase: 'walking to class with a rolled mat under one arm',

@@ -1,31 +1,16 @@
 // Each action lists the couch, the deep seat and the chaise in that order, so a person has one sofa all through an ad.
 import type { Action, Moment } from '../action';
 import { wave } from '../curves';
-import { arm, opened, planted, toAndFro } from '../pose';
+import { planted, toAndFro } from '../pose';
 import { CHAISE, COUCH, DEEP_SEAT, FOOTSTOOL } from '../props/sofas';
 import { place, type Shape } from '../shapes';
-import type { Vec } from '../space';
-import type { Person } from '../types';
-import {
-	AT_HOME,
-	footDown,
-	footUp,
-	hairUp,
-	phoneIn,
-	RECLINING,
-	scrolling,
-	shoesOff,
-	STUCK_AT_HOME,
-} from './homeBodies';
+import { AT_HOME, footDown, footUp, phoneIn, RECLINING, scrolling, shoesOff, STUCK_AT_HOME } from './homeBodies';
 import { HOLDING, wristAt } from './poses';
 import { aimed, atNape, BACK, DOWN, footAt, handAt, trunk } from './sideOn';
 import { varied } from './variants';
 
 const STUCK = { ...STUCK_AT_HOME, room: 'lounge', waist: 38 } as const;
-const atEase = (person: Person) => hairUp(shoesOff(person));
 const thumbing = (phase: number) => ({ ...HOLDING, curl: 0.6 + 0.08 * wave(phase, 6) });
-const behindTheHead = (elbow: Vec) => arm([4, 1, -7], { from: 'head', elbow, pocketed: true });
-const HANDS_BEHIND_HEAD = { leftArm: behindTheHead([0, 0, -1]), rightArm: behindTheHead([0, 0.7, 1]) };
 
 function onTheFootstool(phase: number) {
 	return { leftLeg: footAt([78, 42], 56, [0, 1]), rightLeg: footAt([72, 50], 58 + 14 * wave(phase, 2), [0, 1]) };
@@ -94,34 +79,34 @@ export const ON_THE_SOFA = {
 			props: withPhone(CHAISE, 0),
 		},
 	]),
-	sofaSlump: varied({ ...STUCK, phrase: 'sunk in the sofa, doing nothing', dressed: atEase }, [
+	sofaSlump: varied({ ...STUCK, phrase: 'sunk in the sofa, doing nothing', dressed: shoesOff }, [
 		{
 			motion: toAndFro(by => ({
-				...trunk([16, 49], -62, by(-38, -44), by(4, -14)),
-				leftArm: handAt([6, 66], DOWN, aimed(90)),
-				rightArm: handAt([by(-8, -5), 32], BACK, aimed(14, 0.35)),
-				leftLeg: footUp(56, 50),
-				rightLeg: footUp(88, 65, by(50, 34)),
+				...trunk([-12, 49], -38, by(-14, -18), by(14, 0)),
+				leftArm: handAt([6, 60], DOWN, aimed(90)),
+				rightArm: handAt([18, 82], DOWN, aimed(by(84, 96))),
+				leftLeg: footUp(48, 49),
+				rightLeg: footUp(70, 47, by(56, 40)),
 			})),
 			props: () => COUCH,
 		},
 		{
 			motion: toAndFro(by => ({
-				...trunk([16, 49], -56, by(-28, -34), by(-34, -58)),
-				leftArm: handAt([14, 68], DOWN, aimed(90)),
-				rightArm: handAt([20, by(64, 66)], DOWN, aimed(80)),
-				leftLeg: footDown(66),
-				rightLeg: planted(11, 86, by(38, 22), { knee: [0.1, 1, 0.5] }),
+				...trunk([8, 49], -42, by(-16, -21), by(10, -6)),
+				leftArm: handAt([18, 60], DOWN, aimed(90)),
+				rightArm: handAt([26, by(60, 61)], DOWN, aimed(80)),
+				leftLeg: footDown(56),
+				rightLeg: planted(11, 78, by(38, 22), { knee: [0.1, 1, 0.5] }),
 			})),
 			props: () => DEEP_SEAT,
 		},
 		{
 			motion: toAndFro(by => ({
-				...trunk([6, 50], -48, by(-30, -36), by(-30, -52), 20),
-				leftArm: handAt([10, 68], DOWN, aimed(90)),
-				rightArm: arm([3, 10, 9], { from: 'head', elbow: [0.1, 0.3, 1], palm: [0, -0.5, -1], fingers: [0, 0.6, -1] }),
-				leftLeg: footAt([84, 49], by(50, 34), [0, 1]),
-				rightLeg: footUp(52, 50),
+				...trunk([0, 48], -36, by(-24, -28), by(-2, -16), 10),
+				leftArm: handAt([10, 60], DOWN, aimed(90)),
+				rightArm: handAt([27, 84], DOWN, aimed(by(64, 80))),
+				leftLeg: footAt([80, 47], by(56, 40), [0, 1]),
+				rightLeg: footUp(48, 49),
 			})),
 			props: () => CHAISE,
 		},
@@ -131,17 +116,17 @@ export const ON_THE_SOFA = {
 			...AT_HOME,
 			room: 'lounge',
 			phrase: 'content on the sofa, feet up',
-			dressed: atEase,
+			dressed: shoesOff,
 			waist: 38,
 		},
 		[
 			{
 				motion: toAndFro((by, phase) => ({
-					...trunk([2, 50], -46, by(-16, -26), 0, 76),
-					head: opened(by(-10, -24), 66),
-					...HANDS_BEHIND_HEAD,
-					leftLeg: footUp(48, 50, -6),
-					rightLeg: footUp(80, 65, 50 + 18 * wave(phase, 2)),
+					...trunk([-10, 49], -32, by(-12, -17), by(-6, -22), 14),
+					leftArm: handAt([4, 62], DOWN, aimed(90)),
+					rightArm: handAt([27, 86], DOWN, aimed(by(70, 90))),
+					leftLeg: footUp(38, 50),
+					rightLeg: footUp(71, 47, 50 + 18 * wave(phase, 2)),
 				})),
 				props: () => COUCH,
 			},

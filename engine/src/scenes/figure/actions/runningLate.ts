@@ -8,7 +8,7 @@ import { guest } from '../props/companions';
 import { bestOutfit, type Garment, HEAPED_CHAIR, onHanger, SHIRT, TEE } from '../props/garments';
 import { BRIEFCASE, PHONE } from '../props/things';
 import { WASHSTAND } from '../props/washroom';
-import { wristwatch } from '../props/worn';
+import { watchSideOn } from '../props/worn';
 import { line, place, type Spot } from '../shapes';
 import { add } from '../space';
 import { ahead, ALWAYS, AT_EASE, FIST, HANGING, IN_POCKET, PINCH, STANDING } from './poses';
@@ -83,9 +83,8 @@ export const RUNNING_LATE = {
 			leftLeg: planted(8, -52, -40),
 			rightLeg: planted(8, -12),
 		})),
-		props: moment => [...WASHSTAND, ...wristwatch(moment, 1).rim],
+		props: moment => [...WASHSTAND, ...watchSideOn(moment)],
 		backdrop: ({ phase }) => [line(1 + 0.2 * wave(phase, 9), [51, 104], [51, 96])],
-		cutOut: moment => wristwatch(moment, 1).dial,
 	},
 	waitInLine: {
 		...TODAY,

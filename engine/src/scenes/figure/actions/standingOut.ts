@@ -7,7 +7,7 @@ import { hubcaps, TOWN_CAR } from '../props/vehicles';
 import { faint, place, type Shape } from '../shapes';
 import { footDown } from './homeBodies';
 import { ALWAYS, GRIP, IN_POCKET, POSED, STANDING } from './poses';
-import { atNape, DOWN, footAt, handAt, trunk } from './sideOn';
+import { aimed, DOWN, footAt, handAt, trunk } from './sideOn';
 
 function parked(part: Shape[]): Shape[] {
 	return place(part, [-108, 0], { scale: 0.9 });
@@ -22,11 +22,11 @@ export const STANDING_OUT = {
 		wind: 0.15,
 		waist: 42,
 		motion: toAndFro((by, phase) => ({
-			...trunk([2, 52], -22, by(-14, -19), by(-16, -34), 24),
-			leftArm: atNape(by(1, 3), [-1, 0.3]),
-			rightArm: handAt([20, 72], DOWN, GRIP),
-			leftLeg: footDown(50),
-			rightLeg: footAt([60, 30 + 2 * wave(phase, 2)], 8 * wave(phase, 2, 0.1) - 10, [0.4, 1]),
+			...trunk([-5, 50], -16, by(-8, -12), by(-10, -22), 14),
+			leftArm: handAt([16, 62], DOWN, aimed(90)),
+			rightArm: handAt([24, 76], DOWN, GRIP),
+			leftLeg: footDown(42),
+			rightLeg: footAt([56, 30 + 2 * wave(phase, 2)], 8 * wave(phase, 2, 0.1) - 10, [0.4, 1]),
 		})),
 		props: ({ person, right }) => [...PARK_BENCH, ...place(drinkOf(person, []), [right[0] + 1, right[1] - 3])],
 	},

@@ -4,10 +4,12 @@ import { arm, flung, keyed, opened, pinned, planted, type Pose, toAndFro } from 
 import { sittingPet } from '../props/animals';
 import { alarmClock, bed, duvet, nightstand, NIGHTSTAND_TOP, pillow, ringing } from '../props/beds';
 import { child, CHILD_SCALE } from '../props/companions';
-import { clothesRail, DESK_TOP, LOW_CHAIR, OVER_THE_DESK, table } from '../props/furniture';
+import { racingClock, tossedOut } from '../props/cues';
+import { clothesRail, DESK_TOP, hallTable, LOW_CHAIR, OVER_THE_DESK, table } from '../props/furniture';
+import { OPEN_HOLDALL } from '../props/luggage';
 import { EASY_CHAIR } from '../props/sofas';
-import { BRIEFCASE, hungGarment, LAUNDRY, OPEN_BAG } from '../props/things';
-import { wristwatch } from '../props/worn';
+import { BRIEFCASE, hungGarment, LAUNDRY } from '../props/things';
+import { watchSideOn } from '../props/worn';
 import { place } from '../shapes';
 import type { Fitting } from './holding';
 import { AT_THE_NAPE, footUp, inPyjamas, phoneIn, RECLINING, scrolling } from './homeBodies';
@@ -15,11 +17,10 @@ import {
 	ahead,
 	ALWAYS,
 	AT_EASE,
+	BACK_ARM_LOOSE,
 	CROSSED,
-	CUPPED,
 	FIST,
 	HOLDING,
-	PINCH,
 	SEATED,
 	STANDING,
 	TALL,
@@ -119,26 +120,26 @@ function watching(
 			leftLeg: planted(9, -8),
 			rightLeg: planted(9, 18, 9 + 9 * wave(phase, 6)),
 		})),
-		props: moment => [...wristwatch(moment, 1).rim, ...(brings?.(moment) ?? [])],
+		props: moment => [...watchSideOn(moment), ...(brings?.(moment) ?? [])],
 	};
 }
 
 const WAYS_TO_BE_LATE = [
 	watching(by => ({
-		...trunk([0, 100], -4, by(8, 4), by(28, 20)),
-		leftArm: AT_THE_BROW,
-		rightArm: ahead(by(4, 0), by(100, 94), WATCH_UP),
+		...trunk([0, 100], 2, by(-3, -6), by(14, 4), 24),
+		leftArm: BACK_ARM_LOOSE,
+		rightArm: ahead(by(40, 46), by(104, 110), WATCH_UP),
 	})),
 	watching(by => ({
-		...trunk([0, 100], 2, by(4, 0), by(22, 12), 24),
+		...trunk([0, 100], 2, by(-2, -6), by(14, 4), 24),
 		leftArm: atNape(by(-4, -1), [-0.7, -0.2]),
-		rightArm: ahead(by(24, 28), by(130, 138), WATCH_UP),
+		rightArm: ahead(by(42, 48), by(110, 118), WATCH_UP),
 	})),
 	watching(
 		by => ({
-			...trunk([0, 100], 4, by(14, 10), by(34, 22), 20),
+			...trunk([0, 100], 4, by(2, -2), by(18, 8), 20),
 			leftArm: flung(-18, -12, -8, 1, FIST),
-			rightArm: ahead(by(28, 34), by(116, 126), WATCH_UP),
+			rightArm: ahead(by(36, 42), by(106, 114), WATCH_UP),
 		}),
 		({ left, phase }) => place(BRIEFCASE, left, { angle: 3 * wave(phase, 2), scale: 0.9 }),
 	),
@@ -229,7 +230,7 @@ export const TODAY_AT_HOME = {
 			...TODAY,
 			phrase: 'checking a wristwatch, one foot tapping',
 			calm: undefined,
-			cutOut: moment => wristwatch(moment, 1).dial,
+			backdrop: ({ phase }) => place(racingClock(phase), [51, 170]),
 		},
 		WAYS_TO_BE_LATE,
 	),
@@ -237,14 +238,19 @@ export const TODAY_AT_HOME = {
 		...TODAY,
 		phrase: 'rummaging through a bag',
 		calm: undefined,
-		motion: phase => ({
-			...AT_EASE,
-			chest: [9 + 2 * wave(phase, 2), 2, 0],
-			head: [28 + 4 * wave(phase, 2, 0.1), 0, 0],
-			leftArm: wristAt(30, 100, CUPPED),
-			rightArm: wristAt(33 + 3 * wave(phase, 4), 126 + 3 * wave(phase, 2), { ...PINCH, flex: 70, elbow: [0.6, 0, -1] }),
-		}),
-		props: ({ left, phase }) => place(OPEN_BAG, [left[0], left[1] - 3], { angle: 2 * wave(phase, 4) }),
+		waist: OVER_THE_DESK,
+		motion: toAndFro((by, phase) => ({
+			...trunk([4, 100], 11, by(0, 3), by(8, 18), 24),
+			leftArm: atNape(by(-3, 1), [-0.7, -0.1]),
+			rightArm: handAt([37 + 2 * wave(phase, 4), 103 + 3 * wave(phase, 4, 0.25)], DOWN, aimed(20)),
+			leftLeg: planted(6, -24, -28),
+			rightLeg: planted(6, 4),
+		})),
+		props: ({ phase }) => [
+			...hallTable(22, 70, DESK_TOP),
+			...place(OPEN_HOLDALL, [46, DESK_TOP - 0.5], { angle: wave(phase, 4) }),
+			...tossedOut([52, 106], phase),
+		],
 	},
 	railChoosing: {
 		...TODAY,

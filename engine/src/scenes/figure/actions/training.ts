@@ -192,7 +192,7 @@ export const TRAINING = {
 		waist: 82,
 		motion: phase => ({
 			...STANCE,
-			root: [0, 85 + 1.4 * wave(phase, 3), 3 * wave(phase)],
+			root: [0, 85 + 1.4 * wave(phase, 3), 2 * wave(phase)],
 			chest: [13 + 4 * wave(phase, 1, 0.1), 0, -26],
 			leftArm: { ...LEADING, at: add(LEADING.at, [0, 2 + 3 * wave(phase, 2), 1]) },
 			rightArm: { ...GUARD, at: add(GUARD.at, [0, 2, 4]) },

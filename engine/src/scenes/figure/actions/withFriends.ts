@@ -9,6 +9,7 @@ import { HAMPER } from '../props/outdoors';
 import { asArticle, place, type Shape, slab } from '../shapes';
 import { DANCE } from './highSpirits';
 import {
+	BACK_ARM_FOLDED,
 	BACK_ARM_LOOSE,
 	BACK_HAND_IN_POCKET,
 	FREE_HAND,
@@ -69,15 +70,15 @@ function strolling(scale: number, changes: Parameters<typeof layered>[1]) {
 /** The hand is out of sight, behind the next person. */
 const ON_A_SHOULDER = { pocketed: true };
 const LEANING_IN = toAndFro(by => ({
-	...trunk([0, 100], 10, by(15, 18), by(-2, -12), 30),
-	leftArm: BACK_HAND_IN_POCKET,
-	rightArm: handAt([36, 134], DOWN, ON_A_SHOULDER),
+	...trunk([0, 100], 4, by(3, 6), by(-2, -12), 20),
+	leftArm: BACK_ARM_FOLDED,
+	rightArm: handAt([52, 132], DOWN, ON_A_SHOULDER),
 	...ON_THE_BACK_TOE,
 }));
 const CHEERING = toAndFro(by => ({
-	...trunk([0, 100], 10, by(8, 13), by(-6, -16), 50),
-	leftArm: flung(by(232, 220), by(190, 200), by(184, 204), -1, { spread: 1, curl: 0.1 }),
-	rightArm: handAt([42, 138], DOWN, ON_A_SHOULDER),
+	...trunk([0, 100], 4, by(2, 6), by(-6, -16), 44),
+	leftArm: flung(by(222, 212), by(184, 192), by(184, 204), -1, { spread: 1, curl: 0.1 }),
+	rightArm: handAt([58, 142], DOWN, ON_A_SHOULDER),
 	leftLeg: planted(5, -30, by(-40, -56)),
 	rightLeg: planted(5, 0),
 }));
@@ -151,7 +152,7 @@ export const WITH_FRIENDS = {
 		...TOGETHER,
 		phrase: 'taking a selfie with two friends',
 		motion: toAndFro(by => ({
-			...trunk([4, 100], 2, by(-9, -12), by(-10, -18), 36),
+			...trunk([4, 100], 2, by(-1, -4), by(-8, -14), 30),
 			leftArm: flung(-4, 6, 10, 1),
 			rightArm: flung(by(104, 110), by(120, 126), 140, 1, { curl: 0.6 }),
 			...POINTED_TOE,
@@ -159,8 +160,8 @@ export const WITH_FRIENDS = {
 		props: moment => [
 			...place(asArticle('phone', [slab(-4.6, -1, 4.6, 18, 1.6)]), moment.right, { angle: 18 }),
 			...friends(
-				{ motion: LEANING_IN, x: -52, scale: 1.03 },
-				{ motion: CHEERING, x: -96, scale: 0.94, late: 0.25 },
+				{ motion: LEANING_IN, x: -56, scale: 1.03 },
+				{ motion: CHEERING, x: -112, scale: 0.94, late: 0.25 },
 			)(moment),
 		],
 		cutOut: ({ right }) => place([slab(-3.3, 4, 3.3, 16.4, 0.8)], right, { angle: 18 }),
@@ -173,8 +174,8 @@ export const WITH_FRIENDS = {
 		motion: HANDS_UP,
 		manly: HANDS_UP,
 		props: friends(
-			{ ...JOINING_IN, x: 70, mirrored: true, scale: 0.96, late: 0.5 },
-			{ ...JOINING_IN, x: -72, scale: 0.93, late: 0.15 },
+			{ ...JOINING_IN, x: 78, mirrored: true, scale: 0.96, late: 0.5 },
+			{ ...JOINING_IN, x: -80, scale: 0.93, late: 0.15 },
 		),
 	},
 } satisfies Record<string, Action>;

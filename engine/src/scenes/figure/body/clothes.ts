@@ -214,7 +214,7 @@ function skirtSolids(figure: Figure, { skirt, ease }: Garment): Solid[] {
 	];
 }
 
-/** Drawstrings, and the hood worn down: a thick roll round the neck that sags to a point behind. */
+/** Drawstrings, and the hood worn down: it hangs clear of the back, or it would be a hump. */
 function hoodSolids({ spine, wind, flutter }: Figure): Solid[] {
 	const nape = spine(SPINE);
 	const bounce = wind * Math.sin(flutter);
@@ -233,11 +233,11 @@ function hoodSolids({ spine, wind, flutter }: Figure): Solid[] {
 	return [
 		...strings,
 		...[1, -1].map(side =>
-			tube([at(nape, 0, -3, 5), at(nape, side * 7.5, 0, -2), at(nape, side * 5, 3 + bounce, -10)], [2, 3, 3.2]),
+			tube([at(nape, 0, -3, 5), at(nape, side * 7, 0, -2), at(nape, side * 3, 3 + bounce, -10)], [1.8, 2.4, 2.2]),
 		),
 		tube(
-			[at(nape, 0, 2 + bounce, -10), at(nape, 0, -3 + bounce, -13), at(nape, 0, -15 + bounce * 2, -14.5)],
-			[4, 5.4, 2],
+			[at(nape, 0, 3 + bounce, -10), at(nape, 0, -1 + bounce, -15), at(nape, 0, -12 + bounce * 2, -19)],
+			[2.4, 3.7, 1.1],
 		),
 	];
 }

@@ -122,8 +122,8 @@ function cropped(head: Frame, height: number): Solid[] {
 
 // prettier-ignore
 const HOOD = refine([
-	[-21, 13, 4, -13], [-15, 10.4, 7.4, -12.4], [-9, 10, 6.4, -12.6], [-3, 10.4, 6, -14.6], [2.5, 10.4, 7.6, -16.6], [6, 9.8, 11.6, -17.6],
-	[8.4, 9, 13, -17], [11.6, 7.6, 10.6, -13], [14.6, 5.2, 6, -8.4], [16, 1, 0.4, -2.6],
+	[-18, 9, 3, -7], [-13, 9, 4, -8], [-8, 10, 3.6, -10.6], [-3, 10.4, 4, -13], [2.5, 10.4, 6.6, -14.2], [6, 9.8, 10.6, -14.4],
+	[8.6, 9, 12.4, -14.4], [12, 7.6, 10.6, -13.6], [15, 5.2, 6, -9], [16.4, 1, 0.4, -3],
 ], 3);
 
 // prettier-ignore
@@ -132,6 +132,15 @@ const TURBAN = refine([[-4, 5, -2, -8], [1, 8.4, 2, -11.4], [6.4, 9, 9.6, -13.4]
 const STYLES: Record<Hair, (figure: Figure) => Solid[]> = {
 	crop: ({ head }) => cropped(head, 1),
 	short: ({ head }) => cropped(head, 2.6),
+	shaved: () => [],
+	topknot: ({ head }) => [
+		cap(head, 0.7),
+		sweptFringe(head, 0.6),
+		tube(
+			[0, 2.4, 5].map(lift => scalp(head, 180, 42, lift)),
+			[2.2, 1.8, 3.6],
+		),
+	],
 	curls({ head, person, headSpeed }) {
 		const volume = person.gender === 'woman' ? 6 : 2.2;
 		// Coils are set along the two outlines that a camera can see, so that none is wasted inside the mass.

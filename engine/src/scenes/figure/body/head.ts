@@ -6,7 +6,7 @@ import { loft, refine, ring, type Section, type Solid, tube } from './solids';
 /** The height at which the lips meet. */
 const MOUTH = -5;
 // prettier-ignore
-const BEARD = refine([[-10.9, 1.4, 8.4, 5], [-10.2, 3.6, 9.5, 1.5], [-8.5, 5.4, 9.9, -1], [-6.4, 6.4, 9.5, -1], [-5, 6.8, 7, -1]]);
+const BEARD = refine([[-12.8, 1.4, 9.6, 6], [-11.4, 3.6, 10.6, 2], [-8.5, 5.4, 10.5, -1], [-6.4, 6.4, 9.5, -1], [-5, 6.8, 7, -1]]);
 
 export function neckSolids({ head, neck, person, size }: Figure): Solid[] {
 	const r = size.neck * Math.sqrt(size.girth);

@@ -45,13 +45,30 @@ export const PET_BOWL = [
 	...[-5, -1.5, 2, 5.4].map(x => line(1.8, [x, 8.6 - Math.abs(x) * 0.3])),
 ];
 
-/** A flame on a wick, larger than life so that it reads on a phone. */
+const WICK = 12;
+/** Plain and dark on its saucer, so that it is no rival to a real one. */
+export const SMALL_CANDLE = [
+	polygon([-5, -1], [5, -1], [8, 1.8], [-8, 1.8]),
+	slab(-3.2, 0, 3.2, WICK - 2, 0.8),
+	line(0.4, [0, 0], [0, WICK]),
+];
+
+/** Larger than life, so that it reads on a phone. */
+export function flameAt(phase: number): Shape[] {
+	const tip: Spot = [0.9 * wave(phase, 3) + 0.5 * wave(phase, 7, 0.3), 11 + 0.8 * wave(phase, 5)];
+	return [polygon(...bend([0, 0], [5, 1.8], tip), ...bend(tip, [-5, 1.8], [0, 0]))];
+}
+
+/** The flame of a small candle that stands at a spot. */
 export function candleLight([x, y]: Spot, phase: number): Light {
-	const lean = 0.9 * wave(phase, 3) + 0.5 * wave(phase, 7, 0.3);
-	const tip: Spot = [lean, 11 + 0.8 * wave(phase, 5)];
-	const flame = polygon(...bend([0, 0], [5, 1.8], tip), ...bend(tip, [-5, 1.8], [0, 0]));
-	const halo = 21 + 0.8 * wave(phase, 5);
-	return { shapes: place([flame], [x, y]), color: FLAME_COLOUR, centre: [x, y + 4], halo, reach: 62 };
+	const halo = 17 + 0.8 * wave(phase, 5);
+	return {
+		shapes: place(flameAt(phase), [x, y + WICK - 0.5]),
+		color: FLAME_COLOUR,
+		centre: [x, y + WICK + 4],
+		halo,
+		reach: 72,
+	};
 }
 
 /** Only its light, which flickers on whatever faces it. A drawn candle would be a rival to the real one. */

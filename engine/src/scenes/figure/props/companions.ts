@@ -34,6 +34,7 @@ const CIRCLE: Record<Gender, Looks[]> = {
 		looks('short', 'medium', 'shirt', 'trousers'),
 		looks('crop', 'full', 'jumper', 'trousers', { beard: true }),
 		looks('curls', 'slim', 'tee', 'trousers', { nose: 0.9 }),
+		looks('shaved', 'athletic', 'shirt', 'trousers', { beard: true }),
 	],
 };
 

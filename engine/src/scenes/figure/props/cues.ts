@@ -1,9 +1,11 @@
 // Small things that move, and so tell what is going on.
+import { itemAt } from '../../../lists';
 import { wave, wrap } from '../curves';
 import type { Light } from '../light';
 import { bend, line, place, polygon, type Shape, type Spot } from '../shapes';
 import { sin, steps } from '../space';
-import { oval } from './joinery';
+import { SOCK } from './beds';
+import { corners, oval, pierced } from './joinery';
 import { trueArc } from './outlines';
 
 /** Things that come and go in turn. `draw` is given the age of each, and a size that swells from nothing and returns. */
@@ -50,6 +52,47 @@ export function soapBubbles([x, y]: Spot, phase: number): Shape[] {
 			...trueArc([x + 7 * sin(nth * 140) + 4 * wave(age, 1, nth / 3), y + 46 * age], size * (2.2 + (nth % 3))),
 		),
 	]);
+}
+
+const ODDS_AND_ENDS = [
+	// A key, a sock and a pair of glasses.
+	[line(1, ...trueArc([-5, 0], 3)), line(0.9, [-2, 0], [8, 0]), ...[4.4, 7.6].map(x => line(0.8, [x, 0], [x, -3]))],
+	place(SOCK, [-1, 9], { scale: 0.6 }),
+	[...[-4.8, 4.8].map(x => line(0.7, ...trueArc([x, 0], 3.6))), line(0.6, [-1.2, 1], [1.2, 1])],
+];
+
+/** What flies out of a bag that is being searched. */
+export function tossedOut([x, y]: Spot, phase: number): Shape[] {
+	return drifting(ODDS_AND_ENDS.length, phase, (age, size, nth) =>
+		place(itemAt(ODDS_AND_ENDS, nth), [x + (nth % 2 ? 18 : 2) * age, y + 12 + 58 * age], {
+			scale: size,
+			angle: 40 - 90 * age,
+		}),
+	);
+}
+
+const SHEET = [pierced(corners(-6.5, -8.5, 6.5, 8.5), ...[-4.6, -0.6, 3.4].map(y => corners(-4, y, 4, y + 1.3)))];
+
+/** They rock as they come down on a spot. */
+export function fallingSheets([x, y]: Spot, phase: number): Shape[] {
+	return drifting(3, phase, (age, size, nth) =>
+		place(SHEET, [x + 8 * wave(age, 1, nth / 5), y + 58 * (1 - age)], {
+			scale: size,
+			angle: 35 * wave(age, 1, nth / 5),
+		}),
+	);
+}
+
+/** Its minute hand goes round once in a loop. */
+export function racingClock(phase: number): Shape[] {
+	const ray = (from: number, to: number, radius: number, angle: number) =>
+		place([line(radius, [0, from], [0, to])], [0, 0], { angle });
+	return [
+		line(1.3, ...trueArc([0, 0], 13)),
+		...[0, 90, 180, 270].flatMap(angle => ray(10, 12, 0.7, angle)),
+		...ray(0, 6, 1.1, 60),
+		...ray(0, 9, 0.8, -360 * phase),
+	];
 }
 
 /** A heap of foam, with its base at a spot. */

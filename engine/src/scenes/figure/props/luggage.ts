@@ -59,3 +59,10 @@ export const CABIN_CASE = {
 	],
 	ribs: [-18, -8, 2].map(x => line(0.5, [x, 14], [x, 46])),
 };
+
+/** It gapes between its two handles. Its base is at the origin. */
+export const OPEN_HOLDALL = [
+	polygon([-19, 30], [-22, 3], [-19, 0], [19, 0], [22, 3], ...bend([19, 30], [0, 25], [-19, 30])),
+	line(1, ...bend([-4, 26], [5, 58], [11, 27])),
+	line(1, ...bend([1, 26], [22, 54], [16, 27])),
+];

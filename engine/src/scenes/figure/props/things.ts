@@ -70,11 +70,6 @@ export const HANDBAG = asArticle('bag', [
 	polygon([-12, -14], [12, -14], [16, -32], [14, -35], [-14, -35], [-16, -32]),
 ]);
 export const BRIEFCASE = asArticle('bag', [line(0.9, [-5, -6], [-4, 0], [4, 0], [5, -6]), slab(-19, -32, 19, -6, 2.5)]);
-/** It sags on a palm, with its handles hanging. */
-export const OPEN_BAG = [
-	blob([-15, -2], [15, -2], [15, 10], [13, 21], [9, 17], [-9, 17], [-13, 21], [-15, 10]),
-	line(0.7, ...bend([11, 18], [27, 16], [21, -3]), ...bend([21, -3], [17, -6], [13, 8])),
-];
 export const PAN = asArticle('pan', [line(1.2, [-3, 0], [18, -1]), polygon([17, 1], [47, 1], [43, -5], [21, -5])]);
 export const OPEN_BOOK = asArticle('book', [
 	polygon([0, -3], [-15, 8], [-13, 11], [0, 2], [8, 19], [11.4, 17.6], [3, -3]),

@@ -79,6 +79,14 @@ export function wristwatch({ camera, figure }: Actor, hand: 0 | 1 = 0): { rim: S
 	return { rim: [line(4.7, centre)], dial: asArticle('watch', place([dial, quarter], centre)) };
 }
 
+/** A strap, and a case that stands proud of the near wrist. A dial cut out of it would be a hole. */
+export function watchSideOn({ camera, figure }: Actor): Shape[] {
+	const along = (t: number) => camera.see(figure.arms[1].frameAt(t).origin);
+	const [[x, y], wrist] = [along(1.5), along(1.93)];
+	const angle = Math.atan2(wrist[1] - y, wrist[0] - x) / RADIANS;
+	return place([slab(-1.6, -4.4, 1.6, 4.4), slab(-3.2, 3.8, 3.2, 6.4, 1)], wrist, { angle });
+}
+
 const GOLD = '#ffd27a';
 
 /** A jewel that catches the light. */

@@ -1,0 +1,105 @@
+// Two friends who touch only with an arm, since shadows that overlap make one shape.
+import type { Action } from '../action';
+import { wave } from '../curves';
+import { flung, layered, type Motion, planted, toAndFro } from '../pose';
+import type { Person } from '../types';
+import { fitted, variantOf } from './holding';
+import { BACK_ARM_LOOSE, CROSSED, ON_THE_BACK_TOE, POSED } from './poses';
+import { aimed, DOWN, handAt, trunk } from './sideOn';
+import { supporting } from './supporting';
+import { drinkIn } from './visitors';
+
+const TOGETHER = { ...POSED, company: true, jaw: 7 } as const;
+const OUT_OF_SIGHT = { pocketed: true };
+const WAVING = { curl: 0.05, spread: 1, palm: [-1, 0, 0.2] } as const;
+
+const HUGGING = toAndFro(by => ({
+	...trunk([0, 100], 4, by(4, 0), by(-4, -18), 60),
+	leftArm: flung(-12, by(-2, -8), -4, 1),
+	rightArm: handAt([58, 143], DOWN, OUT_OF_SIGHT),
+	...ON_THE_BACK_TOE,
+}));
+const HUGGED = layered(HUGGING, phase => ({
+	leftArm: flung(-34, -160 + 8 * wave(phase), -160, -1),
+	rightArm: handAt([58, 114], DOWN, OUT_OF_SIGHT),
+	...CROSSED,
+}));
+
+/** The hands meet at a spot, half way through the loop. */
+function meetingAt(x: number, y: number, angle: number, curl: number): Motion {
+	return toAndFro(by => ({
+		...trunk([by(-2, 2), 100], 6, by(-5, 1), by(-4, -16), 30),
+		leftArm: BACK_ARM_LOOSE,
+		rightArm: handAt([by(x - 6, x), by(y - 9, y)], [0.6, -1], aimed(by(angle + 10, angle), curl)),
+		...ON_THE_BACK_TOE,
+	}));
+}
+
+const [HIGH_FIVE, CHEERS] = [meetingAt(44, 168, 176, 0.04), meetingAt(36, 146, 130, 0.62)];
+
+const LEADING = toAndFro(by => ({
+	...trunk([0, 100], 4, by(3, 7), 0, 76),
+	head: [by(0, -14), 0, 172],
+	leftArm: handAt([-35, by(106, 110)], DOWN, aimed(-60, 0.7)),
+	rightArm: flung(by(22, 30), by(104, 118), by(104, 124), 1),
+	leftLeg: planted(5, -22, -30),
+	rightLeg: planted(5, 16),
+}));
+const LED = toAndFro(by => ({
+	...trunk([0, 100], 6, by(0, -5), by(-4, -18), 24),
+	leftArm: BACK_ARM_LOOSE,
+	rightArm: handAt([33, by(107, 111)], DOWN, aimed(64, 0.7)),
+	leftLeg: planted(5, -26, by(-34, -48)),
+	rightLeg: planted(5, 14),
+}));
+
+const HAILING = toAndFro((by, phase) => ({
+	...trunk([0, 100], 4, by(0, -3), by(-4, -12), 30),
+	leftArm: flung(-2, 4, 6, 1),
+	rightArm: flung(74, 160 + 9 * wave(phase, 2), 166 + 16 * wave(phase, 2, 0.1), -1, WAVING),
+	leftLeg: planted(6, -12),
+	rightLeg: planted(6, 18, -9),
+}));
+const AT_THE_SHOULDER = toAndFro(by => ({
+	...trunk([0, 100], 6, by(3, -3), by(-2, -20), 30),
+	leftArm: BACK_ARM_LOOSE,
+	rightArm: handAt([48, 138], DOWN, aimed(116, 0.4)),
+	...CROSSED,
+}));
+
+const raising = (motion: Motion) =>
+	layered(motion, phase => ({ rightArm: flung(62 + 8 * wave(phase), 150, 140, 1, { curl: 0.62 }) }));
+
+const FOLLOWER = { motion: LED, x: -80 };
+const NEIGHBOUR = { motion: AT_THE_SHOULDER, x: -68 };
+const EMPTY_HANDED = [
+	{ motion: HIGH_FIVE, friend: { motion: HIGH_FIVE, x: 92, mirrored: true } },
+	{ motion: LEADING, friend: FOLLOWER },
+	{ motion: HAILING, friend: NEIGHBOUR },
+];
+const WITH_DRINKS = [
+	{ motion: CHEERS, friend: { motion: CHEERS, x: 100, mirrored: true, brings: drinkIn } },
+	{ motion: raising(LEADING), friend: FOLLOWER },
+	{ motion: raising(HAILING), friend: NEIGHBOUR },
+];
+
+const buysADrink = ({ pack }: Person) => pack?.kind === 'drinks' || pack?.kind === 'alcohol';
+
+export const GREETINGS = {
+	hugFriend: {
+		...TOGETHER,
+		phrase: 'laughing with a friend, an arm round each other',
+		motion: HUGGING,
+		props: moment => supporting(moment, { which: 1, x: 64, mirrored: true, scale: 0.97, late: 0.2, motion: HUGGED }),
+	},
+	welcome: fitted({ ...TOGETHER, phrase: 'in high spirits with a friend who has just arrived' }, person => {
+		const { motion, friend } = variantOf(person, buysADrink(person) ? WITH_DRINKS : EMPTY_HANDED);
+		return {
+			motion,
+			props: moment => [
+				...(buysADrink(person) ? drinkIn(moment) : []),
+				...supporting(moment, { which: 0, late: 0, ...friend }),
+			],
+		};
+	}),
+} satisfies Record<string, Action>;
