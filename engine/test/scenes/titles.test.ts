@@ -9,6 +9,36 @@ describe('a line that is spelled out', () => {
 		expect(spelledOut(line)).toEqual({ lead: 'Do you eat', punch: 'standing up', tail: 'over the sink?' });
 	});
 
+	it.each([
+		['the problem was never the', 'You tried three tops, and the problem was never the'],
+		['You tried three', 'You tried three'],
+	])('finds a repeated punch after its lead, "%s"', (lead, before) => {
+		const text = 'You tried three tops, and the problem was never the tops.';
+		expect(spelledOut({ text, headline: { lead, punch: 'tops' } }).lead).toBe(before);
+	});
+
+	it.each([
+		['Become a morning person this week.', 'morning', 'morning person'],
+		['Does your battery decide when you go home?', 'battery', 'battery'],
+		['Be the calm one.', 'calm', 'calm one.'],
+		['Picked your scent yet?', 'scent', 'scent'],
+	])('adds to the marked word of "%s" only what belongs to it', (text, punch, loud) => {
+		expect(spelledOut({ text, headline: { lead: '', punch } }).punch).toBe(loud);
+	});
+
+	it.each([
+		['How long does it take?', 'How long'],
+		['What does the trail sound like?', 'trail'],
+		["They'll remember this a lot longer.", 'remember'],
+		['Where should it sit?', 'Where'],
+		['Now, climb in with me.', 'climb in'],
+		["There's sun in the hall.", 'hall.'],
+		['Try one lazy trick.', 'one lazy trick.'],
+		['It keeps drinks cold for 24 hours.', '24 hours.'],
+	])('is loud in the words of "%s" that say most alone', (text, loud) => {
+		expect(spelledOut({ text, headline: null }).punch).toBe(loud);
+	});
+
 	it('is loud in the last words of its last sentence if it has no punch', () => {
 		expect(spelledOut({ text: 'Running late? Good.', headline: null })).toEqual({
 			lead: 'Running late?',
@@ -81,7 +111,7 @@ describe('the closing headline', () => {
 		});
 	});
 
-	it('shouts the last words of an identity that has none chosen', () => {
-		expect(identityHeadline({ identity: 'the morning person' })).toMatchObject({ punch: 'person.' });
+	it('shouts the telling words of an identity that has none chosen', () => {
+		expect(identityHeadline({ identity: 'the morning person' })).toMatchObject({ punch: 'morning person.' });
 	});
 });
