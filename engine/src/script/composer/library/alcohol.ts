@@ -45,7 +45,7 @@ export const alcohol: Shelf = {
 			},
 		},
 		{
-			identity: 'the guest who brings something *good*',
+			identity: 'the *guest* who brings something good',
 			ritual: 'host',
 			hooks: [
 				"Don't be the dinner guest who's *empty-handed*.",
@@ -66,8 +66,8 @@ export const alcohol: Shelf = {
 			shots: {
 				hook: ['stepOut', 'suburb', 'sunset'],
 				moment: [
+					['checkTime', 'kitchen', 'day'],
 					['fridgeStare', 'kitchen', 'day'],
-					['rummage', 'lounge', 'day'],
 				],
 				question: ['sofaSlump', 'lounge', 'sunset'],
 				introduction: ['putOnJacket', 'dining', 'sunset'],
@@ -169,8 +169,8 @@ export const alcohol: Shelf = {
 				'Too messy to have *people over*? Never.',
 				'Get the drinks, and have *people over*.',
 			],
-			moment: 'You eye the mess, and wait for the *right* weekend[ to come along].',
-			question: 'What does a host *really need*?',
+			moment: 'You eye the mess, and wait for the right *weekend*[ to come along].',
+			question: 'What does a *host* really need?',
 			introduction: 'Something to pour, like *{name}*, tagged below, and two more things.',
 			picture: 'Picture odd chairs, loud stories, and glasses *clinking*.',
 			turn: 'And who notices the dust?',

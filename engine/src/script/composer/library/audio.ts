@@ -16,7 +16,7 @@ export const audio: Shelf = {
 				"It's time your day had a *soundtrack*.",
 			],
 			moment: "You're standing around, waiting, checking the *time*[ for the tenth time].",
-			question: 'Which song should *go first*?',
+			question: '*Which song* should go first?',
 			introduction: 'Put on *{name}*, tagged below. You already know the answer.',
 			picture: 'Same wait, but with {this}, just as the *chorus hits*.',
 			turn: 'How does the street look?',
@@ -62,7 +62,7 @@ export const audio: Shelf = {
 			reveal: "It's a full routine, big finish included. Who knew you had a *spin*?",
 			urgency: "Your song's been waiting *all day*.",
 			recall: 'Ready for the move?',
-			answer: 'Press play, and shut your *eyes*.',
+			answer: '*Press play*, and shut your eyes.',
 			command: 'Be first to *move*.',
 			loopBack: 'Go on, *dance*.',
 			shots: {

@@ -137,18 +137,18 @@ export const bodyCare: Shelf = {
 			shots: {
 				hook: ['robeAndTowel', 'bathroom', 'morning'],
 				moment: [
-					['rummage', 'hall', 'morning'],
+					['standScroll', 'hall', 'morning'],
 					['checkTime', 'hall', 'morning'],
 				],
 				question: ['basinRush', 'bathroom', 'morning'],
 				introduction: ['ponder', 'bathroom', 'morning'],
 				picture: [['robeWithMug', 'loft', 'morning']],
-				turn: ['reachShelf', 'bathroom', 'day'],
+				turn: ['markCalendar', 'bathroom', 'day'],
 				reveal: [
 					['atBasin', 'bathroom', 'day'],
 					['armsUp', 'kitchen', 'day'],
 				],
-				urgency: ['robeAndTowel', 'bathroom', 'dawn'],
+				urgency: ['freshTowel', 'bathroom', 'dawn'],
 				recall: ['think', 'bathroom', 'morning'],
 				answer: ['freshTowel', 'bathroom', 'morning'],
 				command: ['dance', 'loft', 'sunset'],
@@ -171,7 +171,7 @@ export const bodyCare: Shelf = {
 			urgency: "They've got another *shift* tomorrow.",
 			recall: "What's the right way?",
 			answer: 'Rub it in *slowly*, ankles first.',
-			command: 'Take a *seat*.',
+			command: '*Take a seat*.',
 			loopBack: 'Goodnight, *legs*.',
 			shots: {
 				hook: ['robeWithMug', 'lounge', 'dusk'],

@@ -20,7 +20,7 @@ export const chargers: Shelf = {
 			introduction: 'Keep *{name}*, tagged below, somewhere smart. Guess where.',
 			picture: "Tomorrow the sun's up, and your phone is fully *charged*.",
 			turn: "How's your morning going?",
-			reveal: "You're playing music and checking maps, like someone with power to *burn*.",
+			reveal: "You're playing music and checking maps, like someone with *power* to burn.",
 			urgency: 'That red bar is due again *tomorrow*.',
 			recall: 'Guessed where yet?',
 			answer: 'Right where you drop your *keys*.',
@@ -68,7 +68,7 @@ export const chargers: Shelf = {
 			shots: {
 				hook: ['unplugPhone', 'terminal', 'morning'],
 				moment: [['deskDaydream', 'office', 'day']],
-				question: ['rummage', 'bedroom', 'dusk'],
+				question: ['standScroll', 'bedroom', 'dusk'],
 				introduction: ['packSuitcase', 'bedroom', 'dusk'],
 				picture: [['suitcase', 'terminal', 'dawn']],
 				turn: ['meetFriend', 'terminal', 'morning'],
@@ -104,7 +104,7 @@ export const chargers: Shelf = {
 			shots: {
 				hook: ['sendText', 'kitchen', 'morning'],
 				moment: [
-					['rummage', 'lounge', 'morning'],
+					['stuffCupboard', 'lounge', 'morning'],
 					['checkTime', 'hall', 'morning'],
 				],
 				question: ['sofaSlump', 'lounge', 'morning'],
@@ -129,8 +129,8 @@ export const chargers: Shelf = {
 			ritual: 'traveller',
 			hooks: [
 				'Ever sat on an *airport* floor, just to charge?',
-				'Charging on the airport *floor* again?',
-				'Stop charging on the airport *floor*.',
+				'Charging on the *airport* floor again?',
+				'Stop charging on the *airport* floor.',
 			],
 			moment: 'You plan the whole trip at your desk, and forget the *charger*.',
 			question: 'What do frequent *flyers* do?',
@@ -142,7 +142,7 @@ export const chargers: Shelf = {
 			recall: "Where's the hiding place?",
 			answer: 'It lives in the *suitcase*.',
 			command: 'Fly *prepared*.',
-			loopBack: 'Goodbye, airport *floor*.',
+			loopBack: 'Goodbye, *airport* floor.',
 			shots: {
 				hook: ['suitcase', 'terminal', 'dawn'],
 				moment: [['deskDaydream', 'terminal', 'morning']],
@@ -171,7 +171,7 @@ export const chargers: Shelf = {
 			picture: "Now you're stepping out at dusk, with a *full phone*.",
 			turn: 'And when they say, one more place?',
 			reveal: "*You're in*. You can still find the address, and a ride home after.",
-			urgency: "The next invite won't give *notice*.",
+			urgency: "The *next invite* won't give notice.",
 			recall: "When's that moment?",
 			answer: 'Plug in while you *get ready*.',
 			command: 'Stay *out late*.',

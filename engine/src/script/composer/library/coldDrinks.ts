@@ -4,11 +4,11 @@ export const coldDrinks: Shelf = {
 	name: 'coldDrinks',
 	kind: 'drinks',
 	nudge: 'Tap the tag and fill the fridge. Why do it today?',
-	push: "Because you'll open that fridge tomorrow, hoping for *something*.",
+	push: "Because you'll open that *fridge* tomorrow, hoping for something.",
 	pushShot: ['openFridge', 'kitchen', 'day'],
 	stories: [
 		{
-			identity: 'the morning *person*',
+			identity: 'the *morning* person',
 			ritual: 'earlyRiser',
 			hooks: [
 				"Who decided that you're not a *morning* person?",
@@ -20,7 +20,7 @@ export const coldDrinks: Shelf = {
 			introduction: 'A bribe. You get *{name}*, tagged below, on one condition.',
 			picture: "Tomorrow it's pink sky, empty street, {noun} *in hand*.",
 			turn: "And here's the strangest part.",
-			reveal: "You're the first one outside, and you actually *like it* out there.",
+			reveal: "You're the first one *outside*, and you actually like it out there.",
 			urgency: "Tomorrow's alarm is *already set*.",
 			recall: "What's the condition?",
 			answer: '*Shoes on* before the first sip.',
@@ -55,7 +55,7 @@ export const coldDrinks: Shelf = {
 				'Get a cold drink, and take a *real break*.',
 			],
 			moment: "It's three o'clock, and you've only moved from *tab to tab*[ since lunch].",
-			question: 'How long should a *break* last?',
+			question: '*How long* should a break last?',
 			introduction: "Open *{name}*, tagged below. It's also a timer. Here's how.",
 			picture: "There's sun on your face, cold {noun}, and a *park bench*.",
 			turn: "What's your inbox doing?",
@@ -146,7 +146,7 @@ export const coldDrinks: Shelf = {
 			shots: {
 				hook: ['pour', 'kitchen', 'sunset'],
 				moment: [
-					['rummage', 'kitchen', 'day'],
+					['stuffCupboard', 'kitchen', 'day'],
 					['fridgeStare', 'kitchen', 'day'],
 				],
 				question: ['windowGaze', 'kitchen', 'day'],
@@ -154,8 +154,8 @@ export const coldDrinks: Shelf = {
 				picture: [['kitchenFriends', 'kitchen', 'sunset']],
 				turn: ['answerDoor', 'lounge', 'dusk'],
 				reveal: [
-					['openFridge', 'kitchen', 'dusk'],
 					['goodStory', 'kitchen', 'dusk'],
+					['pourForFriend', 'kitchen', 'dusk'],
 				],
 				urgency: ['markCalendar', 'kitchen', 'morning'],
 				recall: ['ponder', 'kitchen', 'day'],
@@ -172,7 +172,7 @@ export const coldDrinks: Shelf = {
 				"It's *sunny out*. Take a drink outside.",
 			],
 			moment: 'You said five more minutes at the desk. That was two *hours ago*.',
-			question: 'How do you leave your *chair*?',
+			question: 'How do you *get outside*?',
 			introduction: "Tempt yourself with *{name}*, tagged below. But there's a silly rule.",
 			picture: 'Picture a warm bench, the sun on you, and one *long sip*.',
 			turn: 'Who does that on a Tuesday?',

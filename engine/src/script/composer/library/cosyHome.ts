@@ -15,8 +15,8 @@ export const cosyHome: Shelf = {
 				"Haven't got one *cozy corner* yet?",
 				'Give yourself one *cozy corner*.',
 			],
-			moment: "You've tried every seat you own, and none of them feel like *home*.",
-			question: 'What does a corner *really need*?',
+			moment: "You've tried every seat you own, and none of them feel *like home*.",
+			question: 'What does a *corner* really need?',
 			introduction: 'First, you need *{name}*, tagged below. Then two more things.',
 			picture: 'Think armchair, a good book, and {inUse}.',
 			turn: 'And the rest of the house?',
@@ -83,9 +83,9 @@ export const cosyHome: Shelf = {
 			identity: 'the one who *reads* before bed',
 			ritual: 'windDown',
 			hooks: [
-				'That book by your *bed* has been very patient.',
-				'Is that book still unread by your *bed*?',
-				'Get cozy with the book by your *bed*.',
+				'*That book* by your bed has been very patient.',
+				'Is that book *still unread* by your bed?',
+				'*Get cozy* with the book by your bed.',
 			],
 			moment: 'You reach past it for your phone, and *lose an hour*[ in the dark, every night].',
 			question: 'How do you pick the *book* instead?',
@@ -97,7 +97,7 @@ export const cosyHome: Shelf = {
 			recall: "What's the bedtime rule?",
 			answer: '*Phone away* first. Then {use}.',
 			command: 'Be a *reader* again.',
-			loopBack: 'New book by your *bed*?',
+			loopBack: '*New book* by your bed?',
 			shots: {
 				hook: ['readStanding', 'bedroom', 'dusk'],
 				moment: [

@@ -71,7 +71,7 @@ export const dinners: Shelf = {
 				turn: ['windowSeat', 'lounge', 'night'],
 				reveal: [['spoonful', 'dining', 'night']],
 				urgency: ['deskFlow', 'office', 'sunset'],
-				recall: ['reachShelf', 'kitchen', 'dusk'],
+				recall: ['layTable', 'kitchen', 'dusk'],
 				answer: ['bringBowl', 'lounge', 'night'],
 				command: ['tableMeal', 'dining', 'night'],
 			},
@@ -98,7 +98,7 @@ export const dinners: Shelf = {
 			shots: {
 				hook: ['serve', 'dining', 'dusk'],
 				moment: [
-					['rummage', 'kitchen', 'dusk'],
+					['stuffCupboard', 'kitchen', 'dusk'],
 					['fridgeStare', 'kitchen', 'dusk'],
 				],
 				question: ['sofaSlump', 'lounge', 'dusk'],
@@ -128,7 +128,7 @@ export const dinners: Shelf = {
 			introduction: 'Cook *{name}*, tagged below. Then steal one move from chefs.',
 			picture: "Now it's your own kitchen, and you're *dishing up* {noun}.",
 			turn: 'What do you do before eating?',
-			reveal: 'You take a photo. Your friends write back, asking where you *went*.',
+			reveal: 'You take a *photo*. Your friends write back, asking where you went.',
 			urgency: "You're eating something *tonight* anyway.",
 			recall: 'What do you steal?',
 			answer: 'Put something *green* on top.',

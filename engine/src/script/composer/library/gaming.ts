@@ -55,7 +55,7 @@ export const gaming: Shelf = {
 				'Get that game past *chapter two*.',
 			],
 			moment: "You were going to play tonight, but you're answering *emails*[ instead].",
-			question: 'How do you finally *finish it*?',
+			question: 'How do you finally *finish* it?',
 			introduction: 'Get *{name}*, tagged below, and keep one rule.',
 			picture: "The boss is wobbling, and you're *one hit* away.",
 			turn: 'And when the credits finally roll?',
@@ -101,7 +101,7 @@ export const gaming: Shelf = {
 			reveal: "It doesn't exist after dark. This is your *arena* until morning.",
 			urgency: 'The shift change is *this evening*.',
 			recall: "What's the drawer for?",
-			answer: 'Work laptop in, {noun} *out*.',
+			answer: 'Work laptop in, *{noun}* out.',
 			command: 'Tune work *out*.',
 			loopBack: 'Enjoy the *night job*.',
 			shots: {
@@ -141,7 +141,7 @@ export const gaming: Shelf = {
 			urgency: 'The inbox *will refill* anyway.',
 			recall: 'Remember the lesson yet?',
 			answer: "You don't have to *earn playing*.",
-			command: 'Just *play*.',
+			command: '*Just play*.',
 			loopBack: 'Okay, one more *round*.',
 			shots: {
 				hook: ['controller', 'loft', 'sunset'],

@@ -4,7 +4,7 @@ export const kitchenTools: Shelf = {
 	name: 'kitchenTools',
 	kind: 'kitchen',
 	nudge: 'Tap the tag before your next dinner. Why so soon?',
-	push: "Because you eat every night, and the takeout menu isn't *changing*.",
+	push: "Because you eat every night, and the *takeout menu* isn't changing.",
 	pushShot: ['use', 'kitchen', 'dusk'],
 	stories: [
 		{
@@ -33,7 +33,7 @@ export const kitchenTools: Shelf = {
 					['standScroll', 'lounge', 'dusk'],
 				],
 				question: ['sofaSlump', 'lounge', 'dusk'],
-				introduction: ['reachShelf', 'kitchen', 'dusk'],
+				introduction: ['openBox', 'kitchen', 'dusk'],
 				picture: [['cook', 'kitchen', 'dusk']],
 				turn: ['season', 'dining', 'night'],
 				reveal: [['tableMeal', 'dining', 'night']],
@@ -209,7 +209,7 @@ export const kitchenTools: Shelf = {
 			senses: 'Feel {it} in your hand. Hear the *first sizzle*.[ Sneak a taste.]',
 			sensation: 'sizzle',
 			isBroad: true,
-			words: { use: 'get cooking', inUse: 'dinner *underway*' },
+			words: { use: 'get cooking', inUse: '*dinner* underway' },
 		},
 		{
 			noun: 'tool',
@@ -227,7 +227,7 @@ export const kitchenTools: Shelf = {
 			tease: "What's that smell?",
 			senses: 'The kitchen starts to smell good. *Open it up*.[ Feel that warm rush.]',
 			sensation: 'steam',
-			words: { use: 'switch it on', inUse: 'dinner cooking *itself*' },
+			words: { use: 'switch it on', inUse: '*dinner* cooking itself' },
 		},
 		{
 			noun: 'machine',

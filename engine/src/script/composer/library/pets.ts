@@ -91,7 +91,7 @@ export const pets: Shelf = {
 				'Spoil your freeloading *roommate*.',
 			],
 			moment: 'They wait all day while you type, dropping *hints*[ that you ignore].',
-			question: 'What are they trying to *say*?',
+			question: 'What are they trying to *tell you*?',
 			introduction: "Bring out *{name}*, tagged below, and I'll translate. Listen.",
 			picture: "It's a slow evening on the floor, with {inUse}.",
 			turn: "What's the mood at home?",
@@ -125,12 +125,12 @@ export const pets: Shelf = {
 			identity: 'the daily *highlight*',
 			ritual: 'petCompanion',
 			hooks: [
-				'You have friends. Your {pet} just *has you*.',
-				'Remember, your {pet} just *has you*.',
-				'Your {pet} just *has you*. Make it count.',
+				'You have friends. *Your {pet}* just has you.',
+				'Remember, *your {pet}* just has you.',
+				'*Your {pet}* just has you. Make it count.',
 			],
 			moment: "You've been behind that laptop since breakfast, saying, *almost done*.",
-			question: 'What matters *most* to a {pet}?',
+			question: 'What *matters most* to a {pet}?',
 			introduction: "Nice things help, like *{name}*, tagged below. But there's more.",
 			picture: "Now you're at their level, with {inUse}.",
 			turn: 'And what do you get back?',
@@ -139,7 +139,7 @@ export const pets: Shelf = {
 			recall: 'What matters most?',
 			answer: 'That you *stay* while they enjoy it.',
 			command: 'Be their *whole day*.',
-			loopBack: 'One lucky {pet} *has you*.',
+			loopBack: 'One *lucky {pet}* has you.',
 			shots: {
 				hook: ['petHug', 'garden', 'morning'],
 				moment: [
@@ -185,7 +185,7 @@ export const pets: Shelf = {
 					['sofaPetWaits', 'study', 'morning'],
 					['deskPetWaits', 'lounge', 'morning'],
 				],
-				question: ['sofaPetWaits', 'hall', 'day'],
+				question: ['standScroll', 'hall', 'day'],
 				introduction: ['openBox', 'hall', 'day'],
 				picture: [
 					['greetPet', 'lounge', 'day'],

@@ -17,7 +17,7 @@ export const smartwatches: Shelf = {
 				'Start counting your *steps* today.',
 			],
 			moment: "It's three o'clock, and you've walked from the desk to the *desk*.",
-			question: 'How many should you *aim for*?',
+			question: '*How many* should you aim for?',
 			introduction: "Put on *{name}*, tagged below. Hint: it's not ten thousand.",
 			picture: "There's a sunny park, with {this} counting *every step*.",
 			turn: "And when you're a few steps short?",
@@ -61,7 +61,7 @@ export const smartwatches: Shelf = {
 			urgency: "You'll need the time again in a *minute*.",
 			recall: "What's the move?",
 			answer: 'Leave your phone in the *drawer*.',
-			command: 'Look *up*.',
+			command: '*Look up*.',
 			loopBack: 'Go on, check the *time*.',
 			shots: {
 				hook: ['wearWatch', 'park', 'day'],

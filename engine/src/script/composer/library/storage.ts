@@ -4,8 +4,8 @@ export const storage: Shelf = {
 	name: 'storage',
 	kind: 'home',
 	nudge: 'Tap the tag and check the size. Think it can wait?',
-	push: "The pile doesn't wait. It's had *two new* things added since lunch.",
-	pushShot: ['reachShelf', 'lounge', 'day'],
+	push: "*The pile* doesn't wait. It's had two new things added since lunch.",
+	pushShot: ['chairPile', 'lounge', 'day'],
 	stories: [
 		{
 			identity: 'the one who *finds* everything',
@@ -24,13 +24,13 @@ export const storage: Shelf = {
 			urgency: "You'll lose something *by tomorrow*.",
 			recall: "Where's the spot?",
 			answer: 'Right where the *pile* is.',
-			command: 'Know *where* things are.',
+			command: '*Know where* things are.',
 			loopBack: 'No more *looking* for stuff.',
 			shots: {
 				hook: ['reachShelf', 'loft', 'morning'],
 				moment: [
 					['choresSlump', 'lounge', 'morning'],
-					['rummage', 'hall', 'morning'],
+					['chairPile', 'hall', 'morning'],
 				],
 				question: ['stuffCupboard', 'lounge', 'morning'],
 				introduction: ['ponder', 'lounge', 'morning'],
@@ -63,7 +63,7 @@ export const storage: Shelf = {
 			picture: 'That closet is *wide open*, with {this} inside.',
 			turn: 'And when a guest walks past it?',
 			reveal: 'You leave it open on purpose. You might even *mention it* first.',
-			urgency: "That door can't hold *much longer*.",
+			urgency: "*That door* can't hold much longer.",
 			recall: 'How bold a step?',
 			answer: 'Empty it all. Only *favorites* go back.',
 			command: 'Open *any door*.',
@@ -89,7 +89,7 @@ export const storage: Shelf = {
 			identity: 'the one with a *clear* surface',
 			ritual: 'homeKeeper',
 			hooks: [
-				'Is there still a *table* somewhere under there?',
+				'Is there still *a table* somewhere under there?',
 				'Can you see the top of *that table* yet?',
 				'Dig out the top of *that table*.',
 			],
@@ -111,7 +111,7 @@ export const storage: Shelf = {
 					['choresSlump', 'dining', 'dusk'],
 				],
 				question: ['stuffCupboard', 'dining', 'morning'],
-				introduction: ['reachShelf', 'dining', 'morning'],
+				introduction: ['ponder', 'dining', 'morning'],
 				picture: [['wipe', 'kitchen', 'day']],
 				turn: ['layTable', 'dining', 'sunset'],
 				reveal: [
@@ -176,7 +176,7 @@ export const storage: Shelf = {
 			reveal: "Walking past, just to look. It's *even better* when it's yours.",
 			urgency: 'One shelf fits in *one evening*.',
 			recall: 'How do they sort?',
-			answer: '*Like* with like, one group each.',
+			answer: 'Like with like, *one group* each.',
 			command: 'Be the *organized* one.',
 			loopBack: 'Better than *organizing* videos.',
 			shots: {

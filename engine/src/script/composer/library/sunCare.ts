@@ -51,7 +51,7 @@ export const sunCare: Shelf = {
 				'Another lunch without *actual sky*?',
 				'Have lunch under *actual sky*.',
 			],
-			moment: "Noon comes and goes, and you're still under the ceiling *light*[, typing].",
+			moment: "Noon comes and goes, and you're still under the *ceiling* light[, typing].",
 			question: 'What gets you away from the *desk*?',
 			introduction: 'Get *{name}*, tagged below. The trick is where it sits.',
 			picture: 'Think park bench, sunscreen on, *sleeves* rolled up.',

@@ -89,7 +89,7 @@ export const travel: Shelf = {
 			identity: 'the weekend *escaper*',
 			ritual: 'traveller',
 			hooks: [
-				'A weekend is two *whole days*. Go pack a bag.',
+				'A *weekend* is two whole days. Go pack a bag.',
 				'Another two *whole days* at home?',
 				'Pack a bag for two *whole days* away.',
 			],

@@ -16,7 +16,7 @@ export const yoga: Shelf = {
 				'Do some yoga. Stop sitting like a *shrimp*.',
 			],
 			moment: "Nine hours at the laptop, and you've slowly *folded* in half[, like paper].",
-			question: 'How much yoga even *counts*?',
+			question: 'How much *yoga* even counts?',
 			introduction: "Get out *{name}*, tagged below. It's less than you'd guess.",
 			picture: 'Cut to a bright room, {noun} out, and one enormous *stretch*.',
 			turn: 'What about the laptop?',
@@ -24,7 +24,7 @@ export const yoga: Shelf = {
 			urgency: 'That chair wants you back *at nine*.',
 			recall: 'How much counts?',
 			answer: '{Use}, and take *five breaths*.',
-			command: 'Stand *tall*.',
+			command: '*Stand tall*.',
 			loopBack: 'So long, *shrimp*.',
 			shots: {
 				hook: ['dancerPose', 'loft', 'morning'],
@@ -62,7 +62,7 @@ export const yoga: Shelf = {
 			reveal: "One houseplant. It's very *supportive*, and it never takes your spot.",
 			urgency: 'Class starts when you *stand up*.',
 			recall: 'Want the lazy way?',
-			answer: 'Never put {it} away. Leave {it} *out*.',
+			answer: '*Never* put {it} away. Leave {it} out.',
 			command: 'Have a *practice*.',
 			loopBack: 'Your *yoga studio* is open.',
 			shots: {
@@ -140,7 +140,7 @@ export const yoga: Shelf = {
 			reveal: "*You're home*. You left the office without even leaving the room.",
 			urgency: 'Quitting time is *coming up* soon.',
 			recall: 'Which pose is it?',
-			answer: 'Flat on your back, doing *nothing*.',
+			answer: '*Flat* on your back, doing nothing.',
 			command: 'Clock out *slowly*.',
 			loopBack: 'What a lovely *commute*.',
 			shots: {
