@@ -7,44 +7,40 @@ const HEIGHT = 256;
 /** The sun is thousands of times brighter than the rest, and would flood the blur. */
 const BRIGHTEST = 14;
 
-/** CC0 photographs, each with the headings (as shares of a full turn) that look toward its light. */
+/** CC0 photographs, each with its colour overhead and the headings (as shares of a full turn) that look toward its light. */
 export const PANORAMAS = {
 	forest: {
+		overhead: '#1c2408',
 		description: 'a sunlit wood',
 		headings: [0.1, 0.2, 0.6],
 		load: () => import('@pmndrs/assets/hdri/forest.exr.js'),
 	},
 	arcade: {
+		overhead: '#2a1404',
 		description: 'an arcade of lights',
 		headings: [0.3, 0.62, 0.95],
 		load: () => import('@pmndrs/assets/hdri/esplanade.exr.js'),
 	},
 	meadow: {
+		overhead: '#123c6c',
 		description: 'a misty meadow',
-		headings: [0.55, 0.47],
+		headings: [0.58, 0.55],
 		load: () => import('@pmndrs/assets/hdri/sunrise.exr.js'),
 	},
-	common: {
-		description: 'a green at the edge of town',
-		headings: [0.3, 0.4],
-		load: () => import('@pmndrs/assets/hdri/park.exr.js'),
-	},
-	hills: {
-		description: 'bare hills',
-		headings: [0.5, 0.68],
-		load: () => import('@pmndrs/assets/hdri/dawn.exr.js'),
-	},
 	piazza: {
+		overhead: '#0c4450',
 		description: 'an old square',
 		headings: [0.2, 0.36],
 		load: () => import('@pmndrs/assets/hdri/sunset.exr.js'),
 	},
 	towers: {
+		overhead: '#14304c',
 		description: 'a crossing among towers',
 		headings: [0.64, 0.52],
 		load: () => import('@pmndrs/assets/hdri/city.exr.js'),
 	},
 	quay: {
+		overhead: '#1c3858',
 		description: 'a quay',
 		headings: [0.66, 0.58],
 		load: () => import('@pmndrs/assets/hdri/sunset.exr.js'),

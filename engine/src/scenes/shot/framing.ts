@@ -10,7 +10,7 @@ import { hides } from './placement';
 const MEASURE = 1000;
 const LARGEST = { whole: 1.3, close: 2.1 };
 /** Any smaller, and the person is lost beside the product. */
-const SMALLEST = { whole: 0.59, close: 0.92 };
+const SMALLEST = { whole: 0.56, close: 0.92 };
 /** Sizes come in steps, so that shots share their sprites. */
 const SIZE_STEP = 0.03;
 /** Where their feet are with no floor in view. */

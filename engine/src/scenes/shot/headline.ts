@@ -6,7 +6,7 @@ import { fitText, type TextBlock, type TextLimits, type TextRow, type TextStyle 
 const LARGEST_PUNCH = 270;
 /** A second row must make the words this much larger. */
 const WRAP_GAIN = { lead: 1.3, punch: 1.22 };
-const GAP = 22;
+const GAP = 28;
 /** The share of a headline's height that its quiet words may take. */
 const QUIET_SHARE = 0.44;
 

@@ -4,11 +4,14 @@ import type { Setup } from '../story/setups';
 import { isWide, type Subject } from '../story/subject';
 import type { View } from '../story/treatments';
 import { HEADLINE_BOX } from '../zones';
+import { HOOK_DROP } from './peg';
 import { labelChoices, type Placement, placeProduct, type Region, safeOrLarge } from './placement';
 import { RIGHT_COLUMN_X, setType, suitsColumn, type TypeBlock, type Words } from './typeBlock';
 
 const GAP = 36;
 const FRAME_MARGIN = 76;
+/** Some of the set shows on both sides of a product that stands alone. */
+const STANDING_MARGIN = 170;
 /** The floor's far edge lies this far below the type, within these heights. */
 const HORIZON = {
 	close: { below: 720, highest: 1290, lowest: 1430 },
@@ -20,8 +23,8 @@ const HORIZON = {
 /** How far in front of the horizon a product's base is. One that lies flat covers more of the floor. */
 const DEPTH = { least: 130, stands: 200, lies: 300, floats: 250, hangs: 60 };
 /** The most room that a product takes beside the person. */
-const ON_FLOOR = { height: 760, slim: 400, squarish: 510, wide: 600 };
-const AFLOAT = { height: 960, slim: 520, squarish: 560, wide: 590, bottom: 1600, floor: 1720 };
+const ON_FLOOR = { height: 760, slim: 400, squarish: 510, wide: 550 };
+const AFLOAT = { height: 960, slim: 520, squarish: 560, wide: 620, bottom: 1600 };
 const TABLE_WIDTH = 0.88;
 const YIELDED_WIDTH = 0.84;
 /** A product on the right that starts before this leaves the person too little. */
@@ -51,10 +54,8 @@ interface LayoutRequest extends Words {
 	tilt: number;
 	/** The product gives up some of its width to the person beside it. */
 	yields?: boolean;
-	/** The person is seen whole, and so needs a floor even if the product floats. */
-	onFeet?: boolean;
-	/** The product may not change sides. */
-	keepsSide?: boolean;
+	/** The person shows the product themselves, and needs its room. */
+	inHand?: boolean;
 }
 
 type Arranged = Layout & { product: Placement };
@@ -67,9 +68,9 @@ function horizonUnder({ typeBottom }: TypeBlock, { below, highest, lowest }: typ
 	return clamp(typeBottom + below, highest, lowest);
 }
 
-function regionUnder({ typeBottom }: Layout, bottom: number): Region {
+function regionUnder({ typeBottom }: Layout, { posture }: Subject, bottom: number): Region {
 	const sides = { left: FRAME_MARGIN, right: FRAME.width - FRAME_MARGIN, centreX: FRAME.width / 2 };
-	return { ...sides, top: typeBottom + GAP, bottom, gravity: 0.5 };
+	return { ...sides, top: typeBottom + GAP + (posture === 'hangs' ? HOOK_DROP : 0), bottom, gravity: 0.5 };
 }
 
 /** The product on one side, and on the floor if there is one. */
@@ -78,11 +79,11 @@ function beside(type: Layout, request: LayoutRequest, subject: Subject, productL
 	const hangs = subject.posture === 'hangs';
 	const sizes = grounded && !hangs ? ON_FLOOR : AFLOAT;
 	const shape =
-		isWide(subject) || (grounded && request.tilt) ? 'wide' : subject.width < subject.height * 0.8 ? 'slim' : 'squarish';
+		(subject.posture === 'stands' ? subject.width > subject.height * 1.5 : isWide(subject)) || (grounded && request.tilt) ? 'wide' : subject.width < subject.height * 0.8 ? 'slim' : 'squarish';
 	// Across a table the person is the larger of the two.
 	const span = sizes[shape] * (view === 'table' ? TABLE_WIDTH : 1) * (yields ? YIELDED_WIDTH : 1);
 	const horizon = horizonUnder(type, HORIZON[view === 'table' ? 'close' : type.aside ? 'aside' : 'whole']);
-	const stage = regionUnder(type, grounded ? horizon + DEPTH[subject.posture] : AFLOAT.bottom);
+	const stage = regionUnder(type, subject, grounded ? horizon + DEPTH[subject.posture] : AFLOAT.bottom);
 	// On the right, its middle must stay left of TikTok's buttons.
 	const left = productLeft ? stage.left : Math.min(stage.right - span, 745 - span / 2);
 	const region = {
@@ -92,8 +93,7 @@ function beside(type: Layout, request: LayoutRequest, subject: Subject, productL
 		top: Math.max(stage.top, grounded ? stage.bottom - sizes.height : 0),
 		bottom: grounded ? stage.bottom : Math.min(stage.bottom, stage.top + sizes.height),
 		centreX: productLeft ? 280 : FRAME.width,
-		// A wide one floats high, so that a chair or a dog has room under it.
-		gravity: grounded ? 1 : isWide(subject) ? 0.12 : 0.4,
+		gravity: grounded && !hangs ? 1 : 0.4,
 	};
 	const place = (label: Box) => placeProduct({ ...subject, label }, request.tilt * (productLeft ? 1 : -1), region);
 	const named = place(subject.name);
@@ -104,7 +104,7 @@ function beside(type: Layout, request: LayoutRequest, subject: Subject, productL
 			...type,
 			productLeft,
 			...safeOrLarge({ product: named }, { product: low }),
-			horizon: grounded ? horizon : request.onFeet ? AFLOAT.floor : null,
+			horizon: grounded ? horizon : null,
 		};
 	}
 	const depthOf = ({ box }: Placement) => box.y + box.height - Math.max(DEPTH.least, box.width * 0.36);
@@ -114,12 +114,9 @@ function beside(type: Layout, request: LayoutRequest, subject: Subject, productL
 
 /** The product alone: under the type, or beside a column of it if that makes it larger. */
 function alone(type: Layout, request: LayoutRequest, subject: Subject, role: 'hero' | 'closeUp'): Arranged {
-	const stage = { ...regionUnder(type, LOWEST_BASE[role]), gravity: request.grounded ? 1 : 0.5 };
+	const whole = regionUnder(type, subject, LOWEST_BASE[role]);
+	const stage = request.grounded ? { ...whole, left: STANDING_MARGIN, right: FRAME.width - STANDING_MARGIN, gravity: 1 } : whole;
 	const under = { ...type, product: placeProduct(subject, request.tilt * (type.productLeft ? 1 : -1), stage) };
-	if (request.grounded) {
-		const { y, width, height } = under.product.box;
-		return { ...under, horizon: Math.round(y + height - Math.max(DEPTH.least * 1.5, width * 0.4)) };
-	}
 	const column = typeAlone(request, 'rightColumn');
 	const region = {
 		...stage,
@@ -133,7 +130,9 @@ function alone(type: Layout, request: LayoutRequest, subject: Subject, role: 'he
 		product.scale >= under.product.scale * COLUMN.gain &&
 		product.box.height >= COLUMN.shortest &&
 		subject.posture !== 'hangs';
-	return suitsColumn(column) && isLarger ? { ...column, product, productLeft: true } : under;
+	const chosen = suitsColumn(column) && isLarger ? { ...column, product, productLeft: true } : under;
+	const { y, width, height } = chosen.product.box;
+	return { ...chosen, horizon: request.grounded ? Math.round(y + height - Math.max(DEPTH.least * 1.5, width * 0.4)) : null };
 }
 
 /** Puts type and product where neither covers the other, and where TikTok's own controls cover neither. */
@@ -141,9 +140,9 @@ export function layOut(request: LayoutRequest): Layout {
 	const { role, subject, grounded } = request;
 	if (request.view === 'card') {
 		const card = typeAlone(request, 'card');
-		return { ...card, productLeft: true, horizon: horizonUnder(card, HORIZON.card) };
+		return { ...card, horizon: horizonUnder(card, HORIZON.card) };
 	}
-	const type = typeAlone(request, role ?? 'solo');
+	const type = typeAlone(request, role ?? (request.inHand ? 'paired' : 'solo'));
 	if (!subject || !role) {
 		return { ...type, horizon: grounded ? horizonUnder(type, HORIZON.solo) : null };
 	}
@@ -160,5 +159,5 @@ export function layOut(request: LayoutRequest): Layout {
 	const [left, right] = [beside(type, request, subject, true), beside(type, request, subject, false)];
 	// On the right, TikTok's buttons can cost a product too much of its size, or the person their room.
 	const suitsRight = right.product.scale >= left.product.scale * LEAST_SIZE && right.product.box.x >= RIGHT_FROM;
-	return !request.productLeft && (suitsRight || request.keepsSide) ? right : left;
+	return !request.productLeft && suitsRight ? right : left;
 }

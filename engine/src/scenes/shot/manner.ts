@@ -38,6 +38,7 @@ const ENTRANCES: Record<TreatmentName, (seconds: number) => Partial<Arrival>> = 
 		return { x: 240 * stopMotion, y: 300 * stopMotion };
 	},
 	soiree: seconds => ({ shrink: 0.2 * left(seconds, 0.9) }),
+	candlelit: seconds => ({ y: 120 * left(seconds, 1.1) }),
 	water: seconds => ({ y: 340 * left(seconds, 1) }),
 };
 

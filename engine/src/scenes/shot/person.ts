@@ -1,7 +1,7 @@
 import { type Box, clamp, enclose } from '../../geometry';
 import { itemAt } from '../../lists';
 import { type Draw, FRAME } from '../../render/frame';
-import { actionLayout, figureDraw, type FigureLook } from '../figure';
+import { actionLayout, featuresProduct, figureDraw, type FigureLook } from '../figure';
 import type { SceneInput } from '../types';
 import { type Camera, scaledAbout, seenAt, shifted } from './camera';
 import { onFloor } from './floorShadow';
@@ -51,7 +51,9 @@ export function stagePerson({ shot, layout, set, person: framed }: ShotPlan, inp
 	const sunk = Math.max(0, Math.floor(anchor.y - FRAME.height));
 	const look = { ...plain, sunk, rim: as === 'silhouette' ? { color: light, from: facing } : undefined };
 	const opacity = as === 'shadow' ? SHADOW_OPACITY : 1;
-	const figure = stageFigure({ person, action, look, anchor, light, opacity }, shot.product ? null : input);
+	// In a hand, a dark outline reads as anything but the product.
+	const isPictured = !shot.product || featuresProduct(person, action) === 'held';
+	const figure = stageFigure({ person, action, look, anchor, light, opacity }, isPictured ? input : null);
 	const { head, groundSpeed } = actionLayout(person, action, look);
 	const headToFloor = { x: anchor.x + head.x, y: anchor.y + head.y, width: 0, height: -head.y };
 	const ahead = facing === 'left' ? -1 : 1;
@@ -75,7 +77,7 @@ export function stagePerson({ shot, layout, set, person: framed }: ShotPlan, inp
 			const draws = [...underfoot(seconds), ...copies, ...figure.body(seconds)];
 			const seen = (draw: Draw) => seenAt(draw, 1, camera);
 			const seenBox = (box: Box) => seen({ ...itemAt(draws, 0), ...box });
-			const kept = keptInView(figure.reach.map(seenBox), seenBox(headToFloor), layout.typeBottom);
+			const kept = keptInView(shot.product ? [] : figure.reach.map(seenBox), seenBox(headToFloor), layout.typeBottom);
 			const moved = (draw: Draw) => kept(seen(draw));
 			return [...draws.map(moved), ...before, ...figure.product(seconds).map(moved)];
 		},

@@ -7,7 +7,7 @@ import { buildSet } from '../sets';
 import type { StageSet } from '../sets/types';
 import { isGrounded } from '../story/setups';
 import type { Shot } from '../story/storyboard';
-import { floatsWell, type Subject, subjectInPlace } from '../story/subject';
+import { type Subject, subjectInPlace } from '../story/subject';
 import { isBookend, type Lettering, letteringOf, spelledOut } from '../story/titles';
 import type { SceneInput } from '../types';
 import { type Framed, framePerson } from './framing';
@@ -47,6 +47,7 @@ function tiltOf(shot: Shot, subject: Subject | null): number {
 
 function arranged(shot: Shot, input: SceneInput, subject: Subject | null, yields = false): Arrangement {
 	const { direction } = shot;
+	const handle = direction.person.pack?.handle;
 	const lettering = letteringOf(shot, input);
 	// Both ends are laid out with both headlines, so that the last frame has the product where the first has it.
 	const ends = isBookend(shot) ? [0, -1].map(end => spelledOut(itemAt(input.lines, end))) : [];
@@ -58,11 +59,11 @@ function arranged(shot: Shot, input: SceneInput, subject: Subject | null, yields
 		role: shot.product,
 		view: shot.view,
 		grounded: isGrounded(shot),
-		productLeft: direction.nozzle ? direction.nozzle === 'left' : direction.productLeft !== shot.swapped,
+		// The buyer faces the way that a tool points, so that it never points at them.
+		productLeft: handle ? handle.nozzle === 'left' : direction.productLeft !== shot.swapped,
 		tilt: tiltOf(shot, subject),
 		yields,
-		onFeet: shot.person?.framing === 'whole',
-		keepsSide: direction.nozzle !== null,
+		inHand: shot.essential,
 	});
 	return { shot, lettering, subject, layout, person: framePerson(shot, layout) };
 }
@@ -109,19 +110,16 @@ export function planShot(shot: Shot, input: SceneInput): ShotPlan {
 		return planPhotoShot(shot, input, photo);
 	}
 	const { subject } = shot;
+	const product = shot.product ?? (shot.essential && subject ? 'paired' : null);
 	// A clip's floor is unknown, so the product floats over it, and the model's backdrop leaves it that room.
-	const asked: Shot = input.layers !== 'all' && shot.product ? { ...shot, view: 'afloat' } : shot;
+	const asked: Shot = input.layers !== 'all' && product ? { ...shot, product, view: 'afloat' } : shot;
 	const whole = asked.person && ({ ...asked.person, framing: 'whole' } as const);
 	const view = asked.view === 'table' ? 'floor' : asked.view;
-	const afloat = (yields: boolean) => () =>
-		arranged({ ...asked, person: whole, view: 'afloat' }, input, subject, yields);
 	const solo = () => arranged({ ...asked, person: whole, view: 'solo', product: null }, input, subject);
-	// A low product on the floor pulls the horizon up. In the air, it leaves the person their height.
-	const lifted = subject && floatsWell(subject) ? [afloat(false), afloat(true)] : [];
 	const fallbacks = [
 		() => arranged(asked, input, subject, true),
 		() => arranged({ ...asked, person: whole, view }, input, subject, true),
-		...(shot.essential ? lifted : [solo]),
+		...(shot.essential ? [] : [solo]),
 	];
 	const roomier = (best: Arrangement, other: Arrangement) => (roomOf(other) > roomOf(best) ? other : best);
 	return withSet(

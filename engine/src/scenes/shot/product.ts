@@ -11,8 +11,8 @@ import type { StageSet } from '../sets/types';
 import type { Shot } from '../story/storyboard';
 import type { SceneInput } from '../types';
 import { type Camera, scaledAbout, shifted } from './camera';
-import { garmentStand } from './garmentStand';
 import { arrivalAt, stageBacking } from './manner';
+import { pegDraw } from './peg';
 import { type Placement, PRODUCT_PLAY } from './placement';
 import type { Subject } from '../story/subject';
 
@@ -158,8 +158,7 @@ function shadowsOf(staging: ProductStaging, { outline, cast, reflection }: Retur
 		opacity,
 	});
 	if (subject.posture === 'hangs') {
-		const stand = garmentStand(box, { dark: shade, light: set?.lighting.light ?? PAPER }, rests);
-		return { close: [stand, thrown(18, 44, 0.5)], grounded: [] };
+		return { close: [thrown(18, 44, 0.5), pegDraw(box, shade)], grounded: [] };
 	}
 	if (set && rests && subject.posture !== 'stands') {
 		return { close: [thrown(24, 44, 0.6), thrown(6, 12, 0.75)], grounded: [] };

@@ -8,7 +8,6 @@ import type { Shot } from '../story/storyboard';
 import type { SceneInput } from '../types';
 import { type Camera, cameraAt, layerDraws } from './camera';
 import { cueDraws } from './cue';
-import { INDENT } from './headline';
 import { disclosureDraw, headlineDraws, scrimDraw, scrimInks, wordmarkDraws } from './lettering';
 import { stagePerson } from './person';
 import { stagePhoto } from './photoShot';
@@ -66,7 +65,7 @@ export function shotFilm(asked: Shot, input: SceneInput): Film {
 	const table = tableEdge(plan);
 	const product = productFilm(plan, input, drawsSet);
 	const signature = [
-		disclosureDraw(inks, subject ? INDENT[layout.align] : 0),
+		disclosureDraw(inks),
 		...(subject ? [] : wordmarkDraws(input.script.displayName, inks)),
 	];
 

@@ -19,7 +19,7 @@ const ROOMS = {
 } satisfies Record<string, Box>;
 /** Extra room for words on both sides of the punch. */
 const TAIL_HEIGHT = 60;
-const CUE_GAP = 22;
+const CUE_GAP = 40;
 /** The type's foot is rounded to this, so that shots share their pictures. */
 const FOOT_STEP = 20;
 /** A column is used only if its type stays this large. */

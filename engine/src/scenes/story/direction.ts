@@ -7,7 +7,6 @@ import type { BackdropName } from '../sets';
 import { type Colourway, DRABS, SKIES_AT, type SkyName } from '../sets/palettes';
 import type { SceneInput } from '../types';
 import { type ColourPair, lamplit, nearestColourway, pairOrder, readPalette } from './colours';
-import { nozzleOf } from './subject';
 import { SUITED, type Treatment, type TreatmentName, TREATMENTS, type Typography, type View } from './treatments';
 import { type World, WORLDS } from './worlds';
 
@@ -25,8 +24,6 @@ export interface Direction {
 	opening: View;
 	/** The product is for the body, so TikTok would take the old life set against it for its effect. */
 	isBodily: boolean;
-	/** Where a tool for the hair or the skin points. It would seem to be in use if that were at the buyer. */
-	nozzle: 'left' | 'right' | null;
 	/** Picks the order of the views. */
 	edit: number;
 	/** From here on, each take chooses afresh. */
@@ -47,7 +44,7 @@ export interface Direction {
 /** Names of goods that give light, in a colour or warmly. "Light" alone is more often a weight or a shade. */
 const COLOURED_LIGHT = /\b(?:led|light[- ]up|glow[- ]in[- ]the[- ]dark|(?:neon|strip)[- ]?lights?)\b/i;
 const WARM_LIGHT = /\b(?:lamps?|lanterns?|(?:night|fairy|string|tea)[- ]?lights?)\b/i;
-const LIT_TREATMENTS = { warm: ['cinema', 'sunlit'], coloured: ['neon'] } satisfies Record<string, TreatmentName[]>;
+const LIT_TREATMENTS = { flame: ['candlelit'], warm: ['cinema', 'sunlit'], coloured: ['neon'] } satisfies Record<string, TreatmentName[]>;
 /** The hour at which a product that gives light is seen, for each that a script may name. */
 const AFTER_DARK: Record<Hour, Hour> = {
 	dawn: 'dusk',
@@ -58,13 +55,15 @@ const AFTER_DARK: Record<Hour, Hour> = {
 	night: 'night',
 };
 const BODILY: ProductKind[] = ['skincare', 'makeup', 'hair', 'fragrance', 'supplements', 'fitness'];
-const GROOMING: ProductKind[] = ['hair', 'skincare'];
 /** In Oklab lightness. */
 const DARK_PRODUCT = 0.56;
 const CANDLELIGHT = '#ffb050';
 
 function lightGiven({ brief, script }: AdInput): keyof typeof LIT_TREATMENTS | null {
-	if (script.shelf === 'candles' || WARM_LIGHT.test(brief.productName)) {
+	if (script.shelf === 'candles') {
+		return 'flame';
+	}
+	if (WARM_LIGHT.test(brief.productName)) {
 		return 'warm';
 	}
 	return COLOURED_LIGHT.test(brief.productName) ? 'coloured' : null;
@@ -79,15 +78,15 @@ export function directAd(input: AdInput, take: number): Direction {
 	const treatment: Treatment = TREATMENTS[name];
 	const palette = readPalette(product);
 	const pair = nth(pairOrder(name, palette, Math.abs(brief.seed)), take);
-	const colours = light === 'warm' ? { main: lamplit(pair.main), second: lamplit(pair.second) } : pair;
+	const colours = light && light !== 'coloured' ? { main: lamplit(pair.main), second: lamplit(pair.second) } : pair;
 	const suits = (sky: SkyName) => Number(colours.second.skies.includes(sky));
 	const skyAt = (hour: Hour) =>
 		rotated(
 			SKIES_AT[light ? AFTER_DARK[hour] : hour].toSorted((a, b) => suits(b) - suits(a)),
 			take,
 		);
-	const glow = light && (light === 'warm' ? CANDLELIGHT : nearestColourway(palette.hues[0] ?? colours.main.hue).vivid);
-	const isDark = palette.lightness < DARK_PRODUCT;
+	const glow = light && (light !== 'coloured' ? CANDLELIGHT : nearestColourway(palette.hues[0] ?? colours.main.hue).vivid);
+	const isDark = palette.lightness < DARK_PRODUCT && !treatment.pale;
 	const lit = (backdrop: BackdropName) => (isDark && backdrop === 'glow' ? 'disc' : backdrop);
 	const turn = Math.floor(random.between(0, 12)) + take;
 	const { backdrops, flats, today, closeUps } = treatment.lists;
@@ -110,7 +109,6 @@ export function directAd(input: AdInput, take: number): Direction {
 		cut: random.pick(treatment.cuts),
 		opening: nth(treatment.openings, Math.abs(brief.seed)),
 		isBodily: BODILY.includes(script.kind) || script.notices.some(({ code }) => code === 'restricted_product'),
-		nozzle: GROOMING.includes(script.kind) && product.photo?.cutout ? nozzleOf(product.photo.cutout) : null,
 		edit,
 		seed: `${random.next()} ${take}`,
 		colours,

@@ -21,7 +21,7 @@ export const PAIRS: Record<TreatmentName, (readonly [ColourwayName, ColourwayNam
 		['terracotta', 'sage'], ['teal', 'navy'], ['plum', 'terracotta'],
 	],
 	pop: [
-		['ochre', 'cobalt'], ['rose', 'crimson'], ['azure', 'tangerine'], ['tangerine', 'plum'],
+		['ochre', 'cobalt'], ['azure', 'ochre'], ['rose', 'crimson'], ['tangerine', 'plum'],
 		['tangerine', 'azure'], ['ochre', 'emerald'], ['blush', 'teal'],
 	],
 	sport: [
@@ -30,7 +30,7 @@ export const PAIRS: Record<TreatmentName, (readonly [ColourwayName, ColourwayNam
 	],
 	neon: [
 		['plum', 'cobalt'], ['cobalt', 'rose'], ['violet', 'teal'], ['teal', 'violet'],
-		['rose', 'azure'], ['azure', 'plum'], ['cobalt', 'teal'],
+		['plum', 'emerald'], ['azure', 'plum'], ['cobalt', 'teal'],
 	],
 	lamp: [
 		['navy', 'wine'], ['plum', 'navy'], ['teal', 'plum'], ['wine', 'violet'],
@@ -44,6 +44,7 @@ export const PAIRS: Record<TreatmentName, (readonly [ColourwayName, ColourwayNam
 		['emerald', 'wine'], ['navy', 'plum'], ['wine', 'navy'], ['teal', 'wine'],
 		['plum', 'emerald'], ['navy', 'wine'], ['wine', 'teal'],
 	],
+	candlelit: [['terracotta', 'navy'], ['navy', 'wine'], ['emerald', 'terracotta'], ['wine', 'teal'], ['navy', 'terracotta']],
 	water: [
 		['teal', 'blush'], ['azure', 'teal'], ['blush', 'teal'], ['sage', 'terracotta'],
 		['rose', 'azure'], ['teal', 'terracotta'], ['azure', 'blush'],

@@ -27,12 +27,12 @@ const TELLING: ((shot: Shot, promise?: ActionName) => boolean)[] = [
 	({ beat, moment }) => beat === 'Vision Reframe' && moment === 'life',
 	({ moment, set }) => moment === 'closeUp' || (set.kind === 'landscape' && moment === 'life'),
 	({ moment }) => moment === 'closeUp',
-	({ person }, promise) => person !== null && person.action === promise,
+	({ person, moment }, promise) => moment === 'offer' || (person !== null && person.action === promise),
 ];
 
 function worthOf(shot: Shot, index: number, promise?: ActionName): number {
-	const { moment, person, product } = shot;
-	const seen = moment === 'loop' || moment === 'hero' ? -1 : (product ? 2.5 : 0) + (person ? 2 : 0);
+	const { moment, person, product, essential, view } = shot;
+	const seen = moment === 'loop' || moment === 'hero' ? -1 : (product || essential ? 2.5 : 0) + (person && view !== 'card' ? 2 : 0);
 	return (
 		seen +
 		(itemAt(TELLING, index - 1)(shot, promise) ? (moment === 'life' && index < TELLING.length ? 3 : 6) : 0) +

@@ -38,11 +38,14 @@ export function setupsOf(passages: Passage[], direction: Direction, subject: Sub
 	const setups: Setup[] = [];
 	const keys: Key[] = [];
 	const paired = treatment.views.filter(view => view !== 'solo');
+	const hangs = subject?.posture === 'hangs';
+	const isTool = Boolean(direction.person.pack?.handle);
 	let lastView: View | undefined;
 
 	/** The first of the views that suits the action, and if it can be, is not the one just seen. */
 	function viewOf(sight: Sight, wanted: readonly View[], outside = false): View {
-		const isBarred = (view: View) => outside && STUDIO_VIEWS.includes(view) && !direction.nozzle;
+		// A garment needs a wall to hang on.
+		const isBarred = (view: View) => outside && (STUDIO_VIEWS.includes(view) || (hangs && view === 'floor'));
 		const suited = wanted.filter(view => stager.suits(view, sight) && !isBarred(view));
 		lastView = suited.find(view => view !== lastView) ?? suited[0] ?? 'solo';
 		return lastView;
@@ -51,7 +54,7 @@ export function setupsOf(passages: Passage[], direction: Direction, subject: Sub
 	function today(sight: Sight, key: Key): Setup {
 		// Beside the old life, a product for the body would be taken for its cure.
 		const isAlone = direction.isBodily || subject?.border || stager.next('alone') === 0;
-		return stager.life(sight, viewOf(sight, isAlone ? [] : ['table', 'floor']), key, { cold: true });
+		return stager.life(sight, viewOf(sight, isAlone ? [] : ['table']), key, { cold: true });
 	}
 
 	function life(sight: Sight, key: Key, { text, namesProduct }: Passage): Setup {
@@ -75,8 +78,12 @@ export function setupsOf(passages: Passage[], direction: Direction, subject: Sub
 	}
 
 	/** The product, with the buyer as who they become. */
-	function emblem(sight: Sight, key: Key, wanted: readonly View[], outside: boolean): Setup {
-		const view = viewOf(sight, [...wanted, 'table', 'floor', 'afloat'], outside);
+	function emblem(sight: Sight, key: Key, wanted: readonly View[], roams: boolean): Setup {
+		if (isTool) {
+			return { ...stager.life({ ...sight, action: 'showProduct' }, 'solo', key, { close: true }), essential: true };
+		}
+		const outside = roams && !hangs;
+		const view = viewOf(sight, [...wanted, 'table', 'floor'], outside);
 		return { ...stager.life(sight, view, key, { outside }), essential: true };
 	}
 

@@ -39,31 +39,28 @@ export class Stager {
 		const { direction, subject } = this;
 		const isSlim = isNarrow(direction, action) && !isSeated(direction, action);
 		const isPrint = Boolean(subject?.border);
-		// A tool would seem to have been dropped.
-		const rests = !direction.nozzle;
+		// A tool with a handle looks dropped on a floor and adrift in the air, so it is only held.
+		if (direction.person.pack?.handle) {
+			return view === 'solo' || view === 'card';
+		}
 		switch (view) {
 			case 'table':
-				return rests && suitsCloseShot(direction, action) && !describeAction(action).travels;
-			case 'floor':
-				return rests;
+				return suitsCloseShot(direction, action) && !describeAction(action).travels;
 			case 'aside':
 				// The light does not reach the product there.
-				return rests && !isPrint && isSlim && isUpright(direction, action) && !direction.isDark;
+				return !isPrint && isSlim && isUpright(direction, action) && !direction.isDark;
 			case 'afloat':
-				return isSlim || !rests;
+				return isSlim;
 			default:
 				return true;
 		}
 	}
 
 	/** The buyer: in a landscape if they are `outside`, and in drab light if their life is still `cold`. */
-	life(sight: Sight, view: View, key: Key, { outside = false, cold = false }): Setup {
+	life(sight: Sight, view: View, key: Key, { outside = false, cold = false, close = false }): Setup {
 		const { action, place, hour } = sight;
 		const mayClose = suitsCloseShot(this.direction, action) && !describeAction(action).travels;
-		const wantsClose =
-			view === 'solo'
-				? !outside && this.next('solo') % 2 === 0
-				: view === 'afloat' && isNarrow(this.direction, action) && !isSeated(this.direction, action);
+		const wantsClose = close || (view === 'solo' ? !outside && this.next('solo') % 2 === 0 : view === 'afloat');
 		const name = this.backdropFor(view, cold);
 		return {
 			set:

@@ -13,8 +13,6 @@ const PRINT_MARGIN = 0.1;
 const PRINT_BORDER = 0.03;
 /** The product's box is a guess, so a little more than it is kept untouched. */
 const IN_PLACE_MARGIN = 0.02;
-/** As a share of the width. */
-const LEAST_OVERHANG = 0.04;
 
 /** What stands for the product on screen: its cut-out, or a part of the untouched photo. */
 export interface Subject extends Size {
@@ -36,18 +34,6 @@ export interface Subject extends Size {
 
 export function isWide({ width, height }: Size): boolean {
 	return width > height * 1.12;
-}
-
-/** A pack that stands looks wrong in the air beside furniture, unless it is low or only a print. */
-export function floatsWell({ posture, border, width, height }: Subject): boolean {
-	return posture !== 'stands' || border > 0 || height < width * 0.7;
-}
-
-/** The side to which a tool juts out past its handle, which is its lower half. */
-export function nozzleOf({ outline, standsUpright }: Cutout): 'left' | 'right' | null {
-	const handle = outline.slice(outline.length / 2).flat();
-	const offset = handle.reduce((sum, edge) => sum + edge, 0) / handle.length - 0.5;
-	return standsUpright || Math.abs(offset) < LEAST_OVERHANG ? null : offset < 0 ? 'right' : 'left';
 }
 
 function within(box: Box, limit: Box): Box {

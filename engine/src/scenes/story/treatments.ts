@@ -32,6 +32,8 @@ export interface Treatment {
 	aside?: BackdropName;
 	/** A `printed` landscape is painted in one of the ad's colours. */
 	outdoors: 'painted' | 'printed' | 'photographed';
+	/** Its walls are pale, so a dark product needs no light of its own. */
+	pale?: true;
 	/** It opens and closes out of doors if the story does, and is there more often. */
 	roams: boolean;
 	/** An ad opens and ends on one. */
@@ -89,10 +91,12 @@ export const TREATMENTS = {
 			today: ['salon', 'curtain'],
 			closeUps: ['glow'],
 		},
+		aside: 'alcove',
+		pale: true,
 		outdoors: 'photographed',
 		roams: false,
 		openings: ['afloat', 'table'],
-		views: ['table', 'floor', 'afloat', 'table', 'solo'],
+		views: ['table', 'aside', 'floor', 'table', 'aside', 'solo'],
 	},
 	pop: {
 		pairings: [
@@ -102,16 +106,17 @@ export const TREATMENTS = {
 		type: { align: 'left', entrance: 'pop', dress: 'plain' },
 		cuts: ['punch'],
 		lists: {
-			backdrops: ['tiles', 'rainbow', 'porch', 'rays'],
-			flats: ['rays', 'tiles'],
-			today: ['porch', 'tiles'],
+			backdrops: ['stripes', 'rainbow', 'porch', 'rays'],
+			flats: ['rainbow', 'stripes'],
+			today: ['panes', 'blinds'],
 			closeUps: ['rays', 'rainbow'],
 		},
 		aside: 'rainbow',
+		pale: true,
 		outdoors: 'photographed',
 		roams: false,
-		openings: ['afloat', 'aside'],
-		views: ['floor', 'aside', 'table', 'afloat', 'solo'],
+		openings: ['table', 'aside'],
+		views: ['floor', 'aside', 'table', 'solo'],
 	},
 	sport: {
 		pairings: [{ lead: 'stacked', punch: 'slanted', capitals: true, tracking: -0.02 }],
@@ -120,7 +125,7 @@ export const TREATMENTS = {
 		lists: {
 			backdrops: ['floodlights', 'shutters', 'slash'],
 			flats: ['slash', 'shutters'],
-			today: ['floodlights', 'shutters'],
+			today: ['slats', 'daybreak'],
 			closeUps: ['floodlights'],
 		},
 		outdoors: 'printed',
@@ -138,7 +143,7 @@ export const TREATMENTS = {
 		lists: {
 			backdrops: ['halo', 'portal', 'bars', 'leaning'],
 			flats: ['halo', 'portal'],
-			today: ['leaning', 'bars'],
+			today: ['daybreak', 'slats'],
 			closeUps: ['halo'],
 		},
 		outdoors: 'printed',
@@ -216,6 +221,21 @@ export const TREATMENTS = {
 		openings: ['table'],
 		views: ['table', 'solo', 'table', 'floor'],
 	},
+	candlelit: {
+		pairings: [{ lead: 'spaced', punch: 'editorial', capitals: false, tracking: -0.03 }],
+		type: { align: 'left', entrance: 'drop', dress: 'glow' },
+		cuts: ['flare'],
+		lists: {
+			backdrops: ['pillars', 'tapers', 'lounge', 'pillars', 'tapers'],
+			flats: ['tapers', 'pillars'],
+			today: ['slats', 'daybreak'],
+			closeUps: ['tapers'],
+		},
+		outdoors: 'painted',
+		roams: false,
+		openings: ['table'],
+		views: ['table', 'solo', 'floor'],
+	},
 } satisfies Record<string, Treatment>;
 export type TreatmentName = keyof typeof TREATMENTS;
 
@@ -226,7 +246,7 @@ export const SUITED: Record<ProductKind, TreatmentName[]> = {
 	makeup:      ['magazine', 'lamp', 'sunlit', 'pop'],
 	hair:        ['water', 'sunlit', 'lamp', 'magazine'],
 	fragrance:   ['soiree', 'magazine', 'water', 'lamp'],
-	clothes:     ['pop', 'lamp', 'sunlit', 'magazine'],
+	clothes:     ['pop', 'scrapbook', 'sunlit', 'magazine'],
 	shoes:       ['sunlit', 'lamp', 'magazine', 'cinema'],
 	bags:        ['pop', 'cinema', 'magazine', 'sunlit'],
 	jewellery:   ['magazine', 'soiree', 'cinema', 'water'],

@@ -108,7 +108,10 @@ export function standing({ gender }: Person, posture: (phase: number) => Posture
 }
 
 /** Where the pack's base goes: at a `lift` of 0 it is before the chest, and at 1 beside the face. */
-export function heldAt({ width, height, grip }: Pack, lift: number): Spot {
+export function heldAt({ width, height, grip, handle }: Pack, lift: number): Spot {
+	if (handle) {
+		return [36 + handle.behind * width, CHEST_TOP - height + 7 * lift];
+	}
 	switch (grip) {
 		case 'hanger':
 			return [Math.max(56, 22 + width / 2), 147 + 4 * lift - height];

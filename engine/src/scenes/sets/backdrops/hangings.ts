@@ -83,7 +83,7 @@ export function hangingShadow(sheet: Sheet, colour: string): Layer[] {
 }
 
 /** Soft patches of shade that slide by as the camera keeps pace with the person, who would otherwise walk on the spot. */
-export function passingShade({ make, top }: Sheet, colour: string): Layer {
+export function passingShade({ make, top }: Pick<Sheet, 'make' | 'top'>, colour: string): Layer {
 	const from = Math.max(top, 700);
 	return make.strip('passing', 1, band(from), { resolution: 0.1 }, (pen, random) => {
 		for (let patch = 0; patch < 6; patch++) {

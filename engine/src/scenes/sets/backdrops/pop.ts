@@ -58,13 +58,15 @@ function poster(description: string, opening: Opening, pattern: (pen: Pen, sheet
 		layers: sheet => [
 			ground(sheet, { ...UNGRADED, resolution: 0.6, grain: GRAIN + 2 }, pen => {
 				const { wall, stripe, spot } = papersOf(sheet);
+				// A pale pack would be lost in the spot, so one that is alone has the other paper behind it.
+				const panel = sheet.place ? spot : sheet.partner.vivid;
 				fillBox(pen, STAGE, wall);
 				pen.fillStyle = stripe;
 				pattern(pen, sheet);
 				falloff(pen, { x: 540, y: 480 }, mix(sheet.own.vivid, sheet.own.deep, 0.15), 0.75);
 				pen.fillStyle = downwards(pen, [
-					[sheet.top, mix(spot, '#ffffff', 0.3)],
-					[sheet.top + 900, spot],
+					[sheet.top, mix(panel, '#ffffff', 0.2)],
+					[sheet.top + 900, panel],
 				]);
 				softly(pen, 2, () => fillOpening(pen, opening, sheet));
 				// The pattern shows faintly in the light.
@@ -73,7 +75,7 @@ function poster(description: string, opening: Opening, pattern: (pen: Pen, sheet
 				paintFloor(pen, sheet, opening);
 				relief(pen, 10, (x, y) => tileDetail(x / 1900, y / 1300, 4) * 0.018);
 			}),
-			...hangingShadow(sheet, sheet.own.bright),
+			...(sheet.place ? hangingShadow(sheet, sheet.own.bright) : []),
 		],
 	};
 }
@@ -97,16 +99,15 @@ function paintArches(pen: Pen, sheet: Sheet): void {
 	pen.fill('evenodd');
 }
 
-function paintTiles(pen: Pen): void {
-	for (let along = -200; along < 2100; along += 170) {
-		pen.fillRect(along, STAGE.y, 9, STAGE.height);
-		pen.fillRect(STAGE.x, along, STAGE.width, 9);
+function paintStripes(pen: Pen): void {
+	for (let x = -190; x < 1300; x += 216) {
+		pen.fillRect(x, STAGE.y, 108, STAGE.height);
 	}
 }
 
 export const POP = {
 	rays: poster('a painted sunburst in a hard spot of light', 'disc', paintRays),
 	rainbow: poster('painted arches in hard sunlight', 'arch', paintArches),
-	tiles: poster('a tiled wall in the sun from a window', 'panes', paintTiles),
-	porch: poster('a tiled wall in the sun from a door', 'doorway', paintTiles),
+	stripes: poster('a striped wall in the sun from a window', 'panes', paintStripes),
+	porch: poster('a striped wall in the sun from a door', 'doorway', paintStripes),
 } satisfies Record<string, Backdrop>;

@@ -1,6 +1,6 @@
-// A party after dark: a gold haze, many small lights out of focus, and a polished floor.
+// A party or a candlelit room: a gold haze, many small lights out of focus, and a polished floor.
 import type { Random } from '../../../random';
-import { blended, fillBox, glow, line, oval, type Pen, smoothStep } from '../../paint/brush';
+import { blended, downwards, fillBox, glow, line, oval, type Pen, slab, smoothStep } from '../../paint/brush';
 import { fade, mix } from '../../paint/colour';
 import { tileNoise } from '../../paint/noise';
 import { STAGE } from '../../zones';
@@ -84,6 +84,31 @@ const discs: Lights = (pen, sheet, random) => {
 	});
 };
 
+/** Lit candles along the far edge of the floor, tallest where the person is not. */
+function candles(radius: number, tallest: number): Lights {
+	return (pen, sheet, random) => {
+		const { edge, heart, bulb } = goldsOf(sheet);
+		const foot = Math.min(sheet.floorY, STAGE_BOTTOM);
+		for (let x = random.between(0, 50); x < STAGE.width; x += radius * 2 + random.between(26, 70)) {
+			const clearance = 0.15 + 0.85 * smoothStep(120, 330, Math.abs(x - sheet.focus.x));
+			const top = foot - Math.min(tallest, foot - sheet.top - 130) * clearance * random.between(0.55, 1);
+			pen.fillStyle = downwards(pen, [
+				[top, heart],
+				[top + 90, edge],
+				[top + 420, mix(edge, sheet.own.shade, 0.75)],
+			]);
+			slab(pen, x - radius, top, radius * 2, foot - top + 20, 9);
+			glow(pen, x, top - 34, 130, heart, 0.7);
+			pen.fillStyle = mix(bulb, '#ffffff', 0.6);
+			pen.beginPath();
+			pen.moveTo(x, top - 6);
+			pen.bezierCurveTo(x + 24, top - 12, x + 8, top - 50, x + 2, top - 82);
+			pen.bezierCurveTo(x - 6, top - 50, x - 24, top - 12, x, top - 6);
+			pen.fill();
+		}
+	};
+}
+
 function party(description: string, lights: Lights): Backdrop {
 	return {
 		description,
@@ -106,4 +131,6 @@ export const SOIREE = {
 	festoon: party('a party under strings of bulbs', strings),
 	fairy: party('a curtain of small gold lights', threads),
 	lounge: party('the lamps of a crowded room, out of focus', discs),
+	pillars: party('a room lit by pillar candles', candles(44, 480)),
+	tapers: party('a room lit by tall tapers', candles(15, 900)),
 } satisfies Record<string, Backdrop>;

@@ -7,8 +7,10 @@ import { channelsOf, colourOf, mix } from '../../paint/colour';
 import { type Inks, reaching } from '../../paint/finish';
 import { painted } from '../../paint/picture';
 import { FLOOR_Y, STAGE, TYPE_ZONE_BOTTOM } from '../../zones';
+import { passingShade } from '../backdrops/hangings';
 import { band, GRAIN, layerMaker, lightShafts, paintGloss, PERIOD, raised, sunFlare } from '../layers';
 import type { Sky } from '../palettes';
+import { PANORAMAS } from '../panorama';
 import { greyOf } from '../duotone';
 import { HORIZON_Y, isSunny, paintSky, skyInks } from '../sky';
 import type { Layer, SetOptions, StageSet } from '../types';
@@ -43,6 +45,8 @@ const SUN_HEIGHTS: Record<Hour, number> = {
 const SUN_RANGE = [330, 750] as const;
 
 const WARM_EARTH = '#240c04';
+/** The floor starts this much early, or the verge's kerb would show as a seam. */
+const KERB = 12;
 
 /** The tops of planes are rounded to this, so that shots share their pictures. */
 const TOP_STEP = 120;
@@ -134,8 +138,8 @@ export function outdoorSet(name: LandscapeName, openSky: Sky, options: SetOption
 			...landscape.nearer.map((plane, position) => planeLayer(site, `nearer ${position}`, heightened(plane, squeeze))),
 			...(passing ? [{ ...planeLayer(site, 'passing', passing), drift: { x: passing.speed, y: 0 } }] : []),
 		].sort((a, b) => a.depth - b.depth),
+		planeLayer(site, 'verge', { depth: 1, top: 1490, blur: 2, paint: landscape.verge }),
 	];
-	const verge = planeLayer(site, 'verge', { depth: 1, top: 1490, blur: 2, paint: landscape.verge });
 	const boughs = landscape.boughs ? [planeLayer({ ...site, inks: null }, 'boughs', BOUGHS)] : [];
 	const swaying = (layer: Layer) => ({ ...aimed(layer, sunX, 1), sway: 10 });
 	const make = layerMaker([name, sky.hour, sunX, squeeze], inks);
@@ -152,23 +156,24 @@ export function outdoorSet(name: LandscapeName, openSky: Sky, options: SetOption
 	const floor = (top: number) =>
 		make.still('floor', 1, band(top), { grain: GRAIN }, pen => paintGloss(pen, top - 2, sunX, lighting));
 	const panorama = onLocation && sunny && PHOTOGRAPHED[name];
-	const distance = panorama
-		? [photographLayer(panorama, site, { floorY: horizon ?? FLOOR_Y, typeBottom, inks })]
+	// A photograph has its own ground, so only patches of shade can pass.
+	const behind = panorama
+		? [
+				photographLayer(panorama, site, { floorY: horizon ?? FLOOR_Y, typeBottom, sunX: lightX, inks }),
+				...(options.travels ? [passingShade({ make, top: typeBottom }, lighting.dark)] : []),
+			]
 		: [
 				skyLayer(site, sunX, band(STAGE.y, raised(HORIZON_Y + 160, squeeze)), squeeze),
 				...planes.map(layer => aimed(layer, sunX, squeeze)),
+				...(sunny ? [bloom] : []),
+				...(horizon ? [floor(horizon - KERB)] : []),
+				...boughs.map(swaying),
+				...(sunny && landscape.shafts ? [lightShafts(make, sunX, 620, site.shine)] : []),
 			];
 	return {
-		description: `${landscape.description} ${sky.hour}`,
-		behind: [
-			...distance,
-			aimed(verge, sunX, squeeze),
-			...(sunny && !panorama ? [bloom] : []),
-			...(horizon ? [floor(horizon)] : []),
-			...boughs.map(swaying),
-			...(sunny && landscape.shafts ? [lightShafts(make, sunX, 620, site.shine)] : []),
-		],
-		before: [...(sunny ? [sunFlare(make, sunX, raised(site.sunY, squeeze), itemAt(sky.bands, 3))] : [])],
+		description: `${panorama ? PANORAMAS[panorama].description : landscape.description} ${sky.hour}`,
+		behind,
+		before: sunny && !panorama ? [sunFlare(make, sunX, raised(site.sunY, squeeze), itemAt(sky.bands, 3))] : [],
 		inks,
 		lighting,
 		floor: 'matte',

@@ -1,9 +1,9 @@
 // A real place, out of focus, in the colours of the hour.
-import { clamp, lerp } from '../../../geometry';
+import { lerp } from '../../../geometry';
 import { itemAt, nth } from '../../../lists';
 import type { LandscapeName } from '../../../script/depiction';
-import { field, smoothStep } from '../../paint/brush';
-import { channelsOf, ramp } from '../../paint/colour';
+import { field, glow, smoothStep } from '../../paint/brush';
+import { channelsOf, mix } from '../../paint/colour';
 import type { Inks } from '../../paint/finish';
 import { painted } from '../../paint/picture';
 import { STAGE } from '../../zones';
@@ -15,23 +15,25 @@ import type { Site } from './plane';
 const STEP = 6;
 /** The photograph's horizon is this far above the buyer's feet. */
 const EYE_LEVEL = 220;
-const EXPOSURE = 1.25;
+const LOW_SUN = '#ffc878';
+const EXPOSURE = 1;
 
 // prettier-ignore
 export const PHOTOGRAPHED: Partial<Record<LandscapeName, PanoramaName>> = {
-	park: 'common', garden: 'forest', suburb: 'meadow', meadow: 'meadow', forest: 'forest', mountains: 'hills',
+	park: 'meadow', garden: 'forest', suburb: 'meadow', meadow: 'meadow', forest: 'forest',
 	street: 'piazza', oldTown: 'piazza', downtown: 'towers', waterfront: 'quay',
 };
 
 interface Viewpoint {
 	floorY: number;
 	typeBottom: number;
+	sunX: number;
 	inks: Inks;
 }
 
 export function photographLayer(name: PanoramaName, { sky, variant }: Site, view: Viewpoint): Layer {
-	const { floorY, typeBottom, inks } = view;
-	const identity = ['photograph', name, sky.hour, variant, floorY];
+	const { floorY, typeBottom, sunX, inks } = view;
+	const identity = ['photograph', name, sky.hour, variant, floorY, sunX];
 	const draw = painted(identity, STAGE, { grain: GRAIN, blur: 3, under: inks }, async pen => {
 		const [width, height] = [Math.ceil(STAGE.width / STEP), Math.ceil(STAGE.height / STEP)];
 		const horizon = floorY - EYE_LEVEL;
@@ -39,19 +41,22 @@ export function photographLayer(name: PanoramaName, { sky, variant }: Site, view
 		const planes = await defocusedView(name, { ...lens, heading: nth(PANORAMAS[name].headings, variant) });
 		const shown = itemAt(planes, 1).subarray(...[typeBottom, floorY].map(y => Math.round(y / STEP) * width));
 		const gain = EXPOSURE / Math.exp(shown.reduce((sum, value) => sum + Math.log(value + 0.01), 0) / shown.length);
-		const [skyAt, sun] = [ramp(sky.bands), channelsOf(itemAt(sky.bands, 3))];
+		const [overhead, sun] = [channelsOf(PANORAMAS[name].overhead), channelsOf(mix(itemAt(sky.bands, 3), LOW_SUN, 0.5))];
 		field(pen, STAGE, STEP, (x, y) => {
 			const pixel = Math.round((y - STAGE.y) / STEP) * width + Math.round((x - STAGE.x) / STEP);
-			const band = skyAt(clamp(y / horizon, 0, 1) ** 2);
-			// Toward the type, the hour's own sky takes over, as under a graduated filter.
-			const open = smoothStep(typeBottom - 220, typeBottom + 330, y);
+			// Graduated filters darken the sky toward the type, and the ground toward the lens.
+			const open = smoothStep(typeBottom - 260, typeBottom + 330, y);
+			const near = 1 - 0.93 * (0.55 * smoothStep(floorY - 70, floorY + 10, y) + 0.45 * smoothStep(floorY, floorY + 520, y));
+			// Haze parts the buyer's legs from the ground.
+			const haze = 0.5 * Math.exp(-(((x - sunX) / 560) ** 2) - ((y - floorY + 220) / 190) ** 2);
 			const graded = (channel: 0 | 1 | 2) => {
-				const light = (itemAt(planes, channel)[pixel] ?? 0) * gain * (sun[channel] / 200) ** 0.9;
+				const light = ((itemAt(planes, channel)[pixel] ?? 0) * gain * near + haze) * (sun[channel] / 200) ** 2;
 				const level = (light / (1 + light)) ** 0.85;
-				return lerp(band[channel] * (0.55 + 0.6 * level), level * 285, open);
+				return lerp(overhead[channel] * (0.5 + 0.8 * level + y / 2400), level * 285, open);
 			};
 			return [graded(0), graded(1), graded(2), 1];
 		});
+		glow(pen, sunX, floorY, 420, '#000000', 0.6, 0.09);
 	});
 	return { ...draw, depth: 0.3 };
 }
