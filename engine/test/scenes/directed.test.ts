@@ -25,6 +25,8 @@ function storyInputs(shelfName, seed, options = {}) {
 	return inputs.map(input => ({ ...input, script: told, lines: planLines(draft.lines, brief.funnel) }));
 }
 
+const COLUMN_EDGE = 550;
+
 describe('an ad with a shot list', () => {
 	it.each(SHELVES.map(({ name }, seed) => [name, seed]))('for %s shows what its lines ask for', (shelf, seed) => {
 		const inputs = storyInputs(shelf, seed);
@@ -63,14 +65,16 @@ describe('an ad with a shot list', () => {
 		}
 	});
 
-	it('keeps a held product in the frame and below the type', () => {
+	it('keeps a held product in the frame and clear of the type', () => {
 		const held = [1, 2, 3, 4].flatMap(seed => {
 			const inputs = storyInputs('coldDrinks', seed);
 			const film = adFilm(inputs);
 			return adShots(inputs).flatMap(shot => {
-				const { typeBottom } = planShot(shot, inputs[0]).layout;
+				const { typeBottom, aside } = planShot(shot, inputs[0]).layout;
 				const times = [shot.startSec + 0.5, shot.endSec - 0.05];
-				return times.flatMap(seconds => drawsOf('held', film(seconds))).map(draw => ({ ...draw, typeBottom }));
+				return times
+					.flatMap(seconds => drawsOf('held', film(seconds)))
+					.map(draw => ({ ...draw, typeBottom: aside && draw.x > COLUMN_EDGE ? 0 : typeBottom }));
 			});
 		});
 		expect(held.length).toBeGreaterThan(0);

@@ -74,6 +74,7 @@ export const TREATED = {
 	neon: { kind: 'electronics', seed: 4, ritual: 'musicLover' },
 	lamp: { kind: 'shoes', seed: 9, ritual: 'cityWalker' },
 	soiree: { kind: 'alcohol', seed: 3, ritual: 'host' },
+	candlelit: { kind: 'home', shelf: 'candles', ritual: 'windDown' },
 	pop: { kind: 'toys', seed: 8 },
 };
 
@@ -85,6 +86,8 @@ export function adInputs({
 	delay = 0,
 	gender = null,
 	kind = 'drinks',
+	shelf = 'coldDrinks',
+	productName = 'Sunup',
 	...rest
 } = {}) {
 	const lines = LINES.map(([start, text, roles, punch], position) => {
@@ -102,8 +105,8 @@ export function adInputs({
 		};
 	});
 	const buyer = { identity: 'the morning person', ritual, gender, age: null, pet: null };
-	const script = { buyer, lines, kind, shelf: 'coldDrinks', displayName: 'Sunup', notices: [] };
-	const brief = { ...briefFor('Sunup'), funnel, seed };
+	const script = { buyer, lines, kind, shelf, displayName: 'Sunup', notices: [] };
+	const brief = { ...briefFor(productName), funnel, seed };
 	const common = { brief, product: PRODUCT, script, take: 0, lines, assetDir: '', layers: 'all' };
 	return SCENES.map(index => ({ ...common, index, ...rest }));
 }

@@ -14,7 +14,7 @@ const COVERED = 60;
 export function spotsCovered(person: Person, name: ActionName, { left, right, bottom, top }: Extent): Spot[] {
 	const action = ACTIONS[name];
 	const shapes = PHASES.map(phase => stage(person, action, phase, belongsIn(name, action, person))).flatMap(
-		({ actor, props, packs }) => [...actor.shapes, ...props, ...packs.map(roomFor)],
+		({ actor, props, backdrop, packs }) => [...actor.shapes, ...props, ...backdrop, ...packs.map(roomFor)],
 	);
 	const size = { width: Math.ceil((right - left) / CELL), height: Math.ceil((top - bottom) / CELL) };
 	const lens = { offsetX: -left / CELL, offsetY: -bottom / CELL, scaleX: 1 / CELL, scaleY: 1 / CELL };

@@ -60,6 +60,10 @@ interface LayoutRequest extends Words {
 
 type Arranged = Layout & { product: Placement };
 
+function isLow({ width, height }: Subject): boolean {
+	return width > height * 1.5;
+}
+
 function typeAlone(request: LayoutRequest, where: Parameters<typeof setType>[1]): Layout {
 	return { ...setType(request, where), product: null, productLeft: request.productLeft, horizon: null };
 }
@@ -79,7 +83,11 @@ function beside(type: Layout, request: LayoutRequest, subject: Subject, productL
 	const hangs = subject.posture === 'hangs';
 	const sizes = grounded && !hangs ? ON_FLOOR : AFLOAT;
 	const shape =
-		(subject.posture === 'stands' ? subject.width > subject.height * 1.5 : isWide(subject)) || (grounded && request.tilt) ? 'wide' : subject.width < subject.height * 0.8 ? 'slim' : 'squarish';
+		(subject.posture === 'stands' ? isLow(subject) : isWide(subject)) || (grounded && request.tilt)
+			? 'wide'
+			: subject.width < subject.height * 0.8
+				? 'slim'
+				: 'squarish';
 	// Across a table the person is the larger of the two.
 	const span = sizes[shape] * (view === 'table' ? TABLE_WIDTH : 1) * (yields ? YIELDED_WIDTH : 1);
 	const horizon = horizonUnder(type, HORIZON[view === 'table' ? 'close' : type.aside ? 'aside' : 'whole']);
@@ -115,7 +123,10 @@ function beside(type: Layout, request: LayoutRequest, subject: Subject, productL
 /** The product alone: under the type, or beside a column of it if that makes it larger. */
 function alone(type: Layout, request: LayoutRequest, subject: Subject, role: 'hero' | 'closeUp'): Arranged {
 	const whole = regionUnder(type, subject, LOWEST_BASE[role]);
-	const stage = request.grounded ? { ...whole, left: STANDING_MARGIN, right: FRAME.width - STANDING_MARGIN, gravity: 1 } : whole;
+	const stage =
+		request.grounded && !isLow(subject)
+			? { ...whole, left: STANDING_MARGIN, right: FRAME.width - STANDING_MARGIN, gravity: 1 }
+			: whole;
 	const under = { ...type, product: placeProduct(subject, request.tilt * (type.productLeft ? 1 : -1), stage) };
 	const column = typeAlone(request, 'rightColumn');
 	const region = {
@@ -132,7 +143,10 @@ function alone(type: Layout, request: LayoutRequest, subject: Subject, role: 'he
 		subject.posture !== 'hangs';
 	const chosen = suitsColumn(column) && isLarger ? { ...column, product, productLeft: true } : under;
 	const { y, width, height } = chosen.product.box;
-	return { ...chosen, horizon: request.grounded ? Math.round(y + height - Math.max(DEPTH.least * 1.5, width * 0.4)) : null };
+	return {
+		...chosen,
+		horizon: request.grounded ? Math.round(y + height - Math.max(DEPTH.least * 1.5, width * 0.4)) : null,
+	};
 }
 
 /** Puts type and product where neither covers the other, and where TikTok's own controls cover neither. */

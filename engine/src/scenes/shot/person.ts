@@ -1,7 +1,7 @@
 import { type Box, clamp, enclose } from '../../geometry';
 import { itemAt } from '../../lists';
 import { type Draw, FRAME } from '../../render/frame';
-import { actionLayout, featuresProduct, figureDraw, type FigureLook } from '../figure';
+import { actionLayout, figureDraw, type FigureLook } from '../figure';
 import type { SceneInput } from '../types';
 import { type Camera, scaledAbout, seenAt, shifted } from './camera';
 import { onFloor } from './floorShadow';
@@ -51,9 +51,7 @@ export function stagePerson({ shot, layout, set, person: framed }: ShotPlan, inp
 	const sunk = Math.max(0, Math.floor(anchor.y - FRAME.height));
 	const look = { ...plain, sunk, rim: as === 'silhouette' ? { color: light, from: facing } : undefined };
 	const opacity = as === 'shadow' ? SHADOW_OPACITY : 1;
-	// In a hand, a dark outline reads as anything but the product.
-	const isPictured = !shot.product || featuresProduct(person, action) === 'held';
-	const figure = stageFigure({ person, action, look, anchor, light, opacity }, isPictured ? input : null);
+	const figure = stageFigure({ person, action, look, anchor, light, opacity }, input);
 	const { head, groundSpeed } = actionLayout(person, action, look);
 	const headToFloor = { x: anchor.x + head.x, y: anchor.y + head.y, width: 0, height: -head.y };
 	const ahead = facing === 'left' ? -1 : 1;

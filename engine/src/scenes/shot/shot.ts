@@ -64,10 +64,7 @@ export function shotFilm(asked: Shot, input: SceneInput): Film {
 	const person = stagePerson(plan, input);
 	const table = tableEdge(plan);
 	const product = productFilm(plan, input, drawsSet);
-	const signature = [
-		disclosureDraw(inks),
-		...(subject ? [] : wordmarkDraws(input.script.displayName, inks)),
-	];
+	const signature = [disclosureDraw(inks), ...(subject ? [] : wordmarkDraws(input.script.displayName, inks))];
 
 	return seconds => {
 		const camera = cameraAt(shot, seconds, layout.typeBottom);

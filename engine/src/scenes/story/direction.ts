@@ -44,7 +44,10 @@ export interface Direction {
 /** Names of goods that give light, in a colour or warmly. "Light" alone is more often a weight or a shade. */
 const COLOURED_LIGHT = /\b(?:led|light[- ]up|glow[- ]in[- ]the[- ]dark|(?:neon|strip)[- ]?lights?)\b/i;
 const WARM_LIGHT = /\b(?:lamps?|lanterns?|(?:night|fairy|string|tea)[- ]?lights?)\b/i;
-const LIT_TREATMENTS = { flame: ['candlelit'], warm: ['cinema', 'sunlit'], coloured: ['neon'] } satisfies Record<string, TreatmentName[]>;
+const LIT_TREATMENTS = { flame: ['candlelit'], warm: ['cinema', 'sunlit'], coloured: ['neon'] } satisfies Record<
+	string,
+	TreatmentName[]
+>;
 /** The hour at which a product that gives light is seen, for each that a script may name. */
 const AFTER_DARK: Record<Hour, Hour> = {
 	dawn: 'dusk',
@@ -85,7 +88,8 @@ export function directAd(input: AdInput, take: number): Direction {
 			SKIES_AT[light ? AFTER_DARK[hour] : hour].toSorted((a, b) => suits(b) - suits(a)),
 			take,
 		);
-	const glow = light && (light !== 'coloured' ? CANDLELIGHT : nearestColourway(palette.hues[0] ?? colours.main.hue).vivid);
+	const glow =
+		light && (light !== 'coloured' ? CANDLELIGHT : nearestColourway(palette.hues[0] ?? colours.main.hue).vivid);
 	const isDark = palette.lightness < DARK_PRODUCT && !treatment.pale;
 	const lit = (backdrop: BackdropName) => (isDark && backdrop === 'glow' ? 'disc' : backdrop);
 	const turn = Math.floor(random.between(0, 12)) + take;

@@ -32,7 +32,10 @@ const TELLING: ((shot: Shot, promise?: ActionName) => boolean)[] = [
 
 function worthOf(shot: Shot, index: number, promise?: ActionName): number {
 	const { moment, person, product, essential, view } = shot;
-	const seen = moment === 'loop' || moment === 'hero' ? -1 : (product || essential ? 2.5 : 0) + (person && view !== 'card' ? 2 : 0);
+	const seen =
+		moment === 'loop' || moment === 'hero'
+			? -1
+			: (product || essential ? 2.5 : 0) + (person && view !== 'card' ? 2 : 0);
 	return (
 		seen +
 		(itemAt(TELLING, index - 1)(shot, promise) ? (moment === 'life' && index < TELLING.length ? 3 : 6) : 0) +

@@ -1,6 +1,6 @@
 import type { BeatName } from '@adstudio/contract';
 import { itemAt, rotated } from '../../lists';
-import { describeAction } from '../figure';
+import { describeAction, featuresProduct } from '../figure';
 import { isLandscape } from '../sets';
 import { leavesRoom } from './blocking';
 import type { Direction } from './direction';
@@ -66,6 +66,9 @@ export function setupsOf(passages: Passage[], direction: Direction, subject: Sub
 		const mayRoam = setups.slice(treatment.roams ? -1 : -SELDOM).every(({ set }) => set.kind !== 'landscape');
 		const outside = isLandscape(sight.place) && (describeAction(sight.action).setting === 'outdoors' || mayRoam);
 		const views = rotated(treatment.views, stager.next('view') + edit);
+		if (subject && !subject.border && featuresProduct(direction.person, sight.action) === 'held') {
+			return stager.life(sight, viewOf(sight, []), key, { outside, close: !outside });
+		}
 		if (namesProduct && leavesRoom(direction, sight.action)) {
 			return emblem(sight, key, paired, outside);
 		}
@@ -106,14 +109,14 @@ export function setupsOf(passages: Passage[], direction: Direction, subject: Sub
 				return describeAction(action).today || waits ? today(sight, key) : life(sight, key, passage);
 			}
 			case 'hero':
-				return stager.hero(sight, key);
+				return stager.hero(sight, before?.moment === 'closeUp' ? 'second' : key);
 			case 'offer': {
 				const unlikeHook = paired.filter(view => view !== setups[0]?.view);
 				const roams = treatment.roams || describeAction(sight.action).setting === 'outdoors';
 				return emblem(sight, 'second', unlikeHook, roams);
 			}
 			case 'closeUp':
-				return stager.closeUp(sight, setups[0]?.person ? 'main' : 'second', sensation);
+				return stager.closeUp(sight, 'main', sensation);
 		}
 	}
 

@@ -2,10 +2,11 @@ import { itemAt, nth } from '../../lists';
 import type { Buyer, Headline, TimedLine } from '../../script/types';
 import type { SceneInput } from '../types';
 import { LEAD_SECONDS } from './cuts';
-import { AFTERTHOUGHT, halfway, type Phrase, phrasesOf, wholePhrase } from './phrases';
+import { halfway, type Phrase, phrasesOf, wholePhrase } from './phrases';
+import { AFTERTHOUGHT } from './punches';
 import type { Shot } from './storyboard';
 
-const CUES = ['Find it here', 'Down here', 'Right here'];
+const CUES = ['Find it here', 'Tap the tag', 'Right here'];
 /** In characters. A longer call would not fit the cue's one row. */
 const LONGEST_CUE = 36;
 

@@ -69,7 +69,7 @@ export const TREATMENTS = {
 		cuts: ['flare'],
 		lists: {
 			backdrops: ['threshold', 'sundown', 'lights', 'daybreak', 'slats', 'cloister'],
-			flats: ['sundown', 'lights'],
+			flats: ['sundown', 'cloister'],
 			today: ['slats', 'daybreak'],
 			closeUps: ['woods', 'lights'],
 		},
@@ -146,7 +146,7 @@ export const TREATMENTS = {
 			today: ['daybreak', 'slats'],
 			closeUps: ['halo'],
 		},
-		outdoors: 'printed',
+		outdoors: 'painted',
 		roams: true,
 		openings: ['afloat', 'floor'],
 		views: ['floor', 'table', 'solo', 'afloat'],
@@ -226,7 +226,7 @@ export const TREATMENTS = {
 		type: { align: 'left', entrance: 'drop', dress: 'glow' },
 		cuts: ['flare'],
 		lists: {
-			backdrops: ['pillars', 'tapers', 'lounge', 'pillars', 'tapers'],
+			backdrops: ['pillars', 'tapers'],
 			flats: ['tapers', 'pillars'],
 			today: ['slats', 'daybreak'],
 			closeUps: ['tapers'],

@@ -115,7 +115,11 @@ export function holdOn(pack: Held, grip: Grip, rise = STEEP): Hold {
 	switch (grip) {
 		case 'fist':
 			return inFist(
- pack.width * (pack.handle?.thickness ?? 1), gripHeight(pack, grip), rise, pack.width * (pack.handle?.behind ?? 0));
+				pack.width * (pack.handle?.thickness ?? 1),
+				gripHeight(pack, grip),
+				rise,
+				pack.width * (pack.handle?.behind ?? 0),
+			);
 		case 'hands':
 			return inBothHands(pack);
 		case 'hanger':

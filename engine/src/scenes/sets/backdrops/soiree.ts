@@ -8,6 +8,9 @@ import { paintGloss, STAGE_BOTTOM } from '../layers';
 import { CREAM } from '../palettes';
 import { type Backdrop, ground, layer, type Paints, relief, type Sheet, within } from './backdrop';
 
+/** In pixels. An action that is wider leaves no room for candles. */
+const CROWDED = 640;
+
 type Lights = (pen: Pen, sheet: Sheet, random: Random) => void;
 
 /** From the edge of the haze to a bulb. */
@@ -84,14 +87,19 @@ const discs: Lights = (pen, sheet, random) => {
 	});
 };
 
-/** Lit candles along the far edge of the floor, tallest where the person is not. */
+/** Lit candles along the far edge of the floor, and never near the person or their furniture. */
 function candles(radius: number, tallest: number): Lights {
 	return (pen, sheet, random) => {
 		const { edge, heart, bulb } = goldsOf(sheet);
+		if (sheet.place && sheet.subject.width > CROWDED) {
+			return discs(pen, sheet, random);
+		}
 		const foot = Math.min(sheet.floorY, STAGE_BOTTOM);
 		for (let x = random.between(0, 50); x < STAGE.width; x += radius * 2 + random.between(26, 70)) {
-			const clearance = 0.15 + 0.85 * smoothStep(120, 330, Math.abs(x - sheet.focus.x));
-			const top = foot - Math.min(tallest, foot - sheet.top - 130) * clearance * random.between(0.55, 1);
+			if (sheet.place && Math.abs(x - sheet.focus.x) < sheet.subject.width / 2 + radius) {
+				continue;
+			}
+			const top = foot - Math.min(tallest, foot - sheet.top - 130) * random.between(0.55, 1);
 			pen.fillStyle = downwards(pen, [
 				[top, heart],
 				[top + 90, edge],
@@ -131,6 +139,6 @@ export const SOIREE = {
 	festoon: party('a party under strings of bulbs', strings),
 	fairy: party('a curtain of small gold lights', threads),
 	lounge: party('the lamps of a crowded room, out of focus', discs),
-	pillars: party('a room lit by pillar candles', candles(44, 480)),
+	pillars: party('a room lit by pillar candles', candles(44, 620)),
 	tapers: party('a room lit by tall tapers', candles(15, 900)),
 } satisfies Record<string, Backdrop>;

@@ -125,7 +125,9 @@ export function outdoorSet(name: LandscapeName, openSky: Sky, options: SetOption
 	const lightX = subject.x + subject.width / 2;
 	const squeeze = horizon ? (horizon - TYPE_ZONE_BOTTOM) / (FLOOR_Y - TYPE_ZONE_BOTTOM) : 1;
 	const sky = landscape.townGlow && openSky.dark ? overTown(openSky, seed) : openSky;
-	const inks = reaching(skyInks(sky), typeBottom);
+	const sunny = isSunny(sky);
+	const panorama = onLocation && sunny && PHOTOGRAPHED[name];
+	const inks = reaching({ ...skyInks(sky), ...(panorama && { ground: PANORAMAS[panorama].overhead[0] }) }, typeBottom);
 	// The planes are graded before they are shrunk.
 	const site = siteOf(name, sky, seed, reaching(inks, Math.max(typeBottom, raised(typeBottom, 1 / squeeze))), defocus);
 	// Beside the person, toward the middle of the frame if they are not in it.
@@ -143,7 +145,6 @@ export function outdoorSet(name: LandscapeName, openSky: Sky, options: SetOption
 	const boughs = landscape.boughs ? [planeLayer({ ...site, inks: null }, 'boughs', BOUGHS)] : [];
 	const swaying = (layer: Layer) => ({ ...aimed(layer, sunX, 1), sway: 10 });
 	const make = layerMaker([name, sky.hour, sunX, squeeze], inks);
-	const sunny = isSunny(sky);
 	const lighting = {
 		dark: sunny ? WARM_EARTH : sky.land,
 		mid: mix(itemAt(sky.bands, 2), sunny ? WARM_EARTH : sky.land, 0.6),
@@ -155,7 +156,6 @@ export function outdoorSet(name: LandscapeName, openSky: Sky, options: SetOption
 	);
 	const floor = (top: number) =>
 		make.still('floor', 1, band(top), { grain: GRAIN }, pen => paintGloss(pen, top - 2, sunX, lighting));
-	const panorama = onLocation && sunny && PHOTOGRAPHED[name];
 	// A photograph has its own ground, so only patches of shade can pass.
 	const behind = panorama
 		? [

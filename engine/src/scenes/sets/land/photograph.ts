@@ -3,7 +3,7 @@ import { lerp } from '../../../geometry';
 import { itemAt, nth } from '../../../lists';
 import type { LandscapeName } from '../../../script/depiction';
 import { field, glow, smoothStep } from '../../paint/brush';
-import { channelsOf, mix } from '../../paint/colour';
+import { channelsOf, mix, ramp } from '../../paint/colour';
 import type { Inks } from '../../paint/finish';
 import { painted } from '../../paint/picture';
 import { STAGE } from '../../zones';
@@ -41,18 +41,21 @@ export function photographLayer(name: PanoramaName, { sky, variant }: Site, view
 		const planes = await defocusedView(name, { ...lens, heading: nth(PANORAMAS[name].headings, variant) });
 		const shown = itemAt(planes, 1).subarray(...[typeBottom, floorY].map(y => Math.round(y / STEP) * width));
 		const gain = EXPOSURE / Math.exp(shown.reduce((sum, value) => sum + Math.log(value + 0.01), 0) / shown.length);
-		const [overhead, sun] = [channelsOf(PANORAMAS[name].overhead), channelsOf(mix(itemAt(sky.bands, 3), LOW_SUN, 0.5))];
+		const overheadAt = ramp(PANORAMAS[name].overhead);
+		const sun = channelsOf(mix(itemAt(sky.bands, 3), LOW_SUN, 0.5));
 		field(pen, STAGE, STEP, (x, y) => {
 			const pixel = Math.round((y - STAGE.y) / STEP) * width + Math.round((x - STAGE.x) / STEP);
 			// Graduated filters darken the sky toward the type, and the ground toward the lens.
-			const open = smoothStep(typeBottom - 260, typeBottom + 330, y);
-			const near = 1 - 0.93 * (0.55 * smoothStep(floorY - 70, floorY + 10, y) + 0.45 * smoothStep(floorY, floorY + 520, y));
+			const overhead = overheadAt(smoothStep(typeBottom - 520, typeBottom + 380, y));
+			const open = smoothStep(typeBottom - 100, typeBottom + 420, y);
+			const near =
+				1 - 0.93 * (0.55 * smoothStep(floorY - 70, floorY + 10, y) + 0.45 * smoothStep(floorY, floorY + 520, y));
 			// Haze parts the buyer's legs from the ground.
 			const haze = 0.5 * Math.exp(-(((x - sunX) / 560) ** 2) - ((y - floorY + 220) / 190) ** 2);
 			const graded = (channel: 0 | 1 | 2) => {
 				const light = ((itemAt(planes, channel)[pixel] ?? 0) * gain * near + haze) * (sun[channel] / 200) ** 2;
 				const level = (light / (1 + light)) ** 0.85;
-				return lerp(overhead[channel] * (0.5 + 0.8 * level + y / 2400), level * 285, open);
+				return lerp(overhead[channel] * (0.6 + 0.8 * level), level * 285, open);
 			};
 			return [graded(0), graded(1), graded(2), 1];
 		});
