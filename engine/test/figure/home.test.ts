@@ -96,15 +96,28 @@ it.each(['think', 'windowGaze', 'deskHunch', 'choresSlump', 'cafeSit'])('crops %
 	}
 });
 
-it.each(['lightCandle', 'candleGlow', 'read', 'blowOutCandle'])(
-	'%s is lit by a candle without drawing a rival to it',
-	name => {
-		const buyer = { ...somebody(1), light: { source: 'candle', color: '#ffa53c' } };
-		const { props, light } = stage(buyer, ACTIONS[name], 0.3);
-		expect(light).toBeDefined();
-		expect(props.filter(({ article }) => article === 'candle')).toEqual([]);
-	},
-);
+it.each(['lightCandle', 'candleGlow', 'read'])('%s is lit by a candle without drawing a rival to it', name => {
+	const buyer = { ...somebody(1), light: { source: 'candle', color: '#ffa53c' } };
+	const { props, light } = stage(buyer, ACTIONS[name], 0.3);
+	expect(light).toBeDefined();
+	expect(props.filter(({ article }) => article === 'candle')).toEqual([]);
+});
+
+it('blows out a small candle of its own, since the product’s photo is never lit', () => {
+	const buyer = { ...somebody(1), pack: { ...WATER, kind: 'home', pictured: true } };
+	const { light, packs } = stage(buyer, ACTIONS.blowOutCandle, 0.3, true);
+	expect(light.shapes).not.toEqual([]);
+	expect(packs).toEqual([]);
+});
+
+it('runs the lead from hand to collar without doubling back, since a loop is a noose', () => {
+	PEOPLE.forEach((person, i) => {
+		const leads = stage(person, ACTIONS.holdLead, i / PEOPLE.length).props.filter(({ article }) => article === 'lead');
+		expect(leads).toHaveLength(1);
+		const across = leads[0].beads.map(([x]) => x);
+		expect(across).toEqual(across.toSorted((a, b) => a - b));
+	});
+});
 
 it('puts no mug in the hand of someone who is sold a supplement', () => {
 	const mugs = pack => PEOPLE.flatMap(person => stage({ ...person, pack }, ACTIONS.openCurtains, 0).props);

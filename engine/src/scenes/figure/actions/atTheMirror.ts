@@ -5,7 +5,7 @@ import type { Action, Moment } from '../action';
 import { wave } from '../curves';
 import { arm, flung, keyed, layered, leg, type Motion, planted, toAndFro } from '../pose';
 import { frame, legsUnder, oval, pierced } from '../props/joinery';
-import { DRESSING_TABLE, foam, spreadTowel, TUB, TUB_RIM, VANITY_GLASS, WASHSTAND } from '../props/washroom';
+import { DRESSING_TABLE, foam, FOLDED_TOWELS, TUB, TUB_RIM, VANITY_GLASS, WASHSTAND } from '../props/washroom';
 import { onHead } from '../props/worn';
 import { arc, beads, bend, confined, line, place, polygon, type Shape, slab, type Spot, stroke } from '../shapes';
 import { at, steps } from '../space';
@@ -16,8 +16,11 @@ import { variantOf } from './holding';
 import {
 	ahead,
 	AT_EASE,
+	BACK_ARM_FOLDED,
+	BACK_ARM_LOOSE,
 	BACK_HAND_IN_POCKET,
 	CROSSED,
+	CUPPED,
 	FRONT_HAND_ON_HIP,
 	IN_PROFILE,
 	ON_THE_BACK_TOE,
@@ -167,7 +170,7 @@ const LAST_LOOK = inHand(
 const CLOSE_LOOKS = [
 	LAST_LOOK,
 	inHand(
-		layered(HAIR_LIFTED, phase => ({ rightArm: ahead(84 + 5 * wave(phase), 128) })),
+		layered(HAIR_LIFTED, phase => ({ leftArm: BACK_ARM_LOOSE, rightArm: ahead(52 + 5 * wave(phase), 142) })),
 		8,
 		oval([0, 17], 9, 9),
 		HANDLE,
@@ -175,8 +178,8 @@ const CLOSE_LOOKS = [
 	inHand(
 		toAndFro(by => ({
 			...trunk([by(0, 3), 100], 8, by(-2, -6), by(22, 10), 24),
-			leftArm: arm([3, -16, -9], { from: 'head', elbow: [0.1, -0.5, -1], ...aimed(140, 0.4) }),
-			rightArm: ahead(by(22, 28), by(96, 106)),
+			leftArm: BACK_ARM_FOLDED,
+			rightArm: ahead(by(32, 38), by(118, 126)),
 			...ON_THE_BACK_TOE,
 		})),
 		-22,
@@ -267,16 +270,15 @@ export const AT_THE_MIRROR = {
 	freshTowel: {
 		...IN_PROFILE,
 		...AT_HOME,
-		phrase: 'in a robe, holding up a fresh towel',
+		phrase: 'in a robe, carrying fresh, folded towels',
 		room: 'bathroom',
-		waist: 72,
 		motion: toAndFro(by => ({
-			...trunk([-4, 100], 0, by(-1, -5), by(14, -4)),
-			leftArm: handAt([19, by(133, 136)], DOWN, aimed(140, 0.7)),
-			rightArm: handAt([45, by(143, 146)], DOWN, aimed(96, 0.7)),
+			...trunk([-2, 100], 2, by(0, -4), by(16, -6)),
+			leftArm: BACK_ARM_FOLDED,
+			rightArm: wristAt(24, by(114, 117), CUPPED),
 			...ON_THE_BACK_TOE,
 		})),
-		backdrop: ({ left, right, phase }) => spreadTowel(left, right, 2 * wave(phase)),
+		props: ({ right }) => place(FOLDED_TOWELS, [right[0], right[1] - 1]),
 	},
 	mirror: {
 		...IN_PROFILE,

@@ -4,14 +4,14 @@ import { flung, planted, toAndFro } from '../pose';
 import { POWER_DRILL } from '../props/appliances';
 import { drifting } from '../props/cues';
 import { DINING_CHAIR, diningTable, TABLE_TOP } from '../props/dining';
-import { OFFICE_CHAIR, table } from '../props/furniture';
-import { corners, drawers, frame, oval, pierced } from '../props/joinery';
+import { laptop, OFFICE_CHAIR, table } from '../props/furniture';
+import { corners, frame, oval, pierced } from '../props/joinery';
 import { inLineWithHand } from '../props/worn';
 import { arc, beads, bend, line, place, polygon, type Shape, slab, type Spot } from '../shapes';
 import { sin } from '../space';
 import { AT_HOME, footDown } from './homeBodies';
 import { APART, CROSSED, FRONT_HAND_IN_POCKET } from './poses';
-import { aimed, atNape, BACK, DOWN, footAt, handAt, trunk } from './sideOn';
+import { aimed, atNape, BACK, DOWN, handAt, trunk } from './sideOn';
 import { ONE_FOOT_BACK, supporting } from './supporting';
 
 const SCREEN: Spot = [80, TABLE_TOP + 3];
@@ -162,22 +162,17 @@ export const AT_WORK = {
 	},
 	deskBreak: {
 		...AT_HOME,
-		phrase: 'leaning back with both feet up on the desk',
+		phrase: 'leaning back from the desk, hands behind the head and legs stretched out',
 		room: 'study',
 		waist: 42,
 		motion: toAndFro((by, phase) => ({
-			...trunk([0, 55], by(-40, -44), by(-14, -22), by(-4, -16), 30),
+			...trunk([0, 55], by(-28, -32), by(-14, -22), by(-4, -16), 30),
 			leftArm: atNape(4, [-1, 0.9]),
 			rightArm: atNape(0, [-1, -0.1]),
-			leftLeg: footAt([74, 81], 64, [0, 1]),
-			rightLeg: footAt([68, 89], 62 + 12 * wave(phase, 2), [0, 1]),
+			leftLeg: footDown(44),
+			rightLeg: footDown(70, 26 + 8 * wave(phase, 2)),
 		})),
-		props: () => [
-			...RECLINED_CHAIR,
-			slab(50, TABLE_TOP - 3, 106, TABLE_TOP),
-			line(1.5, [56, 72], [53, 0]),
-			...drawers(76, 0, 103, TABLE_TOP - 2, 3),
-		],
+		props: () => [...RECLINED_CHAIR, ...table(42, 104, TABLE_TOP), ...place(laptop(), [14, 0])],
 	},
 	craft: {
 		...AT_HOME,

@@ -7,13 +7,13 @@ import { DINING_CHAIR } from '../props/dining';
 import { table } from '../props/furniture';
 import { bestOutfit, FOLDED_TROUSERS, foldedStack, onHanger, SHOE } from '../props/garments';
 import { HOOK } from '../props/grips';
-import { DUFFEL, OPEN_CASE, SATCHEL, STANDING_PACK } from '../props/luggage';
+import { DUFFEL, HAND_BAG, OPEN_CASE, STANDING_PACK } from '../props/luggage';
 import { plankBench } from '../props/street';
 import { between, line, place, type Shape, type Spot } from '../shapes';
 import type { Person } from '../types';
 import { JACKET_ON_SHOULDER } from './attitudes';
 import { type Bearing, holding } from './holding';
-import { AT_EASE, AT_THE_COLLAR, BACK_ARM_LOOSE, BACK_HAND_IN_POCKET, CUPPED, ON_THE_BACK_TOE, POSED } from './poses';
+import { AT_EASE, AT_THE_COLLAR, BACK_ARM_LOOSE, CUPPED, ON_THE_BACK_TOE, POSED } from './poses';
 import { aimed, BACK, DOWN, footAt, handAt, trunk } from './sideOn';
 
 const INDOORS = { ...POSED, setting: 'indoors' } as const;
@@ -117,14 +117,14 @@ export const GETTING_READY = {
 		phrase: 'setting off with a bag, keys in hand',
 		wind: 0.4,
 		motion: toAndFro(by => ({
-			...trunk([by(2, 7), 100], 5, by(-2, -5), by(-4, -14), 34),
-			leftArm: BACK_HAND_IN_POCKET,
+			...trunk([by(2, 7), 100], 3, by(2, 0), by(-2, -10), 12),
+			leftArm: flung(by(-20, -25), by(-12, -18), -12, 1, { curl: 0.9 }),
 			rightArm: flung(by(22, 30), by(118, 132), by(100, 112), -1, { curl: 0.6, spread: 0.1 }),
 			leftLeg: planted(6, -22, by(-22, -46)),
 			rightLeg: planted(6, 28, by(14, 0)),
 		})),
-		props: ({ camera, figure, right, phase }) => [
-			...place(SATCHEL, camera.see(figure.spine(46).origin), { angle: -20 + 2 * wave(phase, 1, 0.4) }),
+		props: ({ left, right, phase }) => [
+			...place(HAND_BAG, left, { angle: -6 + 3 * wave(phase, 1, 0.4) }),
 			...place(CAR_KEYS, right, { angle: 14 * wave(phase, 3), scale: 1.1 }),
 		],
 	},

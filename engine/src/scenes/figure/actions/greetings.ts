@@ -1,11 +1,13 @@
-// Two friends who touch only with an arm, since shadows that overlap make one shape.
-import type { Action } from '../action';
+// Two friends overlap as little as they can, since shadows that overlap make one shape.
+import type { Action, Moment } from '../action';
 import { wave } from '../curves';
 import { flung, layered, type Motion, planted, toAndFro } from '../pose';
+import { type Shape, type Spot, stroke } from '../shapes';
+import { steps } from '../space';
 import type { Person } from '../types';
 import { fitted, variantOf } from './holding';
-import { BACK_ARM_LOOSE, CROSSED, ON_THE_BACK_TOE, POSED } from './poses';
-import { aimed, DOWN, handAt, trunk } from './sideOn';
+import { BACK_ARM_FOLDED, BACK_ARM_LOOSE, CROSSED, ON_THE_BACK_TOE, POSED } from './poses';
+import { aimed, DOWN, footAt, handAt, trunk } from './sideOn';
 import { supporting } from './supporting';
 import { drinkIn } from './visitors';
 
@@ -13,17 +15,36 @@ const TOGETHER = { ...POSED, company: true, jaw: 7 } as const;
 const OUT_OF_SIGHT = { pocketed: true };
 const WAVING = { curl: 0.05, spread: 1, palm: [-1, 0, 0.2] } as const;
 
+/** Both tip their heads back to laugh, which keeps light between the faces. */
 const HUGGING = toAndFro(by => ({
-	...trunk([0, 100], 4, by(4, 0), by(-4, -18), 60),
-	leftArm: flung(-12, by(-2, -8), -4, 1),
-	rightArm: handAt([58, 143], DOWN, OUT_OF_SIGHT),
-	...ON_THE_BACK_TOE,
+	...trunk([by(-1, 1), 100], 9, by(-1, -4), by(-14, -26)),
+	leftArm: BACK_ARM_FOLDED,
+	rightArm: handAt([by(37, 38), 119], DOWN, OUT_OF_SIGHT),
+	leftLeg: footAt([by(-38, -41), by(44, 56)], -116, [1, -0.6]),
+	rightLeg: planted(5, -3),
 }));
-const HUGGED = layered(HUGGING, phase => ({
-	leftArm: flung(-34, -160 + 8 * wave(phase), -160, -1),
-	rightArm: handAt([58, 114], DOWN, OUT_OF_SIGHT),
-	...CROSSED,
+const BEAR_HUGGING = layered(HUGGING, () => ON_THE_BACK_TOE);
+const HUGGED = toAndFro(by => ({
+	...trunk([by(1, -1), 100], 9, by(-3, 0), by(-24, -12)),
+	leftArm: BACK_ARM_FOLDED,
+	rightArm: handAt([24, 114], DOWN, OUT_OF_SIGHT),
+	leftLeg: planted(5, -28, -30),
+	rightLeg: planted(5, -6),
 }));
+
+/** Hairlines along the arm that lies across the friend, where it would be lost. */
+function armEdges({ camera, figure }: Moment): Shape[] {
+	const along = (t: number, up: number): Spot => {
+		const [x, y] = camera.see(figure.arms[1].frameAt(t).origin);
+		return [x, y + up * (7 - 2 * t) * figure.size.arm];
+	};
+	return [-1, 1].map(up =>
+		stroke(
+			0.42,
+			steps(0.5, 1.95, 8).map(t => along(t, up)),
+		),
+	);
+}
 
 /** The hands meet at a spot, half way through the loop. */
 function meetingAt(x: number, y: number, angle: number, curl: number): Motion {
@@ -88,9 +109,19 @@ const buysADrink = ({ pack }: Person) => pack?.kind === 'drinks' || pack?.kind =
 export const GREETINGS = {
 	hugFriend: {
 		...TOGETHER,
-		phrase: 'laughing with a friend, an arm round each other',
+		phrase: 'laughing in a close hug with a friend',
 		motion: HUGGING,
-		props: moment => supporting(moment, { which: 1, x: 64, mirrored: true, scale: 0.97, late: 0.2, motion: HUGGED }),
+		manly: BEAR_HUGGING,
+		cutOut: armEdges,
+		props: moment =>
+			supporting(moment, {
+				which: 1,
+				x: 33 * moment.figure.size.girth,
+				mirrored: true,
+				scale: 0.97,
+				late: 0,
+				motion: HUGGED,
+			}),
 	},
 	welcome: fitted({ ...TOGETHER, phrase: 'in high spirits with a friend who has just arrived' }, person => {
 		const { motion, friend } = variantOf(person, buysADrink(person) ? WITH_DRINKS : EMPTY_HANDED);

@@ -1,5 +1,6 @@
 import type { Action, Moment } from '../action';
 import { track, wave } from '../curves';
+import { hallTable } from '../props/furniture';
 import { frame, pierced } from '../props/joinery';
 import { PENCIL } from '../props/things';
 import { BENCH, BENCH_TOP, HAMMER } from '../props/tools';
@@ -9,19 +10,19 @@ import { AT_HOME } from './homeBodies';
 import { AT_EASE, FIST, PALM_DOWN, wristAt } from './poses';
 import { aimed, DOWN, handAt } from './sideOn';
 
-const DAY: Spot = [51, 139];
-const DAYS = steps(155, 131, 3).flatMap(y => steps(51, 75, 3).map((x): Spot => [x, y]));
+const CONSOLE_TOP = 90;
+const DAY: Spot = [51, 112];
+const DAYS = steps(120, 96, 3).flatMap(y => steps(51, 75, 3).map((x): Spot => [x, y]));
 const CROSS = [-2, 2].map(y => line(0.65, [-2, y], [2, -y]));
-/** It hangs from a nail, and the weeks before the day are crossed off. */
+/** It stands on a hall table, since a set may have no wall. The week before the day is crossed off. */
 const CALENDAR = [
-	line(0.5, [51, 170], [63, 180], [75, 170]),
-	line(1.3, [63, 180]),
-	slab(43, 161, 83, 170),
-	frame(43, 124, 83, 170, 1.2),
+	...hallTable(34, 88, CONSOLE_TOP),
+	...steps(49, 77, 4).map(x => line(0.9, [x, 132], [x, 135.5])),
+	slab(43, 126, 83, 133),
+	frame(43, CONSOLE_TOP - 1, 83, 133, 1.8),
 	...DAYS.flatMap(day => (day[1] > DAY[1] ? place(CROSS, day) : [line(1.2, day)])),
 	line(0.75, ...arc(DAY, 4.4)),
 ];
-const BINDING = steps(49, 77, 4).map(x => line(1.1, [x, 166]));
 
 const tilt = track([0, 7], [0.35, -5], [0.6, 0], [0.75, 0]);
 const heldUp = (shapes: Shape[], { right, phase }: Moment) =>
@@ -50,15 +51,15 @@ const swing = track([0, 1], [0.42, 0.9], [0.62, 0], [0.7, 0.08]);
 export const HANDIWORK = {
 	markCalendar: {
 		...AT_HOME,
-		phrase: 'circling a day on a wall calendar',
+		phrase: 'circling a day on a standing calendar',
+		waist: CONSOLE_TOP + 0.1,
 		motion: phase => ({
 			...AT_EASE,
 			chest: [2 + wave(phase), 2, 0],
-			head: [6 + 4 * wave(phase), 0, 0],
-			rightArm: handAt([DAY[0] - 21 + 2 * cos(phase * 720), DAY[1] - 8 + 2 * sin(phase * 720)], DOWN, aimed(124, 0.6)),
+			head: [20 + 4 * wave(phase), 0, 0],
+			rightArm: handAt([DAY[0] - 21 + 2 * cos(phase * 720), DAY[1] + 1 + 2 * sin(phase * 720)], DOWN, aimed(96, 0.6)),
 		}),
-		props: ({ right }) => [...CALENDAR, ...place(PENCIL, [right[0] + 5, right[1] + 3], { angle: 110 })],
-		cutOut: () => BINDING,
+		props: ({ right }) => [...CALENDAR, ...place(PENCIL, [right[0] + 5, right[1] + 1], { angle: 84 })],
 	},
 	hangPicture: {
 		...AT_HOME,

@@ -4,7 +4,7 @@ import { type Arm, arm, keyed, layered } from '../pose';
 import { BINOCULARS, bouquet, CAR_KEYS, JEWEL_BOX } from '../props/belongings';
 import { CONTROLLER, DUMBBELL, OPEN_BOOK, PENCIL, PHONE, pottedPlant } from '../props/things';
 import { backpack, glint, headphones, onHead } from '../props/worn';
-import { arc, asArticle, bend, line, place, polygon, slab } from '../shapes';
+import { arc, asArticle, line, place, polygon, slab } from '../shapes';
 import { sin } from '../space';
 import { ahead, APART, AT_EASE, CUPPED, GRIP, IN_PROFILE, PINCH, wristAt } from './poses';
 import { savouring } from './sideOn';
@@ -36,13 +36,6 @@ const MAP = [-8, 0, 8].map((x, i) => {
 	const [from, to] = i % 2 ? [3, 0] : [0, 3];
 	return polygon([x, from], [x + 7.4, to], [x + 7.4, to + 20], [x, from + 20]);
 });
-const COILED_LEAD = [
-	...asArticle('lead', [
-		line(0.9, ...bend([0, 0], [-11, -26], [0, -27]), ...bend([0, -27], [11, -26], [0, 0])),
-		line(0.9, ...bend([0, 0], [10, -8], [11, -30])),
-	]),
-	line(0.5, ...arc([11, -33], 2)),
-];
 const RECORD = {
 	disc: [line(12.5, [3, 12])],
 	grooves: [line(3.4, [3, 12]), ...[7, 9.6].map(radius => line(0.25, ...arc([3, 12], radius, 10, 110)))],
@@ -88,12 +81,6 @@ export const IN_HAND = {
 		phrase: 'holding up a phone for a photo',
 		motion: regarding(GRIP, 34),
 		props: ({ right }) => place(PHONE, [right[0] + 1, right[1] + 1], { angle: 6 }),
-	},
-	holdLead: {
-		...IN_PROFILE,
-		phrase: 'holding up the lead, ready for the walk',
-		motion: regarding(GRIP),
-		props: ({ right, phase }) => place(COILED_LEAD, [right[0] + 2, right[1]], { angle: 5 * wave(phase, 2) }),
 	},
 	chooseRecord: {
 		...IN_PROFILE,

@@ -10,7 +10,7 @@ import { POSED } from './poses';
 import { aimed, atNape, BACK, DOWN, footAt, handAt, trunk } from './sideOn';
 
 const OUTDOORS = { ...POSED, seconds: 3.2, setting: 'outdoors' } as const;
-const FIRE_AT = 88;
+const FIRE_AT = 84;
 
 export const IN_THE_OPEN = {
 	sunLounger: {
@@ -58,16 +58,16 @@ export const IN_THE_OPEN = {
 		onFeet: true,
 		calm: undefined,
 		waist: 0,
-		rest: [-31, 28],
+		rest: [-29, 36],
 		motion: toAndFro(by => ({
-			...trunk([0, 37], 2, by(16, 22), by(4, 12)),
-			leftArm: handAt([by(50, 55), 80], DOWN, aimed(150, 0.12)),
-			rightArm: handAt([by(56, 52), 68], DOWN, aimed(130, 0.12)),
-			leftLeg: planted(9, 38, 0, { knee: [0, 1, 0.5] }),
-			rightLeg: planted(9, 26, 0, { knee: [0, 1, 0.5] }),
+			...trunk([0, 44], 2, by(12, 18), by(2, 10)),
+			leftArm: handAt([by(50, 55), 84], DOWN, aimed(140, 0.12)),
+			rightArm: handAt([by(56, 52), 74], DOWN, aimed(130, 0.12)),
+			leftLeg: planted(9, 31, 0, { knee: [0, 1, 0.5] }),
+			rightLeg: planted(9, 24, 0, { knee: [0, 1, 0.5] }),
 		})),
-		props: () => [slab(-46, 0, 16, 28, 7), ...place(FIRE_PIT, [FIRE_AT, 0])],
-		cutOut: () => [line(0.5, ...arc([-33, 14], 8)), line(0.5, ...arc([-33, 14], 3.6))],
+		props: () => [slab(-44, 0, 14, 36, 8), ...place(FIRE_PIT, [FIRE_AT, 0])],
+		cutOut: () => [line(0.5, ...arc([-27, 18], 11)), line(0.5, ...arc([-27, 18], 5))],
 		light: ({ phase }) => campfireLight(FIRE_AT, phase),
 	},
 	plantSeedling: {

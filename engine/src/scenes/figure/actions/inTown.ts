@@ -2,14 +2,17 @@ import type { Action } from '../action';
 import { wave } from '../curves';
 import { flung, type Leg, planted, toAndFro } from '../pose';
 import { LOW_CHAIR, OVER_THE_DESK } from '../props/furniture';
-import { BALUSTRADE, bistroTable, CAB, RAIL_TOP, STOOP } from '../props/street';
-import { MUG, pottedPlant, steam } from '../props/things';
+import { lamplight } from '../props/lamps';
+import { tuft } from '../props/outdoors';
+import { bistroTable, FENCE, RAIL_TOP, STOOP, STREET_LAMP } from '../props/street';
+import { MUG, steam } from '../props/things';
 import { bicycle, BIKE_GRIP, BIKE_STRIDE, CAR_STRIDE, hubcaps, pedalAt, TOWN_CAR } from '../props/vehicles';
 import { place } from '../shapes';
 import { BACK_ARM_LOOSE, POSED } from './poses';
-import { aimed, BACK, DOWN, footAt, handAt, trunk } from './sideOn';
+import { aimed, DOWN, footAt, handAt, trunk } from './sideOn';
 
 const OUTDOORS = { ...POSED, seconds: 3.2, setting: 'outdoors' } as const;
+const LAMP_AT = -48;
 
 /** The ball of the foot stays on the pedal, and the heel drops as it pushes. */
 function pedalling(phase: number): Leg {
@@ -22,25 +25,26 @@ function pedalling(phase: number): Leg {
 export const IN_TOWN = {
 	hailCab: {
 		...OUTDOORS,
-		phrase: 'at the kerb with an arm up as a cab draws near',
+		phrase: 'stepping out from under a street lamp, with an arm out for a cab',
 		onFeet: true,
 		waist: 46,
 		seconds: 2,
 		wind: 0.5,
 		motion: toAndFro((by, phase) => ({
-			...trunk([by(2, 7), 100], 13, by(7, 11), by(-4, -10), 44),
+			...trunk([by(6, 10), 100], 9, by(4, 8), by(-4, -10), 40),
 			leftArm: BACK_ARM_LOOSE,
 			// The elbow stays bent: a straight arm at this height is a salute.
-			rightArm: flung(by(92, 102), by(152, 164), 168 + 14 * wave(phase, 2), -1, {
+			rightArm: flung(by(104, 112), by(150, 162), 162 + 12 * wave(phase, 2), -1, {
 				curl: 0.15,
-				spread: 1,
+				spread: 0.7,
 				palm: [-1, 0, 0.2],
 			}),
-			leftLeg: planted(5, -30, by(-44, -60)),
-			rightLeg: planted(5, 6),
+			leftLeg: planted(5, -22, by(-34, -52)),
+			rightLeg: planted(5, 24),
 		})),
-		backdrop: () => CAB.body,
-		light: () => CAB.lamps,
+		props: () => place(STREET_LAMP.post, [LAMP_AT, 0]),
+		light: ({ person }) =>
+			lamplight(person, place(STREET_LAMP.glass, [LAMP_AT, 0]), [LAMP_AT, STREET_LAMP.bulbHeight], 18),
 	},
 	cycle: {
 		phrase: 'riding a bicycle',
@@ -101,29 +105,29 @@ export const IN_TOWN = {
 	},
 	leanOnRail: {
 		...OUTDOORS,
-		phrase: 'leaning on a balustrade, face to the wind, taking in the view',
+		phrase: 'resting an arm on a timber rail, face to the wind, taking in the view',
 		wind: 0.5,
 		waist: RAIL_TOP + 0.1,
 		motion: toAndFro(by => ({
-			...trunk([by(-10, -8), 100], 30, by(40, 36), by(-2, -18), 8),
-			leftArm: handAt([40, RAIL_TOP + 4], DOWN, aimed(88, 0.5)),
-			rightArm: handAt([45, RAIL_TOP + 5], DOWN, aimed(by(80, 92), 0.4)),
-			leftLeg: planted(5, -34, by(-44, -58)),
-			rightLeg: planted(5, -2),
+			...trunk([by(-8, -6), 100], 13, by(19, 15), by(2, -14), 14),
+			leftArm: handAt([36, RAIL_TOP + 4], DOWN, aimed(88, 0.4)),
+			rightArm: handAt([44, RAIL_TOP + 5], DOWN, aimed(by(84, 92), 0.3)),
+			leftLeg: planted(5, -4),
+			rightLeg: planted(5, -32, by(-42, -60)),
 		})),
-		props: () => BALUSTRADE,
+		props: ({ phase }) => [...FENCE, ...tuft(36, 14, phase), ...tuft(75, 18, phase)],
 	},
 	sitOnSteps: {
 		...OUTDOORS,
-		phrase: 'sitting easily on the front steps',
+		phrase: 'sitting easily on stone steps, an arm over one knee',
 		waist: 31,
 		motion: toAndFro(by => ({
-			...trunk([2, 43], -4, by(10, 2), by(2, -18), 14),
-			leftArm: handAt([-18, 39], BACK, aimed(-84, 0.2, 1)),
-			rightArm: handAt([48, 72], DOWN, aimed(by(50, 66))),
+			...trunk([0, 42.5], -2, by(12, 7), by(0, -14), 10),
+			leftArm: handAt([22, 60], DOWN, { pocketed: true }),
+			rightArm: handAt([48, 76], DOWN, aimed(by(56, 70))),
 			leftLeg: planted(8, 70, 8, { knee: [0, 1, 0.4] }),
-			rightLeg: footAt([34, 26], 0, [0.5, 1]),
+			rightLeg: footAt([36, 26], 0, [0.5, 1]),
 		})),
-		props: ({ phase }) => [...STOOP, ...place(pottedPlant(phase), [-42, 34], { scale: 0.62 })],
+		props: ({ phase }) => [...STOOP, ...tuft(-31, 20, phase), ...tuft(-39, 12, phase)],
 	},
 } satisfies Record<string, Action>;

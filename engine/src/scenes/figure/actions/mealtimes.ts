@@ -1,6 +1,6 @@
 import type { Action } from '../action';
 import { track, wave } from '../curves';
-import { arm, keyed, leg, opened, pinned, toAndFro } from '../pose';
+import { arm, keyed, leg, opened, toAndFro } from '../pose';
 import { DINING_CHAIR, diningTable, DISH, runner, sprigs, SUPPER, TABLE_TOP, TUMBLER } from '../props/dining';
 import { FRIDGE_SPACE, openFridge } from '../props/fridge';
 import { BOWL, SPOON } from '../props/tableware';
@@ -128,9 +128,9 @@ export const MEALTIMES = {
 			...SEATED,
 			root: [0, 54, 4],
 			hips: [-18, 0, 0],
-			chest: opened(by(-8, -13), 34),
+			chest: opened(by(-4, -9), 12),
 			head: [by(0, -18), 0, 0],
-			leftArm: pinned([18, 72, -34], { elbow: [0.1, 1, -1], palm: [0, 0, 1], fingers: [0, -1, 0.1] }),
+			leftArm: wristAt(24, 66, PALM_DOWN),
 			rightArm: wristAt(42, TABLE_TOP + 5, { ...PALM_DOWN, flex: -6 + 6 * wave(phase, 3) }),
 			leftLeg: footDown(48),
 			rightLeg: leg([-4, by(24, 28), by(72, 76)], by(-10, 8), { knee: [0, 1, 0.4] }),

@@ -2,14 +2,15 @@ import type { Action } from '../action';
 import { wave } from '../curves';
 import { toAndFro } from '../pose';
 import { recordCabinet, recordPlayer } from '../props/appliances';
-import { candleOutOfSight } from '../props/belongings';
+import { candleLight, WICK } from '../props/belongings';
 import { drifting, musicNotes } from '../props/cues';
 import { DINING_CHAIR, diningTable, sprigs, SUPPER, TABLE_TOP } from '../props/dining';
 import { DESK_TOP, LOW_CHAIR, OVER_THE_DESK } from '../props/furniture';
+import { symmetric } from '../props/outlines';
 import { EASY_CHAIR } from '../props/sofas';
 import { bistroTable, CUP_AND_SAUCER } from '../props/street';
 import { PHONE } from '../props/things';
-import { bend, place, stroke } from '../shapes';
+import { bend, place, slab, type Spot, stroke } from '../shapes';
 import type { Fitting } from './holding';
 import { AT_HOME, footDown } from './homeBodies';
 import { ON_THE_BACK_TOE, POSED } from './poses';
@@ -55,6 +56,13 @@ const WAYS_TO_THINK: Fitting[] = [
 ];
 
 const CABINET_TOP = 58;
+const STICK = 8;
+const CANDLE_AT: Spot = [68, TABLE_TOP + STICK];
+/** A stub in a candlestick, which nobody would take for the product. */
+const SMALL_CANDLE = [
+	slab(-1.8, 0, 1.8, WICK - 1),
+	symmetric([6, -STICK], [5, 1.5 - STICK], [1.2, 3 - STICK], [1.2, -2], [4, 0.5]),
+];
 
 export const QUIET_MOMENTS = {
 	think: varied(
@@ -87,14 +95,13 @@ export const QUIET_MOMENTS = {
 		jaw: 3,
 		phrase: 'leaning in to blow out a candle',
 		waist: 71,
-		rest: [68, TABLE_TOP],
 		motion: toAndFro(by => ({
 			...trunk([-2, 54], by(14, 20), by(24, 32), by(6, 12)),
 			leftArm: handAt([34, TABLE_TOP + 3], DOWN, aimed(92)),
 			rightArm: handAt([12, 62], [-1, 0.4], aimed(70)),
 			...ONE_FOOT_BACK,
 		})),
-		props: () => [...DINING_CHAIR, ...diningTable(26, 100)],
+		props: () => [...DINING_CHAIR, ...diningTable(26, 92), ...place(SMALL_CANDLE, CANDLE_AT)],
 		backdrop: ({ head: [x, y], phase }) =>
 			drifting(3, phase * 3, (age, size, nth) => [
 				stroke(
@@ -106,7 +113,7 @@ export const QUIET_MOMENTS = {
 					),
 				),
 			]),
-		light: ({ phase }) => candleOutOfSight([68, TABLE_TOP + 22], phase),
+		light: ({ phase }) => candleLight(CANDLE_AT, phase),
 	},
 	photographTable: {
 		...POSED,

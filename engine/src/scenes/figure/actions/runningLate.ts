@@ -19,14 +19,15 @@ const DASH = running();
 
 const favour = track([0, 1], [0.3, 1], [0.5, -1], [0.8, -1]);
 
+/** Low enough for the clothes to hang clear of the elbows. */
 function heldOut(raised: number) {
-	return arm([33, 9 + 11 * raised, 4], { elbow: [0.2, -1, 0], curl: 0.6, palm: [0, -1, 0], fingers: [1, 0.2, 0] });
+	return arm([34, -7 + 5 * raised, 4], { elbow: [0.2, -1, 0], curl: 0.8, palm: [0, 0, 1], fingers: [1, 0.8, 0] });
 }
 
 function bothOutfits({ person, left, right, phase }: Moment): Garment[] {
 	return [
-		onHanger(bestOutfit(person), left, 3 * wave(phase, 2), 0.9),
-		onHanger(SHIRT, right, 3 * wave(phase, 2, 0.3), 0.9),
+		onHanger(bestOutfit(person), left, 3 * wave(phase, 2), 0.84),
+		onHanger(SHIRT, right, 3 * wave(phase, 2, 0.3), 0.84),
 	];
 }
 
@@ -107,7 +108,7 @@ export const RUNNING_LATE = {
 		waist: 80,
 		motion: phase => ({
 			...STANDING,
-			chest: [0, 1 - 6 * favour(phase - 0.04), 0],
+			chest: [0, 1 - 3 * favour(phase - 0.04), 0],
 			head: [10, 0, 76 * favour(phase)],
 			leftArm: heldOut(favour(phase - 0.05)),
 			rightArm: heldOut(-favour(phase - 0.05)),

@@ -2,7 +2,7 @@ import type { Action } from '../action';
 import { wave } from '../curves';
 import { arm, flung, keyed, opened, pinned, planted, type Pose, toAndFro } from '../pose';
 import { sittingPet } from '../props/animals';
-import { alarmClock, bed, duvet, nightstand, NIGHTSTAND_TOP, pillow, ringing } from '../props/beds';
+import { alarmClock, bed, duvet, nightstand, NIGHTSTAND_TOP, pillow } from '../props/beds';
 import { child, CHILD_SCALE } from '../props/companions';
 import { racingClock, tossedOut } from '../props/cues';
 import { clothesRail, DESK_TOP, hallTable, LOW_CHAIR, OVER_THE_DESK, table } from '../props/furniture';
@@ -18,15 +18,15 @@ import {
 	ALWAYS,
 	AT_EASE,
 	BACK_ARM_LOOSE,
+	BACK_HAND_IN_POCKET,
 	CROSSED,
 	FIST,
-	HOLDING,
 	SEATED,
 	STANDING,
 	TALL,
 	wristAt,
 } from './poses';
-import { aimed, AT_THE_BROW, atNape, DOWN, footAt, handAt, trunk } from './sideOn';
+import { aimed, AT_THE_BROW, atNape, DOWN, handAt, trunk } from './sideOn';
 import { ONE_FOOT_BACK } from './supporting';
 import { varied } from './variants';
 
@@ -67,23 +67,22 @@ const TUGGING = keyed(
 // prettier-ignore
 const DUVET = duvet([[-8, 44], [-2, 70], [16, 72], [38, 88], [62, 68], [90, 64]], 94);
 const RAIL = 166;
-const WATCH_UP = { ...FIST, roll: 70, flex: 8 };
+/** A fist with its back to the camera is one smooth shape. Edge on, its knuckles and the watch make a knot. */
+const WATCH_UP = { ...FIST, roll: 0 };
 
 const WAYS_TO_LIE_AWAKE: Fitting[] = [
 	{
 		motion: scrolling({ ...IN_BED, chest: [-24, 0, 0], head: [4, 0, 0] }, 4, 33),
 		props: moment => [...bed(-54, 94), ...DUVET, ...pillow(22, 38, [-37, 61], 34), ...phoneIn(moment, -4)],
 	},
-	// On the front, with both heels in the air.
+	// Sunk in the pillow, with the knees drawn up.
 	{
-		motion: toAndFro((by, phase) => ({
-			...trunk([0, 55], 76, by(44, 48), by(6, 16)),
-			leftArm: handAt([62, 52], DOWN, aimed(90)),
-			rightArm: wristAt(68, 66, { ...HOLDING, curl: 0.6 + 0.08 * wave(phase, 6) }),
-			leftLeg: footAt([by(-58, -46), 90], -190, [-0.6, -1]),
-			rightLeg: footAt([by(-28, -40), 91], -200, [-0.6, -1]),
-		})),
-		props: moment => [...place(bed(-86, 56), [0, 0], { mirrored: true }), ...phoneIn(moment, -14)],
+		motion: scrolling(
+			{ ...IN_BED, ...trunk([8, 54], -66, -50, -24), leftLeg: footUp(52, 54), rightLeg: footUp(68, 54) },
+			20,
+			26,
+		),
+		props: moment => [...bed(-62, 86), ...pillow(40, 18, [-39, 57], -28), ...phoneIn(moment, 20)],
 	},
 	// Hunched over it, with the duvet round the knees.
 	{
@@ -128,18 +127,18 @@ const WAYS_TO_BE_LATE = [
 	watching(by => ({
 		...trunk([0, 100], 2, by(-3, -6), by(14, 4), 24),
 		leftArm: BACK_ARM_LOOSE,
-		rightArm: ahead(by(40, 46), by(104, 110), WATCH_UP),
+		rightArm: ahead(by(40, 46), by(116, 122), WATCH_UP),
 	})),
 	watching(by => ({
 		...trunk([0, 100], 2, by(-2, -6), by(14, 4), 24),
-		leftArm: atNape(by(-4, -1), [-0.7, -0.2]),
-		rightArm: ahead(by(42, 48), by(110, 118), WATCH_UP),
+		leftArm: BACK_HAND_IN_POCKET,
+		rightArm: ahead(by(42, 48), by(120, 126), WATCH_UP),
 	})),
 	watching(
 		by => ({
 			...trunk([0, 100], 4, by(2, -2), by(18, 8), 20),
 			leftArm: flung(-18, -12, -8, 1, FIST),
-			rightArm: ahead(by(36, 42), by(106, 114), WATCH_UP),
+			rightArm: ahead(by(36, 42), by(114, 120), WATCH_UP),
 		}),
 		({ left, phase }) => place(BRIEFCASE, left, { angle: 3 * wave(phase, 2), scale: 0.9 }),
 	),
@@ -148,11 +147,10 @@ const WAYS_TO_BE_LATE = [
 export const TODAY_AT_HOME = {
 	bedSlump: {
 		...TODAY,
-		phrase: 'sitting up under the duvet, rubbing an eye as the alarm rings',
+		phrase: 'sitting up under the duvet, wearily rubbing an eye',
 		setting: 'indoors',
 		room: 'bedroom',
 		dressed: inPyjamas,
-		calm: undefined,
 		waist: 44,
 		motion: keyed(
 			{ ...IN_BED, hips: [-14, 0, 0], leftArm: pinned([16, 62, 22]) },
@@ -160,14 +158,13 @@ export const TODAY_AT_HOME = {
 			[0.3, { chest: [22, 0, 0], head: [40, 0, 0], rightArm: atEyes(5) }],
 			[0.6, { chest: [6, 0, 0], head: [4, 0, 0], rightArm: atEyes(1) }],
 		),
-		props: ({ phase }) => [
+		props: () => [
 			...bed(-44, 94),
 			...DUVET,
 			...pillow(15, 42, [-33, 69], 12),
 			...nightstand(-88, -54),
-			...place(alarmClock(5), [-72, NIGHTSTAND_TOP + 0.4], { angle: 5 * wave(phase, 16) }),
+			...place(alarmClock(5), [-72, NIGHTSTAND_TOP + 0.4]),
 		],
-		backdrop: ({ phase }) => ringing([-72, NIGHTSTAND_TOP], phase),
 	},
 	bedScroll: varied(
 		{

@@ -19,6 +19,7 @@ import {
 	POSED,
 } from './poses';
 import { aimed, BACK, DOWN, footAt, handAt, trunk } from './sideOn';
+import { supporting } from './supporting';
 
 const TOGETHER = { ...POSED, company: true, jaw: 7 } as const;
 
@@ -68,20 +69,20 @@ function strolling(scale: number, changes: Parameters<typeof layered>[1]) {
 }
 
 /** The hand is out of sight, behind the next person. */
-const ON_A_SHOULDER = { pocketed: true };
-const LEANING_IN = toAndFro(by => ({
-	...trunk([0, 100], 4, by(3, 6), by(-2, -12), 20),
+const roundAWaist = (x: number) => handAt([x, 112], DOWN, { elbow: [1, -0.2, 0], pocketed: true });
+const TAKING_THE_SELFIE = toAndFro(by => ({
+	...trunk([0, 100], -2, by(-5, -7), by(-10, -16), 50),
 	leftArm: BACK_ARM_FOLDED,
-	rightArm: handAt([52, 132], DOWN, ON_A_SHOULDER),
-	...ON_THE_BACK_TOE,
+	rightArm: flung(by(100, 106), by(134, 140), 150, 1, { curl: 0.6 }),
+	...POINTED_TOE,
 }));
 const CHEERING = toAndFro(by => ({
-	...trunk([0, 100], 4, by(2, 6), by(-6, -16), 44),
-	leftArm: flung(by(222, 212), by(184, 192), by(184, 204), -1, { spread: 1, curl: 0.1 }),
-	rightArm: handAt([58, 142], DOWN, ON_A_SHOULDER),
-	leftLeg: planted(5, -30, by(-40, -56)),
-	rightLeg: planted(5, 0),
+	...trunk([0, 100], 4, by(5, 8), by(-2, -12), 50),
+	leftArm: flung(by(228, 220), by(190, 198), by(190, 208), -1, { spread: 1, curl: 0.1 }),
+	rightArm: BACK_ARM_FOLDED,
+	...ON_THE_BACK_TOE,
 }));
+const SELFIE_PHONE = asArticle('phone', [slab(-4.2, -1, 4.2, 16, 1.6)]);
 
 const HANDS_UP = layered(DANCE.motion, phase => ({
 	leftArm: flung(216, 184 + 14 * wave(phase), 184 + 24 * wave(phase, 1, 0.1), -1),
@@ -150,21 +151,24 @@ export const WITH_FRIENDS = {
 	},
 	groupPhoto: {
 		...TOGETHER,
-		phrase: 'taking a selfie with two friends',
+		phrase: 'in the middle of a selfie, an arm round each of two friends',
 		motion: toAndFro(by => ({
-			...trunk([4, 100], 2, by(-1, -4), by(-8, -14), 30),
-			leftArm: flung(-4, 6, 10, 1),
-			rightArm: flung(by(104, 110), by(120, 126), 140, 1, { curl: 0.6 }),
-			...POINTED_TOE,
+			...trunk([by(-1, 1), 100], 2, by(0, -3), by(-6, -16), 76),
+			leftArm: roundAWaist(-36),
+			rightArm: roundAWaist(36),
+			leftLeg: planted(5, -9),
+			rightLeg: planted(5, 9, -12),
 		})),
 		props: moment => [
-			...place(asArticle('phone', [slab(-4.6, -1, 4.6, 18, 1.6)]), moment.right, { angle: 18 }),
-			...friends(
-				{ motion: LEANING_IN, x: -56, scale: 1.03 },
-				{ motion: CHEERING, x: -112, scale: 0.94, late: 0.25 },
-			)(moment),
+			...supporting(moment, { which: 1, motion: CHEERING, x: -46, scale: 0.94, late: 0.25 }),
+			...supporting(moment, {
+				which: 0,
+				motion: TAKING_THE_SELFIE,
+				x: 47,
+				scale: 0.96,
+				brings: ({ right }) => place(SELFIE_PHONE, right, { angle: 18 }),
+			}),
 		],
-		cutOut: ({ right }) => place([slab(-3.3, 4, 3.3, 16.4, 0.8)], right, { angle: 18 }),
 	},
 	danceWithFriends: {
 		...DANCE,

@@ -9,6 +9,8 @@ import {
 	DOG_SCALE,
 	gallopingDog,
 	lead,
+	sittingCollar,
+	sittingPet,
 	standingDog,
 	standingNeck,
 } from '../props/animals';
@@ -26,6 +28,7 @@ function runningCollar(phase: number): Spot {
 	return [RUNS_AHEAD + DOG_SCALE * DOG_COLLAR[0] + 1, DOG_SCALE * DOG_COLLAR[1] - 3 + 2 * wave(phase, 2, 0.6)];
 }
 
+const SITS_AT: Spot = [72, 0];
 const SNIFFS_AT = 76;
 const sniffing = (phase: number) => ({
 	neck: -44 + 4 * wave(phase, 2),
@@ -124,6 +127,23 @@ function curledUpWith(pet: Person['pet']) {
 }
 
 export const WITH_PETS = {
+	holdLead: {
+		...POSED,
+		phrase: 'ready for the walk, with the pet sitting on a slack lead and looking up',
+		onFeet: true,
+		waist: 0,
+		motion: toAndFro(by => ({
+			...AT_EASE,
+			head: [by(16, 24), 0, 0],
+			rightArm: flung(by(6, 9), by(34, 40), 46, -1, { curl: 0.9 }),
+		})),
+		// The lead is one open curve, held low: any loop that hangs from a hand is a noose.
+		props: ({ person, phase, right }) => [
+			...place(sittingPet(person.pet, phase, { gaze: 42 + 5 * wave(phase), wags: 5 }), SITS_AT, { mirrored: true }),
+			...lead(person, right, sittingCollar(person, SITS_AT).centre, 30),
+		],
+		collar: ({ person }) => sittingCollar(person, SITS_AT),
+	},
 	dogRun: {
 		phrase: 'running with the dog',
 		onFeet: true,

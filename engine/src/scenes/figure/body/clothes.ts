@@ -54,7 +54,7 @@ interface TopGarment extends Garment {
 const TOPS: Record<Top, TopGarment> = {
 	tee: { ease: 1.1, hem: 2, hang: 0.9, tube: { length: 0.62, cuff: 6.1 } },
 	shirt: { ease: 1.3, hem: 12, hang: 0.84, tube: { length: 1.5, cuff: 4.3 }, collar: 4.6 },
-	hoodie: { ease: 2.1, hem: 1, hang: 1, tube: { length: 1.92, cuff: 4.5 }, ribbed: true, hood: true },
+	hoodie: { ease: 2.1, hem: 1, hang: 1, tube: { length: 1.92, cuff: 4.5 }, ribbed: true, collar: 3.4, hood: true },
 	jumper: { ease: 1.5, hem: 5, hang: 0.9, tube: { length: 1.92, cuff: 4.2 }, ribbed: true, collar: 2.5 },
 	blazer: { ease: 1.5, hem: 4, hang: 0.86, tube: { length: 1.84, cuff: 3.9 }, collar: 4.6, skirt: { length: 0.32, flare: 2, blows: 0.3 } },
 	coat: { ease: 1.8, hem: 10, hang: 0.9, tube: { length: 1.86, cuff: 4.3 }, collar: 7.5, skirt: { length: 1.05, flare: 7, blows: 0.9 } },
@@ -144,21 +144,25 @@ function padded([y, width, front, back]: Section, ease: number): Section {
 function bodiceSolid(figure: Figure, top: TopGarment): Solid {
 	const tuck = ((1 - top.hang) * 1.6 * (53 - top.hem)) / 36;
 	const gust = figure.wind * (1 + 0.35 * Math.sin(figure.flutter));
+	// A woman's top runs into the line of her hips. A step at its hem would be a notch in her waist.
+	const fitted = figure.person.gender === 'woman';
 	let above: Section = [0, 0, 0, 0];
 	const rings = steps(53, top.hem, 20).map(y => {
 		const skin = torsoSection(figure, y);
 		const [, width, front, back] = padded(skin, top.ease * saturate((58 - y) / 16));
 		above = [y, Math.max(width, above[1] - tuck), Math.max(front, above[2] - tuck), Math.min(back, above[3] + tuck)];
-		if (top.ribbed && y < top.hem + 5) {
+		if (top.ribbed && !fitted && y < top.hem + 5) {
 			return onSpine(figure, padded(skin, 1.1));
 		}
 		const low = saturate((32 - y) / 26) * top.hang;
 		const billow = top.ribbed ? bump(y, top.hem + 12, 9) * (0.4 + gust) : low ** 2 * (0.4 + gust * 4);
+		const [, hipWidth, hipFront, hipBack] = padded(skin, top.skirt ? top.ease : 0.2);
+		const drawnIn = fitted ? saturate((top.hem + 14 - y) / 14) : 0;
 		return onSpine(figure, [
 			y,
-			above[1] + low ** 2 * 1.4 + low * 0.45 * fold(y * 0.6),
-			above[2] + low ** 2 * 1.2 + low * 0.7 * fold(y * 0.5 + 2),
-			above[3] - low * 0.7 * fold(y * 0.45) - billow,
+			lerp(above[1] + low ** 2 * 1.4 + low * 0.45 * fold(y * 0.6), hipWidth, drawnIn),
+			lerp(above[2] + low ** 2 * 1.2 + low * 0.7 * fold(y * 0.5 + 2), hipFront, drawnIn),
+			lerp(above[3] - low * 0.7 * fold(y * 0.45) - billow, hipBack, drawnIn),
 		]);
 	});
 	return { rings };
@@ -214,11 +218,11 @@ function skirtSolids(figure: Figure, { skirt, ease }: Garment): Solid[] {
 	];
 }
 
-/** Drawstrings, and the hood worn down: it hangs clear of the back, or it would be a hump. */
-function hoodSolids({ spine, wind, flutter }: Figure): Solid[] {
+/** They alone tell a hoodie whose hood is down, since in outline the hood is a growth on the back. */
+function drawstrings({ spine, wind, flutter }: Figure): Solid[] {
 	const nape = spine(SPINE);
 	const bounce = wind * Math.sin(flutter);
-	const strings = [1, -1].map(side => {
+	return [1, -1].map(side => {
 		const swing = 12.8 + side * (0.6 + bounce * 3);
 		return tube(
 			[
@@ -230,16 +234,6 @@ function hoodSolids({ spine, wind, flutter }: Figure): Solid[] {
 			[0.45, 0.45, 0.45, 0.8],
 		);
 	});
-	return [
-		...strings,
-		...[1, -1].map(side =>
-			tube([at(nape, 0, -3, 5), at(nape, side * 7, 0, -2), at(nape, side * 3, 3 + bounce, -10)], [1.8, 2.4, 2.2]),
-		),
-		tube(
-			[at(nape, 0, 3 + bounce, -10), at(nape, 0, -1 + bounce, -15), at(nape, 0, -12 + bounce * 2, -19)],
-			[2.4, 3.7, 1.1],
-		),
-	];
 }
 
 /** A loose end of the belt, which arcs out from its knot. */
@@ -265,7 +259,7 @@ function trimSolids(figure: Figure, top: TopGarment): Solid[] {
 		);
 	}
 	if (top.hood && figure.person.hair !== 'hood') {
-		solids.push(...hoodSolids(figure));
+		solids.push(...drawstrings(figure));
 	}
 	if (top.belted) {
 		const waist = torsoSection(figure, 19);

@@ -45,7 +45,7 @@ export const PET_BOWL = [
 	...[-5, -1.5, 2, 5.4].map(x => line(1.8, [x, 8.6 - Math.abs(x) * 0.3])),
 ];
 
-const WICK = 12;
+export const WICK = 12;
 /** Plain and dark on its saucer, so that it is no rival to a real one. */
 export const SMALL_CANDLE = [
 	polygon([-5, -1], [5, -1], [8, 1.8], [-8, 1.8]),

@@ -46,8 +46,8 @@ export const OPEN_CASE = {
 
 export const KIT_BAG = asArticle('bag', [slab(-22, 0, 22, 19, 7), line(0.8, ...bend([-9, 18], [0, 36], [9, 18]))]);
 
-/** It hangs from a shoulder, which is at the origin. */
-export const SATCHEL = asArticle('bag', [line(1, [-13, -46], [0, 2], [13, -46]), slab(-17, -68, 17, -44, 4)]);
+/** The top of its handle is at the origin. */
+export const HAND_BAG = asArticle('bag', [line(1, ...bend([-7, -10], [0, 10], [7, -10])), slab(-16, -33, 16, -8, 5)]);
 
 /** Upright on its wheels, with the handle drawn out. */
 export const CABIN_CASE = {

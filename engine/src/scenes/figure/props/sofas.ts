@@ -14,8 +14,13 @@ function frame(left: number, right: number): Shape[] {
 	return [slab(left, RAIL, right, RAIL + 4, 1.6), ...legsUnder(left + 2, right - 2, RAIL + 1, 2)];
 }
 
+/** Solid right up to someone who lies on it. Over half-tone alone they would hover. */
+function base(left: number, right: number, top = SEAT - 4): Shape[] {
+	return [slab(left, 16, right, top, 5), ...legsUnder(left + 4, right - 4, 18, 2.8)];
+}
+
 /** From the front, with a low back of loose cushions between two arms. */
-export function couch(left: number, right: number): Shape[] {
+export function couch(left: number, right: number, support = frame): Shape[] {
 	const count = Math.round((right - left) / 68);
 	const wide = (right - left - 26) / count;
 	const cushions = steps(left + 13, right - 13 - wide, count - 1).flatMap(x => [
@@ -23,27 +28,27 @@ export function couch(left: number, right: number): Shape[] {
 		slab(x + 0.5, SEAT + 1, x + wide - 0.5, 76, 7),
 	]);
 	const arms = [left, right - 12].map(x => slab(x, RAIL + 1, x + 12, 60, 5.5));
-	return [...faint(...cushions, ...arms), ...frame(left + 1, right - 1)];
+	return [...faint(...cushions, ...arms), ...support(left + 1, right - 1)];
 }
 
 /** For someone who lies along it, with their hips at x = 0. */
-export const COUCH = couch(-48, 92);
+export const COUCH = couch(-48, 92, base);
 
 /** A sofa from its end. */
 export const DEEP_SEAT = [
 	...faint(slab(-28, RAIL + 3, 38, SEAT, 6), ...place(cushion(13, 40), [-23, 62], { angle: 17 })),
-	line(2, [-29, RAIL + 2], [-42, 78]),
-	...frame(-31, 37),
+	line(4, [-27, RAIL + 2], [-39, 77]),
+	...base(-31, 38),
 ];
 
 /** A sofa with one high, scrolled end. */
 export const CHAISE = [
 	...faint(slab(-22, RAIL + 3, 87, SEAT, 6.5), ...place(cushion(15, 38), [-24, 58], { angle: 32 })),
-	line(2, ...bend([-21, RAIL + 2], [-32, 40], [-46, 72])),
-	...frame(-23, 86),
+	line(4.5, ...bend([-21, RAIL + 2], [-32, 40], [-43, 70])),
+	...base(-27, 87),
 ];
 
-export const FOOTSTOOL = [...faint(slab(-20, RAIL + 3, 20, 37, 4.5)), ...frame(-20, 20)];
+export const FOOTSTOOL = base(-20, 20, 37);
 
 export const WING_CHAIR = [
 	...faint(slab(-26, RAIL + 3, 48, SEAT, 6), line(6, [-25, 40], [-28, 70], [-35, 98])),

@@ -1,14 +1,8 @@
-import type { Light } from '../light';
-import { arc, beads, bend, faint, line, place, polygon, type Shape, slab } from '../shapes';
-import { steps } from '../space';
-import { corners, pierced, turned } from './joinery';
+import { arc, beads, bend, line, polygon, type Shape, slab } from '../shapes';
+import { pierced, turned } from './joinery';
 
 /** Two broad steps that go down to the right. */
-export const STOOP = [
-	...faint(slab(-50, 0, 48, 15), slab(-50, 15, 18, 32)),
-	slab(16, 14, 51, 17, 1),
-	slab(-52, 31, 21, 34, 1),
-];
+export const STOOP = [slab(-26, 0, 52, 14), slab(-26, 0, 14, 32), slab(12, 12, 55, 17, 2), slab(-29, 30, 17, 35, 2)];
 
 export function bistroTable(x: number, half: number): Shape[] {
 	return [
@@ -33,53 +27,39 @@ export function plankBench(left: number, right: number): Shape[] {
 	];
 }
 
-export const RAIL_TOP = 102;
+export const RAIL_TOP = 106;
 
-const baluster = (x: number) =>
-	polygon(
-		...turned(
-			x,
-			10,
-			[5, 0],
-			[5, 5],
-			...bend([2.4, 7], [10, 22], [3.4, 46]),
-			...bend([3, 48], [1, 66], [3.4, 77]),
-			[5, 79],
-			[5, 85],
-		),
-	);
-
-/** Of stone, since thin rails round a person are a walking frame. */
-export const BALUSTRADE = [
-	slab(4, RAIL_TOP - 8, 88, RAIL_TOP, 1.5),
-	...faint(...steps(15, 77, 4).map(baluster), slab(6, 0, 86, 10.5)),
+/** Of heavy timber, since thin rails round a person are a walking frame. */
+export const FENCE = [
+	slab(14, RAIL_TOP - 7, 92, RAIL_TOP, 3),
+	...[25, 83].map(x => slab(x - 5, 0, x + 5, RAIL_TOP - 2)),
+	slab(15, 24, 92, 31, 2),
+	line(2.6, [25, 29], [83, RAIL_TOP - 6]),
+	line(2.6, [83, 29], [25, RAIL_TOP - 6]),
 ];
 
-const CAB_SCALE = 1.3;
-const CAB_AT = 38;
-const HEADLAMPS = [-30, 30].map(x => arc([x, 27], 5));
-const ROOF_SIGN = turned(0, 77, [11, 0], [9, 7]);
-const behindThem = (shapes: Shape[]) => place(shapes, [CAB_AT, 0], { scale: CAB_SCALE });
-
-/** Head on and some way off, with a chequered band and a lit sign. */
-export const CAB: { body: Shape[]; lamps: Light } = {
-	body: behindThem([
-		pierced(turned(0, 0, [36, 48], ...bend([30, 70], [28, 76], [18, 76])), turned(0, 0, [31, 52], [26, 71])),
-		pierced(
-			turned(0, 0, [40, 10], ...bend([42, 16], [44, 44], [36, 49])),
-			...steps(-30, 27, 19).map((x, i) => corners(x, 39 + (i % 2) * 3, x + 3, 42 + (i % 2) * 3)),
-			...[22, 26, 30].map(y => corners(-16, y, 16, y + 1.2)),
-			...HEADLAMPS,
+/** Its foot is at the origin. It has no arm, which would make it a gallows. */
+export const STREET_LAMP = {
+	post: [
+		polygon(
+			...turned(
+				0,
+				0,
+				[8, 0],
+				[8, 5],
+				[5.4, 8],
+				[4.6, 40],
+				[5.8, 43],
+				[2.8, 50],
+				[2, 166],
+				[4, 169],
+				[2, 172],
+				[6, 179],
+			),
 		),
-		pierced(turned(0, 75, [13, 0], [10, 10.4]), ROOF_SIGN),
-		...[-33, 33].map(x => slab(x - 6, 0, x + 6, 16, 3)),
-	]),
-	lamps: {
-		shapes: behindThem([ROOF_SIGN, ...HEADLAMPS].map(glass => polygon(...glass))),
-		color: '#ffc233',
-		centre: [CAB_AT, 80 * CAB_SCALE],
-		halo: 22,
-		reach: 40,
-		behind: true,
-	},
+		pierced(turned(0, 178, [6.4, 0], [11, 22]), turned(0, 180, [5, 0], [9, 19])),
+		polygon(...turned(0, 199, [13, 0], [13, 1.6], [3, 9], [0.6, 14])),
+	],
+	glass: [polygon(...turned(0, 180, [5, 0], [9, 19]))],
+	bulbHeight: 190,
 };

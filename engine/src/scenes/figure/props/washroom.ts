@@ -64,17 +64,8 @@ export const DRESSING_TABLE = {
 	bulbs: BULBS.map(spot => line(3, spot)),
 };
 
-/** Hangs by two corners. Its stripes are gaps, and it ends in a fringe. */
-export function spreadTowel(from: Spot, to: Spot, sway: number): Shape[] {
-	const [left, right, hem] = [from[0] - 2 + sway, to[0] + 4 + sway, from[1] - 40];
-	return [
-		polygon(
-			...bend(from, [(from[0] + to[0]) / 2, from[1] - 9], to),
-			...bend(to, [to[0] + 4, hem + 30], [right, hem]),
-			...bend([left, hem], [from[0] - 2, hem + 30], from),
-		),
-		slab(left, hem - 4.4, right, hem - 2),
-		slab(left, hem - 12, right, hem - 6.4),
-		...steps(left + 1, right - 1, 10).map(x => line(0.6, [x, hem - 12], [x + sway / 3, hem - 16.5])),
-	];
-}
+/** Each is doubled over, with its plump fold to the right. Their base is at the origin. */
+export const FOLDED_TOWELS = [13, 12, 10].map((half, i) => {
+	const y = 4.3 + i * 8.4;
+	return line(2, [-half, y - 2.25], ...arc([half - 2, y], 2.25, -90, 90), [1 - half, y + 2.25]);
+});

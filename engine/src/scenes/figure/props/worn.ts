@@ -13,22 +13,27 @@ export function inLineWithHand(actor: Actor, hand: 'left' | 'right', thing: Shap
 	return place(thing, actor[hand], { angle: Math.atan2(across, -up) / RADIANS + tilt });
 }
 
-const EAR_CUP = arc([-0.6, -0.4], 5.4).map(([x, y]): Spot => [x * 0.86, y]);
+const EAR_CUP = arc([-1.4, 0], 4.8).map(([x, y]): Spot => [x * 0.86, y]);
+const HEADPHONE_EDGES = asArticle('headphones', [
+	line(0.3, ...EAR_CUP),
+	...[-2.6, 0.4].map(x => line(0.24, [x, 5], [x, 13])),
+]);
 
 const EARBUD = asArticle('earbuds', [line(1.7, [0, -0.4]), line(0.8, [0.4, -1], [2, -5.6])]);
 
 function headband({ figure: { person } }: Actor): Shape {
-	return slab(-1.9, 0, 0.7, person.hair === 'curls' ? 19 : 16.4, 1.2);
+	return slab(-3, 0, 0.8, person.hair === 'curls' ? 19 : 16.4, 1.2);
 }
 
-/** In profile they hardly change the outline, so they are cut out of the head. */
+/** In profile they hardly change the outline, so a hairline is cut round them. Any more is a hole in the face. */
 export const headphones = {
 	props(actor: Actor): Shape[] {
-		return actor.figure.person.article === 'earbuds' ? [] : onHead(actor, [headband(actor)]);
+		return actor.figure.person.article === 'earbuds'
+			? []
+			: onHead(actor, asArticle('headphones', [polygon(...EAR_CUP), headband(actor)]));
 	},
 	cutOut(actor: Actor): Shape[] {
-		const cans = asArticle('headphones', [polygon(...EAR_CUP), headband(actor)]);
-		return onHead(actor, actor.figure.person.article === 'earbuds' ? EARBUD : cans);
+		return onHead(actor, actor.figure.person.article === 'earbuds' ? EARBUD : HEADPHONE_EDGES);
 	},
 };
 
@@ -84,7 +89,7 @@ export function watchSideOn({ camera, figure }: Actor): Shape[] {
 	const along = (t: number) => camera.see(figure.arms[1].frameAt(t).origin);
 	const [[x, y], wrist] = [along(1.5), along(1.93)];
 	const angle = Math.atan2(wrist[1] - y, wrist[0] - x) / RADIANS;
-	return place([slab(-1.6, -4.4, 1.6, 4.4), slab(-3.2, 3.8, 3.2, 6.4, 1)], wrist, { angle });
+	return place([slab(-1.3, -3, 1.3, 3), slab(-2.4, 1.6, 2.4, 4.8, 1.2)], wrist, { angle });
 }
 
 const GOLD = '#ffd27a';
