@@ -6,6 +6,7 @@ import { liquidOf } from '../../src/scenes/effects/liquids';
 import { PRODUCT_PLAY } from '../../src/scenes/shot/placement';
 import { planShot } from '../../src/scenes/shot/plan';
 import { shotFilm } from '../../src/scenes/shot/shot';
+import { DISCLOSURE_BOX } from '../../src/scenes/zones';
 import { adInputs, adShots, drawsOf, TREATED, UNCUT_PRODUCT } from './fixtures';
 
 const SENSATIONS = Object.keys(EFFECTS);
@@ -87,12 +88,14 @@ describe('a liquid', () => {
 describe('a product alone in its shot', () => {
 	const heroes = Object.values(TREATED).map(aloneIn);
 
-	it('enters below the type, and has landed in its place within a second', () => {
+	it('enters clear of the type, and has landed in its place within a second', () => {
 		for (const { input, cued } of heroes) {
-			const { product, typeBottom } = planShot(cued, input).layout;
+			const { product, typeBottom, headlines } = planShot(cued, input).layout;
+			const isBesideType = headlines.flat().every(row => row.x > product.box.x + product.box.width);
+			const ceiling = isBesideType ? DISCLOSURE_BOX.y + DISCLOSURE_BOX.height : typeBottom;
 			const film = shotFilm(cued, input);
 			const at = seconds => drawsOf('product', film(cued.startSec + seconds))[0];
-			expect(Math.min(...[0, 0.1, 0.2, 0.3, 0.5].map(seconds => at(seconds).y))).toBeGreaterThan(typeBottom);
+			expect(Math.min(...[0, 0.1, 0.2, 0.3, 0.5].map(seconds => at(seconds).y))).toBeGreaterThan(ceiling);
 			// Its picture has a clear margin of a few pixels.
 			const [place, landed] = [grown(product.box, PRODUCT_PLAY + 4), at(1)];
 			expect(Math.min(landed.x - place.x, landed.y - place.y)).toBeGreaterThanOrEqual(0);

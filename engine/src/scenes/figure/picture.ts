@@ -23,7 +23,7 @@ const MOST_PIXELS = 260_000;
 const SOFTNESS = 0.85;
 /** The outermost word of each row is never softened, so it must stay clear. */
 const CLEAR_BORDER = WORD_PIXELS + 1;
-const BACKDROP_ALPHA = 178;
+const BACKDROP_ALPHA = 212;
 const CUT_ALPHA = 55;
 const RIM_CENTIMETRES = 1.5;
 /** In frame pixels. Any deeper, and it streaks across a face that is seen close. */

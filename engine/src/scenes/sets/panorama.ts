@@ -27,6 +27,12 @@ export const PANORAMAS = {
 		headings: [0.58, 0.55],
 		load: () => import('@pmndrs/assets/hdri/sunrise.exr.js'),
 	},
+	common: {
+		overhead: ['#1c2460', '#cc6458'],
+		description: 'a green at the edge of town',
+		headings: [0.3, 0.2],
+		load: () => import('@pmndrs/assets/hdri/park.exr.js'),
+	},
 	piazza: {
 		overhead: ['#3a1c30', '#c46c48'],
 		description: 'an old square',

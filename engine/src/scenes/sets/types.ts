@@ -15,8 +15,6 @@ export interface Layer extends Draw {
 	shimmer?: number;
 	/** The share by which it swells and shrinks. */
 	pulse?: number;
-	/** It belongs with the type, so the camera does not move it. */
-	pinned?: boolean;
 }
 
 /** The three tones in which a set lights whatever stands in it. */

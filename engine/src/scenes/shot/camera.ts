@@ -88,10 +88,7 @@ export function seenAt(draw: Draw, depth: number, camera: Camera): Draw {
 
 /** A layer as the camera sees it. `travelled` is how far the camera has tracked with a person who is moving. */
 export function layerDraws(layer: Layer, camera: Camera, travelled: number): Draw[] {
-	const { depth, period, drift, sway = 0, shimmer = 0, pulse = 0, opacity = 1, pinned, ...picture } = layer;
-	if (pinned) {
-		return [picture];
-	}
+	const { depth, period, drift, sway = 0, shimmer = 0, pulse = 0, opacity = 1, ...picture } = layer;
 	const { seconds } = camera;
 	const phase = depth * 9;
 	const x = (drift?.x ?? 0) * seconds + sway * Math.sin(seconds * 1.3 + phase);

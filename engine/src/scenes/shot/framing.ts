@@ -19,15 +19,15 @@ const LOW_FLOOR_Y = 1810;
 const HEADROOM = { lit: 100, afloat: 70 };
 const EDGE = 52;
 /** Beside a column of type, the person has this part of the frame. */
-const ASIDE = { x: 640, width: 470, top: 290 };
+const ASIDE = { x: 630, width: 440, top: 290 };
 /** The back of someone seen close may be nearer to the frame's edge. */
 const CLOSE_EDGE = 30;
 /** The share of an action that the product may hide. What is above the waist counts more, and so does a dog or a child. */
-const HIDDEN = { most: 0.06, upperWeight: 20, companyWeight: 3 };
+const HIDDEN = { most: 0.04, upperWeight: 20, companyWeight: 3 };
 /** Round the middle of the head, as a share of the person's height. */
 const FACE_ROOM = 0.1;
 /** How far the camera's moves bring the person toward the product. */
-const DRIFT = 26;
+const DRIFT = 44;
 /** What lies this near above the waist is on a table, not in a hand. */
 const TABLE_TOP = 40;
 const PLACE_STEP = 20;

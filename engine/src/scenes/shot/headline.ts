@@ -67,7 +67,7 @@ export function setHeadline({ lead, punch, tail }: SpelledOut, typography: Typog
 		fitEvenly(text, { ...voice, maxSize }, room, width < height ? 1 : WRAP_GAIN.lead);
 	const size = Math.min(...[lead, tail].map(text => quiet(text, voice.maxSize).size));
 	const [leadBlock, tailBlock] = [quiet(lead, size), quiet(tail, size)];
-	const gap = GAP * (typography.lead === 'spaced' ? 1.5 : 1);
+	const gap = GAP * (typography.lead === 'spaced' || !typography.capitals ? 1.5 : 1);
 	const [drop, foot] = [lead ? leadBlock.height + gap : 0, tail ? tailBlock.height + gap : 0];
 	const { punch: face, tracking, capitals } = typography;
 	const punchBlock = fitEvenly(

@@ -64,15 +64,15 @@ function contactShadow({ width, scale }: SeenPack): Draw {
 	});
 }
 
-/** The person with the product's cut-out, where their action has a place for it. */
-export function stageFigure(staging: FigureStaging, input: SceneInput): StagedFigure {
+/** The person with the product's cut-out, where their action has a place for it. `input` is null in a shot that shows it elsewhere. */
+export function stageFigure(staging: FigureStaging, input: SceneInput | null): StagedFigure {
 	const { person, action, anchor, light, opacity } = staging;
 	const figure = (seconds: number, look: FigureLook) => ({
 		...figureDraw(person, action, seconds, look, anchor),
 		opacity,
 	});
-	const photo = input.product.photo;
-	if (input.layers !== 'all' || !photo?.cutout || !featuresProduct(person, action)) {
+	const photo = input?.product.photo;
+	if (input?.layers !== 'all' || !photo?.cutout || !featuresProduct(person, action)) {
 		return { look: staging.look, reach: [], body: seconds => [figure(seconds, staging.look)], product: () => [] };
 	}
 	const look = { ...staging.look, pictured: true, blur: Math.min(staging.look.blur, SOFTEST_HAND) };

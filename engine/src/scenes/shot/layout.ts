@@ -11,7 +11,8 @@ import { RIGHT_COLUMN_X, setType, suitsColumn, type TypeBlock, type Words } from
 const GAP = 36;
 const FRAME_MARGIN = 76;
 /** Some of the set shows on both sides of a product that stands alone. */
-const STANDING_MARGIN = 170;
+const NARROWED = { left: 170, right: FRAME.width - 170 };
+const LIGHT_EDGE = 170;
 /** The floor's far edge lies this far below the type, within these heights. */
 const HORIZON = {
 	close: { below: 720, highest: 1290, lowest: 1430 },
@@ -56,6 +57,8 @@ interface LayoutRequest extends Words {
 	yields?: boolean;
 	/** The person shows the product themselves, and needs its room. */
 	inHand?: boolean;
+	/** The product is dark, so the set's light must pass over its top. */
+	inLight?: boolean;
 }
 
 type Arranged = Layout & { product: Placement };
@@ -122,11 +125,9 @@ function beside(type: Layout, request: LayoutRequest, subject: Subject, productL
 
 /** The product alone: under the type, or beside a column of it if that makes it larger. */
 function alone(type: Layout, request: LayoutRequest, subject: Subject, role: 'hero' | 'closeUp'): Arranged {
-	const whole = regionUnder(type, subject, LOWEST_BASE[role]);
-	const stage =
-		request.grounded && !isLow(subject)
-			? { ...whole, left: STANDING_MARGIN, right: FRAME.width - STANDING_MARGIN, gravity: 1 }
-			: whole;
+	const below = regionUnder(type, subject, LOWEST_BASE[role]);
+	const whole = request.inLight && !request.grounded ? { ...below, ...NARROWED, top: below.top + LIGHT_EDGE } : below;
+	const stage = request.grounded && !isLow(subject) ? { ...whole, ...NARROWED, gravity: 1 } : whole;
 	const under = { ...type, product: placeProduct(subject, request.tilt * (type.productLeft ? 1 : -1), stage) };
 	const column = typeAlone(request, 'rightColumn');
 	const region = {
@@ -143,10 +144,11 @@ function alone(type: Layout, request: LayoutRequest, subject: Subject, role: 'he
 		subject.posture !== 'hangs';
 	const chosen = suitsColumn(column) && isLarger ? { ...column, product, productLeft: true } : under;
 	const { y, width, height } = chosen.product.box;
-	return {
-		...chosen,
-		horizon: request.grounded ? Math.round(y + height - Math.max(DEPTH.least * 1.5, width * 0.4)) : null,
-	};
+	const horizon = Math.max(
+		type.typeBottom + GAP / 2,
+		Math.round(y + height - Math.max(DEPTH.least * 1.5, width * 0.4)),
+	);
+	return { ...chosen, horizon: request.grounded ? horizon : null };
 }
 
 /** Puts type and product where neither covers the other, and where TikTok's own controls cover neither. */

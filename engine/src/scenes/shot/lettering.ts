@@ -80,10 +80,10 @@ export function headlineDraws(
 }
 
 /** It is in line with the headline, unless the product's name shares its row. */
-export function disclosureDraw(inks: Inks): Draw {
+export function disclosureDraw(inks: Inks, corner: 'left' | 'right'): Draw {
 	const row = measureRow('AI-generated', { face: 'plain', tracking: 0.02 }, 30);
-	const { x, y } = DISCLOSURE_BOX;
-	return rowDraw(row, { color: inks.text }, { x, y });
+	const { x, y, width } = DISCLOSURE_BOX;
+	return rowDraw(row, { color: inks.text }, { x: x + (width - row.width) * INDENT[corner], y });
 }
 
 /** With no photo to show, the product's name signs every frame, across from the disclosure. */

@@ -1,7 +1,7 @@
 import { type Box, clamp, enclose } from '../../geometry';
 import { itemAt } from '../../lists';
 import { type Draw, FRAME } from '../../render/frame';
-import { actionLayout, figureDraw, type FigureLook } from '../figure';
+import { actionLayout, featuresProduct, figureDraw, type FigureLook } from '../figure';
 import type { SceneInput } from '../types';
 import { type Camera, scaledAbout, seenAt, shifted } from './camera';
 import { onFloor } from './floorShadow';
@@ -10,7 +10,7 @@ import type { ShotPlan } from './plan';
 
 const BLUR = { shadow: 3.5, silhouette: 3.2, print: 1.8, floor: 11 };
 /** The wall's texture and light show through a shadow. */
-const SHADOW_OPACITY = 0.9;
+const SHADOW_OPACITY = 0.95;
 
 interface StagedPerson {
 	/** Pixels a second at which the camera tracks with them. */
@@ -51,7 +51,9 @@ export function stagePerson({ shot, layout, set, person: framed }: ShotPlan, inp
 	const sunk = Math.max(0, Math.floor(anchor.y - FRAME.height));
 	const look = { ...plain, sunk, rim: as === 'silhouette' ? { color: light, from: facing } : undefined };
 	const opacity = as === 'shadow' ? SHADOW_OPACITY : 1;
-	const figure = stageFigure({ person, action, look, anchor, light, opacity }, input);
+	// In a hand, a dark outline reads as anything but the product.
+	const isPictured = !shot.product || featuresProduct(person, action) === 'held';
+	const figure = stageFigure({ person, action, look, anchor, light, opacity }, isPictured ? input : null);
 	const { head, groundSpeed } = actionLayout(person, action, look);
 	const headToFloor = { x: anchor.x + head.x, y: anchor.y + head.y, width: 0, height: -head.y };
 	const ahead = facing === 'left' ? -1 : 1;

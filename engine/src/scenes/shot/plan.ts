@@ -63,6 +63,7 @@ function arranged(shot: Shot, input: SceneInput, subject: Subject | null, yields
 		productLeft: handle ? handle.nozzle === 'left' : direction.productLeft !== shot.swapped,
 		tilt: tiltOf(shot, subject),
 		yields,
+		inLight: direction.isDark,
 		inHand: shot.essential,
 	});
 	return { shot, lettering, subject, layout, person: framePerson(shot, layout) };

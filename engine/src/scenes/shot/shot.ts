@@ -13,7 +13,7 @@ import { stagePerson } from './person';
 import { stagePhoto } from './photoShot';
 import { lightXOf, planShot, type ShotPlan } from './plan';
 import { stageProduct } from './product';
-import { tableEdge } from './table';
+import { tableTop } from './table';
 
 /** The headline whose words are being said, and the cue. */
 function spokenDraws({ shot, lettering: { titles }, layout }: ShotPlan, inks: Inks, seconds: number): Draw[] {
@@ -56,15 +56,21 @@ function productFilm(plan: ShotPlan, input: SceneInput, drawsSet: boolean): (cam
 export function shotFilm(asked: Shot, input: SceneInput): Film {
 	const { layers } = input;
 	// The creator's own clip shows the product itself.
-	const plan = planShot(layers === 'overCreator' ? { ...asked, product: null, view: 'solo' } : asked, input);
+	const plan = planShot(
+		layers === 'overCreator' ? { ...asked, product: null, essential: false, view: 'solo' } : asked,
+		input,
+	);
 	const { shot, subject, layout, set } = plan;
 	const { direction } = shot;
 	const drawsSet = layers === 'all' || layers === 'backdrop';
 	const inks = drawsSet ? set.inks : scrimInks(direction.colours.main.accent);
 	const person = stagePerson(plan, input);
-	const table = tableEdge(plan);
+	const table = tableTop(plan);
 	const product = productFilm(plan, input, drawsSet);
-	const signature = [disclosureDraw(inks), ...(subject ? [] : wordmarkDraws(input.script.displayName, inks))];
+	const signature = [
+		disclosureDraw(inks, !subject || layout.aside || direction.typography.align === 'right' ? 'left' : 'right'),
+		...(subject ? [] : wordmarkDraws(input.script.displayName, inks)),
+	];
 
 	return seconds => {
 		const camera = cameraAt(shot, seconds, layout.typeBottom);

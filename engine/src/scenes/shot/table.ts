@@ -1,39 +1,65 @@
-import { across, downwards, fillBox } from '../paint/brush';
-import { fade, mix } from '../paint/colour';
+import { across, blended, downwards, field, fillBox, glow } from '../paint/brush';
+import { channelsOf, fade, mix } from '../paint/colour';
+import { tileDetail, tileNoise } from '../paint/noise';
 import { painted } from '../paint/picture';
 import { band, GRAIN, STAGE_BOTTOM } from '../sets/layers';
 import type { Layer } from '../sets/types';
 import { STAGE } from '../zones';
 import { lightXOf, type ShotPlan } from './plan';
 
-const THICKNESS = 44;
-/** Between the product's base and the edge. */
-const MARGIN = 110;
-const HIGHEST = 1790;
+/** The `far` and `near` colours, and how long and how plain the grain is. */
+const MATERIALS = {
+	oak: { far: '#d09c60', near: '#4c2810', length: 9000, figure: 0.26 },
+	walnut: { far: '#b06c3c', near: '#2c1408', length: 9000, figure: 0.3 },
+	stone: { far: '#f0e4d0', near: '#8c7860', length: 1100, figure: 0.2 },
+};
+/** Out of doors, this much ground shows between the buyer's feet and the table. */
+const GROUND_SHOWN = 64;
 
-/** The near edge of a table, and the dark under it. Without it, a person behind the table seems sunk in a floor. */
-export function tableEdge(plan: ShotPlan): Layer[] {
-	const { shot, layout, set } = plan;
-	if (shot.view !== 'table' || !layout.product) {
+/** Where the far edge of a table is, if the shot has one. */
+function farEdgeOf({ shot, layout: { product, horizon } }: ShotPlan): number | null {
+	if (!product || horizon === null) {
+		return null;
+	}
+	if (shot.view === 'table' || !shot.person) {
+		return shot.direction.treatment.table ? horizon : null;
+	}
+	const { y, width, height } = product.box;
+	const holdsProduct = y + height - width * 0.3 > horizon + GROUND_SHOWN;
+	return shot.set.kind === 'landscape' && holdsProduct ? horizon + GROUND_SHOWN : null;
+}
+
+/** A table top in the set's light. Without it, the buyer seems sunk in the floor, or the product a giant. */
+export function tableTop(plan: ShotPlan): Layer[] {
+	const top = farEdgeOf(plan);
+	if (top === null) {
 		return [];
 	}
-	const { dark, mid, light } = set.lighting;
-	const { y, height } = layout.product.box;
-	const [top, lightX] = [Math.max(HIGHEST, Math.round(y + height + MARGIN)), Math.round(lightXOf(plan))];
-	const edge = painted(['table', dark, mid, light, lightX], band(top), { grain: GRAIN, blur: 2 }, pen => {
-		const under = downwards(pen, [
-			[top + THICKNESS, mix(dark, '#000000', 0.2)],
-			[STAGE_BOTTOM + 100, mix(dark, mid, 0.4)],
+	const { dark, mid, light } = plan.set.lighting;
+	const lightX = Math.round(lightXOf(plan));
+	const warmth = plan.shot.set.kind === 'backdrop' && plan.shot.set.drab ? 0.15 : 0.7;
+	const material = MATERIALS[plan.shot.direction.treatment.table ?? 'oak'];
+	const area = band(top - 20, STAGE_BOTTOM + 20);
+	const table = painted(['table', dark, mid, light, lightX, warmth, material], band(top), { grain: GRAIN - 4 }, pen => {
+		const body = downwards(pen, [
+			[top, mix(mid, material.far, warmth)],
+			[top + 720, mix(dark, material.near, warmth)],
 		]);
-		fillBox(pen, band(top - 20, STAGE_BOTTOM + 20), under);
-		fillBox(pen, band(top - 20, top + THICKNESS), mix(mid, dark, 0.4));
+		fillBox(pen, area, body);
+		blended(pen, 'screen', () => glow(pen, lightX, top, 760, light, 0.7, 0.7));
+		const ink = channelsOf(mix(dark, material.near, warmth));
+		field(pen, area, 3, (x, y) => {
+			const distance = 700 / (y - top + 520);
+			const along = ((x - 540) / material.length) * distance;
+			const grain = tileDetail(along, distance * 3.2 + tileNoise(along * 3, distance * 0.6) * 0.07, 3);
+			return [...ink, 0.14 + grain * material.figure];
+		});
 		const gleam = across(pen, [
-			[STAGE.x - 300, fade(light, 0.15)],
-			[lightX, fade(light, 0.75)],
-			[STAGE.x + STAGE.width + 300, fade(light, 0.15)],
+			[STAGE.x - 300, fade(light, 0.2)],
+			[lightX, fade(light, 0.9)],
+			[STAGE.x + STAGE.width + 300, fade(light, 0.2)],
 		]);
-		fillBox(pen, band(top - 20, top + 6), gleam);
+		fillBox(pen, band(top - 20, top + 5), gleam);
 	});
-	// It keeps its place in front of the product, which the camera hardly moves.
-	return [{ ...edge, depth: 1, pinned: true }];
+	return [{ ...table, depth: 1 }];
 }

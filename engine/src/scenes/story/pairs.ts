@@ -13,15 +13,15 @@ export const PAIRS: Record<TreatmentName, (readonly [ColourwayName, ColourwayNam
 		['navy', 'ochre'], ['crimson', 'navy'], ['rose', 'plum'],
 	],
 	cinema: [
-		['teal', 'terracotta'], ['navy', 'terracotta'], ['wine', 'navy'], ['emerald', 'terracotta'],
+		['teal', 'terracotta'], ['navy', 'terracotta'], ['azure', 'teal'], ['emerald', 'terracotta'],
 		['terracotta', 'navy'], ['navy', 'ochre'], ['teal', 'ochre'],
 	],
 	magazine: [
-		['cobalt', 'terracotta'], ['emerald', 'blush'], ['wine', 'teal'], ['navy', 'blush'],
+		['cobalt', 'terracotta'], ['teal', 'ochre'], ['wine', 'teal'], ['navy', 'blush'],
 		['terracotta', 'sage'], ['teal', 'navy'], ['plum', 'terracotta'],
 	],
 	pop: [
-		['ochre', 'cobalt'], ['azure', 'ochre'], ['rose', 'crimson'], ['tangerine', 'plum'],
+		['ochre', 'cobalt'], ['azure', 'ochre'], ['violet', 'blush'], ['tangerine', 'plum'],
 		['tangerine', 'azure'], ['ochre', 'emerald'], ['blush', 'teal'],
 	],
 	sport: [

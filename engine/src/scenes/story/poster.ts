@@ -1,5 +1,5 @@
 import { itemAt } from '../../lists';
-import type { ActionName } from '../figure';
+import { type ActionName, featuresProduct } from '../figure';
 import type { Shot } from './storyboard';
 import type { Lettering } from './titles';
 
@@ -32,10 +32,11 @@ const TELLING: ((shot: Shot, promise?: ActionName) => boolean)[] = [
 
 function worthOf(shot: Shot, index: number, promise?: ActionName): number {
 	const { moment, person, product, essential, view } = shot;
+	const isAtHand = person && shot.subject && featuresProduct(shot.direction.person, person.action);
 	const seen =
 		moment === 'loop' || moment === 'hero'
 			? -1
-			: (product || essential ? 2.5 : 0) + (person && view !== 'card' ? 2 : 0);
+			: (product || essential ? 2.5 : isAtHand ? 1.5 : 0) + (person && view !== 'card' ? 2 : 0);
 	return (
 		seen +
 		(itemAt(TELLING, index - 1)(shot, promise) ? (moment === 'life' && index < TELLING.length ? 3 : 6) : 0) +

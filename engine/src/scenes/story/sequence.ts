@@ -69,7 +69,7 @@ export function setupsOf(passages: Passage[], direction: Direction, subject: Sub
 		if (subject && !subject.border && featuresProduct(direction.person, sight.action) === 'held') {
 			return stager.life(sight, viewOf(sight, []), key, { outside, close: !outside });
 		}
-		if (namesProduct && leavesRoom(direction, sight.action)) {
+		if (namesProduct && !isTool && !(hangs && outside) && leavesRoom(direction, sight.action)) {
 			return emblem(sight, key, paired, outside);
 		}
 		const wanted = views.filter(view => view !== 'solo' || previous.product);
@@ -101,7 +101,7 @@ export function setupsOf(passages: Passage[], direction: Direction, subject: Sub
 				const { action } = sight;
 				// The rest of a trigger's line may still be about the product.
 				const goesOn = before?.moment === 'hero' && before.text === passage.text;
-				if (goesOn && leavesRoom(direction, action) && !describeAction(action).today) {
+				if (goesOn && !isTool && leavesRoom(direction, action) && !describeAction(action).today) {
 					return emblem(sight, key, paired, false);
 				}
 				// The colour comes with the product, unless that would seem to be its effect on the body.

@@ -45,7 +45,7 @@ export class Stager {
 		}
 		switch (view) {
 			case 'table':
-				return suitsCloseShot(direction, action) && !describeAction(action).travels;
+				return subject?.posture !== 'hangs' && suitsCloseShot(direction, action) && !describeAction(action).travels;
 			case 'aside':
 				// The light does not reach the product there.
 				return !isPrint && isSlim && isUpright(direction, action) && !direction.isDark;
@@ -74,17 +74,21 @@ export class Stager {
 		};
 	}
 
-	/** The product alone, standing if it can. */
+	/** The product alone, on the floor if it can be. */
 	hero(sight: Sight, key: Key): Setup {
-		const view = this.subject?.posture === 'stands' ? 'floor' : 'afloat';
+		const view = this.rests ? 'floor' : 'afloat';
 		return { ...this.alone(sight), set: this.backdrop(this.backdropFor(view, false), key), product: 'hero', view };
 	}
 
 	closeUp(sight: Sight, key: Key, sensation?: Sensation): Setup {
 		const set = this.backdrop(this.nextOf('closeUps'), key);
 		// A bare wall is for the sensation's own light, which a floor would break.
-		const view = this.subject?.posture === 'stands' && !isBare(set) ? 'floor' : 'afloat';
+		const view = this.rests && !isBare(set) ? 'floor' : 'afloat';
 		return { ...this.alone(sight), set, product: 'closeUp', view, sensation };
+	}
+
+	private get rests(): boolean {
+		return this.subject?.posture === 'stands' || this.subject?.posture === 'lies';
 	}
 
 	private alone({ action }: Sight) {

@@ -34,6 +34,8 @@ export interface Treatment {
 	outdoors: 'painted' | 'printed' | 'photographed';
 	/** Its walls are pale, so a dark product needs no light of its own. */
 	pale?: true;
+	/** What its tables are made of, if not the set's own colour. */
+	table?: 'oak' | 'walnut' | 'stone';
 	/** It opens and closes out of doors if the story does, and is there more often. */
 	roams: boolean;
 	/** An ad opens and ends on one. */
@@ -55,7 +57,7 @@ export const TREATMENTS = {
 			today: ['blinds', 'panes'],
 			closeUps: ['glow'],
 		},
-		outdoors: 'painted',
+		outdoors: 'photographed',
 		roams: false,
 		openings: ['afloat', 'aside', 'table'],
 		views: ['table', 'floor', 'aside', 'table', 'afloat', 'solo'],
@@ -74,13 +76,14 @@ export const TREATMENTS = {
 			closeUps: ['woods', 'lights'],
 		},
 		outdoors: 'photographed',
+		table: 'walnut',
 		roams: true,
 		openings: ['floor', 'table'],
 		views: ['table', 'floor', 'solo', 'table'],
 	},
 	magazine: {
 		pairings: [
-			{ lead: 'italic', punch: 'serif', capitals: true, tracking: -0.025 },
+			{ lead: 'spaced', punch: 'fashion', capitals: false, tracking: -0.025 },
 			{ lead: 'spaced', punch: 'editorial', capitals: false, tracking: -0.03 },
 		],
 		type: { align: 'center', entrance: 'drop', dress: 'plain' },
@@ -92,6 +95,7 @@ export const TREATMENTS = {
 			closeUps: ['glow'],
 		},
 		aside: 'alcove',
+		table: 'stone',
 		pale: true,
 		outdoors: 'photographed',
 		roams: false,
@@ -108,7 +112,7 @@ export const TREATMENTS = {
 		lists: {
 			backdrops: ['stripes', 'rainbow', 'porch', 'rays'],
 			flats: ['rainbow', 'stripes'],
-			today: ['panes', 'blinds'],
+			today: ['porch', 'rainbow'],
 			closeUps: ['rays', 'rainbow'],
 		},
 		aside: 'rainbow',
@@ -125,7 +129,7 @@ export const TREATMENTS = {
 		lists: {
 			backdrops: ['floodlights', 'shutters', 'slash'],
 			flats: ['slash', 'shutters'],
-			today: ['slats', 'daybreak'],
+			today: ['threshold', 'daybreak'],
 			closeUps: ['floodlights'],
 		},
 		outdoors: 'printed',
@@ -143,13 +147,13 @@ export const TREATMENTS = {
 		lists: {
 			backdrops: ['halo', 'portal', 'bars', 'leaning'],
 			flats: ['halo', 'portal'],
-			today: ['daybreak', 'slats'],
+			today: ['cloister', 'daybreak'],
 			closeUps: ['halo'],
 		},
 		outdoors: 'painted',
 		roams: true,
 		openings: ['afloat', 'floor'],
-		views: ['floor', 'table', 'solo', 'afloat'],
+		views: ['floor', 'solo', 'afloat'],
 	},
 	lamp: {
 		pairings: [{ lead: 'spaced', punch: 'fashion', capitals: false, tracking: -0.025 }],
@@ -193,14 +197,15 @@ export const TREATMENTS = {
 		type: { align: 'right', entrance: 'drop', dress: 'plain' },
 		cuts: ['flare'],
 		lists: {
-			backdrops: ['fluting', 'caustics', 'reeds'],
+			backdrops: ['fluting', 'reeds'],
 			flats: ['reeds', 'caustics'],
 			today: ['fluting', 'reeds'],
-			closeUps: ['reeds', 'caustics'],
+			closeUps: ['caustics'],
 		},
+		table: 'stone',
 		outdoors: 'photographed',
-		roams: false,
-		openings: ['table', 'afloat'],
+		roams: true,
+		openings: ['floor', 'table'],
 		views: ['floor', 'table', 'afloat', 'solo'],
 	},
 	soiree: {
@@ -213,9 +218,10 @@ export const TREATMENTS = {
 		lists: {
 			backdrops: ['festoon', 'lounge', 'fairy'],
 			flats: ['lounge', 'festoon'],
-			today: ['daybreak', 'slats'],
+			today: ['lounge', 'threshold'],
 			closeUps: ['lounge', 'fairy'],
 		},
+		table: 'walnut',
 		outdoors: 'painted',
 		roams: false,
 		openings: ['table'],
@@ -226,11 +232,12 @@ export const TREATMENTS = {
 		type: { align: 'left', entrance: 'drop', dress: 'glow' },
 		cuts: ['flare'],
 		lists: {
-			backdrops: ['pillars', 'tapers'],
+			backdrops: ['pillars', 'cloister', 'tapers', 'lounge'],
 			flats: ['tapers', 'pillars'],
-			today: ['slats', 'daybreak'],
-			closeUps: ['tapers'],
+			today: ['daybreak', 'cloister'],
+			closeUps: ['lounge'],
 		},
+		table: 'oak',
 		outdoors: 'painted',
 		roams: false,
 		openings: ['table'],

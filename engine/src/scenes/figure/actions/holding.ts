@@ -17,6 +17,8 @@ const ELBOW: Vec = [0.12, -1, -0.25];
 const SHOULDER_OUT = 12;
 /** In degrees, how a hand meets a pack that is tipped to drink or to pour. */
 const TIPPED_RISE = 42;
+/** In degrees. Held level, a tool looks aimed. */
+const TOOL_TILT = 32;
 /** What takes both hands stays below the chin, so that no tool seems to be in use. */
 const CHEST_TOP = 144;
 
@@ -110,7 +112,7 @@ export function standing({ gender }: Person, posture: (phase: number) => Posture
 /** Where the pack's base goes: at a `lift` of 0 it is before the chest, and at 1 beside the face. */
 export function heldAt({ width, height, grip, handle }: Pack, lift: number): Spot {
 	if (handle) {
-		return [36 + handle.behind * width, CHEST_TOP - height + 7 * lift];
+		return [50 + handle.behind * width, 118 + 9 * lift];
 	}
 	switch (grip) {
 		case 'hanger':
@@ -140,10 +142,10 @@ interface Manner {
 
 /** Holds a pack up in a fist or in both hands, or a garment by its hanger. */
 export function presenting(person: Person, pack: Pack, lift: (phase: number) => number, { lean, nod }: Manner) {
-	const path = (phase: number) => ({ base: heldAt(pack, lift(phase)), angle: 0 });
+	const path = (phase: number) => ({ base: heldAt(pack, lift(phase)), angle: pack.handle ? TOOL_TILT : 0 });
 	const body = standing(person, phase => ({
 		chest: lerp(-2, lean, lift(phase)),
-		head: gazeAt(pack, path(phase).base) * 0.7 + nod * lift(phase - 0.06),
+		head: (pack.handle ? 0 : gazeAt(pack, path(phase).base) * 0.7) + nod * lift(phase - 0.06),
 		open: openFor(pack),
 	}));
 	return holding({ pack, body, path });

@@ -3,7 +3,7 @@ import type { Random } from '../../../random';
 import { blended, downwards, fillBox, type Pen, smoothStep } from '../../paint/brush';
 import { fade, mix } from '../../paint/colour';
 import { tileDetail, tileNoise } from '../../paint/noise';
-import { DISCLOSURE_BOX, STAGE } from '../../zones';
+import { STAGE } from '../../zones';
 import { band, GRAIN } from '../layers';
 import { type Backdrop, falloff, ground, layer, type Paints, relief, type Sheet, UNGRADED } from './backdrop';
 import { hangingShadow } from './hangings';
@@ -52,8 +52,8 @@ function paintDaylight(pen: Pen, sheet: Sheet, opening: Opening): void {
 	pen.fillStyle = fade(sun, 0.88);
 	fillOpening(pen, opening, sheet);
 	pen.fillStyle = downwards(pen, [
-		[floorY, fade(mix(sun, own.pale, 0.5), 0.85)],
-		[floorY + 660, fade(own.pale, 0.25)],
+		[floorY, fade(mix(sun, own.pale, 0.5), 0.7)],
+		[floorY + 660, fade(own.vivid, 0.2)],
 	]);
 	fillSpill(pen, opening, sheet);
 }
@@ -76,15 +76,10 @@ function page(description: string, opening: Opening, surface: Surface): Backdrop
 		layers(sheet) {
 			const finish = { ...UNGRADED, resolution: 0.4, blur: 5, grain: GRAIN };
 			const sun = layer(sheet, 'daylight', 1, sheet.top - 30, finish, pen => paintDaylight(pen, sheet, opening));
-			const head = { ...DISCLOSURE_BOX, y: DISCLOSURE_BOX.y - 22, height: 2 };
-			const rule = sheet.make.still('rule', 0, head, { ...UNGRADED, resolution: 1 }, pen =>
-				fillBox(pen, head, sheet.own.shade),
-			);
 			return [
 				ground(sheet, {}, (pen, random) => paintRoom(pen, sheet, random, surface)),
 				{ ...sun, sway: 14, shimmer: 0.1 },
 				...hangingShadow(sheet, mix(sheet.own.vivid, sheet.own.deep, 0.5)),
-				{ ...rule, pinned: true },
 			];
 		},
 	};

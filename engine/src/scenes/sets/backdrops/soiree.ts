@@ -8,9 +8,6 @@ import { paintGloss, STAGE_BOTTOM } from '../layers';
 import { CREAM } from '../palettes';
 import { type Backdrop, ground, layer, type Paints, relief, type Sheet, within } from './backdrop';
 
-/** In pixels. An action that is wider leaves no room for candles. */
-const CROWDED = 640;
-
 type Lights = (pen: Pen, sheet: Sheet, random: Random) => void;
 
 /** From the edge of the haze to a bulb. */
@@ -87,31 +84,28 @@ const discs: Lights = (pen, sheet, random) => {
 	});
 };
 
-/** Lit candles along the far edge of the floor, and never near the person or their furniture. */
+/** A high shelf of lit candles, which stops short of the person. */
 function candles(radius: number, tallest: number): Lights {
 	return (pen, sheet, random) => {
 		const { edge, heart, bulb } = goldsOf(sheet);
-		if (sheet.place && sheet.subject.width > CROWDED) {
-			return discs(pen, sheet, random);
-		}
-		const foot = Math.min(sheet.floorY, STAGE_BOTTOM);
-		for (let x = random.between(0, 50); x < STAGE.width; x += radius * 2 + random.between(26, 70)) {
-			if (sheet.place && Math.abs(x - sheet.focus.x) < sheet.subject.width / 2 + radius) {
-				continue;
-			}
-			const top = foot - Math.min(tallest, foot - sheet.top - 130) * random.between(0.55, 1);
+		const { own, subject, place } = sheet;
+		const shelf = sheet.top + 70 + tallest;
+		const end = place && subject.y < shelf + 60 ? subject.x - 30 : STAGE.width;
+		fillBox(pen, { x: STAGE.x, y: shelf, width: end - STAGE.x, height: 20 }, mix(own.shade, edge, 0.2));
+		for (let x = random.between(-20, 30); x < end - radius - 10; x += radius * 2 + random.between(18, 56)) {
+			const top = shelf - tallest * random.between(0.4, 1);
 			pen.fillStyle = downwards(pen, [
-				[top, heart],
-				[top + 90, edge],
-				[top + 420, mix(edge, sheet.own.shade, 0.75)],
+				[top, bulb],
+				[top + 40, heart],
+				[top + 190, edge],
 			]);
-			slab(pen, x - radius, top, radius * 2, foot - top + 20, 9);
-			glow(pen, x, top - 34, 130, heart, 0.7);
+			slab(pen, x - radius, top, radius * 2, shelf - top, 6);
+			glow(pen, x, top - 22, 110, heart, 0.7);
 			pen.fillStyle = mix(bulb, '#ffffff', 0.6);
 			pen.beginPath();
-			pen.moveTo(x, top - 6);
-			pen.bezierCurveTo(x + 24, top - 12, x + 8, top - 50, x + 2, top - 82);
-			pen.bezierCurveTo(x - 6, top - 50, x - 24, top - 12, x, top - 6);
+			pen.moveTo(x, top - 5);
+			pen.bezierCurveTo(x + 18, top - 9, x + 6, top - 34, x + 2, top - 56);
+			pen.bezierCurveTo(x - 4, top - 34, x - 18, top - 9, x, top - 5);
 			pen.fill();
 		}
 	};
@@ -139,6 +133,6 @@ export const SOIREE = {
 	festoon: party('a party under strings of bulbs', strings),
 	fairy: party('a curtain of small gold lights', threads),
 	lounge: party('the lamps of a crowded room, out of focus', discs),
-	pillars: party('a room lit by pillar candles', candles(44, 620)),
-	tapers: party('a room lit by tall tapers', candles(15, 900)),
+	pillars: party('a room lit by pillar candles', candles(30, 150)),
+	tapers: party('a room lit by tall tapers', candles(10, 200)),
 } satisfies Record<string, Backdrop>;

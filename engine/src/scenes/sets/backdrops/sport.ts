@@ -1,5 +1,5 @@
 // A dark arena cut by one slash of colour, and the person with a trail of their own movement.
-import { downwards, fillBox, glow, line, type Pen, polygon } from '../../paint/brush';
+import { downwards, fillBox, glow, line, type Pen, polygon, slab } from '../../paint/brush';
 import { fade, mix } from '../../paint/colour';
 import { tileDetail } from '../../paint/noise';
 import { STAGE } from '../../zones';
@@ -58,6 +58,16 @@ function paintLanes(pen: Pen, { floorY, focus, own }: Sheet): void {
 	}
 }
 
+function paintRopes(pen: Pen, { floorY, own }: Sheet): void {
+	pen.fillStyle = fade(own.pale, 0.8);
+	for (const up of [110, 230, 350]) {
+		// prettier-ignore
+		line(pen, 13, [[STAGE.x, floorY - up * 1.15], [150, floorY - up], [STAGE.x + STAGE.width, floorY - up * 1.3]]);
+	}
+	pen.fillStyle = nightOf(own);
+	slab(pen, 128, floorY - 400, 44, 400, [20, 20, 0, 0]);
+}
+
 function streaks({ make, own, top, floorY, mirrored, drab }: Sheet): Layer {
 	const foot = Math.min(floorY, 1880);
 	const lights = make.strip('streaks', 0.9, band(top + 20, foot), { ...UNGRADED, resolution: 0.25 }, (pen, random) => {
@@ -81,7 +91,9 @@ function arena(description: string, light: (pen: Pen, sheet: Sheet) => void): Ba
 				light(pen, sheet);
 				relief(pen, 8, (x, y) => tileDetail(x / 1500, y / 1500, 5) * 0.045);
 				paintGloss(pen, floorY, focus.x, stock(sheet).lighting);
-				paintLanes(pen, sheet);
+				if (sheet.place) {
+					(sheet.place === 'ring' ? paintRopes : paintLanes)(pen, sheet);
+				}
 			}),
 			streaks(sheet),
 		],

@@ -20,7 +20,7 @@ import { BOUGHS } from './ground';
 import type { Landscape } from './landscape';
 import { lightOf, SEASONS } from './light';
 import { NEIGHBOURHOOD } from './neighbourhood';
-import { PHOTOGRAPHED, photographLayer } from './photograph';
+import { PHOTOGRAPHED, photographLayer, printOf } from './photograph';
 import { type Plane, planeLayer, type Site, SUN_X } from './plane';
 import { STATION } from './station';
 import { TERRACE } from './terrace';
@@ -127,7 +127,11 @@ export function outdoorSet(name: LandscapeName, openSky: Sky, options: SetOption
 	const sky = landscape.townGlow && openSky.dark ? overTown(openSky, seed) : openSky;
 	const sunny = isSunny(sky);
 	const panorama = onLocation && sunny && PHOTOGRAPHED[name];
-	const inks = reaching({ ...skyInks(sky), ...(panorama && { ground: PANORAMAS[panorama].overhead[0] }) }, typeBottom);
+	const print = panorama && printOf(panorama, sky);
+	const inks = reaching(
+		print ? { text: print.text, accent: print.text, ground: print.overhead[0] } : skyInks(sky),
+		typeBottom,
+	);
 	// The planes are graded before they are shrunk.
 	const site = siteOf(name, sky, seed, reaching(inks, Math.max(typeBottom, raised(typeBottom, 1 / squeeze))), defocus);
 	// Beside the person, toward the middle of the frame if they are not in it.

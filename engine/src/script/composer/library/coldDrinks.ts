@@ -146,7 +146,7 @@ export const coldDrinks: Shelf = {
 			shots: {
 				hook: ['pour', 'kitchen', 'sunset'],
 				moment: [
-					['stuffCupboard', 'kitchen', 'day'],
+					['standScroll', 'kitchen', 'day'],
 					['fridgeStare', 'kitchen', 'day'],
 				],
 				question: ['windowGaze', 'kitchen', 'day'],
