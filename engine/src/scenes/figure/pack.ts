@@ -157,6 +157,7 @@ function plainPack(form: PackForm, longest: number, contents: Pack['contents']):
 export const PARCEL = plainPack('box', 26, 'other');
 export const WATER = plainPack('bottle', 25, 'swigged');
 export const SODA = plainPack('can', 20, 'swigged');
+export const TUMBLER: Pack = { ...SODA, form: 'tumbler', width: 8.6, height: 18 };
 const USUAL_PACKS: Partial<Record<Article, Pack>> = {
 	bottle: WATER,
 	can: SODA,

@@ -55,8 +55,8 @@ interface LayoutRequest extends Words {
 	tilt: number;
 	/** The product gives up some of its width to the person beside it. */
 	yields?: boolean;
-	/** The person shows the product themselves, and needs its room. */
-	inHand?: boolean;
+	/** The product has its full room, even if the person is holding it. */
+	essential?: boolean;
 	/** The product is dark, so the set's light must pass over its top. */
 	inLight?: boolean;
 }
@@ -65,6 +65,14 @@ type Arranged = Layout & { product: Placement };
 
 function isLow({ width, height }: Subject): boolean {
 	return width > height * 1.5;
+}
+
+function shapeOf(subject: Subject): 'slim' | 'squarish' | 'wide' {
+	if (subject.posture === 'stands' ? isLow(subject) : isWide(subject)) {
+		return 'wide';
+	}
+	// A print's margin takes some of its room.
+	return subject.width < subject.height * 0.8 && !subject.border ? 'slim' : 'squarish';
 }
 
 function typeAlone(request: LayoutRequest, where: Parameters<typeof setType>[1]): Layout {
@@ -85,14 +93,9 @@ function beside(type: Layout, request: LayoutRequest, subject: Subject, productL
 	const { grounded, view, yields } = request;
 	const hangs = subject.posture === 'hangs';
 	const sizes = grounded && !hangs ? ON_FLOOR : AFLOAT;
-	const shape =
-		(subject.posture === 'stands' ? isLow(subject) : isWide(subject)) || (grounded && request.tilt)
-			? 'wide'
-			: subject.width < subject.height * 0.8
-				? 'slim'
-				: 'squarish';
+	const shape = grounded && subject.posture === 'floats' ? 'wide' : shapeOf(subject);
 	// Across a table the person is the larger of the two.
-	const span = sizes[shape] * (view === 'table' ? TABLE_WIDTH : 1) * (yields ? YIELDED_WIDTH : 1);
+	const span = sizes[shape] * (yields ? YIELDED_WIDTH : view === 'table' && !request.essential ? TABLE_WIDTH : 1);
 	const horizon = horizonUnder(type, HORIZON[view === 'table' ? 'close' : type.aside ? 'aside' : 'whole']);
 	const stage = regionUnder(type, subject, grounded ? horizon + DEPTH[subject.posture] : AFLOAT.bottom);
 	// On the right, its middle must stay left of TikTok's buttons.
@@ -127,7 +130,7 @@ function beside(type: Layout, request: LayoutRequest, subject: Subject, productL
 function alone(type: Layout, request: LayoutRequest, subject: Subject, role: 'hero' | 'closeUp'): Arranged {
 	const below = regionUnder(type, subject, LOWEST_BASE[role]);
 	const whole = request.inLight && !request.grounded ? { ...below, ...NARROWED, top: below.top + LIGHT_EDGE } : below;
-	const stage = request.grounded && !isLow(subject) ? { ...whole, ...NARROWED, gravity: 1 } : whole;
+	const stage = request.grounded ? { ...whole, ...(!isLow(subject) && NARROWED), gravity: 1 } : whole;
 	const under = { ...type, product: placeProduct(subject, request.tilt * (type.productLeft ? 1 : -1), stage) };
 	const column = typeAlone(request, 'rightColumn');
 	const region = {
@@ -158,7 +161,7 @@ export function layOut(request: LayoutRequest): Layout {
 		const card = typeAlone(request, 'card');
 		return { ...card, horizon: horizonUnder(card, HORIZON.card) };
 	}
-	const type = typeAlone(request, role ?? (request.inHand ? 'paired' : 'solo'));
+	const type = typeAlone(request, role ?? (request.essential ? 'paired' : 'solo'));
 	if (!subject || !role) {
 		return { ...type, horizon: grounded ? horizonUnder(type, HORIZON.solo) : null };
 	}

@@ -34,10 +34,14 @@ type Arrangement = Omit<ShotPlan, 'set'>;
 
 function tiltOf(shot: Shot, subject: Subject | null): number {
 	// Small print reads best upright.
-	if (!subject || subject.posture === 'hangs' || (shot.product === 'closeUp' && subject.posture === 'stands')) {
+	if (
+		!subject ||
+		subject.posture === 'hangs' ||
+		(shot.product === 'closeUp' && (subject.posture === 'stands' || subject.border))
+	) {
 		return 0;
 	}
-	if (isGrounded(shot)) {
+	if (isGrounded(shot) && !subject.border) {
 		// Upright, what has no base would seem to balance on its tip.
 		return subject.posture === 'floats' ? TILT.fallen : 0;
 	}
@@ -64,7 +68,7 @@ function arranged(shot: Shot, input: SceneInput, subject: Subject | null, yields
 		tilt: tiltOf(shot, subject),
 		yields,
 		inLight: direction.isDark,
-		inHand: shot.essential,
+		essential: shot.essential,
 	});
 	return { shot, lettering, subject, layout, person: framePerson(shot, layout) };
 }

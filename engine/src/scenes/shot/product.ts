@@ -179,9 +179,9 @@ export function stageProduct(staging: ProductStaging): (camera: Camera) => Draw[
 	const { close, grounded } = shadowsOf(staging, pictures);
 	const backing = stageBacking(staging, box);
 	const radius = box.width / 2 + HALO;
-	// Against the light, a glow parts it from the dark.
+	// Against the light, a glow parts it from the dark. It would fade a person beside it.
 	const backlight =
-		set?.person.as === 'silhouette'
+		set?.person.as === 'silhouette' && !shot.person
 			? [
 					painted(['halo', set.lighting, box], grown(box, HALO), { resolution: 0.15, under: set.inks }, pen =>
 						glow(pen, centre.x, centre.y, radius, set.lighting.light, 0.5, (box.height / 2 + HALO) / radius),

@@ -4,21 +4,23 @@ import { tileDetail, tileNoise } from '../paint/noise';
 import { painted } from '../paint/picture';
 import { band, GRAIN, STAGE_BOTTOM } from '../sets/layers';
 import type { Layer } from '../sets/types';
+import { suitsTable } from '../story/subject';
 import { STAGE } from '../zones';
 import { lightXOf, type ShotPlan } from './plan';
 
-/** The `far` and `near` colours, and how long and how plain the grain is. */
+/** The `far` and `near` colours, and how plain the grain is. */
 const MATERIALS = {
-	oak: { far: '#d09c60', near: '#4c2810', length: 9000, figure: 0.26 },
-	walnut: { far: '#b06c3c', near: '#2c1408', length: 9000, figure: 0.3 },
-	stone: { far: '#f0e4d0', near: '#8c7860', length: 1100, figure: 0.2 },
+	oak: { far: '#d09c60', near: '#4c2810', figure: 0.26 },
+	walnut: { far: '#b06c3c', near: '#2c1408', figure: 0.3 },
+	ash: { far: '#ffdca8', near: '#b8783c', figure: 0.2 },
 };
+const GRAIN_LENGTH = 9000;
 /** Out of doors, this much ground shows between the buyer's feet and the table. */
 const GROUND_SHOWN = 64;
 
 /** Where the far edge of a table is, if the shot has one. */
-function farEdgeOf({ shot, layout: { product, horizon } }: ShotPlan): number | null {
-	if (!product || horizon === null) {
+function farEdgeOf({ shot, subject, layout: { product, horizon } }: ShotPlan): number | null {
+	if (!product || horizon === null || !suitsTable(subject)) {
 		return null;
 	}
 	if (shot.view === 'table' || !shot.person) {
@@ -37,7 +39,7 @@ export function tableTop(plan: ShotPlan): Layer[] {
 	}
 	const { dark, mid, light } = plan.set.lighting;
 	const lightX = Math.round(lightXOf(plan));
-	const warmth = plan.shot.set.kind === 'backdrop' && plan.shot.set.drab ? 0.15 : 0.7;
+	const warmth = plan.shot.set.kind === 'backdrop' && plan.shot.set.drab ? 0.15 : 0.8;
 	const material = MATERIALS[plan.shot.direction.treatment.table ?? 'oak'];
 	const area = band(top - 20, STAGE_BOTTOM + 20);
 	const table = painted(['table', dark, mid, light, lightX, warmth, material], band(top), { grain: GRAIN - 4 }, pen => {
@@ -50,7 +52,7 @@ export function tableTop(plan: ShotPlan): Layer[] {
 		const ink = channelsOf(mix(dark, material.near, warmth));
 		field(pen, area, 3, (x, y) => {
 			const distance = 700 / (y - top + 520);
-			const along = ((x - 540) / material.length) * distance;
+			const along = ((x - 540) / GRAIN_LENGTH) * distance;
 			const grain = tileDetail(along, distance * 3.2 + tileNoise(along * 3, distance * 0.6) * 0.07, 3);
 			return [...ink, 0.14 + grain * material.figure];
 		});

@@ -35,12 +35,14 @@ function worthOf(shot: Shot, index: number, promise?: ActionName): number {
 	const isAtHand = person && shot.subject && featuresProduct(shot.direction.person, person.action);
 	const seen =
 		moment === 'loop' || moment === 'hero'
-			? -1
+			? -2
 			: (product || essential ? 2.5 : isAtHand ? 1.5 : 0) + (person && view !== 'card' ? 2 : 0);
 	return (
 		seen +
 		(itemAt(TELLING, index - 1)(shot, promise) ? (moment === 'life' && index < TELLING.length ? 3 : 6) : 0) +
-		Number(moment === 'offer')
+		Number(moment === 'offer') -
+		// Once the story has turned, the old life tells none of it.
+		2 * Number(index > 2 && shot.set.kind === 'backdrop' && shot.set.drab)
 	);
 }
 

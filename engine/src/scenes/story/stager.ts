@@ -6,7 +6,7 @@ import { isNarrow, isSeated, isUpright, suitsCloseShot } from './blocking';
 import type { Direction } from './direction';
 import type { Setup } from './setups';
 import type { Sight } from './sights';
-import type { Subject } from './subject';
+import { type Subject, suitsTable } from './subject';
 import type { View } from './treatments';
 
 const ASIDES: BackdropName[] = ['doorway', 'arch'];
@@ -45,7 +45,7 @@ export class Stager {
 		}
 		switch (view) {
 			case 'table':
-				return subject?.posture !== 'hangs' && suitsCloseShot(direction, action) && !describeAction(action).travels;
+				return suitsTable(subject) && suitsCloseShot(direction, action) && !describeAction(action).travels;
 			case 'aside':
 				// The light does not reach the product there.
 				return !isPrint && isSlim && isUpright(direction, action) && !direction.isDark;

@@ -9,7 +9,7 @@ const SURE_OF_TEXT = 0.8;
 const MAIN_LINES = 2;
 const RIVAL_AREA = 0.5;
 /** The room left round the product in a print, and the print's white border, as shares of the product's long side. */
-const PRINT_MARGIN = 0.1;
+const PRINT_MARGIN = 0.08;
 const PRINT_BORDER = 0.03;
 /** The product's box is a guess, so a little more than it is kept untouched. */
 const IN_PLACE_MARGIN = 0.02;
@@ -34,6 +34,11 @@ export interface Subject extends Size {
 
 export function isWide({ width, height }: Size): boolean {
 	return width > height * 1.12;
+}
+
+/** Clothes and shoes do not belong on one. */
+export function suitsTable(subject: Subject | null): boolean {
+	return !subject || subject.border > 0 || subject.posture === 'stands' || subject.posture === 'floats';
 }
 
 function within(box: Box, limit: Box): Box {
@@ -94,7 +99,7 @@ function photoPart(photo: ProductPhoto, crop: Box, border: number): Subject {
 		height: crop.height + 2 * border,
 		crop,
 		border,
-		posture: 'stands',
+		posture: 'lies',
 		outline: [[0, 1]],
 		...labelIn(photo, photo.subject, box => ({ ...box, x: box.x - crop.x + border, y: box.y - crop.y + border })),
 		maxScale: MAX_ENLARGEMENT,

@@ -34,8 +34,8 @@ export interface Treatment {
 	outdoors: 'painted' | 'printed' | 'photographed';
 	/** Its walls are pale, so a dark product needs no light of its own. */
 	pale?: true;
-	/** What its tables are made of, if not the set's own colour. */
-	table?: 'oak' | 'walnut' | 'stone';
+	/** The wood of its tables, if not the set's own colour. */
+	table?: 'oak' | 'walnut' | 'ash';
 	/** It opens and closes out of doors if the story does, and is there more often. */
 	roams: boolean;
 	/** An ad opens and ends on one. */
@@ -64,7 +64,7 @@ export const TREATMENTS = {
 	},
 	cinema: {
 		pairings: [
-			{ lead: 'spaced', punch: 'serif', capitals: true, tracking: -0.02 },
+			{ lead: 'spaced', punch: 'serif', capitals: true, tracking: 0.005 },
 			{ lead: 'italic', punch: 'gothic', capitals: true, tracking: 0.005 },
 		],
 		type: { align: 'left', entrance: 'drop', dress: 'plain' },
@@ -95,7 +95,7 @@ export const TREATMENTS = {
 			closeUps: ['glow'],
 		},
 		aside: 'alcove',
-		table: 'stone',
+		table: 'ash',
 		pale: true,
 		outdoors: 'photographed',
 		roams: false,
@@ -166,7 +166,7 @@ export const TREATMENTS = {
 			closeUps: ['afterglow'],
 		},
 		aside: 'ember',
-		outdoors: 'printed',
+		outdoors: 'photographed',
 		roams: false,
 		openings: ['afloat', 'table'],
 		views: ['afloat', 'table', 'solo', 'aside', 'floor'],
@@ -192,7 +192,7 @@ export const TREATMENTS = {
 	water: {
 		pairings: [
 			{ lead: 'spaced', punch: 'serif', capitals: false, tracking: -0.02 },
-			{ lead: 'italic', punch: 'serif', capitals: true, tracking: -0.02 },
+			{ lead: 'italic', punch: 'serif', capitals: true, tracking: 0.005 },
 		],
 		type: { align: 'right', entrance: 'drop', dress: 'plain' },
 		cuts: ['flare'],
@@ -202,7 +202,7 @@ export const TREATMENTS = {
 			today: ['fluting', 'reeds'],
 			closeUps: ['caustics'],
 		},
-		table: 'stone',
+		table: 'ash',
 		outdoors: 'photographed',
 		roams: true,
 		openings: ['floor', 'table'],

@@ -4,7 +4,7 @@ import type { Action } from '../action';
 import { proportionsOf } from '../body/anatomy';
 import { poseTrunk } from '../body/skeleton';
 import { track, wave } from '../curves';
-import { isCanned, isDrink, packOf, resized, SODA, WATER } from '../pack';
+import { isCanned, isDrink, packOf, resized, SODA, TUMBLER, WATER } from '../pack';
 import { holdOn, wholeHand } from '../props/grips';
 import { type Bead, beads, bend, line, place, polygon, type Shape, type Spot } from '../shapes';
 import { at } from '../space';
@@ -26,7 +26,6 @@ import { IN_PROFILE } from './poses';
 const IN_USE = 0.78;
 /** A pack turns only while it moves fast, and by these steps, so that few pictures of it are painted. */
 const TILT_STEP = 6;
-const TUMBLER: Pack = { ...SODA, form: 'tumbler', width: 8.6, height: 18 };
 /** The part of a tipped glass that is empty. */
 const DRAINED = [polygon([3.6, 17.6], [-2.6, 17.6], [0.6, 9.6], [3.2, 9.6])];
 const POURING_ANGLE = -76;

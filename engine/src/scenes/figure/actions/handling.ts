@@ -2,7 +2,7 @@
 import type { Action } from '../action';
 import { track, wave } from '../curves';
 import { walking } from '../gaits';
-import { packOf, resized, WATER } from '../pack';
+import { packOf, resized, TUMBLER, WATER } from '../pack';
 import { layered, opened } from '../pose';
 import { add } from '../space';
 import type { Person } from '../types';
@@ -35,7 +35,7 @@ function reading(person: Person): Fitting {
 	};
 }
 
-/** A pack that fits in a fist goes along for the walk. Anything else stays at home, and a bottle of water goes. */
+/** A pack that fits in a fist goes along for the walk. Anything else stays at home, and a glass or a bottle goes. */
 function carrying(person: Person): Fitting {
 	const own = packOf(person);
 	const plain =
@@ -43,7 +43,7 @@ function carrying(person: Person): Fitting {
 		own.contents === 'poured' ||
 		own.handle !== undefined ||
 		(own.contents === 'other' && !own.pictured);
-	const pack = resized(plain ? WATER : own, 0.9);
+	const pack = resized(own.contents === 'poured' ? TUMBLER : plain ? WATER : own, 0.9);
 	const body = layered(STROLL.motion, (phase, { head }) => ({
 		chest: opened(-5, 22 - 4 * wave(phase, 1, 0.27)),
 		head: add(head, [-2, 0, 0]),

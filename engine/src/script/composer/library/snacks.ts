@@ -91,7 +91,7 @@ export const snacks: Shelf = {
 				'Start your own snack *stash* today.',
 			],
 			moment: "Four o'clock, messy desk, [head in hands,] and *hours* to go[ before you can leave].",
-			question: 'How do you reach *five*?',
+			question: 'How do you get *through it*?',
 			introduction: 'First, stash *{name}*, tagged below. Then make yourself a deal.',
 			picture: 'Imagine a clear desk, the big task *done*, and a snack.',
 			turn: 'Who approved this bonus?',
