@@ -125,13 +125,12 @@ describe('the looks of a sensation', () => {
 		bare: true,
 		lighting: { dark: '#102030', mid: '#305070', light: '#e0d0b0' },
 		pale: false,
-		photographed: false,
 		colours: ['#e06020', '#2060e0'],
 		name: 'Plain Thing',
 		kind: 'general',
 		seed: 'a',
 	};
-	const GROUNDS = [WALL, { ...WALL, bare: false }, { ...WALL, photographed: true }];
+	const GROUNDS = [WALL, { ...WALL, bare: false }];
 	const kindsOf = draws => [...new Set(draws.map(({ picture }) => JSON.parse(picture.key)[0][1]))].join(' ');
 	const looksOf = (sensation, changes) =>
 		SEEDS.map(variant => kindsOf(stageEffect(sensation, { ...WALL, ...changes, variant })(1, STILL)));

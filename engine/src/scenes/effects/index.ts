@@ -2,7 +2,7 @@ import { nth } from '../../lists';
 import { seededRandom } from '../../random';
 import { type Draw } from '../../render/frame';
 import type { Sensation } from '../../script/depiction';
-import { DUSTY, EFFECTS, OVER_PHOTO } from './looks';
+import { DUSTY, EFFECTS } from './looks';
 import { carried, fadedUnder } from './motion';
 import type { Look, Stage, Surroundings } from './types';
 
@@ -48,8 +48,8 @@ function stageOf(surroundings: Surroundings): Stage {
 
 /** What goes behind the product while a line tells of a sensation. */
 export function stageEffect(sensation: Sensation, surroundings: Surroundings): Backing {
-	const { photographed, name, variant } = surroundings;
+	const { name, variant } = surroundings;
 	const { bare, patterned = DUSTY } = EFFECTS[sensation === 'silk' && BLOWERS.test(name) ? 'breeze' : sensation];
-	const looks = photographed ? (OVER_PHOTO[sensation] ?? DUSTY) : surroundings.bare ? bare : patterned;
+	const looks = surroundings.bare ? bare : patterned;
 	return framed(nth(looks, variant), stageOf(surroundings));
 }

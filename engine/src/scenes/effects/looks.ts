@@ -87,6 +87,3 @@ export const EFFECTS: Record<Sensation, Effect> = {
 	pages: morning,
 	flame: { bare: [candlelit], patterned: [candlelit] },
 };
-
-/** A photo has its own wall and light, and a pattern would stop at the edge of the product's box. */
-export const OVER_PHOTO: Partial<Record<Sensation, Look[]>> = { glow: aglow, flame: [candlelit] };

@@ -91,14 +91,13 @@ export function drop(liquid: Liquid, blur = 0): Draw {
 }
 
 /** A pool of colour behind the effect. */
-export function backlight({ heart, photographed }: Stage, colour: string, opacity: number, size = 6.5): Motion {
+export function backlight({ heart }: Stage, colour: string, opacity: number, size = 6.5): Motion {
 	const pool = haze(colour);
-	return seconds =>
-		photographed ? [] : [put(pool, heart.x, heart.y, size, opacity * (0.92 + 0.08 * Math.sin(seconds * 2.3)), size)];
+	return seconds => [put(pool, heart.x, heart.y, size, opacity * (0.92 + 0.08 * Math.sin(seconds * 2.3)), size)];
 }
 
 /** A graduated filter across the whole frame, deepest at the height of the effect, so that it reads as the set's own light. */
-function graduated({ top, floor, pale, photographed }: Stage, colour: string, opacity: number): Motion {
+function graduated({ top, floor, pale }: Stage, colour: string, opacity: number): Motion {
 	// On a pale set, a band would look like a smudge.
 	const end = pale ? FRAME.height + 600 : floor + 240;
 	const box = { x: -140, y: top, width: FRAME.width + 280, height: Math.min(end, FRAME.height) + 20 - top };
@@ -108,7 +107,7 @@ function graduated({ top, floor, pale, photographed }: Stage, colour: string, op
 			withAlpha(tone, smoothStep(top + 60, top + 460, y) * smoothStep(end, floor - 160, y)),
 		),
 	);
-	return () => (photographed ? [] : [{ ...filter, opacity }]);
+	return () => [{ ...filter, opacity }];
 }
 
 /** Dims a dark set behind the effect. A pale one is left clean. */

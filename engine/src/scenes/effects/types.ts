@@ -17,8 +17,6 @@ export interface Surroundings {
 	lighting: Lighting;
 	/** The ground is pale, so that light alone would not show on it. */
 	pale: boolean;
-	/** The ground is the product's own photo. Its brightness is unknown, and all of `box` hides what is behind it. */
-	photographed: boolean;
 	/** The ad's two strongest colours. */
 	colours: readonly [string, string];
 	name: string;

@@ -9,9 +9,8 @@ import type { Motion, Stage } from './types';
 const PLUME = { x: -200, y: -1100, width: 400, height: 2100 };
 const RISE_LIMIT = 1000;
 
-/** Over a photo it is a grey, which shows on white as well as on black. */
-function vapourColour({ lighting, photographed }: Stage): string {
-	return photographed ? '#c8ccd2' : mix(lighting.light, '#ffffff', 0.75);
+function vapourColour({ lighting }: Stage): string {
+	return mix(lighting.light, '#ffffff', 0.75);
 }
 
 /** Curls of steam that rise from `foot`, spread and thin out. One long painting slides up through strips that sway. */

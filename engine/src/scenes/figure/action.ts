@@ -35,6 +35,8 @@ export interface Action extends Performance {
 	calm?: readonly [from: number, to: number];
 	/** The height at which a waist-up crop ends, if not a standing person's hips. */
 	waist?: number;
+	/** The height of a railing that runs across the whole frame. */
+	railing?: number;
 	/** Takes the place of `motion` for a man, where he would move in another way. */
 	manly?: Motion;
 	/** Fits the action to the person's manner and to their pack. */

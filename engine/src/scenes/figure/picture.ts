@@ -91,7 +91,7 @@ function measuredBothWays(person: Person, name: ActionName) {
 
 /** Where an action lies round its anchor. Every length is in proportion to `height`. */
 export function actionLayout(person: Person, name: ActionName, { height, facing, crop }: Framing): ActionLayout {
-	const { seconds, stride = 0 } = ACTIONS[name];
+	const { seconds, stride = 0, railing = 0 } = ACTIONS[name];
 	const { whole, body, head } = measure(person, name, crop);
 	const scale = height / STANDING_HEIGHT;
 	const side = facing === 'right' ? 1 : -1;
@@ -105,6 +105,7 @@ export function actionLayout(person: Person, name: ActionName, { height, facing,
 		bounds: toBox(whole, MEASURING_MARGIN),
 		body: toBox(body, 0),
 		head: { x: head[0] * side * scale, y: (whole.bottom - head[1]) * scale },
+		railing: crop ? 0 : drawnHeight(railing) * scale,
 		groundSpeed: (stride / seconds) * side * scale,
 	};
 }

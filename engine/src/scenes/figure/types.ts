@@ -127,6 +127,8 @@ export interface ActionLayout {
 	/** Holds the main person alone. */
 	body: Box;
 	head: Point;
+	/** The height of the railing that they lean on, or 0. */
+	railing: number;
 	/** Pixels a second that the anchor must move over the ground for feet not to slide: negative when facing left. */
 	groundSpeed: number;
 }

@@ -7,51 +7,34 @@ const HEIGHT = 256;
 /** The sun is thousands of times brighter than the rest, and would flood the blur. */
 const BRIGHTEST = 14;
 
-/** CC0 photographs, each with the colours that darken it overhead, top first, and the headings (as shares of a full turn) that look toward its light. */
+/** CC0 photographs, each with the headings (as shares of a full turn) that look toward its light. */
 export const PANORAMAS = {
 	forest: {
-		overhead: ['#1c2408', '#86701c'],
 		description: 'a sunlit wood',
 		headings: [0.1, 0.2, 0.6],
 		load: () => import('@pmndrs/assets/hdri/forest.exr.js'),
 	},
 	arcade: {
-		overhead: ['#2a1404', '#a05014'],
 		description: 'an arcade of lights',
 		headings: [0.3, 0.62, 0.95],
 		load: () => import('@pmndrs/assets/hdri/esplanade.exr.js'),
 	},
 	meadow: {
-		overhead: ['#1c2460', '#cc6458'],
 		description: 'a misty meadow',
-		headings: [0.58, 0.55],
+		headings: [0.58, 0.55, 0.5],
 		load: () => import('@pmndrs/assets/hdri/sunrise.exr.js'),
 	},
-	common: {
-		overhead: ['#1c2460', '#cc6458'],
-		description: 'a green at the edge of town',
-		headings: [0.3, 0.2],
-		load: () => import('@pmndrs/assets/hdri/park.exr.js'),
-	},
 	piazza: {
-		overhead: ['#3a1c30', '#c46c48'],
 		description: 'an old square',
-		headings: [0.2, 0.36],
+		headings: [0.2, 0.36, 0.1],
 		load: () => import('@pmndrs/assets/hdri/sunset.exr.js'),
 	},
-	towers: {
-		overhead: ['#14284c', '#8c7c88'],
-		description: 'a crossing among towers',
-		headings: [0.64, 0.52],
-		load: () => import('@pmndrs/assets/hdri/city.exr.js'),
-	},
 	quay: {
-		overhead: ['#1c2c58', '#b06c78'],
 		description: 'a quay',
 		headings: [0.66, 0.58],
 		load: () => import('@pmndrs/assets/hdri/sunset.exr.js'),
 	},
-} as const;
+};
 export type PanoramaName = keyof typeof PANORAMAS;
 
 /** Linear light, as three planes: red, green and blue. */

@@ -16,13 +16,13 @@ const LIGHT_EDGE = 170;
 /** The floor's far edge lies this far below the type, within these heights. */
 const HORIZON = {
 	close: { below: 720, highest: 1290, lowest: 1430 },
-	whole: { below: 930, highest: 1490, lowest: 1560 },
+	whole: { below: 870, highest: 1420, lowest: 1500 },
 	aside: { below: 0, highest: 1470, lowest: 1470 },
 	solo: { below: 1000, highest: 1560, lowest: 1660 },
 	card: { below: 760, highest: 1660, lowest: 1790 },
 };
 /** How far in front of the horizon a product's base is. One that lies flat covers more of the floor. */
-const DEPTH = { least: 130, stands: 200, lies: 300, floats: 250, hangs: 60 };
+const DEPTH = { least: 130, stands: 180, lies: 300, floats: 250, hangs: 60 };
 /** The most room that a product takes beside the person. */
 const ON_FLOOR = { height: 760, slim: 400, squarish: 510, wide: 550 };
 const AFLOAT = { height: 960, slim: 520, squarish: 560, wide: 620, bottom: 1600 };
@@ -71,7 +71,7 @@ function shapeOf(subject: Subject): 'slim' | 'squarish' | 'wide' {
 	if (subject.posture === 'stands' ? isLow(subject) : isWide(subject)) {
 		return 'wide';
 	}
-	// A print's margin takes some of its room.
+	// A panel's margin takes some of its room.
 	return subject.width < subject.height * 0.8 && !subject.border ? 'slim' : 'squarish';
 }
 

@@ -1,7 +1,6 @@
 // How a product that has the frame to itself arrives, and what plays behind it.
 import { easeBackOut, easeCubicOut, easeExpOut } from 'd3-ease';
 import type { Box } from '../../geometry';
-import type { ProductPhoto } from '../../product/types';
 import { seededRandom } from '../../random';
 import { type Backing, stageEffect } from '../effects';
 import { isLightGround } from '../paint/finish';
@@ -63,24 +62,21 @@ interface BackingStaging {
 	set: StageSet | null;
 	typeBottom: number;
 	lightX: number;
-	/** Set when the product's photo is the whole picture. */
-	photo?: ProductPhoto;
 }
 
 export function stageBacking(staging: BackingStaging, box: Box): Backing {
-	const { shot, input, set, typeBottom, photo, lightX } = staging;
+	const { shot, input, set, typeBottom, lightX } = staging;
 	const { direction, sensation } = shot;
-	if (!set || !sensation || shot.person) {
+	// A splash or a flame would seem to come from a panel's frame.
+	if (!set || !sensation || shot.person || shot.subject?.border) {
 		return () => [];
 	}
 	const surroundings = {
 		box,
 		top: typeBottom,
 		side: lightX < box.x + box.width / 2 ? 1 : -1,
-		bare: !photo && isBare(shot.set),
-		// Pale light would be lost on a white photo.
-		lighting: photo ? { ...set.lighting, light: direction.colours.main.vivid } : set.lighting,
-		photographed: photo !== undefined,
+		bare: isBare(shot.set),
+		lighting: set.lighting,
 		pale: isLightGround(set.inks),
 		colours: [direction.colours.main.vivid, direction.colours.second.vivid],
 		name: input.brief.productName,

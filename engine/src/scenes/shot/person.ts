@@ -7,6 +7,7 @@ import { type Camera, scaledAbout, seenAt, shifted } from './camera';
 import { onFloor } from './floorShadow';
 import { stageFigure } from './heldProduct';
 import type { ShotPlan } from './plan';
+import { railingDraw } from './railing';
 
 const BLUR = { shadow: 3.5, silhouette: 3.2, print: 1.8, floor: 11 };
 /** The wall's texture and light show through a shadow. */
@@ -54,8 +55,9 @@ export function stagePerson({ shot, layout, set, person: framed }: ShotPlan, inp
 	// In a hand, a dark outline reads as anything but the product.
 	const isPictured = !shot.product || featuresProduct(person, action) === 'held';
 	const figure = stageFigure({ person, action, look, anchor, light, opacity }, isPictured ? input : null);
-	const { head, groundSpeed } = actionLayout(person, action, look);
+	const { head, groundSpeed, railing } = actionLayout(person, action, look);
 	const headToFloor = { x: anchor.x + head.x, y: anchor.y + head.y, width: 0, height: -head.y };
+	const rails = railing > 0 ? [railingDraw(railing, anchor.x, anchor.y, colour)] : [];
 	const ahead = facing === 'left' ? -1 : 1;
 
 	function underfoot(seconds: number): Draw[] {
@@ -74,7 +76,7 @@ export function stagePerson({ shot, layout, set, person: framed }: ShotPlan, inp
 				...shifted(figureDraw(person, action, seconds - lag, figure.look, anchor), -ahead * x, y),
 				opacity: echo.opacity,
 			}));
-			const draws = [...underfoot(seconds), ...copies, ...figure.body(seconds)];
+			const draws = [...underfoot(seconds), ...copies, ...rails, ...figure.body(seconds)];
 			const seen = (draw: Draw) => seenAt(draw, 1, camera);
 			const seenBox = (box: Box) => seen({ ...itemAt(draws, 0), ...box });
 			const kept = keptInView(shot.product ? [] : figure.reach.map(seenBox), seenBox(headToFloor), layout.typeBottom);

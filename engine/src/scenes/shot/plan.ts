@@ -1,20 +1,18 @@
 import { type Box, enclose } from '../../geometry';
 import { itemAt } from '../../lists';
-import type { ProductPhoto } from '../../product/types';
 import { FRAME } from '../../render/frame';
 import { describeAction } from '../figure';
 import { buildSet } from '../sets';
 import type { StageSet } from '../sets/types';
 import { isGrounded } from '../story/setups';
 import type { Shot } from '../story/storyboard';
-import { type Subject, subjectInPlace } from '../story/subject';
+import type { Subject } from '../story/subject';
 import { isBookend, type Lettering, letteringOf, spelledOut } from '../story/titles';
 import type { SceneInput } from '../types';
 import { type Framed, framePerson } from './framing';
 import { layOut, type Layout } from './layout';
-import { photoSet, placePhoto } from './photoShot';
 
-/** In radians. A tilt costs a wide product more of its size, and a print looks best nearly straight. */
+/** In radians. A tilt costs a wide product more of its size. */
 const TILT = { slim: 0.14, other: 0.07, fallen: 0.6 };
 const MIDDLE: Box = { x: 240, y: 760, width: 600, height: 800 };
 
@@ -26,26 +24,21 @@ export interface ShotPlan {
 	layout: Layout;
 	person: Framed | null;
 	set: StageSet;
-	/** The photo, when it fills the frame in place of a set. */
-	photo?: ProductPhoto;
 }
 
 type Arrangement = Omit<ShotPlan, 'set'>;
 
 function tiltOf(shot: Shot, subject: Subject | null): number {
 	// Small print reads best upright.
-	if (
-		!subject ||
-		subject.posture === 'hangs' ||
-		(shot.product === 'closeUp' && (subject.posture === 'stands' || subject.border))
-	) {
+	const isUpright = shot.product === 'closeUp' && subject?.posture === 'stands';
+	if (!subject || subject.border || subject.posture === 'hangs' || isUpright) {
 		return 0;
 	}
-	if (isGrounded(shot) && !subject.border) {
+	if (isGrounded(shot)) {
 		// Upright, what has no base would seem to balance on its tip.
 		return subject.posture === 'floats' ? TILT.fallen : 0;
 	}
-	const isSlim = !subject.border && subject.height > subject.width * 1.3;
+	const isSlim = subject.height > subject.width * 1.3;
 	return TILT[isSlim && shot.product !== 'closeUp' ? 'slim' : 'other'];
 }
 
@@ -92,16 +85,9 @@ function withSet(arrangement: Arrangement): ShotPlan {
 	return { ...arrangement, set };
 }
 
-function planPhotoShot(shot: Shot, input: SceneInput, photo: ProductPhoto): ShotPlan {
-	const { layout: type, ...rest } = arranged({ ...shot, view: 'afloat' }, input, null);
-	const subject = subjectInPlace(photo);
-	const product = placePhoto(subject, shot.product, type.typeBottom);
-	return { ...rest, shot, subject, photo, layout: { ...type, product }, set: photoSet(shot) };
-}
-
 /** Where the set's light is. */
-export function lightXOf({ person, layout, photo }: ShotPlan): number {
-	const box = photo ? undefined : (person?.box ?? layout.product?.box);
+export function lightXOf({ person, layout }: ShotPlan): number {
+	const box = person?.box ?? layout.product?.box;
 	return box ? box.x + box.width / 2 : layout.productLeft ? FRAME.width : 0;
 }
 
@@ -110,10 +96,6 @@ function roomOf({ person }: Arrangement): number {
 }
 
 export function planShot(shot: Shot, input: SceneInput): ShotPlan {
-	const { photo } = input.product;
-	if (input.layers === 'all' && photo && !photo.cutout && shot.product && !shot.person) {
-		return planPhotoShot(shot, input, photo);
-	}
 	const { subject } = shot;
 	const product = shot.product ?? (shot.essential && subject ? 'paired' : null);
 	// A clip's floor is unknown, so the product floats over it, and the model's backdrop leaves it that room.

@@ -47,9 +47,18 @@ async function paintSubject(
 	const pixels = (side: number) => Math.max(1, Math.round(side * resolution));
 	const source = await photoCanvas(join(dir, subject.asset), crop, pixels(width), pixels(height));
 	const photo = { x: -width / 2, y: -height / 2, width, height };
+	function rounded(rim: number) {
+		const radius = subject.rounding * scale + rim;
+		pen.beginPath();
+		pen.roundRect(photo.x - rim, photo.y - rim, width + 2 * rim, height + 2 * rim, radius);
+	}
 	const draw = () => {
 		if (border) {
-			fillBox(pen, grown(photo, border * scale), PAPER);
+			pen.fillStyle = PAPER;
+			rounded(border * scale);
+			pen.fill();
+			rounded(0);
+			pen.clip();
 		}
 		pen.drawImage(source, photo.x, photo.y, width, height);
 	};
@@ -108,15 +117,15 @@ export function productPictures({
 				{ x: box.x + Math.min(0, side * aside), y: mirrorY, width: box.width + aside, height: near },
 				50,
 			);
-			return painted(['cast', colour, side, ...name], area, { resolution: 0.2, blur: 9 }, async pen => {
+			return painted(['cast', colour, side, ...name], area, { resolution: 0.2, blur: 13 }, async pen => {
 				pen.save();
 				const [lean, foot] = [(-side * aside) / box.height, mirrorY - box.width * 0.08];
 				pen.transform(1, 0, lean, -CAST_LENGTH, -lean * mirrorY, foot + mirrorY * CAST_LENGTH);
 				await paint(pen, 0.2);
 				pen.restore();
 				const fading = downwards(pen, [
-					[mirrorY, fade(colour, 0.8)],
-					[mirrorY + near, fade(colour, 0.1)],
+					[mirrorY, fade(colour, 0.66)],
+					[mirrorY + near, fade(colour, 0.02)],
 				]);
 				blended(pen, 'source-in', () => fillBox(pen, grown(area, 40), fading));
 			});

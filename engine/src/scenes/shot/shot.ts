@@ -10,7 +10,6 @@ import { type Camera, cameraAt, layerDraws } from './camera';
 import { cueDraws } from './cue';
 import { disclosureDraw, headlineDraws, scrimDraw, scrimInks, wordmarkDraws } from './lettering';
 import { stagePerson } from './person';
-import { stagePhoto } from './photoShot';
 import { lightXOf, planShot, type ShotPlan } from './plan';
 import { stageProduct } from './product';
 import { tableTop } from './table';
@@ -29,11 +28,11 @@ function spokenDraws({ shot, lettering: { titles }, layout }: ShotPlan, inks: In
 }
 
 function productFilm(plan: ShotPlan, input: SceneInput, drawsSet: boolean): (camera: Camera) => Draw[] {
-	const { shot, subject, layout, set, photo } = plan;
+	const { shot, subject, layout, set } = plan;
 	if (!subject || !layout.product) {
 		return () => [];
 	}
-	const shown = {
+	return stageProduct({
 		assetDir: input.assetDir,
 		subject,
 		placement: layout.product,
@@ -41,12 +40,6 @@ function productFilm(plan: ShotPlan, input: SceneInput, drawsSet: boolean): (cam
 		lightX: lightXOf(plan),
 		shot,
 		input,
-	};
-	if (photo) {
-		return stagePhoto({ ...shown, photo, set });
-	}
-	return stageProduct({
-		...shown,
 		set: drawsSet ? set : null,
 		rests: isGrounded(shot),
 	});
@@ -75,7 +68,7 @@ export function shotFilm(asked: Shot, input: SceneInput): Film {
 	return seconds => {
 		const camera = cameraAt(shot, seconds, layout.typeBottom);
 		const seen = (list: Layer[]) => list.flatMap(layer => layerDraws(layer, camera, person.speed * camera.seconds));
-		const leak = direction.cut === 'flare' && camera.jolt > 0.02 && !plan.photo ? [lightLeak(set, camera.jolt)] : [];
+		const leak = direction.cut === 'flare' && camera.jolt > 0.02 ? [lightLeak(set, camera.jolt)] : [];
 		const backdrop = drawsSet
 			? [...seen(set.behind), ...leak, ...person.draws(camera, seen([...table, ...set.before]))]
 			: [scrimDraw(layout.typeBottom)];

@@ -15,32 +15,23 @@ const MATERIALS = {
 	ash: { far: '#ffdca8', near: '#b8783c', figure: 0.2 },
 };
 const GRAIN_LENGTH = 9000;
-/** Out of doors, this much ground shows between the buyer's feet and the table. */
-const GROUND_SHOWN = 64;
 
 /** Where the far edge of a table is, if the shot has one. */
-function farEdgeOf({ shot, subject, layout: { product, horizon } }: ShotPlan): number | null {
-	if (!product || horizon === null || !suitsTable(subject)) {
-		return null;
-	}
-	if (shot.view === 'table' || !shot.person) {
-		return shot.direction.treatment.table ? horizon : null;
-	}
-	const { y, width, height } = product.box;
-	const holdsProduct = y + height - width * 0.3 > horizon + GROUND_SHOWN;
-	return shot.set.kind === 'landscape' && holdsProduct ? horizon + GROUND_SHOWN : null;
+function farEdgeOf({ shot, subject, layout }: ShotPlan): number | null {
+	return layout.product && suitsTable(subject) && (shot.view === 'table' || !shot.person) ? layout.horizon : null;
 }
 
-/** A table top in the set's light. Without it, the buyer seems sunk in the floor, or the product a giant. */
+/** A table top in the set's light. Without it, the buyer seems sunk in the floor. */
 export function tableTop(plan: ShotPlan): Layer[] {
 	const top = farEdgeOf(plan);
-	if (top === null) {
+	const { table: wood } = plan.shot.direction.treatment;
+	if (top === null || !wood) {
 		return [];
 	}
 	const { dark, mid, light } = plan.set.lighting;
 	const lightX = Math.round(lightXOf(plan));
 	const warmth = plan.shot.set.kind === 'backdrop' && plan.shot.set.drab ? 0.15 : 0.8;
-	const material = MATERIALS[plan.shot.direction.treatment.table ?? 'oak'];
+	const material = MATERIALS[wood];
 	const area = band(top - 20, STAGE_BOTTOM + 20);
 	const table = painted(['table', dark, mid, light, lightX, warmth, material], band(top), { grain: GRAIN - 4 }, pen => {
 		const body = downwards(pen, [

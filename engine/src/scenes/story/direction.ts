@@ -90,7 +90,7 @@ export function directAd(input: AdInput, take: number): Direction {
 		);
 	const glow =
 		light && (light !== 'coloured' ? CANDLELIGHT : nearestColourway(palette.hues[0] ?? colours.main.hue).vivid);
-	const isDark = palette.lightness < DARK_PRODUCT && !treatment.pale;
+	const isDark = palette.lightness < DARK_PRODUCT && !treatment.pale && Boolean(product.photo?.cutout);
 	const lit = (backdrop: BackdropName) => (isDark && backdrop === 'glow' ? 'disc' : backdrop);
 	const turn = Math.floor(random.between(0, 12)) + take;
 	const { backdrops, flats, today, closeUps } = treatment.lists;

@@ -21,7 +21,7 @@ export const PAIRS: Record<TreatmentName, (readonly [ColourwayName, ColourwayNam
 		['terracotta', 'sage'], ['teal', 'navy'], ['plum', 'terracotta'],
 	],
 	pop: [
-		['ochre', 'cobalt'], ['azure', 'ochre'], ['violet', 'blush'], ['tangerine', 'plum'],
+		['ochre', 'cobalt'], ['azure', 'ochre'], ['teal', 'tangerine'], ['tangerine', 'plum'],
 		['tangerine', 'azure'], ['ochre', 'emerald'], ['blush', 'teal'],
 	],
 	sport: [

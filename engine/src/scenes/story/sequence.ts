@@ -24,8 +24,8 @@ const KEYS: Record<BeatName, Key> = {
 const LONGEST_RUN = 2;
 /** Shots between two landscapes in a treatment that keeps indoors. */
 const SELDOM = 2;
-/** A question of no more characters than this is set as a card, once or twice in an ad. */
-const CARD = { longest: 26, most: 2 };
+/** A question of no more characters than this is set as a card, once in an ad whose type is in capitals. */
+const CARD = { longest: 26, most: 1 };
 
 /** These make no sense out of doors. */
 const STUDIO_VIEWS: View[] = ['table', 'afloat', 'aside'];
@@ -38,6 +38,7 @@ export function setupsOf(passages: Passage[], direction: Direction, subject: Sub
 	const setups: Setup[] = [];
 	const keys: Key[] = [];
 	const paired = treatment.views.filter(view => view !== 'solo');
+	const goesOut = treatment.outdoors !== 'hinted';
 	const hangs = subject?.posture === 'hangs';
 	const isTool = Boolean(direction.person.pack?.handle);
 	let lastView: View | undefined;
@@ -59,12 +60,14 @@ export function setupsOf(passages: Passage[], direction: Direction, subject: Sub
 
 	function life(sight: Sight, key: Key, { text, namesProduct }: Passage): Setup {
 		const previous = itemAt(setups, -1);
-		const isCard = text.length <= CARD.longest && text.endsWith('?') && previous.product;
+		const isCard =
+			text.length <= CARD.longest && text.endsWith('?') && previous.product && direction.typography.capitals;
 		if (isCard && stager.next('card') < CARD.most) {
 			return stager.life(sight, viewOf(sight, ['card']), key, {});
 		}
 		const mayRoam = setups.slice(treatment.roams ? -1 : -SELDOM).every(({ set }) => set.kind !== 'landscape');
-		const outside = isLandscape(sight.place) && (describeAction(sight.action).setting === 'outdoors' || mayRoam);
+		const outside =
+			goesOut && isLandscape(sight.place) && (describeAction(sight.action).setting === 'outdoors' || mayRoam);
 		const views = rotated(treatment.views, stager.next('view') + edit);
 		if (subject && !subject.border && featuresProduct(direction.person, sight.action) === 'held') {
 			return stager.life(sight, viewOf(sight, []), key, { outside, close: !outside });
@@ -73,7 +76,7 @@ export function setupsOf(passages: Passage[], direction: Direction, subject: Sub
 			return emblem(sight, key, paired, outside);
 		}
 		const wanted = views.filter(view => view !== 'solo' || previous.product);
-		// A print makes much the same picture each time, so it never shows twice running.
+		// A panel makes much the same picture each time, so it never shows twice running.
 		if (subject?.border && previous.product) {
 			return stager.life(sight, viewOf(sight, []), key, { outside });
 		}
@@ -85,7 +88,7 @@ export function setupsOf(passages: Passage[], direction: Direction, subject: Sub
 		if (isTool) {
 			return { ...stager.life({ ...sight, action: 'showProduct' }, 'solo', key, { close: true }), essential: true };
 		}
-		const outside = roams && !hangs;
+		const outside = roams && goesOut && !hangs;
 		const view = viewOf(sight, [...wanted, 'table', 'floor'], outside);
 		return { ...stager.life(sight, view, key, { outside }), essential: true };
 	}

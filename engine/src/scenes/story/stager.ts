@@ -38,7 +38,7 @@ export class Stager {
 	suits(view: View, { action }: Sight): boolean {
 		const { direction, subject } = this;
 		const isSlim = isNarrow(direction, action) && !isSeated(direction, action);
-		const isPrint = Boolean(subject?.border);
+		const isPanel = Boolean(subject?.border);
 		// A tool with a handle looks dropped on a floor and adrift in the air, so it is only held.
 		if (direction.person.pack?.handle) {
 			return view === 'solo' || view === 'card';
@@ -48,9 +48,9 @@ export class Stager {
 				return suitsTable(subject) && suitsCloseShot(direction, action) && !describeAction(action).travels;
 			case 'aside':
 				// The light does not reach the product there.
-				return !isPrint && isSlim && isUpright(direction, action) && !direction.isDark;
+				return !isPanel && isSlim && isUpright(direction, action) && !direction.isDark;
 			case 'afloat':
-				return isSlim;
+				return isSlim && !isPanel;
 			default:
 				return true;
 		}
@@ -83,7 +83,7 @@ export class Stager {
 	closeUp(sight: Sight, key: Key, sensation?: Sensation): Setup {
 		const set = this.backdrop(this.nextOf('closeUps'), key);
 		// A bare wall is for the sensation's own light, which a floor would break.
-		const view = this.rests && !isBare(set) ? 'floor' : 'afloat';
+		const view = this.rests && (this.subject?.border || !isBare(set)) ? 'floor' : 'afloat';
 		return { ...this.alone(sight), set, product: 'closeUp', view, sensation };
 	}
 

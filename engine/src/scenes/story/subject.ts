@@ -1,5 +1,5 @@
 import { type Box, clamp, enclose, grown, holds, type Size } from '../../geometry';
-import { grow } from '../../product/boxes';
+import { wholeOf } from '../../product/boxes';
 import type { Cutout, LabelLine, ProductPhoto } from '../../product/types';
 
 /** Past this, a small photo turns to mush, so it is shown smaller. */
@@ -8,11 +8,8 @@ const SURE_OF_TEXT = 0.8;
 /** The label's other lines may run past the safe zone, or a tall label could never be shown large. */
 const MAIN_LINES = 2;
 const RIVAL_AREA = 0.5;
-/** The room left round the product in a print, and the print's white border, as shares of the product's long side. */
-const PRINT_MARGIN = 0.08;
-const PRINT_BORDER = 0.03;
-/** The product's box is a guess, so a little more than it is kept untouched. */
-const IN_PLACE_MARGIN = 0.02;
+/** The room round the product in a panel, and the panel's rim, as shares of the product's long side. */
+const PANEL = { margin: 0.1, narrowest: 0.6, border: 0.014 };
 
 /** What stands for the product on screen: its cut-out, or a part of the untouched photo. */
 export interface Subject extends Size {
@@ -20,6 +17,8 @@ export interface Subject extends Size {
 	/** The part of the asset that shows. The subject's size is this and its border. */
 	crop: Box;
 	border: number;
+	/** The radius of a panel's corners. */
+	rounding: number;
 	/** One that `lies` was shot from above, and is low enough to rest on a table. A garment `hangs` on a stand. */
 	posture: 'stands' | 'lies' | 'floats' | 'hangs';
 	/** What must be readable, from the subject's corner: the main label, or the upper middle of a product that has none. */
@@ -85,23 +84,26 @@ function postureOf(cutout: Size & { standsUpright: boolean }, isGarment: boolean
 	return cutout.standsUpright ? 'stands' : isLow ? 'lies' : 'floats';
 }
 
-/** The product where it is in its photo, for a shot that the photo fills. */
-export function subjectInPlace(photo: ProductPhoto): Subject {
+/** The untouched photo, rounded as far as leaves the product's box whole. With a square foot, it would be a headstone. */
+function panelOf(photo: ProductPhoto): Subject {
 	const { subject } = photo;
-	const crop = grow(subject, photo, Math.max(subject.width, subject.height) * IN_PLACE_MARGIN);
-	return photoPart(photo, crop, 0);
-}
-
-function photoPart(photo: ProductPhoto, crop: Box, border: number): Subject {
+	const longSide = Math.max(subject.width, subject.height);
+	// A panel is never a sliver, however thin the product.
+	const room = (side: number) => longSide * PANEL.margin + Math.max(0, longSide * PANEL.narrowest - side) / 2;
+	const crop = within(grown(subject, room(subject.width), room(subject.height)), wholeOf(photo));
+	const border = longSide * PANEL.border;
+	const beside = Math.max(0, Math.min(subject.x - crop.x, crop.x + crop.width - subject.x - subject.width));
+	const above = Math.max(0, Math.min(subject.y - crop.y, crop.y + crop.height - subject.y - subject.height));
 	return {
 		asset: photo.asset,
 		width: crop.width + 2 * border,
 		height: crop.height + 2 * border,
 		crop,
 		border,
+		rounding: Math.min(crop.width / 2, crop.height / 2, beside + above + Math.sqrt(2 * beside * above)),
 		posture: 'lies',
 		outline: [[0, 1]],
-		...labelIn(photo, photo.subject, box => ({ ...box, x: box.x - crop.x + border, y: box.y - crop.y + border })),
+		...labelIn(photo, subject, box => ({ ...box, x: box.x - crop.x + border, y: box.y - crop.y + border })),
 		maxScale: MAX_ENLARGEMENT,
 	};
 }
@@ -117,6 +119,7 @@ export function subjectOf(photo: ProductPhoto, isGarment = false): Subject {
 			height: cutout.height,
 			crop: { x: 0, y: 0, width: cutout.width, height: cutout.height },
 			border: 0,
+			rounding: 0,
 			outline: cutout.outline,
 			posture: postureOf(cutout, isGarment),
 			...labelIn(photo, cutout.box, ({ x, y, width, height }) => ({
@@ -128,11 +131,5 @@ export function subjectOf(photo: ProductPhoto, isGarment = false): Subject {
 			maxScale: MAX_ENLARGEMENT / scale,
 		};
 	}
-	const { subject } = photo;
-	const longSide = Math.max(subject.width, subject.height);
-	// A print is never a sliver, however thin the product.
-	const room = (side: number) => longSide * PRINT_MARGIN + Math.max(0, longSide * 0.66 - side) / 2;
-	const whole = { x: 0, y: 0, width: photo.width, height: photo.height };
-	const crop = within(grown(subject, room(subject.width), room(subject.height)), whole);
-	return photoPart(photo, crop, longSide * PRINT_BORDER);
+	return panelOf(photo);
 }

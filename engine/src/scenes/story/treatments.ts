@@ -30,8 +30,8 @@ export interface Treatment {
 	lists: Record<'backdrops' | 'flats' | 'today' | 'closeUps', BackdropName[]>;
 	/** Behind a buyer who has the type beside them, if not a sunlit doorway. */
 	aside?: BackdropName;
-	/** A `printed` landscape is painted in one of the ad's colours. */
-	outdoors: 'painted' | 'printed' | 'photographed';
+	/** A `printed` landscape is painted in one of the ad's colours. A `hinted` one is a skyline on its backdrop. */
+	outdoors: 'painted' | 'printed' | 'photographed' | 'hinted';
 	/** Its walls are pale, so a dark product needs no light of its own. */
 	pale?: true;
 	/** The wood of its tables, if not the set's own colour. */
@@ -57,7 +57,7 @@ export const TREATMENTS = {
 			today: ['blinds', 'panes'],
 			closeUps: ['glow'],
 		},
-		outdoors: 'photographed',
+		outdoors: 'painted',
 		roams: false,
 		openings: ['afloat', 'aside', 'table'],
 		views: ['table', 'floor', 'aside', 'table', 'afloat', 'solo'],
@@ -117,7 +117,7 @@ export const TREATMENTS = {
 		},
 		aside: 'rainbow',
 		pale: true,
-		outdoors: 'photographed',
+		outdoors: 'hinted',
 		roams: false,
 		openings: ['table', 'aside'],
 		views: ['floor', 'aside', 'table', 'solo'],
@@ -135,7 +135,7 @@ export const TREATMENTS = {
 		outdoors: 'printed',
 		roams: false,
 		openings: ['afloat'],
-		views: ['afloat', 'floor', 'solo', 'table'],
+		views: ['floor', 'solo', 'table'],
 	},
 	neon: {
 		pairings: [
@@ -152,8 +152,8 @@ export const TREATMENTS = {
 		},
 		outdoors: 'painted',
 		roams: true,
-		openings: ['afloat', 'floor'],
-		views: ['floor', 'solo', 'afloat'],
+		openings: ['floor'],
+		views: ['floor', 'solo'],
 	},
 	lamp: {
 		pairings: [{ lead: 'spaced', punch: 'fashion', capitals: false, tracking: -0.025 }],
@@ -166,7 +166,7 @@ export const TREATMENTS = {
 			closeUps: ['afterglow'],
 		},
 		aside: 'ember',
-		outdoors: 'photographed',
+		outdoors: 'printed',
 		roams: false,
 		openings: ['afloat', 'table'],
 		views: ['afloat', 'table', 'solo', 'aside', 'floor'],
@@ -184,7 +184,7 @@ export const TREATMENTS = {
 			today: ['kraft', 'linen'],
 			closeUps: ['wash'],
 		},
-		outdoors: 'painted',
+		outdoors: 'hinted',
 		roams: false,
 		openings: ['afloat', 'table'],
 		views: ['afloat', 'floor', 'table', 'solo'],
@@ -197,15 +197,14 @@ export const TREATMENTS = {
 		type: { align: 'right', entrance: 'drop', dress: 'plain' },
 		cuts: ['flare'],
 		lists: {
-			backdrops: ['fluting', 'reeds'],
+			backdrops: ['reeds', 'sundown', 'fluting'],
 			flats: ['reeds', 'caustics'],
-			today: ['fluting', 'reeds'],
+			today: ['reeds', 'panes'],
 			closeUps: ['caustics'],
 		},
-		table: 'ash',
 		outdoors: 'photographed',
-		roams: true,
-		openings: ['floor', 'table'],
+		roams: false,
+		openings: ['table', 'afloat'],
 		views: ['floor', 'table', 'afloat', 'solo'],
 	},
 	soiree: {

@@ -1,13 +1,11 @@
 // Two friends overlap as little as they can, since shadows that overlap make one shape.
-import type { Action, Moment } from '../action';
+import type { Action } from '../action';
 import { wave } from '../curves';
 import { flung, layered, type Motion, planted, toAndFro } from '../pose';
-import { type Shape, type Spot, stroke } from '../shapes';
-import { steps } from '../space';
 import type { Person } from '../types';
 import { fitted, variantOf } from './holding';
 import { BACK_ARM_FOLDED, BACK_ARM_LOOSE, CROSSED, ON_THE_BACK_TOE, POSED } from './poses';
-import { aimed, DOWN, footAt, handAt, trunk } from './sideOn';
+import { aimed, DOWN, handAt, trunk } from './sideOn';
 import { supporting } from './supporting';
 import { drinkIn } from './visitors';
 
@@ -20,10 +18,8 @@ const HUGGING = toAndFro(by => ({
 	...trunk([by(-1, 1), 100], 9, by(-1, -4), by(-14, -26)),
 	leftArm: BACK_ARM_FOLDED,
 	rightArm: handAt([by(37, 38), 119], DOWN, OUT_OF_SIGHT),
-	leftLeg: footAt([by(-38, -41), by(44, 56)], -116, [1, -0.6]),
-	rightLeg: planted(5, -3),
+	...ON_THE_BACK_TOE,
 }));
-const BEAR_HUGGING = layered(HUGGING, () => ON_THE_BACK_TOE);
 const HUGGED = toAndFro(by => ({
 	...trunk([by(1, -1), 100], 9, by(-3, 0), by(-24, -12)),
 	leftArm: BACK_ARM_FOLDED,
@@ -31,20 +27,6 @@ const HUGGED = toAndFro(by => ({
 	leftLeg: planted(5, -28, -30),
 	rightLeg: planted(5, -6),
 }));
-
-/** Hairlines along the arm that lies across the friend, where it would be lost. */
-function armEdges({ camera, figure }: Moment): Shape[] {
-	const along = (t: number, up: number): Spot => {
-		const [x, y] = camera.see(figure.arms[1].frameAt(t).origin);
-		return [x, y + up * (7 - 2 * t) * figure.size.arm];
-	};
-	return [-1, 1].map(up =>
-		stroke(
-			0.42,
-			steps(0.5, 1.95, 8).map(t => along(t, up)),
-		),
-	);
-}
 
 /** The hands meet at a spot, half way through the loop. */
 function meetingAt(x: number, y: number, angle: number, curl: number): Motion {
@@ -111,8 +93,6 @@ export const GREETINGS = {
 		...TOGETHER,
 		phrase: 'laughing in a close hug with a friend',
 		motion: HUGGING,
-		manly: BEAR_HUGGING,
-		cutOut: armEdges,
 		props: moment =>
 			supporting(moment, {
 				which: 1,

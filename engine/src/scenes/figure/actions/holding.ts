@@ -112,7 +112,7 @@ export function standing({ gender }: Person, posture: (phase: number) => Posture
 /** Where the pack's base goes: at a `lift` of 0 it is before the chest, and at 1 beside the face. */
 export function heldAt({ width, height, grip, handle }: Pack, lift: number): Spot {
 	if (handle) {
-		return [50 + handle.behind * width, 118 + 9 * lift];
+		return [50 + handle.behind * width, 110 + 9 * lift];
 	}
 	switch (grip) {
 		case 'hanger':

@@ -3,8 +3,7 @@ import { wave } from '../curves';
 import { flung, type Leg, planted, toAndFro } from '../pose';
 import { LOW_CHAIR, OVER_THE_DESK } from '../props/furniture';
 import { lamplight } from '../props/lamps';
-import { tuft } from '../props/outdoors';
-import { bistroTable, FENCE, RAIL_TOP, STOOP, STREET_LAMP } from '../props/street';
+import { bistroTable, RAIL_TOP, STOOP, STREET_LAMP } from '../props/street';
 import { MUG, steam } from '../props/things';
 import { bicycle, BIKE_GRIP, BIKE_STRIDE, CAR_STRIDE, hubcaps, pedalAt, TOWN_CAR } from '../props/vehicles';
 import { place } from '../shapes';
@@ -105,7 +104,7 @@ export const IN_TOWN = {
 	},
 	leanOnRail: {
 		...OUTDOORS,
-		phrase: 'resting an arm on a timber rail, face to the wind, taking in the view',
+		phrase: 'resting an arm on a railing, face to the wind, taking in the view',
 		wind: 0.5,
 		waist: RAIL_TOP + 0.1,
 		motion: toAndFro(by => ({
@@ -115,7 +114,7 @@ export const IN_TOWN = {
 			leftLeg: planted(5, -4),
 			rightLeg: planted(5, -32, by(-42, -60)),
 		})),
-		props: ({ phase }) => [...FENCE, ...tuft(36, 14, phase), ...tuft(75, 18, phase)],
+		railing: RAIL_TOP,
 	},
 	sitOnSteps: {
 		...OUTDOORS,
@@ -128,6 +127,6 @@ export const IN_TOWN = {
 			leftLeg: planted(8, 70, 8, { knee: [0, 1, 0.4] }),
 			rightLeg: footAt([36, 26], 0, [0.5, 1]),
 		})),
-		props: ({ phase }) => [...STOOP, ...tuft(-31, 20, phase), ...tuft(-39, 12, phase)],
+		props: () => STOOP,
 	},
 } satisfies Record<string, Action>;

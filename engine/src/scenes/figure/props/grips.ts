@@ -113,13 +113,12 @@ function onHanger({ height }: Held): Hold {
 
 export function holdOn(pack: Held, grip: Grip, rise = STEEP): Hold {
 	switch (grip) {
-		case 'fist':
-			return inFist(
-				pack.width * (pack.handle?.thickness ?? 1),
-				gripHeight(pack, grip),
-				rise,
-				pack.width * (pack.handle?.behind ?? 0),
-			);
+		case 'fist': {
+			const { thickness = 1, behind = 0 } = pack.handle ?? {};
+			const hold = inFist(pack.width * thickness, gripHeight(pack, grip), rise, pack.width * behind);
+			// A handle has no label to hide, so the fingers close over it.
+			return pack.handle ? { ...hold, thumb: [...hold.fingers, ...hold.thumb] } : hold;
+		}
 		case 'hands':
 			return inBothHands(pack);
 		case 'hanger':

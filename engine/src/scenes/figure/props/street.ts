@@ -29,15 +29,6 @@ export function plankBench(left: number, right: number): Shape[] {
 
 export const RAIL_TOP = 106;
 
-/** Of heavy timber, since thin rails round a person are a walking frame. */
-export const FENCE = [
-	slab(14, RAIL_TOP - 7, 92, RAIL_TOP, 3),
-	...[25, 83].map(x => slab(x - 5, 0, x + 5, RAIL_TOP - 2)),
-	slab(15, 24, 92, 31, 2),
-	line(2.6, [25, 29], [83, RAIL_TOP - 6]),
-	line(2.6, [83, 29], [25, RAIL_TOP - 6]),
-];
-
 /** Its foot is at the origin. It has no arm, which would make it a gallows. */
 export const STREET_LAMP = {
 	post: [

@@ -7,21 +7,15 @@ import { band, GRAIN } from '../layers';
 import { type Backdrop, ground, inksOn, layer, type Paints, type Sheet, UNGRADED } from './backdrop';
 import { fillOpening, fillSpill, type Opening, spanOf } from './openings';
 
-/** The lamp's colours from its middle outward, for walls up to each hue. */
-const GELS = [
-	{ upTo: 120, rings: ['#ffe9a8', '#ffcc78', '#ffa83c', '#fc723c'] },
-	{ upTo: 180, rings: ['#fff0dc', '#ffd4c0', '#ffa8a0', '#f8788c'] },
-	{ upTo: 230, rings: ['#fcffd0', '#e8f898', '#a8e880', '#48c898'] },
-	{ upTo: 280, rings: ['#ffe9a8', '#ffcc78', '#ffa83c', '#fc723c'] },
-	{ upTo: 360, rings: ['#ffecf0', '#ffc4e4', '#ff90d0', '#e060e0'] },
-];
+const CORE = '#ffe9a8';
+const AMBER = '#ffa83c';
+const CORAL = '#fa5a3c';
 
-/** The lens parts the lamp's colours, and the rim takes the room's own. In a drab life, it is a screen. */
+/** The lens parts the lamp's colours: gold in the middle, and the room's own at the rim. In a drab life, it is a screen. */
 function ringsOf({ own, drab }: Paints): string[] {
-	const { rings } = GELS.find(({ upTo }) => own.hue < upTo) ?? itemAt(GELS, 0);
 	return drab
 		? [0, 0.15, 0.4, 0.7, 1].map(share => mix(own.lit, own.vivid, share))
-		: [...rings, mix(itemAt(rings, -1), own.deep, 0.25)];
+		: [CORE, mix(CORE, AMBER, 0.45), AMBER, mix(AMBER, CORAL, 0.7), mix(CORAL, own.vivid, 0.3)];
 }
 
 function nightOf({ own }: Paints): string {

@@ -6,8 +6,8 @@ import { STAGE } from '../../zones';
 import { band, GRAIN } from '../layers';
 import { CREAM, SUNLIGHT } from '../palettes';
 import { type Backdrop, falloff, ground, type Paints, relief, type Sheet, softly, UNGRADED } from './backdrop';
-import { hangingShadow } from './hangings';
 import { fillOpening, fillSpill, type Opening, spanOf } from './openings';
+import { skyline } from './skyline';
 
 const YELLOW = 85;
 
@@ -59,7 +59,7 @@ function poster(description: string, opening: Opening, pattern: (pen: Pen, sheet
 			ground(sheet, { ...UNGRADED, resolution: 0.6, grain: GRAIN + 2 }, pen => {
 				const { wall, stripe, spot } = papersOf(sheet);
 				// A pale pack would be lost in the spot, so one that is alone has the other paper behind it.
-				const panel = sheet.place ? spot : sheet.partner.vivid;
+				const panel = sheet.place ? spot : sheet.partner.bright;
 				fillBox(pen, STAGE, wall);
 				pen.fillStyle = stripe;
 				pattern(pen, sheet);
@@ -69,13 +69,10 @@ function poster(description: string, opening: Opening, pattern: (pen: Pen, sheet
 					[sheet.top + 900, panel],
 				]);
 				softly(pen, 2, () => fillOpening(pen, opening, sheet));
-				// The pattern shows faintly in the light.
-				pen.fillStyle = fade(wall, 0.16);
-				pattern(pen, sheet);
 				paintFloor(pen, sheet, opening);
 				relief(pen, 10, (x, y) => tileDetail(x / 1900, y / 1300, 4) * 0.018);
 			}),
-			...(sheet.place ? hangingShadow(sheet, sheet.own.bright) : []),
+			...skyline(sheet, sheet.own.bright, 0.6),
 		],
 	};
 }

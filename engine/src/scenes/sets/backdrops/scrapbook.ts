@@ -12,6 +12,7 @@ import type { Layer } from '../types';
 import { falloff, ground, layer, type Backdrop, type Paints, relief, type Sheet, softly, UNGRADED } from './backdrop';
 
 import { spanOf } from './openings';
+import { skyline } from './skyline';
 
 const NOTEPAPER = '#f7f1e3';
 const LINEN = '#e6dcc8';
@@ -151,6 +152,7 @@ function table(description: string, surface: string, arrange: Arrangement): Back
 				tornPiece(pen, random, floor, dyed(sheet.partner), 0);
 				blended(pen, 'soft-light', () => falloff(pen, { x: 800, y: 620 }, '#000000', 0.5));
 			}),
+			...skyline(sheet, sheet.own.deep, 0.3),
 			windowShade(sheet),
 		],
 	};

@@ -20,7 +20,7 @@ import { BOUGHS } from './ground';
 import type { Landscape } from './landscape';
 import { lightOf, SEASONS } from './light';
 import { NEIGHBOURHOOD } from './neighbourhood';
-import { PHOTOGRAPHED, photographLayer, printOf } from './photograph';
+import { grassLayer, PHOTOGRAPHED, photographLayer } from './photograph';
 import { type Plane, planeLayer, type Site, SUN_X } from './plane';
 import { STATION } from './station';
 import { TERRACE } from './terrace';
@@ -127,11 +127,7 @@ export function outdoorSet(name: LandscapeName, openSky: Sky, options: SetOption
 	const sky = landscape.townGlow && openSky.dark ? overTown(openSky, seed) : openSky;
 	const sunny = isSunny(sky);
 	const panorama = onLocation && sunny && PHOTOGRAPHED[name];
-	const print = panorama && printOf(panorama, sky);
-	const inks = reaching(
-		print ? { text: print.text, accent: print.text, ground: print.overhead[0] } : skyInks(sky),
-		typeBottom,
-	);
+	const inks = reaching(skyInks(sky), typeBottom);
 	// The planes are graded before they are shrunk.
 	const site = siteOf(name, sky, seed, reaching(inks, Math.max(typeBottom, raised(typeBottom, 1 / squeeze))), defocus);
 	// Beside the person, toward the middle of the frame if they are not in it.
@@ -160,11 +156,14 @@ export function outdoorSet(name: LandscapeName, openSky: Sky, options: SetOption
 	);
 	const floor = (top: number) =>
 		make.still('floor', 1, band(top), { grain: GRAIN }, pen => paintGloss(pen, top - 2, sunX, lighting));
-	// A photograph has its own ground, so only patches of shade can pass.
+	const silhouette = mix(sky.land, '#000000', 0.15);
 	const behind = panorama
 		? [
 				photographLayer(panorama, site, { floorY: horizon ?? FLOOR_Y, typeBottom, sunX: lightX, inks }),
-				...(options.travels ? [passingShade({ make, top: typeBottom }, lighting.dark)] : []),
+				// The photograph stays still, so something nearer must pass a person who walks.
+				...(panorama === 'meadow'
+					? [floor(horizon ?? FLOOR_Y), grassLayer(make, horizon ?? FLOOR_Y, silhouette)]
+					: [passingShade({ make, top: typeBottom }, lighting.dark)]),
 			]
 		: [
 				skyLayer(site, sunX, band(STAGE.y, raised(HORIZON_Y + 160, squeeze)), squeeze),
@@ -181,6 +180,6 @@ export function outdoorSet(name: LandscapeName, openSky: Sky, options: SetOption
 		inks,
 		lighting,
 		floor: 'matte',
-		person: { as: 'silhouette', colour: mix(sky.land, '#000000', 0.15) },
+		person: { as: 'silhouette', colour: silhouette },
 	};
 }
