@@ -75,7 +75,7 @@ export const TREATED = {
 	lamp: { kind: 'shoes', seed: 9, ritual: 'cityWalker' },
 	soiree: { kind: 'alcohol', seed: 3, ritual: 'host' },
 	candlelit: { kind: 'home', shelf: 'candles', ritual: 'windDown' },
-	pop: { kind: 'toys', seed: 8 },
+	dappled: { kind: 'toys', seed: 8 },
 };
 
 /** The six scenes' inputs. `delay` stands for speech that comes later than planned. */

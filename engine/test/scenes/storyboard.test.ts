@@ -96,7 +96,7 @@ describe('the storyboard', () => {
 	});
 
 	it('never shows alcohol in the treatment that would draw children', () => {
-		expect(SUITED.alcohol).not.toContain('pop');
+		expect(SUITED.alcohol).not.toContain('dappled');
 	});
 
 	it('sets a shot in the place that its line names', () => {
@@ -199,18 +199,19 @@ describe('the film', () => {
 	it.each([
 		['right', [0.2, 0.35]],
 		['left', [0.65, 0.8]],
-	])('has the buyer hold a hairdryer that points %s away from them', (side, handle) => {
+	])('lays a hairdryer that points %s below the buyer’s head, and turned from them', (side, handle) => {
 		const { photo } = adInputs()[0].product;
 		const cutout = { ...photo.cutout, standsUpright: false, outline: [[0, 1], handle] };
 		const product = { ...UNCUT_PRODUCT, photo: { ...photo, cutout } };
-		for (const seed of [1, 2, 3, 4]) {
-			const inputs = adInputs({ kind: 'hair', productName: 'Sunup Hairdryer', seed, product });
-			const peopled = adShots(inputs)
-				.map(shot => planShot(shot, inputs[0]))
-				.filter(({ person }) => person);
-			expect(peopled.filter(({ person, shot }) => person.facing !== side || shot.product)).toEqual([]);
-			expect(drawsOf('held', adFilm(inputs)(0))).toHaveLength(1);
-			expect(drawsOf('product', sceneFilm({ ...inputs[0], layers: 'overModel' })(0))).toHaveLength(1);
+		const shots = [1, 2, 3, 4].flatMap(seed => adShots(adInputs({ kind: 'hair', seed, product })));
+		const shared = shots
+			.map(shot => planShot(shot, adInputs({ product })[0]))
+			.filter(({ shot }) => shot.product === 'paired');
+		expect(shared.filter(({ shot }) => shot.moment === 'hook')).toHaveLength(4);
+		for (const { layout, person } of shared) {
+			const { box } = layout.product;
+			expect(box.x + box.width / 2 > person.anchor.x ? 'right' : 'left').toBe(side);
+			expect(box.y).toBeGreaterThan(person.box.y + person.box.height * 0.3);
 		}
 	});
 

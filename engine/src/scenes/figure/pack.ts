@@ -1,6 +1,5 @@
 import { type Box, type Size } from '../../geometry';
-import { itemAt } from '../../lists';
-import type { Cutout, LabelLine, ProductReading } from '../../product/types';
+import type { LabelLine, ProductReading } from '../../product/types';
 import { anyOf } from '../../product/words';
 import type { ProductKind, Script, ShelfName } from '../../script/types';
 import { sample } from './curves';
@@ -26,8 +25,6 @@ const FOLDED = 1.35;
 const IN_FIST = { width: 15, aspect: 0.64 };
 /** How far a fist's fingertips and thumb spread from its middle. */
 const FIST = { below: 3, above: 6.5 };
-/** A handle is held `at` this share of the tool's height. The tool is drawn at most `longest` centimetres. */
-const HANDLE = { at: 0.42, thickest: 0.35, leastBehind: 0.06, longest: 46 };
 const USUAL_GRIP = 0.26;
 /** A dark bottle reads only if its base shows beyond the hand. */
 const PLAIN_GRIP = 0.38;
@@ -63,7 +60,7 @@ const NOT_HUNG = anyOf('hat cap beanie sock belt scarf glove blanket throw');
 const LONG = anyOf(
 	'(?:sun)?dress gown jumpsuit kimono (?:bath)?robe (?:rain)?coat jeans trousers pants leggings joggers',
 );
-/** Raised to the head, these would seem to be in use. */
+/** In a fist, or raised to the head, these would seem to be in use. */
 const TOOLS =
 	anyOf(`(?:hair_|blow_)?dryer straightener curler styler (?:curling|flat)_iron (?:hair|tooth)?brush razor shaver
 	trimmer clipper epilator gua_sha (?:face|facial|jade|derma)_roller drill driver massage_gun glue_gun`);
@@ -111,15 +108,6 @@ function gripFor({ width, height }: Size, form: PackForm, tool = false): Pack['g
 		return 'hanger';
 	}
 	return !tool && width <= Math.min(IN_FIST.width, height * IN_FIST.aspect) ? 'fist' : 'hands';
-}
-
-/** The thin part under a barrel that juts out to one side, as a hairdryer's or a drill's does. */
-function handleOf({ outline }: Cutout): Pack['handle'] {
-	const [left, right] = itemAt(outline, Math.floor((1 - HANDLE.at) * outline.length));
-	const [offset, thickness] = [(left + right) / 2 - 0.5, right - left];
-	return thickness < HANDLE.thickest && Math.abs(offset) > HANDLE.leastBehind
-		? { behind: Math.abs(offset), thickness, nozzle: offset < 0 ? 'right' : 'left' }
-		: undefined;
 }
 
 /** The place for a fist that hides least of the label's print. */
@@ -180,7 +168,6 @@ export function packFor(goods: Goods, name: string, { packaging, labelText, phot
 	const large = millilitresIn(`${name} ${labelText}`) > LARGEST_SWIG_MILLILITRES;
 	const life = lifeSize(goods.shelf, form, name);
 	const tool = goods.shelf === 'hairStyling' || TOOLS.test(name);
-	const handle = tool && cutout ? handleOf(cutout) : undefined;
 	const widest = cutout ? WIDEST.thing : WIDEST.plain;
 	const enlarged = sample(ENLARGED, large ? Math.max(life, 24) : life)[1];
 	const size =
@@ -199,7 +186,6 @@ export function packFor(goods: Goods, name: string, { packaging, labelText, phot
 		stands,
 		rests: stands && fits && !NOT_ON_TABLES.includes(goods.shelf),
 		contents: contentsOf(goods, name, form, large),
-		...(handle && { ...drawnSize(HANDLE.longest, aspect, HANDLE.longest), handle, grip: 'fist', gripAt: HANDLE.at }),
 	};
 }
 

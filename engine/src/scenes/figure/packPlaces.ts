@@ -12,7 +12,7 @@ import { RADIANS } from './space';
 import type { Grip, Pack, Person } from './types';
 
 /** In centimetres. */
-export interface PlacedPack extends Size, Pick<Pack, 'stands' | 'gripAt' | 'handle'> {
+export interface PlacedPack extends Size, Pick<Pack, 'stands' | 'gripAt'> {
 	/** The middle of its base. */
 	base: Spot;
 	/** Whole degrees anticlockwise. Each angle is another picture. */
@@ -30,7 +30,7 @@ const TINTS = { alone: { body: 255, label: 150 }, understudy: { body: 36, label:
 /** As a share of its width, how far a pack may be moved aside to put its lowest part in the hand beneath it. */
 export const PLAY = 0.16;
 
-function markedBy(shape: Shape, { stands, gripAt, handle }: Pack): PlacedPack | undefined {
+function markedBy(shape: Shape, { stands, gripAt }: Pack): PlacedPack | undefined {
 	const grip = shape.article && GRIPS.find(each => shape.article === `pack in ${each}`);
 	if (!grip || shape.kind !== 'outline') {
 		return undefined;
@@ -49,7 +49,6 @@ function markedBy(shape: Shape, { stands, gripAt, handle }: Pack): PlacedPack | 
 		fromRight: acrossX * upY < acrossY * upX,
 		stands,
 		gripAt,
-		handle,
 	};
 }
 

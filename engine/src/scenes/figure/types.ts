@@ -39,8 +39,6 @@ export interface Pack extends Size {
 	grip: Exclude<Grip, 'none'>;
 	/** Where a fist closes on it, as a share of its height. */
 	gripAt: number;
-	/** A tool's handle: how far behind its middle and how thick, as shares of its width. */
-	handle?: { behind: number; thickness: number; nozzle: 'left' | 'right' };
 	/** There is a cut-out to lay over the figure. */
 	pictured: boolean;
 	/** It was photographed on its base. */

@@ -22,7 +22,7 @@ const HORIZON = {
 	card: { below: 760, highest: 1660, lowest: 1790 },
 };
 /** How far in front of the horizon a product's base is. One that lies flat covers more of the floor. */
-const DEPTH = { least: 130, stands: 180, lies: 300, floats: 250, hangs: 60 };
+const DEPTH = { least: 130, stands: 180, lies: 300, floats: 260, hangs: 60 };
 /** The most room that a product takes beside the person. */
 const ON_FLOOR = { height: 760, slim: 400, squarish: 510, wide: 550 };
 const AFLOAT = { height: 960, slim: 520, squarish: 560, wide: 620, bottom: 1600 };
@@ -59,6 +59,8 @@ interface LayoutRequest extends Words {
 	essential?: boolean;
 	/** The product is dark, so the set's light must pass over its top. */
 	inLight?: boolean;
+	/** The product may not change sides. */
+	keepsSide?: boolean;
 }
 
 type Arranged = Layout & { product: Placement };
@@ -71,7 +73,7 @@ function shapeOf(subject: Subject): 'slim' | 'squarish' | 'wide' {
 	if (subject.posture === 'stands' ? isLow(subject) : isWide(subject)) {
 		return 'wide';
 	}
-	// A panel's margin takes some of its room.
+	// A print's margin takes some of its room.
 	return subject.width < subject.height * 0.8 && !subject.border ? 'slim' : 'squarish';
 }
 
@@ -130,7 +132,9 @@ function beside(type: Layout, request: LayoutRequest, subject: Subject, productL
 function alone(type: Layout, request: LayoutRequest, subject: Subject, role: 'hero' | 'closeUp'): Arranged {
 	const below = regionUnder(type, subject, LOWEST_BASE[role]);
 	const whole = request.inLight && !request.grounded ? { ...below, ...NARROWED, top: below.top + LIGHT_EDGE } : below;
-	const stage = request.grounded ? { ...whole, ...(!isLow(subject) && NARROWED), gravity: 1 } : whole;
+	const stage = request.grounded
+		? { ...whole, ...(subject.posture === 'stands' && !isLow(subject) && NARROWED), gravity: 1 }
+		: whole;
 	const under = { ...type, product: placeProduct(subject, request.tilt * (type.productLeft ? 1 : -1), stage) };
 	const column = typeAlone(request, 'rightColumn');
 	const region = {
@@ -149,7 +153,11 @@ function alone(type: Layout, request: LayoutRequest, subject: Subject, role: 'he
 	const { y, width, height } = chosen.product.box;
 	const horizon = Math.max(
 		type.typeBottom + GAP / 2,
-		Math.round(y + height - Math.max(DEPTH.least * 1.5, width * 0.4)),
+		Math.round(
+			y +
+				height -
+				Math.max(DEPTH.least * 1.5, width * 0.4, subject.posture === 'lies' && !subject.border ? height * 0.6 : 0),
+		),
 	);
 	return { ...chosen, horizon: request.grounded ? horizon : null };
 }
@@ -178,5 +186,5 @@ export function layOut(request: LayoutRequest): Layout {
 	const [left, right] = [beside(type, request, subject, true), beside(type, request, subject, false)];
 	// On the right, TikTok's buttons can cost a product too much of its size, or the person their room.
 	const suitsRight = right.product.scale >= left.product.scale * LEAST_SIZE && right.product.box.x >= RIGHT_FROM;
-	return !request.productLeft && suitsRight ? right : left;
+	return !request.productLeft && (suitsRight || request.keepsSide) ? right : left;
 }

@@ -28,7 +28,7 @@ const ENTRANCES: Record<TreatmentName, (seconds: number) => Partial<Arrival>> = 
 	sunlit: seconds => ({ y: 150 * left(seconds, 0.7) }),
 	cinema: seconds => ({ shrink: 0.14 * left(seconds, 1.1) }),
 	magazine: seconds => ({ x: 380 * left(seconds, 0.8, easeExpOut) }),
-	pop: seconds => ({ shrink: 0.5 * left(seconds, 0.42, easeBackOut.overshoot(1.1)) }),
+	dappled: seconds => ({ shrink: 0.5 * left(seconds, 0.42, easeBackOut.overshoot(1.1)) }),
 	sport: seconds => ({ x: 620 * left(seconds, 0.45, easeExpOut) }),
 	neon: seconds => ({ y: 420 * left(seconds, 0.7, easeExpOut), shrink: 0.2 * left(seconds, 0.5) }),
 	lamp: seconds => ({ shrink: 0.3 * left(seconds, 0.6, easeExpOut) }),
@@ -67,8 +67,7 @@ interface BackingStaging {
 export function stageBacking(staging: BackingStaging, box: Box): Backing {
 	const { shot, input, set, typeBottom, lightX } = staging;
 	const { direction, sensation } = shot;
-	// A splash or a flame would seem to come from a panel's frame.
-	if (!set || !sensation || shot.person || shot.subject?.border) {
+	if (!set || !sensation || shot.person) {
 		return () => [];
 	}
 	const surroundings = {

@@ -89,9 +89,10 @@ function thumbOver(pack: SeenPack, photo: Canvas, source: CutPhoto): Shape[] {
 	return place(holdOn(pack, pack.grip).thumb, [0, 0], { mirrored: pack.fromRight }).filter(thumb => {
 		const { left, right, bottom, top } = extentOf([thumb]);
 		const [x, y] = [left / pack.width + 0.5, 1 - top / pack.height];
-		return (
-			pack.handle ||
-			!isPrinted({ x, y, width: (right - left) / pack.width, height: (top - bottom) / pack.height }, photo, source)
+		return !isPrinted(
+			{ x, y, width: (right - left) / pack.width, height: (top - bottom) / pack.height },
+			photo,
+			source,
 		);
 	});
 }

@@ -31,12 +31,15 @@ type Arrangement = Omit<ShotPlan, 'set'>;
 function tiltOf(shot: Shot, subject: Subject | null): number {
 	// Small print reads best upright.
 	const isUpright = shot.product === 'closeUp' && subject?.posture === 'stands';
-	if (!subject || subject.border || subject.posture === 'hangs' || isUpright) {
+	if (!subject || subject.posture === 'hangs' || isUpright) {
 		return 0;
 	}
+	if (subject.border) {
+		return shot.person ? TILT.other / 2 : 0;
+	}
 	if (isGrounded(shot)) {
-		// Upright, what has no base would seem to balance on its tip.
-		return subject.posture === 'floats' ? TILT.fallen : 0;
+		// Upright, what has no base would seem to balance on its tip. Fallen, a tool would lose half its size.
+		return (subject.posture === 'floats' || shot.direction.isGroomer) && !shot.direction.nozzle ? TILT.fallen : 0;
 	}
 	const isSlim = subject.height > subject.width * 1.3;
 	return TILT[isSlim && shot.product !== 'closeUp' ? 'slim' : 'other'];
@@ -44,7 +47,6 @@ function tiltOf(shot: Shot, subject: Subject | null): number {
 
 function arranged(shot: Shot, input: SceneInput, subject: Subject | null, yields = false): Arrangement {
 	const { direction } = shot;
-	const handle = direction.person.pack?.handle;
 	const lettering = letteringOf(shot, input);
 	// Both ends are laid out with both headlines, so that the last frame has the product where the first has it.
 	const ends = isBookend(shot) ? [0, -1].map(end => spelledOut(itemAt(input.lines, end))) : [];
@@ -56,8 +58,9 @@ function arranged(shot: Shot, input: SceneInput, subject: Subject | null, yields
 		role: shot.product,
 		view: shot.view,
 		grounded: isGrounded(shot),
-		// The buyer faces the way that a tool points, so that it never points at them.
-		productLeft: handle ? handle.nozzle === 'left' : direction.productLeft !== shot.swapped,
+		// A nozzle never points at the buyer.
+		productLeft: direction.nozzle ? direction.nozzle === 'left' : direction.productLeft !== shot.swapped,
+		keepsSide: direction.nozzle !== null,
 		tilt: tiltOf(shot, subject),
 		yields,
 		inLight: direction.isDark,

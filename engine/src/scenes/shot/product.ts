@@ -47,18 +47,9 @@ async function paintSubject(
 	const pixels = (side: number) => Math.max(1, Math.round(side * resolution));
 	const source = await photoCanvas(join(dir, subject.asset), crop, pixels(width), pixels(height));
 	const photo = { x: -width / 2, y: -height / 2, width, height };
-	function rounded(rim: number) {
-		const radius = subject.rounding * scale + rim;
-		pen.beginPath();
-		pen.roundRect(photo.x - rim, photo.y - rim, width + 2 * rim, height + 2 * rim, radius);
-	}
 	const draw = () => {
 		if (border) {
-			pen.fillStyle = PAPER;
-			rounded(border * scale);
-			pen.fill();
-			rounded(0);
-			pen.clip();
+			fillBox(pen, grown(photo, border * scale), PAPER);
 		}
 		pen.drawImage(source, photo.x, photo.y, width, height);
 	};
@@ -170,7 +161,7 @@ function shadowsOf(staging: ProductStaging, { outline, cast, reflection }: Retur
 		return { close: [thrown(18, 44, 0.5), pegDraw(box, shade)], grounded: [] };
 	}
 	if (set && rests && subject.posture !== 'stands') {
-		return { close: [thrown(24, 44, 0.6), thrown(6, 12, 0.75)], grounded: [] };
+		return { close: [thrown(20, 30, 0.45), thrown(4, 9, 0.9)], grounded: [] };
 	}
 	if (!set || !rests) {
 		return { close: [thrown(22, 40, set?.person.as === 'silhouette' ? 0.3 : 0.5)], grounded: [] };

@@ -24,9 +24,9 @@ export function isUpright(direction: Direction, action: ActionName): boolean {
 /** The face can be large, and nothing is lost with the legs. */
 export function suitsCloseShot(direction: Direction, action: ActionName): boolean {
 	const { head, bounds } = measured(direction, action, 'waistUp');
-	const { company, onFeet } = describeAction(action);
+	const { company, onFeet, travels } = describeAction(action);
 	const fits = bounds.width < WIDEST.close && bounds.height > LOWEST_CLOSE;
-	return fits && head.y - bounds.y < HIGHEST_OVER_HEAD && !company && !onFeet;
+	return fits && head.y - bounds.y < HIGHEST_OVER_HEAD && !company && !onFeet && !travels;
 }
 
 /** It leaves room for the product, even when the person is large. */

@@ -7,6 +7,7 @@ import type { BackdropName } from '../sets';
 import { type Colourway, DRABS, SKIES_AT, type SkyName } from '../sets/palettes';
 import type { SceneInput } from '../types';
 import { type ColourPair, lamplit, nearestColourway, pairOrder, readPalette } from './colours';
+import { nozzleOf } from './subject';
 import { SUITED, type Treatment, type TreatmentName, TREATMENTS, type Typography, type View } from './treatments';
 import { type World, WORLDS } from './worlds';
 
@@ -24,6 +25,10 @@ export interface Direction {
 	opening: View;
 	/** The product is for the body, so TikTok would take the old life set against it for its effect. */
 	isBodily: boolean;
+	/** It is a tool for the hair or the skin, which would seem to be in use if it were near a head. */
+	isGroomer: boolean;
+	/** The side to which such a tool points. */
+	nozzle: 'left' | 'right' | null;
 	/** Picks the order of the views. */
 	edit: number;
 	/** From here on, each take chooses afresh. */
@@ -58,6 +63,7 @@ const AFTER_DARK: Record<Hour, Hour> = {
 	night: 'night',
 };
 const BODILY: ProductKind[] = ['skincare', 'makeup', 'hair', 'fragrance', 'supplements', 'fitness'];
+const GROOMING: ProductKind[] = ['hair', 'skincare'];
 /** In Oklab lightness. */
 const DARK_PRODUCT = 0.56;
 const CANDLELIGHT = '#ffb050';
@@ -97,6 +103,8 @@ export function directAd(input: AdInput, take: number): Direction {
 	const edit = Math.floor(random.between(0, 12));
 	// The pack tells a can from a bottle where the name does not.
 	const known = `${brief.productName} ${product.packaging}`;
+	const cutout = product.photo?.cutout;
+	const isGroomer = GROOMING.includes(script.kind) && cutout?.standsUpright === false;
 	return {
 		story: actionsFor(script, known, seededRandom('actions', brief.productName, brief.seed)),
 		person: {
@@ -113,6 +121,8 @@ export function directAd(input: AdInput, take: number): Direction {
 		cut: random.pick(treatment.cuts),
 		opening: nth(treatment.openings, Math.abs(brief.seed)),
 		isBodily: BODILY.includes(script.kind) || script.notices.some(({ code }) => code === 'restricted_product'),
+		isGroomer,
+		nozzle: isGroomer ? nozzleOf(cutout) : null,
 		edit,
 		seed: `${random.next()} ${take}`,
 		colours,

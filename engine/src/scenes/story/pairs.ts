@@ -20,7 +20,7 @@ export const PAIRS: Record<TreatmentName, (readonly [ColourwayName, ColourwayNam
 		['cobalt', 'terracotta'], ['teal', 'ochre'], ['wine', 'teal'], ['navy', 'blush'],
 		['terracotta', 'sage'], ['teal', 'navy'], ['plum', 'terracotta'],
 	],
-	pop: [
+	dappled: [
 		['ochre', 'cobalt'], ['azure', 'ochre'], ['teal', 'tangerine'], ['tangerine', 'plum'],
 		['tangerine', 'azure'], ['ochre', 'emerald'], ['blush', 'teal'],
 	],

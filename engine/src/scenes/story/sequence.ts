@@ -39,14 +39,13 @@ export function setupsOf(passages: Passage[], direction: Direction, subject: Sub
 	const keys: Key[] = [];
 	const paired = treatment.views.filter(view => view !== 'solo');
 	const goesOut = treatment.outdoors !== 'hinted';
-	const hangs = subject?.posture === 'hangs';
-	const isTool = Boolean(direction.person.pack?.handle);
+	// A garment needs a wall to hang on.
+	const isAdrift = ({ place }: Sight) => subject?.posture === 'hangs' && isLandscape(place);
 	let lastView: View | undefined;
 
 	/** The first of the views that suits the action, and if it can be, is not the one just seen. */
 	function viewOf(sight: Sight, wanted: readonly View[], outside = false): View {
-		// A garment needs a wall to hang on.
-		const isBarred = (view: View) => outside && (STUDIO_VIEWS.includes(view) || (hangs && view === 'floor'));
+		const isBarred = (view: View) => (outside && STUDIO_VIEWS.includes(view)) || (view !== 'card' && isAdrift(sight));
 		const suited = wanted.filter(view => stager.suits(view, sight) && !isBarred(view));
 		lastView = suited.find(view => view !== lastView) ?? suited[0] ?? 'solo';
 		return lastView;
@@ -72,11 +71,11 @@ export function setupsOf(passages: Passage[], direction: Direction, subject: Sub
 		if (subject && !subject.border && featuresProduct(direction.person, sight.action) === 'held') {
 			return stager.life(sight, viewOf(sight, []), key, { outside, close: !outside });
 		}
-		if (namesProduct && !isTool && !(hangs && outside) && leavesRoom(direction, sight.action)) {
+		if (namesProduct && !isAdrift(sight) && leavesRoom(direction, sight.action)) {
 			return emblem(sight, key, paired, outside);
 		}
 		const wanted = views.filter(view => view !== 'solo' || previous.product);
-		// A panel makes much the same picture each time, so it never shows twice running.
+		// A print makes much the same picture each time, so it never shows twice running.
 		if (subject?.border && previous.product) {
 			return stager.life(sight, viewOf(sight, []), key, { outside });
 		}
@@ -85,10 +84,13 @@ export function setupsOf(passages: Passage[], direction: Direction, subject: Sub
 
 	/** The product, with the buyer as who they become. */
 	function emblem(sight: Sight, key: Key, wanted: readonly View[], roams: boolean): Setup {
-		if (isTool) {
-			return { ...stager.life({ ...sight, action: 'showProduct' }, 'solo', key, { close: true }), essential: true };
+		if (isAdrift(sight)) {
+			return {
+				...stager.life({ ...sight, action: 'showProduct', place: 'closet' }, 'solo', key, { close: true }),
+				essential: true,
+			};
 		}
-		const outside = roams && goesOut && !hangs;
+		const outside = roams && goesOut;
 		const view = viewOf(sight, [...wanted, 'table', 'floor'], outside);
 		return { ...stager.life(sight, view, key, { outside }), essential: true };
 	}
@@ -104,7 +106,7 @@ export function setupsOf(passages: Passage[], direction: Direction, subject: Sub
 				const { action } = sight;
 				// The rest of a trigger's line may still be about the product.
 				const goesOn = before?.moment === 'hero' && before.text === passage.text;
-				if (goesOn && !isTool && leavesRoom(direction, action) && !describeAction(action).today) {
+				if (goesOn && leavesRoom(direction, action) && !describeAction(action).today) {
 					return emblem(sight, key, paired, false);
 				}
 				// The colour comes with the product, unless that would seem to be its effect on the body.

@@ -1,6 +1,5 @@
 import { nth } from '../../lists';
 import type { Hour, LandscapeName, Sensation } from '../../script/depiction';
-import { describeAction } from '../figure';
 import { type BackdropName, isBare, isLandscape, type SetDesign } from '../sets';
 import { isNarrow, isSeated, isUpright, suitsCloseShot } from './blocking';
 import type { Direction } from './direction';
@@ -38,19 +37,15 @@ export class Stager {
 	suits(view: View, { action }: Sight): boolean {
 		const { direction, subject } = this;
 		const isSlim = isNarrow(direction, action) && !isSeated(direction, action);
-		const isPanel = Boolean(subject?.border);
-		// A tool with a handle looks dropped on a floor and adrift in the air, so it is only held.
-		if (direction.person.pack?.handle) {
-			return view === 'solo' || view === 'card';
-		}
+		const isPrint = Boolean(subject?.border);
 		switch (view) {
 			case 'table':
-				return suitsTable(subject) && suitsCloseShot(direction, action) && !describeAction(action).travels;
+				return suitsTable(subject) && suitsCloseShot(direction, action);
 			case 'aside':
 				// The light does not reach the product there.
-				return !isPanel && isSlim && isUpright(direction, action) && !direction.isDark;
+				return !isPrint && !direction.isGroomer && isSlim && isUpright(direction, action) && !direction.isDark;
 			case 'afloat':
-				return isSlim && !isPanel;
+				return isSlim && !direction.isGroomer;
 			default:
 				return true;
 		}
@@ -59,7 +54,7 @@ export class Stager {
 	/** The buyer: in a landscape if they are `outside`, and in drab light if their life is still `cold`. */
 	life(sight: Sight, view: View, key: Key, { outside = false, cold = false, close = false }): Setup {
 		const { action, place, hour } = sight;
-		const mayClose = suitsCloseShot(this.direction, action) && !describeAction(action).travels;
+		const mayClose = suitsCloseShot(this.direction, action);
 		const wantsClose = close || (view === 'solo' ? !outside && this.next('solo') % 2 === 0 : view === 'afloat');
 		const name = this.backdropFor(view, cold);
 		return {

@@ -62,10 +62,11 @@ export function sceneShots(input: SceneInput): Shot[] {
 	const moments = momentsOf(spans, input.script);
 	const passages = spans.map((span, position) => passageOf(span, itemAt(moments, position), input.script));
 	const { photo } = input.product;
+	const subjectFor = ({ person }: Direction, isAlone?: boolean) =>
+		photo && subjectOf(photo, person.pack?.grip === 'hanger', isAlone);
 	function stage(take: number) {
 		const direction = directAd(input, take);
-		const subject = photo && subjectOf(photo, direction.person.pack?.grip === 'hanger');
-		return { direction, subject, setups: setupsOf(passages, direction, subject) };
+		return { direction, setups: setupsOf(passages, direction, subjectFor(direction)) };
 	}
 	const thisTake = stage(input.take);
 	const firstTake = input.take === 0 ? thisTake : stage(0);
@@ -75,8 +76,9 @@ export function sceneShots(input: SceneInput): Shot[] {
 			return [];
 		}
 		const runsOn = shown < RETAKE_SECONDS && (span.startSec < from || span.endSec > to);
-		const { direction, subject, setups } = runsOn ? firstTake : thisTake;
+		const { direction, setups } = runsOn ? firstTake : thisTake;
 		const setup = itemAt(setups, position);
+		const subject = subjectFor(direction, !setup.person);
 		return { ...span, ...adapted(setup, subject), moment: itemAt(moments, position), direction, subject };
 	});
 }

@@ -8,8 +8,10 @@ const SURE_OF_TEXT = 0.8;
 /** The label's other lines may run past the safe zone, or a tall label could never be shown large. */
 const MAIN_LINES = 2;
 const RIVAL_AREA = 0.5;
-/** The room round the product in a panel, and the panel's rim, as shares of the product's long side. */
-const PANEL = { margin: 0.1, narrowest: 0.6, border: 0.014 };
+/** The room round the product in a print, and the print's rim, as shares of the product's long side. */
+const PRINT = { margin: 0.1, narrowest: { shared: 0.66, alone: 0.95 }, border: 0.022 };
+/** As a share of the width. */
+const LEAST_OVERHANG = 0.04;
 
 /** What stands for the product on screen: its cut-out, or a part of the untouched photo. */
 export interface Subject extends Size {
@@ -17,8 +19,6 @@ export interface Subject extends Size {
 	/** The part of the asset that shows. The subject's size is this and its border. */
 	crop: Box;
 	border: number;
-	/** The radius of a panel's corners. */
-	rounding: number;
 	/** One that `lies` was shot from above, and is low enough to rest on a table. A garment `hangs` on a stand. */
 	posture: 'stands' | 'lies' | 'floats' | 'hangs';
 	/** What must be readable, from the subject's corner: the main label, or the upper middle of a product that has none. */
@@ -38,6 +38,13 @@ export function isWide({ width, height }: Size): boolean {
 /** Clothes and shoes do not belong on one. */
 export function suitsTable(subject: Subject | null): boolean {
 	return !subject || subject.border > 0 || subject.posture === 'stands' || subject.posture === 'floats';
+}
+
+/** The side to which a tool juts out past its handle, which is its lower half. */
+export function nozzleOf({ outline, standsUpright }: Cutout): 'left' | 'right' | null {
+	const handle = outline.slice(outline.length / 2).flat();
+	const offset = handle.reduce((sum, edge) => sum + edge, 0) / handle.length - 0.5;
+	return standsUpright || Math.abs(offset) < LEAST_OVERHANG ? null : offset < 0 ? 'right' : 'left';
 }
 
 function within(box: Box, limit: Box): Box {
@@ -64,7 +71,7 @@ function labelIn(
 	};
 	const boxes = lines.length > 0 ? lines.map(line => line.box) : [middle];
 	// With no text to keep in view, all but the top of the product may run below the safe zone.
-	const crown = { ...grown(product, -product.width * 0.44), y: product.y, height: product.height * 0.2 };
+	const crown = { ...grown(product, -product.width * 0.44), y: product.y, height: product.height * 0.1 };
 	// Of lines that are about as prominent, the highest lets the product be largest.
 	const rivals = sure.filter(line => lines[0] && area(line) >= area(lines[0]) * RIVAL_AREA);
 	const name = rivals.toSorted((a, b) => a.box.y + a.box.height - b.box.y - b.box.height)[0]?.box ?? crown;
@@ -84,23 +91,20 @@ function postureOf(cutout: Size & { standsUpright: boolean }, isGarment: boolean
 	return cutout.standsUpright ? 'stands' : isLow ? 'lies' : 'floats';
 }
 
-/** The untouched photo, rounded as far as leaves the product's box whole. With a square foot, it would be a headstone. */
-function panelOf(photo: ProductPhoto): Subject {
+/** The untouched photo, cropped round the product. */
+function printOf(photo: ProductPhoto, narrowest: number): Subject {
 	const { subject } = photo;
 	const longSide = Math.max(subject.width, subject.height);
-	// A panel is never a sliver, however thin the product.
-	const room = (side: number) => longSide * PANEL.margin + Math.max(0, longSide * PANEL.narrowest - side) / 2;
+	// A print is never a sliver, however thin the product.
+	const room = (side: number) => longSide * PRINT.margin + Math.max(0, longSide * narrowest - side) / 2;
 	const crop = within(grown(subject, room(subject.width), room(subject.height)), wholeOf(photo));
-	const border = longSide * PANEL.border;
-	const beside = Math.max(0, Math.min(subject.x - crop.x, crop.x + crop.width - subject.x - subject.width));
-	const above = Math.max(0, Math.min(subject.y - crop.y, crop.y + crop.height - subject.y - subject.height));
+	const border = longSide * PRINT.border;
 	return {
 		asset: photo.asset,
 		width: crop.width + 2 * border,
 		height: crop.height + 2 * border,
 		crop,
 		border,
-		rounding: Math.min(crop.width / 2, crop.height / 2, beside + above + Math.sqrt(2 * beside * above)),
 		posture: 'lies',
 		outline: [[0, 1]],
 		...labelIn(photo, subject, box => ({ ...box, x: box.x - crop.x + border, y: box.y - crop.y + border })),
@@ -108,7 +112,7 @@ function panelOf(photo: ProductPhoto): Subject {
 	};
 }
 
-export function subjectOf(photo: ProductPhoto, isGarment = false): Subject {
+export function subjectOf(photo: ProductPhoto, isGarment = false, isAlone = false): Subject {
 	const { cutout } = photo;
 	if (cutout) {
 		const scale = cutout.width / cutout.box.width;
@@ -119,7 +123,6 @@ export function subjectOf(photo: ProductPhoto, isGarment = false): Subject {
 			height: cutout.height,
 			crop: { x: 0, y: 0, width: cutout.width, height: cutout.height },
 			border: 0,
-			rounding: 0,
 			outline: cutout.outline,
 			posture: postureOf(cutout, isGarment),
 			...labelIn(photo, cutout.box, ({ x, y, width, height }) => ({
@@ -131,5 +134,5 @@ export function subjectOf(photo: ProductPhoto, isGarment = false): Subject {
 			maxScale: MAX_ENLARGEMENT / scale,
 		};
 	}
-	return panelOf(photo);
+	return printOf(photo, PRINT.narrowest[isAlone ? 'alone' : 'shared']);
 }

@@ -38,11 +38,7 @@ function reading(person: Person): Fitting {
 /** A pack that fits in a fist goes along for the walk. Anything else stays at home, and a glass or a bottle goes. */
 function carrying(person: Person): Fitting {
 	const own = packOf(person);
-	const plain =
-		own.grip !== 'fist' ||
-		own.contents === 'poured' ||
-		own.handle !== undefined ||
-		(own.contents === 'other' && !own.pictured);
+	const plain = own.grip !== 'fist' || own.contents === 'poured' || (own.contents === 'other' && !own.pictured);
 	const pack = resized(own.contents === 'poured' ? TUMBLER : plain ? WATER : own, 0.9);
 	const body = layered(STROLL.motion, (phase, { head }) => ({
 		chest: opened(-5, 22 - 4 * wave(phase, 1, 0.27)),

@@ -17,8 +17,6 @@ const ELBOW: Vec = [0.12, -1, -0.25];
 const SHOULDER_OUT = 12;
 /** In degrees, how a hand meets a pack that is tipped to drink or to pour. */
 const TIPPED_RISE = 42;
-/** In degrees. Held level, a tool looks aimed. */
-const TOOL_TILT = 32;
 /** What takes both hands stays below the chin, so that no tool seems to be in use. */
 const CHEST_TOP = 144;
 
@@ -110,10 +108,7 @@ export function standing({ gender }: Person, posture: (phase: number) => Posture
 }
 
 /** Where the pack's base goes: at a `lift` of 0 it is before the chest, and at 1 beside the face. */
-export function heldAt({ width, height, grip, handle }: Pack, lift: number): Spot {
-	if (handle) {
-		return [50 + handle.behind * width, 110 + 9 * lift];
-	}
+export function heldAt({ width, height, grip }: Pack, lift: number): Spot {
 	switch (grip) {
 		case 'hanger':
 			return [Math.max(56, 22 + width / 2), 147 + 4 * lift - height];
@@ -142,10 +137,10 @@ interface Manner {
 
 /** Holds a pack up in a fist or in both hands, or a garment by its hanger. */
 export function presenting(person: Person, pack: Pack, lift: (phase: number) => number, { lean, nod }: Manner) {
-	const path = (phase: number) => ({ base: heldAt(pack, lift(phase)), angle: pack.handle ? TOOL_TILT : 0 });
+	const path = (phase: number) => ({ base: heldAt(pack, lift(phase)), angle: 0 });
 	const body = standing(person, phase => ({
 		chest: lerp(-2, lean, lift(phase)),
-		head: (pack.handle ? 0 : gazeAt(pack, path(phase).base) * 0.7) + nod * lift(phase - 0.06),
+		head: gazeAt(pack, path(phase).base) * 0.7 + nod * lift(phase - 0.06),
 		open: openFor(pack),
 	}));
 	return holding({ pack, body, path });

@@ -3,14 +3,14 @@ import { wave } from '../curves';
 import { toAndFro } from '../pose';
 import { recordCabinet, recordPlayer } from '../props/appliances';
 import { candleLight, WICK } from '../props/belongings';
-import { drifting, musicNotes } from '../props/cues';
+import { musicNotes } from '../props/cues';
 import { DINING_CHAIR, diningTable, sprigs, SUPPER, TABLE_TOP } from '../props/dining';
 import { DESK_TOP, LOW_CHAIR, OVER_THE_DESK } from '../props/furniture';
 import { symmetric } from '../props/outlines';
 import { EASY_CHAIR } from '../props/sofas';
 import { bistroTable, CUP_AND_SAUCER } from '../props/street';
 import { PHONE } from '../props/things';
-import { bend, place, slab, type Spot, stroke } from '../shapes';
+import { place, slab, type Spot } from '../shapes';
 import type { Fitting } from './holding';
 import { AT_HOME, footDown } from './homeBodies';
 import { ON_THE_BACK_TOE, POSED } from './poses';
@@ -102,17 +102,6 @@ export const QUIET_MOMENTS = {
 			...ONE_FOOT_BACK,
 		})),
 		props: () => [...DINING_CHAIR, ...diningTable(26, 92), ...place(SMALL_CANDLE, CANDLE_AT)],
-		backdrop: ({ head: [x, y], phase }) =>
-			drifting(3, phase * 3, (age, size, nth) => [
-				stroke(
-					0.7 * size,
-					bend(
-						[x + 12 + 5 * age, y - 8 - nth],
-						[x + 17 + 5 * age, y - 9 - nth * 2],
-						[x + 21 + 6 * age, y - 7 - nth * 4],
-					),
-				),
-			]),
 		light: ({ phase }) => candleLight(CANDLE_AT, phase),
 	},
 	photographTable: {

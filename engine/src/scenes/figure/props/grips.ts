@@ -5,7 +5,7 @@ import { arc, type Bead, beads, line, place, type Shape, type Spot } from '../sh
 import { cos, sin, steps } from '../space';
 import type { Grip, Pack } from '../types';
 
-type Held = Pick<Pack, 'width' | 'height' | 'stands' | 'gripAt' | 'handle'>;
+type Held = Pick<Pack, 'width' | 'height' | 'stands' | 'gripAt'>;
 
 interface Hold {
 	wrist: Spot;
@@ -48,12 +48,12 @@ export function gripHeight({ height, gripAt }: Held, grip: Grip): number {
 }
 
 /** The fingers pass behind the pack, and the thumb runs up its near edge. */
-function inFist(width: number, y: number, rise: number, behind = 0): Hold {
+function inFist(width: number, y: number, rise: number): Hold {
 	const along = (distance: number, aside = 0): Spot => [
 		distance * cos(rise) - aside * sin(rise),
 		distance * sin(rise) + aside * cos(rise),
 	];
-	const [edge, lap] = [[-width / 2 - behind, y] as const, clamp(width * 0.13, 0.9, 1.6)];
+	const [edge, lap] = [[-width / 2, y] as const, clamp(width * 0.13, 0.9, 1.6)];
 	const [wristX, wristY] = along(-8.6, 0.4);
 	const knuckle: Bead = [-2.5, 1.3, 1.45];
 	const heel = [
@@ -113,12 +113,8 @@ function onHanger({ height }: Held): Hold {
 
 export function holdOn(pack: Held, grip: Grip, rise = STEEP): Hold {
 	switch (grip) {
-		case 'fist': {
-			const { thickness = 1, behind = 0 } = pack.handle ?? {};
-			const hold = inFist(pack.width * thickness, gripHeight(pack, grip), rise, pack.width * behind);
-			// A handle has no label to hide, so the fingers close over it.
-			return pack.handle ? { ...hold, thumb: [...hold.fingers, ...hold.thumb] } : hold;
-		}
+		case 'fist':
+			return inFist(pack.width, gripHeight(pack, grip), rise);
 		case 'hands':
 			return inBothHands(pack);
 		case 'hanger':

@@ -5,11 +5,11 @@ import { layerMaker, STAGE_BOTTOM } from '../layers';
 import type { SetOptions, StageSet } from '../types';
 import type { Backdrop, Paints } from './backdrop';
 import { CINEMA } from './cinema';
+import { DAPPLED } from './dappled';
 import { EDITORIAL } from './editorial';
 import { passingShade } from './hangings';
 import { LAMP } from './lamp';
 import { NEON } from './neon';
-import { POP } from './pop';
 import { SCRAPBOOK } from './scrapbook';
 import { SOIREE } from './soiree';
 import { SPORT } from './sport';
@@ -19,7 +19,7 @@ import { WATER } from './water';
 const ALL = {
 	...SUNLIT,
 	...CINEMA,
-	...POP,
+	...DAPPLED,
 	...LAMP,
 	...SPORT,
 	...EDITORIAL,

@@ -152,7 +152,7 @@ function table(description: string, surface: string, arrange: Arrangement): Back
 				tornPiece(pen, random, floor, dyed(sheet.partner), 0);
 				blended(pen, 'soft-light', () => falloff(pen, { x: 800, y: 620 }, '#000000', 0.5));
 			}),
-			...skyline(sheet, sheet.own.deep, 0.3),
+			...skyline(sheet, sheet.own.deep),
 			windowShade(sheet),
 		],
 	};

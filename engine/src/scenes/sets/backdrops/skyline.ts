@@ -8,7 +8,7 @@ const TOWN: PlaceName[] = ['street', 'downtown', 'oldTown', 'station', 'waterfro
 const GREEN: PlaceName[] = ['suburb', 'garden', 'park', 'road', 'meadow', 'forest', 'campsite'];
 
 /** Rooftops or trees in one faint tone, which take a backdrop out of doors and pass a person who walks. */
-export function skyline({ make, place, top, floorY, leftmost }: Sheet, colour: string, opacity: number): Layer[] {
+export function skyline({ make, place, top, floorY, leftmost }: Sheet, colour: string): Layer[] {
 	const isTown = place !== undefined && TOWN.includes(place);
 	if (!place || leftmost > 0 || !(isTown || GREEN.includes(place))) {
 		return [];
@@ -43,5 +43,5 @@ export function skyline({ make, place, top, floorY, leftmost }: Sheet, colour: s
 			}
 		},
 	);
-	return [{ ...layer, opacity }];
+	return [{ ...layer, opacity: 0.3 }];
 }

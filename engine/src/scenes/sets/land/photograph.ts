@@ -53,7 +53,7 @@ export function photographLayer(name: PanoramaName, { sky, variant }: Site, view
 			const overhead = overheadAt(clamp(y / horizon, 0, 1) ** 1.5);
 			const open = smoothStep(skyEnds, skyEnds + 480, y);
 			const near =
-				1 - 0.9 * (0.55 * smoothStep(floorY - 70, floorY + 10, y) + 0.45 * smoothStep(floorY, floorY + 520, y));
+				1 - 0.9 * (0.8 * smoothStep(floorY - 50, floorY - 10, y) + 0.2 * smoothStep(floorY, floorY + 520, y));
 			// Haze parts the buyer's legs from the ground.
 			const haze = 0.5 * Math.exp(-(((x - sunX) / 560) ** 2) - ((y - floorY + 220) / 190) ** 2);
 			const graded = (channel: 0 | 1 | 2) => {
