@@ -38,8 +38,8 @@ function tiltOf(shot: Shot, subject: Subject | null): number {
 		return shot.person ? TILT.other / 2 : 0;
 	}
 	if (isGrounded(shot)) {
-		// Upright, what has no base would seem to balance on its tip. Fallen, a tool would lose half its size.
-		return (subject.posture === 'floats' || shot.direction.isGroomer) && !shot.direction.nozzle ? TILT.fallen : 0;
+		// Upright, what has no base would seem to balance on its tip.
+		return (subject.posture === 'floats' || shot.direction.isGroomer) && !subject.turned ? TILT.fallen : 0;
 	}
 	const isSlim = subject.height > subject.width * 1.3;
 	return TILT[isSlim && shot.product !== 'closeUp' ? 'slim' : 'other'];

@@ -42,12 +42,16 @@ async function paintSubject(
 	dir: string,
 	resolution: number,
 ) {
-	const { crop, border } = subject;
+	const { crop, border, turned } = subject;
 	const [width, height] = [crop.width * scale, crop.height * scale];
 	const pixels = (side: number) => Math.max(1, Math.round(side * resolution));
 	const source = await photoCanvas(join(dir, subject.asset), crop, pixels(width), pixels(height));
 	const photo = { x: -width / 2, y: -height / 2, width, height };
 	const draw = () => {
+		if (turned) {
+			pen.translate(-turned.about.x * scale, -turned.about.y * scale);
+			pen.rotate(turned.angle);
+		}
 		if (border) {
 			fillBox(pen, grown(photo, border * scale), PAPER);
 		}

@@ -60,8 +60,10 @@ export function shotFilm(asked: Shot, input: SceneInput): Film {
 	const person = stagePerson(plan, input);
 	const table = tableTop(plan);
 	const product = productFilm(plan, input, drawsSet);
+	// The disclosure keeps one corner all through an ad, away from the headline's start if it can.
+	const isRightFree = subject && !direction.treatment.views.includes('aside') && direction.typography.align !== 'right';
 	const signature = [
-		disclosureDraw(inks, !subject || layout.aside || direction.typography.align === 'right' ? 'left' : 'right'),
+		disclosureDraw(inks, isRightFree ? 'right' : 'left'),
 		...(subject ? [] : wordmarkDraws(input.script.displayName, inks)),
 	];
 

@@ -7,7 +7,7 @@ import type { BackdropName } from '../sets';
 import { type Colourway, DRABS, SKIES_AT, type SkyName } from '../sets/palettes';
 import type { SceneInput } from '../types';
 import { type ColourPair, lamplit, nearestColourway, pairOrder, readPalette } from './colours';
-import { nozzleOf } from './subject';
+import { nozzleOf, type Side } from './tools';
 import { SUITED, type Treatment, type TreatmentName, TREATMENTS, type Typography, type View } from './treatments';
 import { type World, WORLDS } from './worlds';
 
@@ -28,7 +28,7 @@ export interface Direction {
 	/** It is a tool for the hair or the skin, which would seem to be in use if it were near a head. */
 	isGroomer: boolean;
 	/** The side to which such a tool points. */
-	nozzle: 'left' | 'right' | null;
+	nozzle: Side | null;
 	/** Picks the order of the views. */
 	edit: number;
 	/** From here on, each take chooses afresh. */

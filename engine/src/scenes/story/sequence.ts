@@ -54,7 +54,9 @@ export function setupsOf(passages: Passage[], direction: Direction, subject: Sub
 	function today(sight: Sight, key: Key): Setup {
 		// Beside the old life, a product for the body would be taken for its cure.
 		const isAlone = direction.isBodily || subject?.border || stager.next('alone') === 0;
-		return stager.life(sight, viewOf(sight, isAlone ? [] : ['table']), key, { cold: true });
+		return stager.life(sight, viewOf(sight, isAlone ? [] : paired.filter(view => view === 'table')), key, {
+			cold: true,
+		});
 	}
 
 	function life(sight: Sight, key: Key, { text, namesProduct }: Passage): Setup {

@@ -12,6 +12,7 @@ import { setupsOf } from './sequence';
 import type { Setup } from './setups';
 import type { Passage } from './sights';
 import { type Subject, subjectOf } from './subject';
+import { putDown } from './tools';
 
 export interface Shot extends Span, Setup {
 	moment: Moment;
@@ -78,7 +79,8 @@ export function sceneShots(input: SceneInput): Shot[] {
 		const runsOn = shown < RETAKE_SECONDS && (span.startSec < from || span.endSec > to);
 		const { direction, setups } = runsOn ? firstTake : thisTake;
 		const setup = itemAt(setups, position);
-		const subject = subjectFor(direction, !setup.person);
+		const upright = subjectFor(direction, !setup.person);
+		const subject = upright && direction.nozzle && setup.person ? putDown(upright, direction.nozzle) : upright;
 		return { ...span, ...adapted(setup, subject), moment: itemAt(moments, position), direction, subject };
 	});
 }

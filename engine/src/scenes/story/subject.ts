@@ -1,5 +1,5 @@
 import { type Box, clamp, enclose, grown, holds, type Size } from '../../geometry';
-import { wholeOf } from '../../product/boxes';
+import { type Point, wholeOf } from '../../product/boxes';
 import type { Cutout, LabelLine, ProductPhoto } from '../../product/types';
 
 /** Past this, a small photo turns to mush, so it is shown smaller. */
@@ -10,8 +10,6 @@ const MAIN_LINES = 2;
 const RIVAL_AREA = 0.5;
 /** The room round the product in a print, and the print's rim, as shares of the product's long side. */
 const PRINT = { margin: 0.1, narrowest: { shared: 0.66, alone: 0.95 }, border: 0.022 };
-/** As a share of the width. */
-const LEAST_OVERHANG = 0.04;
 
 /** What stands for the product on screen: its cut-out, or a part of the untouched photo. */
 export interface Subject extends Size {
@@ -29,6 +27,8 @@ export interface Subject extends Size {
 	crown: Box;
 	outline: Cutout['outline'];
 	maxScale: number;
+	/** It is turned clockwise in its box, whose middle is then `about` this far from the cut-out's. */
+	turned?: { angle: number; about: Point };
 }
 
 export function isWide({ width, height }: Size): boolean {
@@ -40,11 +40,8 @@ export function suitsTable(subject: Subject | null): boolean {
 	return !subject || subject.border > 0 || subject.posture === 'stands' || subject.posture === 'floats';
 }
 
-/** The side to which a tool juts out past its handle, which is its lower half. */
-export function nozzleOf({ outline, standsUpright }: Cutout): 'left' | 'right' | null {
-	const handle = outline.slice(outline.length / 2).flat();
-	const offset = handle.reduce((sum, edge) => sum + edge, 0) / handle.length - 0.5;
-	return standsUpright || Math.abs(offset) < LEAST_OVERHANG ? null : offset < 0 ? 'right' : 'left';
+export function crownOf(product: Box): Box {
+	return { ...grown(product, -product.width * 0.44), y: product.y, height: product.height * 0.1 };
 }
 
 function within(box: Box, limit: Box): Box {
@@ -71,7 +68,7 @@ function labelIn(
 	};
 	const boxes = lines.length > 0 ? lines.map(line => line.box) : [middle];
 	// With no text to keep in view, all but the top of the product may run below the safe zone.
-	const crown = { ...grown(product, -product.width * 0.44), y: product.y, height: product.height * 0.1 };
+	const crown = crownOf(product);
 	// Of lines that are about as prominent, the highest lets the product be largest.
 	const rivals = sure.filter(line => lines[0] && area(line) >= area(lines[0]) * RIVAL_AREA);
 	const name = rivals.toSorted((a, b) => a.box.y + a.box.height - b.box.y - b.box.height)[0]?.box ?? crown;

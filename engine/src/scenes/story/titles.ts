@@ -6,7 +6,7 @@ import { halfway, type Phrase, phrasesOf, wholePhrase } from './phrases';
 import { AFTERTHOUGHT } from './punches';
 import type { Shot } from './storyboard';
 
-const CUES = ['Find it here', 'Tap the tag', 'Right here'];
+const CUES = ['Find it here', 'See the tag', 'Right here'];
 /** In characters. A longer call would not fit the cue's one row. */
 const LONGEST_CUE = 36;
 

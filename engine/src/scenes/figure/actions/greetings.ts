@@ -4,14 +4,13 @@ import { wave } from '../curves';
 import { flung, layered, type Motion, planted, toAndFro } from '../pose';
 import type { Person } from '../types';
 import { fitted, variantOf } from './holding';
-import { BACK_ARM_FOLDED, BACK_ARM_LOOSE, CROSSED, ON_THE_BACK_TOE, POSED } from './poses';
+import { BACK_ARM_FOLDED, BACK_ARM_LOOSE, ON_THE_BACK_TOE, POSED } from './poses';
 import { aimed, DOWN, handAt, trunk } from './sideOn';
 import { supporting } from './supporting';
 import { drinkIn } from './visitors';
 
 const TOGETHER = { ...POSED, company: true, jaw: 7 } as const;
 const OUT_OF_SIGHT = { pocketed: true };
-const WAVING = { curl: 0.05, spread: 1, palm: [-1, 0, 0.2] } as const;
 
 /** Both tip their heads back to laugh, which keeps light between the faces. */
 const HUGGING = toAndFro(by => ({
@@ -56,34 +55,17 @@ const LED = toAndFro(by => ({
 	rightLeg: planted(5, 14),
 }));
 
-const HAILING = toAndFro((by, phase) => ({
-	...trunk([0, 100], 4, by(0, -3), by(-4, -12), 30),
-	leftArm: flung(-2, 4, 6, 1),
-	rightArm: flung(74, 160 + 9 * wave(phase, 2), 166 + 16 * wave(phase, 2, 0.1), -1, WAVING),
-	leftLeg: planted(6, -12),
-	rightLeg: planted(6, 18, -9),
-}));
-const AT_THE_SHOULDER = toAndFro(by => ({
-	...trunk([0, 100], 6, by(3, -3), by(-2, -20), 30),
-	leftArm: BACK_ARM_LOOSE,
-	rightArm: handAt([48, 138], DOWN, aimed(116, 0.4)),
-	...CROSSED,
-}));
-
 const raising = (motion: Motion) =>
 	layered(motion, phase => ({ rightArm: flung(62 + 8 * wave(phase), 150, 140, 1, { curl: 0.62 }) }));
 
 const FOLLOWER = { motion: LED, x: -80 };
-const NEIGHBOUR = { motion: AT_THE_SHOULDER, x: -68 };
 const EMPTY_HANDED = [
 	{ motion: HIGH_FIVE, friend: { motion: HIGH_FIVE, x: 92, mirrored: true } },
 	{ motion: LEADING, friend: FOLLOWER },
-	{ motion: HAILING, friend: NEIGHBOUR },
 ];
 const WITH_DRINKS = [
 	{ motion: CHEERS, friend: { motion: CHEERS, x: 100, mirrored: true, brings: drinkIn } },
 	{ motion: raising(LEADING), friend: FOLLOWER },
-	{ motion: raising(HAILING), friend: NEIGHBOUR },
 ];
 
 const buysADrink = ({ pack }: Person) => pack?.kind === 'drinks' || pack?.kind === 'alcohol';

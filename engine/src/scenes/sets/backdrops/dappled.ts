@@ -21,6 +21,8 @@ import {
 } from './backdrop';
 
 const YELLOW = 85;
+/** Shade spans the frame, so it starts below any column of type. */
+const UNDER_COLUMN = 940;
 
 type Shade = (pen: Pen, sheet: Sheet, random: Random, colour: string) => void;
 
@@ -63,7 +65,10 @@ function paintWall(pen: Pen, sheet: Sheet, sunRises: boolean): void {
 
 function boughs(shape: typeof twig, length: number): Shade {
 	return (pen, { top }, random, colour) => {
-		pen.fillStyle = fade(colour, 0.42);
+		pen.fillStyle = downwards(pen, [
+			[top - 50, fade(colour, 0)],
+			[top + 120, fade(colour, 0.42)],
+		]);
 		for (const [y, angle] of [
 			[130, 0.1],
 			[330, 0.45],
@@ -77,8 +82,8 @@ function boughs(shape: typeof twig, length: number): Shade {
 /** The beams of a pergola, slanting down the wall. */
 const beams: Shade = (pen, { top }, _, colour) => {
 	pen.fillStyle = downwards(pen, [
-		[top - 100, fade(colour, 0.1)],
-		[top + 500, fade(colour, 0.26)],
+		[top - 60, fade(colour, 0)],
+		[top + 320, fade(colour, 0.26)],
 	]);
 	for (let y = -900; y < STAGE.height; y += 330) {
 		// prettier-ignore
@@ -91,11 +96,12 @@ function sunWall(description: string, shade: Shade, sunRises = false): Backdrop 
 		description,
 		stock,
 		layers(sheet) {
-			const leaves = layer(sheet, 'leaves', 1.1, STAGE.y, { ...UNGRADED, resolution: 0.25, blur: 7 }, (pen, random) =>
+			const top = sheet.leftmost > 0 ? UNDER_COLUMN : sheet.top;
+			const leaves = layer(sheet, 'leaves', 1.1, top - 70, { ...UNGRADED, resolution: 0.25, blur: 7 }, (pen, random) =>
 				within(
 					pen,
-					() => pen.rect(STAGE.x - 100, STAGE.y - 100, STAGE.width + 200, sheet.floorY - STAGE.y + 100),
-					() => shade(pen, sheet, random, sheet.own.deep),
+					() => pen.rect(STAGE.x - 100, 0, STAGE.width + 200, sheet.floorY),
+					() => shade(pen, { ...sheet, top }, random, sheet.own.deep),
 				),
 			);
 			return [ground(sheet, { grain: GRAIN + 1 }, pen => paintWall(pen, sheet, sunRises)), { ...leaves, sway: 16 }];

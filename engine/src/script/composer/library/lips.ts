@@ -11,7 +11,7 @@ export const lips: Shelf = {
 			identity: 'the one who *shows up*',
 			ritual: 'eveningOut',
 			hooks: [
-				'Before you *cancel* tonight, put on {noun}.',
+				'Before you cancel *tonight*, put on {noun}.',
 				'About to *cancel* tonight? Try {noun}.',
 				"Don't *cancel* tonight. Wear {noun}.",
 			],

@@ -88,7 +88,7 @@ export const snacks: Shelf = {
 			hooks: [
 				'Every hard worker deserves a snack *stash*.',
 				'No snack *stash* at your desk yet?',
-				'Start your own snack *stash* today.',
+				'Start your own *snack stash* today.',
 			],
 			moment: "Four o'clock, messy desk, [head in hands,] and *hours* to go[ before you can leave].",
 			question: 'How do you get *through it*?',
