@@ -21,7 +21,13 @@ const RESTRICTED = [{ code: 'restricted_product', message: '' }];
 
 function readingOf({ packaging = 'bottle', aspect = 1 / 3, stands = true, labelText = '', label = [] } = {}) {
 	const size = { width: Math.round(900 * aspect), height: 900 };
-	const cutout = { asset: 'cutout.png', ...size, box: { x: 0, y: 0, ...size }, standsUpright: stands, outline: [[0, 1]] };
+	const cutout = {
+		asset: 'cutout.png',
+		...size,
+		box: { x: 0, y: 0, ...size },
+		standsUpright: stands,
+		outline: [[0, 1]],
+	};
 	return { packaging, labelText, photo: { cutout, label } };
 }
 

@@ -104,6 +104,21 @@ describe('a product alone in its shot', () => {
 		}
 	});
 
+	it('is set down from above, and never rises through its floor, with type over it or beside it', () => {
+		const shots = Object.values(TREATED).flatMap(options => {
+			const inputs = adInputs(options);
+			return adShots(inputs)
+				.filter(({ product, view }) => product === 'hero' && view === 'floor')
+				.map(shot => ({ shot, input: inputs[0] }));
+		});
+		expect(shots).not.toEqual([]);
+		for (const { shot, input } of shots) {
+			const { box } = planShot(shot, input).layout.product;
+			const [{ y, height }] = drawsOf('product', shotFilm(shot, input)(shot.startSec));
+			expect(y + height).toBeLessThan(box.y + box.height + PRODUCT_PLAY);
+		}
+	});
+
 	it('has an arrow that nods toward the lower left, and no ornament', () => {
 		for (const { input, cued } of heroes) {
 			const frames = [0.6, 0.9].map(seconds => shotFilm(cued, input)(cued.startSec + seconds));

@@ -98,6 +98,8 @@ const NEAR_CHILDREN = allBut('alcohol', 'supplements', 'cleaning');
 /** Places in which most products would be absurd, or some unsafe. */
 const CHOOSY: Partial<Record<ActionName, ProductKind[]>> = {
 	openFridge: ['food', 'drinks', 'alcohol'],
+	// A table may be laid the night before, and food must not seem to be left out.
+	layTable: allBut('food'),
 	bathSoak: ['skincare', 'hair', 'fragrance', 'home'],
 	readToChild: NEAR_CHILDREN,
 	floorPlay: NEAR_CHILDREN,

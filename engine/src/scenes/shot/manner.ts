@@ -1,6 +1,6 @@
 // How a product that has the frame to itself arrives, and what plays behind it.
 import { easeBackOut, easeCubicOut, easeExpOut } from 'd3-ease';
-import type { Box } from '../../geometry';
+import { type Box, clamp } from '../../geometry';
 import { seededRandom } from '../../random';
 import { type Backing, stageEffect } from '../effects';
 import { isLightGround } from '../paint/finish';
@@ -49,7 +49,7 @@ export function arrivalAt(shot: Shot, standing: boolean, headroom: number, secon
 	if (!standing) {
 		return { ...LANDED, ...ENTRANCES[shot.direction.manner](seconds) };
 	}
-	return { ...LANDED, y: -Math.min(DROP, headroom) * left(seconds, 0.6) };
+	return { ...LANDED, y: -clamp(headroom, 0, DROP) * left(seconds, 0.6) };
 }
 
 /** Divides evenly among two, three or four looks. */

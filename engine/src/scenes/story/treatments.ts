@@ -233,8 +233,8 @@ export const TREATMENTS = {
 		type: { align: 'left', entrance: 'drop', dress: 'glow' },
 		cuts: ['flare'],
 		lists: {
-			backdrops: ['pillars', 'cloister', 'tapers', 'lounge'],
-			flats: ['tapers', 'pillars'],
+			backdrops: ['pillars', 'cloister', 'votives', 'lounge'],
+			flats: ['votives', 'pillars'],
 			today: ['daybreak', 'cloister'],
 			closeUps: ['lounge'],
 		},

@@ -8,6 +8,9 @@ import { paintGloss, STAGE_BOTTOM } from '../layers';
 import { CREAM } from '../palettes';
 import { type Backdrop, ground, layer, type Paints, relief, type Sheet, within } from './backdrop';
 
+/** In pixels. An action that leaves less room than this has no flame near it. */
+const SHORTEST_SHELF = 220;
+
 type Lights = (pen: Pen, sheet: Sheet, random: Random) => void;
 
 /** From the edge of the haze to a bulb. */
@@ -90,7 +93,10 @@ function candles(radius: number, tallest: number): Lights {
 		const { edge, heart, bulb } = goldsOf(sheet);
 		const { own, subject, place } = sheet;
 		const shelf = sheet.top + 70 + tallest;
-		const end = place && subject.y < shelf + 60 ? subject.x - 30 : STAGE.width;
+		const end = place && subject.y < shelf + 60 ? subject.x - 60 : STAGE.width;
+		if (end < SHORTEST_SHELF) {
+			return;
+		}
 		fillBox(pen, { x: STAGE.x, y: shelf, width: end - STAGE.x, height: 20 }, mix(own.shade, edge, 0.2));
 		for (let x = random.between(-20, 30); x < end - radius - 10; x += radius * 2 + random.between(18, 56)) {
 			const top = shelf - tallest * random.between(0.4, 1);
@@ -134,5 +140,5 @@ export const SOIREE = {
 	fairy: party('a curtain of small gold lights', threads),
 	lounge: party('the lamps of a crowded room, out of focus', discs),
 	pillars: party('a room lit by pillar candles', candles(30, 150)),
-	tapers: party('a room lit by tall tapers', candles(10, 200)),
+	votives: party('a room lit by small candles', candles(22, 80)),
 } satisfies Record<string, Backdrop>;

@@ -57,7 +57,7 @@ export const coldDrinks: Shelf = {
 			moment: "It's three o'clock, and you've only moved from *tab to tab*[ since lunch].",
 			question: '*How long* should a break last?',
 			introduction: "Open *{name}*, tagged below. It's also a timer. Here's how.",
-			picture: "There's sun on your face, cold {noun}, and a *park bench*.",
+			picture: "There's sun on your face, chilled {noun}, and a *park bench*.",
 			turn: "What's your inbox doing?",
 			reveal: 'Waiting for you. It turns out your inbox is *very patient*, if you let it.',
 			urgency: "Three o'clock comes again *tomorrow*.",
