@@ -19,8 +19,8 @@ import type { Subject } from '../story/subject';
 const PAPER = '#fbf8f2';
 /** The product starts this much smaller than its place, and grows into it. */
 const PUSH = { standing: 0.04, floating: 0.06 };
-/** And this much smaller again, until a long shot snaps closer. */
-const SNAP = { shared: 0.06, alone: 0.16 };
+/** And this much smaller again, until a long shot snaps closer. A close-up's small print must read all through. */
+const SNAP = { hero: 0.16, other: 0.06 };
 
 /** A part of an image file, at a size in whole pixels. */
 export async function photoCanvas(path: string, crop: Box, width: number, height: number): Promise<Canvas> {
@@ -82,11 +82,7 @@ interface ProductStaging {
 }
 
 /** The product, and pictures made from its shape. */
-export function productPictures({
-	subject,
-	placement,
-	assetDir,
-}: Pick<ProductStaging, 'subject' | 'placement' | 'assetDir'>) {
+function productPictures({ subject, placement, assetDir }: Pick<ProductStaging, 'subject' | 'placement' | 'assetDir'>) {
 	const { box } = placement;
 	const name = [subject.asset, placement];
 	const whole = {
@@ -202,7 +198,7 @@ export function stageProduct(staging: ProductStaging): (camera: Camera) => Draw[
 			1 -
 			PUSH[standing ? 'standing' : 'floating'] * (1 - progress) -
 			(standing ? 0.05 : 0.16) * jolt -
-			(shot.person ? SNAP.shared : SNAP.alone) * heldBack;
+			(shot.product === 'hero' ? SNAP.hero : SNAP.other) * heldBack;
 		const bob = standing ? 0 : Math.sin(seconds * 1.9) * (PRODUCT_PLAY - 2);
 		const pivot = standing ? { x: centre.x, y: box.y + box.height } : centre;
 		const headroom = box.y - typeBottom - PRODUCT_PLAY + (1 - scale) * box.height;
