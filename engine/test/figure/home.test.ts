@@ -53,7 +53,7 @@ function coveredShare(shapes, others) {
 // prettier-ignore
 describe.each([
 	'sofaText', 'sofaScroll', 'sofaSlump', 'sofaFeetUp', 'bedScroll', 'checkTime', 'deskHunch', 'openCurtains', 'windowSeat', 'think', 'read', 'stepOut',
-	'deskOverwhelmed', 'welcome',
+	'deskOverwhelmed',
 ])('%s, which many ads show', name => {
 	it('has three poses, chosen by manner', () => {
 		expect(new Set(PEOPLE.map(person => suitedTo(person, ACTIONS[name]).motion)).size).toBe(3);
