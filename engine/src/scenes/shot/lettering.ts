@@ -79,7 +79,6 @@ export function headlineDraws(
 	});
 }
 
-/** It is in line with the headline, unless the product's name shares its row. */
 export function disclosureDraw(inks: Inks, corner: 'left' | 'right'): Draw {
 	const row = measureRow('AI-generated', { face: 'plain', tracking: 0.02 }, 30);
 	const { x, y, width } = DISCLOSURE_BOX;

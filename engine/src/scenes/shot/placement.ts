@@ -1,4 +1,5 @@
-import { type Box, clamp, enclose } from '../../geometry';
+import { type Box, clamp } from '../../geometry';
+import { boundsOf, turn } from '../../product/boxes';
 import { BUTTON_RAIL, SAFE_ZONE } from '../zones';
 import type { Subject } from '../story/subject';
 
@@ -19,14 +20,9 @@ function tilted(part: Box, subject: Subject, tilt: number, scale: number): Box {
 	const corners = [0, 1, 2, 3].map(corner => {
 		const x = (part.x + (corner % 2) * part.width - subject.width / 2) * scale;
 		const y = (part.y + (corner >> 1) * part.height - subject.height / 2) * scale;
-		return {
-			x: x * Math.cos(tilt) - y * Math.sin(tilt),
-			y: x * Math.sin(tilt) + y * Math.cos(tilt),
-			width: 0,
-			height: 0,
-		};
+		return turn({ x, y }, tilt);
 	});
-	return enclose(...corners);
+	return boundsOf(corners);
 }
 
 /** Whether the product, or a `margin` to each side of it, lies over a point of the frame. */
@@ -37,9 +33,8 @@ export function hides(
 	y: number,
 	margin: number,
 ): boolean {
-	const [right, down] = [x - box.x - box.width / 2, y - box.y - box.height / 2];
-	const across = right * Math.cos(tilt) + down * Math.sin(tilt);
-	const share = 0.5 + (down * Math.cos(tilt) - right * Math.sin(tilt)) / (subject.height * scale);
+	const { x: across, y: down } = turn({ x: x - box.x - box.width / 2, y: y - box.y - box.height / 2 }, -tilt);
+	const share = 0.5 + down / (subject.height * scale);
 	const edges = subject.outline[Math.floor(share * subject.outline.length)];
 	const inFrame = (edge: number) => (edge - 0.5) * subject.width * scale;
 	return edges !== undefined && across > inFrame(edges[0]) - margin && across < inFrame(edges[1]) + margin;

@@ -17,7 +17,7 @@ export interface Subject extends Size {
 	/** The part of the asset that shows. The subject's size is this and its border. */
 	crop: Box;
 	border: number;
-	/** One that `lies` was shot from above, and is low enough to rest on a table. A garment `hangs` on a stand. */
+	/** One that `lies` was shot from above, and is low enough to rest on the floor. A garment `hangs` on a peg. */
 	posture: 'stands' | 'lies' | 'floats' | 'hangs';
 	/** What must be readable, from the subject's corner: the main label, or the upper middle of a product that has none. */
 	label: Box;
